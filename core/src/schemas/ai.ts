@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { aiSource } from './chat';
+import { cutoutRequestSchema } from './cutout';
+import { amountMinor, day, id, mediaKey, text } from './fields';
+import {
+  clothingSchema,
+  colour,
+  garmentType,
+  OCCASIONS,
+  WEATHERS,
+} from './garment';
+import { confidence, itemSchema } from './item';
+import { MAX_PIECES } from './outfit';
+import { STICKER_STYLES } from './sticker';
+
+/** `GET /ai/capabilities`: what this server offers beyond the built-in jobs. */
+export const capabilitiesSchema = z.object({
+  identifiesAnything: z.boolean(),
+  textModel: z.boolean(),
+  imageModel: z.boolean(),
+});
+export type Capabilities = z.infer<typeof capabilitiesSchema>;
+
+export const identifyRequestSchema = z
+  .object({ key: mediaKey.optional(), barcode: text(2000).optional() })
+  .refine(({ key, barcode }) => key ?? barcode, 'Send a photo or a barcode');
+export type IdentifyRequest = z.infer<typeof identifyRequestSchema>;
+
+/** Fields that the provider is unsure of are left out. */
+export const draftSchema = itemSchema
+  .pick({
+    name: true,
+    categoryId: true,
+    brand: true,
+    model: true,
+    condition: true,
+  })
+  .extend({
+    clothing: clothingSchema
+      .pick({ type: true, colour: true, pattern: true, season: true })
+      .partial(),
+  })
+  .partial();
+export type Draft = z.infer<typeof draftSchema>;
+
+export const identifyResponseSchema = z.object({
+  draft: draftSchema,
+  /** A garment's likeliest types and colours, best first, for quick fixes. */
+  choices: z
+    .object({ types: z.array(garmentType), colours: z.array(colour) })
+    .optional(),
+  source: aiSource,
+});
+export type IdentifyResponse = z.infer<typeof identifyResponseSchema>;
+
+export const valueRequestSchema = itemSchema
+  .pick({
+    categoryId: true,
+    brand: true,
+    model: true,
+    condition: true,
+    purchaseDate: true,
+    purchasePriceMinor: true,
+    currency: true,
+    lifeYears: true,
+  })
+  .extend({ garmentType: garmentType.nullable(), today: day })
+  .partial()
+  .extend({ name: itemSchema.shape.name });
+export type ValueRequest = z.infer<typeof valueRequestSchema>;
+
+export const estimateSchema = z.object({
+  amountMinor,
+  confidence,
+  /** One short sentence on where the figure comes from. */
+  basis: z.string(),
+});
+export type Estimate = z.infer<typeof estimateSchema>;
+
+export const valueResponseSchema = z.object({
+  value: estimateSchema,
+  resale: estimateSchema,
+  replacement: estimateSchema,
+  source: aiSource,
+});
+export type ValueResponse = z.infer<typeof valueResponseSchema>;
+
+export const outfitsRequestSchema = z.object({
+  today: day,
+  weather: z.enum(WEATHERS).optional(),
+  occasion: z.enum(OCCASIONS).optional(),
+  keep: z.array(id).max(MAX_PIECES).optional(),
+  count: z.int().min(1).max(20).optional(),
+  brief: text(300).optional(),
+});
+export type OutfitsRequest = z.infer<typeof outfitsRequestSchema>;
+
+export const outfitsResponseSchema = z.object({
+  outfits: z.array(z.object({ itemIds: z.array(id), reason: z.string() })),
+  /** When no look is possible, a sentence that says what the closet lacks. */
+  missing: z.string().optional(),
+  source: aiSource,
+});
+export type OutfitsResponse = z.infer<typeof outfitsResponseSchema>;
+
+/** `key` is a cut-out, or a photo to cut out with the given touch-ups. */
+export const stickerRequestSchema = cutoutRequestSchema.extend({
+  style: z.enum(STICKER_STYLES),
+  generate: z.boolean().optional(),
+});
+export type StickerRequest = z.infer<typeof stickerRequestSchema>;

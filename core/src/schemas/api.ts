@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { email, userSchema } from './home';
+
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    /** A sentence fit to show to the owner. */
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+export const codeRequestSchema = z.object({ email });
+
+export const verifyRequestSchema = z.object({
+  email,
+  code: z
+    .string()
+    .trim()
+    .regex(/^\d{6}$/, 'Enter the six-digit code'),
+});
+
+export const verifyResponseSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+});
+export type VerifyResponse = z.infer<typeof verifyResponseSchema>;
+
+/** The longer side of each size that `GET /media/:key?size=` serves. */
+export const PICTURE_SIDES = { thumb: 128, tile: 512, full: 1440 } as const;
+export type PictureSize = keyof typeof PICTURE_SIDES;

@@ -1,0 +1,68 @@
+import type { Entity, Row } from './entities';
+import type { Day } from './fields';
+import type { Clothing } from './garment';
+import type { Settings } from './home';
+import type { ListEntry } from './list';
+
+type Managed = 'id' | 'ownerId' | 'updatedAt' | 'lastUsedAt' | 'useCount';
+
+export type EntryFields = Pick<ListEntry, 'itemId'> &
+  Partial<Pick<ListEntry, 'boxLabel' | 'packed'>>;
+
+/** The fields that a change may carry. `clothing` merges key by key. */
+export type Fields<E extends Entity> = {
+  [K in Exclude<keyof Row<E>, Managed>]?: K extends 'clothing'
+    ? Partial<Clothing> | null
+    : K extends 'entries'
+      ? EntryFields[]
+      : Row<E>[K];
+};
+
+export interface Create<E extends Entity> {
+  op: 'create';
+  entity: E;
+  id: string;
+  /** Fields left out take their defaults. */
+  fields: Fields<E>;
+  /** The currency that the amounts in `fields` were entered in. */
+  amountsIn?: string;
+}
+
+export interface Update<E extends Entity> {
+  op: 'update';
+  entity: E;
+  id: string;
+  /** Only what changed. */
+  fields: Fields<E>;
+  amountsIn?: string;
+  /** An item's photos change singly, so that two phones' photos both survive. */
+  photos?: { add?: string[]; remove?: string[]; order?: string[] };
+  /** So do a list's entries: `put` adds one or changes the keys it names. */
+  entries?: { put?: EntryFields[]; remove?: string[] };
+  /** Filled in by AI: it yields to whatever the owner changed since creation. */
+  suggested?: boolean;
+}
+
+export interface Delete {
+  op: 'delete';
+  entity: Entity;
+  id: string;
+  /** Where a deleted category's items go. The default is "Other". */
+  moveTo?: string;
+}
+
+export type Change =
+  | { [E in Entity]: Create<E> | Update<E> }[Entity]
+  | Delete
+  | { op: 'settings'; fields: Partial<Settings> }
+  /** Writes the month's depreciation point for every owned item. */
+  | { op: 'recordMonth' };
+
+/** One thing that the owner did. Its changes apply together or not at all. */
+export interface Edit {
+  id: string;
+  updatedAt: string;
+  /** The owner's local day when the edit was made. */
+  today: Day;
+  changes: Change[];
+}

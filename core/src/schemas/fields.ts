@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+/** The largest amount accepted: 20,000 of them still sum to a safe integer. */
+export const MAX_AMOUNT_MINOR = 400_000_000_000;
+
+export const id = z.uuid();
+export const mediaKey = z.uuid();
+
+/** A calendar day, `YYYY-MM-DD`, with no time zone. */
+export const day = z.iso
+  .date('Enter a real date')
+  .refine(value => value >= '1000', 'Enter a real date');
+export type Day = string;
+
+export const instant = z.iso
+  .datetime({ offset: true })
+  .refine(value => value >= '1000', 'Enter a real time');
+
+export const amountMinor = z
+  .int()
+  .min(0, 'An amount cannot be negative')
+  .max(MAX_AMOUNT_MINOR, 'This amount is too large');
+
+export const currency = z
+  .string()
+  .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code');
+
+/** PostgreSQL cannot store NUL, so it is refused here with a clear reason. */
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine(value => !value.includes('\0'), 'Remove the invisible character');
+}
+
+export function name(maxLength: number): z.ZodString {
+  return text(maxLength).min(1, 'Enter a name');
+}
+
+/** What every stored record has, beside its own fields. */
+export const recordFields = {
+  id,
+  ownerId: id,
+  createdAt: instant,
+  updatedAt: instant,
+};

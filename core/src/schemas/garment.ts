@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { mediaKey } from './fields';
+
+export const SLOTS = [
+  'top',
+  'layer',
+  'bottom',
+  'one-piece',
+  'shoes',
+  'accessory',
+] as const;
+export type Slot = (typeof SLOTS)[number];
+
+export const TYPES_BY_SLOT = {
+  top: [
+    't-shirt',
+    'polo',
+    'shirt',
+    'blouse',
+    'tank',
+    'long-sleeve',
+    'sweater',
+    'hoodie',
+  ],
+  layer: ['cardigan', 'blazer', 'jacket', 'coat'],
+  bottom: ['trousers', 'jeans', 'leggings', 'shorts', 'skirt'],
+  'one-piece': ['dress', 'jumpsuit'],
+  shoes: ['sneakers', 'boots', 'sandals', 'heels', 'shoes'],
+  accessory: [
+    'bag',
+    'hat',
+    'scarf',
+    'belt',
+    'jewellery',
+    'watch',
+    'sunglasses',
+  ],
+} as const satisfies Record<Slot, readonly string[]>;
+export type GarmentType = (typeof TYPES_BY_SLOT)[Slot][number];
+
+export const GARMENT_TYPES: readonly GarmentType[] = SLOTS.flatMap(
+  (slot): readonly GarmentType[] => TYPES_BY_SLOT[slot],
+);
+
+export const SLOT_OF_TYPE = Object.fromEntries(
+  SLOTS.flatMap(slot => TYPES_BY_SLOT[slot].map(type => [type, slot])),
+) as Record<GarmentType, Slot>;
+
+export const COLOURS = [
+  'black',
+  'white',
+  'cream',
+  'grey',
+  'beige',
+  'brown',
+  'navy',
+  'blue',
+  'teal',
+  'green',
+  'olive',
+  'yellow',
+  'orange',
+  'red',
+  'burgundy',
+  'pink',
+  'purple',
+  'gold',
+  'silver',
+  'multi',
+] as const;
+export type Colour = (typeof COLOURS)[number];
+
+export const PATTERNS = [
+  'solid',
+  'striped',
+  'checked',
+  'dotted',
+  'floral',
+  'graphic',
+  'patterned',
+] as const;
+export type Pattern = (typeof PATTERNS)[number];
+
+export const SEASONS = ['all', 'spring', 'summer', 'autumn', 'winter'] as const;
+export type Season = (typeof SEASONS)[number];
+
+export const FORMALITIES = ['sporty', 'casual', 'smart', 'formal'] as const;
+export type Formality = (typeof FORMALITIES)[number];
+
+export const WEATHERS = ['cold', 'mild', 'hot'] as const;
+export type Weather = (typeof WEATHERS)[number];
+
+export const OCCASIONS = ['casual', 'work', 'party', 'sport'] as const;
+export type Occasion = (typeof OCCASIONS)[number];
+
+export const garmentType = z.enum(GARMENT_TYPES);
+export const colour = z.enum(COLOURS);
+export const pattern = z.enum(PATTERNS);
+
+export const clothingSchema = z.object({
+  type: garmentType.nullable(),
+  colour: colour.nullable(),
+  season: z.enum(SEASONS).nullable(),
+  pattern: pattern.nullable(),
+  formality: z.enum(FORMALITIES).nullable(),
+  inLaundry: z.boolean(),
+  skipSuggestions: z.boolean(),
+  cutoutKey: mediaKey.nullable(),
+  /** Width over height, so that a collage is laid out before pictures load. */
+  cutoutAspect: z.number().positive().max(100).nullable(),
+});
+export type Clothing = z.infer<typeof clothingSchema>;
+
+export const BLANK_CLOTHING: Clothing = {
+  type: null,
+  colour: null,
+  season: null,
+  pattern: null,
+  formality: null,
+  inLaundry: false,
+  skipSuggestions: false,
+  cutoutKey: null,
+  cutoutAspect: null,
+};

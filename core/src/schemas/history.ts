@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { amountMinor, day, id, instant, recordFields, text } from './fields';
+
+export const usageEventSchema = z.object({
+  ...recordFields,
+  itemId: id,
+  at: instant,
+  /** The owner's local day. An item counts one use a day. */
+  day,
+});
+export type UsageEvent = z.infer<typeof usageEventSchema>;
+
+export const VALUE_SOURCES = ['ai', 'manual', 'depreciation'] as const;
+export type ValueSource = (typeof VALUE_SOURCES)[number];
+
+export const valuePointSchema = z.object({
+  ...recordFields,
+  itemId: id,
+  at: day,
+  /** In the item's currency. */
+  valueMinor: amountMinor,
+  source: z.enum(VALUE_SOURCES),
+});
+export type ValuePoint = z.infer<typeof valuePointSchema>;
+
+/**
+ * What the value rules need of a point. An item's marks are ordered oldest
+ * first, and within one day by `updatedAt`, so that the later one wins.
+ */
+export type ValueMark = Pick<ValuePoint, 'at' | 'valueMinor' | 'source'>;
+
+export const maintenanceEntrySchema = z.object({
+  ...recordFields,
+  itemId: id,
+  date: day,
+  note: text(1000),
+  /** In the item's currency. */
+  amountMinor: amountMinor.nullable(),
+});
+export type MaintenanceEntry = z.infer<typeof maintenanceEntrySchema>;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { currency, id, instant, name, recordFields } from './fields';
+import { itemSchema } from './item';
+
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter a valid e-mail address'));
+
+export const settingsSchema = z.object({
+  currency,
+  idleDays: z
+    .int('Use whole days')
+    .min(1, 'Use 1 to 3,650 days')
+    .max(3650, 'Use 1 to 3,650 days'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const userSchema = settingsSchema.extend({
+  id,
+  email: z.string(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type User = z.infer<typeof userSchema>;
+
+/** What a starter category holds, whatever the owner renames it to. */
+export const CATEGORY_KINDS = [
+  'electronics',
+  'furniture',
+  'clothing',
+  'appliances',
+  'tools',
+  'household',
+  'sports',
+  'books',
+  'luxury',
+  'collectibles',
+  'keepsakes',
+  'other',
+] as const;
+export type CategoryKind = (typeof CATEGORY_KINDS)[number];
+
+export const CATEGORY_COLOURS = [
+  'blue',
+  'brown',
+  'green',
+  'indigo',
+  'amber',
+  'red',
+  'purple',
+  'teal',
+  'grey',
+] as const;
+export type CategoryColour = (typeof CATEGORY_COLOURS)[number];
+
+export const categorySchema = z.object({
+  ...recordFields,
+  name: name(60),
+  /** Null for a category that the owner made. */
+  kind: z.enum(CATEGORY_KINDS).nullable(),
+  defaultLifeYears: itemSchema.shape.lifeYears,
+  isClothing: z.boolean(),
+  /** The name of a Material Design glyph. */
+  icon: z.string().regex(/^[a-z0-9-]{1,60}$/),
+  colour: z.enum(CATEGORY_COLOURS),
+  /** Off keeps things that are always in use, such as a fridge, out of idle. */
+  trackUse: z.boolean(),
+});
+export type Category = z.infer<typeof categorySchema>;
+
+export const roomSchema = z.object({ ...recordFields, name: name(60) });
+export type Room = z.infer<typeof roomSchema>;

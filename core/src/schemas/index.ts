@@ -1,0 +1,17 @@
+export * from './ai';
+export * from './api';
+export * from './chat';
+export * from './cutout';
+export * from './edit';
+export * from './entities';
+export { type Day, MAX_AMOUNT_MINOR } from './fields';
+export * as field from './fields';
+export * from './garment';
+export * from './history';
+export * from './home';
+export * from './item';
+export * from './list';
+export * from './outfit';
+export * from './reminder';
+export * from './sticker';
+export * from './tryOn';

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+import {
+  amountMinor,
+  currency,
+  day,
+  id,
+  instant,
+  mediaKey,
+  name,
+  recordFields,
+  text,
+} from './fields';
+import { type Clothing, clothingSchema } from './garment';
+
+export const MAX_ITEMS = 20_000;
+export const MAX_PHOTOS = 8;
+
+export const STATUSES = [
+  'active',
+  'stored',
+  'lent',
+  'for_sale',
+  'sold',
+  'donated',
+  'archived',
+] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const CONDITIONS = ['new', 'good', 'fair', 'poor'] as const;
+export type Condition = (typeof CONDITIONS)[number];
+
+export const confidence = z.enum(['low', 'med', 'high']);
+export type Confidence = z.infer<typeof confidence>;
+
+const note = text(4000).nullable();
+
+export const itemSchema = z.object({
+  ...recordFields,
+  name: name(120),
+  categoryId: id,
+  roomId: id.nullable(),
+  status: z.enum(STATUSES),
+  statusBeforeArchive: z.enum(STATUSES).nullable(),
+  /** The day it was sold, donated or archived. */
+  disposedOn: day.nullable(),
+  condition: z.enum(CONDITIONS),
+  brand: text(120).nullable(),
+  model: text(120).nullable(),
+  serial: text(120).nullable(),
+  barcode: text(2000).nullable(),
+  purchaseDate: day.nullable(),
+  purchasePriceMinor: amountMinor.nullable(),
+  soldPriceMinor: amountMinor.nullable(),
+  currency,
+  /** Zero means that the item keeps its value. */
+  lifeYears: z
+    .number()
+    .min(0, 'Use 0 to 200 years')
+    .max(200, 'Use 0 to 200 years'),
+  residualPct: z.number().min(0, 'Use 0 to 100').max(100, 'Use 0 to 100'),
+  estValueMinor: amountMinor.nullable(),
+  estConfidence: confidence.nullable(),
+  resaleValueMinor: amountMinor.nullable(),
+  resaleConfidence: confidence.nullable(),
+  replacementCostMinor: amountMinor.nullable(),
+  replacementConfidence: confidence.nullable(),
+  warrantyEnd: day.nullable(),
+  insuranceNote: note,
+  maintenanceNote: note,
+  resaleNote: note,
+  story: text(10_000).nullable(),
+  sentimental: z.boolean(),
+  photoKeys: z
+    .array(mediaKey)
+    .max(MAX_PHOTOS, `An item holds up to ${MAX_PHOTOS} photos`),
+  clothing: clothingSchema.nullable(),
+  /** Derived from the usage events, as is `useCount`. */
+  lastUsedAt: instant.nullable(),
+  useCount: z.int().min(0),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+export type Garment = Item & { clothing: Clothing };
+
+export function isGarment(item: Item): item is Garment {
+  return item.clothing !== null;
+}
+
+/** Sold, donated and archived items stay in history but leave every total. */
+export function isOwned({ status }: Pick<Item, 'status'>): boolean {
+  return status !== 'sold' && status !== 'donated' && status !== 'archived';
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { aiSource } from './chat';
+import { mediaKey } from './fields';
+import { colour, garmentType, pattern } from './garment';
+import { MAX_PIECES, MIN_PIECES } from './outfit';
+
+export const FIGURE_BUILDS = ['feminine', 'masculine'] as const;
+export type FigureBuild = (typeof FIGURE_BUILDS)[number];
+
+export const FIGURE_TONES = ['ivory', 'sand', 'bronze', 'umber'] as const;
+export type FigureTone = (typeof FIGURE_TONES)[number];
+
+export const tryOnPieceSchema = z.object({
+  /** A cut-out, or a photo to cut out. Without one the piece is drawn. */
+  key: mediaKey.nullish(),
+  type: garmentType,
+  colour: colour.nullish(),
+  pattern: pattern.nullish(),
+  /** The owner's nudges: a size factor, and a lift in figure heights. */
+  scale: z.number().min(0.6).max(1.5).optional(),
+  lift: z.number().min(-0.15).max(0.15).optional(),
+});
+export type TryOnPiece = z.infer<typeof tryOnPieceSchema>;
+
+export const tryOnOptionsSchema = z.object({
+  build: z.enum(FIGURE_BUILDS).optional(),
+  tone: z.enum(FIGURE_TONES).optional(),
+  tuck: z.boolean().optional(),
+});
+export type TryOnOptions = z.infer<typeof tryOnOptionsSchema>;
+
+export const tryOnRequestSchema = tryOnOptionsSchema.extend({
+  pieces: z.array(tryOnPieceSchema).min(MIN_PIECES).max(MAX_PIECES),
+  /** Asks the image model for a photo made from the figure picture. */
+  generate: z.boolean().optional(),
+});
+export type TryOnRequest = z.infer<typeof tryOnRequestSchema>;
+
+export const pictureResponseSchema = z.object({
+  key: mediaKey,
+  source: aiSource,
+});
+export type PictureResponse = z.infer<typeof pictureResponseSchema>;

@@ -1,0 +1,63 @@
+import type {
+  Colour,
+  CutoutOptions,
+  GarmentType,
+  Pattern,
+  Season,
+  StickerStyle,
+  TryOnOptions,
+  TryOnPiece,
+} from '@almirah/core/schemas';
+
+/** An encoded picture. */
+export interface Picture {
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export interface Cutout extends Picture {
+  /** Degrees clockwise that the photo was turned by. */
+  turn: number;
+}
+
+/** What a photo shows of a garment. A field is null when unsure. */
+export interface Recognition {
+  name: string | null;
+  type: GarmentType | null;
+  colour: Colour | null;
+  pattern: Pattern | null;
+  season: Season | null;
+  choices: { types: GarmentType[]; colours: Colour[] };
+}
+
+export interface PieceToDress extends Omit<TryOnPiece, 'key'> {
+  /** A cut-out, a photo to cut out, or null for the drawing of its type. */
+  picture: Uint8Array | null;
+}
+
+/** Image work, run off the request thread behind a bounded queue. */
+export interface Imaging {
+  cutOut(
+    photo: Uint8Array,
+    options: CutoutOptions,
+    signal?: AbortSignal,
+  ): Promise<Cutout>;
+  /** Null when the photo shows no garment. */
+  recognise(
+    photo: Uint8Array,
+    signal?: AbortSignal,
+  ): Promise<Recognition | null>;
+  dress(
+    pieces: PieceToDress[],
+    options: TryOnOptions,
+    signal?: AbortSignal,
+  ): Promise<Picture>;
+  /** A picture with transparency is used as it is; a photo is cut out first. */
+  makeSticker(
+    picture: Uint8Array,
+    options: CutoutOptions & { style: StickerStyle },
+    signal?: AbortSignal,
+  ): Promise<Picture>;
+  close(): Promise<void>;
+}

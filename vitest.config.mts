@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
+      { test: { name: 'phone', include: ['app/src/**/*.test.ts'] } },
+      'server/vitest.config.ts',
+    ],
+  },
+});
