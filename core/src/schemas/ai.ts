@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { aiSource } from './chat';
+import { aiSource, chatMessageSchema } from './chat';
 import { cutoutRequestSchema } from './cutout';
-import { amountMinor, day, id, mediaKey, text } from './fields';
+import { amountMinor, currency, day, id, mediaKey, text } from './fields';
 import {
   clothingSchema,
   colour,
@@ -110,3 +110,70 @@ export const stickerRequestSchema = cutoutRequestSchema.extend({
   generate: z.boolean().optional(),
 });
 export type StickerRequest = z.infer<typeof stickerRequestSchema>;
+
+export const MAX_SUMMARY_ITEMS = 200;
+export const MAX_QUESTION_LENGTH = 1000;
+export const MAX_HISTORY_TURNS = 6;
+
+export const summaryItemSchema = itemSchema
+  .pick({ id: true, name: true, status: true })
+  .extend({
+    category: text(60),
+    valueMinor: amountMinor.nullable(),
+    /** Left out, the value is in the owner's currency. */
+    currency: currency.optional(),
+    /** Days since the last use. Null where use is not tracked. */
+    idleDays: z.int().min(0).nullable(),
+  });
+export type SummaryItem = z.infer<typeof summaryItemSchema>;
+
+const tally = z.object({ count: z.int().min(0), valueMinor: z.int().min(0) });
+
+/** Worked out over every owned item, in the owner's currency. */
+export const summaryTotalsSchema = tally.extend({
+  currency,
+  purchaseMinor: z.int().min(0),
+  unvalued: z.int().min(0),
+  otherCurrencies: z.int().min(0),
+  idle: tally,
+  categories: z.array(tally.extend({ name: text(60) })).max(40),
+});
+export type SummaryTotals = z.infer<typeof summaryTotalsSchema>;
+
+export const summarySchema = z.object({
+  items: z
+    .array(summaryItemSchema)
+    .max(MAX_SUMMARY_ITEMS, `Send at most ${MAX_SUMMARY_ITEMS} items`),
+  totals: summaryTotalsSchema,
+});
+export type Summary = z.infer<typeof summarySchema>;
+
+export const chatTurnSchema = chatMessageSchema.pick({
+  role: true,
+  text: true,
+});
+export type ChatTurn = z.infer<typeof chatTurnSchema>;
+
+/** A BCP 47 tag such as `en-GB`, which decides how amounts are written. */
+const locale = z
+  .string()
+  .regex(
+    /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?$/i,
+    'Use a language tag such as en-GB',
+  );
+
+export const chatRequestSchema = z.object({
+  question: text(MAX_QUESTION_LENGTH).min(1, 'Type a question'),
+  today: day.optional(),
+  locale: locale.optional().catch(undefined),
+  /** What is left out, the server works out from the owner's records. */
+  summary: summarySchema.partial().optional(),
+  /** The turns before this question, oldest first. */
+  history: z.array(chatTurnSchema).max(MAX_HISTORY_TURNS).optional(),
+});
+export type ChatRequest = z.infer<typeof chatRequestSchema>;
+
+export const chatResponseSchema = chatMessageSchema
+  .pick({ text: true, itemRefs: true, itemNotes: true, nextSteps: true })
+  .extend({ source: aiSource });
+export type ChatResponse = z.infer<typeof chatResponseSchema>;
