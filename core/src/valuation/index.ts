@@ -1,0 +1,14 @@
+export { bookValue, type BookWorking, bookWorking } from './bookValue';
+export {
+  currentAmount,
+  type CurrentSource,
+  type CurrentValue,
+  currentValue,
+  isEstimate,
+  type MarksOf,
+  VALUE_LIFE_DAYS,
+  VALUE_SOURCE_LABELS,
+} from './currentValue';
+export * from './idle';
+export * from './ownershipCost';
+export * from './totals';
