@@ -1,0 +1,1 @@
+export { readGarmentName } from './names';

@@ -1,0 +1,83 @@
+import type { Clothing, Colour, GarmentType, Pattern } from '../schemas';
+
+import {
+  COLOUR_TERMS,
+  DETAIL_TERMS,
+  PATTERN_TERMS,
+  TYPE_HINTS,
+  TYPE_TERMS,
+} from './lexicon';
+
+export type Traits = Pick<Clothing, 'type' | 'colour' | 'pattern'>;
+
+/** What is known of a garment: its traits and the words of its name. */
+export interface Description extends Traits {
+  words: string[];
+  /** Every colour mentioned, the main one first. */
+  colours: Colour[];
+}
+
+const TWO_WORD_TERMS = new Set(
+  [TYPE_TERMS, TYPE_HINTS, COLOUR_TERMS, PATTERN_TERMS, DETAIL_TERMS]
+    .flatMap(terms => [...terms.keys()])
+    .filter(term => term.includes(' ')),
+);
+
+function termsOf(words: string[]): string[] {
+  const terms: string[] = [];
+  for (let at = 0; at < words.length; at++) {
+    const pair = `${words[at]} ${words[at + 1]}`;
+    if (TWO_WORD_TERMS.has(pair)) {
+      terms.push(pair);
+      at++;
+    } else {
+      terms.push(words[at]!);
+    }
+  }
+  return terms;
+}
+
+/** English puts the noun last: a "shirt dress" is a dress. */
+function typeAmong(terms: string[]): GarmentType | null {
+  let named: GarmentType | undefined;
+  let hinted: GarmentType | undefined;
+  for (const term of terms) {
+    if (term === 'with' && (named ?? hinted)) break;
+    named = TYPE_TERMS.get(term) ?? named;
+    hinted = TYPE_HINTS.get(term) ?? hinted;
+  }
+  const type = named ?? hinted ?? null;
+  const isLongSleeve =
+    (type === null || type === 't-shirt') &&
+    terms.some(term => term.startsWith('long sleeve'));
+  return isLongSleeve ? 'long-sleeve' : type;
+}
+
+/** Reads an English name. Whatever is `known` wins over the words. */
+export function describe(name: string, known?: Traits): Description {
+  const words = name.toLowerCase().match(/[a-z\u00e0-\u024f]+/g) ?? [];
+  const terms = termsOf(words);
+  const colours = known?.colour ? [known.colour] : [];
+  let pattern: Pattern | null = null;
+  for (const term of terms) {
+    const colour = COLOUR_TERMS.get(term);
+    if (colour && !colours.includes(colour)) colours.push(colour);
+    // "Printed floral" is floral: the vaguest pattern gives way.
+    if (pattern === null || pattern === 'patterned') {
+      pattern = PATTERN_TERMS.get(term) ?? pattern;
+    }
+  }
+  return {
+    words,
+    colours,
+    type: known?.type ?? typeAmong(terms),
+    colour: colours[0] ?? null,
+    pattern: known?.pattern ?? pattern,
+  };
+}
+
+/** The type, colour and pattern in words such as "Navy striped tee". */
+export function readGarmentName(text: string): Traits {
+  const { type, colour, pattern } = describe(text);
+  return { type, colour, pattern };
+}
