@@ -1,0 +1,3 @@
+export { type AdviceFacts, adviceFacts } from './facts';
+export * from './tips';
+export * from './verdict';

@@ -1,0 +1,80 @@
+import { formatDay, spanText } from '../dates';
+import { listWords } from '../text';
+
+import { careOf } from './care';
+import { type AdviceFacts, newPriceOf, warrantyUntil } from './facts';
+
+export const TOPIC_LABELS = {
+  maintenance: 'Maintenance',
+  storage: 'Storage',
+  resale: 'Resale',
+  insurance: 'Insurance',
+  planning: 'Planning',
+};
+export type Topic = keyof typeof TOPIC_LABELS;
+
+export interface Tip {
+  topic: Topic;
+  text: string;
+}
+
+/** Worth this many average items, it may pass a policy's single-item limit. */
+const HIGH_VALUE_MULTIPLE = 3;
+
+function insuranceTip(facts: AdviceFacts): string | null {
+  const { item, kind, home, valueMinor, money } = facts;
+  if (!valueMinor || (home && valueMinor < home.averageMinor)) return null;
+
+  const hasSerial = ['electronics', 'appliances', 'tools'].includes(kind);
+  const missing = [
+    item.photoKeys.length === 0 && 'a photo',
+    hasSerial && !item.serial && 'the serial number',
+    item.purchaseDate === null && 'the purchase date',
+  ].filter(proof => proof !== false);
+  const proof =
+    missing.length > 0
+      ? `Add ${listWords(missing)} to help prove a claim.`
+      : 'Keep a photo of the receipt with it to help prove a claim.';
+
+  if (!home || valueMinor < home.averageMinor * HIGH_VALUE_MULTIPLE) {
+    return proof;
+  }
+  const share = Math.round((valueMinor / home.totalMinor) * 100);
+  return `At ${money(valueMinor)} it is ${share}% of all you own, so check your policy’s limit for a single item. ${proof}`;
+}
+
+function planningTip(facts: AdviceFacts): string | null {
+  const { item, yearsLeft, money } = facts;
+  const newPrice = newPriceOf(facts);
+  const willBeReplaced =
+    !facts.idle && !item.sentimental && item.status !== 'for_sale';
+  if (!newPrice || yearsLeft === null || !willBeReplaced) return null;
+
+  const months = Math.round(yearsLeft * 12);
+  if (months < 2) {
+    return `It has reached its expected life. Have about ${money(newPrice)} ready for the next one.`;
+  }
+  const monthly = money(Math.ceil(newPrice / months));
+  const span = spanText(Math.round(yearsLeft * 365));
+  return `Set aside ${monthly} a month to have ${money(newPrice)} for the next one in about ${span}.`;
+}
+
+/** Practical suggestions, leaving out the topics that do not apply. */
+export function tipsFor(facts: AdviceFacts): Tip[] {
+  const { item } = facts;
+  const care = careOf(facts.kind, item.clothing?.type);
+  const warranty = warrantyUntil(facts);
+  const texts: Record<Topic, string | null> = {
+    maintenance: warranty
+      ? `${care.maintenance} Report faults before the warranty ends on ${formatDay(warranty)}.`
+      : care.maintenance,
+    storage: care.storage,
+    resale: item.sentimental ? null : care.resale,
+    insurance: insuranceTip(facts),
+    planning: planningTip(facts),
+  };
+  return (Object.keys(texts) as Topic[]).flatMap(topic => {
+    const text = texts[topic];
+    return text ? [{ topic, text }] : [];
+  });
+}

@@ -1,0 +1,45 @@
+import { codeKey, withoutSeparators } from '../barcodes';
+import type { Item } from '../schemas';
+import { fold } from '../text';
+
+/** An item's folded text. Each part starts with a space, as every word does. */
+export interface Entry {
+  item: Item;
+  name: string;
+  text: string;
+  /** Kept apart from the text, so that they are never corrected. */
+  codes: string;
+}
+
+// An edit replaces one row, so the other rows' entries outlive it.
+const entries = new WeakMap<Item, Entry>();
+
+function joined(parts: (string | null | undefined)[]): string {
+  return fold(parts.filter(Boolean).join(' \n '));
+}
+
+export function entryOf(item: Item): Entry {
+  let entry = entries.get(item);
+  if (!entry) {
+    const { barcode, serial, clothing } = item;
+    const name = ` ${fold(item.name)}`;
+    const details = joined([
+      item.brand,
+      item.model,
+      clothing?.colour,
+      clothing?.type,
+      item.insuranceNote,
+      item.maintenanceNote,
+      item.resaleNote,
+      item.story,
+    ]);
+    const codes = joined([
+      serial && withoutSeparators(serial),
+      barcode && withoutSeparators(barcode),
+      barcode && codeKey(barcode),
+    ]);
+    entry = { item, name, text: `${name} \n ${details}`, codes };
+    entries.set(item, entry);
+  }
+  return entry;
+}
