@@ -1,2 +1,3 @@
+export * from './drawing/drawGarment';
 export * from './labels';
 export * from './swatches';

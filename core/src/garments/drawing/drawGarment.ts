@@ -1,0 +1,107 @@
+import type { Clothing, GarmentType } from '../../schemas';
+
+import { ACCESSORIES } from './designs/accessories';
+import { BOTTOMS } from './designs/bottoms';
+import { KNITS } from './designs/knits';
+import { LAYERS } from './designs/layers';
+import { ONE_PIECES } from './designs/onePieces';
+import { SHOES } from './designs/shoes';
+import { TOPS } from './designs/tops';
+import { type Ink, type Inks, inksFor } from './inks';
+import { group, type Paints } from './marks';
+import { graphic, surfaceOf } from './surfaces';
+import type { Design } from './types';
+
+const DESIGNS: Record<GarmentType, Design> = {
+  ...TOPS,
+  ...KNITS,
+  ...LAYERS,
+  ...BOTTOMS,
+  ...ONE_PIECES,
+  ...SHOES,
+  ...ACCESSORIES,
+};
+
+const UNKNOWN_TYPE: GarmentType = 't-shirt';
+
+type Stop = [offset: number, ink: Ink, opacity: number];
+
+const ACROSS: Stop[] = [
+  [0, 'deep', 0.24],
+  [0.16, 'deep', 0],
+  [0.17, 'light', 0],
+  [0.42, 'light', 0.16],
+  [0.7, 'light', 0],
+  [0.71, 'deep', 0],
+  [1, 'deep', 0.28],
+];
+const DOWN: Stop[] = [
+  [0, 'light', 0.24],
+  [0.5, 'light', 0],
+  [0.51, 'deep', 0],
+  [1, 'deep', 0.18],
+];
+const SHADE: Stop[] = [
+  [0, 'deep', 0.24],
+  [0.5, 'deep', 0.11],
+  [1, 'deep', 0],
+];
+const GLEAM: Stop[] = [
+  [0, 'light', 0.28],
+  [0.5, 'light', 0.13],
+  [1, 'light', 0],
+];
+
+function stops(list: Stop[], inks: Inks): string {
+  return list
+    .map(
+      ([offset, ink, opacity]) =>
+        `<stop offset="${offset}" stop-color="${inks[ink]}" stop-opacity="${opacity}"/>`,
+    )
+    .join('');
+}
+
+/**
+ * A garment laid flat, as SVG that phones and sharp both draw. Drawings that
+ * share a page also share its ids, so each of those needs its own `scope`.
+ */
+export function drawGarment(
+  garment: Partial<Pick<Clothing, 'type' | 'colour' | 'pattern'>>,
+  scope = '',
+): string {
+  const type = garment.type ?? UNKNOWN_TYPE;
+  const design = DESIGNS[type];
+  const colour = garment.colour ?? design.usual;
+  const pattern = garment.pattern ?? 'solid';
+  const inks = inksFor(colour);
+  const tile = surfaceOf(design, colour, pattern);
+  const id = `${type}-${colour}-${pattern}${scope.replace(/\W/g, '')}`;
+  const paints: Paints = {
+    inks,
+    surface: tile && `url(#${id}-p)`,
+    across: `url(#${id}-a)`,
+    down: `url(#${id}-d)`,
+    shade: `url(#${id}-s)`,
+    gleam: `url(#${id}-g)`,
+  };
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${design.frame.join(' ')}"><defs>`,
+    `<linearGradient id="${id}-a" x1="0" y1="0" x2="1" y2="0">${stops(ACROSS, inks)}</linearGradient>`,
+    `<linearGradient id="${id}-d" x1="0" y1="0" x2="0" y2="1">${stops(DOWN, inks)}</linearGradient>`,
+    `<radialGradient id="${id}-s">${stops(SHADE, inks)}</radialGradient>`,
+    `<radialGradient id="${id}-g">${stops(GLEAM, inks)}</radialGradient>`,
+    tile
+      ? `<pattern id="${id}-p" patternUnits="userSpaceOnUse" width="${tile.size[0]}" height="${tile.size[1]}">${tile.mark(paints)}</pattern>`
+      : '',
+    '</defs>',
+    group(...design.marks)(paints),
+    pattern === 'graphic' && design.chest ? graphic(design.chest)(paints) : '',
+    '</svg>',
+  ].join('');
+}
+
+/** The drawing's width over its height. */
+export function drawingAspect(type: GarmentType | null): number {
+  const [, , width, height] = DESIGNS[type ?? UNKNOWN_TYPE].frame;
+  return width / height;
+}
