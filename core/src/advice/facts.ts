@@ -19,8 +19,8 @@ export interface AdviceFacts {
   yearlyLossMinor: number;
   /** Negative once its expected life is over; null when it has none. */
   yearsLeft: number | null;
-  /** The home's total and average value; null in another currency. */
-  home: { totalMinor: number; averageMinor: number } | null;
+  /** The value of the home's average item; null in another currency. */
+  averageMinor: number | null;
   money(amountMinor: number): string;
 }
 
@@ -61,10 +61,7 @@ export function adviceFacts(
       ? Math.min(book.yearlyLossMinor, book.amountMinor - book.floorMinor)
       : 0,
     yearsLeft: book && item.lifeYears > 0 ? item.lifeYears - book.years : null,
-    home:
-      item.currency === home.currency
-        ? { totalMinor, averageMinor: totalMinor / counted }
-        : null,
+    averageMinor: item.currency === home.currency ? totalMinor / counted : null,
     money(amountMinor) {
       const small = toMajor(amountMinor, item.currency) < CENTS_MATTER_BELOW;
       const style = small ? 'trim' : 'whole';

@@ -22,8 +22,8 @@ export interface Tip {
 const HIGH_VALUE_MULTIPLE = 3;
 
 function insuranceTip(facts: AdviceFacts): string | null {
-  const { item, kind, home, valueMinor, money } = facts;
-  if (!valueMinor || (home && valueMinor < home.averageMinor)) return null;
+  const { item, kind, averageMinor, valueMinor, money } = facts;
+  if (!valueMinor || valueMinor < (averageMinor ?? 0)) return null;
 
   const hasSerial = ['electronics', 'appliances', 'tools'].includes(kind);
   const missing = [
@@ -36,11 +36,10 @@ function insuranceTip(facts: AdviceFacts): string | null {
       ? `Add ${listWords(missing)} to help prove a claim.`
       : 'Keep a photo of the receipt with it to help prove a claim.';
 
-  if (!home || valueMinor < home.averageMinor * HIGH_VALUE_MULTIPLE) {
+  if (!averageMinor || valueMinor < averageMinor * HIGH_VALUE_MULTIPLE) {
     return proof;
   }
-  const share = Math.round((valueMinor / home.totalMinor) * 100);
-  return `At ${money(valueMinor)} it is ${share}% of all you own, so check your policy’s limit for a single item. ${proof}`;
+  return `At ${money(valueMinor)} it is one of your more valuable things, so check your policy’s limit for a single item. ${proof}`;
 }
 
 function planningTip(facts: AdviceFacts): string | null {

@@ -57,7 +57,7 @@ function whenSentimental({ item }: AdviceFacts): Advice {
 }
 
 function whenIdle(facts: AdviceFacts): Advice {
-  const { item, home, valueMinor, money } = facts;
+  const { item, averageMinor, valueMinor, money } = facts;
   const idle = `Idle ${plural(facts.daysUnused, 'day')}`;
   const season = item.clothing?.season;
   if (season && season !== 'all' && facts.daysUnused < 365) {
@@ -68,7 +68,7 @@ function whenIdle(facts: AdviceFacts): Advice {
   if (fetches === null) {
     return keep(`${idle}. Add a price to see whether it is worth selling`);
   }
-  if (facts.lowValue && home && fetches < home.averageMinor * WORTH_LISTING) {
+  if (facts.lowValue && fetches < (averageMinor ?? 0) * WORTH_LISTING) {
     const reason =
       fetches > 0
         ? `${idle} and would fetch only about ${money(fetches)}`
