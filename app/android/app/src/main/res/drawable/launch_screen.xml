@@ -1,0 +1,10 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/page" />
+    <item android:width="112dp" android:height="112dp" android:gravity="center">
+        <shape>
+            <solid android:color="@color/brand" />
+            <corners android:radius="26dp" />
+        </shape>
+    </item>
+    <item android:width="168dp" android:height="168dp" android:gravity="center" android:drawable="@drawable/ic_launcher_foreground" />
+</layer-list>
