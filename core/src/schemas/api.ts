@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
+import { currency, mediaKey } from './fields';
 import { email, userSchema } from './home';
 
-export const errorResponseSchema = z.object({
-  error: z.object({
-    code: z.string(),
-    /** A sentence fit to show to the owner. */
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
+export const refusalSchema = z.object({
+  code: z.string(),
+  /** A sentence fit to show to the owner. */
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
 });
+export type Refusal = z.infer<typeof refusalSchema>;
+
+export const errorResponseSchema = z.object({ error: refusalSchema });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 export const codeRequestSchema = z.object({ email });
@@ -20,6 +22,8 @@ export const verifyRequestSchema = z.object({
     .string()
     .trim()
     .regex(/^\d{6}$/, 'Enter the six-digit code'),
+  /** The currency that a new account starts with. */
+  currency: currency.optional(),
 });
 
 export const verifyResponseSchema = z.object({
@@ -27,6 +31,13 @@ export const verifyResponseSchema = z.object({
   user: userSchema,
 });
 export type VerifyResponse = z.infer<typeof verifyResponseSchema>;
+
+export const uploadResponseSchema = z.object({
+  key: mediaKey,
+  width: z.int(),
+  height: z.int(),
+});
+export type UploadResponse = z.infer<typeof uploadResponseSchema>;
 
 /** The longer side of each size that `GET /media/:key?size=` serves. */
 export const PICTURE_SIDES = { thumb: 128, tile: 512, full: 1440 } as const;

@@ -49,6 +49,8 @@ export interface Delete {
   id: string;
   /** Where a deleted category's items go. The default is "Other". */
   moveTo?: string;
+  /** The item of a use or value point, since phones keep those by item. */
+  itemId?: string;
 }
 
 export type Change =
@@ -65,4 +67,8 @@ export interface Edit {
   /** The owner's local day when the edit was made. */
   today: Day;
   changes: Change[];
+  /** The server's time at the last pull: the edit was made after it. */
+  notBefore?: string;
+  /** Resent after a backup was restored. `updatedAt` is the server's own. */
+  recovered?: boolean;
 }

@@ -39,3 +39,13 @@ export type Rows = { [E in Entity]: z.infer<(typeof ROW_SCHEMAS)[E]> };
 export type Row<E extends Entity = Entity> = Rows[E];
 
 export const ENTITIES = Object.keys(ROW_SCHEMAS) as Entity[];
+
+/** The kinds that are too many to sync as rows. They travel by item. */
+export type HistoryEntity = 'usageEvents' | 'valuePoints';
+export type TableEntity = Exclude<Entity, HistoryEntity>;
+
+export function isTableEntity(entity: Entity): entity is TableEntity {
+  return entity !== 'usageEvents' && entity !== 'valuePoints';
+}
+
+export const TABLE_ENTITIES = ENTITIES.filter(isTableEntity);

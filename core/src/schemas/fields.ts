@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
+import { isCurrency } from '../money/currencies';
+
 /** The largest amount accepted: 20,000 of them still sum to a safe integer. */
 export const MAX_AMOUNT_MINOR = 400_000_000_000;
 
-export const id = z.uuid();
-export const mediaKey = z.uuid();
+/** Lower case, as PostgreSQL gives it back, so that ids compare as text. */
+export const id = z.uuid().toLowerCase();
+export const mediaKey = z.uuid().toLowerCase();
 
 /** A calendar day, `YYYY-MM-DD`, with no time zone. */
 export const day = z.iso
@@ -14,7 +17,7 @@ export type Day = string;
 
 export const instant = z.iso
   .datetime({ offset: true })
-  .refine(value => value >= '1000', 'Enter a real time');
+  .refine(value => value >= '1001' && value < '9000', 'Enter a real time');
 
 export const amountMinor = z
   .int()
@@ -23,15 +26,17 @@ export const amountMinor = z
 
 export const currency = z
   .string()
-  .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code');
+  .refine(isCurrency, 'Use a three-letter currency code, such as USD');
 
-/** PostgreSQL cannot store NUL, so it is refused here with a clear reason. */
+/** NUL and half of a surrogate pair, which PostgreSQL cannot store. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters`)
-    .refine(value => !value.includes('\0'), 'Remove the invisible character');
+    .refine(value => !UNSTORABLE.test(value), 'Remove the invisible character');
 }
 
 export function name(maxLength: number): z.ZodString {

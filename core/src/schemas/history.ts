@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { amountMinor, day, id, instant, recordFields, text } from './fields';
+import {
+  amountMinor,
+  type Day,
+  day,
+  id,
+  instant,
+  recordFields,
+  text,
+} from './fields';
 
 export const usageEventSchema = z.object({
   ...recordFields,
@@ -39,3 +47,18 @@ export const maintenanceEntrySchema = z.object({
   amountMinor: amountMinor.nullable(),
 });
 export type MaintenanceEntry = z.infer<typeof maintenanceEntrySchema>;
+
+/** An item's uses and value points, in the compact form that phones keep. */
+export interface ItemHistory {
+  /** Ascending. */
+  uses: Day[];
+  /** The time of each use, in milliseconds since 1970. */
+  usedAt: number[];
+  /** The AI and manual points: all that the value rules need. */
+  estimates: (ValueMark & Pick<ValuePoint, 'id' | 'updatedAt'>)[];
+  /**
+   * The depreciation points as `day=amount`, ascending and joined by commas.
+   * They are most of a home's history and seldom read, so they stay packed.
+   */
+  monthly: string;
+}

@@ -14,4 +14,5 @@ export * from './list';
 export * from './outfit';
 export * from './reminder';
 export * from './sticker';
+export * from './sync';
 export * from './tryOn';

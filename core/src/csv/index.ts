@@ -1,0 +1,1 @@
+export { type Cell, unguard, writeCsv } from './write';

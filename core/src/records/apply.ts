@@ -1,0 +1,61 @@
+import type { Change, Create, Edit, Entity, Update } from '../schemas';
+
+import { Draft } from './draft';
+import { changeSettings, createRow, deleteRow, updateRow } from './operations';
+import { recordMonth } from './rules/valuePoints';
+import type { RecordSource } from './source';
+import type { EditMode, Step } from './step';
+
+export interface Outcome {
+  draft: Draft;
+  /** The id of the row that each create or update ended in. */
+  ids: (string | void)[];
+}
+
+function applyChange(step: Step, change: Change): string | void {
+  switch (change.op) {
+    case 'create':
+      return createRow(step, change as Create<Entity>);
+    case 'update':
+      return updateRow(step, change as Update<Entity>);
+    case 'delete':
+      return deleteRow(step, change);
+    case 'settings':
+      return changeSettings(step, change.fields);
+    case 'recordMonth':
+      return recordMonth(step);
+  }
+}
+
+function appraisedItems(changes: Change[]): Set<string> {
+  const itemIds = new Set<string>();
+  for (const change of changes) {
+    if (change.op !== 'create' || change.entity !== 'valuePoints') continue;
+    const { itemId, source } = change.fields;
+    if (itemId && source !== 'depreciation') itemIds.add(itemId);
+  }
+  return itemIds;
+}
+
+/**
+ * Works out everything that a valid edit made at `at` writes, or throws an
+ * `EditError`. The phone and the server both store what this gives them.
+ */
+export function draftEdit(
+  source: RecordSource,
+  edit: Edit,
+  at: number,
+  mode: EditMode = edit.recovered ? 'recovered' : 'queued',
+): Outcome {
+  const step: Step = {
+    draft: new Draft(source),
+    mode,
+    editId: edit.id,
+    at,
+    instant: new Date(at).toISOString(),
+    today: edit.today,
+    appraised: appraisedItems(edit.changes),
+  };
+  const ids = edit.changes.map(change => applyChange(step, change));
+  return { draft: step.draft, ids };
+}

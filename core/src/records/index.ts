@@ -1,0 +1,28 @@
+export { type ItemHistory, TABLE_ENTITIES, type TableEntity } from '../schemas';
+export { draftEdit } from './apply';
+export { notFound } from './cascade';
+export { create, forgetUse, recordUse, remove, update } from './changes';
+export type { Clocks } from './clocks';
+export { DEFAULT_RESIDUAL_PCT, DEFINITIONS } from './definitions';
+export { dependsOn, mediaKeysOf, mediaKeysOfRow } from './dependencies';
+export { diff } from './diff';
+export { Draft, type Write } from './draft';
+export { EditError } from './editError';
+export { fieldsSchema } from './editSchemas';
+export { EMPTY_HISTORY, marksOf } from './history';
+export { newId, warrantyReminderId } from './ids';
+export { ReferenceIndex } from './referenceIndex';
+export { applyEdit, makeEdit, replayEdits } from './replica/edits';
+export { recoveryEdits } from './replica/recovery';
+export {
+  applyPages,
+  emptyReplica,
+  needsMonthlyPoints,
+  type Replica,
+  type Tables,
+} from './replica/replica';
+export { freezeItem } from './rules/lists';
+export { outfitsLostWith } from './rules/outfits';
+export type { Presence, RecordSource } from './source';
+export { STARTER_CATEGORIES, STARTER_ROOMS } from './starters';
+export { checked, parseEdit } from './validate';

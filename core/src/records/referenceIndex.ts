@@ -1,0 +1,34 @@
+import type { Entity, Row } from '../schemas';
+
+import { DEFINITIONS } from './definitions';
+
+/** The records of `target`, or the pictures, that a row refers to. */
+export function referredIds<E extends Entity>(
+  entity: E,
+  row: Partial<Row<E>>,
+  target: Entity | 'media',
+): string[] {
+  return DEFINITIONS[entity].references.flatMap(reference =>
+    reference.to === target ? reference.idsOf(row) : [],
+  );
+}
+
+/** Finds the rows that referred to a record when they were added. */
+export class ReferenceIndex {
+  private readonly ids = new Map<string, Set<string>>();
+
+  add<E extends Entity>(entity: E, row: Row<E>): void {
+    for (const reference of DEFINITIONS[entity].references) {
+      if (reference.to === 'media') continue;
+      for (const id of reference.idsOf(row)) {
+        const key = entity + reference.to + id;
+        this.ids.set(key, (this.ids.get(key) ?? new Set<string>()).add(row.id));
+      }
+    }
+  }
+
+  find(entity: Entity, target: Entity, id: string): string[] {
+    const found = this.ids.get(entity + target + id);
+    return found ? Array.from(found) : [];
+  }
+}

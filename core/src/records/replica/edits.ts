@@ -1,0 +1,102 @@
+import type { Change, Day, Edit, ItemHistory } from '../../schemas';
+import { amountsOf } from '../amounts';
+import { draftEdit } from '../apply';
+import { Draft } from '../draft';
+import { EditError } from '../editError';
+import { EMPTY_HISTORY } from '../history';
+import { newId } from '../ids';
+import { parseEdit } from '../validate';
+
+import { packPoint, packUse } from './historyRows';
+import { historyPatch, patched, patchTables, type Replica } from './replica';
+import { replicaSource } from './replicaSource';
+
+/** Notes on each change the currency that the owner saw beside its amounts. */
+function withCurrencies(replica: Replica, changes: Change[]): Change[] {
+  const chosen = new Map<string, string>();
+  return changes.map(change => {
+    if (change.op !== 'create' && change.op !== 'update') return change;
+    const { currency, itemId = change.id } = change.fields as {
+      currency?: string;
+      itemId?: string;
+    };
+    if (currency) chosen.set(itemId, currency);
+
+    if (change.op === 'create' && change.entity === 'items') {
+      const fields = { currency: replica.user.currency, ...change.fields };
+      return { ...change, fields };
+    }
+    if (change.amountsIn || amountsOf(change.fields).length === 0)
+      return change;
+
+    const { items, maintenanceEntries } = replica.tables;
+    const id = maintenanceEntries[change.id]?.itemId ?? itemId;
+    const amountsIn = chosen.get(id) ?? items[id]?.currency;
+    return amountsIn ? { ...change, amountsIn } : change;
+  });
+}
+
+/** A valid edit, ready to queue, or an `EditError`. */
+export function makeEdit(
+  replica: Replica,
+  changes: readonly Change[],
+  { now, today, notBefore }: { now: string; today: Day; notBefore?: string },
+): Edit {
+  const edit = parseEdit({
+    id: newId(),
+    updatedAt: now,
+    today,
+    changes,
+    ...(notBefore && { notBefore }),
+  });
+  return { ...edit, changes: withCurrencies(replica, edit.changes) };
+}
+
+function withDraft(replica: Replica, draft: Draft): Replica {
+  const histories = new Map<string, ItemHistory>();
+  const historyOf = (itemId: string): ItemHistory =>
+    histories.get(itemId) ?? replica.history[itemId] ?? EMPTY_HISTORY;
+
+  for (const write of draft.writesTo('usageEvents')) {
+    const { itemId } = write.row;
+    histories.set(itemId, packUse(historyOf(itemId), write));
+  }
+  for (const write of draft.writesTo('valuePoints')) {
+    const { itemId } = write.row;
+    histories.set(itemId, packPoint(historyOf(itemId), write));
+  }
+  return {
+    user: draft.user,
+    tables: patchTables(replica.tables, entity =>
+      draft
+        .writesTo(entity)
+        .map(({ row, removed }) => [row.id, removed ? null : row]),
+    ),
+    history: patched(
+      replica.history,
+      Array.from(histories, entry => historyPatch(...entry)),
+    ),
+  };
+}
+
+/** What did not change keeps its identity. Throws an `EditError`. */
+export function applyEdit(replica: Replica, edit: Edit): Replica {
+  const source = replicaSource(replica);
+  const { draft } = draftEdit(source, edit, Date.parse(edit.updatedAt));
+  return withDraft(replica, draft);
+}
+
+/** Lays a queue over the server's rows, less the edits that no longer apply. */
+export function replayEdits(replica: Replica, edits: readonly Edit[]): Replica {
+  if (edits.length === 0) return replica;
+  const all = new Draft(replicaSource(replica));
+  for (const edit of edits) {
+    try {
+      all.absorb(draftEdit(all, edit, Date.parse(edit.updatedAt)).draft);
+    } catch (error) {
+      // The server will refuse it too, and the owner then sees the reason.
+      if (!(error instanceof EditError)) throw error;
+    }
+  }
+  return withDraft(replica, all);
+}

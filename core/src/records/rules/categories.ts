@@ -1,0 +1,13 @@
+import type { Category, CategoryKind } from '../../schemas';
+import { fieldError } from '../editError';
+import type { Step } from '../step';
+
+/** The starter category of a kind, or else "Other", which always exists. */
+export function starterCategory(step: Step, kind: CategoryKind): Category {
+  const categories = step.draft.all('categories');
+  const found =
+    categories.find(category => category.kind === kind) ??
+    categories.find(category => category.kind === 'other');
+  if (!found) throw fieldError('categoryId', 'Choose a category');
+  return found;
+}

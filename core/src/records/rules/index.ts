@@ -1,0 +1,25 @@
+import type { Entity } from '../../schemas';
+
+import { itemRules } from './items';
+import { listRules } from './lists';
+import { outfitRules } from './outfits';
+import type { Rules } from './types';
+import { usageRules } from './uses';
+
+export const RULES: { [E in Entity]?: Rules<E> } = {
+  items: itemRules,
+  usageEvents: usageRules,
+  valuePoints: { defaults: ({ today }) => ({ at: today }) },
+  maintenanceEntries: { defaults: ({ today }) => ({ date: today }) },
+  outfits: outfitRules,
+  lists: listRules,
+  chatMessages: {
+    defaults: ({ instant }) => ({ at: instant }),
+    settle: (_step, message) => ({
+      ...message,
+      itemNotes: message.itemNotes.filter(({ itemId }) =>
+        message.itemRefs.includes(itemId),
+      ),
+    }),
+  },
+};

@@ -1,0 +1,101 @@
+import {
+  BLANK_CLOTHING,
+  type Day,
+  isOwned,
+  type Item,
+  MAX_ITEMS,
+  MAX_PHOTOS,
+} from '../../schemas';
+import { formatCount } from '../../text';
+import { shownIn } from '../amounts';
+import { EditError, fieldError } from '../editError';
+import type { Step } from '../step';
+
+import { starterCategory } from './categories';
+import type { Rules } from './types';
+import { recordValueEdit, rescaleHistory } from './valuePoints';
+import { replaceWarrantyReminder } from './warranty';
+
+function checkLimits(step: Step, item: Item, isNew: boolean): void {
+  if (isNew && step.draft.itemCount >= MAX_ITEMS) {
+    const message = `An account holds up to ${formatCount(MAX_ITEMS)} items`;
+    throw new EditError('limit', message);
+  }
+  if (item.photoKeys.length > MAX_PHOTOS) {
+    throw fieldError('photoKeys', `An item holds up to ${MAX_PHOTOS} photos`);
+  }
+}
+
+function statusFields(
+  item: Item,
+  before: Item | undefined,
+  today: Day,
+): Partial<Item> {
+  if (isOwned(item)) {
+    return {
+      statusBeforeArchive: null,
+      disposedOn: null,
+      soldPriceMinor: before && !isOwned(before) ? null : item.soldPriceMinor,
+    };
+  }
+  const earlier =
+    before && before.status !== 'archived'
+      ? before.status
+      : item.statusBeforeArchive;
+  return {
+    statusBeforeArchive: item.status === 'archived' ? earlier : null,
+    disposedOn: item.disposedOn ?? today,
+  };
+}
+
+/** Whatever is put in a clothing category shows in the wardrobe. */
+function clothingOf(
+  step: Step,
+  item: Item,
+  before: Item | undefined,
+): Item['clothing'] {
+  if (item.clothing) {
+    return before ? item.clothing : { ...BLANK_CLOTHING, ...item.clothing };
+  }
+  const joinsWardrobe =
+    item.categoryId !== before?.categoryId &&
+    step.draft.get('categories', item.categoryId)?.isClothing;
+  return joinsWardrobe ? BLANK_CLOTHING : null;
+}
+
+export const itemRules: Rules<'items'> = {
+  defaults(step, { categoryId, clothing }) {
+    const category =
+      (categoryId && step.draft.get('categories', categoryId)) ||
+      starterCategory(step, clothing ? 'clothing' : 'other');
+    return {
+      categoryId: category.id,
+      lifeYears: category.defaultLifeYears,
+      currency: step.draft.user.currency,
+    };
+  },
+
+  settle(step, merged, before, given) {
+    const item: Item = {
+      ...merged,
+      ...statusFields(merged, before, step.today),
+      clothing: clothingOf(step, merged, before),
+      photoKeys: before ? merged.photoKeys : [...new Set(merged.photoKeys)],
+    };
+    checkLimits(step, item, !before);
+    if (before) rescaleHistory(step, item, before.currency);
+
+    // A recovered edit brings the points and reminder that followed from it.
+    if (step.mode === 'recovered') return item;
+
+    const shown = before && shownIn(before, before.currency, item.currency);
+    if (item.estValueMinor !== (shown?.estValueMinor ?? null)) {
+      item.estConfidence = given.estConfidence ?? null;
+      recordValueEdit(step, item);
+    }
+    if (item.warrantyEnd !== (before?.warrantyEnd ?? null)) {
+      replaceWarrantyReminder(step, item);
+    }
+    return item;
+  },
+};

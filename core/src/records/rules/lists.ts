@@ -1,0 +1,87 @@
+import {
+  type Day,
+  type FrozenItem,
+  type Item,
+  type ItemList,
+  type ListEntry,
+  type ValueMark,
+} from '../../schemas';
+import { currentValue, isEstimate } from '../../valuation';
+import { Contest } from '../clocks';
+import { BLANK_ENTRY } from '../merge';
+import { clocksOf, saveRow, type Step } from '../step';
+
+import type { Rules } from './types';
+
+/** An item as a list shows it on a day, and keeps it once completed. */
+export function freezeItem(
+  item: Item,
+  place: Pick<FrozenItem, 'category' | 'room'>,
+  marks: readonly ValueMark[],
+  on: Day,
+): FrozenItem {
+  const value = currentValue(item, marks, on);
+  return {
+    ...place,
+    name: item.name,
+    brand: item.brand,
+    model: item.model,
+    serial: item.serial,
+    condition: item.condition,
+    purchaseDate: item.purchaseDate,
+    purchasePriceMinor: item.purchasePriceMinor,
+    replacementCostMinor: item.replacementCostMinor,
+    currency: item.currency,
+    valueMinor: value.amountMinor,
+    valueIsEstimate: isEstimate(value.source),
+  };
+}
+
+function donate(step: Step, item: Item, on: Day): void {
+  const contest = new Contest(clocksOf(step, 'items', item), step.at);
+  if (!contest.wins('status')) return;
+  const donated: Item = {
+    ...item,
+    status: 'donated',
+    statusBeforeArchive: null,
+    disposedOn: on,
+  };
+  saveRow(step, 'items', donated, contest.clocks);
+}
+
+function completeEntry(
+  step: Step,
+  list: ItemList,
+  entry: ListEntry,
+): ListEntry {
+  const { draft, today } = step;
+  const item = entry.frozen ? undefined : draft.get('items', entry.itemId);
+  if (!item) return entry;
+
+  const place = {
+    category: draft.get('categories', item.categoryId)?.name ?? '',
+    room: (item.roomId && draft.get('rooms', item.roomId)?.name) ?? null,
+  };
+  if (list.type === 'donation') donate(step, item, list.date ?? today);
+  const frozen = freezeItem(item, place, draft.estimates(item.id), today);
+  return { ...entry, frozen };
+}
+
+function newEntries(given: ListEntry[]): ListEntry[] {
+  const byItem = new Map(given.map(entry => [entry.itemId, entry]));
+  return Array.from(byItem.values(), entry => ({ ...BLANK_ENTRY, ...entry }));
+}
+
+export const listRules: Rules<'lists'> = {
+  // Every entry of a completed list is frozen, even one that arrives late.
+  settle(step, list, before) {
+    const entries = before ? list.entries : newEntries(list.entries);
+    return {
+      ...list,
+      entries: entries.map(entry => {
+        if (list.completedAt) return completeEntry(step, list, entry);
+        return entry.frozen ? { ...entry, frozen: null } : entry;
+      }),
+    };
+  },
+};

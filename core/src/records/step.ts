@@ -1,0 +1,68 @@
+import type { Day, Entity, Row } from '../schemas';
+
+import type { Clocks } from './clocks';
+import type { Draft } from './draft';
+
+/**
+ * How an edit treats a record that is gone. A `direct` one is refused. A
+ * `queued` one was made before the phone knew, so it ends as if it had come
+ * before the deletion. A `recovered` one also lets go of what a backup lacks.
+ */
+export type EditMode = 'direct' | 'queued' | 'recovered';
+
+/** An edit being applied. */
+export interface Step {
+  draft: Draft;
+  mode: EditMode;
+  editId: string;
+  /** When the edit was made, in milliseconds and as text. */
+  at: number;
+  instant: string;
+  today: Day;
+  /** The items for which the edit brings a value point of its own. */
+  appraised: ReadonlySet<string>;
+}
+
+type RecordFields = Pick<Row, 'id' | 'ownerId' | 'createdAt' | 'updatedAt'>;
+
+export function recordFields(step: Step, id: string): RecordFields {
+  const { draft, instant } = step;
+  return { id, ownerId: draft.user.id, createdAt: instant, updatedAt: instant };
+}
+
+/** Uses and value points keep no clocks but their `updatedAt`. */
+export function clocksOf(step: Step, entity: Entity, row: Row): Clocks {
+  return (
+    step.draft.clocks(entity, row.id) ?? { created: Date.parse(row.updatedAt) }
+  );
+}
+
+export function addRow<E extends Entity>(
+  step: Step,
+  entity: E,
+  row: Row<E>,
+): void {
+  saveRow(step, entity, row, { created: step.at });
+}
+
+/** Without `clocks` it is a consequence, which never outranks an edit. */
+export function saveRow<E extends Entity>(
+  step: Step,
+  entity: E,
+  row: Row<E>,
+  clocks = clocksOf(step, entity, row),
+): void {
+  const { at, instant } = step;
+  const stamped =
+    row.updatedAt < instant ? { ...row, updatedAt: instant } : row;
+  step.draft.write({ entity, row: stamped, removed: false, clocks, at });
+}
+
+/** Removes one row, and nothing that refers to it. */
+export function dropRow<E extends Entity>(
+  { draft, at }: Step,
+  entity: E,
+  row: Row<E>,
+): void {
+  draft.write({ entity, row, removed: true, clocks: { created: at }, at });
+}

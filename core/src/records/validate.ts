@@ -1,0 +1,94 @@
+import type { z } from 'zod';
+
+import type { Change, Edit, Entity, EntryFields, Update } from '../schemas';
+import { capitalise } from '../text';
+
+import { EditError } from './editError';
+import { editSchema, isManaged, writeSchema } from './editSchemas';
+
+type LooseFields = Record<string, unknown>;
+
+/** `purchasePriceMinor` as the owner knows it: "Purchase price". */
+function labelOf(key: string): string {
+  const words = key.replace(/(Minor|Id|Key)(?=s?$)/, '');
+  return capitalise(words.replace(/[A-Z]/g, ' $&').toLowerCase());
+}
+
+/** Parses `input`, or throws an `EditError` that names each wrong field. */
+export function checked<S extends z.ZodType>(
+  schema: S,
+  input: unknown,
+): z.output<S> {
+  const result = schema.safeParse(input, {
+    error: issue => (issue.input === undefined ? 'This is needed' : undefined),
+  });
+  if (result.success) return result.data;
+
+  const fields: Record<string, string> = {};
+  let summary: string | undefined;
+  for (const { path, message } of result.error.issues) {
+    const keys = path.slice(path.indexOf('fields') + 1).map(String);
+    const name = keys.filter(key => !/^\d+$/.test(key)).pop();
+    if (name) fields[keys.join('.')] ??= message;
+    summary ??= name ? `${labelOf(name)}: ${message}` : message;
+  }
+  throw new EditError('invalid', summary ?? result.error.message, fields);
+}
+
+/** Without keys that are undefined, as the server gets it through JSON. */
+function defined<T extends object>(object: T): T {
+  return Object.fromEntries(
+    Object.entries(object).filter(([, value]) => value !== undefined),
+  ) as T;
+}
+
+/** Instants are stored in UTC, once a use has taken its local day from one. */
+function settleInstants(entity: Entity, fields: LooseFields): void {
+  if (entity === 'usageEvents' && typeof fields.at === 'string') {
+    fields.day ??= fields.at.slice(0, 10);
+  }
+  for (const key of ['createdAt', 'completedAt', 'at']) {
+    const value = fields[key];
+    if (typeof value === 'string' && value.includes('T')) {
+      fields[key] = new Date(value).toISOString();
+    }
+  }
+}
+
+function parseWrite(
+  loose: { op: 'create' | 'update'; entity: Entity; fields: LooseFields },
+  recovered: boolean,
+): Change {
+  const { op, entity } = loose;
+  const given = Object.entries(loose.fields).filter(
+    ([key, value]) => value !== undefined && !isManaged(entity, key),
+  );
+  const change = checked(writeSchema(entity, op), {
+    ...loose,
+    fields: Object.fromEntries(given),
+  }) as Pick<Update<'lists'>, 'entries'> & { fields: LooseFields };
+  const { fields, entries } = change;
+
+  // Only completing a list freezes an entry, or recovering one that was.
+  const clean = (entry: EntryFields): EntryFields =>
+    defined(recovered ? entry : { ...entry, frozen: undefined });
+
+  settleInstants(entity, fields);
+  if (fields.clothing) fields.clothing = defined(fields.clothing);
+  if (Array.isArray(fields.entries)) fields.entries = fields.entries.map(clean);
+  if (entries?.put) entries.put = entries.put.map(clean);
+  return change as Change;
+}
+
+/** A clean copy of an edit from anywhere, or an `EditError`. */
+export function parseEdit(input: unknown): Edit {
+  const edit = checked(editSchema, input);
+  const changes = edit.changes.map(change =>
+    change.op === 'delete' ||
+    change.op === 'settings' ||
+    change.op === 'recordMonth'
+      ? change
+      : parseWrite(change, edit.recovered ?? false),
+  );
+  return { ...edit, changes };
+}
