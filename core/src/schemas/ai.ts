@@ -81,7 +81,8 @@ export type Estimate = z.infer<typeof estimateSchema>;
 export const valueResponseSchema = z.object({
   value: estimateSchema,
   resale: estimateSchema,
-  replacement: estimateSchema,
+  /** Null when there is a second-hand guide to go on, but no price. */
+  replacement: estimateSchema.nullable(),
   source: aiSource,
 });
 export type ValueResponse = z.infer<typeof valueResponseSchema>;
@@ -112,6 +113,7 @@ export const stickerRequestSchema = cutoutRequestSchema.extend({
 export type StickerRequest = z.infer<typeof stickerRequestSchema>;
 
 export const MAX_SUMMARY_ITEMS = 200;
+export const MAX_SUMMARY_CATEGORIES = 40;
 export const MAX_QUESTION_LENGTH = 1000;
 export const MAX_HISTORY_TURNS = 6;
 
@@ -136,7 +138,9 @@ export const summaryTotalsSchema = tally.extend({
   unvalued: z.int().min(0),
   otherCurrencies: z.int().min(0),
   idle: tally,
-  categories: z.array(tally.extend({ name: text(60) })).max(40),
+  categories: z
+    .array(tally.extend({ name: text(60) }))
+    .max(MAX_SUMMARY_CATEGORIES),
 });
 export type SummaryTotals = z.infer<typeof summaryTotalsSchema>;
 

@@ -1,0 +1,144 @@
+import { adviseOn, type Verdict } from '../../advice';
+import { isIdleIn } from '../../inventory';
+import type { Item } from '../../schemas';
+import { plural } from '../../text';
+import { daysUnused } from '../../valuation';
+import {
+  type AmountOf,
+  dearestFirst,
+  type Finding,
+  highestFirst,
+  leftOut,
+  type Note,
+  roughly,
+  sumOf,
+  valueOf,
+} from '../finding';
+import type { Question } from '../question';
+
+function idleItems({ items, household: { home } }: Question): Item[] {
+  return highestFirst(
+    items.filter(item => isIdleIn(home, item)),
+    item => daysUnused(item, home.today),
+  );
+}
+
+/** The same verdict as the item's own screen gives. */
+export function idleAdvisedTo(verdict: Verdict, question: Question): Item[] {
+  return idleItems(question).filter(
+    item => adviseOn(question.factsOf(item)).verdict === verdict,
+  );
+}
+
+export function resaleOf({ factsOf }: Question): AmountOf {
+  return item => factsOf(item).resaleMinor ?? factsOf(item).valueMinor;
+}
+
+function idleNote(
+  { household }: Question,
+  amountOf: AmountOf,
+  amountLabel?: string,
+): (item: Item) => Note {
+  return item => ({
+    caption: `Idle ${plural(daysUnused(item, household.home.today), 'day')}`,
+    amountMinor: amountOf(item),
+    amountLabel,
+  });
+}
+
+export function underused(question: Question): Finding {
+  const { within, household } = question;
+  const items = idleItems(question);
+  const unused = `gone unused for over ${plural(household.home.idleDays, 'day')}`;
+  if (items.length === 0) {
+    return { sentences: [`Nothing${within} has ${unused}.`] };
+  }
+  const worth = sumOf(question, items, valueOf(question));
+  return {
+    sentences: [
+      `${plural(items.length, `item${within} has`, `items${within} have`)} ${unused}.`,
+      worth > 0 && `That is ${roughly(question, worth)} sitting idle.`,
+      worth > 0 && leftOut(question, items),
+    ],
+    items,
+    noteOf: idleNote(question, valueOf(question)),
+    nextSteps: ['sell', 'donate'],
+  };
+}
+
+export function resale(question: Question): Finding {
+  const { within, factsOf } = question;
+  const fetches = resaleOf(question);
+  const items = dearestFirst(
+    question,
+    idleAdvisedTo('sell', question),
+    fetches,
+  );
+  const listed = question.items.filter(item => item.status === 'for_sale');
+  const already =
+    listed.length > 0 &&
+    `You already have ${plural(listed.length, 'item')} marked for sale.`;
+  if (items.length === 0) {
+    const none = `Nothing idle${within} is worth the trouble of selling just now.`;
+    return { sentences: [none, already] };
+  }
+
+  const lossOf = (item: Item): number => factsOf(item).yearlyLossMinor;
+  const [fastest] = dearestFirst(question, items.filter(lossOf), lossOf);
+  return {
+    sentences: [
+      `${plural(items.length, 'idle item')}${within} could resell for about ${roughly(question, sumOf(question, items, fetches))}.`,
+      leftOut(question, items),
+      items.length > 1 &&
+        fastest &&
+        `Start with “${fastest.name}”: it loses value fastest.`,
+      already,
+    ],
+    items,
+    noteOf: idleNote(question, fetches, 'resale'),
+    nextSteps: ['sell'],
+  };
+}
+
+export function donate(question: Question): Finding {
+  const { within } = question;
+  const items = idleAdvisedTo('donate', question);
+  if (items.length === 0) {
+    const none = `Nothing${within} is both idle and worth too little to sell, so there is nothing that I would give away.`;
+    return { sentences: [none] };
+  }
+  return {
+    sentences: [
+      `${plural(items.length, 'idle item')}${within} would fetch too little to be worth selling, but could still be of use to someone.`,
+    ],
+    items,
+    noteOf: idleNote(question, valueOf(question)),
+    nextSteps: ['donate'],
+  };
+}
+
+export function storage(question: Question): Finding {
+  const { within } = question;
+  const items = idleAdvisedTo('keep', question);
+  const stored = question.items.filter(item => item.status === 'stored');
+  const inStorage = `You have ${plural(stored.length, 'item')}${within} in storage.`;
+  if (items.length === 0) {
+    return {
+      sentences: [
+        stored.length > 0 && inStorage,
+        `Nothing${stored.length > 0 ? ' else' : within} needs putting away.`,
+      ],
+      items: stored,
+    };
+  }
+  return {
+    sentences: [
+      `${plural(items.length, `item${within} is`, `items${within} are`)} idle but worth keeping, and could go into storage.`,
+      'Put things away clean and dry, in labelled boxes off the floor.',
+      stored.length > 0 && inStorage,
+    ],
+    items,
+    noteOf: idleNote(question, valueOf(question)),
+    nextSteps: ['store'],
+  };
+}

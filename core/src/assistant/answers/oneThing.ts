@@ -1,0 +1,38 @@
+import { adviseOn, tipsFor, type Topic as TipTopic } from '../../advice';
+import { plural } from '../../text';
+import { type Finding, valueOf } from '../finding';
+import type { Question } from '../question';
+
+/** Advice on things that were asked about by name, as their screens give it. */
+export function adviceOn(question: Question, about?: TipTopic): Finding {
+  const { items, factsOf } = question;
+  const [first] = items;
+  if (!first) return { sentences: [] };
+
+  const advice = adviseOn(factsOf(first));
+  const tip = tipsFor(factsOf(first)).find(({ topic }) => topic === about);
+  const asksForVerdict = !tip || about === 'resale' || about === 'planning';
+  const verdicts = new Set(items.map(item => adviseOn(factsOf(item)).verdict));
+  const step = (['sell', 'donate'] as const).find(
+    verdict => asksForVerdict && verdicts.size === 1 && verdicts.has(verdict),
+  );
+  const verdict =
+    items.length > 1
+      ? `Here is my advice on ${plural(items.length, 'item')} of that name.`
+      : `${advice.headline}. ${advice.reason}.`;
+  const tipApplies = about === 'resale' ? step === 'sell' : true;
+  const tipText = items.length > 1 ? `For “${first.name}”: ` : '';
+
+  return {
+    sentences: [
+      asksForVerdict && verdict,
+      tipApplies && tip && tipText + tip.text,
+    ],
+    items,
+    noteOf: item => ({
+      caption: adviseOn(factsOf(item)).headline,
+      amountMinor: valueOf(question)(item),
+    }),
+    nextSteps: about === 'insurance' ? ['insure'] : step && [step],
+  };
+}

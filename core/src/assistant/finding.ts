@@ -1,0 +1,80 @@
+import { valueIn } from '../inventory';
+import { formatMoney } from '../money';
+import type { Item, ItemNote, NextStep } from '../schemas';
+import { plural } from '../text';
+
+import type { Question } from './question';
+
+export type Note = Pick<ItemNote, 'caption'> &
+  Partial<Pick<ItemNote, 'amountMinor' | 'amountLabel'>>;
+
+/** An answer before it is cut to length. Empty sentences are dropped. */
+export interface Finding {
+  sentences: (string | false | null | undefined)[];
+  /** The whole ranking, most important first. */
+  items?: Item[];
+  /** How many of them to link, where the answer speaks of only the first. */
+  linked?: number;
+  noteOf?(item: Item): Note;
+  nextSteps?: NextStep[];
+}
+
+export type AmountOf = (item: Item) => number | null;
+
+export function valueOf({ household }: Question): AmountOf {
+  return item => valueIn(household.home, item);
+}
+
+export function highestFirst(
+  items: readonly Item[],
+  score: (item: Item) => number,
+): Item[] {
+  return items
+    .map(item => ({ item, score: score(item) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ item }) => item);
+}
+
+/** Amounts in other currencies cannot be compared, so those items go last. */
+export function dearestFirst(
+  { household }: Question,
+  items: readonly Item[],
+  amountOf: AmountOf,
+): Item[] {
+  return highestFirst(items, item =>
+    item.currency === household.home.currency ? (amountOf(item) ?? 0) : -1,
+  );
+}
+
+/** In the owner's currency. Pair it with `leftOut`. */
+export function sumOf(
+  { household }: Question,
+  items: readonly Item[],
+  amountOf: AmountOf,
+): number {
+  return items
+    .filter(item => item.currency === household.home.currency)
+    .reduce((sum, item) => sum + (amountOf(item) ?? 0), 0);
+}
+
+/** Says which of the items a sum could not count. */
+export function leftOut(
+  { household }: Question,
+  items: readonly Item[],
+): string | false {
+  const { length } = items.filter(
+    item => item.currency !== household.home.currency,
+  );
+  return (
+    length > 0 &&
+    `That leaves out ${plural(length, 'item in another currency', 'items in other currencies')}.`
+  );
+}
+
+export function exactly({ household }: Question, minor: number): string {
+  return formatMoney(minor, household.home.currency, household.locale, 'trim');
+}
+
+export function roughly({ household }: Question, minor: number): string {
+  return formatMoney(minor, household.home.currency, household.locale, 'whole');
+}

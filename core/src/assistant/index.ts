@@ -1,0 +1,4 @@
+export { answerQuestion } from './answer';
+export type { Household } from './household';
+export { summarise } from './summary';
+export { CHIPS } from './topics';

@@ -1,0 +1,123 @@
+import type { AdviceFacts } from '../advice';
+import { addMonths, formatDay, monthOf } from '../dates';
+import { type Day, isOwned, type Item } from '../schemas';
+import { createSearch } from '../search';
+
+import { factFinder, type Household } from './household';
+import { type Group, itemsCalled, plainWords, takeGroups } from './naming';
+import { readTopic, type Topic } from './topics';
+
+/** A year or a month, as the start that its days share. */
+export interface Period {
+  prefix: string;
+  label: string;
+}
+
+export interface Question {
+  typed: string;
+  topic: Topic | null;
+  household: Household;
+  /** The owned items that it is about. */
+  items: Item[];
+  /** Those that it would be about, had they not been sold, donated or archived. */
+  gone: Item[];
+  /** True when it names things, rather than a group of them or everything. */
+  named: boolean;
+  /** " in Electronics", or nothing. */
+  within: string;
+  /** What it names that is not among the owner's things. */
+  unknown: string | null;
+  period: Period | null;
+  factsOf(item: Item): AdviceFacts;
+}
+
+/** These ask after particular things, so their other words must name one. */
+const LOOK_UPS: (Topic | null)[] = [
+  'where',
+  'lastUsed',
+  'spending',
+  'worth',
+  'count',
+];
+const PERIOD = /\b(this|last) (year|month)\b|\bin (\d{4})\b/;
+
+function periodIn(text: string, today: Day): Period | null {
+  const [found, which, unit, year] = PERIOD.exec(text) ?? [];
+  if (!found) return null;
+  const monthsBack = which === 'last' ? (unit === 'year' ? 12 : 1) : 0;
+  const day = addMonths(today, -monthsBack);
+  return unit === 'month'
+    ? { prefix: monthOf(day), label: formatDay(day, 'longMonthYear') }
+    : { prefix: year ?? day.slice(0, 4), label: year ?? day.slice(0, 4) };
+}
+
+interface Reading {
+  topic: Topic | null;
+  found: readonly Item[];
+  named?: boolean;
+  groups?: Group[];
+  unknown?: string;
+}
+
+/** The words that follow "my" or "the" without a break. */
+function pointedAt(text: string, words: string[]): string[] {
+  const all = text.split(' ');
+  const start = all.findIndex(
+    (word, index) =>
+      words.includes(word) && /^(my|our|the|this)$/.test(all[index - 1] ?? ''),
+  );
+  if (start < 0) return [];
+  const after = all.slice(start);
+  const end = after.findIndex(word => !words.includes(word));
+  return end < 0 ? after : after.slice(0, end);
+}
+
+function read(text: string, household: Household): Reading {
+  // "Kitchen scales" is a thing, though "kitchen" alone is a room.
+  const whole = readTopic(text);
+  if (whole.words.length > 1 || whole.topic === 'where') {
+    const found = itemsCalled(household.items, whole.words);
+    if (found.length > 0) return { topic: whole.topic, found, named: true };
+  }
+
+  const { groups, rest } = takeGroups(text, household);
+  const { topic, words } = readTopic(rest);
+  const pool = household.items.filter(item =>
+    groups.every(group => group.holds(item)),
+  );
+  const looksUp = LOOK_UPS.includes(topic);
+  const subject = looksUp || !topic ? words : pointedAt(rest, words);
+  if (subject.length === 0) return { topic, found: pool, groups };
+
+  const name = subject.join(' ');
+  let found = itemsCalled(pool, subject);
+  if (found.length === 0 && looksUp) found = createSearch(pool)(name);
+  if (found.length > 0) return { topic, found, groups, named: true };
+  // "Sell my yacht" names a thing. "Sell before the move" does not.
+  const meantAThing = looksUp || !topic || rest.includes(`my ${name}`);
+  return { topic, found: pool, groups, ...(meantAThing && { unknown: name }) };
+}
+
+export function readQuestion(typed: string, household: Household): Question {
+  const text = plainWords(typed);
+  const period =
+    readTopic(text).topic === 'spending'
+      ? periodIn(text, household.home.today)
+      : null;
+  const reading = read(
+    period ? plainWords(text.replace(PERIOD, '')) : text,
+    household,
+  );
+  return {
+    typed,
+    household,
+    period,
+    topic: reading.topic,
+    items: reading.found.filter(isOwned),
+    gone: reading.found.filter(item => !isOwned(item)),
+    named: reading.named ?? false,
+    within: (reading.groups ?? []).map(({ label }) => ` in ${label}`).join(''),
+    unknown: reading.unknown ?? null,
+    factsOf: factFinder(household),
+  };
+}

@@ -1,0 +1,68 @@
+/** The suggested questions. Each is understood by its words, like any other. */
+export const CHIPS = [
+  'Underused items',
+  'Resale opportunities',
+  'Replacement priorities',
+  'High-value items',
+  'Plan a purchase',
+] as const;
+
+/** In order: "where should I store it" is about storage, not whereabouts. */
+const PHRASES = {
+  storage: '(where|how) (should|can|do|to)( i| we)? (store|keep)',
+  lent: 'lent|lend|loaned|on loan|borrowed|who has',
+  where: 'where(?! (can|could|should|to) )|(which|what) (room|box)|locate',
+  warranty: 'warrant(y|ies)|guarantees?',
+  insurance: '(un)?insur\\w+|proof|claim',
+  listed: 'for sale',
+  stored: '(is|s|are|have) (in storage|stored)',
+  donate: 'donat\\w+|give away|charity|get rid|declutter\\w*|low value',
+  resale: 'resale|resell|sell|selling',
+  plan: 'plan|planning|budget|set aside|sav(e|ing)|afford|(to|should i|should we) buy|buying',
+  replace: 'replac\\w+|(wears?|wearing|worn) out|upgrad\\w+',
+  maintenance: 'maint\\w+|repair\\w*|fix\\w*|servic\\w+|care|look after|clean',
+  lastUsed: 'last (use|used|wear|wore|worn)|how (often|many times)',
+  underused:
+    'under ?used|unused|unworn|idle|neglected|(not|never|rarely|least|\\w+n t)( i| we| been)? (use|used|using|wear|wearing|worn)|(use|wear)( the)? least',
+  mostUsed:
+    '(most|frequently|often) (used|worn)|(use|wear)( the)? most|favou?rites?',
+  highValue: 'high(est)? value|valuables?|expensive|priciest|worth( the)? most',
+  storing: 'stor(e|ed|ing|age)|put away|free up|space',
+  verdict: 'keep|keeping|do with',
+  spending: 'spend|spent|spending|paid|pay|costs?|bought|buy',
+  worth: 'worth|values?|valued|total|how much',
+  count: 'how many|count|list|show|find|own|have|(is|s|are) in',
+};
+
+export type Topic = keyof typeof PHRASES;
+
+const PATTERNS = Object.entries(PHRASES).map(([topic, phrases]) => ({
+  topic: topic as Topic,
+  pattern: new RegExp(`(^| )(${phrases})(?= |$)`, 'g'),
+}));
+
+/** Words that shape a question without naming what it is about. */
+const FILLER = new Set(
+  `a about all altogether am an and any anything are as assets at be been
+  belongings by can could currently d did do does each entire everything first
+  for from get going got had has have help home house how i if in inventory is
+  it item items its keep kept leave left like ll m many me most much my need
+  needs next now of on opportunities or our out own please possessions
+  priorities priority purchase put re right s should so some soon still stuff
+  tell that the their them there these they thing things this those to today
+  top total under us ve want was we were what whats when which whole will with
+  worth would you your`.split(/\s+/),
+);
+
+/** `text` is folded words with single spaces. The rest name the subject. */
+export function readTopic(text: string): {
+  topic: Topic | null;
+  words: string[];
+} {
+  const found = PATTERNS.find(({ pattern }) => text.search(pattern) >= 0);
+  const rest = found ? text.replace(found.pattern, ' ') : text;
+  return {
+    topic: found?.topic ?? null,
+    words: rest.split(' ').filter(word => word && !FILLER.has(word)),
+  };
+}

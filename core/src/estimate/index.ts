@@ -1,0 +1,2 @@
+export { estimateItem, estimateValue } from './estimate';
+export type { Subject } from './subject';

@@ -1,0 +1,33 @@
+import type { Category, Day, GarmentType, Item } from '../schemas';
+import { fold, wordsOf } from '../text';
+
+/** What is known of the thing to value. */
+export interface Subject extends Pick<
+  Item,
+  | 'name'
+  | 'brand'
+  | 'model'
+  | 'condition'
+  | 'purchaseDate'
+  | 'purchasePriceMinor'
+  | 'currency'
+> {
+  category: Pick<Category, 'name' | 'kind' | 'defaultLifeYears'> | null;
+  garmentType: GarmentType | null;
+  lifeYears: number | null;
+  today: Day;
+}
+
+const ACCESSORY =
+  /\b(case|cover|sleeve|stand|mount|rack|cable|charger|remote|strap|holder)s?\b/;
+
+/**
+ * The words that the tables are matched against. A phone case is no phone and
+ * a TV stand no television, so an accessory has none.
+ */
+export function describingWords({ name, brand, model }: Subject): string {
+  const words = wordsOf(fold(`${brand ?? ''} ${name} ${model ?? ''}`)).join(
+    ' ',
+  );
+  return ACCESSORY.test(words) ? '' : words;
+}

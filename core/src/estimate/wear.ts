@@ -1,0 +1,78 @@
+import { dayNumber365, spanText } from '../dates';
+import type { CategoryKind } from '../schemas';
+import { capitalise, plural } from '../text';
+
+import type { Subject } from './subject';
+import {
+  type Life,
+  LIFE_OF_GARMENT,
+  LIFE_OF_KIND,
+  NAMED_LIVES,
+} from './usefulLives';
+
+/** Claims Pages' depreciation guide: anything that still works keeps a tenth. */
+const WORKING_FLOOR = 0.1;
+/** The middle of the published lives, for a thing of no known kind. */
+const USUAL_LIFE_YEARS = 8;
+
+export interface Wear {
+  years: number;
+  /** The share of a new one's cost that is left at this age. */
+  kept: number;
+  basis: string;
+  /** True when both the age and a published life are known. */
+  reliable: boolean;
+}
+
+export function kindOf({
+  category,
+  garmentType,
+}: Subject): CategoryKind | null {
+  const kind = category?.kind === 'other' ? null : category?.kind;
+  return kind ?? (garmentType ? 'clothing' : null);
+}
+
+function publishedLife(subject: Subject, words: string): Life | undefined {
+  const kind = kindOf(subject);
+  const named = NAMED_LIVES.find(
+    life => (kind ?? life.kind) === life.kind && life.words.test(words),
+  );
+  if (named || !kind) return named;
+  const garmentType = kind === 'clothing' ? subject.garmentType : null;
+  return (garmentType && LIFE_OF_GARMENT[garmentType]) ?? LIFE_OF_KIND[kind];
+}
+
+/** How much age has taken. A life that the owner chose beats the tables. */
+export function wearOf(subject: Subject, words: string): Wear {
+  const { category, lifeYears, purchaseDate, today } = subject;
+  const chosen = lifeYears !== null && lifeYears !== category?.defaultLifeYears;
+  const published = chosen ? undefined : publishedLife(subject, words);
+  const life =
+    published?.years ??
+    lifeYears ??
+    category?.defaultLifeYears ??
+    USUAL_LIFE_YEARS;
+  const days = purchaseDate
+    ? Math.max(0, dayNumber365(today) - dayNumber365(purchaseDate))
+    : null;
+  const years = days === null ? life / 2 : days / 365;
+
+  if (life === 0) {
+    const basis = 'The price paid, as things like this keep their value.';
+    return { years, kept: 1, basis, reliable: false };
+  }
+  const lasts = published
+    ? `${capitalise(published.of)} last about ${plural(life, 'year')}`
+    : `Its expected life is ${plural(life, 'year')}`;
+  return {
+    years,
+    kept: Math.max(published?.floor ?? WORKING_FLOOR, 1 - years / life),
+    basis: `${lasts}, and ${ageText(days)}.`,
+    reliable: published !== undefined && days !== null,
+  };
+}
+
+function ageText(days: number | null): string {
+  if (days === null) return 'with no date this is taken as half that old';
+  return days === 0 ? 'this is new' : `this is ${spanText(days)} old`;
+}

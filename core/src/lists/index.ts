@@ -1,0 +1,2 @@
+export * from './boxes';
+export { missingProof } from './proof';

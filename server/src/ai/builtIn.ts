@@ -1,0 +1,78 @@
+import { answerQuestion } from '@almirah/core/assistant';
+import { estimateValue } from '@almirah/core/estimate';
+import { createStylist } from '@almirah/core/stylist';
+
+import { HttpError } from '../http/errors';
+import type { Imaging } from '../imaging/types';
+
+import { clothingCategory, toDraft } from './draft';
+import type { AiProvider } from './provider';
+
+function declined(what: string): HttpError {
+  const message = `${what} needs an AI model, and this server has none.`;
+  return new HttpError(422, 'ai_declined', message);
+}
+
+function priceNeeded(): HttpError {
+  const message = 'Enter roughly what it cost new, and estimate again.';
+  return new HttpError(422, 'price_needed', message, {
+    purchasePriceMinor: message,
+  });
+}
+
+/** Does every job with no key and no network, and declines what it cannot. */
+export function createBuiltInProvider(imaging: Imaging): AiProvider {
+  const source = 'built-in';
+  return {
+    capabilities: {
+      identifiesAnything: false,
+      textModel: false,
+      imageModel: false,
+    },
+
+    async identify({ photo, categories }, { signal }) {
+      if (!photo) throw declined('Naming a thing from its barcode');
+      const garment = await imaging.recognise(photo, signal);
+      if (!garment) return { draft: {}, source };
+      const { name, choices, ...clothing } = garment;
+      const categoryId = clothingCategory(categories)?.id;
+      return {
+        draft: toDraft({ name, categoryId }, clothing),
+        choices,
+        source,
+      };
+    },
+
+    async value(subject) {
+      const estimates = estimateValue(subject);
+      if (!estimates) throw priceNeeded();
+      return { ...estimates, source };
+    },
+
+    async chat({ question, household }) {
+      return { ...answerQuestion(question, household), source };
+    },
+
+    async outfits({ wardrobe, today, brief, ...wishes }) {
+      if (brief) throw declined('Dressing for a typed brief');
+      const { looks, missing } = createStylist(wardrobe, today).suggest(wishes);
+      return {
+        outfits: looks.map(({ itemIds, reason }) => ({ itemIds, reason })),
+        missing: missing ?? undefined,
+        source,
+      };
+    },
+
+    async tryOn({ pieces, options, generate }, { signal }) {
+      if (generate) throw declined('A try-on photo');
+      const { bytes } = await imaging.dress(pieces, options, signal);
+      return { bytes, source };
+    },
+
+    async sticker({ picture, options, generate }, { signal }) {
+      if (generate) throw declined('A generated sticker');
+      const { bytes } = await imaging.makeSticker(picture, options, signal);
+      return { bytes, source };
+    },
+  };
+}

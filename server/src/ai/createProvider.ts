@@ -1,0 +1,48 @@
+import type { Imaging } from '../imaging/types';
+
+import { createBuiltInProvider } from './builtIn';
+import { chat } from './model/chat';
+import { identify } from './model/identify';
+import { chooseOutfits } from './model/outfits';
+import { generateSticker, generateTryOn } from './model/pictures';
+import { value } from './model/value';
+import type { AiProvider } from './provider';
+import type { AiSettings } from './settings';
+
+/**
+ * The built-in provider, with each configured model taking over its jobs.
+ * A model that fails is reported: the built-in answer never stands in for it.
+ */
+export function createAiProvider(
+  imaging: Imaging,
+  { text, image }: Partial<Pick<AiSettings, 'text' | 'image'>> = {},
+): AiProvider {
+  const builtIn = createBuiltInProvider(imaging);
+  return {
+    ...builtIn,
+    capabilities: {
+      identifiesAnything: Boolean(text),
+      textModel: Boolean(text),
+      imageModel: Boolean(image),
+    },
+    ...(text && {
+      identify: (input, job) => identify(text, input, job),
+      value: (subject, job) => value(text, subject, job),
+      chat: (input, job) => chat(text, input, job),
+      outfits: (input, job) =>
+        input.brief
+          ? chooseOutfits(text, input, job)
+          : builtIn.outfits(input, job),
+    }),
+    ...(image && {
+      tryOn: (input, job) =>
+        input.generate
+          ? generateTryOn(image, imaging, input, job)
+          : builtIn.tryOn(input, job),
+      sticker: (input, job) =>
+        input.generate
+          ? generateSticker(image, imaging, input, job)
+          : builtIn.sticker(input, job),
+    }),
+  };
+}

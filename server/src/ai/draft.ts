@@ -1,0 +1,22 @@
+import type { Category, Draft } from '@almirah/core/schemas';
+
+type Guesses<T> = { [K in keyof T]?: T[K] | null };
+
+function known<T extends object>(guesses: Guesses<T>): Partial<T> {
+  return Object.fromEntries(
+    Object.entries(guesses).filter(([, value]) => value),
+  ) as Partial<T>;
+}
+
+/** Leaves out what is unknown, so that a draft never clears a field. */
+export function toDraft(
+  fields: Guesses<Omit<Draft, 'clothing'>>,
+  clothing: Guesses<NonNullable<Draft['clothing']>> | null,
+): Draft {
+  return known<Draft>({ ...fields, clothing: clothing && known(clothing) });
+}
+
+export function clothingCategory(categories: Category[]): Category | undefined {
+  const forClothes = categories.filter(category => category.isClothing);
+  return forClothes.find(({ kind }) => kind === 'clothing') ?? forClothes[0];
+}

@@ -1,0 +1,116 @@
+import type { Household } from '@almirah/core/assistant';
+import { atLocalTime, localDay } from '@almirah/core/dates';
+import type { Subject } from '@almirah/core/estimate';
+import { type Day, isGarment, type ValueRequest } from '@almirah/core/schemas';
+import type { Wardrobe } from '@almirah/core/stylist';
+import { valueHome } from '@almirah/core/valuation';
+
+import type { ServerContext } from '../context';
+import { HttpError } from '../http/errors';
+
+type Records = ServerContext['records'];
+
+function byId<T extends { id: string }>(rows: T[]): Record<string, T> {
+  return Object.fromEntries(rows.map(row => [row.id, row]));
+}
+
+/** `rows` are the caller's own, so a foreign id looks like a missing one. */
+export function findOwn<T extends { id: string }>(
+  rows: readonly T[],
+  id: string,
+  what: string,
+): T {
+  const found = rows.find(row => row.id === id);
+  if (!found)
+    throw new HttpError(404, 'not_found', `There is no such ${what}.`);
+  return found;
+}
+
+export async function readSubject(
+  records: Records,
+  ownerId: string,
+  { categoryId, ...request }: ValueRequest,
+): Promise<Subject> {
+  const [user, categories] = await Promise.all([
+    records.user(ownerId),
+    records.all(ownerId, 'categories'),
+  ]);
+  return {
+    brand: null,
+    model: null,
+    condition: 'good',
+    purchaseDate: null,
+    purchasePriceMinor: null,
+    currency: user.currency,
+    lifeYears: null,
+    garmentType: null,
+    today: localDay(),
+    ...request,
+    category: categoryId ? findOwn(categories, categoryId, 'category') : null,
+  };
+}
+
+export async function readWardrobe(
+  records: Records,
+  ownerId: string,
+): Promise<Wardrobe> {
+  const [items, histories, outfits, calendarEntries, dismissedLooks] =
+    await Promise.all([
+      records.all(ownerId, 'items'),
+      records.histories(ownerId),
+      records.all(ownerId, 'outfits'),
+      records.all(ownerId, 'calendarEntries'),
+      records.all(ownerId, 'dismissedLooks'),
+    ]);
+  return {
+    garments: items.filter(isGarment),
+    lastWornOn: itemId => histories[itemId]?.uses.at(-1) ?? null,
+    outfits,
+    calendarEntries,
+    dismissedLooks,
+  };
+}
+
+export async function readHousehold(
+  records: Records,
+  ownerId: string,
+  today: Day = localDay(),
+  locale = 'en',
+): Promise<Household> {
+  const [user, stored, histories, categories, rooms] = await Promise.all([
+    records.user(ownerId),
+    records.all(ownerId, 'items'),
+    records.histories(ownerId),
+    records.all(ownerId, 'categories'),
+    records.all(ownerId, 'rooms'),
+  ]);
+  const [reminders, lists, maintenanceEntries] = await Promise.all([
+    records.all(ownerId, 'reminders'),
+    records.all(ownerId, 'lists'),
+    records.all(ownerId, 'maintenanceEntries'),
+  ]);
+
+  // The owner's own day of use, so that idle days match the phone's wherever
+  // the server stands.
+  const items = stored.map(item => {
+    const day = histories[item.id]?.uses.at(-1);
+    return day
+      ? { ...item, lastUsedAt: atLocalTime(day, 12).toISOString() }
+      : item;
+  });
+  const { currency, idleDays } = user;
+  const home = {
+    today,
+    currency,
+    idleDays,
+    categories: byId(categories),
+    rooms: byId(rooms),
+    value: valueHome(
+      items,
+      itemId => histories[itemId]?.estimates ?? [],
+      currency,
+      today,
+    ),
+  };
+  return { items, home, locale, reminders, lists, maintenanceEntries };
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+/** Text fit to store: no NUL, and shortened rather than refused when long. */
+export function prose(maxLength: number): z.ZodString {
+  return z.string().overwrite(value => {
+    const text = value.replaceAll('\0', '').trim();
+    return text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text;
+  });
+}
+
+/**
+ * One of these lower-case words, or null. Not every server enforces the
+ * schema, and one stray word should not cost the rest of the answer.
+ */
+export function oneOf<const T extends string>(
+  words: readonly T[],
+): z.ZodType<T | null> {
+  return z
+    .preprocess(
+      value => (typeof value === 'string' ? value.trim().toLowerCase() : value),
+      z.enum(words),
+    )
+    .nullable()
+    .catch(null);
+}

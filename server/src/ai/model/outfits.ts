@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { OCCASIONS, type OutfitsResponse } from '@almirah/core/schemas';
+import { createStylist, type Look } from '@almirah/core/stylist';
+
+import type { Job, OutfitsInput } from '../provider';
+import type { ModelSettings } from '../settings';
+
+import { prose } from './answerFields';
+import { complete } from './completion';
+import { ModelFailure } from './failure';
+
+/** A wide enough choice that still fits a small model's context. */
+const CANDIDATES = 24;
+const USUAL_COUNT = 5;
+
+const INSTRUCTIONS = `You are a stylist. From the numbered looks, choose those that best suit the brief, best first, and no more than "count".
+Fields:
+- picks: a list of objects, each with look (its number) and reason (one short sentence on why it suits the brief, naming only its own pieces).`;
+
+const answer = z.object({
+  picks: z.array(z.object({ look: z.number(), reason: prose(160) })),
+});
+
+/** With no occasion chosen, the brief may mean any of them. */
+function candidatesFor(input: OutfitsInput): {
+  looks: Look[];
+  missing?: string;
+} {
+  const { wardrobe, today, weather, keep } = input;
+  const stylist = createStylist(wardrobe, today);
+  const occasions = input.occasion ? [input.occasion] : OCCASIONS;
+  const count = CANDIDATES / occasions.length;
+  const found = occasions.map(occasion =>
+    stylist.suggest({ weather, occasion, keep, count }),
+  );
+  const distinct = new Map(
+    found
+      .flatMap(({ looks }) => looks)
+      .map(look => [look.itemIds.toSorted().join(), look]),
+  );
+  const missing = found[0]?.missing ?? undefined;
+  return { looks: [...distinct.values()], missing };
+}
+
+/** The model only ranks the stylist's looks, so it cannot break a rule. */
+export async function chooseOutfits(
+  settings: ModelSettings,
+  input: OutfitsInput,
+  job: Job,
+): Promise<OutfitsResponse> {
+  const { wardrobe, brief, weather, count = USUAL_COUNT } = input;
+  const { looks, missing } = candidatesFor(input);
+  if (looks.length === 0) return { outfits: [], missing, source: 'built-in' };
+
+  const descriptions = new Map(
+    wardrobe.garments.map(({ id, name, clothing }) => {
+      const { formality, colour, type } = clothing;
+      return [id, [name, formality, colour, type].filter(Boolean).join(', ')];
+    }),
+  );
+  const data = {
+    looks: looks.map(({ itemIds }, index) => ({
+      look: index + 1,
+      pieces: itemIds.map(id => descriptions.get(id)),
+    })),
+    weather,
+    count,
+    brief,
+  };
+  const { picks } = await complete(
+    settings,
+    { name: 'outfits', instructions: INSTRUCTIONS, data, answer },
+    job,
+  );
+
+  const chosen = new Map<Look, string>();
+  for (const pick of picks) {
+    const look = looks[pick.look - 1];
+    if (look && !chosen.has(look)) chosen.set(look, pick.reason || look.reason);
+  }
+  if (chosen.size === 0) {
+    throw new ModelFailure('unreadable', 'It chose none of the looks offered');
+  }
+  const outfits = [...chosen]
+    .slice(0, count)
+    .map(([{ itemIds }, reason]) => ({ itemIds, reason }));
+  return { outfits, source: 'model' };
+}
