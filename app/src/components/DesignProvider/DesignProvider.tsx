@@ -1,0 +1,53 @@
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+} from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { DARK_THEME, LIGHT_THEME, paperTheme, ThemeContext } from '../../theme';
+import { ErrorBoundary } from '../ErrorBoundary/ErrorBoundary';
+import { Icon, type IconName } from '../Icon/Icon';
+import { NoticeHost } from '../Notices/NoticeHost';
+import { NoticesProvider } from '../Notices/NoticesProvider';
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => (
+    <Icon name={name as IconName} size={size} colour={color} />
+  ),
+};
+
+/** Everything that the components need above them. */
+export function DesignProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const paper = useMemo(() => paperTheme(theme), [theme]);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider
+        initialMetrics={initialWindowMetrics}
+        style={{ backgroundColor: theme.colours.page }}
+      >
+        <ThemeContext value={theme}>
+          <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+          <NoticesProvider>
+            <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
+              <ErrorBoundary>{children}</ErrorBoundary>
+              <NoticeHost layer="root" />
+            </PaperProvider>
+          </NoticesProvider>
+        </ThemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

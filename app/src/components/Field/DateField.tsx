@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { formatDay, localDay } from '@almirah/core/dates';
+import type { Day } from '@almirah/core/schemas';
+
+import { useServices } from '../../services';
+import { IconButton } from '../Button/IconButton';
+import { Row } from '../Row/Row';
+
+interface Props {
+  label: string;
+  value: Day | null;
+  onChange: (day: Day | null) => void;
+  clearable?: boolean;
+  earliest?: Day;
+  latest?: Day;
+  error?: string | null | false;
+  hint?: string | null;
+}
+
+export function DateField({
+  label,
+  value,
+  onChange,
+  clearable,
+  error,
+  hint,
+  ...limits
+}: Props): ReactElement {
+  const { DatePicker } = useServices();
+  const [picking, setPicking] = useState(false);
+  const shown = value ? formatDay(value) : 'Add date';
+  return (
+    <>
+      <Row
+        title={label}
+        label={`${label}, ${shown}`}
+        value={shown}
+        valueTone="accent"
+        chevron={false}
+        error={error}
+        hint={hint}
+        onPress={() => {
+          Keyboard.dismiss();
+          setPicking(true);
+        }}
+        accessory={
+          clearable &&
+          value && (
+            <IconButton
+              icon="close-circle"
+              variant="quiet"
+              label={`Clear ${label.toLowerCase()}`}
+              onPress={() => onChange(null)}
+            />
+          )
+        }
+      />
+      {picking && (
+        <DatePicker
+          title={label}
+          value={value ?? localDay()}
+          {...limits}
+          onCancel={() => setPicking(false)}
+          onPick={day => {
+            setPicking(false);
+            onChange(day);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+
+import { type Tone, useTheme } from '../../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  colour?: string;
+  /** Without a label the icon is decoration, and is not spoken. */
+  label?: string;
+}
+
+export function Icon({
+  name,
+  size = 22,
+  tone = 'text',
+  colour,
+  label,
+}: Props): ReactElement {
+  const { colours } = useTheme();
+  return (
+    <MaterialDesignIcons
+      name={name}
+      size={size}
+      color={colour ?? colours[tone]}
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      aria-hidden={!label}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { type Hue, space, type Tone } from '../../theme';
+import { Icon, type IconName } from '../Icon/Icon';
+import { IconTile } from '../Icon/IconTile';
+import { Text } from '../Text/Text';
+
+import { CheckMark } from './CheckMark';
+import { RowFrame } from './RowFrame';
+
+interface Props extends AccessibilityProps {
+  title: string;
+  /** A small mark after the title, such as a heart. */
+  titleIcon?: IconName | ReactElement | false;
+  subtitle?: ReactNode;
+  value?: ReactNode;
+  valueCaption?: string | null;
+  valueTone?: Tone;
+  icon?: IconName;
+  hue?: Hue;
+  solidIcon?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  accessory?: ReactNode;
+  strong?: boolean;
+  onPress?: () => unknown;
+  onLongPress?: () => void;
+  chevron?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  /** The state of a row that has another role, such as a switch. */
+  selected?: boolean;
+  disabled?: boolean;
+  label?: string;
+  error?: string | null | false;
+  hint?: string | null;
+}
+
+export function Row({
+  title,
+  titleIcon,
+  subtitle,
+  value,
+  valueCaption,
+  valueTone,
+  icon,
+  hue,
+  solidIcon,
+  leading,
+  trailing,
+  strong,
+  checked,
+  chevron,
+  ...frame
+}: Props): ReactElement {
+  const checkable = checked !== undefined;
+  const picture =
+    leading ?? (icon && <IconTile icon={icon} hue={hue} solid={solidIcon} />);
+  // Beside a picture the value is a short amount; beside a label it can be long.
+  const itemLike = Boolean(leading ?? subtitle);
+  return (
+    <RowFrame
+      {...(checkable && { role: 'checkbox', selected: checked })}
+      {...frame}
+      leading={
+        (checkable || picture) && (
+          <>
+            {checkable && <CheckMark checked={checked} />}
+            {picture}
+          </>
+        )
+      }
+    >
+      <View
+        style={[
+          styles.words,
+          itemLike || value == null ? styles.fill : styles.keep,
+        ]}
+      >
+        <View style={styles.titleLine}>
+          <Text
+            variant={strong ? 'headline' : 'body'}
+            numberOfLines={leading ? 2 : undefined}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {typeof titleIcon === 'string' ? (
+            <Icon name={titleIcon} size={15} tone="destructive" />
+          ) : (
+            titleIcon
+          )}
+        </View>
+        {subtitle ? (
+          <Text variant="footnote" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value != null && (
+        <View style={[styles.words, itemLike ? styles.keep : styles.fill]}>
+          <Text
+            align="right"
+            tone={valueTone ?? (leading ? 'text' : 'secondary')}
+          >
+            {value}
+          </Text>
+          {valueCaption ? (
+            <Text variant="footnote" tone="secondary" align="right">
+              {valueCaption}
+            </Text>
+          ) : null}
+        </View>
+      )}
+      {trailing}
+      {(chevron ?? (frame.onPress && !checkable)) && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" tone="faint" />
+        </View>
+      )}
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { paddingVertical: 10 },
+  fill: { flex: 1 },
+  keep: { maxWidth: '62%' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  title: { flexShrink: 1 },
+  chevron: { marginLeft: -space.xs, marginRight: -space.sm },
+});

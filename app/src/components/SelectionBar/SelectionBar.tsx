@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { formatCount } from '@almirah/core/text';
+
+import { space } from '../../theme';
+import type { Action } from '../action';
+import { Button } from '../Button/Button';
+import { IconButton } from '../Button/IconButton';
+import { Menu } from '../Menu/Menu';
+import { Stack } from '../Stack/Stack';
+import { Text } from '../Text/Text';
+import { ActionTile } from '../Tile/ActionTile';
+
+interface Props {
+  count: number;
+  onCancel: () => void;
+  onSelectAll?: () => void;
+  actions: readonly Action[];
+}
+
+/** As many tiles as fit the narrowest phone. The rest go in a menu. */
+const MOST_TILES = 4;
+
+export function SelectionBar({
+  count,
+  onCancel,
+  onSelectAll,
+  actions,
+}: Props): ReactElement {
+  const usable = actions.map(action => ({
+    ...action,
+    disabled: action.disabled || count === 0,
+  }));
+  return (
+    <View role="toolbar" aria-label="Selection">
+      <View style={styles.summary}>
+        <Text
+          variant="callout"
+          weight="semibold"
+          aria-live="polite"
+          style={styles.count}
+        >
+          {formatCount(count)} selected
+        </Text>
+        {onSelectAll && (
+          <Button
+            label="Select all"
+            variant="plain"
+            size="small"
+            onPress={onSelectAll}
+          />
+        )}
+        <Button
+          label="Cancel"
+          variant="plain"
+          size="small"
+          onPress={onCancel}
+        />
+        {usable.length > MOST_TILES && (
+          <Menu actions={usable.slice(MOST_TILES)}>
+            {open => (
+              <IconButton
+                icon="dots-horizontal"
+                label="More actions"
+                onPress={open}
+              />
+            )}
+          </Menu>
+        )}
+      </View>
+      <Stack row gap="sm">
+        {usable.slice(0, MOST_TILES).map(action => (
+          <ActionTile key={action.label} {...action} />
+        ))}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -space.sm,
+    marginRight: -space.xs,
+  },
+  count: { flex: 1, paddingLeft: space.xs },
+});

@@ -1,0 +1,131 @@
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import type { ReactElement } from 'react';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { makeStyles, radius, space } from '../../theme';
+import type { Action } from '../action';
+import { Appear } from '../Appear/Appear';
+import { Backdrop } from '../Backdrop/Backdrop';
+import { Bar } from '../Bar/Bar';
+import { BarButton } from '../Bar/BarButton';
+import { Frame, type FrameProps } from '../Screen/Frame';
+
+interface Props extends FrameProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  confirm?: Action;
+  closeLabel?: string;
+}
+
+/** Dragged down this far, the sheet closes. */
+const DISMISS_DRAG = 90;
+
+/** As tall as its content or, with `scroll={false}`, as tall as there is room. */
+export function Sheet({ visible, ...props }: Props): ReactElement | null {
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={() => props.onClose()}
+    >
+      <GestureHandlerRootView>
+        <Portal.Host>
+          <Backdrop onDismiss={props.onClose} />
+          <Panel {...props} />
+        </Portal.Host>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Panel({
+  title,
+  onClose,
+  confirm,
+  closeLabel = confirm ? 'Cancel' : 'Close',
+  ...frame
+}: Omit<Props, 'visible'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const drag = useSharedValue(0);
+  const pan = usePanGesture({
+    activeOffsetY: space.sm,
+    onUpdate: event => drag.set(Math.max(0, event.translationY)),
+    onDeactivate: () => {
+      if (drag.get() > DISMISS_DRAG) scheduleOnRN(onClose);
+      drag.set(withTiming(0));
+    },
+  });
+  const dragged = useAnimatedStyle(() => ({
+    transform: [{ translateY: drag.get() }],
+  }));
+  const height = frame.scroll === false ? styles.tall : styles.hugging;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.area, { paddingTop: insets.top + space.xl }]}
+    >
+      <Appear rise={160} style={height}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            height,
+            { paddingBottom: insets.bottom },
+            dragged,
+          ]}
+        >
+          <GestureDetector gesture={pan}>
+            <View collapsable={false}>
+              <View style={styles.grabber} />
+              <Bar
+                title={title}
+                exit={{ kind: 'close', label: closeLabel, onPress: onClose }}
+                actions={confirm && <BarButton {...confirm} strong />}
+              />
+            </View>
+          </GestureDetector>
+          <Frame {...frame} layer="sheet" />
+        </Animated.View>
+      </Appear>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  tall: { flex: 1 },
+  hugging: { flexShrink: 1 },
+  panel: {
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colours.sheet,
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: 6,
+    marginBottom: -space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colours.separator,
+  },
+}));

@@ -1,0 +1,61 @@
+import {
+  Pressable,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { makeStyles } from '../../theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  label?: string;
+  onPress?: () => unknown;
+  selected?: boolean;
+  /** Rows light up when pressed; everything else fades. */
+  feedback?: 'fade' | 'highlight';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Each role has its own word for being chosen. */
+function chosenState(role: Role, selected?: boolean): object {
+  if (selected === undefined) return {};
+  if (role === 'tab' || role === 'option') return { 'aria-selected': selected };
+  if (role === 'button')
+    return { 'aria-pressed': selected, accessibilityState: { selected } };
+  return { 'aria-checked': selected };
+}
+
+export function Touchable({
+  label,
+  role = 'button',
+  onPress,
+  selected,
+  feedback = 'fade',
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...chosenState(role, selected)}
+      {...rest}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [
+        style,
+        pressed && styles[feedback],
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  fade: { opacity: 0.6 },
+  highlight: { backgroundColor: colours.fill },
+  disabled: { opacity: 0.42 },
+}));
