@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Provider } from 'react-redux';
+
+import { DesignProvider } from './components';
+import {
+  AuthContext,
+  SignInScreen,
+  UnreadableScreen,
+  useAuthState,
+} from './features/auth';
+import { FirstSyncScreen, useUpkeep } from './features/sync';
+import { AccountContext, useAccountState } from './hooks';
+import { Navigation } from './navigation';
+import { type Services, ServicesContext } from './services';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const { standing, auth, restore } = useAuthState(services);
+  return (
+    <ServicesContext value={services}>
+      <AuthContext value={auth}>
+        {typeof standing === 'string' ? (
+          <DesignProvider>
+            {standing === 'signed-out' && <SignInScreen />}
+            {standing === 'unreadable' && (
+              <UnreadableScreen onRetry={restore} />
+            )}
+          </DesignProvider>
+        ) : (
+          <AccountContext value={standing}>
+            <Provider store={standing.store}>
+              <SignedIn />
+            </Provider>
+          </AccountContext>
+        )}
+      </AuthContext>
+    </ServicesContext>
+  );
+}
+
+function SignedIn(): ReactElement {
+  const hasRecords = useAccountState(state => state.records.cache !== null);
+  return (
+    <DesignProvider>
+      {hasRecords ? <Navigation /> : <FirstSyncScreen />}
+      {hasRecords && <BackgroundWork />}
+    </DesignProvider>
+  );
+}
+
+/** A component of its own, so that what it watches redraws no screen. */
+function BackgroundWork(): null {
+  useUpkeep();
+  return null;
+}

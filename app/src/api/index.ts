@@ -1,0 +1,11 @@
+export { type Api, createApi, noContent } from './client';
+export {
+  ApiError,
+  type ApiErrorKind,
+  asApiError,
+  isCancelled,
+  isRefusal,
+  messageOf,
+  ShowableError,
+} from './errors';
+export { parseServerAddress, serverName } from './serverAddress';

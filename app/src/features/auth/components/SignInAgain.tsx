@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+
+import { Banner, Button, Sheet, Text, useConfirm } from '../../../components';
+import { useAccount, useUser } from '../../../hooks';
+import { useAuth } from '../hooks/useAuth';
+import { useCodeSignIn } from '../hooks/useCodeSignIn';
+
+import { CodeForm } from './CodeForm';
+import { OfflineBanner } from './OfflineBanner';
+
+function SignInSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { serverUrl } = useAccount();
+  const { id, email } = useUser();
+  const auth = useAuth();
+  const confirm = useConfirm();
+
+  const signIn = useCodeSignIn(async session => {
+    const proceed =
+      session.user.id === id ||
+      (await confirm({
+        title: 'Start an empty account?',
+        message:
+          'Your earlier account is no longer on the server. Continuing removes its records from this phone.',
+        action: 'Start afresh',
+        destructive: true,
+      }));
+    if (proceed) await auth.signIn(session);
+    onClose();
+  });
+
+  return (
+    <Sheet visible title="Sign in again" onClose={onClose}>
+      {signIn.unreachable && <OfflineBanner />}
+      {signIn.sentTo ? (
+        <CodeForm signIn={signIn} sentTo={signIn.sentTo} />
+      ) : (
+        <>
+          {signIn.error && <Banner tone="error" message={signIn.error} />}
+          <Text variant="callout" tone="secondary" align="center">
+            We’ll e-mail a six-digit code to {email}.
+          </Text>
+          <Button
+            label="Send code"
+            busy={signIn.sending}
+            onPress={() => signIn.send({ serverUrl, email })}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+/** Renews an ended session without touching the cache or the queues. */
+export function SignInAgain(): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Sign in again" onPress={() => setOpen(true)} />
+      {open && <SignInSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { createContext, useContext } from 'react';
+
+import type { Session } from '../../../sync';
+
+export interface Auth {
+  /** The same owner resumes what the phone holds; another replaces it. */
+  signIn(session: Session): Promise<void>;
+  /** Revokes the token and wipes records, pictures and notifications. */
+  signOut(): Promise<void>;
+}
+
+export const AuthContext = createContext<Auth | null>(null);
+
+export function useAuth(): Auth {
+  const auth = useContext(AuthContext);
+  if (!auth) throw new Error('useAuth needs an AuthContext above it');
+  return auth;
+}

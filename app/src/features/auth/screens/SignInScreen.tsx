@@ -1,0 +1,44 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+
+import { PlainScreen, Stack, Text } from '../../../components';
+import { space } from '../../../theme';
+import { Artwork } from '../components/Artwork';
+import { SignInForm } from '../components/SignInForm';
+
+export function SignInScreen(): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+
+  // The phone brings only the field into view; its button must show too.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () =>
+      scroller.current?.scrollToEnd(),
+    );
+    return () => shown.remove();
+  }, []);
+
+  return (
+    <PlainScreen scrollRef={scroller}>
+      <View style={styles.above} />
+      <Stack gap="lg">
+        <Artwork />
+        <Stack gap="xs">
+          <Text heading variant="largeTitle" align="center">
+            Almirah
+          </Text>
+          <Text tone="secondary" align="center">
+            Everything you own and wear.
+          </Text>
+        </Stack>
+      </Stack>
+      <View style={styles.between} />
+      <SignInForm />
+      <View style={styles.between} />
+    </PlainScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { flexGrow: 2.5 },
+  between: { flexGrow: 1, marginVertical: -space.xs },
+});

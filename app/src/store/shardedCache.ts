@@ -1,0 +1,123 @@
+import type { Storage } from 'redux-persist';
+import { z } from 'zod';
+
+import {
+  emptyReplica,
+  type Replica,
+  TABLE_ENTITIES,
+} from '@almirah/core/records';
+import { userSchema } from '@almirah/core/schemas';
+
+import type { Cache } from './records';
+import { readStored, type Shelf } from './shelf';
+
+/** Raise it when a row changes shape: older caches are then pulled afresh. */
+const CACHE_VERSION = 1;
+const HEAD = 'head';
+
+const headSchema = z.object({
+  version: z.literal(CACHE_VERSION),
+  cursor: z.string(),
+  pulledAt: z.string(),
+  user: userSchema,
+  /** Each shard's length, which reveals damage without checking every row. */
+  lengths: z.record(z.string(), z.int()),
+});
+
+const GROUPS = [...TABLE_ENTITIES, 'history'] as const;
+type Group = (typeof GROUPS)[number];
+type Entries = Record<string, unknown>;
+
+function entriesOf(replica: Replica, group: Group): Entries {
+  return group === 'history' ? replica.history : replica.tables[group];
+}
+
+/** Sixteen shards a group, by the last hexadecimal digit of the id. */
+function digitOf(id: string): string {
+  return id.slice(-1);
+}
+
+function changedShards(before: Entries, after: Entries): Map<string, Entries> {
+  const shards = new Map<string, Entries>();
+  if (before === after) return shards;
+
+  const ids = Object.keys(after);
+  for (const id of ids)
+    if (before[id] !== after[id]) shards.set(digitOf(id), {});
+  for (const id of Object.keys(before))
+    if (!after[id]) shards.set(digitOf(id), {});
+  for (const id of ids) {
+    const shard = shards.get(digitOf(id));
+    if (shard) shard[id] = after[id];
+  }
+  return shards;
+}
+
+/**
+ * A redux-persist storage that spreads the cache over many keys and writes only
+ * those that changed, in one transaction with the cursor. A cache that cannot
+ * be read whole counts as none, which causes a fresh pull.
+ */
+export function createShardedCache(
+  shelf: Shelf,
+  onWritten: () => void,
+): Storage {
+  let stored: Cache | undefined;
+  let storedLengths: Record<string, number> = {};
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  async function read(): Promise<Cache | undefined> {
+    const texts = await shelf.readAll();
+    const head = readStored(headSchema, texts.get(HEAD));
+    if (!head) return undefined;
+
+    const replica = emptyReplica(head.user);
+    for (const [name, length] of Object.entries(head.lengths)) {
+      const text = texts.get(name);
+      const group = GROUPS.find(each => name.startsWith(`${each}/`));
+      if (!group || text?.length !== length) return undefined;
+      Object.assign(entriesOf(replica, group), JSON.parse(text));
+    }
+    storedLengths = head.lengths;
+    return { replica, cursor: head.cursor, pulledAt: head.pulledAt };
+  }
+
+  async function write(cache: Cache): Promise<void> {
+    if (cache === stored) return;
+    const { replica, cursor, pulledAt } = cache;
+    const texts: Record<string, string> = {};
+    const lengths = { ...storedLengths };
+
+    for (const group of GROUPS) {
+      const before = stored ? entriesOf(stored.replica, group) : {};
+      changedShards(before, entriesOf(replica, group)).forEach(
+        (shard, digit) => {
+          const text = JSON.stringify(shard);
+          texts[`${group}/${digit}`] = text;
+          lengths[`${group}/${digit}`] = text.length;
+        },
+      );
+    }
+    const { user } = replica;
+    const head = { version: CACHE_VERSION, cursor, pulledAt, user, lengths };
+    await shelf.write({ ...texts, [HEAD]: JSON.stringify(head) });
+    stored = cache;
+    storedLengths = lengths;
+    onWritten();
+  }
+
+  return {
+    async getItem() {
+      stored = await read().catch(() => undefined);
+      return stored && { cache: stored };
+    },
+    async setItem(_key, { cache }: { cache: Cache | null }) {
+      if (!cache) return;
+      // Each write is a difference from the last that succeeded, so they queue.
+      const turn = lastWrite.then(() => write(cache));
+      lastWrite = turn.catch(() => undefined);
+      await turn;
+    },
+    removeItem: () => shelf.remove([HEAD, ...Object.keys(storedLengths)]),
+  };
+}

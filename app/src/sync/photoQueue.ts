@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { type Api, ApiError, isRefusal } from '../api';
+import {
+  type AccountStore,
+  photoDropped,
+  photosQueued,
+  readStored,
+  type Shelf,
+} from '../store';
+
+import type { PictureFiles } from './pictureFiles';
+
+/** Enough to fill a phone's uplink and still leave room for other calls. */
+const UPLOADS_AT_ONCE = 2;
+
+const refusalSchema = z.string().nullable();
+const uploadedSchema = z.object({ key: z.string() });
+
+/** Photos that are on this phone and not yet on the server. */
+export interface PhotoQueue {
+  /** Queues those of the pictures that this phone holds a file of. */
+  sendAgain(keys: string[]): Promise<void>;
+  add(keys: string[]): Promise<void>;
+  /** Uploads one now, if it waits. Throws `ApiError`. */
+  send(key: string): Promise<void>;
+  /** Uploads all but the refused. Throws when it should be retried. */
+  sendAll(): Promise<void>;
+  discard(key: string): Promise<void>;
+}
+
+interface PhotoQueueOptions {
+  api: Api;
+  store: AccountStore;
+  shelf: Shelf;
+  pictureFiles: PictureFiles;
+  signal: AbortSignal;
+  onQueued(): void;
+  onLeft(): void;
+}
+
+export async function openPhotoQueue(
+  options: PhotoQueueOptions,
+): Promise<PhotoQueue> {
+  const { api, store, shelf, pictureFiles, signal } = options;
+  const uploads = new Map<string, Promise<void>>();
+
+  async function put(keys: string[], refusal: string | null): Promise<void> {
+    const each = <T>(value: T): Record<string, T> =>
+      Object.fromEntries(keys.map(key => [key, value]));
+    await shelf.write(each(JSON.stringify(refusal)));
+    store.dispatch(photosQueued(each(refusal)));
+  }
+
+  async function add(keys: string[]): Promise<void> {
+    await put(keys, null);
+    options.onQueued();
+  }
+
+  async function discard(key: string): Promise<void> {
+    await shelf.remove([key]);
+    store.dispatch(photoDropped(key));
+    options.onLeft();
+  }
+
+  async function upload(key: string): Promise<void> {
+    try {
+      const file = await pictureFiles.find(key);
+      const message = 'This photo is no longer on this phone.';
+      if (!file) throw new ApiError('refused', { message });
+      await api.upload(
+        `/media?key=${key}`,
+        { path: file.path, mimeType: 'image/jpeg' },
+        uploadedSchema,
+        { signal },
+      );
+    } catch (error) {
+      if (isRefusal(error)) await put([key], error.message);
+      throw error;
+    }
+    await discard(key);
+  }
+
+  async function send(key: string): Promise<void> {
+    if (!(key in store.getState().photos)) return;
+    const sending =
+      uploads.get(key) ?? upload(key).finally(() => uploads.delete(key));
+    uploads.set(key, sending);
+    await sending;
+  }
+
+  async function sendEach(keys: string[]): Promise<void> {
+    for (let key = keys.shift(); key; key = keys.shift()) {
+      await send(key).catch(error => {
+        if (!isRefusal(error)) throw error;
+      });
+    }
+  }
+
+  const stored = [...(await shelf.readAll())].map(
+    ([key, text]) => [key, readStored(refusalSchema, text) ?? null] as const,
+  );
+  store.dispatch(photosQueued(Object.fromEntries(stored)));
+
+  return {
+    add,
+    send,
+    discard,
+
+    async sendAgain(keys) {
+      const held = [];
+      for (const key of new Set(keys))
+        if (await pictureFiles.find(key)) held.push(key);
+      await add(held);
+    },
+
+    async sendAll() {
+      const { photos } = store.getState();
+      const keys = Object.keys(photos).filter(key => photos[key] === null);
+      await Promise.all(
+        Array.from({ length: UPLOADS_AT_ONCE }, () => sendEach(keys)),
+      );
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import { newId } from '@almirah/core/records';
+import type { PictureSize } from '@almirah/core/schemas';
+
+import { type Api, ApiError, ShowableError } from '../api';
+import type { Files } from '../services/types';
+import { type AccountStore, selectOnline, STORAGE_FULL } from '../store';
+
+import { createDownloadLine } from './downloadLine';
+import type { PhotoQueue } from './photoQueue';
+import type { PictureFiles } from './pictureFiles';
+
+export interface Pictures {
+  /** Copies a picked photo and queues its upload. Resolves to its media key. */
+  keep(pickedUri: string): Promise<string>;
+  /** Sends these ahead of the rest, and resolves once the server has them. */
+  uploaded(keys: string[], signal?: AbortSignal): Promise<void>;
+  /** A `Files` path, after downloading the picture if the phone lacks it. */
+  pathOf(
+    key: string,
+    size?: PictureSize,
+    signal?: AbortSignal,
+  ): Promise<string>;
+  /** What can be drawn without waiting. `sharp` is false for a smaller size. */
+  peek(key: string, size: PictureSize): { uri: string | null; sharp: boolean };
+}
+
+interface PicturesOptions {
+  api: Api;
+  store: AccountStore;
+  files: Files;
+  pictureFiles: PictureFiles;
+  photos: PhotoQueue;
+}
+
+/** Stops waiting when the signal aborts. The work itself goes on. */
+function until(work: Promise<unknown>, signal?: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancel = (): void => reject(new ApiError('cancelled'));
+    if (signal?.aborted) cancel();
+    signal?.addEventListener('abort', cancel);
+    work
+      .then(() => resolve(), reject)
+      .finally(() => signal?.removeEventListener('abort', cancel));
+  });
+}
+
+export function createPictures(options: PicturesOptions): Pictures {
+  const { api, store, files, pictureFiles, photos } = options;
+  const inLine = createDownloadLine();
+  const downloads = new Map<string, Promise<unknown>>();
+
+  async function download(key: string, size: PictureSize): Promise<string> {
+    const path = pictureFiles.pathOf(key, size);
+    // A key never changes content, so one good download serves every caller.
+    const downloading =
+      downloads.get(path) ??
+      api
+        .download(`/media/${key}?size=${size}`, path)
+        .then(() => pictureFiles.find(key, size));
+    downloads.set(path, downloading);
+    await downloading.catch(error => {
+      downloads.delete(path);
+      throw error;
+    });
+    return path;
+  }
+
+  return {
+    async keep(pickedUri) {
+      const key = newId();
+      await files
+        .keep(pickedUri, pictureFiles.pathOf(key, 'full'))
+        .catch(() => {
+          throw new ShowableError(STORAGE_FULL);
+        });
+      await pictureFiles.find(key);
+      await photos.add([key]);
+      return key;
+    },
+
+    async uploaded(keys, signal) {
+      const state = store.getState();
+      const waiting = keys.filter(key => key in state.photos);
+      if (waiting.length && !selectOnline(state)) throw new ApiError('offline');
+      await until(Promise.all(waiting.map(photos.send)), signal);
+    },
+
+    async pathOf(key, size = 'full', signal) {
+      const file = await pictureFiles.find(key, size);
+      if (file) return file.path;
+      if (selectOnline(store.getState()))
+        return inLine(() => download(key, size), signal);
+      // A smaller size is better than nothing, so let `peek` learn of one.
+      await pictureFiles.find(key);
+      throw new ApiError('offline');
+    },
+
+    peek(key, size) {
+      const sharp = pictureFiles.recall(key, size);
+      const file = sharp ?? pictureFiles.recall(key);
+      return { uri: file?.uri ?? null, sharp: sharp !== undefined };
+    },
+  };
+}
