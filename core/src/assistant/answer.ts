@@ -70,7 +70,7 @@ export function investigate(question: Question): Finding {
   if (household.items.length === 0) {
     return { sentences: ['Add a few of your things first, and ask me again.'] };
   }
-  if (unknown) {
+  if (unknown && !named) {
     const sentence = `I found nothing called “${unknown}”${within || ' among your things'}.`;
     return { sentences: [sentence, 'Try its name, its brand or a room.'] };
   }
@@ -118,9 +118,12 @@ export function answerQuestion(
         amountLabel: amountMinor === null ? null : amountLabel,
       };
     });
+  const { named, unknown } = question;
+  const guess =
+    named && unknown && `This is the closest match to “${unknown}”.`;
   const cut = !linked && items.length > MAX_LINKED;
   return {
-    text: [...sentences, cut && `Here are the first ${MAX_LINKED}.`]
+    text: [guess, ...sentences, cut && `Here are the first ${MAX_LINKED}.`]
       .filter(Boolean)
       .join(' '),
     itemRefs: itemNotes.map(note => note.itemId),

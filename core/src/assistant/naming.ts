@@ -6,7 +6,8 @@ import type { Household } from './household';
 
 /** A room, box or category that a question names. */
 export interface Group {
-  label: string;
+  /** "in Electronics". */
+  within: string;
   holds(item: Item): boolean;
 }
 
@@ -19,6 +20,12 @@ function stem(word: string): string {
 
 export function plainWords(text: string): string {
   return wordsOf(fold(text)).join(' ');
+}
+
+/** "in the Garage", but "in Storage", "in Box 3" and "in Maya’s room". */
+export function inPlace(name: string): string {
+  const bare = /['’\d]|^(the |my |storage$|upstairs$|downstairs$)/i.test(name);
+  return bare ? `in ${name}` : `in the ${name}`;
 }
 
 /** Whole words only, so that "ring" does not find the watering can. */
@@ -49,7 +56,9 @@ export function itemsMentioned(
   return withWords(items, words, 'some');
 }
 
-function placesOf({ home, lists }: Household): Group[] {
+type Place = Pick<Group, 'holds'> & { label: string };
+
+function placesOf({ home, lists }: Household): Place[] {
   const boxes = boxesByItem(lists);
   return [
     ...Object.values(home.rooms).map(({ id, name }) => ({
@@ -63,10 +72,12 @@ function placesOf({ home, lists }: Household): Group[] {
   ];
 }
 
-function stemsOf({ name, isClothing }: Category): string[] {
-  const words = wordsOf(fold(name)).filter(
-    word => word.length > 2 && word !== 'and' && word !== 'other',
-  );
+/** "Luxury goods" answers to "luxury", and "Books and games" to either. */
+function callsOf({ name, isClothing }: Category): string[] {
+  const words = fold(name)
+    .split(/[&,/]| and /)
+    .flatMap(part => wordsOf(part).find(word => word.length > 2) ?? [])
+    .filter(word => word !== 'other');
   return (isClothing ? [...words, ...CLOTHES] : words).map(stem);
 }
 
@@ -75,19 +86,20 @@ export function takeGroups(
   text: string,
   household: Household,
 ): { groups: Group[]; rest: string } {
-  const phrase = ({ label }: Group): string => ` ${plainWords(label)} `;
+  const phrase = ({ label }: Place): string => ` ${plainWords(label)} `;
   const [place] = placesOf(household)
     .filter(each => each.label && ` ${text} `.includes(phrase(each)))
     .sort((a, b) => b.label.length - a.label.length);
   const words = wordsOf(place ? ` ${text} `.replace(phrase(place), ' ') : text);
-  const places = place ? [place] : [];
+  const places = place ? [{ ...place, within: inPlace(place.label) }] : [];
 
   for (const category of Object.values(household.home.categories)) {
-    const stems = stemsOf(category);
-    const others = words.filter(word => !stems.includes(stem(word)));
-    if (others.length === words.length) continue;
+    const calls = callsOf(category);
+    if (!words.some(word => calls.includes(stem(word)))) continue;
+    const own = [...calls, ...wordsOf(fold(category.name)).map(stem)];
+    const others = words.filter(word => !own.includes(stem(word)));
     const holds = (item: Item): boolean => item.categoryId === category.id;
-    const groups = [{ label: category.name, holds }, ...places];
+    const groups = [{ within: `in ${category.name}`, holds }, ...places];
     return { groups, rest: others.join(' ') };
   }
   return { groups: places, rest: words.join(' ') };

@@ -25,7 +25,7 @@ export interface Question {
   named: boolean;
   /** " in Electronics", or nothing. */
   within: string;
-  /** What it names that is not among the owner's things. */
+  /** A name that nothing has. With `named`, the items are near matches. */
   unknown: string | null;
   period: Period | null;
   factsOf(item: Item): AdviceFacts;
@@ -80,8 +80,11 @@ function read(text: string, household: Household): Reading {
     if (found.length > 0) return { topic: whole.topic, found, named: true };
   }
 
-  const { groups, rest } = takeGroups(text, household);
-  const { topic, words } = readTopic(rest);
+  // Most homes have a room called Storage, which "storage tips" does not mean.
+  const onStorage = whole.topic === 'storage';
+  const { groups, rest } = takeGroups(onStorage ? whole.rest : text, household);
+  const { topic: topicOfRest, words } = readTopic(rest);
+  const topic = onStorage ? whole.topic : topicOfRest;
   const pool = household.items.filter(item =>
     groups.every(group => group.holds(item)),
   );
@@ -90,9 +93,12 @@ function read(text: string, household: Household): Reading {
   if (subject.length === 0) return { topic, found: pool, groups };
 
   const name = subject.join(' ');
-  let found = itemsCalled(pool, subject);
-  if (found.length === 0 && looksUp) found = createSearch(pool)(name);
+  const found = itemsCalled(pool, subject);
   if (found.length > 0) return { topic, found, groups, named: true };
+  const near = looksUp ? createSearch(pool)(name) : [];
+  if (near.length > 0) {
+    return { topic, found: near, groups, named: true, unknown: name };
+  }
   // "Sell my yacht" names a thing. "Sell before the move" does not.
   const meantAThing = looksUp || !topic || rest.includes(`my ${name}`);
   return { topic, found: pool, groups, ...(meantAThing && { unknown: name }) };
@@ -116,7 +122,7 @@ export function readQuestion(typed: string, household: Household): Question {
     items: reading.found.filter(isOwned),
     gone: reading.found.filter(item => !isOwned(item)),
     named: reading.named ?? false,
-    within: (reading.groups ?? []).map(({ label }) => ` in ${label}`).join(''),
+    within: (reading.groups ?? []).map(({ within }) => ` ${within}`).join(''),
     unknown: reading.unknown ?? null,
     factsOf: factFinder(household),
   };

@@ -9,11 +9,14 @@ export const CHIPS = [
 
 /** In order: "where should I store it" is about storage, not whereabouts. */
 const PHRASES = {
-  storage: '(where|how) (should|can|do|to)( i| we)? (store|keep)',
+  storage:
+    '(where|how) (should|can|do|to)( i| we)? (store|keep)|(put|go) in(to)? storage|storage (tips?|advice|ideas|suggestions)',
   lent: 'lent|lend|loaned|on loan|borrowed|who has',
-  where: 'where(?! (can|could|should|to) )|(which|what) (room|box)|locate',
+  where:
+    'where (can|could|do) i find|where(?! (can|could|should|to) )|(which|what) (room|box)|locate',
   warranty: 'warrant(y|ies)|guarantees?',
-  insurance: '(un)?insur\\w+|proof|claim',
+  insurance:
+    '(un)?insur\\w+|proof|claim|(missing|without|no)( a)? (serials?( numbers?)?|photos?|receipts?)',
   listed: 'for sale',
   stored: '(is|s|are|have) (in storage|stored)',
   donate: 'donat\\w+|give away|charity|get rid|declutter\\w*|low value',
@@ -43,26 +46,29 @@ const PATTERNS = Object.entries(PHRASES).map(([topic, phrases]) => ({
 
 /** Words that shape a question without naming what it is about. */
 const FILLER = new Set(
-  `a about all altogether am an and any anything are as assets at be been
-  belongings by can could currently d did do does each entire everything first
-  for from get going got had has have help home house how i if in inventory is
-  it item items its keep kept leave left like ll m many me most much my need
-  needs next now of on opportunities or our out own please possessions
-  priorities priority purchase put re right s should so some soon still stuff
-  tell that the their them there these they thing things this those to today
-  top total under us ve want was we were what whats when which whole will with
-  worth would you your`.split(/\s+/),
+  `a about again all altogether am an and any anything are as assets at be been
+  belongings by can combined could currently d did do does each entire
+  everything exactly first for from get going got had has have help home house
+  how i if in inventory is it item items its keep kept leave left like ll m
+  many me most much my need needs net next now of on opportunities or our out
+  overall own please possessions priorities priority purchase put re right
+  room roughly s should so some soon still stuff tell that the their them
+  there these they thing things this those to today top total under us ve want
+  was we were what whats when which whole will with worth would yesterday you
+  your`.split(/\s+/),
 );
 
-/** `text` is folded words with single spaces. The rest name the subject. */
+/** `text` is folded words with single spaces. `words` name its subject. */
 export function readTopic(text: string): {
   topic: Topic | null;
+  rest: string;
   words: string[];
 } {
   const found = PATTERNS.find(({ pattern }) => text.search(pattern) >= 0);
   const rest = found ? text.replace(found.pattern, ' ') : text;
   return {
     topic: found?.topic ?? null,
+    rest,
     words: rest.split(' ').filter(word => word && !FILLER.has(word)),
   };
 }

@@ -9,7 +9,13 @@ const HAS_SERIAL: (CategoryKind | null | undefined)[] = [
 ];
 
 /** What an insurer would ask for that the item's record lacks. */
-export function missingProof(item: Item, kind?: CategoryKind | null): Proof[] {
+export function missingProof(
+  item: Pick<
+    Item,
+    'photoKeys' | 'serial' | 'purchaseDate' | 'purchasePriceMinor'
+  >,
+  kind?: CategoryKind | null,
+): Proof[] {
   const missing: Proof[] = [];
   if (item.photoKeys.length === 0) missing.push('photo');
   if (!item.serial && HAS_SERIAL.includes(kind)) missing.push('serial number');

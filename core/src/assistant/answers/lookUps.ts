@@ -15,6 +15,7 @@ import {
   sumOf,
   valueOf,
 } from '../finding';
+import { inPlace } from '../naming';
 import type { Question } from '../question';
 
 /** "Garage · Box 3 · Stored". */
@@ -50,10 +51,11 @@ function amountText(
 function placeOf({ household }: Question, item: Item): string {
   const room = household.home.rooms[item.roomId ?? '']?.name;
   const box = boxesByItem(household.lists).get(item.id);
-  if (item.status === 'lent') return 'You have lent it out.';
-  if (box) return `Your moving list has it in ${box}.`;
-  if (!room) return 'You have not said which room it is in.';
-  return `It is ${item.status === 'stored' ? 'stored ' : ''}in ${room}.`;
+  const name = `“${item.name}”`;
+  if (item.status === 'lent') return `You have lent ${name} out.`;
+  if (box) return `Your moving list has ${name} in ${box}.`;
+  if (!room) return `You have not said which room ${name} is in.`;
+  return `${name} is ${item.status === 'stored' ? 'stored ' : ''}${inPlace(room)}.`;
 }
 
 export function where(question: Question): Finding {
@@ -76,14 +78,20 @@ export function worth(question: Question): Finding {
   const value = valueOf(question);
   const valued = items.filter(item => value(item) !== null);
   const unvalued = items.length - valued.length;
-  const owned = `You have ${plural(items.length, named ? 'such item' : 'item')}${within}`;
+  const what =
+    named && items.length === 1
+      ? `“${items[0]?.name}”`
+      : plural(items.length, named ? 'matching item' : 'item');
+  const owned = `You have ${what}${within}`;
   return {
     sentences: [
       valued.length > 0
         ? `${owned}, worth ${amountText(question, valued, value)} today.`
-        : `${owned}.`,
+        : `${owned}${unvalued > 0 ? ', with no value yet' : ''}.`,
       valued.length > 1 && leftOut(question, valued),
-      unvalued > 0 && `${plural(unvalued, 'has', 'have')} no value yet.`,
+      valued.length > 0 &&
+        unvalued > 0 &&
+        `${plural(unvalued, 'item has', 'items have')} no value yet.`,
     ],
     items: dearestFirst(question, items, value),
   };
@@ -125,7 +133,7 @@ export function usage(question: Question): Finding {
   );
   const [first] = items;
   const uses = (item: Item): string =>
-    `${plural(item.useCount, 'time')}, last ${relativeDay(lastUseDay(item), household.home.today)}`;
+    `${plural(item.useCount, 'time')}, most recently ${relativeDay(lastUseDay(item), household.home.today)}`;
   return {
     sentences: [
       first?.useCount
@@ -134,7 +142,10 @@ export function usage(question: Question): Finding {
     ],
     items,
     noteOf: item => ({
-      caption: item.useCount > 0 ? uses(item) : 'No use logged',
+      caption:
+        item.useCount > 0
+          ? `Used ${plural(item.useCount, 'time')}`
+          : 'No use logged',
     }),
   };
 }

@@ -1,6 +1,7 @@
 import { adviseOn, tipsFor, type Topic as TipTopic } from '../../advice';
+import type { Item } from '../../schemas';
 import { plural } from '../../text';
-import { type Finding, valueOf } from '../finding';
+import { type Finding, type Note, valueOf } from '../finding';
 import type { Question } from '../question';
 
 /** Advice on things that were asked about by name, as their screens give it. */
@@ -21,18 +22,19 @@ export function adviceOn(question: Question, about?: TipTopic): Finding {
       ? `Here is my advice on ${plural(items.length, 'item')} of that name.`
       : `${advice.headline}. ${advice.reason}.`;
   const tipApplies = about === 'resale' ? step === 'sell' : true;
-  const tipText = items.length > 1 ? `For “${first.name}”: ` : '';
+  const whose = items.length > 1 ? `For “${first.name}”: ` : '';
+  const verdictNote = (item: Item): Note => ({
+    caption: adviseOn(factsOf(item)).headline,
+    amountMinor: valueOf(question)(item),
+  });
 
   return {
     sentences: [
       asksForVerdict && verdict,
-      tipApplies && tip && tipText + tip.text,
+      tipApplies && tip && whose + tip.text,
     ],
     items,
-    noteOf: item => ({
-      caption: adviseOn(factsOf(item)).headline,
-      amountMinor: valueOf(question)(item),
-    }),
+    noteOf: asksForVerdict ? verdictNote : undefined,
     nextSteps: about === 'insurance' ? ['insure'] : step && [step],
   };
 }

@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { itemNamed } from '../../test/belongings';
+import {
+  bought,
+  householdOf,
+  SAMPLE_HOUSEHOLD,
+  unusedFor,
+} from '../../test/household';
+
+import { answerQuestion, CHIPS } from '.';
+
+const ask = (question: string) => answerQuestion(question, SAMPLE_HOUSEHOLD);
+
+describe('the five chips', () => {
+  test('underused items are listed longest idle first, with their worth', () => {
+    const { text, itemRefs, itemNotes } = ask('Underused items');
+    expect(text).toMatch(/^4 items .* 90 days.*\$1,701/);
+    expect(itemRefs).toEqual(['Nani’s clock', 'Old scarf', 'Violin', 'Camera']);
+    expect(itemNotes[3]).toMatchObject({
+      caption: 'Idle 142 days',
+      amountMinor: 60_000,
+    });
+  });
+
+  test('resale adds up resale values and starts with what loses most', () => {
+    expect(ask('Resale opportunities')).toMatchObject({
+      text: '2 idle items could resell for about $1,160. Start with “Camera”: it loses value fastest.',
+      itemRefs: ['Violin', 'Camera'],
+      nextSteps: ['sell'],
+    });
+  });
+
+  test('what is worn out is replaced before what is only old', () => {
+    const { text, itemRefs } = ask('Replacement priorities');
+    expect(itemRefs).toEqual(['Kettle', 'Laptop']);
+    expect(text).toContain('$1,260');
+  });
+
+  test('high-value items leave out sold things and other currencies', () => {
+    const { text, itemRefs } = ask('High-value items');
+    expect(itemRefs).toEqual([
+      'Violin',
+      'Camera',
+      'Nani’s clock',
+      'Laptop',
+      'Kettle',
+      'Old scarf',
+    ]);
+    expect(text).toMatch(/\$1,825.*1 item in another currency/);
+  });
+
+  test('a plan spreads a year’s replacements over twelve months', () => {
+    expect(ask('Plan a purchase').text).toMatch(/^Set aside \$105 a month/);
+  });
+
+  test.each(CHIPS)('"%s" in an empty home says what to do first', chip => {
+    expect(answerQuestion(chip, householdOf([])).text).toMatch(/^Add a few/);
+  });
+});
+
+test.each([
+  ['Where is my drill?', 'is stored in the Attic', ['Cordless drill']],
+  ['where can I find the BOSCH drills', 'in the Attic', ['Cordless drill']],
+  ['Where is my study lamp?', 'in the Attic', ['Study lamp']],
+  ['Which box is the watering can in?', 'in Box 3', ['Watering can']],
+  ['What is in box 3?', '1 item in Box 3', ['Watering can']],
+  ['Where’s the ketle?', 'closest match', ['Kettle']],
+  ['Where is my bicycle?', 'no longer', ['Bicycle']],
+  ['Who has my ladder?', 'lent out', ['Ladder']],
+  ['What are my electronics worth?', '$720', ['Camera', 'Laptop']],
+  ['How much is the study worth?', 'Study, worth $720', ['Camera', 'Laptop']],
+  ['What is my echarpe worth?', '€50', ['Écharpe']],
+  ['How much did I spend last year?', '$500 for 1 item in 2026', ['Bicycle']],
+  ['What did the laptop cost?', '$1,200', ['Laptop']],
+  ['When did I last use the laptop?', 'yesterday', ['Laptop']],
+  ['Is the camera under warranty?', 'in 40 days', ['Camera']],
+  ['What needs maintenance?', 'maintenance due', ['Violin']],
+  ['How do I look after my laptop?', 'vents', ['Laptop']],
+  ['What should I put in storage?', 'worth keeping', ['Nani’s clock']],
+  ['Am I insured well enough?', '1 valuable item lacks', ['Camera']],
+  ['What should I donate?', 'too little', ['Old scarf']],
+  ['Which electronics should I sell?', '$520', ['Camera']],
+  ['What can I sell before the move?', '$1,160', ['Violin', 'Camera']],
+  ['Should I sell the clock?', 'Keep it', ['Nani’s clock']],
+  ['Should I sell my yacht?', 'nothing called “yacht”', []],
+  ['Save 900 in 6 months', '$150 a month', []],
+  ['I want to buy a new laptop for $1,500', '$125 a month', []],
+  ['What is the capital of France?', 'I can tell you where', []],
+  ['Write a poem about my violin', 'I can tell you where', []],
+])('%s', (question, words, itemRefs) => {
+  expect(ask(question)).toMatchObject({
+    text: expect.stringContaining(words),
+    itemRefs,
+  });
+});
+
+test('a long ranking links the first 50 and counts them all', () => {
+  const items = Array.from({ length: 500 }, (_, at) =>
+    itemNamed(`Jar ${at}`, { ...bought(10, '2027-01-07'), ...unusedFor(100) }),
+  );
+  const { text, itemRefs } = answerQuestion(CHIPS[0], householdOf(items));
+  expect(text).toMatch(/^500 items.*\$5,000.*first 50/);
+  expect(itemRefs).toHaveLength(50);
+});
+
+test('nothing sentimental is ever offered for sale or donation', () => {
+  const things = fc.array(
+    fc.record({
+      dollars: fc.nat(5000),
+      days: fc.nat(900),
+      sentimental: fc.boolean(),
+    }),
+  );
+  fc.assert(
+    fc.property(things, all => {
+      const items = all.map(({ dollars, days, sentimental }, at) =>
+        itemNamed(`${sentimental ? 'Keepsake' : 'Gadget'} ${at}`, {
+          ...bought(dollars, '2025-01-07'),
+          ...unusedFor(days),
+          sentimental,
+        }),
+      );
+      for (const question of ['What should I sell?', 'What can I donate?']) {
+        const { itemRefs } = answerQuestion(question, householdOf(items));
+        expect(itemRefs.join()).not.toContain('Keepsake');
+      }
+    }),
+    { seed: 7 },
+  );
+});
+
+test('any text gets a readable answer', () => {
+  const opening = fc.constantFrom(
+    '',
+    'where is my',
+    'sell the',
+    'save',
+    'spent in',
+  );
+  fc.assert(
+    fc.property(opening, fc.string({ unit: 'grapheme' }), (start, rest) => {
+      expect(ask(`${start} ${rest}`).text).toMatch(/^(?!.*(NaN|undefined)).+/s);
+    }),
+    { seed: 7 },
+  );
+});
