@@ -53,26 +53,39 @@ function typeAmong(terms: string[]): GarmentType | null {
   return isLongSleeve ? 'long-sleeve' : type;
 }
 
-/** Reads an English name. Whatever is `known` wins over the words. */
-export function describe(name: string, known?: Traits): Description {
+/** Reads an English name. */
+export function describe(name: string): Description {
   const words = name.toLowerCase().match(/[a-z\u00e0-\u024f]+/g) ?? [];
   const terms = termsOf(words);
-  const colours = known?.colour ? [known.colour] : [];
+  const colours: Colour[] = [];
   let pattern: Pattern | null = null;
   for (const term of terms) {
     const colour = COLOUR_TERMS.get(term);
-    if (colour && !colours.includes(colour)) colours.push(colour);
+    if (colour) colours.push(colour);
     // "Printed floral" is floral: the vaguest pattern gives way.
     if (pattern === null || pattern === 'patterned') {
       pattern = PATTERN_TERMS.get(term) ?? pattern;
     }
   }
+  const colour = colours[0] ?? null;
+  return { words, colours, type: typeAmong(terms), colour, pattern };
+}
+
+/** Recorded traits win over the name, and read as if the name had said them. */
+export function withTraits(named: Description, traits: Traits): Description {
+  const { type, colour, pattern } = traits;
+  const words = [...named.words];
+  if (type && type !== named.type) words.push(type.replace('-', ''));
+  if (colour && colour !== named.colour) words.push(colour);
+  if (pattern && pattern !== named.pattern && pattern !== 'solid') {
+    words.push(pattern);
+  }
   return {
     words,
-    colours,
-    type: known?.type ?? typeAmong(terms),
-    colour: colours[0] ?? null,
-    pattern: known?.pattern ?? pattern,
+    colours: colour ? [colour, ...named.colours] : named.colours,
+    type: type ?? named.type,
+    colour: colour ?? named.colour,
+    pattern: pattern ?? named.pattern,
   };
 }
 

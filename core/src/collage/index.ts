@@ -1,0 +1,3 @@
+export { columnFrames, type Frame, frameOf } from './frames';
+export * from './layout';
+export type { PicturedPiece } from './proportions';
