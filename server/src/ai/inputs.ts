@@ -64,7 +64,7 @@ export async function readWardrobe(
     ]);
   return {
     garments: items.filter(isGarment),
-    lastWornOn: itemId => histories[itemId]?.uses.at(-1) ?? null,
+    daysUsed: itemId => histories[itemId]?.uses ?? [],
     outfits,
     calendarEntries,
     dismissedLooks,

@@ -1,0 +1,117 @@
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import { localDay, relativeDay } from '@almirah/core/dates';
+import { formatMoney } from '@almirah/core/money';
+import type {
+  AiSource,
+  ChatMessage,
+  Item,
+  ItemNote,
+} from '@almirah/core/schemas';
+
+import { ActionRow, Card, Stack, Text } from '../../../components';
+import { useRowsById, useToday } from '../../../hooks';
+import { useServices } from '../../../services';
+import { space } from '../../../theme';
+import { ItemRow } from '../../items';
+
+import { NextStepRow } from './NextStepRow';
+
+const SOURCES: Record<AiSource, string> = {
+  'built-in': 'Worked out from your records',
+  model: 'Written by an AI model',
+  'stand-in': 'Written by a stand-in for a model',
+};
+const FIRST_ROWS = 3;
+const MORE_ROWS = 10;
+const AMOUNT = /([$£€₹¥]\d(?:[\d.,]*\d)?|\d[\d.,]*\s€)/;
+
+function LinkedItem({
+  item,
+  note,
+}: {
+  item: Item;
+  note?: ItemNote;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { locale } = useServices().device;
+  const noted = note && {
+    caption: note.caption,
+    value:
+      note.amountMinor === null
+        ? null
+        : formatMoney(note.amountMinor, item.currency, locale, 'trim'),
+    valueCaption: note.amountLabel,
+  };
+  return (
+    <ItemRow
+      item={item}
+      {...noted}
+      onPress={() => navigation.navigate('ItemDetail', { id: item.id })}
+    />
+  );
+}
+
+export const Answer = memo(function Answer({
+  message,
+}: {
+  message: ChatMessage;
+}): ReactElement {
+  const { text, itemRefs, itemNotes, nextSteps, source, at } = message;
+  const byId = useRowsById('items');
+  const today = useToday();
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const items = itemRefs.flatMap(id => byId[id] ?? []);
+  // One more item takes no more room than the row that would offer it.
+  const shown = items.length > limit + 1 ? items.slice(0, limit) : items;
+  const more = items.length - shown.length;
+  const day = localDay(at);
+
+  return (
+    <Stack gap="xs">
+      <Card>
+        <Text selectable style={styles.words}>
+          {text.split(AMOUNT).map((part, index) =>
+            index % 2 ? (
+              <Text key={index} weight="bold">
+                {part}
+              </Text>
+            ) : (
+              part
+            ),
+          )}
+        </Text>
+        {shown.map(item => (
+          <LinkedItem
+            key={item.id}
+            item={item}
+            note={itemNotes.find(note => note.itemId === item.id)}
+          />
+        ))}
+        {more > 0 && (
+          <ActionRow
+            icon="chevron-down"
+            label={more > MORE_ROWS ? 'Show more' : `Show ${more} more`}
+            onPress={() => setLimit(limit + MORE_ROWS)}
+          />
+        )}
+        {nextSteps.map(step => (
+          <NextStepRow key={step} step={step} items={items} />
+        ))}
+      </Card>
+      {source && (
+        <Text variant="footnote" tone="secondary" style={styles.source}>
+          {SOURCES[source]}
+          {day < today && ` ${relativeDay(day, today)}`}
+        </Text>
+      )}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  source: { paddingHorizontal: space.lg },
+});

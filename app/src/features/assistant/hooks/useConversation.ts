@@ -1,0 +1,111 @@
+import { useMemo } from 'react';
+
+import {
+  type Exchange,
+  exchangesOf,
+  type Household,
+  keepAnswer,
+  nextMoment,
+  summarise,
+} from '@almirah/core/assistant';
+import { create, remove } from '@almirah/core/records';
+import {
+  type ChatRequest,
+  chatResponseSchema,
+  MAX_HISTORY_TURNS,
+} from '@almirah/core/schemas';
+
+import {
+  useAccount,
+  useHome,
+  useRequest,
+  useRows,
+  useSave,
+} from '../../../hooks';
+import { useServices } from '../../../services';
+
+export interface Conversation {
+  exchanges: Exchange[];
+  thinking: boolean;
+  /** Why the last question has no answer. */
+  failure: string | undefined;
+  /** Resolves once the question is saved, to whether it was. */
+  ask(question: string): Promise<boolean>;
+  askAgain(question: string): void;
+  stop(): void;
+  clear(): Promise<boolean>;
+}
+
+function useHousehold(): Household {
+  return {
+    items: useRows('items'),
+    home: useHome(),
+    locale: useServices().device.locale,
+    reminders: useRows('reminders'),
+    lists: useRows('lists'),
+    maintenanceEntries: useRows('maintenanceEntries'),
+  };
+}
+
+function requestFor(
+  question: string,
+  exchanges: Exchange[],
+  household: Household,
+): ChatRequest {
+  return {
+    question,
+    today: household.home.today,
+    locale: household.locale,
+    summary: summarise(question, household),
+    history: exchanges
+      .flatMap(each =>
+        each.question && each.answer ? [each.question, each.answer] : [],
+      )
+      .slice(-MAX_HISTORY_TURNS)
+      .map(({ role, text }) => ({ role, text })),
+  };
+}
+
+export function useConversation(): Conversation {
+  const account = useAccount();
+  const save = useSave();
+  const household = useHousehold();
+  const messages = useRows('chatMessages');
+  const exchanges = useMemo(() => exchangesOf(messages), [messages]);
+
+  const answering = useRequest(async (signal, question: string) => {
+    // The server answers from its own copy, which must have the latest edits.
+    await account.syncNow();
+    const answer = await account.api.post(
+      '/ai/chat',
+      requestFor(question, exchanges, household),
+      chatResponseSchema,
+      { signal },
+    );
+    const { items, chatMessages } = account.records().tables;
+    const at = nextMoment(Object.values(chatMessages), Date.now());
+    await account.save([keepAnswer(answer, items, at)]);
+  });
+
+  return {
+    exchanges,
+    thinking: answering.busy,
+    failure: answering.error?.message,
+    askAgain: answering.run,
+    stop: answering.cancel,
+
+    async ask(text) {
+      const at = nextMoment(messages, Date.now());
+      const saving = save([create('chatMessages', { role: 'user', text, at })]);
+      void answering.run(text);
+      const saved = await saving;
+      if (!saved) answering.cancel();
+      return saved;
+    },
+
+    clear() {
+      answering.cancel();
+      return save(messages.map(({ id }) => remove('chatMessages', id)));
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+
+import { CONDITION_LABELS, STATUS_LABELS } from '@almirah/core/inventory';
+import type { Contents, Line } from '@almirah/core/lists';
+import { formatMoney } from '@almirah/core/money';
+import { isOwned, type ListType } from '@almirah/core/schemas';
+import { listWords } from '@almirah/core/text';
+
+import {
+  IconButton,
+  IconTile,
+  Row,
+  type Selection,
+  SwipeRow,
+  Text,
+} from '../../../components';
+import { useServices } from '../../../services';
+import { ItemPicture } from '../../pictures';
+import { useListActions } from '../hooks/useListActions';
+
+interface Props {
+  contents: Contents;
+  line: Line;
+  selection: Selection;
+}
+
+const PICTURE_SIDE = 48;
+
+function captionOf(line: Line, type: ListType): ReactNode {
+  const { item, missing } = line;
+  if (item && !isOwned(item)) return STATUS_LABELS[item.status];
+  if (missing.length > 0) {
+    return <Text tone="warning">No {listWords(missing, 'or')}</Text>;
+  }
+  if (type === 'moving') return line.room;
+  const make = [line.brand, line.model].filter(Boolean).join(' ');
+  return (
+    (type === 'report' && make) ||
+    `${CONDITION_LABELS[line.condition]} condition`
+  );
+}
+
+export function EntryRow({ contents, line, selection }: Props): ReactElement {
+  const { itemId, item, name, valueMinor, currency } = line;
+  const { type, completedAt } = contents.list;
+  const navigation = useNavigation();
+  const { locale } = useServices().device;
+  const { setPacked, takeOff } = useListActions(contents);
+  const open = (): void => navigation.navigate('ItemDetail', { id: itemId });
+  const value =
+    valueMinor === null
+      ? null
+      : formatMoney(valueMinor, currency, locale, 'trim');
+
+  function behaviour(): Partial<ComponentProps<typeof Row>> {
+    if (selection.active) {
+      return {
+        checked: selection.ids.has(itemId),
+        onPress: () => selection.toggle(itemId),
+      };
+    }
+    if (completedAt) return { onPress: item && open };
+    const onLongPress = (): void => selection.start(itemId);
+    if (type !== 'moving' || line.gone) return { onPress: open, onLongPress };
+    return {
+      checked: line.packed,
+      subtitle: [line.room, value].filter(Boolean).join(' · '),
+      value: null,
+      onPress: () => setPacked([line], !line.packed),
+      onLongPress,
+      accessory: (
+        <IconButton
+          icon="information-outline"
+          variant="quiet"
+          label={`Open ${name}`}
+          onPress={open}
+        />
+      ),
+    };
+  }
+
+  const row = (
+    <Row
+      title={name}
+      subtitle={captionOf(line, type)}
+      value={value}
+      valueCaption={line.valueIsEstimate ? 'estimate' : null}
+      leading={
+        item ? (
+          <ItemPicture item={item} side={PICTURE_SIDE} />
+        ) : (
+          <IconTile icon="archive-outline" hue="grey" size={PICTURE_SIDE} />
+        )
+      }
+      {...behaviour()}
+    />
+  );
+  if (completedAt || selection.active) return row;
+  return (
+    <SwipeRow
+      resetKey={itemId}
+      action={{
+        label: 'Remove',
+        icon: 'playlist-remove',
+        onPress: () => takeOff([line]),
+      }}
+    >
+      {row}
+    </SwipeRow>
+  );
+}

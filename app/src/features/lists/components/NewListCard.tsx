@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { LIST_TYPE_LABELS } from '@almirah/core/lists';
+import { LIST_TYPES, type ListType } from '@almirah/core/schemas';
+
+import { Card, Icon, Row } from '../../../components';
+import { LIST_LOOKS } from '../listTypes';
+
+interface Props {
+  only?: ListType;
+  onStart: (type: ListType) => void;
+}
+
+export function NewListCard({ only, onStart }: Props): ReactElement {
+  return (
+    <Card label="Start a new one">
+      {(only ? [only] : LIST_TYPES).map(type => (
+        <Row
+          key={type}
+          icon={LIST_LOOKS[type].icon}
+          hue={LIST_LOOKS[type].hue}
+          label={`New ${LIST_TYPE_LABELS[type].toLowerCase()}`}
+          title={LIST_TYPE_LABELS[type]}
+          subtitle={LIST_LOOKS[type].purpose}
+          chevron={false}
+          trailing={<Icon name="plus" tone="accent" />}
+          onPress={() => onStart(type)}
+        />
+      ))}
+    </Card>
+  );
+}

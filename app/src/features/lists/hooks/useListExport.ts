@@ -1,0 +1,119 @@
+import { useState } from 'react';
+
+import {
+  type Contents,
+  listCsv,
+  listSummary,
+  reportHtml,
+  showsPictures,
+} from '@almirah/core/lists';
+import { plural, wordsOf } from '@almirah/core/text';
+
+import { type Action, useToast } from '../../../components';
+import { useAccount, useAttempt, useRequest, useUser } from '../../../hooks';
+import { useServices } from '../../../services';
+
+export interface ListExport {
+  pdf: Action;
+  csv: Action;
+  summary: Action;
+  /** From 0 to 1 while a PDF is being made. */
+  progress: number | null;
+  cancel(): void;
+}
+
+/** Pictures are read this many at a time, between updates of the progress. */
+const PICTURE_BATCH = 24;
+
+export function useListExport(contents: Contents): ListExport {
+  const { list, lines } = contents;
+  const { device, files, printer, sharing } = useServices();
+  const { locale } = device;
+  const { pictures, filePath } = useAccount();
+  const { email: owner } = useUser();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const [progress, setProgress] = useState(0);
+  // Only the title's words, since a file name cannot hold every sign.
+  const name = wordsOf(list.title).join(' ').slice(0, 60) || 'List';
+
+  async function readThumbnails(
+    signal: AbortSignal,
+  ): Promise<{ found: Map<string, string>; lacking: number }> {
+    const wanted = lines.flatMap(({ itemId, item }) => {
+      const key = item?.photoKeys[0];
+      return key && showsPictures(list.type) ? { itemId, key } : [];
+    });
+    const found = new Map<string, string>();
+    for (
+      let at = 0;
+      at < wanted.length && !signal.aborted;
+      at += PICTURE_BATCH
+    ) {
+      setProgress(at / wanted.length);
+      await Promise.allSettled(
+        wanted.slice(at, at + PICTURE_BATCH).map(async ({ itemId, key }) => {
+          const path = await pictures.pathOf(key, 'thumb', signal);
+          found.set(itemId, await files.readBase64(path));
+        }),
+      );
+    }
+    setProgress(1);
+    return { found, lacking: wanted.length - found.size };
+  }
+
+  const printing = useRequest(
+    async signal => {
+      const { found, lacking } = await readThumbnails(signal);
+      if (signal.aborted) return;
+      const path = filePath('list.pdf');
+      await printer.writePdf(
+        reportHtml(contents, { locale, owner, pictures: found }),
+        path,
+      );
+      if (signal.aborted) return;
+      if (lacking > 0) {
+        toast(
+          `The PDF lacks ${plural(lacking, 'photo')}. Connect and export again.`,
+        );
+      }
+      await sharing.shareFile({
+        path,
+        name: `${name}.pdf`,
+        mimeType: 'application/pdf',
+      });
+    },
+    { onError: error => toast(error.message) },
+  );
+
+  async function shareCsv(): Promise<void> {
+    const path = filePath('list.csv');
+    await files.writeText(path, listCsv(contents));
+    await sharing.shareFile({
+      path,
+      name: `${name}.csv`,
+      mimeType: 'text/csv',
+    });
+  }
+
+  return {
+    pdf: {
+      label: 'Export PDF',
+      icon: 'file-document-outline',
+      disabled: printing.busy,
+      onPress: () => printing.run(),
+    },
+    csv: {
+      label: 'Export CSV',
+      icon: 'table',
+      onPress: () => attempt(shareCsv()),
+    },
+    summary: {
+      label: 'Share summary',
+      icon: 'message-text-outline',
+      onPress: () => attempt(sharing.shareText(listSummary(contents, locale))),
+    },
+    progress: printing.busy ? progress : null,
+    cancel: printing.cancel,
+  };
+}

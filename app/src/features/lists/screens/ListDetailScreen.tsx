@@ -1,0 +1,54 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { type Contents, LIST_TYPE_LABELS } from '@almirah/core/lists';
+
+import { EmptyState, PushedScreen, useSelection } from '../../../components';
+import { Entries } from '../components/Entries';
+import { ListFooter } from '../components/ListFooter';
+import { ListMenus } from '../components/ListMenus';
+import { SelectedEntries } from '../components/SelectedEntries';
+import { useListExport } from '../hooks/useListExport';
+import { useList } from '../hooks/useLists';
+
+export function ListDetailScreen({
+  route,
+}: StaticScreenProps<{ id: string }>): ReactElement {
+  const contents = useList(route.params.id);
+  if (contents) return <ListDetail contents={contents} />;
+  return (
+    <PushedScreen title="List">
+      <EmptyState
+        icon="clipboard-remove-outline"
+        title="This list was deleted"
+      />
+    </PushedScreen>
+  );
+}
+
+function ListDetail({ contents }: { contents: Contents }): ReactElement {
+  const selection = useSelection();
+  const exporting = useListExport(contents);
+  return (
+    <PushedScreen
+      scroll={false}
+      title={LIST_TYPE_LABELS[contents.list.type]}
+      actions={
+        <ListMenus
+          contents={contents}
+          exporting={exporting}
+          onSelect={() => selection.start()}
+        />
+      }
+      footer={
+        selection.active ? (
+          <SelectedEntries contents={contents} selection={selection} />
+        ) : (
+          <ListFooter contents={contents} exporting={exporting} />
+        )
+      }
+    >
+      <Entries contents={contents} selection={selection} />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,129 @@
+import { type ReactElement, useState } from 'react';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import { useFormik } from 'formik';
+
+import { formatDay } from '@almirah/core/dates';
+import { LIST_TYPE_LABELS } from '@almirah/core/lists';
+import { create, diff } from '@almirah/core/records';
+import { isOwned, itemListSchema, type ListType } from '@almirah/core/schemas';
+import { plural } from '@almirah/core/text';
+
+import {
+  Card,
+  DateField,
+  ModalScreen,
+  SwitchRow,
+  TextField,
+} from '../../../components';
+import { useRow, useRows, useSave, useToday } from '../../../hooks';
+import { LIST_LOOKS } from '../listTypes';
+
+/** With an `id` it edits that list. A new one starts with `itemIds` on it. */
+type Props = StaticScreenProps<{
+  type: ListType;
+  id?: string;
+  itemIds?: string[];
+}>;
+
+const MAX_LENGTH = itemListSchema.shape.title.maxLength ?? undefined;
+
+export function ListFormScreen({ route }: Props): ReactElement {
+  const { type, id, itemIds } = route.params;
+  const navigation = useNavigation();
+  const save = useSave();
+  const today = useToday();
+  // As it was when opened, so that only what is changed here is saved.
+  const [list] = useState(useRow('lists', id));
+  const owned = useRows('items').filter(isOwned);
+  const { word, purpose } = LIST_LOOKS[type];
+  const usualTitle = `${word}, ${formatDay(today, 'longMonthYear')}`;
+  const startsEmpty = !list && !itemIds && owned.length > 0;
+
+  const form = useFormik({
+    initialValues: {
+      title: list?.title ?? '',
+      recipient: list?.recipient ?? '',
+      date: list?.date ?? null,
+      everything: startsEmpty && type === 'report',
+    },
+    async onSubmit({ title, recipient, date, everything }) {
+      const fields = {
+        title: title.trim() || usualTitle,
+        recipient: recipient.trim() || null,
+        date,
+      };
+      if (list) {
+        const change = diff('lists', list, fields);
+        if (await save(change ? [change] : [])) navigation.goBack();
+        return;
+      }
+      const ids = everything ? owned.map(item => item.id) : (itemIds ?? []);
+      const entries = ids.map(itemId => ({ itemId }));
+      const made = create('lists', { ...fields, type, entries });
+      if (await save([made]))
+        navigation.navigate('ListDetail', { id: made.id });
+    },
+  });
+  const { values, handleChange, setFieldValue } = form;
+
+  return (
+    <ModalScreen
+      title={LIST_TYPE_LABELS[type]}
+      dirty={form.dirty}
+      confirm={{
+        label: 'Save',
+        busy: form.isSubmitting,
+        onPress: form.submitForm,
+      }}
+    >
+      <Card
+        footer={
+          itemIds
+            ? `It starts with ${plural(itemIds.length, 'item')}.`
+            : `${purpose}.`
+        }
+      >
+        <TextField
+          stacked
+          label="Title"
+          placeholder={usualTitle}
+          maxLength={MAX_LENGTH}
+          value={values.title}
+          onChangeText={handleChange('title')}
+        />
+        {type === 'donation' && (
+          <TextField
+            stacked
+            label="Recipient"
+            placeholder="A charity, a school or a friend"
+            autoCapitalize="words"
+            maxLength={MAX_LENGTH}
+            value={values.recipient}
+            onChangeText={handleChange('recipient')}
+          />
+        )}
+        {type !== 'report' && (
+          <DateField
+            clearable
+            label={type === 'moving' ? 'Moving day' : 'Date'}
+            value={values.date}
+            onChange={date => setFieldValue('date', date)}
+          />
+        )}
+      </Card>
+      {startsEmpty && type !== 'donation' && (
+        <Card>
+          <SwitchRow
+            label="Start with everything"
+            subtitle={plural(owned.length, 'item')}
+            value={values.everything}
+            onChange={on => setFieldValue('everything', on)}
+          />
+        </Card>
+      )}
+    </ModalScreen>
+  );
+}
