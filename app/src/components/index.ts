@@ -34,6 +34,7 @@ export {
   PushedScreen,
   TabScreen,
 } from './Screen/Screen';
+export { DISCARD_CHANGES } from './Screen/useDiscardGuard';
 export { SearchField } from './SearchField/SearchField';
 export { SegmentedControl } from './SegmentedControl/SegmentedControl';
 export { TextTabs } from './SegmentedControl/TextTabs';

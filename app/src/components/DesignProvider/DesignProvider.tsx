@@ -24,13 +24,19 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   ),
 };
 
+interface Props {
+  appearance?: 'system' | 'light' | 'dark';
+  children: ReactNode;
+}
+
 /** Everything that the components need above them. */
 export function DesignProvider({
+  appearance = 'system',
   children,
-}: {
-  children: ReactNode;
-}): ReactElement {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}: Props): ReactElement {
+  const system = useColorScheme();
+  const scheme = appearance === 'system' ? system : appearance;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paper = useMemo(() => paperTheme(theme), [theme]);
   return (
     <GestureHandlerRootView>

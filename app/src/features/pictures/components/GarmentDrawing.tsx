@@ -1,0 +1,25 @@
+import { memo, type ReactElement, useId } from 'react';
+import { SvgXml } from 'react-native-svg';
+
+import { drawGarment } from '@almirah/core/garments';
+import type { Clothing } from '@almirah/core/schemas';
+
+type Props = Partial<Pick<Clothing, 'type' | 'colour' | 'pattern'>> & {
+  /** Without a side the drawing fills its parent. */
+  side?: number;
+};
+
+export const GarmentDrawing = memo(function GarmentDrawing({
+  side,
+  ...garment
+}: Props): ReactElement {
+  const xml = drawGarment(garment, useId());
+  return (
+    <SvgXml
+      xml={xml}
+      width={side ?? '100%'}
+      height={side ?? '100%'}
+      aria-hidden
+    />
+  );
+});

@@ -1,0 +1,5 @@
+import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
+
+export const picturesRoutes = {
+  fullScreen: { PhotoViewer: PhotoViewerScreen },
+};
