@@ -1,8 +1,11 @@
+import { z } from 'zod';
+
 import {
   type Change,
   type Edit,
   ENTITIES,
   type Entity,
+  field,
   type Row,
 } from '../schemas';
 
@@ -37,25 +40,37 @@ export function mediaKeysOfRow<E extends Entity>(
   return referredIds(entity, row, 'media');
 }
 
-function makes(change: Change): string[] {
-  if (change.op !== 'create' && change.op !== 'update') return [];
-  const ids = change.op === 'create' ? [change.id] : [];
-  if (change.entity === 'items' && change.fields.warrantyEnd) {
-    ids.push(warrantyReminderId(change.id));
+/** As much as can be read of an edit that may have been refused as invalid. */
+const outlineSchema = z.object({
+  changes: z.array(
+    z
+      .object({ op: z.string(), entity: z.string(), id: field.id })
+      .extend({ fields: z.object({ warrantyEnd: z.unknown().optional() }) })
+      .nullable()
+      .catch(null),
+  ),
+});
+
+const madeIds = new WeakMap<object, Set<string>>();
+
+function idsMadeBy(edit: object): Set<string> {
+  let ids = madeIds.get(edit);
+  if (ids) return ids;
+
+  ids = new Set();
+  for (const change of outlineSchema.safeParse(edit).data?.changes ?? []) {
+    if (change?.op === 'create') ids.add(change.id);
+    if (change?.fields.warrantyEnd) ids.add(warrantyReminderId(change.id));
   }
+  madeIds.set(edit, ids);
   return ids;
 }
 
 /** Whether an edit needs a record that one of the blocked edits would make. */
-export function dependsOn(
-  edit: Pick<Edit, 'changes'>,
-  blocked: readonly Pick<Edit, 'changes'>[],
-): boolean {
-  const unmade = new Set(
-    blocked.flatMap(({ changes }) => changes.flatMap(makes)),
+export function dependsOn(edit: Edit, blocked: readonly object[]): boolean {
+  if (blocked.length === 0) return false;
+  const needed = edit.changes.flatMap(change =>
+    ENTITIES.flatMap(entity => needs(change, entity)),
   );
-  if (unmade.size === 0) return false;
-  return edit.changes.some(change =>
-    ENTITIES.some(entity => needs(change, entity).some(id => unmade.has(id))),
-  );
+  return blocked.map(idsMadeBy).some(made => needed.some(id => made.has(id)));
 }

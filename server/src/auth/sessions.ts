@@ -1,0 +1,70 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { and, eq, gt, sql } from 'drizzle-orm';
+
+import type { Queries } from '../db/database';
+import { sessions } from '../db/schema';
+import { daysAgo } from '../db/sql';
+import type { Api } from '../http/api';
+import { signedOut } from '../http/errors';
+
+export const SESSION_IDLE_DAYS = 90;
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+export async function startSession(
+  queries: Queries,
+  ownerId: string,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await queries
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), ownerId });
+  return token;
+}
+
+export async function endSession(
+  queries: Queries,
+  tokenHash: string,
+): Promise<void> {
+  await queries.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+/** Refuses every request to `api` that has no live token, before its body. */
+export function requireSession(api: Api, queries: Queries): void {
+  const findSession = queries
+    .select({
+      ownerId: sessions.ownerId,
+      // Noting each use would turn every read into a write.
+      stale: sql<boolean>`${sessions.lastUsedAt} < ${daysAgo(1)}`,
+    })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastUsedAt, daysAgo(SESSION_IDLE_DAYS)),
+      ),
+    )
+    .prepare('find_session');
+
+  api.decorateRequest('ownerId', '');
+  api.decorateRequest('tokenHash', '');
+  api.addHook('onRequest', async request => {
+    const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '');
+    if (!bearer?.[1]) throw signedOut();
+
+    const tokenHash = hashToken(bearer[1]);
+    const [session] = await findSession.execute({ tokenHash });
+    if (!session) throw signedOut();
+    if (session.stale) {
+      await queries
+        .update(sessions)
+        .set({ lastUsedAt: sql`now()` })
+        .where(eq(sessions.tokenHash, tokenHash));
+    }
+    request.ownerId = session.ownerId;
+    request.tokenHash = tokenHash;
+  });
+}

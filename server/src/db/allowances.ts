@@ -1,0 +1,44 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Queries } from './database';
+import { allowances } from './schema';
+import { inSeconds } from './sql';
+
+/** Named counts that start again when their window ends. Servers share them. */
+export class Allowances {
+  private readonly queries: Queries;
+
+  constructor(queries: Queries) {
+    this.queries = queries;
+  }
+
+  /** Counts one use, or gives false and counts nothing when none is left. */
+  async take(
+    name: string,
+    limit: number,
+    windowSeconds: number,
+  ): Promise<boolean> {
+    if (limit < 1) return false;
+    const { used, resetsAt } = allowances;
+    const ended = sql`${resetsAt} <= now()`;
+    const taken = await this.queries
+      .insert(allowances)
+      .values({ name, used: 1, resetsAt: inSeconds(windowSeconds) })
+      .onConflictDoUpdate({
+        target: allowances.name,
+        set: {
+          used: sql`case when ${ended} then 1 else ${used} + 1 end`,
+          resetsAt: sql`case when ${ended} then excluded.resets_at else ${resetsAt} end`,
+        },
+        setWhere: sql`${ended} or ${used} < ${limit}`,
+      });
+    return taken.rowCount === 1;
+  }
+
+  async giveBack(name: string): Promise<void> {
+    await this.queries
+      .update(allowances)
+      .set({ used: sql`greatest(${allowances.used} - 1, 0)` })
+      .where(eq(allowances.name, name));
+  }
+}

@@ -1,0 +1,92 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import {
+  jsonSchemaTransform,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { checked } from '@almirah/core/records';
+import { errorResponseSchema } from '@almirah/core/schemas';
+
+import type { Api } from './api';
+import { answerError, HttpError } from './errors';
+
+export type ApiOptions = Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
+
+/** Long enough for the largest photo on a slow line. */
+const RECEIVE_TIMEOUT_MS = 300_000;
+/** Room for a list that holds every item. */
+const MAX_BODY_BYTES = 4 * 1024 * 1024;
+
+/** Adds what every route shares: the shape of errors, and of uploads. */
+const describeRoute: typeof jsonSchemaTransform = route =>
+  jsonSchemaTransform({
+    ...route,
+    schema: {
+      ...(route.schema?.consumes && { body: z.object({ file: z.file() }) }),
+      ...route.schema,
+      response: {
+        ...(route.schema?.response as object | undefined),
+        default: errorResponseSchema,
+      },
+    },
+  });
+
+/** A server with validation, error answers and OpenAPI, but no routes yet. */
+export async function createApi(options: ApiOptions): Promise<Api> {
+  const api = Fastify({
+    ...options,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => input => {
+    try {
+      return { value: checked(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+  // Rows were checked on their way in. Response schemas type and document.
+  api.setSerializerCompiler(() => data => JSON.stringify(data));
+
+  // Many clients name JSON as the type even of a DELETE that has no body.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null),
+  );
+
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => {
+    throw new HttpError(404, 'not_found', 'There is no such route');
+  });
+  api.decorateRequest('arrivedAt', 0);
+  api.addHook('onRequest', async (request, reply) => {
+    request.arrivedAt = Date.now();
+    // A phone's HTTP cache would keep private data after sign-out.
+    reply.header('cache-control', 'private, no-store');
+  });
+
+  await api.register(helmet);
+  await api.register(multipart);
+  await api.register(swagger, {
+    transform: describeRoute,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Almirah', version: '1.0.0' },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
+      security: [{ session: [] }],
+    },
+  });
+  api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
+  return api;
+}

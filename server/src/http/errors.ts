@@ -1,0 +1,82 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { EditError } from '@almirah/core/records';
+import type { Refusal } from '@almirah/core/schemas';
+
+/** A refusal whose message is fit to show to the owner. */
+export class HttpError extends Error implements Refusal {
+  readonly status: number;
+  readonly code: string;
+  readonly fields?: Record<string, string>;
+
+  constructor(
+    status: number,
+    code: string,
+    message: string,
+    fields?: Record<string, string>,
+  ) {
+    super(message);
+    this.name = 'HttpError';
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export function tooManyRequests(message: string): HttpError {
+  return new HttpError(429, 'too_many_requests', message);
+}
+
+export function signedOut(): HttpError {
+  return new HttpError(401, 'unauthorised', 'Sign in again to continue');
+}
+
+export function refusalOf({ code, message, fields }: Refusal): Refusal {
+  return { code, message, fields };
+}
+
+const EDIT_STATUS = { invalid: 400, not_found: 404, conflict: 409, limit: 422 };
+
+const REQUEST_FAULTS: Record<number, [code: string, message: string]> = {
+  413: ['too_large', 'This is too large to send'],
+  415: ['unsupported_type', 'Send JSON, or a file as multipart form data'],
+};
+
+function asHttpError(error: FastifyError): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof EditError) {
+    const { code, message, fields } = error;
+    return new HttpError(EDIT_STATUS[code], code, message, fields);
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode < 500) {
+    const fault = REQUEST_FAULTS[statusCode] ?? ['invalid', error.message];
+    return new HttpError(statusCode, ...fault);
+  }
+  const message = 'The server had a problem. Try again in a moment.';
+  return new HttpError(500, 'server_error', message);
+}
+
+/** Drizzle's and PostgreSQL's errors carry the owner's data. Logs must not. */
+export function loggable(error: unknown): object {
+  if (error instanceof HttpError) return { err: error };
+  const fault = error instanceof DrizzleQueryError ? error.cause : error;
+  const { name, message, code, stack } = (fault ?? {}) as FastifyError;
+  return { error: { name, message, code, stack } };
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = asHttpError(error);
+  if (refusal.status >= 500) {
+    request.log.error(loggable(error), 'The request failed');
+  }
+  reply
+    .code(refusal.status)
+    .type('application/json')
+    .send({ error: refusalOf(refusal) });
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { PictureSize } from '@almirah/core/schemas';
+
+/** Pictures on disk, as `owner/key/size`. Both ids are checked UUIDs. */
+export class MediaFolder {
+  private readonly root: string;
+
+  constructor(root: string) {
+    this.root = root;
+  }
+
+  /** Each file is on the disk, whole, before it takes its name. */
+  async write(
+    ownerId: string,
+    key: string,
+    files: [PictureSize, Buffer][],
+  ): Promise<void> {
+    const folder = join(this.root, ownerId, key);
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await Promise.all(
+      files.map(async ([size, bytes]) => {
+        const partial = join(folder, `${randomUUID()}.partial`);
+        await writeFile(partial, bytes, { flush: true });
+        await rename(partial, join(folder, size));
+      }),
+    );
+  }
+
+  /** Null when the file is missing, as it can be after a restore. */
+  async read(
+    ownerId: string,
+    key: string,
+    size: PictureSize,
+  ): Promise<Buffer | null> {
+    try {
+      return await readFile(join(this.root, ownerId, key, size));
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+      throw error;
+    }
+  }
+
+  /** Without a key, everything of the owner's. */
+  async remove(ownerId: string, key = ''): Promise<void> {
+    const folder = join(this.root, ownerId, key);
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+  }
+}

@@ -1,0 +1,102 @@
+import sharp, { type Sharp } from 'sharp';
+
+import { PICTURE_SIDES, type PictureSize } from '@almirah/core/schemas';
+
+import { HttpError } from '../http/errors';
+
+export const PICTURE_SIZES = Object.keys(PICTURE_SIDES) as PictureSize[];
+export const MAX_PICTURE_MEGABYTES = 20;
+const MAX_MEGAPIXELS = 50;
+const QUALITY = 80;
+
+export type Format = 'jpeg' | 'png' | 'webp';
+const FORMATS: string[] = ['jpeg', 'png', 'webp'] satisfies Format[];
+
+export interface Renditions {
+  width: number;
+  height: number;
+  transparent: boolean;
+  files: [PictureSize, Buffer][];
+}
+
+// Each picture is read once, so libvips's cache would only hold on to memory.
+sharp.cache(false);
+
+/** A sticker is shared as PNG. Grids take the far smaller WebP. */
+export function formatOf(transparent: boolean, size: PictureSize): Format {
+  if (!transparent) return 'jpeg';
+  return size === 'full' ? 'png' : 'webp';
+}
+
+function within(picture: Sharp, size: PictureSize): Sharp {
+  const side = PICTURE_SIDES[size];
+  return picture.resize(side, side, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
+}
+
+function unsupported(what: string): HttpError {
+  const message = `${what}. Use a JPEG, PNG or WebP picture.`;
+  return new HttpError(415, 'unsupported_picture', message);
+}
+
+/** Reads only the header, so that a refusal is quick. */
+async function checkHeader(bytes: Uint8Array): Promise<void> {
+  if (bytes.length === 0) throw unsupported('This file is empty');
+  const { format, width, height } = await sharp(bytes, {
+    limitInputPixels: false,
+  })
+    .metadata()
+    .catch(() => {
+      throw unsupported('This file is not a picture, or it is damaged');
+    });
+
+  if (!FORMATS.includes(format)) {
+    const name = format === 'heif' ? 'HEIC or AVIF' : format.toUpperCase();
+    throw unsupported(`This file is ${name}`);
+  }
+  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+    const message = `This picture is larger than ${MAX_MEGAPIXELS} megapixels`;
+    throw new HttpError(413, 'too_large', message);
+  }
+}
+
+function hasTransparency(pixels: Buffer): boolean {
+  for (let alpha = 3; alpha < pixels.length; alpha += 4) {
+    if (pixels[alpha] !== 255) return true;
+  }
+  return false;
+}
+
+/**
+ * Every size of a picture, upright. They are encoded from its bare pixels, so
+ * nothing else in the file, such as where it was taken, is kept.
+ */
+export async function render(bytes: Uint8Array): Promise<Renditions> {
+  await checkHeader(bytes);
+  // Some phones' JPEGs draw harmless warnings, which by default would fail.
+  const upright = sharp(bytes, { failOn: 'error', autoOrient: true });
+  const { data, info } = await within(upright, 'full')
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => {
+      const message = 'This picture is damaged or cut short';
+      throw new HttpError(422, 'broken_picture', message);
+    });
+
+  const { width, height, channels } = info;
+  const transparent = channels === 4 && hasTransparency(data);
+  const encode = async (size: PictureSize): Promise<[PictureSize, Buffer]> => {
+    const format = formatOf(transparent, size);
+    const pixels = sharp(data, { raw: { width, height, channels } });
+    const options = format === 'png' ? {} : { quality: QUALITY };
+    return [
+      size,
+      await within(pixels, size).toFormat(format, options).toBuffer(),
+    ];
+  };
+  const files = await Promise.all(PICTURE_SIZES.map(encode));
+  return { width, height, transparent, files };
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { notFound } from '@almirah/core/records';
+import { field, uploadResponseSchema } from '@almirah/core/schemas';
+
+import type { ServerContext } from '../context';
+import type { Api } from '../http/api';
+import { MULTIPART, readUpload } from '../http/upload';
+
+import { MAX_PICTURE_MEGABYTES, PICTURE_SIZES } from './renditions';
+
+const tags = ['Media'];
+
+export function registerMediaRoutes(api: Api, { media }: ServerContext): void {
+  api.post(
+    '/media',
+    {
+      schema: {
+        tags,
+        summary: 'Upload a picture',
+        ...MULTIPART,
+        querystring: z.object({ key: field.mediaKey.optional() }),
+        response: { 201: uploadResponseSchema },
+      },
+    },
+    async (request, reply) => {
+      const { bytes } = await readUpload(request, MAX_PICTURE_MEGABYTES);
+      const saved = await media.save(request.ownerId, bytes, request.query.key);
+      return reply.code(201).send(saved);
+    },
+  );
+
+  api.get(
+    '/media/:key',
+    {
+      schema: {
+        tags,
+        summary: 'Get a picture',
+        params: z.object({ key: field.mediaKey }),
+        querystring: z.object({ size: z.enum(PICTURE_SIZES).optional() }),
+        response: {
+          200: { content: { 'image/*': { schema: z.unknown() } } },
+        },
+      },
+    },
+    async ({ ownerId, params, query }, reply) => {
+      const picture = await media.find(ownerId, params.key, query.size);
+      if (!picture) throw notFound('media');
+      return reply.type(`image/${picture.format}`).send(picture.bytes);
+    },
+  );
+}

@@ -1,0 +1,51 @@
+import { localDay } from '@almirah/core/dates';
+import { draftEdit, newId, parseEdit } from '@almirah/core/records';
+import type { Change, Day, Edit, Row } from '@almirah/core/schemas';
+
+import type { ServerContext } from '../context';
+
+import { Stamper } from './stamps';
+import { inWorkspace, type Workspace } from './workspace';
+
+interface When {
+  /** Left out, the edit is newer than every other. */
+  updatedAt?: string;
+  today?: Day;
+}
+
+export function editOf(changes: Change[], today = localDay()): Edit {
+  return { id: newId(), updatedAt: new Date().toISOString(), today, changes };
+}
+
+/** Applies a valid edit, and gives the row that its first change ended in. */
+export async function applyDirectly(
+  workspace: Workspace,
+  edit: Edit,
+  updatedAt?: string,
+): Promise<Row | undefined> {
+  const stamper = new Stamper(Date.now(), workspace.owner.clock);
+  const at = stamper.claim(updatedAt ? Date.parse(updatedAt) : undefined);
+  const { draft, ids } = await workspace.run([edit], source =>
+    draftEdit(source, edit, at, 'direct'),
+  );
+  await workspace.save(draft, at);
+
+  const [change] = edit.changes;
+  const [id] = ids;
+  return id && change && 'entity' in change
+    ? draft.get(change.entity, id)
+    : undefined;
+}
+
+/** Checks and applies one change from a REST route, as sync would. */
+export function changeDirectly(
+  context: ServerContext,
+  ownerId: string,
+  change: unknown,
+  { updatedAt, today }: When = {},
+): Promise<Row | undefined> {
+  const edit = parseEdit({ ...editOf([], today), changes: [change] });
+  return inWorkspace(context, ownerId, workspace =>
+    applyDirectly(workspace, edit, updatedAt),
+  );
+}

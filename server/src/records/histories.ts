@@ -1,0 +1,69 @@
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+
+import type { ItemHistory, ValueSource } from '@almirah/core/schemas';
+
+import type { Queries } from '../db/database';
+import { usageEvents as uses, valuePoints as points } from '../db/schema';
+import { among } from '../db/sql';
+
+/** Histories by item id, packed by the database. Without `itemIds`, all. */
+export async function readHistories(
+  queries: Queries,
+  ownerId: string,
+  itemIds?: string[],
+): Promise<Record<string, ItemHistory>> {
+  const histories: Record<string, ItemHistory> = {};
+  const historyOf = (itemId: string): ItemHistory =>
+    (histories[itemId] ??= {
+      uses: [],
+      usedAt: [],
+      estimates: [],
+      monthly: '',
+    });
+  const wanted = (table: typeof uses | typeof points): SQL | undefined =>
+    and(eq(table.ownerId, ownerId), itemIds && among(table.itemId, itemIds));
+
+  itemIds?.forEach(historyOf);
+
+  const used = await queries
+    .select({
+      itemId: uses.itemId,
+      uses: sql<string[]>`json_agg(${uses.day} order by ${uses.day})`,
+      usedAt: sql<number[]>`json_agg(
+        (date_part('epoch', ${uses.at}) * 1000)::bigint order by ${uses.day})`,
+    })
+    .from(uses)
+    .where(wanted(uses))
+    .groupBy(uses.itemId);
+
+  const monthly = await queries
+    .select({
+      itemId: points.itemId,
+      monthly: sql<string>`string_agg(
+        ${points.at} || '=' || ${points.valueMinor}, ',' order by ${points.at})`,
+    })
+    .from(points)
+    .where(and(wanted(points), eq(points.source, 'depreciation')))
+    .groupBy(points.itemId);
+
+  const estimates = await queries
+    .select({
+      itemId: points.itemId,
+      id: points.id,
+      at: points.at,
+      valueMinor: points.valueMinor,
+      source: sql<ValueSource>`${points.source}`,
+      updatedAt: points.updatedAt,
+    })
+    .from(points)
+    .where(and(wanted(points), ne(points.source, 'depreciation')))
+    .orderBy(points.at, points.updatedAt, points.id);
+
+  for (const { itemId, ...packed } of [...used, ...monthly]) {
+    Object.assign(historyOf(itemId), packed);
+  }
+  for (const { itemId, ...mark } of estimates) {
+    historyOf(itemId).estimates.push(mark);
+  }
+  return histories;
+}

@@ -1,0 +1,169 @@
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+
+import {
+  type Clocks,
+  DEFINITIONS,
+  type Presence,
+  type RecordSource,
+  ReferenceIndex,
+} from '@almirah/core/records';
+import {
+  type Entity,
+  isTableEntity,
+  type Row,
+  type User,
+  type ValuePoint,
+} from '@almirah/core/schemas';
+
+import type { Queries } from '../db/database';
+import { ledger, media, valuePoints } from '../db/schema';
+import { among, idArray } from '../db/sql';
+
+import { Loader } from './loader';
+import { columnOf, type Owner, selectRows, tableOf, userOf } from './rows';
+
+type LedgerLine = typeof ledger.$inferSelect;
+
+/** Matches at least the rows of `entity` that refer to any of `ids`. */
+function refersTo(
+  entity: Entity,
+  target: Entity,
+  ids: string[],
+): SQL | undefined {
+  const { references } = DEFINITIONS[entity];
+  const field = references.find(({ to }) => to === target)?.field;
+  const column = field && columnOf(entity, field);
+  if (!column || column.dataType === 'json') return undefined;
+  return column.dataType === 'array'
+    ? sql`${column} && ${idArray(ids)}`
+    : among(column, ids);
+}
+
+/** An owner's records, read by the rules as if they were all in memory. */
+export class LoadedRecords implements RecordSource {
+  readonly user: User;
+  readonly settingsClocks: Clocks;
+  readonly itemCount: number;
+  readonly loader = new Loader();
+
+  private readonly queries: Queries;
+  private readonly rows = new Map<Entity, Map<string, Row>>();
+  private readonly index = new ReferenceIndex();
+  private readonly lines = new Map<string, LedgerLine>();
+  private readonly pictures = new Map<string, Presence>();
+
+  constructor(queries: Queries, owner: Owner) {
+    this.queries = queries;
+    this.user = userOf(owner);
+    this.settingsClocks = owner.settingsClocks;
+    this.itemCount = owner.itemCount;
+  }
+
+  get<E extends Entity>(entity: E, id: string): Row<E> | undefined {
+    const row = this.rows.get(entity)?.get(id);
+    if (row) return row as Row<E>;
+
+    this.hasLine(id);
+    this.loader.has(`${entity} by id`, id, async ids => {
+      const wanted = ids.filter(one => this.mayExist(entity, one));
+      if (wanted.length === 0) return;
+      await this.load(entity, among(tableOf(entity).id, wanted));
+    });
+    return undefined;
+  }
+
+  referring<E extends Entity>(entity: E, target: Entity, id: string): Row<E>[] {
+    this.loader.has(`${entity} by ${target}`, id, ids =>
+      this.load(entity, refersTo(entity, target, ids)),
+    );
+    return this.indexed(entity, target, id);
+  }
+
+  all<E extends 'categories' | 'items'>(entity: E): Row<E>[] {
+    this.loader.has(`all ${entity}`, entity, () => this.load(entity));
+    return [...(this.rows.get(entity)?.values() ?? [])] as Row<E>[];
+  }
+
+  estimates(itemId: string): ValuePoint[] {
+    const { itemId: ofItem, source } = valuePoints;
+    this.loader.has('estimates', itemId, ids =>
+      this.load(
+        'valuePoints',
+        and(among(ofItem, ids), ne(source, 'depreciation')),
+      ),
+    );
+    return this.indexed('valuePoints', 'items', itemId).filter(
+      point => point.source !== 'depreciation',
+    );
+  }
+
+  clocks(entity: Entity, id: string): Clocks | undefined {
+    if (!isTableEntity(entity) || !this.hasLine(id)) return undefined;
+    return this.lines.get(entity + id)?.clocks ?? undefined;
+  }
+
+  // Until these two are loaded, they give the answer that lets the rules go on
+  // and ask for the rest in the same round.
+
+  deletedAt(entity: Entity, id: string): number | null {
+    if (!this.hasLine(id)) return 0;
+    return this.lines.get(entity + id)?.deletedAt ?? null;
+  }
+
+  picture(key: string): Presence {
+    const load = (keys: string[]): Promise<void> => this.loadPictures(keys);
+    if (!this.loader.has('pictures', key, load)) return 'present';
+    return this.pictures.get(key) ?? 'unknown';
+  }
+
+  /** A row as it stood before the edits, if they read it. */
+  before<E extends Entity>(entity: E, id: string): Row<E> | undefined {
+    return this.rows.get(entity)?.get(id) as Row<E> | undefined;
+  }
+
+  private indexed<E extends Entity>(
+    entity: E,
+    target: Entity,
+    id: string,
+  ): Row<E>[] {
+    const ids = this.index.find(entity, target, id);
+    return ids.flatMap(rowId => this.before(entity, rowId) ?? []);
+  }
+
+  /** Saves a query for a new id, once the ledger is known not to have it. */
+  private mayExist(entity: Entity, id: string): boolean {
+    if (!isTableEntity(entity) || !this.hasLine(id)) return true;
+    return this.lines.has(entity + id);
+  }
+
+  private hasLine(id: string): boolean {
+    return this.loader.has('ledger', id, async ids => {
+      const lines = await this.queries
+        .select()
+        .from(ledger)
+        .where(and(eq(ledger.ownerId, this.user.id), among(ledger.id, ids)));
+      for (const line of lines) this.lines.set(line.entity + line.id, line);
+    });
+  }
+
+  private async load(entity: Entity, where?: SQL): Promise<void> {
+    const rows = await selectRows(this.queries, this.user.id, entity, where);
+    const loaded = this.rows.get(entity) ?? new Map<string, Row>();
+    this.rows.set(entity, loaded);
+    for (const row of rows) {
+      loaded.set(row.id, row);
+      this.index.add(entity, row);
+    }
+  }
+
+  private async loadPictures(keys: string[]): Promise<void> {
+    const pictures = await this.queries
+      .select({ key: media.key, state: media.state })
+      .from(media)
+      .where(and(eq(media.ownerId, this.user.id), among(media.key, keys)));
+    for (const { key, state } of pictures) {
+      if (state === 'writing') continue;
+      this.pictures.set(key, state === 'stored' ? 'present' : 'deleted');
+    }
+  }
+}

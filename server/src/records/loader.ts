@@ -1,0 +1,46 @@
+type Load = (keys: string[]) => Promise<void>;
+
+/**
+ * Lets pure code read from the database without knowing it. Each read of what
+ * is not loaded yet is noted; the notes are loaded, one query for each kind of
+ * read; and the code runs again, until a run has missed nothing.
+ */
+export class Loader {
+  private readonly loaded = new Map<string, Set<string>>();
+  private readonly missed = new Map<
+    string,
+    { keys: Set<string>; load: Load }
+  >();
+
+  /** Whether `key` is loaded for this kind of read. If not, it will be. */
+  has(kind: string, key: string, load: Load): boolean {
+    if (this.loaded.get(kind)?.has(key)) return true;
+    const missed = this.missed.get(kind) ?? { keys: new Set<string>(), load };
+    missed.keys.add(key);
+    this.missed.set(kind, missed);
+    return false;
+  }
+
+  /** Only a run that missed nothing counts, for its result or its error. */
+  async run<T>(work: () => T): Promise<T> {
+    for (;;) {
+      await this.loadMissed();
+      try {
+        const result = work();
+        if (this.missed.size === 0) return result;
+      } catch (error) {
+        if (this.missed.size === 0) throw error;
+      }
+    }
+  }
+
+  private async loadMissed(): Promise<void> {
+    for (const [kind, { keys, load }] of this.missed) {
+      this.missed.delete(kind);
+      await load([...keys]);
+      const loaded = this.loaded.get(kind) ?? new Set<string>();
+      keys.forEach(key => loaded.add(key));
+      this.loaded.set(kind, loaded);
+    }
+  }
+}

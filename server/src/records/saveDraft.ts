@@ -1,0 +1,86 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Draft, Write } from '@almirah/core/records';
+import { ENTITIES, TABLE_ENTITIES } from '@almirah/core/schemas';
+
+import type { Queries } from '../db/database';
+import { ledger, users } from '../db/schema';
+import { among, upsert } from '../db/sql';
+
+import { type Owner, tableOf } from './rows';
+
+type Line = typeof ledger.$inferInsert;
+
+function ledgerLines(
+  owner: Owner,
+  draft: Draft,
+): { lines: Line[]; revision: number } {
+  const ownerId = owner.id;
+  const received = Math.max(Date.now(), owner.clock + 1);
+  const lines: Line[] = [];
+  let { revision } = owner;
+
+  const lineOf = ({ entity, row, removed, clocks, at }: Write): Line => ({
+    ownerId,
+    entity,
+    id: row.id,
+    ...(removed ? { deletedAt: at } : { clocks: { received, ...clocks } }),
+  });
+
+  const changedHistories = new Set<string>();
+  for (const entity of ['usageEvents', 'valuePoints'] as const) {
+    for (const write of draft.writesTo(entity)) {
+      changedHistories.add(write.row.itemId);
+      if (write.removed) lines.push(lineOf(write));
+    }
+  }
+  for (const write of TABLE_ENTITIES.flatMap(one => draft.writesTo(one))) {
+    lines.push({ ...lineOf(write), revision: ++revision });
+  }
+  for (const id of changedHistories) {
+    lines.push({ ownerId, entity: 'history', id, revision: ++revision });
+  }
+  return { lines, revision };
+}
+
+/** Writes a draft's rows and their ledger lines, under the owner's lock. */
+export async function saveDraft(
+  queries: Queries,
+  owner: Owner,
+  draft: Draft,
+  clock: number,
+): Promise<void> {
+  // Rows come after what they refer to, and go before it.
+  for (const entity of ENTITIES) {
+    const kept = draft.writesTo(entity).filter(write => !write.removed);
+    const rows = kept.map(write => write.row);
+    await upsert(queries, tableOf(entity), rows);
+  }
+  for (const entity of ENTITIES.toReversed()) {
+    const removed = draft.writesTo(entity).filter(write => write.removed);
+    if (removed.length === 0) continue;
+    const table = tableOf(entity);
+    const ids = removed.map(write => write.row.id);
+    await queries
+      .delete(table)
+      .where(and(eq(table.ownerId, owner.id), among(table.id, ids)));
+  }
+
+  const { lines, revision } = ledgerLines(owner, draft);
+  await upsert(queries, ledger, lines);
+
+  const { user, settingsClocks, itemCount } = draft;
+  const { currency, idleDays, updatedAt } = user;
+  await queries
+    .update(users)
+    .set({
+      currency,
+      idleDays,
+      updatedAt,
+      settingsClocks,
+      itemCount,
+      revision,
+      clock,
+    })
+    .where(eq(users.id, owner.id));
+}

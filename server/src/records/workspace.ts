@@ -1,0 +1,110 @@
+import { eq } from 'drizzle-orm';
+
+import {
+  type Draft,
+  mediaKeysOfRow,
+  type RecordSource,
+} from '@almirah/core/records';
+import { type Edit, TABLE_ENTITIES } from '@almirah/core/schemas';
+
+import type { ServerContext } from '../context';
+import type { Queries } from '../db/database';
+import { media, users } from '../db/schema';
+import { among } from '../db/sql';
+import { signedOut } from '../http/errors';
+import { condemnUnused, startGrace } from '../media/unused';
+
+import { LoadedRecords } from './loadedRecords';
+import type { Owner } from './rows';
+import { saveDraft } from './saveDraft';
+
+/** One owner's records, locked against every other writer until commit. */
+export class Workspace {
+  readonly queries: Queries;
+  readonly owner: Owner;
+  /** Whether some picture's files are to go once the transaction commits. */
+  condemned = false;
+  private readonly records: LoadedRecords;
+
+  private constructor(queries: Queries, owner: Owner) {
+    this.queries = queries;
+    this.owner = owner;
+    this.records = new LoadedRecords(queries, owner);
+  }
+
+  static async lock(queries: Queries, ownerId: string): Promise<Workspace> {
+    const [owner] = await queries
+      .select()
+      .from(users)
+      .where(eq(users.id, ownerId))
+      .for('no key update');
+    if (!owner) throw signedOut();
+    return new Workspace(queries, owner);
+  }
+
+  /** Runs pure rules on these edits, several times if they must load rows. */
+  run<T>(edits: Edit[], rules: (source: RecordSource) => T): Promise<T> {
+    const { records } = this;
+    // Asking first for what the edits name saves a round.
+    for (const change of edits.flatMap(edit => edit.changes)) {
+      if (!('entity' in change)) continue;
+      records.get(change.entity, change.id);
+      if (change.op === 'create' && change.entity === 'items') {
+        records.all('categories');
+      }
+    }
+    return records.loader.run(() => rules(records));
+  }
+
+  /** `clock` is the newest edit's time. */
+  async save(draft: Draft, clock: number): Promise<void> {
+    const { queries, owner } = this;
+    await saveDraft(queries, owner, draft, Math.max(clock, owner.clock));
+
+    const { deleted, replaced } = this.releasedPictures(draft);
+    if (replaced.length > 0) await startGrace(queries, owner.id, replaced);
+    this.condemned =
+      deleted.length > 0 &&
+      (await condemnUnused(queries, owner.id, among(media.key, deleted)));
+  }
+
+  /**
+   * A deleted record's pictures go at once, and so do the try-ons that showed
+   * a deleted item. One that was only replaced stays a while, for Undo.
+   */
+  private releasedPictures(draft: Draft): {
+    deleted: string[];
+    replaced: string[];
+  } {
+    const released = { deleted: [] as string[], replaced: [] as string[] };
+    const itemWent = draft.writesTo('items').some(write => write.removed);
+
+    for (const entity of TABLE_ENTITIES) {
+      for (const { row, removed } of draft.writesTo(entity)) {
+        const before = this.records.before(entity, row.id);
+        const had = before ? mediaKeysOfRow(entity, before) : [];
+        const has = mediaKeysOfRow(entity, row);
+        const lost = had.filter(key => !has.includes(key));
+        if (removed) released.deleted.push(...had, ...has);
+        else if (entity === 'outfits' && itemWent)
+          released.deleted.push(...lost);
+        else released.replaced.push(...lost);
+      }
+    }
+    return released;
+  }
+}
+
+export async function inWorkspace<T>(
+  context: ServerContext,
+  ownerId: string,
+  work: (workspace: Workspace) => Promise<T>,
+): Promise<T> {
+  const { database } = context;
+  const { result, condemned } = await database.transaction(async queries => {
+    const workspace = await Workspace.lock(queries, ownerId);
+    return { result: await work(workspace), condemned: workspace.condemned };
+  });
+  if (condemned) await context.media.removeCondemned(ownerId);
+  return result;
+}

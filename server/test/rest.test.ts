@@ -1,0 +1,246 @@
+import { expect, test } from 'vitest';
+
+import { DEFINITIONS, newId } from '@almirah/core/records';
+import { ENTITIES, MAX_ITEMS, ROW_SCHEMAS } from '@almirah/core/schemas';
+
+import { request } from './support/client';
+import {
+  filesOf,
+  furnish,
+  sharedServer,
+  uploadPhoto,
+} from './support/fixtures';
+
+const server = sharedServer();
+
+const CHANGES = {
+  categories: { name: 'Stage' },
+  rooms: { name: 'Loft' },
+  items: { purchaseDate: '2025-03-10', purchasePriceMinor: 400_000_000_000 },
+  usageEvents: { createdAt: '2020-01-01T00:00:00.000Z' },
+  valuePoints: { valueMinor: 700 },
+  maintenanceEntries: { note: 'Relined', amountMinor: 3000 },
+  reminders: { state: 'done' },
+  outfits: { occasion: 'party' },
+  calendarEntries: { state: 'worn' },
+  dismissedLooks: {},
+  stickers: { style: 'outline' },
+  lists: { title: 'Big move' },
+  chatMessages: { text: 'Sell it' },
+};
+
+test('every entity can be created, listed, got, changed and deleted', async () => {
+  const owner = await server.signIn();
+  const { rows } = await furnish(owner);
+
+  for (const entity of ENTITIES.toReversed()) {
+    const { route } = DEFINITIONS[entity];
+    const row = rows[entity];
+    const path = `${route}/${row.id}`;
+    expect(ROW_SCHEMAS[entity].parse(row)).toEqual(row);
+    expect(await owner.rows(route)).toContainEqual({
+      ...row,
+      updatedAt: expect.any(String),
+    });
+
+    const changed = (await owner.patch(path, CHANGES[entity])).body;
+    expect(changed).toEqual({
+      ...row,
+      ...CHANGES[entity],
+      updatedAt: expect.any(String),
+    });
+    expect((await owner.get(path)).body).toEqual(changed);
+
+    expect((await owner.delete(path)).status).toBe(204);
+    expect((await owner.get(path)).status).toBe(404);
+    expect((await owner.patch(path, {})).status).toBe(404);
+  }
+});
+
+test('an item needs only a name, and a fetched row can be sent back', async () => {
+  const owner = await server.signIn();
+  await owner.patch('/me', { currency: 'EUR' });
+  const lamp = await owner.add('/items', { name: ' Lamp ', sentimental: true });
+  const other = (await owner.get(`/categories/${lamp.categoryId}`)).body;
+
+  expect(other.name).toBe('Other');
+  expect(lamp).toMatchObject({ name: 'Lamp', currency: 'EUR', lifeYears: 5 });
+  const { body } = await owner.patch(`/items/${lamp.id}`, {
+    ...lamp,
+    name: 'Light',
+  });
+  expect(body).toMatchObject({ name: 'Light', sentimental: true });
+});
+
+test('pages hold every row once', async () => {
+  const owner = await server.signIn();
+  const ids = [];
+  let query = '';
+  do {
+    const { body } = await owner.get(`/categories?limit=5${query}`);
+    ids.push(...body.data.map(row => row.id));
+    query = body.next && `&after=${body.next}`;
+  } while (query);
+  expect(ids).toHaveLength(12);
+  expect(new Set(ids).size).toBe(12);
+});
+
+test('bad input is refused with the field that is wrong', async () => {
+  const owner = await server.signIn();
+  for (const [field, value] of [
+    ['name', ''],
+    ['name', undefined],
+    ['name', 'a\0b'],
+    ['story', '\ud83d'],
+    ['purchaseDate', '2025-02-30'],
+    ['purchasePriceMinor', 19.99],
+    ['purchasePriceMinor', -1],
+    ['currency', 'ABC'],
+    ['createdAt', '9999-12-31T23:59:59-10:00'],
+  ]) {
+    const { status, body } = await owner.post('/items', {
+      name: 'Lamp',
+      [field]: value,
+    });
+    expect([status, Object.keys(body.error.fields)]).toEqual([400, [field]]);
+  }
+  const typo = await owner.post('/items', { name: 'Lamp', prise: 4 });
+  expect(typo.body.error.message).toContain('prise');
+  expect(await owner.rows('/items')).toEqual([]);
+});
+
+test('a repeated create changes nothing, and a clashing one is refused', async () => {
+  const owner = await server.signIn();
+  const lamp = { id: newId(), name: 'Lamp' };
+  const first = await owner.add('/items', lamp);
+  expect(await owner.add('/items', lamp)).toEqual(first);
+  expect((await owner.post('/items', { ...lamp, name: 'Rug' })).status).toBe(
+    409,
+  );
+
+  await owner.delete(`/items/${lamp.id}`);
+  expect((await owner.post('/items', lamp)).status).toBe(409);
+});
+
+test('the newest updatedAt wins, and none lies in the future', async () => {
+  const owner = await server.signIn();
+  const path = `/items/${(await owner.add('/items', { name: 'Lamp' })).id}`;
+  const rename = async (name, updatedAt?) =>
+    (await owner.patch(path, { name, updatedAt })).body.name;
+
+  expect(await rename('Stale', '2001-01-01T00:00:00Z')).toBe('Lamp');
+  expect(await rename('Fast', '2999-01-01T00:00:00Z')).toBe('Fast');
+  expect(await rename('Later', new Date().toISOString())).toBe('Later');
+});
+
+test('a value edit writes a point, and a use takes its local day', async () => {
+  const owner = await server.signIn();
+  const { id } = await owner.add('/items', { name: 'Watch' });
+  await owner.patch(`/items/${id}?today=2026-05-01`, { estValueMinor: 900 });
+  await owner.add('/usage-events', {
+    itemId: id,
+    at: '2026-05-02T00:30:00+02:00',
+  });
+  await owner.add('/usage-events', {
+    itemId: id,
+    at: '2026-05-02T09:00:00+02:00',
+  });
+
+  expect(await owner.rows(`/value-points?itemId=${id}`)).toMatchObject([
+    { at: '2026-05-01', valueMinor: 900, source: 'manual' },
+  ]);
+  expect(await owner.rows('/usage-events')).toMatchObject([
+    { day: '2026-05-02' },
+  ]);
+  expect(await owner.rows('/items')).toMatchObject([
+    { useCount: 1, lastUsedAt: '2026-05-02T07:00:00.000Z' },
+  ]);
+});
+
+test('an account holds up to 20,000 items', async () => {
+  const owner = await server.signIn();
+  await server.sql('update users set item_count = $1 where id = $2', [
+    MAX_ITEMS - 1,
+    owner.user.id,
+  ]);
+  const last = await owner.add('/items', { name: 'Last' });
+  const { status, body } = await owner.post('/items', { name: 'One more' });
+  expect([status, body.error.message]).toEqual([
+    422,
+    'An account holds up to 20,000 items',
+  ]);
+  await owner.delete(`/items/${last.id}`);
+  expect((await owner.post('/items', { name: 'One more' })).status).toBe(201);
+});
+
+test('deleting an item takes all that depends on it, files included', async () => {
+  const owner = await server.signIn();
+  const { rows, keys, hat } = await furnish(owner);
+  const shoes = await owner.add('/items', { name: 'Shoes' });
+  const trio = await owner.add('/outfits', {
+    name: 'Trio',
+    itemIds: [rows.items.id, hat.id, shoes.id],
+    tryOnKey: await uploadPhoto(owner),
+  });
+  const report = await owner.add('/lists', {
+    type: 'report',
+    title: 'Claim',
+    entries: [{ itemId: rows.items.id }],
+    completedAt: new Date().toISOString(),
+  });
+
+  await owner.delete(`/items/${rows.items.id}`);
+
+  const { tables, history } = await owner.pull();
+  const { maintenanceEntries, reminders, stickers, dismissedLooks } = tables;
+  expect([
+    history,
+    maintenanceEntries,
+    reminders,
+    stickers,
+    dismissedLooks,
+  ]).toEqual(Array(5).fill({}));
+  expect(Object.values(tables.outfits)).toMatchObject([
+    { id: trio.id, itemIds: [hat.id, shoes.id], tryOnKey: null },
+  ]);
+  expect(Object.values(tables.calendarEntries)).toMatchObject([
+    { itemIds: [hat.id], outfitId: null },
+  ]);
+  expect(tables.lists[rows.lists.id].entries).toEqual([]);
+  expect(tables.lists[report.id].entries[0].frozen.name).toBe('Velvet coat');
+  expect((await owner.get(`/media/${keys.photo}`)).status).toBe(404);
+  expect(await filesOf(server.mediaDir, owner.user.id)).toEqual([]);
+});
+
+test('deleting an account erases its rows, files and sessions, and no others', async () => {
+  const [owner, neighbour] = [await server.signIn(), await server.signIn()];
+  await Promise.all([furnish(owner), furnish(neighbour)]);
+  await owner.send([{ op: 'recordMonth' }]);
+  const before = await neighbour.pull();
+
+  expect((await owner.delete('/me')).status).toBe(204);
+
+  const tables = await server.sql(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const everything = tables.map(
+    ({ tablename }) => `select t::text as line from ${tablename} t`,
+  );
+  const dump = JSON.stringify(await server.sql(everything.join(' union all ')));
+  expect(dump).toContain(neighbour.user.email);
+  expect(dump).not.toContain(owner.user.id);
+  expect(dump).not.toContain(owner.user.email);
+  expect(await filesOf(server.mediaDir, owner.user.id)).toEqual([]);
+  expect((await owner.get('/me')).status).toBe(401);
+  expect(await neighbour.pull()).toEqual(before);
+  expect(await filesOf(server.mediaDir, neighbour.user.id)).toHaveLength(12);
+});
+
+test('OpenAPI describes the routes from their schemas', async () => {
+  const { body } = await request(`${server.url}/openapi.json`, 'GET');
+  const { content } = body.paths['/items'].post.requestBody;
+  expect(content['application/json'].schema.required).toEqual(['name']);
+  expect(body.paths['/media'].post.requestBody.content).toHaveProperty([
+    'multipart/form-data',
+  ]);
+});
