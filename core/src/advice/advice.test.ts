@@ -107,7 +107,7 @@ describe('tips', () => {
     expect(tips.planning).toBe(
       'Set aside $30 a month to have $1,080 for the next one in about 3 years.',
     );
-    expect(tips.insurance).toContain('Add a photo and the serial number');
+    expect(tips.insurance).toContain('Add its photo and serial number');
   });
 
   it('suit the kind of thing', () => {

@@ -1,4 +1,5 @@
 import { formatDay, spanText } from '../dates';
+import { missingProof } from '../lists';
 import { listWords } from '../text';
 
 import { careOf } from './care';
@@ -25,15 +26,10 @@ function insuranceTip(facts: AdviceFacts): string | null {
   const { item, kind, averageMinor, valueMinor, money } = facts;
   if (!valueMinor || valueMinor < (averageMinor ?? 0)) return null;
 
-  const hasSerial = ['electronics', 'appliances', 'tools'].includes(kind);
-  const missing = [
-    item.photoKeys.length === 0 && 'a photo',
-    hasSerial && !item.serial && 'the serial number',
-    item.purchaseDate === null && 'the purchase date',
-  ].filter(proof => proof !== false);
+  const missing = missingProof(item, kind);
   const proof =
     missing.length > 0
-      ? `Add ${listWords(missing)} to help prove a claim.`
+      ? `Add its ${listWords(missing)} to help prove a claim.`
       : 'Keep a photo of the receipt with it to help prove a claim.';
 
   if (!averageMinor || valueMinor < averageMinor * HIGH_VALUE_MULTIPLE) {

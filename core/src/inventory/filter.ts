@@ -1,5 +1,5 @@
 import type { Month } from '../dates';
-import { isOwned, type Item, type Status } from '../schemas';
+import { isOwned, type Item, type Status, STATUSES } from '../schemas';
 
 import { type Home, isIdleIn, isLowValueIn, valueIn } from './home';
 
@@ -61,4 +61,18 @@ export function filterItems(
     (left, test) => left.filter(test),
     [...items],
   );
+}
+
+/**
+ * Filters a search's matches. A search covers the whole inventory, so unless a
+ * status is chosen, what is no longer owned is kept, after the rest.
+ */
+export function filterMatches(
+  matches: readonly Item[],
+  filter: ItemFilter,
+  home: Home,
+): Item[] {
+  const statuses = filter.statuses?.length ? filter.statuses : [...STATUSES];
+  const kept = filterItems(matches, { ...filter, statuses }, home);
+  return kept.filter(isOwned).concat(kept.filter(item => !isOwned(item)));
 }

@@ -1,5 +1,5 @@
 import { addDays, dayNumber365 } from '../dates';
-import type { Day, Item, ValueMark } from '../schemas';
+import type { Day, Item, ValueMark, ValueSource } from '../schemas';
 
 import { type Depreciable, depreciate } from './bookValue';
 
@@ -24,6 +24,12 @@ export interface CurrentValue {
   /** The day of the value point that it comes from, if any. */
   since: Day | null;
 }
+
+export const POINT_LABELS: Record<ValueSource, string> = {
+  manual: VALUE_SOURCE_LABELS.manual,
+  ai: VALUE_SOURCE_LABELS.ai,
+  depreciation: VALUE_SOURCE_LABELS.book,
+};
 
 /** A manual or AI value stands until it is this many days old. */
 export const VALUE_LIFE_DAYS = 180;

@@ -6,9 +6,11 @@ export {
   currentValue,
   isEstimate,
   type MarksOf,
+  POINT_LABELS,
   VALUE_LIFE_DAYS,
   VALUE_SOURCE_LABELS,
 } from './currentValue';
+export * from './curve';
 export * from './idle';
 export * from './ownershipCost';
 export * from './totals';

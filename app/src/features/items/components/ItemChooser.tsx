@@ -1,0 +1,114 @@
+import { type ReactElement, useMemo } from 'react';
+import { FlashList } from '@shopify/flash-list';
+
+import type { ItemFilter } from '@almirah/core/inventory';
+import { formatCount, plural } from '@almirah/core/text';
+
+import {
+  CardCell,
+  listContent,
+  SearchField,
+  Sheet,
+  useSelection,
+} from '../../../components';
+import { useItemList } from '../hooks/useItemList';
+
+import { ItemRow } from './ItemRow';
+import { FilterChips } from './list/FilterChips';
+import { ListCaption, ListLink } from './list/ListCaption';
+import { NoMatches } from './list/NoMatches';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  excludeIds?: readonly string[];
+  filter?: ItemFilter;
+  /** One tap chooses, with no confirming. */
+  single?: boolean;
+  confirmLabel?: string;
+  onChoose: (ids: string[]) => unknown;
+  onClose: () => void;
+}
+
+/** A sheet for choosing among the owner's items. It closes itself on a choice. */
+export function ItemChooser(props: Props): ReactElement | null {
+  return props.visible ? <OpenChooser {...props} /> : null;
+}
+
+function OpenChooser({
+  title,
+  excludeIds,
+  filter,
+  single,
+  confirmLabel = 'Add',
+  onChoose,
+  onClose,
+}: Props): ReactElement {
+  const list = useItemList(filter, 'name');
+  const { ids, toggle, set } = useSelection();
+  const items = useMemo(() => {
+    const excluded = new Set(excludeIds);
+    return list.items.filter(item => !excluded.has(item.id));
+  }, [list.items, excludeIds]);
+  const allChosen = items.every(item => ids.has(item.id));
+
+  function choose(chosen: string[]): void {
+    onChoose(chosen);
+    onClose();
+  }
+
+  // Choices outside the current search or filter are left as they are.
+  function toggleShown(): void {
+    const shown = new Set(items.map(item => item.id));
+    set(allChosen ? [...ids].filter(id => !shown.has(id)) : [...ids, ...shown]);
+  }
+
+  const confirm = {
+    label: confirmLabel,
+    disabled: ids.size === 0,
+    onPress: () => choose([...ids]),
+  };
+  const chosenText = ids.size > 0 ? ` · ${formatCount(ids.size)} selected` : '';
+
+  return (
+    <Sheet
+      visible
+      scroll={false}
+      title={title}
+      onClose={onClose}
+      confirm={single ? undefined : confirm}
+      header={
+        <>
+          <SearchField value={list.query} onChangeText={list.setQuery} />
+          <FilterChips filter={list.filter} onChange={list.setFilter} />
+          <ListCaption text={plural(items.length, 'item') + chosenText}>
+            {!single && items.length > 0 && (
+              <ListLink
+                label={allChosen ? 'Select none' : 'Select all'}
+                onPress={toggleShown}
+              />
+            )}
+          </ListCaption>
+        </>
+      }
+    >
+      <FlashList
+        data={items}
+        keyExtractor={item => item.id}
+        contentContainerStyle={listContent}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<NoMatches list={list} />}
+        renderItem={({ item, index }) => (
+          <CardCell first={index === 0} last={index === items.length - 1}>
+            <ItemRow
+              item={item}
+              selected={single ? undefined : ids.has(item.id)}
+              onPress={() => (single ? choose([item.id]) : toggle(item.id))}
+            />
+          </CardCell>
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { amountText } from '@almirah/core/money';
+
+import { Card, MoneyField, Sheet, useConfirm } from '../../../../components';
+import { useServices } from '../../../../services';
+import { readAmount } from '../../form/readAmount';
+
+interface Props {
+  title: string;
+  label: string;
+  currency: string;
+  amountMinor?: number | null;
+  required?: boolean;
+  note?: string;
+  /** Rows above the amount, and whether they hold anything unsaved. */
+  fields?: ReactNode;
+  dirty?: boolean;
+  /** Resolves to whether it was saved, and so whether the sheet closes. */
+  onSave: (amountMinor: number | null) => Promise<boolean>;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A short form around one amount: a sale, a valuation or a repair. */
+export function AmountSheet(props: Props): ReactElement {
+  const { currency, amountMinor = null, onClose } = props;
+  const { locale } = useServices().device;
+  const confirm = useConfirm();
+  const opening =
+    amountMinor === null ? '' : amountText(amountMinor, currency, locale);
+  const [text, setText] = useState(opening);
+  const [error, setError] = useState<string>();
+  const [busy, setBusy] = useState(false);
+
+  async function save(): Promise<void> {
+    const amount = readAmount(text, currency, locale);
+    const missing = props.required && amount.amountMinor === null;
+    if (amount.error || missing)
+      return setError(amount.error ?? 'Enter an amount');
+    setBusy(true);
+    if (await props.onSave(amount.amountMinor)) onClose();
+    else setBusy(false);
+  }
+
+  async function close(): Promise<void> {
+    const changed = props.dirty || text !== opening;
+    if (
+      !changed ||
+      (await confirm({ title: 'Discard changes?', action: 'Discard' }))
+    )
+      onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={props.title}
+      onClose={close}
+      confirm={{ label: 'Save', busy, onPress: save }}
+    >
+      <Card footer={props.note}>
+        {props.fields}
+        <MoneyField
+          label={props.label}
+          currency={currency}
+          value={text}
+          error={error}
+          autoFocus={props.required}
+          selectTextOnFocus
+          onChangeText={typed => {
+            setText(typed);
+            setError(undefined);
+          }}
+        />
+      </Card>
+      {props.children}
+    </Sheet>
+  );
+}

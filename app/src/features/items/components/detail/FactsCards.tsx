@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { formatDay, localDay } from '@almirah/core/dates';
+import { CONDITION_LABELS, STATUS_LABELS } from '@almirah/core/inventory';
+import type { Item } from '@almirah/core/schemas';
+
+import { Card, NoteRow, Row } from '../../../../components';
+import { useRow, useToday } from '../../../../hooks';
+import { useBoxes } from '../../hooks/useItemSearch';
+
+type Fact = [label: string, text: string | null | undefined | false];
+
+/** Longer text is cut short in the bar, and squeezed beside a label. */
+const LONGEST_IN_BAR = 16;
+const LONGEST_INLINE = 22;
+
+function known(facts: Fact[]): [string, string][] {
+  return facts.filter((fact): fact is [string, string] => Boolean(fact[1]));
+}
+
+/** The item's fields and notes. Empty ones are left out. */
+export function FactsCards({ item }: { item: Item }): ReactElement {
+  const today = useToday();
+  const category = useRow('categories', item.categoryId);
+  const room = useRow('rooms', item.roomId);
+  const box = useBoxes().get(item.id);
+  const { purchaseDate, warrantyEnd } = item;
+
+  const facts = known([
+    ['Name', item.name.length > LONGEST_IN_BAR && item.name],
+    ['Room', room?.name],
+    ['Moving box', box],
+    ['Category', category?.name],
+    ['Status', STATUS_LABELS[item.status]],
+    ['Condition', CONDITION_LABELS[item.condition]],
+    ['Brand', item.brand],
+    ['Model', item.model],
+    ['Serial number', item.serial],
+    ['Barcode', item.barcode],
+    ['Bought', purchaseDate && formatDay(purchaseDate)],
+    [
+      'Warranty',
+      warrantyEnd &&
+        `${warrantyEnd < today ? 'Ended' : 'Until'} ${formatDay(warrantyEnd)}`,
+    ],
+    ['Added', formatDay(localDay(item.createdAt))],
+  ]);
+  const notes = known([
+    ['Story', !item.sentimental && item.story],
+    ['Insurance', item.insuranceNote],
+    ['Maintenance', item.maintenanceNote],
+    ['Resale', item.resaleNote],
+  ]);
+
+  return (
+    <>
+      <Card>
+        {facts.map(([label, text]) =>
+          text.length > LONGEST_INLINE ? (
+            <NoteRow key={label} label={label} text={text} />
+          ) : (
+            <Row key={label} title={label} value={text} />
+          ),
+        )}
+      </Card>
+      {notes.length > 0 && (
+        <Card title="Notes">
+          {notes.map(([label, text]) => (
+            <NoteRow key={label} label={label} text={text} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { formatDay } from '@almirah/core/dates';
+import { STATUS_LABELS } from '@almirah/core/inventory';
+import { isOwned, type Item } from '@almirah/core/schemas';
+
+import { ActionRow, Banner, Card, Row } from '../../../../components';
+import { useItemActions } from '../../hooks/useItemActions';
+import { useMoney } from '../../hooks/useMoney';
+import { STATUS_LOOKS } from '../../options';
+
+interface Props {
+  item: Item;
+  onMarkSold: () => void;
+}
+
+/** Says when an item has left the home or is about to, with the next step. */
+export function StatusCard({ item, onMarkSold }: Props): ReactElement | null {
+  const money = useMoney(item.currency);
+  const { restore } = useItemActions();
+  const { status, disposedOn, soldPriceMinor, resaleValueMinor } = item;
+
+  if (status === 'for_sale') {
+    return (
+      <Card>
+        <Row
+          strong
+          solidIcon
+          {...STATUS_LOOKS.for_sale}
+          title="For sale"
+          value={resaleValueMinor === null ? null : money(resaleValueMinor)}
+        />
+        <ActionRow icon="cash-check" label="Mark sold" onPress={onMarkSold} />
+      </Card>
+    );
+  }
+  if (isOwned(item)) return null;
+
+  const when = disposedOn ? ` on ${formatDay(disposedOn)}` : '';
+  const price =
+    status === 'sold' && soldPriceMinor !== null
+      ? ` for ${money(soldPriceMinor)}`
+      : '';
+  return (
+    <Banner
+      icon={STATUS_LOOKS[status].icon}
+      title={STATUS_LABELS[status] + price + when}
+      message="Kept in your history, and left out of totals."
+      action={{ label: 'Restore', onPress: () => restore(item) }}
+    />
+  );
+}

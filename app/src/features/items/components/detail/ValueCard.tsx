@@ -1,0 +1,132 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import { STATUS_LABELS } from '@almirah/core/inventory';
+import { isOwned, type Item } from '@almirah/core/schemas';
+import { VALUE_SOURCE_LABELS } from '@almirah/core/valuation';
+
+import {
+  Badge,
+  Card,
+  Divider,
+  Row,
+  Stack,
+  Stat,
+  Text,
+  Touchable,
+} from '../../../../components';
+import { space, TOUCH } from '../../../../theme';
+import { useMoney } from '../../hooks/useMoney';
+import { useWorth } from '../../hooks/useWorth';
+
+import { ValueChart } from './ValueChart';
+import { WorkingSheet } from './WorkingSheet';
+
+export function ValueCard({ item }: { item: Item }): ReactElement {
+  const navigation = useNavigation();
+  const money = useMoney(item.currency);
+  const worth = useWorth(item);
+  const [explaining, setExplaining] = useState(false);
+  const { on, marks, current, book, cost } = worth;
+  const price = item.purchasePriceMinor;
+
+  const figures = [
+    cost?.sold
+      ? { label: 'Sold for', amount: cost.recoveredMinor }
+      : { label: 'Resale', amount: item.resaleValueMinor },
+    { label: 'Replacement', amount: item.replacementCostMinor },
+    { label: 'Cost to own', amount: cost?.totalMinor ?? null },
+  ];
+  const stats = figures.some(({ amount }) => amount !== null) && (
+    <>
+      <Divider inset />
+      <Stack row gap="sm" style={styles.stats}>
+        {figures.map(({ label, amount }) => (
+          <Stat
+            key={label}
+            label={label}
+            value={amount === null ? '–' : money(amount)}
+            tone={amount === null ? 'secondary' : 'text'}
+          />
+        ))}
+      </Stack>
+    </>
+  );
+
+  if (current.amountMinor === null) {
+    return (
+      <Card>
+        <Row
+          strong
+          icon="cash-plus"
+          title={VALUE_SOURCE_LABELS.none}
+          subtitle="Add what you paid, or get an estimate"
+          onPress={() => navigation.navigate('ItemForm', { id: item.id })}
+        />
+        {stats}
+      </Card>
+    );
+  }
+
+  const source = VALUE_SOURCE_LABELS[current.source];
+  return (
+    <Card>
+      <Stack gap="md" style={styles.top} role="group" aria-label="Value">
+        <Stack row wrap justify="space-between" gap="xs">
+          <Stack>
+            <Text variant="callout" tone="secondary">
+              {isOwned(item) ? 'Current value' : 'Last value'}
+            </Text>
+            <Text variant="largeTitle">
+              {money(current.amountMinor, 'exact')}
+            </Text>
+            {book && current.source !== 'book' && (
+              <Text variant="footnote" tone="secondary">
+                Book value {money(book.amountMinor, 'exact')}
+              </Text>
+            )}
+          </Stack>
+          <Stack align="flex-end">
+            <Touchable
+              label={`${source}: see the working`}
+              style={styles.source}
+              onPress={() => setExplaining(true)}
+            >
+              <Badge icon="information-outline" label={source} />
+            </Touchable>
+            {price !== null && (
+              <Text variant="callout" tone="secondary">
+                Paid {money(price)}
+              </Text>
+            )}
+          </Stack>
+        </Stack>
+        <ValueChart
+          item={item}
+          marks={marks}
+          on={on}
+          onLabel={isOwned(item) ? 'Today' : STATUS_LABELS[item.status]}
+        />
+      </Stack>
+      {stats}
+      {explaining && (
+        <WorkingSheet
+          item={item}
+          worth={worth}
+          onClose={() => setExplaining(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  source: {
+    minHeight: TOUCH,
+    marginVertical: -space.xs,
+    justifyContent: 'center',
+  },
+  stats: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

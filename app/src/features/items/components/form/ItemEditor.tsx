@@ -1,0 +1,120 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ScrollView } from 'react-native';
+
+import {
+  Button,
+  Card,
+  Icon,
+  ModalScreen,
+  Row,
+  useToast,
+} from '../../../../components';
+import { useServices } from '../../../../services';
+import { useItemForm } from '../../form/useItemForm';
+import { type Origin, useSaveItem } from '../../form/useSaveItem';
+import {
+  categoryOf,
+  type FormContext,
+  type ItemValues,
+} from '../../form/values';
+
+import { NameAndPlace, Purchase } from './Basics';
+import { GarmentFields } from './GarmentFields';
+import { IdentifyNotice } from './IdentifyNotice';
+import { MoreFields } from './MoreFields';
+import { PhotoTiles } from './PhotoTiles';
+import { ValueFields } from './ValueFields';
+
+interface Props {
+  initialValues: ItemValues;
+  context: FormContext;
+  origin?: Origin;
+  onAnother: (saved: ItemValues) => void;
+}
+
+export function ItemEditor({
+  initialValues,
+  context,
+  origin,
+  onAnother,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const toast = useToast();
+  const scroller = useRef<ScrollView>(null);
+  const form = useItemForm(
+    initialValues,
+    context,
+    useSaveItem(origin, context),
+  );
+  const { values } = form;
+  const isClothing = categoryOf(values, context)?.isClothing;
+  const captured = !origin && Boolean(values.photoKeys[0] ?? values.barcode);
+
+  // Nothing that a scan or a draft has filled in stays out of sight.
+  const [unfolded, setUnfolded] = useState(false);
+  const { brand, model, barcode, condition } = values;
+  if (!unfolded && (brand || model || barcode || condition)) setUnfolded(true);
+
+  async function save(then: (id: string) => void): Promise<void> {
+    if (!form.check()) {
+      if (values.name.trim() === '') scroller.current?.scrollTo({ y: 0 });
+      else toast('Check the marked fields');
+      return;
+    }
+    const id = await form.submit();
+    if (!id) return;
+    haptics.succeed();
+    then(id);
+  }
+
+  function addAnother(): void {
+    toast(`${values.name.trim()} saved`);
+    onAnother(values);
+  }
+
+  return (
+    <ModalScreen
+      title={origin?.editing ? 'Edit item' : 'New item'}
+      dirty={form.dirty || captured}
+      scrollRef={scroller}
+      confirm={{
+        label: 'Save',
+        busy: form.saving,
+        onPress: () => save(id => navigation.navigate('ItemDetail', { id })),
+      }}
+    >
+      <PhotoTiles form={form} />
+      <IdentifyNotice form={form} />
+      <NameAndPlace form={form} autoFocus={!origin && !captured} />
+      {isClothing && <GarmentFields form={form} />}
+      <Purchase form={form} />
+      <ValueFields form={form} unfolded={unfolded} />
+      {unfolded ? (
+        <>
+          <MoreFields form={form} />
+          {!isClothing && <GarmentFields optional form={form} />}
+        </>
+      ) : (
+        <Card>
+          <Row
+            title="More details"
+            subtitle="Condition, brand, warranty, notes, story"
+            chevron={false}
+            trailing={<Icon name="chevron-down" tone="faint" />}
+            onPress={() => setUnfolded(true)}
+          />
+        </Card>
+      )}
+      {!origin?.editing && (
+        <Button
+          variant="tinted"
+          label="Save and add another"
+          disabled={form.saving}
+          onPress={() => save(addAnother)}
+        />
+      )}
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+
+import { decimalText } from '@almirah/core/money';
+import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/records';
+
+import {
+  Card,
+  DateField,
+  MoneyField,
+  SelectField,
+  SwitchRow,
+  TextField,
+} from '../../../../components';
+import type { ItemForm } from '../../form/useItemForm';
+import { categoryOf } from '../../form/values';
+import { CONDITION_OPTIONS, STATUS_OPTIONS } from '../../options';
+
+import { BarcodeField } from './BarcodeField';
+
+const OPTIONAL = { placeholder: 'Optional', autoCorrect: false };
+
+/** The fields that a new item's form keeps folded away. */
+export function MoreFields({ form }: { form: ItemForm }): ReactElement {
+  const { values, context, text, choice } = form;
+  const usualLife = categoryOf(values, context)?.defaultLifeYears ?? 0;
+  return (
+    <>
+      <Card label="Details">
+        <SelectField
+          label="Status"
+          options={STATUS_OPTIONS}
+          {...choice('status')}
+        />
+        {values.status === 'sold' && (
+          <MoneyField
+            label="Sold for"
+            currency={values.currency}
+            {...text('soldPrice')}
+          />
+        )}
+        <SelectField
+          label="Condition"
+          placeholder="Good"
+          options={CONDITION_OPTIONS}
+          {...choice('condition')}
+        />
+        <TextField label="Brand" {...OPTIONAL} {...text('brand')} />
+        <TextField label="Model" {...OPTIONAL} {...text('model')} />
+        <TextField
+          label="Serial number"
+          autoCapitalize="characters"
+          {...OPTIONAL}
+          {...text('serial')}
+        />
+        <BarcodeField form={form} />
+      </Card>
+
+      <Card
+        label="Depreciation"
+        footer="Its value falls evenly over its life, down to the residual share of the price. A life of 0 keeps the value."
+      >
+        <TextField
+          label="Expected life"
+          inputMode="decimal"
+          placeholder={decimalText(usualLife, context.locale)}
+          suffix="years"
+          {...text('lifeYears')}
+        />
+        <TextField
+          label="Residual value"
+          inputMode="decimal"
+          placeholder={String(DEFAULT_RESIDUAL_PCT)}
+          suffix="%"
+          {...text('residualPct')}
+        />
+      </Card>
+
+      <Card label="Warranty and notes">
+        <DateField
+          clearable
+          label="Warranty ends"
+          hint={
+            values.changes.warrantyEnd && values.warrantyEnd
+              ? 'A reminder falls due 30 days before the end.'
+              : null
+          }
+          {...choice('warrantyEnd')}
+        />
+        <TextField
+          multiline
+          label="Insurance note"
+          placeholder="Policy, insurer, cover"
+          {...text('insuranceNote')}
+        />
+        <TextField
+          multiline
+          label="Maintenance note"
+          placeholder="Care, parts, who services it"
+          {...text('maintenanceNote')}
+        />
+        <TextField
+          multiline
+          label="Resale note"
+          placeholder="Box, accessories, flaws"
+          {...text('resaleNote')}
+        />
+      </Card>
+
+      <Card label="Memories">
+        <SwitchRow
+          icon="heart"
+          hue="red"
+          label="Sentimental"
+          subtitle="Never suggested for sale or donation"
+          value={values.sentimental}
+          onChange={value => form.set('sentimental', value)}
+        />
+        <TextField
+          multiline
+          label="Story"
+          placeholder="Who it came from, and why it matters"
+          {...text('story')}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+
+import { MAX_PHOTOS } from '@almirah/core/schemas';
+
+import {
+  type Action,
+  AddTile,
+  Menu,
+  PictureTile,
+  Stack,
+  Text,
+} from '../../../../components';
+import { usePictures } from '../../../../hooks';
+import { StoredPicture } from '../../../pictures';
+import type { ItemForm } from '../../form/useItemForm';
+import { withInput } from '../../form/values';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { ObstacleBanner } from '../ObstacleBanner';
+
+const TILE = { width: 80, height: 80 };
+
+export function PhotoTiles({ form }: { form: ItemForm }): ReactElement {
+  const capture = usePhotoPicker(usePictures().keep);
+  const keys = form.values.photoKeys;
+  const room = MAX_PHOTOS - keys.length;
+
+  async function add(capturing: Promise<string[]>): Promise<void> {
+    const added = await capturing;
+    if (added.length === 0) return;
+    form.update(values =>
+      withInput(
+        values,
+        'photoKeys',
+        [...values.photoKeys, ...added].slice(0, MAX_PHOTOS),
+      ),
+    );
+  }
+
+  function actionsFor(key: string, index: number): Action[] {
+    const others = keys.filter(other => other !== key);
+    const moveTo = (to: number) => () =>
+      form.set('photoKeys', [...others.slice(0, to), key, ...others.slice(to)]);
+    const actions: (Action | false)[] = [
+      index > 0 && {
+        label: 'Make it the cover',
+        icon: 'star-outline',
+        onPress: moveTo(0),
+      },
+      index > 1 && {
+        label: 'Move earlier',
+        icon: 'arrow-left',
+        onPress: moveTo(index - 1),
+      },
+      index < others.length && {
+        label: 'Move later',
+        icon: 'arrow-right',
+        onPress: moveTo(index + 1),
+      },
+      {
+        label: 'Remove photo',
+        icon: 'trash-can-outline',
+        destructive: true,
+        onPress: () => form.set('photoKeys', others),
+      },
+    ];
+    return actions.filter(action => action !== false);
+  }
+
+  const sources: Action[] = [
+    {
+      label: 'Take photo',
+      icon: 'camera-outline',
+      onPress: () => add(capture.take()),
+    },
+    {
+      label: 'Choose from gallery',
+      icon: 'image-multiple-outline',
+      onPress: () => add(capture.choose(room)),
+    },
+  ];
+
+  return (
+    <>
+      <Stack row wrap gap="sm" align="center">
+        {keys.map((key, index) => (
+          <Menu key={key} actions={actionsFor(key, index)}>
+            {open => (
+              <PictureTile
+                label={`Photo ${index + 1} of ${keys.length}`}
+                width={TILE.width}
+                onPress={open}
+              >
+                <StoredPicture pictureKey={key} />
+              </PictureTile>
+            )}
+          </Menu>
+        ))}
+        {room > 0 && (
+          <Menu actions={sources}>
+            {open => (
+              <AddTile
+                label="Add photo"
+                caption="Photo"
+                style={TILE}
+                onPress={open}
+              />
+            )}
+          </Menu>
+        )}
+        {keys.length === 0 && (
+          <Stack grow>
+            <Text variant="footnote" tone="secondary">
+              Up to {MAX_PHOTOS} photos: the thing itself, its label, the
+              receipt.
+            </Text>
+          </Stack>
+        )}
+      </Stack>
+      {capture.obstacle && <ObstacleBanner {...capture.obstacle} />}
+    </>
+  );
+}

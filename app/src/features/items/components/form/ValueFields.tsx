@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { CONFIDENCE_LABELS } from '@almirah/core/inventory';
+
+import { ActionRow, Card, MoneyField } from '../../../../components';
+import { OFFLINE_REASON, useOnline } from '../../../../hooks';
+import { useEstimate } from '../../form/useEstimate';
+import type { ItemForm } from '../../form/useItemForm';
+import {
+  ESTIMATE_LABELS,
+  ESTIMATE_NAMES,
+  type EstimateName,
+} from '../../form/values';
+import { useMoney } from '../../hooks/useMoney';
+import { SOURCE_NAMES } from '../../options';
+
+interface Props {
+  form: ItemForm;
+  /** Shows the three amounts even while they are empty. */
+  unfolded: boolean;
+}
+
+export function ValueFields({ form, unfolded }: Props): ReactElement {
+  const { values } = form;
+  const online = useOnline();
+  const money = useMoney(values.currency);
+  const { busy, problem, source, run } = useEstimate(form);
+  const inUse = ESTIMATE_NAMES.some(
+    name => values[name] || values.changes[name],
+  );
+
+  function hintFor(name: EstimateName): string | null {
+    const estimate = values.estimates[name];
+    if (!estimate) return null;
+    const { amountMinor, confidence, basis } = estimate;
+    if (values.suggested.includes(name)) {
+      return `${CONFIDENCE_LABELS[confidence]}. ${basis}`;
+    }
+    return (
+      basis && `Left as you set it. The estimate is ${money(amountMinor)}.`
+    );
+  }
+
+  return (
+    <Card
+      footer={
+        source && `Estimates from ${SOURCE_NAMES[source]}. Change any of them.`
+      }
+    >
+      <ActionRow
+        icon="creation"
+        label="Estimate value"
+        busy={busy}
+        disabled={!online}
+        hint={online ? problem : OFFLINE_REASON}
+        onPress={run}
+      />
+      {(unfolded || inUse || problem) &&
+        ESTIMATE_NAMES.map(name => (
+          <MoneyField
+            key={name}
+            label={ESTIMATE_LABELS[name]}
+            currency={values.currency}
+            hint={hintFor(name)}
+            {...form.text(name)}
+          />
+        ))}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import type { Item } from '@almirah/core/schemas';
+
+import {
+  OptionPicker,
+  type Selection,
+  SelectionBar,
+} from '../../../../components';
+import { useRowsById } from '../../../../hooks';
+import { useHomeOptions } from '../../hooks/useHomeOptions';
+import { useItemActions } from '../../hooks/useItemActions';
+import { STATUS_OPTIONS } from '../../options';
+
+interface Props {
+  selection: Selection;
+  shown: readonly Item[];
+}
+
+export function BulkActions({ selection, shown }: Props): ReactElement {
+  const navigation = useNavigation();
+  const byId = useRowsById('items');
+  const { rooms } = useHomeOptions();
+  const { moveTo, setStatus, confirmDelete } = useItemActions();
+  const [picking, setPicking] = useState<'room' | 'status' | null>(null);
+  const items = [...selection.ids].flatMap(id => byId[id] ?? []);
+
+  async function finish(work: Promise<boolean>): Promise<void> {
+    if (await work) selection.stop();
+  }
+
+  function addToList(): void {
+    navigation.navigate('AddToList', { itemIds: items.map(item => item.id) });
+    selection.stop();
+  }
+
+  return (
+    <>
+      <SelectionBar
+        count={items.length}
+        onCancel={selection.stop}
+        onSelectAll={() => selection.set(shown.map(item => item.id))}
+        actions={[
+          {
+            label: 'Move',
+            icon: 'door-open',
+            onPress: () => setPicking('room'),
+          },
+          {
+            label: 'Set status',
+            icon: 'tag-outline',
+            onPress: () => setPicking('status'),
+          },
+          { label: 'Add to list', icon: 'playlist-plus', onPress: addToList },
+          {
+            label: 'Delete',
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: () => finish(confirmDelete(items)),
+          },
+        ]}
+      />
+      <OptionPicker
+        visible={picking === 'room'}
+        title="Move to"
+        options={rooms}
+        selected={[]}
+        clearLabel="No room"
+        onClear={() => finish(moveTo(items, null))}
+        onPick={roomId => finish(moveTo(items, roomId))}
+        onClose={() => setPicking(null)}
+      />
+      <OptionPicker
+        visible={picking === 'status'}
+        title="Set status"
+        options={STATUS_OPTIONS}
+        selected={[]}
+        onPick={status => finish(setStatus(items, status))}
+        onClose={() => setPicking(null)}
+      />
+    </>
+  );
+}

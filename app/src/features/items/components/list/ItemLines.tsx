@@ -1,0 +1,124 @@
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+
+import {
+  type Grouping,
+  groupItems,
+  type ItemGroup,
+} from '@almirah/core/inventory';
+import type { Item } from '@almirah/core/schemas';
+
+import {
+  Heading,
+  listContent,
+  type Selection,
+  Text,
+} from '../../../../components';
+import { useHome } from '../../../../hooks';
+import { space } from '../../../../theme';
+import type { ItemListState } from '../../hooks/useItemList';
+import { boxName, useBoxes } from '../../hooks/useItemSearch';
+import { useMoney } from '../../hooks/useMoney';
+
+import { ItemLine } from './ItemLine';
+import { NoMatches } from './NoMatches';
+import { sortDetail, subtotalText } from './wording';
+
+type Line = Item | ItemGroup;
+
+interface Props {
+  list: ItemListState;
+  grouping: Grouping | null;
+  selection: Selection;
+  footnote: string;
+}
+
+/** Anchoring to a row would hide better matches that arrive above it. */
+const UNANCHORED = { disabled: true };
+
+function isItem(line: Line | undefined): line is Item {
+  return line !== undefined && 'id' in line;
+}
+
+function keyOf(line: Line): string {
+  return isItem(line) ? line.id : line.key;
+}
+
+function typeOf(line: Line): string {
+  return isItem(line) ? 'item' : 'group';
+}
+
+export function ItemLines({
+  list,
+  grouping,
+  selection,
+  footnote,
+}: Props): ReactElement {
+  const { items, query, filter, sort } = list;
+  const home = useHome();
+  const boxes = useBoxes();
+  const money = useMoney(home.currency);
+  const scroller = useRef<FlashListRef<Line>>(null);
+
+  const lines = useMemo((): readonly Line[] => {
+    if (!grouping) return items;
+    const groups = groupItems(items, grouping, home);
+    return groups.flatMap(group => [group, ...group.items]);
+  }, [items, grouping, home]);
+
+  useEffect(() => {
+    scroller.current?.scrollToTop({ animated: false });
+  }, [query, filter, sort, grouping]);
+
+  function draw(line: Line, index: number): ReactElement {
+    if (!isItem(line)) {
+      return (
+        <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+          <Heading
+            title={line.title}
+            detail={subtotalText(line.subtotal, money)}
+          />
+        </View>
+      );
+    }
+    const box = boxes.get(line.id);
+    return (
+      <ItemLine
+        item={line}
+        first={!isItem(lines[index - 1])}
+        last={!isItem(lines[index + 1])}
+        detail={
+          sortDetail(line, sort, home.today) ?? (box ? boxName(box) : null)
+        }
+        selected={selection.active ? selection.ids.has(line.id) : undefined}
+        onSelect={selection.toggle}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={scroller}
+      data={lines}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item, index }) => draw(item, index)}
+      contentContainerStyle={listContent}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={UNANCHORED}
+      ListEmptyComponent={<NoMatches list={list} />}
+      ListFooterComponent={
+        <Text variant="footnote" tone="secondary" style={styles.footnote}>
+          {footnote}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: space.sm },
+  laterHeading: { paddingTop: space.xl },
+  footnote: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

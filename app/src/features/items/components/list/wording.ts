@@ -1,0 +1,46 @@
+import { formatDay, relativeDay } from '@almirah/core/dates';
+import type { ItemSort, Subtotal } from '@almirah/core/inventory';
+import type { Day, Item } from '@almirah/core/schemas';
+import { formatCount, listWords, plural } from '@almirah/core/text';
+import { lastUseDay } from '@almirah/core/valuation';
+
+import type { Money } from '../../hooks/useMoney';
+
+export function subtotalText(sum: Subtotal, money: Money): string {
+  const count = plural(sum.count, 'item');
+  const counted = sum.count - sum.gone - sum.otherCurrencies;
+  return counted > 0 ? `${count} · ${money(sum.totalMinor, 'exact')}` : count;
+}
+
+export function leftOutText(sum: Subtotal): string {
+  const reasons: [number, string][] = [
+    [sum.otherCurrencies, 'in another currency'],
+    [sum.unvalued, 'with no value yet'],
+    [sum.gone, 'sold, donated or archived'],
+  ];
+  const parts = reasons
+    .filter(([count]) => count > 0)
+    .map(
+      ([count, why], index) =>
+        `${index === 0 ? plural(count, 'item') : formatCount(count)} ${why}`,
+    );
+  return parts.length > 0 ? `Totals leave out ${listWords(parts)}.` : '';
+}
+
+/** The figure that a row is sorted by, where the row would not show it. */
+export function sortDetail(
+  item: Item,
+  sort: ItemSort | null,
+  today: Day,
+): string | null {
+  switch (sort) {
+    case 'bought':
+      return item.purchaseDate && formatDay(item.purchaseDate);
+    case 'lastUsed':
+      return item.lastUsedAt && `Used ${relativeDay(lastUseDay(item), today)}`;
+    case 'mostUsed':
+      return plural(item.useCount, 'use');
+    default:
+      return null;
+  }
+}

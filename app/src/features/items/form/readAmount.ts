@@ -1,0 +1,23 @@
+import { amountText, parseAmount, toMinor } from '@almirah/core/money';
+import { field } from '@almirah/core/schemas';
+
+const EXAMPLE_AMOUNT = 24.9;
+
+/** A blank field is no amount. An unreadable one is an error, never 0. */
+export function readAmount(
+  text: string,
+  currency: string,
+  locale: string,
+): { amountMinor: number | null; error?: string } {
+  if (text.trim() === '') return { amountMinor: null };
+  const amountMinor = parseAmount(text, currency, locale);
+  if (amountMinor === null) {
+    const example = toMinor(EXAMPLE_AMOUNT, currency);
+    const error = `Enter an amount such as ${amountText(example, currency, locale)}`;
+    return { amountMinor, error };
+  }
+  const { error } = field.amountMinor.safeParse(amountMinor);
+  return error
+    ? { amountMinor: null, error: error.issues[0]?.message }
+    : { amountMinor };
+}

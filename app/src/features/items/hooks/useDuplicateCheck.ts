@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { findByCode } from '@almirah/core/barcodes';
+import { STATUS_LABELS } from '@almirah/core/inventory';
+import type { Item } from '@almirah/core/schemas';
+
+import { useAsk } from '../../../components';
+import { useRows } from '../../../hooks';
+
+/** Opens the one item, or the list of them when there are several. */
+export function useOpenMatches(): (matches: readonly Item[]) => void {
+  const navigation = useNavigation();
+  return matches => {
+    const ids = matches.map(item => item.id);
+    const [id] = ids;
+    if (id && ids.length === 1) navigation.navigate('ItemDetail', { id });
+    else
+      navigation.navigate('ItemResults', {
+        title: 'Same code',
+        filter: { ids },
+      });
+  };
+}
+
+/** Resolves to whether to go on adding: the code is new, or the owner says so. */
+export function useDuplicateCheck(): (code: string) => Promise<boolean> {
+  const items = useRows('items');
+  const ask = useAsk();
+  const open = useOpenMatches();
+
+  return async code => {
+    const matches = findByCode(items, code);
+    const [first] = matches;
+    if (!first) return true;
+
+    const status =
+      first.status === 'active'
+        ? ''
+        : ` (${STATUS_LABELS[first.status].toLowerCase()})`;
+    const answer = await ask({
+      title: 'Already owned — open or add another?',
+      message:
+        matches.length === 1
+          ? `${first.name}${status} has this code.`
+          : `${first.name} and ${matches.length - 1} more have this code.`,
+      choices: [
+        { value: 'open', label: 'Open' },
+        { value: 'add', label: 'Add another' },
+      ],
+    });
+    if (answer === 'open') open(matches);
+    return answer === 'add';
+  };
+}

@@ -1,0 +1,47 @@
+import { useEffect, useMemo } from 'react';
+
+import { boxesByItem } from '@almirah/core/lists';
+import type { Item } from '@almirah/core/schemas';
+import { createSearch, type Search } from '@almirah/core/search';
+
+import { useRows, useRowsById } from '../../../hooks';
+
+/** Long enough for a screen to finish opening before the index is built. */
+const WARM_UP_DELAY_MS = 400;
+
+/** The moving box that each packed item is in, by item id. */
+export function useBoxes(): ReadonlyMap<string, string> {
+  const lists = useRows('lists');
+  return useMemo(() => boxesByItem(lists), [lists]);
+}
+
+/** A label such as "3" or "Kitchen" needs the word to read as a box. */
+export function boxName(label: string): string {
+  return /\bbox/i.test(label) ? label : `Box ${label}`;
+}
+
+/** Searches every item, by its category, room and moving box too. */
+export function useItemSearch(): Search {
+  const items = useRows('items');
+  const categories = useRowsById('categories');
+  const rooms = useRowsById('rooms');
+  const boxes = useBoxes();
+
+  const search = useMemo((): Search => {
+    const whereabouts = (item: Item): string => {
+      const box = boxes.get(item.id);
+      const category = categories[item.categoryId]?.name ?? '';
+      const room = rooms[item.roomId ?? '']?.name ?? '';
+      return `${category} ${room} ${box ? boxName(box) : ''}`;
+    };
+    let built: Search | undefined;
+    return query => (built ??= createSearch(items, whereabouts))(query);
+  }, [items, categories, rooms, boxes]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => search(''), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
+
+  return search;
+}

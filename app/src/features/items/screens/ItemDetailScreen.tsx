@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+
+import { isOwned, type Item } from '@almirah/core/schemas';
+
+import {
+  ActionRow,
+  BarButton,
+  Card,
+  EmptyState,
+  PushedScreen,
+} from '../../../components';
+import { useRow } from '../../../hooks';
+import { AdviceCard } from '../components/detail/AdviceCard';
+import { FactsCards } from '../components/detail/FactsCards';
+import { ItemMenu } from '../components/detail/ItemMenu';
+import { MaintenanceLog } from '../components/detail/MaintenanceLog';
+import { PhotoStrip } from '../components/detail/PhotoStrip';
+import { QuickActions } from '../components/detail/QuickActions';
+import { SaleSheet } from '../components/detail/SaleSheet';
+import { StatusCard } from '../components/detail/StatusCard';
+import { StoryCard } from '../components/detail/StoryCard';
+import { UsageLog } from '../components/detail/UsageLog';
+import { ValueCard } from '../components/detail/ValueCard';
+import { ValueHistory } from '../components/detail/ValueHistory';
+import { useItemActions } from '../hooks/useItemActions';
+
+export function ItemDetailScreen({
+  route,
+}: StaticScreenProps<{ id: string }>): ReactElement {
+  const item = useRow('items', route.params.id);
+  return item ? (
+    <Detail key={item.id} item={item} />
+  ) : (
+    <PushedScreen title="Item">
+      <EmptyState icon="package-variant-remove" title="This item was deleted" />
+    </PushedScreen>
+  );
+}
+
+function Detail({ item }: { item: Item }): ReactElement {
+  const navigation = useNavigation();
+  const { confirmDelete } = useItemActions();
+  const [selling, setSelling] = useState(false);
+  const markSold = (): void => setSelling(true);
+
+  async function deleteItem(): Promise<void> {
+    if (await confirmDelete([item])) navigation.goBack();
+  }
+
+  return (
+    <PushedScreen
+      title={item.name}
+      actions={
+        <>
+          <BarButton
+            label="Edit"
+            onPress={() => navigation.navigate('ItemForm', { id: item.id })}
+          />
+          <ItemMenu item={item} onMarkSold={markSold} onDelete={deleteItem} />
+        </>
+      }
+    >
+      <PhotoStrip item={item} />
+      {item.sentimental && <StoryCard item={item} />}
+      <QuickActions item={item} />
+      <StatusCard item={item} onMarkSold={markSold} />
+      <ValueCard item={item} />
+      {isOwned(item) && <AdviceCard item={item} />}
+      <FactsCards item={item} />
+      <MaintenanceLog item={item} />
+      <UsageLog item={item} />
+      <ValueHistory item={item} />
+      <Card>
+        <ActionRow
+          destructive
+          icon="trash-can-outline"
+          label="Delete item"
+          onPress={deleteItem}
+        />
+      </Card>
+      {selling && <SaleSheet item={item} onClose={() => setSelling(false)} />}
+    </PushedScreen>
+  );
+}

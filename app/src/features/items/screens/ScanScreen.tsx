@@ -1,0 +1,103 @@
+import { type ReactElement, useRef, useState } from 'react';
+import {
+  StackActions,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+
+import { findByCode } from '@almirah/core/barcodes';
+
+import { ActionRow, Card, ModalScreen, Row } from '../../../components';
+import { useRows } from '../../../hooks';
+import { useServices } from '../../../services';
+import { ManualStart } from '../components/ManualStart';
+import { ObstacleBanner } from '../components/ObstacleBanner';
+import { PhotoStart } from '../components/PhotoStart';
+import { Viewfinder } from '../components/Viewfinder';
+import { useDuplicateCheck, useOpenMatches } from '../hooks/useDuplicateCheck';
+import type { Obstacle } from '../hooks/usePhotoPicker';
+
+type Props = StaticScreenProps<{ purpose: 'add' | 'find' }>;
+
+/** A code is only ever shown and stored as text: a link is never opened. */
+export function ScanScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const items = useRows('items');
+  const mayAdd = useDuplicateCheck();
+  const open = useOpenMatches();
+  const [barcode, setBarcode] = useState<string>();
+  const [obstacle, setObstacle] = useState<Obstacle>();
+  // The camera reports the same code on every frame, faster than state changes.
+  const handling = useRef(false);
+  const finding = route.params.purpose === 'find';
+
+  async function handle(code: string): Promise<void> {
+    if (handling.current) return;
+    handling.current = true;
+    haptics.succeed();
+    const matches = findByCode(items, code);
+    if (finding && matches.length > 0) open(matches);
+    else if (await mayAdd(code)) setBarcode(code);
+    else handling.current = !navigation.isFocused();
+  }
+
+  function scanAgain(): void {
+    handling.current = false;
+    setBarcode(undefined);
+  }
+
+  const toForm = (photoKeys?: string[]): void =>
+    navigation.dispatch(
+      StackActions.replace('ItemForm', { barcode, photoKeys }),
+    );
+
+  const title = finding ? 'Scan to find' : 'Scan a code';
+  if (finding && obstacle) {
+    return (
+      <ModalScreen title={title}>
+        <ObstacleBanner
+          {...obstacle}
+          instead="type the code into the search field"
+        />
+      </ModalScreen>
+    );
+  }
+
+  return (
+    <ModalScreen title={title}>
+      {!barcode && !obstacle && (
+        <Viewfinder
+          active
+          onCode={handle}
+          onUnavailable={reason => setObstacle({ source: 'camera', reason })}
+        />
+      )}
+      {barcode && (
+        <Card>
+          <Row
+            strong
+            solidIcon
+            icon={finding ? 'help' : 'check-bold'}
+            hue={finding ? 'grey' : 'green'}
+            title={finding ? 'Nothing of yours has this code' : 'Code read'}
+            subtitle={barcode}
+          />
+          <ActionRow
+            icon="barcode-scan"
+            label="Scan again"
+            onPress={scanAgain}
+          />
+        </Card>
+      )}
+      {(barcode || obstacle) && (
+        <PhotoStart earlierObstacle={obstacle} onPhotos={toForm} />
+      )}
+      {(barcode || !finding) && (
+        <Card>
+          <ManualStart onPress={() => toForm()} />
+        </Card>
+      )}
+    </ModalScreen>
+  );
+}
