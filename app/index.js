@@ -1,10 +1,14 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
 
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { App } from './src/App';
+import { nativeServices } from './src/native';
 
-AppRegistry.registerComponent(appName, () => App);
+function Almirah() {
+  return createElement(App, { services: nativeServices });
+}
+
+AppRegistry.registerComponent(name, () => Almirah);

@@ -132,6 +132,8 @@ export interface Device {
   /** False in release builds, which talk HTTPS only. */
   allowsPlainHttp: boolean;
   openSystemSettings(): void;
+  /** Makes the keyboard and the system's dialogs follow the owner's choice. */
+  setAppearance(choice: 'system' | 'light' | 'dark'): void;
 }
 
 /** Everything that the app needs from the phone. */
