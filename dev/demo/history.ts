@@ -1,0 +1,18 @@
+import { addDays, atLocalTime, localDay } from '@almirah/core/dates';
+import { recordUse } from '@almirah/core/records';
+import type { Change, Day, Fields } from '@almirah/core/schemas';
+
+export const daysAgo = (days: number): Day => addDays(localDay(), -days);
+
+const startOf = (day: Day): string => atLocalTime(day, 0).toISOString();
+
+export const usedOn = (itemId: string, day: Day): Change =>
+  recordUse(itemId, day, startOf(day));
+
+export function bought(day: Day, price: number): Fields<'items'> {
+  return {
+    purchaseDate: day,
+    purchasePriceMinor: price * 100,
+    createdAt: startOf(day),
+  };
+}

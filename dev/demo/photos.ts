@@ -1,0 +1,45 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import { v5 as uuidFromName } from 'uuid';
+
+import type { CutoutResponse, IdentifyResponse } from '@almirah/core/schemas';
+
+import type { Account } from '../harness/account';
+
+const MOST_PHOTOS = 60;
+
+/** Fills a closet from real photos, spread evenly over a folder. A photo is added once. */
+export async function addPhotos(
+  account: Account,
+  folder: string,
+): Promise<void> {
+  const names = (await readdir(folder, { recursive: true }))
+    .filter(name => /\.(jpe?g|png|webp)$/i.test(name))
+    .sort();
+  const chosen = names.filter(
+    (_, index) => index % Math.ceil(names.length / MOST_PHOTOS) === 0,
+  );
+  const known = new Set((await account.list('/items')).map(({ id }) => id));
+  console.log(`Cutting out ${chosen.length} of ${names.length} photos…`);
+
+  for (const path of chosen.map(name => resolve(folder, name))) {
+    const id = uuidFromName(path, uuidFromName.URL);
+    if (known.has(id)) continue;
+    const key = await account.upload(await readFile(path));
+    const { draft } = await account.post<IdentifyResponse>('/ai/identify', {
+      key,
+    });
+    const cutout = await account.post<CutoutResponse>('/ai/cutout', { key });
+    await account.post('/items', {
+      id,
+      name: draft.name ?? 'New garment',
+      photoKeys: [key],
+      clothing: {
+        ...draft.clothing,
+        cutoutKey: cutout.key,
+        cutoutAspect: cutout.width / cutout.height,
+      },
+    });
+  }
+}

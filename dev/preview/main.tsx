@@ -1,0 +1,16 @@
+import './fonts.css';
+import './page.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../app/src/App';
+
+import { Frame } from './frame/Frame';
+import { browserServices } from './standIns';
+
+/** Wider than any phone: the app is then shown in a frame, beside the dev controls. */
+const WIDE_WINDOW = 760;
+
+createRoot(document.getElementById('root')!).render(
+  innerWidth > WIDE_WINDOW ? <Frame /> : <App services={browserServices} />,
+);

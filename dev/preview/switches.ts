@@ -1,0 +1,15 @@
+/** Dev switches are cookies, so that they hold for one browser and the proxy sees them. */
+export type Switch = 'offline' | 'camera-denied';
+
+export function isOn(name: Switch, cookies: string): boolean {
+  return cookies.split('; ').includes(`almirah-${name}=on`);
+}
+
+export function cookieFor(name: Switch, on: boolean): string {
+  return `almirah-${name}=${on ? 'on' : 'off'}; path=/`;
+}
+
+/** Tells the app's network stand-in to look again. */
+export const NETWORK_CHANNEL = 'almirah-network';
+/** Carries a tap on a pending notification to the app. */
+export const NOTIFICATION_CHANNEL = 'almirah-notifications';
