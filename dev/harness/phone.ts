@@ -1,0 +1,112 @@
+import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+import type { PlannedNotification } from '../../app/src/services';
+import {
+  cookieFor,
+  NETWORK_CHANNEL,
+  NOTIFICATION_CHANNEL,
+  type Switch,
+} from '../preview/switches';
+
+import type { Site } from './site';
+
+type Trigger = () => Promise<unknown>;
+type ChosenFile = Uint8Array | string | { name: string; bytes: Uint8Array };
+
+async function payloadOf(
+  file: ChosenFile,
+): Promise<{ name: string; mimeType: string; buffer: Buffer }> {
+  if (typeof file === 'string')
+    return payloadOf({ name: basename(file), bytes: await readFile(file) });
+  if (file instanceof Uint8Array)
+    return payloadOf({ name: 'photo.jpg', bytes: file });
+  return {
+    name: file.name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(file.bytes),
+  };
+}
+
+/** The preview in one browser, used as its owner would. */
+export class Phone {
+  readonly page: Page;
+  readonly #site: Site;
+  readonly #email: string;
+
+  constructor(page: Page, site: Site, email: string) {
+    this.page = page;
+    this.#site = site;
+    this.#email = email;
+  }
+
+  async open(): Promise<void> {
+    await this.page.goto(this.#site.url);
+  }
+
+  async signIn(): Promise<void> {
+    const { page } = this;
+    await this.open();
+    await page.getByRole('textbox', { name: 'E-mail' }).fill(this.#email);
+    await Promise.all([
+      page.waitForResponse('**/auth/code'),
+      page.getByRole('button', { name: 'Send code' }).click(),
+    ]);
+    await page
+      .getByRole('textbox', { name: /code/i })
+      .fill(this.#site.mailbox.codeFor(this.#email));
+    await expect(page.getByText('Current value')).toBeVisible({
+      timeout: 60_000,
+    });
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  setOffline(offline: boolean): Promise<void> {
+    return this.#flip('offline', offline);
+  }
+
+  denyCamera(): Promise<void> {
+    return this.#flip('camera-denied', true);
+  }
+
+  async chooseFiles(trigger: Trigger, files: ChosenFile[]): Promise<void> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      trigger(),
+    ]);
+    await chooser.setFiles(await Promise.all(files.map(payloadOf)));
+  }
+
+  async shared(trigger: Trigger): Promise<{ name: string; bytes: Buffer }> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: 60_000 }),
+      trigger(),
+    ]);
+    return {
+      name: download.suggestedFilename(),
+      bytes: await readFile(await download.path()),
+    };
+  }
+
+  notifications(): Promise<PlannedNotification[]> {
+    return this.page.evaluate(
+      key => JSON.parse(localStorage.getItem(key) ?? '[]'),
+      NOTIFICATION_CHANNEL,
+    );
+  }
+
+  #flip(name: Switch, on: boolean): Promise<void> {
+    return this.page.evaluate(
+      ({ cookie, channel }) => {
+        document.cookie = cookie;
+        new BroadcastChannel(channel).postMessage(null);
+      },
+      { cookie: cookieFor(name, on), channel: NETWORK_CHANNEL },
+    );
+  }
+}

@@ -1,0 +1,96 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { fillDemo } from '../demo/fillDemo';
+import { expect, test } from '../harness/fixtures';
+import { LOCAL } from '../harness/paths';
+
+import { writeStrip } from './strip';
+
+const FOLDER = join(LOCAL, 'screenshots');
+const SETTLE_MS = 350;
+const VARIANTS = [
+  { colorScheme: 'light', width: 390, height: 800 },
+  { colorScheme: 'dark', width: 390, height: 800 },
+  { colorScheme: 'light', width: 320, height: 600 },
+  { colorScheme: 'dark', width: 430, height: 800 },
+] as const;
+
+async function show(
+  page: Page,
+  { colorScheme, ...viewport }: (typeof VARIANTS)[number],
+): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  // Pictures arrive one by one: wait until the page has stopped changing.
+  let before = '';
+  for (let tries = 0; tries < 12; tries++) {
+    const now = await page.content();
+    if (now === before) break;
+    before = now;
+    await page.waitForTimeout(SETTLE_MS);
+  }
+}
+
+async function seriousFindings(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes
+        .slice(0, 3)
+        .map(
+          node =>
+            `${id}: ${node.any[0]?.message ?? ''} ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+        ),
+    );
+}
+
+interface SceneTools {
+  fillDemo: () => Promise<void>;
+  /** Saves the screen light and dark, narrow and wide, and checks its accessibility. */
+  shot: (name: string) => Promise<void>;
+}
+
+export const scene = test.extend<SceneTools>({
+  async fillDemo({ account }, use) {
+    await use(() => fillDemo(account));
+  },
+
+  async shot({ page }, use) {
+    const complaints = new Set<string>();
+    page.on('console', message => {
+      // The browser itself logs each refused request, which offline scenes cause on purpose.
+      const isOurs = !message.text().startsWith('Failed to load resource');
+      if (isOurs && ['error', 'warning'].includes(message.type()))
+        complaints.add(message.text().slice(0, 300));
+    });
+    await mkdir(FOLDER, { recursive: true });
+
+    await use(async name => {
+      const pictures: Buffer[] = [];
+      for (const variant of VARIANTS) {
+        await show(page, variant);
+        pictures.push(await page.screenshot());
+        if (variant.width === 390)
+          expect
+            .soft(
+              await seriousFindings(page),
+              `${name}, ${variant.colorScheme}`,
+            )
+            .toEqual([]);
+      }
+      await writeStrip(pictures, join(FOLDER, `${name}.png`));
+      await show(page, VARIANTS[0]);
+    });
+    expect([...complaints], 'the console').toEqual([]);
+  },
+});
+
+export { expect };
