@@ -1,0 +1,3 @@
+export { BarChart } from './BarChart';
+export { DonutChart } from './DonutChart';
+export { LineChart } from './LineChart';

@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import type { CategorySlice } from '@almirah/core/dashboard';
+import { formatCount } from '@almirah/core/text';
+
+import { Card, Stack, Text, Touchable } from '../../../components';
+import { DonutChart } from '../../../components/charts';
+import { useUser } from '../../../hooks';
+import { HUES, space, TOUCH } from '../../../theme';
+import { useMoney } from '../../items/hooks/useMoney';
+import { useShowItems } from '../hooks/useShowItems';
+
+export function CategoriesCard({
+  slices,
+  itemCount,
+}: {
+  slices: CategorySlice[];
+  itemCount: number;
+}): ReactElement | null {
+  const money = useMoney(useUser().currency);
+  const showItems = useShowItems();
+  if (slices.length === 0) return null;
+
+  const parts = slices.map(({ name, colour, categoryIds, totalMinor }) => ({
+    name,
+    value: totalMinor,
+    colour: HUES[colour],
+    onPress: () =>
+      showItems(categoryIds.length > 1 ? 'Other categories' : name, {
+        categoryIds,
+      }),
+  }));
+
+  return (
+    <Card title="Categories">
+      <Stack row wrap align="center" justify="center" style={styles.body}>
+        <View style={styles.donut}>
+          <DonutChart label="Value by category" slices={parts} side={128}>
+            <Text variant="title" maxFontSizeMultiplier={1.2}>
+              {formatCount(itemCount)}
+            </Text>
+            <Text
+              variant="footnote"
+              tone="secondary"
+              maxFontSizeMultiplier={1.2}
+            >
+              {itemCount === 1 ? 'item' : 'items'}
+            </Text>
+          </DonutChart>
+        </View>
+        <View style={styles.legend}>
+          {parts.map(({ name, value, colour, onPress }) => (
+            <Touchable key={colour} onPress={onPress} style={styles.entry}>
+              <View style={[styles.dot, { backgroundColor: colour }]} />
+              <Text variant="callout" numberOfLines={2} style={styles.name}>
+                {name}
+              </Text>
+              <Text variant="callout" tone="secondary">
+                {money(value, 'whole')}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    columnGap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  donut: { paddingVertical: space.md },
+  legend: { flexGrow: 1, flexBasis: 165 },
+  entry: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  dot: { width: 9, height: 9, borderRadius: 5 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { spanText } from '@almirah/core/dates';
+import type { Item } from '@almirah/core/schemas';
+import { daysUnused } from '@almirah/core/valuation';
+
+import { Card } from '../../../components';
+import { useToday } from '../../../hooks';
+import { ItemRow } from '../../items/components/ItemRow';
+import { useShowItems } from '../hooks/useShowItems';
+
+export function IdleCard({ items }: { items: Item[] }): ReactElement | null {
+  const today = useToday();
+  const showItems = useShowItems();
+  if (items.length === 0) return null;
+
+  return (
+    <Card
+      title="Sitting unused"
+      action={{
+        label: 'See all',
+        onPress: () => showItems('Idle', { idle: true }),
+      }}
+    >
+      {items.map(item => (
+        <ItemRow
+          key={item.id}
+          item={item}
+          caption={`Unused for ${spanText(daysUnused(item, today))}`}
+        />
+      ))}
+    </Card>
+  );
+}

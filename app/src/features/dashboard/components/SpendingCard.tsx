@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import type { MonthFigures } from '@almirah/core/dashboard';
+import { formatDay } from '@almirah/core/dates';
+
+import { Card, Stack, Stat } from '../../../components';
+import { BarChart } from '../../../components/charts';
+import { useUser } from '../../../hooks';
+import { useMoney } from '../../items/hooks/useMoney';
+import { useShowItems } from '../hooks/useShowItems';
+
+export function SpendingCard({
+  months,
+}: {
+  months: MonthFigures[];
+}): ReactElement | null {
+  const money = useMoney(useUser().currency);
+  const showItems = useShowItems();
+  const yearMinor = months.reduce((sum, month) => sum + month.spentMinor, 0);
+  if (yearMinor === 0) return null;
+
+  const bars = months.map(({ month, spentMinor }) => ({
+    tick: formatDay(month, 'month').charAt(0),
+    label: `Spent ${money(spentMinor, 'whole')} in ${formatDay(month, 'longMonthYear')}`,
+    value: spentMinor,
+    onPress: () =>
+      showItems(`${money(spentMinor, 'whole')} spent`, { boughtIn: month }),
+  }));
+
+  return (
+    <Card title="Spending" padded>
+      <Stack gap="md">
+        <Stack row>
+          <Stat
+            label="This month"
+            value={money(months.at(-1)?.spentMinor ?? 0, 'whole')}
+          />
+          <Stat label="Last 12 months" value={money(yearMinor, 'whole')} />
+        </Stack>
+        <BarChart
+          bars={bars}
+          formatLevel={amount => money(amount, 'compact')}
+        />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+
+import type { MonthFigures } from '@almirah/core/dashboard';
+import { formatDay } from '@almirah/core/dates';
+import type { HomeValue } from '@almirah/core/valuation';
+
+import { Badge, Card, Stack, Text, Touchable } from '../../../components';
+import { LineChart } from '../../../components/charts';
+import { useUser } from '../../../hooks';
+import { space } from '../../../theme';
+import { useMoney } from '../../items/hooks/useMoney';
+import { useShowItems } from '../hooks/useShowItems';
+
+/** The longest total that fits a narrow phone in the largest type. */
+const HERO_CHARACTERS = 11;
+
+export function ValueCard({
+  value,
+  months,
+}: {
+  value: HomeValue;
+  months: MonthFigures[];
+}): ReactElement {
+  const money = useMoney(useUser().currency);
+  const showItems = useShowItems();
+
+  const total = money(value.totalMinor, 'exact');
+  const start = months.slice(0, -1).find(month => month.valueMinor > 0);
+  const change = start ? value.totalMinor - start.valueMinor : 0;
+
+  return (
+    <Card padded>
+      <Touchable onPress={() => showItems('By value', { homeCurrency: true })}>
+        <Stack row wrap align="center" justify="space-between">
+          <Text variant="callout" tone="secondary">
+            Current value
+          </Text>
+          {start && change !== 0 && (
+            <Badge
+              icon={change > 0 ? 'arrow-top-right' : 'arrow-bottom-right'}
+              label={`${change > 0 ? '+' : '−'}${money(Math.abs(change), 'whole')} since ${formatDay(start.month, 'month')}`}
+            />
+          )}
+        </Stack>
+        <Text
+          variant={total.length > HERO_CHARACTERS ? 'figure' : 'hero'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {total}
+        </Text>
+        <Text variant="callout" tone="secondary">
+          Purchase total {money(value.purchaseMinor, 'exact')}
+        </Text>
+      </Touchable>
+      {months.some(month => month.valueMinor > 0) && (
+        <Stack style={styles.chart}>
+          <LineChart
+            label="Value over 12 months"
+            summary={months
+              .map(
+                ({ month, valueMinor }) =>
+                  `${formatDay(month, 'month')} ${money(valueMinor, 'whole')}`,
+              )
+              .join(', ')}
+            points={months.map(({ month, valueMinor }, x) => ({
+              x,
+              y: valueMinor,
+              caption:
+                x === months.length - 1
+                  ? 'Today'
+                  : `End of ${formatDay(month, 'monthYear')}`,
+            }))}
+            ticks={months.map(({ month }, x) => ({
+              x,
+              label: formatDay(month, 'month').charAt(0),
+            }))}
+            formatValue={amount => money(amount, 'exact')}
+            formatLevel={amount => money(amount, 'compact')}
+            height={96}
+          />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { marginTop: space.sm } });

@@ -1,0 +1,2 @@
+export * from './figures';
+export type { CategorySlice } from './slices';

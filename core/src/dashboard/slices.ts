@@ -1,0 +1,60 @@
+import { type Home, valueIn } from '../inventory';
+import { CATEGORY_COLOURS, type CategoryColour, type Item } from '../schemas';
+
+export interface CategorySlice {
+  name: string;
+  colour: CategoryColour;
+  categoryIds: string[];
+  totalMinor: number;
+}
+
+/** More slices than this are too thin to tell apart, or to tap. */
+const MOST_SLICES = 5;
+
+/** Categories may share a colour, but slices may not. */
+function inDistinctColours(slices: CategorySlice[]): CategorySlice[] {
+  const spare = CATEGORY_COLOURS.filter(colour =>
+    slices.every(slice => slice.colour !== colour),
+  );
+  return slices.map((slice, index) =>
+    slices.slice(0, index).some(({ colour }) => colour === slice.colour)
+      ? { ...slice, colour: spare.shift() ?? slice.colour }
+      : slice,
+  );
+}
+
+/** The value of owned items by category, largest first, with the smallest joined into one. */
+export function categorySlices(
+  owned: readonly Item[],
+  home: Home,
+): CategorySlice[] {
+  const totals = new Map<string, number>();
+  for (const item of owned) {
+    if (item.currency !== home.currency) continue;
+    totals.set(
+      item.categoryId,
+      (totals.get(item.categoryId) ?? 0) + (valueIn(home, item) ?? 0),
+    );
+  }
+
+  const slices = Object.values(home.categories)
+    .map(({ id, name, colour }) => ({
+      name,
+      colour,
+      categoryIds: [id],
+      totalMinor: totals.get(id) ?? 0,
+    }))
+    .filter(slice => slice.totalMinor > 0)
+    .sort((a, b) => b.totalMinor - a.totalMinor);
+
+  if (slices.length > MOST_SLICES) {
+    const rest = slices.splice(MOST_SLICES - 1);
+    slices.push({
+      name: `${rest.length} more`,
+      colour: 'grey',
+      categoryIds: rest.flatMap(slice => slice.categoryIds),
+      totalMinor: rest.reduce((sum, slice) => sum + slice.totalMinor, 0),
+    });
+  }
+  return inDistinctColours(slices);
+}
