@@ -1,0 +1,86 @@
+import { fillBlanks } from '@almirah/core/closet';
+import { update } from '@almirah/core/records';
+import {
+  type Change,
+  type Clothing,
+  cutoutResponseSchema,
+  type Draft,
+  identifyResponseSchema,
+  type Item,
+} from '@almirah/core/schemas';
+
+import type { Account } from '../../sync';
+
+import type { Job } from './jobs';
+
+type Cutout = Pick<Clothing, 'cutoutKey' | 'cutoutAspect'>;
+
+async function cutOut(
+  { api }: Account,
+  key: string,
+  signal: AbortSignal,
+): Promise<Cutout> {
+  const cutout = await api.post('/ai/cutout', { key }, cutoutResponseSchema, {
+    signal,
+  });
+  return { cutoutKey: cutout.key, cutoutAspect: cutout.width / cutout.height };
+}
+
+function changesFor(
+  item: Item,
+  job: Job,
+  draft: Draft,
+  cutout?: Cutout,
+): Change[] {
+  if (!job.began) {
+    const wanted = cutout && item.clothing?.cutoutKey === null;
+    return wanted ? [update('items', item.id, { clothing: cutout })] : [];
+  }
+  const fields = fillBlanks(item, job.began, {
+    ...draft,
+    // The owner has said that these are clothes, whatever a model takes them for.
+    ...(job.kind === 'garments' && { categoryId: undefined }),
+    clothing: { ...draft.clothing, ...cutout },
+  });
+  return Object.keys(fields).length > 0
+    ? [update('items', item.id, fields, { suggested: true })]
+    : [];
+}
+
+/**
+ * Identifies a photo, cuts it out if it is a garment, and fills in its item.
+ * When one of the two fails, the other's result is saved before the error is thrown.
+ */
+export async function recognise(
+  account: Account,
+  job: Job,
+  signal: AbortSignal,
+): Promise<Job['choices']> {
+  const key = job.photoKey;
+  const itemNow = (): Item | undefined => {
+    const item = account.records().tables.items[job.itemId];
+    return item?.photoKeys.includes(key) ? item : undefined;
+  };
+  const failures: unknown[] = [];
+  const noteFailure = (error: unknown): undefined => void failures.push(error);
+
+  if (!itemNow()) return undefined;
+  await account.pictures.uploaded([key], signal);
+
+  const identified =
+    job.began &&
+    (await account.api
+      .post('/ai/identify', { key }, identifyResponseSchema, { signal })
+      .catch(noteFailure));
+  const draft = identified?.draft ?? {};
+  const clothing = itemNow()?.clothing;
+  const needsCutout = (clothing ?? draft.clothing) && !clothing?.cutoutKey;
+  const cutout = needsCutout
+    ? await cutOut(account, key, signal).catch(noteFailure)
+    : undefined;
+
+  const item = itemNow();
+  if (item) await account.save(changesFor(item, job, draft, cutout));
+  if (failures.length > 0) throw failures[0];
+  return identified?.choices;
+}

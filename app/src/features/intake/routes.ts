@@ -1,0 +1,3 @@
+import { AddManyScreen } from './screens/AddManyScreen';
+
+export const intakeRoutes = { modals: { AddMany: AddManyScreen } };

@@ -1,0 +1,132 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+
+import {
+  Button,
+  ButtonRow,
+  Card,
+  ModalScreen,
+  SelectField,
+  Stack,
+} from '../../../components';
+import { useAccount } from '../../../hooks';
+import { space } from '../../../theme';
+import { ObstacleBanner } from '../../items/components/ObstacleBanner';
+import { useHomeOptions } from '../../items/hooks/useHomeOptions';
+import { usePhotoPicker } from '../../items/hooks/usePhotoPicker';
+import { BatchStatus } from '../components/BatchStatus';
+import { type Fix, FixSheet } from '../components/FixSheet';
+import { Introduction } from '../components/Introduction';
+import { ReviewTile } from '../components/ReviewTile';
+import { useBatch } from '../hooks/useBatch';
+import { type IntakeKind, MOST_AT_ONCE } from '../jobs';
+import { savePhoto } from '../savePhoto';
+
+export function AddManyScreen({
+  route,
+}: StaticScreenProps<{
+  kind: IntakeKind;
+  roomId?: string | null;
+}>): ReactElement {
+  const { kind } = route.params;
+  const navigation = useNavigation();
+  const { rooms } = useHomeOptions();
+  const [roomId, setRoomId] = useState(route.params.roomId ?? null);
+  const [fix, setFix] = useState<Fix | null>(null);
+  const batch = useBatch(kind);
+  const account = useAccount();
+  const picker = usePhotoPicker(uri => savePhoto(account, uri, kind, roomId));
+  const reviewing = batch.jobs.length > 0;
+
+  // The camera opens again after each photo, until the owner closes it.
+  const keepShooting = async (): Promise<void> => {
+    const taken = await picker.take();
+    if (taken.length > 0) await keepShooting();
+  };
+  const finish = (): void => {
+    batch.finish();
+    if (kind === 'garments')
+      navigation.navigate('Wardrobe', { view: 'closet' });
+    else navigation.navigate('Items');
+  };
+
+  const room = kind === 'belongings' && (
+    <Card>
+      <SelectField
+        label={reviewing ? 'Next photos go in' : 'Room'}
+        value={roomId}
+        options={rooms}
+        noneLabel="No room"
+        onChange={setRoomId}
+      />
+    </Card>
+  );
+
+  return (
+    <ModalScreen
+      title={kind === 'garments' ? 'Add clothes' : 'Add many'}
+      closeLabel="Close"
+      confirm={reviewing ? { label: 'Done', onPress: finish } : undefined}
+      scroll={!reviewing}
+      footer={
+        <>
+          {picker.obstacle && <ObstacleBanner {...picker.obstacle} />}
+          <ButtonRow>
+            <Button
+              grow
+              label={reviewing ? 'Add more' : 'Choose photos'}
+              icon="image-multiple-outline"
+              variant={reviewing ? 'tinted' : 'filled'}
+              busy={picker.keeping}
+              onPress={() => picker.choose(MOST_AT_ONCE)}
+            />
+            <Button
+              grow
+              label="Camera"
+              icon="camera-outline"
+              variant="tinted"
+              disabled={picker.keeping}
+              onPress={keepShooting}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      {reviewing ? (
+        <FlashList
+          data={batch.jobs}
+          numColumns={2}
+          keyExtractor={job => job.itemId}
+          renderItem={({ item }) => (
+            <ReviewTile job={item} onFix={setFix} onRetry={batch.retry} />
+          )}
+          ListHeaderComponent={
+            <Stack gap="sm" style={styles.header}>
+              <BatchStatus batch={batch} />
+              {room}
+            </Stack>
+          }
+          contentContainerStyle={styles.grid}
+          keyboardShouldPersistTaps="handled"
+        />
+      ) : (
+        <>
+          <Introduction kind={kind} />
+          {room}
+        </>
+      )}
+      {fix && <FixSheet {...fix} onClose={() => setFix(null)} />}
+    </ModalScreen>
+  );
+}
+
+// Each cell brings a margin of its own, which completes the screen's.
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: space.md, paddingBottom: space.lg },
+  header: { padding: space.xs },
+});
