@@ -8,6 +8,9 @@ import {
   UnreadableScreen,
   useAuthState,
 } from './features/auth';
+import { IntakeWorker } from './features/intake/components/IntakeWorker';
+import { useReminderNotifications } from './features/reminders';
+import { useAppearance } from './features/settings/hooks/useAppearance';
 import { FirstSyncScreen, useUpkeep } from './features/sync';
 import { AccountContext, useAccountState } from './hooks';
 import { Navigation } from './navigation';
@@ -40,7 +43,7 @@ export function App({ services }: { services: Services }): ReactElement {
 function SignedIn(): ReactElement {
   const hasRecords = useAccountState(state => state.records.cache !== null);
   return (
-    <DesignProvider>
+    <DesignProvider appearance={useAppearance()}>
       {hasRecords ? <Navigation /> : <FirstSyncScreen />}
       {hasRecords && <BackgroundWork />}
     </DesignProvider>
@@ -48,7 +51,8 @@ function SignedIn(): ReactElement {
 }
 
 /** A component of its own, so that what it watches redraws no screen. */
-function BackgroundWork(): null {
+function BackgroundWork(): ReactElement {
   useUpkeep();
-  return null;
+  useReminderNotifications();
+  return <IntakeWorker />;
 }

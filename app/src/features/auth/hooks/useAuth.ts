@@ -5,8 +5,8 @@ import type { Session } from '../../../sync';
 export interface Auth {
   /** The same owner resumes what the phone holds; another replaces it. */
   signIn(session: Session): Promise<void>;
-  /** Revokes the token and wipes records, pictures and notifications. */
-  signOut(): Promise<void>;
+  /** Wipes the token, records, pictures and notifications from this phone. */
+  forgetAccount(): Promise<void>;
 }
 
 export const AuthContext = createContext<Auth | null>(null);

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { noContent } from '../../../api';
 import type { Services } from '../../../services';
 import {
   type Account,
@@ -52,10 +51,8 @@ export function useAuthState(services: Services): AuthState {
         setStanding(await openAccount(services, session));
       },
 
-      async signOut() {
+      async forgetAccount() {
         setStanding('busy');
-        // Offline, the token cannot be revoked; it is forgotten and expires.
-        account?.api.post('/auth/sign-out', {}, noContent).catch(() => null);
         await Promise.allSettled([
           account?.erase(),
           services.vault.clear(),

@@ -1,3 +1,4 @@
+import { noContent } from '../../../api';
 import { useConfirm } from '../../../components';
 import { useAccount } from '../../../hooks';
 import { selectUnsentWork } from '../../../store';
@@ -6,7 +7,7 @@ import { useAuth } from './useAuth';
 
 /** Signs out after asking, and names any work that would be lost. */
 export function useSignOut(): () => Promise<void> {
-  const { store } = useAccount();
+  const { api, store } = useAccount();
   const auth = useAuth();
   const confirm = useConfirm();
 
@@ -27,6 +28,9 @@ export function useSignOut(): () => Promise<void> {
             action: 'Sign out',
           },
     );
-    if (agreed) await auth.signOut();
+    if (!agreed) return;
+    // Offline, the token cannot be revoked: it is forgotten, and expires.
+    api.post('/auth/sign-out', {}, noContent).catch(() => null);
+    await auth.forgetAccount();
   };
 }

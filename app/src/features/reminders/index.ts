@@ -1,0 +1,3 @@
+export { ReminderRow } from './components/ReminderRow';
+export { useReminderNotifications } from './hooks/useNotifications';
+export { useDueReminders, useItemReminders } from './hooks/useReminders';
