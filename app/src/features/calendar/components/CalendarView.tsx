@@ -1,0 +1,82 @@
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { calendarMonth, looksOn } from '@almirah/core/closet';
+import {
+  addMonths,
+  formatDay,
+  monthOf,
+  startOfMonth,
+} from '@almirah/core/dates';
+import type { Day } from '@almirah/core/schemas';
+
+import { Heading, IconButton, listContent, Stack } from '../../../components';
+import { useRows, useToday } from '../../../hooks';
+import { space } from '../../../theme';
+
+import { DayLooks } from './DayLooks';
+import { MonthGrid } from './MonthGrid';
+
+export function CalendarView(): ReactElement {
+  const today = useToday();
+  const entries = useRows('calendarEntries');
+  const scroller = useRef<ScrollView>(null);
+  const [day, setDay] = useState(today);
+  const first = startOfMonth(day);
+  const { weeks, worn, planned } = useMemo(
+    () => calendarMonth(first, entries),
+    [first, entries],
+  );
+
+  const turn = (months: number): void => {
+    const next = addMonths(first, months);
+    setDay(monthOf(next) === monthOf(today) ? today : next);
+  };
+  // On a short phone the chosen day's looks start below the fold.
+  const choose = (chosen: Day): void => {
+    setDay(chosen);
+    requestAnimationFrame(() => scroller.current?.scrollToEnd());
+  };
+
+  return (
+    <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+      <Heading
+        title={formatDay(first, 'longMonthYear')}
+        detail={[
+          worn > 0 && `${worn} worn`,
+          planned > 0 && `${planned} planned`,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          <Stack row style={styles.arrows}>
+            <IconButton
+              icon="chevron-left"
+              variant="plain"
+              label="Previous month"
+              onPress={() => turn(-1)}
+            />
+            <IconButton
+              icon="chevron-right"
+              variant="plain"
+              label="Next month"
+              onPress={() => turn(1)}
+            />
+          </Stack>
+        }
+      />
+      <MonthGrid weeks={weeks} today={today} selected={day} onSelect={choose} />
+      <DayLooks day={day} today={today} entries={looksOn(day, entries)} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    ...listContent,
+    paddingTop: 0,
+    paddingBottom: space.lg,
+    gap: space.xs,
+  },
+  arrows: { marginRight: -space.md },
+});

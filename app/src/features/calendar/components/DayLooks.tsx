@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { daysBetween, formatDay, relativeDay } from '@almirah/core/dates';
+import type { CalendarEntry, Day } from '@almirah/core/schemas';
+import { capitalise } from '@almirah/core/text';
+
+import { type Action, ActionRow, Card } from '../../../components';
+import { OutfitChooser } from '../../outfits/components/OutfitChooser';
+import { useWearing } from '../../outfits/hooks/useWearing';
+
+import { LookRow } from './LookRow';
+
+interface Props {
+  day: Day;
+  today: Day;
+  entries: CalendarEntry[];
+}
+
+export function DayLooks({ day, today, entries }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { wear, plan, remove } = useWearing();
+  const [choosing, setChoosing] = useState(false);
+  const ahead = day > today;
+  const verb = ahead ? 'Plan' : 'Log';
+  const near = Math.abs(daysBetween(day, today)) <= 1;
+
+  function nextStep(entry: CalendarEntry): Action[] {
+    if (entry.state === 'planned' && !ahead)
+      return [
+        {
+          label: 'Mark as worn',
+          icon: 'check',
+          onPress: () => wear(entry, day),
+        },
+      ];
+    if (entry.state === 'worn' && day < today)
+      return [
+        { label: 'Wear again', icon: 'repeat', onPress: () => wear(entry) },
+      ];
+    return [];
+  }
+
+  return (
+    <>
+      <Card
+        title={
+          near
+            ? capitalise(relativeDay(day, today))
+            : formatDay(day, 'weekdayDate')
+        }
+        action={entries[0] && nextStep(entries[0])[0]}
+      >
+        {entries.map(entry => (
+          <LookRow
+            key={entry.id}
+            entry={entry}
+            actions={[
+              ...nextStep(entry),
+              {
+                label: 'Remove from this day',
+                icon: 'calendar-remove-outline',
+                destructive: true,
+                onPress: () => remove(entry),
+              },
+            ]}
+          />
+        ))}
+        <ActionRow
+          label={`${verb} a saved outfit`}
+          icon="hanger"
+          onPress={() => setChoosing(true)}
+        />
+        <ActionRow
+          label={`${verb} a new outfit`}
+          icon="plus"
+          onPress={() => navigation.navigate('OutfitBuilder', { planFor: day })}
+        />
+      </Card>
+      <OutfitChooser
+        visible={choosing}
+        title={`${verb} ${formatDay(day, 'weekdayDate')}`}
+        onClose={() => setChoosing(false)}
+        onChoose={({ id, itemIds }) => {
+          setChoosing(false);
+          void (ahead ? plan : wear)({ itemIds, outfitId: id }, day);
+        }}
+      />
+    </>
+  );
+}

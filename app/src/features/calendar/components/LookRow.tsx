@@ -1,0 +1,62 @@
+import { useWindowDimensions } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { type CalendarEntry, isGarment } from '@almirah/core/schemas';
+import { suggestName } from '@almirah/core/stylist';
+import { capitalise, plural } from '@almirah/core/text';
+
+import { type Action, IconButton, Menu, Row, Stack } from '../../../components';
+import { useRow, useRowsById } from '../../../hooks';
+import { ItemPicture } from '../../pictures';
+
+/** From this width there is room for a third picture beside the name. */
+const ROOMY = 375;
+
+export function LookRow({
+  entry,
+  actions,
+}: {
+  entry: CalendarEntry;
+  actions: Action[];
+}): ReactElement {
+  const { navigate } = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const items = useRowsById('items');
+  const outfit = useRow('outfits', entry.outfitId);
+  const { itemIds } = entry;
+  const pieces = itemIds.flatMap(id => items[id] ?? []).filter(isGarment);
+  const name = outfit?.name ?? suggestName(pieces);
+
+  return (
+    <Row
+      title={name}
+      subtitle={`${capitalise(entry.state)} · ${plural(pieces.length, 'piece')}`}
+      chevron={false}
+      onPress={() =>
+        outfit
+          ? navigate('OutfitDetail', { id: outfit.id })
+          : navigate('OutfitBuilder', { itemIds })
+      }
+      leading={
+        <Stack row gap="xs">
+          {pieces.slice(0, width / fontScale >= ROOMY ? 3 : 2).map(piece => (
+            <ItemPicture key={piece.id} item={piece} side={48} />
+          ))}
+        </Stack>
+      }
+      accessory={
+        <Menu actions={actions}>
+          {open => (
+            <IconButton
+              icon="dots-horizontal"
+              variant="plain"
+              label={`More for ${name}`}
+              onPress={open}
+            />
+          )}
+        </Menu>
+      }
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import type { CalendarDay, CalendarMonth } from '@almirah/core/closet';
+import { formatDay } from '@almirah/core/dates';
+import type { Day } from '@almirah/core/schemas';
+
+import { Card, Choice, Icon, Text } from '../../../components';
+import { makeStyles, radius, space } from '../../../theme';
+import { Collage } from '../../outfits/components/Collage';
+
+interface Props {
+  today: Day;
+  selected: Day;
+  onSelect: (day: Day) => void;
+}
+
+const WEEKDAYS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const GUTTER = 2;
+const LOOK_HEIGHT = 52;
+
+export function MonthGrid({
+  weeks,
+  ...cell
+}: Props & Pick<CalendarMonth, 'weeks'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={styles.month}>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAYS.map((initial, place) => (
+          <Text
+            key={place}
+            variant="caption"
+            tone="secondary"
+            align="center"
+            style={styles.weekday}
+          >
+            {initial}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, place) =>
+            day ? (
+              <DayCell key={place} {...day} {...cell} />
+            ) : (
+              <View key={place} style={styles.cell} />
+            ),
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function DayCell({
+  day,
+  entries: [look],
+  today,
+  selected,
+  onSelect,
+}: CalendarDay & Props): ReactElement {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const isToday = day === today;
+  const planned = look?.state === 'planned';
+  const tone = look ? 'text' : 'secondary';
+
+  return (
+    <Choice
+      label={[formatDay(day, 'longDate'), isToday && 'today', look?.state]
+        .filter(Boolean)
+        .join(', ')}
+      selected={day === selected}
+      onPress={() => onSelect(day)}
+      style={[styles.cell, look && !planned && styles.worn]}
+    >
+      <View style={[styles.date, isToday && styles.today]}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone={isToday ? 'onAccent' : tone}
+          maxFontSizeMultiplier={1.2}
+        >
+          {Number(day.slice(-2))}
+        </Text>
+      </View>
+      <View style={styles.look}>
+        {look && (
+          <Collage
+            shape="column"
+            itemIds={look.itemIds}
+            width={Math.floor(width / 10)}
+            height={LOOK_HEIGHT}
+          />
+        )}
+        {!look && (isToday || day === selected) && (
+          <Icon name="plus" tone="accent" />
+        )}
+      </View>
+      {(planned || day === selected) && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            day === selected ? styles.selected : styles.planned,
+          ]}
+        />
+      )}
+    </Choice>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  month: { padding: 5, gap: GUTTER },
+  week: { flexDirection: 'row', gap: GUTTER },
+  weekday: { flex: 1, paddingVertical: space.xs },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: 1,
+    paddingBottom: 3,
+    borderRadius: radius.sm,
+  },
+  worn: { backgroundColor: colours.canvas },
+  date: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  today: { backgroundColor: colours.accent },
+  look: { height: LOOK_HEIGHT, justifyContent: 'center' },
+  planned: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colours.accent,
+    borderRadius: radius.sm,
+  },
+  selected: {
+    borderWidth: 2,
+    borderColor: colours.accent,
+    borderRadius: radius.sm,
+  },
+}));

@@ -1,0 +1,226 @@
+import { type ReactElement, useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import {
+  CLOSET_SORT_LABELS,
+  type ClosetSort,
+  paletteOf,
+} from '@almirah/core/closet';
+import {
+  COLOUR_LABELS,
+  SEASON_LABELS,
+  SLOT_PLURALS,
+} from '@almirah/core/garments';
+import { type Garment, SEASONS, type Slot } from '@almirah/core/schemas';
+import { plural } from '@almirah/core/text';
+
+import {
+  type Action,
+  Chip,
+  ChipDivider,
+  ChipRow,
+  Choice,
+  IconButton,
+  Menu,
+  SearchField,
+  Text,
+} from '../../../components';
+import {
+  BAR_TEXT_SCALE,
+  makeStyles,
+  radius,
+  space,
+  TOUCH,
+} from '../../../theme';
+import type { ClosetQuery } from '../hooks/useClosetQuery';
+
+import { ColourDot } from './ColourDot';
+
+interface Refining {
+  closet: readonly Garment[];
+  query: ClosetQuery;
+  refine: (change: Partial<ClosetQuery>) => void;
+}
+
+const SLOT_ORDER: readonly Slot[] = [
+  'top',
+  'bottom',
+  'one-piece',
+  'layer',
+  'shoes',
+  'accessory',
+];
+
+export function ClosetFilters({
+  count,
+  actions,
+  ...refining
+}: Refining & { count: number; actions: Action[] }): ReactElement {
+  const styles = useStyles();
+  const { query, refine } = refining;
+  const sorts = Object.entries(CLOSET_SORT_LABELS).map(
+    ([sort, label]): Action => ({
+      label,
+      checked: sort === query.sort,
+      onPress: () => refine({ sort: sort as ClosetSort }),
+    }),
+  );
+
+  return (
+    <View style={styles.filters}>
+      {query.text !== undefined && (
+        <SearchField
+          autoFocus
+          placeholder="Search the closet"
+          value={query.text}
+          onChangeText={text => refine({ text })}
+          action={{
+            label: 'Close search',
+            icon: 'chevron-up',
+            onPress: () => refine({ text: undefined }),
+          }}
+        />
+      )}
+      <KindChips {...refining} />
+      <View style={styles.line}>
+        <ColourChoices {...refining} />
+        <Text
+          variant="callout"
+          tone="secondary"
+          aria-live="polite"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.count}
+        >
+          {plural(count, 'piece')}
+        </Text>
+        {query.text === undefined && (
+          <IconButton
+            icon="magnify"
+            variant="plain"
+            label="Search"
+            onPress={() => refine({ text: '' })}
+          />
+        )}
+        <Menu actions={[...sorts, ...actions]}>
+          {open => (
+            <IconButton
+              icon="dots-horizontal-circle-outline"
+              variant="plain"
+              label="Sort and select"
+              onPress={open}
+            />
+          )}
+        </Menu>
+      </View>
+    </View>
+  );
+}
+
+function KindChips({
+  closet,
+  query: { slot, season, inLaundry },
+  refine,
+}: Refining): ReactElement {
+  const seasons = SEASONS.map((each): Action => {
+    const value = each === 'all' ? undefined : each;
+    return {
+      label: value ? SEASON_LABELS[value] : 'Any season',
+      checked: value === season,
+      onPress: () => refine({ season: value }),
+    };
+  });
+  return (
+    <ChipRow label="Filters">
+      <Chip
+        label="All"
+        selected={!slot}
+        onPress={() => refine({ slot: undefined })}
+      />
+      {SLOT_ORDER.map(each => (
+        <Chip
+          key={each}
+          label={SLOT_PLURALS[each]}
+          selected={each === slot}
+          onPress={() => refine({ slot: each === slot ? undefined : each })}
+        />
+      ))}
+      <ChipDivider />
+      <Menu actions={seasons}>
+        {open => (
+          <Chip
+            dropdown
+            label={season ? SEASON_LABELS[season] : 'Season'}
+            selected={Boolean(season)}
+            onPress={open}
+          />
+        )}
+      </Menu>
+      {(inLaundry || closet.some(({ clothing }) => clothing.inLaundry)) && (
+        <Chip
+          label="In the laundry"
+          selected={Boolean(inLaundry)}
+          onPress={() => refine({ inLaundry: !inLaundry })}
+        />
+      )}
+    </ChipRow>
+  );
+}
+
+function ColourChoices({ closet, query, refine }: Refining): ReactElement {
+  const styles = useStyles();
+  const palette = useMemo(() => paletteOf(closet), [closet]);
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Colours"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.colours}
+      contentContainerStyle={styles.dots}
+    >
+      {palette.map(({ colour }) => {
+        const selected = colour === query.colour;
+        return (
+          <Choice
+            key={colour}
+            label={COLOUR_LABELS[colour]}
+            selected={selected}
+            onPress={() => refine({ colour: selected ? undefined : colour })}
+            style={styles.target}
+          >
+            <View style={[styles.ring, selected && styles.selected]}>
+              <ColourDot colour={colour} side={28} />
+            </View>
+          </Choice>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  filters: { paddingHorizontal: space.lg },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -space.lg,
+    marginRight: -space.sm,
+  },
+  colours: { flex: 1 },
+  dots: { paddingLeft: 10 },
+  count: { paddingLeft: space.sm },
+  target: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colours.accent },
+}));

@@ -1,0 +1,100 @@
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+
+import type { Garment } from '@almirah/core/schemas';
+
+import { CardCell, listContent, type Selection } from '../../../components';
+import { BatchReminder } from '../../intake/components/BatchReminder';
+import type { ClosetQuery } from '../hooks/useClosetQuery';
+
+import { GarmentTile } from './GarmentTile';
+
+interface Props {
+  garments: readonly Garment[];
+  query: ClosetQuery;
+  selection: Selection;
+  empty: ReactElement;
+}
+
+const COLUMNS = [0, 1, 2];
+const GUTTER = 5;
+
+export function ClosetGrid({
+  garments,
+  query,
+  selection,
+  empty,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const list = useRef<FlashListRef<(Garment | undefined)[]>>(null);
+  const open = useCallback(
+    (id: string) => navigation.navigate('ItemDetail', { id }),
+    [navigation],
+  );
+  const shelves = useMemo(
+    () =>
+      Array.from(
+        { length: Math.ceil(garments.length / COLUMNS.length) },
+        (_, shelf) =>
+          COLUMNS.map(column => garments[shelf * COLUMNS.length + column]),
+      ),
+    [garments],
+  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [query]);
+
+  return (
+    <FlashList
+      ref={list}
+      role="group"
+      aria-label="Garments"
+      data={shelves}
+      renderItem={({ item: shelf, index }) => (
+        <CardCell first={index === 0} last={index === shelves.length - 1}>
+          <View style={[styles.shelf, index === 0 && styles.top]}>
+            {shelf.map((garment, column) =>
+              // Keyed by place, so that a reused shelf reuses its tiles too.
+              garment ? (
+                <GarmentTile
+                  key={column}
+                  garment={garment}
+                  sort={query.sort}
+                  checked={
+                    selection.active ? selection.ids.has(garment.id) : undefined
+                  }
+                  onPress={selection.active ? selection.toggle : open}
+                  onLongPress={selection.toggle}
+                />
+              ) : (
+                <View key={column} style={styles.gap} />
+              ),
+            )}
+          </View>
+        </CardCell>
+      )}
+      ListHeaderComponent={<BatchReminder kind="garments" />}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={listContent}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: {
+    flexDirection: 'row',
+    gap: GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingBottom: GUTTER,
+  },
+  top: { paddingTop: GUTTER + 1 },
+  gap: { flex: 1 },
+});

@@ -1,0 +1,122 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { relabel } from '@almirah/core/closet';
+import { forgetUse, recordUse } from '@almirah/core/records';
+import { type Clothing, MAX_PIECES } from '@almirah/core/schemas';
+import { plural } from '@almirah/core/text';
+
+import { type Selection, SelectionBar, useToast } from '../../../components';
+import { useSave, useToday, useUseDays } from '../../../hooks';
+import { useItemActions } from '../../items/hooks/useItemActions';
+import { useWearing } from '../../outfits/hooks/useWearing';
+import { useCloset } from '../hooks/useCloset';
+
+import { LabelsSheet } from './LabelsSheet';
+
+export function ClosetSelectionBar({
+  selection,
+}: {
+  selection: Selection;
+}): ReactElement {
+  const navigation = useNavigation();
+  const save = useSave();
+  const toast = useToast();
+  const today = useToday();
+  const useDays = useUseDays();
+  const { wear } = useWearing();
+  const { archive, confirmDelete } = useItemActions();
+  const [editing, setEditing] = useState(false);
+
+  const garments = useCloset().filter(({ id }) => selection.ids.has(id));
+  const itemIds = garments.map(({ id }) => id);
+  const pieces = plural(garments.length, 'piece');
+  const washed =
+    garments.length > 0 && garments.every(({ clothing }) => clothing.inLaundry);
+
+  function setLabels(labels: Partial<Clothing>, outcome: string): void {
+    const { changes, undo } = relabel(garments, labels);
+    void save(changes, { message: `${pieces} ${outcome}`, undo });
+    selection.stop();
+  }
+
+  // A few pieces are a look, and go on the calendar too. More are only counted.
+  function markWorn(): void {
+    if (itemIds.length <= MAX_PIECES) {
+      void wear({ itemIds });
+    } else {
+      const unworn = itemIds.filter(id => !useDays[id]?.includes(today));
+      const uses = unworn.map(id =>
+        recordUse(id, today, new Date().toISOString()),
+      );
+      void save(uses, {
+        message: `${pieces} worn today`,
+        undo: unworn.map(id => forgetUse(id, today)),
+      });
+    }
+    selection.stop();
+  }
+
+  function startOutfit(): void {
+    if (itemIds.length > MAX_PIECES)
+      return toast(`An outfit has up to ${MAX_PIECES} pieces`);
+    navigation.navigate('OutfitBuilder', { itemIds });
+    selection.stop();
+  }
+
+  return (
+    <>
+      <SelectionBar
+        count={garments.length}
+        onCancel={selection.stop}
+        actions={[
+          { label: 'Worn', icon: 'check-circle-outline', onPress: markWorn },
+          {
+            label: washed ? 'Clean' : 'Laundry',
+            icon: washed ? 'hanger' : 'washing-machine',
+            onPress: () =>
+              setLabels(
+                { inLaundry: !washed },
+                washed ? 'back from the laundry' : 'sent to the laundry',
+              ),
+          },
+          {
+            label: 'Edit',
+            icon: 'pencil-outline',
+            onPress: () => setEditing(true),
+          },
+          {
+            label: 'Outfit',
+            icon: 'tshirt-crew-outline',
+            onPress: startOutfit,
+          },
+          {
+            label: 'Add to a list',
+            icon: 'playlist-plus',
+            onPress: () => navigation.navigate('AddToList', { itemIds }),
+          },
+          {
+            label: 'Archive',
+            icon: 'archive-outline',
+            onPress: async () => (await archive(garments)) && selection.stop(),
+          },
+          {
+            label: 'Delete',
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: async () =>
+              (await confirmDelete(garments)) && selection.stop(),
+          },
+        ]}
+      />
+      {editing && (
+        <LabelsSheet
+          title={`Edit ${pieces}`}
+          garments={garments}
+          onSave={labels => setLabels(labels, 'updated')}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </>
+  );
+}

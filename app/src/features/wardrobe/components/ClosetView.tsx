@@ -1,0 +1,69 @@
+import { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+
+import {
+  Card,
+  EmptyState,
+  listContent,
+  type Selection,
+} from '../../../components';
+import { useCloset } from '../hooks/useCloset';
+import { useClosetQuery } from '../hooks/useClosetQuery';
+
+import { ClosetFilters } from './ClosetFilters';
+import { ClosetGrid } from './ClosetGrid';
+import { EmptyCloset } from './EmptyCloset';
+
+export function ClosetView({
+  selection,
+}: {
+  selection: Selection;
+}): ReactElement {
+  const closet = useCloset();
+  const { query, shown, refine, clear } = useClosetQuery(closet);
+
+  if (closet.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={listContent}>
+        <EmptyCloset />
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <ClosetFilters
+        closet={closet}
+        query={query}
+        refine={refine}
+        count={shown.length}
+        actions={[
+          {
+            label: 'Select pieces',
+            icon: 'check-circle-outline',
+            onPress: () => selection.start(),
+          },
+          {
+            label: 'Select all',
+            icon: 'check-all',
+            onPress: () => selection.set(shown.map(garment => garment.id)),
+          },
+        ]}
+      />
+      <ClosetGrid
+        garments={shown}
+        query={query}
+        selection={selection}
+        empty={
+          <Card>
+            <EmptyState
+              icon="magnify"
+              title="No pieces match"
+              message="Try another word, or fewer filters."
+              secondaryAction={{ label: 'Show all pieces', onPress: clear }}
+            />
+          </Card>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Card, EmptyState } from '../../../components';
+import { GarmentFan } from '../../pictures';
+
+export function EmptyCloset(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <EmptyState
+        picture={<GarmentFan />}
+        title="Your closet is empty"
+        message="Add photos of your clothes. Each is cut out and labelled for you."
+        action={{
+          label: 'Add clothes',
+          icon: 'image-multiple-outline',
+          onPress: () => navigation.navigate('AddMany', { kind: 'garments' }),
+        }}
+        secondaryAction={{
+          label: 'Add one by hand',
+          onPress: () => navigation.navigate('ItemForm', { garment: true }),
+        }}
+      />
+    </Card>
+  );
+}

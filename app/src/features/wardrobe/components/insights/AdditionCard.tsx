@@ -1,0 +1,49 @@
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { describeGarment } from '@almirah/core/garments';
+import { plural } from '@almirah/core/text';
+
+import { Card, Row } from '../../../../components';
+import { makeStyles, radius, space } from '../../../../theme';
+import { useStylist } from '../../../outfits/hooks/useStylist';
+import { GarmentDrawing } from '../../../pictures';
+
+/** The one kind of piece that would make the most new outfits. */
+export function AdditionCard(): ReactElement | null {
+  const styles = useStyles();
+  // It tries every staple against the whole closet, so the screen opens first.
+  const stylist = useDeferredValue(useStylist(), null);
+  const addition = useMemo(() => stylist?.bestAddition(), [stylist]);
+  if (!addition) return null;
+  return (
+    <Card title="Worth adding">
+      <Row
+        strong
+        title={describeGarment(addition)}
+        subtitle={`Would make ${plural(addition.newOutfits, 'new outfit')} with what you own`}
+        leading={
+          <View style={styles.wished}>
+            <GarmentDrawing
+              type={addition.type}
+              colour={addition.colour}
+              side={64}
+            />
+          </View>
+        }
+      />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  wished: {
+    padding: space.sm,
+    marginVertical: space.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colours.accent,
+    borderRadius: radius.sm,
+    backgroundColor: colours.canvas,
+  },
+}));

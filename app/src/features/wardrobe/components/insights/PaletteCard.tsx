@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import type { ColourCount } from '@almirah/core/closet';
+import { COLOUR_LABELS, MULTI_SWATCH, SWATCHES } from '@almirah/core/garments';
+
+import { Card, Text } from '../../../../components';
+import { makeStyles, radius, space } from '../../../../theme';
+import { ColourDot } from '../ColourDot';
+
+export function PaletteCard({
+  palette,
+}: {
+  palette: ColourCount[];
+}): ReactElement | null {
+  const styles = useStyles();
+  if (palette.length === 0) return null;
+  return (
+    <Card title="Colour palette" padded>
+      <View aria-hidden style={styles.ribbon}>
+        {palette.map(({ colour, count }) => (
+          <View key={colour} style={{ flex: count }}>
+            {(colour === 'multi' ? MULTI_SWATCH : [SWATCHES[colour]]).map(
+              backgroundColor => (
+                <View
+                  key={backgroundColor}
+                  style={[styles.fill, { backgroundColor }]}
+                />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {palette.map(({ colour, count }) => (
+          <View key={colour} accessible style={styles.entry}>
+            <ColourDot colour={colour} side={14} />
+            <Text variant="callout" style={styles.fill}>
+              {COLOUR_LABELS[colour]}
+            </Text>
+            <Text variant="callout" tone="secondary">
+              {count}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  ribbon: {
+    height: 56,
+    flexDirection: 'row',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colours.fill,
+    overflow: 'hidden',
+  },
+  fill: { flex: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: space.sm,
+    marginHorizontal: -space.sm,
+  },
+  entry: {
+    width: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: 6,
+    paddingHorizontal: space.sm,
+  },
+}));

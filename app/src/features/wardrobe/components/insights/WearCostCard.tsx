@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { costPerWear } from '@almirah/core/closet';
+import type { Garment } from '@almirah/core/schemas';
+import { plural } from '@almirah/core/text';
+
+import { Card } from '../../../../components';
+import { useUser } from '../../../../hooks';
+import { ItemRow } from '../../../items/components/ItemRow';
+import { useMoney } from '../../../items/hooks/useMoney';
+
+export function WearCostCard({
+  title,
+  garments,
+}: {
+  title: string;
+  garments: Garment[];
+}): ReactElement | null {
+  const money = useMoney(useUser().currency);
+  if (garments.length === 0) return null;
+  return (
+    <Card title={title}>
+      {garments.map(garment => (
+        <ItemRow
+          key={garment.id}
+          item={garment}
+          caption={plural(garment.useCount, 'wear')}
+          value={money(costPerWear(garment) ?? 0, 'exact')}
+          valueCaption="per wear"
+        />
+      ))}
+    </Card>
+  );
+}

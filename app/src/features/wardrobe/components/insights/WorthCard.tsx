@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { type ClosetInsights, RECENT_DAYS } from '@almirah/core/closet';
+import { formatCount, plural } from '@almirah/core/text';
+
+import {
+  Card,
+  Divider,
+  ProgressBar,
+  Stack,
+  Stat,
+  Text,
+} from '../../../../components';
+import { useUser } from '../../../../hooks';
+import { useMoney } from '../../../items/hooks/useMoney';
+
+interface Props {
+  insights: ClosetInsights;
+  pieces: number;
+}
+
+export function WorthCard({ insights, pieces }: Props): ReactElement {
+  const { worthMinor, paidMinor, averageWearMinor, uncounted, wornRecently } =
+    insights;
+  const { currency } = useUser();
+  const money = useMoney(currency);
+  const share = wornRecently / pieces;
+  const worn = `Worn in the last ${RECENT_DAYS} days`;
+
+  return (
+    <>
+      <Card padded>
+        <Stack gap="md">
+          <Stack>
+            <Text variant="callout" tone="secondary">
+              Wardrobe worth
+            </Text>
+            <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>
+              {money(worthMinor, 'whole')}
+            </Text>
+            {uncounted > 0 && (
+              <Text variant="footnote" tone="secondary">
+                Without {plural(uncounted, 'piece')} not valued in {currency}
+              </Text>
+            )}
+          </Stack>
+          <Divider />
+          <Stack row gap="sm">
+            <Stat label="Pieces" value={formatCount(pieces)} />
+            <Stat label="Paid" value={money(paidMinor, 'whole')} />
+            {averageWearMinor !== null && (
+              <Stat label="Per wear" value={money(averageWearMinor, 'exact')} />
+            )}
+          </Stack>
+        </Stack>
+      </Card>
+      <Card padded>
+        <Text variant="callout" tone="secondary">
+          {worn}
+        </Text>
+        <Stack gap="sm">
+          <Stack row wrap align="baseline" justify="space-between">
+            <Text variant="figure">{Math.round(share * 100)}%</Text>
+            <Text variant="callout" tone="secondary">
+              {formatCount(wornRecently)} of {plural(pieces, 'piece')}
+            </Text>
+          </Stack>
+          <ProgressBar label={worn} value={share} />
+        </Stack>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import {
+  type ClosetFilter,
+  type ClosetSort,
+  filterCloset,
+  garmentWords,
+  sortCloset,
+} from '@almirah/core/closet';
+import { type Garment, isGarment } from '@almirah/core/schemas';
+import { createSearch } from '@almirah/core/search';
+
+import { useUser } from '../../../hooks';
+
+export interface ClosetQuery extends ClosetFilter {
+  sort: ClosetSort;
+  /** Undefined while the search field is put away. */
+  text?: string;
+}
+
+interface Result {
+  query: ClosetQuery;
+  shown: readonly Garment[];
+  refine(change: Partial<ClosetQuery>): void;
+  clear(): void;
+}
+
+export function useClosetQuery(closet: readonly Garment[]): Result {
+  const { currency } = useUser();
+  const [query, setQuery] = useState<ClosetQuery>({ sort: 'newest' });
+  const settled = useDeferredValue(query);
+  const searching = settled.text !== undefined;
+  const search = useMemo(
+    () => (searching ? createSearch(closet, garmentWords) : null),
+    [closet, searching],
+  );
+
+  const shown = useMemo(() => {
+    const found = search?.(settled.text ?? '').filter(isGarment) ?? closet;
+    return sortCloset(filterCloset(found, settled), settled.sort, currency);
+  }, [closet, search, settled, currency]);
+
+  return {
+    query,
+    shown,
+    refine: change => setQuery(current => ({ ...current, ...change })),
+    clear: () => setQuery(({ sort }) => ({ sort })),
+  };
+}

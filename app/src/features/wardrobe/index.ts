@@ -1,0 +1,1 @@
+export { GarmentSection } from './components/GarmentSection';
