@@ -1,0 +1,55 @@
+import { best, mean, spaced } from '../geometry/numbers';
+import { moved, type Point, turned } from '../geometry/points';
+
+import type { Mask } from './mask';
+
+export interface Axis {
+  through: Point;
+  /** Radians clockwise from upright. */
+  lean: number;
+  /** The share of the shape that its mirror image covers. */
+  match: number;
+}
+
+/** Cut-outs arrive roughly upright, and a wider search finds false diagonals. */
+const MOST_LEAN = 0.35;
+/** The match that a lean of one radian must gain, so that a blob stays as it is. */
+const LEAN_COST = 0.08;
+const SAMPLES = 700;
+
+/** The line that a shape is most nearly symmetrical about. */
+export function axisOf(mask: Mask): Axis {
+  const stride = Math.ceil(mask.points.length / SAMPLES);
+  const points = mask.points.filter((_, index) => index % stride === 0);
+  const centre: Point = [
+    mean(points.map(([x]) => x)),
+    mean(points.map(([, y]) => y)),
+  ];
+
+  const tried = (through: Point, lean: number): Axis => {
+    const [nx, ny] = turned([1, 0], lean);
+    let matched = 0;
+    for (const point of points) {
+      const away =
+        2 * ((point[0] - through[0]) * nx + (point[1] - through[1]) * ny);
+      if (mask.has(point[0] - away * nx, point[1] - away * ny)) matched++;
+    }
+    return { through, lean, match: matched / points.length };
+  };
+  const around = ({ through, lean }: Axis, shift: number, turn: number): Axis =>
+    best(
+      spaced(-shift, shift, 7).flatMap(dx =>
+        spaced(lean - turn, lean + turn, 11).map(angle =>
+          tried(moved(through, [dx, 0]), angle),
+        ),
+      ),
+      axis => axis.match - LEAN_COST * Math.abs(axis.lean),
+    );
+
+  const shift = mask.box.width * 0.05;
+  return around(
+    around(tried(centre, 0), shift, MOST_LEAN),
+    shift / 4,
+    MOST_LEAN / 6,
+  );
+}

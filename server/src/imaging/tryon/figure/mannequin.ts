@@ -1,0 +1,229 @@
+import { TONE_SWATCHES } from '@almirah/core/garments';
+import type { FigureTone } from '@almirah/core/schemas';
+
+import type { Bitmap } from '../../raster/bitmap';
+import { spaced } from '../geometry/numbers';
+import {
+  flowing,
+  mirrored,
+  moved,
+  onSide,
+  type Outline,
+  type Point,
+  rounded,
+  type Side,
+  SIDES,
+} from '../geometry/points';
+import type { Panel } from '../paint/canvas';
+import type { Bump } from '../paint/relief';
+
+import { type Build, LEVEL } from './builds';
+import {
+  DELTOID,
+  edgeOf,
+  legOf,
+  type Limb,
+  shoulderCap,
+  shoulderLine,
+  tubeOf,
+} from './figure';
+
+const ROUNDNESS = 0.5;
+/** The hair is carved from the same stuff as the figure, and stained darker. */
+const HAIR_TINT = [0.52, 0.45, 0.42, 1];
+
+const EAR: Outline = [
+  [-1, 0.4],
+  [0.5, -0.2],
+  [0.8, 1.8],
+  [0, 4.2],
+  [-1.2, 4.8],
+];
+
+/** A relaxed hand below a wrist of radius 2, from its outer edge round to the thumb. */
+const HAND: Outline = [
+  [2, -0.5],
+  [2.3, 3],
+  [2.7, 7.5],
+  [2.1, 12],
+  [0.7, 15.4],
+  [-0.6, 16],
+  [-1.5, 14.4],
+  [-1.6, 11.6],
+  [-2.3, 11.4],
+  [-2.9, 9.6],
+  [-3, 6.2],
+  [-2.4, 2.8],
+  [-2, -0.5],
+];
+
+/** A foot turned a little outwards, below an ankle of radius 2.7. */
+const FOOT: Outline = [
+  [2.6, -1],
+  [3, 2],
+  [4.2, 6],
+  [6, 9.6],
+  [5.4, 11.4],
+  [2, 12.2],
+  [-1, 11.4],
+  [-2.2, 8],
+  [-3, 4.5],
+  [-2.7, -1],
+];
+
+const FEATURES: Bump[] = [
+  { centre: [0, 14.2], spread: [0.9, 2], height: 0.75 },
+  { centre: [0, 18], spread: [1.8, 0.7], height: 0.22 },
+  ...paired({ centre: [3.1, LEVEL.eyes], spread: [2, 1.4], height: -0.45 }),
+];
+
+export function paired(bump: Bump): Bump[] {
+  return SIDES.map(side => ({ ...bump, centre: onSide(side, bump.centre) }));
+}
+
+function onBothSides(outline: (side: Side) => Outline): Outline[] {
+  return SIDES.map(side => outline(side).map(point => onSide(side, point)));
+}
+
+/** The shop-window figure, in the parts that are painted between its clothes. */
+export class Mannequin {
+  private readonly texture: Bitmap;
+  private readonly hairTexture: Bitmap;
+
+  constructor(
+    private readonly build: Build,
+    tone: FigureTone,
+  ) {
+    const data = Uint8ClampedArray.from(
+      Buffer.from(`${TONE_SWATCHES[tone].slice(1)}ff`, 'hex'),
+    );
+    this.texture = { data, width: 1, height: 1 };
+    this.hairTexture = {
+      ...this.texture,
+      data: data.map((value, channel) => value * HAIR_TINT[channel]!),
+    };
+  }
+
+  skin(outlines: Outline[], more: Partial<Panel> = {}): Panel {
+    return {
+      outlines,
+      texture: this.texture,
+      roundness: ROUNDNESS,
+      shadow: 0,
+      ...more,
+    };
+  }
+
+  /** All but the head. In shoes, the legs end at the level of `shod`. */
+  body(arm: Limb, shod?: number): Panel {
+    const { build } = this;
+    const legs = onBothSides(side =>
+      tubeOf(legOf(build, side), LEVEL.hip, shod ?? LEVEL.ankle + 1),
+    );
+    const feet = onBothSides(side =>
+      extremity(FOOT, legOf(build, side), LEVEL.ankle, 2.7),
+    );
+    const knees = SIDES.map((side): Bump => ({
+      centre: [side * legOf(build, side).centre(LEVEL.knee), LEVEL.knee - 1],
+      spread: [2.2, 3],
+      height: 0.55,
+    }));
+    const collarbones = paired({
+      centre: [6.5, 31.6],
+      spread: [4.4, 0.9],
+      height: 0.2,
+    });
+    return this.skin(
+      [this.trunk(), ...this.upperArms(arm), ...legs, ...(shod ? [] : feet)],
+      {
+        bumps: [...paired(build.chest), ...collarbones, ...knees],
+      },
+    );
+  }
+
+  /** The arms again from the cuffs down, where they hang in front of the clothes. */
+  arms(arm: Limb, cuff: number): Panel[] {
+    const from = Math.max(cuff - 2, LEVEL.armpit + 6);
+    return SIDES.map(side => {
+      const placed = (outline: Outline): Outline =>
+        outline.map(point => onSide(side, point));
+      return this.skin(
+        [
+          tubeOf(arm, from, LEVEL.wrist),
+          extremity(HAND, arm, LEVEL.wrist, 2),
+        ].map(placed),
+        {
+          form: [placed(tubeOf(arm, from - 10, from))],
+        },
+      );
+    });
+  }
+
+  /** The ears, the face and the hair, back to front. */
+  head(): Panel[][] {
+    const { head, hair } = this.build;
+    const face = rounded([
+      ...head,
+      ...head
+        .slice(1, -1)
+        .reverse()
+        .map(point => onSide(-1, point)),
+    ]);
+    const ears = onBothSides(() =>
+      rounded(EAR).map(point => moved(point, head[3]!)),
+    );
+    const carved = (outline: Outline): Panel[] => [
+      {
+        outlines: [rounded(outline)],
+        texture: this.hairTexture,
+        roundness: 0.7,
+        shadow: 0.2,
+      },
+    ];
+    return [
+      ...hair.behind.map(carved),
+      [this.skin(ears), this.skin([face], { bumps: FEATURES, shadow: 0.26 })],
+      ...hair.inFront.map(carved),
+    ];
+  }
+
+  private trunk(): Outline {
+    const { neck, shoulder, trunk } = this.build;
+    const slope = shoulderLine(this.build);
+    return mirrored([
+      ...flowing([
+        [neck, 15],
+        [neck - 0.1, 21],
+        [neck + 0.1, 24.6],
+        [neck + 0.8, LEVEL.neck],
+      ]),
+      ...spaced(neck + 1.4, shoulder, 12).map((x): Point => [x, slope(x)]),
+      ...spaced(LEVEL.shoulder + 4, LEVEL.crotch, 40).map((y): Point => [
+        trunk(y),
+        y,
+      ]),
+    ]);
+  }
+
+  private upperArms(arm: Limb): Outline[] {
+    const { shoulder } = this.build;
+    return onBothSides(() => [
+      ...shoulderCap([shoulder, LEVEL.shoulder], arm),
+      ...edgeOf(arm, 1, DELTOID, LEVEL.waist),
+      ...edgeOf(arm, -1, LEVEL.waist, LEVEL.shoulder + 2),
+    ]);
+  }
+}
+
+/** Sets a hand or foot on the end of its limb, widened to match it. */
+function extremity(
+  shape: Outline,
+  limb: Limb,
+  level: number,
+  drawnRadius: number,
+): Outline {
+  const widen = limb.radius(level) / drawnRadius;
+  return flowing(shape).map(([x, y]) =>
+    moved([limb.centre(level), level], [x * widen, y]),
+  );
+}

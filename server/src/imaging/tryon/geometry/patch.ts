@@ -1,0 +1,93 @@
+import { lerp } from '../../raster/numbers';
+
+import { spaced } from './numbers';
+import {
+  between,
+  type Box,
+  moved,
+  type Outline,
+  type Point,
+  within,
+} from './points';
+import type { Pin } from './warp';
+
+/** A line, from its start at 0 to its end at 1. */
+export type Edge = (share: number) => Point;
+
+/** A four-sided piece of a sewing pattern, by fractions across and down it. */
+export type Patch = (across: number, down: number) => Point;
+
+export function straight(from: Point, to: Point): Edge {
+  return share => between(from, to, share);
+}
+
+/** Fills in between two sides (a Coons patch). Its ends are straight unless given. */
+export function patch(
+  one: Edge,
+  other: Edge,
+  ends: { top?: Edge; bottom?: Edge } = {},
+): Patch {
+  const ruled: Patch = (across, down) =>
+    between(one(down), other(down), across);
+  const sag = (end: Edge | undefined, across: number, down: number): Point =>
+    end ? moved(end(across), ruled(across, down), -1) : [0, 0];
+  return (across, down) =>
+    moved(
+      moved(ruled(across, down), sag(ends.top, across, 0), 1 - down),
+      sag(ends.bottom, across, 1),
+      down,
+    );
+}
+
+export function boxPatch(box: Box): Patch {
+  return (across, down) => within(box, [across, down]);
+}
+
+/** A line that dips by `depth` in the middle, as a hem does round a body. */
+export function sagging(from: Point, to: Point, depth: number): Edge {
+  return share =>
+    moved(between(from, to, share), [0, depth], 4 * share * (1 - share));
+}
+
+export function outlineOf(shape: Patch): Outline {
+  const [across, down] = [spaced(0, 1, 14), spaced(0, 1, 40)];
+  return [
+    ...across.map(share => shape(share, 0)),
+    ...down.map(share => shape(1, share)),
+    ...across.map(share => shape(1 - share, 1)),
+    ...down.map(share => shape(0, 1 - share)),
+  ];
+}
+
+/**
+ * Cloth round a body crowds towards the edges, so a print in the middle keeps
+ * its width. At 1 the body would be a cylinder; people are flatter.
+ */
+const WRAP = 0.38;
+const COLUMNS = [0, 0.1, 0.5, 0.9, 1];
+
+/** How far out from the middle of flat cloth is what shows this far out (-1 to 1). */
+export function unwrapped(share: number): number {
+  return lerp(share, (Math.asin(share) * 2) / Math.PI, WRAP);
+}
+
+/** Pins a patch of flat cloth round a patch of the figure. */
+export function wrapped(place: Patch, cloth: Patch, rows: number): Pin[] {
+  return spaced(0, 1, rows).flatMap(down =>
+    COLUMNS.map(across => ({
+      place: place(across, down),
+      cloth: cloth((unwrapped(2 * across - 1) + 1) / 2, down),
+    })),
+  );
+}
+
+/** Pins one patch evenly on to another. */
+export function laidFlat(place: Patch, cloth: Patch, count = 2): Pin[] {
+  const shares = spaced(0, 1, count);
+  return shares.flatMap(down =>
+    shares.map(across => ({
+      place: place(across, down),
+      cloth: cloth(across, down),
+    })),
+  );
+}

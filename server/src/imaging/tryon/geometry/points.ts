@@ -1,0 +1,93 @@
+import { lerp } from '../../raster/numbers';
+
+import { curve, spaced } from './numbers';
+
+export type Point = readonly [x: number, y: number];
+export type Outline = readonly Point[];
+
+/** Left or right in the picture, as the sign of x. */
+export type Side = -1 | 1;
+export const SIDES: readonly Side[] = [-1, 1];
+
+export type Sided<Value> = Record<Side, Value>;
+
+export function sided<Value>(make: (side: Side) => Value): Sided<Value> {
+  return { [-1]: make(-1), 1: make(1) };
+}
+
+export function onSide(side: Side, [x, y]: Point): Point {
+  return [side * x, y];
+}
+
+export function between(from: Point, to: Point, share: number): Point {
+  return [lerp(from[0], to[0], share), lerp(from[1], to[1], share)];
+}
+
+export function distance(from: Point, to: Point): number {
+  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+}
+
+export function moved([x, y]: Point, [dx, dy]: Point, times = 1): Point {
+  return [x + dx * times, y + dy * times];
+}
+
+/** Turns a point clockwise about the origin. */
+export function turned([x, y]: Point, radians: number): Point {
+  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+  return [x * cos - y * sin, x * sin + y * cos];
+}
+
+/** Joins two edges that both run from top to bottom. */
+export function enclosed(one: Outline, other: Outline): Outline {
+  return [...one, ...other.toReversed()];
+}
+
+/** A whole outline from its right half, which runs from top to bottom. */
+export function mirrored(half: Outline): Outline {
+  return enclosed(
+    half,
+    half.map(point => onSide(-1, point)),
+  );
+}
+
+const FLOW_STEPS = 6;
+
+/** A smooth line through the points. */
+export function flowing(points: Outline): Outline {
+  const x = curve(points.map((point, index) => [index, point[0]]));
+  const y = curve(points.map((point, index) => [index, point[1]]));
+  return spaced(0, points.length - 1, (points.length - 1) * FLOW_STEPS + 1).map(
+    at => [x(at), y(at)],
+  );
+}
+
+/** A smooth loop through the points. */
+export function rounded(points: Outline): Outline {
+  return flowing([...points.slice(-1), ...points, ...points.slice(0, 2)]).slice(
+    FLOW_STEPS,
+    -FLOW_STEPS,
+  );
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export function boxOf(points: Outline): Box {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [x, y] of points) {
+    left = Math.min(left, x);
+    right = Math.max(right, x);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
+  }
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+/** The point at the given fractions of a box's width and height. */
+export function within(box: Box, [across, down]: Point): Point {
+  return [box.left + box.width * across, box.top + box.height * down];
+}

@@ -1,0 +1,147 @@
+import { clamp, quantile } from '../../raster/numbers';
+import type { Mask } from '../cloth/mask';
+import { best, mean, spaced } from '../geometry/numbers';
+import { type Point, type Sided, sided, SIDES } from '../geometry/points';
+import type { UpperCut } from '../tailor/cuts';
+
+import { findTorso, type Torso } from './torso';
+
+/** The landmarks of a top, a layer or a dress. */
+export interface Bodice extends Torso {
+  /** Half the width under the arms: the unit that all else is measured in. */
+  chest: number;
+  /** Where the shoulder meets the sleeve, or the outer edge of the strap. */
+  shoulder: Sided<Point>;
+  armpit: number;
+  /** `alongside` sleeves hang against the body, so only the type says that they are there. */
+  sleeves: 'none' | 'spread' | 'alongside';
+}
+
+/** Cloth beyond the side seam, in chests, that is surely a sleeve; and a whole long one. */
+const SLEEVE_JUT = 0.15;
+const LONG_SLEEVE_JUT = 0.3;
+/** The body's share of the outline when the sleeves hang beside it. */
+const BODY_SHARE = { none: 1, seen: 0.9, short: 0.92, any: 0.77, long: 0.75 };
+/** From the tip of the shoulder down to the armpit, in chests. */
+const ARMHOLE = 0.8;
+
+export function findBodice(mask: Mask, cut: UpperCut): Bodice {
+  const bodyShare = BODY_SHARE[cut.sleeves];
+  const torso = findTorso(mask, bodyShare - 0.06);
+  const juts = SIDES.map(side => {
+    const levels = spaced(mask.level(0.08), mask.level(0.6), 30);
+    const body = torso.width[side](mask.level(0.4));
+    return quantile(
+      levels.map(y => (mask.reachAt(side, y) - torso.width[side](y)) / body),
+      0.9,
+    );
+  });
+  // One sleeve is proof enough only for a type that always has two.
+  const jut = cut.sleeves === 'seen' ? Math.min(...juts) : Math.max(...juts);
+  if (
+    cut.sleeves !== 'none' &&
+    jut > (cut.sleeves === 'long' ? LONG_SLEEVE_JUT : SLEEVE_JUT)
+  ) {
+    return withSleeves(mask, torso, cut, 'spread');
+  }
+  const bare = sleeveless(mask, torso);
+  if (
+    cut.sleeves === 'none' ||
+    cut.sleeves === 'seen' ||
+    hasArmholes(mask, bare)
+  )
+    return bare;
+
+  const middle = mask.level(0.45);
+  const width = sided(side => {
+    const most = bodyShare * Math.max(4, mask.reachAt(side, middle));
+    return (y: number): number =>
+      Math.min(most, torso.width[side](Math.max(y, middle)));
+  });
+  return withSleeves(mask, { ...torso, width }, cut, 'alongside');
+}
+
+/** A waistcoat is hollow below the shoulder, just where a sleeve would bulge. */
+function hasArmholes(mask: Mask, { shoulder, armpit, chest }: Bodice): boolean {
+  return SIDES.every(side => {
+    const tip = side * shoulder[side][0];
+    const hollow = mask.reachAt(side, (shoulder[side][1] + armpit) / 2);
+    return (
+      tip > 0.7 * chest &&
+      hollow < 1.03 * tip &&
+      mask.reachAt(side, armpit) > 1.1 * hollow
+    );
+  });
+}
+
+function withSleeves(
+  mask: Mask,
+  torso: Torso,
+  cut: UpperCut,
+  sleeves: Bodice['sleeves'],
+): Bodice {
+  const chestAt = (y: number): number =>
+    Math.max(
+      3,
+      mean(
+        SIDES.map(side => {
+          const widest = Math.max(
+            ...spaced(mask.top, y, 12).map(level => mask.reachAt(side, level)),
+          );
+          return Math.min(torso.width[side](y), 0.82 * widest);
+        }),
+      ),
+    );
+  const shoulderAt = (chest: number): number =>
+    mean(SIDES.map(side => mask.topAt(side * chest * 0.92)));
+  // The search runs upwards, to stop short of a hood, from above any flared skirt.
+  const levels = spaced(
+    mask.level(cut.skirted ? 0.38 : 0.68),
+    mask.level(0.15),
+    30,
+  );
+  const armpit =
+    levels.find(y => y <= shoulderAt(chestAt(y)) + ARMHOLE * chestAt(y)) ??
+    mask.level(0.3);
+  const chest = chestAt(armpit);
+  return {
+    hem: torso.hem,
+    width: sided(
+      side => y =>
+        Math.min(
+          torso.width[side](Math.max(y, armpit)),
+          chest * 1.04 + 0.6 * Math.max(0, y - armpit),
+        ),
+    ),
+    chest,
+    armpit,
+    sleeves,
+    shoulder: sided(side => [
+      side * chest * 0.92,
+      Math.min(mask.topAt(side * chest * 0.92), armpit - chest * 0.45),
+    ]),
+  };
+}
+
+function sleeveless(mask: Mask, torso: Torso): Bodice {
+  const reach = (y: number): number =>
+    Math.max(3, mean(SIDES.map(side => mask.reachAt(side, y))));
+  const rough = reach(mask.level(0.36));
+  const shoulder = sided(side => {
+    const tops = spaced(0.3 * rough, 1.1 * rough, 40).map((x): Point => [
+      side * x,
+      mask.topAt(side * x),
+    ]);
+    return best(tops, ([x, y]) => side * x * 0.9 - y);
+  });
+  const top = Math.min(
+    mean(SIDES.map(side => shoulder[side][1])),
+    mask.level(0.25),
+  );
+  // The armpit is the corner where the armhole stops curving outwards.
+  const levels = spaced(top + 0.65 * rough, top + 1.3 * rough, 20).map(y =>
+    clamp(y, top + 1, mask.level(0.5)),
+  );
+  const armpit = best(levels, y => reach(y) - 0.3 * y);
+  return { ...torso, chest: reach(armpit), shoulder, armpit, sleeves: 'none' };
+}

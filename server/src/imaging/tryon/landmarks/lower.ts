@@ -1,0 +1,164 @@
+import { clamp } from '../../raster/numbers';
+import type { Mask } from '../cloth/mask';
+import {
+  best,
+  type Knots,
+  polyline,
+  type Profile,
+  spaced,
+} from '../geometry/numbers';
+import { type Patch, patch, straight } from '../geometry/patch';
+import {
+  between,
+  type Point,
+  type Side,
+  type Sided,
+  sided,
+} from '../geometry/points';
+
+import { border, corner, seam } from './edges';
+
+/** Each patch runs across from the inside of the leg to the side seam, and down. */
+export interface TrouserLeg {
+  seat: Patch;
+  leg: Patch;
+}
+
+/** Trousers longer than this many widths, with no gap, were folded in half. */
+const FOLDED = 3.1;
+
+function waistOf(mask: Mask): Sided<Point> {
+  const upper = mask.points.filter(point => point[1] <= mask.level(0.3));
+  return sided(side => corner(upper, [side * 0.9, -1]));
+}
+
+/** A skirt, across from left to right and down from the waist. */
+export function findSkirt(mask: Mask): Patch {
+  const waist = waistOf(mask);
+  const lower = mask.points.filter(point => point[1] >= mask.level(0.55));
+  const hem = sided(side => corner(lower, [side * 0.9, 1]));
+  const sides = sided(side =>
+    seam(y => side * mask.reachAt(side, y), waist[side][1], hem[side][1]),
+  );
+  return patch(sides[-1], sides[1], {
+    top: border(mask, 'topAt', waist[-1], waist[1]),
+    bottom: border(mask, 'bottomAt', hem[-1], hem[1]),
+  });
+}
+
+/** The middle of the gap between the legs, at each level below `from` that shows one. */
+function gapsOf(mask: Mask, from: number, narrowestLeg: number): Knots {
+  return spaced(from, mask.bottom, 50).flatMap(y => {
+    const runs = mask
+      .runsAt(y)
+      .filter(([start, end]) => end - start >= narrowestLeg);
+    const gaps = runs
+      .slice(1)
+      .map((run, index) => (runs[index]![1] + run[0]) / 2);
+    return gaps.length > 0 ? [[y, best(gaps, x => -Math.abs(x))] as const] : [];
+  });
+}
+
+function findLeg(
+  mask: Mask,
+  side: Side,
+  crotch: Point,
+  divide: Profile,
+): Patch {
+  const outer = (y: number): number => side * mask.reachAt(side, y);
+  const inner = (y: number): number => {
+    let x = divide(y);
+    while (side * x < side * outer(y) && !mask.has(x, y)) x += side;
+    return x;
+  };
+  const divides = spaced(mask.top, mask.bottom, mask.box.height + 1).map(
+    divide,
+  );
+  const points = [
+    crotch,
+    ...mask.points.filter(
+      ([x, y]) =>
+        y >= mask.level(0.5) && side * (x - divides[y - mask.top]!) > 0,
+    ),
+  ];
+  // The hem is square to the leg, which may be splayed.
+  const [upper, lower] = [mask.level(0.3), mask.level(0.65)];
+  const splay = clamp(
+    (outer(lower) - outer(upper)) / (lower - upper || 1),
+    -0.6,
+    0.6,
+  );
+  const hem = sided(edge =>
+    corner(points, [splay + edge * side * 0.6, 1 - edge * side * 0.6 * splay]),
+  );
+  const hip =
+    crotch[1] - side * splay * 0.7 * Math.abs(outer(crotch[1]) - crotch[0]);
+  return patch(
+    seam(inner, crotch[1], Math.max(hem[-1][1], crotch[1] + 1)),
+    seam(outer, Math.min(hip, hem[1][1] - 2), hem[1][1]),
+    { bottom: border(mask, 'bottomAt', hem[-1], hem[1]) },
+  );
+}
+
+/** Both halves of trousers or shorts; of a jumpsuit, the part below `waistLevel`. */
+export function findTrousers(
+  mask: Mask,
+  long: boolean,
+  waistLevel?: number,
+): Sided<TrouserLeg> {
+  const waist =
+    waistLevel === undefined
+      ? waistOf(mask)
+      : sided((side): Point => [
+          side * mask.reachAt(side, waistLevel),
+          waistLevel,
+        ]);
+  const middle = between(waist[-1], waist[1], 0.5);
+  const [width, length] = [waist[1][0] - waist[-1][0], mask.bottom - middle[1]];
+  const deepest = long ? Math.min(length * 0.4, width) : length * 0.86;
+  const gaps = gapsOf(
+    mask,
+    middle[1] + Math.min(width * 0.5, deepest),
+    width * 0.12,
+  );
+
+  if (long && gaps.length < 3 && length > FOLDED * mask.box.width) {
+    const whole = findSkirt(mask);
+    return sided(() => ({
+      seat: (across, down) => whole(across, down / 4),
+      leg: (across, down) => whole(across, (1 + 3 * down) / 4),
+    }));
+  }
+
+  const divide = polyline([
+    [middle[1], middle[0]],
+    ...gaps,
+    [mask.bottom + 1, gaps.at(-1)?.[1] ?? 0],
+  ]);
+  // Thighs that touch hide the crotch, which is never lower than this.
+  const level = Math.min(gaps[0]?.[0] ?? Infinity, middle[1] + deepest);
+  const crotch: Point = [divide(level), level];
+  const front: Point = [
+    middle[0],
+    waistLevel ?? Math.min(mask.topAt(middle[0]), middle[1] + width * 0.15),
+  ];
+  return sided(side => {
+    const leg = findLeg(mask, side, crotch, divide);
+    const hip = seam(
+      y => side * mask.reachAt(side, y),
+      waist[side][1],
+      leg(1, 0)[1],
+    );
+    const top =
+      waistLevel === undefined
+        ? border(mask, 'topAt', front, waist[side])
+        : undefined;
+    return {
+      leg,
+      seat: patch(straight(front, crotch), hip, {
+        top,
+        bottom: across => leg(across, 0),
+      }),
+    };
+  });
+}

@@ -1,0 +1,72 @@
+import type { Mask } from '../cloth/mask';
+import { axisOf } from '../cloth/symmetry';
+import { mean } from '../geometry/numbers';
+import { boxOf, type Outline, type Side, turned } from '../geometry/points';
+
+/** One shoe that can be lifted out of a photo and put on a foot. */
+export type Shoe = { points: Outline } & (
+  | { view: 'side'; /** The way that the toe points. */ toe: Side }
+  | {
+      view: 'front';
+      /** Radians clockwise from pointing straight down. */ lean: number;
+    }
+);
+
+/** A pair set side by side matches its mirror image at least this well. */
+const TIDY_PAIR = 0.88;
+/** One shoe is at least this much longer than wide; an overlapping pair is rounder. */
+const SLENDER = 1.9;
+
+/** The lean of a shape's long axis, and its length over its width. */
+function lieOf(points: Outline): { lean: number; slenderness: number } {
+  const [cx, cy] = [
+    mean(points.map(([x]) => x)),
+    mean(points.map(([, y]) => y)),
+  ];
+  const xx = mean(points.map(([x]) => (x - cx) ** 2));
+  const yy = mean(points.map(([, y]) => (y - cy) ** 2));
+  const xy = mean(points.map(([x, y]) => (x - cx) * (y - cy)));
+  const spread = Math.hypot(yy - xx, 2 * xy);
+  return {
+    lean: -Math.atan2(2 * xy, yy - xx) / 2,
+    slenderness: Math.sqrt((xx + yy + spread) / (xx + yy - spread + 1)),
+  };
+}
+
+/** A shoe seen from the side stands tall at the heel and low at the toe. */
+function fromSide(points: Outline): Shoe | null {
+  const { left, width, height } = boxOf(points);
+  const topOf = (from: number, to: number): number =>
+    boxOf(
+      points.filter(
+        ([x]) => x >= left + width * from && x <= left + width * to,
+      ),
+    ).top;
+  const drop = (topOf(0.8, 1) - topOf(0, 0.2)) / height;
+  return Math.abs(drop) > 0.2
+    ? { view: 'side', points, toe: drop > 0 ? 1 : -1 }
+    : null;
+}
+
+/** A wearable shoe, or null when the pair overlaps or lies at an awkward angle. */
+export function findShoe(mask: Mask, boots: boolean): Shoe | null {
+  const [largest = [], second = []] = mask.shapes();
+  const apart = second.length > largest.length * 0.5;
+  const { lean, slenderness } = lieOf(largest);
+  if (apart || slenderness > SLENDER + 0.4) {
+    if (boots) return fromSide(largest);
+    return Math.abs(lean) < 0.55
+      ? { view: 'front', points: largest, lean }
+      : fromSide(largest);
+  }
+
+  const axis = axisOf(mask);
+  const [nx, ny] = turned([1, 0], axis.lean);
+  const half = largest.filter(
+    ([x, y]) => (x - axis.through[0]) * nx + (y - axis.through[1]) * ny > 1,
+  );
+  const lie = lieOf(half);
+  return axis.match > TIDY_PAIR && lie.slenderness > SLENDER
+    ? { view: 'front', points: half, lean: lie.lean }
+    : null;
+}

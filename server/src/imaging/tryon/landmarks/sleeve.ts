@@ -1,0 +1,141 @@
+import { clamp, lerp, quantile } from '../../raster/numbers';
+import { type Mask, traced } from '../cloth/mask';
+import { best, mean, tabled } from '../geometry/numbers';
+import { type Patch, patch } from '../geometry/patch';
+import {
+  distance,
+  moved,
+  type Outline,
+  type Point,
+  type Side,
+  type Sided,
+  sided,
+} from '../geometry/points';
+
+import type { Bodice } from './bodice';
+
+export interface Sleeve {
+  /** Across from the underarm seam to the outer edge, and down to the cuff. */
+  cloth: Patch;
+  /** Along the outer edge, and across the cuff end, in chests. */
+  length: number;
+  width: number;
+}
+
+/** A sleeve is at least this wide, in chests, even if most of it lies on the body. */
+const NARROWEST = 0.3;
+/** A sleeve with under this share of the other's cloth is folded away or cropped. */
+const INCOMPLETE = 0.6;
+
+function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
+  const [x, top] = bodice.shoulder[side];
+  const seams = Array.from({ length: mask.box.height + 1 }, (_, row) => {
+    const y = mask.top + row;
+    return lerp(
+      side * x,
+      bodice.width[side](y) + bodice.chest * 0.08,
+      clamp((y - top) / (bodice.armpit - top), 0, 1),
+    );
+  });
+  const beyond = mask.points.filter(
+    point => side * point[0] > seams[point[1] - mask.top]!,
+  );
+  // Whatever lies below a clear break is the flare of the hem, not the sleeve.
+  const broken = beyond.findIndex(
+    (point, index) =>
+      point[1] > bodice.armpit &&
+      index > 0 &&
+      point[1] - beyond[index - 1]![1] > 2,
+  );
+  return [
+    bodice.shoulder[side],
+    ...(broken < 0 ? beyond : beyond.slice(0, broken)),
+  ];
+}
+
+function measure(
+  mask: Mask,
+  points: Outline,
+  bodice: Bodice,
+  side: Side,
+): Sleeve {
+  const { chest } = bodice;
+  const shoulder = bodice.shoulder[side];
+  const far = quantile(
+    points.map(point => distance(shoulder, point)),
+    0.98,
+  );
+  const swingOf = ([x, y]: Point): number =>
+    Math.atan2(side * (x - shoulder[0]), y - shoulder[1]);
+  // The sleeve points the way its outer edge does, a little short of the cuff.
+  const radius = Math.max(far * 0.5, far - chest * 0.55);
+  const swing = swingOf(
+    best(
+      points,
+      point =>
+        swingOf(point) -
+        Math.max(0, Math.abs(distance(shoulder, point) - radius) - 1),
+    ),
+  );
+  const along: Point = [side * Math.sin(swing), Math.cos(swing)];
+  const inward: Point = [-side * Math.cos(swing), Math.sin(swing)];
+  const measured = ([x, y]: Point, [dx, dy]: Point): number =>
+    (x - shoulder[0]) * dx + (y - shoulder[1]) * dy;
+  const at = (down: number, across: number): Point =>
+    moved(moved(shoulder, along, down), inward, across);
+
+  const length = Math.max(
+    2,
+    quantile(
+      points.map(point => measured(point, along)),
+      0.985,
+    ),
+  );
+  const outers = new Array<number>(Math.ceil(length)).fill(chest);
+  const inners = outers.map(() => -chest);
+  for (const point of points) {
+    const slice = clamp(
+      Math.round(measured(point, along)),
+      0,
+      outers.length - 1,
+    );
+    outers[slice] = Math.min(outers[slice]!, measured(point, inward));
+    inners[slice] = Math.max(inners[slice]!, measured(point, inward));
+  }
+  // A slanted cuff tapers to a point, so widths are read just above it.
+  const square = (down: number): number =>
+    Math.min(down, length - chest * 0.14);
+  const outer = traced(share => tabled(outers)(square(share * length)));
+
+  const armpit: Point = [
+    side * bodice.width[side](bodice.armpit),
+    bodice.armpit,
+  ];
+  const start = Math.min(measured(armpit, along), length * 0.9);
+  const inner = traced(share => {
+    const down = square(lerp(start, length, share));
+    let across = outer(down / length) + NARROWEST * chest;
+    const furthest = Math.min(tabled(inners)(down), across + 0.6 * chest);
+    while (across < furthest && mask.has(...at(down, across + 1))) across++;
+    return across;
+  });
+  return {
+    cloth: patch(
+      share => at(lerp(start, length, share), inner(share)),
+      share => at(share * length, outer(share)),
+    ),
+    length: length / chest,
+    width: mean([0.7, 0.9].map(share => inner(share) - outer(share))) / chest,
+  };
+}
+
+/** Both sleeves. Where one is incomplete, the other stands in for it. */
+export function findSleeves(mask: Mask, bodice: Bodice): Sided<Sleeve> {
+  const cloth = sided(side => clothOf(mask, bodice, side));
+  const fuller = cloth[1].length > cloth[-1].length ? 1 : -1;
+  return sided(own => {
+    const side =
+      cloth[own].length < INCOMPLETE * cloth[fuller].length ? fuller : own;
+    return measure(mask, cloth[side], bodice, side);
+  });
+}

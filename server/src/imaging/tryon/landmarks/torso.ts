@@ -1,0 +1,90 @@
+import { quantile } from '../../raster/numbers';
+import type { Mask } from '../cloth/mask';
+import {
+  best,
+  median,
+  type Profile,
+  spaced,
+  tabled,
+} from '../geometry/numbers';
+import { type Side, type Sided, sided } from '../geometry/points';
+
+/** The body of a top or dress, without its sleeves. */
+export interface Torso {
+  /** From the centre line to the side seam, by level. */
+  width: Sided<Profile>;
+  /** The level at which each side seam meets the hem. */
+  hem: Sided<number>;
+}
+
+/** One side may be this much wider than the other before a sleeve is suspected. */
+const LOPSIDED = 1.16;
+/** A side seam widens upwards by at most this much a row; a sleeve juts faster. */
+const SEAM_SLOPE = 0.3;
+
+/** From the centre line to the first gap that is not a hole or an open front. */
+function unbrokenWidth(mask: Mask, side: Side, y: number): number {
+  const reach = mask.reachAt(side, y);
+  const ends = mask.runsAt(y).map(run => (side === 1 ? run[1] : -run[0]));
+  return Math.max(
+    1,
+    Math.min(
+      reach,
+      ...ends.filter(end => end > Math.min(reach * 0.5, mask.box.height * 0.2)),
+    ),
+  );
+}
+
+/**
+ * Follows each side seam up from the hem. Where a sleeve joins or lies against
+ * it, the seam is taken to carry straight on underneath. The body is at least
+ * `leastShare` of the outline's waist, whatever is bitten out of the hem.
+ */
+export function findTorso(mask: Mask, leastShare: number): Torso {
+  const { top, height, width: breadth } = mask.box;
+  const levels = spaced(top, top + height, height + 1);
+  const raw = sided(side => levels.map(y => unbrokenWidth(mask, side, y)));
+  const clean = sided(side =>
+    raw[side].map((_, row) =>
+      median(raw[side].slice(Math.max(0, row - 4), row + 5)),
+    ),
+  );
+  const lowest = Math.round(
+    quantile(
+      spaced(-0.2, 0.2, 15).map(share => mask.bottomAt(share * breadth)),
+      0.7,
+    ) - top,
+  );
+
+  const seams = sided(side => {
+    const own = clean[side];
+    const hemRow = best(
+      spaced(lowest * 0.7, lowest, 40).map(Math.round),
+      row => own[row]! + 1.3 * row,
+    );
+    const least =
+      leastShare *
+      quantile(own.slice(Math.floor(lowest * 0.3), hemRow + 1), 0.2);
+    const widths = own.map(() => own[hemRow]!);
+    for (let row = hemRow - 1; row >= 0; row--) {
+      const below = widths[row + 1]!;
+      const hidden = own[row]! - below > height * 0.035;
+      widths[row] = Math.min(
+        own[row]!,
+        Math.max(least, below + (hidden ? 0 : SEAM_SLOPE)),
+      );
+    }
+    return { hemRow, widths };
+  });
+
+  return {
+    hem: sided(side => top + seams[side].hemRow),
+    width: sided(side => {
+      const [own, other] = [
+        tabled(seams[side].widths),
+        tabled(seams[side === 1 ? -1 : 1].widths),
+      ];
+      return y => Math.min(own(y - top), LOPSIDED * other(y - top));
+    }),
+  };
+}

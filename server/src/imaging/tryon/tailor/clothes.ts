@@ -1,0 +1,137 @@
+import { clamp } from '../../raster/numbers';
+import { pressed } from '../cloth/cloth';
+import { Mask } from '../cloth/mask';
+import { type Build, LEVEL } from '../figure/builds';
+import { girthOf } from '../figure/figure';
+import { best, spaced } from '../geometry/numbers';
+import { sided } from '../geometry/points';
+import type { Panel } from '../paint/canvas';
+import type { Plan } from '../plan';
+
+import type { Styling } from './body';
+import type { UpperCut } from './cuts';
+import type { Fitting, Piece, Tailored } from './fitting';
+import { tailorSkirt } from './skirt';
+import type { Sleeves } from './sleeves';
+import { tailorTrousers } from './trousers';
+import { type TailoredUpper, tailorUpper } from './upper';
+
+/** The outfit's clothes in the order they are put on. Each garment is a list of panels. */
+export interface Clothes {
+  /** What a belt or necklace lies on, and the open layers that cover those. */
+  inner: Panel[][];
+  outer: Panel[][];
+  /** The sleeves that show, innermost first. */
+  sleeves: Sleeves[];
+  /** The figure under the open layers, and under everything. */
+  belted: Fitting;
+  dressed: Fitting;
+  waistband: number;
+}
+
+function tailorJumpsuit(
+  piece: Piece,
+  cut: UpperCut,
+  fitting: Fitting,
+  styling: Styling,
+): TailoredUpper {
+  const cloth = pressed(piece.cloth);
+  const { mask } = cloth;
+  const middleWidth = (y: number): number =>
+    mask
+      .runsAt(y)
+      .reduce(
+        (width, [from, to]) => (from <= 0 && to >= 0 ? to - from : width),
+        Infinity,
+      );
+  const waist = best(
+    spaced(mask.level(0.26), mask.level(0.42), 16),
+    y => -middleWidth(y),
+  );
+  const area = {
+    ...mask.box,
+    width: mask.box.width + 1,
+    height: Math.ceil(waist - mask.top) + 1,
+  };
+  const bodice = { ...cloth, mask: new Mask(area, (x, y) => mask.has(x, y)) };
+  const top = tailorUpper(
+    { ...piece, scale: 1, lift: 0 },
+    bodice,
+    cut,
+    fitting,
+    { ...styling, waistband: null },
+  );
+  const legs = tailorTrousers(piece, cloth, fitting, cut.hem[0] - 1, waist);
+  return {
+    ...top,
+    panels: [...legs.panels, ...top.panels],
+    girth: sided(
+      side => y => Math.max(top.girth[side](y), legs.girth[side](y)),
+    ),
+  };
+}
+
+export function tailorClothes(
+  { bottom, uppers, tucked }: Plan,
+  build: Build,
+): Clothes {
+  const bare: Fitting = { build, girth: sided(side => girthOf(build, side)) };
+  const waistband = bottom
+    ? clamp(build.waistband - bottom.lift, LEVEL.waist - 7, LEVEL.hip - 4)
+    : null;
+  const clothes: Clothes = {
+    inner: [],
+    outer: [],
+    sleeves: [],
+    belted: bare,
+    dressed: bare,
+    waistband: waistband ?? LEVEL.waist - 2,
+  };
+
+  const putOn = ({ panels, girth }: Tailored, open = false): void => {
+    clothes.dressed = { build, girth };
+    if (open || clothes.outer.length > 0) {
+      clothes.outer.push(panels);
+    } else {
+      clothes.inner.push(panels);
+      clothes.belted = clothes.dressed;
+    }
+  };
+  const putOnBottom = (): void => {
+    if (!bottom || waistband === null) return;
+    putOn(
+      bottom.type === 'skirt'
+        ? tailorSkirt(bottom, clothes.dressed, waistband)
+        : tailorTrousers(
+            bottom,
+            pressed(bottom.cloth),
+            clothes.dressed,
+            waistband,
+          ),
+    );
+  };
+
+  if (!tucked) putOnBottom();
+  uppers.forEach(({ piece, cut, open }, over) => {
+    const styling = { waistband, over, open, tucked: tucked && over === 0 };
+    const upper =
+      piece.type === 'jumpsuit'
+        ? tailorJumpsuit(piece, cut, clothes.dressed, styling)
+        : tailorUpper(
+            piece,
+            pressed(piece.cloth),
+            cut,
+            clothes.dressed,
+            styling,
+          );
+    putOn(upper, open);
+    const { sleeves } = upper;
+    if (sleeves)
+      clothes.sleeves = [
+        ...clothes.sleeves.filter(inner => inner.cuff > sleeves.cuff),
+        sleeves,
+      ];
+    if (styling.tucked) putOnBottom();
+  });
+  return clothes;
+}

@@ -1,0 +1,35 @@
+import { LEVEL } from '../figure/builds';
+import { curve, type Profile, spaced } from '../geometry/numbers';
+
+/** Centimetres between a garment and what it covers. */
+export const CLEARANCE = 0.55;
+/** Below the hips cloth falls almost straight: it closes in by this much a centimetre. */
+const TAPER = 0.05;
+const STEP = 3;
+
+/**
+ * The half-width at which cloth hangs: its own, but clear of what is beneath,
+ * and bridging hollows instead of following them.
+ */
+export function hanging(
+  own: Profile,
+  beneath: Profile,
+  top: number,
+  hem: number,
+): Profile {
+  const levels = spaced(top, hem, Math.max(3, Math.round((hem - top) / STEP)));
+  const widths = levels.map(y => Math.max(own(y), beneath(y) + CLEARANCE));
+  levels.forEach((y, row) => {
+    if (row > 0 && y > LEVEL.hip)
+      widths[row] = Math.max(widths[row]!, widths[row - 1]! - TAPER * STEP);
+  });
+  for (let pass = 0; pass < 3; pass++) {
+    for (let row = 1; row < widths.length - 1; row++) {
+      widths[row] = Math.max(
+        widths[row]!,
+        (widths[row - 1]! + widths[row + 1]!) / 2,
+      );
+    }
+  }
+  return curve(levels.map((y, row) => [y, widths[row]!]));
+}

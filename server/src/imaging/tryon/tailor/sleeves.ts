@@ -1,0 +1,149 @@
+import { clamp } from '../../raster/numbers';
+import { type Cloth, cutFrom } from '../cloth/cloth';
+import { type Build, LEVEL } from '../figure/builds';
+import { DELTOID, edgeOf, type Limb, shoulderCap } from '../figure/figure';
+import { curve, mean, polyline } from '../geometry/numbers';
+import {
+  type Edge,
+  outlineOf,
+  type Patch,
+  patch,
+  sagging,
+  wrapped,
+} from '../geometry/patch';
+import {
+  between,
+  distance,
+  onSide,
+  type Outline,
+  type Point,
+  SIDES,
+} from '../geometry/points';
+import type { Bodice } from '../landmarks/bodice';
+import { findSleeves } from '../landmarks/sleeve';
+import type { Panel } from '../paint/canvas';
+
+import type { UpperCut } from './cuts';
+import { CLOTH_FINISH } from './fitting';
+
+/** Sleeves are sewn last, when the arms have moved to clear all the clothes. */
+export interface Sleeves {
+  /** The level of the cuffs. */
+  cuff: number;
+  sew(arm: Limb): Panel[];
+}
+
+const FULL_LENGTH = LEVEL.wrist - LEVEL.shoulder;
+/** In centimetres. Sleeves crumple when laid out, so one this long reaches the wrist. */
+const NEARLY_FULL = 40;
+const SHORT = 19;
+const CAP = 11;
+
+function lengthOf(measured: number, bodice: Bodice, cut: UpperCut): number {
+  if (cut.sleeves === 'long') return FULL_LENGTH;
+  if (cut.sleeves === 'short' && bodice.sleeves === 'alongside')
+    return (CAP + SHORT) / 2;
+  if (measured > (cut.sleeves === 'short' ? FULL_LENGTH : NEARLY_FULL))
+    return FULL_LENGTH;
+  return clamp(
+    measured,
+    CAP,
+    cut.sleeves === 'short' ? SHORT + 6 : NEARLY_FULL,
+  );
+}
+
+/** An edge that runs evenly along a line of points. */
+function along(points: Outline): Edge {
+  let total = 0;
+  const reached = points.map(
+    (point, index) => (total += distance(points[index - 1] ?? point, point)),
+  );
+  const x = polyline(
+    points.map((point, index) => [reached[index]! / total, point[0]]),
+  );
+  const y = polyline(
+    points.map((point, index) => [reached[index]! / total, point[1]]),
+  );
+  return share => [x(share), y(share)];
+}
+
+export function tailorSleeves(
+  cloth: Cloth,
+  bodice: Bodice,
+  cut: UpperCut,
+  build: Build,
+  armhole: { tip: Point; armpit: Point; yoke: Outline; padding: number },
+): Sleeves {
+  const flat = findSleeves(cloth.mask, bodice);
+  const length = lengthOf(
+    mean(SIDES.map(side => flat[side].length)) * build.flatChest,
+    bodice,
+    cut,
+  );
+  const cuff =
+    LEVEL.shoulder + length + (length === FULL_LENGTH ? armhole.padding : 0);
+  const ownRadius =
+    mean(SIDES.map(side => flat[side].width)) * build.flatChest * 0.32;
+  const room = 0.2 + armhole.padding * 0.6 + cut.ease * 0.2;
+
+  const sew = (arm: Limb): Panel[] => {
+    const end = clamp(
+      ownRadius,
+      arm.radius(cuff) + room * 0.8,
+      arm.radius(cuff) + room + 0.9,
+    );
+    const taper = curve([
+      [DELTOID, arm.radius(DELTOID) + room],
+      [Math.max(cuff, DELTOID + 6), end],
+    ]);
+    const sleeve: Limb = {
+      centre: arm.centre,
+      radius: y => Math.max(taper(y), arm.radius(y) + room * 0.6),
+    };
+    const outer = along([
+      ...shoulderCap(armhole.tip, sleeve),
+      ...edgeOf(sleeve, 1, DELTOID + 0.1, Math.max(cuff, DELTOID + 0.5)),
+    ]);
+    const innerEnd = Math.max(cuff + 1, armhole.armpit[1] + 1);
+    const inner = along(
+      edgeOf(sleeve, -1, armhole.armpit[1], innerEnd).map(([x, y]): Point => [
+        Math.max(
+          x,
+          Math.min(armhole.armpit[0] - 1, arm.centre(y) - arm.radius(y) - 0.3),
+        ),
+        y,
+      ]),
+    );
+    const [underarm, tip] = [inner(0), outer(0)];
+    const seam: Edge = share => {
+      const [x, y] = between(underarm, tip, share);
+      return [x - 3 * share * (1 - share), y];
+    };
+    const right = patch(inner, outer, {
+      top: seam,
+      bottom: sagging(inner(1), outer(1), 0.5),
+    });
+
+    return SIDES.map(side => {
+      const place: Patch = (across, down) => onSide(side, right(across, down));
+      // A short sleeve found beside the body takes only the top of that strip.
+      const used = Math.min(
+        1,
+        (1.5 * length) / (flat[side].length * build.flatChest),
+      );
+      const pins = wrapped(
+        place,
+        (across, down) => flat[side].cloth(across, down * used),
+        length > SHORT + 6 ? 7 : 4,
+      );
+      return {
+        ...CLOTH_FINISH,
+        ...cutFrom(cloth, pins),
+        outlines: [outlineOf(place)],
+        form: [armhole.yoke],
+        shadowFrom: armhole.armpit[1] - 4,
+      };
+    });
+  };
+  return { cuff, sew };
+}
