@@ -1,3 +1,4 @@
 export { columnFrames, type Frame, frameOf } from './frames';
+export { arrangeWithGaps, type Gap } from './gaps';
 export * from './layout';
 export type { PicturedPiece } from './proportions';

@@ -53,11 +53,11 @@ const CENTIMETRES: Record<GarmentType, [extent: number, longest: number]> = {
 const UNKNOWN_CENTIMETRES = [60, 80] as const;
 
 /** Width over height of what is shown: a cut-out, a square photo or a drawing. */
-export function aspectOf({ clothing, photoKeys }: PicturedPiece): number {
-  if (clothing.cutoutKey) {
-    return clothing.cutoutAspect ?? drawingAspect(clothing.type);
-  }
-  return photoKeys.length > 0 ? 1 : drawingAspect(clothing.type);
+export function aspectOf(piece: PicturedPiece): number {
+  const { cutoutKey, cutoutAspect } = piece.clothing;
+  const usual = drawingAspect(garmentTypeOf(piece));
+  if (cutoutKey) return cutoutAspect ?? usual;
+  return piece.photoKeys.length > 0 ? 1 : usual;
 }
 
 export function outlineOf(piece: PicturedPiece): Outline {

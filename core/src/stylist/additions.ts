@@ -1,5 +1,4 @@
 import {
-  BLANK_CLOTHING,
   type Colour,
   type GarmentType,
   OCCASIONS,
@@ -8,8 +7,14 @@ import {
   WEATHERS,
 } from '../schemas';
 
-import { harmony } from './judge';
-import { descriptionOf, oncePerPiece, type Piece, slotOf } from './pieces';
+import { harmony } from './harmony';
+import {
+  descriptionOf,
+  imaginedPiece,
+  oncePerPiece,
+  type Piece,
+  slotOf,
+} from './pieces';
 import { suits } from './suitability';
 
 export interface Addition {
@@ -53,12 +58,6 @@ function goTogether(one: Piece, other: Piece): boolean {
   );
 }
 
-function imagined(type: GarmentType, colour: Colour): Piece {
-  const name = `${colour} ${type.replace('-', '')}`;
-  const clothing = { ...BLANK_CLOTHING, type, colour };
-  return { id: name, name, status: 'active', clothing };
-}
-
 /** The staple, not yet owned, that would pair with most of the closet. */
 export function bestAddition(garments: readonly Piece[]): Addition | null {
   const closet = garments.filter(piece => piece.status === 'active');
@@ -72,7 +71,7 @@ export function bestAddition(garments: readonly Piece[]): Addition | null {
     const slot = SLOT_OF_TYPE[type];
     for (const colour of STAPLES[type] ?? []) {
       if (ofType.some(piece => piece.colour === colour)) continue;
-      const staple = imagined(type, colour);
+      const staple = imaginedPiece(type, colour);
       const newOutfits = (slot === 'top' ? bottoms : tops).filter(partner =>
         goTogether(staple, partner),
       ).length;

@@ -1,6 +1,7 @@
 import { MAX_PIECES, MIN_PIECES, type Slot, SLOTS } from '../schemas';
 
 import type { Judge } from './judge';
+import { baseKey } from './owner';
 import {
   idsOf,
   inDressingOrder,
@@ -24,12 +25,20 @@ const SHORTLIST: Record<Slot, number> = {
 const FINALISTS = 3;
 /** What a piece loses for each look that it is already in. */
 const REUSE = { base: 1.5, other: 0.7 };
+/** A look from before a shuffle: what its base loses, and its share of REUSE. */
+const SEEN = { base: 3, reuse: 0.4 };
 /** The least that an optional piece must bring, its merit included. */
-const WORTH_ADDING = { layer: 1.9, accessories: [1.3, 1.9] };
+const WORTH_ADDING = { layer: 1.6, accessories: [1.2, 1.8] };
 /** Neglect alone never earns an optional piece a place in a look. */
 const LEAST_OPTIONAL_MATCH = -0.1;
 /** Stands in for the pairing that a one-piece has no need of. */
 const ONE_PIECE_MATCH = 0.35;
+
+export interface Brief {
+  kept: readonly Piece[];
+  seen: readonly (readonly Piece[])[];
+  count: number;
+}
 
 interface Draft {
   pieces: Piece[];
@@ -43,13 +52,17 @@ interface Base extends Draft {
 /** Builds looks one after another, each steering away from the earlier ones. */
 class Composer {
   private readonly shortlist = {} as Rails;
+  private readonly seenBases: ReadonlySet<string>;
   private readonly reuse = new Map<Piece, number>();
 
   constructor(
     private readonly judge: Judge,
     private readonly rails: Rails,
-    private readonly kept: readonly Piece[],
+    private readonly kept: Brief['kept'],
+    seen: Brief['seen'],
   ) {
+    this.seenBases = new Set(seen.map(baseKey));
+    for (const pieces of seen) this.countUses(pieces, SEEN.reuse);
     for (const slot of SLOTS) {
       this.shortlist[slot] = rails[slot]
         .filter(piece => !kept.some(other => piecesClash(piece, other)))
@@ -113,6 +126,7 @@ class Composer {
           score += (2 * judge.merit(piece)) / added.length;
           pieces.push(piece);
         }
+        if (this.seenBases.has(baseKey(pieces))) score -= SEEN.base;
         return { pieces, added, score: score - judge.owner.weariness(pieces) };
       });
   }
@@ -172,9 +186,9 @@ class Composer {
     return bestGain;
   }
 
-  private countUses(pieces: readonly Piece[]): void {
+  private countUses(pieces: readonly Piece[], share = 1): void {
     for (const piece of pieces) {
-      const cost = isBase(piece) ? REUSE.base : REUSE.other;
+      const cost = share * (isBase(piece) ? REUSE.base : REUSE.other);
       this.reuse.set(piece, (this.reuse.get(piece) ?? 0) + cost);
     }
   }
@@ -184,8 +198,7 @@ class Composer {
 export function composeLooks(
   judge: Judge,
   rails: Rails,
-  kept: readonly Piece[],
-  count: number,
+  { kept, seen, count }: Brief,
 ): Piece[][] {
-  return new Composer(judge, rails, kept).compose(count);
+  return new Composer(judge, rails, kept, seen).compose(count);
 }

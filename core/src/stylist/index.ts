@@ -1,16 +1,18 @@
 export { readGarmentName } from './names';
 export { suggestName } from './naming';
-export type { Wardrobe } from './owner';
+export { daysWorn, type Wardrobe } from './owner';
 export {
   garmentTypeOf,
   idsOf,
+  imaginedPiece,
   lookKey,
   type Piece,
   slotOf,
+  slotsClash,
   unavailability,
   withPiece,
 } from './pieces';
-export type { Fit, RankedPiece } from './ranking';
+export { type Fit, partnersOf, type RankedPiece } from './ranking';
 export type { ReasonKind } from './reasons';
 export {
   createStylist,
@@ -18,5 +20,5 @@ export {
   type LookRequest,
   type Stylist,
 } from './stylist';
-export type { Conditions } from './suitability';
+export { type Conditions, conditionsFor } from './suitability';
 export { tasteOfNames } from './taste/taste';

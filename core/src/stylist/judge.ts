@@ -1,39 +1,24 @@
-import { FORMALITIES } from '../schemas';
+import type { Occasion, Weather } from '../schemas';
 
+import { harmony } from './harmony';
 import type { Owner } from './owner';
-import { descriptionOf, oncePerPiece, type Piece } from './pieces';
-import { type Conditions, fitOf, formalityOf } from './suitability';
-import { pairTaste, styleOf } from './taste/taste';
+import { type Piece, slotOf } from './pieces';
+import { type Conditions, fitOf } from './suitability';
 
-/** What a piece loses for being wearable, but not ideal, in the conditions. */
-const SECOND_BEST = { weather: 0.7, occasion: 0.6 };
-/** Lost for each step of formality past the first: joggers with heels. */
-const MIXED_FORMALITY = 0.8;
-/** The model sees too few pairs of prints to mind them as much as people do. */
-const RIVAL_PATTERNS = 0.8;
+/** What a piece loses for being wearable, but not ideal, in each condition. */
+const SECOND_BEST: Record<Weather | Occasion, number> = {
+  cold: 1,
+  mild: 0.6,
+  hot: 1,
+  casual: 0.35,
+  work: 0.6,
+  party: 0.9,
+  sport: 1,
+};
+/** A one-piece is a look's top and its bottom, so its pairings count for more. */
+const ONE_PIECE_WEIGHT = 1.7;
 /** Enough chance to reorder close calls, and too little to pick a poor look. */
 const WHIM = 0.6;
-
-const traitsOf = oncePerPiece(piece => {
-  const description = descriptionOf(piece);
-  return {
-    style: styleOf(description),
-    formality: FORMALITIES.indexOf(formalityOf(piece)),
-    isPatterned: (description.pattern ?? 'solid') !== 'solid',
-  };
-});
-
-/** How well two pieces go together, whoever wears them. Zero is ordinary. */
-export function harmony(one: Piece, other: Piece): number {
-  const first = traitsOf(one);
-  const second = traitsOf(other);
-  const steps = Math.abs(first.formality - second.formality);
-  return (
-    pairTaste(first.style, second.style) -
-    (steps > 1 ? MIXED_FORMALITY * (steps - 1) : 0) -
-    (first.isPatterned && second.isPatterned ? RIVAL_PATTERNS : 0)
-  );
-}
 
 /** A fixed number from 0 to 1 for each text and seed. */
 function chance(text: string, seed: number): number {
@@ -58,10 +43,11 @@ export class Judge {
 
   /** Zero for an ideal piece, and less for one that will merely do. */
   aptness(piece: Piece): number {
+    const { weather = 'mild', occasion = 'casual' } = this.conditions;
     const fit = fitOf(piece, this.conditions);
     return (
-      (fit.weather === 'ideal' ? 0 : -SECOND_BEST.weather) +
-      (fit.occasion === 'ideal' ? 0 : -SECOND_BEST.occasion)
+      (fit.weather === 'ideal' ? 0 : -SECOND_BEST[weather]) +
+      (fit.occasion === 'ideal' ? 0 : -SECOND_BEST[occasion])
     );
   }
 
@@ -87,6 +73,7 @@ export class Judge {
       let score = known.get(other);
       if (score === undefined) {
         score = harmony(piece, other) + this.owner.liking(piece, other);
+        if (slotOf(other) === 'one-piece') score *= ONE_PIECE_WEIGHT;
         known.set(other, score);
       }
       total += score;

@@ -1,4 +1,4 @@
-import { dayNumber } from '../dates';
+import { addDays, dayNumber } from '../dates';
 import type { CalendarEntry, Day, DismissedLook, Outfit } from '../schemas';
 
 import {
@@ -13,7 +13,8 @@ import {
 export interface Wardrobe {
   /** All of them: the stylist sets aside what cannot be worn. */
   garments: readonly Piece[];
-  lastWornOn(itemId: string): Day | null;
+  /** The days of an item's usage events, oldest first. */
+  daysUsed(itemId: string): readonly Day[];
   outfits: readonly Pick<Outfit, 'itemIds'>[];
   calendarEntries: readonly Pick<CalendarEntry, 'date' | 'itemIds' | 'state'>[];
   dismissedLooks: readonly Pick<DismissedLook, 'itemIds'>[];
@@ -63,6 +64,17 @@ function capped(votes: number): number {
   return Math.max(-MOST_VOTES, Math.min(MOST_VOTES, votes));
 }
 
+/** The days on which every piece was used, oldest first, however it was logged. */
+export function daysWorn(
+  itemIds: readonly string[],
+  daysUsed: Wardrobe['daysUsed'],
+): Day[] {
+  const [rarest = [], ...others] = itemIds
+    .map(itemId => daysUsed(itemId))
+    .sort((one, other) => one.length - other.length);
+  return rarest.filter(day => others.every(days => days.includes(day)));
+}
+
 export function baseKey(pieces: readonly Piece[]): string {
   return lookKey(idsOf(pieces.filter(isBase)));
 }
@@ -78,7 +90,8 @@ export class Owner {
   private readonly today: number;
   private readonly pairVotes = new PairTally();
   private readonly kindVotes = new PairTally();
-  private readonly wears = new PairTally();
+  private readonly recentFrom: Day;
+  private readonly recentUses = new Map<Piece, number>();
   private readonly tiredBases = new Set<string>();
   private readonly dismissed = new Set<string>();
 
@@ -88,19 +101,17 @@ export class Owner {
   ) {
     this.byId = new Map(wardrobe.garments.map(piece => [piece.id, piece]));
     this.today = dayNumber(today);
+    this.recentFrom = addDays(today, -REPEAT.days);
+    const soonUntil = addDays(today, REPEAT.days);
     for (const { itemIds } of wardrobe.outfits) {
       this.vote(this.piecesOf(itemIds), VOTES.saved);
     }
     for (const { itemIds, date, state } of wardrobe.calendarEntries) {
       const pieces = this.piecesOf(itemIds);
-      const daysAhead = dayNumber(date) - this.today;
-      const counts = state === 'worn' || daysAhead >= 0;
-      if (counts && Math.abs(daysAhead) <= REPEAT.days) {
-        this.tiredBases.add(baseKey(pieces));
-      }
       if (state === 'worn') {
         this.vote(pieces, VOTES.worn);
-        this.wears.add(idsOf(pieces.filter(isBase)), 1);
+      } else if (date >= today && date <= soonUntil) {
+        this.tiredBases.add(baseKey(pieces));
       }
     }
     for (const { itemIds } of wardrobe.dismissedLooks) {
@@ -118,8 +129,9 @@ export class Owner {
 
   /** Null for a piece that was never worn. */
   daysSinceWorn(piece: Piece): number | null {
-    const day = this.wardrobe.lastWornOn(piece.id);
-    return day === null ? null : Math.max(0, this.today - dayNumber(day));
+    const days = this.wardrobe.daysUsed(piece.id);
+    const latest = days[days.length - 1];
+    return latest ? this.daysSince(latest) : null;
   }
 
   /** Positive for a neglected piece, negative for one that was just worn. */
@@ -140,16 +152,38 @@ export class Owner {
   }
 
   timesWornTogether(top: Piece, bottom: Piece): number {
-    return this.wears.get(top.id, bottom.id);
+    return daysWorn(idsOf([top, bottom]), this.wardrobe.daysUsed).length;
   }
 
   /** How much to avoid a base that was lately worn, planned or dismissed. */
   weariness(pieces: readonly Piece[]): number {
-    return this.tiredBases.has(baseKey(pieces)) ? REPEAT.push : 0;
+    const wornTogether = pieces
+      .filter(isBase)
+      .reduce((days, piece) => days & this.recentUsesOf(piece), ~0);
+    return wornTogether !== 0 || this.tiredBases.has(baseKey(pieces))
+      ? REPEAT.push
+      : 0;
   }
 
   hasDismissed(pieces: readonly Piece[]): boolean {
     return this.dismissed.has(clothesKey(pieces));
+  }
+
+  private daysSince(day: Day): number {
+    return Math.max(0, this.today - dayNumber(day));
+  }
+
+  /** Bit n is set when the piece was worn n days ago. */
+  private recentUsesOf(piece: Piece): number {
+    let bits = this.recentUses.get(piece);
+    if (bits === undefined) {
+      bits = this.wardrobe
+        .daysUsed(piece.id)
+        .filter(day => day >= this.recentFrom)
+        .reduce((days, day) => days | (1 << this.daysSince(day)), 0);
+      this.recentUses.set(piece, bits);
+    }
+    return bits;
   }
 
   private vote(pieces: readonly Piece[], amount: number): void {

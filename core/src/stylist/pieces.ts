@@ -1,4 +1,6 @@
 import {
+  BLANK_CLOTHING,
+  type Colour,
   type Garment,
   type GarmentType,
   type Slot,
@@ -12,6 +14,15 @@ import { describe, type Description, withTraits } from './names';
 export type Piece = Pick<Garment, 'id' | 'name' | 'status' | 'clothing'>;
 
 export type Unavailability = 'laundry' | Exclude<Status, 'active'>;
+
+/** A piece that nobody owns, to reason about a gap in a look or a closet. */
+export function imaginedPiece(
+  type: GarmentType,
+  colour: Colour | null = null,
+): Piece {
+  const clothing = { ...BLANK_CLOTHING, type, colour };
+  return { id: type, name: '', status: 'active', clothing };
+}
 
 /** Records never change in place, so what is derived from one stays true. */
 export function oncePerPiece<T>(

@@ -12,11 +12,21 @@ export interface RankedPiece {
   fit: Fit | null;
 }
 
-/** Mean scores with the chosen pieces: real outfits average about 0.2. */
+/** Mean scores with the chosen pieces: real outfits average about 0.1. */
 const GREAT_MATCH = 0.15;
 const GOOD_MATCH = -0.1;
 /** Choosing by hand, the match matters far more than whose turn it is. */
 const FRESHNESS_SHARE = 0.05;
+
+/** The chosen pieces that a piece of this slot has to go with. */
+export function partnersOf(
+  slot: Slot | null,
+  chosen: readonly Piece[],
+): Piece[] {
+  return chosen.filter(
+    piece => slotOf(piece) !== slot && !slotsClash(slotOf(piece), slot),
+  );
+}
 
 /** Every owned piece of a slot, from the best match down to the unavailable. */
 export function rankSlot(
@@ -25,9 +35,7 @@ export function rankSlot(
   slot: Slot | null,
   chosen: readonly Piece[],
 ): RankedPiece[] {
-  const partners = chosen.filter(
-    piece => slotOf(piece) !== slot && !slotsClash(slotOf(piece), slot),
-  );
+  const partners = partnersOf(slot, chosen);
   const ranked = garments
     .filter(piece => isOwned(piece) && slotOf(piece) === slot)
     .map(piece => {

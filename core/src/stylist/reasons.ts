@@ -3,6 +3,7 @@ import { typeNoun } from '../garments';
 import type { Colour, Pattern } from '../schemas';
 import { capitalise } from '../text';
 
+import { isNeutral } from './harmony';
 import { forConditions } from './missing';
 import type { Owner } from './owner';
 import { descriptionOf, isBase, type Piece, slotOf } from './pieces';
@@ -33,16 +34,6 @@ const NEGLECTED_DAYS = 21;
 /** From here on, months read better than weeks. */
 const MONTHS_FROM_DAYS = 63;
 
-const NEUTRALS: readonly (Colour | null)[] = [
-  'black',
-  'white',
-  'cream',
-  'grey',
-  'beige',
-  'brown',
-  'navy',
-];
-
 export const PATTERN_NOUNS: Partial<Record<Pattern, string>> = {
   striped: 'stripes',
   checked: 'checks',
@@ -59,12 +50,6 @@ function colourOf(piece: Piece): Colour | null {
 function nounOf(piece: Piece): string {
   const { type } = descriptionOf(piece);
   return type ? typeNoun(type) : 'piece';
-}
-
-/** Blue denim goes with everything, so it counts among the neutrals. */
-function isNeutral(piece: Piece): boolean {
-  const { type, colour } = descriptionOf(piece);
-  return NEUTRALS.includes(colour) || (type === 'jeans' && colour === 'blue');
 }
 
 function clothesOf(pieces: readonly Piece[]): Piece[] {

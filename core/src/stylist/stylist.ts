@@ -18,6 +18,8 @@ export interface LookRequest extends Conditions {
   count?: number;
   /** Another seed gives other looks. The same seed repeats them all day. */
   seed?: number;
+  /** Looks that the owner has just passed over, to steer away from. */
+  seen?: readonly (readonly string[])[];
 }
 
 export interface Look extends Reason {
@@ -74,8 +76,11 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
   function complete(request: LookRequest): Suggestions {
     const kept = keptIn(request);
     const rails = railsFor(request);
-    const count = request.count ?? USUAL_COUNT;
-    const looks = composeLooks(judgeFor(request), rails, kept, count);
+    const looks = composeLooks(judgeFor(request), rails, {
+      kept,
+      seen: (request.seen ?? []).map(itemIds => owner().piecesOf(itemIds)),
+      count: request.count ?? USUAL_COUNT,
+    });
     return {
       looks: reasonsFor(looks, owner(), request).map((reason, at) => ({
         itemIds: idsOf(looks[at]!),

@@ -1,9 +1,11 @@
-import type {
-  Formality,
-  GarmentType,
-  Occasion,
-  Season,
-  Weather,
+import {
+  type Formality,
+  type GarmentType,
+  type Occasion,
+  OCCASIONS,
+  type Season,
+  type Weather,
+  WEATHERS,
 } from '../schemas';
 
 import { garmentTypeOf, oncePerPiece, type Piece } from './pieces';
@@ -63,6 +65,8 @@ interface OccasionRule {
   never: GarmentType[];
   /** These need a formality that is ideal, as smart shorts have for a party. */
   onlyIfIdeal: GarmentType[];
+  /** Ideal whenever they are allowed at all, as any dress is for a party. */
+  favoured: GarmentType[];
 }
 
 const OCCASION_RULES: Record<Occasion, OccasionRule> = {
@@ -75,6 +79,7 @@ const OCCASION_RULES: Record<Occasion, OccasionRule> = {
     },
     never: [],
     onlyIfIdeal: [],
+    favoured: ['coat'],
   },
   work: {
     formalities: {
@@ -85,6 +90,7 @@ const OCCASION_RULES: Record<Occasion, OccasionRule> = {
     },
     never: ['hoodie', 'shorts', 'leggings', 'sunglasses'],
     onlyIfIdeal: ['tank', 'sandals', 'hat'],
+    favoured: ['sweater', 'cardigan', 'skirt', 'dress', 'bag', 'belt', 'watch'],
   },
   party: {
     formalities: {
@@ -95,6 +101,7 @@ const OCCASION_RULES: Record<Occasion, OccasionRule> = {
     },
     never: ['hoodie', 'sunglasses'],
     onlyIfIdeal: ['shorts', 'leggings', 'hat'],
+    favoured: ['skirt', 'dress', 'jumpsuit', 'jewellery', 'watch'],
   },
   sport: {
     formalities: {
@@ -127,6 +134,7 @@ const OCCASION_RULES: Record<Occasion, OccasionRule> = {
       'scarf',
       'watch',
     ],
+    favoured: ['hoodie'],
   },
 };
 
@@ -144,6 +152,7 @@ const WRONG_WORDS: Partial<Record<Occasion, RegExp>> = {
     `${EVENING_WORDS.source}|\\b(ripped|beach|slippers)\\b`,
     'i',
   ),
+  party: /\b(backpack|rucksack|tote|flannel|cargo|slippers)\b/i,
   sport: /\b(denim|jean|leather|suede|linen|chino|corduroy|straw|lace)\b/i,
 };
 
@@ -207,4 +216,31 @@ export function fitOf(
 export function suits(piece: Piece, conditions: Conditions): boolean {
   const fit = fitOf(piece, conditions);
   return fit.weather !== 'never' && fit.occasion !== 'never';
+}
+
+/** The preferred conditions, changed only where the pieces do not suit them. */
+export function conditionsFor(
+  pieces: readonly Piece[],
+  preferred: Required<Conditions>,
+): Required<Conditions> {
+  const allSuit = (conditions: Conditions): boolean =>
+    pieces.every(piece => suits(piece, conditions));
+  const weathers: Weather[] = [preferred.weather, 'mild', ...WEATHERS];
+  const occasions = [preferred.occasion, ...OCCASIONS];
+  return {
+    weather:
+      weathers.find(weather => allSuit({ weather })) ?? preferred.weather,
+    occasion:
+      occasions.find(occasion => allSuit({ occasion })) ?? preferred.occasion,
+  };
+}
+
+/** 1 for a piece that looks like winter, -1 for summer, and 0 for most. */
+export function warmthOf(piece: Piece): number {
+  if (!suits(piece, { weather: 'cold' })) return -1;
+  const isWintry =
+    piece.clothing.season === 'winter' ||
+    garmentTypeOf(piece) === 'coat' ||
+    WEATHER_RULES.hot.wrongWords.test(piece.name);
+  return isWintry ? 1 : 0;
 }

@@ -111,14 +111,3 @@ export function removeEntry(
     ],
   };
 }
-
-/** The days on which every piece was used, oldest first, however it was logged. */
-export function daysWorn(
-  itemIds: readonly string[],
-  useDays: WearLog['useDays'],
-): Day[] {
-  const [rarest = [], ...others] = itemIds
-    .map(itemId => useDays[itemId] ?? [])
-    .sort((one, other) => one.length - other.length);
-  return rarest.filter(day => others.every(days => days.includes(day)));
-}

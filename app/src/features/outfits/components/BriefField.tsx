@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import { outfitsRequestSchema } from '@almirah/core/schemas';
+
+import { Card, IconButton, TextField } from '../../../components';
+import { OFFLINE_REASON, useOnline } from '../../../hooks';
+
+const LONGEST =
+  outfitsRequestSchema.shape.brief.unwrap().maxLength ?? undefined;
+
+/** Words for the text model. Emptying the field takes the brief back. */
+export function BriefField({
+  onAsk,
+}: {
+  onAsk: (brief: string) => void;
+}): ReactElement {
+  const online = useOnline();
+  const [text, setText] = useState('');
+  const ask = (): void => onAsk(text.trim());
+  return (
+    <Card>
+      <TextField
+        bare
+        icon="creation"
+        label="What are you dressing for?"
+        placeholder="Outdoor wedding, evening"
+        value={text}
+        maxLength={LONGEST}
+        hint={online ? null : OFFLINE_REASON}
+        returnKeyType="go"
+        onChangeText={next => {
+          setText(next);
+          if (next === '') onAsk('');
+        }}
+        onSubmitEditing={ask}
+        suffix={
+          <IconButton
+            icon="arrow-up"
+            label="Ask"
+            variant="filled"
+            disabled={!online || !text.trim()}
+            onPress={ask}
+          />
+        }
+      />
+    </Card>
+  );
+}

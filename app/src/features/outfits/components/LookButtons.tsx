@@ -1,0 +1,45 @@
+import { useWindowDimensions } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button, ButtonRow, Stack, Text } from '../../../components';
+import { useOnline } from '../../../hooks';
+import { useTryOnAction } from '../hooks/useTryOnAction';
+
+interface Props {
+  itemIds: string[];
+  outfitId?: string;
+  main: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** Below this width, two labelled buttons do not fit on one line. */
+const NARROW = 360;
+
+export function TryOnOfflineNote(): ReactElement | null {
+  return useOnline() ? null : (
+    <Text variant="footnote" tone="secondary" align="center">
+      Connect to try it on
+    </Text>
+  );
+}
+
+/** A look's main action, with Try on beside it. */
+export function LookButtons({
+  itemIds,
+  outfitId,
+  main,
+  trailing,
+}: Props): ReactElement {
+  const { width } = useWindowDimensions();
+  const tryOn = useTryOnAction(itemIds, outfitId);
+  return (
+    <Stack gap="xs">
+      <ButtonRow>
+        {main}
+        <Button {...tryOn} variant="tinted" iconOnly={width < NARROW} />
+        {trailing}
+      </ButtonRow>
+      <TryOnOfflineNote />
+    </Stack>
+  );
+}

@@ -1,0 +1,137 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { isOwned } from '@almirah/core/schemas';
+
+import {
+  type Action,
+  Banner,
+  Card,
+  EmptyState,
+  Row,
+  Stack,
+} from '../../../components';
+import { OFFLINE_REASON, useOnline } from '../../../hooks';
+import { space } from '../../../theme';
+import { GarmentFan } from '../../pictures';
+import { useConditions } from '../hooks/useConditions';
+import { useGarments } from '../hooks/useStylist';
+import { type TodayDeck, useTodayDeck } from '../hooks/useTodayDeck';
+
+import { ConditionChips } from './ConditionChips';
+import { LookCanvas } from './today/LookCanvas';
+import { LookFooter } from './today/LookFooter';
+import { LookPager } from './today/LookPager';
+
+function useAddClothes(): Action {
+  const navigation = useNavigation();
+  return {
+    label: 'Add clothes',
+    icon: 'camera-plus-outline',
+    onPress: () => navigation.navigate('AddMany', { kind: 'garments' }),
+  };
+}
+
+export function TodayView(): ReactElement {
+  const hasClothes = useGarments().some(isOwned);
+  const addClothes = useAddClothes();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {hasClothes ? (
+        <Looks />
+      ) : (
+        <Card style={styles.welcome}>
+          <EmptyState
+            picture={<GarmentFan />}
+            title="Know what to wear"
+            message="Add a few tops, bottoms and shoes, and get new looks from them every day."
+            action={addClothes}
+          />
+        </Card>
+      )}
+    </ScrollView>
+  );
+}
+
+function Looks(): ReactElement {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const [conditions, setConditions] = useConditions();
+  const deck = useTodayDeck(conditions);
+  const shown = deck.cards[deck.index];
+  return (
+    <>
+      <ConditionChips value={conditions} onChange={setConditions} />
+      <Stack gap="md" style={styles.filling}>
+        {(!shown || deck.missing) && <NoLook deck={deck} />}
+        {shown && (
+          <Card style={styles.filling}>
+            <LookPager
+              pages={deck.cards}
+              index={deck.index}
+              onShow={deck.show}
+              renderPage={(card, side, isShown) => (
+                <LookCanvas {...{ card, deck, conditions, side, isShown }} />
+              )}
+            />
+            <LookFooter
+              card={shown}
+              occasion={conditions.occasion}
+              onShuffle={deck.shuffle}
+            />
+          </Card>
+        )}
+        <Card>
+          <Row
+            solidIcon
+            icon="creation"
+            title="Suggest outfit"
+            hint={online ? null : OFFLINE_REASON}
+            disabled={!online}
+            onPress={() => navigation.navigate('Suggestions')}
+          />
+        </Card>
+      </Stack>
+    </>
+  );
+}
+
+/** Says why nothing is suggested, and offers the likeliest way out. */
+function NoLook({ deck }: { deck: TodayDeck }): ReactElement {
+  const addClothes = useAddClothes();
+  const unlock = { label: 'Unlock pieces', onPress: deck.unlockAll };
+  const remedy = deck.locked.length > 0 ? unlock : addClothes;
+  if (deck.missing && deck.cards.length > 0) {
+    return <Banner message={deck.missing} action={remedy} />;
+  }
+  return (
+    <Card>
+      {deck.missing ? (
+        <EmptyState
+          icon="hanger"
+          title="No look for this yet"
+          message={deck.missing}
+          action={remedy}
+        />
+      ) : (
+        <EmptyState
+          icon="hanger"
+          title="None of those, then"
+          action={{ label: 'Show other looks', onPress: deck.shuffle }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
+  filling: { flexGrow: 1 },
+  welcome: { marginTop: space.xs },
+});

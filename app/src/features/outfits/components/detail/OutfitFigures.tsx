@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { formatDay } from '@almirah/core/dates';
+import { subtotal } from '@almirah/core/inventory';
+import type { Outfit } from '@almirah/core/schemas';
+import { daysWorn } from '@almirah/core/stylist';
+import { formatCount, plural } from '@almirah/core/text';
+
+import { Card, Stack, Stat } from '../../../../components';
+import { useHome, useUseDays } from '../../../../hooks';
+import { useMoney } from '../../../items/hooks/useMoney';
+import { usePieces } from '../../hooks/usePieces';
+
+export function OutfitFigures({ outfit }: { outfit: Outfit }): ReactElement {
+  const home = useHome();
+  const money = useMoney(home.currency);
+  const uses = useUseDays();
+  const worth = subtotal(usePieces(outfit.itemIds), home);
+  const uncounted = Math.min(
+    worth.count,
+    worth.unvalued + worth.otherCurrencies + worth.gone,
+  );
+  const days = daysWorn(outfit.itemIds, itemId => uses[itemId] ?? []);
+  const latest = days[days.length - 1];
+  const isThisYear = latest?.slice(0, 4) === home.today.slice(0, 4);
+  const hasWorth = uncounted < worth.count;
+  return (
+    <Card
+      padded
+      footer={
+        hasWorth && uncounted > 0
+          ? `Worth leaves out ${plural(uncounted, 'piece')} with no current value in ${home.currency}.`
+          : undefined
+      }
+    >
+      <Stack row gap="sm">
+        <Stat
+          label="Worth"
+          value={hasWorth ? money(worth.totalMinor, 'whole') : 'No value yet'}
+        />
+        <Stat label="Wears" value={formatCount(days.length)} />
+        <Stat
+          label="Last worn"
+          value={
+            latest
+              ? formatDay(latest, isThisYear ? 'dayMonth' : 'monthYear')
+              : 'Not yet'
+          }
+        />
+      </Stack>
+    </Card>
+  );
+}

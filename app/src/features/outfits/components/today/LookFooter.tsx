@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import type { Occasion } from '@almirah/core/schemas';
+
+import { Button, IconButton, Menu, Stack } from '../../../../components';
+import { useRow } from '../../../../hooks';
+import { useServices } from '../../../../services';
+import { space } from '../../../../theme';
+import { useLookActions } from '../../hooks/useLookActions';
+import { usePlanAction } from '../../hooks/usePlanAction';
+import type { LookCard } from '../../hooks/useTodayDeck';
+import { useWearAction } from '../../hooks/useWearAction';
+import { LookButtons } from '../LookButtons';
+import { Reason, REASON_ICONS } from '../Reason';
+
+interface Props {
+  card: LookCard;
+  occasion: Occasion;
+  onShuffle: () => void;
+}
+
+function Caption({
+  card: { entry, reason, reasonKind },
+}: Pick<Props, 'card'>): ReactElement {
+  const outfit = useRow('outfits', entry?.outfitId);
+  if (entry) {
+    const state = entry.state === 'worn' ? 'Today’s look' : 'Planned for today';
+    return (
+      <Reason
+        icon="calendar-check-outline"
+        text={outfit ? `${state}: ${outfit.name}` : state}
+      />
+    );
+  }
+  return (
+    <Reason
+      icon={reasonKind ? REASON_ICONS[reasonKind] : 'swap-horizontal'}
+      text={reason ?? 'Styled by you'}
+    />
+  );
+}
+
+/** Why a look is here, and what can be done with it. */
+export function LookFooter({ card, occasion, onShuffle }: Props): ReactElement {
+  const { itemIds, entry } = card;
+  const look = { itemIds, outfitId: entry?.outfitId ?? undefined };
+  const { haptics } = useServices();
+  const { worn, ...wear } = useWearAction(look);
+  const { keep, edit, dismiss } = useLookActions(itemIds, occasion);
+  const plan = usePlanAction(look);
+
+  function shuffle(): void {
+    haptics.select();
+    onShuffle();
+  }
+
+  return (
+    <View style={styles.footer}>
+      <Stack row align="center" style={styles.caption}>
+        <Caption card={card} />
+        <Menu actions={[keep, edit, plan.action, ...(entry ? [] : [dismiss])]}>
+          {open => (
+            <IconButton
+              icon="dots-horizontal"
+              label="More for this look"
+              variant="plain"
+              onPress={open}
+            />
+          )}
+        </Menu>
+      </Stack>
+      <LookButtons
+        {...look}
+        main={<Button {...wear} grow variant={worn ? 'tinted' : 'filled'} />}
+        trailing={
+          <Button
+            iconOnly
+            variant="tinted"
+            icon="shuffle-variant"
+            label="Shuffle"
+            onPress={shuffle}
+          />
+        }
+      />
+      {plan.picker}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: space.md, paddingBottom: space.md },
+  caption: { paddingLeft: space.xs, paddingVertical: 2, marginRight: 3 },
+});

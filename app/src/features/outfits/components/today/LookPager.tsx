@@ -1,0 +1,96 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Appear, IconButton, PageDots, Stack } from '../../../../components';
+import { makeStyles, space } from '../../../../theme';
+import { useCanvasSize } from '../../hooks/useCanvasSize';
+
+interface Props<Page> {
+  pages: readonly Page[];
+  index: number;
+  onShow: (index: number) => void;
+  renderPage: (page: Page, side: number, isShown: boolean) => ReactNode;
+}
+
+/** Square pages that are swiped through, or stepped through by the arrows. */
+export function LookPager<Page extends { key: string }>({
+  pages,
+  index,
+  onShow,
+  renderPage,
+}: Props<Page>): ReactElement {
+  const styles = useStyles();
+  const { width, side, onLayout } = useCanvasSize();
+  const strip = useRef<ScrollView>(null);
+  const offset = useRef(0);
+
+  useEffect(() => {
+    if (Math.round(offset.current / width) === index) return;
+    strip.current?.scrollTo({ x: index * width, animated: false });
+  }, [index, width]);
+
+  const step = (by: number): void =>
+    strip.current?.scrollTo({ x: (index + by) * width });
+
+  return (
+    <View style={styles.canvas}>
+      <View style={styles.window} onLayout={onLayout}>
+        <ScrollView
+          ref={strip}
+          horizontal
+          pagingEnabled
+          role="group"
+          aria-label="Looks"
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => {
+            offset.current = nativeEvent.contentOffset.x;
+            onShow(Math.max(0, Math.round(offset.current / width)));
+          }}
+          style={StyleSheet.absoluteFill}
+        >
+          {pages.map((page, at) => (
+            <View key={at} style={[styles.page, { width }]}>
+              {Math.abs(at - index) <= 1 && (
+                <Appear key={page.key}>
+                  {renderPage(page, side, at === index)}
+                </Appear>
+              )}
+            </View>
+          ))}
+        </ScrollView>
+      </View>
+      {pages.length > 1 && (
+        <Stack row align="center" justify="center" style={styles.steps}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous look"
+            variant="quiet"
+            disabled={index === 0}
+            onPress={() => step(-1)}
+          />
+          <PageDots count={pages.length} index={index} />
+          <IconButton
+            icon="chevron-right"
+            label="Next look"
+            variant="quiet"
+            disabled={index === pages.length - 1}
+            onPress={() => step(1)}
+          />
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  canvas: { flexGrow: 1, backgroundColor: colours.canvas },
+  window: { flexGrow: 1, minHeight: 200 },
+  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  steps: {
+    marginTop: -space.lg,
+    marginBottom: -space.xs,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,144 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+
+import {
+  isOwned,
+  MIN_PIECES,
+  OCCASIONS,
+  type Slot,
+} from '@almirah/core/schemas';
+import { slotOf, suggestName } from '@almirah/core/stylist';
+
+import { BarButton, Button, Card, ModalScreen } from '../../../components';
+import { makeStyles } from '../../../theme';
+import { BoardCanvas } from '../components/builder/BoardCanvas';
+import { BoardTools } from '../components/builder/BoardTools';
+import { NameRow } from '../components/builder/NameRow';
+import { Tray, TRAY_SLOTS } from '../components/builder/Tray';
+import { LookButtons } from '../components/LookButtons';
+import { useBoard } from '../hooks/useBoard';
+import { useBoardStyling } from '../hooks/useBoardStyling';
+import { type BuilderParams, useOutfitDraft } from '../hooks/useOutfitDraft';
+import { usePieces } from '../hooks/usePieces';
+import { useGarments } from '../hooks/useStylist';
+
+/** The tray opens at the first slot of the look, or else of the closet. */
+function useTraySlot(
+  itemIds: readonly string[],
+): [Slot | null, (slot: Slot | null) => void] {
+  const pieces = usePieces(itemIds);
+  const garments = useGarments();
+  return useState(() => {
+    const slots = (pieces.length > 0 ? pieces : garments.filter(isOwned)).map(
+      slotOf,
+    );
+    return (
+      TRAY_SLOTS.find(slot => slots.length === 0 || slots.includes(slot)) ??
+      null
+    );
+  });
+}
+
+export function OutfitBuilderScreen({
+  route: { params = {} },
+}: StaticScreenProps<BuilderParams | undefined>): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { first, saveDraft } = useOutfitDraft(params);
+  const [name, setName] = useState(first.name);
+  const [occasion, setOccasion] = useState(first.occasion);
+  const [saving, setSaving] = useState(false);
+  const [slot, setSlot] = useTraySlot(first.itemIds);
+  const board = useBoard(first, slot);
+  const knownOccasion = OCCASIONS.find(it => it === occasion);
+  const styling = useBoardStyling(board, knownOccasion);
+  const { itemIds } = board;
+  const suggestedName = suggestName(board.pieces);
+
+  async function save(): Promise<void> {
+    setSaving(true);
+    const layout = board.layout && board.placements;
+    if (
+      await saveDraft({
+        name: name.trim() || suggestedName,
+        occasion,
+        itemIds,
+        layout,
+      })
+    ) {
+      navigation.goBack();
+    } else {
+      setSaving(false);
+    }
+  }
+
+  return (
+    <ModalScreen
+      fullScreen
+      title={params.outfitId ? 'Edit outfit' : 'New outfit'}
+      dirty={
+        board.canUndo || name !== first.name || occasion !== first.occasion
+      }
+      actions={
+        <BarButton
+          icon="undo"
+          label="Undo"
+          disabled={!board.canUndo}
+          onPress={board.undo}
+        />
+      }
+      confirm={{
+        label: 'Save',
+        disabled: itemIds.length < MIN_PIECES,
+        busy: saving,
+        onPress: save,
+      }}
+      footer={
+        <LookButtons
+          itemIds={itemIds}
+          outfitId={params.outfitId}
+          main={
+            <Button
+              grow
+              icon="creation"
+              label="Complete the look"
+              onPress={styling.complete}
+            />
+          }
+        />
+      }
+    >
+      <Card style={styles.card}>
+        <View style={styles.canvas}>
+          <BoardCanvas
+            board={board}
+            onRemove={styling.toggle}
+            onFill={gap => (gap === slot ? styling.fill(gap) : setSlot(gap))}
+          />
+          <BoardTools board={board} onShuffle={styling.shuffle} />
+        </View>
+        <NameRow
+          {...{ name, suggestedName, occasion }}
+          onName={setName}
+          onOccasion={setOccasion}
+        />
+      </Card>
+      <Tray
+        board={board}
+        slot={slot}
+        occasion={knownOccasion}
+        onSlot={setSlot}
+        onToggle={styling.toggle}
+      />
+    </ModalScreen>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  card: { flexGrow: 1 },
+  canvas: { flexGrow: 1, overflow: 'hidden', backgroundColor: colours.canvas },
+}));

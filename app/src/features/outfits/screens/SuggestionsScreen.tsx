@@ -1,0 +1,133 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { conditionsFor, lookKey } from '@almirah/core/stylist';
+import { findLook } from '@almirah/core/wearing';
+
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  PushedScreen,
+  Spinner,
+  Stack,
+  Text,
+} from '../../../components';
+import { useCapabilities, useRows, useToday } from '../../../hooks';
+import { space } from '../../../theme';
+import { SOURCE_NAMES } from '../../items/options';
+import { BriefField } from '../components/BriefField';
+import { ConditionChips } from '../components/ConditionChips';
+import { SuggestionCard } from '../components/SuggestionCard';
+import { useColumnWidth } from '../hooks/useCanvasSize';
+import { useConditions } from '../hooks/useConditions';
+import { usePiecesOf } from '../hooks/usePieces';
+import { useSuggestions } from '../hooks/useSuggestions';
+
+const LOOKS = { first: 6, most: 18 };
+
+export function SuggestionsScreen({
+  route,
+}: StaticScreenProps<{ keep?: string[] } | undefined>): ReactElement {
+  const keep = route.params?.keep;
+  const today = useToday();
+  const piecesOf = usePiecesOf();
+  const dismissed = useRows('dismissedLooks');
+  const { textModel } = useCapabilities();
+  const width = useColumnWidth(2, space.sm);
+  const [lastChosen] = useConditions();
+  const [conditions, setConditions] = useState(() =>
+    conditionsFor(piecesOf(keep ?? []), lastChosen),
+  );
+  const [brief, setBrief] = useState('');
+  const [count, setCount] = useState(LOOKS.first);
+  const request = useMemo(
+    // A brief names its own occasion.
+    () => ({
+      today,
+      keep,
+      count,
+      ...conditions,
+      ...(brief && { brief, occasion: undefined }),
+    }),
+    [today, keep, count, conditions, brief],
+  );
+  const { answer, state, failure, retry } = useSuggestions(request);
+  const looks =
+    answer?.outfits.filter(({ itemIds }) => !findLook(dismissed, itemIds)) ??
+    [];
+
+  return (
+    <PushedScreen
+      title={keep ? 'Style this' : 'Suggestions'}
+      header={
+        <ConditionChips
+          value={conditions}
+          weatherOnly={brief !== ''}
+          onChange={setConditions}
+        />
+      }
+    >
+      {textModel && <BriefField onAsk={setBrief} />}
+      {state === 'offline' && (
+        <Banner
+          tone="warning"
+          icon="wifi-off"
+          message="Connect to get suggestions. Today and Shuffle work offline."
+        />
+      )}
+      {state === 'failed' && (
+        <Banner
+          tone="error"
+          title="Couldn’t suggest outfits"
+          message={failure ?? ''}
+          action={{ label: 'Try again', onPress: retry }}
+        />
+      )}
+      {state === 'busy' && (brief !== '' || looks.length === 0) && (
+        <Spinner label="Putting looks together" />
+      )}
+      {state === 'ready' && looks.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="hanger"
+            title="No look for this yet"
+            message={answer?.missing ?? 'Try another weather or occasion.'}
+          />
+        </Card>
+      )}
+      {(state === 'ready' || state === 'busy') && (
+        <Stack row wrap gap="sm" style={state === 'busy' && styles.outdated}>
+          {looks.map(look => (
+            <SuggestionCard
+              key={lookKey(look.itemIds)}
+              look={look}
+              occasion={conditions.occasion}
+              width={width}
+            />
+          ))}
+        </Stack>
+      )}
+      {state === 'ready' &&
+        answer?.outfits.length === count &&
+        count < LOOKS.most && (
+          <Button
+            variant="tinted"
+            label="More looks"
+            onPress={() => setCount(count + LOOKS.first)}
+          />
+        )}
+      {state === 'ready' && answer && looks.length > 0 && (
+        <Text variant="footnote" tone="secondary" align="center">
+          Chosen from your closet by {SOURCE_NAMES[answer.source]}
+        </Text>
+      )}
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  outdated: { opacity: 0.5, pointerEvents: 'none' },
+});

@@ -1,0 +1,75 @@
+import { type Colour, FORMALITIES } from '../schemas';
+
+import { descriptionOf, oncePerPiece, type Piece, slotOf } from './pieces';
+import { formalityOf, warmthOf } from './suitability';
+import { pairTaste, styleOf } from './taste/taste';
+
+/** The model loves matching colours: unchecked, it dresses people all in navy. */
+const MOST_PRAISE = 0.5;
+
+/** What a pair loses for faults that the model, which sees only names, misses. */
+const FAULTS = {
+  /** For each step of formality past the first: joggers with heels. */
+  mixedFormality: 0.8,
+  /** A wool coat with sandals. */
+  mixedSeasons: 0.8,
+  rivalPatterns: 0.8,
+  /** Clothes in two different strong colours. */
+  rivalColours: 0.35,
+  /** Clothes that share a colour other than black, or are both denim. */
+  uniform: 0.7,
+};
+
+const NEUTRALS: readonly (Colour | null)[] = [
+  'black',
+  'white',
+  'cream',
+  'grey',
+  'beige',
+  'brown',
+  'navy',
+];
+
+/** Blue denim goes with everything, so it counts among the neutrals. */
+export function isNeutral(piece: Piece): boolean {
+  const { type, colour } = descriptionOf(piece);
+  return NEUTRALS.includes(colour) || (type === 'jeans' && colour === 'blue');
+}
+
+const traitsOf = oncePerPiece(piece => {
+  const description = descriptionOf(piece);
+  const { colour, pattern, type, words } = description;
+  const slot = slotOf(piece);
+  return {
+    style: styleOf(description),
+    formality: FORMALITIES.indexOf(formalityOf(piece)),
+    warmth: type ? warmthOf(piece) : 0,
+    colour: colour === 'black' ? null : colour,
+    isBright: colour !== null && !isNeutral(piece),
+    isPatterned: (pattern ?? 'solid') !== 'solid',
+    isClothing: slot !== 'shoes' && slot !== 'accessory',
+    isDenim: type === 'jeans' || words.includes('denim'),
+  };
+});
+
+/** How well two pieces go together, whoever wears them. Zero is ordinary. */
+export function harmony(one: Piece, other: Piece): number {
+  const first = traitsOf(one);
+  const second = traitsOf(other);
+  const taste = pairTaste(first.style, second.style);
+  let score = taste > 0 ? MOST_PRAISE * Math.tanh(taste / MOST_PRAISE) : taste;
+
+  const steps = Math.abs(first.formality - second.formality);
+  if (steps > 1) score -= FAULTS.mixedFormality * (steps - 1);
+  if (first.warmth * second.warmth < 0) score -= FAULTS.mixedSeasons;
+  if (first.isPatterned && second.isPatterned) score -= FAULTS.rivalPatterns;
+  if (first.isClothing && second.isClothing) {
+    const isOneColour = first.colour !== null && first.colour === second.colour;
+    if (isOneColour || (first.isDenim && second.isDenim)) {
+      score -= FAULTS.uniform;
+    } else if (first.isBright && second.isBright) {
+      score -= FAULTS.rivalColours;
+    }
+  }
+  return score;
+}
