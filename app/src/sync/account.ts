@@ -1,9 +1,4 @@
-import {
-  mediaKeysOf,
-  mediaKeysOfRow,
-  type Replica,
-  TABLE_ENTITIES,
-} from '@almirah/core/records';
+import type { Replica } from '@almirah/core/records';
 import type { Change } from '@almirah/core/schemas';
 
 import { type Api, createApi } from '../api';
@@ -16,7 +11,6 @@ import {
   selectOnline,
   selectRecords,
   type Shelf,
-  type State,
   statusChanged,
 } from '../store';
 
@@ -26,6 +20,7 @@ import { type LocalValues, openLocalValues } from './localValues';
 import { openPhotoQueue } from './photoQueue';
 import { createPictureFiles } from './pictureFiles';
 import { createPictures, type Pictures } from './pictures';
+import { picturesInUse, withoutPhoto } from './pictureUse';
 import { namespaceOf, type Session } from './session';
 
 /** One signed-in owner's records, queues and pictures on this phone. */
@@ -57,18 +52,6 @@ export interface Account {
   close(): Promise<void>;
   /** Closes the account and removes all that the phone holds of it. */
   erase(): Promise<void>;
-}
-
-function picturesInUse({ records, photos }: State): Set<string> {
-  return new Set([
-    ...Object.keys(photos),
-    ...records.queue.flatMap(({ edit }) => mediaKeysOf(edit)),
-    ...TABLE_ENTITIES.flatMap(entity =>
-      Object.values(records.current.tables[entity]).flatMap(row =>
-        mediaKeysOfRow(entity, row),
-      ),
-    ),
-  ]);
 }
 
 /** Loads what the phone holds of an account, and starts keeping it in sync. */
@@ -150,7 +133,6 @@ export async function openAccount(
     filePath: name => `${namespace}/files/${name}`,
     syncNow: engine.syncNow,
     retryPhoto: key => photos.add([key]),
-    discardPhoto: photos.discard,
     prunePictures: () => pictureFiles.prune(picturesInUse(store.getState())),
     close,
 
@@ -167,6 +149,10 @@ export async function openAccount(
     async discardEdit(id) {
       await queue.discard(id);
       engine.sendEdits();
+    },
+    async discardPhoto(key) {
+      await queue.amend(edit => withoutPhoto(edit, key));
+      await photos.discard(key);
     },
     resume(newToken) {
       token = newToken;

@@ -40,6 +40,8 @@ export interface EditQueue {
   mark(failures: Failures): Promise<void>;
   /** Gives an edit other changes, keeping its time and its place in line. */
   rewrite(id: string, changes: Change[]): Promise<void>;
+  /** Stores each edit that `amended` gives back as another object. */
+  amend(amended: (edit: Edit) => Edit): Promise<void>;
   discard(id: string): Promise<void>;
   /** Takes in a pull, and lets go of the edits whose outcome it holds. */
   settle(cache: Cache, ids: ReadonlySet<string>): Promise<void>;
@@ -138,6 +140,14 @@ export async function openEditQueue(
       const edit = { ...queued.edit, changes: checked.changes };
       await put([{ ...queued, edit, failure: null }]);
     },
+
+    amend: amended =>
+      put(
+        queue().flatMap(queued => {
+          const edit = amended(queued.edit);
+          return edit === queued.edit ? [] : { ...queued, edit };
+        }),
+      ),
 
     async discard(id) {
       await shelf.remove([id]);

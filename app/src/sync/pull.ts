@@ -70,7 +70,8 @@ export async function pull(context: SyncContext): Promise<boolean> {
   const { store, queue, accepted } = context;
   const { cache } = store.getState().records;
   const { pages, last } = await fetchPages(context, cache?.cursor);
-  if (last.cursor === cache?.cursor && !accepted.size) return false;
+  const unchanged = last.cursor === cache?.cursor && !accepted.size;
+  if (unchanged && !store.getState().status.storageFull) return false;
 
   const reset = pages.some(page => page.reset);
   const before = cache && !reset ? cache.replica : emptyReplica(last.user);

@@ -17,7 +17,7 @@ import type { SyncContext } from './types';
 function nextBatch(
   { store, queue, accepted }: SyncContext,
   limit: number,
-): Edit[] {
+): { batch: Edit[]; held: Edit[] } {
   const { photos } = store.getState();
   const held: Edit[] = [];
   const batch: Edit[] = [];
@@ -30,7 +30,14 @@ function nextBatch(
     else if (unsent.length || batch.length === limit) break;
     else batch.push(edit);
   }
-  return batch;
+  return { batch, held };
+}
+
+/** Sent later, these must keep their time and not beat the edits that passed. */
+function markOvertaken({ queue }: SyncContext, held: Set<Edit>): Promise<void> {
+  return queue.amend(edit =>
+    held.has(edit) && !edit.overtaken ? { ...edit, overtaken: true } : edit,
+  );
 }
 
 /** Resolves to whether the server decided on any of the edits. */
@@ -56,9 +63,10 @@ async function send(context: SyncContext, edits: Edit[]): Promise<boolean> {
 export async function push(context: SyncContext): Promise<void> {
   let limit = MAX_EDITS_PER_PUSH;
   for (;;) {
-    const edits = nextBatch(context, limit);
+    const { batch: edits, held } = nextBatch(context, limit);
     const [first] = edits;
     if (!first) return;
+    await markOvertaken(context, new Set(held));
     try {
       if (!(await send(context, edits))) return;
     } catch (error) {

@@ -1,1 +1,7 @@
-export const syncRoutes = { pushed: {}, modals: {} };
+import { FixEditScreen } from './screens/FixEditScreen';
+import { SyncStatusScreen } from './screens/SyncStatusScreen';
+
+export const syncRoutes = {
+  pushed: { SyncStatus: SyncStatusScreen },
+  modals: { FixEdit: FixEditScreen },
+};

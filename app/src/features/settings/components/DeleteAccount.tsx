@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { ActionRow, useAsk, useConfirm, useToast } from '../../../components';
+import {
+  OFFLINE_REASON,
+  useApi,
+  useOnline,
+  useRequest,
+  useUser,
+} from '../../../hooks';
+import { useAuth } from '../../auth';
+import { useExportEverything } from '../../transfer/hooks/useExportEverything';
+
+export function DeleteAccount(): ReactElement {
+  const { email } = useUser();
+  const api = useApi();
+  const auth = useAuth();
+  const online = useOnline();
+  const ask = useAsk();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { exportEverything, exporting } = useExportEverything();
+
+  const deletion = useRequest(
+    async () => {
+      await api.delete('/me');
+      await auth.forgetAccount();
+    },
+    { onError: ({ message }) => toast(message) },
+  );
+
+  async function begin(): Promise<void> {
+    const choice = await ask({
+      title: 'Keep a copy first?',
+      message: 'An export holds all your records and photos, in one ZIP file.',
+      choices: [
+        { value: 'export', label: 'Export everything' },
+        { value: 'continue', label: 'Continue to delete', destructive: true },
+      ],
+    });
+    if (choice === 'export') await exportEverything();
+    if (choice !== 'continue') return;
+
+    const agreed = await confirm({
+      title: 'Delete your account?',
+      message: `Every record and photo of ${email} is erased from the server and this phone. This cannot be undone.`,
+      action: 'Delete for good',
+      destructive: true,
+    });
+    if (agreed) await deletion.run();
+  }
+
+  return (
+    <ActionRow
+      destructive
+      label="Delete account"
+      busy={deletion.busy || exporting}
+      disabled={!online}
+      hint={
+        exporting ? 'Preparing your export…' : online ? null : OFFLINE_REASON
+      }
+      onPress={begin}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { expect, it, vi } from 'vitest';
+
+import {
+  applyEdit,
+  create,
+  emptyReplica,
+  newId,
+  remove,
+  update,
+} from '@almirah/core/records';
+
+import { MemoryDevice } from '../../../dev/tests/support/memoryDevice';
+
+import { createShelf, openStore, pulled } from '.';
+
+const NOW = '2027-01-07T12:00:00.000Z';
+const user = {
+  id: newId(),
+  email: 'a@example.com',
+  currency: 'USD',
+  idleDays: 90,
+  createdAt: NOW,
+  updatedAt: NOW,
+};
+
+const open = storage => openStore(createShelf(storage, 'cache/'), user);
+
+async function pull(store, changes) {
+  const before = store.getState().records.cache?.replica ?? emptyReplica(user);
+  const replica = applyEdit(before, {
+    id: newId(),
+    updatedAt: NOW,
+    today: '2027-01-07',
+    changes,
+  });
+  store.dispatch(
+    pulled({ cache: { replica, cursor: newId(), pulledAt: NOW }, queue: [] }),
+  );
+  await store.flushCache();
+}
+
+async function cachedHome(count) {
+  const device = new MemoryDevice();
+  const items = Array.from({ length: count }, (_, n) =>
+    create('items', { name: `Item ${n}` }),
+  );
+  await pull(await open(device.storage), [
+    create('categories', { name: 'Other', kind: 'other' }),
+    ...items,
+  ]);
+  return { ...device, ids: items.map(({ id }) => id) };
+}
+
+it('holds more than one 2 MB value could, and writes only what changed', async () => {
+  const { storage, values, ids } = await cachedHome(3000);
+  expect([...values.values()].join('').length).toBeGreaterThan(2 * 1024 * 1024);
+
+  const setMany = vi.spyOn(storage, 'setMany');
+  const store = await open(storage);
+  await pull(store, [update('items', ids[0], { name: 'Renamed' })]);
+  await pull(store, [remove('items', ids[1])]);
+
+  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual(
+    ids.slice(0, 2).map(id => [`cache/items/${id.at(-1)}`, 'cache/head']),
+  );
+  expect((await open(storage)).getState().records.cache).toEqual(
+    store.getState().records.cache,
+  );
+});
+
+it('writes nothing over a cache that it failed to read', async () => {
+  const { storage, values } = await cachedHome(3);
+  const before = new Map(values);
+  vi.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('Busy'));
+
+  const store = await open(storage);
+  await store.flushCache();
+  expect(store.getState().records.cache).toBeNull();
+  expect(values).toEqual(before);
+});
