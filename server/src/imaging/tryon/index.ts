@@ -7,7 +7,8 @@ import { readCloth } from './cloth/cloth';
 import { BUILDS, LEVEL } from './figure/builds';
 import { armOf, posed } from './figure/figure';
 import { Mannequin } from './figure/mannequin';
-import { Canvas, type Panel } from './paint/canvas';
+import { Canvas } from './paint/canvas';
+import type { Panel } from './paint/panel';
 import { onStage, photograph } from './paint/stage';
 import { planOutfit } from './plan';
 import { ACCESSORIES } from './tailor/accessories';
@@ -68,6 +69,7 @@ export async function dress(
       .map(panel => [panel]);
 
   const backToFront: Panel[][] = [
+    mannequin.hair('behind').flat(),
     [mannequin.body(arm, shoes?.ankle)],
     shoes?.panels ?? [],
     ...clothes.inner,
@@ -81,7 +83,8 @@ export async function dress(
     ...worn('onWrist'),
     ...clothes.sleeves.map(sleeves => sleeves.sew(arm)),
     ...worn('onNeck'),
-    ...mannequin.head(),
+    mannequin.head(),
+    ...mannequin.hair('inFront'),
     ...worn('onFace'),
     ...worn('onHead'),
   ];

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { drawGarment } from '@almirah/core/garments';
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 
-import { type Bitmap, toBitmap } from '../../raster/bitmap';
+import { type Bitmap, CLEAR, toBitmap } from '../../raster/bitmap';
 import type { PieceToDress } from '../../types';
 import { moved, type Point, turned } from '../geometry/points';
 import type { Pin } from '../geometry/warp';
@@ -61,8 +61,11 @@ function maskOf(
 }
 
 async function decode(picture: Uint8Array, size: number): Promise<Cloth> {
+  // The clear border keeps a cut-out that touches its edge from streaking past it.
   const texture = await toBitmap(
-    sharp(picture).resize(size, size, { fit: 'inside' }),
+    sharp(picture)
+      .resize(size - 2, size - 2, { fit: 'inside' })
+      .extend({ top: 1, bottom: 1, left: 1, right: 1, background: CLEAR }),
   );
   const toTexture = (point: Point): Point =>
     moved([texture.width / 2, texture.height / 2], point, size / MASK_SIDE);

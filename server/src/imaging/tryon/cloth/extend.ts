@@ -1,50 +1,60 @@
-import type { Bitmap } from '../../raster/bitmap';
+import { ALPHA, type Bitmap } from '../../raster/bitmap';
 
 const OPAQUE = 200;
 /** A cut-out's outermost pixels still hold some of the floor it lay on. */
 const FRINGE = 3;
+const UNKNOWN = -1;
 
-/** For each pixel, itself if it is safely inside the cloth, and otherwise -1. */
+/** For each pixel, itself if it is safely inside the cloth. */
 function soundPixels({ data, width, height }: Bitmap): Int32Array {
-  const sound = new Int32Array(width * height).fill(-1);
-  const opaque = (at: number): boolean => data[at * 4 + 3]! > OPAQUE;
+  const sound = new Int32Array(width * height).fill(UNKNOWN);
+  const across = FRINGE * 4;
+  const down = across * width;
   for (let y = FRINGE; y < height - FRINGE; y++) {
-    for (let x = FRINGE, at = y * width + x; x < width - FRINGE; x++, at++) {
+    for (let at = y * width + FRINGE; at < (y + 1) * width - FRINGE; at++) {
+      const alpha = at * 4 + ALPHA;
+      if (data[alpha]! < OPAQUE) continue;
       if (
-        opaque(at) &&
-        opaque(at - FRINGE) &&
-        opaque(at + FRINGE) &&
-        opaque(at - FRINGE * width) &&
-        opaque(at + FRINGE * width)
-      ) {
+        Math.min(
+          data[alpha - across]!,
+          data[alpha + across]!,
+          data[alpha - down]!,
+          data[alpha + down]!,
+        ) >= OPAQUE
+      )
         sound[at] = at;
-      }
     }
   }
   return sound;
 }
 
-/** One sweep that hands each pixel the nearest sound pixel that its neighbours know. */
-function sweep(
-  nearest: Int32Array,
-  gaps: Int32Array,
-  width: number,
-  step: -1 | 1,
-): void {
-  const offer = (at: number, source: number): void => {
-    if (source < 0) return;
-    const dx = (source % width) - (at % width);
-    const dy = ((source / width) | 0) - ((at / width) | 0);
-    const gap = dx * dx + dy * dy;
-    if (nearest[at]! >= 0 && gap >= gaps[at]!) return;
-    nearest[at] = source;
-    gaps[at] = gap;
+/** Spreads outwards ring by ring, telling each pixel which sound one it was reached from. */
+function spread(origins: Int32Array, width: number): void {
+  const queue = new Int32Array(origins.length);
+  let end = 0;
+  const reach = (at: number, origin: number): void => {
+    if (at < 0 || at >= origins.length || origins[at] !== UNKNOWN) return;
+    origins[at] = origin;
+    queue[end++] = at;
   };
-  for (let done = 1; done < nearest.length; done++) {
-    const at = step === 1 ? done : nearest.length - 1 - done;
-    if (nearest[at] === at) continue;
-    offer(at, nearest[at - step]!);
-    if (done >= width) offer(at, nearest[at - step * width]!);
+  for (let at = 0; at < origins.length; at++) {
+    if (origins[at] !== at) continue;
+    if (
+      Math.min(
+        origins[at - 1]!,
+        origins[at + 1]!,
+        origins[at - width]!,
+        origins[at + width]!,
+      ) === UNKNOWN
+    )
+      queue[end++] = at;
+  }
+  for (let next = 0; next < end; next++) {
+    const at = queue[next]!;
+    reach(at - 1, origins[at]!);
+    reach(at + 1, origins[at]!);
+    reach(at - width, origins[at]!);
+    reach(at + width, origins[at]!);
   }
 }
 
@@ -53,25 +63,21 @@ function sweep(
  * prints continue. A pin that lands a little outside then does no harm.
  */
 export function extended(texture: Bitmap): Bitmap {
-  const { width, height } = texture;
-  const nearest = soundPixels(texture);
-  const gaps = new Int32Array(nearest.length);
-  sweep(nearest, gaps, width, 1);
-  sweep(nearest, gaps, width, -1);
-
+  const origins = soundPixels(texture);
+  spread(origins, texture.width);
   const data = texture.data.slice();
-  const pixels = new Uint32Array(data.buffer);
-  for (let at = 0; at < nearest.length; at++) {
-    const edge = nearest[at]!;
-    if (edge >= 0 && edge !== at) {
+  const pixels = new Int32Array(data.buffer);
+  for (let at = 0; at < origins.length; at++) {
+    const edge = origins[at]!;
+    if (edge !== UNKNOWN && edge !== at) {
       const reflected = 2 * edge - at;
-      const inside =
+      const sound =
         reflected >= 0 &&
-        reflected < nearest.length &&
-        nearest[reflected] === reflected;
-      pixels[at] = pixels[inside ? reflected : edge]!;
+        reflected < origins.length &&
+        origins[reflected] === reflected;
+      pixels[at] = pixels[sound ? reflected : edge]!;
     }
-    data[at * 4 + 3] = 255;
+    data[at * 4 + ALPHA] = 255;
   }
-  return { data, width, height };
+  return { ...texture, data };
 }

@@ -44,13 +44,11 @@ export class Mask {
   }
 
   has(x: number, y: number): boolean {
-    const column = Math.round(x) - this.area.left;
-    const row = Math.round(y) - this.area.top;
-    return (
-      column >= 0 &&
-      column < this.area.width &&
-      this.cells[row * this.area.width + column] === 1
-    );
+    const { left, top, width, height } = this.area;
+    const column = x - left + 0.5;
+    const row = y - top + 0.5;
+    if (column < 0 || row < 0 || column >= width || row >= height) return false;
+    return this.cells[((row | 0) * width + column) | 0] === 1;
   }
 
   /** The highest point of a column; the bottom of the shape if it is empty. */

@@ -15,24 +15,22 @@ export interface Axis {
 const MOST_LEAN = 0.35;
 /** The match that a lean of one radian must gain, so that a blob stays as it is. */
 const LEAN_COST = 0.08;
-const SAMPLES = 700;
+const SAMPLES = 500;
 
 /** The line that a shape is most nearly symmetrical about. */
 export function axisOf(mask: Mask): Axis {
   const stride = Math.ceil(mask.points.length / SAMPLES);
   const points = mask.points.filter((_, index) => index % stride === 0);
-  const centre: Point = [
-    mean(points.map(([x]) => x)),
-    mean(points.map(([, y]) => y)),
-  ];
+  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
+  const centre: Point = [mean(xs), mean(ys)];
 
   const tried = (through: Point, lean: number): Axis => {
     const [nx, ny] = turned([1, 0], lean);
+    const offset = through[0] * nx + through[1] * ny;
     let matched = 0;
-    for (const point of points) {
-      const away =
-        2 * ((point[0] - through[0]) * nx + (point[1] - through[1]) * ny);
-      if (mask.has(point[0] - away * nx, point[1] - away * ny)) matched++;
+    for (let at = 0; at < xs.length; at++) {
+      const away = 2 * (xs[at]! * nx + ys[at]! * ny - offset);
+      if (mask.has(xs[at]! - away * nx, ys[at]! - away * ny)) matched++;
     }
     return { through, lean, match: matched / points.length };
   };

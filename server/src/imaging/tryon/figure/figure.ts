@@ -72,8 +72,8 @@ export function armOf({ arm }: Build, spread: number): Limb {
 export function shoulderLine({ neck, shoulder }: Build): Profile {
   return curve([
     [neck + 0.8, LEVEL.neck],
-    [neck + 4, LEVEL.neck + 2.4],
-    [shoulder - 3, LEVEL.shoulder - 1.1],
+    [neck + 4, LEVEL.neck + 2.1],
+    [shoulder - 3, LEVEL.shoulder - 1.4],
     [shoulder, LEVEL.shoulder],
   ]);
 }

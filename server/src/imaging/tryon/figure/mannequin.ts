@@ -14,7 +14,7 @@ import {
   type Side,
   SIDES,
 } from '../geometry/points';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 import type { Bump } from '../paint/relief';
 
 import { type Build, LEVEL } from './builds';
@@ -31,6 +31,7 @@ import {
 const ROUNDNESS = 0.5;
 /** The hair is carved from the same stuff as the figure, and stained darker. */
 const HAIR_TINT = [0.52, 0.45, 0.42, 1];
+const CREASE_TINT = [0.52, 0.45, 0.42, 0.45];
 
 const EAR: Outline = [
   [-1, 0.4],
@@ -43,18 +44,38 @@ const EAR: Outline = [
 /** A relaxed hand below a wrist of radius 2, from its outer edge round to the thumb. */
 const HAND: Outline = [
   [2, -0.5],
-  [2.3, 3],
-  [2.7, 7.5],
-  [2.1, 12],
-  [0.7, 15.4],
-  [-0.6, 16],
-  [-1.5, 14.4],
-  [-1.6, 11.6],
-  [-2.3, 11.4],
-  [-2.9, 9.6],
-  [-3, 6.2],
-  [-2.4, 2.8],
+  [2.2, 3],
+  [2.7, 7.6],
+  [2.1, 11.8],
+  [0.7, 15],
+  [-0.7, 15.9],
+  [-1.6, 14.8],
+  [-1.4, 11.8],
+  [-2.1, 11.9],
+  [-2.7, 10],
+  [-2.9, 6.2],
+  [-2.3, 2.8],
   [-2, -0.5],
+];
+const FINGER_GAPS: Outline[] = [
+  [
+    [-1.2, 6.6],
+    [-0.8, 9.4],
+    [-1.4, 12.2],
+    [-1.3, 9.4],
+  ],
+  [
+    [0.7, 9.4],
+    [0.5, 12.6],
+    [-0.6, 15.8],
+    [0.2, 12.6],
+  ],
+  [
+    [1.8, 9],
+    [1.5, 12],
+    [0.6, 14.9],
+    [1.25, 12],
+  ],
 ];
 
 /** A foot turned a little outwards, below an ankle of radius 2.7. */
@@ -88,7 +109,6 @@ function onBothSides(outline: (side: Side) => Outline): Outline[] {
 /** The shop-window figure, in the parts that are painted between its clothes. */
 export class Mannequin {
   private readonly texture: Bitmap;
-  private readonly hairTexture: Bitmap;
 
   constructor(
     private readonly build: Build,
@@ -98,10 +118,6 @@ export class Mannequin {
       Buffer.from(`${TONE_SWATCHES[tone].slice(1)}ff`, 'hex'),
     );
     this.texture = { data, width: 1, height: 1 };
-    this.hairTexture = {
-      ...this.texture,
-      data: data.map((value, channel) => value * HAIR_TINT[channel]!),
-    };
   }
 
   skin(outlines: Outline[], more: Partial<Panel> = {}): Panel {
@@ -143,25 +159,29 @@ export class Mannequin {
 
   /** The arms again from the cuffs down, where they hang in front of the clothes. */
   arms(arm: Limb, cuff: number): Panel[] {
-    const from = Math.max(cuff - 2, LEVEL.armpit + 6);
-    return SIDES.map(side => {
+    const from = Math.max(cuff - 8, LEVEL.armpit);
+    return SIDES.flatMap(side => {
       const placed = (outline: Outline): Outline =>
         outline.map(point => onSide(side, point));
-      return this.skin(
-        [
-          tubeOf(arm, from, LEVEL.wrist),
-          extremity(HAND, arm, LEVEL.wrist, 2),
-        ].map(placed),
+      const onWrist = (shape: Outline): Outline =>
+        placed(extremity(shape, arm, LEVEL.wrist, 2));
+      return [
+        this.skin([placed(tubeOf(arm, from, LEVEL.wrist)), onWrist(HAND)], {
+          form: [placed(tubeOf(arm, from - 8, from))],
+          fadeIn: 'panel',
+        }),
         {
-          form: [placed(tubeOf(arm, from - 10, from))],
+          outlines: FINGER_GAPS.map(onWrist),
+          texture: this.tinted(CREASE_TINT),
+          roundness: 0,
+          shadow: 0,
         },
-      );
+      ];
     });
   }
 
-  /** The ears, the face and the hair, back to front. */
-  head(): Panel[][] {
-    const { head, hair } = this.build;
+  head(): Panel[] {
+    const { head } = this.build;
     const face = rounded([
       ...head,
       ...head
@@ -172,19 +192,25 @@ export class Mannequin {
     const ears = onBothSides(() =>
       rounded(EAR).map(point => moved(point, head[3]!)),
     );
-    const carved = (outline: Outline): Panel[] => [
-      {
-        outlines: [rounded(outline)],
-        texture: this.hairTexture,
-        roundness: 0.7,
-        shadow: 0.2,
-      },
-    ];
     return [
-      ...hair.behind.map(carved),
-      [this.skin(ears), this.skin([face], { bumps: FEATURES, shadow: 0.26 })],
-      ...hair.inFront.map(carved),
+      this.skin(ears),
+      this.skin([face], { bumps: FEATURES, shadow: 0.26 }),
     ];
+  }
+
+  /** The locks that go behind the neck, or over the face. Each shades the one before. */
+  hair(where: keyof Build['hair']): Panel[][] {
+    const texture = this.tinted(HAIR_TINT);
+    return this.build.hair[where].map(lock => [
+      { outlines: [rounded(lock)], texture, roundness: 0.7, shadow: 0.2 },
+    ]);
+  }
+
+  private tinted(tint: number[]): Bitmap {
+    return {
+      ...this.texture,
+      data: this.texture.data.map((value, channel) => value * tint[channel]!),
+    };
   }
 
   private trunk(): Outline {

@@ -35,40 +35,44 @@ export function best<Candidate>(
   return candidates[top]!;
 }
 
-function span(knots: Knots, at: number): { index: number; share: number } {
-  let index = 0;
-  while (index < knots.length - 2 && at > knots[index + 1]![0]) index++;
-  const [from, to] = [knots[index]![0], knots[index + 1]![0]];
-  return { index, share: clamp((at - from) / (to - from || 1), 0, 1) };
+/** Calls `blend` with the knot before a place and the share of the way to the next. */
+function through(
+  knots: Knots,
+  blend: (knot: number, share: number, span: number) => number,
+): Profile {
+  const places = Float64Array.from(knots, knot => knot[0]);
+  return at => {
+    let knot = 0;
+    while (knot < places.length - 2 && at > places[knot + 1]!) knot++;
+    const span = places[knot + 1]! - places[knot]!;
+    return blend(knot, clamp((at - places[knot]!) / (span || 1), 0, 1), span);
+  };
 }
 
 /** Straight lines through the knots, level beyond the ends. */
 export function polyline(knots: Knots): Profile {
-  return at => {
-    const { index, share } = span(knots, at);
-    return lerp(knots[index]![1], knots[index + 1]![1], share);
-  };
+  return through(knots, (knot, share) =>
+    lerp(knots[knot]![1], knots[knot + 1]![1], share),
+  );
 }
 
 /** A smooth (cubic Hermite) curve through the knots, level beyond the ends. */
 export function curve(knots: Knots): Profile {
-  const slopes = knots.map((knot, index) => {
+  const values = Float64Array.from(knots, knot => knot[1]);
+  const slopes = Float64Array.from(knots, (knot, index) => {
     const [before, after] = [
       knots[index - 1] ?? knot,
       knots[index + 1] ?? knot,
     ];
     return (after[1] - before[1]) / (after[0] - before[0] || 1);
   });
-  return at => {
-    const { index, share } = span(knots, at);
-    const [[from, start], [to, end]] = [knots[index]!, knots[index + 1]!];
-    const bend =
-      (to - from) *
-      share *
-      (1 - share) *
-      (slopes[index]! * (1 - share) - slopes[index + 1]! * share);
-    return lerp(start, end, ramp(share, 0, 1)) + bend;
-  };
+  return through(knots, (knot, share, span) => {
+    const bend = slopes[knot]! * (1 - share) - slopes[knot + 1]! * share;
+    return (
+      lerp(values[knot]!, values[knot + 1]!, ramp(share, 0, 1)) +
+      span * share * (1 - share) * bend
+    );
+  });
 }
 
 /** Reads a table by its nearest row. */

@@ -27,8 +27,8 @@ export function distance(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }
 
-export function moved([x, y]: Point, [dx, dy]: Point, times = 1): Point {
-  return [x + dx * times, y + dy * times];
+export function moved(from: Point, by: Point, times = 1): Point {
+  return [from[0] + by[0] * times, from[1] + by[1] * times];
 }
 
 /** Turns a point clockwise about the origin. */
@@ -78,7 +78,7 @@ export interface Box {
 
 export function boxOf(points: Outline): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [x, y] of points) {
+  for (const { 0: x, 1: y } of points) {
     left = Math.min(left, x);
     right = Math.max(right, x);
     top = Math.min(top, y);

@@ -12,7 +12,7 @@ import {
   sided,
   SIDES,
 } from '../geometry/points';
-import { sample } from '../paint/canvas';
+import { Sampler } from '../paint/sampler';
 import type { UpperCut } from '../tailor/cuts';
 
 import type { Bodice } from './bodice';
@@ -35,6 +35,8 @@ export interface Neck extends Neckline {
 const NECK_WIDTH = 0.38;
 const COLLAR_RISE = 0.5;
 const HOOD_RISE = 0.85;
+/** Added to every brightness, so that the grain of a dark photo is no edge. */
+const NOISE = 110;
 
 /** The point of a neckline that is `down` (0 to 1) of the way to its lowest. */
 export function onNeckline(
@@ -107,10 +109,12 @@ function endsOf(
 
 /** How sharply the cloth darkens across a neckline, from 0 to about 1. */
 function edgeStrength(cloth: Cloth, line: Neckline): number {
-  const colour = new Float32Array(4);
+  const texture = new Sampler(cloth.texture);
   const brightness = (point: Point): number => {
-    sample(cloth.texture, ...cloth.toTexture(point), colour);
-    return Math.log(40 + colour[0]! + colour[1]! + colour[2]!);
+    const colour = texture.at(...cloth.toTexture(point));
+    return Math.log(
+      NOISE + (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255),
+    );
   };
   const steps = SIDES.flatMap(side =>
     spaced(0.25, 0.97, 12).map(share => {
@@ -161,7 +165,7 @@ export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
     return (
       edgeStrength(cloth, candidate) -
       0.55 * surprise -
-      (candidate.shape === 'v' ? 0.08 : 0)
+      (candidate.shape === 'v' ? 0.15 : 0)
     );
   });
   return {

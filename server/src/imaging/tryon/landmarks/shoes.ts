@@ -1,7 +1,13 @@
 import type { Mask } from '../cloth/mask';
 import { axisOf } from '../cloth/symmetry';
 import { mean } from '../geometry/numbers';
-import { boxOf, type Outline, type Side, turned } from '../geometry/points';
+import {
+  type Box,
+  boxOf,
+  type Outline,
+  type Side,
+  turned,
+} from '../geometry/points';
 
 /** One shoe that can be lifted out of a photo and put on a foot. */
 export type Shoe = { points: Outline } & (
@@ -16,6 +22,9 @@ export type Shoe = { points: Outline } & (
 const TIDY_PAIR = 0.88;
 /** One shoe is at least this much longer than wide; an overlapping pair is rounder. */
 const SLENDER = 1.9;
+/** Leans in radians. Between the two is a high heel from the side, or a shoe pointing at us. */
+const UPRIGHT = 0.55;
+const LYING_DOWN = 1.2;
 
 /** The lean of a shape's long axis, and its length over its width. */
 function lieOf(points: Outline): { lean: number; slenderness: number } {
@@ -33,17 +42,21 @@ function lieOf(points: Outline): { lean: number; slenderness: number } {
   };
 }
 
-/** A shoe seen from the side stands tall at the heel and low at the toe. */
+/** A shoe seen from the side stands on both ends, tall at the heel and low at the toe. */
 function fromSide(points: Outline): Shoe | null {
   const { left, width, height } = boxOf(points);
-  const topOf = (from: number, to: number): number =>
+  const part = (from: number, to: number): Box =>
     boxOf(
       points.filter(
         ([x]) => x >= left + width * from && x <= left + width * to,
       ),
-    ).top;
-  const drop = (topOf(0.8, 1) - topOf(0, 0.2)) / height;
-  return Math.abs(drop) > 0.2
+    );
+  const sole = (box: Box): number => box.top + box.height;
+  const standing =
+    Math.abs(sole(part(0, 0.3)) - sole(part(0.7, 1))) <
+    0.14 * Math.max(width, height);
+  const drop = (part(0.8, 1).top - part(0, 0.2).top) / height;
+  return standing && Math.abs(drop) > 0.2
     ? { view: 'side', points, toe: drop > 0 ? 1 : -1 }
     : null;
 }
@@ -54,10 +67,14 @@ export function findShoe(mask: Mask, boots: boolean): Shoe | null {
   const apart = second.length > largest.length * 0.5;
   const { lean, slenderness } = lieOf(largest);
   if (apart || slenderness > SLENDER + 0.4) {
-    if (boots) return fromSide(largest);
-    return Math.abs(lean) < 0.55
-      ? { view: 'front', points: largest, lean }
-      : fromSide(largest);
+    if (boots || Math.abs(lean) > LYING_DOWN) return fromSide(largest);
+    return (
+      (Math.abs(lean) > UPRIGHT && fromSide(largest)) || {
+        view: 'front',
+        points: largest,
+        lean,
+      }
+    );
   }
 
   const axis = axisOf(mask);

@@ -1,61 +1,66 @@
+import { clamp } from '../../raster/numbers';
 import type { Box, Outline } from '../geometry/points';
 
-import { Field } from './field';
+import { createField, type Field } from './field';
 
-/** Scan lines to a row of pixels, which is what smooths near-level edges. */
+/** Scan lines to a row of cells, which is what smooths near-level edges. */
 const SCANS = 4;
+/** Running sums leave crumbs, which must not count as cover. */
+const CRUMB = 1e-3;
 
-/** How much of each pixel in the box lies inside the outlines and outside the holes. */
+/** How much of each cell in the box lies inside the outlines and outside the holes. */
 export function coverageOf(
   box: Box,
+  cell: number,
   outlines: readonly Outline[],
   holes: readonly Outline[] = [],
 ): Field {
-  const field = new Field(box, 1);
-  for (const outline of outlines) fill(field, outline, 1 / SCANS);
-  for (const hole of holes) fill(field, hole, -1 / SCANS);
+  const field = createField(box, cell);
+  for (const outline of outlines) markEdges(field, outline);
+  const cut = holes.length > 0 ? coverageOf(box, cell, holes).data : null;
+  const { data } = field;
+  for (let at = 0, sum = 0; at < data.length; at++) {
+    sum += data[at]!;
+    data[at] =
+      sum < CRUMB ? 0 : (sum > 1 - CRUMB ? 1 : sum) * (cut ? 1 - cut[at]! : 1);
+  }
   return field;
 }
 
-function fill(
-  { box, columns, values }: Field,
+/** Adds where a row enters the outline and subtracts where it leaves, ready to be summed. */
+function markEdges(
+  { data, width, height, box, cell }: Field,
   outline: Outline,
-  weight: number,
 ): void {
-  crossingsOf(outline, box).forEach((crossings, scan) => {
-    crossings.sort((a, b) => a - b);
-    const row = Math.floor(scan / SCANS) * columns;
-    for (let pair = 0; pair + 1 < crossings.length; pair += 2) {
-      const from = Math.max(0, crossings[pair]!);
-      const to = Math.min(box.width, crossings[pair + 1]!);
-      for (let x = Math.floor(from); x < to; x++) {
-        const share =
-          x >= from && x + 1 <= to
-            ? 1
-            : Math.min(to, x + 1) - Math.max(from, x);
-        const sum = values[row + x]! + share * weight;
-        values[row + x] = sum > 1 ? 1 : sum < 0 ? 0 : sum;
-      }
-    }
-  });
-}
+  const xs = Float64Array.from(outline, point => (point[0] - box.left) / cell);
+  const ys = Float64Array.from(
+    outline,
+    point => ((point[1] - box.top) / cell) * SCANS - 0.5,
+  );
+  const winding = Math.sign(
+    xs.reduce(
+      (area, x, at) => area + (x + xs.at(at - 1)!) * (ys.at(at - 1)! - ys[at]!),
+      0,
+    ),
+  );
 
-/** Where the outline crosses each scan line. Lines that it misses are left out. */
-function crossingsOf(outline: Outline, box: Box): number[][] {
-  const crossings: number[][] = [];
-  outline.forEach((from, index) => {
-    const to = outline[(index + 1) % outline.length]!;
-    const start = (from[1] - box.top) * SCANS - 0.5;
-    const end = (to[1] - box.top) * SCANS - 0.5;
-    const last = Math.min(Math.max(start, end), box.height * SCANS);
+  for (let to = 0, from = xs.length - 1; to < xs.length; from = to++) {
+    const rise = ys[to]! - ys[from]!;
+    const weight = (winding * Math.sign(rise)) / SCANS;
+    const last = Math.min(Math.max(ys[from]!, ys[to]!), height * SCANS);
     for (
-      let scan = Math.max(0, Math.ceil(Math.min(start, end)));
+      let scan = Math.max(0, Math.ceil(Math.min(ys[from]!, ys[to]!)));
       scan < last;
       scan++
     ) {
-      const x = from[0] + ((to[0] - from[0]) * (scan - start)) / (end - start);
-      (crossings[scan] ??= []).push(x - box.left);
+      const x = clamp(
+        xs[from]! + ((xs[to]! - xs[from]!) * (scan - ys[from]!)) / rise,
+        0,
+        width - 2,
+      );
+      const at = ((scan / SCANS) | 0) * width + (x | 0);
+      data[at]! += weight * (1 - (x - (x | 0)));
+      data[at + 1]! += weight * (x - (x | 0));
     }
-  });
-  return crossings;
+  }
 }

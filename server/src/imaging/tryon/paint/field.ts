@@ -1,63 +1,43 @@
+import { createPlane, type Plane } from '../../raster/plane';
 import type { Box } from '../geometry/points';
 
 /** Numbers over part of the picture, one for each `cell` pixels square. */
-export class Field {
-  readonly columns: number;
-  readonly rows: number;
-  readonly values: Float32Array;
+export interface Field extends Plane {
+  box: Box;
+  cell: number;
+}
 
-  constructor(
-    readonly box: Box,
-    readonly cell: number,
-  ) {
-    this.columns = Math.ceil(box.width / cell) + 1;
-    this.rows = Math.ceil(box.height / cell) + 1;
-    this.values = new Float32Array(this.columns * this.rows);
-  }
+export function createField(box: Box, cell: number): Field {
+  const size = {
+    width: Math.ceil(box.width / cell) + 2,
+    height: Math.ceil(box.height / cell) + 2,
+  };
+  return { ...createPlane(size), box, cell };
+}
 
-  /** Fills `line` with the values along one row of the box's pixels. */
-  readLine(y: number, line: Float32Array): void {
-    const { values, columns, cell } = this;
-    const row = Math.max(0, (y + 0.5) / cell - 0.5);
-    const start = Math.floor(row) * columns;
-    const down = row % 1;
-    for (let x = 0; x < line.length; x++) {
-      const column = Math.max(0, (x + 0.5) / cell - 0.5);
-      const at = start + (column | 0);
-      const left = values[at]! + (values[at + columns]! - values[at]!) * down;
-      const right =
-        values[at + 1]! + (values[at + columns + 1]! - values[at + 1]!) * down;
-      line[x] = left + (right - left) * (column - (column | 0));
+/** Fills `line`, from `from` up to `to`, with the values along a row of the picture. */
+export function readRow(
+  { data, width, box, cell }: Field,
+  y: number,
+  from: number,
+  to: number,
+  line: Float32Array,
+): void {
+  const row = Math.max(0, (y - box.top + 0.5) / cell - 0.5);
+  const start = (row | 0) * width;
+  const down = row - (row | 0);
+  for (let x = from; x < to;) {
+    const column = Math.max(0, (x - box.left + 0.5) / cell - 0.5);
+    const at = start + (column | 0);
+    const left = data[at]! + (data[at + width]! - data[at]!) * down;
+    const right =
+      data[at + 1]! + (data[at + width + 1]! - data[at + 1]!) * down;
+    for (
+      let across = column - (column | 0);
+      across < 1 && x < to;
+      across += 1 / cell
+    ) {
+      line[x++] = left + (right - left) * across;
     }
-  }
-
-  /** Averages a field of single pixels into larger cells. */
-  coarsened(cell: number): Field {
-    const coarse = new Field(this.box, cell);
-    const share = 1 / (cell * cell);
-    for (let y = 0; y < this.box.height; y++) {
-      const [from, to] = [
-        y * this.columns,
-        Math.floor(y / cell) * coarse.columns,
-      ];
-      for (let x = 0; x < this.box.width; x++) {
-        coarse.values[to + ((x / cell) | 0)]! += this.values[from + x]! * share;
-      }
-    }
-    return coarse;
-  }
-
-  /** Softens the field in place. Its border must be empty, or rows bleed into each other. */
-  blur(passes: number): this {
-    const { values } = this;
-    for (let pass = 0; pass < passes * 2; pass++) {
-      const step = pass % 2 ? 1 : this.columns;
-      const before = values.slice();
-      for (let at = step; at < values.length - step; at++) {
-        values[at] =
-          (before[at - step]! + before[at]! + before[at + step]!) / 3;
-      }
-    }
-    return this;
   }
 }

@@ -1,6 +1,9 @@
-import type { Point } from '../geometry/points';
+import { blur } from '../../raster/blur';
+import { clamp } from '../../raster/numbers';
+import type { Box, Outline, Point } from '../geometry/points';
 
-import { Field } from './field';
+import { coverageOf } from './coverage';
+import { createField, type Field } from './field';
 
 /** A soft rise in a surface, or with a negative height a hollow. */
 export interface Bump {
@@ -9,12 +12,13 @@ export interface Bump {
   height: number;
 }
 
-const CELL = 3;
-const SWEEPS = 70;
-/** Over-relaxation: near the best for shapes some 60 cells wide. */
-const OVERSHOOT = 1.88;
+/** A form is modelled on a grid about this many cells square, whatever its size. */
+const GRID = 90;
+const SWEEPS = 45;
+/** Over-relaxation: near the best for shapes some 40 cells wide. */
+const OVERSHOOT = 1.84;
 /** A body is about this deep for its width. */
-const DEPTH = 0.8;
+const DEPTH = 0.85;
 /** The unit vector towards the lamp: above, to the left and in front. */
 const LAMP = { x: -0.38, y: -0.33, z: 0.864 };
 
@@ -22,61 +26,87 @@ const LAMP = { x: -0.38, y: -0.33, z: 0.864 };
  * Blows the shape up like a cushion by solving Poisson's equation inside it.
  * The result is the square of the height, exact for a round limb.
  */
-function inflate({ values: inside, columns, box }: Field): Float32Array {
-  const { values } = new Field(box, CELL);
+function inflate({ data: inside, width }: Field): Float32Array {
+  const squares = new Float32Array(inside.length);
   const cells: number[] = [];
-  for (let at = columns; at < inside.length - columns; at++) {
+  for (let at = width; at < inside.length - width; at++) {
     if (inside[at]! > 0) cells.push(at);
   }
   for (let sweep = 0; sweep < SWEEPS; sweep++) {
     for (let index = 0; index < cells.length; index++) {
       const at = cells[index]!;
       const around =
-        values[at - 1]! +
-        values[at + 1]! +
-        values[at - columns]! +
-        values[at + columns]!;
-      values[at]! +=
-        OVERSHOOT * ((inside[at]! * (around + 2)) / 4 - values[at]!);
+        squares[at + 1]! +
+        squares[at - width]! +
+        squares[at + width]! +
+        2 +
+        squares[at - 1]!;
+      squares[at]! += OVERSHOOT * (inside[at]! * 0.25 * around - squares[at]!);
     }
   }
-  return values;
+  return squares;
+}
+
+/** The height, in cells, that the bumps add. */
+function emboss(field: Field, bumps: readonly Bump[]): Float32Array {
+  const { data, width, height, box, cell } = field;
+  const bell = (
+    count: number,
+    start: number,
+    centre: number,
+    spread: number,
+  ): Float32Array =>
+    Float32Array.from({ length: count }, (_, at) =>
+      Math.exp(-(((start + (at + 0.5) * cell - centre) / spread) ** 2)),
+    );
+  for (const bump of bumps) {
+    const across = bell(width, box.left, bump.centre[0], bump.spread[0]);
+    bell(height, box.top, bump.centre[1], bump.spread[1]).forEach((down, y) => {
+      for (let x = 0; down > 1e-3 && x < width; x++)
+        data[y * width + x]! += (bump.height / cell) * down * across[x]!;
+    });
+  }
+  return data;
 }
 
 /**
- * The light on a rounded form with this coverage: 0 where it faces us, more
+ * The light on a rounded form with this outline: 0 where it faces us, more
  * where it turns to the lamp, and down to about -1 where it turns away.
  */
-export function lightOn(coverage: Field, bumps: readonly Bump[]): Field {
-  const inside = coverage.coarsened(CELL);
+export function lightOn(
+  box: Box,
+  form: readonly Outline[],
+  bumps: readonly Bump[],
+): Field {
+  const cell = clamp(
+    Math.round(Math.sqrt(box.width * box.height) / GRID),
+    2,
+    4,
+  );
+  const inside = coverageOf(box, cell, form);
   const squares = inflate(inside);
-  const light = new Field(coverage.box, CELL);
-  const { columns, box } = light;
-  for (let at = columns; at < squares.length - columns; at++) {
-    if (inside.values[at] === 0) continue;
+  const raised = emboss(createField(box, cell), bumps);
+  const light = createField(box, cell);
+  const { width } = light;
+  for (let at = width; at < squares.length - width; at++) {
+    if (inside.data[at] === 0) continue;
     const steepness = DEPTH / (4 * Math.sqrt(Math.max(0, squares[at]!) + 1));
-    let slopeX = (squares[at + 1]! - squares[at - 1]!) * steepness;
-    let slopeY = (squares[at + columns]! - squares[at - columns]!) * steepness;
-    const x = box.left + ((at % columns) + 0.5) * CELL;
-    const y = box.top + (Math.floor(at / columns) + 0.5) * CELL;
-    for (const { centre, spread, height } of bumps) {
-      const across = (x - centre[0]) / spread[0];
-      const down = (y - centre[1]) / spread[1];
-      const away = across * across + down * down;
-      if (away > 6) continue;
-      const fall = 2 * height * Math.exp(-away);
-      slopeX -= (fall * across) / spread[0];
-      slopeY -= (fall * down) / spread[1];
-    }
+    const slopeX =
+      (squares[at + 1]! - squares[at - 1]!) * steepness +
+      (raised[at + 1]! - raised[at - 1]!) / 2;
+    const slopeY =
+      (squares[at + width]! - squares[at - width]!) * steepness +
+      (raised[at + width]! - raised[at - width]!) / 2;
     const facing =
       (LAMP.z - slopeX * LAMP.x - slopeY * LAMP.y) /
       Math.sqrt(slopeX * slopeX + slopeY * slopeY + 1);
-    light.values[at] = (facing - LAMP.z) * inside.values[at]!;
+    light.data[at] = (facing - LAMP.z) * inside.data[at]!;
   }
-  // Dividing one blur by the other carries the light just past the edge.
-  light.blur(1);
-  inside.blur(1).values.forEach((weight, at) => {
-    if (weight > 0) light.values[at]! /= weight;
-  });
+  // The cells on the edge and just past it take the light of those near them.
+  const [nearby, weights] = [blur(light, 1).data, blur(inside, 1).data];
+  for (let at = 0; at < weights.length; at++) {
+    if (weights[at]! > 1e-3)
+      light.data[at]! += ((1 - inside.data[at]!) * nearby[at]!) / weights[at]!;
+  }
   return light;
 }

@@ -29,7 +29,7 @@ const BACKDROP = `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE.width
 let backdrop: Promise<Buffer> | undefined;
 
 /** Sets the painted figure in front of the backdrop, as a JPEG. */
-export async function photograph(pixels: Uint8ClampedArray): Promise<Picture> {
+export async function photograph(pixels: Uint8Array): Promise<Picture> {
   backdrop ??= sharp(Buffer.from(BACKDROP)).removeAlpha().raw().toBuffer();
   const scene = new Uint8ClampedArray(await backdrop);
   for (let from = 0, to = 0; from < pixels.length; from += 4, to += 3) {

@@ -23,7 +23,7 @@ import {
   within,
 } from '../geometry/points';
 import { findSkirt } from '../landmarks/lower';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 
 import type { Clothes } from './clothes';
 import { CLOTH_FINISH, type Piece } from './fitting';

@@ -1,7 +1,7 @@
 import { SLOT_OF_TYPE } from '@almirah/core/schemas';
 
 import { LEVEL } from '../figure/builds';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 
 import { asItIs, aspectOf } from './accessories';
 import type { Piece } from './fitting';

@@ -5,7 +5,7 @@ import { type Build, LEVEL } from '../figure/builds';
 import { girthOf } from '../figure/figure';
 import { best, spaced } from '../geometry/numbers';
 import { sided } from '../geometry/points';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 import type { Plan } from '../plan';
 
 import type { Styling } from './body';

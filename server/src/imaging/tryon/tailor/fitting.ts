@@ -4,7 +4,7 @@ import type { Cloth } from '../cloth/cloth';
 import type { Build } from '../figure/builds';
 import type { Profile } from '../geometry/numbers';
 import type { Sided } from '../geometry/points';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 
 export interface Piece {
   type: GarmentType;

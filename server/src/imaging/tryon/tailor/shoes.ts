@@ -16,7 +16,7 @@ import {
   within,
 } from '../geometry/points';
 import { findShoe, type Shoe } from '../landmarks/shoes';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 
 import type { Piece } from './fitting';
 
@@ -32,7 +32,8 @@ interface Shod {
 /** The cloth with everything but these points of its mask rubbed out. */
 function isolated(cloth: Cloth, points: Outline): Cloth {
   const { data, width, height } = cloth.texture;
-  const kept = data.map((value, at) => (at % 4 === 3 ? 0 : value));
+  const kept = data.slice();
+  for (let alpha = 3; alpha < kept.length; alpha += 4) kept[alpha] = 0;
   for (const point of points) {
     const [cx, cy] = cloth.toTexture(point).map(Math.round) as [number, number];
     for (let y = Math.max(0, cy - 2); y <= Math.min(height - 1, cy + 2); y++) {
@@ -53,13 +54,14 @@ function fromFront(
   boots: boolean,
 ): Shod {
   const box = boxOf(points.map(point => turned(point, -lean)));
-  const [width, height] = [9.2 * size, (boots ? 22 : 16.5) * size];
+  const [width, height] = [8.6 * size, (boots ? 22 : 17) * size];
   const top = LEVEL.floor + 2.5 - height;
   const opening = top + height * (boots ? 0.14 : 0.3);
   return {
-    cloth: (across, down) => turned(within(box, [across, down]), lean),
+    cloth: (across, down) =>
+      turned(within(box, [lean > 0.3 ? 1 - across : across, down]), lean),
     place: (across, down) => [
-      (across - 0.5) * width + 2.2 * down - 0.2,
+      (across - 0.5) * width + 3.2 * down - 0.3,
       top + down * height,
     ],
     foot: flowing([
@@ -158,6 +160,7 @@ export function tailorShoes(
       shadow: 0,
     };
     const shin = tubeOf(leg, top - 14, top).map(point => onSide(side, point));
+    if (shod.foot.length === 0) return [upper];
     const foot = mannequin.skin([shod.foot.map(onFoot)], { form: [shin] });
     return shod.footInFront ? [upper, foot] : [foot, upper];
   });

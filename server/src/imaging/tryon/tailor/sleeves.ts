@@ -21,7 +21,7 @@ import {
 } from '../geometry/points';
 import type { Bodice } from '../landmarks/bodice';
 import { findSleeves } from '../landmarks/sleeve';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 
 import type { UpperCut } from './cuts';
 import { CLOTH_FINISH } from './fitting';
@@ -141,7 +141,7 @@ export function tailorSleeves(
         ...cutFrom(cloth, pins),
         outlines: [outlineOf(place)],
         form: [armhole.yoke],
-        shadowFrom: armhole.armpit[1] - 4,
+        fadeIn: 'shadow',
       };
     });
   };

@@ -19,7 +19,7 @@ import type { Pin } from '../geometry/warp';
 import { findBodice } from '../landmarks/bodice';
 import { border } from '../landmarks/edges';
 import { findNeck, onNeckline } from '../landmarks/neck';
-import type { Panel } from '../paint/canvas';
+import type { Panel } from '../paint/panel';
 
 import { type Styling, tailorBody } from './body';
 import type { UpperCut } from './cuts';
@@ -63,8 +63,9 @@ export function tailorUpper(
   const [neckX, neckY] = yoke.neckline.ends[1];
   const gap = styling.open
     ? curve([
-        [neckY, neckX],
-        [LEVEL.armpit, build.neck + 0.3],
+        [neckY, build.neck - 0.2],
+        [LEVEL.shoulder, build.neck + 0.9],
+        [LEVEL.armpit + 5, build.neck + 0.9],
         [LEVEL.hip, build.neck + 2],
         [LEVEL.ankle, build.neck + 6],
       ])
@@ -181,7 +182,7 @@ export function tailorUpper(
           outlines: [whole],
           holes: [
             mirrored([
-              [neckX - 0.2, 0],
+              [neckX - 0.4, 0],
               ...spaced(0, Math.PI / 2, 20).map(angle =>
                 onNeckline(yoke.neckline, 1, Math.sin(angle)),
               ),

@@ -69,9 +69,7 @@ export function tailorYoke(
           tip[0] - (sleeveless ? 1 : 5),
         ),
   );
-  const end: Point = stand
-    ? [build.neck + fit.padding * 0.4, LEVEL.neck - 1.4]
-    : start;
+  const end: Point = stand ? [build.neck - 0.1, LEVEL.neck - 1.4] : start;
   const depth = clamp(neck.depth * fit.stretch, 4.6, DEEPEST_NECK - end[1]);
   const crest: Point | null = stand && [
     build.neck + stand.top + fit.padding * 0.5,
