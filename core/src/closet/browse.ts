@@ -1,10 +1,4 @@
 import {
-  COLOUR_LABELS,
-  PATTERN_LABELS,
-  SEASON_LABELS,
-  TYPE_LABELS,
-} from '../garments';
-import {
   type Colour,
   type Garment,
   isGarment,
@@ -89,18 +83,6 @@ export function sortCloset(
   if (sort === 'newest') return closet;
   if (sort === 'costPerWear') return byCostPerWear(closet, currency);
   return [...closet].sort((a, b) => a.useCount - b.useCount);
-}
-
-/** What a garment can be searched by, beside the text of its record. */
-export function garmentWords({ clothing }: Item): string {
-  if (!clothing) return '';
-  const { type, colour, pattern, season } = clothing;
-  return [
-    colour && COLOUR_LABELS[colour],
-    pattern && PATTERN_LABELS[pattern],
-    type && TYPE_LABELS[type],
-    season && SEASON_LABELS[season],
-  ].join(' ');
 }
 
 export interface ColourCount {

@@ -85,6 +85,9 @@ export function Popover({
         >
           <ScrollView role="menu" bounces={false}>
             {actions.map((action, index) => {
+              const afterChoices =
+                action.checked === undefined &&
+                actions[index - 1]?.checked !== undefined;
               const tone = action.destructive ? 'destructive' : 'text';
               return (
                 <Touchable
@@ -94,7 +97,11 @@ export function Popover({
                   accessibilityState={{ selected: action.checked }}
                   disabled={action.disabled}
                   onPress={() => onChoose(action)}
-                  style={[styles.item, index > 0 && styles.divided]}
+                  style={[
+                    styles.item,
+                    index > 0 && styles.divided,
+                    afterChoices && styles.parted,
+                  ]}
                 >
                   <Text tone={tone} style={styles.label}>
                     {action.label}
@@ -134,5 +141,6 @@ const useStyles = makeStyles(({ colours }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colours.separator,
   },
+  parted: { borderTopWidth: 6, borderColor: colours.page, minHeight: 52 },
   label: { flex: 1 },
 }));

@@ -1,7 +1,8 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ReactElement, ReactNode, Ref } from 'react';
 
 import { space } from '../../theme';
+import { Divider } from '../Card/Card';
 import { type Layer, NoticeHost } from '../Notices/NoticeHost';
 
 export interface FrameProps {
@@ -31,6 +32,7 @@ export function Frame({
   layer,
   children,
 }: FrameProps & { layer: Layer | null }): ReactElement {
+  const [scrolled, setScrolled] = useState(false);
   return (
     <>
       {header ? <View style={styles.header}>{header}</View> : null}
@@ -41,6 +43,10 @@ export function Frame({
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            scrollEventThrottle={100}
+            onScroll={event =>
+              setScrolled(event.nativeEvent.contentOffset.y > space.xs)
+            }
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             style={styles.scroll}
@@ -49,6 +55,11 @@ export function Frame({
           </ScrollView>
         ) : (
           children
+        )}
+        {scroll && scrolled && (
+          <View style={styles.edge}>
+            <Divider />
+          </View>
         )}
         {layer && <NoticeHost layer={layer} />}
       </View>
@@ -61,11 +72,13 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, gap: 2 },
   filling: { flex: 1 },
   hugging: { flexShrink: 1 },
+  edge: { position: 'absolute', top: 0, left: 0, right: 0 },
   scroll: { outlineOffset: -2 },
   content: { ...listContent, flexGrow: 1, gap: space.md },
   footer: {
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
     gap: space.sm,
   },
 });

@@ -13,7 +13,7 @@ import { BAR_TEXT_SCALE, makeStyles } from '../../theme';
 import type { Action } from '../action';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
-import { Touchable } from '../Touchable/Touchable';
+import { Touchable, TouchTaken } from '../Touchable/Touchable';
 
 interface Props {
   action: Action;
@@ -88,7 +88,7 @@ export function SwipeRow({
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.front, shifted]}>
-          {children}
+          <TouchTaken value={uncovered}>{children}</TouchTaken>
           {uncovered && (
             <Pressable
               aria-hidden

@@ -1,11 +1,16 @@
 import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
+import {
   Pressable,
   type PressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { makeStyles } from '../../theme';
 
@@ -18,6 +23,9 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
+
+/** True while a gesture around a touchable has the touch, so that it is no press. */
+export const TouchTaken = createContext(false);
 
 /** Each role has its own word for being chosen. */
 function chosenState(role: Role, selected?: boolean): object {
@@ -38,13 +46,15 @@ export function Touchable({
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
+  const taken = useContext(TouchTaken);
   return (
     <Pressable
       role={role}
       aria-label={label}
       {...chosenState(role, selected)}
       {...rest}
-      onPress={() => onPress?.()}
+      onPress={() => taken || onPress?.()}
+      onLongPress={taken ? undefined : rest.onLongPress}
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { calendarMonth, looksOn } from '@almirah/core/closet';
 import {
@@ -39,35 +39,44 @@ export function CalendarView(): ReactElement {
   };
 
   return (
-    <ScrollView ref={scroller} contentContainerStyle={styles.content}>
-      <Heading
-        title={formatDay(first, 'longMonthYear')}
-        detail={[
-          worn > 0 && `${worn} worn`,
-          planned > 0 && `${planned} planned`,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-        trailing={
-          <Stack row style={styles.arrows}>
-            <IconButton
-              icon="chevron-left"
-              variant="plain"
-              label="Previous month"
-              onPress={() => turn(-1)}
-            />
-            <IconButton
-              icon="chevron-right"
-              variant="plain"
-              label="Next month"
-              onPress={() => turn(1)}
-            />
-          </Stack>
-        }
-      />
-      <MonthGrid weeks={weeks} today={today} selected={day} onSelect={choose} />
-      <DayLooks day={day} today={today} entries={looksOn(day, entries)} />
-    </ScrollView>
+    <>
+      <View style={styles.month}>
+        <Heading
+          title={formatDay(first, 'longMonthYear')}
+          detail={[
+            worn > 0 && `${worn} worn`,
+            planned > 0 && `${planned} planned`,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={
+            <Stack row style={styles.arrows}>
+              <IconButton
+                icon="chevron-left"
+                variant="plain"
+                label="Previous month"
+                onPress={() => turn(-1)}
+              />
+              <IconButton
+                icon="chevron-right"
+                variant="plain"
+                label="Next month"
+                onPress={() => turn(1)}
+              />
+            </Stack>
+          }
+        />
+      </View>
+      <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+        <MonthGrid
+          weeks={weeks}
+          today={today}
+          selected={day}
+          onSelect={choose}
+        />
+        <DayLooks day={day} today={today} entries={looksOn(day, entries)} />
+      </ScrollView>
+    </>
   );
 }
 
@@ -78,5 +87,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.lg,
     gap: space.xs,
   },
+  month: { paddingHorizontal: space.lg },
   arrows: { marginRight: -space.md },
 });

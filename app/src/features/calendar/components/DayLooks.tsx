@@ -25,6 +25,19 @@ export function DayLooks({ day, today, entries }: Props): ReactElement {
   const verb = ahead ? 'Plan' : 'Log';
   const near = Math.abs(daysBetween(day, today)) <= 1;
 
+  const additions: Action[] = [
+    {
+      label: `${verb} a saved outfit`,
+      icon: 'hanger',
+      onPress: () => setChoosing(true),
+    },
+    {
+      label: `${verb} a new outfit`,
+      icon: 'plus',
+      onPress: () => navigation.navigate('OutfitBuilder', { planFor: day }),
+    },
+  ];
+
   function nextStep(entry: CalendarEntry): Action[] {
     if (entry.state === 'planned' && !ahead)
       return [
@@ -57,6 +70,7 @@ export function DayLooks({ day, today, entries }: Props): ReactElement {
             entry={entry}
             actions={[
               ...nextStep(entry),
+              ...additions,
               {
                 label: 'Remove from this day',
                 icon: 'calendar-remove-outline',
@@ -66,16 +80,10 @@ export function DayLooks({ day, today, entries }: Props): ReactElement {
             ]}
           />
         ))}
-        <ActionRow
-          label={`${verb} a saved outfit`}
-          icon="hanger"
-          onPress={() => setChoosing(true)}
-        />
-        <ActionRow
-          label={`${verb} a new outfit`}
-          icon="plus"
-          onPress={() => navigation.navigate('OutfitBuilder', { planFor: day })}
-        />
+        {entries.length === 0 &&
+          additions.map(addition => (
+            <ActionRow key={addition.label} {...addition} />
+          ))}
       </Card>
       <OutfitChooser
         visible={choosing}

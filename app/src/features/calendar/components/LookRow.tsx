@@ -2,12 +2,13 @@ import { useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { type CalendarEntry, isGarment } from '@almirah/core/schemas';
+import type { CalendarEntry } from '@almirah/core/schemas';
 import { suggestName } from '@almirah/core/stylist';
 import { capitalise, plural } from '@almirah/core/text';
 
 import { type Action, IconButton, Menu, Row, Stack } from '../../../components';
-import { useRow, useRowsById } from '../../../hooks';
+import { useRow } from '../../../hooks';
+import { usePieces } from '../../outfits/hooks/usePieces';
 import { ItemPicture } from '../../pictures';
 
 /** From this width there is room for a third picture beside the name. */
@@ -22,10 +23,10 @@ export function LookRow({
 }): ReactElement {
   const { navigate } = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const items = useRowsById('items');
+
   const outfit = useRow('outfits', entry.outfitId);
   const { itemIds } = entry;
-  const pieces = itemIds.flatMap(id => items[id] ?? []).filter(isGarment);
+  const pieces = usePieces(itemIds);
   const name = outfit?.name ?? suggestName(pieces);
 
   return (

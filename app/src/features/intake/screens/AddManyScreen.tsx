@@ -80,7 +80,7 @@ export function AddManyScreen({
             <Button
               grow
               label={reviewing ? 'Add more' : 'Choose photos'}
-              icon="image-multiple-outline"
+              icon={reviewing ? 'plus' : undefined}
               variant={reviewing ? 'tinted' : 'filled'}
               busy={picker.keeping}
               onPress={() => picker.choose(MOST_AT_ONCE)}

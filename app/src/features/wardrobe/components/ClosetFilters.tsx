@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import {
   CLOSET_SORT_LABELS,
@@ -20,10 +21,12 @@ import {
   ChipDivider,
   ChipRow,
   Choice,
+  Icon,
   IconButton,
   Menu,
   SearchField,
   Text,
+  Touchable,
 } from '../../../components';
 import {
   BAR_TEXT_SCALE,
@@ -31,6 +34,7 @@ import {
   radius,
   space,
   TOUCH,
+  useTheme,
 } from '../../../theme';
 import type { ClosetQuery } from '../hooks/useClosetQuery';
 
@@ -42,6 +46,7 @@ interface Refining {
   refine: (change: Partial<ClosetQuery>) => void;
 }
 
+const FADE = 32;
 const SLOT_ORDER: readonly Slot[] = [
   'top',
   'bottom',
@@ -58,6 +63,7 @@ export function ClosetFilters({
 }: Refining & { count: number; actions: Action[] }): ReactElement {
   const styles = useStyles();
   const { query, refine } = refining;
+  const pieces = plural(count, 'piece');
   const sorts = Object.entries(CLOSET_SORT_LABELS).map(
     ([sort, label]): Action => ({
       label,
@@ -84,15 +90,7 @@ export function ClosetFilters({
       <KindChips {...refining} />
       <View style={styles.line}>
         <ColourChoices {...refining} />
-        <Text
-          variant="callout"
-          tone="secondary"
-          aria-live="polite"
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          style={styles.count}
-        >
-          {plural(count, 'piece')}
-        </Text>
+        <Fade />
         {query.text === undefined && (
           <IconButton
             icon="magnify"
@@ -103,12 +101,20 @@ export function ClosetFilters({
         )}
         <Menu actions={[...sorts, ...actions]}>
           {open => (
-            <IconButton
-              icon="dots-horizontal-circle-outline"
-              variant="plain"
-              label="Sort and select"
+            <Touchable
+              label={`${pieces}, sort and select`}
               onPress={open}
-            />
+              style={styles.count}
+            >
+              <Text
+                variant="callout"
+                tone="accent"
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
+                {pieces}
+              </Text>
+              <Icon name="chevron-down" size={18} tone="accent" />
+            </Touchable>
           )}
         </Menu>
       </View>
@@ -199,17 +205,36 @@ function ColourChoices({ closet, query, refine }: Refining): ReactElement {
   );
 }
 
+/** Dissolves the end of the colours, to show that they scroll on. */
+function Fade(): ReactElement {
+  const styles = useStyles();
+  const { page } = useTheme().colours;
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width={FADE} height={TOUCH}>
+        <Defs>
+          <LinearGradient id="closet-fade">
+            <Stop offset={0} stopColor={page} stopOpacity={0} />
+            <Stop offset={1} stopColor={page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={FADE} height={TOUCH} fill="url(#closet-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colours }) => ({
   filters: { paddingHorizontal: space.lg },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     marginLeft: -space.lg,
-    marginRight: -space.sm,
   },
   colours: { flex: 1 },
-  dots: { paddingLeft: 10 },
-  count: { paddingLeft: space.sm },
+  dots: { paddingLeft: 10, paddingRight: FADE },
+  count: { height: TOUCH, flexDirection: 'row', alignItems: 'center' },
+  fade: { marginLeft: -FADE, pointerEvents: 'none' },
   target: {
     width: TOUCH,
     height: TOUCH,

@@ -2,14 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ClosetSort, costPerWear } from '@almirah/core/closet';
-import { STATUS_LABELS } from '@almirah/core/inventory';
 import type { Garment } from '@almirah/core/schemas';
-import { unavailability } from '@almirah/core/stylist';
 import { plural } from '@almirah/core/text';
 
 import { Badge, CheckMark, Touchable } from '../../../components';
 import { makeStyles, radius } from '../../../theme';
 import { type Money, useMoney } from '../../items/hooks/useMoney';
+import { AwayBadge, awayLabel } from '../../outfits/components/AwayBadge';
 import { ItemPicture } from '../../pictures';
 
 interface Props {
@@ -42,31 +41,23 @@ export const GarmentTile = memo(function GarmentTile({
 }: Props): ReactElement {
   const styles = useStyles();
   const figure = figureOf(garment, sort, useMoney(garment.currency));
-  const away = unavailability(garment);
-  const whereabouts =
-    away && (away === 'laundry' ? 'Laundry' : STATUS_LABELS[away]);
+  const away = awayLabel(garment);
 
   return (
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
-      label={[garment.name, whereabouts, figure].filter(Boolean).join(', ')}
+      label={[garment.name, away, figure].filter(Boolean).join(', ')}
       selected={checked}
       onPress={() => onPress(garment.id)}
       onLongPress={() => onLongPress(garment.id)}
       style={styles.tile}
     >
-      <View style={[StyleSheet.absoluteFill, away && styles.away]}>
+      <View style={[StyleSheet.absoluteFill, away !== null && styles.away]}>
         <ItemPicture item={garment} />
       </View>
-      {(whereabouts ?? figure) && (
+      {(away ?? figure) && (
         <View style={styles.badges}>
-          {whereabouts && (
-            <Badge
-              tone="overlay"
-              label={whereabouts}
-              icon={away === 'laundry' ? 'washing-machine' : undefined}
-            />
-          )}
+          <AwayBadge piece={garment} />
           {figure && <Badge tone="overlay" label={figure} />}
         </View>
       )}

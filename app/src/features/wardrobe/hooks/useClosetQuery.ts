@@ -4,7 +4,6 @@ import {
   type ClosetFilter,
   type ClosetSort,
   filterCloset,
-  garmentWords,
   sortCloset,
 } from '@almirah/core/closet';
 import { type Garment, isGarment } from '@almirah/core/schemas';
@@ -31,7 +30,7 @@ export function useClosetQuery(closet: readonly Garment[]): Result {
   const settled = useDeferredValue(query);
   const searching = settled.text !== undefined;
   const search = useMemo(
-    () => (searching ? createSearch(closet, garmentWords) : null),
+    () => (searching ? createSearch(closet) : null),
     [closet, searching],
   );
 

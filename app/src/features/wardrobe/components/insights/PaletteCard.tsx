@@ -8,6 +8,8 @@ import { Card, Text } from '../../../../components';
 import { makeStyles, radius, space } from '../../../../theme';
 import { ColourDot } from '../ColourDot';
 
+const MOST_NAMED = 6;
+
 export function PaletteCard({
   palette,
 }: {
@@ -17,7 +19,14 @@ export function PaletteCard({
   if (palette.length === 0) return null;
   return (
     <Card title="Colour palette" padded>
-      <View aria-hidden style={styles.ribbon}>
+      <View
+        accessible
+        role="img"
+        aria-label={palette
+          .map(({ colour, count }) => `${COLOUR_LABELS[colour]} ${count}`)
+          .join(', ')}
+        style={styles.ribbon}
+      >
         {palette.map(({ colour, count }) => (
           <View key={colour} style={{ flex: count }}>
             {(colour === 'multi' ? MULTI_SWATCH : [SWATCHES[colour]]).map(
@@ -32,7 +41,7 @@ export function PaletteCard({
         ))}
       </View>
       <View style={styles.legend}>
-        {palette.map(({ colour, count }) => (
+        {palette.slice(0, MOST_NAMED).map(({ colour, count }) => (
           <View key={colour} accessible style={styles.entry}>
             <ColourDot colour={colour} side={14} />
             <Text variant="callout" style={styles.fill}>
@@ -54,7 +63,7 @@ const useStyles = makeStyles(({ colours }) => ({
     flexDirection: 'row',
     borderRadius: radius.sm,
     borderWidth: 1,
-    borderColor: colours.fill,
+    borderColor: colours.separator,
     overflow: 'hidden',
   },
   fill: { flex: 1 },
@@ -62,7 +71,7 @@ const useStyles = makeStyles(({ colours }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginTop: space.sm,
-    marginHorizontal: -space.sm,
+    marginHorizontal: -space.md,
   },
   entry: {
     width: '50%',
@@ -70,6 +79,6 @@ const useStyles = makeStyles(({ colours }) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingTop: 6,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.md,
   },
 }));
