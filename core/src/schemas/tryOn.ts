@@ -3,13 +3,19 @@ import { z } from 'zod';
 import { aiSource } from './chat';
 import { mediaKey } from './fields';
 import { colour, garmentType, pattern } from './garment';
-import { MAX_PIECES, MIN_PIECES } from './outfit';
+import { MAX_PIECES, MIN_PIECES, placementSchema } from './outfit';
 
 export const FIGURE_BUILDS = ['feminine', 'masculine'] as const;
 export type FigureBuild = (typeof FIGURE_BUILDS)[number];
 
 export const FIGURE_TONES = ['ivory', 'sand', 'bronze', 'umber'] as const;
 export type FigureTone = (typeof FIGURE_TONES)[number];
+
+export const NUDGE_LIMITS = {
+  scale: { least: 0.6, most: 1.5 },
+  lift: { least: -0.15, most: 0.15 },
+};
+const { scale, lift } = NUDGE_LIMITS;
 
 export const tryOnPieceSchema = z.object({
   /** A cut-out, or a photo to cut out. Without one the piece is drawn. */
@@ -18,8 +24,10 @@ export const tryOnPieceSchema = z.object({
   colour: colour.nullish(),
   pattern: pattern.nullish(),
   /** The owner's nudges: a size factor, and a lift in figure heights. */
-  scale: z.number().min(0.6).max(1.5).optional(),
-  lift: z.number().min(-0.15).max(0.15).optional(),
+  scale: z.number().min(scale.least).max(scale.most).optional(),
+  lift: z.number().min(lift.least).max(lift.most).optional(),
+  /** When every piece has one, they are laid flat, back to front, instead of worn. */
+  placement: placementSchema.omit({ itemId: true }).optional(),
 });
 export type TryOnPiece = z.infer<typeof tryOnPieceSchema>;
 

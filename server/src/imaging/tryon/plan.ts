@@ -1,4 +1,5 @@
-import { SLOT_OF_TYPE } from '@almirah/core/schemas';
+import { canTuck } from '@almirah/core/fitting';
+import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 
 import { UPPER_CUTS, type UpperCut } from './tailor/cuts';
 import type { Piece } from './tailor/fitting';
@@ -38,7 +39,7 @@ export function planOutfit(pieces: Piece[], tuck: boolean): Plan {
       pieces.find(other => placeOf(other) === placeOf(piece)) === piece &&
       !isHidden(piece, pieces),
   );
-  const inSlot = (slot: string): Piece[] =>
+  const inSlot = (slot: Slot): Piece[] =>
     worn.filter(({ type }) => SLOT_OF_TYPE[type] === slot);
   const uppers = worn
     .flatMap(piece => {
@@ -54,7 +55,7 @@ export function planOutfit(pieces: Piece[], tuck: boolean): Plan {
   return {
     bottom,
     uppers,
-    tucked: tuck && bottom !== null && uppers[0]?.cut.tucks === true,
+    tucked: tuck && canTuck(worn.map(piece => piece.type)),
     shoes: inSlot('shoes')[0] ?? null,
     accessories: inSlot('accessory'),
     spare: pieces.filter(piece => !worn.includes(piece)),

@@ -76,13 +76,17 @@ async function decode(picture: Uint8Array, size: number): Promise<Cloth> {
   };
 }
 
+export function pictureOf(piece: PieceToDress): Uint8Array {
+  return piece.picture ?? Buffer.from(drawGarment(piece));
+}
+
 /** The piece's cut-out, or its drawing if it has none or an empty one. */
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {
   const size = SIZES[SLOT_OF_TYPE[piece.type]];
-  const cutout = piece.picture && (await decode(piece.picture, size));
-  return cutout && cutout.mask.points.length >= FEWEST_POINTS
-    ? cutout
-    : decode(Buffer.from(drawGarment(piece)), size);
+  const cloth = await decode(pictureOf(piece), size);
+  return cloth.mask.points.length >= FEWEST_POINTS
+    ? cloth
+    : decode(pictureOf({ ...piece, picture: null }), size);
 }
 
 /** Ready to cut: upright, with its line of symmetry at x = 0, and opaque all over. */

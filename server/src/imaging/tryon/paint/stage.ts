@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { TRY_ON_BACKDROP } from '@almirah/core/fitting';
+
 import type { Picture } from '../../types';
 import type { Point } from '../geometry/points';
 
@@ -16,12 +18,12 @@ export function onStage([x, y]: Point): Point {
 /** An alcove darker than the page, so that white clothes keep their edge. */
 const BACKDROP = `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE.width}" height="${PICTURE.height}">
   <linearGradient id="alcove" x2="0" y2="1">
-    <stop stop-color="#e8dfd1"/><stop offset=".86" stop-color="#e9e1d4"/><stop offset="1" stop-color="#f5f1ea"/>
+    <stop stop-color="#e8dfd1"/><stop offset=".86" stop-color="#e9e1d4"/><stop offset="1" stop-color="${TRY_ON_BACKDROP}"/>
   </linearGradient>
   <radialGradient id="shadow">
     <stop stop-color="#5a4632" stop-opacity=".34"/><stop offset="1" stop-color="#5a4632" stop-opacity="0"/>
   </radialGradient>
-  <rect width="100%" height="100%" fill="#f5f1ea"/>
+  <rect width="100%" height="100%" fill="${TRY_ON_BACKDROP}"/>
   <path d="M170 1330V310a280 280 0 0 1 560 0V1330Z" fill="url(#alcove)"/>
   <ellipse cx="440" cy="1268" rx="220" ry="36" fill="url(#shadow)"/>
 </svg>`;

@@ -17,7 +17,6 @@ export interface UpperCut {
   neckDepth: number;
   /** Whether it is worn open over another piece. */
   opens?: boolean;
-  tucks?: boolean;
   skirted?: boolean;
 }
 
@@ -27,7 +26,6 @@ const TOP = {
   ease: 1.2,
   collar: 'plain',
   neckDepth: 0.38,
-  tucks: true,
 } as const;
 const LAYER = {
   ease: 2.4,
@@ -67,7 +65,6 @@ export const UPPER_CUTS: Partial<Record<GarmentType, UpperCut>> = {
     ease: 2.3,
     sleeves: 'long',
     collar: 'hood',
-    tucks: false,
   },
   cardigan: {
     ...LAYER,

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import type {
+  Item,
+  PictureResponse,
+  StickerRequest,
+  StickerStyle,
+} from '@almirah/core/schemas';
+
+import {
+  type MadePicture,
+  useMadePicture,
+} from '../../studio/hooks/useMadePicture';
+import { useTouchUps } from '../../touch-up/hooks/useTouchUps';
+
+export interface StickerDraft {
+  /** Whether the item has any picture to make a sticker from. */
+  possible: boolean;
+  photoKey: string | undefined;
+  style: StickerStyle;
+  /** All three are made at once, so that the style tiles show the real thing. */
+  previews: Record<StickerStyle, MadePicture>;
+  generated: MadePicture;
+  /** What Save and Share would use. */
+  sticker: PictureResponse | undefined;
+  choosePhoto(photoKey: string): void;
+  chooseStyle(style: StickerStyle): void;
+  /** Switches between the image model's sticker and the built-in one. */
+  preferModel(prefer: boolean): void;
+}
+
+export function useStickerDraft(item: Item): StickerDraft {
+  const [chosenKey, choosePhoto] = useState<string>();
+  const [style, chooseStyle] = useState<StickerStyle>('cartoon');
+  const [modelPreferred, setModelPreferred] = useState(false);
+  const [cover] = item.photoKeys;
+  const photoKey = item.photoKeys.find(key => key === chosenKey) ?? cover;
+  const [touchUps] = useTouchUps(photoKey ?? '');
+  // A garment's cut-out is its first photo, with any touch-ups already made.
+  const cutoutKey = photoKey === cover && item.clothing?.cutoutKey;
+  const subject = cutoutKey
+    ? { key: cutoutKey }
+    : photoKey && { ...touchUps, key: photoKey };
+  const inStyle = (
+    wanted: StickerStyle,
+    generate?: true,
+  ): StickerRequest | null =>
+    subject ? { ...subject, style: wanted, generate } : null;
+
+  const previews = {
+    cartoon: useMadePicture(inStyle('cartoon')),
+    outline: useMadePicture(inStyle('outline')),
+    watercolour: useMadePicture(inStyle('watercolour')),
+  };
+  const generated = useMadePicture(inStyle(style, true));
+
+  return {
+    possible: Boolean(subject),
+    photoKey,
+    style,
+    previews,
+    generated,
+    sticker: (modelPreferred && generated.current) || previews[style].current,
+    choosePhoto,
+    chooseStyle,
+    preferModel(prefer) {
+      setModelPreferred(prefer);
+      if (prefer && !generated.current) generated.make();
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { SLOT_PLURALS } from '@almirah/core/garments';
+import { type Garment, type Slot, SLOTS } from '@almirah/core/schemas';
+import { idsOf, slotOf } from '@almirah/core/stylist';
+
+import { EmptyState, Sheet, TextTabs } from '../../../components';
+import { RankedTile } from '../../outfits/components/RankedTile';
+import { TileGrid } from '../../outfits/components/TileGrid';
+import { useStylist } from '../../outfits/hooks/useStylist';
+
+interface Props {
+  pieces: Garment[];
+  onAdd: (itemId: string) => void;
+  onClose: () => void;
+}
+
+const TABS = SLOTS.map(slot => ({ value: slot, label: SLOT_PLURALS[slot] }));
+const LIKELY_ADDITIONS: Slot[] = ['layer', 'shoes'];
+
+export function AddPieceSheet({ pieces, onAdd, onClose }: Props): ReactElement {
+  const stylist = useStylist();
+  const [wornIds] = useState(() => idsOf(pieces));
+  const [slot, setSlot] = useState(
+    () =>
+      LIKELY_ADDITIONS.find(
+        lacking => !pieces.some(piece => slotOf(piece) === lacking),
+      ) ?? 'accessory',
+  );
+  const options = useMemo(
+    () =>
+      stylist
+        .rank(slot, wornIds)
+        .filter(({ itemId }) => !wornIds.includes(itemId)),
+    [stylist, slot, wornIds],
+  );
+
+  function add(itemId: string): void {
+    onAdd(itemId);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      scroll={false}
+      title="Add a piece"
+      onClose={onClose}
+      header={
+        <TextTabs
+          label="Kind of piece"
+          options={TABS}
+          value={slot}
+          onChange={setSlot}
+        />
+      }
+    >
+      <TileGrid
+        key={slot}
+        data={options}
+        narrowest={96}
+        keyOf={option => option.itemId}
+        renderTile={(option, width) => (
+          <RankedTile {...option} width={width} onPress={add} />
+        )}
+        empty={
+          <EmptyState
+            icon="hanger"
+            title={`No ${SLOT_PLURALS[slot].toLowerCase()} to add`}
+            message="Choose another kind, or add more clothes to your closet."
+          />
+        }
+      />
+    </Sheet>
+  );
+}

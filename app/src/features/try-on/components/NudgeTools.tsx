@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { NO_NUDGE, type Nudge, nudged } from '@almirah/core/fitting';
+
+import { IconButton } from '../../../components';
+import { space } from '../../../theme';
+
+const TOOLS = [
+  { label: 'Larger', icon: 'plus', what: 'scale', way: 1 },
+  { label: 'Smaller', icon: 'minus', what: 'scale', way: -1 },
+  { label: 'Higher', icon: 'arrow-up', what: 'lift', way: 1 },
+  { label: 'Lower', icon: 'arrow-down', what: 'lift', way: -1 },
+] as const;
+
+export function NudgeTools({
+  nudge,
+  onChange,
+}: {
+  nudge: Nudge;
+  onChange: (nudge: Nudge) => void;
+}): ReactElement {
+  const untouched =
+    nudge.scale === NO_NUDGE.scale && nudge.lift === NO_NUDGE.lift;
+  return (
+    <View role="group" aria-label="Adjust the fit" style={styles.tools}>
+      {TOOLS.map(({ label, icon, what, way }) => {
+        const next = nudged(nudge, what, way);
+        return (
+          <IconButton
+            key={label}
+            variant="raised"
+            icon={icon}
+            label={label}
+            disabled={!next}
+            onPress={() => next && onChange(next)}
+          />
+        );
+      })}
+      <IconButton
+        variant="raised"
+        icon="restore"
+        label="Reset the fit"
+        disabled={untouched}
+        onPress={() => onChange(NO_NUDGE)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { position: 'absolute', top: space.xxl + space.sm, right: space.xs },
+});

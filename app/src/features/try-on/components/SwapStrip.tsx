@@ -1,0 +1,97 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+
+import { type Garment, MIN_PIECES } from '@almirah/core/schemas';
+import { slotOf } from '@almirah/core/stylist';
+
+import { BarButton, PictureTile, Text } from '../../../components';
+import { space } from '../../../theme';
+import { usePiecesOf } from '../../outfits/hooks/usePieces';
+import { useStylist } from '../../outfits/hooks/useStylist';
+import { ItemPicture } from '../../pictures';
+import type { Fitting } from '../hooks/useFitting';
+
+interface Props {
+  fitting: Fitting;
+  piece: Garment;
+  onSelect: (itemId: string | undefined) => void;
+}
+
+const TILE = 68;
+
+/** What could take the selected piece's place, best match first. */
+export function SwapStrip({ fitting, piece, onSelect }: Props): ReactElement {
+  const stylist = useStylist();
+  const piecesOf = usePiecesOf();
+  const slot = slotOf(piece);
+  // As text, so that the strip keeps its order from one swap to the next.
+  const staying = fitting.itemIds
+    .filter(id => id !== piece.id)
+    .sort()
+    .join();
+  const options = useMemo(() => {
+    const others = staying.split(',');
+    return piecesOf(
+      stylist
+        .rank(slot, others)
+        .map(({ itemId }) => itemId)
+        .filter(id => !others.includes(id)),
+    );
+  }, [stylist, piecesOf, slot, staying]);
+
+  function swapFor(itemId: string): void {
+    fitting.putOn(itemId, piece.id);
+    onSelect(itemId);
+  }
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text numberOfLines={1} style={styles.name}>
+          {piece.name}
+        </Text>
+        <BarButton
+          label="Take off"
+          disabled={fitting.pieces.length <= MIN_PIECES}
+          onPress={() => fitting.takeOff(piece.id)}
+        />
+        <BarButton strong label="Done" onPress={() => onSelect(undefined)} />
+      </View>
+      <View role="radiogroup" aria-label="Swap for" style={styles.strip}>
+        <FlashList
+          key={slot}
+          horizontal
+          data={options}
+          keyExtractor={option => option.id}
+          renderItem={({ item }) => (
+            <PictureTile
+              role="radio"
+              label={item.name}
+              width={TILE}
+              selected={item.id === piece.id}
+              onPress={() => swapFor(item.id)}
+            >
+              <ItemPicture item={item} />
+            </PictureTile>
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.options}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  name: { flex: 1 },
+  strip: { height: TILE, marginBottom: space.sm },
+  options: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,160 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { findLook } from '@almirah/core/wearing';
+
+import {
+  Card,
+  ModalScreen,
+  SegmentedControl,
+  useToast,
+} from '../../../components';
+import { useCapabilities, useOnline, useRow, useRows } from '../../../hooks';
+import { space } from '../../../theme';
+import { useSaveOutfit } from '../../outfits/hooks/useSaveOutfit';
+import { MakingNotice } from '../../studio/components/MakingNotice';
+import { SaveAndShare } from '../../studio/components/SaveAndShare';
+import { SourceBadge } from '../../studio/components/SourceBadge';
+import { useMadePicture } from '../../studio/hooks/useMadePicture';
+import { AddPieceSheet } from '../components/AddPieceSheet';
+import { FigureOptions } from '../components/FigureOptions';
+import { FittingNotice } from '../components/FittingNotice';
+import { Mirror } from '../components/Mirror';
+import { NudgeTools } from '../components/NudgeTools';
+import { PhotoOptions } from '../components/PhotoOptions';
+import { PieceRail } from '../components/PieceRail';
+import { SwapStrip } from '../components/SwapStrip';
+import { useFitting } from '../hooks/useFitting';
+
+const VIEWS = [
+  { value: 'figure', label: 'Figure' },
+  { value: 'flat', label: 'Flat lay' },
+  { value: 'photo', label: 'Photo' },
+] as const;
+
+export function TryOnScreen({
+  route: { params },
+}: StaticScreenProps<{ itemIds: string[]; outfitId?: string }>): ReactElement {
+  const online = useOnline();
+  const { imageModel } = useCapabilities();
+  const toast = useToast();
+  const saveOutfit = useSaveOutfit();
+  const outfit = useRow('outfits', params.outfitId);
+  const outfits = useRows('outfits');
+  const fitting = useFitting(params.itemIds, outfit);
+  const { itemIds, pieces, worn } = fitting;
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('figure');
+  const [selectedId, setSelectedId] = useState<string>();
+  const [adding, setAdding] = useState(false);
+  const selected = online
+    ? pieces.find(({ id }) => id === selectedId)
+    : undefined;
+
+  const figure = useMadePicture(worn);
+  const flat = useMadePicture(view === 'flat' ? fitting.laidFlat : null);
+  const photo = useMadePicture(worn && { ...worn, generate: true });
+  const inView = { figure, flat, photo }[view];
+  const tryOn = (view === 'photo' && photo.current) || figure.current;
+  const savedKey = findLook(outfit ? [outfit] : outfits, itemIds)?.tryOnKey;
+  const standIn = online ? figure.latest?.key : undefined;
+
+  async function save(tryOnKey: string): Promise<void> {
+    if (await saveOutfit({ outfitId: outfit?.id, itemIds, tryOnKey })) {
+      toast(outfit ? `Saved to “${outfit.name}”` : 'Saved to your outfits');
+    }
+  }
+
+  return (
+    <ModalScreen
+      title="Try on"
+      header={
+        <SegmentedControl
+          label="View"
+          options={VIEWS.filter(({ value }) => value !== 'photo' || imageModel)}
+          value={view}
+          onChange={setView}
+        />
+      }
+      footer={
+        <SaveAndShare
+          saveLabel="Save to outfit"
+          saved={tryOn !== undefined && tryOn.key === savedKey}
+          onSave={tryOn && (() => save(tryOn.key))}
+          shareKey={
+            view === 'flat'
+              ? flat.current?.key
+              : (tryOn?.key ?? (standIn ? null : savedKey))
+          }
+          fileName={view === 'flat' ? 'flat-lay' : 'try-on'}
+        />
+      }
+    >
+      <MakingNotice
+        picture={inView.failure ? inView : figure}
+        whenOffline="Connect to try on other looks."
+      />
+      <FittingNotice fitting={fitting} />
+      <Card style={styles.card}>
+        <Mirror
+          fitting={fitting}
+          pictureKey={
+            view === 'flat' || !worn
+              ? null
+              : (tryOn?.key ?? standIn ?? savedKey)
+          }
+        >
+          <PieceRail
+            pieces={pieces}
+            selectedId={selected?.id}
+            disabled={!online}
+            onSelect={id => setSelectedId(id === selectedId ? undefined : id)}
+            onAdd={() => setAdding(true)}
+          />
+          {view !== 'flat' && (
+            <>
+              <SourceBadge
+                source={tryOn?.source}
+                builtIn="Styling preview"
+                progress={
+                  (photo.busy && 'Making the photo…') ||
+                  (figure.busy && 'Dressing…')
+                }
+              />
+              {selected && (
+                <NudgeTools
+                  nudge={fitting.nudgeOf(selected.id)}
+                  onChange={nudge => fitting.setNudge(selected.id, nudge)}
+                />
+              )}
+            </>
+          )}
+        </Mirror>
+        {selected && (
+          <SwapStrip
+            fitting={fitting}
+            piece={selected}
+            onSelect={setSelectedId}
+          />
+        )}
+        {!selected && view === 'figure' && (
+          <FigureOptions fitting={fitting} disabled={!online} />
+        )}
+        {!selected && view === 'photo' && (
+          <PhotoOptions photo={photo} disabled={!online || !worn} />
+        )}
+      </Card>
+      {adding && (
+        <AddPieceSheet
+          pieces={pieces}
+          onAdd={fitting.putOn}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, marginBottom: space.xs - space.xl },
+});
