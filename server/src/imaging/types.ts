@@ -1,6 +1,7 @@
 import type {
   Colour,
   CutoutOptions,
+  CutoutRequest,
   GarmentType,
   Pattern,
   Season,
@@ -31,16 +32,24 @@ export interface Recognition {
   choices: { types: GarmentType[]; colours: Colour[] };
 }
 
+export interface StickerOptions extends CutoutOptions {
+  /** Null keeps the picture's own look, and only adds the border. */
+  style: StickerStyle | null;
+}
+
 export interface PieceToDress extends Omit<TryOnPiece, 'key'> {
   /** A cut-out, a photo to cut out, or null for the drawing of its type. */
   picture: Uint8Array | null;
 }
 
-/** Image work, run off the request thread behind a bounded queue. */
+/**
+ * Image work, run off the request thread behind a bounded queue. A picture
+ * with transparency counts as cut out already; a photo is cut out first.
+ */
 export interface Imaging {
   cutOut(
     photo: Uint8Array,
-    options: CutoutOptions,
+    options: Omit<CutoutRequest, 'key'>,
     signal?: AbortSignal,
   ): Promise<Cutout>;
   /** Null when the photo shows no garment. */
@@ -53,10 +62,9 @@ export interface Imaging {
     options: TryOnOptions,
     signal?: AbortSignal,
   ): Promise<Picture>;
-  /** A picture with transparency is used as it is; a photo is cut out first. */
   makeSticker(
     picture: Uint8Array,
-    options: CutoutOptions & { style: StickerStyle },
+    options: StickerOptions,
     signal?: AbortSignal,
   ): Promise<Picture>;
   close(): Promise<void>;

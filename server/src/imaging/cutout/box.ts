@@ -1,0 +1,30 @@
+import type { CutoutBox } from '@almirah/core/schemas';
+
+import type { Bitmap } from '../raster/bitmap';
+import { clamp } from '../raster/numbers';
+import type { Area, Size } from '../raster/plane';
+
+export const WHOLE_PHOTO: CutoutBox = { x: 0, y: 0, width: 1, height: 1 };
+
+/** A box in pixels, grown on each side by a share of its size. Never empty. */
+export function areaOf(box: CutoutBox, photo: Size, margin = 0): Area {
+  const span = (from: number, size: number, side: number): [number, number] => {
+    const start = clamp(Math.floor((from - size * margin) * side), 0, side - 1);
+    const end = Math.ceil((from + size * (1 + margin)) * side);
+    return [start, clamp(end, start + 1, side) - start];
+  };
+  const [left, width] = span(box.x, box.width, photo.width);
+  const [top, height] = span(box.y, box.height, photo.height);
+  return { left, top, width, height };
+}
+
+export function clearOutside(bitmap: Bitmap, box: CutoutBox): void {
+  const { left, top, width, height } = areaOf(box, bitmap);
+  let keptUntil = 0;
+  for (let y = top; y < top + height; y++) {
+    const start = (y * bitmap.width + left) * 4;
+    bitmap.data.fill(0, keptUntil, start);
+    keptUntil = start + width * 4;
+  }
+  bitmap.data.fill(0, keptUntil);
+}

@@ -1,0 +1,54 @@
+import { SLOT_OF_TYPE } from '@almirah/core/schemas';
+
+import { type Plane, sample, type Size } from '../raster/plane';
+import type { Reading } from '../reading';
+import { recognise } from '../recognition/recognise';
+
+/** A garment wrongly laid on its side is worse than one left as it was shot. */
+const SURE_TURN = 0.8;
+const MOST_TILT = 25;
+/** Straightening must make the two halves this alike, and gain this much. */
+const SYMMETRY = { least: 0.85, gain: 0.02 };
+const SAMPLE_STEP = 3;
+
+/** Degrees clockwise that make a shape's left and right halves match best. */
+export function straighteningTurn(mask: Plane, size: Size): number {
+  const stretch = size.width / mask.width / (size.height / mask.height);
+  const points: [number, number][] = [];
+  for (let y = 0; y < mask.height; y += SAMPLE_STEP) {
+    for (let x = 0; x < mask.width; x += SAMPLE_STEP) {
+      if (mask.data[y * mask.width + x]! > 0.5) points.push([x * stretch, y]);
+    }
+  }
+  if (points.length === 0) return 0;
+  const middleX = points.reduce((sum, [x]) => sum + x, 0) / points.length;
+  const middleY = points.reduce((sum, [, y]) => sum + y, 0) / points.length;
+
+  const symmetryAfter = (turn: number): number => {
+    const normalX = Math.cos((turn * Math.PI) / 180);
+    const normalY = -Math.sin((turn * Math.PI) / 180);
+    let matched = 0;
+    for (const [x, y] of points) {
+      const across = 2 * ((x - middleX) * normalX + (y - middleY) * normalY);
+      const mirroredX = (x - across * normalX) / stretch;
+      matched += sample(mask, mirroredX, y - across * normalY);
+    }
+    return matched / points.length;
+  };
+
+  let best = 0;
+  let toBeat = Math.max(symmetryAfter(0) + SYMMETRY.gain, SYMMETRY.least);
+  for (let turn = -MOST_TILT; turn <= MOST_TILT; turn++) {
+    const symmetry = symmetryAfter(turn);
+    if (symmetry > toBeat) [best, toBeat] = [turn, symmetry];
+  }
+  return best;
+}
+
+/** Degrees clockwise that set a garment upright. Other things stay as shot. */
+export function uprightTurn({ area, mask, scores }: Reading): number {
+  const type = recognise(scores)?.choices.types[0];
+  if (!type || ['shoes', 'accessory'].includes(SLOT_OF_TYPE[type])) return 0;
+  const quarters = scores.turns.findIndex(chance => chance >= SURE_TURN);
+  return Math.max(quarters, 0) * 90 + straighteningTurn(mask, area);
+}

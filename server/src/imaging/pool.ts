@@ -1,0 +1,139 @@
+import { createHash } from 'node:crypto';
+import { availableParallelism } from 'node:os';
+
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+
+import type { CutoutBox, CutoutRequest } from '@almirah/core/schemas';
+
+import { HttpError } from '../http/errors';
+
+import { isCutOut } from './raster/bitmap';
+import type { Reading } from './reading';
+import { recognise } from './recognition/recognise';
+import type { Cutout, Imaging } from './types';
+import type * as tasks from './worker';
+
+/** Each holds its own copy of the network, so memory sets this, not cores. */
+const MOST_WORKERS = 2;
+/** An idle worker stops, and gives its memory back. */
+const IDLE_MS = 60_000;
+/** The last in the queue still gets its answer within the phone's timeout. */
+const MOST_WAITING = 64;
+/** A whole pile of photos, at a quarter of a megabyte each. */
+const READINGS_KEPT = 64;
+
+type Tasks = typeof tasks;
+
+export interface ImagingOptions {
+  /** Where `worker.ts` was built to. */
+  workerFile: URL;
+  mostWaiting?: number;
+}
+
+function orRefuse<Result>(result: Result | null): Result {
+  if (result) return result;
+  throw new HttpError(
+    422,
+    'nothing_to_cut_out',
+    'Found nothing to cut out. Draw a box around it, or try another photo.',
+  );
+}
+
+export function createImaging({
+  workerFile,
+  mostWaiting = MOST_WAITING,
+}: ImagingOptions): Imaging {
+  const workers = new Piscina({
+    filename: workerFile.href,
+    minThreads: 0,
+    maxThreads: Math.min(MOST_WORKERS, availableParallelism()),
+    idleTimeout: IDLE_MS,
+  });
+  // Jobs wait here, not in Piscina: it cancels by ending the worker, and would
+  // refuse a job of several steps halfway. Two jobs often share one reading.
+  const queue = pLimit(2 * workers.maxThreads);
+  const readings = new Map<string, Promise<Reading>>();
+
+  async function enqueue<Result>(
+    signal: AbortSignal | undefined,
+    job: () => Promise<Result>,
+  ): Promise<Result> {
+    if (queue.pendingCount >= mostWaiting) {
+      const message = 'The server is busy with pictures. Try again shortly.';
+      throw new HttpError(503, 'busy', message);
+    }
+    return queue(() => {
+      signal?.throwIfAborted();
+      return job();
+    });
+  }
+
+  function run<Name extends keyof Tasks>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+    return workers.run(input, { name });
+  }
+
+  /** Naming a photo, cutting it out and touching it up run the network once. */
+  function read(picture: Uint8Array, box?: CutoutBox): Promise<Reading> {
+    const hash = createHash('sha256').update(picture).digest('base64');
+    const key = JSON.stringify([hash, box]);
+    let reading = readings.get(key);
+    if (!reading) {
+      reading = run('read', { picture, box });
+      reading.catch(() => readings.delete(key));
+      readings.set(key, reading);
+      const [oldest] = readings.keys();
+      if (readings.size > READINGS_KEPT) readings.delete(oldest!);
+    }
+    return reading;
+  }
+
+  async function toCut(
+    picture: Uint8Array,
+    options: Omit<CutoutRequest, 'key'>,
+  ): Promise<tasks.ToCut> {
+    const done = await isCutOut(picture);
+    const reading = done ? null : await read(picture, options.box);
+    return { picture, reading, options };
+  }
+
+  /** A photo in which nothing is found is left to the drawing of its type. */
+  async function toWear(picture: Uint8Array): Promise<Uint8Array | null> {
+    const input = await toCut(picture, {});
+    if (!input.reading) return picture;
+    const cutout: Cutout | null = await run('cut', input);
+    return cutout && cutout.bytes;
+  }
+
+  return {
+    cutOut: (photo, options, signal) =>
+      enqueue(signal, async () =>
+        orRefuse(await run('cut', await toCut(photo, options))),
+      ),
+
+    recognise: (photo, signal) =>
+      enqueue(signal, async () => recognise((await read(photo)).scores)),
+
+    dress: (given, options, signal) =>
+      enqueue(signal, async () => {
+        const pieces = await Promise.all(
+          given.map(async piece => ({
+            ...piece,
+            picture: piece.picture && (await toWear(piece.picture)),
+          })),
+        );
+        return run('tryOn', { pieces, options });
+      }),
+
+    makeSticker: (picture, { style, ...options }, signal) =>
+      enqueue(signal, async () => {
+        const input = await toCut(picture, options);
+        return orRefuse(await run('sticker', { ...input, style }));
+      }),
+
+    close: () => workers.close(),
+  };
+}

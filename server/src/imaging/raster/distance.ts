@@ -1,0 +1,48 @@
+import { mapPlane, type Plane } from './plane';
+
+/**
+ * How far each pixel is from the nearest one that passes the test: the exact
+ * Euclidean transform of Felzenszwalb and Huttenlocher, so corners stay round.
+ */
+export function distanceTo(
+  plane: Plane,
+  belongs: (value: number) => boolean,
+): Plane {
+  const { width, height } = plane;
+  const result = mapPlane(plane, value =>
+    belongs(value) ? 0 : width + height,
+  );
+  const { data } = result;
+  for (let at = width; at < data.length; at++) {
+    data[at] = Math.min(data[at]!, data[at - width]! + 1);
+  }
+  for (let at = data.length - width - 1; at >= 0; at--) {
+    data[at] = Math.min(data[at]!, data[at + width]! + 1);
+  }
+
+  // Along a row, each column's distance is a parabola; the lowest one counts.
+  const lifts = new Float64Array(width);
+  const lowest = new Int32Array(width);
+  const takesOverAt = new Float64Array(width + 1);
+  for (let row = 0; row < data.length; row += width) {
+    for (let x = 0; x < width; x++) lifts[x] = data[row + x]! ** 2 + x * x;
+    let count = 0;
+    takesOverAt[0] = -Infinity;
+    for (let x = 1; x < width; x++) {
+      let crossing;
+      do {
+        const rival = lowest[count]!;
+        crossing = (lifts[x]! - lifts[rival]!) / (2 * (x - rival));
+      } while (crossing <= takesOverAt[count]! && count--);
+      lowest[++count] = x;
+      takesOverAt[count] = crossing;
+    }
+    takesOverAt[count + 1] = Infinity;
+    for (let x = 0, current = 0; x < width; x++) {
+      while (takesOverAt[current + 1]! < x) current++;
+      const nearest = lowest[current]!;
+      data[row + x] = Math.sqrt(lifts[nearest]! + x * (x - 2 * nearest));
+    }
+  }
+  return result;
+}

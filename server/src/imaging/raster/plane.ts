@@ -1,0 +1,49 @@
+import { clamp } from './numbers';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A rectangle of whole pixels. */
+export interface Area extends Size {
+  left: number;
+  top: number;
+}
+
+/** One number for each pixel, row by row. */
+export interface Plane extends Size {
+  data: Float32Array;
+}
+
+export function createPlane({ width, height }: Size): Plane {
+  return { data: new Float32Array(width * height), width, height };
+}
+
+export function mapPlane(
+  plane: Plane,
+  change: (value: number, index: number) => number,
+): Plane {
+  const changed = createPlane(plane);
+  const { data } = plane;
+  for (let index = 0; index < data.length; index++) {
+    changed.data[index] = change(data[index]!, index);
+  }
+  return changed;
+}
+
+/** The value between pixels. Past an edge, the edge goes on. */
+export function sample(plane: Plane, x: number, y: number): number {
+  const { data, width, height } = plane;
+  const across = clamp(x, 0, width - 1);
+  const down = clamp(y, 0, height - 1);
+  const column = across | 0;
+  const row = down | 0;
+  const above = row * width + column;
+  const below = row < height - 1 ? above + width : above;
+  const next = column < width - 1 ? 1 : 0;
+  const part = across - column;
+  const upper = data[above]! + (data[above + next]! - data[above]!) * part;
+  const lower = data[below]! + (data[below + next]! - data[below]!) * part;
+  return upper + (lower - upper) * (down - row);
+}

@@ -1,0 +1,35 @@
+import type { CutoutBox } from '@almirah/core/schemas';
+
+import { areaOf, WHOLE_PHOTO } from './cutout/box';
+import { tidyMask } from './cutout/tidyMask';
+import { NETWORK_SIDE, runNetwork, type Scores } from './network';
+import { type Bitmap, coloursOf, fromBitmap, toBitmap } from './raster/bitmap';
+import type { Area, Plane } from './raster/plane';
+
+/** What the network made of a photo. It is slow to get and small to keep. */
+export interface Reading {
+  /** The part of the photo that the mask is stretched over. */
+  area: Area;
+  mask: Plane;
+  scores: Scores;
+}
+
+/** The network needs to see some background around a thing. */
+const BOX_MARGIN = 0.12;
+/** Unlike white or black, few garments vanish against it. */
+const BEHIND_CUT_OUTS = '#cfc8bd';
+
+export async function readPhoto(
+  photo: Bitmap,
+  box: CutoutBox = WHOLE_PHOTO,
+): Promise<Reading> {
+  const area = areaOf(box, photo, BOX_MARGIN);
+  const square = await toBitmap(
+    fromBitmap(photo)
+      .extract(area)
+      .flatten({ background: BEHIND_CUT_OUTS })
+      .resize(NETWORK_SIDE, NETWORK_SIDE, { fit: 'fill', kernel: 'mitchell' }),
+  );
+  const { mask, scores } = await runNetwork(coloursOf(square));
+  return { area, mask: tidyMask(mask), scores };
+}

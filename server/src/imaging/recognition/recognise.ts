@@ -1,0 +1,84 @@
+import { describeGarment } from '@almirah/core/garments';
+import { type GarmentType, PATTERNS, type Season } from '@almirah/core/schemas';
+
+import type { Scores } from '../network';
+import type { Recognition } from '../types';
+
+import { SCORED_COLOURS, SCORED_TYPES, TYPE_FAMILIES } from './vocabulary';
+
+/** Below these chances a field is more often wrong than right, so stays blank. */
+const SURE = { garment: 0.5, family: 0.35, colour: 0.25, pattern: 0.55 };
+const CHOICES = 6;
+
+const SEASON_OF_TYPE: Partial<Record<GarmentType, Season>> = {
+  tank: 'summer',
+  shorts: 'summer',
+  sandals: 'summer',
+  sweater: 'winter',
+  coat: 'winter',
+  boots: 'winter',
+};
+
+/** Types that the network never saw, offered beside what it takes them for. */
+const LOOK_ALIKES: Partial<Record<GarmentType, GarmentType>> = {
+  sweater: 'cardigan',
+  'long-sleeve': 'cardigan',
+  jacket: 'cardigan',
+  dress: 'jumpsuit',
+};
+
+interface Guess<Label> {
+  label: Label;
+  chance: number;
+}
+
+function likeliestFirst<Label>(
+  labels: readonly Label[],
+  chanceOf: (label: Label, index: number) => number,
+): Guess<Label>[] {
+  return labels
+    .map((label, index) => ({ label, chance: chanceOf(label, index) }))
+    .sort((one, other) => other.chance - one.chance);
+}
+
+function bestOf<Label>([best]: Guess<Label>[], least: number): Label | null {
+  return best && best.chance >= least ? best.label : null;
+}
+
+/** Turns the network's scores into fields, or null when it saw no garment. */
+export function recognise(scores: Scores): Recognition | null {
+  if (1 - scores.types[SCORED_TYPES.length]! < SURE.garment) return null;
+
+  const chanceOf = (type: GarmentType): number =>
+    scores.types[SCORED_TYPES.indexOf(type)]!;
+  // Doubt between jeans and trousers must not let shorts win.
+  const families = likeliestFirst(TYPE_FAMILIES, family =>
+    family.reduce((sum, type) => sum + chanceOf(type), 0),
+  );
+  const types = families.flatMap(family =>
+    likeliestFirst(family.label, chanceOf).map(({ label }) => label),
+  );
+  const lookAlike = LOOK_ALIKES[types[0]!];
+  if (lookAlike) types.splice(families[0]!.label.length + 1, 0, lookAlike);
+
+  const colours = likeliestFirst(
+    SCORED_COLOURS,
+    (_, at) => scores.colours[at]!,
+  );
+  const patterns = likeliestFirst(PATTERNS, (_, at) => scores.patterns[at]!);
+
+  const type = bestOf(families, SURE.family) && types[0]!;
+  const colour = bestOf(colours, SURE.colour);
+  const pattern = bestOf(patterns, SURE.pattern);
+  return {
+    name: type && describeGarment({ type, colour, pattern }),
+    type,
+    colour,
+    pattern,
+    season: type && (SEASON_OF_TYPE[type] ?? 'all'),
+    choices: {
+      types: types.slice(0, CHOICES),
+      colours: colours.slice(0, CHOICES).map(({ label }) => label),
+    },
+  };
+}

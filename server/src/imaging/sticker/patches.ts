@@ -1,0 +1,139 @@
+import { type Channels, mapChannels } from '../raster/bitmap';
+import { blur } from '../raster/blur';
+import { clamp, lerp } from '../raster/numbers';
+import { createPlane, mapPlane, type Plane } from '../raster/plane';
+
+type Rgb = [red: number, green: number, blue: number];
+
+interface PaintStyle {
+  saturation: number;
+  contrast: number;
+  darkest: number;
+}
+
+const PAINTS = { least: 3, most: 9 };
+/** Colours this close, as `difference` measures them, need no separate paints. */
+const CLOSE_ENOUGH = 0.016;
+const SAMPLE_EVERY = 61;
+const ROUNDS = 4;
+
+/** Hue counts for more than shade, so that a small print keeps its colours. */
+function difference(
+  paint: Rgb,
+  red: number,
+  green: number,
+  blue: number,
+): number {
+  const redder = red - paint[0];
+  const greener = green - paint[1];
+  const bluer = blue - paint[2];
+  const lighter = (redder + 2 * greener + bluer) / 4;
+  return lighter ** 2 + 2 * ((redder - greener) ** 2 + (bluer - greener) ** 2);
+}
+
+function nearest(
+  paints: Rgb[],
+  red: number,
+  green: number,
+  blue: number,
+): number {
+  let best = 0;
+  let least = Infinity;
+  for (let index = 0; index < paints.length; index++) {
+    const gap = difference(paints[index]!, red, green, blue);
+    if (gap < least) {
+      best = index;
+      least = gap;
+    }
+  }
+  return best;
+}
+
+function mix(colours: Rgb[]): Rgb {
+  const mean = (channel: 0 | 1 | 2): number =>
+    colours.reduce((sum, colour) => sum + colour[channel], 0) / colours.length;
+  return [mean(0), mean(1), mean(2)];
+}
+
+/** k-means, adding a paint for the worst-served colours until few are left. */
+function choosePaints(samples: Rgb[]): Rgb[] {
+  let paints = [mix(samples)];
+  while (paints.length < PAINTS.most) {
+    const misfits = samples
+      .map(colour => ({
+        colour,
+        gap: difference(paints[nearest(paints, ...colour)]!, ...colour),
+      }))
+      .sort((one, other) => other.gap - one.gap);
+    // Not the very worst, which is a stray pixel.
+    const { colour, gap } = misfits[Math.floor(misfits.length / 100)]!;
+    if (gap < CLOSE_ENOUGH && paints.length >= PAINTS.least) break;
+    paints.push(colour);
+    for (let round = 0; round < ROUNDS; round++) {
+      const groups = paints.map((paint): Rgb[] => [paint]);
+      for (const one of samples) groups[nearest(paints, ...one)]!.push(one);
+      paints = groups.map(mix);
+    }
+  }
+  return paints;
+}
+
+/** A paint made more vivid, further from the average shade, and never black. */
+function enliven(
+  paint: Rgb,
+  average: Rgb,
+  { saturation, contrast, darkest }: PaintStyle,
+): Rgb {
+  const grey = (paint[0] + paint[1] + paint[2]) / 3;
+  const usual = (average[0] + average[1] + average[2]) / 3;
+  const shade = usual + (grey - usual) * contrast;
+  const channel = (value: number): number =>
+    lerp(darkest, 1, clamp(shade + (value - grey) * saturation, 0, 1));
+  return [channel(paint[0]), channel(paint[1]), channel(paint[2])];
+}
+
+/** Repaints a picture as a few flat patches with calm, smooth borders. */
+export function paintPatches(
+  colours: Channels,
+  shape: Plane,
+  style: PaintStyle,
+): Channels {
+  const [red, green, blue] = colours;
+  const colourAt = (at: number): Rgb => [
+    red.data[at]!,
+    green.data[at]!,
+    blue.data[at]!,
+  ];
+  const samples = [colourAt(shape.data.length >> 1)];
+  for (let at = 0; at < shape.data.length; at += SAMPLE_EVERY) {
+    if (shape.data[at]! > 0.5) samples.push(colourAt(at));
+  }
+  const paints = choosePaints(samples);
+  const average = mix(samples);
+  const choice = mapPlane(red, (value, at) =>
+    nearest(paints, value, green.data[at]!, blue.data[at]!),
+  );
+
+  // Each paint votes around itself. A steep power lets the majority win
+  // everywhere but on the border itself, which it leaves anti-aliased.
+  const sums = mapChannels(colours, createPlane);
+  const total = new Float32Array(choice.data.length);
+  paints.forEach((paint, index) => {
+    const votes = blur(
+      mapPlane(choice, chosen => +(chosen === index)),
+      2,
+    ).data;
+    const styled = enliven(paint, average, style);
+    for (let at = 0; at < votes.length; at++) {
+      const cubed = votes[at]! * votes[at]! * votes[at]!;
+      if (cubed < 1e-3) continue;
+      total[at]! += cubed * cubed;
+      for (let channel = 0; channel < 3; channel++) {
+        sums[channel]!.data[at]! += cubed * cubed * styled[channel]!;
+      }
+    }
+  });
+  return mapChannels(sums, plane =>
+    mapPlane(plane, (sum, at) => sum / total[at]!),
+  );
+}

@@ -1,0 +1,54 @@
+// What the pool's threads can be asked to do.
+
+import sharp from 'sharp';
+
+import type {
+  CutoutBox,
+  CutoutRequest,
+  StickerStyle,
+  TryOnOptions,
+} from '@almirah/core/schemas';
+
+import { cutOut } from './cutout/cutOut';
+import { decode, encode } from './raster/bitmap';
+import { type Reading, readPhoto } from './reading';
+import { makeSticker } from './sticker/makeSticker';
+import { dress } from './tryon';
+import type { Cutout, Picture, PieceToDress } from './types';
+
+// No picture is worked on twice, so libvips's cache would only hold memory.
+sharp.cache(false);
+
+export interface ToCut {
+  picture: Uint8Array;
+  reading: Reading | null;
+  options: Omit<CutoutRequest, 'key'>;
+}
+
+export async function read(input: {
+  picture: Uint8Array;
+  box?: CutoutBox;
+}): Promise<Reading> {
+  return readPhoto(await decode(input.picture), input.box);
+}
+
+export async function cut(input: ToCut): Promise<Cutout | null> {
+  const photo = await decode(input.picture);
+  const cutout = await cutOut(photo, input.reading, input.options);
+  return cutout && { ...(await encode(cutout.bitmap)), turn: cutout.turn };
+}
+
+export async function sticker(
+  input: ToCut & { style: StickerStyle | null },
+): Promise<Picture | null> {
+  const photo = await decode(input.picture);
+  const cutout = await cutOut(photo, input.reading, input.options);
+  return cutout && encode(await makeSticker(cutout.bitmap, input.style));
+}
+
+export function tryOn(input: {
+  pieces: PieceToDress[];
+  options: TryOnOptions;
+}): Promise<Picture> {
+  return dress(input.pieces, input.options);
+}

@@ -1,0 +1,7 @@
+// A worker thread does not inherit the loader that lets Node read TypeScript.
+import { register } from 'tsx/esm/api';
+
+register();
+
+export const { read, cut, sticker, tryOn } =
+  await import('../../src/imaging/worker.ts');

@@ -1,0 +1,8 @@
+import { createImaging, type ImagingOptions } from '../../src/imaging/pool';
+import type { Imaging } from '../../src/imaging/types';
+
+/** The real pool, with its workers run from source instead of from a build. */
+export function startImaging(options: Partial<ImagingOptions> = {}): Imaging {
+  const workerFile = new URL('./sourceWorker.mjs', import.meta.url);
+  return createImaging({ workerFile, ...options });
+}
