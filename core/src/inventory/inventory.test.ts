@@ -4,6 +4,7 @@ import { homeOf, itemNamed, namesOf, noonOn } from '../../test/belongings';
 
 import {
   filterItems,
+  filterMatches,
   type Grouping,
   groupItems,
   type ItemFilter,
@@ -70,6 +71,18 @@ describe('filters', () => {
   ])('%j leaves %j', (filter, names) => {
     expect(namesOf(filterItems(items, filter, home)).join(' ')).toBe(names);
   });
+});
+
+it('keeps what was sold among a search’s matches, after the rest', () => {
+  const matches = [...items].reverse().slice(0, 3);
+  expect(namesOf(filterMatches(matches, {}, home))).toEqual([
+    'Teapot',
+    'Letters',
+    'Skis',
+  ]);
+  expect(
+    namesOf(filterMatches(matches, { statuses: ['stored'] }, home)),
+  ).toEqual(['Letters']);
 });
 
 describe('sorts', () => {

@@ -1,29 +1,27 @@
-import { View } from 'react-native';
-import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
-import {
-  Button,
-  ButtonRow,
-  Card,
-  IconTile,
-  Stack,
-  Text,
-} from '../../../components';
+import { Button, ButtonRow, Card, Stack, Text } from '../../../components';
 import { useCapabilities, useOnline, usePictures } from '../../../hooks';
-import { makeStyles, radius, space, useTheme } from '../../../theme';
-import { GarmentDrawing } from '../../pictures';
+import { space } from '../../../theme';
 import { type Obstacle, usePhotoPicker } from '../hooks/usePhotoPicker';
 
 import { ObstacleBanner } from './ObstacleBanner';
-import { FocusCorners } from './Viewfinder';
 
 interface Props {
+  title: string;
+  picture?: ReactNode;
   /** Set when the camera has already failed, as in the scanner. */
   earlierObstacle?: Obstacle;
   onPhotos: (photoKeys: string[]) => void;
 }
 
-function promise(online: boolean, identifiesAnything: boolean): string {
+const INSTEAD = {
+  camera: 'choose from the gallery or enter it manually',
+  gallery: 'take a photo or enter it manually',
+};
+
+function whatToExpect(online: boolean, identifiesAnything: boolean): string {
   if (!online)
     return 'You are offline. The photo is kept, and you fill in the details.';
   return identifiesAnything
@@ -32,40 +30,36 @@ function promise(online: boolean, identifiesAnything: boolean): string {
 }
 
 /** The card that starts a new item from the camera or the gallery. */
-export function PhotoStart({ earlierObstacle, onPhotos }: Props): ReactElement {
-  const styles = useStyles();
-  const { colours } = useTheme();
+export function PhotoStart({
+  title,
+  picture,
+  earlierObstacle,
+  onPhotos,
+}: Props): ReactElement {
   const online = useOnline();
   const { identifiesAnything } = useCapabilities();
-  const capture = usePhotoPicker(usePictures().keep);
-  const obstacle = capture.obstacle ?? earlierObstacle;
+  const picker = usePhotoPicker(usePictures().keep);
+  const obstacle = picker.obstacle ?? earlierObstacle;
 
-  async function start(capturing: Promise<string[]>): Promise<void> {
-    const keys = await capturing;
+  async function start(picking: Promise<string[]>): Promise<void> {
+    const keys = await picking;
     if (keys.length > 0) onPhotos(keys);
   }
 
   return (
     <>
-      {obstacle && <ObstacleBanner {...obstacle} />}
+      {obstacle && (
+        <ObstacleBanner {...obstacle} instead={INSTEAD[obstacle.source]} />
+      )}
       <Card>
-        <View aria-hidden style={styles.scene}>
-          <View style={styles.left}>
-            <IconTile solid icon="laptop" hue="blue" size={44} />
-          </View>
-          <GarmentDrawing type="jacket" colour="yellow" side={104} />
-          <View style={styles.right}>
-            <IconTile solid icon="sofa" hue="brown" size={44} />
-          </View>
-          <FocusCorners colour={colours.accent} />
-        </View>
+        {picture}
         <Stack gap="md" style={styles.words}>
           <Stack gap="xs">
             <Text heading variant="title">
-              Start with a photo
+              {title}
             </Text>
             <Text variant="callout" tone="secondary">
-              {promise(online, identifiesAnything)}
+              {whatToExpect(online, identifiesAnything)}
             </Text>
           </Stack>
           <ButtonRow>
@@ -73,14 +67,14 @@ export function PhotoStart({ earlierObstacle, onPhotos }: Props): ReactElement {
               grow
               icon="camera"
               label="Take photo"
-              onPress={() => start(capture.take())}
+              onPress={() => start(picker.take())}
             />
             <Button
               grow
               variant="tinted"
               icon="image-multiple"
               label="Gallery"
-              onPress={() => start(capture.choose(1))}
+              onPress={() => start(picker.choose(1))}
             />
           </ButtonRow>
         </Stack>
@@ -89,18 +83,6 @@ export function PhotoStart({ earlierObstacle, onPhotos }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colours }) => ({
-  scene: {
-    height: 144,
-    margin: space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 42,
-    borderRadius: radius.sm,
-    backgroundColor: colours.canvas,
-  },
-  left: { transform: [{ rotate: '-10deg' }, { translateY: space.md }] },
-  right: { transform: [{ rotate: '9deg' }, { translateY: -space.md }] },
-  words: { padding: space.lg, paddingTop: space.sm },
-}));
+const styles = StyleSheet.create({
+  words: { padding: space.lg, paddingTop: space.md },
+});

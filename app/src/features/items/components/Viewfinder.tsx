@@ -27,7 +27,7 @@ export function FocusCorners({ colour }: { colour: string }): ReactElement {
 }
 
 export function Viewfinder(
-  scanner: Omit<CodeScannerProps, 'style'>,
+  scanner: Pick<CodeScannerProps, 'onCode' | 'onUnavailable'>,
 ): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
@@ -35,7 +35,7 @@ export function Viewfinder(
   return (
     <Stack gap="md">
       <View style={styles.window}>
-        <CodeScanner {...scanner} style={StyleSheet.absoluteFill} />
+        <CodeScanner active {...scanner} style={StyleSheet.absoluteFill} />
         <FocusCorners colour={colours.onHue} />
       </View>
       <Text variant="callout" tone="secondary" align="center">

@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import {
   type AiSource,
   valueRequestSchema,
@@ -10,15 +12,16 @@ import { useApi, useRequest, useToday } from '../../../hooks';
 import { withEstimates } from './suggestions';
 import type { ItemForm } from './useItemForm';
 
-interface Estimating {
+export interface Estimating {
   busy: boolean;
-  /** Why the last try gave nothing, such as that it needs a price. */
-  problem: string | undefined;
+  /** Asks for a price, when the last try had nothing to go on. */
+  priceWanted: string | undefined;
+  failure: string | undefined;
   source: AiSource | undefined;
   run(): Promise<void>;
 }
 
-export function useEstimate(form: ItemForm): Estimating {
+export function useEstimate(form: ItemForm, atOnce: boolean): Estimating {
   const api = useApi();
   const today = useToday();
   const toast = useToast();
@@ -48,6 +51,13 @@ export function useEstimate(form: ItemForm): Estimating {
     );
   }
 
+  const start = useEffectEvent(run);
+  useEffect(() => {
+    if (atOnce) start();
+  }, [atOnce]);
+
   const { busy, error, result } = request;
-  return { busy, problem: error?.message, source: result?.source, run };
+  const priceWanted = error?.fields?.purchasePriceMinor;
+  const failure = priceWanted ? undefined : error?.message;
+  return { busy, priceWanted, failure, source: result?.source, run };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Card, ModalScreen, Row } from '../../../components';
 import { ManualStart } from '../components/ManualStart';
+import { PhotoScene } from '../components/PhotoScene';
 import { PhotoStart } from '../components/PhotoStart';
 
 export function AddItemScreen(): ReactElement {
@@ -12,7 +13,11 @@ export function AddItemScreen(): ReactElement {
 
   return (
     <ModalScreen title="Add item">
-      <PhotoStart onPhotos={photoKeys => goOn('ItemForm', { photoKeys })} />
+      <PhotoStart
+        title="Start with a photo"
+        picture={<PhotoScene />}
+        onPhotos={photoKeys => goOn('ItemForm', { photoKeys })}
+      />
       <Card>
         <Row
           solidIcon

@@ -4,7 +4,7 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 
-import { isOwned, type Item } from '@almirah/core/schemas';
+import { isGarment, isOwned, type Item } from '@almirah/core/schemas';
 
 import {
   ActionRow,
@@ -14,6 +14,10 @@ import {
   PushedScreen,
 } from '../../../components';
 import { useRow } from '../../../hooks';
+import { ReminderRow, useItemReminders } from '../../reminders';
+import { ListingCard } from '../../stickers/components/ListingCard';
+import { StickerShelf } from '../../stickers/components/StickerShelf';
+import { GarmentSection } from '../../wardrobe';
 import { AdviceCard } from '../components/detail/AdviceCard';
 import { FactsCards } from '../components/detail/FactsCards';
 import { ItemMenu } from '../components/detail/ItemMenu';
@@ -43,6 +47,7 @@ export function ItemDetailScreen({
 
 function Detail({ item }: { item: Item }): ReactElement {
   const navigation = useNavigation();
+  const reminders = useItemReminders(item.id);
   const { confirmDelete } = useItemActions();
   const [selling, setSelling] = useState(false);
   const markSold = (): void => setSelling(true);
@@ -68,9 +73,19 @@ function Detail({ item }: { item: Item }): ReactElement {
       {item.sentimental && <StoryCard item={item} />}
       <QuickActions item={item} />
       <StatusCard item={item} onMarkSold={markSold} />
+      <ListingCard item={item} />
+      {isGarment(item) && <GarmentSection garment={item} />}
       <ValueCard item={item} />
       {isOwned(item) && <AdviceCard item={item} />}
       <FactsCards item={item} />
+      <StickerShelf itemId={item.id} />
+      {reminders.length > 0 && (
+        <Card title="Reminders">
+          {reminders.map(reminder => (
+            <ReminderRow key={reminder.id} reminder={reminder} />
+          ))}
+        </Card>
+      )}
       <MaintenanceLog item={item} />
       <UsageLog item={item} />
       <ValueHistory item={item} />

@@ -3,17 +3,18 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { useRow, useRowsById, useUser } from '../../../hooks';
 import { useServices } from '../../../services';
-import { ItemEditor } from '../components/form/ItemEditor';
+import { ItemEditor, type Task } from '../components/form/ItemEditor';
 import type { Origin } from '../form/useSaveItem';
 import { blankValues, copyOf, type ItemValues, valuesOf } from '../form/values';
 
-interface Params {
+type Params = {
   id?: string;
   duplicateOf?: string;
   photoKeys?: string[];
   barcode?: string;
   garment?: boolean;
-}
+  task?: Task;
+};
 
 interface Start {
   /** Counts "Save and add another", which starts the editor afresh. */
@@ -70,6 +71,7 @@ export function ItemFormScreen({
       initialValues={start.values}
       origin={start.origin}
       context={context}
+      task={route.params?.task}
       onAnother={({ categoryId, roomId }) =>
         setStart({
           round: start.round + 1,

@@ -19,6 +19,9 @@ import type { Obstacle } from '../hooks/usePhotoPicker';
 
 type Props = StaticScreenProps<{ purpose: 'add' | 'find' }>;
 
+/** Time to turn the camera away from a code after cancelling its prompt. */
+const PAUSE_MS = 1500;
+
 /** A code is only ever shown and stored as text: a link is never opened. */
 export function ScanScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
@@ -29,21 +32,21 @@ export function ScanScreen({ route }: Props): ReactElement {
   const [barcode, setBarcode] = useState<string>();
   const [obstacle, setObstacle] = useState<Obstacle>();
   // The camera reports the same code on every frame, faster than state changes.
-  const handling = useRef(false);
+  const deafUntil = useRef(0);
   const finding = route.params.purpose === 'find';
 
   async function handle(code: string): Promise<void> {
-    if (handling.current) return;
-    handling.current = true;
+    if (Date.now() < deafUntil.current) return;
+    deafUntil.current = Infinity;
     haptics.succeed();
     const matches = findByCode(items, code);
     if (finding && matches.length > 0) open(matches);
     else if (await mayAdd(code)) setBarcode(code);
-    else handling.current = !navigation.isFocused();
+    else deafUntil.current = Date.now() + PAUSE_MS;
   }
 
   function scanAgain(): void {
-    handling.current = false;
+    deafUntil.current = 0;
     setBarcode(undefined);
   }
 
@@ -68,12 +71,11 @@ export function ScanScreen({ route }: Props): ReactElement {
     <ModalScreen title={title}>
       {!barcode && !obstacle && (
         <Viewfinder
-          active
           onCode={handle}
           onUnavailable={reason => setObstacle({ source: 'camera', reason })}
         />
       )}
-      {barcode && (
+      {barcode ? (
         <Card>
           <Row
             strong
@@ -89,9 +91,13 @@ export function ScanScreen({ route }: Props): ReactElement {
             onPress={scanAgain}
           />
         </Card>
-      )}
+      ) : null}
       {(barcode || obstacle) && (
-        <PhotoStart earlierObstacle={obstacle} onPhotos={toForm} />
+        <PhotoStart
+          title="Add it with a photo"
+          earlierObstacle={obstacle}
+          onPhotos={toForm}
+        />
       )}
       {(barcode || !finding) && (
         <Card>

@@ -2,7 +2,13 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { amountText } from '@almirah/core/money';
 
-import { Card, MoneyField, Sheet, useConfirm } from '../../../../components';
+import {
+  Card,
+  DISCARD_CHANGES,
+  MoneyField,
+  Sheet,
+  useConfirm,
+} from '../../../../components';
 import { useServices } from '../../../../services';
 import { readAmount } from '../../form/readAmount';
 
@@ -45,11 +51,7 @@ export function AmountSheet(props: Props): ReactElement {
 
   async function close(): Promise<void> {
     const changed = props.dirty || text !== opening;
-    if (
-      !changed ||
-      (await confirm({ title: 'Discard changes?', action: 'Discard' }))
-    )
-      onClose();
+    if (!changed || (await confirm(DISCARD_CHANGES))) onClose();
   }
 
   return (

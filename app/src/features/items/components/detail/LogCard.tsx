@@ -28,7 +28,7 @@ export function LogCard<T>({
       {entries.length > count && (
         <ActionRow
           icon="chevron-down"
-          label="Show earlier"
+          label="Show more"
           onPress={() => setCount(count + MORE_SHOWN)}
         />
       )}

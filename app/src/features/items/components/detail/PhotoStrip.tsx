@@ -18,7 +18,9 @@ export function PhotoStrip({ item }: { item: Item }): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [page, setPage] = useState(0);
   const cutoutKey = item.clothing?.cutoutKey;
-  const keys = cutoutKey ? [cutoutKey, ...item.photoKeys] : item.photoKeys;
+  const keys = cutoutKey
+    ? [...new Set([cutoutKey, ...item.photoKeys])]
+    : item.photoKeys;
 
   if (keys.length === 0) {
     const drawn = Boolean(item.clothing?.type);

@@ -18,7 +18,9 @@ export function StoryCard({ item }: { item: Item }): ReactElement {
           hue="red"
           title="Tell its story"
           subtitle="Who it came from, and why it matters"
-          onPress={() => navigation.navigate('ItemForm', { id: item.id })}
+          onPress={() =>
+            navigation.navigate('ItemForm', { id: item.id, task: 'story' })
+          }
         />
       </Card>
     );

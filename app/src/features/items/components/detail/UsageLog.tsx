@@ -23,7 +23,7 @@ export function UsageLog({ item }: { item: Item }): ReactElement {
         title="Usage log"
         detail={days.length > 0 ? plural(days.length, 'use') : 'Not used yet'}
         entries={[...days].reverse()}
-        add={{ label: 'Log an earlier use', onPress: () => setPicking(true) }}
+        add={{ label: 'Log a past use', onPress: () => setPicking(true) }}
         draw={day => (
           <Row
             key={day}

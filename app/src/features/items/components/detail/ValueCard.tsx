@@ -9,10 +9,8 @@ import { VALUE_SOURCE_LABELS } from '@almirah/core/valuation';
 import {
   Badge,
   Card,
-  Divider,
   Row,
   Stack,
-  Stat,
   Text,
   Touchable,
 } from '../../../../components';
@@ -21,6 +19,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { useWorth } from '../../hooks/useWorth';
 
 import { ValueChart } from './ValueChart';
+import { ValueFigures } from './ValueFigures';
 import { WorkingSheet } from './WorkingSheet';
 
 export function ValueCard({ item }: { item: Item }): ReactElement {
@@ -30,29 +29,6 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
   const [explaining, setExplaining] = useState(false);
   const { on, marks, current, book, cost } = worth;
   const price = item.purchasePriceMinor;
-
-  const figures = [
-    cost?.sold
-      ? { label: 'Sold for', amount: cost.recoveredMinor }
-      : { label: 'Resale', amount: item.resaleValueMinor },
-    { label: 'Replacement', amount: item.replacementCostMinor },
-    { label: 'Cost to own', amount: cost?.totalMinor ?? null },
-  ];
-  const stats = figures.some(({ amount }) => amount !== null) && (
-    <>
-      <Divider inset />
-      <Stack row gap="sm" style={styles.stats}>
-        {figures.map(({ label, amount }) => (
-          <Stat
-            key={label}
-            label={label}
-            value={amount === null ? '–' : money(amount)}
-            tone={amount === null ? 'secondary' : 'text'}
-          />
-        ))}
-      </Stack>
-    </>
-  );
 
   if (current.amountMinor === null) {
     return (
@@ -64,7 +40,7 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
           subtitle="Add what you paid, or get an estimate"
           onPress={() => navigation.navigate('ItemForm', { id: item.id })}
         />
-        {stats}
+        <ValueFigures item={item} cost={cost} />
       </Card>
     );
   }
@@ -109,7 +85,7 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
           onLabel={isOwned(item) ? 'Today' : STATUS_LABELS[item.status]}
         />
       </Stack>
-      {stats}
+      <ValueFigures item={item} cost={cost} />
       {explaining && (
         <WorkingSheet
           item={item}
@@ -128,5 +104,4 @@ const styles = StyleSheet.create({
     marginVertical: -space.xs,
     justifyContent: 'center',
   },
-  stats: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

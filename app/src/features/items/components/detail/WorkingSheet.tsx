@@ -54,7 +54,7 @@ export function WorkingSheet({ item, worth, onClose }: Props): ReactElement {
   });
 
   return (
-    <Sheet visible title="How it adds up" onClose={onClose}>
+    <Sheet visible title="The sums" onClose={onClose}>
       <Banner message={origin(current, book !== null)} />
       {book && (
         <Card

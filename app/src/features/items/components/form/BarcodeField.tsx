@@ -30,7 +30,6 @@ export function BarcodeField({ form }: { form: ItemForm }): ReactElement {
         <Sheet visible title="Scan the code" onClose={() => setCamera(null)}>
           {camera === 'open' ? (
             <Viewfinder
-              active
               onUnavailable={setCamera}
               onCode={code => {
                 form.set('barcode', code);

@@ -47,10 +47,13 @@ export function NameAndPlace({
   );
 }
 
-export function Purchase({ form }: Props): ReactElement {
+export function Purchase({
+  form,
+  priceWanted,
+}: Props & { priceWanted?: string }): ReactElement {
   const today = useToday();
   const [pickingCurrency, setPickingCurrency] = useState(false);
-  const { currency, changes } = form.values;
+  const { price, currency, changes } = form.values;
   return (
     <Card
       footer={
@@ -64,6 +67,7 @@ export function Purchase({ form }: Props): ReactElement {
         currency={currency}
         onPressCurrency={() => setPickingCurrency(true)}
         {...form.text('price')}
+        error={price ? form.errorOf('price') : priceWanted}
       />
       <DateField
         clearable

@@ -11,6 +11,7 @@ import {
   useToast,
 } from '../../../../components';
 import { useServices } from '../../../../services';
+import { useEstimate } from '../../form/useEstimate';
 import { useItemForm } from '../../form/useItemForm';
 import { type Origin, useSaveItem } from '../../form/useSaveItem';
 import {
@@ -26,10 +27,14 @@ import { MoreFields } from './MoreFields';
 import { PhotoTiles } from './PhotoTiles';
 import { ValueFields } from './ValueFields';
 
+/** What the form was opened to do, which it starts at once. */
+export type Task = 'estimate' | 'story';
+
 interface Props {
   initialValues: ItemValues;
   context: FormContext;
   origin?: Origin;
+  task?: Task;
   onAnother: (saved: ItemValues) => void;
 }
 
@@ -37,6 +42,7 @@ export function ItemEditor({
   initialValues,
   context,
   origin,
+  task,
   onAnother,
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -48,6 +54,7 @@ export function ItemEditor({
     context,
     useSaveItem(origin, context),
   );
+  const estimating = useEstimate(form, task === 'estimate');
   const { values } = form;
   const isClothing = categoryOf(values, context)?.isClothing;
   const captured = !origin && Boolean(values.photoKeys[0] ?? values.barcode);
@@ -89,11 +96,11 @@ export function ItemEditor({
       <IdentifyNotice form={form} />
       <NameAndPlace form={form} autoFocus={!origin && !captured} />
       {isClothing && <GarmentFields form={form} />}
-      <Purchase form={form} />
-      <ValueFields form={form} unfolded={unfolded} />
+      <Purchase form={form} priceWanted={estimating.priceWanted} />
+      <ValueFields form={form} unfolded={unfolded} estimating={estimating} />
       {unfolded ? (
         <>
-          <MoreFields form={form} />
+          <MoreFields form={form} focusStory={task === 'story'} />
           {!isClothing && <GarmentFields optional form={form} />}
         </>
       ) : (

@@ -19,8 +19,13 @@ import { BarcodeField } from './BarcodeField';
 
 const OPTIONAL = { placeholder: 'Optional', autoCorrect: false };
 
+interface Props {
+  form: ItemForm;
+  focusStory: boolean;
+}
+
 /** The fields that a new item's form keeps folded away. */
-export function MoreFields({ form }: { form: ItemForm }): ReactElement {
+export function MoreFields({ form, focusStory }: Props): ReactElement {
   const { values, context, text, choice } = form;
   const usualLife = categoryOf(values, context)?.defaultLifeYears ?? 0;
   return (
@@ -118,6 +123,7 @@ export function MoreFields({ form }: { form: ItemForm }): ReactElement {
         <TextField
           multiline
           label="Story"
+          autoFocus={focusStory}
           placeholder="Who it came from, and why it matters"
           {...text('story')}
         />

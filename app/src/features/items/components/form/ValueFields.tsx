@@ -4,7 +4,7 @@ import { CONFIDENCE_LABELS } from '@almirah/core/inventory';
 
 import { ActionRow, Card, MoneyField } from '../../../../components';
 import { OFFLINE_REASON, useOnline } from '../../../../hooks';
-import { useEstimate } from '../../form/useEstimate';
+import type { Estimating } from '../../form/useEstimate';
 import type { ItemForm } from '../../form/useItemForm';
 import {
   ESTIMATE_LABELS,
@@ -18,13 +18,18 @@ interface Props {
   form: ItemForm;
   /** Shows the three amounts even while they are empty. */
   unfolded: boolean;
+  estimating: Estimating;
 }
 
-export function ValueFields({ form, unfolded }: Props): ReactElement {
+export function ValueFields({
+  form,
+  unfolded,
+  estimating,
+}: Props): ReactElement {
   const { values } = form;
   const online = useOnline();
   const money = useMoney(values.currency);
-  const { busy, problem, source, run } = useEstimate(form);
+  const { busy, failure, source, run } = estimating;
   const inUse = ESTIMATE_NAMES.some(
     name => values[name] || values.changes[name],
   );
@@ -52,10 +57,10 @@ export function ValueFields({ form, unfolded }: Props): ReactElement {
         label="Estimate value"
         busy={busy}
         disabled={!online}
-        hint={online ? problem : OFFLINE_REASON}
+        hint={online ? failure : OFFLINE_REASON}
         onPress={run}
       />
-      {(unfolded || inUse || problem) &&
+      {(unfolded || inUse || failure) &&
         ESTIMATE_NAMES.map(name => (
           <MoneyField
             key={name}

@@ -17,6 +17,7 @@ import {
 } from '../../../../components';
 import { useHome } from '../../../../hooks';
 import { space } from '../../../../theme';
+import { BatchReminder } from '../../../intake/components/BatchReminder';
 import type { ItemListState } from '../../hooks/useItemList';
 import { boxName, useBoxes } from '../../hooks/useItemSearch';
 import { useMoney } from '../../hooks/useMoney';
@@ -100,6 +101,8 @@ export function ItemLines({
   return (
     <FlashList
       ref={scroller}
+      role="group"
+      aria-label="Item list"
       data={lines}
       keyExtractor={keyOf}
       getItemType={typeOf}
@@ -107,6 +110,7 @@ export function ItemLines({
       contentContainerStyle={listContent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
+      ListHeaderComponent={<BatchReminder kind="belongings" />}
       ListEmptyComponent={<NoMatches list={list} />}
       ListFooterComponent={
         <Text variant="footnote" tone="secondary" style={styles.footnote}>
