@@ -1,6 +1,7 @@
 import { exponentOf } from '../money';
 import {
   type Category,
+  type CategoryKind,
   type Condition,
   type Day,
   type Estimate,
@@ -50,12 +51,13 @@ function estimate(
 
 function replacementOf(
   subject: Subject,
+  kind: CategoryKind | null,
   priceMinor: number,
   years: number,
 ): Estimate {
   const dated = subject.purchaseDate !== null;
   const recent = dated && years <= RECENT_YEARS;
-  if (!dated || years < 1 || kindOf(subject) === 'electronics') {
+  if (!dated || years < 1 || kind === 'electronics') {
     return estimate(priceMinor, 'The price that you paid.', recent);
   }
   const inflated = priceMinor * (1 + INFLATION) ** years;
@@ -70,7 +72,8 @@ function fromPrice(subject: Subject, priceMinor: number): Estimates {
   const { condition, currency } = subject;
   const words = describingWords(subject);
   const wear = wearOf(subject, words);
-  const replacement = replacementOf(subject, priceMinor, wear.years);
+  const kind = kindOf(subject, words);
+  const replacement = replacementOf(subject, kind, priceMinor, wear.years);
   const market = marketFor(words, wear.years);
   const forCondition = (minor: number): number => {
     const left = minor * CONDITION_SHARES[condition];
@@ -82,7 +85,7 @@ function fromPrice(subject: Subject, priceMinor: number): Estimates {
   const worn = forCondition(
     Math.min(priceMinor, replacement.amountMinor * wear.kept),
   );
-  const saleShare = saleShareOf(kindOf(subject));
+  const saleShare = saleShareOf(kind);
   const resale = market
     ? estimate(
         forCondition(priceMinor * market.share),
@@ -112,7 +115,7 @@ function fromPrice(subject: Subject, priceMinor: number): Estimates {
 function fromThriftGuide(subject: Subject): Estimates | null {
   const words = describingWords(subject);
   const range = thriftRange(words, subject.garmentType);
-  const precious = kindOf(subject) === 'luxury' || marketFor(words, 0);
+  const precious = kindOf(subject, words) === 'luxury' || marketFor(words, 0);
   if (!range || precious || subject.currency !== 'USD') return null;
   const [low, high] = range;
   const dollars = low + (high - low) * PLACE_IN_RANGE[subject.condition];

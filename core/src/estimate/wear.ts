@@ -24,18 +24,20 @@ export interface Wear {
   reliable: boolean;
 }
 
-export function kindOf({
-  category,
-  garmentType,
-}: Subject): CategoryKind | null {
-  const kind = category?.kind === 'other' ? null : category?.kind;
-  return kind ?? (garmentType ? 'clothing' : null);
+/** Its category's kind, or failing that the kind that its name suggests. */
+export function kindOf(
+  { category, garmentType }: Subject,
+  words: string,
+): CategoryKind | null {
+  if (category?.kind && category.kind !== 'other') return category.kind;
+  if (garmentType) return 'clothing';
+  return NAMED_LIVES.find(life => life.words.test(words))?.kind ?? null;
 }
 
 function publishedLife(subject: Subject, words: string): Life | undefined {
-  const kind = kindOf(subject);
+  const kind = kindOf(subject, words);
   const named = NAMED_LIVES.find(
-    life => (kind ?? life.kind) === life.kind && life.words.test(words),
+    life => life.kind === kind && life.words.test(words),
   );
   if (named || !kind) return named;
   const garmentType = kind === 'clothing' ? subject.garmentType : null;
@@ -46,7 +48,9 @@ function publishedLife(subject: Subject, words: string): Life | undefined {
 export function wearOf(subject: Subject, words: string): Wear {
   const { category, lifeYears, purchaseDate, today } = subject;
   const chosen = lifeYears !== null && lifeYears !== category?.defaultLifeYears;
-  const published = chosen ? undefined : publishedLife(subject, words);
+  const holdsValue = (lifeYears ?? category?.defaultLifeYears) === 0;
+  const published =
+    chosen || holdsValue ? undefined : publishedLife(subject, words);
   const life =
     published?.years ??
     lifeYears ??

@@ -6,7 +6,6 @@ import type { Wardrobe } from '@almirah/core/stylist';
 import { valueHome } from '@almirah/core/valuation';
 
 import type { ServerContext } from '../context';
-import { HttpError } from '../http/errors';
 
 type Records = ServerContext['records'];
 
@@ -14,26 +13,14 @@ function byId<T extends { id: string }>(rows: T[]): Record<string, T> {
   return Object.fromEntries(rows.map(row => [row.id, row]));
 }
 
-/** `rows` are the caller's own, so a foreign id looks like a missing one. */
-export function findOwn<T extends { id: string }>(
-  rows: readonly T[],
-  id: string,
-  what: string,
-): T {
-  const found = rows.find(row => row.id === id);
-  if (!found)
-    throw new HttpError(404, 'not_found', `There is no such ${what}.`);
-  return found;
-}
-
 export async function readSubject(
   records: Records,
   ownerId: string,
   { categoryId, ...request }: ValueRequest,
 ): Promise<Subject> {
-  const [user, categories] = await Promise.all([
+  const [user, category] = await Promise.all([
     records.user(ownerId),
-    records.all(ownerId, 'categories'),
+    categoryId ? records.one(ownerId, 'categories', categoryId) : null,
   ]);
   return {
     brand: null,
@@ -46,7 +33,7 @@ export async function readSubject(
     garmentType: null,
     today: localDay(),
     ...request,
-    category: categoryId ? findOwn(categories, categoryId, 'category') : null,
+    category,
   };
 }
 

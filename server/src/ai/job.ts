@@ -4,10 +4,15 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 
 import type { Job } from './provider';
-import type { Allowances } from './settings';
+import type { Allowances, ModelKind } from './settings';
 
 const DAY_SECONDS = 24 * 60 * 60;
 const WHAT_IS_COUNTED = { text: 'AI answers', image: 'AI pictures' };
+
+function usedUp(who: string, kind: ModelKind): HttpError {
+  const message = `${who} used today’s ${WHAT_IS_COUNTED[kind]}. Try again tomorrow.`;
+  return new HttpError(429, 'ai_allowance', message);
+}
 
 function whileWaiting({ raw }: FastifyReply): AbortSignal {
   const controller = new AbortController();
@@ -32,15 +37,14 @@ export function startJob(
 
     async spend(kind) {
       const { owner, server } = allowances[kind];
+      const ownersCount = `ai-${kind}:${ownerId}`;
       // The owner's comes first, so that refused calls cost the others nothing.
-      const counts = [
-        { name: `ai-${kind}:${ownerId}`, limit: owner, who: 'You have' },
-        { name: `ai-${kind}`, limit: server, who: 'This server has' },
-      ];
-      for (const { name, limit, who } of counts) {
-        if (await counter.take(name, limit, DAY_SECONDS)) continue;
-        const message = `${who} used today’s ${WHAT_IS_COUNTED[kind]}. Try again tomorrow.`;
-        throw new HttpError(429, 'ai_allowance', message);
+      if (!(await counter.take(ownersCount, owner, DAY_SECONDS))) {
+        throw usedUp('You have', kind);
+      }
+      if (!(await counter.take(`ai-${kind}`, server, DAY_SECONDS))) {
+        await counter.giveBack(ownersCount);
+        throw usedUp('This server has', kind);
       }
     },
   };

@@ -22,7 +22,7 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import type { Imaging } from '../imaging/types';
 
-import { findOwn, readHousehold, readSubject, readWardrobe } from './inputs';
+import { readHousehold, readSubject, readWardrobe } from './inputs';
 import { startJob } from './job';
 import type { AiProvider, Job } from './provider';
 import { type Allowances, DEFAULT_ALLOWANCES } from './settings';
@@ -115,8 +115,8 @@ export function registerAiRoutes(
     '/ai/outfits',
     described('Suggest outfits', outfitsRequestSchema, outfitsResponseSchema),
     async ({ ownerId, body }, reply) => {
+      for (const id of body.keep ?? []) await records.one(ownerId, 'items', id);
       const wardrobe = await readWardrobe(records, ownerId);
-      body.keep?.forEach(id => findOwn(wardrobe.garments, id, 'garment'));
       return provider.outfits({ ...body, wardrobe }, job(reply));
     },
   );

@@ -23,3 +23,14 @@ export function oneOf<const T extends string>(
     .nullable()
     .catch(null);
 }
+
+/**
+ * Small models repeat an unbounded list until they time out. The bound is only
+ * told to the server: a longer list is still a usable answer.
+ */
+export function upTo<T extends z.ZodType>(
+  maxItems: number,
+  element: T,
+): z.ZodArray<T> {
+  return z.array(element).meta({ maxItems });
+}

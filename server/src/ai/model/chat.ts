@@ -12,25 +12,26 @@ import {
 import type { ChatInput, Job } from '../provider';
 import type { ModelSettings } from '../settings';
 
-import { oneOf, prose } from './answerFields';
+import { oneOf, prose, upTo } from './answerFields';
 import { complete } from './completion';
 import { ModelFailure } from './failure';
 
 /** Small local models have little context, so names and old turns are clipped. */
 const NAME_LENGTH = 60;
 const TURN_LENGTH = 400;
+const MAX_LINKED = 20;
 const LOOKS_LIKE_JSON = /^(```|\{\s*"|\[\s*[{"])/;
 
 const INSTRUCTIONS = `You are the assistant in Almirah, an app that records a person's belongings. Answer their question with practical advice on using, maintaining, storing, insuring, selling, replacing or buying things.
 "totals" covers everything they own: quote it and never add up the rows, which may be only a selection. Each row of "items" is [number, name, category, value, status, days unused]. If the data cannot answer the question, say so.
 Fields:
 - answer: a few plain sentences in the language of the question. No Markdown. Call items by name, never by number.
-- items: the numbers of up to 20 rows that the answer is about, most important first.
+- items: the numbers of up to ${MAX_LINKED} rows that the answer is about, most important first.
 - nextStep: ${NEXT_STEPS.join(', ')} if you advise that for all of those items, otherwise null.`;
 
 const answer = z.object({
   answer: prose(8000),
-  items: z.array(z.number()).catch([]),
+  items: upTo(MAX_LINKED, z.number()).catch([]),
   nextStep: oneOf(NEXT_STEPS),
 });
 

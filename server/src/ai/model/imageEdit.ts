@@ -1,6 +1,6 @@
-import sharp from 'sharp';
 import { z } from 'zod';
 
+import { render } from '../../media/renditions';
 import type { Job } from '../provider';
 import type { ModelSettings } from '../settings';
 
@@ -52,5 +52,8 @@ export async function editImage(
   const bytes = image.b64_json
     ? Buffer.from(image.b64_json, 'base64')
     : await download(settings, image.url ?? '', job.signal);
-  return sharp(bytes).toBuffer();
+  await render(bytes).catch((error: Error) => {
+    throw new ModelFailure('unreadable', error.message);
+  });
+  return bytes;
 }

@@ -6,7 +6,7 @@ import { createStylist, type Look } from '@almirah/core/stylist';
 import type { Job, OutfitsInput } from '../provider';
 import type { ModelSettings } from '../settings';
 
-import { prose } from './answerFields';
+import { prose, upTo } from './answerFields';
 import { complete } from './completion';
 import { ModelFailure } from './failure';
 
@@ -18,9 +18,7 @@ const INSTRUCTIONS = `You are a stylist. From the numbered looks, choose those t
 Fields:
 - picks: a list of objects, each with look (its number) and reason (one short sentence on why it suits the brief, naming only its own pieces).`;
 
-const answer = z.object({
-  picks: z.array(z.object({ look: z.number(), reason: prose(160) })),
-});
+const pickSchema = z.object({ look: z.number(), reason: prose(160) });
 
 /** With no occasion chosen, the brief may mean any of them. */
 function candidatesFor(input: OutfitsInput): {
@@ -68,6 +66,7 @@ export async function chooseOutfits(
     count,
     brief,
   };
+  const answer = z.object({ picks: upTo(count, pickSchema) });
   const { picks } = await complete(
     settings,
     { name: 'outfits', instructions: INSTRUCTIONS, data, answer },

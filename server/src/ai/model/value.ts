@@ -55,7 +55,7 @@ export async function value(
     if (amountMinor < 0 || amountMinor > MAX_AMOUNT_MINOR) {
       throw new ModelFailure('unreadable', 'An amount is out of range');
     }
-    const { basis } = given;
+    const basis = given.basis || 'The model gave no reason.';
     return { amountMinor, basis, confidence: given.confidence ?? 'low' };
   }
 

@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+
+import { readAiSettings } from './settings';
+
+test('there is no model, and no default address, until one is given', () => {
+  expect(readAiSettings({ AI_BASE_URL: '' })).toMatchObject({
+    text: null,
+    image: null,
+  });
+});
+
+test('text and pictures are set apart, each with 30 seconds by default', () => {
+  const env = { AI_BASE_URL: 'http://localhost:8080/v1/', AI_MODEL: 'small' };
+  expect(readAiSettings(env)).toMatchObject({
+    text: {
+      baseUrl: 'http://localhost:8080/v1',
+      apiKey: null,
+      timeoutMs: 30_000,
+    },
+    image: null,
+  });
+});
+
+test.each([
+  [{ AI_BASE_URL: 'http://localhost/v1' }, 'AI_MODEL'],
+  [{ AI_IMAGE_API_KEY: 'key' }, 'AI_IMAGE_BASE_URL'],
+  [{ AI_BASE_URL: 'localhost:8080', AI_MODEL: 'small' }, 'http or https'],
+  [{ AI_TIMEOUT_SECONDS: 'soon' }, 'AI_TIMEOUT_SECONDS'],
+])('%o is refused at start', (env, named) => {
+  expect(() => readAiSettings(env)).toThrow(named);
+});

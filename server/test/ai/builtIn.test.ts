@@ -1,0 +1,111 @@
+import { beforeAll, expect, test } from 'vitest';
+
+import { recordUse } from '@almirah/core/records';
+
+import type { Client } from '../support/client';
+import { sharedServer } from '../support/fixtures';
+
+import { fillCloset, pictureAt, uploadCutout } from './modelServer';
+
+const server = sharedServer();
+const today = '2027-01-07';
+let owner: Client;
+let key: string;
+
+beforeAll(async () => {
+  owner = await server.signIn();
+  key = await uploadCutout(owner, 't-shirt');
+});
+
+test('it says that it has no model, and declines what needs one', async () => {
+  expect((await owner.get('/ai/capabilities')).body).toEqual({
+    identifiesAnything: false,
+    textModel: false,
+    imageModel: false,
+  });
+  const pieces = [{ type: 'shirt' }, { type: 'jeans' }];
+  const requests = {
+    identify: { barcode: '036000291452' },
+    outfits: { today, brief: 'A wedding' },
+    tryon: { pieces, generate: true },
+    sticker: { key, style: 'cartoon', generate: true },
+  };
+  for (const [job, request] of Object.entries(requests)) {
+    expect(await owner.post(`/ai/${job}`, request)).toMatchObject({
+      status: 422,
+      body: { error: { code: 'ai_declined' } },
+    });
+  }
+});
+
+test('an estimate follows the tables, or asks for a price', async () => {
+  const laptop = { name: 'Laptop', purchaseDate: '2025-01-07', today };
+  const priced = await owner.post('/ai/value', {
+    ...laptop,
+    purchasePriceMinor: 90_000,
+  });
+  expect(priced.body).toMatchObject({
+    value: { amountMinor: 30_000, confidence: 'med' },
+    source: 'built-in',
+  });
+  expect((await owner.post('/ai/value', laptop)).body.error).toMatchObject({
+    code: 'price_needed',
+    fields: { purchasePriceMinor: expect.any(String) },
+  });
+});
+
+test('chat answers from the caller’s records, counting the owner’s own days', async () => {
+  const room = await owner.add('/rooms', { name: 'Shed' });
+  const drill = await owner.add('/items', { name: 'Drill', roomId: room.id });
+  // Late on the 8th in Honolulu is already the 9th nearly everywhere else.
+  await owner.send([
+    recordUse(drill.id, '2024-10-08', '2024-10-08T23:30:00-10:00'),
+  ]);
+
+  const question = 'Where is my drill?';
+  expect((await owner.post('/ai/chat', { question })).body).toMatchObject({
+    text: '“Drill” is in the Shed.',
+    itemRefs: [drill.id],
+    source: 'built-in',
+  });
+  const idle = await owner.post('/ai/chat', {
+    question: 'Underused items',
+    today: '2025-01-07',
+  });
+  expect(idle.body.itemNotes).toMatchObject([{ caption: 'Idle 91 days' }]);
+
+  const stranger = await server.signIn();
+  expect((await stranger.post('/ai/chat', { question })).body.itemRefs).toEqual(
+    [],
+  );
+});
+
+test('outfits keep a chosen piece, which must be the caller’s', async () => {
+  const [shirt] = (await fillCloset(owner)).keys();
+  const request = { today, keep: [shirt], count: 2 };
+  const look = { itemIds: expect.arrayContaining([shirt]) };
+  expect((await owner.post('/ai/outfits', request)).body.outfits).toMatchObject(
+    [look, look],
+  );
+  const stranger = await server.signIn();
+  expect((await stranger.post('/ai/outfits', request)).status).toBe(404);
+});
+
+test('cut-outs, stickers and try-ons are saved for the caller alone', async () => {
+  const stranger = await server.signIn();
+  const jobs = [
+    ['cutout', { key }, 'png'],
+    ['sticker', { key, style: 'outline' }, 'png'],
+    [
+      'tryon',
+      { pieces: [{ key, type: 't-shirt' }, { type: 'jeans' }] },
+      'jpeg',
+    ],
+  ] as const;
+  for (const [job, request, format] of jobs) {
+    const { body } = await owner.post(`/ai/${job}`, request);
+    expect(body).toHaveProperty('key');
+    expect(await pictureAt(owner, body.key)).toMatchObject({ format });
+    expect((await stranger.post(`/ai/${job}`, request)).status).toBe(404);
+  }
+});
