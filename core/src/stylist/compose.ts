@@ -31,8 +31,10 @@ const SEEN = { base: 3, reuse: 0.4 };
 const WORTH_ADDING = { layer: 1.6, accessories: [1.2, 1.8] };
 /** Neglect alone never earns an optional piece a place in a look. */
 const LEAST_OPTIONAL_MATCH = -0.1;
+/** How the top goes with the bottom matters more than any other pairing. */
+const BASE_MATCH = 2;
 /** Stands in for the pairing that a one-piece has no need of. */
-const ONE_PIECE_MATCH = 0.35;
+const ONE_PIECE_MATCH = 0.6;
 
 export interface Brief {
   kept: readonly Piece[];
@@ -110,19 +112,22 @@ class Composer {
     const separates = choices('top').flatMap(top =>
       bottoms.map(bottom => [...top, ...bottom]),
     );
-    const leavesRoom = ([added]: Piece[][]): boolean => {
+    const canBeFinished = ([added]: Piece[][]): boolean => {
       const pieces = [...kept, ...(added ?? [])];
       const toFill = slotsToFill(pieces, rails, judge.conditions);
-      return pieces.length + toFill.length <= MAX_PIECES;
+      return (
+        pieces.length + toFill.length <= MAX_PIECES &&
+        toFill.every(slot => rails[slot].length > 0)
+      );
     };
     return [separates, choices('one-piece')]
-      .filter(leavesRoom)
+      .filter(canBeFinished)
       .flat()
       .map(added => {
         const pieces = [...kept];
         let score = fills(added, 'one-piece') ? ONE_PIECE_MATCH : 0;
         for (const piece of added) {
-          score += judge.match(piece, pieces);
+          score += BASE_MATCH * judge.match(piece, pieces);
           score += (2 * judge.merit(piece)) / added.length;
           pieces.push(piece);
         }

@@ -1,4 +1,4 @@
-import { type Colour, FORMALITIES } from '../schemas';
+import { type Colour, FORMALITIES, type GarmentType } from '../schemas';
 
 import { descriptionOf, oncePerPiece, type Piece, slotOf } from './pieces';
 import { formalityOf, warmthOf } from './suitability';
@@ -14,10 +14,17 @@ const FAULTS = {
   /** A wool coat with sandals. */
   mixedSeasons: 0.8,
   rivalPatterns: 0.8,
+  /** A cardigan over a sweater or a hoodie, or a blazer over a hoodie. */
+  bulk: 1.5,
   /** Clothes in two different strong colours. */
   rivalColours: 0.35,
   /** Clothes that share a colour other than black, or are both denim. */
   uniform: 0.7,
+};
+
+const TOO_THICK_UNDER: Partial<Record<GarmentType, (GarmentType | null)[]>> = {
+  cardigan: ['sweater', 'hoodie'],
+  blazer: ['hoodie'],
 };
 
 const NEUTRALS: readonly (Colour | null)[] = [
@@ -41,7 +48,9 @@ const traitsOf = oncePerPiece(piece => {
   const { colour, pattern, type, words } = description;
   const slot = slotOf(piece);
   return {
+    type,
     style: styleOf(description),
+    tooThickUnder: type && TOO_THICK_UNDER[type],
     formality: FORMALITIES.indexOf(formalityOf(piece)),
     warmth: type ? warmthOf(piece) : 0,
     colour: colour === 'black' ? null : colour,
@@ -64,6 +73,12 @@ export function harmony(one: Piece, other: Piece): number {
   if (first.warmth * second.warmth < 0) score -= FAULTS.mixedSeasons;
   if (first.isPatterned && second.isPatterned) score -= FAULTS.rivalPatterns;
   if (first.isClothing && second.isClothing) {
+    if (
+      first.tooThickUnder?.includes(second.type) ||
+      second.tooThickUnder?.includes(first.type)
+    ) {
+      score -= FAULTS.bulk;
+    }
     const isOneColour = first.colour !== null && first.colour === second.colour;
     if (isOneColour || (first.isDenim && second.isDenim)) {
       score -= FAULTS.uniform;

@@ -3,7 +3,7 @@ import type { Occasion, Weather } from '../schemas';
 import { harmony } from './harmony';
 import type { Owner } from './owner';
 import { type Piece, slotOf } from './pieces';
-import { type Conditions, fitOf } from './suitability';
+import { type Conditions, fitOf, formalityOf } from './suitability';
 
 /** What a piece loses for being wearable, but not ideal, in each condition. */
 const SECOND_BEST: Record<Weather | Occasion, number> = {
@@ -15,6 +15,8 @@ const SECOND_BEST: Record<Weather | Occasion, number> = {
   party: 0.9,
   sport: 1,
 };
+/** Gym clothes are wearable in town, but nobody wants them suggested first. */
+const OFF_DUTY_SPORTSWEAR = 0.4;
 /** A one-piece is a look's top and its bottom, so its pairings count for more. */
 const ONE_PIECE_WEIGHT = 1.7;
 /** Enough chance to reorder close calls, and too little to pick a poor look. */
@@ -44,10 +46,12 @@ export class Judge {
   /** Zero for an ideal piece, and less for one that will merely do. */
   aptness(piece: Piece): number {
     const { weather = 'mild', occasion = 'casual' } = this.conditions;
+    const isOffDuty = occasion !== 'sport' && formalityOf(piece) === 'sporty';
     const fit = fitOf(piece, this.conditions);
     return (
       (fit.weather === 'ideal' ? 0 : -SECOND_BEST[weather]) +
-      (fit.occasion === 'ideal' ? 0 : -SECOND_BEST[occasion])
+      (fit.occasion === 'ideal' ? 0 : -SECOND_BEST[occasion]) +
+      (isOffDuty ? -OFF_DUTY_SPORTSWEAR : 0)
     );
   }
 

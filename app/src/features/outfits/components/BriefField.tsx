@@ -23,7 +23,7 @@ export function BriefField({
         bare
         icon="creation"
         label="What are you dressing for?"
-        placeholder="Outdoor wedding, evening"
+        placeholder="A garden wedding…"
         value={text}
         maxLength={LONGEST}
         hint={online ? null : OFFLINE_REASON}

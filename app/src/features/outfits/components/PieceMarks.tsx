@@ -29,6 +29,16 @@ function grown(frame: Frame, by: number): Frame {
   };
 }
 
+/** The badge may be wider than a small piece, so its box is larger. */
+export function AwayMark({ piece, frame }: FramedPiece): ReactElement {
+  const box = frameStyle({ ...grown(frame, space.xxl), turn: 0 });
+  return (
+    <View style={[box, useStyles().centre]}>
+      <AwayBadge piece={piece} />
+    </View>
+  );
+}
+
 /** What is drawn over a piece: why it is away, its lock, and its selection. */
 export function PieceMarks({
   piece,
@@ -48,14 +58,7 @@ export function PieceMarks({
   const top = Math.max(0, outline.top - TOUCH / 2);
   return (
     <>
-      <View
-        style={[
-          frameStyle({ ...grown(frame, space.xxl), turn: 0 }),
-          styles.centre,
-        ]}
-      >
-        <AwayBadge piece={piece} />
-      </View>
+      <AwayMark piece={piece} frame={frame} />
       {selected && <View style={[frameStyle(outline), styles.outline]} />}
       {(selected || locked) && (
         <View style={[styles.buttons, { left, top, width }]}>

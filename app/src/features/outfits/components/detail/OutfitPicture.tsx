@@ -8,7 +8,8 @@ import { SegmentedControl, Touchable } from '../../../../components';
 import { makeStyles, radius } from '../../../../theme';
 import { StoredPicture } from '../../../pictures';
 import { useColumnWidth } from '../../hooks/useCanvasSize';
-import { Collage } from '../Collage';
+import { Collage, useFramedPieces } from '../Collage';
+import { AwayMark } from '../PieceMarks';
 
 const VIEWS = [
   { value: 'flat', label: 'Flat lay' },
@@ -24,6 +25,8 @@ export function OutfitPicture({ outfit }: { outfit: Outfit }): ReactElement {
   const side = Math.min(LARGEST_SIDE, useColumnWidth(1));
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('flat');
   const { itemIds, layout, tryOnKey } = outfit;
+  const collage = { itemIds, layout, width: side };
+  const framed = useFramedPieces(collage);
   return (
     <>
       {tryOnKey && (
@@ -46,7 +49,12 @@ export function OutfitPicture({ outfit }: { outfit: Outfit }): ReactElement {
             <StoredPicture pictureKey={tryOnKey} size="full" fit="contain" />
           </Touchable>
         ) : (
-          <Collage itemIds={itemIds} layout={layout} width={side} />
+          <View>
+            <Collage {...collage} />
+            {framed.map(it => (
+              <AwayMark key={it.piece.id} {...it} />
+            ))}
+          </View>
         )}
       </View>
     </>

@@ -6,7 +6,7 @@ import { type Garment, OCCASIONS, type Outfit } from '@almirah/core/schemas';
 import { garmentTypeOf } from '@almirah/core/stylist';
 import { plural } from '@almirah/core/text';
 
-import { Badge, Button, Card, Row } from '../../../../components';
+import { Button, Card, Row } from '../../../../components';
 import { ItemPicture } from '../../../pictures';
 import { usePieces } from '../../hooks/usePieces';
 import { useSaveOutfit } from '../../hooks/useSaveOutfit';
@@ -24,16 +24,17 @@ function PieceRow({
   const away = awayLabel(piece);
   const type = garmentTypeOf(piece);
   const wears = plural(piece.useCount, 'wear');
+  const facts = type ? `${TYPE_LABELS[type]} · ${wears}` : wears;
   return (
     <Row
       title={piece.name}
       subtitle={
         away ? (
-          <Badge tone="warning" label={away} />
-        ) : type ? (
-          `${TYPE_LABELS[type]} · ${wears}`
+          <Text tone="warning" weight="semibold">
+            {away}
+          </Text>
         ) : (
-          wears
+          facts
         )
       }
       leading={<ItemPicture item={piece} side={48} />}
