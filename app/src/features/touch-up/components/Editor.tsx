@@ -1,0 +1,194 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  type CutoutOptions,
+  type Item,
+  MAX_STROKES,
+  type Stroke,
+} from '@almirah/core/schemas';
+
+import {
+  ActionTile,
+  Banner,
+  Button,
+  IconButton,
+  ModalScreen,
+  Spinner,
+  Stack,
+  Text,
+  useToast,
+} from '../../../components';
+import { useOnline } from '../../../hooks';
+import { makeStyles, radius, space, TOUCH } from '../../../theme';
+import { StoredPicture } from '../../pictures';
+import { useFoundCutout } from '../hooks/useFoundCutout';
+import { useSaveTouchUps } from '../hooks/useSaveTouchUps';
+import { useTouchUps } from '../hooks/useTouchUps';
+import { BRUSH_RADII, type BrushSize, HINTS, type Tool, TOOLS } from '../tools';
+import type { Size } from '../viewport';
+
+import { Canvas } from './Canvas';
+import { ToolSettings } from './ToolSettings';
+
+export function Editor({
+  item,
+  photoKey,
+}: {
+  item: Item;
+  photoKey: string;
+}): ReactElement {
+  const styles = useStyles();
+  const toast = useToast();
+  const online = useOnline();
+  const [saved] = useTouchUps(photoKey);
+  const [steps, setSteps] = useState<CutoutOptions[]>([]);
+  const touchUps = steps[steps.length - 1] ?? saved;
+  const [tool, setTool] = useState<Tool>('erase');
+  const [brushSize, setBrushSize] = useState<BrushSize>('medium');
+  const [size, setSize] = useState<Size>();
+  const { cutout, error, retry, ...finding } = useFoundCutout(
+    photoKey,
+    touchUps.box,
+  );
+  const { busy, saveTouchUps, showOriginal } = useSaveTouchUps(item, photoKey);
+
+  function change(changed: CutoutOptions): void {
+    setSteps([...steps, { ...touchUps, ...changed }]);
+  }
+
+  function addStroke(stroke: Stroke): void {
+    const { strokes = [] } = touchUps;
+    if (strokes.length < MAX_STROKES) change({ strokes: [...strokes, stroke] });
+    else toast('That is the most strokes for one photo. Undo some to go on.');
+  }
+
+  return (
+    <ModalScreen
+      fullScreen
+      scroll={false}
+      title="Touch up"
+      dirty={steps.length > 0}
+      confirm={{
+        label: 'Save',
+        busy,
+        disabled: !online || !cutout,
+        onPress: () => saveTouchUps(touchUps),
+      }}
+      header={
+        !online ? (
+          <Banner
+            tone="warning"
+            icon="cloud-off-outline"
+            message="Connect to cut out this photo."
+          />
+        ) : (
+          error && (
+            <Banner
+              tone="error"
+              message={error.message}
+              action={{ label: 'Retry', onPress: retry }}
+            />
+          )
+        )
+      }
+      footer={
+        <>
+          <Text variant="footnote" tone="secondary" align="center">
+            {HINTS[tool]}
+          </Text>
+          <View style={styles.settings}>
+            <ToolSettings
+              tool={tool}
+              brushSize={brushSize}
+              hasBox={touchUps.box !== undefined}
+              turn={touchUps.turn ?? cutout?.turn ?? 0}
+              onBrushSize={setBrushSize}
+              onChange={change}
+            />
+          </View>
+          <Stack row gap="sm">
+            {TOOLS.map(({ tool: each, ...look }) => (
+              <ActionTile
+                key={each}
+                {...look}
+                active={each === tool}
+                onPress={() => setTool(each)}
+              />
+            ))}
+          </Stack>
+          {showOriginal && (
+            <Button
+              variant="plain"
+              label="Use the original"
+              disabled={busy}
+              onPress={showOriginal}
+            />
+          )}
+        </>
+      }
+    >
+      <View
+        style={styles.stage}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setSize({ width: layout.width, height: layout.height })
+        }
+      >
+        {cutout && size?.height ? (
+          <Canvas
+            size={size}
+            photoKey={photoKey}
+            cutout={cutout}
+            touchUps={touchUps}
+            tool={tool}
+            brushRadius={BRUSH_RADII[brushSize]}
+            onStroke={addStroke}
+            onBox={box => change({ box })}
+          />
+        ) : (
+          <StoredPicture
+            pictureKey={photoKey}
+            size="full"
+            fit="contain"
+            label={item.name}
+          />
+        )}
+        <View style={styles.undo}>
+          <IconButton
+            variant="raised"
+            icon="undo"
+            label="Undo last change"
+            disabled={steps.length === 0}
+            onPress={() => setSteps(steps.slice(0, -1))}
+          />
+        </View>
+        {finding.busy && (
+          <View style={styles.waiting}>
+            <Spinner label="Cutting out…" />
+          </View>
+        )}
+      </View>
+    </ModalScreen>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  stage: {
+    flex: 1,
+    marginHorizontal: space.lg,
+    marginTop: space.xs,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+    backgroundColor: colours.canvas,
+  },
+  undo: { position: 'absolute', left: space.xs, bottom: space.xs },
+  waiting: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    backgroundColor: colours.card,
+    opacity: 0.85,
+  },
+  // One height for every tool, so that the photo stays put between them.
+  settings: { minHeight: TOUCH, justifyContent: 'center' },
+}));

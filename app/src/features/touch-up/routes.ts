@@ -1,0 +1,3 @@
+import { TouchUpScreen } from './screens/TouchUpScreen';
+
+export const touchUpRoutes = { fullScreen: { TouchUp: TouchUpScreen } };

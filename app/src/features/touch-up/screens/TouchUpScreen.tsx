@@ -1,0 +1,24 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { EmptyState, ModalScreen } from '../../../components';
+import { useRow } from '../../../hooks';
+import { Editor } from '../components/Editor';
+
+export function TouchUpScreen({
+  route: { params },
+}: StaticScreenProps<{ itemId: string; photoKey?: string }>): ReactElement {
+  const item = useRow('items', params.itemId);
+  const photoKey = params.photoKey ?? item?.photoKeys[0];
+  if (item && photoKey)
+    return <Editor key={photoKey} item={item} photoKey={photoKey} />;
+  return (
+    <ModalScreen fullScreen title="Touch up">
+      <EmptyState
+        icon="image-off-outline"
+        title="No photo to touch up"
+        message="It was removed, perhaps on another phone. Add a photo to the item first."
+      />
+    </ModalScreen>
+  );
+}
