@@ -1,0 +1,57 @@
+import { createHash, randomInt } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { HttpError } from '../../server/src/http/errors';
+
+export function readArguments(command: string): {
+  folders: string[];
+  seed: string;
+} {
+  const { positionals: folders, values } = parseArgs({
+    allowPositionals: true,
+    options: { seed: { type: 'string', default: String(randomInt(1e6)) } },
+  });
+  if (folders.length === 0) {
+    console.error(`Usage: npm run ${command} -- FOLDER... [--seed N]`);
+    process.exit(1);
+  }
+  return { folders, seed: values.seed };
+}
+
+export async function photosIn(folder: string): Promise<string[]> {
+  const names = await readdir(folder, { recursive: true });
+  return names
+    .filter(name => /\.(jpe?g|png|webp)$/i.test(name))
+    .sort()
+    .map(name => join(folder, name));
+}
+
+/** The same seed draws the same photos again. */
+export function drawAtRandom(
+  paths: string[],
+  count: number,
+  seed: string,
+): string[] {
+  const lot = (path: string): string =>
+    createHash('sha256')
+      .update(seed + basename(path))
+      .digest('hex');
+  return paths
+    .toSorted((one, other) => lot(one).localeCompare(lot(other)))
+    .slice(0, count)
+    .sort();
+}
+
+export async function unlessNothingFound<Result>(
+  work: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await work;
+  } catch (error) {
+    if (error instanceof HttpError && error.code === 'nothing_to_cut_out')
+      return null;
+    throw error;
+  }
+}
