@@ -26,6 +26,7 @@ export interface Column {
 }
 
 export const ESTIMATE_MARK = 'est.';
+const UNKNOWN = markup`<span class="quiet">–</span>`;
 
 export function isEstimated(line: Line, field: AmountField): boolean {
   if (line[field] === null || field === 'purchasePriceMinor') return false;
@@ -41,7 +42,7 @@ function money(heading: string, amount: AmountField): Column {
     width: 82,
     cell(line, { locale }) {
       const minor = line[amount];
-      if (minor === null) return markup`<span class="quiet">–</span>`;
+      if (minor === null) return UNKNOWN;
       return [
         isEstimated(line, amount) &&
           markup`<i class="quiet">${ESTIMATE_MARK}</i> `,
@@ -87,7 +88,8 @@ const description: Column = {
 const bought: Column = {
   heading: 'Bought',
   width: 68,
-  cell: ({ purchaseDate }) => purchaseDate && formatDay(purchaseDate),
+  cell: ({ purchaseDate }) =>
+    purchaseDate ? formatDay(purchaseDate) : UNKNOWN,
 };
 const paid = money('Paid', 'purchasePriceMinor');
 

@@ -98,6 +98,7 @@ function table(
   </table>`;
 }
 
+/** Beside the totals, since at the end they could be left alone on a page. */
 const SIGNATURES = markup`<div class="signatures">
   <small>Given by</small><small>Received by</small><small>Date</small>
 </div>`;
@@ -120,8 +121,8 @@ export function reportHtml(contents: Contents, options: ReportOptions): string {
   <p class="quiet">${joined(particulars.map(typed), ' · ')}</p>
   <div class="figures">${figures(contents, options)}</div>
   <small>${basis(contents)}</small>
-  ${sections.map(section => table(section, COLUMNS[list.type], options))}
   ${list.type === 'donation' && SIGNATURES}
+  ${sections.map(section => table(section, COLUMNS[list.type], options))}
 </body>
 </html>`.source;
 }

@@ -35,7 +35,7 @@ small.missing { color: #9a5700; }
 .figures div { flex: auto; padding: 9pt 11pt; border-radius: 7pt; background: #f2f2f6; }
 .figures b { display: block; font-size: 14pt; }
 .figures b + b { font-size: 9.5pt; }
-table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+table { width: 100%; border-spacing: 0; table-layout: fixed; }
 table.short { break-inside: avoid; }
 tr { break-inside: avoid; }
 th, td { padding: 5pt 0 5pt 8pt; text-align: left; vertical-align: middle; }
@@ -59,6 +59,6 @@ td b { font-weight: 600; }
 }
 .tick { display: block; width: 12pt; height: 12pt; border: 1pt solid #8e8e92; border-radius: 3pt; }
 .tick path { fill: none; stroke: #5756ce; stroke-width: 1.8; }
-.signatures { display: flex; gap: 24pt; padding-top: 48pt; break-inside: avoid; }
+.signatures { display: flex; gap: 24pt; padding-top: 40pt; }
 .signatures small { flex: 1; padding-top: 4pt; border-top: 0.5pt solid #111; }
 </style>`;

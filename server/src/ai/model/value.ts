@@ -49,6 +49,9 @@ export async function value(
     { name: 'value', instructions: INSTRUCTIONS, data, answer },
     job,
   );
+  if (figures.replacement.amount === 0) {
+    throw new ModelFailure('unreadable', 'It priced a new one at nothing');
+  }
 
   function estimate(given: z.infer<typeof figure>): Estimate {
     const amountMinor = toMinor(given.amount, currency);

@@ -1,9 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 
 import { localDay, relativeDay } from '@almirah/core/dates';
-import { formatMoney } from '@almirah/core/money';
 import type {
   AiSource,
   ChatMessage,
@@ -13,9 +11,9 @@ import type {
 
 import { ActionRow, Card, Stack, Text } from '../../../components';
 import { useRowsById, useToday } from '../../../hooks';
-import { useServices } from '../../../services';
 import { space } from '../../../theme';
 import { ItemRow } from '../../items';
+import { useMoney } from '../../items/hooks/useMoney';
 
 import { NextStepRow } from './NextStepRow';
 
@@ -35,23 +33,13 @@ function LinkedItem({
   item: Item;
   note?: ItemNote;
 }): ReactElement {
-  const navigation = useNavigation();
-  const { locale } = useServices().device;
+  const money = useMoney(item.currency);
   const noted = note && {
     caption: note.caption,
-    value:
-      note.amountMinor === null
-        ? null
-        : formatMoney(note.amountMinor, item.currency, locale, 'trim'),
+    value: note.amountMinor === null ? null : money(note.amountMinor),
     valueCaption: note.amountLabel,
   };
-  return (
-    <ItemRow
-      item={item}
-      {...noted}
-      onPress={() => navigation.navigate('ItemDetail', { id: item.id })}
-    />
-  );
+  return <ItemRow item={item} {...noted} />;
 }
 
 export const Answer = memo(function Answer({

@@ -1,0 +1,31 @@
+import { button, press, shown } from '../../e2e/itemSteps';
+import { ask } from '../../e2e/listSteps';
+import { expect, scene } from '../scene';
+
+scene('assistant', async ({ page, phone, server, fillDemo, shot }) => {
+  const answers = page.getByText('Worked out from your records');
+  await fillDemo();
+  await phone.signIn();
+  await phone.openTab('Assistant');
+  await shot('assistant-welcome');
+
+  await ask(page, 'Where is my telescope?');
+  await expect(answers).toHaveCount(1);
+  await ask(page, 'What should I sell?');
+  await expect(answers).toHaveCount(2);
+  await shot('assistant');
+
+  await ask(page, 'What should I insure?');
+  await expect(answers).toHaveCount(3);
+  await shot('assistant-insurance');
+  await press(page, 'Add to an insurance report');
+  await shot('add-to-list');
+  await press(page, 'Close');
+
+  await server.setAi('failing');
+  await press(page, 'Underused items');
+  await expect(button(page, 'Send again')).toBeVisible();
+  await phone.setOffline(true);
+  await expect(shown(page, 'Connect to ask a question')).toBeVisible();
+  await shot('assistant-offline');
+});
