@@ -1,0 +1,89 @@
+import { expect, test } from '../harness/fixtures';
+
+import { button, field, openItem, press, shown } from './itemSteps';
+import { openFromMore, queueOnePhotoTooMany } from './syncSteps';
+
+test('check 10: a rename made offline syncs on reconnecting, and the AI buttons come back', async ({
+  page,
+  phone,
+  account,
+  newPhone,
+}) => {
+  await account.post('/items', { name: 'Lamp', purchasePriceMinor: 4000 });
+  await phone.signIn();
+  await phone.setOffline(true);
+  await expect(button(page, 'Sync: Offline')).toBeVisible();
+
+  await phone.openTab('Items');
+  await openItem(page, 'Lamp');
+  await press(page, 'Edit');
+  await field(page, 'Name').fill('Desk lamp');
+  await press(page, 'Save');
+  await expect(button(page, 'Save')).toBeHidden();
+
+  await page.reload();
+  await press(page, 'Sync: Offline');
+  await expect(shown(page, 'Edit item “Desk lamp”')).toBeVisible();
+  await phone.openTab('Items');
+  await openItem(page, 'Desk lamp');
+  await press(page, 'Edit');
+  await expect(button(page, 'Estimate value')).toBeDisabled();
+  expect(await account.list('/items')).toMatchObject([{ name: 'Lamp' }]);
+
+  await phone.setOffline(false);
+  await expect(button(page, 'Estimate value')).toBeEnabled();
+  await expect
+    .poll(() => account.list('/items'))
+    .toMatchObject([{ name: 'Desk lamp' }]);
+
+  const other = await newPhone();
+  await other.signIn();
+  await other.openTab('Items');
+  await expect(shown(other.page, 'Desk lamp')).toBeVisible();
+});
+
+test('a queue outlives its session, and a refused edit shows why and can be fixed', async ({
+  page,
+  phone,
+  account,
+  site,
+}) => {
+  const signedIn = page
+    .waitForResponse('**/auth/verify')
+    .then(response => response.json());
+  await queueOnePhotoTooMany(phone, account);
+  const headers = { authorization: `Bearer ${(await signedIn).token}` };
+  await fetch(`${site.api.url}/auth/sign-out`, { method: 'POST', headers });
+
+  await openFromMore(phone, 'Sync');
+  await expect(shown(page, /keeping 1 change and 1 photo/)).toBeVisible();
+  await phone.setOffline(false);
+  await press(page, 'Sign in again');
+  await press(page, 'Send code');
+  await field(page, 'Six-digit code').waitFor();
+  await field(page, 'Six-digit code').fill(site.mailbox.codeFor(account.email));
+
+  await expect(shown(page, 'An item holds up to 8 photos')).toBeVisible();
+  await press(page, 'Fix');
+  await expect(field(page, 'Name')).toHaveValue('Blue kettle');
+  await page.getByRole('checkbox', { name: 'Photo' }).click();
+  await press(page, 'Send');
+
+  await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
+  expect(await account.list('/items')).toMatchObject([{ name: 'Blue kettle' }]);
+});
+
+test('the first open of a month writes its value points', async ({
+  phone,
+  account,
+}) => {
+  await account.post('/items', {
+    name: 'Lamp',
+    purchasePriceMinor: 4000,
+    purchaseDate: '2001-01-01',
+  });
+  await phone.signIn();
+  await expect
+    .poll(() => account.list('/value-points'))
+    .toMatchObject([{ source: 'depreciation', valueMinor: 400 }]);
+});

@@ -1,0 +1,54 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { kettlePicture } from '../demo/kettle';
+import type { Account } from '../harness/account';
+import type { Phone } from '../harness/phone';
+
+import { button, field, openItem, press } from './itemSteps';
+
+export function dialog(page: Page): Locator {
+  return page.getByRole('alertdialog');
+}
+
+export function answer(page: Page, name: string): Promise<void> {
+  return dialog(page).getByRole('button', { name, exact: true }).click();
+}
+
+export async function openFromMore(phone: Phone, row: string): Promise<void> {
+  await phone.openTab('More');
+  await press(phone.page, new RegExp(`^${row}`));
+}
+
+/**
+ * Signs in, then offline gives a kettle its eighth photo and a new name, while
+ * another phone adds an eighth too. The server will refuse the queued edit.
+ */
+export async function queueOnePhotoTooMany(
+  phone: Phone,
+  account: Account,
+): Promise<void> {
+  const { page } = phone;
+  const picture = await kettlePicture();
+  const photoKeys = await Promise.all(
+    Array.from({ length: 8 }, () => account.upload(picture)),
+  );
+  const { id } = await account.post('/items', {
+    name: 'Kettle',
+    photoKeys: photoKeys.slice(1),
+  });
+  await phone.signIn();
+  await phone.setOffline(true);
+  await account.patch(`/items/${id}`, { photoKeys });
+
+  await phone.openTab('Items');
+  await openItem(page, 'Kettle');
+  await press(page, 'Edit');
+  await field(page, 'Name').fill('Blue kettle');
+  await press(page, 'Add photo');
+  await phone.chooseFiles(
+    () => page.getByText('Choose from gallery').click(),
+    [picture],
+  );
+  await button(page, 'Photo 8 of 8').waitFor();
+  await press(page, 'Save');
+}
