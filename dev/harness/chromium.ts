@@ -1,7 +1,13 @@
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: it opens a page with a quarter of the work. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function chromiumOptions(): LaunchOptions {
   const executablePath =
