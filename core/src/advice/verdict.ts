@@ -3,14 +3,7 @@ import { plural } from '../text';
 
 import { type AdviceFacts, newPriceOf, warrantyUntil } from './facts';
 
-export const VERDICT_LABELS = {
-  keep: 'Keep',
-  repair: 'Repair',
-  sell: 'Sell',
-  donate: 'Donate',
-  replace: 'Replace',
-};
-export type Verdict = keyof typeof VERDICT_LABELS;
+export type Verdict = 'keep' | 'repair' | 'sell' | 'donate' | 'replace';
 
 export interface Advice {
   verdict: Verdict;
@@ -125,7 +118,7 @@ function whyKeep(facts: AdviceFacts): string {
   if (item.lifeYears === 0 && valueMinor) {
     return `It holds its value of ${money(valueMinor)}`;
   }
-  return `In ${item.condition} condition, with no reason to part with it`;
+  return `In ${item.condition} condition and needs nothing`;
 }
 
 /** Sentiment comes first: such things are never advised for sale or donation. */

@@ -17,6 +17,8 @@ export function ItemResultsScreen({ route }: Props): ReactElement {
   const { title = 'Items', ...opening } = route.params;
   return (
     <ItemBrowser
+      // Opening other results from here changes the params of this same screen.
+      key={JSON.stringify(opening)}
       {...opening}
       Screen={PushedScreen}
       title={title}

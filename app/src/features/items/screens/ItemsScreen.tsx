@@ -37,7 +37,7 @@ export function ItemsScreen(): ReactElement {
       actions={toggleSelecting => (
         <>
           <IconButton
-            icon="checkbox-multiple-marked-circle-outline"
+            icon="format-list-checks"
             label="Select"
             onPress={toggleSelecting}
           />

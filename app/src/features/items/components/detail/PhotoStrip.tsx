@@ -117,7 +117,13 @@ const useStyles = makeStyles(({ colours }) => ({
   tall: { aspectRatio: 3 / 2 },
   centred: { alignItems: 'center' },
   cutout: { padding: space.lg },
-  wash: { position: 'absolute', width: '100%', height: '100%', opacity: 0.45 },
+  wash: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.4,
+    transform: [{ scale: 1.4 }],
+  },
   corner: {
     position: 'absolute',
     right: space.md,

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { STATUS_LABELS } from '@almirah/core/inventory';
 import { isOwned, type Item } from '@almirah/core/schemas';
 import { VALUE_SOURCE_LABELS } from '@almirah/core/valuation';
 
@@ -71,19 +70,14 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
             >
               <Badge icon="information-outline" label={source} />
             </Touchable>
-            {price !== null && (
+            {price !== null && current.source !== 'price' && (
               <Text variant="callout" tone="secondary">
                 Paid {money(price)}
               </Text>
             )}
           </Stack>
         </Stack>
-        <ValueChart
-          item={item}
-          marks={marks}
-          on={on}
-          onLabel={isOwned(item) ? 'Today' : STATUS_LABELS[item.status]}
-        />
+        <ValueChart item={item} marks={marks} on={on} />
       </Stack>
       <ValueFigures item={item} cost={cost} />
       {explaining && (

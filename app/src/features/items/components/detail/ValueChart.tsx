@@ -1,7 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { dayFromNumber, dayNumber, formatDay } from '@almirah/core/dates';
-import type { Day, Item, ValueMark } from '@almirah/core/schemas';
+import { STATUS_LABELS } from '@almirah/core/inventory';
+import {
+  type Day,
+  isOwned,
+  type Item,
+  type ValueMark,
+} from '@almirah/core/schemas';
 import { depreciationCurve, POINT_LABELS } from '@almirah/core/valuation';
 
 import { LineChart } from '../../../../components/charts';
@@ -12,81 +18,87 @@ interface Props {
   marks: readonly ValueMark[];
   /** Today, or the day that the item left. */
   on: Day;
-  onLabel: string;
 }
 
-function point(
-  day: Day,
-  y: number,
-  what: string,
-): { x: number; y: number; caption: string } {
+type Drawing = Pick<
+  ComponentProps<typeof LineChart>,
+  'label' | 'points' | 'projection' | 'marks' | 'ticks'
+>;
+type Point = Drawing['points'][number];
+
+function point(day: Day, y: number, what: string): Point {
   return { x: dayNumber(day), y, caption: `${what}, ${formatDay(day)}` };
 }
 
-function tick(day: Day): { x: number; label: string } {
-  return { x: dayNumber(day), label: formatDay(day, 'monthYear') };
+function monthAt({ x }: Point): string {
+  return formatDay(dayFromNumber(x), 'monthYear');
+}
+
+function endTicks(line: Point[]): Drawing['ticks'] {
+  return [...line.slice(0, 1), ...line.slice(-1)].map(end => ({
+    x: end.x,
+    label: monthAt(end),
+  }));
+}
+
+function depreciation(
+  item: Item,
+  on: Day,
+  valuations: Point[],
+): Drawing | null {
+  const curve = depreciationCurve(item, on);
+  if (!curve) return null;
+  const owned = isOwned(item);
+  const points = curve.past.map(at =>
+    point(at.day, at.amountMinor, 'Book value'),
+  );
+  const projection = owned
+    ? curve.future.map(at => point(at.day, at.amountMinor, 'Expected'))
+    : [];
+  const now = {
+    x: dayNumber(on),
+    label: owned ? 'Today' : STATUS_LABELS[item.status],
+    strong: true,
+  };
+  const ticks = [...endTicks([...points, ...projection]), now];
+  return {
+    label: 'Depreciation',
+    points,
+    projection,
+    marks: valuations,
+    ticks,
+  };
+}
+
+function valuationsAlone(item: Item, valuations: Point[]): Drawing {
+  const { purchaseDate, purchasePriceMinor } = item;
+  const paid =
+    purchaseDate && purchasePriceMinor !== null
+      ? [point(purchaseDate, purchasePriceMinor, 'Paid')]
+      : [];
+  const points = [...paid, ...valuations].sort((a, b) => a.x - b.x);
+  return { label: 'Value over time', points, ticks: endTicks(points) };
 }
 
 /** The book value's line with valuations beside it, or the valuations alone. */
-export function ValueChart({
-  item,
-  marks,
-  on,
-  onLabel,
-}: Props): ReactElement | null {
+export function ValueChart({ item, marks, on }: Props): ReactElement | null {
   const money = useMoney(item.currency);
-  const formats = {
-    formatValue: (amount: number) => money(amount),
-    formatLevel: (amount: number) => money(amount, 'compact'),
-  };
-  const valuations = marks.filter(mark => mark.source !== 'depreciation');
-  const dots = valuations.map(mark =>
-    point(mark.at, mark.valueMinor, POINT_LABELS[mark.source]),
-  );
-  const curve = depreciationCurve(item, on);
-
-  if (curve) {
-    const [start, end] = [curve.past[0]!, curve.future.at(-1)];
-    const ending = end
-      ? `, and reaches ${money(end.amountMinor)} by ${tick(end.day).label}`
-      : '';
-    return (
-      <LineChart
-        {...formats}
-        fromZero
-        label="Depreciation"
-        summary={`Book value falls from ${money(start.amountMinor)} in ${tick(start.day).label} to ${money(curve.past.at(-1)!.amountMinor)}${ending}.`}
-        points={curve.past.map(at =>
-          point(at.day, at.amountMinor, 'Book value'),
-        )}
-        projection={curve.future.map(at =>
-          point(at.day, at.amountMinor, 'Expected'),
-        )}
-        marks={dots}
-        ticks={[
-          tick(start.day),
-          { ...tick(on), label: onLabel, strong: true },
-          ...(end ? [tick(end.day)] : []),
-        ]}
-      />
-    );
-  }
-
-  const { purchaseDate, purchasePriceMinor } = item;
-  if (purchaseDate && purchasePriceMinor !== null) {
-    dots.push(point(purchaseDate, purchasePriceMinor, 'Paid'));
-  }
-  const line = dots.sort((a, b) => a.x - b.x);
-  const [first, last] = [line[0], line.at(-1)];
+  const valuations = marks
+    .filter(mark => mark.source !== 'depreciation')
+    .map(mark => point(mark.at, mark.valueMinor, POINT_LABELS[mark.source]));
+  const drawing =
+    depreciation(item, on, valuations) ?? valuationsAlone(item, valuations);
+  const first = drawing.points[0];
+  const last = drawing.projection?.at(-1) ?? drawing.points.at(-1);
   if (!first || !last || first.x === last.x) return null;
+
   return (
     <LineChart
-      {...formats}
+      {...drawing}
       fromZero
-      label="Value over time"
-      summary={`From ${money(first.y)} (${first.caption}) to ${money(last.y)} (${last.caption}).`}
-      points={line}
-      ticks={[first, last].map(({ x }) => tick(dayFromNumber(x)))}
+      summary={`From ${money(first.y)} in ${monthAt(first)} to ${money(last.y)} in ${monthAt(last)}.`}
+      formatValue={amount => money(amount)}
+      formatLevel={amount => money(amount, 'compact')}
     />
   );
 }

@@ -76,6 +76,12 @@ export function ItemEditor({
     then(id);
   }
 
+  // An edit returns to wherever it began, such as a try-on or a review.
+  function finish(id: string): void {
+    if (origin?.editing) navigation.goBack();
+    else navigation.navigate('ItemDetail', { id });
+  }
+
   function addAnother(): void {
     toast(`${values.name.trim()} saved`);
     onAnother(values);
@@ -89,7 +95,7 @@ export function ItemEditor({
       confirm={{
         label: 'Save',
         busy: form.saving,
-        onPress: () => save(id => navigation.navigate('ItemDetail', { id })),
+        onPress: () => save(finish),
       }}
     >
       <PhotoTiles form={form} />

@@ -26,7 +26,7 @@ export function ArrangeSheet({
   onClose,
 }: Props): ReactElement {
   return (
-    <Sheet visible title="Sort and group" closeLabel="Done" onClose={onClose}>
+    <Sheet visible title="Arrange" closeLabel="Done" onClose={onClose}>
       <Choices<ItemSort>
         title="Sort by"
         labels={SORT_LABELS}

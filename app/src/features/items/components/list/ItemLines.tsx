@@ -83,7 +83,7 @@ export function ItemLines({
         </View>
       );
     }
-    const box = boxes.get(line.id);
+    const box = list.searching && boxes.get(line.id);
     return (
       <ItemLine
         item={line}
