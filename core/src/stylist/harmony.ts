@@ -14,8 +14,8 @@ const FAULTS = {
   /** A wool coat with sandals. */
   mixedSeasons: 0.8,
   rivalPatterns: 0.8,
-  /** A cardigan over a sweater or a hoodie, or a blazer over a hoodie. */
-  bulk: 1.5,
+  /** A layer that will not fit over the top. Nothing outweighs this. */
+  bulk: 5,
   /** Clothes in two different strong colours. */
   rivalColours: 0.35,
   /** Clothes that share a colour other than black, or are both denim. */

@@ -31,7 +31,7 @@ scene('builder', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
   await phone.signIn();
   await phone.openTab('Wardrobe');
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('button', { name: 'Add to wardrobe' }).click();
   await page.getByRole('menuitem', { name: 'New outfit' }).click();
   await shot('builder-empty');
 

@@ -10,7 +10,7 @@ import {
   WEIGHT_STEP,
   type Weights,
 } from './model';
-import stored from './taste.weights.json';
+import stored from './taste.weights.json' with { type: 'json' };
 
 type Model = Weights & { vocabulary: ReadonlyMap<string, number> };
 

@@ -16,6 +16,7 @@ import { OFFLINE_REASON, useOnline } from '../../../hooks';
 import { space } from '../../../theme';
 import { GarmentFan } from '../../pictures';
 import { useConditions } from '../hooks/useConditions';
+import { usePieceTip } from '../hooks/usePieceTip';
 import { useGarments } from '../hooks/useStylist';
 import { type TodayDeck, useTodayDeck } from '../hooks/useTodayDeck';
 
@@ -59,6 +60,7 @@ function Looks(): ReactElement {
   const online = useOnline();
   const [conditions, setConditions] = useConditions();
   const deck = useTodayDeck(conditions);
+  const { tip } = usePieceTip();
   const shown = deck.cards[deck.index];
   return (
     <>
@@ -70,6 +72,7 @@ function Looks(): ReactElement {
             <LookPager
               pages={deck.cards}
               index={deck.index}
+              tip={tip}
               onShow={deck.show}
               renderPage={(card, side, isShown) => (
                 <LookCanvas {...{ card, deck, conditions, side, isShown }} />

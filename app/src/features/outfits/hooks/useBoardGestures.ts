@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -8,6 +8,7 @@ import {
 import {
   clamp,
   type SharedValue,
+  useAnimatedReaction,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -27,6 +28,7 @@ interface BoardGestures {
   gesture: ReturnType<typeof useSimultaneousGestures>;
   /** Where the held piece is, until the fingers lift and React has caught up. */
   held: SharedValue<Placement | null>;
+  isHolding: boolean;
 }
 
 /** Points: less than a scroll view waits for, so that the canvas wins. */
@@ -61,7 +63,15 @@ export function useBoardGestures({
 }: Options): BoardGestures {
   const picked = useSharedValue<Placement | null>(null);
   const held = useSharedValue<Placement | null>(null);
+  const hasMoved = useSharedValue(false);
+  const [isHolding, setHolding] = useState(false);
 
+  useAnimatedReaction(
+    () => held.get() !== null,
+    (now, before) => {
+      if (now !== Boolean(before)) scheduleOnRN(setHolding, now);
+    },
+  );
   useEffect(() => held.set(null), [targets, held]);
 
   const adjust = (change: (from: Placement) => Partial<Placement>): void => {
@@ -71,6 +81,7 @@ export function useBoardGestures({
     const next = { ...from, ...change(from) };
     picked.set(next);
     held.set(next);
+    hasMoved.set(true);
   };
 
   const pan = usePanGesture({
@@ -90,9 +101,10 @@ export function useBoardGestures({
       })),
     // A pan outlasts a pinch or a turn: it ends when the last finger lifts.
     onFinalize: () => {
-      const placement = held.get();
+      const placement = picked.get();
+      if (placement && hasMoved.get()) scheduleOnRN(onPlace, placement);
       picked.set(null);
-      if (placement) scheduleOnRN(onPlace, placement);
+      hasMoved.set(false);
     },
   });
   const pinch = usePinchGesture({
@@ -108,5 +120,9 @@ export function useBoardGestures({
       })),
   });
 
-  return { gesture: useSimultaneousGestures(pan, pinch, rotation), held };
+  return {
+    gesture: useSimultaneousGestures(pan, pinch, rotation),
+    held,
+    isHolding,
+  };
 }

@@ -57,6 +57,7 @@ export function OutfitBuilderScreen({
   const knownOccasion = OCCASIONS.find(it => it === occasion);
   const styling = useBoardStyling(board, knownOccasion);
   const { itemIds } = board;
+  const isSavable = itemIds.length >= MIN_PIECES;
   const suggestedName = suggestName(board.pieces);
 
   async function save(): Promise<void> {
@@ -93,7 +94,7 @@ export function OutfitBuilderScreen({
       }
       confirm={{
         label: 'Save',
-        disabled: itemIds.length < MIN_PIECES,
+        disabled: !isSavable,
         busy: saving,
         onPress: save,
       }}
@@ -122,7 +123,9 @@ export function OutfitBuilderScreen({
           <BoardTools board={board} onShuffle={styling.shuffle} />
         </View>
         <NameRow
-          {...{ name, suggestedName, occasion }}
+          name={name}
+          placeholder={isSavable ? suggestedName : 'Name'}
+          occasion={occasion}
           onName={setName}
           onOccasion={setOccasion}
         />
@@ -140,5 +143,12 @@ export function OutfitBuilderScreen({
 
 const useStyles = makeStyles(({ colours }) => ({
   card: { flexGrow: 1 },
-  canvas: { flexGrow: 1, overflow: 'hidden', backgroundColor: colours.canvas },
+  // It covers the line that every row draws above itself.
+  canvas: {
+    marginBottom: -1,
+    zIndex: 1,
+    flexGrow: 1,
+    overflow: 'hidden',
+    backgroundColor: colours.canvas,
+  },
 }));

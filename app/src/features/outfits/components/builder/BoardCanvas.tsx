@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { frameOf } from '@almirah/core/collage';
 import { SLOT_LABELS } from '@almirah/core/garments';
@@ -33,15 +32,12 @@ export function BoardCanvas({ board, onRemove, onFill }: Props): ReactElement {
       }),
     [pieces, placements, side],
   );
-  const { gesture, held } = useBoardGestures({
+  const { gesture, held, isHolding } = useBoardGestures({
     targets,
     selected,
     canvasSide: side,
     onPlace: board.place,
   });
-  const hiddenWhileHeld = useAnimatedStyle(() => ({
-    opacity: held.get() ? 0 : 1,
-  }));
 
   return (
     <View style={styles.room} onLayout={onLayout}>
@@ -80,7 +76,7 @@ export function BoardCanvas({ board, onRemove, onFill }: Props): ReactElement {
               ))}
             </View>
           </GestureDetector>
-          <Animated.View style={[styles.marks, hiddenWhileHeld]}>
+          <View style={[styles.marks, isHolding && styles.hidden]}>
             {targets.map(({ piece, frame }) => (
               <PieceMarks
                 key={piece.id}
@@ -99,7 +95,7 @@ export function BoardCanvas({ board, onRemove, onFill }: Props): ReactElement {
                 />
               </PieceMarks>
             ))}
-          </Animated.View>
+          </View>
         </View>
       </View>
     </View>
@@ -115,4 +111,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   marks: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  hidden: { opacity: 0 },
 });

@@ -9,8 +9,7 @@ import { TOUCH } from '../../../../theme';
 
 interface Props {
   name: string;
-  /** Used when the name is left blank. */
-  suggestedName: string;
+  placeholder: string;
   occasion: string | null;
   onName: (name: string) => void;
   onOccasion: (occasion: string | null) => void;
@@ -22,7 +21,7 @@ function labelOf(occasion: string | null): string {
 
 export function NameRow({
   name,
-  suggestedName,
+  placeholder,
   occasion,
   onName,
   onOccasion,
@@ -37,7 +36,7 @@ export function NameRow({
       bare
       label="Name"
       value={name}
-      placeholder={suggestedName}
+      placeholder={placeholder}
       maxLength={outfitSchema.shape.name.maxLength ?? undefined}
       returnKeyType="done"
       onChangeText={onName}

@@ -6,7 +6,7 @@ import { type Garment, OCCASIONS, type Outfit } from '@almirah/core/schemas';
 import { garmentTypeOf } from '@almirah/core/stylist';
 import { plural } from '@almirah/core/text';
 
-import { Button, Card, Row } from '../../../../components';
+import { Button, Card, Row, Text } from '../../../../components';
 import { ItemPicture } from '../../../pictures';
 import { usePieces } from '../../hooks/usePieces';
 import { useSaveOutfit } from '../../hooks/useSaveOutfit';

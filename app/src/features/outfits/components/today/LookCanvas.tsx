@@ -6,6 +6,7 @@ import type { Garment } from '@almirah/core/schemas';
 import { Choice, IconButton } from '../../../../components';
 import { useRow } from '../../../../hooks';
 import type { DayConditions } from '../../hooks/useConditions';
+import { usePieceTip } from '../../hooks/usePieceTip';
 import type { LookCard, TodayDeck } from '../../hooks/useTodayDeck';
 import { Collage, frameStyle, useFramedPieces } from '../Collage';
 import { PieceMarks } from '../PieceMarks';
@@ -30,6 +31,7 @@ export function LookCanvas({
   const layout = useRow('outfits', card.entry?.outfitId)?.layout;
   const collage = { itemIds: card.itemIds, layout, width: side };
   const framed = useFramedPieces(collage);
+  const { learn } = usePieceTip();
   const [selectedId, select] = useState<string | null>(null);
   const [swapping, setSwapping] = useState<Garment | null>(null);
 
@@ -43,7 +45,10 @@ export function LookCanvas({
               key={piece.id}
               label={piece.name}
               selected={piece.id === selectedId}
-              onPress={() => select(piece.id === selectedId ? null : piece.id)}
+              onPress={() => {
+                select(piece.id === selectedId ? null : piece.id);
+                learn();
+              }}
               style={frameStyle(frame)}
             />
           ))}

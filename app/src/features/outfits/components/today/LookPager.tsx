@@ -1,13 +1,20 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Appear, IconButton, PageDots, Stack } from '../../../../components';
+import {
+  Appear,
+  IconButton,
+  PageDots,
+  Stack,
+  Text,
+} from '../../../../components';
 import { makeStyles, space } from '../../../../theme';
 import { useCanvasSize } from '../../hooks/useCanvasSize';
 
 interface Props<Page> {
   pages: readonly Page[];
   index: number;
+  tip: string | null;
   onShow: (index: number) => void;
   renderPage: (page: Page, side: number, isShown: boolean) => ReactNode;
 }
@@ -16,6 +23,7 @@ interface Props<Page> {
 export function LookPager<Page extends { key: string }>({
   pages,
   index,
+  tip,
   onShow,
   renderPage,
 }: Props<Page>): ReactElement {
@@ -34,6 +42,16 @@ export function LookPager<Page extends { key: string }>({
 
   return (
     <View style={styles.canvas}>
+      {tip && (
+        <Text
+          variant="footnote"
+          tone="onFill"
+          align="center"
+          style={styles.tip}
+        >
+          {tip}
+        </Text>
+      )}
       <View style={styles.window} onLayout={onLayout}>
         <ScrollView
           ref={strip}
@@ -86,7 +104,8 @@ export function LookPager<Page extends { key: string }>({
 
 const useStyles = makeStyles(({ colours }) => ({
   canvas: { flexGrow: 1, backgroundColor: colours.canvas },
-  window: { flexGrow: 1, minHeight: 200 },
+  tip: { marginTop: space.sm, marginBottom: -space.sm },
+  window: { flexGrow: 1, minHeight: 180 },
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   steps: {
     marginTop: -space.lg,

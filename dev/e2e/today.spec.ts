@@ -1,0 +1,115 @@
+import { localDay } from '@almirah/core/dates';
+
+import { expect, test } from '../harness/fixtures';
+
+import { button } from './itemSteps';
+import { addCloset, centreOf, piecesIn, touch } from './outfitSteps';
+
+const lookOn = page => page.getByRole('group', { name: 'Pieces' });
+
+test('today’s outfit is logged in two taps, offline', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await addCloset(account);
+  await phone.signIn();
+  await expect(page.getByText('7 items').first()).toBeVisible();
+  await phone.setOffline(true);
+
+  await phone.openTab('Wardrobe');
+  await button(page, 'Wear this').tap();
+
+  await expect(button(page, 'Worn today')).toBeVisible();
+  await expect(button(page, 'Suggest outfit')).toBeDisabled();
+  await expect(page.getByText('Connect to use this')).toBeVisible();
+  const worn = await piecesIn(lookOn(page));
+  await button(page, 'Undo').tap();
+  await button(page, 'Wear this').tap();
+  await button(page, 'Shuffle').tap();
+  await expect.poll(() => piecesIn(lookOn(page))).not.toEqual(worn);
+
+  await phone.setOffline(false);
+  const used = async () =>
+    (await account.list('/items'))
+      .filter(item => item.useCount === 1)
+      .map(item => item.name)
+      .sort();
+  await expect.poll(used).toEqual(worn.sort());
+  expect(await account.list('/calendar-entries')).toHaveLength(1);
+});
+
+test('a plan leads Today, where looks are swiped, locked, swapped and dismissed', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const ids = await addCloset(account);
+  await account.post('/calendar-entries', {
+    date: localDay(),
+    state: 'planned',
+    itemIds: [ids['Grey sweater'], ids['Black skirt']],
+  });
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await expect(page.getByText('Planned for today')).toBeVisible();
+
+  const look = lookOn(page);
+  const { x, y } = await centreOf(look);
+  await touch(page, t => [{ x: x + 130 - 260 * t, y }]);
+  await expect(page.getByRole('img', { name: /^[23] of 6/ })).toBeVisible();
+  await centreOf(look);
+  const [shoes, top] = await piecesIn(look);
+  await button(look, shoes).tap();
+  await button(page, `Swap ${shoes}`).tap();
+  await page
+    .getByRole('button', { name: /^(White sneakers|Brown loafers), / })
+    .tap();
+  await expect(button(look, shoes)).toBeHidden();
+
+  await button(look, top).tap();
+  await button(page, `Lock ${top}`).tap();
+  await button(page, 'Shuffle').tap();
+  await button(page, 'Next look').tap();
+  await expect(page.getByRole('img', { name: /^3 of/ })).toBeVisible();
+  await expect(button(look, top)).toBeVisible();
+
+  const unwanted = await piecesIn(look);
+  await button(page, 'More for this look').tap();
+  await page.getByRole('menuitem', { name: 'Not for me' }).tap();
+  await expect.poll(() => piecesIn(look)).not.toEqual(unwanted);
+  await button(page, 'Cold').tap();
+  await expect(page.getByText('You need a coat or jacket')).toBeVisible();
+});
+
+test('the server suggests outfits, and a garment is styled without it', async ({
+  page,
+  phone,
+  account,
+  server,
+}) => {
+  await addCloset(account);
+  await server.setAi('model');
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await button(page, 'Suggest outfit').tap();
+  await expect(page.getByText(/by Almirah’s built-in AI/)).toBeVisible();
+  await page
+    .getByRole('textbox', { name: 'What are you dressing for?' })
+    .fill('Gallery opening');
+  await button(page, 'Ask').tap();
+  await expect(page.getByText(/by your server’s AI model/)).toBeVisible();
+  await button(page, 'More for this look').first().tap();
+  await page.getByRole('menuitem', { name: 'Save outfit' }).tap();
+  await expect.poll(() => account.list('/outfits')).toHaveLength(1);
+
+  await phone.setOffline(true);
+  await button(page, 'Back').tap();
+  await phone.openTab('Closet');
+  await button(page, 'Black skirt').tap();
+  await button(page, 'Style this').tap();
+  const looks = page.getByRole('button', { name: /Open in builder$/ });
+  await expect(looks.nth(2)).toBeVisible();
+  for (const look of await looks.all())
+    await expect(look).toHaveAccessibleName(/Black skirt/);
+});
