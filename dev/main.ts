@@ -56,6 +56,7 @@ async function main(): Promise<void> {
   await preview.listen();
   const { local = [], network = [] } = preview.resolvedUrls ?? {};
   const [address] = [...network, ...local];
+  stack.mailbox.messages.length = 0;
   ready = true;
 
   console.log(`

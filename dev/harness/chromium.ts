@@ -17,7 +17,10 @@ export function chromiumOptions(): LaunchOptions {
     throw new Error(
       'Chromium is not on PATH: install it, or set CHROMIUM_PATH.',
     );
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  };
 }
 
 export const PHONE: BrowserContextOptions = {
