@@ -1,5 +1,5 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 import { Appbar } from 'react-native-paper';
 
 import { BAR_TEXT_SCALE, MATERIAL, space, TOUCH } from '../../theme';
@@ -66,13 +66,13 @@ export function Bar({ title, exit, actions }: Props): ReactElement {
 
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <Side>
         {exit.kind === 'back' ? (
           <BackButton {...exit} />
         ) : (
           <BarButton label={exit.label} onPress={exit.onPress} />
         )}
-      </View>
+      </Side>
       <Text
         heading={title !== ''}
         variant="headline"
@@ -82,7 +82,28 @@ export function Bar({ title, exit, actions }: Props): ReactElement {
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>{actions}</View>
+      <Side end>{actions}</Side>
+    </View>
+  );
+}
+
+/** Two equal sides centre the title, until a long one pushes them back to their buttons. */
+function Side({
+  end,
+  children,
+}: {
+  end?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const [minWidth, setMinWidth] = useState(TOUCH);
+  return (
+    <View style={[styles.side, end && styles.end, { minWidth }]}>
+      <View
+        style={styles.actions}
+        onLayout={event => setMinWidth(event.nativeEvent.layout.width)}
+      >
+        {children}
+      </View>
     </View>
   );
 }
@@ -118,8 +139,8 @@ const styles = StyleSheet.create({
   },
   largeTitle: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  // Equal sides keep the title centred; the least width fits two buttons.
-  side: { flex: 1, minWidth: 96, flexDirection: 'row', alignItems: 'center' },
+
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, marginHorizontal: space.sm },
   back: {

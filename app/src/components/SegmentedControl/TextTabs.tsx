@@ -1,5 +1,5 @@
-import { ScrollView } from 'react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { makeStyles, space, TOUCH } from '../../theme';
 import { Icon } from '../Icon/Icon';
@@ -16,8 +16,15 @@ export function TextTabs<T extends string>({
   onChange,
 }: TabsProps<T>): ReactElement {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const [centres, setCentres] = useState<Partial<Record<T, number>>>({});
+  const x = Math.max(0, (centres[value] ?? 0) - width / 2);
+  useEffect(() => strip.current?.scrollTo({ x }), [x]);
+
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       aria-label={label}
@@ -34,6 +41,12 @@ export function TextTabs<T extends string>({
             role="tab"
             selected={selected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentres(known => ({
+                ...known,
+                [option.value]: layout.x + layout.width / 2,
+              }))
+            }
             style={[styles.tab, selected && styles.selected]}
           >
             <Text

@@ -1,0 +1,12 @@
+import { drawnPhoto } from '../../server/test/imaging/drawnPhoto';
+
+import { GARMENTS } from './garments';
+
+/** The demo closet's first garments, as if photographed on a floor. */
+export function garmentPhotos(count: number): Promise<Buffer[]> {
+  return Promise.all(
+    GARMENTS.slice(0, count).map(
+      async ([, type, colour]) => (await drawnPhoto({ type, colour })).photo,
+    ),
+  );
+}

@@ -1,0 +1,66 @@
+import { garmentPhotos } from '../../demo/garmentPhotos';
+import { expect, scene } from '../scene';
+
+scene('closet', async ({ page, phone, fillDemo, shot }) => {
+  await fillDemo();
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await phone.openTab('Closet');
+  await shot('closet');
+
+  await page
+    .getByRole('button', { name: 'Burgundy skirt' })
+    .click({ delay: 700 });
+  await page.getByRole('checkbox', { name: 'Pink silk blouse' }).click();
+  await page.getByRole('button', { name: 'Sort and select' }).click();
+  await shot('closet-selecting');
+  await page.getByRole('menuitem', { name: 'Newest' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'Straight jeans' }).click();
+  await page.getByRole('heading', { name: 'Outfits' }).scrollIntoViewIfNeeded();
+  await shot('garment');
+});
+
+scene('calendar and insights', async ({ page, phone, fillDemo, shot }) => {
+  await fillDemo();
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await phone.openTab('Calendar');
+  await shot('calendar');
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await page
+    .getByRole('button', { name: /, worn$/ })
+    .last()
+    .click();
+  await shot('calendar-past');
+
+  await page.getByRole('button', { name: 'Insights' }).click();
+  await shot('insights');
+  await page.getByText(/^Would make/).scrollIntoViewIfNeeded();
+  await shot('insights-advice');
+});
+
+scene('adding many', async ({ page, phone, shot }) => {
+  const photos = await garmentPhotos(6);
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await phone.openTab('Closet');
+  await shot('closet-empty');
+  await page.getByRole('button', { name: 'Add clothes' }).click();
+  await shot('add-many');
+
+  await phone.chooseFiles(
+    () => page.getByRole('button', { name: 'Choose photos' }).click(),
+    photos,
+  );
+  await expect(
+    page.getByRole('status').filter({ hasText: '6 photos added' }),
+  ).toBeVisible({ timeout: 60_000 });
+  await shot('add-many-review');
+  await page
+    .getByRole('button', { name: /^Type,/ })
+    .first()
+    .click();
+  await shot('add-many-fix');
+});
