@@ -1,59 +1,92 @@
-import {
-  applyEdit,
-  create,
-  emptyReplica,
-  makeEdit,
-  newId,
-  STARTER_CATEGORIES,
-  STARTER_ROOMS,
-} from '../src/records';
+import type { Household } from '../src/assistant';
+import { addDays } from '../src/dates';
+import type { Item, ItemList, Reminder } from '../src/schemas';
 
-export const TODAY = '2027-01-07';
+import { homeOf, itemNamed, noonOn, TODAY } from './belongings';
 
-/** A new account in memory, edited through the same rules as a phone's. */
-export function household(currency = 'USD') {
-  let time = Date.parse(TODAY);
-  const now = () => new Date(++time).toISOString();
-  const user = {
-    id: newId(),
-    email: '',
-    currency,
-    idleDays: 90,
-    createdAt: now(),
-    updatedAt: now(),
-  };
-  const changes = [
-    ...STARTER_CATEGORIES.map(fields => create('categories', fields)),
-    ...STARTER_ROOMS.map(fields => create('rooms', fields)),
-  ];
+export const unusedFor = (days: number) => ({
+  lastUsedAt: noonOn(addDays(TODAY, -days)),
+  useCount: 3,
+});
 
-  const home = {
-    replica: applyEdit(emptyReplica(user), {
-      id: newId(),
-      updatedAt: now(),
-      today: TODAY,
-      changes,
-    }),
-    today: TODAY,
-    edits: [] as any[],
-    save(...edited: any[]) {
-      const edit = makeEdit(home.replica, edited, {
-        now: now(),
-        today: home.today,
-      });
-      home.replica = applyEdit(home.replica, edit);
-      home.edits.push(edit);
-    },
-    add(entity: any, fields: any): string {
-      const change = create(entity, fields);
-      home.save(change);
-      return change.id;
-    },
-    rows: (entity: string): any[] =>
-      Object.values((home.replica.tables as any)[entity]),
-    item: (id: string) => home.replica.tables.items[id],
-    named: (entity: string, name: string) =>
-      home.rows(entity).find(row => row.name === name),
-  };
-  return home;
+export const bought = (dollars: number, purchaseDate: string) => ({
+  purchasePriceMinor: dollars * 100,
+  purchaseDate,
+});
+
+export function householdOf(items: Item[], more = {}): Household {
+  const records = { reminders: [], lists: [], maintenanceEntries: [] };
+  return { items, home: homeOf(items), locale: 'en-US', ...records, ...more };
 }
+
+const electronics = { categoryId: 'electronics', roomId: 'study' };
+
+export const SAMPLE_HOUSEHOLD = householdOf(
+  [
+    itemNamed('Camera', {
+      ...electronics,
+      ...bought(1000, '2025-01-07'),
+      ...unusedFor(142),
+      resaleValueMinor: 52_000,
+      warrantyEnd: '2027-02-16',
+    }),
+    itemNamed('Laptop', {
+      ...electronics,
+      ...bought(1200, '2022-07-07'),
+      ...unusedFor(1),
+      useCount: 200,
+    }),
+    itemNamed('Violin', {
+      ...bought(800, '2020-01-07'),
+      ...unusedFor(210),
+      lifeYears: 0,
+      resaleValueMinor: 64_000,
+      photoKeys: ['violin'],
+      insuranceNote: 'Named on the home policy',
+    }),
+    itemNamed('Nani’s clock', {
+      ...bought(300, '1990-01-07'),
+      ...unusedFor(400),
+      lifeYears: 0,
+      sentimental: true,
+    }),
+    itemNamed('Old scarf', { ...bought(10, '2019-01-07'), ...unusedFor(300) }),
+    itemNamed('Kettle', {
+      ...bought(40, '2020-01-07'),
+      categoryId: 'appliances',
+      condition: 'poor',
+      replacementCostMinor: 6000,
+    }),
+    itemNamed('Cordless drill', {
+      roomId: 'attic',
+      status: 'stored',
+      brand: 'Bosch',
+    }),
+    itemNamed('Watering can', { roomId: 'attic' }),
+    itemNamed('Study lamp', { roomId: 'attic' }),
+    itemNamed('Ladder', { status: 'lent' }),
+    itemNamed('Écharpe', { ...bought(50, TODAY), currency: 'EUR' }),
+    itemNamed('Bicycle', {
+      ...bought(500, '2026-03-01'),
+      status: 'sold',
+      disposedOn: '2026-12-01',
+    }),
+  ],
+  {
+    lists: [
+      {
+        type: 'moving',
+        entries: [{ itemId: 'Watering can', boxLabel: 'Box 3' }],
+      } as ItemList,
+    ],
+    reminders: [
+      {
+        itemId: 'Violin',
+        kind: 'maintenance',
+        state: 'open',
+        dueDate: '2027-01-17',
+        note: 'Change the strings',
+      } as Reminder,
+    ],
+  },
+);
