@@ -45,7 +45,7 @@ export function CodeForm({ signIn, sentTo, otherAction }: Props): ReactElement {
   return (
     <Stack gap="md">
       <Text variant="callout" tone="secondary" align="center">
-        Enter the code we sent to{' '}
+        Enter the code we sent to{'\n'}
         <Text variant="callout" tone="text" weight="semibold">
           {sentTo.email}
         </Text>

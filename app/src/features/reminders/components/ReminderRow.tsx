@@ -10,13 +10,15 @@ import {
 } from '@almirah/core/reminders';
 import type { Reminder } from '@almirah/core/schemas';
 
-import { IconButton, Row, Text } from '../../../components';
+import { IconButton, IconTile, Row, Text } from '../../../components';
 import { useRowsById, useToday } from '../../../hooks';
+import { ItemPicture } from '../../pictures';
 import { useReminderActions } from '../hooks/useReminderActions';
 import { KIND_LOOKS } from '../kinds';
 
-/** Any narrower, and the icon and two buttons leave the words no room. */
-const ROOM_FOR_ICON = 360;
+/** Any narrower, and a picture and two buttons leave the words no room. */
+const ROOM_FOR_PICTURE = 360;
+const PICTURE_SIDE = 40;
 
 interface Props {
   reminder: Reminder;
@@ -33,8 +35,16 @@ export function ReminderRow({ reminder, showItem }: Props): ReactElement {
   const { id, itemId, kind, state, dueDate } = reminder;
   const standing = standingOf(reminder, items, today);
   const title = reminderTitle(reminder);
-  const itemName = showItem && itemId ? items[itemId]?.name : undefined;
-  const spoken = itemName ? `${title}, ${itemName}` : title;
+  const item = showItem && itemId ? items[itemId] : undefined;
+  const spoken = item ? `${title}, ${item.name}` : title;
+  const picture = item ? (
+    <ItemPicture item={item} side={PICTURE_SIDE} />
+  ) : (
+    <IconTile
+      {...KIND_LOOKS[kind]}
+      size={showItem ? PICTURE_SIDE : undefined}
+    />
+  );
 
   const when =
     standing === 'due' ? (
@@ -47,11 +57,11 @@ export function ReminderRow({ reminder, showItem }: Props): ReactElement {
 
   return (
     <Row
-      {...(width / fontScale >= ROOM_FOR_ICON && KIND_LOOKS[kind])}
+      leading={width / fontScale >= ROOM_FOR_PICTURE ? picture : undefined}
       title={title}
       subtitle={
         <>
-          {itemName && `${itemName}\n`}
+          {item && `${item.name}\n`}
           {when}
         </>
       }

@@ -91,7 +91,7 @@ export function ReminderFormScreen({ route }: Props): ReactElement {
 
   return (
     <ModalScreen
-      title={original ? 'Edit reminder' : 'New reminder'}
+      title="Reminder"
       dirty={dirty}
       confirm={{ label: 'Save', busy: isSubmitting, onPress: submitForm }}
     >

@@ -70,7 +70,7 @@ export function RemindersScreen(): ReactElement {
             <EmptyState
               icon="bell-outline"
               title="No reminders"
-              message="Set one for a service or a renewal. An item’s warranty end makes its own."
+              message="Set one for a service or a renewal. Warranties get theirs by themselves."
               action={{ ...add, label: 'Set a reminder' }}
             />
           </Card>

@@ -74,7 +74,7 @@ export function CategoryFormScreen({ route }: Props): ReactElement {
 
   return (
     <ModalScreen
-      title={original ? 'Edit category' : 'New category'}
+      title="Category"
       dirty={form.dirty}
       confirm={{
         label: 'Save',

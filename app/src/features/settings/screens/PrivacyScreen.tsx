@@ -56,7 +56,7 @@ export function PrivacyScreen(): ReactElement {
   const sent = DISCLOSURES.filter(({ model }) => capabilities[model]);
 
   return (
-    <PushedScreen title="AI and privacy">
+    <PushedScreen title="Privacy">
       <Card>
         <EmptyState
           icon="shield-lock-outline"
@@ -75,7 +75,7 @@ export function PrivacyScreen(): ReactElement {
       {sent.length > 0 && (
         <Card
           label="What leaves the server"
-          footer="Your e-mail address, rooms, notes, stories and serial numbers are not sent. A photo shows whatever is in it."
+          footer="Your e-mail address, rooms, notes, stories and serial numbers are not sent, unless a photo or a message shows them."
         >
           {sent.map(({ icon, when, what }) => (
             <Row key={when} icon={icon} title={when} subtitle={what} />

@@ -38,11 +38,7 @@ export function FirstSyncScreen(): ReactElement {
           title={
             obstacle ? 'Couldn’t fetch your things' : 'Fetching your things'
           }
-          message={
-            obstacle
-              ? obstacle + kept
-              : 'Once they are here, they work offline too.'
-          }
+          message={obstacle ? obstacle + kept : 'They’ll be here offline too.'}
         />
         <View style={styles.below}>
           {!obstacle && (
