@@ -7,7 +7,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 // core/ is TypeScript source, so it is bundled. Other packages stay outside.
 await build({
   entryPoints: ['src/main.ts', 'src/imaging/worker.ts'],
-  outdir: process.argv[2] ?? 'dist',
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

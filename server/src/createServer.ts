@@ -24,6 +24,7 @@ import { registerMediaRoutes } from './media/routes';
 import { RecordReader } from './records/reader';
 import { registerRestRoutes } from './records/restRoutes';
 import { registerSyncRoutes } from './records/syncRoutes';
+import { registerTransferRoutes } from './transfer/routes';
 
 export interface ServerOptions extends ApiOptions {
   databaseUrl: string;
@@ -58,6 +59,7 @@ async function registerOwnerRoutes(
   registerRestRoutes(api, context);
   registerSyncRoutes(api, context);
   registerMediaRoutes(api, context);
+  registerTransferRoutes(api, context);
   registerAiRoutes(api, context, ai);
 }
 

@@ -181,6 +181,14 @@ test('a wrong clock neither beats later edits nor loses its own', async () => {
   expect((await lamp()).name).toBe('Put right since');
 });
 
+test('a failed edit that is retried does not undo the edits after it', async () => {
+  const { a, id, lamp } = await twoPhones();
+  const failed = atMinute(0, update('items', id, { name: 'Old', brand: 'A' }));
+  await a.push([atMinute(5, update('items', id, { name: 'New' }))]);
+  await a.push([{ ...failed, overtaken: true }]);
+  expect(await lamp()).toMatchObject({ name: 'New', brand: 'A' });
+});
+
 test('an edit sent again changes nothing, even at the same moment', async () => {
   const { a, b, id, lamp } = await twoPhones();
   const edit = editOf([

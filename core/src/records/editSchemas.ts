@@ -118,5 +118,6 @@ export const editSchema = z.object({
   today: field.day,
   changes: z.array(changeSchema).max(MAX_CHANGES),
   notBefore: field.instant.optional(),
+  overtaken: z.boolean().optional(),
   recovered: z.boolean().optional(),
 });

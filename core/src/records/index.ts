@@ -25,4 +25,4 @@ export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
 export type { Presence, RecordSource } from './source';
 export { STARTER_CATEGORIES, STARTER_ROOMS } from './starters';
-export { checked, parseEdit } from './validate';
+export { checked, fieldLabel, parseEdit } from './validate';

@@ -9,7 +9,7 @@ import { editSchema, isManaged, writeSchema } from './editSchemas';
 type LooseFields = Record<string, unknown>;
 
 /** `purchasePriceMinor` as the owner knows it: "Purchase price". */
-function labelOf(key: string): string {
+export function fieldLabel(key: string): string {
   const words = key.replace(/(Minor|Id|Key)(?=s?$)/, '');
   return capitalise(words.replace(/[A-Z]/g, ' $&').toLowerCase());
 }
@@ -30,7 +30,7 @@ export function checked<S extends z.ZodType>(
     const keys = path.slice(path.indexOf('fields') + 1).map(String);
     const name = keys.filter(key => !/^\d+$/.test(key)).pop();
     if (name) fields[keys.join('.')] ??= message;
-    summary ??= name ? `${labelOf(name)}: ${message}` : message;
+    summary ??= name ? `${fieldLabel(name)}: ${message}` : message;
   }
   throw new EditError('invalid', summary ?? result.error.message, fields);
 }

@@ -69,6 +69,8 @@ export interface Edit {
   changes: Change[];
   /** The server's time at the last pull: the edit was made after it. */
   notBefore?: string;
+  /** Held back while the phone's later edits were sent, so older than they. */
+  overtaken?: boolean;
   /** Resent after a backup was restored. `updatedAt` is the server's own. */
   recovered?: boolean;
 }

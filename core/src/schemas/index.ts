@@ -9,6 +9,7 @@ export * as field from './fields';
 export * from './garment';
 export * from './history';
 export * from './home';
+export * from './imports';
 export * from './item';
 export * from './list';
 export * from './outfit';

@@ -6,7 +6,10 @@ import type { Queries } from '../db/database';
 import { usageEvents as uses, valuePoints as points } from '../db/schema';
 import { among } from '../db/sql';
 
-/** Histories by item id, packed by the database. Without `itemIds`, all. */
+/**
+ * Histories by item id, packed by the database. Without `itemIds` it gives
+ * every item's, but not their monthly points, which only phones show.
+ */
 export async function readHistories(
   queries: Queries,
   ownerId: string,
@@ -36,7 +39,7 @@ export async function readHistories(
     .where(wanted(uses))
     .groupBy(uses.itemId);
 
-  const monthly = await queries
+  const monthly = queries
     .select({
       itemId: points.itemId,
       monthly: sql<string>`string_agg(
@@ -59,7 +62,10 @@ export async function readHistories(
     .where(and(wanted(points), ne(points.source, 'depreciation')))
     .orderBy(points.at, points.updatedAt, points.id);
 
-  for (const { itemId, ...packed } of [...used, ...monthly]) {
+  for (const { itemId, ...packed } of [
+    ...used,
+    ...(itemIds ? await monthly : []),
+  ]) {
     Object.assign(historyOf(itemId), packed);
   }
   for (const { itemId, ...mark } of estimates) {

@@ -31,8 +31,9 @@ export class Stamper {
     if (edit.recovered) return this.claim(claimed);
 
     const pulled = edit.notBefore ? Date.parse(edit.notBefore) : 0;
-    const earliest = Math.max(pulled, this.lastEditAt) + 1;
-    this.lastEditAt = this.claim(Math.max(claimed + behind, earliest));
-    return this.lastEditAt;
+    const earliest = Math.max(pulled, edit.overtaken ? 0 : this.lastEditAt) + 1;
+    const at = this.claim(Math.max(claimed + behind, earliest));
+    this.lastEditAt = Math.max(this.lastEditAt, at);
+    return at;
   }
 }

@@ -78,9 +78,11 @@ export const listRules: Rules<'lists'> = {
     const entries = before ? list.entries : newEntries(list.entries);
     return {
       ...list,
-      entries: entries.map(entry => {
+      entries: entries.flatMap(entry => {
         if (list.completedAt) return completeEntry(step, list, entry);
-        return entry.frozen ? { ...entry, frozen: null } : entry;
+        if (!entry.frozen) return entry;
+        const exists = step.draft.get('items', entry.itemId);
+        return exists ? { ...entry, frozen: null } : [];
       }),
     };
   },

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { formatDay } from '@almirah/core/dates';
+import { describeGarment } from '@almirah/core/garments';
+import { formatMoney } from '@almirah/core/money';
+import type { ImportedItem } from '@almirah/core/schemas';
+import { listWords } from '@almirah/core/text';
+
+import { type IconName, IconTile, Row } from '../../../components';
+import { useRows } from '../../../hooks';
+import { useServices } from '../../../services';
+import { GarmentDrawing } from '../../pictures';
+
+const SIDE = 44;
+
+function summaryOf({
+  changed,
+  clothing,
+  category,
+  room,
+  purchaseDate,
+}: ImportedItem): string {
+  if (changed) return `Changes ${listWords(changed, 'and').toLowerCase()}`;
+  return [
+    clothing?.type
+      ? describeGarment({ ...clothing, type: clothing.type })
+      : category,
+    room,
+    purchaseDate && formatDay(purchaseDate),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function ImportedRow({ item }: { item: ImportedItem }): ReactElement {
+  const { locale } = useServices().device;
+  const { name, clothing, purchasePriceMinor: price, currency } = item;
+  const category = useRows('categories').find(
+    one => one.name === item.category,
+  );
+
+  return (
+    <Row
+      title={name}
+      subtitle={summaryOf(item)}
+      leading={
+        clothing?.type ? (
+          <GarmentDrawing
+            type={clothing.type}
+            colour={clothing.colour}
+            pattern={clothing.pattern}
+            side={SIDE}
+          />
+        ) : (
+          <IconTile
+            icon={
+              (category?.icon ?? (clothing ? 'hanger' : 'shape')) as IconName
+            }
+            hue={category?.colour ?? 'grey'}
+            size={SIDE}
+          />
+        )
+      }
+      value={
+        price != null && currency
+          ? formatMoney(price, currency, locale, 'trim')
+          : null
+      }
+    />
+  );
+}

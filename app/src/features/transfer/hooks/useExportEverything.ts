@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { localDay } from '@almirah/core/dates';
+
+import { useAccount, useAttempt } from '../../../hooks';
+import { useServices } from '../../../services';
+
+/** Fetches the ZIP of everything and offers it to the share sheet. */
+export function useExportEverything(): {
+  exportEverything(): Promise<void>;
+  exporting: boolean;
+} {
+  const account = useAccount();
+  const attempt = useAttempt();
+  const { sharing } = useServices();
+  const [exporting, setExporting] = useState(false);
+
+  async function share(): Promise<void> {
+    // The server makes the ZIP, so it must first have what is queued here.
+    await account.syncNow();
+    const today = localDay();
+    const path = account.filePath('export.zip');
+    await account.api.download(`/export?today=${today}`, path);
+    const name = `Almirah ${today}.zip`;
+    await sharing.shareFile({ path, name, mimeType: 'application/zip' });
+  }
+
+  async function exportEverything(): Promise<void> {
+    setExporting(true);
+    await attempt(share());
+    setExporting(false);
+  }
+  return { exportEverything, exporting };
+}

@@ -1,0 +1,3 @@
+import { ImportScreen } from './screens/ImportScreen';
+
+export const transferRoutes = { modals: { Import: ImportScreen } };

@@ -1,0 +1,92 @@
+import { exponentOf, isCurrency, parseAmount } from '../money';
+
+/** What each sign can mean. The owner's own currency wins, else the first. */
+const SIGNS = new Map(
+  Object.entries({
+    $: 'USD CAD AUD NZD SGD HKD MXN ARS CLP COP TWD',
+    US$: 'USD',
+    C$: 'CAD',
+    CA$: 'CAD',
+    A$: 'AUD',
+    AU$: 'AUD',
+    NZ$: 'NZD',
+    HK$: 'HKD',
+    S$: 'SGD',
+    R$: 'BRL',
+    '€': 'EUR',
+    EURO: 'EUR',
+    EUROS: 'EUR',
+    '£': 'GBP',
+    '¥': 'JPY CNY',
+    円: 'JPY',
+    元: 'CNY TWD',
+    '₹': 'INR',
+    RS: 'INR PKR LKR NPR',
+    '₩': 'KRW',
+    '₽': 'RUB',
+    '₴': 'UAH',
+    '₺': 'TRY',
+    '₪': 'ILS',
+    '₱': 'PHP',
+    '₦': 'NGN',
+    '₫': 'VND',
+    '฿': 'THB',
+    ZŁ: 'PLN',
+    KČ: 'CZK',
+    KR: 'SEK NOK DKK ISK',
+    R: 'ZAR',
+  }).map(([sign, codes]) => [sign, codes.split(' ')]),
+);
+
+/** The currency that a code or a sign stands for. */
+export function currencyOf(mark: string, home: string): string | undefined {
+  const text = mark.trim().toUpperCase().replace(/\.$/, '');
+  if (isCurrency(text)) return text;
+  const codes = SIGNS.get(text);
+  return codes?.includes(home) ? home : codes?.[0];
+}
+
+/** The currency in a heading such as "Price (EUR)" or "Cost £". */
+export function currencyInHeading(
+  heading: string,
+  home: string,
+): string | undefined {
+  const mark = /(\b[A-Z]{3}|[^\w\s()[\]])[)\]]?$/.exec(heading)?.[1];
+  return mark && currencyOf(mark, home);
+}
+
+const MAX_AMOUNT_LENGTH = 40;
+
+/** "€ 1.234,50" as its figure and its mark. A minus stays with the mark. */
+export function splitAmount(cell: string): { figure: string; mark: string } {
+  if (/^(free|gift(ed)?)$/i.test(cell)) return { figure: '0', mark: '' };
+  const text = cell.slice(0, MAX_AMOUNT_LENGTH).replace(/(\d)[.,][-–]+/, '$1');
+  const figure = /(\B[.,])?\d(.*\d)?/.exec(text)?.[0] ?? '';
+  return { figure, mark: text.replace(figure, '').trim() };
+}
+
+export type DecimalSign = '.' | ',';
+
+/** The decimal sign that figures such as 24,90 prove, if they all agree. */
+export function provenDecimalSign(cells: string[]): DecimalSign | undefined {
+  const signs = new Set(
+    cells.flatMap(
+      cell => /([.,])\d\d?$/.exec(splitAmount(cell).figure)?.[1] ?? [],
+    ),
+  );
+  return signs.size === 1 ? ([...signs][0] as DecimalSign) : undefined;
+}
+
+/**
+ * Without proof from the rest of the sheet, "1,500" and "1.500" are both
+ * thousands: only a currency with three decimals is written with three.
+ */
+export function readFigure(
+  figure: string,
+  currency: string,
+  proven?: DecimalSign,
+): number | null {
+  const pointGroups = figure.includes('.') && exponentOf(currency) < 3;
+  const sign = proven ?? (pointGroups ? ',' : '.');
+  return parseAmount(figure, currency, sign === ',' ? 'de' : 'en');
+}

@@ -1,0 +1,75 @@
+import { addDays } from '../dates';
+import { type DateOrder, type Day, field } from '../schemas';
+
+/** What a cell means in each order. Most spellings mean the same in both. */
+export type Readings = Record<DateOrder, Day | null>;
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH_NAME = new RegExp(MONTHS.join('|'), 'i');
+const TIME = /(T|\s)\d{1,2}:\d\d.*$/i;
+/** The day that spreadsheets count from, when a date comes as a number. */
+const SERIAL_ZERO = '1899-12-30';
+/** Two-digit years below this are 20xx: warranties run some years ahead. */
+const CENTURY_PIVOT = 50;
+
+function dayOf(year = '', month = '1', date = '1'): Day | null {
+  const century = Number(year) < CENTURY_PIVOT ? '20' : '19';
+  const day = [
+    year.length === 2 ? century + year : year,
+    month.padStart(2, '0'),
+    date.padStart(2, '0'),
+  ].join('-');
+  return field.day.safeParse(day).success && day < '2200' ? day : null;
+}
+
+function withMonthName(name: string, numbers: string[]): Day | null {
+  const month = String(MONTHS.indexOf(name.toLowerCase()) + 1);
+  const [first = '', second] = numbers;
+  if (numbers.length > 2) return null;
+  if (first.length === 4) return dayOf(first, month, second);
+  return second ? dayOf(second, month, first) : null;
+}
+
+function fromOneNumber(digits: string): Day | null {
+  if (digits.length === 4) return dayOf(digits);
+  if (digits.length === 5) return addDays(SERIAL_ZERO, Number(digits));
+  return dayOf(...(/^(\d{4})(\d\d)(\d\d)$/.exec(digits)?.slice(1) ?? []));
+}
+
+function either(day: Day | null): Readings {
+  return { 'day-first': day, 'month-first': day };
+}
+
+/** A month or a year alone stands for its first day. */
+export function readingsOf(cell: string): Readings {
+  const text = cell.replace(TIME, '');
+  const numbers: string[] = text.match(/\d+/g) ?? [];
+  const [first = '', second = '', third] = numbers;
+
+  const name = MONTH_NAME.exec(text)?.[0];
+  if (name) return either(withMonthName(name, numbers));
+  if (/[^\d\s./,年月日-]/.test(text) || numbers.length > 3) return either(null);
+  if (numbers.length === 1) return either(fromOneNumber(first));
+  if (first.length === 4) return either(dayOf(first, second, third));
+  if (!third) return either(second.length === 4 ? dayOf(second, first) : null);
+
+  // Nobody who puts the month first writes dates with points.
+  const dayFirst = dayOf(third, second, first);
+  if (dayFirst && text.includes('.')) return either(dayFirst);
+  return { 'day-first': dayFirst, 'month-first': dayOf(third, first, second) };
+}
+
+export function readsBothWays(
+  readings: Readings,
+): readings is Record<DateOrder, Day> {
+  const { 'day-first': one, 'month-first': other } = readings;
+  return one !== null && other !== null && one !== other;
+}
+
+/** The order that dates such as 25/03/2024 prove, if they all agree. */
+export function provenOrder(all: Readings[]): DateOrder | undefined {
+  const dayFirst = all.some(one => one['day-first'] && !one['month-first']);
+  const monthFirst = all.some(one => one['month-first'] && !one['day-first']);
+  if (dayFirst === monthFirst) return undefined;
+  return dayFirst ? 'day-first' : 'month-first';
+}

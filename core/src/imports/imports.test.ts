@@ -1,0 +1,339 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { memoryAccount } from '../../test/memoryAccount';
+
+import { importChanges, previewImport, writeItemSheet } from '.';
+
+const holdingsOf = home => ({
+  currency: home.replica.user.currency,
+  items: home.rows('items'),
+  categories: home.rows('categories'),
+  rooms: home.rows('rooms'),
+});
+const preview = (lines, choices?, home = memoryAccount()) =>
+  previewImport([lines].flat().join('\n'), holdingsOf(home), choices);
+const importInto = (home, lines) =>
+  home.save(...importChanges(preview(lines, {}, home).items, holdingsOf(home)));
+
+describe('a sheet as people save it reads like a clean one', () => {
+  test.each([
+    [
+      'clean',
+      'Name,Room,Price,Purchase date',
+      'Sofa,Office,1234.50,2025-03-25',
+      'Lamp,,24.90,2024-01-02',
+    ],
+    [
+      'fences',
+      '```csv',
+      'Name,Room,Price,Date',
+      'Sofa,Office.,1234.50,2025-03-25',
+      'Lamp,,24.90,2024-01-02',
+      '```',
+    ],
+    [
+      'semicolons',
+      'NAME;ROOM;PRICE;DATE',
+      'Sofa;OFFICE;1.234,50;25.03.2025',
+      'Lamp;;24,90;02.01.24',
+    ],
+    [
+      'tabs',
+      'item\tlocation\tcost\tbought',
+      'Sofa\toffice\t$1,234.50\t3/25/25',
+      'Lamp\t-\t24.9 USD\t1/2/2024',
+    ],
+    [
+      'a title',
+      'Our things,,',
+      '',
+      'Item , Room,Paid,PurchaseDate,,',
+      ',,',
+      'Sofa,Office,1 234.50,"March 25th, 2025"',
+      '',
+      'Lamp,n/a,24.90,2-Jan-24\r',
+    ],
+    [
+      'unknown headings',
+      'Stuff,Room,Outlay,When',
+      'Sofa,Office,$1234.50,2025/3/25',
+      'Lamp,,$24.90,2024-01-02T23:00:00Z',
+    ],
+    [
+      'spreadsheet days',
+      'sep=;',
+      'Name;Room;Price;Date',
+      'Sofa;Office;1234,5;45741',
+      'Name;Room;Price;Date',
+      'Lamp;;24,9;20240102',
+    ],
+  ])('%s', (_name, ...lines) => {
+    const added = { action: 'add', currency: 'USD' };
+    const { items, problems, dateQuestion } = preview(lines);
+    expect([problems, dateQuestion]).toEqual([[], null]);
+    expect(items).toEqual([
+      {
+        ...added,
+        name: 'Sofa',
+        room: 'Office',
+        purchasePriceMinor: 123450,
+        purchaseDate: '2025-03-25',
+      },
+      {
+        ...added,
+        name: 'Lamp',
+        purchasePriceMinor: 2490,
+        purchaseDate: '2024-01-02',
+      },
+    ]);
+  });
+});
+
+test.each([
+  ['Price', '€ 1.500', 'EUR', 150_000],
+  ['Price', '1,500', 'USD', 150_000],
+  ['Price', '￥４８００', 'JPY', 4800],
+  ['Price', '¥4800', 'JPY', 4800],
+  ['Price', '1.005 KWD', 'KWD', 1005],
+  ['Price (£)', '12', 'GBP', 1200],
+  ['Price CHF', '12.-', 'CHF', 1200],
+  ['Price', '$.50', 'USD', 50],
+  ['Price', 'Free', 'USD', 0],
+])('%s: %s', (heading, cell, currency, purchasePriceMinor) => {
+  expect(preview([`Name;${heading}`, `Lamp;${cell}`]).items).toMatchObject([
+    { currency, purchasePriceMinor },
+  ]);
+});
+
+test('it asks when a date reads both ways', () => {
+  const sheet = ['Name,Bought', 'Lamp,03/04/2025'];
+  expect(preview(sheet)).toMatchObject({
+    items: [],
+    dateQuestion: {
+      text: '03/04/2025',
+      readings: { 'day-first': '2025-04-03', 'month-first': '2025-03-04' },
+    },
+  });
+  expect(preview(sheet, { dateOrder: 'month-first' }).items).toMatchObject([
+    { purchaseDate: '2025-03-04' },
+  ]);
+});
+
+test('each bad row is named with its reason, and the rest go on', () => {
+  const { items, problems } = preview([
+    'Name,Qty,Price,Purchase date,Barcode',
+    'Chair,4,50',
+    ',1,5',
+    'Rug,1,-5',
+    '',
+    'Vase,1,10-20',
+    'Desk,1,5,2025-02-30',
+    'Book,1,5,,9.78E+12',
+    'Pots, pans,1,5,,x',
+    'Total,,220',
+    '"Mirror,1,5',
+  ]);
+  expect(items).toMatchObject([
+    { name: 'Chair × 4', purchasePriceMinor: 20_000 },
+  ]);
+  expect(problems.map(({ row, message }) => `${row}: ${message}`)).toEqual([
+    '3: It has no name',
+    '4: Purchase price “-5” is not an amount',
+    '6: Purchase price “10-20” is not an amount in USD',
+    '7: Purchase date “2025-02-30” is not a date',
+    '8: Barcode “9.78E+12” was rounded by a spreadsheet. Format its column as text',
+    '9: It has more cells than there are headings',
+    '10: It is a total, not an item',
+    '11: A quotation mark is not closed, which hides rows below it',
+  ]);
+});
+
+test('columns that are left out are named, and any can be corrected', () => {
+  const sheet = ['Item,Cost,Shop,Price', 'Lamp,cheap,Acme,12'];
+  const fieldsOf = choices =>
+    preview(sheet, choices).columns.map(({ field }) => field);
+  expect(fieldsOf({})).toEqual(['name', null, null, 'purchasePriceMinor']);
+  expect(fieldsOf({ columns: { 2: 'brand', 3: null } })).toEqual([
+    'name',
+    null,
+    'brand',
+    null,
+  ]);
+});
+
+test("a closet's sheet gives garments, and a home's only where it says so", () => {
+  const closet = preview([
+    'Item,Category,Sub-Category,Color,Pattern',
+    'Faded jeans,Bottom,Pants,Blue,Plain',
+    'Boat neck,Top,Sweater,"White, Gold",Stripe',
+    'Small hoops,Accessory,Jewelry,Gold,',
+  ]);
+  expect(
+    closet.items.map(({ category, clothing }) => category ?? clothing),
+  ).toEqual([
+    { type: 'jeans', colour: 'blue', pattern: 'solid' },
+    { type: 'sweater', colour: 'white', pattern: 'striped' },
+    { type: 'jewellery', colour: 'gold' },
+  ]);
+
+  const mixed = preview([
+    'Name,Category',
+    'Wine glasses,',
+    'Drill,tool',
+    'Pan,',
+    'Red coat,Clothes',
+  ]);
+  expect(
+    mixed.items.map(({ category, clothing }) => category ?? clothing),
+  ).toEqual([undefined, 'Tools', undefined, { type: 'coat', colour: 'red' }]);
+});
+
+test("Homebox's export keeps its meaning", () => {
+  const { items } = preview([
+    'HB.location,HB.labels,HB.archived,HB.name,HB.quantity,HB.description,HB.notes,HB.purchase_price,HB.purchase_time,HB.manufacturer,HB.sold_price,HB.sold_time',
+    'Garage / Shelf,Tools; Loud,false,Drill,1,Cordless,Two batteries,89.5,2024-05-06,Makita,0,0001-01-01',
+    'Attic,,true,Fan,0,,,0,,,0,',
+    ',,false,Bike,1,,,300,,,120,2025-06-01',
+  ]);
+  const added = { action: 'add', currency: 'USD' };
+  expect(items).toEqual([
+    {
+      ...added,
+      name: 'Drill',
+      room: 'Garage / Shelf',
+      category: 'Tools',
+      brand: 'Makita',
+      story: 'Cordless\n\nTwo batteries',
+      purchasePriceMinor: 8950,
+      purchaseDate: '2024-05-06',
+    },
+    { ...added, name: 'Fan', room: 'Attic', status: 'archived' },
+    {
+      ...added,
+      name: 'Bike',
+      status: 'sold',
+      purchasePriceMinor: 30_000,
+      soldPriceMinor: 12_000,
+      disposedOn: '2025-06-01',
+    },
+  ]);
+});
+
+test('importing again adds only what is new, and updates by serial number', () => {
+  const home = memoryAccount();
+  const heading = 'Name,Room,Serial,Price';
+  importInto(home, [heading, 'Mug,Shed,,5', 'Mug,SHED,,5', 'Laptop,,S1,900']);
+  expect(
+    home.rows('rooms').filter(({ name }) => /shed/i.test(name)),
+  ).toHaveLength(1);
+
+  const again = [
+    heading,
+    'Mug,Shed,,5',
+    'Mug,Shed,,5',
+    'Mug,Shed,,5',
+    'Laptop,,S1,950',
+  ];
+  expect(preview(again, {}, home)).toMatchObject({
+    unchanged: 2,
+    items: [
+      { action: 'add', name: 'Mug' },
+      { action: 'update', changed: ['Purchase price'] },
+    ],
+  });
+  importInto(home, again);
+  expect(home.rows('items').map(item => item.purchasePriceMinor)).toEqual([
+    500, 500, 95_000, 500,
+  ]);
+});
+
+test('our own export changes nothing, and carries items whole to another account', () => {
+  const text = fc
+    .array(
+      fc.constantFrom(
+        '=',
+        '+',
+        '-',
+        '@',
+        "'",
+        '"',
+        ',',
+        ';',
+        '\t',
+        '\n',
+        'é',
+        '服',
+        '1',
+        ' ',
+      ),
+      { maxLength: 6 },
+    )
+    .map(parts => `${parts.join('')}z`.trim());
+  const item = fc.record({
+    name: text,
+    story: fc.option(text),
+    serial: fc.option(text),
+    currency: fc.constantFrom('USD', 'JPY', 'KWD'),
+    purchasePriceMinor: fc.option(fc.nat(2_000_000)),
+    lifeYears: fc.constantFrom(0, 2.125, 10),
+    status: fc.constantFrom('active', 'for_sale', 'sold'),
+    sentimental: fc.boolean(),
+    clothing: fc.option(
+      fc.constant({ type: 'long-sleeve', colour: 'multi', season: 'all' }),
+    ),
+  });
+
+  fc.assert(
+    fc.property(fc.array(item, { minLength: 1, maxLength: 4 }), items => {
+      const [home, other] = [memoryAccount(), memoryAccount('EUR')];
+      items.forEach(fields => home.add('items', fields));
+      const sheet = writeItemSheet(holdingsOf(home), {
+        'Current value': () => 1,
+      });
+
+      expect(sheet.startsWith('\uFEFFName,')).toBe(true);
+      expect(preview(sheet, {}, home)).toMatchObject({
+        items: [],
+        problems: [],
+      });
+      importInto(other, sheet);
+      expect(other.rows('items')).toMatchObject(
+        items.map(one => ({ ...one, estValueMinor: null })),
+      );
+    }),
+    { seed: 7, numRuns: 50 },
+  );
+});
+
+test('an edited export changes only the edited cells', () => {
+  const home = memoryAccount();
+  const id = home.add('items', {
+    name: 'Lamp',
+    brand: 'Acme',
+    purchasePriceMinor: 4000,
+  });
+  const sheet = writeItemSheet(holdingsOf(home), {});
+  importInto(
+    home,
+    sheet.replace('Lamp,Other,', 'Light,Other,Office').replace('Acme', ''),
+  );
+
+  expect(home.rows('items')).toMatchObject([
+    {
+      id,
+      name: 'Light',
+      brand: 'Acme',
+      purchasePriceMinor: 4000,
+      roomId: home.named('rooms', 'Office').id,
+    },
+  ]);
+});
+
+test('a sheet past a limit is refused', () => {
+  expect(() => preview(`Name\n${'Lamp\n'.repeat(20_001)}`)).toThrow(
+    '20,000 rows',
+  );
+  expect(() => preview(`Name${',x'.repeat(200)}\nLamp`)).toThrow('200 columns');
+  expect(() => preview('Name,Price')).toThrow('no rows');
+});

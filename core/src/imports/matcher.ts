@@ -1,0 +1,159 @@
+import { checked, diff, EditError } from '../records';
+import {
+  type Category,
+  type ImportedItem,
+  type Item,
+  type Room,
+  type SheetField,
+  type SheetItem,
+  sheetItemSchema,
+} from '../schemas';
+
+import { CHOICES } from './choices';
+import { sheetLabel } from './fields';
+import {
+  type Cells,
+  guessedClothing,
+  namesClothes,
+  statedClothing,
+} from './garments';
+import { byName, type Holdings, nameKey, placeNames } from './holdings';
+import { cellsOfItem } from './itemSheet';
+import { type Conventions, readValues } from './readItem';
+
+/** Bounds the work on a sheet whose rows are nearly all alike. */
+const MAX_LOOKALIKES = 20;
+
+function likeness(item: SheetItem | Item): string {
+  const { name, serial, brand, purchasePriceMinor } = item;
+  return [nameKey(name), serial ?? [brand, purchasePriceMinor]].join();
+}
+
+/** Decides whether each row is a new item, a changed one or one already there. */
+export class Matcher {
+  private readonly conventions: Conventions;
+  private readonly isCloset: boolean;
+  private readonly categories: Map<string, Category>;
+  private readonly rooms: Map<string, Room>;
+  private readonly names: Map<string, string>;
+  private readonly byId = new Map<string, Item>();
+  private readonly lookalikes = new Map<string, Item[]>();
+  private readonly matched = new Set<Item>();
+
+  constructor(holdings: Holdings, conventions: Conventions, isCloset: boolean) {
+    this.conventions = conventions;
+    this.isCloset = isCloset;
+    this.categories = byName(holdings.categories);
+    this.rooms = byName(holdings.rooms);
+    this.names = placeNames(holdings);
+    for (const item of holdings.items) {
+      const alike = this.lookalikes.get(likeness(item)) ?? [];
+      alike.push(item);
+      this.lookalikes.set(likeness(item), alike);
+      this.byId.set(item.id, item);
+    }
+  }
+
+  /** Null when the row would change nothing. Throws an `EditError` if bad. */
+  match(cells: Cells): ImportedItem | null {
+    const own = this.byId.get(CHOICES.id(cells.id ?? '') ?? '');
+    if (own) return this.matchOwn(own, cells);
+    if (!cells.name) throw new EditError('invalid', 'It has no name');
+
+    const read = this.readNew(cells);
+    const alike = this.lookalikes.get(likeness(read)) ?? [];
+    // A name and a serial number identify a thing. Without one, only a row
+    // that agrees in everything is the same thing, and each item only once.
+    const position = alike
+      .slice(0, MAX_LOOKALIKES)
+      .findIndex(
+        item =>
+          !this.matched.has(item) && (read.serial || !this.compare(item, read)),
+      );
+    const [same] = position < 0 ? [] : alike.splice(position, 1);
+    return same ? this.compare(same, read) : { action: 'add', ...read };
+  }
+
+  /** Reads only the cells that differ from what we would export today. */
+  private matchOwn(item: Item, cells: Cells): ImportedItem | null {
+    if (this.matched.has(item)) {
+      const message = 'An earlier row has the same ID. Clear it to add a copy';
+      throw new EditError('invalid', message);
+    }
+    this.matched.add(item);
+
+    const exported = cellsOfItem(item, this.names);
+    const edited: Cells = Object.fromEntries(
+      Object.entries(cells).filter(
+        ([field, cell]) =>
+          cell !== exported[field as SheetField]?.replace(/\r\n?/g, '\n'),
+      ),
+    );
+    if (Object.keys(edited).length === 0) return null;
+
+    const { name, status } = exported;
+    const conventions = { ...this.conventions, currency: item.currency };
+    const values = readValues({ name, status, ...edited }, conventions);
+    const clothing = statedClothing(edited);
+    const hasClothing = Object.keys(clothing).length > 0;
+    return this.compare(
+      item,
+      this.check({ ...values, ...(hasClothing && { clothing }) }),
+    );
+  }
+
+  private readNew(cells: Cells): SheetItem {
+    const values = readValues(cells, this.conventions);
+    const { category = '' } = cells;
+    const known = this.categories.get(nameKey(category));
+
+    // Another account's export says exactly what is a garment, and which.
+    if (CHOICES.id(cells.id ?? '')) {
+      const clothing = statedClothing(cells);
+      const isGarment = known?.isClothing || Object.keys(clothing).length > 0;
+      return this.check({ ...values, ...(isGarment && { clothing }) });
+    }
+    const isGarment =
+      CHOICES.type(cells.type ?? '') ||
+      (known ? known.isClothing : this.isCloset || namesClothes(category));
+    if (!isGarment) return this.check(values);
+
+    // "Tops" and "Shoes" are told by the type, and need no categories.
+    if (!known) delete values.category;
+    return this.check({ ...values, clothing: guessedClothing(cells) });
+  }
+
+  /** Validates a row, and spells its category and room as the owner does. */
+  private check(values: object): SheetItem {
+    const item = checked(sheetItemSchema, values);
+    const { category, room } = item;
+    if (category)
+      item.category = this.categories.get(nameKey(category))?.name ?? category;
+    if (room) item.room = this.rooms.get(nameKey(room))?.name ?? room;
+    return item;
+  }
+
+  private compare(item: Item, read: SheetItem): ImportedItem | null {
+    const { category, room, ...wanted } = read;
+    const moved = (name: string | undefined, id: string | null): boolean =>
+      name !== undefined &&
+      nameKey(name) !== nameKey(this.names.get(id ?? '') ?? '');
+    const changes = {
+      ...diff('items', item, wanted)?.fields,
+      ...(moved(category, item.categoryId) && { category }),
+      ...(moved(room, item.roomId) && { room }),
+    } as Partial<SheetItem>;
+
+    const { clothing, ...plain } = changes;
+    const fields = Object.keys({ ...plain, ...clothing }) as SheetField[];
+    if (fields.length === 0) return null;
+    return {
+      action: 'update',
+      id: item.id,
+      name: item.name,
+      currency: item.currency,
+      ...changes,
+      changed: fields.map(sheetLabel),
+    };
+  }
+}

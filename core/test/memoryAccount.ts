@@ -1,0 +1,59 @@
+import {
+  applyEdit,
+  create,
+  emptyReplica,
+  makeEdit,
+  newId,
+  STARTER_CATEGORIES,
+  STARTER_ROOMS,
+} from '../src/records';
+
+export const TODAY = '2027-01-07';
+
+/** A new account in memory, edited through the same rules as a phone's. */
+export function memoryAccount(currency = 'USD') {
+  let time = Date.parse(TODAY);
+  const now = () => new Date(++time).toISOString();
+  const user = {
+    id: newId(),
+    email: '',
+    currency,
+    idleDays: 90,
+    createdAt: now(),
+    updatedAt: now(),
+  };
+  const changes = [
+    ...STARTER_CATEGORIES.map(fields => create('categories', fields)),
+    ...STARTER_ROOMS.map(fields => create('rooms', fields)),
+  ];
+
+  const home = {
+    replica: applyEdit(emptyReplica(user), {
+      id: newId(),
+      updatedAt: now(),
+      today: TODAY,
+      changes,
+    }),
+    today: TODAY,
+    edits: [] as any[],
+    save(...edited: any[]) {
+      const edit = makeEdit(home.replica, edited, {
+        now: now(),
+        today: home.today,
+      });
+      home.replica = applyEdit(home.replica, edit);
+      home.edits.push(edit);
+    },
+    add(entity: any, fields: any): string {
+      const change = create(entity, fields);
+      home.save(change);
+      return change.id;
+    },
+    rows: (entity: string): any[] =>
+      Object.values((home.replica.tables as any)[entity]),
+    item: (id: string) => home.replica.tables.items[id],
+    named: (entity: string, name: string) =>
+      home.rows(entity).find(row => row.name === name),
+  };
+  return home;
+}

@@ -1,0 +1,15 @@
+import type { Holdings } from '@almirah/core/imports';
+
+import type { RecordReader } from '../records/reader';
+
+export async function readHoldings(
+  records: RecordReader,
+  ownerId: string,
+): Promise<Holdings> {
+  const [items, categories, rooms] = await Promise.all([
+    records.all(ownerId, 'items'),
+    records.all(ownerId, 'categories'),
+    records.all(ownerId, 'rooms'),
+  ]);
+  return { items, categories, rooms };
+}

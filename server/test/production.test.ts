@@ -1,0 +1,175 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { request as httpRequest } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import pg from 'pg';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+
+import { create, newId } from '@almirah/core/records';
+
+import { editOf, request, signIn } from './support/client';
+import { createDatabase, query } from './support/database';
+import { filesOf, plainPicture } from './support/fixtures';
+import { startMailbox } from './support/mailbox';
+import { buildProduction, startProduction } from './support/production';
+
+let database, mailbox, settings, server;
+
+beforeAll(async () => {
+  [database, mailbox] = await Promise.all([
+    createDatabase(),
+    startMailbox(),
+    buildProduction(),
+  ]);
+  settings = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mailbox.url,
+    MEDIA_DIR: await mkdtemp(join(tmpdir(), 'almirah-media-')),
+  };
+  server = await startProduction(settings);
+  settings.PORT = new URL(server.url).port;
+});
+
+afterAll(async () => {
+  await server.stop();
+  await Promise.all([database.drop(), mailbox.close()]);
+  await rm(settings.MEDIA_DIR, { recursive: true });
+});
+
+const OTHERS = `from pg_stat_activity
+  where datname = current_database() and application_name <> 'holder' and pid <> pg_backend_pid()`;
+
+/** Starts a request, and resolves once it is stuck at a write to `table`. */
+async function holdAt(table, start) {
+  const holder = new pg.Client({
+    connectionString: database.url,
+    application_name: 'holder',
+  });
+  await holder.connect();
+  onTestFinished(() => holder.end());
+  await holder.query(`begin; lock table ${table} in share mode`);
+
+  const outcome = start().catch(error => error);
+  await expect
+    .poll(
+      () =>
+        query(
+          database.url,
+          `select 1 ${OTHERS} and wait_event_type = 'Lock' and query like 'insert%'`,
+        ),
+      { timeout: 30_000 },
+    )
+    .toHaveLength(1);
+  return { outcome, release: () => holder.query('rollback') };
+}
+
+const threeEdits = () =>
+  ['Lamp', 'Rug', 'Vase'].map(name =>
+    editOf([create('items', { name, estValueMinor: 5 })]),
+  );
+
+test('wrong settings stop it, and each is named', async () => {
+  await expect(
+    startProduction({ AUTH_SECRET: 'short', PORT: 'web' }),
+  ).rejects.toThrow(/DATABASE_URL.*AUTH_SECRET.*SMTP_URL.*MEDIA_DIR.*PORT/s);
+});
+
+test('the build holds nothing from dev/ or test/', async () => {
+  const built = await readFile(
+    new URL('../dist/main.js', import.meta.url),
+    'utf8',
+  );
+  const sources = built.match(/^\/\/ \S+\.ts$/gm);
+  expect(sources).toContain('// src/main.ts');
+  expect(
+    sources.filter(path => !/^\/\/ (src|\.\.\/core\/src)\//.test(path)),
+  ).toEqual([]);
+});
+
+test('killed during a sync, it keeps none of the batch and then takes it once', async () => {
+  const owner = await signIn(server.url, mailbox);
+  const edits = threeEdits();
+  // The rows are written by the time that it reaches their receipts.
+  const { outcome, release } = await holdAt('applied_edits', () =>
+    owner.push(edits),
+  );
+  await server.stop();
+  await release();
+  expect(await outcome).toBeInstanceOf(Error);
+
+  server = await startProduction(settings);
+  expect(await owner.rows('/items')).toEqual([]);
+  await owner.push(edits);
+  await owner.push(edits);
+  expect(await owner.rows('/items')).toHaveLength(3);
+  expect(await owner.rows('/value-points')).toHaveLength(3);
+});
+
+test('killed during uploads, it serves no part of them and takes them again', async () => {
+  const owner = await signIn(server.url, mailbox);
+  const photo = await plainPicture().jpeg().toBuffer();
+  const [halfSent, halfStored] = [newId(), newId()];
+
+  httpRequest(`${server.url}/media?key=${halfSent}`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${owner.token}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+    },
+  })
+    .on('error', () => {})
+    .write(
+      '--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nhalf',
+    );
+  const { release } = await holdAt('media', () =>
+    owner.upload(photo, halfStored),
+  );
+  await server.stop();
+  await release();
+
+  server = await startProduction(settings);
+  for (const key of [halfSent, halfStored]) {
+    const item = { name: 'Lamp', photoKeys: [key] };
+    expect((await owner.get(`/media/${key}`)).status).toBe(404);
+    expect((await owner.post('/items', item)).status).toBe(404);
+    await owner.upload(photo, key);
+    expect((await owner.post('/items', item)).status).toBe(201);
+    expect(await filesOf(settings.MEDIA_DIR, key)).toHaveLength(3);
+  }
+});
+
+test('with its database connections cut, it says to try again and recovers', async () => {
+  const owner = await signIn(server.url, mailbox);
+  const edits = threeEdits();
+  const { outcome, release } = await holdAt('applied_edits', () =>
+    owner.push(edits),
+  );
+  await query(database.url, `select pg_terminate_backend(pid) ${OTHERS}`);
+  expect((await outcome).message).toMatch(/^500.*Try again in a moment/);
+  await release();
+
+  const health = async () =>
+    (await request(`${server.url}/health`, 'GET')).status;
+  await expect.poll(health, { timeout: 30_000 }).toBe(200);
+  await owner.push(edits);
+  expect(await owner.rows('/items')).toHaveLength(3);
+});
+
+test('on SIGTERM it finishes the request under way and exits cleanly', async () => {
+  const owner = await signIn(server.url, mailbox);
+  const { outcome, release } = await holdAt('rooms', () =>
+    owner.post('/rooms', { name: 'Attic' }),
+  );
+  const exit = server.stop('SIGTERM');
+  const isUp = () =>
+    fetch(`${server.url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  await expect.poll(isUp, { timeout: 30_000 }).toBe(false);
+  await release();
+
+  expect((await outcome).status).toBe(201);
+  expect(await exit).toBe(0);
+});

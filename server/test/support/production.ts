@@ -1,0 +1,49 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const cwd = fileURLToPath(new URL('../..', import.meta.url));
+
+export async function buildProduction(): Promise<void> {
+  await promisify(execFile)(process.execPath, ['build.mjs'], { cwd });
+}
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** Resolves to the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Runs the built server. It rejects with what it printed if it cannot start. */
+export async function startProduction(
+  settings: Record<string, string>,
+): Promise<ServerProcess> {
+  const env = {
+    AUTH_SECRET: 'a secret for one run of the built server',
+    MAIL_FROM: 'almirah@example.com',
+    PORT: '0',
+    ...settings,
+  };
+  const child = spawn(process.execPath, ['dist/main.js'], { cwd, env });
+  const exited = once(child, 'exit');
+
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', line => {
+      const address = /listening at ([^"]+)/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+    void text(child.stderr).then(printed => reject(new Error(printed)));
+  });
+  return {
+    url,
+    pid: child.pid!,
+    async stop(signal = 'SIGKILL') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import StreamZip from 'node-stream-zip';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { create, DEFINITIONS } from '@almirah/core/records';
+import { ENTITIES } from '@almirah/core/schemas';
+
+import { fileForm } from './support/client';
+import { furnish, sharedServer } from './support/fixtures';
+
+const server = sharedServer();
+
+async function exportOf(owner) {
+  const file = join(server.mediaDir, `${owner.user.id}.zip`);
+  await writeFile(file, (await owner.get('/export')).body);
+  const zip = new StreamZip.async({ file });
+  onTestFinished(() => zip.close());
+  return name => zip.entryData(name);
+}
+
+test("the export holds all of one owner's records and pictures, and imports as no change", async () => {
+  const [owner, neighbour] = [await server.signIn(), await server.signIn()];
+  const [{ keys }] = await Promise.all([furnish(owner), furnish(neighbour)]);
+  await owner.add('/items', { name: '=1+1' });
+  const read = await exportOf(owner);
+
+  for (const entity of ENTITIES) {
+    const { route } = DEFINITIONS[entity];
+    expect(JSON.parse(await read(`records${route}.json`))).toEqual(
+      await owner.rows(route),
+    );
+  }
+  for (const key of Object.values(keys)) {
+    expect(await read(`pictures/${key}.jpeg`)).toEqual(
+      (await owner.get(`/media/${key}`)).body,
+    );
+  }
+
+  const sheet = await read('items.csv');
+  expect(String(sheet)).toContain(`"'=1+1"`);
+  expect(String(sheet)).toMatch(
+    new RegExp(`,5\\.00,1,[\\d-]+,pictures/${keys.photo}`),
+  );
+  const { body } = await owner.post('/imports/preview', fileForm(sheet));
+  expect(body).toMatchObject({ items: [], problems: [], unchanged: 3 });
+});
+
+test('an export of more than a page is whole, and one that fails does not look whole', async () => {
+  const owner = await server.signIn();
+  await owner.send(
+    Array.from({ length: 1000 }, (_, n) =>
+      create('rooms', { name: `Room ${n}` }),
+    ),
+  );
+  const read = await exportOf(owner);
+  expect(JSON.parse(await read('records/rooms.json'))).toHaveLength(1007);
+
+  await server.sql('alter table stickers rename to mislaid');
+  onTestFinished(() => server.sql('alter table mislaid rename to stickers'));
+  await expect(owner.get('/export')).rejects.toThrow('terminated');
+});
+
+test('a preview takes choices, saves nothing, and refuses what is no sheet', async () => {
+  const owner = await server.signIn();
+  const preview = (...form) =>
+    owner.post('/imports/preview', fileForm(...form));
+  const sheet = 'Name,Bought\nLamp,03/04/2025';
+
+  const { body } = await preview(sheet, {
+    choices: '{"dateOrder":"day-first"}',
+  });
+  expect(body.items).toMatchObject([
+    { name: 'Lamp', purchaseDate: '2025-04-03' },
+  ]);
+  expect(await owner.rows('/items')).toEqual([]);
+
+  for (const [form, status, cause] of [
+    [[''], 400, 'empty'],
+    [[Buffer.from('Name\nÉcharpe', 'latin1')], 415, 'CSV UTF-8'],
+    [[Buffer.from(sheet, 'utf16le')], 415, 'CSV UTF-8'],
+    [['a\n'.repeat(5_300_000)], 413, '10 MB'],
+    [[sheet, { choices: '{' }], 400, 'JSON'],
+  ]) {
+    const answer = await preview(...form);
+    expect([answer.status, answer.body.error.message]).toEqual([
+      status,
+      expect.stringContaining(cause),
+    ]);
+  }
+});
