@@ -19,7 +19,7 @@ const CLOSET = [
   'White sneakers',
   'Brown loafers',
 ];
-const TOUCH_STEPS = 8;
+const TOUCH_STEPS = 16;
 
 /** Gives each garment's id by its name. */
 export async function addCloset(

@@ -85,8 +85,8 @@ test('the builder follows fingers and buttons alike, and keeps the layout', asyn
   await touch(page, t => [
     to,
     {
-      x: to.x - (80 + 80 * t) * Math.sin(t * 0.8),
-      y: to.y + (80 + 80 * t) * Math.cos(t * 0.8),
+      x: to.x - (60 + 160 * t) * Math.sin(t * 0.8),
+      y: to.y + (60 + 160 * t) * Math.cos(t * 0.8),
     },
   ]);
 

@@ -3,14 +3,18 @@ import { parseArgs } from 'node:util';
 import { tasteOfNames } from '@almirah/core/stylist';
 
 import { measure, report } from '../../training/stylist/measure';
-import { readNames, readOutfits } from '../../training/stylist/outfits';
+import {
+  readNames,
+  readOutfits,
+  shortened,
+} from '../../training/stylist/outfits';
 
-const USAGE = 'Usage: npm run eval:stylist -- [--score] FILE';
+const USAGE = 'Usage: npm run eval:stylist -- [--score | --short] FILE';
 
 function main(): void {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { score: { type: 'boolean' } },
+    options: { score: { type: 'boolean' }, short: { type: 'boolean' } },
   });
   const [file] = positionals;
   if (!file) throw new Error(USAGE);
@@ -22,7 +26,9 @@ function main(): void {
   } else {
     const outfits = readOutfits(file);
     console.log(`Outfits            ${outfits.length}`);
-    console.log(report(measure(outfits, tasteOfNames)));
+    const score = (names: string[]): number =>
+      tasteOfNames(values.short ? names.map(shortened) : names);
+    console.log(report(measure(outfits, score)));
   }
 }
 

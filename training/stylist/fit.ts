@@ -13,7 +13,9 @@ const LEARNING_RATE = 0.02;
 /** Outfits whose garments compete. The cost grows with its square. */
 const BATCH = 24;
 const BATCHES_PER_STEP = 4;
-/** Features hidden at random, so that the model copes with shorter names. */
+/** The batches seen under short names, as owners' garments are named. */
+const SHORT_SHARE = 0.2;
+/** In the rest, this share of features is hidden at random. */
 const DROPOUT = 0.1;
 const FIRST_SPREAD = 0.05;
 /** Each kind of weight is pulled towards a resting value, this strongly. */
@@ -67,7 +69,7 @@ function createOptimiser(
 
 /** Seeded: the same outfits always give the same weights. */
 export function fit(
-  outfits: Example[][],
+  outfits: { full: Example[]; short: Example[] }[],
   featureCount: number,
   onEpoch: (epoch: number, meanLoss: number) => void,
 ): Weights {
@@ -79,25 +81,28 @@ export function fit(
     () => (2 * chance() - 1) * FIRST_SPREAD,
   );
   const takeStep = createOptimiser(weights);
-  const garmentCount = outfits.flat().length;
+  const garmentCount = outfits.flatMap(({ full }) => full).length;
+  const thinned = (garment: Example): Example => ({
+    ...garment,
+    features: garment.features.filter(() => chance() >= DROPOUT),
+  });
 
   for (let epoch = 0; epoch < EPOCHS; epoch++) {
     const waiting = outfits
-      .map(outfit => ({ outfit, place: chance() }))
-      .sort((one, other) => one.place - other.place)
-      .map(({ outfit }) =>
-        outfit.map(garment => ({
-          ...garment,
-          features: garment.features.filter(() => chance() >= DROPOUT),
-        })),
-      );
+      .map(outfit => ({ ...outfit, place: chance() }))
+      .sort((one, other) => one.place - other.place);
     let loss = 0;
     while (waiting.length > 0) {
       const left =
         (EPOCHS - epoch - 1 + waiting.length / outfits.length) / EPOCHS;
       const gradients = zeroWeights(featureCount);
       for (let batch = 0; batch < BATCHES_PER_STEP; batch++) {
-        loss += addBatchGradient(weights, gradients, waiting.splice(-BATCH));
+        // In a mixed batch, a name's length would give its outfit away.
+        const isShort = chance() < SHORT_SHARE;
+        const examples = waiting
+          .splice(-BATCH)
+          .map(({ full, short }) => (isShort ? short : full.map(thinned)));
+        loss += addBatchGradient(weights, gradients, examples);
       }
       takeStep(gradients, LEARNING_RATE * left);
     }

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
+import { readGarmentName } from '../../core/src/stylist/names';
+
 const garmentSchema = z.object({ plain: z.string(), slot: z.string() });
 
 /** `plain` is a name without brands, and `slot` the source's own category. */
@@ -35,6 +37,16 @@ export function readOutfits(file: string): SourceGarment[][] {
   );
   if (outfits.length < 2) throw new Error(`${file} needs two outfits or more`);
   return outfits;
+}
+
+const FABRIC =
+  /\b(denim|leather|suede|wool|cotton|silk|lace|velvet|knit|satin|canvas|linen|chiffon|cashmere)\b/;
+
+/** A name cut down to three words at most, such as "blue denim skirt". */
+export function shortened(name: string): string {
+  const { colour, pattern, type } = readGarmentName(name);
+  const detail = FABRIC.exec(name)?.[0] ?? (pattern !== 'solid' && pattern);
+  return [colour, detail, type].filter(Boolean).join(' ');
 }
 
 export function bySlot<Garment extends { slot: string }>(

@@ -13,7 +13,7 @@ import {
 
 import { fit } from './fit';
 import { measure, report } from './measure';
-import { readOutfits, type SourceGarment } from './outfits';
+import { readOutfits, shortened, type SourceGarment } from './outfits';
 
 const USAGE = 'Usage: npm run train:stylist -- FILE [--hold-out COUNT]';
 const WEIGHTS_FILE = 'core/src/stylist/taste/taste.weights.json';
@@ -69,7 +69,13 @@ function main(): void {
     return { role, features: indexesOf(features, vocabulary) };
   };
   const weights = fit(
-    outfits.map(it => it.map(({ slot, plain }) => ({ slot, ...read(plain) }))),
+    outfits.map(outfit => ({
+      full: outfit.map(({ slot, plain }) => ({ slot, ...read(plain) })),
+      short: outfit.map(({ slot, plain }) => ({
+        slot,
+        ...read(shortened(plain)),
+      })),
+    })),
     vocabulary.size,
     (epoch, loss) => console.log(`Epoch ${epoch}: loss ${loss.toFixed(4)}`),
   );

@@ -28,7 +28,7 @@ const REUSE = { base: 1.5, other: 0.7 };
 /** A look from before a shuffle: what its base loses, and its share of REUSE. */
 const SEEN = { base: 3, reuse: 0.4 };
 /** The least that an optional piece must bring, its merit included. */
-const WORTH_ADDING = { layer: 1.6, accessories: [1.2, 1.8] };
+const WORTH_ADDING = { layer: 1.25, accessories: [0.9, 1.5] };
 /** Neglect alone never earns an optional piece a place in a look. */
 const LEAST_OPTIONAL_MATCH = -0.1;
 /** How the top goes with the bottom matters more than any other pairing. */

@@ -11,6 +11,8 @@ const MOST_PRAISE = 0.5;
 const FAULTS = {
   /** For each step of formality past the first: joggers with heels. */
   mixedFormality: 0.8,
+  /** Gym clothes with knitwear, a skirt or a dress. */
+  mixedSportswear: 0.8,
   /** A wool coat with sandals. */
   mixedSeasons: 0.8,
   rivalPatterns: 0.8,
@@ -26,6 +28,17 @@ const TOO_THICK_UNDER: Partial<Record<GarmentType, (GarmentType | null)[]>> = {
   cardigan: ['sweater', 'hoodie'],
   blazer: ['hoodie'],
 };
+
+const NOT_WITH_SPORTSWEAR: readonly (GarmentType | null)[] = [
+  'sweater',
+  'cardigan',
+  'skirt',
+  'dress',
+  'jumpsuit',
+  'scarf',
+  'belt',
+  'jewellery',
+];
 
 const NEUTRALS: readonly (Colour | null)[] = [
   'black',
@@ -57,6 +70,8 @@ const traitsOf = oncePerPiece(piece => {
     isBright: colour !== null && !isNeutral(piece),
     isPatterned: (pattern ?? 'solid') !== 'solid',
     isClothing: slot !== 'shoes' && slot !== 'accessory',
+    isSporty: formalityOf(piece) === 'sporty',
+    shunsSportswear: NOT_WITH_SPORTSWEAR.includes(type),
     isDenim: type === 'jeans' || words.includes('denim'),
   };
 });
@@ -70,6 +85,12 @@ export function harmony(one: Piece, other: Piece): number {
 
   const steps = Math.abs(first.formality - second.formality);
   if (steps > 1) score -= FAULTS.mixedFormality * (steps - 1);
+  if (
+    first.isSporty !== second.isSporty &&
+    (first.isSporty ? second : first).shunsSportswear
+  ) {
+    score -= FAULTS.mixedSportswear;
+  }
   if (first.warmth * second.warmth < 0) score -= FAULTS.mixedSeasons;
   if (first.isPatterned && second.isPatterned) score -= FAULTS.rivalPatterns;
   if (first.isClothing && second.isClothing) {

@@ -15,12 +15,12 @@ const SECOND_BEST: Record<Weather | Occasion, number> = {
   party: 0.9,
   sport: 1,
 };
-/** Gym clothes are wearable in town, but nobody wants them suggested first. */
-const OFF_DUTY_SPORTSWEAR = 0.4;
+/** More than neglect can earn, so that gym clothes never lead an ordinary day. */
+const OFF_DUTY_SPORTSWEAR = 1.3;
 /** A one-piece is a look's top and its bottom, so its pairings count for more. */
 const ONE_PIECE_WEIGHT = 1.7;
 /** Enough chance to reorder close calls, and too little to pick a poor look. */
-const WHIM = 0.6;
+const WHIM = 0.45;
 
 /** A fixed number from 0 to 1 for each text and seed. */
 function chance(text: string, seed: number): number {

@@ -23,7 +23,7 @@ export interface Wardrobe {
 // Scores share the taste model's scale, on which a good pair earns about 0.5.
 
 /** A piece's pull grows for a month, by when it outweighs a weak pairing. */
-const NEGLECT = { pull: 1.6, days: 30 };
+const NEGLECT = { pull: 1.15, days: 30 };
 /** Yesterday's top is noticed more, and for longer, than yesterday's shoes. */
 const REST = {
   base: { push: 2.5, days: 6 },

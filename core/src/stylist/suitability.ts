@@ -153,7 +153,8 @@ const WRONG_WORDS: Partial<Record<Occasion, RegExp>> = {
     'i',
   ),
   party: /\b(backpack|rucksack|tote|flannel|cargo|slippers)\b/i,
-  sport: /\b(denim|jean|leather|suede|linen|chino|corduroy|straw|lace)\b/i,
+  sport:
+    /\b(denim|jean|biker|leather|suede|linen|chino|corduroy|straw|lace)\b/i,
 };
 
 const USUAL_FORMALITY: Partial<Record<GarmentType, Formality>> = {
