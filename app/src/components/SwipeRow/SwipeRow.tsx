@@ -23,7 +23,7 @@ interface Props {
   children: ReactNode;
 }
 
-const ACTION_WIDTH = 84;
+const ACTION_WIDTH = 68;
 /** How far a finger moves before it is swiping, or else scrolling. */
 const SLOP: [number, number] = [-12, 12];
 

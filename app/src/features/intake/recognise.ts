@@ -16,13 +16,15 @@ import type { Job } from './jobs';
 type Cutout = Pick<Clothing, 'cutoutKey' | 'cutoutAspect'>;
 
 async function cutOut(
-  { api }: Account,
+  { api, pictures }: Account,
   key: string,
   signal: AbortSignal,
 ): Promise<Cutout> {
   const cutout = await api.post('/ai/cutout', { key }, cutoutResponseSchema, {
     signal,
   });
+  // Fetched ahead if it can be, so that no blank shows as it replaces the photo.
+  await pictures.pathOf(cutout.key, 'tile', signal).catch(() => undefined);
   return { cutoutKey: cutout.key, cutoutAspect: cutout.width / cutout.height };
 }
 

@@ -55,7 +55,7 @@ function intakeOf(count: number, errors: (ApiError | null)[] = []) {
     signal: new AbortController().signal,
     isOnline: () => true,
     records: () => ({ tables: { items } }),
-    pictures: { uploaded: async () => {} },
+    pictures: { uploaded: async () => {}, pathOf: async () => '' },
     local: {
       get: () => jobs,
       set: (_value: unknown, next: any) => setJobs(next),

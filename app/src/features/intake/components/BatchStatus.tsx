@@ -80,7 +80,11 @@ export function BatchStatus({ batch, action }: Props): ReactElement {
     <Banner
       icon="check-circle-outline"
       title={`${plural(total, 'photo')} added`}
-      message="Check the names and labels."
+      message={
+        batch.unnamed > 0
+          ? `${batch.unnamed} still to name. Tap a label to change it.`
+          : 'Tap a name or a label to change it.'
+      }
       action={action}
     />
   );

@@ -1,12 +1,12 @@
-import { useWindowDimensions } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { Heading, PictureTile, Stack } from '../../../components';
 import { space } from '../../../theme';
+import { useColumnWidth } from '../../outfits/hooks/useCanvasSize';
 
 interface Props<T extends string> {
   all: readonly T[];
-  /** Best first. One row of them leads the rest. */
+  /** Best first. Two rows of them lead the rest. */
   likeliest?: readonly T[];
   labels: Record<T, string>;
   value: T | null;
@@ -14,8 +14,7 @@ interface Props<T extends string> {
   onPick: (choice: T) => void;
 }
 
-/** The width at which a tile's caption still fits. */
-const NARROWEST_TILE = 82;
+const COLUMNS = 3;
 
 export function ChoiceGrid<T extends string>({
   all,
@@ -25,13 +24,8 @@ export function ChoiceGrid<T extends string>({
   draw,
   onPick,
 }: Props<T>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const room = width - 2 * space.lg + space.sm;
-  const columns = Math.max(
-    2,
-    Math.floor(room / (NARROWEST_TILE * fontScale + space.sm)),
-  );
-  const leading = likeliest.slice(0, columns);
+  const width = useColumnWidth(COLUMNS, space.sm);
+  const leading = likeliest.slice(0, 2 * COLUMNS);
 
   const group = (label: string, choices: readonly T[]): ReactElement => (
     <Stack gap="sm">
@@ -44,8 +38,8 @@ export function ChoiceGrid<T extends string>({
             label={labels[choice]}
             caption={labels[choice]}
             selected={choice === value}
-            aspect={1.2}
-            width={Math.floor(room / columns) - space.sm}
+            aspect={1.5}
+            width={width}
             onPress={() => onPick(choice)}
           >
             {draw(choice)}

@@ -1,11 +1,15 @@
 import { useMemo } from 'react';
 
+import { isUnnamed } from '@almirah/core/closet';
+
 import { useLocalValue, useRowsById } from '../../../hooks';
 import { countJobs, intakeJobs, type IntakeKind, type Job } from '../jobs';
 
 export interface Batch {
   jobs: Job[];
   counts: Record<Job['state'], number>;
+  /** How many of the items still lack a name. */
+  unnamed: number;
   pause(): void;
   /** Queues the paused and failed photos again, or one item's. */
   retry(itemId?: string): void;
@@ -22,7 +26,7 @@ export function useBatch(kind: IntakeKind): Batch {
     [all, kind, items],
   );
 
-  const controls = useMemo((): Omit<Batch, 'jobs' | 'counts'> => {
+  const controls = useMemo((): Pick<Batch, 'pause' | 'retry' | 'finish'> => {
     const move = (
       state: Job['state'],
       when: (job: Job) => boolean,
@@ -46,5 +50,6 @@ export function useBatch(kind: IntakeKind): Batch {
     };
   }, [kind, setAll]);
 
-  return { jobs, counts: countJobs(jobs), ...controls };
+  const unnamed = jobs.filter(job => isUnnamed(items[job.itemId]!)).length;
+  return { jobs, counts: countJobs(jobs), unnamed, ...controls };
 }
