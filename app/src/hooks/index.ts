@@ -2,6 +2,7 @@ export type { ById } from '../store';
 export { type Account, localValue } from '../sync';
 export * from './account';
 export * from './records';
+export * from './ScreenStore';
 export * from './useCapabilities';
 export * from './useLocalValue';
 export * from './usePictureUri';
