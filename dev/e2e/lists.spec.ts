@@ -27,6 +27,11 @@ test('check 9: a completed donation leaves the total', async ({
   await addItems(page, given);
   await press(page, 'Complete');
   await press(page, 'Complete donation');
+  await expect(shown(page, '3 items donated')).toBeVisible();
+  await press(page, 'Undo');
+  await expect(shown(page, 'Good condition')).toBeVisible();
+  await press(page, 'Complete');
+  await press(page, 'Complete donation');
   for (const name of given) {
     await expect(
       page.getByRole('button', { name: `${name} Donated` }),

@@ -1,3 +1,4 @@
+import { replacementCost } from '../estimate';
 import { valueIn } from '../inventory';
 import { formatMoney } from '../money';
 import type { Item, ItemNote, NextStep } from '../schemas';
@@ -23,6 +24,13 @@ export type AmountOf = (item: Item) => number | null;
 
 export function valueOf({ household }: Question): AmountOf {
   return item => valueIn(household.home, item);
+}
+
+export function replacementOf({ household: { home } }: Question): AmountOf {
+  return item => {
+    const kind = home.categories[item.categoryId]?.kind;
+    return replacementCost(item, kind, valueIn(home, item), home.today);
+  };
 }
 
 export function highestFirst(

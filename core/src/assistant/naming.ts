@@ -1,5 +1,5 @@
 import { boxesByItem } from '../lists';
-import type { Category, Item } from '../schemas';
+import { type Category, type Item, SLOT_OF_TYPE } from '../schemas';
 import { fold, wordsOf } from '../text';
 
 import type { Household } from './household';
@@ -37,7 +37,8 @@ function withWords(
   const stems = words.map(stem);
   if (stems.length === 0) return [];
   return items.filter(({ name, brand, model, clothing }) => {
-    const parts = [name, brand, model, clothing?.colour, clothing?.type];
+    const slot = clothing?.type && SLOT_OF_TYPE[clothing.type];
+    const parts = [name, brand, model, clothing?.colour, clothing?.type, slot];
     const text = fold(parts.join(' '));
     if (!stems[howMany](wanted => text.includes(wanted))) return false;
     const own = wordsOf(text).map(stem);

@@ -4,7 +4,13 @@ import { type Day, isOwned, type Item } from '../schemas';
 import { createSearch } from '../search';
 
 import { factFinder, type Household } from './household';
-import { type Group, itemsCalled, plainWords, takeGroups } from './naming';
+import {
+  type Group,
+  itemsCalled,
+  itemsMentioned,
+  plainWords,
+  takeGroups,
+} from './naming';
 import { readTopic, type Topic } from './topics';
 
 /** A year or a month, as the start that its days share. */
@@ -72,6 +78,12 @@ function pointedAt(text: string, words: string[]): string[] {
   return end < 0 ? after : after.slice(0, end);
 }
 
+/** A misspelt name, a word from a note, or some of a name's words. */
+function nearMatches(items: readonly Item[], words: string[]): Item[] {
+  const found = createSearch(items)(words.join(' '));
+  return found.length > 0 ? found : itemsMentioned(items, words);
+}
+
 function read(text: string, household: Household): Reading {
   // "Kitchen scales" is a thing, though "kitchen" alone is a room.
   const whole = readTopic(text);
@@ -95,7 +107,7 @@ function read(text: string, household: Household): Reading {
   const name = subject.join(' ');
   const found = itemsCalled(pool, subject);
   if (found.length > 0) return { topic, found, groups, named: true };
-  const near = looksUp ? createSearch(pool)(name) : [];
+  const near = looksUp ? nearMatches(pool, subject) : [];
   if (near.length > 0) {
     return { topic, found: near, groups, named: true, unknown: name };
   }

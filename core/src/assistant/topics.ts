@@ -53,7 +53,7 @@ const FILLER = new Set(
   many me most much my need needs net next now of on opportunities or our out
   overall own please possessions priorities priority purchase put re right
   room roughly s should so some soon still stuff tell that the their them
-  there these they thing things this those to today top total under us ve want
+  there these they thing things this those to today too top total under us ve want
   was we were what whats when which whole will with worth would yesterday you
   your`.split(/\s+/),
 );

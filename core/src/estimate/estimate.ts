@@ -1,23 +1,19 @@
-import { exponentOf } from '../money';
 import {
   type Category,
-  type CategoryKind,
   type Condition,
   type Day,
   type Estimate,
   type Item,
-  MAX_AMOUNT_MINOR,
   type ValueResponse,
 } from '../schemas';
 
+import { INFLATION_PCT, priceToday, roughly } from './replacement';
 import { marketFor, saleShareOf, thriftRange } from './secondHand';
 import { describingWords, type Subject } from './subject';
 import { kindOf, wearOf } from './wear';
 
 export type Estimates = Omit<ValueResponse, 'source'>;
 
-/** The target of most central banks. Electronics are taken to hold their price. */
-const INFLATION = 0.02;
 /** Beyond this age, the price paid says little about today's shop price. */
 const RECENT_YEARS = 5;
 /** The published lives assume ordinary wear. These two discounts are guesses. */
@@ -34,12 +30,6 @@ const PLACE_IN_RANGE: Record<Condition, number> = {
   poor: 0,
 };
 
-/** Whole units, since an estimate to the cent would claim too much. */
-function roughly(minor: number, currency: string): number {
-  const unit = 10 ** exponentOf(currency);
-  return Math.min(MAX_AMOUNT_MINOR, Math.round(minor / unit) * unit);
-}
-
 /** Tables of averages never earn high confidence. */
 function estimate(
   amountMinor: number,
@@ -49,31 +39,19 @@ function estimate(
   return { amountMinor, basis, confidence: reliable ? 'med' : 'low' };
 }
 
-function replacementOf(
-  subject: Subject,
-  kind: CategoryKind | null,
-  priceMinor: number,
-  years: number,
-): Estimate {
-  const dated = subject.purchaseDate !== null;
-  const recent = dated && years <= RECENT_YEARS;
-  if (!dated || years < 1 || kind === 'electronics') {
-    return estimate(priceMinor, 'The price that you paid.', recent);
-  }
-  const inflated = priceMinor * (1 + INFLATION) ** years;
-  return estimate(
-    Math.max(priceMinor, roughly(inflated, subject.currency)),
-    `The price that you paid, plus ${INFLATION * 100}% a year.`,
-    recent,
-  );
-}
-
 function fromPrice(subject: Subject, priceMinor: number): Estimates {
   const { condition, currency } = subject;
   const words = describingWords(subject);
   const wear = wearOf(subject, words);
   const kind = kindOf(subject, words);
-  const replacement = replacementOf(subject, kind, priceMinor, wear.years);
+  const newPrice = priceToday(subject, kind, subject.today);
+  const replacement = estimate(
+    newPrice,
+    newPrice > priceMinor
+      ? `The price that you paid, plus ${INFLATION_PCT}% a year.`
+      : 'The price that you paid.',
+    subject.purchaseDate !== null && wear.years <= RECENT_YEARS,
+  );
   const market = marketFor(words, wear.years);
   const forCondition = (minor: number): number => {
     const left = minor * CONDITION_SHARES[condition];
@@ -82,9 +60,7 @@ function fromPrice(subject: Subject, priceMinor: number): Estimates {
       : Math.min(priceMinor, roughly(left, currency));
   };
 
-  const worn = forCondition(
-    Math.min(priceMinor, replacement.amountMinor * wear.kept),
-  );
+  const worn = forCondition(Math.min(priceMinor, newPrice * wear.kept));
   const saleShare = saleShareOf(kind);
   const resale = market
     ? estimate(

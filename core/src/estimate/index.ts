@@ -1,2 +1,3 @@
 export { estimateItem, estimateValue } from './estimate';
+export { replacementCost } from './replacement';
 export type { Subject } from './subject';

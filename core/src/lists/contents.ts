@@ -1,11 +1,11 @@
 import { formatMoney, type MoneyStyle } from '../money';
 import type { Day, ItemList, ListType } from '../schemas';
-import { compareText, sortKey } from '../text';
+import { compareText } from '../text';
 
 import { type Line, linesOf, type ListSource, valuedOn } from './lines';
 
 export interface Section {
-  /** The box, category or room. Null holds the lines that have none. */
+  /** The box or room. Null holds the lines that have none. */
   name: string | null;
   title: string;
   lines: Line[];
@@ -24,20 +24,19 @@ export interface Contents {
 const SECTIONS: Record<ListType, [by: (line: Line) => string | null, string]> =
   {
     moving: [line => line.boxLabel, 'No box yet'],
-    donation: [line => line.category, 'No category'],
+    donation: [() => null, 'On the list'],
     report: [line => line.room, 'No room'],
   };
 
 function byName(lines: Line[]): Line[] {
-  return lines
-    .map(line => ({ line, key: sortKey(line.name) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ line }) => line);
+  return lines.sort((a, b) =>
+    a.nameKey < b.nameKey ? -1 : Number(a.nameKey > b.nameKey),
+  );
 }
 
 export function contentsOf(list: ItemList, source: ListSource): Contents {
   const [nameOf, untitled] = SECTIONS[list.type];
-  const all = byName(linesOf(list, source));
+  const all = linesOf(list, source);
   const byKey = new Map<string | null, Section>();
   for (const line of all) {
     if (line.gone) continue;
@@ -46,10 +45,12 @@ export function contentsOf(list: ItemList, source: ListSource): Contents {
     if (section) section.lines.push(line);
     else byKey.set(name, { name, title: name ?? untitled, lines: [line] });
   }
-  const sections = [...byKey.values()].sort(
-    (a, b) =>
-      Number(!a.name) - Number(!b.name) || compareText(a.title, b.title),
-  );
+  const sections = [...byKey.values()]
+    .map(section => ({ ...section, lines: byName(section.lines) }))
+    .sort(
+      (a, b) =>
+        Number(!a.name) - Number(!b.name) || compareText(a.title, b.title),
+    );
   return {
     list,
     valuedOn: valuedOn(list, source.today),

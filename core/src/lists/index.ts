@@ -8,7 +8,13 @@ export {
   reopen,
   type Undoable,
 } from './changes';
-export { type Contents, contentsOf, type Section, totalsOf } from './contents';
+export {
+  type AmountField,
+  type Contents,
+  contentsOf,
+  type Section,
+  totalsOf,
+} from './contents';
 export { listCsv } from './csv';
 export * from './labels';
 export type { Line, ListSource } from './lines';

@@ -1,9 +1,9 @@
 import { localDay } from '../dates';
-import { estimateValue } from '../estimate';
+import { replacementCost } from '../estimate';
 import type { Home } from '../inventory';
 import { freezeItem } from '../records';
 import {
-  type Category,
+  type CategoryKind,
   type Day,
   type FrozenItem,
   isOwned,
@@ -11,6 +11,7 @@ import {
   type ItemList,
   type ListEntry,
 } from '../schemas';
+import { sortKey } from '../text';
 import type { MarksOf } from '../valuation';
 
 import { missingProof, type Proof } from './proof';
@@ -24,7 +25,8 @@ export interface ListSource extends Pick<
 }
 
 /** An entry as the screen and every export show it. */
-export interface Line extends FrozenItem, Omit<ListEntry, 'frozen'> {
+export interface Line extends FrozenItem, ListEntry {
+  nameKey: string;
   /** Absent once an item of a completed list has been deleted. */
   item: Item | undefined;
   /** Sold, donated or archived while the list was still open. */
@@ -33,61 +35,70 @@ export interface Line extends FrozenItem, Omit<ListEntry, 'frozen'> {
   missing: Proof[];
 }
 
-/** An insurer wants a replacement cost for everything, so gaps are estimated. */
-function estimatedReplacement(
-  facts: FrozenItem,
-  category: Category | null,
-  today: Day,
-): number | null {
-  const estimates = estimateValue({
-    ...facts,
-    category,
-    today,
-    garmentType: null,
-    lifeYears: null,
-  });
-  const estimated = estimates?.replacement?.amountMinor;
-  // An heirloom may be worth far more than was paid, or have no price at all.
-  return estimated
-    ? Math.max(estimated, facts.valueMinor ?? 0)
-    : facts.valueMinor;
-}
-
 export function valuedOn({ completedAt }: ItemList, today: Day): Day {
   return completedAt ? localDay(completedAt) : today;
 }
 
-export function linesOf(list: ItemList, source: ListSource): Line[] {
-  const { categories, rooms, today } = source;
-  const day = valuedOn(list, today);
-  const named = new Map(Object.values(categories).map(row => [row.name, row]));
+function factsOf(item: Item, source: ListSource): FrozenItem {
+  const { categories, rooms, marksOf, today } = source;
+  const category = categories[item.categoryId]?.name ?? '';
+  const room = rooms[item.roomId ?? '']?.name ?? null;
+  return freezeItem(item, { category, room }, marksOf(item.id), today);
+}
 
-  function current(item: Item): FrozenItem {
-    const category = categories[item.categoryId]?.name ?? '';
-    const room = rooms[item.roomId ?? '']?.name ?? null;
-    return freezeItem(item, { category, room }, source.marksOf(item.id), today);
+/** By name, since that is all that a frozen copy keeps of its category. */
+function kindNamed(name: string, source: ListSource): CategoryKind | null {
+  const categories = Object.values(source.categories);
+  return categories.find(category => category.name === name)?.kind ?? null;
+}
+
+function lineOf(
+  entry: ListEntry,
+  list: ItemList,
+  source: ListSource,
+): Line | undefined {
+  const item = source.items[entry.itemId];
+  const facts = entry.frozen ?? (item && factsOf(item, source));
+  if (!facts) return undefined;
+
+  const line: Line = {
+    item,
+    nameKey: sortKey(facts.name),
+    gone: !entry.frozen && item !== undefined && !isOwned(item),
+    replacementIsEstimate:
+      facts.replacementCostMinor === null || !!item?.replacementConfidence,
+    missing: [],
+    ...facts,
+    ...entry,
+  };
+  if (list.type === 'report') {
+    const { serial, purchaseDate, purchasePriceMinor, valueMinor } = facts;
+    const photoKeys = item?.photoKeys ?? [];
+    const proof = { serial, purchaseDate, purchasePriceMinor, photoKeys };
+    const kind = kindNamed(facts.category, source);
+    const day = valuedOn(list, source.today);
+    line.missing = missingProof(proof, kind);
+    line.replacementCostMinor = replacementCost(facts, kind, valueMinor, day);
   }
+  return line;
+}
 
-  return list.entries.flatMap(({ frozen, ...entry }) => {
-    const item = source.items[entry.itemId];
-    const facts = frozen ?? (item && current(item));
-    if (!facts) return [];
+// A tick changes one entry of what may be thousands, so the rest are reused.
+const builtFrom = new WeakMap<ListSource, Record<string, Map<string, Line>>>();
 
-    const line: Line = {
-      ...facts,
-      ...entry,
-      item,
-      gone: !frozen && item !== undefined && !isOwned(item),
-      replacementIsEstimate:
-        facts.replacementCostMinor === null || !!item?.replacementConfidence,
-      missing: [],
-    };
-    if (list.type === 'report') {
-      const category = named.get(facts.category) ?? null;
-      const photoKeys = item?.photoKeys ?? [];
-      line.missing = missingProof({ ...facts, photoKeys }, category?.kind);
-      line.replacementCostMinor ??= estimatedReplacement(facts, category, day);
-    }
-    return line;
+export function linesOf(list: ItemList, source: ListSource): Line[] {
+  const byList = builtFrom.get(source) ?? {};
+  builtFrom.set(source, byList);
+  const built = (byList[list.id] ??= new Map());
+
+  return list.entries.flatMap(entry => {
+    const known = built.get(entry.itemId);
+    const unchanged =
+      known?.packed === entry.packed &&
+      known.boxLabel === entry.boxLabel &&
+      known.frozen === entry.frozen;
+    const line = unchanged ? known : lineOf(entry, list, source);
+    if (line) built.set(entry.itemId, line);
+    return line ?? [];
   });
 }

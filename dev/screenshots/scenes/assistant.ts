@@ -22,6 +22,10 @@ scene('assistant', async ({ page, phone, server, fillDemo, shot }) => {
   await shot('add-to-list');
   await press(page, 'Close');
 
+  await press(page, 'Plan a purchase');
+  await expect(answers).toHaveCount(4);
+  await shot('assistant-plan');
+
   await server.setAi('failing');
   await press(page, 'Underused items');
   await expect(button(page, 'Send again')).toBeVisible();

@@ -91,9 +91,10 @@ async function parseBody(bytes: Buffer, type = '') {
   if (bytes.length === 0) return null;
   const headers = { 'content-type': type };
   const body = new Response(new Uint8Array(bytes), { headers });
-  return type.startsWith('multipart/')
-    ? Object.fromEntries(await body.formData())
-    : body.json();
+  if (!type.startsWith('multipart/')) return body.json();
+  const fields: Record<string, unknown> = {};
+  (await body.formData()).forEach((value, name) => (fields[name] = value));
+  return fields;
 }
 
 function dataIn(body: any) {

@@ -74,12 +74,12 @@ export function resale(question: Question): Finding {
     idleAdvisedTo('sell', question),
     fetches,
   );
-  const listed = question.items.filter(item => item.status === 'for_sale');
-  const already =
-    listed.length > 0 &&
-    `You already have ${plural(listed.length, 'item')} marked for sale.`;
   if (items.length === 0) {
+    const listed = question.items.filter(item => item.status === 'for_sale');
     const none = `Nothing idle${within} is worth the trouble of selling just now.`;
+    const already =
+      listed.length > 0 &&
+      `You already have ${plural(listed.length, 'item')} marked for sale.`;
     return { sentences: [none, already] };
   }
 
@@ -92,9 +92,8 @@ export function resale(question: Question): Finding {
       items.length > 1 &&
         fastest &&
         `Start with “${fastest.name}”: it loses value fastest.`,
-      already,
     ],
-    items,
+    items: highestFirst(items, item => Number(item === fastest)),
     noteOf: idleNote(question, fetches, 'resale'),
     nextSteps: ['sell'],
   };

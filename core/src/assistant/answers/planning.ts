@@ -6,12 +6,12 @@ import type { Item } from '../../schemas';
 import { plural } from '../../text';
 import { bookWorking } from '../../valuation';
 import {
-  type AmountOf,
   dearestFirst,
   exactly,
   type Finding,
   leftOut,
   type Note,
+  replacementOf,
   roughly,
   sumOf,
 } from '../finding';
@@ -22,10 +22,6 @@ import { idleAdvisedTo, resaleOf } from './letGo';
 const PRICE =
   /(?:[$£€₹¥] ?|\b(?:for|of|at|about|save|costs?|costing) )(\d(?:[\d.,]*\d)?)(?![\d.,]* ?(?:\d|month|year))/i;
 const DEADLINE = /\b(\d{1,3}) ?(month|year)/i;
-
-function replacementOf({ factsOf }: Question): AmountOf {
-  return item => factsOf(item).replacementMinor ?? item.purchasePriceMinor;
-}
 
 /** What is in use and fails within a year: the worn out, then the dearest. */
 function wearingOut(question: Question): Item[] {

@@ -4,7 +4,9 @@ import { listWords, plural } from '../../text';
 import {
   dearestFirst,
   type Finding,
+  highestFirst,
   leftOut,
+  replacementOf,
   roughly,
   sumOf,
   valueOf,
@@ -70,18 +72,17 @@ export function insurance(question: Question): Finding {
   ];
   const average = sumOf(question, ranked, value) / ranked.length;
   const valuable = ranked.filter(item => (value(item) ?? 0) >= average);
-  const unproven = valuable.filter(item => gapsOf(item).length > 0);
-  const newForOld = sumOf(
-    question,
-    question.items,
-    item => item.replacementCostMinor || item.purchasePriceMinor || value(item),
+  const unproven = highestFirst(
+    valuable.filter(item => gapsOf(item).length > 0),
+    item => gapsOf(item).length,
   );
+  const newForOld = sumOf(question, question.items, replacementOf(question));
   return {
     sentences: [
       `Buying everything${within} again would cost about ${roughly(question, newForOld)}, so look for at least that much cover.`,
       leftOut(question, question.items),
       unproven.length > 0
-        ? `${plural(unproven.length, 'valuable item lacks', 'valuable items lack')} something that a claim would need.`
+        ? `Fill the gaps in ${plural(unproven.length, 'valuable item')} to make a claim easier.`
         : 'Your valuable items all have the proof that a claim would need.',
     ],
     items: unproven.length > 0 ? unproven : valuable,

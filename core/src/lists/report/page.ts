@@ -81,7 +81,7 @@ function table(
   const subtotal = ({ amount, width }: Column): Content =>
     amount
       ? joined(totalsOf(lines, amount, options.locale), markup`<br>`)
-      : !width && 'Subtotal';
+      : !width && 'Total';
 
   return markup`<table class="${lines.length <= SHORT_SECTION && 'short'}">
     ${columns.map(({ width }) => markup`<col style="width: ${width ? `${width}pt` : 'auto'}">`)}

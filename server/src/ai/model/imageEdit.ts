@@ -44,7 +44,11 @@ export async function editImage(
   body.set('model', settings.model);
   body.set('prompt', prompt);
   body.set('size', size);
-  body.set('image[]', new Blob([jpeg], { type: 'image/jpeg' }), 'picture.jpg');
+  body.set(
+    'image[]',
+    new Blob([Buffer.from(jpeg)], { type: 'image/jpeg' }),
+    'picture.jpg',
+  );
   const url = `${settings.baseUrl}/images/edits`;
   const reply = await callModel(settings, { url, body }, job.signal);
 

@@ -36,7 +36,10 @@ function LinkedItem({
   const money = useMoney(item.currency);
   const noted = note && {
     caption: note.caption,
-    value: note.amountMinor === null ? null : money(note.amountMinor),
+    value:
+      note.amountMinor === null
+        ? null
+        : money(note.amountMinor, note.amountLabel ? 'trim' : 'exact'),
     valueCaption: note.amountLabel,
   };
   return <ItemRow item={item} {...noted} />;

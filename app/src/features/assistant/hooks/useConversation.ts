@@ -36,6 +36,9 @@ export interface Conversation {
   clear(): Promise<boolean>;
 }
 
+/** Edits go up in a moment, but a queue of photos could take minutes. */
+const SYNC_PATIENCE_MS = 2000;
+
 function useHousehold(): Household {
   return {
     items: useRows('items'),
@@ -74,8 +77,11 @@ export function useConversation(): Conversation {
   const exchanges = useMemo(() => exchangesOf(messages), [messages]);
 
   const answering = useRequest(async (signal, question: string) => {
-    // The server answers from its own copy, which must have the latest edits.
-    await account.syncNow();
+    // The server answers from its own copy, which should have the latest edits.
+    await Promise.race([
+      account.syncNow(),
+      new Promise<void>(resolve => setTimeout(resolve, SYNC_PATIENCE_MS)),
+    ]);
     const answer = await account.api.post(
       '/ai/chat',
       requestFor(question, exchanges, household),

@@ -10,6 +10,7 @@ import { useCurrentBox } from '../hooks/useCurrentBox';
 interface Props {
   title: string;
   contents: Contents;
+  ticked?: string | null;
   onPick: (label: string | null) => unknown;
   onClose: () => void;
 }
@@ -20,6 +21,7 @@ const MAX_LENGTH =
 export function BoxSheet({
   title,
   contents,
+  ticked,
   onPick,
   onClose,
 }: Props): ReactElement {
@@ -66,7 +68,7 @@ export function BoxSheet({
               'item',
             )}
             trailing={
-              label === current && (
+              label === ticked && (
                 <Icon name="check" tone="accent" label="Current box" />
               )
             }

@@ -49,9 +49,7 @@ export function EntryRow({ contents, line, selection }: Props): ReactElement {
   const { setPacked, takeOff } = useListActions(contents);
   const open = (): void => navigation.navigate('ItemDetail', { id: itemId });
   const value =
-    valueMinor === null
-      ? null
-      : formatMoney(valueMinor, currency, locale, 'trim');
+    valueMinor === null ? null : formatMoney(valueMinor, currency, locale);
 
   function behaviour(): Partial<ComponentProps<typeof Row>> {
     if (selection.active) {

@@ -96,6 +96,7 @@ function OpenListFooter({ contents, exporting }: Props): ReactElement {
         <BoxSheet
           title="Current box"
           contents={contents}
+          ticked={box}
           onPick={setBox}
           onClose={close}
         />

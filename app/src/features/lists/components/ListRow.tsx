@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { type Contents, particularsOf, totalsOf } from '@almirah/core/lists';
-import { formatCount, plural } from '@almirah/core/text';
+import { plural } from '@almirah/core/text';
 
 import { Row } from '../../../components';
 import { useServices } from '../../../services';
@@ -11,19 +11,12 @@ interface Props extends Partial<ComponentProps<typeof Row>> {
   contents: Contents;
 }
 
-export function packedText({ lines }: Contents): string {
-  const packed = lines.filter(line => line.packed).length;
-  return `${formatCount(packed)} of ${formatCount(lines.length)} packed`;
-}
-
 export function ListRow({ contents, ...row }: Props): ReactElement {
   const { list, lines } = contents;
   const { locale } = useServices().device;
   const { icon, hue } = LIST_LOOKS[list.type];
   const [total, ...others] = totalsOf(lines, 'valueMinor', locale, 'whole');
-  const packing =
-    list.type === 'moving' && !list.completedAt && lines.length > 0;
-  const count = packing ? packedText(contents) : plural(lines.length, 'item');
+  const count = plural(lines.length, 'item');
   return (
     <Row
       solidIcon

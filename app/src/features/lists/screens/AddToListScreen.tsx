@@ -11,7 +11,7 @@ import { plural } from '@almirah/core/text';
 
 import { Card, ModalScreen } from '../../../components';
 import { ListRow } from '../components/ListRow';
-import { NewListCard } from '../components/NewListCard';
+import { NewListCard } from '../components/NewList';
 import { useCurrentBox } from '../hooks/useCurrentBox';
 import { useListActions } from '../hooks/useListActions';
 import { useLists } from '../hooks/useLists';

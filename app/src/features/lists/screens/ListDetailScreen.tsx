@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { type Contents, LIST_TYPE_LABELS } from '@almirah/core/lists';
+import type { Contents } from '@almirah/core/lists';
 
 import { EmptyState, PushedScreen, useSelection } from '../../../components';
 import { Entries } from '../components/Entries';
@@ -10,6 +10,7 @@ import { ListMenus } from '../components/ListMenus';
 import { SelectedEntries } from '../components/SelectedEntries';
 import { useListExport } from '../hooks/useListExport';
 import { useList } from '../hooks/useLists';
+import { LIST_LOOKS } from '../listTypes';
 
 export function ListDetailScreen({
   route,
@@ -32,7 +33,7 @@ function ListDetail({ contents }: { contents: Contents }): ReactElement {
   return (
     <PushedScreen
       scroll={false}
-      title={LIST_TYPE_LABELS[contents.list.type]}
+      title={LIST_LOOKS[contents.list.type].word}
       actions={
         <ListMenus
           contents={contents}

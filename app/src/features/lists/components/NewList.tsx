@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { LIST_TYPE_LABELS } from '@almirah/core/lists';
 import { LIST_TYPES, type ListType } from '@almirah/core/schemas';
 
-import { Card, Icon, Row } from '../../../components';
+import { BarButton, Card, Icon, Menu, Row } from '../../../components';
 import { LIST_LOOKS } from '../listTypes';
 
 interface Props {
@@ -28,5 +28,18 @@ export function NewListCard({ only, onStart }: Props): ReactElement {
         />
       ))}
     </Card>
+  );
+}
+
+export function NewListMenu({ onStart }: Pick<Props, 'onStart'>): ReactElement {
+  const actions = LIST_TYPES.map(type => ({
+    label: LIST_TYPE_LABELS[type],
+    icon: LIST_LOOKS[type].icon,
+    onPress: () => onStart(type),
+  }));
+  return (
+    <Menu actions={actions}>
+      {open => <BarButton icon="plus" label="New list" onPress={open} />}
+    </Menu>
   );
 }

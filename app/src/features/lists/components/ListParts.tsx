@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Contents } from '@almirah/core/lists';
+import type { ItemList } from '@almirah/core/schemas';
+import { formatCount } from '@almirah/core/text';
+
+import { IconTile, ProgressBar, Stack, Text } from '../../../components';
+import { LIST_LOOKS } from '../listTypes';
+
+interface TitleProps {
+  list: ItemList;
+  details: string[];
+  trailing?: ReactNode;
+}
+
+const COMPLETED = { icon: 'check-bold', hue: 'green' } as const;
+
+export function ListTitle({
+  list,
+  details,
+  trailing,
+}: TitleProps): ReactElement {
+  const { icon, hue } = list.completedAt ? COMPLETED : LIST_LOOKS[list.type];
+  return (
+    <Stack row align="center" gap="md">
+      <IconTile solid icon={icon} hue={hue} size={44} />
+      <Stack grow>
+        <Text variant="headline">{list.title}</Text>
+        {details.map(detail => (
+          <Text key={detail} variant="footnote" tone="secondary">
+            {detail}
+          </Text>
+        ))}
+      </Stack>
+      {trailing}
+    </Stack>
+  );
+}
+
+export function PackingProgress({
+  contents: { list, lines },
+}: {
+  contents: Contents;
+}): ReactElement | null {
+  if (list.type !== 'moving' || lines.length === 0) return null;
+  const packed = lines.filter(line => line.packed).length;
+  return (
+    <Stack row align="center" gap="md">
+      <Stack grow>
+        <ProgressBar label="Packed" value={packed / lines.length} />
+      </Stack>
+      <Text variant="footnote" tone="secondary">
+        {formatCount(packed)} of {formatCount(lines.length)} packed
+      </Text>
+    </Stack>
+  );
+}
