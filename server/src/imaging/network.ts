@@ -25,9 +25,9 @@ let session: Promise<InferenceSession> | undefined;
 export async function runNetwork(
   colours: Channels,
 ): Promise<{ mask: Plane; scores: Scores }> {
-  // Loaded on first use: a worker that only dresses cut-outs never pays for it.
+  // Loaded on first use, so that the worker that only paints never pays for it.
   const onnx = await import('onnxruntime-web');
-  // The pool runs photos side by side, which beats threads within one photo.
+  // The other cores are for the painting worker and for requests.
   onnx.env.wasm.numThreads = 1;
   session ??= readFile(WEIGHTS).then(bytes =>
     onnx.InferenceSession.create(bytes),

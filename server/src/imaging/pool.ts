@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { availableParallelism } from 'node:os';
 
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
@@ -11,13 +10,13 @@ import { HttpError } from '../http/errors';
 import { isCutOut } from './raster/bitmap';
 import type { Reading } from './reading';
 import { recognise } from './recognition/recognise';
-import type { Cutout, Imaging } from './types';
+import type { Imaging } from './types';
 import type * as tasks from './worker';
 
-/** Each holds its own copy of the network, so memory sets this, not cores. */
-const MOST_WORKERS = 2;
-/** An idle worker stops, and gives its memory back. */
-const IDLE_MS = 60_000;
+/** An idle worker stops and gives its memory back; starting takes seconds. */
+const IDLE_MS = 5 * 60_000;
+/** Keeps both workers fed, though two jobs often wait for one reading. */
+const MOST_RUNNING = 4;
 /** The last in the queue still gets its answer within the phone's timeout. */
 const MOST_WAITING = 64;
 /** A whole pile of photos, at a quarter of a megabyte each. */
@@ -44,15 +43,20 @@ export function createImaging({
   workerFile,
   mostWaiting = MOST_WAITING,
 }: ImagingOptions): Imaging {
-  const workers = new Piscina({
-    filename: workerFile.href,
-    minThreads: 0,
-    maxThreads: Math.min(MOST_WORKERS, availableParallelism()),
-    idleTimeout: IDLE_MS,
-  });
-  // Jobs wait here, not in Piscina: it cancels by ending the worker, and would
-  // refuse a job of several steps halfway. Two jobs often share one reading.
-  const queue = pLimit(2 * workers.maxThreads);
+  const createWorker = (): Piscina =>
+    new Piscina({
+      filename: workerFile.href,
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: IDLE_MS,
+    });
+  // The network takes 200 MB in each thread that runs it, so only one does. It
+  // reads the next photo while the other thread cuts out the last.
+  const reader = createWorker();
+  const painter = createWorker();
+  // Jobs wait here, not in Piscina, which cancels by ending the worker and
+  // would refuse a job of several steps halfway.
+  const queue = pLimit(MOST_RUNNING);
   const readings = new Map<string, Promise<Reading>>();
 
   async function enqueue<Result>(
@@ -73,7 +77,7 @@ export function createImaging({
     name: Name,
     input: Parameters<Tasks[Name]>[0],
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    return workers.run(input, { name });
+    return (name === 'read' ? reader : painter).run(input, { name });
   }
 
   /** Naming a photo, cutting it out and touching it up run the network once. */
@@ -104,7 +108,7 @@ export function createImaging({
   async function toWear(picture: Uint8Array): Promise<Uint8Array | null> {
     const input = await toCut(picture, {});
     if (!input.reading) return picture;
-    const cutout: Cutout | null = await run('cut', input);
+    const cutout = await run('cut', input);
     return cutout && cutout.bytes;
   }
 
@@ -134,6 +138,8 @@ export function createImaging({
         return orRefuse(await run('sticker', { ...input, style }));
       }),
 
-    close: () => workers.close(),
+    async close() {
+      await Promise.all([reader.close(), painter.close()]);
+    },
   };
 }

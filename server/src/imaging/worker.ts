@@ -42,7 +42,8 @@ export async function sticker(
   input: ToCut & { style: StickerStyle | null },
 ): Promise<Picture | null> {
   const photo = await decode(input.picture);
-  const cutout = await cutOut(photo, input.reading, input.options);
+  const options = { ...input.options, inPlace: false };
+  const cutout = await cutOut(photo, input.reading, options);
   return cutout && encode(await makeSticker(cutout.bitmap, input.style));
 }
 

@@ -10,7 +10,13 @@ import {
 } from '../raster/bitmap';
 import { blur, blurWithin } from '../raster/blur';
 import { clamp, ramp } from '../raster/numbers';
-import { type Area, mapPlane, type Plane, sample } from '../raster/plane';
+import {
+  type Area,
+  mapPlane,
+  type Plane,
+  rampPlane,
+  sample,
+} from '../raster/plane';
 
 /** How far colour may move the edge, as depth: about one pixel of the mask. */
 const PULL = 0.36;
@@ -64,19 +70,13 @@ export async function matte(
   );
   // Rises from 0 outside to 1 inside over about four pixels of the mask.
   const depths = blur(mask, 1);
-  const front = describeSide(
-    small,
-    mapPlane(depths, depth => ramp(depth, 0.9, 1)),
-  );
-  const back = describeSide(
-    small,
-    mapPlane(depths, depth => ramp(depth, 0.1, 0)),
-  );
+  const front = describeSide(small, rampPlane(depths, 0.9, 1));
+  const back = describeSide(small, rampPlane(depths, 0.1, 0));
 
   const scaleX = mask.width / area.width;
   const scaleY = mask.height / area.height;
   // About a pixel of the photo, whatever its size.
-  const softness = clamp(0.2 * (scaleX + scaleY), 0.1, 0.25);
+  const softness = clamp(0.2 * (scaleX + scaleY), 0.15, 0.25);
   const cutout = createBitmap(photo);
   const contrast = new Float32Array(3);
 

@@ -1,6 +1,5 @@
-import { ramp } from '../raster/numbers';
 import { fillPart, findParts, meanOfPart } from '../raster/parts';
-import { mapPlane, type Plane } from '../raster/plane';
+import { createPlane, type Plane, rampPlane } from '../raster/plane';
 
 /** Of the largest part. The other shoe of a pair is larger; a peg is not. */
 const LEAST_PART = 0.2;
@@ -11,9 +10,9 @@ const SURE_HOLE = 0.22;
 
 /** Drops stray patches of background, and fills holes that are not real. */
 export function tidyMask(chances: Plane): Plane {
-  const mask = mapPlane(chances, chance => ramp(chance, 0.3, 0.7));
+  const mask = rampPlane(chances, 0.3, 0.7);
   const [largest, ...others] = findParts(chances, chance => chance >= 0.5);
-  if (!largest) return mapPlane(mask, () => 0);
+  if (!largest) return createPlane(mask);
 
   const size = largest.pixels.length;
   for (const part of others) {

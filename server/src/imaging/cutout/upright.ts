@@ -8,7 +8,7 @@ import { recognise } from '../recognition/recognise';
 const SURE_TURN = 0.8;
 const MOST_TILT = 25;
 /** Straightening must make the two halves this alike, and gain this much. */
-const SYMMETRY = { least: 0.85, gain: 0.02 };
+const SYMMETRY = { least: 0.92, gain: 0.025 };
 const SAMPLE_STEP = 3;
 
 /** Degrees clockwise that make a shape's left and right halves match best. */

@@ -92,13 +92,16 @@ const FAINTEST_VISIBLE = 8;
 export function visibleArea({ data, width, height }: Bitmap): Area | null {
   let [left, top, right, bottom] = [width, height, -1, -1];
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (data[(y * width + x) * 4 + ALPHA]! < FAINTEST_VISIBLE) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
+    const row = y * width * 4 + ALPHA;
+    let first = 0;
+    while (first < width && data[row + first * 4]! < FAINTEST_VISIBLE) first++;
+    if (first === width) continue;
+    let last = width - 1;
+    while (data[row + last * 4]! < FAINTEST_VISIBLE) last--;
+    left = Math.min(left, first);
+    right = Math.max(right, last);
+    top = Math.min(top, y);
+    bottom = y;
   }
   if (right < 0) return null;
   return { left, top, width: right - left + 1, height: bottom - top + 1 };

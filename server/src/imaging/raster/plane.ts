@@ -1,4 +1,4 @@
-import { clamp } from './numbers';
+import { clamp, ramp } from './numbers';
 
 export interface Size {
   width: number;
@@ -30,6 +30,15 @@ export function mapPlane(
     changed.data[index] = change(data[index]!, index);
   }
   return changed;
+}
+
+/** `ramp` on every pixel. A callback would allocate for each one. */
+export function rampPlane(plane: Plane, from: number, to: number): Plane {
+  const eased = createPlane(plane);
+  for (let at = 0; at < eased.data.length; at++) {
+    eased.data[at] = ramp(plane.data[at]!, from, to);
+  }
+  return eased;
 }
 
 /** The value between pixels. Past an edge, the edge goes on. */

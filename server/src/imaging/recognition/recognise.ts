@@ -55,11 +55,14 @@ export function recognise(scores: Scores): Recognition | null {
   const families = likeliestFirst(TYPE_FAMILIES, family =>
     family.reduce((sum, type) => sum + chanceOf(type), 0),
   );
-  const types = families.flatMap(family =>
-    likeliestFirst(family.label, chanceOf).map(({ label }) => label),
+  const likeliest = likeliestFirst(families[0]!.label, chanceOf)[0]!.label;
+  const ranked = likeliestFirst(SCORED_TYPES, chanceOf).map(
+    ({ label }) => label,
   );
-  const lookAlike = LOOK_ALIKES[types[0]!];
-  if (lookAlike) types.splice(families[0]!.label.length + 1, 0, lookAlike);
+  const lookAlike = LOOK_ALIKES[likeliest] ?? likeliest;
+  const types = [
+    ...new Set([likeliest, ...ranked.slice(0, 3), lookAlike, ...ranked]),
+  ];
 
   const colours = likeliestFirst(
     SCORED_COLOURS,
@@ -67,7 +70,7 @@ export function recognise(scores: Scores): Recognition | null {
   );
   const patterns = likeliestFirst(PATTERNS, (_, at) => scores.patterns[at]!);
 
-  const type = bestOf(families, SURE.family) && types[0]!;
+  const type = bestOf(families, SURE.family) && likeliest;
   const colour = bestOf(colours, SURE.colour);
   const pattern = bestOf(patterns, SURE.pattern);
   return {

@@ -1,6 +1,5 @@
 import { type Channels, mapChannels } from '../raster/bitmap';
 import { blur } from '../raster/blur';
-import type { Plane } from '../raster/plane';
 
 /** In pixels. */
 const REACH = 12;
@@ -9,29 +8,36 @@ const EDGE = 0.09;
 
 /** How much of the pixel `step` before it flows into each pixel. */
 function openness(
-  [red, green, blue]: Channels,
+  [{ data: red }, { data: green }, { data: blue }]: Channels,
   step: number,
   reach: number,
 ): Float32Array {
-  const open = new Float32Array(red.data.length);
+  const open = new Float32Array(red.length);
   const most = reach / (reach + Math.SQRT2);
   for (let at = step; at < open.length; at++) {
     const change =
-      (Math.abs(red.data[at]! - red.data[at - step]!) +
-        Math.abs(green.data[at]! - green.data[at - step]!) +
-        Math.abs(blue.data[at]! - blue.data[at - step]!)) /
+      (Math.abs(red[at]! - red[at - step]!) +
+        Math.abs(green[at]! - green[at - step]!) +
+        Math.abs(blue[at]! - blue[at - step]!)) /
       EDGE;
     open[at] = most / (1 + change * change * (1 + change));
   }
   return open;
 }
 
-function flow({ data }: Plane, open: Float32Array, step: number): void {
-  for (let at = step; at < data.length; at++) {
-    data[at]! += open[at]! * (data[at - step]! - data[at]!);
-  }
-  for (let at = data.length - step - 1; at >= 0; at--) {
-    data[at]! += open[at + step]! * (data[at + step]! - data[at]!);
+/** One sweep each way. The channels go together, since each waits on itself. */
+function flow(colours: Channels, open: Float32Array, step: number): void {
+  const [{ data: red }, { data: green }, { data: blue }] = colours;
+  for (const back of [step, -step]) {
+    const onward = back > 0 ? 1 : -1;
+    const gate = back > 0 ? 0 : step;
+    let at = back > 0 ? step : open.length - 1 - step;
+    for (; at >= 0 && at < open.length; at += onward) {
+      const share = open[at + gate]!;
+      red[at]! += share * (red[at - back]! - red[at]!);
+      green[at]! += share * (green[at - back]! - green[at]!);
+      blue[at]! += share * (blue[at - back]! - blue[at]!);
+    }
   }
 }
 
@@ -49,8 +55,7 @@ export function flatten(colours: Channels): Channels {
   // A row's end flows into the next row's start, which the margin makes harmless.
   for (const guide of [blurred, flat]) {
     for (const step of [1, flat[0].width]) {
-      const open = openness(guide, step, reach);
-      for (const plane of flat) flow(plane, open, step);
+      flow(flat, openness(guide, step, reach), step);
     }
     reach /= 2;
   }

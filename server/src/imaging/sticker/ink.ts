@@ -1,17 +1,46 @@
 import sharp from 'sharp';
 
 import { ALPHA, type Channels, toBitmap } from '../raster/bitmap';
-import { clamp, ramp } from '../raster/numbers';
+import { clamp, quantile, ramp } from '../raster/numbers';
 import { mapPlane, type Plane } from '../raster/plane';
 
 import { findBorders, findCreases } from './ridges';
-import { quantileWithin, type Subject } from './subject';
+import { pixelsOf, type Subject } from './subject';
 import { type Point, trace } from './trace';
 
 const BORDER_PEN = { start: 0.11, shortest: 20, prominence: 2.2 };
-/** A crease must stand out from its own cloth, so its start is set per photo. */
-const CREASE_PEN = { shortest: 26, prominence: 2.6 };
-const CREASE_START = { share: 0.965, least: 0.0028, most: 0.03 };
+const CREASE_PEN = { shortest: 26, prominence: 3 };
+const CREASE_START = { least: 0.0028, most: 0.03, overWeave: 5, share: 0.96 };
+
+/** A crease must be among its cloth's strongest, and well above its weave. */
+function creaseStart({ data }: Plane, shape: Plane): number {
+  const { least, most, overWeave, share } = CREASE_START;
+  const strengths = pixelsOf(shape).map(at => data[at]!);
+  const weave = quantile(strengths, 0.7);
+  return clamp(
+    Math.max(quantile(strengths, share), overWeave * weave),
+    least,
+    most,
+  );
+}
+
+/** This many short lines this close together are a busy print, not a detail. */
+const SCRIBBLE = { count: 7, within: 60, longestSteps: 36 };
+
+function withoutScribble(lines: Point[][]): Point[][] {
+  const isShort = (line: Point[]): boolean =>
+    line.length < SCRIBBLE.longestSteps;
+  const middleOf = (line: Point[]): Point => line[line.length >> 1]!;
+  const middles = lines.filter(isShort).map(middleOf);
+  return lines.filter(line => {
+    if (!isShort(line)) return true;
+    const [x, y] = middleOf(line);
+    const near = middles.filter(
+      other => (other[0] - x) ** 2 + (other[1] - y) ** 2 < SCRIBBLE.within ** 2,
+    );
+    return near.length < SCRIBBLE.count;
+  });
+}
 
 function smoothed(line: Point[]): Point[] {
   return line.map((_, index) => {
@@ -48,16 +77,11 @@ export async function drawInk(
 ): Promise<Plane> {
   const free = mapPlane(depth, value => (value > 0.95 ? 1 : 0));
   const creases = findCreases(colours);
-  const { share, least, most } = CREASE_START;
-  const start = clamp(
-    quantileWithin(creases.strength, shape, share),
-    least,
-    most,
-  );
-  const lines = [
+  const start = creaseStart(creases.strength, shape);
+  const lines = withoutScribble([
     ...trace(findBorders(flat), BORDER_PEN, free),
     ...trace(creases, { ...CREASE_PEN, start }, free),
-  ];
+  ]);
 
   const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${shape.width}"
     height="${shape.height}">${lines.map(line => penStroke(line, lineWidth)).join('')}</svg>`;

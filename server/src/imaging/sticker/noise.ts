@@ -1,11 +1,15 @@
 import { blur } from '../raster/blur';
-import { createPlane, mapPlane, type Plane, type Size } from '../raster/plane';
+import { createPlane, mapPlane, sample, type Size } from '../raster/plane';
 
 /**
- * Blotches about `size` pixels across, around 0 with a deviation near 1. They
+ * Blotches about three times `size` pixels across, around 0 with a deviation near 1. They
  * are seeded, so that one photo always gives the same sticker.
  */
-export function noise(area: Size, size: number, seed: number): Plane {
+export function noise(
+  area: Size,
+  size: number,
+  seed: number,
+): (x: number, y: number) => number {
   let state = Math.imul(seed, 0x9e3779b9);
   const random = (): number => {
     state ^= state << 13;
@@ -13,17 +17,14 @@ export function noise(area: Size, size: number, seed: number): Plane {
     state ^= state << 5;
     return state / 2 ** 31;
   };
-  const columns = Math.ceil(area.width / size);
-  const cells = Float32Array.from(
-    { length: columns * Math.ceil(area.height / size) },
+  const cells = mapPlane(
+    createPlane({
+      width: Math.ceil(area.width / size) + 1,
+      height: Math.ceil(area.height / size) + 1,
+    }),
     random,
   );
-  const radius = size >> 1;
-  // Blurring averages the cells, which this makes up for.
-  const gain = radius > 0 ? 3.3 : 1.7;
-  const blocks = mapPlane(createPlane(area), (_, at) => {
-    const row = (at / area.width / size) | 0;
-    return gain * cells[row * columns + (((at % area.width) / size) | 0)]!;
-  });
-  return radius > 0 ? blur(blocks, radius) : blocks;
+  // Blurring hides the grid, and averages away most of the deviation.
+  const soft = blur(cells, 1);
+  return (x, y) => 7 * sample(soft, x / size, y / size);
 }

@@ -1,9 +1,9 @@
-import { type Channels, mapChannels } from '../raster/bitmap';
-import { blur } from '../raster/blur';
+import type { Channels } from '../raster/bitmap';
 import { clamp, lerp } from '../raster/numbers';
-import { createPlane, mapPlane, type Plane } from '../raster/plane';
+import type { Plane } from '../raster/plane';
 
-type Rgb = [red: number, green: number, blue: number];
+import { paintByMajority, type Rgb } from './majority';
+import { pixelsOf } from './subject';
 
 interface PaintStyle {
   saturation: number;
@@ -14,7 +14,6 @@ interface PaintStyle {
 const PAINTS = { least: 3, most: 9 };
 /** Colours this close, as `difference` measures them, need no separate paints. */
 const CLOSE_ENOUGH = 0.016;
-const SAMPLE_EVERY = 61;
 const ROUNDS = 4;
 
 /** Hue counts for more than shade, so that a small print keeps its colours. */
@@ -104,36 +103,22 @@ export function paintPatches(
     green.data[at]!,
     blue.data[at]!,
   ];
-  const samples = [colourAt(shape.data.length >> 1)];
-  for (let at = 0; at < shape.data.length; at += SAMPLE_EVERY) {
-    if (shape.data[at]! > 0.5) samples.push(colourAt(at));
-  }
+  // The middle pixel is there for a subject too thin to have any other.
+  const samples = [shape.data.length >> 1, ...pixelsOf(shape)].map(colourAt);
   const paints = choosePaints(samples);
   const average = mix(samples);
-  const choice = mapPlane(red, (value, at) =>
-    nearest(paints, value, green.data[at]!, blue.data[at]!),
-  );
-
-  // Each paint votes around itself. A steep power lets the majority win
-  // everywhere but on the border itself, which it leaves anti-aliased.
-  const sums = mapChannels(colours, createPlane);
-  const total = new Float32Array(choice.data.length);
-  paints.forEach((paint, index) => {
-    const votes = blur(
-      mapPlane(choice, chosen => +(chosen === index)),
-      2,
-    ).data;
-    const styled = enliven(paint, average, style);
-    for (let at = 0; at < votes.length; at++) {
-      const cubed = votes[at]! * votes[at]! * votes[at]!;
-      if (cubed < 1e-3) continue;
-      total[at]! += cubed * cubed;
-      for (let channel = 0; channel < 3; channel++) {
-        sums[channel]!.data[at]! += cubed * cubed * styled[channel]!;
-      }
-    }
-  });
-  return mapChannels(sums, plane =>
-    mapPlane(plane, (sum, at) => sum / total[at]!),
+  const choices = new Uint8Array(shape.data.length);
+  for (let at = 0; at < choices.length; at++) {
+    choices[at] = nearest(
+      paints,
+      red.data[at]!,
+      green.data[at]!,
+      blue.data[at]!,
+    );
+  }
+  return paintByMajority(
+    choices,
+    paints.map(paint => enliven(paint, average, style)),
+    shape,
   );
 }

@@ -1,4 +1,4 @@
-import { type Channels, mapChannels } from '../raster/bitmap';
+import type { Channels } from '../raster/bitmap';
 import { blur } from '../raster/blur';
 import { createPlane, mapPlane, type Plane, type Size } from '../raster/plane';
 
@@ -40,21 +40,35 @@ export function findCreases(colours: Channels): Ridges {
     ridges.cosine.data[at] = cosine;
     ridges.sine.data[at] = sine;
   }
-  return ridges;
+  // Curvature is noisy, so a pen steers by its neighbourhood's.
+  return {
+    ...ridges,
+    cosine: blur(ridges.cosine, 1),
+    sine: blur(ridges.sine, 1),
+  };
 }
 
 /** Where one colour meets another. */
 export function findBorders(flat: Channels): Ridges {
-  const ridges = createRidges(flat[0]);
-  const { cosine, sine, strength } = ridges;
-  for (const { data, width } of mapChannels(flat, plane => blur(plane, 1))) {
-    for (let at = width; at < data.length - width; at++) {
-      const across = data[at + 1]! - data[at - 1]!;
-      const down = data[at + width]! - data[at - width]!;
-      cosine.data[at]! += across * across - down * down;
-      sine.data[at]! += 2 * across * down;
-      strength.data[at]! += across * across + down * down;
+  const { cosine, sine, strength } = createRidges(flat[0]);
+  const { width } = strength;
+  for (let at = width + 1; at < strength.data.length - width - 1; at++) {
+    let sideways = 0;
+    let upright = 0;
+    let slanted = 0;
+    for (let channel = 0; channel < 3; channel++) {
+      const { data } = flat[channel]!;
+      const falling = data[at + width + 1]! - data[at - width - 1]!;
+      const rising = data[at - width + 1]! - data[at + width - 1]!;
+      const across = (falling + rising) / 2;
+      const down = (falling - rising) / 2;
+      sideways += across * across;
+      upright += down * down;
+      slanted += across * down;
     }
+    cosine.data[at] = sideways - upright;
+    sine.data[at] = 2 * slanted;
+    strength.data[at] = Math.sqrt(sideways + upright);
   }
-  return { cosine, sine, strength: mapPlane(strength, Math.sqrt) };
+  return { cosine, sine, strength: blur(strength, 1) };
 }

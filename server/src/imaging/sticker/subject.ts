@@ -6,19 +6,20 @@ import {
   CLEAR,
   coloursOf,
   fromBitmap,
-  mapChannels,
   toBitmap,
 } from '../raster/bitmap';
-import { blur, blurWithin } from '../raster/blur';
-import { clamp, lerp, quantile, ramp } from '../raster/numbers';
-import { mapPlane, type Plane } from '../raster/plane';
+import { blur } from '../raster/blur';
+import { clamp, quantile } from '../raster/numbers';
+import { createPlane, type Plane, rampPlane } from '../raster/plane';
 
 /** Every cut-out is drawn at one size, so that line widths match across a set. */
 const SIDE = 584;
 /** Room for the border. */
 const MARGIN = 28;
 /** Indoor photos are dim. Highlights are lifted towards this, within a limit. */
-const EXPOSURE = { highlight: 0.92, mostGain: 1.3 };
+const EXPOSURE = { highlight: 225, mostGain: 1.25 };
+/** A prime, so that the samples never fall in step with a pattern. */
+const SAMPLE_EVERY = 97;
 
 /** A cut-out made ready for drawing. */
 export interface Subject {
@@ -30,24 +31,60 @@ export interface Subject {
   depth: Plane;
 }
 
-export function lightnessOf([red, green, blue]: Channels): Plane {
-  return mapPlane(
-    red,
-    (value, at) => 0.3 * value + 0.59 * green.data[at]! + 0.11 * blue.data[at]!,
-  );
+/** Enough pixels, spread over the subject, to take its statistics from. */
+export function pixelsOf({ data }: Plane): number[] {
+  const pixels = [];
+  for (let at = 0; at < data.length; at += SAMPLE_EVERY) {
+    if (data[at]! > 0.5) pixels.push(at);
+  }
+  return pixels;
 }
 
-/** The value that this share of the subject stays under. */
-export function quantileWithin(
-  plane: Plane,
-  shape: Plane,
-  share: number,
-): number {
-  const values = [];
-  for (let at = 0; at < plane.data.length; at += 29) {
-    if (shape.data[at]! > 0.5) values.push(plane.data[at]!);
+export function lightnessOf([red, green, blue]: Channels): Plane {
+  const lightness = createPlane(red);
+  for (let at = 0; at < lightness.data.length; at++) {
+    lightness.data[at] =
+      0.3 * red.data[at]! + 0.59 * green.data[at]! + 0.11 * blue.data[at]!;
   }
-  return quantile(values, share);
+  return lightness;
+}
+
+function brighten({ data }: Bitmap): void {
+  const brightest = [];
+  for (let at = 0; at < data.length; at += 4 * SAMPLE_EVERY) {
+    if (data[at + ALPHA]! > 127)
+      brightest.push(Math.max(...data.subarray(at, at + ALPHA)));
+  }
+  const gain = clamp(
+    EXPOSURE.highlight / quantile(brightest, 0.9),
+    1,
+    EXPOSURE.mostGain,
+  );
+  const lifted = Uint8ClampedArray.from(
+    { length: 256 },
+    (_, level) => level * gain,
+  );
+  for (let at = 0; at < data.length; at++) {
+    if (at % 4 !== ALPHA) data[at] = lifted[data[at]!]!;
+  }
+}
+
+/** Gives each clear pixel the colour of the nearest solid one. */
+function bleed({ data, width }: Bitmap): void {
+  const pixels = new Uint32Array(data.buffer, data.byteOffset, data.length / 4);
+  const away = new Uint8Array(pixels.length);
+  for (let at = 0; at < away.length; at++) {
+    if (data[at * 4 + ALPHA]! < 200) away[at] = MARGIN;
+  }
+  for (const step of [1, -1, width, -width]) {
+    const first = step > 0 ? step : away.length - 1 + step;
+    const onward = step > 0 ? 1 : -1;
+    for (let at = first; at >= 0 && at < away.length; at += onward) {
+      if (away[at - step]! + 1 >= away[at]!) continue;
+      away[at] = away[at - step]! + 1;
+      pixels[at] = pixels[at - step]!;
+    }
+  }
 }
 
 export async function prepareSubject(cutout: Bitmap): Promise<Subject> {
@@ -62,25 +99,9 @@ export async function prepareSubject(cutout: Bitmap): Promise<Subject> {
         background: CLEAR,
       }),
   );
-  const alpha = channelOf(bitmap, ALPHA);
-  const depth = blur(alpha, 3);
-  const shape = mapPlane(depth, value => ramp(value, 0.38, 0.58));
-
-  const taken = coloursOf(bitmap);
-  const [red, green, blue] = taken;
-  const brightest = mapPlane(red, (value, at) =>
-    Math.max(value, green.data[at]!, blue.data[at]!),
-  );
-  const gain = clamp(
-    EXPOSURE.highlight / quantileWithin(brightest, shape, 0.9),
-    1,
-    EXPOSURE.mostGain,
-  );
-  const spread = blurWithin(alpha, 5);
-  const colours = mapChannels(taken, plane =>
-    mapPlane(spread(plane), (nearby, at) =>
-      Math.min(gain * lerp(nearby, plane.data[at]!, alpha.data[at]!), 1),
-    ),
-  );
-  return { colours, shape, depth };
+  const depth = blur(channelOf(bitmap, ALPHA), 3);
+  const shape = rampPlane(depth, 0.38, 0.58);
+  brighten(bitmap);
+  bleed(bitmap);
+  return { colours: coloursOf(bitmap), shape, depth };
 }

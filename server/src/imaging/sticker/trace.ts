@@ -1,4 +1,4 @@
-import { blur } from '../raster/blur';
+import { quantile } from '../raster/numbers';
 import { type Plane, sample } from '../raster/plane';
 
 import type { Ridges } from './ridges';
@@ -21,9 +21,39 @@ const FADE = 0.35;
 const SHARPEST_BEND = 0.8;
 /** No two lines come closer than this, so a seam is not drawn three times. */
 const SPACING = 5;
-/** A line this long is a stripe or a seam, however busy the cloth. */
+/** A line this long and calm is a stripe or a seam, however busy the cloth. */
 const LONG = 70;
+const CALM = 0.45;
 const MOST_STEPS = 500;
+/** A sunflower spiral of places from which a line's surroundings are judged. */
+const SURROUNDINGS = Array.from({ length: 96 }, (_, index): Point => {
+  const [radius, angle] = [2 * Math.sqrt(index), 2.4 * index];
+  return [radius * Math.cos(angle), radius * Math.sin(angle)];
+});
+
+/** In pixels: how far a line usually strays from between its near neighbours. */
+function wavering(line: Point[]): number {
+  const strays = line.slice(4, -4).map(([x, y], index) => {
+    const [before, after] = [line[index]!, line[index + 8]!];
+    return Math.hypot(
+      x - (before[0] + after[0]) / 2,
+      y - (before[1] + after[1]) / 2,
+    );
+  });
+  return quantile(strays, 0.5);
+}
+
+function findPeaks({ data, width }: Plane, least: number): number[] {
+  const peaks = [];
+  for (let at = width; at < data.length - width; at++) {
+    const value = data[at]!;
+    if (value < least || value < data[at - 1]! || value < data[at + 1]!)
+      continue;
+    if (value >= data[at - width]! && value >= data[at + width]!)
+      peaks.push(at);
+  }
+  return peaks;
+}
 
 function claim(free: Plane, line: Point[]): void {
   for (const [x, y] of line) {
@@ -40,11 +70,8 @@ function claim(free: Plane, line: Point[]): void {
  * Each line takes its surroundings out of `free`.
  */
 export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
-  const { strength } = ridges;
+  const { strength, cosine, sine } = ridges;
   const { data, width } = strength;
-  const cosine = blur(ridges.cosine, 1);
-  const sine = blur(ridges.sine, 1);
-  const busyness = blur(strength, 12);
 
   function follow([x, y]: Point, way: 1 | -1): Point[] {
     const points: Point[] = [];
@@ -74,20 +101,18 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
   function worthDrawing(line: Point[]): boolean {
     const length = line.length * STEP;
     if (length < pen.shortest) return false;
-    const along = (plane: Plane): number =>
-      line.reduce((sum, [x, y]) => sum + sample(plane, x, y), 0);
-    return length > LONG || along(strength) > pen.prominence * along(busyness);
-  }
-
-  const peaks = [];
-  for (let at = width; at < data.length - width; at++) {
-    const value = data[at]!;
-    if (value < pen.start || !free.data[at]) continue;
-    const around = [at - 1, at + 1, at - width, at + width];
-    if (around.every(neighbour => data[neighbour]! <= value)) peaks.push(at);
+    if (length > LONG && wavering(line) < CALM) return true;
+    const along = line.map(([x, y]) => sample(strength, x, y));
+    const [middleX, middleY] = line[line.length >> 1]!;
+    const around = SURROUNDINGS.map(([x, y]) =>
+      sample(strength, middleX + x, middleY + y),
+    );
+    // The line itself fills about a quarter of its surroundings.
+    return quantile(along, 0.5) > pen.prominence * quantile(around, 0.7);
   }
 
   const lines = [];
+  const peaks = findPeaks(strength, pen.start);
   for (const at of peaks.sort((one, other) => data[other]! - data[one]!)) {
     if (!free.data[at]) continue;
     const peak: Point = [at % width, Math.floor(at / width)];

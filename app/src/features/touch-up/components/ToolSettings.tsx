@@ -72,7 +72,7 @@ export function ToolSettings({
           aria-live="polite"
           style={styles.degrees}
         >
-          {shortest(turn)}°
+          {`${shortest(turn)}°`.replace('-', '−')}
         </Text>
         <IconButton icon="plus" label="Tilt right" onPress={by(TILT)} />
         <IconButton

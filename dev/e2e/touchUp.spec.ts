@@ -1,0 +1,77 @@
+import { drawnPhoto } from '../../server/test/imaging/drawnPhoto';
+import { expect, test } from '../harness/fixtures';
+
+import {
+  addGarment,
+  canvasOf,
+  drag,
+  openGarment,
+  openTouchUp,
+} from './touchUpSteps';
+
+test('a cut-out is boxed, brushed, turned and swapped for the original', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const button = (name: string) =>
+    page.getByRole('button', { name, exact: true });
+  const { photo } = await drawnPhoto({ type: 't-shirt', colour: 'navy' });
+  const garment = await addGarment(account, photo);
+  const stored = async () => (await account.list('/items'))[0]!;
+  await openGarment(page, phone);
+  await openTouchUp(page);
+
+  await drag(page, [0.3, 0.5], [0.7, 0.5]);
+  await drag(page, [0.1, 0.1], [0.9, 0.9]);
+  await button('Undo last change').click();
+  await button('Box').click();
+  await drag(page, [0.95, 0.85], [0.05, 0.15]);
+  await button('Keep').click();
+  await button('Zoom in').click();
+  await drag(page, [0.5, 0.1], [0.5, 0.5]);
+  await button('Turn').click();
+  await button('Turn right').click();
+
+  await button('Cancel').click();
+  await button('Keep editing').click();
+  await phone.setOffline(true);
+  await expect(page.getByText('Connect to cut out this photo.')).toBeVisible();
+  await expect(button('Save')).toBeDisabled();
+  await phone.setOffline(false);
+
+  const saving = page.waitForRequest(
+    request => !!request.postData()?.includes('strokes'),
+  );
+  await button('Save').click();
+  const near = (value: number) => expect.closeTo(value, 1.5);
+  const { box, strokes, turn } = (await saving).postDataJSON();
+  expect(turn).toBe(90);
+  expect(box).toEqual({
+    x: near(0.05),
+    y: near(0.15),
+    width: near(0.9),
+    height: near(0.7),
+  });
+  expect(
+    strokes.map(({ brush, points }: any) => [brush, ...points[0]]),
+  ).toEqual([
+    ['erase', near(0.3), near(0.5)],
+    ['keep', near(0.5), near(0.3)],
+  ]);
+  await expect(canvasOf(page)).toBeHidden();
+  await expect
+    .poll(async () => (await stored()).clothing?.cutoutKey)
+    .not.toBe(garment.clothing?.cutoutKey);
+
+  await openTouchUp(page);
+  await button('Turn').click();
+  await expect(page.getByText('90°')).toBeVisible();
+  await button('Use the original').click();
+  await expect
+    .poll(stored)
+    .toMatchObject({
+      photoKeys: garment.photoKeys,
+      clothing: { cutoutKey: null, type: 't-shirt' },
+    });
+});

@@ -1,0 +1,136 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+
+import type { Stroke } from '@almirah/core/schemas';
+
+import {
+  ALPHA,
+  type Bitmap,
+  channelOf,
+  toBitmap,
+  visibleArea,
+} from '../raster/bitmap';
+
+import { cutOut } from './cutOut';
+import { matte } from './matte';
+import { tidyMask } from './tidyMask';
+import { straighteningTurn } from './upright';
+
+/** Shapes on a 100 by 100 page, stretched to a size. */
+const draw = (shapes: string, width = 100, height = width) =>
+  toBitmap(
+    sharp(
+      Buffer.from(
+        `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 100 100" preserveAspectRatio="none">${shapes}</svg>`,
+      ),
+    ),
+  );
+const drawMask = async (shapes: string, side = 100) =>
+  channelOf(await draw(shapes, side), ALPHA);
+const pixel = ({ data, width }: Bitmap, x: number, y: number) => [
+  ...data.subarray((y * width + x) * 4, (y * width + x + 1) * 4),
+];
+
+describe('the edge', async () => {
+  const photo = await draw(
+    '<rect width="100" height="100" fill="#0f0"/><circle cx="50" cy="50" r="30" fill="#f00"/>',
+    800,
+  );
+  // Half a pixel of the mask too generous, which is three of the photo.
+  const mask = await drawMask('<circle cx="50" cy="50" r="30.4"/>', 128);
+  const cutout = await matte(photo, mask, {
+    left: 0,
+    top: 0,
+    width: 800,
+    height: 800,
+  });
+
+  test("follows the photo's own edge, not the coarse mask's", () => {
+    expect(Math.abs(visibleArea(cutout)!.width - 480)).toBeLessThanOrEqual(4);
+  });
+
+  test('is soft and has no fringe of the background', () => {
+    const rim = Array.from({ length: 100 * 100 }, (_, at) =>
+      pixel(cutout, 190 + (at % 100), 190 + Math.floor(at / 100)),
+    );
+    expect(
+      rim.filter(([, , , alpha]) => alpha! > 20 && alpha! < 235).length,
+    ).toBeGreaterThan(50);
+    expect(
+      rim.filter(([, green, , alpha]) => alpha! > 20 && green! > 40),
+    ).toEqual([]);
+  });
+});
+
+test('tidying drops a peg and fills a print, but keeps a pair and a real gap', async () => {
+  const { data } = tidyMask(
+    await drawMask(`
+      <path d="M10 10h35v80h-35zM20 20v15h15v-15zM20 60v15h15v-15z"/>
+      <rect x="20" y="60" width="15" height="15" opacity="0.4"/>
+      <rect x="55" y="10" width="30" height="80"/><rect x="92" y="3" width="5" height="5"/>`),
+  );
+  const at = (x: number, y: number) => data[y * 100 + x];
+  expect({
+    gap: at(27, 27),
+    print: at(27, 67),
+    pair: at(70, 50),
+    peg: at(94, 5),
+  }).toEqual({ gap: 0, print: 1, pair: 1, peg: 0 });
+});
+
+test('a tilted garment is straightened, and a crumpled one left alone', async () => {
+  const size = { width: 500, height: 500 };
+  const tee = await drawMask(
+    '<path d="M15 20h70v20h-17v45h-36v-45h-17z" transform="rotate(-14 50 50)"/>',
+    256,
+  );
+  expect(straighteningTurn(tee, size)).toBeCloseTo(14, -0.5);
+  expect(
+    straighteningTurn(
+      await drawMask('<path d="M10 10h20v60h60v20h-80z"/>'),
+      size,
+    ),
+  ).toBe(0);
+});
+
+describe('touch-ups', async () => {
+  const picture = await draw(
+    '<rect width="100" height="100" fill="#00f"/>',
+    200,
+    100,
+  );
+  const dab = (brush: Stroke['brush'], radius: number): Stroke => ({
+    brush,
+    radius,
+    points: [[0.5, 0.5]],
+  });
+
+  test('a later stroke wins, and what is erased leaves no colour behind', async () => {
+    const { bitmap } = (await cutOut(picture, null, {
+      strokes: [dab('erase', 0.2), dab('keep', 0.05)],
+    }))!;
+    expect(pixel(bitmap, 100, 50)).toEqual([0, 0, 255, 255]);
+    expect(pixel(bitmap, 130, 50)).toEqual([0, 0, 0, 0]);
+    expect(pixel(bitmap, 145, 50)).toEqual([0, 0, 255, 255]);
+  });
+
+  test('a box crops, the keep brush reaches past it, and the turn comes last', async () => {
+    const box = { x: 0, y: 0.25, width: 0.25, height: 0.5 };
+    const cutout = await cutOut(picture, null, {
+      box,
+      strokes: [dab('keep', 0.05)],
+      turn: 90,
+    });
+    expect(cutout).toMatchObject({
+      bitmap: { width: 50, height: 110 },
+      turn: 90,
+    });
+  });
+
+  test('erasing everything leaves nothing', async () => {
+    const box = { x: 0.45, y: 0.45, width: 0.1, height: 0.1 };
+    expect(
+      await cutOut(picture, null, { box, strokes: [dab('erase', 0.25)] }),
+    ).toBeNull();
+  });
+});
