@@ -17,7 +17,7 @@ import { Navigation } from './navigation';
 import { type Services, ServicesContext } from './services';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const { standing, auth, restore } = useAuthState(services);
+  const { standing, auth, restore, signInAfresh } = useAuthState(services);
   return (
     <ServicesContext value={services}>
       <AuthContext value={auth}>
@@ -25,7 +25,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <DesignProvider>
             {standing === 'signed-out' && <SignInScreen />}
             {standing === 'unreadable' && (
-              <UnreadableScreen onRetry={restore} />
+              <UnreadableScreen onRetry={restore} onSignIn={signInAfresh} />
             )}
           </DesignProvider>
         ) : (

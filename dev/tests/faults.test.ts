@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { create, update } from '@almirah/core/records';
 
@@ -12,7 +12,7 @@ const server = sharedServer();
 async function phoneWithWork() {
   const owner = await server.signIn();
   const rug = (await owner.add('/items', { name: 'Rug' })).id;
-  const phone = await TestPhone.of(await server.signIn(owner.user.email));
+  const phone = await TestPhone.of(owner);
   phone.goOffline();
   const photo = await phone.takePhoto();
   const lamp = await phone.addItem('Lamp', {
@@ -133,6 +133,8 @@ describe('full storage', () => {
   });
 
   it('still sends what was queued, and writes the cache once there is room', async () => {
+    // redux-persist logs each failed write.
+    vi.spyOn(console, 'error').mockReturnValue();
     const { phone, lamp, expectNothingLostOrDoubled } = await phoneWithWork();
     phone.device.full = true;
     await phone.sync();
@@ -153,7 +155,9 @@ it('keeps a full queue through an expired session', async () => {
     await phoneWithWork();
   for (let n = 1; n <= 200; n++)
     await phone.account.save([update('items', rug, { name: `Rug ${n}` })]);
+  phone.owner = await server.signIn(owner.user.email);
   await phone.owner.post('/auth/sign-out');
+  await phone.launch();
   await phone.sync();
   expect(phone.state.status.sessionExpired).toBe(true);
   expect(phone.account.isOnline()).toBe(false);

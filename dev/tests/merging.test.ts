@@ -30,7 +30,7 @@ async function twoPhones(firstClockErrorMs = 0) {
     await server.signIn(owner.user.email),
     firstClockErrorMs,
   );
-  const b = await TestPhone.of(await server.signIn(owner.user.email));
+  const b = await TestPhone.of(owner);
   a.goOffline();
   b.goOffline();
   fiveMinutesPass();

@@ -1,10 +1,12 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { create, update } from '@almirah/core/records';
+import { update } from '@almirah/core/records';
 
+import { noContent } from '../../app/src/api';
 import { partsOf, revise } from '../../app/src/features/sync/editParts';
 import { sharedServer, uploadPhoto } from '../../server/test/support/fixtures';
 
+import { startLink } from './support/link';
 import { TestPhone } from './support/testPhone';
 
 const server = sharedServer();
@@ -203,10 +205,22 @@ it('leaves nothing on the phone once the account is erased', async () => {
     'Lamp',
   );
   await phone.account.erase();
-  await phone.account.save([create('rooms', { name: 'Too late' })]);
+  await expect(phone.addItem('Too late')).rejects.toThrow();
 
   expect([
     ...phone.device.values.keys(),
     ...phone.device.contents.keys(),
   ]).toEqual([]);
+});
+
+it('watches its own server, and sends the token to no other', async () => {
+  const phone = await TestPhone.of(await server.signIn());
+  const other = await startLink(server.url);
+  onTestFinished(other.close);
+
+  await expect(
+    phone.account.api.get(`${other.url}/me`, noContent),
+  ).rejects.toMatchObject({ status: 404 });
+  expect(other.calls).toEqual([]);
+  expect(phone.device.watchedUrl).toBe(`${phone.link.url}/health`);
 });

@@ -1,5 +1,6 @@
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -15,16 +16,19 @@ import { PORT_MARK, RELEASES, type ReleaseState } from './support/release';
 import { TestPhone } from './support/testPhone';
 
 async function openRelease(version) {
-  const read = name => readFile(join(RELEASES, version, name), 'utf8');
+  const read = name => readFile(join(RELEASES, version, name));
   const database = await createDatabase();
   onTestFinished(database.drop);
-  await query(database.url, await read('database.sql'));
+  await query(database.url, String(gunzipSync(await read('database.sql.gz'))));
   const server = await startTestServer({ databaseUrl: database.url });
   onTestFinished(server.close);
 
   const link = await startLink(server.url);
   const state: ReleaseState = JSON.parse(
-    (await read('state.json')).replaceAll(PORT_MARK, new URL(link.url).port),
+    String(await read('state.json')).replaceAll(
+      PORT_MARK,
+      new URL(link.url).port,
+    ),
   );
   for (const [path, content] of Object.entries(state.media)) {
     await mkdir(dirname(join(server.mediaDir, path)), { recursive: true });

@@ -78,10 +78,6 @@ export function asApiError(error: unknown): ApiError {
     : new ApiError('failed', { message: messageOf(error) });
 }
 
-export function isCancelled(error: unknown): boolean {
-  return error instanceof ApiError && error.kind === 'cancelled';
-}
-
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.kind === 'refused';
 }

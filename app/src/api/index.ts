@@ -3,7 +3,6 @@ export {
   ApiError,
   type ApiErrorKind,
   asApiError,
-  isCancelled,
   isRefusal,
   messageOf,
   ShowableError,

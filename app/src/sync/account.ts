@@ -1,7 +1,7 @@
 import type { Replica } from '@almirah/core/records';
 import type { Change } from '@almirah/core/schemas';
 
-import { type Api, createApi } from '../api';
+import { type Api, ApiError, createApi } from '../api';
 import type { Services } from '../services/types';
 import {
   type AccountStore,
@@ -125,7 +125,14 @@ export async function openAccount(
     serverUrl,
     store,
     api,
-    pictures: createPictures({ api, store, files, pictureFiles, photos }),
+    pictures: createPictures({
+      api,
+      store,
+      files,
+      pictureFiles,
+      photos,
+      signal,
+    }),
     local,
     signal,
     records: () => selectRecords(store.getState()),
@@ -137,6 +144,7 @@ export async function openAccount(
     close,
 
     async save(changes) {
+      if (signal.aborted) throw new ApiError('cancelled');
       if (!changes.length) return;
       await queue.add(changes);
       engine.sendEdits();

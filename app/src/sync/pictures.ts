@@ -30,6 +30,7 @@ interface PicturesOptions {
   files: Files;
   pictureFiles: PictureFiles;
   photos: PhotoQueue;
+  signal: AbortSignal;
 }
 
 /** Stops waiting when the signal aborts. The work itself goes on. */
@@ -47,16 +48,20 @@ function until(work: Promise<unknown>, signal?: AbortSignal): Promise<void> {
 export function createPictures(options: PicturesOptions): Pictures {
   const { api, store, files, pictureFiles, photos } = options;
   const inLine = createDownloadLine();
-  const downloads = new Map<string, Promise<unknown>>();
+  const downloads = new Map<string, Promise<void>>();
+
+  async function fetchFile(key: string, size: PictureSize): Promise<void> {
+    const path = pictureFiles.pathOf(key, size);
+    await api.download(`/media/${key}?size=${size}`, path);
+    // A download cannot be cancelled, and must not outlive a sign-out.
+    if (options.signal.aborted) await files.remove(path);
+    await pictureFiles.find(key, size);
+  }
 
   async function download(key: string, size: PictureSize): Promise<string> {
     const path = pictureFiles.pathOf(key, size);
     // A key never changes content, so one good download serves every caller.
-    const downloading =
-      downloads.get(path) ??
-      api
-        .download(`/media/${key}?size=${size}`, path)
-        .then(() => pictureFiles.find(key, size));
+    const downloading = downloads.get(path) ?? fetchFile(key, size);
     downloads.set(path, downloading);
     await downloading.catch(error => {
       downloads.delete(path);

@@ -12,6 +12,7 @@ export class MemoryDevice {
   readonly contents = new Map<string, Buffer>();
   /** While true, every write fails. */
   full = false;
+  watchedUrl: string | null = null;
   #reachable = true;
   #listener: ((reachable: boolean) => void) | null = null;
 
@@ -58,7 +59,8 @@ export class MemoryDevice {
   };
 
   readonly network: Network = {
-    watch: (_healthUrl, onChange) => {
+    watch: (healthUrl, onChange) => {
+      this.watchedUrl = healthUrl;
       this.#listener = onChange;
       onChange(this.#reachable);
       return () => (this.#listener = null);

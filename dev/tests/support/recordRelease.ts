@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { create, update } from '@almirah/core/records';
 
@@ -66,7 +67,7 @@ const port = new RegExp(
 // Comments, psql's own commands and session settings differ between versions.
 const statements = dump.replace(/^(--|\\|SET ).*\n|^\n/gm, '');
 await mkdir(folder, { recursive: true });
-await writeFile(join(folder, 'database.sql'), statements);
+await writeFile(join(folder, 'database.sql.gz'), gzipSync(statements));
 await writeFile(
   join(folder, 'state.json'),
   `${JSON.stringify(state, null, 2).replace(port, PORT_MARK)}\n`,

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-/** One folder for each release, holding `database.sql` and `state.json`. */
+/** One folder for each release, holding `database.sql.gz` and `state.json`. */
 export const RELEASES = join(import.meta.dirname, '../releases');
 
 /** Stands for the server's port, which differs from run to run. */

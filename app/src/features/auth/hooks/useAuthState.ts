@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 
 import type { Services } from '../../../services';
 import {
@@ -16,7 +16,18 @@ interface AuthState {
   standing: Standing;
   auth: Auth;
   /** Tries again to open the stored session. */
-  restore(): Promise<void>;
+  restore(): void;
+  /** Gives up on it. Signing in as the same owner still finds their queue. */
+  signInAfresh(): void;
+}
+
+async function storedStanding(services: Services): Promise<Standing> {
+  try {
+    const session = await readSession(services.vault);
+    return session ? await openAccount(services, session) : 'signed-out';
+  } catch {
+    return 'unreadable';
+  }
 }
 
 /** Who is signed in on this phone, from launch on. */
@@ -24,19 +35,18 @@ export function useAuthState(services: Services): AuthState {
   const [standing, setStanding] = useState<Standing>('busy');
   const account = typeof standing === 'string' ? null : standing;
 
-  const restore = useCallback(async () => {
-    setStanding('busy');
-    try {
-      const session = await readSession(services.vault);
-      setStanding(
-        session ? await openAccount(services, session) : 'signed-out',
-      );
-    } catch {
-      setStanding('unreadable');
-    }
-  }, [services]);
+  const [attempt, restore] = useReducer((count: number) => count + 1, 0);
 
-  useEffect(() => void restore(), [restore]);
+  useEffect(() => {
+    let wanted = true;
+    void storedStanding(services).then(found => {
+      if (wanted) setStanding(found);
+      else if (typeof found !== 'string') void found.close();
+    });
+    return () => {
+      wanted = false;
+    };
+  }, [attempt, services]);
   useEffect(() => () => void account?.close(), [account]);
 
   const auth = useMemo<Auth>(
@@ -58,11 +68,12 @@ export function useAuthState(services: Services): AuthState {
           services.vault.clear(),
           services.notifications.schedule([]),
         ]);
-        await restore();
+        restore();
       },
     }),
-    [account, restore, services],
+    [account, services],
   );
 
-  return { standing, auth, restore };
+  const signInAfresh = (): void => setStanding('signed-out');
+  return { standing, auth, restore, signInAfresh };
 }

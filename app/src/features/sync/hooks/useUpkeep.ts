@@ -59,7 +59,9 @@ function useDailyChores(): void {
   }, [account, today]);
 }
 
-function useRefusalNotice(): void {
+/** Says once when sync starts to need the owner, whichever screen is open. */
+function useSyncNotices(): void {
+  const expired = useAccountState(state => state.status.sessionExpired);
   const refused = useAccountState(selectRefusedCount);
   const known = useRef(refused);
   const toast = useToast();
@@ -69,6 +71,10 @@ function useRefusalNotice(): void {
       toast('The server refused a change. It is kept under More, in Sync.');
     known.current = refused;
   }, [refused, toast]);
+
+  useEffect(() => {
+    if (expired) toast('Your session has ended. Renew it under More, in Sync.');
+  }, [expired, toast]);
 }
 
 /** What keeps an open account current while the owner does other things. */
@@ -76,5 +82,5 @@ export function useUpkeep(): void {
   useDayAndReturn();
   useDailyChores();
   useCapabilitiesRefresh();
-  useRefusalNotice();
+  useSyncNotices();
 }
