@@ -14,7 +14,7 @@ import { useServices } from '../services';
 import { useTheme } from '../theme';
 
 import { screensOf } from './routes';
-import { stackOf, Tabs } from './Tabs';
+import { screenLayout, stackOf, Tabs } from './Tabs';
 
 const Root = createNativeStackNavigator();
 
@@ -83,7 +83,10 @@ export function Navigation(): ReactElement {
           container.dispatch(throughTabs(action, root));
       }}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
+      <Root.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         <Root.Screen name="Tabs" component={Tabs} />
         {PRESENTATIONS.flatMap(([kind, presentation]) =>
           screensOf(kind).map(([name, screen]) => (

@@ -6,6 +6,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
 import { type IconName, TabBar } from '../components';
+import { ScreenStore } from '../hooks';
 
 import { screensOf } from './routes';
 
@@ -23,6 +24,14 @@ const Stack = createNativeStackNavigator();
 /** The route of the stack that holds a tab's first screen. */
 export function stackOf(tab: string): string {
   return `${tab}Tab`;
+}
+
+export function screenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <ScreenStore>{children}</ScreenStore>;
 }
 
 export function Tabs(): ReactElement {
@@ -43,7 +52,10 @@ export function Tabs(): ReactElement {
 /** Every tab can push every detail screen, so that the tab bar stays put. */
 function TabStack({ first }: { first: [string, ComponentType] }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {[first, ...screensOf('pushed')].map(([name, screen]) => (
         <Stack.Screen key={name} name={name} component={screen} />
       ))}

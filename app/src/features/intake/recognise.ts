@@ -28,6 +28,13 @@ async function cutOut(
   return { cutoutKey: cutout.key, cutoutAspect: cutout.width / cutout.height };
 }
 
+/** Clothes stay clothes. Among a room's things, a garment needs a known type. */
+function believable(draft: Draft, { kind }: Job): Draft {
+  const { categoryId, clothing, ...details } = draft;
+  if (kind !== 'belongings') return { ...details, clothing };
+  return clothing && !clothing.type ? details : draft;
+}
+
 function changesFor(
   item: Item,
   job: Job,
@@ -40,8 +47,7 @@ function changesFor(
   }
   const fields = fillBlanks(item, job.began, {
     ...draft,
-    // The owner has said that these are clothes, whatever a model takes them for.
-    ...(job.kind === 'garments' && { categoryId: undefined }),
+
     clothing: { ...draft.clothing, ...cutout },
   });
   return Object.keys(fields).length > 0
@@ -74,7 +80,7 @@ export async function recognise(
     (await account.api
       .post('/ai/identify', { key }, identifyResponseSchema, { signal })
       .catch(noteFailure));
-  const draft = identified?.draft ?? {};
+  const draft = believable(identified?.draft ?? {}, job);
   const clothing = itemNow()?.clothing;
   const needsCutout = (clothing ?? draft.clothing) && !clothing?.cutoutKey;
   const cutout = needsCutout

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { isUnnamed } from '@almirah/core/closet';
 import { plural } from '@almirah/core/text';
 
 import {
@@ -26,6 +27,7 @@ export function BatchStatus({ batch, action }: Props): ReactElement {
   const online = useOnline();
   const { waiting, paused, failed } = batch.counts;
   const total = batch.jobs.length;
+  const unnamed = batch.items.filter(isUnnamed).length;
   const again = (label: string): Action =>
     action ?? { label, onPress: () => batch.retry() };
 
@@ -81,8 +83,8 @@ export function BatchStatus({ batch, action }: Props): ReactElement {
       icon="check-circle-outline"
       title={`${plural(total, 'photo')} added`}
       message={
-        batch.unnamed > 0
-          ? `${batch.unnamed} still to name. Tap a label to change it.`
+        unnamed > 0
+          ? `${unnamed} still to name. Tap a label to change it.`
           : 'Tap a name or a label to change it.'
       }
       action={action}

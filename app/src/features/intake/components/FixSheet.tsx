@@ -42,6 +42,7 @@ export function FixSheet({
         update('items', item.id, {
           categoryId,
           lifeYears: categories[categoryId]?.defaultLifeYears,
+          ...(!categories[categoryId]?.isClothing && { clothing: null }),
         }),
       ]);
     return (

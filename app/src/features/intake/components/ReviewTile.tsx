@@ -49,7 +49,10 @@ export const ReviewTile = memo(function ReviewTile({
             </View>
           )}
           <View style={styles.corner}>
-            <TileMenu item={item} />
+            <TileMenu
+              item={item}
+              onRefile={() => onFix({ job, label: 'category' })}
+            />
           </View>
         </View>
         <NameInput key={item.id} item={item} />

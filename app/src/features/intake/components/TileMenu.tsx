@@ -6,7 +6,13 @@ import type { Item } from '@almirah/core/schemas';
 import { type Action, IconButton, Menu } from '../../../components';
 import { useItemActions } from '../../items/hooks/useItemActions';
 
-export function TileMenu({ item }: { item: Item }): ReactElement {
+export function TileMenu({
+  item,
+  onRefile,
+}: {
+  item: Item;
+  onRefile: () => void;
+}): ReactElement {
   const navigation = useNavigation();
   const { confirmDelete } = useItemActions();
   const touchUp: Action = {
@@ -14,13 +20,18 @@ export function TileMenu({ item }: { item: Item }): ReactElement {
     icon: 'brush',
     onPress: () => navigation.navigate('TouchUp', { itemId: item.id }),
   };
+  const refile: Action = {
+    label: 'Not clothing',
+    icon: 'shape-outline',
+    onPress: onRefile,
+  };
   const actions: Action[] = [
     {
       label: 'Edit details',
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('ItemForm', { id: item.id }),
     },
-    ...(item.clothing ? [touchUp] : []),
+    ...(item.clothing ? [touchUp, refile] : []),
     {
       label: 'Delete',
       icon: 'trash-can-outline',

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isUnnamed } from '@almirah/core/closet';
+import type { Item } from '@almirah/core/schemas';
 
 import { useLocalValue, useRowsById } from '../../../hooks';
 import { countJobs, intakeJobs, type IntakeKind, type Job } from '../jobs';
@@ -8,8 +8,7 @@ import { countJobs, intakeJobs, type IntakeKind, type Job } from '../jobs';
 export interface Batch {
   jobs: Job[];
   counts: Record<Job['state'], number>;
-  /** How many of the items still lack a name. */
-  unnamed: number;
+  items: Item[];
   pause(): void;
   /** Queues the paused and failed photos again, or one item's. */
   retry(itemId?: string): void;
@@ -50,6 +49,10 @@ export function useBatch(kind: IntakeKind): Batch {
     };
   }, [kind, setAll]);
 
-  const unnamed = jobs.filter(job => isUnnamed(items[job.itemId]!)).length;
-  return { jobs, counts: countJobs(jobs), unnamed, ...controls };
+  return {
+    jobs,
+    counts: countJobs(jobs),
+    items: jobs.map(job => items[job.itemId]!),
+    ...controls,
+  };
 }

@@ -18,6 +18,7 @@ import { useAccount } from '../../../hooks';
 import { space } from '../../../theme';
 import { ObstacleBanner } from '../../items/components/ObstacleBanner';
 import { useHomeOptions } from '../../items/hooks/useHomeOptions';
+import { useItemActions } from '../../items/hooks/useItemActions';
 import { usePhotoPicker } from '../../items/hooks/usePhotoPicker';
 import { BatchStatus } from '../components/BatchStatus';
 import { type Fix, FixSheet } from '../components/FixSheet';
@@ -39,6 +40,7 @@ export function AddManyScreen({
   const [roomId, setRoomId] = useState(route.params.roomId ?? null);
   const [fix, setFix] = useState<Fix | null>(null);
   const batch = useBatch(kind);
+  const { moveTo } = useItemActions();
   const account = useAccount();
   const picker = usePhotoPicker(uri => savePhoto(account, uri, kind, roomId));
   const reviewing = batch.jobs.length > 0;
@@ -47,6 +49,12 @@ export function AddManyScreen({
   const keepShooting = async (): Promise<void> => {
     const taken = await picker.take();
     if (taken.length > 0) await keepShooting();
+  };
+  // The next photos go in this room, and so do those that have none yet.
+  const enterRoom = (chosen: string | null): void => {
+    setRoomId(chosen);
+    const roomless = batch.items.filter(item => item.roomId === null);
+    if (chosen && roomless.length > 0) void moveTo(roomless, chosen);
   };
   const finish = (): void => {
     batch.finish();
@@ -58,18 +66,18 @@ export function AddManyScreen({
   const room = kind === 'belongings' && (
     <Card>
       <SelectField
-        label={reviewing ? 'Next photos go in' : 'Room'}
+        label="Room"
         value={roomId}
         options={rooms}
         noneLabel="No room"
-        onChange={setRoomId}
+        onChange={enterRoom}
       />
     </Card>
   );
 
   return (
     <ModalScreen
-      title={kind === 'garments' ? 'Add clothes' : 'Add many'}
+      title={kind === 'garments' ? 'Add clothes' : 'Photograph a room'}
       closeLabel="Close"
       confirm={reviewing ? { label: 'Done', onPress: finish } : undefined}
       scroll={!reviewing}

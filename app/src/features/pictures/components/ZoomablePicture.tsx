@@ -15,11 +15,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { LIGHT_THEME, space } from '../../../theme';
+
 import { StoredPicture } from './StoredPicture';
 
 interface Props {
   pictureKey: string;
   label: string;
+  /** Gets a margin and a ground that black cloth shows on. */
+  cutout: boolean;
   zoom: number;
   onZoom: (zoom: number) => void;
   /** A swipe at normal size: 1 for the next picture, -1 for the one before. */
@@ -33,6 +37,7 @@ const SWIPE = 60;
 export function ZoomablePicture({
   pictureKey,
   label,
+  cutout,
   zoom,
   onZoom,
   onSwipe,
@@ -84,8 +89,13 @@ export function ZoomablePicture({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.window}>
-        <Animated.View style={[StyleSheet.absoluteFill, moved]}>
+      <View
+        collapsable={false}
+        style={[styles.window, cutout && styles.canvas]}
+      >
+        <Animated.View
+          style={[StyleSheet.absoluteFill, cutout && styles.margin, moved]}
+        >
           <StoredPicture
             pictureKey={pictureKey}
             size="full"
@@ -99,5 +109,7 @@ export function ZoomablePicture({
 }
 
 const styles = StyleSheet.create({
+  canvas: { backgroundColor: LIGHT_THEME.colours.canvas },
+  margin: { padding: space.xl },
   window: { flex: 1, overflow: 'hidden' },
 });

@@ -9,6 +9,7 @@ import {
   PageDots,
   Stack,
 } from '../../../components';
+import { useRows } from '../../../hooks';
 import { DARK_THEME, ThemeContext } from '../../../theme';
 import { CLOSE_UP, ZoomablePicture } from '../components/ZoomablePicture';
 
@@ -22,6 +23,9 @@ export function PhotoViewerScreen({
   const [index, setIndex] = useState(route.params.index ?? 0);
   const [zoom, setZoom] = useState(1);
   const pictureKey = keys[index];
+  const cutout = useRows('items').some(
+    item => item.clothing?.cutoutKey === pictureKey,
+  );
   const title =
     keys.length > 1 ? `Photo ${index + 1} of ${keys.length}` : 'Photo';
 
@@ -78,6 +82,7 @@ export function PhotoViewerScreen({
             key={pictureKey}
             pictureKey={pictureKey}
             label={title}
+            cutout={cutout}
             zoom={zoom}
             onZoom={setZoom}
             onSwipe={turn}

@@ -233,7 +233,12 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   colours: { flex: 1 },
   dots: { paddingLeft: 10, paddingRight: FADE },
-  count: { height: TOUCH, flexDirection: 'row', alignItems: 'center' },
+  count: {
+    paddingLeft: space.xs,
+    height: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   fade: { marginLeft: -FADE, pointerEvents: 'none' },
   target: {
     width: TOUCH,

@@ -26,6 +26,10 @@ interface Props {
 
 const COLUMNS = [0, 1, 2];
 const GUTTER = 5;
+/** Two shelves beyond the screen, so that their pictures are on the way. */
+const DRAW_DISTANCE = 200;
+/** A screenful in one layout pass, where the default takes three. */
+const FIRST_DRAW = { initialDrawBatchSize: 5 };
 
 export function ClosetGrid({
   garments,
@@ -56,6 +60,8 @@ export function ClosetGrid({
       role="group"
       aria-label="Garments"
       data={shelves}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       renderItem={({ item: shelf, index }) => (
         <CardCell first={index === 0} last={index === shelves.length - 1}>
           <View style={[styles.shelf, index === 0 && styles.top]}>
