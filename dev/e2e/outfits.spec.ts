@@ -118,7 +118,7 @@ test('the builder follows fingers and buttons alike, and keeps the layout', asyn
   );
 });
 
-test('an outfit is mended, planned, duplicated and deleted', async ({
+test('an outfit is mended, planned, duplicated, tried on and deleted', async ({
   page,
   phone,
   account,
@@ -144,7 +144,13 @@ test('an outfit is mended, planned, duplicated and deleted', async ({
   await expect(page.getByText(/2 pieces · Planned for/)).toBeVisible();
 
   await button(page, 'Duplicate').tap();
-  await pick(page, 'Tops', 'White tee');
+  await button(page, 'Find a piece').tap();
+  await page.getByRole('searchbox').fill('tee');
+  await button(page, /^White tee/).tap();
+  await button(page, 'Try on').tap();
+  await button(page, /^Save (to|as) outfit/).tap();
+  await expect(page.getByText('Saved to your outfits')).toBeVisible();
+  await button(page, 'Close').tap();
   await button(page, 'Cancel').tap();
   await button(page, 'Keep editing').tap();
   await button(page, 'Save').tap();
@@ -153,5 +159,5 @@ test('an outfit is mended, planned, duplicated and deleted', async ({
   await expect(button(page, 'White and denim')).toBeVisible();
   await expect
     .poll(() => account.list('/outfits'))
-    .toMatchObject([{ name: 'White and denim' }]);
+    .toMatchObject([{ name: 'White and denim', tryOnKey: expect.any(String) }]);
 });

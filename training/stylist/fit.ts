@@ -29,7 +29,7 @@ const ADAM = { momentum: 0.9, memory: 0.999, epsilon: 1e-3 };
 
 const KINDS = Object.keys(PRIORS) as (keyof Weights)[];
 
-export function zeroWeights(featureCount: number): Weights {
+function zeroWeights(featureCount: number): Weights {
   return {
     vectors: new Float32Array(featureCount * DIMENSIONS),
     echoes: new Float32Array(featureCount),

@@ -4,13 +4,13 @@ import { slotOf } from '../stylist';
 import { type Outline, outlineOf, type PicturedPiece } from './proportions';
 
 /** An outline and its centre. */
-export interface Box extends Outline {
+interface Box extends Outline {
   x: number;
   y: number;
 }
 
 /** Boxes centred on x = 0, from y = 0 down. */
-export interface Column {
+interface Column {
   boxes: Box[];
   width: number;
   height: number;

@@ -36,7 +36,7 @@ const BASE_MATCH = 2;
 /** Stands in for the pairing that a one-piece has no need of. */
 const ONE_PIECE_MATCH = 0.6;
 
-export interface Brief {
+interface Brief {
   kept: readonly Piece[];
   seen: readonly (readonly Piece[])[];
   count: number;

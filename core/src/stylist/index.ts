@@ -2,6 +2,7 @@ export { readGarmentName } from './names';
 export { suggestName } from './naming';
 export { daysWorn, type Wardrobe } from './owner';
 export {
+  DRESSING_ORDER,
   garmentTypeOf,
   idsOf,
   imaginedPiece,
@@ -14,11 +15,6 @@ export {
 } from './pieces';
 export { type Fit, partnersOf, type RankedPiece } from './ranking';
 export type { ReasonKind } from './reasons';
-export {
-  createStylist,
-  type Look,
-  type LookRequest,
-  type Stylist,
-} from './stylist';
+export { createStylist, type Look, type Stylist } from './stylist';
 export { type Conditions, conditionsFor } from './suitability';
 export { tasteOfNames } from './taste/taste';

@@ -8,7 +8,7 @@ import {
   TYPE_TERMS,
 } from './lexicon';
 
-export type Traits = Pick<Clothing, 'type' | 'colour' | 'pattern'>;
+type Traits = Pick<Clothing, 'type' | 'colour' | 'pattern'>;
 
 /** What is known of a garment: its traits and the words of its name. */
 export interface Description extends Traits {

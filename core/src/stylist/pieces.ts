@@ -13,7 +13,7 @@ import { describe, type Description, withTraits } from './names';
 /** What styling needs of a garment. */
 export type Piece = Pick<Garment, 'id' | 'name' | 'status' | 'clothing'>;
 
-export type Unavailability = 'laundry' | Exclude<Status, 'active'>;
+type Unavailability = 'laundry' | Exclude<Status, 'active'>;
 
 /** A piece that nobody owns, to reason about a gap in a look or a closet. */
 export function imaginedPiece(
@@ -90,18 +90,19 @@ export function withPiece<P extends Piece>(
   return inDressingOrder([...staying, added]);
 }
 
-const DRESSING_ORDER: readonly (Slot | null)[] = [
-  'one-piece',
+/** The slots in the order that people put a look together. */
+export const DRESSING_ORDER: readonly Slot[] = [
   'top',
   'bottom',
+  'one-piece',
   'layer',
   'shoes',
   'accessory',
-  null,
 ];
 
 export function inDressingOrder<P extends Piece>(pieces: readonly P[]): P[] {
-  const place = (piece: P): number => DRESSING_ORDER.indexOf(slotOf(piece));
+  const place = (piece: P): number =>
+    [...DRESSING_ORDER, null].indexOf(slotOf(piece));
   return [...pieces].sort((one, other) => place(one) - place(other));
 }
 

@@ -92,6 +92,7 @@ function colour({ pieces }: Subject): string | null {
 }
 
 function pattern({ pieces }: Subject): string | null {
+  if (pieces.some(piece => colourOf(piece) === 'multi')) return null;
   const [noun, ...others] = pieces.flatMap(
     piece => PATTERN_NOUNS[descriptionOf(piece).pattern ?? 'solid'] ?? [],
   );

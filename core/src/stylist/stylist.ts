@@ -12,7 +12,7 @@ import { type Reason, reasonsFor } from './reasons';
 import { followsRules, type Rails, railsOf } from './rules';
 import type { Conditions } from './suitability';
 
-export interface LookRequest extends Conditions {
+interface LookRequest extends Conditions {
   /** Pieces that every look must hold, whether or not they suit the day. */
   keep?: readonly string[];
   count?: number;
@@ -26,7 +26,7 @@ export interface Look extends Reason {
   itemIds: string[];
 }
 
-export interface Suggestions {
+interface Suggestions {
   looks: Look[];
   /** When there is no look, a sentence that says why. */
   missing: string | null;

@@ -10,7 +10,7 @@ export interface Wearable {
 }
 
 /** What has been worn and planned so far. */
-export interface WearLog {
+interface WearLog {
   entries: readonly CalendarEntry[];
   useDays: Readonly<Record<string, readonly Day[]>>;
 }

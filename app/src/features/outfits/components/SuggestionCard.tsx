@@ -4,15 +4,7 @@ import type { ReactElement } from 'react';
 import type { Occasion, OutfitsResponse } from '@almirah/core/schemas';
 import { listWords } from '@almirah/core/text';
 
-import {
-  Button,
-  Card,
-  IconButton,
-  Menu,
-  PictureTile,
-  Stack,
-  Text,
-} from '../../../components';
+import { Button, Card, PictureTile, Stack, Text } from '../../../components';
 import { space } from '../../../theme';
 import { useLookActions } from '../hooks/useLookActions';
 import { usePieces } from '../hooks/usePieces';
@@ -21,6 +13,7 @@ import { useTryOnAction } from '../hooks/useTryOnAction';
 import { useWearAction } from '../hooks/useWearAction';
 
 import { Collage } from './Collage';
+import { LookMenu } from './LookMenu';
 
 interface Props {
   look: OutfitsResponse['outfits'][number];
@@ -63,16 +56,7 @@ export function SuggestionCard({ look, occasion, width }: Props): ReactElement {
           size="small"
           variant={worn ? 'filled' : 'tinted'}
         />
-        <Menu actions={[keep, tryOn, edit, plan.action, dismiss]}>
-          {open => (
-            <IconButton
-              icon="dots-horizontal"
-              label="More for this look"
-              variant="plain"
-              onPress={open}
-            />
-          )}
-        </Menu>
+        <LookMenu actions={[keep, tryOn, edit, plan.action, dismiss]} />
       </Stack>
       {plan.picker}
     </Card>

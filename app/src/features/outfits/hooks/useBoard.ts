@@ -15,7 +15,7 @@ import { toggled } from '../toggled';
 
 import { usePieces } from './usePieces';
 
-export type Arrangement = Pick<Outfit, 'itemIds' | 'layout'>;
+type Arrangement = Pick<Outfit, 'itemIds' | 'layout'>;
 
 export interface Board {
   pieces: Garment[];

@@ -12,7 +12,7 @@ import { useConditions } from './useConditions';
 import { usePiecesOf } from './usePieces';
 import { useStylist } from './useStylist';
 
-export interface BoardStyling {
+interface BoardStyling {
   /** Adds a piece in place of any that it clashes with, or takes it off. */
   toggle(itemId: string): void;
   /** Adds a slot's best match. */

@@ -22,10 +22,7 @@ export type BuilderParams = {
   planFor?: Day;
 };
 
-export type OutfitDraft = Pick<
-  Outfit,
-  'name' | 'occasion' | 'itemIds' | 'layout'
->;
+type OutfitDraft = Pick<Outfit, 'name' | 'occasion' | 'itemIds' | 'layout'>;
 
 /** What the builder starts from, and how its result is saved. */
 export function useOutfitDraft(params: BuilderParams): {

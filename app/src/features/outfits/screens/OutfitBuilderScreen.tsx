@@ -11,14 +11,15 @@ import {
   OCCASIONS,
   type Slot,
 } from '@almirah/core/schemas';
-import { slotOf, suggestName } from '@almirah/core/stylist';
+import { DRESSING_ORDER, slotOf, suggestName } from '@almirah/core/stylist';
 
 import { BarButton, Button, Card, ModalScreen } from '../../../components';
 import { makeStyles } from '../../../theme';
 import { BoardCanvas } from '../components/builder/BoardCanvas';
 import { BoardTools } from '../components/builder/BoardTools';
 import { NameRow } from '../components/builder/NameRow';
-import { Tray, TRAY_SLOTS } from '../components/builder/Tray';
+import { PieceFinder } from '../components/builder/PieceFinder';
+import { Tray } from '../components/builder/Tray';
 import { LookButtons } from '../components/LookButtons';
 import { useBoard } from '../hooks/useBoard';
 import { useBoardStyling } from '../hooks/useBoardStyling';
@@ -37,7 +38,7 @@ function useTraySlot(
       slotOf,
     );
     return (
-      TRAY_SLOTS.find(slot => slots.length === 0 || slots.includes(slot)) ??
+      DRESSING_ORDER.find(slot => slots.length === 0 || slots.includes(slot)) ??
       null
     );
   });
@@ -51,6 +52,7 @@ export function OutfitBuilderScreen({
   const { first, saveDraft } = useOutfitDraft(params);
   const [name, setName] = useState(first.name);
   const [occasion, setOccasion] = useState(first.occasion);
+  const [finding, setFinding] = useState(false);
   const [saving, setSaving] = useState(false);
   const [slot, setSlot] = useTraySlot(first.itemIds);
   const board = useBoard(first, slot);
@@ -120,7 +122,11 @@ export function OutfitBuilderScreen({
             onRemove={styling.toggle}
             onFill={gap => (gap === slot ? styling.fill(gap) : setSlot(gap))}
           />
-          <BoardTools board={board} onShuffle={styling.shuffle} />
+          <BoardTools
+            board={board}
+            onFind={() => setFinding(true)}
+            onShuffle={styling.shuffle}
+          />
         </View>
         <NameRow
           name={name}
@@ -137,6 +143,13 @@ export function OutfitBuilderScreen({
         onSlot={setSlot}
         onToggle={styling.toggle}
       />
+      {finding && (
+        <PieceFinder
+          excludeIds={itemIds}
+          onChoose={styling.toggle}
+          onClose={() => setFinding(false)}
+        />
+      )}
     </ModalScreen>
   );
 }

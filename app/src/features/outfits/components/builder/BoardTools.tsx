@@ -87,9 +87,11 @@ function PieceTools({
 
 export function BoardTools({
   board,
+  onFind,
   onShuffle,
 }: {
   board: Board;
+  onFind: () => void;
   onShuffle: () => void;
 }): ReactElement {
   const { selected, pieces } = board;
@@ -106,6 +108,11 @@ export function BoardTools({
     label: 'Tidy up',
     onPress: board.tidy,
   };
+  const find: Tool = {
+    icon: 'magnify',
+    label: 'Find a piece',
+    onPress: onFind,
+  };
   const shuffle: Tool = {
     icon: 'shuffle-variant',
     label: 'Shuffle',
@@ -116,7 +123,7 @@ export function BoardTools({
       <View aria-live="polite" style={styles.count}>
         <Badge tone="overlay" label={count} />
       </View>
-      <Tools tools={board.layout ? [tidy, shuffle] : [shuffle]} />
+      <Tools tools={board.layout ? [tidy, find, shuffle] : [find, shuffle]} />
     </Stack>
   );
 }

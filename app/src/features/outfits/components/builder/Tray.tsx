@@ -5,7 +5,12 @@ import { FlashList } from '@shopify/flash-list';
 
 import { SLOT_PLURALS } from '@almirah/core/garments';
 import { isOwned, type Occasion, type Slot } from '@almirah/core/schemas';
-import { idsOf, partnersOf, slotOf } from '@almirah/core/stylist';
+import {
+  DRESSING_ORDER,
+  idsOf,
+  partnersOf,
+  slotOf,
+} from '@almirah/core/stylist';
 
 import { AddTile, TextTabs } from '../../../../components';
 import { space } from '../../../../theme';
@@ -21,15 +26,6 @@ interface Props {
   onSlot: (slot: Slot | null) => void;
   onToggle: (itemId: string) => void;
 }
-
-export const TRAY_SLOTS: Slot[] = [
-  'top',
-  'bottom',
-  'one-piece',
-  'layer',
-  'shoes',
-  'accessory',
-];
 
 const TILE_WIDTH = { usual: 96, short: 84 };
 const SHORT_WINDOW = 700;
@@ -58,7 +54,7 @@ export function Tray({
     () => garments.some(it => isOwned(it) && !slotOf(it)),
     [garments],
   );
-  const tabs = [...TRAY_SLOTS, ...(hasUntyped ? [null] : [])].map(it => ({
+  const tabs = [...DRESSING_ORDER, ...(hasUntyped ? [null] : [])].map(it => ({
     value: it ?? ('other' as const),
     label: it ? SLOT_PLURALS[it] : 'Other',
     done: board.pieces.some(piece => slotOf(piece) === it),

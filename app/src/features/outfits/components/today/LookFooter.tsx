@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Occasion } from '@almirah/core/schemas';
 
-import { Button, IconButton, Menu, Stack } from '../../../../components';
+import { Button, Stack } from '../../../../components';
 import { useRow } from '../../../../hooks';
 import { useServices } from '../../../../services';
 import { space } from '../../../../theme';
@@ -12,6 +12,7 @@ import { usePlanAction } from '../../hooks/usePlanAction';
 import type { LookCard } from '../../hooks/useTodayDeck';
 import { useWearAction } from '../../hooks/useWearAction';
 import { LookButtons } from '../LookButtons';
+import { LookMenu } from '../LookMenu';
 import { Reason, REASON_ICONS } from '../Reason';
 
 interface Props {
@@ -59,16 +60,9 @@ export function LookFooter({ card, occasion, onShuffle }: Props): ReactElement {
     <View style={styles.footer}>
       <Stack row align="center" style={styles.caption}>
         <Caption card={card} />
-        <Menu actions={[keep, edit, plan.action, ...(entry ? [] : [dismiss])]}>
-          {open => (
-            <IconButton
-              icon="dots-horizontal"
-              label="More for this look"
-              variant="plain"
-              onPress={open}
-            />
-          )}
-        </Menu>
+        <LookMenu
+          actions={[keep, edit, plan.action, ...(entry ? [] : [dismiss])]}
+        />
       </Stack>
       <LookButtons
         {...look}
