@@ -90,6 +90,7 @@ function ListingSheet({
       <Card footer="Only what you see here is shared.">
         <TextField
           multiline
+          numberOfLines={6}
           label="Description"
           value={text}
           onChangeText={setText}

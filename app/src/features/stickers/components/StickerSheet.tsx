@@ -8,6 +8,7 @@ import { ActionRow, Card, Sheet, useConfirm } from '../../../components';
 import { useRow, useSave } from '../../../hooks';
 import { makeStyles } from '../../../theme';
 import { useSharePicture } from '../../studio/hooks/useSharePicture';
+import { OVER_FIRST_ROW } from '../../studio/overFirstRow';
 import { stickerLabel } from '../labels';
 
 import { StickerPicture } from './StickerTile';
@@ -87,5 +88,9 @@ export function StickerSheet({
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  stage: { aspectRatio: 1.15, backgroundColor: colours.accentSoft },
+  stage: {
+    ...OVER_FIRST_ROW,
+    aspectRatio: 1.15,
+    backgroundColor: colours.accentSoft,
+  },
 }));

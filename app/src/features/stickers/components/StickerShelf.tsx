@@ -55,6 +55,6 @@ export function StickerShelf({
 }
 
 const styles = StyleSheet.create({
-  shelf: { marginHorizontal: -space.lg },
+  shelf: { marginHorizontal: -space.lg, marginTop: space.xs },
   tiles: { paddingHorizontal: space.lg, gap: space.sm },
 });

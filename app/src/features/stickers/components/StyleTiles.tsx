@@ -43,5 +43,5 @@ export function StyleTiles({ draft }: { draft: StickerDraft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm },
+  tiles: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
 });

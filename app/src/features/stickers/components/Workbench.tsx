@@ -20,6 +20,7 @@ import { ItemPicture } from '../../pictures';
 import { MakingNotice } from '../../studio/components/MakingNotice';
 import { SaveAndShare } from '../../studio/components/SaveAndShare';
 import { SourceBadge } from '../../studio/components/SourceBadge';
+import { OVER_FIRST_ROW } from '../../studio/overFirstRow';
 import { useStickerDraft } from '../hooks/useStickerDraft';
 import { useStickers } from '../hooks/useStickers';
 import { stickerLabel } from '../labels';
@@ -152,6 +153,7 @@ export function Workbench({
 
 const useStyles = makeStyles(({ colours }) => ({
   stage: {
+    ...OVER_FIRST_ROW,
     aspectRatio: 1,
     justifyContent: 'center',
     backgroundColor: colours.accentSoft,

@@ -15,15 +15,19 @@ interface Props {
   onClose: () => void;
 }
 
-const TABS = SLOTS.map(slot => ({ value: slot, label: SLOT_PLURALS[slot] }));
-const LIKELY_ADDITIONS: Slot[] = ['layer', 'shoes'];
+/** What a look most often lacks comes first. */
+const EXTRAS: Slot[] = ['layer', 'shoes', 'accessory'];
+const TABS = [...new Set([...EXTRAS, ...SLOTS])].map(slot => ({
+  value: slot,
+  label: SLOT_PLURALS[slot],
+}));
 
 export function AddPieceSheet({ pieces, onAdd, onClose }: Props): ReactElement {
   const stylist = useStylist();
   const [wornIds] = useState(() => idsOf(pieces));
   const [slot, setSlot] = useState(
     () =>
-      LIKELY_ADDITIONS.find(
+      EXTRAS.find(
         lacking => !pieces.some(piece => slotOf(piece) === lacking),
       ) ?? 'accessory',
   );

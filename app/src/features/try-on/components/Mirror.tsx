@@ -5,73 +5,92 @@ import type { ReactElement, ReactNode } from 'react';
 import { TRY_ON_BACKDROP } from '@almirah/core/fitting';
 import { listWords } from '@almirah/core/text';
 
-import { Touchable } from '../../../components';
-import { makeStyles, space } from '../../../theme';
+import { Spinner, Touchable } from '../../../components';
+import { makeStyles } from '../../../theme';
 import { Collage } from '../../outfits/components/Collage';
 import { useCanvasSize } from '../../outfits/hooks/useCanvasSize';
 import { StoredPicture } from '../../pictures';
+import { OVER_FIRST_ROW } from '../../studio/overFirstRow';
 import type { Fitting } from '../hooks/useFitting';
-
-import { RAIL } from './PieceRail';
 
 interface Props {
   fitting: Fitting;
-  /** Without a picture, the pieces are shown laid flat. */
+  laidFlat: boolean;
   pictureKey: string | null | undefined;
-  /** Controls that float over it. */
+  /** Controls that float over the look. */
   children: ReactNode;
 }
 
-export function Mirror({ fitting, pictureKey, children }: Props): ReactElement {
+export function Mirror({
+  fitting,
+  laidFlat,
+  pictureKey,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, side, onLayout } = useCanvasSize();
+  const { side, onLayout } = useCanvasSize();
   const names = listWords(
     fitting.pieces.map(piece => piece.name),
     'and',
   );
   return (
-    <View style={styles.mirror} onLayout={onLayout}>
-      {pictureKey ? (
-        <Touchable
-          label={`Try-on of ${names}`}
-          onPress={() =>
-            navigation.navigate('PhotoViewer', { keys: [pictureKey], index: 0 })
-          }
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        >
-          <StoredPicture pictureKey={pictureKey} size="full" fit="contain" />
-        </Touchable>
-      ) : (
+    <View style={styles.mirror}>
+      {!laidFlat && (
+        <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          {pictureKey ? (
+            <Touchable
+              label={`Try-on of ${names}`}
+              onPress={() =>
+                navigation.navigate('PhotoViewer', {
+                  keys: [pictureKey],
+                  index: 0,
+                })
+              }
+              style={styles.fill}
+            >
+              <StoredPicture
+                pictureKey={pictureKey}
+                size="full"
+                fit="contain"
+              />
+            </Touchable>
+          ) : (
+            <Spinner />
+          )}
+        </View>
+      )}
+      {children}
+      {laidFlat && (
         <View
           accessible
           role="img"
           aria-label={`${names}, laid flat`}
-          style={[StyleSheet.absoluteFill, styles.table]}
+          onLayout={onLayout}
+          style={styles.fill}
         >
-          <Collage
-            itemIds={fitting.itemIds}
-            layout={fitting.layout}
-            width={Math.min(side, width - RAIL.width - space.xs)}
-          />
+          <View style={[StyleSheet.absoluteFill, styles.table]}>
+            <Collage
+              itemIds={fitting.itemIds}
+              layout={fitting.layout}
+              width={side}
+            />
+          </View>
         </View>
       )}
-      {children}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
   mirror: {
+    ...OVER_FIRST_ROW,
     flexGrow: 1,
-    minHeight: RAIL.height,
+    minHeight: 300,
     overflow: 'hidden',
     backgroundColor: colours.canvas,
   },
   backdrop: { backgroundColor: TRY_ON_BACKDROP },
-  table: {
-    paddingLeft: RAIL.width,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  fill: { flex: 1 },
+  table: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -7,8 +7,8 @@ import { IconButton } from '../../../components';
 import { space } from '../../../theme';
 
 const TOOLS = [
-  { label: 'Larger', icon: 'plus', what: 'scale', way: 1 },
-  { label: 'Smaller', icon: 'minus', what: 'scale', way: -1 },
+  { label: 'Larger', icon: 'arrow-expand', what: 'scale', way: 1 },
+  { label: 'Smaller', icon: 'arrow-collapse', what: 'scale', way: -1 },
   { label: 'Higher', icon: 'arrow-up', what: 'lift', way: 1 },
   { label: 'Lower', icon: 'arrow-down', what: 'lift', way: -1 },
 ] as const;

@@ -10,28 +10,30 @@ import { ItemPicture } from '../../pictures';
 interface Props {
   pieces: Garment[];
   selectedId: string | undefined;
+  /** Along the top, to leave a flat lay the whole width. */
+  across: boolean;
   disabled: boolean;
   onSelect: (itemId: string) => void;
   onAdd: () => void;
 }
 
 const TILE = 50;
-/** The room that a full rail takes. */
-export const RAIL = {
-  width: TILE + space.sm,
-  height: MAX_PIECES * (TILE + space.xs) + space.md,
-};
 
 export function PieceRail({
   pieces,
   selectedId,
+  across,
   disabled,
   onSelect,
   onAdd,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View role="group" aria-label="Pieces tried on" style={styles.rail}>
+    <View
+      role="group"
+      aria-label="Pieces tried on"
+      style={[styles.rail, across && styles.across]}
+    >
       {pieces.map(piece => (
         <PictureTile
           key={piece.id}
@@ -57,6 +59,7 @@ export function PieceRail({
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  rail: { position: 'absolute', top: space.sm, left: space.sm, gap: space.xs },
+  rail: { alignSelf: 'flex-start', padding: space.sm, gap: space.xs },
+  across: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap' },
   add: { width: TILE, height: TILE, backgroundColor: colours.canvas },
 }));

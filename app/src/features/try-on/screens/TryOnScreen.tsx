@@ -57,7 +57,10 @@ export function TryOnScreen({
   const inView = { figure, flat, photo }[view];
   const tryOn = (view === 'photo' && photo.current) || figure.current;
   const savedKey = findLook(outfit ? [outfit] : outfits, itemIds)?.tryOnKey;
-  const standIn = online ? figure.latest?.key : undefined;
+  const earlier = online ? figure.latest : undefined;
+  const pictureKey = (tryOn ?? earlier)?.key ?? savedKey;
+  // The flat lay needs no server, so it is also what shows when there is no picture.
+  const laidFlat = view === 'flat' || !worn || !(pictureKey || figure.busy);
 
   async function save(tryOnKey: string): Promise<void> {
     if (await saveOutfit({ outfitId: outfit?.id, itemIds, tryOnKey })) {
@@ -84,7 +87,7 @@ export function TryOnScreen({
           shareKey={
             view === 'flat'
               ? flat.current?.key
-              : (tryOn?.key ?? (standIn ? null : savedKey))
+              : (tryOn?.key ?? (earlier ? null : savedKey))
           }
           fileName={view === 'flat' ? 'flat-lay' : 'try-on'}
         />
@@ -96,22 +99,16 @@ export function TryOnScreen({
       />
       <FittingNotice fitting={fitting} />
       <Card style={styles.card}>
-        <Mirror
-          fitting={fitting}
-          pictureKey={
-            view === 'flat' || !worn
-              ? null
-              : (tryOn?.key ?? standIn ?? savedKey)
-          }
-        >
+        <Mirror fitting={fitting} laidFlat={laidFlat} pictureKey={pictureKey}>
           <PieceRail
             pieces={pieces}
+            across={laidFlat}
             selectedId={selected?.id}
             disabled={!online}
             onSelect={id => setSelectedId(id === selectedId ? undefined : id)}
             onAdd={() => setAdding(true)}
           />
-          {view !== 'flat' && (
+          {!laidFlat && (
             <>
               <SourceBadge
                 source={tryOn?.source}

@@ -18,7 +18,7 @@ const LEAN_COST = 0.08;
 const SAMPLES = 500;
 
 /** The line that a shape is most nearly symmetrical about. */
-export function axisOf(mask: Mask): Axis {
+export function axisOf(mask: Mask, expectedLean = 0): Axis {
   const stride = Math.ceil(mask.points.length / SAMPLES);
   const points = mask.points.filter((_, index) => index % stride === 0);
   const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
@@ -46,7 +46,7 @@ export function axisOf(mask: Mask): Axis {
 
   const shift = mask.box.width * 0.05;
   return around(
-    around(tried(centre, 0), shift, MOST_LEAN),
+    around(tried(centre, expectedLean), shift, MOST_LEAN),
     shift / 4,
     MOST_LEAN / 6,
   );

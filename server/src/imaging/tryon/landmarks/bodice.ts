@@ -27,7 +27,7 @@ const ARMHOLE = 0.8;
 
 export function findBodice(mask: Mask, cut: UpperCut): Bodice {
   const bodyShare = BODY_SHARE[cut.sleeves];
-  const torso = findTorso(mask, bodyShare - 0.06);
+  const torso = findTorso(mask, bodyShare - 0.06, cut.skirted);
   const juts = SIDES.map(side => {
     const levels = spaced(mask.level(0.08), mask.level(0.6), 30);
     const body = torso.width[side](mask.level(0.4));
@@ -37,20 +37,19 @@ export function findBodice(mask: Mask, cut: UpperCut): Bodice {
     );
   });
   // One sleeve is proof enough only for a type that always has two.
-  const jut = cut.sleeves === 'seen' ? Math.min(...juts) : Math.max(...juts);
-  if (
-    cut.sleeves !== 'none' &&
-    jut > (cut.sleeves === 'long' ? LONG_SLEEVE_JUT : SLEEVE_JUT)
-  ) {
+  const jut = Math.min(
+    Math.max(...juts),
+    cut.sleeves === 'seen' ? 2 * Math.min(...juts) : Infinity,
+  );
+  const waistcoat =
+    (cut.sleeves === 'long' || cut.sleeves === 'any') &&
+    jut < 2 * LONG_SLEEVE_JUT &&
+    hasArmholes(mask);
+  if (cut.sleeves === 'none' || waistcoat)
+    return sleeveless(mask, findTorso(mask, 1));
+  if (jut > (cut.sleeves === 'long' ? LONG_SLEEVE_JUT : SLEEVE_JUT))
     return withSleeves(mask, torso, cut, 'spread');
-  }
-  const bare = sleeveless(mask, torso);
-  if (
-    cut.sleeves === 'none' ||
-    cut.sleeves === 'seen' ||
-    hasArmholes(mask, bare)
-  )
-    return bare;
+  if (cut.sleeves === 'seen') return sleeveless(mask, torso);
 
   const middle = mask.level(0.45);
   const width = sided(side => {
@@ -61,15 +60,22 @@ export function findBodice(mask: Mask, cut: UpperCut): Bodice {
   return withSleeves(mask, { ...torso, width }, cut, 'alongside');
 }
 
-/** A waistcoat is hollow below the shoulder, just where a sleeve would bulge. */
-function hasArmholes(mask: Mask, { shoulder, armpit, chest }: Bodice): boolean {
+/**
+ * A waistcoat's outline drops straight from a corner at the shoulder and then
+ * steps out at the armpit, just where a sleeve would be rounding over.
+ */
+function hasArmholes(mask: Mask): boolean {
+  const levels = spaced(0.08, 0.3, 12).map(share => mask.level(share));
   return SIDES.every(side => {
-    const tip = side * shoulder[side][0];
-    const hollow = mask.reachAt(side, (shoulder[side][1] + armpit) / 2);
+    const reach = (y: number): number => mask.reachAt(side, y);
+    const tip = best(levels, y => reach(y) - 0.9 * y);
+    const [hollow, armpit, lowest] = [0.45, 1.1, 1.7].map(down =>
+      reach(tip + down * reach(tip)),
+    ) as [number, number, number];
     return (
-      tip > 0.7 * chest &&
-      hollow < 1.03 * tip &&
-      mask.reachAt(side, armpit) > 1.1 * hollow
+      hollow < 1.07 * reach(tip) &&
+      armpit > 1.12 * hollow &&
+      Math.max(armpit, lowest) < 1.6 * hollow
     );
   });
 }

@@ -115,7 +115,9 @@ export function findTrousers(
         ]);
   const middle = between(waist[-1], waist[1], 0.5);
   const [width, length] = [waist[1][0] - waist[-1][0], mask.bottom - middle[1]];
-  const deepest = long ? Math.min(length * 0.4, width) : length * 0.86;
+  const deepest = long
+    ? Math.min(length * 0.4, width)
+    : Math.min(length * 0.74, width * 0.8);
   const gaps = gapsOf(
     mask,
     middle[1] + Math.min(width * 0.5, deepest),

@@ -1,10 +1,12 @@
 import type { Mask } from '../cloth/mask';
-import { axisOf } from '../cloth/symmetry';
+import { type Axis, axisOf } from '../cloth/symmetry';
 import { mean } from '../geometry/numbers';
 import {
   type Box,
   boxOf,
+  moved,
   type Outline,
+  type Point,
   type Side,
   turned,
 } from '../geometry/points';
@@ -20,6 +22,8 @@ export type Shoe = { points: Outline } & (
 
 /** A pair set side by side matches its mirror image at least this well. */
 const TIDY_PAIR = 0.88;
+/** It may point at the camera, or to either side of it. */
+const PAIR_LEANS = [0, -0.7, 0.7];
 /** One shoe is at least this much longer than wide; an overlapping pair is rounder. */
 const SLENDER = 1.9;
 /** Leans in radians. Between the two is a high heel from the side, or a shoe pointing at us. */
@@ -77,13 +81,29 @@ export function findShoe(mask: Mask, boots: boolean): Shoe | null {
     );
   }
 
-  const axis = axisOf(mask);
-  const [nx, ny] = turned([1, 0], axis.lean);
-  const half = largest.filter(
-    ([x, y]) => (x - axis.through[0]) * nx + (y - axis.through[1]) * ny > 1,
+  return (
+    PAIR_LEANS.map(expected =>
+      oneOfPair(mask, largest, axisOf(mask, expected)),
+    ).find(Boolean) ?? null
   );
-  const lie = lieOf(half);
-  return axis.match > TIDY_PAIR && lie.slenderness > SLENDER
-    ? { view: 'front', points: half, lean: lie.lean }
+}
+
+/** Half of a pair that stands side by side, parted at both the heels and the toes. */
+function oneOfPair(
+  mask: Mask,
+  pair: Outline,
+  { through, lean, match }: Axis,
+): Shoe | null {
+  const upright = (point: Point): Point =>
+    turned(moved(point, through, -1), -lean);
+  const points = pair.filter(point => upright(point)[0] > 1);
+  const { top, height } = boxOf(points.map(upright));
+  const parted = [0.05, 0.88].every(
+    share =>
+      !mask.has(...moved(through, turned([0, top + height * share], lean))),
+  );
+  const lie = lieOf(points);
+  return match > TIDY_PAIR && parted && lie.slenderness > SLENDER
+    ? { view: 'front', points, lean: lie.lean }
     : null;
 }

@@ -40,7 +40,11 @@ function unbrokenWidth(mask: Mask, side: Side, y: number): number {
  * it, the seam is taken to carry straight on underneath. The body is at least
  * `leastShare` of the outline's waist, whatever is bitten out of the hem.
  */
-export function findTorso(mask: Mask, leastShare: number): Torso {
+export function findTorso(
+  mask: Mask,
+  leastShare: number,
+  flared = false,
+): Torso {
   const { top, height, width: breadth } = mask.box;
   const levels = spaced(top, top + height, height + 1);
   const raw = sided(side => levels.map(y => unbrokenWidth(mask, side, y)));
@@ -58,9 +62,10 @@ export function findTorso(mask: Mask, leastShare: number): Torso {
 
   const seams = sided(side => {
     const own = clean[side];
+    // A full skirt curves up to its corners. On a top, what is wide and that high is a cuff.
     const hemRow = best(
       spaced(lowest * 0.7, lowest, 40).map(Math.round),
-      row => own[row]! + 1.3 * row,
+      row => own[row]! + (flared ? 1.3 : 2.4) * row,
     );
     const least =
       leastShare *

@@ -30,7 +30,7 @@ export function setBeside(pieces: Piece[]): Panel[] {
       const size = Math.min(sizeOf(piece), TALLEST / pieces.length - GAP);
       const height = size / Math.max(1, aspectOf(piece));
       const width = height * aspectOf(piece);
-      const x = index === 0 && isShoes(piece) ? COLUMN - 14 : COLUMN;
+      const x = index === 0 && isShoes(piece) ? COLUMN - 10 : COLUMN;
       floor -= height + GAP;
       return asItIs(piece, {
         left: x - width / 2,

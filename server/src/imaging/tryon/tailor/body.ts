@@ -44,6 +44,9 @@ export interface Body {
 /** How much of a flat top's flare shows when it is worn. Most is the camera's perspective. */
 const TOP_FLARE = 0.45;
 const WIDEST = 33;
+/** The share of its flat length that shows when worn. On a hanger cloth narrows, and so seems longer. */
+const WORN_LENGTH = 0.92;
+const HUNG_LENGTH = 0.8;
 /** A top overlaps the waistband by at least this many centimetres. */
 const OVERLAP = 5;
 
@@ -74,8 +77,13 @@ export function tailorBody(
   const dip = clamp(flatDip * centimetres * 0.7, 1.2, 4.5);
 
   const usualHem =
-    clamp(LEVEL.neck + (flatHem - flatTop) * centimetres * 0.95, ...cut.hem) +
-    (piece.type === 'jumpsuit' ? 0 : build.extraLength);
+    clamp(
+      LEVEL.neck +
+        (flatHem - flatTop) *
+          centimetres *
+          (bodice.sleeves === 'alongside' ? HUNG_LENGTH : WORN_LENGTH),
+      ...cut.hem,
+    ) + (piece.type === 'jumpsuit' ? 0 : build.extraLength);
   const nudgedHem =
     LEVEL.neck + (usualHem - LEVEL.neck) * piece.scale - piece.lift;
   // A gap above the waistband is only ever the owner's choice.

@@ -25,7 +25,7 @@ const TOP = {
   hem: [78, 88],
   ease: 1.2,
   collar: 'plain',
-  neckDepth: 0.38,
+  neckDepth: 0.36,
 } as const;
 const LAYER = {
   ease: 2.4,
@@ -44,10 +44,10 @@ const ONE_PIECE = {
 export const UPPER_CUTS: Partial<Record<GarmentType, UpperCut>> = {
   dress: { ...ONE_PIECE, hem: [111, 164], skirted: true },
   jumpsuit: { ...ONE_PIECE, hem: [68, 68] },
-  tank: { ...TOP, rank: 1, ease: 0.5, sleeves: 'none', neckDepth: 0.62 },
+  tank: { ...TOP, rank: 1, ease: 0.5, sleeves: 'none', neckDepth: 0.54 },
   't-shirt': { ...TOP, sleeves: 'short' },
   'long-sleeve': { ...TOP, sleeves: 'long' },
-  polo: { ...TOP, sleeves: 'short', collar: 'collar' },
+  polo: { ...TOP, sleeves: 'short', collar: 'collar', neckDepth: 0.48 },
   blouse: { ...TOP, sleeves: 'seen', neckDepth: 0.48 },
   shirt: {
     ...TOP,
@@ -56,6 +56,7 @@ export const UPPER_CUTS: Partial<Record<GarmentType, UpperCut>> = {
     ease: 1.5,
     sleeves: 'any',
     collar: 'collar',
+    neckDepth: 0.48,
     opens: true,
   },
   sweater: { ...TOP, rank: 4, hem: [78, 86], ease: 1.9, sleeves: 'long' },
@@ -73,9 +74,9 @@ export const UPPER_CUTS: Partial<Record<GarmentType, UpperCut>> = {
     collar: 'plain',
     neckDepth: 0.8,
   },
-  blazer: { ...LAYER, rank: 7, hem: [79, 93], neckDepth: 1 },
-  jacket: { ...LAYER, rank: 8, hem: [77, 108], ease: 2.8, neckDepth: 0.42 },
-  coat: { ...LAYER, rank: 9, hem: [94, 138], ease: 2.8, neckDepth: 0.75 },
+  blazer: { ...LAYER, rank: 7, hem: [79, 93], neckDepth: 1.15 },
+  jacket: { ...LAYER, rank: 8, hem: [76, 100], ease: 2.8, neckDepth: 0.42 },
+  coat: { ...LAYER, rank: 9, hem: [94, 138], ease: 2.8, neckDepth: 0.9 },
 };
 
 /** The levels between which each kind of bottom ends. */

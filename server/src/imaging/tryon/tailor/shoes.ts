@@ -80,9 +80,10 @@ function fromSide(
   { points, toe }: Shoe & { view: 'side' },
   size: number,
   ankle: number,
-  boots: boolean,
+  namedBoots: boolean,
 ): Shod {
   const box = boxOf(points);
+  const boots = namedBoots || box.height > box.width;
   const length = 18 * size;
   const height =
     clamp((box.height / (box.width || 1)) * 23, 9, boots ? 42 : 14) * size;

@@ -35,7 +35,9 @@ export function tailorSkirt(
   const flat = findSkirt(cloth.mask);
   const across = (down: number): number =>
     Math.max(1, distance(flat(0, down), flat(1, down)));
-  const centimetres = (2 * build.flatWaist) / across(0.02);
+  // A gathered waist is narrower than it is worn, so the hips have a say too.
+  const centimetres =
+    (2 * build.flatWaist) / lerp(across(0.02), across(0.3), 0.3);
   const length = distance(flat(0.5, 0), flat(0.5, 1)) * centimetres;
   const usualHem = clamp(build.waistband + length, ...LOWER_HEMS.skirt);
   const hem = clamp(

@@ -34,6 +34,8 @@ const ROUND = 0.32;
 const WIDEST_LEG = 10;
 /** Without a gap between the legs, shorts would read as a skirt. */
 const LEG_GAP = 0.8;
+/** The floor between two legs is what a cut-out most often keeps, so this share is left off. */
+const INSEAM_ALLOWANCE = 0.08;
 const FORK = LEVEL.crotch + 2.5;
 
 /** Trousers or shorts from pressed cloth; with `waistLevel`, the legs of a jumpsuit. */
@@ -129,7 +131,12 @@ export function tailorTrousers(
       leg: outlineOf(leg),
       pins: [
         ...laidFlat(upper(seat), upper(flatSeat), 4),
-        ...wrapped(leg, flat[side].leg, long ? 7 : 3),
+        ...wrapped(
+          leg,
+          (share, down) =>
+            flat[side].leg(lerp(INSEAM_ALLOWANCE, 0.98, share), down),
+          long ? 7 : 3,
+        ),
       ],
     };
   });

@@ -18,7 +18,8 @@ import {
 import type { Pin } from '../geometry/warp';
 import { findBodice } from '../landmarks/bodice';
 import { border } from '../landmarks/edges';
-import { findNeck, onNeckline } from '../landmarks/neck';
+import { findNeck } from '../landmarks/neck';
+import { onNeckline } from '../landmarks/neckline';
 import type { Panel } from '../paint/panel';
 
 import { type Styling, tailorBody } from './body';

@@ -15,7 +15,8 @@ import {
 } from '../geometry/points';
 import type { Pin } from '../geometry/warp';
 import type { Bodice } from '../landmarks/bodice';
-import type { Neck, Neckline } from '../landmarks/neck';
+import type { Neck } from '../landmarks/neck';
+import type { Neckline } from '../landmarks/neckline';
 
 /** The part of a garment above the armpits, as it sits on the figure. */
 export interface Yoke {
@@ -70,7 +71,11 @@ export function tailorYoke(
         ),
   );
   const end: Point = stand ? [build.neck - 0.1, LEVEL.neck - 1.4] : start;
-  const depth = clamp(neck.depth * fit.stretch, 4.6, DEEPEST_NECK - end[1]);
+  const depth = clamp(
+    neck.depth * fit.stretch * 0.9,
+    4.6,
+    DEEPEST_NECK - end[1],
+  );
   const crest: Point | null = stand && [
     build.neck + stand.top + fit.padding * 0.5,
     LEVEL.neck - stand.rise,
@@ -111,12 +116,12 @@ export function tailorYoke(
         Math.min(mask.topAt(x), shoulder[1]) + 0.5,
       ];
       const out = (chests: number): number =>
-        neck.ends[side][0] + side * chests * bodice.chest;
+        (neck.ends[-1][0] + neck.ends[1][0]) / 2 + side * chests * bodice.chest;
       const base: Point =
         neck.style === 'hood'
-          ? [out(0.42), Math.max(onTop(out(0.42))[1], neck.ends[side][1])]
+          ? [out(0.68), Math.max(onTop(out(0.68))[1], neck.ends[side][1])]
           : stand
-            ? onTop(out(0.26))
+            ? onTop(out(0.52))
             : neck.ends[side];
       const level = lerp(shoulder[1], bodice.armpit, 0.6);
       const pins: Pin[] = [
@@ -140,8 +145,8 @@ export function tailorYoke(
           place: crest,
           cloth:
             neck.style === 'hood'
-              ? [out(0.14), lerp(neck.top, base[1], 0.3)]
-              : [out(0.04), neck.top + 0.5],
+              ? [out(0.42), lerp(neck.top, base[1], 0.3)]
+              : [out(0.35), neck.top + 0.5],
         });
       return pins.map(pin => ({ ...pin, place: onSide(side, pin.place) }));
     },

@@ -1,0 +1,131 @@
+import sharp from 'sharp';
+
+import { status } from '../../server/test/ai/modelDouble';
+import { garmentPicture } from '../demo/pictures';
+import type { Account } from '../harness/account';
+import { expect, test } from '../harness/fixtures';
+import type { Phone } from '../harness/phone';
+
+/** A shirt with a cut-out, and three garments that only have their drawings. */
+async function openTryOn(account: Account, phone: Phone) {
+  const cutoutKey = await account.upload(
+    await garmentPicture({ type: 'shirt', colour: 'red' }),
+  );
+  const add = async (name: string, clothing: object) =>
+    (await account.post('/items', { name, clothing })).id;
+  const ids = {
+    shirt: await add('Red shirt', { type: 'shirt', cutoutKey }),
+    jeans: await add('Jeans', { type: 'jeans' }),
+    sweater: await add('Green sweater', { type: 'sweater', colour: 'green' }),
+    boots: await add('Boots', { type: 'boots' }),
+  };
+  await account.post('/outfits', {
+    name: 'Saturday',
+    itemIds: [ids.shirt, ids.jeans],
+  });
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await phone.openTab('Outfits');
+  await phone.page.getByRole('button', { name: 'Saturday' }).click();
+  await phone.page.getByRole('button', { name: 'Try on' }).click();
+  return ids;
+}
+
+async function colourOfChest(picture: Buffer) {
+  const [red = 0, green = 0] = await sharp(picture)
+    .extract({ left: 400, top: 400, width: 100, height: 100 })
+    .resize(1, 1)
+    .raw()
+    .toBuffer();
+  return red > 2 * green ? 'red' : green > 1.5 * red ? 'green' : 'neither';
+}
+
+test('a look is tried on, changed, shared and saved, and still shows offline', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const ids = await openTryOn(account, phone);
+  const button = (name: string) =>
+    page.getByRole('button', { name, exact: true });
+  const share = async () =>
+    (await phone.shared(() => button('Share').click())).bytes;
+  const rail = page.getByRole('group', { name: 'Pieces tried on' });
+  expect(await colourOfChest(await share())).toBe('red');
+  await expect(page.getByRole('tab', { name: 'Photo' })).toHaveCount(0);
+
+  await rail.getByRole('button', { name: 'Red shirt' }).click();
+  await expect(button('Take off')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Green sweater' }).click();
+  const swapped = await share();
+  expect(await colourOfChest(swapped)).toBe('green');
+
+  await button('Larger').click();
+  expect((await share()).equals(swapped)).toBe(false);
+  await button('Reset the fit').click();
+  expect((await share()).equals(swapped)).toBe(true);
+
+  await button('Done').click();
+  await button('Masculine figure').click();
+  await page.getByRole('radio', { name: 'Umber' }).click();
+  await button('Add a piece').click();
+  await phone.openTab('Shoes');
+  await page.getByRole('button', { name: /^Boots/ }).click();
+  await button('Save to outfit').click();
+  await expect(button('Saved')).toBeDisabled();
+  await expect
+    .poll(() => account.list('/outfits'))
+    .toMatchObject([
+      {
+        name: 'Saturday',
+        itemIds: [ids.sweater, ids.jeans, ids.boots],
+        tryOnKey: expect.any(String),
+      },
+    ]);
+
+  await page
+    .getByRole('tablist', { name: 'View' })
+    .getByRole('tab', { name: 'Flat lay' })
+    .last()
+    .click();
+  expect(await sharp(await share()).metadata()).toMatchObject({
+    width: 900,
+    height: 900,
+  });
+
+  await button('Close').click();
+  // With no new picture to be had, the screen falls back on the saved one.
+  await page.route('**/ai/tryon', () => {});
+  await button('Try on').click();
+  await expect(page.getByRole('radio', { name: 'Umber' })).toBeChecked();
+  await phone.setOffline(true);
+  await expect(page.getByText('Connect to try on other looks.')).toBeVisible();
+  await expect(button('Add a piece')).toBeDisabled();
+  await expect(
+    page.getByRole('button', { name: /^Try-on of Green sweater/ }),
+  ).toBeVisible();
+  expect(await colourOfChest(await share())).toBe('green');
+});
+
+test('an image model makes a photo only when asked, and a failure can be tried again', async ({
+  page,
+  phone,
+  account,
+  server,
+  model,
+}) => {
+  await server.setAi('model');
+  const sent = model.requests.length;
+  await openTryOn(account, phone);
+  await phone.openTab('Photo');
+  await expect(page.getByText('Styling preview')).toBeVisible({
+    timeout: 30_000,
+  });
+  expect(model.requests).toHaveLength(sent);
+
+  model.reply(status(400, { error: 'No' }));
+  await page.getByRole('button', { name: 'Make the photo' }).click();
+  await expect(page.getByRole('button', { name: /^Try-on of/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Made by AI')).toBeVisible({ timeout: 30_000 });
+});

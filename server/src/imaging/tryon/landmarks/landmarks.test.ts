@@ -1,0 +1,104 @@
+import { describe, expect, test } from 'vitest';
+
+import {
+  GARMENT_TYPES,
+  type GarmentType,
+  TYPES_BY_SLOT,
+} from '@almirah/core/schemas';
+
+import { visibleArea } from '../../raster/bitmap';
+import { pressed, readCloth } from '../cloth/cloth';
+import { UPPER_CUTS } from '../tailor/cuts';
+
+import { findBodice } from './bodice';
+import { findNeck } from './neck';
+import { findShoe } from './shoes';
+import { findSleeves } from './sleeve';
+
+const drawn = (type: GarmentType) => readCloth({ type, picture: null });
+const shaped = (type: GarmentType, shapes: string) =>
+  readCloth({
+    type,
+    picture: Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-100 0 200 100">${shapes}</svg>`,
+    ),
+  });
+
+async function upper(type: GarmentType, outline?: string) {
+  const cloth = pressed(
+    await (outline ? shaped(type, `<path d="${outline}"/>`) : drawn(type)),
+  );
+  const bodice = findBodice(cloth.mask, UPPER_CUTS[type]!);
+  return {
+    bodice,
+    neck: findNeck(cloth, bodice, UPPER_CUTS[type]!),
+    sleeve: findSleeves(cloth.mask, bodice)[1],
+  };
+}
+
+test.each(GARMENT_TYPES)('the drawing of %s fills its frame', async type => {
+  const { texture } = await drawn(type);
+  const { width, height } = visibleArea(texture)!;
+  expect(
+    Math.min(width / texture.width, height / texture.height),
+  ).toBeGreaterThan(0.92);
+});
+
+describe('sleeves', () => {
+  test('spread straight out, they are told from the body and measured', async () => {
+    const long = await upper(
+      'shirt',
+      'M-10 0H10L26 6H96V20L26 28V80H-26V28L-96 20V6H-26Z',
+    );
+    const short = await upper(
+      'shirt',
+      'M-10 0H10L26 6H46V26L26 28V80H-26V28L-46 26V6H-26Z',
+    );
+    expect(long.sleeve.length).toBeCloseTo(2.8, 0);
+    expect(short.sleeve.length).toBeCloseTo(0.8, 0);
+  });
+
+  test('a jacket on a hanger has them, though its outline hides them', async () => {
+    const { bodice } = await upper(
+      'jacket',
+      'M-10 0H10L28 8Q36 14 38 50V96H-38V50Q-36 14 -28 8Z',
+    );
+    expect(bodice.sleeves).toBe('alongside');
+  });
+
+  test('a waistcoat is given none', async () => {
+    const { bodice } = await upper(
+      'jacket',
+      'M-12 0H12L28 10Q24 30 35 38V96H-35V38Q-24 30 -28 10Z',
+    );
+    expect(bodice.sleeves).toBe('none');
+  });
+});
+
+test.each([
+  ['t-shirt', { style: 'plain', shape: expect.stringMatching(/round|scoop/) }],
+  ['dress', { style: 'plain', shape: 'v' }],
+  ['shirt', { style: 'collar' }],
+  ['hoodie', { style: 'hood' }],
+] as const)('the neck of a %s is read from its picture', async (type, neck) => {
+  expect((await upper(type)).neck).toMatchObject(neck);
+});
+
+describe('shoes', () => {
+  test.each(TYPES_BY_SLOT.shoes)('drawn %s can be worn', async type => {
+    expect(findShoe((await drawn(type)).mask, type === 'boots')).toMatchObject({
+      view: 'side',
+      toe: 1,
+    });
+  });
+
+  test('a pair that stands side by side is parted, and a heap is not', async () => {
+    const pair = await shaped(
+      'shoes',
+      '<ellipse cx="-16" cy="50" rx="17" ry="48"/><ellipse cx="16" cy="50" rx="17" ry="48"/>',
+    );
+    const heap = await shaped('shoes', '<ellipse cy="50" rx="36" ry="48"/>');
+    expect(findShoe(pair.mask, false)?.view).toBe('front');
+    expect(findShoe(heap.mask, false)).toBeNull();
+  });
+});
