@@ -1,5 +1,6 @@
 import { addMonths, localDay } from '@almirah/core/dates';
 
+import { drawnPhoto } from '../../server/test/imaging/drawnPhoto';
 import { kettlePicture } from '../demo/kettle';
 import { expect, test } from '../harness/fixtures';
 
@@ -68,7 +69,7 @@ test('check 3: 1,000 bought two years ago has a book value of 600, until it is e
   await field(page, 'Residual value').fill('10');
   await press(page, 'Save');
   const value = page.getByRole('group', { name: 'Value' });
-  await expect(value).toContainText(/\$600\.00.*Book value/);
+  await expect(value).toContainText('Book value$600.00');
 
   await press(page, 'Edit');
   await field(page, 'Resale value').fill('400');
@@ -77,7 +78,7 @@ test('check 3: 1,000 bought two years ago has a book value of 600, until it is e
   await expect(field(page, 'Resale value')).toHaveValue('400');
   await expect(page.getByText(/^(Low|Medium) confidence\. \w/)).toHaveCount(2);
   await press(page, 'Save');
-  await expect(value).toContainText(/Book value \$600\.00.*Estimate/);
+  await expect(value).toContainText(/Estimate.*Book value \$600\.00/);
   await expect
     .poll(() => account.list('/value-points'))
     .toContainEqual(expect.objectContaining({ source: 'ai', at: localDay() }));
@@ -115,6 +116,23 @@ test('check 4: a photo of a kettle fills in a name and category that can be edit
   await expect
     .poll(() => account.list('/items'))
     .toMatchObject([{ name: 'Blue kettle', photoKeys: [expect.any(String)] }]);
+});
+
+test('a garment added by one photo is recognised without a model and gets its cut-out', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const { photo } = await drawnPhoto({ type: 't-shirt', colour: 'navy' });
+  await phone.signIn();
+  await press(page, 'Add item');
+  await expect(shown(page, /Other things need an AI model/)).toBeVisible();
+  await phone.chooseFiles(() => press(page, 'Gallery'), [photo]);
+  await expect(button(page, /^Category, Clothing/)).toBeVisible();
+  await press(page, 'Save');
+  await expect
+    .poll(() => account.list('/items'))
+    .toMatchObject([{ clothing: { cutoutKey: expect.any(String) } }]);
 });
 
 test('check 5: when AI fails, the toast shows, the form is blank and the photo is kept', async ({

@@ -102,10 +102,10 @@ test('an item is maintained, valued, sold, copied and deleted', async ({
   await press(page, 'Set today’s value');
   await field(page, 'Worth').fill('750');
   await press(page, 'Save');
-  await expect(value).toContainText(/\$750\.00.*Your value/);
+  await expect(value).toContainText('Your value$750.00');
   await press(page, /Your value \$750\.00/);
   await page.getByRole('menuitem', { name: 'Remove this value' }).click();
-  await expect(value).toContainText('Current value$600.00');
+  await expect(value).toContainText('Book value$600.00');
 
   await choose('Mark sold');
   await field(page, 'Sold for').fill('250');

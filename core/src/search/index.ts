@@ -65,7 +65,12 @@ export function createSearch(
 ): Search {
   const entries = items.map(item => {
     const { name, text, codes } = entryOf(item);
-    return { item, name, codes, text: `${text} \n ${fold(extraText(item))}` };
+    return {
+      item,
+      name,
+      codes,
+      text: [text, fold(extraText(item))].join(' \n '),
+    };
   });
   let speller: Speller | undefined;
 

@@ -6,7 +6,6 @@ import { formatCount, plural } from '@almirah/core/text';
 
 import {
   CardCell,
-  listContent,
   SearchField,
   Sheet,
   useSelection,
@@ -16,6 +15,7 @@ import { useItemList } from '../hooks/useItemList';
 import { ItemRow } from './ItemRow';
 import { FilterChips } from './list/FilterChips';
 import { ListCaption, ListLink } from './list/ListCaption';
+import { ITEM_LIST_PROPS } from './list/listProps';
 import { NoMatches } from './list/NoMatches';
 
 interface Props {
@@ -95,9 +95,7 @@ function OpenChooser({
       <FlashList
         data={items}
         keyExtractor={item => item.id}
-        contentContainerStyle={listContent}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        {...ITEM_LIST_PROPS}
         ListEmptyComponent={<NoMatches list={list} />}
         renderItem={({ item, index }) => (
           <CardCell first={index === 0} last={index === items.length - 1}>

@@ -8,6 +8,8 @@ import { useRows, useRowsById } from '../../../hooks';
 
 /** Long enough for a screen to finish opening before the index is built. */
 const WARM_UP_DELAY_MS = 400;
+/** A word that is found nowhere, so that spelling correction is readied too. */
+const WARM_UP_QUERY = 'qqqq';
 
 /** The moving box that each packed item is in, by item id. */
 export function useBoxes(): ReadonlyMap<string, string> {
@@ -39,7 +41,7 @@ export function useItemSearch(): Search {
   }, [items, categories, rooms, boxes]);
 
   useEffect(() => {
-    const timer = setTimeout(() => search(''), WARM_UP_DELAY_MS);
+    const timer = setTimeout(() => search(WARM_UP_QUERY), WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [search]);
 

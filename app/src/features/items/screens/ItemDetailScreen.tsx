@@ -69,7 +69,10 @@ function Detail({ item }: { item: Item }): ReactElement {
         </>
       }
     >
-      <PhotoStrip item={item} />
+      <PhotoStrip
+        key={item.clothing?.cutoutKey ?? item.photoKeys[0]}
+        item={item}
+      />
       {item.sentimental && <StoryCard item={item} />}
       <QuickActions item={item} />
       <StatusCard item={item} onMarkSold={markSold} />

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { formatDay, localDay } from '@almirah/core/dates';
+import {
+  COLOUR_LABELS,
+  FORMALITY_LABELS,
+  PATTERN_LABELS,
+  SEASON_LABELS,
+  TYPE_LABELS,
+} from '@almirah/core/garments';
 import { CONDITION_LABELS, STATUS_LABELS } from '@almirah/core/inventory';
 import type { Item } from '@almirah/core/schemas';
 
@@ -24,13 +31,18 @@ export function FactsCards({ item }: { item: Item }): ReactElement {
   const category = useRow('categories', item.categoryId);
   const room = useRow('rooms', item.roomId);
   const box = useBoxes().get(item.id);
-  const { purchaseDate, warrantyEnd } = item;
+  const { clothing, purchaseDate, warrantyEnd } = item;
 
   const facts = known([
     ['Name', item.name.length > LONGEST_IN_BAR && item.name],
     ['Room', room?.name],
     ['Moving box', box],
     ['Category', category?.name],
+    ['Type', clothing?.type && TYPE_LABELS[clothing.type]],
+    ['Colour', clothing?.colour && COLOUR_LABELS[clothing.colour]],
+    ['Pattern', clothing?.pattern && PATTERN_LABELS[clothing.pattern]],
+    ['Season', clothing?.season && SEASON_LABELS[clothing.season]],
+    ['Formality', clothing?.formality && FORMALITY_LABELS[clothing.formality]],
     ['Status', STATUS_LABELS[item.status]],
     ['Condition', CONDITION_LABELS[item.condition]],
     ['Brand', item.brand],

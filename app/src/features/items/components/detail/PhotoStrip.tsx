@@ -66,7 +66,7 @@ export function PhotoStrip({ item }: { item: Item }): ReactElement {
             <Touchable
               key={key}
               label={`View photo ${index + 1} of ${keys.length}`}
-              style={[size, key === cutoutKey && styles.cutout]}
+              style={[size, key === cutoutKey ? styles.cutout : styles.photo]}
               onPress={() =>
                 navigation.navigate('PhotoViewer', { keys, index })
               }
@@ -116,6 +116,7 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   tall: { aspectRatio: 3 / 2 },
   centred: { alignItems: 'center' },
+  photo: { overflow: 'hidden' },
   cutout: { padding: space.lg },
   wash: {
     position: 'absolute',

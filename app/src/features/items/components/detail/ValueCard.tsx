@@ -48,21 +48,11 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
   return (
     <Card>
       <Stack gap="md" style={styles.top} role="group" aria-label="Value">
-        <Stack row wrap justify="space-between" gap="xs">
-          <Stack>
+        <Stack>
+          <Stack row wrap align="center" justify="space-between">
             <Text variant="callout" tone="secondary">
               {isOwned(item) ? 'Current value' : 'Last value'}
             </Text>
-            <Text variant="largeTitle">
-              {money(current.amountMinor, 'exact')}
-            </Text>
-            {book && current.source !== 'book' && (
-              <Text variant="footnote" tone="secondary">
-                Book value {money(book.amountMinor, 'exact')}
-              </Text>
-            )}
-          </Stack>
-          <Stack align="flex-end">
             <Touchable
               label={`${source}: see the working`}
               style={styles.source}
@@ -70,12 +60,28 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
             >
               <Badge icon="information-outline" label={source} />
             </Touchable>
+          </Stack>
+          <Stack
+            row
+            wrap
+            align="baseline"
+            justify="space-between"
+            style={styles.amounts}
+          >
+            <Text variant="largeTitle">
+              {money(current.amountMinor, 'exact')}
+            </Text>
             {price !== null && current.source !== 'price' && (
               <Text variant="callout" tone="secondary">
                 Paid {money(price)}
               </Text>
             )}
           </Stack>
+          {book && current.source !== 'book' && (
+            <Text variant="footnote" tone="secondary">
+              Book value {money(book.amountMinor, 'exact')}
+            </Text>
+          )}
         </Stack>
         <ValueChart item={item} marks={marks} on={on} />
       </Stack>
@@ -93,9 +99,10 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  amounts: { columnGap: space.sm, pointerEvents: 'none' },
   source: {
     minHeight: TOUCH,
-    marginVertical: -space.xs,
+    marginVertical: -space.sm,
     justifyContent: 'center',
   },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -15,9 +15,14 @@ interface Props {
   cost: OwnershipCost | null;
 }
 
+/** A figure moves to the next line whole, and never breaks between digits. */
+const DIGIT_WIDTH = 10.5;
+const SHORTEST_FIGURE = 7.5;
+
 /** The foot of the value card. It offers an estimate where it lacks figures. */
 export function ValueFigures({ item, cost }: Props): ReactElement | null {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const online = useOnline();
   const money = useMoney(item.currency);
   const { resaleValueMinor, replacementCostMinor } = item;
@@ -37,9 +42,21 @@ export function ValueFigures({ item, cost }: Props): ReactElement | null {
   return (
     <>
       <Divider inset />
-      <Stack row gap="sm" align="center" style={styles.figures}>
+      <Stack row wrap gap="sm" align="center" style={styles.figures}>
         {figures.map(figure => (
-          <Stat key={figure.label} {...figure} />
+          <Stack
+            key={figure.label}
+            row
+            grow
+            style={{
+              minWidth:
+                Math.max(figure.value.length, SHORTEST_FIGURE) *
+                DIGIT_WIDTH *
+                fontScale,
+            }}
+          >
+            <Stat {...figure} />
+          </Stack>
         ))}
         {unestimated && online && isOwned(item) && (
           <Button

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { ScrollView } from 'react-native';
 
 import {
   Button,
@@ -55,6 +55,8 @@ export function ItemEditor({
     useSaveItem(origin, context),
   );
   const estimating = useEstimate(form, task === 'estimate');
+  const [addingPhotos, setAddingPhotos] = useState(false);
+  const busy = form.saving || addingPhotos;
   const { values } = form;
   const isClothing = categoryOf(values, context)?.isClothing;
   const captured = !origin && Boolean(values.photoKeys[0] ?? values.barcode);
@@ -82,6 +84,11 @@ export function ItemEditor({
     else navigation.navigate('ItemDetail', { id });
   }
 
+  function showEstimate(y: number): void {
+    const untouched = Object.keys(values.changes).length === 0;
+    if (task === 'estimate' && untouched) scroller.current?.scrollTo({ y });
+  }
+
   function addAnother(): void {
     toast(`${values.name.trim()} saved`);
     onAnother(values);
@@ -94,15 +101,17 @@ export function ItemEditor({
       scrollRef={scroller}
       confirm={{
         label: 'Save',
-        busy: form.saving,
+        busy,
         onPress: () => save(finish),
       }}
     >
-      <PhotoTiles form={form} />
+      <PhotoTiles form={form} onAdding={setAddingPhotos} />
       <IdentifyNotice form={form} />
       <NameAndPlace form={form} autoFocus={!origin && !captured} />
       {isClothing && <GarmentFields form={form} />}
-      <Purchase form={form} priceWanted={estimating.priceWanted} />
+      <View onLayout={({ nativeEvent }) => showEstimate(nativeEvent.layout.y)}>
+        <Purchase form={form} priceWanted={estimating.priceWanted} />
+      </View>
       <ValueFields form={form} unfolded={unfolded} estimating={estimating} />
       {unfolded ? (
         <>
@@ -124,7 +133,7 @@ export function ItemEditor({
         <Button
           variant="tinted"
           label="Save and add another"
-          disabled={form.saving}
+          disabled={busy}
           onPress={() => save(addAnother)}
         />
       )}

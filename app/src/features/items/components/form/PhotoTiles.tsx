@@ -19,13 +19,20 @@ import { ObstacleBanner } from '../ObstacleBanner';
 
 const TILE = { width: 80, height: 80 };
 
-export function PhotoTiles({ form }: { form: ItemForm }): ReactElement {
+interface Props {
+  form: ItemForm;
+  /** Saving has to wait for photos that are still on their way into the form. */
+  onAdding: (adding: boolean) => void;
+}
+
+export function PhotoTiles({ form, onAdding }: Props): ReactElement {
   const capture = usePhotoPicker(usePictures().keep);
   const keys = form.values.photoKeys;
   const room = MAX_PHOTOS - keys.length;
 
   async function add(capturing: Promise<string[]>): Promise<void> {
-    const added = await capturing;
+    onAdding(true);
+    const added = await capturing.finally(() => onAdding(false));
     if (added.length === 0) return;
     form.update(values =>
       withInput(

@@ -9,12 +9,7 @@ import {
 } from '@almirah/core/inventory';
 import type { Item } from '@almirah/core/schemas';
 
-import {
-  Heading,
-  listContent,
-  type Selection,
-  Text,
-} from '../../../../components';
+import { Heading, type Selection, Text } from '../../../../components';
 import { useHome } from '../../../../hooks';
 import { space } from '../../../../theme';
 import { BatchReminder } from '../../../intake/components/BatchReminder';
@@ -23,6 +18,7 @@ import { boxName, useBoxes } from '../../hooks/useItemSearch';
 import { useMoney } from '../../hooks/useMoney';
 
 import { ItemLine } from './ItemLine';
+import { ITEM_LIST_PROPS } from './listProps';
 import { NoMatches } from './NoMatches';
 import { sortDetail, subtotalText } from './wording';
 
@@ -34,9 +30,6 @@ interface Props {
   selection: Selection;
   footnote: string;
 }
-
-/** Anchoring to a row would hide better matches that arrive above it. */
-const UNANCHORED = { disabled: true };
 
 function isItem(line: Line | undefined): line is Item {
   return line !== undefined && 'id' in line;
@@ -107,9 +100,7 @@ export function ItemLines({
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item, index }) => draw(item, index)}
-      contentContainerStyle={listContent}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={UNANCHORED}
+      {...ITEM_LIST_PROPS}
       ListHeaderComponent={<BatchReminder kind="belongings" />}
       ListEmptyComponent={<NoMatches list={list} />}
       ListFooterComponent={
