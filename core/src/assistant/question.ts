@@ -14,7 +14,7 @@ import {
 import { readTopic, type Topic } from './topics';
 
 /** A year or a month, as the start that its days share. */
-export interface Period {
+interface Period {
   prefix: string;
   label: string;
 }

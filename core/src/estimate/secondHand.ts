@@ -70,7 +70,7 @@ export function saleShareOf(kind: CategoryKind | null): number {
 }
 
 /** In US dollars, from the Salvation Army's guide to the value of donations. */
-export type DollarRange = readonly [low: number, high: number];
+type DollarRange = readonly [low: number, high: number];
 
 const THRIFT_GARMENTS: [GarmentType[], DollarRange][] = [
   [

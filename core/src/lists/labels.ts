@@ -7,7 +7,7 @@ export const LIST_TYPE_LABELS: Record<ListType, string> = {
   report: 'Insurance report',
 };
 
-export const COMPLETED_LABELS: Record<ListType, string> = {
+const COMPLETED_LABELS: Record<ListType, string> = {
   moving: 'Moved',
   donation: 'Donated',
   report: 'Finalised',

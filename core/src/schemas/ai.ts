@@ -25,10 +25,9 @@ export type Capabilities = z.infer<typeof capabilitiesSchema>;
 export const identifyRequestSchema = z
   .object({ key: mediaKey.optional(), barcode: text(2000).optional() })
   .refine(({ key, barcode }) => key ?? barcode, 'Send a photo or a barcode');
-export type IdentifyRequest = z.infer<typeof identifyRequestSchema>;
 
 /** Fields that the provider is unsure of are left out. */
-export const draftSchema = itemSchema
+const draftSchema = itemSchema
   .pick({
     name: true,
     categoryId: true,
@@ -70,7 +69,7 @@ export const valueRequestSchema = itemSchema
   .extend({ name: itemSchema.shape.name });
 export type ValueRequest = z.infer<typeof valueRequestSchema>;
 
-export const estimateSchema = z.object({
+const estimateSchema = z.object({
   amountMinor,
   confidence,
   /** One short sentence on where the figure comes from. */
@@ -117,7 +116,7 @@ export const MAX_SUMMARY_CATEGORIES = 40;
 export const MAX_QUESTION_LENGTH = 1000;
 export const MAX_HISTORY_TURNS = 6;
 
-export const summaryItemSchema = itemSchema
+const summaryItemSchema = itemSchema
   .pick({ id: true, name: true, status: true })
   .extend({
     category: text(60),
@@ -132,7 +131,7 @@ export type SummaryItem = z.infer<typeof summaryItemSchema>;
 const tally = z.object({ count: z.int().min(0), valueMinor: z.int().min(0) });
 
 /** Worked out over every owned item, in the owner's currency. */
-export const summaryTotalsSchema = tally.extend({
+const summaryTotalsSchema = tally.extend({
   currency,
   purchaseMinor: z.int().min(0),
   unvalued: z.int().min(0),
@@ -144,7 +143,7 @@ export const summaryTotalsSchema = tally.extend({
 });
 export type SummaryTotals = z.infer<typeof summaryTotalsSchema>;
 
-export const summarySchema = z.object({
+const summarySchema = z.object({
   items: z
     .array(summaryItemSchema)
     .max(MAX_SUMMARY_ITEMS, `Send at most ${MAX_SUMMARY_ITEMS} items`),
@@ -152,11 +151,10 @@ export const summarySchema = z.object({
 });
 export type Summary = z.infer<typeof summarySchema>;
 
-export const chatTurnSchema = chatMessageSchema.pick({
+const chatTurnSchema = chatMessageSchema.pick({
   role: true,
   text: true,
 });
-export type ChatTurn = z.infer<typeof chatTurnSchema>;
 
 /** A BCP 47 tag such as `en-GB`, which decides how amounts are written. */
 const locale = z

@@ -2,6 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { recordUse } from '@almirah/core/records';
 
+import { drawnPhoto } from '../imaging/drawnPhoto';
 import type { Client } from '../support/client';
 import { sharedServer } from '../support/fixtures';
 
@@ -36,6 +37,17 @@ test('it says that it has no model, and declines what needs one', async () => {
       body: { error: { code: 'ai_declined' } },
     });
   }
+});
+
+test('a photo of a garment is drafted into the clothing category', async () => {
+  const { photo } = await drawnPhoto({ type: 't-shirt', colour: 'red' });
+  const { body } = await owner.post('/ai/identify', {
+    key: (await owner.upload(photo)).body.key,
+  });
+  const category = await owner.get(`/categories/${body.draft.categoryId}`);
+  expect(category.body.kind).toBe('clothing');
+  expect(body.draft.clothing.colour).toBe('red');
+  expect(body.choices.types).toContain('t-shirt');
 });
 
 test('an estimate follows the tables, or asks for a price', async () => {

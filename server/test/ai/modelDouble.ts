@@ -7,7 +7,7 @@ import {
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
-export interface ModelRequest {
+interface ModelRequest {
   path: string;
   headers: IncomingHttpHeaders;
   /** A chat completion's JSON, or an image edit's form fields. */
@@ -134,5 +134,3 @@ export async function startModelDouble() {
     },
   };
 }
-
-export type ModelDouble = Awaited<ReturnType<typeof startModelDouble>>;

@@ -9,7 +9,7 @@ import { callModel, parseAnswer } from './transport';
 /** Answers are short, but a reasoning model's thinking counts as well. */
 const MAX_COMPLETION_TOKENS = 4000;
 
-export interface Prompt<T> {
+interface Prompt<T> {
   name: string;
   /** Ours alone: nothing that the owner typed goes here. */
   instructions: string;

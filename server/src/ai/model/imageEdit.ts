@@ -7,7 +7,7 @@ import type { ModelSettings } from '../settings';
 import { ModelFailure } from './failure';
 import { callModel, parseAnswer } from './transport';
 
-export interface ImageEdit {
+interface ImageEdit {
   prompt: string;
   jpeg: Buffer;
   size: '1024x1024' | '1024x1536';

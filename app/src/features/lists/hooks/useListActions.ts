@@ -19,7 +19,7 @@ import { useSave } from '../../../hooks';
 import { useServices } from '../../../services';
 import { LIST_LOOKS } from '../listTypes';
 
-export interface ListActions {
+interface ListActions {
   add(itemIds: readonly string[], box: string | null): Promise<boolean>;
   takeOff(lines: Line[]): Promise<boolean>;
   putInBox(lines: Line[], box: string | null): Promise<boolean>;
