@@ -282,12 +282,12 @@ ALTER TABLE "outfits" ADD CONSTRAINT "outfits_owner_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "stickers" ADD CONSTRAINT "stickers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stickers" ADD CONSTRAINT "stickers_item_fk" FOREIGN KEY ("owner_id","item_id") REFERENCES "public"."items"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "items_category_index" ON "items" USING btree ("owner_id","category_id");--> statement-breakpoint
-CREATE INDEX "items_room_index" ON "items" USING btree ("owner_id","room_id");--> statement-breakpoint
-CREATE INDEX "maintenance_entries_item_index" ON "maintenance_entries" USING btree ("owner_id","item_id");--> statement-breakpoint
-CREATE INDEX "reminders_item_index" ON "reminders" USING btree ("owner_id","item_id");--> statement-breakpoint
-CREATE INDEX "usage_events_item_index" ON "usage_events" USING btree ("owner_id","item_id");--> statement-breakpoint
-CREATE INDEX "value_points_item_index" ON "value_points" USING btree ("owner_id","item_id");--> statement-breakpoint
-CREATE INDEX "ledger_owner_id_revision_index" ON "ledger" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "calendar_entries_outfit_index" ON "calendar_entries" USING btree ("owner_id","outfit_id");--> statement-breakpoint
-CREATE INDEX "stickers_item_index" ON "stickers" USING btree ("owner_id","item_id");
+CREATE INDEX "items_category_index" ON "items" USING btree ("category_id","owner_id");--> statement-breakpoint
+CREATE INDEX "items_room_index" ON "items" USING btree ("room_id","owner_id");--> statement-breakpoint
+CREATE INDEX "maintenance_entries_item_index" ON "maintenance_entries" USING btree ("item_id","owner_id");--> statement-breakpoint
+CREATE INDEX "reminders_item_index" ON "reminders" USING btree ("item_id","owner_id");--> statement-breakpoint
+CREATE INDEX "usage_events_item_index" ON "usage_events" USING btree ("item_id","owner_id");--> statement-breakpoint
+CREATE INDEX "value_points_item_index" ON "value_points" USING btree ("item_id","owner_id");--> statement-breakpoint
+CREATE INDEX "ledger_owner_id_revision_index" ON "ledger" USING btree ("owner_id","revision") WHERE revision is not null;--> statement-breakpoint
+CREATE INDEX "calendar_entries_outfit_index" ON "calendar_entries" USING btree ("outfit_id","owner_id");--> statement-breakpoint
+CREATE INDEX "stickers_item_index" ON "stickers" USING btree ("item_id","owner_id");

@@ -24,6 +24,8 @@ async function start(): Promise<void> {
     server.log.info({ signal }, 'Shutting down');
     const cutOff = (): void => server.server.closeAllConnections();
     setTimeout(cutOff, SHUTDOWN_GRACE_MS).unref();
+    // A connection that was busy just now would be kept alive once it is done.
+    setInterval(() => server.server.closeIdleConnections(), 100).unref();
     await server.close();
     await imaging.close();
   }

@@ -109,5 +109,5 @@ export function removeRow<E extends Entity>(
   for (const referrer of ENTITIES) {
     release(step, referrer, entity, row.id, fallback);
   }
-  RULES[entity]?.changed?.(step, row);
+  RULES[entity]?.changed?.(step, row, false);
 }

@@ -67,7 +67,7 @@ function store<E extends Entity>(
   if (before && id !== before.id) removeRow(step, entity, before);
 
   saveRow(step, entity, id === row.id ? row : { ...row, id }, clocks);
-  RULES[entity]?.changed?.(step, row);
+  RULES[entity]?.changed?.(step, row, !before);
   return id;
 }
 

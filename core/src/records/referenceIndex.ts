@@ -8,9 +8,11 @@ export function referredIds<E extends Entity>(
   row: Partial<Row<E>>,
   target: Entity | 'media',
 ): string[] {
-  return DEFINITIONS[entity].references.flatMap(reference =>
-    reference.to === target ? reference.idsOf(row) : [],
-  );
+  let ids: string[] = [];
+  for (const { to, idsOf } of DEFINITIONS[entity].references) {
+    if (to === target) ids = ids.concat(idsOf(row));
+  }
+  return ids;
 }
 
 /** Finds the rows that referred to a record when they were added. */

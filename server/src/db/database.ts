@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
 /** The pool, or the one connection that holds a transaction. */
-export type Queries = NodePgDatabase;
+export type Queries = NodePgDatabase & { $client: Pick<pg.Pool, 'query'> };
 
 const CONNECT_TIMEOUT_MS = 10_000;
 /** A server that hangs while it holds an owner's lock loses it after this. */

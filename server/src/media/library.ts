@@ -7,7 +7,7 @@ import type { PictureSize, UploadResponse } from '@almirah/core/schemas';
 import { Allowances } from '../db/allowances';
 import type { Database } from '../db/database';
 import { erasures, media } from '../db/schema';
-import { DAY_SECONDS } from '../db/sql';
+import { DAY_SECONDS, given, statement } from '../db/sql';
 import { loggable, signedOut, tooManyRequests } from '../http/errors';
 
 import type { MediaFolder } from './folder';
@@ -25,9 +25,18 @@ interface StoredPicture extends UploadResponse {
   format: Format;
 }
 
-function rowOf(ownerId: string, key: string): SQL | undefined {
+function rowOf(ownerId: string | SQL, key: string | SQL): SQL | undefined {
   return and(eq(media.ownerId, ownerId), eq(media.key, key));
 }
+
+const selectStored = statement(queries =>
+  queries
+    .select()
+    .from(media)
+    .where(
+      and(rowOf(given('ownerId'), given('key')), eq(media.state, 'stored')),
+    ),
+);
 
 /** Owners' pictures: a row in the database and three files for each. */
 export class MediaLibrary {
@@ -43,10 +52,7 @@ export class MediaLibrary {
     size: PictureSize = 'full',
   ): Promise<StoredPicture | null> {
     const { database, folder } = this.parts;
-    const [row] = await database.queries
-      .select()
-      .from(media)
-      .where(and(rowOf(ownerId, key), eq(media.state, 'stored')));
+    const [row] = await selectStored(database.queries, { ownerId, key });
     const bytes = row && (await folder.read(ownerId, key, size));
     if (!bytes) return null;
     const { width, height, transparent } = row;

@@ -1,8 +1,7 @@
-import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import {
   type Clocks,
-  DEFINITIONS,
   type Presence,
   type RecordSource,
   ReferenceIndex,
@@ -16,28 +15,27 @@ import {
 } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
-import { ledger, media, valuePoints } from '../db/schema';
-import { among, idArray } from '../db/sql';
+import { ledger, media } from '../db/schema';
+import { among, given, statement } from '../db/sql';
 
 import { Loader } from './loader';
-import { columnOf, type Owner, selectRows, tableOf, userOf } from './rows';
+import { type Owner, type Selection, selectRows, userOf } from './rows';
 
 type LedgerLine = typeof ledger.$inferSelect;
 
-/** Matches at least the rows of `entity` that refer to any of `ids`. */
-function refersTo(
-  entity: Entity,
-  target: Entity,
-  ids: string[],
-): SQL | undefined {
-  const { references } = DEFINITIONS[entity];
-  const field = references.find(({ to }) => to === target)?.field;
-  const column = field && columnOf(entity, field);
-  if (!column || column.dataType === 'json') return undefined;
-  return column.dataType === 'array'
-    ? sql`${column} && ${idArray(ids)}`
-    : among(column, ids);
-}
+const selectLines = statement(queries =>
+  queries
+    .select()
+    .from(ledger)
+    .where(and(eq(ledger.ownerId, given('ownerId')), among(ledger.id))),
+);
+
+const selectPictures = statement(queries =>
+  queries
+    .select({ key: media.key, state: media.state })
+    .from(media)
+    .where(and(eq(media.ownerId, given('ownerId')), among(media.key))),
+);
 
 /** An owner's records, read by the rules as if they were all in memory. */
 export class LoadedRecords implements RecordSource {
@@ -67,30 +65,28 @@ export class LoadedRecords implements RecordSource {
     this.loader.has(`${entity} by id`, id, async ids => {
       const wanted = ids.filter(one => this.mayExist(entity, one));
       if (wanted.length === 0) return;
-      await this.load(entity, among(tableOf(entity).id, wanted));
+      await this.load(entity, { by: 'id', ids: wanted });
     });
     return undefined;
   }
 
   referring<E extends Entity>(entity: E, target: Entity, id: string): Row<E>[] {
     this.loader.has(`${entity} by ${target}`, id, ids =>
-      this.load(entity, refersTo(entity, target, ids)),
+      this.load(entity, { by: target, ids }),
     );
     return this.indexed(entity, target, id);
   }
 
   all<E extends 'categories' | 'items'>(entity: E): Row<E>[] {
-    this.loader.has(`all ${entity}`, entity, () => this.load(entity));
+    this.loader.has(`all ${entity}`, entity, () =>
+      this.load(entity, { by: 'owner' }),
+    );
     return [...(this.rows.get(entity)?.values() ?? [])] as Row<E>[];
   }
 
   estimates(itemId: string): ValuePoint[] {
-    const { itemId: ofItem, source } = valuePoints;
     this.loader.has('estimates', itemId, ids =>
-      this.load(
-        'valuePoints',
-        and(among(ofItem, ids), ne(source, 'depreciation')),
-      ),
+      this.load('valuePoints', { by: 'estimates', ids }),
     );
     return this.indexed('valuePoints', 'items', itemId).filter(
       point => point.source !== 'depreciation',
@@ -138,16 +134,21 @@ export class LoadedRecords implements RecordSource {
 
   private hasLine(id: string): boolean {
     return this.loader.has('ledger', id, async ids => {
-      const lines = await this.queries
-        .select()
-        .from(ledger)
-        .where(and(eq(ledger.ownerId, this.user.id), among(ledger.id, ids)));
+      const lines = await selectLines(this.queries, {
+        ownerId: this.user.id,
+        ids,
+      });
       for (const line of lines) this.lines.set(line.entity + line.id, line);
     });
   }
 
-  private async load(entity: Entity, where?: SQL): Promise<void> {
-    const rows = await selectRows(this.queries, this.user.id, entity, where);
+  private async load(entity: Entity, selection: Selection): Promise<void> {
+    const rows = await selectRows(
+      this.queries,
+      this.user.id,
+      entity,
+      selection,
+    );
     const loaded = this.rows.get(entity) ?? new Map<string, Row>();
     this.rows.set(entity, loaded);
     for (const row of rows) {
@@ -157,10 +158,10 @@ export class LoadedRecords implements RecordSource {
   }
 
   private async loadPictures(keys: string[]): Promise<void> {
-    const pictures = await this.queries
-      .select({ key: media.key, state: media.state })
-      .from(media)
-      .where(and(eq(media.ownerId, this.user.id), among(media.key, keys)));
+    const pictures = await selectPictures(this.queries, {
+      ownerId: this.user.id,
+      ids: keys,
+    });
     for (const { key, state } of pictures) {
       if (state === 'writing') continue;
       this.pictures.set(key, state === 'stored' ? 'present' : 'deleted');

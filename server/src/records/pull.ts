@@ -1,14 +1,14 @@
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, sql } from 'drizzle-orm';
 
 import { type PullResponse, TABLE_ENTITIES } from '@almirah/core/schemas';
 
 import type { Database, Queries } from '../db/database';
 import { ledger, syncEpoch, users } from '../db/schema';
-import { among } from '../db/sql';
+import { given, statement } from '../db/sql';
 import { signedOut } from '../http/errors';
 
 import { readHistories } from './histories';
-import { selectRows, tableOf, userOf } from './rows';
+import { selectRows, userOf } from './rows';
 
 /** About a megabyte of items: short work for the server, and fine progress. */
 const PAGE_CHANGES = 1000;
@@ -22,6 +22,33 @@ const NO_CHANGES: Changes = {
   remaining: 0,
 };
 
+const selectOwner = statement(queries =>
+  queries
+    .select({ owner: users, epoch: syncEpoch.id })
+    .from(users)
+    .leftJoin(syncEpoch, sql`true`)
+    .where(eq(users.id, given('ownerId'))),
+);
+
+const UNSEEN = and(
+  eq(ledger.ownerId, given('ownerId')),
+  gt(ledger.revision, given('since')),
+);
+
+const selectUnseen = statement(queries => {
+  const { id, entity, revision, deletedAt } = ledger;
+  return queries
+    .select({ id, entity, revision, deletedAt })
+    .from(ledger)
+    .where(UNSEEN)
+    .orderBy(revision)
+    .limit(PAGE_CHANGES);
+});
+
+const countUnseen = statement(queries =>
+  queries.select({ remaining: count() }).from(ledger).where(UNSEEN),
+);
+
 /** Gives a new or restored database the epoch that its cursors will carry. */
 async function ensureEpoch(queries: Queries): Promise<void> {
   await queries.insert(syncEpoch).values({}).onConflictDoNothing();
@@ -32,15 +59,7 @@ async function changesAfter(
   ownerId: string,
   since: number,
 ): Promise<Changes & { revision: number }> {
-  const after = (revision: number): SQL | undefined =>
-    and(eq(ledger.ownerId, ownerId), gt(ledger.revision, revision));
-  const { id, entity, revision, deletedAt } = ledger;
-  const lines = await queries
-    .select({ id, entity, revision, deletedAt })
-    .from(ledger)
-    .where(after(since))
-    .orderBy(revision)
-    .limit(PAGE_CHANGES);
+  const lines = await selectUnseen(queries, { ownerId, since });
 
   const idsOf = (kind: string, deleted: boolean): string[] =>
     lines
@@ -54,8 +73,10 @@ async function changesAfter(
     const [kept, gone] = [idsOf(kind, false), idsOf(kind, true)];
     if (gone.length > 0) removed[kind] = gone;
     if (kept.length === 0) continue;
-    const where = among(tableOf(kind).id, kept);
-    const found = await selectRows(queries, ownerId, kind, where);
+    const found = await selectRows(queries, ownerId, kind, {
+      by: 'id',
+      ids: kept,
+    });
     Object.assign(rows, { [kind]: found });
   }
 
@@ -63,8 +84,10 @@ async function changesAfter(
   const history =
     itemIds.length > 0 ? await readHistories(queries, ownerId, itemIds) : {};
   const last = lines.at(-1)?.revision ?? since;
-  const remaining =
-    lines.length < PAGE_CHANGES ? 0 : await queries.$count(ledger, after(last));
+  const [{ remaining } = NO_CHANGES] =
+    lines.length < PAGE_CHANGES
+      ? []
+      : await countUnseen(queries, { ownerId, since: last });
   return { rows, history, removed, remaining, revision: last };
 }
 
@@ -75,11 +98,7 @@ export async function pull(
   cursor?: string,
 ): Promise<PullResponse> {
   const now = Date.now();
-  const [found] = await database.queries
-    .select({ owner: users, epoch: syncEpoch.id })
-    .from(users)
-    .leftJoin(syncEpoch, sql`true`)
-    .where(eq(users.id, ownerId));
+  const [found] = await selectOwner(database.queries, { ownerId });
   if (!found) throw signedOut();
   const { owner, epoch } = found;
   if (!epoch) {

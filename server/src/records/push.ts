@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import {
   dependsOn,
@@ -12,7 +12,8 @@ import type { Edit, EditResult, PushRequest } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
 import { appliedEdits, sessions } from '../db/schema';
-import { among, upsert } from '../db/sql';
+import { among, given, statement } from '../db/sql';
+import { upsert } from '../db/upsert';
 import { refusalOf, signedOut } from '../http/errors';
 
 import { Stamper } from './stamps';
@@ -30,6 +31,31 @@ interface Received {
   edit: Edit | EditError;
 }
 
+const THIS_SESSION = eq(sessions.tokenHash, given('tokenHash'));
+
+/** When this phone last edited, and which of its edits were applied before. */
+const selectProgress = statement(queries => {
+  const { id, ownerId } = appliedEdits;
+  const receipts = queries
+    .select({ id })
+    .from(appliedEdits)
+    .where(and(eq(ownerId, given('ownerId')), among(id)));
+  return queries
+    .select({
+      lastEditAt: sessions.lastEditAt,
+      repeats: sql<string[]>`array${receipts}`,
+    })
+    .from(sessions)
+    .where(THIS_SESSION);
+});
+
+const saveProgress = statement(queries =>
+  queries
+    .update(sessions)
+    .set({ lastEditAt: given('lastEditAt') })
+    .where(THIS_SESSION),
+);
+
 function orRefusal<T>(work: () => T): T | EditError {
   try {
     return work();
@@ -37,6 +63,23 @@ function orRefusal<T>(work: () => T): T | EditError {
     if (error instanceof EditError) return error;
     throw error;
   }
+}
+
+/** Each is a few bytes that write a point for every item. */
+const MAX_MONTHS_PER_PUSH = 24;
+
+function receive(edits: PushRequest['edits']): Received[] {
+  let months = 0;
+  function parse(sent: unknown): Edit {
+    const edit = parseEdit(sent);
+    for (const { op } of edit.changes) {
+      if (op === 'recordMonth' && ++months > MAX_MONTHS_PER_PUSH) {
+        throw new EditError('limit', 'Too many months were sent at once');
+      }
+    }
+    return edit;
+  }
+  return edits.map(sent => ({ sent, edit: orRefusal(() => parse(sent)) }));
 }
 
 /** Applies edits in order. One that is refused leaves no trace in the draft. */
@@ -80,27 +123,21 @@ export function push(
   { sentAt, edits }: PushRequest,
 ): Promise<EditResult[]> {
   const behind = arrivedAt - Date.parse(sentAt);
-  const received = edits.map(sent => ({
-    sent,
-    edit: orRefusal(() => parseEdit(sent)),
-  }));
+  const received = receive(edits);
   const valid = received.flatMap(({ edit }) =>
     edit instanceof EditError ? [] : edit,
   );
   const ids = edits.map(({ id }) => id);
-  const thisSession = eq(sessions.tokenHash, tokenHash);
 
   return inWorkspace(context, ownerId, async workspace => {
     const { queries, owner } = workspace;
-    const [session] = await queries.select().from(sessions).where(thisSession);
+    const [session] = await selectProgress(queries, {
+      ownerId,
+      tokenHash,
+      ids,
+    });
     if (!session) throw signedOut();
-    const known = await queries
-      .select({ id: appliedEdits.id })
-      .from(appliedEdits)
-      .where(
-        and(eq(appliedEdits.ownerId, ownerId), among(appliedEdits.id, ids)),
-      );
-    const repeats = new Set(known.map(({ id }) => id));
+    const repeats = new Set(session.repeats);
 
     const now = new Date();
     const { draft, results, applied, stamper } = await workspace.run(
@@ -117,7 +154,7 @@ export function push(
     const receipts = [...applied].map(id => ({ ownerId, id, appliedAt: now }));
     await workspace.save(draft, clock);
     await upsert(queries, appliedEdits, receipts);
-    await queries.update(sessions).set({ lastEditAt }).where(thisSession);
+    await saveProgress(queries, { tokenHash, lastEditAt });
     return results;
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { notFound } from '@almirah/core/records';
 import type { Entity, ItemHistory, Row, User } from '@almirah/core/schemas';
@@ -8,13 +8,7 @@ import { users } from '../db/schema';
 import { signedOut } from '../http/errors';
 
 import { readHistories } from './histories';
-import { columnOf, selectRows, tableOf, userOf } from './rows';
-
-interface PageRequest {
-  limit: number;
-  after?: string;
-  itemId?: string;
-}
+import { type Page, selectRows, userOf } from './rows';
 
 /** Reads an owner's records. Nothing here can reach another owner's. */
 export class RecordReader {
@@ -38,33 +32,25 @@ export class RecordReader {
     entity: E,
     id: string,
   ): Promise<Row<E>> {
-    const where = eq(tableOf(entity).id, id);
-    const [row] = await selectRows(this.queries, ownerId, entity, where);
+    const [row] = await selectRows(this.queries, ownerId, entity, {
+      by: 'id',
+      ids: [id],
+    });
     if (!row) throw notFound(entity);
     return row;
   }
 
   all<E extends Entity>(ownerId: string, entity: E): Promise<Row<E>[]> {
-    return selectRows(this.queries, ownerId, entity);
+    return selectRows(this.queries, ownerId, entity, { by: 'owner' });
   }
 
   async page<E extends Entity>(
     ownerId: string,
     entity: E,
-    { limit, after, itemId }: PageRequest,
+    { limit, after, itemId }: Page,
   ): Promise<{ data: Row<E>[]; next: string | null }> {
-    const itemColumn = columnOf(entity, 'itemId');
-    const where = and(
-      after ? gt(tableOf(entity).id, after) : undefined,
-      itemId && itemColumn ? eq(itemColumn, itemId) : undefined,
-    );
-    const rows = await selectRows(
-      this.queries,
-      ownerId,
-      entity,
-      where,
-      limit + 1,
-    );
+    const page = { by: 'page', limit: limit + 1, after, itemId } as const;
+    const rows = await selectRows(this.queries, ownerId, entity, page);
     const data = rows.slice(0, limit);
     return { data, next: (rows.length > limit && data.at(-1)?.id) || null };
   }

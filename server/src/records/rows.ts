@@ -1,10 +1,12 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+import { DEFINITIONS } from '@almirah/core/records';
 import type { Entity, Row, User } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
 import * as schema from '../db/schema';
+import { among, given, type Statement, statement } from '../db/sql';
 
 /** Fails to compile when a row has a field that its table lacks. */
 const TABLES: { [E in Entity]: PgTable & Record<keyof Row<E>, PgColumn> } =
@@ -14,25 +16,90 @@ export function tableOf(entity: Entity): PgTable & Record<keyof Row, PgColumn> {
   return TABLES[entity];
 }
 
-export function columnOf(entity: Entity, field: string): PgColumn | undefined {
+function columnOf(entity: Entity, field = ''): PgColumn | undefined {
   return getTableColumns(tableOf(entity))[field];
 }
 
-/** With a `limit`, the first rows in the order of their ids. */
-export async function selectRows<E extends Entity>(
+export interface Page {
+  limit: number;
+  after?: string;
+  itemId?: string;
+}
+
+/** Which of an owner's rows to read. By an entity: those that refer to it. */
+export type Selection =
+  | { by: 'owner' }
+  | { by: 'id' | 'estimates' | Entity; ids: string[] }
+  | ({ by: 'page' } & Page);
+
+function pageFilter(entity: Entity): SQL | undefined {
+  const [after, itemId] = [given('after'), given('itemId')];
+  const itemColumn = columnOf(entity, 'itemId');
+  return and(
+    sql`(${after}::uuid is null or ${tableOf(entity).id} > ${after})`,
+    itemColumn && sql`(${itemId}::uuid is null or ${itemColumn} = ${itemId})`,
+  );
+}
+
+/** References inside JSON are not searched: every row is read instead. */
+function referenceFilter(entity: Entity, target: Entity): SQL | undefined {
+  const { references } = DEFINITIONS[entity];
+  const column = columnOf(
+    entity,
+    references.find(({ to }) => to === target)?.field,
+  );
+  if (!column || column.dataType === 'json') return undefined;
+  return column.dataType === 'array'
+    ? sql`${column} && ${given('ids')}::uuid[]`
+    : among(column);
+}
+
+function filterOf(entity: Entity, by: Selection['by']): SQL | undefined {
+  const { itemId, source } = schema.valuePoints;
+  switch (by) {
+    case 'owner':
+      return undefined;
+    case 'id':
+      return among(tableOf(entity).id);
+    case 'estimates':
+      return and(among(itemId), ne(source, 'depreciation'));
+    case 'page':
+      return pageFilter(entity);
+    default:
+      return referenceFilter(entity, by);
+  }
+}
+
+function selectStatement(
+  entity: Entity,
+  by: Selection['by'],
+): Statement<object[]> {
+  const table = tableOf(entity);
+  return statement<object[]>(queries => {
+    const query = queries
+      .select()
+      .from(table as PgTable)
+      .where(and(eq(table.ownerId, given('ownerId')), filterOf(entity, by)));
+    return by === 'page'
+      ? query.orderBy(table.id).limit(sql.placeholder('limit'))
+      : query;
+  });
+}
+
+const selects = new Map<string, Statement<object[]>>();
+
+/** The one way that records are read as rows, and always for one owner. */
+export function selectRows<E extends Entity>(
   queries: Queries,
   ownerId: string,
   entity: E,
-  where?: SQL,
-  limit?: number,
+  selection: Selection,
 ): Promise<Row<E>[]> {
-  const table = tableOf(entity);
-  const query = queries
-    .select()
-    .from(table as PgTable)
-    .where(and(eq(table.ownerId, ownerId), where));
-  const rows = await (limit ? query.orderBy(table.id).limit(limit) : query);
-  return rows as Row<E>[];
+  const key = `${entity} by ${selection.by}`;
+  const select = selects.get(key) ?? selectStatement(entity, selection.by);
+  selects.set(key, select);
+  const values = { after: null, itemId: null, ...selection, ownerId };
+  return select(queries, values) as Promise<Row<E>[]>;
 }
 
 export type Owner = typeof schema.users.$inferSelect;

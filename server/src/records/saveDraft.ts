@@ -5,11 +5,27 @@ import { ENTITIES, TABLE_ENTITIES } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
-import { among, upsert } from '../db/sql';
+import { among, given, statement } from '../db/sql';
+import { upsert } from '../db/upsert';
 
 import { type Owner, tableOf } from './rows';
 
 type Line = typeof ledger.$inferInsert;
+
+const saveOwner = statement(queries =>
+  queries
+    .update(users)
+    .set({
+      currency: given('currency'),
+      idleDays: given('idleDays'),
+      updatedAt: given('updatedAt'),
+      settingsClocks: given('settingsClocks'),
+      itemCount: given('itemCount'),
+      revision: given('revision'),
+      clock: given('clock'),
+    })
+    .where(eq(users.id, given('id'))),
+);
 
 function ledgerLines(
   owner: Owner,
@@ -70,17 +86,11 @@ export async function saveDraft(
   await upsert(queries, ledger, lines);
 
   const { user, settingsClocks, itemCount } = draft;
-  const { currency, idleDays, updatedAt } = user;
-  await queries
-    .update(users)
-    .set({
-      currency,
-      idleDays,
-      updatedAt,
-      settingsClocks,
-      itemCount,
-      revision,
-      clock,
-    })
-    .where(eq(users.id, owner.id));
+  await saveOwner(queries, {
+    settingsClocks,
+    itemCount,
+    revision,
+    clock,
+    ...user,
+  });
 }

@@ -10,13 +10,21 @@ import { type Edit, TABLE_ENTITIES } from '@almirah/core/schemas';
 import type { ServerContext } from '../context';
 import type { Queries } from '../db/database';
 import { media, users } from '../db/schema';
-import { among } from '../db/sql';
+import { among, given, statement } from '../db/sql';
 import { signedOut } from '../http/errors';
 import { condemnUnused, startGrace } from '../media/unused';
 
 import { LoadedRecords } from './loadedRecords';
 import type { Owner } from './rows';
 import { saveDraft } from './saveDraft';
+
+const lockOwner = statement(queries =>
+  queries
+    .select()
+    .from(users)
+    .where(eq(users.id, given('ownerId')))
+    .for('no key update'),
+);
 
 /** One owner's records, locked against every other writer until commit. */
 export class Workspace {
@@ -33,11 +41,7 @@ export class Workspace {
   }
 
   static async lock(queries: Queries, ownerId: string): Promise<Workspace> {
-    const [owner] = await queries
-      .select()
-      .from(users)
-      .where(eq(users.id, ownerId))
-      .for('no key update');
+    const [owner] = await lockOwner(queries, { ownerId });
     if (!owner) throw signedOut();
     return new Workspace(queries, owner);
   }

@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 
-import { ZipArchive } from 'archiver';
-
 import { localDay } from '@almirah/core/dates';
 import { writeItemSheet } from '@almirah/core/imports';
 import { amountText } from '@almirah/core/money';
@@ -77,11 +75,13 @@ async function itemSheet(
  * A ZIP of everything that an owner has. Each file is read only when the one
  * before it has gone out, so a slow phone costs no memory.
  */
-export function exportArchive(
+export async function exportArchive(
   { records, media }: ServerContext,
   ownerId: string,
   today = localDay(),
-): Readable {
+): Promise<Readable> {
+  // Exports are rare, and loading this takes a tenth of the idle memory.
+  const { ZipArchive } = await import('archiver');
   const archive = new ZipArchive();
   const closed = new AbortController();
   archive.once('close', () => closed.abort());

@@ -76,10 +76,10 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
         },
       },
     },
-    ({ ownerId, query }, reply) =>
+    async ({ ownerId, query }, reply) =>
       reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="almirah.zip"')
-        .send(exportArchive(context, ownerId, query.today)),
+        .send(await exportArchive(context, ownerId, query.today)),
   );
 }

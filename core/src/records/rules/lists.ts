@@ -22,7 +22,8 @@ export function freezeItem(
 ): FrozenItem {
   const value = currentValue(item, marks, on);
   return {
-    ...place,
+    category: place.category,
+    room: place.room,
     name: item.name,
     brand: item.brand,
     model: item.model,
@@ -72,18 +73,26 @@ function newEntries(given: ListEntry[]): ListEntry[] {
   return Array.from(byItem.values(), entry => ({ ...BLANK_ENTRY, ...entry }));
 }
 
+/** An open list shows its items as they are, so it cannot keep a deleted one. */
+function reopened({ draft }: Step, entries: ListEntry[]): ListEntry[] {
+  return entries
+    .filter(({ itemId }) => draft.get('items', itemId))
+    .map(entry => ({ ...entry, frozen: null }));
+}
+
 export const listRules: Rules<'lists'> = {
   // Every entry of a completed list is frozen, even one that arrives late.
   settle(step, list, before) {
     const entries = before ? list.entries : newEntries(list.entries);
+    if (list.completedAt) {
+      return {
+        ...list,
+        entries: entries.map(entry => completeEntry(step, list, entry)),
+      };
+    }
     return {
       ...list,
-      entries: entries.flatMap(entry => {
-        if (list.completedAt) return completeEntry(step, list, entry);
-        if (!entry.frozen) return entry;
-        const exists = step.draft.get('items', entry.itemId);
-        return exists ? { ...entry, frozen: null } : [];
-      }),
+      entries: before?.completedAt ? reopened(step, entries) : entries,
     };
   },
 };

@@ -16,5 +16,5 @@ export interface Rules<E extends Entity> {
     given: Fields<E>,
   ): Row<E>;
   /** Runs once the row has been stored or removed. */
-  changed?(step: Step, row: Row<E>): void;
+  changed?(step: Step, row: Row<E>, isNew: boolean): void;
 }

@@ -8,17 +8,21 @@ export const usageRules: Rules<'usageEvents'> = {
     at: day === today ? instant : `${day}T12:00:00.000Z`,
   }),
 
-  changed(step, { itemId }) {
-    const item = step.draft.get('items', itemId);
+  changed(step, use, isNew) {
+    const item = step.draft.get('items', use.itemId);
     if (!item) return;
 
-    const uses = step.draft.referring('usageEvents', 'items', itemId);
-    let lastUsedAt: string | null = null;
+    // A new use only adds to the tally. Any other change counts them afresh.
+    const uses = isNew
+      ? [use]
+      : step.draft.referring('usageEvents', 'items', item.id);
+    const useCount = uses.length + (isNew ? item.useCount : 0);
+    let lastUsedAt = isNew ? item.lastUsedAt : null;
     for (const { at } of uses) {
       if (lastUsedAt === null || at > lastUsedAt) lastUsedAt = at;
     }
-    if (item.useCount !== uses.length || item.lastUsedAt !== lastUsedAt) {
-      saveRow(step, 'items', { ...item, useCount: uses.length, lastUsedAt });
+    if (item.useCount !== useCount || item.lastUsedAt !== lastUsedAt) {
+      saveRow(step, 'items', { ...item, useCount, lastUsedAt });
     }
   },
 };

@@ -35,7 +35,9 @@ export function link(
   target: Keyed,
 ): PgTableExtraConfigValue[] {
   return [
-    index(`${name}_index`).on(ownerId, column),
+    // Led by the owner, it would tempt a planner without statistics to use it
+    // for look-ups by id, and scan all of that owner's rows each time.
+    index(`${name}_index`).on(column, ownerId),
     foreignKey({
       name: `${name}_fk`,
       columns: [ownerId, column],

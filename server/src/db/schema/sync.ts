@@ -33,7 +33,9 @@ export const ledger = pgTable(
   },
   table => [
     primaryKey({ columns: [table.ownerId, table.id, table.entity] }),
-    index().on(table.ownerId, table.revision),
+    index()
+      .on(table.ownerId, table.revision)
+      .where(sql`revision is not null`),
   ],
 );
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '@almirah/core/text';
 
-import { Button, Card, Row } from '../../../components';
+import { Card, Row } from '../../../components';
 import type { ReadSheet } from '../hooks/useSheetPreview';
 
 interface Props {
@@ -40,17 +40,10 @@ export function SheetSummary({
         hue="teal"
         title={sheet.name}
         subtitle={undecided ? 'One question first' : countsOf(sheet)}
-        accessory={
-          onChange && (
-            <Button
-              size="small"
-              variant="tinted"
-              label="Change"
-              accessibleName="Change file"
-              onPress={onChange}
-            />
-          )
-        }
+        value={onChange && 'Change'}
+        valueTone="accent"
+        chevron={false}
+        onPress={onChange}
       />
     </Card>
   );

@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 
 import { plural } from '@almirah/core/text';
 
-import { Banner, Button, ModalScreen, ProgressBar } from '../../../components';
+import {
+  Banner,
+  Button,
+  ModalScreen,
+  ProgressBar,
+  Stack,
+} from '../../../components';
 import { useOnline } from '../../../hooks';
 import { ColumnsCard } from '../components/ColumnsCard';
 import { DateQuestion } from '../components/DateQuestion';
@@ -58,7 +64,15 @@ export function ImportScreen(): ReactElement {
   );
 
   return (
-    <ModalScreen title="Import" header={notice} footer={mainAction()}>
+    <ModalScreen
+      title="Import"
+      footer={
+        <Stack gap="sm">
+          {notice}
+          {mainAction()}
+        </Stack>
+      }
+    >
       {sheet ? (
         <>
           <SheetSummary
