@@ -92,9 +92,9 @@ async function parseBody(bytes: Buffer, type = '') {
   const headers = { 'content-type': type };
   const body = new Response(new Uint8Array(bytes), { headers });
   if (!type.startsWith('multipart/')) return body.json();
-  const fields: Record<string, unknown> = {};
-  (await body.formData()).forEach((value, name) => (fields[name] = value));
-  return fields;
+  // React Native's FormData type, which dev/ also loads, hides the iterator.
+  const form: unknown = await body.formData();
+  return Object.fromEntries(form as Iterable<[string, unknown]>);
 }
 
 function dataIn(body: any) {
