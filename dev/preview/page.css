@@ -67,3 +67,9 @@ textarea {
     font: inherit;
   }
 }
+
+/* A phone keeps a covered screen laid out. Without that a list forgets where it was scrolled to. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
