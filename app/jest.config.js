@@ -1,3 +1,34 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs',
+  '@notifee',
+  'immer',
+  'uuid',
+];
+
+function project(platform) {
+  return {
+    displayName: platform,
+    rootDir: __dirname,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/test/*.test.tsx'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    transform: { '^.+\\.(js|ts|tsx)$': ['babel-jest', { root: __dirname }] },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 300_000,
 };

@@ -1,0 +1,67 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { create } from '@almirah/core/records';
+
+import { App } from '../src/App';
+
+import { offlineServices, signedInServices } from './phone';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+const PATIENCE = { timeout: 20_000 };
+const see = text => screen.findAllByText(text, {}, PATIENCE);
+
+async function press(role, name) {
+  const control = (await screen.findAllByRole(role, { name }, PATIENCE)).at(-1);
+  // Android's tab bar takes no touches until it has been measured.
+  const bar = screen.queryByTestId('bottom-navigation-bar');
+  if (bar)
+    fireEvent(bar, 'layout', {
+      nativeEvent: { layout: { width: 390, height: 80 } },
+    });
+  fireEvent.press(control);
+}
+
+const HOME = [
+  create('items', { name: 'Desk lamp', purchasePriceMinor: 4000 }),
+  create('items', {
+    name: 'White shirt',
+    clothing: { type: 'shirt', colour: 'white' },
+  }),
+  create('items', {
+    name: 'Blue jeans',
+    clothing: { type: 'jeans', colour: 'blue' },
+  }),
+];
+
+test('asks for a connection to sign in', async () => {
+  render(<App services={offlineServices()} />);
+  expect(await see('Connect to sign in')).toHaveLength(1);
+});
+
+test('opens every tab from the cache, offline', async () => {
+  render(<App services={await signedInServices(HOME)} />);
+  await see('$40.00');
+  await press('tab', 'Wardrobe');
+  await see('Wear this');
+  await press('tab', 'Closet');
+  await see('2 pieces');
+  await press('tab', 'Assistant');
+  await see('Underused items');
+  await press('tab', 'More');
+  await press('button', /^Settings/);
+  expect(await see('Sign out')).toHaveLength(1);
+});
+
+test('renames an item through its form', async () => {
+  render(<App services={await signedInServices(HOME)} />);
+  await press('tab', 'Items');
+  await press('button', /Desk lamp/);
+  await press('button', 'Edit');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Reading lamp');
+  await press('button', 'Save');
+  expect(await see('Reading lamp')).toHaveLength(1);
+});
