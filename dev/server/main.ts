@@ -6,7 +6,7 @@ import {
   readAiSettings,
 } from '../../server/src/ai';
 import { createServer } from '../../server/src/createServer';
-import { HttpError } from '../../server/src/http/errors';
+import { createFakeProvider } from '../../server/test/ai/fakeProvider';
 import { startImaging } from '../../server/test/imaging/startImaging';
 import { RELAXED_LIMITS } from '../../server/test/support/testServer';
 
@@ -26,23 +26,11 @@ const imaging = startImaging();
 const builtIn = createAiProvider(imaging);
 const models = readAiSettings(process.env);
 const configured = createAiProvider(imaging, models);
-const fail = (): Promise<never> =>
-  Promise.reject(
-    new HttpError(502, 'ai_failed', 'The model did not answer. Try again.'),
-  );
 
 const providers: Record<AiMode, AiProvider> = {
   'built-in': builtIn,
   model: models.text ? configured : withStandIn(configured),
-  failing: {
-    ...configured,
-    identify: fail,
-    value: fail,
-    chat: fail,
-    outfits: fail,
-    tryOn: fail,
-    sticker: fail,
-  },
+  failing: createFakeProvider(),
 };
 const provider = { ...builtIn };
 
