@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { DEFINITIONS, newId } from '@almirah/core/records';
 import { ENTITIES, MAX_ITEMS, ROW_SCHEMAS } from '@almirah/core/schemas';
@@ -10,6 +10,7 @@ import {
   sharedServer,
   uploadPhoto,
 } from './support/fixtures';
+import { startTestServer } from './support/testServer';
 
 const server = sharedServer();
 
@@ -155,6 +156,21 @@ test('a value edit writes a point, and a use takes its local day', async () => {
   expect(await owner.rows('/items')).toMatchObject([
     { useCount: 1, lastUsedAt: '2026-05-02T07:00:00.000Z' },
   ]);
+});
+
+test("days and times do not depend on the database's time zone", async () => {
+  const address = new URL(server.databaseUrl);
+  address.searchParams.set('options', '-c timezone=Pacific/Honolulu');
+  const faraway = await startTestServer({ databaseUrl: address.href });
+  onTestFinished(() => faraway.close());
+
+  const owner = await faraway.signIn();
+  const dates = {
+    purchaseDate: '2025-03-10',
+    createdAt: '2025-03-10T00:00:00.120Z',
+  };
+  await owner.add('/items', { name: 'Lamp', ...dates });
+  expect(await owner.rows('/items')).toMatchObject([dates]);
 });
 
 test('an account holds up to 20,000 items', async () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { memoryAccount } from '../../test/memoryAccount';
+import { update } from '../records';
 
 import { importChanges, previewImport, writeItemSheet } from '.';
 
@@ -227,6 +228,10 @@ test('importing again adds only what is new, and updates by serial number', () =
   expect(
     home.rows('rooms').filter(({ name }) => /shed/i.test(name)),
   ).toHaveLength(1);
+
+  home.save(
+    update('items', home.rows('items')[0].id, { brand: 'Added since' }),
+  );
 
   const again = [
     heading,

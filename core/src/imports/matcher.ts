@@ -21,12 +21,13 @@ import { byName, type Holdings, nameKey, placeNames } from './holdings';
 import { cellsOfItem } from './itemSheet';
 import { type Conventions, readValues } from './readItem';
 
-/** Bounds the work on a sheet whose rows are nearly all alike. */
-const MAX_LOOKALIKES = 20;
+/** Bounds the work on a sheet whose rows nearly all have the same name. */
+const MAX_NAMESAKES = 200;
 
-function likeness(item: SheetItem | Item): string {
-  const { name, serial, brand, purchasePriceMinor } = item;
-  return [nameKey(name), serial ?? [brand, purchasePriceMinor]].join();
+function holds(whole: object | null, part: object = {}): boolean {
+  return Object.keys(part).every(
+    key => whole?.[key as keyof object] === part[key as keyof object],
+  );
 }
 
 /** Decides whether each row is a new item, a changed one or one already there. */
@@ -37,7 +38,7 @@ export class Matcher {
   private readonly rooms: Map<string, Room>;
   private readonly names: Map<string, string>;
   private readonly byId = new Map<string, Item>();
-  private readonly lookalikes = new Map<string, Item[]>();
+  private readonly namesakes = new Map<string, Item[]>();
   private readonly matched = new Set<Item>();
 
   constructor(holdings: Holdings, conventions: Conventions, isCloset: boolean) {
@@ -47,9 +48,9 @@ export class Matcher {
     this.rooms = byName(holdings.rooms);
     this.names = placeNames(holdings);
     for (const item of holdings.items) {
-      const alike = this.lookalikes.get(likeness(item)) ?? [];
+      const alike = this.namesakes.get(nameKey(item.name)) ?? [];
       alike.push(item);
-      this.lookalikes.set(likeness(item), alike);
+      this.namesakes.set(nameKey(item.name), alike);
       this.byId.set(item.id, item);
     }
   }
@@ -61,17 +62,34 @@ export class Matcher {
     if (!cells.name) throw new EditError('invalid', 'It has no name');
 
     const read = this.readNew(cells);
-    const alike = this.lookalikes.get(likeness(read)) ?? [];
-    // A name and a serial number identify a thing. Without one, only a row
-    // that agrees in everything is the same thing, and each item only once.
-    const position = alike
-      .slice(0, MAX_LOOKALIKES)
-      .findIndex(
-        item =>
-          !this.matched.has(item) && (read.serial || !this.compare(item, read)),
-      );
-    const [same] = position < 0 ? [] : alike.splice(position, 1);
+    const same = this.takeSame(read);
     return same ? this.compare(same, read) : { action: 'add', ...read };
+  }
+
+  /**
+   * A name and a serial number identify a thing. Without one, only an item that
+   * has all that the row says is the same thing, and each item only once.
+   */
+  private takeSame(read: SheetItem): Item | undefined {
+    const { name, category, room, clothing, ...plain } = read;
+    const places = {
+      ...(category && {
+        categoryId: this.categories.get(nameKey(category))?.id,
+      }),
+      ...(room && { roomId: this.rooms.get(nameKey(room))?.id }),
+    };
+    const isSame = (item: Item): boolean =>
+      plain.serial
+        ? item.serial === plain.serial
+        : holds(item, plain) &&
+          holds(item, places) &&
+          holds(item.clothing, clothing);
+
+    const namesakes = this.namesakes.get(nameKey(name)) ?? [];
+    const position = namesakes
+      .slice(0, MAX_NAMESAKES)
+      .findIndex(item => !this.matched.has(item) && isSame(item));
+    return position < 0 ? undefined : namesakes.splice(position, 1)[0];
   }
 
   /** Reads only the cells that differ from what we would export today. */

@@ -31,6 +31,12 @@ test('derived ids are UUIDs, and differ even for items with neighbouring ids', (
   expect(new Set(field.id.array().parse(ids)).size).toBe(20 * 102);
 });
 
+test('a derived id never changes, since stored rows have it', () => {
+  expect(
+    usageEventId('54783dd2-0fc7-4275-be22-f2a66b858301', '2027-01-07'),
+  ).toBe('cab2725b-95ce-882a-871d-12934cea2156');
+});
+
 test('changes merge to the same row in whichever order they arrive', () => {
   const some = model => fc.record(model, { requiredKeys: [] });
   const keys = fc.subarray(['a', 'b', 'c']);
