@@ -1,5 +1,5 @@
 export type { ById } from '../store';
-export { type Account, localValue } from '../sync';
+export { localValue } from '../sync';
 export * from './account';
 export * from './records';
 export * from './ScreenStore';

@@ -3,7 +3,7 @@ import { type ApiError, asApiError } from '../api';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-export interface Loop {
+interface Loop {
   /** Asks for a round. While backing off, the next retry serves as that. */
   wake(): void;
   /** Skips the wait. Resolves when a round begun after this call has ended. */

@@ -10,7 +10,7 @@ const MAX_DIGESTS = 48;
 /** A notification shows about this many lines before it is cut off. */
 const LINES_SHOWN = 3;
 
-export interface Digest {
+interface Digest {
   id: string;
   /** Milliseconds since 1970. */
   at: number;

@@ -19,7 +19,7 @@ export interface Part {
   pictureKey?: string;
 }
 
-export interface Revision {
+interface Revision {
   leftOut: ReadonlySet<string>;
   texts: Readonly<Record<string, string>>;
 }

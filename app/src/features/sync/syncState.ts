@@ -2,7 +2,7 @@ import type { IconName } from '../../components';
 import { selectOnline, type State } from '../../store';
 import type { Hue } from '../../theme';
 
-export type SyncState =
+type SyncState =
   'expired' | 'attention' | 'offline' | 'delayed' | 'syncing' | 'synced';
 
 export const SYNC_LOOKS: Record<

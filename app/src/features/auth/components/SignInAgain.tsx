@@ -29,7 +29,20 @@ function SignInSheet({ onClose }: { onClose(): void }): ReactElement {
   });
 
   return (
-    <Sheet visible title="Sign in again" onClose={onClose}>
+    <Sheet
+      visible
+      title="Sign in again"
+      onClose={onClose}
+      footer={
+        !signIn.sentTo && (
+          <Button
+            label="Send code"
+            busy={signIn.sending}
+            onPress={() => signIn.send({ serverUrl, email })}
+          />
+        )
+      }
+    >
       {signIn.unreachable && <OfflineBanner />}
       {signIn.sentTo ? (
         <CodeForm signIn={signIn} sentTo={signIn.sentTo} />
@@ -37,13 +50,9 @@ function SignInSheet({ onClose }: { onClose(): void }): ReactElement {
         <>
           {signIn.error && <Banner tone="error" message={signIn.error} />}
           <Text variant="callout" tone="secondary" align="center">
-            We’ll e-mail a six-digit code to {email}.
+            We’ll e-mail a six-digit code to{'\n'}
+            {email}
           </Text>
-          <Button
-            label="Send code"
-            busy={signIn.sending}
-            onPress={() => signIn.send({ serverUrl, email })}
-          />
         </>
       )}
     </Sheet>
