@@ -1,4 +1,7 @@
 import 'react-native-get-random-values';
+// Metro loads a module at its first use, and Android reports notification
+// events to an app that has drawn nothing.
+import './src/native/notifications';
 
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';

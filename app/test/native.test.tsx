@@ -1,14 +1,35 @@
 import { Platform } from 'react-native';
 import notifee from '@notifee/react-native';
+import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 
+import { files } from '../src/native/files';
 import { notifications } from '../src/native/notifications';
 import { photoPicker } from '../src/native/photoPicker';
+import { sharing } from '../src/native/sharing';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
 );
+jest.mock('react-native-fs', () => {
+  const disk = new Set();
+  const under = path =>
+    [...disk].filter(each => `${each}/`.startsWith(`${path}/`));
+  return {
+    disk,
+    CachesDirectoryPath: '/caches',
+    DocumentDirectoryPath: '/documents',
+    LibraryDirectoryPath: '/library',
+    downloadFile: jest.fn(),
+    mkdir: async () => {},
+    exists: async path => under(path).length > 0,
+    unlink: async path => under(path).forEach(each => disk.delete(each)),
+    copyFile: async (from, to) => disk.has(from) && disk.add(to),
+    moveFile: async (from, to) => disk.delete(from) && disk.add(to),
+  };
+});
+jest.mock('react-native-share', () => ({ open: async () => {} }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -16,6 +37,8 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('react-native-vision-camera', () => ({
   VisionCamera: { requestCameraPermission: jest.fn() },
 }));
+
+beforeEach(() => RNFS.disk.clear());
 
 test('a denied camera is never launched', async () => {
   VisionCamera.requestCameraPermission.mockResolvedValue(false);
@@ -34,6 +57,46 @@ test.each([
 ])('the gallery’s answer %j is understood', async (answer, outcome) => {
   launchImageLibrary.mockResolvedValue(answer);
   expect(await photoPicker.fromGallery(8)).toEqual(outcome);
+});
+
+test('photos past the limit are dropped', async () => {
+  RNFS.disk.add('/a.jpg').add('/b.jpg');
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }],
+  });
+  expect((await photoPicker.fromGallery(1)).uris).toEqual(['file:///a.jpg']);
+  expect([...RNFS.disk]).toEqual(['/a.jpg']);
+});
+
+test('removing an account’s folder leaves no picked or shared copy', async () => {
+  const path = 'account/pictures/lamp.img';
+  RNFS.disk.add('/caches/my lamp.jpg');
+  await files.keep('file:///caches/my%20lamp.jpg', path);
+  await sharing.shareFile({ path, name: 'lamp.jpg', mimeType: 'image/jpeg' });
+  expect(RNFS.disk.size).toBe(2);
+  await files.remove('account');
+  expect([...RNFS.disk]).toEqual([]);
+});
+
+test('a download that iOS offers to resume fails instead of hanging', async () => {
+  RNFS.downloadFile.mockImplementation(({ resumable }) => ({
+    promise: new Promise(() => resumable()),
+  }));
+  await expect(files.download('/media/lamp', {}, 'lamp.img')).rejects.toThrow(
+    'interrupted',
+  );
+});
+
+test('a web page is not kept as a picture', async () => {
+  RNFS.downloadFile.mockImplementation(({ begin, toFile }) => {
+    begin({ headers: { 'Content-Type': 'text/html' } });
+    RNFS.disk.add(toFile);
+    return { promise: Promise.resolve({ statusCode: 200 }) };
+  });
+  await expect(files.download('/media/lamp', {}, 'lamp.img')).rejects.toThrow(
+    'web page',
+  );
+  expect([...RNFS.disk]).toEqual([]);
 });
 
 test('only future notifications are scheduled, and a name stays text', async () => {

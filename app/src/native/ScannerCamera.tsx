@@ -43,6 +43,8 @@ export function ScannerCamera({
       device={device}
       isActive={active}
       outputs={[output]}
+      // Android's default surface cannot be rounded or faded in with a sheet.
+      implementationMode="compatible"
       onError={() => onUnavailable('unavailable')}
     />
   );

@@ -2,13 +2,19 @@ import RNFS from 'react-native-fs';
 
 import type { Files } from '../services';
 
-import { absolutePath, makeRoomFor, removeIfPresent } from './paths';
+import {
+  absolutePath,
+  makeRoomFor,
+  outboxOf,
+  pathOfUri,
+  removeIfPresent,
+  uriOfPath,
+} from './paths';
 
-const fileUri = (path: string): string =>
-  `file://${encodeURI(absolutePath(path))}`;
+/** The library's 5 and 15 seconds are too short for a weak signal or a large export. */
+const SILENCE_MS = 60_000;
 
-const pathOfUri = (uri: string): string =>
-  uri.startsWith('file://') ? decodeURI(uri.slice('file://'.length)) : uri;
+const fileUri = (path: string): string => uriOfPath(absolutePath(path));
 
 function isWebPage(headers: Record<string, string>): boolean {
   return Object.entries(headers).some(
@@ -17,27 +23,44 @@ function isWebPage(headers: Record<string, string>): boolean {
   );
 }
 
+/** Resolves to the HTTP status. */
+function fetchFile(
+  fromUrl: string,
+  headers: Record<string, string>,
+  toFile: string,
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    let webPage = false;
+    RNFS.downloadFile({
+      fromUrl,
+      toFile,
+      headers,
+      cacheable: false,
+      connectionTimeout: SILENCE_MS,
+      readTimeout: SILENCE_MS,
+      begin: answer => (webPage = isWebPage(answer.headers)),
+      // When iOS could resume a broken download, the promise never settles.
+      resumable: () => reject(new Error('The download was interrupted')),
+    }).promise.then(({ statusCode }) => {
+      if (statusCode === 200 && webPage)
+        reject(new Error('The network answered with a web page'));
+      else resolve(statusCode);
+    }, reject);
+  });
+}
+
 export const files: Files = {
   async keep(uri, path) {
-    await RNFS.copyFile(pathOfUri(uri), await makeRoomFor(absolutePath(path)));
+    await RNFS.moveFile(pathOfUri(uri), await makeRoomFor(absolutePath(path)));
   },
 
   async download(url, headers, path) {
     const partial = await makeRoomFor(`${absolutePath(path)}.part`);
-    let answerHeaders: Record<string, string> = {};
     try {
-      const { statusCode } = await RNFS.downloadFile({
-        fromUrl: url,
-        toFile: partial,
-        headers,
-        cacheable: false,
-        begin: answer => (answerHeaders = answer.headers),
-      }).promise;
-      if (statusCode !== 200) return statusCode;
-      if (isWebPage(answerHeaders))
-        throw new Error('The network answered with a web page');
-      await RNFS.moveFile(partial, await makeRoomFor(absolutePath(path)));
-      return statusCode;
+      const status = await fetchFile(url, headers, partial);
+      if (status === 200)
+        await RNFS.moveFile(partial, await makeRoomFor(absolutePath(path)));
+      return status;
     } finally {
       await removeIfPresent(partial);
     }
@@ -62,5 +85,8 @@ export const files: Files = {
     return (await RNFS.exists(absolute)) ? RNFS.readdir(absolute) : [];
   },
 
-  remove: path => removeIfPresent(absolutePath(path)),
+  async remove(path) {
+    await removeIfPresent(absolutePath(path));
+    await removeIfPresent(outboxOf(path));
+  },
 };

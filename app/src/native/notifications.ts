@@ -49,6 +49,7 @@ export const notifications: Notifications = {
     const channelId = await notifee.createChannel({
       id: 'reminders',
       name: 'Reminders',
+      sound: 'default',
     });
     for (const { id, at, title, body, itemId } of plan) {
       // notifee refuses a time that has passed.
@@ -59,6 +60,7 @@ export const notifications: Notifications = {
           title: asText(title),
           body: asText(body),
           data: itemId ? { itemId } : {},
+          ios: { sound: 'default' },
           android: {
             channelId,
             smallIcon: 'ic_notification',

@@ -11,6 +11,22 @@ export function absolutePath(path: string): string {
   return `${ROOT}/${path}`;
 }
 
+/** On Android the share sheet can reach the caches folder only. */
+export const OUTBOX = `${RNFS.CachesDirectoryPath}/outbox`;
+
+/** The folder of a file's shared copy, named after it so that both go together. */
+export function outboxOf(path: string): string {
+  return `${OUTBOX}/${path}`;
+}
+
+export function uriOfPath(absolute: string): string {
+  return `file://${encodeURI(absolute)}`;
+}
+
+export function pathOfUri(uri: string): string {
+  return decodeURI(uri.replace(/^file:\/\//, ''));
+}
+
 export async function removeIfPresent(absolute: string): Promise<void> {
   if (await RNFS.exists(absolute)) await RNFS.unlink(absolute);
 }

@@ -10,6 +10,8 @@ import { PICTURE_SIDES } from '@almirah/core/schemas';
 
 import type { PhotoPicker, PickedPhotos } from '../services';
 
+import { pathOfUri, removeIfPresent } from './paths';
+
 const OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   maxWidth: PICTURE_SIDES.full,
@@ -19,13 +21,16 @@ const OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
-function outcomeOf({
-  errorCode,
-  assets = [],
-}: ImagePickerResponse): PickedPhotos {
+async function outcomeOf(
+  { errorCode, assets = [] }: ImagePickerResponse,
+  limit: number,
+): Promise<PickedPhotos> {
   if (errorCode)
     return { outcome: errorCode === 'permission' ? 'denied' : 'unavailable' };
   const uris = assets.flatMap(asset => asset.uri ?? []);
+  // Without the system's photo picker, Android lets any number be chosen.
+  for (const extra of uris.splice(limit))
+    await removeIfPresent(pathOfUri(extra));
   return uris.length > 0
     ? { outcome: 'picked', uris }
     : { outcome: 'cancelled' };
@@ -35,12 +40,13 @@ export const photoPicker: PhotoPicker = {
   async fromGallery(limit) {
     return outcomeOf(
       await launchImageLibrary({ ...OPTIONS, selectionLimit: limit }),
+      limit,
     );
   },
   async fromCamera() {
     // The picker does not ask by itself in an app that declares the permission.
     if (!(await VisionCamera.requestCameraPermission()))
       return { outcome: 'denied' };
-    return outcomeOf(await launchCamera(OPTIONS));
+    return outcomeOf(await launchCamera(OPTIONS), 1);
   },
 };

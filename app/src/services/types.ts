@@ -48,7 +48,7 @@ export interface DocumentPicker {
 
 /** The app's private files, by relative path. Folders are made as needed. */
 export interface Files {
-  /** Copies a picker's temporary file. */
+  /** Takes over a picker's temporary file, after which `uri` is gone. */
   keep(uri: string, path: string): Promise<void>;
   /** Resolves to the HTTP status. Only a whole 200 that is no web page is kept. */
   download(
