@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import type { CategorySlice } from '@almirah/core/dashboard';
@@ -11,6 +11,9 @@ import { HUES, space, TOUCH } from '../../../theme';
 import { useMoney } from '../../items/hooks/useMoney';
 import { useShowItems } from '../hooks/useShowItems';
 
+/** With less room than this beside the donut, the legend goes under it. */
+const LEGEND_WIDTH = 165;
+
 export function CategoriesCard({
   slices,
   itemCount,
@@ -20,6 +23,7 @@ export function CategoriesCard({
 }): ReactElement | null {
   const money = useMoney(useUser().currency);
   const showItems = useShowItems();
+  const { fontScale } = useWindowDimensions();
   if (slices.length === 0) return null;
 
   const parts = slices.map(({ name, colour, categoryIds, totalMinor }) => ({
@@ -49,7 +53,7 @@ export function CategoriesCard({
             </Text>
           </DonutChart>
         </View>
-        <View style={styles.legend}>
+        <View style={[styles.legend, { flexBasis: LEGEND_WIDTH * fontScale }]}>
           {parts.map(({ name, value, colour, onPress }) => (
             <Touchable key={colour} onPress={onPress} style={styles.entry}>
               <View style={[styles.dot, { backgroundColor: colour }]} />
@@ -74,7 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   donut: { paddingVertical: space.md },
-  legend: { flexGrow: 1, flexBasis: 165 },
+  legend: { flexGrow: 1, flexShrink: 1 },
   entry: {
     minHeight: TOUCH,
     flexDirection: 'row',
