@@ -20,6 +20,8 @@ const CLOSET = [
   'Brown loafers',
 ];
 const TOUCH_STEPS = 16;
+/** Fingers lifted on the move start a fling, and Chromium spends the next tap on stopping it. */
+const REST_MS = 150;
 
 /** Gives each garment's id by its name. */
 export async function addCloset(
@@ -60,6 +62,7 @@ export async function touch(
       })),
     });
   }
+  await page.waitForTimeout(REST_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],

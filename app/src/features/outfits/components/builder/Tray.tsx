@@ -77,6 +77,7 @@ export function Tray({
             key={slot}
             horizontal
             data={ranked}
+            drawDistance={width}
             keyExtractor={({ itemId }) => itemId}
             renderItem={({ item }) => (
               <View style={styles.cell}>
