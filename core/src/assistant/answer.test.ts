@@ -73,7 +73,31 @@ test.each([
   ['What are my electronics worth?', '$720', ['Camera', 'Laptop']],
   ['How much is the study worth?', 'Study, worth $720', ['Camera', 'Laptop']],
   ['What is my echarpe worth?', '€50', ['Écharpe']],
-  ['How much did I spend last year?', '$500 for 1 item in 2026', ['Bicycle']],
+  [
+    'How much did I spend last year?',
+    '$500 for “Bicycle” in 2026',
+    ['Bicycle'],
+  ],
+  ['What did I buy in March?', 'in March 2026', ['Bicycle']],
+  ['What have I spent in the last six months?', '€50', ['Écharpe']],
+  ['When did I buy the laptop?', 'on 7 Jul 2022', ['Laptop']],
+  ['What did I sell last year?', 'You sold “Bicycle”', ['Bicycle']],
+  ['What have I donated?', 'no record', []],
+  ['What haven’t I used in a year?', '365 days', ['Nani’s clock']],
+  ['What have I not worn?', 'Nothing', []],
+  [
+    'What should I sell or donate?',
+    '$1,160',
+    ['Camera', 'Violin', 'Old scarf'],
+  ],
+  ['Where do I keep my drill?', 'in the Attic', ['Cordless drill']],
+  ['Did I lend my drill?', 'not lent out', ['Cordless drill']],
+  ['What could I get for my laptop?', 'fetch about $96', ['Laptop']],
+  ['What would replacing the camera cost?', 'about $1,000', ['Camera']],
+  ['Is my laptop insured?', 'no policy note', ['Laptop']],
+  ['What is out of warranty?', 'I can tell you where', []],
+  ['Which room has the most stuff?', 'I can tell you where', []],
+  ['What is worth more than $500?', 'I can tell you where', []],
   ['What did the laptop cost?', '$1,200', ['Laptop']],
   ['When did I last use the laptop?', 'yesterday', ['Laptop']],
   ['Is the camera under warranty?', 'in 40 days', ['Camera']],
@@ -95,6 +119,16 @@ test.each([
     text: expect.stringContaining(words),
     itemRefs,
   });
+});
+
+test.each([
+  ['How much is my TV worth?', 'Samsung TV'],
+  ['What is my space heater worth?', 'Space heater'],
+])('%s is about that one thing', (question, name) => {
+  const items = ['Samsung TV', 'TV stand', 'Space heater'].map(each =>
+    itemNamed(each),
+  );
+  expect(answerQuestion(question, householdOf(items)).itemRefs).toEqual([name]);
 });
 
 test('a long ranking links the first 50 and counts them all', () => {

@@ -1,8 +1,9 @@
 import type { Topic as TipTopic } from '../advice';
 import type { ChatResponse, Item, ItemNote } from '../schemas';
 
-import { donate, resale, storage, underused } from './answers/letGo';
+import { donate, letGo, resale, storage, underused } from './answers/letGo';
 import {
+  partedWith,
   spending,
   usage,
   where,
@@ -23,13 +24,20 @@ import type { Topic } from './topics';
 const MAX_LINKED = 50;
 const MAX_CAPTION = 200;
 
-const ANSWERS: Record<Topic, (question: Question) => Finding> = {
+const WHAT_I_CAN_DO =
+  'I can tell you where a thing is, what it cost and what it is worth, also by room or category. I can say what is idle, what to sell, donate, store, repair, replace or insure, and what to set aside each month. Try “Where is my drill?” or “What are my electronics worth?”';
+
+const ANSWERS: Record<
+  Exclude<Topic, 'beyond'>,
+  (question: Question) => Finding
+> = {
   underused,
   resale,
   replace,
   highValue,
   plan,
   donate,
+  letGo,
   storage,
   storing: storage,
   maintenance,
@@ -45,6 +53,8 @@ const ANSWERS: Record<Topic, (question: Question) => Finding> = {
   lent: withStatus('lent', 'lent out'),
   listed: withStatus('for_sale', 'marked for sale'),
   stored: withStatus('stored', 'in storage'),
+  sold: partedWith('sold'),
+  donated: partedWith('donated'),
 };
 
 /** Asked of a thing by name, these get its own advice and the matching tip. */
@@ -56,15 +66,16 @@ const TIP_FOR_NAMED: Partial<Record<Topic, TipTopic | undefined>> = {
   maintenance: 'maintenance',
   insurance: 'insurance',
   donate: undefined,
+  letGo: undefined,
   verdict: undefined,
 };
 
-const WHAT_I_CAN_DO =
-  'I can tell you where a thing is, what it cost and what it is worth, also by room or category. I can say what is idle, what to sell, donate, store, repair, replace or insure, and what to set aside each month. Try “Where is my drill?” or “What are my electronics worth?”';
+/** These also speak of things that the owner no longer has. */
+const LOOK_BACK: (Topic | null)[] = ['spending', 'sold', 'donated'];
 
 export function investigate(question: Question): Finding {
   const { topic, items, gone, named, within, unknown, household } = question;
-  if (!topic && !named && (unknown || !within)) {
+  if (topic === 'beyond' || (!topic && !named && (unknown || !within))) {
     return { sentences: [WHAT_I_CAN_DO] };
   }
   if (household.items.length === 0) {
@@ -74,7 +85,7 @@ export function investigate(question: Question): Finding {
     const sentence = `I found nothing called “${unknown}”${within || ' among your things'}.`;
     return { sentences: [sentence, 'Try its name, its brand or a room.'] };
   }
-  if (named && items.length === 0 && topic !== 'spending') {
+  if (named && items.length === 0 && !LOOK_BACK.includes(topic)) {
     const caption = whereabouts(question);
     return {
       sentences: ['You no longer have that.'],

@@ -12,6 +12,9 @@ export interface Group {
 }
 
 const CLOTHES = ['clothes', 'garment', 'wardrobe', 'closet'];
+const HOLDERS = 'bag box cable case charger cover lock rack remote stand strap'
+  .split(' ')
+  .map(stem);
 
 /** The same for a word and its plural: shoe and shoes, dress and dresses. */
 function stem(word: string): string {
@@ -46,8 +49,15 @@ function withWords(
   });
 }
 
+/** "My TV" does not mean the TV stand, unless there is nothing else. */
 export function itemsCalled(items: readonly Item[], words: string[]): Item[] {
-  return withWords(items, words, 'every');
+  const found = withWords(items, words, 'every');
+  const noun = stem(words.at(-1) ?? '');
+  const itself = found.filter(({ name }) => {
+    const [before = '', last = ''] = wordsOf(fold(name)).slice(-2).map(stem);
+    return before !== noun || !HOLDERS.includes(last);
+  });
+  return itself.length > 0 ? itself : found;
 }
 
 export function itemsMentioned(

@@ -1,23 +1,11 @@
 import type { AdviceFacts } from '../advice';
-import { addMonths, formatDay, monthOf } from '../dates';
-import { type Day, isOwned, type Item } from '../schemas';
+import { isGarment, isOwned, type Item } from '../schemas';
 import { createSearch } from '../search';
 
 import { factFinder, type Household } from './household';
-import {
-  type Group,
-  itemsCalled,
-  itemsMentioned,
-  plainWords,
-  takeGroups,
-} from './naming';
+import { type Group, itemsCalled, plainWords, takeGroups } from './naming';
+import { type Period, takePeriod } from './period';
 import { readTopic, type Topic } from './topics';
-
-/** A year or a month, as the start that its days share. */
-interface Period {
-  prefix: string;
-  label: string;
-}
 
 export interface Question {
   typed: string;
@@ -42,20 +30,13 @@ const LOOK_UPS: (Topic | null)[] = [
   'where',
   'lastUsed',
   'spending',
+  'sold',
   'worth',
   'count',
 ];
-const PERIOD = /\b(this|last) (year|month)\b|\bin (\d{4})\b/;
-
-function periodIn(text: string, today: Day): Period | null {
-  const [found, which, unit, year] = PERIOD.exec(text) ?? [];
-  if (!found) return null;
-  const monthsBack = which === 'last' ? (unit === 'year' ? 12 : 1) : 0;
-  const day = addMonths(today, -monthsBack);
-  return unit === 'month'
-    ? { prefix: monthOf(day), label: formatDay(day, 'longMonthYear') }
-    : { prefix: year ?? day.slice(0, 4), label: year ?? day.slice(0, 4) };
-}
+/** Only these can be asked of a stretch of time. */
+const DATED: (Topic | null)[] = ['spending', 'sold', 'donated', 'underused'];
+const ON_WEARING = /\b(wear|wearing|wore|(un)?worn)\b(?! out)/;
 
 interface Reading {
   topic: Topic | null;
@@ -78,10 +59,10 @@ function pointedAt(text: string, words: string[]): string[] {
   return end < 0 ? after : after.slice(0, end);
 }
 
-/** A misspelt name, a word from a note, or some of a name's words. */
+/** A misspelt name, a word from a note, or the noun that ends a name. */
 function nearMatches(items: readonly Item[], words: string[]): Item[] {
   const found = createSearch(items)(words.join(' '));
-  return found.length > 0 ? found : itemsMentioned(items, words);
+  return found.length > 0 ? found : itemsCalled(items, words.slice(-1));
 }
 
 function read(text: string, household: Household): Reading {
@@ -112,27 +93,35 @@ function read(text: string, household: Household): Reading {
     return { topic, found: near, groups, named: true, unknown: name };
   }
   // "Sell my yacht" names a thing. "Sell before the move" does not.
-  const meantAThing = looksUp || !topic || rest.includes(`my ${name}`);
-  return { topic, found: pool, groups, ...(meantAThing && { unknown: name }) };
+  const pointers = looksUp
+    ? ['my', 'our', 'the', 'a', 'an', 'any', 'many']
+    : ['my'];
+  const meantAThing =
+    topic === 'where' ||
+    pointers.some(word => ` ${rest}`.includes(` ${word} ${name}`));
+  if (meantAThing) return { topic, found: pool, groups, unknown: name };
+  // "Worth more than 1,000" is a condition, and to pass over it would mislead.
+  return looksUp || !topic
+    ? { topic: 'beyond', found: pool, groups }
+    : { topic, found: pool, groups };
 }
 
 export function readQuestion(typed: string, household: Household): Question {
   const text = plainWords(typed);
-  const period =
-    readTopic(text).topic === 'spending'
-      ? periodIn(text, household.home.today)
-      : null;
-  const reading = read(
-    period ? plainWords(text.replace(PERIOD, '')) : text,
-    household,
-  );
+  const { topic } = readTopic(text);
+  const { period, rest } = DATED.includes(topic)
+    ? takePeriod(text, household.home.today)
+    : { period: null, rest: text };
+  const reading = read(plainWords(rest), household);
+  const onClothes = !reading.named && ON_WEARING.test(text);
+  const found = onClothes ? reading.found.filter(isGarment) : reading.found;
   return {
     typed,
     household,
     period,
     topic: reading.topic,
-    items: reading.found.filter(isOwned),
-    gone: reading.found.filter(item => !isOwned(item)),
+    items: found.filter(isOwned),
+    gone: found.filter(item => !isOwned(item)),
     named: reading.named ?? false,
     within: (reading.groups ?? []).map(({ within }) => ` ${within}`).join(''),
     unknown: reading.unknown ?? null,

@@ -58,7 +58,8 @@ function totalsOf(owned: Item[], { home }: Household): SummaryTotals {
 /** What the question names, then its topic's ranking, then the most valuable. */
 function mostRelevant(question: Question, owned: Item[]): Item[] {
   const { typed, topic, named, items, within } = question;
-  const parting = !named && (topic === 'resale' || topic === 'donate');
+  const parting =
+    !named && (topic === 'resale' || topic === 'donate' || topic === 'letGo');
   const sources = [
     (): Item[] => (named ? items : []),
     (): Item[] => itemsMentioned(items, readTopic(plainWords(typed)).words),

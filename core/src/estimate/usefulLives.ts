@@ -82,11 +82,13 @@ export const NAMED_LIVES: NamedLife[] = [
   ...lives('clothing', [['leather jackets', 10, 'leather (\\w+ )?jacket']]),
 ];
 
-/** NJC, ATO and BEA. Books never fall below the NJC's share for paperbacks. */
+/**
+ * NJC, ATO and BEA. Books never fall below the NJC's share for paperbacks. The
+ * ATO's five years for tools assume daily trade use, so they are left out.
+ */
 export const LIFE_OF_KIND: Partial<Record<CategoryKind, Life>> = {
   appliances: { of: 'appliances', years: 10 },
   furniture: { of: 'pieces of furniture', years: 13 },
-  tools: { of: 'tools', years: 5 },
   household: { of: 'household things', years: 10 },
   clothing: { of: 'clothes and shoes', years: 3 },
   books: { of: 'books', years: 25, floor: 0.5 },

@@ -1,5 +1,6 @@
 import { adviseOn, type Verdict } from '../../advice';
-import { isIdleIn } from '../../inventory';
+import { daysBetween } from '../../dates';
+import { type Home, isIdleIn } from '../../inventory';
 import type { Item } from '../../schemas';
 import { plural } from '../../text';
 import { daysUnused } from '../../valuation';
@@ -16,7 +17,7 @@ import {
 } from '../finding';
 import type { Question } from '../question';
 
-function idleItems({ items, household: { home } }: Question): Item[] {
+function idleItems(items: Item[], home: Home): Item[] {
   return highestFirst(
     items.filter(item => isIdleIn(home, item)),
     item => daysUnused(item, home.today),
@@ -25,7 +26,7 @@ function idleItems({ items, household: { home } }: Question): Item[] {
 
 /** The same verdict as the item's own screen gives. */
 export function idleAdvisedTo(verdict: Verdict, question: Question): Item[] {
-  return idleItems(question).filter(
+  return idleItems(question.items, question.household.home).filter(
     item => adviseOn(question.factsOf(item)).verdict === verdict,
   );
 }
@@ -47,9 +48,13 @@ function idleNote(
 }
 
 export function underused(question: Question): Finding {
-  const { within, household } = question;
-  const items = idleItems(question);
-  const unused = `gone unused for over ${plural(household.home.idleDays, 'day')}`;
+  const { within, period } = question;
+  const { home } = question.household;
+  const idleDays = period
+    ? Math.max(0, daysBetween(period.from, home.today))
+    : home.idleDays;
+  const items = idleItems(question.items, { ...home, idleDays });
+  const unused = `gone unused for over ${plural(idleDays, 'day')}`;
   if (items.length === 0) {
     return { sentences: [`Nothing${within} has ${unused}.`] };
   }
@@ -113,6 +118,16 @@ export function donate(question: Question): Finding {
     items,
     noteOf: idleNote(question, valueOf(question)),
     nextSteps: ['donate'],
+  };
+}
+
+/** It offers no next step, since one would act on both kinds of item. */
+export function letGo(question: Question): Finding {
+  const both = [resale(question), donate(question)];
+  return {
+    sentences: both.flatMap(({ sentences }) => sentences),
+    items: both.flatMap(({ items = [] }) => items),
+    noteOf: item => ({ caption: adviseOn(question.factsOf(item)).headline }),
   };
 }
 

@@ -16,6 +16,7 @@ import {
   valueOf,
 } from '../finding';
 import { inPlace } from '../naming';
+import { fallsIn } from '../period';
 import type { Question } from '../question';
 
 /** "Garage · Box 3 · Stored". */
@@ -48,6 +49,12 @@ function amountText(
     : exactly(question, sumOf(question, items, amountOf));
 }
 
+function nameOrCount(items: Item[], noun = 'item'): string {
+  return items.length === 1
+    ? `“${items[0]?.name}”`
+    : plural(items.length, noun);
+}
+
 function placeOf({ household }: Question, item: Item): string {
   const room = household.home.rooms[item.roomId ?? '']?.name;
   const box = boxesByItem(household.lists).get(item.id);
@@ -78,10 +85,9 @@ export function worth(question: Question): Finding {
   const value = valueOf(question);
   const valued = items.filter(item => value(item) !== null);
   const unvalued = items.length - valued.length;
-  const what =
-    named && items.length === 1
-      ? `“${items[0]?.name}”`
-      : plural(items.length, named ? 'matching item' : 'item');
+  const what = named
+    ? nameOrCount(items, 'matching item')
+    : plural(items.length, 'item');
   const owned = `You have ${what}${within}`;
   return {
     sentences: [
@@ -101,17 +107,16 @@ export function spending(question: Question): Finding {
   const { period, within } = question;
   const price: AmountOf = item => item.purchasePriceMinor;
   const bought = [...question.items, ...question.gone].filter(
-    item =>
-      price(item) !== null &&
-      (!period || item.purchaseDate?.startsWith(period.prefix)),
+    item => price(item) !== null && fallsIn(period, item.purchaseDate),
   );
-  const when = period ? ` in ${period.label}` : '';
+  const day = bought.length === 1 && bought[0]?.purchaseDate;
+  const when = period?.when ?? (day ? ` on ${formatDay(day)}` : '');
   if (bought.length === 0) {
     return { sentences: [`I have no price recorded for that${when}.`] };
   }
   return {
     sentences: [
-      `You paid ${amountText(question, bought, price)} for ${plural(bought.length, 'item')}${within}${when}.`,
+      `You paid ${amountText(question, bought, price)} for ${nameOrCount(bought)}${within}${when}.`,
       bought.length > 1 && leftOut(question, bought),
     ],
     items: dearestFirst(question, bought, price),
@@ -138,7 +143,7 @@ export function usage(question: Question): Finding {
     sentences: [
       first?.useCount
         ? `You have used “${first.name}”${items.length > 1 ? ' most:' : ''} ${uses(first)}.`
-        : `No use is logged${within} yet. Tap “Used today” on an item to start.`,
+        : `No use is logged${named ? ' for that' : within} yet. Tap “Used today” on an item to start.`,
     ],
     items,
     noteOf: item => ({
@@ -150,12 +155,51 @@ export function usage(question: Question): Finding {
   };
 }
 
+export function partedWith(
+  status: 'sold' | 'donated',
+): (question: Question) => Finding {
+  return question => {
+    const { gone, named, period, within } = question;
+    const items = gone.filter(
+      item => item.status === status && fallsIn(period, item.disposedOn),
+    );
+    const scope = within + (period?.when ?? '');
+    if (items.length === 0) {
+      const what = named ? 'that' : 'anything';
+      return {
+        sentences: [`I have no record that you ${status} ${what}${scope}.`],
+      };
+    }
+    const price: AmountOf = item => item.soldPriceMinor;
+    const priced = items.filter(price);
+    return {
+      sentences: [
+        `You ${status} ${nameOrCount(items)}${scope}.`,
+        priced.length > 0 &&
+          `That brought in ${amountText(question, priced, price)}.`,
+        priced.length > 1 && leftOut(question, priced),
+      ],
+      items,
+      noteOf: item => ({
+        caption: whereabouts(question)(item),
+        amountMinor: price(item),
+      }),
+    };
+  };
+}
+
 export function withStatus(
   status: Status,
   state: string,
 ): (question: Question) => Finding {
-  return ({ items: all, within }) => {
+  return ({ items: all, named, within }) => {
     const items = all.filter(item => item.status === status);
+    if (named && items.length === 0) {
+      return {
+        sentences: [`By your records, that is not ${state}.`],
+        items: all,
+      };
+    }
     const count = items.length > 0 ? plural(items.length, 'item') : 'nothing';
     return { sentences: [`You have ${count}${within} ${state}.`], items };
   };

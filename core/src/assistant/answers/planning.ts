@@ -20,7 +20,7 @@ import type { Question } from '../question';
 import { idleAdvisedTo, resaleOf } from './letGo';
 
 const PRICE =
-  /(?:[$£€₹¥] ?|\b(?:for|of|at|about|save|costs?|costing) )(\d(?:[\d.,]*\d)?)(?![\d.,]* ?(?:\d|month|year))/i;
+  /(?:[$£€₹¥] ?|\b(?:for|of|at|about|save|afford|afford an?|costs?|costing) )(\d(?:[\d.,]*\d)?)(?![\d.,]* ?(?:\d|month|year))/i;
 const DEADLINE = /\b(\d{1,3}) ?(month|year)/i;
 
 /** What is in use and fails within a year: the worn out, then the dearest. */

@@ -47,7 +47,7 @@ export function highValue(question: Question): Finding {
         ? `${subject} worth ${roughly(question, worth)}, out of ${roughly(question, total)} in all.`
         : `${subject} worth ${roughly(question, worth)}.`,
       leftOut(question, question.items),
-      'Check the top of the list against your policy’s limit for a single item.',
+      `“${top[0]?.name}” is worth the most: check it against your policy’s limit for a single item.`,
     ],
     items: ranked,
     linked: MOST_VALUABLE,
