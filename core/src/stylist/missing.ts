@@ -47,6 +47,29 @@ export function objectionTo(kept: readonly Piece[]): string | null {
   );
 }
 
+/** Points to pieces that the owner has, but that the stylist cannot use yet. */
+function whereToLook(
+  garments: readonly Piece[],
+  lacking: readonly (Slot | null)[],
+  conditions: Conditions,
+): string {
+  const washing = garments.filter(
+    piece =>
+      unavailability(piece) === 'laundry' &&
+      lacking.includes(slotOf(piece)) &&
+      suits(piece, conditions),
+  ).length;
+  if (washing > 0) {
+    return ` The laundry holds ${plural(washing, 'piece')} that would do.`;
+  }
+  const untyped = garments.filter(
+    piece => !unavailability(piece) && !slotOf(piece),
+  ).length;
+  return untyped > 0
+    ? ` Your closet has ${plural(untyped, 'piece')} with no type yet.`
+    : '';
+}
+
 /** Says what the closet lacks, once it is known that no look can be made. */
 export function whatIsMissing(
   garments: readonly Piece[],
@@ -70,17 +93,7 @@ export function whatIsMissing(
       lacking.flatMap(slot => NEEDS[slot] ?? []),
       'and',
     );
-    const washing = garments.filter(
-      piece =>
-        unavailability(piece) === 'laundry' &&
-        lacking.some(slot => slot === slotOf(piece)) &&
-        suits(piece, conditions),
-    ).length;
-    const hint =
-      washing > 0
-        ? ` The laundry holds ${plural(washing, 'piece')} that would do.`
-        : '';
-    return `You need ${needs}${purpose}.${hint}`;
+    return `You need ${needs}${purpose}.${whereToLook(garments, lacking, conditions)}`;
   }
   const size = start.length + toFill.length;
   if (size > MAX_PIECES) {

@@ -146,6 +146,11 @@ describe('when no look is possible', () => {
     ],
     [closet('Dress'), {}, 'You need shoes.'],
     [
+      closet('Tee, Gift'),
+      {},
+      'You need a bottom. Your closet has 1 piece with no type yet.',
+    ],
+    [
       washing,
       {},
       'You need a bottom. The laundry holds 1 piece that would do.',

@@ -8,12 +8,11 @@ import {
   withPiece,
 } from '@almirah/core/stylist';
 
-import { EmptyState, Sheet } from '../../../components';
+import { Sheet, Text } from '../../../components';
 import { usePiecesOf } from '../hooks/usePieces';
 import { useStylist } from '../hooks/useStylist';
 
-import { RankedTile } from './RankedTile';
-import { TileGrid } from './TileGrid';
+import { PieceRail } from './PieceRail';
 
 interface Props {
   piece: Garment;
@@ -51,20 +50,15 @@ export function SwapSheet({
   }
 
   return (
-    <Sheet visible title="Swap for" scroll={false} onClose={onClose}>
-      <TileGrid
-        data={options}
-        narrowest={96}
-        keyOf={option => option.itemId}
-        renderTile={(option, width) => (
-          <RankedTile {...option} width={width} onPress={swap} />
-        )}
+    <Sheet visible title="Swap for" onClose={onClose}>
+      <PieceRail
+        pieces={options}
+        onPress={swap}
         empty={
-          <EmptyState
-            icon="hanger"
-            title="Nothing to swap it for"
-            message="No other piece of this kind is ready to wear. Add one, or check the laundry."
-          />
+          <Text tone="secondary" align="center">
+            No other piece of this kind is ready to wear. Add one, or check the
+            laundry.
+          </Text>
         }
       />
     </Sheet>

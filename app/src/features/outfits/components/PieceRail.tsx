@@ -1,0 +1,68 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import type { RankedPiece } from '@almirah/core/stylist';
+
+import { space } from '../../../theme';
+
+import { RankedTile } from './RankedTile';
+
+interface Props {
+  pieces: readonly RankedPiece[];
+  /** Makes the tiles checkboxes. */
+  chosenIds?: readonly string[];
+  onPress: (itemId: string) => void;
+  /** Takes the rail's place, at its height, when there are no pieces. */
+  empty: ReactElement;
+}
+
+const TILE_WIDTH = { usual: 96, short: 84 };
+const SHORT_WINDOW = 700;
+const CAPTION_HEIGHT = 28;
+
+/** Ranked pieces, scrolling sideways through the screen's margins. */
+export function PieceRail({
+  pieces,
+  chosenIds,
+  onPress,
+  empty,
+}: Props): ReactElement {
+  const window = useWindowDimensions();
+  const width = TILE_WIDTH[window.height < SHORT_WINDOW ? 'short' : 'usual'];
+  const height = width + CAPTION_HEIGHT * window.fontScale;
+  if (pieces.length === 0) {
+    return <View style={[styles.empty, { minHeight: height }]}>{empty}</View>;
+  }
+  return (
+    <View style={[styles.rail, { height }]}>
+      <FlashList
+        horizontal
+        data={pieces}
+        drawDistance={width}
+        keyExtractor={({ itemId }) => itemId}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <RankedTile
+              {...item}
+              width={width}
+              chosen={chosenIds?.includes(item.itemId)}
+              onPress={onPress}
+            />
+          </View>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { justifyContent: 'center' },
+  rail: { marginHorizontal: -space.lg },
+  content: { paddingHorizontal: space.md },
+  cell: { paddingHorizontal: space.xs },
+});
