@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from 'node:timers';
+
 import { and, eq, lt, ne, or, sql } from 'drizzle-orm';
 
 import { SESSION_IDLE_DAYS } from './auth/sessions';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ServerOptions } from './createServer';
 
-export interface Settings extends Omit<ServerOptions, 'ai'> {
+interface Settings extends Omit<ServerOptions, 'ai'> {
   host: string;
   port: number;
 }

@@ -2,7 +2,7 @@ import { addDays } from '../dates';
 import { type DateOrder, type Day, field } from '../schemas';
 
 /** What a cell means in each order. Most spellings mean the same in both. */
-export type Readings = Record<DateOrder, Day | null>;
+type Readings = Record<DateOrder, Day | null>;
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = new RegExp(MONTHS.join('|'), 'i');

@@ -21,7 +21,7 @@ export interface Conventions {
   dateOrder?: DateOrder;
 }
 
-export type Values = Partial<Record<SheetField, string | number | boolean>>;
+type Values = Partial<Record<SheetField, string | number | boolean>>;
 
 const PER_PIECE = [
   'purchasePriceMinor',

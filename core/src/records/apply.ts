@@ -6,7 +6,7 @@ import { recordMonth } from './rules/valuePoints';
 import type { RecordSource } from './source';
 import type { EditMode, Step } from './step';
 
-export interface Outcome {
+interface Outcome {
   draft: Draft;
   /** The id of the row that each create or update ended in. */
   ids: (string | void)[];

@@ -12,7 +12,7 @@ import {
 /** Loss adjusters value anything that still works at a tenth of new. */
 export const DEFAULT_RESIDUAL_PCT = 10;
 
-export interface Definition<R> {
+interface Definition<R> {
   /** What the owner calls one. */
   noun: string;
   route: string;

@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { HttpError } from './errors';
 
-export interface Upload {
+interface Upload {
   bytes: Buffer;
   /** The form's text fields. */
   fields: Record<string, unknown>;

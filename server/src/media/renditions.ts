@@ -12,7 +12,7 @@ const QUALITY = 80;
 export type Format = 'jpeg' | 'png' | 'webp';
 const FORMATS: string[] = ['jpeg', 'png', 'webp'] satisfies Format[];
 
-export interface Renditions {
+interface Renditions {
   width: number;
   height: number;
   transparent: boolean;

@@ -16,7 +16,7 @@ import type {
 
 import type { Mailbox } from './mailbox';
 
-export interface Answer {
+interface Answer {
   status: number;
   /** Parsed when it is JSON, and otherwise a Buffer. */
   body: any;

@@ -39,7 +39,7 @@ function givenUrl(): string {
 }
 
 /** The address of a database through which others can be made and dropped. */
-export async function findPostgres(): Promise<string> {
+async function findPostgres(): Promise<string> {
   const url = givenUrl();
   try {
     await query(url, 'select 1');
@@ -64,7 +64,7 @@ export async function ensureDatabase(name: string): Promise<string> {
   return withDatabase(postgres, name);
 }
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -11,7 +11,7 @@ export async function buildProduction(): Promise<void> {
   await promisify(execFile)(process.execPath, ['build.mjs'], { cwd });
 }
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   pid: number;
   /** Resolves to the exit code. */
@@ -26,6 +26,8 @@ export async function startProduction(
     AUTH_SECRET: 'a secret for one run of the built server',
     MAIL_FROM: 'almirah@example.com',
     PORT: '0',
+    // As `npm start` sets it.
+    MALLOC_ARENA_MAX: '2',
     ...settings,
   };
   const child = spawn(process.execPath, ['dist/main.js'], { cwd, env });

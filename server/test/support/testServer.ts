@@ -18,7 +18,7 @@ export const RELAXED_LIMITS: Partial<Limits> = {
   signInsPerIpPerMinute: 100_000,
 };
 
-export const TEST_SECRET = 'a secret for tests, and for nothing else';
+const TEST_SECRET = 'a secret for tests, and for nothing else';
 
 export interface TestServer {
   url: string;

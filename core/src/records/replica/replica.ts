@@ -27,7 +27,7 @@ export function emptyReplica(user: User): Replica {
 }
 
 /** A row by its id, or null for one that goes. */
-export type Patch<T> = readonly [id: string, value: T | null];
+type Patch<T> = readonly [id: string, value: T | null];
 
 /** A copy with the patches applied, or the same object when there are none. */
 export function patched<T>(

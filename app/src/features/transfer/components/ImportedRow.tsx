@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { formatDay } from '@almirah/core/dates';
@@ -9,6 +10,7 @@ import { listWords } from '@almirah/core/text';
 import { type IconName, IconTile, Row } from '../../../components';
 import { useRows } from '../../../hooks';
 import { useServices } from '../../../services';
+import { makeStyles, radius, space } from '../../../theme';
 import { GarmentDrawing } from '../../pictures';
 
 const SIDE = 44;
@@ -33,6 +35,7 @@ function summaryOf({
 }
 
 export function ImportedRow({ item }: { item: ImportedItem }): ReactElement {
+  const styles = useStyles();
   const { locale } = useServices().device;
   const { name, clothing, purchasePriceMinor: price, currency } = item;
   const category = useRows('categories').find(
@@ -45,12 +48,14 @@ export function ImportedRow({ item }: { item: ImportedItem }): ReactElement {
       subtitle={summaryOf(item)}
       leading={
         clothing?.type ? (
-          <GarmentDrawing
-            type={clothing.type}
-            colour={clothing.colour}
-            pattern={clothing.pattern}
-            side={SIDE}
-          />
+          <View style={styles.tile}>
+            <GarmentDrawing
+              type={clothing.type}
+              colour={clothing.colour}
+              pattern={clothing.pattern}
+              side={SIDE - space.sm}
+            />
+          </View>
         ) : (
           <IconTile
             icon={
@@ -69,3 +74,11 @@ export function ImportedRow({ item }: { item: ImportedItem }): ReactElement {
     />
   );
 }
+
+const useStyles = makeStyles(({ colours }) => ({
+  tile: {
+    padding: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colours.canvas,
+  },
+}));

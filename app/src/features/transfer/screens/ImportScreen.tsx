@@ -60,7 +60,12 @@ export function ImportScreen(): ReactElement {
   const notice = online ? (
     failure && <Banner tone="error" message={failure} />
   ) : (
-    <Banner icon="cloud-off-outline" message="Connect to read a spreadsheet" />
+    <Banner
+      icon="cloud-off-outline"
+      message={
+        sheet ? 'Connect to make corrections' : 'Connect to read a spreadsheet'
+      }
+    />
   );
 
   return (
