@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { kettlePicture } from '../../demo/kettle';
 import { codePicture, openItem, press, swipeLeft } from '../../e2e/itemSteps';
+import { openLists } from '../../e2e/listSteps';
 import { scene } from '../scene';
 
 const scrollTo = (page: Page, text: string): Promise<void> =>
@@ -27,6 +28,12 @@ scene('item list', async ({ page, phone, fillDemo, shot }) => {
   await press(page, 'Cancel');
   await page.getByRole('searchbox').fill('harpsichord');
   await shot('items-no-matches');
+
+  await openLists(phone);
+  await press(page, /^Move to the new flat/);
+  await press(page, /^Add items/);
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+  await shot('item-chooser');
 });
 
 scene('item detail', async ({ page, phone, fillDemo, shot }) => {

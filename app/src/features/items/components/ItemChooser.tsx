@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { FlashList } from '@shopify/flash-list';
 
 import type { ItemFilter } from '@almirah/core/inventory';
+import { isOwned } from '@almirah/core/schemas';
 import { formatCount, plural } from '@almirah/core/text';
 
 import {
@@ -48,8 +49,12 @@ function OpenChooser({
   const { ids, toggle, set } = useSelection();
   const items = useMemo(() => {
     const excluded = new Set(excludeIds);
-    return list.items.filter(item => !excluded.has(item.id));
-  }, [list.items, excludeIds]);
+    // A search also finds what was sold, which is offered only when asked for.
+    const anyStatus = Boolean(list.filter.statuses?.length);
+    return list.items.filter(
+      item => !excluded.has(item.id) && (anyStatus || isOwned(item)),
+    );
+  }, [list.items, list.filter, excludeIds]);
   const allChosen = items.every(item => ids.has(item.id));
 
   function choose(chosen: string[]): void {
