@@ -23,7 +23,7 @@ export const capabilitiesSchema = z.object({
 export type Capabilities = z.infer<typeof capabilitiesSchema>;
 
 export const identifyRequestSchema = z
-  .object({ key: mediaKey.optional(), barcode: text(2000).optional() })
+  .object({ key: mediaKey.nullish(), barcode: text(2000).nullish() })
   .refine(({ key, barcode }) => key ?? barcode, 'Send a photo or a barcode');
 
 /** Fields that the provider is unsure of are left out. */
@@ -106,7 +106,7 @@ export type OutfitsResponse = z.infer<typeof outfitsResponseSchema>;
 
 /** `key` is a cut-out, or a photo to cut out with the given touch-ups. */
 export const stickerRequestSchema = cutoutRequestSchema.extend({
-  style: z.enum(STICKER_STYLES),
+  style: z.enum(STICKER_STYLES).default('cartoon'),
   generate: z.boolean().optional(),
 });
 export type StickerRequest = z.infer<typeof stickerRequestSchema>;

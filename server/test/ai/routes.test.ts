@@ -25,6 +25,15 @@ test('routes pass on any provider’s answer or failure, but not its bugs', asyn
   expect(crashed.body.error.message).not.toContain('secret');
 });
 
+test('a picture key is all that identify and sticker need', async () => {
+  const owner = await server.signIn();
+  const key = await uploadPhoto(owner);
+  const identified = await owner.post('/ai/identify', { key, barcode: null });
+  expect(identified.body).toEqual(identify);
+  const sticker = await owner.post('/ai/sticker', { key });
+  expect(sticker.body.error.code).toBe('ai_failed');
+});
+
 test('a bad request never reaches the provider', async () => {
   const owner = await server.signIn();
   const requests = {
