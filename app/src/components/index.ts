@@ -40,7 +40,7 @@ export { SegmentedControl } from './SegmentedControl/SegmentedControl';
 export { TextTabs } from './SegmentedControl/TextTabs';
 export { SelectionBar } from './SelectionBar/SelectionBar';
 export { type Selection, useSelection } from './SelectionBar/useSelection';
-export { Sheet } from './Sheet/Sheet';
+export { afterSheetCloses, Sheet } from './Sheet/Sheet';
 export { Stack } from './Stack/Stack';
 export { SwipeRow } from './SwipeRow/SwipeRow';
 export { TabBar } from './TabBar/TabBar';

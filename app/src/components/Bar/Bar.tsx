@@ -31,12 +31,11 @@ export function Bar({ title, exit, actions }: Props): ReactElement {
   if (MATERIAL) {
     return (
       <Appbar.Header statusBarHeight={0} style={styles.material}>
-        {exit?.kind === 'back' && <Appbar.BackAction onPress={exit.onPress} />}
-        {exit?.kind === 'close' && (
+        {exit && (
           <Appbar.Action
             isLeading
-            icon="close"
-            accessibilityLabel={exit.label}
+            icon={exit.kind === 'back' ? 'arrow-left' : 'close'}
+            accessibilityLabel={exit.kind === 'back' ? 'Back' : exit.label}
             onPress={exit.onPress}
           />
         )}

@@ -1,7 +1,20 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
-import { makeStyles, space, TOUCH, useTheme } from '../../theme';
+import { makeStyles, MATERIAL, space, TOUCH, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { RowFrame } from '../Row/RowFrame';
 import { Text } from '../Text/Text';
@@ -34,11 +47,14 @@ export function TextField({
   suffix,
   suggested,
   style,
+  ref,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current!, []);
   const inline = !stacked && !bare;
   const active = focused ? 'accent' : undefined;
   const tone = error ? 'destructive' : active;
@@ -66,6 +82,7 @@ export function TextField({
           </View>
         )}
         <TextInput
+          ref={box}
           aria-label={label}
           placeholderTextColor={colours.secondary}
           selectionColor={colours.accent}
@@ -86,6 +103,15 @@ export function TextField({
             style,
           ]}
         />
+        {MATERIAL && inline && !focused && (
+          // On Android a drag that starts on a right-aligned input scrolls nothing.
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => box.current?.focus()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       {bare && suggested && <SuggestedMark />}
       {typeof suffix === 'string' ? (

@@ -1,5 +1,11 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { Menu as PaperMenu, Portal } from 'react-native-paper';
 
 import { MATERIAL, useTheme } from '../../theme';
@@ -27,6 +33,16 @@ export function Menu({ actions, children }: Props): ReactElement {
     setVisible(true);
   });
 
+  useEffect(() => {
+    if (!MATERIAL || !visible) return;
+    // Paper closes its menu on Android's back, but lets the screen close too.
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setVisible(false);
+      return true;
+    });
+    return () => back.remove();
+  }, [visible]);
+
   if (MATERIAL) {
     return (
       <PaperMenu
@@ -34,6 +50,8 @@ export function Menu({ actions, children }: Props): ReactElement {
         onDismiss={close}
         anchor={button}
         anchorPosition="bottom"
+        // Edge to edge, the measured position already counts the status bar.
+        statusBarHeight={0}
       >
         {actions.map(action => (
           <PaperMenu.Item

@@ -1,5 +1,5 @@
+import { type ReactElement, useContext } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
-import type { ReactElement } from 'react';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -20,6 +20,7 @@ import { Appear } from '../Appear/Appear';
 import { Backdrop } from '../Backdrop/Backdrop';
 import { Bar } from '../Bar/Bar';
 import { BarButton } from '../Bar/BarButton';
+import { NoticesContext } from '../Notices/context';
 import { Frame, type FrameProps } from '../Screen/Frame';
 
 interface Props extends FrameProps {
@@ -33,16 +34,29 @@ interface Props extends FrameProps {
 /** Dragged down this far, the sheet closes. */
 const DISMISS_DRAG = 90;
 
+/** A few frames, for iOS to take a closed sheet's window down. */
+const CLOSING_MS = 100;
+
+/** iOS may drop a modal screen that opens or closes in the same moment as a sheet. */
+export function afterSheetCloses(next: () => unknown): void {
+  setTimeout(next, CLOSING_MS);
+}
+
 /** As tall as its content or, with `scroll={false}`, as tall as there is room. */
 export function Sheet({ visible, ...props }: Props): ReactElement | null {
-  if (!visible) return null;
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet(props: Omit<Props, 'visible'>): ReactElement {
+  // Android's back goes to the sheet's window, even with a dialog drawn over it.
+  const dialog = useContext(NoticesContext)?.dialog;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
-      onRequestClose={() => props.onClose()}
+      onRequestClose={() => (dialog ? dialog.onAnswer(null) : props.onClose())}
     >
       <GestureHandlerRootView>
         <Portal.Host>

@@ -12,7 +12,8 @@ import {
   SEASON_LABELS,
   SLOT_PLURALS,
 } from '@almirah/core/garments';
-import { type Garment, SEASONS, type Slot } from '@almirah/core/schemas';
+import { type Garment, SEASONS } from '@almirah/core/schemas';
+import { DRESSING_ORDER } from '@almirah/core/stylist';
 import { plural } from '@almirah/core/text';
 
 import {
@@ -47,14 +48,6 @@ interface Refining {
 }
 
 const FADE = 32;
-const SLOT_ORDER: readonly Slot[] = [
-  'top',
-  'bottom',
-  'one-piece',
-  'layer',
-  'shoes',
-  'accessory',
-];
 
 export function ClosetFilters({
   count,
@@ -142,7 +135,7 @@ function KindChips({
         selected={!slot}
         onPress={() => refine({ slot: undefined })}
       />
-      {SLOT_ORDER.map(each => (
+      {DRESSING_ORDER.map(each => (
         <Chip
           key={each}
           label={SLOT_PLURALS[each]}
