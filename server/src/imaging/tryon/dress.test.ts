@@ -52,7 +52,7 @@ async function tryOn(
     if (red > 2.5 * green && red > blue) return 'red';
     if (green > 1.5 * red) return 'green';
     if (blue > 1.5 * red) return 'blue';
-    return red - blue > 35 ? 'skin' : 'backdrop';
+    return red - blue > 35 ? 'skin' : 'pale';
   };
   return {
     nameAt,
@@ -70,7 +70,7 @@ describe('clothes', { timeout: 60_000 }, () => {
     for (const side of [-1, 1]) {
       expect(look.at(side * 12, 33)).toBe('red');
       expect(look.at(side * 18, 44)).toBe('red');
-      expect(look.at(side * 27, 44)).toBe('backdrop');
+      expect(look.at(side * 27, 44)).toBe('pale');
       expect(look.at(side * 22, 76)).toBe('skin');
       expect(look.at(side * 9, 98)).toBe('blue');
       expect(look.at(side * 8, 140)).toBe('skin');
@@ -162,6 +162,15 @@ describe('clothes', { timeout: 60_000 }, () => {
 });
 
 describe('shoes and accessories', { timeout: 60_000 }, () => {
+  test('worn on their own, they do not leave the figure naked', async () => {
+    const look = await tryOn([cutout('hat', 'blue'), cutout('heels', 'red')]);
+    expect([look.at(-4, 46), look.at(0, 64), look.at(0, 85)]).toEqual([
+      'pale',
+      'skin',
+      'pale',
+    ]);
+  });
+
   test('each has its place', async () => {
     const look = await tryOn([
       cutout('dress', 'red'),
@@ -205,7 +214,7 @@ test('pieces with placements are laid flat, back to front', async () => {
   });
   const look = await tryOn([lying('red', 0.35), lying('blue', 0.65)]);
   expect([20, 250, 450].map(x => look.nameAt(x, 550))).toEqual([
-    'backdrop',
+    'pale',
     'red',
     'blue',
   ]);
@@ -240,7 +249,7 @@ test(
           );
           expect([look.at(0, 16), look.nameAt(60, 600)]).toEqual([
             'skin',
-            'backdrop',
+            'pale',
           ]);
         },
       ),

@@ -70,6 +70,7 @@ export async function dressFigure(
   const backToFront: Panel[][] = [
     mannequin.hair('behind').flat(),
     [mannequin.body(arm, shoes?.ankle)],
+    plan.bare.map(part => mannequin.band(part)),
     shoes?.panels ?? [],
     ...clothes.inner,
     ...worn('underLayers'),

@@ -11,6 +11,8 @@ export interface Plan {
   uppers: { piece: Piece; cut: UpperCut; open: boolean }[];
   /** Whether the innermost top goes inside the bottom. */
   tucked: boolean;
+  /** What no piece covers. */
+  bare: ('chest' | 'hips')[];
   shoes: Piece | null;
   accessories: Piece[];
   /** Pieces whose place was taken, such as a second skirt. */
@@ -52,10 +54,14 @@ export function planOutfit(pieces: Piece[], tuck: boolean): Plan {
       open: index > 0 && upper.cut.opens === true,
     }));
   const bottom = inSlot('bottom')[0] ?? null;
+  const bare: Plan['bare'] = [];
+  if (uppers.length === 0) bare.push('chest');
+  if (!bottom && inSlot('one-piece').length === 0) bare.push('hips');
   return {
     bottom,
     uppers,
     tucked: tuck && canTuck(worn.map(piece => piece.type)),
+    bare,
     shoes: inSlot('shoes')[0] ?? null,
     accessories: inSlot('accessory'),
     spare: pieces.filter(piece => !worn.includes(piece)),

@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { NO_NUDGE, type Nudge, nudged } from '@almirah/core/fitting';
+import type { Garment } from '@almirah/core/schemas';
+import { slotOf } from '@almirah/core/stylist';
 
 import { IconButton } from '../../../components';
 import { space } from '../../../theme';
+import type { Fitting } from '../hooks/useFitting';
 
 const TOOLS = [
   { label: 'Larger', icon: 'arrow-expand', what: 'scale', way: 1 },
@@ -14,17 +17,23 @@ const TOOLS = [
 ] as const;
 
 export function NudgeTools({
-  nudge,
-  onChange,
+  fitting,
+  piece,
 }: {
-  nudge: Nudge;
-  onChange: (nudge: Nudge) => void;
+  fitting: Fitting;
+  piece: Garment;
 }): ReactElement {
+  const nudge = fitting.nudgeOf(piece.id);
+  const onChange = (next: Nudge): void => fitting.setNudge(piece.id, next);
+  // Shoes stay on the floor.
+  const tools = TOOLS.filter(
+    ({ what }) => what === 'scale' || slotOf(piece) !== 'shoes',
+  );
   const untouched =
     nudge.scale === NO_NUDGE.scale && nudge.lift === NO_NUDGE.lift;
   return (
     <View role="group" aria-label="Adjust the fit" style={styles.tools}>
-      {TOOLS.map(({ label, icon, what, way }) => {
+      {tools.map(({ label, icon, what, way }) => {
         const next = nudged(nudge, what, way);
         return (
           <IconButton

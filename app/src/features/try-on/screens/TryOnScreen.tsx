@@ -118,12 +118,7 @@ export function TryOnScreen({
                   (figure.busy && 'Dressing…')
                 }
               />
-              {selected && (
-                <NudgeTools
-                  nudge={fitting.nudgeOf(selected.id)}
-                  onChange={nudge => fitting.setNudge(selected.id, nudge)}
-                />
-              )}
+              {selected && <NudgeTools fitting={fitting} piece={selected} />}
             </>
           )}
         </Mirror>

@@ -84,7 +84,7 @@ export function pictureOf(piece: PieceToDress): Uint8Array {
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {
   const size = SIZES[SLOT_OF_TYPE[piece.type]];
   const cloth = await decode(pictureOf(piece), size);
-  return cloth.mask.points.length >= FEWEST_POINTS
+  return cloth.mask.size >= FEWEST_POINTS
     ? cloth
     : decode(pictureOf({ ...piece, picture: null }), size);
 }

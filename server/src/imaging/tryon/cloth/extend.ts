@@ -3,6 +3,7 @@ import { ALPHA, type Bitmap } from '../../raster/bitmap';
 const OPAQUE = 200;
 /** A cut-out's outermost pixels still hold some of the floor it lay on. */
 const FRINGE = 3;
+/** Every bit is set, so it survives being or-ed with anything. */
 const UNKNOWN = -1;
 
 /** For each pixel, itself if it is safely inside the cloth. */
@@ -32,40 +33,28 @@ function soundPixels({ data, width, height }: Bitmap): Int32Array {
 function spread(origins: Int32Array, width: number): void {
   const queue = new Int32Array(origins.length);
   let end = 0;
-  const reach = (at: number, origin: number): void => {
-    if (at < 0 || at >= origins.length || origins[at] !== UNKNOWN) return;
-    origins[at] = origin;
-    queue[end++] = at;
-  };
   for (let at = 0; at < origins.length; at++) {
     if (origins[at] !== at) continue;
-    if (
-      Math.min(
-        origins[at - 1]!,
-        origins[at + 1]!,
-        origins[at - width]!,
-        origins[at + width]!,
-      ) === UNKNOWN
-    )
-      queue[end++] = at;
+    const neighbours =
+      origins[at - 1]! |
+      origins[at + 1]! |
+      origins[at - width]! |
+      origins[at + width]!;
+    if (neighbours === UNKNOWN) queue[end++] = at;
   }
+  const steps = Int32Array.of(-1, 1, -width, width);
   for (let next = 0; next < end; next++) {
-    const at = queue[next]!;
-    reach(at - 1, origins[at]!);
-    reach(at + 1, origins[at]!);
-    reach(at - width, origins[at]!);
-    reach(at + width, origins[at]!);
+    const from = queue[next]!;
+    for (let step = 0; step < steps.length; step++) {
+      const at = from + steps[step]!;
+      if (at < 0 || at >= origins.length || origins[at] !== UNKNOWN) continue;
+      origins[at] = origins[from]!;
+      queue[end++] = at;
+    }
   }
 }
 
-/**
- * The cloth carried on past its edges and over its holes, by reflection so that
- * prints continue. A pin that lands a little outside then does no harm.
- */
-export function extended(texture: Bitmap): Bitmap {
-  const origins = soundPixels(texture);
-  spread(origins, texture.width);
-  const data = texture.data.slice();
+function reflect(data: Uint8ClampedArray, origins: Int32Array): void {
   const pixels = new Int32Array(data.buffer);
   for (let at = 0; at < origins.length; at++) {
     const edge = origins[at]!;
@@ -79,5 +68,16 @@ export function extended(texture: Bitmap): Bitmap {
     }
     data[at * 4 + ALPHA] = 255;
   }
+}
+
+/**
+ * The cloth carried on past its edges and over its holes, by reflection so that
+ * prints continue. A pin that lands a little outside then does no harm.
+ */
+export function extended(texture: Bitmap): Bitmap {
+  const origins = soundPixels(texture);
+  spread(origins, texture.width);
+  const data = texture.data.slice();
+  reflect(data, origins);
   return { ...texture, data };
 }

@@ -1,6 +1,7 @@
 import { findParts } from '../../raster/parts';
 import {
   median,
+  polyline,
   type Profile,
   smoothed,
   spaced,
@@ -10,24 +11,55 @@ import { type Box, boxOf, type Point, type Side } from '../geometry/points';
 
 /** A shape on a coarse grid of whole-numbered points. */
 export class Mask {
-  readonly points: Point[] = [];
   /** The tight box round the points. */
   readonly box: Box;
+  /** How many points there are. */
+  readonly size: number;
   private readonly cells: Uint8Array;
 
   constructor(
     private readonly area: Box,
     inside: (x: number, y: number) => boolean,
   ) {
-    this.cells = new Uint8Array(area.width * area.height);
-    for (let y = area.top, at = 0; y < area.top + area.height; y++) {
-      for (let x = area.left; x < area.left + area.width; x++, at++) {
-        if (!inside(x, y)) continue;
-        this.cells[at] = 1;
-        this.points.push([x, y]);
+    const { left, top, width, height } = area;
+    const cells = new Uint8Array(width * height);
+    const ends: Point[] = [];
+    let size = 0;
+    for (let y = 0; y < height; y++) {
+      const row = cells.subarray(y * width, (y + 1) * width);
+      for (let x = 0; x < width; x++)
+        size += row[x] = inside(left + x, top + y) ? 1 : 0;
+      if (row.includes(1))
+        ends.push(
+          [left + row.indexOf(1), top + y],
+          [left + row.lastIndexOf(1), top + y],
+        );
+    }
+    this.cells = cells;
+    this.size = size;
+    this.box = boxOf(ends);
+  }
+
+  /** The points that pass the test, row by row, on a grid of this spacing. */
+  pointsWhere(test: (x: number, y: number) => boolean, spacing = 1): Point[] {
+    const { left, width } = this.box;
+    const points: Point[] = [];
+    for (let y = this.top; y <= this.bottom; y += spacing) {
+      for (let x = left; x <= left + width; x += spacing) {
+        if (this.has(x, y) && test(x, y)) points.push([x, y]);
       }
     }
-    this.box = boxOf(this.points);
+    return points;
+  }
+
+  /** Both ends of each unbroken stretch between two fractions of the way down. */
+  rim(from: number, to: number): Point[] {
+    const points: Point[] = [];
+    for (let y = Math.ceil(this.level(from)); y <= this.level(to); y++) {
+      for (const [start, end] of this.runsAt(y))
+        points.push([start, y], [end, y]);
+    }
+    return points;
   }
 
   get top(): number {
@@ -66,12 +98,8 @@ export class Mask {
 
   /** How far to one side of x = 0 a row's last point lies. */
   reachAt(side: Side, y: number): number {
-    const { left, width } = this.box;
-    const limit = side === 1 ? left + width : -left;
-    for (let reach = limit; reach >= limit - width; reach--) {
-      if (this.has(side * reach, y)) return reach;
-    }
-    return 0;
+    const runs = this.runsAt(y);
+    return side === 1 ? (runs.at(-1)?.[1] ?? 0) : -(runs[0]?.[0] ?? 0);
   }
 
   /** The parts that do not touch each other, largest first. */
@@ -90,11 +118,16 @@ export class Mask {
 
   /** A row's unbroken stretches, from left to right. */
   runsAt(y: number): [from: number, to: number][] {
+    const { left, top, width } = this.area;
+    const start = (Math.round(y) - top) * width;
+    const row =
+      start < 0 ? new Uint8Array() : this.cells.subarray(start, start + width);
     const runs: [number, number][] = [];
-    for (let x = this.box.left; x <= this.box.left + this.box.width; x++) {
-      if (!this.has(x, y)) continue;
-      if (this.has(x - 1, y)) runs.at(-1)![1] = x;
-      else runs.push([x, x]);
+    for (let from = row.indexOf(1); from >= 0;) {
+      const gap = row.indexOf(0, from);
+      const end = gap < 0 ? width : gap;
+      runs.push([left + from, left + end - 1]);
+      from = row.indexOf(1, end);
     }
     return runs;
   }
@@ -109,5 +142,5 @@ export function traced(measure: Profile): Profile {
     raw.map((_, step) => median(raw.slice(Math.max(0, step - 3), step + 4))),
   );
   const even = smoothed(clean, 2);
-  return share => even(share * TRACE_STEPS);
+  return polyline(raw.map((_, step) => [step / TRACE_STEPS, even(step)]));
 }

@@ -15,12 +15,13 @@ export interface Axis {
 const MOST_LEAN = 0.35;
 /** The match that a lean of one radian must gain, so that a blob stays as it is. */
 const LEAN_COST = 0.08;
-const SAMPLES = 500;
+/** Every fifth point each way is plenty, unless the shape has fewer than `THIN` in all. */
+const SPACING = 5;
+const THIN = 1500;
 
 /** The line that a shape is most nearly symmetrical about. */
 export function axisOf(mask: Mask, expectedLean = 0): Axis {
-  const stride = Math.ceil(mask.points.length / SAMPLES);
-  const points = mask.points.filter((_, index) => index % stride === 0);
+  const points = mask.pointsWhere(() => true, mask.size > THIN ? SPACING : 1);
   const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
   const centre: Point = [mean(xs), mean(ys)];
 

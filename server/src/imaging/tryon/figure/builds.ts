@@ -1,8 +1,9 @@
 import type { FigureBuild } from '@almirah/core/schemas';
 
 import { curve, type Profile } from '../geometry/numbers';
-import type { Outline } from '../geometry/points';
 import type { Bump } from '../paint/relief';
+
+import { type Head, HEADS } from './heads';
 
 /** Centimetres below the crown of the head. Both builds are the same height. */
 export const LEVEL = {
@@ -20,7 +21,7 @@ export const LEVEL = {
 };
 
 /** The right half of a body, in centimetres. Profiles run down it by level. */
-export interface Build {
+export interface Build extends Head {
   neck: number;
   /** From the centre line to the tip of the shoulder. */
   shoulder: number;
@@ -34,9 +35,6 @@ export interface Build {
   trunk: Profile;
   arm: { centre: Profile; radius: Profile };
   leg: { centre: Profile; radius: Profile };
-  head: Outline;
-  /** Whole locks, since a parting is not symmetrical. */
-  hair: { behind: Outline[]; inFront: Outline[] };
   chest: Bump;
 }
 
@@ -97,59 +95,7 @@ export const BUILDS: Record<FigureBuild, Build> = {
         [169, 2.8],
       ]),
     },
-    head: [
-      [0, 0],
-      [4.4, 1.2],
-      [7, 5],
-      [7.4, 10.5],
-      [6.6, 15.8],
-      [4.4, 19.8],
-      [1.8, 21.9],
-      [0, 22.3],
-    ],
-    hair: {
-      behind: [
-        [
-          [0, 0],
-          [6.4, 2],
-          [9, 9],
-          [9.6, 17],
-          [8.4, 22.4],
-          [4, 23.6],
-          [-4, 23.6],
-          [-8.4, 22.4],
-          [-9.6, 17],
-          [-9, 9],
-          [-6.4, 2],
-        ],
-      ],
-      inFront: [
-        [
-          [1.6, -0.7],
-          [6, 1],
-          [8.6, 6.5],
-          [9.7, 15],
-          [7.9, 22.4],
-          [6.6, 19],
-          [6.5, 13],
-          [5.2, 7.4],
-          [2.2, 4],
-        ],
-        [
-          [3, -0.4],
-          [2.6, 3.6],
-          [-1.6, 7],
-          [-5.8, 10.4],
-          [-6.7, 14.5],
-          [-6.6, 19],
-          [-7.9, 22.4],
-          [-9.8, 15],
-          [-8.8, 6.5],
-          [-6, 1],
-          [-1.6, -1.1],
-        ],
-      ],
-    },
+    ...HEADS.feminine,
     chest: { centre: [6.8, 48], spread: [5, 5], height: 2.3 },
   },
   masculine: {
@@ -208,43 +154,7 @@ export const BUILDS: Record<FigureBuild, Build> = {
         [169, 3.2],
       ]),
     },
-    head: [
-      [0, 0],
-      [4.7, 1.1],
-      [7.3, 4.8],
-      [7.7, 10.5],
-      [7.2, 16],
-      [5.6, 20.2],
-      [2.6, 22.6],
-      [0, 23],
-    ],
-    hair: {
-      behind: [],
-      inFront: [
-        [
-          [3.4, -0.4],
-          [6.8, 1.4],
-          [8.2, 5.6],
-          [7.7, 11.4],
-          [6.9, 9.6],
-          [6.2, 6],
-          [4, 3.8],
-        ],
-        [
-          [5, 0],
-          [4.8, 3.8],
-          [0.6, 5],
-          [-4.8, 4.8],
-          [-6.5, 7],
-          [-7, 10],
-          [-7.7, 11.4],
-          [-8.3, 5.6],
-          [-6.8, 0.6],
-          [-2.6, -1.7],
-          [2, -1.5],
-        ],
-      ],
-    },
+    ...HEADS.masculine,
     chest: { centre: [8, 45], spread: [6.5, 5], height: 1.3 },
   },
 };

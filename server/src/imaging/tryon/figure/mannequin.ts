@@ -18,6 +18,7 @@ import type { Panel } from '../paint/panel';
 import type { Bump } from '../paint/relief';
 
 import { type Build, LEVEL } from './builds';
+import { EAR, FEATURES, FINGER_GAPS, FOOT, HAND, paired } from './details';
 import {
   DELTOID,
   edgeOf,
@@ -33,73 +34,15 @@ const ROUNDNESS = 0.5;
 const HAIR_TINT = [0.52, 0.45, 0.42, 1];
 const CREASE_TINT = [0.52, 0.45, 0.42, 0.45];
 
-const EAR: Outline = [
-  [-1, 0.4],
-  [0.5, -0.2],
-  [0.8, 1.8],
-  [0, 4.2],
-  [-1.2, 4.8],
-];
+const LINEN = plain('#efe8dc');
+const BANDS = { chest: [42, 55], hips: [77, 93] } as const;
 
-/** A relaxed hand below a wrist of radius 2, from its outer edge round to the thumb. */
-const HAND: Outline = [
-  [2, -0.5],
-  [2.2, 3],
-  [2.7, 7.6],
-  [2.1, 11.8],
-  [0.7, 15],
-  [-0.7, 15.9],
-  [-1.6, 14.8],
-  [-1.4, 11.8],
-  [-2.1, 11.9],
-  [-2.7, 10],
-  [-2.9, 6.2],
-  [-2.3, 2.8],
-  [-2, -0.5],
-];
-const FINGER_GAPS: Outline[] = [
-  [
-    [-1.2, 6.6],
-    [-0.8, 9.4],
-    [-1.4, 12.2],
-    [-1.3, 9.4],
-  ],
-  [
-    [0.7, 9.4],
-    [0.5, 12.6],
-    [-0.6, 15.8],
-    [0.2, 12.6],
-  ],
-  [
-    [1.8, 9],
-    [1.5, 12],
-    [0.6, 14.9],
-    [1.25, 12],
-  ],
-];
-
-/** A foot turned a little outwards, below an ankle of radius 2.7. */
-const FOOT: Outline = [
-  [2.6, -1],
-  [3, 2],
-  [4.2, 6],
-  [6, 9.6],
-  [5.4, 11.4],
-  [2, 12.2],
-  [-1, 11.4],
-  [-2.2, 8],
-  [-3, 4.5],
-  [-2.7, -1],
-];
-
-const FEATURES: Bump[] = [
-  { centre: [0, 14.2], spread: [0.9, 2], height: 0.75 },
-  { centre: [0, 18], spread: [1.8, 0.7], height: 0.22 },
-  ...paired({ centre: [3.1, LEVEL.eyes], spread: [2, 1.4], height: -0.45 }),
-];
-
-export function paired(bump: Bump): Bump[] {
-  return SIDES.map(side => ({ ...bump, centre: onSide(side, bump.centre) }));
+function plain(colour: string): Bitmap {
+  return {
+    data: Uint8ClampedArray.from(Buffer.from(`${colour.slice(1)}ff`, 'hex')),
+    width: 1,
+    height: 1,
+  };
 }
 
 function onBothSides(outline: (side: Side) => Outline): Outline[] {
@@ -114,10 +57,7 @@ export class Mannequin {
     private readonly build: Build,
     tone: FigureTone,
   ) {
-    const data = Uint8ClampedArray.from(
-      Buffer.from(`${TONE_SWATCHES[tone].slice(1)}ff`, 'hex'),
-    );
-    this.texture = { data, width: 1, height: 1 };
+    this.texture = plain(TONE_SWATCHES[tone]);
   }
 
   skin(outlines: Outline[], more: Partial<Panel> = {}): Panel {
@@ -155,6 +95,20 @@ export class Mannequin {
         bumps: [...paired(build.chest), ...collarbones, ...knees],
       },
     );
+  }
+
+  /** A plain band of linen, for a look that has nothing over the chest or the hips. */
+  band(over: keyof typeof BANDS): Panel {
+    const [top, bottom] = BANDS[over];
+    const outline = mirrored(
+      spaced(top, bottom, 12).map(y => [this.build.trunk(y) + 0.2, y]),
+    );
+    return this.skin([outline], {
+      texture: LINEN,
+      form: [this.trunk()],
+      bumps: paired(this.build.chest),
+      shadow: 0.2,
+    });
   }
 
   /** The arms again from the cuffs down, where they hang in front of the clothes. */

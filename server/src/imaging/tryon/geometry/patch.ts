@@ -59,6 +59,13 @@ export function outlineOf(shape: Patch): Outline {
   ];
 }
 
+/** A frame with room for the soft edge of a cut-out that fills the patch. */
+export function outlineAround(shape: Patch): Outline {
+  return outlineOf((across, down) =>
+    shape(lerp(-0.05, 1.05, across), lerp(-0.05, 1.05, down)),
+  );
+}
+
 /**
  * Cloth round a body crowds towards the edges, so a print in the middle keeps
  * its width. At 1 the body would be a cylinder; people are flatter.

@@ -91,3 +91,12 @@ export function boxOf(points: Outline): Box {
 export function within(box: Box, [across, down]: Point): Point {
   return [box.left + box.width * across, box.top + box.height * down];
 }
+
+export function centred(
+  x: number,
+  top: number,
+  width: number,
+  height: number,
+): Box {
+  return { left: x - width / 2, top, width, height };
+}

@@ -27,7 +27,7 @@ const ARMHOLE = 0.8;
 
 export function findBodice(mask: Mask, cut: UpperCut): Bodice {
   const bodyShare = BODY_SHARE[cut.sleeves];
-  const torso = findTorso(mask, bodyShare - 0.06, cut.skirted);
+  const torso = findTorso(mask, bodyShare - 0.06);
   const juts = SIDES.map(side => {
     const levels = spaced(mask.level(0.08), mask.level(0.6), 30);
     const body = torso.width[side](mask.level(0.4));

@@ -84,6 +84,14 @@ test.each([
   expect((await upper(type)).neck).toMatchObject(neck);
 });
 
+test("a hanger's hook is not taken for a collar", async () => {
+  const { neck } = await upper(
+    't-shirt',
+    'M-1.5 0H1.5V20H10L26 25L44 38L36 50L26 45V98H-26V45L-36 50L-44 38L-26 25L-10 20H-1.5Z',
+  );
+  expect(neck.style).toBe('plain');
+});
+
 describe('shoes', () => {
   test.each(TYPES_BY_SLOT.shoes)('drawn %s can be worn', async type => {
     expect(findShoe((await drawn(type)).mask, type === 'boots')).toMatchObject({

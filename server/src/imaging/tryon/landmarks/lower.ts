@@ -28,14 +28,14 @@ export interface TrouserLeg {
 const FOLDED = 3.1;
 
 function waistOf(mask: Mask): Sided<Point> {
-  const upper = mask.points.filter(point => point[1] <= mask.level(0.3));
+  const upper = mask.rim(0, 0.3);
   return sided(side => corner(upper, [side * 0.9, -1]));
 }
 
 /** A skirt, across from left to right and down from the waist. */
 export function findSkirt(mask: Mask): Patch {
   const waist = waistOf(mask);
-  const lower = mask.points.filter(point => point[1] >= mask.level(0.55));
+  const lower = mask.rim(0.55, 1);
   const hem = sided(side => corner(lower, [side * 0.9, 1]));
   const sides = sided(side =>
     seam(y => side * mask.reachAt(side, y), waist[side][1], hem[side][1]),
@@ -71,15 +71,14 @@ function findLeg(
     while (side * x < side * outer(y) && !mask.has(x, y)) x += side;
     return x;
   };
-  const divides = spaced(mask.top, mask.bottom, mask.box.height + 1).map(
-    divide,
-  );
+  // Legs that touch all the way down have their inner corner on the divide.
+  const meeting: Point = [
+    divide(mask.bottom),
+    mask.bottomAt(divide(mask.bottom)),
+  ];
   const points = [
-    crotch,
-    ...mask.points.filter(
-      ([x, y]) =>
-        y >= mask.level(0.5) && side * (x - divides[y - mask.top]!) > 0,
-    ),
+    meeting,
+    ...mask.rim(0.5, 1).filter(([x, y]) => side * (x - divide(y)) > 0),
   ];
   // The hem is square to the leg, which may be splayed.
   const [upper, lower] = [mask.level(0.3), mask.level(0.65)];

@@ -117,7 +117,7 @@ export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   );
   const lines = spaced(
     Math.max(back, usual * 0.62),
-    Math.min(usual * 2.2, 1.8),
+    Math.min(usual * 2.2, 2.3),
     30,
   ).flatMap(depth =>
     shapes.flatMap(shape =>

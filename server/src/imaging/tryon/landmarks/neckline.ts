@@ -16,7 +16,7 @@ import { Sampler } from '../paint/sampler';
 const SHAPES = {
   round: (down: number): number => Math.sqrt(1 - down ** 2),
   scoop: (down: number): number => (1 - down ** 3) ** 0.45,
-  v: (down: number): number => 1 - down ** 1.25,
+  v: (down: number): number => 1 - down ** 1.5,
   unbuttoned: (down: number): number => 1 - down ** 2,
 };
 export type NecklineShape = keyof typeof SHAPES;
@@ -57,7 +57,7 @@ export function onNeckline(
 export function edgeStrength(cloth: Cloth, line: Neckline): number {
   const texture = new Sampler(cloth.texture);
   const brightness = (x: number, y: number): number => {
-    const colour = texture.at(x, y);
+    const colour = texture.at((x * 256) | 0, (y * 256) | 0);
     return (
       NOISE + (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255)
     );

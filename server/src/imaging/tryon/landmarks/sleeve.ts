@@ -28,18 +28,16 @@ const NARROWEST = 0.3;
 const INCOMPLETE = 0.6;
 
 function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
-  const [x, top] = bodice.shoulder[side];
+  const [tip, top] = bodice.shoulder[side];
   const seams = Array.from({ length: mask.box.height + 1 }, (_, row) => {
     const y = mask.top + row;
     return lerp(
-      side * x,
+      side * tip,
       bodice.width[side](y) + bodice.chest * 0.08,
       clamp((y - top) / (bodice.armpit - top), 0, 1),
     );
   });
-  const beyond = mask.points.filter(
-    point => side * point[0] > seams[point[1] - mask.top]!,
-  );
+  const beyond = mask.pointsWhere((x, y) => side * x > seams[y - mask.top]!);
   // Whatever lies below a clear break is the flare of the hem, not the sleeve.
   const broken = beyond.findIndex(
     (point, index) =>
@@ -88,7 +86,7 @@ function measure(
     2,
     quantile(
       points.map(point => measured(point, along)),
-      0.985,
+      0.995,
     ),
   );
   const outers = new Array<number>(Math.ceil(length)).fill(chest);

@@ -24,15 +24,15 @@ const SEAM_SLOPE = 0.3;
 
 /** From the centre line to the first gap that is not a hole or an open front. */
 function unbrokenWidth(mask: Mask, side: Side, y: number): number {
-  const reach = mask.reachAt(side, y);
-  const ends = mask.runsAt(y).map(run => (side === 1 ? run[1] : -run[0]));
-  return Math.max(
-    1,
-    Math.min(
-      reach,
-      ...ends.filter(end => end > Math.min(reach * 0.5, mask.box.height * 0.2)),
-    ),
-  );
+  const near = Math.min(mask.reachAt(side, y) * 0.5, mask.box.height * 0.2);
+  const runs = mask
+    .runsAt(y)
+    .map(([from, to]) =>
+      side === 1 ? { from, to } : { from: -to, to: -from },
+    );
+  const body = (side === 1 ? runs : runs.reverse()).find(run => run.to > near);
+  // Below the hem, only a cuff is left in the row.
+  return body && body.from < 0.7 * body.to ? body.to : 1;
 }
 
 /**
@@ -40,11 +40,7 @@ function unbrokenWidth(mask: Mask, side: Side, y: number): number {
  * it, the seam is taken to carry straight on underneath. The body is at least
  * `leastShare` of the outline's waist, whatever is bitten out of the hem.
  */
-export function findTorso(
-  mask: Mask,
-  leastShare: number,
-  flared = false,
-): Torso {
+export function findTorso(mask: Mask, leastShare: number): Torso {
   const { top, height, width: breadth } = mask.box;
   const levels = spaced(top, top + height, height + 1);
   const raw = sided(side => levels.map(y => unbrokenWidth(mask, side, y)));
@@ -62,10 +58,10 @@ export function findTorso(
 
   const seams = sided(side => {
     const own = clean[side];
-    // A full skirt curves up to its corners. On a top, what is wide and that high is a cuff.
+
     const hemRow = best(
       spaced(lowest * 0.7, lowest, 40).map(Math.round),
-      row => own[row]! + (flared ? 1.3 : 2.4) * row,
+      row => own[row]! + 1.3 * row,
     );
     const least =
       leastShare *

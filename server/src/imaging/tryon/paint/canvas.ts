@@ -34,7 +34,7 @@ export class Canvas {
         (panel.fadeIn === 'shadow' ? ramp(y - top, ...FADES.shadow) : 1);
       readRow(shadow, y, left, left + width, line);
       for (let x = left; x < left + width; x++) {
-        const at = ((y * PICTURE.width + x) * 4) | 0;
+        const at = (y * PICTURE.width + x) * 4;
         if (pixels[at + 3] === 0 || line[x]! < 0.01) continue;
         const kept = (256 * (1 - strength * line[x]!)) | 0;
         pixels[at] = (pixels[at]! * kept) >> 8;
@@ -52,21 +52,24 @@ export class Canvas {
       new Float32Array(PICTURE.width),
     ];
     const texture = new Sampler(panel.texture);
+    const plain = panel.pins ? null : texture.at(0, 0);
     for (let y = top; y < top + height; y++) {
       const opacity =
         panel.fadeIn === 'panel' ? ramp(y - top, ...FADES.panel) : 1;
-      const row = ((y - top) * coverage.width - left) | 0;
-      readRow(across, y, left, left + width, xs);
-      readRow(down, y, left, left + width, ys);
+      const row = (y - top) * coverage.width - left;
+      if (plain === null) {
+        readRow(across, y, left, left + width, xs);
+        readRow(down, y, left, left + width, ys);
+      }
       readRow(light, y, left, left + width, lights);
-      for (let x = left | 0; x < left + width; x++) {
-        const covered = coverage.data[row + x]! * opacity;
+      for (let x = left; x < left + width; x++) {
+        const covered = (coverage.data[row + x]! * opacity * 256) | 0;
         if (covered > 0)
           this.blend(
-            ((y * PICTURE.width + x) * 4) | 0,
-            texture.at(xs[x]!, ys[x]!),
+            (y * PICTURE.width + x) * 4,
+            plain ?? texture.at((xs[x]! * 256) | 0, (ys[x]! * 256) | 0),
             covered,
-            lights[x]! * panel.roundness,
+            (lights[x]! * panel.roundness * 256) | 0,
           );
       }
     }
@@ -80,9 +83,9 @@ export class Canvas {
     lit: number,
   ): void {
     const { pixels } = this;
-    const alpha = (covered * (colour >>> 24) * (256.5 / 255)) | 0;
-    const gain = (256 * (1 + lit)) | 0;
-    const sheen = lit > 0 ? (256 * lit * SHEEN) | 0 : 0;
+    const alpha = ((covered * (colour >>> 24)) / 255) | 0;
+    const gain = 256 + lit;
+    const sheen = Math.max(0, lit) * SHEEN;
     for (let channel = 0; channel < 3; channel++) {
       const value = Math.min(
         255,

@@ -9,8 +9,8 @@ export interface Field extends Plane {
 
 export function createField(box: Box, cell: number): Field {
   const size = {
-    width: Math.ceil(box.width / cell) + 2,
-    height: Math.ceil(box.height / cell) + 2,
+    width: ((box.width / cell) | 0) + 3,
+    height: ((box.height / cell) | 0) + 3,
   };
   return { ...createPlane(size), box, cell };
 }

@@ -78,15 +78,22 @@ function boxAround(outlines: readonly Outline[], margin: number): Box {
   const box = boxOf(outlines.flat());
   const left = clamp(Math.floor(box.left) - margin, 0, PICTURE.width);
   const top = clamp(Math.floor(box.top) - margin, 0, PICTURE.height);
-  return {
+  const right = clamp(
+    Math.ceil(box.left + box.width) + margin,
     left,
+    PICTURE.width,
+  );
+  const bottom = clamp(
+    Math.ceil(box.top + box.height) + margin,
     top,
-    width:
-      clamp(Math.ceil(box.left + box.width) + margin, left, PICTURE.width) -
-      left,
-    height:
-      clamp(Math.ceil(box.top + box.height) + margin, top, PICTURE.height) -
-      top,
+    PICTURE.height,
+  );
+  // With its keys in another order than fractional boxes have, V8 keeps these as integers.
+  return {
+    width: (right - left) | 0,
+    height: (bottom - top) | 0,
+    left: left | 0,
+    top: top | 0,
   };
 }
 

@@ -13,10 +13,10 @@ export interface Bump {
 }
 
 /** A form is modelled on a grid about this many cells square, whatever its size. */
-const GRID = 90;
-const SWEEPS = 45;
+const GRID = 70;
+const SWEEPS = 36;
 /** Over-relaxation: near the best for shapes some 40 cells wide. */
-const OVERSHOOT = 1.84;
+const OVERSHOOT = 1.82;
 /** A body is about this deep for its width. */
 const DEPTH = 0.85;
 /** The unit vector towards the lamp: above, to the left and in front. */
@@ -26,11 +26,20 @@ const LAMP = { x: -0.38, y: -0.33, z: 0.864 };
  * Blows the shape up like a cushion by solving Poisson's equation inside it.
  * The result is the square of the height, exact for a round limb.
  */
-function inflate({ data: inside, width }: Field): Float32Array {
+function inflate(inside: Float32Array, width: number): Float32Array {
   const squares = new Float32Array(inside.length);
   const cells: number[] = [];
-  for (let at = width; at < inside.length - width; at++) {
-    if (inside[at]! > 0) cells.push(at);
+  // In chessboard order no cell waits for the one before it.
+  for (const parity of [0, 1]) {
+    for (
+      let row = width, y = 1;
+      row < inside.length - width;
+      row += width, y++
+    ) {
+      for (let at = row + ((y + parity) % 2); at < row + width; at += 2) {
+        if (inside[at]! > 0) cells.push(at);
+      }
+    }
   }
   for (let sweep = 0; sweep < SWEEPS; sweep++) {
     for (let index = 0; index < cells.length; index++) {
@@ -81,10 +90,10 @@ export function lightOn(
   const cell = clamp(
     Math.round(Math.sqrt(box.width * box.height) / GRID),
     2,
-    4,
+    5,
   );
   const inside = coverageOf(box, cell, form);
-  const squares = inflate(inside);
+  const squares = inflate(inside.data, inside.width);
   const raised = emboss(createField(box, cell), bumps);
   const light = createField(box, cell);
   const { width } = light;

@@ -1,5 +1,4 @@
 import type { Bitmap } from '../../raster/bitmap';
-import { clamp } from '../../raster/numbers';
 
 const ALTERNATE_BYTES = 0x00ff00ff;
 
@@ -26,11 +25,14 @@ export class Sampler {
     this.height = height;
   }
 
-  /** The colour as one number, with red in its lowest byte and alpha in its highest. */
+  /**
+   * The colour at a place given in whole 256ths of a pixel, as one number with
+   * red in its lowest byte and alpha in its highest.
+   */
   at(atX: number, atY: number): number {
     const { pixels, width } = this;
-    const x = (clamp(atX - 0.5, 0, width - 1) * 256) | 0;
-    const y = (clamp(atY - 0.5, 0, this.height - 1) * 256) | 0;
+    const x = Math.max(0, Math.min(atX - 128, (width - 1) << 8));
+    const y = Math.max(0, Math.min(atY - 128, (this.height - 1) << 8));
     const above = ((y >> 8) * width + (x >> 8)) * 4;
     const below = y & 255 ? above + width * 4 : above;
     const next = x & 255 ? 4 : 0;

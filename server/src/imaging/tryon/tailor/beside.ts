@@ -3,7 +3,7 @@ import { SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { LEVEL } from '../figure/builds';
 import type { Panel } from '../paint/panel';
 
-import { asItIs, aspectOf } from './accessories';
+import { asItIs, aspectOf } from './asItIs';
 import type { Piece } from './fitting';
 
 /** In centimetres: the middle of the column, the gap between pieces, and the most height in all. */
@@ -34,7 +34,7 @@ export function setBeside(pieces: Piece[]): Panel[] {
       floor -= height + GAP;
       return asItIs(piece, {
         left: x - width / 2,
-        top: floor + GAP - Math.max(0, piece.lift),
+        top: floor + GAP - Math.max(-GAP, piece.lift),
         width,
         height,
       });

@@ -18,6 +18,12 @@ import type { UpperCut } from './cuts';
 import type { Fitting, Piece } from './fitting';
 import { hanging } from './hanging';
 
+export interface Landmarks {
+  mask: Mask;
+  bodice: Bodice;
+  neck: Neck;
+}
+
 /** How the rest of the outfit bears on a top. */
 export interface Styling {
   /** The level of the waistband that it meets, if there is one. */
@@ -34,6 +40,8 @@ export interface Body {
   /** The hem's level at the side seams, and how much lower it is in the middle. */
   hem: number;
   dip: number;
+  /** The level at which it goes out of sight: the hem, or the waistband if tucked in. */
+  end: number;
   width: Sided<Profile>;
   /** How far from armpit to hem (0 to 1) on the cloth is what shows at a level. */
   progress: Profile;
@@ -62,7 +70,7 @@ function waistOf(flatWidth: Profile): number | null {
 }
 
 export function tailorBody(
-  { mask, bodice, neck }: { mask: Mask; bodice: Bodice; neck: Neck },
+  { mask, bodice, neck }: Landmarks,
   piece: Piece,
   cut: UpperCut,
   { build, girth }: Fitting,
@@ -135,6 +143,7 @@ export function tailorBody(
     armpit,
     hem,
     dip,
+    end: tucked && waistband !== null ? waistband + 2 : hem,
     width,
     progress,
     stretch: clamp(

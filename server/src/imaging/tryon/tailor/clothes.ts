@@ -2,7 +2,7 @@ import { clamp } from '../../raster/numbers';
 import { pressed } from '../cloth/cloth';
 import { Mask } from '../cloth/mask';
 import { type Build, LEVEL } from '../figure/builds';
-import { girthOf } from '../figure/figure';
+import { girthOf, type Limb } from '../figure/figure';
 import { best, spaced } from '../geometry/numbers';
 import { sided } from '../geometry/points';
 import type { Panel } from '../paint/panel';
@@ -28,6 +28,12 @@ export interface Clothes {
   dressed: Fitting;
   waistband: number;
 }
+
+/** Puts on an accessory. Null means that its photo does not show it in a way that can be worn. */
+export type Wear = (
+  piece: Piece,
+  wearer: Clothes & { arm: Limb },
+) => Panel[] | null;
 
 function tailorJumpsuit(
   piece: Piece,
@@ -61,7 +67,12 @@ function tailorJumpsuit(
     fitting,
     { ...styling, waistband: null },
   );
-  const legs = tailorTrousers(piece, cloth, fitting, cut.hem[0] - 1, waist);
+  // Its waist cannot move, so a lift raises the hem.
+  const shortened = {
+    ...piece,
+    scale: piece.scale - piece.lift / (LEVEL.ankle - LEVEL.waist),
+  };
+  const legs = tailorTrousers(shortened, cloth, fitting, cut.hem[0] - 1, waist);
   return {
     ...top,
     panels: [...legs.panels, ...top.panels],

@@ -4,7 +4,7 @@ import { type Build, LEVEL } from '../figure/builds';
 import { legOf, tubeOf } from '../figure/figure';
 import type { Mannequin } from '../figure/mannequin';
 import { spaced } from '../geometry/numbers';
-import { laidFlat, outlineOf, type Patch } from '../geometry/patch';
+import { laidFlat, outlineAround, type Patch } from '../geometry/patch';
 import {
   boxOf,
   flowing,
@@ -151,12 +151,10 @@ export function tailorShoes(
     const onFoot = ([x, y]: Point): Point =>
       onSide(side, [x + leg.centre(y), y]);
     const place: Patch = (across, down) => onFoot(shod.place(across, down));
-    const frame = outlineOf((across, down) =>
-      place(across * 1.1 - 0.05, down * 1.1 - 0.05),
-    );
+
     const upper: Panel = {
       ...cutFrom(cloth, laidFlat(place, shod.cloth, 4)),
-      outlines: [frame],
+      outlines: [outlineAround(place)],
       roundness: 0,
       shadow: 0,
     };

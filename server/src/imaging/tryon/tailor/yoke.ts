@@ -1,5 +1,4 @@
 import { clamp, lerp } from '../../raster/numbers';
-import type { Mask } from '../cloth/mask';
 import { type Build, LEVEL } from '../figure/builds';
 import { shoulderLine } from '../figure/figure';
 import { mean, spaced } from '../geometry/numbers';
@@ -14,9 +13,9 @@ import {
   SIDES,
 } from '../geometry/points';
 import type { Pin } from '../geometry/warp';
-import type { Bodice } from '../landmarks/bodice';
-import type { Neck } from '../landmarks/neck';
 import type { Neckline } from '../landmarks/neckline';
+
+import type { Landmarks } from './body';
 
 /** The part of a garment above the armpits, as it sits on the figure. */
 export interface Yoke {
@@ -38,11 +37,10 @@ const NECK_SHARE = 0.74;
 const DEEPEST_NECK = 44;
 
 export function tailorYoke(
-  found: { mask: Mask; bodice: Bodice; neck: Neck },
+  { mask, bodice, neck }: Landmarks,
   build: Build,
   fit: { armpit: Point; padding: number; stretch: number },
 ): Yoke {
-  const { mask, bodice, neck } = found;
   const slope = shoulderLine(build);
   const onShoulder = (x: number): Point => [x, slope(x) - fit.padding];
   const worn = (points: Record<Side, Point>): number =>

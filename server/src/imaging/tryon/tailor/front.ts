@@ -1,0 +1,94 @@
+import { lerp } from '../../raster/numbers';
+import { type Profile, spaced } from '../geometry/numbers';
+import { unwrapped } from '../geometry/patch';
+import { between, type Point, type Side } from '../geometry/points';
+import type { Pin } from '../geometry/warp';
+import { border } from '../landmarks/edges';
+import { onNeckline } from '../landmarks/neckline';
+
+import type { Body, Landmarks } from './body';
+import type { Yoke } from './yoke';
+
+/** The front of a garment: as it was found in the photo, and as it is cut for the figure. */
+export interface Front extends Landmarks {
+  body: Body;
+  yoke: Yoke;
+  /** Half the gap down the middle, by level, when it is worn open. */
+  gap: Profile | null;
+}
+
+/** From the middle to the side seam, closer where the cloth turns away. */
+const COLUMNS = [0, 0.5, 0.85, 1];
+const ROW_CM = 10;
+
+/** Where the photo's front edge is at a level: down the lapel if open, then down the middle. */
+function frontEdge(
+  { mask, neck, gap }: Front,
+  side: Side,
+  level: number,
+): Point {
+  const [middle, top] = between(neck.ends[-1], neck.ends[1], 0.5);
+  const below = Math.max(0, level - top);
+  if (gap && below < neck.depth)
+    return [onNeckline(neck, side, below / neck.depth)[0], level];
+  return [middle * (1 - below / (mask.box.height || 1)), level];
+}
+
+/** Rows of pins from the armpit to the hem. */
+function bodyPins(front: Front, side: Side): Pin[] {
+  const { mask, bodice, body, gap } = front;
+  const corner = bodice.hem[side];
+  const flatHem = border(
+    mask,
+    'bottomAt',
+    [0, corner],
+    [side * (bodice.width[side](corner) - 1.5), corner],
+  );
+  const rows = Math.max(4, Math.ceil((body.hem - body.armpit) / ROW_CM) + 1);
+
+  return spaced(body.armpit, body.hem, rows).flatMap(y => {
+    const down = body.progress(y);
+    const level = lerp(bodice.armpit, corner, down);
+    const seam: Point = [side * (bodice.width[side](level) - 0.5), level];
+    return COLUMNS.map((share): Pin => {
+      const x = lerp(gap?.(y) ?? 0, body.width[side](y), share);
+      const [flatX] = between(
+        frontEdge(front, side, level),
+        seam,
+        unwrapped(share),
+      );
+      const flatDip = Math.max(
+        -bodice.chest * 0.3,
+        flatHem(unwrapped(share))[1] - 0.5 - corner,
+      );
+      return {
+        place: [side * x, y + down * body.dip * (1 - share ** 2)],
+        cloth: [flatX, level + down * flatDip],
+      };
+    });
+  });
+}
+
+/** Pins one half of the front to the figure. */
+export function frontPins(front: Front, side: Side): Pin[] {
+  const { bodice, neck, body, yoke, gap } = front;
+  const onNeck = (down: number): Pin => ({
+    place: onNeckline(yoke.neckline, side, down),
+    cloth: onNeckline(neck, side, down),
+  });
+  if (!gap) {
+    // A deep neckline would fight the pins in the middle of the armpit row.
+    return [
+      ...yoke.pins(side),
+      ...[0, 0.6, 1].map(onNeck),
+      ...bodyPins(front, side).slice(2),
+    ];
+  }
+  const collar = onNeck(0);
+  const y = (collar.place[1] + body.armpit) / 2;
+  const lapel: Pin = {
+    place: [side * gap(y), y],
+    cloth: frontEdge(front, side, (collar.cloth[1] + bodice.armpit) / 2),
+  };
+  return [...yoke.pins(side), collar, lapel, ...bodyPins(front, side)];
+}
