@@ -19,7 +19,7 @@ const MONTHS =
 const COUNTS = 'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
 
 const SPAN = new RegExp(
-  `\\b(?:in|for|over)(?: over| more than)? (?:a |the [lp]ast |(?:the [lp]ast )?(\\d{1,3}|${COUNTS}) )(day|week|month|year)s?\\b`,
+  `\\b(?:in|within|for|over)(?: over| more than)? (?:a |the [lp]ast |(?:the \\w+ )?(\\d{1,3}|${COUNTS}) )(day|week|month|year)s?\\b`,
 );
 const THIS_OR_LAST = /\b(this|last) (year|month)\b/;
 const MONTH = new RegExp(`\\bin (${MONTHS})(?: ((?:19|20)\\d\\d))?\\b`);
@@ -35,10 +35,24 @@ function wholeYear(day: Day): Period {
   return { from: `${year}-01-01`, to: `${year}-12-31`, when: ` in ${year}` };
 }
 
+function countOf(number = '1'): number {
+  return COUNTS.split('|').indexOf(number) + 1 || Number(number);
+}
+
+const MONTHS_IN = { day: 12 / 365, week: 12 / 52, month: 1, year: 12 };
+
+/** The whole months in a span that `text` names, and never none. */
+export function monthsIn(text: string): number | null {
+  const [, number, unit] = SPAN.exec(text) ?? [];
+  if (!unit) return null;
+  const months = countOf(number) * MONTHS_IN[unit as keyof typeof MONTHS_IN];
+  return Math.max(1, Math.round(months));
+}
+
 type Reader = (parts: (string | undefined)[], today: Day) => Period;
 
-const span: Reader = ([, number = '1', unit], today) => {
-  const count = COUNTS.split('|').indexOf(number) + 1 || Number(number);
+const span: Reader = ([, number, unit], today) => {
+  const count = countOf(number);
   const from =
     unit === 'day' || unit === 'week'
       ? addDays(today, -count * (unit === 'week' ? 7 : 1))

@@ -13,13 +13,14 @@ const PHRASES = {
   beyond:
     'cheapest|least (valuable|expensive)|worth( the)? least|depreciat\\w+|los[et]\\w*( the)?( most)? value|per (wear|use)|(which|what) (room|category|box) (has|holds|is worth)|where did (i|we) (buy|get)|(out of|no|without|without a|not under|expired) warrant\\w+',
   sold: '(have|ve|did)( i| we)? sold|(i|we) sold|did (i|we) sell|sold (items|things)',
-  donated: 'donated|did (i|we) (donate|give away)|(gave|given) away',
+  donated:
+    '(have|ve|i|we|my|was|been) donated|donated (items|things)|did (i|we) (donate|give away)|(gave|given) away',
   letGo: 'sell (or|and) donate|donate (or|and) sell|get rid|declutter\\w*',
   storage:
     '((where|how) (should|can|to)|how do)( i| we)? (store|keep)|(put|go) in(to)? storage|storage (tips?|advice|ideas|suggestions)',
   lent: 'lent|lend|loaned|on loan|borrowed|who has',
   where:
-    'where (can|could|do) i find|where(?! (can|could|should|to) )|(which|what) (room|box)|locate',
+    'wheres|where (can|could|do) i find|where(?! (can|could|should|to) )|(which|what) (room|box)|locate',
   warranty: 'warrant(y|ies)|guarantees?',
   insurance:
     '(un)?insur\\w+|proof|claim|replace (everything|it all)|(missing|without|no)( a)? (serials?( numbers?)?|photos?|receipts?)',
@@ -32,7 +33,7 @@ const PHRASES = {
   maintenance: 'maint\\w+|repair\\w*|fix\\w*|servic\\w+|care|look after|clean',
   lastUsed: 'last (use|used|wear|wore|worn)|how (often|many times)',
   underused:
-    'under ?used|unused|unworn|idle|neglected|(not|never|rarely|least|\\w+n t)( i| we| been)? (use|used|using|wear|wearing|worn)|(use|wear)( the)? least',
+    'under ?used|unused|unworn|idle|neglected|(gathering|collecting) dust|(not|never|rarely|seldom|hardly( ever)?|least|\\w+n t)( i| we| been)? (use|used|using|wear|wearing|worn)|(use|wear)( the)? least',
   mostUsed:
     '(most|frequently|often) (used|worn)|(use|wear)( the)? most|favou?rites?',
   highValue: 'high(est)? value|valuables?|expensive|priciest|worth( the)? most',
@@ -52,16 +53,17 @@ const PATTERNS = Object.entries(PHRASES).map(([topic, phrases]) => ({
 
 /** Words that shape a question without naming what it is about. */
 const FILLER = new Set(
-  `a about again all altogether am an and any anything are as assets at be been
-  belongings by can combined cost could current currently d did do does each
-  entire everything exactly first for from get give going got had has have
-  help home house how i if in inventory is it item items its keep kept leave
-  left like ll located m many me money most much my need needs net next now of
-  on opportunities or our out overall own pair pairs please possessions
-  priorities priority purchase put re right room roughly s should so some soon
-  still store stored stuff tell that the their them there these they thing
-  things this those to today too top total under us ve want was we were what
-  whats when which whole will with worth would yesterday you your`.split(/\s+/),
+  `a about again all altogether am an and any anything approximately are as
+  assets at be been belongings by can collection combined cost could current
+  currently d did do does each end ends entire everything exactly expire
+  expires first for from get give going got had has have help home house how i
+  if in inventory is it item items its keep kept leave left like ll located m
+  many me money most much my need needs net next now of on opportunities or
+  our out overall own pair pairs please possessions priorities priority
+  purchase put r re right room roughly s should so some soon still store
+  stored stuff tell that the their them there these they thing things this
+  those to today too top total under us ve want was we were what whats when
+  which whole will with worth would yesterday you your`.split(/\s+/),
 );
 
 /** `text` is folded words with single spaces. `words` name its subject. */

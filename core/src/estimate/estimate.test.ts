@@ -38,6 +38,11 @@ function estimate(
 const valueOf = (...args: Parameters<typeof estimate>) =>
   estimate(...args)?.value.amountMinor;
 
+test('a new thing with no date is not taken as half worn out', () => {
+  const fresh = { condition: 'new', purchaseDate: null } as const;
+  expect(valueOf('Laptop', 'electronics', fresh)).toBe(90_000);
+});
+
 test('a laptop is valued by its published life, and the basis says so', () => {
   expect(estimate('Work laptop', 'electronics')).toMatchObject({
     value: {

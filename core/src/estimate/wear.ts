@@ -46,7 +46,8 @@ function publishedLife(subject: Subject, words: string): Life | undefined {
 
 /** How much age has taken. A life that the owner chose beats the tables. */
 export function wearOf(subject: Subject, words: string): Wear {
-  const { category, lifeYears, purchaseDate, today } = subject;
+  const { category, condition, lifeYears, today } = subject;
+  const purchaseDate = subject.purchaseDate ?? (condition === 'new' && today);
   const chosen = lifeYears !== null && lifeYears !== category?.defaultLifeYears;
   const holdsValue = (lifeYears ?? category?.defaultLifeYears) === 0;
   const published =

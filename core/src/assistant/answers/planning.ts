@@ -15,13 +15,13 @@ import {
   roughly,
   sumOf,
 } from '../finding';
+import { monthsIn } from '../period';
 import type { Question } from '../question';
 
 import { idleAdvisedTo, resaleOf } from './letGo';
 
 const PRICE =
-  /(?:[$£€₹¥] ?|\b(?:for|of|at|about|save|afford|afford an?|costs?|costing) )(\d(?:[\d.,]*\d)?)(?![\d.,]* ?(?:\d|month|year))/i;
-const DEADLINE = /\b(\d{1,3}) ?(month|year)/i;
+  /(?:[$£€₹¥] ?|\b(?:for|of|at|about|save|afford|costs?|costing) (?:an? )?)(\d(?:[\d.,]*\d)?)(?![\d.,]* ?(?:\d|day|week|month|year|inch))/i;
 
 /** What is in use and fails within a year: the worn out, then the dearest. */
 function wearingOut(question: Question): Item[] {
@@ -96,8 +96,7 @@ function salesCouldRaise(question: Question): string | false {
 }
 
 function saveFor(question: Question, priceMinor: number): Finding {
-  const [, count, unit = ''] = DEADLINE.exec(question.typed) ?? [];
-  const months = Number(count) * (/year/i.test(unit) ? 12 : 1) || 12;
+  const months = monthsIn(question.typed.toLowerCase()) ?? 12;
   const monthly = exactly(question, Math.ceil(priceMinor / months));
   return {
     sentences: [
