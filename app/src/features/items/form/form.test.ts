@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { marksOf, newId } from '@almirah/core/records';
 import type { Fields, ValueResponse } from '@almirah/core/schemas';
 
-import { household, TODAY } from '../../../../../core/test/household';
+import { memoryAccount, TODAY } from '../../../../../core/test/memoryAccount';
 
 import { changesToItem, withCutout } from './changes';
 import { readForm } from './readForm';
@@ -21,7 +21,7 @@ const LONG_AGO = '2026-01-05';
 
 /** A phone that holds one item, added long ago. */
 function phoneWith(fields: Fields<'items'> = {}) {
-  const home = household();
+  const home = memoryAccount();
   home.today = LONG_AGO;
   const id = home.add('items', { name: 'Camera', ...fields });
   home.today = '2027-01-01';
