@@ -23,6 +23,21 @@ function factsOf(fields: Partial<Item>, upkeepMinor = 0) {
 }
 
 describe('advice', () => {
+  it('sells an idle appliance only if its use was ever logged', () => {
+    const verdictOn = (fields: Partial<Item>) => {
+      const item = itemNamed('Fridge', {
+        categoryId: 'appliances',
+        purchasePriceMinor: 100000,
+        createdAt: noonOn('2026-01-01'),
+        ...fields,
+      });
+      const home = homeOf([item]);
+      home.categories.appliances.trackUse = true;
+      return adviseOn(adviceFacts(item, home, 'en-US')).verdict;
+    };
+    expect([verdictOn({}), verdictOn(idle)]).toEqual(['keep', 'sell']);
+  });
+
   it.each<[Partial<Item>, string, string]>([
     [{ useCount: 40 }, 'Keep it', 'Used 40 times, at $25 a time'],
     [{}, 'Keep it', 'About 3 years of its expected life to go'],

@@ -26,9 +26,10 @@ function idleItems(items: Item[], home: Home): Item[] {
 
 /** The same verdict as the item's own screen gives. */
 export function idleAdvisedTo(verdict: Verdict, question: Question): Item[] {
-  return idleItems(question.items, question.household.home).filter(
-    item => adviseOn(question.factsOf(item)).verdict === verdict,
-  );
+  return idleItems(question.items, question.household.home).filter(item => {
+    const facts = question.factsOf(item);
+    return facts.idle && adviseOn(facts).verdict === verdict;
+  });
 }
 
 export function resaleOf({ factsOf }: Question): AmountOf {

@@ -1,6 +1,5 @@
-import { adviseOn } from '../../advice';
+import { adviseOn, isOutOfUse } from '../../advice';
 import { spanText } from '../../dates';
-import { isIdleIn } from '../../inventory';
 import { parseAmount } from '../../money';
 import type { Item } from '../../schemas';
 import { plural } from '../../text';
@@ -30,7 +29,7 @@ function wearingOut(question: Question): Item[] {
   const wornOut: Item[] = [];
   const ageing: Item[] = [];
   for (const item of question.items) {
-    const inUse = item.status === 'active' && !isIdleIn(home, item);
+    const inUse = item.status === 'active' && !isOutOfUse(home, item);
     if (!inUse || item.sentimental) continue;
     const worn = item.condition === 'poor' || item.condition === 'fair';
     const age = bookWorking(item, home.today)?.years;
