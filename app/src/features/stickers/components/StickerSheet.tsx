@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 
 import { remove } from '@almirah/core/records';
 
-import { ActionRow, Card, Sheet, useConfirm } from '../../../components';
+import {
+  ActionRow,
+  afterSheetCloses,
+  Card,
+  Sheet,
+  useConfirm,
+} from '../../../components';
 import { useRow, useSave } from '../../../hooks';
 import { makeStyles } from '../../../theme';
 import { useSharePicture } from '../../studio/hooks/useSharePicture';
@@ -37,7 +43,7 @@ export function StickerSheet({
 
   const openItem = (): void => {
     onClose();
-    navigation.navigate('ItemDetail', { id: item.id });
+    afterSheetCloses(() => navigation.navigate('ItemDetail', { id: item.id }));
   };
   const deleteSticker = async (): Promise<void> => {
     if (

@@ -15,6 +15,7 @@ import { upkeepOf } from '@almirah/core/valuation';
 import {
   type Action,
   ActionRow,
+  afterSheetCloses,
   Card,
   type IconName,
   NoteRow,
@@ -94,7 +95,7 @@ export function AdviceCard({ item }: { item: Item }): ReactElement {
               {...step}
               onPress={() => {
                 setOpen(false);
-                step.onPress();
+                afterSheetCloses(step.onPress);
               }}
             />
           )}
