@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { create } from '@almirah/core/records';
 
@@ -65,3 +66,20 @@ test('renames an item through its form', async () => {
   await press('button', 'Save');
   expect(await see('Reading lamp')).toHaveLength(1);
 });
+
+if (Platform.OS === 'android') {
+  test('back closes an open menu first, and then its screen', async () => {
+    const back = () =>
+      act(async () => void DeviceEventEmitter.emit('hardwareBackPress'));
+    const edit = () => screen.queryAllByRole('button', { name: 'Edit' });
+    render(<App services={await signedInServices(HOME)} />);
+    await press('tab', 'Items');
+    await press('button', /Desk lamp/);
+    await press('button', 'More actions');
+    await see('Duplicate');
+    await back();
+    expect(await see('Used today')).toHaveLength(1);
+    await back();
+    expect(edit()).toHaveLength(0);
+  });
+}
