@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
-
 import { and, eq, lt, ne, or, sql } from 'drizzle-orm';
 
 import { SESSION_IDLE_DAYS } from './auth/sessions';
@@ -65,7 +63,7 @@ async function tidyFiles(
 export function scheduleHousekeeping(api: Api, context: ServerContext): void {
   const stopping = new AbortController();
   let running = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval>;
 
   function run(): void {
     running = running
@@ -76,7 +74,7 @@ export function scheduleHousekeeping(api: Api, context: ServerContext): void {
 
   api.addHook('onReady', async () => {
     run();
-    timer = setInterval(run, INTERVAL_MS).unref();
+    timer = setInterval(run, INTERVAL_MS);
   });
   api.addHook('preClose', async () => {
     clearInterval(timer);
