@@ -41,7 +41,9 @@ const SIGNS = new Map(
 /** The currency that a code or a sign stands for. */
 export function currencyOf(mark: string, home: string): string | undefined {
   const text = mark.trim().toUpperCase().replace(/\.$/, '');
-  if (isCurrency(text)) return text;
+  // In "$30 CAD" the code says which dollar it is.
+  const code = text.replace(/[$\s]/g, '');
+  if (isCurrency(code)) return code;
   const codes = SIGNS.get(text);
   return codes?.includes(home) ? home : codes?.[0];
 }
@@ -56,13 +58,14 @@ export function currencyInHeading(
 }
 
 const MAX_AMOUNT_LENGTH = 40;
+const ROUGHLY = /^(~|≈|about|approx\.?|ca\.)|\?$/gi;
 
 /** "€ 1.234,50" as its figure and its mark. A minus stays with the mark. */
 export function splitAmount(cell: string): { figure: string; mark: string } {
   if (/^(free|gift(ed)?)$/i.test(cell)) return { figure: '0', mark: '' };
   const text = cell.slice(0, MAX_AMOUNT_LENGTH).replace(/(\d)[.,][-–]+/, '$1');
   const figure = /(\B[.,])?\d(.*\d)?/.exec(text)?.[0] ?? '';
-  return { figure, mark: text.replace(figure, '').trim() };
+  return { figure, mark: text.replace(figure, '').replace(ROUGHLY, '').trim() };
 }
 
 export type DecimalSign = '.' | ',';

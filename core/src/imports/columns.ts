@@ -23,7 +23,8 @@ function mostly(cells: string[], test: (cell: string) => unknown): boolean {
 function isReadable(field: SheetField, cell: string): boolean {
   switch (kindOf(field)) {
     case 'text':
-      return true;
+      // A column "Item" may only number the rows.
+      return field !== 'name' || !/^[\d\s.,/#-]*$/.test(cell);
     case 'amount':
     case 'number':
       return splitAmount(cell).figure !== '';
@@ -49,7 +50,7 @@ const SIGNS_OF: [SheetField, (cell: string) => unknown][] = [
       return mark ? figure && currencyOf(mark, '') : /^\d+[.,]\d\d$/.test(cell);
     },
   ],
-  ['name', cell => !/^[\d\s.,/#-]*$/.test(cell)],
+  ['name', cell => isReadable('name', cell)],
 ];
 
 /** Matches columns by the owner's corrections, then headings, then content. */

@@ -31,12 +31,16 @@ const FIELDS: Record<SheetField, Entry> = {
     'manufacturer, make, maker, designer, make model, brand model, marke, marque, marca',
   ],
   model: ['Model', 'text', 'model number, model no, model name, modell'],
-  serial: ['Serial number', 'text', 'serial, serial no, sn, s n'],
+  serial: [
+    'Serial number',
+    'text',
+    'serial, serial no, serial number id number, sn, s n',
+  ],
   barcode: ['Barcode', 'text', 'bar code, ean, upc, gtin, isbn'],
   purchaseDate: [
     'Purchase date',
     'day',
-    'date purchased, date of purchase, purchased, purchased on, purchase time, date bought, bought on, bought, date acquired, acquired, date, purchase year, year bought, kaufdatum, datum, date d achat, fecha',
+    'date purchased, date of purchase, purchased, purchased on, purchase time, date bought, bought on, bought, date acquired, acquired, date, purchase year, year bought, year, kaufdatum, datum, date d achat, fecha',
   ],
   purchasePriceMinor: [
     'Purchase price',
@@ -47,7 +51,7 @@ const FIELDS: Record<SheetField, Entry> = {
   quantity: [
     'Quantity',
     'number',
-    'qty, count, units, how many, anzahl, menge',
+    'qty, count, units, how many, number of items, anzahl, menge',
   ],
   totalPriceMinor: ['Total price', 'amount', 'total cost, total paid, total'],
   estValueMinor: [
@@ -123,6 +127,7 @@ function plainHeading(heading: string): string {
   const spaced = heading
     .slice(0, 100)
     .replace(/^HB\.(field\.)?|[([].*[)\]]|[€₹₽]/gi, ' ')
+    .replace('#', ' number ')
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return wordsOf(fold(spaced)).join(' ');
 }

@@ -19,7 +19,12 @@ function typeOf({ type, category, name }: Cells): Clothing['type'] {
 
 /** Whether so many rows read as garments that the rest must be too. */
 export function isCloset(rows: Cells[]): boolean {
-  return rows.filter(typeOf).length >= rows.length * CLOSET_SHARE;
+  const types = rows.flatMap(row => typeOf(row) ?? []);
+  // Rings and watches alone are valuables, which must not wear out as clothes do.
+  const hasClothes = types.some(
+    type => type !== 'jewellery' && type !== 'watch',
+  );
+  return hasClothes && types.length >= rows.length * CLOSET_SHARE;
 }
 
 /** Whether a category's name, such as "Tops", only says that it is clothes. */

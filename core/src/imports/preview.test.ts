@@ -86,10 +86,31 @@ test.each([
   ['Price CHF', '12.-', 'CHF', 1200],
   ['Price', '$.50', 'USD', 50],
   ['Price', 'Free', 'USD', 0],
+  ['Price', '~500', 'USD', 50_000],
+  ['Price', '$30 CAD', 'CAD', 3000],
 ])('%s: %s', (heading, cell, currency, purchasePriceMinor) => {
   expect(preview([`Name;${heading}`, `Lamp;${cell}`]).items).toMatchObject([
     { currency, purchasePriceMinor },
   ]);
+});
+
+test.each(['Item #', 'Item'])(
+  'a template that numbers its rows under "%s"',
+  heading => {
+    const { items, problems } = preview([
+      `${heading},Item/description,Serial #,Price,Value`,
+      '1,Total Gym,="0042",$900,$ -',
+      ',Garage total,,$900,',
+      ',Total value,,$900,',
+    ]);
+    expect(items).toMatchObject([{ name: 'Total Gym', serial: '0042' }]);
+    expect(problems.map(({ row }) => row)).toEqual([3, 4]);
+  },
+);
+
+test('a sheet of jewellery is no closet', () => {
+  const { items } = preview(['Item,Category', 'Gold ring,Jewellery']);
+  expect(items).toMatchObject([{ category: 'Jewellery' }]);
 });
 
 test('it asks when a date reads both ways', () => {

@@ -25,6 +25,9 @@ import {
 
 /** How much of a cell the preview quotes. */
 const SHOWN_LENGTH = 60;
+/** "Kitchen total" and "Total value", but not a Total Gym. */
+const TOTAL =
+  /^(sum|(.{1,60} |sub-?)?totals?( (value|cost|price|paid|spent|worth|for .*))?):?$/i;
 
 /** Homebox writes 0 for no price, and lists labels with semicolons. */
 function fromHomebox(field: SheetField, cell: string): string {
@@ -91,7 +94,7 @@ function checkShape(row: SheetRow, width: number): void {
     const message = 'It has more cells than there are headings';
     throw new EditError('invalid', message);
   }
-  if (/^((sub|grand )?totals?|sum):?$/i.test(row.cells.find(Boolean) ?? '')) {
+  if (TOTAL.test(row.cells.find(Boolean) ?? '')) {
     throw new EditError('invalid', 'It is a total, not an item');
   }
 }

@@ -25,6 +25,8 @@ const HEADER_ROWS = 20;
 /** Enough of a file to hold those rows. */
 const OPENING_LENGTH = 64_000;
 const MAX_COLUMNS = 200;
+/** How some exports keep a long code from being read as a number. */
+const AS_TEXT = /^="([^"]*)"$/;
 
 function refuse(message: string): never {
   throw new EditError('invalid', message);
@@ -41,7 +43,9 @@ function split(text: string, delimiter: string, limit: number): SheetRow[] {
       number++;
       // A table copied from a chat comes between lines of backticks.
       if (!data.some(cell => cell.trim()) || data[0]?.startsWith('```')) return;
-      const cells = data.map(cell => unguard(cell.trim()));
+      const cells = data.map(cell =>
+        unguard(cell.trim().replace(AS_TEXT, '$1')),
+      );
       while (cells[cells.length - 1] === '') cells.pop();
       rows.push({ number, cells, brokenQuote: errors.length > 0 });
       if (rows.length === limit) parser.abort();
@@ -105,7 +109,9 @@ export function readSheet(content: string): Sheet {
   };
 }
 
-const NOTHING = /^([-–—?]*|#?n\/?a|none|null|nan|unknown|tbd|0001-01-01.*)$/i;
+/** "$ -" is how a spreadsheet's accounting format shows an empty amount. */
+const NOTHING =
+  /^([-–—?]*|[$€£] *-|- *€|#?n\/?a|none|null|nan|unknown|tbd|0001-01-01.*)$/i;
 
 /** Whether a cell is empty, or says that there is nothing to put in it. */
 export function isBlank(cell: string): boolean {
