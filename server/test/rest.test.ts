@@ -134,6 +134,29 @@ test('the newest updatedAt wins, and none lies in the future', async () => {
   expect(await rename('Later', new Date().toISOString())).toBe('Later');
 });
 
+test('a fetched row sent back is a new edit of only what differs', async () => {
+  const owner = await server.signIn();
+  const sendBack = async (route, row, fields) =>
+    (await owner.patch(`${route}/${row.id}`, { ...row, ...fields })).body;
+
+  const watch = await owner.add('/items', {
+    name: 'Watch',
+    estValueMinor: 900,
+  });
+  const revalued = await sendBack('/items', watch, { estValueMinor: 500 });
+  expect(revalued.updatedAt > watch.updatedAt).toBe(true);
+  const { estimates } = (await owner.pull()).history[watch.id];
+  expect(estimates.at(-1)).toMatchObject({ valueMinor: 500, source: 'manual' });
+
+  const use = await owner.add('/usage-events', { itemId: watch.id });
+  const moved = await sendBack('/usage-events', use, {
+    at: '2026-05-02T09:00:00Z',
+  });
+  expect(moved.day).toBe('2026-05-02');
+  const again = await sendBack('/usage-events', moved, { day: '2026-06-01' });
+  expect(again.at).toContain('2026-06-01');
+});
+
 test('a value edit writes a point, and a use takes its local day', async () => {
   const owner = await server.signIn();
   const { id } = await owner.add('/items', { name: 'Watch' });

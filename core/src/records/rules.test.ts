@@ -208,6 +208,19 @@ test('completing a donation donates its items and freezes them for good', () => 
   expect(home.rows('lists')[0].entries).toEqual([]);
 });
 
+test('completing a donation does not undo a sale', () => {
+  const home = memoryAccount();
+  const itemId = home.add('items', { name: 'Tent', status: 'sold' });
+  const completedAt = '2027-01-07T10:00:00Z';
+  home.add('lists', {
+    type: 'donation',
+    title: 'Shelter',
+    entries: [{ itemId }],
+    completedAt,
+  });
+  expect(home.item(itemId).status).toBe('sold');
+});
+
 test('a deleted room leaves its items, and a deleted category moves them', () => {
   const home = memoryAccount();
   const [tools, sports, other] = ['Tools', 'Sports', 'Other'].map(

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { DEFINITIONS, fieldsSchema, newId } from '@almirah/core/records';
+import { DEFINITIONS, diff, fieldsSchema, newId } from '@almirah/core/records';
 import {
   ENTITIES,
   type Entity,
   field,
+  type Fields,
   ROW_SCHEMAS,
 } from '@almirah/core/schemas';
 
@@ -109,7 +110,15 @@ function registerEntity(
         response: { 200: row },
       },
     },
-    ({ ownerId, params: { id }, query, body }) => {
+    async ({ ownerId, params: { id }, query, body }) => {
+      // In a fetched row that is still current, `updatedAt` is not this edit's
+      // time, and the fields that were left alone are no part of it.
+      const held =
+        'ownerId' in body && (await context.records.one(ownerId, entity, id));
+      if (held && held.updatedAt === body.updatedAt) {
+        const edited = diff(entity, held, body as Fields<Entity>);
+        return edited ? changeDirectly(context, ownerId, edited, query) : held;
+      }
       const change = { op: 'update', entity, id, fields: body };
       const when = { ...query, updatedAt: body.updatedAt };
       return changeDirectly(context, ownerId, change, when);

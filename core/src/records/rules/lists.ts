@@ -40,7 +40,8 @@ export function freezeItem(
 
 function donate(step: Step, item: Item, on: Day): void {
   const contest = new Contest(clocksOf(step, 'items', item), step.at);
-  if (!contest.wins('status')) return;
+  // It may have been sold on another phone since it was listed.
+  if (item.status === 'sold' || !contest.wins('status')) return;
   const donated: Item = {
     ...item,
     status: 'donated',

@@ -1,12 +1,20 @@
+import type { Day } from '../../schemas';
 import { saveRow } from '../step';
 
 import type { Rules } from './types';
 
+const middayOf = (day: Day): string => `${day}T12:00:00.000Z`;
+
 export const usageRules: Rules<'usageEvents'> = {
   defaults: ({ today, instant }, { day = today }) => ({
     day,
-    at: day === today ? instant : `${day}T12:00:00.000Z`,
+    at: day === today ? instant : middayOf(day),
   }),
+
+  settle: (_step, use, before) =>
+    use.at === before?.at && use.day !== before.day
+      ? { ...use, at: middayOf(use.day) }
+      : use,
 
   changed(step, use, isNew) {
     const item = step.draft.get('items', use.itemId);
