@@ -72,6 +72,7 @@ test('a look is tried on, changed, shared and saved, and still shows offline', a
   await phone.openTab('Shoes');
   await page.getByRole('button', { name: /^Boots/ }).click();
   await button('Save to outfit').click();
+  await button('Replace').click();
   await expect(button('Saved')).toBeDisabled();
   await expect
     .poll(() => account.list('/outfits'))

@@ -2,17 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { findLook } from '@almirah/core/wearing';
-
-import {
-  Card,
-  ModalScreen,
-  SegmentedControl,
-  useToast,
-} from '../../../components';
-import { useCapabilities, useOnline, useRow, useRows } from '../../../hooks';
+import { Card, ModalScreen, SegmentedControl } from '../../../components';
+import { useCapabilities, useOnline, useRow } from '../../../hooks';
 import { space } from '../../../theme';
-import { useSaveOutfit } from '../../outfits/hooks/useSaveOutfit';
 import { MakingNotice } from '../../studio/components/MakingNotice';
 import { SaveAndShare } from '../../studio/components/SaveAndShare';
 import { SourceBadge } from '../../studio/components/SourceBadge';
@@ -26,6 +18,7 @@ import { PhotoOptions } from '../components/PhotoOptions';
 import { PieceRail } from '../components/PieceRail';
 import { SwapStrip } from '../components/SwapStrip';
 import { useFitting } from '../hooks/useFitting';
+import { useSavedTryOn } from '../hooks/useSavedTryOn';
 
 const VIEWS = [
   { value: 'figure', label: 'Figure' },
@@ -38,10 +31,7 @@ export function TryOnScreen({
 }: StaticScreenProps<{ itemIds: string[]; outfitId?: string }>): ReactElement {
   const online = useOnline();
   const { imageModel } = useCapabilities();
-  const toast = useToast();
-  const saveOutfit = useSaveOutfit();
   const outfit = useRow('outfits', params.outfitId);
-  const outfits = useRows('outfits');
   const fitting = useFitting(params.itemIds, outfit);
   const { itemIds, pieces, worn } = fitting;
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('figure');
@@ -56,17 +46,11 @@ export function TryOnScreen({
   const photo = useMadePicture(worn && { ...worn, generate: true });
   const inView = { figure, flat, photo }[view];
   const tryOn = (view === 'photo' && photo.current) || figure.current;
-  const savedKey = findLook(outfit ? [outfit] : outfits, itemIds)?.tryOnKey;
+  const { savedKey, save } = useSavedTryOn(itemIds, outfit);
   const earlier = online ? figure.latest : undefined;
   const pictureKey = (tryOn ?? earlier)?.key ?? savedKey;
   // The flat lay needs no server, so it is also what shows when there is no picture.
   const laidFlat = view === 'flat' || !worn || !(pictureKey || figure.busy);
-
-  async function save(tryOnKey: string): Promise<void> {
-    if (await saveOutfit({ outfitId: outfit?.id, itemIds, tryOnKey })) {
-      toast(outfit ? `Saved to “${outfit.name}”` : 'Saved to your outfits');
-    }
-  }
 
   return (
     <ModalScreen

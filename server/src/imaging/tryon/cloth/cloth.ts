@@ -91,13 +91,15 @@ export async function readCloth(piece: PieceToDress): Promise<Cloth> {
 
 /** Ready to cut: upright, with its line of symmetry at x = 0, and opaque all over. */
 export function pressed(cloth: Cloth): Cloth {
-  const { through, lean } = axisOf(cloth.mask);
+  const tidy = cloth.mask.withoutScraps();
+  const { through, lean } = axisOf(tidy);
   const toTexture = (point: Point): Point =>
     cloth.toTexture(moved(through, turned(point, lean)));
+  const mask = maskOf(cloth.texture, toTexture, MASK_SIDE * 0.75);
   return {
     texture: extended(cloth.texture),
     toTexture,
-    mask: maskOf(cloth.texture, toTexture, MASK_SIDE * 0.75),
+    mask: tidy.size < cloth.mask.size ? mask.withoutScraps() : mask,
   };
 }
 

@@ -9,6 +9,9 @@ import {
 } from '../geometry/numbers';
 import { type Box, boxOf, type Point, type Side } from '../geometry/points';
 
+/** A part smaller than this share of the largest is no second shoe or half of a jacket. */
+const SCRAP = 0.5;
+
 /** A shape on a coarse grid of whole-numbered points. */
 export class Mask {
   /** The tight box round the points. */
@@ -102,18 +105,33 @@ export class Mask {
     return side === 1 ? (runs.at(-1)?.[1] ?? 0) : -(runs[0]?.[0] ?? 0);
   }
 
-  /** The parts that do not touch each other, largest first. */
+  /** The separate shapes, largest first, without scraps of floor that a cut-out kept. */
   shapes(): Point[][] {
     const { left, top, width } = this.area;
-    return findParts(
-      { ...this.area, data: Float32Array.from(this.cells) },
-      Boolean,
-    ).map(({ pixels }) =>
+    return this.mainParts().map(pixels =>
       Array.from(pixels, (at): Point => [
         left + (at % width),
         top + Math.floor(at / width),
       ]),
     );
+  }
+
+  withoutScraps(): Mask {
+    const { left, top, width } = this.area;
+    const kept = new Uint8Array(this.cells.length);
+    for (const pixels of this.mainParts()) pixels.forEach(at => (kept[at] = 1));
+    return new Mask(
+      this.area,
+      (x, y) => kept[(y - top) * width + x - left] === 1,
+    );
+  }
+
+  private mainParts(): Int32Array[] {
+    const parts = findParts(
+      { ...this.area, data: new Float32Array(this.cells) },
+      Boolean,
+    ).map(part => part.pixels);
+    return parts.filter(pixels => pixels.length > parts[0]!.length * SCRAP);
   }
 
   /** A row's unbroken stretches, from left to right. */

@@ -7,9 +7,10 @@ import {
   type Profile,
   spaced,
 } from '../geometry/numbers';
-import { type Patch, patch, straight } from '../geometry/patch';
+import { type Edge, type Patch, patch, straight } from '../geometry/patch';
 import {
   between,
+  moved,
   type Point,
   type Side,
   type Sided,
@@ -27,6 +28,13 @@ export interface TrouserLeg {
 /** Trousers longer than this many widths, with no gap, were folded in half. */
 const FOLDED = 3.1;
 
+/** The outline shows the back of a waistband. The front is lower by this share of its width. */
+const FRONT_DIP = 0.045;
+
+function dipped(edge: Edge, dip: Profile): Edge {
+  return share => moved(edge(share), [0, dip(share)]);
+}
+
 function waistOf(mask: Mask): Sided<Point> {
   const upper = mask.rim(0, 0.3);
   return sided(side => corner(upper, [side * 0.9, -1]));
@@ -41,7 +49,11 @@ export function findSkirt(mask: Mask): Patch {
     seam(y => side * mask.reachAt(side, y), waist[side][1], hem[side][1]),
   );
   return patch(sides[-1], sides[1], {
-    top: border(mask, 'topAt', waist[-1], waist[1]),
+    top: dipped(
+      border(mask, 'topAt', waist[-1], waist[1]),
+      share =>
+        4 * share * (1 - share) * FRONT_DIP * (waist[1][0] - waist[-1][0]),
+    ),
     bottom: border(mask, 'bottomAt', hem[-1], hem[1]),
   });
 }
@@ -152,7 +164,10 @@ export function findTrousers(
     );
     const top =
       waistLevel === undefined
-        ? border(mask, 'topAt', front, waist[side])
+        ? dipped(
+            border(mask, 'topAt', front, waist[side]),
+            share => (1 - share ** 2) * FRONT_DIP * width,
+          )
         : undefined;
     return {
       leg,

@@ -67,10 +67,9 @@ function fromSide(points: Outline): Shoe | null {
 
 /** A wearable shoe, or null when the pair overlaps or lies at an awkward angle. */
 export function findShoe(mask: Mask, boots: boolean): Shoe | null {
-  const [largest = [], second = []] = mask.shapes();
-  const apart = second.length > largest.length * 0.5;
+  const [largest = [], second] = mask.shapes();
   const { lean, slenderness } = lieOf(largest);
-  if (apart || slenderness > SLENDER + 0.4) {
+  if (second || slenderness > SLENDER + 0.4) {
     if (boots || Math.abs(lean) > LYING_DOWN) return fromSide(largest);
     return (
       (Math.abs(lean) > UPRIGHT && fromSide(largest)) || {

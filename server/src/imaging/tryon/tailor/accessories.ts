@@ -16,11 +16,10 @@ const hat: Wear = piece => {
     clamp((18.4 * mask.box.width) / Math.max(1, right - left), 20.5, 40) *
     piece.scale;
   // A cap photographed from above is far longer than it looks from the front.
-  const height = clamp(
-    width / aspectOf(piece),
-    14.5 * piece.scale,
-    16.5 * piece.scale,
-  );
+  const height =
+    (aspectOf(piece) < 1
+      ? 14
+      : clamp(width / piece.scale / aspectOf(piece), 14.5, 16.5)) * piece.scale;
   return [
     asItIs(piece, centred(0, LEVEL.eyes - height - piece.lift, width, height)),
   ];
