@@ -1,17 +1,8 @@
-import { type ReactElement, useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import {
-  CLOSET_SORT_LABELS,
-  type ClosetSort,
-  paletteOf,
-} from '@almirah/core/closet';
-import {
-  COLOUR_LABELS,
-  SEASON_LABELS,
-  SLOT_PLURALS,
-} from '@almirah/core/garments';
+import { CLOSET_SORT_LABELS, type ClosetSort } from '@almirah/core/closet';
+import { SEASON_LABELS, SLOT_PLURALS } from '@almirah/core/garments';
 import { type Garment, SEASONS } from '@almirah/core/schemas';
 import { DRESSING_ORDER } from '@almirah/core/stylist';
 import { plural } from '@almirah/core/text';
@@ -21,7 +12,6 @@ import {
   Chip,
   ChipDivider,
   ChipRow,
-  Choice,
   Icon,
   IconButton,
   Menu,
@@ -29,17 +19,10 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import {
-  BAR_TEXT_SCALE,
-  makeStyles,
-  radius,
-  space,
-  TOUCH,
-  useTheme,
-} from '../../../theme';
+import { BAR_TEXT_SCALE, space, TOUCH } from '../../../theme';
 import type { ClosetQuery } from '../hooks/useClosetQuery';
 
-import { ColourDot } from './ColourDot';
+import { ColourChoices } from './ColourChoices';
 
 interface Refining {
   closet: readonly Garment[];
@@ -47,14 +30,11 @@ interface Refining {
   refine: (change: Partial<ClosetQuery>) => void;
 }
 
-const FADE = 32;
-
 export function ClosetFilters({
   count,
   actions,
   ...refining
 }: Refining & { count: number; actions: Action[] }): ReactElement {
-  const styles = useStyles();
   const { query, refine } = refining;
   const pieces = plural(count, 'piece');
   const sorts = Object.entries(CLOSET_SORT_LABELS).map(
@@ -82,8 +62,11 @@ export function ClosetFilters({
       )}
       <KindChips {...refining} />
       <View style={styles.line}>
-        <ColourChoices {...refining} />
-        <Fade />
+        <ColourChoices
+          closet={refining.closet}
+          value={query.colour}
+          onChange={colour => refine({ colour })}
+        />
         {query.text === undefined && (
           <IconButton
             icon="magnify"
@@ -165,85 +148,17 @@ function KindChips({
   );
 }
 
-function ColourChoices({ closet, query, refine }: Refining): ReactElement {
-  const styles = useStyles();
-  const palette = useMemo(() => paletteOf(closet), [closet]);
-  return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label="Colours"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.colours}
-      contentContainerStyle={styles.dots}
-    >
-      {palette.map(({ colour }) => {
-        const selected = colour === query.colour;
-        return (
-          <Choice
-            key={colour}
-            label={COLOUR_LABELS[colour]}
-            selected={selected}
-            onPress={() => refine({ colour: selected ? undefined : colour })}
-            style={styles.target}
-          >
-            <View style={[styles.ring, selected && styles.selected]}>
-              <ColourDot colour={colour} side={28} />
-            </View>
-          </Choice>
-        );
-      })}
-    </ScrollView>
-  );
-}
-
-/** Dissolves the end of the colours, to show that they scroll on. */
-function Fade(): ReactElement {
-  const styles = useStyles();
-  const { page } = useTheme().colours;
-  return (
-    <View aria-hidden style={styles.fade}>
-      <Svg width={FADE} height={TOUCH}>
-        <Defs>
-          <LinearGradient id="closet-fade">
-            <Stop offset={0} stopColor={page} stopOpacity={0} />
-            <Stop offset={1} stopColor={page} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={FADE} height={TOUCH} fill="url(#closet-fade)" />
-      </Svg>
-    </View>
-  );
-}
-
-const useStyles = makeStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     marginLeft: -space.lg,
   },
-  colours: { flex: 1 },
-  dots: { paddingLeft: 10, paddingRight: FADE },
   count: {
     paddingLeft: space.xs,
     height: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  fade: { marginLeft: -FADE, pointerEvents: 'none' },
-  target: {
-    width: TOUCH,
-    height: TOUCH,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  ring: {
-    padding: 2,
-    borderWidth: 2,
-    borderRadius: radius.pill,
-    borderColor: 'transparent',
-  },
-  selected: { borderColor: colours.accent },
-}));
+});

@@ -1,0 +1,99 @@
+import { type ReactElement, useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { paletteOf } from '@almirah/core/closet';
+import { COLOUR_LABELS } from '@almirah/core/garments';
+import type { Colour, Garment } from '@almirah/core/schemas';
+
+import { Choice } from '../../../components';
+import { makeStyles, radius, TOUCH, useTheme } from '../../../theme';
+
+import { ColourDot } from './ColourDot';
+
+interface Props {
+  closet: readonly Garment[];
+  value?: Colour;
+  onChange: (colour?: Colour) => void;
+}
+
+const FADE = 32;
+
+/** The colours that the closet holds, commonest first. */
+export function ColourChoices({
+  closet,
+  value,
+  onChange,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const palette = useMemo(() => paletteOf(closet), [closet]);
+  return (
+    <>
+      <ScrollView
+        horizontal
+        role="group"
+        aria-label="Colours"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.colours}
+        contentContainerStyle={styles.dots}
+      >
+        {palette.map(({ colour }) => {
+          const selected = colour === value;
+          return (
+            <Choice
+              key={colour}
+              label={COLOUR_LABELS[colour]}
+              selected={selected}
+              onPress={() => onChange(selected ? undefined : colour)}
+              style={styles.target}
+            >
+              <View style={[styles.ring, selected && styles.selected]}>
+                <ColourDot colour={colour} side={28} />
+              </View>
+            </Choice>
+          );
+        })}
+      </ScrollView>
+      <Fade />
+    </>
+  );
+}
+
+/** Dissolves the end of the colours, to show that they scroll on. */
+function Fade(): ReactElement {
+  const styles = useStyles();
+  const { page } = useTheme().colours;
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width={FADE} height={TOUCH}>
+        <Defs>
+          <LinearGradient id="closet-fade">
+            <Stop offset={0} stopColor={page} stopOpacity={0} />
+            <Stop offset={1} stopColor={page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={FADE} height={TOUCH} fill="url(#closet-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  colours: { flex: 1 },
+  dots: { paddingLeft: 10, paddingRight: FADE },
+  fade: { marginLeft: -FADE, pointerEvents: 'none' },
+  target: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colours.accent },
+}));
