@@ -6,7 +6,7 @@ import { oval } from './paths';
 import type { Design, Weave } from './types';
 
 /** One repeat of a print or weave. */
-export interface Tile {
+interface Tile {
   size: [width: number, height: number];
   mark: Mark;
 }

@@ -9,7 +9,7 @@ import {
 
 import { useApi, useOnline, usePictures, useRequest } from '../../../hooks';
 
-export type PictureRequest = TryOnRequest | StickerRequest;
+type PictureRequest = TryOnRequest | StickerRequest;
 
 export interface MadePicture {
   /** The picture for the request as it now stands, once it is on the phone. */

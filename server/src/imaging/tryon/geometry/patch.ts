@@ -1,9 +1,10 @@
 import { lerp } from '../../raster/numbers';
 
-import { spaced } from './numbers';
+import { polyline, spaced } from './numbers';
 import {
   between,
   type Box,
+  distance,
   moved,
   type Outline,
   type Point,
@@ -19,6 +20,21 @@ export type Patch = (across: number, down: number) => Point;
 
 export function straight(from: Point, to: Point): Edge {
   return share => between(from, to, share);
+}
+
+/** An edge that runs evenly along a line of points. */
+export function along(points: Outline): Edge {
+  let total = 0;
+  const reached = points.map(
+    (point, index) => (total += distance(points[index - 1] ?? point, point)),
+  );
+  const x = polyline(
+    points.map((point, index) => [reached[index]! / total, point[0]]),
+  );
+  const y = polyline(
+    points.map((point, index) => [reached[index]! / total, point[1]]),
+  );
+  return share => [x(share), y(share)];
 }
 
 /** Fills in between two sides (a Coons patch). Its ends are straight unless given. */

@@ -20,7 +20,7 @@ import {
 import { border, corner, seam } from './edges';
 
 /** Each patch runs across from the inside of the leg to the side seam, and down. */
-export interface TrouserLeg {
+interface TrouserLeg {
   seat: Patch;
   leg: Patch;
 }

@@ -14,7 +14,7 @@ import {
 
 import type { Bodice } from './bodice';
 
-export interface Sleeve {
+interface Sleeve {
   /** Across from the underarm seam to the outer edge, and down to the cuff. */
   cloth: Patch;
   /** Along the outer edge, and across the cuff end, in chests. */

@@ -29,6 +29,9 @@ export interface Tailored {
 /** Cloth brings its own folds, so it is lit more gently than the figure. */
 export const CLOTH_FINISH = { roundness: 0.46, shadow: 0.34 };
 
+/** The radius of a sleeve or leg when worn, for each centimetre of its flat width. */
+export const TUBE_RADIUS = 1 / Math.PI;
+
 /** The girth once a garment of this width covers the levels from `top` to `hem`. */
 export function covered(
   girth: Profile,

@@ -122,7 +122,7 @@ function fromSide(
   };
 }
 
-export interface Shoes {
+interface Shoes {
   panels: Panel[];
   /** The level at which the legs disappear into them. */
   ankle: number;

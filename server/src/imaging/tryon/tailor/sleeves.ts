@@ -2,8 +2,9 @@ import { clamp } from '../../raster/numbers';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { type Build, LEVEL } from '../figure/builds';
 import { DELTOID, edgeOf, type Limb, shoulderCap } from '../figure/figure';
-import { curve, mean, polyline } from '../geometry/numbers';
+import { curve, mean } from '../geometry/numbers';
 import {
+  along,
   type Edge,
   outlineOf,
   type Patch,
@@ -13,7 +14,6 @@ import {
 } from '../geometry/patch';
 import {
   between,
-  distance,
   onSide,
   type Outline,
   type Point,
@@ -24,7 +24,7 @@ import { findSleeves } from '../landmarks/sleeve';
 import type { Panel } from '../paint/panel';
 
 import type { UpperCut } from './cuts';
-import { CLOTH_FINISH } from './fitting';
+import { CLOTH_FINISH, TUBE_RADIUS } from './fitting';
 
 /** Sleeves are sewn last, when the arms have moved to clear all the clothes. */
 export interface Sleeves {
@@ -52,21 +52,6 @@ function lengthOf(measured: number, bodice: Bodice, cut: UpperCut): number {
   );
 }
 
-/** An edge that runs evenly along a line of points. */
-function along(points: Outline): Edge {
-  let total = 0;
-  const reached = points.map(
-    (point, index) => (total += distance(points[index - 1] ?? point, point)),
-  );
-  const x = polyline(
-    points.map((point, index) => [reached[index]! / total, point[0]]),
-  );
-  const y = polyline(
-    points.map((point, index) => [reached[index]! / total, point[1]]),
-  );
-  return share => [x(share), y(share)];
-}
-
 export function tailorSleeves(
   cloth: Cloth,
   bodice: Bodice,
@@ -83,7 +68,7 @@ export function tailorSleeves(
   const cuff =
     LEVEL.shoulder + length + (length === FULL_LENGTH ? armhole.padding : 0);
   const ownRadius =
-    mean(SIDES.map(side => flat[side].width)) * build.flatChest * 0.32;
+    mean(SIDES.map(side => flat[side].width)) * build.flatChest * TUBE_RADIUS;
   const room = 0.2 + armhole.padding * 0.6 + cut.ease * 0.2;
 
   const sew = (arm: Limb): Panel[] => {

@@ -24,13 +24,12 @@ import {
   type Fitting,
   type Piece,
   type Tailored,
+  TUBE_RADIUS,
 } from './fitting';
 import { CLEARANCE } from './hanging';
 
 /** Half the hips of trousers laid flat, in centimetres. It gives the photo its scale. */
 const FLAT_HIP = 24.5;
-/** A leg's radius when worn, for each centimetre of its flat width. */
-const ROUND = 0.32;
 const WIDEST_LEG = 10;
 /** Without a gap between the legs, shorts would read as a skirt. */
 const LEG_GAP = 0.8;
@@ -75,7 +74,7 @@ export function tailorTrousers(
       lerp(FORK, hem, down),
       Math.min(
         WIDEST_LEG,
-        across('leg', down) * centimetres * ROUND * piece.scale,
+        across('leg', down) * centimetres * TUBE_RADIUS * piece.scale,
       ),
     ]),
   );
