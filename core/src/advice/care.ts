@@ -1,6 +1,6 @@
 import type { CategoryKind, GarmentType } from '../schemas';
 
-export interface Care {
+interface Care {
   maintenance: string;
   storage: string;
   resale: string;

@@ -25,7 +25,7 @@ export interface AdviceFacts {
 }
 
 /** Resale and replacement figures here stand in where the item has none. */
-export interface ExtraFigures {
+interface ExtraFigures {
   upkeepMinor?: number;
   resaleMinor?: number | null;
   replacementMinor?: number | null;

@@ -14,7 +14,7 @@ export const TOPIC_LABELS = {
 };
 export type Topic = keyof typeof TOPIC_LABELS;
 
-export interface Tip {
+interface Tip {
   topic: Topic;
   text: string;
 }

@@ -5,7 +5,7 @@ import { type AdviceFacts, newPriceOf, warrantyUntil } from './facts';
 
 export type Verdict = 'keep' | 'repair' | 'sell' | 'donate' | 'replace';
 
-export interface Advice {
+interface Advice {
   verdict: Verdict;
   headline: string;
   /** One line from the item's own figures, with no full stop. */

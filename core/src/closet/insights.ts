@@ -6,7 +6,7 @@ import { type ColourCount, paletteOf, sortCloset } from './browse';
 export const RECENT_DAYS = 90;
 const RANKING_LENGTH = 3;
 
-export interface ClosetFacts {
+interface ClosetFacts {
   today: Day;
   currency: string;
   /** Current values by item id. */

@@ -68,9 +68,9 @@ export function relabel(
 }
 
 /** What an item that was saved from a bare photo began with. */
-export type Beginning = Pick<Item, 'categoryId' | 'condition'>;
+type Beginning = Pick<Item, 'categoryId' | 'condition'>;
 
-export type Recognised = Omit<Draft, 'clothing'> & {
+type Recognised = Omit<Draft, 'clothing'> & {
   clothing?: Partial<Clothing>;
 };
 

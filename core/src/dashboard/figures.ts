@@ -17,7 +17,7 @@ export interface MonthFigures {
   spentMinor: number;
 }
 
-export interface DashboardFigures {
+interface DashboardFigures {
   /** Oldest first. */
   months: MonthFigures[];
   categories: CategorySlice[];

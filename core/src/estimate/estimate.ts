@@ -12,7 +12,7 @@ import { marketFor, saleShareOf, thriftRange } from './secondHand';
 import { describingWords, type Subject } from './subject';
 import { kindOf, wearOf } from './wear';
 
-export type Estimates = Omit<ValueResponse, 'source'>;
+type Estimates = Omit<ValueResponse, 'source'>;
 
 /** Beyond this age, the price paid says little about today's shop price. */
 const RECENT_YEARS = 5;

@@ -1,6 +1,6 @@
 import type { CategoryKind, GarmentType } from '../schemas';
 
-export interface Market {
+interface Market {
   /** The share of the price paid that it fetches. */
   share: number;
   basis: string;

@@ -15,7 +15,7 @@ const WORKING_FLOOR = 0.1;
 /** The middle of the published lives, for a thing of no known kind. */
 const USUAL_LIFE_YEARS = 8;
 
-export interface Wear {
+interface Wear {
   years: number;
   /** The share of a new one's cost that is left at this age. */
   kept: number;

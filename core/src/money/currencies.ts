@@ -1,6 +1,6 @@
 import { data as iso4217 } from 'currency-codes';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
 }

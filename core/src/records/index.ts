@@ -19,7 +19,6 @@ export {
   emptyReplica,
   needsMonthlyPoints,
   type Replica,
-  type Tables,
 } from './replica/replica';
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';

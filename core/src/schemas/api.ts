@@ -12,7 +12,6 @@ export const refusalSchema = z.object({
 export type Refusal = z.infer<typeof refusalSchema>;
 
 export const errorResponseSchema = z.object({ error: refusalSchema });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 export const codeRequestSchema = z.object({ email });
 
@@ -30,7 +29,6 @@ export const verifyResponseSchema = z.object({
   token: z.string(),
   user: userSchema,
 });
-export type VerifyResponse = z.infer<typeof verifyResponseSchema>;
 
 export const uploadResponseSchema = z.object({
   key: mediaKey,

@@ -28,7 +28,6 @@ export type EditResult = z.infer<typeof editResultSchema>;
 export const pushResponseSchema = z.object({
   results: z.array(editResultSchema),
 });
-export type PushResponse = z.infer<typeof pushResponseSchema>;
 
 /** Rows were checked when written. Checking each again would slow a phone. */
 function unchecked<T>(value: z.ZodType): z.ZodType<T, T> {

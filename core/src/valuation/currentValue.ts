@@ -3,7 +3,7 @@ import type { Day, Item, ValueMark, ValueSource } from '../schemas';
 
 import { type Depreciable, depreciate } from './bookValue';
 
-export type Valuable = Depreciable & Pick<Item, 'estValueMinor'>;
+type Valuable = Depreciable & Pick<Item, 'estValueMinor'>;
 
 /** An item's value points, oldest first. */
 export type MarksOf = (itemId: string) => readonly ValueMark[];
@@ -35,7 +35,7 @@ export const POINT_LABELS: Record<ValueSource, string> = {
 export const VALUE_LIFE_DAYS = 180;
 
 /** What valuing on a day needs, worked out once for all items. */
-export interface ValuationDay {
+interface ValuationDay {
   day: Day;
   number365: number;
   /** Points of this day or before no longer stand. */

@@ -3,12 +3,12 @@ import type { Day } from '../schemas';
 
 import { bookValue, type Depreciable } from './bookValue';
 
-export interface CurvePoint {
+interface CurvePoint {
   day: Day;
   amountMinor: number;
 }
 
-export interface DepreciationCurve {
+interface DepreciationCurve {
   /** From the purchase to the day asked about. */
   past: CurvePoint[];
   /** From that day to the end of its life. Empty once the life is over. */

@@ -1,7 +1,6 @@
 export { bookValue, type BookWorking, bookWorking } from './bookValue';
 export {
   currentAmount,
-  type CurrentSource,
   type CurrentValue,
   currentValue,
   isEstimate,

@@ -16,7 +16,7 @@ import {
   TEXT_FIELDS,
 } from './values';
 
-export interface FormReading {
+interface FormReading {
   /** Holds only what could be read. */
   fields: Fields<'items'>;
   errors: Partial<Record<InputName, string>>;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Contents, Line, Section } from '@almirah/core/lists';
 import { createSearch } from '@almirah/core/search';
 
-export type Cell =
+type Cell =
   | { key: string; section: Section }
   | { key: string; line: Line; first: boolean; last: boolean };
 
