@@ -95,7 +95,7 @@ export async function dressFigure(
   ];
 
   const canvas = new Canvas();
-  canvas.paint(setBeside(unworn), onStage);
   for (const panels of backToFront) canvas.paint(panels, posed);
+  canvas.paint(setBeside(unworn), onStage);
   return photograph(canvas.pixels);
 }

@@ -53,9 +53,12 @@ function styleOf(
   )
     return 'hood';
   // A roll neck stands up as a tube, where sloping shoulders widen at once.
-  const steep = widthAt(crown + 0.2 * chest) < 0.56;
-  return cut.collar !== 'plain' ||
-    (sleeves !== 'none' && rise > COLLAR_RISE && steep)
+  // On a T-shirt or a sleeveless top, such a bump is the hanger.
+  const steep =
+    sleeves !== 'none' &&
+    cut.sleeves !== 'short' &&
+    widthAt(crown + 0.2 * chest) < 0.56;
+  return cut.collar !== 'plain' || (rise > COLLAR_RISE && steep)
     ? 'collar'
     : 'plain';
 }
