@@ -12,7 +12,7 @@ import { Sheet, Text } from '../../../components';
 import { usePiecesOf } from '../hooks/usePieces';
 import { useStylist } from '../hooks/useStylist';
 
-import { PieceRail } from './PieceRail';
+import { RankedRail } from './RankedRail';
 
 interface Props {
   piece: Garment;
@@ -51,7 +51,7 @@ export function SwapSheet({
 
   return (
     <Sheet visible title="Swap for" onClose={onClose}>
-      <PieceRail
+      <RankedRail
         pieces={options}
         onPress={swap}
         empty={

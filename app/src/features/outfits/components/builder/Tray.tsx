@@ -15,7 +15,7 @@ import { AddTile, TextTabs } from '../../../../components';
 import { space } from '../../../../theme';
 import type { Board } from '../../hooks/useBoard';
 import { useGarments, useStylist } from '../../hooks/useStylist';
-import { PieceRail } from '../PieceRail';
+import { RankedRail } from '../RankedRail';
 
 interface Props {
   board: Board;
@@ -62,7 +62,7 @@ export function Tray({
         value={slot ?? 'other'}
         onChange={tab => onSlot(tab === 'other' ? null : tab)}
       />
-      <PieceRail
+      <RankedRail
         key={slot}
         pieces={ranked}
         chosenIds={board.itemIds}

@@ -22,7 +22,7 @@ const SHORT_WINDOW = 700;
 const CAPTION_HEIGHT = 28;
 
 /** Ranked pieces, scrolling sideways through the screen's margins. */
-export function PieceRail({
+export function RankedRail({
   pieces,
   chosenIds,
   onPress,
