@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import type { ServerOptions } from './createServer';
@@ -54,8 +55,7 @@ const variables = z.object({
 
 /** Throws a `ZodError` that names every wrong variable. Empty means unset. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const given = Object.entries(environment).filter(([, value]) => value);
-  const env = variables.parse(Object.fromEntries(given));
+  const env = variables.parse(pickBy(environment, Boolean));
   return {
     databaseUrl: env.DATABASE_URL,
     authSecret: env.AUTH_SECRET,

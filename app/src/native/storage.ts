@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { chunk } from 'es-toolkit/array';
 
 import type { KeyValueStorage } from '../services';
 
@@ -6,13 +7,6 @@ const database = createAsyncStorage('almirah');
 
 /** Before Android 12, SQLite takes at most 999 values in one statement. */
 const KEYS_AT_ONCE = 500;
-
-function inChunks(keys: string[]): string[][] {
-  return Array.from(
-    { length: Math.ceil(keys.length / KEYS_AT_ONCE) },
-    (_, index) => keys.slice(index * KEYS_AT_ONCE, (index + 1) * KEYS_AT_ONCE),
-  );
-}
 
 export const storage: KeyValueStorage = {
   getItem: key => database.getItem(key),
@@ -24,11 +18,12 @@ export const storage: KeyValueStorage = {
     return Object.assign(
       {},
       ...(await Promise.all(
-        inChunks(keys).map(chunk => database.getMany(chunk)),
+        chunk(keys, KEYS_AT_ONCE).map(some => database.getMany(some)),
       )),
     );
   },
   async removeMany(keys) {
-    for (const chunk of inChunks(keys)) await database.removeMany(chunk);
+    for (const some of chunk(keys, KEYS_AT_ONCE))
+      await database.removeMany(some);
   },
 };

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { addDays } from '../dates';
 import type { Day, Garment } from '../schemas';
 
@@ -30,16 +32,6 @@ export interface ClosetInsights {
   palette: ColourCount[];
 }
 
-function sum(
-  garments: readonly Garment[],
-  amountOf: (garment: Garment) => number | null | undefined,
-): number {
-  return garments.reduce(
-    (total, garment) => total + (amountOf(garment) ?? 0),
-    0,
-  );
-}
-
 export function closetInsights(
   closet: readonly Garment[],
   { today, currency, values, useDays }: ClosetFacts,
@@ -47,8 +39,8 @@ export function closetInsights(
   const home = closet.filter(garment => garment.currency === currency);
   const valued = home.filter(garment => values.get(garment.id) != null);
   const priced = home.filter(garment => garment.purchasePriceMinor !== null);
-  const paidMinor = sum(priced, garment => garment.purchasePriceMinor);
-  const wears = sum(priced, garment => garment.useCount);
+  const paidMinor = sumBy(priced, garment => garment.purchasePriceMinor ?? 0);
+  const wears = sumBy(priced, garment => garment.useCount);
 
   // A gift costs nothing per wear however seldom it is worn, so it is not ranked.
   const ranked = priced.filter(
@@ -59,7 +51,7 @@ export function closetInsights(
   const since = addDays(today, -RECENT_DAYS);
 
   return {
-    worthMinor: sum(valued, garment => values.get(garment.id)),
+    worthMinor: sumBy(valued, garment => values.get(garment.id) ?? 0),
     paidMinor,
     uncounted: closet.length - valued.length,
     averageWearMinor: wears > 0 ? Math.round(paidMinor / wears) : null,

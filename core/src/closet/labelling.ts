@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit/object';
+
 import { describeGarment } from '../garments';
 import { update } from '../records';
 import {
@@ -25,15 +27,6 @@ function described(clothing: Clothing): string | undefined {
   return type ? describeGarment({ ...clothing, type }) : undefined;
 }
 
-function only<T extends object>(
-  fields: T,
-  keep: (key: keyof T) => boolean,
-): Partial<T> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([key]) => keep(key as keyof T)),
-  ) as Partial<T>;
-}
-
 /**
  * Sets the same labels on each garment. A name that only repeated the old
  * labels follows the new ones; a name that the owner gave stays.
@@ -45,7 +38,7 @@ export function relabel(
   const edit: Undoable = { changes: [], undo: [] };
   for (const garment of garments) {
     const { id, name, clothing } = garment;
-    const changed = only(labels, key => labels[key] !== clothing[key]);
+    const changed = pickBy(labels, (label, key) => label !== clothing[key]);
     if (Object.keys(changed).length === 0) continue;
 
     const follows = isUnnamed(garment) || name === described(clothing);
@@ -59,7 +52,7 @@ export function relabel(
     );
     edit.undo.push(
       update('items', id, {
-        clothing: only(clothing, key => key in changed),
+        clothing: pickBy(clothing, (_, key) => key in changed),
         ...(renamed && { name }),
       }),
     );
@@ -81,10 +74,10 @@ export function fillBlanks(
   { name, clothing: seen = {}, ...details }: Recognised,
 ): Fields<'items'> {
   const untouched: Partial<Item> = { brand: null, model: null, ...began };
-  const fields: Fields<'items'> = only(
+  const fields: Fields<'items'> = pickBy(
     details,
-    key =>
-      details[key] != null &&
+    (value, key) =>
+      value != null &&
       details[key] !== item[key] &&
       item[key] === untouched[key],
   );
@@ -94,7 +87,10 @@ export function fillBlanks(
   if (!item.clothing && item.categoryId !== began.categoryId) return fields;
 
   const own = item.clothing ?? BLANK_CLOTHING;
-  const clothing = only(seen, key => seen[key] != null && own[key] === null);
+  const clothing = pickBy(
+    seen,
+    (label, key) => label != null && own[key] === null,
+  );
   if (Object.keys(clothing).length > 0) fields.clothing = clothing;
   if (fields.name && (own.type ?? own.colour ?? own.pattern)) {
     fields.name = described({ ...own, ...clothing }) ?? fields.name;

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { type Home, valueIn } from '../inventory';
 import { CATEGORY_COLOURS, type CategoryColour, type Item } from '../schemas';
 
@@ -53,7 +55,7 @@ export function categorySlices(
       name: `${rest.length} more`,
       colour: 'grey',
       categoryIds: rest.flatMap(slice => slice.categoryIds),
-      totalMinor: rest.reduce((sum, slice) => sum + slice.totalMinor, 0),
+      totalMinor: sumBy(rest, slice => slice.totalMinor),
     });
   }
   return inDistinctColours(slices);

@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit/object';
+
 import type { Clothing, SheetField } from '../schemas';
 import { readGarmentName } from '../stylist';
 
@@ -58,7 +60,5 @@ export function guessedClothing(cells: Cells): Partial<Clothing> {
 }
 
 function known(clothing: Partial<Clothing>): Partial<Clothing> {
-  return Object.fromEntries(
-    Object.entries(clothing).filter(([, value]) => value),
-  );
+  return pickBy(clothing, Boolean);
 }

@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit/object';
+
 import { checked, diff, EditError } from '../records';
 import {
   type Category,
@@ -101,11 +103,9 @@ export class Matcher {
     this.matched.add(item);
 
     const exported = cellsOfItem(item, this.names);
-    const edited: Cells = Object.fromEntries(
-      Object.entries(cells).filter(
-        ([field, cell]) =>
-          cell !== exported[field as SheetField]?.replace(/\r\n?/g, '\n'),
-      ),
+    const edited: Cells = pickBy(
+      cells,
+      (cell, field) => cell !== exported[field]?.replace(/\r\n?/g, '\n'),
     );
     if (Object.keys(edited).length === 0) return null;
 

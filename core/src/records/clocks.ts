@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit/object';
+
 /**
  * When each field of a row was last set, in milliseconds, by its path. A field
  * that is not listed is as it was when the row was `created`. The server adds
@@ -34,10 +36,9 @@ export class Contest {
 
   /** The given fields that win, each under the path `prefix + key`. */
   winners<T extends object>(fields: T, prefix = ''): Partial<T> {
-    return Object.fromEntries(
-      Object.entries(fields).filter(
-        ([key, value]) => value !== undefined && this.wins(prefix + key),
-      ),
-    ) as Partial<T>;
+    return pickBy(
+      fields,
+      (value, key) => value !== undefined && this.wins(prefix + String(key)),
+    );
   }
 }

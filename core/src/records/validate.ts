@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object';
 import type { z } from 'zod';
 
 import type { Change, Edit, Entity, EntryFields, Update } from '../schemas';
@@ -37,9 +38,7 @@ export function checked<S extends z.ZodType>(
 
 /** Without keys that are undefined, as the server gets it through JSON. */
 function defined<T extends object>(object: T): T {
-  return Object.fromEntries(
-    Object.entries(object).filter(([, value]) => value !== undefined),
-  ) as T;
+  return pickBy(object, value => value !== undefined) as T;
 }
 
 /** Instants are stored in UTC, once a use has taken its local day from one. */

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { Item, MaintenanceEntry } from '../schemas';
 
 export interface OwnershipCost {
@@ -13,7 +15,7 @@ export interface OwnershipCost {
 type Upkeep = readonly Pick<MaintenanceEntry, 'amountMinor'>[];
 
 export function upkeepOf(entries: Upkeep): number {
-  return entries.reduce((sum, entry) => sum + (entry.amountMinor ?? 0), 0);
+  return sumBy(entries, entry => entry.amountMinor ?? 0);
 }
 
 /** Price plus maintenance, less what it sold or would sell for. */

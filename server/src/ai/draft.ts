@@ -1,11 +1,11 @@
+import { pickBy } from 'es-toolkit/object';
+
 import type { Category, Draft } from '@almirah/core/schemas';
 
 type Guesses<T> = { [K in keyof T]?: T[K] | null };
 
 function known<T extends object>(guesses: Guesses<T>): Partial<T> {
-  return Object.fromEntries(
-    Object.entries(guesses).filter(([, value]) => value),
-  ) as Partial<T>;
+  return pickBy(guesses, Boolean) as Partial<T>;
 }
 
 /** Leaves out what is unknown, so that a draft never clears a field. */

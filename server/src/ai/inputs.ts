@@ -1,3 +1,5 @@
+import { keyBy } from 'es-toolkit/array';
+
 import type { Household } from '@almirah/core/assistant';
 import { atLocalTime, localDay } from '@almirah/core/dates';
 import type { Subject } from '@almirah/core/estimate';
@@ -8,10 +10,6 @@ import { valueHome } from '@almirah/core/valuation';
 import type { ServerContext } from '../context';
 
 type Records = ServerContext['records'];
-
-function byId<T extends { id: string }>(rows: T[]): Record<string, T> {
-  return Object.fromEntries(rows.map(row => [row.id, row]));
-}
 
 export async function readSubject(
   records: Records,
@@ -90,8 +88,8 @@ export async function readHousehold(
     today,
     currency,
     idleDays,
-    categories: byId(categories),
-    rooms: byId(rooms),
+    categories: keyBy(categories, row => row.id),
+    rooms: keyBy(rooms, row => row.id),
     value: valueHome(
       items,
       itemId => histories[itemId]?.estimates ?? [],

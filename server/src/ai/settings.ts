@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 
 export type ModelKind = 'text' | 'image';
@@ -81,7 +82,5 @@ const settings = variables.transform((env, context): AiSettings => {
 
 /** Reads the `AI_*` variables. An empty one counts as unset. */
 export function readAiSettings(env: NodeJS.ProcessEnv): AiSettings {
-  return settings.parse(
-    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
-  );
+  return settings.parse(pickBy(env, Boolean));
 }

@@ -1,4 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
+import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 
 import { makeStyles, radius, space, useTheme } from '../../theme';
@@ -13,7 +14,7 @@ export function ProgressBar({
   value: number;
 }): ReactElement {
   const styles = useStyles();
-  const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
+  const percent = Math.round(clamp(value || 0, 0, 1) * 100);
   return (
     <View
       accessible

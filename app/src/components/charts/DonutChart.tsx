@@ -1,4 +1,5 @@
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { sumBy } from 'es-toolkit/math';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
@@ -31,7 +32,7 @@ export function DonutChart({
   const thickness = side * 0.16;
   const radius = centre - thickness / 2;
   const sumUpTo = (count: number): number =>
-    slices.slice(0, count).reduce((sum, { value }) => sum + value, 0);
+    sumBy(slices.slice(0, count), slice => slice.value);
   const turnAt = (index: number): number =>
     sumUpTo(index) / sumUpTo(slices.length);
   const spot = (turn: number): string =>

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 
 import type { MonthFigures } from '@almirah/core/dashboard';
@@ -16,7 +17,7 @@ export function SpendingCard({
 }): ReactElement | null {
   const money = useMoney(useUser().currency);
   const showItems = useShowItems();
-  const yearMinor = months.reduce((sum, month) => sum + month.spentMinor, 0);
+  const yearMinor = sumBy(months, month => month.spentMinor);
   if (yearMinor === 0) return null;
 
   const bars = months.map(({ month, spentMinor }) => ({

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { countBy } from 'es-toolkit/array';
 
 import { useRows } from '../../../hooks';
 
@@ -8,9 +9,7 @@ export function useItemCounts(
 ): (id: string) => number {
   const items = useRows('items');
   return useMemo(() => {
-    const counts = new Map<string | null, number>();
-    for (const item of items)
-      counts.set(item[field], (counts.get(item[field]) ?? 0) + 1);
-    return id => counts.get(id) ?? 0;
+    const counts = countBy(items, item => item[field] ?? '');
+    return id => counts[id] ?? 0;
   }, [field, items]);
 }

@@ -8,6 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { chunk } from 'es-toolkit/array';
 
 import type { Garment } from '@almirah/core/schemas';
 
@@ -45,10 +46,8 @@ export function ClosetGrid({
   );
   const shelves = useMemo(
     () =>
-      Array.from(
-        { length: Math.ceil(garments.length / COLUMNS.length) },
-        (_, shelf) =>
-          COLUMNS.map(column => garments[shelf * COLUMNS.length + column]),
+      chunk(garments, COLUMNS.length).map(shelf =>
+        COLUMNS.map(column => shelf[column]),
       ),
     [garments],
   );

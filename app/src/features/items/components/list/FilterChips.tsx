@@ -1,4 +1,5 @@
 import { memo, type ReactElement, useState } from 'react';
+import { xor } from 'es-toolkit/array';
 
 import type { ItemFilter, ItemFlag } from '@almirah/core/inventory';
 
@@ -103,13 +104,7 @@ function ChoicesChip<T extends string>({
         title={label}
         options={options}
         selected={chosen}
-        onPick={value =>
-          onChange(
-            chosen.includes(value)
-              ? chosen.filter(other => other !== value)
-              : [...chosen, value],
-          )
-        }
+        onPick={value => onChange(xor(chosen, [value]))}
         onClear={() => onChange([])}
         onClose={() => setPicking(false)}
       />
