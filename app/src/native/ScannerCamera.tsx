@@ -16,7 +16,6 @@ interface Props extends Omit<CodeScannerProps, 'onCode'> {
 }
 
 export function ScannerCamera({
-  active,
   output,
   onUnavailable,
   style,
@@ -41,7 +40,7 @@ export function ScannerCamera({
     <Camera
       style={style}
       device={device}
-      isActive={active}
+      isActive
       outputs={[output]}
       // Android's default surface cannot be rounded or faded in with a sheet.
       implementationMode="compatible"

@@ -117,8 +117,6 @@ export interface DatePickerProps {
 }
 
 export interface CodeScannerProps {
-  /** False pauses the camera. */
-  active: boolean;
   onCode: (code: string) => void;
   onUnavailable: (reason: 'denied' | 'unavailable') => void;
   style?: StyleProp<ViewStyle>;

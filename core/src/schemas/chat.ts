@@ -7,7 +7,7 @@ export const aiSource = z.enum(['built-in', 'model', 'stand-in']);
 export type AiSource = z.infer<typeof aiSource>;
 
 /** What an answer says beside one of its linked items. */
-export const itemNoteSchema = z.object({
+const itemNoteSchema = z.object({
   itemId: id,
   caption: text(200),
   amountMinor: amountMinor.nullable(),

@@ -15,7 +15,7 @@ export const LIST_TYPES = ['moving', 'donation', 'report'] as const;
 export type ListType = (typeof LIST_TYPES)[number];
 
 /** An item as it stood when its list was completed. */
-export const frozenItemSchema = itemSchema
+const frozenItemSchema = itemSchema
   .pick({
     name: true,
     brand: true,

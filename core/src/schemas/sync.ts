@@ -17,7 +17,7 @@ export const pushRequestSchema = z.object({
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
-export const editResultSchema = z.object({
+const editResultSchema = z.object({
   id,
   /** An edit is `waiting` when it depends on one that was rejected. */
   status: z.enum(['applied', 'rejected', 'waiting']),

@@ -23,7 +23,6 @@ function stillOf(video: HTMLVideoElement): Promise<Blob> {
 
 /** Decodes the webcam when there is one, and any picture that is chosen. */
 export function CodeScanner({
-  active,
   onCode,
   onUnavailable,
   style,
@@ -40,7 +39,6 @@ export function CodeScanner({
 
   useEffect(() => {
     if (isOn('camera-denied', document.cookie)) return giveUp('denied');
-    if (!active) return;
     const webcam = navigator.mediaDevices
       ?.getUserMedia({ video: { facingMode: 'environment' } })
       .catch(() => null);
@@ -52,7 +50,7 @@ export function CodeScanner({
         stream?.getTracks().forEach(track => track.stop()),
       );
     };
-  }, [active]);
+  }, []);
 
   async function readPicture(): Promise<void> {
     const [picture] = await chooseFiles('image/*');

@@ -11,7 +11,6 @@ interface Props {
   onPress: () => unknown;
   selected?: boolean;
   icon?: IconName;
-  leading?: ReactNode;
   /** Opens a list of choices. */
   dropdown?: boolean;
   /** A suggestion rather than a filter. */
@@ -21,7 +20,6 @@ interface Props {
 
 export function Chip({
   icon,
-  leading,
   dropdown,
   tinted,
   ...choice
@@ -38,7 +36,6 @@ export function Chip({
           choice.selected && styles.selected,
         ]}
       >
-        {leading}
         {icon && <Icon name={icon} size={17} tone={tone} />}
         <Text
           variant="callout"

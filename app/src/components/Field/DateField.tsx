@@ -13,7 +13,6 @@ interface Props {
   value: Day | null;
   onChange: (day: Day | null) => void;
   clearable?: boolean;
-  earliest?: Day;
   latest?: Day;
   error?: string | null | false;
   hint?: string | null;
@@ -26,7 +25,7 @@ export function DateField({
   clearable,
   error,
   hint,
-  ...limits
+  latest,
 }: Props): ReactElement {
   const { DatePicker } = useServices();
   const [picking, setPicking] = useState(false);
@@ -61,7 +60,7 @@ export function DateField({
         <DatePicker
           title={label}
           value={value ?? localDay()}
-          {...limits}
+          latest={latest}
           onCancel={() => setPicking(false)}
           onPick={day => {
             setPicking(false);

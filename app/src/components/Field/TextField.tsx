@@ -1,11 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -33,7 +26,6 @@ export interface TextFieldProps extends TextInputProps {
   icon?: IconName;
   suffix?: ReactNode;
   suggested?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -47,14 +39,12 @@ export function TextField({
   suffix,
   suggested,
   style,
-  ref,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => box.current!, []);
   const inline = !stacked && !bare;
   const active = focused ? 'accent' : undefined;
   const tone = error ? 'destructive' : active;

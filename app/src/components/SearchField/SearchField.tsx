@@ -1,5 +1,5 @@
 import { TextInput, View } from 'react-native';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 
 import { makeStyles, radius, space, TOUCH, useTheme } from '../../theme';
 import type { Action } from '../action';
@@ -11,16 +11,13 @@ interface Props {
   value: string;
   onChangeText: (text: string) => void;
   placeholder?: string;
-  label?: string;
   autoFocus?: boolean;
   /** An icon at the field's end, such as the scanner. */
   action?: Action;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField({
   placeholder = 'Search',
-  label = placeholder,
   action,
   ...input
 }: Props): ReactElement {
@@ -33,7 +30,7 @@ export function SearchField({
       <TextInput
         {...input}
         role="searchbox"
-        aria-label={label}
+        aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colours.onFill}
         selectionColor={colours.accent}

@@ -9,7 +9,6 @@ import { Touchable } from '../Touchable/Touchable';
 interface Props {
   label: string;
   onPress?: () => unknown;
-  onLongPress?: () => void;
   selected?: boolean;
   role?: Role;
   disabled?: boolean;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { type Hue, makeStyles, radius, space, type Tone } from '../../theme';
+import { type Hue, makeStyles, radius, space } from '../../theme';
 import type { IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
 import { Stack } from '../Stack/Stack';
@@ -52,19 +52,13 @@ export function StatTile({
 }
 
 /** A small labelled figure, in a row of its like. */
-export function Stat({
-  label,
-  value,
-  tone,
-}: Figure & { tone?: Tone }): ReactElement {
+export function Stat({ label, value }: Figure): ReactElement {
   return (
     <Stack grow>
       <Text variant="footnote" tone="secondary">
         {label}
       </Text>
-      <Text variant="headline" tone={tone}>
-        {value}
-      </Text>
+      <Text variant="headline">{value}</Text>
     </Stack>
   );
 }

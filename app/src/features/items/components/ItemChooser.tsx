@@ -26,7 +26,6 @@ interface Props {
   filter?: ItemFilter;
   /** One tap chooses, with no confirming. */
   single?: boolean;
-  confirmLabel?: string;
   onChoose: (ids: string[]) => unknown;
   onClose: () => void;
 }
@@ -41,7 +40,6 @@ function OpenChooser({
   excludeIds,
   filter,
   single,
-  confirmLabel = 'Add',
   onChoose,
   onClose,
 }: Props): ReactElement {
@@ -69,7 +67,7 @@ function OpenChooser({
   }
 
   const confirm = {
-    label: confirmLabel,
+    label: 'Add',
     disabled: ids.size === 0,
     onPress: () => choose([...ids]),
   };

@@ -35,7 +35,7 @@ export function Viewfinder(
   return (
     <Stack gap="md">
       <View style={styles.window}>
-        <CodeScanner active {...scanner} style={StyleSheet.absoluteFill} />
+        <CodeScanner {...scanner} style={StyleSheet.absoluteFill} />
         <FocusCorners colour={colours.onHue} />
       </View>
       <Text variant="callout" tone="secondary" align="center">
