@@ -42,6 +42,14 @@ test('check 8: one piece cannot be saved, and an outfit goes with its second pie
     { name: 'Saturday', occasion: 'casual', layout: null },
   ]);
 
+  // The same pieces again, unnamed, make no twin.
+  await button(page, 'Add to wardrobe').tap();
+  await page.getByRole('menuitem', { name: 'New outfit' }).tap();
+  await pick(page, 'Tops', 'White tee');
+  await pick(page, 'Bottoms', 'Blue jeans');
+  await button(page, 'Save').tap();
+  await expect(button(page, /^(Saturday|White and denim)$/)).toHaveCount(1);
+
   await button(page, 'Saturday').tap();
   await page.getByRole('button', { name: /^Blue jeans/ }).tap();
   await page.getByRole('button', { name: /^Delete/ }).tap();

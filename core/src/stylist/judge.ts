@@ -2,7 +2,7 @@ import type { Occasion, Weather } from '../schemas';
 
 import { harmony } from './harmony';
 import type { Owner } from './owner';
-import { type Piece, slotOf } from './pieces';
+import { garmentTypeOf, type Piece, slotOf } from './pieces';
 import { type Conditions, fitOf, formalityOf } from './suitability';
 
 /** What a piece loses for being wearable, but not ideal, in each condition. */
@@ -17,6 +17,8 @@ const SECOND_BEST: Record<Weather | Occasion, number> = {
 };
 /** More than neglect can earn, so that gym clothes never lead an ordinary day. */
 const OFF_DUTY_SPORTSWEAR = 1.3;
+/** With no cold or sun to keep off, a hat has to be a very good match. */
+const NEEDLESS_HAT = 0.5;
 /** A one-piece is a look's top and its bottom, so its pairings count for more. */
 const ONE_PIECE_WEIGHT = 1.7;
 /** Enough chance to reorder close calls, and too little to pick a poor look. */
@@ -47,11 +49,13 @@ export class Judge {
   aptness(piece: Piece): number {
     const { weather = 'mild', occasion = 'casual' } = this.conditions;
     const isOffDuty = occasion !== 'sport' && formalityOf(piece) === 'sporty';
+    const isNeedlessHat = weather === 'mild' && garmentTypeOf(piece) === 'hat';
     const fit = fitOf(piece, this.conditions);
     return (
       (fit.weather === 'ideal' ? 0 : -SECOND_BEST[weather]) +
       (fit.occasion === 'ideal' ? 0 : -SECOND_BEST[occasion]) +
-      (isOffDuty ? -OFF_DUTY_SPORTSWEAR : 0)
+      (isOffDuty ? -OFF_DUTY_SPORTSWEAR : 0) +
+      (isNeedlessHat ? -NEEDLESS_HAT : 0)
     );
   }
 

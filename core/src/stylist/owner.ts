@@ -31,6 +31,8 @@ const REST = {
 };
 /** A base worn or planned this near today returns only as a last resort. */
 const REPEAT = { push: 8, days: 30 };
+/** A piece planned for the coming week rests as if it was worn yesterday. */
+const PLANS_AHEAD_DAYS = 7;
 const VOTES = { saved: 2, worn: 1, dismissed: -2 };
 /** What a vote earns the pair itself, and pairs of its types and colours. */
 const PAIR_VOTE = 0.12;
@@ -93,6 +95,7 @@ export class Owner {
   private readonly recentFrom: Day;
   private readonly recentUses = new Map<Piece, number>();
   private readonly tiredBases = new Set<string>();
+  private readonly planned = new Set<string>();
   private readonly dismissed = new Set<string>();
 
   constructor(
@@ -102,6 +105,7 @@ export class Owner {
     this.byId = new Map(wardrobe.garments.map(piece => [piece.id, piece]));
     this.today = dayNumber(today);
     this.recentFrom = addDays(today, -REPEAT.days);
+    const weekUntil = addDays(today, PLANS_AHEAD_DAYS);
     const soonUntil = addDays(today, REPEAT.days);
     for (const { itemIds } of wardrobe.outfits) {
       this.vote(this.piecesOf(itemIds), VOTES.saved);
@@ -111,6 +115,7 @@ export class Owner {
       if (state === 'worn') {
         this.vote(pieces, VOTES.worn);
       } else if (date >= today && date <= soonUntil) {
+        if (date <= weekUntil) itemIds.forEach(id => this.planned.add(id));
         this.tiredBases.add(baseKey(pieces));
       }
     }
@@ -136,7 +141,10 @@ export class Owner {
 
   /** Positive for a neglected piece, negative for one that was just worn. */
   freshness(piece: Piece): number {
-    const days = this.daysSinceWorn(piece) ?? NEGLECT.days;
+    const sinceWorn = this.daysSinceWorn(piece) ?? NEGLECT.days;
+    const days = this.planned.has(piece.id)
+      ? Math.min(1, sinceWorn)
+      : sinceWorn;
     const rest = isBase(piece) ? REST.base : REST.other;
     return (
       NEGLECT.pull * Math.min(1, days / NEGLECT.days) -

@@ -47,6 +47,27 @@ describe('the owner', () => {
     expect(next.itemIds).not.toEqual(itemIds);
   });
 
+  it.each(['Boots 1', 'Boots 2'])(
+    'is not given the same shoes all week when planning: %s',
+    boots => {
+      const stylist = stylistOf(
+        closet('Tee 1, Tee 2, Jeans, Boots 1, Boots 2'),
+        {
+          calendarEntries: [
+            {
+              date: ago(-2),
+              itemIds: ['Tee 1', 'Jeans', boots],
+              state: 'planned',
+            },
+          ],
+        },
+      );
+      expect(
+        stylist.complete({ keep: ['Tee 2'] }).looks[0].itemIds,
+      ).not.toContain(boots);
+    },
+  );
+
   it('never sees a dismissed look again', () => {
     const [dismissed, ...others] = looks({});
     const left = looks({ dismissedLooks: [dismissed] });

@@ -39,7 +39,7 @@ const WEATHER_RULES: Record<Weather, WeatherRule> = {
     never: [],
     secondBest: ['tank', 'shorts', 'sandals', 'coat', 'scarf', 'hat'],
     seasons: ['spring', 'autumn'],
-    wrongWords: /\b(snow|ski|thermal)\b/i,
+    wrongWords: /\b(snow|ski|thermal|beanie)\b/i,
   },
   hot: {
     never: [

@@ -7,10 +7,12 @@ import {
   MAX_PIECES,
   type Outfit,
 } from '@almirah/core/schemas';
+import { suggestName } from '@almirah/core/stylist';
 import { findLook } from '@almirah/core/wearing';
 
 import { useRowsById, useSave, useToday } from '../../../hooks';
 
+import { usePiecesOf } from './usePieces';
 import { useWearing } from './useWearing';
 
 export type BuilderParams = {
@@ -31,6 +33,7 @@ export function useOutfitDraft(params: BuilderParams): {
 } {
   const { outfitId, duplicateOf, planFor } = params;
   const outfits = useRowsById('outfits');
+  const piecesOf = usePiecesOf();
   const today = useToday();
   const save = useSave();
   const { wear, plan } = useWearing();
@@ -45,12 +48,16 @@ export function useOutfitDraft(params: BuilderParams): {
     };
   });
 
-  /** Saving a try-on makes an outfit of a new look, which must not be doubled. */
-  function savedMeanwhile(itemIds: string[]): Outfit | undefined {
-    const added = Object.values(outfits).filter(
-      ({ id }) => !outfitsAtStart[id],
+  /**
+   * The outfit that a new look would only double: one that its try-on has just
+   * made, or any with these pieces unless the owner named or duplicated it.
+   */
+  function twinOf({ name, itemIds }: OutfitDraft): Outfit | undefined {
+    const isDeliberate = Boolean(name || duplicateOf);
+    const others = Object.values(outfits).filter(
+      ({ id }) => !isDeliberate || !outfitsAtStart[id],
     );
-    return findLook(added, itemIds);
+    return findLook(others, itemIds);
   }
 
   /** Only what was changed here, so that another phone's changes survive. */
@@ -60,8 +67,17 @@ export function useOutfitDraft(params: BuilderParams): {
     );
   }
 
-  async function saveDraft(draft: OutfitDraft): Promise<boolean> {
-    const outfit = outfits[outfitId ?? ''] ?? savedMeanwhile(draft.itemIds);
+  async function saveDraft(entered: OutfitDraft): Promise<boolean> {
+    const edited = outfits[outfitId ?? ''];
+    const twin = edited ? undefined : twinOf(entered);
+    const outfit = edited ?? twin;
+    const draft = {
+      itemIds: entered.itemIds,
+      name:
+        entered.name || twin?.name || suggestName(piecesOf(entered.itemIds)),
+      occasion: entered.occasion ?? twin?.occasion ?? null,
+      layout: entered.layout ?? twin?.layout ?? null,
+    };
     const change = outfit
       ? diff('outfits', outfit, editsTo(outfit, draft))
       : create('outfits', draft);

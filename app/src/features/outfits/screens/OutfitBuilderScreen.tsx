@@ -65,14 +65,7 @@ export function OutfitBuilderScreen({
   async function save(): Promise<void> {
     setSaving(true);
     const layout = board.layout && board.placements;
-    if (
-      await saveDraft({
-        name: name.trim() || suggestedName,
-        occasion,
-        itemIds,
-        layout,
-      })
-    ) {
+    if (await saveDraft({ name: name.trim(), occasion, itemIds, layout })) {
       navigation.goBack();
     } else {
       setSaving(false);
