@@ -1,13 +1,7 @@
 import { localDay } from '@almirah/core/dates';
-import {
-  applyEdit,
-  create,
-  emptyReplica,
-  newId,
-  STARTER_CATEGORIES,
-  STARTER_ROOMS,
-} from '@almirah/core/records';
+import { applyEdit, newId } from '@almirah/core/records';
 
+import { newReplica } from '../../core/test/newReplica';
 import { MemoryDevice } from '../../dev/tests/support/memoryDevice';
 import { pulled } from '../src/store';
 import { openAccount } from '../src/sync';
@@ -44,28 +38,17 @@ export function offlineServices() {
 export async function signedInServices(changes) {
   const services = offlineServices();
   const now = new Date().toISOString();
-  const user = {
-    id: newId(),
-    email: 'owner@example.com',
-    currency: 'USD',
-    idleDays: 90,
-    createdAt: now,
-    updatedAt: now,
-  };
+  const opened = newReplica(now);
   const session = {
     serverUrl: services.device.defaultServerUrl,
     token: 'token',
-    user,
+    user: opened.user,
   };
-  const starters = [
-    ...STARTER_CATEGORIES.map(fields => create('categories', fields)),
-    ...STARTER_ROOMS.map(fields => create('rooms', fields)),
-  ];
-  const replica = applyEdit(emptyReplica(user), {
+  const replica = applyEdit(opened, {
     id: newId(),
     updatedAt: now,
     today: localDay(),
-    changes: [...starters, ...changes],
+    changes,
   });
 
   await writeSession(services.vault, session);

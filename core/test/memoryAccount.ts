@@ -1,12 +1,6 @@
-import {
-  applyEdit,
-  create,
-  emptyReplica,
-  makeEdit,
-  newId,
-  STARTER_CATEGORIES,
-  STARTER_ROOMS,
-} from '../src/records';
+import { applyEdit, create, makeEdit } from '../src/records';
+
+import { newReplica } from './newReplica';
 
 export const TODAY = '2027-01-07';
 
@@ -14,26 +8,9 @@ export const TODAY = '2027-01-07';
 export function memoryAccount(currency = 'USD') {
   let time = Date.parse(TODAY);
   const now = () => new Date(++time).toISOString();
-  const user = {
-    id: newId(),
-    email: '',
-    currency,
-    idleDays: 90,
-    createdAt: now(),
-    updatedAt: now(),
-  };
-  const changes = [
-    ...STARTER_CATEGORIES.map(fields => create('categories', fields)),
-    ...STARTER_ROOMS.map(fields => create('rooms', fields)),
-  ];
 
   const home = {
-    replica: applyEdit(emptyReplica(user), {
-      id: newId(),
-      updatedAt: now(),
-      today: TODAY,
-      changes,
-    }),
+    replica: newReplica(now(), currency),
     today: TODAY,
     edits: [] as any[],
     save(...edited: any[]) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Change, Day, Item } from '@almirah/core/schemas';
 
-import { signIn } from '../../server/test/support/client';
+import { bodyOf, signIn } from '../../server/test/support/client';
 import type { Stack } from '../server/stack';
 
 /** An owner over the real API. Calls give the answer's body, and throw on a refusal. */
@@ -17,15 +17,6 @@ export interface Account {
   upload(bytes: Uint8Array): Promise<string>;
 }
 
-async function bodyOf<T>(
-  answer: Promise<{ status: number; body: unknown }>,
-): Promise<T> {
-  const { status, body } = await answer;
-  if (status >= 400)
-    throw new Error(`The API answered ${status}: ${JSON.stringify(body)}`);
-  return body as T;
-}
-
 export async function openAccount(
   { api, mailbox }: Stack,
   email = `owner-${randomUUID().slice(0, 8)}@example.com`,
@@ -33,8 +24,8 @@ export async function openAccount(
   const client = await signIn(api.url, mailbox, email);
 
   async function list<T>(path: string, after?: string): Promise<T[]> {
-    const { data, next } = await bodyOf<{ data: T[]; next: string | null }>(
-      client.get(after ? `${path}?after=${after}` : path),
+    const { data, next } = bodyOf(
+      await client.get(after ? `${path}?after=${after}` : path),
     );
     return next ? [...data, ...(await list<T>(path, next))] : data;
   }
@@ -42,12 +33,11 @@ export async function openAccount(
   return {
     email,
     token: client.token,
-    get: path => bodyOf(client.get(path)),
-    post: (path, body) => bodyOf(client.post(path, body)),
-    patch: (path, body) => bodyOf(client.patch(path, body)),
+    get: path => client.get(path).then(bodyOf),
+    post: (path, body) => client.post(path, body).then(bodyOf),
+    patch: (path, body) => client.patch(path, body).then(bodyOf),
     list,
     apply: client.send,
-    upload: async bytes =>
-      (await bodyOf<{ key: string }>(client.upload(bytes))).key,
+    upload: async bytes => bodyOf(await client.upload(bytes)).key,
   };
 }

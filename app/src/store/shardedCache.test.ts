@@ -9,19 +9,13 @@ import {
   update,
 } from '@almirah/core/records';
 
+import { newReplica } from '../../../core/test/newReplica';
 import { MemoryDevice } from '../../../dev/tests/support/memoryDevice';
 
 import { createShelf, openStore, pulled } from '.';
 
 const NOW = '2027-01-07T12:00:00.000Z';
-const user = {
-  id: newId(),
-  email: 'a@example.com',
-  currency: 'USD',
-  idleDays: 90,
-  createdAt: NOW,
-  updatedAt: NOW,
-};
+const { user } = newReplica(NOW);
 
 const open = storage => openStore(createShelf(storage, 'cache/'), user);
 

@@ -1,6 +1,6 @@
 import { boxesByItem } from '../lists';
 import { type Category, type Item, SLOT_OF_TYPE } from '../schemas';
-import { fold, wordsOf } from '../text';
+import { fold, plainWords, wordsOf } from '../text';
 
 import type { Household } from './household';
 
@@ -19,10 +19,6 @@ const HOLDERS = 'bag box cable case charger cover lock rack remote stand strap'
 /** The same for a word and its plural: shoe and shoes, dress and dresses. */
 function stem(word: string): string {
   return word.replace(/(..)(s*(ies|es)|s*[ey]|s+)$/, '$1');
-}
-
-export function plainWords(text: string): string {
-  return wordsOf(fold(text)).join(' ');
 }
 
 /** "in the Garage", but "in Storage", "in Box 3" and "in Maya’s room". */

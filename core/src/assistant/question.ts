@@ -1,9 +1,10 @@
 import type { AdviceFacts } from '../advice';
 import { isGarment, isOwned, type Item } from '../schemas';
 import { createSearch } from '../search';
+import { plainWords } from '../text';
 
 import { factFinder, type Household } from './household';
-import { type Group, itemsCalled, plainWords, takeGroups } from './naming';
+import { type Group, itemsCalled, takeGroups } from './naming';
 import { type Period, takePeriod } from './period';
 import { readTopic, type Topic } from './topics';
 

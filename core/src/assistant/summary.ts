@@ -8,12 +8,13 @@ import {
   type SummaryItem,
   type SummaryTotals,
 } from '../schemas';
+import { plainWords } from '../text';
 import { daysUnused } from '../valuation';
 
 import { investigate } from './answer';
 import { dearestFirst, valueOf } from './finding';
 import type { Household } from './household';
-import { itemsMentioned, plainWords } from './naming';
+import { itemsMentioned } from './naming';
 import { type Question, readQuestion } from './question';
 import { readTopic } from './topics';
 

@@ -1,5 +1,5 @@
 import type { Category, Day, GarmentType, Item } from '../schemas';
-import { fold, wordsOf } from '../text';
+import { plainWords } from '../text';
 
 /** What is known of the thing to value. */
 export interface Subject extends Pick<
@@ -26,8 +26,6 @@ const ACCESSORY =
  * a TV stand no television, so an accessory has none.
  */
 export function describingWords({ name, brand, model }: Subject): string {
-  const words = wordsOf(fold(`${brand ?? ''} ${name} ${model ?? ''}`)).join(
-    ' ',
-  );
+  const words = plainWords(`${brand ?? ''} ${name} ${model ?? ''}`);
   return ACCESSORY.test(words) ? '' : words;
 }

@@ -7,15 +7,11 @@ import {
   type Status,
 } from '../schemas';
 import { readGarmentName } from '../stylist';
-import { fold, wordsOf } from '../text';
+import { plainWords } from '../text';
 
 import { currencyOf } from './amounts';
 
 type Reader<T> = (cell: string) => T | null | undefined;
-
-export function plainWords(text: string): string {
-  return wordsOf(fold(text)).join(' ');
-}
 
 /** Reads a cell by its whole wording, or else by its first word. */
 function oneOf<T extends string>(wordings: Record<T, string>): Reader<T> {

@@ -1,6 +1,6 @@
 import { isCurrency } from '../money';
 import type { SheetField } from '../schemas';
-import { fold, wordsOf } from '../text';
+import { plainWords } from '../text';
 
 export type Kind = 'text' | 'amount' | 'day' | 'number' | 'flag' | 'choice';
 
@@ -129,7 +129,7 @@ function plainHeading(heading: string): string {
     .replace(/^HB\.(field\.)?|[([].*[)\]]|[€₹₽]/gi, ' ')
     .replace('#', ' number ')
     .replace(/([a-z])([A-Z])/g, '$1 $2');
-  return wordsOf(fold(spaced)).join(' ');
+  return plainWords(spaced);
 }
 
 interface Meaning {

@@ -2,8 +2,9 @@ import { pickBy } from 'es-toolkit/object';
 
 import type { Clothing, SheetField } from '../schemas';
 import { readGarmentName } from '../stylist';
+import { plainWords } from '../text';
 
-import { CHOICES, plainWords } from './choices';
+import { CHOICES } from './choices';
 
 /** A row's filled cells, by what their columns hold. */
 export type Cells = Partial<Record<SheetField, string>>;

@@ -1,5 +1,5 @@
 import { type Item, STATUSES } from '../schemas';
-import { compareText } from '../text';
+import { sortByName } from '../text';
 import { daysUnused } from '../valuation';
 
 import { type Home, isIdleIn, type Subtotal, subtotal } from './home';
@@ -47,9 +47,10 @@ function usageOf(item: Item, home: Home): keyof typeof USAGE_LABELS {
 type Titles = [key: string, title: string][];
 
 function byName(rows: Home['rooms'], withNone: string): Titles {
-  const named = Object.values(rows)
-    .sort((a, b) => compareText(a.name, b.name))
-    .map((row): Titles[number] => [row.id, row.name]);
+  const named = sortByName(Object.values(rows)).map((row): Titles[number] => [
+    row.id,
+    row.name,
+  ]);
   return [...named, [NONE, withNone]];
 }
 

@@ -23,5 +23,5 @@ export {
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
 export type { Presence, RecordSource } from './source';
-export { STARTER_CATEGORIES, STARTER_ROOMS } from './starters';
+export { STARTER_CATEGORIES, starterChanges } from './starters';
 export { checked, fieldLabel, parseEdit } from './validate';

@@ -1,4 +1,11 @@
-import type { Category, CategoryColour, CategoryKind } from '../schemas';
+import type {
+  Category,
+  CategoryColour,
+  CategoryKind,
+  Change,
+} from '../schemas';
+
+import { create } from './changes';
 
 type StarterCategory = Omit<
   Category,
@@ -40,7 +47,7 @@ export const STARTER_CATEGORIES: readonly StarterCategory[] = [
   starter('other', 'Other', 5, 'shape', 'grey'),
 ];
 
-export const STARTER_ROOMS: readonly { name: string }[] = [
+const STARTER_ROOMS: readonly { name: string }[] = [
   { name: 'Living room' },
   { name: 'Kitchen' },
   { name: 'Bedroom' },
@@ -49,3 +56,11 @@ export const STARTER_ROOMS: readonly { name: string }[] = [
   { name: 'Garage' },
   { name: 'Storage' },
 ];
+
+/** What a new account starts with. */
+export function starterChanges(): Change[] {
+  return [
+    ...STARTER_CATEGORIES.map(fields => create('categories', fields)),
+    ...STARTER_ROOMS.map(fields => create('rooms', fields)),
+  ];
+}

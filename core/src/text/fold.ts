@@ -43,6 +43,11 @@ export function wordsOf(folded: string): string[] {
   return folded.split(BETWEEN_WORDS).filter(Boolean);
 }
 
+/** The folded words, one space apart. */
+export function plainWords(text: string): string {
+  return wordsOf(fold(text)).join(' ');
+}
+
 /** Orders names as people do: no case or accents, and "Box 2" before "Box 10". */
 export function sortKey(text: string): string {
   return fold(text).replace(/\d+/g, digits => digits.padStart(8, '0'));
@@ -54,4 +59,10 @@ export function compareText(a: string, b: string): number {
   const second = sortKey(b);
   if (first === second) return 0;
   return first < second ? -1 : 1;
+}
+
+export function sortByName<T extends { name: string }>(
+  rows: readonly T[],
+): T[] {
+  return [...rows].sort((a, b) => compareText(a.name, b.name));
 }

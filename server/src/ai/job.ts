@@ -1,12 +1,12 @@
 import type { FastifyReply } from 'fastify';
 
 import type { ServerContext } from '../context';
+import { DAY_SECONDS } from '../db/sql';
 import { HttpError } from '../http/errors';
 
 import type { Job } from './provider';
 import type { Allowances, ModelKind } from './settings';
 
-const DAY_SECONDS = 24 * 60 * 60;
 const WHAT_IS_COUNTED = { text: 'AI answers', image: 'AI pictures' };
 
 function usedUp(who: string, kind: ModelKind): HttpError {

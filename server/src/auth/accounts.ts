@@ -1,11 +1,6 @@
 import { eq, like } from 'drizzle-orm';
 
-import {
-  create,
-  newId,
-  STARTER_CATEGORIES,
-  STARTER_ROOMS,
-} from '@almirah/core/records';
+import { newId, starterChanges } from '@almirah/core/records';
 
 import type { ServerContext } from '../context';
 import type { Database, Queries } from '../db/database';
@@ -54,10 +49,7 @@ export function openAccount(
     const ownerId = (await findAccount(queries, email)) ?? id;
     if (ownerId !== id) return ownerId;
 
-    const starters = editOf([
-      ...STARTER_CATEGORIES.map(fields => create('categories', fields)),
-      ...STARTER_ROOMS.map(fields => create('rooms', fields)),
-    ]);
+    const starters = editOf(starterChanges());
     await applyDirectly(await Workspace.lock(queries, id), starters);
     return id;
   });

@@ -44,7 +44,8 @@ export async function request(
   return { status, headers, body: parses ? JSON.parse(String(bytes)) : bytes };
 }
 
-function bodyOf({ status, body }: Answer): any {
+/** Throws on a refusal. */
+export function bodyOf({ status, body }: Answer): any {
   if (status >= 300) throw new Error(`${status}: ${JSON.stringify(body)}`);
   return body;
 }

@@ -1,11 +1,7 @@
 import { type Room, roomSchema } from '@almirah/core/schemas';
-import { compareText, fold } from '@almirah/core/text';
+import { fold } from '@almirah/core/text';
 
 type Named = Pick<Room, 'id' | 'name'>;
-
-export function byName<T extends Named>(rows: readonly T[]): T[] {
-  return [...rows].sort((a, b) => compareText(a.name, b.name));
-}
 
 /** What is wrong with a name for a room or a category, if anything. */
 export function nameError(

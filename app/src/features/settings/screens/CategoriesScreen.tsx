@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { plural } from '@almirah/core/text';
+import { plural, sortByName } from '@almirah/core/text';
 
 import {
   BarButton,
@@ -12,16 +12,15 @@ import {
 } from '../../../components';
 import { useRows } from '../../../hooks';
 import { useItemCounts } from '../hooks/useItemCounts';
-import { byName } from '../names';
 
 function lifeText(years: number): string {
   if (years === 0) return 'Keeps its value';
-  return `Lasts ${years} ${years === 1 ? 'year' : 'years'}`;
+  return `Lasts ${plural(years, 'year')}`;
 }
 
 export function CategoriesScreen(): ReactElement {
   const navigation = useNavigation();
-  const categories = byName(useRows('categories'));
+  const categories = sortByName(useRows('categories'));
   const countOf = useItemCounts('categoryId');
 
   return (

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Room } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
+import { plural, sortByName } from '@almirah/core/text';
 
 import {
   BarButton,
@@ -13,10 +13,9 @@ import {
 import { useRows } from '../../../hooks';
 import { RoomSheet } from '../components/RoomSheet';
 import { useItemCounts } from '../hooks/useItemCounts';
-import { byName } from '../names';
 
 export function RoomsScreen(): ReactElement {
-  const rooms = byName(useRows('rooms'));
+  const rooms = sortByName(useRows('rooms'));
   const countOf = useItemCounts('roomId');
   const [editing, setEditing] = useState<{ room?: Room } | null>(null);
   const add = (): void => setEditing({});
