@@ -5,8 +5,8 @@ import { formatDay, localDay } from '@almirah/core/dates';
 import type { Day } from '@almirah/core/schemas';
 
 import { useServices } from '../../services';
-import { IconButton } from '../Button/IconButton';
-import { Row } from '../Row/Row';
+
+import { FieldRow } from './FieldRow';
 
 interface Props {
   label: string;
@@ -32,29 +32,16 @@ export function DateField({
   const shown = value ? formatDay(value) : 'Add date';
   return (
     <>
-      <Row
-        title={label}
-        label={`${label}, ${shown}`}
+      <FieldRow
+        label={label}
         value={shown}
-        valueTone="accent"
-        chevron={false}
         error={error}
         hint={hint}
         onPress={() => {
           Keyboard.dismiss();
           setPicking(true);
         }}
-        accessory={
-          clearable &&
-          value && (
-            <IconButton
-              icon="close-circle"
-              variant="quiet"
-              label={`Clear ${label.toLowerCase()}`}
-              onPress={() => onChange(null)}
-            />
-          )
-        }
+        onClear={clearable && value ? () => onChange(null) : undefined}
       />
       {picking && (
         <DatePicker

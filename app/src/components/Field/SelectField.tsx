@@ -4,8 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Icon } from '../Icon/Icon';
 import { type Option, OptionPicker } from '../OptionPicker/OptionPicker';
-import { Row } from '../Row/Row';
 
+import { FieldRow } from './FieldRow';
 import { SuggestedMark } from './SuggestedMark';
 
 type Props<T extends string> = {
@@ -29,13 +29,11 @@ export function SelectField<T extends string>(props: Props<T>): ReactElement {
   const tone = chosen ? 'accent' : 'secondary';
   return (
     <>
-      <Row
-        title={label}
+      <FieldRow
+        label={label}
         titleIcon={props.suggested && <SuggestedMark />}
-        label={`${label}, ${shown}`}
         value={shown}
         valueTone={tone}
-        chevron={false}
         error={error}
         hint={hint}
         trailing={

@@ -6,8 +6,7 @@ import { formatCount } from '@almirah/core/text';
 import { space } from '../../theme';
 import type { Action } from '../action';
 import { Button } from '../Button/Button';
-import { IconButton } from '../Button/IconButton';
-import { Menu } from '../Menu/Menu';
+import { MoreMenu } from '../Menu/MenuButtons';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
 import { ActionTile } from '../Tile/ActionTile';
@@ -58,15 +57,11 @@ export function SelectionBar({
           onPress={onCancel}
         />
         {usable.length > MOST_TILES && (
-          <Menu actions={usable.slice(MOST_TILES)}>
-            {open => (
-              <IconButton
-                icon="dots-horizontal"
-                label="More actions"
-                onPress={open}
-              />
-            )}
-          </Menu>
+          <MoreMenu
+            variant="tinted"
+            label="More actions"
+            actions={usable.slice(MOST_TILES)}
+          />
         )}
       </View>
       <Stack row gap="sm">

@@ -6,7 +6,7 @@ import type { CalendarEntry } from '@almirah/core/schemas';
 import { suggestName } from '@almirah/core/stylist';
 import { capitalise, plural } from '@almirah/core/text';
 
-import { type Action, IconButton, Menu, Row, Stack } from '../../../components';
+import { type Action, MoreMenu, Row, Stack } from '../../../components';
 import { useRow } from '../../../hooks';
 import { usePieces } from '../../outfits/hooks/usePieces';
 import { ItemPicture } from '../../pictures';
@@ -47,16 +47,11 @@ export function LookRow({
         </Stack>
       }
       accessory={
-        <Menu actions={actions}>
-          {open => (
-            <IconButton
-              icon="dots-horizontal"
-              variant="plain"
-              label={`More for ${name}`}
-              onPress={open}
-            />
-          )}
-        </Menu>
+        <MoreMenu
+          variant="plain"
+          label={`More for ${name}`}
+          actions={actions}
+        />
       }
     />
   );

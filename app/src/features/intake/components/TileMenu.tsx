@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Item } from '@almirah/core/schemas';
 
-import { type Action, IconButton, Menu } from '../../../components';
+import { type Action, MoreMenu } from '../../../components';
 import { useItemActions } from '../../items/hooks/useItemActions';
 
 export function TileMenu({
@@ -40,15 +40,10 @@ export function TileMenu({
     },
   ];
   return (
-    <Menu actions={actions}>
-      {open => (
-        <IconButton
-          icon="dots-horizontal"
-          variant="raised"
-          label={`More for ${item.name}`}
-          onPress={open}
-        />
-      )}
-    </Menu>
+    <MoreMenu
+      variant="raised"
+      label={`More for ${item.name}`}
+      actions={actions}
+    />
   );
 }

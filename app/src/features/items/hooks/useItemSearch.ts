@@ -1,26 +1,16 @@
 import { useEffect, useMemo } from 'react';
 
-import { boxesByItem } from '@almirah/core/lists';
 import type { Item } from '@almirah/core/schemas';
 import { createSearch, type Search } from '@almirah/core/search';
 
 import { useRows, useRowsById } from '../../../hooks';
 
+import { boxName, useBoxes } from './useBoxes';
+
 /** Long enough for a screen to finish opening before the index is built. */
 const WARM_UP_DELAY_MS = 400;
 /** A word that is found nowhere, so that spelling correction is readied too. */
 const WARM_UP_QUERY = 'qqqq';
-
-/** The moving box that each packed item is in, by item id. */
-export function useBoxes(): ReadonlyMap<string, string> {
-  const lists = useRows('lists');
-  return useMemo(() => boxesByItem(lists), [lists]);
-}
-
-/** A label such as "3" or "Kitchen" needs the word to read as a box. */
-export function boxName(label: string): string {
-  return /\bbox/i.test(label) ? label : `Box ${label}`;
-}
 
 /** Searches every item, by its category, room and moving box too. */
 export function useItemSearch(): Search {

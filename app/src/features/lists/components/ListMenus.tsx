@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Contents } from '@almirah/core/lists';
 
-import { type Action, BarButton, Menu } from '../../../components';
+import { type Action, BarMenu } from '../../../components';
 import { useListActions } from '../hooks/useListActions';
 import type { ListExport } from '../hooks/useListExport';
 import { LIST_LOOKS } from '../listTypes';
@@ -60,25 +60,17 @@ export function ListMenus({
 
   return (
     <>
-      <Menu actions={[exporting.pdf, exporting.csv, exporting.summary]}>
-        {open => (
-          <BarButton
-            icon="export-variant"
-            label="Share"
-            disabled={empty}
-            onPress={open}
-          />
-        )}
-      </Menu>
-      <Menu actions={more}>
-        {open => (
-          <BarButton
-            icon="dots-horizontal-circle-outline"
-            label="List options"
-            onPress={open}
-          />
-        )}
-      </Menu>
+      <BarMenu
+        icon="export-variant"
+        label="Share"
+        disabled={empty}
+        actions={[exporting.pdf, exporting.csv, exporting.summary]}
+      />
+      <BarMenu
+        icon="dots-horizontal-circle-outline"
+        label="List options"
+        actions={more}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { LIST_TYPE_LABELS } from '@almirah/core/lists';
 import { LIST_TYPES, type ListType } from '@almirah/core/schemas';
 
-import { BarButton, Card, Icon, Menu, Row } from '../../../components';
+import { BarMenu, Card, Icon, Row } from '../../../components';
 import { LIST_LOOKS } from '../listTypes';
 
 interface Props {
@@ -37,9 +37,5 @@ export function NewListMenu({ onStart }: Pick<Props, 'onStart'>): ReactElement {
     icon: LIST_LOOKS[type].icon,
     onPress: () => onStart(type),
   }));
-  return (
-    <Menu actions={actions}>
-      {open => <BarButton icon="plus" label="New list" onPress={open} />}
-    </Menu>
-  );
+  return <BarMenu icon="plus" label="New list" actions={actions} />;
 }

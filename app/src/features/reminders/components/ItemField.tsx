@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { IconButton, Row } from '../../../components';
+import { FieldRow } from '../../../components';
 import { useRow } from '../../../hooks';
 import { ItemChooser } from '../../items';
 
@@ -15,23 +15,11 @@ export function ItemField({ itemId, onChange }: Props): ReactElement {
   const shown = item?.name ?? 'Choose';
   return (
     <>
-      <Row
-        title="Item"
-        label={`Item, ${shown}`}
+      <FieldRow
+        label="Item"
         value={shown}
-        valueTone="accent"
-        chevron={false}
         onPress={() => setChoosing(true)}
-        accessory={
-          item && (
-            <IconButton
-              icon="close-circle"
-              variant="quiet"
-              label="Clear item"
-              onPress={() => onChange(null)}
-            />
-          )
-        }
+        onClear={item ? () => onChange(null) : undefined}
       />
       <ItemChooser
         single

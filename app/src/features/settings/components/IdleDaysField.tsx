@@ -7,7 +7,7 @@ import {
   Card,
   Chip,
   ChipRow,
-  Row,
+  FieldRow,
   Sheet,
   TextField,
 } from '../../../components';
@@ -69,12 +69,9 @@ export function IdleDaysField(): ReactElement {
   const [editing, setEditing] = useState(false);
   return (
     <>
-      <Row
-        title="Idle after"
-        label={`Idle after, ${shown}`}
+      <FieldRow
+        label="Idle after"
         value={shown}
-        valueTone="accent"
-        chevron={false}
         onPress={() => setEditing(true)}
       />
       {editing && <IdleDaysSheet onClose={() => setEditing(false)} />}

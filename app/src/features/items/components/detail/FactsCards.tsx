@@ -13,7 +13,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Card, NoteRow, Row } from '../../../../components';
 import { useRow, useToday } from '../../../../hooks';
-import { useBoxes } from '../../hooks/useItemSearch';
+import { useBoxes } from '../../hooks/useBoxes';
 
 type Fact = [label: string, text: string | null | undefined | false];
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { isOwned, type Item, type Status } from '@almirah/core/schemas';
 
-import { type Action, BarButton, Menu } from '../../../../components';
+import { type Action, BarMenu } from '../../../../components';
 import { useItemActions } from '../../hooks/useItemActions';
 import { STATUS_LOOKS } from '../../options';
 
@@ -56,14 +56,10 @@ export function ItemMenu({ item, onMarkSold, onDelete }: Props): ReactElement {
   ];
 
   return (
-    <Menu actions={actions}>
-      {open => (
-        <BarButton
-          icon="dots-horizontal-circle-outline"
-          label="More actions"
-          onPress={open}
-        />
-      )}
-    </Menu>
+    <BarMenu
+      icon="dots-horizontal-circle-outline"
+      label="More actions"
+      actions={actions}
+    />
   );
 }

@@ -13,8 +13,8 @@ import { Heading, type Selection, Text } from '../../../../components';
 import { useHome } from '../../../../hooks';
 import { space } from '../../../../theme';
 import { BatchReminder } from '../../../intake/components/BatchReminder';
+import { boxName, useBoxes } from '../../hooks/useBoxes';
 import type { ItemListState } from '../../hooks/useItemList';
-import { boxName, useBoxes } from '../../hooks/useItemSearch';
 import { useMoney } from '../../hooks/useMoney';
 
 import { ItemLine } from './ItemLine';
