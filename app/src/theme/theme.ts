@@ -11,7 +11,7 @@ export interface Theme {
 export const LIGHT_THEME: Theme = { dark: false, colours: LIGHT };
 export const DARK_THEME: Theme = { dark: true, colours: DARK };
 
-/** Android keeps the cards and takes Paper's bars, buttons, menus and dialogs. */
+/** Whether React Native Paper draws the controls, as Android's users expect. */
 export const MATERIAL = Platform.OS === 'android';
 
 export const ThemeContext = createContext(LIGHT_THEME);

@@ -65,8 +65,8 @@ function earlier(a: Day, b: Day): Day {
 }
 
 /**
- * The total on each of `days`, which ascend and end today. An item counts from
- * its purchase until it is sold, donated or archived. Dates in the future are
+ * The total on each of `days`, which ascend and end today. An item counts on
+ * the days when it was in the home. Dates in the future are
  * held at today, so that the last figure always equals the home's total.
  */
 export function valueSeries(
