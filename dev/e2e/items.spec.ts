@@ -3,7 +3,8 @@ import { recordUse } from '@almirah/core/records';
 
 import { expect, test } from '../harness/fixtures';
 
-import { button, field, openItem, press, shown, swipeLeft } from './itemSteps';
+import { openItem, swipeLeft } from './itemSteps';
+import { button, field, press, shown } from './steps';
 
 test('check 6: an item last used 100 days ago is idle until "Used today"', async ({
   page,
@@ -23,7 +24,9 @@ test('check 6: an item last used 100 days ago is idle until "Used today"', async
   await press(page, 'Used today');
   await press(page, 'Undo');
   await expect(shown(page, '1 use')).toBeVisible();
-  await press(page, 'Used today');
+  // With the clock held, this is a double tap however slow the machine is.
+  await page.clock.setFixedTime(Date.now());
+  await button(page, 'Used today').dblclick();
   await expect(shown(page, '2 uses')).toBeVisible();
 
   await press(page, 'Back');

@@ -2,7 +2,7 @@ import { looksOn } from '@almirah/core/closet';
 import { findLook, type Wearable } from '@almirah/core/wearing';
 
 import type { Action } from '../../../components';
-import { useRows, useToday } from '../../../hooks';
+import { useRows, useTakeBack, useToday } from '../../../hooks';
 
 import { useWearing } from './useWearing';
 
@@ -13,17 +13,13 @@ export function useWearAction(look: Wearable): Action & { worn: boolean } {
     looksOn(useToday(), useRows('calendarEntries')),
     look.itemIds,
   );
-  return entry?.state === 'worn'
-    ? {
-        worn: true,
-        label: 'Worn today',
-        icon: 'check-circle',
-        onPress: () => remove(entry),
-      }
-    : {
-        worn: false,
-        label: 'Wear this',
-        icon: 'check',
-        onPress: () => wear(look),
-      };
+  const worn = entry?.state === 'worn';
+  const onPress = useTakeBack(
+    worn,
+    () => wear(look),
+    () => entry && remove(entry),
+  );
+  return worn
+    ? { worn, onPress, label: 'Worn today', icon: 'check-circle' }
+    : { worn, onPress, label: 'Wear this', icon: 'check' };
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { ActionTile, Stack, Text } from '../../../../components';
-import { useOnline, useToday } from '../../../../hooks';
+import { useOnline, useTakeBack, useToday } from '../../../../hooks';
 import { useUsage } from '../../hooks/useUsage';
 
 export function QuickActions({ item }: { item: Item }): ReactElement {
@@ -13,6 +13,11 @@ export function QuickActions({ item }: { item: Item }): ReactElement {
   const online = useOnline();
   const usage = useUsage(item.id);
   const usedToday = usage.days.includes(today);
+  const toggleUse = useTakeBack(
+    usedToday,
+    () => usage.log(today),
+    () => usage.forget(today),
+  );
   const itemId = item.id;
 
   return (
@@ -23,7 +28,7 @@ export function QuickActions({ item }: { item: Item }): ReactElement {
           label="Used today"
           active={usedToday}
           disabled={!isOwned(item)}
-          onPress={() => (usedToday ? usage.forget(today) : usage.log(today))}
+          onPress={toggleUse}
         />
         <ActionTile
           icon="sticker-outline"
