@@ -1,10 +1,12 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { v5 as uuidFromName } from 'uuid';
 
+import { UNNAMED } from '@almirah/core/closet';
 import type { CutoutResponse, IdentifyResponse } from '@almirah/core/schemas';
 
+import { photosIn } from '../eval/photos';
 import type { Account } from '../harness/account';
 
 const MOST_PHOTOS = 60;
@@ -14,16 +16,14 @@ export async function addPhotos(
   account: Account,
   folder: string,
 ): Promise<void> {
-  const names = (await readdir(folder, { recursive: true }))
-    .filter(name => /\.(jpe?g|png|webp)$/i.test(name))
-    .sort();
-  const chosen = names.filter(
-    (_, index) => index % Math.ceil(names.length / MOST_PHOTOS) === 0,
+  const paths = await photosIn(resolve(folder));
+  const chosen = paths.filter(
+    (_, index) => index % Math.ceil(paths.length / MOST_PHOTOS) === 0,
   );
   const known = new Set((await account.list('/items')).map(({ id }) => id));
-  console.log(`Cutting out ${chosen.length} of ${names.length} photos…`);
+  console.log(`Cutting out ${chosen.length} of ${paths.length} photos…`);
 
-  for (const path of chosen.map(name => resolve(folder, name))) {
+  for (const path of chosen) {
     const id = uuidFromName(path, uuidFromName.URL);
     if (known.has(id)) continue;
     const key = await account.upload(await readFile(path));
@@ -33,7 +33,7 @@ export async function addPhotos(
     const cutout = await account.post<CutoutResponse>('/ai/cutout', { key });
     await account.post('/items', {
       id,
-      name: draft.name ?? 'New garment',
+      name: draft.name ?? UNNAMED.garments,
       photoKeys: [key],
       clothing: {
         ...draft.clothing,

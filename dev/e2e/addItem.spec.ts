@@ -4,14 +4,8 @@ import { drawnPhoto } from '../../server/test/imaging/drawnPhoto';
 import { kettlePicture } from '../demo/kettle';
 import { expect, test } from '../harness/fixtures';
 
-import {
-  button,
-  codePicture,
-  field,
-  pickDate,
-  press,
-  shown,
-} from './itemSteps';
+import { codePicture, pickDate } from './itemSteps';
+import { button, field, press, shown } from './steps';
 
 test('checks 1 and 2: a new account is empty, and a lamp added by hand makes the total 40.00', async ({
   page,

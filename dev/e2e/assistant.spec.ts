@@ -3,8 +3,8 @@ import { create } from '@almirah/core/records';
 import { says, status } from '../../server/test/ai/modelDouble';
 import { expect, test } from '../harness/fixtures';
 
-import { button, field, press, shown } from './itemSteps';
 import { ask } from './listSteps';
+import { button, field, press, shown } from './steps';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   addMonths,
   formatDay,
@@ -10,8 +8,7 @@ import {
 import type { Account } from '../harness/account';
 import { expect, test } from '../harness/fixtures';
 
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
+import { button } from './steps';
 
 async function stock(account: Account) {
   const garments = [];

@@ -5,6 +5,8 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
+import { press } from './steps';
+
 const WRITER = createRequire(import.meta.url).resolve(
   'zxing-wasm/writer/zxing_writer.wasm',
 );
@@ -29,26 +31,6 @@ export async function swipeLeft(page: Page, row: Locator): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(x + width / 8, y + height / 2, { steps: 10 });
   await page.mouse.up();
-}
-
-export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function press(page: Page, name: string | RegExp): Promise<void> {
-  return button(page, name).click();
-}
-
-export function field(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-/** Screens behind the one in front stay in the page, hidden. */
-export function shown(page: Page, text: string | RegExp): Locator {
-  return page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first();
 }
 
 export async function openItem(page: Page, name: string): Promise<void> {

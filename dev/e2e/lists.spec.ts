@@ -3,8 +3,8 @@ import type { ItemList, Room } from '@almirah/core/schemas';
 import { kettlePicture } from '../demo/kettle';
 import { expect, test } from '../harness/fixtures';
 
-import { field, press, shown } from './itemSteps';
-import { addItems, choose, openLists, tick } from './listSteps';
+import { addItems, openLists } from './listSteps';
+import { choose, field, press, shown, tick } from './steps';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 

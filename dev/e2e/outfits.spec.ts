@@ -1,7 +1,7 @@
 import { expect, test } from '../harness/fixtures';
 
-import { button } from './itemSteps';
 import { addCloset, centreOf, piecesIn, touch } from './outfitSteps';
+import { button } from './steps';
 
 const canvasOf = page => page.getByRole('group', { name: 'Canvas' });
 

@@ -3,8 +3,8 @@ import { addDays, formatDay, localDay } from '@almirah/core/dates';
 import { expect, test } from '../harness/fixtures';
 import { NOTIFICATION_CHANNEL } from '../preview/switches';
 
-import { button, field, openItem, pickDate, press, shown } from './itemSteps';
-import { openFromMore } from './syncSteps';
+import { openItem, pickDate } from './itemSteps';
+import { button, field, openFromMore, press, shown } from './steps';
 
 const inDays = days => addDays(localDay(), days);
 

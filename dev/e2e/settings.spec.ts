@@ -1,7 +1,6 @@
 import { expect, test } from '../harness/fixtures';
 
-import { button, field, press } from './itemSteps';
-import { answer, dialog, openFromMore } from './syncSteps';
+import { answer, button, dialog, field, openFromMore, press } from './steps';
 
 test('currency, idle days, appearance, rooms and categories can be changed', async ({
   page,

@@ -1,7 +1,14 @@
 import { expect, test } from '../harness/fixtures';
 
-import { button, field, press, shown } from './itemSteps';
-import { answer, dialog, openFromMore } from './syncSteps';
+import {
+  answer,
+  button,
+  dialog,
+  field,
+  openFromMore,
+  press,
+  shown,
+} from './steps';
 
 test.use({ locale: 'en-GB' });
 

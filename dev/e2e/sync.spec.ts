@@ -1,7 +1,8 @@
 import { expect, test } from '../harness/fixtures';
 
-import { button, field, openItem, press, shown } from './itemSteps';
-import { openFromMore, queueOnePhotoTooMany } from './syncSteps';
+import { openItem } from './itemSteps';
+import { button, field, openFromMore, press, shown } from './steps';
+import { queueOnePhotoTooMany } from './syncSteps';
 
 test('check 10: a rename made offline syncs on reconnecting, and the AI buttons come back', async ({
   page,

@@ -1,23 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { kettlePicture } from '../demo/kettle';
 import type { Account } from '../harness/account';
 import type { Phone } from '../harness/phone';
 
-import { button, field, openItem, press } from './itemSteps';
-
-export function dialog(page: Page): Locator {
-  return page.getByRole('alertdialog');
-}
-
-export function answer(page: Page, name: string): Promise<void> {
-  return dialog(page).getByRole('button', { name, exact: true }).click();
-}
-
-export async function openFromMore(phone: Phone, row: string): Promise<void> {
-  await phone.openTab('More');
-  await press(phone.page, new RegExp(`^${row}`));
-}
+import { openItem } from './itemSteps';
+import { button, field, press } from './steps';
 
 /**
  * Signs in, then offline gives a kettle its eighth photo and a new name, while

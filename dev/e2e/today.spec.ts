@@ -2,8 +2,8 @@ import { localDay } from '@almirah/core/dates';
 
 import { expect, test } from '../harness/fixtures';
 
-import { button } from './itemSteps';
 import { addCloset, centreOf, piecesIn, touch } from './outfitSteps';
+import { button } from './steps';
 
 const lookOn = page => page.getByRole('group', { name: 'Pieces' });
 

@@ -4,7 +4,7 @@ import { bySlot, type SourceGarment } from './outfits';
 
 type Scorer = (names: string[]) => number;
 
-export interface Measures {
+interface Measures {
   /** The chance that a real outfit outscores a random one. Guessing gets 0.5. */
   auc: number;
   /** How often the missing piece is picked from four. Guessing gets 0.25. */

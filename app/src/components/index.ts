@@ -36,6 +36,7 @@ export {
   PushedScreen,
   TabScreen,
 } from './Screen/Screen';
+export { useColumnWidth } from './Screen/useColumnWidth';
 export { DISCARD_CHANGES } from './Screen/useDiscardGuard';
 export { SearchField } from './SearchField/SearchField';
 export { SegmentedControl } from './SegmentedControl/SegmentedControl';

@@ -5,6 +5,8 @@ export * from './records';
 export * from './ScreenStore';
 export * from './useCapabilities';
 export * from './useLocalValue';
+export * from './useMoney';
 export * from './usePictureUri';
 export * from './useRequest';
 export * from './useSave';
+export * from './useTakeBack';

@@ -1,7 +1,7 @@
 import { pickBy } from 'es-toolkit/object';
 
 import { describeGarment } from '../garments';
-import { update } from '../records';
+import { type Undoable, update } from '../records';
 import {
   BLANK_CLOTHING,
   type Clothing,
@@ -10,7 +10,6 @@ import {
   type Garment,
   type Item,
 } from '../schemas';
-import type { Undoable } from '../wearing';
 
 /** What a photo is saved as, until it is recognised or named. */
 export const UNNAMED = {

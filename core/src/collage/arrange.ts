@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit/math';
+
 import type { Placement, Slot } from '../schemas';
 import { slotOf } from '../stylist';
 
@@ -31,8 +33,6 @@ const MARGIN = 0.06;
 const WORTH_WIDENING = 1.02;
 /** Degrees: pieces beside the body lie as if put down by hand. */
 const TURNS: Partial<Record<Slot, number>> = { layer: 4, shoes: -5 };
-
-const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
 
 function widthOf(row: Outline[]): number {
   return sum(row.map(it => it.width)) + GAP * (row.length - 1);

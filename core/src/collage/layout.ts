@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import type { Placement } from '../schemas';
 import { slotOf } from '../stylist';
 
@@ -47,7 +49,7 @@ export function carryLayout(
 }
 
 function bounded(value: number, least: number, most: number): number {
-  return Math.round(Math.min(most, Math.max(least, value)) * 1e4) / 1e4;
+  return Math.round(clamp(value, least, most) * 1e4) / 1e4;
 }
 
 /** Keeps a piece's centre on the canvas, and its turn within half a circle. */

@@ -1,13 +1,8 @@
-import { update } from '../records';
+import { type Undoable, update } from '../records';
 import type { Change, Day, EntryFields, ItemList } from '../schemas';
 
 import type { Contents } from './contents';
 import type { Line } from './lines';
-
-export interface Undoable {
-  changes: Change[];
-  undo: Change[];
-}
 
 function putEntries(list: ItemList, put: EntryFields[]): Change {
   return update('lists', list.id, {}, { entries: { put } });

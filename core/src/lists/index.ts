@@ -6,7 +6,6 @@ export {
   notYetOn,
   removeLines,
   reopen,
-  type Undoable,
 } from './changes';
 export {
   type AmountField,

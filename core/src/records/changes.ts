@@ -1,4 +1,5 @@
 import type {
+  Change,
   Create,
   Day,
   Delete,
@@ -10,6 +11,12 @@ import type {
 
 import { DEFINITIONS } from './definitions';
 import { newId, usageEventId } from './ids';
+
+/** No changes means that there was nothing left to do. */
+export interface Undoable {
+  changes: Change[];
+  undo: Change[];
+}
 
 export function create<E extends Entity>(
   entity: E,

@@ -1,7 +1,14 @@
 export { type ItemHistory, TABLE_ENTITIES, type TableEntity } from '../schemas';
 export { draftEdit } from './apply';
 export { notFound } from './cascade';
-export { create, forgetUse, recordUse, remove, update } from './changes';
+export {
+  create,
+  forgetUse,
+  recordUse,
+  remove,
+  type Undoable,
+  update,
+} from './changes';
 export type { Clocks } from './clocks';
 export { DEFAULT_RESIDUAL_PCT, DEFINITIONS } from './definitions';
 export { dependsOn, mediaKeysOf, mediaKeysOfRow } from './dependencies';
@@ -23,5 +30,5 @@ export {
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
 export type { Presence, RecordSource } from './source';
-export { STARTER_CATEGORIES, starterChanges } from './starters';
+export { starterChanges } from './starters';
 export { checked, fieldLabel, parseEdit } from './validate';

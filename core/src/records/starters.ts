@@ -32,7 +32,7 @@ function starter(
 }
 
 /** Lives follow insurers' depreciation tables. A life of 0 keeps the value. */
-export const STARTER_CATEGORIES: readonly StarterCategory[] = [
+const STARTER_CATEGORIES: readonly StarterCategory[] = [
   starter('electronics', 'Electronics', 5, 'laptop', 'blue'),
   starter('furniture', 'Furniture', 12, 'sofa', 'brown'),
   starter('clothing', 'Clothing', 4, 'hanger', 'indigo'),

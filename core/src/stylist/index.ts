@@ -15,6 +15,11 @@ export {
 } from './pieces';
 export { type Fit, partnersOf, type RankedPiece } from './ranking';
 export type { ReasonKind } from './reasons';
-export { createStylist, type Look, type Stylist } from './stylist';
+export {
+  createStylist,
+  type Look,
+  type Stylist,
+  USUAL_LOOK_COUNT,
+} from './stylist';
 export { type Conditions, conditionsFor } from './suitability';
 export { tasteOfNames } from './taste/taste';

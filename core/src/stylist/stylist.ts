@@ -46,7 +46,8 @@ export interface Stylist {
   bestAddition(): Addition | null;
 }
 
-const USUAL_COUNT = 5;
+/** How many looks are suggested unless a count is asked for. */
+export const USUAL_LOOK_COUNT = 5;
 /** Keeps one day's shuffles apart from the next day's. */
 const SEEDS_PER_DAY = 10_007;
 
@@ -79,7 +80,7 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
     const looks = composeLooks(judgeFor(request), rails, {
       kept,
       seen: (request.seen ?? []).map(itemIds => owner().piecesOf(itemIds)),
-      count: request.count ?? USUAL_COUNT,
+      count: request.count ?? USUAL_LOOK_COUNT,
     });
     return {
       looks: reasonsFor(looks, owner(), request).map((reason, at) => ({

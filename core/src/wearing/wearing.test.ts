@@ -1,15 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 
+import { newReplica } from '../../test/newReplica';
 import { addDays, localDay } from '../dates';
-import {
-  applyEdit,
-  create,
-  emptyReplica,
-  makeEdit,
-  newId,
-  recordUse,
-  STARTER_CATEGORIES,
-} from '../records';
+import { applyEdit, create, makeEdit, newId, recordUse } from '../records';
 
 import { planLook, removeEntry, wearLook } from '.';
 
@@ -40,18 +33,7 @@ const log = () => ({
 });
 
 beforeEach(() => {
-  replica = emptyReplica({
-    id: newId(),
-    email: 'owner@example.com',
-    currency: 'USD',
-    idleDays: 90,
-    createdAt: now,
-    updatedAt: now,
-  });
-  const changes = STARTER_CATEGORIES.map(fields =>
-    create('categories', fields),
-  );
-  replica = applyEdit(replica, { id: newId(), updatedAt: now, today, changes });
+  replica = newReplica(now);
   apply(
     [tee, jeans, shirt].map(id =>
       create('items', { name: 'Garment', clothing: {} }, id),

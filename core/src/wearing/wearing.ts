@@ -1,5 +1,12 @@
 import { atLocalTime, localDay } from '../dates';
-import { create, forgetUse, recordUse, remove, update } from '../records';
+import {
+  create,
+  forgetUse,
+  recordUse,
+  remove,
+  type Undoable,
+  update,
+} from '../records';
 import type { CalendarEntry, Change, Day } from '../schemas';
 import { lookKey } from '../stylist';
 
@@ -15,16 +22,14 @@ interface WearLog {
   useDays: Readonly<Record<string, readonly Day[]>>;
 }
 
-/** No changes means that there was nothing left to do. */
-export interface Undoable {
-  changes: Change[];
-  undo: Change[];
-}
-
 /** Noon stays on its day in any time zone that the owner is likely to visit. */
 const MIDDAY = 12;
 
-function recordUses(itemIds: readonly string[], day: Day, now: Date): Change[] {
+export function recordUses(
+  itemIds: readonly string[],
+  day: Day,
+  now: Date,
+): Change[] {
   const at = localDay(now) === day ? now : atLocalTime(day, MIDDAY);
   return itemIds.map(itemId => recordUse(itemId, day, at.toISOString()));
 }
@@ -65,7 +70,21 @@ function markWorn(look: Wearable, day: Day, log: WearLog): Undoable {
   };
 }
 
-/** Logs a look and a use of each piece. Undo spares uses that came before. */
+/** Logs a use of each item that has none that day, so Undo spares earlier ones. */
+export function logUses(
+  itemIds: readonly string[],
+  day: Day,
+  useDays: WearLog['useDays'],
+  now: Date,
+): Undoable {
+  const unused = itemIds.filter(id => !useDays[id]?.includes(day));
+  return {
+    changes: recordUses(unused, day, now),
+    undo: unused.map(itemId => forgetUse(itemId, day)),
+  };
+}
+
+/** Logs a look and a use of each piece. */
 export function wearLook(
   look: Wearable,
   day: Day,
@@ -73,10 +92,10 @@ export function wearLook(
   now: Date,
 ): Undoable {
   const { changes, undo } = markWorn(look, day, log);
-  const unused = look.itemIds.filter(id => !log.useDays[id]?.includes(day));
+  const uses = logUses(look.itemIds, day, log.useDays, now);
   return {
-    changes: [...changes, ...recordUses(unused, day, now)],
-    undo: [...undo, ...unused.map(itemId => forgetUse(itemId, day))],
+    changes: [...changes, ...uses.changes],
+    undo: [...undo, ...uses.undo],
   };
 }
 

@@ -1,9 +1,12 @@
-import { button, field, press, shown } from '../../e2e/itemSteps';
 import {
   answer,
+  button,
+  field,
   openFromMore,
-  queueOnePhotoTooMany,
-} from '../../e2e/syncSteps';
+  press,
+  shown,
+} from '../../e2e/steps';
+import { queueOnePhotoTooMany } from '../../e2e/syncSteps';
 import { scene } from '../scene';
 
 scene('signing in', async ({ page, phone, account, site, shot }) => {

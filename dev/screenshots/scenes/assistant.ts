@@ -1,5 +1,5 @@
-import { button, press, shown } from '../../e2e/itemSteps';
 import { ask } from '../../e2e/listSteps';
+import { button, press, shown } from '../../e2e/steps';
 import { expect, scene } from '../scene';
 
 scene('assistant', async ({ page, phone, server, fillDemo, shot }) => {

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { kettlePicture } from '../../demo/kettle';
-import { codePicture, openItem, press, swipeLeft } from '../../e2e/itemSteps';
+import { codePicture, openItem, swipeLeft } from '../../e2e/itemSteps';
 import { openLists } from '../../e2e/listSteps';
+import { press } from '../../e2e/steps';
 import { scene } from '../scene';
 
 const scrollTo = (page: Page, text: string): Promise<void> =>

@@ -1,5 +1,5 @@
-import { field, press } from '../../e2e/itemSteps';
-import { choose, openLists, tick } from '../../e2e/listSteps';
+import { openLists } from '../../e2e/listSteps';
+import { choose, field, press, tick } from '../../e2e/steps';
 import { scene } from '../scene';
 
 scene('lists, empty', async ({ page, phone, shot }) => {

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { OCCASIONS, type OutfitsResponse } from '@almirah/core/schemas';
-import { createStylist, type Look } from '@almirah/core/stylist';
+import {
+  createStylist,
+  type Look,
+  USUAL_LOOK_COUNT,
+} from '@almirah/core/stylist';
 
 import type { Job, OutfitsInput } from '../provider';
 import type { ModelSettings } from '../settings';
@@ -12,7 +16,6 @@ import { ModelFailure } from './failure';
 
 /** A wide enough choice that still fits a small model's context. */
 const CANDIDATES = 24;
-const USUAL_COUNT = 5;
 
 const INSTRUCTIONS = `You are a stylist. From the numbered looks, choose those that best suit the brief, best first, and no more than "count".
 Fields:
@@ -47,7 +50,7 @@ export async function chooseOutfits(
   input: OutfitsInput,
   job: Job,
 ): Promise<OutfitsResponse> {
-  const { wardrobe, brief, weather, count = USUAL_COUNT } = input;
+  const { wardrobe, brief, weather, count = USUAL_LOOK_COUNT } = input;
   const { looks, missing } = candidatesFor(input);
   if (looks.length === 0) return { outfits: [], missing, source: 'built-in' };
 

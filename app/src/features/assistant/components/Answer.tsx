@@ -10,10 +10,9 @@ import type {
 } from '@almirah/core/schemas';
 
 import { ActionRow, Card, Stack, Text } from '../../../components';
-import { useRowsById, useToday } from '../../../hooks';
+import { useMoney, useRowsById, useToday } from '../../../hooks';
 import { space } from '../../../theme';
 import { ItemRow } from '../../items';
-import { useMoney } from '../../items/hooks/useMoney';
 
 import { NextStepRow } from './NextStepRow';
 

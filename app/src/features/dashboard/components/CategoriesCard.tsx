@@ -6,9 +6,8 @@ import { formatCount } from '@almirah/core/text';
 
 import { Card, Stack, Text, Touchable } from '../../../components';
 import { DonutChart } from '../../../components/charts';
-import { useUser } from '../../../hooks';
+import { useMoney, useUser } from '../../../hooks';
 import { HUES, space, TOUCH } from '../../../theme';
-import { useMoney } from '../../items/hooks/useMoney';
 import { useShowItems } from '../hooks/useShowItems';
 
 /** With less room than this beside the donut, the legend goes under it. */
@@ -26,9 +25,10 @@ export function CategoriesCard({
   const { fontScale } = useWindowDimensions();
   if (slices.length === 0) return null;
 
-  const parts = slices.map(({ name, colour, categoryIds, totalMinor }) => ({
+  const valued = slices.some(slice => slice.totalMinor > 0);
+  const parts = slices.map(({ name, colour, categoryIds, ...slice }) => ({
     name,
-    value: totalMinor,
+    value: valued ? slice.totalMinor : slice.itemCount,
     colour: HUES[colour],
     onPress: () =>
       showItems(categoryIds.length > 1 ? 'Other categories' : name, {
@@ -40,7 +40,11 @@ export function CategoriesCard({
     <Card title="Categories">
       <Stack row wrap align="center" justify="center" style={styles.body}>
         <View style={styles.donut}>
-          <DonutChart label="Value by category" slices={parts} side={128}>
+          <DonutChart
+            label={valued ? 'Value by category' : 'Items by category'}
+            slices={parts}
+            side={128}
+          >
             <Text variant="title" maxFontSizeMultiplier={1.2}>
               {formatCount(itemCount)}
             </Text>
@@ -61,7 +65,7 @@ export function CategoriesCard({
                 {name}
               </Text>
               <Text variant="callout" tone="secondary">
-                {money(value, 'whole')}
+                {valued ? money(value, 'whole') : formatCount(value)}
               </Text>
             </Touchable>
           ))}

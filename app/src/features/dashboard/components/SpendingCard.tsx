@@ -6,8 +6,7 @@ import { formatDay } from '@almirah/core/dates';
 
 import { Card, Stack, Stat } from '../../../components';
 import { BarChart } from '../../../components/charts';
-import { useUser } from '../../../hooks';
-import { useMoney } from '../../items/hooks/useMoney';
+import { useMoney, useUser } from '../../../hooks';
 import { useShowItems } from '../hooks/useShowItems';
 
 export function SpendingCard({
@@ -31,7 +30,7 @@ export function SpendingCard({
   return (
     <Card title="Spending" padded>
       <Stack gap="md">
-        <Stack row>
+        <Stack row wrap gap="sm">
           <Stat
             label="This month"
             value={money(months.at(-1)?.spentMinor ?? 0, 'whole')}

@@ -7,9 +7,8 @@ import type { HomeValue } from '@almirah/core/valuation';
 
 import { Badge, Card, Stack, Text, Touchable } from '../../../components';
 import { LineChart } from '../../../components/charts';
-import { useUser } from '../../../hooks';
+import { useMoney, useUser } from '../../../hooks';
 import { space } from '../../../theme';
-import { useMoney } from '../../items/hooks/useMoney';
 import { useShowItems } from '../hooks/useShowItems';
 
 /** The longest total that fits a narrow phone in the largest type. */

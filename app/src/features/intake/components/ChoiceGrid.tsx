@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Heading, PictureTile, Stack } from '../../../components';
+import {
+  Heading,
+  PictureTile,
+  Stack,
+  useColumnWidth,
+} from '../../../components';
 import { space } from '../../../theme';
-import { useColumnWidth } from '../../outfits/hooks/useCanvasSize';
 
 interface Props<T extends string> {
   all: readonly T[];

@@ -5,9 +5,8 @@ import { isIdleIn, STATUS_LABELS, valueIn } from '@almirah/core/inventory';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { Icon, Row, Text } from '../../../components';
-import { useHome } from '../../../hooks';
+import { useHome, useMoney } from '../../../hooks';
 import { ItemPicture } from '../../pictures';
-import { useMoney } from '../hooks/useMoney';
 
 type RowProps = Partial<ComponentProps<typeof Row>>;
 

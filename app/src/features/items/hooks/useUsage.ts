@@ -1,8 +1,8 @@
-import { atLocalTime } from '@almirah/core/dates';
-import { forgetUse, recordUse } from '@almirah/core/records';
+import { forgetUse } from '@almirah/core/records';
 import type { Change, Day } from '@almirah/core/schemas';
+import { recordUses } from '@almirah/core/wearing';
 
-import { useItemHistory, useSave, useToday } from '../../../hooks';
+import { useItemHistory, useSave } from '../../../hooks';
 
 interface Usage {
   /** Oldest first. */
@@ -13,23 +13,19 @@ interface Usage {
 
 export function useUsage(itemId: string): Usage {
   const save = useSave();
-  const today = useToday();
   const days = useItemHistory(itemId).useDays;
 
-  function record(day: Day): Change {
-    const at = day === today ? new Date() : atLocalTime(day, 12);
-    return recordUse(itemId, day, at.toISOString());
-  }
+  const record = (day: Day): Change[] => recordUses([itemId], day, new Date());
 
   return {
     days,
     log(day) {
       if (days.includes(day)) return;
       const undo = [forgetUse(itemId, day)];
-      save([record(day)], { message: 'Use logged', undo });
+      save(record(day), { message: 'Use logged', undo });
     },
     forget(day) {
-      const undo = [record(day)];
+      const undo = record(day);
       save([forgetUse(itemId, day)], { message: 'Use removed', undo });
     },
   };

@@ -3,7 +3,6 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { CONDITION_LABELS, STATUS_LABELS } from '@almirah/core/inventory';
 import type { Contents, Line } from '@almirah/core/lists';
-import { formatMoney } from '@almirah/core/money';
 import { isOwned, type ListType } from '@almirah/core/schemas';
 import { listWords } from '@almirah/core/text';
 
@@ -15,7 +14,7 @@ import {
   SwipeRow,
   Text,
 } from '../../../components';
-import { useServices } from '../../../services';
+import { useMoney } from '../../../hooks';
 import { ItemPicture } from '../../pictures';
 import { useListActions } from '../hooks/useListActions';
 
@@ -45,11 +44,10 @@ export function EntryRow({ contents, line, selection }: Props): ReactElement {
   const { itemId, item, name, valueMinor, currency } = line;
   const { type, completedAt } = contents.list;
   const navigation = useNavigation();
-  const { locale } = useServices().device;
+  const money = useMoney(currency);
   const { setPacked, takeOff } = useListActions(contents);
   const open = (): void => navigation.navigate('ItemDetail', { id: itemId });
-  const value =
-    valueMinor === null ? null : formatMoney(valueMinor, currency, locale);
+  const value = valueMinor === null ? null : money(valueMinor, 'exact');
 
   function behaviour(): Partial<ComponentProps<typeof Row>> {
     if (selection.active) {

@@ -66,11 +66,7 @@ export function ListMenus({
         disabled={empty}
         actions={[exporting.pdf, exporting.csv, exporting.summary]}
       />
-      <BarMenu
-        icon="dots-horizontal-circle-outline"
-        label="List options"
-        actions={more}
-      />
+      <BarMenu label="List options" actions={more} />
     </>
   );
 }

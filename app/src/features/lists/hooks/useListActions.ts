@@ -9,9 +9,8 @@ import {
   notYetOn,
   removeLines,
   reopen,
-  type Undoable,
 } from '@almirah/core/lists';
-import { remove } from '@almirah/core/records';
+import { remove, type Undoable } from '@almirah/core/records';
 import { plural } from '@almirah/core/text';
 
 import { useConfirm } from '../../../components';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clamp } from 'es-toolkit/math';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Frame } from '@almirah/core/collage';
@@ -54,7 +55,7 @@ export function PieceMarks({
   // The buttons sit on the top corners, but stay apart and on the canvas.
   const width = Math.min(canvasSide, Math.max(outline.width, TOUCH) + TOUCH);
   const centred = outline.left + (outline.width - width) / 2;
-  const left = Math.max(0, Math.min(canvasSide - width, centred));
+  const left = clamp(centred, 0, canvasSide - width);
   const top = Math.max(0, outline.top - TOUCH / 2);
   return (
     <>

@@ -2,9 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { listContent } from '../../../components';
+import { listContent, useColumnWidth } from '../../../components';
 import { space } from '../../../theme';
-import { useColumnWidth } from '../hooks/useCanvasSize';
 
 interface Props<T> {
   data: readonly T[];

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { xor } from 'es-toolkit/array';
 
 import {
   arrangeWithGaps,
@@ -10,8 +11,6 @@ import {
 } from '@almirah/core/collage';
 import type { Garment, Outfit, Placement, Slot } from '@almirah/core/schemas';
 import { idsOf } from '@almirah/core/stylist';
-
-import { toggled } from '../toggled';
 
 import { usePieces } from './usePieces';
 
@@ -82,6 +81,6 @@ export function useBoard(first: Arrangement, wanted: Slot | null): Board {
     undo: () =>
       setSteps(earlier => earlier.slice(0, Math.max(1, earlier.length - 1))),
     select,
-    toggleLock: itemId => setLocked(toggled(locked, itemId)),
+    toggleLock: itemId => setLocked(xor(locked, [itemId])),
   };
 }

@@ -1,22 +1,13 @@
 import { useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 
-import { space } from '../../../theme';
+import { useColumnWidth } from '../../../components';
 
 interface CanvasSize {
   width: number;
   /** The side of the largest square that fits. */
   side: number;
   onLayout(event: LayoutChangeEvent): void;
-}
-
-/** The width of each of so many columns between the screen's margins. */
-export function useColumnWidth(
-  columns: number,
-  gap: number = space.md,
-): number {
-  const { width } = useWindowDimensions();
-  return Math.floor((width - 2 * space.lg - (columns - 1) * gap) / columns);
 }
 
 /** Measures a view, which is taken to be a full-width square until it is laid out. */

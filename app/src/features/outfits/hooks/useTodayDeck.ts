@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { xor } from 'es-toolkit/array';
 
 import { looksOn } from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
@@ -7,7 +8,6 @@ import { type Look, lookKey } from '@almirah/core/stylist';
 import { findLook } from '@almirah/core/wearing';
 
 import { useRows, useSave, useToday } from '../../../hooks';
-import { toggled } from '../toggled';
 
 import type { DayConditions } from './useConditions';
 import { useGarments, useStylist } from './useStylist';
@@ -146,7 +146,7 @@ export function useTodayDeck(conditions: DayConditions): TodayDeck {
       redeal(dealLooks(locked, deal.seed + 1, seen.slice(-LOOKS_REMEMBERED)));
     },
 
-    toggleLock: itemId => setLocked(toggled(locked, itemId)),
+    toggleLock: itemId => setLocked(xor(locked, [itemId])),
 
     unlockAll() {
       setLocked([]);

@@ -1,10 +1,10 @@
 import { formatDay } from '@almirah/core/dates';
+import { type Undoable } from '@almirah/core/records';
 import type { CalendarEntry, Day } from '@almirah/core/schemas';
 import {
   findLook,
   planLook,
   removeEntry,
-  type Undoable,
   type Wearable,
   wearLook,
 } from '@almirah/core/wearing';

@@ -14,6 +14,7 @@ import {
   Spinner,
   Stack,
   Text,
+  useColumnWidth,
 } from '../../../components';
 import { useCapabilities, useRows, useToday } from '../../../hooks';
 import { space } from '../../../theme';
@@ -21,7 +22,6 @@ import { SOURCE_NAMES } from '../../items/options';
 import { BriefField } from '../components/BriefField';
 import { ConditionChips } from '../components/ConditionChips';
 import { SuggestionCard } from '../components/SuggestionCard';
-import { useColumnWidth } from '../hooks/useCanvasSize';
 import { useConditions } from '../hooks/useConditions';
 import { usePiecesOf } from '../hooks/usePieces';
 import { useSuggestions } from '../hooks/useSuggestions';

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { relabel } from '@almirah/core/closet';
-import { forgetUse, recordUse } from '@almirah/core/records';
 import { type Clothing, MAX_PIECES } from '@almirah/core/schemas';
 import { plural } from '@almirah/core/text';
+import { logUses } from '@almirah/core/wearing';
 
 import { type Selection, SelectionBar, useToast } from '../../../components';
 import { useSave, useToday, useUseDays } from '../../../hooks';
@@ -45,14 +45,8 @@ export function ClosetSelectionBar({
     if (itemIds.length <= MAX_PIECES) {
       void wear({ itemIds });
     } else {
-      const unworn = itemIds.filter(id => !useDays[id]?.includes(today));
-      const uses = unworn.map(id =>
-        recordUse(id, today, new Date().toISOString()),
-      );
-      void save(uses, {
-        message: `${pieces} worn today`,
-        undo: unworn.map(id => forgetUse(id, today)),
-      });
+      const { changes, undo } = logUses(itemIds, today, useDays, new Date());
+      void save(changes, { message: `${pieces} worn today`, undo });
     }
     selection.stop();
   }

@@ -17,9 +17,14 @@ import {
   Stat,
   SwitchRow,
 } from '../../../components';
-import { useItemHistory, useRows, useSave, useToday } from '../../../hooks';
+import {
+  useItemHistory,
+  useMoney,
+  useRows,
+  useSave,
+  useToday,
+} from '../../../hooks';
 import { space } from '../../../theme';
-import { useMoney } from '../../items/hooks/useMoney';
 import { OutfitTile } from '../../outfits/components/OutfitTile';
 
 const OUTFIT_WIDTH = 132;
@@ -47,7 +52,7 @@ export function GarmentSection({
     <>
       <Card>
         <Stack gap="md" style={styles.top}>
-          <Stack row gap="sm">
+          <Stack row wrap gap="sm">
             <Stat label="Wears" value={formatCount(garment.useCount)} />
             <Stat
               label="Cost per wear"

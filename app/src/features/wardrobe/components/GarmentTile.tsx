@@ -6,8 +6,8 @@ import type { Garment } from '@almirah/core/schemas';
 import { plural } from '@almirah/core/text';
 
 import { Badge, CheckMark, Touchable } from '../../../components';
+import { type Money, useMoney } from '../../../hooks';
 import { makeStyles, radius } from '../../../theme';
-import { type Money, useMoney } from '../../items/hooks/useMoney';
 import { AwayBadge, awayLabel } from '../../outfits/components/AwayBadge';
 import { ItemPicture } from '../../pictures';
 

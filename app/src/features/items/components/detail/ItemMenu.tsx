@@ -55,11 +55,5 @@ export function ItemMenu({ item, onMarkSold, onDelete }: Props): ReactElement {
     },
   ];
 
-  return (
-    <BarMenu
-      icon="dots-horizontal-circle-outline"
-      label="More actions"
-      actions={actions}
-    />
-  );
+  return <BarMenu label="More actions" actions={actions} />;
 }

@@ -5,7 +5,7 @@ import type { Item, MaintenanceEntry } from '@almirah/core/schemas';
 import { upkeepOf } from '@almirah/core/valuation';
 
 import { Row } from '../../../../components';
-import { useMoney } from '../../hooks/useMoney';
+import { useMoney } from '../../../../hooks';
 import { useMaintenance } from '../../hooks/useWorth';
 
 import { LogCard } from './LogCard';

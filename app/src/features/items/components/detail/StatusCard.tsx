@@ -5,8 +5,8 @@ import { STATUS_LABELS } from '@almirah/core/inventory';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { ActionRow, Banner, Card, Row } from '../../../../components';
+import { useMoney } from '../../../../hooks';
 import { useItemActions } from '../../hooks/useItemActions';
-import { useMoney } from '../../hooks/useMoney';
 import { STATUS_LOOKS } from '../../options';
 
 interface Props {

@@ -13,8 +13,8 @@ import {
   Text,
   Touchable,
 } from '../../../../components';
+import { useMoney } from '../../../../hooks';
 import { space, TOUCH } from '../../../../theme';
-import { useMoney } from '../../hooks/useMoney';
 import { useWorth } from '../../hooks/useWorth';
 
 import { ValueChart } from './ValueChart';

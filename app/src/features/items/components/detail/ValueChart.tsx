@@ -11,7 +11,7 @@ import {
 import { depreciationCurve, POINT_LABELS } from '@almirah/core/valuation';
 
 import { LineChart } from '../../../../components/charts';
-import { useMoney } from '../../hooks/useMoney';
+import { useMoney } from '../../../../hooks';
 
 interface Props {
   item: Item;

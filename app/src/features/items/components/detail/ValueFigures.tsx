@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -6,23 +6,17 @@ import { isOwned, type Item } from '@almirah/core/schemas';
 import type { OwnershipCost } from '@almirah/core/valuation';
 
 import { Button, Divider, Stack, Stat } from '../../../../components';
-import { useOnline } from '../../../../hooks';
+import { useMoney, useOnline } from '../../../../hooks';
 import { space } from '../../../../theme';
-import { useMoney } from '../../hooks/useMoney';
 
 interface Props {
   item: Item;
   cost: OwnershipCost | null;
 }
 
-/** A figure moves to the next line whole, and never breaks between digits. */
-const DIGIT_WIDTH = 10.5;
-const SHORTEST_FIGURE = 7.5;
-
 /** The foot of the value card. It offers an estimate where it lacks figures. */
 export function ValueFigures({ item, cost }: Props): ReactElement | null {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const online = useOnline();
   const money = useMoney(item.currency);
   const { resaleValueMinor, replacementCostMinor } = item;
@@ -33,7 +27,7 @@ export function ValueFigures({ item, cost }: Props): ReactElement | null {
     { label: 'Replacement', amount: replacementCostMinor },
     { label: 'Cost to own', amount: cost?.totalMinor ?? null },
   ].flatMap(({ label, amount }) =>
-    amount === null ? [] : { label, value: money(amount) },
+    amount === null ? [] : { label, value: money(amount, 'exact') },
   );
   if (figures.length === 0) return null;
 
@@ -44,19 +38,7 @@ export function ValueFigures({ item, cost }: Props): ReactElement | null {
       <Divider inset />
       <Stack row wrap gap="sm" align="center" style={styles.figures}>
         {figures.map(figure => (
-          <Stack
-            key={figure.label}
-            row
-            grow
-            style={{
-              minWidth:
-                Math.max(figure.value.length, SHORTEST_FIGURE) *
-                DIGIT_WIDTH *
-                fontScale,
-            }}
-          >
-            <Stat {...figure} />
-          </Stack>
+          <Stat key={figure.label} {...figure} />
         ))}
         {unestimated && online && isOwned(item) && (
           <Button

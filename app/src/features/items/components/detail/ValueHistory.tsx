@@ -6,8 +6,7 @@ import type { Change, Item, ValueMark } from '@almirah/core/schemas';
 import { POINT_LABELS, VALUE_LIFE_DAYS } from '@almirah/core/valuation';
 
 import { Menu, Row } from '../../../../components';
-import { useSave, useToday } from '../../../../hooks';
-import { useMoney } from '../../hooks/useMoney';
+import { useMoney, useSave, useToday } from '../../../../hooks';
 import { useWorth } from '../../hooks/useWorth';
 
 import { AmountSheet } from './AmountSheet';

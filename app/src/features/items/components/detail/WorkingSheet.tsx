@@ -7,13 +7,13 @@ import { plural } from '@almirah/core/text';
 import { type CurrentValue, VALUE_LIFE_DAYS } from '@almirah/core/valuation';
 
 import { Banner, Card, Row, Sheet } from '../../../../components';
+import { useMoney } from '../../../../hooks';
 import {
   AMOUNT_FIELDS,
   CONFIDENCE_FIELDS,
   ESTIMATE_LABELS,
   ESTIMATE_NAMES,
 } from '../../form/values';
-import { useMoney } from '../../hooks/useMoney';
 import type { Worth } from '../../hooks/useWorth';
 
 interface Props {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CONFIDENCE_LABELS } from '@almirah/core/inventory';
 
 import { ActionRow, Card, MoneyField } from '../../../../components';
-import { OFFLINE_REASON, useOnline } from '../../../../hooks';
+import { OFFLINE_REASON, useMoney, useOnline } from '../../../../hooks';
 import type { Estimating } from '../../form/useEstimate';
 import type { ItemForm } from '../../form/useItemForm';
 import {
@@ -11,7 +11,6 @@ import {
   ESTIMATE_NAMES,
   type EstimateName,
 } from '../../form/values';
-import { useMoney } from '../../hooks/useMoney';
 import { SOURCE_NAMES } from '../../options';
 
 interface Props {

@@ -15,9 +15,8 @@ import {
   type TabScreen,
   useSelection,
 } from '../../../../components';
-import { useHome } from '../../../../hooks';
+import { useHome, useMoney } from '../../../../hooks';
 import { useItemList } from '../../hooks/useItemList';
-import { useMoney } from '../../hooks/useMoney';
 
 import { ArrangeSheet, BEST_MATCH } from './ArrangeSheet';
 import { BulkActions } from './BulkActions';

@@ -10,12 +10,11 @@ import {
 import type { Item } from '@almirah/core/schemas';
 
 import { Heading, type Selection, Text } from '../../../../components';
-import { useHome } from '../../../../hooks';
+import { useHome, useMoney } from '../../../../hooks';
 import { space } from '../../../../theme';
 import { BatchReminder } from '../../../intake/components/BatchReminder';
 import { boxName, useBoxes } from '../../hooks/useBoxes';
 import type { ItemListState } from '../../hooks/useItemList';
-import { useMoney } from '../../hooks/useMoney';
 
 import { ItemLine } from './ItemLine';
 import { ITEM_LIST_PROPS } from './listProps';

@@ -4,7 +4,7 @@ import type { Day, Item } from '@almirah/core/schemas';
 import { formatCount, listWords, plural } from '@almirah/core/text';
 import { lastUseDay } from '@almirah/core/valuation';
 
-import type { Money } from '../../hooks/useMoney';
+import type { Money } from '../../../../hooks';
 
 export function subtotalText(sum: Subtotal, money: Money): string {
   const count = plural(sum.count, 'item');

@@ -7,8 +7,7 @@ import { daysWorn } from '@almirah/core/stylist';
 import { formatCount, plural } from '@almirah/core/text';
 
 import { Card, Stack, Stat } from '../../../../components';
-import { useHome, useUseDays } from '../../../../hooks';
-import { useMoney } from '../../../items/hooks/useMoney';
+import { useHome, useMoney, useUseDays } from '../../../../hooks';
 import { usePieces } from '../../hooks/usePieces';
 
 export function OutfitFigures({ outfit }: { outfit: Outfit }): ReactElement {
@@ -33,7 +32,7 @@ export function OutfitFigures({ outfit }: { outfit: Outfit }): ReactElement {
           : undefined
       }
     >
-      <Stack row gap="sm">
+      <Stack row wrap gap="sm">
         <Stat
           label="Worth"
           value={hasWorth ? money(worth.totalMinor, 'whole') : 'No value yet'}

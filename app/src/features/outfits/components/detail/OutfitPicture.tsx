@@ -4,10 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Outfit } from '@almirah/core/schemas';
 
-import { SegmentedControl, Touchable } from '../../../../components';
+import {
+  SegmentedControl,
+  Touchable,
+  useColumnWidth,
+} from '../../../../components';
 import { makeStyles, radius } from '../../../../theme';
 import { StoredPicture } from '../../../pictures';
-import { useColumnWidth } from '../../hooks/useCanvasSize';
 import { Collage, useFramedPieces } from '../Collage';
 import { AwayMark } from '../PieceMarks';
 

@@ -9,7 +9,7 @@ import { makeStyles, radius, space } from '../../../../theme';
 import { useStylist } from '../../../outfits/hooks/useStylist';
 import { GarmentDrawing } from '../../../pictures';
 
-/** The one kind of piece that would make the most new outfits. */
+/** The staple that the closet would gain most from. */
 export function AdditionCard(): ReactElement | null {
   const styles = useStyles();
   // It tries every staple against the whole closet, so the screen opens first.

@@ -5,9 +5,8 @@ import type { Garment } from '@almirah/core/schemas';
 import { plural } from '@almirah/core/text';
 
 import { Card } from '../../../../components';
-import { useUser } from '../../../../hooks';
+import { useMoney, useUser } from '../../../../hooks';
 import { ItemRow } from '../../../items/components/ItemRow';
-import { useMoney } from '../../../items/hooks/useMoney';
 
 export function WearCostCard({
   title,

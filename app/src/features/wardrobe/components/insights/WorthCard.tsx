@@ -11,8 +11,7 @@ import {
   Stat,
   Text,
 } from '../../../../components';
-import { useUser } from '../../../../hooks';
-import { useMoney } from '../../../items/hooks/useMoney';
+import { useMoney, useUser } from '../../../../hooks';
 
 interface Props {
   insights: ClosetInsights;
@@ -40,12 +39,13 @@ export function WorthCard({ insights, pieces }: Props): ReactElement {
             </Text>
             {uncounted > 0 && (
               <Text variant="footnote" tone="secondary">
-                Without {plural(uncounted, 'piece')} not valued in {currency}
+                {plural(uncounted, 'piece has', 'pieces have')} no value in{' '}
+                {currency} yet
               </Text>
             )}
           </Stack>
           <Divider />
-          <Stack row gap="sm">
+          <Stack row wrap gap="sm">
             <Stat label="Pieces" value={formatCount(pieces)} />
             <Stat label="Paid" value={money(paidMinor, 'whole')} />
             {averageWearMinor !== null && (

@@ -1,6 +1,6 @@
 import { formatMoney, type MoneyStyle } from '@almirah/core/money';
 
-import { useServices } from '../../../services';
+import { useServices } from '../services';
 
 export type Money = (amountMinor: number, style?: MoneyStyle) => string;
 
