@@ -21,9 +21,11 @@ interface Props {
   batch: Batch;
   /** Takes the place of Stop, Resume and Retry. */
   action?: Action;
+  /** More photos are still being saved, so the total is not known. */
+  adding?: boolean;
 }
 
-export function BatchStatus({ batch, action }: Props): ReactElement {
+export function BatchStatus({ batch, action, adding }: Props): ReactElement {
   const online = useOnline();
   const { waiting, paused, failed } = batch.counts;
   const total = batch.jobs.length;
@@ -46,7 +48,7 @@ export function BatchStatus({ batch, action }: Props): ReactElement {
       <Card style={styles.progress}>
         <Stack grow gap="sm">
           <Text variant="callout" weight="semibold">
-            {total - waiting} of {total} done
+            {adding ? 'Adding photos…' : `${total - waiting} of ${total} done`}
           </Text>
           <ProgressBar label="Photos done" value={(total - waiting) / total} />
         </Stack>

@@ -115,7 +115,7 @@ export function AddManyScreen({
           )}
           ListHeaderComponent={
             <Stack gap="sm" style={styles.header}>
-              <BatchStatus batch={batch} />
+              <BatchStatus batch={batch} adding={picker.keeping} />
               {room}
             </Stack>
           }

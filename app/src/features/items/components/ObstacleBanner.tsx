@@ -12,7 +12,7 @@ const WORDS = {
   },
   gallery: {
     denied: 'Photo access is off',
-    unavailable: 'That photo couldn’t be opened',
+    unavailable: 'A file couldn’t be opened as a photo',
     instead: 'use the camera',
   },
 };
@@ -32,12 +32,17 @@ export function ObstacleBanner({
     label: 'Settings',
     onPress: () => device.openSystemSettings(),
   };
+  const unreadable = source === 'gallery' && reason === 'unavailable';
   return (
     <Banner
       tone="warning"
       icon={source === 'camera' ? 'camera-off-outline' : 'image-off-outline'}
       title={WORDS[source][reason]}
-      message={`You can still ${instead ?? WORDS[source].instead}.`}
+      message={
+        unreadable
+          ? 'It was left out. Choose a JPEG, PNG or WebP picture.'
+          : `You can still ${instead ?? WORDS[source].instead}.`
+      }
       action={reason === 'denied' ? settings : undefined}
     />
   );

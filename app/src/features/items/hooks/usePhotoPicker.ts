@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Image } from 'react-native';
 
 import { useAttempt } from '../../../hooks';
 import { type PickedPhotos, useServices } from '../../../services';
@@ -17,7 +18,20 @@ interface PhotoPicking<T> {
   obstacle: Obstacle | null;
 }
 
-/** Opens the camera or the gallery, and hands each photo to `keep` in turn. */
+function isPicture(uri: string): Promise<boolean> {
+  return new Promise(resolve =>
+    Image.getSize(
+      uri,
+      () => resolve(true),
+      () => resolve(false),
+    ),
+  );
+}
+
+/**
+ * Opens the camera or the gallery, and hands each photo to `keep` in turn. A
+ * file that is no picture is left out, since it would hold up its item's sync.
+ */
 export function usePhotoPicker<T>(
   keep: (uri: string) => Promise<T>,
 ): PhotoPicking<T> {
@@ -37,7 +51,11 @@ export function usePhotoPicker<T>(
 
     const kept: T[] = [];
     const keepAll = async (): Promise<void> => {
-      for (const uri of picked.uris) kept.push(await keep(uri));
+      for (const uri of picked.uris) {
+        if (source === 'camera' || (await isPicture(uri)))
+          kept.push(await keep(uri));
+        else setObstacle({ source, reason: 'unavailable' });
+      }
     };
     setKeeping(true);
     await attempt(keepAll());
