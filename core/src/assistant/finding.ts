@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { replacementCost } from '../estimate';
 import { valueIn } from '../inventory';
 import { formatMoney } from '../money';
@@ -60,9 +62,10 @@ export function sumOf(
   items: readonly Item[],
   amountOf: AmountOf,
 ): number {
-  return items
-    .filter(item => item.currency === household.home.currency)
-    .reduce((sum, item) => sum + (amountOf(item) ?? 0), 0);
+  return sumBy(
+    items.filter(item => item.currency === household.home.currency),
+    item => amountOf(item) ?? 0,
+  );
 }
 
 /** Says which of the items a sum could not count. */

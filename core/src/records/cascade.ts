@@ -2,12 +2,10 @@ import { ENTITIES, type Entity, type Row } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
 import { EditError } from './editError';
-import type { Reference } from './references';
+import type { Target } from './references';
 import { RULES } from './rules';
 import { starterCategory } from './rules/categories';
 import { dropRow, saveRow, type Step } from './step';
-
-type Target = Reference<unknown>['to'];
 
 /** Another owner's record is reported exactly as one that does not exist. */
 export function notFound(target: Target, field?: string): EditError {

@@ -11,9 +11,10 @@ import {
 
 import { warrantyReminderId } from './ids';
 import { referredIds } from './referenceIndex';
+import type { Target } from './references';
 
 /** The records of `target`, or the pictures, that a change needs to exist. */
-function needs(change: Change, target: Entity | 'media'): string[] {
+function needs(change: Change, target: Target): string[] {
   if (change.op === 'settings' || change.op === 'recordMonth') return [];
   const own = change.entity === target && change.op !== 'create';
 

@@ -1,12 +1,13 @@
 import type { Entity, Row } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
+import type { Target } from './references';
 
 /** The records of `target`, or the pictures, that a row refers to. */
 export function referredIds<E extends Entity>(
   entity: E,
   row: Partial<Row<E>>,
-  target: Entity | 'media',
+  target: Target,
 ): string[] {
   let ids: string[] = [];
   for (const { to, idsOf } of DEFINITIONS[entity].references) {

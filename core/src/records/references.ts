@@ -3,13 +3,13 @@ import type { Entity } from '../schemas';
 /** A field that names other records or pictures. */
 export interface Reference<R> {
   field: keyof R & string;
-  to: Entity | 'media';
+  to: Target;
   idsOf(row: Partial<R>): readonly string[];
   /** The row once `id` is gone, or null when the row goes with it. */
   without(row: R, id: string, fallback: () => string): R | null;
 }
 
-type Target = Reference<unknown>['to'];
+export type Target = Entity | 'media';
 
 export function listOf(id: string | null | undefined): string[] {
   return id ? [id] : [];

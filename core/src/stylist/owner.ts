@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import { addDays, dayNumber } from '../dates';
 import type { CalendarEntry, Day, DismissedLook, Outfit } from '../schemas';
 
@@ -63,7 +65,7 @@ function kindOf(piece: Piece): string {
 }
 
 function capped(votes: number): number {
-  return Math.max(-MOST_VOTES, Math.min(MOST_VOTES, votes));
+  return clamp(votes, -MOST_VOTES, MOST_VOTES);
 }
 
 /** The days on which every piece was used, oldest first, however it was logged. */

@@ -2,9 +2,16 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { anyCloset, closet, piece, stylistOf } from '../../test/closet';
-import { OCCASIONS, SLOT_OF_TYPE, WEATHERS } from '../schemas';
+import {
+  MAX_PIECES,
+  MIN_PIECES,
+  OCCASIONS,
+  SLOT_OF_TYPE,
+  WEATHERS,
+} from '../schemas';
 
-import { railsOf } from './rules';
+import { unavailability } from './pieces';
+import { findClash, railsOf, slotsToFill } from './rules';
 
 const anyConditions = fc.record({
   weather: fc.constantFrom(undefined, ...WEATHERS),
@@ -46,6 +53,25 @@ function expectWearable(pieces, { weather, occasion }) {
     expect(words).not.toMatch(/formal|smart|heels|blazer|jeans/i);
 }
 
+/** Whole, without a clash, and all on offer but for the pieces that were kept. */
+function isWearable(garments, itemIds, request = {}) {
+  const pieces = garments.filter(it => itemIds.includes(it.id));
+  const rails = railsOf(garments, request);
+  const onOffer = Object.values(rails).flat();
+  return (
+    pieces.length === itemIds.length &&
+    pieces.length >= MIN_PIECES &&
+    pieces.length <= MAX_PIECES &&
+    pieces.every(it =>
+      request.keep?.includes(it.id)
+        ? unavailability(it) === null
+        : onOffer.includes(it),
+    ) &&
+    findClash(pieces) === null &&
+    slotsToFill(pieces, rails, request).length === 0
+  );
+}
+
 describe('over random closets', () => {
   it('no look breaks a rule, and there is one whenever one is possible', () => {
     let checked = 0;
@@ -72,7 +98,7 @@ describe('over random closets', () => {
           expect(rails.shoes.some(it => itemIds.includes(it.id))).toBe(
             rails.shoes.length > 0,
           );
-          expect(stylist.isWearable(itemIds, request)).toBe(true);
+          expect(isWearable(garments, itemIds, request)).toBe(true);
           expect(reason).not.toMatch(/^$|null|undefined/);
           checked++;
         }
@@ -96,7 +122,7 @@ describe('over random closets', () => {
           expect(missing ?? '').not.toContain('turned down');
           for (const { itemIds } of looks) {
             expect(itemIds).toEqual(expect.arrayContaining(keep));
-            expect(stylist.isWearable(itemIds, { ...conditions, keep })).toBe(
+            expect(isWearable(garments, itemIds, { ...conditions, keep })).toBe(
               true,
             );
           }
@@ -108,10 +134,10 @@ describe('over random closets', () => {
 });
 
 describe('isWearable', () => {
-  const stylist = stylistOf([
+  const garments = [
     ...closet('Tee, Jeans, Skirt, Dress, Sneakers, Coat'),
     piece('Shirt', { inLaundry: true }),
-  ]);
+  ];
 
   it.each([
     ['Tee Jeans Sneakers', true],
@@ -124,7 +150,7 @@ describe('isWearable', () => {
     ['Shirt Jeans Sneakers', false],
     ['Tee Jeans Sneakers Borrowed', false],
   ])('%s: %s', (names, expected) => {
-    expect(stylist.isWearable(names.split(' '))).toBe(expected);
+    expect(isWearable(garments, names.split(' '))).toBe(expected);
   });
 });
 

@@ -1,4 +1,4 @@
-import { MAX_PIECES, MIN_PIECES, type Slot, SLOTS } from '../schemas';
+import { type Slot, SLOTS } from '../schemas';
 
 import { type Piece, piecesClash, slotOf, unavailability } from './pieces';
 import { type Conditions, suits } from './suitability';
@@ -49,23 +49,4 @@ export function findClash(pieces: readonly Piece[]): [Piece, Piece] | null {
     if (rival) return [rival, piece];
   }
   return null;
-}
-
-/** A piece that the owner asked to keep need not suit the conditions. */
-export function followsRules(
-  pieces: readonly Piece[],
-  rails: Rails,
-  request: Conditions & { keep?: readonly string[] },
-): boolean {
-  const isAllowed = (piece: Piece): boolean =>
-    request.keep?.includes(piece.id)
-      ? unavailability(piece) === null
-      : isOnOffer(piece, request);
-  return (
-    pieces.length >= MIN_PIECES &&
-    pieces.length <= MAX_PIECES &&
-    pieces.every(isAllowed) &&
-    findClash(pieces) === null &&
-    slotsToFill(pieces, rails, request).length === 0
-  );
 }

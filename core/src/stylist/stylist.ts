@@ -9,7 +9,7 @@ import { Owner, type Wardrobe } from './owner';
 import { idsOf, type Piece } from './pieces';
 import { type RankedPiece, rankSlot } from './ranking';
 import { type Reason, reasonsFor } from './reasons';
-import { followsRules, type Rails, railsOf } from './rules';
+import { type Rails, railsOf } from './rules';
 import type { Conditions } from './suitability';
 
 interface LookRequest extends Conditions {
@@ -42,7 +42,6 @@ export interface Stylist {
     chosenIds: readonly string[],
     conditions?: Conditions,
   ): RankedPiece[];
-  isWearable(itemIds: readonly string[], request?: LookRequest): boolean;
   bestAddition(): Addition | null;
 }
 
@@ -111,14 +110,6 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
         slot,
         owner().piecesOf(chosenIds),
       ),
-
-    isWearable(itemIds, request = {}) {
-      const pieces = owner().piecesOf([...new Set(itemIds)]);
-      return (
-        pieces.length === itemIds.length &&
-        followsRules(pieces, railsFor(request), request)
-      );
-    },
 
     bestAddition: () => bestAddition(garments),
   };

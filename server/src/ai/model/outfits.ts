@@ -4,6 +4,7 @@ import { OCCASIONS, type OutfitsResponse } from '@almirah/core/schemas';
 import {
   createStylist,
   type Look,
+  lookKey,
   USUAL_LOOK_COUNT,
 } from '@almirah/core/stylist';
 
@@ -38,7 +39,7 @@ function candidatesFor(input: OutfitsInput): {
   const distinct = new Map(
     found
       .flatMap(({ looks }) => looks)
-      .map(look => [look.itemIds.toSorted().join(), look]),
+      .map(look => [lookKey(look.itemIds), look]),
   );
   const missing = found[0]?.missing ?? undefined;
   return { looks: [...distinct.values()], missing };

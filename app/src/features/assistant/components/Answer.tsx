@@ -12,7 +12,7 @@ import type {
 import { ActionRow, Card, Stack, Text } from '../../../components';
 import { useMoney, useRowsById, useToday } from '../../../hooks';
 import { space } from '../../../theme';
-import { ItemRow } from '../../items';
+import { ItemRow } from '../../items/components/ItemRow';
 
 import { NextStepRow } from './NextStepRow';
 

@@ -4,7 +4,7 @@ import { closetOf } from '@almirah/core/closet';
 import { idsOf } from '@almirah/core/stylist';
 
 import { useRows } from '../../../../hooks';
-import { ItemChooser } from '../../../items';
+import { ItemChooser } from '../../../items/components/ItemChooser';
 
 interface Props {
   excludeIds: string[];

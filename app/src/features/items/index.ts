@@ -1,3 +1,0 @@
-export { ItemChooser } from './components/ItemChooser';
-export { ItemRow } from './components/ItemRow';
-export { useItemActions } from './hooks/useItemActions';
