@@ -46,10 +46,12 @@ function styleOf(
     0.35,
   );
   const rise = (mean(SIDES.map(side => shoulder[side][1])) - crown) / chest;
+  const hoodShaped =
+    rise > HOOD_RISE && widthAt(crown + 0.3 * chest) > NECK_WIDTH;
   if (
     cut.collar === 'hood'
       ? rise > COLLAR_RISE
-      : cut.sleeves === 'long' && rise > HOOD_RISE
+      : cut.sleeves === 'long' && hoodShaped
   )
     return 'hood';
   // A roll neck stands up as a tube, where sloping shoulders widen at once.

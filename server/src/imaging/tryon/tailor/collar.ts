@@ -13,7 +13,7 @@ import type { Pin } from '../geometry/warp';
 import type { Landmarks } from './body';
 
 /** The right half of a collar, or of a hood worn down. */
-export interface Collar {
+interface Collar {
   /** Where it closes on the neck, and where it meets the shoulder. */
   throat: Point;
   base: Point;
