@@ -65,6 +65,18 @@ test('slices add up to the total, each in its own colour', () => {
   expect(new Set(figures.categories.map(slice => slice.colour)).size).toBe(5);
 });
 
+test('until something has a value, slices count items', () => {
+  const { categories: slices } = figuresOf([
+    {},
+    { categoryId: 'b' },
+    { categoryId: 'b' },
+  ]);
+  expect(slices).toMatchObject([
+    { categoryIds: ['b'], itemCount: 2 },
+    { categoryIds: ['a'], itemCount: 1 },
+  ]);
+});
+
 test('the five most used are owned and have been used', () => {
   const counts = [3, 0, 9, 1, 7, 4, 2].map(useCount => ({ useCount }));
   expect(

@@ -8,6 +8,7 @@ export interface CategorySlice {
   colour: CategoryColour;
   categoryIds: string[];
   totalMinor: number;
+  itemCount: number;
 }
 
 /** More slices than this are too thin to tell apart, or to tap. */
@@ -25,13 +26,18 @@ function inDistinctColours(slices: CategorySlice[]): CategorySlice[] {
   );
 }
 
-/** The value of owned items by category, largest first, with the smallest joined into one. */
+/**
+ * The value of owned items by category, largest first, with the smallest joined
+ * into one. Until something has a value, they are ranked by number of items.
+ */
 export function categorySlices(
   owned: readonly Item[],
   home: Home,
 ): CategorySlice[] {
   const totals = new Map<string, number>();
+  const counts = new Map<string, number>();
   for (const item of owned) {
+    counts.set(item.categoryId, (counts.get(item.categoryId) ?? 0) + 1);
     if (item.currency !== home.currency) continue;
     totals.set(
       item.categoryId,
@@ -39,15 +45,17 @@ export function categorySlices(
     );
   }
 
+  const valued = [...totals.values()].some(total => total > 0);
   const slices = Object.values(home.categories)
     .map(({ id, name, colour }) => ({
       name,
       colour,
       categoryIds: [id],
       totalMinor: totals.get(id) ?? 0,
+      itemCount: counts.get(id) ?? 0,
     }))
-    .filter(slice => slice.totalMinor > 0)
-    .sort((a, b) => b.totalMinor - a.totalMinor);
+    .filter(slice => (valued ? slice.totalMinor : slice.itemCount) > 0)
+    .sort((a, b) => b.totalMinor - a.totalMinor || b.itemCount - a.itemCount);
 
   if (slices.length > MOST_SLICES) {
     const rest = slices.splice(MOST_SLICES - 1);
@@ -56,6 +64,7 @@ export function categorySlices(
       colour: 'grey',
       categoryIds: rest.flatMap(slice => slice.categoryIds),
       totalMinor: sumBy(rest, slice => slice.totalMinor),
+      itemCount: sumBy(rest, slice => slice.itemCount),
     });
   }
   return inDistinctColours(slices);
