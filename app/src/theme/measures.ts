@@ -74,3 +74,6 @@ export const typography = {
     letterSpacing: 0,
   },
 } as const satisfies Record<string, TextStyle>;
+
+/** The widest that a character of an amount gets in a row's type. */
+export const DIGIT_WIDTH = 10.5;

@@ -1,7 +1,12 @@
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import {
+  type AccessibilityProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { type Hue, space, type Tone } from '../../theme';
+import { DIGIT_WIDTH, type Hue, space, type Tone } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
 import { Text } from '../Text/Text';
@@ -37,6 +42,9 @@ interface Props extends AccessibilityProps {
   hint?: string | null;
 }
 
+/** An amount wider than this share of the screen goes under the title. */
+const WIDEST_AMOUNT = 1 / 3;
+
 export function Row({
   title,
   titleIcon,
@@ -59,6 +67,24 @@ export function Row({
     leading ?? (icon && <IconTile icon={icon} hue={hue} solid={solidIcon} />);
   // Beside a picture the value is a short amount; beside a label it can be long.
   const itemLike = Boolean(leading ?? subtitle);
+  const { width, fontScale } = useWindowDimensions();
+  const valueBelow =
+    Boolean(leading) &&
+    typeof value === 'string' &&
+    value.length * DIGIT_WIDTH * fontScale > width * WIDEST_AMOUNT;
+  const align = valueBelow ? undefined : 'right';
+  const valueWords = value != null && (
+    <>
+      <Text align={align} tone={valueTone ?? (leading ? 'text' : 'secondary')}>
+        {value}
+      </Text>
+      {valueCaption ? (
+        <Text variant="footnote" tone="secondary" align={align}>
+          {valueCaption}
+        </Text>
+      ) : null}
+    </>
+  );
   return (
     <RowFrame
       {...(checkable && { role: 'checkbox', selected: checked })}
@@ -97,20 +123,11 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {valueBelow && valueWords}
       </View>
-      {value != null && (
+      {valueWords && !valueBelow && (
         <View style={[styles.words, itemLike ? styles.keep : styles.fill]}>
-          <Text
-            align="right"
-            tone={valueTone ?? (leading ? 'text' : 'secondary')}
-          >
-            {value}
-          </Text>
-          {valueCaption ? (
-            <Text variant="footnote" tone="secondary" align="right">
-              {valueCaption}
-            </Text>
-          ) : null}
+          {valueWords}
         </View>
       )}
       {trailing}
@@ -128,6 +145,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   keep: { maxWidth: '62%' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   chevron: { marginLeft: -space.xs, marginRight: -space.sm },
 });

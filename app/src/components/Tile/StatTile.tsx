@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { type Hue, makeStyles, radius, space } from '../../theme';
+import { DIGIT_WIDTH, type Hue, makeStyles, radius, space } from '../../theme';
 import type { IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
 import { Stack } from '../Stack/Stack';
@@ -51,10 +51,21 @@ export function StatTile({
   );
 }
 
-/** A small labelled figure, in a row of its like. */
+const LABEL_LETTER_WIDTH = 7;
+
+/**
+ * A small labelled figure, in a wrapping row of its like. It moves to the next
+ * line whole, and never breaks between digits.
+ */
 export function Stat({ label, value }: Figure): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const words = String(value).split(' ');
+  const width = Math.max(
+    label.length * LABEL_LETTER_WIDTH,
+    ...words.map(word => word.length * DIGIT_WIDTH),
+  );
   return (
-    <Stack grow>
+    <Stack grow style={{ minWidth: width * fontScale }}>
       <Text variant="footnote" tone="secondary">
         {label}
       </Text>

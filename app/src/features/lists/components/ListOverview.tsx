@@ -31,7 +31,7 @@ export function ListOverview({
         {lines.length > 0 && (
           <>
             <Divider />
-            <Stack row gap="sm">
+            <Stack row wrap gap="sm">
               <Stat label="Items" value={formatCount(lines.length)} />
               {list.type === 'moving' && <Stat label="Boxes" value={boxes} />}
               {list.type === 'donation' && (

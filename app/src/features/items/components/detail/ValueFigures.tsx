@@ -27,7 +27,7 @@ export function ValueFigures({ item, cost }: Props): ReactElement | null {
     { label: 'Replacement', amount: replacementCostMinor },
     { label: 'Cost to own', amount: cost?.totalMinor ?? null },
   ].flatMap(({ label, amount }) =>
-    amount === null ? [] : { label, value: money(amount, 'exact') },
+    amount === null ? [] : { label, value: money(amount) },
   );
   if (figures.length === 0) return null;
 
