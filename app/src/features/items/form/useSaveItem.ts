@@ -1,7 +1,8 @@
 import { create } from '@almirah/core/records';
 import type { Item } from '@almirah/core/schemas';
 
-import { useSave, useToday } from '../../../hooks';
+import { useToast } from '../../../components';
+import { useRow, useSave, useToday } from '../../../hooks';
 import { useIntake } from '../../intake/hooks/useIntake';
 import { useDuplicateCheck } from '../hooks/useDuplicateCheck';
 
@@ -25,8 +26,14 @@ export function useSaveItem(
   const today = useToday();
   const intake = useIntake();
   const mayAdd = useDuplicateCheck();
+  const toast = useToast();
+  const stored = useRow('items', origin?.item.id);
 
   return async values => {
+    if (origin?.editing && !stored) {
+      toast('Not saved: this item was deleted on another phone.');
+      return undefined;
+    }
     const fields = withCutout(readForm(values, context).fields, origin?.item);
     const { barcode, clothing } = fields;
     const newCode = values.changes.barcode && barcode !== origin?.item.barcode;

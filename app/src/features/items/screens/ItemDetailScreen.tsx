@@ -35,12 +35,17 @@ import { useItemActions } from '../hooks/useItemActions';
 export function ItemDetailScreen({
   route,
 }: StaticScreenProps<{ id: string }>): ReactElement {
+  const navigation = useNavigation();
   const item = useRow('items', route.params.id);
   return item ? (
     <Detail key={item.id} item={item} />
   ) : (
     <PushedScreen title="Item">
-      <EmptyState icon="package-variant-remove" title="This item was deleted" />
+      <EmptyState
+        icon="package-variant-remove"
+        title="This item was deleted"
+        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+      />
     </PushedScreen>
   );
 }
