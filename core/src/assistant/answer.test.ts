@@ -115,6 +115,8 @@ test.each([
   ['What should be donated?', 'too little', ['Old scarf']],
   ['Save 900 in 6 months', '$150 a month', []],
   ['I want to buy a new laptop for $1,500', '$125 a month', []],
+  ['What should I wear today?', 'open Wardrobe', []],
+  ['Suggest an outfit for the wedding', 'open Wardrobe', []],
   ['What is the capital of France?', 'I can tell you where', []],
   ['Write a poem about my violin', 'I can tell you where', []],
 ])('%s', (question, words, itemRefs) => {
@@ -139,7 +141,7 @@ test('a long ranking links the first 50 and counts them all', () => {
     itemNamed(`Jar ${at}`, { ...bought(10, '2027-01-07'), ...unusedFor(100) }),
   );
   const { text, itemRefs } = answerQuestion(CHIPS[0], householdOf(items));
-  expect(text).toMatch(/^500 items.*\$5,000.*first 50/);
+  expect(text).toMatch(/^500 items.*\$5,000.*top 50/);
   expect(itemRefs).toHaveLength(50);
 });
 

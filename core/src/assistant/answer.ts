@@ -25,10 +25,12 @@ const MAX_LINKED = 50;
 const MAX_CAPTION = 200;
 
 const WHAT_I_CAN_DO =
-  'I can tell you where a thing is, what it cost and what it is worth, also by room or category. I can say what is idle, what to sell, donate, store, repair, replace or insure, and what to set aside each month. Try “Where is my drill?” or “What are my electronics worth?”';
+  'I can tell you where a thing is, what it cost and what it is worth, also by room or category.\n\nI can say what is idle, what to sell, donate, store, repair, replace or insure, and what to set aside each month.\n\nTry “Where is my drill?” or “What are my electronics worth?”';
+const WHERE_LOOKS_ARE =
+  'For looks from your own clothes, open Wardrobe and choose Today. You can set the weather and the occasion there.';
 
 const ANSWERS: Record<
-  Exclude<Topic, 'beyond'>,
+  Exclude<Topic, 'beyond' | 'outfit'>,
   (question: Question) => Finding
 > = {
   underused,
@@ -75,6 +77,7 @@ const LOOK_BACK: (Topic | null)[] = ['spending', 'sold', 'donated'];
 
 export function investigate(question: Question): Finding {
   const { topic, items, gone, named, within, unknown, household } = question;
+  if (topic === 'outfit') return { sentences: [WHERE_LOOKS_ARE] };
   if (topic === 'beyond' || (!topic && !named && (unknown || !within))) {
     return { sentences: [WHAT_I_CAN_DO] };
   }
@@ -107,7 +110,7 @@ export function answerQuestion(
   const question = readQuestion(typed, household);
   const placeOf = whereabouts(question);
   const placeAndValue = (item: Item): Note => ({
-    caption: placeOf(item),
+    caption: placeOf(item, household.home.categories[item.categoryId]?.name),
     amountMinor: valueOf(question)(item),
   });
   const {
@@ -134,7 +137,7 @@ export function answerQuestion(
     named && unknown && `This is the closest match to “${unknown}”.`;
   const cut = !linked && items.length > MAX_LINKED;
   return {
-    text: [guess, ...sentences, cut && `Here are the first ${MAX_LINKED}.`]
+    text: [guess, ...sentences, cut && `The list shows the top ${MAX_LINKED}.`]
       .filter(Boolean)
       .join(' '),
     itemRefs: itemNotes.map(note => note.itemId),

@@ -12,6 +12,8 @@ const PHRASES = {
   // These share words with a topic below, whose answer would mislead.
   beyond:
     'cheapest|least (valuable|expensive)|worth( the)? least|depreciat\\w+|los[et]\\w*( the)?( most)? value|per (wear|use)|(which|what) (room|category|box) (has|holds|is worth)|where did (i|we) (buy|get)|(out of|no|without|without a|not under|expired) warrant\\w+',
+  outfit:
+    '(should|shall|can|could) i wear|what to wear|do i wear (today|tonight|tomorrow|to)|an outfit',
   sold: '(have|ve|did)( i| we)? sold|(i|we) sold|did (i|we) sell|sold (items|things)',
   donated:
     '(have|ve|i|we|my|was|been) donated|donated (items|things)|did (i|we) (donate|give away)|(gave|given) away',

@@ -109,7 +109,7 @@ export function donate(question: Question): Finding {
   const { within } = question;
   const items = idleAdvisedTo('donate', question);
   if (items.length === 0) {
-    const none = `Nothing${within} is both idle and worth too little to sell, so there is nothing that I would give away.`;
+    const none = `I see nothing${within} to give away yet. I look for things that sit idle and would fetch too little to sell.`;
     return { sentences: [none] };
   }
   return {

@@ -20,9 +20,11 @@ import { fallsIn } from '../period';
 import type { Question } from '../question';
 
 /** "Garage · Box 3 · Stored". */
-export function whereabouts({ household }: Question): (item: Item) => string {
+export function whereabouts({
+  household,
+}: Question): (item: Item, otherwise?: string) => string {
   const boxes = boxesByItem(household.lists);
-  return item => {
+  return (item, otherwise = 'No room recorded') => {
     const status = STATUS_LABELS[item.status];
     if (!isOwned(item)) {
       return `${status} ${item.disposedOn ? formatDay(item.disposedOn) : ''}`;
@@ -32,7 +34,7 @@ export function whereabouts({ household }: Question): (item: Item) => string {
       boxes.get(item.id),
       item.status !== 'active' && status,
     ];
-    return parts.filter(Boolean).join(' · ') || 'No room recorded';
+    return parts.filter(Boolean).join(' · ') || otherwise;
   };
 }
 
