@@ -17,9 +17,19 @@ textarea {
 }
 
 .date-dialog {
+  --accent: light-dark(#5756ce, #9c9bf7);
+
+  box-sizing: border-box;
+  width: 288px;
   border: none;
   border-radius: 14px;
   padding: 20px;
+  background: light-dark(#fff, #2c2c2e);
+  font-size: 17px;
+
+  &::backdrop {
+    background: rgb(0 0 0 / 40%);
+  }
 
   & label {
     display: grid;
@@ -29,14 +39,31 @@ textarea {
 
   & input,
   & button {
-    min-height: 44px;
+    min-height: 48px;
     padding: 0 12px;
+    border: none;
+    border-radius: 10px;
+    background: light-dark(#f2f2f6, #1c1c1e);
     font: inherit;
+  }
+
+  & input {
+    font-weight: 400;
+  }
+
+  & button {
+    flex: 1;
+    color: var(--accent);
+    font-weight: 600;
+  }
+
+  & button:last-child {
+    background: var(--accent);
+    color: light-dark(#fff, #000);
   }
 
   & div {
     display: flex;
-    justify-content: end;
     gap: 8px;
     margin-top: 16px;
   }
