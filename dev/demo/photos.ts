@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 
 import { v5 as uuidFromName } from 'uuid';
 
-import { UNNAMED } from '@almirah/core/closet';
+import { shownCutout, UNNAMED } from '@almirah/core/closet';
 import type { CutoutResponse, IdentifyResponse } from '@almirah/core/schemas';
 
 import { photosIn } from '../eval/photos';
@@ -35,11 +35,7 @@ export async function addPhotos(
       id,
       name: draft.name ?? UNNAMED.garments,
       photoKeys: [key],
-      clothing: {
-        ...draft.clothing,
-        cutoutKey: cutout.key,
-        cutoutAspect: cutout.width / cutout.height,
-      },
+      clothing: { ...draft.clothing, ...shownCutout(cutout) },
     });
   }
 }

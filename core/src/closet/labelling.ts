@@ -5,6 +5,7 @@ import { type Undoable, update } from '../records';
 import {
   BLANK_CLOTHING,
   type Clothing,
+  type CutoutResponse,
   type Draft,
   type Fields,
   type Garment,
@@ -59,6 +60,16 @@ export function relabel(
   return edit;
 }
 
+export type ShownCutout = Pick<Clothing, 'cutoutKey' | 'cutoutAspect'>;
+
+export function shownCutout({
+  key,
+  width,
+  height,
+}: CutoutResponse): ShownCutout {
+  return { cutoutKey: key, cutoutAspect: width / height };
+}
+
 /** What an item that was saved from a bare photo began with. */
 type Beginning = Pick<Item, 'categoryId' | 'condition'>;
 
@@ -76,9 +87,7 @@ export function fillBlanks(
   const fields: Fields<'items'> = pickBy(
     details,
     (value, key) =>
-      value != null &&
-      details[key] !== item[key] &&
-      item[key] === untouched[key],
+      value != null && value !== item[key] && item[key] === untouched[key],
   );
   if (name && isUnnamed(item)) fields.name = name;
 

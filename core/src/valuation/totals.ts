@@ -66,8 +66,8 @@ function earlier(a: Day, b: Day): Day {
 
 /**
  * The total on each of `days`, which ascend and end today. An item counts on
- * the days when it was in the home. Dates in the future are
- * held at today, so that the last figure always equals the home's total.
+ * the days when it was in the home. Dates in the future are held at today, so
+ * that the last figure always equals the home's total.
  */
 export function valueSeries(
   items: readonly Item[],

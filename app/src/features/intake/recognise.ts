@@ -1,8 +1,11 @@
-import { fillBlanks } from '@almirah/core/closet';
+import {
+  fillBlanks,
+  type ShownCutout,
+  shownCutout,
+} from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
 import {
   type Change,
-  type Clothing,
   cutoutResponseSchema,
   type Draft,
   identifyResponseSchema,
@@ -13,19 +16,17 @@ import type { Account } from '../../sync';
 
 import type { Job } from './jobs';
 
-type Cutout = Pick<Clothing, 'cutoutKey' | 'cutoutAspect'>;
-
 async function cutOut(
   { api, pictures }: Account,
   key: string,
   signal: AbortSignal,
-): Promise<Cutout> {
+): Promise<ShownCutout> {
   const cutout = await api.post('/ai/cutout', { key }, cutoutResponseSchema, {
     signal,
   });
   // Fetched ahead if it can be, so that no blank shows as it replaces the photo.
   await pictures.pathOf(cutout.key, 'tile', signal).catch(() => undefined);
-  return { cutoutKey: cutout.key, cutoutAspect: cutout.width / cutout.height };
+  return shownCutout(cutout);
 }
 
 /** Clothes stay clothes. Among a room's things, a garment needs a known type. */
@@ -39,7 +40,7 @@ function changesFor(
   item: Item,
   job: Job,
   draft: Draft,
-  cutout?: Cutout,
+  cutout?: ShownCutout,
 ): Change[] {
   if (!job.began) {
     const wanted = cutout && item.clothing?.cutoutKey === null;
