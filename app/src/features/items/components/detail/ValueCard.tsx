@@ -37,7 +37,9 @@ export function ValueCard({ item }: { item: Item }): ReactElement {
           icon="cash-plus"
           title={VALUE_SOURCE_LABELS.none}
           subtitle="Add what you paid, or get an estimate"
-          onPress={() => navigation.navigate('ItemForm', { id: item.id })}
+          onPress={() =>
+            navigation.navigate('ItemForm', { id: item.id, task: 'price' })
+          }
         />
         <ValueFigures item={item} cost={cost} />
       </Card>

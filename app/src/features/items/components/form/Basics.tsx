@@ -49,8 +49,9 @@ export function NameAndPlace({
 
 export function Purchase({
   form,
+  autoFocus,
   priceWanted,
-}: Props & { priceWanted?: string }): ReactElement {
+}: Props & { autoFocus: boolean; priceWanted?: string }): ReactElement {
   const today = useToday();
   const [pickingCurrency, setPickingCurrency] = useState(false);
   const { price, currency, changes } = form.values;
@@ -64,6 +65,7 @@ export function Purchase({
     >
       <MoneyField
         label="Price"
+        autoFocus={autoFocus}
         currency={currency}
         onPressCurrency={() => setPickingCurrency(true)}
         {...form.text('price')}

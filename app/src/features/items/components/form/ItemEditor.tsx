@@ -28,7 +28,7 @@ import { PhotoTiles } from './PhotoTiles';
 import { ValueFields } from './ValueFields';
 
 /** What the form was opened to do, which it starts at once. */
-export type Task = 'estimate' | 'story';
+export type Task = 'estimate' | 'price' | 'story';
 
 interface Props {
   initialValues: ItemValues;
@@ -84,9 +84,10 @@ export function ItemEditor({
     else navigation.navigate('ItemDetail', { id });
   }
 
-  function showEstimate(y: number): void {
+  function showPrice(y: number): void {
     const untouched = Object.keys(values.changes).length === 0;
-    if (task === 'estimate' && untouched) scroller.current?.scrollTo({ y });
+    const onValue = task === 'estimate' || task === 'price';
+    if (onValue && untouched) scroller.current?.scrollTo({ y });
   }
 
   function addAnother(): void {
@@ -109,8 +110,12 @@ export function ItemEditor({
       <IdentifyNotice form={form} />
       <NameAndPlace form={form} autoFocus={!origin && !captured} />
       {isClothing && <GarmentFields form={form} />}
-      <View onLayout={({ nativeEvent }) => showEstimate(nativeEvent.layout.y)}>
-        <Purchase form={form} priceWanted={estimating.priceWanted} />
+      <View onLayout={({ nativeEvent }) => showPrice(nativeEvent.layout.y)}>
+        <Purchase
+          form={form}
+          autoFocus={task === 'price'}
+          priceWanted={estimating.priceWanted}
+        />
       </View>
       <ValueFields form={form} unfolded={unfolded} estimating={estimating} />
       {unfolded ? (
