@@ -4,17 +4,11 @@ import type { ReactElement } from 'react';
 
 import { isOwned } from '@almirah/core/schemas';
 
-import {
-  type Action,
-  Banner,
-  Card,
-  EmptyState,
-  Row,
-  Stack,
-} from '../../../components';
+import { Banner, Card, EmptyState, Row, Stack } from '../../../components';
 import { OFFLINE_REASON, useOnline } from '../../../hooks';
 import { space } from '../../../theme';
 import { GarmentFan } from '../../pictures';
+import { useAddClothes } from '../../wardrobe/hooks/useAddClothes';
 import { useConditions } from '../hooks/useConditions';
 import { usePieceTip } from '../hooks/usePieceTip';
 import { useGarments } from '../hooks/useStylist';
@@ -24,15 +18,6 @@ import { ConditionChips } from './ConditionChips';
 import { LookCanvas } from './today/LookCanvas';
 import { LookFooter } from './today/LookFooter';
 import { LookPager } from './today/LookPager';
-
-function useAddClothes(): Action {
-  const navigation = useNavigation();
-  return {
-    label: 'Add clothes',
-    icon: 'camera-plus-outline',
-    onPress: () => navigation.navigate('AddMany', { kind: 'garments' }),
-  };
-}
 
 export function TodayView(): ReactElement {
   const hasClothes = useGarments().some(isOwned);

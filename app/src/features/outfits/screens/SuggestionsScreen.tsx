@@ -19,6 +19,7 @@ import {
 import { useCapabilities, useRows, useToday } from '../../../hooks';
 import { space } from '../../../theme';
 import { SOURCE_NAMES } from '../../items/options';
+import { useAddClothes } from '../../wardrobe/hooks/useAddClothes';
 import { BriefField } from '../components/BriefField';
 import { ConditionChips } from '../components/ConditionChips';
 import { SuggestionCard } from '../components/SuggestionCard';
@@ -33,6 +34,7 @@ export function SuggestionsScreen({
 }: StaticScreenProps<{ keep?: string[] } | undefined>): ReactElement {
   const keep = route.params?.keep;
   const today = useToday();
+  const addClothes = useAddClothes();
   const piecesOf = usePiecesOf();
   const dismissed = useRows('dismissedLooks');
   const { textModel } = useCapabilities();
@@ -95,6 +97,7 @@ export function SuggestionsScreen({
             icon="hanger"
             title="No look for this yet"
             message={answer?.missing ?? 'Try another weather or occasion.'}
+            action={answer?.missing ? addClothes : undefined}
           />
         </Card>
       )}
