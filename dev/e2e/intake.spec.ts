@@ -17,8 +17,9 @@ test('photos added offline are finished after a restart, and the owner’s label
   await page.getByRole('menuitem', { name: 'Clothes from photos' }).click();
   await phone.chooseFiles(
     () => page.getByRole('button', { name: 'Choose photos' }).click(),
-    photos,
+    [Buffer.from('not a picture'), ...photos],
   );
+  await expect(page.getByText(/couldn’t be opened as a photo/)).toBeVisible();
   await expect(page.getByText('2 photos saved')).toBeVisible();
 
   await page.getByRole('button', { name: 'Type, not set' }).first().click();
