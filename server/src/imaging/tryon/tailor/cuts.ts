@@ -75,7 +75,7 @@ export const UPPER_CUTS: Partial<Record<GarmentType, UpperCut>> = {
     neckDepth: 0.8,
   },
   blazer: { ...LAYER, rank: 7, hem: [79, 93], neckDepth: 1.5 },
-  jacket: { ...LAYER, rank: 8, hem: [76, 100], ease: 2.8, neckDepth: 0.42 },
+  jacket: { ...LAYER, rank: 8, hem: [76, 90], ease: 2.8, neckDepth: 0.42 },
   coat: { ...LAYER, rank: 9, hem: [94, 138], ease: 2.8, neckDepth: 0.9 },
 };
 
