@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 
 import type { CutoutBox, CutoutRequest } from '@almirah/core/schemas';
 
@@ -10,11 +9,10 @@ import { HttpError } from '../http/errors';
 import { isCutOut } from './raster/bitmap';
 import type { Reading } from './reading';
 import { recognise } from './recognition/recognise';
+import { createThread } from './thread';
 import type { Imaging } from './types';
 import type * as tasks from './worker';
 
-/** An idle worker stops and gives its memory back; starting takes seconds. */
-const IDLE_MS = 5 * 60_000;
 /** Keeps both workers fed, though two jobs often wait for one reading. */
 const MOST_RUNNING = 4;
 /** The last in the queue still gets its answer within the phone's timeout. */
@@ -43,17 +41,10 @@ export function createImaging({
   workerFile,
   mostWaiting = MOST_WAITING,
 }: ImagingOptions): Imaging {
-  const createWorker = (): Piscina =>
-    new Piscina({
-      filename: workerFile.href,
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: IDLE_MS,
-    });
   // The network takes 200 MB in each thread that runs it, so only one does. It
   // reads the next photo while the other thread cuts out the last.
-  const reader = createWorker();
-  const painter = createWorker();
+  const reader = createThread(workerFile);
+  const painter = createThread(workerFile);
   // Jobs wait here, not in Piscina, which cancels by ending the worker and
   // would refuse a job of several steps halfway.
   const queue = pLimit(MOST_RUNNING);
@@ -77,7 +68,7 @@ export function createImaging({
     name: Name,
     input: Parameters<Tasks[Name]>[0],
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    return (name === 'read' ? reader : painter).run(input, { name });
+    return (name === 'read' ? reader : painter).run(name, input);
   }
 
   /** Naming a photo, cutting it out and touching it up run the network once. */

@@ -1,6 +1,6 @@
 import type { CutoutBox } from '@almirah/core/schemas';
 
-import { areaOf, WHOLE_PHOTO } from './cutout/box';
+import { areaOf, asPortrait, boxAround, WHOLE_PHOTO } from './cutout/box';
 import { tidyMask } from './cutout/tidyMask';
 import { NETWORK_SIDE, runNetwork, type Scores } from './network';
 import { type Bitmap, coloursOf, fromBitmap, toBitmap } from './raster/bitmap';
@@ -18,12 +18,10 @@ export interface Reading {
 const BOX_MARGIN = 0.12;
 /** Unlike white or black, few garments vanish against it. */
 const BEHIND_CUT_OUTS = '#cfc8bd';
+/** A second look doubles the work, so it is taken only when this much closer. */
+const WORTH_A_CLOSE_UP = 0.66;
 
-export async function readPhoto(
-  photo: Bitmap,
-  box: CutoutBox = WHOLE_PHOTO,
-): Promise<Reading> {
-  const area = areaOf(box, photo, BOX_MARGIN);
+async function readArea(photo: Bitmap, area: Area): Promise<Reading> {
   const square = await toBitmap(
     fromBitmap(photo)
       .extract(area)
@@ -32,4 +30,18 @@ export async function readPhoto(
   );
   const { mask, scores } = await runNetwork(coloursOf(square));
   return { area, mask: tidyMask(mask), scores };
+}
+
+/** Reads the owner's box, or else the whole photo and then a small thing in it. */
+export async function readPhoto(
+  photo: Bitmap,
+  box?: CutoutBox,
+): Promise<Reading> {
+  if (box) return readArea(photo, areaOf(box, photo, BOX_MARGIN));
+
+  const whole = await readArea(photo, areaOf(WHOLE_PHOTO, photo));
+  const found = boxAround(whole.mask) ?? WHOLE_PHOTO;
+  const closeUp = areaOf(asPortrait(found, photo), photo, BOX_MARGIN);
+  const share = (closeUp.width * closeUp.height) / (photo.width * photo.height);
+  return share < WORTH_A_CLOSE_UP ? readArea(photo, closeUp) : whole;
 }

@@ -13,7 +13,7 @@ export interface Size {
 export type Spot = Stroke['points'][number];
 
 /** How closely the owner looks at the photo, and at which spot. */
-export interface Look {
+interface Look {
   zoom: number;
   middle: Spot;
 }

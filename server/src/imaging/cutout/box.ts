@@ -2,7 +2,7 @@ import type { CutoutBox } from '@almirah/core/schemas';
 
 import type { Bitmap } from '../raster/bitmap';
 import { clamp } from '../raster/numbers';
-import type { Area, Size } from '../raster/plane';
+import { type Area, areaWhere, type Plane, type Size } from '../raster/plane';
 
 export const WHOLE_PHOTO: CutoutBox = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -16,6 +16,34 @@ export function areaOf(box: CutoutBox, photo: Size, margin = 0): Area {
   const [left, width] = span(box.x, box.width, photo.width);
   const [top, height] = span(box.y, box.height, photo.height);
   return { left, top, width, height };
+}
+
+export function boxAround({ data, width, height }: Plane): CutoutBox | null {
+  const area = areaWhere({ width, height }, at => data[at]! > 0.5);
+  return (
+    area && {
+      x: area.left / width,
+      y: area.top / height,
+      width: area.width / width,
+      height: area.height / height,
+    }
+  );
+}
+
+/** The shape of most photos that the network learnt from. */
+const PORTRAIT = 3 / 4;
+
+/** Widens or heightens a box around its middle, perhaps past the photo's edge. */
+export function asPortrait(box: CutoutBox, photo: Size): CutoutBox {
+  const aspect = (PORTRAIT * photo.height) / photo.width;
+  const width = Math.max(box.width, box.height * aspect);
+  const height = width / aspect;
+  return {
+    x: box.x - (width - box.width) / 2,
+    y: box.y - (height - box.height) / 2,
+    width,
+    height,
+  };
 }
 
 export function clearOutside(bitmap: Bitmap, box: CutoutBox): void {

@@ -10,11 +10,12 @@ import {
   toBitmap,
   visibleArea,
 } from '../raster/bitmap';
+import { SCORED_TYPES } from '../recognition/vocabulary';
 
 import { cutOut } from './cutOut';
 import { matte } from './matte';
 import { tidyMask } from './tidyMask';
-import { straighteningTurn } from './upright';
+import { straighteningTurn, uprightTurn } from './upright';
 
 /** Shapes on a 100 by 100 page, stretched to a size. */
 const draw = (shapes: string, width = 100, height = width) =>
@@ -92,6 +93,32 @@ test('a tilted garment is straightened, and a crumpled one left alone', async ()
     ),
   ).toBe(0);
 });
+
+test.each([
+  ['skirt', [0.05, 0.9, 0, 0.05], 90],
+  ['skirt', [0.3, 0.6, 0, 0.1], 0],
+  ['skirt', [0.1, 0, 0.9, 0], 0],
+  ['boots', [0, 1, 0, 0], 0],
+  ['none', [0, 1, 0, 0], 0],
+])(
+  '%s with chances %j for the quarter turns is turned %i°',
+  async (type, turns, degrees) => {
+    const types = Float32Array.from(
+      [...SCORED_TYPES, 'none'],
+      each => +(each === type),
+    );
+    const scores = {
+      types,
+      turns: Float32Array.from(turns),
+      colours: types,
+      patterns: types,
+    };
+    const mask = await drawMask('<rect x="20" y="30" width="60" height="40"/>');
+    expect(
+      uprightTurn({ area: { left: 0, top: 0, ...mask }, mask, scores }),
+    ).toBe(degrees);
+  },
+);
 
 describe('touch-ups', async () => {
   const picture = await draw(

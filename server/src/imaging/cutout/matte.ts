@@ -71,7 +71,12 @@ export async function matte(
   // Rises from 0 outside to 1 inside over about four pixels of the mask.
   const depths = blur(mask, 1);
   const front = describeSide(small, rampPlane(depths, 0.9, 1));
-  const back = describeSide(small, rampPlane(depths, 0.1, 0));
+  // The gap beside a sleeve is too thin to be deep, but shows its own colour.
+  const gaps = rampPlane(mask, 0.7, 0.1).data;
+  const back = describeSide(
+    small,
+    mapPlane(depths, (depth, at) => ramp(depth, 0.1, 0) + 0.2 * gaps[at]!),
+  );
 
   const scaleX = mask.width / area.width;
   const scaleY = mask.height / area.height;

@@ -1,18 +1,23 @@
+import { distanceTo } from '../raster/distance';
+import { ramp } from '../raster/numbers';
 import { fillPart, findParts, meanOfPart } from '../raster/parts';
-import { createPlane, type Plane, rampPlane } from '../raster/plane';
+import { mapPlane, type Plane } from '../raster/plane';
 
 /** Of the largest part. The other shoe of a pair is larger; a peg is not. */
 const LEAST_PART = 0.2;
 /** Of the largest part. Smaller holes are buttons and glints. */
-const LEAST_HOLE = 0.002;
+const LEAST_HOLE = 0.0005;
 /** A hole that the network half believes in is a print or a shadow. */
-const SURE_HOLE = 0.22;
+const SURE_HOLE = 0.34;
+
+/** In pixels: how far inside and outside the outline doubt still counts. */
+const DOUBT_REACH = { inside: 4, outside: 1.5 };
 
 /** Drops stray patches of background, and fills holes that are not real. */
-export function tidyMask(chances: Plane): Plane {
-  const mask = rampPlane(chances, 0.3, 0.7);
+function solidShape(chances: Plane): Plane {
+  const mask = mapPlane(chances, Math.round);
   const [largest, ...others] = findParts(chances, chance => chance >= 0.5);
-  if (!largest) return createPlane(mask);
+  if (!largest) return mask;
 
   const size = largest.pixels.length;
   for (const part of others) {
@@ -27,4 +32,16 @@ export function tidyMask(chances: Plane): Plane {
     if (tiny || meanOfPart(chances, hole) > SURE_HOLE) fillPart(mask, hole, 1);
   }
   return mask;
+}
+
+/** A solid shape that keeps doubt only at its rim, for colours to settle. */
+export function tidyMask(chances: Plane): Plane {
+  const shape = solidShape(chances);
+  const inside = distanceTo(shape, solid => solid === 0).data;
+  const outside = distanceTo(shape, solid => solid === 1).data;
+  return mapPlane(chances, (chance, at) => {
+    if (inside[at]! > DOUBT_REACH.inside) return 1;
+    // What the network doubts is more often background than not.
+    return outside[at]! > DOUBT_REACH.outside ? 0 : ramp(chance, 0.3, 0.88);
+  });
 }

@@ -4,8 +4,11 @@ import { type Plane, sample, type Size } from '../raster/plane';
 import type { Reading } from '../reading';
 import { recognise } from '../recognition/recognise';
 
-/** A garment wrongly laid on its side is worse than one left as it was shot. */
-const SURE_TURN = 0.8;
+/**
+ * The chance needed for each number of quarter turns. A wrong turn is worse
+ * than none, and few photos are taken upside down.
+ */
+const SURE_TURNS = [0.5, 0.8, 0.99, 0.8];
 const MOST_TILT = 25;
 /** Straightening must make the two halves this alike, and gain this much. */
 const SYMMETRY = { least: 0.92, gain: 0.025 };
@@ -49,6 +52,8 @@ export function straighteningTurn(mask: Plane, size: Size): number {
 export function uprightTurn({ area, mask, scores }: Reading): number {
   const type = recognise(scores)?.choices.types[0];
   if (!type || ['shoes', 'accessory'].includes(SLOT_OF_TYPE[type])) return 0;
-  const quarters = scores.turns.findIndex(chance => chance >= SURE_TURN);
+  const quarters = scores.turns.findIndex(
+    (chance, count) => chance >= SURE_TURNS[count]!,
+  );
   return Math.max(quarters, 0) * 90 + straighteningTurn(mask, area);
 }

@@ -2,7 +2,13 @@ import sharp, { type Sharp } from 'sharp';
 
 import type { Picture } from '../types';
 
-import { type Area, createPlane, type Plane, type Size } from './plane';
+import {
+  type Area,
+  areaWhere,
+  createPlane,
+  type Plane,
+  type Size,
+} from './plane';
 
 /** Red, green, blue and straight alpha, a byte each. */
 export interface Bitmap extends Size {
@@ -89,20 +95,7 @@ export async function isCutOut(picture: Uint8Array): Promise<boolean> {
 const FAINTEST_VISIBLE = 8;
 
 /** The rectangle around all that shows, or null when nothing does. */
-export function visibleArea({ data, width, height }: Bitmap): Area | null {
-  let [left, top, right, bottom] = [width, height, -1, -1];
-  for (let y = 0; y < height; y++) {
-    const row = y * width * 4 + ALPHA;
-    let first = 0;
-    while (first < width && data[row + first * 4]! < FAINTEST_VISIBLE) first++;
-    if (first === width) continue;
-    let last = width - 1;
-    while (data[row + last * 4]! < FAINTEST_VISIBLE) last--;
-    left = Math.min(left, first);
-    right = Math.max(right, last);
-    top = Math.min(top, y);
-    bottom = y;
-  }
-  if (right < 0) return null;
-  return { left, top, width: right - left + 1, height: bottom - top + 1 };
+export function visibleArea(bitmap: Bitmap): Area | null {
+  const { data } = bitmap;
+  return areaWhere(bitmap, at => data[at * 4 + ALPHA]! >= FAINTEST_VISIBLE);
 }

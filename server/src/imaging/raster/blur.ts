@@ -53,7 +53,7 @@ export function blurWithin(
   radius: number,
 ): (plane: Plane) => Plane {
   // Far from any marked pixel this leaves a plain blur, not 0 ÷ 0.
-  const floored = mapPlane(weights, weight => weight + 1e-3);
+  const floored = mapPlane(weights, weight => weight + 1e-4);
   const totals = blur(floored, radius).data;
   return plane => {
     const weighted = mapPlane(plane, (value, at) => value * floored.data[at]!);

@@ -1,7 +1,7 @@
 import type { Plane } from './plane';
 
 /** Pixels that touch each other. */
-export interface Part {
+interface Part {
   pixels: Int32Array;
   touchesEdge: boolean;
 }

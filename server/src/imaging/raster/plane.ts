@@ -56,3 +56,24 @@ export function sample(plane: Plane, x: number, y: number): number {
   const lower = data[below]! + (data[below + next]! - data[below]!) * part;
   return upper + (lower - upper) * (down - row);
 }
+
+/** The rectangle around the pixels that pass the test, or null when none does. */
+export function areaWhere(
+  { width, height }: Size,
+  passes: (at: number) => boolean,
+): Area | null {
+  let [left, top, right, bottom] = [width, height, -1, -1];
+  for (let y = 0; y < height; y++) {
+    let first = 0;
+    while (first < width && !passes(y * width + first)) first++;
+    if (first === width) continue;
+    let last = width - 1;
+    while (!passes(y * width + last)) last--;
+    left = Math.min(left, first);
+    right = Math.max(right, last);
+    top = Math.min(top, y);
+    bottom = y;
+  }
+  if (right < 0) return null;
+  return { left, top, width: right - left + 1, height: bottom - top + 1 };
+}

@@ -37,7 +37,7 @@ test('doubt within a family does not let another type win', () => {
 
 test('unsure fields stay blank, but their likeliest choices are offered', () => {
   const seen = see(
-    { skirt: 0.3, hat: 0.28, tank: 0.22, dress: 0.2 },
+    { skirt: 0.27, hat: 0.26, tank: 0.24, dress: 0.23 },
     { teal: 0.2, green: 0.19 },
     { floral: 0.4 },
   );

@@ -7,7 +7,9 @@ import type { Recognition } from '../types';
 import { SCORED_COLOURS, SCORED_TYPES, TYPE_FAMILIES } from './vocabulary';
 
 /** Below these chances a field is more often wrong than right, so stays blank. */
-const SURE = { garment: 0.5, family: 0.35, colour: 0.25, pattern: 0.55 };
+const SURE = { family: 0.3, colour: 0.22, pattern: 0.5 };
+/** Real garments score next to nothing here, so a little doubt is enough. */
+const NO_GARMENT = 0.12;
 const CHOICES = 6;
 
 const SEASON_OF_TYPE: Partial<Record<GarmentType, Season>> = {
@@ -47,7 +49,7 @@ function bestOf<Label>([best]: Guess<Label>[], least: number): Label | null {
 
 /** Turns the network's scores into fields, or null when it saw no garment. */
 export function recognise(scores: Scores): Recognition | null {
-  if (1 - scores.types[SCORED_TYPES.length]! < SURE.garment) return null;
+  if (scores.types[SCORED_TYPES.length]! > NO_GARMENT) return null;
 
   const chanceOf = (type: GarmentType): number =>
     scores.types[SCORED_TYPES.indexOf(type)]!;

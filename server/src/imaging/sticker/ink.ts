@@ -25,7 +25,7 @@ function creaseStart({ data }: Plane, shape: Plane): number {
 }
 
 /** This many short lines this close together are a busy print, not a detail. */
-const SCRIBBLE = { count: 7, within: 60, longestSteps: 36 };
+const SCRIBBLE = { count: 7, within: 72, longestSteps: 44 };
 
 function withoutScribble(lines: Point[][]): Point[][] {
   const isShort = (line: Point[]): boolean =>

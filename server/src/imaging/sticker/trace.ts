@@ -5,7 +5,7 @@ import type { Ridges } from './ridges';
 
 export type Point = [x: number, y: number];
 
-export interface Pen {
+interface Pen {
   /** A line starts only where the ridge is this strong. */
   start: number;
   /** In pixels. Anything shorter is speckle. */

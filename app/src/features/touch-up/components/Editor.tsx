@@ -19,7 +19,7 @@ import {
   Text,
   useToast,
 } from '../../../components';
-import { useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 import { makeStyles, radius, space, TOUCH } from '../../../theme';
 import { StoredPicture } from '../../pictures';
 import { useFoundCutout } from '../hooks/useFoundCutout';
@@ -41,6 +41,7 @@ export function Editor({
   const styles = useStyles();
   const toast = useToast();
   const online = useOnline();
+  const offlineReason = useOfflineReason('cut out this photo.');
   const [saved] = useTouchUps(photoKey);
   const [steps, setSteps] = useState<CutoutOptions[]>([]);
   const touchUps = steps[steps.length - 1] ?? saved;
@@ -80,7 +81,7 @@ export function Editor({
           <Banner
             tone="warning"
             icon="cloud-off-outline"
-            message="Connect to cut out this photo."
+            message={offlineReason}
           />
         ) : (
           error && (
