@@ -68,6 +68,9 @@ test('a queue outlives its session, and a refused edit shows why and can be fixe
   await openFromMore(phone, 'Sync');
   await expect(shown(page, /keeping 1 change and 1 photo/)).toBeVisible();
   await phone.setOffline(false);
+  await phone.openTab('Assistant');
+  await expect(shown(page, 'Sign in again to ask a question')).toBeVisible();
+  await openFromMore(phone, 'Sync');
   await press(page, 'Sign in again');
   await press(page, 'Send code');
   await field(page, 'Six-digit code').waitFor();
@@ -81,4 +84,29 @@ test('a queue outlives its session, and a refused edit shows why and can be fixe
 
   await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
   expect(await account.list('/items')).toMatchObject([{ name: 'Blue kettle' }]);
+});
+
+test('an edit made while the server is down arrives once it is back', async ({
+  page,
+  phone,
+  account,
+  server,
+}) => {
+  await account.post('/items', { name: 'Lamp' });
+  await phone.signIn();
+  await server.stop();
+
+  await phone.openTab('Items');
+  await openItem(page, 'Lamp');
+  await press(page, 'Edit');
+  await field(page, 'Name').fill('Desk lamp');
+  await press(page, 'Save');
+  await expect(button(page, 'Save')).toBeHidden();
+  await page.reload();
+  await expect(button(page, 'Sync: Offline')).toBeVisible();
+
+  await server.start();
+  await expect
+    .poll(() => account.list('/items'))
+    .toMatchObject([{ name: 'Desk lamp' }]);
 });
