@@ -70,7 +70,7 @@ test('a queue outlives its session, and a refused edit shows why and can be fixe
   await phone.setOffline(false);
   await phone.openTab('Assistant');
   await expect(shown(page, 'Sign in again to ask a question')).toBeVisible();
-  await openFromMore(phone, 'Sync');
+  await phone.openTab('More');
   await press(page, 'Sign in again');
   await press(page, 'Send code');
   await field(page, 'Six-digit code').waitFor();

@@ -5,8 +5,6 @@ import type { Api } from '../api';
 import { selectOnline, type State } from '../store';
 import type { Account, Pictures } from '../sync';
 
-export const OFFLINE_REASON = 'Connect to use this';
-
 export const AccountContext = createContext<Account | null>(null);
 
 export const useAccountState = useSelector.withTypes<State>();
@@ -28,4 +26,10 @@ export function usePictures(): Pictures {
 /** Whether the server answers and the session still holds. */
 export function useOnline(): boolean {
   return useAccountState(selectOnline);
+}
+
+/** What to tell an owner who is not online, such as "Connect to use this". */
+export function useOfflineReason(purpose = 'use this'): string {
+  const expired = useAccountState(({ status }) => status.sessionExpired);
+  return `${expired ? 'Sign in again' : 'Connect'} to ${purpose}`;
 }

@@ -4,6 +4,7 @@ import { Keyboard, TextInput, View } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '@almirah/core/schemas';
 
 import { Icon, IconButton, inputText, Text } from '../../../components';
+import { useOfflineReason } from '../../../hooks';
 import { makeStyles, radius, space, TOUCH, useTheme } from '../../../theme';
 import type { Conversation } from '../hooks/useConversation';
 
@@ -23,6 +24,7 @@ export function Composer({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
+  const offlineReason = useOfflineReason('ask a question');
   const [draft, setDraft] = useState('');
   const question = draft.trim();
   const canSend = online && !thinking && question !== '';
@@ -41,7 +43,7 @@ export function Composer({
         <View role="status" style={styles.offline}>
           <Icon name="cloud-off-outline" size={16} tone="secondary" />
           <Text variant="footnote" tone="secondary">
-            Connect to ask a question
+            {offlineReason}
           </Text>
         </View>
       )}

@@ -10,7 +10,13 @@ import {
 import { plural, wordsOf } from '@almirah/core/text';
 
 import { type Action, useToast } from '../../../components';
-import { useAccount, useAttempt, useRequest, useUser } from '../../../hooks';
+import {
+  useAccount,
+  useAttempt,
+  useOfflineReason,
+  useRequest,
+  useUser,
+} from '../../../hooks';
 import { useServices } from '../../../services';
 
 export interface ListExport {
@@ -30,6 +36,7 @@ export function useListExport(contents: Contents): ListExport {
   const { device, files, printer, sharing } = useServices();
   const { locale } = device;
   const { pictures, filePath } = useAccount();
+  const offlineReason = useOfflineReason('export it whole');
   const { email: owner } = useUser();
   const attempt = useAttempt();
   const toast = useToast();
@@ -73,9 +80,7 @@ export function useListExport(contents: Contents): ListExport {
       );
       if (signal.aborted) return;
       if (lacking > 0) {
-        toast(
-          `The PDF lacks ${plural(lacking, 'photo')}. Connect and export again.`,
-        );
+        toast(`The PDF lacks ${plural(lacking, 'photo')}. ${offlineReason}.`);
       }
       await sharing.shareFile({
         path,

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Badge, Card, Row, TabScreen } from '../../../components';
 import {
-  OFFLINE_REASON,
   useAccountState,
+  useOfflineReason,
   useOnline,
   useRows,
 } from '../../../hooks';
@@ -85,6 +85,7 @@ export function MoreScreen(): ReactElement {
 
 function ExportRow(): ReactElement {
   const online = useOnline();
+  const offlineReason = useOfflineReason();
   const { exportEverything, exporting } = useExportEverything();
   return (
     <Row
@@ -97,7 +98,7 @@ function ExportRow(): ReactElement {
       aria-busy={exporting}
       disabled={!online || exporting}
       hint={
-        exporting ? 'Preparing your export…' : online ? null : OFFLINE_REASON
+        exporting ? 'Preparing your export…' : online ? null : offlineReason
       }
       onPress={exportEverything}
     />

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { outfitsRequestSchema } from '@almirah/core/schemas';
 
 import { Card, IconButton, TextField } from '../../../components';
-import { OFFLINE_REASON, useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 
 const LONGEST =
   outfitsRequestSchema.shape.brief.unwrap().maxLength ?? undefined;
@@ -15,6 +15,7 @@ export function BriefField({
   onAsk: (brief: string) => void;
 }): ReactElement {
   const online = useOnline();
+  const offlineReason = useOfflineReason();
   const [text, setText] = useState('');
   const ask = (): void => onAsk(text.trim());
   return (
@@ -26,7 +27,7 @@ export function BriefField({
         placeholder="A garden wedding…"
         value={text}
         maxLength={LONGEST}
-        hint={online ? null : OFFLINE_REASON}
+        hint={online ? null : offlineReason}
         returnKeyType="go"
         onChangeText={next => {
           setText(next);

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ButtonRow, Stack, Text } from '../../../components';
-import { useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 import { useTryOnAction } from '../hooks/useTryOnAction';
 
 interface Props {
@@ -16,9 +16,10 @@ interface Props {
 const NARROW = 360;
 
 export function TryOnOfflineNote(): ReactElement | null {
+  const offlineReason = useOfflineReason('try it on');
   return useOnline() ? null : (
     <Text variant="footnote" tone="secondary" align="center">
-      Connect to try it on
+      {offlineReason}
     </Text>
   );
 }

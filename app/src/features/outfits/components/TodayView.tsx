@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { isOwned } from '@almirah/core/schemas';
 
 import { Banner, Card, EmptyState, Row, Stack } from '../../../components';
-import { OFFLINE_REASON, useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 import { space } from '../../../theme';
 import { GarmentFan } from '../../pictures';
 import { useAddClothes } from '../../wardrobe/hooks/useAddClothes';
@@ -43,6 +43,7 @@ export function TodayView(): ReactElement {
 function Looks(): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
+  const offlineReason = useOfflineReason();
   const [conditions, setConditions] = useConditions();
   const deck = useTodayDeck(conditions);
   const { tip } = usePieceTip();
@@ -75,7 +76,7 @@ function Looks(): ReactElement {
             solidIcon
             icon="creation"
             title="Suggest outfit"
-            hint={online ? null : OFFLINE_REASON}
+            hint={online ? null : offlineReason}
             disabled={!online}
             onPress={() => navigation.navigate('Suggestions')}
           />

@@ -16,7 +16,12 @@ import {
   Text,
   useColumnWidth,
 } from '../../../components';
-import { useCapabilities, useRows, useToday } from '../../../hooks';
+import {
+  useCapabilities,
+  useOfflineReason,
+  useRows,
+  useToday,
+} from '../../../hooks';
 import { space } from '../../../theme';
 import { SOURCE_NAMES } from '../../items/options';
 import { useAddClothes } from '../../wardrobe/hooks/useAddClothes';
@@ -38,6 +43,7 @@ export function SuggestionsScreen({
   const piecesOf = usePiecesOf();
   const dismissed = useRows('dismissedLooks');
   const { textModel } = useCapabilities();
+  const offlineReason = useOfflineReason('get suggestions');
   const width = useColumnWidth(2, space.sm);
   const [lastChosen] = useConditions();
   const [conditions, setConditions] = useState(() =>
@@ -77,7 +83,7 @@ export function SuggestionsScreen({
         <Banner
           tone="warning"
           icon="wifi-off"
-          message="Connect to get suggestions. Today and Shuffle work offline."
+          message={`${offlineReason}. Today and Shuffle work offline.`}
         />
       )}
       {state === 'failed' && (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ActionRow, useAsk, useConfirm, useToast } from '../../../components';
 import {
-  OFFLINE_REASON,
   useApi,
+  useOfflineReason,
   useOnline,
   useRequest,
   useUser,
@@ -16,6 +16,7 @@ export function DeleteAccount(): ReactElement {
   const api = useApi();
   const auth = useAuth();
   const online = useOnline();
+  const offlineReason = useOfflineReason();
   const ask = useAsk();
   const confirm = useConfirm();
   const toast = useToast();
@@ -57,7 +58,7 @@ export function DeleteAccount(): ReactElement {
       busy={deletion.busy || exporting}
       disabled={!online}
       hint={
-        exporting ? 'Preparing your export…' : online ? null : OFFLINE_REASON
+        exporting ? 'Preparing your export…' : online ? null : offlineReason
       }
       onPress={begin}
     />

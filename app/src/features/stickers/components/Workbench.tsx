@@ -84,7 +84,7 @@ export function Workbench({
     >
       <MakingNotice
         picture={generated.failure ? generated : preview}
-        whenOffline="Connect to make stickers."
+        purpose="make stickers"
       />
       <Card>
         <View style={styles.stage}>

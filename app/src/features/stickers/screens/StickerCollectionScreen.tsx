@@ -8,7 +8,7 @@ import {
   EmptyState,
   PushedScreen,
 } from '../../../components';
-import { useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 import { TileGrid } from '../../outfits/components/TileGrid';
 import { StickerSheet } from '../components/StickerSheet';
 import { StickerTile } from '../components/StickerTile';
@@ -17,6 +17,7 @@ import { useStickers } from '../hooks/useStickers';
 export function StickerCollectionScreen(): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
+  const offlineReason = useOfflineReason('make stickers.');
   const stickers = useStickers();
   const [openId, setOpenId] = useState<string>();
   const make: Action = {
@@ -31,12 +32,7 @@ export function StickerCollectionScreen(): ReactElement {
       scroll={false}
       actions={stickers.length > 0 && <BarButton {...make} icon="plus" />}
       header={
-        !online && (
-          <Banner
-            icon="cloud-off-outline"
-            message="Connect to make stickers."
-          />
-        )
+        !online && <Banner icon="cloud-off-outline" message={offlineReason} />
       }
     >
       <TileGrid

@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components';
-import { useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 import type { MadePicture } from '../hooks/useMadePicture';
 
 interface Props {
   picture: MadePicture;
-  whenOffline: string;
+  /** Completes "Connect to…". */
+  purpose: string;
 }
 
 /** Why a picture is not being made, and what to do about it. */
-export function MakingNotice({
-  picture,
-  whenOffline,
-}: Props): ReactElement | null {
+export function MakingNotice({ picture, purpose }: Props): ReactElement | null {
+  const offlineReason = useOfflineReason(`${purpose}.`);
   if (!useOnline())
-    return <Banner icon="cloud-off-outline" message={whenOffline} />;
+    return <Banner icon="cloud-off-outline" message={offlineReason} />;
   if (!picture.failure) return null;
   return (
     <Banner

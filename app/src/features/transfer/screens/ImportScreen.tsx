@@ -10,7 +10,7 @@ import {
   ProgressBar,
   Stack,
 } from '../../../components';
-import { useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 import { ColumnsCard } from '../components/ColumnsCard';
 import { DateQuestion } from '../components/DateQuestion';
 import { Introduction } from '../components/Introduction';
@@ -57,15 +57,13 @@ export function ImportScreen(): ReactElement {
     );
   }
 
+  const offlineReason = useOfflineReason(
+    sheet ? 'make corrections' : 'read a spreadsheet',
+  );
   const notice = online ? (
     failure && <Banner tone="error" message={failure} />
   ) : (
-    <Banner
-      icon="cloud-off-outline"
-      message={
-        sheet ? 'Connect to make corrections' : 'Connect to read a spreadsheet'
-      }
-    />
+    <Banner icon="cloud-off-outline" message={offlineReason} />
   );
 
   return (

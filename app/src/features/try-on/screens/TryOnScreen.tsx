@@ -79,7 +79,7 @@ export function TryOnScreen({
     >
       <MakingNotice
         picture={inView.failure ? inView : figure}
-        whenOffline="Connect to try on other looks."
+        purpose="try on other looks"
       />
       <FittingNotice fitting={fitting} />
       <Card style={styles.card}>

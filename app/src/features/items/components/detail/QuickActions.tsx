@@ -4,13 +4,19 @@ import type { ReactElement } from 'react';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { ActionTile, Stack, Text } from '../../../../components';
-import { useOnline, useTakeBack, useToday } from '../../../../hooks';
+import {
+  useOfflineReason,
+  useOnline,
+  useTakeBack,
+  useToday,
+} from '../../../../hooks';
 import { useUsage } from '../../hooks/useUsage';
 
 export function QuickActions({ item }: { item: Item }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const online = useOnline();
+  const offlineReason = useOfflineReason('make a sticker');
   const usage = useUsage(item.id);
   const usedToday = usage.days.includes(today);
   const toggleUse = useTakeBack(
@@ -45,7 +51,7 @@ export function QuickActions({ item }: { item: Item }): ReactElement {
       </Stack>
       {!online && (
         <Text variant="footnote" tone="secondary" align="center">
-          Connect to make a sticker
+          {offlineReason}
         </Text>
       )}
     </Stack>

@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { ActionRow, Banner, Button, Card, Row } from '../../../../components';
-import { OFFLINE_REASON, useOnline } from '../../../../hooks';
+import { useOfflineReason, useOnline } from '../../../../hooks';
 import { useTheme } from '../../../../theme';
 import { useIdentify } from '../../form/useIdentify';
 import type { ItemForm } from '../../form/useItemForm';
@@ -16,6 +16,7 @@ export function IdentifyNotice({
 }): ReactElement | null {
   const { colours } = useTheme();
   const online = useOnline();
+  const offlineReason = useOfflineReason();
   const { offered, busy, source, run, cancel } = useIdentify(form);
 
   if (busy) {
@@ -52,7 +53,7 @@ export function IdentifyNotice({
         icon="creation"
         label="Identify it for me"
         disabled={!online}
-        hint={online ? null : OFFLINE_REASON}
+        hint={online ? null : offlineReason}
         onPress={run}
       />
     </Card>

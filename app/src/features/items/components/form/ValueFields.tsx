@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CONFIDENCE_LABELS } from '@almirah/core/inventory';
 
 import { ActionRow, Card, MoneyField } from '../../../../components';
-import { OFFLINE_REASON, useMoney, useOnline } from '../../../../hooks';
+import { useMoney, useOfflineReason, useOnline } from '../../../../hooks';
 import type { Estimating } from '../../form/useEstimate';
 import type { ItemForm } from '../../form/useItemForm';
 import {
@@ -27,6 +27,7 @@ export function ValueFields({
 }: Props): ReactElement {
   const { values } = form;
   const online = useOnline();
+  const offlineReason = useOfflineReason();
   const money = useMoney(values.currency);
   const { busy, failure, source, run } = estimating;
   const inUse = ESTIMATE_NAMES.some(
@@ -56,7 +57,7 @@ export function ValueFields({
         label="Estimate value"
         busy={busy}
         disabled={!online}
-        hint={online ? failure : OFFLINE_REASON}
+        hint={online ? failure : offlineReason}
         onPress={run}
       />
       {(unfolded || inUse || failure) &&
