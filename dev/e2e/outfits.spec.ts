@@ -169,3 +169,32 @@ test('an outfit is mended, planned, duplicated, tried on and deleted', async ({
     .poll(() => account.list('/outfits'))
     .toMatchObject([{ name: 'White and denim', tryOnKey: expect.any(String) }]);
 });
+
+test('an outfit that was deleted elsewhere is kept when it is saved', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const ids = await addCloset(account);
+  const itemIds = [ids['Grey sweater'], ids['Black skirt']];
+  const { id } = await account.post('/outfits', { name: 'Office', itemIds });
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await phone.openTab('Outfits');
+  await button(page, 'Office').tap();
+
+  for (const name of ['Unaware', 'Aware']) {
+    await button(page, 'Edit').tap();
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await phone.setOffline(true);
+    await account.apply([{ op: 'delete', entity: 'outfits', id }]);
+    if (name === 'Aware') {
+      await phone.setOffline(false);
+      await expect(page.getByText('This outfit is gone')).toBeAttached();
+    }
+    await button(page, 'Save').tap();
+    await phone.setOffline(false);
+    expect(await savedOutfits(account, 1)).toMatchObject([{ name, itemIds }]);
+    await expect(page.getByRole('heading', { name }).first()).toBeVisible();
+  }
+});

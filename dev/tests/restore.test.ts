@@ -3,7 +3,13 @@ import { join } from 'node:path';
 
 import { expect, it } from 'vitest';
 
-import { create, recordUse, remove, update } from '@almirah/core/records';
+import {
+  create,
+  forgetUse,
+  recordUse,
+  remove,
+  update,
+} from '@almirah/core/records';
 
 import { sharedServer } from '../../server/test/support/fixtures';
 
@@ -84,3 +90,85 @@ it.each([
     expect(phone.account.records()).toEqual(stored);
   },
 );
+
+it('recovery replays deleted history, and merges into a row that was edited since', async () => {
+  const owner = await server.signIn();
+  const phone = await TestPhone.of(await server.signIn(owner.user.email));
+  const lamp = await phone.addItem('Lamp', { estValueMinor: 900 });
+  await phone.account.save([
+    recordUse(lamp, '2026-06-01', '2026-06-01T12:00:00.000Z'),
+  ]);
+  await phone.sync();
+  const restore = await backUp();
+
+  const [point] = phone.account.records().history[lamp].estimates;
+  await phone.account.save([
+    update('items', lamp, { name: 'Desk lamp', brand: 'Anglepoise' }),
+    forgetUse(lamp, '2026-06-01'),
+    remove('valuePoints', point.id, { itemId: lamp }),
+  ]);
+  await phone.sync();
+  phone.goOffline();
+
+  await restore();
+  await owner.patch(`/items/${lamp}`, { name: 'Reading lamp', model: '75' });
+  // Made offline long ago, so it looks like one that the phone deleted.
+  const long = '2026-05-01T12:00:00.000Z';
+  await owner.add('/usage-events', { itemId: lamp, at: long, updatedAt: long });
+  await phone.sync();
+  await phone.sync();
+
+  const stored = await owner.pull();
+  expect(stored.tables.items[lamp]).toMatchObject({
+    name: 'Reading lamp',
+    model: '75',
+    brand: 'Anglepoise',
+    useCount: 1,
+  });
+  expect(stored.history[lamp]).toMatchObject({
+    uses: ['2026-05-01'],
+    estimates: [],
+  });
+  expect(phone.account.records()).toEqual(stored);
+});
+
+it('a phone that was behind the backup undoes nothing that followed from later edits', async () => {
+  const owner = await server.signIn();
+  const phone = await TestPhone.of(await server.signIn(owner.user.email));
+  const [props, stage] = [
+    await owner.add('/categories', { name: 'Props' }),
+    await owner.add('/categories', { name: 'Stage' }),
+  ];
+  const cape = await phone.addItem('Cape', { categoryId: props.id });
+  const hat = await phone.addItem('Hat', { clothing: {} });
+  await phone.sync();
+  const list = { type: 'donation', title: 'Fair', date: '2026-06-01' };
+  const [open, done] = [
+    await owner.add('/lists', { ...list, entries: [{ itemId: cape }] }),
+    await owner.add('/lists', {
+      ...list,
+      entries: [{ itemId: hat }],
+      completedAt: '2026-06-01T12:00:00.000Z',
+    }),
+  ];
+  await phone.sync();
+  phone.goOffline();
+
+  const clothing = { colour: 'red' } as const;
+  await owner.send([
+    remove('categories', props.id, { moveTo: stage.id }),
+    update('items', cape, { brand: 'Lock', clothing }, { suggested: true }),
+    update('items', hat, { clothing }, { suggested: true }),
+    update('lists', open.id, { completedAt: done.completedAt }),
+    update('lists', done.id, { completedAt: null }),
+  ]);
+  await owner.patch(`/items/${cape}`, { name: 'Opera cape' });
+  const latest = await owner.pull();
+  const restore = await backUp();
+
+  await restore();
+  await phone.sync();
+  await phone.sync();
+  expect(await owner.pull()).toEqual(latest);
+  expect(phone.account.records()).toEqual(latest);
+});

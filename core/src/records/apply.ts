@@ -55,6 +55,11 @@ export function draftEdit(
     instant: new Date(at).toISOString(),
     today: edit.today,
     appraised: appraisedItems(edit.changes),
+    deleted: new Set(
+      edit.changes.flatMap(change =>
+        change.op === 'delete' && change.entity === 'items' ? change.id : [],
+      ),
+    ),
   };
   const ids = edit.changes.map(change => applyChange(step, change));
   return { draft: step.draft, ids };

@@ -81,10 +81,9 @@ export function writeSchema(
       id: field.id,
       fields: fieldsSchema(entity, op),
       amountsIn: field.currency.optional(),
-      ...(op === 'update' && {
-        suggested: z.boolean().optional(),
-        ...SINGLE_CHANGES[entity],
-      }),
+      ...(op === 'create'
+        ? { ifMissing: z.boolean().optional() }
+        : { suggested: z.boolean().optional(), ...SINGLE_CHANGES[entity] }),
     });
     writeSchemas.set(op + entity, schema);
   }

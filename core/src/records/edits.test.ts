@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { memoryAccount, TODAY } from '../../test/memoryAccount';
 import { addDays } from '../dates';
@@ -8,6 +8,7 @@ import { BLANK_CLOTHING, field } from '../schemas';
 import {
   create,
   diff,
+  Draft,
   mediaKeysOf,
   newId,
   recordUse,
@@ -159,4 +160,25 @@ test('replaying a queue gives what editing gave, and shares what is untouched', 
   expect(replayed).toEqual(home.replica);
   expect(Object.keys(replayed.history)).toEqual(ids.slice(0, 2));
   expect(replayed.tables.rooms).toBe(start.tables.rooms);
+});
+
+test('deleting many items writes their list once', () => {
+  const home = memoryAccount();
+  const [kept, ...going] = ['Lamp', 'Rug', 'Fan', 'Mug'].map(name => ({
+    itemId: home.add('items', { name }),
+  }));
+  home.add('lists', {
+    type: 'moving',
+    title: 'Move',
+    entries: [kept, ...going],
+  });
+  const { replica } = home;
+  home.save(...going.map(({ itemId }) => remove('items', itemId)));
+  expect(home.rows('lists')).toMatchObject([{ entries: [kept] }]);
+
+  const write = vi.spyOn(Draft.prototype, 'write');
+  replayEdits(replica, home.edits.slice(-1));
+  const lists = write.mock.calls.flat().filter(one => one.entity === 'lists');
+  write.mockRestore();
+  expect(new Set(lists).size).toBe(1);
 });

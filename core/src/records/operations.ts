@@ -19,6 +19,7 @@ import {
   withLiveReferences,
 } from './cascade';
 import { type Clocks, Contest } from './clocks';
+import { withoutOutdated } from './consequences';
 import { DEFINITIONS } from './definitions';
 import { diff, withSingleChanges } from './diff';
 import { EditError, fieldError } from './editError';
@@ -95,6 +96,7 @@ export function createRow<E extends Entity>(
     if (existing && !diff(entity, existing, fields)) return id;
     throw new EditError('conflict', `This id was used for another ${noun}`);
   }
+  if (existing && change.ifMissing) return id;
   if (existing) return mergeRow(step, existing, { ...change, op: 'update' });
   if (deletedAt !== null && deletedAt > step.at) return id;
 
@@ -123,6 +125,9 @@ function mergeRow<E extends Entity>(
   const change = withSuggestedLife(step, withSingleChanges(before, update));
   const clocks = clocksOf(step, change.entity, before);
   const contest = new Contest(clocks, step.at, change.suggested);
+  if (step.mode === 'recovered') {
+    change.fields = withoutOutdated(clocks, change.fields, step.at);
+  }
 
   // The currency is settled first, since it says what every amount means.
   const { currency } = change.fields as Fields<'items'>;

@@ -1,6 +1,7 @@
 import type { Day, Entity, Row } from '../schemas';
 
 import type { Clocks } from './clocks';
+import { consequences } from './consequences';
 import type { Draft } from './draft';
 
 /**
@@ -21,6 +22,8 @@ export interface Step {
   today: Day;
   /** The items for which the edit brings a value point of its own. */
   appraised: ReadonlySet<string>;
+  /** The items that the edit deletes. */
+  deleted: ReadonlySet<string>;
 }
 
 type RecordFields = Pick<Row, 'id' | 'ownerId' | 'createdAt' | 'updatedAt'>;
@@ -52,10 +55,12 @@ export function saveRow<E extends Entity>(
   row: Row<E>,
   clocks = clocksOf(step, entity, row),
 ): void {
-  const { at, instant } = step;
+  const { draft, at, instant } = step;
+  const before = clocks.created < at && draft.get(entity, row.id);
+  if (before) clocks = { ...clocks, ...consequences(clocks, before, row, at) };
   const stamped =
     row.updatedAt < instant ? { ...row, updatedAt: instant } : row;
-  step.draft.write({ entity, row: stamped, removed: false, clocks, at });
+  draft.write({ entity, row: stamped, removed: false, clocks, at });
 }
 
 /** Removes one row, and nothing that refers to it. */

@@ -26,6 +26,8 @@ export interface Create<E extends Entity> {
   fields: Fields<E>;
   /** The currency that the amounts in `fields` were entered in. */
   amountsIn?: string;
+  /** Leaves alone a row that has this id, rather than merging into it. */
+  ifMissing?: boolean;
 }
 
 export interface Update<E extends Entity> {

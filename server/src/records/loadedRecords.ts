@@ -94,7 +94,7 @@ export class LoadedRecords implements RecordSource {
   }
 
   clocks(entity: Entity, id: string): Clocks | undefined {
-    if (!isTableEntity(entity) || !this.hasLine(id)) return undefined;
+    if (!this.hasLine(id)) return undefined;
     return this.lines.get(entity + id)?.clocks ?? undefined;
   }
 

@@ -46,8 +46,13 @@ function ledgerLines(
   const changedHistories = new Set<string>();
   for (const entity of ['usageEvents', 'valuePoints'] as const) {
     for (const write of draft.writesTo(entity)) {
-      changedHistories.add(write.row.itemId);
-      if (write.removed) lines.push(lineOf(write));
+      const { row, removed } = write;
+      changedHistories.add(row.itemId);
+      // Monthly points come by the thousand, and no screen deletes one.
+      if (!removed && 'source' in row && row.source === 'depreciation')
+        continue;
+      const clocks = { created: Date.parse(row.updatedAt) };
+      lines.push(lineOf({ ...write, clocks }));
     }
   }
   for (const write of TABLE_ENTITIES.flatMap(one => draft.writesTo(one))) {

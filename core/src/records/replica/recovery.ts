@@ -3,7 +3,7 @@ import {
   type Day,
   type Edit,
   type Entity,
-  isTableEntity,
+  type Fields,
   type Row,
   TABLE_ENTITIES,
   type TableEntity,
@@ -28,17 +28,24 @@ interface Versions {
   currencyOf(row: Row): string | undefined;
 }
 
+/** A list's frozen entries have no clocks, so those of a newer list stand. */
+function claimsOf(row: Row, theirs: Row): Fields<Entity> {
+  if (!('entries' in row) || theirs.updatedAt <= row.updatedAt) return row;
+  const entries = row.entries.map(({ frozen, ...entry }) => entry);
+  return { ...row, entries } as Fields<'lists'>;
+}
+
 function lostChanges(versions: Versions): Lost[] {
   const { entity, held, pulledAt } = versions;
   const restored = new Map(versions.restored.map(row => [row.id, row]));
   const lost: Lost[] = [];
 
   for (const row of held) {
-    const older = restored.get(row.id);
+    const theirs = restored.get(row.id);
     restored.delete(row.id);
-    if (older && older.updatedAt > row.updatedAt) continue;
-    const change = older
-      ? diff(entity, older, row)
+    // Even if theirs is newer: only the server knows which of its fields are.
+    const change = theirs
+      ? diff(entity, theirs, claimsOf(row, theirs))
       : create(entity, row, row.id);
     if (!change) continue;
     const amountsIn = versions.currencyOf(row);
@@ -48,11 +55,12 @@ function lostChanges(versions: Versions): Lost[] {
     });
   }
   // What is left was deleted, or else reached the server after the last pull.
-  // The server can tell which for all but uses and value points, which stay.
-  for (const { id, updatedAt } of restored.values()) {
-    if (isTableEntity(entity) && updatedAt <= pulledAt) {
-      lost.push({ change: remove(entity, id), at: pulledAt });
-    }
+  // The server can tell which for all but monthly points, which stay.
+  for (const row of restored.values()) {
+    const { id, updatedAt, itemId, source } = row as Row<'valuePoints'>;
+    if (updatedAt > pulledAt || source === 'depreciation') continue;
+    const change = remove(entity, id, itemId ? { itemId } : {});
+    lost.push({ change, at: pulledAt });
   }
   return lost;
 }

@@ -91,9 +91,11 @@ export const listRules: Rules<'lists'> = {
         entries: entries.map(entry => completeEntry(step, list, entry)),
       };
     }
+    // All at once, or a long list is written again for each deleted item.
+    const left = entries.filter(({ itemId }) => !step.deleted.has(itemId));
     return {
       ...list,
-      entries: before?.completedAt ? reopened(step, entries) : entries,
+      entries: before?.completedAt ? reopened(step, left) : left,
     };
   },
 };

@@ -18,7 +18,7 @@ import { AS_NUMBER, instant } from './columns';
 
 /**
  * What sync knows of each record, kept after the record is deleted. An item's
- * uses and value points share one `history` line, under the item's id.
+ * uses and value points are pulled by one `history` line, under the item's id.
  */
 export const ledger = pgTable(
   'ledger',
@@ -26,7 +26,7 @@ export const ledger = pgTable(
     ...owned,
     id: uuid().notNull(),
     entity: text().$type<Entity | 'history'>().notNull(),
-    /** Null for the deletion of a use or value point, which no phone pulls. */
+    /** Null for a use or value point, which no phone pulls singly. */
     revision: bigint(AS_NUMBER),
     clocks: jsonb().$type<Clocks>(),
     deletedAt: bigint(AS_NUMBER),

@@ -78,13 +78,16 @@ export function useOutfitDraft(params: BuilderParams): {
       occasion: entered.occasion ?? twin?.occasion ?? null,
       layout: entered.layout ?? twin?.layout ?? null,
     };
-    const change = outfit
-      ? diff('outfits', outfit, editsTo(outfit, draft))
-      : create('outfits', draft);
+    const whole = create('outfits', draft, outfit?.id ?? outfitId);
+    const edits = outfit && diff('outfits', outfit, editsTo(outfit, draft));
+    // Another phone may have deleted it without this one knowing yet.
+    const changes = outfit
+      ? edits && [edits, { ...whole, ifMissing: true }]
+      : [whole];
     const message = planFor ? undefined : 'Outfit saved';
-    if (change && !(await save([change], { message }))) return false;
+    if (changes && !(await save(changes, { message }))) return false;
     if (!planFor) return true;
-    const look = { itemIds: draft.itemIds, outfitId: (outfit ?? change)?.id };
+    const look = { itemIds: draft.itemIds, outfitId: whole.id };
     return planFor > today ? plan(look, planFor) : wear(look, planFor);
   }
 
