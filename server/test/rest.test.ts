@@ -283,3 +283,16 @@ test('OpenAPI describes the routes from their schemas', async () => {
     'multipart/form-data',
   ]);
 });
+
+test('snoozing moves a reminder on by a week, unless a date comes with it', async () => {
+  const owner = await server.signIn();
+  const { id } = await owner.add('/reminders', { dueDate: '2026-04-01' });
+  const snooze = async (more = {}) => {
+    const path = `/reminders/${id}?today=2026-05-01`;
+    return (await owner.patch(path, { state: 'snoozed', ...more })).body
+      .dueDate;
+  };
+  expect(await snooze()).toBe('2026-05-08');
+  expect(await snooze()).toBe('2026-05-15');
+  expect(await snooze({ dueDate: '2026-05-02' })).toBe('2026-05-02');
+});

@@ -3,6 +3,7 @@ import type { Entity } from '../../schemas';
 import { itemRules } from './items';
 import { listRules } from './lists';
 import { outfitRules } from './outfits';
+import { reminderRules } from './reminders';
 import type { Rules } from './types';
 import { usageRules } from './uses';
 
@@ -11,6 +12,7 @@ export const RULES: { [E in Entity]?: Rules<E> } = {
   usageEvents: usageRules,
   valuePoints: { defaults: ({ today }) => ({ at: today }) },
   maintenanceEntries: { defaults: ({ today }) => ({ date: today }) },
+  reminders: reminderRules,
   outfits: outfitRules,
   lists: listRules,
   chatMessages: {
