@@ -14,15 +14,23 @@ export interface Entry {
 // An edit replaces one row, so the other rows' entries outlive it.
 const entries = new WeakMap<Item, Entry>();
 
+/** Folded, and with "wi-fi" once more as "wifi". */
+export function searchable(text: string): string {
+  const folded = fold(text);
+  if (!folded.includes('-')) return folded;
+  const hyphenated = folded.split(' ').filter(word => word.includes('-'));
+  return `${folded} \n ${hyphenated.join(' ').replace(/-/g, '')}`;
+}
+
 function joined(parts: (string | null | undefined)[]): string {
-  return fold(parts.filter(Boolean).join(' \n '));
+  return searchable(parts.filter(Boolean).join(' \n '));
 }
 
 export function entryOf(item: Item): Entry {
   let entry = entries.get(item);
   if (!entry) {
     const { barcode, serial, clothing } = item;
-    const name = ` ${fold(item.name)}`;
+    const name = ` ${searchable(item.name)}`;
     const details = joined([
       item.brand,
       item.model,

@@ -2,7 +2,7 @@ import { codeKey, withoutSeparators } from '../barcodes';
 import type { Item } from '../schemas';
 import { fold } from '../text';
 
-import { type Entry, entryOf } from './entries';
+import { type Entry, entryOf, searchable } from './entries';
 import { createSpeller, type Speller } from './spelling';
 
 /** Items that hold every word of the query, best first. */
@@ -69,7 +69,7 @@ export function createSearch(
       item,
       name,
       codes,
-      text: [text, fold(extraText(item))].join(' \n '),
+      text: [text, searchable(extraText(item))].join(' \n '),
     };
   });
   let speller: Speller | undefined;

@@ -11,6 +11,9 @@ const items = [
   itemNamed('電気ケトル'),
   itemNamed('Descaler', { maintenanceNote: 'For the kettle' }),
   itemNamed('Copper kettle'),
+  itemNamed('Router', { model: 'Wi-Fi 6' }),
+  itemNamed('Sweatshirt'),
+  itemNamed('White T-shirt'),
   itemNamed('Kettle', { brand: 'Dualit', barcode: '036000291452' }),
   itemNamed('Camera', { model: 'X-T4', serial: 'QZWV-88213' }),
   itemNamed('Lamp', { story: `${'It stood by her bed. '.repeat(400)}Lisbon.` }),
@@ -35,6 +38,9 @@ describe('search', () => {
     ['lisbon', 'Lamp'],
     ['navy sweater', 'Favourite'],
     ['x-t4', 'Camera'],
+    ['xt4', 'Camera'],
+    ['wifi', 'Router'],
+    ['t-shirt', 'White T-shirt'],
     ['camera?', 'Camera'],
     ['study lamp', 'Lamp'],
   ])('finds by %s only %s', (query, name) => {
@@ -43,6 +49,10 @@ describe('search', () => {
 
   it('puts names before notes, and the start of a name first', () => {
     expect(find('kettle')).toEqual(['Kettle', 'Copper kettle', 'Descaler']);
+  });
+
+  it('puts a word typed without its hyphen before a part of a word', () => {
+    expect(find('tshirt')).toEqual(['White T-shirt', 'Sweatshirt']);
   });
 
   it('finds what is in a moving box, the exact box first', () => {
