@@ -59,11 +59,21 @@ export function currencyInHeading(
 
 const MAX_AMOUNT_LENGTH = 40;
 const ROUGHLY = /^(~|≈|about|approx\.?|ca\.)|\?$/gi;
+const SCIENTIFIC = /^\d+(?:([.,])\d+)?E[+-]?\d\d?$/i;
+
+/** "1.2E+03" as "1200". A third decimal would pass for thousands. */
+function writtenOut(figure: string, sign = '.'): string {
+  const amount = Number(Number(figure.replace(',', '.')).toFixed(2));
+  return String(amount).replace('.', sign);
+}
 
 /** "€ 1.234,50" as its figure and its mark. A minus stays with the mark. */
 export function splitAmount(cell: string): { figure: string; mark: string } {
   if (/^(free|gift(ed)?)$/i.test(cell)) return { figure: '0', mark: '' };
-  const text = cell.slice(0, MAX_AMOUNT_LENGTH).replace(/(\d)[.,][-–]+/, '$1');
+  const text = cell
+    .slice(0, MAX_AMOUNT_LENGTH)
+    .replace(SCIENTIFIC, writtenOut)
+    .replace(/(\d)[.,][-–]+/, '$1');
   const figure = /(\B[.,])?\d(.*\d)?/.exec(text)?.[0] ?? '';
   return { figure, mark: text.replace(figure, '').replace(ROUGHLY, '').trim() };
 }

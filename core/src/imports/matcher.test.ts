@@ -42,6 +42,26 @@ test('importing again adds only what is new, and updates by serial number', () =
   ]);
 });
 
+test('a condition in other words joins the story, once', () => {
+  const home = memoryAccount();
+  home.add('items', { name: 'Clock', serial: 'S1', story: 'From Nana' });
+  const sheet = [
+    'Name,Serial,Condition',
+    'Clock,S1,Runs slow',
+    'Desk,,Scuffed',
+    'Rug,,Mint',
+    'Fan,,Worn',
+  ];
+  importInto(home, sheet);
+  expect(home.rows('items').map(({ story }) => story)).toEqual([
+    'From Nana\n\nCondition: Runs slow',
+    'Condition: Scuffed',
+    null,
+    null,
+  ]);
+  expect(preview(sheet, {}, home).unchanged).toBe(4);
+});
+
 test('our own export changes nothing, and carries items whole to another account', () => {
   const text = fc
     .array(

@@ -32,6 +32,15 @@ function holds(whole: object | null, part: object = {}): boolean {
   );
 }
 
+/** A condition in the owner's own words, such as "Scuffed", joins the story. */
+function withConditionNoted(cells: Cells, item?: Item): Cells {
+  if (!cells.condition || CHOICES.condition(cells.condition)) return cells;
+  const { condition, story = item?.story ?? '', ...rest } = cells;
+  const note = `${sheetLabel('condition')}: ${condition}`;
+  const noted = story.includes(note) ? story : `${story}\n\n${note}`.trim();
+  return { ...rest, story: noted };
+}
+
 /** Decides whether each row is a new item, a changed one or one already there. */
 export class Matcher {
   private readonly conventions: Conventions;
@@ -60,12 +69,17 @@ export class Matcher {
   /** Null when the row would change nothing. Throws an `EditError` if bad. */
   match(cells: Cells): ImportedItem | null {
     const own = this.byId.get(CHOICES.id(cells.id ?? '') ?? '');
-    if (own) return this.matchOwn(own, cells);
+    if (own) return this.matchOwn(own, withConditionNoted(cells, own));
     if (!cells.name) throw new EditError('invalid', 'It has no name');
 
-    const read = this.readNew(cells);
+    const noted = withConditionNoted(cells);
+    const read = this.readNew(noted);
     const same = this.takeSame(read);
-    return same ? this.compare(same, read) : { action: 'add', ...read };
+    if (!same) return { action: 'add', ...read };
+    return this.compare(
+      same,
+      noted === cells ? read : this.readNew(withConditionNoted(cells, same)),
+    );
   }
 
   /**

@@ -88,6 +88,8 @@ test.each([
   ['Price', 'Free', 'USD', 0],
   ['Price', '~500', 'USD', 50_000],
   ['Price', '$30 CAD', 'CAD', 3000],
+  ['Price', '1.2E+03', 'USD', 120_000],
+  ['Price', '2,499E+01', 'USD', 2499],
 ])('%s: %s', (heading, cell, currency, purchasePriceMinor) => {
   expect(preview([`Name;${heading}`, `Lamp;${cell}`]).items).toMatchObject([
     { currency, purchasePriceMinor },
