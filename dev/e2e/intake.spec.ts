@@ -23,6 +23,13 @@ test('photos added offline are finished after a restart, and the owner’s label
   await expect(page.getByText('2 photos saved')).toBeVisible();
 
   await page.getByRole('button', { name: 'Type, not set' }).first().click();
+  await page.getByRole('radio', { name: 'Long-sleeve top' }).click();
+  const longest = page.getByRole('button', { name: 'Type, Long-sleeve top' });
+  const clipped = await longest
+    .getByText('Long-sleeve top')
+    .evaluate(label => label.scrollWidth > label.clientWidth);
+  expect(clipped).toBe(false);
+  await longest.click();
   await page.getByRole('radio', { name: 'Blouse' }).click();
   await page.getByRole('button', { name: 'Colour, not set' }).first().click();
   await page.getByRole('radio', { name: 'Pink' }).click();

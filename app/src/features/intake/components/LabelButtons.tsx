@@ -40,7 +40,6 @@ export function LabelButtons({
           <Text
             variant="callout"
             tone={shown ? 'accent' : 'secondary'}
-            numberOfLines={1}
             style={styles.words}
           >
             {shown ?? capitalise(label)}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { TextInput } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 
 import { isUnnamed } from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
@@ -33,27 +33,42 @@ export function NameInput({ item }: { item: Item }): ReactElement {
   const onRemoved = useEffectEvent(commit);
   useEffect(() => () => onRemoved(), []);
 
+  const shown = typed ?? (isUnnamed(item) ? '' : item.name);
   return (
-    <TextInput
-      aria-label="Name"
-      placeholder="Add a name"
-      placeholderTextColor={colours.secondary}
-      selectionColor={colours.accent}
-      enterKeyHint="done"
-      maxLength={itemSchema.shape.name.maxLength ?? undefined}
-      value={typed ?? (isUnnamed(item) ? '' : item.name)}
-      onChangeText={setTyped}
-      onBlur={commit}
-      style={styles.input}
-    />
+    <View style={styles.field}>
+      {/* An unseen copy makes the field as tall as the name's lines. */}
+      <Text aria-hidden style={[styles.input, styles.unseen]}>
+        {shown || ' '}
+      </Text>
+      <TextInput
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        aria-label="Name"
+        placeholder="Add a name"
+        placeholderTextColor={colours.secondary}
+        selectionColor={colours.accent}
+        enterKeyHint="done"
+        maxLength={itemSchema.shape.name.maxLength ?? undefined}
+        value={shown}
+        onChangeText={text => setTyped(text.replace(/\n/g, ' '))}
+        onBlur={commit}
+        style={[styles.input, StyleSheet.absoluteFill]}
+      />
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
+  field: { flexGrow: 1, marginHorizontal: 10 },
+  unseen: { opacity: 0 },
   input: {
     ...inputText,
     minHeight: TOUCH,
-    marginHorizontal: 10,
+    paddingVertical: (TOUCH - typography.callout.lineHeight) / 2,
+    textAlignVertical: 'top',
+    lineHeight: typography.callout.lineHeight,
     fontSize: typography.callout.fontSize,
     fontWeight: weights.medium,
     color: colours.text,

@@ -63,8 +63,8 @@ export const ReviewTile = memo(function ReviewTile({
 });
 
 const useStyles = makeStyles(({ colours }) => ({
-  cell: { padding: space.xs },
-  card: { paddingTop: space.xs + 1 },
+  cell: { flexGrow: 1, padding: space.xs },
+  card: { flexGrow: 1, paddingTop: space.xs + 1 },
   picture: { aspectRatio: 1, marginHorizontal: space.xs },
   veil: {
     borderRadius: radius.sm,
