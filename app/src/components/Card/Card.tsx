@@ -1,5 +1,5 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { makeStyles, radius, space } from '../../theme';
 import { Text } from '../Text/Text';
@@ -63,21 +63,25 @@ export function CardCell({ first, last, children }: CellProps): ReactElement {
   );
 }
 
-export function Divider({
+export const Divider = memo(function Divider({
   inset = 0,
+  atTop,
 }: {
   inset?: number | boolean;
+  /** Lies along its parent's top edge, and takes no room. */
+  atTop?: boolean;
 }): ReactElement {
   const styles = useStyles();
   return (
     <View
       style={[
         styles.divider,
-        { marginLeft: inset === true ? space.lg : Number(inset) },
+        atTop && styles.atTop,
+        inset ? { marginLeft: inset === true ? space.lg : inset } : null,
       ]}
     />
   );
-}
+});
 
 const useStyles = makeStyles(({ colours }) => ({
   group: { gap: space.sm },
@@ -97,4 +101,5 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.separator,
     opacity: 0.7,
   },
+  atTop: { position: 'absolute', top: 0, left: 0, right: 0 },
 }));

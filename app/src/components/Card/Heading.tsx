@@ -1,5 +1,5 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { space, TOUCH } from '../../theme';
 import type { Action } from '../action';
@@ -16,7 +16,7 @@ export interface HeadingProps {
   trailing?: ReactNode;
 }
 
-export function Heading({
+export const Heading = memo(function Heading({
   title,
   label,
   detail,
@@ -66,7 +66,7 @@ export function Heading({
       {trailing}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },

@@ -1,8 +1,8 @@
+import { memo, type ReactElement } from 'react';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
 
 import { type Tone, useTheme } from '../../theme';
 
@@ -17,7 +17,7 @@ interface Props {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   tone = 'text',
@@ -35,4 +35,4 @@ export function Icon({
       aria-hidden={!label}
     />
   );
-}
+});

@@ -1,11 +1,11 @@
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { Text } from '../Text/Text';
 
 import { RowFrame } from './RowFrame';
 
-export function NoteRow({
+export const NoteRow = memo(function NoteRow({
   label,
   text,
 }: {
@@ -22,7 +22,7 @@ export function NoteRow({
       </View>
     </RowFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: { flex: 1, gap: 2, paddingVertical: 10 },

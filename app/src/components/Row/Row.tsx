@@ -1,10 +1,10 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   type AccessibilityProps,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { DIGIT_WIDTH, type Hue, space, type Tone } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -45,7 +45,7 @@ interface Props extends AccessibilityProps {
 /** An amount wider than this share of the screen goes under the title. */
 const WIDEST_AMOUNT = 1 / 3;
 
-export function Row({
+export const Row = memo(function Row({
   title,
   titleIcon,
   subtitle,
@@ -138,7 +138,7 @@ export function Row({
       )}
     </RowFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   words: { paddingVertical: 10 },

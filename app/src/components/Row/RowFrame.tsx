@@ -27,16 +27,11 @@ export function RowFrame({
   children,
   ...touch
 }: Props): ReactElement {
-  const line = (
-    <View style={styles.line}>
-      <Divider />
-    </View>
-  );
   const content = (
     <>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <View style={[styles.body, accessory ? styles.beforeAccessory : null]}>
-        {line}
+        <Divider atTop />
         {children}
       </View>
     </>
@@ -53,7 +48,7 @@ export function RowFrame({
         )}
         {accessory ? (
           <View style={styles.accessory}>
-            {line}
+            <Divider atTop />
             {accessory}
           </View>
         ) : null}
@@ -96,7 +91,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: space.sm,
   },
-  line: { position: 'absolute', top: 0, left: 0, right: 0 },
   note: {
     paddingHorizontal: space.lg,
     paddingBottom: 10,

@@ -56,11 +56,7 @@ export function Frame({
         ) : (
           children
         )}
-        {scroll && scrolled && (
-          <View style={styles.edge}>
-            <Divider />
-          </View>
-        )}
+        {scroll && scrolled && <Divider atTop />}
         {layer && <NoticeHost layer={layer} />}
       </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -72,7 +68,6 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, gap: 2 },
   filling: { flex: 1 },
   hugging: { flexShrink: 1 },
-  edge: { position: 'absolute', top: 0, left: 0, right: 0 },
   scroll: { outlineOffset: -2 },
   content: { ...listContent, flexGrow: 1, gap: space.md },
   footer: {

@@ -1,21 +1,33 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, memo, type ReactElement, useContext } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { mapValues } from 'es-toolkit/object';
 
-import { type Tone, typography, useTheme, weights } from '../../theme';
+import { makeStyles, type Tone, typography, weights } from '../../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
   weight?: keyof typeof weights;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignments;
   heading?: boolean;
 }
 
 const InsideText = createContext(false);
 const variants = StyleSheet.create(typography);
+const fontWeights = StyleSheet.create(
+  mapValues(weights, fontWeight => ({ fontWeight })),
+);
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useTones = makeStyles(({ colours }) =>
+  mapValues(colours, color => ({ color })),
+);
 
 /** Text inside other text inherits whatever it does not set. */
-export function Text({
+export const Text = memo(function Text({
   variant,
   tone,
   weight,
@@ -24,7 +36,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const { colours } = useTheme();
+  const tones = useTones();
   const outermost = !useContext(InsideText);
   return (
     <InsideText value>
@@ -33,12 +45,12 @@ export function Text({
         {...rest}
         style={[
           (variant ?? outermost) && variants[variant ?? 'body'],
-          (tone ?? outermost) && { color: colours[tone ?? 'text'] },
-          weight && { fontWeight: weights[weight] },
-          align && { textAlign: align },
+          (tone ?? outermost) && tones[tone ?? 'text'],
+          weight && fontWeights[weight],
+          align && alignments[align],
           style,
         ]}
       />
     </InsideText>
   );
-}
+});
