@@ -1,6 +1,17 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  type PanGestureConfig,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -38,31 +49,50 @@ export function SwipeRow({
   const [uncovered, setUncovered] = useState(false);
   const shift = useSharedValue(0);
 
-  const settle = (open: boolean): void => {
-    'worklet';
-    shift.set(
-      withTiming(open ? -ACTION_WIDTH : 0, { duration: 160 }, finished => {
-        if (finished && !open) scheduleOnRN(setUncovered, false);
-      }),
-    );
-  };
-  const pan = usePanGesture({
-    enabled,
-    activeOffsetX: SLOP,
-    failOffsetY: SLOP,
-    onActivate: () => scheduleOnRN(setUncovered, true),
-    onUpdate: event =>
-      shift.set(clamp(shift.get() + event.changeX, -ACTION_WIDTH, 0)),
-    onDeactivate: () => settle(shift.get() < -ACTION_WIDTH / 2),
-  });
+  const settle = useCallback(
+    (open: boolean): void => {
+      'worklet';
+      shift.set(
+        withTiming(open ? -ACTION_WIDTH : 0, { duration: 160 }, finished => {
+          if (finished && !open) scheduleOnRN(setUncovered, false);
+        }),
+      );
+    },
+    [shift],
+  );
+  // Kept, or every reuse of a list's cell would send it to the UI thread again.
+  const swipe = useMemo(
+    (): PanGestureConfig => ({
+      enabled,
+      activeOffsetX: SLOP,
+      failOffsetY: SLOP,
+      onActivate: () => {
+        'worklet';
+        scheduleOnRN(setUncovered, true);
+      },
+      onUpdate: event => {
+        'worklet';
+        shift.set(clamp(shift.get() + event.changeX, -ACTION_WIDTH, 0));
+      },
+      onDeactivate: () => {
+        'worklet';
+        settle(shift.get() < -ACTION_WIDTH / 2);
+      },
+    }),
+    [enabled, settle, shift],
+  );
+  const pan = usePanGesture(swipe);
   const shifted = useAnimatedStyle(() => ({
     transform: [{ translateX: shift.get() }],
   }));
 
   useEffect(() => {
-    shift.set(0);
-    setUncovered(false);
-  }, [resetKey, enabled, shift]);
+    if (!uncovered) return;
+    return () => {
+      shift.set(0);
+      setUncovered(false);
+    };
+  }, [uncovered, resetKey, enabled, shift]);
 
   return (
     <View style={styles.row}>
