@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import sharp from 'sharp';
 
 import { drawGarment } from '@almirah/core/garments';
@@ -80,17 +82,37 @@ export function pictureOf(piece: PieceToDress): Uint8Array {
   return piece.picture ?? Buffer.from(drawGarment(piece));
 }
 
+/** A swap or a nudge changes one piece, so the last two looks' cloth is kept. */
+const CLOTHS_KEPT = 10;
+const recent = new Map<string, Cloth>();
+const pressings = new WeakMap<Cloth, Cloth>();
+
+async function recall(picture: Uint8Array, size: number): Promise<Cloth> {
+  const key = `${size} ${createHash('sha256').update(picture).digest('base64')}`;
+  const cloth = recent.get(key) ?? (await decode(picture, size));
+  recent.delete(key);
+  recent.set(key, cloth);
+  if (recent.size > CLOTHS_KEPT) recent.delete(recent.keys().next().value!);
+  return cloth;
+}
+
 /** The piece's cut-out, or its drawing if it has none or an empty one. */
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {
   const size = SIZES[SLOT_OF_TYPE[piece.type]];
-  const cloth = await decode(pictureOf(piece), size);
+  const cloth = await recall(pictureOf(piece), size);
   return cloth.mask.size >= FEWEST_POINTS
     ? cloth
-    : decode(pictureOf({ ...piece, picture: null }), size);
+    : recall(pictureOf({ ...piece, picture: null }), size);
 }
 
 /** Ready to cut: upright, with its line of symmetry at x = 0, and opaque all over. */
 export function pressed(cloth: Cloth): Cloth {
+  const done = pressings.get(cloth) ?? press(cloth);
+  pressings.set(cloth, done);
+  return done;
+}
+
+function press(cloth: Cloth): Cloth {
   const tidy = cloth.mask.withoutScraps();
   const { through, lean } = axisOf(tidy);
   const toTexture = (point: Point): Point =>
