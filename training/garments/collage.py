@@ -51,7 +51,7 @@ def outdoors(random: Generator) -> Floats:
     """Grass, gravel or paving, in the light and dark of one colour."""
     texture = (data.grass, data.gravel, data.brick)[random.integers(3)]()
     side = random.integers(150, len(texture))
-    grey = square(np.ascontiguousarray(np.rot90(texture, random.integers(4))[:, :side]), SIDE)
+    grey = square(np.ascontiguousarray(np.rot90(texture, int(random.integers(4)))[:, :side]), SIDE)
     tint = random.uniform([0.7, 0.9, 0.4], [1.3, 1.3, 1.2]) * (1 + 0.15 * blotches(random, 8))
     return np.asarray(grey[..., None] * tint, np.float32)
 

@@ -17,11 +17,15 @@ from familiarity import Familiarity
 from fitting import trained
 from labeller import ANSWERS, ColourReader, Labeller, sampled
 from trunk import Trunk, export_quantised
-from vocabulary import NO_GARMENT
+from vocabulary import NO_GARMENT, TYPES
 
 MOST_BYTES = 20_000_000
 # The pixels know the shade, and the tokens know such things as that denim counts as blue.
 TOKEN_COLOUR_SHARE = 0.3
+# The data set caps these types and the scenes favour rare ones, so wardrobes hold more of them
+# than training showed. The bonus, in logits, was chosen on the held-out homes.
+EVERYDAY_TYPES = ("t-shirt", "long-sleeve", "sweater", "trousers", "jeans", "leggings")
+EVERYDAY_BONUS = 0.8
 
 
 class Network(nn.Module):
@@ -39,6 +43,9 @@ class Network(nn.Module):
         description, _ = self.labeller.describe(late)
         answers = self.labeller.answers(description)
         garments, no_garment = answers["types"].split([NO_GARMENT, 1], 1)
+        garments = garments + EVERYDAY_BONUS * torch.tensor(
+            [float(kind in EVERYDAY_TYPES) for kind in TYPES]
+        )
         answers["types"] = torch.cat([garments, no_garment + self.familiarity(description)], 1)
         from_pixels = self.colour_reader(sampled(photo), sampled(mask))
         answers["colours"] = from_pixels + TOKEN_COLOUR_SHARE * (answers["colours"] - from_pixels)

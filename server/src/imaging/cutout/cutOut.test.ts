@@ -67,7 +67,7 @@ test('tidying drops a peg and fills a print, but keeps a pair and a real gap', a
   const { data } = tidyMask(
     await drawMask(`
       <path d="M10 10h35v80h-35zM20 20v15h15v-15zM20 60v15h15v-15z"/>
-      <rect x="20" y="60" width="15" height="15" opacity="0.4"/>
+      <rect x="20" y="60" width="15" height="15" opacity="0.48"/>
       <rect x="55" y="10" width="30" height="80"/><rect x="92" y="3" width="5" height="5"/>`),
   );
   const at = (x: number, y: number) => data[y * 100 + x];
