@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import {
   type CutoutBox,
   MIN_BOX_SIDE,
@@ -30,10 +32,6 @@ export interface Viewport extends Size {
 export const WHOLE: Look = { zoom: 1, middle: [0.5, 0.5] };
 export const MOST_ZOOM = 4;
 
-function within(value: number, least: number, most: number): number {
-  return Math.min(Math.max(value, least), most);
-}
-
 export function viewportOf(
   photo: Size,
   canvas: Size,
@@ -53,7 +51,7 @@ export function viewportOf(
   const start = (at: number, side: number, shown: number): number =>
     shown >= side
       ? (side - shown) / 2
-      : within(at * side - shown / 2, 0, side - shown);
+      : clamp(at * side - shown / 2, 0, side - shown);
   return {
     left: start(middle[0], photo.width, width),
     top: start(middle[1], photo.height, height),
@@ -71,7 +69,7 @@ export function spotAt(
   y: number,
 ): Spot {
   const fraction = (pixel: number, side: number): number =>
-    Number(within(pixel / side, 0, 1).toFixed(4));
+    Number(clamp(pixel / side, 0, 1).toFixed(4));
   return [
     fraction(left + x / scale, photo.width),
     fraction(top + y / scale, photo.height),
@@ -86,7 +84,7 @@ export function lookHolding(
   photo: Size,
   canvas: Size,
 ): Look {
-  const zoom = within(wantedZoom, 1, MOST_ZOOM);
+  const zoom = clamp(wantedZoom, 1, MOST_ZOOM);
   const { scale } = viewportOf(photo, canvas, { zoom, middle: spot });
   return {
     zoom,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { type ShownCutout, shownCutout } from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
 import {
-  type Clothing,
   type CutoutOptions,
   cutoutResponseSchema,
   type Item,
@@ -12,8 +12,6 @@ import { useToast } from '../../../components';
 import { useApi, useRequest, useSave } from '../../../hooks';
 
 import { useTouchUps } from './useTouchUps';
-
-type Shown = Pick<Clothing, 'cutoutKey' | 'cutoutAspect'>;
 
 interface Saving {
   busy: boolean;
@@ -32,7 +30,7 @@ export function useSaveTouchUps(item: Item, photoKey: string): Saving {
   // The closet shows a garment's first photo. Others are cut out for stickers.
   const garment = item.photoKeys[0] === photoKey ? item.clothing : null;
 
-  async function show(clothing: Shown, message: string): Promise<void> {
+  async function show(clothing: ShownCutout, message: string): Promise<void> {
     if (garment) {
       const { cutoutKey, cutoutAspect } = garment;
       const before = { clothing: { cutoutKey, cutoutAspect } };
@@ -47,17 +45,14 @@ export function useSaveTouchUps(item: Item, photoKey: string): Saving {
 
   const { run, busy } = useRequest(
     async (signal, touchUps: CutoutOptions) => {
-      const { key, width, height } = await api.post(
+      const cutout = await api.post(
         '/ai/cutout',
         { key: photoKey, ...touchUps },
         cutoutResponseSchema,
         { signal },
       );
       await remember(touchUps);
-      await show(
-        { cutoutKey: key, cutoutAspect: width / height },
-        'Cut-out saved',
-      );
+      await show(shownCutout(cutout), 'Cut-out saved');
     },
     { onError: error => toast(error.message) },
   );
