@@ -68,10 +68,8 @@ test('a cut-out is boxed, brushed, turned and swapped for the original', async (
   await button('Turn').click();
   await expect(page.getByText('90°')).toBeVisible();
   await button('Use the original').click();
-  await expect
-    .poll(stored)
-    .toMatchObject({
-      photoKeys: garment.photoKeys,
-      clothing: { cutoutKey: null, type: 't-shirt' },
-    });
+  await expect.poll(stored).toMatchObject({
+    photoKeys: garment.photoKeys,
+    clothing: { cutoutKey: null, type: 't-shirt' },
+  });
 });
