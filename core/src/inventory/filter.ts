@@ -10,7 +10,6 @@ const FLAGS = {
   unvalued: (home, item) => valueIn(home, item) === null,
   otherCurrency: (home, item) => item.currency !== home.currency,
   homeCurrency: (home, item) => item.currency === home.currency,
-  priced: (_, item) => item.purchasePriceMinor !== null,
   used: (_, item) => item.useCount > 0,
 } satisfies Record<string, (home: Home, item: Item) => boolean>;
 

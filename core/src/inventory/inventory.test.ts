@@ -63,7 +63,7 @@ describe('filters', () => {
     [{ lowValue: true }, 'Kite'],
     [{ unvalued: true }, 'Letters'],
     [{ otherCurrency: true }, 'Teapot'],
-    [{ homeCurrency: true, priced: true }, 'Laptop Fridge Kite'],
+    [{ homeCurrency: true }, 'Laptop Fridge Kite Letters'],
     [{ used: true, roomIds: ['study'] }, 'Laptop'],
     [{ boughtIn: '2026-05' }, 'Kite Skis'],
     [{ ids: ['Skis', 'Laptop'] }, 'Laptop Skis'],

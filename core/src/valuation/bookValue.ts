@@ -16,7 +16,6 @@ export interface BookWorking {
   floorMinor: number;
   /** What a year takes off until the floor is reached. */
   yearlyLossMinor: number;
-  atFloor: boolean;
   amountMinor: number;
 }
 
@@ -62,7 +61,6 @@ export function bookWorking(item: Depreciable, on: Day): BookWorking | null {
     residualPct,
     floorMinor,
     yearlyLossMinor: keepsValue ? 0 : Math.round(priceMinor / lifeYears),
-    atFloor: amountMinor === floorMinor,
     amountMinor,
   };
 }

@@ -45,7 +45,6 @@ describe('book value', () => {
       years: 2,
       yearlyLossMinor: 20000,
       floorMinor: 10000,
-      atFloor: false,
     });
   });
 });
