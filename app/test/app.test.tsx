@@ -12,7 +12,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-const PATIENCE = { timeout: 20_000 };
+/** With a cold cache, Jest compiles each screen as it is first opened. */
+const PATIENCE = { timeout: 120_000 };
 const see = text => screen.findAllByText(text, {}, PATIENCE);
 
 async function press(role, name) {
