@@ -6,7 +6,7 @@ Cordless drill,Tools,Garage,1,89.90,11/06/2023,,no
 Navy striped sweater,Clothes,Bedroom,1,45,,,
 Red wool coat,Clothes,Bedroom,1,180,02/11/2022,,
 Upright piano with stool and a box of sheet music,Instruments,Living room,1,"12,400",,,
-Hall rug,Household,Hall,1,about 200,,,
+Hall rug,Household,Hall,1,two hundred,,,
 Tent,Sports,Garage,1,140,,,
 `;
 
