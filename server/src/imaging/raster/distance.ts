@@ -25,7 +25,10 @@ export function distanceTo(
   const lowest = new Int32Array(width);
   const takesOverAt = new Float64Array(width + 1);
   for (let row = 0; row < data.length; row += width) {
-    for (let x = 0; x < width; x++) lifts[x] = data[row + x]! ** 2 + x * x;
+    for (let x = 0; x < width; x++) {
+      const down = data[row + x]!;
+      lifts[x] = down * down + x * x;
+    }
     let count = 0;
     takesOverAt[0] = -Infinity;
     for (let x = 1; x < width; x++) {

@@ -3,17 +3,22 @@ import { distanceTo } from '../raster/distance';
 import { fillPart, findParts } from '../raster/parts';
 import { type Plane, rampPlane } from '../raster/plane';
 
-/** In pixels. */
-const BORDER = 16;
+import { enlarge, halve } from './scale';
+
+/** In pixels at half size, which is enough for so smooth a curve. */
+const BORDER = 8.25;
 /** A die cannot turn a sharp corner; this is the radius that it rounds by. */
-const ROUNDING = 5;
+const ROUNDING = 3;
+
+const isSolid = (cover: number): boolean => cover > 0.5;
+const isGap = (cover: number): boolean => cover < 1;
 
 /** The paper that a shape is printed on: a little larger, and without holes. */
 export function dieCut(shape: Plane): Plane {
-  const distance = distanceTo(shape, cover => cover > 0.5);
+  const distance = distanceTo(halve(shape), isSolid);
   const paper = rampPlane(distance, BORDER + 1, BORDER - 1);
-  for (const gap of findParts(paper, cover => cover < 1)) {
+  for (const gap of findParts(paper, isGap)) {
     if (!gap.touchesEdge) fillPart(paper, gap, 1);
   }
-  return rampPlane(blur(paper, ROUNDING), 0.42, 0.56);
+  return rampPlane(enlarge(blur(paper, ROUNDING), shape), 0.43, 0.55);
 }

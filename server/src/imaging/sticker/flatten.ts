@@ -1,10 +1,10 @@
 import { type Channels, mapChannels } from '../raster/bitmap';
-import { blur } from '../raster/blur';
+import { createPlane } from '../raster/plane';
 
-/** In pixels. */
-const REACH = 12;
+/** In pixels at half size. */
+const REACH = 6;
 /** A change of colour in one pixel, summed over the channels, that is an edge. */
-const EDGE = 0.09;
+const EDGE = 0.16;
 
 /** How much of the pixel `step` before it flows into each pixel. */
 function openness(
@@ -41,23 +41,18 @@ function flow(colours: Channels, open: Float32Array, step: number): void {
   }
 }
 
-/**
- * Irons out weave and noise, but stops at edges. It is a recursive filter whose
- * first guide is blurred, so that fine texture is no edge to it.
- */
+/** Irons out weave and noise with a recursive filter that stops at edges. */
 export function flatten(colours: Channels): Channels {
-  const flat = mapChannels(colours, plane => ({
-    ...plane,
-    data: plane.data.slice(),
-  }));
-  const blurred = mapChannels(colours, plane => blur(plane, 1));
-  let reach = REACH;
+  const flat = mapChannels(colours, plane => {
+    const copy = createPlane(plane);
+    copy.data.set(plane.data);
+    return copy;
+  });
   // A row's end flows into the next row's start, which the margin makes harmless.
-  for (const guide of [blurred, flat]) {
+  for (const reach of [REACH, REACH / 2]) {
     for (const step of [1, flat[0].width]) {
-      flow(flat, openness(guide, step, reach), step);
+      flow(flat, openness(flat, step, reach), step);
     }
-    reach /= 2;
   }
   return flat;
 }

@@ -22,7 +22,7 @@ function inked(page: Plane, { data: cover }: Plane): Plane {
 export async function cartoon(subject: Subject): Promise<Channels> {
   const flat = flatten(subject.colours);
   const ink = await drawInk(subject, flat, 2.4);
-  const patches = paintPatches(flat, subject.shape, CARTOON_PAINT);
+  const patches = paintPatches(flat, subject, CARTOON_PAINT);
   return mapChannels(patches, plane => inked(plane, ink));
 }
 

@@ -1,63 +1,79 @@
 import type { Channels } from '../raster/bitmap';
-import { createPlane, type Size } from '../raster/plane';
+import { lerp } from '../raster/numbers';
+import { createPlane, type Plane } from '../raster/plane';
 
 export type Rgb = [red: number, green: number, blue: number];
 
-const REACH = 3;
+const REACH = 2;
+
+/** Nearer neighbours count for more. */
+function countVotes(
+  votes: Int32Array,
+  choices: Uint8Array,
+  at: number,
+  width: number,
+): void {
+  for (let down = -REACH; down <= REACH; down++) {
+    const middle = at + down * width;
+    const nearness = 2 * REACH * REACH - down * down;
+    for (let across = -REACH; across <= REACH; across++) {
+      votes[choices[middle + across]!]! += nearness - across * across;
+    }
+  }
+}
+
+function isUnanimous(choices: Uint8Array, at: number, width: number): boolean {
+  const own = choices[at];
+  const above = at - REACH * width;
+  const below = at + REACH * width;
+  return (
+    choices[above - REACH] === own &&
+    choices[above + REACH] === own &&
+    choices[below - REACH] === own &&
+    choices[below + REACH] === own
+  );
+}
 
 /**
- * Gives each pixel the paint that most of its neighbours chose. That removes
- * specks and rounds borders, and a close vote anti-aliases them.
+ * Gives each pixel of a shape the paint that most of its neighbours chose. That
+ * removes specks and rounds borders, and a close vote anti-aliases them.
  */
 export function paintByMajority(
   choices: Uint8Array,
   paints: Rgb[],
-  size: Size,
+  shape: Plane,
 ): Channels {
-  const { width } = size;
-  const [red, green, blue] = [
-    createPlane(size),
-    createPlane(size),
-    createPlane(size),
+  const { data: cover, width } = shape;
+  const painted: Channels = [
+    createPlane(shape),
+    createPlane(shape),
+    createPlane(shape),
   ];
-  const votes = new Float32Array(paints.length);
-  const corner = REACH * width + REACH;
-  const otherCorner = REACH * width - REACH;
+  const [{ data: red }, { data: green }, { data: blue }] = painted;
+  const palette = Float32Array.from(paints.flat());
+  const votes = new Int32Array(paints.length);
 
-  function add(at: number, paint: Rgb, share: number): void {
-    red.data[at]! += paint[0] * share;
-    green.data[at]! += paint[1] * share;
-    blue.data[at]! += paint[2] * share;
-  }
+  for (let at = 0; at < choices.length; at++) {
+    const own = 3 * choices[at]!;
+    red[at] = palette[own]!;
+    green[at] = palette[own + 1]!;
+    blue[at] = palette[own + 2]!;
+    if (cover[at] === 0 || isUnanimous(choices, at, width)) continue;
 
-  function vote(at: number): void {
-    for (let down = -REACH; down <= REACH; down++) {
-      for (let across = -REACH; across <= REACH; across++) {
-        const nearness = 2 * REACH * REACH - down * down - across * across;
-        votes[choices[at + down * width + across]!]! += nearness;
-      }
-    }
+    countVotes(votes, choices, at, width);
     let total = 0;
     for (let index = 0; index < votes.length; index++) {
-      const cubed = votes[index]! * votes[index]! * votes[index]!;
-      votes[index] = cubed * cubed;
-      total += cubed * cubed;
-    }
-    for (let index = 0; index < votes.length; index++) {
-      if (votes[index]! > 0) add(at, paints[index]!, votes[index]! / total);
+      const count = votes[index]!;
+      if (count === 0) continue;
       votes[index] = 0;
+      const cubed = count * count * count;
+      total += cubed * cubed;
+      // A running mean, so the first paint replaces the pixel's own.
+      const share = (cubed * cubed) / total;
+      red[at] = lerp(red[at]!, palette[3 * index]!, share);
+      green[at] = lerp(green[at]!, palette[3 * index + 1]!, share);
+      blue[at] = lerp(blue[at]!, palette[3 * index + 2]!, share);
     }
   }
-
-  for (let at = corner; at < choices.length - corner; at++) {
-    const own = choices[at]!;
-    const unanimous =
-      choices[at - corner] === own &&
-      choices[at + corner] === own &&
-      choices[at - otherCorner] === own &&
-      choices[at + otherCorner] === own;
-    if (unanimous) add(at, paints[own]!, 1);
-    else vote(at);
-  }
-  return [red, green, blue];
+  return painted;
 }

@@ -5,11 +5,7 @@ import { createPlane, mapPlane, sample, type Size } from '../raster/plane';
  * Blotches about three times `size` pixels across, around 0 with a deviation near 1. They
  * are seeded, so that one photo always gives the same sticker.
  */
-export function noise(
-  area: Size,
-  size: number,
-  seed: number,
-): (x: number, y: number) => number {
+export function noise(area: Size, size: number, seed: number): Float32Array {
   let state = Math.imul(seed, 0x9e3779b9);
   const random = (): number => {
     state ^= state << 13;
@@ -26,5 +22,11 @@ export function noise(
   );
   // Blurring hides the grid, and averages away most of the deviation.
   const soft = blur(cells, 1);
-  return (x, y) => 7 * sample(soft, x / size, y / size);
+  const { data, width, height } = createPlane(area);
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at++) {
+      data[at] = 7 * sample(soft, x / size, y / size);
+    }
+  }
+  return data;
 }

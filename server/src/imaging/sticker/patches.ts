@@ -1,9 +1,10 @@
-import type { Channels } from '../raster/bitmap';
+import { type Channels, mapChannels } from '../raster/bitmap';
 import { clamp, lerp } from '../raster/numbers';
 import type { Plane } from '../raster/plane';
 
 import { paintByMajority, type Rgb } from './majority';
-import { pixelsOf } from './subject';
+import { enlarge } from './scale';
+import { pixelsOf, type Subject } from './subject';
 
 interface PaintStyle {
   saturation: number;
@@ -15,6 +16,8 @@ const PAINTS = { least: 3, most: 9 };
 /** Colours this close, as `difference` measures them, need no separate paints. */
 const CLOSE_ENOUGH = 0.016;
 const ROUNDS = 4;
+/** A pixel of less depth is too far from the subject to have a vote in it. */
+const FAR_OUTSIDE = 0.001;
 
 /** Hue counts for more than shade, so that a small print keeps its colours. */
 function difference(
@@ -91,12 +94,26 @@ function enliven(
   return [channel(paint[0]), channel(paint[1]), channel(paint[2])];
 }
 
-/** Repaints a picture as a few flat patches with calm, smooth borders. */
+function nearestPaints(
+  [{ data: red }, { data: green }, { data: blue }]: Channels,
+  paints: Rgb[],
+  { data: depth }: Plane,
+): Uint8Array {
+  const choices = new Uint8Array(depth.length);
+  for (let at = 0; at < choices.length; at++) {
+    if (depth[at]! < FAR_OUTSIDE) continue;
+    choices[at] = nearest(paints, red[at]!, green[at]!, blue[at]!);
+  }
+  return choices;
+}
+
+/** Repaints `flatten`'s colours at full size, as a few patches with calm borders. */
 export function paintPatches(
-  colours: Channels,
-  shape: Plane,
+  flat: Channels,
+  { shape, depth }: Subject,
   style: PaintStyle,
 ): Channels {
+  const colours = mapChannels(flat, plane => enlarge(plane, shape));
   const [red, green, blue] = colours;
   const colourAt = (at: number): Rgb => [
     red.data[at]!,
@@ -107,17 +124,8 @@ export function paintPatches(
   const samples = [shape.data.length >> 1, ...pixelsOf(shape)].map(colourAt);
   const paints = choosePaints(samples);
   const average = mix(samples);
-  const choices = new Uint8Array(shape.data.length);
-  for (let at = 0; at < choices.length; at++) {
-    choices[at] = nearest(
-      paints,
-      red.data[at]!,
-      green.data[at]!,
-      blue.data[at]!,
-    );
-  }
   return paintByMajority(
-    choices,
+    nearestPaints(colours, paints, depth),
     paints.map(paint => enliven(paint, average, style)),
     shape,
   );

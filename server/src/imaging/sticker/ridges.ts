@@ -1,13 +1,14 @@
 import type { Channels } from '../raster/bitmap';
-import { blur } from '../raster/blur';
-import { createPlane, mapPlane, type Plane, type Size } from '../raster/plane';
+import { createPlane, type Plane, type Size } from '../raster/plane';
 
+import { enlarge } from './scale';
+import { soften } from './soften';
 import { lightnessOf } from './subject';
 
 /** Where a line could be drawn, and which way it would run. */
 export interface Ridges {
   strength: Plane;
-  /** Cosine and sine of twice the angle across the line, which has no sign. */
+  /** Of twice the angle across the line, which has no sign. At half size. */
   cosine: Plane;
   sine: Plane;
 }
@@ -20,12 +21,18 @@ function createRidges(size: Size): Ridges {
   };
 }
 
+/** The logarithm lets a seam in black cloth count as much as one in white. */
+function toneOf(colours: Channels): Plane {
+  const tone = soften(lightnessOf(colours));
+  const { data } = tone;
+  for (let at = 0; at < data.length; at++)
+    data[at] = Math.log(data[at]! + 0.25);
+  return tone;
+}
+
 /** Thin dark lines: seams, hems, pockets and folds. */
-export function findCreases(colours: Channels): Ridges {
-  // The logarithm lets a seam in black cloth count as much as one in white.
-  const tone = mapPlane(blur(lightnessOf(colours), 2), value =>
-    Math.log(value + 0.25),
-  );
+export function findCreases(colours: Channels, size: Size): Ridges {
+  const tone = toneOf(colours);
   const { data, width } = tone;
   const ridges = createRidges(tone);
   for (let at = width + 1; at < data.length - width - 1; at++) {
@@ -42,14 +49,14 @@ export function findCreases(colours: Channels): Ridges {
   }
   // Curvature is noisy, so a pen steers by its neighbourhood's.
   return {
-    ...ridges,
-    cosine: blur(ridges.cosine, 1),
-    sine: blur(ridges.sine, 1),
+    strength: enlarge(ridges.strength, size),
+    cosine: soften(ridges.cosine),
+    sine: soften(ridges.sine),
   };
 }
 
 /** Where one colour meets another. */
-export function findBorders(flat: Channels): Ridges {
+export function findBorders(flat: Channels, size: Size): Ridges {
   const { cosine, sine, strength } = createRidges(flat[0]);
   const { width } = strength;
   for (let at = width + 1; at < strength.data.length - width - 1; at++) {
@@ -70,5 +77,5 @@ export function findBorders(flat: Channels): Ridges {
     sine.data[at] = 2 * slanted;
     strength.data[at] = Math.sqrt(sideways + upright);
   }
-  return { cosine, sine, strength: blur(strength, 1) };
+  return { cosine, sine, strength: enlarge(strength, size) };
 }

@@ -1,21 +1,22 @@
 import {
   ALPHA,
   type Bitmap,
-  channelOf,
   type Channels,
   CLEAR,
-  coloursOf,
   fromBitmap,
   toBitmap,
 } from '../raster/bitmap';
-import { blur } from '../raster/blur';
 import { clamp, quantile } from '../raster/numbers';
 import { createPlane, type Plane, rampPlane } from '../raster/plane';
+
+import { enlarge, halveChannel } from './scale';
+import { soften } from './soften';
 
 /** Every cut-out is drawn at one size, so that line widths match across a set. */
 const SIDE = 584;
 /** Room for the border. */
 const MARGIN = 28;
+export const STICKER_SIDE = SIDE + 2 * MARGIN;
 /** Indoor photos are dim. Highlights are lifted towards this, within a limit. */
 const EXPOSURE = { highlight: 225, mostGain: 1.25 };
 /** A prime, so that the samples never fall in step with a pattern. */
@@ -23,11 +24,13 @@ const SAMPLE_EVERY = 97;
 
 /** A cut-out made ready for drawing. */
 export interface Subject {
-  /** They run on past the outline, so that no filter sees an edge there. */
+  /** Its colours run on past the outline, so no filter sees an edge there. */
+  photo: Bitmap;
+  /** At half size, which is enough to find lines and patches in. */
   colours: Channels;
   /** A calmer outline than the photo's. */
   shape: Plane;
-  /** Rises from 0.5 on the outline to 1 about six pixels inside it. */
+  /** Rises from 0.5 on the outline to 1 about five pixels inside it. */
   depth: Plane;
 }
 
@@ -64,8 +67,10 @@ function brighten({ data }: Bitmap): void {
     { length: 256 },
     (_, level) => level * gain,
   );
-  for (let at = 0; at < data.length; at++) {
-    if (at % 4 !== ALPHA) data[at] = lifted[data[at]!]!;
+  for (let at = 0; at < data.length; at += 4) {
+    data[at] = lifted[data[at]!]!;
+    data[at + 1] = lifted[data[at + 1]!]!;
+    data[at + 2] = lifted[data[at + 2]!]!;
   }
 }
 
@@ -99,9 +104,14 @@ export async function prepareSubject(cutout: Bitmap): Promise<Subject> {
         background: CLEAR,
       }),
   );
-  const depth = blur(channelOf(bitmap, ALPHA), 3);
+  const depth = enlarge(soften(halveChannel(bitmap, ALPHA)), bitmap);
   const shape = rampPlane(depth, 0.38, 0.58);
   brighten(bitmap);
   bleed(bitmap);
-  return { colours: coloursOf(bitmap), shape, depth };
+  const colours: Channels = [
+    halveChannel(bitmap, 0),
+    halveChannel(bitmap, 1),
+    halveChannel(bitmap, 2),
+  ];
+  return { photo: bitmap, colours, shape, depth };
 }

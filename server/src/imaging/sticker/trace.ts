@@ -78,7 +78,9 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
     const [startX, startY] = [x, y];
     let [headingX, headingY] = [0, 0];
     while (points.length < MOST_STEPS) {
-      const angle = Math.atan2(sample(sine, x, y), sample(cosine, x, y)) / 2;
+      const angle =
+        Math.atan2(sample(sine, x / 2, y / 2), sample(cosine, x / 2, y / 2)) /
+        2;
       const [acrossX, acrossY] = [Math.cos(angle), Math.sin(angle)];
       const onward = headingY * acrossX - headingX * acrossY || way;
       if (Math.abs(onward) < SHARPEST_BEND) break;

@@ -1,79 +1,121 @@
 import { type Channels, mapChannels } from '../raster/bitmap';
 import { blur } from '../raster/blur';
-import { clamp, ramp } from '../raster/numbers';
-import { createPlane, sample } from '../raster/plane';
+import { clamp, lerp, ramp } from '../raster/numbers';
+import { createPlane, type Plane } from '../raster/plane';
 
 import { flatten } from './flatten';
-import { noise } from './noise';
 import { paintPatches } from './patches';
-import { lightnessOf, type Subject } from './subject';
+import { enlarge, halve } from './scale';
+import { lightnessOf, STICKER_SIDE, type Subject } from './subject';
+import { wetPaper } from './wetPaper';
 
 const PIGMENT = { saturation: 1.45, contrast: 1.2, darkest: 0.14 };
-/** How strongly the photo's seams and folds are brushed over the flat washes. */
-const DETAIL = 1;
-/** In pixels: how far the paper's tooth pushes a wet edge about. */
-const WOBBLE = 1;
 /** Even white cloth gets a pale wash, or it would vanish into the paper. */
 const PALEST = 0.92;
 
-// How much each effect thickens the pigment.
-const WASH_EDGE = 8;
+// How much each kind of edge thickens the pigment.
+const WASH_EDGE = 9;
 const OUTER_EDGE = 0.9;
-const UNEVEN_FLOW = 0.17;
-const BLOOM = 0.26;
-const GRAIN = 0.055;
+const MOST_LAYERS = 3;
 /** Pigments part a little as they dry, into warmer and cooler pools. */
 const SEPARATION = 0.012;
 
+/** How much lighter each pixel is than those within about `reach` of it. */
+function contrastOf(tone: Plane, reach: number): Plane {
+  const contrast = blur(tone, reach);
+  const { data } = contrast;
+  for (let at = 0; at < data.length; at++)
+    data[at] = tone.data[at]! - data[at]!;
+  return contrast;
+}
+
+/** Lets the paper push a plane about. The margin keeps every read inside it. */
+function wobbled({ data }: Plane, shape: Plane): Plane {
+  const { driftX, driftY } = wetPaper();
+  const { data: cover, width, height } = shape;
+  const moved = createPlane(shape);
+  for (let row = 0, at = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, at++) {
+      if (cover[at] === 0) continue;
+      const x = column + driftX[row * STICKER_SIDE + column]!;
+      const y = row + driftY[row * STICKER_SIDE + column]!;
+      const above = (y | 0) * width + (x | 0);
+      const below = above + width;
+      const upper = lerp(data[above]!, data[above + 1]!, x - (x | 0));
+      const lower = lerp(data[below]!, data[below + 1]!, x - (x | 0));
+      moved.data[at] = lerp(upper, lower, y - (y | 0));
+    }
+  }
+  return moved;
+}
+
+/** How many layers of pigment dry on each pixel. */
+function layersOf(washes: Channels, { shape, depth }: Subject): Plane {
+  const { settling } = wetPaper();
+  const contrast = contrastOf(halve(lightnessOf(washes)), 1);
+  const edges = wobbled(enlarge(contrast, shape), shape).data;
+  const layers = wobbled(depth, shape);
+  const { data, width, height } = layers;
+  for (let row = 0, at = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, at++) {
+      const wet = data[at]!;
+      const thickness =
+        settling[row * STICKER_SIDE + column]! +
+        WASH_EDGE * clamp(-edges[at]!, 0, 0.05) +
+        OUTER_EDGE * ramp(wet, 1, 0.7);
+      data[at] = clamp(thickness, 0.2, MOST_LAYERS) * ramp(wet, 0.5, 0.66);
+    }
+  }
+  return layers;
+}
+
+/** Brushes the photo's seams and folds over a flat wash. */
+function withFolds(wash: Plane, { data: folds }: Plane): Plane {
+  const { data } = wash;
+  for (let at = 0; at < data.length; at++)
+    data[at]! += clamp(folds[at]!, -0.1, 0.06);
+  return wash;
+}
+
+/** Fine enough that the paper's grain hides the steps. */
+const STEPS = { perColour: 256, perLayer: 64 };
+
+/**
+ * Each layer of pigment lets the same share of the light through. It is a
+ * table because a power for each pixel would be the slowest step of all.
+ */
+const LIGHT_THROUGH = new Float32Array(
+  STEPS.perColour * (STEPS.perLayer * MOST_LAYERS + 1),
+).map((_, at) => {
+  const colour = ((at % STEPS.perColour) + 0.5) / STEPS.perColour;
+  return colour ** (Math.floor(at / STEPS.perColour) / STEPS.perLayer);
+});
+
+function dried(wash: Plane, { data: layers }: Plane, tint: number): Plane {
+  const { flood } = wetPaper();
+  const { data, width, height } = wash;
+  for (let row = 0, at = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, at++) {
+      const parted = data[at]! + tint * flood[row * STICKER_SIDE + column]!;
+      const colour = (clamp(parted, 0.08, PALEST) * STEPS.perColour) | 0;
+      const layer = (layers[at]! * STEPS.perLayer) | 0;
+      data[at] = LIGHT_THROUGH[layer * STEPS.perColour + colour]!;
+    }
+  }
+  return wash;
+}
+
 /** Translucent washes that dry darker at their edges, on grainy paper. */
-export function watercolour({ colours, shape, depth }: Subject): Channels {
-  const flat = flatten(colours);
-  const washes = paintPatches(flat, shape, PIGMENT);
-  const tone = lightnessOf(washes);
-  const toneNearby = blur(tone, 2);
-  const shading = blur(lightnessOf(colours), 1);
-  const shadingNearby = blur(shading, 6);
-  const driftX = noise(shape, 3, 1);
-  const driftY = noise(shape, 3, 2);
-  const pools = noise(shape, 36, 3);
-  const floods = noise(shape, 24, 4);
-  const paper = noise(shape, 1.3, 5);
-
-  const painting = mapChannels(colours, createPlane);
-  function paint(at: number, column: number, row: number): void {
-    const x = column + WOBBLE * driftX(column, row);
-    const y = row + WOBBLE * driftY(column, row);
-    const pool = pools(x, y);
-    const grain = paper(column, row);
-    const wet = sample(depth, x, y);
-    // Where water crept back in, it pushed the pigment out to a ragged rim.
-    const flood = floods(x, y) + 0.08 * (x - column) + 0.04 * grain;
-    const bloom = 0.7 * ramp(flood, 0.4, 0.9) - 1.7 * ramp(flood, 0.9, 1.15);
-    const thickness =
-      0.95 +
-      WASH_EDGE *
-        clamp(sample(toneNearby, x, y) - sample(tone, x, y), 0, 0.05) +
-      OUTER_EDGE * ramp(wet, 1, 0.7) +
-      UNEVEN_FLOW * pool +
-      BLOOM * bloom * ramp(pool, 1, -1) +
-      GRAIN * grain;
-    const density = Math.max(thickness, 0.2) * ramp(wet, 0.5, 0.66);
-    const fold = sample(shading, x, y) - sample(shadingNearby, x, y);
-    const detail = DETAIL * clamp(fold, -0.1, 0.06);
-
-    for (let channel = 0; channel < 3; channel++) {
-      const wash =
-        sample(washes[channel]!, x, y) + SEPARATION * (channel - 1) * flood;
-      const colour = clamp(wash + detail, 0.08, PALEST);
-      // Each layer of pigment lets the same share of the light through.
-      painting[channel]!.data[at] = Math.exp(Math.log(colour) * density);
-    }
-  }
-
-  for (let row = 0, at = 0; row < shape.height; row++) {
-    for (let column = 0; column < shape.width; column++, at++) {
-      if (shape.data[at]! > 0) paint(at, column, row);
-    }
-  }
-  return painting;
+export function watercolour(subject: Subject): Channels {
+  const { colours, shape } = subject;
+  const washes = paintPatches(flatten(colours), subject, PIGMENT);
+  const layers = layersOf(washes, subject);
+  const folds = enlarge(contrastOf(lightnessOf(colours), 3), shape);
+  return mapChannels(washes, (wash, channel) =>
+    dried(
+      wobbled(withFolds(wash, folds), shape),
+      layers,
+      SEPARATION * (channel - 1),
+    ),
+  );
 }
