@@ -102,11 +102,15 @@ export class Phone {
 
   #flip(name: Switch, on: boolean): Promise<void> {
     return this.page.evaluate(
-      ({ cookie, channel }) => {
+      ({ cookie, channel, wentOffline }) => {
         document.cookie = cookie;
-        new BroadcastChannel(channel).postMessage(null);
+        new BroadcastChannel(channel).postMessage(wentOffline);
       },
-      { cookie: cookieFor(name, on), channel: NETWORK_CHANNEL },
+      {
+        cookie: cookieFor(name, on),
+        channel: NETWORK_CHANNEL,
+        wentOffline: name === 'offline' && on,
+      },
     );
   }
 }

@@ -53,7 +53,7 @@ function PhoneSwitch({
 }): ReactElement {
   function flip(on: boolean): void {
     document.cookie = cookieFor(name, on);
-    new BroadcastChannel(NETWORK_CHANNEL).postMessage(null);
+    new BroadcastChannel(NETWORK_CHANNEL).postMessage(name === 'offline' && on);
   }
   return (
     <Toggle

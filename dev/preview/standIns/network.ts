@@ -9,18 +9,26 @@ export const network: Network = {
     let newestProbe = 0;
     let known: boolean | undefined;
 
+    function report(reachable: boolean): void {
+      if (reachable !== known) onChange((known = reachable));
+    }
+
     async function probe(): Promise<void> {
       const thisProbe = ++newestProbe;
       const reachable = await fetch(healthUrl, { cache: 'no-store' }).then(
         response => response.ok,
         () => false,
       );
-      if (thisProbe === newestProbe && reachable !== known)
-        onChange((known = reachable));
+      if (thisProbe === newestProbe) report(reachable);
     }
 
     const timer = setInterval(probe, POLL_MS);
-    channel.onmessage = window.ononline = window.onoffline = probe;
+    channel.onmessage = ({ data: wentOffline }) => {
+      // A phone hears of a lost connection at once, however brief the loss.
+      if (wentOffline) report(false);
+      probe();
+    };
+    window.ononline = window.onoffline = probe;
     probe();
     return () => {
       newestProbe++;
