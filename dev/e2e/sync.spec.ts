@@ -4,6 +4,16 @@ import { openItem } from './itemSteps';
 import { button, field, openFromMore, press, shown } from './steps';
 import { queueOnePhotoTooMany } from './syncSteps';
 
+async function renameLamp(phone) {
+  const { page } = phone;
+  await phone.openTab('Items');
+  await openItem(page, 'Lamp');
+  await press(page, 'Edit');
+  await field(page, 'Name').fill('Desk lamp');
+  await press(page, 'Save');
+  await expect(button(page, 'Save')).toBeHidden();
+}
+
 test('check 10: a rename made offline syncs on reconnecting, and the AI buttons come back', async ({
   page,
   phone,
@@ -19,12 +29,7 @@ test('check 10: a rename made offline syncs on reconnecting, and the AI buttons 
   await phone.setOffline(true);
   await expect(button(page, 'Sync: Offline')).toBeVisible();
 
-  await phone.openTab('Items');
-  await openItem(page, 'Lamp');
-  await press(page, 'Edit');
-  await field(page, 'Name').fill('Desk lamp');
-  await press(page, 'Save');
-  await expect(button(page, 'Save')).toBeHidden();
+  await renameLamp(phone);
 
   await page.reload();
   await press(page, 'Sync: Offline');
@@ -96,12 +101,7 @@ test('an edit made while the server is down arrives once it is back', async ({
   await phone.signIn();
   await server.stop();
 
-  await phone.openTab('Items');
-  await openItem(page, 'Lamp');
-  await press(page, 'Edit');
-  await field(page, 'Name').fill('Desk lamp');
-  await press(page, 'Save');
-  await expect(button(page, 'Save')).toBeHidden();
+  await renameLamp(phone);
   await page.reload();
   await expect(button(page, 'Sync: Offline')).toBeVisible();
 
