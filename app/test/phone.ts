@@ -1,4 +1,4 @@
-import { localDay } from '@almirah/core/dates';
+import { localDay } from '@almirah/core/basics/dates';
 import { applyEdit, newId } from '@almirah/core/records';
 
 import { newReplica } from '../../core/test/newReplica';

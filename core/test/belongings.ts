@@ -1,9 +1,9 @@
 import { afterEach } from 'vitest';
 
-import { atLocalTime } from '../src/dates';
-import type { Home } from '../src/inventory';
+import { atLocalTime } from '../src/basics/dates';
+import type { Home } from '../src/belongings/browse';
+import { valueHome } from '../src/belongings/value';
 import type { Category, Item, Room, ValueMark } from '../src/schemas';
-import { valueHome } from '../src/valuation';
 
 export const TODAY = '2027-01-07';
 

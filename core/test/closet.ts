@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
-import type { PicturedPiece } from '../src/collage';
-import { describeGarment } from '../src/garments';
+import { describeGarment } from '../src/catalogue';
 import {
   BLANK_CLOTHING,
   type Clothing,
@@ -12,7 +11,8 @@ import {
   SEASONS,
   STATUSES,
 } from '../src/schemas';
-import { createStylist, type Wardrobe } from '../src/stylist';
+import type { PicturedPiece } from '../src/wardrobe/collage';
+import { createStylist, type Wardrobe } from '../src/wardrobe/stylist';
 
 export const TODAY = '2030-04-15';
 

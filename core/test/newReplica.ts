@@ -1,4 +1,4 @@
-import { localDay } from '../src/dates';
+import { localDay } from '../src/basics/dates';
 import {
   applyEdit,
   emptyReplica,

@@ -2,7 +2,7 @@ import { previewImport } from '../src/imports';
 
 import { memoryAccount } from './memoryAccount';
 
-export const holdingsOf = home => ({
+export const recordsOf = home => ({
   currency: home.replica.user.currency,
   items: home.rows('items'),
   categories: home.rows('categories'),
@@ -10,4 +10,4 @@ export const holdingsOf = home => ({
 });
 
 export const preview = (lines, choices?, home = memoryAccount()) =>
-  previewImport([lines].flat().join('\n'), holdingsOf(home), choices);
+  previewImport([lines].flat().join('\n'), recordsOf(home), choices);

@@ -1,6 +1,6 @@
-import { drawingAspect } from '@almirah/core/garments';
 import { create } from '@almirah/core/records';
 import type { Change, Create, Room } from '@almirah/core/schemas';
+import { drawingAspect } from '@almirah/core/wardrobe/drawing';
 
 import type { Account } from '../harness/account';
 

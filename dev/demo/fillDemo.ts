@@ -1,4 +1,4 @@
-import { addMonths, localDay, startOfMonth } from '@almirah/core/dates';
+import { addMonths, localDay, startOfMonth } from '@almirah/core/basics/dates';
 
 import type { Account } from '../harness/account';
 

@@ -1,6 +1,11 @@
-import { addDays, atLocalTime, localDay } from '@almirah/core/dates';
+import {
+  addDays,
+  atLocalTime,
+  type Day,
+  localDay,
+} from '@almirah/core/basics/dates';
 import { recordUse } from '@almirah/core/records';
-import type { Change, Day, Fields } from '@almirah/core/schemas';
+import type { Change, Fields } from '@almirah/core/schemas';
 
 export const daysAgo = (days: number): Day => addDays(localDay(), -days);
 

@@ -3,8 +3,8 @@ import { resolve } from 'node:path';
 
 import { v5 as uuidFromName } from 'uuid';
 
-import { shownCutout, UNNAMED } from '@almirah/core/closet';
 import type { CutoutResponse, IdentifyResponse } from '@almirah/core/schemas';
+import { shownCutout, UNNAMED } from '@almirah/core/wardrobe/closet';
 
 import { photosIn } from '../eval/photos';
 import type { Account } from '../harness/account';

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 
 import sharp from 'sharp';
 
-import { drawGarment } from '@almirah/core/garments';
+import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 const require = createRequire(import.meta.url);
 

@@ -1,4 +1,4 @@
-import { addMonths, localDay } from '@almirah/core/dates';
+import { addMonths, localDay } from '@almirah/core/basics/dates';
 
 import { drawnPhoto } from '../../server/test/imaging/drawnPhoto';
 import { kettlePicture } from '../demo/kettle';

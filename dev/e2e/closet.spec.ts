@@ -3,7 +3,7 @@ import {
   formatDay,
   localDay,
   startOfMonth,
-} from '@almirah/core/dates';
+} from '@almirah/core/basics/dates';
 
 import type { Account } from '../harness/account';
 import { expect, test } from '../harness/fixtures';

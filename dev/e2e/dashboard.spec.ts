@@ -1,4 +1,4 @@
-import { localDay } from '@almirah/core/dates';
+import { localDay } from '@almirah/core/basics/dates';
 
 import { expect, test } from '../harness/fixtures';
 

@@ -1,4 +1,9 @@
-import { addDays, addMonths, atLocalTime, localDay } from '@almirah/core/dates';
+import {
+  addDays,
+  addMonths,
+  atLocalTime,
+  localDay,
+} from '@almirah/core/basics/dates';
 import { recordUse } from '@almirah/core/records';
 
 import { expect, test } from '../harness/fixtures';

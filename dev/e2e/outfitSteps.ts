@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { readGarmentName } from '@almirah/core/catalogue';
 import type { Item } from '@almirah/core/schemas';
-import { readGarmentName } from '@almirah/core/stylist';
 
 import type { Account } from '../harness/account';
 

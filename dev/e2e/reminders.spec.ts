@@ -1,4 +1,4 @@
-import { addDays, formatDay, localDay } from '@almirah/core/dates';
+import { addDays, formatDay, localDay } from '@almirah/core/basics/dates';
 
 import { expect, test } from '../harness/fixtures';
 import { NOTIFICATION_CHANNEL } from '../preview/switches';

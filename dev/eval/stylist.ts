@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { tasteOfNames } from '@almirah/core/stylist';
+import { tasteOfNames } from '@almirah/core/wardrobe/stylist';
 
 import { measure, report } from '../../training/stylist/measure';
 import {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Change, Day, Item } from '@almirah/core/schemas';
+import type { Day } from '@almirah/core/basics/dates';
+import type { Change, Item } from '@almirah/core/schemas';
 
 import { bodyOf, signIn } from '../../server/test/support/client';
 import type { Stack } from '../server/stack';

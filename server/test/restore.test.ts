@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { localDay } from '@almirah/core/dates';
+import { localDay } from '@almirah/core/basics/dates';
 import {
   applyPages,
   create,

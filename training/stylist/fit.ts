@@ -2,7 +2,7 @@ import {
   DIMENSIONS,
   ROLE_PAIRS,
   type Weights,
-} from '../../core/src/stylist/taste/model';
+} from '../../core/src/wardrobe/stylist/taste/model';
 import { seededRandom } from '../../dev/demo/random';
 
 import { addBatchGradient, type Example } from './gradients';

@@ -6,7 +6,7 @@ import {
   sharedFeatures,
   type Style,
   type Weights,
-} from '../../core/src/stylist/taste/model';
+} from '../../core/src/wardrobe/stylist/taste/model';
 
 import { bySlot } from './outfits';
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-import { readGarmentName } from '../../core/src/stylist/names';
+import { readGarmentName } from '../../core/src/catalogue/garmentNames';
 
 const garmentSchema = z.object({ plain: z.string(), slot: z.string() });
 

@@ -1,15 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { describe } from '../../core/src/stylist/names';
-import { featuresOf } from '../../core/src/stylist/taste/features';
+import { describe } from '@almirah/core/catalogue';
+
+import { featuresOf } from '../../core/src/wardrobe/stylist/taste/features';
 import {
   encode,
   indexesOf,
   scoreLook,
   WEIGHT_STEP,
   type Weights,
-} from '../../core/src/stylist/taste/model';
+} from '../../core/src/wardrobe/stylist/taste/model';
 
 import { fit } from './fit';
 import { measure, report } from './measure';

@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
-import type { Home } from '@almirah/core/inventory';
+import type { Day } from '@almirah/core/basics/dates';
+import type { Home } from '@almirah/core/belongings/browse';
 import {
   EMPTY_HISTORY,
   marksOf,
   type TableEntity,
 } from '@almirah/core/records';
-import type { Day, Row, User, ValueMark } from '@almirah/core/schemas';
+import type { Row, User, ValueMark } from '@almirah/core/schemas';
 
 import {
   type ById,

@@ -1,4 +1,4 @@
-import { formatMoney, type MoneyStyle } from '@almirah/core/money';
+import { formatMoney, type MoneyStyle } from '@almirah/core/basics/money';
 
 import { useServices } from '../services';
 

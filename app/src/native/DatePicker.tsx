@@ -4,8 +4,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 
-import { atLocalTime, localDay } from '@almirah/core/dates';
-import type { Day } from '@almirah/core/schemas';
+import { atLocalTime, type Day, localDay } from '@almirah/core/basics/dates';
 
 import { Sheet, Stack } from '../components';
 import type { DatePickerProps } from '../services';

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Day } from '@almirah/core/schemas';
+import type { Day } from '@almirah/core/basics/dates';
 
 /** Durable text by key. Android cannot read back a value over 2 MB. */
 export interface KeyValueStorage {

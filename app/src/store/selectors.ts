@@ -1,9 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { Home } from '@almirah/core/inventory';
+import { listWords, plural } from '@almirah/core/basics/text';
+import type { Home } from '@almirah/core/belongings/browse';
+import { valueHome } from '@almirah/core/belongings/value';
 import type { ItemHistory, Replica } from '@almirah/core/records';
-import { listWords, plural } from '@almirah/core/text';
-import { valueHome } from '@almirah/core/valuation';
 
 import type { State } from './openStore';
 

@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { localDay } from '@almirah/core/dates';
-import type { Day } from '@almirah/core/schemas';
+import { type Day, localDay } from '@almirah/core/basics/dates';
 
 import type { ApiErrorKind } from '../api';
 

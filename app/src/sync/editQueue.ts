@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { localDay } from '@almirah/core/dates';
+import { localDay } from '@almirah/core/basics/dates';
 import { applyEdit, makeEdit, replayEdits } from '@almirah/core/records';
 import { type Change, type Edit, refusalSchema } from '@almirah/core/schemas';
 

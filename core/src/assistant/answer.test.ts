@@ -4,14 +4,14 @@ import { describe, expect, test } from 'vitest';
 import { itemNamed } from '../../test/belongings';
 import {
   bought,
-  householdOf,
-  SAMPLE_HOUSEHOLD,
+  evidenceOf,
+  SAMPLE_EVIDENCE,
   unusedFor,
-} from '../../test/household';
+} from '../../test/evidence';
 
 import { answerQuestion, CHIPS } from '.';
 
-const ask = (question: string) => answerQuestion(question, SAMPLE_HOUSEHOLD);
+const ask = (question: string) => answerQuestion(question, SAMPLE_EVIDENCE);
 
 describe('the five chips', () => {
   test('underused items are listed longest idle first, with their worth', () => {
@@ -56,7 +56,7 @@ describe('the five chips', () => {
   });
 
   test.each(CHIPS)('"%s" in an empty home says what to do first', chip => {
-    expect(answerQuestion(chip, householdOf([])).text).toMatch(/^Add a few/);
+    expect(answerQuestion(chip, evidenceOf([])).text).toMatch(/^Add a few/);
   });
 });
 
@@ -133,14 +133,14 @@ test.each([
   const items = ['Samsung TV', 'TV stand', 'Space heater'].map(each =>
     itemNamed(each),
   );
-  expect(answerQuestion(question, householdOf(items)).itemRefs).toEqual([name]);
+  expect(answerQuestion(question, evidenceOf(items)).itemRefs).toEqual([name]);
 });
 
 test('a long ranking links the first 50 and counts them all', () => {
   const items = Array.from({ length: 500 }, (_, at) =>
     itemNamed(`Jar ${at}`, { ...bought(10, '2027-01-07'), ...unusedFor(100) }),
   );
-  const { text, itemRefs } = answerQuestion(CHIPS[0], householdOf(items));
+  const { text, itemRefs } = answerQuestion(CHIPS[0], evidenceOf(items));
   expect(text).toMatch(/^500 items.*\$5,000.*top 50/);
   expect(itemRefs).toHaveLength(50);
 });
@@ -163,7 +163,7 @@ test('nothing sentimental is ever offered for sale or donation', () => {
         }),
       );
       for (const question of ['What should I sell?', 'What can I donate?']) {
-        const { itemRefs } = answerQuestion(question, householdOf(items));
+        const { itemRefs } = answerQuestion(question, evidenceOf(items));
         expect(itemRefs.join()).not.toContain('Keepsake');
       }
     }),

@@ -1,4 +1,4 @@
-import type { Topic as TipTopic } from '../advice';
+import type { Topic as TipTopic } from '../belongings/advice';
 import type { ChatResponse, Item, ItemNote } from '../schemas';
 
 import { donate, letGo, resale, storage, underused } from './answers/letGo';
@@ -15,8 +15,8 @@ import { adviceOn } from './answers/oneThing';
 import { plan, replace } from './answers/planning';
 import { maintenance, warranty } from './answers/upkeep';
 import { highValue, insurance } from './answers/valuables';
+import type { Evidence } from './evidence';
 import { type Finding, type Note, valueOf } from './finding';
-import type { Household } from './household';
 import { type Question, readQuestion } from './question';
 import type { Topic } from './topics';
 
@@ -76,12 +76,12 @@ const TIP_FOR_NAMED: Partial<Record<Topic, TipTopic | undefined>> = {
 const LOOK_BACK: (Topic | null)[] = ['spending', 'sold', 'donated'];
 
 export function investigate(question: Question): Finding {
-  const { topic, items, gone, named, within, unknown, household } = question;
+  const { topic, items, gone, named, within, unknown, evidence } = question;
   if (topic === 'outfit') return { sentences: [WHERE_LOOKS_ARE] };
   if (topic === 'beyond' || (!topic && !named && (unknown || !within))) {
     return { sentences: [WHAT_I_CAN_DO] };
   }
-  if (household.items.length === 0) {
+  if (evidence.items.length === 0) {
     return { sentences: ['Add a few of your things first, and ask me again.'] };
   }
   if (unknown && !named) {
@@ -105,12 +105,12 @@ export function investigate(question: Question): Finding {
 /** An exact answer from the owner's own figures, with no model. */
 export function answerQuestion(
   typed: string,
-  household: Household,
+  evidence: Evidence,
 ): Omit<ChatResponse, 'source'> {
-  const question = readQuestion(typed, household);
+  const question = readQuestion(typed, evidence);
   const placeOf = whereabouts(question);
   const placeAndValue = (item: Item): Note => ({
-    caption: placeOf(item, household.home.categories[item.categoryId]?.name),
+    caption: placeOf(item, evidence.home.categories[item.categoryId]?.name),
     amountMinor: valueOf(question)(item),
   });
   const {

@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
 
-import { replacementCost } from '../estimate';
-import { valueIn } from '../inventory';
-import { formatMoney } from '../money';
+import { formatMoney } from '../basics/money';
+import { plural } from '../basics/text';
+import { valueIn } from '../belongings/browse';
+import { replacementCost } from '../belongings/estimate';
 import type { Item, ItemNote, NextStep } from '../schemas';
-import { plural } from '../text';
 
 import type { Question } from './question';
 
@@ -24,11 +24,11 @@ export interface Finding {
 
 export type AmountOf = (item: Item) => number | null;
 
-export function valueOf({ household }: Question): AmountOf {
-  return item => valueIn(household.home, item);
+export function valueOf({ evidence }: Question): AmountOf {
+  return item => valueIn(evidence.home, item);
 }
 
-export function replacementOf({ household: { home } }: Question): AmountOf {
+export function replacementOf({ evidence: { home } }: Question): AmountOf {
   return item => {
     const kind = home.categories[item.categoryId]?.kind;
     return replacementCost(item, kind, valueIn(home, item), home.today);
@@ -47,34 +47,34 @@ export function highestFirst(
 
 /** Amounts in other currencies cannot be compared, so those items go last. */
 export function dearestFirst(
-  { household }: Question,
+  { evidence }: Question,
   items: readonly Item[],
   amountOf: AmountOf,
 ): Item[] {
   return highestFirst(items, item =>
-    item.currency === household.home.currency ? (amountOf(item) ?? 0) : -1,
+    item.currency === evidence.home.currency ? (amountOf(item) ?? 0) : -1,
   );
 }
 
 /** In the owner's currency. Pair it with `leftOut`. */
 export function sumOf(
-  { household }: Question,
+  { evidence }: Question,
   items: readonly Item[],
   amountOf: AmountOf,
 ): number {
   return sumBy(
-    items.filter(item => item.currency === household.home.currency),
+    items.filter(item => item.currency === evidence.home.currency),
     item => amountOf(item) ?? 0,
   );
 }
 
 /** Says which of the items a sum could not count. */
 export function leftOut(
-  { household }: Question,
+  { evidence }: Question,
   items: readonly Item[],
 ): string | false {
   const { length } = items.filter(
-    item => item.currency !== household.home.currency,
+    item => item.currency !== evidence.home.currency,
   );
   return (
     length > 0 &&
@@ -82,10 +82,10 @@ export function leftOut(
   );
 }
 
-export function exactly({ household }: Question, minor: number): string {
-  return formatMoney(minor, household.home.currency, household.locale, 'trim');
+export function exactly({ evidence }: Question, minor: number): string {
+  return formatMoney(minor, evidence.home.currency, evidence.locale, 'trim');
 }
 
-export function roughly({ household }: Question, minor: number): string {
-  return formatMoney(minor, household.home.currency, household.locale, 'whole');
+export function roughly({ evidence }: Question, minor: number): string {
+  return formatMoney(minor, evidence.home.currency, evidence.locale, 'whole');
 }

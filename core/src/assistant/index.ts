@@ -1,5 +1,5 @@
 export { answerQuestion } from './answer';
 export * from './conversation';
-export type { Household } from './household';
+export type { Evidence } from './evidence';
 export { summarise } from './summary';
 export { CHIPS } from './topics';

@@ -1,8 +1,8 @@
-import { boxesByItem } from '../lists';
+import { fold, plainWords, wordsOf } from '../basics/text';
+import { boxesByItem } from '../belongings/lists';
 import { type Category, type Item, SLOT_OF_TYPE } from '../schemas';
-import { fold, plainWords, wordsOf } from '../text';
 
-import type { Household } from './household';
+import type { Evidence } from './evidence';
 
 /** A room, box or category that a question names. */
 export interface Group {
@@ -65,7 +65,7 @@ export function itemsMentioned(
 
 type Place = Pick<Group, 'holds'> & { label: string };
 
-function placesOf({ home, lists }: Household): Place[] {
+function placesOf({ home, lists }: Evidence): Place[] {
   const boxes = boxesByItem(lists);
   return [
     ...Object.values(home.rooms).map(({ id, name }) => ({
@@ -91,16 +91,16 @@ function callsOf({ name, isClothing }: Category): string[] {
 /** Takes the place and the category that `text` names out of it. */
 export function takeGroups(
   text: string,
-  household: Household,
+  evidence: Evidence,
 ): { groups: Group[]; rest: string } {
   const phrase = ({ label }: Place): string => ` ${plainWords(label)} `;
-  const [place] = placesOf(household)
+  const [place] = placesOf(evidence)
     .filter(each => each.label && ` ${text} `.includes(phrase(each)))
     .sort((a, b) => b.label.length - a.label.length);
   const words = wordsOf(place ? ` ${text} `.replace(phrase(place), ' ') : text);
   const places = place ? [{ ...place, within: inPlace(place.label) }] : [];
 
-  for (const category of Object.values(household.home.categories)) {
+  for (const category of Object.values(evidence.home.categories)) {
     const calls = callsOf(category);
     if (!words.some(word => calls.includes(stem(word)))) continue;
     const own = [...calls, ...wordsOf(fold(category.name)).map(stem)];

@@ -1,11 +1,11 @@
 import {
   addDays,
   addMonths,
+  type Day,
   endOfMonth,
   formatDay,
   startOfMonth,
-} from '../dates';
-import type { Day } from '../schemas';
+} from '../basics/dates';
 
 export interface Period {
   from: Day;

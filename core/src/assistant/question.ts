@@ -1,9 +1,9 @@
-import type { AdviceFacts } from '../advice';
+import { plainWords } from '../basics/text';
+import type { AdviceFacts } from '../belongings/advice';
+import { createSearch } from '../belongings/search';
 import { isGarment, isOwned, type Item } from '../schemas';
-import { createSearch } from '../search';
-import { plainWords } from '../text';
 
-import { factFinder, type Household } from './household';
+import { type Evidence, factFinder } from './evidence';
 import { type Group, itemsCalled, takeGroups } from './naming';
 import { type Period, takePeriod } from './period';
 import { readTopic, type Topic } from './topics';
@@ -11,7 +11,7 @@ import { readTopic, type Topic } from './topics';
 export interface Question {
   typed: string;
   topic: Topic | null;
-  household: Household;
+  evidence: Evidence;
   /** The owned items that it is about. */
   items: Item[];
   /** Those that it would be about, had they not been sold, donated or archived. */
@@ -66,20 +66,20 @@ function nearMatches(items: readonly Item[], words: string[]): Item[] {
   return found.length > 0 ? found : itemsCalled(items, words.slice(-1));
 }
 
-function read(text: string, household: Household): Reading {
+function read(text: string, evidence: Evidence): Reading {
   // "Kitchen scales" is a thing, though "kitchen" alone is a room.
   const whole = readTopic(text);
   if (whole.words.length > 1 || whole.topic === 'where') {
-    const found = itemsCalled(household.items, whole.words);
+    const found = itemsCalled(evidence.items, whole.words);
     if (found.length > 0) return { topic: whole.topic, found, named: true };
   }
 
   // Most homes have a room called Storage, which "storage tips" does not mean.
   const onStorage = whole.topic === 'storage';
-  const { groups, rest } = takeGroups(onStorage ? whole.rest : text, household);
+  const { groups, rest } = takeGroups(onStorage ? whole.rest : text, evidence);
   const { topic: topicOfRest, words } = readTopic(rest);
   const topic = onStorage ? whole.topic : topicOfRest;
-  const pool = household.items.filter(item =>
+  const pool = evidence.items.filter(item =>
     groups.every(group => group.holds(item)),
   );
   const looksUp = LOOK_UPS.includes(topic);
@@ -107,18 +107,18 @@ function read(text: string, household: Household): Reading {
     : { topic, found: pool, groups };
 }
 
-export function readQuestion(typed: string, household: Household): Question {
+export function readQuestion(typed: string, evidence: Evidence): Question {
   const text = plainWords(typed);
   const { topic } = readTopic(text);
   const { period, rest } = DATED.includes(topic)
-    ? takePeriod(text, household.home.today)
+    ? takePeriod(text, evidence.home.today)
     : { period: null, rest: text };
-  const reading = read(plainWords(rest), household);
+  const reading = read(plainWords(rest), evidence);
   const onClothes = !reading.named && ON_WEARING.test(text);
   const found = onClothes ? reading.found.filter(isGarment) : reading.found;
   return {
     typed,
-    household,
+    evidence,
     period,
     topic: reading.topic,
     items: found.filter(isOwned),
@@ -126,6 +126,6 @@ export function readQuestion(typed: string, household: Household): Question {
     named: reading.named ?? false,
     within: (reading.groups ?? []).map(({ within }) => ` ${within}`).join(''),
     unknown: reading.unknown ?? null,
-    factsOf: factFinder(household),
+    factsOf: factFinder(evidence),
   };
 }

@@ -3,15 +3,15 @@ import { expect, test } from 'vitest';
 import { itemNamed, TODAY } from '../../test/belongings';
 import {
   bought,
-  householdOf,
-  SAMPLE_HOUSEHOLD,
+  evidenceOf,
+  SAMPLE_EVIDENCE,
   unusedFor,
-} from '../../test/household';
+} from '../../test/evidence';
 
 import { CHIPS, summarise } from '.';
 
 /** The cheapest are the longest idle, so the two rankings share no rows. */
-const FIVE_HUNDRED = householdOf([
+const FIVE_HUNDRED = evidenceOf([
   itemNamed('Theremin', bought(1, TODAY)),
   ...Array.from({ length: 499 }, (_, at) =>
     itemNamed(`Jar ${at + 2}`, {
@@ -21,8 +21,8 @@ const FIVE_HUNDRED = householdOf([
   ),
 ]);
 
-const namesFor = (question: string, household = FIVE_HUNDRED) =>
-  summarise(question, household).items.map(item => item.name);
+const namesFor = (question: string, evidence = FIVE_HUNDRED) =>
+  summarise(question, evidence).items.map(item => item.name);
 
 test.each(CHIPS)('"%s" sends 200 rows, with totals over all 500', chip => {
   const { items, totals } = summarise(chip, FIVE_HUNDRED);
@@ -47,7 +47,7 @@ test('what the question mentions comes first, however little it is worth', () =>
 });
 
 test('a row holds only the five fields, and nothing sold is sent', () => {
-  const { items } = summarise('Where is my camera?', SAMPLE_HOUSEHOLD);
+  const { items } = summarise('Where is my camera?', SAMPLE_EVIDENCE);
   expect(items[0]).toEqual({
     id: 'Camera',
     name: 'Camera',
@@ -60,7 +60,7 @@ test('a row holds only the five fields, and nothing sold is sent', () => {
 });
 
 test('a model that is asked what to sell never sees a sentimental thing', () => {
-  expect(namesFor('What should I sell?', SAMPLE_HOUSEHOLD)).not.toContain(
+  expect(namesFor('What should I sell?', SAMPLE_EVIDENCE)).not.toContain(
     'Nani’s clock',
   );
 });

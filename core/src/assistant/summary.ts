@@ -1,4 +1,6 @@
-import { groupItems, isIdleIn, subtotal, valueIn } from '../inventory';
+import { plainWords } from '../basics/text';
+import { groupItems, isIdleIn, subtotal, valueIn } from '../belongings/browse';
+import { daysUnused } from '../belongings/value';
 import {
   isOwned,
   type Item,
@@ -8,17 +10,15 @@ import {
   type SummaryItem,
   type SummaryTotals,
 } from '../schemas';
-import { plainWords } from '../text';
-import { daysUnused } from '../valuation';
 
 import { investigate } from './answer';
+import type { Evidence } from './evidence';
 import { dearestFirst, valueOf } from './finding';
-import type { Household } from './household';
 import { itemsMentioned } from './naming';
 import { type Question, readQuestion } from './question';
 import { readTopic } from './topics';
 
-function rowOf(item: Item, { home }: Household): SummaryItem {
+function rowOf(item: Item, { home }: Evidence): SummaryItem {
   const category = home.categories[item.categoryId];
   return {
     id: item.id,
@@ -31,7 +31,7 @@ function rowOf(item: Item, { home }: Household): SummaryItem {
   };
 }
 
-function totalsOf(owned: Item[], { home }: Household): SummaryTotals {
+function totalsOf(owned: Item[], { home }: Evidence): SummaryTotals {
   const { value, currency } = home;
   const idle = subtotal(
     owned.filter(item => isIdleIn(home, item)),
@@ -80,11 +80,11 @@ function mostRelevant(question: Question, owned: Item[]): Item[] {
 }
 
 /** What a model is told: at most 200 rows, and totals over every item. */
-export function summarise(typed: string, household: Household): Summary {
-  const owned = household.items.filter(isOwned);
-  const items = mostRelevant(readQuestion(typed, household), owned);
+export function summarise(typed: string, evidence: Evidence): Summary {
+  const owned = evidence.items.filter(isOwned);
+  const items = mostRelevant(readQuestion(typed, evidence), owned);
   return {
-    items: items.map(item => rowOf(item, household)),
-    totals: totalsOf(owned, household),
+    items: items.map(item => rowOf(item, evidence)),
+    totals: totalsOf(owned, evidence),
   };
 }

@@ -1,4 +1,4 @@
-import { exponentOf, isCurrency, parseAmount } from '../money';
+import { exponentOf, isCurrency, parseAmount } from '../basics/money';
 
 /** What each sign can mean. The owner's own currency wins, else the first. */
 const SIGNS = new Map(

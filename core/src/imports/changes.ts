@@ -1,18 +1,18 @@
 import { create, diff } from '../records';
 import type { Change, ImportedItem } from '../schemas';
 
-import { byName, type Holdings, nameKey } from './holdings';
+import { byName, type ExistingRecords, nameKey } from './existing';
 
 /** The changes that carry out a preview, each after what it refers to. */
 export function importChanges(
   imported: readonly ImportedItem[],
-  holdings: Holdings,
+  existing: ExistingRecords,
 ): Change[] {
   const changes: Change[] = [];
-  const items = new Map(holdings.items.map(item => [item.id, item]));
+  const items = new Map(existing.items.map(item => [item.id, item]));
   const places: Record<'categories' | 'rooms', Map<string, { id: string }>> = {
-    categories: byName(holdings.categories),
-    rooms: byName(holdings.rooms),
+    categories: byName(existing.categories),
+    rooms: byName(existing.rooms),
   };
 
   function idOf(entity: 'categories' | 'rooms', name: string): string {

@@ -1,3 +1,5 @@
+import { plainWords } from '../basics/text';
+import { readGarmentName } from '../catalogue';
 import {
   type Condition,
   field,
@@ -6,8 +8,6 @@ import {
   type SheetField,
   type Status,
 } from '../schemas';
-import { readGarmentName } from '../stylist';
-import { plainWords } from '../text';
 
 import { currencyOf } from './amounts';
 

@@ -1,5 +1,5 @@
-import { addDays } from '../dates';
-import { type DateOrder, type Day, field } from '../schemas';
+import { addDays, type Day } from '../basics/dates';
+import { type DateOrder, field } from '../schemas';
 
 /** What a cell means in each order. Most spellings mean the same in both. */
 type Readings = Record<DateOrder, Day | null>;

@@ -1,6 +1,6 @@
-import { isCurrency } from '../money';
+import { isCurrency } from '../basics/money';
+import { plainWords } from '../basics/text';
 import type { SheetField } from '../schemas';
-import { plainWords } from '../text';
 
 export type Kind = 'text' | 'amount' | 'day' | 'number' | 'flag' | 'choice';
 

@@ -1,8 +1,8 @@
 import { pickBy } from 'es-toolkit/object';
 
+import { plainWords } from '../basics/text';
+import { readGarmentName } from '../catalogue';
 import type { Clothing, SheetField } from '../schemas';
-import { readGarmentName } from '../stylist';
-import { plainWords } from '../text';
 
 import { CHOICES } from './choices';
 

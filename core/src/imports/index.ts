@@ -1,5 +1,5 @@
 export { importChanges } from './changes';
+export type { ExistingRecords } from './existing';
 export { SHEET_FIELDS, sheetLabel } from './fields';
-export type { Holdings } from './holdings';
 export { writeItemSheet } from './itemSheet';
 export { previewImport } from './preview';

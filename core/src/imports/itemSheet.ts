@@ -1,11 +1,11 @@
-import { type Cell, writeCsv } from '../csv';
-import { CONDITION_LABELS, STATUS_LABELS } from '../inventory';
-import { amountText } from '../money';
+import { type Cell, writeCsv } from '../basics/csv';
+import { amountText } from '../basics/money';
+import { CONDITION_LABELS, STATUS_LABELS } from '../belongings/browse';
 import type { Item, SheetField } from '../schemas';
 
+import { type ExistingRecords, placeNames } from './existing';
 import { kindOf, SHEET_FIELDS, sheetLabel } from './fields';
 import type { Cells } from './garments';
-import { type Holdings, placeNames } from './holdings';
 
 const ONLY_READ: SheetField[] = ['quantity', 'totalPriceMinor', 'archived'];
 const WRITTEN = SHEET_FIELDS.filter(field => !ONLY_READ.includes(field));
@@ -35,11 +35,11 @@ export function cellsOfItem(item: Item, names: Map<string, string>): Cells {
 
 /** Every item as CSV that import reads back, with `extras` by their headings. */
 export function writeItemSheet(
-  holdings: Holdings,
+  existing: ExistingRecords,
   extras: Record<string, (item: Item) => Cell>,
 ): string {
-  const names = placeNames(holdings);
-  const rows = holdings.items.map(item => {
+  const names = placeNames(existing);
+  const rows = existing.items.map(item => {
     const cells = cellsOfItem(item, names);
     return [
       ...WRITTEN.map(field => cells[field] ?? null),

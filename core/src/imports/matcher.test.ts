@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { memoryAccount } from '../../test/memoryAccount';
-import { holdingsOf, preview } from '../../test/sheets';
+import { preview, recordsOf } from '../../test/sheets';
 import { update } from '../records';
 
 import { importChanges, writeItemSheet } from '.';
 
 const importInto = (home, lines) =>
-  home.save(...importChanges(preview(lines, {}, home).items, holdingsOf(home)));
+  home.save(...importChanges(preview(lines, {}, home).items, recordsOf(home)));
 
 test('importing again adds only what is new, and updates by serial number', () => {
   const home = memoryAccount();
@@ -102,7 +102,7 @@ test('our own export changes nothing, and carries items whole to another account
     fc.property(fc.array(item, { minLength: 1, maxLength: 4 }), items => {
       const [home, other] = [memoryAccount(), memoryAccount('EUR')];
       items.forEach(fields => home.add('items', fields));
-      const sheet = writeItemSheet(holdingsOf(home), {
+      const sheet = writeItemSheet(recordsOf(home), {
         'Current value': () => 1,
       });
 
@@ -127,7 +127,7 @@ test('an edited export changes only the edited cells', () => {
     brand: 'Acme',
     purchasePriceMinor: 4000,
   });
-  const sheet = writeItemSheet(holdingsOf(home), {});
+  const sheet = writeItemSheet(recordsOf(home), {});
   importInto(
     home,
     sheet.replace('Lamp,Other,', 'Light,Other,Office').replace('Acme', ''),

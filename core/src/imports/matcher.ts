@@ -12,6 +12,7 @@ import {
 } from '../schemas';
 
 import { CHOICES } from './choices';
+import { byName, type ExistingRecords, nameKey, placeNames } from './existing';
 import { sheetLabel } from './fields';
 import {
   type Cells,
@@ -19,7 +20,6 @@ import {
   namesClothes,
   statedClothing,
 } from './garments';
-import { byName, type Holdings, nameKey, placeNames } from './holdings';
 import { cellsOfItem } from './itemSheet';
 import { type Conventions, readValues } from './readItem';
 
@@ -52,13 +52,17 @@ export class Matcher {
   private readonly namesakes = new Map<string, Item[]>();
   private readonly matched = new Set<Item>();
 
-  constructor(holdings: Holdings, conventions: Conventions, isCloset: boolean) {
+  constructor(
+    existing: ExistingRecords,
+    conventions: Conventions,
+    isCloset: boolean,
+  ) {
     this.conventions = conventions;
     this.isCloset = isCloset;
-    this.categories = byName(holdings.categories);
-    this.rooms = byName(holdings.rooms);
-    this.names = placeNames(holdings);
-    for (const item of holdings.items) {
+    this.categories = byName(existing.categories);
+    this.rooms = byName(existing.rooms);
+    this.names = placeNames(existing);
+    for (const item of existing.items) {
       const alike = this.namesakes.get(nameKey(item.name)) ?? [];
       alike.push(item);
       this.namesakes.set(nameKey(item.name), alike);

@@ -1,3 +1,4 @@
+import { formatCount } from '../basics/text';
 import { EditError } from '../records';
 import {
   type ImportChoices,
@@ -5,14 +6,13 @@ import {
   MAX_ITEMS,
   type SheetField,
 } from '../schemas';
-import { formatCount } from '../text';
 
 import { currencyInHeading, provenDecimalSign } from './amounts';
 import { type Mapping, matchColumns } from './columns';
 import { provenOrder, readingsOf, readsBothWays } from './days';
+import type { ExistingRecords } from './existing';
 import { GARMENT_FIELDS, type Kind, kindOf } from './fields';
 import { type Cells, isCloset } from './garments';
-import type { Holdings } from './holdings';
 import { Matcher } from './matcher';
 import type { Conventions } from './readItem';
 import {
@@ -102,7 +102,7 @@ function checkShape(row: SheetRow, width: number): void {
 /** Says what importing a sheet would do. Throws an `EditError` if it cannot. */
 export function previewImport(
   text: string,
-  holdings: Holdings & { currency: string },
+  existing: ExistingRecords & { currency: string },
   choices: ImportChoices = {},
 ): ImportPreview {
   const sheet = readSheet(text);
@@ -110,7 +110,7 @@ export function previewImport(
   const { dateQuestion, ...conventions } = study(
     sheet,
     mapping,
-    holdings.currency,
+    existing.currency,
   );
   conventions.dateOrder = choices.dateOrder ?? conventions.dateOrder;
 
@@ -119,7 +119,7 @@ export function previewImport(
     cells: cellsOf(sheet, mapping, row),
   }));
   const closet = isCloset(rows.map(({ cells }) => cells));
-  const matcher = new Matcher(holdings, conventions, closet);
+  const matcher = new Matcher(existing, conventions, closet);
 
   const items: ImportPreview['items'] = [];
   const problems: ImportPreview['problems'] = [];
@@ -136,7 +136,7 @@ export function previewImport(
   }
 
   const added = items.filter(({ action }) => action === 'add').length;
-  if (holdings.items.length + added > MAX_ITEMS) {
+  if (existing.items.length + added > MAX_ITEMS) {
     const message = `This would take the account past ${formatCount(MAX_ITEMS)} items`;
     throw new EditError('limit', message);
   }

@@ -1,6 +1,7 @@
-import { parseDecimal } from '../money';
+import type { Day } from '../basics/dates';
+import { parseDecimal } from '../basics/money';
 import { EditError } from '../records';
-import type { DateOrder, Day, SheetField } from '../schemas';
+import type { DateOrder, SheetField } from '../schemas';
 
 import {
   currencyOf,

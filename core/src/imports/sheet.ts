@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
-import { unguard } from '../csv';
+import { unguard } from '../basics/csv';
+import { formatCount } from '../basics/text';
 import { EditError } from '../records';
 import { MAX_ITEMS } from '../schemas';
-import { formatCount } from '../text';
 
 import { meaningsOf } from './fields';
 

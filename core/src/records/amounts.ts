@@ -1,4 +1,4 @@
-import { exponentOf, rescale } from '../money';
+import { exponentOf, rescale } from '../basics/money';
 import { MAX_AMOUNT_MINOR } from '../schemas';
 
 import { fieldError } from './editError';

@@ -1,7 +1,7 @@
+import type { Day } from '../basics/dates';
 import type {
   Change,
   Create,
-  Day,
   Delete,
   Entity,
   Fields,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
 import { memoryAccount, TODAY } from '../../test/memoryAccount';
-import { addDays } from '../dates';
+import { addDays } from '../basics/dates';
 import { BLANK_CLOTHING, field } from '../schemas';
 
 import {

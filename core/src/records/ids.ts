@@ -1,7 +1,6 @@
 import { v4 } from 'uuid';
 
-import { dayNumber, startOfMonth } from '../dates';
-import type { Day } from '../schemas';
+import { type Day, dayNumber, startOfMonth } from '../basics/dates';
 
 export function newId(): string {
   return v4();

@@ -1,4 +1,5 @@
-import type { Day, Entity, Row } from '../schemas';
+import type { Day } from '../basics/dates';
+import type { Entity, Row } from '../schemas';
 
 import type { Clocks } from './clocks';
 import { consequences } from './consequences';

@@ -1,8 +1,8 @@
 import { pickBy } from 'es-toolkit/object';
 import type { z } from 'zod';
 
+import { capitalise } from '../basics/text';
 import type { Change, Edit, Entity, EntryFields, Update } from '../schemas';
-import { capitalise } from '../text';
 
 import { EditError } from './editError';
 import { editSchema, isManaged, writeSchema } from './editSchemas';

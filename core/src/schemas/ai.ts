@@ -41,7 +41,7 @@ const draftSchema = itemSchema
       .partial(),
   })
   .partial();
-export type Draft = z.infer<typeof draftSchema>;
+export type ItemDraft = z.infer<typeof draftSchema>;
 
 export const identifyResponseSchema = z.object({
   draft: draftSchema,

@@ -1,5 +1,6 @@
+import type { Day } from '../basics/dates';
+
 import type { Entity, Row } from './entities';
-import type { Day } from './fields';
 import type { Clothing } from './garment';
 import type { Settings } from './home';
 import type { ListEntry } from './list';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isCurrency } from '../money/currencies';
+import { isCurrency } from '../basics/money/currencies';
 
 /** The largest amount accepted: 20,000 of them still sum to a safe integer. */
 export const MAX_AMOUNT_MINOR = 400_000_000_000;
@@ -9,11 +9,9 @@ export const MAX_AMOUNT_MINOR = 400_000_000_000;
 export const id = z.uuid().toLowerCase();
 export const mediaKey = z.uuid().toLowerCase();
 
-/** A calendar day, `YYYY-MM-DD`, with no time zone. */
 export const day = z.iso
   .date('Enter a real date')
   .refine(value => value >= '1000', 'Enter a real date');
-export type Day = string;
 
 export const instant = z.iso
   .datetime({ offset: true })

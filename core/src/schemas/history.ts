@@ -1,14 +1,8 @@
 import { z } from 'zod';
 
-import {
-  amountMinor,
-  type Day,
-  day,
-  id,
-  instant,
-  recordFields,
-  text,
-} from './fields';
+import type { Day } from '../basics/dates';
+
+import { amountMinor, day, id, instant, recordFields, text } from './fields';
 
 export const usageEventSchema = z.object({
   ...recordFields,

@@ -4,7 +4,7 @@ export * from './chat';
 export * from './cutout';
 export * from './edit';
 export * from './entities';
-export { type Day, MAX_AMOUNT_MINOR } from './fields';
+export { MAX_AMOUNT_MINOR } from './fields';
 export * as field from './fields';
 export * from './garment';
 export * from './history';

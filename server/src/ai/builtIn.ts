@@ -1,6 +1,6 @@
 import { answerQuestion } from '@almirah/core/assistant';
-import { estimateValue } from '@almirah/core/estimate';
-import { createStylist } from '@almirah/core/stylist';
+import { estimateValue } from '@almirah/core/belongings/estimate';
+import { createStylist } from '@almirah/core/wardrobe/stylist';
 
 import { HttpError } from '../http/errors';
 import type { Imaging } from '../imaging/types';
@@ -49,8 +49,8 @@ export function createBuiltInProvider(imaging: Imaging): AiProvider {
       return { ...estimates, source };
     },
 
-    async chat({ question, household }) {
-      return { ...answerQuestion(question, household), source };
+    async chat({ question, evidence }) {
+      return { ...answerQuestion(question, evidence), source };
     },
 
     async outfits({ wardrobe, today, brief, ...wishes }) {

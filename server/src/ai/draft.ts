@@ -1,6 +1,6 @@
 import { pickBy } from 'es-toolkit/object';
 
-import type { Category, Draft } from '@almirah/core/schemas';
+import type { Category, ItemDraft } from '@almirah/core/schemas';
 
 type Guesses<T> = { [K in keyof T]?: T[K] | null };
 
@@ -10,10 +10,10 @@ function known<T extends object>(guesses: Guesses<T>): Partial<T> {
 
 /** Leaves out what is unknown, so that a draft never clears a field. */
 export function toDraft(
-  fields: Guesses<Omit<Draft, 'clothing'>>,
-  clothing: Guesses<NonNullable<Draft['clothing']>> | null,
-): Draft {
-  return known<Draft>({ ...fields, clothing: clothing && known(clothing) });
+  fields: Guesses<Omit<ItemDraft, 'clothing'>>,
+  clothing: Guesses<NonNullable<ItemDraft['clothing']>> | null,
+): ItemDraft {
+  return known<ItemDraft>({ ...fields, clothing: clothing && known(clothing) });
 }
 
 export function clothingCategory(categories: Category[]): Category | undefined {

@@ -1,21 +1,21 @@
 import { keyBy } from 'es-toolkit/array';
 
-import type { Household } from '@almirah/core/assistant';
-import { atLocalTime, localDay } from '@almirah/core/dates';
-import type { Subject } from '@almirah/core/estimate';
-import { type Day, isGarment, type ValueRequest } from '@almirah/core/schemas';
-import type { Wardrobe } from '@almirah/core/stylist';
-import { valueHome } from '@almirah/core/valuation';
+import type { Evidence } from '@almirah/core/assistant';
+import { atLocalTime, type Day, localDay } from '@almirah/core/basics/dates';
+import type { Particulars } from '@almirah/core/belongings/estimate';
+import { valueHome } from '@almirah/core/belongings/value';
+import { isGarment, type ValueRequest } from '@almirah/core/schemas';
+import type { Wardrobe } from '@almirah/core/wardrobe/stylist';
 
 import type { ServerContext } from '../context';
 
 type Records = ServerContext['records'];
 
-export async function readSubject(
+export async function readParticulars(
   records: Records,
   ownerId: string,
   { categoryId, ...request }: ValueRequest,
-): Promise<Subject> {
+): Promise<Particulars> {
   const [user, category] = await Promise.all([
     records.user(ownerId),
     categoryId ? records.one(ownerId, 'categories', categoryId) : null,
@@ -56,12 +56,12 @@ export async function readWardrobe(
   };
 }
 
-export async function readHousehold(
+export async function readEvidence(
   records: Records,
   ownerId: string,
   today: Day = localDay(),
   locale = 'en',
-): Promise<Household> {
+): Promise<Evidence> {
   const [user, stored, histories, categories, rooms] = await Promise.all([
     records.user(ownerId),
     records.all(ownerId, 'items'),

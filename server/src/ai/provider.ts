@@ -1,5 +1,5 @@
-import type { Household } from '@almirah/core/assistant';
-import type { Subject } from '@almirah/core/estimate';
+import type { Evidence } from '@almirah/core/assistant';
+import type { Particulars } from '@almirah/core/belongings/estimate';
 import type {
   AiSource,
   Capabilities,
@@ -14,7 +14,7 @@ import type {
   TryOnOptions,
   ValueResponse,
 } from '@almirah/core/schemas';
-import type { Wardrobe } from '@almirah/core/stylist';
+import type { Wardrobe } from '@almirah/core/wardrobe/stylist';
 
 import type { PieceToDress } from '../imaging/types';
 
@@ -35,7 +35,7 @@ export interface IdentifyInput {
 }
 
 export interface ChatInput extends Omit<ChatRequest, 'today' | 'locale'> {
-  household: Household;
+  evidence: Evidence;
 }
 
 export interface OutfitsInput extends OutfitsRequest {
@@ -63,7 +63,7 @@ export interface MadePicture {
 export interface AiProvider {
   capabilities: Capabilities;
   identify(input: IdentifyInput, job: Job): Promise<IdentifyResponse>;
-  value(subject: Subject, job: Job): Promise<ValueResponse>;
+  value(subject: Particulars, job: Job): Promise<ValueResponse>;
   chat(input: ChatInput, job: Job): Promise<ChatResponse>;
   outfits(input: OutfitsInput, job: Job): Promise<OutfitsResponse>;
   tryOn(input: TryOnInput, job: Job): Promise<MadePicture>;

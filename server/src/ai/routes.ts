@@ -22,7 +22,7 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import type { Imaging } from '../imaging/types';
 
-import { readHousehold, readSubject, readWardrobe } from './inputs';
+import { readEvidence, readParticulars, readWardrobe } from './inputs';
 import { startJob } from './job';
 import type { AiProvider, Job } from './provider';
 import { type Allowances, DEFAULT_ALLOWANCES } from './settings';
@@ -99,15 +99,15 @@ export function registerAiRoutes(
     '/ai/value',
     described('Estimate a value', valueRequestSchema, valueResponseSchema),
     async ({ ownerId, body }, reply) =>
-      provider.value(await readSubject(records, ownerId, body), job(reply)),
+      provider.value(await readParticulars(records, ownerId, body), job(reply)),
   );
 
   api.post(
     '/ai/chat',
     described('Answer a question', chatRequestSchema, chatResponseSchema),
     async ({ ownerId, body: { today, locale, ...asked } }, reply) => {
-      const household = await readHousehold(records, ownerId, today, locale);
-      return provider.chat({ ...asked, household }, job(reply));
+      const evidence = await readEvidence(records, ownerId, today, locale);
+      return provider.chat({ ...asked, evidence }, job(reply));
     },
   );
 

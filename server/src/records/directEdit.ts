@@ -1,6 +1,6 @@
-import { localDay } from '@almirah/core/dates';
+import { type Day, localDay } from '@almirah/core/basics/dates';
 import { draftEdit, newId, parseEdit } from '@almirah/core/records';
-import type { Change, Day, Edit, Row } from '@almirah/core/schemas';
+import type { Change, Edit, Row } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
 

@@ -1,18 +1,18 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 
-import { localDay } from '@almirah/core/dates';
+import { type Day, localDay } from '@almirah/core/basics/dates';
+import { amountText } from '@almirah/core/basics/money';
+import { sortKey } from '@almirah/core/basics/text';
+import { currentAmount } from '@almirah/core/belongings/value';
 import { writeItemSheet } from '@almirah/core/imports';
-import { amountText } from '@almirah/core/money';
 import { DEFINITIONS, mediaKeysOfRow } from '@almirah/core/records';
-import { type Day, ENTITIES, type Entity } from '@almirah/core/schemas';
-import { sortKey } from '@almirah/core/text';
-import { currentAmount } from '@almirah/core/valuation';
+import { ENTITIES, type Entity } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
 import type { RecordReader } from '../records/reader';
 
-import { readHoldings } from './holdings';
+import { readExisting } from './existing';
 
 const PAGE_ROWS = 1000;
 
@@ -45,15 +45,15 @@ async function itemSheet(
   today: Day,
   files: Map<string, string>,
 ): Promise<string> {
-  const holdings = await readHoldings(records, ownerId);
+  const existing = await readExisting(records, ownerId);
   const histories = await records.histories(ownerId);
-  const items = holdings.items
+  const items = existing.items
     .map(item => ({ item, key: sortKey(item.name) }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ item }) => item);
 
   return writeItemSheet(
-    { ...holdings, items },
+    { ...existing, items },
     {
       'Current value': item => {
         const value = currentAmount(

@@ -17,8 +17,8 @@ import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
 import { MULTIPART, readUpload } from '../http/upload';
 
+import { readExisting } from './existing';
 import { exportArchive } from './exportArchive';
-import { readHoldings } from './holdings';
 
 const tags = ['Import and export'];
 
@@ -58,8 +58,8 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
       const { bytes, fields } = await readUpload(request, MAX_IMPORT_MEGABYTES);
       const [text, choices] = [textOf(bytes), choicesOf(fields.choices)];
       const { currency } = await records.user(request.ownerId);
-      const holdings = await readHoldings(records, request.ownerId);
-      return previewImport(text, { ...holdings, currency }, choices);
+      const existing = await readExisting(records, request.ownerId);
+      return previewImport(text, { ...existing, currency }, choices);
     },
   );
 

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { afterAll, beforeEach } from 'vitest';
 
-import { drawGarment } from '@almirah/core/garments';
 import { create } from '@almirah/core/records';
 import type { GarmentType } from '@almirah/core/schemas';
+import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 import { createAiProvider, readAiSettings } from '../../src/ai';
 import { startImaging } from '../imaging/startImaging';

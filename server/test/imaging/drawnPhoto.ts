@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { drawGarment } from '@almirah/core/garments';
+import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 import { CLEAR } from '../../src/imaging/raster/bitmap';
 

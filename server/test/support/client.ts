@@ -1,4 +1,4 @@
-import { localDay } from '@almirah/core/dates';
+import { type Day, localDay } from '@almirah/core/basics/dates';
 import {
   applyPages,
   emptyReplica,
@@ -7,7 +7,6 @@ import {
 } from '@almirah/core/records';
 import type {
   Change,
-  Day,
   Edit,
   EditResult,
   PullResponse,

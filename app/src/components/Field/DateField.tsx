@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { formatDay, localDay } from '@almirah/core/dates';
-import type { Day } from '@almirah/core/schemas';
+import { type Day, formatDay, localDay } from '@almirah/core/basics/dates';
 
 import { useServices } from '../../services';
 

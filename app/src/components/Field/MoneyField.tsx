@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { amountText } from '@almirah/core/money';
+import { amountText } from '@almirah/core/basics/money';
 
 import { useServices } from '../../services';
 import { TOUCH } from '../../theme';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { CURRENCIES } from '@almirah/core/money';
+import { CURRENCIES } from '@almirah/core/basics/money';
 
 import { Button, OptionPicker } from '..';
 

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
-import { fold } from '@almirah/core/text';
+import { fold } from '@almirah/core/basics/text';
 
 import { useServices } from '../../services';
 import { type Hue, space } from '../../theme';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@almirah/core/text';
+import { formatCount } from '@almirah/core/basics/text';
 
 import { space } from '../../theme';
 import type { Action } from '../action';

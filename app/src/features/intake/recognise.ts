@@ -1,16 +1,16 @@
-import {
-  fillBlanks,
-  type ShownCutout,
-  shownCutout,
-} from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
 import {
   type Change,
   cutoutResponseSchema,
-  type Draft,
   identifyResponseSchema,
   type Item,
+  type ItemDraft,
 } from '@almirah/core/schemas';
+import {
+  fillBlanks,
+  type ShownCutout,
+  shownCutout,
+} from '@almirah/core/wardrobe/closet';
 
 import type { Account } from '../../sync';
 
@@ -30,7 +30,7 @@ async function cutOut(
 }
 
 /** Clothes stay clothes. Among a room's things, a garment needs a known type. */
-function believable(draft: Draft, { kind }: Job): Draft {
+function believable(draft: ItemDraft, { kind }: Job): ItemDraft {
   const { categoryId, clothing, ...details } = draft;
   if (kind !== 'belongings') return { ...details, clothing };
   return clothing && !clothing.type ? details : draft;
@@ -39,7 +39,7 @@ function believable(draft: Draft, { kind }: Job): Draft {
 function changesFor(
   item: Item,
   job: Job,
-  draft: Draft,
+  draft: ItemDraft,
   cutout?: ShownCutout,
 ): Change[] {
   if (!job.began) {

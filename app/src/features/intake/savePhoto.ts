@@ -1,5 +1,5 @@
-import { UNNAMED } from '@almirah/core/closet';
 import { create } from '@almirah/core/records';
+import { UNNAMED } from '@almirah/core/wardrobe/closet';
 
 import type { Account } from '../../sync';
 

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { UNNAMED } from '@almirah/core/closet';
 import { BLANK_CLOTHING } from '@almirah/core/schemas';
+import { UNNAMED } from '@almirah/core/wardrobe/closet';
 
 import { itemNamed } from '../../../../core/test/belongings';
 import { ApiError } from '../../api';

@@ -1,5 +1,8 @@
-import { CONDITION_LABELS, STATUS_LABELS } from '@almirah/core/inventory';
-import { CURRENCIES } from '@almirah/core/money';
+import { CURRENCIES } from '@almirah/core/basics/money';
+import {
+  CONDITION_LABELS,
+  STATUS_LABELS,
+} from '@almirah/core/belongings/browse';
 import {
   type AiSource,
   CONDITIONS,

@@ -1,4 +1,4 @@
-import { REMINDER_LABELS } from '@almirah/core/reminders';
+import { REMINDER_LABELS } from '@almirah/core/belongings/reminders';
 import { REMINDER_KINDS, type ReminderKind } from '@almirah/core/schemas';
 
 import type { IconName } from '../../components';

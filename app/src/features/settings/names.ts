@@ -1,5 +1,5 @@
+import { fold } from '@almirah/core/basics/text';
 import { type Room, roomSchema } from '@almirah/core/schemas';
-import { fold } from '@almirah/core/text';
 
 type Named = Pick<Room, 'id' | 'name'>;
 

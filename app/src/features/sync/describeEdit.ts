@@ -1,6 +1,6 @@
+import { formatCount } from '@almirah/core/basics/text';
 import { DEFINITIONS, type Replica } from '@almirah/core/records';
 import { type Change, type Edit, isTableEntity } from '@almirah/core/schemas';
-import { formatCount } from '@almirah/core/text';
 
 const VERBS = { create: 'Add', update: 'Edit', delete: 'Delete' };
 

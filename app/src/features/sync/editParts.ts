@@ -1,8 +1,8 @@
-import { formatDay, localDay } from '@almirah/core/dates';
-import { formatMoney } from '@almirah/core/money';
+import { formatDay, localDay } from '@almirah/core/basics/dates';
+import { formatMoney } from '@almirah/core/basics/money';
+import { capitalise } from '@almirah/core/basics/text';
 import { fieldLabel, type Replica } from '@almirah/core/records';
 import { type Change, field } from '@almirah/core/schemas';
-import { capitalise } from '@almirah/core/text';
 
 import { describeChange } from './describeEdit';
 

@@ -5,7 +5,7 @@ import {
   SEASON_LABELS,
   SLOT_PLURALS,
   TYPE_LABELS,
-} from '@almirah/core/garments';
+} from '@almirah/core/catalogue';
 import {
   type Colour,
   COLOURS,

@@ -1,9 +1,9 @@
-import { adviseOn, type Verdict } from '../../advice';
-import { daysBetween } from '../../dates';
-import { type Home, isIdleIn } from '../../inventory';
+import { daysBetween } from '../../basics/dates';
+import { plural } from '../../basics/text';
+import { adviseOn, type Verdict } from '../../belongings/advice';
+import { type Home, isIdleIn } from '../../belongings/browse';
+import { daysUnused } from '../../belongings/value';
 import type { Item } from '../../schemas';
-import { plural } from '../../text';
-import { daysUnused } from '../../valuation';
 import {
   type AmountOf,
   dearestFirst,
@@ -26,7 +26,7 @@ function idleItems(items: Item[], home: Home): Item[] {
 
 /** The same verdict as the item's own screen gives. */
 export function idleAdvisedTo(verdict: Verdict, question: Question): Item[] {
-  return idleItems(question.items, question.household.home).filter(item => {
+  return idleItems(question.items, question.evidence.home).filter(item => {
     const facts = question.factsOf(item);
     return facts.idle && adviseOn(facts).verdict === verdict;
   });
@@ -37,12 +37,12 @@ export function resaleOf({ factsOf }: Question): AmountOf {
 }
 
 function idleNote(
-  { household }: Question,
+  { evidence }: Question,
   amountOf: AmountOf,
   amountLabel?: string,
 ): (item: Item) => Note {
   return item => ({
-    caption: `Idle ${plural(daysUnused(item, household.home.today), 'day')}`,
+    caption: `Idle ${plural(daysUnused(item, evidence.home.today), 'day')}`,
     amountMinor: amountOf(item),
     amountLabel,
   });
@@ -50,7 +50,7 @@ function idleNote(
 
 export function underused(question: Question): Finding {
   const { within, period } = question;
-  const { home } = question.household;
+  const { home } = question.evidence;
   const idleDays = period
     ? Math.max(0, daysBetween(period.from, home.today))
     : home.idleDays;

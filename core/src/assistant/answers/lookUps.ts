@@ -1,10 +1,10 @@
-import { formatDay, relativeDay } from '../../dates';
-import { STATUS_LABELS } from '../../inventory';
-import { boxesByItem } from '../../lists';
-import { formatMoney } from '../../money';
+import { formatDay, relativeDay } from '../../basics/dates';
+import { formatMoney } from '../../basics/money';
+import { plural } from '../../basics/text';
+import { STATUS_LABELS } from '../../belongings/browse';
+import { boxesByItem } from '../../belongings/lists';
+import { lastUseDay } from '../../belongings/value';
 import { isOwned, type Item, type Status } from '../../schemas';
-import { plural } from '../../text';
-import { lastUseDay } from '../../valuation';
 import {
   type AmountOf,
   dearestFirst,
@@ -21,16 +21,16 @@ import type { Question } from '../question';
 
 /** "Garage · Box 3 · Stored". */
 export function whereabouts({
-  household,
+  evidence,
 }: Question): (item: Item, otherwise?: string) => string {
-  const boxes = boxesByItem(household.lists);
+  const boxes = boxesByItem(evidence.lists);
   return (item, otherwise = 'No room recorded') => {
     const status = STATUS_LABELS[item.status];
     if (!isOwned(item)) {
       return `${status} ${item.disposedOn ? formatDay(item.disposedOn) : ''}`;
     }
     const parts = [
-      household.home.rooms[item.roomId ?? '']?.name,
+      evidence.home.rooms[item.roomId ?? '']?.name,
       boxes.get(item.id),
       item.status !== 'active' && status,
     ];
@@ -45,7 +45,7 @@ function amountText(
   amountOf: AmountOf,
 ): string {
   const [only] = items;
-  const { locale } = question.household;
+  const { locale } = question.evidence;
   return only && items.length === 1
     ? formatMoney(amountOf(only) ?? 0, only.currency, locale, 'trim')
     : exactly(question, sumOf(question, items, amountOf));
@@ -57,9 +57,9 @@ function nameOrCount(items: Item[], noun = 'item'): string {
     : plural(items.length, noun);
 }
 
-function placeOf({ household }: Question, item: Item): string {
-  const room = household.home.rooms[item.roomId ?? '']?.name;
-  const box = boxesByItem(household.lists).get(item.id);
+function placeOf({ evidence }: Question, item: Item): string {
+  const room = evidence.home.rooms[item.roomId ?? '']?.name;
+  const box = boxesByItem(evidence.lists).get(item.id);
   const name = `“${item.name}”`;
   if (item.status === 'lent') return `You have lent ${name} out.`;
   if (box) return `Your moving list has ${name} in ${box}.`;
@@ -133,14 +133,14 @@ export function spending(question: Question): Finding {
 }
 
 export function usage(question: Question): Finding {
-  const { named, within, household } = question;
+  const { named, within, evidence } = question;
   const items = highestFirst(
     question.items.filter(item => named || item.useCount > 0),
     item => item.useCount,
   );
   const [first] = items;
   const uses = (item: Item): string =>
-    `${plural(item.useCount, 'time')}, most recently ${relativeDay(lastUseDay(item), household.home.today)}`;
+    `${plural(item.useCount, 'time')}, most recently ${relativeDay(lastUseDay(item), evidence.home.today)}`;
   return {
     sentences: [
       first?.useCount

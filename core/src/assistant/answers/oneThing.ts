@@ -1,12 +1,12 @@
+import { plural } from '../../basics/text';
 import {
   type AdviceFacts,
   adviseOn,
   tipsFor,
   type Topic as TipTopic,
   type Verdict,
-} from '../../advice';
+} from '../../belongings/advice';
 import type { Item } from '../../schemas';
-import { plural } from '../../text';
 import { type Finding, type Note, valueOf } from '../finding';
 import type { Question } from '../question';
 

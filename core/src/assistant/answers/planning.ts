@@ -1,9 +1,9 @@
-import { adviseOn, isOutOfUse } from '../../advice';
-import { spanText } from '../../dates';
-import { parseAmount } from '../../money';
+import { spanText } from '../../basics/dates';
+import { parseAmount } from '../../basics/money';
+import { plural } from '../../basics/text';
+import { adviseOn, isOutOfUse } from '../../belongings/advice';
+import { bookWorking } from '../../belongings/value';
 import type { Item } from '../../schemas';
-import { plural } from '../../text';
-import { bookWorking } from '../../valuation';
 import {
   dearestFirst,
   exactly,
@@ -24,8 +24,8 @@ const PRICE =
 
 /** What is in use and fails within a year: the worn out, then the dearest. */
 function wearingOut(question: Question): Item[] {
-  const { household, factsOf } = question;
-  const { home } = household;
+  const { evidence, factsOf } = question;
+  const { home } = evidence;
   const wornOut: Item[] = [];
   const ageing: Item[] = [];
   for (const item of question.items) {
@@ -85,7 +85,7 @@ export function replace(question: Question): Finding {
 }
 
 function salesCouldRaise(question: Question): string | false {
-  const everything = { ...question, items: [...question.household.items] };
+  const everything = { ...question, items: [...question.evidence.items] };
   const sellable = idleAdvisedTo('sell', everything);
   const raised = sumOf(question, sellable, resaleOf(question));
   return (
@@ -106,11 +106,11 @@ function saveFor(question: Question, priceMinor: number): Finding {
 }
 
 export function plan(question: Question): Finding {
-  const { typed, within, household } = question;
+  const { typed, within, evidence } = question;
   const price = parseAmount(
     PRICE.exec(typed)?.[1] ?? '',
-    household.home.currency,
-    household.locale,
+    evidence.home.currency,
+    evidence.locale,
   );
   if (price) return saveFor(question, price);
 

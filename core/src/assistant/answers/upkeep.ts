@@ -1,16 +1,16 @@
-import { adviseOn } from '../../advice';
-import { addDays, dayNumber, formatDay, relativeDay } from '../../dates';
+import { addDays, dayNumber, formatDay, relativeDay } from '../../basics/dates';
+import { listWords, plural } from '../../basics/text';
+import { adviseOn } from '../../belongings/advice';
 import type { Item, Reminder } from '../../schemas';
-import { listWords, plural } from '../../text';
 import { type Finding, highestFirst } from '../finding';
 import type { Question } from '../question';
 
 const SOON_DAYS = 30;
 
 /** Each item's earliest maintenance that is overdue or due soon. */
-function dueSoon({ household }: Question): Map<string | null, Reminder> {
-  const horizon = addDays(household.home.today, SOON_DAYS);
-  const latestFirst = household.reminders
+function dueSoon({ evidence }: Question): Map<string | null, Reminder> {
+  const horizon = addDays(evidence.home.today, SOON_DAYS);
+  const latestFirst = evidence.reminders
     .filter(({ kind, state }) => kind === 'maintenance' && state !== 'done')
     .filter(({ dueDate }) => dueDate <= horizon)
     .sort((a, b) => dayNumber(b.dueDate) - dayNumber(a.dueDate));
@@ -18,8 +18,8 @@ function dueSoon({ household }: Question): Map<string | null, Reminder> {
 }
 
 export function maintenance(question: Question): Finding {
-  const { within, factsOf, household } = question;
-  const { today } = household.home;
+  const { within, factsOf, evidence } = question;
+  const { today } = evidence.home;
   const reminders = dueSoon(question);
   const due = highestFirst(
     question.items.filter(item => reminders.has(item.id)),
@@ -58,8 +58,8 @@ export function maintenance(question: Question): Finding {
 }
 
 export function warranty(question: Question): Finding {
-  const { named, within, household } = question;
-  const { today } = household.home;
+  const { named, within, evidence } = question;
+  const { today } = evidence.home;
   const covered = highestFirst(
     question.items.filter(({ warrantyEnd }) => (warrantyEnd ?? '') >= today),
     item => -dayNumber(item.warrantyEnd ?? today),

@@ -1,6 +1,6 @@
-import { missingProof } from '../../lists';
+import { listWords, plural } from '../../basics/text';
+import { missingProof } from '../../belongings/lists';
 import type { Item } from '../../schemas';
-import { listWords, plural } from '../../text';
 import {
   dearestFirst,
   type Finding,
@@ -18,7 +18,7 @@ const NO_VALUES = 'Add a price or an estimate to your things, and ask again.';
 
 function byValue(question: Question): Item[] {
   const value = valueOf(question);
-  const { currency } = question.household.home;
+  const { currency } = question.evidence.home;
   const valued = question.items.filter(
     item => item.currency === currency && value(item),
   );
@@ -60,14 +60,14 @@ export function highValue(question: Question): Finding {
 }
 
 export function insurance(question: Question): Finding {
-  const { within, household } = question;
+  const { within, evidence } = question;
   const value = valueOf(question);
   const ranked = byValue(question);
   if (ranked.length === 0) {
     return { sentences: [`Nothing${within} has a value yet.`, NO_VALUES] };
   }
   const gapsOf = (item: Item): string[] => [
-    ...missingProof(item, household.home.categories[item.categoryId]?.kind),
+    ...missingProof(item, evidence.home.categories[item.categoryId]?.kind),
     ...(item.insuranceNote ? [] : ['policy note']),
   ];
   const average = sumOf(question, ranked, value) / ranked.length;

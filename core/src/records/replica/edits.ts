@@ -1,4 +1,5 @@
-import type { Change, Day, Edit, ItemHistory } from '../../schemas';
+import type { Day } from '../../basics/dates';
+import type { Change, Edit, ItemHistory } from '../../schemas';
 import { amountsOf } from '../amounts';
 import { draftEdit } from '../apply';
 import { Draft } from '../draft';

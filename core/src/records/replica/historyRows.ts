@@ -1,4 +1,4 @@
-import { monthOf } from '../../dates';
+import { monthOf } from '../../basics/dates';
 import type { ItemHistory, UsageEvent, ValuePoint } from '../../schemas';
 import type { Write } from '../draft';
 import { byDayThenTime, EMPTY_HISTORY, monthlyMarks } from '../history';

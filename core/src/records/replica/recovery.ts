@@ -1,6 +1,6 @@
+import type { Day } from '../../basics/dates';
 import {
   type Change,
-  type Day,
   type Edit,
   type Entity,
   type Fields,

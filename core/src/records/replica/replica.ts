@@ -1,6 +1,5 @@
-import { monthOf } from '../../dates';
+import { type Day, monthOf } from '../../basics/dates';
 import {
-  type Day,
   type ItemHistory,
   type PullResponse,
   type Row,

@@ -1,12 +1,12 @@
+import type { Day } from '../../basics/dates';
+import { formatCount } from '../../basics/text';
 import {
   BLANK_CLOTHING,
-  type Day,
   isOwned,
   type Item,
   MAX_ITEMS,
   MAX_PHOTOS,
 } from '../../schemas';
-import { formatCount } from '../../text';
 import { shownIn } from '../amounts';
 import { EditError, fieldError } from '../editError';
 import type { Step } from '../step';

@@ -1,12 +1,12 @@
-import {
-  type Day,
-  type FrozenItem,
-  type Item,
-  type ItemList,
-  type ListEntry,
-  type ValueMark,
+import type { Day } from '../../basics/dates';
+import { currentValue, isEstimate } from '../../belongings/value';
+import type {
+  FrozenItem,
+  Item,
+  ItemList,
+  ListEntry,
+  ValueMark,
 } from '../../schemas';
-import { currentValue, isEstimate } from '../../valuation';
 import { Contest } from '../clocks';
 import { BLANK_ENTRY } from '../merge';
 import { clocksOf, saveRow, type Step } from '../step';

@@ -1,4 +1,4 @@
-import { snoozedUntil } from '../../reminders';
+import { snoozedUntil } from '../../belongings/reminders';
 
 import type { Rules } from './types';
 

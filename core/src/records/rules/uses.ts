@@ -1,4 +1,4 @@
-import type { Day } from '../../schemas';
+import type { Day } from '../../basics/dates';
 import { saveRow } from '../step';
 
 import type { Rules } from './types';

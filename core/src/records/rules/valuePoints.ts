@@ -1,6 +1,7 @@
-import { exponentOf } from '../../money';
-import { type Day, isOwned, type Item, type ValueMark } from '../../schemas';
-import { bookValue, currentAmount } from '../../valuation';
+import type { Day } from '../../basics/dates';
+import { exponentOf } from '../../basics/money';
+import { bookValue, currentAmount } from '../../belongings/value';
+import { isOwned, type Item, type ValueMark } from '../../schemas';
 import { storedIn } from '../amounts';
 import { monthlyPointId, valueEditPointId } from '../ids';
 import { addRow, recordFields, saveRow, type Step } from '../step';

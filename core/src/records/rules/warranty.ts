@@ -1,4 +1,4 @@
-import { addDays } from '../../dates';
+import { addDays } from '../../basics/dates';
 import type { Item } from '../../schemas';
 import { warrantyReminderId } from '../ids';
 import { addRow, dropRow, recordFields, type Step } from '../step';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { summarise } from '@almirah/core/assistant';
-import { toMajor } from '@almirah/core/money';
+import { toMajor } from '@almirah/core/basics/money';
 import {
   type ChatResponse,
   NEXT_STEPS,
@@ -66,10 +66,10 @@ function describe({ items, totals }: Summary): object {
   };
 }
 
-function summaryFor({ question, summary, household }: ChatInput): Summary {
+function summaryFor({ question, summary, evidence }: ChatInput): Summary {
   const { items, totals } = summary ?? {};
   if (items && totals) return { items, totals };
-  return { ...summarise(question, household), ...summary };
+  return { ...summarise(question, evidence), ...summary };
 }
 
 export async function chat(
@@ -77,12 +77,12 @@ export async function chat(
   input: ChatInput,
   job: Job,
 ): Promise<ChatResponse> {
-  const { question, history = [], household } = input;
-  const own = new Map(household.items.map(item => [item.id, item]));
+  const { question, history = [], evidence } = input;
+  const own = new Map(evidence.items.map(item => [item.id, item]));
   const summary = summaryFor(input);
   const sent = summary.items.filter(({ id }) => own.has(id));
   const data = {
-    today: household.home.today,
+    today: evidence.home.today,
     ...describe({ ...summary, items: sent }),
     earlierTurns: history.map(({ role, text }) => [
       role,

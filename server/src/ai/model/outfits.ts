@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { OCCASIONS, type OutfitsResponse } from '@almirah/core/schemas';
+import { lookKey } from '@almirah/core/wardrobe/pieces';
 import {
   createStylist,
   type Look,
-  lookKey,
   USUAL_LOOK_COUNT,
-} from '@almirah/core/stylist';
+} from '@almirah/core/wardrobe/stylist';
 
 import type { Job, OutfitsInput } from '../provider';
 import type { ModelSettings } from '../settings';

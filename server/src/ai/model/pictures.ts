@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
-import { typeNoun } from '@almirah/core/garments';
+import { listWords } from '@almirah/core/basics/text';
+import { typeNoun } from '@almirah/core/catalogue';
 import type { StickerStyle } from '@almirah/core/schemas';
-import { listWords } from '@almirah/core/text';
 
 import type { Imaging } from '../../imaging/types';
 import type { Job, MadePicture, StickerInput, TryOnInput } from '../provider';

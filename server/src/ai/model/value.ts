@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Subject } from '@almirah/core/estimate';
-import { toMajor, toMinor } from '@almirah/core/money';
+import { toMajor, toMinor } from '@almirah/core/basics/money';
+import type { Particulars } from '@almirah/core/belongings/estimate';
 import {
   confidence,
   type Estimate,
@@ -34,7 +34,7 @@ const answer = z.object({ value: figure, resale: figure, replacement: figure });
 
 export async function value(
   settings: ModelSettings,
-  subject: Subject,
+  subject: Particulars,
   job: Job,
 ): Promise<ValueResponse> {
   const { category, purchasePriceMinor: price, ...facts } = subject;

@@ -1,4 +1,4 @@
-import { describeGarment } from '@almirah/core/garments';
+import { describeGarment } from '@almirah/core/catalogue';
 import { type GarmentType, PATTERNS, type Season } from '@almirah/core/schemas';
 
 import type { Scores } from '../network';

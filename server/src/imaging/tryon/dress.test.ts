@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { drawGarment } from '@almirah/core/garments';
 import {
   FIGURE_BUILDS,
   GARMENT_TYPES,
   type GarmentType,
   type TryOnOptions,
 } from '@almirah/core/schemas';
+import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 import { CLEAR } from '../raster/bitmap';
 import type { PieceToDress } from '../types';

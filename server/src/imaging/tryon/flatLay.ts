@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { TRY_ON_BACKDROP } from '@almirah/core/fitting';
+import { TRY_ON_BACKDROP } from '@almirah/core/wardrobe/fitting';
 
 import { CLEAR, createBitmap, fromBitmap, toBitmap } from '../raster/bitmap';
 import type { Picture, PieceToDress } from '../types';

@@ -1,5 +1,5 @@
-import { canTuck } from '@almirah/core/fitting';
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
+import { canTuck } from '@almirah/core/wardrobe/fitting';
 
 import { UPPER_CUTS, type UpperCut } from './tailor/cuts';
 import type { Piece } from './tailor/fitting';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { localDay, relativeDay } from '@almirah/core/dates';
+import { localDay, relativeDay } from '@almirah/core/basics/dates';
 import type {
   AiSource,
   ChatMessage,

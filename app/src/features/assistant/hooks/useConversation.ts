@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import {
+  type Evidence,
   type Exchange,
   exchangesOf,
-  type Household,
   keepAnswer,
   nextMoment,
   summarise,
@@ -39,7 +39,7 @@ export interface Conversation {
 /** Edits go up in a moment, but a queue of photos could take minutes. */
 const SYNC_PATIENCE_MS = 2000;
 
-function useHousehold(): Household {
+function useEvidence(): Evidence {
   return {
     items: useRows('items'),
     home: useHome(),
@@ -53,13 +53,13 @@ function useHousehold(): Household {
 function requestFor(
   question: string,
   exchanges: Exchange[],
-  household: Household,
+  evidence: Evidence,
 ): ChatRequest {
   return {
     question,
-    today: household.home.today,
-    locale: household.locale,
-    summary: summarise(question, household),
+    today: evidence.home.today,
+    locale: evidence.locale,
+    summary: summarise(question, evidence),
     history: exchanges
       .flatMap(each =>
         each.question && each.answer ? [each.question, each.answer] : [],
@@ -72,7 +72,7 @@ function requestFor(
 export function useConversation(): Conversation {
   const account = useAccount();
   const save = useSave();
-  const household = useHousehold();
+  const evidence = useEvidence();
   const messages = useRows('chatMessages');
   const exchanges = useMemo(() => exchangesOf(messages), [messages]);
 
@@ -84,7 +84,7 @@ export function useConversation(): Conversation {
     ]);
     const answer = await account.api.post(
       '/ai/chat',
-      requestFor(question, exchanges, household),
+      requestFor(question, exchanges, evidence),
       chatResponseSchema,
       { signal },
     );

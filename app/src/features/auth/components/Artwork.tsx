@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { SvgXml } from 'react-native-svg';
 
-import { drawGarment } from '@almirah/core/garments';
+import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 import { AppMark } from '../../../components';
 import { makeStyles, space } from '../../../theme';

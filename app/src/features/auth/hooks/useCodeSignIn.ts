@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { currencyForLocale } from '@almirah/core/money';
+import { currencyForLocale } from '@almirah/core/basics/money';
 import { checked } from '@almirah/core/records';
 import {
   verifyRequestSchema,

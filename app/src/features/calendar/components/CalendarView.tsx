@@ -1,14 +1,14 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { calendarMonth, looksOn } from '@almirah/core/closet';
 import {
   addMonths,
+  type Day,
   formatDay,
   monthOf,
   startOfMonth,
-} from '@almirah/core/dates';
-import type { Day } from '@almirah/core/schemas';
+} from '@almirah/core/basics/dates';
+import { calendarMonth, looksOn } from '@almirah/core/wardrobe/calendar';
 
 import { Heading, IconButton, listContent, Stack } from '../../../components';
 import { useRows, useToday } from '../../../hooks';

@@ -1,9 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { daysBetween, formatDay, relativeDay } from '@almirah/core/dates';
-import type { CalendarEntry, Day } from '@almirah/core/schemas';
-import { capitalise } from '@almirah/core/text';
+import {
+  type Day,
+  daysBetween,
+  formatDay,
+  relativeDay,
+} from '@almirah/core/basics/dates';
+import { capitalise } from '@almirah/core/basics/text';
+import type { CalendarEntry } from '@almirah/core/schemas';
 
 import { type Action, ActionRow, Card } from '../../../components';
 import { OutfitChooser } from '../../outfits/components/OutfitChooser';

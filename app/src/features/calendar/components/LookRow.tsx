@@ -2,9 +2,9 @@ import { useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { capitalise, plural } from '@almirah/core/basics/text';
 import type { CalendarEntry } from '@almirah/core/schemas';
-import { suggestName } from '@almirah/core/stylist';
-import { capitalise, plural } from '@almirah/core/text';
+import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { type Action, MoreMenu, Row, Stack } from '../../../components';
 import { useRow } from '../../../hooks';

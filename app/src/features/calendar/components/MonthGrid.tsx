@@ -1,9 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { CalendarDay, CalendarMonth } from '@almirah/core/closet';
-import { formatDay } from '@almirah/core/dates';
-import type { Day } from '@almirah/core/schemas';
+import { type Day, formatDay } from '@almirah/core/basics/dates';
+import type {
+  CalendarDay,
+  CalendarMonth,
+} from '@almirah/core/wardrobe/calendar';
 
 import { Card, Choice, Icon, Text } from '../../../components';
 import { makeStyles, radius, space } from '../../../theme';

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { CategorySlice } from '@almirah/core/dashboard';
-import { formatCount } from '@almirah/core/text';
+import { formatCount } from '@almirah/core/basics/text';
+import type { CategorySlice } from '@almirah/core/belongings/dashboard';
 
 import { Card, Stack, Text, Touchable } from '../../../components';
 import { DonutChart } from '../../../components/charts';

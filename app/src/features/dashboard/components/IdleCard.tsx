@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { spanText } from '@almirah/core/dates';
+import { spanText } from '@almirah/core/basics/dates';
+import { daysUnused } from '@almirah/core/belongings/value';
 import type { Item } from '@almirah/core/schemas';
-import { daysUnused } from '@almirah/core/valuation';
 
 import { Card } from '../../../components';
 import { useToday } from '../../../hooks';

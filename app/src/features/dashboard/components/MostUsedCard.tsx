@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { formatCount, plural } from '@almirah/core/basics/text';
 import type { Item } from '@almirah/core/schemas';
-import { formatCount, plural } from '@almirah/core/text';
 
 import { Card, Stack, Text, Touchable } from '../../../components';
 import { radius, space } from '../../../theme';

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 
-import type { MonthFigures } from '@almirah/core/dashboard';
-import { formatDay } from '@almirah/core/dates';
+import { formatDay } from '@almirah/core/basics/dates';
+import type { MonthFigures } from '@almirah/core/belongings/dashboard';
 
 import { Card, Stack, Stat } from '../../../components';
 import { BarChart } from '../../../components/charts';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@almirah/core/text';
+import { formatCount } from '@almirah/core/basics/text';
 
 import { Stack, StatTile } from '../../../components';
 import { useShowItems } from '../hooks/useShowItems';

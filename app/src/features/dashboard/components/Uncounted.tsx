@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { plural } from '@almirah/core/text';
-import type { HomeValue } from '@almirah/core/valuation';
+import { plural } from '@almirah/core/basics/text';
+import type { HomeValue } from '@almirah/core/belongings/value';
 
 import { Card, Row } from '../../../components';
 import { useShowItems } from '../hooks/useShowItems';

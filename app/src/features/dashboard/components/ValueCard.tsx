@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { MonthFigures } from '@almirah/core/dashboard';
-import { formatDay } from '@almirah/core/dates';
-import type { HomeValue } from '@almirah/core/valuation';
+import { formatDay } from '@almirah/core/basics/dates';
+import type { MonthFigures } from '@almirah/core/belongings/dashboard';
+import type { HomeValue } from '@almirah/core/belongings/value';
 
 import { Badge, Card, Stack, Text, Touchable } from '../../../components';
 import { LineChart } from '../../../components/charts';

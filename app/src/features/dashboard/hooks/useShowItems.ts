@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { ItemFilter, ItemSort } from '@almirah/core/inventory';
+import type { ItemFilter, ItemSort } from '@almirah/core/belongings/browse';
 
 /** Opens the list behind a figure. */
 export function useShowItems(): (

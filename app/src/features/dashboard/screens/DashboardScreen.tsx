@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { dashboardFigures } from '@almirah/core/dashboard';
+import { dashboardFigures } from '@almirah/core/belongings/dashboard';
 
 import { Card, EmptyState, IconButton, TabScreen } from '../../../components';
 import { useHome, useRows, useValueMarks } from '../../../hooks';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { isUnnamed } from '@almirah/core/closet';
-import { plural } from '@almirah/core/text';
+import { plural } from '@almirah/core/basics/text';
+import { isUnnamed } from '@almirah/core/wardrobe/closet';
 
 import {
   type Action,

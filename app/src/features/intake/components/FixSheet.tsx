@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { relabel } from '@almirah/core/closet';
-import { COLOUR_LABELS, TYPE_LABELS } from '@almirah/core/garments';
+import { COLOUR_LABELS, TYPE_LABELS } from '@almirah/core/catalogue';
 import { update } from '@almirah/core/records';
 import {
   type Clothing,
@@ -9,6 +8,7 @@ import {
   GARMENT_TYPES,
   isGarment,
 } from '@almirah/core/schemas';
+import { relabel } from '@almirah/core/wardrobe/closet';
 
 import { OptionPicker, Sheet } from '../../../components';
 import { useRow, useRowsById, useSave } from '../../../hooks';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { COLOUR_LABELS, TYPE_LABELS } from '@almirah/core/garments';
+import { capitalise } from '@almirah/core/basics/text';
+import { COLOUR_LABELS, TYPE_LABELS } from '@almirah/core/catalogue';
 import type { Item } from '@almirah/core/schemas';
-import { capitalise } from '@almirah/core/text';
 
 import { Divider, Icon, Stack, Text, Touchable } from '../../../components';
 import { useRow } from '../../../hooks';

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
-import { isUnnamed } from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
 import { type Item, itemSchema } from '@almirah/core/schemas';
+import { isUnnamed } from '@almirah/core/wardrobe/closet';
 
 import { inputText } from '../../../components';
 import { useSave } from '../../../hooks';

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { FlashList } from '@shopify/flash-list';
 
-import type { ItemFilter } from '@almirah/core/inventory';
+import { formatCount, plural } from '@almirah/core/basics/text';
+import type { ItemFilter } from '@almirah/core/belongings/browse';
 import { isOwned } from '@almirah/core/schemas';
-import { formatCount, plural } from '@almirah/core/text';
 
 import {
   CardCell,

@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { isIdleIn, STATUS_LABELS, valueIn } from '@almirah/core/inventory';
+import {
+  isIdleIn,
+  STATUS_LABELS,
+  valueIn,
+} from '@almirah/core/belongings/browse';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { Icon, Row, Text } from '../../../components';

@@ -1,7 +1,8 @@
-import { rescale } from '@almirah/core/money';
+import type { Day } from '@almirah/core/basics/dates';
+import { rescale } from '@almirah/core/basics/money';
+import { bookValue } from '@almirah/core/belongings/value';
 import { create, diff } from '@almirah/core/records';
-import type { Change, Day, Fields, Item } from '@almirah/core/schemas';
-import { bookValue } from '@almirah/core/valuation';
+import type { Change, Fields, Item } from '@almirah/core/schemas';
 
 import type { ItemValues } from './values';
 

@@ -1,4 +1,4 @@
-import { amountText, parseAmount, toMinor } from '@almirah/core/money';
+import { amountText, parseAmount, toMinor } from '@almirah/core/basics/money';
 import { field } from '@almirah/core/schemas';
 
 const EXAMPLE_AMOUNT = 24.9;

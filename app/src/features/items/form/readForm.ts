@@ -1,4 +1,4 @@
-import { parseDecimal } from '@almirah/core/money';
+import { parseDecimal } from '@almirah/core/basics/money';
 import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/records';
 import { type Fields, itemSchema } from '@almirah/core/schemas';
 

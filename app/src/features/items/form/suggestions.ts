@@ -1,5 +1,5 @@
-import { amountText } from '@almirah/core/money';
-import type { Draft, ValueResponse } from '@almirah/core/schemas';
+import { amountText } from '@almirah/core/basics/money';
+import type { ItemDraft, ValueResponse } from '@almirah/core/schemas';
 
 import {
   ESTIMATE_NAMES,
@@ -33,7 +33,7 @@ function suggest(
 export function withDraft(
   values: ItemValues,
   asked: ItemValues,
-  { clothing, ...draft }: Draft,
+  { clothing, ...draft }: ItemDraft,
 ): ItemValues {
   return suggest(values, asked, { ...draft, ...clothing });
 }

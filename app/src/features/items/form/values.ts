@@ -1,4 +1,4 @@
-import { amountText, decimalText } from '@almirah/core/money';
+import { amountText, decimalText } from '@almirah/core/basics/money';
 import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/records';
 import type {
   Category,

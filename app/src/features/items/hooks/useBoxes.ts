@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { boxesByItem } from '@almirah/core/lists';
+import { boxesByItem } from '@almirah/core/belongings/lists';
 
 import { useRows } from '../../../hooks';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { findByCode } from '@almirah/core/barcodes';
-import { STATUS_LABELS } from '@almirah/core/inventory';
+import { findByCode } from '@almirah/core/basics/barcodes';
+import { STATUS_LABELS } from '@almirah/core/belongings/browse';
 import type { Item } from '@almirah/core/schemas';
 
 import { useAsk } from '../../../components';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { sortByName } from '@almirah/core/text';
+import { sortByName } from '@almirah/core/basics/text';
 
 import type { IconName, Option } from '../../../components';
 import { useRows } from '../../../hooks';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { STATUS_LABELS } from '@almirah/core/inventory';
+import { listWords, plural } from '@almirah/core/basics/text';
+import { STATUS_LABELS } from '@almirah/core/belongings/browse';
 import { outfitsLostWith, remove, update } from '@almirah/core/records';
 import type { Change, Fields, Item, Status } from '@almirah/core/schemas';
-import { listWords, plural } from '@almirah/core/text';
 
 import { useConfirm } from '../../../components';
 import { useAccount, useSave } from '../../../hooks';

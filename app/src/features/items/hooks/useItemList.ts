@@ -6,7 +6,7 @@ import {
   type ItemFilter,
   type ItemSort,
   sortItems,
-} from '@almirah/core/inventory';
+} from '@almirah/core/belongings/browse';
 import type { Item } from '@almirah/core/schemas';
 
 import { useHome, useRows } from '../../../hooks';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
+import { createSearch, type Search } from '@almirah/core/belongings/search';
 import type { Item } from '@almirah/core/schemas';
-import { createSearch, type Search } from '@almirah/core/search';
 
 import { useRows, useRowsById } from '../../../hooks';
 

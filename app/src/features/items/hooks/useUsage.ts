@@ -1,6 +1,7 @@
+import type { Day } from '@almirah/core/basics/dates';
 import { forgetUse } from '@almirah/core/records';
-import type { Change, Day } from '@almirah/core/schemas';
-import { recordUses } from '@almirah/core/wearing';
+import type { Change } from '@almirah/core/schemas';
+import { recordUses } from '@almirah/core/wardrobe/calendar';
 
 import { useItemHistory, useSave } from '../../../hooks';
 

@@ -1,11 +1,6 @@
 import { useMemo } from 'react';
 
-import type {
-  Day,
-  Item,
-  MaintenanceEntry,
-  ValueMark,
-} from '@almirah/core/schemas';
+import type { Day } from '@almirah/core/basics/dates';
 import {
   type BookWorking,
   bookWorking,
@@ -13,7 +8,8 @@ import {
   currentValue,
   type OwnershipCost,
   ownershipCost,
-} from '@almirah/core/valuation';
+} from '@almirah/core/belongings/value';
+import type { Item, MaintenanceEntry, ValueMark } from '@almirah/core/schemas';
 
 import { useItemHistory, useRows, useToday } from '../../../hooks';
 

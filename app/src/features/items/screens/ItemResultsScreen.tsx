@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { ItemFilter, ItemSort } from '@almirah/core/inventory';
+import type { ItemFilter, ItemSort } from '@almirah/core/belongings/browse';
 
 import { BarButton, PushedScreen } from '../../../components';
 import { ItemBrowser } from '../components/list/ItemBrowser';

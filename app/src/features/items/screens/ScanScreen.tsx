@@ -5,7 +5,7 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 
-import { findByCode } from '@almirah/core/barcodes';
+import { findByCode } from '@almirah/core/basics/barcodes';
 
 import { ActionRow, Card, ModalScreen, Row } from '../../../components';
 import { useRows } from '../../../hooks';

@@ -1,8 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { boxLabelsOf, type Contents, nextBoxLabel } from '@almirah/core/lists';
+import { fold, plural } from '@almirah/core/basics/text';
+import {
+  boxLabelsOf,
+  type Contents,
+  nextBoxLabel,
+} from '@almirah/core/belongings/lists';
 import { listEntrySchema } from '@almirah/core/schemas';
-import { fold, plural } from '@almirah/core/text';
 
 import { Button, Card, Icon, Row, Sheet, TextField } from '../../../components';
 import { useCurrentBox } from '../hooks/useCurrentBox';

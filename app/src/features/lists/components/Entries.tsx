@@ -2,8 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
-import { type Contents, type Section, totalsOf } from '@almirah/core/lists';
-import { plural } from '@almirah/core/text';
+import { plural } from '@almirah/core/basics/text';
+import {
+  type Contents,
+  type Section,
+  totalsOf,
+} from '@almirah/core/belongings/lists';
 
 import {
   Banner,

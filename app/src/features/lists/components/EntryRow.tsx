@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { CONDITION_LABELS, STATUS_LABELS } from '@almirah/core/inventory';
-import type { Contents, Line } from '@almirah/core/lists';
+import { listWords } from '@almirah/core/basics/text';
+import {
+  CONDITION_LABELS,
+  STATUS_LABELS,
+} from '@almirah/core/belongings/browse';
+import type { Contents, Line } from '@almirah/core/belongings/lists';
 import { isOwned, type ListType } from '@almirah/core/schemas';
-import { listWords } from '@almirah/core/text';
 
 import {
   IconButton,

@@ -1,8 +1,12 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { type Contents, particularsOf, totalsOf } from '@almirah/core/lists';
-import { formatCount, plural } from '@almirah/core/text';
+import { formatCount, plural } from '@almirah/core/basics/text';
+import {
+  type Contents,
+  particularsOf,
+  totalsOf,
+} from '@almirah/core/belongings/lists';
 
 import { Card, Icon, Stack, Text, Touchable } from '../../../components';
 import { useServices } from '../../../services';

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Contents } from '@almirah/core/lists';
+import type { Contents } from '@almirah/core/belongings/lists';
 
 import {
   Button,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { formatCount } from '@almirah/core/basics/text';
 import {
   type AmountField,
   type Contents,
   particularsOf,
   totalsOf,
-} from '@almirah/core/lists';
-import { formatCount } from '@almirah/core/text';
+} from '@almirah/core/belongings/lists';
 
 import { Card, Divider, Stack, Stat } from '../../../components';
 import { useServices } from '../../../services';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Contents } from '@almirah/core/lists';
+import { formatCount } from '@almirah/core/basics/text';
+import type { Contents } from '@almirah/core/belongings/lists';
 import type { ItemList } from '@almirah/core/schemas';
-import { formatCount } from '@almirah/core/text';
 
 import { IconTile, ProgressBar, Stack, Text } from '../../../components';
 import { LIST_LOOKS } from '../listTypes';

@@ -1,7 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { type Contents, particularsOf, totalsOf } from '@almirah/core/lists';
-import { plural } from '@almirah/core/text';
+import { plural } from '@almirah/core/basics/text';
+import {
+  type Contents,
+  particularsOf,
+  totalsOf,
+} from '@almirah/core/belongings/lists';
 
 import { Row } from '../../../components';
 import { useServices } from '../../../services';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LIST_TYPE_LABELS } from '@almirah/core/lists';
+import { LIST_TYPE_LABELS } from '@almirah/core/belongings/lists';
 import { LIST_TYPES, type ListType } from '@almirah/core/schemas';
 
 import { BarMenu, Card, Icon, Row } from '../../../components';

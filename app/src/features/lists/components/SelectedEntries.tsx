@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Contents } from '@almirah/core/lists';
+import type { Contents } from '@almirah/core/belongings/lists';
 
 import { type Action, type Selection, SelectionBar } from '../../../components';
 import { useListActions } from '../hooks/useListActions';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { boxLabelsOf, nextBoxLabel } from '@almirah/core/lists';
+import { boxLabelsOf, nextBoxLabel } from '@almirah/core/belongings/lists';
 import type { ItemList } from '@almirah/core/schemas';
 
 import { localValue, useLocalValue } from '../../../hooks';

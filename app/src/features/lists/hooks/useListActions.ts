@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { plural } from '@almirah/core/basics/text';
 import {
   addItems,
   changeLines,
@@ -9,9 +10,8 @@ import {
   notYetOn,
   removeLines,
   reopen,
-} from '@almirah/core/lists';
+} from '@almirah/core/belongings/lists';
 import { remove, type Undoable } from '@almirah/core/records';
-import { plural } from '@almirah/core/text';
 
 import { useConfirm } from '../../../components';
 import { useSave } from '../../../hooks';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
+import { plural, wordsOf } from '@almirah/core/basics/text';
 import {
   type Contents,
   listCsv,
   listSummary,
   reportHtml,
   showsPictures,
-} from '@almirah/core/lists';
-import { plural, wordsOf } from '@almirah/core/text';
+} from '@almirah/core/belongings/lists';
 
 import { type Action, useToast } from '../../../components';
 import {

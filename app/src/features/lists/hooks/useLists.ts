@@ -4,7 +4,7 @@ import {
   type Contents,
   contentsOf,
   type ListSource,
-} from '@almirah/core/lists';
+} from '@almirah/core/belongings/lists';
 
 import {
   useHome,

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Contents, Line, Section } from '@almirah/core/lists';
-import { createSearch } from '@almirah/core/search';
+import type { Contents, Line, Section } from '@almirah/core/belongings/lists';
+import { createSearch } from '@almirah/core/belongings/search';
 
 type Cell =
   | { key: string; section: Section }

@@ -5,9 +5,9 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { type Contents, notYetOn } from '@almirah/core/lists';
+import { plural } from '@almirah/core/basics/text';
+import { type Contents, notYetOn } from '@almirah/core/belongings/lists';
 import type { ListType } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
 
 import { Card, ModalScreen } from '../../../components';
 import { ListRow } from '../components/ListRow';

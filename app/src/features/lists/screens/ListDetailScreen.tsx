@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { Contents } from '@almirah/core/lists';
+import type { Contents } from '@almirah/core/belongings/lists';
 
 import { EmptyState, PushedScreen, useSelection } from '../../../components';
 import { Entries } from '../components/Entries';

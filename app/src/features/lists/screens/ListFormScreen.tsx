@@ -5,11 +5,11 @@ import {
 } from '@react-navigation/native';
 import { useFormik } from 'formik';
 
-import { formatDay } from '@almirah/core/dates';
-import { LIST_TYPE_LABELS } from '@almirah/core/lists';
+import { formatDay } from '@almirah/core/basics/dates';
+import { plural } from '@almirah/core/basics/text';
+import { LIST_TYPE_LABELS } from '@almirah/core/belongings/lists';
 import { create, diff } from '@almirah/core/records';
 import { isOwned, itemListSchema, type ListType } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
 
 import {
   Card,

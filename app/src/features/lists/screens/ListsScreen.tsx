@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { Contents } from '@almirah/core/lists';
+import type { Contents } from '@almirah/core/belongings/lists';
 import type { ListType } from '@almirah/core/schemas';
 
 import { Card, EmptyState, PushedScreen } from '../../../components';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { STATUS_LABELS } from '@almirah/core/inventory';
-import { type Piece, unavailability } from '@almirah/core/stylist';
+import { STATUS_LABELS } from '@almirah/core/belongings/browse';
+import { type Piece, unavailability } from '@almirah/core/wardrobe/pieces';
 
 import { Badge } from '../../../components';
 

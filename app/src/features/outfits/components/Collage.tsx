@@ -1,13 +1,13 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import type { Garment, Placement } from '@almirah/core/schemas';
 import {
   columnFrames,
   type Frame,
   frameOf,
   placePieces,
-} from '@almirah/core/collage';
-import type { Garment, Placement } from '@almirah/core/schemas';
+} from '@almirah/core/wardrobe/collage';
 
 import { ItemPicture } from '../../pictures';
 import { usePieces } from '../hooks/usePieces';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { OCCASION_LABELS, WEATHER_LABELS } from '@almirah/core/garments';
+import { OCCASION_LABELS, WEATHER_LABELS } from '@almirah/core/catalogue';
 import { OCCASIONS, WEATHERS } from '@almirah/core/schemas';
 
 import { Chip, ChipDivider, ChipRow } from '../../../components';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Outfit } from '@almirah/core/schemas';
-import { unavailability } from '@almirah/core/stylist';
+import { unavailability } from '@almirah/core/wardrobe/pieces';
 
 import { PictureTile } from '../../../components';
 import { space } from '../../../theme';

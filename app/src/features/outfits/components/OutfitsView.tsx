@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { occasionLabel } from '@almirah/core/garments';
+import { occasionLabel } from '@almirah/core/catalogue';
 import { OCCASIONS, type Outfit } from '@almirah/core/schemas';
 
 import { Card, Chip, ChipRow, EmptyState } from '../../../components';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { clamp } from 'es-toolkit/math';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Frame } from '@almirah/core/collage';
+import type { Frame } from '@almirah/core/wardrobe/collage';
 
 import { IconButton } from '../../../components';
 import { makeStyles, radius, space, TOUCH } from '../../../theme';

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import type { RankedPiece } from '@almirah/core/stylist';
+import type { RankedPiece } from '@almirah/core/wardrobe/stylist';
 
 import { space } from '../../../theme';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { isGarment } from '@almirah/core/schemas';
-import type { Fit, RankedPiece } from '@almirah/core/stylist';
+import type { Fit, RankedPiece } from '@almirah/core/wardrobe/stylist';
 
 import { PictureTile } from '../../../components';
 import { useRow } from '../../../hooks';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { ReasonKind } from '@almirah/core/stylist';
+import type { ReasonKind } from '@almirah/core/wardrobe/stylist';
 
 import { Icon, type IconName, Stack, Text } from '../../../components';
 

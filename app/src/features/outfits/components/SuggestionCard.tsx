@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { listWords } from '@almirah/core/basics/text';
 import type { Occasion, OutfitsResponse } from '@almirah/core/schemas';
-import { listWords } from '@almirah/core/text';
 
 import { Button, Card, PictureTile, Stack, Text } from '../../../components';
 import { space } from '../../../theme';

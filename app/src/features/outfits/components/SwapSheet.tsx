@@ -2,11 +2,11 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { Garment } from '@almirah/core/schemas';
 import {
-  type Conditions,
   slotOf,
   unavailability,
   withPiece,
-} from '@almirah/core/stylist';
+} from '@almirah/core/wardrobe/pieces';
+import type { Conditions } from '@almirah/core/wardrobe/stylist';
 
 import { Sheet, Text } from '../../../components';
 import { usePiecesOf } from '../hooks/usePieces';

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { xor } from 'es-toolkit/array';
 
+import type { Garment, Outfit, Placement, Slot } from '@almirah/core/schemas';
 import {
   arrangeWithGaps,
   carryLayout,
@@ -8,9 +9,8 @@ import {
   placePieces,
   restack,
   withinCanvas,
-} from '@almirah/core/collage';
-import type { Garment, Outfit, Placement, Slot } from '@almirah/core/schemas';
-import { idsOf } from '@almirah/core/stylist';
+} from '@almirah/core/wardrobe/collage';
+import { idsOf } from '@almirah/core/wardrobe/pieces';
 
 import { usePieces } from './usePieces';
 

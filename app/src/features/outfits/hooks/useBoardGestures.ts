@@ -13,8 +13,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { type Frame, SIZE_LIMITS } from '@almirah/core/collage';
 import type { Placement } from '@almirah/core/schemas';
+import { type Frame, SIZE_LIMITS } from '@almirah/core/wardrobe/collage';
 
 interface Options {
   /** Back to front, with frames measured from the canvas's corner. */

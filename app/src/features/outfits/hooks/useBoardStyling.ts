@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 
-import { SLOT_PLURALS } from '@almirah/core/garments';
+import { SLOT_PLURALS } from '@almirah/core/catalogue';
 import { MAX_PIECES, type Occasion, type Slot } from '@almirah/core/schemas';
-import { conditionsFor, lookKey, withPiece } from '@almirah/core/stylist';
+import { lookKey, withPiece } from '@almirah/core/wardrobe/pieces';
+import { conditionsFor } from '@almirah/core/wardrobe/stylist';
 
 import { useToast } from '../../../components';
 import { useServices } from '../../../services';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { OCCASIONS, WEATHERS } from '@almirah/core/schemas';
-import type { Conditions } from '@almirah/core/stylist';
+import type { Conditions } from '@almirah/core/wardrobe/stylist';
 
 import { localValue, useLocalValue } from '../../../hooks';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { create, remove } from '@almirah/core/records';
 import { MIN_PIECES, type Occasion } from '@almirah/core/schemas';
-import { findLook } from '@almirah/core/wearing';
+import { findLook } from '@almirah/core/wardrobe/calendar';
 
 import { type Action, useToast } from '../../../components';
 import { useRows, useSave } from '../../../hooks';

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 
+import type { Day } from '@almirah/core/basics/dates';
 import { create, diff } from '@almirah/core/records';
-import {
-  type Day,
-  type Fields,
-  MAX_PIECES,
-  type Outfit,
-} from '@almirah/core/schemas';
-import { suggestName } from '@almirah/core/stylist';
-import { findLook } from '@almirah/core/wearing';
+import { type Fields, MAX_PIECES, type Outfit } from '@almirah/core/schemas';
+import { findLook } from '@almirah/core/wardrobe/calendar';
+import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { useRowsById, useSave, useToday } from '../../../hooks';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { addDays } from '@almirah/core/dates';
-import type { Wearable } from '@almirah/core/wearing';
+import { addDays } from '@almirah/core/basics/dates';
+import type { Wearable } from '@almirah/core/wardrobe/calendar';
 
 import type { Action } from '../../../components';
 import { useToday } from '../../../hooks';

@@ -1,8 +1,8 @@
-import { carryLayout } from '@almirah/core/collage';
 import { create, diff } from '@almirah/core/records';
 import type { Fields } from '@almirah/core/schemas';
-import { suggestName } from '@almirah/core/stylist';
-import { findLook } from '@almirah/core/wearing';
+import { findLook } from '@almirah/core/wardrobe/calendar';
+import { carryLayout } from '@almirah/core/wardrobe/collage';
+import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { useRows, useSave } from '../../../hooks';
 

@@ -1,16 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import {
-  type Day,
-  type Garment,
-  isGarment,
-  type Item,
-} from '@almirah/core/schemas';
+import type { Day } from '@almirah/core/basics/dates';
+import { type Garment, isGarment, type Item } from '@almirah/core/schemas';
 import {
   createStylist,
   type Stylist,
   type Wardrobe,
-} from '@almirah/core/stylist';
+} from '@almirah/core/wardrobe/stylist';
 
 import { type ById, useRows, useToday, useUseDays } from '../../../hooks';
 

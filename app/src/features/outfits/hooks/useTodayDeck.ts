@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { xor } from 'es-toolkit/array';
 
-import { looksOn } from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
 import type { CalendarEntry, Garment } from '@almirah/core/schemas';
-import { type Look, lookKey } from '@almirah/core/stylist';
-import { findLook } from '@almirah/core/wearing';
+import { findLook, looksOn } from '@almirah/core/wardrobe/calendar';
+import { lookKey } from '@almirah/core/wardrobe/pieces';
+import type { Look } from '@almirah/core/wardrobe/stylist';
 
 import { useRows, useSave, useToday } from '../../../hooks';
 

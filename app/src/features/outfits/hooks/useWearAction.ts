@@ -1,5 +1,8 @@
-import { looksOn } from '@almirah/core/closet';
-import { findLook, type Wearable } from '@almirah/core/wearing';
+import {
+  findLook,
+  looksOn,
+  type Wearable,
+} from '@almirah/core/wardrobe/calendar';
 
 import type { Action } from '../../../components';
 import { useRows, useTakeBack, useToday } from '../../../hooks';

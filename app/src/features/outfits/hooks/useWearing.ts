@@ -1,13 +1,13 @@
-import { formatDay } from '@almirah/core/dates';
+import { type Day, formatDay } from '@almirah/core/basics/dates';
 import { type Undoable } from '@almirah/core/records';
-import type { CalendarEntry, Day } from '@almirah/core/schemas';
+import type { CalendarEntry } from '@almirah/core/schemas';
 import {
   findLook,
   planLook,
   removeEntry,
   type Wearable,
   wearLook,
-} from '@almirah/core/wearing';
+} from '@almirah/core/wardrobe/calendar';
 
 import { useToast } from '../../../components';
 import { useRows, useSave, useToday, useUseDays } from '../../../hooks';

@@ -11,7 +11,8 @@ import {
   OCCASIONS,
   type Slot,
 } from '@almirah/core/schemas';
-import { DRESSING_ORDER, slotOf, suggestName } from '@almirah/core/stylist';
+import { DRESSING_ORDER, slotOf } from '@almirah/core/wardrobe/pieces';
+import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { BarButton, Button, Card, ModalScreen } from '../../../components';
 import { makeStyles } from '../../../theme';

@@ -4,11 +4,11 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatDay } from '@almirah/core/dates';
-import { occasionLabel } from '@almirah/core/garments';
+import { formatDay } from '@almirah/core/basics/dates';
+import { plural } from '@almirah/core/basics/text';
+import { occasionLabel } from '@almirah/core/catalogue';
 import { remove } from '@almirah/core/records';
 import type { Outfit } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
 
 import {
   ActionRow,

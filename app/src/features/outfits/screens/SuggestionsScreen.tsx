@@ -2,8 +2,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { conditionsFor, lookKey } from '@almirah/core/stylist';
-import { findLook } from '@almirah/core/wearing';
+import { findLook } from '@almirah/core/wardrobe/calendar';
+import { lookKey } from '@almirah/core/wardrobe/pieces';
+import { conditionsFor } from '@almirah/core/wardrobe/stylist';
 
 import {
   Banner,

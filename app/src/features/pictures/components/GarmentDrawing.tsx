@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useId } from 'react';
 import { SvgXml } from 'react-native-svg';
 
-import { drawGarment } from '@almirah/core/garments';
 import type { Clothing } from '@almirah/core/schemas';
+import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 type Props = Partial<Pick<Clothing, 'type' | 'colour' | 'pattern'>> & {
   /** Without a side the drawing fills its parent. */

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isGarment, type Item, type PictureSize } from '@almirah/core/schemas';
-import { garmentTypeOf } from '@almirah/core/stylist';
+import { garmentTypeOf } from '@almirah/core/wardrobe/pieces';
 
 import { Icon, type IconName } from '../../../components';
 import { useRow } from '../../../hooks';

@@ -2,12 +2,12 @@ import { useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatDay, relativeDay } from '@almirah/core/dates';
+import { formatDay, relativeDay } from '@almirah/core/basics/dates';
 import {
   reminderTitle,
   SNOOZE_DAYS,
   standingOf,
-} from '@almirah/core/reminders';
+} from '@almirah/core/belongings/reminders';
 import type { Reminder } from '@almirah/core/schemas';
 
 import { IconButton, IconTile, Row, Text } from '../../../components';

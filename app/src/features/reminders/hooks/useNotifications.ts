@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { z } from 'zod';
 
-import { planDigests } from '@almirah/core/reminders';
+import { planDigests } from '@almirah/core/belongings/reminders';
 
 import {
   localValue,

@@ -1,6 +1,6 @@
-import { formatDay } from '@almirah/core/dates';
+import { formatDay } from '@almirah/core/basics/dates';
+import { snoozedUntil } from '@almirah/core/belongings/reminders';
 import { update } from '@almirah/core/records';
-import { snoozedUntil } from '@almirah/core/reminders';
 import type { Fields, Reminder } from '@almirah/core/schemas';
 
 import { useSave, useToday } from '../../../hooks';

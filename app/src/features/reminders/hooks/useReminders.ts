@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { remindersThatAre } from '@almirah/core/reminders';
+import { remindersThatAre } from '@almirah/core/belongings/reminders';
 import type { Reminder } from '@almirah/core/schemas';
 
 import { useRows, useRowsById, useToday } from '../../../hooks';

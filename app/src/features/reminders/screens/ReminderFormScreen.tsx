@@ -5,14 +5,14 @@ import {
 } from '@react-navigation/native';
 import { useFormik } from 'formik';
 
-import { addDays, addMonths } from '@almirah/core/dates';
+import { addDays, addMonths, type Day } from '@almirah/core/basics/dates';
 import {
   create,
   diff,
   remove,
   warrantyReminderId,
 } from '@almirah/core/records';
-import { type Day, reminderSchema } from '@almirah/core/schemas';
+import { reminderSchema } from '@almirah/core/schemas';
 
 import {
   ActionRow,

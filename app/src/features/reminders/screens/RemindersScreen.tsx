@@ -6,7 +6,7 @@ import { FlashList } from '@shopify/flash-list';
 import {
   type ReminderStanding,
   remindersThatAre,
-} from '@almirah/core/reminders';
+} from '@almirah/core/belongings/reminders';
 
 import {
   BarButton,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { plural } from '@almirah/core/basics/text';
 import { update } from '@almirah/core/records';
-import { plural } from '@almirah/core/text';
 
 import { SelectField, useAsk } from '../../../components';
 import { useRows, useSave, useUser } from '../../../hooks';

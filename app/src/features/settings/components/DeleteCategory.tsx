@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { plural } from '@almirah/core/basics/text';
 import { remove } from '@almirah/core/records';
 import type { Category } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
 
 import { ActionRow, Card, OptionPicker, useConfirm } from '../../../components';
 import { useSave } from '../../../hooks';

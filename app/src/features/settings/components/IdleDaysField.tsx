@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { plural } from '@almirah/core/basics/text';
 import { settingsSchema } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
 
 import {
   Card,

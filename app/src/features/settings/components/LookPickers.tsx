@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { capitalise } from '@almirah/core/basics/text';
 import { CATEGORY_COLOURS, type CategoryColour } from '@almirah/core/schemas';
-import { capitalise } from '@almirah/core/text';
 
 import { Card, Choice, Icon, IconTile } from '../../../components';
 import { HUES, radius, space, TOUCH } from '../../../theme';

@@ -1,9 +1,9 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
+import { plural } from '@almirah/core/basics/text';
 import { create, diff, remove } from '@almirah/core/records';
 import type { Room } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
 
 import {
   ActionRow,

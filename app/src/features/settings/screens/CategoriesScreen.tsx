@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { plural, sortByName } from '@almirah/core/text';
+import { plural, sortByName } from '@almirah/core/basics/text';
 
 import {
   BarButton,

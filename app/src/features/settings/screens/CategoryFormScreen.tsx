@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useFormik } from 'formik';
 
-import { parseDecimal } from '@almirah/core/money';
+import { parseDecimal } from '@almirah/core/basics/money';
 import { create, DEFINITIONS, diff } from '@almirah/core/records';
 import { categorySchema } from '@almirah/core/schemas';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { plural, sortByName } from '@almirah/core/basics/text';
 import type { Room } from '@almirah/core/schemas';
-import { plural, sortByName } from '@almirah/core/text';
 
 import {
   BarButton,

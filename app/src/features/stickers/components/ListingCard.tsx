@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { listingText } from '@almirah/core/listing';
+import { advertText } from '@almirah/core/belongings/advert';
 import type { Item } from '@almirah/core/schemas';
 
 import { ActionRow, Button, Card, Sheet, TextField } from '../../../components';
@@ -59,7 +59,7 @@ function ListingSheet({
     ),
   ];
   const [chosen, setChosen] = useState(keys[0]);
-  const [text, setText] = useState(() => listingText(item, device.locale));
+  const [text, setText] = useState(() => advertText(item, device.locale));
   const share = (): Promise<boolean> =>
     chosen
       ? sharePicture(chosen, 'listing', text)

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { relativeDay } from '@almirah/core/dates';
+import { relativeDay } from '@almirah/core/basics/dates';
 
 import {
   Button,

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
-import { addDays, atLocalTime, localDay } from '@almirah/core/dates';
+import { addDays, atLocalTime, localDay } from '@almirah/core/basics/dates';
 import { needsMonthlyPoints } from '@almirah/core/records';
 
 import { useToast } from '../../../components';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { relativeDay } from '@almirah/core/dates';
-import { capitalise, formatCount, plural } from '@almirah/core/text';
+import { relativeDay } from '@almirah/core/basics/dates';
+import { capitalise, formatCount, plural } from '@almirah/core/basics/text';
 
 import { Card, PushedScreen, Row, Stack } from '../../../components';
 import { useAccountState, useToday } from '../../../hooks';

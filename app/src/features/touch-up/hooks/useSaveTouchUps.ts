@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { type ShownCutout, shownCutout } from '@almirah/core/closet';
 import { update } from '@almirah/core/records';
 import {
   type CutoutOptions,
   cutoutResponseSchema,
   type Item,
 } from '@almirah/core/schemas';
+import { type ShownCutout, shownCutout } from '@almirah/core/wardrobe/closet';
 
 import { useToast } from '../../../components';
 import { useApi, useRequest, useSave } from '../../../hooks';

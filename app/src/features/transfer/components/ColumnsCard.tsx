@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
+import { listWords } from '@almirah/core/basics/text';
 import { SHEET_FIELDS, sheetLabel } from '@almirah/core/imports';
 import type {
   ImportChoices,
   ImportPreview,
   SheetField,
 } from '@almirah/core/schemas';
-import { listWords } from '@almirah/core/text';
 
 import { Card, OptionPicker, Row } from '../../../components';
 

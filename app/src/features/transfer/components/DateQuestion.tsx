@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatDay } from '@almirah/core/dates';
+import { formatDay } from '@almirah/core/basics/dates';
 import type { DateOrder, ImportPreview } from '@almirah/core/schemas';
 
 import { Button, ButtonRow, Card, Stack, Text } from '../../../components';

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { formatDay } from '@almirah/core/dates';
-import { describeGarment } from '@almirah/core/garments';
-import { formatMoney } from '@almirah/core/money';
+import { formatDay } from '@almirah/core/basics/dates';
+import { formatMoney } from '@almirah/core/basics/money';
+import { listWords } from '@almirah/core/basics/text';
+import { describeGarment } from '@almirah/core/catalogue';
 import type { ImportedItem } from '@almirah/core/schemas';
-import { listWords } from '@almirah/core/text';
 
 import { type IconName, IconTile, Row } from '../../../components';
 import { useRows } from '../../../hooks';

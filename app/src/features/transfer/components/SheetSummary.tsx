@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@almirah/core/text';
+import { formatCount } from '@almirah/core/basics/text';
 
 import { Card, Row } from '../../../components';
 import type { ReadSheet } from '../hooks/useSheetPreview';

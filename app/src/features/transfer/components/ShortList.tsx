@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, useState } from 'react';
 
-import { formatCount } from '@almirah/core/text';
+import { formatCount } from '@almirah/core/basics/text';
 
 import { ActionRow, Card } from '../../../components';
 

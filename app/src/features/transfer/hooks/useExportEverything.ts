@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { localDay } from '@almirah/core/dates';
+import { localDay } from '@almirah/core/basics/dates';
 
 import { useAccount, useAttempt } from '../../../hooks';
 import { useServices } from '../../../services';

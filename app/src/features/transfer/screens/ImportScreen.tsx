@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { plural } from '@almirah/core/text';
+import { plural } from '@almirah/core/basics/text';
 
 import {
   Banner,

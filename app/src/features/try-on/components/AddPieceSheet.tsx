@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { SLOT_PLURALS } from '@almirah/core/garments';
+import { SLOT_PLURALS } from '@almirah/core/catalogue';
 import { type Garment, type Slot, SLOTS } from '@almirah/core/schemas';
-import { idsOf, slotOf } from '@almirah/core/stylist';
+import { idsOf, slotOf } from '@almirah/core/wardrobe/pieces';
 
 import { EmptyState, Sheet, TextTabs } from '../../../components';
 import { RankedTile } from '../../outfits/components/RankedTile';

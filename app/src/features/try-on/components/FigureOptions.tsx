@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { TONE_SWATCHES } from '@almirah/core/garments';
+import { capitalise } from '@almirah/core/basics/text';
+import { TONE_SWATCHES } from '@almirah/core/catalogue';
 import {
   FIGURE_BUILDS,
   FIGURE_TONES,
   type FigureBuild,
 } from '@almirah/core/schemas';
-import { capitalise } from '@almirah/core/text';
 
 import {
   Choice,

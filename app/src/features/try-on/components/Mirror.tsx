@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { TRY_ON_BACKDROP } from '@almirah/core/fitting';
-import { listWords } from '@almirah/core/text';
+import { listWords } from '@almirah/core/basics/text';
+import { TRY_ON_BACKDROP } from '@almirah/core/wardrobe/fitting';
 
 import { Spinner, Touchable } from '../../../components';
 import { makeStyles } from '../../../theme';

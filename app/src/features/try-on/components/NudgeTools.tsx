@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { NO_NUDGE, type Nudge, nudged } from '@almirah/core/fitting';
 import type { Garment } from '@almirah/core/schemas';
-import { slotOf } from '@almirah/core/stylist';
+import { NO_NUDGE, type Nudge, nudged } from '@almirah/core/wardrobe/fitting';
+import { slotOf } from '@almirah/core/wardrobe/pieces';
 
 import { IconButton } from '../../../components';
 import { space } from '../../../theme';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
 import { type Garment, MIN_PIECES } from '@almirah/core/schemas';
-import { slotOf } from '@almirah/core/stylist';
+import { slotOf } from '@almirah/core/wardrobe/pieces';
 
 import { BarButton, PictureTile, Text } from '../../../components';
 import { space } from '../../../theme';

@@ -1,12 +1,5 @@
 import { useState } from 'react';
 
-import { carryLayout, placePieces } from '@almirah/core/collage';
-import {
-  canTuck,
-  NO_NUDGE,
-  type Nudge,
-  tryOnPiece,
-} from '@almirah/core/fitting';
 import {
   type Garment,
   MIN_PIECES,
@@ -17,7 +10,14 @@ import {
   type TryOnPiece,
   type TryOnRequest,
 } from '@almirah/core/schemas';
-import { idsOf, withPiece } from '@almirah/core/stylist';
+import { carryLayout, placePieces } from '@almirah/core/wardrobe/collage';
+import {
+  canTuck,
+  NO_NUDGE,
+  type Nudge,
+  tryOnPiece,
+} from '@almirah/core/wardrobe/fitting';
+import { idsOf, withPiece } from '@almirah/core/wardrobe/pieces';
 
 import { localValue, useLocalValue } from '../../../hooks';
 import { usePiecesOf } from '../../outfits/hooks/usePieces';

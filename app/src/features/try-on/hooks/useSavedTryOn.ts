@@ -1,5 +1,5 @@
 import type { Outfit } from '@almirah/core/schemas';
-import { findLook } from '@almirah/core/wearing';
+import { findLook } from '@almirah/core/wardrobe/calendar';
 
 import { useAsk, useToast } from '../../../components';
 import { useRows } from '../../../hooks';

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { CLOSET_SORT_LABELS, type ClosetSort } from '@almirah/core/closet';
-import { SEASON_LABELS, SLOT_PLURALS } from '@almirah/core/garments';
+import { plural } from '@almirah/core/basics/text';
+import { SEASON_LABELS, SLOT_PLURALS } from '@almirah/core/catalogue';
 import { type Garment, SEASONS } from '@almirah/core/schemas';
-import { DRESSING_ORDER } from '@almirah/core/stylist';
-import { plural } from '@almirah/core/text';
+import {
+  CLOSET_SORT_LABELS,
+  type ClosetSort,
+} from '@almirah/core/wardrobe/closet';
+import { DRESSING_ORDER } from '@almirah/core/wardrobe/pieces';
 
 import {
   type Action,

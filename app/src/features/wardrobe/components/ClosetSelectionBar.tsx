@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { relabel } from '@almirah/core/closet';
+import { plural } from '@almirah/core/basics/text';
 import { type Clothing, MAX_PIECES } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
-import { logUses } from '@almirah/core/wearing';
+import { logUses } from '@almirah/core/wardrobe/calendar';
+import { relabel } from '@almirah/core/wardrobe/closet';
 
 import { type Selection, SelectionBar, useToast } from '../../../components';
 import { useSave, useToday, useUseDays } from '../../../hooks';

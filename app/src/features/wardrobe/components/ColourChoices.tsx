@@ -2,9 +2,9 @@ import { type ReactElement, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { paletteOf } from '@almirah/core/closet';
-import { COLOUR_LABELS } from '@almirah/core/garments';
+import { COLOUR_LABELS } from '@almirah/core/catalogue';
 import type { Colour, Garment } from '@almirah/core/schemas';
+import { paletteOf } from '@almirah/core/wardrobe/closet';
 
 import { Choice } from '../../../components';
 import { makeStyles, radius, TOUCH, useTheme } from '../../../theme';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { MULTI_SWATCH, SWATCHES } from '@almirah/core/garments';
+import { MULTI_SWATCH, SWATCHES } from '@almirah/core/catalogue';
 import type { Colour } from '@almirah/core/schemas';
 
 import { makeStyles, radius } from '../../../theme';

@@ -2,11 +2,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { costPerWear } from '@almirah/core/closet';
-import { relativeDay } from '@almirah/core/dates';
+import { relativeDay } from '@almirah/core/basics/dates';
+import { capitalise, formatCount } from '@almirah/core/basics/text';
 import { update } from '@almirah/core/records';
 import { type Clothing, type Garment, isOwned } from '@almirah/core/schemas';
-import { capitalise, formatCount } from '@almirah/core/text';
+import { costPerWear } from '@almirah/core/wardrobe/closet';
 
 import {
   Button,

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ClosetSort, costPerWear } from '@almirah/core/closet';
+import { plural } from '@almirah/core/basics/text';
 import type { Garment } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
+import { type ClosetSort, costPerWear } from '@almirah/core/wardrobe/closet';
 
 import { Badge, CheckMark, Touchable } from '../../../components';
 import { type Money, useMoney } from '../../../hooks';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { capitalise } from '@almirah/core/basics/text';
 import type { Clothing, Garment } from '@almirah/core/schemas';
-import { capitalise } from '@almirah/core/text';
 
 import {
   Card,

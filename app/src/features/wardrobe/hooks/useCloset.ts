@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { closetOf } from '@almirah/core/closet';
 import type { Garment } from '@almirah/core/schemas';
+import { closetOf } from '@almirah/core/wardrobe/closet';
 
 import { useRows } from '../../../hooks';
 

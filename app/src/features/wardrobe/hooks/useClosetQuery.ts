@@ -1,13 +1,13 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
+import { createSearch } from '@almirah/core/belongings/search';
+import { type Garment, isGarment } from '@almirah/core/schemas';
 import {
   type ClosetFilter,
   type ClosetSort,
   filterCloset,
   sortCloset,
-} from '@almirah/core/closet';
-import { type Garment, isGarment } from '@almirah/core/schemas';
-import { createSearch } from '@almirah/core/search';
+} from '@almirah/core/wardrobe/closet';
 
 import { useUser } from '../../../hooks';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { closetInsights } from '@almirah/core/closet';
+import { closetInsights } from '@almirah/core/wardrobe/closet';
 
 import { PushedScreen } from '../../../components';
 import { useHome, useUseDays } from '../../../hooks';

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import { drawGarment } from '@almirah/core/garments';
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
+import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 import { type Bitmap, CLEAR, toBitmap } from '../../raster/bitmap';
 import type { PieceToDress } from '../../types';

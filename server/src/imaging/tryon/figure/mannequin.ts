@@ -1,4 +1,4 @@
-import { TONE_SWATCHES } from '@almirah/core/garments';
+import { TONE_SWATCHES } from '@almirah/core/catalogue';
 import type { FigureTone } from '@almirah/core/schemas';
 
 import type { Bitmap } from '../../raster/bitmap';

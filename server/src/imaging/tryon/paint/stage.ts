@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { TRY_ON_BACKDROP } from '@almirah/core/fitting';
+import { TRY_ON_BACKDROP } from '@almirah/core/wardrobe/fitting';
 
 import type { Picture } from '../../types';
 import type { Point } from '../geometry/points';

@@ -7,10 +7,10 @@ import {
   tipsFor,
   TOPIC_LABELS,
   type Verdict,
-} from '@almirah/core/advice';
-import { estimateItem } from '@almirah/core/estimate';
+} from '@almirah/core/belongings/advice';
+import { estimateItem } from '@almirah/core/belongings/estimate';
+import { upkeepOf } from '@almirah/core/belongings/value';
 import type { Item } from '@almirah/core/schemas';
-import { upkeepOf } from '@almirah/core/valuation';
 
 import {
   type Action,

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { amountText } from '@almirah/core/money';
+import { amountText } from '@almirah/core/basics/money';
 
 import {
   Card,

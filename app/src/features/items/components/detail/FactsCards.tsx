@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { formatDay, localDay } from '@almirah/core/dates';
+import { formatDay, localDay } from '@almirah/core/basics/dates';
+import {
+  CONDITION_LABELS,
+  STATUS_LABELS,
+} from '@almirah/core/belongings/browse';
 import {
   COLOUR_LABELS,
   FORMALITY_LABELS,
   PATTERN_LABELS,
   SEASON_LABELS,
   TYPE_LABELS,
-} from '@almirah/core/garments';
-import { CONDITION_LABELS, STATUS_LABELS } from '@almirah/core/inventory';
+} from '@almirah/core/catalogue';
 import type { Item } from '@almirah/core/schemas';
 
 import { Card, NoteRow, Row } from '../../../../components';

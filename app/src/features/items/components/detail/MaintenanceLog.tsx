@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatDay } from '@almirah/core/dates';
+import { formatDay } from '@almirah/core/basics/dates';
+import { upkeepOf } from '@almirah/core/belongings/value';
 import type { Item, MaintenanceEntry } from '@almirah/core/schemas';
-import { upkeepOf } from '@almirah/core/valuation';
 
 import { Row } from '../../../../components';
 import { useMoney } from '../../../../hooks';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Day, Item } from '@almirah/core/schemas';
+import type { Day } from '@almirah/core/basics/dates';
+import type { Item } from '@almirah/core/schemas';
 
 import { DateField } from '../../../../components';
 import { useToday } from '../../../../hooks';

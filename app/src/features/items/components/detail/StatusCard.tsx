@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatDay } from '@almirah/core/dates';
-import { STATUS_LABELS } from '@almirah/core/inventory';
+import { formatDay } from '@almirah/core/basics/dates';
+import { STATUS_LABELS } from '@almirah/core/belongings/browse';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { ActionRow, Banner, Card, Row } from '../../../../components';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatDay, relativeDay } from '@almirah/core/dates';
+import { formatDay, relativeDay } from '@almirah/core/basics/dates';
+import { capitalise, plural } from '@almirah/core/basics/text';
 import type { Item } from '@almirah/core/schemas';
-import { capitalise, plural } from '@almirah/core/text';
 
 import { IconButton, Row } from '../../../../components';
 import { useToday } from '../../../../hooks';

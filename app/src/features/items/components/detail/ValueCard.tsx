@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
+import { VALUE_SOURCE_LABELS } from '@almirah/core/belongings/value';
 import { isOwned, type Item } from '@almirah/core/schemas';
-import { VALUE_SOURCE_LABELS } from '@almirah/core/valuation';
 
 import {
   Badge,

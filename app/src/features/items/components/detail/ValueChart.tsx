@@ -1,14 +1,17 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { dayFromNumber, dayNumber, formatDay } from '@almirah/core/dates';
-import { STATUS_LABELS } from '@almirah/core/inventory';
 import {
   type Day,
-  isOwned,
-  type Item,
-  type ValueMark,
-} from '@almirah/core/schemas';
-import { depreciationCurve, POINT_LABELS } from '@almirah/core/valuation';
+  dayFromNumber,
+  dayNumber,
+  formatDay,
+} from '@almirah/core/basics/dates';
+import { STATUS_LABELS } from '@almirah/core/belongings/browse';
+import {
+  depreciationCurve,
+  POINT_LABELS,
+} from '@almirah/core/belongings/value';
+import { isOwned, type Item, type ValueMark } from '@almirah/core/schemas';
 
 import { LineChart } from '../../../../components/charts';
 import { useMoney } from '../../../../hooks';

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { OwnershipCost } from '@almirah/core/belongings/value';
 import { isOwned, type Item } from '@almirah/core/schemas';
-import type { OwnershipCost } from '@almirah/core/valuation';
 
 import { Button, Divider, Stack, Stat } from '../../../../components';
 import { useMoney, useOnline } from '../../../../hooks';

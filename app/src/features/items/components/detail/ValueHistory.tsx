@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatDay } from '@almirah/core/dates';
+import { formatDay } from '@almirah/core/basics/dates';
+import { POINT_LABELS, VALUE_LIFE_DAYS } from '@almirah/core/belongings/value';
 import { create, remove, update } from '@almirah/core/records';
 import type { Change, Item, ValueMark } from '@almirah/core/schemas';
-import { POINT_LABELS, VALUE_LIFE_DAYS } from '@almirah/core/valuation';
 
 import { Menu, Row } from '../../../../components';
 import { useMoney, useSave, useToday } from '../../../../hooks';

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { addDays, formatDay } from '@almirah/core/dates';
-import { CONFIDENCE_LABELS } from '@almirah/core/inventory';
+import { addDays, formatDay } from '@almirah/core/basics/dates';
+import { plural } from '@almirah/core/basics/text';
+import { CONFIDENCE_LABELS } from '@almirah/core/belongings/browse';
+import {
+  type CurrentValue,
+  VALUE_LIFE_DAYS,
+} from '@almirah/core/belongings/value';
 import type { Item } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
-import { type CurrentValue, VALUE_LIFE_DAYS } from '@almirah/core/valuation';
 
 import { Banner, Card, Row, Sheet } from '../../../../components';
 import { useMoney } from '../../../../hooks';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { decimalText } from '@almirah/core/money';
+import { decimalText } from '@almirah/core/basics/money';
 import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/records';
 
 import {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CONFIDENCE_LABELS } from '@almirah/core/inventory';
+import { CONFIDENCE_LABELS } from '@almirah/core/belongings/browse';
 
 import { ActionRow, Card, MoneyField } from '../../../../components';
 import { useMoney, useOfflineReason, useOnline } from '../../../../hooks';

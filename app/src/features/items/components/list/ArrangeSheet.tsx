@@ -5,7 +5,7 @@ import {
   GROUPING_LABELS,
   type ItemSort,
   SORT_LABELS,
-} from '@almirah/core/inventory';
+} from '@almirah/core/belongings/browse';
 
 import { Chip, ChipRow, Heading, Sheet, Stack } from '../../../../components';
 import type { ItemListState } from '../../hooks/useItemList';

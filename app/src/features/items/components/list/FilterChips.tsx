@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 import { xor } from 'es-toolkit/array';
 
-import type { ItemFilter, ItemFlag } from '@almirah/core/inventory';
+import type { ItemFilter, ItemFlag } from '@almirah/core/belongings/browse';
 
 import {
   Chip,

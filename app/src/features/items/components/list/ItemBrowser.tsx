@@ -7,7 +7,7 @@ import {
   type ItemSort,
   SORT_LABELS,
   subtotal,
-} from '@almirah/core/inventory';
+} from '@almirah/core/belongings/browse';
 
 import {
   type PushedScreen,

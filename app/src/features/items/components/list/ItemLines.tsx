@@ -6,7 +6,7 @@ import {
   type Grouping,
   groupItems,
   type ItemGroup,
-} from '@almirah/core/inventory';
+} from '@almirah/core/belongings/browse';
 import type { Item } from '@almirah/core/schemas';
 
 import { Heading, type Selection, Text } from '../../../../components';

@@ -1,8 +1,8 @@
-import { formatDay, relativeDay } from '@almirah/core/dates';
-import type { ItemSort, Subtotal } from '@almirah/core/inventory';
-import type { Day, Item } from '@almirah/core/schemas';
-import { formatCount, listWords, plural } from '@almirah/core/text';
-import { lastUseDay } from '@almirah/core/valuation';
+import { type Day, formatDay, relativeDay } from '@almirah/core/basics/dates';
+import { formatCount, listWords, plural } from '@almirah/core/basics/text';
+import type { ItemSort, Subtotal } from '@almirah/core/belongings/browse';
+import { lastUseDay } from '@almirah/core/belongings/value';
+import type { Item } from '@almirah/core/schemas';
 
 import type { Money } from '../../../../hooks';
 

@@ -2,9 +2,9 @@ import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { frameOf } from '@almirah/core/collage';
-import { SLOT_LABELS } from '@almirah/core/garments';
+import { SLOT_LABELS } from '@almirah/core/catalogue';
 import type { Slot } from '@almirah/core/schemas';
+import { frameOf } from '@almirah/core/wardrobe/collage';
 
 import { AddTile, IconButton } from '../../../../components';
 import type { Board } from '../../hooks/useBoard';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { occasionLabel } from '@almirah/core/garments';
+import { occasionLabel } from '@almirah/core/catalogue';
 import { OCCASIONS, outfitSchema } from '@almirah/core/schemas';
 
 import { Icon, Menu, Text, TextField, Touchable } from '../../../../components';

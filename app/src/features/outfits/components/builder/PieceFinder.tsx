@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { closetOf } from '@almirah/core/closet';
-import { idsOf } from '@almirah/core/stylist';
+import { closetOf } from '@almirah/core/wardrobe/closet';
+import { idsOf } from '@almirah/core/wardrobe/pieces';
 
 import { useRows } from '../../../../hooks';
 import { ItemChooser } from '../../../items/components/ItemChooser';

@@ -2,14 +2,10 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { SLOT_PLURALS } from '@almirah/core/garments';
+import { SLOT_PLURALS } from '@almirah/core/catalogue';
 import { isOwned, type Occasion, type Slot } from '@almirah/core/schemas';
-import {
-  DRESSING_ORDER,
-  idsOf,
-  partnersOf,
-  slotOf,
-} from '@almirah/core/stylist';
+import { DRESSING_ORDER, idsOf, slotOf } from '@almirah/core/wardrobe/pieces';
+import { partnersOf } from '@almirah/core/wardrobe/stylist';
 
 import { AddTile, TextTabs } from '../../../../components';
 import { space } from '../../../../theme';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatDay } from '@almirah/core/dates';
-import { subtotal } from '@almirah/core/inventory';
+import { formatDay } from '@almirah/core/basics/dates';
+import { formatCount, plural } from '@almirah/core/basics/text';
+import { subtotal } from '@almirah/core/belongings/browse';
 import type { Outfit } from '@almirah/core/schemas';
-import { daysWorn } from '@almirah/core/stylist';
-import { formatCount, plural } from '@almirah/core/text';
+import { daysWorn } from '@almirah/core/wardrobe/stylist';
 
 import { Card, Stack, Stat } from '../../../../components';
 import { useHome, useMoney, useUseDays } from '../../../../hooks';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { TYPE_LABELS } from '@almirah/core/garments';
+import { plural } from '@almirah/core/basics/text';
+import { TYPE_LABELS } from '@almirah/core/catalogue';
 import { type Garment, OCCASIONS, type Outfit } from '@almirah/core/schemas';
-import { garmentTypeOf } from '@almirah/core/stylist';
-import { plural } from '@almirah/core/text';
+import { garmentTypeOf } from '@almirah/core/wardrobe/pieces';
 
 import { Button, Card, Row, Text } from '../../../../components';
 import { ItemPicture } from '../../../pictures';

@@ -1,8 +1,8 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { describeGarment } from '@almirah/core/garments';
-import { plural } from '@almirah/core/text';
+import { plural } from '@almirah/core/basics/text';
+import { describeGarment } from '@almirah/core/catalogue';
 
 import { Card, Row } from '../../../../components';
 import { makeStyles, radius, space } from '../../../../theme';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { plural } from '@almirah/core/basics/text';
 import type { Garment } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
 
 import { Card, Touchable } from '../../../../components';
 import { space } from '../../../../theme';

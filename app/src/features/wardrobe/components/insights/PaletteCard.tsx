@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import type { ColourCount } from '@almirah/core/closet';
-import { COLOUR_LABELS, MULTI_SWATCH, SWATCHES } from '@almirah/core/garments';
+import { COLOUR_LABELS, MULTI_SWATCH, SWATCHES } from '@almirah/core/catalogue';
+import type { ColourCount } from '@almirah/core/wardrobe/closet';
 
 import { Card, Text } from '../../../../components';
 import { makeStyles, radius, space } from '../../../../theme';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { costPerWear } from '@almirah/core/closet';
+import { plural } from '@almirah/core/basics/text';
 import type { Garment } from '@almirah/core/schemas';
-import { plural } from '@almirah/core/text';
+import { costPerWear } from '@almirah/core/wardrobe/closet';
 
 import { Card } from '../../../../components';
 import { useMoney, useUser } from '../../../../hooks';

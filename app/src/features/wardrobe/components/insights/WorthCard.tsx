@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { type ClosetInsights, RECENT_DAYS } from '@almirah/core/closet';
-import { formatCount, plural } from '@almirah/core/text';
+import { formatCount, plural } from '@almirah/core/basics/text';
+import {
+  type ClosetInsights,
+  RECENT_DAYS,
+} from '@almirah/core/wardrobe/closet';
 
 import {
   Card,

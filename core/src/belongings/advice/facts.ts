@@ -1,0 +1,92 @@
+import type { Day } from '../../basics/dates';
+import { formatMoney, toMajor } from '../../basics/money';
+import type { CategoryKind, Item } from '../../schemas';
+import { type Home, isIdleIn, isLowValueIn, valueIn } from '../browse';
+import { bookWorking, daysUnused } from '../value';
+
+/** Everything that advice on one item rests on. Amounts are in its currency. */
+export interface AdviceFacts {
+  item: Item;
+  today: Day;
+  kind: CategoryKind;
+  idle: boolean;
+  daysUnused: number;
+  lowValue: boolean;
+  valueMinor: number | null;
+  resaleMinor: number | null;
+  replacementMinor: number | null;
+  upkeepMinor: number;
+  /** What the next year will take off its book value. */
+  yearlyLossMinor: number;
+  /** Negative once its expected life is over; null when it has none. */
+  yearsLeft: number | null;
+  /** The value of the home's average item; null in another currency. */
+  averageMinor: number | null;
+  money(amountMinor: number): string;
+}
+
+/** Resale and replacement figures here stand in where the item has none. */
+interface ExtraFigures {
+  upkeepMinor?: number;
+  resaleMinor?: number | null;
+  replacementMinor?: number | null;
+}
+
+/** Advice is approximate, so only small amounts keep their cents. */
+const CENTS_MATTER_BELOW = 10;
+
+/** Nobody logs a sofa or a fridge, so an empty log is no reason to sell one. */
+export function isOutOfUse(home: Home, item: Item): boolean {
+  const kind = home.categories[item.categoryId]?.kind;
+  const unlogged =
+    item.lastUsedAt === null && (kind === 'furniture' || kind === 'appliances');
+  return !unlogged && isIdleIn(home, item);
+}
+
+export function adviceFacts(
+  item: Item,
+  home: Home,
+  locale: string,
+  extra: ExtraFigures = {},
+): AdviceFacts {
+  const book = bookWorking(item, home.today);
+  const { totalMinor, owned, otherCurrencies } = home.value;
+  const counted = Math.max(1, owned - otherCurrencies);
+  return {
+    item,
+    today: home.today,
+    kind: item.clothing
+      ? 'clothing'
+      : (home.categories[item.categoryId]?.kind ?? 'other'),
+    idle: isOutOfUse(home, item),
+    daysUnused: daysUnused(item, home.today),
+    lowValue: isLowValueIn(home, item),
+    valueMinor: valueIn(home, item),
+    resaleMinor: item.resaleValueMinor ?? extra.resaleMinor ?? null,
+    replacementMinor:
+      item.replacementCostMinor ?? extra.replacementMinor ?? null,
+    upkeepMinor: extra.upkeepMinor ?? 0,
+    yearlyLossMinor: book
+      ? Math.min(book.yearlyLossMinor, book.amountMinor - book.floorMinor)
+      : 0,
+    yearsLeft: book && item.lifeYears > 0 ? item.lifeYears - book.years : null,
+    averageMinor: item.currency === home.currency ? totalMinor / counted : null,
+    money(amountMinor) {
+      const small = toMajor(amountMinor, item.currency) < CENTS_MATTER_BELOW;
+      const style = small ? 'trim' : 'whole';
+      return formatMoney(amountMinor, item.currency, locale, style);
+    },
+  };
+}
+
+/** What a new one costs, or failing that what this one did. */
+export function newPriceOf(facts: AdviceFacts): number | null {
+  return facts.replacementMinor ?? facts.item.purchasePriceMinor;
+}
+
+/** The warranty's last day, while it still runs. */
+export function warrantyUntil({ item, today }: AdviceFacts): Day | null {
+  return item.warrantyEnd && item.warrantyEnd >= today
+    ? item.warrantyEnd
+    : null;
+}

@@ -1,0 +1,132 @@
+import { formatDay, spanText } from '../../basics/dates';
+import { plural } from '../../basics/text';
+
+import { type AdviceFacts, newPriceOf, warrantyUntil } from './facts';
+
+export type Verdict = 'keep' | 'repair' | 'sell' | 'donate' | 'replace';
+
+interface Advice {
+  verdict: Verdict;
+  headline: string;
+  /** One line from the item's own figures, with no full stop. */
+  reason: string;
+}
+
+/** The repairer's rule of thumb: mend it for under half the price of new. */
+const REPAIR_LIMIT = 0.5;
+
+/**
+ * In a large home nearly everything is low value, a good camera included.
+ * What would fetch a quarter of the average item is still worth a listing.
+ */
+const WORTH_LISTING = 0.25;
+
+function keep(reason: string): Advice {
+  return { verdict: 'keep', headline: 'Keep it', reason };
+}
+
+function repair(reason: string): Advice {
+  return { verdict: 'repair', headline: 'Repair it', reason };
+}
+
+function sell({ resaleMinor, money }: AdviceFacts, reason: string): Advice {
+  const headline = resaleMinor
+    ? `Sell for about ${money(resaleMinor)}`
+    : 'Sell it';
+  return { verdict: 'sell', headline, reason };
+}
+
+function andItsWorth(facts: AdviceFacts): string {
+  const { yearlyLossMinor, valueMinor, money } = facts;
+  if (yearlyLossMinor > 0)
+    return ` and losing ${money(yearlyLossMinor)} a year`;
+  return valueMinor ? ` and worth ${money(valueMinor)}` : '';
+}
+
+function whenSentimental({ item }: AdviceFacts): Advice {
+  return item.condition === 'poor'
+    ? repair('In poor condition, and nothing could take its place')
+    : keep('It means more to you than it would fetch');
+}
+
+function whenIdle(facts: AdviceFacts): Advice {
+  const { item, averageMinor, valueMinor, money } = facts;
+  const idle = `Idle ${plural(facts.daysUnused, 'day')}`;
+  const season = item.clothing?.season;
+  if (season && season !== 'all' && facts.daysUnused < 365) {
+    return keep(`${idle}, which is usual for ${season} clothes`);
+  }
+
+  const fetches = facts.resaleMinor ?? valueMinor;
+  if (fetches === null) {
+    return keep(`${idle}. Add a price to see whether it is worth selling`);
+  }
+  if (facts.lowValue && fetches < (averageMinor ?? 0) * WORTH_LISTING) {
+    const reason =
+      fetches > 0
+        ? `${idle} and would fetch only about ${money(fetches)}`
+        : `${idle} with no resale value left`;
+    return { verdict: 'donate', headline: 'Donate it', reason };
+  }
+  return fetches > 0
+    ? sell(facts, idle + andItsWorth(facts))
+    : keep(`${idle}, but a sale would bring nothing`);
+}
+
+function whenWorn(facts: AdviceFacts): Advice | null {
+  const { item, upkeepMinor, yearsLeft, money } = facts;
+  if (item.condition !== 'poor' && item.condition !== 'fair') return null;
+  const worn = `In ${item.condition} condition`;
+
+  const warranty = warrantyUntil(facts);
+  if (warranty) {
+    return repair(`${worn} and under warranty until ${formatDay(warranty)}`);
+  }
+
+  const newPrice = newPriceOf(facts);
+  const headline = newPrice
+    ? `Replace for about ${money(newPrice)}`
+    : 'Replace it';
+  if (newPrice && upkeepMinor >= newPrice * REPAIR_LIMIT) {
+    const reason = `${worn} after ${money(upkeepMinor)} of maintenance`;
+    return { verdict: 'replace', headline, reason };
+  }
+  if (yearsLeft !== null && yearsLeft <= 0) {
+    const reason = `${worn} and past its ${item.lifeYears}-year life`;
+    return { verdict: 'replace', headline, reason };
+  }
+
+  if (item.condition === 'fair') return null;
+  if (!newPrice) return repair(`${worn}. Get a quote before you replace it`);
+  const limit = money(Math.round(newPrice * REPAIR_LIMIT));
+  return repair(`${worn}. A repair under ${limit} beats buying new`);
+}
+
+function whyKeep(facts: AdviceFacts): string {
+  const { item, yearsLeft, valueMinor, money } = facts;
+  if (item.useCount > 1) {
+    const used = `${item.clothing ? 'Worn' : 'Used'} ${plural(item.useCount, 'time')}`;
+    if (!item.purchasePriceMinor) return used;
+    const spent = item.purchasePriceMinor + facts.upkeepMinor;
+    return `${used}, at ${money(Math.round(spent / item.useCount))} a time`;
+  }
+  if (yearsLeft !== null) {
+    return yearsLeft > 0
+      ? `About ${spanText(Math.ceil(yearsLeft * 365))} of its expected life to go`
+      : `Past its ${item.lifeYears}-year life and still in good shape`;
+  }
+  if (item.lifeYears === 0 && valueMinor) {
+    return `It holds its value of ${money(valueMinor)}`;
+  }
+  return `In ${item.condition} condition and needs nothing`;
+}
+
+/** Sentiment comes first: such things are never advised for sale or donation. */
+export function adviseOn(facts: AdviceFacts): Advice {
+  if (facts.item.sentimental) return whenSentimental(facts);
+  if (facts.item.status === 'for_sale') {
+    return sell(facts, `Marked for sale${andItsWorth(facts)}`);
+  }
+  if (facts.idle) return whenIdle(facts);
+  return whenWorn(facts) ?? keep(whyKeep(facts));
+}

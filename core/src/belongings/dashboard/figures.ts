@@ -1,0 +1,92 @@
+import { addMonths, endOfMonth, type Month, monthOf } from '../../basics/dates';
+import { isOwned, type Item } from '../../schemas';
+import { type Home, isIdleIn, valueIn } from '../browse';
+import { type MarksOf, valueSeries } from '../value';
+
+import { type CategorySlice, categorySlices } from './slices';
+
+const MONTHS = 12;
+const MOST_USED = 5;
+const IDLE_SHOWN = 3;
+
+export interface MonthFigures {
+  month: Month;
+  /** The total at the month's end; for this month, today's. */
+  valueMinor: number;
+  /** Includes what has since been sold or given away. */
+  spentMinor: number;
+}
+
+interface DashboardFigures {
+  /** Oldest first. */
+  months: MonthFigures[];
+  categories: CategorySlice[];
+  mostUsed: Item[];
+  idleCount: number;
+  /** The idle items that tie up the most money. */
+  dearestIdle: Item[];
+  forSaleCount: number;
+}
+
+/** One pass instead of a sort: a few are wanted out of thousands. */
+function highest(
+  items: readonly Item[],
+  count: number,
+  scoreOf: (item: Item) => number,
+): Item[] {
+  const best: { item: Item; score: number }[] = [];
+  for (const item of items) {
+    const score = scoreOf(item);
+    if (score <= (best[count - 1]?.score ?? -Infinity)) continue;
+    best.push({ item, score });
+    best.sort((a, b) => b.score - a.score).splice(count);
+  }
+  return best.map(({ item }) => item);
+}
+
+function lastMonths(
+  items: readonly Item[],
+  marksOf: MarksOf,
+  { today, currency }: Home,
+): MonthFigures[] {
+  const months = Array.from({ length: MONTHS }, (_, index) =>
+    monthOf(addMonths(today, index + 1 - MONTHS)),
+  );
+  const values = valueSeries(items, marksOf, currency, [
+    ...months.slice(0, -1).map(month => endOfMonth(month)),
+    today,
+  ]);
+
+  const spent = new Map<Month, number>();
+  for (const item of items) {
+    if (!item.purchaseDate || item.currency !== currency) continue;
+    const month = monthOf(item.purchaseDate);
+    spent.set(month, (spent.get(month) ?? 0) + (item.purchasePriceMinor ?? 0));
+  }
+  return months.map((month, index) => ({
+    month,
+    valueMinor: values[index] ?? 0,
+    spentMinor: spent.get(month) ?? 0,
+  }));
+}
+
+export function dashboardFigures(
+  items: readonly Item[],
+  marksOf: MarksOf,
+  home: Home,
+): DashboardFigures {
+  const owned = items.filter(isOwned);
+  const idle = owned.filter(item => isIdleIn(home, item));
+  return {
+    months: lastMonths(items, marksOf, home),
+    categories: categorySlices(owned, home),
+    mostUsed: highest(owned, MOST_USED, item => item.useCount).filter(
+      item => item.useCount > 0,
+    ),
+    idleCount: idle.length,
+    dearestIdle: highest(idle, IDLE_SHOWN, item =>
+      item.currency === home.currency ? (valueIn(home, item) ?? 0) : 0,
+    ),
+    forSaleCount: owned.filter(item => item.status === 'for_sale').length,
+  };
+}

@@ -1,0 +1,3 @@
+export { estimateItem, estimateValue } from './estimate';
+export type { Particulars } from './particulars';
+export { replacementCost } from './replacement';

@@ -1,0 +1,25 @@
+import { formatDay, localDay } from '../../basics/dates';
+import type { ItemList, ListType } from '../../schemas';
+
+export const LIST_TYPE_LABELS: Record<ListType, string> = {
+  moving: 'Moving list',
+  donation: 'Donation list',
+  report: 'Insurance report',
+};
+
+const COMPLETED_LABELS: Record<ListType, string> = {
+  moving: 'Moved',
+  donation: 'Donated',
+  report: 'Finalised',
+};
+
+/** Who it goes to and when: "To Oxfam", "Donated 7 Jan 2027". */
+export function particularsOf(list: ItemList): string[] {
+  const { type, recipient, completedAt } = list;
+  const day = list.date ?? (completedAt && localDay(completedAt));
+  const state = completedAt ? COMPLETED_LABELS[type] : 'Planned for';
+  return [
+    ...(recipient ? [`To ${recipient}`] : []),
+    ...(day ? [`${state} ${formatDay(day)}`] : []),
+  ];
+}

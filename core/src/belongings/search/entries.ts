@@ -1,0 +1,55 @@
+import { codeKey, withoutSeparators } from '../../basics/barcodes';
+import { fold } from '../../basics/text';
+import type { Item } from '../../schemas';
+
+/** An item's folded text. Each part starts with a space, as every word does. */
+export interface Entry {
+  item: Item;
+  name: string;
+  text: string;
+  /** Kept apart from the text, so that they are never corrected. */
+  codes: string;
+}
+
+// An edit replaces one row, so the other rows' entries outlive it.
+const entries = new WeakMap<Item, Entry>();
+
+/** Folded, and with "wi-fi" once more as "wifi". */
+export function searchable(text: string): string {
+  const folded = fold(text);
+  if (!folded.includes('-')) return folded;
+  const hyphenated = folded.split(' ').filter(word => word.includes('-'));
+  return `${folded} \n ${hyphenated.join(' ').replace(/-/g, '')}`;
+}
+
+function joined(parts: (string | null | undefined)[]): string {
+  return searchable(parts.filter(Boolean).join(' \n '));
+}
+
+export function entryOf(item: Item): Entry {
+  let entry = entries.get(item);
+  if (!entry) {
+    const { barcode, serial, clothing } = item;
+    const name = ` ${searchable(item.name)}`;
+    const details = joined([
+      item.brand,
+      item.model,
+      clothing?.colour,
+      clothing?.pattern,
+      clothing?.type,
+      clothing?.season === 'all' ? null : clothing?.season,
+      item.insuranceNote,
+      item.maintenanceNote,
+      item.resaleNote,
+      item.story,
+    ]);
+    const codes = joined([
+      serial && withoutSeparators(serial),
+      barcode && withoutSeparators(barcode),
+      barcode && codeKey(barcode),
+    ]);
+    entry = { item, name, text: `${name} \n ${details}`, codes };
+    entries.set(item, entry);
+  }
+  return entry;
+}

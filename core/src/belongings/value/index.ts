@@ -1,0 +1,19 @@
+export {
+  bookValue,
+  type BookWorking,
+  bookWorking,
+} from '../../records/value/bookValue';
+export {
+  currentAmount,
+  type CurrentValue,
+  currentValue,
+  isEstimate,
+  type MarksOf,
+  POINT_LABELS,
+  VALUE_LIFE_DAYS,
+  VALUE_SOURCE_LABELS,
+} from '../../records/value/currentValue';
+export * from './curve';
+export * from './idle';
+export * from './ownershipCost';
+export * from './totals';

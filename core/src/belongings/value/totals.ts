@@ -1,0 +1,104 @@
+import { type Day, localDay } from '../../basics/dates';
+import {
+  boughtNumber,
+  currentAmount,
+  latestAppraisal,
+  type MarksOf,
+  resolveValue,
+  valuationDay,
+} from '../../records/value/currentValue';
+import { isOwned, type Item } from '../../schemas';
+
+export interface HomeValue {
+  /** Every item's current value in its own currency; null is no value yet. */
+  values: ReadonlyMap<string, number | null>;
+  /** Both totals hold the owned items in the owner's currency. */
+  totalMinor: number;
+  purchaseMinor: number;
+  owned: number;
+  unvalued: number;
+  otherCurrencies: number;
+}
+
+const LOW_VALUE_PCT = 2;
+
+export function valueHome(
+  items: readonly Item[],
+  marksOf: MarksOf,
+  currency: string,
+  today: Day,
+): HomeValue {
+  const home = {
+    values: new Map<string, number | null>(),
+    totalMinor: 0,
+    purchaseMinor: 0,
+    owned: 0,
+    unvalued: 0,
+    otherCurrencies: 0,
+  };
+  for (const item of items) {
+    const amountMinor = currentAmount(item, marksOf(item.id), today);
+    home.values.set(item.id, amountMinor);
+    if (!isOwned(item)) continue;
+    home.owned++;
+    if (amountMinor === null) home.unvalued++;
+    if (item.currency === currency) {
+      home.totalMinor += amountMinor ?? 0;
+      home.purchaseMinor += item.purchasePriceMinor ?? 0;
+    } else {
+      home.otherCurrencies++;
+    }
+  }
+  return home;
+}
+
+export function isLowValue(
+  amountMinor: number | null,
+  totalMinor: number,
+): boolean {
+  return amountMinor !== null && amountMinor * 100 < totalMinor * LOW_VALUE_PCT;
+}
+
+function earlier(a: Day, b: Day): Day {
+  return a < b ? a : b;
+}
+
+/**
+ * The total on each of `days`, which ascend and end today. An item counts on
+ * the days when it was in the home. Dates in the future are held at today, so
+ * that the last figure always equals the home's total.
+ */
+export function valueSeries(
+  items: readonly Item[],
+  marksOf: MarksOf,
+  currency: string,
+  days: readonly Day[],
+): number[] {
+  const today = days.at(-1);
+  if (today === undefined) return [];
+  const totals = days.map(day => ({ on: valuationDay(day), amountMinor: 0 }));
+  const newestFirst = [...totals].reverse();
+
+  for (const item of items) {
+    if (item.currency !== currency) continue;
+    const from = earlier(item.purchaseDate ?? localDay(item.createdAt), today);
+    const until = isOwned(item)
+      ? null
+      : earlier(item.disposedOn ?? localDay(item.updatedAt), today);
+    const bought = boughtNumber(item);
+    const marks = marksOf(item.id);
+    let appraisal = latestAppraisal(marks, today);
+
+    for (const total of newestFirst) {
+      const { day } = total.on;
+      if (day < from) break;
+      if (until !== null && day >= until) continue;
+      if (appraisal && appraisal.at > day) {
+        appraisal = latestAppraisal(marks, day);
+      }
+      total.amountMinor +=
+        resolveValue(item, bought, appraisal, total.on).amountMinor ?? 0;
+    }
+  }
+  return totals.map(total => total.amountMinor);
+}

@@ -1,0 +1,3 @@
+export * from './garmentNames';
+export * from './labels';
+export * from './swatches';

@@ -1,3 +1,0 @@
-export * from './drawing/drawGarment';
-export * from './labels';
-export * from './swatches';

@@ -1,0 +1,4 @@
+export * from './browse';
+export * from './insights';
+export * from './labelling';
+export * from './wearCost';

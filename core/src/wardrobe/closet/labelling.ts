@@ -1,0 +1,107 @@
+import { pickBy } from 'es-toolkit/object';
+
+import { describeGarment } from '../../catalogue';
+import { type Undoable, update } from '../../records';
+import {
+  BLANK_CLOTHING,
+  type Clothing,
+  type CutoutResponse,
+  type Fields,
+  type Garment,
+  type Item,
+  type ItemDraft,
+} from '../../schemas';
+
+/** What a photo is saved as, until it is recognised or named. */
+export const UNNAMED = {
+  garments: 'New garment',
+  belongings: 'New item',
+} as const;
+
+export function isUnnamed({ name }: Pick<Item, 'name'>): boolean {
+  return name === UNNAMED.garments || name === UNNAMED.belongings;
+}
+
+function described(clothing: Clothing): string | undefined {
+  const { type } = clothing;
+  return type ? describeGarment({ ...clothing, type }) : undefined;
+}
+
+/**
+ * Sets the same labels on each garment. A name that only repeated the old
+ * labels follows the new ones; a name that the owner gave stays.
+ */
+export function relabel(
+  garments: readonly Garment[],
+  labels: Partial<Clothing>,
+): Undoable {
+  const edit: Undoable = { changes: [], undo: [] };
+  for (const garment of garments) {
+    const { id, name, clothing } = garment;
+    const changed = pickBy(labels, (label, key) => label !== clothing[key]);
+    if (Object.keys(changed).length === 0) continue;
+
+    const follows = isUnnamed(garment) || name === described(clothing);
+    const newName = (follows && described({ ...clothing, ...changed })) || name;
+    const renamed = newName !== name;
+    edit.changes.push(
+      update('items', id, {
+        clothing: changed,
+        ...(renamed && { name: newName }),
+      }),
+    );
+    edit.undo.push(
+      update('items', id, {
+        clothing: pickBy(clothing, (_, key) => key in changed),
+        ...(renamed && { name }),
+      }),
+    );
+  }
+  return edit;
+}
+
+export type ShownCutout = Pick<Clothing, 'cutoutKey' | 'cutoutAspect'>;
+
+export function shownCutout({
+  key,
+  width,
+  height,
+}: CutoutResponse): ShownCutout {
+  return { cutoutKey: key, cutoutAspect: width / height };
+}
+
+/** What an item that was saved from a bare photo began with. */
+type Beginning = Pick<Item, 'categoryId' | 'condition'>;
+
+type Recognised = Omit<ItemDraft, 'clothing'> & {
+  clothing?: Partial<Clothing>;
+};
+
+/** The recognised fields that the owner has not set in the meantime. */
+export function fillBlanks(
+  item: Item,
+  began: Beginning,
+  { name, clothing: seen = {}, ...details }: Recognised,
+): Fields<'items'> {
+  const untouched: Partial<Item> = { brand: null, model: null, ...began };
+  const fields: Fields<'items'> = pickBy(
+    details,
+    (value, key) =>
+      value != null && value !== item[key] && item[key] === untouched[key],
+  );
+  if (name && isUnnamed(item)) fields.name = name;
+
+  // Filing it under a category of other things says that it is no garment.
+  if (!item.clothing && item.categoryId !== began.categoryId) return fields;
+
+  const own = item.clothing ?? BLANK_CLOTHING;
+  const clothing = pickBy(
+    seen,
+    (label, key) => label != null && own[key] === null,
+  );
+  if (Object.keys(clothing).length > 0) fields.clothing = clothing;
+  if (fields.name && (own.type ?? own.colour ?? own.pattern)) {
+    fields.name = described({ ...own, ...clothing }) ?? fields.name;
+  }
+  return fields;
+}

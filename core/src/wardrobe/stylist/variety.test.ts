@@ -1,0 +1,108 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { closet, piece, stylistOf, TODAY } from '../../../test/closet';
+import { addDays } from '../../basics/dates';
+import { COLOURS, PATTERNS, TYPES_BY_SLOT } from '../../schemas';
+
+import { railsOf } from './rules';
+
+const SMALL = closet(
+  'White tee, Black tee, Striped shirt, Red blouse, Navy polo, Grey sweater, Blue jeans, Black trousers, Beige chinos, Green skirt, White sneakers, Brown boots, Black loafers',
+);
+const SIXTY = {
+  top: 20,
+  bottom: 12,
+  'one-piece': 5,
+  layer: 7,
+  shoes: 8,
+  accessory: 8,
+};
+
+function sixtyPieces(seed) {
+  return Object.entries(SIXTY).flatMap(([slot, numRuns], at) =>
+    fc
+      .sample(
+        fc.record({
+          type: fc.constantFrom(...TYPES_BY_SLOT[slot]),
+          colour: fc.constantFrom(...COLOURS),
+          pattern: fc.constantFrom(...PATTERNS, ...Array(17).fill('solid')),
+        }),
+        { seed: seed * 10 + at, numRuns, unbiased: true },
+      )
+      .map((clothing, index) => ({
+        ...piece('', clothing),
+        id: `${slot} ${seed} ${index}`,
+      })),
+  );
+}
+
+it('gives ten different pairs from six tops, four bottoms and three pairs of shoes', () => {
+  const { looks } = stylistOf(SMALL).suggest({
+    weather: 'mild',
+    occasion: 'casual',
+    count: 10,
+  });
+  expect(
+    new Set(looks.map(({ itemIds }) => itemIds.slice(0, 2).join())).size,
+  ).toBe(10);
+  expect(new Set(looks.flatMap(({ itemIds }) => itemIds)).size).toBe(
+    SMALL.length,
+  );
+});
+
+it('repeats itself for one seed, and shuffles away from what was seen', () => {
+  const stylist = stylistOf(SMALL);
+  const seen = stylist.suggest().looks.map(look => look.itemIds);
+  const next = stylist
+    .suggest({ seed: 1, seen })
+    .looks.map(look => look.itemIds);
+  expect(stylistOf([...SMALL].reverse()).suggest()).toEqual(stylist.suggest());
+  expect(
+    new Set([...seen, ...next].map(ids => ids.slice(0, 2).join())).size,
+  ).toBe(10);
+});
+
+it('varies the rest when the top and bottom are locked', () => {
+  const { looks } = stylistOf(SMALL).suggest({
+    keep: ['White tee', 'Blue jeans'],
+  });
+  expect(looks).toHaveLength(3);
+});
+
+it.each([
+  {},
+  { weather: 'mild', occasion: 'casual' },
+  { weather: 'mild', occasion: 'work' },
+  { weather: 'cold', occasion: 'casual' },
+  { weather: 'cold', occasion: 'work' },
+  { weather: 'hot', occasion: 'casual' },
+])(
+  'thirty days of first looks repeat none and use four fifths of what suits: %j',
+  conditions => {
+    for (let seed = 1; seed <= 4; seed++) {
+      const garments = sixtyPieces(seed);
+      const uses = new Map();
+      const calendarEntries = [];
+      for (let day = 0; day < 30; day++) {
+        const date = addDays(TODAY, day);
+        const daysUsed = id => uses.get(id) ?? [];
+        // Looks logged piece by piece, with no calendar entry, count too.
+        const history = seed % 2 ? { daysUsed, calendarEntries } : { daysUsed };
+        const [{ itemIds }] = stylistOf(garments, history, date).suggest({
+          ...conditions,
+          count: 1,
+        }).looks;
+        for (const id of itemIds) uses.set(id, [...daysUsed(id), date]);
+        calendarEntries.push({ date, itemIds, state: 'worn' });
+      }
+      const suitable = Object.values(railsOf(garments, conditions)).flat();
+      expect(
+        new Set(
+          calendarEntries.map(({ itemIds }) => [...itemIds].sort().join()),
+        ).size,
+      ).toBe(30);
+      expect(uses.size / suitable.length).toBeGreaterThanOrEqual(0.8);
+    }
+  },
+);
