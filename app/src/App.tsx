@@ -8,11 +8,11 @@ import {
   UnreadableScreen,
   useAuthState,
 } from './features/auth';
-import { IntakeWorker } from './features/intake/components/IntakeWorker';
+import { useIntakeWork } from './features/intake';
 import { useReminderNotifications } from './features/reminders';
-import { useAppearance } from './features/settings/hooks/useAppearance';
-import { FirstSyncScreen, useUpkeep } from './features/sync';
-import { AccountContext, useAccountState } from './hooks';
+import { useAppearance } from './features/settings';
+import { FirstSyncScreen, useSyncNotices } from './features/sync';
+import { AccountContext, useAccountState, useUpkeep } from './hooks';
 import { Navigation } from './navigation';
 import { type Services, ServicesContext } from './services';
 
@@ -51,8 +51,10 @@ function SignedIn(): ReactElement {
 }
 
 /** A component of its own, so that what it watches redraws no screen. */
-function BackgroundWork(): ReactElement {
+function BackgroundWork(): null {
   useUpkeep();
+  useSyncNotices();
   useReminderNotifications();
-  return <IntakeWorker />;
+  useIntakeWork();
+  return null;
 }

@@ -36,6 +36,7 @@ export {
   PushedScreen,
   TabScreen,
 } from './Screen/Screen';
+export { useCanvasSize } from './Screen/useCanvasSize';
 export { useColumnWidth } from './Screen/useColumnWidth';
 export { DISCARD_CHANGES } from './Screen/useDiscardGuard';
 export { SearchField } from './SearchField/SearchField';
@@ -51,5 +52,6 @@ export { Text } from './Text/Text';
 export { ActionTile } from './Tile/ActionTile';
 export { AddTile, PictureTile } from './Tile/PictureTile';
 export { Stat, StatTile } from './Tile/StatTile';
+export { TileGrid } from './Tile/TileGrid';
 export { Choice } from './Touchable/Choice';
 export { Touchable } from './Touchable/Touchable';

@@ -10,3 +10,4 @@ export * from './usePictureUri';
 export * from './useRequest';
 export * from './useSave';
 export * from './useTakeBack';
+export * from './useUpkeep';

@@ -1,21 +1,21 @@
 import type { ComponentType } from 'react';
 
-import { assistantRoutes } from '../features/assistant/routes';
-import { dashboardRoutes } from '../features/dashboard/routes';
-import { intakeRoutes } from '../features/intake/routes';
-import { itemsRoutes } from '../features/items/routes';
-import { listsRoutes } from '../features/lists/routes';
-import { moreRoutes } from '../features/more/routes';
-import { outfitsRoutes } from '../features/outfits/routes';
-import { picturesRoutes } from '../features/pictures/routes';
-import { remindersRoutes } from '../features/reminders/routes';
-import { settingsRoutes } from '../features/settings/routes';
-import { stickersRoutes } from '../features/stickers/routes';
-import { syncRoutes } from '../features/sync/routes';
-import { touchUpRoutes } from '../features/touch-up/routes';
-import { transferRoutes } from '../features/transfer/routes';
-import { tryOnRoutes } from '../features/try-on/routes';
-import { wardrobeRoutes } from '../features/wardrobe/routes';
+import { assistantRoutes } from '../features/assistant';
+import { dashboardRoutes } from '../features/dashboard';
+import { intakeRoutes } from '../features/intake';
+import { itemsRoutes } from '../features/items';
+import { listsRoutes } from '../features/lists';
+import { moreRoutes } from '../features/more';
+import { outfitsRoutes } from '../features/outfits';
+import { photoViewerRoutes } from '../features/photo-viewer';
+import { remindersRoutes } from '../features/reminders';
+import { settingsRoutes } from '../features/settings';
+import { stickersRoutes } from '../features/stickers';
+import { syncRoutes } from '../features/sync';
+import { touchUpRoutes } from '../features/touch-up';
+import { transferRoutes } from '../features/transfer';
+import { tryOnRoutes } from '../features/try-on';
+import { wardrobeRoutes } from '../features/wardrobe';
 
 /** The first five are in the order of their tabs. */
 const FEATURES = [
@@ -27,7 +27,7 @@ const FEATURES = [
   intakeRoutes,
   listsRoutes,
   outfitsRoutes,
-  picturesRoutes,
+  photoViewerRoutes,
   remindersRoutes,
   settingsRoutes,
   stickersRoutes,

@@ -11,8 +11,8 @@ import type {
 
 import { ActionRow, Card, Stack, Text } from '../../../components';
 import { useMoney, useRowsById, useToday } from '../../../hooks';
+import { ItemRow } from '../../../shared/items';
 import { space } from '../../../theme';
-import { ItemRow } from '../../items/components/ItemRow';
 
 import { NextStepRow } from './NextStepRow';
 

@@ -5,7 +5,7 @@ import { itemsForStep } from '@almirah/core/assistant';
 import type { Item, ListType, NextStep } from '@almirah/core/schemas';
 
 import { type Action, ActionRow } from '../../../components';
-import { useItemActions } from '../../items/hooks/useItemActions';
+import { useItemActions } from '../../../shared/items';
 
 interface Props {
   step: NextStep;

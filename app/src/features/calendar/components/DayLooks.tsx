@@ -11,8 +11,8 @@ import { capitalise } from '@almirah/core/basics/text';
 import type { CalendarEntry } from '@almirah/core/schemas';
 
 import { type Action, ActionRow, Card } from '../../../components';
-import { OutfitChooser } from '../../outfits/components/OutfitChooser';
-import { useWearing } from '../../outfits/hooks/useWearing';
+import { useWearing } from '../../../shared/looks';
+import { OutfitChooser } from '../../outfits';
 
 import { LookRow } from './LookRow';
 

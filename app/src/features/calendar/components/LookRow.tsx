@@ -8,8 +8,8 @@ import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { type Action, MoreMenu, Row, Stack } from '../../../components';
 import { useRow } from '../../../hooks';
-import { usePieces } from '../../outfits/hooks/usePieces';
-import { ItemPicture } from '../../pictures';
+import { usePieces } from '../../../shared/looks';
+import { ItemPicture } from '../../../shared/pictures';
 
 /** From this width there is room for a third picture beside the name. */
 const ROOMY = 375;

@@ -8,8 +8,8 @@ import type {
 } from '@almirah/core/wardrobe/calendar';
 
 import { Card, Choice, Icon, Text } from '../../../components';
+import { Collage } from '../../../shared/looks';
 import { makeStyles, radius, space } from '../../../theme';
-import { Collage } from '../../outfits/components/Collage';
 
 interface Props {
   today: Day;

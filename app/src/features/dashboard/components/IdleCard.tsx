@@ -6,7 +6,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Card } from '../../../components';
 import { useToday } from '../../../hooks';
-import { ItemRow } from '../../items/components/ItemRow';
+import { ItemRow } from '../../../shared/items';
 import { useShowItems } from '../hooks/useShowItems';
 
 export function IdleCard({ items }: { items: Item[] }): ReactElement | null {

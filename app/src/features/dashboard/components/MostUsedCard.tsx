@@ -6,8 +6,8 @@ import { formatCount, plural } from '@almirah/core/basics/text';
 import type { Item } from '@almirah/core/schemas';
 
 import { Card, Stack, Text, Touchable } from '../../../components';
+import { ItemPicture } from '../../../shared/pictures';
 import { radius, space } from '../../../theme';
-import { ItemPicture } from '../../pictures';
 import { useShowItems } from '../hooks/useShowItems';
 
 export function MostUsedCard({

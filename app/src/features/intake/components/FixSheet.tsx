@@ -12,9 +12,9 @@ import { relabel } from '@almirah/core/wardrobe/closet';
 
 import { OptionPicker, Sheet } from '../../../components';
 import { useRow, useRowsById, useSave } from '../../../hooks';
-import { useHomeOptions } from '../../items/hooks/useHomeOptions';
-import { GarmentDrawing } from '../../pictures';
-import { ColourDot } from '../../wardrobe/components/ColourDot';
+import { ColourDot } from '../../../shared/garments';
+import { useHomeOptions } from '../../../shared/items';
+import { GarmentDrawing } from '../../../shared/pictures';
 import type { Job } from '../jobs';
 
 import { ChoiceGrid } from './ChoiceGrid';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card, EmptyState, Row } from '../../../components';
 import { useCapabilities } from '../../../hooks';
-import { GarmentFan } from '../../pictures';
+import { GarmentFan } from '../../../shared/pictures';
 import { type IntakeKind, MOST_AT_ONCE } from '../jobs';
 
 export function Introduction({ kind }: { kind: IntakeKind }): ReactElement {

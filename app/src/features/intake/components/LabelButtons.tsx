@@ -7,8 +7,8 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Divider, Icon, Stack, Text, Touchable } from '../../../components';
 import { useRow } from '../../../hooks';
+import { ColourDot } from '../../../shared/garments';
 import { TOUCH } from '../../../theme';
-import { ColourDot } from '../../wardrobe/components/ColourDot';
 
 import type { Fix } from './FixSheet';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Spinner } from '../../../components';
 import { useOnline, useRow } from '../../../hooks';
+import { ItemPicture } from '../../../shared/pictures';
 import { makeStyles, radius, space } from '../../../theme';
-import { ItemPicture } from '../../pictures';
 import type { Job } from '../jobs';
 
 import type { Fix } from './FixSheet';

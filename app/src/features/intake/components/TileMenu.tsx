@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Item } from '@almirah/core/schemas';
 
 import { type Action, MoreMenu } from '../../../components';
-import { useItemActions } from '../../items/hooks/useItemActions';
+import { useItemActions } from '../../../shared/items';
 
 export function TileMenu({
   item,

@@ -15,11 +15,9 @@ import {
   Stack,
 } from '../../../components';
 import { useAccount } from '../../../hooks';
+import { useHomeOptions, useItemActions } from '../../../shared/items';
+import { ObstacleBanner, usePhotoPicker } from '../../../shared/photo-picker';
 import { space } from '../../../theme';
-import { ObstacleBanner } from '../../items/components/ObstacleBanner';
-import { useHomeOptions } from '../../items/hooks/useHomeOptions';
-import { useItemActions } from '../../items/hooks/useItemActions';
-import { usePhotoPicker } from '../../items/hooks/usePhotoPicker';
 import { BatchStatus } from '../components/BatchStatus';
 import { type Fix, FixSheet } from '../components/FixSheet';
 import { Introduction } from '../components/Introduction';

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '../../../components';
+import { GarmentDrawing } from '../../../shared/pictures';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
-import { GarmentDrawing } from '../../pictures';
 
 import { FocusCorners } from './Viewfinder';
 

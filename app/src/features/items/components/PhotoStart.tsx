@@ -3,10 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ButtonRow, Card, Stack, Text } from '../../../components';
 import { useCapabilities, useOnline, usePictures } from '../../../hooks';
+import {
+  type Obstacle,
+  ObstacleBanner,
+  usePhotoPicker,
+} from '../../../shared/photo-picker';
 import { space } from '../../../theme';
-import { type Obstacle, usePhotoPicker } from '../hooks/usePhotoPicker';
-
-import { ObstacleBanner } from './ObstacleBanner';
 
 interface Props {
   title: string;

@@ -3,7 +3,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { useToast } from '../../../components';
 import { useRow, useSave, useToday } from '../../../hooks';
-import { useIntake } from '../../intake/hooks/useIntake';
+import { useIntake } from '../../intake';
 import { useDuplicateCheck } from '../hooks/useDuplicateCheck';
 
 import { changesToItem, withCutout } from './changes';

@@ -14,9 +14,9 @@ import {
   PushedScreen,
 } from '../../../components';
 import { useRow } from '../../../hooks';
+import { useItemActions } from '../../../shared/items';
 import { ReminderRow, useItemReminders } from '../../reminders';
-import { ListingCard } from '../../stickers/components/ListingCard';
-import { StickerShelf } from '../../stickers/components/StickerShelf';
+import { ListingCard, StickerShelf } from '../../stickers';
 import { GarmentSection } from '../../wardrobe';
 import { AdviceCard } from '../components/detail/AdviceCard';
 import { FactsCards } from '../components/detail/FactsCards';
@@ -30,7 +30,6 @@ import { StoryCard } from '../components/detail/StoryCard';
 import { UsageLog } from '../components/detail/UsageLog';
 import { ValueCard } from '../components/detail/ValueCard';
 import { ValueHistory } from '../components/detail/ValueHistory';
-import { useItemActions } from '../hooks/useItemActions';
 
 export function ItemDetailScreen({
   route,

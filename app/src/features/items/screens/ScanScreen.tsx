@@ -10,12 +10,11 @@ import { findByCode } from '@almirah/core/basics/barcodes';
 import { ActionRow, Card, ModalScreen, Row } from '../../../components';
 import { useRows } from '../../../hooks';
 import { useServices } from '../../../services';
+import { type Obstacle, ObstacleBanner } from '../../../shared/photo-picker';
 import { ManualStart } from '../components/ManualStart';
-import { ObstacleBanner } from '../components/ObstacleBanner';
 import { PhotoStart } from '../components/PhotoStart';
 import { Viewfinder } from '../components/Viewfinder';
 import { useDuplicateCheck, useOpenMatches } from '../hooks/useDuplicateCheck';
-import type { Obstacle } from '../hooks/usePhotoPicker';
 
 type Props = StaticScreenProps<{ purpose: 'add' | 'find' }>;
 

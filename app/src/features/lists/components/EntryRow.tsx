@@ -18,7 +18,7 @@ import {
   Text,
 } from '../../../components';
 import { useMoney } from '../../../hooks';
-import { ItemPicture } from '../../pictures';
+import { ItemPicture } from '../../../shared/pictures';
 import { useListActions } from '../hooks/useListActions';
 
 interface Props {

@@ -10,8 +10,8 @@ import {
 
 import { Card, Icon, Stack, Text, Touchable } from '../../../components';
 import { useServices } from '../../../services';
+import { ItemPicture } from '../../../shared/pictures';
 import { makeStyles, radius } from '../../../theme';
-import { ItemPicture } from '../../pictures';
 
 import { ListTitle, PackingProgress } from './ListParts';
 

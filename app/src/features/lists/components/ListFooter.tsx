@@ -11,7 +11,7 @@ import {
   Stack,
   Text,
 } from '../../../components';
-import { ItemChooser } from '../../items/components/ItemChooser';
+import { ItemChooser } from '../../../shared/items';
 import { useCurrentBox } from '../hooks/useCurrentBox';
 import { useListActions } from '../hooks/useListActions';
 import type { ListExport } from '../hooks/useListExport';

@@ -10,7 +10,7 @@ import {
 } from '../../../hooks';
 import { useDueReminders } from '../../reminders';
 import { selectSyncState, SYNC_LOOKS } from '../../sync';
-import { useExportEverything } from '../../transfer/hooks/useExportEverything';
+import { useExportEverything } from '../../transfer';
 
 export function MoreScreen(): ReactElement {
   const { navigate } = useNavigation();

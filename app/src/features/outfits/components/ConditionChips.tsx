@@ -4,7 +4,7 @@ import { OCCASION_LABELS, WEATHER_LABELS } from '@almirah/core/catalogue';
 import { OCCASIONS, WEATHERS } from '@almirah/core/schemas';
 
 import { Chip, ChipDivider, ChipRow } from '../../../components';
-import type { DayConditions } from '../hooks/useConditions';
+import type { DayConditions } from '../../../shared/looks';
 
 interface Props {
   value: DayConditions;

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ButtonRow, Stack, Text } from '../../../components';
 import { useOfflineReason, useOnline } from '../../../hooks';
-import { useTryOnAction } from '../hooks/useTryOnAction';
+import { useTryOnAction } from '../../../shared/looks';
 
 interface Props {
   itemIds: string[];

@@ -5,13 +5,11 @@ import { useNavigation } from '@react-navigation/native';
 import { occasionLabel } from '@almirah/core/catalogue';
 import { OCCASIONS, type Outfit } from '@almirah/core/schemas';
 
-import { Card, Chip, ChipRow, EmptyState } from '../../../components';
+import { Card, Chip, ChipRow, EmptyState, TileGrid } from '../../../components';
 import { useRows } from '../../../hooks';
+import { OutfitTile } from '../../../shared/looks';
+import { GarmentFan } from '../../../shared/pictures';
 import { space } from '../../../theme';
-import { GarmentFan } from '../../pictures';
-
-import { OutfitTile } from './OutfitTile';
-import { TileGrid } from './TileGrid';
 
 interface Props {
   /** Makes the grid a chooser. Without this, a tile opens its outfit. */

@@ -5,10 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Frame } from '@almirah/core/wardrobe/collage';
 
 import { IconButton } from '../../../components';
+import { AwayBadge } from '../../../shared/garments';
+import { type FramedPiece, frameStyle } from '../../../shared/looks';
 import { makeStyles, radius, space, TOUCH } from '../../../theme';
-
-import { AwayBadge } from './AwayBadge';
-import { type FramedPiece, frameStyle } from './Collage';
 
 interface Props extends FramedPiece {
   canvasSide: number;

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 
 import type { RankedPiece } from '@almirah/core/wardrobe/stylist';
 
+import { RankedTile } from '../../../shared/garments';
 import { space } from '../../../theme';
-
-import { RankedTile } from './RankedTile';
 
 interface Props {
   pieces: readonly RankedPiece[];

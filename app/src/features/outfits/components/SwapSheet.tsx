@@ -9,8 +9,7 @@ import {
 import type { Conditions } from '@almirah/core/wardrobe/stylist';
 
 import { Sheet, Text } from '../../../components';
-import { usePiecesOf } from '../hooks/usePieces';
-import { useStylist } from '../hooks/useStylist';
+import { usePiecesOf, useStylist } from '../../../shared/looks';
 
 import { RankedRail } from './RankedRail';
 

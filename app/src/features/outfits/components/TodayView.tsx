@@ -6,12 +6,11 @@ import { isOwned } from '@almirah/core/schemas';
 
 import { Banner, Card, EmptyState, Row, Stack } from '../../../components';
 import { useOfflineReason, useOnline } from '../../../hooks';
+import { useAddClothes } from '../../../shared/garments';
+import { useConditions, useGarments } from '../../../shared/looks';
+import { GarmentFan } from '../../../shared/pictures';
 import { space } from '../../../theme';
-import { GarmentFan } from '../../pictures';
-import { useAddClothes } from '../../wardrobe/hooks/useAddClothes';
-import { useConditions } from '../hooks/useConditions';
 import { usePieceTip } from '../hooks/usePieceTip';
-import { useGarments } from '../hooks/useStylist';
 import { type TodayDeck, useTodayDeck } from '../hooks/useTodayDeck';
 
 import { ConditionChips } from './ConditionChips';

@@ -12,7 +12,7 @@ import {
 } from '@almirah/core/wardrobe/collage';
 import { idsOf } from '@almirah/core/wardrobe/pieces';
 
-import { usePieces } from './usePieces';
+import { usePieces } from '../../../shared/looks';
 
 type Arrangement = Pick<Outfit, 'itemIds' | 'layout'>;
 

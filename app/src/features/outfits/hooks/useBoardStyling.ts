@@ -7,11 +7,9 @@ import { conditionsFor } from '@almirah/core/wardrobe/stylist';
 
 import { useToast } from '../../../components';
 import { useServices } from '../../../services';
+import { useConditions, usePiecesOf, useStylist } from '../../../shared/looks';
 
 import type { Board } from './useBoard';
-import { useConditions } from './useConditions';
-import { usePiecesOf } from './usePieces';
-import { useStylist } from './useStylist';
 
 interface BoardStyling {
   /** Adds a piece in place of any that it clashes with, or takes it off. */

@@ -7,9 +7,7 @@ import { findLook } from '@almirah/core/wardrobe/calendar';
 import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { useRowsById, useSave, useToday } from '../../../hooks';
-
-import { usePiecesOf } from './usePieces';
-import { useWearing } from './useWearing';
+import { usePiecesOf, useWearing } from '../../../shared/looks';
 
 export type BuilderParams = {
   outfitId?: string;

@@ -7,8 +7,7 @@ import {
 } from '@almirah/core/schemas';
 
 import { useApi, useOnline, useRequest } from '../../../hooks';
-
-import { useStylist } from './useStylist';
+import { useStylist } from '../../../shared/looks';
 
 interface Suggestions {
   answer: OutfitsResponse | undefined;

@@ -8,9 +8,11 @@ import { lookKey } from '@almirah/core/wardrobe/pieces';
 import type { Look } from '@almirah/core/wardrobe/stylist';
 
 import { useRows, useSave, useToday } from '../../../hooks';
-
-import type { DayConditions } from './useConditions';
-import { useGarments, useStylist } from './useStylist';
+import {
+  type DayConditions,
+  useGarments,
+  useStylist,
+} from '../../../shared/looks';
 
 /** A swap drops the reason, which may no longer be true. */
 type DealtLook = Pick<Look, 'itemIds'> & Partial<Look> & { key: string };

@@ -15,6 +15,7 @@ import { DRESSING_ORDER, slotOf } from '@almirah/core/wardrobe/pieces';
 import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { BarButton, Button, Card, ModalScreen } from '../../../components';
+import { useGarments, usePieces } from '../../../shared/looks';
 import { makeStyles } from '../../../theme';
 import { BoardCanvas } from '../components/builder/BoardCanvas';
 import { BoardTools } from '../components/builder/BoardTools';
@@ -25,8 +26,6 @@ import { LookButtons } from '../components/LookButtons';
 import { useBoard } from '../hooks/useBoard';
 import { useBoardStyling } from '../hooks/useBoardStyling';
 import { type BuilderParams, useOutfitDraft } from '../hooks/useOutfitDraft';
-import { usePieces } from '../hooks/usePieces';
-import { useGarments } from '../hooks/useStylist';
 
 /** The tray opens at the first slot of the look, or else of the closet. */
 function useTraySlot(

@@ -22,13 +22,15 @@ import {
   useConfirm,
 } from '../../../components';
 import { useRow, useRows, useSave, useToday } from '../../../hooks';
+import {
+  usePlanAction,
+  useTryOnAction,
+  useWearAction,
+} from '../../../shared/looks';
 import { OutfitFigures } from '../components/detail/OutfitFigures';
 import { OutfitPicture } from '../components/detail/OutfitPicture';
 import { OutfitPieces } from '../components/detail/OutfitPieces';
 import { TryOnOfflineNote } from '../components/LookButtons';
-import { usePlanAction } from '../hooks/usePlanAction';
-import { useTryOnAction } from '../hooks/useTryOnAction';
-import { useWearAction } from '../hooks/useWearAction';
 
 export function OutfitDetailScreen({
   route,

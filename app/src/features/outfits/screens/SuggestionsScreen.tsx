@@ -23,14 +23,16 @@ import {
   useRows,
   useToday,
 } from '../../../hooks';
+import { useAddClothes } from '../../../shared/garments';
+import { SOURCE_NAMES } from '../../../shared/items';
+import {
+  SuggestionCard,
+  useConditions,
+  usePiecesOf,
+} from '../../../shared/looks';
 import { space } from '../../../theme';
-import { SOURCE_NAMES } from '../../items/options';
-import { useAddClothes } from '../../wardrobe/hooks/useAddClothes';
 import { BriefField } from '../components/BriefField';
 import { ConditionChips } from '../components/ConditionChips';
-import { SuggestionCard } from '../components/SuggestionCard';
-import { useConditions } from '../hooks/useConditions';
-import { usePiecesOf } from '../hooks/usePieces';
 import { useSuggestions } from '../hooks/useSuggestions';
 
 const LOOKS = { first: 6, most: 18 };

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { FieldRow } from '../../../components';
 import { useRow } from '../../../hooks';
-import { ItemChooser } from '../../items/components/ItemChooser';
+import { ItemChooser } from '../../../shared/items';
 
 interface Props {
   itemId: string | null;

@@ -12,7 +12,7 @@ import type { Reminder } from '@almirah/core/schemas';
 
 import { IconButton, IconTile, Row, Text } from '../../../components';
 import { useRowsById, useToday } from '../../../hooks';
-import { ItemPicture } from '../../pictures';
+import { ItemPicture } from '../../../shared/pictures';
 import { useReminderActions } from '../hooks/useReminderActions';
 import { KIND_LOOKS } from '../kinds';
 

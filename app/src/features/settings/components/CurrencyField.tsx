@@ -5,7 +5,7 @@ import { update } from '@almirah/core/records';
 
 import { SelectField, useAsk } from '../../../components';
 import { useRows, useSave, useUser } from '../../../hooks';
-import { CURRENCY_OPTIONS } from '../../items/options';
+import { CURRENCY_OPTIONS } from '../../../shared/items';
 
 export function CurrencyField(): ReactElement {
   const { currency: current } = useUser();

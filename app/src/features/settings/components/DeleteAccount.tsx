@@ -9,7 +9,7 @@ import {
   useUser,
 } from '../../../hooks';
 import { useAuth } from '../../auth';
-import { useExportEverything } from '../../transfer/hooks/useExportEverything';
+import { useExportEverything } from '../../transfer';
 
 export function DeleteAccount(): ReactElement {
   const { email } = useUser();

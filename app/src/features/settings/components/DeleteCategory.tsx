@@ -6,7 +6,7 @@ import type { Category } from '@almirah/core/schemas';
 
 import { ActionRow, Card, OptionPicker, useConfirm } from '../../../components';
 import { useSave } from '../../../hooks';
-import { useHomeOptions } from '../../items/hooks/useHomeOptions';
+import { useHomeOptions } from '../../../shared/items';
 import { useItemCounts } from '../hooks/useItemCounts';
 
 interface Props {

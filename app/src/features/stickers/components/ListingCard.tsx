@@ -7,8 +7,8 @@ import type { Item } from '@almirah/core/schemas';
 import { ActionRow, Button, Card, Sheet, TextField } from '../../../components';
 import { useAttempt } from '../../../hooks';
 import { useServices } from '../../../services';
+import { useSharePicture } from '../../../shared/made-pictures';
 import { makeStyles } from '../../../theme';
-import { useSharePicture } from '../../studio/hooks/useSharePicture';
 import { useStickers } from '../hooks/useStickers';
 
 import { PictureChoice } from './PictureChoice';

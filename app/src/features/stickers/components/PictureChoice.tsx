@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { PictureTile } from '../../../components';
+import { StoredPicture } from '../../../shared/pictures';
 import { space } from '../../../theme';
-import { StoredPicture } from '../../pictures';
 
 interface Props {
   keys: readonly string[];

@@ -12,9 +12,8 @@ import {
   useConfirm,
 } from '../../../components';
 import { useRow, useSave } from '../../../hooks';
+import { OVER_FIRST_ROW, useSharePicture } from '../../../shared/made-pictures';
 import { makeStyles } from '../../../theme';
-import { useSharePicture } from '../../studio/hooks/useSharePicture';
-import { OVER_FIRST_ROW } from '../../studio/overFirstRow';
 import { stickerLabel } from '../labels';
 
 import { StickerPicture } from './StickerTile';

@@ -5,8 +5,8 @@ import type { Sticker } from '@almirah/core/schemas';
 
 import { PictureTile } from '../../../components';
 import { useRow } from '../../../hooks';
+import { StoredPicture } from '../../../shared/pictures';
 import { useTheme } from '../../../theme';
-import { StoredPicture } from '../../pictures';
 import { stickerLabel } from '../labels';
 
 /** A sticker with a margin round it, to fill a tile or a stage. */

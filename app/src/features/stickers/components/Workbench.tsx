@@ -15,12 +15,14 @@ import {
   Spinner,
 } from '../../../components';
 import { useOnline, useSave } from '../../../hooks';
+import {
+  MakingNotice,
+  OVER_FIRST_ROW,
+  SaveAndShare,
+  SourceBadge,
+} from '../../../shared/made-pictures';
+import { ItemPicture } from '../../../shared/pictures';
 import { makeStyles, space } from '../../../theme';
-import { ItemPicture } from '../../pictures';
-import { MakingNotice } from '../../studio/components/MakingNotice';
-import { SaveAndShare } from '../../studio/components/SaveAndShare';
-import { SourceBadge } from '../../studio/components/SourceBadge';
-import { OVER_FIRST_ROW } from '../../studio/overFirstRow';
 import { useStickerDraft } from '../hooks/useStickerDraft';
 import { useStickers } from '../hooks/useStickers';
 import { stickerLabel } from '../labels';

@@ -10,8 +10,8 @@ import type {
 import {
   type MadePicture,
   useMadePicture,
-} from '../../studio/hooks/useMadePicture';
-import { useTouchUps } from '../../touch-up/hooks/useTouchUps';
+} from '../../../shared/made-pictures';
+import { useTouchUps } from '../../touch-up';
 
 export interface StickerDraft {
   /** Whether the item has any picture to make a sticker from. */

@@ -7,9 +7,9 @@ import {
   BarButton,
   EmptyState,
   PushedScreen,
+  TileGrid,
 } from '../../../components';
 import { useOfflineReason, useOnline } from '../../../hooks';
-import { TileGrid } from '../../outfits/components/TileGrid';
 import { StickerSheet } from '../components/StickerSheet';
 import { StickerTile } from '../components/StickerTile';
 import { useStickers } from '../hooks/useStickers';

@@ -8,7 +8,7 @@ import { isOwned } from '@almirah/core/schemas';
 
 import { Card, EmptyState, ModalScreen } from '../../../components';
 import { useRow, useRows } from '../../../hooks';
-import { ItemChooser } from '../../items/components/ItemChooser';
+import { ItemChooser } from '../../../shared/items';
 import { StickerShelf } from '../components/StickerShelf';
 import { Workbench } from '../components/Workbench';
 

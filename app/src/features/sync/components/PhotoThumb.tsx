@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
+import { StoredPicture } from '../../../shared/pictures';
 import { makeStyles, radius } from '../../../theme';
-import { StoredPicture } from '../../pictures';
 
 export function PhotoThumb({
   pictureKey,

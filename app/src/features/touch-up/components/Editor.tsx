@@ -20,8 +20,8 @@ import {
   useToast,
 } from '../../../components';
 import { useOfflineReason, useOnline } from '../../../hooks';
+import { StoredPicture } from '../../../shared/pictures';
 import { makeStyles, radius, space, TOUCH } from '../../../theme';
-import { StoredPicture } from '../../pictures';
 import { useFoundCutout } from '../hooks/useFoundCutout';
 import { useSaveTouchUps } from '../hooks/useSaveTouchUps';
 import { useTouchUps } from '../hooks/useTouchUps';

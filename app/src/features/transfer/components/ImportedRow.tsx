@@ -10,8 +10,8 @@ import type { ImportedItem } from '@almirah/core/schemas';
 import { type IconName, IconTile, Row } from '../../../components';
 import { useRows } from '../../../hooks';
 import { useServices } from '../../../services';
+import { GarmentDrawing } from '../../../shared/pictures';
 import { makeStyles, radius, space } from '../../../theme';
-import { GarmentDrawing } from '../../pictures';
 
 const SIDE = 44;
 

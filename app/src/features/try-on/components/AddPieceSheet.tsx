@@ -4,10 +4,9 @@ import { SLOT_PLURALS } from '@almirah/core/catalogue';
 import { type Garment, type Slot, SLOTS } from '@almirah/core/schemas';
 import { idsOf, slotOf } from '@almirah/core/wardrobe/pieces';
 
-import { EmptyState, Sheet, TextTabs } from '../../../components';
-import { RankedTile } from '../../outfits/components/RankedTile';
-import { TileGrid } from '../../outfits/components/TileGrid';
-import { useStylist } from '../../outfits/hooks/useStylist';
+import { EmptyState, Sheet, TextTabs, TileGrid } from '../../../components';
+import { RankedTile } from '../../../shared/garments';
+import { useStylist } from '../../../shared/looks';
 
 interface Props {
   pieces: Garment[];

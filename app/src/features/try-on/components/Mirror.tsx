@@ -5,12 +5,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { listWords } from '@almirah/core/basics/text';
 import { TRY_ON_BACKDROP } from '@almirah/core/wardrobe/fitting';
 
-import { Spinner, Touchable } from '../../../components';
+import { Spinner, Touchable, useCanvasSize } from '../../../components';
+import { Collage } from '../../../shared/looks';
+import { OVER_FIRST_ROW } from '../../../shared/made-pictures';
+import { StoredPicture } from '../../../shared/pictures';
 import { makeStyles } from '../../../theme';
-import { Collage } from '../../outfits/components/Collage';
-import { useCanvasSize } from '../../outfits/hooks/useCanvasSize';
-import { StoredPicture } from '../../pictures';
-import { OVER_FIRST_ROW } from '../../studio/overFirstRow';
 import type { Fitting } from '../hooks/useFitting';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ActionRow, Row } from '../../../components';
-import type { MadePicture } from '../../studio/hooks/useMadePicture';
+import type { MadePicture } from '../../../shared/made-pictures';
 
 export function PhotoOptions({
   photo,

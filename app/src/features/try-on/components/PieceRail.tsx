@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { type Garment, MAX_PIECES } from '@almirah/core/schemas';
 
 import { AddTile, PictureTile } from '../../../components';
+import { ItemPicture } from '../../../shared/pictures';
 import { makeStyles, space } from '../../../theme';
-import { ItemPicture } from '../../pictures';
 
 interface Props {
   pieces: Garment[];

@@ -6,10 +6,9 @@ import { type Garment, MIN_PIECES } from '@almirah/core/schemas';
 import { slotOf } from '@almirah/core/wardrobe/pieces';
 
 import { BarButton, PictureTile, Text } from '../../../components';
+import { usePiecesOf, useStylist } from '../../../shared/looks';
+import { ItemPicture } from '../../../shared/pictures';
 import { space } from '../../../theme';
-import { usePiecesOf } from '../../outfits/hooks/usePieces';
-import { useStylist } from '../../outfits/hooks/useStylist';
-import { ItemPicture } from '../../pictures';
 import type { Fitting } from '../hooks/useFitting';
 
 interface Props {

@@ -20,7 +20,7 @@ import {
 import { idsOf, withPiece } from '@almirah/core/wardrobe/pieces';
 
 import { localValue, useLocalValue } from '../../../hooks';
-import { usePiecesOf } from '../../outfits/hooks/usePieces';
+import { usePiecesOf } from '../../../shared/looks';
 
 type Figure = Required<TryOnOptions>;
 

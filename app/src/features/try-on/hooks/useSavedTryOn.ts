@@ -3,7 +3,7 @@ import { findLook } from '@almirah/core/wardrobe/calendar';
 
 import { useAsk, useToast } from '../../../components';
 import { useRows } from '../../../hooks';
-import { useSaveOutfit } from '../../outfits/hooks/useSaveOutfit';
+import { useSaveOutfit } from '../../../shared/looks';
 
 interface SavedTryOn {
   /** The picture of the outfit that has just these pieces, if there is one. */

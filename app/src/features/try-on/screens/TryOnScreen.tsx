@@ -4,11 +4,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { Card, ModalScreen, SegmentedControl } from '../../../components';
 import { useCapabilities, useOnline, useRow } from '../../../hooks';
+import {
+  MakingNotice,
+  SaveAndShare,
+  SourceBadge,
+  useMadePicture,
+} from '../../../shared/made-pictures';
 import { space } from '../../../theme';
-import { MakingNotice } from '../../studio/components/MakingNotice';
-import { SaveAndShare } from '../../studio/components/SaveAndShare';
-import { SourceBadge } from '../../studio/components/SourceBadge';
-import { useMadePicture } from '../../studio/hooks/useMadePicture';
 import { AddPieceSheet } from '../components/AddPieceSheet';
 import { FigureOptions } from '../components/FigureOptions';
 import { FittingNotice } from '../components/FittingNotice';

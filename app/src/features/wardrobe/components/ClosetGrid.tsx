@@ -13,10 +13,9 @@ import { chunk } from 'es-toolkit/array';
 import type { Garment } from '@almirah/core/schemas';
 
 import { CardCell, listContent, type Selection } from '../../../components';
-import { BatchReminder } from '../../intake/components/BatchReminder';
+import { GarmentTile } from '../../../shared/garments';
+import { BatchReminder } from '../../intake';
 import type { ClosetQuery } from '../hooks/useClosetQuery';
-
-import { GarmentTile } from './GarmentTile';
 
 interface Props {
   garments: readonly Garment[];

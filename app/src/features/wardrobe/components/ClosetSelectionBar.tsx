@@ -8,8 +8,8 @@ import { relabel } from '@almirah/core/wardrobe/closet';
 
 import { type Selection, SelectionBar, useToast } from '../../../components';
 import { useSave, useToday, useUseDays } from '../../../hooks';
-import { useItemActions } from '../../items/hooks/useItemActions';
-import { useWearing } from '../../outfits/hooks/useWearing';
+import { useItemActions } from '../../../shared/items';
+import { useWearing } from '../../../shared/looks';
 import { useCloset } from '../hooks/useCloset';
 
 import { LabelsSheet } from './LabelsSheet';

@@ -7,9 +7,8 @@ import type { Colour, Garment } from '@almirah/core/schemas';
 import { paletteOf } from '@almirah/core/wardrobe/closet';
 
 import { Choice } from '../../../components';
+import { ColourDot } from '../../../shared/garments';
 import { makeStyles, radius, TOUCH, useTheme } from '../../../theme';
-
-import { ColourDot } from './ColourDot';
 
 interface Props {
   closet: readonly Garment[];

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Card, EmptyState } from '../../../components';
-import { GarmentFan } from '../../pictures';
+import { GarmentFan } from '../../../shared/pictures';
 
 export function EmptyCloset(): ReactElement {
   const navigation = useNavigation();

@@ -24,8 +24,8 @@ import {
   useSave,
   useToday,
 } from '../../../hooks';
+import { OutfitTile } from '../../../shared/looks';
 import { space } from '../../../theme';
-import { OutfitTile } from '../../outfits/components/OutfitTile';
 
 const OUTFIT_WIDTH = 132;
 

@@ -17,7 +17,7 @@ import {
   PATTERN_OPTIONS,
   SEASON_OPTIONS,
   TYPE_OPTIONS,
-} from '../garmentOptions';
+} from '../../../shared/garments';
 
 interface Props {
   title: string;

@@ -12,9 +12,8 @@ import {
   TabScreen,
   useSelection,
 } from '../../../components';
-import { CalendarView } from '../../calendar/components/CalendarView';
-import { OutfitsView } from '../../outfits/components/OutfitsView';
-import { TodayView } from '../../outfits/components/TodayView';
+import { CalendarView } from '../../calendar';
+import { OutfitsView, TodayView } from '../../outfits';
 import { ClosetSelectionBar } from '../components/ClosetSelectionBar';
 import { ClosetView } from '../components/ClosetView';
 

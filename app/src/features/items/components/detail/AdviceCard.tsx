@@ -24,8 +24,8 @@ import {
 } from '../../../../components';
 import { useHome } from '../../../../hooks';
 import { useServices } from '../../../../services';
+import { useItemActions } from '../../../../shared/items';
 import type { Hue } from '../../../../theme';
-import { useItemActions } from '../../hooks/useItemActions';
 import { useMaintenance } from '../../hooks/useWorth';
 
 const LOOKS: Record<Verdict, { icon: IconName; hue: Hue }> = {

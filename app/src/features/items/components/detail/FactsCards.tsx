@@ -16,7 +16,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Card, NoteRow, Row } from '../../../../components';
 import { useRow, useToday } from '../../../../hooks';
-import { useBoxes } from '../../hooks/useBoxes';
+import { useBoxes } from '../../../../shared/items';
 
 type Fact = [label: string, text: string | null | undefined | false];
 

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { isOwned, type Item, type Status } from '@almirah/core/schemas';
 
 import { type Action, BarMenu } from '../../../../components';
-import { useItemActions } from '../../hooks/useItemActions';
-import { STATUS_LOOKS } from '../../options';
+import { STATUS_LOOKS, useItemActions } from '../../../../shared/items';
 
 interface Props {
   item: Item;

@@ -6,8 +6,8 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Badge, Touchable } from '../../../../components';
 import { usePictureUri } from '../../../../hooks';
+import { ItemPicture, StoredPicture } from '../../../../shared/pictures';
 import { makeStyles, radius, space } from '../../../../theme';
-import { ItemPicture, StoredPicture } from '../../../pictures';
 
 const FRAME = 4;
 const ICON_SIDE = 132;

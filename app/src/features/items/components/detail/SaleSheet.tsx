@@ -5,7 +5,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { DateField } from '../../../../components';
 import { useToday } from '../../../../hooks';
-import { useItemActions } from '../../hooks/useItemActions';
+import { useItemActions } from '../../../../shared/items';
 
 import { AmountSheet } from './AmountSheet';
 

@@ -6,8 +6,7 @@ import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { ActionRow, Banner, Card, Row } from '../../../../components';
 import { useMoney } from '../../../../hooks';
-import { useItemActions } from '../../hooks/useItemActions';
-import { STATUS_LOOKS } from '../../options';
+import { STATUS_LOOKS, useItemActions } from '../../../../shared/items';
 
 interface Props {
   item: Item;

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { IconButton, Sheet, TextField } from '../../../../components';
+import { type Obstacle, ObstacleBanner } from '../../../../shared/photo-picker';
 import type { ItemForm } from '../../form/useItemForm';
-import type { Obstacle } from '../../hooks/usePhotoPicker';
-import { ObstacleBanner } from '../ObstacleBanner';
 import { Viewfinder } from '../Viewfinder';
 
 export function BarcodeField({ form }: { form: ItemForm }): ReactElement {

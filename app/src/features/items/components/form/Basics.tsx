@@ -9,9 +9,8 @@ import {
   TextField,
 } from '../../../../components';
 import { useToday } from '../../../../hooks';
+import { CURRENCY_OPTIONS, useHomeOptions } from '../../../../shared/items';
 import type { ItemForm } from '../../form/useItemForm';
-import { useHomeOptions } from '../../hooks/useHomeOptions';
-import { CURRENCY_OPTIONS } from '../../options';
 
 interface Props {
   form: ItemForm;

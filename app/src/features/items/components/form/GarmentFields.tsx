@@ -7,7 +7,7 @@ import {
   PATTERN_OPTIONS,
   SEASON_OPTIONS,
   TYPE_OPTIONS,
-} from '../../../wardrobe/garmentOptions';
+} from '../../../../shared/garments';
 import type { ItemForm } from '../../form/useItemForm';
 
 interface Props {

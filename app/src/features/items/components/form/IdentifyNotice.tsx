@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { ActionRow, Banner, Button, Card, Row } from '../../../../components';
 import { useOfflineReason, useOnline } from '../../../../hooks';
+import { SOURCE_NAMES } from '../../../../shared/items';
 import { useTheme } from '../../../../theme';
 import { useIdentify } from '../../form/useIdentify';
 import type { ItemForm } from '../../form/useItemForm';
-import { SOURCE_NAMES } from '../../options';
 
 /** Runs identification for the form, and says how it is going. */
 export function IdentifyNotice({

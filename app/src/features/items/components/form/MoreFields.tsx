@@ -11,9 +11,9 @@ import {
   SwitchRow,
   TextField,
 } from '../../../../components';
+import { CONDITION_OPTIONS, STATUS_OPTIONS } from '../../../../shared/items';
 import type { ItemForm } from '../../form/useItemForm';
 import { categoryOf } from '../../form/values';
-import { CONDITION_OPTIONS, STATUS_OPTIONS } from '../../options';
 
 import { BarcodeField } from './BarcodeField';
 

@@ -11,11 +11,13 @@ import {
   Text,
 } from '../../../../components';
 import { usePictures } from '../../../../hooks';
-import { StoredPicture } from '../../../pictures';
+import {
+  ObstacleBanner,
+  usePhotoPicker,
+} from '../../../../shared/photo-picker';
+import { StoredPicture } from '../../../../shared/pictures';
 import type { ItemForm } from '../../form/useItemForm';
 import { withInput } from '../../form/values';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { ObstacleBanner } from '../ObstacleBanner';
 
 const TILE = { width: 80, height: 80 };
 

@@ -4,6 +4,7 @@ import { CONFIDENCE_LABELS } from '@almirah/core/belongings/browse';
 
 import { ActionRow, Card, MoneyField } from '../../../../components';
 import { useMoney, useOfflineReason, useOnline } from '../../../../hooks';
+import { SOURCE_NAMES } from '../../../../shared/items';
 import type { Estimating } from '../../form/useEstimate';
 import type { ItemForm } from '../../form/useItemForm';
 import {
@@ -11,7 +12,6 @@ import {
   ESTIMATE_NAMES,
   type EstimateName,
 } from '../../form/values';
-import { SOURCE_NAMES } from '../../options';
 
 interface Props {
   form: ItemForm;

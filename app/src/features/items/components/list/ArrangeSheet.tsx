@@ -8,7 +8,7 @@ import {
 } from '@almirah/core/belongings/browse';
 
 import { Chip, ChipRow, Heading, Sheet, Stack } from '../../../../components';
-import type { ItemListState } from '../../hooks/useItemList';
+import type { ItemListState } from '../../../../shared/items';
 
 export const BEST_MATCH = 'Best match';
 

@@ -9,9 +9,11 @@ import {
   SelectionBar,
 } from '../../../../components';
 import { useRowsById } from '../../../../hooks';
-import { useHomeOptions } from '../../hooks/useHomeOptions';
-import { useItemActions } from '../../hooks/useItemActions';
-import { STATUS_OPTIONS } from '../../options';
+import {
+  STATUS_OPTIONS,
+  useHomeOptions,
+  useItemActions,
+} from '../../../../shared/items';
 
 interface Props {
   selection: Selection;

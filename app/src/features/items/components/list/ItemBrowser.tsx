@@ -16,13 +16,16 @@ import {
   useSelection,
 } from '../../../../components';
 import { useHome, useMoney } from '../../../../hooks';
-import { useItemList } from '../../hooks/useItemList';
+import {
+  FilterChips,
+  ListCaption,
+  ListLink,
+  useItemList,
+} from '../../../../shared/items';
 
 import { ArrangeSheet, BEST_MATCH } from './ArrangeSheet';
 import { BulkActions } from './BulkActions';
-import { FilterChips } from './FilterChips';
 import { ItemLines } from './ItemLines';
-import { ListCaption, ListLink } from './ListCaption';
 import { leftOutText, subtotalText } from './wording';
 
 interface Props {

@@ -3,8 +3,7 @@ import { memo, type ReactElement } from 'react';
 import type { Item } from '@almirah/core/schemas';
 
 import { type Action, CardCell, SwipeRow } from '../../../../components';
-import { useItemActions } from '../../hooks/useItemActions';
-import { ItemRow } from '../ItemRow';
+import { ItemRow, useItemActions } from '../../../../shared/items';
 
 interface Props {
   item: Item;

@@ -11,14 +11,17 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Heading, type Selection, Text } from '../../../../components';
 import { useHome, useMoney } from '../../../../hooks';
+import {
+  boxName,
+  ITEM_LIST_PROPS,
+  type ItemListState,
+  NoMatches,
+  useBoxes,
+} from '../../../../shared/items';
 import { space } from '../../../../theme';
-import { BatchReminder } from '../../../intake/components/BatchReminder';
-import { boxName, useBoxes } from '../../hooks/useBoxes';
-import type { ItemListState } from '../../hooks/useItemList';
+import { BatchReminder } from '../../../intake';
 
 import { ItemLine } from './ItemLine';
-import { ITEM_LIST_PROPS } from './listProps';
-import { NoMatches } from './NoMatches';
 import { sortDetail, subtotalText } from './wording';
 
 type Line = Item | ItemGroup;

@@ -6,11 +6,10 @@ import { SLOT_LABELS } from '@almirah/core/catalogue';
 import type { Slot } from '@almirah/core/schemas';
 import { frameOf } from '@almirah/core/wardrobe/collage';
 
-import { AddTile, IconButton } from '../../../../components';
+import { AddTile, IconButton, useCanvasSize } from '../../../../components';
+import { frameStyle } from '../../../../shared/looks';
 import type { Board } from '../../hooks/useBoard';
 import { useBoardGestures } from '../../hooks/useBoardGestures';
-import { useCanvasSize } from '../../hooks/useCanvasSize';
-import { frameStyle } from '../Collage';
 import { PieceMarks } from '../PieceMarks';
 
 import { BoardPiece } from './BoardPiece';

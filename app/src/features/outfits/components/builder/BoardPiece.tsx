@@ -10,8 +10,8 @@ import Animated, {
 import type { Placement } from '@almirah/core/schemas';
 
 import { Appear } from '../../../../components';
-import { ItemPicture } from '../../../pictures';
-import type { FramedPiece } from '../Collage';
+import type { FramedPiece } from '../../../../shared/looks';
+import { ItemPicture } from '../../../../shared/pictures';
 
 interface Props extends FramedPiece {
   placement: Placement;

@@ -4,7 +4,7 @@ import { closetOf } from '@almirah/core/wardrobe/closet';
 import { idsOf } from '@almirah/core/wardrobe/pieces';
 
 import { useRows } from '../../../../hooks';
-import { ItemChooser } from '../../../items/components/ItemChooser';
+import { ItemChooser } from '../../../../shared/items';
 
 interface Props {
   excludeIds: string[];

@@ -8,9 +8,9 @@ import { DRESSING_ORDER, idsOf, slotOf } from '@almirah/core/wardrobe/pieces';
 import { partnersOf } from '@almirah/core/wardrobe/stylist';
 
 import { AddTile, TextTabs } from '../../../../components';
+import { useGarments, useStylist } from '../../../../shared/looks';
 import { space } from '../../../../theme';
 import type { Board } from '../../hooks/useBoard';
-import { useGarments, useStylist } from '../../hooks/useStylist';
 import { RankedRail } from '../RankedRail';
 
 interface Props {

@@ -8,7 +8,7 @@ import { daysWorn } from '@almirah/core/wardrobe/stylist';
 
 import { Card, Stack, Stat } from '../../../../components';
 import { useHome, useMoney, useUseDays } from '../../../../hooks';
-import { usePieces } from '../../hooks/usePieces';
+import { usePieces } from '../../../../shared/looks';
 
 export function OutfitFigures({ outfit }: { outfit: Outfit }): ReactElement {
   const home = useHome();

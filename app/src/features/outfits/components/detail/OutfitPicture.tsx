@@ -9,9 +9,9 @@ import {
   Touchable,
   useColumnWidth,
 } from '../../../../components';
+import { Collage, useFramedPieces } from '../../../../shared/looks';
+import { StoredPicture } from '../../../../shared/pictures';
 import { makeStyles, radius } from '../../../../theme';
-import { StoredPicture } from '../../../pictures';
-import { Collage, useFramedPieces } from '../Collage';
 import { AwayMark } from '../PieceMarks';
 
 const VIEWS = [

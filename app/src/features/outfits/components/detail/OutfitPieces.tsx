@@ -7,10 +7,9 @@ import { type Garment, OCCASIONS, type Outfit } from '@almirah/core/schemas';
 import { garmentTypeOf } from '@almirah/core/wardrobe/pieces';
 
 import { Button, Card, Row, Text } from '../../../../components';
-import { ItemPicture } from '../../../pictures';
-import { usePieces } from '../../hooks/usePieces';
-import { useSaveOutfit } from '../../hooks/useSaveOutfit';
-import { awayLabel } from '../AwayBadge';
+import { awayLabel } from '../../../../shared/garments';
+import { usePieces, useSaveOutfit } from '../../../../shared/looks';
+import { ItemPicture } from '../../../../shared/pictures';
 import { SwapSheet } from '../SwapSheet';
 
 function PieceRow({

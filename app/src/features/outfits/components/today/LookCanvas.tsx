@@ -5,10 +5,14 @@ import type { Garment } from '@almirah/core/schemas';
 
 import { Choice, IconButton } from '../../../../components';
 import { useRow } from '../../../../hooks';
-import type { DayConditions } from '../../hooks/useConditions';
+import {
+  Collage,
+  type DayConditions,
+  frameStyle,
+  useFramedPieces,
+} from '../../../../shared/looks';
 import { usePieceTip } from '../../hooks/usePieceTip';
 import type { LookCard, TodayDeck } from '../../hooks/useTodayDeck';
-import { Collage, frameStyle, useFramedPieces } from '../Collage';
 import { PieceMarks } from '../PieceMarks';
 import { SwapSheet } from '../SwapSheet';
 

@@ -6,13 +6,15 @@ import type { Occasion } from '@almirah/core/schemas';
 import { Button, Stack } from '../../../../components';
 import { useRow } from '../../../../hooks';
 import { useServices } from '../../../../services';
+import {
+  LookMenu,
+  useLookActions,
+  usePlanAction,
+  useWearAction,
+} from '../../../../shared/looks';
 import { space } from '../../../../theme';
-import { useLookActions } from '../../hooks/useLookActions';
-import { usePlanAction } from '../../hooks/usePlanAction';
 import type { LookCard } from '../../hooks/useTodayDeck';
-import { useWearAction } from '../../hooks/useWearAction';
 import { LookButtons } from '../LookButtons';
-import { LookMenu } from '../LookMenu';
 import { Reason, REASON_ICONS } from '../Reason';
 
 interface Props {

@@ -7,9 +7,9 @@ import {
   PageDots,
   Stack,
   Text,
+  useCanvasSize,
 } from '../../../../components';
 import { makeStyles, space } from '../../../../theme';
-import { useCanvasSize } from '../../hooks/useCanvasSize';
 
 interface Props<Page> {
   pages: readonly Page[];

@@ -5,9 +5,9 @@ import { plural } from '@almirah/core/basics/text';
 import { describeGarment } from '@almirah/core/catalogue';
 
 import { Card, Row } from '../../../../components';
+import { useStylist } from '../../../../shared/looks';
+import { GarmentDrawing } from '../../../../shared/pictures';
 import { makeStyles, radius, space } from '../../../../theme';
-import { useStylist } from '../../../outfits/hooks/useStylist';
-import { GarmentDrawing } from '../../../pictures';
 
 /** The staple that the closet would gain most from. */
 export function AdditionCard(): ReactElement | null {

@@ -6,8 +6,8 @@ import { plural } from '@almirah/core/basics/text';
 import type { Garment } from '@almirah/core/schemas';
 
 import { Card, Touchable } from '../../../../components';
+import { ItemPicture } from '../../../../shared/pictures';
 import { space } from '../../../../theme';
-import { ItemPicture } from '../../../pictures';
 
 const TITLE = 'Never worn';
 /** Two rows of four. */

@@ -5,8 +5,8 @@ import { COLOUR_LABELS, MULTI_SWATCH, SWATCHES } from '@almirah/core/catalogue';
 import type { ColourCount } from '@almirah/core/wardrobe/closet';
 
 import { Card, Text } from '../../../../components';
+import { ColourDot } from '../../../../shared/garments';
 import { makeStyles, radius, space } from '../../../../theme';
-import { ColourDot } from '../ColourDot';
 
 const MOST_NAMED = 6;
 

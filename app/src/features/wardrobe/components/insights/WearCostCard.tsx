@@ -6,7 +6,7 @@ import { costPerWear } from '@almirah/core/wardrobe/closet';
 
 import { Card } from '../../../../components';
 import { useMoney, useUser } from '../../../../hooks';
-import { ItemRow } from '../../../items/components/ItemRow';
+import { ItemRow } from '../../../../shared/items';
 
 export function WearCostCard({
   title,

@@ -1,3 +1,0 @@
-import { AddManyScreen } from './screens/AddManyScreen';
-
-export const intakeRoutes = { modals: { AddMany: AddManyScreen } };

@@ -1,0 +1,5 @@
+import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
+
+export const photoViewerRoutes = {
+  fullScreen: { PhotoViewer: PhotoViewerScreen },
+};

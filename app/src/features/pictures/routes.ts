@@ -1,5 +1,0 @@
-import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
-
-export const picturesRoutes = {
-  fullScreen: { PhotoViewer: PhotoViewerScreen },
-};

@@ -1,7 +1,0 @@
-import { ReminderFormScreen } from './screens/ReminderFormScreen';
-import { RemindersScreen } from './screens/RemindersScreen';
-
-export const remindersRoutes = {
-  pushed: { Reminders: RemindersScreen },
-  modals: { ReminderForm: ReminderFormScreen },
-};

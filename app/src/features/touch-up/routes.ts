@@ -1,3 +1,0 @@
-import { TouchUpScreen } from './screens/TouchUpScreen';
-
-export const touchUpRoutes = { fullScreen: { TouchUp: TouchUpScreen } };

@@ -1,3 +1,0 @@
-import { ImportScreen } from './screens/ImportScreen';
-
-export const transferRoutes = { modals: { Import: ImportScreen } };

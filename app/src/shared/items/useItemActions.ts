@@ -1,0 +1,103 @@
+import { useMemo } from 'react';
+
+import { listWords, plural } from '@almirah/core/basics/text';
+import { STATUS_LABELS } from '@almirah/core/belongings/browse';
+import { outfitsLostWith, remove, update } from '@almirah/core/records';
+import type { Change, Fields, Item, Status } from '@almirah/core/schemas';
+
+import { useConfirm } from '../../components';
+import { useAccount, useSave } from '../../hooks';
+
+type Items = readonly Item[];
+type Sale = Pick<Fields<'items'>, 'soldPriceMinor' | 'disposedOn'>;
+
+/** Each resolves to whether it was done. */
+interface ItemActions {
+  setStatus(items: Items, status: Status, sale?: Sale): Promise<boolean>;
+  archive(items: Items): Promise<boolean>;
+  /** Gives back the status from before archiving, or else "active". */
+  restore(item: Item): Promise<boolean>;
+  moveTo(items: Items, roomId: string | null): Promise<boolean>;
+  confirmDelete(items: Items): Promise<boolean>;
+}
+
+/** A longer list of outfits would push the dialog's buttons off a small phone. */
+const MOST_OUTFITS_NAMED = 6;
+
+function named(items: Items): string {
+  const [first] = items;
+  return first && items.length === 1
+    ? first.name
+    : plural(items.length, 'item');
+}
+
+function statusAsItWas(item: Item): Change {
+  const { status, disposedOn, soldPriceMinor } = item;
+  return update('items', item.id, { status, disposedOn, soldPriceMinor });
+}
+
+function deletionWarning(items: Items, outfitNames: string[]): string {
+  const whose = items.length === 1 ? 'Its' : 'Their';
+  const names = outfitNames
+    .slice(0, MOST_OUTFITS_NAMED)
+    .map(name => `“${name}”`);
+  const others = outfitNames.length - names.length;
+  if (others > 0) names.push(`${others} more`);
+  const outfits = `So ${names.length === 1 ? 'does the outfit' : 'do the outfits'} ${listWords(names)}. `;
+  return `${whose} photos, stickers, reminders and history go too. ${names.length > 0 ? outfits : ''}This cannot be undone.`;
+}
+
+/** Changes to one item or many. Each has Undo, except deleting, which asks. */
+export function useItemActions(): ItemActions {
+  const account = useAccount();
+  const save = useSave();
+  const confirm = useConfirm();
+
+  return useMemo(() => {
+    const setStatus: ItemActions['setStatus'] = (items, status, sale) =>
+      save(
+        items.map(({ id }) => update('items', id, { status, ...sale })),
+        {
+          message:
+            status === 'archived'
+              ? `${named(items)} archived`
+              : `${named(items)} marked ${STATUS_LABELS[status].toLowerCase()}`,
+          undo: items.map(statusAsItWas),
+        },
+      );
+
+    return {
+      setStatus,
+      archive: items => setStatus(items, 'archived'),
+      restore: item => setStatus([item], item.statusBeforeArchive ?? 'active'),
+
+      moveTo(items, roomId) {
+        const room = account.records().tables.rooms[roomId ?? ''];
+        return save(
+          items.map(({ id }) => update('items', id, { roomId })),
+          {
+            message: `${named(items)} moved to ${room?.name ?? 'no room'}`,
+            undo: items.map(item =>
+              update('items', item.id, { roomId: item.roomId }),
+            ),
+          },
+        );
+      },
+
+      async confirmDelete(items) {
+        const ids = items.map(item => item.id);
+        const outfits = Object.values(account.records().tables.outfits);
+        const lost = outfitsLostWith(ids, outfits).map(outfit => outfit.name);
+        const confirmed = await confirm({
+          title: `Delete ${named(items)}?`,
+          message: deletionWarning(items, lost),
+          action: 'Delete',
+          destructive: true,
+        });
+        if (!confirmed) return false;
+        const deletions = ids.map(id => remove('items', id));
+        return save(deletions, { message: `${named(items)} deleted` });
+      },
+    };
+  }, [account, confirm, save]);
+}

@@ -1,0 +1,39 @@
+import { useEffect, useMemo } from 'react';
+
+import { createSearch, type Search } from '@almirah/core/belongings/search';
+import type { Item } from '@almirah/core/schemas';
+
+import { useRows, useRowsById } from '../../hooks';
+
+import { boxName, useBoxes } from './useBoxes';
+
+/** Long enough for a screen to finish opening before the index is built. */
+const WARM_UP_DELAY_MS = 400;
+/** A word that is found nowhere, so that spelling correction is readied too. */
+const WARM_UP_QUERY = 'qqqq';
+
+/** Searches every item, by its category, room and moving box too. */
+export function useItemSearch(): Search {
+  const items = useRows('items');
+  const categories = useRowsById('categories');
+  const rooms = useRowsById('rooms');
+  const boxes = useBoxes();
+
+  const search = useMemo((): Search => {
+    const whereabouts = (item: Item): string => {
+      const box = boxes.get(item.id);
+      const category = categories[item.categoryId]?.name ?? '';
+      const room = rooms[item.roomId ?? '']?.name ?? '';
+      return `${category} ${room} ${box ? boxName(box) : ''}`;
+    };
+    let built: Search | undefined;
+    return query => (built ??= createSearch(items, whereabouts))(query);
+  }, [items, categories, rooms, boxes]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => search(WARM_UP_QUERY), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
+
+  return search;
+}

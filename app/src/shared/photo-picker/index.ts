@@ -1,0 +1,2 @@
+export { ObstacleBanner } from './ObstacleBanner';
+export { type Obstacle, usePhotoPicker } from './usePhotoPicker';

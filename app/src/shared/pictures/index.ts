@@ -1,0 +1,4 @@
+export { GarmentDrawing } from './GarmentDrawing';
+export { GarmentFan } from './GarmentFan';
+export { ItemPicture } from './ItemPicture';
+export { StoredPicture } from './StoredPicture';
