@@ -18,6 +18,14 @@ export default defineConfig({
           include: ['app/src/**/*.test.ts'],
         },
       },
+      {
+        test: {
+          name: 'imaging',
+          isolate: false,
+          testTimeout: 60_000,
+          include: ['imaging/{src,test}/**/*.test.ts'],
+        },
+      },
       'server/vitest.config.ts',
     ],
   },

@@ -4,14 +4,20 @@ import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
-// core/ is TypeScript source, so it is bundled. Other packages stay outside.
+// The workspaces are TypeScript source, so they are bundled. The server's own
+// packages stay outside, as do those of imaging that load files of their own.
+const external = [
+  ...Object.keys(dependencies).filter(name => !name.startsWith('@almirah/')),
+  ...['onnxruntime-node', 'piscina', 'sharp'],
+];
+
 await build({
-  entryPoints: ['src/main.ts', 'src/imaging/worker.ts'],
+  entryPoints: { main: 'src/main.ts', worker: '@almirah/imaging/worker' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  external: Object.keys(dependencies).filter(name => name !== '@almirah/core'),
+  external,
   logLevel: 'warning',
 });

@@ -1,6 +1,6 @@
 import { addMonths, localDay } from '@almirah/core/basics/dates';
 
-import { drawnPhoto } from '../../server/test/imaging/drawnPhoto';
+import { drawnPhoto } from '../../imaging/test/drawnPhoto';
 import { kettlePicture } from '../demo/kettle';
 import { expect, test } from '../harness/fixtures';
 

@@ -14,9 +14,9 @@ import {
   SLOT_OF_TYPE,
   TYPES_BY_SLOT,
 } from '@almirah/core/schemas';
+import type { Recognition } from '@almirah/imaging';
 
-import type { Recognition } from '../../server/src/imaging/types';
-import { startImaging } from '../../server/test/imaging/startImaging';
+import { startImaging } from '../../imaging/test/startImaging';
 
 import { type Tile, writeContactSheet } from './contactSheet';
 import {

@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { HttpError } from '../../server/src/http/errors';
+import { ImagingError } from '@almirah/imaging';
 
 export function readArguments(command: string): {
   folders: string[];
@@ -50,7 +50,7 @@ export async function unlessNothingFound<Result>(
   try {
     return await work;
   } catch (error) {
-    if (error instanceof HttpError && error.code === 'nothing_to_cut_out')
+    if (error instanceof ImagingError && error.code === 'nothing_to_cut_out')
       return null;
     throw error;
   }

@@ -6,7 +6,7 @@ import { basename } from 'node:path';
 
 import { STICKER_STYLES } from '@almirah/core/schemas';
 
-import { startImaging } from '../../server/test/imaging/startImaging';
+import { startImaging } from '../../imaging/test/startImaging';
 
 import { type Tile, writeContactSheet } from './contactSheet';
 import {

@@ -11,7 +11,7 @@ import {
   SLOT_OF_TYPE,
 } from '@almirah/core/schemas';
 
-import { startImaging } from '../../server/test/imaging/startImaging';
+import { startImaging } from '../../imaging/test/startImaging';
 
 import { type Tile, writeContactSheet } from './contactSheet';
 import {

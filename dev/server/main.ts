@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { startImaging } from '../../imaging/test/startImaging';
 import {
   type AiProvider,
   createAiProvider,
@@ -7,7 +8,6 @@ import {
 } from '../../server/src/ai';
 import { createServer } from '../../server/src/createServer';
 import { createFakeProvider } from '../../server/test/ai/fakeProvider';
-import { startImaging } from '../../server/test/imaging/startImaging';
 import { RELAXED_LIMITS } from '../../server/test/support/testServer';
 
 import { withStandIn } from './standInAi';

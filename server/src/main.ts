@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { createImaging } from '@almirah/imaging';
+
 import { createAiProvider, readAiSettings } from './ai';
 import { createServer } from './createServer';
-import { createImaging } from './imaging/pool';
 import { readSettings } from './settings';
 
 /** Time for requests under way to finish. Docker waits ten seconds. */
@@ -12,7 +13,7 @@ async function start(): Promise<void> {
   const { host, port, ...settings } = readSettings(process.env);
   const { allowances, ...models } = readAiSettings(process.env);
 
-  const workerFile = new URL('./imaging/worker.js', import.meta.url);
+  const workerFile = new URL('./worker.js', import.meta.url);
   const imaging = createImaging({ workerFile });
   const provider = createAiProvider(imaging, models);
   const server = await createServer({

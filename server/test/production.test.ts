@@ -83,7 +83,9 @@ test('the build holds nothing from dev/ or test/', async () => {
   const sources = built.match(/^\/\/ \S+\.ts$/gm);
   expect(sources).toContain('// src/main.ts');
   expect(
-    sources.filter(path => !/^\/\/ (src|\.\.\/core\/src)\//.test(path)),
+    sources.filter(
+      path => !/^\/\/ (src|\.\.\/(core|imaging)\/src)\//.test(path),
+    ),
   ).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-"""What the network's outputs stand for, in order. server/src/imaging/vocabulary.ts must agree."""
+"""What the network's outputs stand for, in order. Imaging's vocabulary.ts must agree."""
 
 TYPES_OF_LABEL = {
     "t-shirt": ("t-shirt",),

@@ -1,4 +1,4 @@
-import { drawnPhoto } from '../../../server/test/imaging/drawnPhoto';
+import { drawnPhoto } from '../../../imaging/test/drawnPhoto';
 import {
   addGarment,
   drag,

@@ -1,9 +1,9 @@
 import { answerQuestion } from '@almirah/core/assistant';
 import { estimateValue } from '@almirah/core/belongings/estimate';
 import { createStylist } from '@almirah/core/wardrobe/stylist';
+import type { Imaging } from '@almirah/imaging';
 
 import { HttpError } from '../http/errors';
-import type { Imaging } from '../imaging/types';
 
 import { clothingCategory, toDraft } from './draft';
 import type { AiProvider } from './provider';

@@ -1,4 +1,4 @@
-import type { Imaging } from '../imaging/types';
+import type { Imaging } from '@almirah/imaging';
 
 import { createBuiltInProvider } from './builtIn';
 import { chat } from './model/chat';

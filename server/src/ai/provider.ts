@@ -15,8 +15,7 @@ import type {
   ValueResponse,
 } from '@almirah/core/schemas';
 import type { Wardrobe } from '@almirah/core/wardrobe/stylist';
-
-import type { PieceToDress } from '../imaging/types';
+import type { PieceToDress } from '@almirah/imaging';
 
 import type { ModelKind } from './settings';
 

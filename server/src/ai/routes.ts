@@ -17,10 +17,10 @@ import {
   valueRequestSchema,
   valueResponseSchema,
 } from '@almirah/core/schemas';
+import type { Imaging } from '@almirah/imaging';
 
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
-import type { Imaging } from '../imaging/types';
 
 import { readEvidence, readParticulars, readWardrobe } from './inputs';
 import { startJob } from './job';

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { EditError } from '@almirah/core/records';
 import type { Refusal } from '@almirah/core/schemas';
+import { ImagingError } from '@almirah/imaging';
 
 /** A refusal whose message is fit to show to the owner. */
 export class HttpError extends Error implements Refusal {
@@ -37,6 +38,13 @@ export function refusalOf({ code, message, fields }: Refusal): Refusal {
 }
 
 const EDIT_STATUS = { invalid: 400, not_found: 404, conflict: 409, limit: 422 };
+const IMAGING_STATUS = {
+  unsupported_picture: 415,
+  broken_picture: 422,
+  too_large: 413,
+  nothing_to_cut_out: 422,
+  busy: 503,
+};
 
 const REQUEST_FAULTS: Record<number, [code: string, message: string]> = {
   413: ['too_large', 'This is too large to send'],
@@ -48,6 +56,9 @@ function asHttpError(error: FastifyError): HttpError {
   if (error instanceof EditError) {
     const { code, message, fields } = error;
     return new HttpError(EDIT_STATUS[code], code, message, fields);
+  }
+  if (error instanceof ImagingError) {
+    return new HttpError(IMAGING_STATUS[error.code], error.code, error.message);
   }
   const { statusCode = 500 } = error;
   if (statusCode < 500) {

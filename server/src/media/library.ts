@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import { newId, notFound } from '@almirah/core/records';
 import type { PictureSize, UploadResponse } from '@almirah/core/schemas';
+import { type Format, formatOf, render } from '@almirah/imaging';
 
 import { Allowances } from '../db/allowances';
 import type { Database } from '../db/database';
@@ -11,7 +12,6 @@ import { DAY_SECONDS, given, statement } from '../db/sql';
 import { loggable, signedOut, tooManyRequests } from '../http/errors';
 
 import type { MediaFolder } from './folder';
-import { type Format, formatOf, render } from './renditions';
 
 interface LibraryParts {
   database: Database;

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { notFound } from '@almirah/core/records';
 import { field, uploadResponseSchema } from '@almirah/core/schemas';
+import { PICTURE_SIZES } from '@almirah/imaging';
 
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { MULTIPART, readUpload } from '../http/upload';
 
-import { MAX_PICTURE_MEGABYTES, PICTURE_SIZES } from './renditions';
-
+const MAX_PICTURE_MEGABYTES = 20;
 const tags = ['Media'];
 
 export function registerMediaRoutes(api: Api, { media }: ServerContext): void {

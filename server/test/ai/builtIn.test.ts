@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { recordUse } from '@almirah/core/records';
 
-import { drawnPhoto } from '../imaging/drawnPhoto';
+import { drawnPhoto } from '../../../imaging/test/drawnPhoto';
 import type { Client } from '../support/client';
 import { sharedServer } from '../support/fixtures';
 

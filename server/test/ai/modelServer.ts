@@ -5,8 +5,8 @@ import { create } from '@almirah/core/records';
 import type { GarmentType } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
+import { startImaging } from '../../../imaging/test/startImaging';
 import { createAiProvider, readAiSettings } from '../../src/ai';
-import { startImaging } from '../imaging/startImaging';
 import type { Client } from '../support/client';
 import { startTestServer } from '../support/testServer';
 

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
-import { startImaging } from '../imaging/startImaging';
+import { startImaging } from '../../../imaging/test/startImaging';
 import { sharedServer, uploadPhoto } from '../support/fixtures';
 
 import { createFakeProvider } from './fakeProvider';

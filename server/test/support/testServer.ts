@@ -2,10 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { startImaging } from '../../../imaging/test/startImaging';
 import { createAiProvider } from '../../src/ai';
 import { createServer, type ServerOptions } from '../../src/createServer';
 import type { Limits } from '../../src/limits';
-import { startImaging } from '../imaging/startImaging';
 
 import { type Client, signIn } from './client';
 import { createDatabase, query } from './database';

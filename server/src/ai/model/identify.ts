@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { z } from 'zod';
 
 import {
@@ -9,6 +8,7 @@ import {
   PATTERNS,
   SEASONS,
 } from '@almirah/core/schemas';
+import { toJpeg } from '@almirah/imaging';
 
 import { clothingCategory, toDraft } from '../draft';
 import type { IdentifyInput, Job } from '../provider';
@@ -43,14 +43,6 @@ function wordFor({ name }: Category): string {
     .trim();
 }
 
-function asJpeg(photo: Uint8Array): Promise<Buffer> {
-  return sharp(photo)
-    .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
-}
-
 export async function identify(
   settings: ModelSettings,
   { photo, barcode, categories }: IdentifyInput,
@@ -64,7 +56,7 @@ export async function identify(
       name: 'identify',
       instructions: INSTRUCTIONS,
       data: { categories: words, barcode },
-      jpeg: photo ? await asJpeg(photo) : undefined,
+      jpeg: photo ? await toJpeg(photo, PHOTO_SIDE) : undefined,
       answer: z.object({
         name: label,
         category: oneOf(words),

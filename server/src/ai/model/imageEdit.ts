@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { render } from '../../media/renditions';
+import { render } from '@almirah/imaging';
+
 import type { Job } from '../provider';
 import type { ModelSettings } from '../settings';
 

@@ -1,10 +1,8 @@
-import sharp from 'sharp';
-
 import { listWords } from '@almirah/core/basics/text';
 import { typeNoun } from '@almirah/core/catalogue';
 import type { StickerStyle } from '@almirah/core/schemas';
+import { centredJpeg, type Imaging, toJpeg } from '@almirah/imaging';
 
-import type { Imaging } from '../../imaging/types';
 import type { Job, MadePicture, StickerInput, TryOnInput } from '../provider';
 import type { ModelSettings } from '../settings';
 
@@ -16,10 +14,8 @@ const STYLE_PROMPTS: Record<StickerStyle, string> = {
   watercolour: 'a watercolour, with loose washes and darker dried edges',
 };
 
-/** Both white line art and dark things stand out from this for the cut-out. */
-const BACKDROP = '#a8a8a8';
-const SUBJECT_SIDE = 832;
-const MARGIN = (1024 - SUBJECT_SIDE) / 2;
+/** Both white line art and dark things stand out from this grey for the cut-out. */
+const BACKDROP = { side: 1024, margin: 96, background: '#a8a8a8' };
 
 /** Our dressed figure is the reference, so the model sees the real clothes. */
 export async function generateTryOn(
@@ -29,7 +25,7 @@ export async function generateTryOn(
   job: Job,
 ): Promise<MadePicture> {
   const figure = await imaging.dress(pieces, options, job.signal);
-  const jpeg = await sharp(figure.bytes).jpeg({ quality: 90 }).toBuffer();
+  const jpeg = await toJpeg(figure.bytes);
   const outfit = listWords(pieces.map(({ type }) => typeNoun(type)));
   const prompt = `Turn this shop-window figure into a full-length studio photograph of an adult of the same build and skin tone, standing in soft daylight against a plain backdrop. They wear exactly these clothes: the ${outfit}. Keep each piece's colour, pattern, print, length and cut. Add no other clothes and no text.`;
   const size = '1024x1536';
@@ -45,21 +41,7 @@ export async function generateSticker(
   job: Job,
 ): Promise<MadePicture> {
   const cutout = await imaging.cutOut(picture, touchUps, job.signal);
-  const jpeg = await sharp(cutout.bytes)
-    .flatten({ background: BACKDROP })
-    .resize(SUBJECT_SIDE, SUBJECT_SIDE, {
-      fit: 'contain',
-      background: BACKDROP,
-    })
-    .extend({
-      top: MARGIN,
-      right: MARGIN,
-      bottom: MARGIN,
-      left: MARGIN,
-      background: BACKDROP,
-    })
-    .jpeg({ quality: 90 })
-    .toBuffer();
+  const jpeg = await centredJpeg(cutout.bytes, BACKDROP);
   const prompt = `Redraw this object as ${STYLE_PROMPTS[style]}. Keep its shape and the details that make it recognisable. Keep the plain grey background, and add no shadow, border or text.`;
   const size = '1024x1024';
   const drawing = await editImage(settings, { prompt, jpeg, size }, job);

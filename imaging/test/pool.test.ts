@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { ALPHA, decode, visibleArea } from '../../src/imaging/raster/bitmap';
+import { ALPHA, decode, visibleArea } from '../src/raster/bitmap';
 
 import { drawnPhoto } from './drawnPhoto';
 import { startImaging } from './startImaging';

@@ -41,16 +41,16 @@ export function fromBitmap({ data, width, height }: Bitmap): Sharp {
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
+/** Scaled down, if need be, to fit a square. */
+export function within(image: Sharp, side: number): Sharp {
+  return image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
+}
+
 /** A little more than the phone sends; a larger photo is scaled down to it. */
 const LONGEST_SIDE = 1600;
 
 export function decode(picture: Uint8Array): Promise<Bitmap> {
-  return toBitmap(
-    sharp(picture, { autoOrient: true }).resize(LONGEST_SIDE, LONGEST_SIDE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    }),
-  );
+  return toBitmap(within(sharp(picture, { autoOrient: true }), LONGEST_SIDE));
 }
 
 /** Barely compressed, since the media store encodes whatever it keeps. */

@@ -1,11 +1,11 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 
 import { PICTURE_SIDES, type PictureSize } from '@almirah/core/schemas';
 
-import { HttpError } from '../http/errors';
+import { ImagingError } from './error';
+import { within } from './raster/bitmap';
 
 export const PICTURE_SIZES = Object.keys(PICTURE_SIDES) as PictureSize[];
-export const MAX_PICTURE_MEGABYTES = 20;
 const MAX_MEGAPIXELS = 50;
 const QUALITY = 80;
 
@@ -28,17 +28,9 @@ export function formatOf(transparent: boolean, size: PictureSize): Format {
   return size === 'full' ? 'png' : 'webp';
 }
 
-function within(picture: Sharp, size: PictureSize): Sharp {
-  const side = PICTURE_SIDES[size];
-  return picture.resize(side, side, {
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
-}
-
-function unsupported(what: string): HttpError {
+function unsupported(what: string): ImagingError {
   const message = `${what}. Use a JPEG, PNG or WebP picture.`;
-  return new HttpError(415, 'unsupported_picture', message);
+  return new ImagingError('unsupported_picture', message);
 }
 
 /** Reads only the header, so that a refusal is quick. */
@@ -58,7 +50,7 @@ async function checkHeader(bytes: Uint8Array): Promise<void> {
   }
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
     const message = `This picture is larger than ${MAX_MEGAPIXELS} megapixels`;
-    throw new HttpError(413, 'too_large', message);
+    throw new ImagingError('too_large', message);
   }
 }
 
@@ -77,13 +69,13 @@ export async function render(bytes: Uint8Array): Promise<Renditions> {
   await checkHeader(bytes);
   // Some phones' JPEGs draw harmless warnings, which by default would fail.
   const upright = sharp(bytes, { failOn: 'error', autoOrient: true });
-  const { data, info } = await within(upright, 'full')
+  const { data, info } = await within(upright, PICTURE_SIDES.full)
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(() => {
       const message = 'This picture is damaged or cut short';
-      throw new HttpError(422, 'broken_picture', message);
+      throw new ImagingError('broken_picture', message);
     });
 
   const { width, height, channels } = info;
@@ -94,7 +86,9 @@ export async function render(bytes: Uint8Array): Promise<Renditions> {
     const options = format === 'png' ? {} : { quality: QUALITY };
     return [
       size,
-      await within(pixels, size).toFormat(format, options).toBuffer(),
+      await within(pixels, PICTURE_SIDES[size])
+        .toFormat(format, options)
+        .toBuffer(),
     ];
   };
   const files = await Promise.all(PICTURE_SIZES.map(encode));

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-/** An idle worker stops and gives its memory back; starting takes seconds. */
+/** An idle worker stops and gives its memory back, with its networks. */
 const IDLE_MS = 5 * 60_000;
 
 interface Thread {

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
-import { CLEAR } from '../../src/imaging/raster/bitmap';
+import { CLEAR } from '../src/raster/bitmap';
 
 type Garment = Parameters<typeof drawGarment>[0];
 

@@ -3,5 +3,4 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { read, cut, sticker, tryOn } =
-  await import('../../src/imaging/worker.ts');
+export const { read, cut, sticker, tryOn } = await import('../src/worker.ts');

@@ -4,8 +4,7 @@ import pLimit from 'p-limit';
 
 import type { CutoutBox, CutoutRequest } from '@almirah/core/schemas';
 
-import { HttpError } from '../http/errors';
-
+import { ImagingError } from './error';
 import { isCutOut } from './raster/bitmap';
 import type { Reading } from './reading';
 import { recognise } from './recognition/recognise';
@@ -30,8 +29,7 @@ export interface ImagingOptions {
 
 function orRefuse<Result>(result: Result | null): Result {
   if (result) return result;
-  throw new HttpError(
-    422,
+  throw new ImagingError(
     'nothing_to_cut_out',
     'Found nothing to cut out. Draw a box around it, or try another photo.',
   );
@@ -56,7 +54,7 @@ export function createImaging({
   ): Promise<Result> {
     if (queue.pendingCount >= mostWaiting) {
       const message = 'The server is busy with pictures. Try again shortly.';
-      throw new HttpError(503, 'busy', message);
+      throw new ImagingError('busy', message);
     }
     return queue(() => {
       signal?.throwIfAborted();

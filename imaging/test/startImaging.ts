@@ -1,5 +1,5 @@
-import { createImaging, type ImagingOptions } from '../../src/imaging/pool';
-import type { Imaging } from '../../src/imaging/types';
+import { createImaging, type ImagingOptions } from '../src/pool';
+import type { Imaging } from '../src/types';
 
 /** The real pool, with its workers run from source instead of from a build. */
 export function startImaging(options: Partial<ImagingOptions> = {}): Imaging {

@@ -1,0 +1,17 @@
+type Code =
+  | 'unsupported_picture'
+  | 'broken_picture'
+  | 'too_large'
+  | 'nothing_to_cut_out'
+  | 'busy';
+
+/** A refusal whose message is fit to show to the owner. */
+export class ImagingError extends Error {
+  readonly code: Code;
+
+  constructor(code: Code, message: string) {
+    super(message);
+    this.name = 'ImagingError';
+    this.code = code;
+  }
+}

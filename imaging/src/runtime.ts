@@ -1,0 +1,32 @@
+import { createRequire } from 'node:module';
+
+import type { InferenceSession } from 'onnxruntime-node';
+
+import type { Channels } from './raster/bitmap';
+
+/** Takes a picture as its one input, and gives its outputs by name. */
+type Network = (colours: Channels) => Promise<(name: string) => Float32Array>;
+
+/** The other cores are for the painting worker and for requests. */
+const ONE_CORE = { intraOpNumThreads: 1 };
+
+/** A network in models/, loaded on first use by the thread that runs it. */
+export function loadNetwork(file: string): Network {
+  let session: Promise<InferenceSession> | undefined;
+
+  return async colours => {
+    const { InferenceSession, Tensor } = await import('onnxruntime-node');
+    // By the package's name, which finds it from the server's bundle too.
+    const { resolve } = createRequire(import.meta.url);
+    const path = resolve(`@almirah/imaging/models/${file}`);
+    const loaded = await (session ??= InferenceSession.create(path, ONE_CORE));
+
+    const { width, height } = colours[0];
+    const pixels = new Float32Array(3 * width * height);
+    colours.forEach(({ data }, at) => pixels.set(data, at * data.length));
+    const outputs = await loaded.run({
+      [loaded.inputNames[0]!]: new Tensor(pixels, [1, 3, height, width]),
+    });
+    return name => outputs[name]!.data as Float32Array;
+  };
+}
