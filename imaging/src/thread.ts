@@ -4,6 +4,10 @@ import { Piscina } from 'piscina';
 /** An idle worker stops and gives its memory back, with its networks. */
 const IDLE_MS = 5 * 60_000;
 
+// ONNX Runtime reports its use to Microsoft unless told not to. This is set
+// here because native code cannot see a worker's own copy of the environment.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 interface Thread {
   run<Result>(name: string, input: unknown): Promise<Result>;
   close(): Promise<void>;

@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -7,6 +7,8 @@ import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { create, newId } from '@almirah/core/records';
+
+import { drawnPhoto } from '../../imaging/test/drawnPhoto';
 
 import { editOf, request, signIn } from './support/client';
 import { createDatabase, query } from './support/database';
@@ -26,6 +28,7 @@ beforeAll(async () => {
     DATABASE_URL: database.url,
     SMTP_URL: mailbox.url,
     MEDIA_DIR: await mkdtemp(join(tmpdir(), 'almirah-media-')),
+    HOME: await mkdtemp(join(tmpdir(), 'almirah-home-')),
   };
   server = await startProduction(settings);
   settings.PORT = new URL(server.url).port;
@@ -35,6 +38,7 @@ afterAll(async () => {
   await server.stop();
   await Promise.all([database.drop(), mailbox.close()]);
   await rm(settings.MEDIA_DIR, { recursive: true });
+  await rm(settings.HOME, { recursive: true });
 });
 
 const OTHERS = `from pg_stat_activity
@@ -87,6 +91,17 @@ test('the build holds nothing from dev/ or test/', async () => {
       path => !/^\/\/ (src|\.\.\/(core|imaging)\/src)\//.test(path),
     ),
   ).toEqual([]);
+});
+
+test('it runs its network, with the telemetry of ONNX Runtime off', async () => {
+  const owner = await signIn(server.url, mailbox);
+  const { photo } = await drawnPhoto({ type: 't-shirt', colour: 'red' });
+  const { key } = (await owner.upload(photo)).body;
+  const { body } = await owner.post('/ai/identify', { key });
+  expect(body.draft.clothing.type).toBe('t-shirt');
+  // Telemetry keeps a device id and its queue in the home folder.
+  const files = await readdir(settings.HOME, { recursive: true });
+  expect(files.filter(file => file.includes('onnxruntime'))).toEqual([]);
 });
 
 test('killed during a sync, it keeps none of the batch and then takes it once', async () => {
