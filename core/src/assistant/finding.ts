@@ -1,6 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
-
-import { formatMoney } from '../basics/money';
+import { formatMoney, totalIn } from '../basics/money';
 import { plural } from '../basics/text';
 import { valueIn } from '../belongings/browse';
 import { replacementCost } from '../belongings/estimate';
@@ -62,10 +60,7 @@ export function sumOf(
   items: readonly Item[],
   amountOf: AmountOf,
 ): number {
-  return sumBy(
-    items.filter(item => item.currency === evidence.home.currency),
-    item => amountOf(item) ?? 0,
-  );
+  return totalIn(evidence.home.currency, items, amountOf).totalMinor;
 }
 
 /** Says which of the items a sum could not count. */

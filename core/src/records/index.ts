@@ -29,6 +29,7 @@ export {
 } from './replica/replica';
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
+export { SNOOZE_DAYS, snoozedUntil } from './rules/reminders';
 export type { Presence, RecordSource } from './source';
 export { starterChanges } from './starters';
 export { checked, fieldLabel, parseEdit } from './validate';

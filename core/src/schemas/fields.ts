@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
-import { isCurrency } from '../basics/money/currencies';
-
-/** The largest amount accepted: 20,000 of them still sum to a safe integer. */
-export const MAX_AMOUNT_MINOR = 400_000_000_000;
+import { isCurrency, MAX_AMOUNT_MINOR } from '../basics/money';
 
 /** Lower case, as PostgreSQL gives it back, so that ids compare as text. */
 export const id = z.uuid().toLowerCase();

@@ -1,10 +1,10 @@
+export { MAX_AMOUNT_MINOR } from '../basics/money';
 export * from './ai';
 export * from './api';
 export * from './chat';
 export * from './cutout';
 export * from './edit';
 export * from './entities';
-export { MAX_AMOUNT_MINOR } from './fields';
 export * as field from './fields';
 export * from './garment';
 export * from './history';

@@ -1,5 +1,8 @@
 import { exponentOf } from './currencies';
 
+/** The largest amount accepted: 20,000 of them still sum to a safe integer. */
+export const MAX_AMOUNT_MINOR = 400_000_000_000;
+
 /**
  * `amount × numerator ÷ denominator`, rounded half up. The amount is divided
  * first so that no product leaves the safe integers.
@@ -28,4 +31,26 @@ export function toMajor(amountMinor: number, currency: string): number {
 
 export function toMinor(amount: number, currency: string): number {
   return Math.round(amount * 10 ** exponentOf(currency));
+}
+
+export interface Total {
+  totalMinor: number;
+  unvalued: number;
+  otherCurrencies: number;
+}
+
+/** Nothing is converted: things in other currencies are only counted. */
+export function totalIn<T extends { currency: string }>(
+  currency: string,
+  things: readonly T[],
+  amountOf: (thing: T) => number | null | undefined,
+): Total {
+  const total = { totalMinor: 0, unvalued: 0, otherCurrencies: 0 };
+  for (const thing of things) {
+    const amountMinor = amountOf(thing);
+    if (amountMinor == null) total.unvalued++;
+    if (thing.currency === currency) total.totalMinor += amountMinor ?? 0;
+    else total.otherCurrencies++;
+  }
+  return total;
 }

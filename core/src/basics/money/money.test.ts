@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { MAX_AMOUNT_MINOR } from '../../schemas';
-
 import {
   amountText,
   CURRENCIES,
@@ -10,10 +8,12 @@ import {
   currencySymbol,
   exponentOf,
   formatMoney,
+  MAX_AMOUNT_MINOR,
   parseAmount,
   parseDecimal,
   rescale,
   shareOf,
+  totalIn,
 } from '.';
 
 const amounts = fc.integer({ min: 0, max: MAX_AMOUNT_MINOR });
@@ -156,5 +156,19 @@ describe('arithmetic', () => {
       }),
       { seed: 2, numRuns: 500 },
     );
+  });
+});
+
+it('totals one currency, and counts what that leaves out', () => {
+  const things = [
+    { currency: 'USD', amount: 4000 },
+    { currency: 'USD', amount: 900 },
+    { currency: 'USD', amount: null },
+    { currency: 'JPY', amount: 4800 },
+  ];
+  expect(totalIn('USD', things, thing => thing.amount)).toEqual({
+    totalMinor: 4900,
+    unvalued: 1,
+    otherCurrencies: 1,
   });
 });

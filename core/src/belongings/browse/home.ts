@@ -1,4 +1,5 @@
 import type { Day } from '../../basics/dates';
+import { type Total, totalIn } from '../../basics/money';
 import {
   type Category,
   isOwned,
@@ -9,7 +10,7 @@ import {
 import { type HomeValue, isIdle, isLowValue } from '../value';
 
 /** What one item is judged against: the rest of the home, today. */
-export interface Home extends Settings {
+export interface Home extends Pick<Settings, 'currency' | 'idleDays'> {
   today: Day;
   categories: Readonly<Record<string, Category>>;
   rooms: Readonly<Record<string, Room>>;
@@ -33,33 +34,15 @@ export function isLowValueIn(home: Home, item: Item): boolean {
   );
 }
 
-export interface Subtotal {
+/** Of the owned items in the owner's currency, as on the dashboard. */
+export interface Subtotal extends Total {
   count: number;
-  /** Of the owned items in the owner's currency, as on the dashboard. */
-  totalMinor: number;
-  otherCurrencies: number;
-  unvalued: number;
   /** Sold, donated or archived. */
   gone: number;
 }
 
 export function subtotal(items: readonly Item[], home: Home): Subtotal {
-  const sum = {
-    count: items.length,
-    totalMinor: 0,
-    otherCurrencies: 0,
-    unvalued: 0,
-    gone: 0,
-  };
-  for (const item of items) {
-    const amountMinor = valueIn(home, item);
-    if (!isOwned(item)) {
-      sum.gone++;
-      continue;
-    }
-    if (amountMinor === null) sum.unvalued++;
-    if (item.currency === home.currency) sum.totalMinor += amountMinor ?? 0;
-    else sum.otherCurrencies++;
-  }
-  return sum;
+  const owned = items.filter(isOwned);
+  const total = totalIn(home.currency, owned, item => valueIn(home, item));
+  return { ...total, count: items.length, gone: items.length - owned.length };
 }

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import {
@@ -5,7 +6,7 @@ import {
   type CategoryColour,
   type Item,
 } from '../../schemas';
-import { type Home, valueIn } from '../browse';
+import { type Home, subtotal } from '../browse';
 
 export interface CategorySlice {
   name: string;
@@ -38,26 +39,13 @@ export function categorySlices(
   owned: readonly Item[],
   home: Home,
 ): CategorySlice[] {
-  const totals = new Map<string, number>();
-  const counts = new Map<string, number>();
-  for (const item of owned) {
-    counts.set(item.categoryId, (counts.get(item.categoryId) ?? 0) + 1);
-    if (item.currency !== home.currency) continue;
-    totals.set(
-      item.categoryId,
-      (totals.get(item.categoryId) ?? 0) + (valueIn(home, item) ?? 0),
-    );
-  }
-
-  const valued = [...totals.values()].some(total => total > 0);
-  const slices = Object.values(home.categories)
-    .map(({ id, name, colour }) => ({
-      name,
-      colour,
-      categoryIds: [id],
-      totalMinor: totals.get(id) ?? 0,
-      itemCount: counts.get(id) ?? 0,
-    }))
+  const byCategory = groupBy(owned, item => item.categoryId);
+  const all = Object.values(home.categories).map(({ id, name, colour }) => {
+    const { totalMinor, count } = subtotal(byCategory[id] ?? [], home);
+    return { name, colour, categoryIds: [id], totalMinor, itemCount: count };
+  });
+  const valued = all.some(slice => slice.totalMinor > 0);
+  const slices = all
     .filter(slice => (valued ? slice.totalMinor : slice.itemCount) > 0)
     .sort((a, b) => b.totalMinor - a.totalMinor || b.itemCount - a.itemCount);
 

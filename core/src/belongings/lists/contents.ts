@@ -1,5 +1,7 @@
+import { groupBy } from 'es-toolkit/array';
+
 import type { Day } from '../../basics/dates';
-import { formatMoney, type MoneyStyle } from '../../basics/money';
+import { formatMoney, type MoneyStyle, totalIn } from '../../basics/money';
 import { compareText } from '../../basics/text';
 import type { ItemList, ListType } from '../../schemas';
 
@@ -71,15 +73,11 @@ export function totalsOf(
   locale: string,
   style?: MoneyStyle,
 ): string[] {
-  const totals = new Map<string, { count: number; minor: number }>();
-  for (const { currency, [field]: amount } of lines) {
-    if (amount === null) continue;
-    const { count = 0, minor = 0 } = totals.get(currency) ?? {};
-    totals.set(currency, { count: count + 1, minor: minor + amount });
-  }
-  return [...totals]
-    .sort(([, a], [, b]) => b.count - a.count)
-    .map(([currency, { minor }]) =>
-      formatMoney(minor, currency, locale, style),
-    );
+  const priced = lines.filter(line => line[field] !== null);
+  return Object.entries(groupBy(priced, line => line.currency))
+    .sort(([, a], [, b]) => b.length - a.length)
+    .map(([currency, alike]) => {
+      const { totalMinor } = totalIn(currency, alike, line => line[field]);
+      return formatMoney(totalMinor, currency, locale, style);
+    });
 }

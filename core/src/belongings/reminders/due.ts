@@ -1,12 +1,10 @@
-import { addDays, type Day } from '../../basics/dates';
+import type { Day } from '../../basics/dates';
 import {
   isOwned,
   type Item,
   type Reminder,
   type ReminderKind,
 } from '../../schemas';
-
-export const SNOOZE_DAYS = 7;
 
 export const REMINDER_LABELS: Record<ReminderKind, string> = {
   warranty: 'Warranty',
@@ -47,10 +45,6 @@ export function remindersThatAre(
   return reminders
     .filter(reminder => standings.includes(standingOf(reminder, items, today)))
     .sort(byDueDate);
-}
-
-export function snoozedUntil({ dueDate }: Reminder, today: Day): Day {
-  return addDays(dueDate > today ? dueDate : today, SNOOZE_DAYS);
 }
 
 export function reminderTitle({ note, kind }: Reminder): string {

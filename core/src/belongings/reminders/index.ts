@@ -1,10 +1,3 @@
+export { SNOOZE_DAYS, snoozedUntil } from '../../records';
 export { planDigests } from './digests';
-export {
-  REMINDER_LABELS,
-  type ReminderStanding,
-  remindersThatAre,
-  reminderTitle,
-  SNOOZE_DAYS,
-  snoozedUntil,
-  standingOf,
-} from './due';
+export * from './due';

@@ -5,7 +5,7 @@ import {
   dayFromNumber,
   dayNumber,
 } from '../../basics/dates';
-import { bookValue, type Depreciable } from '../../records/value/bookValue';
+import { bookValue, type Depreciable } from '../../records/value';
 
 interface CurvePoint {
   day: Day;

@@ -2,8 +2,6 @@ export {
   bookValue,
   type BookWorking,
   bookWorking,
-} from '../../records/value/bookValue';
-export {
   currentAmount,
   type CurrentValue,
   currentValue,
@@ -12,7 +10,7 @@ export {
   POINT_LABELS,
   VALUE_LIFE_DAYS,
   VALUE_SOURCE_LABELS,
-} from '../../records/value/currentValue';
+} from '../../records/value';
 export * from './curve';
 export * from './idle';
 export * from './ownershipCost';

@@ -1,4 +1,5 @@
 import { type Day, localDay } from '../../basics/dates';
+import { type Total, totalIn } from '../../basics/money';
 import {
   boughtNumber,
   currentAmount,
@@ -6,18 +7,15 @@ import {
   type MarksOf,
   resolveValue,
   valuationDay,
-} from '../../records/value/currentValue';
+} from '../../records/value';
 import { isOwned, type Item } from '../../schemas';
 
-export interface HomeValue {
+/** Both totals hold the owned items in the owner's currency. */
+export interface HomeValue extends Total {
   /** Every item's current value in its own currency; null is no value yet. */
   values: ReadonlyMap<string, number | null>;
-  /** Both totals hold the owned items in the owner's currency. */
-  totalMinor: number;
   purchaseMinor: number;
   owned: number;
-  unvalued: number;
-  otherCurrencies: number;
 }
 
 const LOW_VALUE_PCT = 2;
@@ -28,28 +26,18 @@ export function valueHome(
   currency: string,
   today: Day,
 ): HomeValue {
-  const home = {
-    values: new Map<string, number | null>(),
-    totalMinor: 0,
-    purchaseMinor: 0,
-    owned: 0,
-    unvalued: 0,
-    otherCurrencies: 0,
-  };
+  const values = new Map<string, number | null>();
   for (const item of items) {
-    const amountMinor = currentAmount(item, marksOf(item.id), today);
-    home.values.set(item.id, amountMinor);
-    if (!isOwned(item)) continue;
-    home.owned++;
-    if (amountMinor === null) home.unvalued++;
-    if (item.currency === currency) {
-      home.totalMinor += amountMinor ?? 0;
-      home.purchaseMinor += item.purchasePriceMinor ?? 0;
-    } else {
-      home.otherCurrencies++;
-    }
+    values.set(item.id, currentAmount(item, marksOf(item.id), today));
   }
-  return home;
+  const owned = items.filter(isOwned);
+  const paid = totalIn(currency, owned, item => item.purchasePriceMinor);
+  return {
+    values,
+    ...totalIn(currency, owned, item => values.get(item.id)),
+    purchaseMinor: paid.totalMinor,
+    owned: owned.length,
+  };
 }
 
 export function isLowValue(

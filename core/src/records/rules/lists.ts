@@ -1,5 +1,4 @@
 import type { Day } from '../../basics/dates';
-import { currentValue, isEstimate } from '../../belongings/value';
 import type {
   FrozenItem,
   Item,
@@ -10,6 +9,7 @@ import type {
 import { Contest } from '../clocks';
 import { BLANK_ENTRY } from '../merge';
 import { clocksOf, saveRow, type Step } from '../step';
+import { currentValue, isEstimate } from '../value';
 
 import type { Rules } from './types';
 

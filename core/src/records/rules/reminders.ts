@@ -1,6 +1,13 @@
-import { snoozedUntil } from '../../belongings/reminders';
+import { addDays, type Day } from '../../basics/dates';
+import type { Reminder } from '../../schemas';
 
 import type { Rules } from './types';
+
+export const SNOOZE_DAYS = 7;
+
+export function snoozedUntil({ dueDate }: Reminder, today: Day): Day {
+  return addDays(dueDate > today ? dueDate : today, SNOOZE_DAYS);
+}
 
 export const reminderRules: Rules<'reminders'> = {
   // A phone sends the new date itself, and the state alone only to undo Done.

@@ -1,10 +1,10 @@
 import type { Day } from '../../basics/dates';
 import { exponentOf } from '../../basics/money';
-import { bookValue, currentAmount } from '../../belongings/value';
 import { isOwned, type Item, type ValueMark } from '../../schemas';
 import { storedIn } from '../amounts';
 import { monthlyPointId, valueEditPointId } from '../ids';
 import { addRow, recordFields, saveRow, type Step } from '../step';
+import { bookValue, currentAmount } from '../value';
 
 /** What an item's monthly point would hold, or null when it gets none. */
 export function monthlyValue(

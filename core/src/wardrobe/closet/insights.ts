@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 
 import { addDays, type Day } from '../../basics/dates';
+import { totalIn } from '../../basics/money';
 import type { Garment } from '../../schemas';
 
 import { type ColourCount, paletteOf, sortCloset } from './browse';
@@ -37,9 +38,9 @@ export function closetInsights(
   { today, currency, values, useDays }: ClosetFacts,
 ): ClosetInsights {
   const home = closet.filter(garment => garment.currency === currency);
-  const valued = home.filter(garment => values.get(garment.id) != null);
+  const worth = totalIn(currency, home, garment => values.get(garment.id));
   const priced = home.filter(garment => garment.purchasePriceMinor !== null);
-  const paidMinor = sumBy(priced, garment => garment.purchasePriceMinor ?? 0);
+  const paid = totalIn(currency, home, garment => garment.purchasePriceMinor);
   const wears = sumBy(priced, garment => garment.useCount);
 
   // A gift costs nothing per wear however seldom it is worn, so it is not ranked.
@@ -51,10 +52,10 @@ export function closetInsights(
   const since = addDays(today, -RECENT_DAYS);
 
   return {
-    worthMinor: sumBy(valued, garment => values.get(garment.id) ?? 0),
-    paidMinor,
-    uncounted: closet.length - valued.length,
-    averageWearMinor: wears > 0 ? Math.round(paidMinor / wears) : null,
+    worthMinor: worth.totalMinor,
+    paidMinor: paid.totalMinor,
+    uncounted: closet.length - home.length + worth.unvalued,
+    averageWearMinor: wears > 0 ? Math.round(paid.totalMinor / wears) : null,
     wornRecently: closet.filter(
       ({ id }) => (useDays[id]?.at(-1) ?? '') >= since,
     ).length,

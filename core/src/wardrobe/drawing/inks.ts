@@ -1,4 +1,4 @@
-import { SWATCHES } from '../../catalogue/swatches';
+import { SWATCHES } from '../../catalogue';
 import type { Colour } from '../../schemas';
 
 /** Materials that keep their colour whatever the cloth is dyed. */

@@ -1,4 +1,4 @@
-import { MULTI_SWATCH, SWATCHES } from '../../catalogue/swatches';
+import { MULTI_SWATCH, SWATCHES } from '../../catalogue';
 import type { Colour, Pattern } from '../../schemas';
 
 import { flat, group, line, type Mark, placed } from './marks';

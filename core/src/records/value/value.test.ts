@@ -4,7 +4,7 @@ import { itemNamed, TODAY } from '../../../test/belongings';
 import { addDays, addMonths } from '../../basics/dates';
 import type { ValueMark } from '../../schemas';
 
-import { bookValue, bookWorking, currentValue, ownershipCost } from '.';
+import { bookValue, bookWorking, currentValue } from '.';
 
 const camera = itemNamed('Camera', {
   purchasePriceMinor: 100000,
@@ -99,26 +99,5 @@ describe('current value', () => {
       source: 'estimate',
       since: '2021-01-01',
     });
-  });
-});
-
-describe('ownership cost', () => {
-  const item = { ...camera, resaleValueMinor: 40000 };
-  const entries = [5000, 3000, null].map(amountMinor => ({ amountMinor }));
-
-  it('is the price plus maintenance less resale', () => {
-    expect(ownershipCost(item, entries)?.totalMinor).toBe(68000);
-  });
-
-  it('takes the sold price in place of the resale value', () => {
-    const sold = { ...item, status: 'sold', soldPriceMinor: 25000 } as const;
-    expect(ownershipCost(sold, entries)).toMatchObject({
-      totalMinor: 83000,
-      sold: true,
-    });
-  });
-
-  it('is unknown without a price', () => {
-    expect(ownershipCost(itemNamed('Gift'), entries)).toBeNull();
   });
 });

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { memoryAccount, TODAY } from '../../test/memoryAccount';
-
+import { memoryAccount, TODAY } from '../../../test/memoryAccount';
 import {
   create,
   forgetUse,
@@ -12,7 +11,7 @@ import {
   recordUse,
   remove,
   update,
-} from '.';
+} from '..';
 
 test('an item takes its life from its category, and a garment joins the wardrobe', () => {
   const home = memoryAccount('GBP');

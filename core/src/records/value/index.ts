@@ -1,0 +1,2 @@
+export * from './bookValue';
+export * from './currentValue';
