@@ -12,7 +12,12 @@ import { useIntakeWork } from './features/intake';
 import { useReminderNotifications } from './features/reminders';
 import { useAppearance } from './features/settings';
 import { FirstSyncScreen, useSyncNotices } from './features/sync';
-import { AccountContext, useAccountState, useUpkeep } from './hooks';
+import {
+  AccountContext,
+  RequestScope,
+  useAccountState,
+  useUpkeep,
+} from './hooks';
 import { Navigation } from './navigation';
 import { type Services, ServicesContext } from './services';
 
@@ -21,20 +26,22 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
       <AuthContext value={auth}>
-        {typeof standing === 'string' ? (
-          <DesignProvider>
-            {standing === 'signed-out' && <SignInScreen />}
-            {standing === 'unreadable' && (
-              <UnreadableScreen onRetry={restore} onSignIn={signInAfresh} />
-            )}
-          </DesignProvider>
-        ) : (
-          <AccountContext value={standing}>
-            <Provider store={standing.store}>
-              <SignedIn />
-            </Provider>
-          </AccountContext>
-        )}
+        <RequestScope>
+          {typeof standing === 'string' ? (
+            <DesignProvider>
+              {standing === 'signed-out' && <SignInScreen />}
+              {standing === 'unreadable' && (
+                <UnreadableScreen onRetry={restore} onSignIn={signInAfresh} />
+              )}
+            </DesignProvider>
+          ) : (
+            <AccountContext value={standing}>
+              <Provider store={standing.store}>
+                <SignedIn />
+              </Provider>
+            </AccountContext>
+          )}
+        </RequestScope>
       </AuthContext>
     </ServicesContext>
   );

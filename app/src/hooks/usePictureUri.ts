@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { PictureSize } from '@almirah/core/schemas';
 
@@ -21,32 +21,20 @@ export function usePictureUri(
 ): PictureUri {
   const pictures = usePictures();
   const online = useOnline();
-  // The outcome names its key, because a recycled cell keeps its state.
-  const [outcome, setOutcome] = useState<{ key: string; failed: boolean }>();
   const { uri = null, sharp = false } = key ? pictures.peek(key, size) : {};
-
-  useEffect(() => {
-    if (!key || sharp) return;
-    const onScreen = new AbortController();
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    const load = async (tries: number): Promise<void> => {
-      let failed = false;
-      await pictures.pathOf(key, size, onScreen.signal).catch(error => {
-        failed = true;
-        const delay = RETRY_DELAYS_MS[tries];
-        if (delay && online && !isRefusal(error) && !onScreen.signal.aborted)
-          timer = setTimeout(() => load(tries + 1), delay);
-      });
-      if (!onScreen.signal.aborted) setOutcome({ key, failed });
-    };
-    void load(0);
-
-    return () => {
-      onScreen.abort();
-      clearTimeout(timer);
-    };
-  }, [key, online, pictures, sharp, size]);
-
-  return { uri, failed: !uri && outcome?.key === key && !!outcome?.failed };
+  const wanted = key && !sharp;
+  const { failureCount } = useQuery({
+    // Pictures already here share one idle query, which keeps scrolling cheap.
+    queryKey: wanted ? ['picture', key, size, online] : ['picture'],
+    queryFn: wanted
+      ? ({ signal }) => pictures.pathOf(key, size, signal)
+      : skipToken,
+    retry: (tries, error) =>
+      online && !isRefusal(error) && tries < RETRY_DELAYS_MS.length,
+    retryDelay: tries => RETRY_DELAYS_MS[tries] ?? 0,
+    // The file is the cache. The query only says when to look at it again.
+    gcTime: 0,
+    notifyOnChangeProps: ['status', 'failureCount'],
+  });
+  return { uri, failed: !uri && failureCount > 0 };
 }

@@ -6,7 +6,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
 import { type IconName, TabBar } from '../components';
-import { ScreenStore } from '../hooks';
+import { RequestScope, ScreenStore } from '../hooks';
 
 import { screensOf } from './routes';
 
@@ -31,7 +31,11 @@ export function screenLayout({
 }: {
   children: ReactElement;
 }): ReactElement {
-  return <ScreenStore>{children}</ScreenStore>;
+  return (
+    <ScreenStore>
+      <RequestScope>{children}</RequestScope>
+    </ScreenStore>
+  );
 }
 
 export function Tabs(): ReactElement {

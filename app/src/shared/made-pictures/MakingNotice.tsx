@@ -21,7 +21,7 @@ export function MakingNotice({ picture, purpose }: Props): ReactElement | null {
     <Banner
       tone="error"
       message={picture.failure}
-      action={{ label: 'Try again', onPress: picture.make }}
+      action={{ label: 'Try again', onPress: picture.ask }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
   type OutfitsRequest,
@@ -6,13 +6,13 @@ import {
   outfitsResponseSchema,
 } from '@almirah/core/schemas';
 
-import { useApi, useOnline, useRequest } from '../../../hooks';
+import { useAnswer, useApi, useOnline } from '../../../hooks';
 import { useStylist } from '../../../shared/looks';
 
 interface Suggestions {
   answer: OutfitsResponse | undefined;
   state: 'ready' | 'busy' | 'offline' | 'failed';
-  failure: string | undefined;
+  failure: string | null;
   retry(): unknown;
 }
 
@@ -21,13 +21,11 @@ export function useSuggestions(request: OutfitsRequest): Suggestions {
   const api = useApi();
   const online = useOnline();
   const isLocal = Boolean(request.keep) && !request.brief;
-  const { run, cancel, busy, error, result } = useRequest(
-    async (signal, body: OutfitsRequest) => ({
-      request: body,
-      answer: await api.post('/ai/outfits', body, outfitsResponseSchema, {
-        signal,
-      }),
-    }),
+  const { current, latest, failure, ask } = useAnswer(
+    ['outfits', request],
+    signal =>
+      api.post('/ai/outfits', request, outfitsResponseSchema, { signal }),
+    { automatic: !isLocal, remember: false },
   );
 
   // The stylist is held as it was when asked, so that wearing a look leaves the list still.
@@ -44,18 +42,11 @@ export function useSuggestions(request: OutfitsRequest): Suggestions {
     };
   }, [isLocal, asked]);
 
-  const isAnswered = isLocal || result?.request === request;
-  useEffect(() => {
-    if (isAnswered || !online) return;
-    run(request);
-    return cancel;
-  }, [isAnswered, online, request, run, cancel]);
-
-  const waiting = error && !busy ? 'failed' : 'busy';
+  const waiting = failure ? 'failed' : 'busy';
   return {
-    answer: localAnswer ?? result?.answer,
-    state: isAnswered ? 'ready' : online ? waiting : 'offline',
-    failure: error?.message,
-    retry: () => run(request),
+    answer: localAnswer ?? latest,
+    state: isLocal || current ? 'ready' : online ? waiting : 'offline',
+    failure,
+    retry: ask,
   };
 }

@@ -65,7 +65,7 @@ export function useStickerDraft(item: Item): StickerDraft {
     chooseStyle,
     preferModel(prefer) {
       setModelPreferred(prefer);
-      if (prefer && !generated.current) generated.make();
+      if (prefer && !generated.current) generated.ask();
     },
   };
 }

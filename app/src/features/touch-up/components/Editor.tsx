@@ -48,10 +48,8 @@ export function Editor({
   const [tool, setTool] = useState<Tool>('erase');
   const [brushSize, setBrushSize] = useState<BrushSize>('medium');
   const [size, setSize] = useState<Size>();
-  const { cutout, error, retry, ...finding } = useFoundCutout(
-    photoKey,
-    touchUps.box,
-  );
+  const finding = useFoundCutout(photoKey, touchUps.box);
+  const { latest: cutout, failure } = finding;
   const { busy, saveTouchUps, showOriginal } = useSaveTouchUps(item, photoKey);
 
   function change(changed: CutoutOptions): void {
@@ -84,11 +82,11 @@ export function Editor({
             message={offlineReason}
           />
         ) : (
-          error && (
+          failure && (
             <Banner
               tone="error"
-              message={error.message}
-              action={{ label: 'Retry', onPress: retry }}
+              message={failure}
+              action={{ label: 'Retry', onPress: finding.ask }}
             />
           )
         )

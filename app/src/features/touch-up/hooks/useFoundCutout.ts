@@ -1,33 +1,19 @@
-import { useEffect, useRef } from 'react';
-
 import {
   type CutoutBox,
   type CutoutResponse,
   cutoutResponseSchema,
 } from '@almirah/core/schemas';
 
-import type { ApiError } from '../../../api';
-import { useApi, useOnline, usePictures, useRequest } from '../../../hooks';
-
-interface Found {
-  /** The last one found, which stays while the next is being looked for. */
-  cutout: CutoutResponse | undefined;
-  busy: boolean;
-  error: ApiError | null;
-  retry(): void;
-}
+import { type Answer, useAnswer, useApi, usePictures } from '../../../hooks';
 
 /** What the server finds inside a box, left where it lies in the photo. */
-export function useFoundCutout(photoKey: string, box?: CutoutBox): Found {
+export function useFoundCutout(
+  photoKey: string,
+  box?: CutoutBox,
+): Answer<CutoutResponse> {
   const api = useApi();
   const pictures = usePictures();
-  const online = useOnline();
-  // Undoing a box need not ask again.
-  const known = useRef(new Map<CutoutBox | undefined, CutoutResponse>());
-
-  const { run, result, busy, error } = useRequest(async signal => {
-    const earlier = known.current.get(box);
-    if (earlier) return earlier;
+  return useAnswer(['cutout', photoKey, box], async signal => {
     await pictures.uploaded([photoKey], signal);
     const cutout = await api.post(
       '/ai/cutout',
@@ -36,13 +22,6 @@ export function useFoundCutout(photoKey: string, box?: CutoutBox): Found {
       { signal },
     );
     await Promise.all([photoKey, cutout.key].map(key => pictures.pathOf(key)));
-    known.current.set(box, cutout);
     return cutout;
   });
-
-  useEffect(() => {
-    if (online) void run();
-  }, [online, box, run]);
-
-  return { cutout: result, busy, error, retry: run };
 }

@@ -35,7 +35,7 @@ export function PhotoOptions({
       label="Make the photo"
       hint="Sends this picture to your server’s image model."
       disabled={disabled}
-      onPress={photo.make}
+      onPress={photo.ask}
     />
   );
 }
