@@ -7,23 +7,16 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/*.spec.*', '*/test/**'];
 
-const folders = (names, message) => ({
-  regex: `^(\\.\\./)+(${names.join('|')})(/|$)`,
-  message,
-});
-
-const OTHER_WORKSPACES = folders(
-  ['dev', 'training', 'test', 'app/src', 'server/src', 'core/src'],
-  'Product code imports only its own workspace and @almirah/core.',
-);
+// .dependency-cruiser.mjs says which of the project's folders may import which.
+const OTHER_WORKSPACES = {
+  regex: '^(\\.\\./)+(test|\\w+/(src|test))(/|$)',
+  message: 'Product code imports no tests, and a workspace only by its name.',
+};
 const NATIVE_LIBRARIES = {
   regex:
-    '^(@notifee/|@react-native-(async-storage|community|documents)/|react-native-(fs|haptic|html-to-pdf|image-picker|keychain|share|vision-camera))|^(\\.\\.?/)+native(/|$)',
+    '^(@notifee/|@react-native-(async-storage|community|documents)/|react-native-(fs|haptic|html-to-pdf|image-picker|keychain|share|vision-camera))',
   message: 'Only app/src/native touches the phone. Call useServices().',
 };
-const APP = [OTHER_WORKSPACES, NATIVE_LIBRARIES];
-const above = names =>
-  folders(names, 'Imports run navigation → features → components → theme.');
 
 const boundary = (files, patterns) => ({
   files,
@@ -94,26 +87,9 @@ export default defineConfig(
       },
     ],
   ),
-  boundary(['server/src/**/*.ts'], [OTHER_WORKSPACES]),
-  boundary(['app/src/**'], APP),
   boundary(
-    ['app/src/native/**'],
-    [OTHER_WORKSPACES, above(['navigation', 'features', 'store', 'sync'])],
+    ['{server,imaging}/src/**/*.ts', 'app/src/**'],
+    [OTHER_WORKSPACES, NATIVE_LIBRARIES],
   ),
-  boundary(['app/src/features/**'], [...APP, above(['navigation'])]),
-  boundary(
-    ['app/src/{store,sync,api,hooks}/**'],
-    [...APP, above(['navigation', 'features'])],
-  ),
-  boundary(
-    ['app/src/components/**'],
-    [...APP, above(['navigation', 'features', 'store', 'sync', 'api'])],
-  ),
-  boundary(
-    ['app/src/theme/**'],
-    [
-      ...APP,
-      above(['navigation', 'features', 'components', 'store', 'sync', 'api']),
-    ],
-  ),
+  boundary(['app/src/native/**'], [OTHER_WORKSPACES]),
 );
