@@ -59,6 +59,12 @@ it.each(await readdir(RELEASES))(
         .map(({ name }) => name)
         .sort(),
     ).toEqual(['Hat', 'Unsent lamp', 'Velvet coat']);
+    for (const [entity, rows] of Object.entries(
+      phone.account.records().tables,
+    )) {
+      for (const row of Object.values(rows))
+        expect(ROW_SCHEMAS[entity].parse(row)).toEqual(row);
+    }
 
     await phone.account.resume(owner.token);
     await phone.sync();

@@ -8,6 +8,7 @@ import { create, newId } from '@almirah/core/records';
 
 import {
   filesOf,
+  furnish,
   plainPicture,
   sharedServer,
   uploadPhoto,
@@ -134,6 +135,8 @@ test('housekeeping removes pictures that were unused for 30 days, and no others'
   const [attached, replaced, young, old, interrupted] = await Promise.all(
     Array.from({ length: 5 }, () => uploadPhoto(owner)),
   );
+  const { keys } = await furnish(owner);
+  const kept = [attached, replaced, young, ...Object.values(keys)];
   const { id } = await owner.add('/items', {
     name: 'Rug',
     photoKeys: [attached, replaced],
@@ -153,9 +156,9 @@ test('housekeeping removes pictures that were unused for 30 days, and no others'
 
   await expect
     .poll(() => filesOf(mediaDir, owner.user.id), { timeout: 20_000 })
-    .toHaveLength(9);
+    .toHaveLength(kept.length * 3);
   expect((await owner.get(`/media/${old}`)).status).toBe(404);
-  for (const key of [attached, replaced, young]) {
+  for (const key of kept) {
     expect((await owner.get(`/media/${key}`)).status).toBe(200);
   }
 });

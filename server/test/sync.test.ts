@@ -158,6 +158,15 @@ describe.each(['in order', 'in reverse'])('two phones syncing %s', order => {
   });
 });
 
+test('a change of settings alone moves the cursor, so other phones take it', async () => {
+  const owner = await server.signIn();
+  const { cursor } = (await owner.get('/sync')).body;
+  await owner.patch('/me', { idleDays: 30 });
+  const { body } = await owner.get(`/sync?since=${cursor}`);
+  expect(body).toMatchObject({ user: { idleDays: 30 }, reset: false });
+  expect(body.cursor).not.toBe(cursor);
+});
+
 test('a wrong clock neither beats later edits nor loses its own', async () => {
   const { a, b, id, lamp } = await twoPhones();
   const rename = (name, offset, more = {}) =>

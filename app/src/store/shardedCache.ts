@@ -4,22 +4,22 @@ import { z } from 'zod';
 import {
   emptyReplica,
   type Replica,
+  REPLICA_VERSION,
   TABLE_ENTITIES,
+  upgradeReplica,
 } from '@almirah/core/records';
-import { userSchema } from '@almirah/core/schemas';
+import { storedUserSchema } from '@almirah/core/schemas';
 
 import type { Cache } from './records';
 import { readStored, type Shelf } from './shelf';
 
-/** Raise it when a row changes shape: older caches are then pulled afresh. */
-const CACHE_VERSION = 1;
 const HEAD = 'head';
 
 const headSchema = z.object({
-  version: z.literal(CACHE_VERSION),
+  version: z.int().min(1).max(REPLICA_VERSION),
   cursor: z.string(),
   pulledAt: z.string(),
-  user: userSchema,
+  user: storedUserSchema,
   /** Each shard's length, which reveals damage without checking every row. */
   lengths: z.record(z.string(), z.int()),
 });
@@ -78,8 +78,16 @@ export function createShardedCache(
       if (!group || text?.length !== length) return undefined;
       Object.assign(entriesOf(replica, group), JSON.parse(text));
     }
+    const { version, cursor, pulledAt } = head;
+    const cache = {
+      replica: upgradeReplica(replica, version),
+      cursor,
+      pulledAt,
+    };
+    // What a migration changed must be written with the new version.
+    stored = version === REPLICA_VERSION ? cache : { ...cache, replica };
     storedLengths = head.lengths;
-    return { replica, cursor: head.cursor, pulledAt: head.pulledAt };
+    return cache;
   }
 
   async function write(cache: Cache): Promise<void> {
@@ -99,7 +107,7 @@ export function createShardedCache(
       );
     }
     const { user } = replica;
-    const head = { version: CACHE_VERSION, cursor, pulledAt, user, lengths };
+    const head = { version: REPLICA_VERSION, cursor, pulledAt, user, lengths };
     await shelf.write({ ...texts, [HEAD]: JSON.stringify(head) });
     stored = cache;
     storedLengths = lengths;
@@ -108,8 +116,8 @@ export function createShardedCache(
 
   return {
     async getItem() {
-      stored = await read().catch(() => undefined);
-      return stored && { cache: stored };
+      const cache = await read().catch(() => undefined);
+      return cache && { cache };
     },
     async setItem(_key, { cache }: { cache: Cache | null }) {
       if (!cache) return;

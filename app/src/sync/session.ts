@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
-import { verifyResponseSchema } from '@almirah/core/schemas';
+import { storedUserSchema, verifyResponseSchema } from '@almirah/core/schemas';
 
 import type { Vault } from '../services/types';
 import { readStored } from '../store';
 
 /** The token is kept with the address that issued it, and goes to no other. */
-const sessionSchema = verifyResponseSchema.extend({ serverUrl: z.string() });
+const sessionSchema = verifyResponseSchema.extend({
+  user: storedUserSchema,
+  serverUrl: z.string(),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 export async function readSession(vault: Vault): Promise<Session | null> {

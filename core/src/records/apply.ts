@@ -27,16 +27,6 @@ function applyChange(step: Step, change: Change): string | void {
   }
 }
 
-function appraisedItems(changes: Change[]): Set<string> {
-  const itemIds = new Set<string>();
-  for (const change of changes) {
-    if (change.op !== 'create' || change.entity !== 'valuePoints') continue;
-    const { itemId, source } = change.fields;
-    if (itemId && source !== 'depreciation') itemIds.add(itemId);
-  }
-  return itemIds;
-}
-
 /**
  * Works out everything that a valid edit made at `at` writes, or throws an
  * `EditError`. The phone and the server both store what this gives them.
@@ -54,12 +44,7 @@ export function draftEdit(
     at,
     instant: new Date(at).toISOString(),
     today: edit.today,
-    appraised: appraisedItems(edit.changes),
-    deleted: new Set(
-      edit.changes.flatMap(change =>
-        change.op === 'delete' && change.entity === 'items' ? change.id : [],
-      ),
-    ),
+    changes: edit.changes,
   };
   const ids = edit.changes.map(change => applyChange(step, change));
   return { draft: step.draft, ids };

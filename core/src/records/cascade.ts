@@ -84,14 +84,9 @@ function release<E extends Entity>(
 
   for (const row of step.draft.referring(entity, target, id)) {
     const left = reference.without(row, id, fallback);
-    if (!left) removeRow(step, entity, row);
-    else {
-      saveRow(
-        step,
-        entity,
-        RULES[entity]?.settle?.(step, left, row, {}) ?? left,
-      );
-    }
+    const settled = left && RULES[entity]?.settle?.(step, left, row, {});
+    if (left) saveRow(step, entity, settled ?? left);
+    else removeRow(step, entity, row);
   }
 }
 

@@ -5,11 +5,13 @@ import type {
   Delete,
   Entity,
   Fields,
+  Item,
   Row,
   Update,
 } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
+import { diff } from './diff';
 import { newId, usageEventId } from './ids';
 
 /** No changes means that there was nothing left to do. */
@@ -31,7 +33,7 @@ export function update<E extends Entity>(
   entity: E,
   id: string,
   fields: Fields<E>,
-  more?: Pick<Update<E>, 'photos' | 'entries' | 'suggested' | 'amountsIn'>,
+  more?: Omit<Update<E>, 'op' | 'entity' | 'id' | 'fields'>,
 ): Update<E> {
   return { op: 'update', entity, id, fields, ...more };
 }
@@ -42,6 +44,24 @@ export function remove(
   more?: Pick<Delete, 'moveTo' | 'itemId'>,
 ): Delete {
   return { op: 'delete', entity, id, ...more };
+}
+
+/** A value that is `confirmed` stands afresh, even if it is the same figure. */
+export function editItem(
+  item: Item,
+  wanted: Fields<'items'>,
+  confirmed: boolean,
+): Change[] {
+  const change = diff('items', item, wanted);
+  const changes: Change[] = change ? [change] : [];
+  const { estValueMinor: valueMinor, estConfidence } = wanted;
+  if (confirmed && valueMinor != null && change?.fields.estValueMinor == null) {
+    const source = estConfidence ? 'ai' : 'manual';
+    changes.push(
+      create('valuePoints', { itemId: item.id, valueMinor, source }),
+    );
+  }
+  return changes;
 }
 
 export function recordUse(

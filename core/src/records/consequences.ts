@@ -1,11 +1,10 @@
 import { isPlainObject } from 'es-toolkit/predicate';
 
 import type { Clocks } from './clocks';
+import type { Values } from './merges';
 
 // What a rule or a suggestion sets yields to any edit. A recovered edit is only
 // a phone's old copy, which must not undo it, so it has a clock of its own.
-
-type Values = Record<string, unknown>;
 
 const FOLLOWED = 'followed.';
 

@@ -1,26 +1,38 @@
-import { type Entity, MIN_PIECES, type Row } from '../schemas';
+import {
+  clothingSchema,
+  type Entity,
+  listEntrySchema,
+  MAX_ITEMS,
+  MAX_PHOTOS,
+  MIN_PIECES,
+  type Row,
+  withoutCutout,
+} from '../schemas';
 
 import { monthlyPointId, usageEventId, warrantyReminderId } from './ids';
-import {
-  listOf,
-  optional,
-  partOf,
-  type Reference,
-  several,
-} from './references';
+import { entries, type Merge, part, set } from './merges';
+import { optional, partOf, type Reference, several } from './references';
 
-/** Loss adjusters value anything that still works at a tenth of new. */
-export const DEFAULT_RESIDUAL_PCT = 10;
+type Key<R> = keyof R & string;
 
 interface Definition<R> {
   /** What the owner calls one. */
   noun: string;
   route: string;
   /** What a create must give. */
-  required: (keyof R & string)[];
-  /** Fields that may be null start as null and are not listed. */
-  defaults: Partial<R>;
+  required: Key<R>[];
+  /** Set by the rules. An edit may carry them, as a fetched row does, in vain. */
+  managed?: Key<R>[];
+  /** Amounts in the row's own currency, or else its item's. */
+  money?: Key<R>[];
+  /** Every other field is plain: the later change replaces it whole. */
+  merges?: Merge[];
+  /** A change of the first field also states the second. */
+  sentWith?: [Key<R>, Key<R>][];
+  /** A picture that none of these names is deleted. */
   references: Reference<R>[];
+  /** Its pictures show these records, and so go at once when one is deleted. */
+  picturesShow?: Entity;
   /** The id that two phones both give the row, when it has one. */
   derivedId?(row: Partial<R>): string | undefined;
 }
@@ -30,63 +42,47 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'category',
     route: '/categories',
     required: ['name'],
-    defaults: {
-      defaultLifeYears: 5,
-      isClothing: false,
-      icon: 'shape',
-      colour: 'grey',
-      trackUse: true,
-    },
+    managed: ['kind'],
     references: [],
   },
   rooms: {
     noun: 'room',
     route: '/rooms',
     required: ['name'],
-    defaults: {},
     references: [],
   },
   items: {
     noun: 'item',
     route: '/items',
     required: ['name'],
-    defaults: {
-      status: 'active',
-      condition: 'good',
-      residualPct: DEFAULT_RESIDUAL_PCT,
-      sentimental: false,
-      photoKeys: [],
-      useCount: 0,
-    },
+    managed: ['lastUsedAt', 'useCount'],
+    money: [
+      'purchasePriceMinor',
+      'soldPriceMinor',
+      'estValueMinor',
+      'resaleValueMinor',
+      'replacementCostMinor',
+    ],
+    merges: [
+      part('clothing', clothingSchema),
+      set('photoKeys', 'photo', MAX_PHOTOS),
+    ],
+    // The confidence is what tells an estimate from a typed value.
+    sentWith: [['estValueMinor', 'estConfidence']],
     references: [
       {
-        field: 'categoryId',
-        to: 'categories',
-        idsOf: item => listOf(item.categoryId),
+        ...optional('categoryId', 'categories'),
         without: (item, _id, fallback) => ({ ...item, categoryId: fallback() }),
       },
       optional('roomId', 'rooms'),
-      several('photoKeys', 'media'),
-      {
-        field: 'clothing',
-        to: 'media',
-        idsOf: item => listOf(item.clothing?.cutoutKey),
-        without: ({ clothing, ...item }) => ({
-          ...item,
-          clothing: clothing && {
-            ...clothing,
-            cutoutKey: null,
-            cutoutAspect: null,
-          },
-        }),
-      },
+      optional('photoKeys', 'media'),
+      { ...optional('clothing.cutoutKey', 'media'), without: withoutCutout },
     ],
   },
   usageEvents: {
     noun: 'use',
     route: '/usage-events',
     required: ['itemId'],
-    defaults: {},
     references: [partOf('itemId', 'items')],
     derivedId: ({ itemId, day }) => itemId && day && usageEventId(itemId, day),
   },
@@ -94,7 +90,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'value point',
     route: '/value-points',
     required: ['itemId', 'valueMinor'],
-    defaults: { source: 'manual' },
+    money: ['valueMinor'],
     references: [partOf('itemId', 'items')],
     derivedId: ({ itemId, at, source }) =>
       itemId && at && source === 'depreciation'
@@ -105,14 +101,13 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'maintenance entry',
     route: '/maintenance-entries',
     required: ['itemId'],
-    defaults: { note: '' },
+    money: ['amountMinor'],
     references: [partOf('itemId', 'items')],
   },
   reminders: {
     noun: 'reminder',
     route: '/reminders',
     required: ['dueDate'],
-    defaults: { kind: 'custom', note: '', state: 'open' },
     references: [partOf('itemId', 'items')],
     derivedId: ({ itemId, kind }) =>
       itemId && kind === 'warranty' ? warrantyReminderId(itemId) : undefined,
@@ -121,17 +116,16 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'outfit',
     route: '/outfits',
     required: ['name', 'itemIds'],
-    defaults: {},
     references: [
       several('itemIds', 'items', MIN_PIECES),
       optional('tryOnKey', 'media'),
     ],
+    picturesShow: 'items',
   },
   calendarEntries: {
     noun: 'calendar entry',
     route: '/calendar-entries',
     required: ['date', 'itemIds'],
-    defaults: { state: 'planned' },
     references: [
       several('itemIds', 'items', 1),
       optional('outfitId', 'outfits'),
@@ -141,26 +135,23 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'dismissed look',
     route: '/dismissed-looks',
     required: ['itemIds'],
-    defaults: {},
     // Without one of its pieces it is a look that was never dismissed.
-    references: [several('itemIds', 'items', Infinity)],
+    references: [partOf('itemIds', 'items')],
   },
   stickers: {
     noun: 'sticker',
     route: '/stickers',
     required: ['itemId', 'style', 'imageKey'],
-    defaults: {},
     references: [partOf('itemId', 'items'), partOf('imageKey', 'media')],
   },
   lists: {
     noun: 'list',
     route: '/lists',
     required: ['type', 'title'],
-    defaults: { entries: [] },
+    merges: [entries('entries', listEntrySchema, 'itemId', MAX_ITEMS)],
     references: [
       {
-        field: 'entries',
-        to: 'items',
+        ...optional('entries.itemId', 'items'),
         // A frozen entry has its own copy of the item, and outlives it.
         idsOf: ({ entries = [] }) =>
           entries.filter(entry => !entry.frozen).map(entry => entry.itemId),
@@ -175,7 +166,6 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'message',
     route: '/chat-messages',
     required: ['role', 'text'],
-    defaults: { itemRefs: [], itemNotes: [], nextSteps: [] },
-    references: [several('itemRefs', 'items')],
+    references: [optional('itemRefs', 'items')],
   },
 };

@@ -9,6 +9,7 @@ import {
   type Row,
 } from '../schemas';
 
+import { DEFINITIONS } from './definitions';
 import { warrantyReminderId } from './ids';
 import { referredIds } from './referenceIndex';
 import type { Target } from './references';
@@ -22,8 +23,9 @@ function needs(change: Change, target: Target): string[] {
     return own ? [change.id, change.moveTo ?? change.id] : [];
   }
   const parts: object[] = [change.fields];
-  if (change.op === 'update') {
-    parts.push({ photoKeys: change.photos?.add, entries: change.entries?.put });
+  for (const { field, list } of DEFINITIONS[change.entity].merges ?? []) {
+    const patch = list && change[list.key as keyof object];
+    if (patch) parts.push({ [field]: patch[list.adds] });
   }
   const ids = parts.flatMap(part => referredIds(change.entity, part, target));
   return own ? [change.id, ...ids] : ids;

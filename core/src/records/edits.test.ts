@@ -18,8 +18,8 @@ import {
   warrantyReminderId,
 } from '.';
 import { Contest } from './clocks';
+import { mergeChange } from './diff';
 import { monthlyPointId, usageEventId } from './ids';
-import { mergeChange } from './merge';
 
 test('derived ids are UUIDs, and differ even for items with neighbouring ids', () => {
   const ids = [];
@@ -38,65 +38,68 @@ test('a derived id never changes, since stored rows have it', () => {
   ).toBe('cab2725b-95ce-882a-871d-12934cea2156');
 });
 
-test('changes merge to the same row in whichever order they arrive', () => {
-  const some = model => fc.record(model, { requiredKeys: [] });
-  const keys = fc.subarray(['a', 'b', 'c']);
-  const change = fc.record({
-    fields: some({
-      name: fc.constantFrom('Lamp', 'Rug'),
-      clothing: fc.option(
-        some({
-          colour: fc.constantFrom('red', 'blue'),
-          inLaundry: fc.boolean(),
-        }),
-      ),
-    }),
-    photos: some({ add: keys, remove: keys }),
-    entries: some({
-      put: fc.array(
-        fc.record(
-          { itemId: fc.constantFrom('a', 'b'), packed: fc.boolean() },
-          { requiredKeys: ['itemId'] },
+test.each(['items', 'lists'])(
+  'changes to %s merge alike in any order',
+  entity => {
+    const some = model => fc.record(model, { requiredKeys: [] });
+    const keys = fc.subarray(['a', 'b', 'c']);
+    const change = fc.record({
+      fields: some({
+        name: fc.constantFrom('Lamp', 'Rug'),
+        clothing: fc.option(
+          some({
+            colour: fc.constantFrom('red', 'blue'),
+            inLaundry: fc.boolean(),
+          }),
         ),
-      ),
-      remove: keys,
-    }),
-  });
+      }),
+      photos: some({ add: keys, remove: keys }),
+      entries: some({
+        put: fc.array(
+          fc.record(
+            { itemId: fc.constantFrom('a', 'b'), packed: fc.boolean() },
+            { requiredKeys: ['itemId'] },
+          ),
+        ),
+        remove: keys,
+      }),
+    });
 
-  function merged(timed) {
-    let clocks = { created: 0 };
-    let row = {
-      clothing: { ...BLANK_CLOTHING, type: 'hat' },
-      photoKeys: ['a'],
-      entries: [],
-    };
-    for (const [at, one] of timed) {
-      const contest = new Contest(clocks, at + 1);
-      row = mergeChange(contest, row, one);
-      clocks = contest.clocks;
+    function merged(timed) {
+      let clocks = { created: 0 };
+      let row = {
+        clothing: { ...BLANK_CLOTHING, type: 'hat' },
+        photoKeys: ['a'],
+        entries: [],
+      };
+      for (const [at, one] of timed) {
+        const contest = new Contest(clocks, at + 1);
+        row = mergeChange(contest, row, { ...one, entity });
+        clocks = contest.clocks;
+      }
+      return {
+        ...row,
+        photoKeys: new Set(row.photoKeys),
+        entries: new Set(row.entries),
+      };
     }
-    return {
-      ...row,
-      photoKeys: new Set(row.photoKeys),
-      entries: new Set(row.entries),
-    };
-  }
 
-  fc.assert(
-    fc.property(
-      fc.array(change, { maxLength: 6 }),
-      fc.gen(),
-      (changes, draw) => {
-        const timed = [...changes.entries()];
-        const shuffled = draw(fc.shuffledSubarray, timed, {
-          minLength: timed.length,
-        });
-        expect(merged(shuffled)).toEqual(merged(timed));
-      },
-    ),
-    { seed: 7, numRuns: 300 },
-  );
-});
+    fc.assert(
+      fc.property(
+        fc.array(change, { maxLength: 6 }),
+        fc.gen(),
+        (changes, draw) => {
+          const timed = [...changes.entries()];
+          const shuffled = draw(fc.shuffledSubarray, timed, {
+            minLength: timed.length,
+          });
+          expect(merged(shuffled)).toEqual(merged(timed));
+        },
+      ),
+      { seed: 7, numRuns: 300 },
+    );
+  },
+);
 
 test('a diff holds only what changed', () => {
   const home = memoryAccount();

@@ -1,16 +1,9 @@
 export { type ItemHistory, TABLE_ENTITIES, type TableEntity } from '../schemas';
 export { draftEdit } from './apply';
 export { notFound } from './cascade';
-export {
-  create,
-  forgetUse,
-  recordUse,
-  remove,
-  type Undoable,
-  update,
-} from './changes';
+export * from './changes';
 export type { Clocks } from './clocks';
-export { DEFAULT_RESIDUAL_PCT, DEFINITIONS } from './definitions';
+export { DEFINITIONS } from './definitions';
 export { dependsOn, mediaKeysOf, mediaKeysOfRow } from './dependencies';
 export { diff } from './diff';
 export { Draft, type Write } from './draft';
@@ -27,9 +20,12 @@ export {
   needsMonthlyPoints,
   type Replica,
 } from './replica/replica';
+export * from './replica/upgrade';
+export { keepsCutout } from './rules/items';
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
 export { SNOOZE_DAYS, snoozedUntil } from './rules/reminders';
 export type { Presence, RecordSource } from './source';
 export { starterChanges } from './starters';
+export { acceptable } from './suggestions';
 export { checked, fieldLabel, parseEdit } from './validate';

@@ -1,17 +1,15 @@
 import {
   type Create,
   type Delete,
-  ENTITIES,
   type Entity,
-  type Fields,
-  type Item,
   type Row,
   ROW_SCHEMAS,
   type Settings,
   type Update,
+  withDefaults,
 } from '../schemas';
 
-import { storedIn } from './amounts';
+import { currencyOf, storedIn } from './amounts';
 import {
   isGone,
   overlookMissing,
@@ -21,31 +19,24 @@ import {
 import { type Clocks, Contest } from './clocks';
 import { withoutOutdated } from './consequences';
 import { DEFINITIONS } from './definitions';
-import { diff, withSingleChanges } from './diff';
+import { diff, mergeChange } from './diff';
 import { EditError, fieldError } from './editError';
-import { mergeChange } from './merge';
+import type { Values } from './merges';
 import { RULES } from './rules';
 import { clocksOf, recordFields, saveRow, type Step } from './step';
 
-/** Every field as null, in the schema's order, for defaults to be laid over. */
-const BLANK_ROWS = Object.fromEntries(
-  ENTITIES.map(entity => {
-    const keys = Object.keys(ROW_SCHEMAS[entity].shape);
-    return [entity, Object.fromEntries(keys.map(key => [key, null]))];
-  }),
-);
-
-/** The change's fields, with amounts in the currency that `row` is held in. */
-function fieldsFor<E extends Entity>(
+/** Puts the amounts that a change gave in the currency that `row` is held in. */
+function inCurrencyOf<T extends object>(
   step: Step,
   row: Row,
-  { fields, amountsIn }: Create<E> | Update<E>,
-): Fields<E> {
-  const from = amountsIn ?? (fields as Fields<'items'>).currency;
+  change: { entity: Entity; fields: T; amountsIn?: string },
+): T {
+  const { entity, fields, amountsIn } = change;
+  const from = amountsIn ?? currencyOf(fields);
   if (!from) return fields;
   const { currency, itemId } = row as { currency?: string; itemId?: string };
   const to = currency ?? (itemId && step.draft.get('items', itemId)?.currency);
-  return to ? storedIn(fields, from, to) : fields;
+  return to ? storedIn(entity, fields, from, to) : fields;
 }
 
 /** Stores a row with its consequences, and gives the id that it ends up with. */
@@ -72,19 +63,29 @@ function store<E extends Entity>(
   return id;
 }
 
-export function createRow<E extends Entity>(
+function newRow<E extends Entity>(
   step: Step,
-  change: Create<E>,
-): string {
-  const { entity, fields } = change;
-  const { defaults, derivedId, noun } = DEFINITIONS[entity];
-  const row = {
-    ...BLANK_ROWS[entity],
-    ...recordFields(step, change.id),
-    ...defaults,
+  { entity, id, fields }: Create<E>,
+): Row<E> {
+  const row: Values = withDefaults(ROW_SCHEMAS[entity], {
+    ...recordFields(step, id),
     ...RULES[entity]?.defaults?.(step, fields),
     ...fields,
-  } as Row<E>;
+  });
+  for (const { field, list } of DEFINITIONS[entity].merges ?? []) {
+    if (list) row[field] = list.distinct(row[field]);
+  }
+  return row as Row<E>;
+}
+
+export function createRow<E extends Entity>(
+  step: Step,
+  given: Create<E>,
+): string {
+  const change = RULES[given.entity]?.prepare?.(step, given) ?? given;
+  const { entity, fields } = change;
+  const { derivedId, noun } = DEFINITIONS[entity];
+  const row = newRow(step, change);
   const derived = derivedId?.(row);
   const id = derived ?? change.id;
 
@@ -100,21 +101,8 @@ export function createRow<E extends Entity>(
   if (existing) return mergeRow(step, existing, { ...change, op: 'update' });
   if (deletedAt !== null && deletedAt > step.at) return id;
 
-  Object.assign(row, fieldsFor(step, row, change), { id });
-  return store(step, change, row, undefined, { created: step.at });
-}
-
-/** A suggested category brings its life with it, as it would on a new item. */
-function withSuggestedLife<E extends Entity>(
-  step: Step,
-  change: Update<E>,
-): Update<E> {
-  const { categoryId } = change.fields as Fields<'items'>;
-  if (!change.suggested || !categoryId) return change;
-  if (step.draft.clocks('items', change.id)?.categoryId) return change;
-
-  const lifeYears = step.draft.get('categories', categoryId)?.defaultLifeYears;
-  return { ...change, fields: { lifeYears, ...change.fields } };
+  const made = inCurrencyOf(step, row, { ...change, fields: { ...row, id } });
+  return store(step, change, made, undefined, { created: step.at });
 }
 
 function mergeRow<E extends Entity>(
@@ -122,21 +110,22 @@ function mergeRow<E extends Entity>(
   before: Row<E>,
   update: Update<E>,
 ): string {
-  const change = withSuggestedLife(step, withSingleChanges(before, update));
-  const clocks = clocksOf(step, change.entity, before);
-  const contest = new Contest(clocks, step.at, change.suggested);
+  const { entity, suggested } = update;
+  const change = { ...(RULES[entity]?.prepare?.(step, update) ?? update) };
+  const clocks = clocksOf(step, entity, before);
+  const contest = new Contest(clocks, step.at, suggested);
   if (step.mode === 'recovered') {
     change.fields = withoutOutdated(clocks, change.fields, step.at);
   }
 
   // The currency is settled first, since it says what every amount means.
-  const { currency } = change.fields as Fields<'items'>;
+  const [heldIn, currency] = [currencyOf(before), currencyOf(change.fields)];
   const base =
-    currency && contest.wins('currency')
-      ? { ...storedIn(before, (before as Item).currency, currency), currency }
+    heldIn && currency && contest.wins('currency')
+      ? { ...storedIn(entity, before, heldIn, currency), currency }
       : before;
 
-  const fields = fieldsFor(step, base, change);
+  const fields = inCurrencyOf(step, base, change);
   const merged = mergeChange(contest, base, { ...change, fields });
   return store(step, change, merged, before, contest.clocks);
 }
@@ -158,13 +147,8 @@ export function deleteRow(
   { entity, id, itemId, moveTo }: Delete,
 ): void {
   const row = step.draft.get(entity, id, itemId);
-  if (!row) {
-    overlookMissing(step, entity, id);
-    return;
-  }
-  if (entity === 'categories' && (row as Row<'categories'>).kind === 'other') {
-    throw new EditError('conflict', 'The category "Other" cannot be deleted');
-  }
+  if (!row) return overlookMissing(step, entity, id);
+  RULES[entity]?.checkDelete?.(row as never);
   if (moveTo === id) throw fieldError('moveTo', 'Choose another category');
   const heir = moveTo && !isGone(step, 'categories', moveTo, 'moveTo');
 

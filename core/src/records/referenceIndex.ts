@@ -9,11 +9,8 @@ export function referredIds<E extends Entity>(
   row: Partial<Row<E>>,
   target: Target,
 ): string[] {
-  let ids: string[] = [];
-  for (const { to, idsOf } of DEFINITIONS[entity].references) {
-    if (to === target) ids = ids.concat(idsOf(row));
-  }
-  return ids;
+  const { references } = DEFINITIONS[entity];
+  return references.flatMap(one => (one.to === target ? one.idsOf(row) : []));
 }
 
 /** Finds the rows that referred to a record when they were added. */

@@ -3,6 +3,8 @@ import type { Entity } from '../schemas';
 /** A field that names other records or pictures. */
 export interface Reference<R> {
   field: keyof R & string;
+  /** The keys that lead from the field to the ids, through any lists. */
+  within: string[];
   to: Target;
   idsOf(row: Partial<R>): readonly string[];
   /** The row once `id` is gone, or null when the row goes with it. */
@@ -11,38 +13,54 @@ export interface Reference<R> {
 
 export type Target = Entity | 'media';
 
-export function listOf(id: string | null | undefined): string[] {
-  return id ? [id] : [];
+/** A field, or a key inside one such as `clothing.cutoutKey`. */
+type Path<R> = (keyof R & string) | `${keyof R & string}.${string}`;
+
+function idsAt(value: unknown, keys: string[], depth = 0): string[] {
+  if (!value) return [];
+  const key = keys[depth] as keyof object | undefined;
+  if (!key) return Array.isArray(value) ? value : [value as string];
+  return Array.isArray(value)
+    ? value.flatMap(entry => idsAt(entry, keys, depth))
+    : idsAt((value as object)[key], keys, depth + 1);
 }
 
-/** The row cannot outlive what the field names. */
-export function partOf<R>(field: keyof R & string, to: Target): Reference<R> {
+function dropAt(value: unknown, keys: string[], id: string): unknown {
+  if (Array.isArray(value)) {
+    return value.filter(one => one !== id).map(one => dropAt(one, keys, id));
+  }
+  const [key, ...inner] = keys;
+  if (!key || !value) return value === id ? null : value;
+  return { ...value, [key]: dropAt(value[key as keyof object], inner, id) };
+}
+
+/** An id that is gone leaves its list, or becomes null. */
+export function optional<R>(path: Path<R>, to: Target): Reference<R> {
+  const keys = path.split('.');
   return {
-    field,
+    field: keys[0] as keyof R & string,
+    within: keys.slice(1),
     to,
-    idsOf: row => listOf(row[field] as string | null | undefined),
-    without: () => null,
+    idsOf: row => idsAt(row, keys),
+    without: (row, id) => dropAt(row, keys, id) as R,
   };
 }
 
-export function optional<R>(field: keyof R & string, to: Target): Reference<R> {
-  return { ...partOf(field, to), without: row => ({ ...row, [field]: null }) };
+/** The row cannot outlive anything that the field names. */
+export function partOf<R>(path: Path<R>, to: Target): Reference<R> {
+  return { ...optional(path, to), without: () => null };
 }
 
 /** The row goes when fewer than `fewest` of its ids are left. */
 export function several<R>(
-  field: keyof R & string,
+  path: Path<R>,
   to: Target,
-  fewest = 0,
+  fewest: number,
 ): Reference<R> {
-  const idsOf = (row: Partial<R>): string[] => (row[field] ?? []) as string[];
+  const list = optional(path, to);
   return {
-    field,
-    to,
-    idsOf,
-    without(row, id) {
-      const left = idsOf(row).filter(other => other !== id);
-      return left.length < fewest ? null : { ...row, [field]: left };
-    },
+    ...list,
+    without: (row, ...gone) =>
+      list.idsOf(row).length > fewest ? list.without(row, ...gone) : null,
   };
 }

@@ -1,5 +1,5 @@
 import type { Day } from '../basics/dates';
-import type { Entity, Row } from '../schemas';
+import type { Change, Entity, Row } from '../schemas';
 
 import type { Clocks } from './clocks';
 import { consequences } from './consequences';
@@ -21,10 +21,19 @@ export interface Step {
   at: number;
   instant: string;
   today: Day;
-  /** The items for which the edit brings a value point of its own. */
-  appraised: ReadonlySet<string>;
-  /** The items that the edit deletes. */
-  deleted: ReadonlySet<string>;
+  changes: Change[];
+}
+
+/** The ids that `pick` finds in an edit's changes, gathered once an edit. */
+export function idsInEdit(
+  pick: (change: Change) => string | false | undefined,
+): (step: Step) => ReadonlySet<unknown> {
+  const gathered = new WeakMap<Change[], Set<unknown>>();
+  return ({ changes }) => {
+    const ids = gathered.get(changes) ?? new Set(changes.map(pick));
+    gathered.set(changes, ids);
+    return ids;
+  };
 }
 
 type RecordFields = Pick<Row, 'id' | 'ownerId' | 'createdAt' | 'updatedAt'>;

@@ -1,13 +1,13 @@
-import { pickBy } from 'es-toolkit/object';
 import type { z } from 'zod';
 
 import { capitalise } from '../basics/text';
-import type { Change, Edit, Entity, EntryFields, Update } from '../schemas';
+import type { Change, Edit, Entity } from '../schemas';
 
 import { EditError } from './editError';
 import { editSchema, isManaged, writeSchema } from './editSchemas';
+import type { Values } from './merges';
 
-type LooseFields = Record<string, unknown>;
+type LooseWrite = { op: 'create' | 'update'; entity: Entity; fields: Values };
 
 /** `purchasePriceMinor` as the owner knows it: "Purchase price". */
 export function fieldLabel(key: string): string {
@@ -36,13 +36,8 @@ export function checked<S extends z.ZodType>(
   throw new EditError('invalid', summary ?? result.error.message, fields);
 }
 
-/** Without keys that are undefined, as the server gets it through JSON. */
-function defined<T extends object>(object: T): T {
-  return pickBy(object, value => value !== undefined) as T;
-}
-
 /** Instants are stored in UTC, once a use has taken its local day from one. */
-function settleInstants(entity: Entity, fields: LooseFields): void {
+function settleInstants(entity: Entity, fields: Values): void {
   if (entity === 'usageEvents' && typeof fields.at === 'string') {
     fields.day ??= fields.at.slice(0, 10);
   }
@@ -54,10 +49,7 @@ function settleInstants(entity: Entity, fields: LooseFields): void {
   }
 }
 
-function parseWrite(
-  loose: { op: 'create' | 'update'; entity: Entity; fields: LooseFields },
-  recovered: boolean,
-): Change {
+function parseWrite(loose: LooseWrite): Change {
   const { op, entity } = loose;
   const given = Object.entries(loose.fields).filter(
     ([key, value]) => value !== undefined && !isManaged(entity, key),
@@ -65,17 +57,8 @@ function parseWrite(
   const change = checked(writeSchema(entity, op), {
     ...loose,
     fields: Object.fromEntries(given),
-  }) as Pick<Update<'lists'>, 'entries'> & { fields: LooseFields };
-  const { fields, entries } = change;
-
-  // Only completing a list freezes an entry, or recovering one that was.
-  const clean = (entry: EntryFields): EntryFields =>
-    defined(recovered ? entry : { ...entry, frozen: undefined });
-
-  settleInstants(entity, fields);
-  if (fields.clothing) fields.clothing = defined(fields.clothing);
-  if (Array.isArray(fields.entries)) fields.entries = fields.entries.map(clean);
-  if (entries?.put) entries.put = entries.put.map(clean);
+  }) as { fields: Values };
+  settleInstants(entity, change.fields);
   return change as Change;
 }
 
@@ -87,7 +70,7 @@ export function parseEdit(input: unknown): Edit {
     change.op === 'settings' ||
     change.op === 'recordMonth'
       ? change
-      : parseWrite(change, edit.recovered ?? false),
+      : parseWrite(change),
   );
   return { ...edit, changes };
 }

@@ -19,25 +19,23 @@ export type Fields<E extends Entity> = {
       : Row<E>[K];
 };
 
-export interface Create<E extends Entity> {
-  op: 'create';
+interface Write<E extends Entity> {
   entity: E;
   id: string;
-  /** Fields left out take their defaults. */
+  /** Those left out take their defaults in a create, and stay in an update. */
   fields: Fields<E>;
   /** The currency that the amounts in `fields` were entered in. */
   amountsIn?: string;
+}
+
+export interface Create<E extends Entity> extends Write<E> {
+  op: 'create';
   /** Leaves alone a row that has this id, rather than merging into it. */
   ifMissing?: boolean;
 }
 
-export interface Update<E extends Entity> {
+export interface Update<E extends Entity> extends Write<E> {
   op: 'update';
-  entity: E;
-  id: string;
-  /** Only what changed. */
-  fields: Fields<E>;
-  amountsIn?: string;
   /** An item's photos change singly, so that two phones' photos both survive. */
   photos?: { add?: string[]; remove?: string[]; order?: string[] };
   /** So do a list's entries: `put` adds one or changes the keys it names. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { withDefaults } from './defaults';
 import { mediaKey } from './fields';
 
 export const SLOTS = [
@@ -112,14 +113,7 @@ export const clothingSchema = z.object({
 });
 export type Clothing = z.infer<typeof clothingSchema>;
 
-export const BLANK_CLOTHING: Clothing = {
-  type: null,
-  colour: null,
-  season: null,
-  pattern: null,
-  formality: null,
-  inLaundry: false,
-  skipSuggestions: false,
-  cutoutKey: null,
-  cutoutAspect: null,
-};
+/** What is copied with a cut-out, and goes with it. */
+export const CUTOUT_FIELDS = ['cutoutKey', 'cutoutAspect'] as const;
+
+export const BLANK_CLOTHING = withDefaults(clothingSchema, {});

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Day } from '../basics/dates';
 
+import { startingAs } from './defaults';
 import { amountMinor, day, id, instant, recordFields, text } from './fields';
 
 export const usageEventSchema = z.object({
@@ -22,7 +23,7 @@ export const valuePointSchema = z.object({
   at: day,
   /** In the item's currency. */
   valueMinor: amountMinor,
-  source: z.enum(VALUE_SOURCES),
+  source: startingAs('manual', z.enum(VALUE_SOURCES)),
 });
 export type ValuePoint = z.infer<typeof valuePointSchema>;
 
@@ -36,7 +37,7 @@ export const maintenanceEntrySchema = z.object({
   ...recordFields,
   itemId: id,
   date: day,
-  note: text(1000),
+  note: startingAs('', text(1000)),
   /** In the item's currency. */
   amountMinor: amountMinor.nullable(),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { startingAs, withDefaults } from './defaults';
 import { currency, id, instant, name, recordFields } from './fields';
 import { itemSchema } from './item';
 
@@ -26,6 +27,12 @@ export const userSchema = settingsSchema.extend({
   updatedAt: instant,
 });
 export type User = z.infer<typeof userSchema>;
+
+/** A user as it was stored, perhaps before some of the settings existed. */
+export const storedUserSchema = z.preprocess(
+  (user: object) => withDefaults(userSchema, user),
+  userSchema,
+);
 
 /** What a starter category holds, whatever the owner renames it to. */
 export const CATEGORY_KINDS = [
@@ -62,13 +69,13 @@ export const categorySchema = z.object({
   name: name(60),
   /** Null for a category that the owner made. */
   kind: z.enum(CATEGORY_KINDS).nullable(),
-  defaultLifeYears: itemSchema.shape.lifeYears,
+  defaultLifeYears: startingAs(5, itemSchema.shape.lifeYears),
   isClothing: z.boolean(),
   /** The name of a Material Design glyph. */
-  icon: z.string().regex(/^[a-z0-9-]{1,60}$/),
-  colour: z.enum(CATEGORY_COLOURS),
+  icon: startingAs('shape', z.string().regex(/^[a-z0-9-]{1,60}$/)),
+  colour: startingAs('grey', z.enum(CATEGORY_COLOURS)),
   /** Off keeps things that are always in use, such as a fridge, out of idle. */
-  trackUse: z.boolean(),
+  trackUse: startingAs(true, z.boolean()),
 });
 export type Category = z.infer<typeof categorySchema>;
 

@@ -1,5 +1,7 @@
+import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 
+import { startingAs } from './defaults';
 import {
   amountMinor,
   currency,
@@ -11,10 +13,17 @@ import {
   recordFields,
   text,
 } from './fields';
-import { type Clothing, clothingSchema } from './garment';
+import {
+  BLANK_CLOTHING,
+  type Clothing,
+  clothingSchema,
+  CUTOUT_FIELDS,
+} from './garment';
 
 export const MAX_ITEMS = 20_000;
 export const MAX_PHOTOS = 8;
+/** Loss adjusters value anything that still works at a tenth of new. */
+export const DEFAULT_RESIDUAL_PCT = 10;
 
 export const STATUSES = [
   'active',
@@ -40,11 +49,11 @@ export const itemSchema = z.object({
   name: name(120),
   categoryId: id,
   roomId: id.nullable(),
-  status: z.enum(STATUSES),
+  status: startingAs('active', z.enum(STATUSES)),
   statusBeforeArchive: z.enum(STATUSES).nullable(),
   /** The day it was sold, donated or archived. */
   disposedOn: day.nullable(),
-  condition: z.enum(CONDITIONS),
+  condition: startingAs('good', z.enum(CONDITIONS)),
   brand: text(120).nullable(),
   model: text(120).nullable(),
   serial: text(120).nullable(),
@@ -58,7 +67,10 @@ export const itemSchema = z.object({
     .number()
     .min(0, 'Use 0 to 200 years')
     .max(200, 'Use 0 to 200 years'),
-  residualPct: z.number().min(0, 'Use 0 to 100').max(100, 'Use 0 to 100'),
+  residualPct: startingAs(
+    DEFAULT_RESIDUAL_PCT,
+    z.number().min(0, 'Use 0 to 100').max(100, 'Use 0 to 100'),
+  ),
   estValueMinor: amountMinor.nullable(),
   estConfidence: confidence.nullable(),
   resaleValueMinor: amountMinor.nullable(),
@@ -77,7 +89,7 @@ export const itemSchema = z.object({
   clothing: clothingSchema.nullable(),
   /** Derived from the usage events, as is `useCount`. */
   lastUsedAt: instant.nullable(),
-  useCount: z.int().min(0),
+  useCount: startingAs(0, z.int().min(0)),
 });
 export type Item = z.infer<typeof itemSchema>;
 
@@ -85,6 +97,11 @@ export type Garment = Item & { clothing: Clothing };
 
 export function isGarment(item: Item): item is Garment {
   return item.clothing !== null;
+}
+
+export function withoutCutout(item: Item): Item {
+  const none = pick(BLANK_CLOTHING, CUTOUT_FIELDS);
+  return { ...item, clothing: item.clothing && { ...item.clothing, ...none } };
 }
 
 /** Sold, donated and archived items stay in history but leave every total. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { startingAs } from './defaults';
 import { day, id, mediaKey, name, recordFields, text } from './fields';
 
 export const MIN_PIECES = 2;
@@ -44,7 +45,7 @@ export const calendarEntrySchema = z.object({
   date: day,
   itemIds: pieces(1),
   outfitId: id.nullable(),
-  state: z.enum(['planned', 'worn']),
+  state: startingAs('planned', z.enum(['planned', 'worn'])),
 });
 export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { startingAs } from './defaults';
 import { day, id, recordFields, text } from './fields';
 
 export const REMINDER_KINDS = [
@@ -13,9 +14,9 @@ export type ReminderKind = (typeof REMINDER_KINDS)[number];
 export const reminderSchema = z.object({
   ...recordFields,
   itemId: id.nullable(),
-  kind: z.enum(REMINDER_KINDS),
+  kind: startingAs('custom', z.enum(REMINDER_KINDS)),
   dueDate: day,
-  note: text(1000),
-  state: z.enum(['open', 'done', 'snoozed']),
+  note: startingAs('', text(1000)),
+  state: startingAs('open', z.enum(['open', 'done', 'snoozed'])),
 });
 export type Reminder = z.infer<typeof reminderSchema>;

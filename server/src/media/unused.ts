@@ -1,23 +1,31 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
-import type { Queries } from '../db/database';
-import { items, media, outfits, stickers } from '../db/schema';
-import { among } from '../db/sql';
+import { DEFINITIONS } from '@almirah/core/records';
+import { ENTITIES, type Entity } from '@almirah/core/schemas';
 
-/** Matches the owner's pictures that have files, but no record that uses them. */
-function unusedBy(ownerId: string): SQL | undefined {
-  const used = sql`
-    select unnest(${items.photoKeys} || (${items.clothing} ->> 'cutoutKey')::uuid)
-      from ${items} where ${items.ownerId} = ${ownerId}
-    union all
-    select ${outfits.tryOnKey} from ${outfits} where ${outfits.ownerId} = ${ownerId}
-    union all
-    select ${stickers.imageKey} from ${stickers} where ${stickers.ownerId} = ${ownerId}`;
-  return and(
-    eq(media.ownerId, ownerId),
-    inArray(media.state, ['writing', 'stored']),
-    sql`${media.key} not in
-      (select used.id from (${used}) as used (id) where used.id is not null)`,
+import type { Queries } from '../db/database';
+import { media } from '../db/schema';
+import { among } from '../db/sql';
+import { columnOf, tableOf } from '../records/rows';
+
+/** One row for each key in a column. A JSON path steps through lists. */
+function keysIn(entity: Entity, field: string, within: string[]): SQL {
+  const column = columnOf(entity, field);
+  if (column?.dataType === 'array') return sql`unnest(${column})`;
+  if (column?.dataType !== 'json') return sql`${column}`;
+  const path = `${['$', ...within].join('.')}[*]`;
+  return sql`jsonb_array_elements_text(jsonb_path_query_array(${column}, ${path}))::uuid`;
+}
+
+/** A query for each field in which the owner's records name pictures. */
+function usedKeys(ownerId: string): SQL[] {
+  return ENTITIES.flatMap(entity =>
+    DEFINITIONS[entity].references
+      .filter(({ to }) => to === 'media')
+      .map(
+        ({ field, within }) => sql`select ${keysIn(entity, field, within)}
+          from ${tableOf(entity)} where ${tableOf(entity).ownerId} = ${ownerId}`,
+      ),
   );
 }
 
@@ -30,10 +38,18 @@ export async function condemnUnused(
   ownerId: string,
   matching: SQL,
 ): Promise<boolean> {
+  const own = eq(media.ownerId, ownerId);
+  const onDisk = and(
+    own,
+    matching,
+    inArray(media.state, ['writing', 'stored']),
+  );
+  const candidates = sql`select ${media.key} from ${media} where ${onDisk}`;
+  const unused = sql.join([candidates, ...usedKeys(ownerId)], sql` except `);
   const { rowCount } = await queries
     .update(media)
     .set({ state: 'deleting' })
-    .where(and(matching, unusedBy(ownerId)));
+    .where(and(own, sql`${media.key} = any(array(${unused}))`));
   return Boolean(rowCount);
 }
 

@@ -1,5 +1,6 @@
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 
+import { EMPTY_HISTORY } from '@almirah/core/records';
 import type { ItemHistory, ValueSource } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
@@ -17,12 +18,7 @@ export async function readHistories(
 ): Promise<Record<string, ItemHistory>> {
   const histories: Record<string, ItemHistory> = {};
   const historyOf = (itemId: string): ItemHistory =>
-    (histories[itemId] ??= {
-      uses: [],
-      usedAt: [],
-      estimates: [],
-      monthly: '',
-    });
+    (histories[itemId] ??= { ...EMPTY_HISTORY, estimates: [] });
   const wanted = (table: typeof uses | typeof points): SQL | undefined =>
     and(eq(table.ownerId, ownerId), itemIds && among(table.itemId, itemIds));
 
@@ -62,10 +58,8 @@ export async function readHistories(
     .where(and(wanted(points), ne(points.source, 'depreciation')))
     .orderBy(points.at, points.updatedAt, points.id);
 
-  for (const { itemId, ...packed } of [
-    ...used,
-    ...(itemIds ? await monthly : []),
-  ]) {
+  const months = itemIds ? await monthly : [];
+  for (const { itemId, ...packed } of [...used, ...months]) {
     Object.assign(historyOf(itemId), packed);
   }
   for (const { itemId, ...mark } of estimates) {

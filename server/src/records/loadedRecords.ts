@@ -58,8 +58,8 @@ export class LoadedRecords implements RecordSource {
   }
 
   get<E extends Entity>(entity: E, id: string): Row<E> | undefined {
-    const row = this.rows.get(entity)?.get(id);
-    if (row) return row as Row<E>;
+    const row = this.before(entity, id);
+    if (row) return row;
 
     this.hasLine(id);
     this.loader.has(`${entity} by id`, id, async ids => {

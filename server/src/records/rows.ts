@@ -2,7 +2,14 @@ import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { DEFINITIONS } from '@almirah/core/records';
-import type { Entity, Row, User } from '@almirah/core/schemas';
+import {
+  type Entity,
+  type Row,
+  ROW_SCHEMAS,
+  storedUserSchema,
+  type User,
+  withDefaults,
+} from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
 import * as schema from '../db/schema';
@@ -16,7 +23,7 @@ export function tableOf(entity: Entity): PgTable & Record<keyof Row, PgColumn> {
   return TABLES[entity];
 }
 
-function columnOf(entity: Entity, field = ''): PgColumn | undefined {
+export function columnOf(entity: Entity, field = ''): PgColumn | undefined {
   return getTableColumns(tableOf(entity))[field];
 }
 
@@ -89,7 +96,7 @@ function selectStatement(
 const selects = new Map<string, Statement<object[]>>();
 
 /** The one way that records are read as rows, and always for one owner. */
-export function selectRows<E extends Entity>(
+export async function selectRows<E extends Entity>(
   queries: Queries,
   ownerId: string,
   entity: E,
@@ -99,12 +106,14 @@ export function selectRows<E extends Entity>(
   const select = selects.get(key) ?? selectStatement(entity, selection.by);
   selects.set(key, select);
   const values = { after: null, itemId: null, ...selection, ownerId };
-  return select(queries, values) as Promise<Row<E>[]>;
+  const rows = await select(queries, values);
+  // What an earlier release stored as JSON may lack the newer keys.
+  return rows.map(row => withDefaults(ROW_SCHEMAS[entity], row) as Row<E>);
 }
 
 export type Owner = typeof schema.users.$inferSelect;
 
-export function userOf(owner: Owner): User {
-  const { id, email, currency, idleDays, createdAt, updatedAt } = owner;
-  return { id, email, currency, idleDays, createdAt, updatedAt };
+/** Fails to compile when a setting has no column. */
+export function userOf(owner: Pick<Owner, keyof User>): User {
+  return storedUserSchema.parse(owner);
 }

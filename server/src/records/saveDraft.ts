@@ -1,7 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Draft, Write } from '@almirah/core/records';
-import { ENTITIES, TABLE_ENTITIES } from '@almirah/core/schemas';
+import {
+  ENTITIES,
+  settingsSchema,
+  TABLE_ENTITIES,
+} from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
@@ -12,18 +16,15 @@ import { type Owner, tableOf } from './rows';
 
 type Line = typeof ledger.$inferInsert;
 
+const OWNER_COLUMNS = [
+  ...Object.keys(settingsSchema.shape),
+  ...['updatedAt', 'settingsClocks', 'itemCount', 'revision', 'clock'],
+];
+
 const saveOwner = statement(queries =>
   queries
     .update(users)
-    .set({
-      currency: given('currency'),
-      idleDays: given('idleDays'),
-      updatedAt: given('updatedAt'),
-      settingsClocks: given('settingsClocks'),
-      itemCount: given('itemCount'),
-      revision: given('revision'),
-      clock: given('clock'),
-    })
+    .set(Object.fromEntries(OWNER_COLUMNS.map(key => [key, given(key)])))
     .where(eq(users.id, given('id'))),
 );
 
@@ -58,9 +59,11 @@ function ledgerLines(
   for (const write of TABLE_ENTITIES.flatMap(one => draft.writesTo(one))) {
     lines.push({ ...lineOf(write), revision: ++revision });
   }
-  for (const id of changedHistories) {
-    lines.push({ ownerId, entity: 'history', id, revision: ++revision });
-  }
+  const announce = (entity: Line['entity'], id: string): number =>
+    lines.push({ ownerId, entity, id, revision: ++revision });
+  for (const id of changedHistories) announce('history', id);
+  const settingsChanged = draft.settingsClocks !== owner.settingsClocks;
+  if (settingsChanged) announce('settings', ownerId);
   return { lines, revision };
 }
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import {
+  DEFINITIONS,
   type Draft,
   mediaKeysOfRow,
   type RecordSource,
@@ -53,9 +54,9 @@ export class Workspace {
     for (const change of edits.flatMap(edit => edit.changes)) {
       if (!('entity' in change)) continue;
       records.get(change.entity, change.id);
-      if (change.op === 'create' && change.entity === 'items') {
-        records.all('categories');
-      }
+      const { references } = DEFINITIONS[change.entity];
+      const filed = references.some(({ to }) => to === 'categories');
+      if (filed && change.op === 'create') records.all('categories');
     }
     return records.loader.run(() => rules(records));
   }
@@ -73,25 +74,25 @@ export class Workspace {
   }
 
   /**
-   * A deleted record's pictures go at once, and so do the try-ons that showed
-   * a deleted item. One that was only replaced stays a while, for Undo.
+   * A deleted record's pictures go at once, and so do those that showed it.
+   * One that was only replaced stays a while, for Undo.
    */
   private releasedPictures(draft: Draft): {
     deleted: string[];
     replaced: string[];
   } {
     const released = { deleted: [] as string[], replaced: [] as string[] };
-    const itemWent = draft.writesTo('items').some(write => write.removed);
 
     for (const entity of TABLE_ENTITIES) {
+      const shown = DEFINITIONS[entity].picturesShow;
+      const shownWent = shown && draft.writesTo(shown).some(one => one.removed);
       for (const { row, removed } of draft.writesTo(entity)) {
         const before = this.records.before(entity, row.id);
         const had = before ? mediaKeysOfRow(entity, before) : [];
         const has = mediaKeysOfRow(entity, row);
         const lost = had.filter(key => !has.includes(key));
         if (removed) released.deleted.push(...had, ...has);
-        else if (entity === 'outfits' && itemWent)
-          released.deleted.push(...lost);
+        else if (shownWent) released.deleted.push(...lost);
         else released.replaced.push(...lost);
       }
     }

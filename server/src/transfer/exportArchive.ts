@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 
 import { type Day, localDay } from '@almirah/core/basics/dates';
 import { amountText } from '@almirah/core/basics/money';
-import { sortKey } from '@almirah/core/basics/text';
+import { sortByName } from '@almirah/core/basics/text';
 import { currentAmount } from '@almirah/core/belongings/value';
 import { writeItemSheet } from '@almirah/core/imports';
 import { DEFINITIONS, mediaKeysOfRow } from '@almirah/core/records';
@@ -47,13 +47,8 @@ async function itemSheet(
 ): Promise<string> {
   const existing = await readExisting(records, ownerId);
   const histories = await records.histories(ownerId);
-  const items = existing.items
-    .map(item => ({ item, key: sortKey(item.name) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ item }) => item);
-
   return writeItemSheet(
-    { ...existing, items },
+    { ...existing, items: sortByName(existing.items) },
     {
       'Current value': item => {
         const value = currentAmount(

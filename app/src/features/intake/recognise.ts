@@ -42,17 +42,12 @@ function changesFor(
   draft: ItemDraft,
   cutout?: ShownCutout,
 ): Change[] {
-  if (!job.began) {
-    const wanted = cutout && item.clothing?.cutoutKey === null;
-    return wanted ? [update('items', item.id, { clothing: cutout })] : [];
-  }
-  const fields = fillBlanks(item, job.began, {
+  const fields = fillBlanks(item, job.began ?? {}, {
     ...draft,
-
     clothing: { ...draft.clothing, ...cutout },
   });
   return Object.keys(fields).length > 0
-    ? [update('items', item.id, fields, { suggested: true })]
+    ? [update('items', item.id, fields, job.began && { suggested: true })]
     : [];
 }
 

@@ -1,10 +1,4 @@
 export * from './arithmetic';
 export * from './currencies';
-export {
-  amountText,
-  currencySymbol,
-  decimalText,
-  formatMoney,
-  type MoneyStyle,
-} from './format';
+export * from './format';
 export * from './parse';

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit/array';
+
 const NOT_ASCII = /[^\t-~]/;
 
 /**
@@ -64,5 +66,6 @@ export function compareText(a: string, b: string): number {
 export function sortByName<T extends { name: string }>(
   rows: readonly T[],
 ): T[] {
-  return [...rows].sort((a, b) => compareText(a.name, b.name));
+  const keyed = rows.map(row => ({ row, key: sortKey(row.name) }));
+  return sortBy(keyed, ['key']).map(({ row }) => row);
 }

@@ -1,4 +1,7 @@
+import { groupBy } from 'es-toolkit/array';
+
 import { addMonths, endOfMonth, type Month, monthOf } from '../../basics/dates';
+import { totalIn } from '../../basics/money';
 import { isOwned, type Item } from '../../schemas';
 import { type Home, isIdleIn, valueIn } from '../browse';
 import { type MarksOf, valueSeries } from '../value';
@@ -57,16 +60,12 @@ function lastMonths(
     today,
   ]);
 
-  const spent = new Map<Month, number>();
-  for (const item of items) {
-    if (!item.purchaseDate || item.currency !== currency) continue;
-    const month = monthOf(item.purchaseDate);
-    spent.set(month, (spent.get(month) ?? 0) + (item.purchasePriceMinor ?? 0));
-  }
+  const bought = groupBy(items, item => monthOf(item.purchaseDate ?? ''));
+  const priceOf = (item: Item): number | null => item.purchasePriceMinor;
   return months.map((month, index) => ({
     month,
     valueMinor: values[index] ?? 0,
-    spentMinor: spent.get(month) ?? 0,
+    spentMinor: totalIn(currency, bought[month] ?? [], priceOf).totalMinor,
   }));
 }
 

@@ -1,19 +1,6 @@
 export * from './boxes';
-export {
-  addItems,
-  changeLines,
-  complete,
-  notYetOn,
-  removeLines,
-  reopen,
-} from './changes';
-export {
-  type AmountField,
-  type Contents,
-  contentsOf,
-  type Section,
-  totalsOf,
-} from './contents';
+export * from './changes';
+export * from './contents';
 export { listCsv } from './csv';
 export * from './labels';
 export type { Line, ListSource } from './lines';

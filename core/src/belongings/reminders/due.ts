@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit/array';
+
 import type { Day } from '../../basics/dates';
 import {
   isOwned,
@@ -29,12 +31,6 @@ export function standingOf(
   return dueDate <= today ? 'due' : 'upcoming';
 }
 
-function byDueDate(a: Reminder, b: Reminder): number {
-  const order = ({ dueDate, createdAt, id }: Reminder): string =>
-    dueDate + createdAt + id;
-  return order(a) < order(b) ? -1 : 1;
-}
-
 /** The reminders that stand in one of the given ways, soonest first. */
 export function remindersThatAre(
   standings: readonly ReminderStanding[],
@@ -42,9 +38,10 @@ export function remindersThatAre(
   items: ItemsById,
   today: Day,
 ): Reminder[] {
-  return reminders
-    .filter(reminder => standings.includes(standingOf(reminder, items, today)))
-    .sort(byDueDate);
+  return sortBy(
+    reminders.filter(one => standings.includes(standingOf(one, items, today))),
+    ['dueDate', 'createdAt', 'id'],
+  );
 }
 
 export function reminderTitle({ note, kind }: Reminder): string {

@@ -1,3 +1,2 @@
-export { SNOOZE_DAYS, snoozedUntil } from '../../records';
 export { planDigests } from './digests';
 export * from './due';

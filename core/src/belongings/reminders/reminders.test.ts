@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { addDays } from '../../basics/dates';
 import type { Reminder } from '../../schemas';
 
-import { planDigests, remindersThatAre, snoozedUntil } from '.';
+import { planDigests, remindersThatAre } from '.';
 
 const TODAY = '2027-01-07';
 const NOON = new Date(2027, 0, 7, 12);
@@ -51,14 +51,6 @@ describe('what is due', () => {
     ];
     expect(remindersThatAre(['due'], all, items, TODAY)).toEqual([]);
     expect(planDigests(all, items, NOON)).toEqual([]);
-  });
-
-  it.each([
-    ['2026-12-01', '2027-01-14'],
-    [TODAY, '2027-01-14'],
-    ['2027-01-17', '2027-01-24'],
-  ])('snoozes one due on %s until %s', (dueDate, until) => {
-    expect(snoozedUntil(reminder(dueDate), TODAY)).toBe(until);
   });
 });
 

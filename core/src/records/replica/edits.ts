@@ -1,6 +1,11 @@
 import type { Day } from '../../basics/dates';
-import type { Change, Edit, ItemHistory } from '../../schemas';
-import { amountsOf } from '../amounts';
+import {
+  type Change,
+  type Edit,
+  isTableEntity,
+  type ItemHistory,
+} from '../../schemas';
+import { amountsOf, hasCurrency } from '../amounts';
 import { draftEdit } from '../apply';
 import { Draft } from '../draft';
 import { EditError } from '../editError';
@@ -23,16 +28,16 @@ function withCurrencies(replica: Replica, changes: Change[]): Change[] {
     };
     if (currency) chosen.set(itemId, currency);
 
-    if (change.op === 'create' && change.entity === 'items') {
+    if (change.op === 'create' && hasCurrency(change.entity)) {
       const fields = { currency: replica.user.currency, ...change.fields };
-      return { ...change, fields };
+      return { ...change, fields } as Change;
     }
-    if (change.amountsIn || amountsOf(change.fields).length === 0)
-      return change;
+    const { entity, fields } = change;
+    if (change.amountsIn || !amountsOf(entity, fields).length) return change;
 
-    const { items, maintenanceEntries } = replica.tables;
-    const id = maintenanceEntries[change.id]?.itemId ?? itemId;
-    const amountsIn = chosen.get(id) ?? items[id]?.currency;
+    const row = isTableEntity(entity) && replica.tables[entity][change.id];
+    const id = (row && 'itemId' in row && row.itemId) || itemId;
+    const amountsIn = chosen.get(id) ?? replica.tables.items[id]?.currency;
     return amountsIn ? { ...change, amountsIn } : change;
   });
 }

@@ -3,14 +3,17 @@ import {
   type Change,
   type Edit,
   type Entity,
-  type Fields,
   type Row,
+  settingsSchema,
   TABLE_ENTITIES,
   type TableEntity,
 } from '../../schemas';
 import { create, remove } from '../changes';
 import { diff } from '../diff';
 import { newId } from '../ids';
+import { changedKeys } from '../merges';
+import { RULES } from '../rules';
+import type { Rules } from '../rules/types';
 import { parseEdit } from '../validate';
 
 import { pointRows, usageRows } from './historyRows';
@@ -19,36 +22,25 @@ import type { Replica } from './replica';
 /** A change, and when by the server's clock it was first made. */
 type Lost = { change: Change; at: string };
 
-interface Versions {
-  entity: Entity;
-  held: Row[];
-  restored: Row[];
-  pulledAt: string;
-  /** The currency that a held row's amounts are in. */
-  currencyOf(row: Row): string | undefined;
-}
-
-/** A list's frozen entries have no clocks, so those of a newer list stand. */
-function claimsOf(row: Row, theirs: Row): Fields<Entity> {
-  if (!('entries' in row) || theirs.updatedAt <= row.updatedAt) return row;
-  const entries = row.entries.map(({ frozen, ...entry }) => entry);
-  return { ...row, entries } as Fields<'lists'>;
-}
-
-function lostChanges(versions: Versions): Lost[] {
-  const { entity, held, pulledAt } = versions;
-  const restored = new Map(versions.restored.map(row => [row.id, row]));
+function lostChanges(
+  entity: Entity,
+  rowsOf: (replica: Replica) => Row[],
+  { old, fresh, pulledAt }: { old: Replica; fresh: Replica; pulledAt: string },
+): Lost[] {
+  const restored = new Map(rowsOf(fresh).map(row => [row.id, row]));
+  const rules = RULES[entity] as Rules<Entity> | undefined;
   const lost: Lost[] = [];
 
-  for (const row of held) {
+  for (const row of rowsOf(old)) {
     const theirs = restored.get(row.id);
     restored.delete(row.id);
     // Even if theirs is newer: only the server knows which of its fields are.
     const change = theirs
-      ? diff(entity, theirs, claimsOf(row, theirs))
+      ? diff(entity, theirs, rules?.recoverable?.(row, theirs) ?? row)
       : create(entity, row, row.id);
     if (!change) continue;
-    const amountsIn = versions.currencyOf(row);
+    const itemId = ('itemId' in row && row.itemId) || '';
+    const amountsIn = old.tables.items[itemId]?.currency;
     lost.push({
       change: { amountsIn, ...change } as Change,
       at: row.updatedAt,
@@ -75,17 +67,8 @@ export function recoveryEdits(
   fresh: Replica,
   { pulledAt, today }: { pulledAt: string; today: Day },
 ): Edit[] {
-  const currencyOf = (row: Row): string | undefined =>
-    'itemId' in row ? old.tables.items[row.itemId ?? '']?.currency : undefined;
   const compare = (entity: Entity, rowsOf: (of: Replica) => Row[]): Lost[] =>
-    lostChanges({
-      entity,
-      held: rowsOf(old),
-      restored: rowsOf(fresh),
-      pulledAt,
-      currencyOf,
-    });
-
+    lostChanges(entity, rowsOf, { old, fresh, pulledAt });
   const inTable = (entity: TableEntity): Lost[] =>
     compare(entity, ({ tables }) => Object.values<Row>(tables[entity]));
   const inHistory = (itemId: string): Lost[] =>
@@ -97,14 +80,13 @@ export function recoveryEdits(
           ...compare('valuePoints', replica => pointRows(replica, itemId)),
         ];
 
-  const { currency, idleDays, updatedAt } = old.user;
   const lost: Lost[] = [
     ...TABLE_ENTITIES.flatMap(inTable),
     ...Object.keys(old.tables.items).flatMap(inHistory),
   ];
-  if (currency !== fresh.user.currency || idleDays !== fresh.user.idleDays) {
-    const fields = { currency, idleDays };
-    lost.push({ change: { op: 'settings', fields }, at: updatedAt });
+  const fields = changedKeys(fresh.user, settingsSchema.parse(old.user));
+  if (Object.keys(fields).length > 0) {
+    lost.push({ change: { op: 'settings', fields }, at: old.user.updatedAt });
   }
 
   // Deletions go last, when no recovered row still refers to what they take.

@@ -94,11 +94,13 @@ export function applyPages(
 export function needsMonthlyPoints(replica: Replica, today: Day): boolean {
   const month = monthOf(today);
   const { history, tables } = replica;
-  if (Object.values(history).some(({ monthly }) => monthly.includes(month))) {
-    return false;
-  }
+  const begun = Object.values(history).some(one => one.monthly.includes(month));
+  // A price edited through the API can write the month's first point. An item
+  // that is unchanged since last month shows that the rest are still to come.
   return Object.values(tables.items).some(item => {
-    const { estimates } = history[item.id] ?? EMPTY_HISTORY;
+    const { estimates, monthly } = history[item.id] ?? EMPTY_HISTORY;
+    if (begun && (item.updatedAt > month || monthly.includes(month)))
+      return false;
     return monthlyValue(item, () => estimates, today) !== null;
   });
 }

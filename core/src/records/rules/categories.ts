@@ -1,6 +1,8 @@
 import type { Category, CategoryKind } from '../../schemas';
-import { fieldError } from '../editError';
+import { EditError, fieldError } from '../editError';
 import type { Step } from '../step';
+
+import type { Rules } from './types';
 
 /** The starter category of a kind, or else "Other", which always exists. */
 export function starterCategory(step: Step, kind: CategoryKind): Category {
@@ -11,3 +13,10 @@ export function starterCategory(step: Step, kind: CategoryKind): Category {
   if (!found) throw fieldError('categoryId', 'Choose a category');
   return found;
 }
+
+export const categoryRules: Rules<'categories'> = {
+  checkDelete({ kind }) {
+    if (kind !== 'other') return;
+    throw new EditError('conflict', 'The category "Other" cannot be deleted');
+  },
+};

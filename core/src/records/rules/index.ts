@@ -1,5 +1,6 @@
 import type { Entity } from '../../schemas';
 
+import { categoryRules } from './categories';
 import { itemRules } from './items';
 import { listRules } from './lists';
 import { outfitRules } from './outfits';
@@ -8,6 +9,7 @@ import type { Rules } from './types';
 import { usageRules } from './uses';
 
 export const RULES: { [E in Entity]?: Rules<E> } = {
+  categories: categoryRules,
   items: itemRules,
   usageEvents: usageRules,
   valuePoints: { defaults: ({ today }) => ({ at: today }) },

@@ -6,6 +6,7 @@ import {
   type Item,
   MAX_ITEMS,
   MAX_PHOTOS,
+  withoutCutout,
 } from '../../schemas';
 import { shownIn } from '../amounts';
 import { EditError, fieldError } from '../editError';
@@ -13,7 +14,7 @@ import type { Step } from '../step';
 
 import { starterCategory } from './categories';
 import type { Rules } from './types';
-import { recordValueEdit, rescaleHistory } from './valuePoints';
+import { recordBookEdit, recordValueEdit, rescaleHistory } from './valuePoints';
 import { replaceWarrantyReminder } from './warranty';
 
 function checkLimits(step: Step, item: Item, isNew: boolean): void {
@@ -54,16 +55,31 @@ function clothingOf(
   item: Item,
   before: Item | undefined,
 ): Item['clothing'] {
-  if (item.clothing) {
-    return before ? item.clothing : { ...BLANK_CLOTHING, ...item.clothing };
-  }
+  if (item.clothing) return item.clothing;
   const joinsWardrobe =
     item.categoryId !== before?.categoryId &&
     step.draft.get('categories', item.categoryId)?.isClothing;
   return joinsWardrobe ? BLANK_CLOTHING : null;
 }
 
+/** A cut-out lasts as long as one of the photos that it may have come from. */
+export function keepsCutout(item: Item, photoKeys: string[]): boolean {
+  const had = item.photoKeys;
+  return had.length === 0 || had.some(key => photoKeys.includes(key));
+}
+
 export const itemRules: Rules<'items'> = {
+  // A suggested category brings its life with it, as it would on a new item.
+  prepare({ draft }, change) {
+    const { categoryId } = change.fields;
+    if (change.op !== 'update' || !change.suggested || !categoryId)
+      return change;
+    if (draft.clocks('items', change.id)?.categoryId) return change;
+
+    const lifeYears = draft.get('categories', categoryId)?.defaultLifeYears;
+    return { ...change, fields: { lifeYears, ...change.fields } };
+  },
+
   defaults(step, { categoryId, clothing }) {
     const category =
       (categoryId && step.draft.get('categories', categoryId)) ||
@@ -80,7 +96,6 @@ export const itemRules: Rules<'items'> = {
       ...merged,
       ...statusFields(merged, before, step.today),
       clothing: clothingOf(step, merged, before),
-      photoKeys: before ? merged.photoKeys : [...new Set(merged.photoKeys)],
     };
     checkLimits(step, item, !before);
     if (before) rescaleHistory(step, item, before.currency);
@@ -88,7 +103,8 @@ export const itemRules: Rules<'items'> = {
     // A recovered edit brings the points and reminder that followed from it.
     if (step.mode === 'recovered') return item;
 
-    const shown = before && shownIn(before, before.currency, item.currency);
+    const shown =
+      before && shownIn('items', before, before.currency, item.currency);
     if (item.estValueMinor !== (shown?.estValueMinor ?? null)) {
       item.estConfidence = given.estConfidence ?? null;
       recordValueEdit(step, item);
@@ -96,6 +112,11 @@ export const itemRules: Rules<'items'> = {
     if (item.warrantyEnd !== (before?.warrantyEnd ?? null)) {
       replaceWarrantyReminder(step, item);
     }
-    return item;
+    if (!before) return item;
+
+    recordBookEdit(step, item, before);
+    const hasCutout =
+      given.clothing?.cutoutKey || keepsCutout(before, item.photoKeys);
+    return hasCutout ? item : withoutCutout(item);
   },
 };

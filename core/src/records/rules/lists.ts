@@ -1,14 +1,17 @@
+import { omit } from 'es-toolkit/object';
+
 import type { Day } from '../../basics/dates';
 import type {
+  EntryFields,
   FrozenItem,
   Item,
   ItemList,
   ListEntry,
+  Update,
   ValueMark,
 } from '../../schemas';
 import { Contest } from '../clocks';
-import { BLANK_ENTRY } from '../merge';
-import { clocksOf, saveRow, type Step } from '../step';
+import { clocksOf, idsInEdit, saveRow, type Step } from '../step';
 import { currentValue, isEstimate } from '../value';
 
 import type { Rules } from './types';
@@ -69,10 +72,13 @@ function completeEntry(
   return { ...entry, frozen };
 }
 
-function newEntries(given: ListEntry[]): ListEntry[] {
-  const byItem = new Map(given.map(entry => [entry.itemId, entry]));
-  return Array.from(byItem.values(), entry => ({ ...BLANK_ENTRY, ...entry }));
+function unfrozen(entries: EntryFields[] = []): EntryFields[] {
+  return entries.map(entry => omit(entry as ListEntry, ['frozen']));
 }
+
+const deletedItems = idsInEdit(
+  change => change.op === 'delete' && change.entity === 'items' && change.id,
+);
 
 /** An open list shows its items as they are, so it cannot keep a deleted one. */
 function reopened({ draft }: Step, entries: ListEntry[]): ListEntry[] {
@@ -82,9 +88,28 @@ function reopened({ draft }: Step, entries: ListEntry[]): ListEntry[] {
 }
 
 export const listRules: Rules<'lists'> = {
+  // Only completing a list freezes an entry, or recovering one that was.
+  prepare({ mode }, change) {
+    if (mode === 'recovered') return change;
+    const { fields, entries } = change as Update<'lists'>;
+    return {
+      ...change,
+      fields: fields.entries
+        ? { ...fields, entries: unfrozen(fields.entries) }
+        : fields,
+      entries: entries && { ...entries, put: unfrozen(entries.put) },
+    };
+  },
+
+  // Frozen entries have no clocks, so those of a newer list stand.
+  recoverable: (held, restored) =>
+    restored.updatedAt > held.updatedAt
+      ? { ...held, entries: unfrozen(held.entries) }
+      : held,
+
   // Every entry of a completed list is frozen, even one that arrives late.
   settle(step, list, before) {
-    const entries = before ? list.entries : newEntries(list.entries);
+    const { entries } = list;
     if (list.completedAt) {
       return {
         ...list,
@@ -92,7 +117,8 @@ export const listRules: Rules<'lists'> = {
       };
     }
     // All at once, or a long list is written again for each deleted item.
-    const left = entries.filter(({ itemId }) => !step.deleted.has(itemId));
+    const deleted = deletedItems(step);
+    const left = entries.filter(({ itemId }) => !deleted.has(itemId));
     return {
       ...list,
       entries: before?.completedAt ? reopened(step, left) : left,

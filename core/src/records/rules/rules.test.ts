@@ -157,6 +157,58 @@ test('a month gives each owned item that has a value one point at its book value
   expect(needsMonthlyPoints(home.replica, '2027-02-01')).toBe(true);
 });
 
+test('another book value writes the month’s point, without hiding that the rest are due', () => {
+  const home = memoryAccount();
+  const bought = { purchasePriceMinor: 100_000, purchaseDate: '2025-02-01' };
+  const id = home.add('items', { name: 'Laptop', ...bought });
+  home.add('items', { name: 'Camera', ...bought });
+  home.today = '2027-02-01';
+  home.save(update('items', id, { name: 'Old laptop', currency: 'JPY' }));
+  expect(home.replica.history).toEqual({});
+
+  home.save(update('items', id, { purchasePriceMinor: 2000 }));
+  home.save(update('items', id, { lifeYears: 4 }));
+  expect(home.replica.history[id].monthly).toBe('2027-02-01=1000');
+  expect(needsMonthlyPoints(home.replica, home.today)).toBe(true);
+  home.save({ op: 'recordMonth' });
+  expect(needsMonthlyPoints(home.replica, home.today)).toBe(false);
+});
+
+test('a cut-out goes with the last of its photos, unless the edit brings one', () => {
+  const home = memoryAccount();
+  const [front, back, cutoutKey] = [newId(), newId(), newId()];
+  const clothing = { cutoutKey, cutoutAspect: 1 };
+  const id = home.add('items', { name: 'Coat', photoKeys: [front], clothing });
+  const after = fields => {
+    home.save(update('items', id, fields));
+    return home.item(id).clothing;
+  };
+  expect(after({ photoKeys: [back, front] })).toMatchObject(clothing);
+  expect(after({ photoKeys: [newId()], clothing })).toMatchObject(clothing);
+  expect(after({ photoKeys: [newId()] })).toMatchObject({
+    cutoutKey: null,
+    cutoutAspect: null,
+  });
+});
+
+test('an edit cannot freeze a list’s entry, or list an item twice', () => {
+  const home = memoryAccount();
+  const itemId = home.add('items', { name: 'Tent' });
+  const list = { type: 'report', title: 'Cover' };
+  home.add('lists', {
+    ...list,
+    entries: [{ itemId }],
+    completedAt: '2027-01-07T10:00:00Z',
+  });
+  const [frozen] = home.rows('lists')[0].entries;
+
+  const id = home.add('lists', { ...list, entries: [frozen, frozen] });
+  const open = [{ ...frozen, frozen: null }];
+  expect(home.rows('lists')[1].entries).toEqual(open);
+  home.save(update('lists', id, {}, { entries: { put: [frozen] } }));
+  expect(home.rows('lists')[1].entries).toEqual(open);
+});
+
 test('use counts once a day, and undo brings back the use before', () => {
   const home = memoryAccount();
   const id = home.add('items', { name: 'Kettle' });

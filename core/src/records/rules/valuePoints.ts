@@ -1,9 +1,10 @@
 import type { Day } from '../../basics/dates';
-import { exponentOf } from '../../basics/money';
-import { isOwned, type Item, type ValueMark } from '../../schemas';
-import { storedIn } from '../amounts';
+import { exponentOf, rescale } from '../../basics/money';
+import { ENTITIES, isOwned, type Item, type ValueMark } from '../../schemas';
+import { hasCurrency, storedIn } from '../amounts';
+import { DEFINITIONS } from '../definitions';
 import { monthlyPointId, valueEditPointId } from '../ids';
-import { addRow, recordFields, saveRow, type Step } from '../step';
+import { addRow, idsInEdit, recordFields, saveRow, type Step } from '../step';
 import { bookValue, currentAmount } from '../value';
 
 /** What an item's monthly point would hold, or null when it gets none. */
@@ -16,6 +17,20 @@ export function monthlyValue(
   return bookValue(item, today) ?? currentAmount(item, estimates(), today);
 }
 
+function writeMonthlyPoint(
+  step: Step,
+  itemId: string,
+  valueMinor: number,
+): void {
+  addRow(step, 'valuePoints', {
+    ...recordFields(step, monthlyPointId(itemId, step.today)),
+    itemId,
+    at: step.today,
+    valueMinor,
+    source: 'depreciation',
+  });
+}
+
 /** The first phone to record a month writes its points; later ones add none. */
 export function recordMonth(step: Step): void {
   const { draft, today } = step;
@@ -23,20 +38,30 @@ export function recordMonth(step: Step): void {
     const estimates = (): ValueMark[] => draft.estimates(item.id);
     const valueMinor = monthlyValue(item, estimates, today);
     if (valueMinor === null) continue;
-    const id = monthlyPointId(item.id, today);
-    if (draft.get('valuePoints', id)) continue;
-    addRow(step, 'valuePoints', {
-      ...recordFields(step, id),
-      itemId: item.id,
-      at: today,
-      valueMinor,
-      source: 'depreciation',
-    });
+    if (draft.get('valuePoints', monthlyPointId(item.id, today))) continue;
+    writeMonthlyPoint(step, item.id, valueMinor);
   }
 }
 
+/** An edit that gives another book value corrects the month's point. */
+export function recordBookEdit(step: Step, item: Item, before: Item): void {
+  const book = bookValue(item, step.today);
+  const was = bookValue(before, step.today);
+  const shown = was && rescale(was, before.currency, item.currency);
+  if (book !== null && book !== shown) writeMonthlyPoint(step, item.id, book);
+}
+
+/** The items for which the edit brings a value point of its own. */
+const appraised = idsInEdit(
+  change =>
+    change.op === 'create' &&
+    change.entity === 'valuePoints' &&
+    change.fields.source !== 'depreciation' &&
+    change.fields.itemId,
+);
+
 export function recordValueEdit(step: Step, item: Item): void {
-  if (item.estValueMinor === null || step.appraised.has(item.id)) return;
+  if (item.estValueMinor === null || appraised(step).has(item.id)) return;
   addRow(step, 'valuePoints', {
     ...recordFields(step, valueEditPointId(item.id, step.editId)),
     itemId: item.id,
@@ -46,14 +71,18 @@ export function recordValueEdit(step: Step, item: Item): void {
   });
 }
 
-/** Keeps the numbers shown in an item's points and maintenance entries. */
+const IN_ITEM_CURRENCY = ENTITIES.filter(
+  entity => DEFINITIONS[entity].money && !hasCurrency(entity),
+);
+
+/** Keeps the numbers shown in the records that share an item's currency. */
 export function rescaleHistory(step: Step, item: Item, from: string): void {
   if (exponentOf(from) === exponentOf(item.currency)) return;
-  for (const entity of ['valuePoints', 'maintenanceEntries'] as const) {
+  for (const entity of IN_ITEM_CURRENCY) {
     for (const row of step.draft.referring(entity, 'items', item.id)) {
       // Its `updatedAt` orders a point within its day, so it has to stay.
       const unstamped = { ...step, instant: row.updatedAt };
-      saveRow(unstamped, entity, storedIn(row, from, item.currency));
+      saveRow(unstamped, entity, storedIn(entity, row, from, item.currency));
     }
   }
 }

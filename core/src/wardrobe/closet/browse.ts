@@ -93,9 +93,7 @@ export interface ColourCount {
 /** The closet's colours, commonest first. */
 export function paletteOf(closet: readonly Garment[]): ColourCount[] {
   const counts = new Map<Colour, number>();
-  for (const {
-    clothing: { colour },
-  } of closet) {
+  for (const colour of closet.map(garment => garment.clothing.colour)) {
     if (colour) counts.set(colour, (counts.get(colour) ?? 0) + 1);
   }
   return Array.from(counts, ([colour, count]) => ({ colour, count })).sort(

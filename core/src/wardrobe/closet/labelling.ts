@@ -1,7 +1,7 @@
 import { pickBy } from 'es-toolkit/object';
 
 import { describeGarment } from '../../catalogue';
-import { type Undoable, update } from '../../records';
+import { acceptable, type Undoable, update } from '../../records';
 import {
   BLANK_CLOTHING,
   type Clothing,
@@ -70,35 +70,26 @@ export function shownCutout({
   return { cutoutKey: key, cutoutAspect: width / height };
 }
 
-/** What an item that was saved from a bare photo began with. */
-type Beginning = Pick<Item, 'categoryId' | 'condition'>;
-
 type Recognised = Omit<ItemDraft, 'clothing'> & {
   clothing?: Partial<Clothing>;
 };
 
-/** The recognised fields that the owner has not set in the meantime. */
+/** The recognised fields that the owner has not set since the item `began`. */
 export function fillBlanks(
   item: Item,
-  began: Beginning,
-  { name, clothing: seen = {}, ...details }: Recognised,
+  began: Partial<Item>,
+  { clothing: seen = {}, ...details }: Recognised,
 ): Fields<'items'> {
-  const untouched: Partial<Item> = { brand: null, model: null, ...began };
-  const fields: Fields<'items'> = pickBy(
-    details,
-    (value, key) =>
-      value != null && value !== item[key] && item[key] === untouched[key],
-  );
-  if (name && isUnnamed(item)) fields.name = name;
+  const fields: Fields<'items'> = acceptable(details, item, {
+    isProvisional: key =>
+      key === 'name' ? isUnnamed(item) : item[key] === began[key],
+  });
 
   // Filing it under a category of other things says that it is no garment.
   if (!item.clothing && item.categoryId !== began.categoryId) return fields;
 
   const own = item.clothing ?? BLANK_CLOTHING;
-  const clothing = pickBy(
-    seen,
-    (label, key) => label != null && own[key] === null,
-  );
+  const clothing = acceptable(seen, own);
   if (Object.keys(clothing).length > 0) fields.clothing = clothing;
   if (fields.name && (own.type ?? own.colour ?? own.pattern)) {
     fields.name = described({ ...own, ...clothing }) ?? fields.name;

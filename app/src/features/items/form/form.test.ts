@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { marksOf, newId } from '@almirah/core/records';
+import { editItem, marksOf, newId } from '@almirah/core/records';
 import type { Fields, ValueResponse } from '@almirah/core/schemas';
 
 import { memoryAccount, TODAY } from '../../../../../core/test/memoryAccount';
 
-import { changesToItem, withCutout } from './changes';
 import { readForm } from './readForm';
 import { withDraft, withEstimates } from './suggestions';
 import {
   blankValues,
+  confirmsValue,
   copyOf,
   type Inputs,
   type ItemValues,
@@ -43,8 +43,8 @@ function phoneWith(fields: Fields<'items'> = {}) {
       ),
     open: () => valuesOf(item(), context),
     save(values: ItemValues) {
-      const read = withCutout(readForm(values, context).fields, item());
-      const changes = changesToItem(item(), read, values, TODAY);
+      const { fields } = readForm(values, context);
+      const changes = editItem(item(), fields, confirmsValue(values));
       if (changes.length > 0) home.save(...changes);
       return changes;
     },

@@ -1,6 +1,9 @@
 import { parseDecimal } from '@almirah/core/basics/money';
-import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/records';
-import { type Fields, itemSchema } from '@almirah/core/schemas';
+import {
+  DEFAULT_RESIDUAL_PCT,
+  type Fields,
+  itemSchema,
+} from '@almirah/core/schemas';
 
 import { readAmount } from './readAmount';
 import {

@@ -1,4 +1,5 @@
 import { amountText } from '@almirah/core/basics/money';
+import { acceptable } from '@almirah/core/records';
 import type { ItemDraft, ValueResponse } from '@almirah/core/schemas';
 
 import {
@@ -8,26 +9,19 @@ import {
   type ItemValues,
 } from './values';
 
-/**
- * AI fills blanks and replaces its own earlier suggestions. `asked` is the form
- * when the call began, which shows what was typed or cleared while it ran.
- */
+/** `asked` is the form as it was when the call began. */
 function suggest(
   values: ItemValues,
   asked: ItemValues,
   suggestions: { [K in InputName]?: Inputs[K] | null },
 ): ItemValues {
-  const accepted = (Object.keys(suggestions) as InputName[]).filter(
-    name =>
-      suggestions[name] &&
-      values.changes[name] === asked.changes[name] &&
-      (!values[name] || values.suggested.includes(name)),
-  );
-  return {
-    ...values,
-    ...Object.fromEntries(accepted.map(name => [name, suggestions[name]])),
-    suggested: [...new Set([...values.suggested, ...accepted])],
-  };
+  const accepted = acceptable(suggestions, values, {
+    isProvisional: name => values.suggested.includes(name),
+    wasEdited: name => values.changes[name] !== asked.changes[name],
+  });
+  const names = Object.keys(accepted) as InputName[];
+  const suggested = [...new Set([...values.suggested, ...names])];
+  return { ...values, ...(accepted as Partial<Inputs>), suggested };
 }
 
 export function withDraft(

@@ -1,14 +1,15 @@
-import { create } from '@almirah/core/records';
-import type { Item } from '@almirah/core/schemas';
+import { pick } from 'es-toolkit/object';
+
+import { create, editItem, keepsCutout } from '@almirah/core/records';
+import { CUTOUT_FIELDS, type Item } from '@almirah/core/schemas';
 
 import { useToast } from '../../../components';
-import { useRow, useSave, useToday } from '../../../hooks';
+import { useRow, useSave } from '../../../hooks';
 import { useIntake } from '../../intake';
 import { useDuplicateCheck } from '../hooks/useDuplicateCheck';
 
-import { changesToItem, withCutout } from './changes';
 import { readForm } from './readForm';
-import type { FormContext, ItemValues } from './values';
+import { confirmsValue, type FormContext, type ItemValues } from './values';
 
 /** The item that the form was filled from, as it was then. */
 export interface Origin {
@@ -23,7 +24,6 @@ export function useSaveItem(
   context: FormContext,
 ): (values: ItemValues) => Promise<string | undefined> {
   const save = useSave();
-  const today = useToday();
   const intake = useIntake();
   const mayAdd = useDuplicateCheck();
   const toast = useToast();
@@ -34,20 +34,28 @@ export function useSaveItem(
       toast('Not saved: this item was deleted on another phone.');
       return undefined;
     }
-    const fields = withCutout(readForm(values, context).fields, origin?.item);
+    const { fields } = readForm(values, context);
     const { barcode, clothing } = fields;
     const newCode = values.changes.barcode && barcode !== origin?.item.barcode;
     if (barcode && newCode && !(await mayAdd(barcode))) return undefined;
 
-    const creation = create('items', fields);
+    const from = origin?.item;
+    const cutout =
+      from?.clothing && keepsCutout(from, values.photoKeys)
+        ? pick(from.clothing, CUTOUT_FIELDS)
+        : undefined;
+    const creation = create('items', {
+      ...fields,
+      clothing: clothing && { ...clothing, ...cutout },
+    });
     const id = origin?.editing ? origin.item.id : creation.id;
     const changes = origin?.editing
-      ? changesToItem(origin.item, fields, values, today)
+      ? editItem(origin.item, fields, confirmsValue(values))
       : [creation];
     if (changes.length > 0 && !(await save(changes))) return undefined;
 
     const [cover] = values.photoKeys;
-    if (cover && clothing && !clothing.cutoutKey) intake.cutOut(id, cover);
+    if (cover && clothing && !cutout?.cutoutKey) intake.cutOut(id, cover);
     return id;
   };
 }

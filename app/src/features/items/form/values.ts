@@ -1,11 +1,11 @@
 import { amountText, decimalText } from '@almirah/core/basics/money';
-import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/records';
-import type {
-  Category,
-  Clothing,
-  Condition,
-  Estimate,
-  Item,
+import {
+  type Category,
+  type Clothing,
+  type Condition,
+  DEFAULT_RESIDUAL_PCT,
+  type Estimate,
+  type Item,
 } from '@almirah/core/schemas';
 
 export const TEXT_FIELDS = [
@@ -169,6 +169,12 @@ export function withInput<K extends InputName>(
     changes: { ...values.changes, [name]: (values.changes[name] ?? 0) + 1 },
     suggested: values.suggested.filter(other => other !== name),
   };
+}
+
+/** Whether the value was typed or estimated since the form opened. */
+export function confirmsValue(values: ItemValues): boolean {
+  const estimated = values.suggested.includes('value');
+  return !!(estimated ? values.estimates.value?.basis : values.changes.value);
 }
 
 /** An item with no category chosen goes in "Other". */

@@ -3,11 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { formatDay, relativeDay } from '@almirah/core/basics/dates';
-import {
-  reminderTitle,
-  SNOOZE_DAYS,
-  standingOf,
-} from '@almirah/core/belongings/reminders';
+import { reminderTitle, standingOf } from '@almirah/core/belongings/reminders';
+import { SNOOZE_DAYS } from '@almirah/core/records';
 import type { Reminder } from '@almirah/core/schemas';
 
 import { IconButton, IconTile, Row, Text } from '../../../components';

@@ -1,6 +1,5 @@
 import { formatDay } from '@almirah/core/basics/dates';
-import { snoozedUntil } from '@almirah/core/belongings/reminders';
-import { update } from '@almirah/core/records';
+import { snoozedUntil, update } from '@almirah/core/records';
 import type { Fields, Reminder } from '@almirah/core/schemas';
 
 import { useSave, useToday } from '../../../hooks';

@@ -6,8 +6,8 @@ import {
 import { useFormik } from 'formik';
 
 import { parseDecimal } from '@almirah/core/basics/money';
-import { create, DEFINITIONS, diff } from '@almirah/core/records';
-import { categorySchema } from '@almirah/core/schemas';
+import { create, diff } from '@almirah/core/records';
+import { categorySchema, withDefaults } from '@almirah/core/schemas';
 
 import {
   Card,
@@ -45,12 +45,12 @@ export function CategoryFormScreen({ route }: Props): ReactElement {
   const categories = useRows('categories');
   const save = useSave();
   const [original] = useState(useRow('categories', route.params?.id));
-  const start = original ?? DEFINITIONS.categories.defaults;
+  const start = original ?? withDefaults(categorySchema, { name: '' });
 
   const form = useFormik({
     initialValues: {
       ...choicesSchema.parse(start),
-      name: start.name ?? '',
+      name: start.name,
       life: String(start.defaultLifeYears),
     },
     validate(values) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { decimalText } from '@almirah/core/basics/money';
-import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/records';
+import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/schemas';
 
 import {
   Card,
