@@ -1,9 +1,8 @@
 import { createContext, useContext } from 'react';
 import { useSelector } from 'react-redux';
 
-import type { Api } from '../api';
 import { selectOnline, type State } from '../store';
-import type { Account, Pictures } from '../sync';
+import type { Account } from '../sync';
 
 export const AccountContext = createContext<Account | null>(null);
 
@@ -13,14 +12,6 @@ export function useAccount(): Account {
   const account = useContext(AccountContext);
   if (!account) throw new Error('useAccount needs an AccountContext above it');
   return account;
-}
-
-export function useApi(): Api {
-  return useAccount().api;
-}
-
-export function usePictures(): Pictures {
-  return useAccount().pictures;
 }
 
 /** Whether the server answers and the session still holds. */

@@ -4,7 +4,7 @@ import type { PictureSize } from '@almirah/core/schemas';
 
 import { isRefusal } from '../api';
 
-import { useOnline, usePictures } from './account';
+import { useAccount, useOnline } from './account';
 
 /** A picture on screen outlasts a busy server or a dropped connection. */
 const RETRY_DELAYS_MS = [1000, 4000, 15_000];
@@ -19,7 +19,7 @@ export function usePictureUri(
   key: string | null | undefined,
   size: PictureSize,
 ): PictureUri {
-  const pictures = usePictures();
+  const { pictures } = useAccount();
   const online = useOnline();
   const { uri = null, sharp = false } = key ? pictures.peek(key, size) : {};
   const wanted = key && !sharp;

@@ -3,13 +3,14 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { type IconName, TabBar } from '../components';
 import { RequestScope, ScreenStore } from '../hooks';
 
 import { screensOf } from './routes';
 
+/** In the order of the tabs. */
 const ICONS: Record<string, [focused: IconName, unfocused: IconName]> = {
   Dashboard: ['view-dashboard', 'view-dashboard-outline'],
   Items: ['package-variant-closed', 'package-variant-closed'],
@@ -44,9 +45,9 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={props => <RoutedTabBar {...props} />}
     >
-      {screensOf('tabs').map(([name, screen]) => (
+      {Object.keys(ICONS).map(name => (
         <Tab.Screen key={name} name={stackOf(name)} options={{ title: name }}>
-          {() => <TabStack first={[name, screen]} />}
+          {() => <TabStack tab={name} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
@@ -54,7 +55,8 @@ export function Tabs(): ReactElement {
 }
 
 /** Every tab can push every detail screen, so that the tab bar stays put. */
-function TabStack({ first }: { first: [string, ComponentType] }): ReactElement {
+function TabStack({ tab }: { tab: string }): ReactElement {
+  const first = screensOf('tabs').find(([name]) => name === tab)!;
   return (
     <Stack.Navigator
       screenLayout={screenLayout}

@@ -1,7 +1,6 @@
 import { AddManyScreen } from './screens/AddManyScreen';
 
 export { BatchReminder } from './components/BatchReminder';
-export { useIntake } from './hooks/useIntake';
-export { useIntakeWork } from './hooks/useIntakeWork';
+export { useIntake, useIntakeWork } from './hooks/useIntake';
 
 export const intakeRoutes = { modals: { AddMany: AddManyScreen } };

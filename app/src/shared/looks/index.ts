@@ -1,18 +1,13 @@
-export {
-  Collage,
-  type FramedPiece,
-  frameStyle,
-  useFramedPieces,
-} from './Collage';
-export { LookMenu } from './LookMenu';
-export { OutfitTile } from './OutfitTile';
-export { SuggestionCard } from './SuggestionCard';
-export { type DayConditions, useConditions } from './useConditions';
-export { useLookActions } from './useLookActions';
-export { usePieces, usePiecesOf } from './usePieces';
-export { usePlanAction } from './usePlanAction';
-export { useSaveOutfit } from './useSaveOutfit';
-export { useGarments, useStylist } from './useStylist';
-export { useTryOnAction } from './useTryOnAction';
-export { useWearAction } from './useWearAction';
-export { useWearing } from './useWearing';
+export * from './Collage';
+export * from './LookMenu';
+export * from './OutfitTile';
+export * from './SuggestionCard';
+export * from './useConditions';
+export * from './useLookActions';
+export * from './usePieces';
+export * from './usePlanAction';
+export * from './useSaveOutfit';
+export * from './useStylist';
+export * from './useTryOnAction';
+export * from './useWearAction';
+export * from './useWearing';

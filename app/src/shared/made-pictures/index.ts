@@ -1,6 +1,6 @@
-export { MakingNotice } from './MakingNotice';
-export { OVER_FIRST_ROW } from './overFirstRow';
-export { SaveAndShare } from './SaveAndShare';
-export { SourceBadge } from './SourceBadge';
-export { type MadePicture, useMadePicture } from './useMadePicture';
-export { useSharePicture } from './useSharePicture';
+export * from './MakingNotice';
+export * from './overFirstRow';
+export * from './SaveAndShare';
+export * from './SourceBadge';
+export * from './useMadePicture';
+export * from './useSharePicture';

@@ -5,7 +5,7 @@ import {
   type TryOnRequest,
 } from '@almirah/core/schemas';
 
-import { type Answer, useAnswer, useApi, usePictures } from '../../hooks';
+import { type Answer, useAccount, useAnswer } from '../../hooks';
 
 type PictureRequest = TryOnRequest | StickerRequest;
 
@@ -19,8 +19,7 @@ const SETTLE_MS = 120;
  * rationed, so it waits for `ask`.
  */
 export function useMadePicture(request: PictureRequest | null): MadePicture {
-  const api = useApi();
-  const pictures = usePictures();
+  const { api, pictures } = useAccount();
   const automatic = request !== null && !request.generate;
 
   async function make(signal: AbortSignal): Promise<PictureResponse> {

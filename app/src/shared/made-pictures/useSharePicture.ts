@@ -1,4 +1,4 @@
-import { useAttempt, usePictures } from '../../hooks';
+import { useAccount, useAttempt } from '../../hooks';
 import { useServices } from '../../services';
 
 /** How a PNG begins, in base 64. The server keeps every other picture as a JPEG. */
@@ -11,7 +11,7 @@ export function useSharePicture(): (
   message?: string,
 ) => Promise<boolean> {
   const { files, sharing } = useServices();
-  const pictures = usePictures();
+  const { pictures } = useAccount();
   const attempt = useAttempt();
 
   async function share(

@@ -1,2 +1,2 @@
-export { ObstacleBanner } from './ObstacleBanner';
-export { type Obstacle, usePhotoPicker } from './usePhotoPicker';
+export * from './ObstacleBanner';
+export * from './usePhotoPicker';

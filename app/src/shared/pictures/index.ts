@@ -1,4 +1,4 @@
-export { GarmentDrawing } from './GarmentDrawing';
-export { GarmentFan } from './GarmentFan';
-export { ItemPicture } from './ItemPicture';
-export { StoredPicture } from './StoredPicture';
+export * from './GarmentDrawing';
+export * from './GarmentFan';
+export * from './ItemPicture';
+export * from './StoredPicture';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ButtonRow, Card, Stack, Text } from '../../../components';
-import { useCapabilities, useOnline, usePictures } from '../../../hooks';
+import { useAccount, useCapabilities, useOnline } from '../../../hooks';
 import {
   type Obstacle,
   ObstacleBanner,
@@ -40,7 +40,7 @@ export function PhotoStart({
 }: Props): ReactElement {
   const online = useOnline();
   const { identifiesAnything } = useCapabilities();
-  const picker = usePhotoPicker(usePictures().keep);
+  const picker = usePhotoPicker(useAccount().pictures.keep);
   const obstacle = picker.obstacle ?? earlierObstacle;
 
   async function start(picking: Promise<string[]>): Promise<void> {

@@ -7,7 +7,7 @@ import {
 } from '@almirah/core/schemas';
 
 import { useToast } from '../../../components';
-import { useApi, useRequest, useToday } from '../../../hooks';
+import { useAccount, useRequest, useToday } from '../../../hooks';
 
 import { withEstimates } from './suggestions';
 import type { ItemForm } from './useItemForm';
@@ -22,7 +22,7 @@ export interface Estimating {
 }
 
 export function useEstimate(form: ItemForm, atOnce: boolean): Estimating {
-  const api = useApi();
+  const { api } = useAccount();
   const today = useToday();
   const toast = useToast();
   const request = useRequest(

@@ -4,10 +4,9 @@ import { type AiSource, identifyResponseSchema } from '@almirah/core/schemas';
 
 import { useToast } from '../../../components';
 import {
-  useApi,
+  useAccount,
   useCapabilities,
   useOnline,
-  usePictures,
   useRequest,
 } from '../../../hooks';
 
@@ -28,8 +27,7 @@ interface Identify {
 
 /** Fills the form's blanks from its first photo or its scanned code. */
 export function useIdentify({ values, update }: ItemForm): Identify {
-  const api = useApi();
-  const pictures = usePictures();
+  const { api, pictures } = useAccount();
   const online = useOnline();
   const toast = useToast();
   const readsCodes = useCapabilities().identifiesAnything;

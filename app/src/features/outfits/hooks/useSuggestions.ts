@@ -6,7 +6,7 @@ import {
   outfitsResponseSchema,
 } from '@almirah/core/schemas';
 
-import { useAnswer, useApi, useOnline } from '../../../hooks';
+import { useAccount, useAnswer, useOnline } from '../../../hooks';
 import { useStylist } from '../../../shared/looks';
 
 interface Suggestions {
@@ -18,7 +18,7 @@ interface Suggestions {
 
 /** Asks the server, except that styling a piece without a brief needs only the phone. */
 export function useSuggestions(request: OutfitsRequest): Suggestions {
-  const api = useApi();
+  const { api } = useAccount();
   const online = useOnline();
   const isLocal = Boolean(request.keep) && !request.brief;
   const { current, latest, failure, ask } = useAnswer(

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ActionRow, useAsk, useConfirm, useToast } from '../../../components';
+import { ActionRow, useAsk, useConfirm } from '../../../components';
 import {
-  useApi,
+  useAccount,
+  useAttempt,
   useOfflineReason,
   useOnline,
   useRequest,
@@ -13,21 +14,17 @@ import { useExportEverything } from '../../transfer';
 
 export function DeleteAccount(): ReactElement {
   const { email } = useUser();
-  const api = useApi();
+  const { api } = useAccount();
   const auth = useAuth();
   const online = useOnline();
   const offlineReason = useOfflineReason();
   const ask = useAsk();
   const confirm = useConfirm();
-  const toast = useToast();
+  const attempt = useAttempt();
   const { exportEverything, exporting } = useExportEverything();
 
-  const deletion = useRequest(
-    async () => {
-      await api.delete('/me');
-      await auth.forgetAccount();
-    },
-    { onError: ({ message }) => toast(message) },
+  const deletion = useRequest(() =>
+    attempt(api.delete('/me').then(auth.forgetAccount)),
   );
 
   async function begin(): Promise<void> {

@@ -4,15 +4,14 @@ import {
   cutoutResponseSchema,
 } from '@almirah/core/schemas';
 
-import { type Answer, useAnswer, useApi, usePictures } from '../../../hooks';
+import { type Answer, useAccount, useAnswer } from '../../../hooks';
 
 /** What the server finds inside a box, left where it lies in the photo. */
 export function useFoundCutout(
   photoKey: string,
   box?: CutoutBox,
 ): Answer<CutoutResponse> {
-  const api = useApi();
-  const pictures = usePictures();
+  const { api, pictures } = useAccount();
   return useAnswer(['cutout', photoKey, box], async signal => {
     await pictures.uploaded([photoKey], signal);
     const cutout = await api.post(

@@ -9,7 +9,7 @@ import {
 import { type ShownCutout, shownCutout } from '@almirah/core/wardrobe/closet';
 
 import { useToast } from '../../../components';
-import { useApi, useRequest, useSave } from '../../../hooks';
+import { useAccount, useRequest, useSave } from '../../../hooks';
 
 import { useTouchUps } from './useTouchUps';
 
@@ -22,7 +22,7 @@ interface Saving {
 
 /** Each way of finishing closes the screen, unless it fails. */
 export function useSaveTouchUps(item: Item, photoKey: string): Saving {
-  const api = useApi();
+  const { api } = useAccount();
   const save = useSave();
   const toast = useToast();
   const navigation = useNavigation();

@@ -1,19 +1,16 @@
-import { useState } from 'react';
-
 import { localDay } from '@almirah/core/basics/dates';
 
-import { useAccount, useAttempt } from '../../../hooks';
+import { useAccount, useAttempt, useRequest } from '../../../hooks';
 import { useServices } from '../../../services';
 
 /** Fetches the ZIP of everything and offers it to the share sheet. */
 export function useExportEverything(): {
-  exportEverything(): Promise<void>;
+  exportEverything(): Promise<unknown>;
   exporting: boolean;
 } {
   const account = useAccount();
   const attempt = useAttempt();
   const { sharing } = useServices();
-  const [exporting, setExporting] = useState(false);
 
   async function share(): Promise<void> {
     // The server makes the ZIP, so it must first have what is queued here.
@@ -25,10 +22,6 @@ export function useExportEverything(): {
     await sharing.shareFile({ path, name, mimeType: 'application/zip' });
   }
 
-  async function exportEverything(): Promise<void> {
-    setExporting(true);
-    await attempt(share());
-    setExporting(false);
-  }
-  return { exportEverything, exporting };
+  const { run, busy } = useRequest(() => attempt(share()));
+  return { exportEverything: run, exporting: busy };
 }

@@ -10,7 +10,7 @@ import {
   Stack,
   Text,
 } from '../../../../components';
-import { usePictures } from '../../../../hooks';
+import { useAccount } from '../../../../hooks';
 import {
   ObstacleBanner,
   usePhotoPicker,
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function PhotoTiles({ form, onAdding }: Props): ReactElement {
-  const capture = usePhotoPicker(usePictures().keep);
+  const capture = usePhotoPicker(useAccount().pictures.keep);
   const keys = form.values.photoKeys;
   const room = MAX_PHOTOS - keys.length;
 

@@ -1,0 +1,16 @@
+export { assistantRoutes } from '../features/assistant';
+export { dashboardRoutes } from '../features/dashboard';
+export { intakeRoutes } from '../features/intake';
+export { itemsRoutes } from '../features/items';
+export { listsRoutes } from '../features/lists';
+export { moreRoutes } from '../features/more';
+export { outfitsRoutes } from '../features/outfits';
+export { photoViewerRoutes } from '../features/photo-viewer';
+export { remindersRoutes } from '../features/reminders';
+export { settingsRoutes } from '../features/settings';
+export { stickersRoutes } from '../features/stickers';
+export { syncRoutes } from '../features/sync';
+export { touchUpRoutes } from '../features/touch-up';
+export { transferRoutes } from '../features/transfer';
+export { tryOnRoutes } from '../features/try-on';
+export { wardrobeRoutes } from '../features/wardrobe';
