@@ -2,17 +2,17 @@
 
 import sharp from 'sharp';
 
-import { within } from './raster/bitmap';
+import { padded, shrunk } from './raster/bitmap';
 
 /** A model that redraws a picture would copy its artefacts. */
-const FINE_QUALITY = 90;
+const FINE = { quality: 90 };
 
 /** As it is, or scaled down to a side for a model that only looks at it. */
 export function toJpeg(picture: Uint8Array, side?: number): Promise<Buffer> {
   const opaque = sharp(picture).flatten({ background: 'white' });
   return side
-    ? within(opaque, side).jpeg().toBuffer()
-    : opaque.jpeg({ quality: FINE_QUALITY }).toBuffer();
+    ? shrunk(opaque, side).jpeg().toBuffer()
+    : opaque.jpeg(FINE).toBuffer();
 }
 
 /** A cut-out in the middle of a plain square. */
@@ -22,11 +22,8 @@ export function centredJpeg(
 ): Promise<Buffer> {
   const { side, margin, background } = square;
   const inner = side - 2 * margin;
-  const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  return sharp(cutout)
+  const fitted = sharp(cutout)
     .flatten({ background })
-    .resize(inner, inner, { fit: 'contain', background })
-    .extend({ ...margins, background })
-    .jpeg({ quality: FINE_QUALITY })
-    .toBuffer();
+    .resize(inner, inner, { fit: 'contain', background });
+  return padded(fitted, margin, background).jpeg(FINE).toBuffer();
 }

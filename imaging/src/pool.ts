@@ -1,16 +1,14 @@
-import { createHash } from 'node:crypto';
-
 import pLimit from 'p-limit';
 
-import type { CutoutBox, CutoutRequest } from '@almirah/core/schemas';
+import type { CutoutBox } from '@almirah/core/schemas';
 
 import { ImagingError } from './error';
 import { isCutOut } from './raster/bitmap';
-import type { Reading } from './reading';
+import { keepingRecent } from './recent';
 import { recognise } from './recognition/recognise';
 import { createThread } from './thread';
-import type { Imaging } from './types';
-import type * as tasks from './worker';
+import type { Imaging, TouchUps } from './types';
+import type { ToCut } from './worker';
 
 /** Keeps both workers fed, though two jobs often wait for one reading. */
 const MOST_RUNNING = 4;
@@ -18,8 +16,6 @@ const MOST_RUNNING = 4;
 const MOST_WAITING = 64;
 /** A whole pile of photos, at a quarter of a megabyte each. */
 const READINGS_KEPT = 64;
-
-type Tasks = typeof tasks;
 
 export interface ImagingOptions {
   /** Where `worker.ts` was built to. */
@@ -39,14 +35,13 @@ export function createImaging({
   workerFile,
   mostWaiting = MOST_WAITING,
 }: ImagingOptions): Imaging {
-  // The network takes 200 MB in each thread that runs it, so only one does. It
+  // A network takes memory in each thread that runs it, so only one does. It
   // reads the next photo while the other thread cuts out the last.
   const reader = createThread(workerFile);
   const painter = createThread(workerFile);
   // Jobs wait here, not in Piscina, which cancels by ending the worker and
   // would refuse a job of several steps halfway.
   const queue = pLimit(MOST_RUNNING);
-  const readings = new Map<string, Promise<Reading>>();
 
   async function enqueue<Result>(
     signal: AbortSignal | undefined,
@@ -62,32 +57,14 @@ export function createImaging({
     });
   }
 
-  function run<Name extends keyof Tasks>(
-    name: Name,
-    input: Parameters<Tasks[Name]>[0],
-  ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    return (name === 'read' ? reader : painter).run(name, input);
-  }
+  // Naming a photo, cutting it out and touching it up run the network once.
+  const read = keepingRecent(
+    READINGS_KEPT,
+    (picture: Uint8Array, box?: CutoutBox) =>
+      reader.run('read', { picture, box }),
+  );
 
-  /** Naming a photo, cutting it out and touching it up run the network once. */
-  function read(picture: Uint8Array, box?: CutoutBox): Promise<Reading> {
-    const hash = createHash('sha256').update(picture).digest('base64');
-    const key = JSON.stringify([hash, box]);
-    let reading = readings.get(key);
-    if (!reading) {
-      reading = run('read', { picture, box });
-      reading.catch(() => readings.delete(key));
-      readings.set(key, reading);
-      const [oldest] = readings.keys();
-      if (readings.size > READINGS_KEPT) readings.delete(oldest!);
-    }
-    return reading;
-  }
-
-  async function toCut(
-    picture: Uint8Array,
-    options: Omit<CutoutRequest, 'key'>,
-  ): Promise<tasks.ToCut> {
+  async function toCut(picture: Uint8Array, options: TouchUps): Promise<ToCut> {
     const done = await isCutOut(picture);
     const reading = done ? null : await read(picture, options.box);
     return { picture, reading, options };
@@ -97,14 +74,14 @@ export function createImaging({
   async function toWear(picture: Uint8Array): Promise<Uint8Array | null> {
     const input = await toCut(picture, {});
     if (!input.reading) return picture;
-    const cutout = await run('cut', input);
+    const cutout = await painter.run('cut', input);
     return cutout && cutout.bytes;
   }
 
   return {
     cutOut: (photo, options, signal) =>
       enqueue(signal, async () =>
-        orRefuse(await run('cut', await toCut(photo, options))),
+        orRefuse(await painter.run('cut', await toCut(photo, options))),
       ),
 
     recognise: (photo, signal) =>
@@ -118,13 +95,13 @@ export function createImaging({
             picture: piece.picture && (await toWear(piece.picture)),
           })),
         );
-        return run('tryOn', { pieces, options });
+        return painter.run('tryOn', { pieces, options });
       }),
 
     makeSticker: (picture, { style, ...options }, signal) =>
       enqueue(signal, async () => {
         const input = await toCut(picture, options);
-        return orRefuse(await run('sticker', { ...input, style }));
+        return orRefuse(await painter.run('sticker', { ...input, style }));
       }),
 
     async close() {

@@ -1,15 +1,16 @@
 import type { CutoutBox } from '@almirah/core/schemas';
 
-import { areaOf, asPortrait, boxAround, WHOLE_PHOTO } from './cutout/box';
+import { areaOf, asPortrait, boxOfMask, WHOLE_PHOTO } from './cutout/box';
 import { tidyMask } from './cutout/tidyMask';
+import type { Box } from './maths/points';
 import { NETWORK_SIDE, runNetwork, type Scores } from './network';
 import { type Bitmap, coloursOf, fromBitmap, toBitmap } from './raster/bitmap';
-import type { Area, Plane } from './raster/plane';
+import type { Plane } from './raster/plane';
 
 /** What the network made of a photo. It is slow to get and small to keep. */
 export interface Reading {
   /** The part of the photo that the mask is stretched over. */
-  area: Area;
+  area: Box;
   mask: Plane;
   scores: Scores;
 }
@@ -21,7 +22,7 @@ const BEHIND_CUT_OUTS = '#cfc8bd';
 /** A second look doubles the work, so it is taken only when this much closer. */
 const WORTH_A_CLOSE_UP = 0.66;
 
-async function readArea(photo: Bitmap, area: Area): Promise<Reading> {
+async function readArea(photo: Bitmap, area: Box): Promise<Reading> {
   const square = await toBitmap(
     fromBitmap(photo)
       .extract(area)
@@ -40,7 +41,7 @@ export async function readPhoto(
   if (box) return readArea(photo, areaOf(box, photo, BOX_MARGIN));
 
   const whole = await readArea(photo, areaOf(WHOLE_PHOTO, photo));
-  const found = boxAround(whole.mask) ?? WHOLE_PHOTO;
+  const found = boxOfMask(whole.mask) ?? WHOLE_PHOTO;
   const closeUp = areaOf(asPortrait(found, photo), photo, BOX_MARGIN);
   const share = (closeUp.width * closeUp.height) / (photo.width * photo.height);
   return share < WORTH_A_CLOSE_UP ? readArea(photo, closeUp) : whole;

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { PICTURE_SIDES, type PictureSize } from '@almirah/core/schemas';
 
 import { ImagingError } from './error';
-import { within } from './raster/bitmap';
+import { ALPHA, shrunk } from './raster/bitmap';
 
 export const PICTURE_SIZES = Object.keys(PICTURE_SIDES) as PictureSize[];
 const MAX_MEGAPIXELS = 50;
@@ -18,9 +18,6 @@ interface Renditions {
   transparent: boolean;
   files: [PictureSize, Buffer][];
 }
-
-// Each picture is read once, so libvips's cache would only hold on to memory.
-sharp.cache(false);
 
 /** A sticker is shared as PNG. Grids take the far smaller WebP. */
 export function formatOf(transparent: boolean, size: PictureSize): Format {
@@ -55,7 +52,7 @@ async function checkHeader(bytes: Uint8Array): Promise<void> {
 }
 
 function hasTransparency(pixels: Buffer): boolean {
-  for (let alpha = 3; alpha < pixels.length; alpha += 4) {
+  for (let alpha = ALPHA; alpha < pixels.length; alpha += 4) {
     if (pixels[alpha] !== 255) return true;
   }
   return false;
@@ -69,7 +66,7 @@ export async function render(bytes: Uint8Array): Promise<Renditions> {
   await checkHeader(bytes);
   // Some phones' JPEGs draw harmless warnings, which by default would fail.
   const upright = sharp(bytes, { failOn: 'error', autoOrient: true });
-  const { data, info } = await within(upright, PICTURE_SIDES.full)
+  const { data, info } = await shrunk(upright, PICTURE_SIDES.full)
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
@@ -84,12 +81,8 @@ export async function render(bytes: Uint8Array): Promise<Renditions> {
     const format = formatOf(transparent, size);
     const pixels = sharp(data, { raw: { width, height, channels } });
     const options = format === 'png' ? {} : { quality: QUALITY };
-    return [
-      size,
-      await within(pixels, PICTURE_SIDES[size])
-        .toFormat(format, options)
-        .toBuffer(),
-    ];
+    const sized = shrunk(pixels, PICTURE_SIDES[size]);
+    return [size, await sized.toFormat(format, options).toBuffer()];
   };
   const files = await Promise.all(PICTURE_SIZES.map(encode));
   return { width, height, transparent, files };

@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
+import type * as tasks from './worker';
+
 /** An idle worker stops and gives its memory back, with its networks. */
 const IDLE_MS = 5 * 60_000;
 
@@ -8,8 +10,13 @@ const IDLE_MS = 5 * 60_000;
 // here because native code cannot see a worker's own copy of the environment.
 process.env.ORT_DISABLE_TELEMETRY = '1';
 
+type Tasks = typeof tasks;
+
 interface Thread {
-  run<Result>(name: string, input: unknown): Promise<Result>;
+  run<Name extends keyof Tasks>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   close(): Promise<void>;
 }
 

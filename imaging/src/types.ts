@@ -32,6 +32,8 @@ export interface Recognition {
   choices: { types: GarmentType[]; colours: Colour[] };
 }
 
+export type TouchUps = Omit<CutoutRequest, 'key'>;
+
 export interface StickerOptions extends CutoutOptions {
   /** Null keeps the picture's own look, and only adds the border. */
   style: StickerStyle | null;
@@ -49,7 +51,7 @@ export interface PieceToDress extends Omit<TryOnPiece, 'key'> {
 export interface Imaging {
   cutOut(
     photo: Uint8Array,
-    options: Omit<CutoutRequest, 'key'>,
+    options: TouchUps,
     signal?: AbortSignal,
   ): Promise<Cutout>;
   /** Null when the photo shows no garment. */

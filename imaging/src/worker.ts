@@ -1,10 +1,7 @@
 // What the pool's threads can be asked to do.
 
-import sharp from 'sharp';
-
 import type {
   CutoutBox,
-  CutoutRequest,
   StickerStyle,
   TryOnOptions,
 } from '@almirah/core/schemas';
@@ -14,15 +11,12 @@ import { decode, encode } from './raster/bitmap';
 import { type Reading, readPhoto } from './reading';
 import { makeSticker } from './sticker/makeSticker';
 import { dress } from './tryon';
-import type { Cutout, Picture, PieceToDress } from './types';
-
-// No picture is worked on twice, so libvips's cache would only hold memory.
-sharp.cache(false);
+import type { Cutout, Picture, PieceToDress, TouchUps } from './types';
 
 export interface ToCut {
   picture: Uint8Array;
   reading: Reading | null;
-  options: Omit<CutoutRequest, 'key'>;
+  options: TouchUps;
 }
 
 export async function read(input: {

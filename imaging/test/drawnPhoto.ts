@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
-import { CLEAR } from '../src/raster/bitmap';
+import { CLEAR, padded } from '../src/raster/bitmap';
 
 type Garment = Parameters<typeof drawGarment>[0];
 
@@ -34,19 +34,11 @@ export async function drawnPhoto(
     .rotate(turn, { background: CLEAR })
     .toBuffer();
   const margin = Math.round(width / 10);
-  const alone = await sharp(turned)
-    .resize(width - 2 * margin, height - 2 * margin, {
-      fit: 'contain',
-      background: CLEAR,
-    })
-    .extend({
-      top: margin,
-      right: margin,
-      bottom: margin,
-      left: margin,
-      background: CLEAR,
-    })
-    .toBuffer();
+  const fitted = sharp(turned).resize(width - 2 * margin, height - 2 * margin, {
+    fit: 'contain',
+    background: CLEAR,
+  });
+  const alone = await padded(fitted, margin).toBuffer();
   const floor = await sharp(Buffer.from(FLOOR)).png().toBuffer();
   const photo = await sharp(floor)
     .resize(width, height)

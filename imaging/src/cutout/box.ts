@@ -1,13 +1,14 @@
 import type { CutoutBox } from '@almirah/core/schemas';
 
+import { clamp } from '../maths/numbers';
+import type { Box, Size } from '../maths/points';
 import type { Bitmap } from '../raster/bitmap';
-import { clamp } from '../raster/numbers';
-import { type Area, areaWhere, type Plane, type Size } from '../raster/plane';
+import { areaWhere, isSolid, type Plane } from '../raster/plane';
 
 export const WHOLE_PHOTO: CutoutBox = { x: 0, y: 0, width: 1, height: 1 };
 
 /** A box in pixels, grown on each side by a share of its size. Never empty. */
-export function areaOf(box: CutoutBox, photo: Size, margin = 0): Area {
+export function areaOf(box: CutoutBox, photo: Size, margin = 0): Box {
   const span = (from: number, size: number, side: number): [number, number] => {
     const start = clamp(Math.floor((from - size * margin) * side), 0, side - 1);
     const end = Math.ceil((from + size * (1 + margin)) * side);
@@ -18,8 +19,8 @@ export function areaOf(box: CutoutBox, photo: Size, margin = 0): Area {
   return { left, top, width, height };
 }
 
-export function boxAround({ data, width, height }: Plane): CutoutBox | null {
-  const area = areaWhere({ width, height }, at => data[at]! > 0.5);
+export function boxOfMask({ data, width, height }: Plane): CutoutBox | null {
+  const area = areaWhere({ width, height }, at => isSolid(data[at]!));
   return (
     area && {
       x: area.left / width,

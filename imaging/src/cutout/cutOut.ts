@@ -1,5 +1,3 @@
-import type { CutoutRequest } from '@almirah/core/schemas';
-
 import {
   type Bitmap,
   CLEAR,
@@ -8,6 +6,7 @@ import {
   visibleArea,
 } from '../raster/bitmap';
 import type { Reading } from '../reading';
+import type { TouchUps } from '../types';
 
 import { clearOutside } from './box';
 import { matte } from './matte';
@@ -32,7 +31,7 @@ async function trimAndTurn(
 export async function cutOut(
   photo: Bitmap,
   reading: Reading | null,
-  { box, strokes, turn, inPlace }: Omit<CutoutRequest, 'key'>,
+  { box, strokes, turn, inPlace }: TouchUps,
 ): Promise<{ bitmap: Bitmap; turn: number } | null> {
   const cutout = reading
     ? await matte(photo, reading.mask, reading.area)

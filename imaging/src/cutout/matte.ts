@@ -1,3 +1,5 @@
+import { clamp, ramp } from '../maths/numbers';
+import type { Box } from '../maths/points';
 import {
   ALPHA,
   type Bitmap,
@@ -6,22 +8,18 @@ import {
   createBitmap,
   fromBitmap,
   mapChannels,
+  packed,
   toBitmap,
 } from '../raster/bitmap';
 import { blur, blurWithin } from '../raster/blur';
-import { clamp, ramp } from '../raster/numbers';
-import {
-  type Area,
-  mapPlane,
-  type Plane,
-  rampPlane,
-  sample,
-} from '../raster/plane';
+import { mapPlane, type Plane, rampPlane, sample } from '../raster/plane';
 
 /** How far colour may move the edge, as depth: about one pixel of the mask. */
 const PULL = 0.36;
 /** The edge lies a little inside the outline, where no background is left. */
 const EDGE_DEPTH = 0.56;
+/** Only between these depths can colour change the answer, so the rest is copied or left. */
+const RIM = { outer: 0.05, inner: 0.99 };
 /** In pixels of the mask: how far around an edge its colours are gathered. */
 const NEIGHBOURHOOD = 3;
 /** Squared colour distance that a camera's noise accounts for. */
@@ -58,7 +56,7 @@ function describeSide(colours: Channels, weights: Plane): Side {
 export async function matte(
   photo: Bitmap,
   mask: Plane,
-  area: Area,
+  area: Box,
 ): Promise<Bitmap> {
   const small = coloursOf(
     await toBitmap(
@@ -83,6 +81,7 @@ export async function matte(
   // About a pixel of the photo, whatever its size.
   const softness = clamp(0.2 * (scaleX + scaleY), 0.15, 0.25);
   const cutout = createBitmap(photo);
+  const [pixels, kept] = [packed(photo), packed(cutout)];
   const contrast = new Float32Array(3);
 
   function blendEdge(at: number, x: number, y: number, depth: number): void {
@@ -116,13 +115,8 @@ export async function matte(
     for (let column = 0; column < area.width; column++, at += 4) {
       const x = (column + 0.5) * scaleX - 0.5;
       const depth = sample(depths, x, y);
-      if (depth > 0.99) {
-        for (let byte = at; byte < at + 4; byte++) {
-          cutout.data[byte] = photo.data[byte]!;
-        }
-      } else if (depth > 0.05) {
-        blendEdge(at, x, y, depth);
-      }
+      if (depth > RIM.inner) kept[at / 4] = pixels[at / 4]!;
+      else if (depth > RIM.outer) blendEdge(at, x, y, depth);
     }
   }
   return cutout;

@@ -2,8 +2,8 @@ import sharp from 'sharp';
 
 import { type Stroke, strokeShape } from '@almirah/core/schemas';
 
+import type { Size } from '../maths/points';
 import { ALPHA, type Bitmap, toBitmap } from '../raster/bitmap';
-import type { Size } from '../raster/plane';
 
 /** White where the owner keeps, black where they erase, clear elsewhere. */
 function paint(strokes: Stroke[], { width, height }: Size): Promise<Bitmap> {

@@ -1,5 +1,5 @@
+import { ramp } from '../maths/numbers';
 import { distanceTo } from '../raster/distance';
-import { ramp } from '../raster/numbers';
 import { fillPart, findParts, meanOfPart } from '../raster/parts';
 import { mapPlane, type Plane } from '../raster/plane';
 
@@ -7,11 +7,15 @@ import { mapPlane, type Plane } from '../raster/plane';
 const SOLID = 0.6;
 /** Of the largest part. The other shoe of a pair is larger; a peg is not. */
 const LEAST_PART = 0.2;
+/** Of the largest part. What runs off the photo is more often furniture or a foot. */
+const LEAST_PART_AT_EDGE = 0.5;
 /** Of the largest part. Smaller holes are buttons and glints. */
 const LEAST_HOLE = 0.0005;
 /** A hole that the network half believes in is a print or a shadow. */
 const SURE_HOLE = 0.4;
 
+/** Chances this near to `SOLID` are doubt. */
+const DOUBT = 0.3;
 /** In pixels: how far inside and outside the outline doubt still counts. */
 const DOUBT_REACH = { inside: 4, outside: 1.5 };
 
@@ -23,10 +27,8 @@ function solidShape(chances: Plane): Plane {
 
   const size = largest.pixels.length;
   for (const part of others) {
-    const strays = part.touchesEdge && part.pixels.length < size / 2;
-    if (strays || part.pixels.length < size * LEAST_PART) {
-      fillPart(mask, part, 0);
-    }
+    const least = part.touchesEdge ? LEAST_PART_AT_EDGE : LEAST_PART;
+    if (part.pixels.length < size * least) fillPart(mask, part, 0);
   }
   for (const hole of findParts(chances, chance => chance < SOLID)) {
     if (hole.touchesEdge) continue;
@@ -45,6 +47,6 @@ export function tidyMask(chances: Plane): Plane {
     if (inside[at]! > DOUBT_REACH.inside) return 1;
     return outside[at]! > DOUBT_REACH.outside
       ? 0
-      : ramp(chance, SOLID - 0.3, SOLID + 0.3);
+      : ramp(chance, SOLID - DOUBT, SOLID + DOUBT);
   });
 }

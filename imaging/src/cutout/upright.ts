@@ -1,6 +1,8 @@
 import { SLOT_OF_TYPE } from '@almirah/core/schemas';
 
-import { type Plane, sample, type Size } from '../raster/plane';
+import { radians } from '../maths/numbers';
+import { centreOf, type Point, type Size, symmetryOf } from '../maths/points';
+import { isSolid, type Plane, sample } from '../raster/plane';
 import type { Reading } from '../reading';
 import { recognise } from '../recognition/recognise';
 
@@ -9,6 +11,7 @@ import { recognise } from '../recognition/recognise';
  * than none, and few photos are taken upside down.
  */
 const SURE_TURNS = [0.5, 0.8, 0.99, 0.8];
+/** In degrees. A wider search finds false diagonals. */
 const MOST_TILT = 25;
 /** Straightening must make the two halves this alike, and gain this much. */
 const SYMMETRY = { least: 0.92, gain: 0.025 };
@@ -17,27 +20,18 @@ const SAMPLE_STEP = 3;
 /** Degrees clockwise that make a shape's left and right halves match best. */
 export function straighteningTurn(mask: Plane, size: Size): number {
   const stretch = size.width / mask.width / (size.height / mask.height);
-  const points: [number, number][] = [];
+  const points: Point[] = [];
   for (let y = 0; y < mask.height; y += SAMPLE_STEP) {
     for (let x = 0; x < mask.width; x += SAMPLE_STEP) {
-      if (mask.data[y * mask.width + x]! > 0.5) points.push([x * stretch, y]);
+      if (isSolid(mask.data[y * mask.width + x]!))
+        points.push([x * stretch, y]);
     }
   }
   if (points.length === 0) return 0;
-  const middleX = points.reduce((sum, [x]) => sum + x, 0) / points.length;
-  const middleY = points.reduce((sum, [, y]) => sum + y, 0) / points.length;
-
-  const symmetryAfter = (turn: number): number => {
-    const normalX = Math.cos((turn * Math.PI) / 180);
-    const normalY = -Math.sin((turn * Math.PI) / 180);
-    let matched = 0;
-    for (const [x, y] of points) {
-      const across = 2 * ((x - middleX) * normalX + (y - middleY) * normalY);
-      const mirroredX = (x - across * normalX) / stretch;
-      matched += sample(mask, mirroredX, y - across * normalY);
-    }
-    return matched / points.length;
-  };
+  const middle = centreOf(points);
+  const cover = (x: number, y: number): number => sample(mask, x / stretch, y);
+  const symmetryAfter = (turn: number): number =>
+    symmetryOf(points, cover, middle, -radians(turn));
 
   let best = 0;
   let toBeat = Math.max(symmetryAfter(0) + SYMMETRY.gain, SYMMETRY.least);

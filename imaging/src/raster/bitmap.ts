@@ -1,14 +1,9 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Color, type Sharp } from 'sharp';
 
+import type { Box, Size } from '../maths/points';
 import type { Picture } from '../types';
 
-import {
-  type Area,
-  areaWhere,
-  createPlane,
-  type Plane,
-  type Size,
-} from './plane';
+import { areaWhere, createPlane, type Plane } from './plane';
 
 /** Red, green, blue and straight alpha, a byte each. */
 export interface Bitmap extends Size {
@@ -19,6 +14,12 @@ export type Channels = [Plane, Plane, Plane];
 
 export const ALPHA = 3;
 export const CLEAR = { r: 0, g: 0, b: 0, alpha: 0 };
+
+/** Alphas from which a pixel shows at all, is part of the shape, and has a colour to trust. */
+export const LEAST_ALPHA = { visible: 8, solid: 128, opaque: 200 };
+
+// No picture is worked on twice, so libvips's cache would only hold memory.
+sharp.cache(false);
 
 export function createBitmap({ width, height }: Size): Bitmap {
   return { data: new Uint8ClampedArray(width * height * 4), width, height };
@@ -42,15 +43,28 @@ export function fromBitmap({ data, width, height }: Bitmap): Sharp {
 }
 
 /** Scaled down, if need be, to fit a square. */
-export function within(image: Sharp, side: number): Sharp {
+export function shrunk(image: Sharp, side: number): Sharp {
   return image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
+}
+
+export function padded(
+  image: Sharp,
+  by: number,
+  background: Color = CLEAR,
+): Sharp {
+  return image.extend({ top: by, right: by, bottom: by, left: by, background });
+}
+
+/** The same pixels as one number each, with red in its lowest byte. */
+export function packed({ data }: Bitmap): Int32Array {
+  return new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 }
 
 /** A little more than the phone sends; a larger photo is scaled down to it. */
 const LONGEST_SIDE = 1600;
 
 export function decode(picture: Uint8Array): Promise<Bitmap> {
-  return toBitmap(within(sharp(picture, { autoOrient: true }), LONGEST_SIDE));
+  return toBitmap(shrunk(sharp(picture, { autoOrient: true }), LONGEST_SIDE));
 }
 
 /** Barely compressed, since the media store encodes whatever it keeps. */
@@ -69,15 +83,19 @@ export function channelOf(bitmap: Bitmap, channel: number): Plane {
   return plane;
 }
 
+export function channels(make: (channel: number) => Plane): Channels {
+  return [make(0), make(1), make(2)];
+}
+
 export function coloursOf(bitmap: Bitmap): Channels {
-  return [channelOf(bitmap, 0), channelOf(bitmap, 1), channelOf(bitmap, 2)];
+  return channels(channel => channelOf(bitmap, channel));
 }
 
 export function mapChannels(
-  [first, second, third]: Channels,
+  colours: Channels,
   change: (plane: Plane, channel: number) => Plane,
 ): Channels {
-  return [change(first, 0), change(second, 1), change(third, 2)];
+  return channels(channel => change(colours[channel]!, channel));
 }
 
 /** A screenshot's rounded corners do not make it a cut-out. */
@@ -88,14 +106,12 @@ export async function isCutOut(picture: Uint8Array): Promise<boolean> {
   if (!(await image.metadata()).hasAlpha) return false;
   const small = image.resize(64, 64, { fit: 'fill', kernel: 'nearest' });
   const alpha = await small.extractChannel('alpha').raw().toBuffer();
-  const clear = alpha.filter(value => value < 128);
+  const clear = alpha.filter(value => value < LEAST_ALPHA.solid);
   return clear.length > alpha.length * LEAST_CLEAR_SHARE;
 }
 
-const FAINTEST_VISIBLE = 8;
-
 /** The rectangle around all that shows, or null when nothing does. */
-export function visibleArea(bitmap: Bitmap): Area | null {
+export function visibleArea(bitmap: Bitmap): Box | null {
   const { data } = bitmap;
-  return areaWhere(bitmap, at => data[at * 4 + ALPHA]! >= FAINTEST_VISIBLE);
+  return areaWhere(bitmap, at => data[at * 4 + ALPHA]! >= LEAST_ALPHA.visible);
 }

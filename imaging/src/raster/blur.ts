@@ -1,3 +1,5 @@
+import { clamp } from '../maths/numbers';
+
 import { createPlane, mapPlane, type Plane } from './plane';
 
 function averageAcross(from: Plane, to: Plane, radius: number): void {
@@ -23,7 +25,7 @@ function averageDown(from: Plane, to: Plane, radius: number): void {
   const share = 1 / (2 * radius + 1);
   const sums = new Float64Array(width);
   for (let y = -radius; y <= radius; y++) {
-    const row = Math.min(Math.max(y, 0), height - 1) * width;
+    const row = clamp(y, 0, height - 1) * width;
     for (let x = 0; x < width; x++) sums[x]! += data[row + x]!;
   }
   for (let y = 0; y < height; y++) {

@@ -1,20 +1,13 @@
-import { clamp, ramp } from './numbers';
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** A rectangle of whole pixels. */
-export interface Area extends Size {
-  left: number;
-  top: number;
-}
+import { clamp, ramp } from '../maths/numbers';
+import type { Box, Size } from '../maths/points';
 
 /** One number for each pixel, row by row. */
 export interface Plane extends Size {
   data: Float32Array;
 }
+
+/** Whether a pixel of a mask is more inside its shape than outside. */
+export const isSolid = (cover: number): boolean => cover > 0.5;
 
 export function createPlane({ width, height }: Size): Plane {
   return { data: new Float32Array(width * height), width, height };
@@ -61,7 +54,7 @@ export function sample(plane: Plane, x: number, y: number): number {
 export function areaWhere(
   { width, height }: Size,
   passes: (at: number) => boolean,
-): Area | null {
+): Box | null {
   let [left, top, right, bottom] = [width, height, -1, -1];
   for (let y = 0; y < height; y++) {
     let first = 0;

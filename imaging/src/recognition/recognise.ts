@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { describeGarment } from '@almirah/core/catalogue';
 import { type GarmentType, PATTERNS, type Season } from '@almirah/core/schemas';
 
@@ -55,7 +57,7 @@ export function recognise(scores: Scores): Recognition | null {
     scores.types[SCORED_TYPES.indexOf(type)]!;
   // Doubt between jeans and trousers must not let shorts win.
   const families = likeliestFirst(TYPE_FAMILIES, family =>
-    family.reduce((sum, type) => sum + chanceOf(type), 0),
+    sumBy(family, chanceOf),
   );
   const likeliest = likeliestFirst(families[0]!.label, chanceOf)[0]!.label;
   const ranked = likeliestFirst(SCORED_TYPES, chanceOf).map(

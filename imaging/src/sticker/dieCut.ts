@@ -1,7 +1,8 @@
+import type { Range } from '../maths/numbers';
 import { blur } from '../raster/blur';
 import { distanceTo } from '../raster/distance';
 import { fillPart, findParts } from '../raster/parts';
-import { type Plane, rampPlane } from '../raster/plane';
+import { isSolid, type Plane, rampPlane } from '../raster/plane';
 
 import { enlarge, halve } from './scale';
 
@@ -9,8 +10,9 @@ import { enlarge, halve } from './scale';
 const BORDER = 8.25;
 /** A die cannot turn a sharp corner; this is the radius that it rounds by. */
 const ROUNDING = 3;
+/** The blurred paper is cut between these covers, about a pixel apart. */
+const CUT: Range = [0.43, 0.55];
 
-const isSolid = (cover: number): boolean => cover > 0.5;
 const isGap = (cover: number): boolean => cover < 1;
 
 /** The paper that a shape is printed on: a little larger, and without holes. */
@@ -20,5 +22,5 @@ export function dieCut(shape: Plane): Plane {
   for (const gap of findParts(paper, isGap)) {
     if (!gap.touchesEdge) fillPart(paper, gap, 1);
   }
-  return rampPlane(enlarge(blur(paper, ROUNDING), shape), 0.43, 0.55);
+  return rampPlane(enlarge(blur(paper, ROUNDING), shape), ...CUT);
 }

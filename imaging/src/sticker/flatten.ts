@@ -1,5 +1,4 @@
 import { type Channels, mapChannels } from '../raster/bitmap';
-import { createPlane } from '../raster/plane';
 
 /** In pixels at half size. */
 const REACH = 6;
@@ -43,11 +42,7 @@ function flow(colours: Channels, open: Float32Array, step: number): void {
 
 /** Irons out weave and noise with a recursive filter that stops at edges. */
 export function flatten(colours: Channels): Channels {
-  const flat = mapChannels(colours, plane => {
-    const copy = createPlane(plane);
-    copy.data.set(plane.data);
-    return copy;
-  });
+  const flat = mapChannels(colours, plane => structuredClone(plane));
   // A row's end flows into the next row's start, which the margin makes harmless.
   for (const reach of [REACH, REACH / 2]) {
     for (const step of [1, flat[0].width]) {

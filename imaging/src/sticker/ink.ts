@@ -1,13 +1,19 @@
+import { range } from 'es-toolkit/math';
 import sharp from 'sharp';
 
+import { clamp, quantile, ramp } from '../maths/numbers';
+import { centreOf, distance, type Point } from '../maths/points';
 import { ALPHA, type Bitmap, type Channels, toBitmap } from '../raster/bitmap';
-import { clamp, quantile, ramp } from '../raster/numbers';
 import { type Plane, rampPlane } from '../raster/plane';
 
 import { findBorders, findCreases } from './ridges';
 import { pixelsOf, type Subject } from './subject';
-import { type Point, trace } from './trace';
+import { trace } from './trace';
 
+/** Depths: the outline is about four pixels wide, and inner lines stop short of it. */
+const OUTLINE = [0.95, 0.865] as const;
+const FREE = [0.97, 0.971] as const;
+/** Borders of colour are surer than creases, so may be shorter and stand out less. */
 const BORDER_PEN = { start: 0.19, shortest: 20, prominence: 2.6 };
 const CREASE_PEN = { shortest: 26, prominence: 3 };
 const CREASE_START = { least: 0.0075, most: 0.08, overWeave: 5, share: 0.96 };
@@ -28,8 +34,7 @@ function creaseStart({ data }: Plane, shape: Plane): number {
 const LEAST_SPAN = 20;
 
 function goesSomewhere(line: Point[]): boolean {
-  const [startX, startY] = line[0]!;
-  return line.some(([x, y]) => Math.hypot(x - startX, y - startY) > LEAST_SPAN);
+  return line.some(point => distance(line[0]!, point) > LEAST_SPAN);
 }
 
 /** This many short lines this close together are a busy print, not a detail. */
@@ -42,33 +47,23 @@ function withoutScribble(lines: Point[][]): Point[][] {
   const middles = lines.filter(isShort).map(middleOf);
   return lines.filter(line => {
     if (!isShort(line)) return true;
-    const [x, y] = middleOf(line);
-    const near = middles.filter(
-      other => (other[0] - x) ** 2 + (other[1] - y) ** 2 < SCRIBBLE.within ** 2,
-    );
+    const own = middleOf(line);
+    const near = middles.filter(at => distance(own, at) < SCRIBBLE.within);
     return near.length < SCRIBBLE.count;
   });
 }
 
 /** Every other point is enough for a curve this smooth. */
-function smoothed(line: Point[]): Point[] {
-  const points: Point[] = [];
-  for (let index = 0; index < line.length; index += 2) {
+function calmed(line: Point[]): Point[] {
+  return range(0, line.length, 2).map(index => {
     const reach = Math.min(3, index, line.length - 1 - index);
-    let x = 0;
-    let y = 0;
-    for (let near = index - reach; near <= index + reach; near++) {
-      x += line[near]![0];
-      y += line[near]![1];
-    }
-    points.push([x / (2 * reach + 1), y / (2 * reach + 1)]);
-  }
-  return points;
+    return centreOf(line.slice(index - reach, index + reach + 1));
+  });
 }
 
 /** The outline of a pen stroke that tapers at both ends, in tenths of a pixel. */
 function penStroke(traced: Point[], width: number): string {
-  const line = smoothed(traced);
+  const line = calmed(traced);
   const side = (sign: number): string[] =>
     line.map((point, index) => {
       const from = line[Math.max(index - 1, 0)]!;
@@ -98,7 +93,7 @@ export async function drawInk(
   flat: Channels,
   lineWidth: number,
 ): Promise<Plane> {
-  const free = rampPlane(depth, 0.97, 0.971);
+  const free = rampPlane(depth, ...FREE);
   const creases = findCreases(colours, shape);
   const start = creaseStart(creases.strength, shape);
   const lines = withoutScribble([
@@ -109,7 +104,7 @@ export async function drawInk(
   const strokes = lines.map(line => penStroke(line, lineWidth)).join('');
   const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${shape.width}"
     height="${shape.height}"><g transform="scale(0.1)">${strokes}</g></svg>`;
-  const ink = rampPlane(depth, 0.95, 0.865);
+  const ink = rampPlane(depth, ...OUTLINE);
   addStrokes(ink, await toBitmap(sharp(Buffer.from(drawing))));
   return ink;
 }

@@ -1,5 +1,5 @@
+import { lerp } from '../maths/numbers';
 import { type Channels, mapChannels } from '../raster/bitmap';
-import { lerp } from '../raster/numbers';
 import { createPlane, type Plane } from '../raster/plane';
 
 import { flatten } from './flatten';

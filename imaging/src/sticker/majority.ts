@@ -1,5 +1,5 @@
-import type { Channels } from '../raster/bitmap';
-import { lerp } from '../raster/numbers';
+import { lerp } from '../maths/numbers';
+import { type Channels, channels } from '../raster/bitmap';
 import { createPlane, type Plane } from '../raster/plane';
 
 export type Rgb = [red: number, green: number, blue: number];
@@ -44,11 +44,7 @@ export function paintByMajority(
   shape: Plane,
 ): Channels {
   const { data: cover, width } = shape;
-  const painted: Channels = [
-    createPlane(shape),
-    createPlane(shape),
-    createPlane(shape),
-  ];
+  const painted = channels(() => createPlane(shape));
   const [{ data: red }, { data: green }, { data: blue }] = painted;
   const palette = Float32Array.from(paints.flat());
   const votes = new Int32Array(paints.length);

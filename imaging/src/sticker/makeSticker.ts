@@ -1,5 +1,6 @@
 import type { StickerStyle } from '@almirah/core/schemas';
 
+import { lerp } from '../maths/numbers';
 import {
   ALPHA,
   type Bitmap,
@@ -7,7 +8,6 @@ import {
   coloursOf,
   createBitmap,
 } from '../raster/bitmap';
-import { lerp } from '../raster/numbers';
 import type { Plane } from '../raster/plane';
 
 import { dieCut } from './dieCut';

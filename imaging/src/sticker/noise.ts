@@ -1,5 +1,6 @@
+import type { Size } from '../maths/points';
 import { blur } from '../raster/blur';
-import { createPlane, mapPlane, sample, type Size } from '../raster/plane';
+import { createPlane, mapPlane, sample } from '../raster/plane';
 
 /**
  * Blotches about three times `size` pixels across, around 0 with a deviation near 1. They

@@ -1,5 +1,7 @@
+import { meanBy } from 'es-toolkit/math';
+
+import { clamp, lerp, mean } from '../maths/numbers';
 import { type Channels, mapChannels } from '../raster/bitmap';
-import { clamp, lerp } from '../raster/numbers';
 import type { Plane } from '../raster/plane';
 
 import { paintByMajority, type Rgb } from './majority';
@@ -52,9 +54,9 @@ function nearest(
 }
 
 function mix(colours: Rgb[]): Rgb {
-  const mean = (channel: 0 | 1 | 2): number =>
-    colours.reduce((sum, colour) => sum + colour[channel], 0) / colours.length;
-  return [mean(0), mean(1), mean(2)];
+  const of = (channel: 0 | 1 | 2): number =>
+    meanBy(colours, one => one[channel]);
+  return [of(0), of(1), of(2)];
 }
 
 /** k-means, adding a paint for the worst-served colours until few are left. */
@@ -86,9 +88,8 @@ function enliven(
   average: Rgb,
   { saturation, contrast, darkest }: PaintStyle,
 ): Rgb {
-  const grey = (paint[0] + paint[1] + paint[2]) / 3;
-  const usual = (average[0] + average[1] + average[2]) / 3;
-  const shade = usual + (grey - usual) * contrast;
+  const grey = mean(paint);
+  const shade = lerp(mean(average), grey, contrast);
   const channel = (value: number): number =>
     lerp(darkest, 1, clamp(shade + (value - grey) * saturation, 0, 1));
   return [channel(paint[0]), channel(paint[1]), channel(paint[2])];

@@ -1,8 +1,9 @@
-import type { Channels } from '../raster/bitmap';
-import { createPlane, type Plane, type Size } from '../raster/plane';
+import type { Size } from '../maths/points';
+import { type Channels, channels } from '../raster/bitmap';
+import { blur } from '../raster/blur';
+import { createPlane, mapPlane, type Plane } from '../raster/plane';
 
 import { enlarge } from './scale';
-import { soften } from './soften';
 import { lightnessOf } from './subject';
 
 /** Where a line could be drawn, and which way it would run. */
@@ -13,28 +14,20 @@ export interface Ridges {
   sine: Plane;
 }
 
-function createRidges(size: Size): Ridges {
-  return {
-    strength: createPlane(size),
-    cosine: createPlane(size),
-    sine: createPlane(size),
-  };
-}
+/** Added to every lightness, so that the grain of a dark photo is no crease. */
+const GRAIN = 0.25;
 
 /** The logarithm lets a seam in black cloth count as much as one in white. */
 function toneOf(colours: Channels): Plane {
-  const tone = soften(lightnessOf(colours));
-  const { data } = tone;
-  for (let at = 0; at < data.length; at++)
-    data[at] = Math.log(data[at]! + 0.25);
-  return tone;
+  const tone = blur(lightnessOf(colours), 1);
+  return mapPlane(tone, value => Math.log(value + GRAIN));
 }
 
 /** Thin dark lines: seams, hems, pockets and folds. */
 export function findCreases(colours: Channels, size: Size): Ridges {
   const tone = toneOf(colours);
   const { data, width } = tone;
-  const ridges = createRidges(tone);
+  const [strength, cosines, sines] = channels(() => createPlane(tone));
   for (let at = width + 1; at < data.length - width - 1; at++) {
     const across = data[at - 1]! - 2 * data[at]! + data[at + 1]!;
     const down = data[at - width]! - 2 * data[at]! + data[at + width]!;
@@ -43,21 +36,21 @@ export function findCreases(colours: Channels, size: Size): Ridges {
     const cosine = across - down;
     // A dot curves both ways, and so scores nothing.
     const oneWay = Math.sqrt(cosine * cosine + sine * sine);
-    ridges.strength.data[at] = Math.max(Math.min(oneWay, across + down), 0);
-    ridges.cosine.data[at] = cosine;
-    ridges.sine.data[at] = sine;
+    strength.data[at] = Math.max(Math.min(oneWay, across + down), 0);
+    cosines.data[at] = cosine;
+    sines.data[at] = sine;
   }
   // Curvature is noisy, so a pen steers by its neighbourhood's.
   return {
-    strength: enlarge(ridges.strength, size),
-    cosine: soften(ridges.cosine),
-    sine: soften(ridges.sine),
+    strength: enlarge(strength, size),
+    cosine: blur(cosines, 1),
+    sine: blur(sines, 1),
   };
 }
 
 /** Where one colour meets another. */
 export function findBorders(flat: Channels, size: Size): Ridges {
-  const { cosine, sine, strength } = createRidges(flat[0]);
+  const [strength, cosine, sine] = channels(() => createPlane(flat[0]));
   const { width } = strength;
   for (let at = width + 1; at < strength.data.length - width - 1; at++) {
     let sideways = 0;

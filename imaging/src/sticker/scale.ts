@@ -1,6 +1,6 @@
-import type { Bitmap } from '../raster/bitmap';
-import { lerp } from '../raster/numbers';
-import { createPlane, type Plane, type Size } from '../raster/plane';
+import { lerp } from '../maths/numbers';
+import type { Size } from '../maths/points';
+import { createPlane, type Plane } from '../raster/plane';
 
 /** A quarter of the pixels, for the steps whose result has no fine detail. */
 export function halve({ data, width, height }: Plane): Plane {
@@ -11,24 +11,6 @@ export function halve({ data, width, height }: Plane): Plane {
       const below = above + width;
       half.data[at] =
         (data[above]! + data[above + 1]! + data[below]! + data[below + 1]!) / 4;
-    }
-  }
-  return half;
-}
-
-/** One channel from 0 to 1, halved without making a full plane of it first. */
-export function halveChannel(
-  { data, width, height }: Bitmap,
-  channel: number,
-): Plane {
-  const half = createPlane({ width: width >> 1, height: height >> 1 });
-  for (let row = 0, at = 0; row < half.height; row++) {
-    for (let column = 0; column < half.width; column++, at++) {
-      const above = 8 * (row * width + column) + channel;
-      const below = above + 4 * width;
-      const sum =
-        data[above]! + data[above + 4]! + data[below]! + data[below + 4]!;
-      half.data[at] = sum * (1 / (4 * 255));
     }
   }
   return half;

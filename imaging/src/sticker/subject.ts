@@ -1,16 +1,23 @@
+import { range } from 'es-toolkit/math';
+
+import { clamp, quantile, type Range } from '../maths/numbers';
 import {
   ALPHA,
   type Bitmap,
+  channelOf,
   type Channels,
-  CLEAR,
+  coloursOf,
   fromBitmap,
+  LEAST_ALPHA,
+  mapChannels,
+  packed,
+  padded,
   toBitmap,
 } from '../raster/bitmap';
-import { clamp, quantile } from '../raster/numbers';
-import { createPlane, type Plane, rampPlane } from '../raster/plane';
+import { blur } from '../raster/blur';
+import { createPlane, isSolid, type Plane, rampPlane } from '../raster/plane';
 
-import { enlarge, halveChannel } from './scale';
-import { soften } from './soften';
+import { enlarge, halve } from './scale';
 
 /** Every cut-out is drawn at one size, so that line widths match across a set. */
 const SIDE = 584;
@@ -19,6 +26,8 @@ const MARGIN = 28;
 export const STICKER_SIDE = SIDE + 2 * MARGIN;
 /** Indoor photos are dim. Highlights are lifted towards this, within a limit. */
 const EXPOSURE = { highlight: 225, mostGain: 1.25 };
+/** The depths that the shape fades in between, about a pixel apart. */
+const OUTLINE: Range = [0.38, 0.58];
 /** A prime, so that the samples never fall in step with a pattern. */
 const SAMPLE_EVERY = 97;
 
@@ -36,11 +45,7 @@ export interface Subject {
 
 /** Enough pixels, spread over the subject, to take its statistics from. */
 export function pixelsOf({ data }: Plane): number[] {
-  const pixels = [];
-  for (let at = 0; at < data.length; at += SAMPLE_EVERY) {
-    if (data[at]! > 0.5) pixels.push(at);
-  }
-  return pixels;
+  return range(0, data.length, SAMPLE_EVERY).filter(at => isSolid(data[at]!));
 }
 
 export function lightnessOf([red, green, blue]: Channels): Plane {
@@ -55,7 +60,7 @@ export function lightnessOf([red, green, blue]: Channels): Plane {
 function brighten({ data }: Bitmap): void {
   const brightest = [];
   for (let at = 0; at < data.length; at += 4 * SAMPLE_EVERY) {
-    if (data[at + ALPHA]! > 127)
+    if (data[at + ALPHA]! >= LEAST_ALPHA.solid)
       brightest.push(Math.max(...data.subarray(at, at + ALPHA)));
   }
   const gain = clamp(
@@ -75,11 +80,12 @@ function brighten({ data }: Bitmap): void {
 }
 
 /** Gives each clear pixel the colour of the nearest solid one. */
-function bleed({ data, width }: Bitmap): void {
-  const pixels = new Uint32Array(data.buffer, data.byteOffset, data.length / 4);
+function bleed(bitmap: Bitmap): void {
+  const { data, width } = bitmap;
+  const pixels = packed(bitmap);
   const away = new Uint8Array(pixels.length);
   for (let at = 0; at < away.length; at++) {
-    if (data[at * 4 + ALPHA]! < 200) away[at] = MARGIN;
+    if (data[at * 4 + ALPHA]! < LEAST_ALPHA.opaque) away[at] = MARGIN;
   }
   for (const step of [1, -1, width, -width]) {
     const first = step > 0 ? step : away.length - 1 + step;
@@ -93,25 +99,15 @@ function bleed({ data, width }: Bitmap): void {
 }
 
 export async function prepareSubject(cutout: Bitmap): Promise<Subject> {
-  const bitmap = await toBitmap(
-    fromBitmap(cutout)
-      .resize(SIDE, SIDE, { fit: 'inside', kernel: 'mitchell' })
-      .extend({
-        top: MARGIN,
-        right: MARGIN,
-        bottom: MARGIN,
-        left: MARGIN,
-        background: CLEAR,
-      }),
-  );
-  const depth = enlarge(soften(halveChannel(bitmap, ALPHA)), bitmap);
-  const shape = rampPlane(depth, 0.38, 0.58);
+  const fitted = fromBitmap(cutout).resize(SIDE, SIDE, {
+    fit: 'inside',
+    kernel: 'mitchell',
+  });
+  const bitmap = await toBitmap(padded(fitted, MARGIN));
+  const depth = enlarge(blur(halve(channelOf(bitmap, ALPHA)), 1), bitmap);
+  const shape = rampPlane(depth, ...OUTLINE);
   brighten(bitmap);
   bleed(bitmap);
-  const colours: Channels = [
-    halveChannel(bitmap, 0),
-    halveChannel(bitmap, 1),
-    halveChannel(bitmap, 2),
-  ];
+  const colours = mapChannels(coloursOf(bitmap), halve);
   return { photo: bitmap, colours, shape, depth };
 }

@@ -1,9 +1,8 @@
-import { quantile } from '../raster/numbers';
-import { type Plane, sample } from '../raster/plane';
+import { median, quantile } from '../maths/numbers';
+import { between, distance, type Point, turned } from '../maths/points';
+import { isSolid, type Plane, sample } from '../raster/plane';
 
 import type { Ridges } from './ridges';
-
-export type Point = [x: number, y: number];
 
 interface Pen {
   /** A line starts only where the ridge is this strong. */
@@ -26,21 +25,18 @@ const LONG = 70;
 const CALM = 0.45;
 const MOST_STEPS = 500;
 /** A sunflower spiral of places from which a line's surroundings are judged. */
-const SURROUNDINGS = Array.from({ length: 96 }, (_, index): Point => {
-  const [radius, angle] = [2 * Math.sqrt(index), 2.4 * index];
-  return [radius * Math.cos(angle), radius * Math.sin(angle)];
-});
+const SURROUNDINGS = Array.from({ length: 96 }, (_, index) =>
+  turned([2 * Math.sqrt(index), 0], 2.4 * index),
+);
 
 /** In pixels: how far a line usually strays from between its near neighbours. */
 function wavering(line: Point[]): number {
-  const strays = line.slice(4, -4).map(([x, y], index) => {
-    const [before, after] = [line[index]!, line[index + 8]!];
-    return Math.hypot(
-      x - (before[0] + after[0]) / 2,
-      y - (before[1] + after[1]) / 2,
+  const strays = line
+    .slice(4, -4)
+    .map((point, at) =>
+      distance(point, between(line[at]!, line[at + 8]!, 0.5)),
     );
-  });
-  return quantile(strays, 0.5);
+  return median(strays);
 }
 
 function findPeaks({ data, width }: Plane, least: number): number[] {
@@ -73,9 +69,9 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
   const { strength, cosine, sine } = ridges;
   const { data, width } = strength;
 
-  function follow([x, y]: Point, way: 1 | -1): Point[] {
+  function follow(start: Point, way: 1 | -1): Point[] {
     const points: Point[] = [];
-    const [startX, startY] = [x, y];
+    let [x, y] = start;
     let [headingX, headingY] = [0, 0];
     while (points.length < MOST_STEPS) {
       const angle =
@@ -93,9 +89,9 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
       x += headingX * STEP + acrossX * towardsCrest;
       y += headingY * STEP + acrossY * towardsCrest;
       if (sample(strength, x, y) < pen.start * FADE) break;
-      if (sample(free, x, y) < 0.5) break;
+      if (!isSolid(sample(free, x, y))) break;
       points.push([x, y]);
-      if (points.length > 4 && Math.hypot(x - startX, y - startY) < STEP) break;
+      if (points.length > 4 && distance(start, [x, y]) < STEP) break;
     }
     return points;
   }
@@ -110,7 +106,7 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
       sample(strength, middleX + x, middleY + y),
     );
     // The line itself fills about a quarter of its surroundings.
-    return quantile(along, 0.5) > pen.prominence * quantile(around, 0.7);
+    return median(along) > pen.prominence * quantile(around, 0.7);
   }
 
   const lines = [];

@@ -1,7 +1,7 @@
+import { clamp, ramp } from '../maths/numbers';
 import { type Channels, mapChannels } from '../raster/bitmap';
 import { blur } from '../raster/blur';
-import { clamp, lerp, ramp } from '../raster/numbers';
-import { createPlane, type Plane } from '../raster/plane';
+import { createPlane, type Plane, sample } from '../raster/plane';
 
 import { flatten } from './flatten';
 import { paintPatches } from './patches';
@@ -11,7 +11,9 @@ import { wetPaper } from './wetPaper';
 
 const PIGMENT = { saturation: 1.45, contrast: 1.2, darkest: 0.14 };
 /** Even white cloth gets a pale wash, or it would vanish into the paper. */
-const PALEST = 0.92;
+const WASH = { darkest: 0.08, palest: 0.92 };
+/** How far a fold may darken or lighten its wash. More brings the photo back. */
+const FOLD = { darker: -0.1, lighter: 0.06 };
 
 // How much each kind of edge thickens the pigment.
 const WASH_EDGE = 9;
@@ -29,8 +31,8 @@ function contrastOf(tone: Plane, reach: number): Plane {
   return contrast;
 }
 
-/** Lets the paper push a plane about. The margin keeps every read inside it. */
-function wobbled({ data }: Plane, shape: Plane): Plane {
+/** Lets the paper push a plane about. */
+function wobbled(plane: Plane, shape: Plane): Plane {
   const { driftX, driftY } = wetPaper();
   const { data: cover, width, height } = shape;
   const moved = createPlane(shape);
@@ -39,11 +41,7 @@ function wobbled({ data }: Plane, shape: Plane): Plane {
       if (cover[at] === 0) continue;
       const x = column + driftX[row * STICKER_SIDE + column]!;
       const y = row + driftY[row * STICKER_SIDE + column]!;
-      const above = (y | 0) * width + (x | 0);
-      const below = above + width;
-      const upper = lerp(data[above]!, data[above + 1]!, x - (x | 0));
-      const lower = lerp(data[below]!, data[below + 1]!, x - (x | 0));
-      moved.data[at] = lerp(upper, lower, y - (y | 0));
+      moved.data[at] = sample(plane, x, y);
     }
   }
   return moved;
@@ -73,7 +71,7 @@ function layersOf(washes: Channels, { shape, depth }: Subject): Plane {
 function withFolds(wash: Plane, { data: folds }: Plane): Plane {
   const { data } = wash;
   for (let at = 0; at < data.length; at++)
-    data[at]! += clamp(folds[at]!, -0.1, 0.06);
+    data[at]! += clamp(folds[at]!, FOLD.darker, FOLD.lighter);
   return wash;
 }
 
@@ -97,7 +95,8 @@ function dried(wash: Plane, { data: layers }: Plane, tint: number): Plane {
   for (let row = 0, at = 0; row < height; row++) {
     for (let column = 0; column < width; column++, at++) {
       const parted = data[at]! + tint * flood[row * STICKER_SIDE + column]!;
-      const colour = (clamp(parted, 0.08, PALEST) * STEPS.perColour) | 0;
+      const colour =
+        (clamp(parted, WASH.darkest, WASH.palest) * STEPS.perColour) | 0;
       const layer = (layers[at]! * STEPS.perLayer) | 0;
       data[at] = LIGHT_THROUGH[layer * STEPS.perColour + colour]!;
     }

@@ -1,4 +1,6 @@
-import { ramp } from '../raster/numbers';
+import { once } from 'es-toolkit/function';
+
+import { ramp } from '../maths/numbers';
 
 import { noise } from './noise';
 import { STICKER_SIDE } from './subject';
@@ -19,7 +21,8 @@ const UNEVEN_FLOW = 0.17;
 const BLOOM = 0.26;
 const GRAIN = 0.055;
 
-function soak(): WetPaper {
+/** It owes nothing to the photo, so every sticker is painted on the same sheet. */
+export const wetPaper = once((): WetPaper => {
   const size = { width: STICKER_SIDE, height: STICKER_SIDE };
   const driftX = noise(size, 3, 1);
   const driftY = noise(size, 3, 2);
@@ -38,11 +41,4 @@ function soak(): WetPaper {
       GRAIN * grain[at]!;
   }
   return { driftX, driftY, flood, settling };
-}
-
-let sheet: WetPaper | undefined;
-
-/** It owes nothing to the photo, so every sticker is painted on the same sheet. */
-export function wetPaper(): WetPaper {
-  return (sheet ??= soak());
-}
+});

@@ -1,6 +1,6 @@
 import type { TryOnOptions } from '@almirah/core/schemas';
 
-import { clamp } from '../raster/numbers';
+import { clamp } from '../maths/numbers';
 import type { Picture, PieceToDress } from '../types';
 
 import { readCloth } from './cloth/cloth';
@@ -11,7 +11,7 @@ import { Canvas } from './paint/canvas';
 import type { Panel } from './paint/panel';
 import { onStage, photograph } from './paint/stage';
 import { planOutfit } from './plan';
-import { ACCESSORIES } from './tailor/accessories';
+import { ACCESSORIES, type Depth } from './tailor/accessories';
 import { setBeside } from './tailor/beside';
 import { tailorClothes } from './tailor/clothes';
 import type { Piece } from './tailor/fitting';
@@ -53,19 +53,13 @@ export async function dressFigure(
   const arm = armOf(build, clamp(crowding, 0, MOST_SPREAD));
   const shoes = plan.shoes && tailorShoes(plan.shoes, build, mannequin);
   const accessories = plan.accessories.map(piece => {
-    const way = ACCESSORIES[piece.type];
-    return {
-      piece,
-      depth: way?.depth,
-      panels: way?.wear(piece, { ...clothes, arm }),
-    };
+    const { depth, wear } = ACCESSORIES[piece.type] ?? {};
+    return { piece, depth, panels: wear?.(piece, { ...clothes, arm }) };
   });
-  const worn = (depth: (typeof accessories)[number]['depth']): Panel[][] =>
+  const worn = (at: Depth): Panel[][] =>
     accessories
-      .flatMap(accessory =>
-        accessory.depth === depth ? (accessory.panels ?? []) : [],
-      )
-      .map(panel => [panel]);
+      .filter(({ depth }) => depth === at)
+      .flatMap(({ panels }) => panels?.map(panel => [panel]) ?? []);
 
   const backToFront: Panel[][] = [
     mannequin.hair('behind').flat(),

@@ -2,13 +2,15 @@ import sharp from 'sharp';
 
 import { TRY_ON_BACKDROP } from '@almirah/core/wardrobe/fitting';
 
+import { radians } from '../maths/numbers';
+import { moved, turned } from '../maths/points';
 import { CLEAR, createBitmap, fromBitmap, toBitmap } from '../raster/bitmap';
 import type { Picture, PieceToDress } from '../types';
 
 import { pictureOf } from './cloth/cloth';
 import { boxPatch, laidFlat, outlineOf, type Patch } from './geometry/patch';
-import { moved, turned } from './geometry/points';
 import { Canvas } from './paint/canvas';
+import { UNSHADED } from './paint/panel';
 import { PICTURE } from './paint/stage';
 
 const SIDE = PICTURE.width;
@@ -29,25 +31,15 @@ export async function layFlat(pieces: PieceToDress[]): Promise<Picture> {
     const place: Patch = (across, down) =>
       moved(
         [x * SIDE, y * SIDE],
-        turned([across - 0.5, down - 0.5], (turn * Math.PI) / 180),
+        turned([across - 0.5, down - 0.5], radians(turn)),
         longest,
       );
     const pins = laidFlat(
       place,
       boxPatch({ left: 0, top: 0, width: longest, height: longest }),
     );
-    canvas.paint(
-      [
-        {
-          texture,
-          pins,
-          outlines: [outlineOf(place)],
-          roundness: 0,
-          shadow: 0,
-        },
-      ],
-      point => point,
-    );
+    const outlines = [outlineOf(place)];
+    canvas.paint([{ ...UNSHADED, texture, pins, outlines }], point => point);
   }
   const size = { width: SIDE, height: SIDE };
   const bytes = await fromBitmap(createBitmap(size))

@@ -1,13 +1,18 @@
-import { createHash } from 'node:crypto';
-
 import sharp from 'sharp';
 
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
-import { type Bitmap, CLEAR, toBitmap } from '../../raster/bitmap';
+import { moved, type Point, turned } from '../../maths/points';
+import {
+  ALPHA,
+  type Bitmap,
+  LEAST_ALPHA,
+  padded,
+  toBitmap,
+} from '../../raster/bitmap';
+import { keepingRecent } from '../../recent';
 import type { PieceToDress } from '../../types';
-import { moved, type Point, turned } from '../geometry/points';
 import type { Pin } from '../geometry/warp';
 
 import { extended } from './extend';
@@ -40,12 +45,9 @@ function maskOf(
   toTexture: Cloth['toTexture'],
   half: number,
 ): Mask {
-  const [origin, right, below] = [
-    toTexture([0, 0]),
-    toTexture([1, 0]),
-    toTexture([0, 1]),
-  ];
-  const [across, down] = [moved(right, origin, -1), moved(below, origin, -1)];
+  const origin = toTexture([0, 0]);
+  const across = moved(toTexture([1, 0]), origin, -1);
+  const down = moved(toTexture([0, 1]), origin, -1);
   return new Mask(
     { left: -half, top: -half, width: 2 * half, height: 2 * half },
     (column, row) => {
@@ -56,45 +58,33 @@ function maskOf(
         y >= 0 &&
         x < width &&
         y < height &&
-        data[(y * width + x) * 4 + 3]! > 127
+        data[(y * width + x) * 4 + ALPHA]! >= LEAST_ALPHA.solid
       );
     },
   );
 }
 
-async function decode(picture: Uint8Array, size: number): Promise<Cloth> {
+async function unfold(picture: Uint8Array, size: number): Promise<Cloth> {
   // The clear border keeps a cut-out that touches its edge from streaking past it.
-  const texture = await toBitmap(
-    sharp(picture)
-      .resize(size - 2, size - 2, { fit: 'inside' })
-      .extend({ top: 1, bottom: 1, left: 1, right: 1, background: CLEAR }),
-  );
+  const fitted = sharp(picture).resize(size - 2, size - 2, { fit: 'inside' });
+  const texture = await toBitmap(padded(fitted, 1));
   const toTexture = (point: Point): Point =>
     moved([texture.width / 2, texture.height / 2], point, size / MASK_SIDE);
-  return {
-    texture,
-    toTexture,
-    mask: maskOf(texture, toTexture, MASK_SIDE / 2),
-  };
+  const mask = maskOf(texture, toTexture, MASK_SIDE / 2);
+  return { texture, toTexture, mask };
 }
 
 export function pictureOf(piece: PieceToDress): Uint8Array {
   return piece.picture ?? Buffer.from(drawGarment(piece));
 }
 
-/** A swap or a nudge changes one piece, so the last two looks' cloth is kept. */
+/**
+ * Unfolding and pressing are about half of a try-on, and a swap or a nudge
+ * changes one piece at most, so the last two looks' cloth is kept.
+ */
 const CLOTHS_KEPT = 10;
-const recent = new Map<string, Cloth>();
+const recall = keepingRecent(CLOTHS_KEPT, unfold);
 const pressings = new WeakMap<Cloth, Cloth>();
-
-async function recall(picture: Uint8Array, size: number): Promise<Cloth> {
-  const key = `${size} ${createHash('sha256').update(picture).digest('base64')}`;
-  const cloth = recent.get(key) ?? (await decode(picture, size));
-  recent.delete(key);
-  recent.set(key, cloth);
-  if (recent.size > CLOTHS_KEPT) recent.delete(recent.keys().next().value!);
-  return cloth;
-}
 
 /** The piece's cut-out, or its drawing if it has none or an empty one. */
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {

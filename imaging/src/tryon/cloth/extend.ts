@@ -1,6 +1,5 @@
-import { ALPHA, type Bitmap } from '../../raster/bitmap';
+import { ALPHA, type Bitmap, LEAST_ALPHA, packed } from '../../raster/bitmap';
 
-const OPAQUE = 200;
 /** A cut-out's outermost pixels still hold some of the floor it lay on. */
 const FRINGE = 3;
 /** Every bit is set, so it survives being or-ed with anything. */
@@ -14,16 +13,14 @@ function soundPixels({ data, width, height }: Bitmap): Int32Array {
   for (let y = FRINGE; y < height - FRINGE; y++) {
     for (let at = y * width + FRINGE; at < (y + 1) * width - FRINGE; at++) {
       const alpha = at * 4 + ALPHA;
-      if (data[alpha]! < OPAQUE) continue;
-      if (
-        Math.min(
-          data[alpha - across]!,
-          data[alpha + across]!,
-          data[alpha - down]!,
-          data[alpha + down]!,
-        ) >= OPAQUE
-      )
-        sound[at] = at;
+      const faintest = Math.min(
+        data[alpha]!,
+        data[alpha - across]!,
+        data[alpha + across]!,
+        data[alpha - down]!,
+        data[alpha + down]!,
+      );
+      if (faintest >= LEAST_ALPHA.opaque) sound[at] = at;
     }
   }
   return sound;
@@ -54,8 +51,8 @@ function spread(origins: Int32Array, width: number): void {
   }
 }
 
-function reflect(data: Uint8ClampedArray, origins: Int32Array): void {
-  const pixels = new Int32Array(data.buffer);
+function reflect(texture: Bitmap, origins: Int32Array): void {
+  const pixels = packed(texture);
   for (let at = 0; at < origins.length; at++) {
     const edge = origins[at]!;
     if (edge !== UNKNOWN && edge !== at) {
@@ -66,7 +63,7 @@ function reflect(data: Uint8ClampedArray, origins: Int32Array): void {
         origins[reflected] === reflected;
       pixels[at] = pixels[sound ? reflected : edge]!;
     }
-    data[at * 4 + ALPHA] = 255;
+    texture.data[at * 4 + ALPHA] = 255;
   }
 }
 
@@ -77,7 +74,7 @@ function reflect(data: Uint8ClampedArray, origins: Int32Array): void {
 export function extended(texture: Bitmap): Bitmap {
   const origins = soundPixels(texture);
   spread(origins, texture.width);
-  const data = texture.data.slice();
-  reflect(data, origins);
-  return { ...texture, data };
+  const whole = { ...texture, data: texture.data.slice() };
+  reflect(whole, origins);
+  return whole;
 }

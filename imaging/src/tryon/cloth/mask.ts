@@ -1,13 +1,13 @@
-import { findParts } from '../../raster/parts';
+import { spaced } from '../../maths/numbers';
+import { type Box, boxOf, type Point, type Side } from '../../maths/points';
 import {
-  median,
+  despeckled,
   polyline,
   type Profile,
   smoothed,
-  spaced,
   tabled,
-} from '../geometry/numbers';
-import { type Box, boxOf, type Point, type Side } from '../geometry/points';
+} from '../../maths/profile';
+import { findParts } from '../../raster/parts';
 
 /** A part smaller than this share of the largest is no second shoe or half of a jacket. */
 const SCRAP = 0.5;
@@ -156,9 +156,6 @@ const TRACE_STEPS = 40;
 /** A measurement from 0 to 1 along an edge, without the mask's nicks and stray threads. */
 export function traced(measure: Profile): Profile {
   const raw = spaced(0, 1, TRACE_STEPS + 1).map(measure);
-  const clean = tabled(
-    raw.map((_, step) => median(raw.slice(Math.max(0, step - 3), step + 4))),
-  );
-  const even = smoothed(clean, 2);
+  const even = smoothed(tabled(despeckled(raw, 3)), 2);
   return polyline(raw.map((_, step) => [step / TRACE_STEPS, even(step)]));
 }

@@ -1,5 +1,5 @@
-import { best, mean, spaced } from '../geometry/numbers';
-import { moved, type Point, turned } from '../geometry/points';
+import { best, spaced } from '../../maths/numbers';
+import { centreOf, moved, type Point, symmetryOf } from '../../maths/points';
 
 import type { Mask } from './mask';
 
@@ -22,19 +22,12 @@ const THIN = 1500;
 /** The line that a shape is most nearly symmetrical about. */
 export function axisOf(mask: Mask, expectedLean = 0): Axis {
   const points = mask.pointsWhere(() => true, mask.size > THIN ? SPACING : 1);
-  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
-  const centre: Point = [mean(xs), mean(ys)];
-
-  const tried = (through: Point, lean: number): Axis => {
-    const [nx, ny] = turned([1, 0], lean);
-    const offset = through[0] * nx + through[1] * ny;
-    let matched = 0;
-    for (let at = 0; at < xs.length; at++) {
-      const away = 2 * (xs[at]! * nx + ys[at]! * ny - offset);
-      if (mask.has(xs[at]! - away * nx, ys[at]! - away * ny)) matched++;
-    }
-    return { through, lean, match: matched / points.length };
-  };
+  const cover = (x: number, y: number): number => Number(mask.has(x, y));
+  const tried = (through: Point, lean: number): Axis => ({
+    through,
+    lean,
+    match: symmetryOf(points, cover, through, lean),
+  });
   const around = ({ through, lean }: Axis, shift: number, turn: number): Axis =>
     best(
       spaced(-shift, shift, 7).flatMap(dx =>
@@ -46,9 +39,6 @@ export function axisOf(mask: Mask, expectedLean = 0): Axis {
     );
 
   const shift = mask.box.width * 0.05;
-  return around(
-    around(tried(centre, expectedLean), shift, MOST_LEAN),
-    shift / 4,
-    MOST_LEAN / 6,
-  );
+  const rough = around(tried(centreOf(points), expectedLean), shift, MOST_LEAN);
+  return around(rough, shift / 4, MOST_LEAN / 6);
 }

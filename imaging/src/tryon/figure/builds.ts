@@ -1,6 +1,6 @@
 import type { FigureBuild } from '@almirah/core/schemas';
 
-import { curve, type Profile } from '../geometry/numbers';
+import { curve, type Profile } from '../../maths/profile';
 import type { Bump } from '../paint/relief';
 
 import { type Head, HEADS } from './heads';

@@ -1,4 +1,4 @@
-import { onSide, type Outline, SIDES } from '../geometry/points';
+import { onSide, type Outline, SIDES } from '../../maths/points';
 import type { Bump } from '../paint/relief';
 
 import { LEVEL } from './builds';

@@ -1,12 +1,12 @@
-import { ramp } from '../../raster/numbers';
-import { curve, type Profile, spaced } from '../geometry/numbers';
+import { ramp, spaced } from '../../maths/numbers';
 import {
   enclosed,
   flowing,
   type Outline,
   type Point,
   type Side,
-} from '../geometry/points';
+} from '../../maths/points';
+import { curve, type Profile } from '../../maths/profile';
 import { onStage } from '../paint/stage';
 
 import { type Build, LEVEL } from './builds';

@@ -1,6 +1,6 @@
 import type { FigureBuild } from '@almirah/core/schemas';
 
-import type { Outline } from '../geometry/points';
+import type { Outline } from '../../maths/points';
 
 export interface Head {
   /** The right half, from the crown to the chin. */

@@ -1,9 +1,9 @@
 import { TONE_SWATCHES } from '@almirah/core/catalogue';
 import type { FigureTone } from '@almirah/core/schemas';
 
-import type { Bitmap } from '../../raster/bitmap';
-import { spaced } from '../geometry/numbers';
+import { spaced } from '../../maths/numbers';
 import {
+  enclosed,
   flowing,
   mirrored,
   moved,
@@ -13,8 +13,9 @@ import {
   rounded,
   type Side,
   SIDES,
-} from '../geometry/points';
-import type { Panel } from '../paint/panel';
+} from '../../maths/points';
+import type { Bitmap } from '../../raster/bitmap';
+import { type Panel, UNSHADED } from '../paint/panel';
 import type { Bump } from '../paint/relief';
 
 import { type Build, LEVEL } from './builds';
@@ -127,8 +128,7 @@ export class Mannequin {
         {
           outlines: FINGER_GAPS.map(onWrist),
           texture: this.tinted(CREASE_TINT),
-          roundness: 0,
-          shadow: 0,
+          ...UNSHADED,
         },
       ];
     });
@@ -136,13 +136,8 @@ export class Mannequin {
 
   head(): Panel[] {
     const { head } = this.build;
-    const face = rounded([
-      ...head,
-      ...head
-        .slice(1, -1)
-        .reverse()
-        .map(point => onSide(-1, point)),
-    ]);
+    const left = head.slice(1, -1).map(point => onSide(-1, point));
+    const face = rounded(enclosed(head, left));
     const ears = onBothSides(() =>
       rounded(EAR).map(point => moved(point, head[3]!)),
     );

@@ -1,6 +1,4 @@
-import { lerp } from '../../raster/numbers';
-
-import { polyline, spaced } from './numbers';
+import { lerp, spaced } from '../../maths/numbers';
 import {
   between,
   type Box,
@@ -9,7 +7,9 @@ import {
   type Outline,
   type Point,
   within,
-} from './points';
+} from '../../maths/points';
+import { polyline, type Profile } from '../../maths/profile';
+
 import type { Pin } from './warp';
 
 /** A line, from its start at 0 to its end at 1. */
@@ -28,12 +28,9 @@ export function along(points: Outline): Edge {
   const reached = points.map(
     (point, index) => (total += distance(points[index - 1] ?? point, point)),
   );
-  const x = polyline(
-    points.map((point, index) => [reached[index]! / total, point[0]]),
-  );
-  const y = polyline(
-    points.map((point, index) => [reached[index]! / total, point[1]]),
-  );
+  const axis = (which: 0 | 1): Profile =>
+    polyline(points.map((point, at) => [reached[at]! / total, point[which]]));
+  const [x, y] = [axis(0), axis(1)];
   return share => [x(share), y(share)];
 }
 

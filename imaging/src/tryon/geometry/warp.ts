@@ -1,4 +1,4 @@
-import type { Point } from './points';
+import type { Point } from '../../maths/points';
 
 /** Fastens a point of the cloth to a place on the figure. */
 export interface Pin {

@@ -1,7 +1,13 @@
-import { clamp, quantile } from '../../raster/numbers';
+import { best, clamp, quantile, spaced } from '../../maths/numbers';
+import {
+  meanOfSides,
+  type Point,
+  type Side,
+  type Sided,
+  sided,
+  SIDES,
+} from '../../maths/points';
 import type { Mask } from '../cloth/mask';
-import { best, mean, spaced } from '../geometry/numbers';
-import { type Point, type Sided, sided, SIDES } from '../geometry/points';
 import type { UpperCut } from '../tailor/cuts';
 
 import { findTorso, type Torso } from './torso';
@@ -24,6 +30,10 @@ const LONG_SLEEVE_JUT = 0.3;
 const BODY_SHARE = { none: 1, seen: 0.9, short: 0.92, any: 0.77, long: 0.75 };
 /** From the tip of the shoulder down to the armpit, in chests. */
 const ARMHOLE = 0.8;
+/** From the middle out to the tip of the shoulder, in chests. */
+const SHOULDER = 0.92;
+/** Widths over the one above: an armhole drops straight, then steps out, but less than a sleeve. */
+const WAISTCOAT = { straight: 1.07, step: 1.12, sleeve: 1.6 };
 
 export function findBodice(mask: Mask, cut: UpperCut): Bodice {
   const bodyShare = BODY_SHARE[cut.sleeves];
@@ -73,9 +83,9 @@ function hasArmholes(mask: Mask): boolean {
       reach(tip + down * reach(tip)),
     ) as [number, number, number];
     return (
-      hollow < 1.07 * reach(tip) &&
-      armpit > 1.12 * hollow &&
-      Math.max(armpit, lowest) < 1.6 * hollow
+      hollow < WAISTCOAT.straight * reach(tip) &&
+      armpit > WAISTCOAT.step * hollow &&
+      Math.max(armpit, lowest) < WAISTCOAT.sleeve * hollow
     );
   });
 }
@@ -86,20 +96,17 @@ function withSleeves(
   cut: UpperCut,
   sleeves: Bodice['sleeves'],
 ): Bodice {
+  const widestAbove = (side: Side, y: number): number =>
+    Math.max(...spaced(mask.top, y, 12).map(at => mask.reachAt(side, at)));
+  const bodyAt = (side: Side, y: number): number =>
+    Math.min(torso.width[side](y), 0.82 * widestAbove(side, y));
   const chestAt = (y: number): number =>
     Math.max(
       3,
-      mean(
-        SIDES.map(side => {
-          const widest = Math.max(
-            ...spaced(mask.top, y, 12).map(level => mask.reachAt(side, level)),
-          );
-          return Math.min(torso.width[side](y), 0.82 * widest);
-        }),
-      ),
+      meanOfSides(side => bodyAt(side, y)),
     );
   const shoulderAt = (chest: number): number =>
-    mean(SIDES.map(side => mask.topAt(side * chest * 0.92)));
+    meanOfSides(side => mask.topAt(side * chest * SHOULDER));
   // The search runs upwards, to stop short of a hood, from above any flared skirt.
   const levels = spaced(
     mask.level(cut.skirted ? 0.38 : 0.68),
@@ -123,15 +130,18 @@ function withSleeves(
     armpit,
     sleeves,
     shoulder: sided(side => [
-      side * chest * 0.92,
-      Math.min(mask.topAt(side * chest * 0.92), armpit - chest * 0.45),
+      side * chest * SHOULDER,
+      Math.min(mask.topAt(side * chest * SHOULDER), armpit - chest * 0.45),
     ]),
   };
 }
 
 function sleeveless(mask: Mask, torso: Torso): Bodice {
   const reach = (y: number): number =>
-    Math.max(3, mean(SIDES.map(side => mask.reachAt(side, y))));
+    Math.max(
+      3,
+      meanOfSides(side => mask.reachAt(side, y)),
+    );
   const rough = reach(mask.level(0.36));
   const shoulder = sided(side => {
     const tops = spaced(0.3 * rough, 1.1 * rough, 40).map((x): Point => [
@@ -141,7 +151,7 @@ function sleeveless(mask: Mask, torso: Torso): Bodice {
     return best(tops, ([x, y]) => side * x * 0.9 - y);
   });
   const top = Math.min(
-    mean(SIDES.map(side => shoulder[side][1])),
+    meanOfSides(side => shoulder[side][1]),
     mask.level(0.25),
   );
   // The armpit is the corner where the armhole stops curving outwards.

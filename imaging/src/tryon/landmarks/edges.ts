@@ -1,8 +1,7 @@
-import { lerp } from '../../raster/numbers';
+import { best, lerp } from '../../maths/numbers';
+import type { Outline, Point } from '../../maths/points';
 import { type Mask, traced } from '../cloth/mask';
-import { best } from '../geometry/numbers';
 import type { Edge } from '../geometry/patch';
-import type { Outline, Point } from '../geometry/points';
 
 /** The point that lies furthest in a direction: a corner of the shape. */
 export function corner(points: Outline, [dx, dy]: Point): Point {

@@ -1,13 +1,4 @@
-import { clamp } from '../../raster/numbers';
-import type { Mask } from '../cloth/mask';
-import {
-  best,
-  type Knots,
-  polyline,
-  type Profile,
-  spaced,
-} from '../geometry/numbers';
-import { type Edge, type Patch, patch, straight } from '../geometry/patch';
+import { best, clamp, spaced } from '../../maths/numbers';
 import {
   between,
   moved,
@@ -15,7 +6,10 @@ import {
   type Side,
   type Sided,
   sided,
-} from '../geometry/points';
+} from '../../maths/points';
+import { type Knots, polyline, type Profile } from '../../maths/profile';
+import type { Mask } from '../cloth/mask';
+import { type Edge, type Patch, patch, straight } from '../geometry/patch';
 
 import { border, corner, seam } from './edges';
 
@@ -27,6 +21,10 @@ interface TrouserLeg {
 
 /** Trousers longer than this many widths, with no gap, were folded in half. */
 const FOLDED = 3.1;
+/** A gap at fewer levels than this is a flaw in the cut-out. */
+const FEWEST_GAPS = 3;
+/** In waists. Anything narrower is a drawstring or a belt's end. */
+const NARROWEST_LEG = 0.12;
 
 /** The outline shows the back of a waistband. The front is lower by this share of its width. */
 const FRONT_DIP = 0.045;
@@ -84,12 +82,9 @@ function findLeg(
     return x;
   };
   // Legs that touch all the way down have their inner corner on the divide.
-  const meeting: Point = [
-    divide(mask.bottom),
-    mask.bottomAt(divide(mask.bottom)),
-  ];
-  const points = [
-    meeting,
+  const meeting = divide(mask.bottom);
+  const points: Point[] = [
+    [meeting, mask.bottomAt(meeting)],
     ...mask.rim(0.5, 1).filter(([x, y]) => side * (x - divide(y)) > 0),
   ];
   // The hem is square to the leg, which may be splayed.
@@ -132,10 +127,10 @@ export function findTrousers(
   const gaps = gapsOf(
     mask,
     middle[1] + Math.min(width * 0.5, deepest),
-    width * 0.12,
+    width * NARROWEST_LEG,
   );
 
-  if (long && gaps.length < 3 && length > FOLDED * mask.box.width) {
+  if (long && gaps.length < FEWEST_GAPS && length > FOLDED * mask.box.width) {
     const whole = findSkirt(mask);
     return sided(() => ({
       seat: (across, down) => whole(across, down / 4),

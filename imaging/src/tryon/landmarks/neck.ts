@@ -1,14 +1,13 @@
-import { clamp, quantile } from '../../raster/numbers';
-import type { Cloth } from '../cloth/cloth';
-import type { Mask } from '../cloth/mask';
-import { best, mean, spaced } from '../geometry/numbers';
+import { best, clamp, quantile, spaced } from '../../maths/numbers';
 import {
   between,
+  meanOfSides,
   type Point,
   type Sided,
   sided,
-  SIDES,
-} from '../geometry/points';
+} from '../../maths/points';
+import type { Cloth } from '../cloth/cloth';
+import type { Mask } from '../cloth/mask';
 import type { UpperCut } from '../tailor/cuts';
 
 import type { Bodice } from './bodice';
@@ -24,6 +23,12 @@ export interface Neck extends Neckline {
 const NECK_WIDTH = 0.38;
 const COLLAR_RISE = 0.5;
 const HOOD_RISE = 0.85;
+/** In chests: half the widest that a roll neck is, just below its top. */
+const ROLL_NECK = 0.56;
+/** On a hanger a shirt's collar sags open, this many times as deep. */
+const HANGER_SAG = 1.45;
+/** The edge strength that an unusual depth costs, so that a faint fold does not win. */
+const SURPRISE_COST = 0.45;
 /** Only lapels and a cardigan's bands usually meet lower than this. */
 const LAPEL_DEPTH = 0.7;
 /** How much stronger an edge must be to be believed, for the rarer shapes. */
@@ -40,12 +45,12 @@ function styleOf(
   cut: UpperCut,
 ): Neck['style'] {
   const widthAt = (y: number): number =>
-    mean(SIDES.map(side => mask.reachAt(side, y))) / chest;
+    meanOfSides(side => mask.reachAt(side, y)) / chest;
   const crown = quantile(
     spaced(-0.45, 0.45, 13).map(x => mask.topAt(x * chest)),
     0.35,
   );
-  const rise = (mean(SIDES.map(side => shoulder[side][1])) - crown) / chest;
+  const rise = (meanOfSides(side => shoulder[side][1]) - crown) / chest;
   const hoodShaped =
     rise > HOOD_RISE && widthAt(crown + 0.3 * chest) > NECK_WIDTH;
   if (
@@ -59,7 +64,7 @@ function styleOf(
   const steep =
     sleeves !== 'none' &&
     cut.sleeves !== 'short' &&
-    widthAt(crown + 0.2 * chest) < 0.56;
+    widthAt(crown + 0.2 * chest) < ROLL_NECK;
   return cut.collar !== 'plain' || (rise > COLLAR_RISE && steep)
     ? 'collar'
     : 'plain';
@@ -85,7 +90,7 @@ function endsOf(
       );
     });
   }
-  const shoulders = mean(SIDES.map(side => shoulder[side][1]));
+  const shoulders = meanOfSides(side => shoulder[side][1]);
   const level = Math.max(mask.top + 0.1 * chest, shoulders - 0.42 * chest);
   const centre = clamp(
     (mask.reachAt(1, level) - mask.reachAt(-1, level)) / 2,
@@ -106,10 +111,8 @@ export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   const ends = endsOf(mask, bodice, style);
   const [centre, level] = between(ends[-1], ends[1], 0.5);
   const back = clamp((mask.topAt(centre) - level) / chest, 0, 1.1);
-  // On a hanger a shirt's collar sags open.
-  const sag =
-    cut.sleeves === 'any' && bodice.sleeves === 'alongside' ? 1.45 : 1;
-  const usual = Math.max(cut.neckDepth * sag, back);
+  const hung = cut.sleeves === 'any' && bodice.sleeves === 'alongside';
+  const usual = Math.max(cut.neckDepth * (hung ? HANGER_SAG : 1), back);
   const shapes: NecklineShape[] =
     cut.neckDepth > LAPEL_DEPTH
       ? ['v']
@@ -136,16 +139,9 @@ export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   const line = best(lines, candidate => {
     const expected = candidate.shape === shapes[0] ? usual : usual * 1.4;
     const surprise = Math.log(candidate.depth / chest / expected) ** 2;
-    return (
-      edgeStrength(cloth, candidate) - 0.45 * surprise - RARITY[candidate.shape]
-    );
+    const doubt = SURPRISE_COST * surprise + RARITY[candidate.shape];
+    return edgeStrength(cloth, candidate) - doubt;
   });
-  return {
-    ...line,
-    style,
-    top: Math.min(
-      level - 1,
-      mean(SIDES.map(side => mask.topAt(ends[side][0]))),
-    ),
-  };
+  const top = meanOfSides(side => mask.topAt(ends[side][0]));
+  return { ...line, style, top: Math.min(level - 1, top) };
 }

@@ -1,6 +1,4 @@
-import { clamp } from '../../raster/numbers';
-import type { Cloth } from '../cloth/cloth';
-import { mean, spaced } from '../geometry/numbers';
+import { clamp, mean, spaced } from '../../maths/numbers';
 import {
   between,
   distance,
@@ -9,8 +7,9 @@ import {
   type Side,
   type Sided,
   SIDES,
-} from '../geometry/points';
-import { Sampler } from '../paint/sampler';
+} from '../../maths/points';
+import type { Cloth } from '../cloth/cloth';
+import { samplerOf } from '../paint/sampler';
 
 /** Each shape's width, from 1 at the shoulders (0) to nothing at its lowest (1). */
 const SHAPES = {
@@ -35,6 +34,8 @@ const NOISE = 110;
 const CLEAR_STEP = 0.09;
 /** Pixels either side of the line that are compared. */
 const REACH = 2;
+/** Following the outline gains a line this much, and leaving the cloth costs it as much. */
+const OUTLINE_STEP = 0.3;
 
 /** The point of a neckline that is `down` (0 to 1) of the way to its lowest. */
 export function onNeckline(
@@ -55,9 +56,9 @@ export function onNeckline(
  * across the line but not along it, and the same way all round. A print does not.
  */
 export function edgeStrength(cloth: Cloth, line: Neckline): number {
-  const texture = new Sampler(cloth.texture);
+  const colourAt = samplerOf(cloth.texture);
   const brightness = (x: number, y: number): number => {
-    const colour = texture.at((x * 256) | 0, (y * 256) | 0);
+    const colour = colourAt((x * 256) | 0, (y * 256) | 0);
     return (
       NOISE + (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255)
     );
@@ -81,9 +82,9 @@ export function edgeStrength(cloth: Cloth, line: Neckline): number {
     );
     const readings = points.slice(1).map((point, index) => {
       if (!cloth.mask.has(point[0], point[1] + 1))
-        return { across: 0, along: 0.3 };
+        return { across: 0, along: OUTLINE_STEP };
       if (!cloth.mask.has(point[0] - side, point[1] - 1))
-        return { across: 0.3, along: 0 };
+        return { across: OUTLINE_STEP, along: 0 };
       const [from, to] = [
         cloth.toTexture(points[index]!),
         cloth.toTexture(point),

@@ -1,15 +1,16 @@
-import type { Mask } from '../cloth/mask';
-import { type Axis, axisOf } from '../cloth/symmetry';
-import { mean } from '../geometry/numbers';
+import { mean } from '../../maths/numbers';
 import {
   type Box,
   boxOf,
+  centreOf,
   moved,
   type Outline,
   type Point,
   type Side,
   turned,
-} from '../geometry/points';
+} from '../../maths/points';
+import type { Mask } from '../cloth/mask';
+import { type Axis, axisOf } from '../cloth/symmetry';
 
 /** One shoe that can be lifted out of a photo and put on a foot. */
 export type Shoe = { points: Outline } & (
@@ -26,16 +27,17 @@ const TIDY_PAIR = 0.88;
 const PAIR_LEANS = [0, -0.7, 0.7];
 /** One shoe is at least this much longer than wide; an overlapping pair is rounder. */
 const SLENDER = 1.9;
+/** A lone shape must be slimmer still, or it may be a pair pressed together. */
+const SURELY_ONE = 2.3;
+/** From the side, shares of its size: how unevenly a shoe may stand, and how far its toe drops. */
+const PROFILE = { uneven: 0.14, drop: 0.2 };
 /** Leans in radians. Between the two is a high heel from the side, or a shoe pointing at us. */
 const UPRIGHT = 0.55;
 const LYING_DOWN = 1.2;
 
 /** The lean of a shape's long axis, and its length over its width. */
 function lieOf(points: Outline): { lean: number; slenderness: number } {
-  const [cx, cy] = [
-    mean(points.map(([x]) => x)),
-    mean(points.map(([, y]) => y)),
-  ];
+  const [cx, cy] = centreOf(points);
   const xx = mean(points.map(([x]) => (x - cx) ** 2));
   const yy = mean(points.map(([, y]) => (y - cy) ** 2));
   const xy = mean(points.map(([x, y]) => (x - cx) * (y - cy)));
@@ -58,9 +60,9 @@ function fromSide(points: Outline): Shoe | null {
   const sole = (box: Box): number => box.top + box.height;
   const standing =
     Math.abs(sole(part(0, 0.3)) - sole(part(0.7, 1))) <
-    0.14 * Math.max(width, height);
+    PROFILE.uneven * Math.max(width, height);
   const drop = (part(0.8, 1).top - part(0, 0.2).top) / height;
-  return standing && Math.abs(drop) > 0.2
+  return standing && Math.abs(drop) > PROFILE.drop
     ? { view: 'side', points, toe: drop > 0 ? 1 : -1 }
     : null;
 }
@@ -69,15 +71,10 @@ function fromSide(points: Outline): Shoe | null {
 export function findShoe(mask: Mask, boots: boolean): Shoe | null {
   const [largest = [], second] = mask.shapes();
   const { lean, slenderness } = lieOf(largest);
-  if (second || slenderness > SLENDER + 0.4) {
+  if (second || slenderness > SURELY_ONE) {
     if (boots || Math.abs(lean) > LYING_DOWN) return fromSide(largest);
-    return (
-      (Math.abs(lean) > UPRIGHT && fromSide(largest)) || {
-        view: 'front',
-        points: largest,
-        lean,
-      }
-    );
+    const side = Math.abs(lean) > UPRIGHT && fromSide(largest);
+    return side || { view: 'front', points: largest, lean };
   }
 
   return (

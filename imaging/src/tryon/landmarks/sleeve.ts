@@ -1,7 +1,4 @@
-import { clamp, lerp, quantile } from '../../raster/numbers';
-import { type Mask, traced } from '../cloth/mask';
-import { best, mean, tabled } from '../geometry/numbers';
-import { type Patch, patch } from '../geometry/patch';
+import { best, clamp, lerp, mean, quantile } from '../../maths/numbers';
 import {
   distance,
   moved,
@@ -10,7 +7,10 @@ import {
   type Side,
   type Sided,
   sided,
-} from '../geometry/points';
+} from '../../maths/points';
+import { tabled } from '../../maths/profile';
+import { type Mask, traced } from '../cloth/mask';
+import { type Patch, patch } from '../geometry/patch';
 
 import type { Bodice } from './bodice';
 
@@ -26,6 +26,8 @@ interface Sleeve {
 const NARROWEST = 0.3;
 /** A sleeve with under this share of the other's cloth is folded away or cropped. */
 const INCOMPLETE = 0.6;
+/** In rows. Whatever lies below a longer break is the flare of the hem, not the sleeve. */
+const BREAK = 2;
 
 function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
   const [tip, top] = bodice.shoulder[side];
@@ -38,12 +40,11 @@ function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
     );
   });
   const beyond = mask.pointsWhere((x, y) => side * x > seams[y - mask.top]!);
-  // Whatever lies below a clear break is the flare of the hem, not the sleeve.
   const broken = beyond.findIndex(
     (point, index) =>
       point[1] > bodice.armpit &&
       index > 0 &&
-      point[1] - beyond[index - 1]![1] > 2,
+      point[1] - beyond[index - 1]![1] > BREAK,
   );
   return [
     bodice.shoulder[side],
@@ -59,10 +60,8 @@ function measure(
 ): Sleeve {
   const { chest } = bodice;
   const shoulder = bodice.shoulder[side];
-  const far = quantile(
-    points.map(point => distance(shoulder, point)),
-    0.98,
-  );
+  const distances = points.map(point => distance(shoulder, point));
+  const far = quantile(distances, 0.98);
   const swingOf = ([x, y]: Point): number =>
     Math.atan2(side * (x - shoulder[0]), y - shoulder[1]);
   // The sleeve points the way its outer edge does, a little short of the cuff.
@@ -82,21 +81,12 @@ function measure(
   const at = (down: number, across: number): Point =>
     moved(moved(shoulder, along, down), inward, across);
 
-  const length = Math.max(
-    2,
-    quantile(
-      points.map(point => measured(point, along)),
-      0.995,
-    ),
-  );
+  const lengths = points.map(point => measured(point, along));
+  const length = Math.max(2, quantile(lengths, 0.995));
   const outers = new Array<number>(Math.ceil(length)).fill(chest);
   const inners = outers.map(() => -chest);
-  for (const point of points) {
-    const slice = clamp(
-      Math.round(measured(point, along)),
-      0,
-      outers.length - 1,
-    );
+  for (const [index, point] of points.entries()) {
+    const slice = clamp(Math.round(lengths[index]!), 0, outers.length - 1);
     outers[slice] = Math.min(outers[slice]!, measured(point, inward));
     inners[slice] = Math.max(inners[slice]!, measured(point, inward));
   }

@@ -1,13 +1,7 @@
-import { quantile } from '../../raster/numbers';
+import { best, quantile, spaced } from '../../maths/numbers';
+import { type Side, type Sided, sided } from '../../maths/points';
+import { despeckled, type Profile, tabled } from '../../maths/profile';
 import type { Mask } from '../cloth/mask';
-import {
-  best,
-  median,
-  type Profile,
-  spaced,
-  tabled,
-} from '../geometry/numbers';
-import { type Side, type Sided, sided } from '../geometry/points';
 
 /** The body of a top or dress, without its sleeves. */
 export interface Torso {
@@ -21,6 +15,10 @@ export interface Torso {
 const LOPSIDED = 1.16;
 /** A side seam widens upwards by at most this much a row; a sleeve juts faster. */
 const SEAM_SLOPE = 0.3;
+/** A row wider than the seam by this share of the height has a sleeve over the seam. */
+const SLEEVE_OVER = 0.035;
+/** Cloth that begins further out than this share of its reach is a cuff below the hem. */
+const CUFF = 0.7;
 
 /** From the centre line to the first gap that is not a hole or an open front. */
 function unbrokenWidth(mask: Mask, side: Side, y: number): number {
@@ -31,8 +29,7 @@ function unbrokenWidth(mask: Mask, side: Side, y: number): number {
       side === 1 ? { from, to } : { from: -to, to: -from },
     );
   const body = (side === 1 ? runs : runs.reverse()).find(run => run.to > near);
-  // Below the hem, only a cuff is left in the row.
-  return body && body.from < 0.7 * body.to ? body.to : 1;
+  return body && body.from < CUFF * body.to ? body.to : 1;
 }
 
 /**
@@ -44,11 +41,6 @@ export function findTorso(mask: Mask, leastShare: number): Torso {
   const { top, height, width: breadth } = mask.box;
   const levels = spaced(top, top + height, height + 1);
   const raw = sided(side => levels.map(y => unbrokenWidth(mask, side, y)));
-  const clean = sided(side =>
-    raw[side].map((_, row) =>
-      median(raw[side].slice(Math.max(0, row - 4), row + 5)),
-    ),
-  );
   const lowest = Math.round(
     quantile(
       spaced(-0.2, 0.2, 15).map(share => mask.bottomAt(share * breadth)),
@@ -57,8 +49,7 @@ export function findTorso(mask: Mask, leastShare: number): Torso {
   );
 
   const seams = sided(side => {
-    const own = clean[side];
-
+    const own = despeckled(raw[side], 4);
     const hemRow = best(
       spaced(lowest * 0.7, lowest, 40).map(Math.round),
       row => own[row]! + 1.3 * row,
@@ -69,7 +60,7 @@ export function findTorso(mask: Mask, leastShare: number): Torso {
     const widths = own.map(() => own[hemRow]!);
     for (let row = hemRow - 1; row >= 0; row--) {
       const below = widths[row + 1]!;
-      const hidden = own[row]! - below > height * 0.035;
+      const hidden = own[row]! - below > height * SLEEVE_OVER;
       widths[row] = Math.min(
         own[row]!,
         Math.max(least, below + (hidden ? 0 : SEAM_SLOPE)),

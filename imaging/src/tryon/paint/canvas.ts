@@ -1,14 +1,19 @@
-import { ramp } from '../../raster/numbers';
+import { ramp } from '../../maths/numbers';
+import { ALPHA } from '../../raster/bitmap';
 
 import { type Field, readRow } from './field';
 import { type Panel, type Projection, type Raster, rasterise } from './panel';
-import { Sampler } from './sampler';
+import { samplerOf } from './sampler';
 import { PICTURE } from './stage';
 
 /** Light is added as well as multiplied, or black cloth would show no form. */
 const SHEEN = 70;
 /** Pixels below a panel's top between which it, or its shadow, fades in. */
 const FADES = { panel: [0, 40], shadow: [70, 130] } as const;
+/** A fainter shadow does not show. */
+const FAINTEST_SHADOW = 0.01;
+
+const emptyRow = (): Float32Array => new Float32Array(PICTURE.width);
 
 /** A transparent picture that panels are painted on, back to front. */
 export class Canvas {
@@ -27,7 +32,7 @@ export class Canvas {
   private darken(panel: Panel, shadow: Field): void {
     const { pixels } = this;
     const { left, top, width, height } = shadow.box;
-    const line = new Float32Array(PICTURE.width);
+    const line = emptyRow();
     for (let y = top; y < top + height; y++) {
       const strength =
         panel.shadow *
@@ -35,7 +40,7 @@ export class Canvas {
       readRow(shadow, y, left, left + width, line);
       for (let x = left; x < left + width; x++) {
         const at = (y * PICTURE.width + x) * 4;
-        if (pixels[at + 3] === 0 || line[x]! < 0.01) continue;
+        if (pixels[at + ALPHA] === 0 || line[x]! < FAINTEST_SHADOW) continue;
         const kept = (256 * (1 - strength * line[x]!)) | 0;
         pixels[at] = (pixels[at]! * kept) >> 8;
         pixels[at + 1] = (pixels[at + 1]! * kept) >> 8;
@@ -46,13 +51,9 @@ export class Canvas {
 
   private cover({ panel, coverage, light, across, down }: Raster): void {
     const { left, top, width, height } = coverage.box;
-    const [xs, ys, lights] = [
-      new Float32Array(PICTURE.width),
-      new Float32Array(PICTURE.width),
-      new Float32Array(PICTURE.width),
-    ];
-    const texture = new Sampler(panel.texture);
-    const plain = panel.pins ? null : texture.at(0, 0);
+    const [xs, ys, lights] = [emptyRow(), emptyRow(), emptyRow()];
+    const colourAt = samplerOf(panel.texture);
+    const plain = panel.pins ? null : colourAt(0, 0);
     for (let y = top; y < top + height; y++) {
       const opacity =
         panel.fadeIn === 'panel' ? ramp(y - top, ...FADES.panel) : 1;
@@ -67,7 +68,7 @@ export class Canvas {
         if (covered > 0)
           this.blend(
             (y * PICTURE.width + x) * 4,
-            plain ?? texture.at((xs[x]! * 256) | 0, (ys[x]! * 256) | 0),
+            plain ?? colourAt((xs[x]! * 256) | 0, (ys[x]! * 256) | 0),
             covered,
             (lights[x]! * panel.roundness * 256) | 0,
           );
@@ -93,6 +94,6 @@ export class Canvas {
       );
       pixels[at + channel]! += ((value - pixels[at + channel]!) * alpha) >> 8;
     }
-    pixels[at + 3]! += ((255 - pixels[at + 3]!) * alpha) >> 8;
+    pixels[at + ALPHA]! += ((255 - pixels[at + ALPHA]!) * alpha) >> 8;
   }
 }

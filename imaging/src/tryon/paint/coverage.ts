@@ -1,5 +1,5 @@
-import { clamp } from '../../raster/numbers';
-import type { Box, Outline } from '../geometry/points';
+import { clamp } from '../../maths/numbers';
+import type { Box, Outline } from '../../maths/points';
 
 import { createField, type Field } from './field';
 

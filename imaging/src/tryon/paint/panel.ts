@@ -1,7 +1,13 @@
+import { clamp, type Range } from '../../maths/numbers';
+import {
+  type Box,
+  boxOf,
+  moved,
+  type Outline,
+  type Point,
+} from '../../maths/points';
 import type { Bitmap } from '../../raster/bitmap';
 import { blur } from '../../raster/blur';
-import { clamp } from '../../raster/numbers';
-import { type Box, boxOf, type Outline, type Point } from '../geometry/points';
 import { type Pin, warpThrough } from '../geometry/warp';
 
 import { coverageOf } from './coverage';
@@ -26,6 +32,9 @@ export interface Panel {
   /** Makes the panel, or only its shadow, fade in from the top, where it joins something. */
   fadeIn?: 'panel' | 'shadow';
 }
+
+/** For what keeps the light that it was photographed in. */
+export const UNSHADED = { roundness: 0, shadow: 0 };
 
 /** From centimetres to pixels. */
 export type Projection = (place: Point) => Point;
@@ -53,7 +62,7 @@ export function rasterise(panel: Panel, project: Projection): Raster {
     outlines.map(outline => outline.map(project));
   const [outlines, holes] = [toPixels(panel.outlines), toPixels(panel.holes)];
   const form = [...outlines, ...toPixels(panel.form)];
-  const box = boxAround(outlines, 1);
+  const box = pixelsAround(outlines, 1);
   const bumps = (panel.bumps ?? []).map(({ centre, spread, height }): Bump => ({
     centre: project(centre),
     spread: [spread[0] * PIXELS_PER_CM, spread[1] * PIXELS_PER_CM],
@@ -65,7 +74,7 @@ export function rasterise(panel: Panel, project: Projection): Raster {
     shadow: panel.shadow > 0 ? shadowOf(outlines, holes) : null,
     light:
       panel.roundness > 0
-        ? lightOn(boxAround(form, 8), form, bumps)
+        ? lightOn(pixelsAround(form, 8), form, bumps)
         : createField(box, WARP_CELL),
     ...warpOver(
       box,
@@ -74,20 +83,14 @@ export function rasterise(panel: Panel, project: Projection): Raster {
   };
 }
 
-function boxAround(outlines: readonly Outline[], margin: number): Box {
+function pixelsAround(outlines: readonly Outline[], margin: number): Box {
   const box = boxOf(outlines.flat());
-  const left = clamp(Math.floor(box.left) - margin, 0, PICTURE.width);
-  const top = clamp(Math.floor(box.top) - margin, 0, PICTURE.height);
-  const right = clamp(
-    Math.ceil(box.left + box.width) + margin,
-    left,
-    PICTURE.width,
-  );
-  const bottom = clamp(
-    Math.ceil(box.top + box.height) + margin,
-    top,
-    PICTURE.height,
-  );
+  const span = (from: number, size: number, side: number): Range => {
+    const start = clamp(Math.floor(from) - margin, 0, side);
+    return [start, clamp(Math.ceil(from + size) + margin, start, side)];
+  };
+  const [left, right] = span(box.left, box.width, PICTURE.width);
+  const [top, bottom] = span(box.top, box.height, PICTURE.height);
   // With its keys in another order than fractional boxes have, V8 keeps these as integers.
   return {
     width: (right - left) | 0,
@@ -102,9 +105,9 @@ function shadowOf(
   holes: readonly Outline[],
 ): Field {
   const dropped = (outline: Outline): Outline =>
-    outline.map(point => [point[0], point[1] + SHADOW_DROP]);
+    outline.map(point => moved(point, [0, SHADOW_DROP]));
   const hard = coverageOf(
-    boxAround(outlines, SHADOW_MARGIN),
+    pixelsAround(outlines, SHADOW_MARGIN),
     SHADOW_CELL,
     outlines.map(dropped),
     holes.map(dropped),
@@ -116,10 +119,8 @@ function warpOver(
   box: Box,
   pins: readonly Pin[],
 ): Pick<Raster, 'across' | 'down'> {
-  const [across, down] = [
-    createField(box, WARP_CELL),
-    createField(box, WARP_CELL),
-  ];
+  const across = createField(box, WARP_CELL);
+  const down = createField(box, WARP_CELL);
   const warp = pins.length > 0 && warpThrough(pins);
   for (let at = 0; warp && at < across.data.length; at++) {
     const point = warp([

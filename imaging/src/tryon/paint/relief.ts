@@ -1,6 +1,6 @@
+import { clamp } from '../../maths/numbers';
+import type { Box, Outline, Point } from '../../maths/points';
 import { blur } from '../../raster/blur';
-import { clamp } from '../../raster/numbers';
-import type { Box, Outline, Point } from '../geometry/points';
 
 import { coverageOf } from './coverage';
 import { createField, type Field } from './field';

@@ -1,4 +1,5 @@
-import type { Bitmap } from '../../raster/bitmap';
+import { clamp } from '../../maths/numbers';
+import { type Bitmap, packed } from '../../raster/bitmap';
 
 const ALTERNATE_BYTES = 0x00ff00ff;
 
@@ -13,41 +14,23 @@ function mixed(one: number, other: number, share: number): number {
   return ((even >> 8) & ALTERNATE_BYTES) | (odd & ~ALTERNATE_BYTES);
 }
 
-/** Reads a bitmap between its pixels. Past an edge, the edge goes on. */
-export class Sampler {
-  private readonly pixels: DataView;
-  private readonly width: number;
-  private readonly height: number;
-
-  constructor({ data, width, height }: Bitmap) {
-    this.pixels = new DataView(data.buffer, data.byteOffset, data.length);
-    this.width = width;
-    this.height = height;
-  }
-
-  /**
-   * The colour at a place given in whole 256ths of a pixel, as one number with
-   * red in its lowest byte and alpha in its highest.
-   */
-  at(atX: number, atY: number): number {
-    const { pixels, width } = this;
-    const x = Math.max(0, Math.min(atX - 128, (width - 1) << 8));
-    const y = Math.max(0, Math.min(atY - 128, (this.height - 1) << 8));
-    const above = ((y >> 8) * width + (x >> 8)) * 4;
-    const below = y & 255 ? above + width * 4 : above;
-    const next = x & 255 ? 4 : 0;
+/**
+ * Reads a bitmap's `packed` colour between its pixels, at a place given in whole
+ * 256ths of a pixel. Past an edge, the edge goes on.
+ */
+export function samplerOf(bitmap: Bitmap): (x: number, y: number) => number {
+  const { width, height } = bitmap;
+  const pixels = packed(bitmap);
+  return (atX, atY) => {
+    const x = clamp(atX - 128, 0, (width - 1) << 8);
+    const y = clamp(atY - 128, 0, (height - 1) << 8);
+    const above = (y >> 8) * width + (x >> 8);
+    const below = y & 255 ? above + width : above;
+    const next = x & 255 ? 1 : 0;
     return mixed(
-      mixed(
-        pixels.getInt32(above, true),
-        pixels.getInt32(above + next, true),
-        x & 255,
-      ),
-      mixed(
-        pixels.getInt32(below, true),
-        pixels.getInt32(below + next, true),
-        x & 255,
-      ),
+      mixed(pixels[above]!, pixels[above + next]!, x & 255),
+      mixed(pixels[below]!, pixels[below + next]!, x & 255),
       y & 255,
     );
-  }
+  };
 }

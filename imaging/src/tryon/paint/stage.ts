@@ -1,9 +1,11 @@
+import { once } from 'es-toolkit/function';
 import sharp from 'sharp';
 
 import { TRY_ON_BACKDROP } from '@almirah/core/wardrobe/fitting';
 
+import type { Point } from '../../maths/points';
+import { ALPHA } from '../../raster/bitmap';
 import type { Picture } from '../../types';
-import type { Point } from '../geometry/points';
 
 export const PICTURE = { width: 900, height: 1350 };
 export const PIXELS_PER_CM = 6.7;
@@ -28,14 +30,15 @@ const BACKDROP = `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE.width
   <ellipse cx="440" cy="1268" rx="220" ry="36" fill="url(#shadow)"/>
 </svg>`;
 
-let backdrop: Promise<Buffer> | undefined;
+const backdrop = once(() =>
+  sharp(Buffer.from(BACKDROP)).removeAlpha().raw().toBuffer(),
+);
 
 /** Sets the painted figure in front of the backdrop, as a JPEG. */
 export async function photograph(pixels: Uint8Array): Promise<Picture> {
-  backdrop ??= sharp(Buffer.from(BACKDROP)).removeAlpha().raw().toBuffer();
-  const scene = new Uint8ClampedArray(await backdrop);
+  const scene = new Uint8ClampedArray(await backdrop());
   for (let from = 0, to = 0; from < pixels.length; from += 4, to += 3) {
-    const behind = 1 - pixels[from + 3]! / 255;
+    const behind = 1 - pixels[from + ALPHA]! / 255;
     for (let channel = 0; behind < 1 && channel < 3; channel++) {
       scene[to + channel] =
         pixels[from + channel]! + scene[to + channel]! * behind;

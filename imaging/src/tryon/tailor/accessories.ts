@@ -1,12 +1,17 @@
 import type { GarmentType } from '@almirah/core/schemas';
 
-import { clamp } from '../../raster/numbers';
+import { clamp } from '../../maths/numbers';
+import { centred, mirrored } from '../../maths/points';
 import { LEVEL } from '../figure/builds';
-import { centred, mirrored } from '../geometry/points';
 
 import { asItIs, aspectOf } from './asItIs';
 import type { Wear } from './clothes';
 import { belt, scarf, watch } from './wraps';
+
+/** Width over height. Squarer glasses were photographed from the side or in their case. */
+const GLASSES_FROM_FRONT = 1.6;
+/** A necklace hangs no wider than this for its length, and is mostly the space inside it. */
+const NECKLACE = { aspect: 1.2, fill: 0.3 };
 
 const hat: Wear = piece => {
   const { mask } = piece.cloth;
@@ -26,64 +31,42 @@ const hat: Wear = piece => {
 };
 
 const sunglasses: Wear = piece => {
+  if (aspectOf(piece) < GLASSES_FROM_FRONT) return null;
   const width = 15 * piece.scale;
   const height = width / aspectOf(piece);
-  return aspectOf(piece) < 1.6
-    ? null
-    : [
-        asItIs(
-          piece,
-          centred(0, LEVEL.eyes + 0.6 - height / 2 - piece.lift, width, height),
-        ),
-      ];
+  const top = LEVEL.eyes + 0.6 - height / 2 - piece.lift;
+  return [asItIs(piece, centred(0, top, width, height))];
 };
 
 const bag: Wear = (piece, { arm }) => {
+  const aspect = aspectOf(piece);
   const height =
-    Math.min(36, 28 / Math.sqrt(aspectOf(piece)), 34 / aspectOf(piece)) *
-    piece.scale;
-  return [
-    asItIs(
-      piece,
-      centred(
-        arm.centre(LEVEL.wrist),
-        LEVEL.wrist + 9 - piece.lift,
-        height * aspectOf(piece),
-        height,
-      ),
-    ),
-  ];
+    Math.min(36, 28 / Math.sqrt(aspect), 34 / aspect) * piece.scale;
+  const [x, top] = [arm.centre(LEVEL.wrist), LEVEL.wrist + 9 - piece.lift];
+  return [asItIs(piece, centred(x, top, height * aspect, height))];
 };
 
-/** Only a necklace, which is mostly the space inside it, has a place on the figure. */
+/** Only a necklace has a place on the figure. */
 const jewellery: Wear = (piece, { dressed: { build } }) => {
   const { size, box } = piece.cloth.mask;
-  if (size > 0.3 * box.width * box.height || aspectOf(piece) > 1.2) return null;
+  const fill = size / (box.width * box.height);
+  if (fill > NECKLACE.fill || aspectOf(piece) > NECKLACE.aspect) return null;
   const width = (2 * build.neck + 3) * piece.scale;
   const top = LEVEL.neck - 3.5 - piece.lift;
   const behindNeck = mirrored([
     [20, 0],
     [20, LEVEL.neck - 0.4],
   ]);
-  return [
-    asItIs(
-      piece,
-      centred(0, top, width, Math.min(30, (1.1 * width) / aspectOf(piece))),
-      [behindNeck],
-    ),
-  ];
+  const height = Math.min(30, (1.1 * width) / aspectOf(piece));
+  return [asItIs(piece, centred(0, top, width, height), [behindNeck])];
 };
 
-/** Each accessory's way of being worn, and when in the painting its turn comes. */
+/** When in the painting an accessory's turn comes. */
+export type Depth =
+  'underLayers' | 'inHand' | 'onWrist' | 'onNeck' | 'onFace' | 'onHead';
+
 export const ACCESSORIES: Partial<
-  Record<
-    GarmentType,
-    {
-      wear: Wear;
-      depth:
-        'underLayers' | 'inHand' | 'onWrist' | 'onNeck' | 'onFace' | 'onHead';
-    }
-  >
+  Record<GarmentType, { wear: Wear; depth: Depth }>
 > = {
   belt: { wear: belt, depth: 'underLayers' },
   jewellery: { wear: jewellery, depth: 'underLayers' },

@@ -1,7 +1,7 @@
+import type { Box, Outline } from '../../maths/points';
 import { cutFrom } from '../cloth/cloth';
 import { boxPatch, laidFlat, outlineAround } from '../geometry/patch';
-import type { Box, Outline } from '../geometry/points';
-import type { Panel } from '../paint/panel';
+import { type Panel, UNSHADED } from '../paint/panel';
 
 import type { Piece } from './fitting';
 
@@ -12,12 +12,10 @@ export function aspectOf({ cloth }: Piece): number {
 /** The cut-out with its own outline, stretched over a box. */
 export function asItIs({ cloth }: Piece, box: Box, holes?: Outline[]): Panel {
   const place = boxPatch(box);
-
   return {
+    ...UNSHADED,
     ...cutFrom(cloth, laidFlat(place, boxPatch(cloth.mask.box))),
     outlines: [outlineAround(place)],
     holes,
-    roundness: 0,
-    shadow: 0,
   };
 }

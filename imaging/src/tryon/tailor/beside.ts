@@ -1,5 +1,6 @@
 import { SLOT_OF_TYPE } from '@almirah/core/schemas';
 
+import { centred } from '../../maths/points';
 import { LEVEL } from '../figure/builds';
 import type { Panel } from '../paint/panel';
 
@@ -32,11 +33,7 @@ export function setBeside(pieces: Piece[]): Panel[] {
       const width = height * aspectOf(piece);
       const x = index === 0 && isShoes(piece) ? COLUMN - 10 : COLUMN;
       floor -= height + GAP;
-      return asItIs(piece, {
-        left: x - width / 2,
-        top: floor + GAP - Math.max(-GAP, piece.lift),
-        width,
-        height,
-      });
+      const top = floor + GAP - Math.max(-GAP, piece.lift);
+      return asItIs(piece, centred(x, top, width, height));
     });
 }

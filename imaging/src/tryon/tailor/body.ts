@@ -1,21 +1,13 @@
-import { clamp, lerp, ramp } from '../../raster/numbers';
+import { best, clamp, lerp, median, ramp, spaced } from '../../maths/numbers';
+import { meanOfSides, type Sided, sided } from '../../maths/points';
+import { polyline, type Profile, smoothed } from '../../maths/profile';
 import type { Mask } from '../cloth/mask';
 import { LEVEL } from '../figure/builds';
-import {
-  best,
-  mean,
-  median,
-  polyline,
-  type Profile,
-  smoothed,
-  spaced,
-} from '../geometry/numbers';
-import { type Sided, sided, SIDES } from '../geometry/points';
 import type { Bodice } from '../landmarks/bodice';
 import type { Neck } from '../landmarks/neck';
 
 import type { UpperCut } from './cuts';
-import type { Fitting, Piece } from './fitting';
+import { type Fitting, HIGHEST_WAIST, type Piece, WIDEST } from './fitting';
 import { hanging } from './hanging';
 
 export interface Landmarks {
@@ -51,12 +43,13 @@ export interface Body {
 
 /** How much of a flat top's flare shows when it is worn. Most is the camera's perspective. */
 const TOP_FLARE = 0.45;
-const WIDEST = 33;
 /** The share of its flat length that shows when worn. On a hanger cloth narrows, and so seems longer. */
 const WORN_LENGTH = 0.92;
 const HUNG_LENGTH = 0.8;
 /** A top overlaps the waistband by at least this many centimetres. */
 const OVERLAP = 5;
+/** A waist is narrower than the chest, with a skirt that flares from it. A shift has neither. */
+const WAIST = { ofChest: 0.97, flare: 1.2 };
 
 /** Where a dress is narrowest between armpit and hem (0 to 1), if it has a waist. */
 function waistOf(flatWidth: Profile): number | null {
@@ -64,9 +57,8 @@ function waistOf(flatWidth: Profile): number | null {
     spaced(0.1, 0.42, 17),
     share => 0.25 * share - flatWidth(share),
   );
-  return flatWidth(waist) < 0.97 && flatWidth(0.9) > 1.2 * flatWidth(waist)
-    ? waist
-    : null;
+  const flares = flatWidth(0.9) > WAIST.flare * flatWidth(waist);
+  return flares && flatWidth(waist) < WAIST.ofChest ? waist : null;
 }
 
 export function tailorBody(
@@ -76,42 +68,33 @@ export function tailorBody(
   { build, girth }: Fitting,
   { waistband, tucked }: Styling,
 ): Body {
-  const flatHem = mean(SIDES.map(side => bodice.hem[side]));
-  const flatTop = mean(SIDES.map(side => neck.ends[side][1]));
+  const flatHem = meanOfSides(side => bodice.hem[side]);
+  const flatTop = meanOfSides(side => neck.ends[side][1]);
   const centimetres = build.flatChest / bodice.chest;
   const flatDip =
     median(spaced(-0.5, 0.5, 9).map(x => mask.bottomAt(x * bodice.chest))) -
     flatHem;
   const dip = clamp(flatDip * centimetres * 0.7, 1.2, 4.5);
 
+  const worn = bodice.sleeves === 'alongside' ? HUNG_LENGTH : WORN_LENGTH;
   const usualHem =
-    clamp(
-      LEVEL.neck +
-        (flatHem - flatTop) *
-          centimetres *
-          (bodice.sleeves === 'alongside' ? HUNG_LENGTH : WORN_LENGTH),
-      ...cut.hem,
-    ) + (piece.type === 'jumpsuit' ? 0 : build.extraLength);
+    clamp(LEVEL.neck + (flatHem - flatTop) * centimetres * worn, ...cut.hem) +
+    (piece.type === 'jumpsuit' ? 0 : build.extraLength);
   const nudgedHem =
     LEVEL.neck + (usualHem - LEVEL.neck) * piece.scale - piece.lift;
   // A gap above the waistband is only ever the owner's choice.
   const cropped = !tucked && (piece.scale < 1 || piece.lift > 0);
   const hem = clamp(
     nudgedHem,
-    waistband === null || cropped ? LEVEL.waist - 7 : waistband + OVERLAP,
+    waistband === null || cropped ? HIGHEST_WAIST : waistband + OVERLAP,
     LEVEL.ankle,
   );
   const armpit = LEVEL.armpit + 1 + cut.ease;
 
-  const flatWidth = smoothed(
-    share =>
-      mean(
-        SIDES.map(side =>
-          bodice.width[side](lerp(bodice.armpit, flatHem, clamp(share, 0, 1))),
-        ),
-      ) / bodice.chest,
-    0.08,
-  );
+  const flatWidth = smoothed(share => {
+    const level = lerp(bodice.armpit, flatHem, clamp(share, 0, 1));
+    return meanOfSides(side => bodice.width[side](level)) / bodice.chest;
+  }, 0.08);
   const waist = cut.skirted && hem > LEVEL.hip ? waistOf(flatWidth) : null;
   const progress = polyline([
     [armpit, 0],

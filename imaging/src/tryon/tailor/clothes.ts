@@ -1,16 +1,20 @@
-import { clamp } from '../../raster/numbers';
-import { pressed } from '../cloth/cloth';
+import { best, clamp, spaced } from '../../maths/numbers';
+import { sided } from '../../maths/points';
+import { type Cloth, pressed } from '../cloth/cloth';
 import { Mask } from '../cloth/mask';
 import { type Build, LEVEL } from '../figure/builds';
 import { girthOf, type Limb } from '../figure/figure';
-import { best, spaced } from '../geometry/numbers';
-import { sided } from '../geometry/points';
 import type { Panel } from '../paint/panel';
 import type { Plan } from '../plan';
 
 import type { Styling } from './body';
 import type { UpperCut } from './cuts';
-import type { Fitting, Piece, Tailored } from './fitting';
+import {
+  type Fitting,
+  HIGHEST_WAIST,
+  type Piece,
+  type Tailored,
+} from './fitting';
 import { tailorSkirt } from './skirt';
 import type { Sleeves } from './sleeves';
 import { tailorTrousers } from './trousers';
@@ -37,11 +41,11 @@ export type Wear = (
 
 function tailorJumpsuit(
   piece: Piece,
+  cloth: Cloth,
   cut: UpperCut,
   fitting: Fitting,
   styling: Styling,
 ): TailoredUpper {
-  const cloth = pressed(piece.cloth);
   const { mask } = cloth;
   const middleWidth = (y: number): number =>
     mask
@@ -88,7 +92,7 @@ export function tailorClothes(
 ): Clothes {
   const bare: Fitting = { build, girth: sided(side => girthOf(build, side)) };
   const waistband = bottom
-    ? clamp(build.waistband - bottom.lift, LEVEL.waist - 7, LEVEL.hip - 4)
+    ? clamp(build.waistband - bottom.lift, HIGHEST_WAIST, LEVEL.hip - 4)
     : null;
   const clothes: Clothes = {
     inner: [],
@@ -110,31 +114,16 @@ export function tailorClothes(
   };
   const putOnBottom = (): void => {
     if (!bottom || waistband === null) return;
-    putOn(
-      bottom.type === 'skirt'
-        ? tailorSkirt(bottom, clothes.dressed, waistband)
-        : tailorTrousers(
-            bottom,
-            pressed(bottom.cloth),
-            clothes.dressed,
-            waistband,
-          ),
-    );
+    const tailor = bottom.type === 'skirt' ? tailorSkirt : tailorTrousers;
+    putOn(tailor(bottom, pressed(bottom.cloth), clothes.dressed, waistband));
   };
 
   if (!tucked) putOnBottom();
   uppers.forEach(({ piece, cut, open }, over) => {
     const styling = { waistband, over, open, tucked: tucked && over === 0 };
-    const upper =
-      piece.type === 'jumpsuit'
-        ? tailorJumpsuit(piece, cut, clothes.dressed, styling)
-        : tailorUpper(
-            piece,
-            pressed(piece.cloth),
-            cut,
-            clothes.dressed,
-            styling,
-          );
+    const tailor = piece.type === 'jumpsuit' ? tailorJumpsuit : tailorUpper;
+    const cloth = pressed(piece.cloth);
+    const upper = tailor(piece, cloth, cut, clothes.dressed, styling);
     putOn(upper, open);
     const { sleeves } = upper;
     if (sleeves)

@@ -1,13 +1,13 @@
-import { lerp } from '../../raster/numbers';
-import { type Build, LEVEL } from '../figure/builds';
-import { shoulderLine } from '../figure/figure';
+import { lerp } from '../../maths/numbers';
 import {
   between,
   flowing,
   type Outline,
   type Point,
   type Side,
-} from '../geometry/points';
+} from '../../maths/points';
+import { type Build, LEVEL } from '../figure/builds';
+import { shoulderLine } from '../figure/figure';
 import type { Pin } from '../geometry/warp';
 
 import type { Landmarks } from './body';

@@ -1,6 +1,6 @@
 import type { GarmentType } from '@almirah/core/schemas';
 
-import type { Range } from '../geometry/numbers';
+import type { Range } from '../../maths/numbers';
 
 /** What is usual for a type. It settles whatever a photo leaves in doubt. */
 export interface UpperCut {

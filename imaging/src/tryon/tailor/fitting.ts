@@ -1,9 +1,9 @@
 import type { GarmentType } from '@almirah/core/schemas';
 
+import { type Sided, sided } from '../../maths/points';
+import type { Profile } from '../../maths/profile';
 import type { Cloth } from '../cloth/cloth';
-import type { Build } from '../figure/builds';
-import type { Profile } from '../geometry/numbers';
-import type { Sided } from '../geometry/points';
+import { type Build, LEVEL } from '../figure/builds';
 import type { Panel } from '../paint/panel';
 
 export interface Piece {
@@ -32,12 +32,20 @@ export const CLOTH_FINISH = { roundness: 0.46, shadow: 0.34 };
 /** The radius of a sleeve or leg when worn, for each centimetre of its flat width. */
 export const TUBE_RADIUS = 1 / Math.PI;
 
+/** In centimetres: half the widest hem that the arms still clear. */
+export const WIDEST = 33;
+/** Above this level a waistband or a cropped hem would reach the bust. */
+export const HIGHEST_WAIST = LEVEL.waist - 7;
+
 /** The girth once a garment of this width covers the levels from `top` to `hem`. */
 export function covered(
-  girth: Profile,
-  width: Profile,
+  girth: Sided<Profile>,
+  width: Sided<Profile>,
   top: number,
   hem: number,
-): Profile {
-  return y => (y >= top && y <= hem ? Math.max(girth(y), width(y)) : girth(y));
+): Sided<Profile> {
+  return sided(
+    side => y =>
+      Math.max(girth[side](y), y >= top && y <= hem ? width[side](y) : 0),
+  );
 }

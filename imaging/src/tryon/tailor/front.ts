@@ -1,7 +1,7 @@
-import { lerp } from '../../raster/numbers';
-import { type Profile, spaced } from '../geometry/numbers';
+import { lerp, spaced } from '../../maths/numbers';
+import { between, type Point, type Side } from '../../maths/points';
+import type { Profile } from '../../maths/profile';
 import { unwrapped } from '../geometry/patch';
-import { between, type Point, type Side } from '../geometry/points';
 import type { Pin } from '../geometry/warp';
 import { border } from '../landmarks/edges';
 import { onNeckline } from '../landmarks/neckline';

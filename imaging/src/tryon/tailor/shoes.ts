@@ -1,10 +1,4 @@
-import { clamp } from '../../raster/numbers';
-import { type Cloth, cutFrom } from '../cloth/cloth';
-import { type Build, LEVEL } from '../figure/builds';
-import { legOf, tubeOf } from '../figure/figure';
-import type { Mannequin } from '../figure/mannequin';
-import { spaced } from '../geometry/numbers';
-import { laidFlat, outlineAround, type Patch } from '../geometry/patch';
+import { clamp, spaced } from '../../maths/numbers';
 import {
   boxOf,
   flowing,
@@ -14,9 +8,15 @@ import {
   SIDES,
   turned,
   within,
-} from '../geometry/points';
+} from '../../maths/points';
+import { ALPHA } from '../../raster/bitmap';
+import { type Cloth, cutFrom } from '../cloth/cloth';
+import { type Build, LEVEL } from '../figure/builds';
+import { legOf, tubeOf } from '../figure/figure';
+import type { Mannequin } from '../figure/mannequin';
+import { laidFlat, outlineAround, type Patch } from '../geometry/patch';
 import { findShoe, type Shoe } from '../landmarks/shoes';
-import type { Panel } from '../paint/panel';
+import { type Panel, UNSHADED } from '../paint/panel';
 
 import type { Piece } from './fitting';
 
@@ -29,16 +29,19 @@ interface Shod {
   footInFront: boolean;
 }
 
+/** In radians. A shoe that leans further is the other foot's, and is mirrored. */
+const TOE_IN = 0.3;
+
 /** The cloth with everything but these points of its mask rubbed out. */
 function isolated(cloth: Cloth, points: Outline): Cloth {
   const { data, width, height } = cloth.texture;
   const kept = data.slice();
-  for (let alpha = 3; alpha < kept.length; alpha += 4) kept[alpha] = 0;
+  for (let alpha = ALPHA; alpha < kept.length; alpha += 4) kept[alpha] = 0;
   for (const point of points) {
     const [cx, cy] = cloth.toTexture(point).map(Math.round) as [number, number];
     for (let y = Math.max(0, cy - 2); y <= Math.min(height - 1, cy + 2); y++) {
       for (let x = Math.max(0, cx - 2); x <= Math.min(width - 1, cx + 2); x++) {
-        const alpha = (y * width + x) * 4 + 3;
+        const alpha = (y * width + x) * 4 + ALPHA;
         kept[alpha] = data[alpha]!;
       }
     }
@@ -59,7 +62,7 @@ function fromFront(
   const opening = top + height * (boots ? 0.14 : 0.3);
   return {
     cloth: (across, down) =>
-      turned(within(box, [lean > 0.3 ? 1 - across : across, down]), lean),
+      turned(within(box, [lean > TOE_IN ? 1 - across : across, down]), lean),
     place: (across, down) => [
       (across - 0.5) * width + 3.2 * down - 0.3,
       top + down * height,
@@ -155,8 +158,7 @@ export function tailorShoes(
     const upper: Panel = {
       ...cutFrom(cloth, laidFlat(place, shod.cloth, 4)),
       outlines: [outlineAround(place)],
-      roundness: 0,
-      shadow: 0,
+      ...UNSHADED,
     };
     const shin = tubeOf(leg, top - 14, top).map(point => onSide(side, point));
     if (shod.foot.length === 0) return [upper];

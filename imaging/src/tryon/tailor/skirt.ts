@@ -1,7 +1,8 @@
-import { clamp, lerp } from '../../raster/numbers';
-import { cutFrom, pressed } from '../cloth/cloth';
+import { clamp, lerp, spaced } from '../../maths/numbers';
+import { distance, sided } from '../../maths/points';
+import { curve } from '../../maths/profile';
+import { type Cloth, cutFrom } from '../cloth/cloth';
 import { LEVEL } from '../figure/builds';
-import { curve, spaced } from '../geometry/numbers';
 import {
   type Edge,
   outlineOf,
@@ -9,7 +10,6 @@ import {
   sagging,
   wrapped,
 } from '../geometry/patch';
-import { distance, sided } from '../geometry/points';
 import { findSkirt } from '../landmarks/lower';
 
 import { LOWER_HEMS } from './cuts';
@@ -19,19 +19,19 @@ import {
   type Fitting,
   type Piece,
   type Tailored,
+  WIDEST,
 } from './fitting';
 import { hanging } from './hanging';
 
 /** The share of its flat width that a skirt keeps once it falls in folds. */
 const FALL = 0.68;
-const WIDEST = 33;
 
 export function tailorSkirt(
   piece: Piece,
+  cloth: Cloth,
   { build, girth }: Fitting,
   waistband: number,
 ): Tailored {
-  const cloth = pressed(piece.cloth);
   const flat = findSkirt(cloth.mask);
   const across = (down: number): number =>
     Math.max(1, distance(flat(0, down), flat(1, down)));
@@ -50,14 +50,8 @@ export function tailorSkirt(
     spaced(0, 1, 4).map(down => {
       const y = lerp(waistband, hem, down);
       const flare = build.trunk(waistband) + 0.42 * (y - waistband);
-      return [
-        y,
-        Math.min(
-          (across(down) / 2) * centimetres * FALL * piece.scale,
-          flare,
-          WIDEST,
-        ),
-      ];
+      const fallen = (across(down) / 2) * centimetres * FALL * piece.scale;
+      return [y, Math.min(fallen, flare, WIDEST)];
     }),
   );
   const width = sided(side => hanging(own, girth[side], waistband, hem));
@@ -77,6 +71,6 @@ export function tailorSkirt(
         outlines: [outlineOf(place)],
       },
     ],
-    girth: sided(side => covered(girth[side], width[side], waistband, hem)),
+    girth: covered(girth, width, waistband, hem),
   };
 }

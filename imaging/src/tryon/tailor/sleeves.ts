@@ -1,8 +1,16 @@
-import { clamp } from '../../raster/numbers';
+import { clamp } from '../../maths/numbers';
+import {
+  between,
+  meanOfSides,
+  onSide,
+  type Outline,
+  type Point,
+  SIDES,
+} from '../../maths/points';
+import { curve } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { type Build, LEVEL } from '../figure/builds';
 import { DELTOID, edgeOf, type Limb, shoulderCap } from '../figure/figure';
-import { curve, mean } from '../geometry/numbers';
 import {
   along,
   type Edge,
@@ -12,13 +20,6 @@ import {
   sagging,
   wrapped,
 } from '../geometry/patch';
-import {
-  between,
-  onSide,
-  type Outline,
-  type Point,
-  SIDES,
-} from '../geometry/points';
 import type { Bodice } from '../landmarks/bodice';
 import { findSleeves } from '../landmarks/sleeve';
 import type { Panel } from '../paint/panel';
@@ -36,20 +37,17 @@ export interface Sleeves {
 const FULL_LENGTH = LEVEL.wrist - LEVEL.shoulder;
 /** In centimetres. Sleeves crumple when laid out, so one this long reaches the wrist. */
 const NEARLY_FULL = 40;
+/** Short sleeves: the longest, which stops above the elbow, the usual one, and a cap. */
+const LONGEST_SHORT = 25;
 const SHORT = 19;
 const CAP = 11;
 
 function lengthOf(measured: number, bodice: Bodice, cut: UpperCut): number {
   if (cut.sleeves === 'long') return FULL_LENGTH;
-  if (cut.sleeves === 'short' && bodice.sleeves === 'alongside')
-    return (CAP + SHORT) / 2;
-  if (measured > (cut.sleeves === 'short' ? FULL_LENGTH : NEARLY_FULL))
-    return FULL_LENGTH;
-  return clamp(
-    measured,
-    CAP,
-    cut.sleeves === 'short' ? SHORT + 6 : NEARLY_FULL,
-  );
+  const short = cut.sleeves === 'short';
+  if (short && bodice.sleeves === 'alongside') return (CAP + SHORT) / 2;
+  if (measured > (short ? FULL_LENGTH : NEARLY_FULL)) return FULL_LENGTH;
+  return clamp(measured, CAP, short ? LONGEST_SHORT : NEARLY_FULL);
 }
 
 export function tailorSleeves(
@@ -61,14 +59,14 @@ export function tailorSleeves(
 ): Sleeves {
   const flat = findSleeves(cloth.mask, bodice);
   const length = lengthOf(
-    mean(SIDES.map(side => flat[side].length)) * build.flatChest,
+    meanOfSides(side => flat[side].length) * build.flatChest,
     bodice,
     cut,
   );
   const cuff =
     LEVEL.shoulder + length + (length === FULL_LENGTH ? armhole.padding : 0);
   const ownRadius =
-    mean(SIDES.map(side => flat[side].width)) * build.flatChest * TUBE_RADIUS;
+    meanOfSides(side => flat[side].width) * build.flatChest * TUBE_RADIUS;
   const room = 0.2 + armhole.padding * 0.6 + cut.ease * 0.2;
 
   const sew = (arm: Limb): Panel[] => {
@@ -119,7 +117,7 @@ export function tailorSleeves(
       const pins = wrapped(
         place,
         (across, down) => flat[side].cloth(across, down * used),
-        length > SHORT + 6 ? 7 : 4,
+        length > LONGEST_SHORT ? 7 : 4,
       );
       return {
         ...CLOTH_FINISH,

@@ -1,8 +1,9 @@
-import { clamp, lerp, ramp } from '../../raster/numbers';
+import { clamp, lerp, ramp, type Range } from '../../maths/numbers';
+import { distance, meanOfSides, sided, SIDES } from '../../maths/points';
+import { curve, smoothed } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { LEVEL } from '../figure/builds';
 import { legOf } from '../figure/figure';
-import { curve, mean, smoothed } from '../geometry/numbers';
 import {
   type Edge,
   laidFlat,
@@ -14,7 +15,6 @@ import {
   unwrapped,
   wrapped,
 } from '../geometry/patch';
-import { distance, sided, SIDES } from '../geometry/points';
 import { findTrousers } from '../landmarks/lower';
 
 import { LOWER_HEMS } from './cuts';
@@ -48,22 +48,16 @@ export function tailorTrousers(
   const long = piece.type !== 'shorts';
   const flat = findTrousers(cloth.mask, long, waistLevel);
   const across = (part: 'seat' | 'leg', down: number): number =>
-    mean(
-      SIDES.map(side =>
-        distance(flat[side][part](0, down), flat[side][part](1, down)),
-      ),
+    meanOfSides(side =>
+      distance(flat[side][part](0, down), flat[side][part](1, down)),
     );
   const centimetres = FLAT_HIP / Math.max(1, across('seat', 0.6));
   const length =
-    mean(
-      SIDES.map(side =>
-        distance(flat[side].seat(0.6, 0), flat[side].leg(0.5, 1)),
-      ),
+    meanOfSides(side =>
+      distance(flat[side].seat(0.6, 0), flat[side].leg(0.5, 1)),
     ) * centimetres;
-  const usualHem = clamp(
-    build.waistband + length,
-    ...((long ? LOWER_HEMS.long : LOWER_HEMS.shorts) as [number, number]),
-  );
+  const hems: Range = long ? LOWER_HEMS.long : LOWER_HEMS.shorts;
+  const usualHem = clamp(build.waistband + length, ...hems);
   const hem = clamp(
     waistband + (usualHem - build.waistband) * piece.scale,
     FORK + 4,
@@ -140,6 +134,7 @@ export function tailorTrousers(
     };
   });
 
+  const width = sided(side => halves[side].outer);
   return {
     panels: SIDES.map(side => ({
       ...CLOTH_FINISH,
@@ -147,8 +142,6 @@ export function tailorTrousers(
       outlines: [halves[side].seat, halves[side].leg],
       form: [halves[side === 1 ? -1 : 1].seat],
     })),
-    girth: sided(side =>
-      covered(girth[side], halves[side].outer, waistband, hem),
-    ),
+    girth: covered(girth, width, waistband, hem),
   };
 }

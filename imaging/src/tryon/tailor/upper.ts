@@ -1,7 +1,4 @@
-import { type Cloth, cutFrom } from '../cloth/cloth';
-import { type Build, LEVEL } from '../figure/builds';
-import { paired } from '../figure/details';
-import { curve, type Profile, spaced } from '../geometry/numbers';
+import { spaced } from '../../maths/numbers';
 import {
   enclosed,
   mirrored,
@@ -11,7 +8,11 @@ import {
   type Side,
   sided,
   SIDES,
-} from '../geometry/points';
+} from '../../maths/points';
+import { curve, type Profile } from '../../maths/profile';
+import { type Cloth, cutFrom } from '../cloth/cloth';
+import { type Build, LEVEL } from '../figure/builds';
+import { paired } from '../figure/details';
 import { findBodice } from '../landmarks/bodice';
 import { findNeck } from '../landmarks/neck';
 import { onNeckline } from '../landmarks/neckline';
@@ -129,9 +130,7 @@ export function tailorUpper(
   const armhole = { tip: yoke.tip, armpit, padding, yoke: mirrored(yoke.edge) };
   return {
     panels: panelsOf({ ...found, body, yoke, gap }, cloth, cut, build),
-    girth: sided(side =>
-      covered(girth[side], body.width[side], LEVEL.armpit, body.end),
-    ),
+    girth: covered(girth, body.width, LEVEL.armpit, body.end),
     sleeves:
       bodice.sleeves === 'none'
         ? null

@@ -1,5 +1,13 @@
-import { lerp } from '../../raster/numbers';
-import { cutFrom, pressed } from '../cloth/cloth';
+import { lerp } from '../../maths/numbers';
+import {
+  type Box,
+  centred,
+  flowing,
+  mirrored,
+  moved,
+  within,
+} from '../../maths/points';
+import { type Cloth, cutFrom, pressed } from '../cloth/cloth';
 import { traced } from '../cloth/mask';
 import { LEVEL } from '../figure/builds';
 import {
@@ -11,20 +19,21 @@ import {
   sagging,
   straight,
 } from '../geometry/patch';
-import {
-  type Box,
-  centred,
-  flowing,
-  mirrored,
-  moved,
-  within,
-} from '../geometry/points';
 import { findSkirt } from '../landmarks/lower';
-import type { Panel } from '../paint/panel';
+import { type Panel, UNSHADED } from '../paint/panel';
 
 import { aspectOf } from './asItIs';
 import type { Wear } from './clothes';
 import { CLOTH_FINISH } from './fitting';
+
+/** Width over height. A rounder belt is coiled, and shows no length of strap. */
+const UNCOILED = 2;
+
+/** A patch of the cloth, laid evenly on a patch of the figure. */
+function strip(cloth: Cloth, from: Patch, place: Patch, pins?: number): Panel {
+  const cut = cutFrom(cloth, laidFlat(place, from, pins));
+  return { ...CLOTH_FINISH, ...cut, outlines: [outlineOf(place)] };
+}
 
 /** The middle of the watch, turned so that its strap runs round the wrist. */
 export const watch: Wear = (piece, { arm }) => {
@@ -43,19 +52,12 @@ export const watch: Wear = (piece, { arm }) => {
     const along = 0.5 + (across - 0.5) * shown;
     return within(box, upright ? [1 - down, along] : [along, down]);
   };
-  return [
-    {
-      ...cutFrom(piece.cloth, laidFlat(place, face)),
-      outlines: [outlineOf(place)],
-      roundness: 0,
-      shadow: 0,
-    },
-  ];
+  return [{ ...strip(piece.cloth, face, place), ...UNSHADED }];
 };
 
 /** The strap of a belt laid straight, or the near side of one buckled in a loop. */
 export const belt: Wear = (piece, { belted, waistband }) => {
-  if (aspectOf(piece) < 2) return null;
+  if (aspectOf(piece) < UNCOILED) return null;
   const { mask } = piece.cloth;
   const x = (across: number): number =>
     within(mask.box, [lerp(0.04, 0.96, across), 0])[0];
@@ -67,10 +69,8 @@ export const belt: Wear = (piece, { belted, waistband }) => {
     lower(across) + breadth * lerp(-1.1, 0.1, down),
   ];
 
-  const [top, bottom] = [
-    waistband - piece.lift,
-    waistband - piece.lift + 3.8 * piece.scale,
-  ];
+  const top = waistband - piece.lift;
+  const bottom = top + 3.8 * piece.scale;
   const place: Patch = (across, down) => {
     const y = lerp(top, bottom, down);
     return sagging(
@@ -80,12 +80,7 @@ export const belt: Wear = (piece, { belted, waistband }) => {
     )(across);
   };
   return [
-    {
-      ...cutFrom(piece.cloth, laidFlat(place, strap, 7)),
-      outlines: [outlineOf(place)],
-      roundness: 0,
-      shadow: 0.2,
-    },
+    { ...strip(piece.cloth, strap, place, 7), roundness: 0, shadow: 0.2 },
   ];
 };
 
@@ -104,24 +99,9 @@ export const scarf: Wear = (piece, { dressed: { build } }) => {
       straight([-side, LEVEL.shoulder], [side * 0.2, hem]),
       straight([side * 6.4, LEVEL.shoulder], [side * 9.4, hem - 0.6]),
     ];
-    const place = patch(inner, outer);
-    return {
-      ...CLOTH_FINISH,
-      ...cutFrom(
-        cloth,
-        laidFlat(
-          place,
-          part({
-            left: 0.5 + side * 0.04,
-            top: 0.36,
-            width: side * 0.44,
-            height: 0.62,
-          }),
-          3,
-        ),
-      ),
-      outlines: [outlineOf(place)],
-    };
+    const [left, width] = [0.5 + side * 0.04, side * 0.44];
+    const end = part({ left, top: 0.36, width, height: 0.62 });
+    return strip(cloth, end, patch(inner, outer), 3);
   });
   const out = build.neck + 5.4;
   const loop = mirrored(
@@ -136,18 +116,6 @@ export const scarf: Wear = (piece, { dressed: { build } }) => {
     ]),
   ).map(point => moved(point, [0, LEVEL.neck - 2.5]));
   const around = boxPatch(centred(0, LEVEL.neck - 5, 2 * out, 16));
-  return [
-    ...ends,
-    {
-      ...CLOTH_FINISH,
-      ...cutFrom(
-        cloth,
-        laidFlat(
-          around,
-          part({ left: 0.05, top: 0.08, width: 0.9, height: 0.24 }),
-        ),
-      ),
-      outlines: [loop],
-    },
-  ];
+  const band = part({ left: 0.05, top: 0.08, width: 0.9, height: 0.24 });
+  return [...ends, { ...strip(cloth, band, around), outlines: [loop] }];
 };

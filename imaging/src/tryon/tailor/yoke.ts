@@ -1,18 +1,17 @@
-import { clamp, lerp } from '../../raster/numbers';
-import type { Build } from '../figure/builds';
-import { shoulderLine } from '../figure/figure';
-import { mean, spaced } from '../geometry/numbers';
+import { clamp, lerp, spaced } from '../../maths/numbers';
 import {
   between,
   flowing,
+  meanOfSides,
   onSide,
   type Outline,
   type Point,
   type Side,
   type Sided,
   sided,
-  SIDES,
-} from '../geometry/points';
+} from '../../maths/points';
+import type { Build } from '../figure/builds';
+import { shoulderLine } from '../figure/figure';
 import type { Pin } from '../geometry/warp';
 import type { Neckline } from '../landmarks/neckline';
 
@@ -44,7 +43,7 @@ export function tailorYoke(
   const slope = shoulderLine(build);
   const onShoulder = (x: number): Point => [x, slope(x) - fit.padding];
   const worn = (points: Sided<Point>): number =>
-    (mean(SIDES.map(side => side * points[side][0])) / bodice.chest) *
+    (meanOfSides(side => side * points[side][0]) / bodice.chest) *
     build.flatChest *
     WORN.width;
 

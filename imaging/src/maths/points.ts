@@ -1,6 +1,5 @@
-import { lerp } from '../../raster/numbers';
-
-import { curve, spaced } from './numbers';
+import { lerp, mean, spaced } from './numbers';
+import { curve } from './profile';
 
 export type Point = readonly [x: number, y: number];
 export type Outline = readonly Point[];
@@ -13,6 +12,10 @@ export type Sided<Value> = Record<Side, Value>;
 
 export function sided<Value>(make: (side: Side) => Value): Sided<Value> {
   return { [-1]: make(-1), 1: make(1) };
+}
+
+export function meanOfSides(measure: (side: Side) => number): number {
+  return mean(SIDES.map(measure));
 }
 
 export function onSide(side: Side, [x, y]: Point): Point {
@@ -31,10 +34,30 @@ export function moved(from: Point, by: Point, times = 1): Point {
   return [from[0] + by[0] * times, from[1] + by[1] * times];
 }
 
-/** Turns a point clockwise about the origin. */
-export function turned([x, y]: Point, radians: number): Point {
-  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+/** Turns a point clockwise about the origin, by radians. */
+export function turned([x, y]: Point, angle: number): Point {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   return [x * cos - y * sin, x * sin + y * cos];
+}
+
+export function centreOf(points: Outline): Point {
+  return [mean(points.map(([x]) => x)), mean(points.map(([, y]) => y))];
+}
+
+/** The share of a shape's points that it still covers once they are mirrored in a line. */
+export function symmetryOf(
+  points: Outline,
+  cover: (x: number, y: number) => number,
+  through: Point,
+  lean: number,
+): number {
+  const [nx, ny] = turned([1, 0], lean);
+  let matched = 0;
+  for (const { 0: x, 1: y } of points) {
+    const away = 2 * ((x - through[0]) * nx + (y - through[1]) * ny);
+    matched += cover(x - away * nx, y - away * ny);
+  }
+  return matched / points.length;
 }
 
 /** Joins two edges that both run from top to bottom. */
@@ -69,11 +92,14 @@ export function rounded(points: Outline): Outline {
   );
 }
 
-export interface Box {
-  left: number;
-  top: number;
+export interface Size {
   width: number;
   height: number;
+}
+
+export interface Box extends Size {
+  left: number;
+  top: number;
 }
 
 export function boxOf(points: Outline): Box {

@@ -1,39 +1,9 @@
-import { clamp, lerp, quantile, ramp } from '../../raster/numbers';
-
-export type Range = readonly [least: number, most: number];
+import { clamp, lerp, mean, median, ramp, spaced } from './numbers';
 
 /** A quantity that varies along one axis, such as a width down the body. */
 export type Profile = (at: number) => number;
 
 export type Knots = readonly (readonly [at: number, value: number])[];
-
-/** `count` evenly spaced numbers, both ends included. */
-export function spaced(from: number, to: number, count: number): number[] {
-  return Array.from({ length: count }, (_, step) =>
-    lerp(from, to, step / Math.max(1, count - 1)),
-  );
-}
-
-export function mean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
-}
-
-export function median(values: readonly number[]): number {
-  return quantile(values, 0.5);
-}
-
-/** The candidate with the highest score. There must be at least one. */
-export function best<Candidate>(
-  candidates: readonly Candidate[],
-  score: (candidate: Candidate) => number,
-): Candidate {
-  const scores = candidates.map(score);
-  const top = scores.reduce(
-    (leader, value, index) => (value > scores[leader]! ? index : leader),
-    0,
-  );
-  return candidates[top]!;
-}
 
 /** Calls `blend` with the knot before a place and the share of the way to the next. */
 function through(
@@ -84,4 +54,11 @@ export function tabled(values: readonly number[]): Profile {
 export function smoothed(profile: Profile, reach: number): Profile {
   const offsets = spaced(-reach, reach, 7);
   return at => mean(offsets.map(offset => profile(at + offset)));
+}
+
+/** Each value as the median of those within `reach`, which drops nicks and keeps steps. */
+export function despeckled(values: number[], reach: number): number[] {
+  return values.map((_, at) =>
+    median(values.slice(Math.max(0, at - reach), at + reach + 1)),
+  );
 }
