@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-type Values = Record<string, unknown>;
 type Fill = (value: unknown) => unknown;
 
 const starts = new WeakMap<z.core.$ZodType, unknown>();
@@ -35,20 +34,23 @@ function fillOf(schema: z.core.$ZodType): Fill | undefined {
 }
 
 function objectFill({ shape }: z.ZodObject): Fill {
-  const blank: Values = {};
-  const parts: [string, Fill][] = [];
-  for (const [key, schema] of Object.entries(shape)) {
-    if (!(schema instanceof z.ZodOptional)) blank[key] = defaultOf(schema);
+  const fields = Object.entries(shape);
+  const blank = Object.fromEntries(
+    fields
+      .filter(([, schema]) => !(schema instanceof z.ZodOptional))
+      .map(([key, schema]) => [key, defaultOf(schema)]),
+  );
+  const parts = fields.flatMap(([key, schema]) => {
     const fill = fillOf(schema);
-    if (fill) parts.push([key, fill]);
-  }
+    return fill ? { key, fill } : [];
+  });
   const keys = Object.keys(blank);
 
   // Every stored row comes through here, so a whole one is not copied.
   return value => {
-    let whole = value as Values;
+    let whole = value as Record<string, unknown>;
     for (const key of keys) if (!(key in whole)) whole = { ...blank, ...whole };
-    for (const [key, fill] of parts) {
+    for (const { key, fill } of parts) {
       const part = whole[key] && fill(whole[key]);
       if (part !== whole[key]) whole = { ...whole, [key]: part };
     }
