@@ -14,6 +14,18 @@ describe('product codes', () => {
     ['EAN-8', '96385074', '00000096385074'],
     ['ISBN-10', '0-306-40615-2', '9780306406157'],
     ['ISBN-10 ending in X', '080442957x', '9780804429573'],
+    ['the case of a label', 'BOX-A12', ' box-a12'],
+    ['the case of a host', 'HTTPS://EXAMPLE.COM/a', 'https://example.com/a'],
+    ['a GS1 link', 'https://id.gs1.org/01/00036000291452', '036000291452'],
+    [
+      'a maker’s GS1 link',
+      'https://example.com/p/01/0036000291452/21/A7?17=270101',
+      '036000291452',
+    ],
+    ['GS1 as printed', '(01)00036000291452(10)L7', '036000291452'],
+    ['GS1 as scanned', '010003600029145217270101', '036000291452'],
+    ['GS1 with a separator', '\x1d010003600029145210L7', '036000291452'],
+    ['GS1 with its symbology', ']Q3010006510000432721A', '06543217'],
   ])('are one product across %s', (_, a, b) => {
     expect(codeKey(a)).toBe(codeKey(b));
   });
@@ -22,6 +34,7 @@ describe('product codes', () => {
     ['one digit', '036000291452', '036000291453'],
     ['a wrong UPC-E check digit', '06543218', '065100004327'],
     ['a wrong ISBN check digit', '0306406153', '9780306406157'],
+    ['a dated link', 'https://example.com/01/20270108', '20270108'],
     ['the case of a link', 'https://example.com/a', 'https://example.com/A'],
     [
       'the hyphens of a link',

@@ -39,14 +39,34 @@ export function withoutSeparators(code: string): string {
   return code.replace(/[\s-]/g, '');
 }
 
+/** GS1 gives the product's number after "01": in a link, in brackets or bare. */
+const GS1_FORMS = [
+  /^https?:\/\/[^?#]+?\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/i,
+  /\(01\) ?(\d{14})(?!\d)/,
+  /^(?:\]\w\d|\W)?01(\d{14})/,
+];
+
+function fromGs1(code: string): string | undefined {
+  return GS1_FORMS.map(form => form.exec(code)?.[1]).find(
+    gtin => gtin && gtin === withCheckDigit(gtin.slice(0, -1)),
+  );
+}
+
+/** Case counts only in a link, after its host. */
+function textKey(text: string): string {
+  const [, host = text, path = ''] = /^(\w+:\/\/[^/?#]*)(.*)$/.exec(text) ?? [];
+  return host.toLowerCase() + path;
+}
+
 /**
  * Two codes name the same product when their keys are equal. A product code's
- * key is its GTIN-14. Anything else, such as a QR code's text, is its own key.
+ * key is its GTIN-14. Any other, such as a box's label, is compared as text.
  */
 export function codeKey(code: string): string {
-  const bare = withoutSeparators(code).toUpperCase();
-  if (!/^\d+X?$/.test(bare)) return code.trim();
-  const gtin = fromUpcE(bare) ?? fromIsbn10(bare) ?? bare;
+  const text = code.trim();
+  const bare = withoutSeparators(text).toUpperCase();
+  const gtin = fromGs1(text) ?? fromUpcE(bare) ?? fromIsbn10(bare) ?? bare;
+  if (!/^\d+X?$/.test(gtin)) return textKey(text);
   return GTIN_LENGTHS.includes(gtin.length) ? gtin.padStart(14, '0') : gtin;
 }
 
