@@ -10,8 +10,11 @@ import type { PhotoQueue } from './photoQueue';
 import type { PictureFiles } from './pictureFiles';
 
 export interface Pictures {
-  /** Copies a picked photo and queues its upload. Resolves to its media key. */
-  keep(pickedUri: string): Promise<string>;
+  /**
+   * Takes over a picked photo and queues its upload. Resolves to its media key.
+   * Given that `key`, it can be run again after an interruption.
+   */
+  keep(pickedUri: string, key?: string): Promise<string>;
   /** Sends these ahead of the rest, and resolves once the server has them. */
   uploaded(keys: string[], signal?: AbortSignal): Promise<void>;
   /** A `Files` path, after downloading the picture if the phone lacks it. */
@@ -71,14 +74,15 @@ export function createPictures(options: PicturesOptions): Pictures {
   }
 
   return {
-    async keep(pickedUri) {
-      const key = newId();
-      await files
-        .keep(pickedUri, pictureFiles.pathOf(key, 'full'))
-        .catch(() => {
-          throw new ShowableError(STORAGE_FULL);
-        });
-      await pictureFiles.find(key);
+    async keep(pickedUri, key = newId()) {
+      if (!(await pictureFiles.find(key, 'full'))) {
+        await files
+          .keep(pickedUri, pictureFiles.pathOf(key, 'full'))
+          .catch(() => {
+            throw new ShowableError(STORAGE_FULL);
+          });
+        await pictureFiles.find(key);
+      }
       await photos.add([key]);
       return key;
     },

@@ -24,8 +24,19 @@ async function pathsUnder(folder: string): Promise<string[]> {
   return paths.map(String);
 }
 
+/** Like a phone's temporary file, it outlives a restart until it is kept. */
+export async function temporaryFile(blob: Blob): Promise<string> {
+  const uri = URL.createObjectURL(blob);
+  await writeFile(uri, blob);
+  return uri;
+}
+
 export const files: Files = {
-  keep: async (uri, path) => writeFile(path, await (await fetch(uri)).blob()),
+  async keep(uri, path) {
+    const temporary = await get<Blob>(uri, store);
+    await writeFile(path, temporary ?? (await (await fetch(uri)).blob()));
+    await delMany([uri], store);
+  },
 
   async download(url, headers, path) {
     const response = await fetch(url, { headers, cache: 'no-store' });

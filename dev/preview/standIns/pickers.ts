@@ -7,6 +7,8 @@ import type {
 } from '../../../app/src/services';
 import { isOn } from '../switches';
 
+import { temporaryFile } from './files';
+
 export function chooseFiles(accept: string, multiple = false): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
@@ -51,7 +53,7 @@ async function pickPhotos(limit: number): Promise<PickedPhotos> {
     limit,
   )) {
     // What the browser cannot decode goes on as it is, for the server to name the cause.
-    uris.push(URL.createObjectURL(await compress(file).catch(() => file)));
+    uris.push(await temporaryFile(await compress(file).catch(() => file)));
   }
   return uris.length > 0
     ? { outcome: 'picked', uris }
