@@ -17,6 +17,10 @@ const NATIVE_LIBRARIES = {
     '^(@notifee/|@react-native-(async-storage|community|documents)/|react-native-(fs|haptic|html-to-pdf|image-picker|keychain|share|vision-camera))',
   message: 'Only app/src/native touches the phone. Call useServices().',
 };
+const BARE_LISTS = {
+  regex: '^@shopify/flash-list',
+  message: 'Use LongList, which is safe while its rows change.',
+};
 
 const boundary = (files, patterns) => ({
   files,
@@ -89,7 +93,10 @@ export default defineConfig(
   ),
   boundary(
     ['{server,imaging}/src/**/*.ts', 'app/src/**'],
-    [OTHER_WORKSPACES, NATIVE_LIBRARIES],
+    [OTHER_WORKSPACES, NATIVE_LIBRARIES, BARE_LISTS],
   ),
-  boundary(['app/src/native/**'], [OTHER_WORKSPACES]),
+  boundary(
+    ['app/src/native/**', 'app/src/components/LongList/**'],
+    [OTHER_WORKSPACES],
+  ),
 );

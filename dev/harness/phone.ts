@@ -30,6 +30,22 @@ async function payloadOf(
   };
 }
 
+/**
+ * A test clicks faster than anyone taps, and a busy machine stretches a double
+ * click. This stamps clicks a second apart, and both halves of a double alike.
+ */
+function paceClicks(): void {
+  let value = 0;
+  addEventListener(
+    'click',
+    click => {
+      if (click.detail < 2) value += 1000;
+      Object.defineProperty(click, 'timeStamp', { value });
+    },
+    { capture: true },
+  );
+}
+
 /** The preview in one browser, used as its owner would. */
 export class Phone {
   readonly page: Page;
@@ -43,6 +59,7 @@ export class Phone {
   }
 
   async open(): Promise<void> {
+    await this.page.addInitScript(paceClicks);
     await this.page.goto(this.#site.url);
   }
 
@@ -60,6 +77,12 @@ export class Phone {
     await expect(page.getByText('Current value')).toBeVisible({
       timeout: 60_000,
     });
+  }
+
+  /** Runs the page so many times slower, like a cheap phone. */
+  async slowDown(rate: number): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setCPUThrottlingRate', { rate });
   }
 
   async openTab(name: string): Promise<void> {

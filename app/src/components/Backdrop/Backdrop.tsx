@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTheme } from '../../theme';
 import { Appear } from '../Appear/Appear';
+import { singleTap } from '../Touchable/singleTap';
 
 interface Props {
   onDismiss: () => void;
@@ -22,7 +23,7 @@ export function Backdrop({ onDismiss, clear }: Props): ReactElement {
     >
       <Pressable
         tabIndex={-1}
-        onPress={() => onDismiss()}
+        onPress={singleTap(onDismiss)}
         style={StyleSheet.absoluteFill}
       />
     </Appear>

@@ -5,6 +5,7 @@ import { Appbar } from 'react-native-paper';
 import { BAR_TEXT_SCALE, MATERIAL, space, TOUCH } from '../../theme';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
+import { singleTap } from '../Touchable/singleTap';
 import { Touchable } from '../Touchable/Touchable';
 
 import { BarButton } from './BarButton';
@@ -36,7 +37,7 @@ export function Bar({ title, exit, actions }: Props): ReactElement {
             isLeading
             icon={exit.kind === 'back' ? 'arrow-left' : 'close'}
             accessibilityLabel={exit.kind === 'back' ? 'Back' : exit.label}
-            onPress={exit.onPress}
+            onPress={singleTap(exit.onPress)}
           />
         )}
         <Appbar.Content title={title} />

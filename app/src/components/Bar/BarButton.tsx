@@ -7,6 +7,7 @@ import type { Action } from '../action';
 import { Button } from '../Button/Button';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
+import { singleTap } from '../Touchable/singleTap';
 import { Touchable } from '../Touchable/Touchable';
 
 /** A word in a bar or, when it has an icon, the icon alone. */
@@ -25,7 +26,7 @@ export function BarButton({
         icon={icon}
         accessibilityLabel={label}
         disabled={disabled}
-        onPress={() => onPress()}
+        onPress={singleTap(onPress)}
       />
     ) : (
       <Button {...action} variant="plain" />

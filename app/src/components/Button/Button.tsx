@@ -15,6 +15,7 @@ import type { Action } from '../action';
 import { Icon } from '../Icon/Icon';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
+import { singleTap } from '../Touchable/singleTap';
 import { Touchable } from '../Touchable/Touchable';
 
 interface Props extends Action {
@@ -53,7 +54,7 @@ export function Button(props: Props): ReactElement {
         loading={busy}
         disabled={disabled}
         accessibilityLabel={accessibleName}
-        onPress={() => props.onPress()}
+        onPress={singleTap(props.onPress)}
         style={grow && styles.grow}
         contentStyle={styles.material}
       >

@@ -20,6 +20,7 @@ interface Props {
   variant?: keyof typeof INK;
   disabled?: boolean;
   selected?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton({

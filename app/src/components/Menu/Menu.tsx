@@ -10,6 +10,7 @@ import { Menu as PaperMenu, Portal } from 'react-native-paper';
 
 import { MATERIAL, useTheme } from '../../theme';
 import type { Action } from '../action';
+import { singleTap } from '../Touchable/singleTap';
 
 import { Popover } from './Popover';
 
@@ -61,7 +62,7 @@ export function Menu({ actions, children }: Props): ReactElement {
             trailingIcon={action.checked ? 'check' : undefined}
             disabled={action.disabled}
             titleStyle={action.destructive && { color: colours.destructive }}
-            onPress={() => choose(action)}
+            onPress={singleTap(() => choose(action))}
           />
         ))}
       </PaperMenu>

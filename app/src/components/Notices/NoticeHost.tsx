@@ -52,11 +52,10 @@ export function NoticeHost({ layer }: { layer: Layer }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  // It takes room of its own, so that it covers nothing that could be tapped.
   toast: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    bottom: space.md,
-    pointerEvents: 'box-none',
+    marginHorizontal: space.lg,
+    marginTop: space.xs,
+    marginBottom: space.sm,
   },
 });

@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 
 import { fold } from '@almirah/core/basics/text';
 
@@ -10,6 +9,7 @@ import { Card, CardCell } from '../Card/Card';
 import { Heading } from '../Card/Heading';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Icon, type IconName } from '../Icon/Icon';
+import { LongList } from '../LongList/LongList';
 import { ActionRow } from '../Row/ActionRow';
 import { Row } from '../Row/Row';
 import { listContent } from '../Screen/Frame';
@@ -129,7 +129,7 @@ function OpenPicker<T extends string>({
       }
     >
       {searchable ? (
-        <FlashList
+        <LongList
           data={shown}
           keyExtractor={option => `${option.group}/${option.value}`}
           renderItem={({ item, index }) => draw(item, index)}
@@ -141,9 +141,7 @@ function OpenPicker<T extends string>({
               message="Try another word."
             />
           }
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={listContent}
-          keyboardShouldPersistTaps="handled"
         />
       ) : (
         <>

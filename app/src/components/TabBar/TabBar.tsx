@@ -52,6 +52,7 @@ export function TabBar<T extends Tab>({
         return (
           <Touchable
             key={tab.key}
+            repeats
             role="tab"
             label={tab.title}
             selected={selected}

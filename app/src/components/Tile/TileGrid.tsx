@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { space } from '../../theme';
+import { LongList } from '../LongList/LongList';
 import { listContent } from '../Screen/Frame';
 import { useColumnWidth } from '../Screen/useColumnWidth';
 
@@ -28,7 +28,7 @@ export function TileGrid<T>({
   const columns = Math.max(2, Math.floor(room / narrowest));
   const width = useColumnWidth(columns, GAP);
   return (
-    <FlashList
+    <LongList
       data={data}
       numColumns={columns}
       keyExtractor={keyOf}
@@ -36,7 +36,6 @@ export function TileGrid<T>({
         <View style={styles.cell}>{renderTile(item, width)}</View>
       )}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -11,7 +11,7 @@ export interface ToastProps {
   action?: Action;
 }
 
-/** Dark in both themes. Taps pass through it, except on its button. */
+/** Dark in both themes. */
 export function Toast({ message, action }: ToastProps): ReactElement {
   return (
     <ThemeContext value={DARK_THEME}>
@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     borderColor: DARK_THEME.colours.separator,
     backgroundColor: DARK_THEME.colours.raised,
     boxShadow: shadow.high,
-    pointerEvents: 'box-none',
   },
-  message: { flex: 1, padding: space.md, pointerEvents: 'none' },
+  message: { flex: 1, padding: space.md },
 });

@@ -14,9 +14,13 @@ import {
 
 import { makeStyles } from '../../theme';
 
+import { singleTap } from './singleTap';
+
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   label?: string;
   onPress?: () => unknown;
+  /** Is meant to be tapped quickly again and again, like a stepper. */
+  repeats?: boolean;
   selected?: boolean;
   /** Rows light up when pressed; everything else fades. */
   feedback?: 'fade' | 'highlight';
@@ -40,6 +44,7 @@ export function Touchable({
   label,
   role = 'button',
   onPress,
+  repeats,
   selected,
   feedback = 'fade',
   style,
@@ -53,7 +58,7 @@ export function Touchable({
       aria-label={label}
       {...chosenState(role, selected)}
       {...rest}
-      onPress={() => taken || onPress?.()}
+      onPress={singleTap(taken ? undefined : onPress, repeats)}
       onLongPress={taken ? undefined : rest.onLongPress}
       style={({ pressed }) => [
         style,

@@ -1,11 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
-import { FlashList } from '@shopify/flash-list';
 
 import { formatCount, plural } from '@almirah/core/basics/text';
 import type { ItemFilter } from '@almirah/core/belongings/browse';
 import { isOwned } from '@almirah/core/schemas';
 
-import { CardCell, SearchField, Sheet, useSelection } from '../../components';
+import {
+  CardCell,
+  LongList,
+  SearchField,
+  Sheet,
+  useSelection,
+} from '../../components';
 
 import { FilterChips } from './FilterChips';
 import { ItemRow } from './ItemRow';
@@ -90,7 +95,7 @@ function OpenChooser({
         </>
       }
     >
-      <FlashList
+      <LongList
         data={items}
         keyExtractor={item => item.id}
         {...ITEM_LIST_PROPS}

@@ -1,11 +1,8 @@
 import { listContent } from '../../components';
 
-/** What the searchable lists of items give to FlashList. */
+/** What the searchable lists of items give to LongList. */
 export const ITEM_LIST_PROPS = {
   contentContainerStyle: listContent,
-  keyboardShouldPersistTaps: 'handled',
-  // Anchoring to a row would hide better matches that arrive above it.
-  maintainVisibleContentPosition: { disabled: true },
   // Each keystroke redraws every mounted row, so few are kept off screen.
   drawDistance: 100,
   // A screenful in one layout pass, where the default takes five.

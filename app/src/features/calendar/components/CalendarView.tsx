@@ -52,12 +52,14 @@ export function CalendarView(): ReactElement {
           trailing={
             <Stack row style={styles.arrows}>
               <IconButton
+                repeats
                 icon="chevron-left"
                 variant="plain"
                 label="Previous month"
                 onPress={() => turn(-1)}
               />
               <IconButton
+                repeats
                 icon="chevron-right"
                 variant="plain"
                 label="Next month"

@@ -4,12 +4,12 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 
 import {
   Button,
   ButtonRow,
   Card,
+  LongList,
   ModalScreen,
   SelectField,
   Stack,
@@ -104,7 +104,7 @@ export function AddManyScreen({
       }
     >
       {reviewing ? (
-        <FlashList
+        <LongList
           data={batch.jobs}
           numColumns={2}
           keyExtractor={job => job.itemId}
@@ -118,7 +118,6 @@ export function AddManyScreen({
             </Stack>
           }
           contentContainerStyle={styles.grid}
-          keyboardShouldPersistTaps="handled"
         />
       ) : (
         <>

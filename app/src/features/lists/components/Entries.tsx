@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 
 import { plural } from '@almirah/core/basics/text';
 import {
@@ -15,6 +14,7 @@ import {
   EmptyState,
   Heading,
   listContent,
+  LongList,
   SearchField,
   type Selection,
   Stack,
@@ -82,14 +82,12 @@ export function Entries({ contents, selection }: Props): ReactElement {
   );
 
   return (
-    <FlashList
+    <LongList
       data={cells}
       keyExtractor={cell => cell.key}
       getItemType={cell => ('section' in cell ? 'heading' : 'row')}
       contentContainerStyle={listContent}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={nothing}
       renderItem={({ item: cell }) =>

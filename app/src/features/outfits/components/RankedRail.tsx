@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import type { RankedPiece } from '@almirah/core/wardrobe/stylist';
 
+import { LongList } from '../../../components';
 import { RankedTile } from '../../../shared/garments';
 import { space } from '../../../theme';
 
@@ -35,7 +35,7 @@ export function RankedRail({
   }
   return (
     <View style={[styles.rail, { height }]}>
-      <FlashList
+      <LongList
         horizontal
         data={pieces}
         drawDistance={width}
@@ -50,9 +50,7 @@ export function RankedRail({
             />
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
     </View>

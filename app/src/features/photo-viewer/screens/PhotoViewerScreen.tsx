@@ -61,6 +61,7 @@ export function PhotoViewerScreen({
           keys.length > 1 && (
             <Stack row align="center" justify="space-between">
               <IconButton
+                repeats
                 icon="chevron-left"
                 label="Previous photo"
                 disabled={index === 0}
@@ -68,6 +69,7 @@ export function PhotoViewerScreen({
               />
               <PageDots count={keys.length} index={index} />
               <IconButton
+                repeats
                 icon="chevron-right"
                 label="Next photo"
                 disabled={index === keys.length - 1}

@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 
 import {
   type ReminderStanding,
@@ -15,6 +14,7 @@ import {
   EmptyState,
   Heading,
   listContent,
+  LongList,
   PushedScreen,
 } from '../../../components';
 import { useRows, useRowsById, useToday } from '../../../hooks';
@@ -59,11 +59,10 @@ export function RemindersScreen(): ReactElement {
       scroll={false}
       actions={<BarButton {...add} icon="plus" />}
     >
-      <FlashList
+      <LongList
         data={lines}
         keyExtractor={({ reminder }) => reminder.id}
         contentContainerStyle={listContent}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={NotificationsOff}
         ListEmptyComponent={
           <Card>

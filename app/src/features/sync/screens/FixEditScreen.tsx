@@ -3,13 +3,13 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 
 import { messageOf } from '../../../api';
 import {
   Banner,
   CardCell,
   listContent,
+  LongList,
   ModalScreen,
   Row,
   TextField,
@@ -107,11 +107,10 @@ export function FixEditScreen({
         />
       }
     >
-      <FlashList
+      <LongList
         data={shown}
         keyExtractor={({ path }) => path}
         contentContainerStyle={CONTENT}
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item, index }) => (
           <CardCell first={index === 0} last={index === shown.length - 1}>
             {draw(item)}

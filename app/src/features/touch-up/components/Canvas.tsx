@@ -129,6 +129,7 @@ export function Canvas({
             </>
           )}
           <IconButton
+            repeats
             variant="raised"
             icon="magnify-plus-outline"
             label="Zoom in"

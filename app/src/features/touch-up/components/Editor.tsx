@@ -154,6 +154,7 @@ export function Editor({
         )}
         <View style={styles.undo}>
           <IconButton
+            repeats
             variant="raised"
             icon="undo"
             label="Undo last change"

@@ -61,11 +61,17 @@ export function ToolSettings({
     return (
       <Stack row align="center" justify="center" gap="sm">
         <IconButton
+          repeats
           icon="rotate-left-variant"
           label="Turn left"
           onPress={by(-90)}
         />
-        <IconButton icon="minus" label="Tilt left" onPress={by(-TILT)} />
+        <IconButton
+          repeats
+          icon="minus"
+          label="Tilt left"
+          onPress={by(-TILT)}
+        />
         <Text
           variant="headline"
           align="center"
@@ -74,8 +80,9 @@ export function ToolSettings({
         >
           {`${shortest(turn)}°`.replace('-', '−')}
         </Text>
-        <IconButton icon="plus" label="Tilt right" onPress={by(TILT)} />
+        <IconButton repeats icon="plus" label="Tilt right" onPress={by(TILT)} />
         <IconButton
+          repeats
           icon="rotate-right-variant"
           label="Turn right"
           onPress={by(90)}

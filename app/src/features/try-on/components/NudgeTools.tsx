@@ -38,6 +38,7 @@ export function NudgeTools({
         return (
           <IconButton
             key={label}
+            repeats
             variant="raised"
             icon={icon}
             label={label}

@@ -1,11 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 
 import { type Garment, MIN_PIECES } from '@almirah/core/schemas';
 import { slotOf } from '@almirah/core/wardrobe/pieces';
 
-import { BarButton, PictureTile, Text } from '../../../components';
+import { BarButton, LongList, PictureTile, Text } from '../../../components';
 import { usePiecesOf, useStylist } from '../../../shared/looks';
 import { ItemPicture } from '../../../shared/pictures';
 import { space } from '../../../theme';
@@ -58,7 +57,7 @@ export function SwapStrip({ fitting, piece, onSelect }: Props): ReactElement {
         <BarButton strong label="Done" onPress={() => onSelect(undefined)} />
       </View>
       <View role="radiogroup" aria-label="Swap for" style={styles.strip}>
-        <FlashList
+        <LongList
           key={slot}
           horizontal
           data={options}
@@ -74,7 +73,6 @@ export function SwapStrip({ fitting, piece, onSelect }: Props): ReactElement {
               <ItemPicture item={item} />
             </PictureTile>
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.options}
         />

@@ -7,12 +7,17 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit/array';
 
 import type { Garment } from '@almirah/core/schemas';
 
-import { CardCell, listContent, type Selection } from '../../../components';
+import {
+  CardCell,
+  listContent,
+  LongList,
+  type LongListRef,
+  type Selection,
+} from '../../../components';
 import { GarmentTile } from '../../../shared/garments';
 import { BatchReminder } from '../../intake';
 import type { ClosetQuery } from '../hooks/useClosetQuery';
@@ -38,7 +43,7 @@ export function ClosetGrid({
   empty,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const list = useRef<FlashListRef<(Garment | undefined)[]>>(null);
+  const list = useRef<LongListRef<(Garment | undefined)[]>>(null);
   const open = useCallback(
     (id: string) => navigation.navigate('ItemDetail', { id }),
     [navigation],
@@ -53,7 +58,7 @@ export function ClosetGrid({
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [query]);
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       role="group"
       aria-label="Garments"
@@ -85,9 +90,7 @@ export function ClosetGrid({
       )}
       ListHeaderComponent={<BatchReminder kind="garments" />}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listContent}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
 import {
   type Grouping,
@@ -9,7 +8,13 @@ import {
 } from '@almirah/core/belongings/browse';
 import type { Item } from '@almirah/core/schemas';
 
-import { Heading, type Selection, Text } from '../../../../components';
+import {
+  Heading,
+  LongList,
+  type LongListRef,
+  type Selection,
+  Text,
+} from '../../../../components';
 import { useHome, useMoney } from '../../../../hooks';
 import {
   boxName,
@@ -55,7 +60,7 @@ export function ItemLines({
   const home = useHome();
   const boxes = useBoxes();
   const money = useMoney(home.currency);
-  const scroller = useRef<FlashListRef<Line>>(null);
+  const scroller = useRef<LongListRef<Line>>(null);
 
   const lines = useMemo((): readonly Line[] => {
     if (!grouping) return items;
@@ -94,7 +99,7 @@ export function ItemLines({
   }
 
   return (
-    <FlashList
+    <LongList
       ref={scroller}
       role="group"
       aria-label="Item list"

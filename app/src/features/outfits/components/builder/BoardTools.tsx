@@ -13,7 +13,7 @@ import {
 import { space } from '../../../../theme';
 import type { Board } from '../../hooks/useBoard';
 
-type Tool = Action & { icon: IconName };
+type Tool = Action & { icon: IconName; repeats?: boolean };
 
 /** What one press does: a share of the canvas, a size factor, and degrees. */
 const STEP = { move: 0.04, size: 1.12, turn: 10 };
@@ -41,6 +41,7 @@ function PieceTools({
   ): Tool => ({
     icon,
     label,
+    repeats: true,
     onPress: () => board.place({ ...placement, ...change }),
   });
   const isInFront = board.placements[board.placements.length - 1] === placement;

@@ -82,6 +82,7 @@ export function LookPager<Page extends { key: string }>({
       {pages.length > 1 && (
         <Stack row align="center" justify="center" style={styles.steps}>
           <IconButton
+            repeats
             icon="chevron-left"
             label="Previous look"
             variant="quiet"
@@ -90,6 +91,7 @@ export function LookPager<Page extends { key: string }>({
           />
           <PageDots count={pages.length} index={index} />
           <IconButton
+            repeats
             icon="chevron-right"
             label="Next look"
             variant="quiet"
