@@ -170,6 +170,65 @@ test('an outfit is mended, planned, duplicated, tried on and deleted', async ({
     .toMatchObject([{ name: 'White and denim', tryOnKey: expect.any(String) }]);
 });
 
+test('the builder keeps what its try-on saved, and changes no other outfit unasked', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const ids = await addCloset(account);
+  const swapInTryOn = async (from, to) => {
+    await button(page, 'Try on').last().tap();
+    await button(
+      page.getByRole('group', { name: 'Pieces tried on' }),
+      from,
+    ).tap();
+    await page.getByRole('radio', { name: to }).tap();
+    await button(page, 'Save to outfit').tap();
+  };
+  const closeAndSave = async (name, top) => {
+    await expect(button(page, 'Saved')).toBeVisible();
+    await button(page, 'Close').tap();
+    await expect(button(canvasOf(page), top)).toBeVisible();
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await button(page, 'Save').tap();
+    await expect
+      .poll(() => account.list('/outfits'))
+      .toMatchObject([
+        {
+          name,
+          itemIds: [ids[top], ids['Blue jeans']],
+          tryOnKey: expect.any(String),
+        },
+      ]);
+  };
+  await openBuilder(phone);
+  await pick(page, 'Tops', 'White tee');
+  await pick(page, 'Bottoms', 'Blue jeans');
+  await swapInTryOn('White tee', 'Grey sweater');
+  await closeAndSave('Saturday', 'Grey sweater');
+
+  await button(page, 'Saturday').tap();
+  await button(page, 'Edit').tap();
+  await swapInTryOn('Grey sweater', 'White tee');
+  await button(page, 'Replace').tap();
+  await closeAndSave('Sunday', 'White tee');
+
+  await button(page, 'Back').tap();
+  await button(page, 'Add to wardrobe').tap();
+  await page.getByRole('menuitem', { name: 'New outfit' }).tap();
+  await pick(page, 'Tops', 'White tee');
+  await pick(page, 'Bottoms', 'Blue jeans');
+  await page.getByRole('button', { name: /^Occasion/ }).tap();
+  await page.getByRole('menuitem', { name: 'Party' }).tap();
+  await button(page, 'Save').tap();
+  await button(page, 'Keep both').tap();
+  const both = await savedOutfits(account, 2);
+  expect(both.map(({ name, occasion }) => [name, occasion]).sort()).toEqual([
+    ['Sunday', null],
+    ['White and denim', 'party'],
+  ]);
+});
+
 test('an outfit that was deleted elsewhere is kept when it is saved', async ({
   page,
   phone,

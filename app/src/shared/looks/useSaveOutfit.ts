@@ -15,23 +15,25 @@ type LookToSave = Pick<Fields<'outfits'>, 'occasion' | 'tryOnKey'> & {
 
 /**
  * Updates the given outfit, or the saved one with these pieces, or else makes a
- * new one with a fitting name. Gives its id, or null when saving failed.
+ * new one with a fitting name and the occasion. Gives its id, or null when
+ * saving failed.
  */
 export function useSaveOutfit(): (look: LookToSave) => Promise<string | null> {
   const outfits = useRows('outfits');
   const piecesOf = usePiecesOf();
   const save = useSave();
 
-  return async ({ outfitId, ...fields }) => {
+  return async ({ outfitId, occasion, ...fields }) => {
     const pieces = piecesOf(fields.itemIds);
     const outfit =
       outfits.find(({ id }) => id === outfitId) ??
       findLook(outfits, fields.itemIds);
     if (!outfit) {
-      const created = create('outfits', {
-        name: suggestName(pieces),
-        ...fields,
-      });
+      const created = create(
+        'outfits',
+        { name: suggestName(pieces), occasion, ...fields },
+        outfitId,
+      );
       return (await save([created])) ? created.id : null;
     }
     const layout = carryLayout(outfit.layout, piecesOf(outfit.itemIds), pieces);

@@ -3,11 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ButtonRow, Stack, Text } from '../../../components';
 import { useOfflineReason, useOnline } from '../../../hooks';
-import { useTryOnAction } from '../../../shared/looks';
+import { type TryOnParams, useTryOnAction } from '../../../shared/looks';
 
-interface Props {
-  itemIds: string[];
-  outfitId?: string;
+interface Props extends TryOnParams {
   main: ReactNode;
   trailing?: ReactNode;
 }
@@ -28,11 +26,12 @@ export function TryOnOfflineNote(): ReactElement | null {
 export function LookButtons({
   itemIds,
   outfitId,
+  builderKey,
   main,
   trailing,
 }: Props): ReactElement {
   const { width } = useWindowDimensions();
-  const tryOn = useTryOnAction(itemIds, outfitId);
+  const tryOn = useTryOnAction(itemIds, outfitId, builderKey);
   return (
     <Stack gap="xs">
       <ButtonRow>

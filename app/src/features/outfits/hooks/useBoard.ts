@@ -12,7 +12,7 @@ import {
 } from '@almirah/core/wardrobe/collage';
 import { idsOf } from '@almirah/core/wardrobe/pieces';
 
-import { usePieces } from '../../../shared/looks';
+import { usePieces, usePiecesOf } from '../../../shared/looks';
 
 type Arrangement = Pick<Outfit, 'itemIds' | 'layout'>;
 
@@ -36,8 +36,17 @@ export interface Board {
   toggleLock(itemId: string): void;
 }
 
-/** The builder's canvas, with room left for a piece of the `wanted` slot. */
-export function useBoard(first: Arrangement, wanted: Slot | null): Board {
+/**
+ * The builder's canvas, with room left for a piece of the `wanted` slot. It
+ * takes up the pieces that a try-on hands back, as a step that can be undone.
+ */
+export function useBoard(
+  first: Arrangement,
+  wanted: Slot | null,
+  handedBack?: string[],
+): Board {
+  const piecesOf = usePiecesOf();
+  const [takenUp, setTakenUp] = useState(handedBack);
   const [steps, setSteps] = useState([first]);
   const [selectedId, select] = useState<string | null>(null);
   const [locked, setLocked] = useState<string[]>([]);
@@ -57,6 +66,15 @@ export function useBoard(first: Arrangement, wanted: Slot | null): Board {
     setSteps(earlier => [...earlier, { itemIds, layout, ...change }]);
   }
 
+  function setPieces(next: Garment[]): void {
+    step({ itemIds: idsOf(next), layout: carryLayout(layout, pieces, next) });
+  }
+
+  if (handedBack && handedBack !== takenUp) {
+    setTakenUp(handedBack);
+    setPieces(piecesOf(handedBack));
+  }
+
   return {
     pieces,
     itemIds,
@@ -66,8 +84,7 @@ export function useBoard(first: Arrangement, wanted: Slot | null): Board {
     selected: placements.find(({ itemId }) => itemId === selectedId),
     locked: locked.filter(itemId => itemIds.includes(itemId)),
     canUndo: steps.length > 1,
-    setPieces: next =>
-      step({ itemIds: idsOf(next), layout: carryLayout(layout, pieces, next) }),
+    setPieces,
     place(moved) {
       select(moved.itemId);
       step({

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   type StaticScreenProps,
   useNavigation,
+  useRoute,
 } from '@react-navigation/native';
 
 import {
@@ -49,13 +50,14 @@ export function OutfitBuilderScreen({
 }: StaticScreenProps<BuilderParams | undefined>): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { first, saveDraft } = useOutfitDraft(params);
+  const { key } = useRoute();
+  const { id, first, saveDraft } = useOutfitDraft(params);
   const [name, setName] = useState(first.name);
   const [occasion, setOccasion] = useState(first.occasion);
   const [finding, setFinding] = useState(false);
   const [saving, setSaving] = useState(false);
   const [slot, setSlot] = useTraySlot(first.itemIds);
-  const board = useBoard(first, slot);
+  const board = useBoard(first, slot, params.triedOn?.itemIds);
   const knownOccasion = OCCASIONS.find(it => it === occasion);
   const styling = useBoardStyling(board, knownOccasion);
   const { itemIds } = board;
@@ -96,7 +98,8 @@ export function OutfitBuilderScreen({
       footer={
         <LookButtons
           itemIds={itemIds}
-          outfitId={params.outfitId}
+          outfitId={id}
+          builderKey={key}
           main={
             <Button
               grow

@@ -1,9 +1,10 @@
-import type { Outfit } from '@almirah/core/schemas';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
 import { findLook } from '@almirah/core/wardrobe/calendar';
 
 import { useAsk, useToast } from '../../../components';
-import { useRows } from '../../../hooks';
-import { useSaveOutfit } from '../../../shared/looks';
+import { useRow, useRows } from '../../../hooks';
+import { type TryOnParams, useSaveOutfit } from '../../../shared/looks';
 
 interface SavedTryOn {
   /** The picture of the outfit that has just these pieces, if there is one. */
@@ -11,15 +12,17 @@ interface SavedTryOn {
   save(tryOnKey: string): Promise<void>;
 }
 
-/** `opened` is the outfit that the try-on began from. Its pieces never change unasked. */
+/** The pieces of the outfit that the try-on began from never change unasked. */
 export function useSavedTryOn(
   itemIds: string[],
-  opened: Outfit | undefined,
+  { outfitId, builderKey }: TryOnParams,
 ): SavedTryOn {
+  const navigation = useNavigation();
   const ask = useAsk();
   const toast = useToast();
   const saveOutfit = useSaveOutfit();
   const outfits = useRows('outfits');
+  const opened = useRow('outfits', outfitId);
   const same = findLook(opened ? [opened, ...outfits] : outfits, itemIds);
 
   async function save(tryOnKey: string): Promise<void> {
@@ -36,8 +39,17 @@ export function useSavedTryOn(
       if (!choice) return;
       if (choice === 'replace') outfit = opened;
     }
-    if (await saveOutfit({ outfitId: outfit?.id, itemIds, tryOnKey })) {
-      toast(outfit ? `Saved to “${outfit.name}”` : 'Saved as a new outfit');
+    const isAnother = opened !== undefined && outfit !== opened;
+    const triedOn = { itemIds, tryOnKey };
+    const target = outfit?.id ?? (isAnother ? undefined : outfitId);
+    if (!(await saveOutfit({ ...triedOn, outfitId: target }))) return;
+
+    toast(outfit ? `Saved to “${outfit.name}”` : 'Saved as a new outfit');
+    if (builderKey && !isAnother) {
+      navigation.dispatch({
+        ...CommonActions.setParams({ triedOn }),
+        source: builderKey,
+      });
     }
   }
 

@@ -4,6 +4,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { Card, ModalScreen, SegmentedControl } from '../../../components';
 import { useCapabilities, useOnline, useRow } from '../../../hooks';
+import type { TryOnParams } from '../../../shared/looks';
 import {
   MakingNotice,
   SaveAndShare,
@@ -30,7 +31,7 @@ const VIEWS = [
 
 export function TryOnScreen({
   route: { params },
-}: StaticScreenProps<{ itemIds: string[]; outfitId?: string }>): ReactElement {
+}: StaticScreenProps<TryOnParams>): ReactElement {
   const online = useOnline();
   const { imageModel } = useCapabilities();
   const outfit = useRow('outfits', params.outfitId);
@@ -48,7 +49,7 @@ export function TryOnScreen({
   const photo = useMadePicture(worn && { ...worn, generate: true });
   const inView = { figure, flat, photo }[view];
   const tryOn = (view === 'photo' && photo.current) || figure.current;
-  const { savedKey, save } = useSavedTryOn(itemIds, outfit);
+  const { savedKey, save } = useSavedTryOn(itemIds, params);
   const earlier = online ? figure.latest : undefined;
   const pictureKey = (tryOn ?? earlier)?.key ?? savedKey;
   // The flat lay needs no server, so it is also what shows when there is no picture.
