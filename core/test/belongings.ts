@@ -35,6 +35,7 @@ export function itemNamed(name: string, fields: Partial<Item> = {}): Item {
   return {
     ...record(name),
     name,
+    kindId: null,
     categoryId: 'other',
     roomId: null,
     status: 'active',

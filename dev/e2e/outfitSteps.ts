@@ -1,6 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { readGarmentName } from '@almirah/core/catalogue';
 import type { Item } from '@almirah/core/schemas';
 
 import type { Account } from '../harness/account';
@@ -28,9 +27,7 @@ export async function addCloset(
   account: Account,
 ): Promise<Record<string, string>> {
   const items = await Promise.all(
-    CLOSET.map(name =>
-      account.post<Item>('/items', { name, clothing: readGarmentName(name) }),
-    ),
+    CLOSET.map(name => account.post<Item>('/items', { name, clothing: {} })),
   );
   return Object.fromEntries(items.map(({ name, id }) => [name, id]));
 }

@@ -62,15 +62,32 @@ test('an item needs only a name, and a fetched row can be sent back', async () =
   const owner = await server.signIn();
   await owner.patch('/me', { currency: 'EUR' });
   const lamp = await owner.add('/items', { name: ' Lamp ', sentimental: true });
-  const other = (await owner.get(`/categories/${lamp.categoryId}`)).body;
+  const category = (await owner.get(`/categories/${lamp.categoryId}`)).body;
 
-  expect(other.name).toBe('Other');
-  expect(lamp).toMatchObject({ name: 'Lamp', currency: 'EUR', lifeYears: 5 });
+  expect(category.name).toBe('Household');
+  expect(lamp).toMatchObject({ name: 'Lamp', currency: 'EUR', lifeYears: 10 });
   const { body } = await owner.patch(`/items/${lamp.id}`, {
     ...lamp,
     name: 'Light',
   });
   expect(body).toMatchObject({ name: 'Light', sentimental: true });
+});
+
+test('a name fills in a garment, and a kind is stored only if it exists', async () => {
+  const owner = await server.signIn();
+  const { body: made } = await owner.post('/items', {
+    name: 'Charcoal wool trousers',
+  });
+  expect(made.clothing).toMatchObject({
+    type: 'trousers',
+    colour: 'grey',
+    fabric: 'wool',
+  });
+
+  await owner.patch(`/items/${made.id}`, { kindId: 'chinos' });
+  const refusal = await owner.patch(`/items/${made.id}`, { kindId: 'chino' });
+  expect(refusal.body.error.fields).toHaveProperty('kindId');
+  expect((await owner.get(`/items/${made.id}`)).body.kindId).toBe('chinos');
 });
 
 test('pages hold every row once', async () => {
@@ -82,8 +99,8 @@ test('pages hold every row once', async () => {
     ids.push(...body.data.map(row => row.id));
     query = body.next && `&after=${body.next}`;
   } while (query);
-  expect(ids).toHaveLength(12);
-  expect(new Set(ids).size).toBe(12);
+  expect(ids).toHaveLength(13);
+  expect(new Set(ids).size).toBe(13);
 });
 
 test('bad input is refused with the field that is wrong', async () => {

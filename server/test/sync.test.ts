@@ -246,7 +246,7 @@ test('a large pull comes in pages that count down', async () => {
     ),
   );
   const pages = await owner.pages();
-  expect(pages.map(page => page.remaining)).toEqual([119, 0]);
+  expect(pages.map(page => page.remaining)).toEqual([120, 0]);
   const { rooms } = applyPages(emptyReplica(owner.user), pages).tables;
   expect(Object.keys(rooms)).toHaveLength(1107);
 });

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-import { readGarmentName } from '../../core/src/catalogue/garmentNames';
+import { traitsOf } from '@almirah/core/catalogue';
 
 const garmentSchema = z.object({ plain: z.string(), slot: z.string() });
 
@@ -44,7 +44,7 @@ const FABRIC =
 
 /** A name cut down to three words at most, such as "blue denim skirt". */
 export function shortened(name: string): string {
-  const { colour, pattern, type } = readGarmentName(name);
+  const { colour, pattern, type } = traitsOf({ name, clothing: {} });
   const detail = FABRIC.exec(name)?.[0] ?? (pattern !== 'solid' && pattern);
   return [colour, detail, type].filter(Boolean).join(' ');
 }

@@ -1,8 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { describe } from '@almirah/core/catalogue';
-
 import { featuresOf } from '../../core/src/wardrobe/stylist/taste/features';
 import {
   encode,
@@ -17,7 +15,7 @@ import { measure, report } from './measure';
 import { readOutfits, shortened, type SourceGarment } from './outfits';
 
 const USAGE = 'Usage: npm run train:stylist -- FILE [--hold-out COUNT]';
-const WEIGHTS_FILE = 'core/src/stylist/taste/taste.weights.json';
+const WEIGHTS_FILE = 'core/src/wardrobe/stylist/taste/taste.weights.json';
 
 /** A word within one role refines the word itself, so it needs more examples. */
 const LEAST_EXAMPLES = { alone: 10, withinRole: 40 };
@@ -25,7 +23,7 @@ const LEAST_EXAMPLES = { alone: 10, withinRole: 40 };
 function vocabularyOf(outfits: SourceGarment[][]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const { plain } of outfits.flat()) {
-    for (const feature of featuresOf(describe(plain)).features) {
+    for (const feature of featuresOf({ name: plain, clothing: {} }).features) {
       counts.set(feature, (counts.get(feature) ?? 0) + 1);
     }
   }
@@ -66,7 +64,7 @@ function main(): void {
 
   const vocabulary = vocabularyOf(outfits);
   const read = (name: string): { role: number; features: number[] } => {
-    const { role, features } = featuresOf(describe(name));
+    const { role, features } = featuresOf({ name, clothing: {} });
     return { role, features: indexesOf(features, vocabulary) };
   };
   const weights = fit(

@@ -23,6 +23,8 @@ export const TYPE_LABELS: Record<GarmentType, string> = {
   blazer: 'Blazer',
   jacket: 'Jacket',
   coat: 'Coat',
+  waistcoat: 'Waistcoat',
+  suit: 'Suit',
   trousers: 'Trousers',
   jeans: 'Jeans',
   leggings: 'Leggings',
@@ -30,6 +32,7 @@ export const TYPE_LABELS: Record<GarmentType, string> = {
   skirt: 'Skirt',
   dress: 'Dress',
   jumpsuit: 'Jumpsuit',
+  swimsuit: 'Swimsuit',
   sneakers: 'Sneakers',
   boots: 'Boots',
   sandals: 'Sandals',
@@ -42,6 +45,11 @@ export const TYPE_LABELS: Record<GarmentType, string> = {
   jewellery: 'Jewellery',
   watch: 'Watch',
   sunglasses: 'Sunglasses',
+  tie: 'Tie',
+  gloves: 'Gloves',
+  socks: 'Socks',
+  underwear: 'Underwear',
+  bra: 'Bra',
 };
 
 export const SLOT_LABELS: Record<Slot, string> = {
@@ -134,24 +142,4 @@ export function typeNoun(type: GarmentType): string {
   return type === 't-shirt'
     ? TYPE_LABELS[type]
     : TYPE_LABELS[type].toLowerCase();
-}
-
-/** A name such as "Navy striped T-shirt". */
-export function describeGarment({
-  type,
-  colour,
-  pattern,
-}: {
-  type: GarmentType;
-  colour?: Colour | null;
-  pattern?: Pattern | null;
-}): string {
-  const name = [
-    colour && COLOUR_LABELS[colour],
-    pattern && pattern !== 'solid' && PATTERN_LABELS[pattern].toLowerCase(),
-    typeNoun(type),
-  ]
-    .filter(Boolean)
-    .join(' ');
-  return name.charAt(0).toUpperCase() + name.slice(1);
 }

@@ -1,5 +1,5 @@
 import { plainWords } from '../basics/text';
-import { readGarmentName } from '../catalogue';
+import { labelsInName, readKind } from '../catalogue';
 import {
   type Condition,
   field,
@@ -52,11 +52,9 @@ export const CHOICES = {
     fair: 'fair, ok, okay, average, worn, acceptable',
     poor: 'poor, bad, damaged, broken, worn out',
   }),
-  type: (cell: string) => readGarmentName(cell).type,
-  // "White, Gold" is two colours, and not white gold.
-  colour: (cell: string) =>
-    readGarmentName(cell.replace(/[,;/&]/g, ' and ')).colour,
-  pattern: (cell: string) => readGarmentName(cell).pattern,
+  type: (cell: string) => readKind(cell)?.garment?.type,
+  colour: (cell: string) => labelsInName(cell, null).colour,
+  pattern: (cell: string) => labelsInName(cell, null).pattern,
   season: oneOf<Season>({
     all: 'all, any, year round',
     spring: 'spring',

@@ -1,7 +1,13 @@
 import { pickBy } from 'es-toolkit/object';
 
-import { plainWords } from '../basics/text';
-import { readGarmentName } from '../catalogue';
+import {
+  isA,
+  type Kind,
+  kindsCalled,
+  labelsInName,
+  readKind,
+  readLabels,
+} from '../catalogue';
 import type { Clothing, SheetField } from '../schemas';
 
 import { CHOICES } from './choices';
@@ -9,15 +15,22 @@ import { CHOICES } from './choices';
 /** A row's filled cells, by what their columns hold. */
 export type Cells = Partial<Record<SheetField, string>>;
 
-const CLOTHES =
-  /^(clothing|clothes|apparel|wardrobe|garments?|tops?|bottoms?|dress(es)?|shoes?|(outer|foot|knit|active)wear|full body|one pieces?)$/;
-
-/** In a home's sheet, "Wine glasses" and "Sleeping bag" are not garments. */
+/** A home's sheet may list some clothes among its other things. */
 const CLOSET_SHARE = 0.7;
 
-/** The name comes last, where it counts most: Pants, Bottom, "Mom jeans". */
-function typeOf({ type, category, name }: Cells): Clothing['type'] {
-  return readGarmentName([type, category, name].join(' ')).type;
+/** The kind of garment that a cell such as "Shoes" or "Bottom" stands for. */
+function headingIn(cell = ''): Kind | null {
+  const kind = readKind(cell);
+  return kind?.garment ? kind : null;
+}
+
+/** The name counts most, within what it is listed under: Pants, "Mom jeans". */
+function typeOf(
+  { type, category, name = '' }: Cells,
+  isGarment = false,
+): Clothing['type'] {
+  const heading = headingIn(type) ?? headingIn(category);
+  return readKind(name, { heading, isGarment })?.garment?.type ?? null;
 }
 
 /** Whether so many rows read as garments that the rest must be too. */
@@ -32,7 +45,7 @@ export function isCloset(rows: Cells[]): boolean {
 
 /** Whether a category's name, such as "Tops", only says that it is clothes. */
 export function namesClothes(category: string): boolean {
-  return CLOTHES.test(plainWords(category));
+  return kindsCalled(category) !== null && isA(readKind(category), 'clothing');
 }
 
 /** What a row's own garment columns say, with nothing guessed. */
@@ -49,14 +62,16 @@ export function statedClothing(cells: Cells): Partial<Clothing> {
 
 /** The same, with what the name and the category add. */
 export function guessedClothing(cells: Cells): Partial<Clothing> {
-  const sporty = /workout|gym|activewear|athletic/i.test(
-    `${cells.type} ${cells.category}`,
+  const { colour, pattern } = labelsInName(cells.name ?? '', null);
+  const sporty = readLabels([cells.type, cells.category].join()).code?.includes(
+    'sporty',
   );
   return known({
-    ...readGarmentName(cells.name ?? ''),
+    colour,
+    pattern,
     formality: sporty ? 'sporty' : null,
     ...statedClothing(cells),
-    type: typeOf(cells),
+    type: typeOf(cells, true),
   });
 }
 

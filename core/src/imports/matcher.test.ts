@@ -130,7 +130,9 @@ test('an edited export changes only the edited cells', () => {
   const sheet = writeItemSheet(recordsOf(home), {});
   importInto(
     home,
-    sheet.replace('Lamp,Other,', 'Light,Other,Office').replace('Acme', ''),
+    sheet
+      .replace('Lamp,Household,', 'Light,Household,Office')
+      .replace('Acme', ''),
   );
 
   expect(home.rows('items')).toMatchObject([

@@ -1,5 +1,6 @@
-import { pickBy } from 'es-toolkit/object';
+import { omit, pickBy } from 'es-toolkit/object';
 
+import { readKind } from '../catalogue';
 import { checked, diff, EditError } from '../records';
 import {
   type Category,
@@ -103,7 +104,8 @@ export class Matcher {
         ? item.serial === plain.serial
         : holds(item, plain) &&
           holds(item, places) &&
-          holds(item.clothing, clothing);
+          // The type is a guess, which the owner may have corrected.
+          holds(item.clothing, clothing && omit(clothing, ['type']));
 
     const namesakes = this.namesakes.get(nameKey(name)) ?? [];
     const position = namesakes
@@ -151,7 +153,8 @@ export class Matcher {
     }
     const isGarment =
       CHOICES.type(cells.type ?? '') ||
-      (known ? known.isClothing : this.isCloset || namesClothes(category));
+      (known ? known.isClothing : this.isCloset || namesClothes(category)) ||
+      (!category && readKind(cells.name ?? '')?.category === 'clothing');
     if (!isGarment) return this.check(values);
 
     // "Tops" and "Shoes" are told by the type, and need no categories.

@@ -13,6 +13,7 @@ const STARTER_CATEGORIES: readonly Starter[] = [
   ['tools', 'Tools', 15, 'hammer-wrench', 'amber'],
   ['household', 'Household', 8, 'lamp', 'green'],
   ['sports', 'Sports', 8, 'bike', 'red'],
+  ['instruments', 'Instruments', 25, 'guitar-acoustic', 'purple'],
   ['books', 'Books', 10, 'book-open-variant', 'brown'],
   ['luxury', 'Luxury goods', 0, 'diamond-stone', 'purple'],
   ['collectibles', 'Collectibles', 0, 'chess-knight', 'amber'],

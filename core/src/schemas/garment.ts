@@ -24,9 +24,9 @@ export const TYPES_BY_SLOT = {
     'sweater',
     'hoodie',
   ],
-  layer: ['cardigan', 'blazer', 'jacket', 'coat'],
+  layer: ['cardigan', 'blazer', 'jacket', 'coat', 'waistcoat', 'suit'],
   bottom: ['trousers', 'jeans', 'leggings', 'shorts', 'skirt'],
-  'one-piece': ['dress', 'jumpsuit'],
+  'one-piece': ['dress', 'jumpsuit', 'swimsuit'],
   shoes: ['sneakers', 'boots', 'sandals', 'heels', 'shoes'],
   accessory: [
     'bag',
@@ -36,6 +36,11 @@ export const TYPES_BY_SLOT = {
     'jewellery',
     'watch',
     'sunglasses',
+    'tie',
+    'gloves',
+    'socks',
+    'underwear',
+    'bra',
   ],
 } as const satisfies Record<Slot, readonly string[]>;
 export type GarmentType = (typeof TYPES_BY_SLOT)[Slot][number];
@@ -89,6 +94,55 @@ export type Season = (typeof SEASONS)[number];
 export const FORMALITIES = ['sporty', 'casual', 'smart', 'formal'] as const;
 export type Formality = (typeof FORMALITIES)[number];
 
+export const SLEEVES = [
+  'strapless',
+  'sleeveless',
+  'short',
+  'three-quarter',
+  'long',
+] as const;
+export type Sleeves = (typeof SLEEVES)[number];
+
+/** Where on the body the hem falls, or how high a boot reaches. */
+export const LENGTHS = [
+  'waist',
+  'hip',
+  'thigh',
+  'knee',
+  'calf',
+  'ankle',
+] as const;
+export type Length = (typeof LENGTHS)[number];
+
+export const FABRICS = [
+  'cotton',
+  'linen',
+  'wool',
+  'cashmere',
+  'knit',
+  'tweed',
+  'fleece',
+  'denim',
+  'corduroy',
+  'canvas',
+  'leather',
+  'suede',
+  'fur',
+  'silk',
+  'satin',
+  'chiffon',
+  'lace',
+  'velvet',
+  'sequin',
+  'straw',
+  'synthetic',
+] as const;
+export type Fabric = (typeof FABRICS)[number];
+
+/** Compared with others of its kind: a light coat is warmer than a warm shirt. */
+export const WARMTHS = ['light', 'medium', 'warm'] as const;
+export type Warmth = (typeof WARMTHS)[number];
+
 export const WEATHERS = ['cold', 'mild', 'hot'] as const;
 export type Weather = (typeof WEATHERS)[number];
 
@@ -99,12 +153,17 @@ export const garmentType = z.enum(GARMENT_TYPES);
 export const colour = z.enum(COLOURS);
 export const pattern = z.enum(PATTERNS);
 
+/** A label that is null is as the garment's name or kind says. */
 export const clothingSchema = z.object({
   type: garmentType.nullable(),
   colour: colour.nullable(),
   season: z.enum(SEASONS).nullable(),
   pattern: pattern.nullable(),
   formality: z.enum(FORMALITIES).nullable(),
+  sleeves: z.enum(SLEEVES).nullable(),
+  length: z.enum(LENGTHS).nullable(),
+  fabric: z.enum(FABRICS).nullable(),
+  warmth: z.enum(WARMTHS).nullable(),
   inLaundry: z.boolean(),
   skipSuggestions: z.boolean(),
   cutoutKey: mediaKey.nullable(),

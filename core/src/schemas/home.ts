@@ -43,6 +43,7 @@ export const CATEGORY_KINDS = [
   'tools',
   'household',
   'sports',
+  'instruments',
   'books',
   'luxury',
   'collectibles',

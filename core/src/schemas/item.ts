@@ -47,6 +47,8 @@ const note = text(4000).nullable();
 export const itemSchema = z.object({
   ...recordFields,
   name: name(120),
+  /** A kind in the catalogue. Null means the kind that the name gives. */
+  kindId: z.string().max(60).nullable(),
   categoryId: id,
   roomId: id.nullable(),
   status: startingAs('active', z.enum(STATUSES)),

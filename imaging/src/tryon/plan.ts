@@ -1,6 +1,7 @@
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { canTuck } from '@almirah/core/wardrobe/fitting';
 
+import { ACCESSORIES } from './tailor/accessories';
 import { UPPER_CUTS, type UpperCut } from './tailor/cuts';
 import type { Piece } from './tailor/fitting';
 
@@ -15,13 +16,23 @@ export interface Plan {
   bare: ('chest' | 'hips')[];
   shoes: Piece | null;
   accessories: Piece[];
-  /** Pieces whose place was taken, such as a second skirt. */
+  /** Pieces with no place on the figure: a second skirt, or socks. */
   spare: Piece[];
 }
 
 function placeOf({ type }: Piece): string | number {
   const slot = SLOT_OF_TYPE[type];
   return UPPER_CUTS[type]?.rank ?? (slot === 'accessory' ? type : slot);
+}
+
+function isTailored({ type }: Piece): boolean {
+  const slot = SLOT_OF_TYPE[type];
+  return (
+    slot === 'bottom' ||
+    slot === 'shoes' ||
+    type in UPPER_CUTS ||
+    type in ACCESSORIES
+  );
 }
 
 /** Trousers show under a dress; any other bottom would be hidden by a one-piece. */
@@ -39,6 +50,7 @@ export function planOutfit(pieces: Piece[], tuck: boolean): Plan {
   const worn = pieces.filter(
     piece =>
       pieces.find(other => placeOf(other) === placeOf(piece)) === piece &&
+      isTailored(piece) &&
       !isHidden(piece, pieces),
   );
   const inSlot = (slot: Slot): Piece[] =>

@@ -102,7 +102,7 @@ describe('chat', () => {
     expect(data.items[0]).toEqual([
       1,
       expect.any(String),
-      'Other',
+      'Household',
       2.5,
       'active',
       expect.any(Number),

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { traitsOf } from '@almirah/core/catalogue';
 import { isGarment, type Item, type PictureSize } from '@almirah/core/schemas';
-import { garmentTypeOf } from '@almirah/core/wardrobe/pieces';
 
 import { Icon, type IconName } from '../../components';
 import { useRow } from '../../hooks';
@@ -69,15 +69,15 @@ function Likeness({
 }): ReactElement {
   const styles = useStyles();
   const category = useRow('categories', item.categoryId);
-  const type = isGarment(item) && garmentTypeOf(item);
-  if (type) {
+  const garment = isGarment(item) ? traitsOf(item) : null;
+  if (garment?.type) {
     return (
       <View style={StyleSheet.absoluteFill}>
         <Lifted>
           <GarmentDrawing
-            type={type}
-            colour={item.clothing?.colour}
-            pattern={item.clothing?.pattern}
+            type={garment.type}
+            colour={garment.colour}
+            pattern={garment.pattern}
           />
         </Lifted>
       </View>

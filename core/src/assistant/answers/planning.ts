@@ -1,7 +1,8 @@
 import { spanText } from '../../basics/dates';
 import { parseAmount } from '../../basics/money';
 import { plural } from '../../basics/text';
-import { adviseOn, isOutOfUse } from '../../belongings/advice';
+import { adviseOn } from '../../belongings/advice';
+import { isIdleIn } from '../../belongings/browse';
 import { bookWorking } from '../../belongings/value';
 import type { Item } from '../../schemas';
 import {
@@ -29,7 +30,7 @@ function wearingOut(question: Question): Item[] {
   const wornOut: Item[] = [];
   const ageing: Item[] = [];
   for (const item of question.items) {
-    const inUse = item.status === 'active' && !isOutOfUse(home, item);
+    const inUse = item.status === 'active' && !isIdleIn(home, item);
     if (!inUse || item.sentimental) continue;
     const worn = item.condition === 'poor' || item.condition === 'fair';
     const age = bookWorking(item, home.today)?.years;

@@ -127,7 +127,7 @@ describe('tips', () => {
 
   it('suit the kind of thing', () => {
     const clothing = { ...BLANK_CLOTHING, type: 'sweater' } as const;
-    expect(tipsOn({}).storage).toContain('battery');
+    expect(tipsOn({}).storage).toContain('silica gel');
     expect(tipsOn({ clothing }).storage).toContain('Fold it');
   });
 

@@ -35,14 +35,6 @@ interface ExtraFigures {
 /** Advice is approximate, so only small amounts keep their cents. */
 const CENTS_MATTER_BELOW = 10;
 
-/** Nobody logs a sofa or a fridge, so an empty log is no reason to sell one. */
-export function isOutOfUse(home: Home, item: Item): boolean {
-  const kind = home.categories[item.categoryId]?.kind;
-  const unlogged =
-    item.lastUsedAt === null && (kind === 'furniture' || kind === 'appliances');
-  return !unlogged && isIdleIn(home, item);
-}
-
 export function adviceFacts(
   item: Item,
   home: Home,
@@ -58,7 +50,7 @@ export function adviceFacts(
     kind: item.clothing
       ? 'clothing'
       : (home.categories[item.categoryId]?.kind ?? 'other'),
-    idle: isOutOfUse(home, item),
+    idle: isIdleIn(home, item),
     daysUnused: daysUnused(item, home.today),
     lowValue: isLowValueIn(home, item),
     valueMinor: valueIn(home, item),

@@ -1,3 +1,3 @@
-export { type AdviceFacts, adviceFacts, isOutOfUse } from './facts';
+export { type AdviceFacts, adviceFacts } from './facts';
 export * from './tips';
 export * from './verdict';

@@ -1,8 +1,8 @@
 import { formatDay, spanText } from '../../basics/dates';
 import { listWords } from '../../basics/text';
+import { careOf, kindOf } from '../../catalogue';
 import { missingProof } from '../lists';
 
-import { careOf } from './care';
 import { type AdviceFacts, newPriceOf, warrantyUntil } from './facts';
 
 export const TOPIC_LABELS = {
@@ -57,7 +57,7 @@ function planningTip(facts: AdviceFacts): string | null {
 /** Practical suggestions, leaving out the topics that do not apply. */
 export function tipsFor(facts: AdviceFacts): Tip[] {
   const { item } = facts;
-  const care = careOf(facts.kind, item.clothing?.type);
+  const care = careOf(kindOf(item, facts), facts.kind);
   const warranty = warrantyUntil(facts);
   const texts: Record<Topic, string | null> = {
     maintenance: warranty

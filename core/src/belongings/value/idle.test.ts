@@ -41,6 +41,17 @@ describe('idle', () => {
     expect(idle).toEqual(['active']);
   });
 
+  it('leaves out kinds whose use nobody logs, until the owner does', () => {
+    const createdAt = noonOn('2020-01-01');
+    expect(isIdle(itemNamed('Fridge', { createdAt }), rule)).toBe(false);
+    expect(
+      isIdle(itemNamed('Big Bertha', { createdAt, kindId: 'sofa' }), rule),
+    ).toBe(false);
+    expect(
+      isIdle(itemNamed('Desk lamp', { lastUsedAt: createdAt }), rule),
+    ).toBe(true);
+  });
+
   it('leaves out categories whose use is not tracked', () => {
     expect(isIdle(usedOn('2020-01-01'), rule, { trackUse: false })).toBe(false);
   });

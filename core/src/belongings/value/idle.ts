@@ -4,6 +4,7 @@ import {
   localDay,
   localDayNumber,
 } from '../../basics/dates';
+import { kindOf, type Named } from '../../catalogue';
 import type { Category, Item } from '../../schemas';
 
 type Used = Pick<Item, 'lastUsedAt' | 'createdAt'>;
@@ -18,14 +19,27 @@ export function daysUnused(item: Used, today: Day): number {
   return Math.max(0, dayNumber(today) - last);
 }
 
+type Filing = Pick<Category, 'trackUse' | 'kind'>;
+
+/** Nobody logs a sofa or a fridge, so their empty logs say nothing. */
+function isLogged(item: Used & Named, category?: Filing): boolean {
+  if (item.lastUsedAt !== null) return true;
+  const filed = category?.kind;
+  return (
+    kindOf(item, category)?.logsUse ??
+    (filed !== 'furniture' && filed !== 'appliances')
+  );
+}
+
 export function isIdle(
-  item: Used & Pick<Item, 'status'>,
+  item: Used & Named & Pick<Item, 'status'>,
   { today, idleDays }: { today: Day; idleDays: number },
-  category?: Pick<Category, 'trackUse'>,
+  category?: Filing,
 ): boolean {
   return (
     item.status === 'active' &&
     category?.trackUse !== false &&
-    daysUnused(item, today) > idleDays
+    daysUnused(item, today) > idleDays &&
+    isLogged(item, category)
   );
 }

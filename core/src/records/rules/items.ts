@@ -12,7 +12,13 @@ import { shownIn } from '../amounts';
 import { EditError, fieldError } from '../editError';
 import type { Step } from '../step';
 
-import { starterCategory } from './categories';
+import {
+  checkKind,
+  filingOf,
+  inStep,
+  suggestedWear,
+  withNamedLabels,
+} from './itemKinds';
 import type { Rules } from './types';
 import { recordBookEdit, recordValueEdit, rescaleHistory } from './valuePoints';
 import { replaceWarrantyReminder } from './warranty';
@@ -69,27 +75,22 @@ export function keepsCutout(item: Item, photoKeys: string[]): boolean {
 }
 
 export const itemRules: Rules<'items'> = {
-  // A suggested category brings its life with it, as it would on a new item.
-  prepare({ draft }, change) {
-    const { categoryId } = change.fields;
-    if (change.op !== 'update' || !change.suggested || !categoryId)
-      return change;
-    if (draft.clocks('items', change.id)?.categoryId) return change;
-
-    const lifeYears = draft.get('categories', categoryId)?.defaultLifeYears;
-    return { ...change, fields: { lifeYears, ...change.fields } };
+  prepare(step, change) {
+    if (step.mode === 'recovered') return change;
+    const { id, fields } = change;
+    checkKind(fields);
+    if (change.op === 'create') {
+      return { ...change, fields: withNamedLabels(step, fields) };
+    }
+    return change.suggested
+      ? { ...change, fields: { ...suggestedWear(step, id, fields), ...fields } }
+      : change;
   },
 
-  defaults(step, { categoryId, clothing }) {
-    const category =
-      (categoryId && step.draft.get('categories', categoryId)) ||
-      starterCategory(step, clothing ? 'clothing' : 'other');
-    return {
-      categoryId: category.id,
-      lifeYears: category.defaultLifeYears,
-      currency: step.draft.user.currency,
-    };
-  },
+  defaults: (step, fields) => ({
+    ...filingOf(step, fields),
+    currency: step.draft.user.currency,
+  }),
 
   settle(step, merged, before, given) {
     const item: Item = {
@@ -117,6 +118,6 @@ export const itemRules: Rules<'items'> = {
     recordBookEdit(step, item, before);
     const hasCutout =
       given.clothing?.cutoutKey || keepsCutout(before, item.photoKeys);
-    return hasCutout ? item : withoutCutout(item);
+    return inStep(hasCutout ? item : withoutCutout(item), before);
   },
 };

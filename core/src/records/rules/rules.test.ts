@@ -21,11 +21,13 @@ test('an item takes its life from its category, and a garment joins the wardrobe
 
   expect(home.item(tee)).toMatchObject({
     categoryId: clothing.id,
-    lifeYears: clothing.defaultLifeYears,
     currency: 'GBP',
     clothing: { type: 't-shirt', inLaundry: false },
   });
-  expect(home.item(sock).clothing).toMatchObject({ type: null });
+  expect(home.item(sock)).toMatchObject({
+    lifeYears: clothing.defaultLifeYears,
+    clothing: { type: 'socks' },
+  });
 });
 
 test.each([
@@ -143,7 +145,7 @@ test('a month gives each owned item that has a value one point at its book value
   home.add('items', { name: 'Sold', status: 'sold', ...bought });
   expect(needsMonthlyPoints(home.replica, TODAY)).toBe(false);
 
-  home.add('items', { name: 'Laptop', ...bought });
+  home.add('items', { name: 'Laptop', lifeYears: 5, ...bought });
   expect(needsMonthlyPoints(home.replica, TODAY)).toBe(true);
   home.save({ op: 'recordMonth' });
   home.save({ op: 'recordMonth' });
@@ -250,7 +252,7 @@ test('completing a donation donates its items and freezes them for good', () => 
       frozen: {
         name: 'Tent',
         room: 'Garage',
-        category: 'Other',
+        category: 'Sports',
         valueMinor: 900,
       },
     },

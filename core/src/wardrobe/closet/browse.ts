@@ -1,3 +1,4 @@
+import { traitsOf } from '../../catalogue';
 import {
   type Colour,
   type Garment,
@@ -46,7 +47,7 @@ export function filterCloset(
 ): Garment[] {
   return closet.filter(
     garment =>
-      (!colour || garment.clothing.colour === colour) &&
+      (!colour || traitsOf(garment).colour === colour) &&
       (!inLaundry || garment.clothing.inLaundry) &&
       (!season || suitsSeason(garment, season)) &&
       (!slot || slotOf(garment) === slot),
@@ -93,7 +94,7 @@ export interface ColourCount {
 /** The closet's colours, commonest first. */
 export function paletteOf(closet: readonly Garment[]): ColourCount[] {
   const counts = new Map<Colour, number>();
-  for (const colour of closet.map(garment => garment.clothing.colour)) {
+  for (const colour of closet.map(garment => traitsOf(garment).colour)) {
     if (colour) counts.set(colour, (counts.get(colour) ?? 0) + 1);
   }
   return Array.from(counts, ([colour, count]) => ({ colour, count })).sort(

@@ -1,6 +1,11 @@
 import { pickBy } from 'es-toolkit/object';
 
-import { describeGarment } from '../../catalogue';
+import {
+  automaticName,
+  hasAutomaticName,
+  kindOf,
+  type Named,
+} from '../../catalogue';
 import { acceptable, type Undoable, update } from '../../records';
 import {
   BLANK_CLOTHING,
@@ -22,9 +27,9 @@ export function isUnnamed({ name }: Pick<Item, 'name'>): boolean {
   return name === UNNAMED.garments || name === UNNAMED.belongings;
 }
 
-function described(clothing: Clothing): string | undefined {
-  const { type } = clothing;
-  return type ? describeGarment({ ...clothing, type }) : undefined;
+function described(item: Named): string | undefined {
+  const kind = item.clothing?.type && kindOf(item);
+  return kind ? automaticName(kind, item.clothing) : undefined;
 }
 
 /**
@@ -37,12 +42,18 @@ export function relabel(
 ): Undoable {
   const edit: Undoable = { changes: [], undo: [] };
   for (const garment of garments) {
-    const { id, name, clothing } = garment;
+    const { id, name, kindId, clothing } = garment;
     const changed = pickBy(labels, (label, key) => label !== clothing[key]);
     if (Object.keys(changed).length === 0) continue;
 
-    const follows = isUnnamed(garment) || name === described(clothing);
-    const newName = (follows && described({ ...clothing, ...changed })) || name;
+    // Another type is another kind of thing, whatever it was taken for.
+    const losesKind = changed.type && kindId;
+    const relabelled = {
+      ...(changed.type ? { name: '' } : garment),
+      clothing: { ...clothing, ...changed },
+    };
+    const follows = isUnnamed(garment) || hasAutomaticName(garment);
+    const newName = (follows && described(relabelled)) || name;
     const renamed = newName !== name;
     edit.changes.push(
       update('items', id, {
@@ -54,6 +65,7 @@ export function relabel(
       update('items', id, {
         clothing: pickBy(clothing, (_, key) => key in changed),
         ...(renamed && { name }),
+        ...(losesKind && { kindId }),
       }),
     );
   }
@@ -91,8 +103,13 @@ export function fillBlanks(
   const own = item.clothing ?? BLANK_CLOTHING;
   const clothing = acceptable(seen, own);
   if (Object.keys(clothing).length > 0) fields.clothing = clothing;
+  // The owner's type stands, so a kind of another type is not taken.
+  if (own.type && own.type !== seen.type) delete fields.kindId;
   if (fields.name && (own.type ?? own.colour ?? own.pattern)) {
-    fields.name = described({ ...own, ...clothing }) ?? fields.name;
+    const kindId = item.kindId ?? fields.kindId;
+    fields.name =
+      described({ name: '', kindId, clothing: { ...own, ...clothing } }) ??
+      fields.name;
   }
   return fields;
 }

@@ -30,6 +30,8 @@ const CENTIMETRES: Record<GarmentType, [extent: number, longest: number]> = {
   blazer: [72, 88],
   jacket: [71, 88],
   coat: [82, 100],
+  waistcoat: [52, 66],
+  suit: [100, 140],
   trousers: [68, 96],
   jeans: [67, 96],
   leggings: [61, 94],
@@ -37,6 +39,7 @@ const CENTIMETRES: Record<GarmentType, [extent: number, longest: number]> = {
   skirt: [66, 76],
   dress: [92, 122],
   jumpsuit: [90, 140],
+  swimsuit: [52, 72],
   sneakers: [43, 52],
   boots: [45, 54],
   sandals: [40, 50],
@@ -49,6 +52,11 @@ const CENTIMETRES: Record<GarmentType, [extent: number, longest: number]> = {
   jewellery: [23, 30],
   watch: [18, 28],
   sunglasses: [18, 30],
+  tie: [24, 56],
+  gloves: [26, 32],
+  socks: [26, 34],
+  underwear: [26, 36],
+  bra: [30, 38],
 };
 const UNKNOWN_CENTIMETRES = [60, 80] as const;
 

@@ -6,6 +6,8 @@ import { KNITS } from './designs/knits';
 import { LAYERS } from './designs/layers';
 import { ONE_PIECES } from './designs/onePieces';
 import { SHOES } from './designs/shoes';
+import { SMALLS } from './designs/smalls';
+import { TAILORING } from './designs/tailoring';
 import { TOPS } from './designs/tops';
 import { type Ink, type Inks, inksFor } from './inks';
 import { group, type Paints } from './marks';
@@ -20,6 +22,8 @@ const DESIGNS: Record<GarmentType, Design> = {
   ...ONE_PIECES,
   ...SHOES,
   ...ACCESSORIES,
+  ...TAILORING,
+  ...SMALLS,
 };
 
 const UNKNOWN_TYPE: GarmentType = 't-shirt';

@@ -1,3 +1,4 @@
+import { traitsOf } from '../../catalogue';
 import {
   type Garment,
   type GarmentType,
@@ -5,7 +6,6 @@ import {
   SLOT_OF_TYPE,
   type TryOnPiece,
 } from '../../schemas';
-import { garmentTypeOf } from '../pieces';
 
 /** The colour at the edges of every try-on picture, for a screen to carry on. */
 export const TRY_ON_BACKDROP = '#f5f1ea';
@@ -31,11 +31,10 @@ export function nudged(
 export function tryOnPiece(
   garment: Pick<Garment, 'id' | 'name' | 'status' | 'clothing' | 'photoKeys'>,
 ): TryOnPiece | null {
-  const type = garmentTypeOf(garment);
-  const { cutoutKey, colour, pattern } = garment.clothing;
+  const { type, colour, pattern } = traitsOf(garment);
   return (
     type && {
-      key: cutoutKey ?? garment.photoKeys[0] ?? null,
+      key: garment.clothing.cutoutKey ?? garment.photoKeys[0] ?? null,
       type,
       colour,
       pattern,

@@ -1,4 +1,4 @@
-import { describe, type Description, withTraits } from '../../catalogue';
+import { traitsOf } from '../../catalogue';
 import {
   BLANK_CLOTHING,
   type Colour,
@@ -10,7 +10,8 @@ import {
 } from '../../schemas';
 
 /** What styling needs of a garment. */
-export type Piece = Pick<Garment, 'id' | 'name' | 'status' | 'clothing'>;
+export type Piece = Pick<Garment, 'id' | 'name' | 'status' | 'clothing'> &
+  Partial<Pick<Garment, 'kindId'>>;
 
 type Unavailability = 'laundry' | Exclude<Status, 'active'>;
 
@@ -38,13 +39,9 @@ export function oncePerPiece<T>(
   };
 }
 
-export const descriptionOf = oncePerPiece((piece): Description =>
-  withTraits(describe(piece.name), piece.clothing),
-);
-
-/** The stored type, or else the one that its name gives away. */
+/** The stored type, or else the one that its kind has. */
 export function garmentTypeOf(piece: Piece): GarmentType | null {
-  return piece.clothing.type ?? descriptionOf(piece).type;
+  return piece.clothing.type ?? traitsOf(piece).type;
 }
 
 export function slotOf(piece: Piece): Slot | null {

@@ -1,3 +1,4 @@
+import { traitsOf } from '../../catalogue';
 import {
   type Colour,
   type GarmentType,
@@ -6,13 +7,7 @@ import {
   SLOT_OF_TYPE,
   WEATHERS,
 } from '../../schemas';
-import {
-  descriptionOf,
-  imaginedPiece,
-  oncePerPiece,
-  type Piece,
-  slotOf,
-} from '../pieces';
+import { imaginedPiece, oncePerPiece, type Piece, slotOf } from '../pieces';
 
 import { harmony } from './harmony';
 import { suits } from './suitability';
@@ -61,7 +56,7 @@ function goTogether(one: Piece, other: Piece): boolean {
 /** The staple, not yet owned, that would pair with most of the closet. */
 export function bestAddition(garments: readonly Piece[]): Addition | null {
   const closet = garments.filter(piece => piece.status === 'active');
-  const owned = closet.map(descriptionOf);
+  const owned = closet.map(traitsOf);
   const tops = closet.filter(piece => slotOf(piece) === 'top');
   const bottoms = closet.filter(piece => slotOf(piece) === 'bottom');
   let best: Addition | null = null;

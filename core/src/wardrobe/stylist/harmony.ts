@@ -1,7 +1,8 @@
+import { traitsOf } from '../../catalogue';
 import { type Colour, FORMALITIES, type GarmentType } from '../../schemas';
-import { descriptionOf, oncePerPiece, type Piece, slotOf } from '../pieces';
+import { oncePerPiece, type Piece, slotOf } from '../pieces';
 
-import { formalityOf, warmthOf } from './suitability';
+import { warmthOf } from './suitability';
 import { pairTaste, styleOf } from './taste/taste';
 
 /** The model loves matching colours: unchecked, it dresses people all in navy. */
@@ -52,34 +53,33 @@ const NEUTRALS: readonly (Colour | null)[] = [
 
 /** Blue denim goes with everything, so it counts among the neutrals. */
 export function isNeutral(piece: Piece): boolean {
-  const { type, colour } = descriptionOf(piece);
+  const { type, colour } = traitsOf(piece);
   return NEUTRALS.includes(colour) || (type === 'jeans' && colour === 'blue');
 }
 
-const traitsOf = oncePerPiece(piece => {
-  const description = descriptionOf(piece);
-  const { colour, pattern, type, words } = description;
+const profileOf = oncePerPiece(piece => {
+  const { colour, pattern, type, fabric, formality } = traitsOf(piece);
   const slot = slotOf(piece);
   return {
     type,
-    style: styleOf(description),
+    style: styleOf(piece),
     tooThickUnder: type && TOO_THICK_UNDER[type],
-    formality: FORMALITIES.indexOf(formalityOf(piece)),
+    formality: FORMALITIES.indexOf(formality),
     warmth: type ? warmthOf(piece) : 0,
     colour: colour === 'black' ? null : colour,
     isBright: colour !== null && !isNeutral(piece),
     isPatterned: (pattern ?? 'solid') !== 'solid',
     isClothing: slot !== 'shoes' && slot !== 'accessory',
-    isSporty: formalityOf(piece) === 'sporty',
+    isSporty: formality === 'sporty',
     shunsSportswear: NOT_WITH_SPORTSWEAR.includes(type),
-    isDenim: type === 'jeans' || words.includes('denim'),
+    isDenim: fabric === 'denim',
   };
 });
 
 /** How well two pieces go together, whoever wears them. Zero is ordinary. */
 export function harmony(one: Piece, other: Piece): number {
-  const first = traitsOf(one);
-  const second = traitsOf(other);
+  const first = profileOf(one);
+  const second = profileOf(other);
   const taste = pairTaste(first.style, second.style);
   let score = taste > 0 ? MOST_PRAISE * Math.tanh(taste / MOST_PRAISE) : taste;
 

@@ -1,9 +1,10 @@
+import { traitsOf } from '../../catalogue';
 import type { Occasion, Weather } from '../../schemas';
 import { garmentTypeOf, type Piece, slotOf } from '../pieces';
 
 import { harmony } from './harmony';
 import type { Owner } from './owner';
-import { type Conditions, fitOf, formalityOf } from './suitability';
+import { type Conditions, fitOf } from './suitability';
 
 /** What a piece loses for being wearable, but not ideal, in each condition. */
 const SECOND_BEST: Record<Weather | Occasion, number> = {
@@ -48,7 +49,8 @@ export class Judge {
   /** Zero for an ideal piece, and less for one that will merely do. */
   aptness(piece: Piece): number {
     const { weather = 'mild', occasion = 'casual' } = this.conditions;
-    const isOffDuty = occasion !== 'sport' && formalityOf(piece) === 'sporty';
+    const isOffDuty =
+      occasion !== 'sport' && traitsOf(piece).formality === 'sporty';
     const isNeedlessHat = weather === 'mild' && garmentTypeOf(piece) === 'hat';
     const fit = fitOf(piece, this.conditions);
     return (

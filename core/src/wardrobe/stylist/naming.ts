@@ -1,12 +1,12 @@
 import { capitalise } from '../../basics/text';
-import { typeNoun } from '../../catalogue';
-import { descriptionOf, inDressingOrder, type Piece, slotOf } from '../pieces';
+import { traitsOf, typeNoun } from '../../catalogue';
+import { inDressingOrder, type Piece, slotOf } from '../pieces';
 
 import { PATTERN_NOUNS } from './reasons';
 
 /** The one word that a person would pick a piece out by. */
 function themeOf(piece: Piece): string | null {
-  const { type, colour, pattern } = descriptionOf(piece);
+  const { type, colour, pattern } = traitsOf(piece);
   if (type === 'jeans') return 'denim';
   return (
     PATTERN_NOUNS[pattern ?? 'solid'] ??

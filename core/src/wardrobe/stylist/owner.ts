@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 
 import { addDays, type Day, dayNumber } from '../../basics/dates';
+import { traitsOf } from '../../catalogue';
 import type { CalendarEntry, DismissedLook, Outfit } from '../../schemas';
 import {
   garmentTypeOf,
@@ -60,7 +61,7 @@ class PairTally {
 }
 
 function kindOf(piece: Piece): string {
-  return `${piece.clothing.colour} ${garmentTypeOf(piece)}`;
+  return `${traitsOf(piece).colour} ${garmentTypeOf(piece)}`;
 }
 
 function capped(votes: number): number {

@@ -1,8 +1,8 @@
 import { spanText } from '../../basics/dates';
 import { capitalise } from '../../basics/text';
-import { typeNoun } from '../../catalogue';
+import { traitsOf, typeNoun } from '../../catalogue';
 import type { Colour, Pattern } from '../../schemas';
-import { descriptionOf, isBase, type Piece, slotOf } from '../pieces';
+import { isBase, type Piece, slotOf } from '../pieces';
 
 import { isNeutral } from './harmony';
 import { forConditions } from './missing';
@@ -44,11 +44,11 @@ export const PATTERN_NOUNS: Partial<Record<Pattern, string>> = {
 };
 
 function colourOf(piece: Piece): Colour | null {
-  return descriptionOf(piece).colour;
+  return traitsOf(piece).colour;
 }
 
 function nounOf(piece: Piece): string {
-  const { type } = descriptionOf(piece);
+  const { type } = traitsOf(piece);
   return type ? typeNoun(type) : 'piece';
 }
 
@@ -94,7 +94,7 @@ function colour({ pieces }: ExplainedLook): string | null {
 function pattern({ pieces }: ExplainedLook): string | null {
   if (pieces.some(piece => colourOf(piece) === 'multi')) return null;
   const [noun, ...others] = pieces.flatMap(
-    piece => PATTERN_NOUNS[descriptionOf(piece).pattern ?? 'solid'] ?? [],
+    piece => PATTERN_NOUNS[traitsOf(piece).pattern ?? 'solid'] ?? [],
   );
   return noun && others.length === 0
     ? `Plain pieces let the ${noun} stand out`

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { closet, piece, stylistOf, TODAY } from '../../../test/closet';
 import { addDays } from '../../basics/dates';
-import { readGarmentName } from '../../catalogue';
+import { traitsOf } from '../../catalogue';
 import { withPiece } from '../pieces';
 
 import { conditionsFor, suggestName, tasteOfNames } from '.';
@@ -199,7 +199,7 @@ describe('names', () => {
     ['Maroon floral print PANTS', 'trousers', 'burgundy', 'floral'],
     ['Kettle', null, null, null],
   ])('reads %s', (name, type, colour, pattern) => {
-    expect(readGarmentName(name)).toEqual({ type, colour, pattern });
+    expect(traitsOf(piece(name))).toMatchObject({ type, colour, pattern });
   });
 
   it.each([

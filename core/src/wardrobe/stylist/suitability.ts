@@ -1,4 +1,12 @@
 import {
+  goesOut,
+  isA,
+  type KindId,
+  type Traits,
+  traitsOf,
+} from '../../catalogue';
+import {
+  type Fabric,
   type Formality,
   type GarmentType,
   type Occasion,
@@ -7,7 +15,7 @@ import {
   type Weather,
   WEATHERS,
 } from '../../schemas';
-import { garmentTypeOf, oncePerPiece, type Piece } from '../pieces';
+import { garmentTypeOf, type Piece } from '../pieces';
 
 /** A condition that is left out rules nothing out. */
 export interface Conditions {
@@ -23,22 +31,29 @@ interface WeatherRule {
   secondBest: GarmentType[];
   seasons: Season[];
   wrongSeason?: Season;
-  wrongWords: RegExp;
+  isWrong(traits: Traits): boolean;
 }
+
+const FOR_FROST: KindId[] = [
+  'snow-boots',
+  'ski-jacket',
+  'thermal-top',
+  'beanie',
+];
 
 const WEATHER_RULES: Record<Weather, WeatherRule> = {
   cold: {
-    never: ['tank', 'shorts', 'sandals', 'sunglasses'],
+    never: ['tank', 'shorts', 'sandals', 'sunglasses', 'waistcoat'],
     secondBest: ['t-shirt', 'polo', 'blouse', 'cardigan', 'blazer', 'heels'],
     seasons: ['autumn', 'winter'],
     wrongSeason: 'summer',
-    wrongWords: /\b(linen|straw|beach|sun|sundress|summer|seersucker)\b/i,
+    isWrong: ({ fabric }) => fabric === 'linen' || fabric === 'straw',
   },
   mild: {
-    never: [],
+    never: ['gloves'],
     secondBest: ['tank', 'shorts', 'sandals', 'coat', 'scarf', 'hat'],
     seasons: ['spring', 'autumn'],
-    wrongWords: /\b(snow|ski|thermal|beanie)\b/i,
+    isWrong: ({ kind }) => FOR_FROST.some(id => isA(kind, id)),
   },
   hot: {
     never: [
@@ -48,14 +63,15 @@ const WEATHER_RULES: Record<Weather, WeatherRule> = {
       'blazer',
       'jacket',
       'coat',
+      'waistcoat',
       'boots',
       'scarf',
+      'gloves',
     ],
     secondBest: ['long-sleeve', 'jeans', 'leggings'],
     seasons: ['spring', 'summer'],
     wrongSeason: 'winter',
-    wrongWords:
-      /\b(wool|wooll?en|cashmere|merino|mohair|fleece|fur|shearling|thermal|tweed|flannel|corduroy|velvet|beanie|sweater|turtleneck|winter|snow|ski)\b/i,
+    isWrong: ({ warmth }) => warmth === 'warm',
   },
 };
 
@@ -66,7 +82,12 @@ interface OccasionRule {
   onlyIfIdeal: GarmentType[];
   /** Ideal whenever they are allowed at all, as any dress is for a party. */
   favoured: GarmentType[];
+  isWrong?(traits: Traits): boolean;
 }
+
+/** Below this dressiness, as ripped jeans are, a piece is for days off. */
+const SMART_CASUAL = 3;
+const NOT_FOR_SPORT: (Fabric | null)[] = ['leather', 'suede', 'linen', 'lace'];
 
 const OCCASION_RULES: Record<Occasion, OccasionRule> = {
   casual: {
@@ -90,6 +111,9 @@ const OCCASION_RULES: Record<Occasion, OccasionRule> = {
     never: ['hoodie', 'shorts', 'leggings', 'sunglasses'],
     onlyIfIdeal: ['tank', 'sandals', 'hat'],
     favoured: ['sweater', 'cardigan', 'skirt', 'dress', 'bag', 'belt', 'watch'],
+    isWrong: ({ dressiness, formality, wornTo }) =>
+      dressiness[1] < SMART_CASUAL ||
+      (formality === 'formal' && !wornTo.includes('work')),
   },
   party: {
     formalities: {
@@ -101,6 +125,9 @@ const OCCASION_RULES: Record<Occasion, OccasionRule> = {
     never: ['hoodie', 'sunglasses'],
     onlyIfIdeal: ['shorts', 'leggings', 'hat'],
     favoured: ['skirt', 'dress', 'jumpsuit', 'jewellery', 'watch'],
+    isWrong: ({ dressiness, type, wornTo }) =>
+      dressiness[1] < SMART_CASUAL ||
+      (type === 'bag' && !wornTo.includes('party')),
   },
   sport: {
     formalities: {
@@ -134,57 +161,19 @@ const OCCASION_RULES: Record<Occasion, OccasionRule> = {
       'watch',
     ],
     favoured: ['hoodie'],
+    isWrong: ({ dressiness, fabric }) =>
+      dressiness[0] > 0 || NOT_FOR_SPORT.includes(fabric),
   },
 };
 
-const EVENING_WORDS =
-  /\b(gown|tuxedo|evening|cocktail|prom|bridal|wedding|sequin(s|n?ed)?|glitter)\b/i;
-const SPORTY_WORDS =
-  /\b(sports?|running|gym|yoga|track|training|athletic|workout|joggers?|sweatpants|hiking|cycling|tennis|windbreaker|fleece)\b/i;
-const SMART_WORDS =
-  /\b(tailored|suit|silk|satin|velvet|pencil|office|oxford|cashmere|merino|pleated|trench|chelsea|clutch)\b/i;
-const RELAXED_WORDS =
-  /\b(denim|flannel|cargo|ripped|distressed|canvas|beach|puffer|parka|slippers)\b/i;
-
-const WRONG_WORDS: Partial<Record<Occasion, RegExp>> = {
-  work: new RegExp(
-    `${EVENING_WORDS.source}|\\b(ripped|beach|slippers)\\b`,
-    'i',
-  ),
-  party: /\b(backpack|rucksack|tote|flannel|cargo|slippers)\b/i,
-  sport:
-    /\b(denim|jean|biker|leather|suede|linen|chino|corduroy|straw|lace)\b/i,
-};
-
-const USUAL_FORMALITY: Partial<Record<GarmentType, Formality>> = {
-  leggings: 'sporty',
-  shirt: 'smart',
-  blouse: 'smart',
-  blazer: 'smart',
-  coat: 'smart',
-  trousers: 'smart',
-  heels: 'smart',
-  shoes: 'smart',
-};
-
-/** The owner's word, or else what the name and the type imply. */
-export const formalityOf = oncePerPiece((piece): Formality => {
-  if (piece.clothing.formality) return piece.clothing.formality;
-  if (SPORTY_WORDS.test(piece.name)) return 'sporty';
-  if (EVENING_WORDS.test(piece.name)) return 'formal';
-  if (RELAXED_WORDS.test(piece.name)) return 'casual';
-  if (SMART_WORDS.test(piece.name)) return 'smart';
-  const type = garmentTypeOf(piece);
-  return (type && USUAL_FORMALITY[type]) ?? 'casual';
-});
-
 function weatherFit(piece: Piece, type: GarmentType, weather: Weather): Fit {
   const rule = WEATHER_RULES[weather];
-  const season = piece.clothing.season ?? 'all';
+  const traits = traitsOf(piece);
+  const { season } = traits;
   if (
     rule.never.includes(type) ||
     season === rule.wrongSeason ||
-    rule.wrongWords.test(piece.name)
+    rule.isWrong(traits)
   ) {
     return 'never';
   }
@@ -194,11 +183,16 @@ function weatherFit(piece: Piece, type: GarmentType, weather: Weather): Fit {
 
 function occasionFit(piece: Piece, type: GarmentType, occasion: Occasion): Fit {
   const rule = OCCASION_RULES[occasion];
-  if (rule.never.includes(type)) return 'never';
-  const fit = rule.formalities[formalityOf(piece)];
-  const isDoubtful =
-    rule.onlyIfIdeal.includes(type) || WRONG_WORDS[occasion]?.test(piece.name);
-  return isDoubtful && fit !== 'ideal' ? 'never' : fit;
+  const traits = traitsOf(piece);
+  if (rule.never.includes(type) || rule.isWrong?.(traits)) return 'never';
+  const fit = rule.formalities[traits.formality];
+  return rule.onlyIfIdeal.includes(type) && fit !== 'ideal' ? 'never' : fit;
+}
+
+/** Looks are composed slot by slot, which cannot place a suit or a tie. */
+function canBeSuggested(traits: Traits): boolean {
+  const isSuit = traits.twoPiece && traits.layer !== 'base';
+  return goesOut(traits) && !isSuit && traits.type !== 'tie';
 }
 
 export function fitOf(
@@ -206,7 +200,8 @@ export function fitOf(
   { weather, occasion }: Conditions,
 ): Record<keyof Conditions, Fit> {
   const type = garmentTypeOf(piece);
-  if (!type) return { weather: 'never', occasion: 'never' };
+  if (!type || !canBeSuggested(traitsOf(piece)))
+    return { weather: 'never', occasion: 'never' };
   return {
     weather: weather ? weatherFit(piece, type, weather) : 'ideal',
     occasion: occasion ? occasionFit(piece, type, occasion) : 'ideal',
@@ -238,9 +233,6 @@ export function conditionsFor(
 /** 1 for a piece that looks like winter, -1 for summer, and 0 for most. */
 export function warmthOf(piece: Piece): number {
   if (!suits(piece, { weather: 'cold' })) return -1;
-  const isWintry =
-    piece.clothing.season === 'winter' ||
-    garmentTypeOf(piece) === 'coat' ||
-    WEATHER_RULES.hot.wrongWords.test(piece.name);
-  return isWintry ? 1 : 0;
+  const { season, type, warmth } = traitsOf(piece);
+  return season === 'winter' || type === 'coat' || warmth === 'warm' ? 1 : 0;
 }

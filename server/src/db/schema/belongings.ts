@@ -26,6 +26,7 @@ export const rooms = recordTable('rooms', { name: text().notNull() });
 
 export const items = recordTable('items', {
   name: text().notNull(),
+  kindId: text(),
   categoryId: uuid().notNull(),
   roomId: uuid(),
   status: text().notNull(),

@@ -150,7 +150,11 @@ describe('suggestions', () => {
 });
 
 describe('saving', () => {
-  const bought = { purchasePriceMinor: 100000, purchaseDate: '2025-01-07' };
+  const bought = {
+    lifeYears: 5,
+    purchasePriceMinor: 100000,
+    purchaseDate: '2025-01-07',
+  };
 
   it('changes nothing when nothing was edited', () => {
     const phone = phoneWith({

@@ -1,4 +1,4 @@
-import { describe, type Description } from '../../../catalogue';
+import type { Named } from '../../../catalogue';
 
 import { featuresOf } from './features';
 import {
@@ -35,8 +35,8 @@ function model(): Model {
   });
 }
 
-export function styleOf(description: Description): Style {
-  const { role, features } = featuresOf(description);
+export function styleOf(garment: Named): Style {
+  const { role, features } = featuresOf(garment);
   return encode(model(), role, indexesOf(features, model().vocabulary));
 }
 
@@ -48,6 +48,6 @@ export function pairTaste(one: Style, other: Style): number {
 export function tasteOfNames(names: readonly string[]): number {
   return scoreLook(
     model(),
-    names.map(name => styleOf(describe(name))),
+    names.map(name => styleOf({ name, clothing: {} })),
   );
 }

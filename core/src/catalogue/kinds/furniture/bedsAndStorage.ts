@@ -1,0 +1,155 @@
+import type { Rows } from '../../row';
+
+export const BEDS_AND_STORAGE = {
+  bed: {
+    is: 'furniture',
+    words: 'bed frame, bedframe, bedstead',
+    includes: 'divan, headboard, box spring, bed base',
+    usd: [180, 650, 2400],
+  },
+  'bunk-bed': {
+    is: 'bed',
+    includes: 'loft bed, cabin bed',
+    usd: [220, 520, 1500],
+  },
+  daybed: {
+    is: 'bed',
+    words: 'day bed',
+    includes: 'trundle bed',
+    usd: [200, 480, 1400],
+  },
+  mattress: {
+    is: 'furniture',
+    lines: 'Tempur, Tempur-Pedic',
+    life: 8,
+    usd: [220, 800, 2400],
+    resale: 'personal',
+    care: 'mattress',
+  },
+  cot: {
+    is: 'bed',
+    words: 'crib, cot bed, baby bed',
+    includes: 'bassinet, Moses basket, cradle, toddler bed',
+    life: 8,
+    usd: [120, 300, 900],
+    care: 'baby',
+  },
+  'changing-table': {
+    is: 'furniture',
+    words: 'changing unit',
+    life: 8,
+    usd: [70, 160, 500],
+    care: 'baby',
+  },
+
+  wardrobe: {
+    is: 'furniture',
+    words: 'armoire, almirah',
+    lines: 'IKEA Pax',
+    hints: 'closet',
+    usd: [170, 600, 2200],
+  },
+  'chest-of-drawers': {
+    is: 'furniture',
+    plural: 'chests of drawers',
+    words: 'dresser, drawers, drawer unit, drawer chest, tallboy',
+    usd: [110, 400, 1500],
+  },
+  cabinet: {
+    is: 'furniture',
+    words: 'cupboard',
+    includes: 'storage unit, locker',
+    usd: [90, 320, 1200],
+  },
+  sideboard: {
+    is: 'cabinet',
+    words: 'buffet, credenza',
+    usd: [180, 600, 2000],
+  },
+  'display-cabinet': {
+    is: 'cabinet',
+    words: 'china cabinet, curio cabinet, display case',
+    includes: 'hutch, Welsh dresser',
+    usd: [160, 600, 2200],
+  },
+  'drinks-cabinet': {
+    is: 'cabinet',
+    words: 'bar cabinet, liquor cabinet, cocktail cabinet',
+  },
+  'filing-cabinet': {
+    is: 'cabinet',
+    words: 'file cabinet',
+    usd: [60, 170, 550],
+  },
+  'bathroom-cabinet': {
+    is: 'cabinet',
+    words: 'medicine cabinet',
+    includes: 'vanity unit',
+    usd: [40, 130, 500],
+  },
+  'tv-stand': {
+    is: 'cabinet',
+    noun: 'TV stand',
+    words:
+      'TV unit, TV cabinet, TV bench, TV table, TV console, television stand, media console, media unit, entertainment center, entertainment centre, entertainment unit',
+    lines: 'Besta',
+    usd: [70, 240, 950],
+  },
+  bookcase: {
+    is: 'furniture',
+    words: 'bookshelf, book case, book shelf',
+    lines: 'IKEA Billy',
+    usd: [50, 180, 800],
+  },
+  'shelving-unit': {
+    is: 'furniture',
+    words: 'shelf, shelving, shelf unit, storage rack',
+    includes: 'etagere, wall unit',
+    lines: 'Kallax, Expedit',
+    usd: [35, 110, 450],
+  },
+  'storage-chest': {
+    is: 'furniture',
+    words: 'chest, trunk',
+    includes: 'blanket box, toy box, toy chest',
+    usd: [70, 200, 700],
+  },
+  'shoe-rack': {
+    is: 'furniture',
+    words: 'shoe cabinet, shoe storage, shoe stand',
+    life: 8,
+    usd: [18, 55, 190],
+  },
+  'coat-stand': {
+    is: 'furniture',
+    words: 'coat rack, hat stand, hall tree',
+    includes: 'coat hooks',
+    usd: [22, 60, 220],
+  },
+  'clothes-rail': {
+    is: 'furniture',
+    words: 'clothes rack, clothing rack, garment rack',
+    life: 8,
+    usd: [20, 55, 180],
+  },
+  'wine-rack': { is: 'furniture', usd: [20, 65, 280] },
+  'kitchen-trolley': {
+    is: 'furniture',
+    words: 'kitchen cart, trolley',
+    includes: 'bar cart, kitchen island',
+    hints: 'cart',
+    usd: [40, 150, 550],
+  },
+  'room-divider': {
+    is: 'furniture',
+    words: 'folding screen',
+    usd: [60, 140, 500],
+  },
+  safe: {
+    is: 'furniture',
+    words: 'strongbox, lockbox',
+    life: 25,
+    usd: [70, 250, 1100],
+    care: 'general',
+  },
+} as const satisfies Rows;
