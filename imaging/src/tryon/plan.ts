@@ -1,8 +1,7 @@
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { canTuck } from '@almirah/core/wardrobe/fitting';
 
-import { ACCESSORIES } from './tailor/accessories';
-import { UPPER_CUTS, type UpperCut } from './tailor/cuts';
+import { UNTAILORED, UPPER_CUTS, type UpperCut } from './tailor/cuts';
 import type { Piece } from './tailor/fitting';
 
 /** What is worn where. */
@@ -25,16 +24,6 @@ function placeOf({ type }: Piece): string | number {
   return UPPER_CUTS[type]?.rank ?? (slot === 'accessory' ? type : slot);
 }
 
-function isTailored({ type }: Piece): boolean {
-  const slot = SLOT_OF_TYPE[type];
-  return (
-    slot === 'bottom' ||
-    slot === 'shoes' ||
-    type in UPPER_CUTS ||
-    type in ACCESSORIES
-  );
-}
-
 /** Trousers show under a dress; any other bottom would be hidden by a one-piece. */
 function isHidden({ type }: Piece, pieces: Piece[]): boolean {
   const short = type === 'skirt' || type === 'shorts';
@@ -50,7 +39,7 @@ export function planOutfit(pieces: Piece[], tuck: boolean): Plan {
   const worn = pieces.filter(
     piece =>
       pieces.find(other => placeOf(other) === placeOf(piece)) === piece &&
-      isTailored(piece) &&
+      !UNTAILORED.includes(piece.type) &&
       !isHidden(piece, pieces),
   );
   const inSlot = (slot: Slot): Piece[] =>

@@ -93,3 +93,14 @@ export const LOWER_HEMS = {
   shorts: [101, 121],
   skirt: [105, 160],
 } as const satisfies Record<string, Range>;
+
+/** These have no cut, and so are shown beside the figure. */
+export const UNTAILORED: readonly GarmentType[] = [
+  'suit',
+  'swimsuit',
+  'tie',
+  'gloves',
+  'socks',
+  'underwear',
+  'bra',
+];
