@@ -84,6 +84,9 @@ test('a name fills in a garment, and a kind is stored only if it exists', async 
     fabric: 'wool',
   });
 
+  expect((await owner.get('/kinds?q=khakis')).body.data).toMatchObject([
+    { id: 'chinos', broaderId: 'trousers', garmentType: 'trousers' },
+  ]);
   await owner.patch(`/items/${made.id}`, { kindId: 'chinos' });
   const refusal = await owner.patch(`/items/${made.id}`, { kindId: 'chino' });
   expect(refusal.body.error.fields).toHaveProperty('kindId');

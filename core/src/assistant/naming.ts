@@ -1,5 +1,7 @@
 import { fold, plainWords, wordsOf } from '../basics/text';
 import { boxesByItem } from '../belongings/lists';
+import { termsOf } from '../belongings/search';
+import { isA, kindOf, readKind } from '../catalogue';
 import { type Category, type Item, SLOT_OF_TYPE } from '../schemas';
 
 import type { Evidence } from './evidence';
@@ -12,9 +14,6 @@ export interface Group {
 }
 
 const CLOTHES = ['clothes', 'garment', 'wardrobe', 'closet'];
-const HOLDERS = 'bag box cable case charger cover lock rack remote stand strap'
-  .split(' ')
-  .map(stem);
 
 /** The same for a word and its plural: shoe and shoes, dress and dresses. */
 function stem(word: string): string {
@@ -33,26 +32,30 @@ function withWords(
   words: string[],
   howMany: 'every' | 'some',
 ): Item[] {
-  const stems = words.map(stem);
-  if (stems.length === 0) return [];
-  return items.filter(({ name, brand, model, clothing }) => {
+  const terms = termsOf(words.join(' ')).map(({ text, kinds }) => ({
+    stems: wordsOf(text).map(stem),
+    kinds,
+  }));
+  if (terms.length === 0) return [];
+  return items.filter(item => {
+    const { name, brand, model, clothing } = item;
     const slot = clothing?.type && SLOT_OF_TYPE[clothing.type];
-    const parts = [name, brand, model, clothing?.colour, clothing?.type, slot];
-    const text = fold(parts.join(' '));
-    if (!stems[howMany](wanted => text.includes(wanted))) return false;
-    const own = wordsOf(text).map(stem);
-    return stems[howMany](wanted => own.includes(wanted));
+    const text = fold([name, brand, model, clothing?.colour, slot].join(' '));
+    const holds = (wanted: string): boolean =>
+      text.includes(wanted) &&
+      wordsOf(text).some(word => stem(word) === wanted);
+    return terms[howMany](
+      ({ stems, kinds }) =>
+        stems.every(holds) || kinds?.some(({ id }) => isA(kindOf(item), id)),
+    );
   });
 }
 
 /** "My TV" does not mean the TV stand, unless there is nothing else. */
 export function itemsCalled(items: readonly Item[], words: string[]): Item[] {
   const found = withWords(items, words, 'every');
-  const noun = stem(words.at(-1) ?? '');
-  const itself = found.filter(({ name }) => {
-    const [before = '', last = ''] = wordsOf(fold(name)).slice(-2).map(stem);
-    return before !== noun || !HOLDERS.includes(last);
-  });
+  const meant = readKind(words.join(' '));
+  const itself = found.filter(item => meant && isA(kindOf(item), meant.id));
   return itself.length > 0 ? itself : found;
 }
 

@@ -198,6 +198,46 @@ test("a closet's sheet gives garments, and a home's only where it says so", () =
   ).toEqual([undefined, 'Tools', undefined, { type: 'coat', colour: 'red' }]);
 });
 
+test('a garment is read from its name, within what it is listed under', () => {
+  const { items } = preview([
+    'Name,Category',
+    'Blazer Mid 77,Shoes',
+    'Running tight,Bottom',
+    'Fleece sweatpant,Bottom',
+    'Sports bra,Top',
+    'Cardigan,Top',
+    'Down vest,Outerwear',
+    'Pool slide,Shoes',
+    'Hydration vest,Accessory',
+    'Plain tee,Top',
+  ]);
+  expect(items.map(item => item.clothing.type)).toEqual([
+    'shoes',
+    'leggings',
+    'trousers',
+    'bra',
+    'cardigan',
+    'waistcoat',
+    'sandals',
+    'bag',
+    't-shirt',
+  ]);
+});
+
+test('a wardrobe is furniture, and a lone garment is one in any sheet', () => {
+  const { items } = preview([
+    'Name,Category',
+    'Oak two-door,Wardrobe',
+    'Toaster,',
+    'Charcoal wool trousers,',
+  ]);
+  expect(items.map(item => item.clothing)).toEqual([
+    undefined,
+    undefined,
+    { type: 'trousers', colour: 'grey' },
+  ]);
+});
+
 test("Homebox's export keeps its meaning", () => {
   const { items } = preview([
     'HB.location,HB.labels,HB.archived,HB.name,HB.quantity,HB.description,HB.notes,HB.purchase_price,HB.purchase_time,HB.manufacturer,HB.sold_price,HB.sold_time',

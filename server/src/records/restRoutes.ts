@@ -13,6 +13,7 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 
 import { changeDirectly } from './directEdit';
+import { registerKindsRoute } from './kindsRoute';
 
 const params = z.object({ id: field.id });
 const updatedAt = field.instant.optional();
@@ -146,4 +147,5 @@ function registerEntity(
 
 export function registerRestRoutes(api: Api, context: ServerContext): void {
   for (const entity of ENTITIES) registerEntity(api, context, entity);
+  registerKindsRoute(api);
 }

@@ -27,7 +27,8 @@ export function useItemSearch(): Search {
       return `${category} ${room} ${box ? boxName(box) : ''}`;
     };
     let built: Search | undefined;
-    return query => (built ??= createSearch(items, whereabouts))(query);
+    return query =>
+      (built ??= createSearch(items, whereabouts, categories))(query);
   }, [items, categories, rooms, boxes]);
 
   useEffect(() => {

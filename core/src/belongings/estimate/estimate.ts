@@ -7,10 +7,10 @@ import type {
   ValueResponse,
 } from '../../schemas';
 
-import { describingWords, type Particulars } from './particulars';
+import { filedUnder, kindOfSubject, type Particulars } from './particulars';
 import { INFLATION_PCT, priceToday, roughly } from './replacement';
 import { marketFor, saleShareOf, thriftRange } from './secondHand';
-import { kindOf, wearOf } from './wear';
+import { wearOf } from './wear';
 
 type Estimates = Omit<ValueResponse, 'source'>;
 
@@ -41,10 +41,10 @@ function estimate(
 
 function fromPrice(subject: Particulars, priceMinor: number): Estimates {
   const { condition, currency } = subject;
-  const words = describingWords(subject);
-  const wear = wearOf(subject, words);
-  const kind = kindOf(subject, words);
-  const newPrice = priceToday(subject, kind, subject.today);
+  const kind = kindOfSubject(subject);
+  const wear = wearOf(subject, kind);
+  const category = filedUnder(subject, kind);
+  const newPrice = priceToday(subject, category, subject.today);
   const replacement = estimate(
     newPrice,
     newPrice > priceMinor
@@ -52,7 +52,7 @@ function fromPrice(subject: Particulars, priceMinor: number): Estimates {
       : 'The price that you paid.',
     subject.purchaseDate !== null && wear.years <= RECENT_YEARS,
   );
-  const market = marketFor(words, wear.years);
+  const market = marketFor(subject, kind, wear.years);
   const forCondition = (minor: number): number => {
     const left = minor * CONDITION_SHARES[condition];
     return left >= priceMinor
@@ -61,7 +61,7 @@ function fromPrice(subject: Particulars, priceMinor: number): Estimates {
   };
 
   const worn = forCondition(Math.min(priceMinor, newPrice * wear.kept));
-  const saleShare = saleShareOf(kind);
+  const saleShare = saleShareOf(category);
   const resale = market
     ? estimate(
         forCondition(priceMinor * market.share),
@@ -89,9 +89,9 @@ function fromPrice(subject: Particulars, priceMinor: number): Estimates {
 
 /** The guide is in dollars, and nothing converts currencies. */
 function fromThriftGuide(subject: Particulars): Estimates | null {
-  const words = describingWords(subject);
-  const range = thriftRange(words, subject.garmentType);
-  const precious = kindOf(subject, words) === 'luxury' || marketFor(words, 0);
+  const kind = kindOfSubject(subject);
+  const range = thriftRange(kind);
+  const precious = [subject.category?.kind, kind?.category].includes('luxury');
   if (!range || precious || subject.currency !== 'USD') return null;
   const [low, high] = range;
   const dollars = low + (high - low) * PLACE_IN_RANGE[subject.condition];
@@ -117,6 +117,7 @@ export function estimateItem(
 ): Estimates | null {
   return estimateValue({
     name: item.name,
+    kindId: item.kindId,
     brand: item.brand,
     model: item.model,
     condition: item.condition,

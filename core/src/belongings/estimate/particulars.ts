@@ -1,6 +1,6 @@
 import type { Day } from '../../basics/dates';
-import { plainWords } from '../../basics/text';
-import type { Category, GarmentType, Item } from '../../schemas';
+import { type Kind, kindOf } from '../../catalogue';
+import type { Category, CategoryKind, GarmentType, Item } from '../../schemas';
 
 /** What is known of the thing to value. */
 export interface Particulars extends Pick<
@@ -14,19 +14,22 @@ export interface Particulars extends Pick<
   | 'currency'
 > {
   category: Pick<Category, 'name' | 'kind' | 'defaultLifeYears'> | null;
+  kindId?: string | null;
   garmentType: GarmentType | null;
   lifeYears: number | null;
   today: Day;
 }
 
-const ACCESSORY =
-  /\b(case|cover|sleeve|stand|mount|rack|cable|charger|remote|strap|holder)s?\b/;
+export function kindOfSubject(subject: Particulars): Kind | null {
+  const { category, garmentType: type } = subject;
+  return kindOf({ ...subject, clothing: type && { type } }, category);
+}
 
-/**
- * The words that the tables are matched against. A phone case is no phone and
- * a TV stand no television, so an accessory has none.
- */
-export function describingWords({ name, brand, model }: Particulars): string {
-  const words = plainWords(`${brand ?? ''} ${name} ${model ?? ''}`);
-  return ACCESSORY.test(words) ? '' : words;
+/** Its category's kind, or failing that the one that its own kind belongs in. */
+export function filedUnder(
+  { category }: Particulars,
+  kind: Kind | null,
+): CategoryKind | null {
+  if (category?.kind && category.kind !== 'other') return category.kind;
+  return kind?.category ?? null;
 }

@@ -1,4 +1,8 @@
-import type { CategoryKind, GarmentType } from '../../schemas';
+import { plainWords } from '../../basics/text';
+import type { Kind, KindId } from '../../catalogue';
+import type { CategoryKind } from '../../schemas';
+
+import type { Particulars } from './particulars';
 
 interface Market {
   /** The share of the price paid that it fetches. */
@@ -9,36 +13,42 @@ interface Market {
 }
 
 /** Shares kept after one and two years: musicMagpie's 2023 trade-in prices. */
-const PHONES: [words: RegExp, afterOne: number, afterTwo: number][] = [
-  [/\biphone\b/, 0.54, 0.36],
-  [/\b(google\b.*\b(smart)?phone|pixel \d+)/, 0.32, 0.18],
-  [/\bhuawei\b.*\b(smart)?phone\b/, 0.32, 0.12],
+const PHONES: [make: RegExp, afterOne: number, afterTwo: number][] = [
+  [/\b(apple|iphone)/, 0.54, 0.36],
+  [/\b(google|pixel)/, 0.32, 0.18],
+  [/\bhuawei\b/, 0.32, 0.12],
   // Only Samsung's first year is published, so it stands for the other makes.
-  [/\b((smart)?phone|galaxy [saz] ?\d+|oneplus \d+)\b/, 0.32, 0.23],
+  [/^/, 0.32, 0.23],
 ];
 
 /**
  * WatchCharts and Brand Vision. They put all but Cartier above the shop price,
  * which is too uncertain to promise, so those stop at the price paid.
  */
-const LUXURIES: [words: RegExp, of: string, share: number][] = [
+const LUXURIES: [make: RegExp, of: string, share: number][] = [
   [/\brolex\b/, 'Rolex watches', 1],
   [/\bpatek\b/, 'Patek Philippe watches', 1],
-  [/\bcartier\b.*watch\b/, 'Cartier watches', 0.69],
+  [/\bcartier\b/, 'Cartier watches', 0.69],
   [/\bbirkin\b/, 'Birkin bags', 1],
   [/\bneverfull\b/, 'Neverfull bags', 1],
 ];
 
 /** Published resale prices, for the few things that have them. */
-export function marketFor(words: string, years: number): Market | null {
+export function marketFor(
+  { name, brand, model }: Particulars,
+  kind: Kind | null,
+  years: number,
+): Market | null {
+  const words = plainWords([brand, name, model].join(' '));
+  const type = kind?.garment?.type;
   const luxury = LUXURIES.find(([pattern]) => pattern.test(words));
-  if (luxury) {
+  if (luxury && (type === 'watch' || kind?.resale === 'designer-bag')) {
     const [, of, share] = luxury;
     const basis = `Reported resale prices of ${of}.`;
     return { share, basis, reliable: false };
   }
   const phone = PHONES.find(([pattern]) => pattern.test(words));
-  if (!phone) return null;
+  if (!phone || kind?.resale !== 'phone') return null;
   const [, afterOne, afterTwo] = phone;
   return {
     share:
@@ -72,48 +82,26 @@ export function saleShareOf(kind: CategoryKind | null): number {
 /** In US dollars, from the Salvation Army's guide to the value of donations. */
 type DollarRange = readonly [low: number, high: number];
 
-const THRIFT_GARMENTS: [GarmentType[], DollarRange][] = [
-  [
-    ['t-shirt', 'polo', 'shirt', 'blouse', 'long-sleeve'],
-    [3, 12],
-  ],
-  [
-    ['sweater', 'cardigan', 'hoodie'],
-    [3, 16],
-  ],
-  [
-    ['jacket', 'blazer'],
-    [4, 26],
-  ],
-  [['coat'], [10, 62]],
-  [
-    ['trousers', 'jeans'],
-    [4, 12],
-  ],
-  [['shorts'], [4, 10]],
-  [['skirt'], [3, 8]],
-  [['dress'], [4, 20]],
-  [
-    ['sneakers', 'boots', 'sandals', 'heels', 'shoes'],
-    [2, 26],
-  ],
-  [['bag'], [2, 21]],
-  [['hat'], [1, 8]],
-];
+const THRIFT_RANGES: Partial<Record<KindId, DollarRange>> = {
+  top: [3, 12],
+  sweater: [3, 16],
+  jacket: [4, 26],
+  blazer: [4, 26],
+  coat: [10, 62],
+  trousers: [4, 12],
+  shorts: [4, 10],
+  skirt: [3, 8],
+  dress: [4, 20],
+  shoes: [2, 26],
+  bag: [2, 21],
+  hat: [1, 8],
+  sofa: [36, 207],
+  bicycle: [5, 83],
+  television: [78, 233],
+  'floor-lamp': [6, 52],
+  blanket: [3, 16],
+};
 
-const THRIFT_THINGS: [RegExp, DollarRange][] = [
-  [/\b(sofa|couch)$/, [36, 207]],
-  [/\b(bicycle|bike)$/, [5, 83]],
-  [/\b(television|tv)$/, [78, 233]],
-  [/\bfloor lamp$/, [6, 52]],
-  [/\bblanket$/, [3, 16]],
-];
-
-export function thriftRange(
-  words: string,
-  garmentType: GarmentType | null,
-): DollarRange | undefined {
-  return garmentType
-    ? THRIFT_GARMENTS.find(([types]) => types.includes(garmentType))?.[1]
-    : THRIFT_THINGS.find(([pattern]) => pattern.test(words))?.[1];
+export function thriftRange(kind: Kind | null): DollarRange | null {
+  return kind && (THRIFT_RANGES[kind.id] ?? thriftRange(kind.broader));
 }

@@ -1,9 +1,10 @@
 import { codeKey, withoutSeparators } from '../../basics/barcodes';
 import { fold } from '../../basics/text';
+import { type Kind, kindById, traitsOf } from '../../catalogue';
 import type { Item } from '../../schemas';
 
 /** An item's folded text. Each part starts with a space, as every word does. */
-export interface Entry {
+interface ItemText {
   item: Item;
   name: string;
   text: string;
@@ -11,8 +12,10 @@ export interface Entry {
   codes: string;
 }
 
+export type Entry = ItemText & { kind: Kind | null };
+
 // An edit replaces one row, so the other rows' entries outlive it.
-const entries = new WeakMap<Item, Entry>();
+const entries = new WeakMap<Item, ItemText>();
 
 /** Folded, and with "wi-fi" once more as "wifi". */
 export function searchable(text: string): string {
@@ -26,17 +29,20 @@ function joined(parts: (string | null | undefined)[]): string {
   return searchable(parts.filter(Boolean).join(' \n '));
 }
 
-export function entryOf(item: Item): Entry {
+export function entryOf(item: Item): ItemText {
   let entry = entries.get(item);
   if (!entry) {
     const { barcode, serial, clothing } = item;
+    const traits = clothing && traitsOf(item);
     const name = ` ${searchable(item.name)}`;
     const details = joined([
       item.brand,
       item.model,
-      clothing?.colour,
-      clothing?.pattern,
+      traits?.colour,
+      traits?.pattern,
+      traits?.fabric,
       clothing?.type,
+      kindById(item.kindId)?.noun,
       clothing?.season === 'all' ? null : clothing?.season,
       item.insuranceNote,
       item.maintenanceNote,

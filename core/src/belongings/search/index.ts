@@ -1,32 +1,18 @@
+import { partition } from 'es-toolkit/array';
+
 import { codeKey, withoutSeparators } from '../../basics/barcodes';
 import { fold } from '../../basics/text';
-import type { Item } from '../../schemas';
+import { kindOf } from '../../catalogue';
+import type { Category, Item } from '../../schemas';
 
 import { type Entry, entryOf, searchable } from './entries';
 import { createSpeller, type Speller } from './spelling';
+import { holding, isOfKind, SHORTEST_CODE, termsOf } from './terms';
+
+export { termsOf };
 
 /** Items that hold every word of the query, best first. */
 export type Search = (query: string) => Item[];
-
-/** Fewer characters turn up in most barcodes by chance. */
-const SHORTEST_CODE = 4;
-const OUTER_PUNCTUATION = /^["'“(,.]+|["'”),.?!:;]+$/g;
-
-function termsOf(query: string): string[] {
-  return fold(query)
-    .split(/\s+/)
-    .map(term => term.replace(OUTER_PUNCTUATION, '') || term)
-    .filter(Boolean);
-}
-
-function holding(entries: readonly Entry[], term: string): Entry[] {
-  const code = withoutSeparators(term);
-  return code.length < SHORTEST_CODE
-    ? entries.filter(entry => entry.text.includes(term))
-    : entries.filter(
-        entry => entry.text.includes(term) || entry.codes.includes(code),
-      );
-}
 
 /** A whole query read as one code, in any of the ways that it is printed. */
 function withCode(entries: readonly Entry[], query: string): Entry[] {
@@ -56,12 +42,13 @@ function ranked(found: readonly Entry[], terms: string[]): Item[] {
 }
 
 /**
- * Substrings match first, and only a word that is found nowhere is corrected.
+ * Words and kinds match first, and only a word that is found nowhere is corrected.
  * `extraText` adds what other records say of an item, such as its room.
  */
 export function createSearch(
   items: readonly Item[],
   extraText: (item: Item) => string = () => '',
+  categories: Readonly<Record<string, Category>> = {},
 ): Search {
   const entries = items.map(item => {
     const { name, text, codes } = entryOf(item);
@@ -69,6 +56,7 @@ export function createSearch(
       item,
       name,
       codes,
+      kind: kindOf(item, categories[item.categoryId]),
       text: [text, searchable(extraText(item))].join(' \n '),
     };
   });
@@ -86,17 +74,32 @@ export function createSearch(
     let found: readonly Entry[] = entries;
     const understood = terms.map(term => {
       const exact = holding(found, term);
-      if (exact.length > 0 || holding(entries, term).length > 0) {
+      // Someone who owns no couch did not mean "pouch".
+      if (
+        exact.length > 0 ||
+        term.kinds?.length ||
+        holding(entries, term).length > 0
+      ) {
         found = exact;
-        return term;
+        return term.text;
       }
-      const meant = found.length > 0 ? corrections(term) : [];
+      const meant = found.length > 0 ? corrections(term.text) : [];
       const before = found;
-      found = [...new Set(meant.flatMap(word => holding(before, word)))];
-      return meant[0] ?? term;
+      found = [
+        ...new Set(
+          meant.flatMap(text => holding(before, { text, kinds: null })),
+        ),
+      ];
+      return meant[0] ?? term.text;
     });
 
-    const byText = ranked(found, understood);
+    // A MacBook is a laptop, and a laptop desk only mentions one.
+    const groups = terms.some(({ kinds }) => kinds?.length)
+      ? partition(found, isOfKind(terms.flatMap(({ kinds }) => kinds ?? [])))
+      : [found];
+    const byText = groups
+      .map(group => ranked(group, understood))
+      .reduce((one, other) => one.concat(other));
     const byCode = withCode(entries, query).map(entry => entry.item);
     return byCode.length > 0 ? [...new Set([...byText, ...byCode])] : byText;
   };

@@ -91,3 +91,53 @@ describe('search', () => {
     expect(search('  ')).toEqual(items);
   });
 });
+
+describe('search by kind', () => {
+  const categories: any = { shelf: { kind: 'books' } };
+  const garment = (name, labels = {}) =>
+    itemNamed(name, { clothing: { ...BLANK_CLOTHING, ...labels } });
+  const home = createSearch(
+    [
+      ...[
+        'Green sofa',
+        'MacBook Air',
+        'ThinkPad X1',
+        'Laptop desk',
+        'Black & Decker drill',
+        'Bosch washer',
+        'Watering can',
+        'Gold ring',
+        'Stihl chainsaw',
+        'Whisk',
+        'Ladle',
+        'Wok',
+      ].map(name => itemNamed(name)),
+      itemNamed('Bertha', { kindId: 'corner-sofa' }),
+      itemNamed('The Hitchhiker’s Towel', { categoryId: 'shelf' }),
+      garment('White sneakers'),
+      garment('Multicoloured T-shirt', { colour: 'multi' }),
+      garment('Scarlet cardigan'),
+    ],
+    undefined,
+    categories,
+  );
+
+  it.each([
+    ['couch', ['Green sofa', 'Bertha']],
+    ['green couches', ['Green sofa']],
+    ['furniture', ['Green sofa', 'Laptop desk', 'Bertha']],
+    ['laptop', ['MacBook Air', 'ThinkPad X1', 'Laptop desk']],
+    ['macbook', ['MacBook Air']],
+    ['whisk', ['Whisk']],
+    ['shoes', ['White sneakers']],
+    ['washing machine', ['Bosch washer']],
+    ['books', ['The Hitchhiker’s Towel']],
+    ['black and decker', ['Black & Decker drill']],
+    ['red', ['Scarlet cardigan']],
+    ['ring', ['Gold ring']],
+    ['saw', ['Stihl chainsaw']],
+    ['ladder', []],
+  ])('finds by %s just %j', (query, names) => {
+    expect(namesOf(home(query))).toEqual(names);
+  });
+});
