@@ -23,7 +23,7 @@ export default defineConfig({
           name: 'imaging',
           isolate: false,
           testTimeout: 60_000,
-          include: ['imaging/{src,test}/**/*.test.ts'],
+          include: ['imaging/{src,test}/**/*.test.ts', 'training/**/*.test.ts'],
         },
       },
       'server/vitest.config.ts',

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { createServer } from 'vite';
 
+import { weights } from '../imaging/test/realInputs';
 import { ensureDatabase } from '../server/test/support/database';
 
 import { DEMO_EMAIL } from './demo/email';
@@ -26,10 +27,12 @@ const { values: flags } = parseArgs({
 
 async function main(): Promise<void> {
   let ready = false;
+  if (flags.photos) await weights.fetch(console);
   const stack = await startStack(
     {
       DATABASE_URL: await ensureDatabase(DEV_DATABASE),
       MEDIA_DIR: join(LOCAL, 'media'),
+      FETCH_MODELS: 'true',
     },
     {
       onMail: ({ to, code }) =>

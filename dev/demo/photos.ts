@@ -34,6 +34,7 @@ export async function addPhotos(
     await account.post('/items', {
       id,
       name: draft.name ?? UNNAMED.garments,
+      kindId: draft.kindId,
       photoKeys: [key],
       clothing: { ...draft.clothing, ...shownCutout(cutout) },
     });

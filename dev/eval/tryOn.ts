@@ -42,7 +42,7 @@ async function recogniseMore(): Promise<void> {
   unseen = unseen.filter(path => !drawn.includes(path));
   for (const path of drawn) {
     const photo = await readFile(path);
-    const type = (await imaging.recognise(photo))?.choices.types[0];
+    const type = (await imaging.recognise(photo))?.kinds[0]?.garment?.type;
     if (type) recognised.push({ type, photo });
   }
 }

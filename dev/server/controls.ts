@@ -1,7 +1,6 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { Mailbox } from '../../server/test/support/mailbox';
-import { kettlePicture } from '../demo/kettle';
 
 import type { ApiProcess } from './apiProcess';
 import { printPdf } from './printPdf';
@@ -28,9 +27,6 @@ export function createControls(
       mail()
         .map(({ to, code }) => `${code}  ${to}`)
         .join('\n') || 'No mail yet.',
-  );
-  controls.get('/dev/kettle.jpg', async (_request, reply) =>
-    reply.type('image/jpeg').send(await kettlePicture()),
   );
   controls.post<{ Body: string }>('/dev/pdf', request =>
     printPdf(request.body),

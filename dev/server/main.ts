@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { weights } from '../../imaging/test/realInputs';
 import { startImaging } from '../../imaging/test/startImaging';
 import {
   type AiProvider,
@@ -10,7 +11,6 @@ import { createServer } from '../../server/src/createServer';
 import { createFakeProvider } from '../../server/test/ai/fakeProvider';
 import { RELAXED_LIMITS } from '../../server/test/support/testServer';
 
-import { withStandIn } from './standInAi';
 import type { AiMode } from './types';
 
 const settings = z
@@ -19,17 +19,20 @@ const settings = z
     SMTP_URL: z.string(),
     MEDIA_DIR: z.string(),
     PORT: z.coerce.number(),
+    // Tests fetch nothing.
+    FETCH_MODELS: z.stringbool().default(false),
   })
   .parse(process.env);
+
+if (settings.FETCH_MODELS) void weights.fetch(console);
 
 const imaging = startImaging();
 const builtIn = createAiProvider(imaging);
 const models = readAiSettings(process.env);
-const configured = createAiProvider(imaging, models);
 
 const providers: Record<AiMode, AiProvider> = {
   'built-in': builtIn,
-  model: models.text ? configured : withStandIn(configured),
+  model: createAiProvider(imaging, models),
   failing: createFakeProvider(),
 };
 const provider = { ...builtIn };

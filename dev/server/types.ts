@@ -1,4 +1,4 @@
-/** `model` is the configured model, or the stand-in when there is none. */
+/** `model` is the configured model, or the built-in provider when there is none. */
 export const AI_MODES = ['model', 'built-in', 'failing'] as const;
 export type AiMode = (typeof AI_MODES)[number];
 

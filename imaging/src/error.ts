@@ -3,6 +3,7 @@ type Code =
   | 'broken_picture'
   | 'too_large'
   | 'nothing_to_cut_out'
+  | 'model_pending'
   | 'busy';
 
 /** A refusal whose message is fit to show to the owner. */

@@ -6,11 +6,13 @@ import { ImagingError } from './error';
 import { isCutOut } from './raster/bitmap';
 import { keepingRecent } from './recent';
 import { recognise } from './recognition/recognise';
+import type { Sighting } from './recognition/sighting';
+import type { Weights } from './recognition/weights';
 import { createThread } from './thread';
 import type { Imaging, TouchUps } from './types';
 import type { ToCut } from './worker';
 
-/** Keeps both workers fed, though two jobs often wait for one reading. */
+/** Keeps the workers fed, though two jobs often wait for one reading. */
 const MOST_RUNNING = 4;
 /** The last in the queue still gets its answer within the phone's timeout. */
 const MOST_WAITING = 64;
@@ -20,6 +22,7 @@ const READINGS_KEPT = 64;
 export interface ImagingOptions {
   /** Where `worker.ts` was built to. */
   workerFile: URL;
+  weights: Weights;
   mostWaiting?: number;
 }
 
@@ -33,12 +36,14 @@ function orRefuse<Result>(result: Result | null): Result {
 
 export function createImaging({
   workerFile,
+  weights,
   mostWaiting = MOST_WAITING,
 }: ImagingOptions): Imaging {
   // A network takes memory in each thread that runs it, so only one does. It
   // reads the next photo while the other thread cuts out the last.
   const reader = createThread(workerFile);
   const painter = createThread(workerFile);
+  const recogniser = createThread(workerFile);
   // Jobs wait here, not in Piscina, which cancels by ending the worker and
   // would refuse a job of several steps halfway.
   const queue = pLimit(MOST_RUNNING);
@@ -64,6 +69,20 @@ export function createImaging({
       reader.run('read', { picture, box }),
   );
 
+  const look = keepingRecent(READINGS_KEPT, picture =>
+    recogniser.run('look', { picture, weightsFolder: weights.folder }),
+  );
+
+  async function sight(photo: Uint8Array): Promise<Sighting | null> {
+    const state = weights.state();
+    if (state.is !== 'fetching')
+      return state.is === 'ready' ? look(photo) : null;
+    throw new ImagingError(
+      'model_pending',
+      `Almirah is still fetching what it needs to recognise things (${state.percent}%).`,
+    );
+  }
+
   async function toCut(picture: Uint8Array, options: TouchUps): Promise<ToCut> {
     const done = await isCutOut(picture);
     const reading = done ? null : await read(picture, options.box);
@@ -84,8 +103,16 @@ export function createImaging({
         orRefuse(await painter.run('cut', await toCut(photo, options))),
       ),
 
+    recognisesAnything: () => weights.state().is !== 'missing',
+
     recognise: (photo, signal) =>
-      enqueue(signal, async () => recognise((await read(photo)).scores)),
+      enqueue(signal, async () => {
+        const [sighting, { scores }] = await Promise.all([
+          sight(photo),
+          read(photo),
+        ]);
+        return recognise(sighting, scores);
+      }),
 
     dress: (given, options, signal) =>
       enqueue(signal, async () => {
@@ -105,7 +132,7 @@ export function createImaging({
       }),
 
     async close() {
-      await Promise.all([reader.close(), painter.close()]);
+      await Promise.all([reader.close(), painter.close(), recogniser.close()]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 import type { InferenceSession } from 'onnxruntime-node';
@@ -5,21 +6,38 @@ import type { InferenceSession } from 'onnxruntime-node';
 import type { Channels } from './raster/bitmap';
 
 /** Takes a picture as its one input, and gives its outputs by name. */
-type Network = (colours: Channels) => Promise<(name: string) => Float32Array>;
+export type Network = (
+  colours: Channels,
+) => Promise<(name: string) => Float32Array>;
 
 /** The other cores are for the painting worker and for requests. */
 const ONE_CORE = { intraOpNumThreads: 1 };
 
+async function open(
+  file: string,
+  weightsFolder?: string,
+): Promise<InferenceSession> {
+  const { InferenceSession } = await import('onnxruntime-node');
+  // By the package's name, which finds it from the server's bundle too.
+  const { resolve } = createRequire(import.meta.url);
+  const path = resolve(`@almirah/imaging/models/${file}`);
+  if (!weightsFolder) return InferenceSession.create(path, ONE_CORE);
+
+  // Only a graph that is given as bytes can have its weights elsewhere.
+  const session = {
+    model_external_initializers_file_folder_path: weightsFolder,
+  };
+  const options = { ...ONE_CORE, extra: { session } };
+  return InferenceSession.create(await readFile(path), options);
+}
+
 /** A network in models/, loaded on first use by the thread that runs it. */
-export function loadNetwork(file: string): Network {
+export function loadNetwork(file: string, weightsFolder?: string): Network {
   let session: Promise<InferenceSession> | undefined;
 
   return async colours => {
-    const { InferenceSession, Tensor } = await import('onnxruntime-node');
-    // By the package's name, which finds it from the server's bundle too.
-    const { resolve } = createRequire(import.meta.url);
-    const path = resolve(`@almirah/imaging/models/${file}`);
-    const loaded = await (session ??= InferenceSession.create(path, ONE_CORE));
+    const { Tensor } = await import('onnxruntime-node');
+    const loaded = await (session ??= open(file, weightsFolder));
 
     const { width, height } = colours[0];
     const pixels = new Float32Array(3 * width * height);

@@ -1,10 +1,9 @@
+import type { Kind } from '@almirah/core/catalogue';
 import type {
+  Clothing,
   Colour,
   CutoutOptions,
   CutoutRequest,
-  GarmentType,
-  Pattern,
-  Season,
   StickerStyle,
   TryOnOptions,
   TryOnPiece,
@@ -22,14 +21,17 @@ export interface Cutout extends Picture {
   turn: number;
 }
 
-/** What a photo shows of a garment. A field is null when unsure. */
 export interface Recognition {
-  name: string | null;
-  type: GarmentType | null;
-  colour: Colour | null;
-  pattern: Pattern | null;
-  season: Season | null;
-  choices: { types: GarmentType[]; colours: Colour[] };
+  /** Null when unsure. */
+  kind: Kind | null;
+  /** The likeliest, best first. */
+  kinds: Kind[];
+  /** What the photo shows of a garment. A label is null when unsure. */
+  labels: Partial<
+    Pick<Clothing, 'colour' | 'pattern' | 'sleeves' | 'length' | 'fabric'>
+  >;
+  /** A garment's likeliest, best first. */
+  colours: Colour[];
 }
 
 export type TouchUps = Omit<CutoutRequest, 'key'>;
@@ -54,7 +56,9 @@ export interface Imaging {
     options: TouchUps,
     signal?: AbortSignal,
   ): Promise<Cutout>;
-  /** Null when the photo shows no garment. */
+  /** False when the recogniser could not be had, and only clothes are known. */
+  recognisesAnything(): boolean;
+  /** Null for no belonging. It refuses while the recogniser is being fetched. */
   recognise(
     photo: Uint8Array,
     signal?: AbortSignal,

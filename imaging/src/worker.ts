@@ -9,6 +9,7 @@ import type {
 import { cutOut } from './cutout/cutOut';
 import { decode, encode } from './raster/bitmap';
 import { type Reading, readPhoto } from './reading';
+import { lookAt, type Sighting } from './recognition/sighting';
 import { makeSticker } from './sticker/makeSticker';
 import { dress } from './tryon';
 import type { Cutout, Picture, PieceToDress, TouchUps } from './types';
@@ -24,6 +25,13 @@ export async function read(input: {
   box?: CutoutBox;
 }): Promise<Reading> {
   return readPhoto(await decode(input.picture), input.box);
+}
+
+export function look(input: {
+  picture: Uint8Array;
+  weightsFolder: string;
+}): Promise<Sighting> {
+  return lookAt(input.picture, input.weightsFolder);
 }
 
 export async function cut(input: ToCut): Promise<Cutout | null> {

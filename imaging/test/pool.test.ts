@@ -47,15 +47,13 @@ describe('a photo', () => {
     const { photo } = await drawnPhoto({ type: 't-shirt', colour: 'red' });
     const seen = await imaging.recognise(photo);
     expect(seen).toMatchObject({
-      name: 'Red T-shirt',
-      type: 't-shirt',
-      colour: 'red',
-      season: 'all',
+      kind: { id: 't-shirt' },
+      labels: { colour: 'red' },
     });
-    expect(seen?.choices.types).toHaveLength(6);
+    expect(seen?.kinds).toHaveLength(5);
   });
 
-  test('of a bare floor is no garment and has nothing to cut out', async () => {
+  test('of a bare floor is no belonging and has nothing to cut out', async () => {
     expect(await imaging.recognise(bareFloor)).toBeNull();
     await expect(imaging.cutOut(bareFloor, {})).rejects.toMatchObject({
       code: 'nothing_to_cut_out',

@@ -3,4 +3,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { read, cut, sticker, tryOn } = await import('../src/worker.ts');
+export const { read, look, cut, sticker, tryOn } =
+  await import('../src/worker.ts');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createImaging } from '@almirah/imaging';
+import { createImaging, openWeights } from '@almirah/imaging';
 
 import { createAiProvider, readAiSettings } from './ai';
 import { createServer } from './createServer';
@@ -10,11 +10,12 @@ import { readSettings } from './settings';
 const SHUTDOWN_GRACE_MS = 8000;
 
 async function start(): Promise<void> {
-  const { host, port, ...settings } = readSettings(process.env);
+  const { host, port, modelsDir, ...settings } = readSettings(process.env);
   const { allowances, ...models } = readAiSettings(process.env);
 
   const workerFile = new URL('./worker.js', import.meta.url);
-  const imaging = createImaging({ workerFile });
+  const weights = openWeights(modelsDir);
+  const imaging = createImaging({ workerFile, weights });
   const provider = createAiProvider(imaging, models);
   const server = await createServer({
     ...settings,
@@ -23,6 +24,7 @@ async function start(): Promise<void> {
 
   async function stop(signal: string): Promise<void> {
     server.log.info({ signal }, 'Shutting down');
+    weights.stop();
     const cutOff = (): void => server.server.closeAllConnections();
     setTimeout(cutOff, SHUTDOWN_GRACE_MS).unref();
     // A connection that was busy just now would be kept alive once it is done.
@@ -31,6 +33,7 @@ async function start(): Promise<void> {
     await imaging.close();
   }
   process.once('SIGTERM', stop).once('SIGINT', stop);
+  void weights.fetch(server.log);
   await server.listen({ host, port });
 }
 

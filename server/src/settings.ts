@@ -6,6 +6,7 @@ import type { ServerOptions } from './createServer';
 interface Settings extends Omit<ServerOptions, 'ai'> {
   host: string;
   port: number;
+  modelsDir?: string;
 }
 
 function address(scheme: RegExp, example: string): z.ZodString {
@@ -39,6 +40,7 @@ const variables = z.object({
   SMTP_URL: address(/^smtps?:\/\/./, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string(SENDER).includes('@', SENDER),
   MEDIA_DIR: z.string('Name the folder that pictures are kept in'),
+  MODELS_DIR: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number('Give a port number')
@@ -62,6 +64,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     mediaDir: env.MEDIA_DIR,
+    modelsDir: env.MODELS_DIR,
     host: env.HOST,
     port: env.PORT,
     // Trusting every sender would let anyone choose their own IP address.

@@ -30,6 +30,7 @@ export const identifyRequestSchema = z
 const draftSchema = itemSchema
   .pick({
     name: true,
+    kindId: true,
     categoryId: true,
     brand: true,
     model: true,
@@ -37,7 +38,15 @@ const draftSchema = itemSchema
   })
   .extend({
     clothing: clothingSchema
-      .pick({ type: true, colour: true, pattern: true, season: true })
+      .pick({
+        type: true,
+        colour: true,
+        pattern: true,
+        season: true,
+        sleeves: true,
+        length: true,
+        fabric: true,
+      })
       .partial(),
   })
   .partial();
@@ -45,9 +54,13 @@ export type ItemDraft = z.infer<typeof draftSchema>;
 
 export const identifyResponseSchema = z.object({
   draft: draftSchema,
-  /** A garment's likeliest types and colours, best first, for quick fixes. */
+  /** The likeliest kinds, and a garment's types and colours, best first. */
   choices: z
-    .object({ types: z.array(garmentType), colours: z.array(colour) })
+    .object({
+      kinds: z.array(z.string()),
+      types: z.array(garmentType),
+      colours: z.array(colour),
+    })
     .optional(),
   source: aiSource,
 });

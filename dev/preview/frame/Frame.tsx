@@ -111,14 +111,6 @@ export function Frame(): ReactElement {
           />
         )}
 
-        <p>
-          With no model configured, a stand-in recognises{' '}
-          <a href="/dev/kettle.jpg" download>
-            this picture of a kettle
-          </a>
-          .
-        </p>
-
         {pending.length > 0 && <h2>Pending notifications</h2>}
         {pending.slice(0, 2).map(({ id, at, title, itemId }) => (
           <button

@@ -5,7 +5,7 @@ import type { Imaging } from '@almirah/imaging';
 
 import { HttpError } from '../http/errors';
 
-import { clothingCategory, toDraft } from './draft';
+import { fromRecognition } from './draft';
 import type { AiProvider } from './provider';
 
 function declined(what: string): HttpError {
@@ -24,23 +24,16 @@ function priceNeeded(): HttpError {
 export function createBuiltInProvider(imaging: Imaging): AiProvider {
   const source = 'built-in';
   return {
-    capabilities: {
-      identifiesAnything: false,
+    capabilities: () => ({
+      identifiesAnything: imaging.recognisesAnything(),
       textModel: false,
       imageModel: false,
-    },
+    }),
 
     async identify({ photo, categories }, { signal }) {
       if (!photo) throw declined('Naming a thing from its barcode');
-      const garment = await imaging.recognise(photo, signal);
-      if (!garment) return { draft: {}, source };
-      const { name, choices, ...clothing } = garment;
-      const categoryId = clothingCategory(categories)?.id;
-      return {
-        draft: toDraft({ name, categoryId }, clothing),
-        choices,
-        source,
-      };
+      const seen = await imaging.recognise(photo, signal);
+      return { ...fromRecognition(seen, categories), source };
     },
 
     async value(subject) {

@@ -1,6 +1,7 @@
 import type { Imaging } from '@almirah/imaging';
 
 import { createBuiltInProvider } from './builtIn';
+import { withModelsAnswer } from './draft';
 import { chat } from './model/chat';
 import { identify } from './model/identify';
 import { chooseOutfits } from './model/outfits';
@@ -20,13 +21,18 @@ export function createAiProvider(
   const builtIn = createBuiltInProvider(imaging);
   return {
     ...builtIn,
-    capabilities: {
-      identifiesAnything: Boolean(text),
+    capabilities: () => ({
+      identifiesAnything: Boolean(text) || imaging.recognisesAnything(),
       textModel: Boolean(text),
       imageModel: Boolean(image),
-    },
+    }),
     ...(text && {
-      identify: (input, job) => identify(text, input, job),
+      async identify(input, job) {
+        if (!input.photo) return identify(text, input, job);
+        const seen = await builtIn.identify(input, job);
+        if (seen.draft.kindId && seen.draft.clothing) return seen;
+        return withModelsAnswer(seen, await identify(text, input, job));
+      },
       value: (subject, job) => value(text, subject, job),
       chat: (input, job) => chat(text, input, job),
       outfits: (input, job) =>

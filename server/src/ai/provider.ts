@@ -60,7 +60,7 @@ export interface MadePicture {
 
 /** A provider is handed what it needs. It reads no record and writes none. */
 export interface AiProvider {
-  capabilities: Capabilities;
+  capabilities(): Capabilities;
   identify(input: IdentifyInput, job: Job): Promise<IdentifyResponse>;
   value(subject: Particulars, job: Job): Promise<ValueResponse>;
   chat(input: ChatInput, job: Job): Promise<ChatResponse>;

@@ -71,7 +71,7 @@ export function registerAiRoutes(
         response: { 200: capabilitiesSchema },
       },
     },
-    async () => provider.capabilities,
+    async () => provider.capabilities(),
   );
 
   api.post(

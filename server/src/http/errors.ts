@@ -43,8 +43,10 @@ const IMAGING_STATUS = {
   broken_picture: 422,
   too_large: 413,
   nothing_to_cut_out: 422,
+  model_pending: 503,
   busy: 503,
 };
+const RETRY_AFTER_SECONDS = 5;
 
 const REQUEST_FAULTS: Record<number, [code: string, message: string]> = {
   413: ['too_large', 'This is too large to send'],
@@ -83,7 +85,8 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const refusal = asHttpError(error);
-  if (refusal.status >= 500) {
+  if (refusal.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  if (refusal.status >= 500 && refusal.code !== 'model_pending') {
     request.log.error(loggable(error), 'The request failed');
   }
   reply

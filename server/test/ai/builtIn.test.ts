@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { recordUse } from '@almirah/core/records';
 
 import { drawnPhoto } from '../../../imaging/test/drawnPhoto';
+import { hasWeights } from '../../../imaging/test/realInputs';
 import type { Client } from '../support/client';
 import { sharedServer } from '../support/fixtures';
 
@@ -20,7 +21,7 @@ beforeAll(async () => {
 
 test('it says that it has no model, and declines what needs one', async () => {
   expect((await owner.get('/ai/capabilities')).body).toEqual({
-    identifiesAnything: false,
+    identifiesAnything: hasWeights,
     textModel: false,
     imageModel: false,
   });
@@ -48,6 +49,12 @@ test('a photo of a garment is drafted into the clothing category', async () => {
   expect(category.body.kind).toBe('clothing');
   expect(body.draft.clothing.colour).toBe('red');
   expect(body.choices.types).toContain('t-shirt');
+  expect(body.choices.kinds[0]).toBe('t-shirt');
+  expect((await owner.post('/items', body.draft)).body).toMatchObject({
+    name: 'Red T-shirt',
+    kindId: 't-shirt',
+    clothing: { type: 't-shirt', season: 'all' },
+  });
 });
 
 test('an estimate follows the tables, or asks for a price', async () => {

@@ -14,11 +14,11 @@ export function createFakeProvider(answers: Answers = {}): AiProvider {
     };
   }
   return {
-    capabilities: {
+    capabilities: () => ({
       identifiesAnything: true,
       textModel: false,
       imageModel: false,
-    },
+    }),
     identify: fixed(answers.identify),
     value: fixed(answers.value),
     chat: fixed(answers.chat),

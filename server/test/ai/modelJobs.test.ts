@@ -6,6 +6,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { create } from '@almirah/core/records';
 import { SLOT_OF_TYPE } from '@almirah/core/schemas';
 
+import { drawnPhoto } from '../../../imaging/test/drawnPhoto';
 import { uploadPhoto } from '../support/fixtures';
 
 import { KETTLE, says, stalls, status } from './modelDouble';
@@ -30,7 +31,11 @@ describe('identify', () => {
   test('sends a JPEG and drafts an item in one of the owner’s categories', async () => {
     const { body } = await owner.post('/ai/identify', { key });
     expect(body).toEqual({
-      draft: { name: KETTLE.name, categoryId: categoryId('appliances') },
+      draft: {
+        name: KETTLE.name,
+        kindId: 'electric-kettle',
+        categoryId: categoryId('appliances'),
+      },
       source: 'model',
     });
     const [picture] = lastSent().body.messages[1].content;
@@ -42,9 +47,22 @@ describe('identify', () => {
     model.reply(says({ name: 'Coat\0', category: 'Outerwear', clothing }));
     expect((await owner.post('/ai/identify', { key })).body.draft).toEqual({
       name: 'Coat',
+      kindId: 'coat',
       categoryId: categoryId('clothing'),
       clothing: { type: 'coat' },
     });
+  });
+
+  test('is not asked about clothes that the server knows itself', async () => {
+    const { photo } = await drawnPhoto({ type: 't-shirt', colour: 'red' });
+    const { body } = await owner.post('/ai/identify', {
+      key: (await owner.upload(photo)).body.key,
+    });
+    expect(body).toMatchObject({
+      draft: { kindId: 't-shirt' },
+      source: 'built-in',
+    });
+    expect(model.requests).toEqual([]);
   });
 
   test('does not make a garment of a kettle', async () => {

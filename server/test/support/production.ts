@@ -5,6 +5,8 @@ import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
+import { hasWeights, weights } from '../../../imaging/test/realInputs';
+
 const cwd = fileURLToPath(new URL('../..', import.meta.url));
 
 export async function buildProduction(): Promise<void> {
@@ -26,6 +28,8 @@ export async function startProduction(
     AUTH_SECRET: 'a secret for one run of the built server',
     MAIL_FROM: 'almirah@example.com',
     PORT: '0',
+    // A folder that cannot be made keeps it from fetching anything.
+    MODELS_DIR: hasWeights ? weights.folder : '/dev/null/models',
     // As `npm start` sets it.
     MALLOC_ARENA_MAX: '2',
     ...settings,

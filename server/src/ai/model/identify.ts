@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { kindOf } from '@almirah/core/catalogue';
 import {
   type Category,
   COLOURS,
@@ -73,8 +74,12 @@ export async function identify(
     named ?? (clothing?.type ? clothingCategory(categories) : undefined);
   // Small models fill in the clothing fields for a kettle too.
   const worn = chosen?.isClothing ? clothing : null;
+  const kind = kindOf({ name: fields.name ?? '', clothing: worn }, chosen);
   return {
-    draft: toDraft({ ...fields, categoryId: chosen?.id }, worn),
+    draft: toDraft(
+      { ...fields, kindId: kind?.id, categoryId: chosen?.id },
+      worn,
+    ),
     source: 'model',
   };
 }

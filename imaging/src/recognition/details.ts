@@ -1,0 +1,51 @@
+import { type Kind, labelsInName } from '@almirah/core/catalogue';
+import {
+  FABRICS,
+  type GarmentType,
+  type Length,
+  PATTERNS,
+  SLEEVES,
+} from '@almirah/core/schemas';
+
+import type { Recognition } from '../types';
+
+import { bestOf, likeliestFirst } from './guesses';
+import type { Sighting } from './sighting';
+
+/** Below these chances a label stays blank, and the kind's usual one holds. */
+const SURE = { sleeves: 0.6, length: 0.5, pattern: 0.5, fabric: 0.8 };
+
+/** Where the hem may fall, for the types in which it varies most. */
+const HEMS: Partial<Record<GarmentType, Length[]>> = {
+  dress: ['thigh', 'knee', 'calf', 'ankle'],
+  skirt: ['thigh', 'knee', 'calf', 'ankle'],
+  coat: ['hip', 'thigh', 'knee', 'calf'],
+  shorts: ['thigh', 'knee'],
+};
+
+/** What the photo adds to a garment's kind. It never contradicts the kind's name. */
+export function readDetails(
+  kind: Kind,
+  sighting: Sighting,
+): Recognition['labels'] {
+  const cut = kind.garment;
+  if (!cut) return {};
+
+  function read<Label extends string>(
+    question: keyof typeof SURE,
+    labels: readonly Label[],
+  ): Label | null {
+    const odds = sighting[question];
+    const guesses = likeliestFirst(labels, label => odds[label] ?? 0);
+    return bestOf(guesses, SURE[question]);
+  }
+
+  const named = labelsInName(kind.name, cut.type);
+  const fabric = read('fabric', [...FABRICS, 'none']);
+  return {
+    pattern: read('pattern', PATTERNS),
+    sleeves: cut.sleeves && (named.sleeves ?? read('sleeves', SLEEVES)),
+    length: named.length ?? read('length', HEMS[cut.type] ?? []),
+    fabric: cut.fabric || fabric === 'none' ? null : fabric,
+  };
+}

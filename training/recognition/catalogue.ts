@@ -1,0 +1,13 @@
+// Prints what the Python scripts need of the catalogue, for their standard input.
+
+import { allKinds } from '@almirah/core/catalogue';
+
+import { allPrompts } from './prompts';
+
+const types = Object.fromEntries(
+  allKinds()
+    .filter(({ isGroup }) => !isGroup)
+    .map(({ id, garment }) => [id, garment?.type]),
+);
+
+console.log(JSON.stringify({ prompts: allPrompts(), types }));

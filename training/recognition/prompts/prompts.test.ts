@@ -1,0 +1,19 @@
+import { omit } from 'es-toolkit/object';
+import { expect, test } from 'vitest';
+
+import { isKindId } from '@almirah/core/catalogue';
+
+import rows from '../../../imaging/models/prompts.weights.json';
+
+import { allPrompts } from '.';
+import { EVERYDAY, RARE } from './commonness';
+
+test('the text vectors are current: if not, run "npm run train:prompts"', () => {
+  expect(rows.map(row => omit(row, ['scale', 'weights']))).toEqual(
+    allPrompts(),
+  );
+});
+
+test('only kinds of the catalogue are called everyday or rare', () => {
+  expect([...EVERYDAY, ...RARE].filter(id => !isKindId(id))).toEqual([]);
+});
