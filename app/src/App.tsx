@@ -22,14 +22,15 @@ import { Navigation } from './navigation';
 import { type Services, ServicesContext } from './services';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const { standing, auth, restore, signInAfresh } = useAuthState(services);
+  const { standing, auth, deleted, restore, signInAfresh } =
+    useAuthState(services);
   return (
     <ServicesContext value={services}>
       <AuthContext value={auth}>
         <RequestScope>
           {typeof standing === 'string' ? (
             <DesignProvider>
-              {standing === 'signed-out' && <SignInScreen />}
+              {standing === 'signed-out' && <SignInScreen deleted={deleted} />}
               {standing === 'unreadable' && (
                 <UnreadableScreen onRetry={restore} onSignIn={signInAfresh} />
               )}

@@ -32,7 +32,9 @@ async function phoneWithWork() {
 
     expect(phone.account.records()).toEqual(stored);
     expect(
-      [...phone.device.values.keys()].filter(key => !key.includes('/cache/')),
+      [...phone.device.values.keys()].filter(
+        key => !/\/(cache|journal)\//.test(key),
+      ),
     ).toEqual([]);
   }
   return { owner, phone, rug, lamp, photo, expectNothingLostOrDoubled };

@@ -1,6 +1,14 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { create, remove, update } from '@almirah/core/records';
+import { localDay } from '@almirah/core/basics/dates';
+import { currentValue } from '@almirah/core/belongings/value';
+import {
+  create,
+  forgetUse,
+  recordUse,
+  remove,
+  update,
+} from '@almirah/core/records';
 
 import { sharedServer } from '../../server/test/support/fixtures';
 
@@ -9,7 +17,10 @@ import { TestPhone } from './support/testPhone';
 const YEAR_MS = 365 * 24 * 60 * 60_000;
 const server = sharedServer();
 
-beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'] }));
+beforeEach(
+  () =>
+    void vi.useFakeTimers({ toFake: ['Date'], now: new Date().setHours(12) }),
+);
 afterEach(() => void vi.useRealTimers());
 const fiveMinutesPass = () => vi.setSystemTime(Date.now() + 5 * 60_000);
 
@@ -93,6 +104,124 @@ describe.each(['A then B', 'B then A'])('two phones that sync %s', order => {
     await a.account.save([update('items', lamp, { name: 'Later' })]);
     await meet(a, b);
     expect(b.items[lamp].name).toBe('Later');
+  });
+
+  describe.each([
+    ['is', false],
+    ['was', true],
+  ])('of which one %s a year out', (_tense, putRight) => {
+    const value = (phone, id, estValueMinor) =>
+      phone.account.save([update('items', id, { estValueMinor })]);
+    function shownOn(phone, id) {
+      const { estimates } = phone.account.records().history[id];
+      return currentValue(phone.items[id], estimates, localDay()).amountMinor;
+    }
+
+    it('date a value and a use from the fast clock today', async () => {
+      const { a, b, lamp } = await twoPhones(YEAR_MS);
+      const shown = new Date(Date.now() + YEAR_MS);
+      await value(a, lamp, 100);
+      await a.account.save([
+        recordUse(lamp, localDay(shown), shown.toISOString()),
+      ]);
+      if (putRight) a.clockErrorMs = 0;
+      await meet(a, b);
+      await value(b, lamp, 200);
+      await meet(a, b);
+
+      expect(a.account.records().history[lamp]).toMatchObject({
+        uses: [localDay()],
+        estimates: [100, 200].map(valueMinor => ({
+          at: localDay(),
+          valueMinor,
+        })),
+      });
+      expect(localDay(a.items[lamp].lastUsedAt)).toBe(localDay());
+    });
+
+    it('show a new value from the slow clock', async () => {
+      const { a, b, lamp } = await twoPhones(-YEAR_MS);
+      await value(b, lamp, 100);
+      await meet(a, b);
+      await value(a, lamp, 200);
+      if (putRight) a.clockErrorMs = 0;
+      await meet(a, b);
+      expect(shownOn(b, lamp)).toBe(200);
+    });
+
+    it('keep the order of edits that wait for a photo', async () => {
+      const { a, b, lamp, rug } = await twoPhones(YEAR_MS);
+      await a.account.save([update('items', lamp, { name: 'First' })]);
+      if (putRight) a.clockErrorMs = 0;
+      const photos = { add: [await a.takePhoto()] };
+      await a.account.save([
+        update('items', lamp, { name: 'Second' }, { photos }),
+      ]);
+      await a.account.save([update('items', rug, { name: 'Mat' })]);
+      await meet(a, b);
+      expect(b.items[lamp].name).toBe('Second');
+    });
+  });
+
+  it('make one room and one category of a name that both added', async () => {
+    const { owner, a, b, lamp, rug } = await twoPhones();
+    for (const [phone, id, name] of [
+      [a, lamp, 'Cellar'],
+      [b, rug, 'cellar'],
+    ]) {
+      const [room, category] = [
+        create('rooms', { name }),
+        create('categories', { name }),
+      ];
+      await phone.account.save([room, category]);
+      const photos = { add: [await phone.takePhoto()] };
+      await phone.account.save([
+        update(
+          'items',
+          id,
+          { roomId: room.id, categoryId: category.id },
+          { photos },
+        ),
+      ]);
+    }
+    await meet(a, b);
+
+    for (const [path, field] of [
+      ['/rooms', 'roomId'],
+      ['/categories', 'categoryId'],
+    ]) {
+      const cellars = (await owner.rows(path)).filter(({ name }) =>
+        /cellar/i.test(name),
+      );
+      expect(cellars).toMatchObject([{ id: a.items[lamp][field] }]);
+      expect(a.items[rug][field]).toBe(cellars[0].id);
+    }
+  });
+
+  it('share a change of the idle days alone', async () => {
+    const { a, b } = await twoPhones();
+    await a.account.save([{ op: 'settings', fields: { idleDays: 30 } }]);
+    await meet(a, b);
+    b.goOffline();
+    await b.launch();
+    expect(b.account.records().user.idleDays).toBe(30);
+  });
+
+  it('keep a use away that was taken back last', async () => {
+    const { a, b, lamp } = await twoPhones();
+    const use = recordUse(lamp, localDay(), new Date().toISOString());
+    const undo = forgetUse(lamp, localDay());
+    await a.account.save([use]);
+    await meet(a, b);
+    b.goOffline();
+    await a.account.save([undo]);
+    await a.visit();
+    fiveMinutesPass();
+    await a.account.save([use]);
+    fiveMinutesPass();
+    await b.account.save([undo]);
+    await meet(a, b);
+    expect(a.items[lamp].useCount).toBe(0);
   });
 
   it('let a delete beat a later edit, without a failure', async () => {

@@ -1,8 +1,17 @@
-import { expect, it } from 'vitest';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 
-import { remove } from '@almirah/core/records';
+import { expect, it, onTestFinished } from 'vitest';
 
-import { sharedServer, uploadPhoto } from '../../server/test/support/fixtures';
+import { remove, update } from '@almirah/core/records';
+
+import {
+  filesOf,
+  plainPicture,
+  sharedServer,
+  uploadPhoto,
+} from '../../server/test/support/fixtures';
+import { startTestServer } from '../../server/test/support/testServer';
 
 import { TestPhone } from './support/testPhone';
 
@@ -94,4 +103,79 @@ it('frees the files of a deleted item, and keeps a photo that still waits', asyn
     expect.stringContaining(kept),
     expect.stringContaining(waiting),
   ]);
+});
+
+it('sends a picture again that a starting server finds it has lost', async () => {
+  const owner = await server.signIn();
+  const phone = await TestPhone.of(owner);
+  const key = await phone.takePhoto();
+  await phone.addItem('Lamp', { photoKeys: [key] });
+  await phone.visit();
+
+  const { databaseUrl, mediaDir } = server;
+  await rm(join(mediaDir, owner.user.id), { recursive: true });
+  onTestFinished((await startTestServer({ databaseUrl, mediaDir })).close);
+  await expect
+    .poll(async () => (await owner.pages())[0].lacking, { timeout: 20_000 })
+    .toBe(1);
+
+  await phone.visit();
+  expect(await filesOf(mediaDir, key)).toHaveLength(3);
+  expect((await owner.pages())[0].lacking).toBe(0);
+});
+
+it('never lets a smaller copy replace an original that lost only its thumbnail', async () => {
+  const owner = await server.signIn();
+  const jpeg = side => plainPicture(side, side).jpeg().toBuffer();
+  const { key } = (await owner.upload(await jpeg(600))).body;
+  const original = (await owner.get(`/media/${key}`)).body;
+  await rm(join(server.mediaDir, owner.user.id, key, 'thumb'));
+  expect((await owner.get(`/media/${key}?size=thumb`)).status).toBe(404);
+
+  await owner.upload(await jpeg(128), key);
+  expect((await owner.get(`/media/${key}?size=thumb`)).status).toBe(200);
+  expect((await owner.get(`/media/${key}`)).body).toEqual(original);
+});
+
+it('lets other edits and photos pass a stuck photo, but none that concern its item', async () => {
+  const owner = await server.signIn();
+  const { id } = await owner.add('/items', { name: 'Lamp' });
+  const list = await owner.add('/lists', {
+    type: 'moving',
+    title: 'Move',
+    entries: [{ itemId: id }],
+  });
+  const phone = await TestPhone.of(owner);
+  const bytes = await plainPicture(90, 90, 'red').jpeg().toBuffer();
+  let release;
+  const stuck = new Promise<undefined>(resolve => (release = resolve));
+  phone.link.fault = (_call, body) => body.includes(bytes) && stuck;
+
+  const photos = { add: [await phone.takePhoto(bytes)] };
+  await phone.account.save([
+    update('items', id, { name: 'Desk lamp' }, { photos }),
+  ]);
+  await phone.account.save([
+    update('lists', list.id, { completedAt: new Date().toISOString() }),
+  ]);
+  await phone.addItem('Rug', { photoKeys: [await phone.takePhoto()] });
+  const names = async () =>
+    (await owner.rows('/items')).map(({ name }) => name).sort();
+  await expect.poll(names, { timeout: 20_000 }).toEqual(['Lamp', 'Rug']);
+
+  release();
+  await phone.visit();
+  expect(await owner.rows('/lists')).toMatchObject([
+    { entries: [{ frozen: { name: 'Desk lamp' } }] },
+  ]);
+});
+
+it('tries the other photos when the first ones keep failing', async () => {
+  const phone = await TestPhone.away(server, await server.signIn());
+  const bytes = await plainPicture(90, 90, 'red').jpeg().toBuffer();
+  phone.link.fault = (_call, body) => body.includes(bytes) && { status: 500 };
+  const failing = [await phone.takePhoto(bytes), await phone.takePhoto(bytes)];
+  await phone.takePhoto();
+  await phone.visit();
+  expect(Object.keys(phone.state.photos)).toEqual(failing);
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { update } from '@almirah/core/records';
+import { create, SYNC_VERSION, update } from '@almirah/core/records';
 
 import { noContent } from '../../app/src/api';
 import { partsOf, revise } from '../../app/src/features/sync/editParts';
@@ -178,6 +178,90 @@ it('replays a long queue in order, in batches', async () => {
   expect(phone.link.calls.filter(call => call === 'POST /sync')).toHaveLength(
     2,
   );
+});
+
+it('gets 5,000 rows over a slow line that keeps dropping, and sends no batch that arrived again', async () => {
+  const owner = await server.signIn();
+  const phone = await TestPhone.away(server, owner);
+  for (let n = 0; n < 5; n++) {
+    const item = () =>
+      create('items', { name: 'Book', story: 'word '.repeat(40) });
+    await phone.account.save(Array.from({ length: 1000 }, item));
+  }
+  const inAMinute = (128_000 / 8) * 60;
+  const arrived = [];
+  phone.link.fault = (call, body) => {
+    if (body.length > inAMinute || phone.link.calls.length % 12 === 0)
+      return 'lose-request';
+    arrived.push(call);
+  };
+  await phone.visit();
+
+  expect(phone.state.records.queue).toEqual([]);
+  expect(Object.keys(phone.items)).toHaveLength(5000);
+  expect(arrived.filter(call => call === 'POST /sync')).toHaveLength(5);
+});
+
+describe('an app and a server that cannot work together', () => {
+  const answerTo = async (owner, version) => {
+    const { status, body } = await owner.get(`/sync?version=${version}`);
+    return { status, body: JSON.stringify({ ...body, version: undefined }) };
+  };
+
+  it.each([
+    ['an app that is too old', 0, /Update the app/],
+    ['an app that is too new', SYNC_VERSION + 1, /Update the server/],
+    ['a server that names no version', 1, /Update the server/],
+  ])(
+    '%s: say which to update, and keep the queue',
+    async (_name, version, advice) => {
+      const owner = await server.signIn();
+      const phone = await TestPhone.away(server, owner);
+      await phone.addItem('Lamp');
+      const answer = await answerTo(owner, version);
+      phone.link.fault = () => answer;
+      await phone.sync();
+      expect(phone.state.status.recordsProblem).toEqual({
+        kind: 'outdated',
+        message: expect.stringMatching(advice),
+      });
+      expect(phone.state.records.queue).toMatchObject([{ failure: null }]);
+
+      phone.link.fault = () => undefined;
+      await phone.sync();
+      expect(await namesOn(owner)).toEqual(['Lamp']);
+    },
+  );
+});
+
+it('tells a deleted account from an ended session, and renews neither into a new account', async () => {
+  const owner = await server.signIn();
+  const { id: accountId, email } = owner.user;
+  const [signedOut, other] = [
+    await TestPhone.away(server, owner),
+    await TestPhone.away(server, owner),
+  ];
+  await signedOut.account.api.post('/auth/sign-out', {}, noContent);
+  await owner.delete('/me');
+  for (const phone of [signedOut, other]) {
+    await phone.sync();
+    expect(phone.state.status).toMatchObject({
+      sessionExpired: true,
+      accountDeleted: phone === other,
+    });
+  }
+
+  await owner.post('/auth/code', { email });
+  const code = server.mailbox.codeFor(email);
+  const { status, body } = await owner.post('/auth/verify', {
+    email,
+    code,
+    accountId,
+  });
+  expect([status, body.error.code]).toEqual([404, 'no_account']);
+  expect(
+    await server.sql('select from users where email = $1', [email]),
+  ).toEqual([]);
 });
 
 it('lets only the same account resume a queue', async () => {

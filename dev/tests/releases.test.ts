@@ -4,7 +4,11 @@ import { gunzipSync } from 'node:zlib';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-import { DEFINITIONS, mediaKeysOfRow } from '@almirah/core/records';
+import {
+  DEFINITIONS,
+  mediaKeysOfRow,
+  SYNC_VERSION,
+} from '@almirah/core/records';
 import { ENTITIES, ROW_SCHEMAS } from '@almirah/core/schemas';
 
 import { readSession } from '../../app/src/sync';
@@ -53,7 +57,13 @@ it.each(await readdir(RELEASES))(
     const { owner, phone } = await openRelease(version);
     phone.goOffline();
     await phone.launch();
-    expect(phone.state.records.queue).toHaveLength(2);
+    expect(phone.state.records.queue.map(({ edit }) => edit.version)).toEqual([
+      SYNC_VERSION,
+      SYNC_VERSION,
+    ]);
+    expect((await owner.pages(phone.state.records.cache.cursor))[0].reset).toBe(
+      false,
+    );
     expect(
       Object.values(phone.items)
         .map(({ name }) => name)

@@ -1,7 +1,5 @@
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
-
-import { expect, it } from 'vitest';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
 
 import {
   create,
@@ -11,40 +9,52 @@ import {
   update,
 } from '@almirah/core/records';
 
-import { sharedServer } from '../../server/test/support/fixtures';
+import {
+  furnish,
+  plainPicture,
+  sharedServer,
+} from '../../server/test/support/fixtures';
 
+import { backUp } from './support/backUp';
 import { TestPhone } from './support/testPhone';
 
 const server = sharedServer();
 
-/** Copies every table but the epoch, as the manual's backup does. */
-async function backUp() {
-  const tables = await server.sql(
-    `select relname from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace`,
-  );
-  const names = tables.map(({ relname }) => relname);
-  const kept = names.filter(name => name !== 'sync_epoch');
-  await server.sql(
-    [
-      'drop schema if exists backup cascade',
-      'create schema backup',
-      ...kept.map(name => `create table backup.${name} as table ${name}`),
-    ].join(';'),
-  );
-  // One statement, so that references are checked only once every row is back.
-  const inserts = kept.map(
-    name => `restored_${name} as (insert into ${name} table backup.${name})`,
-  );
-  return () =>
-    server.sql(`truncate ${names.join()}; with ${inserts.join()} select 1`);
+async function twoPhones() {
+  const owner = await server.signIn();
+  const { id: lamp } = await owner.add('/items', {
+    name: 'Lamp',
+    purchasePriceMinor: 4000,
+  });
+  const [a, b] = [
+    await TestPhone.away(server, owner),
+    await TestPhone.away(server, owner),
+  ];
+  return { owner, a, b, lamp };
 }
 
-it.each([
-  ['after a restart', true],
-  ['while it stayed open', false],
-])(
-  'a phone that was ahead of a restored backup puts it right, %s',
-  async (_name, restarts) => {
+/** The server's records, once the phones have come back in turn and agree. */
+async function meet(owner, ...phones) {
+  for (const phone of [...phones, ...phones]) await phone.visit();
+  const stored = await owner.pull();
+  for (const phone of phones) {
+    expect(phone.state.records.queue).toEqual([]);
+    expect(phone.account.records()).toEqual(stored);
+  }
+  return stored;
+}
+
+const ORDERS = [
+  ['A then B', (a, b) => [a, b]],
+  ['B then A', (a, b) => [b, a]],
+];
+
+describe.each([
+  ['in an app that stayed open', async () => {}],
+  ['after a restart', phone => phone.launch()],
+  ['with no journal', phone => phone.dropJournal()],
+])('%s', (_name, prepare) => {
+  it('a phone that was ahead of the backup puts it right', async () => {
     const owner = await server.signIn();
     const phone = await TestPhone.of(await server.signIn(owner.user.email));
     const [lamp, rug] = [
@@ -52,7 +62,7 @@ it.each([
       await phone.addItem('Rug'),
     ];
     await phone.sync();
-    const restore = await backUp();
+    const restore = await backUp(server, owner);
 
     const photo = await phone.takePhoto();
     const coat = await phone.addItem('Coat', { photoKeys: [photo] });
@@ -68,9 +78,8 @@ it.each([
     ]);
 
     await restore();
-    await rm(join(server.mediaDir, owner.user.id), { recursive: true });
+    await prepare(phone);
     await owner.add('/items', { name: 'Vase, added since' });
-    if (restarts) await phone.launch();
     await phone.sync();
     await phone.sync();
 
@@ -88,87 +97,225 @@ it.each([
     expect((await owner.get(`/media/${photo}`)).status).toBe(200);
     expect(phone.state.records.queue).toEqual([]);
     expect(phone.account.records()).toEqual(stored);
-  },
-);
-
-it('recovery replays deleted history, and merges into a row that was edited since', async () => {
-  const owner = await server.signIn();
-  const phone = await TestPhone.of(await server.signIn(owner.user.email));
-  const lamp = await phone.addItem('Lamp', { estValueMinor: 900 });
-  await phone.account.save([
-    recordUse(lamp, '2026-06-01', '2026-06-01T12:00:00.000Z'),
-  ]);
-  await phone.sync();
-  const restore = await backUp();
-
-  const [point] = phone.account.records().history[lamp].estimates;
-  await phone.account.save([
-    update('items', lamp, { name: 'Desk lamp', brand: 'Anglepoise' }),
-    forgetUse(lamp, '2026-06-01'),
-    remove('valuePoints', point.id, { itemId: lamp }),
-  ]);
-  await phone.sync();
-  phone.goOffline();
-
-  await restore();
-  await owner.patch(`/items/${lamp}`, { name: 'Reading lamp', model: '75' });
-  // Made offline long ago, so it looks like one that the phone deleted.
-  const long = '2026-05-01T12:00:00.000Z';
-  await owner.add('/usage-events', { itemId: lamp, at: long, updatedAt: long });
-  await phone.sync();
-  await phone.sync();
-
-  const stored = await owner.pull();
-  expect(stored.tables.items[lamp]).toMatchObject({
-    name: 'Reading lamp',
-    model: '75',
-    brand: 'Anglepoise',
-    useCount: 1,
   });
-  expect(stored.history[lamp]).toMatchObject({
-    uses: ['2026-05-01'],
-    estimates: [],
+
+  it('recovery replays deleted history, and merges into a row that was edited since', async () => {
+    const owner = await server.signIn();
+    const phone = await TestPhone.of(await server.signIn(owner.user.email));
+    const lamp = await phone.addItem('Lamp', { estValueMinor: 900 });
+    await phone.account.save([
+      recordUse(lamp, '2026-06-01', '2026-06-01T12:00:00.000Z'),
+    ]);
+    await phone.sync();
+    const restore = await backUp(server, owner);
+
+    const [point] = phone.account.records().history[lamp].estimates;
+    await phone.account.save([
+      update('items', lamp, { name: 'Desk lamp', brand: 'Anglepoise' }),
+      forgetUse(lamp, '2026-06-01'),
+      remove('valuePoints', point.id, { itemId: lamp }),
+    ]);
+    await phone.sync();
+    phone.goOffline();
+
+    await restore();
+    await prepare(phone);
+    await owner.patch(`/items/${lamp}`, { name: 'Reading lamp', model: '75' });
+    // Made offline long ago, so it looks like one that the phone deleted.
+    const long = '2026-05-01T12:00:00.000Z';
+    await owner.add('/usage-events', {
+      itemId: lamp,
+      at: long,
+      updatedAt: long,
+    });
+    await phone.sync();
+    await phone.sync();
+
+    const stored = await owner.pull();
+    expect(stored.tables.items[lamp]).toMatchObject({
+      name: 'Reading lamp',
+      model: '75',
+      brand: 'Anglepoise',
+      useCount: 1,
+    });
+    expect(stored.history[lamp]).toMatchObject({
+      uses: ['2026-05-01'],
+      estimates: [],
+    });
+    expect(phone.account.records()).toEqual(stored);
   });
-  expect(phone.account.records()).toEqual(stored);
+
+  it('a phone that was behind the backup undoes nothing that followed from later edits', async () => {
+    const owner = await server.signIn();
+    const phone = await TestPhone.of(await server.signIn(owner.user.email));
+    const [props, stage] = [
+      await owner.add('/categories', { name: 'Props' }),
+      await owner.add('/categories', { name: 'Stage' }),
+    ];
+    const cape = await phone.addItem('Cape', { categoryId: props.id });
+    const hat = await phone.addItem('Hat', { clothing: {} });
+    await phone.sync();
+    const list = { type: 'donation', title: 'Fair', date: '2026-06-01' };
+    const [open, done] = [
+      await owner.add('/lists', { ...list, entries: [{ itemId: cape }] }),
+      await owner.add('/lists', {
+        ...list,
+        entries: [{ itemId: hat }],
+        completedAt: '2026-06-01T12:00:00.000Z',
+      }),
+    ];
+    await phone.sync();
+    phone.goOffline();
+
+    const clothing = { colour: 'red' } as const;
+    await owner.send([
+      remove('categories', props.id, { moveTo: stage.id }),
+      update('items', cape, { brand: 'Lock', clothing }, { suggested: true }),
+      update('items', hat, { clothing }, { suggested: true }),
+      update('lists', open.id, { completedAt: done.completedAt }),
+      update('lists', done.id, { completedAt: null }),
+    ]);
+    await owner.patch(`/items/${cape}`, { name: 'Opera cape' });
+    const latest = await owner.pull();
+    const restore = await backUp(server, owner);
+
+    await restore();
+    await prepare(phone);
+    await phone.sync();
+    await phone.sync();
+    expect(await owner.pull()).toEqual(latest);
+    expect(phone.account.records()).toEqual(latest);
+  });
+
+  describe.each(ORDERS)('when %s come back', (_order, inOrder) => {
+    it('offline edits and synced ones all stand, on old items and new', async () => {
+      const { owner, a, b, lamp } = await twoPhones();
+      const restore = await backUp(server, owner);
+      const rug = await a.addItem('Rug');
+      await meet(owner, a, b);
+      const add = [await b.takePhoto()];
+      const written = { name: 'Renamed', story: 'From Lisbon' };
+      for (const id of [lamp, rug])
+        await b.account.save([
+          update('items', id, written, { photos: { add } }),
+        ]);
+      await b.account.save([{ op: 'settings', fields: { idleDays: 30 } }]);
+      await a.visit();
+      for (const id of [lamp, rug])
+        await a.account.save([update('items', id, { brand: 'Norr' })]);
+      await a.account.save([{ op: 'settings', fields: { currency: 'EUR' } }]);
+      await a.visit();
+
+      await restore();
+      await Promise.all([a, b].map(prepare));
+      const { tables, user } = await meet(owner, ...inOrder(a, b));
+      for (const id of [lamp, rug])
+        expect(tables.items[id]).toMatchObject({
+          ...written,
+          brand: 'Norr',
+          photoKeys: add,
+        });
+      expect(user).toMatchObject({ idleDays: 30, currency: 'EUR' });
+    });
+
+    it('a thumbnail stands in for a photo only until the original comes', async () => {
+      const { owner, a, b } = await twoPhones();
+      const restore = await backUp(server, owner);
+      const key = await a.takePhoto(
+        await plainPicture(900, 600).jpeg().toBuffer(),
+      );
+      await a.addItem('Coat', { photoKeys: [key] });
+      await a.visit();
+      await b.sync();
+      await b.account.pictures.pathOf(key, 'thumb');
+      b.goOffline();
+
+      await restore();
+      await Promise.all([a, b].map(prepare));
+      const widthOf = async bytes => (await sharp(bytes).metadata()).width;
+      const served = [];
+      for (const phone of inOrder(a, b)) {
+        await phone.visit();
+        await phone.sync();
+        await phone.account.pictures.pathOf(key, 'full');
+        served.push(await widthOf((await owner.get(`/media/${key}`)).body));
+      }
+      expect(served).toEqual([inOrder(900, 128)[0], 900]);
+
+      await b.sync();
+      const path = await b.account.pictures.pathOf(key, 'full');
+      expect(await widthOf(b.device.contents.get(path))).toBe(900);
+      expect((await owner.get('/sync/lacking')).body).toEqual({});
+    });
+  });
 });
 
-it('a phone that was behind the backup undoes nothing that followed from later edits', async () => {
-  const owner = await server.signIn();
-  const phone = await TestPhone.of(await server.signIn(owner.user.email));
-  const [props, stage] = [
-    await owner.add('/categories', { name: 'Props' }),
-    await owner.add('/categories', { name: 'Stage' }),
-  ];
-  const cape = await phone.addItem('Cape', { categoryId: props.id });
-  const hat = await phone.addItem('Hat', { clothing: {} });
-  await phone.sync();
-  const list = { type: 'donation', title: 'Fair', date: '2026-06-01' };
-  const [open, done] = [
-    await owner.add('/lists', { ...list, entries: [{ itemId: cape }] }),
-    await owner.add('/lists', {
-      ...list,
-      entries: [{ itemId: hat }],
-      completedAt: '2026-06-01T12:00:00.000Z',
-    }),
-  ];
-  await phone.sync();
-  phone.goOffline();
+describe.each(ORDERS)('from their journals, %s', (_order, inOrder) => {
+  it('leave deleted a monthly point, and an item that was made after the backup', async () => {
+    const { owner, a, b, lamp } = await twoPhones();
+    await owner.send([{ op: 'recordMonth' }]);
+    const restore = await backUp(server, owner);
+    const rug = await a.addItem('Rug');
+    await meet(owner, a, b);
+    const [point] = await owner.rows('/value-points');
+    await owner.delete(`/value-points/${point.id}`);
+    await a.account.save([remove('items', rug)]);
+    await a.visit();
 
-  const clothing = { colour: 'red' } as const;
-  await owner.send([
-    remove('categories', props.id, { moveTo: stage.id }),
-    update('items', cape, { brand: 'Lock', clothing }, { suggested: true }),
-    update('items', hat, { clothing }, { suggested: true }),
-    update('lists', open.id, { completedAt: done.completedAt }),
-    update('lists', done.id, { completedAt: null }),
+    await restore();
+    const { tables, history } = await meet(owner, ...inOrder(a, b));
+    expect([Object.keys(tables.items), history]).toEqual([[lamp], {}]);
+  });
+
+  it('notice a restore after the server has counted past their cursors', async () => {
+    const { owner, a, b, lamp } = await twoPhones();
+    const restore = await backUp(server, owner);
+    await a.account.save([update('items', lamp, { brand: 'Norr' })]);
+    await a.visit();
+
+    await restore();
+    for (const name of ['Rug', 'Vase', 'Hat']) await b.addItem(name);
+    await b.visit();
+    const { tables } = await meet(owner, ...inOrder(a, b));
+    expect(Object.keys(tables.items)).toHaveLength(4);
+    expect(tables.items[lamp].brand).toBe('Norr');
+  });
+});
+
+it('one phone brings back exactly what the API and a lost phone did, however often it is restored', async () => {
+  const { owner, a, b, lamp } = await twoPhones();
+  const restoreOlder = await backUp(server, owner);
+  const { rows } = await furnish(owner);
+  await owner.patch(`/reminders/${rows.reminders.id}`, { state: 'snoozed' });
+  const restoreNewer = await backUp(server, owner);
+  await a.account.save([
+    update('items', lamp, { estValueMinor: 900, warrantyEnd: '2999-01-01' }),
   ]);
-  await owner.patch(`/items/${cape}`, { name: 'Opera cape' });
-  const latest = await owner.pull();
-  const restore = await backUp();
+  await a.account.save([update('items', lamp, { currency: 'JPY' })]);
+  await owner.patch(`/lists/${rows.lists.id}`, {
+    completedAt: new Date().toISOString(),
+  });
+  const before = await meet(owner, a, b);
+  await a.account.erase();
 
-  await restore();
-  await phone.sync();
-  await phone.sync();
-  expect(await owner.pull()).toEqual(latest);
-  expect(phone.account.records()).toEqual(latest);
+  for (const restore of [restoreOlder, restoreOlder, restoreNewer]) {
+    await restore();
+    expect(await meet(owner, b)).toEqual(before);
+  }
+});
+
+it('an edit that a restore loses between its push and the pull is sent again, with its photo', async () => {
+  const { owner, a } = await twoPhones();
+  const restore = await backUp(server, owner);
+  const key = await a.takePhoto();
+  const coat = await a.addItem('Coat', { photoKeys: [key] });
+  a.link.fault = async call => {
+    if (call !== 'GET /sync' || !a.link.calls.includes('POST /sync')) return;
+    a.link.fault = () => undefined;
+    await restore();
+  };
+
+  expect((await meet(owner, a)).tables.items[coat].photoKeys).toEqual([key]);
+  expect((await owner.get(`/media/${key}`)).status).toBe(200);
+  expect(a.link.calls.filter(call => call === 'POST /media')).toHaveLength(2);
 });

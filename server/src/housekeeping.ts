@@ -1,14 +1,16 @@
-import { and, eq, lt, ne, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, ne, or, sql } from 'drizzle-orm';
 
 import { SESSION_IDLE_DAYS } from './auth/sessions';
 import type { ServerContext } from './context';
 import {
   allowances,
   appliedEdits,
+  erasedSessions,
   erasures,
   media,
   sessions,
   signInCodes,
+  users,
 } from './db/schema';
 import { daysAgo } from './db/sql';
 import type { Api } from './http/api';
@@ -20,18 +22,29 @@ import { inWorkspace } from './records/workspace';
 const UNUSED_PICTURE_DAYS = 30;
 /** Far longer than a phone goes without learning that an edit was applied. */
 const RECEIPT_DAYS = 400;
+/** A phone that stays away longer starts its journal afresh. */
+const JOURNAL_DAYS = 30;
 const INTERVAL_MS = 6 * 3_600_000;
 
 async function tidyRows({ database }: ServerContext): Promise<void> {
+  const { ownerId, appliedAt, revision, edit } = appliedEdits;
+  // An owner's newest receipt holds the mark of the cursor that phones are at.
+  const superseded = sql`coalesce(${revision}, 0) <
+    (select ${users.revision} from ${users} where ${users.id} = ${ownerId})`;
   const expiries = [
     [signInCodes, lt(signInCodes.expiresAt, sql`now()`)],
     [allowances, lt(allowances.resetsAt, sql`now()`)],
     [sessions, lt(sessions.lastUsedAt, daysAgo(SESSION_IDLE_DAYS))],
-    [appliedEdits, lt(appliedEdits.appliedAt, daysAgo(RECEIPT_DAYS))],
+    [erasedSessions, lt(erasedSessions.erasedAt, daysAgo(RECEIPT_DAYS))],
+    [appliedEdits, and(lt(appliedAt, daysAgo(RECEIPT_DAYS)), superseded)],
   ] as const;
   for (const [table, expired] of expiries) {
     await database.queries.delete(table).where(expired);
   }
+  await database.queries
+    .update(appliedEdits)
+    .set({ edit: null })
+    .where(and(isNotNull(edit), lt(appliedAt, daysAgo(JOURNAL_DAYS))));
 }
 
 async function tidyFiles(
@@ -56,6 +69,11 @@ async function tidyFiles(
       condemnUnused(workspace.queries, ownerId, old),
     );
     await context.media.removeCondemned(ownerId);
+  }
+
+  for (const { id } of await queries.select({ id: users.id }).from(users)) {
+    if (stopping.aborted) return;
+    await context.media.findLost(id);
   }
 }
 

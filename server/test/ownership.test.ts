@@ -85,7 +85,7 @@ function trespasses(mine, theirs) {
 }
 
 /** Requests that succeed, and must show nothing of another owner's. */
-function glances(theirs) {
+function glances(theirs, [since, until]) {
   const itemId = theirs.rows.items.id;
   return [
     ...ENTITIES.map(entity => {
@@ -93,6 +93,8 @@ function glances(theirs) {
       return [`GET ${route}`, `${route}?itemId=${itemId}`];
     }),
     ['GET /sync', '/sync'],
+    ['GET /sync/journal', `/sync/journal?since=${since}&until=${until}`],
+    ['GET /sync/lacking', '/sync/lacking'],
     ['GET /export', '/export'],
     ['GET /ai/capabilities', '/ai/capabilities'],
     ['POST /ai/chat', '/ai/chat', { question: 'Where is my heirloom?' }],
@@ -109,9 +111,11 @@ function glances(theirs) {
 test("every route treats another owner's ids and keys as missing", async () => {
   const [victim, caller] = [await server.signIn(), await server.signIn()];
   const [theirs, mine] = await Promise.all([furnish(victim), furnish(caller)]);
+  const cursors = [(await victim.pages())[0].cursor];
   await victim.patch(`/items/${theirs.rows.items.id}`, {
     name: 'Heirloom of Ada',
   });
+  cursors.push((await victim.pages())[0].cursor);
   const before = await victim.pull();
   const photo = await victim.get(`/media/${theirs.keys.photo}`);
   const nobodys = JSON.parse(
@@ -134,7 +138,7 @@ test("every route treats another owner's ids and keys as missing", async () => {
     expect(answer[1]?.code, JSON.stringify(trespass)).toBe('not_found');
     expect(answer).toEqual(refusal(await send(missing[index])));
   }
-  for (const glance of glances(theirs)) {
+  for (const glance of glances(theirs, cursors)) {
     const { status, body } = await send(glance);
     const text = Buffer.isBuffer(body) ? String(body) : JSON.stringify(body);
     expect(status, glance[0]).toBe(200);

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { Files } from '../services/types';
 
 import { ApiError, errorOfResponse } from './errors';
+import { createPatience } from './patience';
 
-const TIMEOUT_MS = 60_000;
 /** The server times and retries a model itself; an image may take minutes. */
 const AI_TIMEOUT_MS = 600_000;
 
@@ -39,7 +39,7 @@ export interface Api {
 interface ApiOptions {
   serverUrl: string;
   files: Files;
-  session?: { token(): string; onExpired(): void };
+  session?: { token(): string; onExpired(error: ApiError): void };
 }
 
 function errorOfSilence(error: unknown): ApiError {
@@ -59,12 +59,14 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
     transitional: { clarifyTimeoutError: true },
   });
 
+  const timed = createPatience();
+
   function credentials(): Record<string, string> {
     return session ? { Authorization: `Bearer ${session.token()}` } : {};
   }
 
   function fail(error: ApiError): never {
-    if (error.kind === 'unauthorised') session?.onExpired();
+    if (error.kind === 'unauthorised') session?.onExpired(error);
     throw error;
   }
 
@@ -72,13 +74,15 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
     request: AxiosRequestConfig & { url: string },
     schema: z.ZodType<T>,
   ): Promise<T> {
-    const { status, data, headers }: AxiosResponse<unknown> = await http
-      .request({
-        ...request,
-        headers: { ...request.headers, ...credentials() },
-        timeout: request.url.startsWith('/ai/') ? AI_TIMEOUT_MS : TIMEOUT_MS,
-      })
-      .catch(error => fail(errorOfSilence(error)));
+    const { status, data, headers }: AxiosResponse<unknown> = await timed(
+      `${request.method} ${request.url.split('?')[0]}`,
+      timeoutMs =>
+        http.request({
+          ...request,
+          headers: { ...request.headers, ...credentials() },
+          timeout: request.url.startsWith('/ai/') ? AI_TIMEOUT_MS : timeoutMs,
+        }),
+    ).catch(error => fail(errorOfSilence(error)));
 
     if (status >= 300)
       fail(errorOfResponse(status, data, headers['retry-after']));
@@ -112,6 +116,8 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
         const message = 'This is no longer on the server.';
         fail(new ApiError('refused', { status, message }));
       }
+      // A download gives no body, and only that says why a session has ended.
+      if (status === 401) await call({ url: '/me' }, z.unknown());
       if (status !== 200) fail(errorOfResponse(status));
     },
   };

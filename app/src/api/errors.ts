@@ -1,12 +1,18 @@
 import { EditError } from '@almirah/core/records';
-import { errorResponseSchema } from '@almirah/core/schemas';
+import { errorResponseSchema, UPDATE_THE } from '@almirah/core/schemas';
 
 /** An error whose message was written for the owner to read. */
 export class ShowableError extends Error {}
 
 /** Only `refused` says anything about what was sent; the rest may be retried. */
 export type ApiErrorKind =
-  'offline' | 'cancelled' | 'unauthorised' | 'busy' | 'refused' | 'failed';
+  | 'offline'
+  | 'cancelled'
+  | 'unauthorised'
+  | 'outdated'
+  | 'busy'
+  | 'refused'
+  | 'failed';
 
 interface ApiErrorDetails {
   message?: string;
@@ -20,6 +26,7 @@ const MESSAGES: Record<ApiErrorKind, string> = {
   offline: 'Can’t reach the server. Check your connection.',
   cancelled: 'Cancelled.',
   unauthorised: 'Your session has ended. Sign in again.',
+  outdated: UPDATE_THE.app,
   busy: 'The server is busy. Try again in a moment.',
   refused: 'The server refused this.',
   failed: 'The server had a problem. Try again in a moment.',
@@ -54,7 +61,8 @@ export function errorOfResponse(
   if (status === 401) return new ApiError('unauthorised', details);
   if (status === 408 || status === 429) return new ApiError('busy', details);
   if (status >= 500) return new ApiError('failed', details);
-  if (ours) return new ApiError('refused', details);
+  if (ours)
+    return new ApiError(status === 426 ? 'outdated' : 'refused', details);
   if (status === 413) {
     const message = 'This is too large for the server.';
     return new ApiError('refused', { status, message });

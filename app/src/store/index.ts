@@ -1,3 +1,4 @@
+export { createJournal, endOf, type Journal, type Stretch } from './journal';
 export { type AccountStore, openStore, type State } from './openStore';
 export {
   type Cache,

@@ -13,6 +13,7 @@ export const STORAGE_FULL =
 
 /** JSON texts of any length, by name, under one prefix of the storage. */
 export interface Shelf {
+  read(name: string): Promise<string | undefined>;
   readAll(): Promise<Map<string, string>>;
   /** Writes all of the texts or none. Writes land in the order of the calls. */
   write(texts: Record<string, string>): Promise<void>;
@@ -31,6 +32,10 @@ function split(text: string): string[] {
     start = end;
   }
   return parts;
+}
+
+function countParts(value: string): number {
+  return Number(/^#(\d{1,4})$/.exec(value)?.[1] ?? 0);
 }
 
 export async function keysUnder(
@@ -58,6 +63,15 @@ export function createShelf(storage: KeyValueStorage, prefix: string): Shelf {
     return turn;
   }
 
+  async function read(name: string): Promise<string | undefined> {
+    const value = await storage.getItem(prefix + name);
+    partCounts.set(name, countParts(value ?? ''));
+    const keys = partKeys(name);
+    if (!keys.length) return value ?? undefined;
+    const parts = await storage.getMany(keys);
+    return keys.map(key => parts[key]).join('');
+  }
+
   async function write(texts: Record<string, string>): Promise<void> {
     const entries: Record<string, string> = {};
     const counts = new Map<string, number>();
@@ -75,6 +89,7 @@ export function createShelf(storage: KeyValueStorage, prefix: string): Shelf {
   }
 
   async function remove(names: string[]): Promise<void> {
+    for (const name of names) if (!partCounts.has(name)) await read(name);
     await storage.removeMany(
       names.flatMap(name => [prefix + name, ...partKeys(name)]),
     );
@@ -82,13 +97,14 @@ export function createShelf(storage: KeyValueStorage, prefix: string): Shelf {
   }
 
   return {
+    read,
     async readAll() {
       const stored = await storage.getMany(await keysUnder(storage, prefix));
       const texts = new Map<string, string>();
       for (const [key, value] of Object.entries(stored)) {
         const name = key.slice(prefix.length);
         if (value === null || name.includes(PARTS)) continue;
-        const count = Number(/^#(\d{1,4})$/.exec(value)?.[1] ?? 0);
+        const count = countParts(value);
         partCounts.set(name, count);
         const parts = partKeys(name).map(partKey => stored[partKey]);
         texts.set(name, count ? parts.join('') : value);

@@ -14,6 +14,8 @@ interface StatusState {
   /** What the phone's own watch on the server's health last said. */
   reachable: boolean;
   sessionExpired: boolean;
+  /** The session ended because the account was deleted elsewhere. */
+  accountDeleted: boolean;
   storageFull: boolean;
   /** Why the last try at records, or at photos, failed. Both are retried. */
   recordsProblem: SyncProblem | null;
@@ -30,6 +32,7 @@ export const statusSlice = createSlice({
     today: localDay(),
     reachable: true,
     sessionExpired: false,
+    accountDeleted: false,
     storageFull: false,
     recordsProblem: null,
     photosProblem: null,

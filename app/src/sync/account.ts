@@ -1,10 +1,11 @@
 import type { Replica } from '@almirah/core/records';
-import type { Change } from '@almirah/core/schemas';
+import { ACCOUNT_DELETED, type Change } from '@almirah/core/schemas';
 
 import { type Api, ApiError, createApi } from '../api';
 import type { Services } from '../services/types';
 import {
   type AccountStore,
+  createJournal,
   createShelf,
   keysUnder,
   openStore,
@@ -79,7 +80,10 @@ export async function openAccount(
     files,
     session: {
       token: () => token,
-      onExpired: () => store.dispatch(statusChanged({ sessionExpired: true })),
+      onExpired({ code }) {
+        const deleted = code === ACCOUNT_DELETED && { accountDeleted: true };
+        store.dispatch(statusChanged({ sessionExpired: true, ...deleted }));
+      },
     },
   });
   const pictureFiles = createPictureFiles(files, `${namespace}/pictures`);
@@ -100,8 +104,10 @@ export async function openAccount(
     api,
     store,
     queue,
+    journal: createJournal(shelf('journal')),
     photos,
     accepted: new Set(),
+    pages: [],
     now,
     signal,
   });

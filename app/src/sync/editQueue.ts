@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { localDay } from '@almirah/core/basics/dates';
-import { applyEdit, makeEdit, replayEdits } from '@almirah/core/records';
+import {
+  applyEdit,
+  makeEdit,
+  replayEdits,
+  upgradeEdit,
+} from '@almirah/core/records';
 import { type Change, type Edit, refusalSchema } from '@almirah/core/schemas';
 
 import {
@@ -78,7 +83,11 @@ export async function openEditQueue(
   }
 
   const texts = [...(await shelf.readAll()).values()];
-  show(texts.flatMap(text => readStored(storedEditSchema, text) ?? []));
+  show(
+    texts
+      .flatMap(text => readStored(storedEditSchema, text) ?? [])
+      .map(queued => ({ ...queued, edit: upgradeEdit(queued.edit) })),
+  );
   let nextPosition = (queue().at(-1)?.position ?? 0) + 1;
 
   return {

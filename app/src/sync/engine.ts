@@ -24,7 +24,7 @@ function problemOf(error: ApiError | null): SyncProblem | null {
 
 /** Records and photos travel apart, so that slow uploads delay no pull. */
 export function createEngine(context: SyncContext): Engine {
-  const { store, accepted, now } = context;
+  const { store, now } = context;
 
   function canRun(): boolean {
     const { reachable, sessionExpired } = store.getState().status;
@@ -33,13 +33,12 @@ export function createEngine(context: SyncContext): Engine {
 
   async function exchange(): Promise<void> {
     const { syncedAt, recordsProblem } = store.getState().status;
-    // After time out of touch, learn of a restored backup before sending to it.
-    const outOfTouch =
-      recordsProblem !== null || now().getTime() - (syncedAt ?? 0) >= POLL_MS;
+    // Learn whether the server is new enough before sending to it.
+    const outOfTouch = syncedAt === null || recordsProblem !== null;
     if (outOfTouch) await pull(context);
 
     await push(context);
-    if (outOfTouch && !accepted.size) return;
+    if (outOfTouch && !context.pushedTo) return;
     while (await pull(context)) await push(context);
   }
 

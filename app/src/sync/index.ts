@@ -1,3 +1,8 @@
 export { type Account, openAccount } from './account';
 export { type LocalValue, localValue, type NextValue } from './localValues';
-export { readSession, type Session, writeSession } from './session';
+export {
+  grantSchema,
+  readSession,
+  type Session,
+  writeSession,
+} from './session';

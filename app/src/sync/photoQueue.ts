@@ -1,4 +1,12 @@
+import { minBy } from 'es-toolkit/array';
 import { z } from 'zod';
+
+import {
+  type LackingPictures,
+  lackingPicturesSchema,
+  PICTURE_SIDES,
+  type PictureSize,
+} from '@almirah/core/schemas';
 
 import { type Api, ApiError, isRefusal } from '../api';
 import {
@@ -19,8 +27,12 @@ const uploadedSchema = z.object({ key: z.string() });
 
 /** Photos that are on this phone and not yet on the server. */
 export interface PhotoQueue {
-  /** Queues those of the pictures that this phone holds a file of. */
-  sendAgain(keys: string[]): Promise<void>;
+  /** Queues pictures that were sent before, if this phone holds them all. */
+  sendAgain(keys: string[]): Promise<boolean>;
+  /** Queues what this phone holds of the `count` pictures that the server lost. */
+  offerLacking(count: number, restored: boolean): Promise<void>;
+  /** The size asked for, unless the server has only a smaller one for now. */
+  sizeOnServer(key: string, size: PictureSize): PictureSize;
   add(keys: string[]): Promise<void>;
   /** Uploads one now, if it waits. Throws `ApiError`. */
   send(key: string): Promise<void>;
@@ -44,6 +56,10 @@ export async function openPhotoQueue(
 ): Promise<PhotoQueue> {
   const { api, store, shelf, pictureFiles, signal } = options;
   const uploads = new Map<string, Promise<void>>();
+  const failures = new Map<string, number>();
+  const offered = new Set<string>();
+  let lacking: LackingPictures = {};
+  let noticeNew = (): void => {};
 
   async function put(keys: string[], refusal: string | null): Promise<void> {
     const each = <T>(value: T): Record<string, T> =>
@@ -54,6 +70,7 @@ export async function openPhotoQueue(
 
   async function add(keys: string[]): Promise<void> {
     await put(keys, null);
+    noticeNew();
     options.onQueued();
   }
 
@@ -76,6 +93,7 @@ export async function openPhotoQueue(
       );
     } catch (error) {
       if (isRefusal(error)) await put([key], error.message);
+      failures.set(key, (failures.get(key) ?? 0) + 1);
       throw error;
     }
     await discard(key);
@@ -89,11 +107,32 @@ export async function openPhotoQueue(
     await sending;
   }
 
-  async function sendEach(keys: string[]): Promise<void> {
-    for (let key = keys.shift(); key; key = keys.shift()) {
-      await send(key).catch(error => {
-        if (!isRefusal(error)) throw error;
-      });
+  /** Those that have failed come last, so that one stuck photo stops no other. */
+  function nextBut(tried: Set<string>): string | undefined {
+    const { photos } = store.getState();
+    const keys = Object.keys(photos).filter(
+      key => !photos[key] && !tried.has(key),
+    );
+    return minBy(keys, key => failures.get(key) ?? 0);
+  }
+
+  async function sendAll(): Promise<void> {
+    const tried = new Set<string>();
+    const sending = new Set<Promise<unknown>>();
+    let fault: unknown;
+    for (;;) {
+      const key = !fault && sending.size < UPLOADS_AT_ONCE && nextBut(tried);
+      if (key) {
+        tried.add(key);
+        const one: Promise<unknown> = send(key)
+          .catch(error => isRefusal(error) || (fault = error))
+          .then(() => sending.delete(one));
+        sending.add(one);
+      } else if (sending.size) {
+        const added = new Promise<void>(resolve => (noticeNew = resolve));
+        await Promise.race([added, ...sending]);
+      } else if (fault) throw fault;
+      else return;
     }
   }
 
@@ -105,21 +144,38 @@ export async function openPhotoQueue(
   return {
     add,
     send,
+    sendAll,
     discard,
 
     async sendAgain(keys) {
-      const held = [];
-      for (const key of new Set(keys))
-        if (await pictureFiles.find(key)) held.push(key);
-      await add(held);
+      for (const key of keys) if (!(await pictureFiles.find(key))) return false;
+      await add(keys);
+      return true;
     },
 
-    async sendAll() {
-      const { photos } = store.getState();
-      const keys = Object.keys(photos).filter(key => photos[key] === null);
-      await Promise.all(
-        Array.from({ length: UPLOADS_AT_ONCE }, () => sendEach(keys)),
-      );
+    async offerLacking(count, restored) {
+      if (restored) {
+        offered.clear();
+        lacking = {};
+      }
+      if (count === Object.keys(lacking).length) return;
+      const listed = await api.get('/sync/lacking', lackingPicturesSchema, {
+        signal,
+      });
+      const sides = await pictureFiles.sides();
+      // A picture that really is of a small size stays listed, so offer it once.
+      const larger = Object.entries(listed)
+        .filter(([key, side]) => (sides.get(key) ?? 0) > side)
+        .flatMap(([key, side]) => (side && offered.has(key) ? [] : key));
+      if (larger.length) await add(larger);
+      larger.forEach(key => offered.add(key));
+      lacking = listed;
+    },
+
+    sizeOnServer(key, size) {
+      const side = lacking[key] ?? Infinity;
+      if (side >= PICTURE_SIDES[size]) return size;
+      return side < PICTURE_SIDES.tile ? 'thumb' : 'tile';
     },
   };
 }

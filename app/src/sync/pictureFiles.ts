@@ -1,4 +1,4 @@
-import type { PictureSize } from '@almirah/core/schemas';
+import { PICTURE_SIDES, type PictureSize } from '@almirah/core/schemas';
 
 import type { Files } from '../services/types';
 
@@ -21,6 +21,8 @@ export interface PictureFiles {
   find(key: string, size?: PictureSize): Promise<PictureFile | undefined>;
   /** What `find` has already found, so that a cell can draw it at once. */
   recall(key: string, size?: PictureSize): PictureFile | undefined;
+  /** The longer side of the largest size that is held of each picture. */
+  sides(): Promise<Map<string, number>>;
   /** Removes every picture that is neither in use nor seen since launch. */
   prune(inUse: ReadonlySet<string>): Promise<void>;
 }
@@ -52,6 +54,17 @@ export function createPictureFiles(files: Files, folder: string): PictureFiles {
         break;
       }
       return recall(key, size);
+    },
+
+    async sides() {
+      const sides = new Map<string, number>();
+      for (const name of await files.list(folder)) {
+        const [key = ''] = name.split('.');
+        const size = LARGEST_FIRST.find(one => pathOf(key, one).endsWith(name));
+        if (size)
+          sides.set(key, Math.max(PICTURE_SIDES[size], sides.get(key) ?? 0));
+      }
+      return sides;
     },
 
     async prune(inUse) {

@@ -94,9 +94,10 @@ export function createPictures(options: PicturesOptions): Pictures {
       await until(Promise.all(waiting.map(photos.send)), signal);
     },
 
-    async pathOf(key, size = 'full', signal) {
-      const file = await pictureFiles.find(key, size);
+    async pathOf(key, wanted = 'full', signal) {
+      const file = await pictureFiles.find(key, wanted);
       if (file) return file.path;
+      const size = photos.sizeOnServer(key, wanted);
       if (selectOnline(store.getState()))
         return inLine(() => download(key, size), signal);
       // A smaller size is better than nothing, so let `peek` learn of one.

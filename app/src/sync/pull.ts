@@ -1,16 +1,11 @@
 import { localDay } from '@almirah/core/basics/dates';
-import {
-  applyPages,
-  emptyReplica,
-  mediaKeysOf,
-  recoveryEdits,
-  replayEdits,
-  type Replica,
-} from '@almirah/core/records';
-import { type PullResponse, pullResponseSchema } from '@almirah/core/schemas';
+import { applyPages, emptyReplica, recoveryEdits } from '@almirah/core/records';
+import type { PullResponse } from '@almirah/core/schemas';
 
-import { type Cache, statusChanged } from '../store';
+import { statusChanged } from '../store';
 
+import { compareJournals } from './recovery';
+import { getPage, isLost } from './syncApi';
 import type { SyncContext } from './types';
 
 function sizeOf({ rows, history }: PullResponse): number {
@@ -20,66 +15,58 @@ function sizeOf({ rows, history }: PullResponse): number {
   );
 }
 
-async function fetchPages(
-  { api, store, signal }: SyncContext,
-  since: string | undefined,
-): Promise<{ pages: PullResponse[]; last: PullResponse }> {
-  const pages: PullResponse[] = [];
-  let received = 0;
+/** Goes on from the pages that an earlier try fetched, and gives the last. */
+async function fetchPages(context: SyncContext): Promise<PullResponse> {
+  const { store, pages } = context;
   for (;;) {
-    const cursor = pages.at(-1)?.cursor ?? since;
-    const path = cursor ? `/sync?since=${encodeURIComponent(cursor)}` : '/sync';
-    const page = await api.get(path, pullResponseSchema, { signal });
+    const from = pages.at(-1) ?? store.getState().records.cache;
+    const page = await getPage(context, from?.cursor);
     if (page.reset) pages.length = 0;
     pages.push(page);
-    if (!page.more) return { pages, last: page };
+    if (!page.more) return page;
 
-    received += sizeOf(page);
+    const received = pages.reduce((sum, each) => sum + sizeOf(each), 0);
     const pullProgress = received / (received + page.remaining || 1);
     store.dispatch(statusChanged({ pullProgress }));
   }
 }
 
 /**
- * The server was restored from a backup. Whatever this phone knows beyond it
- * goes to the head of the queue before the old cache is given up.
+ * Brings the cache up to date. Resolves to true if it found a restore, and then
+ * what the server lost is at the head of the queue.
  */
-async function recover(
-  { queue, photos, accepted, now }: SyncContext,
-  cache: Cache,
-  restored: Replica,
-): Promise<void> {
-  const queued = queue.stored();
-  const known = replayEdits(
-    cache.replica,
-    queued.map(({ edit }) => edit).filter(({ id }) => accepted.has(id)),
-  );
-  const edits = recoveryEdits(known, restored, {
-    pulledAt: cache.pulledAt,
-    today: localDay(now()),
-  });
-  await photos.sendAgain(edits.flatMap(mediaKeysOf));
-  await queue.putFirst(edits);
-  // These may have been rejected only for naming rows that the backup lacked.
-  const rejected = queued.filter(({ failure }) => failure);
-  await queue.mark(new Map(rejected.map(({ edit }) => [edit.id, null])));
-}
-
-/** Brings the cache up to date. Resolves to true if it found a restore. */
 export async function pull(context: SyncContext): Promise<boolean> {
-  const { store, queue, accepted } = context;
+  const { store, queue, journal, photos, accepted } = context;
   const { cache } = store.getState().records;
-  const { pages, last } = await fetchPages(context, cache?.cursor);
-  const unchanged = last.cursor === cache?.cursor && !accepted.size;
-  if (unchanged && !store.getState().status.storageFull) return false;
+  const last = await fetchPages(context);
+  const { cursor, serverTime: pulledAt } = last;
+  const today = localDay(pulledAt);
 
+  const { pushedTo = cursor } = context;
+  const pushWasLost = pushedTo !== cursor && (await isLost(context, pushedTo));
+  const { stretch, lost, covered } = await compareJournals(context, cursor);
+
+  // Nothing is given up until what replaces it is stored, so the app can be
+  // closed between any two of these steps.
+  const pages = context.pages.splice(0);
   const reset = pages.some(page => page.reset);
   const before = cache && !reset ? cache.replica : emptyReplica(last.user);
   const replica = applyPages(before, pages);
-  if (cache && reset) await recover(context, cache, replica);
+  const copies =
+    cache && reset && !covered.includes(cache.cursor)
+      ? recoveryEdits(cache.replica, replica, { ...cache, today })
+      : [];
+  await queue.putFirst([...lost, ...copies]);
 
-  const { cursor, serverTime: pulledAt } = last;
-  await queue.settle({ replica, cursor, pulledAt }, new Set(accepted));
+  if (pushWasLost) accepted.clear();
+  const changed = cursor !== cache?.cursor || accepted.size > 0;
+  if (changed || store.getState().status.storageFull)
+    await queue.settle({ replica, cursor, pulledAt }, new Set(accepted));
   accepted.clear();
-  return reset;
+  context.pushedTo = undefined;
+
+  // On a full phone the journal falls behind, and catches up when there is room.
+  await journal.write(stretch, today).catch(() => null);
+  await photos.offerLacking(last.lacking, reset);
+  return reset || pushWasLost || lost.length > 0;
 }

@@ -5,11 +5,13 @@ import { storedUserSchema, verifyResponseSchema } from '@almirah/core/schemas';
 import type { Vault } from '../services/types';
 import { readStored } from '../store';
 
-/** The token is kept with the address that issued it, and goes to no other. */
-const sessionSchema = verifyResponseSchema.extend({
+/** An older server's user lacks the newer settings. Sync then says to update it. */
+export const grantSchema = verifyResponseSchema.extend({
   user: storedUserSchema,
-  serverUrl: z.string(),
 });
+
+/** The token is kept with the address that issued it, and goes to no other. */
+const sessionSchema = grantSchema.extend({ serverUrl: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
 
 export async function readSession(vault: Vault): Promise<Session | null> {

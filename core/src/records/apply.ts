@@ -1,10 +1,11 @@
 import type { Change, Create, Edit, Entity, Update } from '../schemas';
 
 import { Draft } from './draft';
+import { withMergedIds } from './namesakes';
 import { changeSettings, createRow, deleteRow, updateRow } from './operations';
 import { recordMonth } from './rules/valuePoints';
 import type { RecordSource } from './source';
-import type { EditMode, Step } from './step';
+import type { Step } from './step';
 
 interface Outcome {
   draft: Draft;
@@ -28,24 +29,26 @@ function applyChange(step: Step, change: Change): string | void {
 }
 
 /**
- * Works out everything that a valid edit made at `at` writes, or throws an
- * `EditError`. The phone and the server both store what this gives them.
+ * Works out everything that a valid edit writes, or throws an `EditError`. The
+ * phone and the server both store what this gives them.
  */
-export function draftEdit(
-  source: RecordSource,
-  edit: Edit,
-  at: number,
-  mode: EditMode = edit.recovered ? 'recovered' : 'queued',
-): Outcome {
+export function draftEdit(source: RecordSource, edit: Edit): Outcome {
+  const { updatedAt, arrivedAt = updatedAt, notBefore = updatedAt } = edit;
+  const at = Date.parse(updatedAt);
   const step: Step = {
     draft: new Draft(source),
-    mode,
+    mode: edit.recovered ? 'recovered' : edit.direct ? 'direct' : 'queued',
+    replayed: edit.replayed ?? false,
     editId: edit.id,
     at,
     instant: new Date(at).toISOString(),
+    arrivedAt: Date.parse(arrivedAt),
+    seenAt: edit.recovered ? Date.parse(notBefore) : Infinity,
     today: edit.today,
     changes: edit.changes,
   };
-  const ids = edit.changes.map(change => applyChange(step, change));
+  const ids = edit.changes.map(change =>
+    applyChange(step, withMergedIds(step, change)),
+  );
   return { draft: step.draft, ids };
 }

@@ -17,11 +17,12 @@ export function notFound(target: Target, field?: string): EditError {
 
 /** Refuses the edit, unless its mode lets it go on without this record. */
 export function overlookMissing(
-  { draft, mode }: Step,
+  { draft, mode, replayed }: Step,
   target: Target,
   id: string,
   field?: string,
 ): void {
+  if (replayed) return;
   const deleted =
     target === 'media'
       ? draft.picture(id) === 'deleted'
@@ -38,6 +39,9 @@ export function isGone(
   id: string,
   field: string,
 ): boolean {
+  // A picture that a restore lost keeps its place until some phone sends it.
+  if (target === 'media' && (step.replayed || step.mode === 'recovered'))
+    return false;
   const present =
     target === 'media'
       ? step.draft.picture(id) === 'present'

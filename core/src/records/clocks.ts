@@ -3,23 +3,34 @@ import { pickBy } from 'es-toolkit/object';
 /**
  * When each field of a row was last set, in milliseconds, by its path. A field
  * that is not listed is as it was when the row was `created`. The server adds
- * when it first `received` the row.
+ * when it first `received` the row, and a row that came back from a phone's
+ * copy has the time up to which it was `copied`.
  */
 export interface Clocks {
   created: number;
   [path: string]: number;
 }
 
+/** Before a path, when its value reached the server. Stored clocks hold it. */
+export const ARRIVED = 'followed.';
+
 /** Decides, field by field, whether one change is the newest. */
 export class Contest {
   readonly clocks: Clocks;
   private readonly at: number;
   private readonly suggested: boolean;
+  private readonly seenAt: number;
 
-  constructor(clocks: Clocks, at: number, suggested = false) {
+  constructor(
+    clocks: Clocks,
+    at: number,
+    suggested = false,
+    seenAt = Infinity,
+  ) {
     this.clocks = { ...clocks };
     this.at = at;
     this.suggested = suggested;
+    this.seenAt = seenAt;
   }
 
   /**
@@ -30,6 +41,7 @@ export class Contest {
     const last = this.clocks[path];
     if (this.suggested) return last === undefined;
     if (this.at < (last ?? this.clocks.created)) return false;
+    if (this.seenAt < (this.clocks[ARRIVED + path] ?? 0)) return false;
     this.clocks[path] = this.at;
     return true;
   }

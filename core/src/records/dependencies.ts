@@ -6,13 +6,16 @@ import {
   ENTITIES,
   type Entity,
   field,
+  isTableEntity,
   type Row,
 } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
 import { warrantyReminderId } from './ids';
+import { isPlace } from './namesakes';
 import { referredIds } from './referenceIndex';
-import type { Target } from './references';
+import { idsAt, type Target } from './references';
+import type { Replica } from './replica/replica';
 
 /** The records of `target`, or the pictures, that a change needs to exist. */
 function needs(change: Change, target: Target): string[] {
@@ -41,6 +44,32 @@ export function mediaKeysOfRow<E extends Entity>(
   row: Row<E>,
 ): string[] {
   return referredIds(entity, row, 'media');
+}
+
+const THINGS = ENTITIES.filter(entity => !isPlace(entity));
+
+/**
+ * The records that an edit may read or write. Edits that share none have the
+ * same outcome in either order. Null for one that may reach every item.
+ */
+export function reachOf(edit: Edit, { tables }: Replica): string[] | null {
+  const reach: string[][] = [];
+  for (const change of edit.changes) {
+    if (change.op === 'recordMonth') return null;
+    if (change.op === 'settings') {
+      reach.push([change.op]);
+      continue;
+    }
+    const { op, entity, id } = change;
+    if (op === 'delete' && isPlace(entity)) return null;
+    reach.push(op === 'delete' && change.itemId ? [change.itemId] : [id]);
+    for (const target of THINGS) reach.push(needs(change, target));
+    // Even the items of frozen entries, which this edit may have frozen.
+    const row = isTableEntity(entity) && tables[entity][id];
+    for (const { field, within, to } of DEFINITIONS[entity].references)
+      if (!isPlace(to)) reach.push(idsAt(row, [field, ...within]));
+  }
+  return reach.flat();
 }
 
 /** As much as can be read of an edit that may have been refused as invalid. */

@@ -10,6 +10,8 @@ export interface Write<E extends Entity = Entity> {
   /** The row as written, or as it last stood when it is `removed`. */
   row: Row<E>;
   removed: boolean;
+  /** The row of the same name that a removed one has joined. */
+  mergedInto?: string;
   clocks: Clocks;
   at: number;
 }
@@ -48,7 +50,7 @@ export class Draft implements RecordSource {
     return this.overlay(entity, rows, target, id);
   }
 
-  all<E extends 'categories' | 'items'>(entity: E): Row<E>[] {
+  all<E extends 'categories' | 'rooms' | 'items'>(entity: E): Row<E>[] {
     const rows = this.source
       .all(entity)
       .filter(row => !this.writeOf(entity, row.id));
@@ -71,6 +73,11 @@ export class Draft implements RecordSource {
 
   deletedAt(entity: Entity, id: string): number | null {
     return this.writeOf(entity, id)?.at ?? this.source.deletedAt(entity, id);
+  }
+
+  mergedInto(entity: Entity, id: string): string | undefined {
+    const write = this.writeOf(entity, id);
+    return write ? write.mergedInto : this.source.mergedInto(entity, id);
   }
 
   picture(key: string): Presence {

@@ -10,9 +10,12 @@ import {
 } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
+import { SYNC_VERSION } from './versions';
 
 /** Room for an import of a full account, with its new rooms and categories. */
 const MAX_CHANGES = MAX_ITEMS + 5000;
+
+const MINUTES_A_DAY = 1440;
 
 const ALWAYS_MANAGED = ['id', 'ownerId', 'updatedAt'];
 
@@ -89,8 +92,13 @@ export const editSchema = z.object({
   id: field.id,
   updatedAt: field.instant,
   today: field.day,
+  zone: z.int().min(-MINUTES_A_DAY).max(MINUTES_A_DAY).optional(),
+  version: z.int().min(1).max(SYNC_VERSION).optional(),
   changes: z.array(changeSchema).max(MAX_CHANGES),
   notBefore: field.instant.optional(),
   overtaken: z.boolean().optional(),
   recovered: z.boolean().optional(),
+  replayed: z.boolean().optional(),
+  arrivedAt: field.instant.optional(),
+  direct: z.boolean().optional(),
 });

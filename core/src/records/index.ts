@@ -4,7 +4,12 @@ export { notFound } from './cascade';
 export * from './changes';
 export type { Clocks } from './clocks';
 export { DEFINITIONS } from './definitions';
-export { dependsOn, mediaKeysOf, mediaKeysOfRow } from './dependencies';
+export {
+  dependsOn,
+  mediaKeysOf,
+  mediaKeysOfRow,
+  reachOf,
+} from './dependencies';
 export { diff } from './diff';
 export { Draft, type Write } from './draft';
 export { EditError } from './editError';
@@ -21,6 +26,7 @@ export {
   type Replica,
 } from './replica/replica';
 export * from './replica/upgrade';
+export { retimed } from './retime';
 export { keepsCutout } from './rules/items';
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
@@ -29,3 +35,4 @@ export type { Presence, RecordSource } from './source';
 export { starterChanges } from './starters';
 export { acceptable } from './suggestions';
 export { checked, fieldLabel, parseEdit } from './validate';
+export { SYNC_VERSION, upgradeEdit } from './versions';

@@ -2,6 +2,7 @@ import {
   type Create,
   type Delete,
   type Entity,
+  isTableEntity,
   type Row,
   ROW_SCHEMAS,
   type Settings,
@@ -10,6 +11,7 @@ import {
 } from '../schemas';
 
 import { currencyOf, storedIn } from './amounts';
+import { withArrivals } from './arrivals';
 import {
   isGone,
   overlookMissing,
@@ -17,13 +19,13 @@ import {
   withLiveReferences,
 } from './cascade';
 import { type Clocks, Contest } from './clocks';
-import { withoutOutdated } from './consequences';
 import { DEFINITIONS } from './definitions';
 import { diff, mergeChange } from './diff';
 import { EditError, fieldError } from './editError';
 import type { Values } from './merges';
+import { joinNamesake } from './namesakes';
 import { RULES } from './rules';
-import { clocksOf, recordFields, saveRow, type Step } from './step';
+import { clocksOf, dropRow, recordFields, saveRow, type Step } from './step';
 
 /** Puts the amounts that a change gave in the currency that `row` is held in. */
 function inCurrencyOf<T extends object>(
@@ -78,6 +80,19 @@ function newRow<E extends Entity>(
   return row as Row<E>;
 }
 
+/** A copy does not say when each field was set, so any edit of the row beats it. */
+function firstClocks({ mode, at }: Step, row: Row): Clocks {
+  return mode === 'recovered'
+    ? { created: Math.min(at, Date.parse(row.createdAt)), copied: at }
+    : { created: at };
+}
+
+/** Whether a row, or its deletion, arrived after a copy's phone last pulled. */
+function isUnseen(step: Step, entity: Entity, id: string): boolean {
+  if (step.mode !== 'recovered') return false;
+  return (step.draft.clocks(entity, id)?.received ?? 0) > step.seenAt;
+}
+
 export function createRow<E extends Entity>(
   step: Step,
   given: Create<E>,
@@ -93,16 +108,21 @@ export function createRow<E extends Entity>(
   const existing = step.draft.get(entity, id, itemId);
   const deletedAt = existing ? null : step.draft.deletedAt(entity, id);
 
-  if (step.mode === 'direct' && !derived && (existing || deletedAt)) {
+  const isStrict = step.mode === 'direct' && !step.replayed;
+  if (isStrict && !derived && (existing || deletedAt)) {
     if (existing && !diff(entity, existing, fields)) return id;
     throw new EditError('conflict', `This id was used for another ${noun}`);
   }
   if (existing && change.ifMissing) return id;
   if (existing) return mergeRow(step, existing, { ...change, op: 'update' });
-  if (deletedAt !== null && deletedAt > step.at) return id;
+  if ((deletedAt ?? -Infinity) > step.at || isUnseen(step, entity, id))
+    return id;
+
+  const namesake = joinNamesake(step, entity, row);
+  if (namesake) return mergeRow(step, namesake, { ...change, op: 'update' });
 
   const made = inCurrencyOf(step, row, { ...change, fields: { ...row, id } });
-  return store(step, change, made, undefined, { created: step.at });
+  return store(step, change, made, undefined, firstClocks(step, made));
 }
 
 function mergeRow<E extends Entity>(
@@ -113,10 +133,9 @@ function mergeRow<E extends Entity>(
   const { entity, suggested } = update;
   const change = { ...(RULES[entity]?.prepare?.(step, update) ?? update) };
   const clocks = clocksOf(step, entity, before);
-  const contest = new Contest(clocks, step.at, suggested);
-  if (step.mode === 'recovered') {
-    change.fields = withoutOutdated(clocks, change.fields, step.at);
-  }
+  // The copy that brought this row back already holds the edit's outcome.
+  if (step.arrivedAt < (clocks.copied ?? -Infinity)) return before.id;
+  const contest = new Contest(clocks, step.at, suggested, step.seenAt);
 
   // The currency is settled first, since it says what every amount means.
   const [heldIn, currency] = [currencyOf(before), currencyOf(change.fields)];
@@ -142,30 +161,41 @@ export function updateRow<E extends Entity>(
   return id;
 }
 
-export function deleteRow(
-  step: Step,
-  { entity, id, itemId, moveTo }: Delete,
-): void {
+/** A use that two phones both took back stays away until the later of them. */
+function deleteAgain(step: Step, { entity, id, itemId }: Delete): void {
+  const { draft, mode, at } = step;
+  const ofItem = itemId && !isTableEntity(entity) && draft.get('items', itemId);
+  if (mode !== 'queued' || !ofItem) return overlookMissing(step, entity, id);
+  if ((draft.deletedAt(entity, id) ?? 0) < at)
+    dropRow(step, entity, { ...recordFields(step, id), itemId } as Row);
+}
+
+export function deleteRow(step: Step, change: Delete): void {
+  const { entity, id, itemId, moveTo } = change;
   const row = step.draft.get(entity, id, itemId);
-  if (!row) return overlookMissing(step, entity, id);
+  if (!row) return deleteAgain(step, change);
   RULES[entity]?.checkDelete?.(row as never);
   if (moveTo === id) throw fieldError('moveTo', 'Choose another category');
   const heir = moveTo && !isGone(step, 'categories', moveTo, 'moveTo');
 
   // A row with a derived id may have been made again since it was deleted,
   // and a recovering phone cannot have deleted a row that it never pulled.
-  const { created, received = created } = clocksOf(step, entity, row);
+  const { created } = clocksOf(step, entity, row);
   const derived = DEFINITIONS[entity].derivedId?.(row as never) === id;
-  if (derived && created > step.at) return;
-  if (step.mode === 'recovered' && received > step.at) return;
+  if ((derived && created > step.at) || isUnseen(step, entity, id)) return;
   removeRow(step, entity, row, heir ? moveTo : undefined);
 }
 
 export function changeSettings(step: Step, fields: Partial<Settings>): void {
   const { draft, instant } = step;
   const { user } = draft;
-  const contest = new Contest(draft.settingsClocks, step.at);
+  const contest = new Contest(
+    draft.settingsClocks,
+    step.at,
+    false,
+    step.seenAt,
+  );
   const updatedAt = instant > user.updatedAt ? instant : user.updatedAt;
   draft.user = { ...user, ...contest.winners(fields), updatedAt };
-  draft.settingsClocks = contest.clocks;
+  draft.settingsClocks = withArrivals(contest.clocks, user, draft.user, step);
 }

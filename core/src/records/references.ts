@@ -16,7 +16,7 @@ export type Target = Entity | 'media';
 /** A field, or a key inside one such as `clothing.cutoutKey`. */
 type Path<R> = (keyof R & string) | `${keyof R & string}.${string}`;
 
-function idsAt(value: unknown, keys: string[], depth = 0): string[] {
+export function idsAt(value: unknown, keys: string[], depth = 0): string[] {
   if (!value) return [];
   const key = keys[depth] as keyof object | undefined;
   if (!key) return Array.isArray(value) ? value : [value as string];

@@ -18,12 +18,14 @@ export interface RecordSource {
   ): Row<E> | undefined;
   /** The rows of `entity` that refer to the record `id` of `target`. */
   referring<E extends Entity>(entity: E, target: Entity, id: string): Row<E>[];
-  all<E extends 'categories' | 'items'>(entity: E): Row<E>[];
+  all<E extends 'categories' | 'rooms' | 'items'>(entity: E): Row<E>[];
   /** An item's AI and manual points, without its many monthly ones. */
   estimates(itemId: string): ValuePoint[];
   clocks(entity: Entity, id: string): Clocks | undefined;
   /** When an absent record was deleted, or null if the owner never had it. */
   deletedAt(entity: Entity, id: string): number | null;
+  /** The room or category that an absent one of the same name has joined. */
+  mergedInto(entity: Entity, id: string): string | undefined;
   picture(key: string): Presence;
 }
 

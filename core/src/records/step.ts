@@ -1,25 +1,32 @@
 import type { Day } from '../basics/dates';
 import type { Change, Entity, Row } from '../schemas';
 
+import { withArrivals } from './arrivals';
 import type { Clocks } from './clocks';
-import { consequences } from './consequences';
 import type { Draft } from './draft';
 
 /**
  * How an edit treats a record that is gone. A `direct` one is refused. A
  * `queued` one was made before the phone knew, so it ends as if it had come
- * before the deletion. A `recovered` one also lets go of what a backup lacks.
+ * before the deletion. A `recovered` one, a phone's copy of a whole row, also
+ * lets go of what a backup lacks.
  */
-export type EditMode = 'direct' | 'queued' | 'recovered';
+type EditMode = 'direct' | 'queued' | 'recovered';
 
 /** An edit being applied. */
 export interface Step {
   draft: Draft;
   mode: EditMode;
+  /** It was applied before a restore, and what has gone since is let go. */
+  replayed: boolean;
   editId: string;
   /** When the edit was made, in milliseconds and as text. */
   at: number;
   instant: string;
+  /** When the server first had it. */
+  arrivedAt: number;
+  /** A copy yields to whatever arrived after its phone's last pull, at this time. */
+  seenAt: number;
   today: Day;
   changes: Change[];
 }
@@ -67,7 +74,7 @@ export function saveRow<E extends Entity>(
 ): void {
   const { draft, at, instant } = step;
   const before = clocks.created < at && draft.get(entity, row.id);
-  if (before) clocks = { ...clocks, ...consequences(clocks, before, row, at) };
+  if (before) clocks = withArrivals(clocks, before, row, step);
   const stamped =
     row.updatedAt < instant ? { ...row, updatedAt: instant } : row;
   draft.write({ entity, row: stamped, removed: false, clocks, at });
@@ -75,9 +82,10 @@ export function saveRow<E extends Entity>(
 
 /** Removes one row, and nothing that refers to it. */
 export function dropRow<E extends Entity>(
-  { draft, at }: Step,
+  { draft, at, arrivedAt }: Step,
   entity: E,
   row: Row<E>,
 ): void {
-  draft.write({ entity, row, removed: true, clocks: { created: at }, at });
+  const clocks = { created: at, received: arrivedAt };
+  draft.write({ entity, row, removed: true, clocks, at });
 }

@@ -6,6 +6,7 @@ import type { Change, Edit, Entity } from '../schemas';
 import { EditError } from './editError';
 import { editSchema, isManaged, writeSchema } from './editSchemas';
 import type { Values } from './merges';
+import { upgradeEdit } from './versions';
 
 type LooseWrite = { op: 'create' | 'update'; entity: Entity; fields: Values };
 
@@ -64,7 +65,7 @@ function parseWrite(loose: LooseWrite): Change {
 
 /** A clean copy of an edit from anywhere, or an `EditError`. */
 export function parseEdit(input: unknown): Edit {
-  const edit = checked(editSchema, input);
+  const edit = upgradeEdit(checked(editSchema, input) as Edit);
   const changes = edit.changes.map(change =>
     change.op === 'delete' ||
     change.op === 'settings' ||

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { currency, mediaKey } from './fields';
+import { currency, id, mediaKey } from './fields';
 import { email, userSchema } from './home';
 
 export const refusalSchema = z.object({
@@ -13,6 +13,11 @@ export type Refusal = z.infer<typeof refusalSchema>;
 
 export const errorResponseSchema = z.object({ error: refusalSchema });
 
+/** The code of the 401 for a token whose account was deleted. */
+export const ACCOUNT_DELETED = 'account_deleted';
+/** The code of the 404 for renewing an account that is not there. */
+export const NO_ACCOUNT = 'no_account';
+
 export const codeRequestSchema = z.object({ email });
 
 export const verifyRequestSchema = z.object({
@@ -23,6 +28,8 @@ export const verifyRequestSchema = z.object({
     .regex(/^\d{6}$/, 'Enter the six-digit code'),
   /** The currency that a new account starts with. */
   currency: currency.optional(),
+  /** Signs in to this account or to none, and never makes one. */
+  accountId: id.optional(),
 });
 
 export const verifyResponseSchema = z.object({

@@ -64,14 +64,24 @@ export type Change =
 /** One thing that the owner did. Its changes apply together or not at all. */
 export interface Edit {
   id: string;
+  /** The version of sync that it is written in. Left out, it is 1. */
+  version?: number;
   updatedAt: string;
   /** The owner's local day when the edit was made. */
   today: Day;
+  /** How many minutes the owner's time was then ahead of UTC. */
+  zone?: number;
   changes: Change[];
   /** The server's time at the last pull: the edit was made after it. */
   notBefore?: string;
   /** Held back while the phone's later edits were sent, so older than they. */
   overtaken?: boolean;
-  /** Resent after a backup was restored. `updatedAt` is the server's own. */
+  /** From a phone's journal, after a restore. Its times are the server's own. */
+  replayed?: boolean;
+  /** A phone's copy of a row, after a restore that its journal does not reach. */
   recovered?: boolean;
+  /** Set by the server: when it first had the edit. */
+  arrivedAt?: string;
+  /** Set by the server, on an edit that a REST route made. */
+  direct?: boolean;
 }

@@ -3,10 +3,11 @@ import { onTestFinished } from 'vitest';
 import { create, newId } from '@almirah/core/records';
 import type { Fields, Item } from '@almirah/core/schemas';
 
-import type { State } from '../../../app/src/store';
+import { selectUnsentWork, type State } from '../../../app/src/store';
 import { type Account, openAccount } from '../../../app/src/sync';
 import type { Client } from '../../../server/test/support/client';
 import { plainPicture } from '../../../server/test/support/fixtures';
+import type { TestServer } from '../../../server/test/support/testServer';
 
 import { type Link, startLink } from './link';
 import { MemoryDevice } from './memoryDevice';
@@ -37,6 +38,20 @@ export class TestPhone {
     return phone;
   }
 
+  /** Another phone of an owner's, which has synced and is now offline. */
+  static async away(
+    server: TestServer,
+    { user }: Owner,
+    clockErrorMs = 0,
+  ): Promise<TestPhone> {
+    const phone = await TestPhone.of(
+      await server.signIn(user.email),
+      clockErrorMs,
+    );
+    phone.goOffline();
+    return phone;
+  }
+
   get state(): State {
     return this.account.store.getState();
   }
@@ -64,6 +79,22 @@ export class TestPhone {
   async sync(): Promise<void> {
     this.device.setReachable(true);
     await this.account.syncNow();
+  }
+
+  /** Syncs until all is sent that can be, pictures too, and goes offline. */
+  async visit(): Promise<void> {
+    await this.sync();
+    for (let n = 0; n < 3 && selectUnsentWork(this.state); n++)
+      await this.sync();
+    this.goOffline();
+  }
+
+  /** Leaves the phone as release 1.0.0 would have: with records, and no journal. */
+  async dropJournal(): Promise<void> {
+    await this.account.close();
+    for (const key of this.device.values.keys())
+      if (key.includes('/journal/')) this.device.values.delete(key);
+    await this.launch();
   }
 
   async addItem(name: string, fields: Fields<'items'> = {}): Promise<string> {

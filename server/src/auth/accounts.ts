@@ -8,6 +8,8 @@ import { allowances, erasures, users } from '../db/schema';
 import { applyDirectly, editOf } from '../records/directEdit';
 import { Workspace } from '../records/workspace';
 
+import { eraseSessions } from './sessions';
+
 export async function findAccount(
   queries: Queries,
   email: string,
@@ -60,6 +62,8 @@ export async function deleteAccount(
   ownerId: string,
 ): Promise<void> {
   await database.transaction(async queries => {
+    await Workspace.lock(queries, ownerId);
+    await eraseSessions(queries, ownerId);
     await queries.delete(users).where(eq(users.id, ownerId));
     await queries
       .delete(allowances)

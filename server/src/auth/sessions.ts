@@ -2,11 +2,13 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { and, eq, gt, sql } from 'drizzle-orm';
 
+import { ACCOUNT_DELETED } from '@almirah/core/schemas';
+
 import type { Queries } from '../db/database';
-import { sessions } from '../db/schema';
+import { erasedSessions, sessions } from '../db/schema';
 import { daysAgo } from '../db/sql';
 import type { Api } from '../http/api';
-import { signedOut } from '../http/errors';
+import { HttpError, signedOut } from '../http/errors';
 
 export const SESSION_IDLE_DAYS = 90;
 
@@ -30,6 +32,28 @@ export async function endSession(
   tokenHash: string,
 ): Promise<void> {
   await queries.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+/** Keeps nothing of an account that is being deleted but its tokens' hashes. */
+export async function eraseSessions(
+  queries: Queries,
+  ownerId: string,
+): Promise<void> {
+  const ended = await queries
+    .delete(sessions)
+    .where(eq(sessions.ownerId, ownerId))
+    .returning({ tokenHash: sessions.tokenHash });
+  if (ended.length > 0) await queries.insert(erasedSessions).values(ended);
+}
+
+async function whyEnded(
+  queries: Queries,
+  tokenHash: string,
+): Promise<HttpError> {
+  const erased = eq(erasedSessions.tokenHash, tokenHash);
+  return (await queries.$count(erasedSessions, erased))
+    ? new HttpError(401, ACCOUNT_DELETED, 'This account was deleted')
+    : signedOut();
 }
 
 /** Refuses every request to `api` that has no live token, before its body. */
@@ -57,7 +81,7 @@ export function requireSession(api: Api, queries: Queries): void {
 
     const tokenHash = hashToken(bearer[1]);
     const [session] = await findSession.execute({ tokenHash });
-    if (!session) throw signedOut();
+    if (!session) throw await whyEnded(queries, tokenHash);
     if (session.stale) {
       await queries
         .update(sessions)

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import {
   codeRequestSchema,
+  NO_ACCOUNT,
   verifyRequestSchema,
   verifyResponseSchema,
 } from '@almirah/core/schemas';
@@ -29,6 +30,7 @@ const TOO_MANY_CODES = 'Too many codes were asked for. Try again in an hour.';
 const TOO_FAST = 'Too many tries. Wait a minute, then try again.';
 const LOCKED = 'Too many wrong codes. Try again tomorrow.';
 const WRONG_CODE = 'That code is wrong or has expired';
+const GONE = 'This account is no longer on the server';
 const NOT_SENT = 'The code could not be sent. Check the address and try again.';
 
 const OPEN = { tags: ['Account'], security: [] };
@@ -94,7 +96,7 @@ export function registerSignInRoutes(
         response: { 200: verifyResponseSchema },
       },
     },
-    async ({ body: { email, code, currency }, ip }) => {
+    async ({ body: { email, code, currency, accountId }, ip }) => {
       const byIp = `sign-ins-by-ip:${ipHash(ip)}`;
       if (
         !(await allowances.take(byIp, limits.signInsPerIpPerMinute, MINUTE))
@@ -105,6 +107,8 @@ export function registerSignInRoutes(
       const verdict = await codes.redeem(email, code);
       if (verdict === 'locked') throw tooManyRequests(LOCKED);
       const known = await findAccount(database.queries, email);
+      if (verdict === 'accepted' && accountId && accountId !== known)
+        throw new HttpError(404, NO_ACCOUNT, GONE);
       if (verdict === 'wrong' || !(known || isInvited(email, invited))) {
         throw new HttpError(401, 'wrong_code', WRONG_CODE, {
           code: WRONG_CODE,

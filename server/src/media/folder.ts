@@ -1,8 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { PictureSize } from '@almirah/core/schemas';
+
+function orNone(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
 
 /** Pictures on disk, as `owner/key/size`. Both ids are checked UUIDs. */
 export class MediaFolder {
@@ -30,17 +42,16 @@ export class MediaFolder {
   }
 
   /** Null when the file is missing, as it can be after a restore. */
-  async read(
+  read(
     ownerId: string,
     key: string,
     size: PictureSize,
   ): Promise<Buffer | null> {
-    try {
-      return await readFile(join(this.root, ownerId, key, size));
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-      throw error;
-    }
+    return readFile(join(this.root, ownerId, key, size)).catch(orNone);
+  }
+
+  async keys(ownerId: string): Promise<Set<string>> {
+    return new Set(await readdir(join(this.root, ownerId)).catch(orNone));
   }
 
   /** Without a key, everything of the owner's. */

@@ -12,6 +12,7 @@ import { DAY_SECONDS, given, statement } from '../db/sql';
 import { loggable, signedOut, tooManyRequests } from '../http/errors';
 
 import type { MediaFolder } from './folder';
+import { noteLost, standInSideOf } from './lacking';
 
 interface LibraryParts {
   database: Database;
@@ -27,6 +28,10 @@ interface StoredPicture extends UploadResponse {
 
 function rowOf(ownerId: string | SQL, key: string | SQL): SQL | undefined {
   return and(eq(media.ownerId, ownerId), eq(media.key, key));
+}
+
+function sideOf({ width, height }: Omit<UploadResponse, 'key'>): number {
+  return Math.max(width, height);
 }
 
 const selectStored = statement(queries =>
@@ -53,9 +58,13 @@ export class MediaLibrary {
   ): Promise<StoredPicture | null> {
     const { database, folder } = this.parts;
     const [row] = await selectStored(database.queries, { ownerId, key });
-    const bytes = row && (await folder.read(ownerId, key, size));
-    if (!bytes) return null;
-    const { width, height, transparent } = row;
+    if (!row) return null;
+    const { width, height, transparent, standInSide } = row;
+    const bytes = await folder.read(ownerId, key, size);
+    if (!bytes) {
+      if (standInSide !== 0) await noteLost(database.queries, ownerId, [key]);
+      return null;
+    }
     return { key, width, height, bytes, format: formatOf(transparent, size) };
   }
 
@@ -69,16 +78,33 @@ export class MediaLibrary {
     return picture.bytes;
   }
 
-  /** A key never changes its content, so saving one again changes nothing. */
+  /** Saving a key again changes nothing, unless its picture was lost. */
   async save(
     ownerId: string,
     bytes: Uint8Array,
-    chosenKey?: string,
+    key?: string,
   ): Promise<UploadResponse> {
-    const { key, width, height } =
-      (chosenKey && (await this.find(ownerId, chosenKey))) ||
-      (await this.add(ownerId, bytes, chosenKey ?? newId()));
-    return { key, width, height };
+    const { queries } = this.parts.database;
+    const [row] = key ? await selectStored(queries, { ownerId, key }) : [];
+    if (!row) return this.add(ownerId, bytes, key ?? newId());
+    const isWhole =
+      row.standInSide === null && (await this.find(ownerId, row.key));
+    const { width, height } = isWhole
+      ? row
+      : await this.mend(ownerId, bytes, row.key);
+    return { key: row.key, width, height };
+  }
+
+  /** Notes the owner's pictures that have no files, so that phones send them. */
+  async findLost(ownerId: string): Promise<void> {
+    const { database, folder } = this.parts;
+    const stored = await database.queries
+      .select({ key: media.key })
+      .from(media)
+      .where(and(eq(media.ownerId, ownerId), eq(media.state, 'stored')));
+    const onDisk = await folder.keys(ownerId);
+    const lost = stored.map(({ key }) => key).filter(key => !onDisk.has(key));
+    if (lost.length > 0) await noteLost(database.queries, ownerId, lost);
   }
 
   /** Removes the files of the pictures that were marked for it. */
@@ -115,23 +141,65 @@ export class MediaLibrary {
     );
   }
 
+  private async admit(
+    ownerId: string,
+    bytes: Uint8Array,
+  ): ReturnType<typeof render> {
+    const { database, picturesPerDay } = this.parts;
+    const allowances = new Allowances(database.queries);
+    const name = `pictures:${ownerId}`;
+    if (!(await allowances.take(name, picturesPerDay, DAY_SECONDS))) {
+      throw tooManyRequests('Too many pictures today. The rest go tomorrow.');
+    }
+    return render(bytes);
+  }
+
+  /** Keeps the larger of a phone's copy and whatever is on the disk. */
+  private async mend(
+    ownerId: string,
+    bytes: Uint8Array,
+    key: string,
+  ): Promise<Omit<UploadResponse, 'key'>> {
+    const { database, folder } = this.parts;
+    const offered = await this.admit(ownerId, bytes);
+    return database.transaction(async queries => {
+      // Two phones may offer different sizes at once.
+      const row = rowOf(ownerId, key);
+      const [locked] = await queries
+        .select()
+        .from(media)
+        .where(row)
+        .for('update');
+      if (!locked) throw signedOut();
+      if (locked.state !== 'stored') return offered;
+
+      const onDisk = await folder.read(ownerId, key, 'full');
+      const held = onDisk && (await render(onDisk));
+      const keeps = held && sideOf(held) >= sideOf(offered);
+      const { files, ...shape } = keeps ? held : offered;
+      const wanted = files.filter(([size]) => !keeps || size !== 'full');
+      await folder.write(ownerId, key, wanted);
+      const standInSide = standInSideOf(sideOf(shape));
+      await queries
+        .update(media)
+        .set({ ...shape, standInSide })
+        .where(row);
+      return shape;
+    });
+  }
+
   private async add(
     ownerId: string,
     bytes: Uint8Array,
     key: string,
   ): Promise<UploadResponse> {
-    const { database, folder, picturesPerDay } = this.parts;
+    const { database, folder } = this.parts;
     const { queries } = database;
-    const allowances = new Allowances(queries);
-    const name = `pictures:${ownerId}`;
-    if (!(await allowances.take(name, picturesPerDay, DAY_SECONDS))) {
-      throw tooManyRequests('Too many pictures today. The rest go tomorrow.');
-    }
-
-    const { files, ...shape } = await render(bytes);
+    const { files, ...shape } = await this.admit(ownerId, bytes);
     const writing = {
       ...shape,
       state: 'writing',
+      standInSide: null,
       releasedAt: sql`now()`,
     } as const;
     await queries

@@ -1,5 +1,10 @@
 import { type Day, localDay } from '@almirah/core/basics/dates';
-import { draftEdit, newId, parseEdit } from '@almirah/core/records';
+import {
+  draftEdit,
+  newId,
+  parseEdit,
+  SYNC_VERSION,
+} from '@almirah/core/records';
 import type { Change, Edit, Row } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
@@ -14,7 +19,8 @@ interface When {
 }
 
 export function editOf(changes: Change[], today = localDay()): Edit {
-  return { id: newId(), updatedAt: new Date().toISOString(), today, changes };
+  const updatedAt = new Date().toISOString();
+  return { id: newId(), version: SYNC_VERSION, updatedAt, today, changes };
 }
 
 /** Applies a valid edit, and gives the row that its first change ended in. */
@@ -24,11 +30,11 @@ export async function applyDirectly(
   updatedAt?: string,
 ): Promise<Row | undefined> {
   const stamper = new Stamper(Date.now(), workspace.owner.clock);
-  const at = stamper.claim(updatedAt ? Date.parse(updatedAt) : undefined);
+  const stamped = stamper.direct(edit, updatedAt);
   const { draft, ids } = await workspace.run([edit], source =>
-    draftEdit(source, edit, at, 'direct'),
+    draftEdit(source, stamped),
   );
-  await workspace.save(draft, at);
+  await workspace.save(draft, [stamped]);
 
   const [change] = edit.changes;
   const [id] = ids;

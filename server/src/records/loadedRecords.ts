@@ -77,7 +77,7 @@ export class LoadedRecords implements RecordSource {
     return this.indexed(entity, target, id);
   }
 
-  all<E extends 'categories' | 'items'>(entity: E): Row<E>[] {
+  all<E extends 'categories' | 'rooms' | 'items'>(entity: E): Row<E>[] {
     this.loader.has(`all ${entity}`, entity, () =>
       this.load(entity, { by: 'owner' }),
     );
@@ -96,6 +96,11 @@ export class LoadedRecords implements RecordSource {
   clocks(entity: Entity, id: string): Clocks | undefined {
     if (!this.hasLine(id)) return undefined;
     return this.lines.get(entity + id)?.clocks ?? undefined;
+  }
+
+  mergedInto(entity: Entity, id: string): string | undefined {
+    if (!this.hasLine(id)) return undefined;
+    return this.lines.get(entity + id)?.mergedInto ?? undefined;
   }
 
   // Until these two are loaded, they give the answer that lets the rules go on

@@ -1,12 +1,15 @@
-import { and, count, eq, gt, sql } from 'drizzle-orm';
+import { and, count, eq, gt } from 'drizzle-orm';
 
+import { SYNC_VERSION } from '@almirah/core/records';
 import { type PullResponse, TABLE_ENTITIES } from '@almirah/core/schemas';
 
 import type { Database, Queries } from '../db/database';
-import { ledger, syncEpoch, users } from '../db/schema';
+import { ledger, users } from '../db/schema';
 import { given, statement } from '../db/sql';
 import { signedOut } from '../http/errors';
+import { LACKING_COUNT } from '../media/lacking';
 
+import { cursorAt, isKnown, readCursor, revisionOf } from './cursors';
 import { readHistories } from './histories';
 import { selectRows, userOf } from './rows';
 
@@ -24,9 +27,12 @@ const NO_CHANGES: Changes = {
 
 const selectOwner = statement(queries =>
   queries
-    .select({ owner: users, epoch: syncEpoch.id })
+    .select({
+      owner: users,
+      cursor: cursorAt(users.revision),
+      lacking: LACKING_COUNT,
+    })
     .from(users)
-    .leftJoin(syncEpoch, sql`true`)
     .where(eq(users.id, given('ownerId'))),
 );
 
@@ -48,11 +54,6 @@ const selectUnseen = statement(queries => {
 const countUnseen = statement(queries =>
   queries.select({ remaining: count() }).from(ledger).where(UNSEEN),
 );
-
-/** Gives a new or restored database the epoch that its cursors will carry. */
-async function ensureEpoch(queries: Queries): Promise<void> {
-  await queries.insert(syncEpoch).values({}).onConflictDoNothing();
-}
 
 async function changesAfter(
   queries: Queries,
@@ -91,38 +92,47 @@ async function changesAfter(
   return { rows, history, removed, remaining, revision: last };
 }
 
-/** The next page of changes. A cursor is `epoch:revision`. */
+/** The page for a phone that has everything. */
+async function lastPage(
+  queries: Queries,
+  ownerId: string,
+): Promise<PullResponse> {
+  const now = Date.now();
+  const [found] = await selectOwner(queries, { ownerId });
+  if (!found) throw signedOut();
+  const { owner, cursor, lacking } = found;
+  return {
+    version: SYNC_VERSION,
+    cursor,
+    more: false,
+    reset: false,
+    serverTime: new Date(Math.max(now, owner.clock)).toISOString(),
+    user: userOf(owner),
+    lacking,
+    ...NO_CHANGES,
+  };
+}
+
+/** The next page of changes after a cursor. */
 export async function pull(
   database: Database,
   ownerId: string,
-  cursor?: string,
+  held?: string,
 ): Promise<PullResponse> {
-  const now = Date.now();
-  const [found] = await selectOwner(database.queries, { ownerId });
-  if (!found) throw signedOut();
-  const { owner, epoch } = found;
-  if (!epoch) {
-    await ensureEpoch(database.queries);
-    return pull(database, ownerId, cursor);
-  }
+  const quiet = await lastPage(database.queries, ownerId);
+  if (quiet.cursor === held) return quiet;
 
-  const [heldEpoch, held = ''] = cursor?.split(':') ?? [];
-  const follows =
-    heldEpoch === epoch && /^\d+$/.test(held) && Number(held) <= owner.revision;
-  const since = follows ? Number(held) : 0;
-
-  const { revision, ...changes } =
-    since === owner.revision
-      ? { ...NO_CHANGES, revision: since }
-      : await database.snapshot(queries =>
-          changesAfter(queries, ownerId, since),
-        );
-  return {
-    cursor: `${epoch}:${revision}`,
-    more: changes.remaining > 0,
-    reset: Boolean(cursor) && !follows,
-    serverTime: new Date(Math.max(now, owner.clock)).toISOString(),
-    user: userOf(owner),
-    ...changes,
-  };
+  return database.snapshot(async queries => {
+    const last = await lastPage(queries, ownerId);
+    const reset = !!held && !(await isKnown(queries, ownerId, held));
+    const since = held && !reset ? revisionOf(held) : 0;
+    const { revision, ...changes } = await changesAfter(
+      queries,
+      ownerId,
+      since,
+    );
+    const more = changes.remaining > 0;
+    const next = more && (await readCursor(queries, ownerId, revision));
+    return { ...last, ...changes, cursor: next || last.cursor, more, reset };
+  });
 }

@@ -5,17 +5,24 @@ import {
   Draft,
   draftEdit,
   EditError,
+  mediaKeysOf,
   parseEdit,
   type RecordSource,
+  SYNC_VERSION,
 } from '@almirah/core/records';
-import type { Edit, EditResult, PushRequest } from '@almirah/core/schemas';
+import type {
+  Edit,
+  EditResult,
+  PushRequest,
+  PushResponse,
+} from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
 import { appliedEdits, sessions } from '../db/schema';
 import { among, given, statement } from '../db/sql';
-import { upsert } from '../db/upsert';
 import { refusalOf, signedOut } from '../http/errors';
 
+import { isKnown, readCursor } from './cursors';
 import { Stamper } from './stamps';
 import { inWorkspace } from './workspace';
 
@@ -33,17 +40,20 @@ interface Received {
 
 const THIS_SESSION = eq(sessions.tokenHash, given('tokenHash'));
 
+/** When each edit that was applied before was made, by its id. */
+type Repeats = Record<string, number | null>;
+
 /** When this phone last edited, and which of its edits were applied before. */
 const selectProgress = statement(queries => {
-  const { id, ownerId } = appliedEdits;
+  const { id, ownerId, madeAt } = appliedEdits;
   const receipts = queries
-    .select({ id })
+    .select({ repeats: sql`json_object_agg(${id}, ${madeAt})` })
     .from(appliedEdits)
     .where(and(eq(ownerId, given('ownerId')), among(id)));
   return queries
     .select({
       lastEditAt: sessions.lastEditAt,
-      repeats: sql<string[]>`array${receipts}`,
+      repeats: sql<Repeats>`coalesce(${receipts}, '{}')`,
     })
     .from(sessions)
     .where(THIS_SESSION);
@@ -83,51 +93,73 @@ function receive(edits: PushRequest['edits']): Received[] {
 }
 
 /** Applies edits in order. One that is refused leaves no trace in the draft. */
-function replay(
+function applyAll(
   source: RecordSource,
   received: Received[],
-  repeats: ReadonlySet<string>,
-  stamp: (edit: Edit) => number,
-): { draft: Draft; results: EditResult[]; applied: Set<string> } {
+  { repeats, behind }: { repeats: Repeats; behind: number },
+  stamper: Stamper,
+): {
+  draft: Draft;
+  results: EditResult[];
+  applied: Edit[];
+  times: PushResponse['times'];
+} {
   const draft = new Draft(source);
-  const applied = new Set<string>();
+  const applied = new Map<string, Edit>();
+  const times: PushResponse['times'] = {};
   const blocked: object[] = [];
+
+  function accept(sent: Received['sent'], madeAt: number | null): EditResult {
+    if (madeAt && !sent.replayed && !sent.recovered) {
+      stamper.follow(madeAt);
+      times[sent.id] = new Date(madeAt).toISOString();
+    }
+    return { id: sent.id, status: 'applied' };
+  }
+
+  function reject(sent: Received['sent'], error: EditError): EditResult {
+    blocked.push(sent);
+    return { id: sent.id, status: 'rejected', error: refusalOf(error) };
+  }
 
   const results = received.map(({ sent, edit }): EditResult => {
     const { id } = sent;
-    if (repeats.has(id) || applied.has(id)) return { id, status: 'applied' };
-
-    if (!(edit instanceof EditError) && dependsOn(edit, blocked)) {
+    if (id in repeats || applied.has(id))
+      return accept(sent, repeats[id] ?? null);
+    if (edit instanceof EditError) return reject(sent, edit);
+    if (dependsOn(edit, blocked)) {
       blocked.push(edit);
       return { id, status: 'waiting' };
     }
-    const outcome =
-      edit instanceof EditError
-        ? edit
-        : orRefusal(() => draftEdit(draft, edit, stamp(edit)));
+
+    const stamped = stamper.queued(edit, behind);
+    const outcome = orRefusal(() => draftEdit(draft, stamped));
     if (outcome instanceof EditError) {
-      blocked.push(sent);
-      return { id, status: 'rejected', error: refusalOf(outcome) };
+      const missing = mediaKeysOf(edit).filter(
+        key => source.picture(key) === 'unknown',
+      );
+      return { ...reject(sent, outcome), ...(missing.length && { missing }) };
     }
     draft.absorb(outcome.draft);
-    applied.add(id);
-    return { id, status: 'applied' };
+    applied.set(id, stamped);
+    return accept(sent, Date.parse(stamped.updatedAt));
   });
-  return { draft, results, applied };
+  return { draft, results, times, applied: [...applied.values()] };
 }
 
 /** Applies a phone's queued edits in one transaction, each at most once ever. */
 export function push(
   context: ServerContext,
   { ownerId, tokenHash, arrivedAt }: Sender,
-  { sentAt, edits }: PushRequest,
-): Promise<EditResult[]> {
+  { sentAt, after, edits }: PushRequest,
+): Promise<PushResponse> {
   const behind = arrivedAt - Date.parse(sentAt);
   const received = receive(edits);
   const valid = received.flatMap(({ edit }) =>
     edit instanceof EditError ? [] : edit,
   );
   const ids = edits.map(({ id }) => id);
+  const version = SYNC_VERSION;
 
   return inWorkspace(context, ownerId, async workspace => {
     const { queries, owner } = workspace;
@@ -137,24 +169,28 @@ export function push(
       ids,
     });
     if (!session) throw signedOut();
-    const repeats = new Set(session.repeats);
+    if (after && !(await isKnown(queries, ownerId, after)))
+      return {
+        version,
+        times: {},
+        results: ids.map(id => ({ id, status: 'waiting' })),
+      };
 
-    const now = new Date();
-    const { draft, results, applied, stamper } = await workspace.run(
+    const now = Date.now();
+    const { draft, applied, stamper, ...answer } = await workspace.run(
       valid,
       source => {
-        const stamper = new Stamper(+now, owner.clock, session.lastEditAt);
-        const stamp = (edit: Edit): number => stamper.stamp(edit, behind);
-        return { stamper, ...replay(source, received, repeats, stamp) };
+        const stamper = new Stamper(now, owner.clock, session.lastEditAt);
+        const phone = { ...session, behind };
+        return { stamper, ...applyAll(source, received, phone, stamper) };
       },
     );
-    if (applied.size === 0) return results;
-
-    const { clock, lastEditAt } = stamper;
-    const receipts = [...applied].map(id => ({ ownerId, id, appliedAt: now }));
-    await workspace.save(draft, clock);
-    await upsert(queries, appliedEdits, receipts);
-    await saveProgress(queries, { tokenHash, lastEditAt });
-    return results;
+    if (applied.length === 0) {
+      const cursor = await readCursor(queries, ownerId, owner.revision);
+      return { version, cursor, ...answer };
+    }
+    const cursor = await workspace.save(draft, applied);
+    await saveProgress(queries, { tokenHash, lastEditAt: stamper.lastEditAt });
+    return { version, cursor, ...answer };
   });
 }

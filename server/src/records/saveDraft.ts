@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Draft, Write } from '@almirah/core/records';
 import {
+  type Edit,
   ENTITIES,
   settingsSchema,
   TABLE_ENTITIES,
@@ -12,6 +13,7 @@ import { ledger, users } from '../db/schema';
 import { among, given, statement } from '../db/sql';
 import { upsert } from '../db/upsert';
 
+import { writeJournal } from './journal';
 import { type Owner, tableOf } from './rows';
 
 type Line = typeof ledger.$inferInsert;
@@ -37,11 +39,11 @@ function ledgerLines(
   const lines: Line[] = [];
   let { revision } = owner;
 
-  const lineOf = ({ entity, row, removed, clocks, at }: Write): Line => ({
+  const lineOf = ({ entity, row, removed, at }: Write): Line => ({
     ownerId,
     entity,
     id: row.id,
-    ...(removed ? { deletedAt: at } : { clocks: { received, ...clocks } }),
+    ...(removed && { deletedAt: at }),
   });
 
   const changedHistories = new Set<string>();
@@ -52,12 +54,17 @@ function ledgerLines(
       // Monthly points come by the thousand, and no screen deletes one.
       if (!removed && 'source' in row && row.source === 'depreciation')
         continue;
-      const clocks = { created: Date.parse(row.updatedAt) };
-      lines.push(lineOf({ ...write, clocks }));
+      const clocks = { received, created: Date.parse(row.updatedAt) };
+      lines.push({ ...lineOf(write), ...(!removed && { clocks }) });
     }
   }
   for (const write of TABLE_ENTITIES.flatMap(one => draft.writesTo(one))) {
-    lines.push({ ...lineOf(write), revision: ++revision });
+    lines.push({
+      ...lineOf(write),
+      clocks: { received, ...write.clocks },
+      mergedInto: write.mergedInto,
+      revision: ++revision,
+    });
   }
   const announce = (entity: Line['entity'], id: string): number =>
     lines.push({ ownerId, entity, id, revision: ++revision });
@@ -67,13 +74,13 @@ function ledgerLines(
   return { lines, revision };
 }
 
-/** Writes a draft's rows and their ledger lines, under the owner's lock. */
+/** Stores stamped edits and their draft, under the owner's lock. Gives the cursor. */
 export async function saveDraft(
   queries: Queries,
   owner: Owner,
   draft: Draft,
-  clock: number,
-): Promise<void> {
+  edits: Edit[],
+): Promise<string> {
   // Rows come after what they refer to, and go before it.
   for (const entity of ENTITIES) {
     const kept = draft.writesTo(entity).filter(write => !write.removed);
@@ -94,11 +101,13 @@ export async function saveDraft(
   await upsert(queries, ledger, lines);
 
   const { user, settingsClocks, itemCount } = draft;
+  const times = edits.map(edit => Date.parse(edit.updatedAt));
   await saveOwner(queries, {
     settingsClocks,
     itemCount,
-    revision,
-    clock,
+    revision: revision + edits.length,
+    clock: Math.max(owner.clock, ...times),
     ...user,
   });
+  return writeJournal(queries, owner.id, edits, revision);
 }

@@ -1,19 +1,40 @@
 import { z } from 'zod';
 
+import { SYNC_VERSION } from '@almirah/core/records';
 import {
+  journalResponseSchema,
+  lackingPicturesSchema,
   MAX_PUSH_BYTES,
   pullResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
+  UPDATE_THE,
 } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
+import { HttpError } from '../http/errors';
+import { lackingPictures } from '../media/lacking';
 
+import { readJournal } from './journal';
 import { pull } from './pull';
 import { push } from './push';
 
 const tags = ['Sync'];
+
+/** Raise it when apps of a version can no longer read what they pull. */
+const OLDEST_VERSION = 1;
+
+const versioned = z.object({
+  version: z.coerce.number().int().default(1).describe('What the app speaks'),
+});
+
+function checkVersion({ version }: z.infer<typeof versioned>): void {
+  if (version < OLDEST_VERSION)
+    throw new HttpError(426, 'app_outdated', UPDATE_THE.app);
+  if (version > SYNC_VERSION)
+    throw new HttpError(426, 'server_outdated', UPDATE_THE.server);
+}
 
 export function registerSyncRoutes(api: Api, context: ServerContext): void {
   api.post(
@@ -23,13 +44,15 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
       schema: {
         tags,
         summary: 'Apply queued edits, in order',
+        querystring: versioned,
         body: pushRequestSchema,
         response: { 200: pushResponseSchema },
       },
     },
-    async ({ ownerId, tokenHash, arrivedAt, body }) => ({
-      results: await push(context, { ownerId, tokenHash, arrivedAt }, body),
-    }),
+    ({ ownerId, tokenHash, arrivedAt, query, body }) => {
+      checkVersion(query);
+      return push(context, { ownerId, tokenHash, arrivedAt }, body);
+    },
   );
 
   api.get(
@@ -38,10 +61,41 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
       schema: {
         tags,
         summary: 'Get a page of what changed after a cursor',
-        querystring: z.object({ since: z.string().optional() }),
+        querystring: versioned.extend({ since: z.string().optional() }),
         response: { 200: pullResponseSchema },
       },
     },
-    ({ ownerId, query }) => pull(context.database, ownerId, query.since),
+    ({ ownerId, query }) => {
+      checkVersion(query);
+      return pull(context.database, ownerId, query.since);
+    },
+  );
+
+  api.get(
+    '/sync/journal',
+    {
+      schema: {
+        tags,
+        summary: 'Get a page of the edits between two cursors',
+        querystring: z.object({ since: z.string(), until: z.string() }),
+        response: { 200: journalResponseSchema },
+      },
+    },
+    ({ ownerId, query }) =>
+      context.database.snapshot(queries =>
+        readJournal(queries, ownerId, query),
+      ),
+  );
+
+  api.get(
+    '/sync/lacking',
+    {
+      schema: {
+        tags,
+        summary: 'List the pictures that the server has lost',
+        response: { 200: lackingPicturesSchema },
+      },
+    },
+    ({ ownerId }) => lackingPictures(context.database.queries, ownerId),
   );
 }

@@ -13,11 +13,14 @@ import type { Queries } from '../db/database';
 import { media, users } from '../db/schema';
 import { among, given, statement } from '../db/sql';
 import { signedOut } from '../http/errors';
+import { expectPictures } from '../media/lacking';
 import { condemnUnused, startGrace } from '../media/unused';
 
 import { LoadedRecords } from './loadedRecords';
 import type { Owner } from './rows';
 import { saveDraft } from './saveDraft';
+
+type ChangedPictures = Record<'added' | 'deleted' | 'replaced', string[]>;
 
 const lockOwner = statement(queries =>
   queries
@@ -61,27 +64,27 @@ export class Workspace {
     return records.loader.run(() => rules(records));
   }
 
-  /** `clock` is the newest edit's time. */
-  async save(draft: Draft, clock: number): Promise<void> {
+  /** Stores the draft of these stamped edits, and gives the cursor after them. */
+  async save(draft: Draft, edits: Edit[]): Promise<string> {
     const { queries, owner } = this;
-    await saveDraft(queries, owner, draft, Math.max(clock, owner.clock));
+    const cursor = await saveDraft(queries, owner, draft, edits);
 
-    const { deleted, replaced } = this.releasedPictures(draft);
+    const { added, deleted, replaced } = this.changedPictures(draft);
+    if (added.length > 0 && edits.some(one => one.replayed || one.recovered))
+      await expectPictures(queries, owner.id, added);
     if (replaced.length > 0) await startGrace(queries, owner.id, replaced);
     this.condemned =
       deleted.length > 0 &&
       (await condemnUnused(queries, owner.id, among(media.key, deleted)));
+    return cursor;
   }
 
   /**
    * A deleted record's pictures go at once, and so do those that showed it.
    * One that was only replaced stays a while, for Undo.
    */
-  private releasedPictures(draft: Draft): {
-    deleted: string[];
-    replaced: string[];
-  } {
-    const released = { deleted: [] as string[], replaced: [] as string[] };
+  private changedPictures(draft: Draft): ChangedPictures {
+    const pictures: ChangedPictures = { added: [], deleted: [], replaced: [] };
 
     for (const entity of TABLE_ENTITIES) {
       const shown = DEFINITIONS[entity].picturesShow;
@@ -91,12 +94,13 @@ export class Workspace {
         const had = before ? mediaKeysOfRow(entity, before) : [];
         const has = mediaKeysOfRow(entity, row);
         const lost = had.filter(key => !has.includes(key));
-        if (removed) released.deleted.push(...had, ...has);
-        else if (shownWent) released.deleted.push(...lost);
-        else released.replaced.push(...lost);
+        pictures.added.push(...has.filter(key => !had.includes(key)));
+        if (removed) pictures.deleted.push(...had, ...has);
+        else if (shownWent) pictures.deleted.push(...lost);
+        else pictures.replaced.push(...lost);
       }
     }
-    return released;
+    return pictures;
   }
 }
 

@@ -3,13 +3,20 @@ import { selectOnline, type State } from '../../store';
 import type { Hue } from '../../theme';
 
 type SyncState =
-  'expired' | 'attention' | 'offline' | 'delayed' | 'syncing' | 'synced';
+  | 'expired'
+  | 'outdated'
+  | 'attention'
+  | 'offline'
+  | 'delayed'
+  | 'syncing'
+  | 'synced';
 
 export const SYNC_LOOKS: Record<
   SyncState,
   { label: string; icon: IconName; hue: Hue }
 > = {
   expired: { label: 'Sign in to sync', icon: 'cloud-lock-outline', hue: 'red' },
+  outdated: { label: 'Update needed', icon: 'cloud-alert-outline', hue: 'red' },
   attention: {
     label: 'Needs attention',
     icon: 'cloud-alert-outline',
@@ -32,6 +39,7 @@ export function selectRefusedCount({ records, photos }: State): number {
 export function selectSyncState(state: State): SyncState {
   const { status, records, photos } = state;
   if (status.sessionExpired) return 'expired';
+  if (status.recordsProblem?.kind === 'outdated') return 'outdated';
   if (status.storageFull || selectRefusedCount(state)) return 'attention';
   if (!selectOnline(state)) return 'offline';
   if (selectObstacle(state)) return 'delayed';

@@ -12,6 +12,7 @@ import { EditError } from '../editError';
 import { EMPTY_HISTORY } from '../history';
 import { newId } from '../ids';
 import { parseEdit } from '../validate';
+import { SYNC_VERSION, zoneAt } from '../versions';
 
 import { packPoint, packUse } from './historyRows';
 import { historyPatch, patched, patchTables, type Replica } from './replica';
@@ -50,8 +51,10 @@ export function makeEdit(
 ): Edit {
   const edit = parseEdit({
     id: newId(),
+    version: SYNC_VERSION,
     updatedAt: now,
     today,
+    zone: zoneAt(now),
     changes,
     ...(notBefore && { notBefore }),
   });
@@ -87,9 +90,7 @@ function withDraft(replica: Replica, draft: Draft): Replica {
 
 /** What did not change keeps its identity. Throws an `EditError`. */
 export function applyEdit(replica: Replica, edit: Edit): Replica {
-  const source = replicaSource(replica);
-  const { draft } = draftEdit(source, edit, Date.parse(edit.updatedAt));
-  return withDraft(replica, draft);
+  return withDraft(replica, draftEdit(replicaSource(replica), edit).draft);
 }
 
 /** Lays a queue over the server's rows, less the edits that no longer apply. */
@@ -98,7 +99,7 @@ export function replayEdits(replica: Replica, edits: readonly Edit[]): Replica {
   const all = new Draft(replicaSource(replica));
   for (const edit of edits) {
     try {
-      all.absorb(draftEdit(all, edit, Date.parse(edit.updatedAt)).draft);
+      all.absorb(draftEdit(all, edit).draft);
     } catch (error) {
       // The server will refuse it too, and the owner then sees the reason.
       if (!(error instanceof EditError)) throw error;

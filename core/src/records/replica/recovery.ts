@@ -15,6 +15,7 @@ import { changedKeys } from '../merges';
 import { RULES } from '../rules';
 import type { Rules } from '../rules/types';
 import { parseEdit } from '../validate';
+import { SYNC_VERSION } from '../versions';
 
 import { pointRows, usageRows } from './historyRows';
 import type { Replica } from './replica';
@@ -59,8 +60,8 @@ function lostChanges(
 
 /**
  * The edits that bring a server, restored from a backup, up to the copy that
- * a phone last pulled at `pulledAt`. Each keeps its first time, so whatever
- * another phone did later still wins.
+ * a phone last pulled at `pulledAt`, when its journal does not reach back to
+ * the backup. They yield to whatever the phone had not seen.
  */
 export function recoveryEdits(
   old: Replica,
@@ -97,9 +98,11 @@ export function recoveryEdits(
   ].map(({ change, at }) =>
     parseEdit({
       id: newId(),
+      version: SYNC_VERSION,
       updatedAt: at,
       today,
       changes: [change],
+      notBefore: pulledAt,
       recovered: true,
     }),
   );

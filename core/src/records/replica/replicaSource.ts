@@ -49,6 +49,7 @@ export function replicaSource(replica: Replica): RecordSource {
     estimates: itemId => estimateRows(replica, itemId),
     clocks: () => NO_CLOCKS,
     deletedAt: () => -Infinity,
+    mergedInto: () => undefined,
     picture: () => 'present',
   };
 }

@@ -49,6 +49,14 @@ export const sessions = pgTable(
   table => [index().on(table.ownerId)],
 );
 
+/** The sessions of deleted accounts, so that their phones can be told. */
+export const erasedSessions = pgTable('erased_sessions', {
+  tokenHash: text().primaryKey(),
+  erasedAt: instant()
+    .notNull()
+    .default(sql`now()`),
+});
+
 export const signInCodes = pgTable('sign_in_codes', {
   addressHash: text().primaryKey(),
   codeHash: text().notNull(),

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  index,
   integer,
   pgTable,
   primaryKey,
@@ -23,10 +24,17 @@ export const media = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     transparent: boolean().notNull(),
+    /** Null unless it was lost. Then the longer side of the copy held, or 0. */
+    standInSide: integer(),
     /** When it was uploaded, or last let go by a record. */
     releasedAt: instant()
       .notNull()
       .default(sql`now()`),
   },
-  table => [primaryKey({ columns: [table.ownerId, table.key] })],
+  table => [
+    primaryKey({ columns: [table.ownerId, table.key] }),
+    index('media_lacking_index')
+      .on(table.ownerId)
+      .where(sql`stand_in_side is not null`),
+  ],
 );

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
   bigint,
-  boolean,
   index,
   jsonb,
   pgTable,
@@ -30,6 +29,8 @@ export const ledger = pgTable(
     revision: bigint(AS_NUMBER),
     clocks: jsonb().$type<Clocks>(),
     deletedAt: bigint(AS_NUMBER),
+    /** The room or category of the same name that this one joined. */
+    mergedInto: uuid(),
   },
   table => [
     primaryKey({ columns: [table.ownerId, table.id, table.entity] }),
@@ -39,6 +40,7 @@ export const ledger = pgTable(
   ],
 );
 
+/** A receipt for each edit. Those of release 1.0.0 hold only its id. */
 export const appliedEdits = pgTable(
   'applied_edits',
   {
@@ -47,12 +49,16 @@ export const appliedEdits = pgTable(
     appliedAt: instant()
       .notNull()
       .default(sql`now()`),
+    madeAt: bigint(AS_NUMBER),
+    /** It comes after the revisions of all the lines that the edit wrote. */
+    revision: bigint(AS_NUMBER),
+    /** Random, and part of every cursor since the edit before. */
+    mark: uuid(),
+    /** The edit as JSON, for as long as phones can fetch it. */
+    edit: text(),
   },
-  table => [primaryKey({ columns: [table.ownerId, table.id] })],
+  table => [
+    primaryKey({ columns: [table.ownerId, table.id] }),
+    index().on(table.ownerId, table.revision),
+  ],
 );
-
-/** One row, left out of backups, so that a restored database gets a new one. */
-export const syncEpoch = pgTable('sync_epoch', {
-  single: boolean().primaryKey().default(true),
-  id: uuid().notNull().defaultRandom(),
-});

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, Sheet, Text, useConfirm } from '../../../components';
+import { Banner, Button, Sheet, Text } from '../../../components';
 import { useAccount, useUser } from '../../../hooks';
 import { useAuth } from '../hooks/useAuth';
 import { useCodeSignIn } from '../hooks/useCodeSignIn';
 
+import { AccountGoneSheet } from './AccountGoneSheet';
 import { CodeForm } from './CodeForm';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -12,22 +13,16 @@ function SignInSheet({ onClose }: { onClose(): void }): ReactElement {
   const { serverUrl } = useAccount();
   const { id, email } = useUser();
   const auth = useAuth();
-  const confirm = useConfirm();
+  const [replaced, setReplaced] = useState(false);
 
   const signIn = useCodeSignIn(async session => {
-    const proceed =
-      session.user.id === id ||
-      (await confirm({
-        title: 'Start an empty account?',
-        message:
-          'Your earlier account is no longer on the server. Continuing removes its records from this phone.',
-        action: 'Start afresh',
-        destructive: true,
-      }));
-    if (proceed) await auth.signIn(session);
+    // A server of release 1.0.0 answers with a new account instead of refusing.
+    if (session.user.id !== id) return setReplaced(true);
+    await auth.signIn(session);
     onClose();
   });
 
+  if (signIn.gone || replaced) return <AccountGoneSheet onClose={onClose} />;
   return (
     <Sheet
       visible
@@ -38,7 +33,7 @@ function SignInSheet({ onClose }: { onClose(): void }): ReactElement {
           <Button
             label="Send code"
             busy={signIn.sending}
-            onPress={() => signIn.send({ serverUrl, email })}
+            onPress={() => signIn.send({ serverUrl, email, accountId: id })}
           />
         )
       }

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import type { Session } from '../../../sync';
 
 export interface Auth {
-  /** The same owner resumes what the phone holds; another replaces it. */
+  /** Opens the session's account, or carries on with it if it is open. */
   signIn(session: Session): Promise<void>;
   /** Wipes the token, records, pictures and notifications from this phone. */
   forgetAccount(): Promise<void>;

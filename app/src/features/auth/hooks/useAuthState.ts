@@ -15,6 +15,8 @@ type Standing = Account | 'busy' | 'unreadable' | 'signed-out';
 interface AuthState {
   standing: Standing;
   auth: Auth;
+  /** The address of an account that was deleted elsewhere, and so left this phone. */
+  deleted: string | null;
   /** Tries again to open the stored session. */
   restore(): void;
   /** Gives up on it. Signing in as the same owner still finds their queue. */
@@ -33,6 +35,7 @@ async function storedStanding(services: Services): Promise<Standing> {
 /** Who is signed in on this phone, from launch on. */
 export function useAuthState(services: Services): AuthState {
   const [standing, setStanding] = useState<Standing>('busy');
+  const [deleted, setDeleted] = useState<string | null>(null);
   const account = typeof standing === 'string' ? null : standing;
 
   const [attempt, restore] = useReducer((count: number) => count + 1, 0);
@@ -53,12 +56,9 @@ export function useAuthState(services: Services): AuthState {
     () => ({
       async signIn(session) {
         await writeSession(services.vault, session);
-        if (account?.records().user.id === session.user.id) {
-          void account.resume(session.token);
-          return;
-        }
-        await account?.erase();
-        setStanding(await openAccount(services, session));
+        setDeleted(null);
+        if (account) void account.resume(session.token);
+        else setStanding(await openAccount(services, session));
       },
 
       async forgetAccount() {
@@ -74,6 +74,20 @@ export function useAuthState(services: Services): AuthState {
     [account, services],
   );
 
+  useEffect(() => {
+    if (!account) return;
+    const { store, records } = account;
+    const stop = store.subscribe(leaveIfDeleted);
+    function leaveIfDeleted(): void {
+      if (!store.getState().status.accountDeleted) return;
+      stop();
+      const { email } = records().user;
+      void auth.forgetAccount().then(() => setDeleted(email));
+    }
+    leaveIfDeleted();
+    return stop;
+  }, [account, auth]);
+
   const signInAfresh = (): void => setStanding('signed-out');
-  return { standing, auth, restore, signInAfresh };
+  return { standing, auth, deleted, restore, signInAfresh };
 }

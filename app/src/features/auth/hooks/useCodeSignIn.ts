@@ -2,19 +2,18 @@ import { useState } from 'react';
 
 import { currencyForLocale } from '@almirah/core/basics/money';
 import { checked } from '@almirah/core/records';
-import {
-  verifyRequestSchema,
-  verifyResponseSchema,
-} from '@almirah/core/schemas';
+import { NO_ACCOUNT, verifyRequestSchema } from '@almirah/core/schemas';
 
 import { type ApiError, createApi, noContent } from '../../../api';
 import { useRequest } from '../../../hooks';
 import { useServices } from '../../../services';
-import type { Session } from '../../../sync';
+import { grantSchema, type Session } from '../../../sync';
 
 interface Recipient {
   serverUrl: string;
   email: string;
+  /** The account to renew a session of. No other is opened or made. */
+  accountId?: string;
 }
 
 export interface CodeSignIn {
@@ -24,6 +23,8 @@ export interface CodeSignIn {
   verifying: boolean;
   /** Whether the last try failed to reach the server. */
   unreachable: boolean;
+  /** The code was right, but the server no longer has the account to renew. */
+  gone: boolean;
   /** Any other failure, for the field's inline error. */
   error: string | null;
   /** Resolves to true once the code is sent. */
@@ -43,27 +44,27 @@ export function useCodeSignIn(
   const fields = verifyRequestSchema.shape;
 
   const sender = useRequest(
-    async (signal, { serverUrl, email: typed }: Recipient) => {
+    async (signal, recipient: Recipient) => {
       setFailure(null);
-      const email = checked(fields.email, typed);
-      const api = createApi({ serverUrl, files });
+      const email = checked(fields.email, recipient.email);
+      const api = createApi({ serverUrl: recipient.serverUrl, files });
       await api.post('/auth/code', { email }, noContent, { signal });
-      setSentTo({ serverUrl, email });
+      setSentTo({ ...recipient, email });
       return true;
     },
     { onError: setFailure },
   );
 
   const verifier = useRequest(
-    async (signal, { serverUrl, email }: Recipient, typed: string) => {
+    async (signal, { serverUrl, ...account }: Recipient, typed: string) => {
       setFailure(null);
       const code = checked(fields.code, typed);
       // The server uses the currency only when the account is new.
       const currency = currencyForLocale(device.locale);
       const answer = await createApi({ serverUrl, files }).post(
         '/auth/verify',
-        { email, code, currency },
-        verifyResponseSchema,
+        { ...account, code, currency },
+        grantSchema,
         { signal },
       );
       await onSession({ ...answer, serverUrl });
@@ -77,6 +78,7 @@ export function useCodeSignIn(
     sending: sender.busy,
     verifying: verifier.busy,
     unreachable,
+    gone: failure?.code === NO_ACCOUNT,
     error: failure && !unreachable ? failure.message : null,
     send: sender.run,
     verify: verifier.run,

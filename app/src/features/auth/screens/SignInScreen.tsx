@@ -1,12 +1,17 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 
-import { PlainScreen, Stack, Text } from '../../../components';
+import { Banner, PlainScreen, Stack, Text } from '../../../components';
 import { space } from '../../../theme';
 import { Artwork } from '../components/Artwork';
 import { SignInForm } from '../components/SignInForm';
 
-export function SignInScreen(): ReactElement {
+interface Props {
+  /** The address of an account that has just been deleted elsewhere. */
+  deleted: string | null;
+}
+
+export function SignInScreen({ deleted }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
 
   // The phone brings only the field into view; its button must show too.
@@ -32,6 +37,13 @@ export function SignInScreen(): ReactElement {
         </Stack>
       </Stack>
       <View style={styles.between} />
+      {deleted && (
+        <Banner
+          tone="warning"
+          title="Your account was deleted"
+          message={`The records and pictures of ${deleted} have been removed from this phone too.`}
+        />
+      )}
       <SignInForm />
       <View style={styles.between} />
     </PlainScreen>

@@ -7,6 +7,9 @@ import { selectRefusedCount } from '../syncState';
 /** Says once when sync starts to need the owner, whichever screen is open. */
 export function useSyncNotices(): void {
   const expired = useAccountState(state => state.status.sessionExpired);
+  const outdated = useAccountState(({ status: { recordsProblem } }) =>
+    recordsProblem?.kind === 'outdated' ? recordsProblem.message : null,
+  );
   const refused = useAccountState(selectRefusedCount);
   const known = useRef(refused);
   const toast = useToast();
@@ -20,4 +23,8 @@ export function useSyncNotices(): void {
   useEffect(() => {
     if (expired) toast('Your session has ended. Renew it under More, in Sync.');
   }, [expired, toast]);
+
+  useEffect(() => {
+    if (outdated) toast(outdated);
+  }, [outdated, toast]);
 }

@@ -6,23 +6,22 @@ import { promisify } from 'node:util';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { localDay } from '@almirah/core/basics/dates';
-import {
-  applyPages,
-  create,
-  emptyReplica,
-  recoveryEdits,
-} from '@almirah/core/records';
+import { Client } from '../../server/test/support/client';
+import { createDatabase } from '../../server/test/support/database';
+import { furnish, uploadPhoto } from '../../server/test/support/fixtures';
+import { startTestServer } from '../../server/test/support/testServer';
 
-import { Client, editOf } from './support/client';
-import { createDatabase } from './support/database';
-import { furnish } from './support/fixtures';
-import { startTestServer } from './support/testServer';
+import { TestPhone } from './support/testPhone';
 
 const lacksTools = Boolean(spawnSync('pg_dump', ['--version']).error);
 
-/** Runs the commands under a heading of the hosting manual. */
-async function followManual(heading, cwd, { databaseUrl, mediaDir }) {
+/** Runs the commands under a heading of the hosting manual, one at a time. */
+async function followManual(
+  heading,
+  cwd,
+  { databaseUrl, mediaDir },
+  between = [],
+) {
   const manual = await readFile(
     new URL('../../docs/hosting.md', import.meta.url),
     'utf8',
@@ -35,23 +34,11 @@ async function followManual(heading, cwd, { databaseUrl, mediaDir }) {
     DATABASE_URL: databaseUrl,
     MEDIA_DIR: mediaDir,
   };
-  await promisify(execFile)('sh', ['-ec', commands], { cwd, env });
+  for (const command of commands.trim().split('\n')) {
+    await promisify(execFile)('sh', ['-ec', command], { cwd, env });
+    await between.shift()?.();
+  }
 }
-
-async function pullAsPhone(client) {
-  const pages = await client.pages();
-  const { cursor, serverTime } = pages.at(-1);
-  return {
-    cursor,
-    pulledAt: serverTime,
-    replica: applyPages(emptyReplica(client.user), pages),
-  };
-}
-
-const untimed = value =>
-  JSON.parse(
-    JSON.stringify(value, (key, inner) => (key === 'updatedAt' ? 0 : inner)),
-  );
 
 test.skipIf(lacksTools)(
   'after a restore, a phone that was ahead brings the server back, and one that was behind harms nothing',
@@ -65,15 +52,19 @@ test.skipIf(lacksTools)(
     const lost = await startTestServer();
     const owner = await lost.signIn();
     const { rows, keys, hat } = await furnish(owner);
-    const behind = await pullAsPhone(owner);
-    // Made offline long ago, so it looks older than that phone's last pull.
-    const late = create('items', { name: 'Late arrival' });
-    await owner.push([
-      editOf([late], { updatedAt: '2020-01-01T00:00:00.000Z' }),
-    ]);
+    const [behind, ahead] = [
+      await TestPhone.away(lost, owner),
+      await TestPhone.away(lost, owner),
+    ];
     await owner.patch(`/items/${hat.id}`, { brand: 'Lock' });
     await owner.delete(`/reminders/${rows.reminders.id}`);
-    await followManual('Back up', folder, lost);
+    await followManual('Back up', folder, lost, [
+      async () => {
+        keys.late = await uploadPhoto(owner);
+        await owner.add('/items', { name: 'Vase', photoKeys: [keys.late] });
+      },
+      () => owner.delete(`/stickers/${rows.stickers.id}`),
+    ]);
 
     const kettle = await owner.add('/items', {
       name: 'Kettle',
@@ -93,7 +84,8 @@ test.skipIf(lacksTools)(
       entries: [{ itemId: hat.id }],
       completedAt: new Date().toISOString(),
     });
-    const ahead = await pullAsPhone(owner);
+    await ahead.visit();
+    const latest = await owner.pull();
     await lost.close();
 
     const place = {
@@ -105,16 +97,14 @@ test.skipIf(lacksTools)(
     onTestFinished(() => restored.close());
     const client = new Client(restored.url, owner);
     expect((await client.get(`/items/${kettle.id}`)).status).toBe(404);
-    expect((await client.get(`/media/${keys.photo}`)).status).toBe(200);
+    for (const key of Object.values(keys))
+      expect((await client.get(`/media/${key}`)).status).toBe(200);
 
-    for (const { cursor, replica, pulledAt } of [behind, ahead]) {
-      const pages = await client.pages(cursor);
-      expect(pages[0].reset).toBe(true);
-      const fresh = applyPages(emptyReplica(owner.user), pages);
-      await client.push(
-        recoveryEdits(replica, fresh, { pulledAt, today: localDay() }),
-      );
+    for (const phone of [behind, ahead, behind]) {
+      phone.link.target = restored.url;
+      await phone.visit();
     }
-    expect(untimed(await client.pull())).toEqual(untimed(ahead.replica));
+    expect(await client.pull()).toEqual(latest);
+    expect(behind.account.records()).toEqual(latest);
   },
 );

@@ -1,0 +1,98 @@
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+
+import { newId } from '@almirah/core/records';
+import {
+  type Edit,
+  type JournalResponse,
+  MAX_JOURNAL_LENGTH,
+  SYNC_BATCH_LENGTH,
+} from '@almirah/core/schemas';
+
+import type { Queries } from '../db/database';
+import { appliedEdits } from '../db/schema';
+import { given, statement } from '../db/sql';
+import { upsert } from '../db/upsert';
+
+import { isKnown, revisionOf } from './cursors';
+
+// Phones keep the owner's recent edits, to send them back after a restore. The
+// server holds each for a while only so that the other phones can fetch it.
+
+const PAGE_EDITS = 1000;
+
+const BETWEEN = and(
+  eq(appliedEdits.ownerId, given('ownerId')),
+  gt(appliedEdits.revision, given('since')),
+  lte(appliedEdits.revision, given('until')),
+);
+
+const selectLengths = statement(queries =>
+  queries
+    .select({
+      revision: appliedEdits.revision,
+      length: sql<number>`coalesce(octet_length(${appliedEdits.edit}), 0)`,
+    })
+    .from(appliedEdits)
+    .where(BETWEEN)
+    .orderBy(appliedEdits.revision)
+    .limit(PAGE_EDITS),
+);
+
+const selectEntries = statement(queries =>
+  queries
+    .select()
+    .from(appliedEdits)
+    .where(BETWEEN)
+    .orderBy(appliedEdits.revision),
+);
+
+/** Gives stamped edits the revisions `after` this one, and returns the cursor. */
+export async function writeJournal(
+  queries: Queries,
+  ownerId: string,
+  edits: Edit[],
+  after: number,
+): Promise<string> {
+  const [mark, appliedAt] = [newId(), new Date()];
+  const entries = edits.map((edit, index) => {
+    const text = JSON.stringify(edit);
+    return {
+      ownerId,
+      id: edit.id,
+      appliedAt,
+      madeAt: Date.parse(edit.updatedAt),
+      revision: after + index + 1,
+      mark,
+      edit: text.length > MAX_JOURNAL_LENGTH ? null : text,
+    };
+  });
+  await upsert(queries, appliedEdits, entries);
+  return `${mark}:${after + edits.length}`;
+}
+
+/** The first page of the edits that led from one cursor to another. */
+export async function readJournal(
+  queries: Queries,
+  ownerId: string,
+  cursors: { since: string; until: string },
+): Promise<JournalResponse> {
+  if (!(await isKnown(queries, ownerId, cursors.since)))
+    return { reset: true, entries: [] };
+
+  const since = revisionOf(cursors.since);
+  const until = revisionOf(cursors.until);
+  const page = { ownerId, since, until: since };
+  let room = SYNC_BATCH_LENGTH;
+  for (const entry of await selectLengths(queries, { ...page, until })) {
+    page.until = entry.revision ?? since;
+    room -= entry.length;
+    if (room <= 0) break;
+  }
+  const entries = (await selectEntries(queries, page)).map(
+    ({ mark, revision, edit }) => ({
+      cursor: `${mark}:${revision}`,
+      edit: edit === null ? null : (JSON.parse(edit) as Edit),
+    }),
+  );
+  return { reset: false, entries };
+}
