@@ -22,7 +22,10 @@ test('check 11: a warranty that ends in 40 days makes a reminder dated in 10', a
   await press(page, 'Save');
 
   await openFromMore(phone, 'Reminders');
-  const row = button(page, /^Warranty ends soon/);
+  const row = button(
+    page,
+    new RegExp(`^Warranty ends ${formatDay(inDays(40))}`),
+  );
   await expect(row).toContainText(formatDay(inDays(10)));
 
   await test.step('it can be snoozed, done and undone', async () => {

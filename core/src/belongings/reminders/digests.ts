@@ -23,7 +23,7 @@ interface Digest {
 function digestOf(day: Day, due: Reminder[], items: ItemsById): Digest {
   const lines = due.slice(0, LINES_SHOWN).map(reminder => {
     const item = reminder.itemId ? items[reminder.itemId] : undefined;
-    return (item ? `${item.name}: ` : '') + reminderTitle(reminder);
+    return (item ? `${item.name}: ` : '') + reminderTitle(reminder, items, day);
   });
   if (due.length > LINES_SHOWN)
     lines.push(`and ${due.length - LINES_SHOWN} more`);

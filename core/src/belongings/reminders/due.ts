@@ -1,11 +1,13 @@
 import { sortBy } from 'es-toolkit/array';
 
-import type { Day } from '../../basics/dates';
+import { type Day, formatDay } from '../../basics/dates';
 import {
   isOwned,
   type Item,
+  ownNote,
   type Reminder,
   type ReminderKind,
+  warrantyEndOf,
 } from '../../schemas';
 
 export const REMINDER_LABELS: Record<ReminderKind, string> = {
@@ -15,7 +17,9 @@ export const REMINDER_LABELS: Record<ReminderKind, string> = {
   custom: 'Other',
 };
 
-export type ItemsById = Readonly<Record<string, Pick<Item, 'name' | 'status'>>>;
+export type ItemsById = Readonly<
+  Record<string, Pick<Item, 'name' | 'status' | 'warrantyEnd'>>
+>;
 
 /** A reminder is `silent` while its item is sold, donated or archived. */
 export type ReminderStanding = 'due' | 'upcoming' | 'silent' | 'done';
@@ -44,6 +48,17 @@ export function remindersThatAre(
   );
 }
 
-export function reminderTitle({ note, kind }: Reminder): string {
-  return note || (kind === 'custom' ? 'Reminder' : REMINDER_LABELS[kind]);
+/** A warranty's reminder gives its end, as it reads on the day `on`. */
+export function reminderTitle(
+  reminder: Reminder,
+  items: ItemsById,
+  on: Day,
+): string {
+  const { note, kind, itemId } = reminder;
+  const end = warrantyEndOf(reminder, items[itemId ?? '']);
+  if (!end)
+    return note || (kind === 'custom' ? 'Reminder' : REMINDER_LABELS[kind]);
+
+  const ends = `${end < on ? 'ended' : 'ends'} ${formatDay(end)}`;
+  return ownNote(reminder) ? `${note} (warranty ${ends})` : `Warranty ${ends}`;
 }

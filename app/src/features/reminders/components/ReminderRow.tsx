@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { formatDay, relativeDay } from '@almirah/core/basics/dates';
 import { reminderTitle, standingOf } from '@almirah/core/belongings/reminders';
-import { SNOOZE_DAYS } from '@almirah/core/records';
 import type { Reminder } from '@almirah/core/schemas';
 
 import { IconButton, IconTile, Row, Text } from '../../../components';
@@ -31,7 +30,7 @@ export function ReminderRow({ reminder, showItem }: Props): ReactElement {
 
   const { id, itemId, kind, state, dueDate } = reminder;
   const standing = standingOf(reminder, items, today);
-  const title = reminderTitle(reminder);
+  const title = reminderTitle(reminder, items, today);
   const item = showItem && itemId ? items[itemId] : undefined;
   const spoken = item ? `${title}, ${item.name}` : title;
   const picture = item ? (
@@ -77,8 +76,9 @@ export function ReminderRow({ reminder, showItem }: Props): ReactElement {
             <IconButton
               icon="alarm-snooze"
               variant="plain"
-              label={`Snooze ${SNOOZE_DAYS} days: ${spoken}`}
-              onPress={snooze}
+              label={`${snooze.label}: ${spoken}`}
+              disabled={snooze.disabled}
+              onPress={snooze.onPress}
             />
             <IconButton
               icon="check"
