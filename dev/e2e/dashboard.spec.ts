@@ -10,7 +10,7 @@ test('each dashboard tile, slice and bar opens the items behind its figure', asy
   const categories = await account.list('/categories');
   const categoryId = kind =>
     categories.find(category => category.kind === kind).id;
-  await account.post('/items', {
+  const laptop = await account.post('/items', {
     name: 'Laptop',
     categoryId: categoryId('electronics'),
     purchasePriceMinor: 60_000,
@@ -27,7 +27,11 @@ test('each dashboard tile, slice and bar opens the items behind its figure', asy
     purchasePriceMinor: 4800,
     currency: 'JPY',
   });
+  await account.post('/usage-events', { itemId: laptop.id });
   await phone.signIn();
+  await expect(page.getByRole('button', { name: /1 use/ })).toContainText(
+    'Laptop',
+  );
   await expect(page.getByText('$1,000.00', { exact: true })).toBeVisible();
 
   await page
@@ -50,4 +54,15 @@ test('each dashboard tile, slice and bar opens the items behind its figure', asy
     ).toHaveText([new RegExp(name)]);
     await page.getByRole('button', { name: /^Back/ }).click();
   }
+
+  await account.patch(`/items/${laptop.id}`, {
+    status: 'sold',
+    soldPriceMinor: 100,
+  });
+  await page.reload();
+  await page.getByRole('button', { name: /^Spent \$600/ }).click();
+  await expect(
+    page.getByRole('button', { name: /Laptop.*Sold/ }),
+  ).toContainText('$600.00');
+  await expect(page.getByText('1 item · $600.00 paid')).toBeVisible();
 });

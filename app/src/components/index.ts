@@ -9,6 +9,7 @@ export { IconButton } from './Button/IconButton';
 export { Card, CardCell, Divider } from './Card/Card';
 export { Heading } from './Card/Heading';
 export { Chip, ChipDivider, ChipRow } from './Chip/Chip';
+export { FilterRow } from './Chip/FilterRow';
 export { DesignProvider } from './DesignProvider/DesignProvider';
 export { EmptyState } from './EmptyState/EmptyState';
 export { DateField } from './Field/DateField';

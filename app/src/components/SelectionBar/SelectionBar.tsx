@@ -13,6 +13,8 @@ import { ActionTile } from '../Tile/ActionTile';
 
 interface Props {
   count: number;
+  /** How many of them a search or a filter keeps off the screen. */
+  hidden?: number;
   onCancel: () => void;
   onSelectAll?: () => void;
   actions: readonly Action[];
@@ -23,6 +25,7 @@ const MOST_TILES = 4;
 
 export function SelectionBar({
   count,
+  hidden = 0,
   onCancel,
   onSelectAll,
   actions,
@@ -41,6 +44,9 @@ export function SelectionBar({
           style={styles.count}
         >
           {formatCount(count)} selected
+          {hidden > 0 && (
+            <Text tone="warning">, {formatCount(hidden)} hidden</Text>
+          )}
         </Text>
         {onSelectAll && (
           <Button

@@ -1,9 +1,10 @@
 import { memo, type ReactElement, useState } from 'react';
 import { xor } from 'es-toolkit/array';
 
+import { formatDay } from '@almirah/core/basics/dates';
 import type { ItemFilter, ItemFlag } from '@almirah/core/belongings/browse';
 
-import { Chip, ChipRow, type Option, OptionPicker } from '../../components';
+import { Chip, FilterRow, type Option, OptionPicker } from '../../components';
 
 import { STATUS_OPTIONS } from './options';
 import { useHomeOptions } from './useHomeOptions';
@@ -13,6 +14,12 @@ const FLAGS: [ItemFlag, string][] = [
   ['sentimental', 'Sentimental'],
   ['lowValue', 'Low value'],
   ['unvalued', 'No value yet'],
+];
+/** Only a list that is opened with one of these offers it. */
+const OPENING_FLAGS: typeof FLAGS = [
+  ['used', 'Used'],
+  ['homeCurrency', 'In your currency'],
+  ['otherCurrency', 'In other currencies'],
 ];
 
 const NO_ROOM = { value: 'none', label: 'No room' };
@@ -28,7 +35,13 @@ export const FilterChips = memo(function FilterChips({
 }: Props): ReactElement {
   const { categories, rooms } = useHomeOptions();
   // A flag that the list was opened with comes first, where it can be seen.
-  const [leading] = useState(() => FLAGS.filter(([flag]) => filter[flag]));
+  const [leading] = useState(() =>
+    [...OPENING_FLAGS, ...FLAGS].filter(([flag]) => filter[flag]),
+  );
+  const { ids: scope, ...choices } = filter;
+  const chosen = Object.values(choices).filter(choice =>
+    Array.isArray(choice) ? choice.length > 0 : choice,
+  );
 
   const flagChip = ([flag, label]: [ItemFlag, string]): ReactElement => (
     <Chip
@@ -40,7 +53,14 @@ export const FilterChips = memo(function FilterChips({
   );
 
   return (
-    <ChipRow label="Filters">
+    <FilterRow count={chosen.length} onClear={() => onChange({ ids: scope })}>
+      {filter.boughtIn && (
+        <Chip
+          selected
+          label={`Bought ${formatDay(filter.boughtIn, 'monthYear')}`}
+          onPress={() => onChange({ ...filter, boughtIn: undefined })}
+        />
+      )}
       {leading.map(flagChip)}
       <ChoicesChip
         label="Category"
@@ -66,7 +86,7 @@ export const FilterChips = memo(function FilterChips({
         onChange={statuses => onChange({ ...filter, statuses })}
       />
       {FLAGS.filter(entry => !leading.includes(entry)).map(flagChip)}
-    </ChipRow>
+    </FilterRow>
   );
 });
 

@@ -18,11 +18,12 @@ interface ItemActions {
   /** Gives back the status from before archiving, or else "active". */
   restore(item: Item): Promise<boolean>;
   moveTo(items: Items, roomId: string | null): Promise<boolean>;
+  /** The question names the first few, so put those out of sight first. */
   confirmDelete(items: Items): Promise<boolean>;
 }
 
-/** A longer list of outfits would push the dialog's buttons off a small phone. */
-const MOST_OUTFITS_NAMED = 6;
+/** A longer list of names would push the dialog's buttons off a small phone. */
+const MOST_NAMED = 6;
 
 function named(items: Items): string {
   const [first] = items;
@@ -36,15 +37,19 @@ function statusAsItWas(item: Item): Change {
   return update('items', item.id, { status, disposedOn, soldPriceMinor });
 }
 
+function quoted(all: string[]): string {
+  const names = all.slice(0, MOST_NAMED).map(name => `“${name}”`);
+  const others = all.length - names.length;
+  return listWords(others > 0 ? [...names, `${others} more`] : names);
+}
+
 function deletionWarning(items: Items, outfitNames: string[]): string {
-  const whose = items.length === 1 ? 'Its' : 'Their';
-  const names = outfitNames
-    .slice(0, MOST_OUTFITS_NAMED)
-    .map(name => `“${name}”`);
-  const others = outfitNames.length - names.length;
-  if (others > 0) names.push(`${others} more`);
-  const outfits = `So ${names.length === 1 ? 'does the outfit' : 'do the outfits'} ${listWords(names)}. `;
-  return `${whose} photos, stickers, reminders and history go too. ${names.length > 0 ? outfits : ''}This cannot be undone.`;
+  const whose =
+    items.length === 1
+      ? 'Its'
+      : `This deletes ${quoted(items.map(item => item.name))}. Their`;
+  const outfits = `So ${outfitNames.length === 1 ? 'does the outfit' : 'do the outfits'} ${quoted(outfitNames)}. `;
+  return `${whose} photos, stickers, reminders and history go too. ${outfitNames.length > 0 ? outfits : ''}This cannot be undone.`;
 }
 
 /** Changes to one item or many. Each has Undo, except deleting, which asks. */

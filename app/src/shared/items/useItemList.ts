@@ -5,6 +5,7 @@ import {
   filterMatches,
   type ItemFilter,
   type ItemSort,
+  type Measure,
   sortItems,
 } from '@almirah/core/belongings/browse';
 import type { Item } from '@almirah/core/schemas';
@@ -23,6 +24,7 @@ export interface ItemListState {
   /** Null is the best match first. */
   sort: ItemSort | null;
   setSort(sort: ItemSort | null): void;
+  measure: Measure;
   /** Whether the owner has narrowed the list that was opened. */
   narrowed: boolean;
   reset(): void;
@@ -59,6 +61,7 @@ export function useItemList(
     setFilter,
     sort,
     setSort: searching ? setSearchSort : setBrowseSort,
+    measure: filter.boughtIn || sort === 'paid' ? 'paid' : 'value',
     narrowed: searching || filter !== openingFilter,
     reset() {
       setQuery('');

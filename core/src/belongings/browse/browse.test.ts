@@ -118,6 +118,7 @@ describe('groups', () => {
 
   it('count what a subtotal leaves out', () => {
     expect(subtotal(items, home)).toEqual({
+      measure: 'value',
       count: 6,
       totalMinor: 180900,
       otherCurrencies: 1,

@@ -2,7 +2,13 @@ import { sortByName } from '../../basics/text';
 import { type Item, STATUSES } from '../../schemas';
 import { daysUnused } from '../value';
 
-import { type Home, isIdleIn, type Subtotal, subtotal } from './home';
+import {
+  type Home,
+  isIdleIn,
+  type Measure,
+  type Subtotal,
+  subtotal,
+} from './home';
 import { STATUS_LABELS } from './labels';
 
 export const GROUPING_LABELS = {
@@ -78,6 +84,7 @@ export function groupItems(
   items: readonly Item[],
   grouping: Grouping,
   home: Home,
+  measure?: Measure,
 ): ItemGroup[] {
   const { titles, keyOf } = GROUPINGS[grouping];
   const groups = new Map(
@@ -91,5 +98,8 @@ export function groupItems(
   }
   return [...groups.values()]
     .filter(group => group.items.length > 0)
-    .map(group => ({ ...group, subtotal: subtotal(group.items, home) }));
+    .map(group => ({
+      ...group,
+      subtotal: subtotal(group.items, home, measure),
+    }));
 }

@@ -34,15 +34,30 @@ export function isLowValueIn(home: Home, item: Item): boolean {
   );
 }
 
-/** Of the owned items in the owner's currency, as on the dashboard. */
+/** What a list adds up: the value of what is owned, or all that was paid. */
+export type Measure = 'value' | 'paid';
+
+/** In the owner's currency, as on the dashboard. */
 export interface Subtotal extends Total {
+  measure: Measure;
   count: number;
-  /** Sold, donated or archived. */
+  /** Left out for being sold, donated or archived. */
   gone: number;
 }
 
-export function subtotal(items: readonly Item[], home: Home): Subtotal {
-  const owned = items.filter(isOwned);
-  const total = totalIn(home.currency, owned, item => valueIn(home, item));
-  return { ...total, count: items.length, gone: items.length - owned.length };
+export function subtotal(
+  items: readonly Item[],
+  home: Home,
+  measure: Measure = 'value',
+): Subtotal {
+  const paid = measure === 'paid';
+  const counted = paid ? items : items.filter(isOwned);
+  return {
+    ...totalIn(home.currency, counted, item =>
+      paid ? item.purchasePriceMinor : valueIn(home, item),
+    ),
+    measure,
+    count: items.length,
+    gone: items.length - counted.length,
+  };
 }

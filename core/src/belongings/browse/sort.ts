@@ -8,6 +8,7 @@ export const SORT_LABELS = {
   date: 'Date added',
   bought: 'Date bought',
   value: 'Value',
+  paid: 'Price paid',
   lastUsed: 'Last used',
   mostUsed: 'Most used',
   name: 'Name',
@@ -17,8 +18,7 @@ export type ItemSort = keyof typeof SORT_LABELS;
 type Key = string | number;
 
 /** Other currencies cannot be compared, so they follow, each by its number. */
-function valueKey(item: Item, home: Home): number {
-  const amountMinor = valueIn(home, item);
+function amountKey(amountMinor: number | null, item: Item, home: Home): number {
   if (amountMinor === null) return -Infinity;
   return item.currency === home.currency
     ? amountMinor
@@ -28,7 +28,8 @@ function valueKey(item: Item, home: Home): number {
 const KEYS: Record<ItemSort, (item: Item, home: Home) => Key> = {
   date: item => item.createdAt,
   bought: item => item.purchaseDate ?? '',
-  value: valueKey,
+  value: (item, home) => amountKey(valueIn(home, item), item, home),
+  paid: (item, home) => amountKey(item.purchasePriceMinor, item, home),
   lastUsed: item => item.lastUsedAt ?? '',
   mostUsed: item => item.useCount,
   name: item => sortKey(item.name),

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { homeOf, itemNamed } from '../../../test/belongings';
+import { homeOf, itemNamed, TODAY } from '../../../test/belongings';
+import { filterItems, subtotal } from '../browse';
+import { valueHome } from '../value';
 
 import { dashboardFigures } from './figures';
 
@@ -9,15 +11,18 @@ const categories = [...'abcdefg'].map(id => ({
   id,
 }));
 
-function figuresOf(fieldsOfItems) {
+function figuresOf(fieldsOfItems, marks = {}) {
   const items = fieldsOfItems.map((fields, index) =>
     itemNamed(`Thing ${index}`, { lifeYears: 0, categoryId: 'a', ...fields }),
   );
+  const marksOf = id => marks[id] ?? [];
   const home = {
     ...homeOf(items),
+    value: valueHome(items, marksOf, 'USD', TODAY),
     categories: Object.fromEntries(categories.map(row => [row.id, row])),
   };
-  return { value: home.value, ...dashboardFigures(items, () => [], home) };
+  const figures = dashboardFigures(items, marksOf, home);
+  return { items, home, value: home.value, ...figures };
 }
 
 test('the line is eleven month-ends and today, and ends at the total', () => {
@@ -30,8 +35,36 @@ test('the line is eleven month-ends and today, and ends at the total', () => {
   expect(value.totalMinor).toBe(60_000);
 });
 
+test('what is newly bought, recorded or valued is no gain, nor a sale a loss', () => {
+  const old = { purchaseDate: '2025-01-07', purchasePriceMinor: 100_000 };
+  const valued = (at, valueMinor) => ({ at, valueMinor, source: 'manual' });
+  const things = [
+    { ...old, lifeYears: 5 },
+    old,
+    { purchaseDate: '2026-12-20', purchasePriceMinor: 86_800 },
+    { purchasePriceMinor: 4000 },
+    { ...old, status: 'sold', disposedOn: '2026-12-20' },
+  ];
+  const marks = [valued('2026-12-01', 150_000)];
+  expect(figuresOf(things, { 'Thing 1': marks }).change).toEqual({
+    amountMinor: 60_000 - 77_151,
+    since: '2026-02',
+  });
+
+  marks.push(valued('2027-01-02', 170_000));
+  expect(figuresOf(things, { 'Thing 1': marks }).change.amountMinor).toBe(2849);
+});
+
+test('a thing bought during the year has lost value since then only', () => {
+  const { change, value } = figuresOf([
+    { purchaseDate: '2020-01-01', purchasePriceMinor: 500 },
+    { purchaseDate: '2026-07-07', purchasePriceMinor: 100_000, lifeYears: 5 },
+  ]);
+  expect(change.amountMinor).toBe(value.totalMinor - 100_500);
+});
+
 test('spending keeps sold items and leaves out other currencies', () => {
-  const { months, categories } = figuresOf([
+  const { months, categories, items, home } = figuresOf([
     {
       purchaseDate: '2026-11-02',
       purchasePriceMinor: 500,
@@ -49,6 +82,13 @@ test('spending keeps sold items and leaves out other currencies', () => {
     [0, 70],
   ]);
   expect(categories.map(slice => slice.totalMinor)).toEqual([70]);
+
+  const behindBar = filterItems(items, { boughtIn: '2026-11' }, home);
+  expect(subtotal(behindBar, home, 'paid')).toMatchObject({
+    totalMinor: 570,
+    gone: 0,
+    otherCurrencies: 1,
+  });
 });
 
 test('slices add up to the total, each in its own colour', () => {

@@ -4,7 +4,7 @@ import { addMonths, endOfMonth, type Month, monthOf } from '../../basics/dates';
 import { totalIn } from '../../basics/money';
 import { isOwned, type Item } from '../../schemas';
 import { type Home, isIdleIn, valueIn } from '../browse';
-import { type MarksOf, valueSeries } from '../value';
+import { currentAmount, type MarksOf, valueSeries } from '../value';
 
 import { type CategorySlice, categorySlices } from './slices';
 
@@ -20,9 +20,16 @@ export interface MonthFigures {
   spentMinor: number;
 }
 
+/** What the things now owned have gained, or lost if negative. */
+export interface ValueChange {
+  amountMinor: number;
+  since: Month;
+}
+
 interface DashboardFigures {
   /** Oldest first. */
   months: MonthFigures[];
+  change: ValueChange | null;
   categories: CategorySlice[];
   mostUsed: Item[];
   idleCount: number;
@@ -69,6 +76,27 @@ function lastMonths(
   }));
 }
 
+/** Buying, recording, first valuing or parting with a thing is no gain or loss. */
+function changeOver(
+  months: MonthFigures[],
+  owned: readonly Item[],
+  marksOf: MarksOf,
+  home: Home,
+): ValueChange | null {
+  const since = months.slice(0, -1).find(one => one.valueMinor > 0)?.month;
+  if (!since) return null;
+  const start = endOfMonth(since);
+  const { totalMinor } = totalIn(home.currency, owned, item => {
+    const marks = marksOf(item.id);
+    const valued = marks.find(mark => mark.source !== 'depreciation')?.at;
+    const from =
+      valued && valued > start && valued <= home.today ? valued : start;
+    const [was, is] = [currentAmount(item, marks, from), valueIn(home, item)];
+    return was === null || is === null ? 0 : is - was;
+  });
+  return totalMinor === 0 ? null : { amountMinor: totalMinor, since };
+}
+
 export function dashboardFigures(
   items: readonly Item[],
   marksOf: MarksOf,
@@ -76,8 +104,10 @@ export function dashboardFigures(
 ): DashboardFigures {
   const owned = items.filter(isOwned);
   const idle = owned.filter(item => isIdleIn(home, item));
+  const months = lastMonths(items, marksOf, home);
   return {
-    months: lastMonths(items, marksOf, home),
+    months,
+    change: changeOver(months, owned, marksOf, home),
     categories: categorySlices(owned, home),
     mostUsed: highest(owned, MOST_USED, item => item.useCount).filter(
       item => item.useCount > 0,

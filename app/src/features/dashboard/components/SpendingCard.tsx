@@ -24,7 +24,11 @@ export function SpendingCard({
     label: `Spent ${money(spentMinor, 'whole')} in ${formatDay(month, 'longMonthYear')}`,
     value: spentMinor,
     onPress: () =>
-      showItems(`${money(spentMinor, 'whole')} spent`, { boughtIn: month }),
+      showItems(
+        `${money(spentMinor, 'whole')} spent`,
+        { boughtIn: month },
+        'paid',
+      ),
   }));
 
   return (

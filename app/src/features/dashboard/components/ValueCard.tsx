@@ -2,7 +2,10 @@ import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { formatDay } from '@almirah/core/basics/dates';
-import type { MonthFigures } from '@almirah/core/belongings/dashboard';
+import type {
+  MonthFigures,
+  ValueChange,
+} from '@almirah/core/belongings/dashboard';
 import type { HomeValue } from '@almirah/core/belongings/value';
 
 import { Badge, Card, Stack, Text, Touchable } from '../../../components';
@@ -17,16 +20,16 @@ const HERO_CHARACTERS = 11;
 export function ValueCard({
   value,
   months,
+  change,
 }: {
   value: HomeValue;
   months: MonthFigures[];
+  change: ValueChange | null;
 }): ReactElement {
   const money = useMoney(useUser().currency);
   const showItems = useShowItems();
 
   const total = money(value.totalMinor, 'exact');
-  const start = months.slice(0, -1).find(month => month.valueMinor > 0);
-  const change = start ? value.totalMinor - start.valueMinor : 0;
 
   return (
     <Card padded>
@@ -35,10 +38,14 @@ export function ValueCard({
           <Text variant="callout" tone="secondary">
             Current value
           </Text>
-          {start && change !== 0 && (
+          {change && (
             <Badge
-              icon={change > 0 ? 'arrow-top-right' : 'arrow-bottom-right'}
-              label={`${change > 0 ? '+' : '−'}${money(Math.abs(change), 'whole')} since ${formatDay(start.month, 'month')}`}
+              icon={
+                change.amountMinor > 0
+                  ? 'arrow-top-right'
+                  : 'arrow-bottom-right'
+              }
+              label={`${change.amountMinor > 0 ? 'Appreciated' : 'Depreciated'} ${money(Math.abs(change.amountMinor), 'whole')} since ${formatDay(change.since, 'month')}`}
             />
           )}
         </Stack>

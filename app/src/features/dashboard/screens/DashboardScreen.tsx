@@ -50,7 +50,11 @@ export function DashboardScreen(): ReactElement {
         </>
       }
     >
-      <ValueCard value={home.value} months={figures.months} />
+      <ValueCard
+        value={home.value}
+        months={figures.months}
+        change={figures.change}
+      />
       <Uncounted value={home.value} />
       {items.length === 0 ? (
         <Card>

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { plural } from '@almirah/core/basics/text';
 import {
@@ -22,7 +22,7 @@ import {
 import { useServices } from '../../../services';
 import { space } from '../../../theme';
 import { useListActions } from '../hooks/useListActions';
-import { useShownEntries } from '../hooks/useShownEntries';
+import type { ShownEntries } from '../hooks/useShownEntries';
 import { LIST_LOOKS } from '../listTypes';
 
 import { EntryRow } from './EntryRow';
@@ -30,18 +30,16 @@ import { ListOverview } from './ListOverview';
 
 interface Props {
   contents: Contents;
+  shown: ShownEntries;
   selection: Selection;
 }
 
 /** Fewer than this fit on one screen, and need no search. */
 const SEARCHABLE = 6;
 
-export function Entries({ contents, selection }: Props): ReactElement {
+export function Entries({ contents, shown, selection }: Props): ReactElement {
   const { list, lines } = contents;
-  const [query, setQuery] = useState('');
-  const [showGaps, setShowGaps] = useState(false);
-  const unproven = lines.filter(line => line.missing.length > 0).length;
-  const cells = useShownEntries(contents, query, showGaps && unproven > 0);
+  const { cells, query, setQuery, unproven, onlyUnproven } = shown;
 
   const header = (
     <Stack gap="md">
@@ -52,8 +50,8 @@ export function Entries({ contents, selection }: Props): ReactElement {
           icon="shield-alert-outline"
           message={`${plural(unproven, 'item lacks', 'items lack')} proof`}
           action={{
-            label: showGaps ? 'Show all' : 'Review',
-            onPress: () => setShowGaps(!showGaps),
+            label: onlyUnproven ? 'Show all' : 'Review',
+            onPress: () => shown.setOnlyUnproven(!onlyUnproven),
           }}
         />
       )}

@@ -10,6 +10,7 @@ import { ListMenus } from '../components/ListMenus';
 import { SelectedEntries } from '../components/SelectedEntries';
 import { useListExport } from '../hooks/useListExport';
 import { useList } from '../hooks/useLists';
+import { useShownEntries } from '../hooks/useShownEntries';
 import { LIST_LOOKS } from '../listTypes';
 
 export function ListDetailScreen({
@@ -29,6 +30,7 @@ export function ListDetailScreen({
 
 function ListDetail({ contents }: { contents: Contents }): ReactElement {
   const selection = useSelection();
+  const shown = useShownEntries(contents);
   const exporting = useListExport(contents);
   return (
     <PushedScreen
@@ -43,13 +45,17 @@ function ListDetail({ contents }: { contents: Contents }): ReactElement {
       }
       footer={
         selection.active ? (
-          <SelectedEntries contents={contents} selection={selection} />
+          <SelectedEntries
+            contents={contents}
+            shown={shown}
+            selection={selection}
+          />
         ) : (
           <ListFooter contents={contents} exporting={exporting} />
         )
       }
     >
-      <Entries contents={contents} selection={selection} />
+      <Entries contents={contents} shown={shown} selection={selection} />
     </PushedScreen>
   );
 }

@@ -6,6 +6,7 @@ import { SEASON_LABELS, SLOT_PLURALS } from '@almirah/core/catalogue';
 import { type Garment, SEASONS } from '@almirah/core/schemas';
 import {
   CLOSET_SORT_LABELS,
+  type ClosetFilter,
   type ClosetSort,
 } from '@almirah/core/wardrobe/closet';
 import { DRESSING_ORDER } from '@almirah/core/wardrobe/pieces';
@@ -14,7 +15,7 @@ import {
   type Action,
   Chip,
   ChipDivider,
-  ChipRow,
+  FilterRow,
   Icon,
   IconButton,
   Menu,
@@ -32,6 +33,13 @@ interface Refining {
   query: ClosetQuery;
   refine: (change: Partial<ClosetQuery>) => void;
 }
+
+const NO_FILTER: Record<keyof ClosetFilter, undefined> = {
+  slot: undefined,
+  colour: undefined,
+  season: undefined,
+  inLaundry: undefined,
+};
 
 export function ClosetFilters({
   count,
@@ -103,7 +111,7 @@ export function ClosetFilters({
 
 function KindChips({
   closet,
-  query: { slot, season, inLaundry },
+  query: { slot, colour, season, inLaundry },
   refine,
 }: Refining): ReactElement {
   const seasons = SEASONS.map((each): Action => {
@@ -115,7 +123,10 @@ function KindChips({
     };
   });
   return (
-    <ChipRow label="Filters">
+    <FilterRow
+      count={[slot, colour, season, inLaundry].filter(Boolean).length}
+      onClear={() => refine(NO_FILTER)}
+    >
       <Chip
         label="All"
         selected={!slot}
@@ -147,7 +158,7 @@ function KindChips({
           onPress={() => refine({ inLaundry: !inLaundry })}
         />
       )}
-    </ChipRow>
+    </FilterRow>
   );
 }
 

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { difference, union } from 'es-toolkit/array';
 
 import { plural } from '@almirah/core/basics/text';
-import { type Clothing, MAX_PIECES } from '@almirah/core/schemas';
+import { type Clothing, type Garment, MAX_PIECES } from '@almirah/core/schemas';
 import { logUses } from '@almirah/core/wardrobe/calendar';
 import { relabel } from '@almirah/core/wardrobe/closet';
 
@@ -16,8 +17,10 @@ import { LabelsSheet } from './LabelsSheet';
 
 export function ClosetSelectionBar({
   selection,
+  shown,
 }: {
   selection: Selection;
+  shown: readonly Garment[];
 }): ReactElement {
   const navigation = useNavigation();
   const save = useSave();
@@ -29,6 +32,7 @@ export function ClosetSelectionBar({
   const [editing, setEditing] = useState(false);
 
   const garments = useCloset().filter(({ id }) => selection.ids.has(id));
+  const hidden = difference(garments, shown);
   const itemIds = garments.map(({ id }) => id);
   const pieces = plural(garments.length, 'piece');
   const washed =
@@ -62,6 +66,7 @@ export function ClosetSelectionBar({
     <>
       <SelectionBar
         count={garments.length}
+        hidden={hidden.length}
         onCancel={selection.stop}
         actions={[
           { label: 'Worn', icon: 'check-circle-outline', onPress: markWorn },
@@ -99,7 +104,8 @@ export function ClosetSelectionBar({
             icon: 'trash-can-outline',
             destructive: true,
             onPress: async () =>
-              (await confirmDelete(garments)) && selection.stop(),
+              (await confirmDelete(union(hidden, garments))) &&
+              selection.stop(),
           },
         ]}
       />

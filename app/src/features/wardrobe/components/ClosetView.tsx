@@ -7,21 +7,19 @@ import {
   listContent,
   type Selection,
 } from '../../../components';
-import { useCloset } from '../hooks/useCloset';
-import { useClosetQuery } from '../hooks/useClosetQuery';
+import type { ClosetBrowsing } from '../hooks/useClosetQuery';
 
 import { ClosetFilters } from './ClosetFilters';
 import { ClosetGrid } from './ClosetGrid';
 import { EmptyCloset } from './EmptyCloset';
 
 export function ClosetView({
+  browsing: { closet, query, shown, refine, clear },
   selection,
 }: {
+  browsing: ClosetBrowsing;
   selection: Selection;
 }): ReactElement {
-  const closet = useCloset();
-  const { query, shown, refine, clear } = useClosetQuery(closet);
-
   if (closet.length === 0) {
     return (
       <ScrollView contentContainerStyle={listContent}>

@@ -18,14 +18,19 @@ interface Props {
 
 const FADE = 32;
 
-/** The colours that the closet holds, commonest first. */
+/** The colours that the closet holds, commonest first, and always the chosen one. */
 export function ColourChoices({
   closet,
   value,
   onChange,
 }: Props): ReactElement {
   const styles = useStyles();
-  const palette = useMemo(() => paletteOf(closet), [closet]);
+  const palette = useMemo(
+    () => paletteOf(closet).map(({ colour }) => colour),
+    [closet],
+  );
+  const offered =
+    value && !palette.includes(value) ? [value, ...palette] : palette;
   return (
     <>
       <ScrollView
@@ -37,7 +42,7 @@ export function ColourChoices({
         style={styles.colours}
         contentContainerStyle={styles.dots}
       >
-        {palette.map(({ colour }) => {
+        {offered.map(colour => {
           const selected = colour === value;
           return (
             <Choice

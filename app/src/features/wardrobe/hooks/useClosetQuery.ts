@@ -11,20 +11,24 @@ import {
 
 import { useUser } from '../../../hooks';
 
+import { useCloset } from './useCloset';
+
 export interface ClosetQuery extends ClosetFilter {
   sort: ClosetSort;
   /** Undefined while the search field is put away. */
   text?: string;
 }
 
-interface Result {
+export interface ClosetBrowsing {
+  closet: readonly Garment[];
   query: ClosetQuery;
   shown: readonly Garment[];
   refine(change: Partial<ClosetQuery>): void;
   clear(): void;
 }
 
-export function useClosetQuery(closet: readonly Garment[]): Result {
+export function useClosetQuery(): ClosetBrowsing {
+  const closet = useCloset();
   const { currency } = useUser();
   const [query, setQuery] = useState<ClosetQuery>({ sort: 'newest' });
   const settled = useDeferredValue(query);
@@ -40,6 +44,7 @@ export function useClosetQuery(closet: readonly Garment[]): Result {
   }, [closet, search, settled, currency]);
 
   return {
+    closet,
     query,
     shown,
     refine: change => setQuery(current => ({ ...current, ...change })),

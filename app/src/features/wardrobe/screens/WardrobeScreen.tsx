@@ -16,6 +16,7 @@ import { CalendarView } from '../../calendar';
 import { OutfitsView, TodayView } from '../../outfits';
 import { ClosetSelectionBar } from '../components/ClosetSelectionBar';
 import { ClosetView } from '../components/ClosetView';
+import { useClosetQuery } from '../hooks/useClosetQuery';
 
 const VIEWS = [
   { value: 'today', label: 'Today' },
@@ -31,6 +32,7 @@ export function WardrobeScreen({
 }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation();
   const selection = useSelection();
+  const browsing = useClosetQuery();
   const view = route.params?.view ?? 'today';
   const { stop } = selection;
   useEffect(stop, [stop, view]);
@@ -59,10 +61,16 @@ export function WardrobeScreen({
           onChange={next => navigation.setParams({ view: next })}
         />
       }
-      footer={selection.active && <ClosetSelectionBar selection={selection} />}
+      footer={
+        selection.active && (
+          <ClosetSelectionBar shown={browsing.shown} selection={selection} />
+        )
+      }
     >
       {view === 'today' && <TodayView />}
-      {view === 'closet' && <ClosetView selection={selection} />}
+      {view === 'closet' && (
+        <ClosetView browsing={browsing} selection={selection} />
+      )}
       {view === 'outfits' && <OutfitsView />}
       {view === 'calendar' && <CalendarView />}
     </TabScreen>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { difference, union } from 'es-toolkit/array';
 
 import type { Item } from '@almirah/core/schemas';
 
@@ -27,6 +28,7 @@ export function BulkActions({ selection, shown }: Props): ReactElement {
   const { moveTo, setStatus, confirmDelete } = useItemActions();
   const [picking, setPicking] = useState<'room' | 'status' | null>(null);
   const items = [...selection.ids].flatMap(id => byId[id] ?? []);
+  const hidden = difference(items, shown);
 
   async function finish(work: Promise<boolean>): Promise<void> {
     if (await work) selection.stop();
@@ -41,6 +43,7 @@ export function BulkActions({ selection, shown }: Props): ReactElement {
     <>
       <SelectionBar
         count={items.length}
+        hidden={hidden.length}
         onCancel={selection.stop}
         onSelectAll={() => selection.set(shown.map(item => item.id))}
         actions={[
@@ -59,7 +62,7 @@ export function BulkActions({ selection, shown }: Props): ReactElement {
             label: 'Delete',
             icon: 'trash-can-outline',
             destructive: true,
-            onPress: () => finish(confirmDelete(items)),
+            onPress: () => finish(confirmDelete(union(hidden, items))),
           },
         ]}
       />

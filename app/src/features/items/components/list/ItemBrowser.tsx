@@ -48,7 +48,10 @@ export function ItemBrowser(props: Props): ReactElement {
   const selection = useSelection();
   const [grouping, setGrouping] = useState<Grouping | null>(null);
   const [arranging, setArranging] = useState(false);
-  const sum = useMemo(() => subtotal(list.items, home), [list.items, home]);
+  const sum = useMemo(
+    () => subtotal(list.items, home, list.measure),
+    [list.items, home, list.measure],
+  );
   const order = list.sort ? SORT_LABELS[list.sort] : BEST_MATCH;
 
   return (

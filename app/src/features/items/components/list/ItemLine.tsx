@@ -1,12 +1,15 @@
 import { memo, type ReactElement } from 'react';
 
+import type { Measure } from '@almirah/core/belongings/browse';
 import type { Item } from '@almirah/core/schemas';
 
 import { type Action, CardCell, SwipeRow } from '../../../../components';
+import { useMoney } from '../../../../hooks';
 import { ItemRow, useItemActions } from '../../../../shared/items';
 
 interface Props {
   item: Item;
+  measure: Measure;
   first: boolean;
   last: boolean;
   detail: string | null;
@@ -17,6 +20,7 @@ interface Props {
 
 export const ItemLine = memo(function ItemLine({
   item,
+  measure,
   first,
   last,
   detail,
@@ -24,6 +28,8 @@ export const ItemLine = memo(function ItemLine({
   onSelect,
 }: Props): ReactElement {
   const { archive, restore } = useItemActions();
+  const money = useMoney(item.currency);
+  const paid = item.purchasePriceMinor;
   const selecting = selected !== undefined;
   const select = (): void => onSelect(item.id);
   const swipe: Action =
@@ -47,6 +53,11 @@ export const ItemLine = memo(function ItemLine({
           detail={detail}
           selected={selected}
           onLongPress={select}
+          {...(measure === 'paid' && {
+            value: paid === null ? null : money(paid, 'exact'),
+            valueCaption: 'paid',
+            valueTone: 'text',
+          })}
           {...(selecting && { onPress: select })}
           accessibilityActions={[{ name: swipe.label, label: swipe.label }]}
           onAccessibilityAction={swipe.onPress}

@@ -56,7 +56,7 @@ export function ItemLines({
   selection,
   footnote,
 }: Props): ReactElement {
-  const { items, query, filter, sort } = list;
+  const { items, query, filter, sort, measure } = list;
   const home = useHome();
   const boxes = useBoxes();
   const money = useMoney(home.currency);
@@ -64,9 +64,9 @@ export function ItemLines({
 
   const lines = useMemo((): readonly Line[] => {
     if (!grouping) return items;
-    const groups = groupItems(items, grouping, home);
+    const groups = groupItems(items, grouping, home, measure);
     return groups.flatMap(group => [group, ...group.items]);
-  }, [items, grouping, home]);
+  }, [items, grouping, home, measure]);
 
   useEffect(() => {
     scroller.current?.scrollToTop({ animated: false });
@@ -87,6 +87,7 @@ export function ItemLines({
     return (
       <ItemLine
         item={line}
+        measure={measure}
         first={!isItem(lines[index - 1])}
         last={!isItem(lines[index + 1])}
         detail={

@@ -9,13 +9,18 @@ import type { Money } from '../../../../hooks';
 export function subtotalText(sum: Subtotal, money: Money): string {
   const count = plural(sum.count, 'item');
   const counted = sum.count - sum.gone - sum.otherCurrencies;
-  return counted > 0 ? `${count} · ${money(sum.totalMinor, 'exact')}` : count;
+  const total = `${count} · ${money(sum.totalMinor, 'exact')}`;
+  if (counted === 0) return count;
+  return sum.measure === 'paid' ? `${total} paid` : total;
 }
 
 export function leftOutText(sum: Subtotal): string {
   const reasons: [number, string][] = [
     [sum.otherCurrencies, 'in another currency'],
-    [sum.unvalued, 'with no value yet'],
+    [
+      sum.unvalued,
+      sum.measure === 'paid' ? 'with no price' : 'with no value yet',
+    ],
     [sum.gone, 'sold, donated or archived'],
   ];
   const parts = reasons
