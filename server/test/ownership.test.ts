@@ -96,6 +96,7 @@ function glances(theirs, [since, until]) {
     ['GET /sync/journal', `/sync/journal?since=${since}&until=${until}`],
     ['GET /sync/lacking', '/sync/lacking'],
     ['GET /export', '/export'],
+    ['GET /kinds', '/kinds'],
     ['GET /ai/capabilities', '/ai/capabilities'],
     ['POST /ai/chat', '/ai/chat', { question: 'Where is my heirloom?' }],
     [

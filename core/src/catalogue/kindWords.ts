@@ -19,15 +19,14 @@ export interface Sense {
 /** Phrases in which the name of a thing only describes something else. */
 const NO_THINGS = `
   boot cut, cap sleeve, cap sleeves, cap toe, short sleeve, short sleeves,
-  short sleeved, top handle, zip top, tie dye, tie front, tie back, tie neck,
-  tie waist, tie up, tie side, tie detail, tie sleeve, front tie, waist tie,
-  ankle tie, side tie, self tie, scarf print, scarf neck, shawl collar,
-  paper bag, o ring, d ring, ring detail, peter pan, chain strap, cast iron,
-  wrought iron, table top, glass top, marble top, wood top, counter top,
-  pillow top, dishwasher safe, oven safe, microwave safe, mickey mouse,
-  minnie mouse, toy story, propane tank, gas tank, fuel tank, bubble wrap,
-  gift wrap, bottle cap, hub cap, fuel cap, paper weight, battery powered,
-  battery operated, battery health, battery life, wall mounted`;
+  short sleeved, top handle, zip top, tie dye, scarf print, scarf neck,
+  shawl collar, paper bag, o ring, d ring, ring detail, peter pan,
+  chain strap, cast iron, wrought iron, table top, glass top, marble top,
+  wood top, counter top, pillow top, dishwasher safe, oven safe,
+  microwave safe, mickey mouse, minnie mouse, toy story, propane tank,
+  gas tank, fuel tank, bubble wrap, gift wrap, bottle cap, hub cap, fuel cap,
+  paper weight, battery powered, battery operated, battery health,
+  battery life, wall mounted`;
 
 function addTerm(book: PhraseBook<Sense>, term: string, sense: Sense): void {
   const tokens = tokensOf(term);
@@ -81,7 +80,9 @@ export function kindsCalled(text: string): Kind[] | null {
   const [phrase] = findPhrases(kindBook(), tokens);
   if (phrase?.start !== 0 || phrase.end < tokens.length) return null;
   const exact = phrase.meanings.filter(
-    ({ kind, among }) => among === 'words' || isNamedByHint(kind),
+    ({ kind, among }) =>
+      among === 'words' ||
+      (isNamedByHint(kind) && pluralOf(tokens.join(' ')) === kind.plural),
   );
   return [...new Set(exact.map(({ kind }) => kind))];
 }

@@ -3,6 +3,7 @@ import { fold } from '../basics/text';
 /** A mark that ends a clause, as every one of them is read. */
 export const BREAK = ',';
 
+const PUNCTUATED = /[^\w ]/;
 const POSSESSIVE = /'s\b/g;
 const MARKS = /[;:()[\]|/+–—]| -+ |--/g;
 /** Letters and digits part, so that "PS5" and "PS 5" read alike. */
@@ -10,21 +11,25 @@ const TOKENS = /[a-z]+|\d+|,/g;
 
 /** The English words of a name, folded, and the breaks between its clauses. */
 export function tokensOf(text: string): string[] {
-  return (
-    fold(text)
-      .replace(POSSESSIVE, '')
-      .replace(/&/g, ' and ')
-      .replace(MARKS, BREAK)
-      .match(TOKENS) ?? []
-  );
+  const plain = PUNCTUATED.test(text)
+    ? fold(text)
+        .replace(POSSESSIVE, '')
+        .replace(/&/g, ' and ')
+        .replace(MARKS, BREAK)
+    : text.toLowerCase();
+  return plain.match(TOKENS) ?? [];
 }
 
-/** Words that end in a single s, such as "jeans", are plural already. */
+const TAKES_ES = /(ss|us|atlas|canvas|x|ch|sh)$/;
+const CHANGES_STEM = /([^aeiou]y|knife|shelf|scarf)$/;
+
+/** Other words that end in s, such as "jeans", are plural already. */
 export function pluralOf(noun: string): string {
-  if (/(ss|us|as|x|ch|sh)$/.test(noun) && !/[jm]amas$/.test(noun))
-    return `${noun}es`;
+  if (TAKES_ES.test(noun)) return `${noun}es`;
   if (noun.endsWith('s')) return noun;
-  return `${noun.replace(/([^aeiou])y$/, '$1ie').replace(/(kni|shel|scar)fe?$/, '$1ve')}s`;
+  return CHANGES_STEM.test(noun)
+    ? noun.replace(/y$/, 'ies').replace(/fe?$/, 'ves')
+    : `${noun}s`;
 }
 
 /** Phrases and what they mean, as a tree of their words from last to first. */

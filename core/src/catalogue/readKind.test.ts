@@ -48,7 +48,7 @@ describe('the last noun decides', () => {
     ['Dyson fan', 'fan'],
     ['Ring doorbell', 'security-camera'],
     ['Boot cut jeans', 'jeans'],
-    ['Blouse tie front', 'blouse'],
+    ['Blouse scarf neck', 'blouse'],
     ['Skillet cast iron', 'frying-pan'],
   ]);
 });
@@ -91,6 +91,11 @@ describe('a toy is not the thing that it copies', () => {
 describe('a loose word counts only at the end, and after every noun', () => {
   reads([
     ['Navy polo', 'polo-shirt'],
+    ['Suede wedge pump', 'heels'],
+    ['Bike pump', 'bike-accessory'],
+    ['V-neck', 'top'],
+    ['Shoulder tie top', 'top'],
+    ['Ballerina', 'ballet-flats'],
     ['Levi’s top', 'top'],
     ['Short stories', null],
     ['Skirt short', 'skirt'],

@@ -42,7 +42,7 @@ export function marketFor(
   const words = plainWords([brand, name, model].join(' '));
   const type = kind?.garment?.type;
   const luxury = LUXURIES.find(([pattern]) => pattern.test(words));
-  if (luxury && (type === 'watch' || kind?.resale === 'designer-bag')) {
+  if (luxury && (type === 'watch' || type === 'bag')) {
     const [, of, share] = luxury;
     const basis = `Reported resale prices of ${of}.`;
     return { share, basis, reliable: false };

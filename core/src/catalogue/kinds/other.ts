@@ -88,7 +88,7 @@ export const OTHER = {
     group: true,
     words: 'spares',
     includes:
-      'attachment, filter, refill, cartridge, toner, ink, lid, blade, wheel, knob, padlock, cable tie, zip tie, watch strap, watch band, table leg, vacuum bag, cleaner, descaler, polish, detergent',
+      'attachment, filter, refill, cartridge, toner, ink, lid, blade, wheel, knob, padlock, cable tie, zip tie, watch strap, watch band, table leg, water pump, sump pump, pond pump, vacuum bag, cleaner, descaler, polish, detergent',
     hints: 'part, lock, key, manual',
   },
 } as const satisfies Rows;

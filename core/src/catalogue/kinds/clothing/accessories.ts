@@ -222,7 +222,8 @@ export const ACCESSORIES = {
   tie: {
     is: 'clothing',
     words: 'necktie',
-    includes: 'cravat, pocket square',
+    includes: 'silk tie, cravat, pocket square',
+    hints: 'tie',
     type: 'tie',
     clo: 0.01,
     code: 'business',

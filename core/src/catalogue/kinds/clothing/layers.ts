@@ -211,7 +211,7 @@ export const LAYERS = {
   coat: {
     is: 'outerwear',
     includes: 'cloak',
-    hints: 'cape',
+    hints: 'cape, duster',
     type: 'coat',
     clo: 0.65,
     code: 'polished',

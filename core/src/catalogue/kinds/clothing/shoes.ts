@@ -221,9 +221,9 @@ export const SHOES = {
   espadrilles: { is: 'sandals', words: 'espadrille', fabric: 'canvas' },
   heels: {
     is: 'shoes',
-    words: 'high heels, pumps, court shoes, heeled shoes',
+    words: 'high heels, pump, court shoes, heeled shoes',
     includes: 'stilettos, slingbacks, kitten heels',
-    hints: 'pump, courts, platforms',
+    hints: 'courts, platforms',
     type: 'heels',
     code: 'smart',
     usd: [30, 90, 500],

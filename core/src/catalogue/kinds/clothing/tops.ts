@@ -18,7 +18,7 @@ export const TOPS = {
   top: {
     is: 'clothing',
     group: true,
-    hints: 'top',
+    hints: 'top, v-neck, scoop neck, boat neck',
     type: 't-shirt',
     layer: 'base',
     clo: 0.1,
@@ -56,7 +56,7 @@ export const TOPS = {
     is: 't-shirt',
     noun: 'long-sleeve top',
     words:
-      'long-sleeved top, long-sleeve t-shirt, long-sleeved t-shirt, long-sleeve tee, long-sleeved tee, longsleeve',
+      'long-sleeved top, long-sleeve t-shirt, long-sleeved t-shirt, long-sleeve tee, long-sleeved tee, long-sleeve tshirt, longsleeve',
     includes: 'henley, Breton top, long-sleeve crop top',
     hints: 'long sleeve',
     type: 'long-sleeve',

@@ -63,7 +63,6 @@ export const FITNESS = {
     is: 'sports-equipment',
     includes:
       'bike lock, bicycle lock, bike pump, bicycle pump, bike light, bike rack, bike trailer, bike seat, bike saddle, bike chain, bike bag, pannier, wheelset',
-    hints: 'pump',
     life: 7,
     logsUse: false,
     usd: [15, 45, 220],

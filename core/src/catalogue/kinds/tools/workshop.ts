@@ -77,7 +77,7 @@ export const WORKSHOP = {
   'air-compressor': {
     is: 'power-tool',
     words: 'compressor',
-    includes: 'tyre inflator, tire inflator',
+    includes: 'tyre inflator, tire inflator, air pump, foot pump',
     usd: [70, 200, 650],
   },
   generator: {
