@@ -3,11 +3,9 @@ import { z } from 'zod';
 
 import type { Files } from '../services/types';
 
+import { aiTimeout, type ModelTimeouts } from './aiTimeout';
 import { ApiError, errorOfResponse } from './errors';
 import { createPatience } from './patience';
-
-/** The server times and retries a model itself; an image may take minutes. */
-const AI_TIMEOUT_MS = 600_000;
 
 /** The body of a 204. A portal's web page must not pass for one. */
 export const noContent = z.literal('');
@@ -34,6 +32,8 @@ export interface Api {
   ): Promise<T>;
   /** Saves the answer as one of the app's files. */
   download(path: string, filePath: string): Promise<void>;
+  /** From now on, waits for AI jobs as long as the server's models may take. */
+  followTimeouts(timeouts: ModelTimeouts): void;
 }
 
 interface ApiOptions {
@@ -60,6 +60,7 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
   });
 
   const timed = createPatience();
+  let models: ModelTimeouts = {};
 
   function credentials(): Record<string, string> {
     return session ? { Authorization: `Bearer ${session.token()}` } : {};
@@ -80,7 +81,9 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
         http.request({
           ...request,
           headers: { ...request.headers, ...credentials() },
-          timeout: request.url.startsWith('/ai/') ? AI_TIMEOUT_MS : timeoutMs,
+          timeout: request.url.startsWith('/ai/')
+            ? aiTimeout(request.url, request.data, models)
+            : timeoutMs,
         }),
     ).catch(error => fail(errorOfSilence(error)));
 
@@ -98,6 +101,7 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
     post: (url, data, schema, options) =>
       call({ method: 'post', url, data, ...options }, schema),
     delete: url => call({ method: 'delete', url }, noContent),
+    followTimeouts: timeouts => void (models = timeouts),
 
     async upload(url, file, schema, { signal, fields = {} } = {}) {
       const data = new FormData();

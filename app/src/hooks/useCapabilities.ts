@@ -22,6 +22,8 @@ export function useCapabilities(): Capabilities {
 export function useCapabilitiesRefresh(): void {
   const { api, local, signal } = useAccount();
   const online = useOnline();
+  const known = useCapabilities();
+  useEffect(() => api.followTimeouts(known), [api, known]);
   useEffect(() => {
     if (!online) return;
     api

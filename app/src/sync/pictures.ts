@@ -3,7 +3,12 @@ import type { PictureSize } from '@almirah/core/schemas';
 
 import { type Api, ApiError, ShowableError } from '../api';
 import type { Files } from '../services/types';
-import { type AccountStore, selectOnline, STORAGE_FULL } from '../store';
+import {
+  type AccountStore,
+  selectOnline,
+  type State,
+  STORAGE_FULL,
+} from '../store';
 
 import { createDownloadLine } from './downloadLine';
 import type { PhotoQueue } from './photoQueue';
@@ -48,6 +53,10 @@ function until(work: Promise<unknown>, signal?: AbortSignal): Promise<void> {
   });
 }
 
+function whyNotOnline({ status }: State): ApiError {
+  return new ApiError(status.sessionExpired ? 'unauthorised' : 'offline');
+}
+
 export function createPictures(options: PicturesOptions): Pictures {
   const { api, store, files, pictureFiles, photos } = options;
   const inLine = createDownloadLine();
@@ -90,7 +99,8 @@ export function createPictures(options: PicturesOptions): Pictures {
     async uploaded(keys, signal) {
       const state = store.getState();
       const waiting = keys.filter(key => key in state.photos);
-      if (waiting.length && !selectOnline(state)) throw new ApiError('offline');
+      if (waiting.length && !selectOnline(state))
+        throw whyNotOnline(store.getState());
       await until(Promise.all(waiting.map(photos.send)), signal);
     },
 
@@ -102,7 +112,7 @@ export function createPictures(options: PicturesOptions): Pictures {
         return inLine(() => download(key, size), signal);
       // A smaller size is better than nothing, so let `peek` learn of one.
       await pictureFiles.find(key);
-      throw new ApiError('offline');
+      throw whyNotOnline(store.getState());
     },
 
     peek(key, size) {

@@ -19,6 +19,9 @@ export const capabilitiesSchema = z.object({
   identifiesAnything: z.boolean(),
   textModel: z.boolean(),
   imageModel: z.boolean(),
+  /** How long each of a model's two tries may take. */
+  textTimeoutMs: z.int().positive().optional(),
+  imageTimeoutMs: z.int().positive().optional(),
 });
 export type Capabilities = z.infer<typeof capabilitiesSchema>;
 

@@ -25,6 +25,8 @@ export function createAiProvider(
       identifiesAnything: Boolean(text) || imaging.recognisesAnything(),
       textModel: Boolean(text),
       imageModel: Boolean(image),
+      textTimeoutMs: text?.timeoutMs,
+      imageTimeoutMs: image?.timeoutMs,
     }),
     ...(text && {
       async identify(input, job) {
