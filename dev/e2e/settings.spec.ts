@@ -11,7 +11,7 @@ test('currency, idle days, appearance, rooms and categories can be changed', asy
   const garden = await account.post('/categories', { name: 'Garden' });
   await account.post('/items', {
     name: 'Mower',
-    purchasePriceMinor: 30_000,
+    purchasePriceMinor: 30_049,
     roomId: shed.id,
     categoryId: garden.id,
   });
@@ -19,10 +19,18 @@ test('currency, idle days, appearance, rooms and categories can be changed', asy
   await openFromMore(phone, 'Settings');
   const choose = name => page.getByRole('radio', { name }).click();
 
-  await press(page, /^Currency/);
-  await page.getByRole('searchbox').fill('JPY');
-  await choose(/^JPY/);
-  await answer(page, 'For existing items too');
+  async function changeToYen() {
+    await press(page, /^Currency.*USD/);
+    await page.getByRole('searchbox').fill('JPY');
+    await choose(/^JPY/);
+    await expect(dialog(page)).toContainText(
+      'For Mower, $300.49 becomes ¥300.',
+    );
+    await answer(page, 'For existing items too');
+  }
+  await changeToYen();
+  await press(page, 'Undo');
+  await changeToYen();
 
   await press(page, /^Idle after/);
   await field(page, 'Days unused').fill('0');

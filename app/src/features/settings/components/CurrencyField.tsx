@@ -1,38 +1,72 @@
+import { chunk } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
+import { formatMoney, rescale } from '@almirah/core/basics/money';
 import { plural } from '@almirah/core/basics/text';
-import { update } from '@almirah/core/records';
+import {
+  changeCurrency,
+  type CurrencyChange,
+} from '@almirah/core/belongings/currency';
+import type { Change } from '@almirah/core/schemas';
 
-import { SelectField, useAsk } from '../../../components';
-import { useRows, useSave, useUser } from '../../../hooks';
+import { SelectField, useAsk, useToast } from '../../../components';
+import { useAccount, useRows, useSave, useUser } from '../../../hooks';
+import { useServices } from '../../../services';
 import { CURRENCY_OPTIONS } from '../../../shared/items';
 
+/** Years of monthly values can take more changes to put back than one edit holds. */
+const CHANGES_AN_EDIT = 2000;
+
+function whatIsKept(
+  { rounded }: CurrencyChange,
+  currency: string,
+  locale: string,
+): string {
+  const [example] = rounded;
+  if (!example) return `an item that changes to ${currency} keeps its numbers.`;
+  const { item, amountMinor } = example;
+  const was = formatMoney(amountMinor, item.currency, locale);
+  const becomes = formatMoney(
+    rescale(amountMinor, item.currency, currency),
+    currency,
+    locale,
+  );
+  return `numbers are kept, but those of ${plural(rounded.length, 'item')} would be rounded. For ${item.name}, ${was} becomes ${becomes}.`;
+}
+
 export function CurrencyField(): ReactElement {
+  const { records } = useAccount();
+  const { locale } = useServices().device;
   const { currency: current } = useUser();
   const items = useRows('items');
   const save = useSave();
   const ask = useAsk();
+  const toast = useToast();
+
+  async function takeBack(undo: Change[]): Promise<void> {
+    for (const changes of chunk(undo, CHANGES_AN_EDIT))
+      if (!(await save(changes))) return;
+  }
 
   async function change(currency: string): Promise<void> {
     if (currency === current) return;
     const affected = items.filter(item => item.currency === current);
+    const ways = {
+      new: changeCurrency(records(), currency, []),
+      all: changeCurrency(records(), currency, affected),
+    };
     const scope = affected.length
       ? await ask({
           title: `Change to ${currency}?`,
-          message: `You have ${plural(affected.length, 'item')} in ${current}, which totals would leave out. Nothing is converted: an item that changes to ${currency} keeps its numbers.`,
+          message: `You have ${plural(affected.length, 'item')} in ${current}, which totals would leave out. Nothing is converted: ${whatIsKept(ways.all, currency, locale)}`,
           choices: [
             { value: 'new', label: 'Only for new items' },
             { value: 'all', label: 'For existing items too' },
           ],
         })
       : 'new';
-    if (!scope) return;
-
-    const relabelled = scope === 'all' ? affected : [];
-    await save([
-      { op: 'settings', fields: { currency } },
-      ...relabelled.map(({ id }) => update('items', id, { currency })),
-    ]);
+    if (!scope || !(await save(ways[scope].changes))) return;
+    toast(`Changed to ${currency}`, { undo: () => takeBack(ways[scope].undo) });
   }
 
   return (
