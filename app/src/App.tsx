@@ -12,6 +12,7 @@ import { useIntakeWork } from './features/intake';
 import { useReminderNotifications } from './features/reminders';
 import { useAppearance } from './features/settings';
 import { FirstSyncScreen, useSyncNotices } from './features/sync';
+import { useLocalTouchUps } from './features/touch-up';
 import {
   AccountContext,
   RequestScope,
@@ -64,5 +65,6 @@ function BackgroundWork(): null {
   useSyncNotices();
   useReminderNotifications();
   useIntakeWork();
+  useLocalTouchUps();
   return null;
 }

@@ -3,8 +3,8 @@ import { resolve } from 'node:path';
 
 import { v5 as uuidFromName } from 'uuid';
 
+import { shownCutout, UNNAMED } from '@almirah/core/belongings/labelling';
 import type { CutoutResponse, IdentifyResponse } from '@almirah/core/schemas';
-import { shownCutout, UNNAMED } from '@almirah/core/wardrobe/closet';
 
 import { photosIn } from '../eval/photos';
 import type { Account } from '../harness/account';
@@ -36,7 +36,7 @@ export async function addPhotos(
       name: draft.name ?? UNNAMED.garments,
       kindId: draft.kindId,
       photoKeys: [key],
-      clothing: { ...draft.clothing, ...shownCutout(cutout) },
+      clothing: { ...draft.clothing, ...shownCutout(key, cutout) },
     });
   }
 }

@@ -2,6 +2,8 @@ import { garmentPhotos } from '../demo/garmentPhotos';
 import { kettlePicture } from '../demo/kettle';
 import { expect, test } from '../harness/fixtures';
 
+import { button, press } from './steps';
+
 const IMAGE_WORK = { timeout: 40_000 };
 
 test('photos added offline are finished after a restart, and the owner’s labels stay', async ({
@@ -22,15 +24,17 @@ test('photos added offline are finished after a restart, and the owner’s label
   await expect(page.getByText(/couldn’t be opened as a photo/)).toBeVisible();
   await expect(page.getByText('2 photos saved')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Type, not set' }).first().click();
+  await page.getByRole('button', { name: 'Kind, not set' }).first().click();
+  await page.getByRole('searchbox').last().fill('long sl');
   await page.getByRole('radio', { name: 'Long-sleeve top' }).click();
-  const longest = page.getByRole('button', { name: 'Type, Long-sleeve top' });
+  const longest = page.getByRole('button', { name: 'Kind, Long-sleeve top' });
   const clipped = await longest
     .getByText('Long-sleeve top')
     .evaluate(label => label.scrollWidth > label.clientWidth);
   expect(clipped).toBe(false);
   await longest.click();
-  await page.getByRole('radio', { name: 'Blouse' }).click();
+  await page.getByRole('searchbox').last().fill('blouse');
+  await page.getByRole('radio', { name: /^Blouse/ }).click();
   await page.getByRole('button', { name: 'Colour, not set' }).first().click();
   await page.getByRole('radio', { name: 'Pink' }).click();
   await page
@@ -69,14 +73,18 @@ test('photos added offline are finished after a restart, and the owner’s label
     ]);
 });
 
-test('a room’s photo is kept when AI fails, and Retry names it', async ({
+test('a room’s photos wait for the model, are recognised after Stop and Done, and are corrected', async ({
   page,
   phone,
   account,
-  server,
 }) => {
   const room = await account.post('/rooms', { name: 'Pantry' });
-  await server.setAi('failing');
+  const message = 'Almirah is still fetching what it needs (42%).';
+  let answer: object = {
+    status: 503,
+    json: { error: { code: 'model_pending', message } },
+  };
+  await page.route('**/ai/identify', route => route.fulfill(answer));
   await phone.signIn();
   await page.getByRole('button', { name: 'Add your first item' }).click();
   await page.getByRole('button', { name: /room/i }).click();
@@ -88,30 +96,44 @@ test('a room’s photo is kept when AI fails, and Retry names it', async ({
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await phone.chooseFiles(
     () => page.getByRole('button', { name: 'Choose photos' }).click(),
-    [await kettlePicture()],
+    Array(2).fill(await kettlePicture()),
   );
-  await expect(page.getByText('1 photo kept, but not finished')).toBeVisible(
-    IMAGE_WORK,
-  );
+  await expect(page.getByText(message)).toBeVisible(IMAGE_WORK);
+  await press(page, 'Stop');
+  await press(page, 'Done');
 
-  await server.setAi('model');
-  await page.getByRole('button', { name: 'Retry', exact: true }).click();
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
-    /kettle/i,
-    IMAGE_WORK,
-  );
-  await page.getByRole('button', { name: 'Done' }).click();
+  const choices = {
+    kinds: ['teapot', 'electric-kettle', 'vase'],
+    types: [],
+    colours: [],
+  };
+  answer = { json: { draft: {}, choices, source: 'built-in' } };
+  await press(page, 'Review');
+  await press(page, 'Resume');
+  await expect(button(page, 'Vase')).toHaveCount(2);
+  await button(page, 'Vase').first().click();
+  await press(page, 'Kind, Vase');
+  await page.getByRole('radio', { name: /^Kettle/ }).click();
+  await expect(button(page, 'Category, Appliances')).toBeVisible();
+  await press(page, 'Vase');
+
+  await press(page, 'Select');
+  await press(page, 'Select all');
+  await press(page, 'Category');
+  await page.getByRole('radio', { name: 'Collectibles' }).click();
   await expect(
-    page.getByRole('tab', { name: 'Items', selected: true }),
+    page.getByText('2 items filed under Collectibles'),
   ).toBeVisible();
+  await press(page, 'Done');
+  await expect(button(page, 'Review')).toBeHidden();
   await expect
-    .poll(() => account.list('/items'))
-    .toMatchObject([
-      {
-        name: expect.stringMatching(/kettle/i),
-        roomId: room.id,
-        photoKeys: [expect.any(String)],
-        clothing: null,
-      },
+    .poll(async () =>
+      (await account.list('/items'))
+        .map(item => [item.name, item.roomId, item.lifeYears])
+        .sort(),
+    )
+    .toEqual([
+      ['Kettle', room.id, 0],
+      ['Vase', room.id, 0],
     ]);
 });

@@ -64,12 +64,29 @@ test('a cut-out is boxed, brushed, turned and swapped for the original', async (
     .poll(async () => (await stored()).clothing?.cutoutKey)
     .not.toBe(garment.clothing?.cutoutKey);
 
+  const mended = await stored();
+  expect(mended.touchUps).toMatchObject([{ edits: { box, strokes, turn } }]);
+
+  await openTouchUp(page);
+  await button('Back to automatic').click();
+  await button('Save').click();
+  await expect.poll(async () => (await stored()).touchUps[0].edits).toEqual({});
+  await button('Undo').click();
+  await expect
+    .poll(stored)
+    .toMatchObject({ touchUps: mended.touchUps, clothing: mended.clothing });
+
   await openTouchUp(page);
   await button('Turn').click();
   await expect(page.getByText('90°')).toBeVisible();
   await button('Use the original').click();
+  await button('Edit').click();
+  await page.getByRole('textbox', { name: 'Price' }).fill('12');
+  await button('Save').click();
   await expect.poll(stored).toMatchObject({
+    purchasePriceMinor: 1200,
     photoKeys: garment.photoKeys,
+    touchUps: [{ useOriginal: true }],
     clothing: { cutoutKey: null, type: 't-shirt' },
   });
 });

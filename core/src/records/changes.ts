@@ -6,12 +6,12 @@ import type {
   Entity,
   Fields,
   Item,
+  ItemHistory,
   Row,
   Update,
 } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
-import { diff } from './diff';
 import { newId, usageEventId } from './ids';
 
 /** No changes means that there was nothing left to do. */
@@ -46,22 +46,40 @@ export function remove(
   return { op: 'delete', entity, id, ...more };
 }
 
-/** A value that is `confirmed` stands afresh, even if it is the same figure. */
-export function editItem(
-  item: Item,
-  wanted: Fields<'items'>,
-  confirmed: boolean,
+export type Valuation = ItemHistory['estimates'][number];
+
+/** A value stands from its day, even if it is the same figure as the last. */
+export function setValue(
+  { id: itemId, currency }: Pick<Item, 'id' | 'currency'>,
+  valueMinor: number,
+  {
+    confidence = null,
+    at,
+  }: { confidence?: Item['estConfidence']; at?: Day } = {},
 ): Change[] {
-  const change = diff('items', item, wanted);
-  const changes: Change[] = change ? [change] : [];
-  const { estValueMinor: valueMinor, estConfidence } = wanted;
-  if (confirmed && valueMinor != null && change?.fields.estValueMinor == null) {
-    const source = estConfidence ? 'ai' : 'manual';
-    changes.push(
-      create('valuePoints', { itemId: item.id, valueMinor, source }),
-    );
-  }
-  return changes;
+  const source = confidence ? 'ai' : 'manual';
+  return [
+    update('items', itemId, {
+      estValueMinor: valueMinor,
+      estConfidence: confidence,
+    }),
+    create('valuePoints', { itemId, valueMinor, source, ...(at && { at }) }),
+  ].map(change => ({ ...change, amountsIn: currency }));
+}
+
+export function removeValues(
+  { id: itemId, estConfidence }: Item,
+  valuations: readonly Valuation[],
+): Undoable {
+  return {
+    changes: valuations.map(({ id }) => remove('valuePoints', id, { itemId })),
+    undo: [
+      ...valuations.map(({ at, valueMinor, source, updatedAt: createdAt }) =>
+        create('valuePoints', { itemId, at, valueMinor, source, createdAt }),
+      ),
+      ...(estConfidence ? [update('items', itemId, { estConfidence })] : []),
+    ],
+  };
 }
 
 export function recordUse(

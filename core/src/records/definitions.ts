@@ -6,6 +6,7 @@ import {
   MAX_PHOTOS,
   MIN_PIECES,
   type Row,
+  touchUpSchema,
   withoutCutout,
 } from '../schemas';
 
@@ -66,6 +67,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     merges: [
       part('clothing', clothingSchema),
       set('photoKeys', 'photo', MAX_PHOTOS),
+      entries('touchUps', touchUpSchema, 'photo', MAX_PHOTOS),
     ],
     // The confidence is what tells an estimate from a typed value.
     sentWith: [['estValueMinor', 'estConfidence']],

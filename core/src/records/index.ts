@@ -27,7 +27,6 @@ export {
 } from './replica/replica';
 export * from './replica/upgrade';
 export { retimed } from './retime';
-export { keepsCutout } from './rules/items';
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
 export { SNOOZE_DAYS, snoozedUntil } from './rules/reminders';

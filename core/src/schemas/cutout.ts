@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { mediaKey } from './fields';
+import { id, mediaKey } from './fields';
 
 export const MAX_STROKES = 200;
 export const MAX_STROKE_POINTS = 500;
@@ -37,6 +37,15 @@ export const cutoutOptionsSchema = z.object({
   turn: z.number().min(-360).max(360).optional(),
 });
 export type CutoutOptions = z.infer<typeof cutoutOptionsSchema>;
+
+/** What the owner did to the cut-out of one of an item's photos. */
+export const touchUpSchema = z.object({
+  photo: id,
+  edits: cutoutOptionsSchema,
+  /** The closet shows the photo as it is. */
+  useOriginal: z.boolean(),
+});
+export type TouchUp = z.infer<typeof touchUpSchema>;
 
 export const cutoutRequestSchema = cutoutOptionsSchema.extend({
   key: mediaKey,

@@ -1,5 +1,6 @@
 import type { Day } from '../basics/dates';
 
+import type { TouchUp } from './cutout';
 import type { Entity, Row } from './entities';
 import type { Clothing } from './garment';
 import type { Settings } from './home';
@@ -40,6 +41,8 @@ export interface Update<E extends Entity> extends Write<E> {
   photos?: { add?: string[]; remove?: string[]; order?: string[] };
   /** So do a list's entries: `put` adds one or changes the keys it names. */
   entries?: { put?: EntryFields[]; remove?: string[] };
+  /** And an item's touch-ups, by photo. */
+  touchUps?: { put: (Pick<TouchUp, 'photo'> & Partial<TouchUp>)[] };
   /** Filled in by AI: it yields to whatever the owner changed since creation. */
   suggested?: boolean;
 }

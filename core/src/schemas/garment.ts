@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { withDefaults } from './defaults';
-import { mediaKey } from './fields';
+import { id, mediaKey } from './fields';
 
 export const SLOTS = [
   'top',
@@ -169,10 +169,16 @@ export const clothingSchema = z.object({
   cutoutKey: mediaKey.nullable(),
   /** Width over height, so that a collage is laid out before pictures load. */
   cutoutAspect: z.number().positive().max(100).nullable(),
+  /** The one of the item's photos that the cut-out was made from. */
+  cutoutSource: id.nullable(),
 });
 export type Clothing = z.infer<typeof clothingSchema>;
 
 /** What is copied with a cut-out, and goes with it. */
-export const CUTOUT_FIELDS = ['cutoutKey', 'cutoutAspect'] as const;
+export const CUTOUT_FIELDS = [
+  'cutoutKey',
+  'cutoutAspect',
+  'cutoutSource',
+] as const;
 
 export const BLANK_CLOTHING = withDefaults(clothingSchema, {});

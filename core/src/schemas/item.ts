@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 
+import { touchUpSchema } from './cutout';
 import { startingAs } from './defaults';
 import {
   amountMinor,
@@ -41,6 +42,19 @@ export type Condition = (typeof CONDITIONS)[number];
 
 export const confidence = z.enum(['low', 'med', 'high']);
 export type Confidence = z.infer<typeof confidence>;
+
+/** What follows an item's name, kind or category, until the owner sets it. */
+export const FOLLOWING_FIELDS = [
+  'kindId',
+  'categoryId',
+  'lifeYears',
+  'residualPct',
+  'colour',
+  'pattern',
+  'fabric',
+  'season',
+  'formality',
+] as const;
 
 const note = text(4000).nullable();
 
@@ -88,7 +102,9 @@ export const itemSchema = z.object({
   photoKeys: z
     .array(mediaKey)
     .max(MAX_PHOTOS, `An item holds up to ${MAX_PHOTOS} photos`),
+  touchUps: z.array(touchUpSchema).max(MAX_PHOTOS),
   clothing: clothingSchema.nullable(),
+  setByOwner: z.array(z.enum(FOLLOWING_FIELDS)).max(FOLLOWING_FIELDS.length),
   /** Derived from the usage events, as is `useCount`. */
   lastUsedAt: instant.nullable(),
   useCount: startingAs(0, z.int().min(0)),
@@ -99,6 +115,17 @@ export type Garment = Item & { clothing: Clothing };
 
 export function isGarment(item: Item): item is Garment {
   return item.clothing !== null;
+}
+
+/** The photo that a cut-out was made from. One that does not say is the cover's. */
+export function cutoutSourceOf({ clothing, photoKeys }: Item): string | null {
+  if (!clothing?.cutoutKey) return null;
+  return clothing.cutoutSource ?? photoKeys[0] ?? null;
+}
+
+/** Whether the owner turned down the cover's cut-out. */
+export function showsOriginal({ touchUps, photoKeys }: Item): boolean {
+  return touchUps.some(each => each.photo === photoKeys[0] && each.useOriginal);
 }
 
 export function withoutCutout(item: Item): Item {

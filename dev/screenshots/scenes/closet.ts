@@ -59,7 +59,7 @@ scene('adding many', async ({ page, phone, shot }) => {
   ).toBeVisible({ timeout: 60_000 });
   await shot('add-many-review');
   await page
-    .getByRole('button', { name: /^Type,/ })
+    .getByRole('button', { name: /^Kind,/ })
     .first()
     .click();
   await shot('add-many-fix');

@@ -1,12 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
-import { Icon } from '../Icon/Icon';
 import { type Option, OptionPicker } from '../OptionPicker/OptionPicker';
 
-import { FieldRow } from './FieldRow';
-import { SuggestedMark } from './SuggestedMark';
+import { SelectRow } from './SelectRow';
 
 type Props<T extends string> = {
   label: string;
@@ -25,26 +21,16 @@ export function SelectField<T extends string>(props: Props<T>): ReactElement {
   const { label, value, options, noneLabel, error, hint } = props;
   const [picking, setPicking] = useState(false);
   const chosen = options.find(option => option.value === value);
-  const shown = chosen?.label ?? props.placeholder ?? noneLabel ?? 'Choose';
-  const tone = chosen ? 'accent' : 'secondary';
   return (
     <>
-      <FieldRow
+      <SelectRow
         label={label}
-        titleIcon={props.suggested && <SuggestedMark />}
-        value={shown}
-        valueTone={tone}
+        chosen={chosen?.label}
+        placeholder={props.placeholder ?? noneLabel}
+        suggested={props.suggested}
         error={error}
         hint={hint}
-        trailing={
-          <View style={styles.arrows}>
-            <Icon name="unfold-more-horizontal" size={18} tone={tone} />
-          </View>
-        }
-        onPress={() => {
-          Keyboard.dismiss();
-          setPicking(true);
-        }}
+        onPress={() => setPicking(true)}
       />
       <OptionPicker
         visible={picking}
@@ -61,7 +47,3 @@ export function SelectField<T extends string>(props: Props<T>): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  arrows: { marginHorizontal: -space.xs },
-});

@@ -31,6 +31,8 @@ interface Props<T extends string> {
   visible: boolean;
   title: string;
   options: readonly Option<T>[];
+  /** Finds options by more than their own words. */
+  search?: (query: string) => Option<T>[];
   selected: readonly T[];
   onPick: (value: T) => unknown;
   onClose: () => void;
@@ -52,6 +54,7 @@ export function OptionPicker<T extends string>(
 function OpenPicker<T extends string>({
   title,
   options,
+  search,
   selected,
   onPick,
   onClose,
@@ -63,9 +66,12 @@ function OpenPicker<T extends string>({
   const [query, setQuery] = useState('');
   const searchable = options.length > SEARCH_PAST;
   const sought = fold(query.trim());
-  const shown = options.filter(({ label, detail = '' }) =>
-    fold(`${label} ${detail}`).includes(sought),
-  );
+  const shown =
+    sought && search
+      ? search(query)
+      : options.filter(({ label, detail = '' }) =>
+          fold(`${label} ${detail}`).includes(sought),
+        );
 
   const draw = (option: Option<T>, index: number): ReactElement => {
     const chosen = selected.includes(option.value);

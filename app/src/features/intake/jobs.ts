@@ -1,24 +1,36 @@
 import { z } from 'zod';
 
-import { identifyResponseSchema, itemSchema } from '@almirah/core/schemas';
+import { isUnnamed, likeliestKinds } from '@almirah/core/belongings/labelling';
+import { colour, garmentType, isOwned, type Item } from '@almirah/core/schemas';
 
-import { localValue } from '../../sync';
+import { type Account, localValue } from '../../sync';
 
 export const MOST_AT_ONCE = 50;
 
 const jobSchema = z.object({
   itemId: z.string(),
+  /** The photo that was picked, or last recognised. */
   photoKey: z.string(),
-  /** A lone `cutout` is for a garment from the item form, and is not reviewed. */
+  /** A lone `cutout` is for a garment that is named already, and is not reviewed. */
   kind: z.enum(['garments', 'belongings', 'cutout']),
   state: z.enum(['waiting', 'paused', 'failed', 'done']),
-  /** Set when the photo is also to be recognised. */
-  began: itemSchema.pick({ categoryId: true, condition: true }).optional(),
-  choices: identifyResponseSchema.shape.choices,
+  /** Set until the picker's temporary file has been saved as an item. */
+  picked: z
+    .object({ uri: z.string(), roomId: z.string().nullable() })
+    .optional(),
+  choices: z
+    .object({
+      kinds: z.array(z.string()),
+      types: z.array(garmentType),
+      colours: z.array(colour),
+    })
+    .partial()
+    .optional(),
+  /** Why it failed, or what it is waiting for. */
   failure: z.string().optional(),
 });
 
-/** The server's work on one photo, whose item is already saved. */
+/** One photo, on its way from the picker to a named item. */
 export type Job = z.infer<typeof jobSchema>;
 export type IntakeKind = Exclude<Job['kind'], 'cutout'>;
 
@@ -26,7 +38,59 @@ export type IntakeKind = Exclude<Job['kind'], 'cutout'>;
 export const intakeJobs = localValue('intake.jobs', z.array(jobSchema), []);
 
 export function isSameJob(one: Job, other: Job): boolean {
-  return one.itemId === other.itemId && one.photoKey === other.photoKey;
+  return one.itemId === other.itemId && one.kind === other.kind;
+}
+
+/** Adds jobs, each in the place of any earlier one for its item. */
+export function putJobs({ local }: Account, jobs: Job[]): Promise<void> {
+  const key = ({ kind, itemId }: Job): string => kind + itemId;
+  return local.set(intakeJobs, held => [
+    ...new Map([...held, ...jobs].map(job => [key(job), job])).values(),
+  ]);
+}
+
+export function amendJob(
+  { local }: Account,
+  job: Job,
+  outcome: Partial<Job>,
+): Promise<void> {
+  return local.set(intakeJobs, jobs =>
+    jobs.map(each => (isSameJob(each, job) ? { ...each, ...outcome } : each)),
+  );
+}
+
+/**
+ * The photos to review. An item that is still unnamed is among them, stopped,
+ * whenever no job has seen its photo: on this phone or another, new or replaced.
+ */
+export function jobsToReview(
+  stored: readonly Job[],
+  items: Readonly<Record<string, Item>>,
+  kind: IntakeKind,
+): Job[] {
+  const jobs = new Map(
+    stored
+      .filter(job => job.kind !== 'cutout' && (job.picked ?? items[job.itemId]))
+      .map(job => [job.itemId, job]),
+  );
+  for (const item of Object.values(items)) {
+    const photoKey = item.photoKeys[0];
+    if (!photoKey || !isUnnamed(item) || !isOwned(item)) continue;
+    const job = jobs.get(item.id);
+    if (job?.photoKey === photoKey || job?.state === 'waiting') continue;
+    jobs.set(item.id, {
+      itemId: item.id,
+      photoKey,
+      kind: job?.kind ?? (item.clothing ? 'garments' : 'belongings'),
+      state: 'paused',
+    });
+  }
+  return [...jobs.values()].filter(job => job.kind === kind);
+}
+
+/** Whether its photo could be one of a few things, and the owner is to say which. */
+export function isUnsure(job: Job, item: Item | undefined): boolean {
+  return Boolean(item && isUnnamed(item) && likeliestKinds(job.choices)[0]);
 }
 
 export function countJobs(jobs: readonly Job[]): Record<Job['state'], number> {

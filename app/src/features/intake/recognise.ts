@@ -1,16 +1,18 @@
-import { update } from '@almirah/core/records';
 import {
-  type Change,
+  fillBlanks,
+  needsCutout,
+  type Recognised,
+  type ShownCutout,
+  shownCutout,
+  touchUpOf,
+} from '@almirah/core/belongings/labelling';
+import { diff, update } from '@almirah/core/records';
+import {
+  BLANK_CLOTHING,
   cutoutResponseSchema,
   identifyResponseSchema,
   type Item,
-  type ItemDraft,
 } from '@almirah/core/schemas';
-import {
-  fillBlanks,
-  type ShownCutout,
-  shownCutout,
-} from '@almirah/core/wardrobe/closet';
 
 import type { Account } from '../../sync';
 
@@ -18,73 +20,74 @@ import type { Job } from './jobs';
 
 async function cutOut(
   { api, pictures }: Account,
+  item: Item,
   key: string,
   signal: AbortSignal,
 ): Promise<ShownCutout> {
-  const cutout = await api.post('/ai/cutout', { key }, cutoutResponseSchema, {
-    signal,
-  });
+  const cutout = await api.post(
+    '/ai/cutout',
+    { ...touchUpOf(item, key).edits, key },
+    cutoutResponseSchema,
+    {
+      signal,
+    },
+  );
   // Fetched ahead if it can be, so that no blank shows as it replaces the photo.
   await pictures.pathOf(cutout.key, 'tile', signal).catch(() => undefined);
-  return shownCutout(cutout);
+  return shownCutout(key, cutout);
 }
 
-/** Clothes stay clothes. Among a room's things, a garment needs a known type. */
-function believable(draft: ItemDraft, { kind }: Job): ItemDraft {
-  const { categoryId, clothing, ...details } = draft;
-  if (kind !== 'belongings') return { ...details, clothing };
-  return clothing && !clothing.type ? details : draft;
-}
-
-function changesFor(
-  item: Item,
-  job: Job,
-  draft: ItemDraft,
-  cutout?: ShownCutout,
-): Change[] {
-  const fields = fillBlanks(item, job.began ?? {}, {
-    ...draft,
-    clothing: { ...draft.clothing, ...cutout },
-  });
-  return Object.keys(fields).length > 0
-    ? [update('items', item.id, fields, job.began && { suggested: true })]
-    : [];
+function lacksCutout(item: Item, { clothing }: Recognised): boolean {
+  return needsCutout(
+    clothing && !item.clothing ? { ...item, clothing: BLANK_CLOTHING } : item,
+  );
 }
 
 /**
- * Identifies a photo, cuts it out if it is a garment, and fills in its item.
- * When one of the two fails, the other's result is saved before the error is thrown.
+ * Identifies an item's cover, cuts it out if it is a garment, and fills in the
+ * item. When one of the two fails, the other's result is saved before the error
+ * is thrown.
  */
 export async function recognise(
   account: Account,
   job: Job,
   signal: AbortSignal,
-): Promise<Job['choices']> {
-  const key = job.photoKey;
-  const itemNow = (): Item | undefined => {
-    const item = account.records().tables.items[job.itemId];
-    return item?.photoKeys.includes(key) ? item : undefined;
-  };
+): Promise<Partial<Job>> {
+  const itemNow = (): Item | undefined =>
+    account.records().tables.items[job.itemId];
   const failures: unknown[] = [];
   const noteFailure = (error: unknown): undefined => void failures.push(error);
 
-  if (!itemNow()) return undefined;
+  const key = itemNow()?.photoKeys[0];
+  if (!key) return {};
   await account.pictures.uploaded([key], signal);
 
-  const identified =
-    job.began &&
-    (await account.api
-      .post('/ai/identify', { key }, identifyResponseSchema, { signal })
-      .catch(noteFailure));
-  const draft = believable(identified?.draft ?? {}, job);
-  const clothing = itemNow()?.clothing;
-  const needsCutout = (clothing ?? draft.clothing) && !clothing?.cutoutKey;
-  const cutout = needsCutout
-    ? await cutOut(account, key, signal).catch(noteFailure)
+  const suggested = job.kind !== 'cutout';
+  const identified = suggested
+    ? await account.api
+        .post('/ai/identify', { key }, identifyResponseSchema, { signal })
+        .catch(noteFailure)
     : undefined;
+  const blanksOf = (item: Item): Recognised =>
+    fillBlanks(
+      item,
+      identified?.draft ?? {},
+      Object.values(account.records().tables.categories),
+    );
 
-  const item = itemNow();
-  if (item) await account.save(changesFor(item, job, draft, cutout));
+  let item = itemNow();
+  const cutout =
+    item?.photoKeys[0] === key &&
+    lacksCutout(item, blanksOf(item)) &&
+    (await cutOut(account, item, key, signal).catch(noteFailure));
+
+  item = itemNow();
+  if (item?.photoKeys[0] !== key) return recognise(account, job, signal);
+  const fields = blanksOf(item);
+  if (cutout && lacksCutout(item, fields))
+    fields.clothing = { ...fields.clothing, ...cutout };
+  if (diff('items', item, fields))
+    await account.save([update('items', item.id, fields, { suggested })]);
   if (failures.length > 0) throw failures[0];
-  return identified?.choices;
+  return { photoKey: key, choices: identified?.choices };
 }

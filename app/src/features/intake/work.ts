@@ -1,55 +1,73 @@
 import { asApiError } from '../../api';
 import type { Account } from '../../sync';
 
-import { intakeJobs, isSameJob, type Job } from './jobs';
+import { amendJob, intakeJobs, isSameJob, type Job } from './jobs';
+import { isModelPending, isPassing, rest } from './patience';
+import { savePicked } from './picked';
 import { recognise } from './recognise';
 
 /** Enough to keep the server's workers busy while answers travel. */
 const PHOTOS_AT_ONCE = 3;
-/** How long a photo rests after the server was busy or out of reach. */
-const REST_MS = 3000;
+/** Time for a server, its database or its model to restart. No photo fails sooner. */
+const OUTAGE_MS = 20_000;
 
-/** Whether the same call may well succeed in a moment, with nothing changed. */
-function isPassing(error: unknown): boolean {
-  const { kind, code } = asApiError(error);
-  if (code === 'ai_allowance') return false;
-  return code === 'busy' || (kind !== 'refused' && kind !== 'failed');
-}
-
-/** Works through the waiting photos whenever online, until the result is called. */
+/**
+ * Saves the picked photos, and works through the waiting ones whenever online,
+ * until the result is called.
+ */
 export function startIntake(account: Account): () => void {
   const running = new Map<Job, AbortController>();
+  let saving = false;
   let stopped = false;
+  let failingSince: number | undefined;
 
-  const isWaiting = (job: Job): boolean => job.state === 'waiting';
   const settle = (job: Job, outcome: Partial<Job>): Promise<void> =>
-    account.local.set(intakeJobs, jobs =>
-      job.kind === 'cutout'
-        ? jobs.filter(each => each.kind !== 'cutout' || !isSameJob(each, job))
-        : jobs.map(each =>
-            isSameJob(each, job) ? { ...each, ...outcome } : each,
-          ),
-    );
+    job.kind === 'cutout'
+      ? account.local.set(intakeJobs, jobs =>
+          jobs.filter(each => !isSameJob(each, job)),
+        )
+      : amendJob(account, job, outcome);
 
   async function work(job: Job, signal: AbortSignal): Promise<void> {
     try {
-      const choices = await recognise(account, job, signal);
-      await settle(job, { state: 'done', choices });
-    } catch (error) {
+      const outcome = await recognise(account, job, signal);
+      failingSince = undefined;
+      await settle(job, { ...outcome, state: 'done', failure: undefined });
+    } catch (thrown) {
       if (signal.aborted) return;
-      if (isPassing(error))
-        await new Promise<void>(wake => setTimeout(wake, REST_MS));
-      else
-        await settle(job, {
-          state: 'failed',
-          failure: asApiError(error).message,
-        });
+      const error = asApiError(thrown);
+      const mayPass =
+        isPassing(error) ||
+        (error.kind === 'failed' &&
+          Date.now() - (failingSince ??= Date.now()) < OUTAGE_MS);
+      if (!mayPass)
+        return settle(job, { state: 'failed', failure: error.message });
+      if (isModelPending(error))
+        await amendJob(account, job, { failure: error.message });
+      await rest(error, signal);
     }
   }
 
+  function saveNext(jobs: readonly Job[]): void {
+    const job = jobs.find(each => each.picked && each.state !== 'failed');
+    if (saving || !job) return;
+    saving = true;
+    const next = (): void => {
+      saving = false;
+      keepUp();
+    };
+    savePicked(account, job).then(next, next);
+  }
+
   function keepUp(): void {
-    const able = !stopped && !account.signal.aborted && account.isOnline();
-    const waiting = able ? account.local.get(intakeJobs).filter(isWaiting) : [];
+    const isOpen = !stopped && !account.signal.aborted;
+    const jobs = isOpen ? account.local.get(intakeJobs) : [];
+    saveNext(jobs);
+
+    const waiting = account.isOnline()
+      ? jobs.filter(job => job.state === 'waiting' && !job.picked)
+      : [];
+    if (waiting.length === 0) failingSince = undefined;
     running.forEach((call, job) => {
       if (!waiting.some(each => isSameJob(each, job))) call.abort();
     });

@@ -1,5 +1,5 @@
 import { TouchUpScreen } from './screens/TouchUpScreen';
 
-export { useTouchUps } from './hooks/useTouchUps';
+export { useLocalTouchUps } from './hooks/useLocalTouchUps';
 
 export const touchUpRoutes = { fullScreen: { TouchUp: TouchUpScreen } };

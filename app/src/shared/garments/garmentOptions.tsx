@@ -1,3 +1,4 @@
+import { capitalise } from '@almirah/core/basics/text';
 import {
   COLOUR_LABELS,
   FORMALITY_LABELS,
@@ -9,12 +10,16 @@ import {
 import {
   type Colour,
   COLOURS,
+  FABRICS,
   FORMALITIES,
   GARMENT_TYPES,
   type GarmentType,
+  LENGTHS,
   PATTERNS,
   SEASONS,
+  SLEEVES,
   SLOT_OF_TYPE,
+  WARMTHS,
 } from '@almirah/core/schemas';
 
 import type { Option } from '../../components';
@@ -24,24 +29,33 @@ import { ColourDot } from './ColourDot';
 
 function labelled<T extends string>(
   values: readonly T[],
-  labels: Record<T, string>,
+  labelOf: (value: T) => string = capitalise,
 ): Option<T>[] {
-  return values.map(value => ({ value, label: labels[value] }));
+  return values.map(value => ({ value, label: labelOf(value) }));
 }
 
-export const TYPE_OPTIONS = GARMENT_TYPES.map((type): Option<GarmentType> => ({
+const TYPE_OPTIONS = GARMENT_TYPES.map((type): Option<GarmentType> => ({
   value: type,
   label: TYPE_LABELS[type],
   group: SLOT_PLURALS[SLOT_OF_TYPE[type]],
   leading: <GarmentDrawing type={type} side={34} />,
 }));
 
-export const COLOUR_OPTIONS = COLOURS.map((colour): Option<Colour> => ({
+const COLOUR_OPTIONS = COLOURS.map((colour): Option<Colour> => ({
   value: colour,
   label: COLOUR_LABELS[colour],
   leading: <ColourDot colour={colour} />,
 }));
 
-export const PATTERN_OPTIONS = labelled(PATTERNS, PATTERN_LABELS);
-export const SEASON_OPTIONS = labelled(SEASONS, SEASON_LABELS);
-export const FORMALITY_OPTIONS = labelled(FORMALITIES, FORMALITY_LABELS);
+/** A garment's labels, in the order that they are shown. */
+export const LABEL_OPTIONS = {
+  type: TYPE_OPTIONS,
+  colour: COLOUR_OPTIONS,
+  pattern: labelled(PATTERNS, pattern => PATTERN_LABELS[pattern]),
+  fabric: labelled(FABRICS),
+  sleeves: labelled(SLEEVES),
+  length: labelled(LENGTHS, length => `To the ${length}`),
+  warmth: labelled(WARMTHS),
+  season: labelled(SEASONS, season => SEASON_LABELS[season]),
+  formality: labelled(FORMALITIES, formality => FORMALITY_LABELS[formality]),
+};

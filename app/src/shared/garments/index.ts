@@ -1,6 +1,6 @@
 export * from './AwayBadge';
 export * from './ColourDot';
-export * from './garmentOptions';
+export * from './garmentLabels';
 export * from './GarmentTile';
 export * from './RankedTile';
 export * from './useAddClothes';

@@ -9,10 +9,10 @@ export interface Obstacle {
   reason: 'denied' | 'unavailable';
 }
 
-/** `take` and `choose` resolve to what was kept, which may be nothing. */
-interface PhotoPicking<T> {
-  take(): Promise<T[]>;
-  choose(limit: number): Promise<T[]>;
+/** `take` and `choose` resolve to whether any photo was kept. */
+interface PhotoPicking {
+  take(): Promise<boolean>;
+  choose(limit: number): Promise<boolean>;
   keeping: boolean;
   /** Why the last try opened nothing. */
   obstacle: Obstacle | null;
@@ -29,12 +29,12 @@ function isPicture(uri: string): Promise<boolean> {
 }
 
 /**
- * Opens the camera or the gallery, and hands each photo to `keep` in turn. A
+ * Opens the camera or the gallery, and hands `keep` all that was picked. A
  * file that is no picture is left out, since it would hold up its item's sync.
  */
-export function usePhotoPicker<T>(
-  keep: (uri: string) => Promise<T>,
-): PhotoPicking<T> {
+export function usePhotoPicker(
+  keep: (uris: string[]) => Promise<unknown>,
+): PhotoPicking {
   const { photoPicker } = useServices();
   const attempt = useAttempt();
   const [keeping, setKeeping] = useState(false);
@@ -43,24 +43,22 @@ export function usePhotoPicker<T>(
   async function receive(
     picked: PickedPhotos,
     source: Obstacle['source'],
-  ): Promise<T[]> {
+  ): Promise<boolean> {
     const { outcome } = picked;
     const opened = outcome === 'picked' || outcome === 'cancelled';
     setObstacle(opened ? null : { source, reason: outcome });
-    if (outcome !== 'picked') return [];
+    if (outcome !== 'picked') return false;
 
-    const kept: T[] = [];
-    const keepAll = async (): Promise<void> => {
-      for (const uri of picked.uris) {
-        if (source === 'camera' || (await isPicture(uri)))
-          kept.push(await keep(uri));
-        else setObstacle({ source, reason: 'unavailable' });
-      }
-    };
     setKeeping(true);
-    await attempt(keepAll());
+    const readable = await Promise.all(
+      picked.uris.map(uri => source === 'camera' || isPicture(uri)),
+    );
+    const uris = picked.uris.filter((_, index) => readable[index]);
+    if (readable.includes(false))
+      setObstacle({ source, reason: 'unavailable' });
+    const isKept = uris.length > 0 && (await attempt(keep(uris)));
     setKeeping(false);
-    return kept;
+    return isKept;
   }
 
   return {

@@ -7,12 +7,13 @@ import { outfitRules } from './outfits';
 import { reminderRules } from './reminders';
 import type { Rules } from './types';
 import { usageRules } from './uses';
+import { valuePointRules } from './valuations';
 
 export const RULES: { [E in Entity]?: Rules<E> } = {
   categories: categoryRules,
   items: itemRules,
   usageEvents: usageRules,
-  valuePoints: { defaults: ({ today }) => ({ at: today }) },
+  valuePoints: valuePointRules,
   maintenanceEntries: { defaults: ({ today }) => ({ date: today }) },
   reminders: reminderRules,
   outfits: outfitRules,

@@ -6,12 +6,12 @@ import {
   type Item,
   MAX_ITEMS,
   MAX_PHOTOS,
-  withoutCutout,
 } from '../../schemas';
 import { shownIn } from '../amounts';
 import { EditError, fieldError } from '../editError';
 import type { Step } from '../step';
 
+import { withOwnCutout } from './cutouts';
 import {
   checkKind,
   filingOf,
@@ -20,7 +20,8 @@ import {
   withNamedLabels,
 } from './itemKinds';
 import type { Rules } from './types';
-import { recordBookEdit, recordValueEdit, rescaleHistory } from './valuePoints';
+import { withValueEdit } from './valuations';
+import { recordBookEdit, rescaleHistory } from './valuePoints';
 import { replaceWarrantyReminder } from './warranty';
 
 function checkLimits(step: Step, item: Item, isNew: boolean): void {
@@ -68,12 +69,6 @@ function clothingOf(
   return joinsWardrobe ? BLANK_CLOTHING : null;
 }
 
-/** A cut-out lasts as long as one of the photos that it may have come from. */
-export function keepsCutout(item: Item, photoKeys: string[]): boolean {
-  const had = item.photoKeys;
-  return had.length === 0 || had.some(key => photoKeys.includes(key));
-}
-
 export const itemRules: Rules<'items'> = {
   prepare(step, change) {
     if (step.mode === 'recovered') return change;
@@ -93,7 +88,7 @@ export const itemRules: Rules<'items'> = {
   }),
 
   settle(step, merged, before, given) {
-    const item: Item = {
+    let item: Item = {
       ...merged,
       ...statusFields(merged, before, step.today),
       clothing: clothingOf(step, merged, before),
@@ -107,17 +102,15 @@ export const itemRules: Rules<'items'> = {
     const shown =
       before && shownIn('items', before, before.currency, item.currency);
     if (item.estValueMinor !== (shown?.estValueMinor ?? null)) {
-      item.estConfidence = given.estConfidence ?? null;
-      recordValueEdit(step, item);
+      item = withValueEdit(step, item, !before, given);
     }
     if (item.warrantyEnd !== (before?.warrantyEnd ?? null)) {
       replaceWarrantyReminder(step, item);
     }
+    item = withOwnCutout(item, before, given);
     if (!before) return item;
 
     recordBookEdit(step, item, before);
-    const hasCutout =
-      given.clothing?.cutoutKey || keepsCutout(before, item.photoKeys);
-    return inStep(hasCutout ? item : withoutCutout(item), before);
+    return inStep(item, before);
   },
 };

@@ -176,23 +176,6 @@ test('another book value writes the month’s point, without hiding that the res
   expect(needsMonthlyPoints(home.replica, home.today)).toBe(false);
 });
 
-test('a cut-out goes with the last of its photos, unless the edit brings one', () => {
-  const home = memoryAccount();
-  const [front, back, cutoutKey] = [newId(), newId(), newId()];
-  const clothing = { cutoutKey, cutoutAspect: 1 };
-  const id = home.add('items', { name: 'Coat', photoKeys: [front], clothing });
-  const after = fields => {
-    home.save(update('items', id, fields));
-    return home.item(id).clothing;
-  };
-  expect(after({ photoKeys: [back, front] })).toMatchObject(clothing);
-  expect(after({ photoKeys: [newId()], clothing })).toMatchObject(clothing);
-  expect(after({ photoKeys: [newId()] })).toMatchObject({
-    cutoutKey: null,
-    cutoutAspect: null,
-  });
-});
-
 test('an edit cannot freeze a list’s entry, or list an item twice', () => {
   const home = memoryAccount();
   const itemId = home.add('items', { name: 'Tent' });

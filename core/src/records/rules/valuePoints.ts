@@ -3,8 +3,8 @@ import { exponentOf, rescale } from '../../basics/money';
 import { ENTITIES, isOwned, type Item, type ValueMark } from '../../schemas';
 import { hasCurrency, storedIn } from '../amounts';
 import { DEFINITIONS } from '../definitions';
-import { monthlyPointId, valueEditPointId } from '../ids';
-import { addRow, idsInEdit, recordFields, saveRow, type Step } from '../step';
+import { monthlyPointId } from '../ids';
+import { addRow, recordFields, saveRow, type Step } from '../step';
 import { bookValue, currentAmount } from '../value';
 
 /** What an item's monthly point would hold, or null when it gets none. */
@@ -49,26 +49,6 @@ export function recordBookEdit(step: Step, item: Item, before: Item): void {
   const was = bookValue(before, step.today);
   const shown = was && rescale(was, before.currency, item.currency);
   if (book !== null && book !== shown) writeMonthlyPoint(step, item.id, book);
-}
-
-/** The items for which the edit brings a value point of its own. */
-const appraised = idsInEdit(
-  change =>
-    change.op === 'create' &&
-    change.entity === 'valuePoints' &&
-    change.fields.source !== 'depreciation' &&
-    change.fields.itemId,
-);
-
-export function recordValueEdit(step: Step, item: Item): void {
-  if (item.estValueMinor === null || appraised(step).has(item.id)) return;
-  addRow(step, 'valuePoints', {
-    ...recordFields(step, valueEditPointId(item.id, step.editId)),
-    itemId: item.id,
-    at: step.today,
-    valueMinor: item.estValueMinor,
-    source: item.estConfidence ? 'ai' : 'manual',
-  });
 }
 
 const IN_ITEM_CURRENCY = ENTITIES.filter(

@@ -1,2 +1,3 @@
 export * from './bookValue';
 export * from './currentValue';
+export * from './standing';

@@ -12,11 +12,8 @@ import {
   closetInsights,
   closetOf,
   costPerWear,
-  fillBlanks,
   filterCloset,
-  relabel,
   sortCloset,
-  UNNAMED,
 } from '.';
 
 const garment = (name: string, clothing = {}, fields = {}) =>
@@ -164,69 +161,5 @@ describe('the calendar', () => {
       'worn',
       'planned',
     ]);
-  });
-});
-
-describe('relabelling', () => {
-  const navyShirt = { type: 'shirt', colour: 'navy' };
-
-  it('renames only what was named by its labels, and can be undone', () => {
-    const pieces = [
-      garment('Navy shirt', navyShirt),
-      garment('Lucky shirt', navyShirt),
-      garment('Already', { colour: 'black' }),
-    ];
-    const { changes, undo } = relabel(pieces, { colour: 'black' });
-    expect(changes.map((change: any) => change.fields)).toEqual([
-      { name: 'Black shirt', clothing: { colour: 'black' } },
-      { clothing: { colour: 'black' } },
-    ]);
-    expect(undo.map((change: any) => change.fields)).toEqual([
-      { name: 'Navy shirt', clothing: { colour: 'navy' } },
-      { clothing: { colour: 'navy' } },
-    ]);
-  });
-});
-
-describe('filling in a recognised photo', () => {
-  const began = { categoryId: 'other', condition: 'good' } as const;
-  const shirt = {
-    name: 'Navy shirt',
-    clothing: { type: 'shirt', colour: 'navy', cutoutKey: 'automatic' },
-  } as const;
-
-  it('fills every blank', () => {
-    expect(fillBlanks(garment(UNNAMED.garments), began, shirt)).toEqual(shirt);
-  });
-
-  it('keeps the owner’s name, labels and touched-up cut-out', () => {
-    const own = garment('Lucky shirt', {
-      colour: 'black',
-      cutoutKey: 'touched-up',
-    });
-    expect(fillBlanks(own, began, shirt)).toEqual({
-      clothing: { type: 'shirt' },
-    });
-  });
-
-  it('names it after the owner’s labels', () => {
-    const own = garment(UNNAMED.garments, { colour: 'black' });
-    expect(fillBlanks(own, began, shirt).name).toBe('Black shirt');
-  });
-
-  it('keeps the owner’s category, brand and condition', () => {
-    const own = itemNamed('Flag', {
-      categoryId: 'keepsakes',
-      brand: 'Mine',
-      condition: 'poor',
-    });
-    const seen = {
-      ...shirt,
-      categoryId: 'clothing',
-      brand: 'Seen',
-      model: 'M1',
-      condition: 'new',
-    } as const;
-    expect(fillBlanks(own, began, seen)).toEqual({ model: 'M1' });
   });
 });

@@ -56,7 +56,9 @@ export const items = recordTable('items', {
   story: text(),
   sentimental: boolean().notNull(),
   photoKeys: uuid().array().notNull(),
+  touchUps: jsonb().notNull().default([]),
   clothing: jsonb(),
+  setByOwner: text().array().notNull().default([]),
   lastUsedAt: instant(),
   useCount: integer().notNull(),
 });

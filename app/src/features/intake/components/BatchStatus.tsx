@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { plural } from '@almirah/core/basics/text';
-import { isUnnamed } from '@almirah/core/wardrobe/closet';
+import { isUnnamed } from '@almirah/core/belongings/labelling';
 
 import {
   type Action,
@@ -16,34 +16,40 @@ import {
 import { useOnline } from '../../../hooks';
 import { space } from '../../../theme';
 import type { Batch } from '../hooks/useBatch';
+import type { Job } from '../jobs';
 
 interface Props {
   batch: Batch;
   /** Takes the place of Stop, Resume and Retry. */
   action?: Action;
-  /** More photos are still being saved, so the total is not known. */
-  adding?: boolean;
 }
 
-export function BatchStatus({ batch, action, adding }: Props): ReactElement {
+export function BatchStatus({ batch, action }: Props): ReactElement {
   const online = useOnline();
+  const { jobs } = batch;
   const { waiting, paused, failed } = batch.counts;
-  const total = batch.jobs.length;
+  const total = jobs.length;
   const unnamed = batch.items.filter(isUnnamed).length;
+  const unsaved = jobs.filter(job => job.picked);
+  const adding = unsaved.some(job => job.state === 'waiting');
+  const reasonFor = (state: Job['state']): string | undefined =>
+    [...unsaved, ...jobs].find(job => job.state === state && job.failure)
+      ?.failure;
   const again = (label: string): Action =>
     action ?? { label, onPress: () => batch.retry() };
 
-  if (waiting > 0 && !online) {
+  if (waiting > 0 && !online && !adding) {
     return (
       <Banner
         icon="cloud-off-outline"
-        title={`${plural(total, 'photo')} saved`}
+        title={`${plural(batch.items.length, 'photo')} saved`}
         message="The details fill in when you’re back online."
         action={action}
       />
     );
   }
   if (waiting > 0) {
+    const reason = reasonFor('waiting');
     return (
       <Card style={styles.progress}>
         <Stack grow gap="sm">
@@ -51,6 +57,11 @@ export function BatchStatus({ batch, action, adding }: Props): ReactElement {
             {adding ? 'Adding photos…' : `${total - waiting} of ${total} done`}
           </Text>
           <ProgressBar label="Photos done" value={(total - waiting) / total} />
+          {reason && (
+            <Text variant="footnote" tone="secondary">
+              {reason} Your photos are saved, and will be named then.
+            </Text>
+          )}
         </Stack>
         <Button
           {...(action ?? { label: 'Stop', onPress: batch.pause })}
@@ -60,23 +71,27 @@ export function BatchStatus({ batch, action, adding }: Props): ReactElement {
       </Card>
     );
   }
+  if (failed > 0) {
+    const lost = unsaved.filter(job => job.state === 'failed').length;
+    return (
+      <Banner
+        tone="warning"
+        title={
+          lost > 0
+            ? `${plural(lost, 'photo')} couldn’t be saved`
+            : `${plural(failed, 'photo')} kept, but not finished`
+        }
+        message={reasonFor('failed') ?? ''}
+        action={again('Retry all')}
+      />
+    );
+  }
   if (paused > 0) {
     return (
       <Banner
         icon="pause-circle-outline"
-        message={`Stopped with ${plural(paused, 'photo')} to go.`}
+        message={`${plural(paused, 'photo')} not recognised yet.`}
         action={again('Resume')}
-      />
-    );
-  }
-  if (failed > 0) {
-    const reason = batch.jobs.find(job => job.state === 'failed')?.failure;
-    return (
-      <Banner
-        tone="warning"
-        title={`${plural(failed, 'photo')} kept, but not finished`}
-        message={reason ?? ''}
-        action={again('Retry all')}
       />
     );
   }
@@ -86,10 +101,10 @@ export function BatchStatus({ batch, action, adding }: Props): ReactElement {
       title={`${plural(total, 'photo')} added`}
       message={
         unnamed > 0
-          ? `${unnamed} still to name. Tap a label to change it.`
+          ? `${unnamed} still to name.`
           : 'Tap a name or a label to change it.'
       }
-      action={action}
+      action={unnamed > batch.unsure.length ? again('Retry') : action}
     />
   );
 }

@@ -1,27 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { COLOUR_LABELS, TYPE_LABELS } from '@almirah/core/catalogue';
-import { update } from '@almirah/core/records';
 import {
-  type Clothing,
-  COLOURS,
-  GARMENT_TYPES,
-  isGarment,
-} from '@almirah/core/schemas';
-import { relabel } from '@almirah/core/wardrobe/closet';
+  type Correction,
+  likeliestKinds,
+  namedKindOf,
+} from '@almirah/core/belongings/labelling';
 
 import { OptionPicker, Sheet } from '../../../components';
-import { useRow, useRowsById, useSave } from '../../../hooks';
-import { ColourDot } from '../../../shared/garments';
+import { useRow, useRowsById } from '../../../hooks';
 import { useHomeOptions } from '../../../shared/items';
-import { GarmentDrawing } from '../../../shared/pictures';
+import { KindPicker } from '../../../shared/kinds';
+import { useIntake } from '../hooks/useIntake';
 import type { Job } from '../jobs';
 
-import { ChoiceGrid } from './ChoiceGrid';
+import { ColourGrid } from './ColourGrid';
 
 export interface Fix {
   job: Job;
-  label: 'type' | 'colour' | 'category';
+  label: 'kind' | 'colour' | 'category';
 }
 
 /** Corrects one label of one item with a single tap. */
@@ -33,18 +29,30 @@ export function FixSheet({
   const item = useRow('items', job.itemId);
   const categories = useRowsById('categories');
   const options = useHomeOptions();
-  const save = useSave();
+  const intake = useIntake();
   if (!item) return null;
+  const say = (said: Correction): unknown => intake.correct([item], said);
 
-  if (label === 'category' || !isGarment(item)) {
+  if (label === 'kind') {
+    const kind = namedKindOf(item, categories[item.categoryId]);
+    return (
+      <KindPicker
+        kind={kind}
+        likeliest={likeliestKinds(job.choices, kind)}
+        isGarment={item.clothing !== null}
+        onPick={kindId => say({ kindId })}
+        onClear={item.kindId ? () => say({ kindId: null }) : undefined}
+        onClose={onClose}
+      />
+    );
+  }
+  if (label === 'category') {
     const file = (categoryId: string): unknown =>
-      save([
-        update('items', item.id, {
-          categoryId,
-          lifeYears: categories[categoryId]?.defaultLifeYears,
-          ...(!categories[categoryId]?.isClothing && { clothing: null }),
-        }),
-      ]);
+      say(
+        item.clothing && !categories[categoryId]?.isClothing
+          ? { categoryId, kindId: null, inWardrobe: false }
+          : { categoryId },
+      );
     return (
       <OptionPicker
         visible
@@ -56,39 +64,16 @@ export function FixSheet({
       />
     );
   }
-
-  const { type, colour } = item.clothing;
-  const set = (labels: Partial<Clothing>): void => {
-    void save(relabel([item], labels).changes);
-    onClose();
-  };
   return (
-    <Sheet
-      visible
-      title={label === 'type' ? 'Type' : 'Colour'}
-      onClose={onClose}
-    >
-      {label === 'type' ? (
-        <ChoiceGrid
-          all={GARMENT_TYPES}
-          likeliest={job.choices?.types}
-          labels={TYPE_LABELS}
-          value={type}
-          draw={each => (
-            <GarmentDrawing type={each} colour={colour} side={50} />
-          )}
-          onPick={picked => set({ type: picked })}
-        />
-      ) : (
-        <ChoiceGrid
-          all={COLOURS}
-          likeliest={job.choices?.colours}
-          labels={COLOUR_LABELS}
-          value={colour}
-          draw={each => <ColourDot colour={each} side={36} />}
-          onPick={picked => set({ colour: picked })}
-        />
-      )}
+    <Sheet visible title="Colour" onClose={onClose}>
+      <ColourGrid
+        likeliest={job.choices?.colours}
+        value={item.clothing?.colour ?? null}
+        onPick={colour => {
+          say({ clothing: { colour } });
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }

@@ -9,8 +9,8 @@ export function Introduction({ kind }: { kind: IntakeKind }): ReactElement {
   const { identifiesAnything } = useCapabilities();
   if (kind === 'belongings') {
     const naming = identifiesAnything
-      ? 'Each is saved and named for you.'
-      : 'Clothes are named for you. Without an AI model, you name the rest.';
+      ? 'Each is named and filed for you.'
+      : 'Clothes are named for you. This server can’t recognise the rest yet.';
     return (
       <EmptyState
         icon="image-multiple-outline"

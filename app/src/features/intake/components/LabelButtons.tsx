@@ -1,14 +1,22 @@
 import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { capitalise } from '@almirah/core/basics/text';
-import { COLOUR_LABELS, TYPE_LABELS } from '@almirah/core/catalogue';
+import { namedKindOf } from '@almirah/core/belongings/labelling';
+import { COLOUR_LABELS } from '@almirah/core/catalogue';
 import type { Item } from '@almirah/core/schemas';
 
-import { Divider, Icon, Stack, Text, Touchable } from '../../../components';
+import {
+  Badge,
+  Divider,
+  Icon,
+  type IconName,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useRow } from '../../../hooks';
 import { ColourDot } from '../../../shared/garments';
-import { TOUCH } from '../../../theme';
+import { space, TOUCH } from '../../../theme';
 
 import type { Fix } from './FixSheet';
 
@@ -17,24 +25,37 @@ interface Props {
   onPress: (label: Fix['label']) => void;
 }
 
-/** A garment's type and colour, or another item's category. */
-export function LabelButtons({
-  item: { clothing, categoryId },
-  onPress,
-}: Props): ReactElement {
-  const category = useRow('categories', categoryId);
-  const label = clothing ? 'type' : 'category';
-  const shown = clothing
-    ? clothing.type && TYPE_LABELS[clothing.type]
-    : category?.name;
+/** Lies over the foot of the item's picture. */
+export function CategoryBadge({ item, onPress }: Props): ReactElement | null {
+  const category = useRow('categories', item.categoryId);
+  if (!category) return null;
+  return (
+    <Touchable
+      label={`Category, ${category.name}`}
+      onPress={() => onPress('category')}
+      style={styles.badge}
+    >
+      <Badge
+        tone="overlay"
+        icon={category.icon as IconName}
+        label={category.name}
+      />
+    </Touchable>
+  );
+}
+
+/** What an item is and, for a garment, its colour. */
+export function LabelButtons({ item, onPress }: Props): ReactElement {
+  const { clothing } = item;
+  const shown = namedKindOf(item, useRow('categories', item.categoryId))?.name;
   const colour = clothing?.colour;
   return (
     <>
       <Divider inset={10} />
       <Stack row>
         <Touchable
-          label={`${capitalise(label)}, ${shown ?? 'not set'}`}
-          onPress={() => onPress(label)}
+          label={`Kind, ${shown ?? 'not set'}`}
+          onPress={() => onPress('kind')}
           style={styles.wide}
         >
           <Text
@@ -42,7 +63,7 @@ export function LabelButtons({
             tone={shown ? 'accent' : 'secondary'}
             style={styles.words}
           >
-            {shown ?? capitalise(label)}
+            {shown ?? 'What is it?'}
           </Text>
           <Icon
             name="unfold-more-horizontal"
@@ -69,6 +90,15 @@ export function LabelButtons({
 }
 
 const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    maxWidth: '100%',
+    minHeight: TOUCH,
+    justifyContent: 'flex-end',
+    padding: space.xs,
+  },
   wide: {
     flex: 1,
     minHeight: TOUCH,

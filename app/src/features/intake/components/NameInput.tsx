@@ -1,12 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
-import { update } from '@almirah/core/records';
+import { isUnnamed } from '@almirah/core/belongings/labelling';
 import { type Item, itemSchema } from '@almirah/core/schemas';
-import { isUnnamed } from '@almirah/core/wardrobe/closet';
 
 import { inputText } from '../../../components';
-import { useSave } from '../../../hooks';
 import {
   makeStyles,
   TOUCH,
@@ -14,19 +12,19 @@ import {
   useTheme,
   weights,
 } from '../../../theme';
+import { useIntake } from '../hooks/useIntake';
 
 /** An item's name, saved when the owner leaves the field. */
 export function NameInput({ item }: { item: Item }): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
-  const save = useSave();
+  const intake = useIntake();
   // While the owner types, a name that arrives from the server stays out of the way.
   const [typed, setTyped] = useState<string | null>(null);
 
   const commit = (): void => {
     const name = typed?.trim();
-    if (name && name !== item.name)
-      void save([update('items', item.id, { name })]);
+    if (name && name !== item.name) void intake.correct([item], { name });
     setTyped(null);
   };
   // Closing the screen or scrolling away removes the field without a blur.

@@ -1,38 +1,50 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Spinner } from '../../../components';
+import {
+  Button,
+  Card,
+  CheckMark,
+  Spinner,
+  Touchable,
+} from '../../../components';
 import { useOnline, useRow } from '../../../hooks';
 import { ItemPicture } from '../../../shared/pictures';
 import { makeStyles, radius, space } from '../../../theme';
 import type { Job } from '../jobs';
 
 import type { Fix } from './FixSheet';
-import { LabelButtons } from './LabelButtons';
+import { CategoryBadge, LabelButtons } from './LabelButtons';
 import { NameInput } from './NameInput';
 import { TileMenu } from './TileMenu';
 
 interface Props {
   job: Job;
+  /** Undefined unless items are being selected. */
+  checked: boolean | undefined;
+  onToggle: (itemId: string) => void;
   onFix: (fix: Fix) => void;
   onRetry: (itemId: string) => void;
 }
 
+/** It has no item until its photo has been saved. */
 export const ReviewTile = memo(function ReviewTile({
   job,
+  checked,
+  onToggle,
   onFix,
   onRetry,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const styles = useStyles();
   const item = useRow('items', job.itemId);
   const online = useOnline();
-  if (!item) return null;
+  const fix = (label: Fix['label']): void => onFix({ job, label });
 
   return (
-    <View role="group" aria-label={item.name} style={styles.cell}>
+    <View role="group" aria-label={item?.name ?? 'Photo'} style={styles.cell}>
       <Card style={styles.card}>
         <View style={styles.picture}>
-          <ItemPicture item={item} />
+          {item && <ItemPicture item={item} />}
           {job.state === 'waiting' && online && (
             <View style={[StyleSheet.absoluteFill, styles.veil]}>
               <Spinner />
@@ -44,19 +56,30 @@ export const ReviewTile = memo(function ReviewTile({
                 label="Retry"
                 icon="refresh"
                 size="small"
-                onPress={() => onRetry(item.id)}
+                onPress={() => onRetry(job.itemId)}
               />
             </View>
           )}
-          <View style={styles.corner}>
-            <TileMenu
-              item={item}
-              onRefile={() => onFix({ job, label: 'category' })}
-            />
-          </View>
+          {item && !item.clothing && (
+            <CategoryBadge item={item} onPress={fix} />
+          )}
+          {item && checked === undefined && (
+            <TileMenu item={item} onRefile={() => fix('category')} />
+          )}
         </View>
-        <NameInput key={item.id} item={item} />
-        <LabelButtons item={item} onPress={label => onFix({ job, label })} />
+        {item && <NameInput key={item.id} item={item} />}
+        {item && <LabelButtons item={item} onPress={fix} />}
+        {item && checked !== undefined && (
+          <Touchable
+            role="checkbox"
+            label={item.name}
+            selected={checked}
+            onPress={() => onToggle(item.id)}
+            style={[styles.selectable, checked && styles.checked]}
+          >
+            <CheckMark checked={checked} />
+          </Touchable>
+        )}
       </Card>
     </View>
   );
@@ -72,5 +95,14 @@ const useStyles = makeStyles(({ colours }) => ({
     opacity: 0.7,
   },
   centre: { alignItems: 'center', justifyContent: 'center' },
-  corner: { position: 'absolute', top: 0, right: 0 },
+  selectable: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    padding: space.sm,
+    borderWidth: 2,
+    borderRadius: radius.md,
+    borderColor: 'transparent',
+  },
+  checked: { borderColor: colours.accent },
 }));

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -6,6 +7,7 @@ import type { Item } from '@almirah/core/schemas';
 import { type Action, MoreMenu } from '../../../components';
 import { useItemActions } from '../../../shared/items';
 
+/** Lies over the corner of the item's picture. */
 export function TileMenu({
   item,
   onRefile,
@@ -40,10 +42,16 @@ export function TileMenu({
     },
   ];
   return (
-    <MoreMenu
-      variant="raised"
-      label={`More for ${item.name}`}
-      actions={actions}
-    />
+    <View style={styles.corner}>
+      <MoreMenu
+        variant="raised"
+        label={`More for ${item.name}`}
+        actions={actions}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, right: 0 },
+});

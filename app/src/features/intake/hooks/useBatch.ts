@@ -2,57 +2,55 @@ import { useMemo } from 'react';
 
 import type { Item } from '@almirah/core/schemas';
 
-import { useLocalValue, useRowsById } from '../../../hooks';
-import { countJobs, intakeJobs, type IntakeKind, type Job } from '../jobs';
+import {
+  useAccount,
+  useAttempt,
+  useLocalValue,
+  useRowsById,
+} from '../../../hooks';
+import { type BatchControls, batchControls } from '../batch';
+import {
+  countJobs,
+  intakeJobs,
+  type IntakeKind,
+  isUnsure,
+  type Job,
+  jobsToReview,
+} from '../jobs';
 
-export interface Batch {
+export interface Batch extends BatchControls {
   jobs: Job[];
+  unsure: Job[];
   counts: Record<Job['state'], number>;
   items: Item[];
-  pause(): void;
-  /** Queues the paused and failed photos again, or one item's. */
-  retry(itemId?: string): void;
-  /** Ends the review of all but the photos that are still being worked on. */
-  finish(): void;
 }
 
 /** The photos of one kind that were added and are not yet reviewed. */
 export function useBatch(kind: IntakeKind): Batch {
-  const [all, setAll] = useLocalValue(intakeJobs);
+  const account = useAccount();
+  const attempt = useAttempt();
+  const [stored] = useLocalValue(intakeJobs);
   const items = useRowsById('items');
   const jobs = useMemo(
-    () => all.filter(job => job.kind === kind && items[job.itemId]),
-    [all, kind, items],
+    () => jobsToReview(stored, items, kind),
+    [stored, items, kind],
   );
 
-  const controls = useMemo((): Pick<Batch, 'pause' | 'retry' | 'finish'> => {
-    const move = (
-      state: Job['state'],
-      when: (job: Job) => boolean,
-    ): Promise<void> =>
-      setAll(current =>
-        current.map(job =>
-          job.kind === kind && when(job) ? { ...job, state } : job,
-        ),
-      );
+  const controls = useMemo((): BatchControls => {
+    const { pause, retry, enterRoom, finish } = batchControls(account, kind);
     return {
-      pause: () => move('paused', job => job.state === 'waiting'),
-      retry: itemId =>
-        move(
-          'waiting',
-          job => job.state !== 'done' && (itemId ?? job.itemId) === job.itemId,
-        ),
-      finish: () =>
-        setAll(current =>
-          current.filter(job => job.kind !== kind || job.state === 'waiting'),
-        ),
+      pause: () => attempt(pause()),
+      retry: itemId => attempt(retry(itemId)),
+      enterRoom: roomId => attempt(enterRoom(roomId)),
+      finish: () => attempt(finish()),
     };
-  }, [kind, setAll]);
+  }, [account, attempt, kind]);
 
   return {
     jobs,
+    unsure: jobs.filter(job => isUnsure(job, items[job.itemId])),
     counts: countJobs(jobs),
-    items: jobs.map(job => items[job.itemId]!),
+    items: jobs.flatMap(job => items[job.itemId] ?? []),
     ...controls,
   };
 }

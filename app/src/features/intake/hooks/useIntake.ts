@@ -1,21 +1,51 @@
 import { useEffect } from 'react';
 
-import { useAccount, useAttempt } from '../../../hooks';
-import { intakeJobs, type Job } from '../jobs';
+import {
+  correct,
+  type Correction,
+  needsCutout,
+} from '@almirah/core/belongings/labelling';
+import type { Item } from '@almirah/core/schemas';
+
+import { useAccount, useAttempt, useSave } from '../../../hooks';
+import { type Job, putJobs } from '../jobs';
 import { startIntake } from '../work';
 
 interface Intake {
-  /** Gives a saved garment its cut-out in the background, now or once online. */
-  cutOut(itemId: string, photoKey: string): Promise<unknown>;
+  /** Gives saved garments their cut-outs in the background, now or once online. */
+  cutOut(itemIds: string[]): Promise<unknown>;
+  /** Saves a correction, with Undo if it has a message. New garments are cut out. */
+  correct(
+    items: readonly Item[],
+    said: Correction,
+    message?: string,
+  ): Promise<boolean>;
 }
 
 export function useIntake(): Intake {
-  const { local } = useAccount();
+  const account = useAccount();
   const attempt = useAttempt();
+  const save = useSave();
+
+  async function cutOut(itemIds: string[]): Promise<void> {
+    const jobs = itemIds.flatMap((itemId): Job[] => {
+      const item = account.records().tables.items[itemId];
+      const photoKey = item && needsCutout(item) && item.photoKeys[0];
+      return photoKey
+        ? [{ itemId, photoKey, kind: 'cutout', state: 'waiting' }]
+        : [];
+    });
+    if (jobs.length > 0) await attempt(putJobs(account, jobs));
+  }
+
   return {
-    cutOut(itemId, photoKey) {
-      const job: Job = { itemId, photoKey, kind: 'cutout', state: 'waiting' };
-      return attempt(local.set(intakeJobs, jobs => [...jobs, job]));
+    cutOut,
+    async correct(items, said, message) {
+      const categories = Object.values(account.records().tables.categories);
+      const { changes, undo } = correct(items, said, categories);
+      if (!(await save(changes, { message, undo }))) return false;
+      await cutOut(items.filter(item => !item.clothing).map(item => item.id));
+      return true;
     },
   };
 }

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   type StaticScreenProps,
   useNavigation,
@@ -9,22 +8,19 @@ import {
   Button,
   ButtonRow,
   Card,
-  LongList,
   ModalScreen,
   SelectField,
-  Stack,
+  useSelection,
 } from '../../../components';
 import { useAccount } from '../../../hooks';
 import { useHomeOptions, useItemActions } from '../../../shared/items';
 import { ObstacleBanner, usePhotoPicker } from '../../../shared/photo-picker';
-import { space } from '../../../theme';
-import { BatchStatus } from '../components/BatchStatus';
-import { type Fix, FixSheet } from '../components/FixSheet';
 import { Introduction } from '../components/Introduction';
-import { ReviewTile } from '../components/ReviewTile';
+import { ReviewGrid } from '../components/ReviewGrid';
+import { ReviewSelection } from '../components/ReviewSelection';
 import { useBatch } from '../hooks/useBatch';
 import { type IntakeKind, MOST_AT_ONCE } from '../jobs';
-import { savePhoto } from '../savePhoto';
+import { addPicked } from '../picked';
 
 export function AddManyScreen({
   route,
@@ -36,26 +32,27 @@ export function AddManyScreen({
   const navigation = useNavigation();
   const { rooms } = useHomeOptions();
   const [roomId, setRoomId] = useState(route.params.roomId ?? null);
-  const [fix, setFix] = useState<Fix | null>(null);
+  const selection = useSelection();
   const batch = useBatch(kind);
   const { moveTo } = useItemActions();
   const account = useAccount();
-  const picker = usePhotoPicker(uri => savePhoto(account, uri, kind, roomId));
+  const picker = usePhotoPicker(uris => addPicked(account, uris, kind, roomId));
   const reviewing = batch.jobs.length > 0;
 
   // The camera opens again after each photo, until the owner closes it.
   const keepShooting = async (): Promise<void> => {
-    const taken = await picker.take();
-    if (taken.length > 0) await keepShooting();
+    if (await picker.take()) await keepShooting();
   };
   // The next photos go in this room, and so do those that have none yet.
   const enterRoom = (chosen: string | null): void => {
     setRoomId(chosen);
     const roomless = batch.items.filter(item => item.roomId === null);
-    if (chosen && roomless.length > 0) void moveTo(roomless, chosen);
+    if (!chosen) return;
+    void batch.enterRoom(chosen);
+    if (roomless.length > 0) void moveTo(roomless, chosen);
   };
   const finish = (): void => {
-    batch.finish();
+    void batch.finish();
     if (kind === 'garments')
       navigation.navigate('Wardrobe', { view: 'closet' });
     else navigation.navigate('Items');
@@ -80,58 +77,43 @@ export function AddManyScreen({
       confirm={reviewing ? { label: 'Done', onPress: finish } : undefined}
       scroll={!reviewing}
       footer={
-        <>
-          {picker.obstacle && <ObstacleBanner {...picker.obstacle} />}
-          <ButtonRow>
-            <Button
-              grow
-              label={reviewing ? 'Add more' : 'Choose photos'}
-              icon={reviewing ? 'plus' : undefined}
-              variant={reviewing ? 'tinted' : 'filled'}
-              busy={picker.keeping}
-              onPress={() => picker.choose(MOST_AT_ONCE)}
-            />
-            <Button
-              grow
-              label="Camera"
-              icon="camera-outline"
-              variant="tinted"
-              disabled={picker.keeping}
-              onPress={keepShooting}
-            />
-          </ButtonRow>
-        </>
+        selection.active ? (
+          <ReviewSelection selection={selection} shown={batch.items} />
+        ) : (
+          <>
+            {picker.obstacle && <ObstacleBanner {...picker.obstacle} />}
+            <ButtonRow>
+              <Button
+                grow
+                label={reviewing ? 'Add more' : 'Choose photos'}
+                icon={reviewing ? 'plus' : undefined}
+                variant={reviewing ? 'tinted' : 'filled'}
+                busy={picker.keeping}
+                onPress={() => picker.choose(MOST_AT_ONCE)}
+              />
+              <Button
+                grow
+                label="Camera"
+                icon="camera-outline"
+                variant="tinted"
+                disabled={picker.keeping}
+                onPress={keepShooting}
+              />
+            </ButtonRow>
+          </>
+        )
       }
     >
       {reviewing ? (
-        <LongList
-          data={batch.jobs}
-          numColumns={2}
-          keyExtractor={job => job.itemId}
-          renderItem={({ item }) => (
-            <ReviewTile job={item} onFix={setFix} onRetry={batch.retry} />
-          )}
-          ListHeaderComponent={
-            <Stack gap="sm" style={styles.header}>
-              <BatchStatus batch={batch} adding={picker.keeping} />
-              {room}
-            </Stack>
-          }
-          contentContainerStyle={styles.grid}
-        />
+        <ReviewGrid batch={batch} selection={selection}>
+          {room}
+        </ReviewGrid>
       ) : (
         <>
           <Introduction kind={kind} />
           {room}
         </>
       )}
-      {fix && <FixSheet {...fix} onClose={() => setFix(null)} />}
     </ModalScreen>
   );
 }
-
-// Each cell brings a margin of its own, which completes the screen's.
-const styles = StyleSheet.create({
-  grid: { paddingHorizontal: space.md, paddingBottom: space.lg },
-  header: { padding: space.xs },
-});

@@ -28,7 +28,7 @@ function whatToExpect(online: boolean, identifiesAnything: boolean): string {
     return 'You are offline. The photo is kept, and you fill in the details.';
   return identifiesAnything
     ? 'Almirah fills in what it recognises, for you to check.'
-    : 'Almirah recognises clothes. Other things need an AI model on your server.';
+    : 'Almirah recognises clothes. This server can’t recognise other things yet.';
 }
 
 /** The card that starts a new item from the camera or the gallery. */
@@ -40,13 +40,11 @@ export function PhotoStart({
 }: Props): ReactElement {
   const online = useOnline();
   const { identifiesAnything } = useCapabilities();
-  const picker = usePhotoPicker(useAccount().pictures.keep);
+  const { pictures } = useAccount();
+  const picker = usePhotoPicker(async uris =>
+    onPhotos(await Promise.all(uris.map(uri => pictures.keep(uri)))),
+  );
   const obstacle = picker.obstacle ?? earlierObstacle;
-
-  async function start(picking: Promise<string[]>): Promise<void> {
-    const keys = await picking;
-    if (keys.length > 0) onPhotos(keys);
-  }
 
   return (
     <>
@@ -69,14 +67,14 @@ export function PhotoStart({
               grow
               icon="camera"
               label="Take photo"
-              onPress={() => start(picker.take())}
+              onPress={picker.take}
             />
             <Button
               grow
               variant="tinted"
               icon="image-multiple"
               label="Gallery"
-              onPress={() => start(picker.choose(1))}
+              onPress={() => picker.choose(1)}
             />
           </ButtonRow>
         </Stack>

@@ -1,10 +1,10 @@
-import { parseDecimal } from '@almirah/core/basics/money';
-import {
-  DEFAULT_RESIDUAL_PCT,
-  type Fields,
-  itemSchema,
-} from '@almirah/core/schemas';
+import { pick } from 'es-toolkit/object';
 
+import { parseDecimal } from '@almirah/core/basics/money';
+import { isUnnamed } from '@almirah/core/belongings/labelling';
+import { type Fields, itemSchema } from '@almirah/core/schemas';
+
+import { describedBy } from './description';
 import { readAmount } from './readAmount';
 import {
   AMOUNT_FIELDS,
@@ -14,8 +14,9 @@ import {
   ESTIMATE_NAMES,
   type FormContext,
   type InputName,
-  isForWardrobe,
   type ItemValues,
+  LABEL_NAMES,
+  PLAIN_FIELDS,
   TEXT_FIELDS,
 } from './values';
 
@@ -30,24 +31,14 @@ export function readForm(
   values: ItemValues,
   context: FormContext,
 ): FormReading {
-  const { type, colour, pattern, season, formality, currency } = values;
-  const category = categoryOf(values, context);
+  const { currency, began } = values;
+  const described = describedBy(values, context);
   const errors: FormReading['errors'] = {};
   const fields: Fields<'items'> = {
-    categoryId: category?.id,
-    roomId: values.roomId,
-    status: values.status,
-    condition: values.condition ?? 'good',
-    currency,
-    purchaseDate: values.purchaseDate,
-    warrantyEnd: values.warrantyEnd,
-    sentimental: values.sentimental,
-    photoKeys: values.photoKeys,
-    lifeYears: category?.defaultLifeYears,
-    residualPct: DEFAULT_RESIDUAL_PCT,
-    clothing: isForWardrobe(values, context)
-      ? { type, colour, pattern, season, formality }
-      : null,
+    ...pick(values, PLAIN_FIELDS),
+    ...pick(described, ['kindId', 'lifeYears', 'residualPct', 'setByOwner']),
+    categoryId: categoryOf(values, context)?.id,
+    clothing: described.clothing && pick(described.clothing, LABEL_NAMES),
   };
 
   function check(
@@ -59,8 +50,10 @@ export function readForm(
     else Object.assign(fields, { [name]: data });
   }
 
+  // A photo that waits to be recognised may go on waiting.
+  const noName = isUnnamed(began) ? began.name : '';
   for (const name of TEXT_FIELDS) {
-    check(name, values[name].trim() || (name === 'name' ? '' : null));
+    check(name, values[name].trim() || (name === 'name' ? noName : null));
   }
   for (const name of ['lifeYears', 'residualPct'] as const) {
     if (values[name].trim() === '') continue;
@@ -75,7 +68,7 @@ export function readForm(
     else fields[AMOUNT_FIELDS[name]] = amount.amountMinor;
   }
   for (const name of ESTIMATE_NAMES) {
-    const estimate = values.suggested.includes(name) && values.estimates[name];
+    const estimate = values.estimated.includes(name) && values.estimates[name];
     fields[CONFIDENCE_FIELDS[name]] = estimate ? estimate.confidence : null;
   }
   return { fields, errors };

@@ -1,50 +1,83 @@
-import { amountText } from '@almirah/core/basics/money';
-import { acceptable } from '@almirah/core/records';
-import type { ItemDraft, ValueResponse } from '@almirah/core/schemas';
+import { omit, omitBy } from 'es-toolkit/object';
 
+import { kindById } from '@almirah/core/catalogue';
+
+import { describedBy } from './description';
+import { followEstimates } from './estimates';
 import {
-  ESTIMATE_NAMES,
+  categoryOf,
+  describingInputs,
+  type FormContext,
   type InputName,
   type Inputs,
   type ItemValues,
+  type Seen,
 } from './values';
 
-/** `asked` is the form as it was when the call began. */
-function suggest(
+/** Brings every input that the owner has left alone into line with the rest. */
+function follow(
+  before: ItemValues,
   values: ItemValues,
-  asked: ItemValues,
-  suggestions: { [K in InputName]?: Inputs[K] | null },
+  context: FormContext,
 ): ItemValues {
-  const accepted = acceptable(suggestions, values, {
-    isProvisional: name => values.suggested.includes(name),
-    wasEdited: name => values.changes[name] !== asked.changes[name],
-  });
-  const names = Object.keys(accepted) as InputName[];
-  const suggested = [...new Set([...values.suggested, ...names])];
-  return { ...values, ...(accepted as Partial<Inputs>), suggested };
+  const inputs = describingInputs(describedBy(values, context), context);
+  const untouched = omitBy(inputs, (_, name) => Boolean(values.changes[name]));
+  return followEstimates(before, { ...values, ...untouched }, context);
 }
 
-export function withDraft(
+/** The owner's earlier inputs that a new one takes back. */
+function overruled(
   values: ItemValues,
-  asked: ItemValues,
-  { clothing, ...draft }: ItemDraft,
-): ItemValues {
-  return suggest(values, asked, { ...draft, ...clothing });
-}
-
-export function withEstimates(
-  values: ItemValues,
-  asked: ItemValues,
-  response: ValueResponse,
-  locale: string,
-): ItemValues {
-  const estimates = { ...values.estimates };
-  const amounts: Partial<Inputs> = {};
-  for (const name of ESTIMATE_NAMES) {
-    const estimate = response[name];
-    if (!estimate) continue;
-    estimates[name] = estimate;
-    amounts[name] = amountText(estimate.amountMinor, asked.currency, locale);
+  name: InputName,
+  context: FormContext,
+): InputName[] {
+  if (name === 'type') return ['kindId'];
+  if (name !== 'kindId') {
+    return values.changes.type && !describedBy(values, context).clothing
+      ? ['type']
+      : [];
   }
-  return suggest({ ...values, estimates }, asked, amounts);
+  const names: InputName[] = ['type'];
+  if (values.name.trim() === '') names.push('name');
+  if (kindById(values.kindId)?.garment) return names;
+  if (categoryOf(values, context)?.isClothing) names.push('categoryId');
+  return [...names, 'inWardrobe'];
+}
+
+/** From here on the input is the owner's, whoever filled it before. */
+export function withInput<K extends InputName>(
+  values: ItemValues,
+  name: K,
+  value: Inputs[K],
+  context: FormContext,
+): ItemValues {
+  const next: ItemValues = {
+    ...values,
+    [name]: value,
+    changes: { ...values.changes, [name]: (values.changes[name] ?? 0) + 1 },
+    estimated: values.estimated.filter(other => other !== name),
+    revalued: values.revalued || name === 'value',
+  };
+  // Amounts keep their numbers in another currency, estimates among them.
+  if (name === 'currency') return next;
+  next.changes = omit(next.changes, overruled(next, name, context));
+  if (next.seen?.key && !next.photoKeys.includes(next.seen.key))
+    next.seen = null;
+  return follow(values, next, context);
+}
+
+/** `asked` is the form as it was when the call began. */
+export function withSeen(
+  values: ItemValues,
+  asked: ItemValues,
+  seen: Seen,
+  context: FormContext,
+): ItemValues {
+  const next = { ...values, seen };
+  // A name that was cleared before asking is there to be filled.
+  if (values.name.trim() === '' && values.changes.name === asked.changes.name) {
+    if (values.changes.name) next.began = { ...values.began, name: '' };
+    next.changes = omit(values.changes, ['name']);
+  }
+  return follow(values, next, context);
 }

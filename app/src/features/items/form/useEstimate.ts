@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { isEmptyObject } from 'es-toolkit/predicate';
 
 import {
   type AiSource,
@@ -7,10 +8,20 @@ import {
 } from '@almirah/core/schemas';
 
 import { useToast } from '../../../components';
-import { useAccount, useRequest, useToday } from '../../../hooks';
+import {
+  useAccount,
+  useCapabilities,
+  useOnline,
+  useRequest,
+  useToday,
+} from '../../../hooks';
 
-import { withEstimates } from './suggestions';
+import { withEstimates } from './estimates';
+import { readForm } from './readForm';
 import type { ItemForm } from './useItemForm';
+
+/** Time to finish typing a price. */
+const SETTLE_MS = 1500;
 
 export interface Estimating {
   busy: boolean;
@@ -46,9 +57,7 @@ export function useEstimate(form: ItemForm, atOnce: boolean): Estimating {
     const garmentType = fields.clothing?.type;
     const response = await request.run({ ...fields, garmentType, today });
     if (!response) return;
-    form.update(current =>
-      withEstimates(current, values, response, context.locale),
-    );
+    form.update(current => withEstimates(current, values, response, context));
   }
 
   const start = useEffectEvent(run);
@@ -56,8 +65,22 @@ export function useEstimate(form: ItemForm, atOnce: boolean): Estimating {
     if (atOnce) start();
   }, [atOnce]);
 
-  const { busy, error, result } = request;
+  // The phone knows only the built-in guide, so a model is asked again.
+  const { estimates, estimatedBy } = form.values;
+  const { textModel } = useCapabilities();
+  const isInterim = useOnline() && textModel && estimatedBy === 'phone';
+  const refresh = useEffectEvent(() => {
+    if (isEmptyObject(readForm(form.values, form.context).errors)) run();
+  });
+  useEffect(() => {
+    const timer = isInterim ? setTimeout(refresh, SETTLE_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [isInterim, estimates]);
+
+  const { busy, error } = request;
+  const source =
+    estimatedBy === 'phone' ? 'built-in' : (estimatedBy ?? undefined);
   const priceWanted = error?.fields?.purchasePriceMinor;
   const failure = priceWanted ? undefined : error?.message;
-  return { busy, priceWanted, failure, source: result?.source, run };
+  return { busy, priceWanted, failure, source, run };
 }

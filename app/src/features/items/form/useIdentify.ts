@@ -1,7 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { isEmptyObject } from 'es-toolkit/predicate';
 
-import { type AiSource, identifyResponseSchema } from '@almirah/core/schemas';
+import {
+  type IdentifyResponse,
+  identifyResponseSchema,
+} from '@almirah/core/schemas';
 
+import { asApiError } from '../../../api';
 import { useToast } from '../../../components';
 import {
   useAccount,
@@ -9,41 +14,56 @@ import {
   useOnline,
   useRequest,
 } from '../../../hooks';
+import { isModelPending, rest } from '../../intake';
 
-import { withDraft } from './suggestions';
+import { withSeen } from './suggestions';
 import type { ItemForm } from './useItemForm';
 
 const FAILURE = "Couldn't identify; fill in manually";
 
 interface Identify {
-  /** Whether the form has a photo or code to go on, and no name yet. */
+  /** Whether the form has a photo or code to go on, and lacks a name or a kind. */
   offered: boolean;
   busy: boolean;
-  /** Who made the draft, once there is one. */
-  source: AiSource | undefined;
+  /** Why the server cannot answer yet. */
+  delay: string | undefined;
   run(): Promise<void>;
   cancel(): void;
 }
 
 /** Fills the form's blanks from its first photo or its scanned code. */
-export function useIdentify({ values, update }: ItemForm): Identify {
+export function useIdentify({ values, context, update }: ItemForm): Identify {
   const { api, pictures } = useAccount();
   const online = useOnline();
   const toast = useToast();
-  const readsCodes = useCapabilities().identifiesAnything;
+  const [delay, setDelay] = useState<string>();
+  const readsCodes = useCapabilities().textModel;
   const [key] = values.photoKeys;
   const barcode = (readsCodes && values.barcode.trim()) || undefined;
-  const offered = Boolean(key ?? barcode) && values.name.trim() === '';
+  const isNameless = values.name.trim() === '';
+  const offered =
+    Boolean(key ?? barcode) && (isNameless || !(values.kindId ?? values.seen));
+
+  async function identify(signal: AbortSignal): Promise<IdentifyResponse> {
+    try {
+      const asked = { key, barcode };
+      return await api.post('/ai/identify', asked, identifyResponseSchema, {
+        signal,
+      });
+    } catch (thrown) {
+      const error = asApiError(thrown);
+      if (!isModelPending(error)) throw error;
+      setDelay(error.message);
+      await rest(error, signal);
+      return identify(signal);
+    }
+  }
 
   const request = useRequest(
     async signal => {
+      setDelay(undefined);
       if (key) await pictures.uploaded([key], signal);
-      return api.post(
-        '/ai/identify',
-        { key, barcode },
-        identifyResponseSchema,
-        { signal },
-      );
+      return identify(signal);
     },
     { onError: () => toast(FAILURE) },
   );
@@ -51,16 +71,18 @@ export function useIdentify({ values, update }: ItemForm): Identify {
   async function run(): Promise<void> {
     const response = await request.run();
     if (!response) return;
-    if (Object.keys(response.draft).length === 0) toast(FAILURE);
-    update(current => withDraft(current, values, response.draft));
+    if (isEmptyObject(response.draft) && !response.choices) toast(FAILURE);
+    else
+      update(current =>
+        withSeen(current, values, { ...response, key }, context),
+      );
   }
 
-  const runIfOffered = useEffectEvent(() => {
-    if (offered && online) run();
+  const runIfNameless = useEffectEvent(() => {
+    if (offered && isNameless && online) run();
     else request.cancel();
   });
-  useEffect(() => runIfOffered(), [key]);
+  useEffect(() => runIfNameless(), [key]);
 
-  const { busy, cancel, result } = request;
-  return { offered, busy, source: result?.source, run, cancel };
+  return { offered, busy: request.busy, delay, run, cancel: request.cancel };
 }

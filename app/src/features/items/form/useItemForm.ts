@@ -3,13 +3,8 @@ import { useFormik } from 'formik';
 import type { Fields } from '@almirah/core/schemas';
 
 import { readForm } from './readForm';
-import {
-  type FormContext,
-  type InputName,
-  type Inputs,
-  type ItemValues,
-  withInput,
-} from './values';
+import { withInput } from './suggestions';
+import type { FormContext, InputName, Inputs, ItemValues } from './values';
 
 interface Bound<V> {
   value: V;
@@ -60,13 +55,16 @@ export function useItemForm(
     touched[name] ? (errors[name] as string | undefined) : undefined;
 
   const set: ItemForm['set'] = (name, value) => {
-    setValues(current => withInput(current, name, value));
+    setValues(current => withInput(current, name, value, context));
   };
 
   const bind = <K extends InputName>(name: K): Bound<Inputs[K]> => ({
     value: values[name],
     error: errorOf(name),
-    suggested: values.suggested.includes(name),
+    suggested:
+      Boolean(values[name]) &&
+      (values.estimated.some(estimated => estimated === name) ||
+        (!values.changes[name] && values[name] !== initialValues[name])),
   });
 
   return {

@@ -1,22 +1,13 @@
-import { pick } from 'es-toolkit/object';
+import { codeKey } from '@almirah/core/basics/barcodes';
+import { plural } from '@almirah/core/basics/text';
 
-import { create, editItem, keepsCutout } from '@almirah/core/records';
-import { CUTOUT_FIELDS, type Item } from '@almirah/core/schemas';
-
-import { useToast } from '../../../components';
+import { DISCARD_CHANGES, useConfirm, useToast } from '../../../components';
 import { useRow, useSave } from '../../../hooks';
 import { useIntake } from '../../intake';
 import { useDuplicateCheck } from '../hooks/useDuplicateCheck';
 
-import { readForm } from './readForm';
-import { confirmsValue, type FormContext, type ItemValues } from './values';
-
-/** The item that the form was filled from, as it was then. */
-export interface Origin {
-  item: Item;
-  /** False when the form makes a copy of it. */
-  editing: boolean;
-}
+import { changesOf } from './changes';
+import type { FormContext, ItemValues, Origin } from './values';
 
 /** Resolves to the item's id, or to undefined if the form should stay open. */
 export function useSaveItem(
@@ -25,7 +16,8 @@ export function useSaveItem(
 ): (values: ItemValues) => Promise<string | undefined> {
   const save = useSave();
   const intake = useIntake();
-  const mayAdd = useDuplicateCheck();
+  const confirm = useConfirm();
+  const mayAdd = useDuplicateCheck(() => confirm(DISCARD_CHANGES));
   const toast = useToast();
   const stored = useRow('items', origin?.item.id);
 
@@ -34,28 +26,20 @@ export function useSaveItem(
       toast('Not saved: this item was deleted on another phone.');
       return undefined;
     }
-    const { fields } = readForm(values, context);
-    const { barcode, clothing } = fields;
-    const newCode = values.changes.barcode && barcode !== origin?.item.barcode;
-    if (barcode && newCode && !(await mayAdd(barcode))) return undefined;
+    const code = codeKey(values.barcode);
+    const isNewCode = code && code !== codeKey(origin?.item.barcode ?? '');
+    if (isNewCode && !(await mayAdd(values.barcode))) return undefined;
 
-    const from = origin?.item;
-    const cutout =
-      from?.clothing && keepsCutout(from, values.photoKeys)
-        ? pick(from.clothing, CUTOUT_FIELDS)
-        : undefined;
-    const creation = create('items', {
-      ...fields,
-      clothing: clothing && { ...clothing, ...cutout },
-    });
-    const id = origin?.editing ? origin.item.id : creation.id;
-    const changes = origin?.editing
-      ? editItem(origin.item, fields, confirmsValue(values))
-      : [creation];
-    if (changes.length > 0 && !(await save(changes))) return undefined;
+    const { id, changes, undo } = changesOf(values, context, origin);
+    const removed = changes.filter(({ op }) => op === 'delete').length;
+    const message = `${plural(removed, 'value')} removed from the history`;
+    if (!(await save(changes, removed > 0 ? { message, undo } : {})))
+      return undefined;
 
-    const [cover] = values.photoKeys;
-    if (cover && clothing && !cutout?.cutoutKey) intake.cutOut(id, cover);
+    // Only a new cover is cut out, so that no other edit brings a cut-out back.
+    const cover = origin?.item.clothing && origin.item.photoKeys[0];
+    if (!origin?.editing || cover !== values.photoKeys[0])
+      await intake.cutOut([id]);
     return id;
   };
 }

@@ -1,11 +1,26 @@
+import { pick } from 'es-toolkit/object';
+
+import type { Day } from '@almirah/core/basics/dates';
 import { amountText, decimalText } from '@almirah/core/basics/money';
 import {
+  type Described,
+  DESCRIBING,
+  isUnnamed,
+  namedKindOf,
+} from '@almirah/core/belongings/labelling';
+import { withStandingValue } from '@almirah/core/belongings/value';
+import { usualWear } from '@almirah/core/catalogue';
+import type { Valuation } from '@almirah/core/records';
+import {
+  type AiSource,
+  BLANK_CLOTHING,
   type Category,
   type Clothing,
-  type Condition,
-  DEFAULT_RESIDUAL_PCT,
   type Estimate,
+  type IdentifyResponse,
   type Item,
+  itemSchema,
+  withDefaults,
 } from '@almirah/core/schemas';
 
 export const TEXT_FIELDS = [
@@ -46,140 +61,77 @@ export const ESTIMATE_LABELS: Record<EstimateName, string> = {
   replacement: 'Replacement cost',
 };
 
+export const LABEL_NAMES = [
+  'type',
+  'colour',
+  'pattern',
+  'fabric',
+  'sleeves',
+  'length',
+  'warmth',
+  'season',
+  'formality',
+] as const;
+
+/** The form holds these just as the item does. */
+export const PLAIN_FIELDS = [
+  'roomId',
+  'status',
+  'condition',
+  'currency',
+  'purchaseDate',
+  'warrantyEnd',
+  'sentimental',
+  'photoKeys',
+] as const;
+
 export interface Inputs
   extends
     Record<TextName | AmountName | 'lifeYears' | 'residualPct', string>,
-    Pick<Clothing, 'type' | 'colour' | 'pattern' | 'season' | 'formality'>,
-    Pick<
-      Item,
-      | 'roomId'
-      | 'status'
-      | 'currency'
-      | 'purchaseDate'
-      | 'warrantyEnd'
-      | 'sentimental'
-      | 'photoKeys'
-    > {
+    Pick<Clothing, (typeof LABEL_NAMES)[number]>,
+    Pick<Item, (typeof PLAIN_FIELDS)[number]> {
+  /** The kind that is shown, which may only be read from the name. */
+  kindId: string | null;
   categoryId: string | null;
-  condition: Condition | null;
   /** Keeps a watch or a bag in the wardrobe whatever its category. */
   inWardrobe: boolean;
 }
 export type InputName = keyof Inputs;
 
+/** What was recognised, and in which photo if not from a code. */
+export type Seen = IdentifyResponse & { key?: string };
+
 export interface ItemValues extends Inputs {
   /** How many times the owner has changed each input. */
   changes: Partial<Record<InputName, number>>;
-  /** Inputs that hold what AI gave, untouched since. */
-  suggested: InputName[];
-  estimates: Partial<Record<EstimateName, Estimate>>;
+  began: Described;
+  seen: Seen | null;
+  /** Amounts that hold an estimate, untouched since. */
+  estimated: EstimateName[];
+  estimates: Partial<Record<EstimateName, Estimate | null>>;
+  /** The phone makes them again when what they came from changes. */
+  estimatedBy: AiSource | 'phone' | null;
+  /** Whether the value was typed, cleared or estimated since the form opened. */
+  revalued: boolean;
 }
 
 export interface FormContext {
   locale: string;
+  today: Day;
   categories: Readonly<Record<string, Category>>;
 }
 
-function sameForAll<K extends string, V>(
-  keys: readonly K[],
-  value: V,
-): Record<K, V> {
-  return Object.fromEntries(keys.map(key => [key, value])) as Record<K, V>;
-}
-
-export function blankValues(currency: string): ItemValues {
-  return {
-    ...sameForAll([...TEXT_FIELDS, ...AMOUNT_NAMES], ''),
-    ...sameForAll(['type', 'colour', 'pattern', 'season', 'formality'], null),
-    ...sameForAll(['categoryId', 'roomId', 'condition'], null),
-    ...sameForAll(['purchaseDate', 'warrantyEnd'], null),
-    lifeYears: '',
-    residualPct: String(DEFAULT_RESIDUAL_PCT),
-    status: 'active',
-    currency,
-    sentimental: false,
-    inWardrobe: false,
-    photoKeys: [],
-    changes: {},
-    suggested: [],
-    estimates: {},
-  };
-}
-
-export function valuesOf(
-  item: Item,
-  { locale, categories }: FormContext,
-): ItemValues {
-  const { clothing, currency } = item;
-  const usualLife = categories[item.categoryId]?.defaultLifeYears;
-  const values: ItemValues = {
-    ...blankValues(currency),
-    categoryId: item.categoryId,
-    roomId: item.roomId,
-    status: item.status,
-    condition: item.condition,
-    purchaseDate: item.purchaseDate,
-    warrantyEnd: item.warrantyEnd,
-    sentimental: item.sentimental,
-    photoKeys: item.photoKeys,
-    // Left blank, the life follows the category when that changes.
-    lifeYears:
-      item.lifeYears === usualLife ? '' : decimalText(item.lifeYears, locale),
-    residualPct: decimalText(item.residualPct, locale),
-    inWardrobe: clothing !== null,
-    type: clothing?.type ?? null,
-    colour: clothing?.colour ?? null,
-    pattern: clothing?.pattern ?? null,
-    season: clothing?.season ?? null,
-    formality: clothing?.formality ?? null,
-  };
-  for (const name of TEXT_FIELDS) values[name] = item[name] ?? '';
-  for (const name of AMOUNT_NAMES) {
-    const amount = item[AMOUNT_FIELDS[name]];
-    if (amount !== null) values[name] = amountText(amount, currency, locale);
-  }
-  for (const name of ESTIMATE_NAMES) {
-    const amountMinor = item[AMOUNT_FIELDS[name]];
-    const confidence = item[CONFIDENCE_FIELDS[name]];
-    if (amountMinor === null || confidence === null) continue;
-    values.suggested.push(name);
-    values.estimates[name] = { amountMinor, confidence, basis: '' };
-  }
-  return values;
-}
-
-/** A second one of the same thing shares all but what was unique to the first. */
-export function copyOf(item: Item, context: FormContext): ItemValues {
-  const unique = { serial: null, story: null, soldPriceMinor: null };
-  return valuesOf(
-    { ...item, ...unique, status: 'active', sentimental: false },
-    context,
-  );
-}
-
-/** From here on the input is the owner's, whoever filled it before. */
-export function withInput<K extends InputName>(
-  values: ItemValues,
-  name: K,
-  value: Inputs[K],
-): ItemValues {
-  return {
-    ...values,
-    [name]: value,
-    changes: { ...values.changes, [name]: (values.changes[name] ?? 0) + 1 },
-    suggested: values.suggested.filter(other => other !== name),
-  };
-}
-
-/** Whether the value was typed or estimated since the form opened. */
-export function confirmsValue(values: ItemValues): boolean {
-  const estimated = values.suggested.includes('value');
-  return !!(estimated ? values.estimates.value?.basis : values.changes.value);
+/** The item that the form was filled from, as it was then. */
+export interface Origin {
+  item: Item;
+  valuations: readonly Valuation[];
+  /** False when the form makes a copy of it. */
+  editing: boolean;
 }
 
 /** An item with no category chosen goes in "Other". */
 export function categoryOf(
-  { categoryId }: Inputs,
+  { categoryId }: Partial<Pick<Inputs, 'categoryId'>>,
   { categories }: FormContext,
 ): Category | undefined {
   return (
@@ -188,6 +140,80 @@ export function categoryOf(
   );
 }
 
-export function isForWardrobe(values: Inputs, context: FormContext): boolean {
-  return values.inWardrobe || categoryOf(values, context)?.isClothing === true;
+/** The inputs that follow a name, a kind or a photo. */
+export function describingInputs(
+  item: Described,
+  context: FormContext,
+): Partial<Inputs> {
+  return {
+    ...pick(item.clothing ?? BLANK_CLOTHING, LABEL_NAMES),
+    name: isUnnamed(item) ? '' : item.name,
+    kindId: namedKindOf(item, categoryOf(item, context))?.id ?? null,
+    categoryId: item.categoryId || null,
+    brand: item.brand ?? '',
+    model: item.model ?? '',
+    condition: item.condition,
+    lifeYears: decimalText(item.lifeYears, context.locale),
+    residualPct: decimalText(item.residualPct, context.locale),
+    inWardrobe: item.clothing !== null,
+  };
+}
+
+function filledFrom(item: Item, context: FormContext): ItemValues {
+  const { currency } = item;
+  const texts = TEXT_FIELDS.map(name => [name, item[name] ?? '']);
+  const amounts = AMOUNT_NAMES.map(name => {
+    const minor = item[AMOUNT_FIELDS[name]];
+    return [
+      name,
+      minor === null ? '' : amountText(minor, currency, context.locale),
+    ];
+  });
+  const values: ItemValues = {
+    ...Object.fromEntries([...texts, ...amounts]),
+    ...pick(item, PLAIN_FIELDS),
+    ...describingInputs(item, context),
+    changes: {},
+    began: pick(item, DESCRIBING),
+    seen: null,
+    estimated: [],
+    estimates: {},
+    estimatedBy: null,
+    revalued: false,
+  };
+  for (const name of ESTIMATE_NAMES) {
+    const amountMinor = item[AMOUNT_FIELDS[name]];
+    const confidence = item[CONFIDENCE_FIELDS[name]];
+    if (amountMinor === null || confidence === null) continue;
+    values.estimated.push(name);
+    values.estimates[name] = { amountMinor, confidence, basis: '' };
+  }
+  return values;
+}
+
+export function blankValues(
+  given: Partial<Item> & Pick<Item, 'currency'>,
+  context: FormContext,
+): ItemValues {
+  const category = categoryOf(given, context);
+  const wear = category && usualWear(null, category);
+  const blank = { name: '', categoryId: '', ...wear, ...given };
+  return filledFrom(withDefaults(itemSchema, blank), context);
+}
+
+/** A second one of the same thing shares all but what was unique to the first. */
+const NOT_COPIED: Partial<Item> = {
+  serial: null,
+  story: null,
+  soldPriceMinor: null,
+  status: 'active',
+  sentimental: false,
+};
+
+export function valuesOf(
+  { item, valuations, editing }: Origin,
+  context: FormContext,
+): ItemValues {
+  const shown = withStandingValue(item, valuations, context.today);
+  return filledFrom({ ...shown, ...(!editing && NOT_COPIED) }, context);
 }

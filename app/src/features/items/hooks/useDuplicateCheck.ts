@@ -22,8 +22,13 @@ export function useOpenMatches(): (matches: readonly Item[]) => void {
   };
 }
 
-/** Resolves to whether to go on adding: the code is new, or the owner says so. */
-export function useDuplicateCheck(): (code: string) => Promise<boolean> {
+/**
+ * Resolves to whether to go on adding: the code is new, or the owner says so.
+ * Opening the other item closes the screen, which `mayLeave` can prevent.
+ */
+export function useDuplicateCheck(
+  mayLeave?: () => Promise<boolean>,
+): (code: string) => Promise<boolean> {
   const items = useRows('items');
   const ask = useAsk();
   const open = useOpenMatches();
@@ -48,7 +53,7 @@ export function useDuplicateCheck(): (code: string) => Promise<boolean> {
         { value: 'add', label: 'Add another' },
       ],
     });
-    if (answer === 'open') open(matches);
+    if (answer === 'open' && (await (mayLeave?.() ?? true))) open(matches);
     return answer === 'add';
   };
 }

@@ -1,11 +1,23 @@
 import { type ReactElement, useState } from 'react';
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { useRow, useRowsById, useUser } from '../../../hooks';
+import { BLANK_CLOTHING } from '@almirah/core/schemas';
+
+import {
+  useAccount,
+  useRow,
+  useRowsById,
+  useToday,
+  useUser,
+} from '../../../hooks';
 import { useServices } from '../../../services';
 import { ItemEditor, type Task } from '../components/form/ItemEditor';
-import type { Origin } from '../form/useSaveItem';
-import { blankValues, copyOf, type ItemValues, valuesOf } from '../form/values';
+import {
+  blankValues,
+  type ItemValues,
+  type Origin,
+  valuesOf,
+} from '../form/values';
 
 type Params = {
   id?: string;
@@ -31,38 +43,35 @@ export function ItemFormScreen({
     id,
     duplicateOf,
     photoKeys = [],
-    barcode = '',
+    barcode = null,
     garment,
   } = route.params ?? {};
   const { currency } = useUser();
   const { locale } = useServices().device;
   const categories = useRowsById('categories');
   const item = useRow('items', id ?? duplicateOf);
-  const context = { locale, categories };
+  const account = useAccount();
+  const context = { locale, categories, today: useToday() };
 
   const [start, setStart] = useState((): Start => {
     if (item) {
-      const editing = id !== undefined;
-      const values = (editing ? valuesOf : copyOf)(item, context);
-      return { round: 0, values, origin: { item, editing } };
+      const valuations = account.records().history[item.id]?.estimates ?? [];
+      const origin = { item, valuations, editing: id !== undefined };
+      return { round: 0, values: valuesOf(origin, context), origin };
     }
-    const clothing = Object.values(categories).filter(
+    const forClothes = Object.values(categories).filter(
       ({ isClothing }) => garment && isClothing,
     );
     const category =
-      clothing.find(({ kind }) => kind === 'clothing') ?? clothing[0];
-    const categoryId = category?.id ?? null;
-    const inWardrobe = Boolean(garment && !category);
-    return {
-      round: 0,
-      values: {
-        ...blankValues(currency),
-        photoKeys,
-        barcode,
-        categoryId,
-        inWardrobe,
-      },
+      forClothes.find(({ kind }) => kind === 'clothing') ?? forClothes[0];
+    const given = {
+      currency,
+      photoKeys,
+      barcode,
+      categoryId: category?.id ?? '',
+      clothing: garment ? BLANK_CLOTHING : null,
     };
+    return { round: 0, values: blankValues(given, context) };
   });
 
   return (
@@ -75,7 +84,10 @@ export function ItemFormScreen({
       onAnother={({ categoryId, roomId }) =>
         setStart({
           round: start.round + 1,
-          values: { ...blankValues(currency), categoryId, roomId },
+          values: blankValues(
+            { currency, roomId, categoryId: categoryId ?? '' },
+            context,
+          ),
         })
       }
     />

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 
-import type {
-  Item,
-  PictureResponse,
-  StickerRequest,
-  StickerStyle,
+import { touchUpOf } from '@almirah/core/belongings/labelling';
+import {
+  cutoutSourceOf,
+  type Item,
+  type PictureResponse,
+  type StickerRequest,
+  type StickerStyle,
 } from '@almirah/core/schemas';
 
 import {
   type MadePicture,
   useMadePicture,
 } from '../../../shared/made-pictures';
-import { useTouchUps } from '../../touch-up';
 
 export interface StickerDraft {
   /** Whether the item has any picture to make a sticker from. */
@@ -35,12 +36,12 @@ export function useStickerDraft(item: Item): StickerDraft {
   const [modelPreferred, setModelPreferred] = useState(false);
   const [cover] = item.photoKeys;
   const photoKey = item.photoKeys.find(key => key === chosenKey) ?? cover;
-  const [touchUps] = useTouchUps(photoKey ?? '');
-  // A garment's cut-out is its first photo, with any touch-ups already made.
-  const cutoutKey = photoKey === cover && item.clothing?.cutoutKey;
+  // A garment's cut-out is one of its photos, with any touch-ups already made.
+  const cutoutKey =
+    cutoutSourceOf(item) === (photoKey ?? null) && item.clothing?.cutoutKey;
   const subject = cutoutKey
     ? { key: cutoutKey }
-    : photoKey && { ...touchUps, key: photoKey };
+    : photoKey && { ...touchUpOf(item, photoKey).edits, key: photoKey };
   const inStyle = (
     wanted: StickerStyle,
     generate?: true,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { touchUpOf } from '@almirah/core/belongings/labelling';
 import {
   type CutoutOptions,
   type Item,
@@ -12,6 +13,7 @@ import {
   ActionTile,
   Banner,
   Button,
+  ButtonRow,
   IconButton,
   ModalScreen,
   Spinner,
@@ -24,7 +26,6 @@ import { StoredPicture } from '../../../shared/pictures';
 import { makeStyles, radius, space, TOUCH } from '../../../theme';
 import { useFoundCutout } from '../hooks/useFoundCutout';
 import { useSaveTouchUps } from '../hooks/useSaveTouchUps';
-import { useTouchUps } from '../hooks/useTouchUps';
 import { BRUSH_RADII, type BrushSize, HINTS, type Tool, TOOLS } from '../tools';
 import type { Size } from '../viewport';
 
@@ -42,7 +43,7 @@ export function Editor({
   const toast = useToast();
   const online = useOnline();
   const offlineReason = useOfflineReason('cut out this photo.');
-  const [saved] = useTouchUps(photoKey);
+  const saved = touchUpOf(item, photoKey).edits;
   const [steps, setSteps] = useState<CutoutOptions[]>([]);
   const touchUps = steps[steps.length - 1] ?? saved;
   const [tool, setTool] = useState<Tool>('erase');
@@ -72,7 +73,7 @@ export function Editor({
         label: 'Save',
         busy,
         disabled: !online || !cutout,
-        onPress: () => saveTouchUps(touchUps),
+        onPress: () => saveTouchUps(touchUps, steps.length > 0),
       }}
       header={
         !online ? (
@@ -116,14 +117,24 @@ export function Editor({
               />
             ))}
           </Stack>
-          {showOriginal && (
+          <ButtonRow>
             <Button
+              grow
               variant="plain"
-              label="Use the original"
+              label="Back to automatic"
               disabled={busy}
-              onPress={showOriginal}
+              onPress={() => setSteps([...steps, {}])}
             />
-          )}
+            {showOriginal && (
+              <Button
+                grow
+                variant="plain"
+                label="Use the original"
+                disabled={busy}
+                onPress={showOriginal}
+              />
+            )}
+          </ButtonRow>
         </>
       }
     >

@@ -1,71 +1,68 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { update } from '@almirah/core/records';
+import { saveTouchUp, touchUpOf } from '@almirah/core/belongings/labelling';
+import type { Undoable } from '@almirah/core/records';
 import {
   type CutoutOptions,
   cutoutResponseSchema,
+  cutoutSourceOf,
   type Item,
+  showsOriginal,
 } from '@almirah/core/schemas';
-import { type ShownCutout, shownCutout } from '@almirah/core/wardrobe/closet';
 
 import { useToast } from '../../../components';
 import { useAccount, useRequest, useSave } from '../../../hooks';
 
-import { useTouchUps } from './useTouchUps';
-
 interface Saving {
   busy: boolean;
-  saveTouchUps(touchUps: CutoutOptions): void;
-  /** Absent unless the closet shows a cut-out of this photo. */
+  saveTouchUps(edits: CutoutOptions, isChanged: boolean): void;
+  /** Absent unless this is the photo that the closet would show cut out. */
   showOriginal?(): void;
 }
 
 /** Each way of finishing closes the screen, unless it fails. */
-export function useSaveTouchUps(item: Item, photoKey: string): Saving {
+export function useSaveTouchUps(item: Item, photo: string): Saving {
   const { api } = useAccount();
   const save = useSave();
   const toast = useToast();
   const navigation = useNavigation();
-  const [, remember] = useTouchUps(photoKey);
-  // The closet shows a garment's first photo. Others are cut out for stickers.
-  const garment = item.photoKeys[0] === photoKey ? item.clothing : null;
+  const [cover = photo] = item.photoKeys;
+  const source = cutoutSourceOf(item);
+  // The closet shows one of a garment's photos. Others are cut out for stickers.
+  const isShown = item.clothing !== null && [cover, source].includes(photo);
 
-  async function show(clothing: ShownCutout, message: string): Promise<void> {
-    if (garment) {
-      const { cutoutKey, cutoutAspect } = garment;
-      const before = { clothing: { cutoutKey, cutoutAspect } };
-      const saved = await save([update('items', item.id, { clothing })], {
-        message,
-        undo: [update('items', item.id, before)],
-      });
-      if (!saved) return;
-    }
-    navigation.goBack();
+  async function finish(
+    { changes, undo }: Undoable,
+    message: string,
+  ): Promise<void> {
+    if (await save(changes, { message, undo })) navigation.goBack();
   }
 
   const { run, busy } = useRequest(
-    async (signal, touchUps: CutoutOptions) => {
+    async (signal, edits: CutoutOptions) => {
       const cutout = await api.post(
         '/ai/cutout',
-        { key: photoKey, ...touchUps },
+        { key: photo, ...edits },
         cutoutResponseSchema,
         { signal },
       );
-      await remember(touchUps);
-      await show(shownCutout(cutout), 'Cut-out saved');
+      const touchUp = { photo, edits, useOriginal: false };
+      const edit = saveTouchUp(item, touchUp, isShown ? cutout : undefined);
+      await finish(edit, 'Cut-out saved');
     },
     { onError: error => toast(error.message) },
   );
 
+  function showOriginal(): void {
+    const touchUp = { ...touchUpOf(item, cover), useOriginal: true };
+    void finish(saveTouchUp(item, touchUp), 'Using the original photo');
+  }
+
   return {
     busy,
-    saveTouchUps: run,
-    showOriginal: garment?.cutoutKey
-      ? () =>
-          show(
-            { cutoutKey: null, cutoutAspect: null },
-            'Using the original photo',
-          )
-      : undefined,
+    // A cut-out may hold a mend whose strokes are not known, so is not made again.
+    saveTouchUps: (edits, isChanged) =>
+      isChanged || source !== photo ? run(edits) : navigation.goBack(),
+    showOriginal: isShown && !showsOriginal(item) ? showOriginal : undefined,
   };
 }

@@ -1,6 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { cutoutSourceOf } from '@almirah/core/schemas';
+
 import { EmptyState, ModalScreen } from '../../../components';
 import { useRow } from '../../../hooks';
 import { Editor } from '../components/Editor';
@@ -9,7 +11,8 @@ export function TouchUpScreen({
   route: { params },
 }: StaticScreenProps<{ itemId: string; photoKey?: string }>): ReactElement {
   const item = useRow('items', params.itemId);
-  const photoKey = params.photoKey ?? item?.photoKeys[0];
+  const photoKey =
+    params.photoKey ?? (item && cutoutSourceOf(item)) ?? item?.photoKeys[0];
   if (item && photoKey)
     return <Editor key={photoKey} item={item} photoKey={photoKey} />;
   return (

@@ -1,23 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { capitalise } from '@almirah/core/basics/text';
 import type { Clothing, Garment } from '@almirah/core/schemas';
 
 import {
   Card,
   DISCARD_CHANGES,
-  type Option,
   SelectField,
   Sheet,
   useConfirm,
 } from '../../../components';
-import {
-  COLOUR_OPTIONS,
-  FORMALITY_OPTIONS,
-  PATTERN_OPTIONS,
-  SEASON_OPTIONS,
-  TYPE_OPTIONS,
-} from '../../../shared/garments';
+import { garmentLabels } from '../../../shared/garments';
 
 interface Props {
   title: string;
@@ -25,14 +17,6 @@ interface Props {
   onSave: (labels: Partial<Clothing>) => void;
   onClose: () => void;
 }
-
-const FIELDS = [
-  ['type', TYPE_OPTIONS],
-  ['colour', COLOUR_OPTIONS],
-  ['pattern', PATTERN_OPTIONS],
-  ['season', SEASON_OPTIONS],
-  ['formality', FORMALITY_OPTIONS],
-] as const satisfies [keyof Clothing, Option[]][];
 
 /** Sets labels on several garments at once. */
 export function LabelsSheet({
@@ -43,6 +27,10 @@ export function LabelsSheet({
 }: Props): ReactElement {
   const confirm = useConfirm();
   const [labels, setLabels] = useState<Partial<Clothing>>({});
+  const [own = [], ...others] = garments.map(garmentLabels);
+  const shared = own.filter(({ key }) =>
+    others.every(other => other.some(label => label.key === key)),
+  );
   const changed = Object.keys(labels).length > 0;
   const cancel = async (): Promise<void> => {
     if (!changed || (await confirm(DISCARD_CHANGES))) onClose();
@@ -60,15 +48,14 @@ export function LabelsSheet({
       }}
     >
       <Card footer="Only what you change is set on every piece.">
-        {FIELDS.map(([key, options]) => {
-          const [first = null, ...others] = garments.map(
-            ({ clothing }) => clothing[key],
-          );
-          const mixed = others.some(other => other !== first);
+        {shared.map(({ key, title: label, options, value: first }) => {
+          const mixed = others
+            .flat()
+            .some(other => other.key === key && other.value !== first);
           return (
             <SelectField<string>
               key={key}
-              label={capitalise(key)}
+              label={label}
               options={options}
               value={labels[key] ?? (mixed ? null : first)}
               placeholder={mixed ? 'Mixed' : undefined}

@@ -5,17 +5,12 @@ import {
   CONDITION_LABELS,
   STATUS_LABELS,
 } from '@almirah/core/belongings/browse';
-import {
-  COLOUR_LABELS,
-  FORMALITY_LABELS,
-  PATTERN_LABELS,
-  SEASON_LABELS,
-  TYPE_LABELS,
-} from '@almirah/core/catalogue';
+import { namedKindOf } from '@almirah/core/belongings/labelling';
 import type { Item } from '@almirah/core/schemas';
 
 import { Card, NoteRow, Row } from '../../../../components';
 import { useRow, useToday } from '../../../../hooks';
+import { garmentLabels } from '../../../../shared/garments';
 import { useBoxes } from '../../../../shared/items';
 
 type Fact = [label: string, text: string | null | undefined | false];
@@ -35,17 +30,21 @@ export function FactsCards({ item }: { item: Item }): ReactElement {
   const room = useRow('rooms', item.roomId);
   const box = useBoxes().get(item.id);
   const { clothing, purchaseDate, warrantyEnd } = item;
+  const kind = namedKindOf(item, category)?.name;
+  const labels = (clothing ? garmentLabels(item) : []).map(
+    ({ title, options, value }): Fact => [
+      title,
+      options.find(option => option.value === value)?.label,
+    ],
+  );
 
   const facts = known([
     ['Name', item.name.length > LONGEST_IN_BAR && item.name],
     ['Room', room?.name],
     ['Moving box', box],
     ['Category', category?.name],
-    ['Type', clothing?.type && TYPE_LABELS[clothing.type]],
-    ['Colour', clothing?.colour && COLOUR_LABELS[clothing.colour]],
-    ['Pattern', clothing?.pattern && PATTERN_LABELS[clothing.pattern]],
-    ['Season', clothing?.season && SEASON_LABELS[clothing.season]],
-    ['Formality', clothing?.formality && FORMALITY_LABELS[clothing.formality]],
+    ['Kind', kind !== item.name && kind !== labels[0]?.[1] && kind],
+    ...labels,
     ['Status', STATUS_LABELS[item.status]],
     ['Condition', CONDITION_LABELS[item.condition]],
     ['Brand', item.brand],

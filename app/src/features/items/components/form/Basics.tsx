@@ -12,8 +12,19 @@ import { useToday } from '../../../../hooks';
 import { CURRENCY_OPTIONS, useHomeOptions } from '../../../../shared/items';
 import type { ItemForm } from '../../form/useItemForm';
 
+import { KindField } from './KindField';
+
 interface Props {
   form: ItemForm;
+}
+
+/** The life is folded away, so a new one is said where it came from. */
+function suggestedLife(form: ItemForm): string | null {
+  const { value, suggested } = form.text('lifeYears');
+  const isNew = suggested || form.choice('categoryId').suggested;
+  if (!isNew || form.values.changes.lifeYears) return null;
+  if (value === '0') return 'Expected to keep its value';
+  return `Expected to last ${value} ${value === '1' ? 'year' : 'years'}`;
 }
 
 export function NameAndPlace({
@@ -31,9 +42,11 @@ export function NameAndPlace({
         autoFocus={autoFocus}
         {...form.text('name')}
       />
+      <KindField form={form} />
       <SelectField
         label="Category"
         options={categories}
+        hint={suggestedLife(form)}
         {...form.choice('categoryId')}
       />
       <SelectField

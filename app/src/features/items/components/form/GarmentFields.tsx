@@ -1,14 +1,10 @@
+import { pick } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 
 import { Card, SelectField, SwitchRow } from '../../../../components';
-import {
-  COLOUR_OPTIONS,
-  FORMALITY_OPTIONS,
-  PATTERN_OPTIONS,
-  SEASON_OPTIONS,
-  TYPE_OPTIONS,
-} from '../../../../shared/garments';
+import { garmentLabels } from '../../../../shared/garments';
 import type { ItemForm } from '../../form/useItemForm';
+import { LABEL_NAMES } from '../../form/values';
 
 interface Props {
   form: ItemForm;
@@ -16,53 +12,32 @@ interface Props {
   optional?: boolean;
 }
 
-const NOT_SET = { noneLabel: 'Not set', placeholder: 'Choose' };
-
 export function GarmentFields({ form, optional }: Props): ReactElement {
+  const { name, kindId, inWardrobe } = form.values;
+  const clothing = pick(form.values, LABEL_NAMES);
+  const labels = inWardrobe ? garmentLabels({ name, kindId, clothing }) : [];
   return (
     <Card label="Wardrobe">
       {optional && (
         <SwitchRow
           label="Show in the wardrobe"
           subtitle="For things you wear, such as a watch or a bag"
-          value={form.values.inWardrobe}
+          value={inWardrobe}
           onChange={value => form.set('inWardrobe', value)}
         />
       )}
-      {(!optional || form.values.inWardrobe) && (
-        <>
-          <SelectField
-            label="Type"
-            options={TYPE_OPTIONS}
-            {...NOT_SET}
-            {...form.choice('type')}
-          />
-          <SelectField
-            label="Colour"
-            options={COLOUR_OPTIONS}
-            {...NOT_SET}
-            {...form.choice('colour')}
-          />
-          <SelectField
-            label="Pattern"
-            options={PATTERN_OPTIONS}
-            {...NOT_SET}
-            {...form.choice('pattern')}
-          />
-          <SelectField
-            label="Season"
-            options={SEASON_OPTIONS}
-            {...NOT_SET}
-            {...form.choice('season')}
-          />
-          <SelectField
-            label="Formality"
-            options={FORMALITY_OPTIONS}
-            {...NOT_SET}
-            {...form.choice('formality')}
-          />
-        </>
-      )}
+      {labels.map(({ key, title, options, value }) => (
+        <SelectField
+          key={key}
+          label={title}
+          options={options}
+          noneLabel="Not set"
+          placeholder="Choose"
+          value={value}
+          suggested={form.choice(key).suggested || value !== clothing[key]}
+          onChange={chosen => form.set(key, chosen)}
+        />
+      ))}
     </Card>
   );
 }

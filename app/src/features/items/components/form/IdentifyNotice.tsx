@@ -1,7 +1,19 @@
 import { ActivityIndicator } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { ActionRow, Banner, Button, Card, Row } from '../../../../components';
+import { likeliestKinds } from '@almirah/core/belongings/labelling';
+
+import {
+  ActionRow,
+  Banner,
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  Heading,
+  Row,
+  Stack,
+} from '../../../../components';
 import { useOfflineReason, useOnline } from '../../../../hooks';
 import { SOURCE_NAMES } from '../../../../shared/items';
 import { useTheme } from '../../../../theme';
@@ -17,7 +29,9 @@ export function IdentifyNotice({
   const { colours } = useTheme();
   const online = useOnline();
   const offlineReason = useOfflineReason();
-  const { offered, busy, source, run, cancel } = useIdentify(form);
+  const { offered, busy, delay, run, cancel } = useIdentify(form);
+  const { seen } = form.values;
+  const likeliest = likeliestKinds(seen?.choices);
 
   if (busy) {
     return (
@@ -25,6 +39,7 @@ export function IdentifyNotice({
         <Row
           title="Identifying…"
           subtitle="Anything you type is kept"
+          hint={delay}
           leading={<ActivityIndicator color={colours.accent} aria-hidden />}
           accessory={
             <Button
@@ -38,11 +53,32 @@ export function IdentifyNotice({
       </Card>
     );
   }
-  if (source && form.values.suggested.length > 0) {
+  if (
+    likeliest.length > 0 &&
+    !seen?.draft.name &&
+    !form.values.changes.kindId
+  ) {
+    return (
+      <Stack>
+        <Heading label="Which is it?" />
+        <ChipRow wrap label="Likeliest">
+          {likeliest.map(kind => (
+            <Chip
+              key={kind.id}
+              tinted
+              label={kind.name}
+              onPress={() => form.set('kindId', kind.id)}
+            />
+          ))}
+        </ChipRow>
+      </Stack>
+    );
+  }
+  if (seen) {
     return (
       <Banner
         icon="creation"
-        message={`Marked fields are suggestions from ${SOURCE_NAMES[source]}. Change any of them.`}
+        message={`Marked fields are suggestions from ${SOURCE_NAMES[seen.source]}. Change any of them.`}
       />
     );
   }

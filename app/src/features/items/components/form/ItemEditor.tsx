@@ -13,11 +13,12 @@ import {
 import { useServices } from '../../../../services';
 import { useEstimate } from '../../form/useEstimate';
 import { useItemForm } from '../../form/useItemForm';
-import { type Origin, useSaveItem } from '../../form/useSaveItem';
+import { useSaveItem } from '../../form/useSaveItem';
 import {
   categoryOf,
   type FormContext,
   type ItemValues,
+  type Origin,
 } from '../../form/values';
 
 import { NameAndPlace, Purchase } from './Basics';
@@ -62,9 +63,10 @@ export function ItemEditor({
   const captured = !origin && Boolean(values.photoKeys[0] ?? values.barcode);
 
   // Nothing that a scan or a draft has filled in stays out of sight.
-  const [unfolded, setUnfolded] = useState(false);
+  const [unfolded, setUnfolded] = useState(origin !== undefined);
   const { brand, model, barcode, condition } = values;
-  if (!unfolded && (brand || model || barcode || condition)) setUnfolded(true);
+  if (!unfolded && (brand || model || barcode || condition !== 'good'))
+    setUnfolded(true);
 
   async function save(then: (id: string) => void): Promise<void> {
     if (!form.check()) {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { decimalText } from '@almirah/core/basics/money';
-import { DEFAULT_RESIDUAL_PCT } from '@almirah/core/schemas';
 
 import {
   Card,
@@ -12,8 +11,8 @@ import {
   TextField,
 } from '../../../../components';
 import { CONDITION_OPTIONS, STATUS_OPTIONS } from '../../../../shared/items';
+import { describedBy } from '../../form/description';
 import type { ItemForm } from '../../form/useItemForm';
-import { categoryOf } from '../../form/values';
 
 import { BarcodeField } from './BarcodeField';
 
@@ -27,7 +26,7 @@ interface Props {
 /** The fields that a new item's form keeps folded away. */
 export function MoreFields({ form, focusStory }: Props): ReactElement {
   const { values, context, text, choice } = form;
-  const usualLife = categoryOf(values, context)?.defaultLifeYears ?? 0;
+  const { lifeYears, residualPct } = describedBy(values, context);
   return (
     <>
       <Card label="Details">
@@ -45,7 +44,6 @@ export function MoreFields({ form, focusStory }: Props): ReactElement {
         )}
         <SelectField
           label="Condition"
-          placeholder="Good"
           options={CONDITION_OPTIONS}
           {...choice('condition')}
         />
@@ -67,14 +65,14 @@ export function MoreFields({ form, focusStory }: Props): ReactElement {
         <TextField
           label="Expected life"
           inputMode="decimal"
-          placeholder={decimalText(usualLife, context.locale)}
+          placeholder={decimalText(lifeYears, context.locale)}
           suffix="years"
           {...text('lifeYears')}
         />
         <TextField
           label="Residual value"
           inputMode="decimal"
-          placeholder={String(DEFAULT_RESIDUAL_PCT)}
+          placeholder={decimalText(residualPct, context.locale)}
           suffix="%"
           {...text('residualPct')}
         />

@@ -16,8 +16,8 @@ import {
   usePhotoPicker,
 } from '../../../../shared/photo-picker';
 import { StoredPicture } from '../../../../shared/pictures';
+import { withInput } from '../../form/suggestions';
 import type { ItemForm } from '../../form/useItemForm';
-import { withInput } from '../../form/values';
 
 const TILE = { width: 80, height: 80 };
 
@@ -28,21 +28,24 @@ interface Props {
 }
 
 export function PhotoTiles({ form, onAdding }: Props): ReactElement {
-  const capture = usePhotoPicker(useAccount().pictures.keep);
+  const { pictures } = useAccount();
   const keys = form.values.photoKeys;
   const room = MAX_PHOTOS - keys.length;
 
-  async function add(capturing: Promise<string[]>): Promise<void> {
+  // One by one, so that a photo that cannot be kept loses none before it.
+  const capture = usePhotoPicker(async uris => {
+    for (const uri of uris) {
+      const key = await pictures.keep(uri);
+      form.update(values => {
+        const photoKeys = [...values.photoKeys, key].slice(0, MAX_PHOTOS);
+        return withInput(values, 'photoKeys', photoKeys, form.context);
+      });
+    }
+  });
+
+  async function add(capturing: Promise<unknown>): Promise<void> {
     onAdding(true);
-    const added = await capturing.finally(() => onAdding(false));
-    if (added.length === 0) return;
-    form.update(values =>
-      withInput(
-        values,
-        'photoKeys',
-        [...values.photoKeys, ...added].slice(0, MAX_PHOTOS),
-      ),
-    );
+    await capturing.finally(() => onAdding(false));
   }
 
   function actionsFor(key: string, index: number): Action[] {

@@ -38,7 +38,7 @@ export function ValueFields({
     const estimate = values.estimates[name];
     if (!estimate) return null;
     const { amountMinor, confidence, basis } = estimate;
-    if (values.suggested.includes(name)) {
+    if (values.estimated.includes(name)) {
       return `${CONFIDENCE_LABELS[confidence]}. ${basis}`;
     }
     return (

@@ -1,52 +1,50 @@
 import type { ReactElement } from 'react';
 
+import { COLOUR_LABELS } from '@almirah/core/catalogue';
+import { type Colour, COLOURS } from '@almirah/core/schemas';
+
 import {
   Heading,
   PictureTile,
   Stack,
   useColumnWidth,
 } from '../../../components';
+import { ColourDot } from '../../../shared/garments';
 import { space } from '../../../theme';
 
-interface Props<T extends string> {
-  all: readonly T[];
+interface Props {
   /** Best first. Two rows of them lead the rest. */
-  likeliest?: readonly T[];
-  labels: Record<T, string>;
-  value: T | null;
-  draw: (choice: T) => ReactElement;
-  onPick: (choice: T) => void;
+  likeliest?: readonly Colour[];
+  value: Colour | null;
+  onPick: (colour: Colour) => void;
 }
 
 const COLUMNS = 3;
 
-export function ChoiceGrid<T extends string>({
-  all,
+export function ColourGrid({
   likeliest = [],
-  labels,
   value,
-  draw,
   onPick,
-}: Props<T>): ReactElement {
+}: Props): ReactElement {
   const width = useColumnWidth(COLUMNS, space.sm);
   const leading = likeliest.slice(0, 2 * COLUMNS);
 
-  const group = (label: string, choices: readonly T[]): ReactElement => (
+  const group = (label: string, colours: readonly Colour[]): ReactElement => (
     <Stack gap="sm">
       {leading.length > 0 && <Heading label={label} />}
       <Stack row wrap gap="sm" role="radiogroup" aria-label={label}>
-        {choices.map(choice => (
+        {colours.map(colour => (
           <PictureTile
-            key={choice}
+            key={colour}
             role="radio"
-            label={labels[choice]}
-            caption={labels[choice]}
-            selected={choice === value}
+            label={COLOUR_LABELS[colour]}
+            caption={COLOUR_LABELS[colour]}
+            selected={colour === value}
             aspect={1.5}
             width={width}
-            onPress={() => onPick(choice)}
+            onPress={() => onPick(colour)}
           >
-            {draw(choice)}
+            <ColourDot colour={colour} side={36} />
           </PictureTile>
         ))}
       </Stack>
@@ -58,7 +56,7 @@ export function ChoiceGrid<T extends string>({
       {leading.length > 0 && group('Likeliest', leading)}
       {group(
         'Others',
-        all.filter(choice => !leading.includes(choice)),
+        COLOURS.filter(colour => !leading.includes(colour)),
       )}
     </>
   );

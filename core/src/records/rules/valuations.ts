@@ -1,0 +1,110 @@
+import type { Fields, Item, ValuePoint } from '../../schemas';
+import { monthlyPointId, valueEditPointId } from '../ids';
+import {
+  addRow,
+  dropRow,
+  idsInEdit,
+  recordFields,
+  saveRow,
+  type Step,
+} from '../step';
+import { bookValue, clearedWithValue } from '../value';
+
+import type { Rules } from './types';
+import { monthlyValue } from './valuePoints';
+
+// An item's valuations are its manual and AI value points. Its `estValueMinor`
+// only repeats the latest, and setting that is a way to add or clear them.
+
+const valued = idsInEdit(
+  change =>
+    change.op === 'create' &&
+    change.entity === 'valuePoints' &&
+    change.fields.source !== 'depreciation' &&
+    change.fields.itemId,
+);
+
+const unvalued = idsInEdit(
+  change =>
+    change.op === 'delete' && change.entity === 'valuePoints' && change.itemId,
+);
+
+/** A point keeps no confidence, so an estimate that stands again has the least. */
+function withLatestValue({ draft }: Step, item: Item): Item {
+  const latest = draft.estimates(item.id).at(-1);
+  const estValueMinor = latest?.valueMinor ?? null;
+  const known = estValueMinor === item.estValueMinor && item.estConfidence;
+  const estConfidence = latest?.source === 'ai' ? known || 'low' : null;
+  return estValueMinor === item.estValueMinor &&
+    estConfidence === item.estConfidence
+    ? item
+    : { ...item, estValueMinor, estConfidence };
+}
+
+/** With no book value, the month's point may repeat a value that was taken back. */
+function correctMonth(step: Step, item: Item, gone: ValuePoint[]): void {
+  const { draft, today } = step;
+  if (bookValue(item, today) !== null) return;
+  const id = monthlyPointId(item.id, today);
+  const point = draft.get('valuePoints', id, item.id);
+  if (!point || !gone.some(each => each.valueMinor === point.valueMinor))
+    return;
+  const valueMinor = monthlyValue(item, () => draft.estimates(item.id), today);
+  if (valueMinor === null) dropRow(step, 'valuePoints', point);
+  else saveRow(step, 'valuePoints', { ...point, valueMinor });
+}
+
+function withValueCleared(step: Step, item: Item): Item {
+  // Whoever cleared it cannot have meant a value that was given afterwards.
+  const known = step.draft
+    .estimates(item.id)
+    .filter(point => point.updatedAt <= step.instant);
+  const gone = unvalued(step).has(item.id)
+    ? []
+    : clearedWithValue(item, known, step.today);
+  for (const point of gone) dropRow(step, 'valuePoints', point);
+  const cleared = withLatestValue(step, item);
+  correctMonth(step, cleared, gone);
+  return cleared;
+}
+
+/** Turns a change of `estValueMinor` into one of the item's valuations. */
+export function withValueEdit(
+  step: Step,
+  edited: Item,
+  isNew: boolean,
+  given: Fields<'items'>,
+): Item {
+  const item = { ...edited, estConfidence: given.estConfidence ?? null };
+  if (valued(step).has(item.id)) return item;
+  if (item.estValueMinor === null) return withValueCleared(step, item);
+  addRow(step, 'valuePoints', {
+    ...recordFields(step, valueEditPointId(item.id, step.editId)),
+    itemId: item.id,
+    at: step.today,
+    valueMinor: item.estValueMinor,
+    source: item.estConfidence ? 'ai' : 'manual',
+  });
+  return isNew ? item : withLatestValue(step, item);
+}
+
+export const valuePointRules: Rules<'valuePoints'> = {
+  defaults: ({ today }) => ({ at: today }),
+
+  changed(step, point, isNew) {
+    // A recovered item brings its own copy of the latest value.
+    if (step.mode === 'recovered' || point.source === 'depreciation') return;
+    const held = step.draft.get('items', point.itemId);
+    if (!held) return;
+
+    // One that is put back takes its old place among the values of its day.
+    if (isNew && point.createdAt < point.updatedAt) {
+      const instant = point.createdAt;
+      const restored = { ...point, updatedAt: instant };
+      saveRow({ ...step, instant }, 'valuePoints', restored);
+    }
+    const item = withLatestValue(step, held);
+    if (item !== held) saveRow(step, 'items', item);
+    if (!isNew) correctMonth(step, item, [point]);
+  },
+};
