@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-import { traitsOf } from '@almirah/core/catalogue';
+import { automaticName, traitsOf } from '../../core/src/catalogue';
 
 const garmentSchema = z.object({ plain: z.string(), slot: z.string() });
 
@@ -39,14 +39,12 @@ export function readOutfits(file: string): SourceGarment[][] {
   return outfits;
 }
 
-const FABRIC =
-  /\b(denim|leather|suede|wool|cotton|silk|lace|velvet|knit|satin|canvas|linen|chiffon|cashmere)\b/;
-
-/** A name cut down to three words at most, such as "blue denim skirt". */
+/** The name that the app would give it, such as "Blue denim skirt". */
 export function shortened(name: string): string {
-  const { colour, pattern, type } = traitsOf({ name, clothing: {} });
-  const detail = FABRIC.exec(name)?.[0] ?? (pattern !== 'solid' && pattern);
-  return [colour, detail, type].filter(Boolean).join(' ');
+  const traits = traitsOf({ name, clothing: {} });
+  return traits.kind
+    ? automaticName(traits.kind, traits)
+    : (traits.colour ?? '');
 }
 
 export function bySlot<Garment extends { slot: string }>(

@@ -79,7 +79,7 @@ function relabelled(
   return labels;
 }
 
-export type KindFields = Wear &
+type KindFields = Wear &
   Pick<Item, 'kindId' | 'name' | 'categoryId' | 'clothing'>;
 
 /**

@@ -9,13 +9,11 @@ export {
   kindById,
   type KindId,
   kindOfType,
-  PRICES_DATED,
 } from './kind';
 export { kindsCalled, searchKinds } from './kindWords';
 export * from './labels';
 export { readLabels } from './labelWords';
 export { automaticName, describeGarment, hasAutomaticName } from './naming';
 export { kindOf, type Named, readKind } from './readKind';
-export type { ResaleBehaviour } from './row';
 export * from './swatches';
 export { labelsInName, type Traits, traitsOf } from './traits';

@@ -6,9 +6,6 @@ import { TYPE_LABELS } from './labels';
 import { pluralOf } from './phrases';
 import type { Cut, Facts, LifeSource, Row, Terms } from './row';
 
-/** The day for which the catalogue's prices were given. */
-export const PRICES_DATED = '2027-01-01';
-
 export type KindId = keyof typeof ROWS;
 
 /** A kind of thing, with all that it takes from its broader kinds filled in. */

@@ -20,7 +20,7 @@ import {
 } from './phrases';
 
 /** What is known of a thing apart from its name. */
-export interface Clues {
+interface Clues {
   category?: CategoryKind | null;
   /** It is something to wear. A type or a heading says so too. */
   isGarment?: boolean;

@@ -48,7 +48,7 @@ export interface Facts {
   floor: number;
   /** False for what is always in use or only looked at: a fridge, a painting. */
   logsUse: boolean;
-  /** The price of a new one in US dollars, on the day `PRICES_DATED`. */
+  /** The price of a new one in US dollars of January 2027. */
   usd: readonly [budget: number, middle: number, premium: number];
   resale: ResaleBehaviour;
   care: CareId;

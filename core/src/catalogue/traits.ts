@@ -56,7 +56,7 @@ function hemsOf(type: GarmentType): Hems {
 }
 
 /** The labels that a name states outright, which a new garment is given. */
-export type NamedLabels = Pick<
+type NamedLabels = Pick<
   Clothing,
   'type' | 'colour' | 'pattern' | 'fabric' | 'sleeves' | 'length'
 >;

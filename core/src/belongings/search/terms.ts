@@ -15,7 +15,7 @@ const OUTER_PUNCTUATION = /^["'“(,.]+|["'”),.?!:;]+$/g;
 const JOINERS = ['and', '&', '+'];
 
 /** A word of a query, or the several words that name one kind of thing. */
-export interface Term {
+interface Term {
   text: string;
   /** Null for a word that the catalogue does not know. */
   kinds: Kind[] | null;

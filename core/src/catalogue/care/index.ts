@@ -4,7 +4,7 @@ import { CARE_OF_CLOTHES } from './clothes';
 import { CARE_OF_MACHINES } from './machines';
 import { CARE_OF_THINGS } from './things';
 
-export interface Care {
+interface Care {
   maintenance: string;
   storage: string;
   resale: string;
