@@ -4,7 +4,7 @@ import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { sumBy } from 'es-toolkit/math';
 
-import PUBLISHED from '../../models/recogniser.json';
+import PUBLISHED from '../../models/recogniser.json' with { type: 'json' };
 
 import { fetchWeights, type Manifest } from './fetchWeights';
 import { publishedBytes, storedBytes } from './tensors';
