@@ -17,6 +17,7 @@ export { FieldRow } from './Field/FieldRow';
 export { inputText } from './Field/inputText';
 export { MoneyField } from './Field/MoneyField';
 export { SelectField } from './Field/SelectField';
+export { SelectRow } from './Field/SelectRow';
 export { SwitchRow } from './Field/SwitchRow';
 export { TextField } from './Field/TextField';
 export { Icon, type IconName } from './Icon/Icon';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { likeliestKinds } from '@almirah/core/belongings/labelling';
 import { kindById } from '@almirah/core/catalogue';
 
-import { SelectRow } from '../../../../components/Field/SelectRow';
+import { SelectRow } from '../../../../components';
 import { KindPicker } from '../../../../shared/kinds';
 import { describedBy } from '../../form/description';
 import type { ItemForm } from '../../form/useItemForm';

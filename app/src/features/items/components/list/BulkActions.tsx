@@ -15,6 +15,7 @@ import {
   useHomeOptions,
   useItemActions,
 } from '../../../../shared/items';
+import { CategoryPicker } from '../../../intake';
 
 interface Props {
   selection: Selection;
@@ -26,7 +27,9 @@ export function BulkActions({ selection, shown }: Props): ReactElement {
   const byId = useRowsById('items');
   const { rooms } = useHomeOptions();
   const { moveTo, setStatus, confirmDelete } = useItemActions();
-  const [picking, setPicking] = useState<'room' | 'status' | null>(null);
+  const [picking, setPicking] = useState<'room' | 'category' | 'status' | null>(
+    null,
+  );
   const items = [...selection.ids].flatMap(id => byId[id] ?? []);
   const hidden = difference(items, shown);
 
@@ -53,6 +56,11 @@ export function BulkActions({ selection, shown }: Props): ReactElement {
             onPress: () => setPicking('room'),
           },
           {
+            label: 'Category',
+            icon: 'shape-outline',
+            onPress: () => setPicking('category'),
+          },
+          {
             label: 'Set status',
             icon: 'tag-outline',
             onPress: () => setPicking('status'),
@@ -76,6 +84,13 @@ export function BulkActions({ selection, shown }: Props): ReactElement {
         onPick={roomId => finish(moveTo(items, roomId))}
         onClose={() => setPicking(null)}
       />
+      {picking === 'category' && (
+        <CategoryPicker
+          items={items}
+          onFiled={selection.stop}
+          onClose={() => setPicking(null)}
+        />
+      )}
       <OptionPicker
         visible={picking === 'status'}
         title="Set status"
