@@ -113,3 +113,43 @@ test('the server suggests outfits, and a garment is styled without it', async ({
   for (const look of await looks.all())
     await expect(look).toHaveAccessibleName(/Black skirt/);
 });
+
+test('Today keeps swaps and locks, and Style this drops what goes to the laundry', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const ids = await addCloset(account);
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await button(page, 'Next look').tap();
+  await expect(page.getByRole('img', { name: /^2 of/ })).toBeVisible();
+  const look = lookOn(page);
+  await centreOf(look);
+  const [shoes, piece] = await piecesIn(look);
+  await button(look, shoes).tap();
+  await button(page, `Swap ${shoes}`).tap();
+  await button(page, /^(White sneakers|Brown loafers), /).tap();
+  await expect(button(look, shoes)).toBeHidden();
+  await button(look, piece).tap();
+  await button(page, `Lock ${piece}`).tap();
+  const styled = await piecesIn(look);
+
+  await phone.openTab('Closet');
+  await phone.openTab('Today');
+  await expect.poll(() => piecesIn(look)).toEqual(styled);
+  await expect(button(page, `Lock ${piece}`)).toBeInViewport();
+
+  await phone.openTab('Closet');
+  await button(page, 'Blue jeans').tap();
+  await button(page, 'Style this').tap();
+  const withTee = button(page, /White tee.*Open in builder$/);
+  await expect(withTee.first()).toBeVisible();
+  await phone.setOffline(true);
+  await account.patch(`/items/${ids['White tee']}`, {
+    clothing: { inLaundry: true },
+  });
+  await phone.setOffline(false);
+  await expect(withTee).toHaveCount(0);
+  await expect(button(page, /Open in builder$/).first()).toBeVisible();
+});

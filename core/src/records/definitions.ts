@@ -119,7 +119,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     route: '/outfits',
     required: ['name', 'itemIds'],
     references: [
-      several('itemIds', 'items', MIN_PIECES),
+      several('itemIds', 'items', () => MIN_PIECES),
       optional('tryOnKey', 'media'),
     ],
     picturesShow: 'items',
@@ -129,7 +129,9 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     route: '/calendar-entries',
     required: ['date', 'itemIds'],
     references: [
-      several('itemIds', 'items', 1),
+      several('itemIds', 'items', ({ state }) =>
+        state === 'worn' ? 1 : MIN_PIECES,
+      ),
       optional('outfitId', 'outfits'),
     ],
   },

@@ -27,6 +27,7 @@ export {
 } from './replica/replica';
 export * from './replica/upgrade';
 export { retimed } from './retime';
+export { isGoneBy, plansWith, samePieces } from './rules/calendar';
 export { freezeItem } from './rules/lists';
 export { outfitsLostWith } from './rules/outfits';
 export { SNOOZE_DAYS, snoozedUntil } from './rules/reminders';

@@ -55,12 +55,12 @@ export function partOf<R>(path: Path<R>, to: Target): Reference<R> {
 export function several<R>(
   path: Path<R>,
   to: Target,
-  fewest: number,
+  fewest: (row: R) => number,
 ): Reference<R> {
   const list = optional(path, to);
   return {
     ...list,
     without: (row, ...gone) =>
-      list.idsOf(row).length > fewest ? list.without(row, ...gone) : null,
+      list.idsOf(row).length > fewest(row) ? list.without(row, ...gone) : null,
   };
 }

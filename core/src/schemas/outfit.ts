@@ -44,8 +44,12 @@ export const calendarEntrySchema = z.object({
   ...recordFields,
   date: day,
   itemIds: pieces(1),
+  /** A plan has this outfit's pieces until its day has passed. */
   outfitId: id.nullable(),
+  /** A worn entry gives each of its pieces a use on its date. */
   state: startingAs('planned', z.enum(['planned', 'worn'])),
+  /** The pieces whose use was also logged by itself, and so outlives the entry. */
+  usedAlone: z.array(id).max(MAX_PIECES),
 });
 export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
 

@@ -8,6 +8,8 @@ import type { Change, Fields, Item, Status } from '@almirah/core/schemas';
 import { useConfirm } from '../../components';
 import { useAccount, useSave } from '../../hooks';
 
+import { planWarning } from './planWarning';
+
 type Items = readonly Item[];
 type Sale = Pick<Fields<'items'>, 'soldPriceMinor' | 'disposedOn'>;
 
@@ -43,13 +45,17 @@ function quoted(all: string[]): string {
   return listWords(others > 0 ? [...names, `${others} more`] : names);
 }
 
-function deletionWarning(items: Items, outfitNames: string[]): string {
+function deletionWarning(
+  items: Items,
+  outfitNames: string[],
+  plans: string,
+): string {
   const whose =
     items.length === 1
       ? 'Its'
       : `This deletes ${quoted(items.map(item => item.name))}. Their`;
   const outfits = `So ${outfitNames.length === 1 ? 'does the outfit' : 'do the outfits'} ${quoted(outfitNames)}. `;
-  return `${whose} photos, stickers, reminders and history go too. ${outfitNames.length > 0 ? outfits : ''}This cannot be undone.`;
+  return `${whose} photos, stickers, reminders and history go too. ${outfitNames.length > 0 ? outfits : ''}${plans}This cannot be undone.`;
 }
 
 /** Changes to one item or many. Each has Undo, except deleting, which asks. */
@@ -95,7 +101,11 @@ export function useItemActions(): ItemActions {
         const lost = outfitsLostWith(ids, outfits).map(outfit => outfit.name);
         const confirmed = await confirm({
           title: `Delete ${named(items)}?`,
-          message: deletionWarning(items, lost),
+          message: deletionWarning(
+            items,
+            lost,
+            planWarning(ids, account.records()),
+          ),
           action: 'Delete',
           destructive: true,
         });

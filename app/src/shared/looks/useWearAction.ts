@@ -1,22 +1,16 @@
-import {
-  findLook,
-  looksOn,
-  type Wearable,
-} from '@almirah/core/wardrobe/calendar';
+import { type Wearable, wornEntry } from '@almirah/core/wardrobe/calendar';
 
 import type { Action } from '../../components';
-import { useRows, useTakeBack, useToday } from '../../hooks';
+import { useAccountState, useTakeBack, useToday } from '../../hooks';
+import { selectRecords } from '../../store';
 
 import { useWearing } from './useWearing';
 
 /** Logs a look for today or, once it is logged, takes it back. */
 export function useWearAction(look: Wearable): Action & { worn: boolean } {
   const { wear, remove } = useWearing();
-  const entry = findLook(
-    looksOn(useToday(), useRows('calendarEntries')),
-    look.itemIds,
-  );
-  const worn = entry?.state === 'worn';
+  const entry = wornEntry(look, useToday(), useAccountState(selectRecords));
+  const worn = entry !== undefined;
   const onPress = useTakeBack(
     worn,
     () => wear(look),

@@ -1,16 +1,19 @@
+import { difference } from 'es-toolkit/array';
+
 import { type Day, formatDay } from '@almirah/core/basics/dates';
+import { listWords } from '@almirah/core/basics/text';
 import { type Undoable } from '@almirah/core/records';
 import type { CalendarEntry } from '@almirah/core/schemas';
 import {
-  findLook,
   planLook,
   removeEntry,
   type Wearable,
+  wearablePieces,
   wearLook,
 } from '@almirah/core/wardrobe/calendar';
 
 import { useToast } from '../../components';
-import { useRows, useSave, useToday, useUseDays } from '../../hooks';
+import { useAccount, useSave, useToday } from '../../hooks';
 
 /** Each says what it did in a toast with Undo, and is true once it is stored. */
 interface Wearing {
@@ -20,19 +23,13 @@ interface Wearing {
 }
 
 export function useWearing(): Wearing {
-  const log = { entries: useRows('calendarEntries'), useDays: useUseDays() };
-  const outfits = useRows('outfits');
+  const account = useAccount();
   const today = useToday();
   const save = useSave();
   const toast = useToast();
 
   const dayText = (day: Day): string =>
     day === today ? 'today' : formatDay(day, 'weekdayDate');
-
-  const withOutfit = ({ itemIds, outfitId }: Wearable): Wearable => ({
-    itemIds,
-    outfitId: outfitId ?? findLook(outfits, itemIds)?.id,
-  });
 
   async function commit(
     { changes, undo }: Undoable,
@@ -43,18 +40,30 @@ export function useWearing(): Wearing {
     return true;
   }
 
+  async function wear(look: Wearable, day = today): Promise<boolean> {
+    const records = account.records();
+    const wearable = wearablePieces(look, day, records);
+    if (wearable.length === 0) {
+      toast('You no longer have these pieces');
+      return false;
+    }
+    const gone = difference(look.itemIds, wearable).flatMap(
+      id => records.tables.items[id]?.name ?? [],
+    );
+    const but = gone.length > 0 ? `, without ${listWords(gone)}` : '';
+    return commit(
+      wearLook(look, day, records),
+      `Logged for ${dayText(day)}${but}`,
+    );
+  }
+
   return {
-    wear: (look, day = today) =>
-      commit(
-        wearLook(withOutfit(look), day, log, new Date()),
-        `Logged for ${dayText(day)}`,
-      ),
+    wear,
     plan: (look, day) =>
       commit(
-        planLook(withOutfit(look), day, log),
+        planLook(look, day, account.records()),
         `Planned for ${dayText(day)}`,
       ),
-    remove: entry =>
-      commit(removeEntry(entry, log, new Date()), 'Removed from your calendar'),
+    remove: entry => commit(removeEntry(entry), 'Removed from your calendar'),
   };
 }

@@ -1,5 +1,6 @@
 import type { Entity } from '../../schemas';
 
+import { calendarRules, followUse } from './calendar';
 import { categoryRules } from './categories';
 import { itemRules } from './items';
 import { listRules } from './lists';
@@ -12,11 +13,18 @@ import { valuePointRules } from './valuations';
 export const RULES: { [E in Entity]?: Rules<E> } = {
   categories: categoryRules,
   items: itemRules,
-  usageEvents: usageRules,
+  usageEvents: {
+    ...usageRules,
+    changed(step, use, isNew) {
+      usageRules.changed?.(step, use, isNew);
+      if (!isNew) followUse(step, use);
+    },
+  },
   valuePoints: valuePointRules,
   maintenanceEntries: { defaults: ({ today }) => ({ date: today }) },
   reminders: reminderRules,
   outfits: outfitRules,
+  calendarEntries: calendarRules,
   lists: listRules,
   chatMessages: {
     defaults: ({ instant }) => ({ at: instant }),

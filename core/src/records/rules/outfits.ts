@@ -1,13 +1,11 @@
 import { MIN_PIECES, type Outfit } from '../../schemas';
 
+import { followOutfit, samePieces } from './calendar';
 import type { Rules } from './types';
 
-function samePieces(a: string[], b: string[]): boolean {
-  return a.length === b.length && a.every(id => b.includes(id));
-}
-
 export const outfitRules: Rules<'outfits'> = {
-  settle(_step, outfit, before, given) {
+  settle(step, outfit, before, given) {
+    followOutfit(step, outfit, before);
     const { itemIds, layout, tryOnKey } = outfit;
     const showsOtherPieces =
       before &&
@@ -21,11 +19,11 @@ export const outfitRules: Rules<'outfits'> = {
   },
 };
 
-/** The outfits that deleting these items would leave with too few pieces. */
-export function outfitsLostWith(
+/** The outfits or plans that deleting these items would leave with too few pieces. */
+export function outfitsLostWith<Look extends Pick<Outfit, 'itemIds'>>(
   itemIds: readonly string[],
-  outfits: readonly Outfit[],
-): Outfit[] {
+  outfits: readonly Look[],
+): Look[] {
   const going = new Set(itemIds);
   return outfits.filter(
     outfit => outfit.itemIds.filter(id => !going.has(id)).length < MIN_PIECES,

@@ -1,15 +1,19 @@
 import type { Day } from '../../basics/dates';
-import { saveRow } from '../step';
+import type { UsageEvent } from '../../schemas';
+import { usageEventId } from '../ids';
+import { addRow, dropRow, recordFields, saveRow, type Step } from '../step';
 
 import type { Rules } from './types';
 
-const middayOf = (day: Day): string => `${day}T12:00:00.000Z`;
+/** An instant that falls on the day from Hawaii to New Zealand. */
+const middayOf = (day: Day): string => `${day}T10:00:00.000Z`;
+
+function timeOfUse({ today, instant }: Step, day: Day): string {
+  return day === today ? instant : middayOf(day);
+}
 
 export const usageRules: Rules<'usageEvents'> = {
-  defaults: ({ today, instant }, { day = today }) => ({
-    day,
-    at: day === today ? instant : middayOf(day),
-  }),
+  defaults: (step, { day = step.today }) => ({ day, at: timeOfUse(step, day) }),
 
   settle: (_step, use, before) =>
     use.at === before?.at && use.day !== before.day
@@ -34,3 +38,27 @@ export const usageRules: Rules<'usageEvents'> = {
     }
   },
 };
+
+export function usageOn(
+  step: Step,
+  itemId: string,
+  day: Day,
+): UsageEvent | undefined {
+  return step.draft.get('usageEvents', usageEventId(itemId, day), itemId);
+}
+
+/** Logs a use that follows from another record, by the same rules as any. */
+export function addUse(step: Step, itemId: string, day: Day): void {
+  const fields = { itemId, day, at: timeOfUse(step, day) };
+  const made = { ...recordFields(step, usageEventId(itemId, day)), ...fields };
+  const use = usageRules.settle?.(step, made, undefined, fields) ?? made;
+  addRow(step, 'usageEvents', use);
+  usageRules.changed?.(step, use, true);
+}
+
+export function dropUse(step: Step, itemId: string, day: Day): void {
+  const use = usageOn(step, itemId, day);
+  if (!use) return;
+  dropRow(step, 'usageEvents', use);
+  usageRules.changed?.(step, use, false);
+}

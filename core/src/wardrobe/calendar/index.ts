@@ -1,2 +1,3 @@
+export * from './missing';
 export * from './month';
 export * from './wearing';

@@ -1,14 +1,19 @@
-import { atLocalTime, type Day, localDay } from '../../basics/dates';
+import { compact, isSubset, partition, uniq, without } from 'es-toolkit/array';
+
+import type { Day } from '../../basics/dates';
 import {
   create,
   forgetUse,
-  recordUse,
+  isGoneBy,
   remove,
+  type Replica,
+  samePieces,
   type Undoable,
   update,
 } from '../../records';
 import type { CalendarEntry, Change } from '../../schemas';
-import { lookKey } from '../pieces';
+
+import { looksOn } from './month';
 
 /** Pieces to wear together, and the saved outfit that they are, if any. */
 export interface Wearable {
@@ -16,57 +21,109 @@ export interface Wearable {
   outfitId?: string | null;
 }
 
-/** What has been worn and planned so far. */
-interface WearLog {
-  entries: readonly CalendarEntry[];
-  useDays: Readonly<Record<string, readonly Day[]>>;
-}
-
-/** Noon stays on its day in any time zone that the owner is likely to visit. */
-const MIDDAY = 12;
-
-export function recordUses(
-  itemIds: readonly string[],
-  day: Day,
-  now: Date,
-): Change[] {
-  const at = localDay(now) === day ? now : atLocalTime(day, MIDDAY);
-  return itemIds.map(itemId => recordUse(itemId, day, at.toISOString()));
-}
-
-function addEntry(
-  { itemIds, outfitId = null }: Wearable,
-  date: Day,
-  state: CalendarEntry['state'],
-): Undoable {
-  const fields = { date, itemIds: [...itemIds], outfitId, state };
-  const entry = create('calendarEntries', fields);
-  return { changes: [entry], undo: [remove('calendarEntries', entry.id)] };
-}
+const NOTHING_TO_DO: Undoable = { changes: [], undo: [] };
 
 /** The first of these that has exactly the given pieces. */
 export function findLook<Row extends Wearable>(
   rows: readonly Row[],
   itemIds: readonly string[],
 ): Row | undefined {
-  const key = lookKey(itemIds);
-  return rows.find(
-    row =>
-      row.itemIds.length === itemIds.length && lookKey(row.itemIds) === key,
+  return rows.find(row => samePieces(row.itemIds, itemIds));
+}
+
+function entriesOn(day: Day, { tables }: Replica): CalendarEntry[] {
+  return looksOn(day, Object.values(tables.calendarEntries));
+}
+
+function isUsed(itemId: string, day: Day, { history }: Replica): boolean {
+  return history[itemId]?.uses.includes(day) ?? false;
+}
+
+/** The saved outfit with just these pieces, the look's own for choice. */
+function outfitLike(look: Wearable, { tables }: Replica): string | null {
+  const own = tables.outfits[look.outfitId ?? ''];
+  const outfits = compact([own, ...Object.values(tables.outfits)]);
+  return findLook(outfits, look.itemIds)?.id ?? null;
+}
+
+/** Puts an entry back as it was, whether it has since changed or gone. */
+function restore(entry: CalendarEntry): Change {
+  const { id, date, itemIds, outfitId, state } = entry;
+  return create('calendarEntries', { date, itemIds, outfitId, state }, id);
+}
+
+/** The pieces that wearing a look logs: not those that had gone by that day. */
+export function wearablePieces(
+  look: Wearable,
+  day: Day,
+  records: Replica,
+): string[] {
+  return look.itemIds.filter(
+    id => !isGoneBy(records.tables.items[id], day) || isUsed(id, day, records),
   );
 }
 
-function entriesOn(day: Day, log: WearLog): CalendarEntry[] {
-  return log.entries.filter(entry => entry.date === day);
+/** The entry that says that a look was worn on a day. */
+export function wornEntry(
+  look: Wearable,
+  day: Day,
+  records: Replica,
+): CalendarEntry | undefined {
+  const worn = entriesOn(day, records).filter(({ state }) => state === 'worn');
+  return findLook(worn, wearablePieces(look, day, records));
 }
 
-function markWorn(look: Wearable, day: Day, log: WearLog): Undoable {
-  const entry = findLook(entriesOn(day, log), look.itemIds);
-  if (!entry) return addEntry(look, day, 'worn');
-  if (entry.state === 'worn') return { changes: [], undo: [] };
+export function wearLook(look: Wearable, day: Day, records: Replica): Undoable {
+  const itemIds = wearablePieces(look, day, records);
+  if (itemIds.length === 0 || wornEntry(look, day, records))
+    return NOTHING_TO_DO;
+
+  const outfitId = look.outfitId ?? outfitLike(look, records);
+  const entries = entriesOn(day, records);
+  // Its plan, or what is left of its outfit after a piece was unticked.
+  const held =
+    findLook(entries, look.itemIds) ??
+    entries.find(
+      it =>
+        outfitId && it.outfitId === outfitId && isSubset(itemIds, it.itemIds),
+    );
+  const fields = { date: day, itemIds, outfitId, state: 'worn' } as const;
+  const entry = create('calendarEntries', fields, held?.id);
+  const replaced = uniq(compact([held, findLook(entries, itemIds)]));
   return {
-    changes: [update('calendarEntries', entry.id, { state: 'worn' })],
-    undo: [update('calendarEntries', entry.id, { state: 'planned' })],
+    changes: [entry],
+    undo: [
+      ...(held ? [] : [remove('calendarEntries', entry.id)]),
+      ...replaced.map(restore),
+    ],
+  };
+}
+
+export function planLook(look: Wearable, day: Day, records: Replica): Undoable {
+  if (findLook(entriesOn(day, records), look.itemIds)) return NOTHING_TO_DO;
+  const entry = create('calendarEntries', {
+    date: day,
+    itemIds: [...look.itemIds],
+    outfitId: outfitLike(look, records),
+    state: 'planned',
+  });
+  return { changes: [entry], undo: [remove('calendarEntries', entry.id)] };
+}
+
+/** Gives one day's plan other pieces. The outfit that it was stays as it is. */
+export function changePlan(
+  plan: CalendarEntry,
+  itemIds: string[],
+  records: Replica,
+): Change {
+  const outfitId = outfitLike({ itemIds }, records);
+  return update('calendarEntries', plan.id, { itemIds, outfitId });
+}
+
+export function removeEntry(entry: CalendarEntry): Undoable {
+  return {
+    changes: [remove('calendarEntries', entry.id)],
+    undo: [restore(entry)],
   };
 }
 
@@ -74,59 +131,36 @@ function markWorn(look: Wearable, day: Day, log: WearLog): Undoable {
 export function logUses(
   itemIds: readonly string[],
   day: Day,
-  useDays: WearLog['useDays'],
-  now: Date,
+  records: Replica,
 ): Undoable {
-  const unused = itemIds.filter(id => !useDays[id]?.includes(day));
+  const unused = itemIds.filter(id => !isUsed(id, day, records));
   return {
-    changes: recordUses(unused, day, now),
+    changes: unused.map(itemId => create('usageEvents', { itemId, day })),
     undo: unused.map(itemId => forgetUse(itemId, day)),
   };
 }
 
-/** Logs a look and a use of each piece. */
-export function wearLook(
-  look: Wearable,
+/** The piece leaves that day's looks, and Undo puts it back in them. */
+export function removeUse(
+  itemId: string,
   day: Day,
-  log: WearLog,
-  now: Date,
+  records: Replica,
 ): Undoable {
-  const { changes, undo } = markWorn(look, day, log);
-  const uses = logUses(look.itemIds, day, log.useDays, now);
-  return {
-    changes: [...changes, ...uses.changes],
-    undo: [...undo, ...uses.undo],
-  };
-}
-
-export function planLook(look: Wearable, day: Day, log: WearLog): Undoable {
-  return findLook(entriesOn(day, log), look.itemIds)
-    ? { changes: [], undo: [] }
-    : addEntry(look, day, 'planned');
-}
-
-/** Removes an entry with its uses, but not those of that day's other looks. */
-export function removeEntry(
-  entry: CalendarEntry,
-  log: WearLog,
-  now: Date,
-): Undoable {
-  const { date, state } = entry;
-  const stillWorn = entriesOn(date, log)
-    .filter(other => other.id !== entry.id && other.state === 'worn')
-    .flatMap(other => other.itemIds);
-  const forgotten = (state === 'worn' ? entry.itemIds : []).filter(
-    id => log.useDays[id]?.includes(date) && !stillWorn.includes(id),
+  if (!isUsed(itemId, day, records)) return NOTHING_TO_DO;
+  const [looks, others] = partition(
+    entriesOn(day, records),
+    ({ state, itemIds }) => state === 'worn' && itemIds.includes(itemId),
+  );
+  const isOwn = looks.every(({ usedAlone }) => usedAlone.includes(itemId));
+  // Without the piece, a look may be the same as another and take its place.
+  const merged = looks.map(look =>
+    findLook(others, without(look.itemIds, itemId)),
   );
   return {
-    changes: [
-      remove('calendarEntries', entry.id),
-      ...forgotten.map(itemId => forgetUse(itemId, date)),
-    ],
-    // A deleted id never comes back, so undo makes a new entry.
+    changes: [forgetUse(itemId, day)],
     undo: [
-      ...addEntry(entry, date, state).changes,
-      ...recordUses(forgotten, date, now),
+      ...(isOwn ? [create('usageEvents', { itemId, day })] : []),
+      ...[...looks, ...compact(merged)].map(restore),
     ],
   };
 }

@@ -15,6 +15,7 @@ export const calendarEntries = recordTable('calendarEntries', {
   itemIds: uuid().array().notNull(),
   outfitId: uuid(),
   state: text().notNull(),
+  usedAlone: uuid().array().notNull().default([]),
 });
 
 export const dismissedLooks = recordTable('dismissedLooks', {

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { pick } from 'es-toolkit/object';
 
 import {
   addMonths,
@@ -8,10 +9,12 @@ import {
   monthOf,
   startOfMonth,
 } from '@almirah/core/basics/dates';
-import { calendarMonth, looksOn } from '@almirah/core/wardrobe/calendar';
+import { calendarMonth } from '@almirah/core/wardrobe/calendar';
+import { idsOf } from '@almirah/core/wardrobe/pieces';
 
 import { Heading, IconButton, listContent, Stack } from '../../../components';
-import { useRows, useToday } from '../../../hooks';
+import { useRows, useToday, useUseDays } from '../../../hooks';
+import { useGarments } from '../../../shared/looks';
 import { space } from '../../../theme';
 
 import { DayLooks } from './DayLooks';
@@ -20,13 +23,16 @@ import { MonthGrid } from './MonthGrid';
 export function CalendarView(): ReactElement {
   const today = useToday();
   const entries = useRows('calendarEntries');
+  const garments = useGarments();
+  const useDays = useUseDays();
   const scroller = useRef<ScrollView>(null);
   const [day, setDay] = useState(today);
   const first = startOfMonth(day);
   const { weeks, worn, planned } = useMemo(
-    () => calendarMonth(first, entries),
-    [first, entries],
+    () => calendarMonth(first, entries, pick(useDays, idsOf(garments))),
+    [first, entries, useDays, garments],
   );
+  const selected = weeks.flat().find(it => it?.day === day)!;
 
   const turn = (months: number): void => {
     const next = addMonths(first, months);
@@ -76,7 +82,7 @@ export function CalendarView(): ReactElement {
           selected={day}
           onSelect={choose}
         />
-        <DayLooks day={day} today={today} entries={looksOn(day, entries)} />
+        <DayLooks {...selected} today={today} />
       </ScrollView>
     </>
   );

@@ -9,22 +9,28 @@ import {
 } from '@almirah/core/basics/dates';
 import { capitalise } from '@almirah/core/basics/text';
 import type { CalendarEntry } from '@almirah/core/schemas';
+import type { CalendarDay } from '@almirah/core/wardrobe/calendar';
 
-import { type Action, ActionRow, Card } from '../../../components';
-import { useWearing } from '../../../shared/looks';
+import { type Action, ActionRow, Card, Row } from '../../../components';
+import { usePieces, useWearing } from '../../../shared/looks';
+import { ItemPicture } from '../../../shared/pictures';
 import { OutfitChooser } from '../../outfits';
 
 import { LookRow } from './LookRow';
 
-interface Props {
-  day: Day;
+interface Props extends CalendarDay {
   today: Day;
-  entries: CalendarEntry[];
 }
 
-export function DayLooks({ day, today, entries }: Props): ReactElement {
+export function DayLooks({
+  day,
+  today,
+  entries,
+  alsoWorn,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { wear, plan, remove } = useWearing();
+  const singles = usePieces(alsoWorn);
   const [choosing, setChoosing] = useState(false);
   const ahead = day > today;
   const verb = ahead ? 'Plan' : 'Log';
@@ -83,6 +89,15 @@ export function DayLooks({ day, today, entries }: Props): ReactElement {
                 onPress: () => remove(entry),
               },
             ]}
+          />
+        ))}
+        {singles.map(piece => (
+          <Row
+            key={piece.id}
+            title={piece.name}
+            subtitle="Worn"
+            leading={<ItemPicture item={piece} side={48} />}
+            onPress={() => navigation.navigate('ItemDetail', { id: piece.id })}
           />
         ))}
         {entries.length === 0 &&

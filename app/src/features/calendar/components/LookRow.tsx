@@ -6,10 +6,11 @@ import { capitalise, plural } from '@almirah/core/basics/text';
 import type { CalendarEntry } from '@almirah/core/schemas';
 import { suggestName } from '@almirah/core/wardrobe/stylist';
 
-import { type Action, MoreMenu, Row, Stack } from '../../../components';
+import { type Action, MoreMenu, Row, Stack, Text } from '../../../components';
 import { useRow } from '../../../hooks';
 import { usePieces } from '../../../shared/looks';
 import { ItemPicture } from '../../../shared/pictures';
+import { useLookWarning } from '../hooks/useLookWarning';
 
 /** From this width there is room for a third picture beside the name. */
 const ROOMY = 375;
@@ -27,12 +28,24 @@ export function LookRow({
   const outfit = useRow('outfits', entry.outfitId);
   const { itemIds } = entry;
   const pieces = usePieces(itemIds);
-  const name = outfit?.name ?? suggestName(pieces);
+  const name =
+    outfit?.name ??
+    (pieces.length === 1 ? pieces[0]!.name : suggestName(pieces));
+  const facts = `${capitalise(entry.state)} · ${plural(pieces.length, 'piece')}`;
+  const warning = useLookWarning(entry);
 
   return (
     <Row
       title={name}
-      subtitle={`${capitalise(entry.state)} · ${plural(pieces.length, 'piece')}`}
+      subtitle={
+        warning ? (
+          <Text tone="warning" weight="semibold">
+            {warning}
+          </Text>
+        ) : (
+          facts
+        )
+      }
       chevron={false}
       onPress={() =>
         outfit

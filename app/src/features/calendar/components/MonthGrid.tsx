@@ -10,6 +10,7 @@ import type {
 import { Card, Choice, Icon, Text } from '../../../components';
 import { Collage } from '../../../shared/looks';
 import { makeStyles, radius, space } from '../../../theme';
+import { useLookWarning } from '../hooks/useLookWarning';
 
 interface Props {
   today: Day;
@@ -59,6 +60,8 @@ export function MonthGrid({
 function DayCell({
   day,
   entries: [look],
+  alsoWorn,
+  state,
   today,
   selected,
   onSelect,
@@ -66,17 +69,18 @@ function DayCell({
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const isToday = day === today;
-  const planned = look?.state === 'planned';
-  const tone = look ? 'text' : 'secondary';
+  const planned = state === 'planned';
+  const warning = useLookWarning(planned ? look : undefined);
+  const tone = state ? 'text' : 'secondary';
 
   return (
     <Choice
-      label={[formatDay(day, 'longDate'), isToday && 'today', look?.state]
+      label={[formatDay(day, 'longDate'), isToday && 'today', state, warning]
         .filter(Boolean)
         .join(', ')}
       selected={day === selected}
       onPress={() => onSelect(day)}
-      style={[styles.cell, look && !planned && styles.worn]}
+      style={[styles.cell, state === 'worn' && styles.worn]}
     >
       <View style={[styles.date, isToday && styles.today]}>
         <Text
@@ -89,18 +93,23 @@ function DayCell({
         </Text>
       </View>
       <View style={styles.look}>
-        {look && (
+        {state && (
           <Collage
             shape="column"
-            itemIds={look.itemIds}
+            itemIds={look?.itemIds ?? alsoWorn}
             width={Math.floor(width / 10)}
             height={LOOK_HEIGHT}
           />
         )}
-        {!look && (isToday || day === selected) && (
+        {!state && (isToday || day === selected) && (
           <Icon name="plus" tone="accent" />
         )}
       </View>
+      {warning && (
+        <View style={styles.mark}>
+          <Icon name="alert-circle" tone="warning" size={14} />
+        </View>
+      )}
       {(planned || day === selected) && (
         <View
           style={[
@@ -134,6 +143,13 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   today: { backgroundColor: colours.accent },
   look: { height: LOOK_HEIGHT, justifyContent: 'center' },
+  mark: {
+    position: 'absolute',
+    right: 2,
+    bottom: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colours.card,
+  },
   planned: {
     borderWidth: 1,
     borderStyle: 'dashed',

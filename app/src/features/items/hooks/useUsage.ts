@@ -1,9 +1,8 @@
 import type { Day } from '@almirah/core/basics/dates';
-import { forgetUse } from '@almirah/core/records';
-import type { Change } from '@almirah/core/schemas';
-import { recordUses } from '@almirah/core/wardrobe/calendar';
+import type { Undoable } from '@almirah/core/records';
+import { logUses, removeUse } from '@almirah/core/wardrobe/calendar';
 
-import { useItemHistory, useSave } from '../../../hooks';
+import { useAccount, useItemHistory, useSave } from '../../../hooks';
 
 interface Usage {
   /** Oldest first. */
@@ -13,21 +12,17 @@ interface Usage {
 }
 
 export function useUsage(itemId: string): Usage {
+  const account = useAccount();
   const save = useSave();
-  const days = useItemHistory(itemId).useDays;
 
-  const record = (day: Day): Change[] => recordUses([itemId], day, new Date());
+  function commit({ changes, undo }: Undoable, message: string): void {
+    if (changes.length > 0) save(changes, { message, undo });
+  }
 
   return {
-    days,
-    log(day) {
-      if (days.includes(day)) return;
-      const undo = [forgetUse(itemId, day)];
-      save(record(day), { message: 'Use logged', undo });
-    },
-    forget(day) {
-      const undo = record(day);
-      save([forgetUse(itemId, day)], { message: 'Use removed', undo });
-    },
+    days: useItemHistory(itemId).useDays,
+    log: day => commit(logUses([itemId], day, account.records()), 'Use logged'),
+    forget: day =>
+      commit(removeUse(itemId, day, account.records()), 'Use removed'),
   };
 }

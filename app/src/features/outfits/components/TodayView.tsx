@@ -7,7 +7,7 @@ import { isOwned } from '@almirah/core/schemas';
 import { Banner, Card, EmptyState, Row, Stack } from '../../../components';
 import { useOfflineReason, useOnline } from '../../../hooks';
 import { useAddClothes } from '../../../shared/garments';
-import { useConditions, useGarments } from '../../../shared/looks';
+import { useGarments } from '../../../shared/looks';
 import { GarmentFan } from '../../../shared/pictures';
 import { space } from '../../../theme';
 import { usePieceTip } from '../hooks/usePieceTip';
@@ -43,8 +43,8 @@ function Looks(): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const offlineReason = useOfflineReason();
-  const [conditions, setConditions] = useConditions();
-  const deck = useTodayDeck(conditions);
+  const deck = useTodayDeck();
+  const { conditions, setConditions } = deck;
   const { tip } = usePieceTip();
   const shown = deck.cards[deck.index];
   return (

@@ -5,12 +5,18 @@ import {
   type OutfitsResponse,
   outfitsResponseSchema,
 } from '@almirah/core/schemas';
+import { findLook } from '@almirah/core/wardrobe/calendar';
+import { unavailability } from '@almirah/core/wardrobe/pieces';
 
-import { useAccount, useAnswer, useOnline } from '../../../hooks';
-import { useStylist } from '../../../shared/looks';
+import { useAccount, useAnswer, useOnline, useRows } from '../../../hooks';
+import { usePiecesOf, useStylist } from '../../../shared/looks';
+
+import { useClosetKey } from './useClosetKey';
 
 interface Suggestions {
   answer: OutfitsResponse | undefined;
+  /** Those of the answer that have not since been refused or lost a piece. */
+  looks: OutfitsResponse['outfits'];
   state: 'ready' | 'busy' | 'offline' | 'failed';
   failure: string | null;
   retry(): unknown;
@@ -30,8 +36,11 @@ export function useSuggestions(request: OutfitsRequest): Suggestions {
 
   // The stylist is held as it was when asked, so that wearing a look leaves the list still.
   const stylist = useStylist();
-  const [asked, setAsked] = useState({ request, stylist });
-  if (asked.request !== request) setAsked({ request, stylist });
+  const closet = useClosetKey();
+  const [asked, setAsked] = useState({ request, closet, stylist });
+  if (asked.request !== request || asked.closet !== closet) {
+    setAsked({ request, closet, stylist });
+  }
   const localAnswer = useMemo((): OutfitsResponse | undefined => {
     if (!isLocal) return undefined;
     const { looks, missing } = asked.stylist.suggest(asked.request);
@@ -42,9 +51,21 @@ export function useSuggestions(request: OutfitsRequest): Suggestions {
     };
   }, [isLocal, asked]);
 
+  const answer = localAnswer ?? latest;
+  const dismissed = useRows('dismissedLooks');
+  const piecesOf = usePiecesOf();
+  const canOffer = (id: string): boolean =>
+    piecesOf([id]).some(
+      piece => request.keep?.includes(id) || !unavailability(piece),
+    );
+  const looks = (answer?.outfits ?? []).filter(
+    ({ itemIds }) => itemIds.every(canOffer) && !findLook(dismissed, itemIds),
+  );
+
   const waiting = failure ? 'failed' : 'busy';
   return {
-    answer: localAnswer ?? latest,
+    answer,
+    looks,
     state: isLocal || current ? 'ready' : online ? waiting : 'offline',
     failure,
     retry: ask,

@@ -1,106 +1,100 @@
-import { useMemo, useState } from 'react';
-import { xor } from 'es-toolkit/array';
+import { useState } from 'react';
+import { last, xor } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
-import { update } from '@almirah/core/records';
-import type { CalendarEntry, Garment } from '@almirah/core/schemas';
-import { findLook, looksOn } from '@almirah/core/wardrobe/calendar';
-import { lookKey } from '@almirah/core/wardrobe/pieces';
+import type { CalendarEntry } from '@almirah/core/schemas';
+import { changePlan, findLook, looksOn } from '@almirah/core/wardrobe/calendar';
+import { unavailability } from '@almirah/core/wardrobe/pieces';
 import type { Look } from '@almirah/core/wardrobe/stylist';
 
-import { useRows, useSave, useToday } from '../../../hooks';
+import {
+  localValue,
+  useAccount,
+  useLocalValue,
+  useRows,
+  useSave,
+  useToday,
+} from '../../../hooks';
 import {
   type DayConditions,
-  useGarments,
+  useConditions,
+  usePiecesOf,
   useStylist,
 } from '../../../shared/looks';
 
-/** A swap drops the reason, which may no longer be true. */
-type DealtLook = Pick<Look, 'itemIds'> & Partial<Look> & { key: string };
+import {
+  type DealtLook,
+  type Hand,
+  handSchema,
+  NEW_HAND,
+  standing,
+  withHeld,
+} from './hand';
+import { useClosetKey } from './useClosetKey';
 
-export interface LookCard extends DealtLook {
+export interface LookCard extends Omit<DealtLook, 'place'> {
+  /** Its place among the suggestions, if it is one. */
+  place?: number;
   /** Set when the look is planned for today, or was worn today. */
   entry?: CalendarEntry;
 }
 
 export interface TodayDeck {
+  conditions: DayConditions;
   cards: LookCard[];
   /** Why there is no suggestion. */
   missing: string | null;
   index: number;
   locked: readonly string[];
+  setConditions(conditions: DayConditions): void;
   show(index: number): void;
   shuffle(): void;
-  toggleLock(itemId: string): void;
+  toggleLock(card: LookCard, itemId: string): void;
   unlockAll(): void;
   swap(card: LookCard, oldId: string, newId: string): void;
 }
 
 interface Deal {
   /** What the looks were dealt for. */
-  closet: string;
-  conditions: DayConditions;
-  seed: number;
-  looks: DealtLook[];
-  seen: string[][];
+  basis: object;
+  looks: Look[];
   missing: string | null;
 }
 
 /** Three shuffles back, a look may come round again. */
 const LOOKS_REMEMBERED = 15;
 
-/** Changes with whatever a rule reads, but not with a wear or a new picture. */
-function fingerprint(garments: readonly Garment[]): string {
-  return lookKey(
-    garments.map(({ id, name, status, clothing: it }) =>
-      [
-        id,
-        name,
-        status,
-        it.type,
-        it.colour,
-        it.pattern,
-        it.season,
-        it.formality,
-        it.inLaundry,
-        it.skipSuggestions,
-      ].join(),
-    ),
-  );
-}
+const HAND = localValue('outfits.hand', handSchema, NEW_HAND);
 
 /**
  * Today's plans, then suggestions. Wearing or saving a look changes what the
  * stylist would say, so a deal is held: cards never move under a finger.
  */
-export function useTodayDeck(conditions: DayConditions): TodayDeck {
+export function useTodayDeck(): TodayDeck {
+  const account = useAccount();
   const stylist = useStylist();
-  const garments = useGarments();
+  const piecesOf = usePiecesOf();
   const today = useToday();
   const entries = looksOn(today, useRows('calendarEntries'));
   const dismissed = useRows('dismissedLooks');
   const save = useSave();
-  const closet = useMemo(
-    () => today + fingerprint(garments),
-    [today, garments],
+  const [conditions, storeConditions] = useConditions();
+  const [stored, storeHand] = useLocalValue(HAND);
+  const hand = standing(stored, today, id =>
+    piecesOf([id]).some(piece => !unavailability(piece)),
   );
+  const { request, locked, held } = hand;
+  const basis = { today, closet: useClosetKey(), conditions, request };
 
-  function dealLooks(
-    keep: readonly string[],
-    seed: number,
-    seen: string[][],
-  ): Deal {
-    const { looks, missing } = stylist.suggest({
-      ...conditions,
-      keep,
-      seed,
-      seen,
-    });
-    const keyed = looks.map(look => ({ ...look, key: lookKey(look.itemIds) }));
-    return { closet, conditions, seed, seen, missing, looks: keyed };
+  function dealFor(next: typeof basis): Deal {
+    const asked = { ...next.conditions, ...next.request };
+    return { basis: next, ...stylist.suggest(asked) };
   }
 
-  function cardsOf({ looks }: Deal): LookCard[] {
-    const offered = looks.filter(look => !findLook(dismissed, look.itemIds));
+  function cardsOf({ looks }: Deal, own: Hand['held']): LookCard[] {
+    const offered = withHeld(looks, own).filter(
+      look => !findLook(dismissed, look.itemIds),
+    );
     return [
       ...entries
         .filter(entry => !findLook(offered, entry.itemIds))
@@ -112,64 +106,72 @@ export function useTodayDeck(conditions: DayConditions): TodayDeck {
     ];
   }
 
-  const [deal, setDeal] = useState(() => dealLooks([], 0, []));
-  const [locked, setLocked] = useState<readonly string[]>([]);
-  const [index, show] = useState(0);
+  /** The look that was worn, or else the one last worked on. */
+  function firstToShow(dealt: Deal): number {
+    const cards = cardsOf(dealt, held);
+    const worn = cards.findIndex(({ entry }) => entry?.state === 'worn');
+    const own = cards.findIndex(({ place }) => place === last(held)?.place);
+    return worn >= 0 ? worn : Math.max(0, own);
+  }
+
+  const [deal, setDeal] = useState(() => dealFor(basis));
+  const [index, show] = useState(() => firstToShow(deal));
+  if (!isEqual(deal.basis, basis)) {
+    const next = dealFor(basis);
+    setDeal(next);
+    show(firstToShow(next));
+  }
 
   /** The owner asked for other looks, so the first of them is shown. */
-  function redeal(next: Deal): void {
+  function redeal(change: Partial<Hand['request']>, under = conditions): void {
+    const asked = { seed: request.seed, keep: locked, seen: [], ...change };
+    const next = dealFor({ ...basis, conditions: under, request: asked });
+    storeHand({ ...hand, request: asked, locked: asked.keep, held: [] });
     setDeal(next);
     show(
       Math.max(
         0,
-        cardsOf(next).findIndex(card => !card.entry),
+        cardsOf(next, []).findIndex(card => !card.entry),
       ),
     );
   }
 
-  if (deal.closet !== closet) {
-    setDeal(dealLooks([], 0, []));
-    setLocked([]);
-    show(0);
-  } else if (deal.conditions !== conditions) {
-    redeal(dealLooks(locked, deal.seed, []));
+  function hold({ place, itemIds }: LookCard, locks: string[]): void {
+    const own = place === undefined ? [] : [{ place, itemIds }];
+    const others = held.filter(look => look.place !== place);
+    storeHand({ ...hand, locked: locks, held: [...others, ...own] });
   }
 
-  const cards = cardsOf(deal);
+  const cards = cardsOf(deal, held);
   return {
+    conditions,
     cards,
     missing: deal.missing,
     index: Math.min(index, cards.length - 1),
     locked,
     show,
 
+    setConditions(next) {
+      storeConditions(next);
+      redeal({}, next);
+    },
+
     shuffle() {
-      const seen = [...deal.seen, ...deal.looks.map(look => look.itemIds)];
-      redeal(dealLooks(locked, deal.seed + 1, seen.slice(-LOOKS_REMEMBERED)));
+      const seen = [...request.seen, ...deal.looks.map(look => look.itemIds)];
+      redeal({ seed: request.seed + 1, seen: seen.slice(-LOOKS_REMEMBERED) });
     },
 
-    toggleLock: itemId => setLocked(xor(locked, [itemId])),
+    toggleLock: (card, itemId) => hold(card, xor(locked, [itemId])),
 
-    unlockAll() {
-      setLocked([]);
-      redeal(dealLooks([], deal.seed, []));
-    },
+    unlockAll: () => redeal({ keep: [] }),
 
-    swap({ key, entry, itemIds: before }, oldId, newId) {
-      const swapped = (ids: readonly string[]): string[] =>
+    swap(card, oldId, newId) {
+      const swapped = (ids: string[]): string[] =>
         ids.map(id => (id === oldId ? newId : id));
-      const itemIds = swapped(before);
-      if (entry)
-        save([
-          update('calendarEntries', entry.id, { itemIds, outfitId: null }),
-        ]);
-      setLocked(swapped(locked));
-      setDeal({
-        ...deal,
-        looks: deal.looks.map(look =>
-          look.key === key ? { key, itemIds } : look,
-        ),
-      });
+      const itemIds = swapped(card.itemIds);
+      if (card.entry)
+        save([changePlan(card.entry, itemIds, account.records())]);
+      hold({ ...card, itemIds }, swapped(locked));
     },
   };
 }

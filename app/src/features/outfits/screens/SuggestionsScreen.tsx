@@ -2,7 +2,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { findLook } from '@almirah/core/wardrobe/calendar';
 import { lookKey } from '@almirah/core/wardrobe/pieces';
 import { conditionsFor } from '@almirah/core/wardrobe/stylist';
 
@@ -17,12 +16,7 @@ import {
   Text,
   useColumnWidth,
 } from '../../../components';
-import {
-  useCapabilities,
-  useOfflineReason,
-  useRows,
-  useToday,
-} from '../../../hooks';
+import { useCapabilities, useOfflineReason, useToday } from '../../../hooks';
 import { useAddClothes } from '../../../shared/garments';
 import { SOURCE_NAMES } from '../../../shared/items';
 import {
@@ -44,7 +38,6 @@ export function SuggestionsScreen({
   const today = useToday();
   const addClothes = useAddClothes();
   const piecesOf = usePiecesOf();
-  const dismissed = useRows('dismissedLooks');
   const { textModel } = useCapabilities();
   const offlineReason = useOfflineReason('get suggestions');
   const width = useColumnWidth(2, space.sm);
@@ -65,10 +58,7 @@ export function SuggestionsScreen({
     }),
     [today, keep, count, conditions, brief],
   );
-  const { answer, state, failure, retry } = useSuggestions(request);
-  const looks =
-    answer?.outfits.filter(({ itemIds }) => !findLook(dismissed, itemIds)) ??
-    [];
+  const { answer, looks, state, failure, retry } = useSuggestions(request);
 
   return (
     <PushedScreen

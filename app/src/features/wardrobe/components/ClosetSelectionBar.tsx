@@ -8,7 +8,7 @@ import { logUses } from '@almirah/core/wardrobe/calendar';
 import { relabel } from '@almirah/core/wardrobe/closet';
 
 import { type Selection, SelectionBar, useToast } from '../../../components';
-import { useSave, useToday, useUseDays } from '../../../hooks';
+import { useAccount, useSave, useToday } from '../../../hooks';
 import { useItemActions } from '../../../shared/items';
 import { useWearing } from '../../../shared/looks';
 import { useCloset } from '../hooks/useCloset';
@@ -26,7 +26,7 @@ export function ClosetSelectionBar({
   const save = useSave();
   const toast = useToast();
   const today = useToday();
-  const useDays = useUseDays();
+  const account = useAccount();
   const { wear } = useWearing();
   const { archive, confirmDelete } = useItemActions();
   const [editing, setEditing] = useState(false);
@@ -49,7 +49,7 @@ export function ClosetSelectionBar({
     if (itemIds.length <= MAX_PIECES) {
       void wear({ itemIds });
     } else {
-      const { changes, undo } = logUses(itemIds, today, useDays, new Date());
+      const { changes, undo } = logUses(itemIds, today, account.records());
       void save(changes, { message: `${pieces} worn today`, undo });
     }
     selection.stop();

@@ -1,13 +1,15 @@
+import { union } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
 import { formatDay } from '@almirah/core/basics/dates';
 import { formatCount, plural } from '@almirah/core/basics/text';
 import { subtotal } from '@almirah/core/belongings/browse';
 import type { Outfit } from '@almirah/core/schemas';
+import { daysLogged } from '@almirah/core/wardrobe/calendar';
 import { daysWorn } from '@almirah/core/wardrobe/stylist';
 
 import { Card, Stack, Stat } from '../../../../components';
-import { useHome, useMoney, useUseDays } from '../../../../hooks';
+import { useHome, useMoney, useRows, useUseDays } from '../../../../hooks';
 import { usePieces } from '../../../../shared/looks';
 
 export function OutfitFigures({ outfit }: { outfit: Outfit }): ReactElement {
@@ -19,7 +21,10 @@ export function OutfitFigures({ outfit }: { outfit: Outfit }): ReactElement {
     worth.count,
     worth.unvalued + worth.otherCurrencies + worth.gone,
   );
-  const days = daysWorn(outfit.itemIds, itemId => uses[itemId] ?? []);
+  const days = union(
+    daysLogged(outfit.id, useRows('calendarEntries')),
+    daysWorn(outfit.itemIds, itemId => uses[itemId] ?? []),
+  ).sort();
   const latest = days[days.length - 1];
   const isThisYear = latest?.slice(0, 4) === home.today.slice(0, 4);
   const hasWorth = uncounted < worth.count;

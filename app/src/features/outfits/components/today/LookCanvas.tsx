@@ -67,7 +67,7 @@ export function LookCanvas({
             canvasSide={side}
             selected={piece.id === selectedId}
             locked={deck.locked.includes(piece.id)}
-            onToggleLock={() => deck.toggleLock(piece.id)}
+            onToggleLock={() => deck.toggleLock(card, piece.id)}
           >
             {card.entry?.state !== 'worn' && (
               <IconButton
