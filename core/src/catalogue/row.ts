@@ -1,6 +1,7 @@
 import type {
   CategoryKind,
   Fabric,
+  Fit,
   GarmentType,
   Length,
   Season,
@@ -68,7 +69,7 @@ export interface Cut {
   rain: 'proof' | 'fine' | 'poor';
   sleeves: Sleeves | null;
   length: Length | null;
-  fit: 'close' | 'regular' | 'wide';
+  fit: Fit;
   /** Set only where the kind implies it, as jeans do denim. */
   fabric: Fabric | null;
   season: Season;

@@ -202,7 +202,7 @@ function resolve(garment: Named): Traits {
     pattern: own.pattern ?? named.pattern,
     season: own.season ?? said.season?.[0] ?? cloth.season ?? usual.season,
     rain: said.rain?.[0] ?? cloth.rain ?? usual.rain,
-    fit: said.fit?.[0] ?? usual.fit,
+    fit: own.fit ?? said.fit?.[0] ?? usual.fit,
     clo: cut ? cloOf(cut, shape) : 0,
     layer: usual.layer,
     collar: usual.collar,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { withDefaults } from './defaults';
 import { id, mediaKey } from './fields';
+import { FITS, stylingSchema } from './styling';
 
 export const SLOTS = [
   'top',
@@ -162,8 +163,10 @@ export const clothingSchema = z.object({
   formality: z.enum(FORMALITIES).nullable(),
   sleeves: z.enum(SLEEVES).nullable(),
   length: z.enum(LENGTHS).nullable(),
+  fit: z.enum(FITS).nullable(),
   fabric: z.enum(FABRICS).nullable(),
   warmth: z.enum(WARMTHS).nullable(),
+  styling: stylingSchema.nullable(),
   inLaundry: z.boolean(),
   skipSuggestions: z.boolean(),
   cutoutKey: mediaKey.nullable(),

@@ -16,5 +16,6 @@ export * from './list';
 export * from './outfit';
 export * from './reminder';
 export * from './sticker';
+export * from './styling';
 export * from './sync';
 export * from './tryOn';

@@ -4,6 +4,7 @@ import { aiSource } from './chat';
 import { mediaKey } from './fields';
 import { colour, garmentType, pattern } from './garment';
 import { MAX_PIECES, MIN_PIECES, placementSchema } from './outfit';
+import { NUDGE_LIMITS } from './styling';
 
 export const FIGURE_BUILDS = ['feminine', 'masculine'] as const;
 export type FigureBuild = (typeof FIGURE_BUILDS)[number];
@@ -11,10 +12,6 @@ export type FigureBuild = (typeof FIGURE_BUILDS)[number];
 export const FIGURE_TONES = ['ivory', 'sand', 'bronze', 'umber'] as const;
 export type FigureTone = (typeof FIGURE_TONES)[number];
 
-export const NUDGE_LIMITS = {
-  scale: { least: 0.6, most: 1.5 },
-  lift: { least: -0.15, most: 0.15 },
-};
 const { scale, lift } = NUDGE_LIMITS;
 
 export const tryOnPieceSchema = z.object({
