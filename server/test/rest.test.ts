@@ -270,6 +270,10 @@ test('deleting an item takes all that depends on it, files included', async () =
   ]);
   expect(tables.lists[rows.lists.id].entries).toEqual([]);
   expect(tables.lists[report.id].entries[0].frozen.name).toBe('Velvet coat');
+  expect((await owner.get(`/media/${keys.cutout}`)).status).toBe(404);
+
+  // The report was keeping the photo that it printed.
+  await owner.delete(`/lists/${report.id}`);
   expect((await owner.get(`/media/${keys.photo}`)).status).toBe(404);
   expect(await filesOf(server.mediaDir, owner.user.id)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { formatMoney, totalIn } from '../basics/money';
 import { plural } from '../basics/text';
 import { valueIn } from '../belongings/browse';
-import { replacementCost } from '../belongings/estimate';
+import { replacementCost } from '../belongings/value';
 import type { Item, ItemNote, NextStep } from '../schemas';
 
 import type { Question } from './question';

@@ -1,7 +1,7 @@
 import {
   clothingSchema,
   type Entity,
-  listEntrySchema,
+  givenEntrySchema,
   MAX_ITEMS,
   MAX_PHOTOS,
   MIN_PIECES,
@@ -152,7 +152,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'list',
     route: '/lists',
     required: ['type', 'title'],
-    merges: [entries('entries', listEntrySchema, 'itemId', MAX_ITEMS)],
+    merges: [entries('entries', givenEntrySchema, 'itemId', MAX_ITEMS)],
     references: [
       {
         ...optional('entries.itemId', 'items'),
@@ -164,6 +164,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
           entries: list.entries.filter(entry => entry.itemId !== id),
         }),
       },
+      optional('entries.frozen.photoKeys', 'media'),
     ],
   },
   chatMessages: {

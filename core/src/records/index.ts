@@ -28,7 +28,8 @@ export {
 export * from './replica/upgrade';
 export { retimed } from './retime';
 export { isGoneBy, plansWith, samePieces } from './rules/calendar';
-export { freezeItem } from './rules/lists';
+export { freezeItem } from './rules/completion';
+export { whyNotOn } from './rules/dates';
 export { outfitsLostWith } from './rules/outfits';
 export { SNOOZE_DAYS, snoozedUntil } from './rules/reminders';
 export type { Presence, RecordSource } from './source';

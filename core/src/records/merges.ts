@@ -115,12 +115,12 @@ export function entries(
   schema: z.ZodObject,
   key: string,
   most: number,
-): Merge<Values[], { put?: Values[]; remove?: string[] }> {
+): Merge<Values[], { put?: Values[]; seen?: Values[]; remove?: string[] }> {
   const blank = omit(withDefaults(schema, {}), [key]);
   const entry = strictKeys(schema.partial().extend({ [key]: common.id }));
   const given = z.array(entry).max(most);
   const ids = z.array(common.id).max(most);
-  const patch = z.object({ put: given, remove: ids }).partial();
+  const patch = z.object({ put: given, seen: given, remove: ids }).partial();
   const idOf = (one: Values): string => one[key] as string;
   const byId = (list: Values[]): Map<string, Values> =>
     new Map(list.map(one => [idOf(one), one]));
@@ -144,14 +144,16 @@ export function entries(
       const remove = [...left.keys()];
       return put.length + remove.length > 0 ? { put, remove } : undefined;
     },
-    apply(contest, held, { put = [], remove = [] }) {
-      const left = byId(held);
+    apply(contest, held, { put = [], seen = [], remove = [] }) {
+      const [left, starts] = [byId(held), byId(seen)];
       function merge(id: string, keys: Values | null): void {
-        const one = mergePart(contest, id, blank, left.get(id) ?? null, keys);
+        const start = { ...blank, ...starts.get(id) };
+        const one = mergePart(contest, id, start, left.get(id) ?? null, keys);
         if (one) left.set(id, { [key]: id, ...one });
         else left.delete(id);
       }
-      for (const id of remove) merge(id, null);
+      // A removal that a later change has overruled takes nothing from it.
+      for (const id of remove) if (contest.wins(id)) merge(id, null);
       for (const one of put) merge(idOf(one), omit(one, [key]));
       return [...left.values()];
     },

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { amountMinor, id, instant, recordFields, text } from './fields';
+import {
+  amountMinor,
+  currency,
+  id,
+  instant,
+  recordFields,
+  text,
+} from './fields';
 
 /** Who made a result. Screens say it in plain words. */
 export const aiSource = z.enum(['built-in', 'model', 'stand-in']);
@@ -11,6 +18,8 @@ const itemNoteSchema = z.object({
   itemId: id,
   caption: text(200),
   amountMinor: amountMinor.nullable(),
+  /** Left out, it becomes the item's at the time. */
+  currency: currency.optional(),
   amountLabel: text(40).nullable(),
 });
 export type ItemNote = z.infer<typeof itemNoteSchema>;

@@ -8,8 +8,7 @@ import type { ListEntry } from './list';
 
 type Managed = 'id' | 'ownerId' | 'updatedAt' | 'lastUsedAt' | 'useCount';
 
-export type EntryFields = Pick<ListEntry, 'itemId'> &
-  Partial<Pick<ListEntry, 'boxLabel' | 'packed'>>;
+export type EntryFields = Pick<ListEntry, 'itemId'> & Partial<ListEntry>;
 
 /** The fields that a change may carry. `clothing` merges key by key. */
 export type Fields<E extends Entity> = {
@@ -39,8 +38,11 @@ export interface Update<E extends Entity> extends Write<E> {
   op: 'update';
   /** An item's photos change singly, so that two phones' photos both survive. */
   photos?: { add?: string[]; remove?: string[]; order?: string[] };
-  /** So do a list's entries: `put` adds one or changes the keys it names. */
-  entries?: { put?: EntryFields[]; remove?: string[] };
+  /**
+   * So do a list's entries: `put` adds one or changes the keys it names. One that
+   * this brings back, after another phone removed it, returns as it was `seen`.
+   */
+  entries?: { put?: EntryFields[]; seen?: EntryFields[]; remove?: string[] };
   /** And an item's touch-ups, by photo. */
   touchUps?: { put: (Pick<TouchUp, 'photo'> & Partial<TouchUp>)[] };
   /** Filled in by AI: it yields to whatever the owner changed since creation. */

@@ -1,5 +1,7 @@
+import { isPlainObject } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
+import { withDefaults } from './defaults';
 import {
   amountMinor,
   day,
@@ -9,12 +11,16 @@ import {
   recordFields,
   text,
 } from './fields';
+import { categorySchema } from './home';
 import { itemSchema, MAX_ITEMS } from './item';
 
 export const LIST_TYPES = ['moving', 'donation', 'report'] as const;
 export type ListType = (typeof LIST_TYPES)[number];
 
-/** An item as it stood when its list was completed. */
+/**
+ * An item as it stood when its list was completed. It holds all that the list
+ * prints, which therefore reads nothing from the item or its category.
+ */
 const frozenItemSchema = itemSchema
   .pick({
     name: true,
@@ -22,6 +28,8 @@ const frozenItemSchema = itemSchema
     model: true,
     serial: true,
     condition: true,
+    status: true,
+    photoKeys: true,
     purchaseDate: true,
     purchasePriceMinor: true,
     replacementCostMinor: true,
@@ -29,9 +37,11 @@ const frozenItemSchema = itemSchema
   })
   .extend({
     category: text(60),
+    categoryKind: categorySchema.shape.kind,
     room: text(60).nullable(),
     valueMinor: amountMinor.nullable(),
     valueIsEstimate: z.boolean(),
+    replacementIsEstimate: z.boolean(),
   });
 export type FrozenItem = z.infer<typeof frozenItemSchema>;
 
@@ -39,9 +49,21 @@ export const listEntrySchema = z.object({
   itemId: id,
   boxLabel: text(60).nullable(),
   packed: z.boolean(),
+  /** Null while the list is open, and on an entry that came too late for it. */
   frozen: frozenItemSchema.nullable(),
 });
 export type ListEntry = z.infer<typeof listEntrySchema>;
+
+/** An entry in an edit, which an earlier release may have frozen with fewer facts. */
+export const givenEntrySchema = listEntrySchema.extend({
+  frozen: z
+    .preprocess(
+      facts =>
+        isPlainObject(facts) ? withDefaults(frozenItemSchema, facts) : facts,
+      frozenItemSchema,
+    )
+    .nullable(),
+});
 
 export const itemListSchema = z.object({
   ...recordFields,

@@ -6,9 +6,9 @@ import type {
   Item,
   ValueResponse,
 } from '../../schemas';
+import { INFLATION_PCT, priceToday, roughly } from '../value';
 
 import { filedUnder, kindOfSubject, type Particulars } from './particulars';
-import { INFLATION_PCT, priceToday, roughly } from './replacement';
 import { marketFor, saleShareOf, thriftRange } from './secondHand';
 import { wearOf } from './wear';
 

@@ -1,3 +1,2 @@
 export { estimateItem, estimateValue } from './estimate';
 export type { Particulars } from './particulars';
-export { replacementCost } from './replacement';

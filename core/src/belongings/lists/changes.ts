@@ -32,18 +32,19 @@ export function addItems(
   };
 }
 
-function restore(list: ItemList, lines: Line[]): Change {
-  return putEntries(
-    list,
-    lines.map(({ itemId, boxLabel, packed }) => ({ itemId, boxLabel, packed })),
-  );
+function placesOf(lines: Line[]): EntryFields[] {
+  return lines.map(({ itemId, boxLabel, packed }) => ({
+    itemId,
+    boxLabel,
+    packed,
+  }));
 }
 
 export function removeLines(list: ItemList, lines: Line[]): Undoable {
   const itemIds = lines.map(line => line.itemId);
   return {
     changes: [dropEntries(list, itemIds)],
-    undo: [restore(list, lines)],
+    undo: [putEntries(list, placesOf(lines))],
   };
 }
 
@@ -52,49 +53,55 @@ export function changeLines(
   lines: Line[],
   fields: Omit<EntryFields, 'itemId'>,
 ): Undoable {
-  const entries = lines.map(({ itemId }) => ({ itemId, ...fields }));
-  return { changes: [putEntries(list, entries)], undo: [restore(list, lines)] };
+  const put = lines.map(({ itemId }) => ({ itemId, ...fields }));
+  const seen = placesOf(lines);
+  return {
+    changes: [update('lists', list.id, {}, { entries: { put, seen } })],
+    undo: [putEntries(list, seen)],
+  };
 }
 
-/** What was sold meanwhile is dropped first, so that it is not donated too. */
+function giveBack({ itemId, status }: Line): Change {
+  return update('items', itemId, { status });
+}
+
+/**
+ * Sends the lines as the owner sees them, so that the server keeps the same.
+ * What was sold meanwhile is dropped first, so that it is not donated too.
+ */
 export function complete(
   { list, lines, gone }: Contents,
   now: string,
   today: Day,
 ): Undoable {
-  const donation = list.type === 'donation';
   // Completing it says that it has happened, so it cannot lie in the future.
   const happened = list.date && list.date <= today ? list.date : today;
   const date = list.type === 'report' ? list.date : happened;
+  const entries = {
+    put: lines.map(({ itemId, facts }) => ({ itemId, frozen: facts })),
+    seen: placesOf(lines.filter(line => line.boxLabel || line.packed)),
+  };
   const dropped = removeLines(list, gone);
   return {
     changes: [
       ...dropped.changes,
-      update('lists', list.id, { completedAt: now, date }),
+      update('lists', list.id, { completedAt: now, date }, { entries }),
     ],
     undo: [
       update('lists', list.id, { completedAt: null, date: list.date }),
       ...dropped.undo,
-      ...lines.flatMap(({ item }) =>
-        donation && item
-          ? update('items', item.id, { status: item.status })
-          : [],
-      ),
+      ...(list.type === 'donation' ? lines.map(giveBack) : []),
     ],
   };
 }
 
-/** A donation that did not happen gives its items back. */
+/** A donation that did not happen gives its items back, as they were. */
 export function reopen({ list, lines }: Contents): Change[] {
   const givenAway = lines.filter(
     ({ item }) => list.type === 'donation' && item?.status === 'donated',
   );
-  const deleted = lines.filter(line => !line.item);
   return [
-    ...removeLines(list, deleted).changes,
     update('lists', list.id, { completedAt: null }),
-    ...givenAway.map(line =>
-      update('items', line.itemId, { status: 'active' }),
-    ),
+    ...givenAway.map(giveBack),
   ];
 }

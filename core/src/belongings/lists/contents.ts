@@ -20,7 +20,7 @@ export interface Contents {
   sections: Section[];
   /** Every section's lines, in order. */
   lines: Line[];
-  /** No longer owned, so in no total and no export. */
+  /** No longer owned, or added too late, so in no total and no export. */
   gone: Line[];
 }
 

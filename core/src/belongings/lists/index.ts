@@ -5,6 +5,5 @@ export { listCsv } from './csv';
 export * from './labels';
 export type { Line, ListSource } from './lines';
 export { missingProof } from './proof';
-export { showsPictures } from './report/columns';
 export { reportHtml } from './report/page';
 export { listSummary } from './summary';

@@ -2,16 +2,15 @@ import { type Day, localDay } from '../../basics/dates';
 import { sortKey } from '../../basics/text';
 import { freezeItem } from '../../records';
 import {
-  type CategoryKind,
   type FrozenItem,
   isOwned,
   type Item,
   type ItemList,
   type ListEntry,
+  type ListType,
 } from '../../schemas';
 import type { Home } from '../browse';
-import { replacementCost } from '../estimate';
-import type { MarksOf } from '../value';
+import { type MarksOf, replacementCost } from '../value';
 
 import { missingProof, type Proof } from './proof';
 
@@ -25,12 +24,13 @@ export interface ListSource extends Pick<
 
 /** An entry as the screen and every export show it. */
 export interface Line extends FrozenItem, ListEntry {
+  /** What completing the list keeps, or has kept. */
+  facts: FrozenItem;
   nameKey: string;
   /** Absent once an item of a completed list has been deleted. */
   item: Item | undefined;
-  /** Sold, donated or archived while the list was still open. */
+  /** Sold, donated or archived while the list is open, or added too late. */
   gone: boolean;
-  replacementIsEstimate: boolean;
   missing: Proof[];
 }
 
@@ -38,17 +38,11 @@ export function valuedOn({ completedAt }: ItemList, today: Day): Day {
   return completedAt ? localDay(completedAt) : today;
 }
 
-function factsOf(item: Item, source: ListSource): FrozenItem {
-  const { categories, rooms, marksOf, today } = source;
-  const category = categories[item.categoryId]?.name ?? '';
-  const room = rooms[item.roomId ?? '']?.name ?? null;
-  return freezeItem(item, { category, room }, marksOf(item.id), today);
-}
-
-/** By name, since that is all that a frozen copy keeps of its category. */
-function kindNamed(name: string, source: ListSource): CategoryKind | null {
-  const categories = Object.values(source.categories);
-  return categories.find(category => category.name === name)?.kind ?? null;
+function factsOf(item: Item, type: ListType, source: ListSource): FrozenItem {
+  const category = source.categories[item.categoryId];
+  const room = source.rooms[item.roomId ?? ''];
+  const marks = source.marksOf(item.id);
+  return freezeItem(item, { category, room, marks }, type, source.today);
 }
 
 function lineOf(
@@ -57,29 +51,22 @@ function lineOf(
   source: ListSource,
 ): Line | undefined {
   const item = source.items[entry.itemId];
-  const facts = entry.frozen ?? (item && factsOf(item, source));
+  const facts = entry.frozen ?? (item && factsOf(item, list.type, source));
   if (!facts) return undefined;
 
-  const line: Line = {
+  const { categoryKind, valueMinor } = facts;
+  const day = valuedOn(list, source.today);
+  return {
     item,
+    facts,
     nameKey: sortKey(facts.name),
-    gone: !entry.frozen && item !== undefined && !isOwned(item),
-    replacementIsEstimate:
-      facts.replacementCostMinor === null || !!item?.replacementConfidence,
-    missing: [],
+    gone: !entry.frozen && (list.completedAt !== null || !isOwned(facts)),
+    missing: list.type === 'report' ? missingProof(facts, categoryKind) : [],
     ...facts,
     ...entry,
+    // Release 1.0.0 froze no estimate, only what this one is worked out from.
+    replacementCostMinor: replacementCost(facts, categoryKind, valueMinor, day),
   };
-  if (list.type === 'report') {
-    const { serial, purchaseDate, purchasePriceMinor, valueMinor } = facts;
-    const photoKeys = item?.photoKeys ?? [];
-    const proof = { serial, purchaseDate, purchasePriceMinor, photoKeys };
-    const kind = kindNamed(facts.category, source);
-    const day = valuedOn(list, source.today);
-    line.missing = missingProof(proof, kind);
-    line.replacementCostMinor = replacementCost(facts, kind, valueMinor, day);
-  }
-  return line;
 }
 
 // A tick changes one entry of what may be thousands, so the rest are reused.
@@ -88,7 +75,8 @@ const builtFrom = new WeakMap<ListSource, Record<string, Map<string, Line>>>();
 export function linesOf(list: ItemList, source: ListSource): Line[] {
   const byList = builtFrom.get(source) ?? {};
   builtFrom.set(source, byList);
-  const built = (byList[list.id] ??= new Map());
+  const built = (byList[`${list.id} ${list.type} ${list.completedAt}`] ??=
+    new Map());
 
   return list.entries.flatMap(entry => {
     const known = built.get(entry.itemId);

@@ -133,12 +133,7 @@ describe('a donation', () => {
   });
 
   test('once complete, keeps its figures even for a deleted item', () => {
-    const frozen = freezeItem(
-      camera,
-      { category: 'Cameras', room: null },
-      [],
-      '2026-01-07',
-    );
+    const frozen = freezeItem(camera, { marks: [] }, 'donation', '2026-01-07');
     const done = listOf('donation', [[lamp, { itemId: 'deleted', frozen }]], {
       completedAt: noonOn('2026-01-07'),
       date: '2026-01-07',

@@ -3,13 +3,17 @@ import { mapValues } from 'es-toolkit/object';
 import { ROW_SCHEMAS, withDefaults } from '../../schemas';
 
 import { catchUpPlans } from './catchUpPlans';
+import { keepWhatWasShown } from './keepWhatWasShown';
 import type { Replica, Tables } from './replica';
 
 /**
  * What a release does to a phone's stored records beyond adding fields: the
  * twin of a database migration that moves data. Only ever add to the end.
  */
-const MIGRATIONS: ((replica: Replica) => Replica)[] = [catchUpPlans];
+const MIGRATIONS: ((replica: Replica) => Replica)[] = [
+  catchUpPlans,
+  keepWhatWasShown,
+];
 
 export const REPLICA_VERSION = MIGRATIONS.length + 1;
 

@@ -2,6 +2,7 @@ import type { Entity } from '../../schemas';
 
 import { calendarRules, followUse } from './calendar';
 import { categoryRules } from './categories';
+import { chatMessageRules } from './chatMessages';
 import { itemRules } from './items';
 import { listRules } from './lists';
 import { outfitRules } from './outfits';
@@ -26,13 +27,5 @@ export const RULES: { [E in Entity]?: Rules<E> } = {
   outfits: outfitRules,
   calendarEntries: calendarRules,
   lists: listRules,
-  chatMessages: {
-    defaults: ({ instant }) => ({ at: instant }),
-    settle: (_step, message) => ({
-      ...message,
-      itemNotes: message.itemNotes.filter(({ itemId }) =>
-        message.itemRefs.includes(itemId),
-      ),
-    }),
-  },
+  chatMessages: chatMessageRules,
 };

@@ -1,3 +1,4 @@
 export * from './bookValue';
 export * from './currentValue';
+export * from './replacement';
 export * from './standing';

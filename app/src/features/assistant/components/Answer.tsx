@@ -32,7 +32,7 @@ function LinkedItem({
   item: Item;
   note?: ItemNote;
 }): ReactElement {
-  const money = useMoney(item.currency);
+  const money = useMoney(note?.currency ?? item.currency);
   const noted = note && {
     caption: note.caption,
     value:

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
@@ -18,7 +19,8 @@ import {
   Text,
 } from '../../../components';
 import { useMoney } from '../../../hooks';
-import { ItemPicture } from '../../../shared/pictures';
+import { ItemPicture, StoredPicture } from '../../../shared/pictures';
+import { radius } from '../../../theme';
 import { useListActions } from '../hooks/useListActions';
 
 interface Props {
@@ -40,6 +42,22 @@ function captionOf(line: Line, type: ListType): ReactNode {
   return (
     (type === 'report' && make) ||
     `${CONDITION_LABELS[line.condition]} condition`
+  );
+}
+
+/** A deleted item leaves a completed list its photo. */
+function EntryPicture({
+  line: { item, photoKeys },
+}: Pick<Props, 'line'>): ReactElement {
+  if (item) return <ItemPicture item={item} side={PICTURE_SIDE} />;
+  return photoKeys[0] ? (
+    <StoredPicture
+      pictureKey={photoKeys[0]}
+      size="thumb"
+      style={styles.photo}
+    />
+  ) : (
+    <IconTile icon="archive-outline" hue="grey" size={PICTURE_SIDE} />
   );
 }
 
@@ -85,13 +103,7 @@ export function EntryRow({ contents, line, selection }: Props): ReactElement {
       subtitle={captionOf(line, type)}
       value={value}
       valueCaption={line.valueIsEstimate ? 'estimate' : null}
-      leading={
-        item ? (
-          <ItemPicture item={item} side={PICTURE_SIDE} />
-        ) : (
-          <IconTile icon="archive-outline" hue="grey" size={PICTURE_SIDE} />
-        )
-      }
+      leading={<EntryPicture line={line} />}
       {...behaviour()}
     />
   );
@@ -109,3 +121,12 @@ export function EntryRow({ contents, line, selection }: Props): ReactElement {
     </SwipeRow>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: {
+    width: PICTURE_SIDE,
+    height: PICTURE_SIDE,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+});

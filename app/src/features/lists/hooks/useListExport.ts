@@ -6,7 +6,6 @@ import {
   listCsv,
   listSummary,
   reportHtml,
-  showsPictures,
 } from '@almirah/core/belongings/lists';
 
 import { type Action, useToast } from '../../../components';
@@ -47,10 +46,9 @@ export function useListExport(contents: Contents): ListExport {
   async function readThumbnails(
     signal: AbortSignal,
   ): Promise<{ found: Map<string, string>; lacking: number }> {
-    const wanted = lines.flatMap(({ itemId, item }) => {
-      const key = item?.photoKeys[0];
-      return key && showsPictures(list.type) ? { itemId, key } : [];
-    });
+    const wanted = lines.flatMap(({ itemId, photoKeys: [key] }) =>
+      key ? { itemId, key } : [],
+    );
     const found = new Map<string, string>();
     for (
       let at = 0;

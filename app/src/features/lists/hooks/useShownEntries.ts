@@ -60,7 +60,10 @@ export function useShownEntries(contents: Contents): ShownEntries {
     const shows = (line: Line): boolean =>
       (!found || found.has(line.itemId) || fold(line.name).includes(sought)) &&
       (!onlyUnproven || line.missing.length > 0);
-    const gone = { name: null, title: 'No longer owned', lines: contents.gone };
+    const title = contents.list.completedAt
+      ? 'Added too late'
+      : 'No longer owned';
+    const gone = { name: null, title, lines: contents.gone };
     return [...contents.sections, gone]
       .map(section => ({ ...section, lines: section.lines.filter(shows) }))
       .flatMap(cellsOf);

@@ -110,7 +110,3 @@ export const COLUMNS: Record<ListType, Column[]> = {
     money('Replacement cost', 'replacementCostMinor'),
   ],
 };
-
-export function showsPictures(type: ListType): boolean {
-  return COLUMNS[type].includes(picture);
-}
