@@ -5,7 +5,7 @@ import { drawingAspect } from '@almirah/core/wardrobe/drawing';
 import type { Account } from '../harness/account';
 
 import { GARMENTS, IN_LAUNDRY, OUTFITS } from './garments';
-import { bought, daysAgo, usedOn } from './history';
+import { bought, daysAgo } from './history';
 import { garmentPicture } from './pictures';
 import { seededRandom } from './random';
 
@@ -22,18 +22,17 @@ function diary(
     () => random.below(5) > 0,
   );
 
-  return [-5, -2, ...pastDays].flatMap((ago): Change[] => {
+  return [-5, -2, ...pastDays].flatMap(ago => {
     const date = daysAgo(ago);
     const { id: outfitId, fields } = random.pick(outfits);
     const itemIds = fields.itemIds!;
     if (itemIds.some(id => boughtOn.get(id)! > date)) return [];
-    const entry = create('calendarEntries', {
+    return create('calendarEntries', {
       date,
       itemIds,
       outfitId,
       state: ago < 0 ? 'planned' : 'worn',
     });
-    return ago < 0 ? [entry] : [entry, ...itemIds.map(id => usedOn(id, date))];
   });
 }
 
