@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { startingAs, withDefaults } from './defaults';
 import { currency, id, instant, name, recordFields } from './fields';
+import { figureSchema } from './figure';
 import { itemSchema } from './item';
 
 export const email = z
@@ -17,6 +18,8 @@ export const settingsSchema = z.object({
     .int('Use whole days')
     .min(1, 'Use 1 to 3,650 days')
     .max(3650, 'Use 1 to 3,650 days'),
+  /** Null until the owner chooses one. */
+  figure: figureSchema.nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

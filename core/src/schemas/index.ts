@@ -7,6 +7,7 @@ export { withDefaults } from './defaults';
 export * from './edit';
 export * from './entities';
 export * as field from './fields';
+export * from './figure';
 export * from './garment';
 export * from './history';
 export * from './home';

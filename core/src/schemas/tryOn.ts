@@ -2,15 +2,10 @@ import { z } from 'zod';
 
 import { aiSource } from './chat';
 import { mediaKey } from './fields';
+import { FIGURE_BUILDS, FIGURE_TONES } from './figure';
 import { colour, garmentType, pattern } from './garment';
 import { MAX_PIECES, MIN_PIECES, placementSchema } from './outfit';
 import { NUDGE_LIMITS } from './styling';
-
-export const FIGURE_BUILDS = ['feminine', 'masculine'] as const;
-export type FigureBuild = (typeof FIGURE_BUILDS)[number];
-
-export const FIGURE_TONES = ['ivory', 'sand', 'bronze', 'umber'] as const;
-export type FigureTone = (typeof FIGURE_TONES)[number];
 
 const { scale, lift } = NUDGE_LIMITS;
 

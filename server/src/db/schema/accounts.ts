@@ -10,6 +10,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { Clocks } from '@almirah/core/records';
+import type { Figure } from '@almirah/core/schemas';
 
 import { AS_NUMBER, instant } from './columns';
 
@@ -19,6 +20,7 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   currency: text().notNull(),
   idleDays: integer().notNull().default(90),
+  figure: jsonb().$type<Figure>(),
   createdAt: instant().notNull(),
   updatedAt: instant().notNull(),
   settingsClocks: jsonb().$type<Clocks>().notNull(),
