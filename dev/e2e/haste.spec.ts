@@ -66,7 +66,9 @@ test('a double tap does one thing, and its toast covers nothing', async ({
   phone,
   account,
 }) => {
-  await addCloset(account);
+  const ids = await addCloset(account);
+  const itemIds = [ids['White tee'], ids['Black skirt']];
+  await account.post('/calendar-entries', { date: inDays(-1), itemIds });
   const tent = await account.post('/items', { name: 'Tent' });
   await account.apply([
     ...['Oil the gate', 'Renew the policy'].map(note =>
@@ -102,4 +104,13 @@ test('a double tap does one thing, and its toast covers nothing', async ({
   const next = await button(page, 'Suggest outfit').boundingBox();
   const toast = await page.getByRole('status').last().boundingBox();
   expect(next.y + next.height).toBeLessThanOrEqual(toast.y);
+
+  await phone.openTab('Calendar');
+  if (localDay().endsWith('-01')) await press(page, 'Previous month');
+  await press(page, new RegExp(`^${formatDay(inDays(-1), 'longDate')}`));
+  await button(page, 'Mark as worn').dblclick();
+  await expect(button(page, 'Wear again')).toBeVisible();
+  await expect(
+    shown(page, `Logged for ${formatDay(inDays(-1), 'weekdayDate')}`),
+  ).toBeVisible();
 });

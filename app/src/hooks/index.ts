@@ -11,5 +11,4 @@ export * from './useMoney';
 export * from './usePictureUri';
 export * from './useRequest';
 export * from './useSave';
-export * from './useTakeBack';
 export * from './useUpkeep';

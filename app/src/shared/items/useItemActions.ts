@@ -2,7 +2,12 @@ import { useMemo } from 'react';
 
 import { listWords, plural } from '@almirah/core/basics/text';
 import { STATUS_LABELS } from '@almirah/core/belongings/browse';
-import { outfitsLostWith, remove, update } from '@almirah/core/records';
+import {
+  outfitsLostWith,
+  remove,
+  type Replica,
+  update,
+} from '@almirah/core/records';
 import type { Change, Fields, Item, Status } from '@almirah/core/schemas';
 
 import { useConfirm } from '../../components';
@@ -48,14 +53,28 @@ function quoted(all: string[]): string {
 function deletionWarning(
   items: Items,
   outfitNames: string[],
-  plans: string,
+  besides: string,
 ): string {
   const whose =
     items.length === 1
       ? 'Its'
       : `This deletes ${quoted(items.map(item => item.name))}. Their`;
   const outfits = `So ${outfitNames.length === 1 ? 'does the outfit' : 'do the outfits'} ${quoted(outfitNames)}. `;
-  return `${whose} photos, stickers, reminders and history go too. ${outfitNames.length > 0 ? outfits : ''}${plans}This cannot be undone.`;
+  return `${whose} photos, stickers, reminders and history go too. ${outfitNames.length > 0 ? outfits : ''}${besides}This cannot be undone.`;
+}
+
+function keptPhotos(ids: string[], { tables }: Replica): string {
+  const deleted = new Set(ids);
+  const titles = Object.values(tables.lists)
+    .filter(({ entries }) =>
+      entries.some(
+        ({ itemId, frozen }) => frozen?.photoKeys[0] && deleted.has(itemId),
+      ),
+    )
+    .map(list => list.title);
+  return titles.length > 0
+    ? `What is printed in ${quoted(titles)} stays. `
+    : '';
 }
 
 /** Changes to one item or many. Each has Undo, except deleting, which asks. */
@@ -104,7 +123,8 @@ export function useItemActions(): ItemActions {
           message: deletionWarning(
             items,
             lost,
-            planWarning(ids, account.records()),
+            planWarning(ids, account.records()) +
+              keptPhotos(ids, account.records()),
           ),
           action: 'Delete',
           destructive: true,

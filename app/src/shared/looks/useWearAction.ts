@@ -1,7 +1,7 @@
 import { type Wearable, wornEntry } from '@almirah/core/wardrobe/calendar';
 
 import type { Action } from '../../components';
-import { useAccountState, useTakeBack, useToday } from '../../hooks';
+import { useAccountState, useToday } from '../../hooks';
 import { selectRecords } from '../../store';
 
 import { useWearing } from './useWearing';
@@ -11,11 +11,7 @@ export function useWearAction(look: Wearable): Action & { worn: boolean } {
   const { wear, remove } = useWearing();
   const entry = wornEntry(look, useToday(), useAccountState(selectRecords));
   const worn = entry !== undefined;
-  const onPress = useTakeBack(
-    worn,
-    () => wear(look),
-    () => entry && remove(entry),
-  );
+  const onPress = (): unknown => (entry ? remove(entry) : wear(look));
   return worn
     ? { worn, onPress, label: 'Worn today', icon: 'check-circle' }
     : { worn, onPress, label: 'Wear this', icon: 'check' };

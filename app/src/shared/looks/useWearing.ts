@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit/array';
 
 import { type Day, formatDay } from '@almirah/core/basics/dates';
 import { listWords } from '@almirah/core/basics/text';
-import { type Undoable } from '@almirah/core/records';
+import { type Undoable, whyNotOn } from '@almirah/core/records';
 import type { CalendarEntry } from '@almirah/core/schemas';
 import {
   planLook,
@@ -45,6 +45,13 @@ export function useWearing(): Wearing {
     const wearable = wearablePieces(look, day, records);
     if (wearable.length === 0) {
       toast('You no longer have these pieces');
+      return false;
+    }
+    const obstacle = wearable
+      .map(id => whyNotOn(day, records.tables.items[id], today))
+      .find(Boolean);
+    if (obstacle) {
+      toast(obstacle);
       return false;
     }
     const gone = difference(look.itemIds, wearable).flatMap(

@@ -29,3 +29,12 @@ export function checkDay(
     step.mode === 'direct' && !step.replayed && whyNotOn(day, item, step.today);
   if (reason) throw fieldError(field, reason);
 }
+
+/** Dates that an edit leaves alone are not judged again. */
+export function checkParting(step: Step, item: Item, before?: Item): void {
+  const { status, disposedOn, purchaseDate } = item;
+  const stays =
+    disposedOn === before?.disposedOn && purchaseDate === before.purchaseDate;
+  if (disposedOn && status !== 'archived' && !stays)
+    checkDay(step, 'disposedOn', disposedOn, item);
+}

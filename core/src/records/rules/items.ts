@@ -12,6 +12,7 @@ import { EditError, fieldError } from '../editError';
 import type { Step } from '../step';
 
 import { withOwnCutout } from './cutouts';
+import { checkParting } from './dates';
 import {
   checkKind,
   filingOf,
@@ -94,6 +95,7 @@ export const itemRules: Rules<'items'> = {
       clothing: clothingOf(step, merged, before),
     };
     checkLimits(step, item, !before);
+    checkParting(step, item, before);
     if (before) rescaleHistory(step, item, before.currency);
 
     // A recovered edit brings the points and reminder that followed from it.

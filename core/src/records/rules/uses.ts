@@ -3,6 +3,7 @@ import type { UsageEvent } from '../../schemas';
 import { usageEventId } from '../ids';
 import { addRow, dropRow, recordFields, saveRow, type Step } from '../step';
 
+import { checkDay } from './dates';
 import type { Rules } from './types';
 
 /** An instant that falls on the day from Hawaii to New Zealand. */
@@ -15,10 +16,13 @@ function timeOfUse({ today, instant }: Step, day: Day): string {
 export const usageRules: Rules<'usageEvents'> = {
   defaults: (step, { day = step.today }) => ({ day, at: timeOfUse(step, day) }),
 
-  settle: (_step, use, before) =>
-    use.at === before?.at && use.day !== before.day
+  settle(step, use, before) {
+    if (use.day !== before?.day || use.itemId !== before.itemId)
+      checkDay(step, 'day', use.day, step.draft.get('items', use.itemId));
+    return use.at === before?.at && use.day !== before.day
       ? { ...use, at: middayOf(use.day) }
-      : use,
+      : use;
+  },
 
   changed(step, use, isNew) {
     const item = step.draft.get('items', use.itemId);

@@ -13,7 +13,7 @@ import {
   Stack,
   Text,
 } from '../../../components';
-import { useOnline } from '../../../hooks';
+import { useOfflineReason, useOnline } from '../../../hooks';
 import { space } from '../../../theme';
 import type { Batch } from '../hooks/useBatch';
 import type { Job } from '../jobs';
@@ -26,6 +26,7 @@ interface Props {
 
 export function BatchStatus({ batch, action }: Props): ReactElement {
   const online = useOnline();
+  const offlineReason = useOfflineReason('have the details filled in.');
   const { jobs } = batch;
   const { waiting, paused, failed } = batch.counts;
   const total = jobs.length;
@@ -43,7 +44,7 @@ export function BatchStatus({ batch, action }: Props): ReactElement {
       <Banner
         icon="cloud-off-outline"
         title={`${plural(batch.items.length, 'photo')} saved`}
-        message="The details fill in when you’re back online."
+        message={offlineReason}
         action={action}
       />
     );

@@ -2,7 +2,12 @@ import { StyleSheet } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ButtonRow, Card, Stack, Text } from '../../../components';
-import { useAccount, useCapabilities, useOnline } from '../../../hooks';
+import {
+  useAccount,
+  useCapabilities,
+  useOfflineReason,
+  useOnline,
+} from '../../../hooks';
 import {
   type Obstacle,
   ObstacleBanner,
@@ -23,9 +28,7 @@ const INSTEAD = {
   gallery: 'take a photo or enter it manually',
 };
 
-function whatToExpect(online: boolean, identifiesAnything: boolean): string {
-  if (!online)
-    return 'You are offline. The photo is kept, and you fill in the details.';
+function whatToExpect(identifiesAnything: boolean): string {
   return identifiesAnything
     ? 'Almirah fills in what it recognises, for you to check.'
     : 'Almirah recognises clothes. This server can’t recognise other things yet.';
@@ -39,6 +42,7 @@ export function PhotoStart({
   onPhotos,
 }: Props): ReactElement {
   const online = useOnline();
+  const offlineReason = useOfflineReason('have the details filled in');
   const { identifiesAnything } = useCapabilities();
   const { pictures } = useAccount();
   const picker = usePhotoPicker(async uris =>
@@ -59,7 +63,9 @@ export function PhotoStart({
               {title}
             </Text>
             <Text variant="callout" tone="secondary">
-              {whatToExpect(online, identifiesAnything)}
+              {online
+                ? whatToExpect(identifiesAnything)
+                : `${offlineReason}. The photo is kept either way.`}
             </Text>
           </Stack>
           <ButtonRow>

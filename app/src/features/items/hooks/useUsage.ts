@@ -1,8 +1,9 @@
 import type { Day } from '@almirah/core/basics/dates';
-import type { Undoable } from '@almirah/core/records';
+import { type Undoable, whyNotOn } from '@almirah/core/records';
 import { logUses, removeUse } from '@almirah/core/wardrobe/calendar';
 
-import { useAccount, useItemHistory, useSave } from '../../../hooks';
+import { useToast } from '../../../components';
+import { useAccount, useItemHistory, useSave, useToday } from '../../../hooks';
 
 interface Usage {
   /** Oldest first. */
@@ -14,6 +15,8 @@ interface Usage {
 export function useUsage(itemId: string): Usage {
   const account = useAccount();
   const save = useSave();
+  const toast = useToast();
+  const today = useToday();
 
   function commit({ changes, undo }: Undoable, message: string): void {
     if (changes.length > 0) save(changes, { message, undo });
@@ -21,7 +24,12 @@ export function useUsage(itemId: string): Usage {
 
   return {
     days: useItemHistory(itemId).useDays,
-    log: day => commit(logUses([itemId], day, account.records()), 'Use logged'),
+    log(day) {
+      const records = account.records();
+      const obstacle = whyNotOn(day, records.tables.items[itemId], today);
+      if (obstacle) toast(obstacle);
+      else commit(logUses([itemId], day, records), 'Use logged');
+    },
     forget: day =>
       commit(removeUse(itemId, day, account.records()), 'Use removed'),
   };

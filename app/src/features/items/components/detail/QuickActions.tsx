@@ -4,12 +4,7 @@ import type { ReactElement } from 'react';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { ActionTile, Stack, Text } from '../../../../components';
-import {
-  useOfflineReason,
-  useOnline,
-  useTakeBack,
-  useToday,
-} from '../../../../hooks';
+import { useOfflineReason, useOnline, useToday } from '../../../../hooks';
 import { useUsage } from '../../hooks/useUsage';
 
 export function QuickActions({ item }: { item: Item }): ReactElement {
@@ -19,11 +14,6 @@ export function QuickActions({ item }: { item: Item }): ReactElement {
   const offlineReason = useOfflineReason('make a sticker');
   const usage = useUsage(item.id);
   const usedToday = usage.days.includes(today);
-  const toggleUse = useTakeBack(
-    usedToday,
-    () => usage.log(today),
-    () => usage.forget(today),
-  );
   const itemId = item.id;
 
   return (
@@ -34,7 +24,7 @@ export function QuickActions({ item }: { item: Item }): ReactElement {
           label="Used today"
           active={usedToday}
           disabled={!isOwned(item)}
-          onPress={toggleUse}
+          onPress={() => (usedToday ? usage.forget : usage.log)(today)}
         />
         <ActionTile
           icon="sticker-outline"

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Day } from '@almirah/core/basics/dates';
+import { whyNotOn } from '@almirah/core/records';
 import type { Item } from '@almirah/core/schemas';
 
 import { DateField } from '../../../../components';
@@ -18,6 +19,7 @@ export function SaleSheet({ item, onClose }: Props): ReactElement {
   const today = useToday();
   const { setStatus } = useItemActions();
   const [disposedOn, setDisposedOn] = useState<Day | null>(today);
+  const error = disposedOn && whyNotOn(disposedOn, item, today);
   return (
     <AmountSheet
       title="Mark sold"
@@ -30,11 +32,12 @@ export function SaleSheet({ item, onClose }: Props): ReactElement {
           label="Sold on"
           value={disposedOn}
           latest={today}
+          error={error}
           onChange={setDisposedOn}
         />
       }
-      onSave={soldPriceMinor =>
-        setStatus([item], 'sold', { soldPriceMinor, disposedOn })
+      onSave={async soldPriceMinor =>
+        !error && setStatus([item], 'sold', { soldPriceMinor, disposedOn })
       }
       onClose={onClose}
     />
