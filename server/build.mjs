@@ -8,7 +8,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 // packages stay outside, as do those of imaging that load files of their own.
 const external = [
   ...Object.keys(dependencies).filter(name => !name.startsWith('@almirah/')),
-  ...['onnxruntime-node', 'piscina', 'sharp'],
+  ...['onnxruntime-node', 'sharp'],
 ];
 
 await build({

@@ -8,9 +8,9 @@ import { keepingRecent } from './recent';
 import { recognise } from './recognition/recognise';
 import type { Sighting } from './recognition/sighting';
 import type { Weights } from './recognition/weights';
-import { createThread } from './thread';
 import type { Imaging, TouchUps } from './types';
 import type { ToCut } from './worker';
+import { createWorker } from './workerProcess';
 
 /** Keeps the workers fed, though two jobs often wait for one reading. */
 const MOST_RUNNING = 4;
@@ -39,13 +39,11 @@ export function createImaging({
   weights,
   mostWaiting = MOST_WAITING,
 }: ImagingOptions): Imaging {
-  // A network takes memory in each thread that runs it, so only one does. It
-  // reads the next photo while the other thread cuts out the last.
-  const reader = createThread(workerFile);
-  const painter = createThread(workerFile);
-  const recogniser = createThread(workerFile);
-  // Jobs wait here, not in Piscina, which cancels by ending the worker and
-  // would refuse a job of several steps halfway.
+  // A network takes memory in each worker that runs it, so only one does. It
+  // reads the next photo while the other worker cuts out the last.
+  const reader = createWorker(workerFile);
+  const painter = createWorker(workerFile);
+  const recogniser = createWorker(workerFile);
   const queue = pLimit(MOST_RUNNING);
 
   async function enqueue<Result>(
@@ -84,6 +82,7 @@ export function createImaging({
   }
 
   async function toCut(picture: Uint8Array, options: TouchUps): Promise<ToCut> {
+    painter.wake();
     const done = await isCutOut(picture);
     const reading = done ? null : await read(picture, options.box);
     return { picture, reading, options };

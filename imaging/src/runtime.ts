@@ -31,7 +31,7 @@ async function open(
   return InferenceSession.create(await readFile(path), options);
 }
 
-/** A network in models/, loaded on first use by the thread that runs it. */
+/** A network in models/, loaded on first use by the worker that runs it. */
 export function loadNetwork(file: string, weightsFolder?: string): Network {
   let session: Promise<InferenceSession> | undefined;
 

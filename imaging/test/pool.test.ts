@@ -113,6 +113,13 @@ describe('the queue', () => {
     await broken.close();
   });
 
+  test('fails a job that its worker cannot do, and does the next', async () => {
+    await expect(imaging.recognise(Buffer.from('text'))).rejects.toThrow(
+      /unsupported image/,
+    );
+    await expect(imaging.recognise(jeans.photo)).resolves.not.toBeNull();
+  });
+
   test('skips a job whose caller has gone', async () => {
     const caller = new AbortController();
     const job = imaging.recognise(jeans.photo, caller.signal);

@@ -24,7 +24,7 @@ export function scoreAgainst(
   table: 'prompts' | 'fitted',
   vector: Float32Array,
 ): Answers {
-  // Not imported, so that only the thread that recognises holds the table.
+  // Not imported, so that only the worker that recognises holds the table.
   const rows: Row[] = createRequire(import.meta.url)(
     `@almirah/imaging/models/${table}.weights.json`,
   );
