@@ -2,11 +2,12 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { memoryAccount } from '../test/memoryAccount';
+import { belongings } from '../test/owner/belongings';
 import { wears } from '../test/owner/wears';
 
 import { addDays } from './basics/dates';
 
-const AREAS = [wears];
+const AREAS = [wears, belongings];
 const ACTIONS = Object.assign({}, ...AREAS.map(area => area.actions));
 
 const step = fc.record({

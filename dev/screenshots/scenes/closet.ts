@@ -1,4 +1,5 @@
 import { garmentPhotos } from '../../demo/garmentPhotos';
+import { kettlePicture } from '../../demo/kettle';
 import { expect, scene } from '../scene';
 
 scene('closet', async ({ page, phone, fillDemo, shot }) => {
@@ -63,4 +64,22 @@ scene('adding many', async ({ page, phone, shot }) => {
     .first()
     .click();
   await shot('add-many-fix');
+});
+
+scene('photographing a room', async ({ page, phone, shot }) => {
+  const kinds = ['electric-kettle', 'teapot', 'coffee-maker', 'vase', 'mug'];
+  const choices = { kinds, types: [], colours: [] };
+  await page.route('**/ai/identify', route =>
+    route.fulfill({ json: { draft: {}, choices, source: 'built-in' } }),
+  );
+  await phone.signIn();
+  await page.getByRole('button', { name: 'Add your first item' }).click();
+  await page.getByRole('button', { name: /^Photograph a room/ }).click();
+  await phone.chooseFiles(
+    () => page.getByRole('button', { name: 'Choose photos' }).click(),
+    Array(2).fill(await kettlePicture()),
+  );
+  await expect(page.getByText('2 still to name')).toBeVisible();
+  await page.getByRole('button', { name: 'Kettle' }).first().click();
+  await shot('add-many-unsure');
 });

@@ -33,6 +33,7 @@ interface Props<T extends string> {
   options: readonly Option<T>[];
   /** Finds options by more than their own words. */
   search?: (query: string) => Option<T>[];
+  startsSearching?: boolean;
   selected: readonly T[];
   onPick: (value: T) => unknown;
   onClose: () => void;
@@ -55,6 +56,7 @@ function OpenPicker<T extends string>({
   title,
   options,
   search,
+  startsSearching,
   selected,
   onPick,
   onClose,
@@ -131,7 +133,13 @@ function OpenPicker<T extends string>({
       confirm={multiple ? { label: 'Done', onPress: onClose } : undefined}
       scroll={!searchable}
       header={
-        searchable && <SearchField value={query} onChangeText={setQuery} />
+        searchable && (
+          <SearchField
+            autoFocus={startsSearching}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )
       }
     >
       {searchable ? (

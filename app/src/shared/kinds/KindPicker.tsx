@@ -80,7 +80,8 @@ export function KindPicker({
         kindsFound(query).map(each => optionOf(each, categories))
       }
       selected={kind ? [kind.id] : []}
-      clearLabel="None of these"
+      startsSearching={likeliest.length === 0}
+      clearLabel="Not in this list"
       {...picking}
     />
   );

@@ -20,7 +20,12 @@ import {
   type Season,
 } from '../../schemas';
 
-import { type Correction, type Described, isUnnamed } from './described';
+import {
+  type Correction,
+  type Described,
+  isUnnamed,
+  ownersLabels,
+} from './described';
 import { kindAfter } from './kindAfter';
 
 function ownersFields(
@@ -47,10 +52,7 @@ function labelsAfter(
     labelsInName(said.name ?? '', labels.type),
     (label, key) => label !== null && (labels[key] ?? then[key]) === then[key],
   );
-  const own = pickBy(item.clothing ?? BLANK_CLOTHING, (_, key) =>
-    item.setByOwner.some(field => field === key),
-  );
-  return { ...labels, ...named, ...own, ...said.clothing };
+  return { ...labels, ...named, ...ownersLabels(item), ...said.clothing };
 }
 
 function usualSeason({ name, kindId, clothing }: Named): Season {
@@ -164,10 +166,9 @@ export function corrected(
 
   // A kind that the name gives is not stored as well, unless it was chosen.
   const isStored =
-    said.kindId ||
-    (item.kindId && kind === was) ||
-    kindOf({ ...next, kindId: null }, category) !== kind;
-  next.kindId = isStored && kind ? kind.id : null;
+    said.kindId || kindOf({ ...next, kindId: null }, category) !== kind;
+  if (isNewKind || !item.kindId)
+    next.kindId = isStored && kind ? kind.id : null;
 
   const isOwnSeason =
     said.clothing?.season === null || next.setByOwner.includes('season');

@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit/object';
+
 import { type Kind, kindOf } from '../../catalogue';
 import type { Category, Clothing, Item } from '../../schemas';
 
@@ -29,6 +31,15 @@ export type Described = Pick<Item, (typeof DESCRIBING)[number]>;
 /** An item's kind, which a stand-in for a name says nothing of. */
 export function namedKindOf(item: Described, category?: Category): Kind | null {
   return kindOf(isUnnamed(item) ? { ...item, name: '' } : item, category);
+}
+
+export function ownersLabels({
+  clothing,
+  setByOwner,
+}: Described): Partial<Clothing> {
+  const isOwn = (_: unknown, key: string): boolean =>
+    setByOwner.some(field => field === key);
+  return clothing ? pickBy(clothing, isOwn) : {};
 }
 
 /** What the owner says of a thing. Null gives a field back to be worked out. */

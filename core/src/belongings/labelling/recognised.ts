@@ -19,7 +19,12 @@ import {
 } from '../../schemas';
 
 import { corrected } from './corrected';
-import { type Described, isUnnamed, namedKindOf } from './described';
+import {
+  type Described,
+  isUnnamed,
+  namedKindOf,
+  ownersLabels,
+} from './described';
 
 export type Recognised = Partial<Omit<Described, 'clothing'>> & {
   clothing?: Partial<Clothing>;
@@ -75,6 +80,21 @@ export function fillBlanks(
   const filing = pick(fields, ['kindId', 'categoryId']);
   const { lifeYears, residualPct } = corrected(item, filing, categories);
   return { ...fields, lifeYears, residualPct };
+}
+
+/** A thing with no name, and nothing else that an earlier photo may have given. */
+export function unrecognised(
+  item: Described,
+  categories: readonly Category[],
+): Described {
+  const isOwnKind = item.setByOwner.includes('kindId');
+  const said = { name: '', kindId: isOwnKind ? undefined : null };
+  const { clothing, ...rest } = corrected(item, said, categories);
+  const type = isOwnKind && clothing ? clothing.type : null;
+  return {
+    ...rest,
+    clothing: clothing && { ...BLANK_CLOTHING, ...ownersLabels(item), type },
+  };
 }
 
 const MOST_LIKELY = 5;

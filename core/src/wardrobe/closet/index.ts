@@ -1,4 +1,3 @@
 export * from './browse';
 export * from './insights';
-export * from './labelling';
 export * from './wearCost';

@@ -11,7 +11,7 @@ import { useRow, useRowsById } from '../../../hooks';
 import { useHomeOptions } from '../../../shared/items';
 import { KindPicker } from '../../../shared/kinds';
 import { useIntake } from '../hooks/useIntake';
-import type { Job } from '../jobs';
+import { isUnsure, type Job } from '../jobs';
 
 import { ColourGrid } from './ColourGrid';
 
@@ -35,10 +35,11 @@ export function FixSheet({
 
   if (label === 'kind') {
     const kind = namedKindOf(item, categories[item.categoryId]);
+    // An unsure photo's likeliest kinds are on its card, and were passed over.
     return (
       <KindPicker
         kind={kind}
-        likeliest={likeliestKinds(job.choices, kind)}
+        likeliest={isUnsure(job, item) ? [] : likeliestKinds(job.choices, kind)}
         isGarment={item.clothing !== null}
         onPick={kindId => say({ kindId })}
         onClear={item.kindId ? () => say({ kindId: null }) : undefined}

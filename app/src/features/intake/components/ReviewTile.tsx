@@ -14,8 +14,7 @@ import { makeStyles, radius, space } from '../../../theme';
 import type { Job } from '../jobs';
 
 import type { Fix } from './FixSheet';
-import { CategoryBadge, LabelButtons } from './LabelButtons';
-import { NameInput } from './NameInput';
+import { GarmentLabels, ThingLabels } from './TileLabels';
 import { TileMenu } from './TileMenu';
 
 interface Props {
@@ -38,6 +37,7 @@ export const ReviewTile = memo(function ReviewTile({
   const styles = useStyles();
   const item = useRow('items', job.itemId);
   const online = useOnline();
+  const Labels = item?.clothing ? GarmentLabels : ThingLabels;
   const fix = (label: Fix['label']): void => onFix({ job, label });
 
   return (
@@ -60,15 +60,11 @@ export const ReviewTile = memo(function ReviewTile({
               />
             </View>
           )}
-          {item && !item.clothing && (
-            <CategoryBadge item={item} onPress={fix} />
-          )}
           {item && checked === undefined && (
             <TileMenu item={item} onRefile={() => fix('category')} />
           )}
         </View>
-        {item && <NameInput key={item.id} item={item} />}
-        {item && <LabelButtons item={item} onPress={fix} />}
+        {item && <Labels key={item.id} item={item} onPress={fix} />}
         {item && checked !== undefined && (
           <Touchable
             role="checkbox"

@@ -6,6 +6,7 @@ import {
   type Correction,
   type Described,
   fillBlanks,
+  unrecognised,
 } from '@almirah/core/belongings/labelling';
 import { BLANK_CLOTHING } from '@almirah/core/schemas';
 
@@ -41,8 +42,12 @@ export function describedBy(
   values: ItemValues,
   context: FormContext,
 ): Described {
-  const { began, seen } = values;
+  const { seen, isSeenAfresh } = values;
   const categories = Object.values(context.categories);
+  const began =
+    seen && isSeenAfresh
+      ? unrecognised(values.began, categories)
+      : values.began;
   const { clothing, ...details } = seen
     ? fillBlanks(began, seen.draft, categories)
     : {};

@@ -226,6 +226,19 @@ describe('a recognised photo', () => {
     });
   });
 
+  it('replaces what an earlier photo gave, but not what the owner did', () => {
+    const form = formOn({ name: 'Red wool coat', photoKeys: [newId()] });
+    form
+      .type({ formality: 'formal' })
+      .save()
+      .type({ photoKeys: [newId()] });
+    expect(form.see(shorts(form)).save().item()).toMatchObject({
+      name: 'Navy shorts',
+      lifeYears: kindById('shorts').life,
+      clothing: { type: 'shorts', fabric: null, formality: 'formal' },
+    });
+  });
+
   it('names an item that was left unnamed, which can also be saved as it is', () => {
     const form = formOn({
       name: UNNAMED.garments,

@@ -1,6 +1,6 @@
 import { omit, omitBy } from 'es-toolkit/object';
 
-import { kindById } from '@almirah/core/catalogue';
+import { hasAutomaticName, kindById } from '@almirah/core/catalogue';
 
 import { describedBy } from './description';
 import { followEstimates } from './estimates';
@@ -73,11 +73,19 @@ export function withSeen(
   seen: Seen,
   context: FormContext,
 ): ItemValues {
-  const next = { ...values, seen };
+  const { began, changes } = values;
   // A name that was cleared before asking is there to be filled.
-  if (values.name.trim() === '' && values.changes.name === asked.changes.name) {
-    if (values.changes.name) next.began = { ...values.began, name: '' };
-    next.changes = omit(values.changes, ['name']);
-  }
+  const isCleared =
+    Boolean(changes.name) &&
+    changes.name === asked.changes.name &&
+    values.name.trim() === '';
+  const isNamedByOldPhoto =
+    Boolean(changes.photoKeys) && !changes.name && hasAutomaticName(began);
+  const next = {
+    ...values,
+    seen,
+    isSeenAfresh: isCleared || isNamedByOldPhoto,
+    changes: isCleared ? omit(changes, ['name']) : changes,
+  };
   return follow(values, next, context);
 }

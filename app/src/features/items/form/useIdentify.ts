@@ -22,7 +22,7 @@ import type { ItemForm } from './useItemForm';
 const FAILURE = "Couldn't identify; fill in manually";
 
 interface Identify {
-  /** Whether the form has a photo or code to go on, and lacks a name or a kind. */
+  /** Whether it has a photo or code to go on, and no name, no kind or new photos. */
   offered: boolean;
   busy: boolean;
   /** Why the server cannot answer yet. */
@@ -41,8 +41,10 @@ export function useIdentify({ values, context, update }: ItemForm): Identify {
   const [key] = values.photoKeys;
   const barcode = (readsCodes && values.barcode.trim()) || undefined;
   const isNameless = values.name.trim() === '';
+  const isUnseen = !values.seen || values.seen.key !== key;
+  const isUnknown = !values.kindId || Boolean(values.changes.photoKeys);
   const offered =
-    Boolean(key ?? barcode) && (isNameless || !(values.kindId ?? values.seen));
+    Boolean(key ?? barcode) && (isNameless || (isUnseen && isUnknown));
 
   async function identify(signal: AbortSignal): Promise<IdentifyResponse> {
     try {

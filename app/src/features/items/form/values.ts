@@ -106,6 +106,8 @@ export interface ItemValues extends Inputs {
   changes: Partial<Record<InputName, number>>;
   began: Described;
   seen: Seen | null;
+  /** Whether that replaces what an earlier photo gave, or only fills blanks. */
+  isSeenAfresh: boolean;
   /** Amounts that hold an estimate, untouched since. */
   estimated: EstimateName[];
   estimates: Partial<Record<EstimateName, Estimate | null>>;
@@ -176,6 +178,7 @@ function filledFrom(item: Item, context: FormContext): ItemValues {
     changes: {},
     began: pick(item, DESCRIBING),
     seen: null,
+    isSeenAfresh: false,
     estimated: [],
     estimates: {},
     estimatedBy: null,

@@ -5,12 +5,12 @@ import { difference, union } from 'es-toolkit/array';
 import { plural } from '@almirah/core/basics/text';
 import { type Clothing, type Garment, MAX_PIECES } from '@almirah/core/schemas';
 import { logUses } from '@almirah/core/wardrobe/calendar';
-import { relabel } from '@almirah/core/wardrobe/closet';
 
 import { type Selection, SelectionBar, useToast } from '../../../components';
 import { useAccount, useSave, useToday } from '../../../hooks';
 import { useItemActions } from '../../../shared/items';
 import { useWearing } from '../../../shared/looks';
+import { useIntake } from '../../intake';
 import { useCloset } from '../hooks/useCloset';
 
 import { LabelsSheet } from './LabelsSheet';
@@ -24,6 +24,7 @@ export function ClosetSelectionBar({
 }): ReactElement {
   const navigation = useNavigation();
   const save = useSave();
+  const intake = useIntake();
   const toast = useToast();
   const today = useToday();
   const account = useAccount();
@@ -39,8 +40,7 @@ export function ClosetSelectionBar({
     garments.length > 0 && garments.every(({ clothing }) => clothing.inLaundry);
 
   function setLabels(labels: Partial<Clothing>, outcome: string): void {
-    const { changes, undo } = relabel(garments, labels);
-    void save(changes, { message: `${pieces} ${outcome}`, undo });
+    void intake.correct(garments, { clothing: labels }, `${pieces} ${outcome}`);
     selection.stop();
   }
 

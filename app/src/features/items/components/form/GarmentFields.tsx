@@ -15,7 +15,8 @@ interface Props {
 export function GarmentFields({ form, optional }: Props): ReactElement {
   const { name, kindId, inWardrobe } = form.values;
   const clothing = pick(form.values, LABEL_NAMES);
-  const labels = inWardrobe ? garmentLabels({ name, kindId, clothing }) : [];
+  const labels =
+    inWardrobe || !optional ? garmentLabels({ name, kindId, clothing }) : [];
   return (
     <Card label="Wardrobe">
       {optional && (

@@ -111,7 +111,6 @@ export function ItemEditor({
       <PhotoTiles form={form} onAdding={setAddingPhotos} />
       <IdentifyNotice form={form} />
       <NameAndPlace form={form} autoFocus={!origin && !captured} />
-      {isClothing && <GarmentFields form={form} />}
       <View onLayout={({ nativeEvent }) => showPrice(nativeEvent.layout.y)}>
         <Purchase
           form={form}
@@ -120,6 +119,7 @@ export function ItemEditor({
         />
       </View>
       <ValueFields form={form} unfolded={unfolded} estimating={estimating} />
+      {isClothing && <GarmentFields form={form} />}
       {unfolded ? (
         <>
           <MoreFields form={form} focusStory={task === 'story'} />
