@@ -28,7 +28,7 @@ test('a sticker is made, shared, saved, put on a listing and deleted', async ({
   expect((await sharp(cartoon.bytes).stats()).isOpaque).toBe(false);
 
   await page.getByRole('radio', { name: 'Outline' }).click();
-  await button('Save to item').click();
+  await button('Save to item').dblclick();
   await expect(button('Saved')).toBeDisabled();
   await expect
     .poll(() => account.list('/stickers'))
