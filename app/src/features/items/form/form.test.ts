@@ -430,3 +430,11 @@ describe('saving', () => {
     ).toBeNull();
   });
 });
+
+it('refuses a purchase moved past the sale, but not one already stored so', () => {
+  const form = formOn({ status: 'sold', purchaseDate: '2026-02-01' });
+  expect(form.read().errors).toEqual({});
+  expect(form.type({ purchaseDate: '2026-03-01' }).read().errors).toEqual({
+    purchaseDate: 'It was sold earlier, on 5 Jan 2026',
+  });
+});

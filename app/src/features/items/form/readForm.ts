@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit/object';
 
+import { formatDay } from '@almirah/core/basics/dates';
 import { parseDecimal } from '@almirah/core/basics/money';
 import { isUnnamed } from '@almirah/core/belongings/labelling';
 import { type Fields, itemSchema } from '@almirah/core/schemas';
@@ -71,5 +72,14 @@ export function readForm(
     const estimate = values.estimated.includes(name) && values.estimates[name];
     fields[CONFIDENCE_FIELDS[name]] = estimate ? estimate.confidence : null;
   }
+  const { status, purchaseDate, disposedOn, changes } = values;
+  const isGone = status === 'sold' || status === 'donated';
+  if (
+    isGone &&
+    changes.purchaseDate &&
+    disposedOn &&
+    (purchaseDate ?? '') > disposedOn
+  )
+    errors.purchaseDate = `It was ${status} earlier, on ${formatDay(disposedOn)}`;
   return { fields, errors };
 }

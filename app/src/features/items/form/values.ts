@@ -105,6 +105,8 @@ export interface ItemValues extends Inputs {
   /** How many times the owner has changed each input. */
   changes: Partial<Record<InputName, number>>;
   began: Described;
+  /** The day that it was sold or donated, which no purchase can follow. */
+  disposedOn: Day | null;
   seen: Seen | null;
   /** Whether that replaces what an earlier photo gave, or only fills blanks. */
   isSeenAfresh: boolean;
@@ -177,6 +179,7 @@ function filledFrom(item: Item, context: FormContext): ItemValues {
     ...describingInputs(item, context),
     changes: {},
     began: pick(item, DESCRIBING),
+    disposedOn: item.disposedOn,
     seen: null,
     isSeenAfresh: false,
     estimated: [],
