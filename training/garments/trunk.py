@@ -51,14 +51,18 @@ def export_quantised(network: nn.Module, outputs: list[str], path: Path) -> None
         quantize_dynamic(exact, path, ["MatMul"], per_channel=True, reduce_range=True)
 
 
+def session(path: Path) -> onnxruntime.InferenceSession:
+    options = onnxruntime.SessionOptions()
+    options.intra_op_num_threads = torch.get_num_threads()
+    return onnxruntime.InferenceSession(path, options)
+
+
 class QuantisedTrunk:
     def __init__(self) -> None:
         path = WORK / "trunk.onnx"
         if not path.exists():
             export_quantised(Trunk(), ["early", "late"], path)
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = torch.get_num_threads()
-        self.session = onnxruntime.InferenceSession(path, options)
+        self.session = session(path)
 
     def tokens(self, picture: Pixels) -> Tokens:
         """The early and the late tokens of a square picture, stacked."""
