@@ -1,4 +1,4 @@
-"""Joins the trunk and its heads into the one file that the server runs.
+"""Joins the trunk and its heads into garments.onnx.
 
 Usage: export.py FILE
 """
@@ -49,7 +49,8 @@ class Network(nn.Module):
         answers["types"] = torch.cat([garments, no_garment + self.familiarity(description)], 1)
         from_pixels = self.colour_reader(sampled(photo), sampled(mask))
         answers["colours"] = from_pixels + TOKEN_COLOUR_SHARE * (answers["colours"] - from_pixels)
-        return mask, *(logits.softmax(1) for logits in answers.values())
+        tokens = torch.cat([early, late], 2)
+        return mask, *(logits.softmax(1) for logits in answers.values()), tokens
 
 
 def shrink(graph: onnx.GraphProto) -> None:
@@ -78,7 +79,7 @@ def shrink(graph: onnx.GraphProto) -> None:
 
 
 def main(path: Path) -> None:
-    export_quantised(Network(), ["mask", *ANSWERS], path)
+    export_quantised(Network(), ["mask", *ANSWERS, "tokens"], path)
     model = onnx.load(path)
     shrink(model.graph)
     onnx.save(model, path)
