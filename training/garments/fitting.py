@@ -1,6 +1,7 @@
 """The training loop that every part shares."""
 
 from collections.abc import Callable, Iterable
+from functools import partial
 from pathlib import Path
 from typing import TypeVar
 
@@ -10,6 +11,7 @@ from torch import Tensor, nn
 from photos import WORK
 
 REPORT_EVERY = 100
+ADAMW = partial(torch.optim.AdamW, betas=(0.9, 0.98), weight_decay=0.05, fused=True)
 
 Part = TypeVar("Part", bound=nn.Module)
 
@@ -34,10 +36,10 @@ def fit(
     batch_loss: Callable[[], Tensor],
     steps: int,
     checkpoint: Path | None = None,
+    method: Callable[..., torch.optim.Optimizer] = ADAMW,
 ) -> None:
-    """AdamW with a short warm-up, then each group's rate falls in a line to nothing."""
-    groups = [{"params": parameters, "lr": rate} for parameters, rate in rates]
-    optimiser = torch.optim.AdamW(groups, betas=(0.9, 0.98), weight_decay=0.05, fused=True)
+    """After a short warm-up, each group's rate falls in a line to nothing."""
+    optimiser = method([{"params": parameters, "lr": rate} for parameters, rate in rates])
     schedule = torch.optim.lr_scheduler.LambdaLR(
         optimiser, lambda step: min((step + 1) / 30, 1 - step / steps)
     )
