@@ -66,6 +66,10 @@ def square(pixels: Pixels, side: int) -> Pixels:
     return np.asarray(cv2.resize(pixels, (side, side), interpolation=cv2.INTER_AREA))
 
 
+def shares(pixels: Pixels) -> Floats:
+    return pixels.astype(np.float32) / 255
+
+
 def normalised(pixels: Pixels) -> Floats:
     """A batch of one picture, as the ImageNet-style teachers expect it."""
     scaled = (pixels / 255 - np.array(IMAGENET_MEAN)) / np.array(IMAGENET_DEVIATION)
