@@ -2,10 +2,11 @@ import type { Channels } from './raster/bitmap';
 import type { Plane } from './raster/plane';
 import { loadNetwork } from './runtime';
 
-/** The network sees every photo squeezed into a square of this side. */
-export const NETWORK_SIDE = 256;
+/** The networks see every photo squeezed into a square of one of these sides. */
+export const SIDES = { glance: 256, fine: 384 };
 
 const garments = loadNetwork('garments.onnx');
+const colours = loadNetwork('colours.onnx');
 
 /** Chances that each add up to 1, in the vocabulary's order. */
 export interface Scores {
@@ -16,17 +17,34 @@ export interface Scores {
   turns: Float32Array;
 }
 
-export async function runNetwork(
-  colours: Channels,
-): Promise<{ mask: Plane; scores: Scores }> {
-  const output = await garments(colours);
+/** A first look, whose colours a small network then betters. */
+export interface Glance {
+  mask: Plane;
+  scores: Scores;
+  /** What the network understood of each patch of the photo. */
+  tokens: Float32Array;
+}
+
+export async function glanceAt(photo: Channels): Promise<Glance> {
+  const output = await garments(photo);
   return {
-    mask: { ...colours[0], data: output('mask') },
+    mask: { ...photo[0], data: output('mask') },
     scores: {
       types: output('types'),
       colours: output('colours'),
       patterns: output('patterns'),
       turns: output('turns'),
     },
+    tokens: output('tokens'),
   };
+}
+
+/** Read within the mask alone. The rest of the photo only tells of the light. */
+export async function scoreColours(
+  photo: Channels,
+  mask: Plane,
+  { scores, tokens }: Glance,
+): Promise<Float32Array> {
+  const others = { mask: mask.data, tokens, guess: scores.colours };
+  return (await colours(photo, others))('colours');
 }

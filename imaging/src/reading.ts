@@ -3,11 +3,23 @@ import type { CutoutBox } from '@almirah/core/schemas';
 import { areaOf, asPortrait, boxOfMask, WHOLE_PHOTO } from './cutout/box';
 import { tidyMask } from './cutout/tidyMask';
 import type { Box } from './maths/points';
-import { NETWORK_SIDE, runNetwork, type Scores } from './network';
-import { type Bitmap, coloursOf, fromBitmap, toBitmap } from './raster/bitmap';
-import type { Plane } from './raster/plane';
+import {
+  type Glance,
+  glanceAt,
+  scoreColours,
+  type Scores,
+  SIDES,
+} from './network';
+import {
+  type Bitmap,
+  type Channels,
+  coloursOf,
+  fromBitmap,
+  toBitmap,
+} from './raster/bitmap';
+import { createPlane, mapPlane, type Plane, sample } from './raster/plane';
 
-/** What the network made of a photo. It is slow to get and small to keep. */
+/** What the networks made of a photo. It is slow to get and small to keep. */
 export interface Reading {
   /** The part of the photo that the mask is stretched over. */
   area: Box;
@@ -22,27 +34,55 @@ const BEHIND_CUT_OUTS = '#cfc8bd';
 /** A second look doubles the work, so it is taken only when this much closer. */
 const WORTH_A_CLOSE_UP = 0.66;
 
-async function readArea(photo: Bitmap, area: Box): Promise<Reading> {
-  const square = await toBitmap(
-    fromBitmap(photo)
-      .extract(area)
-      .flatten({ background: BEHIND_CUT_OUTS })
-      .resize(NETWORK_SIDE, NETWORK_SIDE, { fit: 'fill', kernel: 'mitchell' }),
-  );
-  const { mask, scores } = await runNetwork(coloursOf(square));
-  return { area, mask: tidyMask(mask), scores };
+async function squeezed(
+  photo: Bitmap,
+  area: Box,
+  side: number,
+): Promise<Channels> {
+  const square = fromBitmap(photo)
+    .extract(area)
+    .flatten({ background: BEHIND_CUT_OUTS })
+    .resize(side, side, { fit: 'fill', kernel: 'mitchell' });
+  return coloursOf(await toBitmap(square));
 }
 
-/** Reads the owner's box, or else the whole photo and then a small thing in it. */
+/** Looks at the owner's box, or else the whole photo and then a small thing in it. */
+async function findSubject(
+  photo: Bitmap,
+  box?: CutoutBox,
+): Promise<[Box, Glance]> {
+  const look = async (area: Box): Promise<[Box, Glance]> => [
+    area,
+    await glanceAt(await squeezed(photo, area, SIDES.glance)),
+  ];
+  if (box) return look(areaOf(box, photo, BOX_MARGIN));
+
+  const [whole, glance] = await look(areaOf(WHOLE_PHOTO, photo));
+  const found = boxOfMask(tidyMask(glance.mask)) ?? WHOLE_PHOTO;
+  const closeUp = areaOf(asPortrait(found, photo), photo, BOX_MARGIN);
+  const share = (closeUp.width * closeUp.height) / (photo.width * photo.height);
+  return share < WORTH_A_CLOSE_UP ? look(closeUp) : [whole, glance];
+}
+
 export async function readPhoto(
   photo: Bitmap,
   box?: CutoutBox,
 ): Promise<Reading> {
-  if (box) return readArea(photo, areaOf(box, photo, BOX_MARGIN));
-
-  const whole = await readArea(photo, areaOf(WHOLE_PHOTO, photo));
-  const found = boxOfMask(whole.mask) ?? WHOLE_PHOTO;
-  const closeUp = areaOf(asPortrait(found, photo), photo, BOX_MARGIN);
-  const share = (closeUp.width * closeUp.height) / (photo.width * photo.height);
-  return share < WORTH_A_CLOSE_UP ? readArea(photo, closeUp) : whole;
+  const [area, glance] = await findSubject(photo, box);
+  const fine = await squeezed(photo, area, SIDES.fine);
+  const mask = tidyMask(glance.mask);
+  const scale = SIDES.glance / SIDES.fine;
+  const enlarged = mapPlane(createPlane(fine[0]), (_, at) =>
+    sample(
+      mask,
+      (at % SIDES.fine) * scale,
+      Math.floor(at / SIDES.fine) * scale,
+    ),
+  );
+  const colours = await scoreColours(fine, enlarged, glance);
+  return {
+    area,
+    mask,
+    scores: { ...glance.scores, colours },
+  };
 }

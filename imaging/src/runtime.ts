@@ -5,9 +5,10 @@ import type { InferenceSession } from 'onnxruntime-node';
 
 import type { Channels } from './raster/bitmap';
 
-/** Takes a picture as its one input, and gives its outputs by name. */
+/** Takes a picture and any other inputs by name, and gives its outputs by name. */
 export type Network = (
   colours: Channels,
+  others?: Record<string, Float32Array>,
 ) => Promise<(name: string) => Float32Array>;
 
 /** The other cores are for the painting worker and for requests. */
@@ -35,16 +36,23 @@ async function open(
 export function loadNetwork(file: string, weightsFolder?: string): Network {
   let session: Promise<InferenceSession> | undefined;
 
-  return async colours => {
+  return async (colours, others = {}) => {
     const { Tensor } = await import('onnxruntime-node');
     const loaded = await (session ??= open(file, weightsFolder));
 
     const { width, height } = colours[0];
     const pixels = new Float32Array(3 * width * height);
     colours.forEach(({ data }, at) => pixels.set(data, at * data.length));
-    const outputs = await loaded.run({
-      [loaded.inputNames[0]!]: new Tensor(pixels, [1, 3, height, width]),
-    });
+    const inputs =
+      loaded.inputMetadata as InferenceSession.TensorValueMetadata[];
+    const outputs = await loaded.run(
+      Object.fromEntries(
+        inputs.map(({ name, shape }) => [
+          name,
+          new Tensor(others[name] ?? pixels, shape as number[]),
+        ]),
+      ),
+    );
     return name => outputs[name]!.data as Float32Array;
   };
 }
