@@ -3,8 +3,11 @@ import {
   type Entity,
   givenEntrySchema,
   MAX_ITEMS,
+  MAX_PAPERS,
   MAX_PHOTOS,
   MIN_PIECES,
+  paperSchema,
+  policySchema,
   type Row,
   touchUpSchema,
   withoutCutout,
@@ -12,7 +15,13 @@ import {
 
 import { monthlyPointId, usageEventId, warrantyReminderId } from './ids';
 import { entries, type Merge, part, set } from './merges';
-import { optional, partOf, type Reference, several } from './references';
+import {
+  listed,
+  optional,
+  partOf,
+  type Reference,
+  several,
+} from './references';
 
 type Key<R> = keyof R & string;
 
@@ -67,6 +76,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     merges: [
       part('clothing', clothingSchema),
       set('photoKeys', 'photo', MAX_PHOTOS),
+      entries('papers', paperSchema, 'key', MAX_PAPERS),
       entries('touchUps', touchUpSchema, 'photo', MAX_PHOTOS),
     ],
     // The confidence is what tells an estimate from a typed value.
@@ -78,6 +88,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
       },
       optional('roomId', 'rooms'),
       optional('photoKeys', 'media'),
+      listed('papers.key', 'media'),
       { ...optional('clothing.cutoutKey', 'media'), without: withoutCutout },
     ],
   },
@@ -152,7 +163,10 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'list',
     route: '/lists',
     required: ['type', 'title'],
-    merges: [entries('entries', givenEntrySchema, 'itemId', MAX_ITEMS)],
+    merges: [
+      entries('entries', givenEntrySchema, 'itemId', MAX_ITEMS),
+      part('policy', policySchema),
+    ],
     references: [
       {
         ...optional('entries.itemId', 'items'),
@@ -165,6 +179,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
         }),
       },
       optional('entries.frozen.photoKeys', 'media'),
+      listed('entries.frozen.papers.key', 'media'),
     ],
   },
   chatMessages: {

@@ -10,6 +10,7 @@ export function newId(): string {
 const USE = 0x1000_0000;
 const MONTH = 0x2000_0000;
 const WARRANTY = 0x3000_0000;
+const LOAN = 0x4000_0000;
 
 function mix(hex: string, tag: number, oddMultiplier: number): string {
   const word = parseInt(hex, 16) ^ Math.imul(tag, oddMultiplier);
@@ -46,6 +47,10 @@ export function monthlyPointId(itemId: string, day: Day): string {
 
 export function warrantyReminderId(itemId: string): string {
   return derive(itemId, WARRANTY);
+}
+
+export function loanReminderId(itemId: string): string {
+  return derive(itemId, LOAN);
 }
 
 /** The point that an edit of an item's value writes, on phone and server. */

@@ -25,13 +25,19 @@ export function idsAt(value: unknown, keys: string[], depth = 0): string[] {
     : idsAt((value as object)[key], keys, depth + 1);
 }
 
-function dropAt(value: unknown, keys: string[], id: string): unknown {
-  if (Array.isArray(value)) {
-    return value.filter(one => one !== id).map(one => dropAt(one, keys, id));
-  }
+function dropAt(
+  value: unknown,
+  keys: string[],
+  goes: (one: unknown) => boolean,
+): unknown {
   const [key, ...inner] = keys;
-  if (!key || !value) return value === id ? null : value;
-  return { ...value, [key]: dropAt(value[key as keyof object], inner, id) };
+  if (Array.isArray(value)) {
+    return key
+      ? value.map(one => dropAt(one, keys, goes))
+      : value.filter(one => !goes(one));
+  }
+  if (!key || !value) return goes(value) ? null : value;
+  return { ...value, [key]: dropAt(value[key as keyof object], inner, goes) };
 }
 
 /** An id that is gone leaves its list, or becomes null. */
@@ -42,7 +48,18 @@ export function optional<R>(path: Path<R>, to: Target): Reference<R> {
     within: keys.slice(1),
     to,
     idsOf: row => idsAt(row, keys),
-    without: (row, id) => dropAt(row, keys, id) as R,
+    without: (row, id) => dropAt(row, keys, one => one === id) as R,
+  };
+}
+
+/** For a list of objects, each of which goes with the id that it holds. */
+export function listed<R>(path: Path<R>, to: Target): Reference<R> {
+  const keys = path.split('.');
+  const [list, idKey] = [keys.slice(0, -1), keys.slice(-1)];
+  return {
+    ...optional(path, to),
+    without: (row, id) =>
+      dropAt(row, list, one => idsAt(one, idKey).includes(id)) as R,
   };
 }
 

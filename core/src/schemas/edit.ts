@@ -5,6 +5,7 @@ import type { Entity, Row } from './entities';
 import type { Clothing } from './garment';
 import type { Settings } from './home';
 import type { ListEntry } from './list';
+import type { Paper } from './paper';
 
 type Managed = 'id' | 'ownerId' | 'updatedAt' | 'lastUsedAt' | 'useCount';
 
@@ -45,6 +46,8 @@ export interface Update<E extends Entity> extends Write<E> {
   entries?: { put?: EntryFields[]; seen?: EntryFields[]; remove?: string[] };
   /** And an item's touch-ups, by photo. */
   touchUps?: { put: (Pick<TouchUp, 'photo'> & Partial<TouchUp>)[] };
+  /** And its papers, by key. */
+  papers?: { put?: (Pick<Paper, 'key'> & Partial<Paper>)[]; remove?: string[] };
   /** Filled in by AI: it yields to whatever the owner changed since creation. */
   suggested?: boolean;
 }

@@ -15,6 +15,7 @@ export * from './imports';
 export * from './item';
 export * from './list';
 export * from './outfit';
+export * from './paper';
 export * from './reminder';
 export * from './sticker';
 export * from './styling';

@@ -20,9 +20,11 @@ import {
   clothingSchema,
   CUTOUT_FIELDS,
 } from './garment';
+import { MAX_PAPERS, paperSchema, TOO_MANY_PAPERS } from './paper';
 
 export const MAX_ITEMS = 20_000;
 export const MAX_PHOTOS = 8;
+export const MAX_QUANTITY = 9999;
 /** Loss adjusters value anything that still works at a tenth of new. */
 export const DEFAULT_RESIDUAL_PCT = 10;
 
@@ -58,6 +60,8 @@ export const FOLLOWING_FIELDS = [
 
 const note = text(4000).nullable();
 
+const WHOLE_QUANTITY = `Use a whole number from 1 to ${MAX_QUANTITY}`;
+
 export const itemSchema = z.object({
   ...recordFields,
   name: name(120),
@@ -65,10 +69,23 @@ export const itemSchema = z.object({
   kindId: z.string().max(60).nullable(),
   categoryId: id,
   roomId: id.nullable(),
+  /** Where in its room it is kept, such as "Top shelf". */
+  place: text(60).nullable(),
+  /** How many alike things the record stands for. Its amounts are for them all. */
+  quantity: startingAs(
+    1,
+    z
+      .int(WHOLE_QUANTITY)
+      .min(1, WHOLE_QUANTITY)
+      .max(MAX_QUANTITY, WHOLE_QUANTITY),
+  ),
   status: startingAs('active', z.enum(STATUSES)),
   statusBeforeArchive: z.enum(STATUSES).nullable(),
   /** The day it was sold, donated or archived. */
   disposedOn: day.nullable(),
+  /** Who has it, and when it is due back. Both are null unless it is lent. */
+  lentTo: text(120).nullable(),
+  lentUntil: day.nullable(),
   condition: startingAs('good', z.enum(CONDITIONS)),
   brand: text(120).nullable(),
   model: text(120).nullable(),
@@ -102,6 +119,7 @@ export const itemSchema = z.object({
   photoKeys: z
     .array(mediaKey)
     .max(MAX_PHOTOS, `An item holds up to ${MAX_PHOTOS} photos`),
+  papers: z.array(paperSchema).max(MAX_PAPERS, TOO_MANY_PAPERS),
   touchUps: z.array(touchUpSchema).max(MAX_PHOTOS),
   clothing: clothingSchema.nullable(),
   setByOwner: z.array(z.enum(FOLLOWING_FIELDS)).max(FOLLOWING_FIELDS.length),

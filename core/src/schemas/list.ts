@@ -29,7 +29,10 @@ const frozenItemSchema = itemSchema
     serial: true,
     condition: true,
     status: true,
+    quantity: true,
+    place: true,
     photoKeys: true,
+    papers: true,
     purchaseDate: true,
     purchasePriceMinor: true,
     replacementCostMinor: true,
@@ -65,6 +68,15 @@ export const givenEntrySchema = listEntrySchema.extend({
     .nullable(),
 });
 
+/** Whom an insurance report is from, and under which policy. */
+export const policySchema = z.object({
+  holder: text(120).nullable(),
+  address: text(300).nullable(),
+  insurer: text(120).nullable(),
+  number: text(60).nullable(),
+});
+export type Policy = z.infer<typeof policySchema>;
+
 export const itemListSchema = z.object({
   ...recordFields,
   type: z.enum(LIST_TYPES),
@@ -72,6 +84,7 @@ export const itemListSchema = z.object({
   recipient: text(120).nullable(),
   /** The day of the donation or the move. */
   date: day.nullable(),
+  policy: policySchema.nullable(),
   completedAt: instant.nullable(),
   entries: z.array(listEntrySchema).max(MAX_ITEMS),
 });

@@ -39,6 +39,7 @@ export async function furnish(client: Client) {
   const { add } = client;
   const keys = {
     photo: await uploadPhoto(client),
+    receipt: await uploadPhoto(client),
     cutout: await uploadPhoto(client),
     tryOn: await uploadPhoto(client),
     sticker: await uploadPhoto(client),
@@ -50,6 +51,7 @@ export async function furnish(client: Client) {
     categoryId: categories.id,
     roomId: rooms.id,
     photoKeys: [keys.photo],
+    papers: [{ key: keys.receipt }],
     clothing: { type: 'coat', cutoutKey: keys.cutout },
   });
   const hat = await add('/items', { name: 'Hat', clothing: { type: 'hat' } });

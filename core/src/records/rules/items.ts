@@ -5,7 +5,9 @@ import {
   isOwned,
   type Item,
   MAX_ITEMS,
+  MAX_PAPERS,
   MAX_PHOTOS,
+  TOO_MANY_PAPERS,
 } from '../../schemas';
 import { shownIn } from '../amounts';
 import { EditError, fieldError } from '../editError';
@@ -20,6 +22,7 @@ import {
   suggestedWear,
   withNamedLabels,
 } from './itemKinds';
+import { followLoan, loanFields, withLentStatus } from './loans';
 import type { Rules } from './types';
 import { withValueEdit } from './valuations';
 import { recordBookEdit, rescaleHistory } from './valuePoints';
@@ -33,6 +36,8 @@ function checkLimits(step: Step, item: Item, isNew: boolean): void {
   if (item.photoKeys.length > MAX_PHOTOS) {
     throw fieldError('photoKeys', `An item holds up to ${MAX_PHOTOS} photos`);
   }
+  if (item.papers.length > MAX_PAPERS)
+    throw fieldError('papers', TOO_MANY_PAPERS);
 }
 
 function statusFields(
@@ -73,14 +78,15 @@ function clothingOf(
 export const itemRules: Rules<'items'> = {
   prepare(step, change) {
     if (step.mode === 'recovered') return change;
-    const { id, fields } = change;
+    const { id } = change;
+    const fields = withLentStatus(change.fields);
     checkKind(fields);
     if (change.op === 'create') {
       return { ...change, fields: withNamedLabels(step, fields) };
     }
     return change.suggested
       ? { ...change, fields: { ...suggestedWear(step, id, fields), ...fields } }
-      : change;
+      : { ...change, fields };
   },
 
   defaults: (step, fields) => ({
@@ -92,6 +98,7 @@ export const itemRules: Rules<'items'> = {
     let item: Item = {
       ...merged,
       ...statusFields(merged, before, step.today),
+      ...loanFields(merged),
       clothing: clothingOf(step, merged, before),
     };
     checkLimits(step, item, !before);
@@ -109,6 +116,7 @@ export const itemRules: Rules<'items'> = {
     if (item.warrantyEnd !== (before?.warrantyEnd ?? null)) {
       replaceWarrantyReminder(step, item);
     }
+    followLoan(step, item, before);
     item = withOwnCutout(item, before, given);
     if (!before) return item;
 
