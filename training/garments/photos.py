@@ -67,7 +67,7 @@ def square(pixels: Pixels, side: int) -> Pixels:
 
 
 def shares(pixels: Pixels) -> Floats:
-    return pixels.astype(np.float32) / 255
+    return np.asarray(pixels / np.float32(255), np.float32)
 
 
 def normalised(pixels: Pixels) -> Floats:
