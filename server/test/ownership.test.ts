@@ -68,6 +68,8 @@ function trespasses(mine, theirs) {
       `/categories/${mine.rows.categories.id}?moveTo=${moveTo}`,
     ],
     editMine('items', { photos: { add: [key] } }),
+    editMine('items', { papers: { put: [{ key }] } }),
+    ['POST /items/{id}/split', `/items/${itemId}/split`, { quantity: 1 }],
     editMine('lists', { entries: { put: [{ itemId }] } }),
     ['GET /media/{key}', `/media/${key}`],
     ['GET /media/{key}', `/media/${key}?size=thumb`],

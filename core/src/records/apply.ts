@@ -3,6 +3,7 @@ import type { Change, Create, Edit, Entity, Update } from '../schemas';
 import { Draft } from './draft';
 import { withMergedIds } from './namesakes';
 import { changeSettings, createRow, deleteRow, updateRow } from './operations';
+import { afterRecount } from './rules/lots';
 import { recordMonth } from './rules/valuePoints';
 import type { RecordSource } from './source';
 import type { Step } from './step';
@@ -18,7 +19,9 @@ function applyChange(step: Step, change: Change): string | void {
     case 'create':
       return createRow(step, change as Create<Entity>);
     case 'update':
-      return updateRow(step, change as Update<Entity>);
+      return change.entity === 'items'
+        ? updateRow(step, afterRecount(step, change))
+        : updateRow(step, change as Update<Entity>);
     case 'delete':
       return deleteRow(step, change);
     case 'settings':

@@ -65,7 +65,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     noun: 'item',
     route: '/items',
     required: ['name'],
-    managed: ['lastUsedAt', 'useCount'],
+    managed: ['lastUsedAt', 'useCount', 'lotId'],
     money: [
       'purchasePriceMinor',
       'soldPriceMinor',

@@ -4,6 +4,7 @@ import {
   ENTITIES,
   type Entity,
   field,
+  itemSchema,
   MAX_ITEMS,
   ROW_SCHEMAS,
   settingsSchema,
@@ -48,6 +49,11 @@ export function fieldsSchema(
   return z.strictObject(Object.fromEntries(shape));
 }
 
+const RECOUNT = {
+  some: itemSchema.pick({ id: true, quantity: true }).optional(),
+  takesBack: field.id.optional(),
+};
+
 const writeSchemas: Record<string, z.ZodType> = {};
 
 /** Built on first use, which keeps 26 schemas out of the app's start. */
@@ -64,6 +70,7 @@ export function writeSchema(
     ...(op === 'create'
       ? { ifMissing: z.boolean().optional() }
       : { suggested: z.boolean().optional(), ...listPatches(entity) }),
+    ...(op === 'update' && entity === 'items' && RECOUNT),
   }));
 }
 

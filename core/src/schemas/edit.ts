@@ -7,7 +7,8 @@ import type { Settings } from './home';
 import type { ListEntry } from './list';
 import type { Paper } from './paper';
 
-type Managed = 'id' | 'ownerId' | 'updatedAt' | 'lastUsedAt' | 'useCount';
+type Managed =
+  'id' | 'ownerId' | 'updatedAt' | 'lastUsedAt' | 'useCount' | 'lotId';
 
 export type EntryFields = Pick<ListEntry, 'itemId'> & Partial<ListEntry>;
 
@@ -48,6 +49,10 @@ export interface Update<E extends Entity> extends Write<E> {
   touchUps?: { put: (Pick<TouchUp, 'photo'> & Partial<TouchUp>)[] };
   /** And its papers, by key. */
   papers?: { put?: (Pick<Paper, 'key'> & Partial<Paper>)[]; remove?: string[] };
+  /** The change is to so many of an item's things, which become the item `id`. */
+  some?: { id: string; quantity: number };
+  /** An item that was split off this one, and now rejoins it. */
+  takesBack?: string;
   /** Filled in by AI: it yields to whatever the owner changed since creation. */
   suggested?: boolean;
 }

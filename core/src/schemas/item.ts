@@ -79,6 +79,8 @@ export const itemSchema = z.object({
       .min(1, WHOLE_QUANTITY)
       .max(MAX_QUANTITY, WHOLE_QUANTITY),
   ),
+  /** The first record of the lot that these were split from. It may be gone. */
+  lotId: id.nullable(),
   status: startingAs('active', z.enum(STATUSES)),
   statusBeforeArchive: z.enum(STATUSES).nullable(),
   /** The day it was sold, donated or archived. */

@@ -14,6 +14,7 @@ import type { Api } from '../http/api';
 
 import { changeDirectly } from './directEdit';
 import { registerKindsRoute } from './kindsRoute';
+import { registerSplitRoute } from './splitRoute';
 
 const params = z.object({ id: field.id });
 const updatedAt = field.instant.optional();
@@ -147,5 +148,6 @@ function registerEntity(
 
 export function registerRestRoutes(api: Api, context: ServerContext): void {
   for (const entity of ENTITIES) registerEntity(api, context, entity);
+  registerSplitRoute(api, context);
   registerKindsRoute(api);
 }

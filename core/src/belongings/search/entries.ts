@@ -38,6 +38,8 @@ export function entryOf(item: Item): ItemText {
     const details = joined([
       item.brand,
       item.model,
+      item.place,
+      item.lentTo,
       traits?.colour,
       traits?.pattern,
       traits?.fabric,

@@ -10,6 +10,8 @@ import {
 } from '../../records/value';
 import { isOwned, type Item } from '../../schemas';
 
+import { bookValueBeside, pricesOfRest } from './lots';
+
 /** Both totals hold the owned items in the owner's currency. */
 export interface HomeValue extends Total {
   /** Every item's current value in its own currency; null is no value yet. */
@@ -66,6 +68,7 @@ export function valueSeries(
   if (today === undefined) return [];
   const totals = days.map(day => ({ on: valuationDay(day), amountMinor: 0 }));
   const newestFirst = [...totals].reverse();
+  const rests = pricesOfRest(items);
 
   for (const item of items) {
     if (item.currency !== currency) continue;
@@ -75,6 +78,7 @@ export function valueSeries(
       : earlier(item.disposedOn ?? localDay(item.updatedAt), today);
     const bought = boughtNumber(item);
     const marks = marksOf(item.id);
+    const rest = until && rests.get(item.id);
     let appraisal = latestAppraisal(marks, today);
 
     for (const total of newestFirst) {
@@ -84,8 +88,16 @@ export function valueSeries(
       if (appraisal && appraisal.at > day) {
         appraisal = latestAppraisal(marks, day);
       }
+      const { amountMinor, source } = resolveValue(
+        item,
+        bought,
+        appraisal,
+        total.on,
+      );
       total.amountMinor +=
-        resolveValue(item, bought, appraisal, total.on).amountMinor ?? 0;
+        rest && source === 'book'
+          ? bookValueBeside(rest, item, day)
+          : (amountMinor ?? 0);
     }
   }
   return totals.map(total => total.amountMinor);

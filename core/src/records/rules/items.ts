@@ -28,11 +28,15 @@ import { withValueEdit } from './valuations';
 import { recordBookEdit, rescaleHistory } from './valuePoints';
 import { replaceWarrantyReminder } from './warranty';
 
-function checkLimits(step: Step, item: Item, isNew: boolean): void {
-  if (isNew && step.draft.itemCount >= MAX_ITEMS) {
+export function checkRoomForItem(step: Step): void {
+  if (step.draft.itemCount >= MAX_ITEMS) {
     const message = `An account holds up to ${formatCount(MAX_ITEMS)} items`;
     throw new EditError('limit', message);
   }
+}
+
+function checkLimits(step: Step, item: Item, isNew: boolean): void {
+  if (isNew) checkRoomForItem(step);
   if (item.photoKeys.length > MAX_PHOTOS) {
     throw fieldError('photoKeys', `An item holds up to ${MAX_PHOTOS} photos`);
   }

@@ -31,6 +31,7 @@ export const items = recordTable('items', {
   roomId: uuid(),
   place: text(),
   quantity: integer().notNull().default(1),
+  lotId: uuid(),
   status: text().notNull(),
   statusBeforeArchive: text(),
   disposedOn: date(),

@@ -24,6 +24,8 @@ export const media = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     transparent: boolean().notNull(),
+    /** A PDF is one file, kept as it came, and has no width or height. */
+    isPdf: boolean().notNull().default(false),
     /** Null unless it was lost. Then the longer side of the copy held, or 0. */
     standInSide: integer(),
     /** When it was uploaded, or last let go by a record. */

@@ -1,0 +1,106 @@
+import { expect, it } from 'vitest';
+
+import { partWith } from '@almirah/core/belongings/status';
+import { remove, update } from '@almirah/core/records';
+
+import { sharedServer } from '../../server/test/support/fixtures';
+
+import { TestPhone } from './support/testPhone';
+
+const server = sharedServer();
+
+/** Six chairs, known to two phones that are offline. */
+async function sixChairs() {
+  const owner = await server.signIn();
+  const { id } = await owner.add('/items', {
+    name: 'Dining chair',
+    quantity: 6,
+    purchasePriceMinor: 60_000,
+    estValueMinor: 30_000,
+  });
+  const a = await TestPhone.away(server, owner);
+  const b = await TestPhone.away(server, owner);
+
+  async function part(phone, quantity, status) {
+    const parting = partWith(phone.items[id], quantity, { status });
+    await phone.account.save(parting.changes);
+    return parting;
+  }
+  async function meet() {
+    for (const phone of [a, b, a]) await phone.visit();
+    expect([a.state.records.queue, b.state.records.queue]).toEqual([[], []]);
+    expect(a.account.records()).toEqual(b.account.records());
+    const { history } = a.account.records();
+    return Object.values(a.items)
+      .map(item => [
+        item.status,
+        item.quantity,
+        item.purchasePriceMinor,
+        ...history[item.id].estimates.map(mark => mark.valueMinor),
+      ])
+      .sort();
+  }
+  return { owner, id, a, b, part, meet };
+}
+
+it('two phones that each part with some leave six chairs in all', async () => {
+  const { a, b, part, meet } = await sixChairs();
+  const { undo } = await part(b, 1, 'donated');
+  await part(a, 2, 'sold');
+  expect(await meet()).toEqual([
+    ['active', 3, 30_000, 15_000],
+    ['donated', 1, 10_000, 5000],
+    ['sold', 2, 20_000, 10_000],
+  ]);
+
+  await b.account.save(undo);
+  expect(await meet()).toEqual([
+    ['active', 4, 40_000, 20_000],
+    ['sold', 2, 20_000, 10_000],
+  ]);
+});
+
+it('a phone parts with no more than another has left', async () => {
+  const { a, b, part, meet } = await sixChairs();
+  await part(a, 5, 'sold');
+  const { changes } = await part(b, 2, 'donated');
+  await b.account.save([
+    update('items', changes[0].some.id, { condition: 'fair' }),
+  ]);
+  expect(await meet()).toEqual([
+    ['donated', 1, 10_000, 5000],
+    ['sold', 5, 50_000, 25_000],
+  ]);
+});
+
+it('nothing is split off an item that another phone deleted', async () => {
+  const { id, a, b, part, meet } = await sixChairs();
+  await a.account.save([remove('items', id)]);
+  await part(b, 2, 'sold');
+  expect(await meet()).toEqual([]);
+});
+
+it('the API splits off some, and refuses all, more or half of one', async () => {
+  const owner = await server.signIn();
+  const { id } = await owner.add('/items', {
+    name: 'Mug',
+    quantity: 3,
+    purchasePriceMinor: 1000,
+  });
+  const path = `/items/${id}/split`;
+  for (const quantity of [3, 4, 0, 1.5, undefined]) {
+    const { body } = await owner.post(path, { quantity });
+    expect(Object.keys(body.error.fields)).toEqual(['quantity']);
+  }
+  expect(await owner.add(path, { quantity: 1, status: 'sold' })).toMatchObject({
+    lotId: id,
+    quantity: 1,
+    status: 'sold',
+    purchasePriceMinor: 333,
+  });
+  expect((await owner.get(`/items/${id}`)).body).toMatchObject({
+    quantity: 2,
+    status: 'active',
+    purchasePriceMinor: 667,
+  });
+});
