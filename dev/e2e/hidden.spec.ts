@@ -18,7 +18,7 @@ test('what a search or a filter keeps out of sight is still told', async ({
     await page.getByRole('searchbox').fill('loafers');
     await tick(page, 'Brown loafers').click();
     await expect(shown(page, '2 selected, 1 hidden')).toBeVisible();
-    await press(page, 'Delete');
+    await choose(page, 'More actions', 'Delete');
     await expect(dialog(page)).toContainText(
       '“Blue jeans” and “Brown loafers”',
     );
