@@ -5,19 +5,24 @@ import { parseArgs } from 'node:util';
 
 import { ImagingError } from '@almirah/imaging';
 
-export function readArguments(command: string): {
-  folders: string[];
-  seed: string;
-} {
+/** `more` names any further options, with their defaults. */
+export function readArguments<More extends Record<string, string>>(
+  command: string,
+  more?: More,
+): More & { folders: string[]; seed: string } {
+  const defaults = { seed: String(randomInt(1e6)), ...more };
   const { positionals: folders, values } = parseArgs({
     allowPositionals: true,
-    options: { seed: { type: 'string', default: String(randomInt(1e6)) } },
+    options: Object.fromEntries(
+      Object.keys(defaults).map(name => [name, { type: 'string' }]),
+    ),
   });
   if (folders.length === 0) {
-    console.error(`Usage: npm run ${command} -- FOLDER... [--seed N]`);
+    const options = Object.keys(defaults).map(name => `[--${name} VALUE]`);
+    console.error(`Usage: npm run ${command} -- FOLDER...`, ...options);
     process.exit(1);
   }
-  return { folders, seed: values.seed };
+  return { ...(defaults as More & { seed: string }), ...values, folders };
 }
 
 export async function photosIn(folder: string): Promise<string[]> {

@@ -1,4 +1,4 @@
-import type { Colour, FigureTone } from '../schemas';
+import type { Colour } from '../schemas';
 
 /** Each colour as dyed cloth shows it, which is softer than a screen's primary. */
 export const SWATCHES: Record<Colour, string> = {
@@ -30,11 +30,3 @@ export const MULTI_SWATCH = [
   SWATCHES.teal,
   SWATCHES.purple,
 ] as const;
-
-/** The finishes that the try-on figure comes in. */
-export const TONE_SWATCHES: Record<FigureTone, string> = {
-  ivory: '#ebd0b9',
-  sand: '#d9b08c',
-  bronze: '#a9744d',
-  umber: '#65422f',
-};

@@ -17,7 +17,18 @@ export const FIGURE_SHAPES = [
 export type FigureShape = (typeof FIGURE_SHAPES)[number];
 
 /** From the palest to the deepest. */
-export const FIGURE_TONES = ['ivory', 'sand', 'bronze', 'umber'] as const;
+export const FIGURE_TONES = [
+  'porcelain',
+  'ivory',
+  'peach',
+  'sand',
+  'honey',
+  'caramel',
+  'bronze',
+  'chestnut',
+  'umber',
+  'ebony',
+] as const;
 export type FigureTone = (typeof FIGURE_TONES)[number];
 
 export const HAIR_STYLES = [

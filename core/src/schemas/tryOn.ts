@@ -2,31 +2,33 @@ import { z } from 'zod';
 
 import { aiSource } from './chat';
 import { mediaKey } from './fields';
-import { FIGURE_BUILDS, FIGURE_TONES } from './figure';
-import { colour, garmentType, pattern } from './garment';
+import { figureSchema } from './figure';
+import { colour, garmentType, LENGTHS, pattern, SLEEVES } from './garment';
+import { itemSchema } from './item';
 import { MAX_PIECES, MIN_PIECES, placementSchema } from './outfit';
-import { NUDGE_LIMITS } from './styling';
+import { FITS, stylingSchema } from './styling';
 
-const { scale, lift } = NUDGE_LIMITS;
-
-export const tryOnPieceSchema = z.object({
+export const tryOnPieceSchema = stylingSchema.omit({ tucked: true }).extend({
   /** A cut-out, or a photo to cut out. Without one the piece is drawn. */
   key: mediaKey.nullish(),
   type: garmentType,
+  /** A finer kind of that type, such as Chelsea boots. */
+  kindId: itemSchema.shape.kindId.optional(),
   colour: colour.nullish(),
   pattern: pattern.nullish(),
-  /** The owner's nudges: a size factor, and a lift in figure heights. */
-  scale: z.number().min(scale.least).max(scale.most).optional(),
-  lift: z.number().min(lift.least).max(lift.most).optional(),
+  /** These three are obeyed. Without them, the outline and the kind decide. */
+  sleeves: z.enum(SLEEVES).nullish(),
+  length: z.enum(LENGTHS).nullish(),
+  fit: z.enum(FITS).nullish(),
   /** When every piece has one, they are laid flat, back to front, instead of worn. */
   placement: placementSchema.omit({ itemId: true }).optional(),
 });
 export type TryOnPiece = z.infer<typeof tryOnPieceSchema>;
 
-export const tryOnOptionsSchema = z.object({
-  build: z.enum(FIGURE_BUILDS).optional(),
-  tone: z.enum(FIGURE_TONES).optional(),
+export const tryOnOptionsSchema = figureSchema.partial().extend({
   tuck: z.boolean().optional(),
+  /** Composes the picture as a card to share. */
+  card: z.boolean().optional(),
 });
 export type TryOnOptions = z.infer<typeof tryOnOptionsSchema>;
 

@@ -32,7 +32,21 @@ scene('try-on', async ({ page, phone, fillDemo, shot }) => {
   await dressed(page);
   await shot('try-on-swap');
 
+  await phone.openTab('Length');
+  await page.getByRole('button', { name: 'Thigh' }).click();
+  await dressed(page);
+  await shot('try-on-length');
+
   await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: /^Your figure/ }).click();
+  await page.getByRole('tab', { name: 'XL', exact: true }).click();
+  await expect(page.getByRole('img', { name: 'Your figure' })).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
+  await shot('try-on-figure');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await phone.openTab('Flat lay');
   await shot('try-on-flat-lay');
 

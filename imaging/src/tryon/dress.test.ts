@@ -4,19 +4,28 @@ import { describe, expect, test } from 'vitest';
 
 import {
   FIGURE_BUILDS,
+  FIGURE_SHAPES,
+  FIGURE_SIZES,
+  type Fit,
   GARMENT_TYPES,
   type GarmentType,
+  HAIR_STYLES,
   type TryOnOptions,
+  TYPES_BY_SLOT,
 } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
+import { figureOf } from '@almirah/core/wardrobe/fitting';
 
+import { type Point, SIDES } from '../maths/points';
 import { CLEAR } from '../raster/bitmap';
 import type { PieceToDress } from '../types';
 
 import { dress } from '.';
-import { LEVEL } from './figure/builds';
+import { buildOf } from './figure/builds';
+import { onAnkle } from './figure/extremities';
 import { posed } from './figure/figure';
-import { PICTURE } from './paint/stage';
+import { LEVEL } from './figure/measurements';
+import { onStage, PICTURE } from './paint/stage';
 
 const DYES = { red: [220, 20, 20], green: [20, 200, 20], blue: [20, 20, 220] };
 type Dye = keyof typeof DYES;
@@ -40,6 +49,14 @@ async function cutout(
   };
 }
 
+async function worn(
+  type: GarmentType,
+  dye: Dye,
+  labels: Partial<PieceToDress>,
+) {
+  return { ...(await cutout(type, dye)), ...labels };
+}
+
 async function tryOn(
   pieces: (Promise<PieceToDress> | PieceToDress)[],
   options: TryOnOptions = {},
@@ -52,12 +69,12 @@ async function tryOn(
     if (red > 2.5 * green && red > blue) return 'red';
     if (green > 1.5 * red) return 'green';
     if (blue > 1.5 * red) return 'blue';
-    return red - blue > 35 ? 'skin' : 'pale';
+    return red - blue > 45 ? 'skin' : 'pale';
   };
   return {
     nameAt,
     /** What shows at a place on the figure, in centimetres. */
-    at: (x: number, y: number) => nameAt(...posed([x, y])),
+    at: (x: number, y: number) => nameAt(...onStage(posed([x, y]))),
   };
 }
 
@@ -188,22 +205,168 @@ describe('shoes and accessories', { timeout: 60_000 }, () => {
     ]).toEqual(['blue', 'green', 'blue', 'green', 'green']);
   });
 
-  test('a heap of shoes, and a second bottom, are set beside the figure', async () => {
-    const heap = {
-      ...(await cutout('bag', 'green')),
-      type: 'sneakers' as const,
+  test.each(TYPES_BY_SLOT.shoes)(
+    '%s photographed in a heap are on both feet',
+    async type => {
+      const heap = { ...(await cutout('bag', 'green')), type };
+      const look = await tryOn([heap], { size: 'xxl' });
+      const build = buildOf(figureOf({ size: 'xxl' }));
+      const toes: Point = type === 'heels' ? [4, 13.5] : [3.5, 9.6];
+      expect(SIDES.map(side => look.at(...onAnkle(build, side)(toes)))).toEqual(
+        ['green', 'green'],
+      );
+    },
+  );
+
+  test('narrow trousers go inside tall boots, and wide ones over them', async () => {
+    const shin = async (fit: Fit) => {
+      const look = await tryOn([
+        worn('jeans', 'blue', { fit }),
+        worn('boots', 'red', { kindId: 'knee-high-boots' }),
+      ]);
+      return look.at(6, 150);
     };
+    expect([await shin('close'), await shin('wide')]).toEqual(['red', 'blue']);
+  });
+
+  test('a second bottom is set beside the figure', async () => {
+    const look = await tryOn([cutout('jeans', 'blue'), cutout('skirt', 'red')]);
+    expect([look.at(8, 120), look.at(52, 168)]).toEqual(['blue', 'red']);
+  });
+});
+
+describe(
+  'labels are obeyed, whatever the outline shows',
+  { timeout: 60_000 },
+  () => {
+    const { arm } = buildOf(figureOf({}));
+    test.each([
+      ['strapless', 0],
+      ['sleeveless', 1],
+      ['short', 2],
+      ['three-quarter', 3],
+      ['long', 4],
+    ] as const)('%s', async (sleeves, covered) => {
+      const look = await tryOn([worn('t-shirt', 'red', { sleeves })]);
+      const down = [
+        look.at(10, 31.5),
+        ...[42, 64, 83].map(y => look.at(arm.centre(y) + 1, y)),
+      ];
+      expect(down).toEqual(
+        down.map((_, at) => (at < covered ? 'red' : 'skin')),
+      );
+      expect(look.at(4, 52)).toBe('red');
+    });
+
+    test.each([
+      ['thigh', 98, 116],
+      ['knee', 116, 136],
+      ['calf', 136, 157],
+      ['ankle', 158, 174],
+    ] as const)('a dress to the %s', async (length, above, below) => {
+      const look = await tryOn([worn('dress', 'red', { length })]);
+      expect([look.at(6, above), look.at(6, below + 2)]).toEqual([
+        'red',
+        'skin',
+      ]);
+    });
+  },
+);
+
+describe('layers', { timeout: 60_000 }, () => {
+  test("a shirt's collar and cuffs show under a jumper and a coat", async () => {
     const look = await tryOn([
-      cutout('jeans', 'blue'),
-      cutout('skirt', 'red'),
-      heap,
+      cutout('coat', 'green'),
+      cutout('sweater', 'blue'),
+      cutout('shirt', 'red'),
     ]);
+    const wrist = Array.from({ length: 8 }, (_, x) => look.at(22 + x, 87));
+    expect([look.at(3, 30.6), look.at(0, 55), look.at(12, 55)]).toEqual([
+      'red',
+      'blue',
+      'green',
+    ]);
+    expect(wrist).toContain('red');
+  });
+
+  test('an open coat shows the blazer under it, and a closed one hides it', async () => {
+    const across = async (open: boolean) => {
+      const look = await tryOn([
+        cutout('t-shirt', 'red'),
+        cutout('blazer', 'blue'),
+        worn('coat', 'green', { open }),
+      ]);
+      return [0, 7, 12].map(x => look.at(x, 64));
+    };
+    expect(await across(true)).toEqual(['red', 'blue', 'green']);
+    expect(await across(false)).toEqual(['green', 'green', 'green']);
+  });
+
+  test('a suit brings its trousers, and shows a tie on the shirt', async () => {
+    const look = await tryOn(
+      [cutout('suit', 'blue'), cutout('shirt', 'green'), cutout('tie', 'red')],
+      { build: 'masculine' },
+    );
     expect([
-      look.at(8, 120),
-      look.at(6, 175),
-      look.at(34, 174),
-      look.at(48, 135),
-    ]).toEqual(['blue', 'skin', 'green', 'red']);
+      look.at(0, 42),
+      look.at(3.2, 36),
+      look.at(12, 70),
+      look.at(9, 140),
+    ]).toEqual(['red', 'green', 'blue', 'blue']);
+  });
+
+  test.each([
+    [undefined, 'green'],
+    [false, 'red'],
+  ])('a belt never lies over a shirt (tuck: %s)', async (tuck, shown) => {
+    const look = await tryOn(
+      [
+        cutout('shirt', 'red'),
+        cutout('jeans', 'blue'),
+        cutout('belt', 'green'),
+      ],
+      { tuck },
+    );
+    expect(look.at(6, 68.6)).toBe(shown);
+  });
+});
+
+describe('the figure', { timeout: 60_000 }, () => {
+  test('clothes grow with it, and a headscarf covers the hair and the neck', async () => {
+    const pieces = [cutout('dress', 'red')];
+    const smallest = await tryOn(pieces, { size: 'xs' });
+    const largest = await tryOn(pieces, {
+      size: 'xxl',
+      hair: 'headscarf',
+      scarfColour: 'green',
+    });
+    expect([smallest.at(16, 66), largest.at(16, 66)]).toEqual([
+      expect.not.stringMatching('red'),
+      'red',
+    ]);
+    expect([1, 14, 26].map(y => largest.at(0, y))).toEqual([
+      'green',
+      'skin',
+      'green',
+    ]);
+  });
+
+  test('a card shows it beside the real pieces', async () => {
+    const pieces = await Promise.all([
+      cutout('dress', 'red'),
+      cutout('bag', 'blue'),
+    ]);
+    const { bytes } = await dress(pieces, { card: true });
+    const { data, info } = await sharp(bytes)
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    const pixel = (x: number, y: number) =>
+      [...data.subarray((y * info.width + x) * 3).subarray(0, 3)].map(
+        level => level > 128,
+      );
+    expect(info).toMatchObject({ width: 1080, height: 1350 });
+    expect(pixel(384, 500)).toEqual([true, false, false]);
+    expect(pixel(884, 1110)).toEqual([false, false, true]);
   });
 });
 
@@ -237,23 +400,28 @@ test(
     await fc.assert(
       fc.asyncProperty(
         fc.array(piece, { minLength: 2, maxLength: 6 }),
-        fc.constantFrom(...FIGURE_BUILDS),
-        fc.boolean(),
-        async (pieces, build, tuck) => {
+        fc.record({
+          build: fc.constantFrom(...FIGURE_BUILDS),
+          size: fc.constantFrom(...FIGURE_SIZES),
+          shape: fc.constantFrom(...FIGURE_SHAPES),
+          hair: fc.constantFrom(...HAIR_STYLES),
+          tuck: fc.boolean(),
+        }),
+        async (pieces, options) => {
           const look = await tryOn(
             pieces.map(async ({ shape, turn, ...rest }) => ({
               ...(await cutout(shape, 'blue', turn)),
               ...rest,
             })),
-            { build, tuck },
+            options,
           );
-          expect([look.at(0, 16), look.nameAt(60, 600)]).toEqual([
+          expect([look.at(0, 14), look.nameAt(60, 600)]).toEqual([
             'skin',
             'pale',
           ]);
         },
       ),
-      { seed: 5, numRuns: 5, endOnFailure: true },
+      { seed: 5, numRuns: 8, endOnFailure: true },
     );
   },
 );

@@ -1,95 +1,93 @@
-import type { TryOnOptions } from '@almirah/core/schemas';
+import type { Figure } from '@almirah/core/schemas';
 
 import { clamp } from '../maths/numbers';
-import type { Picture, PieceToDress } from '../types';
 
-import { readCloth } from './cloth/cloth';
-import { BUILDS, LEVEL } from './figure/builds';
-import { armOf, posed } from './figure/figure';
-import { Mannequin } from './figure/mannequin';
-import { Canvas } from './paint/canvas';
-import type { Panel } from './paint/panel';
-import { onStage, photograph } from './paint/stage';
-import { planOutfit } from './plan';
+import { swatchOf } from './cloth/swatch';
+import { buildOf } from './figure/builds';
+import { armOf } from './figure/figure';
+import { headOf } from './figure/head';
+import { body, forearms, underfoot } from './figure/mannequin';
+import { LEVEL } from './figure/measurements';
+import type { Ply } from './paint/panel';
+import type { Plan } from './plan';
 import { ACCESSORIES, type Depth } from './tailor/accessories';
-import { setBeside } from './tailor/beside';
 import { tailorClothes } from './tailor/clothes';
 import type { Piece } from './tailor/fitting';
-import { tailorShoes } from './tailor/shoes';
+import { tailorHat } from './tailor/hat';
+import { type Shoes, tailorShoes } from './tailor/shoes';
+import { tailorUnderwear } from './tailor/underwear';
 
 /** In centimetres: from a wrist to the clothes, and the furthest that it swings out to get there. */
-const WRIST_ROOM = 4.5;
-const MOST_SPREAD = 4.5;
-
-async function readPiece(piece: PieceToDress): Promise<Piece> {
-  return {
-    type: piece.type,
-    cloth: await readCloth(piece),
-    scale: piece.scale ?? 1,
-    lift: (piece.lift ?? 0) * LEVEL.floor,
-  };
-}
+const WRIST_ROOM = 3.6;
+const MOST_SPREAD = 3.5;
+/** Centimetres across a photo of a headscarf. */
+const HEADSCARF_SPAN = 80;
+const BAREFOOT: Shoes = {
+  stance: 'flat',
+  soles: [],
+  uppers: [],
+  top: LEVEL.floor,
+};
 
 /**
  * Each garment is taken apart along the seams found in its outline, and its own
- * pixels are wrapped on to panels cut to fit the figure.
+ * pixels are wrapped on to panels cut to fit the figure. They come back to front.
  */
-export async function dressFigure(
-  pieces: PieceToDress[],
-  options: TryOnOptions,
-): Promise<Picture> {
-  const build = BUILDS[options.build ?? 'feminine'];
-  const mannequin = new Mannequin(build, options.tone ?? 'sand');
-  const plan = planOutfit(
-    await Promise.all(pieces.map(readPiece)),
-    options.tuck ?? false,
-  );
+export function dressFigure(
+  plan: Plan,
+  figure: Figure,
+): { plies: Ply[]; unworn: Piece[] } {
+  const build = buildOf(figure);
+  const shoes = plan.shoes ? tailorShoes(plan.shoes, build) : BAREFOOT;
+  const clothes = tailorClothes(plan, build, shoes);
+  const hat = plan.hat && tailorHat(plan.hat, build);
+  const head = headOf(figure, build, {
+    scarf: plan.headscarf && swatchOf(plan.headscarf, HEADSCARF_SPAN),
+    hatBand: hat?.band ?? null,
+  });
 
-  const clothes = tailorClothes(plan, build);
   const crowding =
     clothes.dressed.girth[1](LEVEL.wrist) +
     WRIST_ROOM -
     build.arm.centre(LEVEL.wrist);
   const arm = armOf(build, clamp(crowding, 0, MOST_SPREAD));
-  const shoes = plan.shoes && tailorShoes(plan.shoes, build, mannequin);
   const accessories = plan.accessories.map(piece => {
     const { depth, wear } = ACCESSORIES[piece.type] ?? {};
-    return { piece, depth, panels: wear?.(piece, { ...clothes, arm }) };
+    return {
+      piece,
+      depth,
+      plies: wear?.(piece, { build, arm, stance: shoes.stance }),
+    };
   });
-  const worn = (at: Depth): Panel[][] =>
-    accessories
-      .filter(({ depth }) => depth === at)
-      .flatMap(({ panels }) => panels?.map(panel => [panel]) ?? []);
+  const worn = (at: Depth): Ply[] =>
+    accessories.flatMap(({ depth, plies }) => (depth === at && plies) || []);
 
-  const backToFront: Panel[][] = [
-    mannequin.hair('behind').flat(),
-    [mannequin.body(arm, shoes?.ankle)],
-    plan.bare.map(part => mannequin.band(part)),
-    shoes?.panels ?? [],
-    ...clothes.inner,
-    ...worn('underLayers'),
-    ...clothes.outer,
-    ...worn('inHand'),
-    mannequin.arms(
-      arm,
-      Math.max(0, ...clothes.sleeves.map(({ cuff }) => cuff)),
-    ),
-    ...worn('onWrist'),
-    ...clothes.sleeves.map(sleeves => sleeves.sew(arm)),
-    ...worn('onNeck'),
-    mannequin.head(),
-    ...mannequin.hair('inFront'),
-    ...worn('onFace'),
-    ...worn('onHead'),
-  ];
-  const unworn = [
-    ...(plan.shoes && !shoes ? [plan.shoes] : []),
-    ...accessories.filter(({ panels }) => !panels).map(({ piece }) => piece),
-    ...plan.spare,
-  ];
-
-  const canvas = new Canvas();
-  for (const panels of backToFront) canvas.paint(panels, posed);
-  canvas.paint(setBeside(unworn), onStage);
-  return photograph(canvas.pixels);
+  return {
+    plies: [
+      [underfoot(build)],
+      ...(hat?.behind ?? []),
+      ...head.behind,
+      ...clothes.linings,
+      ...shoes.soles,
+      [body(build, head.skin, arm, shoes.stance)],
+      ...worn('onLegs'),
+      tailorUnderwear(plan, build),
+      ...clothes.inner,
+      ...worn('underLayers'),
+      ...clothes.outer,
+      ...worn('inHand'),
+      forearms(arm, head.skin, clothes.cuff, clothes.dressed.girth[1]),
+      ...worn('onWrist'),
+      ...clothes.sleeves(arm),
+      ...clothes.hoods,
+      ...worn('onNeck'),
+      ...head.inFront,
+      ...worn('onFace'),
+      ...(hat?.inFront ?? []),
+    ],
+    unworn: [
+      ...accessories.flatMap(({ piece, plies }) => (plies ? [] : [piece])),
+      ...plan.spare,
+    ],
+  };
 }

@@ -2,15 +2,16 @@ import type { TryOnOptions } from '@almirah/core/schemas';
 
 import type { Picture, PieceToDress } from '../types';
 
-import { dressFigure } from './dressFigure';
-import { layFlat } from './flatLay';
+import { readPiece } from './readPiece';
+import { type LaidPiece, layFlat } from './scenes/flatLay';
+import { portrait } from './scenes/portrait';
 
 /** A picture of the pieces, each of which is a cut-out or has no picture. */
-export function dress(
+export async function dress(
   pieces: PieceToDress[],
   options: TryOnOptions,
 ): Promise<Picture> {
-  return pieces.every(piece => piece.placement)
-    ? layFlat(pieces)
-    : dressFigure(pieces, options);
+  return pieces.every((piece): piece is LaidPiece => Boolean(piece.placement))
+    ? layFlat(pieces, options.card)
+    : portrait(await Promise.all(pieces.map(readPiece)), options);
 }

@@ -1,70 +1,93 @@
-import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
-import { canTuck } from '@almirah/core/wardrobe/fitting';
+import { uniqBy } from 'es-toolkit/array';
 
-import { UNTAILORED, UPPER_CUTS, type UpperCut } from './tailor/cuts';
+import { isA } from '@almirah/core/catalogue';
+import { type GarmentType, SLOT_OF_TYPE } from '@almirah/core/schemas';
+import { type Layer, layersOf, tuckOf } from '@almirah/core/wardrobe/fitting';
+
 import type { Piece } from './tailor/fitting';
 
 /** What is worn where. */
 export interface Plan {
+  /** Where no clothes cover the figure, and any swimwear or underwear that does. */
+  nextToSkin: { over: 'chest' | 'hips'; piece: Piece | null }[];
   bottom: Piece | null;
   /** Innermost first. */
-  uppers: { piece: Piece; cut: UpperCut; open: boolean }[];
-  /** Whether the innermost top goes inside the bottom. */
-  tucked: boolean;
-  /** What no piece covers. */
-  bare: ('chest' | 'hips')[];
+  uppers: Layer<Piece>[];
+  /** How many of those go inside the bottom. */
+  tucked: number;
+  belt: Piece | null;
+  tie: { piece: Piece; over: Piece } | null;
   shoes: Piece | null;
+  hat: Piece | null;
+  headscarf: Piece | null;
   accessories: Piece[];
-  /** Pieces with no place on the figure: a second skirt, or socks. */
+  /** Pieces whose place was taken, such as a second skirt. */
   spare: Piece[];
-}
-
-function placeOf({ type }: Piece): string | number {
-  const slot = SLOT_OF_TYPE[type];
-  return UPPER_CUTS[type]?.rank ?? (slot === 'accessory' ? type : slot);
 }
 
 /** Trousers show under a dress; any other bottom would be hidden by a one-piece. */
 function isHidden({ type }: Piece, pieces: Piece[]): boolean {
   const short = type === 'skirt' || type === 'shorts';
-  return (
-    SLOT_OF_TYPE[type] === 'bottom' &&
-    pieces.some(
-      other => other.type === 'jumpsuit' || (other.type === 'dress' && short),
-    )
+  return pieces.some(
+    other => other.type === 'jumpsuit' || (other.type === 'dress' && short),
   );
 }
 
-export function planOutfit(pieces: Piece[], tuck: boolean): Plan {
-  const worn = pieces.filter(
-    piece =>
-      pieces.find(other => placeOf(other) === placeOf(piece)) === piece &&
-      !UNTAILORED.includes(piece.type) &&
-      !isHidden(piece, pieces),
+/** `tuck` is the owner's choice, if there is one. */
+export function planOutfit(pieces: Piece[], tuck?: boolean): Plan {
+  const first = (test: (piece: Piece) => boolean): Piece | null =>
+    pieces.find(test) ?? null;
+  const ofType = (...types: GarmentType[]): Piece | null =>
+    first(({ type }) => types.includes(type));
+
+  const uppers = layersOf(pieces);
+  const tops = uppers.map(({ piece }) => piece);
+  const bottom =
+    first(
+      piece =>
+        SLOT_OF_TYPE[piece.type] === 'bottom' && !isHidden(piece, pieces),
+    ) ?? (ofType('dress', 'jumpsuit') ? null : ofType('suit'));
+  const nextToSkin: Plan['nextToSkin'] = [];
+  if (uppers.every(({ open }) => open))
+    nextToSkin.push({ over: 'chest', piece: ofType('swimsuit', 'bra') });
+  if (!bottom && !ofType('dress', 'jumpsuit'))
+    nextToSkin.push({ over: 'hips', piece: ofType('swimsuit', 'underwear') });
+
+  const tuckable = tuckOf(pieces);
+  const isTucked = tuckable && (tuckable.always || (tuck ?? tuckable.usually));
+  const underDungarees = Math.max(
+    0,
+    tops.findIndex(({ type }) => type === 'jumpsuit'),
   );
-  const inSlot = (slot: Slot): Piece[] =>
-    worn.filter(({ type }) => SLOT_OF_TYPE[type] === slot);
-  const uppers = worn
-    .flatMap(piece => {
-      const cut = UPPER_CUTS[piece.type];
-      return cut ? [{ piece, cut }] : [];
-    })
-    .sort((a, b) => a.cut.rank - b.cut.rank)
-    .map((upper, index) => ({
-      ...upper,
-      open: index > 0 && upper.cut.opens === true,
-    }));
-  const bottom = inSlot('bottom')[0] ?? null;
-  const bare: Plan['bare'] = [];
-  if (uppers.length === 0) bare.push('chest');
-  if (!bottom && inSlot('one-piece').length === 0) bare.push('hips');
-  return {
+  const tie = ofType('tie');
+  const shirt = tops.find(({ type }) => type === 'shirt') ?? tops[0];
+  const single = {
     bottom,
+    belt: first(({ type, kind }) => type === 'belt' && !isA(kind, 'braces')),
+    shoes: first(({ type }) => SLOT_OF_TYPE[type] === 'shoes'),
+    hat: ofType('hat'),
+    headscarf: first(({ kind }) => isA(kind, 'headscarf')),
+  };
+  const placed = [
+    ...tops,
+    ...Object.values(single),
+    shirt && tie,
+    ofType('swimsuit'),
+    ofType('bra'),
+    ofType('underwear'),
+  ];
+  const others = pieces.filter(piece => !placed.includes(piece));
+  const accessories = uniqBy(
+    others.filter(({ type }) => SLOT_OF_TYPE[type] === 'accessory'),
+    ({ type }) => type,
+  );
+  return {
+    ...single,
+    nextToSkin,
     uppers,
-    tucked: tuck && canTuck(worn.map(piece => piece.type)),
-    bare,
-    shoes: inSlot('shoes')[0] ?? null,
-    accessories: inSlot('accessory'),
-    spare: pieces.filter(piece => !worn.includes(piece)),
+    tucked: isTucked ? tops.indexOf(tuckable.top) + 1 : underDungarees,
+    tie: tie && shirt ? { piece: tie, over: shirt } : null,
+    accessories,
+    spare: others.filter(piece => !accessories.includes(piece)),
   };
 }

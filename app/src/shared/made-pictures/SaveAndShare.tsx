@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Button, ButtonRow } from '../../components';
+import type { TryOnRequest } from '@almirah/core/schemas';
 
+import { messageOf } from '../../api';
+import { Button, ButtonRow, useToast } from '../../components';
+import { useRequest } from '../../hooks';
+
+import { useMakePicture } from './useMadePicture';
 import { useSharePicture } from './useSharePicture';
 
 interface Props {
@@ -10,6 +15,8 @@ interface Props {
   /** Left out while there is nothing to save or to share. */
   onSave?: () => unknown;
   shareKey?: string | null;
+  /** A card that is made, and shared instead, when Share is pressed. */
+  card?: TryOnRequest | null;
   fileName: string;
 }
 
@@ -18,9 +25,22 @@ export function SaveAndShare({
   saved,
   onSave,
   shareKey,
+  card,
   fileName,
 }: Props): ReactElement {
-  const share = useSharePicture();
+  const toast = useToast();
+  const sharePicture = useSharePicture();
+  const making = useRequest(useMakePicture(), {
+    onError: error => toast(messageOf(error)),
+  });
+
+  async function share(): Promise<void> {
+    const key = card
+      ? (await making.run({ ...card, card: true }))?.key
+      : shareKey;
+    if (key) await sharePicture(key, fileName);
+  }
+
   return (
     <ButtonRow>
       <Button
@@ -34,8 +54,9 @@ export function SaveAndShare({
         variant="tinted"
         icon="export-variant"
         label="Share"
-        disabled={!shareKey}
-        onPress={() => shareKey && share(shareKey, fileName)}
+        busy={making.busy}
+        disabled={!card && !shareKey}
+        onPress={share}
       />
     </ButtonRow>
   );

@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { BLANK_CLOTHING, tryOnPieceSchema } from '../../schemas';
+import { kindById, type KindId } from '../../catalogue';
+import {
+  BLANK_CLOTHING,
+  tryOnOptionsSchema,
+  tryOnPieceSchema,
+} from '../../schemas';
 
-import { canTuck, NO_NUDGE, nudged, tryOnPiece } from '.';
+import { figureOf, layersOf, NO_NUDGE, nudged, tryOnPiece, tuckOf } from '.';
 
 const garment = (name: string, clothing = {}, photoKeys: string[] = []) => ({
   id: 'a',
@@ -42,9 +47,59 @@ test('a nudge and its opposite cancel exactly', () => {
   expect(nudged(nudged(NO_NUDGE, 'scale', 1)!, 'scale', -1)).toEqual(NO_NUDGE);
 });
 
-test('only a top over a bottom can be tucked in', () => {
-  expect(canTuck(['shirt', 'skirt', 'coat'])).toBe(true);
-  expect(canTuck(['hoodie', 'jeans'])).toBe(false);
-  expect(canTuck(['dress', 'sweater', 'leggings'])).toBe(false);
-  expect(canTuck(['shirt', 'boots'])).toBe(false);
+test('only stated sleeves and lengths are passed as certain', () => {
+  expect(tryOnPiece(garment('Dress'))).toMatchObject({
+    sleeves: null,
+    length: null,
+    fit: null,
+  });
+  expect(tryOnPiece(garment('Sleeveless midi dress'))).toMatchObject({
+    sleeves: 'sleeveless',
+    length: 'calf',
+  });
+  expect(tryOnPiece(garment('Skinny jeans', { fit: 'wide' }))).toMatchObject({
+    kindId: 'skinny-jeans',
+    fit: 'wide',
+  });
+});
+
+const look = (...ids: KindId[]) =>
+  ids.map(kindId => ({ kindId, type: kindById(kindId).garment!.type }));
+
+test.each([
+  [look('coat', 'sweater', 'jeans', 'shirt'), 'shirt, sweater, open coat'],
+  [look('rain-jacket', 'fleece-jacket'), 'fleece-jacket, open rain-jacket'],
+  [look('shirt', 't-shirt'), 't-shirt, open shirt'],
+  [look('shirt', 'tank-top', 'tie', 'waistcoat'), 'tank-top, shirt, waistcoat'],
+  [look('dungarees', 't-shirt', 'polo-shirt'), 't-shirt, dungarees'],
+])('layers go from the skin outwards: %#', (pieces, expected) => {
+  const layers = layersOf(pieces).map(
+    ({ piece, open }) => `${open ? 'open ' : ''}${piece.kindId}`,
+  );
+  expect(layers.join(', ')).toBe(expected);
+});
+
+test('only a top that reaches a bottom can be tucked in, and under a suit it must be', () => {
+  expect(tuckOf(look('shirt', 'skirt', 'coat'))).toMatchObject({
+    always: false,
+    usually: false,
+  });
+  expect(tuckOf(look('shirt', 'suit'))).toMatchObject({ always: true });
+  expect(tuckOf(look('sweater', 'shirt', 'jeans'))).toMatchObject({
+    top: { type: 'shirt' },
+    usually: true,
+  });
+  expect(tuckOf(look('hoodie', 'jeans'))).toBeNull();
+  expect(tuckOf(look('crop-top', 'jeans'))).toBeNull();
+  expect(tuckOf(look('dress', 'sweater', 'leggings'))).toBeNull();
+  expect(tuckOf(look('shirt', 'boots'))).toBeNull();
+});
+
+test('a figure chosen in 1.0.0 keeps its build, tone and hair', () => {
+  const stored = { build: 'masculine', tone: 'umber', tuck: true };
+  expect(figureOf(tryOnOptionsSchema.parse(stored))).toMatchObject({
+    build: 'masculine',
+    tone: 'umber',
+    hair: 'short',
+  });
 });

@@ -1,11 +1,5 @@
-import { traitsOf } from '../../catalogue';
-import {
-  type Garment,
-  type GarmentType,
-  NUDGE_LIMITS,
-  SLOT_OF_TYPE,
-  type TryOnPiece,
-} from '../../schemas';
+import { labelsInName, type Named, traitsOf } from '../../catalogue';
+import { type Garment, NUDGE_LIMITS, type TryOnPiece } from '../../schemas';
 
 /** The colour at the edges of every try-on picture, for a screen to carry on. */
 export const TRY_ON_BACKDROP = '#f5f1ea';
@@ -27,29 +21,31 @@ export function nudged(
   return value < least || value > most ? null : { ...nudge, [what]: value };
 }
 
-/** The garment as try-on takes it, or null when nothing says what type it is. */
-export function tryOnPiece(
-  garment: Pick<Garment, 'id' | 'name' | 'status' | 'clothing' | 'photoKeys'>,
-): TryOnPiece | null {
-  const { type, colour, pattern } = traitsOf(garment);
-  return (
-    type && {
-      key: garment.clothing.cutoutKey ?? garment.photoKeys[0] ?? null,
-      type,
-      colour,
-      pattern,
-    }
-  );
+export function nudgeOf({ clothing }: Pick<Garment, 'clothing'>): Nudge {
+  const { scale, lift } = { ...NO_NUDGE, ...clothing.styling };
+  return { scale, lift };
 }
 
-/** Whether a look has a top that could go inside its bottom. */
-export function canTuck(types: readonly GarmentType[]): boolean {
-  const slots = types
-    .filter(type => type !== 'hoodie')
-    .map(type => SLOT_OF_TYPE[type]);
-  return (
-    slots.includes('top') &&
-    slots.includes('bottom') &&
-    !slots.includes('one-piece')
-  );
+/**
+ * A garment, or the draft of one, as try-on takes it. Null when nothing says
+ * what type it is. Only what its labels or its name state is passed as certain.
+ */
+export function tryOnPiece(
+  garment: Named & Partial<Pick<Garment, 'photoKeys'>>,
+): TryOnPiece | null {
+  const { kind, type, colour, pattern, fit } = traitsOf(garment);
+  if (!type) return null;
+  const own = garment.clothing ?? {};
+  const named = labelsInName(garment.name, type);
+  return {
+    key: own.cutoutKey ?? garment.photoKeys?.[0] ?? null,
+    type,
+    kindId: kind?.id,
+    colour,
+    pattern,
+    sleeves: own.sleeves ?? named.sleeves,
+    length: own.length ?? named.length,
+    fit: own.fit ?? (fit === 'regular' ? null : fit),
+    open: own.styling?.open,
+  };
 }

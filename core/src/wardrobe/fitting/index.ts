@@ -1,1 +1,4 @@
+export * from './corrections';
+export * from './figure';
 export * from './fitting';
+export * from './layers';

@@ -18,6 +18,7 @@ import type { Pin } from '../geometry/warp';
 import { extended } from './extend';
 import { Mask } from './mask';
 import { axisOf } from './symmetry';
+import { whiten } from './whiten';
 
 /** A garment's pixels, with the shape that its landmarks are found on. */
 export interface Cloth {
@@ -25,6 +26,12 @@ export interface Cloth {
   mask: Mask;
   /** From the mask's grid to the texture's pixels. */
   toTexture(point: Point): Point;
+  pixelsPerCell: number;
+}
+
+export interface PressedCloth extends Cloth {
+  /** The share of its shape that its mirror image covers. */
+  symmetry: number;
 }
 
 /** The longer side in pixels: about what is painted, so that fine checks do not shimmer. */
@@ -64,14 +71,19 @@ function maskOf(
   );
 }
 
-async function unfold(picture: Uint8Array, size: number): Promise<Cloth> {
+async function unfold(
+  picture: Uint8Array,
+  { size, isWhite }: { size: number; isWhite: boolean },
+): Promise<Cloth> {
   // The clear border keeps a cut-out that touches its edge from streaking past it.
   const fitted = sharp(picture).resize(size - 2, size - 2, { fit: 'inside' });
   const texture = await toBitmap(padded(fitted, 1));
+  if (isWhite) whiten(texture);
+  const pixelsPerCell = size / MASK_SIDE;
   const toTexture = (point: Point): Point =>
-    moved([texture.width / 2, texture.height / 2], point, size / MASK_SIDE);
+    moved([texture.width / 2, texture.height / 2], point, pixelsPerCell);
   const mask = maskOf(texture, toTexture, MASK_SIDE / 2);
-  return { texture, toTexture, mask };
+  return { texture, toTexture, mask, pixelsPerCell };
 }
 
 export function pictureOf(piece: PieceToDress): Uint8Array {
@@ -84,31 +96,36 @@ export function pictureOf(piece: PieceToDress): Uint8Array {
  */
 const CLOTHS_KEPT = 10;
 const recall = keepingRecent(CLOTHS_KEPT, unfold);
-const pressings = new WeakMap<Cloth, Cloth>();
+const pressings = new WeakMap<Cloth, PressedCloth>();
 
 /** The piece's cut-out, or its drawing if it has none or an empty one. */
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {
-  const size = SIZES[SLOT_OF_TYPE[piece.type]];
-  const cloth = await recall(pictureOf(piece), size);
+  const how = {
+    size: SIZES[SLOT_OF_TYPE[piece.type]],
+    isWhite: piece.colour === 'white',
+  };
+  const cloth = await recall(pictureOf(piece), how);
   return cloth.mask.size >= FEWEST_POINTS
     ? cloth
-    : recall(pictureOf({ ...piece, picture: null }), size);
+    : recall(pictureOf({ ...piece, picture: null }), how);
 }
 
 /** Ready to cut: upright, with its line of symmetry at x = 0, and opaque all over. */
-export function pressed(cloth: Cloth): Cloth {
+export function pressed(cloth: Cloth): PressedCloth {
   const done = pressings.get(cloth) ?? press(cloth);
   pressings.set(cloth, done);
   return done;
 }
 
-function press(cloth: Cloth): Cloth {
+function press(cloth: Cloth): PressedCloth {
   const tidy = cloth.mask.withoutScraps();
-  const { through, lean } = axisOf(tidy);
+  const { through, lean, match } = axisOf(tidy);
   const toTexture = (point: Point): Point =>
     cloth.toTexture(moved(through, turned(point, lean)));
   const mask = maskOf(cloth.texture, toTexture, MASK_SIDE * 0.75);
   return {
+    ...cloth,
+    symmetry: match,
     texture: extended(cloth.texture),
     toTexture,
     mask: tidy.size < cloth.mask.size ? mask.withoutScraps() : mask,

@@ -1,4 +1,4 @@
-import { spaced } from '../../maths/numbers';
+import { type Range, spaced } from '../../maths/numbers';
 import { type Box, boxOf, type Point, type Side } from '../../maths/points';
 import {
   despeckled,
@@ -11,6 +11,7 @@ import { findParts } from '../../raster/parts';
 
 /** A part smaller than this share of the largest is no second shoe or half of a jacket. */
 const SCRAP = 0.5;
+const SEARCH_STEPS = 24;
 
 /** A shape on a coarse grid of whole-numbered points. */
 export class Mask {
@@ -76,6 +77,15 @@ export class Mask {
   /** The level that is this fraction of the way down. */
   level(share: number): number {
     return this.top + this.box.height * share;
+  }
+
+  /** Levels to search, between two fractions of the way down. */
+  levels([from, to]: Range): number[] {
+    return spaced(this.level(from), this.level(to), SEARCH_STEPS);
+  }
+
+  above(level: number): Mask {
+    return new Mask(this.area, (x, y) => y <= level && this.has(x, y));
   }
 
   has(x: number, y: number): boolean {

@@ -3,7 +3,7 @@ import { centreOf, moved, type Point, symmetryOf } from '../../maths/points';
 
 import type { Mask } from './mask';
 
-export interface Axis {
+interface Axis {
   through: Point;
   /** Radians clockwise from upright. */
   lean: number;
@@ -13,6 +13,8 @@ export interface Axis {
 
 /** Cut-outs arrive roughly upright, and a wider search finds false diagonals. */
 const MOST_LEAN = 0.35;
+/** How far from the middle the line may lie, as a share of the width. */
+const MOST_SHIFT = 0.05;
 /** The match that a lean of one radian must gain, so that a blob stays as it is. */
 const LEAN_COST = 0.08;
 /** Every fifth point each way is plenty, unless the shape has fewer than `THIN` in all. */
@@ -20,7 +22,7 @@ const SPACING = 5;
 const THIN = 1500;
 
 /** The line that a shape is most nearly symmetrical about. */
-export function axisOf(mask: Mask, expectedLean = 0): Axis {
+export function axisOf(mask: Mask): Axis {
   const points = mask.pointsWhere(() => true, mask.size > THIN ? SPACING : 1);
   const cover = (x: number, y: number): number => Number(mask.has(x, y));
   const tried = (through: Point, lean: number): Axis => ({
@@ -38,7 +40,7 @@ export function axisOf(mask: Mask, expectedLean = 0): Axis {
       axis => axis.match - LEAN_COST * Math.abs(axis.lean),
     );
 
-  const shift = mask.box.width * 0.05;
-  const rough = around(tried(centreOf(points), expectedLean), shift, MOST_LEAN);
+  const shift = mask.box.width * MOST_SHIFT;
+  const rough = around(tried(centreOf(points), 0), shift, MOST_LEAN);
   return around(rough, shift / 4, MOST_LEAN / 6);
 }

@@ -1,160 +1,121 @@
-import type { FigureBuild } from '@almirah/core/schemas';
+import { mapValues } from 'es-toolkit/object';
 
+import { type Figure, FIGURE_SIZES } from '@almirah/core/schemas';
+
+import { lerp } from '../../maths/numbers';
+import { onSide, SIDES } from '../../maths/points';
 import { curve, type Profile } from '../../maths/profile';
 import type { Bump } from '../paint/relief';
 
-import { type Head, HEADS } from './heads';
+import { FRAMES, LEVEL, type Measure, SHAPES } from './measurements';
 
-/** Centimetres below the crown of the head. Both builds are the same height. */
-export const LEVEL = {
-  eyes: 11.5,
-  neck: 26.5,
-  shoulder: 32.2,
-  armpit: 45,
-  waist: 65,
-  hip: 83,
-  wrist: 88,
-  crotch: 88,
-  knee: 126,
-  ankle: 167,
-  floor: 178,
-};
-
-/** The right half of a body, in centimetres. Profiles run down it by level. */
-export interface Build extends Head {
-  neck: number;
-  /** From the centre line to the tip of the shoulder. */
-  shoulder: number;
-  /** Half the chest of a top that fits, laid flat. It gives photos their scale. */
-  flatChest: number;
-  flatWaist: number;
-  /** The level at which trousers sit. */
-  waistband: number;
-  /** How much longer its tops are cut. */
-  extraLength: number;
-  trunk: Profile;
-  arm: { centre: Profile; radius: Profile };
-  leg: { centre: Profile; radius: Profile };
-  chest: Bump;
+/** A limb on the right of the centre line, by level. */
+export interface Limb {
+  centre: Profile;
+  radius: Profile;
 }
 
-export const BUILDS: Record<FigureBuild, Build> = {
-  feminine: {
-    neck: 4.5,
-    shoulder: 16.2,
-    flatChest: 23.5,
-    flatWaist: 18,
-    waistband: 67,
-    extraLength: 0,
-    trunk: curve([
-      [32, 14.5],
-      [45, 14.1],
-      [49, 14.1],
-      [57, 12.4],
-      [65, 11.5],
-      [74, 14.4],
-      [83, 16.9],
-      [90, 17.2],
+type Sizes = Record<Measure, number>;
+
+/** The right half of a body, in centimetres. Profiles run down it by level. */
+export interface Build extends Sizes {
+  waistband: number;
+  extraLength: number;
+  trunk: Profile;
+  arm: Limb;
+  leg: Limb;
+  bosom: Bump[];
+}
+
+/** Each size is a larger step than the one before. */
+const SIZE_GROWTH = 1.25;
+/** Centimetres between an elbow and the waist, and between a wrist and the hip. */
+const ARM_ROOM = { elbow: 0, wrist: 2.4 };
+/** How far the elbow hangs outside the top of the arm, at least. */
+const ELBOW_OUT = 3;
+/** The share of the upper arm's radius by which it lies over the chest. */
+const ARM_OVERLAP = 0.3;
+/** The widths of a limb between those in the table, as shares of their neighbours. */
+const BETWEEN = { forearm: 1.05, shin: 0.42, aboveKnee: 0.22 };
+/** As shares of the bust's width: where each side is fullest, and how far it spreads. */
+const BOSOM = { out: 0.48, across: 0.38, down: 0.34 };
+
+function armOf(size: Sizes): Limb {
+  const top = size.chest + size.upperArm * (1 - ARM_OVERLAP);
+  const elbow = Math.max(
+    top + ELBOW_OUT,
+    size.waist + size.elbow + ARM_ROOM.elbow,
+  );
+  const wrist = Math.max(elbow + 1, size.hip + size.wrist + ARM_ROOM.wrist);
+  return {
+    centre: curve([
+      [LEVEL.shoulder, top - ELBOW_OUT],
+      [LEVEL.armpit, top],
+      [LEVEL.elbow, elbow],
+      [LEVEL.belly, lerp(elbow, wrist, 2 / 3)],
+      [LEVEL.wrist, wrist],
     ]),
-    arm: {
-      centre: curve([
-        [36, 15.5],
-        [46, 17.3],
-        [64, 19.6],
-        [74, 21.6],
-        [88, 23],
-      ]),
-      radius: curve([
-        [36, 4],
-        [46, 3.8],
-        [56, 3.4],
-        [64, 3],
-        [71, 3.2],
-        [81, 2.4],
-        [88, 2],
-      ]),
-    },
-    leg: {
-      centre: curve([
-        [83, 8.5],
-        [92, 9],
-        [108, 8.4],
-        [126, 6.8],
-        [140, 6.7],
-        [167, 5.2],
-      ]),
-      radius: curve([
-        [83, 8.4],
-        [92, 8.1],
-        [108, 6.7],
-        [121, 5],
-        [129, 4.6],
-        [140, 5.2],
-        [154, 3.6],
-        [164, 2.6],
-        [169, 2.8],
-      ]),
-    },
-    ...HEADS.feminine,
-    chest: { centre: [6.8, 48], spread: [5, 5], height: 2.3 },
-  },
-  masculine: {
-    neck: 5.6,
-    shoulder: 18.9,
-    flatChest: 26,
-    flatWaist: 21,
-    waistband: 72,
-    extraLength: 3,
-    trunk: curve([
-      [32, 16.8],
-      [45, 16.2],
-      [50, 16],
-      [58, 14.9],
-      [66, 14.2],
-      [74, 15],
-      [83, 16.4],
-      [90, 16.9],
+    radius: curve([
+      [LEVEL.shoulder, size.upperArm],
+      [LEVEL.bust, size.upperArm],
+      [LEVEL.elbow, size.elbow],
+      [LEVEL.forearm, size.elbow * BETWEEN.forearm],
+      [LEVEL.wrist - 2, size.wrist],
+      [LEVEL.wrist, size.wrist],
     ]),
-    arm: {
-      centre: curve([
-        [36, 17.9],
-        [46, 20],
-        [64, 22.2],
-        [74, 23.5],
-        [88, 24.2],
-      ]),
-      radius: curve([
-        [36, 4.7],
-        [46, 4.4],
-        [56, 4.1],
-        [64, 3.6],
-        [71, 3.9],
-        [81, 3],
-        [88, 2.5],
-      ]),
-    },
-    leg: {
-      centre: curve([
-        [83, 8.2],
-        [92, 8.9],
-        [108, 9.1],
-        [126, 8.4],
-        [140, 8.7],
-        [167, 7.8],
-      ]),
-      radius: curve([
-        [83, 8.2],
-        [92, 8],
-        [108, 7.1],
-        [121, 5.6],
-        [129, 5.1],
-        [140, 5.9],
-        [154, 4.1],
-        [164, 3],
-        [169, 3.2],
-      ]),
-    },
-    ...HEADS.masculine,
-    chest: { centre: [8, 45], spread: [6.5, 5], height: 1.3 },
-  },
-};
+  };
+}
+
+function legOf(size: Sizes): Limb {
+  const top = size.seat / 2;
+  const knee = size.knee + size.kneeGap;
+  return {
+    centre: curve([
+      [LEVEL.hip, size.hip / 2],
+      [LEVEL.seat, top],
+      [LEVEL.thigh, Math.max(size.thigh, lerp(top, knee, 1 / 4))],
+      [LEVEL.knee, knee],
+      [LEVEL.calf, size.calf + size.kneeGap],
+      [LEVEL.ankle, size.ankle + size.ankleGap],
+    ]),
+    radius: curve([
+      [LEVEL.hip, size.hip / 2],
+      [LEVEL.seat, top],
+      [LEVEL.thigh, size.thigh],
+      [LEVEL.knee - 5, lerp(size.knee, size.thigh, BETWEEN.aboveKnee)],
+      [LEVEL.knee + 3, size.knee],
+      [LEVEL.calf, size.calf],
+      [LEVEL.shin, lerp(size.ankle, size.calf, BETWEEN.shin)],
+      [LEVEL.ankle - 3, size.ankle],
+      [LEVEL.ankle, size.ankle],
+    ]),
+  };
+}
+
+export function buildOf(figure: Figure): Build {
+  const { sizes, ...frame } = FRAMES[figure.build];
+  const step = FIGURE_SIZES.indexOf(figure.size) / (FIGURE_SIZES.length - 1);
+  const size = mapValues(
+    sizes,
+    (range, measure) =>
+      lerp(...range, step ** SIZE_GROWTH) *
+      (SHAPES[figure.shape][measure] ?? 1),
+  );
+  const widths = ['bust', 'ribs', 'waist', 'belly', 'hip', 'seat'] as const;
+  return {
+    ...size,
+    ...frame,
+    trunk: curve([
+      [LEVEL.shoulder, size.chest],
+      [LEVEL.armpit, size.chest],
+      ...widths.map(part => [LEVEL[part], size[part]] as const),
+    ]),
+    arm: armOf(size),
+    leg: legOf(size),
+    bosom: SIDES.map(side => ({
+      centre: onSide(side, [size.bust * BOSOM.out, LEVEL.bust - 2]),
+      spread: [size.bust * BOSOM.across, size.bust * BOSOM.down],
+      height: size.fullness,
+    })),
+  };
+}

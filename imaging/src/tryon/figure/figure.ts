@@ -1,25 +1,19 @@
-import { ramp, spaced } from '../../maths/numbers';
+import { lerp, ramp, spaced } from '../../maths/numbers';
 import {
+  between,
   enclosed,
-  flowing,
   type Outline,
   type Point,
   type Side,
 } from '../../maths/points';
 import { curve, type Profile } from '../../maths/profile';
-import { onStage } from '../paint/stage';
 
-import { type Build, LEVEL } from './builds';
-
-/** A limb on the right of the centre line, by level. */
-export interface Limb {
-  centre: Profile;
-  radius: Profile;
-}
+import type { Build, Limb } from './builds';
+import { LEVEL } from './measurements';
 
 /** The figure rests on its right leg: that hip juts and rises, and that shoulder drops. */
 const SWAY = curve([
-  [0, -0.9],
+  [0, -1.5],
   [26, 0],
   [45, -0.1],
   [65, 1.2],
@@ -28,8 +22,8 @@ const SWAY = curve([
   [178, 0],
 ]);
 const TILT = curve([
-  [0, -0.035],
-  [18, -0.03],
+  [0, -0.06],
+  [18, -0.055],
   [32, 0.03],
   [46, 0.02],
   [66, -0.04],
@@ -51,7 +45,7 @@ const FREE_LEG = curve([
  * only here, on its way to the picture.
  */
 export function posed([x, y]: Point): Point {
-  return onStage([x + SWAY(y), y + x * TILT(y)]);
+  return [x + SWAY(y), y + x * TILT(y)];
 }
 
 export function legOf({ leg }: Build, side: Side): Limb {
@@ -64,18 +58,31 @@ export function legOf({ leg }: Build, side: Side): Limb {
 export function armOf({ arm }: Build, spread: number): Limb {
   return {
     ...arm,
-    centre: y => arm.centre(y) + 2 * spread * ramp(y, 30, 2 * LEVEL.wrist - 30),
+    centre: y =>
+      arm.centre(y) +
+      2 * spread * ramp(y, LEVEL.shoulder, 2 * LEVEL.wrist - LEVEL.shoulder),
   };
 }
 
+/** Centimetres from the side of the neck out to where the shoulder begins. */
+export const NECK_FLARE = 0.8;
+/** The shoulder falls steeply from the neck, and then more gently. */
+const SHOULDER_FALL = curve([
+  [0, 0],
+  [0.3, 0.4],
+  [0.7, 0.74],
+  [1, 1],
+]);
+
 /** The level of the slope from the neck to the tip of the shoulder. */
 export function shoulderLine({ neck, shoulder }: Build): Profile {
-  return curve([
-    [neck + 0.8, LEVEL.neck],
-    [neck + 4, LEVEL.neck + 2.1],
-    [shoulder - 3, LEVEL.shoulder - 1.4],
-    [shoulder, LEVEL.shoulder],
-  ]);
+  const start = neck + NECK_FLARE;
+  return x =>
+    lerp(
+      LEVEL.neck,
+      LEVEL.shoulder,
+      SHOULDER_FALL((x - start) / (shoulder - start)),
+    );
 }
 
 /** Half the width of the bare body, both legs included. */
@@ -103,17 +110,16 @@ export function tubeOf(limb: Limb, from: number, to: number): Outline {
 }
 
 /** The level at which the round of the shoulder has become the arm. */
-export const DELTOID = 42;
+export const DELTOID = 43;
+/** The slopes that the round of the shoulder joins: the shoulder's, and the arm's. */
+const CAP_SLOPE = { shoulder: 0.5, arm: 0.16 };
 
 /** The round of the shoulder, from its tip down to the outer edge of an arm or sleeve. */
 export function shoulderCap(tip: Point, arm: Limb): Outline {
-  const outer = (y: number): number => arm.centre(y) + arm.radius(y);
-  const reach = outer(37) - tip[0];
-  return flowing([
-    tip,
-    [tip[0] + reach * 0.4, tip[1] + 1],
-    [tip[0] + reach * 0.77, tip[1] + 3.3],
-    [outer(37), 38.2],
-    [outer(DELTOID), DELTOID],
-  ]);
+  const end: Point = [arm.centre(DELTOID) + arm.radius(DELTOID), DELTOID];
+  const out = end[0] - CAP_SLOPE.arm * (DELTOID - tip[1]);
+  const corner: Point = [out, tip[1] + CAP_SLOPE.shoulder * (out - tip[0])];
+  return spaced(0, 1, 14).map(share =>
+    between(between(tip, corner, share), between(corner, end, share), share),
+  );
 }

@@ -1,204 +1,174 @@
-import { TONE_SWATCHES } from '@almirah/core/catalogue';
-import type { FigureTone } from '@almirah/core/schemas';
-
 import { spaced } from '../../maths/numbers';
 import {
-  enclosed,
   flowing,
   mirrored,
-  moved,
   onSide,
   type Outline,
   type Point,
-  rounded,
   type Side,
   SIDES,
 } from '../../maths/points';
-import type { Bitmap } from '../../raster/bitmap';
-import { type Panel, UNSHADED } from '../paint/panel';
+import type { Profile } from '../../maths/profile';
+import { hex } from '../paint/colour';
+import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import type { Bump } from '../paint/relief';
+import { inked, oval, pair, path, shade, strokes } from '../sketch/shapes';
+import { madeOf, type Material } from '../sketch/sketch';
 
-import { type Build, LEVEL } from './builds';
-import { EAR, FEATURES, FINGER_GAPS, FOOT, HAND, paired } from './details';
+import type { Build, Limb } from './builds';
+import { FEET, HAND, onAnkle, onWrist, type Stance } from './extremities';
 import {
   DELTOID,
   edgeOf,
   legOf,
-  type Limb,
+  NECK_FLARE,
   shoulderCap,
   shoulderLine,
   tubeOf,
 } from './figure';
+import { LEVEL } from './measurements';
 
-const ROUNDNESS = 0.5;
-/** The hair is carved from the same stuff as the figure, and stained darker. */
-const HAIR_TINT = [0.52, 0.45, 0.42, 1];
-const CREASE_TINT = [0.52, 0.45, 0.42, 0.45];
+const SKIN = { roundness: 0.55, shadow: 0 };
+const CREASE = 0.4;
+const KNEECAP = { spread: [2.2, 3], height: 0.55 } as const;
+const COLLARBONES = shade(
+  strokes(pair('M1.2 32.6 C3 31.4 6 32 10.6 31.4'), 0.6),
+  0.14,
+  1,
+);
+const UNDERFOOT = {
+  outline: path('M-5 9.6 C-4 13 2 18 7 17.4 C12 16.4 8 11 -1 9')[0]!,
+  ink: hex('#4a3826'),
+  depth: 0.34,
+  softness: 2.4,
+};
+/** An arm is painted again from this many centimetres up its sleeve. */
+const UP_THE_SLEEVE = 8;
 
-const LINEN = plain('#efe8dc');
-const BANDS = { chest: [42, 55], hips: [77, 93] } as const;
-
-function plain(colour: string): Bitmap {
-  return {
-    data: Uint8ClampedArray.from(Buffer.from(`${colour.slice(1)}ff`, 'hex')),
-    width: 1,
-    height: 1,
-  };
-}
-
-function onBothSides(outline: (side: Side) => Outline): Outline[] {
+export function onBothSides(outline: (side: Side) => Outline): Outline[] {
   return SIDES.map(side => outline(side).map(point => onSide(side, point)));
 }
 
-/** The shop-window figure, in the parts that are painted between its clothes. */
-export class Mannequin {
-  private readonly texture: Bitmap;
-
-  constructor(
-    private readonly build: Build,
-    tone: FigureTone,
-  ) {
-    this.texture = plain(TONE_SWATCHES[tone]);
-  }
-
-  skin(outlines: Outline[], more: Partial<Panel> = {}): Panel {
-    return {
-      outlines,
-      texture: this.texture,
-      roundness: ROUNDNESS,
-      shadow: 0,
-      ...more,
-    };
-  }
-
-  /** All but the head. In shoes, the legs end at the level of `shod`. */
-  body(arm: Limb, shod?: number): Panel {
-    const { build } = this;
-    const legs = onBothSides(side =>
-      tubeOf(legOf(build, side), LEVEL.hip, shod ?? LEVEL.ankle + 1),
-    );
-    const feet = onBothSides(side =>
-      extremity(FOOT, legOf(build, side), LEVEL.ankle, 2.7),
-    );
-    const knees = SIDES.map((side): Bump => ({
-      centre: [side * legOf(build, side).centre(LEVEL.knee), LEVEL.knee - 1],
-      spread: [2.2, 3],
-      height: 0.55,
-    }));
-    const collarbones = paired({
-      centre: [6.5, 31.6],
-      spread: [4.4, 0.9],
-      height: 0.2,
-    });
-    return this.skin(
-      [this.trunk(), ...this.upperArms(arm), ...legs, ...(shod ? [] : feet)],
-      {
-        bumps: [...paired(build.chest), ...collarbones, ...knees],
-      },
-    );
-  }
-
-  /** A plain band of linen, for a look that has nothing over the chest or the hips. */
-  band(over: keyof typeof BANDS): Panel {
-    const [top, bottom] = BANDS[over];
-    const outline = mirrored(
-      spaced(top, bottom, 12).map(y => [this.build.trunk(y) + 0.2, y]),
-    );
-    return this.skin([outline], {
-      texture: LINEN,
-      form: [this.trunk()],
-      bumps: paired(this.build.chest),
-      shadow: 0.2,
-    });
-  }
-
-  /** The arms again from the cuffs down, where they hang in front of the clothes. */
-  arms(arm: Limb, cuff: number): Panel[] {
-    const from = Math.max(cuff - 8, LEVEL.armpit);
-    return SIDES.flatMap(side => {
-      const placed = (outline: Outline): Outline =>
-        outline.map(point => onSide(side, point));
-      const onWrist = (shape: Outline): Outline =>
-        placed(extremity(shape, arm, LEVEL.wrist, 2));
-      return [
-        this.skin([placed(tubeOf(arm, from, LEVEL.wrist)), onWrist(HAND)], {
-          form: [placed(tubeOf(arm, from - 8, from))],
-          fadeIn: 'panel',
-        }),
-        {
-          outlines: FINGER_GAPS.map(onWrist),
-          texture: this.tinted(CREASE_TINT),
-          ...UNSHADED,
-        },
-      ];
-    });
-  }
-
-  head(): Panel[] {
-    const { head } = this.build;
-    const left = head.slice(1, -1).map(point => onSide(-1, point));
-    const face = rounded(enclosed(head, left));
-    const ears = onBothSides(() =>
-      rounded(EAR).map(point => moved(point, head[3]!)),
-    );
-    return [
-      this.skin(ears),
-      this.skin([face], { bumps: FEATURES, shadow: 0.26 }),
-    ];
-  }
-
-  /** The locks that go behind the neck, or over the face. Each shades the one before. */
-  hair(where: keyof Build['hair']): Panel[][] {
-    const texture = this.tinted(HAIR_TINT);
-    return this.build.hair[where].map(lock => [
-      { outlines: [rounded(lock)], texture, roundness: 0.7, shadow: 0.2 },
-    ]);
-  }
-
-  private tinted(tint: number[]): Bitmap {
-    return {
-      ...this.texture,
-      data: this.texture.data.map((value, channel) => value * tint[channel]!),
-    };
-  }
-
-  private trunk(): Outline {
-    const { neck, shoulder, trunk } = this.build;
-    const slope = shoulderLine(this.build);
-    return mirrored([
-      ...flowing([
-        [neck, 15],
-        [neck - 0.1, 21],
-        [neck + 0.1, 24.6],
-        [neck + 0.8, LEVEL.neck],
-      ]),
-      ...spaced(neck + 1.4, shoulder, 12).map((x): Point => [x, slope(x)]),
-      ...spaced(LEVEL.shoulder + 4, LEVEL.crotch, 40).map((y): Point => [
-        trunk(y),
-        y,
-      ]),
-    ]);
-  }
-
-  private upperArms(arm: Limb): Outline[] {
-    const { shoulder } = this.build;
-    return onBothSides(() => [
-      ...shoulderCap([shoulder, LEVEL.shoulder], arm),
-      ...edgeOf(arm, 1, DELTOID, LEVEL.waist),
-      ...edgeOf(arm, -1, LEVEL.waist, LEVEL.shoulder + 2),
-    ]);
-  }
+export function trunkOf(build: Build): Outline {
+  const { neck, shoulder, trunk } = build;
+  const slope = shoulderLine(build);
+  return mirrored([
+    ...flowing([
+      [neck, LEVEL.eyes],
+      [neck, LEVEL.neck - 5],
+      [neck + NECK_FLARE / 6, LEVEL.neck - 2],
+      [neck + NECK_FLARE, LEVEL.neck],
+    ]),
+    ...spaced(neck + NECK_FLARE, shoulder, 12).map((x): Point => [x, slope(x)]),
+    ...spaced(DELTOID, LEVEL.crotch, 40).map((y): Point => [trunk(y), y]),
+  ]);
 }
 
-/** Sets a hand or foot on the end of its limb, widened to match it. */
-function extremity(
-  shape: Outline,
-  limb: Limb,
-  level: number,
-  drawnRadius: number,
-): Outline {
-  const widen = limb.radius(level) / drawnRadius;
-  return flowing(shape).map(([x, y]) =>
-    moved([limb.centre(level), level], [x * widen, y]),
+function onFeet(build: Build, outlines: Outline[]): Outline[] {
+  return SIDES.flatMap(side =>
+    outlines.map(outline => outline.map(onAnkle(build, side))),
   );
+}
+
+/** The shadow where the feet meet the floor. */
+export function underfoot(build: Build): Panel {
+  const clear = 0;
+  const prints = [UNDERFOOT.outline];
+  return {
+    ...UNSHADED,
+    ...madeOf(clear, [oval([0, LEVEL.floor], 2 * build.hip, build.hip)]),
+    marks: [
+      inked(
+        onFeet(build, prints),
+        UNDERFOOT.ink,
+        UNDERFOOT.depth,
+        UNDERFOOT.softness,
+      ),
+    ],
+  };
+}
+
+/** The legs from a level down, with their feet: in skin, or in socks. */
+export function legs(
+  build: Build,
+  material: Material,
+  stance: Stance,
+  from = LEVEL.belly,
+): Panel {
+  const foot = FEET[stance];
+  const top = Math.max(from, LEVEL.hip);
+  const tubes = onBothSides(side =>
+    tubeOf(legOf(build, side), top, LEVEL.ankle),
+  );
+  const thighs = spaced(LEVEL.crotch, LEVEL.knee, 9).map((y): Point => [0, y]);
+  return {
+    ...SKIN,
+    ...madeOf(material, [...tubes, ...onFeet(build, foot.outlines)]),
+    bumps: SIDES.map((side): Bump => ({
+      ...KNEECAP,
+      centre: [side * legOf(build, side).centre(LEVEL.knee), LEVEL.knee - 1],
+    })),
+    marks: [
+      shade(strokes([thighs], 1), CREASE, 1),
+      shade(onFeet(build, foot.creases), CREASE),
+    ],
+  };
+}
+
+/** All but the head and the forearms. */
+export function body(
+  build: Build,
+  skin: Material,
+  arm: Limb,
+  stance: Stance,
+): Panel {
+  const lower = legs(build, skin, stance);
+  const upperArms = onBothSides(() => [
+    ...shoulderCap([build.shoulder, LEVEL.shoulder], arm),
+    ...edgeOf(arm, 1, DELTOID, LEVEL.waist),
+    ...edgeOf(arm, -1, LEVEL.waist, LEVEL.shoulder + 2),
+  ]);
+  return {
+    ...lower,
+    outlines: [trunkOf(build), ...upperArms, ...lower.outlines],
+    bumps: [...build.bosom, ...lower.bumps!],
+    marks: [COLLARBONES, ...lower.marks!],
+  };
+}
+
+/** The hands, and the arms from a level down: in skin, or in gloves. */
+export function hands(arm: Limb, material: Material, from: number): Ply {
+  return SIDES.map(side => {
+    const tube = (top: number, bottom: number): Outline =>
+      tubeOf(arm, top, bottom).map(point => onSide(side, point));
+    const placed = (outlines: Outline[]): Outline[] =>
+      outlines.map(outline => outline.map(onWrist(arm, side)));
+    return {
+      ...SKIN,
+      ...madeOf(material, [tube(from, LEVEL.wrist), ...placed(HAND.outlines)]),
+      form: [tube(from - UP_THE_SLEEVE, from)],
+      marks: [shade(placed(HAND.creases), CREASE)],
+    };
+  });
+}
+
+/**
+ * The arms again, where they hang in front of the clothes. They fade in up a
+ * sleeve, or where a bare arm is clear of the waist, or else on the shoulder.
+ */
+export function forearms(
+  arm: Limb,
+  skin: Material,
+  cuff: number | null,
+  girth: Profile,
+): Ply {
+  const clear = spaced(LEVEL.armpit, LEVEL.elbow, 7).find(y =>
+    [y, y + UP_THE_SLEEVE / 2].every(
+      level => arm.centre(level) - arm.radius(level) > girth(level),
+    ),
+  );
+  const from = cuff
+    ? Math.max(cuff - UP_THE_SLEEVE, LEVEL.armpit)
+    : (clear ?? LEVEL.armpit - UP_THE_SLEEVE);
+  return hands(arm, skin, from).map(panel => ({ ...panel, fadeIn: 'panel' }));
 }

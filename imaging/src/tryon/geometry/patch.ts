@@ -63,7 +63,7 @@ export function sagging(from: Point, to: Point, depth: number): Edge {
 }
 
 export function outlineOf(shape: Patch): Outline {
-  const [across, down] = [spaced(0, 1, 14), spaced(0, 1, 40)];
+  const [across, down] = [spaced(0, 1, 48), spaced(0, 1, 64)];
   return [
     ...across.map(share => shape(share, 0)),
     ...down.map(share => shape(1, share)),

@@ -1,4 +1,6 @@
-import { best, clamp, quantile, spaced } from '../../maths/numbers';
+import type { Sleeves } from '@almirah/core/schemas';
+
+import { best, clamp, quantile, type Range, spaced } from '../../maths/numbers';
 import {
   meanOfSides,
   type Point,
@@ -8,7 +10,7 @@ import {
   SIDES,
 } from '../../maths/points';
 import type { Mask } from '../cloth/mask';
-import type { UpperCut } from '../tailor/cuts';
+import type { UpperCut } from '../kinds/cuts';
 
 import { findTorso, type Torso } from './torso';
 
@@ -19,53 +21,96 @@ export interface Bodice extends Torso {
   /** Where the shoulder meets the sleeve, or the outer edge of the strap. */
   shoulder: Sided<Point>;
   armpit: number;
-  /** `alongside` sleeves hang against the body, so only the type says that they are there. */
-  sleeves: 'none' | 'spread' | 'alongside';
+  /** `alongside` sleeves hang against the body, so only a label says that they are there. */
+  sleeves: 'strapless' | 'none' | 'spread' | 'alongside';
 }
 
+/** Where each part is looked for, in shares of the outline's height. */
+const LIES = {
+  sleeves: [0.08, 0.6],
+  shoulders: [0.08, 0.3],
+  armpit: [0.68, 0.15],
+  armpitOfDress: [0.38, 0.15],
+  bust: 0.36,
+  middle: 0.45,
+} as const;
 /** Cloth beyond the side seam, in chests, that is surely a sleeve; and a whole long one. */
-const SLEEVE_JUT = 0.15;
-const LONG_SLEEVE_JUT = 0.3;
-/** The body's share of the outline when the sleeves hang beside it. */
-const BODY_SHARE = { none: 1, seen: 0.9, short: 0.92, any: 0.77, long: 0.75 };
+const JUT = { sleeve: 0.15, long: 0.3, quantile: 0.9 };
+/** The body's share of the outline when sleeves hang beside it, give or take `DOUBT`. */
+const BODY_SHARE: Record<Sleeves, number> = {
+  strapless: 1,
+  sleeveless: 0.92,
+  short: 0.92,
+  'three-quarter': 0.78,
+  long: 0.76,
+};
+const DOUBT = 0.06;
+/** With sleeves, the body is at most this share of the widest row above the armpits. */
+const UNDER_SLEEVES = 0.82;
 /** From the tip of the shoulder down to the armpit, in chests. */
-const ARMHOLE = 0.8;
-/** From the middle out to the tip of the shoulder, in chests. */
+const ARMHOLE = { usual: 0.8, least: 0.45, sleeveless: [0.65, 1.3] } as const;
+/** From the middle out to the tip of the shoulder, and to a strap, in chests. */
 const SHOULDER = 0.92;
-/** Widths over the one above: an armhole drops straight, then steps out, but less than a sleeve. */
-const WAISTCOAT = { straight: 1.07, step: 1.12, sleeve: 1.6 };
+const STRAP: Range = [0.3, 1.1];
+/** The slopes at which the outline turns the corner of a shoulder, and of an armpit. */
+const CORNER = { shoulder: 0.9, armpit: 0.3 };
+/** Below the armpit the body widens by at most this much a row. */
+const STEEPEST_FLARE = 0.6;
+/**
+ * Widths over the one above, at three depths in shoulder widths: an armhole
+ * drops straight, then steps out, but less than a sleeve.
+ */
+const WAISTCOAT = {
+  depths: [0.45, 1.1, 1.7],
+  straight: 1.07,
+  step: 1.12,
+  sleeve: 1.6,
+};
+/** In cells, so that nothing is divided by a sliver. */
+const NARROWEST = 3;
 
-export function findBodice(mask: Mask, cut: UpperCut): Bodice {
-  const bodyShare = BODY_SHARE[cut.sleeves];
-  const torso = findTorso(mask, bodyShare - 0.06);
+export function findBodice(
+  mask: Mask,
+  cut: UpperCut,
+  sleeves: { stated: Sleeves | null; usual: Sleeves },
+): Bodice {
+  const expected = sleeves.stated ?? sleeves.usual;
+  const doubt = sleeves.stated ? null : cut.sleeves;
+  if (expected === 'strapless' || (expected === 'sleeveless' && cut.thinStraps))
+    return strapless(mask);
+  if (expected === 'sleeveless' && doubt !== 'any') return sleeveless(mask);
+
+  const bodyShare = BODY_SHARE[doubt === 'any' ? 'short' : expected];
+  const torso = findTorso(mask, bodyShare - DOUBT);
   const juts = SIDES.map(side => {
-    const levels = spaced(mask.level(0.08), mask.level(0.6), 30);
-    const body = torso.width[side](mask.level(0.4));
-    return quantile(
-      levels.map(y => (mask.reachAt(side, y) - torso.width[side](y)) / body),
-      0.9,
+    const beyond = mask
+      .levels(LIES.sleeves)
+      .map(y => mask.reachAt(side, y) - torso.width[side](y));
+    return (
+      quantile(beyond, JUT.quantile) / torso.width[side](mask.level(LIES.bust))
     );
   });
-  // One sleeve is proof enough only for a type that always has two.
+  // One sleeve is proof enough only for a kind that always has two.
   const jut = Math.min(
     Math.max(...juts),
-    cut.sleeves === 'seen' ? 2 * Math.min(...juts) : Infinity,
+    doubt === 'any' ? 2 * Math.min(...juts) : Infinity,
   );
-  const waistcoat =
-    (cut.sleeves === 'long' || cut.sleeves === 'any') &&
-    jut < 2 * LONG_SLEEVE_JUT &&
-    hasArmholes(mask);
-  if (cut.sleeves === 'none' || waistcoat)
-    return sleeveless(mask, findTorso(mask, 1));
-  if (jut > (cut.sleeves === 'long' ? LONG_SLEEVE_JUT : SLEEVE_JUT))
+  const isLong = expected === 'long' && doubt !== 'any';
+  if (doubt && isLong && jut < 2 * JUT.long && hasArmholes(mask))
+    return sleeveless(mask);
+  if (jut > (isLong && doubt !== 'some' ? JUT.long : JUT.sleeve))
     return withSleeves(mask, torso, cut, 'spread');
-  if (cut.sleeves === 'seen') return sleeveless(mask, torso);
+  if (doubt === 'any') return sleeveless(mask);
 
-  const middle = mask.level(0.45);
+  const middle = mask.level(LIES.middle);
   const width = sided(side => {
-    const most = bodyShare * Math.max(4, mask.reachAt(side, middle));
+    const most = bodyShare * Math.max(NARROWEST, mask.reachAt(side, middle));
+    const flare = cut.skirted ? STEEPEST_FLARE : 0;
     return (y: number): number =>
-      Math.min(most, torso.width[side](Math.max(y, middle)));
+      Math.min(
+        most + flare * Math.max(0, y - middle),
+        torso.width[side](cut.skirted ? y : Math.max(y, middle)),
+      );
   });
   return withSleeves(mask, { ...torso, width }, cut, 'alongside');
 }
@@ -75,11 +120,13 @@ export function findBodice(mask: Mask, cut: UpperCut): Bodice {
  * steps out at the armpit, just where a sleeve would be rounding over.
  */
 function hasArmholes(mask: Mask): boolean {
-  const levels = spaced(0.08, 0.3, 12).map(share => mask.level(share));
   return SIDES.every(side => {
     const reach = (y: number): number => mask.reachAt(side, y);
-    const tip = best(levels, y => reach(y) - 0.9 * y);
-    const [hollow, armpit, lowest] = [0.45, 1.1, 1.7].map(down =>
+    const tip = best(
+      mask.levels(LIES.shoulders),
+      y => reach(y) - CORNER.shoulder * y,
+    );
+    const [hollow, armpit, lowest] = WAISTCOAT.depths.map(down =>
       reach(tip + down * reach(tip)),
     ) as [number, number, number];
     return (
@@ -99,23 +146,20 @@ function withSleeves(
   const widestAbove = (side: Side, y: number): number =>
     Math.max(...spaced(mask.top, y, 12).map(at => mask.reachAt(side, at)));
   const bodyAt = (side: Side, y: number): number =>
-    Math.min(torso.width[side](y), 0.82 * widestAbove(side, y));
+    Math.min(torso.width[side](y), UNDER_SLEEVES * widestAbove(side, y));
   const chestAt = (y: number): number =>
     Math.max(
-      3,
+      NARROWEST,
       meanOfSides(side => bodyAt(side, y)),
     );
   const shoulderAt = (chest: number): number =>
     meanOfSides(side => mask.topAt(side * chest * SHOULDER));
   // The search runs upwards, to stop short of a hood, from above any flared skirt.
-  const levels = spaced(
-    mask.level(cut.skirted ? 0.38 : 0.68),
-    mask.level(0.15),
-    30,
-  );
+  const levels = mask.levels(cut.skirted ? LIES.armpitOfDress : LIES.armpit);
   const armpit =
-    levels.find(y => y <= shoulderAt(chestAt(y)) + ARMHOLE * chestAt(y)) ??
-    mask.level(0.3);
+    levels.find(
+      y => y <= shoulderAt(chestAt(y)) + ARMHOLE.usual * chestAt(y),
+    ) ?? levels.at(-1)!;
   const chest = chestAt(armpit);
   return {
     hem: torso.hem,
@@ -123,7 +167,7 @@ function withSleeves(
       side => y =>
         Math.min(
           torso.width[side](Math.max(y, armpit)),
-          chest * 1.04 + 0.6 * Math.max(0, y - armpit),
+          chest + 1 + STEEPEST_FLARE * Math.max(0, y - armpit),
         ),
     ),
     chest,
@@ -131,33 +175,58 @@ function withSleeves(
     sleeves,
     shoulder: sided(side => [
       side * chest * SHOULDER,
-      Math.min(mask.topAt(side * chest * SHOULDER), armpit - chest * 0.45),
+      Math.min(
+        mask.topAt(side * chest * SHOULDER),
+        armpit - chest * ARMHOLE.least,
+      ),
     ]),
   };
 }
 
-function sleeveless(mask: Mask, torso: Torso): Bodice {
-  const reach = (y: number): number =>
-    Math.max(
-      3,
-      meanOfSides(side => mask.reachAt(side, y)),
-    );
-  const rough = reach(mask.level(0.36));
+function widthOf(mask: Mask, y: number): number {
+  return Math.max(
+    NARROWEST,
+    meanOfSides(side => mask.reachAt(side, y)),
+  );
+}
+
+function sleeveless(mask: Mask): Bodice {
+  const rough = widthOf(mask, mask.level(LIES.bust));
   const shoulder = sided(side => {
-    const tops = spaced(0.3 * rough, 1.1 * rough, 40).map((x): Point => [
-      side * x,
-      mask.topAt(side * x),
+    const tops = spaced(...STRAP, 40).map((x): Point => [
+      side * x * rough,
+      mask.topAt(side * x * rough),
     ]);
-    return best(tops, ([x, y]) => side * x * 0.9 - y);
+    return best(tops, ([x, y]) => side * x * CORNER.shoulder - y);
   });
   const top = Math.min(
     meanOfSides(side => shoulder[side][1]),
-    mask.level(0.25),
+    mask.level(LIES.shoulders[1]),
   );
   // The armpit is the corner where the armhole stops curving outwards.
-  const levels = spaced(top + 0.65 * rough, top + 1.3 * rough, 20).map(y =>
-    clamp(y, top + 1, mask.level(0.5)),
+  const levels = spaced(...ARMHOLE.sleeveless, 20).map(down =>
+    clamp(top + down * rough, top + 1, mask.level(LIES.middle)),
   );
-  const armpit = best(levels, y => reach(y) - 0.3 * y);
-  return { ...torso, chest: reach(armpit), shoulder, armpit, sleeves: 'none' };
+  const armpit = best(levels, y => widthOf(mask, y) - CORNER.armpit * y);
+  const chest = widthOf(mask, armpit);
+  return { ...findTorso(mask, 1), chest, shoulder, armpit, sleeves: 'none' };
+}
+
+/** It begins at the first row that is cloth from side to side, below any hanging loops. */
+function strapless(mask: Mask): Bodice {
+  const torso = findTorso(mask, 1);
+  const rough = meanOfSides(side =>
+    torso.width[side](mask.level(LIES.shoulders[1])),
+  );
+  const tops = spaced(-rough / 2, rough / 2, 9).map(x => mask.topAt(x));
+  const armpit = Math.min(
+    Math.max(...tops) + rough * ARMHOLE.least,
+    mask.level(LIES.bust),
+  );
+  const chest = Math.max(
+    NARROWEST,
+    meanOfSides(side => torso.width[side](armpit)),
+  );
+  const shoulder = sided((side): Point => [side * chest, armpit]);
+  return { ...torso, chest, shoulder, armpit, sleeves: 'strapless' };
 }

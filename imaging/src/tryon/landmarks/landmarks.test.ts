@@ -1,18 +1,15 @@
 import { describe, expect, test } from 'vitest';
 
-import {
-  GARMENT_TYPES,
-  type GarmentType,
-  TYPES_BY_SLOT,
-} from '@almirah/core/schemas';
+import { kindOfType } from '@almirah/core/catalogue';
+import { GARMENT_TYPES, type GarmentType } from '@almirah/core/schemas';
 
 import { visibleArea } from '../../raster/bitmap';
 import { pressed, readCloth } from '../cloth/cloth';
-import { UPPER_CUTS } from '../tailor/cuts';
+import { UPPER_CUTS } from '../kinds/cuts';
+import { lookUp } from '../kinds/lookUp';
 
 import { findBodice } from './bodice';
 import { findNeck } from './neck';
-import { findShoe } from './shoes';
 import { findSleeves } from './sleeve';
 
 const drawn = (type: GarmentType) => readCloth({ type, picture: null });
@@ -28,10 +25,15 @@ async function upper(type: GarmentType, outline?: string) {
   const cloth = pressed(
     await (outline ? shaped(type, `<path d="${outline}"/>`) : drawn(type)),
   );
-  const bodice = findBodice(cloth.mask, UPPER_CUTS[type]!);
+  const kind = kindOfType(type);
+  const cut = lookUp(UPPER_CUTS, kind);
+  const bodice = findBodice(cloth.mask, cut, {
+    stated: null,
+    usual: kind.garment!.sleeves!,
+  });
   return {
     bodice,
-    neck: findNeck(cloth, bodice, UPPER_CUTS[type]!),
+    neck: findNeck(cloth, bodice, cut),
     sleeve: findSleeves(cloth.mask, bodice)[1],
   };
 }
@@ -76,37 +78,18 @@ describe('sleeves', () => {
 });
 
 test.each([
-  ['t-shirt', { style: 'plain', shape: expect.stringMatching(/round|scoop/) }],
-  ['dress', { style: 'plain', shape: 'v' }],
-  ['shirt', { style: 'collar' }],
-  ['hoodie', { style: 'hood' }],
+  ['t-shirt', { collar: 'none', shape: expect.stringMatching(/round|scoop/) }],
+  ['dress', { collar: 'none', shape: 'v' }],
+  ['shirt', { collar: 'shirt' }],
+  ['hoodie', { collar: 'hood' }],
 ] as const)('the neck of a %s is read from its picture', async (type, neck) => {
   expect((await upper(type)).neck).toMatchObject(neck);
 });
 
-test("a hanger's hook is not taken for a collar", async () => {
+test("a hanger's hook is not taken for a hood", async () => {
   const { neck } = await upper(
-    't-shirt',
+    'jacket',
     'M-1.5 0H1.5V20H10L26 25L44 38L36 50L26 45V98H-26V45L-36 50L-44 38L-26 25L-10 20H-1.5Z',
   );
-  expect(neck.style).toBe('plain');
-});
-
-describe('shoes', () => {
-  test.each(TYPES_BY_SLOT.shoes)('drawn %s can be worn', async type => {
-    expect(findShoe((await drawn(type)).mask, type === 'boots')).toMatchObject({
-      view: 'side',
-      toe: 1,
-    });
-  });
-
-  test('a pair that stands side by side is parted, and a heap is not', async () => {
-    const pair = await shaped(
-      'shoes',
-      '<ellipse cx="-16" cy="50" rx="17" ry="48"/><ellipse cx="16" cy="50" rx="17" ry="48"/>',
-    );
-    const heap = await shaped('shoes', '<ellipse cy="50" rx="36" ry="48"/>');
-    expect(findShoe(pair.mask, false)?.view).toBe('front');
-    expect(findShoe(heap.mask, false)).toBeNull();
-  });
+  expect(neck.collar).toBe('own');
 });

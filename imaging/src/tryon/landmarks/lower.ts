@@ -14,7 +14,7 @@ import { type Edge, type Patch, patch, straight } from '../geometry/patch';
 import { border, corner, seam } from './edges';
 
 /** Each patch runs across from the inside of the leg to the side seam, and down. */
-interface TrouserLeg {
+export interface TrouserLeg {
   seat: Patch;
   leg: Patch;
 }
@@ -26,23 +26,37 @@ const FEWEST_GAPS = 3;
 /** In waists. Anything narrower is a drawstring or a belt's end. */
 const NARROWEST_LEG = 0.12;
 
+/** Where each part is looked for, in shares of the outline's height. */
+const LIES = { waist: [0, 0.3], hem: [0.5, 1], thigh: [0.3, 0.65] } as const;
+/** The slopes at which the outline turns the corner of a waist or a skirt, and of a leg. */
+const CORNER = { square: 0.9, leg: 0.6 };
+/** A leg lies at most this far aslant. */
+const MOST_SPLAY = 0.6;
+/** How far below the waist the crotch is, at most: in lengths, and in waists. */
+const RISE = {
+  long: { ofLength: 0.4, ofWaist: 1 },
+  short: { ofLength: 0.74, ofWaist: 0.8 },
+};
+/** In waists. A deeper dip in the outline is an open fly. */
+const DEEPEST_FRONT = 0.15;
+
 /** The outline shows the back of a waistband. The front is lower by this share of its width. */
-const FRONT_DIP = 0.045;
+const FRONT_DIP = 0.06;
 
 function dipped(edge: Edge, dip: Profile): Edge {
   return share => moved(edge(share), [0, dip(share)]);
 }
 
 function waistOf(mask: Mask): Sided<Point> {
-  const upper = mask.rim(0, 0.3);
-  return sided(side => corner(upper, [side * 0.9, -1]));
+  const upper = mask.rim(...LIES.waist);
+  return sided(side => corner(upper, [side * CORNER.square, -1]));
 }
 
 /** A skirt, across from left to right and down from the waist. */
 export function findSkirt(mask: Mask): Patch {
   const waist = waistOf(mask);
-  const lower = mask.rim(0.55, 1);
-  const hem = sided(side => corner(lower, [side * 0.9, 1]));
+  const lower = mask.rim(...LIES.hem);
+  const hem = sided(side => corner(lower, [side * CORNER.square, 1]));
   const sides = sided(side =>
     seam(y => side * mask.reachAt(side, y), waist[side][1], hem[side][1]),
   );
@@ -85,20 +99,24 @@ function findLeg(
   const meeting = divide(mask.bottom);
   const points: Point[] = [
     [meeting, mask.bottomAt(meeting)],
-    ...mask.rim(0.5, 1).filter(([x, y]) => side * (x - divide(y)) > 0),
+    ...mask.rim(...LIES.hem).filter(([x, y]) => side * (x - divide(y)) > 0),
   ];
   // The hem is square to the leg, which may be splayed.
-  const [upper, lower] = [mask.level(0.3), mask.level(0.65)];
+  const [upper, lower] = [mask.level(LIES.thigh[0]), mask.level(LIES.thigh[1])];
   const splay = clamp(
     (outer(lower) - outer(upper)) / (lower - upper || 1),
-    -0.6,
-    0.6,
+    -MOST_SPLAY,
+    MOST_SPLAY,
   );
   const hem = sided(edge =>
-    corner(points, [splay + edge * side * 0.6, 1 - edge * side * 0.6 * splay]),
+    corner(points, [
+      splay + edge * side * CORNER.leg,
+      1 - edge * side * CORNER.leg * splay,
+    ]),
   );
   const hip =
-    crotch[1] - side * splay * 0.7 * Math.abs(outer(crotch[1]) - crotch[0]);
+    crotch[1] -
+    side * splay * Math.SQRT1_2 * Math.abs(outer(crotch[1]) - crotch[0]);
   return patch(
     seam(inner, crotch[1], Math.max(hem[-1][1], crotch[1] + 1)),
     seam(outer, Math.min(hip, hem[1][1] - 2), hem[1][1]),
@@ -121,9 +139,8 @@ export function findTrousers(
         ]);
   const middle = between(waist[-1], waist[1], 0.5);
   const [width, length] = [waist[1][0] - waist[-1][0], mask.bottom - middle[1]];
-  const deepest = long
-    ? Math.min(length * 0.4, width)
-    : Math.min(length * 0.74, width * 0.8);
+  const rise = RISE[long ? 'long' : 'short'];
+  const deepest = Math.min(length * rise.ofLength, width * rise.ofWaist);
   const gaps = gapsOf(
     mask,
     middle[1] + Math.min(width * 0.5, deepest),
@@ -148,7 +165,8 @@ export function findTrousers(
   const crotch: Point = [divide(level), level];
   const front: Point = [
     middle[0],
-    waistLevel ?? Math.min(mask.topAt(middle[0]), middle[1] + width * 0.15),
+    waistLevel ??
+      Math.min(mask.topAt(middle[0]), middle[1] + width * DEEPEST_FRONT),
   ];
   return sided(side => {
     const leg = findLeg(mask, side, crotch, divide);

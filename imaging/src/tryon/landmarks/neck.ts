@@ -8,125 +8,134 @@ import {
 } from '../../maths/points';
 import type { Cloth } from '../cloth/cloth';
 import type { Mask } from '../cloth/mask';
-import type { UpperCut } from '../tailor/cuts';
+import type { UpperCut } from '../kinds/cuts';
 
 import type { Bodice } from './bodice';
 import { edgeStrength, type Neckline, type NecklineShape } from './neckline';
 
 export interface Neck extends Neckline {
-  style: 'plain' | 'collar' | 'hood';
+  collar: UpperCut['collar'];
   /** The highest level of the collar or hood. */
   top: number;
 }
 
-/** In chests: half a crew neck's width, and how far collars and hoods stand above the shoulder tips. */
-const NECK_WIDTH = 0.38;
-const COLLAR_RISE = 0.5;
-const HOOD_RISE = 0.85;
-/** In chests: half the widest that a roll neck is, just below its top. */
-const ROLL_NECK = 0.56;
+/** In chests from the middle: a crew neck's ends, the narrowest, and a collar's. */
+const WIDTH = { crew: 0.38, least: 0.32, collar: 0.26 };
+/** In chests: how far collars and hoods stand above the shoulder tips, and the neck's base. */
+const RISE = { collar: 0.5, hood: 0.85, base: 0.42, leastBand: 0.1 };
+/** In chests: how far below its crown a hood is still broad, and how far off centre a collar lies. */
+const HOOD_BROW = 0.3;
+const ASKEW = 0.2;
+/** The crown is read at this quantile of the outline, which passes over a hanger's hook. */
+const PAST_THE_HOOK = 0.35;
+/** Rows of height that a shoulder's start gives up, for each cell nearer the usual width. */
+const WIDTH_PULL = 0.16;
+/** From the top of a strapless bodice up to where the neck would be, in chests. */
+const BARE_SHOULDERS = 0.95;
+/** The depths that are tried, as multiples of the usual one. The back dips by at most `back` chests. */
+const DEPTHS = { least: 0.7, most: 2.2, unusualShape: 1.4, back: 1.1 };
+/** A band makes the opening narrower than the outline says, and lapels make it wider. */
+const OTHER_WIDTH = { band: 0.84, lapels: 1.3 };
 /** On a hanger a shirt's collar sags open, this many times as deep. */
-const HANGER_SAG = 1.45;
+const HANGER_SAG = 1.7;
 /** The edge strength that an unusual depth costs, so that a faint fold does not win. */
 const SURPRISE_COST = 0.45;
+/** A weaker line may be a fold or a print, so the kind's usual neck is taken instead. */
+const CLEAR_EDGE = 0.3;
 /** Only lapels and a cardigan's bands usually meet lower than this. */
 const LAPEL_DEPTH = 0.7;
 /** How much stronger an edge must be to be believed, for the rarer shapes. */
 const RARITY: Record<NecklineShape, number> = {
   round: 0,
   unbuttoned: 0,
-  scoop: 0.06,
+  scoop: 0.08,
   v: 0.13,
 };
 
-function styleOf(
-  mask: Mask,
-  { chest, shoulder, sleeves }: Bodice,
-  cut: UpperCut,
-): Neck['style'] {
-  const widthAt = (y: number): number =>
-    meanOfSides(side => mask.reachAt(side, y)) / chest;
-  const crown = quantile(
-    spaced(-0.45, 0.45, 13).map(x => mask.topAt(x * chest)),
-    0.35,
-  );
-  const rise = (meanOfSides(side => shoulder[side][1]) - crown) / chest;
-  const hoodShaped =
-    rise > HOOD_RISE && widthAt(crown + 0.3 * chest) > NECK_WIDTH;
-  if (
-    cut.collar === 'hood'
-      ? rise > COLLAR_RISE
-      : cut.sleeves === 'long' && hoodShaped
-  )
-    return 'hood';
-  // A roll neck stands up as a tube, where sloping shoulders widen at once.
-  // On a T-shirt or a sleeveless top, such a bump is the hanger.
-  const steep =
-    sleeves !== 'none' &&
-    cut.sleeves !== 'short' &&
-    widthAt(crown + 0.2 * chest) < ROLL_NECK;
-  return cut.collar !== 'plain' || (rise > COLLAR_RISE && steep)
-    ? 'collar'
-    : 'plain';
-}
-
-function endsOf(
+/** The kind's collar, unless the outline shows a hood that it lacks, or lacks its hood. */
+function collarOf(
   mask: Mask,
   { chest, shoulder }: Bodice,
-  style: Neck['style'],
-): Sided<Point> {
-  if (style === 'plain') {
-    // The back of the neck dips, so each shoulder is highest where it begins.
-    return sided(side => {
-      const widths = spaced(
-        0.32 * chest,
-        Math.max(0.33 * chest, side * shoulder[side][0] - 1),
-        30,
-      );
-      const tops = widths.map((x): Point => [side * x, mask.topAt(side * x)]);
-      return best(
-        tops,
-        ([x, y]) => -y - 0.16 * Math.abs(side * x - NECK_WIDTH * chest),
-      );
-    });
-  }
-  const shoulders = meanOfSides(side => shoulder[side][1]);
-  const level = Math.max(mask.top + 0.1 * chest, shoulders - 0.42 * chest);
+  cut: UpperCut,
+): Neck['collar'] {
+  if (cut.collar !== 'own' && cut.collar !== 'hood') return cut.collar;
+  const crown = quantile(
+    spaced(-WIDTH.crew, WIDTH.crew, 13).map(x => mask.topAt(x * chest)),
+    PAST_THE_HOOK,
+  );
+  const rise = (meanOfSides(side => shoulder[side][1]) - crown) / chest;
+  if (cut.collar === 'hood') return rise > RISE.collar ? 'hood' : 'own';
+  const brow = meanOfSides(side =>
+    mask.reachAt(side, crown + HOOD_BROW * chest),
+  );
+  return rise > RISE.hood && brow > WIDTH.crew * chest ? 'hood' : 'own';
+}
+
+/** The back of the neck dips, so each shoulder is highest where it begins. */
+function plainEnds(mask: Mask, { chest, shoulder }: Bodice): Sided<Point> {
+  return sided(side => {
+    const least = WIDTH.least * chest;
+    const widths = spaced(
+      least,
+      Math.max(least, side * shoulder[side][0] - 1),
+      30,
+    );
+    return best(
+      widths.map((x): Point => [side * x, mask.topAt(side * x)]),
+      ([x, y]) => -y - WIDTH_PULL * Math.abs(side * x - WIDTH.crew * chest),
+    );
+  });
+}
+
+function collarEnds(mask: Mask, { chest, shoulder }: Bodice): Sided<Point> {
+  const level = Math.max(
+    mask.top + RISE.leastBand * chest,
+    meanOfSides(side => shoulder[side][1]) - RISE.base * chest,
+  );
   const centre = clamp(
     (mask.reachAt(1, level) - mask.reachAt(-1, level)) / 2,
-    -0.2 * chest,
-    0.2 * chest,
+    -ASKEW * chest,
+    ASKEW * chest,
   );
-  return sided(side => [centre + side * 0.26 * chest, level]);
+  return sided(side => [centre + side * WIDTH.collar * chest, level]);
 }
 
 /**
  * The outline shows only the back of the neck. The front is the curve along
- * which the photo shows an edge, among those that are likely for the type.
+ * which the photo shows a clear edge, or else the one that is usual for the kind.
  */
 export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   const { mask } = cloth;
   const { chest } = bodice;
-  const style = styleOf(mask, bodice, cut);
-  const ends = endsOf(mask, bodice, style);
+  if (bodice.sleeves === 'strapless') {
+    const top = bodice.armpit - BARE_SHOULDERS * chest;
+    const ends = sided((side): Point => [side * chest, top]);
+    return { ends, top, depth: 0, shape: 'round', collar: 'none' };
+  }
+  const collar = collarOf(mask, bodice, cut);
+  const isPlain = collar === 'none';
+  const ends = (isPlain ? plainEnds : collarEnds)(mask, bodice);
   const [centre, level] = between(ends[-1], ends[1], 0.5);
-  const back = clamp((mask.topAt(centre) - level) / chest, 0, 1.1);
-  const hung = cut.sleeves === 'any' && bodice.sleeves === 'alongside';
-  const usual = Math.max(cut.neckDepth * (hung ? HANGER_SAG : 1), back);
+  const back = clamp((mask.topAt(centre) - level) / chest, 0, DEPTHS.back);
+  const isHung = collar === 'shirt' && bodice.sleeves === 'alongside';
+  const usual = Math.max(cut.neckDepth * (isHung ? HANGER_SAG : 1), back);
   const shapes: NecklineShape[] =
     cut.neckDepth > LAPEL_DEPTH
       ? ['v']
-      : style === 'plain'
+      : isPlain
         ? ['round', 'scoop', 'v']
         : ['unbuttoned'];
-  // A band makes the opening narrower than the outline says, and lapels make it wider.
   const otherEnds = sided(side =>
-    between([centre, level], ends[side], style === 'plain' ? 0.84 : 1.3),
+    between(
+      [centre, level],
+      ends[side],
+      OTHER_WIDTH[isPlain ? 'band' : 'lapels'],
+    ),
   );
   const lines = spaced(
-    Math.max(back, usual * 0.62),
-    Math.min(usual * 2.2, 2.3),
-    30,
+    Math.max(back, usual * DEPTHS.least),
+    usual * DEPTHS.most,
+    24,
   ).flatMap(depth =>
     shapes.flatMap(shape =>
       [ends, otherEnds].map((tried): Neckline => ({
@@ -136,12 +145,15 @@ export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
       })),
     ),
   );
-  const line = best(lines, candidate => {
-    const expected = candidate.shape === shapes[0] ? usual : usual * 1.4;
+  const fromTable = { ends, shape: shapes[0]!, depth: usual * chest };
+  const line = best([fromTable, ...lines], candidate => {
+    if (candidate === fromTable) return CLEAR_EDGE;
+    const expected =
+      usual * (candidate.shape === shapes[0] ? 1 : DEPTHS.unusualShape);
     const surprise = Math.log(candidate.depth / chest / expected) ** 2;
     const doubt = SURPRISE_COST * surprise + RARITY[candidate.shape];
     return edgeStrength(cloth, candidate) - doubt;
   });
   const top = meanOfSides(side => mask.topAt(ends[side][0]));
-  return { ...line, style, top: Math.min(level - 1, top) };
+  return { ...line, collar, top: Math.min(level - 1, top) };
 }

@@ -36,6 +36,10 @@ const CLEAR_STEP = 0.09;
 const REACH = 2;
 /** Following the outline gains a line this much, and leaving the cloth costs it as much. */
 const OUTLINE_STEP = 0.3;
+/** The share of the line next to the shoulder, where every neckline runs alike, is not read. */
+const BELOW_SHOULDER = 0.25;
+/** What steps count for if they all go one way, with a bias to the inside being darker. */
+const SAME_WAY = { weight: 0.6, bias: 0.1 };
 
 /** The point of a neckline that is `down` (0 to 1) of the way to its lowest. */
 export function onNeckline(
@@ -73,7 +77,7 @@ export function edgeStrength(cloth: Cloth, line: Neckline): number {
     );
 
   const halves = SIDES.map(side => {
-    const points = spaced(0.25, 1, 13).map(share =>
+    const points = spaced(BELOW_SHOULDER, 1, 13).map(share =>
       onNeckline(
         line,
         side,
@@ -98,7 +102,8 @@ export function edgeStrength(cloth: Cloth, line: Neckline): number {
     });
     return (
       mean(readings.map(({ across, along }) => Math.abs(across) - along)) +
-      0.6 * Math.abs(mean(readings.map(({ across }) => across)) + 0.1)
+      SAME_WAY.weight *
+        Math.abs(mean(readings.map(({ across }) => across)) + SAME_WAY.bias)
     );
   });
   // A fold or a sunbeam shows on one side only.

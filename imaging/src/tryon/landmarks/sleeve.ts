@@ -28,6 +28,12 @@ const NARROWEST = 0.3;
 const INCOMPLETE = 0.6;
 /** In rows. Whatever lies below a longer break is the flare of the hem, not the sleeve. */
 const BREAK = 2;
+/** In chests: the allowance beside the side seam, the most added to `NARROWEST`, and how far above the cuff its direction and width are read. */
+const SEAM_ALLOWANCE = 0.08;
+const FULLEST = 0.6;
+const ABOVE_CUFF = { direction: 0.55, width: 0.14 };
+/** The cuff is at this quantile of the sleeve's points, which leaves out stray threads. */
+const CUFF_END = 0.99;
 
 function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
   const [tip, top] = bodice.shoulder[side];
@@ -35,7 +41,7 @@ function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
     const y = mask.top + row;
     return lerp(
       side * tip,
-      bodice.width[side](y) + bodice.chest * 0.08,
+      bodice.width[side](y) + bodice.chest * SEAM_ALLOWANCE,
       clamp((y - top) / (bodice.armpit - top), 0, 1),
     );
   });
@@ -61,11 +67,11 @@ function measure(
   const { chest } = bodice;
   const shoulder = bodice.shoulder[side];
   const distances = points.map(point => distance(shoulder, point));
-  const far = quantile(distances, 0.98);
+  const far = quantile(distances, CUFF_END);
   const swingOf = ([x, y]: Point): number =>
     Math.atan2(side * (x - shoulder[0]), y - shoulder[1]);
   // The sleeve points the way its outer edge does, a little short of the cuff.
-  const radius = Math.max(far * 0.5, far - chest * 0.55);
+  const radius = Math.max(far / 2, far - chest * ABOVE_CUFF.direction);
   const swing = swingOf(
     best(
       points,
@@ -82,7 +88,7 @@ function measure(
     moved(moved(shoulder, along, down), inward, across);
 
   const lengths = points.map(point => measured(point, along));
-  const length = Math.max(2, quantile(lengths, 0.995));
+  const length = Math.max(2, quantile(lengths, CUFF_END));
   const outers = new Array<number>(Math.ceil(length)).fill(chest);
   const inners = outers.map(() => -chest);
   for (const [index, point] of points.entries()) {
@@ -92,7 +98,7 @@ function measure(
   }
   // A slanted cuff tapers to a point, so widths are read just above it.
   const square = (down: number): number =>
-    Math.min(down, length - chest * 0.14);
+    Math.min(down, length - chest * ABOVE_CUFF.width);
   const outer = traced(share => tabled(outers)(square(share * length)));
 
   const armpit: Point = [
@@ -103,7 +109,7 @@ function measure(
   const inner = traced(share => {
     const down = square(lerp(start, length, share));
     let across = outer(down / length) + NARROWEST * chest;
-    const furthest = Math.min(tabled(inners)(down), across + 0.6 * chest);
+    const furthest = Math.min(tabled(inners)(down), across + FULLEST * chest);
     while (across < furthest && mask.has(...at(down, across + 1))) across++;
     return across;
   });

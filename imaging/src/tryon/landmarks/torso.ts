@@ -18,18 +18,33 @@ const SEAM_SLOPE = 0.3;
 /** A row wider than the seam by this share of the height has a sleeve over the seam. */
 const SLEEVE_OVER = 0.035;
 /** Cloth that begins further out than this share of its reach is a cuff below the hem. */
-const CUFF = 0.7;
+const CUFF = 0.5;
+/** A gap within this share of the height from the middle is an open front. */
+const OPEN_FRONT = 0.2;
+/**
+ * The hem's level is this quantile of the outline within this share of its
+ * width from the middle. Its corners lie below `highest`, where it has this slope.
+ */
+const HEM = { quantile: 0.7, middle: 0.2, highest: 0.7, slope: 1.3 };
+/** The waist is this quantile of the widths below this share of the height. */
+const WAIST = { quantile: 0.2, below: 0.3 };
 
 /** From the centre line to the first gap that is not a hole or an open front. */
 function unbrokenWidth(mask: Mask, side: Side, y: number): number {
-  const near = Math.min(mask.reachAt(side, y) * 0.5, mask.box.height * 0.2);
+  const near = Math.min(
+    mask.reachAt(side, y) / 2,
+    mask.box.height * OPEN_FRONT,
+  );
   const runs = mask
     .runsAt(y)
     .map(([from, to]) =>
       side === 1 ? { from, to } : { from: -to, to: -from },
     );
-  const body = (side === 1 ? runs : runs.reverse()).find(run => run.to > near);
-  return body && body.from < CUFF * body.to ? body.to : 1;
+  const inner = (side === 1 ? runs : runs.reverse()).filter(
+    run => run.from < CUFF * run.to,
+  );
+  const body = inner.find(run => run.to > near) ?? inner.at(-1);
+  return Math.max(1, body?.to ?? 1);
 }
 
 /**
@@ -43,20 +58,25 @@ export function findTorso(mask: Mask, leastShare: number): Torso {
   const raw = sided(side => levels.map(y => unbrokenWidth(mask, side, y)));
   const lowest = Math.round(
     quantile(
-      spaced(-0.2, 0.2, 15).map(share => mask.bottomAt(share * breadth)),
-      0.7,
+      spaced(-HEM.middle, HEM.middle, 15).map(share =>
+        mask.bottomAt(share * breadth),
+      ),
+      HEM.quantile,
     ) - top,
   );
 
   const seams = sided(side => {
     const own = despeckled(raw[side], 4);
     const hemRow = best(
-      spaced(lowest * 0.7, lowest, 40).map(Math.round),
-      row => own[row]! + 1.3 * row,
+      spaced(lowest * HEM.highest, lowest, 40).map(Math.round),
+      row => own[row]! + HEM.slope * row,
     );
     const least =
       leastShare *
-      quantile(own.slice(Math.floor(lowest * 0.3), hemRow + 1), 0.2);
+      quantile(
+        own.slice(Math.floor(lowest * WAIST.below), hemRow + 1),
+        WAIST.quantile,
+      );
     const widths = own.map(() => own[hemRow]!);
     for (let row = hemRow - 1; row >= 0; row--) {
       const below = widths[row + 1]!;

@@ -23,11 +23,17 @@ export function readRow(
   to: number,
   line: Float32Array,
 ): void {
+  if (cell === 1) {
+    const first = (y - box.top) * width - box.left;
+    line.set(data.subarray(first + from, first + to), from);
+    return;
+  }
+  const step = 1 / cell;
   const row = Math.max(0, (y - box.top + 0.5) / cell - 0.5);
   const start = (row | 0) * width;
   const down = row - (row | 0);
   for (let x = from; x < to;) {
-    const column = Math.max(0, (x - box.left + 0.5) / cell - 0.5);
+    const column = Math.max(0, (x - box.left + 0.5) * step - 0.5);
     const at = start + (column | 0);
     const left = data[at]! + (data[at + width]! - data[at]!) * down;
     const right =
@@ -35,7 +41,7 @@ export function readRow(
     for (
       let across = column - (column | 0);
       across < 1 && x < to;
-      across += 1 / cell
+      across += step
     ) {
       line[x++] = left + (right - left) * across;
     }

@@ -1,18 +1,7 @@
 import { clamp } from '../../maths/numbers';
 import { type Bitmap, packed } from '../../raster/bitmap';
 
-const ALTERNATE_BYTES = 0x00ff00ff;
-
-/** Mixes two packed colours, two channels to each multiplication. */
-function mixed(one: number, other: number, share: number): number {
-  const even =
-    Math.imul(one & ALTERNATE_BYTES, 256 - share) +
-    Math.imul(other & ALTERNATE_BYTES, share);
-  const odd =
-    Math.imul((one >> 8) & ALTERNATE_BYTES, 256 - share) +
-    Math.imul((other >> 8) & ALTERNATE_BYTES, share);
-  return ((even >> 8) & ALTERNATE_BYTES) | (odd & ~ALTERNATE_BYTES);
-}
+import { mixed } from './colour';
 
 /**
  * Reads a bitmap's `packed` colour between its pixels, at a place given in whole

@@ -1,39 +1,29 @@
 import { SLOT_OF_TYPE } from '@almirah/core/schemas';
 
 import { centred } from '../../maths/points';
-import { LEVEL } from '../figure/builds';
-import type { Panel } from '../paint/panel';
+import { LEVEL } from '../figure/measurements';
+import type { Ply } from '../paint/panel';
 
 import { asItIs, aspectOf } from './asItIs';
 import type { Piece } from './fitting';
 
-/** In centimetres: the middle of the column, the gap between pieces, and the most height in all. */
-const COLUMN = 48;
+/** In centimetres: the middle of the column, the gap between pieces, and their longer sides. */
+const COLUMN = 52;
 const GAP = 5;
-const TALLEST = 175;
+const SIDE = { accessory: 18, other: 28 };
 
-function sizeOf({ type, scale }: Piece): number {
-  const slot = SLOT_OF_TYPE[type];
-  return Math.min(
-    34,
-    scale * (slot === 'accessory' ? 18 : slot === 'shoes' ? 27 : 32),
-  );
-}
-
-/** Sets out what cannot be worn in a column on the right, with shoes on the floor. */
-export function setBeside(pieces: Piece[]): Panel[] {
-  const isShoes = ({ type }: Piece): number =>
-    Number(SLOT_OF_TYPE[type] === 'shoes');
-  let floor = LEVEL.floor + 3;
-  return pieces
-    .toSorted((a, b) => isShoes(b) - isShoes(a))
-    .map((piece, index) => {
-      const size = Math.min(sizeOf(piece), TALLEST / pieces.length - GAP);
-      const height = size / Math.max(1, aspectOf(piece));
-      const width = height * aspectOf(piece);
-      const x = index === 0 && isShoes(piece) ? COLUMN - 10 : COLUMN;
-      floor -= height + GAP;
-      const top = floor + GAP - Math.max(-GAP, piece.lift);
-      return asItIs(piece, centred(x, top, width, height));
-    });
+/** Sets out what cannot be worn in a column on the right, from the floor up. */
+export function setBeside(pieces: Piece[]): Ply {
+  let floor = LEVEL.floor + GAP;
+  return pieces.map(piece => {
+    const usual =
+      SIDE[SLOT_OF_TYPE[piece.type] === 'accessory' ? 'accessory' : 'other'];
+    const side = Math.min(usual, LEVEL.floor / pieces.length - GAP);
+    const height = side / Math.max(1, aspectOf(piece));
+    floor -= height + GAP;
+    return asItIs(
+      piece,
+      centred(COLUMN, floor, height * aspectOf(piece), height),
+    );
+  });
 }

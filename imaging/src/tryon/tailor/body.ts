@@ -2,12 +2,14 @@ import { best, clamp, lerp, median, ramp, spaced } from '../../maths/numbers';
 import { meanOfSides, type Sided, sided } from '../../maths/points';
 import { polyline, type Profile, smoothed } from '../../maths/profile';
 import type { Mask } from '../cloth/mask';
-import { LEVEL } from '../figure/builds';
+import type { Build } from '../figure/builds';
+import { LEVEL } from '../figure/measurements';
+import type { UpperCut } from '../kinds/cuts';
+import { HEMS, ROOM } from '../kinds/labels';
 import type { Bodice } from '../landmarks/bodice';
 import type { Neck } from '../landmarks/neck';
 
-import type { UpperCut } from './cuts';
-import { type Fitting, HIGHEST_WAIST, type Piece, WIDEST } from './fitting';
+import { type Fitting, FULLEST, HIGHEST_WAIST, type Piece } from './fitting';
 import { hanging } from './hanging';
 
 export interface Landmarks {
@@ -17,13 +19,16 @@ export interface Landmarks {
 }
 
 /** How the rest of the outfit bears on a top. */
-export interface Styling {
+export interface Setting {
   /** The level of the waistband that it meets, if there is one. */
   waistband: number | null;
   tucked: boolean;
   open: boolean;
-  /** How many pieces are worn under it. */
+  /** Whether a shirt's collar is done up, for a tie or under a jumper. */
+  buttoned: boolean;
+  /** How many pieces are worn under it, and how many of those are open. */
   over: number;
+  overOpen: number;
 }
 
 /** The length and width of a garment's body on the figure. */
@@ -37,28 +42,70 @@ export interface Body {
   width: Sided<Profile>;
   /** How far from armpit to hem (0 to 1) on the cloth is what shows at a level. */
   progress: Profile;
-  /** Centimetres down the figure for each row of the mask. */
-  stretch: number;
 }
 
+/** Half the chest of a top that fits, laid flat: so many centimetres more than half the figure's. */
+const FLAT_CHEST = 10;
 /** How much of a flat top's flare shows when it is worn. Most is the camera's perspective. */
-const TOP_FLARE = 0.45;
+const TOP_FLARE = 0.4;
+/** Centimetres that a side seam may widen by, for each that it falls: above the waist, below it, and more if open. */
+const FLARE = { bodice: 0.06, skirt: 0.17, open: 0.04 };
 /** The share of its flat length that shows when worn. On a hanger cloth narrows, and so seems longer. */
-const WORN_LENGTH = 0.92;
-const HUNG_LENGTH = 0.8;
+const WORN_LENGTH = { flat: 0.92, hung: 0.8 };
+/** The share of a hem's curve that shows, and its limits in centimetres. */
+const DIP = { shown: 0.6, range: [1.2, 3.6] } as const;
 /** A top overlaps the waistband by at least this many centimetres. */
 const OVERLAP = 5;
 /** A waist is narrower than the chest, with a skirt that flares from it. A shift has neither. */
-const WAIST = { ofChest: 0.97, flare: 1.2 };
+const WAIST = {
+  lies: [0.1, 0.42],
+  pullDown: 0.25,
+  ofChest: 0.97,
+  flare: 1.2,
+  skirt: 0.9,
+} as const;
+/** Wrinkles in a side seam shorter than this share of it are ignored. */
+const WRINKLE = 0.08;
+/** In centimetres: the least ease, and what doubling the size adds. */
+const EASE = { least: 0.3, perScale: 6 };
+/** A tucked top keeps this share of its fullness until so many centimetres above the band. */
+const BLOUSE = { share: 0.55, height: 4.5 };
+
+/** It gives photos their scale. */
+export function flatChestOf({ chest }: Build): number {
+  return chest + FLAT_CHEST;
+}
 
 /** Where a dress is narrowest between armpit and hem (0 to 1), if it has a waist. */
 function waistOf(flatWidth: Profile): number | null {
   const waist = best(
-    spaced(0.1, 0.42, 17),
-    share => 0.25 * share - flatWidth(share),
+    spaced(...WAIST.lies, 17),
+    share => WAIST.pullDown * share - flatWidth(share),
   );
-  const flares = flatWidth(0.9) > WAIST.flare * flatWidth(waist);
+  const flares = flatWidth(WAIST.skirt) > WAIST.flare * flatWidth(waist);
   return flares && flatWidth(waist) < WAIST.ofChest ? waist : null;
+}
+
+function hemOf(
+  measured: number,
+  piece: Piece,
+  cut: UpperCut,
+  build: Build,
+  { waistband, tucked }: Setting,
+): number {
+  const seen = clamp(LEVEL.neck + measured, ...cut.hem);
+  const usual =
+    (piece.length ? clamp(seen, ...HEMS[piece.length]) : seen) +
+    build.extraLength;
+  const nudged = LEVEL.neck + (usual - LEVEL.neck) * piece.scale - piece.lift;
+  // A gap above the waistband is never left to the outline.
+  const cropped =
+    !tucked && (piece.length === 'waist' || piece.scale < 1 || piece.lift > 0);
+  return clamp(
+    nudged,
+    waistband === null || cropped ? HIGHEST_WAIST : waistband + OVERLAP,
+    LEVEL.ankle,
+  );
 }
 
 export function tailorBody(
@@ -66,35 +113,28 @@ export function tailorBody(
   piece: Piece,
   cut: UpperCut,
   { build, girth }: Fitting,
-  { waistband, tucked }: Styling,
+  setting: Setting,
 ): Body {
   const flatHem = meanOfSides(side => bodice.hem[side]);
   const flatTop = meanOfSides(side => neck.ends[side][1]);
-  const centimetres = build.flatChest / bodice.chest;
+  const centimetres = flatChestOf(build) / bodice.chest;
   const flatDip =
     median(spaced(-0.5, 0.5, 9).map(x => mask.bottomAt(x * bodice.chest))) -
     flatHem;
-  const dip = clamp(flatDip * centimetres * 0.7, 1.2, 4.5);
-
-  const worn = bodice.sleeves === 'alongside' ? HUNG_LENGTH : WORN_LENGTH;
-  const usualHem =
-    clamp(LEVEL.neck + (flatHem - flatTop) * centimetres * worn, ...cut.hem) +
-    (piece.type === 'jumpsuit' ? 0 : build.extraLength);
-  const nudgedHem =
-    LEVEL.neck + (usualHem - LEVEL.neck) * piece.scale - piece.lift;
-  // A gap above the waistband is only ever the owner's choice.
-  const cropped = !tucked && (piece.scale < 1 || piece.lift > 0);
-  const hem = clamp(
-    nudgedHem,
-    waistband === null || cropped ? HIGHEST_WAIST : waistband + OVERLAP,
-    LEVEL.ankle,
+  const worn = WORN_LENGTH[bodice.sleeves === 'alongside' ? 'hung' : 'flat'];
+  const hem = hemOf(
+    (flatHem - flatTop) * centimetres * worn,
+    piece,
+    cut,
+    build,
+    setting,
   );
-  const armpit = LEVEL.armpit + 1 + cut.ease;
+  const armpit = LEVEL.armpit + cut.ease;
 
   const flatWidth = smoothed(share => {
     const level = lerp(bodice.armpit, flatHem, clamp(share, 0, 1));
     return meanOfSides(side => bodice.width[side](level)) / bodice.chest;
-  }, 0.08);
+  }, WRINKLE);
   const waist = cut.skirted && hem > LEVEL.hip ? waistOf(flatWidth) : null;
   const progress = polyline([
     [armpit, 0],
@@ -102,37 +142,50 @@ export function tailorBody(
     [hem, 1],
   ]);
 
-  const chest =
-    build.trunk(armpit) + Math.max(0.3, cut.ease + (piece.scale - 1) * 6);
+  const room = ROOM[piece.fit ?? 'seen'];
+  const ease = Math.max(
+    EASE.least,
+    cut.ease + (piece.scale - 1) * EASE.perScale,
+  );
   const own = (y: number): number => {
-    const flare = flatWidth(progress(y)) - 1;
-    const shown = flare < 0 || cut.skirted ? flare : flare * TOP_FLARE;
-    return Math.min(
-      chest * (1 + shown),
-      chest + 0.08 * (y - armpit) + 0.26 * Math.max(0, y - LEVEL.waist),
-      WIDEST,
+    const loose = Math.max(
+      EASE.least,
+      ease + room.chest * ramp(y, LEVEL.shoulder, LEVEL.waist),
     );
+    const chest = build.trunk(Math.min(y, LEVEL.bust)) + loose;
+    const flare = flatWidth(progress(y)) - 1;
+    const straight = Math.min(
+      chest * (1 + flare * (cut.skirted ? 1 : TOP_FLARE)),
+      chest +
+        FLARE.bodice * (y - armpit) +
+        FLARE.skirt * Math.max(0, y - LEVEL.waist),
+      build.hip + FULLEST,
+    );
+    const fitted = Math.min(straight, build.trunk(y) + loose);
+    const isFree = piece.fit === 'close' ? 0 : ramp(y, LEVEL.waist, LEVEL.hip);
+    const shaping = cut.skirted ? Math.sqrt(room.shaping) : room.shaping;
+    return lerp(straight, fitted, shaping * (1 - isFree));
   };
+  const band = setting.tucked ? setting.waistband : null;
   const width = sided((side): Profile => {
     const loose = hanging(own, girth[side], armpit, hem);
-    if (!tucked || waistband === null) return loose;
-    // It narrows towards the waist, and blouses just above the band.
+    if (setting.open)
+      return y => loose(y) + FLARE.open * Math.max(0, y - LEVEL.waist);
+    if (band === null) return loose;
     const gathered = (y: number): number =>
-      0.45 * ramp(y, armpit, waistband) +
-      0.55 * ramp(y, waistband - 4.5, waistband + 1);
-    return y => lerp(loose(y), build.trunk(y) + 0.2, gathered(y));
+      lerp(
+        ramp(y, armpit, band),
+        ramp(y, band - BLOUSE.height, band + 1),
+        BLOUSE.share,
+      );
+    return y => lerp(loose(y), build.trunk(y), gathered(y));
   });
   return {
     armpit,
     hem,
-    dip,
-    end: tucked && waistband !== null ? waistband + 2 : hem,
+    dip: clamp(flatDip * centimetres * DIP.shown, ...DIP.range),
+    end: band === null ? hem : band + 2,
     width,
     progress,
-    stretch: clamp(
-      (hem - LEVEL.neck) / Math.max(1, flatHem - flatTop),
-      centimetres * 0.7,
-      centimetres,
-    ),
   };
 }

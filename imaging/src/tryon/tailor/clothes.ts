@@ -1,137 +1,186 @@
-import { best, clamp, spaced } from '../../maths/numbers';
+import { clamp } from '../../maths/numbers';
 import { sided } from '../../maths/points';
 import { type Cloth, pressed } from '../cloth/cloth';
-import { Mask } from '../cloth/mask';
-import { type Build, LEVEL } from '../figure/builds';
-import { girthOf, type Limb } from '../figure/figure';
-import type { Panel } from '../paint/panel';
+import { swatchOf } from '../cloth/swatch';
+import type { Build, Limb } from '../figure/builds';
+import { girthOf } from '../figure/figure';
+import { LEVEL } from '../figure/measurements';
+import { LOWER_CUTS, UPPER_CUTS, type UpperCut } from '../kinds/cuts';
+import { lookUp } from '../kinds/lookUp';
+import type { Ply } from '../paint/panel';
 import type { Plan } from '../plan';
 
-import type { Styling } from './body';
-import type { UpperCut } from './cuts';
+import { tailorBelt } from './belt';
 import {
   type Fitting,
   HIGHEST_WAIST,
   type Piece,
   type Tailored,
 } from './fitting';
+import { tailorJumpsuit } from './jumpsuit';
 import { tailorSkirt } from './skirt';
 import type { Sleeves } from './sleeves';
-import { tailorTrousers } from './trousers';
-import { type TailoredUpper, tailorUpper } from './upper';
+import { tailorTie } from './tie';
+import {
+  type Legs,
+  type TailoredLegs,
+  tailorSuitTrousers,
+  tailorTrousers,
+} from './trousers';
+import { tailorUpper } from './upper';
 
-/** The outfit's clothes in the order they are put on. Each garment is a list of panels. */
+/** The outfit's clothes, in the order that they are painted. */
 export interface Clothes {
-  /** What a belt or necklace lies on, and the open layers that cover those. */
-  inner: Panel[][];
-  outer: Panel[][];
-  /** The sleeves that show, innermost first. */
-  sleeves: Sleeves[];
-  /** The figure under the open layers, and under everything. */
-  belted: Fitting;
+  linings: Ply[];
+  /** What a necklace lies on, and the open layers that cover it. */
+  inner: Ply[];
+  outer: Ply[];
+  sleeves(arm: Limb): Ply[];
+  hoods: Ply[];
+  /** The level of the lowest cuff. */
+  cuff: number | null;
   dressed: Fitting;
-  waistband: number;
 }
 
-/** Puts on an accessory. Null means that its photo does not show it in a way that can be worn. */
-export type Wear = (
-  piece: Piece,
-  wearer: Clothes & { arm: Limb },
-) => Panel[] | null;
+/** Centimetres of a shirt's cuff that show below the sleeves over it. */
+const CUFF_SHOWN = 2.2;
+/** A suit's jacket is this long in centimetres, and at most this many times its photo's width. */
+const SUIT_JACKET = { length: 78, ofWidth: 1.5 };
 
-function tailorJumpsuit(
+function tailorBottom(
   piece: Piece,
-  cloth: Cloth,
-  cut: UpperCut,
   fitting: Fitting,
-  styling: Styling,
-): TailoredUpper {
-  const { mask } = cloth;
-  const middleWidth = (y: number): number =>
-    mask
-      .runsAt(y)
-      .reduce(
-        (width, [from, to]) => (from <= 0 && to >= 0 ? to - from : width),
-        Infinity,
-      );
-  const waist = best(
-    spaced(mask.level(0.26), mask.level(0.42), 16),
-    y => -middleWidth(y),
-  );
-  const area = {
-    ...mask.box,
-    width: mask.box.width + 1,
-    height: Math.ceil(waist - mask.top) + 1,
-  };
-  const bodice = { ...cloth, mask: new Mask(area, (x, y) => mask.has(x, y)) };
-  const top = tailorUpper(
-    { ...piece, scale: 1, lift: 0 },
-    bodice,
-    cut,
-    fitting,
-    { ...styling, waistband: null },
-  );
-  // Its waist cannot move, so a lift raises the hem.
-  const shortened = {
-    ...piece,
-    scale: piece.scale - piece.lift / (LEVEL.ankle - LEVEL.waist),
-  };
-  const legs = tailorTrousers(shortened, cloth, fitting, cut.hem[0] - 1, waist);
-  return {
-    ...top,
-    panels: [...legs.panels, ...top.panels],
-    girth: sided(
-      side => y => Math.max(top.girth[side](y), legs.girth[side](y)),
-    ),
-  };
+  legs: Legs,
+): TailoredLegs {
+  if (piece.type === 'suit')
+    return tailorSuitTrousers(
+      swatchOf(piece, SUIT_JACKET.length),
+      fitting,
+      legs,
+    );
+  const cloth = pressed(piece.cloth);
+  return piece.type === 'skirt'
+    ? { ...tailorSkirt(piece, cloth, fitting, legs.waistband), inBoots: false }
+    : tailorTrousers(piece, cloth, fitting, legs);
 }
 
-export function tailorClothes(
-  { bottom, uppers, tucked }: Plan,
-  build: Build,
-): Clothes {
-  const bare: Fitting = { build, girth: sided(side => girthOf(build, side)) };
-  const waistband = bottom
-    ? clamp(build.waistband - bottom.lift, HIGHEST_WAIST, LEVEL.hip - 4)
-    : null;
-  const clothes: Clothes = {
-    inner: [],
-    outer: [],
-    sleeves: [],
-    belted: bare,
-    dressed: bare,
-    waistband: waistband ?? LEVEL.waist - 2,
-  };
+/** Any trousers in a suit's photo hang below the jacket. */
+function upperClothOf({ type, cloth }: Piece): Cloth {
+  const { mask, ...whole } = pressed(cloth);
+  const hem = mask.top + mask.box.width * SUIT_JACKET.ofWidth;
+  return { ...whole, mask: type === 'suit' ? mask.above(hem) : mask };
+}
 
-  const putOn = ({ panels, girth }: Tailored, open = false): void => {
-    clothes.dressed = { build, girth };
-    if (open || clothes.outer.length > 0) {
-      clothes.outer.push(panels);
-    } else {
-      clothes.inner.push(panels);
-      clothes.belted = clothes.dressed;
-    }
+function cutOf({ kind }: Piece): UpperCut {
+  const cut = lookUp(UPPER_CUTS, kind);
+  return kind.garment!.collar === 'hood' ? { ...cut, collar: 'hood' } : cut;
+}
+
+/** Those that show: each that is longer than all over it, and a shirt's cuffs. */
+function sewSleeves(
+  worn: { piece: Piece; sleeves: Sleeves }[],
+  arm: Limb,
+): Ply[] {
+  const shirt = worn.findIndex(
+    ({ piece, sleeves }) =>
+      piece.type === 'shirt' && sleeves.cuff >= LEVEL.wrist,
+  );
+  return worn.flatMap(({ sleeves }, index) => {
+    const isHidden = worn
+      .slice(index + 1)
+      .some(over => over.sleeves.cuff >= sleeves.cuff);
+    if (isHidden && index !== shirt) return [];
+    const isOverCuffs =
+      shirt >= 0 && index > shirt && sleeves.cuff >= LEVEL.wrist;
+    return [sleeves.sew(arm, isOverCuffs ? CUFF_SHOWN : 0)];
+  });
+}
+
+/** `shoes` are put on before or after the trousers, as their shapes allow. */
+export function tailorClothes(
+  { bottom, uppers, tucked, belt, tie }: Plan,
+  build: Build,
+  shoes: { uppers: Ply[]; top: number },
+): Clothes {
+  let dressed: Fitting = { build, girth: sided(side => girthOf(build, side)) };
+  const waistband =
+    bottom &&
+    clamp(
+      build.waistband - lookUp(LOWER_CUTS, bottom.kind).rise - bottom.lift,
+      HIGHEST_WAIST,
+      LEVEL.belly + 4,
+    );
+  const [linings, inner, outer, hoods]: [Ply[], Ply[], Ply[], Ply[]] = [
+    [],
+    [],
+    [],
+    [],
+  ];
+  const sleeved: Parameters<typeof sewSleeves>[0] = [];
+  let onTop = inner;
+  // A shirt's collar is turned out over the pullovers, so it waits for them.
+  let shirtCollar: Ply[] = [];
+
+  const putOn = ({ panels, girth }: Tailored): void => {
+    dressed = { build, girth };
+    onTop.push(panels);
+  };
+  const putOnBelt = (level: number): void => {
+    if (belt) onTop.push(...tailorBelt(belt, dressed, level));
   };
   const putOnBottom = (): void => {
     if (!bottom || waistband === null) return;
-    const tailor = bottom.type === 'skirt' ? tailorSkirt : tailorTrousers;
-    putOn(tailor(bottom, pressed(bottom.cloth), clothes.dressed, waistband));
+    const lower = tailorBottom(bottom, dressed, {
+      waistband,
+      boots: shoes.top,
+    });
+    if (!lower.inBoots) onTop.push(...shoes.uppers);
+    putOn(lower);
+    if (lower.inBoots) onTop.push(...shoes.uppers);
+    putOnBelt(waistband);
   };
 
-  if (!tucked) putOnBottom();
-  uppers.forEach(({ piece, cut, open }, over) => {
-    const styling = { waistband, over, open, tucked: tucked && over === 0 };
+  if (!bottom) inner.push(...shoes.uppers);
+  if (tucked === 0) putOnBottom();
+  uppers.forEach(({ piece, open }, over) => {
+    const cut = cutOf(piece);
+    const setting = {
+      waistband: waistband ?? (over < tucked ? LEVEL.waist : null),
+      open,
+      over,
+      overOpen: uppers.slice(0, over).filter(under => under.open).length,
+      tucked: over < tucked,
+      buttoned:
+        tie !== null ||
+        uppers.slice(over + 1).some(next => next.piece.type === 'sweater'),
+    };
     const tailor = piece.type === 'jumpsuit' ? tailorJumpsuit : tailorUpper;
-    const cloth = pressed(piece.cloth);
-    const upper = tailor(piece, cloth, cut, clothes.dressed, styling);
-    putOn(upper, open);
-    const { sleeves } = upper;
-    if (sleeves)
-      clothes.sleeves = [
-        ...clothes.sleeves.filter(inner => inner.cuff > sleeves.cuff),
-        sleeves,
-      ];
-    if (styling.tucked) putOnBottom();
+    const upper = tailor(piece, upperClothOf(piece), cut, dressed, setting);
+    const { collar, sleeves } = upper;
+    if (open || collar.style !== 'none') onTop.push(...shirtCollar.splice(0));
+    if (open) onTop = outer;
+    putOn(upper);
+    if (collar.style === 'shirt') shirtCollar = collar.plies;
+    else (collar.style === 'hood' ? hoods : onTop).push(...collar.plies);
+    if (tie?.over === piece) {
+      const { underCollar, overCollar } = tailorTie(tie.piece);
+      onTop.push(...underCollar);
+      shirtCollar.push(...overCollar);
+    }
+    linings.push(upper.lining);
+    if (sleeves) sleeved.push({ piece, sleeves });
+    if (over === tucked - 1) putOnBottom();
+    if (cut.skirted || piece.type === 'jumpsuit') putOnBelt(LEVEL.waist - 2);
   });
-  return clothes;
+  onTop.push(...shirtCollar);
+
+  return {
+    linings,
+    inner,
+    outer,
+    hoods,
+    dressed,
+    sleeves: arm => sewSleeves(sleeved, arm),
+    cuff: Math.max(0, ...sleeved.map(({ sleeves }) => sleeves.cuff)) || null,
+  };
 }

@@ -1,14 +1,23 @@
-import type { GarmentType } from '@almirah/core/schemas';
+import type { Kind } from '@almirah/core/catalogue';
+import type { Fit, Length, Sleeves, TryOnPiece } from '@almirah/core/schemas';
 
 import { type Sided, sided } from '../../maths/points';
 import type { Profile } from '../../maths/profile';
 import type { Cloth } from '../cloth/cloth';
-import { type Build, LEVEL } from '../figure/builds';
-import type { Panel } from '../paint/panel';
+import type { Build } from '../figure/builds';
+import { LEVEL } from '../figure/measurements';
+import type { Ply } from '../paint/panel';
 
-export interface Piece {
-  type: GarmentType;
+export interface Piece extends Pick<
+  TryOnPiece,
+  'type' | 'kindId' | 'colour' | 'pattern' | 'open'
+> {
+  kind: Kind;
   cloth: Cloth;
+  /** Null leaves each to the outline. */
+  sleeves: Sleeves | null;
+  length: Length | null;
+  fit: Fit | null;
   /** The owner's nudges: a size factor, and centimetres upwards. */
   scale: number;
   lift: number;
@@ -22,20 +31,17 @@ export interface Fitting {
 }
 
 export interface Tailored {
-  panels: Panel[];
+  panels: Ply;
   girth: Sided<Profile>;
 }
 
 /** Cloth brings its own folds, so it is lit more gently than the figure. */
-export const CLOTH_FINISH = { roundness: 0.46, shadow: 0.34 };
+export const CLOTH_FINISH = { roundness: 0.5, shadow: 0.38 };
 
-/** The radius of a sleeve or leg when worn, for each centimetre of its flat width. */
-export const TUBE_RADIUS = 1 / Math.PI;
-
-/** In centimetres: half the widest hem that the arms still clear. */
-export const WIDEST = 33;
+/** In centimetres: how far beyond the hips the widest hem stands. */
+export const FULLEST = 15;
 /** Above this level a waistband or a cropped hem would reach the bust. */
-export const HIGHEST_WAIST = LEVEL.waist - 7;
+export const HIGHEST_WAIST = LEVEL.ribs + 1;
 
 /** The girth once a garment of this width covers the levels from `top` to `hem`. */
 export function covered(

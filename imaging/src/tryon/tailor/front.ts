@@ -1,5 +1,5 @@
 import { lerp, spaced } from '../../maths/numbers';
-import { between, type Point, type Side } from '../../maths/points';
+import { between, moved, type Point, type Side } from '../../maths/points';
 import type { Profile } from '../../maths/profile';
 import { unwrapped } from '../geometry/patch';
 import type { Pin } from '../geometry/warp';
@@ -20,6 +20,13 @@ export interface Front extends Landmarks {
 /** From the middle to the side seam, closer where the cloth turns away. */
 const COLUMNS = [0, 0.5, 0.85, 1];
 const ROW_CM = 10;
+/** Shares of the way down the neckline. */
+const NECK_PINS = [0, 0.6, 1];
+/** Cells left off below the neckline, where a label or a hanger may show, and inside the hem's corner. */
+const NECK_ALLOWANCE = 1.5;
+const CORNER_ALLOWANCE = 1.5;
+/** In chests. A hem that rises further in the middle has a bite out of it. */
+const HIGHEST_HEM = 0.3;
 
 /** Where the photo's front edge is at a level: down the lapel if open, then down the middle. */
 function frontEdge(
@@ -42,7 +49,7 @@ function bodyPins(front: Front, side: Side): Pin[] {
     mask,
     'bottomAt',
     [0, corner],
-    [side * (bodice.width[side](corner) - 1.5), corner],
+    [side * (bodice.width[side](corner) - CORNER_ALLOWANCE), corner],
   );
   const rows = Math.max(4, Math.ceil((body.hem - body.armpit) / ROW_CM) + 1);
 
@@ -58,7 +65,7 @@ function bodyPins(front: Front, side: Side): Pin[] {
         unwrapped(share),
       );
       const flatDip = Math.max(
-        -bodice.chest * 0.3,
+        -bodice.chest * HIGHEST_HEM,
         flatHem(unwrapped(share))[1] - 0.5 - corner,
       );
       return {
@@ -72,15 +79,17 @@ function bodyPins(front: Front, side: Side): Pin[] {
 /** Pins one half of the front to the figure. */
 export function frontPins(front: Front, side: Side): Pin[] {
   const { bodice, neck, body, yoke, gap } = front;
+  const { neckline } = yoke;
+  if (!neckline) return bodyPins(front, side);
   const onNeck = (down: number): Pin => ({
-    place: onNeckline(yoke.neckline, side, down),
-    cloth: onNeckline(neck, side, down),
+    place: onNeckline(neckline, side, down),
+    cloth: moved(onNeckline(neck, side, down), [0, NECK_ALLOWANCE], down),
   });
   if (!gap) {
     // A deep neckline would fight the pins in the middle of the armpit row.
     return [
       ...yoke.pins(side),
-      ...[0, 0.6, 1].map(onNeck),
+      ...NECK_PINS.map(onNeck),
       ...bodyPins(front, side).slice(2),
     ];
   }

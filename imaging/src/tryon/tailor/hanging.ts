@@ -1,6 +1,6 @@
 import { spaced } from '../../maths/numbers';
 import { curve, type Profile } from '../../maths/profile';
-import { LEVEL } from '../figure/builds';
+import { LEVEL } from '../figure/measurements';
 
 /** Centimetres between a garment and what it covers. */
 export const CLEARANCE = 0.55;

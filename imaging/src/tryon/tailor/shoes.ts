@@ -1,169 +1,138 @@
-import { clamp, spaced } from '../../maths/numbers';
+import type { Length } from '@almirah/core/schemas';
+
+import { lerp, ramp, spaced } from '../../maths/numbers';
 import {
-  boxOf,
-  flowing,
+  between,
+  moved,
   onSide,
   type Outline,
   type Point,
   SIDES,
-  turned,
-  within,
 } from '../../maths/points';
-import { ALPHA } from '../../raster/bitmap';
-import { type Cloth, cutFrom } from '../cloth/cloth';
-import { type Build, LEVEL } from '../figure/builds';
-import { legOf, tubeOf } from '../figure/figure';
-import type { Mannequin } from '../figure/mannequin';
-import { laidFlat, outlineAround, type Patch } from '../geometry/patch';
-import { findShoe, type Shoe } from '../landmarks/shoes';
-import { type Panel, UNSHADED } from '../paint/panel';
+import type { Build } from '../figure/builds';
+import { onAnkle, type Stance } from '../figure/extremities';
+import { tubeOf } from '../figure/figure';
+import { LEVEL } from '../figure/measurements';
+import { along } from '../geometry/patch';
+import { lookUp } from '../kinds/lookUp';
+import { SHOE_CUTS, type ShoeCut } from '../kinds/shoes';
+import {
+  FLASH,
+  GUSSET,
+  LACING,
+  type ShoeMaterial,
+  TOE_CAP,
+  TOE_SHINE,
+  upperOf,
+} from '../kinds/shoeUppers';
+import type { Mark, Ply } from '../paint/panel';
+import { bands, gleam, inked, oval, shade, strokes } from '../sketch/shapes';
+import { type Part, sketch } from '../sketch/sketch';
 
 import type { Piece } from './fitting';
+import { materialsOf } from './shoeMaterials';
 
-/** One shoe on a foot whose ankle is at x = 0 and whose toe turns to the right. */
-interface Shod {
-  place: Patch;
-  cloth: Patch;
-  /** The part of the foot that shows, and whether it is painted over the shoe. */
-  foot: Outline;
-  footInFront: boolean;
+/** Centimetres above the ankle that a boot of each length reaches. */
+const SHAFTS: Partial<Record<Length, number>> = {
+  ankle: 6,
+  calf: 19,
+  knee: 34,
+  thigh: 48,
+};
+/** In centimetres: between eyelets, half the way across, and a lace's width. */
+const LACES = { spacing: 1.45, across: [1.35, -0.45], width: 0.36 } as const;
+const CUFF = 3;
+const STRONGEST_SHINE = 0.34;
+
+export interface Shoes {
+  stance: Stance;
+  /** What the feet stand on, and what goes over them. */
+  soles: Ply[];
+  uppers: Ply[];
+  /** The level of their top edge. */
+  top: number;
 }
 
-/** In radians. A shoe that leans further is the other foot's, and is mirrored. */
-const TOE_IN = 0.3;
-
-/** The cloth with everything but these points of its mask rubbed out. */
-function isolated(cloth: Cloth, points: Outline): Cloth {
-  const { data, width, height } = cloth.texture;
-  const kept = data.slice();
-  for (let alpha = ALPHA; alpha < kept.length; alpha += 4) kept[alpha] = 0;
-  for (const point of points) {
-    const [cx, cy] = cloth.toTexture(point).map(Math.round) as [number, number];
-    for (let y = Math.max(0, cy - 2); y <= Math.min(height - 1, cy + 2); y++) {
-      for (let x = Math.max(0, cx - 2); x <= Math.min(width - 1, cx + 2); x++) {
-        const alpha = (y * width + x) * 4 + ALPHA;
-        kept[alpha] = data[alpha]!;
-      }
-    }
-  }
-  return { ...cloth, texture: { data: kept, width, height } };
-}
-
-/** Seen from above, a shoe only needs foreshortening, and the ankle set in its opening. */
-function fromFront(
-  { points, lean }: Shoe & { view: 'front' },
-  size: number,
-  ankle: number,
-  boots: boolean,
-): Shod {
-  const box = boxOf(points.map(point => turned(point, -lean)));
-  const [width, height] = [8.6 * size, (boots ? 22 : 17) * size];
-  const top = LEVEL.floor + 2.5 - height;
-  const opening = top + height * (boots ? 0.14 : 0.3);
-  return {
-    cloth: (across, down) =>
-      turned(within(box, [lean > TOE_IN ? 1 - across : across, down]), lean),
-    place: (across, down) => [
-      (across - 0.5) * width + 3.2 * down - 0.3,
-      top + down * height,
-    ],
-    foot: flowing([
-      [-ankle, top - 2],
-      [-ankle, opening - 2.2],
-      [0.4, opening],
-      [ankle + 0.2, opening - 2.2],
-      [ankle, top - 2],
-    ]),
-    footInFront: true,
-  };
-}
-
-/** Seen from the side, a shoe is shortened and dipped at the toe, as if turned half towards us. */
-function fromSide(
-  { points, toe }: Shoe & { view: 'side' },
-  size: number,
-  ankle: number,
-  namedBoots: boolean,
-): Shod {
-  const box = boxOf(points);
-  const boots = namedBoots || box.height > box.width;
-  const length = 18 * size;
-  const height =
-    clamp((box.height / (box.width || 1)) * 23, 9, boots ? 42 : 14) * size;
-  const place: Patch = (across, down) => [
-    across * length - ankle - 1.3,
-    LEVEL.floor - 2.5 + 5 * across - (1 - down) * height,
+function lacesUpTo(height: number): Mark<ShoeMaterial>[] {
+  const line: Outline =
+    height > 0 ? [...LACING, [0.5, -1], [0.3, 1 - height]] : LACING;
+  const rise = line[0]![1] - line.at(-1)![1];
+  const rungs = spaced(0, 1, Math.round(rise / LACES.spacing))
+    .map(along(line))
+    .map(middle => [
+      moved(middle, LACES.across, -1),
+      moved(middle, [0, -LACES.width]),
+      moved(middle, LACES.across),
+    ]);
+  return [
+    shade(bands([line], LACES.spacing), 0.22, 0.5),
+    shade(bands(rungs, 2 * LACES.width), 0.25),
+    inked(bands(rungs, LACES.width), 'laces'),
   ];
-  const cloth: Patch = (across, down) =>
-    within(box, [toe === 1 ? across : 1 - across, down]);
-  // The foot lies just above the sole, which for a high heel is the arch.
-  const sole = spaced(0.85, 0.3, 5).map((across): Point => {
-    const column = boxOf(
-      points.filter(([x]) => Math.abs(x - cloth(across, 0)[0]) < 1),
-    );
-    return place(
-      across,
-      (column.top + column.height - box.top) / (box.height || 1) - 0.17,
-    );
-  });
-  const [instep, heel] = [place(0.56, 0.52), sole.at(-1)!];
-  const top = place(0.2, 0)[1];
-  return {
-    place,
-    cloth,
-    foot: boots
-      ? []
-      : flowing([
-          [ankle, top - 3],
-          [ankle + 0.9, top + 2],
-          instep,
-          ...sole,
-          [0.2 - ankle, heel[1] - 3.4],
-          [-ankle, top - 3],
-        ]),
-    footInFront: false,
+}
+
+function detailsOf({ details }: ShoeCut, height: number): Mark<ShoeMaterial>[] {
+  const marks: Record<ShoeCut['details'][number], Mark<ShoeMaterial>[]> = {
+    laces: lacesUpTo(height),
+    'toe-cap': [inked(TOE_CAP, 'sole')],
+    flash: [inked(FLASH, 'trim')],
+    gusset: [shade(GUSSET, 0.45)],
+    cuff: [inked([oval([0, -height], 4 * CUFF, CUFF)], 'trim', 0.9)],
   };
+  return details.flatMap(detail => marks[detail]);
 }
 
-interface Shoes {
-  panels: Panel[];
-  /** The level at which the legs disappear into them. */
-  ankle: number;
+/** A boot's leg, in the units of the drawn foot, with its top edge dipping in front. */
+function shaftOf(build: Build, height: number, room: number): Outline {
+  const widen = onAnkle(build, 1)([1, 0])[0] - onAnkle(build, 1)([0, 0])[0];
+  const legAt = (y: number): number => build.leg.radius(LEVEL.ankle + y);
+  const radius = (y: number): number => {
+    const stiff = lerp(legAt(0), legAt(-height), -y / height);
+    return (
+      (Math.max(legAt(y), stiff) +
+        room * lerp(1, 1 / 2, ramp(y, -CUFF, CUFF))) /
+      widen
+    );
+  };
+  const corner: Point = [radius(-height), -height];
+  const dip = moved(between(corner, onSide(-1, corner), 0.5), [0, room / 2]);
+  return [...tubeOf({ centre: () => 0, radius }, -height, 2 * CUFF), dip];
 }
 
-/** The shoes on the figure's feet, or null if the photo does not allow it. */
-export function tailorShoes(
-  piece: Piece,
-  build: Build,
-  mannequin: Mannequin,
-): Shoes | null {
-  const boots = piece.type === 'boots';
-  const shoe = findShoe(piece.cloth.mask, boots);
-  if (!shoe) return null;
-  const cloth = isolated(piece.cloth, shoe.points);
-  const ankle = build.leg.radius(LEVEL.ankle - 3);
-  const size = piece.scale * (ankle / 2.6) ** 0.8;
-  const shod =
-    shoe.view === 'front'
-      ? fromFront(shoe, size, ankle, boots)
-      : fromSide(shoe, size, ankle, boots);
-  const top = shod.place(0.2, 0)[1];
+/** That kind of shoe, drawn on the feet in the colours and texture of its photo. */
+export function tailorShoes(piece: Piece, build: Build): Shoes {
+  const cut = lookUp(SHOE_CUTS, piece.kind);
+  const { stance, tread, heel, outlines, marks = [] } = upperOf(cut.upper);
+  const length = piece.length ?? piece.kind.garment!.length;
+  const height =
+    Math.max(0, ((length && SHAFTS[length]) ?? 0) - cut.lower) * piece.scale;
+  const shaft = height > 0 ? [shaftOf(build, height, cut.room)] : [];
+  const shin = strokes([spaced(-height, 0, 5).map(y => [-1, y])], 1);
+  const lowered = (by: number): Outline[] =>
+    tread.map(outline => outline.map(point => moved(point, [0, by])));
 
-  const panels = SIDES.flatMap(side => {
-    const leg = legOf(build, side);
-    const onFoot = ([x, y]: Point): Point =>
-      onSide(side, [x + leg.centre(y), y]);
-    const place: Patch = (across, down) => onFoot(shod.place(across, down));
-
-    const upper: Panel = {
-      ...cutFrom(cloth, laidFlat(place, shod.cloth, 4)),
-      outlines: [outlineAround(place)],
-      ...UNSHADED,
-    };
-    const shin = tubeOf(leg, top - 14, top).map(point => onSide(side, point));
-    if (shod.foot.length === 0) return [upper];
-    const foot = mannequin.skin([shod.foot.map(onFoot)], { form: [shin] });
-    return shod.footInFront ? [upper, foot] : [foot, upper];
-  });
-  return { panels, ankle: top + 2.5 };
+  const sole: Part<ShoeMaterial> = {
+    of: 'sole',
+    outlines: spaced(0, cut.sole, 3).flatMap(lowered),
+    roundness: 0.3,
+    marks: [shade(bands(lowered(cut.sole), 0.5), 0.35)],
+  };
+  const upper: Part<ShoeMaterial> = {
+    of: 'upper',
+    outlines: [...outlines, ...shaft],
+    marks: [
+      ...marks,
+      gleam([...TOE_SHINE, ...shin], cut.gloss * STRONGEST_SHINE, 1),
+      ...detailsOf(cut, height),
+    ],
+  };
+  const materials = materialsOf(piece, cut);
+  const onFeet = (parts: Part<ShoeMaterial>[]): Ply[] =>
+    SIDES.flatMap(side => sketch(parts, materials, onAnkle(build, side)));
+  return {
+    stance,
+    soles: onFeet(heel ? [heel, sole] : [sole]),
+    uppers: onFeet([upper]),
+    top: LEVEL.ankle - height,
+  };
 }

@@ -1,4 +1,4 @@
-import { clamp } from '../../maths/numbers';
+import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
 import {
   between,
   meanOfSides,
@@ -7,10 +7,11 @@ import {
   type Point,
   SIDES,
 } from '../../maths/points';
-import { curve } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
-import { type Build, LEVEL } from '../figure/builds';
-import { DELTOID, edgeOf, type Limb, shoulderCap } from '../figure/figure';
+import type { Swatch } from '../cloth/swatch';
+import type { Build, Limb } from '../figure/builds';
+import { DELTOID, edgeOf, shoulderCap } from '../figure/figure';
+import { LEVEL } from '../figure/measurements';
 import {
   along,
   type Edge,
@@ -20,113 +21,168 @@ import {
   sagging,
   wrapped,
 } from '../geometry/patch';
+import type { UpperCut } from '../kinds/cuts';
+import { CUFFS, ROOM, type SleeveLength } from '../kinds/labels';
 import type { Bodice } from '../landmarks/bodice';
 import { findSleeves } from '../landmarks/sleeve';
-import type { Panel } from '../paint/panel';
+import type { Ply } from '../paint/panel';
+import { bands, shade } from '../sketch/shapes';
+import { madeOf } from '../sketch/sketch';
 
-import type { UpperCut } from './cuts';
-import { CLOTH_FINISH, TUBE_RADIUS } from './fitting';
+import { flatChestOf } from './body';
+import { bunched, creasesOf } from './drape';
+import { CLOTH_FINISH, type Piece } from './fitting';
 
 /** Sleeves are sewn last, when the arms have moved to clear all the clothes. */
 export interface Sleeves {
   /** The level of the cuffs. */
   cuff: number;
-  sew(arm: Limb): Panel[];
+  /** `shorter` is in centimetres, to let the cuffs beneath show. */
+  sew(arm: Limb, shorter: number): Ply;
 }
 
-const FULL_LENGTH = LEVEL.wrist - LEVEL.shoulder;
-/** In centimetres. Sleeves crumple when laid out, so one this long reaches the wrist. */
-const NEARLY_FULL = 40;
-/** Short sleeves: the longest, which stops above the elbow, the usual one, and a cap. */
-const LONGEST_SHORT = 25;
-const SHORT = 19;
-const CAP = 11;
+interface Armhole {
+  tip: Point;
+  armpit: Point;
+  yoke: Outline;
+  padding: number;
+}
 
-function lengthOf(measured: number, bodice: Bodice, cut: UpperCut): number {
-  if (cut.sleeves === 'long') return FULL_LENGTH;
-  const short = cut.sleeves === 'short';
-  if (short && bodice.sleeves === 'alongside') return (CAP + SHORT) / 2;
-  if (measured > (short ? FULL_LENGTH : NEARLY_FULL)) return FULL_LENGTH;
-  return clamp(measured, CAP, short ? LONGEST_SHORT : NEARLY_FULL);
+/** Sleeves crumple when laid out, so one that measures more centimetres than this is long. */
+const LONGEST_SHORT = 33;
+/** A sleeve in the photo is stretched to at most this many times its length, and squeezed to this share. */
+const STRETCH = { most: 2.2, least: 0.66 };
+/** The radius of a sleeve when worn, for each centimetre of its flat width. */
+const TUBE_RADIUS = 1 / Math.PI;
+/** Centimetres round the arm: the least, the shares of padding and ease, and the most that a wide cuff adds. */
+const SLACK = { least: 0.25, ofPadding: 0.6, ofEase: 0.2, flare: 0.7 };
+/** In centimetres: a cuff's height, the cloth gathered into it, the dip of its edge and the curve of the armhole. */
+const CUFF = { height: 4.2, gathers: 3, dip: 0.5 };
+const ARMHOLE_CURVE = 3;
+const SEAM = { width: 0.2, shade: 0.25 };
+
+function lengthOf(
+  piece: Piece,
+  cut: UpperCut,
+  bodice: Bodice,
+  measured: number,
+): SleeveLength {
+  const isSeen = cut.sleeves !== 'usual' && bodice.sleeves === 'spread';
+  const label = piece.sleeves ?? (isSeen ? null : piece.kind.garment!.sleeves);
+  if (label && label !== 'sleeveless' && label !== 'strapless') return label;
+  return measured > LONGEST_SHORT ? 'long' : 'short';
+}
+
+/** The right sleeve, across from the underarm and down from the armhole. */
+function patternOf(
+  sleeve: Limb,
+  cuff: number,
+  { tip, armpit }: Armhole,
+): Patch {
+  const outer = along([
+    ...shoulderCap(tip, sleeve),
+    ...edgeOf(sleeve, 1, DELTOID, cuff),
+  ]);
+  const inner = along(
+    edgeOf(sleeve, -1, armpit[1], Math.max(cuff, armpit[1]) + CUFF.dip),
+  );
+  const seam: Edge = share => {
+    const [x, y] = between(inner(0), tip, share);
+    return [x - ARMHOLE_CURVE * share * (1 - share), y];
+  };
+  return patch(inner, outer, {
+    top: seam,
+    bottom: sagging(inner(1), outer(1), CUFF.dip),
+  });
 }
 
 export function tailorSleeves(
-  cloth: Cloth,
-  bodice: Bodice,
+  piece: Piece,
+  {
+    cloth,
+    swatch,
+    bodice,
+  }: { cloth: Cloth; swatch: () => Swatch; bodice: Bodice },
   cut: UpperCut,
   build: Build,
-  armhole: { tip: Point; armpit: Point; yoke: Outline; padding: number },
+  armhole: Armhole,
 ): Sleeves {
   const flat = findSleeves(cloth.mask, bodice);
-  const length = lengthOf(
-    meanOfSides(side => flat[side].length) * build.flatChest,
-    bodice,
-    cut,
-  );
-  const cuff =
-    LEVEL.shoulder + length + (length === FULL_LENGTH ? armhole.padding : 0);
+  const flatChest = flatChestOf(build);
+  const measured = meanOfSides(side => flat[side].length) * flatChest;
+  const label = lengthOf(piece, cut, bodice, measured);
+  const [highest, lowest] = CUFFS[label];
+  const level =
+    bodice.sleeves === 'spread'
+      ? clamp(LEVEL.shoulder + measured, highest, lowest)
+      : lerp(highest, lowest, cut.collar === 'shirt' ? 0.5 : 0);
+  const isGathered = cut.cuff === 'gathered' && label !== 'short';
   const ownRadius =
-    meanOfSides(side => flat[side].width) * build.flatChest * TUBE_RADIUS;
-  const room = 0.2 + armhole.padding * 0.6 + cut.ease * 0.2;
+    meanOfSides(side => flat[side].width) * flatChest * TUBE_RADIUS;
+  const snug = SLACK.least + armhole.padding * SLACK.ofPadding;
+  const slack = snug + cut.ease * SLACK.ofEase;
+  const extra = ROOM[piece.fit ?? 'seen'].sleeve;
 
-  const sew = (arm: Limb): Panel[] => {
-    const end = clamp(
-      ownRadius,
-      arm.radius(cuff) + room * 0.8,
-      arm.radius(cuff) + room + 0.9,
-    );
-    const taper = curve([
-      [DELTOID, arm.radius(DELTOID) + room],
-      [Math.max(cuff, DELTOID + 6), end],
-    ]);
-    const sleeve: Limb = {
-      centre: arm.centre,
-      radius: y => Math.max(taper(y), arm.radius(y) + room * 0.6),
+  const sew = (arm: Limb, shorter: number): Ply => {
+    const cuff = level - shorter;
+    const length = cuff - LEVEL.shoulder;
+    const end =
+      clamp(ownRadius - arm.radius(cuff), slack, slack + SLACK.flare) + extra;
+    const band = cuff - CUFF.height;
+    const elbow = bunched(LEVEL.elbow);
+    const radius = (y: number): number => {
+      const down = clamp(
+        (y - DELTOID) / (Math.max(cuff, LEVEL.ribs) - DELTOID),
+        0,
+        1,
+      );
+      const tube = lerp(
+        arm.radius(DELTOID) + slack,
+        arm.radius(cuff) + end,
+        down,
+      );
+      const full = Math.max(tube, arm.radius(y) + snug) + elbow(y);
+      return isGathered
+        ? lerp(full, arm.radius(y) + snug, ramp(y, band - CUFF.gathers, band))
+        : full;
     };
-    const outer = along([
-      ...shoulderCap(armhole.tip, sleeve),
-      ...edgeOf(sleeve, 1, DELTOID + 0.1, Math.max(cuff, DELTOID + 0.5)),
-    ]);
-    const innerEnd = Math.max(cuff + 1, armhole.armpit[1] + 1);
-    const inner = along(
-      edgeOf(sleeve, -1, armhole.armpit[1], innerEnd).map(([x, y]): Point => [
-        Math.max(
-          x,
-          Math.min(armhole.armpit[0] - 1, arm.centre(y) - arm.radius(y) - 0.3),
-        ),
-        y,
-      ]),
-    );
-    const [underarm, tip] = [inner(0), outer(0)];
-    const seam: Edge = share => {
-      const [x, y] = between(underarm, tip, share);
-      return [x - 3 * share * (1 - share), y];
-    };
-    const right = patch(inner, outer, {
-      top: seam,
-      bottom: sagging(inner(1), outer(1), 0.5),
-    });
+    const right = patternOf({ centre: arm.centre, radius }, cuff, armhole);
 
     return SIDES.map(side => {
       const place: Patch = (across, down) => onSide(side, right(across, down));
+      const outlines = [outlineOf(place)];
+      const stretch = length / (flat[side].length * flatChest);
       // A short sleeve found beside the body takes only the top of that strip.
-      const used = Math.min(
-        1,
-        (1.5 * length) / (flat[side].length * build.flatChest),
-      );
-      const pins = wrapped(
-        place,
-        (across, down) => flat[side].cloth(across, down * used),
-        length > LONGEST_SHORT ? 7 : 4,
+      const used = Math.min(1, stretch / STRETCH.least);
+      const strip: Patch = (across, down) =>
+        flat[side].cloth(across, down * used);
+      const cuffSeam = spaced(0, 1, 7).map(across =>
+        place(across, 1 - CUFF.height / length),
       );
       return {
         ...CLOTH_FINISH,
-        ...cutFrom(cloth, pins),
-        outlines: [outlineOf(place)],
+        outlines,
+        ...(stretch > STRETCH.most
+          ? madeOf(swatch(), outlines)
+          : cutFrom(cloth, wrapped(place, strip, label === 'short' ? 4 : 7))),
         form: [armhole.yoke],
         fadeIn: 'shadow',
+        marks: [
+          ...(label === 'short'
+            ? []
+            : [
+                creasesOf(
+                  place,
+                  (LEVEL.ribs - LEVEL.shoulder) / length,
+                  length,
+                ),
+              ]),
+          ...(isGathered
+            ? [shade(bands([cuffSeam], SEAM.width), SEAM.shade)]
+            : []),
+        ],
       };
     });
   };
-  return { cuff, sew };
+  return { cuff: level, sew };
 }

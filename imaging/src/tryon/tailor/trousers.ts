@@ -1,147 +1,323 @@
-import { clamp, lerp, ramp, type Range } from '../../maths/numbers';
-import { distance, meanOfSides, sided, SIDES } from '../../maths/points';
-import { curve, smoothed } from '../../maths/profile';
+import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
+import {
+  distance,
+  meanOfSides,
+  type Outline,
+  type Side,
+  type Sided,
+  sided,
+  SIDES,
+} from '../../maths/points';
+import { curve, type Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
-import { LEVEL } from '../figure/builds';
+import type { Swatch } from '../cloth/swatch';
+import type { Build } from '../figure/builds';
 import { legOf } from '../figure/figure';
+import { LEVEL } from '../figure/measurements';
 import {
   type Edge,
   laidFlat,
   outlineOf,
-  type Patch,
   patch,
   sagging,
   straight,
   unwrapped,
   wrapped,
 } from '../geometry/patch';
-import { findTrousers } from '../landmarks/lower';
+import { LOWER_CUTS } from '../kinds/cuts';
+import { HEMS, ROOM } from '../kinds/labels';
+import { lookUp } from '../kinds/lookUp';
+import { findTrousers, type TrouserLeg } from '../landmarks/lower';
+import type { Panel } from '../paint/panel';
+import { bands, gleam, shade, strokes } from '../sketch/shapes';
+import { madeOf } from '../sketch/sketch';
 
-import { LOWER_HEMS } from './cuts';
+import { bunched, creasesOf } from './drape';
 import {
   CLOTH_FINISH,
   covered,
   type Fitting,
   type Piece,
   type Tailored,
-  TUBE_RADIUS,
 } from './fitting';
 import { CLEARANCE } from './hanging';
 
-/** Half the hips of trousers laid flat, in centimetres. It gives the photo its scale. */
-const FLAT_HIP = 24.5;
-const WIDEST_LEG = 10;
-/** Without a gap between the legs, shorts would read as a skirt. */
-const LEG_GAP = 0.8;
-/** The floor between two legs is what a cut-out most often keeps, so this share is left off. */
-const INSEAM_ALLOWANCE = 0.08;
-const FORK = LEVEL.crotch + 2.5;
+/** Where trousers begin and end on the figure. */
+export interface Legs {
+  waistband: number;
+  /** The level of the top of the shoes, which narrow trousers go inside. */
+  boots: number;
+}
+
+interface Shape extends Legs {
+  hem: number;
+  /** By level: a leg's radius, from the limb's own (0) to the thigh's (1). */
+  fullness: Profile;
+  gathered: boolean;
+}
+
+export interface TailoredLegs extends Tailored {
+  inBoots: boolean;
+}
+
+/** What gives a photo its scale, in centimetres: half the hips laid flat, and a full-length leg. */
+const FLAT = { hip: 24.5, length: 100 };
+/** The flat width in centimetres of a leg that clings (0) and of one that falls straight (1), from fork to ankle. */
+const FLAT_LEG = {
+  clinging: curve([
+    [LEVEL.crotch, 22],
+    [LEVEL.knee, 14],
+    [LEVEL.ankle, 10.5],
+  ]),
+  straight: curve([
+    [LEVEL.crotch, 31],
+    [LEVEL.knee, 26],
+    [LEVEL.ankle, 25],
+  ]),
+};
+/** Shares of the way down: where the hips and the legs are measured, and where the seat's pins stop. */
+const MEASURED_AT = { hip: 0.6, leg: [0.15, 0.55, 0.92], seatPins: 0.7 };
+/** In centimetres. Without a gap between the legs, shorts would read as a skirt. */
+const LEG_GAP = { width: 0.5, opens: 0.16, shadow: 1.6, shade: 0.45 };
+/** The floor beside a leg is what a cut-out most often keeps, so only this much across is used. */
+const USED_ACROSS = [0.08, 0.98] as const;
+const FORK = LEVEL.crotch + 1;
+/** In centimetres: the dips of the waistband and the hems, a cuff's height, and the overlap at the fly. */
+const DIP = { waist: 1.2, hem: 0.8, shorts: 3.6 };
+const CUFF = 5;
+const FLY = 0.1;
+/** Trousers no fuller than this at the shin go inside boots. */
+const INTO_BOOTS = 0.6;
+/** Centimetres by which a full hem falls further, on to the shoe. */
+const OVER_SHOE = 5;
+const SUIT = { fullness: 0.4, crease: { width: 0.5, gleam: 0.09 } };
+
+function halfOf(
+  build: Build,
+  side: Side,
+  shape: Shape,
+): TrouserLeg & { outer: Profile } {
+  const { waistband, hem, fullness, gathered } = shape;
+  const limb = legOf(build, side);
+  const thigh = limb.radius(LEVEL.seat);
+  // Loose cloth bridges the knee and the ankle, instead of following them in.
+  const bridged = (y: number): number =>
+    lerp(
+      limb.radius(y),
+      Math.max(limb.radius(y), build.calf),
+      ramp(fullness(y), 0, SUIT.fullness),
+    );
+  const levels = spaced(FORK, hem, 9);
+  const hung = curve(
+    levels.map(y => [y, lerp(bridged(y), thigh, fullness(y) ** 2)]),
+  );
+  const axis = curve(
+    levels.map(y => {
+      const plumb = lerp(
+        limb.centre(LEVEL.seat),
+        limb.centre(LEVEL.ankle),
+        (y - LEVEL.seat) / (LEVEL.ankle - LEVEL.seat),
+      );
+      return [
+        y,
+        Math.max(
+          hung(y),
+          lerp(limb.centre(y), plumb, Math.min(1, fullness(y))),
+        ),
+      ];
+    }),
+  );
+  const ankle = bunched(LEVEL.ankle - CUFF);
+  const border =
+    (edge: Side): Profile =>
+    y => {
+      const skin = limb.centre(y) + edge * limb.radius(y);
+      const beyond = Math.max(0, edge * (axis(y) - skin) + hung(y)) + ankle(y);
+      const loose = gathered ? 1 - ramp(y, hem - 3 * CUFF, hem - CUFF) : 1;
+      return skin + edge * (CLEARANCE + beyond * loose);
+    };
+  const hip = (y: number): number => build.trunk(y) + CLEARANCE;
+  const outer = (y: number): number =>
+    lerp(hip(y), border(1)(y), ramp(y, LEVEL.hip, LEVEL.thigh - CUFF));
+  const inner = (y: number): number =>
+    Math.min(
+      Math.max(
+        Math.min(LEG_GAP.width, limb.centre(y) - limb.radius(y)),
+        border(-1)(y),
+      ),
+      (y - FORK) * LEG_GAP.opens,
+    ) - FLY;
+  const seam =
+    (x: Profile, from: number, to: number): Edge =>
+    down => [side * x(lerp(from, to, down)), lerp(from, to, down)];
+
+  const [inseam, outseam] = [
+    seam(inner, FORK, hem),
+    seam(
+      outer,
+      FORK,
+      hem - lerp(DIP.shorts, DIP.hem, ramp(hem, LEVEL.seat, LEVEL.knee)),
+    ),
+  ];
+  const front = waistband + DIP.waist;
+  return {
+    outer,
+    leg: patch(inseam, outseam, {
+      bottom: sagging(inseam(1), outseam(1), DIP.hem),
+    }),
+    seat: patch(
+      straight([-side * FLY, front], inseam(0)),
+      seam(outer, waistband, FORK),
+      {
+        top: share => [
+          side * lerp(-FLY, hip(waistband), share),
+          front - DIP.waist * share ** 2,
+        ],
+      },
+    ),
+  };
+}
+
+function sew(
+  { build, girth }: Fitting,
+  shape: Shape,
+  clothOf: (
+    side: Side,
+    half: TrouserLeg,
+    outlines: Outline[],
+  ) => Pick<Panel, 'texture' | 'pins' | 'marks'>,
+): TailoredLegs {
+  const { hem, boots } = shape;
+  const isTall = boots < LEVEL.shin;
+  const inBoots =
+    hem > boots && shape.fullness(LEVEL.shin) < INTO_BOOTS / (isTall ? 1 : 2);
+  const tucked = inBoots && boots < LEVEL.ankle;
+  const fullness: Profile = y =>
+    shape.fullness(y) * (tucked ? 1 - ramp(y, boots - 4 * CUFF, boots) : 1);
+  const halves: Sided<TrouserLeg & { outer: Profile }> = sided(side =>
+    halfOf(build, side, { ...shape, fullness }),
+  );
+  return {
+    inBoots: tucked,
+    panels: SIDES.map(side => {
+      const half = halves[side];
+      const outlines = [outlineOf(half.seat), outlineOf(half.leg)];
+      const { marks = [], ...cloth } = clothOf(side, half, outlines);
+      const onShoe = creasesOf(
+        half.leg,
+        (LEVEL.ankle - CUFF - FORK) / (hem - FORK),
+        hem - FORK,
+      );
+      const inseam = spaced(0, 1, 5).map(down => half.leg(0, down));
+      const between = shade(bands([inseam], LEG_GAP.shadow), LEG_GAP.shade, 1);
+      return {
+        ...CLOTH_FINISH,
+        ...cloth,
+        outlines,
+        form: [outlineOf(halves[side === 1 ? -1 : 1].seat)],
+        marks: [...marks, hem > LEVEL.shin ? onShoe : between],
+      };
+    }),
+    girth: covered(
+      girth,
+      sided(side => halves[side].outer),
+      shape.waistband,
+      hem,
+    ),
+  };
+}
 
 /** Trousers or shorts from pressed cloth; with `waistLevel`, the legs of a jumpsuit. */
 export function tailorTrousers(
   piece: Piece,
   cloth: Cloth,
-  { build, girth }: Fitting,
-  waistband: number,
+  fitting: Fitting,
+  legs: Legs,
   waistLevel?: number,
-): Tailored {
-  const long = piece.type !== 'shorts';
+): TailoredLegs {
+  const { build } = fitting;
+  const cut = lookUp(LOWER_CUTS, piece.kind);
+  const hems = piece.length ? HEMS[piece.length] : cut.hem;
+  const long = hems[0] > LEVEL.knee;
   const flat = findTrousers(cloth.mask, long, waistLevel);
   const across = (part: 'seat' | 'leg', down: number): number =>
     meanOfSides(side =>
       distance(flat[side][part](0, down), flat[side][part](1, down)),
     );
-  const centimetres = FLAT_HIP / Math.max(1, across('seat', 0.6));
-  const length =
-    meanOfSides(side =>
-      distance(flat[side].seat(0.6, 0), flat[side].leg(0.5, 1)),
-    ) * centimetres;
-  const hems: Range = long ? LOWER_HEMS.long : LOWER_HEMS.shorts;
-  const usualHem = clamp(build.waistband + length, ...hems);
+  const length = meanOfSides(side =>
+    distance(flat[side].seat(0.5, 0), flat[side].leg(0.5, 1)),
+  );
+  const byHips = FLAT.hip / Math.max(1, across('seat', MEASURED_AT.hip));
+  const usualHem = clamp(build.waistband + length * byHips, ...hems);
+  // Baggy trousers have wide hips too, so where their length is known it has an equal say.
+  const centimetres =
+    usualHem > LEVEL.shin
+      ? lerp(byHips, FLAT.length / Math.max(1, length), 0.5)
+      : byHips;
+  const fullness = curve(
+    MEASURED_AT.leg.map(down => {
+      const y = lerp(FORK, usualHem, down);
+      const [least, most] = [FLAT_LEG.clinging(y), FLAT_LEG.straight(y)];
+      const seen =
+        (across('leg', down) * centimetres * piece.scale - least) /
+        (most - least);
+      return [y, clamp(seen, ...ROOM[piece.fit ?? 'seen'].leg)];
+    }),
+  );
+
+  const gathered = long && cut.cuff === 'gathered';
+  const overShoe =
+    usualHem > LEVEL.shin && !gathered
+      ? OVER_SHOE * ramp(fullness(LEVEL.ankle), 0, INTO_BOOTS)
+      : 0;
   const hem = clamp(
-    waistband + (usualHem - build.waistband) * piece.scale,
-    FORK + 4,
-    LEVEL.ankle + 2,
+    legs.waistband +
+      cut.rise +
+      (usualHem + overShoe - build.waistband) * piece.scale,
+    FORK + CUFF,
+    LEVEL.ankle + OVER_SHOE,
   );
-  const own = curve(
-    [0.1, 0.5, 0.8, 0.97].map(down => [
-      lerp(FORK, hem, down),
-      Math.min(
-        WIDEST_LEG,
-        across('leg', down) * centimetres * TUBE_RADIUS * piece.scale,
+  const shape = { ...legs, hem, fullness, gathered };
+  return sew(fitting, shape, (side, half) => {
+    const { seat, leg } = flat[side];
+    const { seatPins } = MEASURED_AT;
+    return cutFrom(cloth, [
+      ...laidFlat(
+        (share, down) => half.seat(share, down * seatPins),
+        (share, down) => seat(unwrapped(share), down * seatPins),
+        4,
       ),
-    ]),
-  );
-  const hip = (y: number): number => build.trunk(y) + CLEARANCE + 0.15;
-
-  const halves = sided(side => {
-    const limb = legOf(build, side);
-    const radius = smoothed(
-      y => Math.max(own(y), limb.radius(y) + CLEARANCE),
-      5,
-    );
-    const free = (y: number): number => ramp(y, FORK - 4, FORK + 22);
-    const centre = (y: number): number =>
-      Math.max(limb.centre(y), radius(y) - 1);
-    const outer = (y: number): number =>
-      lerp(hip(y), centre(y) + radius(y), free(y));
-    const inner = (y: number): number =>
-      Math.min(
-        Math.max(LEG_GAP, centre(y) - radius(y)),
-        (y - FORK) * 0.14 - 0.1,
-      );
-    const edge =
-      (x: (y: number) => number, from: number, to: number): Edge =>
-      down => [side * x(lerp(from, to, down)), lerp(from, to, down)];
-
-    const [inseam, outseam] = [
-      edge(inner, FORK, hem),
-      edge(outer, FORK, long ? hem : hem - 1.5),
-    ];
-    const leg = patch(inseam, outseam, {
-      bottom: sagging(inseam(1), outseam(1), 0.9),
-    });
-    const waist = sagging(
-      [-side * hip(waistband), waistband],
-      [side * hip(waistband), waistband],
-      1.2,
-    );
-    // The halves overlap a little, so that no skin shows along the fly.
-    const seat = patch(
-      straight([-side * 0.1, waistband + 1.2], inseam(0)),
-      edge(outer, waistband, FORK),
-      { top: share => waist(lerp(0.496, 1, share)) },
-    );
-    const flatSeat: Patch = (share, down) =>
-      flat[side].seat(unwrapped(share), down);
-    const upper =
-      (shape: Patch): Patch =>
-      (share, down) =>
-        shape(share, down * 0.7);
-    return {
-      outer,
-      seat: outlineOf(seat),
-      leg: outlineOf(leg),
-      pins: [
-        ...laidFlat(upper(seat), upper(flatSeat), 4),
-        ...wrapped(
-          leg,
-          (share, down) =>
-            flat[side].leg(lerp(INSEAM_ALLOWANCE, 0.98, share), down),
-          long ? 7 : 3,
-        ),
-      ],
-    };
+      ...wrapped(
+        half.leg,
+        (share, down) => leg(lerp(...USED_ACROSS, share), down),
+        long ? 7 : 3,
+      ),
+    ]);
   });
+}
 
-  const width = sided(side => halves[side].outer);
-  return {
-    panels: SIDES.map(side => ({
-      ...CLOTH_FINISH,
-      ...cutFrom(cloth, halves[side].pins),
-      outlines: [halves[side].seat, halves[side].leg],
-      form: [halves[side === 1 ? -1 : 1].seat],
-    })),
-    girth: covered(girth, width, waistband, hem),
+/** A suit's photo shows its jacket, so the trousers are made from the same cloth. */
+export function tailorSuitTrousers(
+  cloth: Swatch,
+  fitting: Fitting,
+  legs: Legs,
+): TailoredLegs {
+  const shape = {
+    ...legs,
+    hem: LEVEL.ankle + OVER_SHOE,
+    fullness: () => SUIT.fullness,
+    gathered: false,
   };
+  return sew(fitting, shape, (_side, half, outlines) => ({
+    ...madeOf(cloth, outlines),
+    marks: [
+      gleam(
+        strokes(
+          [spaced(0, 1, 12).map(down => half.leg(0.5, down))],
+          SUIT.crease.width,
+        ),
+        SUIT.crease.gleam,
+      ),
+    ],
+  }));
 }

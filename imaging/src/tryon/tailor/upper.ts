@@ -1,4 +1,6 @@
-import { spaced } from '../../maths/numbers';
+import { once } from 'es-toolkit/function';
+
+import { ramp, spaced } from '../../maths/numbers';
 import {
   enclosed,
   mirrored,
@@ -11,15 +13,28 @@ import {
 } from '../../maths/points';
 import { curve, type Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
-import { type Build, LEVEL } from '../figure/builds';
-import { paired } from '../figure/details';
+import { type Swatch, swatchOf } from '../cloth/swatch';
+import type { Build } from '../figure/builds';
+import { shoulderCap } from '../figure/figure';
+import { LEVEL } from '../figure/measurements';
+import { THIN_STRAPS } from '../kinds/collars';
+import type { UpperCut } from '../kinds/cuts';
 import { findBodice } from '../landmarks/bodice';
-import { findNeck } from '../landmarks/neck';
+import { findNeck, type Neck } from '../landmarks/neck';
 import { onNeckline } from '../landmarks/neckline';
-import type { Panel } from '../paint/panel';
+import { shaded } from '../paint/colour';
+import { type Panel, type Ply, UNSHADED } from '../paint/panel';
+import { bands, shade } from '../sketch/shapes';
+import { madeOf, sketch } from '../sketch/sketch';
 
-import { type Styling, tailorBody } from './body';
-import type { UpperCut } from './cuts';
+import { flatChestOf, type Setting, tailorBody } from './body';
+import {
+  collarClothOf,
+  drawnCollarOf,
+  roundNeck,
+  tailorLapels,
+} from './collar';
+import { type Flutes, flutesOf } from './drape';
 import {
   CLOTH_FINISH,
   covered,
@@ -32,61 +47,84 @@ import { type Sleeves, tailorSleeves } from './sleeves';
 import { tailorYoke } from './yoke';
 
 export interface TailoredUpper extends Tailored {
+  /** The inside of its back, which shows behind the body when it is open. */
+  lining: Ply;
+  collar: { style: Neck['collar']; plies: Ply[] };
   sleeves: Sleeves | null;
 }
 
 /** Centimetres that the first garment stands off the shoulders, and each further one. */
-const PADDING = { first: 0.35, further: 0.45 };
+const PADDING = { first: 0.35, further: 0.4 };
+/** An open front hugs the neck, and falls wider towards the hem: centimetres beyond the neck's side. */
+const OPEN_FRONT = curve([
+  [LEVEL.neck - 2, 0],
+  [LEVEL.shoulder, 0.7],
+  [LEVEL.bust, 0.7],
+  [LEVEL.waist, 0.9],
+  [LEVEL.hip, 2.6],
+  [LEVEL.ankle, 7],
+]);
+/** Centimetres of each open layer that show beside the next. */
+const LAYER_SHOWN = 3.4;
+/** The shadow along a turned edge: its width in centimetres, and its depth. */
+const TURNED_EDGE = { width: 0.5, shade: 0.18 };
+/** In 256ths. */
+const LINING_SHADE = 130;
 
-/** An open front hugs the neck, and falls a little wider towards the hem. */
-function openFront({ neck }: Build): Profile {
-  return curve([
-    [LEVEL.neck - 1.4, neck - 0.2],
-    [LEVEL.shoulder, neck + 0.9],
-    [LEVEL.armpit + 5, neck + 0.9],
-    [LEVEL.hip, neck + 2],
-    [LEVEL.ankle, neck + 6],
-  ]);
+function openFront({ neck }: Build, overOpen: number): Profile {
+  return y =>
+    neck +
+    OPEN_FRONT(y) +
+    overOpen * LAYER_SHOWN * ramp(y, LEVEL.eyes, LEVEL.armpit);
 }
 
-function halfOutline({ yoke, body }: Front, side: Side): Outline {
+function halfOutline(
+  { yoke, body }: Front,
+  side: Side,
+  flutes: Flutes,
+): Outline {
   const width = body.width[side];
+  const hemAt = (share: number): number =>
+    body.end + body.dip * (1 - share ** 2) + flutes.dip(side * share);
   const half: Outline = [
     [0, yoke.edge[0]![1]],
     ...yoke.edge,
-    ...spaced(body.armpit, body.end, 40).map((y): Point => [width(y), y]),
-    ...spaced(1, 0, 12).map((share): Point => [
+    ...spaced(body.armpit, hemAt(1), 40).map((y): Point => [width(y), y]),
+    ...spaced(1, 0, 30).map((share): Point => [
       width(body.end) * share,
-      body.end + body.dip * (1 - share ** 2),
+      hemAt(share),
     ]),
   ];
   return half.map(point => onSide(side, point));
 }
 
-/** What is cut away so that the neck, and any top beneath, show in front of the back. */
-function opening({ yoke: { neckline }, gap }: Front): Outline {
-  if (gap) return mirrored(spaced(0, LEVEL.floor, 80).map(y => [gap(y), y]));
-  const edge = spaced(0, Math.PI / 2, 20).map(angle =>
-    onNeckline(neckline, 1, Math.sin(angle)),
-  );
-  return mirrored([[neckline.ends[1][0] - 0.4, 0], ...edge]);
+/** The right edge of what is cut away, for the neck and any top beneath to show. */
+function openingOf({ yoke: { neckline }, gap }: Front): Outline {
+  if (gap) return spaced(0, LEVEL.floor, 80).map(y => [gap(y), y]);
+  return neckline
+    ? spaced(0, Math.PI / 2, 20).map(angle =>
+        onNeckline(neckline, 1, Math.sin(angle)),
+      )
+    : [];
 }
 
 function panelsOf(
   front: Front,
+  opening: Outline,
   cloth: Cloth,
   cut: UpperCut,
-  { chest }: Build,
-): Panel[] {
-  const halves = sided(side => halfOutline(front, side));
+  build: Build,
+): Ply {
+  const flutes = flutesOf(front.body.width, front.body.end);
+  const halves = sided(side => halfOutline(front, side, flutes));
   const whole = enclosed(halves[1], halves[-1]);
-  const { tip } = front.yoke;
+  const hasSleeves = ['spread', 'alongside'].includes(front.bodice.sleeves);
   // Lit as one form with the tops of the sleeves, or the shoulders would look puffed.
   const shoulders = mirrored([
-    tip,
-    [tip[0] + 3.5, LEVEL.shoulder + 4],
-    [tip[0] + 5, front.body.armpit],
+    ...shoulderCap(front.yoke.tip, build.arm),
+    [0, LEVEL.hip],
   ]);
+  const holes = opening[0] ? [mirrored([[opening[0][0], 0], ...opening])] : [];
   const panel = (outline: Outline, sides: readonly Side[]): Panel => ({
     ...CLOTH_FINISH,
     ...cutFrom(
@@ -94,13 +132,27 @@ function panelsOf(
       sides.flatMap(side => frontPins(front, side)),
     ),
     outlines: [outline],
-    holes: [opening(front)],
-    form: front.bodice.sleeves === 'none' ? [whole] : [whole, shoulders],
-    bumps: paired({ ...chest, height: chest.height / (1 + cut.ease * 0.6) }),
+    holes,
+    form: hasSleeves ? [whole, shoulders] : [whole],
+    bumps: build.bosom.map(bump => ({
+      ...bump,
+      height: bump.height / (1 + cut.ease / 2),
+    })),
+    marks: [
+      ...flutes.marks,
+      shade(bands(holes, TURNED_EDGE.width), TURNED_EDGE.shade),
+    ],
   });
   return front.gap
     ? SIDES.map(side => panel(halves[side], [side]))
     : [panel(whole, SIDES)];
+}
+
+function liningOf({ body }: Front, { colour }: Swatch): Panel {
+  const back = mirrored(
+    spaced(body.armpit, body.end, 12).map(y => [body.width[1](y) - 1, y]),
+  );
+  return { ...UNSHADED, ...madeOf(shaded(colour, LINING_SHADE), [back]) };
 }
 
 /** A top, a layer or a dress from pressed cloth. */
@@ -109,31 +161,62 @@ export function tailorUpper(
   cloth: Cloth,
   cut: UpperCut,
   fitting: Fitting,
-  styling: Styling,
+  setting: Setting,
 ): TailoredUpper {
   const { build, girth } = fitting;
-  const bodice = findBodice(cloth.mask, cut);
-  const found = {
-    mask: cloth.mask,
-    bodice,
-    neck: findNeck(cloth, bodice, cut),
-  };
-  const body = tailorBody(found, piece, cut, fitting, styling);
-  const padding = PADDING.first + PADDING.further * styling.over;
+  const { mask } = cloth;
+  const bodice = findBodice(mask, cut, {
+    stated: piece.sleeves,
+    usual: piece.kind.garment!.sleeves ?? 'sleeveless',
+  });
+  const neck = findNeck(cloth, bodice, cut);
+  const found = { mask, bodice, neck };
+  const longest = Math.max(mask.box.width, mask.box.height);
+  const swatch = once(() =>
+    swatchOf(piece, (longest * flatChestOf(build)) / bodice.chest),
+  );
+
+  const body = tailorBody(found, piece, cut, fitting, setting);
+  const padding = PADDING.first + PADDING.further * setting.over;
   const armpit: Point = [body.width[1](body.armpit), body.armpit];
-  const yoke = tailorYoke(found, build, {
+  const yoke = tailorYoke(found, cut, build, {
     armpit,
     padding,
-    stretch: body.stretch,
+    isOver: setting.over > 0,
   });
-  const gap = styling.open ? openFront(build) : null;
+  const gap =
+    setting.open && yoke.neckline ? openFront(build, setting.overOpen) : null;
+  const front = { ...found, body, yoke, gap };
+
+  const drawn = drawnCollarOf(neck, setting.buttoned);
+  const opening =
+    drawn && !gap ? drawn.opening.map(roundNeck(build.neck)) : openingOf(front);
+  const onNeck = roundNeck(build.neck, gap);
+  const plies: Ply[] = [];
+  if (neck.collar === 'lapel') plies.push(...tailorLapels(swatch(), opening));
+  if (drawn)
+    plies.push(
+      ...sketch(
+        drawn.parts,
+        { cloth: collarClothOf(cloth, found, swatch()) },
+        onNeck,
+      ),
+    );
+  if (
+    bodice.sleeves === 'strapless' &&
+    cut.thinStraps &&
+    piece.sleeves !== 'strapless'
+  )
+    plies.push(...sketch([THIN_STRAPS], { cloth: swatch() }, onNeck));
   const armhole = { tip: yoke.tip, armpit, padding, yoke: mirrored(yoke.edge) };
   return {
-    panels: panelsOf({ ...found, body, yoke, gap }, cloth, cut, build),
+    panels: panelsOf(front, opening, cloth, cut, build),
+    lining: gap && body.end > LEVEL.crotch ? [liningOf(front, swatch())] : [],
+    collar: { style: neck.collar, plies },
     girth: covered(girth, body.width, LEVEL.armpit, body.end),
     sleeves:
-      bodice.sleeves === 'none'
+      bodice.sleeves === 'none' || bodice.sleeves === 'strapless'
         ? null
-        : tailorSleeves(cloth, bodice, cut, build, armhole),
+        : tailorSleeves(piece, { cloth, swatch, bodice }, cut, build, armhole),
   };
 }

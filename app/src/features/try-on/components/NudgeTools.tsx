@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import type { Garment } from '@almirah/core/schemas';
-import { NO_NUDGE, type Nudge, nudged } from '@almirah/core/wardrobe/fitting';
+import {
+  NO_NUDGE,
+  type Nudge,
+  nudged,
+  nudgeOf,
+} from '@almirah/core/wardrobe/fitting';
 import { slotOf } from '@almirah/core/wardrobe/pieces';
 
 import { IconButton } from '../../../components';
@@ -23,8 +28,8 @@ export function NudgeTools({
   fitting: Fitting;
   piece: Garment;
 }): ReactElement {
-  const nudge = fitting.nudgeOf(piece.id);
-  const onChange = (next: Nudge): void => fitting.setNudge(piece.id, next);
+  const nudge = nudgeOf(piece);
+  const onChange = (next: Nudge): void => fitting.restyle(piece, next);
   // Shoes stay on the floor.
   const tools = TOOLS.filter(
     ({ what }) => what === 'scale' || slotOf(piece) !== 'shoes',

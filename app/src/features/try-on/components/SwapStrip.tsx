@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Garment, MIN_PIECES } from '@almirah/core/schemas';
+import type { Garment } from '@almirah/core/schemas';
 import { slotOf } from '@almirah/core/wardrobe/pieces';
 
-import { BarButton, LongList, PictureTile, Text } from '../../../components';
+import { LongList, PictureTile } from '../../../components';
 import { usePiecesOf, useStylist } from '../../../shared/looks';
 import { ItemPicture } from '../../../shared/pictures';
 import { space } from '../../../theme';
@@ -44,51 +44,31 @@ export function SwapStrip({ fitting, piece, onSelect }: Props): ReactElement {
   }
 
   return (
-    <>
-      <View style={styles.heading}>
-        <Text numberOfLines={1} style={styles.name}>
-          {piece.name}
-        </Text>
-        <BarButton
-          label="Take off"
-          disabled={fitting.pieces.length <= MIN_PIECES}
-          onPress={() => fitting.takeOff(piece.id)}
-        />
-        <BarButton strong label="Done" onPress={() => onSelect(undefined)} />
-      </View>
-      <View role="radiogroup" aria-label="Swap for" style={styles.strip}>
-        <LongList
-          key={slot}
-          horizontal
-          data={options}
-          keyExtractor={option => option.id}
-          renderItem={({ item }) => (
-            <PictureTile
-              role="radio"
-              label={item.name}
-              width={TILE}
-              selected={item.id === piece.id}
-              onPress={() => swapFor(item.id)}
-            >
-              <ItemPicture item={item} />
-            </PictureTile>
-          )}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.options}
-        />
-      </View>
-    </>
+    <View role="radiogroup" aria-label="Swap for" style={styles.strip}>
+      <LongList
+        key={slot}
+        horizontal
+        data={options}
+        keyExtractor={option => option.id}
+        renderItem={({ item }) => (
+          <PictureTile
+            role="radio"
+            label={item.name}
+            width={TILE}
+            selected={item.id === piece.id}
+            onPress={() => swapFor(item.id)}
+          >
+            <ItemPicture item={item} />
+          </PictureTile>
+        )}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.options}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-  },
-  name: { flex: 1 },
-  strip: { height: TILE, marginBottom: space.sm },
+  strip: { height: TILE },
   options: { paddingHorizontal: space.md },
 });

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 
+import { update } from '@almirah/core/records';
 import {
+  type Figure,
   type Garment,
   MIN_PIECES,
   type Outfit,
   type Placement,
+  type Styling,
   type TryOnOptions,
   tryOnOptionsSchema,
   type TryOnPiece,
@@ -12,22 +15,24 @@ import {
 } from '@almirah/core/schemas';
 import { carryLayout, placePieces } from '@almirah/core/wardrobe/collage';
 import {
-  canTuck,
-  NO_NUDGE,
-  type Nudge,
+  canOpen,
+  figureOf,
+  layersOf,
+  nudgeOf,
+  type Shape,
   tryOnPiece,
+  tuckOf,
 } from '@almirah/core/wardrobe/fitting';
 import { idsOf, withPiece } from '@almirah/core/wardrobe/pieces';
 
-import { localValue, useLocalValue } from '../../../hooks';
+import { localValue, useLocalValue, useSave, useUser } from '../../../hooks';
 import { usePiecesOf } from '../../../shared/looks';
 
-type Figure = Required<TryOnOptions>;
-
-const FIGURE = localValue<Figure>(
+/** The build, tone and tuck that release 1.0.0 kept on the phone. They hold until others are chosen. */
+const CHOSEN_EARLIER = localValue<TryOnOptions>(
   'tryOn.figure',
-  tryOnOptionsSchema.required(),
-  { build: 'feminine', tone: 'sand', tuck: false },
+  tryOnOptionsSchema,
+  {},
 );
 
 /** The look being tried on, and everything about it that the owner can change. */
@@ -38,13 +43,17 @@ export interface Fitting {
   untyped: Garment[];
   layout: Placement[];
   figure: Figure;
-  tuckable: boolean;
+  tucked: boolean;
+  /** Null when the look leaves no choice. */
+  setTucked: ((tucked: boolean) => void) | null;
   /** What to ask the server for. Null with too few pieces. */
   worn: TryOnRequest | null;
   laidFlat: TryOnRequest | null;
-  nudgeOf(itemId: string): Nudge;
-  setNudge(itemId: string, nudge: Nudge): void;
-  setFigure(change: TryOnOptions): void;
+  /** Null for a piece that does not open. */
+  isOpen(garment: Garment): boolean | null;
+  /** Both are kept on the garment, for every look. */
+  reshape(garment: Garment, change: Partial<Shape>): void;
+  restyle(garment: Garment, change: Styling): void;
   /** Also takes off whatever cannot be worn with it. */
   putOn(itemId: string, insteadOf?: string): void;
   takeOff(itemId: string): void;
@@ -63,15 +72,31 @@ export function useFitting(
 ): Fitting {
   const piecesOf = usePiecesOf();
   const [chosenIds, setChosenIds] = useState(firstIds);
-  const [nudges, setNudges] = useState<Record<string, Nudge>>({});
-  const [figure, storeFigure] = useLocalValue(FIGURE);
+  const save = useSave();
+  const [earlier] = useLocalValue(CHOSEN_EARLIER);
+  const figure = useUser().figure ?? figureOf(earlier);
   const pieces = piecesOf(chosenIds);
-  const nudgeOf = (itemId: string): Nudge => nudges[itemId] ?? NO_NUDGE;
 
-  const toWear = pieces.flatMap(garment => {
+  function restyle({ id, clothing }: Garment, change: Styling): void {
+    const styling = { ...clothing.styling, ...change };
+    void save([update('items', id, { clothing: { styling } })]);
+  }
+
+  const described = pieces.flatMap(garment => {
     const piece = tryOnPiece(garment);
-    return piece ? { ...piece, ...nudgeOf(garment.id) } : [];
+    return piece ? { ...piece, garment } : [];
   });
+  const toWear = described.map(({ garment, ...piece }) => ({
+    ...piece,
+    ...nudgeOf(garment),
+  }));
+  const tuck = tuckOf(described);
+  const tucked = Boolean(
+    tuck &&
+    (tuck.always ||
+      (tuck.top.garment.clothing.styling?.tucked ??
+        (earlier.tuck || tuck.usually))),
+  );
   const layout = placePieces(
     pieces,
     outfit
@@ -90,12 +115,20 @@ export function useFitting(
     untyped: pieces.filter(garment => !tryOnPiece(garment)),
     layout,
     figure,
-    tuckable: canTuck(toWear.map(piece => piece.type)),
-    worn: requestFor(toWear, figure),
+    tucked,
+    setTucked:
+      tuck && !tuck.always
+        ? next => restyle(tuck.top.garment, { tucked: next })
+        : null,
+    worn: requestFor(toWear, { ...figure, tuck: tucked }),
     laidFlat: requestFor(toLay),
-    nudgeOf,
-    setNudge: (itemId, nudge) => setNudges({ ...nudges, [itemId]: nudge }),
-    setFigure: change => storeFigure({ ...figure, ...change }),
+    isOpen: ({ id }) =>
+      layersOf(described).find(
+        ({ piece }) => piece.garment.id === id && canOpen(piece),
+      )?.open ?? null,
+    reshape: ({ id }, clothing) =>
+      void save([update('items', id, { clothing })]),
+    restyle,
     putOn(itemId, insteadOf) {
       const staying = pieces.filter(({ id }) => id !== insteadOf);
       setChosenIds(idsOf(piecesOf([itemId]).reduce(withPiece, staying)));

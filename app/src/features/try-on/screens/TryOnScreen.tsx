@@ -13,13 +13,13 @@ import {
 } from '../../../shared/made-pictures';
 import { space } from '../../../theme';
 import { AddPieceSheet } from '../components/AddPieceSheet';
-import { FigureOptions } from '../components/FigureOptions';
 import { FittingNotice } from '../components/FittingNotice';
+import { LookOptions } from '../components/LookOptions';
 import { Mirror } from '../components/Mirror';
 import { NudgeTools } from '../components/NudgeTools';
 import { PhotoOptions } from '../components/PhotoOptions';
+import { PieceOptions } from '../components/PieceOptions';
 import { PieceRail } from '../components/PieceRail';
-import { SwapStrip } from '../components/SwapStrip';
 import { useFitting } from '../hooks/useFitting';
 import { useSavedTryOn } from '../hooks/useSavedTryOn';
 
@@ -45,15 +45,21 @@ export function TryOnScreen({
     : undefined;
 
   const figure = useMadePicture(worn);
-  const flat = useMadePicture(view === 'flat' ? fitting.laidFlat : null);
   const photo = useMadePicture(worn && { ...worn, generate: true });
-  const inView = { figure, flat, photo }[view];
   const tryOn = (view === 'photo' && photo.current) || figure.current;
   const { savedKey, save } = useSavedTryOn(itemIds, params);
   const earlier = online ? figure.latest : undefined;
   const pictureKey = (tryOn ?? earlier)?.key ?? savedKey;
   // The flat lay needs no server, so it is also what shows when there is no picture.
   const laidFlat = view === 'flat' || !worn || !(pictureKey || figure.busy);
+  // From the flat lay the figure cannot be seen, so a saved one is not replaced.
+  const isSaved =
+    Boolean(savedKey) && (view === 'flat' || tryOn?.key === savedKey);
+  const card = {
+    figure: worn,
+    flat: fitting.laidFlat,
+    photo: photo.current ? null : worn,
+  }[view];
 
   return (
     <ModalScreen
@@ -69,19 +75,16 @@ export function TryOnScreen({
       footer={
         <SaveAndShare
           saveLabel="Save to outfit"
-          saved={tryOn !== undefined && tryOn.key === savedKey}
+          saved={isSaved}
           onSave={tryOn && (() => save(tryOn.key))}
-          shareKey={
-            view === 'flat'
-              ? flat.current?.key
-              : (tryOn?.key ?? (earlier ? null : savedKey))
-          }
+          card={online ? card : null}
+          shareKey={view === 'flat' ? null : (tryOn?.key ?? savedKey)}
           fileName={view === 'flat' ? 'flat-lay' : 'try-on'}
         />
       }
     >
       <MakingNotice
-        picture={inView.failure ? inView : figure}
+        picture={view === 'photo' && photo.failure ? photo : figure}
         purpose="try on other looks"
       />
       <FittingNotice fitting={fitting} />
@@ -110,14 +113,15 @@ export function TryOnScreen({
           )}
         </Mirror>
         {selected && (
-          <SwapStrip
+          <PieceOptions
+            isWorn={!laidFlat}
             fitting={fitting}
             piece={selected}
             onSelect={setSelectedId}
           />
         )}
         {!selected && view === 'figure' && (
-          <FigureOptions fitting={fitting} disabled={!online} />
+          <LookOptions fitting={fitting} disabled={!online} />
         )}
         {!selected && view === 'photo' && (
           <PhotoOptions photo={photo} disabled={!online || !worn} />

@@ -1,0 +1,151 @@
+import { best, clamp, mean, median } from '../../maths/numbers';
+import { moved, type Point, type Size } from '../../maths/points';
+import {
+  type Bitmap,
+  coloursOf,
+  createBitmap,
+  packed,
+} from '../../raster/bitmap';
+import { blur } from '../../raster/blur';
+import type { PieceToDress } from '../../types';
+import { brightnessOf, OPAQUE, type Packed } from '../paint/colour';
+import { samplerOf } from '../paint/sampler';
+
+import type { Cloth } from './cloth';
+import { commonest, dabberOf, meanColour, unlikeness } from './colours';
+
+/** A typical square of a piece's own material, to make drawn parts from. */
+export interface Swatch {
+  colour: Packed;
+  square: Bitmap;
+  pixelsPerCm: number;
+}
+
+type Labelled = Pick<PieceToDress, 'colour' | 'pattern'> & { cloth: Cloth };
+
+/** Cells of the mask between the places where its colour is read. */
+const SPACING = 4;
+/** A square's side is at most so many readings. A print needs room to repeat. */
+const LARGEST = { plain: 5, printed: 9 };
+/** Light and shade broader than this share of the square are ironed out. */
+const IRONED = { plain: 1 / 16, printed: 1 / 2 };
+/** A mark more than so many times the usual grain is a seam or a logo, and is not repeated. */
+const LOUDEST = { plain: 1, printed: 8 };
+
+/** The colours within each square of this many readings that lies wholly on the cloth. */
+function squaresOf(
+  readings: Map<number, Packed>,
+  points: Point[],
+  side: number,
+): { corner: Point; colours: Packed[] }[] {
+  return points.flatMap(corner => {
+    const colours: Packed[] = [];
+    for (let at = side * side - 1; at >= 0; at--) {
+      const colour = readings.get(
+        keyOf(
+          corner[0] + (at % side) * SPACING,
+          corner[1] + Math.floor(at / side) * SPACING,
+        ),
+      );
+      if (colour === undefined) return [];
+      colours.push(colour);
+    }
+    return [{ corner, colours }];
+  });
+}
+
+function keyOf(x: number, y: number): number {
+  return (y << 10) + x;
+}
+
+function snip(cloth: Cloth, corner: Point, cells: number): Bitmap {
+  const side = Math.ceil(cells * cloth.pixelsPerCell) + 1;
+  const square = createBitmap({ width: side, height: side });
+  const colourAt = samplerOf(cloth.texture);
+  const pixels = packed(square);
+  for (let at = 0; at < pixels.length; at++) {
+    const offset: Point = [at % side, Math.floor(at / side)];
+    const [x, y] = cloth.toTexture(
+      moved(corner, offset, 1 / cloth.pixelsPerCell),
+    );
+    pixels[at] = colourAt((x * 256) | 0, (y * 256) | 0) | OPAQUE;
+  }
+  return square;
+}
+
+/** Keeps only the fine grain, on an even ground, so that repeats do not show. */
+function iron(
+  square: Bitmap,
+  ground: Packed,
+  surface: keyof typeof IRONED,
+): void {
+  const radius = Math.ceil(square.width * IRONED[surface]);
+  coloursOf(square).forEach((plane, channel) => {
+    const broad = blur(plane, radius).data;
+    const level = (ground >> (channel * 8)) & 255;
+    const grain = plane.data.map((value, at) => (value - broad[at]!) * 255);
+    const usual = grain.map(Math.abs).sort()[grain.length >> 1]!;
+    const most = usual * LOUDEST[surface];
+    for (let at = 0; at < grain.length; at++)
+      square.data[at * 4 + channel] = level + clamp(grain[at]!, -most, most);
+  });
+}
+
+/** Black leather mirrors the room, so its own colour is that of its darker half. */
+function withoutGlare(colours: Packed[], typical: Packed): Packed {
+  const middle = median(colours.map(brightnessOf));
+  return brightnessOf(typical) > middle
+    ? meanColour(colours.filter(colour => brightnessOf(colour) <= middle))
+    : typical;
+}
+
+/** `centimetres` is about the real length of the piece's longer side. */
+export function swatchOf(piece: Labelled, centimetres: number): Swatch {
+  const { cloth, pattern } = piece;
+  const isPrinted = pattern && pattern !== 'solid' && pattern !== 'graphic';
+  const surface = isPrinted ? 'printed' : 'plain';
+  const points = cloth.mask.pointsWhere(() => true, SPACING);
+  const colours = points.map(dabberOf(cloth, SPACING / 2));
+  const readings = new Map(
+    points.map((point, at) => [keyOf(...point), colours[at]!]),
+  );
+  const typical = commonest(colours, piece.colour).colour;
+  const spreadOf = (some: Packed[]): number =>
+    mean(some.map(colour => unlikeness(colour, typical)));
+  const [ground, spread] = isPrinted
+    ? [meanColour(colours), spreadOf(colours)]
+    : [typical, 0];
+
+  let side = LARGEST[surface];
+  let squares = squaresOf(readings, points, side);
+  while (side > 1 && squares.length < points.length / LARGEST.printed)
+    squares = squaresOf(readings, points, --side);
+  const chosen = best(
+    squares,
+    ({ colours }) =>
+      -unlikeness(meanColour(colours), ground) -
+      Math.abs(spreadOf(colours) - spread),
+  );
+  const square = snip(cloth, chosen.corner, (side - 1) * SPACING);
+  const dye = piece.colour === 'black' ? withoutGlare(colours, ground) : ground;
+  const colour = isPrinted ? meanColour(chosen.colours) : dye;
+  iron(square, colour, surface);
+  const { width, height } = cloth.texture;
+  return { colour, square, pixelsPerCm: Math.max(width, height) / centimetres };
+}
+
+/** A length of the material, measured in centimetres: its square, mirrored to and fro. */
+export function woven({ square, pixelsPerCm }: Swatch, size: Size): Bitmap {
+  const width = Math.ceil(size.width * pixelsPerCm) + 1;
+  const height = Math.ceil(size.height * pixelsPerCm) + 1;
+  const length = createBitmap({ width, height });
+  const [from, to] = [packed(square), packed(length)];
+  const side = square.width;
+  const folded = (at: number): number =>
+    Math.min(at % (2 * side), 2 * side - 1 - (at % (2 * side)));
+  for (let y = 0; y < height; y++) {
+    const row = folded(y) * side;
+    for (let x = 0; x < width; x++) to[y * width + x] = from[row + folded(x)]!;
+  }
+  return length;
+}

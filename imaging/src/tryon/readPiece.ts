@@ -1,0 +1,29 @@
+import { kindOfType } from '@almirah/core/catalogue';
+import { kindOfPiece } from '@almirah/core/wardrobe/fitting';
+
+import type { PieceToDress } from '../types';
+
+import { readCloth } from './cloth/cloth';
+import { LEVEL } from './figure/measurements';
+import type { Piece } from './tailor/fitting';
+
+export async function readPiece(piece: PieceToDress): Promise<Piece> {
+  const kind = kindOfPiece(piece);
+  const [own, usual] = [kind.garment!, kindOfType(piece.type).garment!];
+  // A mini skirt's length is as good as stated. A plain skirt's is only typical.
+  const implied = <Trait extends 'length' | 'fit'>(
+    trait: Trait,
+  ): (typeof own)[Trait] | null =>
+    own[trait] === usual[trait] ? null : own[trait];
+  return {
+    ...piece,
+    kind,
+    cloth: await readCloth(piece),
+    sleeves: piece.sleeves ?? null,
+    length: piece.length ?? implied('length'),
+    fit:
+      piece.fit ?? implied('fit') ?? (own.fit === 'regular' ? null : own.fit),
+    scale: piece.scale ?? 1,
+    lift: (piece.lift ?? 0) * LEVEL.floor,
+  };
+}

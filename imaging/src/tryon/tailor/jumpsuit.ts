@@ -1,0 +1,55 @@
+import { best } from '../../maths/numbers';
+import { sided } from '../../maths/points';
+import type { Cloth } from '../cloth/cloth';
+import { LEVEL } from '../figure/measurements';
+import type { UpperCut } from '../kinds/cuts';
+
+import type { Setting } from './body';
+import type { Fitting, Piece } from './fitting';
+import { tailorTrousers } from './trousers';
+import { type TailoredUpper, tailorUpper } from './upper';
+
+/** Where its waist is looked for, in shares of its height. */
+const WAIST_LIES = [0.26, 0.42] as const;
+
+/** A bodice and trousers, parted where the middle of the outline is narrowest. */
+export function tailorJumpsuit(
+  piece: Piece,
+  cloth: Cloth,
+  cut: UpperCut,
+  fitting: Fitting,
+  setting: Setting,
+): TailoredUpper {
+  const { mask } = cloth;
+  const middleWidth = (y: number): number =>
+    mask
+      .runsAt(y)
+      .reduce(
+        (width, [from, to]) => (from <= 0 && to >= 0 ? to - from : width),
+        Infinity,
+      );
+  const waist = best(mask.levels(WAIST_LIES), y => -middleWidth(y));
+  const top = tailorUpper(
+    { ...piece, length: null, scale: 1, lift: 0 },
+    { ...cloth, mask: mask.above(waist) },
+    cut,
+    fitting,
+    { ...setting, waistband: null },
+  );
+  // Its waist cannot move, so a lift raises the hem.
+  const scale = piece.scale - piece.lift / (LEVEL.ankle - LEVEL.waist);
+  const legs = tailorTrousers(
+    { ...piece, scale },
+    cloth,
+    fitting,
+    { waistband: LEVEL.waist, boots: LEVEL.floor },
+    waist,
+  );
+  return {
+    ...top,
+    panels: [...legs.panels, ...top.panels],
+    girth: sided(
+      side => y => Math.max(top.girth[side](y), legs.girth[side](y)),
+    ),
+  };
+}

@@ -1,0 +1,69 @@
+import { spaced } from '../../maths/numbers';
+import { type Point, within } from '../../maths/points';
+import { commonest, dabberOf, unlikeness } from '../cloth/colours';
+import { swatchOf } from '../cloth/swatch';
+import type { ShoeCut } from '../kinds/shoes';
+import type { ShoeMaterial } from '../kinds/shoeUppers';
+import {
+  brightnessOf,
+  mixed,
+  type Packed,
+  shaded,
+  WHITE,
+} from '../paint/colour';
+import type { Material } from '../sketch/sketch';
+
+import type { Piece } from './fitting';
+
+/** Centimetres across a photo of a pair. */
+const PAIR = 30;
+/** How unlike the upper another material's colour is, at least. */
+const DISTINCT = 1.5;
+/** The least share of the photo that is trim, and of its lower edge that is sole. */
+const LEAST_SHARE = { trim: 0.03, sole: 0.16 };
+/** Cells above the outline's lower edge where the sole is looked for. */
+const SOLE_HEIGHTS = [2, 4, 6];
+/** In 256ths: a leather sole's shade, and the white in laces and in a pale sole, which lay in shadow. */
+const TINTS = { leather: 110, laces: 26, paleSole: 90 };
+
+/** The commonest of the colours that are unlike the upper's, if there is enough of it. */
+function contrast(
+  colours: Packed[],
+  upper: Packed,
+  leastShare: number,
+): Packed | null {
+  // What is darker may only be the shadow under or inside the shoe.
+  const others = colours.filter(
+    colour =>
+      unlikeness(colour, upper) > DISTINCT &&
+      brightnessOf(colour) > brightnessOf(upper),
+  );
+  const { colour, share } = commonest(others);
+  return share * others.length > leastShare * colours.length ? colour : null;
+}
+
+export function materialsOf(
+  piece: Piece,
+  cut: ShoeCut,
+): Record<ShoeMaterial, Material> {
+  const { mask } = piece.cloth;
+  const upper = swatchOf(piece, PAIR);
+  const dab = dabberOf(piece.cloth, 1 / 2);
+  const lowerEdge = spaced(0, 1, 40)
+    .map(across => within(mask.box, [across, 0])[0])
+    .flatMap(x => SOLE_HEIGHTS.map((up): Point => [x, mask.bottomAt(x) - up]))
+    .filter(point => mask.has(...point));
+  const edge = cut.rubber
+    ? contrast(lowerEdge.map(dab), upper.colour, LEAST_SHARE.sole)
+    : null;
+  const sole = edge && mixed(edge, WHITE, TINTS.paleSole);
+  const all = mask.pointsWhere(() => true, 4).map(dab);
+  const tonal = mixed(upper.colour, WHITE, TINTS.laces);
+  return {
+    upper,
+    sole:
+      sole ?? (cut.rubber ? upper.colour : shaded(upper.colour, TINTS.leather)),
+    trim: contrast(all, upper.colour, LEAST_SHARE.trim) ?? tonal,
+    laces: sole ?? tonal,
+  };
+}
