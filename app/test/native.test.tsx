@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import notifee from '@notifee/react-native';
+import { viewDocument } from '@react-native-documents/viewer';
 import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
@@ -12,6 +13,9 @@ import { sharing } from '../src/native/sharing';
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
 );
+jest.mock('@react-native-documents/viewer', () => ({
+  viewDocument: jest.fn(async () => null),
+}));
 jest.mock('react-native-fs', () => {
   const disk = new Set();
   const under = path =>
@@ -126,4 +130,22 @@ test('a tap that launches the app is delivered once it listens', async () => {
   notifications.onOpen(listener)();
   notifications.onOpen(listener);
   expect(listener.mock.calls).toEqual([[{ itemId: 'lamp' }]]);
+});
+
+test('a PDF is shown under its own name, from a copy that goes with it', async () => {
+  const path = 'owner/pictures/key.full.img';
+  RNFS.disk.add('/picked.pdf');
+  await files.keep('file:///picked.pdf', path);
+  await sharing.viewFile({
+    path,
+    name: 'Order 1/2.pdf',
+    mimeType: 'application/pdf',
+  });
+  expect(viewDocument).toHaveBeenCalledWith({
+    uri: `file:///caches/outbox/${path}/Order%201-2.pdf`,
+    mimeType: 'application/pdf',
+  });
+  expect(RNFS.disk.size).toBe(2);
+  await files.remove('owner');
+  expect(RNFS.disk.size).toBe(0);
 });

@@ -44,6 +44,10 @@ export interface DocumentPicker {
     name: string;
     size: number | null;
   } | null>;
+  /** The same of a PDF. One over `maxBytes` is not copied. */
+  pickPdf(
+    maxBytes: number,
+  ): Promise<{ uri: string; name: string } | 'too large' | null>;
 }
 
 /** The app's private files, by relative path. Folders are made as needed. */
@@ -68,14 +72,16 @@ export interface Files {
   remove(path: string): Promise<void>;
 }
 
-/** The system share sheet. Closing it is no error. */
+export interface NamedFile {
+  path: string;
+  name: string;
+  mimeType: string;
+}
+
+/** The system's share sheet and document viewer. Closing them is no error. */
 export interface Sharing {
-  shareFile(file: {
-    path: string;
-    name: string;
-    mimeType: string;
-    message?: string;
-  }): Promise<void>;
+  shareFile(file: NamedFile & { message?: string }): Promise<void>;
+  viewFile(file: NamedFile): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 

@@ -87,7 +87,7 @@ export async function openPhotoQueue(
       if (!file) throw new ApiError('refused', { message });
       await api.upload(
         `/media?key=${key}`,
-        { path: file.path, mimeType: 'image/jpeg' },
+        { path: file.path, mimeType: 'application/octet-stream' },
         uploadedSchema,
         { signal },
       );

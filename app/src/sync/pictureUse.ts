@@ -19,10 +19,12 @@ export function picturesInUse({ records, photos }: State): Set<string> {
   ]);
 }
 
-/** The edit with a photo's key taken out of every list that names it. */
+/** The edit with a photo or a paper taken out of every list that names it. */
 export function withoutPhoto(edit: Edit, key: string): Edit {
   if (!mediaKeysOf(edit).includes(key)) return edit;
   return JSON.parse(JSON.stringify(edit), (_name, value: unknown) =>
-    Array.isArray(value) ? value.filter(entry => entry !== key) : value,
+    Array.isArray(value)
+      ? value.filter(entry => (entry?.key ?? entry) !== key)
+      : value,
   ) as Edit;
 }

@@ -28,6 +28,12 @@ export interface Pictures {
     size?: PictureSize,
     signal?: AbortSignal,
   ): Promise<string>;
+  /** For printing: that size and no larger if it can be had, or else any. */
+  closestPath(
+    key: string,
+    size: PictureSize,
+    signal?: AbortSignal,
+  ): Promise<string | undefined>;
   /** What can be drawn without waiting. `sharp` is false for a smaller size. */
   peek(key: string, size: PictureSize): { uri: string | null; sharp: boolean };
 }
@@ -113,6 +119,17 @@ export function createPictures(options: PicturesOptions): Pictures {
       // A smaller size is better than nothing, so let `peek` learn of one.
       await pictureFiles.find(key);
       throw whyNotOnline(store.getState());
+    },
+
+    async closestPath(key, wanted, signal) {
+      const size = photos.sizeOnServer(key, wanted);
+      const held =
+        (await pictureFiles.find(key, size)) ?? (await pictureFiles.find(key));
+      const state = store.getState();
+      const onServer = selectOnline(state) && !(key in state.photos);
+      return onServer && held?.path !== pictureFiles.pathOf(key, size)
+        ? inLine(() => download(key, size), signal).catch(() => held?.path)
+        : held?.path;
     },
 
     peek(key, size) {

@@ -75,4 +75,12 @@ export const documentPicker: DocumentPicker = {
       ? { uri: URL.createObjectURL(file), name: file.name, size: file.size }
       : null;
   },
+
+  async pickPdf(maxBytes) {
+    const [file] = await chooseFiles('.pdf');
+    if (!file) return null;
+    return file.size > maxBytes
+      ? 'too large'
+      : { uri: await temporaryFile(file), name: file.name };
+  },
 };

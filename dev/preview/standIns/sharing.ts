@@ -1,4 +1,4 @@
-import type { Printer, Sharing } from '../../../app/src/services';
+import type { NamedFile, Printer, Sharing } from '../../../app/src/services';
 
 import { readFile, writeFile } from './files';
 
@@ -9,9 +9,13 @@ function saveAs(blob: Blob, download: string): void {
   }).click();
 }
 
+async function saveFile({ path, name, mimeType }: NamedFile): Promise<void> {
+  saveAs(new Blob([await readFile(path)], { type: mimeType }), name);
+}
+
 export const sharing: Sharing = {
-  shareFile: async ({ path, name, mimeType }) =>
-    saveAs(new Blob([await readFile(path)], { type: mimeType }), name),
+  shareFile: saveFile,
+  viewFile: saveFile,
   shareText: async text => saveAs(new Blob([text]), 'shared.txt'),
 };
 

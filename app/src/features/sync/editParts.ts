@@ -2,7 +2,7 @@ import { formatDay, localDay } from '@almirah/core/basics/dates';
 import { formatMoney } from '@almirah/core/basics/money';
 import { capitalise } from '@almirah/core/basics/text';
 import { fieldLabel, type Replica } from '@almirah/core/records';
-import { type Change, field } from '@almirah/core/schemas';
+import { type Change, field, type Paper } from '@almirah/core/schemas';
 
 import { describeChange } from './describeEdit';
 
@@ -31,7 +31,7 @@ interface Reader {
 }
 
 const TYPED =
-  /^(name|title|brand|model|serial|barcode|story|recipient|text)$|note$/i;
+  /^(name|title|brand|model|serial|barcode|place|lentTo|story|recipient|text)$|note$/i;
 
 function detailOf(
   name: string,
@@ -73,6 +73,11 @@ function fieldParts(
 
   if (name === 'photoKeys')
     return each((pictureKey: string) => ({ label: 'Photo', pictureKey }));
+  if (name === 'papers')
+    return each((paper: Partial<Paper>) => ({
+      label: 'Paper',
+      detail: paper.name,
+    }));
   if (name === 'itemIds') return each(piece);
   if (name === 'entries')
     return each(({ itemId }: { itemId: string }) => piece(itemId));
@@ -110,6 +115,7 @@ export function partsOf(
       ...(change.op === 'update'
         ? [
             ...parts('photos.add', 'photoKeys', change.photos?.add),
+            ...parts('papers.put', 'papers', change.papers?.put),
             ...parts('entries.put', 'entries', change.entries?.put),
           ]
         : []),

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import {
-  isIdleIn,
-  STATUS_LABELS,
-  valueIn,
-} from '@almirah/core/belongings/browse';
+import { isIdleIn, valueIn } from '@almirah/core/belongings/browse';
 import { isOwned, type Item } from '@almirah/core/schemas';
 
 import { Icon, Row, Text } from '../../components';
 import { useHome, useMoney } from '../../hooks';
 import { ItemPicture } from '../pictures';
+
+import { statusWords } from './options';
+import { QuantityMark } from './QuantityMark';
 
 type RowProps = Partial<ComponentProps<typeof Row>>;
 
@@ -41,20 +40,28 @@ export function ItemRow({
   const home = useHome();
   const money = useMoney(item.currency);
   const amountMinor = isOwned(item) ? valueIn(home, item) : item.soldPriceMinor;
+  const room = home.rooms[item.roomId ?? '']?.name;
   const place =
-    home.rooms[item.roomId ?? '']?.name ??
+    [room, item.place].filter(Boolean).join(' · ') ||
     home.categories[item.categoryId]?.name;
   const idle = isIdleIn(home, item);
-  const state =
-    item.status === 'active' ? idle && 'Idle' : STATUS_LABELS[item.status];
+  const state = item.status === 'active' ? idle && 'Idle' : statusWords(item);
 
   return (
     <Row
       title={item.name}
       titleIcon={
-        item.sentimental && (
-          <Icon name="heart" size={15} tone="destructive" label="Sentimental" />
-        )
+        <>
+          <QuantityMark quantity={item.quantity} />
+          {item.sentimental && (
+            <Icon
+              name="heart"
+              size={15}
+              tone="destructive"
+              label="Sentimental"
+            />
+          )}
+        </>
       }
       subtitle={
         caption ?? (

@@ -5,6 +5,8 @@ export * from './ListCaption';
 export * from './listProps';
 export * from './NoMatches';
 export * from './options';
+export * from './PlaceSheet';
+export * from './QuantityMark';
 export * from './useBoxes';
 export * from './useHomeOptions';
 export * from './useItemActions';

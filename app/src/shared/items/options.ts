@@ -6,6 +6,7 @@ import {
 import {
   type AiSource,
   CONDITIONS,
+  type Item,
   type Status,
   STATUSES,
 } from '@almirah/core/schemas';
@@ -22,6 +23,10 @@ export const STATUS_LOOKS: Record<Status, { icon: IconName; hue: Hue }> = {
   donated: { icon: 'hand-heart-outline', hue: 'red' },
   archived: { icon: 'archive-outline', hue: 'grey' },
 };
+
+export function statusWords({ status, lentTo }: Item): string {
+  return lentTo ? `Lent to ${lentTo}` : STATUS_LABELS[status];
+}
 
 export const STATUS_OPTIONS = STATUSES.map(value => ({
   value,

@@ -2,13 +2,19 @@ import { useMemo } from 'react';
 
 import { listWords, plural } from '@almirah/core/basics/text';
 import { STATUS_LABELS } from '@almirah/core/belongings/browse';
+import { moveItems, type Whereabouts } from '@almirah/core/belongings/places';
+import {
+  changeStatus,
+  type NewStatus,
+  partWith,
+} from '@almirah/core/belongings/status';
 import {
   outfitsLostWith,
   remove,
   type Replica,
-  update,
+  type Undoable,
 } from '@almirah/core/records';
-import type { Change, Fields, Item, Status } from '@almirah/core/schemas';
+import type { Item, Status } from '@almirah/core/schemas';
 
 import { useConfirm } from '../../components';
 import { useAccount, useSave } from '../../hooks';
@@ -16,15 +22,17 @@ import { useAccount, useSave } from '../../hooks';
 import { planWarning } from './planWarning';
 
 type Items = readonly Item[];
-type Sale = Pick<Fields<'items'>, 'soldPriceMinor' | 'disposedOn'>;
+type Loan = Pick<Item, 'lentTo' | 'lentUntil'>;
 
 /** Each resolves to whether it was done. */
 interface ItemActions {
-  setStatus(items: Items, status: Status, sale?: Sale): Promise<boolean>;
+  setStatus(items: Items, status: Status, loan?: Loan): Promise<boolean>;
+  partWith(item: Item, quantity: number, fields: NewStatus): Promise<boolean>;
+  markReturned(item: Item): Promise<boolean>;
   archive(items: Items): Promise<boolean>;
   /** Gives back the status from before archiving, or else "active". */
   restore(item: Item): Promise<boolean>;
-  moveTo(items: Items, roomId: string | null): Promise<boolean>;
+  moveTo(items: Items, to: Whereabouts): Promise<boolean>;
   /** The question names the first few, so put those out of sight first. */
   confirmDelete(items: Items): Promise<boolean>;
 }
@@ -39,9 +47,11 @@ function named(items: Items): string {
     : plural(items.length, 'item');
 }
 
-function statusAsItWas(item: Item): Change {
-  const { status, disposedOn, soldPriceMinor } = item;
-  return update('items', item.id, { status, disposedOn, soldPriceMinor });
+function outcome({ status, lentTo }: NewStatus): string {
+  if (lentTo) return `lent to ${lentTo}`;
+  return status === 'archived'
+    ? 'archived'
+    : `marked ${STATUS_LABELS[status].toLowerCase()}`;
 }
 
 function quoted(all: string[]): string {
@@ -60,7 +70,7 @@ function deletionWarning(
       ? 'Its'
       : `This deletes ${quoted(items.map(item => item.name))}. Their`;
   const outfits = `So ${outfitNames.length === 1 ? 'does the outfit' : 'do the outfits'} ${quoted(outfitNames)}. `;
-  return `${whose} photos, stickers, reminders and history go too. ${outfitNames.length > 0 ? outfits : ''}${besides}This cannot be undone.`;
+  return `${whose} photos, papers, stickers, reminders and history go too. ${outfitNames.length > 0 ? outfits : ''}${besides}This cannot be undone.`;
 }
 
 function keptPhotos(ids: string[], { tables }: Replica): string {
@@ -68,7 +78,8 @@ function keptPhotos(ids: string[], { tables }: Replica): string {
   const titles = Object.values(tables.lists)
     .filter(({ entries }) =>
       entries.some(
-        ({ itemId, frozen }) => frozen?.photoKeys[0] && deleted.has(itemId),
+        ({ itemId, frozen }) =>
+          (frozen?.photoKeys[0] ?? frozen?.papers[0]) && deleted.has(itemId),
       ),
     )
     .map(list => list.title);
@@ -84,33 +95,44 @@ export function useItemActions(): ItemActions {
   const confirm = useConfirm();
 
   return useMemo(() => {
-    const setStatus: ItemActions['setStatus'] = (items, status, sale) =>
-      save(
-        items.map(({ id }) => update('items', id, { status, ...sale })),
-        {
-          message:
-            status === 'archived'
-              ? `${named(items)} archived`
-              : `${named(items)} marked ${STATUS_LABELS[status].toLowerCase()}`,
-          undo: items.map(statusAsItWas),
-        },
+    const act = (
+      { changes, undo }: Undoable,
+      message: string,
+    ): Promise<boolean> => save(changes, { message, undo });
+
+    const setStatus: ItemActions['setStatus'] = (items, status, loan) => {
+      const fields = { status, ...loan };
+      return act(
+        changeStatus(items, fields),
+        `${named(items)} ${outcome(fields)}`,
       );
+    };
 
     return {
       setStatus,
       archive: items => setStatus(items, 'archived'),
       restore: item => setStatus([item], item.statusBeforeArchive ?? 'active'),
+      markReturned: item =>
+        act(
+          changeStatus([item], { status: 'active' }),
+          `${item.name} returned`,
+        ),
 
-      moveTo(items, roomId) {
-        const room = account.records().tables.rooms[roomId ?? ''];
-        return save(
-          items.map(({ id }) => update('items', id, { roomId })),
-          {
-            message: `${named(items)} moved to ${room?.name ?? 'no room'}`,
-            undo: items.map(item =>
-              update('items', item.id, { roomId: item.roomId }),
-            ),
-          },
+      partWith(item, quantity, fields) {
+        const some =
+          quantity < item.quantity ? `: ${quantity} of ${item.quantity}` : '';
+        return act(
+          partWith(item, quantity, fields),
+          `${item.name}${some} ${outcome(fields)}`,
+        );
+      },
+
+      moveTo(items, to) {
+        const room = account.records().tables.rooms[to.roomId ?? ''];
+        const nowhere = to.roomId === null ? 'no room' : 'no place';
+        return act(
+          moveItems(items, to),
+          `${named(items)} moved to ${to.place ?? room?.name ?? nowhere}`,
         );
       },
 

@@ -2,3 +2,4 @@ export * from './GarmentDrawing';
 export * from './GarmentFan';
 export * from './ItemPicture';
 export * from './StoredPicture';
+export * from './Thumbnail';

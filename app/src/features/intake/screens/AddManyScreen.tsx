@@ -49,7 +49,7 @@ export function AddManyScreen({
     const roomless = batch.items.filter(item => item.roomId === null);
     if (!chosen) return;
     void batch.enterRoom(chosen);
-    if (roomless.length > 0) void moveTo(roomless, chosen);
+    if (roomless.length > 0) void moveTo(roomless, { roomId: chosen });
   };
   const finish = (): void => {
     void batch.finish();

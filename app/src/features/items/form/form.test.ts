@@ -438,3 +438,32 @@ it('refuses a purchase moved past the sale, but not one already stored so', () =
     purchaseDate: 'It was sold earlier, on 5 Jan 2026',
   });
 });
+
+describe('a quantity', () => {
+  const chairs = { name: 'Chair', quantity: '6', price: '39,99' };
+
+  it.each([
+    [true, 23_994],
+    [false, 3999],
+  ])('with a price for each (%s) stores %i for all', (priceIsEach, total) => {
+    const { fields } = formOn()
+      .type({ ...chairs, priceIsEach })
+      .read();
+    expect(fields).toMatchObject({ quantity: 6, purchasePriceMinor: total });
+  });
+
+  it.each(['0', '2,5', '10000', 'six'])('of %s is refused', quantity => {
+    const { errors } = formOn()
+      .type({ ...chairs, quantity })
+      .read();
+    expect(Object.keys(errors)).toEqual(['quantity']);
+  });
+
+  it('leaves alone a price that it does not divide evenly', () => {
+    const form = formOn({ quantity: 3, purchasePriceMinor: 1000 }).open();
+    expect(form.type({ place: 'Top shelf' }).changes().changes).toMatchObject([
+      { fields: { place: 'Top shelf' } },
+    ]);
+    expect(form.read().fields.purchasePriceMinor).toBe(1000);
+  });
+});

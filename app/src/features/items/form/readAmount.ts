@@ -8,14 +8,16 @@ export function readAmount(
   text: string,
   currency: string,
   locale: string,
+  times = 1,
 ): { amountMinor: number | null; error?: string } {
   if (text.trim() === '') return { amountMinor: null };
-  const amountMinor = parseAmount(text, currency, locale);
-  if (amountMinor === null) {
+  const typed = parseAmount(text, currency, locale);
+  if (typed === null) {
     const example = toMinor(EXAMPLE_AMOUNT, currency);
     const error = `Enter an amount such as ${amountText(example, currency, locale)}`;
-    return { amountMinor, error };
+    return { amountMinor: null, error };
   }
+  const amountMinor = typed * times;
   const { error } = field.amountMinor.safeParse(amountMinor);
   return error
     ? { amountMinor: null, error: error.issues[0]?.message }

@@ -17,6 +17,7 @@ import {
   type InputName,
   type ItemValues,
   LABEL_NAMES,
+  NUMBER_FIELDS,
   PLAIN_FIELDS,
   TEXT_FIELDS,
 } from './values';
@@ -56,7 +57,7 @@ export function readForm(
   for (const name of TEXT_FIELDS) {
     check(name, values[name].trim() || (name === 'name' ? noName : null));
   }
-  for (const name of ['lifeYears', 'residualPct'] as const) {
+  for (const name of NUMBER_FIELDS) {
     if (values[name].trim() === '') continue;
     const number = parseDecimal(values[name], context.locale);
     if (number === null) errors[name] = 'Enter a number';
@@ -64,7 +65,8 @@ export function readForm(
   }
   for (const name of AMOUNT_NAMES) {
     if (name === 'soldPrice' && values.status !== 'sold') continue;
-    const amount = readAmount(values[name], currency, context.locale);
+    const times = name === 'price' && values.priceIsEach ? fields.quantity : 1;
+    const amount = readAmount(values[name], currency, context.locale, times);
     if (amount.error) errors[name] = amount.error;
     else fields[AMOUNT_FIELDS[name]] = amount.amountMinor;
   }

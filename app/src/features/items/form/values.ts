@@ -25,6 +25,7 @@ import {
 
 export const TEXT_FIELDS = [
   'name',
+  'place',
   'brand',
   'model',
   'serial',
@@ -35,6 +36,8 @@ export const TEXT_FIELDS = [
   'story',
 ] as const;
 export type TextName = (typeof TEXT_FIELDS)[number];
+
+export const NUMBER_FIELDS = ['quantity', 'lifeYears', 'residualPct'] as const;
 
 /** The form holds each amount as typed, and the item holds it in minor units. */
 export const AMOUNT_FIELDS = {
@@ -87,7 +90,7 @@ export const PLAIN_FIELDS = [
 
 export interface Inputs
   extends
-    Record<TextName | AmountName | 'lifeYears' | 'residualPct', string>,
+    Record<TextName | AmountName | (typeof NUMBER_FIELDS)[number], string>,
     Pick<Clothing, (typeof LABEL_NAMES)[number]>,
     Pick<Item, (typeof PLAIN_FIELDS)[number]> {
   /** The kind that is shown, which may only be read from the name. */
@@ -95,6 +98,8 @@ export interface Inputs
   categoryId: string | null;
   /** Keeps a watch or a bag in the wardrobe whatever its category. */
   inWardrobe: boolean;
+  /** Whether `price` is that of one thing. The item holds the price of all. */
+  priceIsEach: boolean;
 }
 export type InputName = keyof Inputs;
 
@@ -177,6 +182,8 @@ function filledFrom(item: Item, context: FormContext): ItemValues {
     ...Object.fromEntries([...texts, ...amounts]),
     ...pick(item, PLAIN_FIELDS),
     ...describingInputs(item, context),
+    quantity: String(item.quantity),
+    priceIsEach: false,
     changes: {},
     began: pick(item, DESCRIBING),
     disposedOn: item.disposedOn,

@@ -15,17 +15,22 @@ import {
 } from '../../../components';
 import { useRow } from '../../../hooks';
 import { useItemActions } from '../../../shared/items';
+import { PapersCard } from '../../papers';
 import { ReminderRow, useItemReminders } from '../../reminders';
 import { ListingCard, StickerShelf } from '../../stickers';
 import { GarmentSection } from '../../wardrobe';
 import { AdviceCard } from '../components/detail/AdviceCard';
 import { FactsCards } from '../components/detail/FactsCards';
 import { ItemMenu } from '../components/detail/ItemMenu';
+import { LotCard } from '../components/detail/LotCard';
 import { MaintenanceLog } from '../components/detail/MaintenanceLog';
 import { PhotoStrip } from '../components/detail/PhotoStrip';
 import { QuickActions } from '../components/detail/QuickActions';
-import { SaleSheet } from '../components/detail/SaleSheet';
 import { StatusCard } from '../components/detail/StatusCard';
+import {
+  type AskedStatus,
+  STATUS_SHEETS,
+} from '../components/detail/statusSheets';
 import { StoryCard } from '../components/detail/StoryCard';
 import { UsageLog } from '../components/detail/UsageLog';
 import { ValueCard } from '../components/detail/ValueCard';
@@ -53,8 +58,8 @@ function Detail({ item }: { item: Item }): ReactElement {
   const navigation = useNavigation();
   const reminders = useItemReminders(item.id);
   const { confirmDelete } = useItemActions();
-  const [selling, setSelling] = useState(false);
-  const markSold = (): void => setSelling(true);
+  const [asked, ask] = useState<AskedStatus>();
+  const StatusSheet = asked && STATUS_SHEETS[asked];
 
   async function deleteItem(): Promise<void> {
     if (await confirmDelete([item])) navigation.goBack();
@@ -69,7 +74,7 @@ function Detail({ item }: { item: Item }): ReactElement {
             label="Edit"
             onPress={() => navigation.navigate('ItemForm', { id: item.id })}
           />
-          <ItemMenu item={item} onMarkSold={markSold} onDelete={deleteItem} />
+          <ItemMenu item={item} onAsk={ask} onDelete={deleteItem} />
         </>
       }
     >
@@ -79,12 +84,14 @@ function Detail({ item }: { item: Item }): ReactElement {
       />
       {item.sentimental && <StoryCard item={item} />}
       <QuickActions item={item} />
-      <StatusCard item={item} onMarkSold={markSold} />
+      <StatusCard item={item} onAsk={ask} />
       <ListingCard item={item} />
       {isGarment(item) && <GarmentSection garment={item} />}
       <ValueCard item={item} />
       {isOwned(item) && <AdviceCard item={item} />}
       <FactsCards item={item} />
+      <LotCard item={item} />
+      <PapersCard item={item} />
       <StickerShelf itemId={item.id} />
       {reminders.length > 0 && (
         <Card title="Reminders">
@@ -104,7 +111,9 @@ function Detail({ item }: { item: Item }): ReactElement {
           onPress={deleteItem}
         />
       </Card>
-      {selling && <SaleSheet item={item} onClose={() => setSelling(false)} />}
+      {StatusSheet && (
+        <StatusSheet item={item} onClose={() => ask(undefined)} />
+      )}
     </PushedScreen>
   );
 }

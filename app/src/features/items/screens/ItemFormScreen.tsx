@@ -81,11 +81,11 @@ export function ItemFormScreen({
       origin={start.origin}
       context={context}
       task={route.params?.task}
-      onAnother={({ categoryId, roomId }) =>
+      onAnother={({ categoryId, roomId, place }) =>
         setStart({
           round: start.round + 1,
           values: blankValues(
-            { currency, roomId, categoryId: categoryId ?? '' },
+            { currency, roomId, place, categoryId: categoryId ?? '' },
             context,
           ),
         })

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
@@ -19,8 +18,12 @@ import {
   Text,
 } from '../../../components';
 import { useMoney } from '../../../hooks';
-import { ItemPicture, StoredPicture } from '../../../shared/pictures';
-import { radius } from '../../../theme';
+import { QuantityMark } from '../../../shared/items';
+import {
+  ItemPicture,
+  Thumbnail,
+  THUMBNAIL_SIDE,
+} from '../../../shared/pictures';
 import { useListActions } from '../hooks/useListActions';
 
 interface Props {
@@ -28,8 +31,6 @@ interface Props {
   line: Line;
   selection: Selection;
 }
-
-const PICTURE_SIDE = 48;
 
 function captionOf(line: Line, type: ListType): ReactNode {
   const { item, missing } = line;
@@ -49,15 +50,11 @@ function captionOf(line: Line, type: ListType): ReactNode {
 function EntryPicture({
   line: { item, photoKeys },
 }: Pick<Props, 'line'>): ReactElement {
-  if (item) return <ItemPicture item={item} side={PICTURE_SIDE} />;
+  if (item) return <ItemPicture item={item} side={THUMBNAIL_SIDE} />;
   return photoKeys[0] ? (
-    <StoredPicture
-      pictureKey={photoKeys[0]}
-      size="thumb"
-      style={styles.photo}
-    />
+    <Thumbnail pictureKey={photoKeys[0]} />
   ) : (
-    <IconTile icon="archive-outline" hue="grey" size={PICTURE_SIDE} />
+    <IconTile icon="archive-outline" hue="grey" size={THUMBNAIL_SIDE} />
   );
 }
 
@@ -100,6 +97,7 @@ export function EntryRow({ contents, line, selection }: Props): ReactElement {
   const row = (
     <Row
       title={name}
+      titleIcon={<QuantityMark quantity={line.quantity} />}
       subtitle={captionOf(line, type)}
       value={value}
       valueCaption={line.valueIsEstimate ? 'estimate' : null}
@@ -121,12 +119,3 @@ export function EntryRow({ contents, line, selection }: Props): ReactElement {
     </SwipeRow>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: {
-    width: PICTURE_SIDE,
-    height: PICTURE_SIDE,
-    borderRadius: radius.sm,
-    overflow: 'hidden',
-  },
-});

@@ -11,11 +11,10 @@ import {
   Text,
   useConfirm,
 } from '../../../components';
-import { useAccount, useAttempt, useToday } from '../../../hooks';
+import { useAccount, useAttempt, useRows, useToday } from '../../../hooks';
+import { Thumbnail } from '../../../shared/pictures';
 import type { QueuedEdit } from '../../../store';
 import { describeEdit } from '../describeEdit';
-
-import { PhotoThumb } from './PhotoThumb';
 
 interface RefusalProps {
   title: string;
@@ -114,14 +113,17 @@ export function RefusedPhoto({
   reason: string;
 }): ReactElement {
   const account = useAccount();
+  const pdf = useRows('items')
+    .flatMap(item => item.papers)
+    .find(({ key, type }) => key === pictureKey && type === 'pdf');
   return (
     <RefusalCard
-      title="Upload a photo"
+      title={pdf ? `Upload “${pdf.name}”` : 'Upload a photo'}
       reason={reason}
       note="Its item waits until you decide."
-      picture={<PhotoThumb pictureKey={pictureKey} />}
+      picture={!pdf && <Thumbnail pictureKey={pictureKey} />}
       question={{
-        title: 'Discard this photo?',
+        title: `Discard this ${pdf ? 'PDF' : 'photo'}?`,
         message: 'Its item is saved without it.',
       }}
       retry={() => account.retryPhoto(pictureKey)}

@@ -17,8 +17,8 @@ import {
 } from '../../../components';
 import { useAccount } from '../../../hooks';
 import { useServices } from '../../../services';
+import { Thumbnail } from '../../../shared/pictures';
 import { space } from '../../../theme';
-import { PhotoThumb } from '../components/PhotoThumb';
 import { type Part, partsOf, revise } from '../editParts';
 
 /** Longer text gets a field of several lines. */
@@ -83,7 +83,7 @@ export function FixEditScreen({
         strong={!field}
         title={label}
         value={detail}
-        leading={pictureKey && <PhotoThumb pictureKey={pictureKey} />}
+        leading={pictureKey && <Thumbnail pictureKey={pictureKey} />}
         checked={!leftOut.has(path)}
         onPress={() => toggle(path)}
       />

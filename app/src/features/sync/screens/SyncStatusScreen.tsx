@@ -5,7 +5,7 @@ import { capitalise, formatCount, plural } from '@almirah/core/basics/text';
 
 import { Card, PushedScreen, Row, Stack } from '../../../components';
 import { useAccountState, useToday } from '../../../hooks';
-import { PhotoThumb } from '../components/PhotoThumb';
+import { Thumbnail } from '../../../shared/pictures';
 import { RefusedEdit, RefusedPhoto } from '../components/Refusals';
 import { SyncSummary } from '../components/SyncSummary';
 import { describeEdit } from '../describeEdit';
@@ -48,7 +48,7 @@ export function SyncStatusScreen(): ReactElement {
         >
           <Stack row wrap gap="sm">
             {waitingPhotos.slice(0, SHOWN).map(([key]) => (
-              <PhotoThumb key={key} pictureKey={key} />
+              <Thumbnail key={key} pictureKey={key} />
             ))}
           </Stack>
         </Card>

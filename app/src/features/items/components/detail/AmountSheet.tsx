@@ -35,7 +35,8 @@ export function AmountSheet(props: Props): ReactElement {
   const confirm = useConfirm();
   const opening =
     amountMinor === null ? '' : amountText(amountMinor, currency, locale);
-  const [text, setText] = useState(opening);
+  const [typed, setTyped] = useState<string>();
+  const text = typed ?? opening;
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
 
@@ -70,8 +71,8 @@ export function AmountSheet(props: Props): ReactElement {
           error={error}
           autoFocus={props.required}
           selectTextOnFocus
-          onChangeText={typed => {
-            setText(typed);
+          onChangeText={amount => {
+            setTyped(amount);
             setError(undefined);
           }}
         />

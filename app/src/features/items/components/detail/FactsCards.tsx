@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatDay, localDay } from '@almirah/core/basics/dates';
+import { shareOf } from '@almirah/core/basics/money';
+import { formatCount } from '@almirah/core/basics/text';
 import {
   CONDITION_LABELS,
   STATUS_LABELS,
@@ -9,7 +11,7 @@ import { namedKindOf } from '@almirah/core/belongings/labelling';
 import type { Item } from '@almirah/core/schemas';
 
 import { Card, NoteRow, Row } from '../../../../components';
-import { useRow, useToday } from '../../../../hooks';
+import { useMoney, useRow, useToday } from '../../../../hooks';
 import { garmentLabels } from '../../../../shared/garments';
 import { useBoxes } from '../../../../shared/items';
 
@@ -29,7 +31,9 @@ export function FactsCards({ item }: { item: Item }): ReactElement {
   const category = useRow('categories', item.categoryId);
   const room = useRow('rooms', item.roomId);
   const box = useBoxes().get(item.id);
-  const { clothing, purchaseDate, warrantyEnd } = item;
+  const money = useMoney(item.currency);
+  const { clothing, quantity, purchaseDate, warrantyEnd } = item;
+  const paid = quantity > 1 && item.purchasePriceMinor;
   const kind = namedKindOf(item, category)?.name;
   const labels = (clothing ? garmentLabels(item) : []).map(
     ({ title, options, value }): Fact => [
@@ -40,7 +44,10 @@ export function FactsCards({ item }: { item: Item }): ReactElement {
 
   const facts = known([
     ['Name', item.name.length > LONGEST_IN_BAR && item.name],
+    ['Quantity', quantity > 1 && formatCount(quantity)],
+    ['Price each', paid ? money(shareOf(paid, 1, quantity), 'exact') : null],
     ['Room', room?.name],
+    ['Place', item.place],
     ['Moving box', box],
     ['Category', category?.name],
     ['Kind', kind !== item.name && kind !== labels[0]?.[1] && kind],

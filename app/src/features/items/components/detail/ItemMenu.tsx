@@ -6,26 +6,34 @@ import { isOwned, type Item, type Status } from '@almirah/core/schemas';
 import { type Action, BarMenu } from '../../../../components';
 import { STATUS_LOOKS, useItemActions } from '../../../../shared/items';
 
+import type { AskedStatus } from './statusSheets';
+
 interface Props {
   item: Item;
-  onMarkSold: () => void;
+  onAsk: (status: AskedStatus) => void;
   onDelete: () => void;
 }
 
-export function ItemMenu({ item, onMarkSold, onDelete }: Props): ReactElement {
+export function ItemMenu({ item, onAsk, onDelete }: Props): ReactElement {
   const navigation = useNavigation();
   const { setStatus } = useItemActions();
 
-  const mark = (status: Status, label: string): Action[] =>
+  const mark = (
+    status: Status,
+    label: string,
+    onPress: Action['onPress'] = () => setStatus([item], status),
+  ): Action[] =>
     item.status === status
       ? []
       : [
           {
             label,
             icon: STATUS_LOOKS[status].icon,
-            onPress: () => setStatus([item], status),
+            onPress,
           },
         ];
+  const ask = (status: AskedStatus, label: string): Action[] =>
+    mark(status, label, () => onAsk(status));
 
   const whileOwned: Action[] = [
     {
@@ -34,9 +42,10 @@ export function ItemMenu({ item, onMarkSold, onDelete }: Props): ReactElement {
       onPress: () => navigation.navigate('AddToList', { itemIds: [item.id] }),
     },
     ...mark('active', 'Mark active'),
+    ...ask('lent', 'Lend'),
     ...mark('for_sale', 'Mark for sale'),
-    { label: 'Mark sold', icon: STATUS_LOOKS.sold.icon, onPress: onMarkSold },
-    ...mark('donated', 'Mark donated'),
+    ...ask('sold', 'Mark sold'),
+    ...(item.quantity > 1 ? ask : mark)('donated', 'Mark donated'),
     ...mark('archived', 'Archive'),
   ];
   const actions: Action[] = [

@@ -8,13 +8,16 @@ import { ActionRow, Banner, Card, Row } from '../../../../components';
 import { useMoney } from '../../../../hooks';
 import { STATUS_LOOKS, useItemActions } from '../../../../shared/items';
 
+import { LoanCard } from './LoanCard';
+import type { AskedStatus } from './statusSheets';
+
 interface Props {
   item: Item;
-  onMarkSold: () => void;
+  onAsk: (status: AskedStatus) => void;
 }
 
 /** Says when an item has left the home or is about to, with the next step. */
-export function StatusCard({ item, onMarkSold }: Props): ReactElement | null {
+export function StatusCard({ item, onAsk }: Props): ReactElement | null {
   const money = useMoney(item.currency);
   const { restore } = useItemActions();
   const { status, disposedOn, soldPriceMinor, resaleValueMinor } = item;
@@ -29,10 +32,16 @@ export function StatusCard({ item, onMarkSold }: Props): ReactElement | null {
           title="For sale"
           value={resaleValueMinor === null ? null : money(resaleValueMinor)}
         />
-        <ActionRow icon="cash-check" label="Mark sold" onPress={onMarkSold} />
+        <ActionRow
+          icon="cash-check"
+          label="Mark sold"
+          onPress={() => onAsk('sold')}
+        />
       </Card>
     );
   }
+  if (status === 'lent')
+    return <LoanCard item={item} onEdit={() => onAsk('lent')} />;
   if (isOwned(item)) return null;
 
   const when = disposedOn ? ` on ${formatDay(disposedOn)}` : '';

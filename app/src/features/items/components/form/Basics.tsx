@@ -13,6 +13,8 @@ import { CURRENCY_OPTIONS, useHomeOptions } from '../../../../shared/items';
 import type { ItemForm } from '../../form/useItemForm';
 
 import { KindField } from './KindField';
+import { PlaceField } from './PlaceField';
+import { QuantityFields } from './QuantityFields';
 
 interface Props {
   form: ItemForm;
@@ -55,6 +57,7 @@ export function NameAndPlace({
         options={rooms}
         {...form.choice('roomId')}
       />
+      <PlaceField form={form} />
     </Card>
   );
 }
@@ -83,6 +86,7 @@ export function Purchase({
         {...form.text('price')}
         error={price ? form.errorOf('price') : priceWanted}
       />
+      <QuantityFields form={form} />
       <DateField
         clearable
         label="Purchase date"

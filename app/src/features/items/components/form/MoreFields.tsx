@@ -14,7 +14,7 @@ import { CONDITION_OPTIONS, STATUS_OPTIONS } from '../../../../shared/items';
 import { describedBy } from '../../form/description';
 import type { ItemForm } from '../../form/useItemForm';
 
-import { BarcodeField } from './BarcodeField';
+import { CodeField } from './CodeField';
 
 const OPTIONAL = { placeholder: 'Optional', autoCorrect: false };
 
@@ -49,13 +49,8 @@ export function MoreFields({ form, focusStory }: Props): ReactElement {
         />
         <TextField label="Brand" {...OPTIONAL} {...text('brand')} />
         <TextField label="Model" {...OPTIONAL} {...text('model')} />
-        <TextField
-          label="Serial number"
-          autoCapitalize="characters"
-          {...OPTIONAL}
-          {...text('serial')}
-        />
-        <BarcodeField form={form} />
+        <CodeField form={form} name="serial" />
+        <CodeField form={form} name="barcode" />
       </Card>
 
       <Card

@@ -122,8 +122,7 @@ export function PhotoTiles({ form, onAdding }: Props): ReactElement {
         {keys.length === 0 && (
           <Stack grow>
             <Text variant="footnote" tone="secondary">
-              Up to {MAX_PHOTOS} photos: the thing itself, its label, the
-              receipt.
+              Up to {MAX_PHOTOS} photos: the thing itself, its label, any marks.
             </Text>
           </Stack>
         )}

@@ -5,12 +5,15 @@ import { difference, union } from 'es-toolkit/array';
 import type { Item } from '@almirah/core/schemas';
 
 import {
+  afterSheetCloses,
+  type Option,
   OptionPicker,
   type Selection,
   SelectionBar,
 } from '../../../../components';
 import { useRowsById } from '../../../../hooks';
 import {
+  PlaceSheet,
   STATUS_OPTIONS,
   useHomeOptions,
   useItemActions,
@@ -22,19 +25,31 @@ interface Props {
   shown: readonly Item[];
 }
 
+const A_PLACE: Option = {
+  value: 'place',
+  label: 'A shelf, box or drawer…',
+  icon: 'map-marker-outline',
+  hue: 'amber',
+};
+
 export function BulkActions({ selection, shown }: Props): ReactElement {
   const navigation = useNavigation();
   const byId = useRowsById('items');
   const { rooms } = useHomeOptions();
   const { moveTo, setStatus, confirmDelete } = useItemActions();
-  const [picking, setPicking] = useState<'room' | 'category' | 'status' | null>(
-    null,
-  );
+  const [picking, setPicking] = useState<
+    'room' | 'place' | 'category' | 'status' | null
+  >(null);
   const items = [...selection.ids].flatMap(id => byId[id] ?? []);
   const hidden = difference(items, shown);
 
   async function finish(work: Promise<boolean>): Promise<void> {
     if (await work) selection.stop();
+  }
+
+  function moveToRoom(roomId: string): void {
+    if (roomId === A_PLACE.value) afterSheetCloses(() => setPicking('place'));
+    else finish(moveTo(items, { roomId }));
   }
 
   function addToList(): void {
@@ -77,13 +92,20 @@ export function BulkActions({ selection, shown }: Props): ReactElement {
       <OptionPicker
         visible={picking === 'room'}
         title="Move to"
-        options={rooms}
+        options={[A_PLACE, ...rooms.map(room => ({ ...room, group: 'Rooms' }))]}
         selected={[]}
         clearLabel="No room"
-        onClear={() => finish(moveTo(items, null))}
-        onPick={roomId => finish(moveTo(items, roomId))}
+        onClear={() => finish(moveTo(items, { roomId: null }))}
+        onPick={moveToRoom}
         onClose={() => setPicking(null)}
       />
+      {picking === 'place' && (
+        <PlaceSheet
+          roomId={items[0]?.roomId ?? null}
+          onPick={to => finish(moveTo(items, to))}
+          onClose={() => setPicking(null)}
+        />
+      )}
       {picking === 'category' && (
         <CategoryPicker
           items={items}

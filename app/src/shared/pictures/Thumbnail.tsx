@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { StoredPicture } from '../../../shared/pictures';
-import { makeStyles, radius } from '../../../theme';
+import { makeStyles, radius } from '../../theme';
 
-export function PhotoThumb({
+import { StoredPicture } from './StoredPicture';
+
+export const THUMBNAIL_SIDE = 48;
+
+export function Thumbnail({
   pictureKey,
 }: {
   pictureKey: string;
@@ -19,8 +22,8 @@ export function PhotoThumb({
 
 const useStyles = makeStyles(({ colours }) => ({
   frame: {
-    width: 48,
-    height: 48,
+    width: THUMBNAIL_SIDE,
+    height: THUMBNAIL_SIDE,
     borderRadius: radius.sm,
     overflow: 'hidden',
     backgroundColor: colours.canvas,

@@ -5,33 +5,48 @@ import { type Obstacle, ObstacleBanner } from '../../../../shared/photo-picker';
 import type { ItemForm } from '../../form/useItemForm';
 import { Viewfinder } from '../Viewfinder';
 
-export function BarcodeField({ form }: { form: ItemForm }): ReactElement {
+const CODES = {
+  serial: {
+    label: 'Serial number',
+    scan: 'Scan the serial number',
+    autoCapitalize: 'characters',
+  },
+  barcode: { label: 'Barcode', scan: 'Scan the code', autoCapitalize: 'none' },
+} as const;
+
+interface Props {
+  form: ItemForm;
+  name: keyof typeof CODES;
+}
+
+/** A field that can be typed or scanned. */
+export function CodeField({ form, name }: Props): ReactElement {
+  const { scan, ...input } = CODES[name];
   const [camera, setCamera] = useState<Obstacle['reason'] | 'open' | null>(
     null,
   );
   return (
     <>
       <TextField
-        label="Barcode"
-        autoCapitalize="none"
+        {...input}
         autoCorrect={false}
         suffix={
           <IconButton
             icon="barcode-scan"
             variant="plain"
-            label="Scan the code"
+            label={scan}
             onPress={() => setCamera('open')}
           />
         }
-        {...form.text('barcode')}
+        {...form.text(name)}
       />
       {camera && (
-        <Sheet visible title="Scan the code" onClose={() => setCamera(null)}>
+        <Sheet visible title={scan} onClose={() => setCamera(null)}>
           {camera === 'open' ? (
             <Viewfinder
               onUnavailable={setCamera}
               onCode={code => {
-                form.set('barcode', code);
+                form.set(name, code);
                 setCamera(null);
               }}
             />
