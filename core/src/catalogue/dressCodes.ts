@@ -31,6 +31,8 @@ export const DRESS_CODES = {
   swim: code('sporty', [0, 0], ['swim']),
   sport: code('sporty', [0, 0], ['sport']),
   sporty: code('sporty', [0, 1], ['sport', 'casual']),
+  /** Made for sport, and as often seen with jeans. */
+  outdoor: code('sporty', [0, 2], ['sport', 'casual']),
   beach: code('casual', [0, 1], ['beach', 'casual']),
   leisure: code('casual', [0, 2], ['sport', 'casual']),
   /** Goes with nearly anything, as a T-shirt does. */

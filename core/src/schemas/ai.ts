@@ -102,18 +102,32 @@ export const valueResponseSchema = z.object({
 });
 export type ValueResponse = z.infer<typeof valueResponseSchema>;
 
+export const MAX_LOOKS_SEEN = 60;
+
 export const outfitsRequestSchema = z.object({
   today: day,
   weather: z.enum(WEATHERS).optional(),
+  rain: z.boolean().optional(),
   occasion: z.enum(OCCASIONS).optional(),
   keep: z.array(id).max(MAX_PIECES).optional(),
   count: z.int().min(1).max(20).optional(),
+  /** Another seed gives other looks. */
+  seed: z.int().min(0).max(1_000_000).optional(),
+  /** Looks not to offer again while there are others. */
+  seen: z.array(z.array(id).max(MAX_PIECES)).max(MAX_LOOKS_SEEN).optional(),
   brief: text(300).optional(),
 });
 export type OutfitsRequest = z.infer<typeof outfitsRequestSchema>;
 
 export const outfitsResponseSchema = z.object({
-  outfits: z.array(z.object({ itemIds: z.array(id), reason: z.string() })),
+  outfits: z.array(
+    z.object({
+      itemIds: z.array(id),
+      reason: z.string(),
+      /** What this look lacks, when it is only the nearest that the closet has. */
+      missing: z.string().optional(),
+    }),
+  ),
   /** When no look is possible, a sentence that says what the closet lacks. */
   missing: z.string().optional(),
   source: aiSource,

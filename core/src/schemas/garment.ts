@@ -167,6 +167,8 @@ export const clothingSchema = z.object({
   fabric: z.enum(FABRICS).nullable(),
   warmth: z.enum(WARMTHS).nullable(),
   styling: stylingSchema.nullable(),
+  /** What the owner said it is, or is not, for. The rest is as its kind says. */
+  occasions: z.partialRecord(z.enum(OCCASIONS), z.boolean()).nullable(),
   inLaundry: z.boolean(),
   skipSuggestions: z.boolean(),
   cutoutKey: mediaKey.nullable(),

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit/object';
+
 import { answerQuestion } from '@almirah/core/assistant';
 import { estimateValue } from '@almirah/core/belongings/estimate';
 import { createStylist } from '@almirah/core/wardrobe/stylist';
@@ -50,7 +52,7 @@ export function createBuiltInProvider(imaging: Imaging): AiProvider {
       if (brief) throw declined('Dressing for a typed brief');
       const { looks, missing } = createStylist(wardrobe, today).suggest(wishes);
       return {
-        outfits: looks.map(({ itemIds, reason }) => ({ itemIds, reason })),
+        outfits: looks.map(look => omit(look, ['reasonKind'])),
         missing: missing ?? undefined,
         source,
       };

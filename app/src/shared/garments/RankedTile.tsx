@@ -20,6 +20,12 @@ const FIT_LABELS: Record<Fit, string> = {
   great: 'Great',
   good: 'Good',
   fair: 'Fair',
+  clash: 'Clashes',
+  occasion: 'Not for this',
+  home: 'Stays home',
+  warm: 'Too warm',
+  light: 'Too light',
+  wet: 'Not in rain',
 };
 
 /** A garment, and how well it goes with the pieces chosen so far. */

@@ -9,8 +9,12 @@ export type DayConditions = Required<Conditions>;
 
 const lastChosen = localValue<DayConditions>(
   'outfits.conditions',
-  z.object({ weather: z.enum(WEATHERS), occasion: z.enum(OCCASIONS) }),
-  { weather: 'mild', occasion: 'casual' },
+  z.object({
+    weather: z.enum(WEATHERS),
+    rain: z.boolean().default(false),
+    occasion: z.enum(OCCASIONS),
+  }),
+  { weather: 'mild', rain: false, occasion: 'casual' },
 );
 
 /** The weather and occasion last chosen on this phone. */

@@ -1,3 +1,2 @@
-export * from './missing';
 export * from './month';
 export * from './wearing';

@@ -1,3 +1,4 @@
+import { missingSlots } from '../pieces';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { memoryAccount, TODAY } from '../../../test/memoryAccount';
@@ -17,7 +18,6 @@ import {
   changePlan,
   daysLogged,
   logUses,
-  missingSlots,
   planLook,
   removeEntry,
   removeUse,

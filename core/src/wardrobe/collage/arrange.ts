@@ -1,7 +1,14 @@
 import { sum } from 'es-toolkit/math';
 
-import type { Placement, Slot } from '../../schemas';
-import { slotOf } from '../pieces';
+import type { Placement } from '../../schemas';
+import {
+  inDressingOrder,
+  mainPieces,
+  PLACE,
+  placesOf,
+  type Rail,
+  railOf,
+} from '../pieces';
 
 import { type Outline, outlineOf, type PicturedPiece } from './proportions';
 
@@ -22,6 +29,8 @@ interface Column {
 const GAP = 6;
 /** A waistband lies over the hem, as if the top were tucked in. */
 const TUCK = 5;
+/** How far a top shows from under a jumper, and a coat from behind a blazer. */
+const SHOWING = { top: { x: -22, y: -13 }, coat: { x: 16, y: -36 } };
 /** The canvas shows at least this much, so that one shoe does not fill it. */
 const LEAST_VIEW = 112;
 /** The side column is tried at each of these widths, narrowest first. */
@@ -32,25 +41,44 @@ const MARGIN = 0.06;
 /** A wider side column must make everything this much larger to be chosen. */
 const WORTH_WIDENING = 1.02;
 /** Degrees: pieces beside the body lie as if put down by hand. */
-const TURNS: Partial<Record<Slot, number>> = { layer: 4, shoes: -5 };
+const TURNS: Partial<Record<Rail, number>> = {
+  base: -7,
+  middle: -3,
+  outer: 4,
+  shoes: -5,
+};
 
-function widthOf(row: Outline[]): number {
+function isLayer(piece: PicturedPiece): boolean {
+  return railOf(piece) === 'middle' || railOf(piece) === 'outer';
+}
+
+function moved(boxes: Box[], x: number, y: number): Box[] {
+  return boxes.map(box => ({ ...box, x: box.x + x, y: box.y + y }));
+}
+
+export function alone(piece: PicturedPiece): Column {
+  const outline = outlineOf(piece);
+  return { ...outline, boxes: [{ ...outline, x: 0, y: outline.height / 2 }] };
+}
+
+function widthOf(row: Column[]): number {
   return sum(row.map(it => it.width)) + GAP * (row.length - 1);
 }
 
-function heightOf(row: Outline[]): number {
+function heightOf(row: Column[]): number {
   return Math.max(...row.map(it => it.height));
 }
 
-function stack(rows: Outline[][], gap: number): Column {
+function stack(rows: Column[][], gap: number): Column {
   const boxes: Box[] = [];
   let top = 0;
   for (const row of rows) {
     let left = -widthOf(row) / 2;
-    for (const outline of row) {
-      const x = left + outline.width / 2;
-      boxes.push({ ...outline, x, y: top + heightOf(row) / 2 });
-      left += outline.width + GAP;
+    for (const { boxes: own, width, height } of row) {
+      boxes.push(
+        ...moved(own, left + width / 2, top + (heightOf(row) - height) / 2),
+      );
+      left += width + GAP;
     }
     top += heightOf(row) + gap;
   }
@@ -60,44 +88,76 @@ function stack(rows: Outline[][], gap: number): Column {
 
 /** The pieces that cover the body, laid out as they are worn. */
 export function bodyColumn(pieces: readonly PicturedPiece[]): Column {
-  const first = (slot: Slot): PicturedPiece | undefined =>
-    pieces.find(piece => slotOf(piece) === slot);
-  const dress = first('one-piece');
-  const worn = dress
-    ? [dress]
-    : [first('top') ?? first('layer'), first('bottom')];
+  const main = mainPieces(pieces);
+  const legs = main.find(piece => placesOf(piece) & PLACE.legs);
+  const top =
+    main.find(piece => !(placesOf(piece) & PLACE.legs)) ?? pieces.find(isLayer);
+  const isWhole = legs && railOf(legs) !== 'bottom';
   return stack(
-    worn.flatMap(piece => (piece ? [[outlineOf(piece)]] : [])),
+    (isWhole ? [legs] : [top, legs]).flatMap(piece =>
+      piece ? [[alone(piece)]] : [],
+    ),
     -TUCK,
   );
 }
 
-/** A layer at the shoulder, shoes at the foot, and the rest between them. */
-function sideRows(pieces: PicturedPiece[], width: number): Outline[][] {
+/** Slips a piece behind a column's first, so that part of it shows. */
+function withBehind(
+  column: Column,
+  piece: PicturedPiece,
+  by: { x: number; y: number },
+): Column {
+  const { x, y } = column.boxes[0]!;
+  const boxes = [
+    { ...outlineOf(piece), x: x + by.x, y: y + by.y },
+    ...column.boxes,
+  ];
+  const left = Math.min(...boxes.map(box => box.x - box.width / 2));
+  const top = Math.min(...boxes.map(box => box.y - box.height / 2));
+  const width = Math.max(...boxes.map(box => box.x + box.width / 2)) - left;
+  const height = Math.max(...boxes.map(box => box.y + box.height / 2)) - top;
+  return { boxes: moved(boxes, -left - width / 2, -top), width, height };
+}
+
+/** Layers at the shoulder, shoes at the foot, and the rest between them. */
+function sidePiles(pieces: PicturedPiece[]): Column[] {
+  const [inner, outer] = inDressingOrder(pieces.filter(isLayer)).slice(-2);
+  const piled = outer ? [inner, outer] : [];
   const level = (piece: PicturedPiece): number =>
-    ['accessory', 'shoes'].indexOf(slotOf(piece) ?? '');
-  const rows: Outline[][] = [];
-  for (const piece of [...pieces].sort((a, b) => level(a) - level(b))) {
-    const outline = outlineOf(piece);
+    ['accessory', 'shoes'].indexOf(railOf(piece) ?? '');
+  return [
+    ...(outer ? [withBehind(alone(inner!), outer, SHOWING.coat)] : []),
+    ...pieces
+      .filter(it => !piled.includes(it))
+      .sort((a, b) => level(a) - level(b))
+      .map(alone),
+  ];
+}
+
+function inRows(piles: Column[], width: number): Column[][] {
+  const rows: Column[][] = [];
+  for (const pile of piles) {
     const row = rows[rows.length - 1];
-    if (row && widthOf([...row, outline]) <= width) row.push(outline);
-    else rows.push([outline]);
+    if (row && widthOf([...row, pile]) <= width) row.push(pile);
+    else rows.push([pile]);
   }
   return rows;
 }
 
-/** Spreads a short side column along the body, and ends both at the floor. */
-function sideBySide(body: Column, rows: Outline[][]): Column {
+/** Spreads a short side column along the body: up from the floor, or down from the shoulder. */
+function sideBySide(body: Column, rows: Column[][], hasShoes: boolean): Column {
   const slack = body.height - sum(rows.map(heightOf));
   const side = stack(rows, Math.max(GAP, slack / (rows.length - 0.6)));
   const gap = body.width > 0 && side.width > 0 ? GAP : 0;
   const width = body.width + gap + side.width;
   const height = Math.max(body.height, side.height);
-  const moved = (column: Column, x: number, y: number): Box[] =>
-    column.boxes.map(box => ({ ...box, x: box.x + x, y: box.y + y }));
   const boxes = [
-    ...moved(side, (width - side.width) / 2, height - side.height),
-    ...moved(body, (body.width - width) / 2, (height - body.height) / 2),
+    ...moved(
+      side.boxes,
+      (width - side.width) / 2,
+      hasShoes ? height - side.height : 0,
+    ),
+    ...moved(body.boxes, (body.width - width) / 2, (height - body.height) / 2),
   ];
   return { boxes, width, height };
 }
@@ -108,25 +168,32 @@ function viewOf({ width, height }: Column): number {
 
 /** Lays pieces flat on a square canvas, at one scale, back to front. */
 export function arrange(pieces: readonly PicturedPiece[]): Placement[] {
-  const body = bodyColumn(pieces);
-  const beside = pieces.filter(
-    piece => !body.boxes.some(box => box.itemId === piece.id),
+  const main = bodyColumn(pieces);
+  const others = pieces.filter(
+    piece => !main.boxes.some(box => box.itemId === piece.id),
   );
+  const under =
+    main.boxes.length > 1
+      ? others.find(it => railOf(it) === 'base')
+      : undefined;
+  const body = under ? withBehind(main, under, SHOWING.top) : main;
+  const piles = sidePiles(others.filter(piece => piece !== under));
+  const hasShoes = others.some(piece => railOf(piece) === 'shoes');
   const whole = SIDE_WIDTHS.map(width =>
-    sideBySide(body, sideRows(beside, width)),
+    sideBySide(body, inRows(piles, width), hasShoes),
   ).reduce((best, it) =>
     viewOf(it) * WORTH_WIDENING < viewOf(best) ? it : best,
   );
   const scale = (1 - 2 * MARGIN) / viewOf(whole);
   return whole.boxes.map(({ itemId, x, y, width, height }) => {
-    const piece = beside.find(it => it.id === itemId);
-    const slot = piece && slotOf(piece);
+    const piece = others.find(it => it.id === itemId);
+    const rail = piece && railOf(piece);
     return {
       itemId,
       x: 0.5 + x * scale,
       y: 0.5 + (y - whole.height / 2) * scale,
       size: Math.max(width, height) * scale,
-      turn: (slot && TURNS[slot]) ?? 0,
+      turn: (rail && TURNS[rail]) ?? 0,
     };
   });
 }

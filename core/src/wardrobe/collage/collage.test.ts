@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import { anyCloset, closet } from '../../../test/closet';
 import { placementSchema } from '../../schemas';
+import { railOf } from '../pieces';
 
 import {
   arrangeWithGaps,
@@ -44,7 +45,7 @@ const overlap = (one, other, start, length) =>
   Math.min(one[start] + one[length], other[start] + other[length]) -
   Math.max(one[start], other[start]);
 
-it('lays any pieces on the canvas, overlapping by a tuck at most', () => {
+it('lays any pieces on the canvas, overlapping by a tuck at most unless they are layered', () => {
   fc.assert(
     fc.property(anyCloset(1, 6), pieces => {
       const frames = Object.values(framesOf(pieces));
@@ -56,8 +57,13 @@ it('lays any pieces on the canvas, overlapping by a tuck at most', () => {
       ).toHaveLength(pieces.length);
       expectInside(frames, 100, 100);
       expectInside(columnFrames(pieces, 40, 60), 40, 60);
+      const isLayered = ({ itemId }) =>
+        ['base', 'middle', 'outer'].includes(
+          railOf(pieces.find(({ id }) => id === itemId)),
+        );
       frames.forEach((one, index) => {
         for (const other of frames.slice(0, index)) {
+          if (isLayered(one) && isLayered(other)) continue;
           expect(
             Math.min(
               overlap(one, other, 'left', 'width'),
@@ -82,13 +88,26 @@ it('lays a look out as it is worn, in proportion', () => {
   expect(heights).toEqual([...heights].sort((one, other) => one - other));
 });
 
+it.each([
+  ['Shirt', 'Jumper'],
+  ['Coat', 'Blazer'],
+])('lets the %s show from behind the %s', (behind, before) => {
+  const frames = framesOf(closet('Shirt, Jeans, Jumper, Blazer, Coat, Boots'));
+  const order = Object.keys(frames);
+  expect(order.indexOf(behind)).toBe(order.indexOf(before) - 1);
+  expect(frames[before].top - frames[behind].top).toBeGreaterThan(4);
+  expect(
+    overlap(frames[behind], frames[before], 'top', 'height'),
+  ).toBeGreaterThan(10);
+});
+
 it('leaves room for what a look still lacks', () => {
   const gaps = (names, wanted) =>
     arrangeWithGaps(closet(names), wanted)
-      .gaps.map(gap => gap.slot)
+      .gaps.map(gap => gap.rail)
       .sort();
-  expect(gaps('Tee', 'layer')).toEqual(['bottom', 'layer', 'shoes']);
-  expect(gaps('Dress', 'top')).toEqual(['shoes']);
+  expect(gaps('Tee', 'outer')).toEqual(['bottom', 'outer', 'shoes']);
+  expect(gaps('Dress', 'base')).toEqual(['shoes']);
   expect(gaps('Boots', 'one-piece')).toEqual(['one-piece']);
 });
 

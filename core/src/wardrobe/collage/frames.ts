@@ -1,7 +1,7 @@
 import type { Placement } from '../../schemas';
 
-import { bodyColumn } from './arrange';
-import { aspectOf, outlineOf, type PicturedPiece } from './proportions';
+import { alone, bodyColumn } from './arrange';
+import { aspectOf, type PicturedPiece } from './proportions';
 
 /** Where to draw a piece, in points, before it is turned about its centre. */
 export interface Frame {
@@ -33,10 +33,7 @@ export function columnFrames(
   height: number,
 ): Frame[] {
   let column = bodyColumn(pieces);
-  if (column.boxes.length === 0 && pieces[0]) {
-    const only = outlineOf(pieces[0]);
-    column = { ...only, boxes: [{ ...only, x: 0, y: only.height / 2 }] };
-  }
+  if (column.boxes.length === 0 && pieces[0]) column = alone(pieces[0]);
   const scale = Math.min(width / column.width, height / column.height);
   const headroom = (height - column.height * scale) / 2;
   return column.boxes.map(box => ({

@@ -9,8 +9,10 @@ import {
 } from '../../schemas';
 import { imaginedPiece, oncePerPiece, type Piece, slotOf } from '../pieces';
 
+import { agree } from './agreement';
 import { harmony } from './harmony';
-import { suits } from './suitability';
+import { profileOf } from './profile';
+import { suits } from './suiting';
 
 export interface Addition {
   slot: Slot;
@@ -49,7 +51,8 @@ function goTogether(one: Piece, other: Piece): boolean {
   return (
     (shared & WEATHER_BITS) > 0 &&
     shared > WEATHER_BITS &&
-    harmony(one, other) >= 0
+    agree(profileOf(one), profileOf(other)) &&
+    harmony(profileOf(one), profileOf(other)) >= 0
   );
 }
 

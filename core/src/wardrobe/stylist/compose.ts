@@ -1,209 +1,302 @@
-import { MAX_PIECES, MIN_PIECES, type Slot, SLOTS } from '../../schemas';
+import { difference, uniq } from 'es-toolkit/array';
+
+import { MAX_PIECES, MIN_PIECES } from '../../schemas';
 import {
-  idsOf,
   inDressingOrder,
-  isBase,
-  lookKey,
   type Piece,
-  piecesClash,
+  PLACE,
+  type Rail,
+  RAILS,
 } from '../pieces';
 
-import type { Judge } from './judge';
-import { baseKey } from './owner';
-import { fills, type Rails, slotsToFill } from './rules';
+import { needsShirt } from './agreement';
+import { Draft, type Shortlist } from './finish';
+import type { Candidate, Judge } from './judge';
+import { clothesKey, Pairings } from './owner';
 
-/** Only each rail's most deserving pieces compete, whatever the closet's size. */
-const SHORTLIST: Record<Slot, number> = {
-  top: 24,
-  bottom: 16,
-  'one-piece': 20,
-  layer: 10,
-  shoes: 14,
-  accessory: 16,
-};
-/** The bases that are dressed in full before the best look is taken. */
-const FINALISTS = 3;
-/** What a piece loses for each look that it is already in. */
-const REUSE = { base: 1.5, other: 0.7 };
-/** A look from before a shuffle: what its base loses, and its share of REUSE. */
-const SEEN = { base: 3, reuse: 0.4 };
-/** The least that an optional piece must bring, its merit included. */
-const WORTH_ADDING = { layer: 1.25, accessories: [0.9, 1.5] };
-/** Neglect alone never earns an optional piece a place in a look. */
-const LEAST_OPTIONAL_MATCH = -0.1;
-/** How the top goes with the bottom matters more than any other pairing. */
-const BASE_MATCH = 2;
-/** Stands in for the pairing that a one-piece has no need of. */
-const ONE_PIECE_MATCH = 0.6;
-
-interface Brief {
+export interface Brief {
+  /** The pieces that may be added. */
+  pool: readonly Piece[];
   kept: readonly Piece[];
   seen: readonly (readonly Piece[])[];
   count: number;
+  /** Null leaves out all that depends on the day: rest, neglect and chance. */
+  seed: number | null;
 }
 
-interface LookSoFar {
-  pieces: Piece[];
+/** One way to cover the body, which the rest of a look is built on. */
+interface Start {
+  added: Candidate[];
+  /** How well those go together, less the case against wearing them again. */
   score: number;
+  /** What finishing it came to when it was last tried. */
+  finish: number;
+  /** The pieces of the looks that were already made of it. */
+  triedWith: Candidate[];
+  turns: number;
 }
 
-interface Base extends LookSoFar {
-  added: Piece[];
+/** Only each rail's most deserving pieces compete, whatever the closet's size. */
+const SHORTLIST: Record<Rail, number> = {
+  base: 18,
+  bottom: 14,
+  'one-piece': 12,
+  middle: 14,
+  outer: 8,
+  shoes: 12,
+  accessory: 16,
+};
+/** How many starts may be finished in search of the first look, and of each other. */
+const FINALISTS = { first: 16, later: 5, whileShort: 40 };
+/** A little more than finishing usually gains, so that untried starts get a turn. */
+const HOPE = 0.5;
+/** The most that a piece loses for being in other looks: less than a clash costs. */
+const REUSE: Record<Rail, number> = {
+  base: 3,
+  'one-piece': 6,
+  middle: 2.4,
+  bottom: 1.6,
+  outer: 1.2,
+  shoes: 1,
+  accessory: 2,
+};
+/** The share of that which a piece of a look from before a shuffle loses. */
+const SEEN_SHARE = 0.3;
+/** What a start loses for having been in such a look, and for each turn in this deal. */
+const AGAIN = { seen: 3.5, dealt: 5, samePiece: 1 };
+/** Stands in for the pairing that a one-piece has no need of. */
+const ONE_PIECE_MATCH = 0.3;
+/** Enough chance to reorder close calls, and too little to pick a poor look. */
+const WHIM = 0.35;
+/** Looks further than this behind the nearest are not worth showing. */
+const MOST_BEHIND = 18;
+
+/** A fixed number from 0 to 1 for each text and seed. */
+function chance(text: string, seed: number): number {
+  let hash = Math.imul(seed + 1, 0x9e3779b1);
+  // The end of an id is as random as the whole.
+  for (let at = Math.max(0, text.length - 12); at < text.length; at++) {
+    hash = Math.imul(hash ^ text.charCodeAt(at), 0x85ebca6b);
+    hash ^= hash >>> 15;
+  }
+  return (hash >>> 0) / 2 ** 32;
+}
+
+function piecesOf(candidates: readonly Candidate[]): Piece[] {
+  return candidates.map(({ profile }) => profile.piece);
 }
 
 /** Builds looks one after another, each steering away from the earlier ones. */
 class Composer {
-  private readonly shortlist = {} as Rails;
-  private readonly seenBases: ReadonlySet<string>;
-  private readonly reuse = new Map<Piece, number>();
+  private readonly shortlist = {} as Shortlist;
+  private readonly kept: Candidate[];
+  private readonly merits = new Map<Candidate, number>();
+  private readonly uses = new Map<Candidate, number>();
 
   constructor(
     private readonly judge: Judge,
-    private readonly rails: Rails,
-    private readonly kept: Brief['kept'],
-    seen: Brief['seen'],
+    private readonly brief: Brief,
   ) {
-    this.seenBases = new Set(seen.map(baseKey));
-    for (const pieces of seen) this.countUses(pieces, SEEN.reuse);
-    for (const slot of SLOTS) {
-      this.shortlist[slot] = rails[slot]
-        .filter(piece => !kept.some(other => piecesClash(piece, other)))
-        .map(piece => ({ piece, gain: this.gain(piece, kept) }))
-        .sort((one, other) => other.gain - one.gain)
-        .slice(0, SHORTLIST[slot])
-        .map(({ piece }) => piece);
+    const kept = (this.kept = brief.kept.map(judge.consider));
+    const promise = new Map<Candidate, number>();
+    for (const rail of RAILS) this.shortlist[rail] = [];
+    for (const piece of brief.pool) {
+      const candidate = judge.consider(piece);
+      const { rail } = candidate.profile;
+      if (!rail || candidate.short === Infinity) continue;
+      const match = kept.length > 0 ? judge.match(candidate, kept) : 0;
+      if (match === -Infinity) continue;
+      const merit = this.firstMerit(candidate);
+      this.merits.set(candidate, merit);
+      promise.set(candidate, merit + match);
+      this.shortlist[rail].push(candidate);
+    }
+    for (const rail of RAILS) {
+      this.shortlist[rail]
+        .sort((one, other) => promise.get(other)! - promise.get(one)!)
+        .splice(SHORTLIST[rail]);
+    }
+    for (const pieces of brief.seen) {
+      this.countUses(pieces.map(judge.consider), SEEN_SHARE);
     }
   }
 
-  compose(count: number): Piece[][] {
+  compose(): Piece[][] {
+    const { count, seen } = this.brief;
+    const seenKeys = new Set(seen.map(clothesKey));
     const looks = new Map<string, Piece[]>();
-    let bases = this.bases();
-    // A base is dressed again only after every other one has had its turn.
-    for (let round = 0; round < count && looks.size < count; round++) {
-      let waiting = bases;
-      while (waiting.length > 0 && looks.size < count) {
-        const { base, pieces } = this.bestLook(waiting);
-        waiting = waiting.filter(other => other !== base);
-        this.countUses(pieces);
-        if (pieces.length < MIN_PIECES) {
-          bases = bases.filter(other => other !== base);
-        } else if (!this.judge.owner.hasDismissed(pieces)) {
-          looks.set(lookKey(idsOf(pieces)), inDressingOrder(pieces));
-        }
+    const repeats = new Map<string, Piece[]>();
+    let starts = this.starts();
+    let nearest = Infinity;
+    while (starts.length > 0 && looks.size < count) {
+      const { start, draft } = this.bestDraft(starts, nearest);
+      const pieces = inDressingOrder(piecesOf(draft.chosen));
+      const key = clothesKey(pieces);
+      const isWhole = pieces.length >= MIN_PIECES;
+      const isNew = !looks.has(key) && !repeats.has(key);
+      start.triedWith.push(...draft.chosen);
+      start.score -= AGAIN.dealt;
+      if (
+        !isWhole ||
+        ++start.turns > count + seenKeys.size ||
+        (!isNew && start.turns > 2)
+      ) {
+        starts = starts.filter(other => other !== start);
       }
+      if (!isWhole || !isNew || this.judge.owner.hasDismissed(pieces)) continue;
+
+      const short = this.shortfallOf(draft);
+      if (short > nearest + MOST_BEHIND) break;
+      nearest = Math.min(nearest, short);
+      this.countUses(draft.chosen, 1);
+      (seenKeys.has(key) ? repeats : looks).set(key, pieces);
     }
-    return [...looks.values()];
+    return [...(looks.size > 0 ? looks : repeats).values()].slice(0, count);
   }
 
-  private gain(piece: Piece, chosen: readonly Piece[]): number {
-    return (
-      this.judge.merit(piece) +
-      (chosen.length > 0 ? this.judge.match(piece, chosen) : 0) -
-      (this.reuse.get(piece) ?? 0)
-    );
+  private firstMerit({
+    profile: { piece },
+    aptness,
+    shortfall,
+  }: Candidate): number {
+    const { seed } = this.brief;
+    const ofTheDay =
+      seed === null
+        ? 0
+        : this.judge.owner.freshness(piece) + WHIM * chance(piece.id, seed);
+    return aptness - shortfall + ofTheDay;
+  }
+
+  /** Each further use costs half as much, so that variety never buys a fault. */
+  private countUses(candidates: readonly Candidate[], share: number): void {
+    for (const candidate of candidates) {
+      const merit = this.merits.get(candidate);
+      if (merit === undefined) continue;
+      const before = this.uses.get(candidate) ?? 0;
+      const cost =
+        REUSE[candidate.profile.rail!] *
+        (0.5 ** before - 0.5 ** (before + share));
+      this.uses.set(candidate, before + share);
+      this.merits.set(candidate, merit - cost);
+    }
+  }
+
+  private shortfallOf({ chosen, lack }: Draft): number {
+    return chosen
+      .slice(this.kept.length)
+      .reduce((sum, it) => sum + it.shortfall, lack);
   }
 
   /** Every way to cover the body, given what is kept. */
-  private bases(): Base[] {
-    const { judge, kept, rails, shortlist } = this;
-    const choices = (slot: Slot): Piece[][] =>
-      fills(kept, slot) ? [[]] : shortlist[slot].map(piece => [piece]);
-    const bottoms = choices('bottom');
-    const separates = choices('top').flatMap(top =>
-      bottoms.map(bottom => [...top, ...bottom]),
-    );
-    const canBeFinished = ([added]: Piece[][]): boolean => {
-      const pieces = [...kept, ...(added ?? [])];
-      const toFill = slotsToFill(pieces, rails, judge.conditions);
-      return (
-        pieces.length + toFill.length <= MAX_PIECES &&
-        toFill.every(slot => rails[slot].length > 0)
+  private coverings(): Candidate[][] {
+    const { kept } = this;
+    const { base, middle, bottom, 'one-piece': onePiece } = this.shortlist;
+    const keeps = (place: number): boolean =>
+      kept.some(({ profile }) => profile.places & place);
+    const isPullover = (it: Candidate): boolean => it.profile.isPullover;
+    const wantsShirt = kept.some(it => needsShirt(it.profile));
+    const isCovered =
+      keeps(PLACE.top) || (kept.some(isPullover) && !wantsShirt);
+
+    const pullovers = wantsShirt && !isCovered ? [] : middle.filter(isPullover);
+    const tops = [...(isCovered ? [] : base), ...pullovers].map(top => [top]);
+    if (isCovered) tops.push([]);
+    if (keeps(PLACE.legs)) return tops;
+    return [...bottom, ...onePiece, ...middle]
+      .filter(({ profile }) => profile.places & PLACE.legs)
+      .flatMap(legs =>
+        legs.profile.places & PLACE.top
+          ? [[legs]]
+          : tops.map(top => [...top, legs]),
       );
+  }
+
+  private starts(): Start[] {
+    const { judge, kept, brief } = this;
+    const seen = new Pairings(brief.seen);
+    const starts: Start[] = [];
+    for (const added of this.coverings()) {
+      const chosen = kept.slice();
+      let score = added[0]?.profile.rail === 'one-piece' ? ONE_PIECE_MATCH : 0;
+      for (const candidate of added) {
+        score += judge.match(candidate, chosen);
+        chosen.push(candidate);
+      }
+      if (score === -Infinity || chosen.length > MAX_PIECES) continue;
+      const pieces = piecesOf(chosen);
+      if (seen.has(pieces)) score -= AGAIN.seen;
+      if (brief.seed !== null) score -= judge.owner.weariness(pieces);
+      starts.push({ added, score, finish: HOPE, triedWith: [], turns: 0 });
+    }
+    return starts;
+  }
+
+  /** A one-piece is as much of a look as a top and a bottom are. */
+  private promiseOf({ added, score, finish }: Start): number {
+    let promise = score + finish;
+    for (let at = 0; at < added.length; at++) {
+      const { profile, aptness } = added[at]!;
+      promise += this.merits.get(added[at]!)!;
+      if (profile.rail === 'one-piece') promise += aptness;
+    }
+    return promise;
+  }
+
+  /** Finishes the most promising starts, until none could beat the best so far. */
+  private bestDraft(
+    starts: readonly Start[],
+    nearest: number,
+  ): { start: Start; draft: Draft } {
+    const promises = starts.map(start => this.promiseOf(start));
+    const isFirst = nearest === Infinity;
+    const finalists = isFirst ? FINALISTS.first : FINALISTS.later;
+    let best: { start: Start; draft: Draft; score: number } | undefined;
+    for (let tried = 0; tried < FINALISTS.whileShort; tried++) {
+      const highest = Math.max(...promises);
+      const isNearEnough =
+        best && this.shortfallOf(best.draft) <= (isFirst ? 0 : nearest);
+      if (
+        best &&
+        (highest <= best.score || (tried >= finalists && isNearEnough))
+      )
+        break;
+      const at = promises.indexOf(highest);
+      const start = starts[at]!;
+      const draft = this.finished(start);
+      promises[at] = -Infinity;
+      start.finish = draft.score;
+      const score = this.promiseOf(start);
+      if (!best || score > best.score) best = { start, draft, score };
+    }
+    return best!;
+  }
+
+  private finished({ added, triedWith }: Start): Draft {
+    const meritOf = (candidate: Candidate): number => {
+      const merit = this.merits.get(candidate)!;
+      return triedWith.includes(candidate) ? merit - AGAIN.samePiece : merit;
     };
-    return [separates, choices('one-piece')]
-      .filter(canBeFinished)
-      .flat()
-      .map(added => {
-        const pieces = [...kept];
-        let score = fills(added, 'one-piece') ? ONE_PIECE_MATCH : 0;
-        for (const piece of added) {
-          score += BASE_MATCH * judge.match(piece, pieces);
-          score += (2 * judge.merit(piece)) / added.length;
-          pieces.push(piece);
-        }
-        if (this.seenBases.has(baseKey(pieces))) score -= SEEN.base;
-        return { pieces, added, score: score - judge.owner.weariness(pieces) };
-      });
-  }
-
-  private bestLook(bases: readonly Base[]): LookSoFar & { base: Base } {
-    const finalists: { base: Base; score: number }[] = [];
-    for (const base of bases) {
-      let { score } = base;
-      for (const piece of base.added) score -= this.reuse.get(piece) ?? 0;
-      if (score <= (finalists[FINALISTS - 1]?.score ?? -Infinity)) continue;
-      finalists.push({ base, score });
-      finalists.sort((one, other) => other.score - one.score).splice(FINALISTS);
-    }
-    return finalists
-      .map(({ base, score }) => ({ base, ...this.finish(base.pieces, score) }))
-      .reduce((best, draft) => (draft.score > best.score ? draft : best));
-  }
-
-  /** Adds what the rules ask for, and then whatever helps. */
-  private finish(start: readonly Piece[], baseScore: number): LookSoFar {
-    const { judge, rails, shortlist } = this;
-    const pieces = [...start];
-    let score = baseScore;
-    for (const slot of slotsToFill(pieces, rails, judge.conditions)) {
-      score += this.addBest(pieces, shortlist[slot]);
-    }
-    this.addBest(pieces, shortlist.layer, WORTH_ADDING.layer);
-    for (const least of WORTH_ADDING.accessories) {
-      this.addBest(pieces, shortlist.accessory, least);
-    }
-    if (pieces.length < MIN_PIECES) {
-      this.addBest(pieces, [...shortlist.layer, ...shortlist.accessory]);
-    }
-    return { pieces, score };
-  }
-
-  /** With `least`, the piece is optional. Gives what the added piece gained. */
-  private addBest(
-    pieces: Piece[],
-    candidates: readonly Piece[],
-    least = -Infinity,
-  ): number {
-    if (pieces.length >= MAX_PIECES) return 0;
-    let best: Piece | undefined;
-    let bestGain = least;
-    for (const piece of candidates) {
-      const gain = this.gain(piece, pieces);
-      const isBetter =
-        gain > bestGain &&
-        !pieces.some(other => piecesClash(piece, other)) &&
-        (least === -Infinity ||
-          this.judge.match(piece, pieces) >= LEAST_OPTIONAL_MATCH);
-      if (isBetter) [best, bestGain] = [piece, gain];
-    }
-    if (!best) return 0;
-    pieces.push(best);
-    return bestGain;
-  }
-
-  private countUses(pieces: readonly Piece[], share = 1): void {
-    for (const piece of pieces) {
-      const cost = share * (isBase(piece) ? REUSE.base : REUSE.other);
-      this.reuse.set(piece, (this.reuse.get(piece) ?? 0) + cost);
-    }
+    return new Draft(this.judge, [...this.kept, ...added], meritOf).finish(
+      this.shortlist,
+    );
   }
 }
 
 /** Up to `count` different looks around the kept pieces, best first. */
-export function composeLooks(
-  judge: Judge,
-  rails: Rails,
-  { kept, seen, count }: Brief,
+export function composeLooks(judge: Judge, brief: Brief): Piece[][] {
+  return new Composer(judge, brief).compose();
+}
+
+/** Lets the second look lead if another occasion opens with the first. */
+export function unlikeFirst(
+  other: Judge,
+  looks: Piece[][],
+  brief: Brief,
 ): Piece[][] {
-  return new Composer(judge, rails, kept, seen).compose(count);
+  const pool = difference(uniq(looks.flat()), brief.kept);
+  const opening = new Pairings(
+    composeLooks(other, { ...brief, pool, count: 1 }),
+  );
+  const [first = [], second = [], ...rest] = looks;
+  return opening.has(first) ? [second, first, ...rest] : looks;
 }

@@ -1,111 +1,162 @@
-import { traitsOf } from '../../catalogue';
-import { type Colour, FORMALITIES, type GarmentType } from '../../schemas';
-import { oncePerPiece, type Piece, slotOf } from '../pieces';
+import type { Colour } from '../../schemas';
+import { oncePerPiece, PLACE } from '../pieces';
 
-import { warmthOf } from './suitability';
+import { isHalfASuit, stepsApart } from './agreement';
+import { baresShoulders, type Profile } from './profile';
 import { pairTaste, styleOf } from './taste/taste';
+import { seasonOf } from './weather';
 
 /** The model loves matching colours: unchecked, it dresses people all in navy. */
-const MOST_PRAISE = 0.5;
+const MOST_TASTE = 0.45;
 
 /** What a pair loses for faults that the model, which sees only names, misses. */
 const FAULTS = {
-  /** For each step of formality past the first: joggers with heels. */
-  mixedFormality: 0.8,
-  /** Gym clothes with knitwear, a skirt or a dress. */
-  mixedSportswear: 0.8,
-  /** A wool coat with sandals. */
-  mixedSeasons: 0.8,
-  rivalPatterns: 0.8,
-  /** A layer that will not fit over the top. Nothing outweighs this. */
-  bulk: 5,
-  /** Clothes in two different strong colours. */
-  rivalColours: 0.35,
-  /** Clothes that share a colour other than black, or are both denim. */
+  rivalPatterns: 2,
+  /** Two bright colours, and less as they grow muted. */
+  rivalColours: 1.4,
+  /** A print may hold any colour, so it is safe only with neutrals. */
+  brightWithPattern: 0.7,
+  /** Clothes in one colour other than black, or both in denim. */
   uniform: 0.7,
+  muddyDarks: 0.25,
+  /** A wool coat with sandals. */
+  mixedSeasons: 1.5,
+  /** For each step between a coat and what is under it. */
+  mixedDressiness: 0.8,
+  /** Of styles: one that would raise an eyebrow, and one that is only second best. */
+  odd: 1.5,
+  awkward: 0.6,
 };
+const WHOLE_SUIT = 1;
 
-const TOO_THICK_UNDER: Partial<Record<GarmentType, (GarmentType | null)[]>> = {
-  cardigan: ['sweater', 'hoodie'],
-  blazer: ['hoodie'],
-};
+const MUDDY_WITH_BLACK: (Colour | null)[] = ['navy', 'brown'];
 
-const NOT_WITH_SPORTSWEAR: readonly (GarmentType | null)[] = [
-  'sweater',
-  'cardigan',
-  'skirt',
-  'dress',
-  'jumpsuit',
-  'scarf',
-  'belt',
-  'jewellery',
-];
+function colourFaults(one: Profile, other: Profile): number {
+  const first = one.traits;
+  const second = other.traits;
+  const areClothes = one.isClothing && other.isClothing;
+  const isOneColour =
+    first.colour === second.colour && first.colour !== 'multi';
+  let faults = one.isPatterned && other.isPatterned ? FAULTS.rivalPatterns : 0;
 
-const NEUTRALS: readonly (Colour | null)[] = [
-  'black',
-  'white',
-  'cream',
-  'grey',
-  'beige',
-  'brown',
-  'navy',
-];
-
-/** Blue denim goes with everything, so it counts among the neutrals. */
-export function isNeutral(piece: Piece): boolean {
-  const { type, colour } = traitsOf(piece);
-  return NEUTRALS.includes(colour) || (type === 'jeans' && colour === 'blue');
+  if (isOneColour) {
+    if (areClothes && first.colour && first.colour !== 'black') {
+      faults += FAULTS.uniform * (1 + one.brightness * other.brightness);
+    }
+  } else {
+    faults += FAULTS.rivalColours * one.brightness * other.brightness;
+    if (one.isPatterned) faults += FAULTS.brightWithPattern * other.brightness;
+    if (other.isPatterned) faults += FAULTS.brightWithPattern * one.brightness;
+  }
+  if (areClothes && first.fabric === 'denim' && second.fabric === 'denim') {
+    faults += FAULTS.uniform;
+  }
+  return faults;
 }
 
-const profileOf = oncePerPiece(piece => {
-  const { colour, pattern, type, fabric, formality } = traitsOf(piece);
-  const slot = slotOf(piece);
-  return {
-    type,
-    style: styleOf(piece),
-    tooThickUnder: type && TOO_THICK_UNDER[type],
-    formality: FORMALITIES.indexOf(formality),
-    warmth: type ? warmthOf(piece) : 0,
-    colour: colour === 'black' ? null : colour,
-    isBright: colour !== null && !isNeutral(piece),
-    isPatterned: (pattern ?? 'solid') !== 'solid',
-    isClothing: slot !== 'shoes' && slot !== 'accessory',
-    isSporty: formality === 'sporty',
-    shunsSportswear: NOT_WITH_SPORTSWEAR.includes(type),
-    isDenim: fabric === 'denim',
-  };
-});
+function isOddWith(piece: Profile, other: Profile): unknown {
+  const { is, traits, rail } = piece;
+  const { type, formality } = other.traits;
+  const isSkirted = type === 'skirt' || type === 'dress';
+  if (traits.formality === 'sporty' && formality !== 'sporty') {
+    if (isSkirted || other.is.blazer || other.is.blouse) return true;
+    const isGymWear = rail !== 'shoes' && rail !== 'outer';
+    if (
+      isGymWear &&
+      (other.is.cardigan ??
+        other.is.shirt ??
+        other.is.jewellery ??
+        other.is.handbag)
+    )
+      return true;
+    if (isGymWear && other.rail === 'shoes')
+      return type === 'shoes' || type === 'heels';
+  }
+  if (is['dress-shoes'] ?? is['boat-shoes'] ?? is['work-boots']) {
+    const isOffDuty = type === 'shorts' || other.is['tank-top'];
+    return isSkirted || (isOffDuty && !is['boat-shoes']);
+  }
+  if (is.shorts) {
+    return other.is.blazer ?? other.is.coat ?? other.is.boots ?? other.is.heels;
+  }
+  // Only a coat is cut to go over tailoring, or over another jacket.
+  if (rail === 'outer' && traits.type !== 'coat') {
+    return (
+      other.places & PLACE.blazer ||
+      type === 'jacket' ||
+      (is.gilet && baresShoulders(other))
+    );
+  }
+  if (is.sweatshirt ?? is['fleece-jacket']) {
+    return (
+      type === 'dress' ||
+      (formality === 'smart' &&
+        other.rail !== 'outer' &&
+        other.rail !== 'bottom')
+    );
+  }
+  return false;
+}
+
+function isAwkwardWith({ is, traits }: Profile, other: Profile): unknown {
+  const { type, sleeves, formality } = other.traits;
+  if (traits.formality === 'sporty' && traits.layer === 'base') {
+    return (
+      type === 'boots' ||
+      (other.is.top && !other.traits.wornTo.includes('sport'))
+    );
+  }
+  if (is['polo-shirt'] ?? is['short-sleeved-shirt'] ?? is['flannel-shirt']) {
+    return (
+      type === 'skirt' ||
+      type === 'heels' ||
+      other.is['ballet-flats'] ||
+      other.places & PLACE.blazer
+    );
+  }
+  if (is.shorts) return sleeves === 'long';
+  if (is['dress-shoes'])
+    return other.is['t-shirt'] ?? (type === 'jeans' && !is.brogues);
+  if (is.tie)
+    return (
+      other.isPatterned || (other.is.shirt && other.traits.colour === 'black')
+    );
+  if (is.suit) return other.isPullover && !other.is.turtleneck;
+  if (is.hoodie) return type === 'skirt';
+  if (is['running-shoes']) return formality === 'smart';
+  if (is.cardigan)
+    return other.places & PLACE.top && other.traits.fabric === 'knit';
+  return false;
+}
+
+function faultsOf(piece: Profile, other: Profile): number {
+  const isMuddy =
+    piece.traits.colour === 'black' &&
+    MUDDY_WITH_BLACK.includes(other.traits.colour) &&
+    other.traits.fabric !== 'denim';
+  return (
+    (isOddWith(piece, other) ? FAULTS.odd : 0) +
+    (isAwkwardWith(piece, other) ? FAULTS.awkward : 0) +
+    (isMuddy ? FAULTS.muddyDarks : 0)
+  );
+}
+
+const tasteOf = oncePerPiece(styleOf);
 
 /** How well two pieces go together, whoever wears them. Zero is ordinary. */
-export function harmony(one: Piece, other: Piece): number {
-  const first = profileOf(one);
-  const second = profileOf(other);
-  const taste = pairTaste(first.style, second.style);
-  let score = taste > 0 ? MOST_PRAISE * Math.tanh(taste / MOST_PRAISE) : taste;
-
-  const steps = Math.abs(first.formality - second.formality);
-  if (steps > 1) score -= FAULTS.mixedFormality * (steps - 1);
-  if (
-    first.isSporty !== second.isSporty &&
-    (first.isSporty ? second : first).shunsSportswear
-  ) {
-    score -= FAULTS.mixedSportswear;
-  }
-  if (first.warmth * second.warmth < 0) score -= FAULTS.mixedSeasons;
-  if (first.isPatterned && second.isPatterned) score -= FAULTS.rivalPatterns;
-  if (first.isClothing && second.isClothing) {
-    if (
-      first.tooThickUnder?.includes(second.type) ||
-      second.tooThickUnder?.includes(first.type)
-    ) {
-      score -= FAULTS.bulk;
-    }
-    const isOneColour = first.colour !== null && first.colour === second.colour;
-    if (isOneColour || (first.isDenim && second.isDenim)) {
-      score -= FAULTS.uniform;
-    } else if (first.isBright && second.isBright) {
-      score -= FAULTS.rivalColours;
-    }
-  }
-  return score;
+export function harmony(one: Profile, other: Profile): number {
+  const isSuit = (one.places | other.places) === (PLACE.blazer | PLACE.legs);
+  if (isSuit && isHalfASuit(one.rail === 'bottom' ? other : one))
+    return WHOLE_SUIT;
+  const splitsSuit = isSuit && (isHalfASuit(one) || isHalfASuit(other));
+  const taste = pairTaste(tasteOf(one.piece), tasteOf(other.piece));
+  return (
+    MOST_TASTE * Math.tanh(taste / MOST_TASTE) -
+    colourFaults(one, other) -
+    faultsOf(one, other) -
+    faultsOf(other, one) -
+    FAULTS.mixedDressiness * stepsApart(one, other) -
+    (splitsSuit ? FAULTS.odd : 0) -
+    (seasonOf(one) * seasonOf(other) < 0 ? FAULTS.mixedSeasons : 0)
+  );
 }

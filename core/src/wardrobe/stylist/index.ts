@@ -1,12 +1,15 @@
+export { type Conditions, FOR_OCCASION } from './conditions';
 export { suggestName } from './naming';
+export { isFor } from './occasion';
 export { daysWorn, type Wardrobe } from './owner';
-export { type Fit, partnersOf, type RankedPiece } from './ranking';
+export type { Fit, RankedPiece } from './ranking';
 export type { ReasonKind } from './reasons';
 export {
   createStylist,
+  isOnOffer,
   type Look,
   type Stylist,
   USUAL_LOOK_COUNT,
 } from './stylist';
-export { type Conditions, conditionsFor } from './suitability';
+export { conditionsFor, suits } from './suiting';
 export { tasteOfNames } from './taste/taste';

@@ -1,93 +1,114 @@
-import { traitsOf } from '../../catalogue';
-import type { Occasion, Weather } from '../../schemas';
-import { garmentTypeOf, type Piece, slotOf } from '../pieces';
+import { type Piece, PLACE, type Rail } from '../pieces';
 
+import { agree } from './agreement';
+import type { Conditions } from './conditions';
 import { harmony } from './harmony';
+import { occasionCost, stepsShort } from './occasion';
 import type { Owner } from './owner';
-import { type Conditions, fitOf } from './suitability';
+import { type Profile, profileOf } from './profile';
+import { weatherCost, weatherMisfit } from './weather';
 
-/** What a piece loses for being wearable, but not ideal, in each condition. */
-const SECOND_BEST: Record<Weather | Occasion, number> = {
-  cold: 1,
-  mild: 0.6,
-  hot: 1,
-  casual: 0.35,
-  work: 0.6,
-  party: 0.9,
-  sport: 1,
-};
-/** More than neglect can earn, so that gym clothes never lead an ordinary day. */
-const OFF_DUTY_SPORTSWEAR = 1.3;
-/** With no cold or sun to keep off, a hat has to be a very good match. */
-const NEEDLESS_HAT = 0.5;
-/** A one-piece is a look's top and its bottom, so its pairings count for more. */
-const ONE_PIECE_WEIGHT = 1.7;
-/** Enough chance to reorder close calls, and too little to pick a poor look. */
-const WHIM = 0.45;
-
-/** A fixed number from 0 to 1 for each text and seed. */
-function chance(text: string, seed: number): number {
-  let hash = Math.imul(seed + 1, 0x9e3779b1);
-  for (let at = 0; at < text.length; at++) {
-    hash = Math.imul(hash ^ text.charCodeAt(at), 0x85ebca6b);
-    hash ^= hash >>> 15;
-  }
-  return (hash >>> 0) / 2 ** 32;
+/** A piece as it stands in one set of conditions. */
+export interface Candidate {
+  profile: Profile;
+  /** Steps short of the occasion. Without end, it is never offered. */
+  short: number;
+  /** What that costs a look. */
+  shortfall: number;
+  /** About zero for an ideal piece, and less for one that will merely do. */
+  aptness: number;
+  matches: Map<Candidate, number> | null;
 }
 
-/** Scores pieces for one owner, in one set of conditions. */
+/** What a step short costs: more than taste or rotation can earn. */
+const USUAL_SHORTFALL = 12;
+const SHORTFALL: Partial<Record<Rail, number>> = { shoes: 5, outer: 3 };
+/** Bright or printed trousers, coats and shoes are hard to wear well. */
+const LOUD = 0.5;
+const NOT_WATERPROOF = { outer: 3, shoes: 0.4 };
+const NEEDLESS_RAINWEAR = 0.5;
+
+function aptnessOf(profile: Profile, conditions: Conditions): number {
+  const { rail, traits, is, brightness, isPatterned } = profile;
+  let cost =
+    weatherCost(profile, conditions) +
+    occasionCost(profile, conditions.occasion);
+  if (
+    rail === 'outer' ||
+    rail === 'shoes' ||
+    (rail === 'bottom' && !is.skirt)
+  ) {
+    cost += LOUD * (brightness + Number(isPatterned));
+  }
+  if (!conditions.rain) {
+    if (is['rain-boots'] ?? is['rain-jacket'] ?? is.raincoat)
+      cost += NEEDLESS_RAINWEAR;
+  } else if (
+    (rail === 'outer' || rail === 'shoes') &&
+    traits.rain !== 'proof'
+  ) {
+    cost += is.boots ? 0 : NOT_WATERPROOF[rail];
+  }
+  return -cost;
+}
+
+/** How the top goes with the bottom matters more than any other pairing. */
+const MAIN_PAIR = 1.8;
+/** A one-piece is a look's top and its bottom, so its pairings count for more. */
+const WITH_ONE_PIECE = 1.6;
+
+function weightOf(one: Profile, other: Profile): number {
+  if (one.rail === 'one-piece' || other.rail === 'one-piece')
+    return WITH_ONE_PIECE;
+  const places = one.places | other.places;
+  const hasTop = places & PLACE.top || one.isPullover || other.isPullover;
+  return hasTop && places & PLACE.legs ? MAIN_PAIR : 1;
+}
+
+/** Scores pieces and pairs for one owner in one set of conditions, on any day. */
 export class Judge {
-  private readonly merits = new Map<Piece, number>();
-  private readonly pairs = new Map<Piece, Map<Piece, number>>();
+  private readonly candidates = new WeakMap<Piece, Candidate>();
 
   constructor(
     readonly owner: Owner,
     readonly conditions: Conditions,
-    private readonly seed: number,
   ) {}
 
-  /** Zero for an ideal piece, and less for one that will merely do. */
-  aptness(piece: Piece): number {
-    const { weather = 'mild', occasion = 'casual' } = this.conditions;
-    const isOffDuty =
-      occasion !== 'sport' && traitsOf(piece).formality === 'sporty';
-    const isNeedlessHat = weather === 'mild' && garmentTypeOf(piece) === 'hat';
-    const fit = fitOf(piece, this.conditions);
-    return (
-      (fit.weather === 'ideal' ? 0 : -SECOND_BEST[weather]) +
-      (fit.occasion === 'ideal' ? 0 : -SECOND_BEST[occasion]) +
-      (isOffDuty ? -OFF_DUTY_SPORTSWEAR : 0) +
-      (isNeedlessHat ? -NEEDLESS_HAT : 0)
-    );
-  }
-
-  /** The case for wearing a piece today, whatever it is worn with. */
-  merit(piece: Piece): number {
-    let merit = this.merits.get(piece);
-    if (merit === undefined) {
-      merit =
-        this.aptness(piece) +
-        this.owner.freshness(piece) +
-        WHIM * chance(piece.id, this.seed);
-      this.merits.set(piece, merit);
+  readonly consider = (piece: Piece): Candidate => {
+    let candidate = this.candidates.get(piece);
+    if (!candidate) {
+      const { conditions } = this;
+      const profile = profileOf(piece);
+      const short = weatherMisfit(profile, conditions)
+        ? Infinity
+        : stepsShort(profile, conditions.occasion);
+      const aptness = short === Infinity ? 0 : aptnessOf(profile, conditions);
+      const shortfall = short * (SHORTFALL[profile.rail!] ?? USUAL_SHORTFALL);
+      candidate = { profile, short, shortfall, aptness, matches: null };
+      this.candidates.set(piece, candidate);
     }
-    return merit;
-  }
+    return candidate;
+  };
 
-  /** What a piece adds to those already chosen. */
-  match(piece: Piece, chosen: readonly Piece[]): number {
-    let known = this.pairs.get(piece);
-    if (!known) this.pairs.set(piece, (known = new Map()));
+  /** What a piece adds to those chosen: minus infinity if it breaks a rule. */
+  match(candidate: Candidate, chosen: readonly Candidate[]): number {
+    const known = (candidate.matches ??= new Map());
     let total = 0;
-    for (const other of chosen) {
+    for (let at = 0; at < chosen.length && total > -Infinity; at++) {
+      const other = chosen[at]!;
       let score = known.get(other);
       if (score === undefined) {
-        score = harmony(piece, other) + this.owner.liking(piece, other);
-        if (slotOf(other) === 'one-piece') score *= ONE_PIECE_WEIGHT;
+        score = this.pair(candidate.profile, other.profile);
         known.set(other, score);
       }
       total += score;
     }
     return total;
+  }
+
+  private pair(one: Profile, other: Profile): number {
+    if (!agree(one, other)) return -Infinity;
+    const liking = this.owner.liking(one.piece, other.piece);
+    return weightOf(one, other) * (harmony(one, other) + liking);
   }
 }

@@ -1,41 +1,131 @@
+import { uniq } from 'es-toolkit/array';
+
 import { listWords, plural } from '../../basics/text';
+import { MAX_PIECES, type Occasion, type Slot } from '../../schemas';
 import {
-  MAX_PIECES,
-  type Occasion,
-  type Slot,
-  type Weather,
-} from '../../schemas';
-import { type Piece, slotOf, unavailability } from '../pieces';
+  missingSlots,
+  type Piece,
+  PLACE,
+  type Rail,
+  railOf,
+  slotOf,
+  unavailability,
+} from '../pieces';
 
-import { fills, findClash, type Rails, slotsToFill } from './rules';
-import { type Conditions, suits } from './suitability';
+import { stepsApart } from './agreement';
+import { type Conditions, forConditions } from './conditions';
+import type { Judge } from './judge';
+import { type Profile, profileOf } from './profile';
+import { isWinterCoat } from './weather';
+import { isTooThin, tooPlainTop } from './wholeLook';
 
-const NEEDS: Partial<Record<Slot, string>> = {
-  top: 'a top',
-  bottom: 'a bottom',
-  layer: 'a coat or jacket',
+interface Lack {
+  what: string;
+  where: Rail | Slot;
+}
+
+const BETTER: Record<Occasion, string> = {
+  casual: 'everyday',
+  work: 'smarter',
+  party: 'dressier',
+  sport: 'sports',
 };
 
-const IN_WEATHER: Record<Weather, string> = {
-  cold: 'a cold day',
-  mild: 'a mild day',
-  hot: 'a hot day',
-};
+function better({ rail }: Profile, occasion: Occasion): string {
+  const sort = BETTER[occasion];
+  if (rail === 'shoes') return `${sort} shoes`;
+  if (rail === 'bottom') return `${sort} trousers`;
+  const noun =
+    rail === 'outer' ? 'coat' : rail === 'one-piece' ? 'outfit' : 'top';
+  return `${occasion === 'casual' ? 'an' : 'a'} ${sort} ${noun}`;
+}
 
-const FOR_OCCASION: Record<Occasion, string> = {
-  casual: 'casual wear',
-  work: 'work',
-  party: 'a party',
-  sport: 'sport',
-};
+function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): string {
+  if (occasion !== 'casual')
+    return `${occasion === 'sport' ? 'sports' : occasion} shoes to go with it`;
+  return `${rain || weather === 'cold' ? 'sturdy ' : ''}shoes to go with it`;
+}
 
-/** Such as " for work on a cold day", or nothing without conditions. */
-export function forConditions({ weather, occasion }: Conditions): string {
-  const parts = [
-    occasion && FOR_OCCASION[occasion],
-    weather && IN_WEATHER[weather],
-  ].filter(Boolean);
-  return parts.length > 0 ? ` for ${parts.join(' on ')}` : '';
+function weatherLack(profiles: Profile[], { conditions }: Judge): Lack | null {
+  const coat = profiles.find(({ rail }) => rail === 'outer');
+  if (conditions.weather === 'cold') {
+    const isThin = isTooThin(profiles, conditions);
+    if (!coat || (isThin && !isWinterCoat(coat))) {
+      return { what: 'a warm coat', where: 'outer' };
+    }
+    if (isThin) return { what: 'a warm layer', where: 'middle' };
+  }
+  if (conditions.rain && coat?.traits.rain !== 'proof') {
+    return { what: 'a raincoat or an umbrella', where: 'outer' };
+  }
+  const isOutdressed = (it: Profile): boolean =>
+    it.traits.dressiness[0] > coat!.traits.dressiness[1] &&
+    stepsApart(it, coat!) > 0;
+  return coat && profiles.some(isOutdressed)
+    ? { what: 'a smarter coat', where: 'outer' }
+    : null;
+}
+
+/** What a look would need to be right. What the owner chose is never at fault. */
+function lacksOf(
+  judge: Judge,
+  pieces: readonly Piece[],
+  kept: readonly Piece[],
+): Lack[] {
+  const { occasion } = judge.conditions;
+  const profiles = pieces.map(profileOf);
+  const forWeather = weatherLack(profiles, judge);
+  const lacks = forWeather ? [forWeather] : [];
+  const plainTop = tooPlainTop(profiles, judge.conditions);
+  for (const { profile, short } of pieces.map(judge.consider)) {
+    const { piece, rail } = profile;
+    const fallsShort = short > 0 || profile === plainTop;
+    if (
+      occasion &&
+      rail &&
+      fallsShort &&
+      rail !== forWeather?.where &&
+      !kept.includes(piece)
+    ) {
+      lacks.push({ what: better(profile, occasion), where: rail });
+    }
+  }
+  if (!profiles.some(({ places }) => places & PLACE.feet)) {
+    lacks.push({ what: shoesFor(judge.conditions), where: 'shoes' });
+  }
+  return lacks;
+}
+
+/** Points to pieces that the owner has, but that are being washed. */
+function inTheLaundry(
+  judge: Judge,
+  garments: readonly Piece[],
+  lacks: Lack[],
+): string {
+  const washing = garments.filter(
+    piece =>
+      unavailability(piece) === 'laundry' &&
+      lacks.some(
+        ({ where }) => where === railOf(piece) || where === slotOf(piece),
+      ) &&
+      judge.consider(piece).short === 0,
+  ).length;
+  return washing > 0
+    ? ` The laundry holds ${plural(washing, 'piece')} that might do.`
+    : '';
+}
+
+/** For a look that is only the nearest to be had, what it lacks. */
+export function missingFrom(
+  judge: Judge,
+  garments: readonly Piece[],
+  pieces: readonly Piece[],
+  kept: readonly Piece[] = [],
+): string | undefined {
+  const lacks = lacksOf(judge, pieces, kept);
+  if (lacks.length === 0) return undefined;
+  const list = listWords(uniq(lacks.map(({ what }) => what)));
+  return `Missing: ${list}.${inTheLaundry(judge, garments, lacks)}`;
 }
 
 /** Why no look can keep these pieces, or null when one may. */
@@ -46,65 +136,41 @@ export function objectionTo(kept: readonly Piece[]): string | null {
     if (reason) return `“${piece.name}” is not available to wear.`;
     if (!slotOf(piece)) return `Give “${piece.name}” a type to style it.`;
   }
-  const clash = findClash(kept);
-  return (
-    clash && `“${clash[0].name}” and “${clash[1].name}” can’t be worn together.`
-  );
-}
-
-/** Points to pieces that the owner has, but that the stylist cannot use yet. */
-function whereToLook(
-  garments: readonly Piece[],
-  lacking: readonly (Slot | null)[],
-  conditions: Conditions,
-): string {
-  const washing = garments.filter(
-    piece =>
-      unavailability(piece) === 'laundry' &&
-      lacking.includes(slotOf(piece)) &&
-      suits(piece, conditions),
-  ).length;
-  if (washing > 0) {
-    return ` The laundry holds ${plural(washing, 'piece')} that would do.`;
-  }
-  const untyped = garments.filter(
-    piece => !unavailability(piece) && !slotOf(piece),
-  ).length;
-  return untyped > 0
-    ? ` Your closet has ${plural(untyped, 'piece')} with no type yet.`
-    : '';
+  return null;
 }
 
 /** Says what the closet lacks, once it is known that no look can be made. */
-export function whatIsMissing(
+export function whyNoLook(
+  judge: Judge,
   garments: readonly Piece[],
-  rails: Rails,
+  pool: readonly Piece[],
   kept: readonly Piece[],
-  conditions: Conditions,
 ): string {
-  const isEmpty = (slot: Slot): boolean => rails[slot].length === 0;
-  const dress = rails['one-piece'][0];
-  const dressWillDo =
-    dress &&
-    (isEmpty('top') || isEmpty('bottom')) &&
-    !(['top', 'bottom', 'one-piece'] as const).some(slot => fills(kept, slot));
-  const start = dressWillDo ? [...kept, dress] : kept;
-  const toFill = slotsToFill(start, rails, conditions);
-  const lacking = toFill.filter(isEmpty);
-  const purpose = forConditions(conditions);
-
-  if (lacking.length > 0) {
-    const needs = listWords(
-      lacking.flatMap(slot => NEEDS[slot] ?? []),
-      'and',
-    );
-    return `You need ${needs}${purpose}.${whereToLook(garments, lacking, conditions)}`;
+  const purpose = forConditions(judge.conditions);
+  const usable = [
+    ...kept,
+    ...pool.filter(it => judge.consider(it).short < Infinity),
+  ];
+  const lacks = missingSlots(usable.filter(slotOf)).map(slot => ({
+    what: `a ${slot}`,
+    where: slot,
+  }));
+  if (lacks.length > 0) {
+    const untyped = pool.filter(piece => !slotOf(piece)).length;
+    const hint =
+      inTheLaundry(judge, garments, lacks) ||
+      (untyped > 0
+        ? ` Your closet has ${plural(untyped, 'piece')} with no type yet.`
+        : '');
+    return `You need ${listWords(lacks.map(({ what }) => what))}${purpose}.${hint}`;
   }
-  const size = start.length + toFill.length;
-  if (size > MAX_PIECES) {
+  if (kept.length + missingSlots(kept).length > MAX_PIECES) {
     return `A look holds up to ${MAX_PIECES} pieces. Keep fewer to leave room.`;
   }
-  return size === 1 && isEmpty('layer') && isEmpty('accessory')
-    ? `You need shoes${purpose}.`
-    : `You have turned down every look${purpose}. Add a piece to get new ones.`;
+  if (judge.owner.hasDismissedAny) {
+    return `No look is left${purpose} that you have not turned down. Add a piece to get new ones.`;
+  }
+  return usable.some(piece => slotOf(piece) === 'one-piece') && kept.length < 2
+    ? `You need shoes or a layer to go with it${purpose}.`
+    : `You need a top and a bottom that go together${purpose}.`;
 }

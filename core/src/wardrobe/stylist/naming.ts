@@ -1,6 +1,6 @@
 import { capitalise } from '../../basics/text';
 import { traitsOf, typeNoun } from '../../catalogue';
-import { inDressingOrder, type Piece, slotOf } from '../pieces';
+import { inDressingOrder, mainPieces, type Piece, slotOf } from '../pieces';
 
 import { PATTERN_NOUNS } from './reasons';
 
@@ -17,7 +17,9 @@ function themeOf(piece: Piece): string | null {
 
 /** A name such as "Stripes and burgundy", for an outfit not yet named. */
 export function suggestName(pieces: readonly Piece[]): string {
-  const [first, second] = inDressingOrder(pieces);
+  const [first, second] = inDressingOrder(
+    mainPieces(pieces).length > 1 ? mainPieces(pieces) : pieces,
+  );
   if (first && slotOf(first) === 'one-piece') return first.name;
   const one = first && themeOf(first);
   const other = second && themeOf(second);

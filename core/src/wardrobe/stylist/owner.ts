@@ -6,8 +6,9 @@ import type { CalendarEntry, DismissedLook, Outfit } from '../../schemas';
 import {
   garmentTypeOf,
   idsOf,
-  isBase,
   lookKey,
+  mainPieces,
+  oncePerPiece,
   type Piece,
   slotOf,
 } from '../pieces';
@@ -25,14 +26,14 @@ export interface Wardrobe {
 // Scores share the taste model's scale, on which a good pair earns about 0.5.
 
 /** A piece's pull grows for a month, by when it outweighs a weak pairing. */
-const NEGLECT = { pull: 1.15, days: 30 };
+const NEGLECT = { pull: 1.8, days: 30, neverWorn: 0.9 };
 /** Yesterday's top is noticed more, and for longer, than yesterday's shoes. */
 const REST = {
-  base: { push: 2.5, days: 6 },
+  main: { push: 2.5, days: 6 },
   other: { push: 0.8, days: 3 },
 };
-/** A base worn or planned this near today returns only as a last resort. */
-const REPEAT = { push: 8, days: 30 };
+/** A pairing worn or planned this near today returns only to avoid a clash. */
+const REPEAT = { push: 3.5, days: 30 };
 /** A piece planned for the coming week rests as if it was worn yesterday. */
 const PLANS_AHEAD_DAYS = 7;
 const VOTES = { saved: 2, worn: 1, dismissed: -2 };
@@ -60,9 +61,9 @@ class PairTally {
   }
 }
 
-function kindOf(piece: Piece): string {
-  return `${traitsOf(piece).colour} ${garmentTypeOf(piece)}`;
-}
+const kindOf = oncePerPiece(
+  piece => `${traitsOf(piece).colour} ${garmentTypeOf(piece)}`,
+);
 
 function capped(votes: number): number {
   return clamp(votes, -MOST_VOTES, MOST_VOTES);
@@ -79,12 +80,27 @@ export function daysWorn(
   return rarest.filter(day => others.every(days => days.includes(day)));
 }
 
-export function baseKey(pieces: readonly Piece[]): string {
-  return lookKey(idsOf(pieces.filter(isBase)));
+/** Looks, remembered by their main pieces alone. */
+export class Pairings {
+  private readonly keys = new Set<string>();
+
+  constructor(looks: readonly (readonly Piece[])[] = []) {
+    for (const pieces of looks) this.add(pieces);
+  }
+
+  add(pieces: readonly Piece[]): void {
+    this.keys.add(lookKey(idsOf(mainPieces(pieces))));
+  }
+
+  has(pieces: readonly Piece[]): boolean {
+    return (
+      this.keys.size > 0 && this.keys.has(lookKey(idsOf(mainPieces(pieces))))
+    );
+  }
 }
 
 /** Accessories aside, so that a dismissed look cannot return with a new belt. */
-function clothesKey(pieces: readonly Piece[]): string {
+export function clothesKey(pieces: readonly Piece[]): string {
   return lookKey(idsOf(pieces.filter(piece => slotOf(piece) !== 'accessory')));
 }
 
@@ -94,9 +110,10 @@ export class Owner {
   private readonly today: number;
   private readonly pairVotes = new PairTally();
   private readonly kindVotes = new PairTally();
+  private readonly wornShare: number;
   private readonly recentFrom: Day;
   private readonly recentUses = new Map<Piece, number>();
-  private readonly tiredBases = new Set<string>();
+  private readonly tired = new Pairings();
   private readonly planned = new Set<string>();
   private readonly dismissed = new Set<string>();
 
@@ -107,6 +124,9 @@ export class Owner {
     this.byId = new Map(wardrobe.garments.map(piece => [piece.id, piece]));
     this.today = dayNumber(today);
     this.recentFrom = addDays(today, -REPEAT.days);
+    const { garments, daysUsed } = wardrobe;
+    const worn = garments.filter(({ id }) => daysUsed(id).length > 0);
+    this.wornShare = worn.length / Math.max(1, garments.length);
     const weekUntil = addDays(today, PLANS_AHEAD_DAYS);
     const soonUntil = addDays(today, REPEAT.days);
     for (const { itemIds } of wardrobe.outfits) {
@@ -118,13 +138,13 @@ export class Owner {
         this.vote(pieces, VOTES.worn);
       } else if (date >= today && date <= soonUntil) {
         if (date <= weekUntil) itemIds.forEach(id => this.planned.add(id));
-        this.tiredBases.add(baseKey(pieces));
+        this.tired.add(pieces);
       }
     }
     for (const { itemIds } of wardrobe.dismissedLooks) {
       const pieces = this.piecesOf(itemIds);
       this.vote(pieces, VOTES.dismissed);
-      this.tiredBases.add(baseKey(pieces));
+      this.tired.add(pieces);
       this.dismissed.add(clothesKey(pieces));
     }
   }
@@ -141,15 +161,20 @@ export class Owner {
     return latest ? this.daysSince(latest) : null;
   }
 
-  /** Positive for a neglected piece, negative for one that was just worn. */
+  /** Positive for a piece more neglected than most, negative for one just worn. */
   freshness(piece: Piece): number {
-    const sinceWorn = this.daysSinceWorn(piece) ?? NEGLECT.days;
+    const lastWorn = this.daysSinceWorn(piece);
+    const sinceWorn = lastWorn ?? NEGLECT.days;
     const days = this.planned.has(piece.id)
       ? Math.min(1, sinceWorn)
       : sinceWorn;
-    const rest = isBase(piece) ? REST.base : REST.other;
+    const usual = 1 - this.wornShare / 2;
+    const slot = slotOf(piece);
+    const isMain = slot === 'top' || slot === 'bottom' || slot === 'one-piece';
+    const rest = isMain ? REST.main : REST.other;
     return (
-      NEGLECT.pull * Math.min(1, days / NEGLECT.days) -
+      (lastWorn === null ? NEGLECT.neverWorn * this.wornShare : 0) +
+      NEGLECT.pull * (Math.min(1, days / NEGLECT.days) - usual) -
       rest.push * Math.max(0, 1 - days / rest.days)
     );
   }
@@ -165,18 +190,25 @@ export class Owner {
     return daysWorn(idsOf([top, bottom]), this.wardrobe.daysUsed).length;
   }
 
-  /** How much to avoid a base that was lately worn, planned or dismissed. */
+  /** How much to avoid a pairing that was lately worn, planned or dismissed. */
   weariness(pieces: readonly Piece[]): number {
-    const wornTogether = pieces
-      .filter(isBase)
-      .reduce((days, piece) => days & this.recentUsesOf(piece), ~0);
-    return wornTogether !== 0 || this.tiredBases.has(baseKey(pieces))
-      ? REPEAT.push
-      : 0;
+    const wornTogether = mainPieces(pieces).reduce(
+      (days, piece) => days & this.recentUsesOf(piece),
+      ~0,
+    );
+    return wornTogether !== 0 || this.tired.has(pieces) ? REPEAT.push : 0;
   }
 
   hasDismissed(pieces: readonly Piece[]): boolean {
     return this.dismissed.has(clothesKey(pieces));
+  }
+
+  get hasDismissedAny(): boolean {
+    return this.dismissed.size > 0;
+  }
+
+  hasWornMost(): boolean {
+    return this.wornShare > 0.5;
   }
 
   private daysSince(day: Day): number {

@@ -1,66 +1,80 @@
-import { isOwned, type Slot } from '../../schemas';
-import { type Piece, slotOf, slotsClash, unavailability } from '../pieces';
+import { goesOut } from '../../catalogue';
+import { type Piece, piecesClash, slotOf, unavailability } from '../pieces';
 
-import type { Judge } from './judge';
-import { suits } from './suitability';
+import type { Candidate, Judge } from './judge';
+import { type WeatherMisfit, weatherMisfit } from './weather';
 
-export type Fit = 'best' | 'great' | 'good' | 'fair';
+/** How well a piece goes with those chosen, or else why it does not. */
+export type Fit =
+  | 'best'
+  | 'great'
+  | 'good'
+  | 'fair'
+  | 'clash'
+  | 'occasion'
+  | 'home'
+  | WeatherMisfit;
 
 export interface RankedPiece {
   itemId: string;
-  /** Null with nothing to match against, and for an unavailable piece. */
+  /** Null with nothing to say, and for an unavailable piece. */
   fit: Fit | null;
 }
 
-/** Mean scores with the chosen pieces: real outfits average about 0.1. */
-const GREAT_MATCH = 0.15;
-const GOOD_MATCH = -0.1;
+/** Mean scores with the chosen pieces. */
+const LEAST_MATCH = { great: 0.05, good: -0.3, fair: -1.2 };
+/** Praise means little unless most pieces go without it. */
+const GREAT_SHARE = 1 / 3;
 /** Choosing by hand, the match matters far more than whose turn it is. */
 const FRESHNESS_SHARE = 0.05;
+/** Below any score: what does not suit, what breaks a rule, and what is away. */
+const SUNK = { misfit: -100, clash: -200, away: -400 };
 
-/** The chosen pieces that a piece of this slot has to go with. */
-export function partnersOf(
-  slot: Slot | null,
-  chosen: readonly Piece[],
-): Piece[] {
-  return chosen.filter(
-    piece => slotOf(piece) !== slot && !slotsClash(slotOf(piece), slot),
-  );
+function misfitOf({ profile, short }: Candidate, judge: Judge): Fit | null {
+  if (short === 0 || !profile.rail) return null;
+  if (!goesOut(profile.traits)) return 'home';
+  return weatherMisfit(profile, judge.conditions) ?? 'occasion';
 }
 
-/** Every owned piece of a slot, from the best match down to the unavailable. */
-export function rankSlot(
+function gradeOf(score: number, place: number, count: number): Fit {
+  if (score < LEAST_MATCH.fair) return 'clash';
+  if (place === 0) return 'best';
+  if (score >= LEAST_MATCH.great && place + 1 <= count * GREAT_SHARE)
+    return 'great';
+  return score >= LEAST_MATCH.good ? 'good' : 'fair';
+}
+
+/** From the best match down, each against the chosen pieces that it would leave on. */
+export function rankPieces(
   judge: Judge,
-  garments: readonly Piece[],
-  slot: Slot | null,
+  options: readonly Piece[],
   chosen: readonly Piece[],
 ): RankedPiece[] {
-  const partners = partnersOf(slot, chosen);
-  const ranked = garments
-    .filter(piece => isOwned(piece) && slotOf(piece) === slot)
+  return options
     .map(piece => {
-      const isAvailable = unavailability(piece) === null;
-      const isSuitable = isAvailable && suits(piece, judge.conditions);
-      const score = isSuitable
-        ? (judge.match(piece, partners) + judge.aptness(piece) / 2) /
-            Math.max(1, partners.length) +
-          FRESHNESS_SHARE * judge.owner.freshness(piece)
-        : 0;
-      return { itemId: piece.id, isAvailable, isSuitable, score };
+      const itemId = piece.id;
+      if (unavailability(piece)) return { itemId, score: SUNK.away, fit: null };
+      const candidate = judge.consider(piece);
+      const fit = misfitOf(candidate, judge);
+      if (fit)
+        return {
+          itemId,
+          score: SUNK.misfit - Math.min(9, candidate.short),
+          fit,
+        };
+      const partners = chosen
+        .filter(other => other !== piece && !piecesClash(piece, other))
+        .map(judge.consider);
+      const match = Math.max(SUNK.clash, judge.match(candidate, partners));
+      const score =
+        (match + candidate.aptness / 2) / Math.max(1, partners.length) +
+        FRESHNESS_SHARE * judge.owner.freshness(piece);
+      const isGraded = partners.length > 0 && slotOf(piece) !== null;
+      return { itemId, score, fit: isGraded ? undefined : null };
     })
-    .sort(
-      (one, other) =>
-        Number(other.isAvailable) - Number(one.isAvailable) ||
-        Number(other.isSuitable) - Number(one.isSuitable) ||
-        other.score - one.score,
-    );
-  return ranked.map(({ itemId, isAvailable, isSuitable, score }, place) => {
-    if (!isAvailable || slot === null || partners.length === 0) {
-      return { itemId, fit: null };
-    }
-    if (!isSuitable) return { itemId, fit: 'fair' };
-    if (place === 0) return { itemId, fit: 'best' };
-    if (score >= GREAT_MATCH) return { itemId, fit: 'great' };
-    return { itemId, fit: score >= GOOD_MATCH ? 'good' : 'fair' };
-  });
+    .sort((one, other) => other.score - one.score)
+    .map(({ itemId, score, fit }, place) => ({
+      itemId,
+      fit: fit === undefined ? gradeOf(score, place, options.length) : fit,
+    }));
 }

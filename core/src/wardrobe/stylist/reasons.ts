@@ -1,32 +1,27 @@
+import { maxBy } from 'es-toolkit/array';
+
 import { spanText } from '../../basics/dates';
-import { capitalise } from '../../basics/text';
-import { traitsOf, typeNoun } from '../../catalogue';
-import type { Colour, Pattern } from '../../schemas';
-import { isBase, type Piece, slotOf } from '../pieces';
+import { capitalise, listWords } from '../../basics/text';
+import { typeNoun } from '../../catalogue';
+import type { Pattern } from '../../schemas';
+import { mainPieces, type Piece, PLACE } from '../pieces';
 
-import { isNeutral } from './harmony';
-import { forConditions } from './missing';
+import { isHalfASuit } from './agreement';
+import type { Conditions } from './conditions';
+import type { Judge } from './judge';
 import type { Owner } from './owner';
-import { type Conditions, fitOf, suits } from './suitability';
+import { type Profile, profileOf } from './profile';
+import { COMFORT, isWinterCoat } from './weather';
+import { cloOf, isTooThin, tooPlainTop } from './wholeLook';
 
-export type ReasonKind =
-  | 'neglected'
-  | 'favourite'
-  | 'colour'
-  | 'pattern'
-  | 'unworn'
-  | 'weather'
-  | 'ready';
-
-export interface Reason {
-  reasonKind: ReasonKind;
-  reason: string;
-}
-
-interface ExplainedLook {
-  pieces: readonly Piece[];
+interface Subject {
+  all: Profile[];
+  /** Without shoes and accessories. */
+  clothes: Profile[];
   owner: Owner;
   conditions: Conditions;
+  /** Whether every piece is right for the conditions. */
+  isApt: boolean;
 }
 
 /** Three weeks is longer than an ordinary turn through the wash. */
@@ -43,99 +38,194 @@ export const PATTERN_NOUNS: Partial<Record<Pattern, string>> = {
   patterned: 'print',
 };
 
-function colourOf(piece: Piece): Colour | null {
-  return traitsOf(piece).colour;
-}
-
-function nounOf(piece: Piece): string {
-  const { type } = traitsOf(piece);
+function nounOf({ traits: { kind, type } }: Profile): string {
+  if (kind && kind.garment?.type === type) return kind.noun;
   return type ? typeNoun(type) : 'piece';
 }
 
-function clothesOf(pieces: readonly Piece[]): Piece[] {
-  return pieces.filter(piece => slotOf(piece) !== 'accessory');
+/** "The boots keep", "The shirt and blazer keep", "The coat keeps". */
+function they(profiles: Profile[], verb: string): string {
+  const nouns = profiles.map(nounOf);
+  const isPlural = nouns.length > 1 || /[^s]s$/.test(nouns[0]!);
+  return `The ${listWords(nouns)} ${verb}${isPlural ? '' : 's'}`;
 }
 
-function neglected({ pieces, owner }: ExplainedLook): string | null {
-  const days = (piece: Piece): number => owner.daysSinceWorn(piece) ?? 0;
-  const [piece] = clothesOf(pieces).sort((a, b) => days(b) - days(a));
-  if (!piece || days(piece) < NEGLECTED_DAYS) return null;
+function rain({ clothes, conditions }: Subject): string | null {
+  const coat = clothes.find(
+    it => it.rail === 'outer' && it.traits.rain === 'proof',
+  );
+  return conditions.rain && coat
+    ? `${they([coat], 'keep')} the rain off`
+    : null;
+}
+
+function neglected({ all, owner }: Subject): string | null {
+  const daysOf = ({ piece, rail }: Profile): number =>
+    rail === 'accessory' ? 0 : (owner.daysSinceWorn(piece) ?? 0);
+  const longest = maxBy(all, daysOf)!;
+  const days = daysOf(longest);
+  if (days < NEGLECTED_DAYS) return null;
   const span =
-    days(piece) < MONTHS_FROM_DAYS
-      ? `${Math.floor(days(piece) / 7)} weeks`
-      : spanText(days(piece));
-  return `${piece.name} not worn for ${span}`;
+    days < MONTHS_FROM_DAYS ? `${Math.floor(days / 7)} weeks` : spanText(days);
+  return `${longest.piece.name} not worn for ${span}`;
 }
 
-function favourite({ pieces, owner }: ExplainedLook): string | null {
-  const [top, bottom] = pieces.filter(isBase);
-  if (!top || !bottom) return null;
-  const times = owner.timesWornTogether(top, bottom);
+function occasion({ all, conditions, isApt }: Subject): string | null {
+  const { occasion: setting } = conditions;
+  if (!isApt || !setting || setting === 'casual') return null;
+  const indoors = all.filter(
+    it => it.rail !== 'outer' && (it.rail !== 'accessory' || it.is.tie),
+  );
+  const [least, most] = setting === 'sport' ? [0, 0] : [2, 5];
+  const leading = indoors
+    .filter(({ traits: { wornTo, dressiness }, rail }) => {
+      const isMadeForIt = dressiness[0] >= least && dressiness[0] <= most;
+      return wornTo.includes(setting) && (isMadeForIt || rail === 'one-piece');
+    })
+    .sort(
+      (one, other) =>
+        Number(other.isClothing && other.rail !== 'bottom') -
+        Number(one.isClothing && one.rail !== 'bottom'),
+    )
+    .slice(0, 2);
+  if (leading.length === 0) return null;
+  if (setting === 'sport') return `${they(leading, 'let')} you move freely`;
+  const jeans = indoors.find(({ is }) => is.jeans);
+  const purpose = setting === 'work' ? 'work' : 'an evening out';
+  if (jeans) return `${they(leading, 'smarten')} up jeans for ${purpose}`;
+  return `${they(leading, 'make')} it ${setting === 'work' ? 'smart' : 'dressy'} enough for ${purpose}`;
+}
+
+function weather({ all, clothes, conditions }: Subject): string | null {
+  const layers = clothes.filter(
+    it => it.rail === 'middle' || it.rail === 'outer',
+  );
+  const outermost = layers[layers.length - 1];
+  if (conditions.weather === 'hot') {
+    const linen = clothes.find(({ traits }) => traits.fabric === 'linen');
+    if (linen) return `Linen keeps the ${nounOf(linen)} cool in the heat`;
+    const airy = all.filter(
+      ({ traits: { sleeves, type } }) =>
+        type === 'shorts' ||
+        type === 'sandals' ||
+        (sleeves && sleeves !== 'long'),
+    );
+    return cloOf(all) <= COMFORT.hot.most && airy.length > 0
+      ? `${they(airy.slice(0, 2), 'keep')} you cool in the heat`
+      : null;
+  }
+  if (conditions.weather === 'cold') {
+    if (outermost?.rail !== 'outer' || isTooThin(all, conditions)) return null;
+    if (layers.length === 1 && !isWinterCoat(outermost)) return null;
+    const baresLegs = clothes.some(
+      ({ is, traits }) => (is.dress ?? is.skirt) && traits.length !== 'ankle',
+    );
+    return `${they(layers.slice(-2), 'keep')} out the cold${baresLegs ? '. Add tights' : ''}`;
+  }
+  const isSpare =
+    outermost &&
+    !outermost.traits.twoPiece &&
+    !isHalfASuit(outermost) &&
+    clothes.some(
+      it => it !== outermost && (it.places & PLACE.top || it.isPullover),
+    );
+  return conditions.weather === 'mild' && !conditions.rain && isSpare
+    ? `${they([outermost], 'come')} off if the day warms up`
+    : null;
+}
+
+function favourite({ all, owner }: Subject): string | null {
+  const [top, bottom] = mainPieces(all.map(({ piece }) => piece));
+  const times = top && bottom ? owner.timesWornTogether(top, bottom) : 0;
   return times > 1 ? `A pairing you have worn ${times} times` : null;
 }
 
-function colour({ pieces }: ExplainedLook): string | null {
-  const clothes = clothesOf(pieces);
-  if (clothes.some(piece => colourOf(piece) === null)) return null;
-  for (const piece of pieces) {
-    const shade = colourOf(piece);
-    const echo = pieces.find(it => it !== piece && colourOf(it) === shade);
+function shadesOf(profiles: Profile[]): string[] {
+  const shades = profiles.map(({ traits: { colour, fabric } }) =>
+    fabric === 'denim' && [null, 'blue', 'navy'].includes(colour)
+      ? 'denim'
+      : colour,
+  );
+  return shades.includes(null) ? [] : [...new Set(shades as string[])];
+}
+
+/** One piece draws the eye, and the others are known to be quiet. */
+function accent({ clothes }: Subject): string | null {
+  const [loud, ...rivals] = clothes.filter(
+    it => it.brightness > 0 || it.isPatterned,
+  );
+  const quiet = shadesOf(clothes.filter(it => it !== loud));
+  if (!loud || rivals.length > 0 || quiet.length === 0) return null;
+  const { pattern, colour } = loud.traits;
+  const print =
+    pattern === 'graphic' ? 'printed' : pattern !== 'solid' && pattern;
+  const look = print || (colour === 'multi' ? 'colourful' : colour);
+  const verb = quiet.length > 1 ? 'let' : 'lets';
+  return `${capitalise(listWords(quiet))} ${verb} the ${look} ${nounOf(loud)} stand out`;
+}
+
+function colour({ all, clothes }: Subject): string | null {
+  for (const piece of clothes) {
+    const shade = piece.traits.colour;
+    const echo = all.find(it => !it.isClothing && it.traits.colour === shade);
     if (echo && shade && shade !== 'black' && shade !== 'multi') {
-      return `${capitalise(shade)} ties the ${nounOf(piece)} to the ${nounOf(echo)}`;
+      return `${they([echo], 'pick')} up the ${shade} of the ${nounOf(piece)}`;
     }
   }
-  const [accent, ...others] = clothes.filter(piece => !isNeutral(piece));
-  if (!accent) return 'Neutrals that always work together';
-  return others.length === 0 && colourOf(accent) !== 'multi'
-    ? `Neutrals set off the ${colourOf(accent)} ${nounOf(accent)}`
+  const shades = shadesOf(clothes);
+  const isQuiet = clothes.every(it => it.brightness === 0 && !it.isPatterned);
+  if (!isQuiet || shades.length === 0 || clothes.length < 2) return null;
+  return shades.length === 1
+    ? `All in ${shades[0]}, for one clean line`
+    : `${capitalise(listWords(shades))} are easy together`;
+}
+
+/** Only news once most of the closet has been worn. */
+function unworn({ clothes, owner }: Subject): string | null {
+  const fresh = clothes.find(it => owner.daysSinceWorn(it.piece) === null);
+  return fresh && owner.hasWornMost()
+    ? `${fresh.piece.name} not worn yet`
     : null;
 }
 
-function pattern({ pieces }: ExplainedLook): string | null {
-  if (pieces.some(piece => colourOf(piece) === 'multi')) return null;
-  const [noun, ...others] = pieces.flatMap(
-    piece => PATTERN_NOUNS[traitsOf(piece).pattern ?? 'solid'] ?? [],
-  );
-  return noun && others.length === 0
-    ? `Plain pieces let the ${noun} stand out`
-    : null;
-}
-
-function unworn({ pieces, owner }: ExplainedLook): string | null {
-  const piece = clothesOf(pieces).find(it => owner.daysSinceWorn(it) === null);
-  return piece ? `${piece.name} not worn yet` : null;
-}
-
-function weather({ pieces, conditions }: ExplainedLook): string | null {
-  const isIdeal = (piece: Piece): boolean =>
-    fitOf(piece, conditions).weather === 'ideal';
-  if (conditions.weather === 'hot') {
-    return pieces.every(isIdeal) ? 'Light pieces for a hot day' : null;
-  }
-  const layer = pieces.find(piece => slotOf(piece) === 'layer');
-  if (!layer || !conditions.weather || !isIdeal(layer)) return null;
-  return conditions.weather === 'cold'
-    ? `The ${nounOf(layer)} keeps out the cold`
-    : `With a ${nounOf(layer)} in case it turns cool`;
-}
-
-function ready({ pieces, conditions }: ExplainedLook): string {
-  const allSuit = pieces.every(piece => suits(piece, conditions));
-  return `Clean and ready${allSuit ? forConditions(conditions) : ''}`;
+/** With nothing to praise, a look is only described. */
+function plain({ all }: Subject): string {
+  const [first, second] = all.map(({ piece }) => piece.name);
+  return second ? `${first} with ${second}` : first!;
 }
 
 /** The most telling first. Each gives null unless it is true of the look. */
-const TELLERS = { neglected, favourite, colour, pattern, unworn, weather };
+const TELLERS = {
+  rain,
+  neglected,
+  occasion,
+  weather,
+  favourite,
+  accent,
+  colour,
+  unworn,
+};
+
+export type ReasonKind = keyof typeof TELLERS | 'plain';
+
+export interface Reason {
+  reasonKind: ReasonKind;
+  reason: string;
+}
 
 /** One reason for each look, of a different kind from the two before it. */
 export function reasonsFor(
   looks: readonly (readonly Piece[])[],
-  owner: Owner,
-  conditions: Conditions,
+  { owner, conditions, consider }: Judge,
 ): Reason[] {
   const given: Reason[] = [];
   for (const pieces of looks) {
-    const subject = { pieces, owner, conditions };
+    const all = pieces.map(profileOf);
+    const clothes = all.filter(({ isClothing }) => isClothing);
+    const isApt =
+      pieces.every(piece => consider(piece).short === 0) &&
+      !tooPlainTop(all, conditions);
+    const subject = { all, clothes, owner, conditions, isApt };
     const truths = Object.entries(TELLERS).flatMap(([kind, tell]) => {
       const reason = tell(subject);
       return reason ? { reasonKind: kind as ReasonKind, reason } : [];
@@ -147,7 +237,7 @@ export function reasonsFor(
     given.push(
       unsaid.find(it => !recentKinds.includes(it.reasonKind)) ??
         unsaid[0] ??
-        truths[0] ?? { reasonKind: 'ready', reason: ready(subject) },
+        truths[0] ?? { reasonKind: 'plain', reason: plain(subject) },
     );
   }
   return given;

@@ -2,155 +2,295 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { anyCloset, closet, piece, stylistOf } from '../../../test/closet';
-import {
-  MAX_PIECES,
-  MIN_PIECES,
-  OCCASIONS,
-  SLOT_OF_TYPE,
-  WEATHERS,
-} from '../../schemas';
-import { unavailability } from '../pieces';
+import { allKinds, isA, traitsOf } from '../../catalogue';
+import { COLOURS, OCCASIONS, SLOT_OF_TYPE, WEATHERS } from '../../schemas';
 
-import { findClash, railsOf, slotsToFill } from './rules';
+const WEARABLES = allKinds().filter(kind => kind.garment && !kind.isGroup);
+const STAPLES = ['shirt', 'jeans', 'trousers', 'sweater', 'suit', 'tie'];
+
+const namedCloset = fc
+  .array(
+    fc.tuple(
+      fc.constantFrom(...COLOURS),
+      fc.constantFrom('', '', '', '', 'wool', 'linen', 'floral', 'suede'),
+      fc.oneof(
+        {
+          weight: 4,
+          arbitrary: fc.constantFrom(...WEARABLES.map(it => it.noun)),
+        },
+        { weight: 1, arbitrary: fc.constantFrom(...STAPLES) },
+      ),
+      fc.nat(9),
+    ),
+    { maxLength: 60, size: 'max' },
+  )
+  .map(rows =>
+    rows.map(([colour, cloth, noun, lot], at) => ({
+      ...piece(`${colour} ${cloth} ${noun}`, {
+        inLaundry: lot === 0,
+        occasions: lot === 1 ? { work: false } : null,
+      }),
+      id: `piece-${at}`,
+    })),
+  );
+const tailoredCloset = fc.subarray(
+  closet(
+    'White shirt, Polo, Tee, Blouse, Turtleneck, Navy suit, Grey blazer, Trousers, Red tie, Brogues',
+  ),
+  { minLength: 7 },
+);
+const anyGarments = fc.noBias(
+  fc.oneof(namedCloset, tailoredCloset, anyCloset(0, 60)),
+);
 
 const anyConditions = fc.record({
   weather: fc.constantFrom(undefined, ...WEATHERS),
+  rain: fc.constantFrom(false, false, true),
   occasion: fc.constantFrom(undefined, ...OCCASIONS),
   seed: fc.nat(9),
 });
 
-/** The rules restated, without the code under test. */
-function expectWearable(pieces, { weather, occasion }) {
-  const count = slot =>
-    pieces.filter(({ clothing }) => SLOT_OF_TYPE[clothing.type] === slot)
-      .length;
-  const words = pieces
-    .map(
-      ({ name, clothing }) =>
-        `${name} ${clothing.season} ${clothing.formality}`,
-    )
-    .join();
-  expect([2, 3, 4, 5, 6]).toContain(pieces.length);
-  expect(new Set(pieces.map(it => it.clothing.type)).size).toBe(pieces.length);
-  expect(['1 1 0', '0 0 1']).toContain(
-    ['top', 'bottom', 'one-piece'].map(count).join(' '),
-  );
-  expect(Math.max(count('shoes'), count('layer'))).toBeLessThan(2);
-  expect(
-    pieces.filter(
-      ({ status, clothing }) =>
-        status !== 'active' || clothing.inLaundry || clothing.skipSuggestions,
-    ),
-  ).toEqual([]);
-  if (weather === 'cold') {
-    expect(count('layer')).toBe(1);
-    expect(words).not.toMatch(/summer|shorts|sandals|linen/i);
-  }
-  if (weather === 'hot')
-    expect(words).not.toMatch(/winter|wool|coat|sweater|boots/i);
-  if (occasion === 'work') expect(words).not.toMatch(/sporty|shorts|hoodie/i);
-  if (occasion === 'sport')
-    expect(words).not.toMatch(/formal|smart|heels|blazer|jeans/i);
-}
+const isClean = ({ status, clothing }) =>
+  status === 'active' && !clothing.inLaundry && !clothing.skipSuggestions;
+const staysHome = ({ wornTo }) =>
+  wornTo.every(it => it === 'home' || it === 'swim');
+const slot = ({ type }) => SLOT_OF_TYPE[type];
 
-/** Whole, without a clash, and all on offer but for the pieces that were kept. */
-function isWearable(garments, itemIds, request = {}) {
-  const pieces = garments.filter(it => itemIds.includes(it.id));
-  const rails = railsOf(garments, request);
-  const onOffer = Object.values(rails).flat();
-  return (
-    pieces.length === itemIds.length &&
-    pieces.length >= MIN_PIECES &&
-    pieces.length <= MAX_PIECES &&
-    pieces.every(it =>
-      request.keep?.includes(it.id)
-        ? unavailability(it) === null
-        : onOffer.includes(it),
-    ) &&
-    findClash(pieces) === null &&
-    slotsToFill(pieces, rails, request).length === 0
-  );
-}
-
-describe('over random closets', () => {
-  it('no look breaks a rule, and there is one whenever one is possible', () => {
-    let checked = 0;
-    fc.assert(
-      fc.property(anyCloset(0, 70), anyConditions, (garments, request) => {
-        const stylist = stylistOf(garments);
-        const { looks, missing } = stylist.suggest({ ...request, count: 6 });
-        const rails = railsOf(garments, request);
-        const bases =
-          rails.top.length * rails.bottom.length +
-          rails['one-piece'].length * rails.shoes.length;
-        const hasLayer = request.weather !== 'cold' || rails.layer.length > 0;
-
-        if (bases > 0 && hasLayer) expect(looks).not.toEqual([]);
-        if (looks.length === 0) expect(missing).toMatch(/^You need /);
-        expect(
-          new Set(looks.map(it => [...it.itemIds].sort().join())).size,
-        ).toBe(looks.length);
-        for (const { itemIds, reason } of looks) {
-          expectWearable(
-            itemIds.map(id => garments.find(it => it.id === id)),
-            request,
-          );
-          expect(rails.shoes.some(it => itemIds.includes(it.id))).toBe(
-            rails.shoes.length > 0,
-          );
-          expect(isWearable(garments, itemIds, request)).toBe(true);
-          expect(reason).not.toMatch(/^$|null|undefined/);
-          checked++;
-        }
-      }),
-      { seed: 4, numRuns: 250 },
-    );
-    expect(checked).toBeGreaterThan(500);
+/** Every look of many closets, each piece with its traits. */
+const LOOKS = fc
+  .sample(fc.tuple(anyGarments, anyConditions), { seed: 4, numRuns: 500 })
+  .flatMap(([garments, day]) => {
+    const all = garments.map(it => ({ ...it, ...traitsOf(it) }));
+    return stylistOf(garments)
+      .suggest(day)
+      .looks.map(look => ({
+        ...look,
+        ...day,
+        all,
+        worn: all.filter(({ id }) => look.itemIds.includes(id)),
+      }));
   });
 
-  it('every look holds the kept pieces, and is still whole', () => {
+/** Holds a rule, restated without the code under test, for the looks it speaks of. */
+function holds(applies, rule) {
+  const looks = LOOKS.filter(applies);
+  expect(looks.length).toBeGreaterThan(5);
+  expect(
+    looks
+      .filter(look => !rule(look))
+      .map(
+        ({ worn, weather, occasion, missing }) =>
+          `${weather} ${occasion}: ${worn.map(it => it.name)}. ${missing}`,
+      ),
+  ).toEqual([]);
+}
+const always = () => true;
+const has =
+  type =>
+  ({ worn }) =>
+    worn.some(it => it.type === type);
+
+describe('over random closets', () => {
+  it('a look has 2 to 6 clean pieces, of which one covers the legs', () => {
+    holds(always, ({ worn, itemIds }) => {
+      const legs = worn.filter(
+        it => it.twoPiece || ['bottom', 'one-piece'].includes(slot(it)),
+      );
+      return (
+        worn.length === itemIds.length &&
+        worn.length >= 2 &&
+        worn.length <= 6 &&
+        worn.every(isClean) &&
+        legs.length === 1 &&
+        worn.some(it => ['top', 'one-piece'].includes(slot(it)))
+      );
+    });
+  });
+
+  it('there is at most one base top, one coat and one pair of shoes', () => {
+    holds(always, ({ worn }) =>
+      [
+        it => it.layer === 'base' && slot(it) === 'top',
+        it => it.layer === 'outer',
+        it => slot(it) === 'shoes',
+      ].every(test => worn.filter(test).length <= 1),
+    );
+  });
+
+  it('sleepwear, slippers, underwear and swimwear never go out', () => {
+    holds(always, ({ worn }) => !worn.some(staysHome));
+  });
+
+  it('all that is under the coat shares a step of dressiness', () => {
+    holds(always, ({ worn }) =>
+      [0, 1, 2, 3, 4, 5].some(step =>
+        worn.every(
+          ({ layer, dressiness: [least, most] }) =>
+            layer === 'outer' || (least <= step && step <= most),
+        ),
+      ),
+    );
+  });
+
+  it('a suit is worn with no other jacket indoors, and a tie with a collar', () => {
+    holds(has('suit'), look => !has('blazer')(look));
+    holds(has('tie'), ({ worn }) => worn.some(it => it.collar === 'shirt'));
+  });
+
+  it('cold has a coat if one is clean, or says that it has none, and bares nothing', () => {
+    const isCoat = it => it.layer === 'outer' && !isA(it.kind, 'gilet');
+    const isCold = ({ weather }) => weather === 'cold';
+    holds(isCold, ({ all, worn, missing }) =>
+      all.some(
+        it =>
+          isCoat(it) && isClean(it) && !staysHome(it) && !it.clothing.occasions,
+      )
+        ? worn.some(isCoat)
+        : worn.some(isCoat) || missing.includes('a warm coat'),
+    );
+    holds(isCold, look => !has('shorts')(look) && !has('sandals')(look));
+  });
+
+  it('hot has nothing heavy', () => {
+    holds(
+      ({ weather }) => weather === 'hot',
+      ({ worn }) =>
+        worn.every(
+          it =>
+            it.warmth !== 'warm' &&
+            it.season !== 'winter' &&
+            !['coat', 'sweater', 'hoodie', 'boots', 'gloves'].includes(it.type),
+        ),
+    );
+  });
+
+  it('rain has a waterproof or says that it has none, and spoils no shoes', () => {
+    holds(
+      ({ rain }) => rain,
+      ({ worn, missing }) =>
+        (worn.some(it => it.layer === 'outer' && it.rain === 'proof') ||
+          /coat/.test(missing)) &&
+        !worn.some(it => slot(it) === 'shoes' && it.rain === 'poor'),
+    );
+  });
+
+  it('a look that is not up to work or a party, or has no shoes, says so', () => {
+    holds(
+      ({ occasion, worn }) =>
+        (occasion === 'work' || occasion === 'party') &&
+        worn.some(it => it.formality === 'sporty' || it.dressiness[1] < 2),
+      ({ missing }) => missing,
+    );
+    holds(
+      ({ worn }) => !worn.some(it => slot(it) === 'shoes'),
+      ({ missing }) => missing.includes('shoes'),
+    );
+  });
+
+  it('what the owner keeps from work stays away', () => {
+    holds(
+      ({ occasion }) => occasion === 'work',
+      ({ worn }) => worn.every(it => it.clothing.occasions?.work !== false),
+    );
+  });
+
+  it('a reason names only the look’s own colours, and no history that there is not', () => {
+    holds(always, ({ reason, worn }) => {
+      const named = COLOURS.filter(it =>
+        new RegExp(`\\b${it}\\b`, 'i').test(reason),
+      );
+      return (
+        !/^$|null|undefined|not worn/.test(reason) &&
+        named.every(colour => worn.some(it => it.colour === colour))
+      );
+    });
+  });
+
+  it('looks differ, hold the kept pieces, and are never missing without a word', () => {
     fc.assert(
       fc.property(
-        anyCloset(6, 40),
+        anyGarments,
         anyConditions,
-        fc.integer({ min: 1, max: 5 }),
-        (garments, conditions, keptCount) => {
-          const keep = garments.slice(0, keptCount).map(it => it.id);
-          const stylist = stylistOf(garments);
-          const { looks, missing } = stylist.suggest({ ...conditions, keep });
+        fc.nat(5),
+        (garments, day, kept) => {
+          const keep = garments.slice(0, kept).map(it => it.id);
+          const { looks, missing } = stylistOf(garments).suggest({
+            ...day,
+            keep,
+          });
           expect(missing === null).toBe(looks.length > 0);
-          expect(missing ?? '').not.toContain('turned down');
+          expect(
+            new Set(looks.map(it => it.itemIds.toSorted().join())).size,
+          ).toBe(looks.length);
           for (const { itemIds } of looks) {
             expect(itemIds).toEqual(expect.arrayContaining(keep));
-            expect(isWearable(garments, itemIds, { ...conditions, keep })).toBe(
-              true,
-            );
+            expect(itemIds.length).toBeLessThanOrEqual(6);
           }
         },
       ),
-      { seed: 5, numRuns: 300 },
+      { seed: 5, numRuns: 200 },
     );
   });
 });
 
-describe('isWearable', () => {
-  const garments = [
-    ...closet('Tee, Jeans, Skirt, Dress, Sneakers, Coat'),
-    piece('Shirt', { inLaundry: true }),
-  ];
+describe('the first look', () => {
+  const first = (names, conditions) =>
+    stylistOf(closet(names)).suggest(conditions).looks[0];
 
   it.each([
-    ['Tee Jeans Sneakers', true],
-    ['Dress Sneakers Coat', true],
-    ['Tee Jeans', false],
-    ['Jeans Sneakers', false],
-    ['Tee Jeans Skirt Sneakers', false],
-    ['Dress Jeans Sneakers', false],
-    ['Tee Tee Jeans Sneakers', false],
-    ['Shirt Jeans Sneakers', false],
-    ['Tee Jeans Sneakers Borrowed', false],
-  ])('%s: %s', (names, expected) => {
-    expect(isWearable(garments, names.split(' '))).toBe(expected);
+    ['White shirt, Jeans, Navy jumper, Jacket, Boots', 'cold', 'casual'],
+    [
+      'White shirt, Grey trousers, Navy blazer, Overcoat, Brogues',
+      'cold',
+      'work',
+    ],
+    ['Navy dress, Cream cardigan, Ballet flats', 'mild', 'casual'],
+    ['White shirt, Navy suit, Brogues, Burgundy tie', 'mild', 'work'],
+    ['White tee, Dungarees, Sneakers', 'mild', 'casual'],
+  ])('layers all of %s', (names, weather, occasion) => {
+    const { itemIds, missing } = first(names, { weather, occasion });
+    expect([itemIds.join(', '), missing]).toEqual([names, undefined]);
+  });
+
+  it('keeps a suit together that was added as two pieces', () => {
+    const { looks } = stylistOf(
+      closet(
+        'White shirt, Blue shirt, Navy suit jacket, Navy suit trousers, Beige chinos, Jeans, Brogues',
+      ),
+    ).suggest({ weather: 'mild', occasion: 'work' });
+    const suited = looks.filter(it => it.itemIds.includes('Navy suit jacket'));
+    expect(suited).not.toEqual([]);
+    for (const { itemIds } of suited)
+      expect(itemIds).toContain('Navy suit trousers');
+  });
+
+  it.each([
+    ['Sweater, Jeans, Boots', { weather: 'cold' }, 3, 'a warm coat'],
+    ['Sweater, Jeans, Boots', { rain: true }, 3, 'a raincoat or an umbrella'],
+    ['Shirt, Jeans, Running shoes', { occasion: 'work' }, 3, 'smarter shoes'],
+    ['Hoodie, Jeans, Boots', { occasion: 'party' }, 3, 'a dressier top'],
+    [
+      'Tee, Gym shorts, Heels, Slippers',
+      { occasion: 'sport' },
+      2,
+      'sports shoes to go with it',
+    ],
+  ])('from %s is the nearest for %j, and says so', (names, day, size, lack) => {
+    const { itemIds, missing } = first(names, day);
+    expect([itemIds.length, missing]).toEqual([size, `Missing: ${lack}.`]);
+  });
+
+  it('follows the owner’s word over the kind', () => {
+    const garments = [
+      piece('Hoodie', { occasions: { work: true } }),
+      piece('Shirt', { occasions: { work: false } }),
+      ...closet('Chinos, Loafers'),
+    ];
+    expect(
+      stylistOf(garments).suggest({ occasion: 'work' }).looks,
+    ).toMatchObject([
+      { itemIds: ['Hoodie', 'Chinos', 'Loafers'], missing: undefined },
+    ]);
   });
 });
 
@@ -162,15 +302,15 @@ describe('when no look is possible', () => {
     [[], {}, 'You need a top and a bottom.'],
     [
       closet('Tee, Shorts'),
-      { occasion: 'work' },
-      'You need a bottom for work.',
+      { weather: 'cold', rain: true },
+      'You need a bottom for a cold, wet day.',
     ],
     [
-      closet('Sweater, Jeans'),
-      { weather: 'cold' },
-      'You need a coat or jacket for a cold day.',
+      closet('Dress shirt, Gym shorts'),
+      {},
+      'You need a top and a bottom that go together.',
     ],
-    [closet('Dress'), {}, 'You need shoes.'],
+    [closet('Dress'), {}, 'You need shoes or a layer to go with it.'],
     [
       closet('Tee, Gift'),
       {},
@@ -179,14 +319,9 @@ describe('when no look is possible', () => {
     [
       washing,
       {},
-      'You need a bottom. The laundry holds 1 piece that would do.',
+      'You need a bottom. The laundry holds 1 piece that might do.',
     ],
     [washing, { keep: ['Jeans'] }, '“Jeans” is in the laundry.'],
-    [
-      closet('Tee, Jeans, Skirt'),
-      { keep: ['Jeans', 'Skirt'] },
-      '“Jeans” and “Skirt” can’t be worn together.',
-    ],
     [
       closet('Tee, Jeans'),
       { keep: ['Lost'] },

@@ -72,7 +72,7 @@ describe('the owner', () => {
     );
     expect(
       stylistOf(garments, { dismissedLooks: looks({}) }).suggest().missing,
-    ).toContain('turned down every look');
+    ).toContain('that you have not turned down');
   });
 
   it.each(['Jeans 1', 'Jeans 2'])(
@@ -93,29 +93,35 @@ describe('reasons', () => {
     [
       'Red tee, Black jeans, White sneakers',
       {},
-      'Neutrals set off the red T-shirt',
+      'Black lets the red T-shirt stand out',
     ],
     [
       'White shirt, Blue jeans, White sneakers',
       {},
-      'White ties the shirt to the sneakers',
+      'The sneakers pick up the white of the shirt',
     ],
     [
       'White shirt, Navy chinos, Brown loafers',
       {},
-      'Neutrals that always work together',
+      'White and navy are easy together',
     ],
-    ['Striped tee, Jeans', {}, 'Plain pieces let the stripes stand out'],
+    ['Striped tee, Jeans', {}, 'Denim lets the striped T-shirt stand out'],
     [
       'Sweater, Jeans, Coat',
       { weather: 'cold' },
-      'The coat keeps out the cold',
+      'The sweater and coat keep out the cold',
     ],
     [
       'Red floral shirt, Green checked skirt',
-      { occasion: 'work' },
-      'Clean and ready for work',
+      {},
+      'Red floral shirt with Green checked skirt',
     ],
+    [
+      'Shirt, Jeans, Loafers',
+      { occasion: 'work' },
+      'The shirt and loafers smarten up jeans for work',
+    ],
+    ['Tee, Jeans, Raincoat', { rain: true }, 'The raincoat keeps the rain off'],
   ])('are true of %s', (names, conditions, reason) => {
     const stylist = stylistOf(closet(names), { daysUsed: () => [ago(10)] });
     expect(stylist.suggest(conditions).looks[0].reason).toBe(reason);
@@ -161,15 +167,60 @@ describe('taste', () => {
       'Running shoes',
       'Loafers',
     ]);
-    expect(ranked.map(it => it.fit)).toEqual(['best', 'fair', 'fair', null]);
+    expect(ranked.map(it => it.fit)).toEqual([
+      'best',
+      'fair',
+      'occasion',
+      null,
+    ]);
     expect(stylist.rank('shoes', []).every(it => it.fit === null)).toBe(true);
   });
 
-  it('puts a jacket, not a cardigan, over a hoodie', () => {
-    const stylist = stylistOf(closet('Hoodie, Cardigan, Jacket'));
+  it('calls no more than a third of a tray best or great', () => {
+    const stylist = stylistOf(
+      closet(
+        'White tee, Grey tee, Black tee, White shirt, Navy polo, Cream blouse, Blue jeans',
+      ),
+    );
+    const fits = stylist.rank('base', ['Blue jeans']).map(it => it.fit);
+    expect(fits[0]).toBe('best');
+    expect(fits.slice(2)).not.toContain('great');
+  });
+
+  it('swaps a jumper for a cardigan only if there is a top under it', () => {
+    const garments = closet('Jumper, Shirt, Cardigan, Jeans');
+    const swaps = itemIds =>
+      ids(stylistOf(garments).swaps(garments[0], itemIds));
+    expect(swaps(['Jumper', 'Jeans'])).toEqual(['Shirt']);
+    expect(swaps(['Shirt', 'Jumper', 'Jeans'])).toEqual(['Cardigan']);
+  });
+
+  it('appraises any look, and dresses around an imagined piece from a pool', () => {
+    const garments = closet(
+      'White tee, Blue jeans, White sneakers, Heels, Gym shorts',
+    );
+    const [tee, jeans, sneakers, heels, shorts] = garments;
+    const stylist = stylistOf(garments);
+    expect(stylist.appraise([tee, jeans, sneakers]).isGood).toBe(true);
+    expect(
+      stylist.appraise([tee, jeans, sneakers], { weather: 'cold' }).isGood,
+    ).toBe(false);
+    expect(stylist.appraise([tee, shorts, heels]).score).toBe(-Infinity);
+    const request = {
+      imagined: [piece('Red shirt')],
+      pool: [jeans, heels],
+      seed: null,
+    };
+    expect(stylist.suggest(request).looks).toMatchObject([
+      { itemIds: ['Red shirt', 'Blue jeans', 'Heels'] },
+    ]);
+  });
+
+  it('puts a jacket, not a blazer, over a hoodie', () => {
+    const stylist = stylistOf(closet('Hoodie, Blazer, Jacket'));
     expect(ids(stylist.rank('layer', ['Hoodie']))).toEqual([
       'Jacket',
-      'Cardigan',
+      'Blazer',
     ]);
   });
 
@@ -219,14 +270,17 @@ it('replaces what a new piece clashes with', () => {
       .join(' ');
   expect(adding('Dress')).toBe('Dress Boots Hat');
   expect(adding('Skirt')).toBe('Tee Skirt Boots Hat');
+  expect(adding('Jumper')).toBe('Tee Jeans Jumper Boots Hat');
+  expect(adding('Suit')).toBe('Tee Suit Boots Hat');
   expect(adding('Bag')).toBe('Tee Jeans Boots Hat Bag');
   expect(adding('Beanie')).toBe('Tee Jeans Boots Beanie');
 });
 
 it('styles a piece for conditions that suit it', () => {
-  const today = { weather: 'hot', occasion: 'sport' };
+  const today = { weather: 'hot', rain: false, occasion: 'sport' };
   expect(conditionsFor(closet('Wool coat'), today)).toEqual({
     weather: 'mild',
+    rain: false,
     occasion: 'casual',
   });
   expect(conditionsFor(closet('Tee'), today)).toEqual(today);

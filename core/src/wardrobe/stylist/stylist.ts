@@ -1,29 +1,47 @@
 import { type Day, dayNumber } from '../../basics/dates';
-import type { Slot } from '../../schemas';
-import { idsOf, type Piece } from '../pieces';
+import { isOwned, OCCASIONS, type Slot } from '../../schemas';
+import {
+  idsOf,
+  missingSlots,
+  type Piece,
+  piecesClash,
+  type Rail,
+  railOf,
+  slotOf,
+  unavailability,
+} from '../pieces';
 
 import { type Addition, bestAddition } from './additions';
-import { composeLooks } from './compose';
+import { GOOD_LOOK, scoreOf } from './appraise';
+import { composeLooks, unlikeFirst } from './compose';
+import type { Conditions } from './conditions';
 import { Judge } from './judge';
-import { objectionTo, whatIsMissing } from './missing';
+import { missingFrom, objectionTo, whyNoLook } from './missing';
 import { Owner, type Wardrobe } from './owner';
-import { type RankedPiece, rankSlot } from './ranking';
+import { type RankedPiece, rankPieces } from './ranking';
 import { type Reason, reasonsFor } from './reasons';
-import { type Rails, railsOf } from './rules';
-import type { Conditions } from './suitability';
 
 interface LookRequest extends Conditions {
   /** Pieces that every look must hold, whether or not they suit the day. */
   keep?: readonly string[];
+  /** More of those, which need not be in the closet. */
+  imagined?: readonly Piece[];
+  /** The only pieces that may be added, whether or not they are clean. */
+  pool?: readonly Piece[];
   count?: number;
-  /** Another seed gives other looks. The same seed repeats them all day. */
-  seed?: number;
-  /** Looks that the owner has just passed over, to steer away from. */
+  /**
+   * Another seed gives other looks, and the same one repeats them all day. Null
+   * gives the best for any day, whatever was worn lately.
+   */
+  seed?: number | null;
+  /** Looks not to offer again while there are others. */
   seen?: readonly (readonly string[])[];
 }
 
 export interface Look extends Reason {
   itemIds: string[];
+  /** What it lacks, when it is only the nearest that the closet has. */
+  missing?: string;
 }
 
 interface Suggestions {
@@ -32,14 +50,29 @@ interface Suggestions {
   missing: string | null;
 }
 
+interface Appraisal {
+  /** Higher is better, on any day. Minus infinity if it breaks a rule. */
+  score: number;
+  missing?: string;
+  /** It lacks nothing, and has no real fault. */
+  isGood: boolean;
+}
+
 export interface Stylist {
   suggest(request?: LookRequest): Suggestions;
   /** As `suggest`, but it takes whatever the owner chose, available or not. */
   complete(request: LookRequest): Suggestions;
-  /** A null slot holds the garments of no known type. */
+  appraise(pieces: readonly Piece[], conditions?: Conditions): Appraisal;
+  /** Null ranks the garments of no known type. */
   rank(
-    slot: Slot | null,
+    among: Rail | Slot | null,
     chosenIds: readonly string[],
+    conditions?: Conditions,
+  ): RankedPiece[];
+  /** What could take one piece's place in a look, and leave the rest on. */
+  swaps(
+    piece: Piece,
+    itemIds: readonly string[],
     conditions?: Conditions,
   ): RankedPiece[];
   bestAddition(): Addition | null;
@@ -47,47 +80,67 @@ export interface Stylist {
 
 /** How many looks are suggested unless a count is asked for. */
 export const USUAL_LOOK_COUNT = 5;
-/** Keeps one day's shuffles apart from the next day's. */
-const SEEDS_PER_DAY = 10_007;
+/** Keep one day's shuffles apart from the next day's, and from another occasion's. */
+const SEEDS = { day: 10_007, occasion: 2003 };
+
+export function isOnOffer(piece: Piece): boolean {
+  return unavailability(piece) === null && !piece.clothing.skipSuggestions;
+}
 
 export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
   const { garments } = wardrobe;
-  const knownRails = new Map<string, Rails>();
+  const judges = new Map<string, Judge>();
   let knownOwner: Owner | undefined;
 
   const owner = (): Owner => (knownOwner ??= new Owner(wardrobe, today));
 
-  function railsFor(conditions: Conditions): Rails {
-    const key = `${conditions.weather} ${conditions.occasion}`;
-    const rails = knownRails.get(key) ?? railsOf(garments, conditions);
-    knownRails.set(key, rails);
-    return rails;
-  }
-
-  function judgeFor(request: LookRequest): Judge {
-    const seed = dayNumber(today) * SEEDS_PER_DAY + (request.seed ?? 0);
-    return new Judge(owner(), request, seed);
+  function judgeFor({ weather, rain, occasion }: Conditions = {}): Judge {
+    const key = `${weather} ${Boolean(rain)} ${occasion}`;
+    const judge =
+      judges.get(key) ?? new Judge(owner(), { weather, rain, occasion });
+    judges.set(key, judge);
+    return judge;
   }
 
   function keptIn({ keep = [] }: LookRequest): Piece[] {
     return owner().piecesOf([...new Set(keep)]);
   }
 
+  function seedOf({
+    seed = 0,
+    occasion = 'casual',
+  }: LookRequest): number | null {
+    if (seed === null) return null;
+    return (
+      dayNumber(today) * SEEDS.day +
+      OCCASIONS.indexOf(occasion) * SEEDS.occasion +
+      seed
+    );
+  }
+
   function complete(request: LookRequest): Suggestions {
-    const kept = keptIn(request);
-    const rails = railsFor(request);
-    const looks = composeLooks(judgeFor(request), rails, {
+    const judge = judgeFor(request);
+    const kept = [...keptIn(request), ...(request.imagined ?? [])];
+    const pool = request.pool ?? garments.filter(isOnOffer);
+    const brief = {
+      pool,
       kept,
       seen: (request.seen ?? []).map(itemIds => owner().piecesOf(itemIds)),
       count: request.count ?? USUAL_LOOK_COUNT,
-    });
+      seed: seedOf(request),
+    };
+    const best = composeLooks(judge, brief);
+    const looks =
+      request.occasion === 'party' && best.length > 1
+        ? unlikeFirst(judgeFor({ ...request, occasion: 'work' }), best, brief)
+        : best;
     return {
-      looks: reasonsFor(looks, owner(), request).map((reason, at) => ({
+      looks: reasonsFor(looks, judge).map((reason, at) => ({
         itemIds: idsOf(looks[at]!),
         ...reason,
+        missing: missingFrom(judge, garments, looks[at]!, kept),
       })),
-      missing:
-        looks.length > 0 ? null : whatIsMissing(garments, rails, kept, request),
+      missing: looks.length > 0 ? null : whyNoLook(judge, garments, pool, kept),
     };
   }
 
@@ -103,13 +156,40 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
       return missing ? { looks: [], missing } : complete(request);
     },
 
-    rank: (slot, chosenIds, conditions = {}) =>
-      rankSlot(
+    appraise(pieces, conditions) {
+      const judge = judgeFor(conditions);
+      const score = scoreOf(judge, pieces);
+      const missing = missingFrom(judge, [], pieces);
+      return { score, missing, isGood: score >= GOOD_LOOK && !missing };
+    },
+
+    rank: (among, chosenIds, conditions) =>
+      rankPieces(
         judgeFor(conditions),
-        garments,
-        slot,
+        garments.filter(
+          it => isOwned(it) && (slotOf(it) === among || railOf(it) === among),
+        ),
         owner().piecesOf(chosenIds),
       ),
+
+    swaps(piece, itemIds, conditions) {
+      const staying = owner().piecesOf(itemIds.filter(id => id !== piece.id));
+      const bare = missingSlots([...staying, piece]).length;
+      const canStandIn = (option: Piece): boolean =>
+        (slotOf(option) === slotOf(piece) ||
+          railOf(option) === railOf(piece)) &&
+        !itemIds.includes(option.id) &&
+        !unavailability(option) &&
+        staying.every(
+          it => !piecesClash(it, option) || piecesClash(it, piece),
+        ) &&
+        missingSlots([...staying, option]).length <= bare;
+      return rankPieces(
+        judgeFor(conditions),
+        garments.filter(canStandIn),
+        staying,
+      );
+    },
 
     bestAddition: () => bestAddition(garments),
   };

@@ -29,12 +29,12 @@ function candidatesFor(input: OutfitsInput): {
   looks: Look[];
   missing?: string;
 } {
-  const { wardrobe, today, weather, keep } = input;
+  const { wardrobe, today, weather, rain, keep, seed, seen } = input;
   const stylist = createStylist(wardrobe, today);
   const occasions = input.occasion ? [input.occasion] : OCCASIONS;
   const count = CANDIDATES / occasions.length;
   const found = occasions.map(occasion =>
-    stylist.suggest({ weather, occasion, keep, count }),
+    stylist.suggest({ weather, rain, occasion, keep, seed, seen, count }),
   );
   const distinct = new Map(
     found
@@ -51,7 +51,7 @@ export async function chooseOutfits(
   input: OutfitsInput,
   job: Job,
 ): Promise<OutfitsResponse> {
-  const { wardrobe, brief, weather, count = USUAL_LOOK_COUNT } = input;
+  const { wardrobe, brief, weather, rain, count = USUAL_LOOK_COUNT } = input;
   const { looks, missing } = candidatesFor(input);
   if (looks.length === 0) return { outfits: [], missing, source: 'built-in' };
 
@@ -67,6 +67,7 @@ export async function chooseOutfits(
       pieces: itemIds.map(id => descriptions.get(id)),
     })),
     weather,
+    rain,
     count,
     brief,
   };
@@ -87,6 +88,10 @@ export async function chooseOutfits(
   }
   const outfits = [...chosen]
     .slice(0, count)
-    .map(([{ itemIds }, reason]) => ({ itemIds, reason }));
+    .map(([look, reason]) => ({
+      itemIds: look.itemIds,
+      reason,
+      missing: look.missing,
+    }));
   return { outfits, source: 'model' };
 }

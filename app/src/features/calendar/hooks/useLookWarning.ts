@@ -1,6 +1,6 @@
 import { listWords } from '@almirah/core/basics/text';
 import { type CalendarEntry, isOwned } from '@almirah/core/schemas';
-import { missingSlots } from '@almirah/core/wardrobe/calendar';
+import { missingSlots } from '@almirah/core/wardrobe/pieces';
 
 import { useToday } from '../../../hooks';
 import { awayLabel } from '../../../shared/garments';

@@ -9,10 +9,12 @@ export const REASON_ICONS: Record<ReasonKind, IconName> = {
   neglected: 'history',
   favourite: 'heart-outline',
   colour: 'palette-outline',
-  pattern: 'texture-box',
+  accent: 'star-four-points-outline',
+  occasion: 'check-decagram-outline',
+  rain: 'umbrella-outline',
   unworn: 'tag-outline',
   weather: 'thermometer',
-  ready: 'hanger',
+  plain: 'hanger',
 };
 
 export function Reason({

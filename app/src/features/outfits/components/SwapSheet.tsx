@@ -1,15 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
 import type { Garment } from '@almirah/core/schemas';
-import {
-  slotOf,
-  unavailability,
-  withPiece,
-} from '@almirah/core/wardrobe/pieces';
 import type { Conditions } from '@almirah/core/wardrobe/stylist';
 
 import { Sheet, Text } from '../../../components';
-import { usePiecesOf, useStylist } from '../../../shared/looks';
+import { useStylist } from '../../../shared/looks';
 
 import { RankedRail } from './RankedRail';
 
@@ -31,17 +26,10 @@ export function SwapSheet({
   onClose,
 }: Props): ReactElement {
   const stylist = useStylist();
-  const piecesOf = usePiecesOf();
-  const options = useMemo(() => {
-    const staying = piecesOf(itemIds.filter(id => id !== piece.id));
-    const canJoin = (option: Garment): boolean =>
-      option.id !== piece.id &&
-      !unavailability(option) &&
-      withPiece(staying, option).length > staying.length;
-    return stylist
-      .rank(slotOf(piece), itemIds, conditions)
-      .filter(({ itemId }) => piecesOf([itemId]).every(canJoin));
-  }, [stylist, piecesOf, piece, itemIds, conditions]);
+  const options = useMemo(
+    () => stylist.swaps(piece, itemIds, conditions),
+    [stylist, piece, itemIds, conditions],
+  );
 
   function swap(itemId: string): void {
     onClose();

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { xor } from 'es-toolkit/array';
 
-import type { Garment, Outfit, Placement, Slot } from '@almirah/core/schemas';
+import type { Garment, Outfit, Placement } from '@almirah/core/schemas';
 import {
   arrangeWithGaps,
   carryLayout,
@@ -10,7 +10,7 @@ import {
   restack,
   withinCanvas,
 } from '@almirah/core/wardrobe/collage';
-import { idsOf } from '@almirah/core/wardrobe/pieces';
+import { idsOf, type Rail } from '@almirah/core/wardrobe/pieces';
 
 import { usePieces, usePiecesOf } from '../../../shared/looks';
 
@@ -37,12 +37,12 @@ export interface Board {
 }
 
 /**
- * The builder's canvas, with room left for a piece of the `wanted` slot. It
+ * The builder's canvas, with room left for a piece of the `wanted` rail. It
  * takes up the pieces that a try-on hands back, as a step that can be undone.
  */
 export function useBoard(
   first: Arrangement,
-  wanted: Slot | null,
+  wanted: Rail | null,
   handedBack?: string[],
 ): Board {
   const piecesOf = usePiecesOf();

@@ -6,13 +6,8 @@ import {
   useRoute,
 } from '@react-navigation/native';
 
-import {
-  isOwned,
-  MIN_PIECES,
-  OCCASIONS,
-  type Slot,
-} from '@almirah/core/schemas';
-import { DRESSING_ORDER, slotOf } from '@almirah/core/wardrobe/pieces';
+import { isOwned, MIN_PIECES } from '@almirah/core/schemas';
+import { type Rail, railOf, RAILS } from '@almirah/core/wardrobe/pieces';
 import { suggestName } from '@almirah/core/wardrobe/stylist';
 
 import { BarButton, Button, Card, ModalScreen } from '../../../components';
@@ -28,19 +23,18 @@ import { useBoard } from '../hooks/useBoard';
 import { useBoardStyling } from '../hooks/useBoardStyling';
 import { type BuilderParams, useOutfitDraft } from '../hooks/useOutfitDraft';
 
-/** The tray opens at the first slot of the look, or else of the closet. */
-function useTraySlot(
+/** The tray opens at the first rail of the look, or else of the closet. */
+function useTrayRail(
   itemIds: readonly string[],
-): [Slot | null, (slot: Slot | null) => void] {
+): [Rail | null, (rail: Rail | null) => void] {
   const pieces = usePieces(itemIds);
   const garments = useGarments();
   return useState(() => {
-    const slots = (pieces.length > 0 ? pieces : garments.filter(isOwned)).map(
-      slotOf,
+    const rails = (pieces.length > 0 ? pieces : garments.filter(isOwned)).map(
+      railOf,
     );
     return (
-      DRESSING_ORDER.find(slot => slots.length === 0 || slots.includes(slot)) ??
-      null
+      RAILS.find(rail => rails.length === 0 || rails.includes(rail)) ?? null
     );
   });
 }
@@ -56,10 +50,9 @@ export function OutfitBuilderScreen({
   const [occasion, setOccasion] = useState(first.occasion);
   const [finding, setFinding] = useState(false);
   const [saving, setSaving] = useState(false);
-  const [slot, setSlot] = useTraySlot(first.itemIds);
-  const board = useBoard(first, slot, params.triedOn?.itemIds);
-  const knownOccasion = OCCASIONS.find(it => it === occasion);
-  const styling = useBoardStyling(board, knownOccasion);
+  const [rail, setRail] = useTrayRail(first.itemIds);
+  const board = useBoard(first, rail, params.triedOn?.itemIds);
+  const styling = useBoardStyling(board, occasion);
   const { itemIds } = board;
   const isSavable = itemIds.length >= MIN_PIECES;
   const suggestedName = suggestName(board.pieces);
@@ -116,12 +109,12 @@ export function OutfitBuilderScreen({
           <BoardCanvas
             board={board}
             onRemove={styling.toggle}
-            onFill={gap => (gap === slot ? styling.fill(gap) : setSlot(gap))}
+            onFill={gap => (gap === rail ? styling.fill(gap) : setRail(gap))}
           />
           <BoardTools
             board={board}
             onFind={() => setFinding(true)}
-            onShuffle={styling.shuffle}
+            styling={styling}
           />
         </View>
         <NameRow
@@ -134,9 +127,9 @@ export function OutfitBuilderScreen({
       </Card>
       <Tray
         board={board}
-        slot={slot}
-        occasion={knownOccasion}
-        onSlot={setSlot}
+        rail={rail}
+        conditions={styling.conditions}
+        onRail={setRail}
         onToggle={styling.toggle}
       />
       {finding && (

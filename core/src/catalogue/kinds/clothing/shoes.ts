@@ -71,7 +71,7 @@ export const SHOES = {
     includes: 'tennis shoes, trail shoes, walking shoes',
     lines: 'Ultraboost, Nike Pegasus, Hoka, Asics',
     hints: 'runners',
-    code: 'sporty',
+    code: 'outdoor',
     life: 2,
     usd: [45, 120, 220],
   },
@@ -158,7 +158,7 @@ export const SHOES = {
     is: 'boots',
     words: 'walking boots, trekking boots',
     includes: 'hiking shoes',
-    code: 'sporty',
+    code: 'outdoor',
     rain: 'proof',
   },
   'snow-boots': {

@@ -1,12 +1,6 @@
-import { compact } from 'es-toolkit/array';
+import { compact, difference } from 'es-toolkit/array';
 
-import {
-  labelsInName,
-  type Named,
-  readKind,
-  readLabels,
-  traitsOf,
-} from '../../../catalogue';
+import { type Named, readLabels, traitsOf } from '../../../catalogue';
 import { type Colour, SLOT_OF_TYPE, SLOTS } from '../../../schemas';
 
 /** Bags pair differently from other accessories: they often match the shoes. */
@@ -31,19 +25,8 @@ const FAMILIES: Partial<Record<Colour, string>> = {
   purple: 'pink',
 };
 
-/** The words of its name, with each stored label as if the name had said it. */
-function wordsOf(garment: Named): string[] {
-  const { type, colour, pattern } = traitsOf(garment);
-  const namedType = readKind(garment.name, { isGarment: true })?.garment?.type;
-  const named = labelsInName(garment.name, type);
-  const words: string[] =
-    garment.name.toLowerCase().match(/[a-z\u00e0-\u024f]+/g) ?? [];
-  if (type && type !== namedType) words.push(type.replace('-', ''));
-  if (colour && colour !== named.colour) words.push(colour);
-  if (pattern && pattern !== named.pattern && pattern !== 'solid') {
-    words.push(pattern);
-  }
-  return words;
+function wordsIn(text: string): string[] {
+  return text.toLowerCase().match(/[a-z\u00e0-\u024f]+/g) ?? [];
 }
 
 /** What the model reads of a garment. `role` is an index into `ROLES`. */
@@ -51,22 +34,29 @@ export function featuresOf(garment: Named): {
   role: number;
   features: ReadonlySet<string>;
 } {
-  const { type, pattern } = traitsOf(garment);
-  const colours = compact([
-    garment.clothing?.colour,
-    ...(readLabels(garment.name).colour ?? []),
-  ]);
+  const { kind, type, colour, pattern, fabric, season, formality } =
+    traitsOf(garment);
   const role = type === 'bag' ? type : type ? SLOT_OF_TYPE[type] : 'unknown';
   const features = new Set([`type:${type}`]);
-  for (const word of wordsOf(garment)) {
-    features.add(word).add(`${role}+${word}`);
-  }
-  for (const colour of colours) {
-    features.add(`colour:${colour}`);
-    if (FAMILIES[colour]) features.add(`family:${FAMILIES[colour]}`);
+  const addForRole = (feature: string): unknown =>
+    features.add(feature).add(`${role}+${feature}`);
+
+  // A label counts the same whether it was stored or spelled out in the name.
+  const labelled = wordsIn([kind?.noun, colour, pattern, fabric].join());
+  difference(wordsIn(garment.name), labelled).forEach(addForRole);
+
+  if (kind) features.add(`kind:${kind.id}`);
+  if (fabric) addForRole(`fabric:${fabric}`);
+  if (season !== 'all') features.add(`season:${season}`);
+  if (formality !== 'casual') features.add(`formality:${formality}`);
+  const named = readLabels(garment.name).colour ?? [];
+  for (const shade of compact([colour, ...named])) {
+    addForRole(`colour:${shade}`);
+    if (FAMILIES[shade]) features.add(`family:${FAMILIES[shade]}`);
   }
   if (pattern && pattern !== 'solid') {
-    features.add(`pattern:${pattern}`).add('pattern:any');
+    addForRole(`pattern:${pattern}`);
+    features.add('pattern:any');
   }
   return { role: ROLES.indexOf(role), features };
 }

@@ -2,8 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { SLOT_LABELS } from '@almirah/core/catalogue';
-import type { Slot } from '@almirah/core/schemas';
+import { type Rail, RAIL_LABELS } from '@almirah/core/wardrobe/pieces';
 import { frameOf } from '@almirah/core/wardrobe/collage';
 
 import { AddTile, IconButton, useCanvasSize } from '../../../../components';
@@ -17,7 +16,7 @@ import { BoardPiece } from './BoardPiece';
 interface Props {
   board: Board;
   onRemove: (itemId: string) => void;
-  onFill: (slot: Slot) => void;
+  onFill: (rail: Rail) => void;
 }
 
 export function BoardCanvas({ board, onRemove, onFill }: Props): ReactElement {
@@ -55,12 +54,14 @@ export function BoardCanvas({ board, onRemove, onFill }: Props): ReactElement {
                 onPress={() => board.select(null)}
                 style={StyleSheet.absoluteFill}
               />
-              {board.gaps.map(({ slot, piece, placement }) => (
+              {board.gaps.map(({ rail, piece, placement }) => (
                 <AddTile
-                  key={slot}
-                  label={`Add ${SLOT_LABELS[slot].toLowerCase()}`}
-                  caption={slot === 'accessory' ? undefined : SLOT_LABELS[slot]}
-                  onPress={() => onFill(slot)}
+                  key={rail}
+                  label={`Add ${RAIL_LABELS[rail].one.toLowerCase()}`}
+                  caption={
+                    rail === 'accessory' ? undefined : RAIL_LABELS[rail].one
+                  }
+                  onPress={() => onFill(rail)}
                   style={frameStyle(frameOf(piece, placement, side))}
                 />
               ))}

@@ -6,12 +6,16 @@ import { MAX_PIECES, MIN_PIECES, type Placement } from '@almirah/core/schemas';
 import {
   type Action,
   Badge,
+  Chip,
   IconButton,
   type IconName,
   Stack,
 } from '../../../../components';
 import { space } from '../../../../theme';
 import type { Board } from '../../hooks/useBoard';
+import type { BoardStyling } from '../../hooks/useBoardStyling';
+
+import { WeatherMenu } from './WeatherMenu';
 
 type Tool = Action & { icon: IconName; repeats?: boolean };
 
@@ -89,11 +93,11 @@ function PieceTools({
 export function BoardTools({
   board,
   onFind,
-  onShuffle,
+  styling,
 }: {
   board: Board;
   onFind: () => void;
-  onShuffle: () => void;
+  styling: BoardStyling;
 }): ReactElement {
   const { selected, pieces } = board;
   if (selected)
@@ -117,13 +121,18 @@ export function BoardTools({
   const shuffle: Tool = {
     icon: 'shuffle-variant',
     label: 'Shuffle',
-    onPress: onShuffle,
+    onPress: styling.shuffle,
   };
   return (
-    <Stack row align="center" style={styles.strip}>
+    <Stack row wrap align="center" style={styles.strip}>
       <View aria-live="polite" style={styles.count}>
         <Badge tone="overlay" label={count} />
       </View>
+      {styling.keepBoth ? (
+        <Chip tinted {...styling.keepBoth} />
+      ) : (
+        <WeatherMenu value={styling.conditions} onChange={styling.setSky} />
+      )}
       <Tools tools={board.layout ? [tidy, find, shuffle] : [find, shuffle]} />
     </Stack>
   );
@@ -135,5 +144,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
     marginTop: -space.sm,
   },
-  count: { flex: 1, paddingLeft: space.sm },
+  count: { flexGrow: 1, paddingLeft: space.sm },
 });

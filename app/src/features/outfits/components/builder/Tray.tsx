@@ -2,10 +2,15 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { SLOT_PLURALS } from '@almirah/core/catalogue';
-import { isOwned, type Occasion, type Slot } from '@almirah/core/schemas';
-import { DRESSING_ORDER, idsOf, slotOf } from '@almirah/core/wardrobe/pieces';
-import { partnersOf } from '@almirah/core/wardrobe/stylist';
+import { isOwned } from '@almirah/core/schemas';
+import {
+  idsOf,
+  type Rail,
+  RAIL_LABELS,
+  railOf,
+  RAILS,
+} from '@almirah/core/wardrobe/pieces';
+import type { Conditions } from '@almirah/core/wardrobe/stylist';
 
 import { AddTile, TextTabs } from '../../../../components';
 import { useGarments, useStylist } from '../../../../shared/looks';
@@ -16,50 +21,50 @@ import { RankedRail } from '../RankedRail';
 interface Props {
   board: Board;
   /** Null shows the garments of no known type. */
-  slot: Slot | null;
-  occasion: Occasion | undefined;
-  onSlot: (slot: Slot | null) => void;
+  rail: Rail | null;
+  conditions: Conditions;
+  onRail: (rail: Rail | null) => void;
   onToggle: (itemId: string) => void;
 }
 
-/** The closet by slot, with the best match for the canvas first. */
+/** The closet by rail, with the best match for the canvas first. */
 export function Tray({
   board,
-  slot,
-  occasion,
-  onSlot,
+  rail,
+  conditions,
+  onRail,
   onToggle,
 }: Props): ReactElement {
   const navigation = useNavigation();
   const stylist = useStylist();
   const garments = useGarments();
   // As text, so that trying one top after another does not rank the tops again.
-  const partners = idsOf(partnersOf(slot, board.pieces)).join();
+  const partners = idsOf(board.pieces.filter(it => railOf(it) !== rail)).join();
   const ranked = useMemo(
-    () => stylist.rank(slot, partners.split(','), { occasion }),
-    [stylist, slot, partners, occasion],
+    () => stylist.rank(rail, partners.split(','), conditions),
+    [stylist, rail, partners, conditions],
   );
   const hasUntyped = useMemo(
-    () => garments.some(it => isOwned(it) && !slotOf(it)),
+    () => garments.some(it => isOwned(it) && !railOf(it)),
     [garments],
   );
-  const tabs = [...DRESSING_ORDER, ...(hasUntyped ? [null] : [])].map(it => ({
+  const tabs = [...RAILS, ...(hasUntyped ? [null] : [])].map(it => ({
     value: it ?? ('other' as const),
-    label: it ? SLOT_PLURALS[it] : 'Other',
-    done: board.pieces.some(piece => slotOf(piece) === it),
+    label: it ? RAIL_LABELS[it].many : 'Other',
+    done: board.pieces.some(piece => railOf(piece) === it),
   }));
-  const lacking = `No ${slot ? SLOT_PLURALS[slot].toLowerCase() : 'others'} yet. Add clothes`;
+  const lacking = `No ${rail ? RAIL_LABELS[rail].many.toLowerCase() : 'others'} yet. Add clothes`;
 
   return (
     <View style={styles.tray}>
       <TextTabs
         label="Kind of piece"
         options={tabs}
-        value={slot ?? 'other'}
-        onChange={tab => onSlot(tab === 'other' ? null : tab)}
+        value={rail ?? 'other'}
+        onChange={tab => onRail(tab === 'other' ? null : tab)}
       />
       <RankedRail
-        key={slot}
+        key={rail}
         pieces={ranked}
         chosenIds={board.itemIds}
         onPress={onToggle}

@@ -1,0 +1,82 @@
+import { PLACE } from '../pieces';
+
+import { dressinessOf } from './occasion';
+import type { Profile } from './profile';
+
+/** A tie or a waistcoat, which goes over a shirt and nothing else. */
+export function needsShirt({ is }: Profile): boolean {
+  return Boolean(is.tie ?? is.waistcoat ?? is['sweater-vest'] ?? is.cufflinks);
+}
+
+/** How many steps of dressiness lie between two pieces. */
+export function stepsApart(one: Profile, other: Profile): number {
+  const first = dressinessOf(one);
+  const second = dressinessOf(other);
+  return Math.max(0, first[0] - second[1], second[0] - first[1]);
+}
+
+const SUIT = /\b(suit|tuxedo)\b/i;
+
+/** The jacket or the trousers of a suit that was added as two pieces. */
+export function isHalfASuit({ piece, traits, rail }: Profile): boolean {
+  return (
+    (traits.type === 'blazer' || rail === 'bottom') && SUIT.test(piece.name)
+  );
+}
+
+function fitsUnderBlazer({ is, traits }: Profile): boolean {
+  if (is.waistcoat) return true;
+  return traits.type === 'sweater' && !is.sweatshirt && !is['chunky-sweater'];
+}
+
+function fitsUnderPullover(
+  { is, traits }: Profile,
+  pullover: Profile,
+): boolean {
+  if (traits.length !== 'hip') return false;
+  const wantsPlainNeck = pullover.is.sweatshirt ?? pullover.is.turtleneck;
+  return Boolean(is['t-shirt']) || (!wantsPlainNeck && !is['tank-top']);
+}
+
+function refuses(piece: Profile, other: Profile): boolean {
+  const { is, places } = piece;
+  const { collar, type } = other.traits;
+  if (other.places & PLACE.top) {
+    if (is.tie ?? is.cufflinks) return collar !== 'shirt';
+    if (needsShirt(piece)) return type !== 'shirt' && type !== 'blouse';
+    if (piece.isPullover) return !fitsUnderPullover(other, piece);
+  }
+  if (is.tie) {
+    const hidesIt =
+      other.isPullover && (collar !== 'none' || other.is.sweatshirt);
+    return Boolean(hidesIt) || type === 'skirt';
+  }
+  if (places & PLACE.blazer) {
+    if (other.places & PLACE.knit) return !fitsUnderBlazer(other);
+    if (other.places & PLACE.legs && isHalfASuit(piece)) {
+      const isTailored =
+        other.rail === 'bottom' && other.traits.formality !== 'casual';
+      return !isTailored || piece.traits.colour !== other.traits.colour;
+    }
+  }
+  if (piece.traits.type === 'sandals') {
+    return other.isPullover || type === 'coat' || type === 'suit';
+  }
+  if (is.belt && other.places & PLACE.legs) {
+    return (
+      other.traits.formality === 'sporty' ||
+      !(other.is.trousers ?? other.is.suit)
+    );
+  }
+  return false;
+}
+
+/** Whether the rules allow two pieces in one look. A coat is worn whatever is under it. */
+export function agree(one: Profile, other: Profile): boolean {
+  if (one.places & other.places) return false;
+  if (one.rail === 'accessory' && one.traits.type === other.traits.type)
+    return false;
+  const hasCoat = (one.places | other.places) & PLACE.coat;
+  if (!hasCoat && stepsApart(one, other) > 0) return false;
+  return !refuses(one, other) && !refuses(other, one);
+}

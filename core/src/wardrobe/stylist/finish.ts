@@ -1,0 +1,130 @@
+import { MAX_PIECES, MIN_PIECES } from '../../schemas';
+import { PLACE, type Rail } from '../pieces';
+
+import { callFor } from './accessories';
+import { needsShirt } from './agreement';
+import type { Conditions } from './conditions';
+import type { Candidate, Judge } from './judge';
+import { warmthCost } from './weather';
+import { isTooThin, tooPlainTop } from './wholeLook';
+
+export type Shortlist = Record<Rail, Candidate[]>;
+
+/** What a look loses. Running shoes at work are nearer than none, and flip-flops are not. */
+const LACK = { shoes: 7.5, warmth: 5, polish: 3 };
+/** Shoes that go worse than this are left off, even if there are no others. */
+const WORST_SHOES = -3;
+/** What a piece that is not needed must bring to be worth putting on. */
+const BOTHER = 0.45;
+
+function needsCoat({ weather, rain }: Conditions): boolean {
+  return weather === 'cold' || Boolean(rain);
+}
+
+/** A look as it is being put together. */
+export class Draft {
+  readonly chosen: Candidate[] = [];
+  places = 0;
+  clo = 0;
+  private gained = 0;
+
+  constructor(
+    private readonly judge: Judge,
+    start: readonly Candidate[],
+    /** The case for a piece, whatever it is worn with. */
+    private readonly meritOf: (candidate: Candidate) => number,
+  ) {
+    for (const candidate of start) this.put(candidate);
+  }
+
+  /** The cost of what is not there at all. */
+  get lack(): number {
+    const { conditions } = this.judge;
+    const look = this.chosen.map(({ profile }) => profile);
+    return (
+      (this.places & PLACE.feet ? 0 : LACK.shoes) +
+      (isTooThin(look, conditions) ? LACK.warmth : 0) +
+      (tooPlainTop(look, conditions) ? LACK.polish : 0)
+    );
+  }
+
+  /** What all that was added comes to. */
+  get score(): number {
+    const { weather } = this.judge.conditions;
+    return this.gained - warmthCost(this.clo, weather) - this.lack;
+  }
+
+  /** Adds what the day asks for, and then whatever helps. */
+  finish({ base, middle, outer, shoes, accessory }: Shortlist): this {
+    const { conditions } = this.judge;
+    if (needsCoat(conditions)) this.addBest(outer, -Infinity);
+    this.addBest(
+      shoes.filter(it => this.judge.match(it, this.chosen) > WORST_SHOES),
+      -LACK.shoes,
+    );
+
+    // A jumper is chosen as a look's top, and never thrown over another.
+    const layers = [
+      ...middle.filter(it => !it.profile.isPullover),
+      ...(conditions.weather === 'hot' ? [] : [...outer, ...base]),
+    ];
+    while (this.addBest(layers, BOTHER));
+
+    const call = ({ profile }: Candidate): number =>
+      callFor(profile, this.places, conditions);
+    if (this.addBest(accessory, BOTHER, call)) {
+      this.addBest(accessory, 2 * BOTHER, call);
+    }
+    if (this.chosen.length < MIN_PIECES) {
+      const barely = -LACK.shoes / 2;
+      if (!this.addBest(layers, barely)) this.addBest(accessory, barely, call);
+    }
+    return this;
+  }
+
+  private put(candidate: Candidate): void {
+    this.chosen.push(candidate);
+    this.places |= candidate.profile.places;
+    this.clo += candidate.profile.traits.clo;
+  }
+
+  /** Adds the piece that gains most, if that is more than `least`. */
+  private addBest(
+    candidates: readonly Candidate[],
+    least: number,
+    call?: (candidate: Candidate) => number,
+  ): boolean {
+    const { judge, chosen, places, clo } = this;
+    if (chosen.length >= MAX_PIECES) return false;
+    const { weather } = judge.conditions;
+    const discomfort = warmthCost(clo, weather);
+    let best: Candidate | undefined;
+    let bestGain = least;
+    let bestWorth = 0;
+    for (let at = 0; at < candidates.length; at++) {
+      const candidate = candidates[at]!;
+      const { profile } = candidate;
+      if (profile.places & places) continue;
+      const called = call ? call(candidate) : 0;
+      if (called === -Infinity) continue;
+      if (!(places & PLACE.top) && needsShirt(profile)) continue;
+      const match = judge.match(candidate, chosen);
+      // Faults add up, but praise does not: more pieces are not a better look.
+      const worth =
+        this.meritOf(candidate) +
+        called +
+        (match > 0 ? match / Math.sqrt(chosen.length) : match);
+      const gain =
+        worth + discomfort - warmthCost(clo + profile.traits.clo, weather);
+      if (gain > bestGain) {
+        best = candidate;
+        bestGain = gain;
+        bestWorth = worth;
+      }
+    }
+    if (!best) return false;
+    this.put(best);
+    this.gained += bestWorth - Math.max(0, least);
+    return true;
+  }
+}

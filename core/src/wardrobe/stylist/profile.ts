@@ -1,0 +1,83 @@
+import { type Kind, type KindId, type Traits, traitsOf } from '../../catalogue';
+import type { Colour } from '../../schemas';
+import {
+  isPullover,
+  oncePerPiece,
+  type Piece,
+  placesOf,
+  type Rail,
+  railOf,
+} from '../pieces';
+
+/** What the rules ask of a piece, worked out once. */
+export interface Profile {
+  piece: Piece;
+  traits: Traits;
+  /** Its kind and every broader one. */
+  is: Partial<Record<KindId, true>>;
+  rail: Rail | null;
+  places: number;
+  isPullover: boolean;
+  /** Neither shoes nor an accessory. */
+  isClothing: boolean;
+  /** How much its colour draws the eye: 0 for a neutral, 1 for a bright. */
+  brightness: number;
+  isPatterned: boolean;
+}
+
+const BRIGHTNESS: Partial<Record<Colour, number>> = {
+  olive: 0.3,
+  gold: 0.3,
+  blue: 0.5,
+  burgundy: 0.7,
+  teal: 0.9,
+  green: 0.9,
+  yellow: 1,
+  orange: 1,
+  red: 1,
+  pink: 1,
+  purple: 1,
+  multi: 1,
+};
+
+const lineages = new Map<Kind, Profile['is']>();
+
+function lineageOf(kind: Kind | null): Profile['is'] {
+  if (!kind) return {};
+  let lineage = lineages.get(kind);
+  if (!lineage) {
+    lineage = { ...lineageOf(kind.broader), [kind.id]: true };
+    lineages.set(kind, lineage);
+  }
+  return lineage;
+}
+
+export const profileOf = oncePerPiece((piece): Profile => {
+  const traits = traitsOf(piece);
+  const { colour, fabric, pattern } = traits;
+  const rail = railOf(piece);
+  const isBlueDenim = fabric === 'denim' && colour === 'blue';
+  return {
+    piece,
+    traits,
+    is: lineageOf(traits.kind),
+    rail,
+    places: placesOf(piece),
+    isPullover: isPullover(piece),
+    isClothing: rail !== 'shoes' && rail !== 'accessory',
+    brightness: colour && !isBlueDenim ? (BRIGHTNESS[colour] ?? 0) : 0,
+    isPatterned: colour === 'multi' || (pattern ?? 'solid') !== 'solid',
+  };
+});
+
+/** A skirt or dress that ends above the knee. */
+export function isMini({ traits: { type, length } }: Profile): boolean {
+  return (type === 'skirt' || type === 'dress') && length === 'thigh';
+}
+
+export function baresShoulders({ traits }: Profile): boolean {
+  const { layer, sleeves } = traits;
+  return (
+    layer === 'base' && (sleeves === 'sleeveless' || sleeves === 'strapless')
+  );
+}
