@@ -12,6 +12,7 @@ export interface Labelled {
   label: string;
   /** Photos of things name where they are from. Those of garments do not. */
   source?: string;
+  fits(kind: Kind): boolean;
 }
 
 /** Labels of the clothing data set that are not simply one of our types. */
@@ -45,6 +46,7 @@ const KINDS_OF_LABEL: Record<string, KindId[]> = {
   mufflers: ['scarf'],
   rings: ['ring'],
   scarves: ['scarf'],
+  sneaker: ['sneakers'],
   'soccer ball': ['football'],
   'sports shoes': ['sneakers'],
   'stuffed animal': ['soft-toy'],
@@ -57,27 +59,30 @@ const KINDS_OF_LABEL: Record<string, KindId[]> = {
   wristwatch: ['watch'],
 };
 
-/** Each photo's row in the folder's labels.csv, by the photo's path. */
-export async function labelsIn(folder: string): Promise<[string, Labelled][]> {
-  const path = join(folder, 'labels.csv');
-  if (!existsSync(path)) return [];
-  const { data } = Papa.parse<Labelled & { file: string }>(
-    await readFile(path, 'utf8'),
-    { header: true, skipEmptyLines: true },
-  );
-  return data.map(({ file, ...row }) => [join(folder, file), row]);
-}
-
 /** A garment must be of its label's type; a thing, of its kind or a narrower one. */
-export function fitsLabel(kind: Kind, { label, source }: Labelled): boolean {
+function testFor(label: string, source?: string): Labelled['fits'] {
   if (!source) {
     const types = TYPES_OF_LABEL[label] ?? [label];
-    return types.some(type => type === kind.garment?.type);
+    return kind => types.some(type => type === kind.garment?.type);
   }
   const id = label.toLowerCase().replaceAll(' ', '-');
   const ids = KINDS_OF_LABEL[label] ?? (isKindId(id) && [id]);
   if (!ids) throw new Error(`The label "${label}" is no kind.`);
-  return ids.some(wanted => isA(kind, wanted));
+  return kind => ids.some(wanted => isA(kind, wanted));
+}
+
+/** Each photo's row in the folder's labels.csv, by the photo's path. */
+export async function labelsIn(folder: string): Promise<[string, Labelled][]> {
+  const path = join(folder, 'labels.csv');
+  if (!existsSync(path)) return [];
+  const { data } = Papa.parse<{ file: string; label: string; source?: string }>(
+    await readFile(path, 'utf8'),
+    { header: true, skipEmptyLines: true },
+  );
+  return data.map(({ file, label, source }) => [
+    join(folder, file),
+    { label, source, fits: testFor(label, source) },
+  ]);
 }
 
 /** Settings are chosen on one half of the things, and reported on the other. */

@@ -7,14 +7,14 @@ import { join } from 'node:path';
 
 import { chunk, compact, groupBy } from 'es-toolkit/array';
 
-import { automaticName, type Kind } from '@almirah/core/catalogue';
+import { automaticName } from '@almirah/core/catalogue';
 import type { Recognition } from '@almirah/imaging';
 
 import { weights } from '../../imaging/test/realInputs';
 import { startImaging } from '../../imaging/test/startImaging';
 
 import { writeContactSheet } from './contactSheet';
-import { fitsLabel, isForTuning, type Labelled, labelsIn } from './labels';
+import { isForTuning, type Labelled, labelsIn } from './labels';
 import { drawAtRandom, photosIn, readArguments } from './photos';
 
 const SHEETS = '.local/eval/recognition';
@@ -72,7 +72,7 @@ await imaging.close();
 
 const results = labels.map(([path, labelled]): Result => {
   const { kind, kinds = [] } = answers[path] ?? {};
-  const fits = (each: Kind): boolean => fitsLabel(each, labelled);
+  const { fits } = labelled;
   const isFirst = kinds.slice(0, 1).some(fits);
   const isInFive = kinds.some(fits);
   return { ...labelled, path, isSure: Boolean(kind), isFirst, isInFive };

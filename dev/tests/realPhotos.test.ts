@@ -6,7 +6,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { hasWeights, PHOTOS_DIR } from '../../imaging/test/realInputs';
 import { startImaging } from '../../imaging/test/startImaging';
-import { fitsLabel, isForTuning, labelsIn } from '../eval/labels';
+import { isForTuning, labelsIn } from '../eval/labels';
 import { drawAtRandom } from '../eval/photos';
 
 const imaging = startImaging();
@@ -31,8 +31,7 @@ async function countRight(photos) {
   const seen = await Promise.all(
     photos.map(({ photo }) => imaging.recognise(photo)),
   );
-  return seen.filter((it, at) => it && fitsLabel(it.kinds[0], photos[at]))
-    .length;
+  return seen.filter((it, at) => it && photos[at].fits(it.kinds[0])).length;
 }
 
 describe.skipIf(!PHOTOS_DIR)('on real photos', () => {
