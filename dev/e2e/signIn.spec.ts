@@ -65,7 +65,7 @@ test('signing out asks about unsynced work, wipes the phone and revokes the toke
   await phone.signIn();
   await expect.poll(() => phone.notifications()).toHaveLength(1);
 
-  await page.route('**/sync', route => route.fulfill({ status: 503 }));
+  await page.route('**/sync?*', route => route.fulfill({ status: 503 }));
   await openFromMore(phone, 'Settings');
   await press(page, /^Idle after/);
   await press(page, '30 days');

@@ -1,3 +1,4 @@
+import { request } from '../../server/test/support/client';
 import { expect, test } from '../harness/fixtures';
 
 import { openItem } from './itemSteps';
@@ -13,6 +14,26 @@ async function renameLamp(phone) {
   await press(page, 'Save');
   await expect(button(page, 'Save')).toBeHidden();
 }
+
+/** The names of all the values and files that the preview has stored. */
+const storedKeys = page =>
+  page.evaluate(async () => {
+    const result = asked =>
+      new Promise<any>(
+        resolve => (asked.onsuccess = () => resolve(asked.result)),
+      );
+    const keys = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await result(indexedDB.open(name));
+      for (const store of database.objectStoreNames)
+        keys.push(
+          await result(
+            database.transaction(store).objectStore(store).getAllKeys(),
+          ),
+        );
+    }
+    return keys.join();
+  });
 
 test('check 10: a rename made offline syncs on reconnecting, and the AI buttons come back', async ({
   page,
@@ -109,4 +130,21 @@ test('an edit made while the server is down arrives once it is back', async ({
   await expect
     .poll(() => account.list('/items'))
     .toMatchObject([{ name: 'Desk lamp' }]);
+});
+
+test('a phone whose account was deleted elsewhere says so, and erases its copy', async ({
+  page,
+  phone,
+  account,
+  site,
+}) => {
+  const { ownerId } = await account.post('/items', { name: 'Lamp' });
+  await phone.signIn();
+  await expect.poll(() => storedKeys(page)).toContain(ownerId);
+
+  await request(`${site.api.url}/me`, 'DELETE', account);
+  await page.reload();
+  await expect(shown(page, 'Your account was deleted')).toBeVisible();
+  await expect(field(page, 'E-mail')).toBeVisible();
+  expect(await storedKeys(page)).not.toContain(ownerId);
 });

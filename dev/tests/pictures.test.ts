@@ -1,9 +1,9 @@
-import { rm } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-import { remove, update } from '@almirah/core/records';
+import { create, remove, update } from '@almirah/core/records';
 
 import {
   filesOf,
@@ -122,6 +122,37 @@ it('sends a picture again that a starting server finds it has lost', async () =>
   await phone.visit();
   expect(await filesOf(mediaDir, key)).toHaveLength(3);
   expect((await owner.pages())[0].lacking).toBe(0);
+});
+
+it('stops asking for a picture whose files have come back', async () => {
+  const owner = await server.signIn();
+  const key = await uploadPhoto(owner);
+  const { databaseUrl, mediaDir } = server;
+  const folder = join(mediaDir, owner.user.id);
+  const lacking = async () => (await owner.get('/sync/lacking')).body;
+  await rename(folder, `${folder}.away`);
+  await owner.get(`/media/${key}`);
+  expect(await lacking()).toEqual({ [key]: 0 });
+
+  await rename(`${folder}.away`, folder);
+  onTestFinished((await startTestServer({ databaseUrl, mediaDir })).close);
+  await expect.poll(lacking, { timeout: 20_000 }).toEqual({});
+});
+
+it('keeps a room that was deleted and added again while a photo waited', async () => {
+  const owner = await server.signIn();
+  const old = await owner.add('/rooms', { name: 'Attic' });
+  const phone = await TestPhone.away(server, owner);
+  await phone.addItem('Lamp', { photoKeys: [await phone.takePhoto()] });
+  await phone.account.save([remove('rooms', old.id)]);
+  const attic = create('rooms', { name: 'Attic' });
+  await phone.account.save([attic]);
+  for (const fails of [true, false]) {
+    phone.link.fault = call =>
+      fails && call === 'POST /media' && { status: 500 };
+    await phone.visit();
+  }
+  expect((await owner.get(`/rooms/${attic.id}`)).status).toBe(200);
 });
 
 it('never lets a smaller copy replace an original that lost only its thumbnail', async () => {

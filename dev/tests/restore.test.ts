@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import {
   create,
@@ -9,11 +9,13 @@ import {
   update,
 } from '@almirah/core/records';
 
+import { editOf } from '../../server/test/support/client';
 import {
   furnish,
   plainPicture,
   sharedServer,
 } from '../../server/test/support/fixtures';
+import { startTestServer } from '../../server/test/support/testServer';
 
 import { backUp } from './support/backUp';
 import { TestPhone } from './support/testPhone';
@@ -302,6 +304,42 @@ it('one phone brings back exactly what the API and a lost phone did, however oft
     await restore();
     expect(await meet(owner, b)).toEqual(before);
   }
+});
+
+it('the copy from an app of release 1.0.0 is taken, but for what it never saw', async () => {
+  const { owner, b, lamp } = await twoPhones();
+  await b.account.save([update('items', lamp, { name: 'Desk lamp' })]);
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 60_000 });
+  onTestFinished(() => void vi.useRealTimers());
+  const copy = editOf(
+    [update('items', lamp, { name: 'Lamp', brand: 'Norr' })],
+    { recovered: true },
+  );
+  vi.setSystemTime(Date.now() + 60_000);
+  await b.visit();
+  await owner.push([copy]);
+  expect(await owner.rows('/items')).toMatchObject([
+    { name: 'Desk lamp', brand: 'Norr' },
+  ]);
+});
+
+it('a phone that missed edits which the server no longer keeps brings them back from its copy', async () => {
+  const { owner, a, lamp } = await twoPhones();
+  const restore = await backUp(server, owner);
+  await owner.patch(`/items/${lamp}`, { story: 'From Lisbon' });
+  await server.sql(
+    `update applied_edits set applied_at = now() - interval '31 days'`,
+  );
+  const { databaseUrl, mediaDir } = server;
+  onTestFinished((await startTestServer({ databaseUrl, mediaDir })).close);
+  const kept = () =>
+    server.sql('select from applied_edits where edit is not null');
+  await expect.poll(kept, { timeout: 20_000 }).toEqual([]);
+  await owner.patch(`/items/${lamp}`, { brand: 'Norr' });
+  const before = await meet(owner, a);
+
+  await restore();
+  expect(await meet(owner, a)).toEqual(before);
 });
 
 it('an edit that a restore loses between its push and the pull is sent again, with its photo', async () => {

@@ -73,7 +73,7 @@ async function tidyFiles(
 
   for (const { id } of await queries.select({ id: users.id }).from(users)) {
     if (stopping.aborted) return;
-    await context.media.findLost(id);
+    await context.media.checkFiles(id);
   }
 }
 

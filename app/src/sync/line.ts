@@ -22,7 +22,16 @@ export function lineOf({ store, queue, accepted }: SyncContext): Line {
   const { photos, records } = store.getState();
   const line: Line = { ready: [], held: new Map() };
   const refused: Edit[] = [];
+  const waiting: Edit[] = [];
   const reserved = new Set<string>();
+
+  function follows(edit: Edit): boolean {
+    if (!waiting.length) return false;
+    const { ids, everyItem } = reachOf(edit, records.current);
+    return (
+      everyItem || ids.some(id => reserved.has(id)) || dependsOn(edit, waiting)
+    );
+  }
 
   for (const { edit, failure } of queue.stored()) {
     if (accepted.has(edit.id)) continue;
@@ -33,14 +42,12 @@ export function lineOf({ store, queue, accepted }: SyncContext): Line {
       dependsOn(edit, refused)
     ) {
       refused.push(edit);
+    } else if (unsent.length || follows(edit)) {
+      waiting.push(edit);
+      reachOf(edit, records.current).ids.forEach(id => reserved.add(id));
     } else {
-      const isFree = !unsent.length && !reserved.size;
-      const reach = isFree ? [] : reachOf(edit, records.current);
-      if (!unsent.length && reach?.every(id => !reserved.has(id))) {
-        line.ready.push(edit);
-        continue;
-      }
-      reach?.forEach(id => reserved.add(id));
+      line.ready.push(edit);
+      continue;
     }
     line.held.set(edit, line.ready.length);
   }

@@ -68,5 +68,5 @@ export async function pull(context: SyncContext): Promise<boolean> {
   // On a full phone the journal falls behind, and catches up when there is room.
   await journal.write(stretch, today).catch(() => null);
   await photos.offerLacking(last.lacking, reset);
-  return reset || pushWasLost || lost.length > 0;
+  return reset || pushWasLost;
 }

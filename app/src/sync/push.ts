@@ -25,7 +25,7 @@ function keepOrder(
     const at = times[edit.id];
     if (!held.size || !(at || held.has(edit))) return edit;
     let { notBefore } = edit;
-    for (const id of reachOf(edit, current) ?? []) {
+    for (const id of reachOf(edit, current).ids) {
       const earlier = editedAt.get(id) ?? '';
       if (at) editedAt.set(id, at);
       else if (earlier > (notBefore ?? '')) notBefore = earlier;

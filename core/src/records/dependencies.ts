@@ -48,28 +48,46 @@ export function mediaKeysOfRow<E extends Entity>(
 
 const THINGS = ENTITIES.filter(entity => !isPlace(entity));
 
+interface Reach {
+  ids: string[];
+  everyItem: boolean;
+}
+
+function reachOfChange(change: Change, { tables }: Replica): string[] {
+  if (change.op === 'recordMonth') return [];
+  if (change.op === 'settings') return [change.op];
+  const { op, entity, id } = change;
+  // Places merge by name, so each may bear on any other.
+  if (isPlace(entity)) return [entity];
+
+  const row = isTableEntity(entity) && tables[entity][id];
+  return [
+    (op === 'delete' && change.itemId) || id,
+    ...THINGS.flatMap(target => needs(change, target)),
+    // Even the items of frozen entries, which this change may have frozen.
+    ...DEFINITIONS[entity].references.flatMap(({ field, within, to }) =>
+      isPlace(to) ? [] : idsAt(row, [field, ...within]),
+    ),
+  ];
+}
+
+const reaches = new WeakMap<Edit, Reach>();
+
 /**
  * The records that an edit may read or write. Edits that share none have the
- * same outcome in either order. Null for one that may reach every item.
+ * same outcome in either order.
  */
-export function reachOf(edit: Edit, { tables }: Replica): string[] | null {
-  const reach: string[][] = [];
-  for (const change of edit.changes) {
-    if (change.op === 'recordMonth') return null;
-    if (change.op === 'settings') {
-      reach.push([change.op]);
-      continue;
-    }
-    const { op, entity, id } = change;
-    if (op === 'delete' && isPlace(entity)) return null;
-    reach.push(op === 'delete' && change.itemId ? [change.itemId] : [id]);
-    for (const target of THINGS) reach.push(needs(change, target));
-    // Even the items of frozen entries, which this edit may have frozen.
-    const row = isTableEntity(entity) && tables[entity][id];
-    for (const { field, within, to } of DEFINITIONS[entity].references)
-      if (!isPlace(to)) reach.push(idsAt(row, [field, ...within]));
-  }
-  return reach.flat();
+export function reachOf(edit: Edit, replica: Replica): Reach {
+  const reach = reaches.get(edit) ?? {
+    ids: edit.changes.flatMap(change => reachOfChange(change, replica)),
+    everyItem: edit.changes.some(
+      change =>
+        change.op === 'recordMonth' ||
+        (change.op === 'delete' && isPlace(change.entity)),
+    ),
+  };
+  reaches.set(edit, reach);
+  return reach;
 }
 
 /** As much as can be read of an edit that may have been refused as invalid. */

@@ -36,7 +36,7 @@ export function joinNamesake<E extends Entity>(
   entity: E,
   row: Row<E>,
 ): Row<E> | undefined {
-  if (!isPlace(entity) || step.mode === 'direct') return undefined;
+  if (!isPlace(entity) || step.mode !== 'queued') return undefined;
   const { draft, at } = step;
   const ids = namesIn(step);
   const name = entity + fold((row as Row<Place>).name);

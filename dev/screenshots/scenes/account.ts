@@ -1,3 +1,4 @@
+import { request } from '../../../server/test/support/client';
 import {
   answer,
   button,
@@ -22,7 +23,7 @@ scene('signing in', async ({ page, phone, account, site, shot }) => {
   await shot('sign-in-code');
 
   await phone.setOffline(false);
-  await page.route('**/sync', () => undefined);
+  await page.route('**/sync?*', () => undefined);
   await field(page, 'Six-digit code').fill(site.mailbox.codeFor(account.email));
   await page
     .getByRole('progressbar', { name: 'Fetching your things' })
@@ -40,6 +41,39 @@ scene('sync', async ({ page, phone, account, shot }) => {
   await press(page, 'Fix');
   await shot('sync-fix');
 });
+
+scene(
+  'an account that is gone',
+  async ({ page, phone, account, site, shot }) => {
+    await phone.signIn();
+    await openFromMore(phone, 'Sync');
+    await page.route('**/sync?*', route =>
+      route.continue({
+        url: route.request().url().replace('version=', 'version=9'),
+      }),
+    );
+    await press(page, 'Sync now');
+    await page.getByRole('heading', { name: 'Update needed' }).waitFor();
+    await shot('sync-outdated');
+
+    await request(`${site.api.url}/me`, 'DELETE', account);
+    await page.route('**/sync?*', route => route.fulfill({ status: 401 }));
+    await press(page, 'Sync now');
+    await press(page, 'Sign in again');
+    await press(page, 'Send code');
+    await field(page, 'Six-digit code').waitFor();
+    await field(page, 'Six-digit code').fill(
+      site.mailbox.codeFor(account.email),
+    );
+    await button(page, 'Remove from this phone').waitFor();
+    await shot('account-not-found');
+
+    await page.unrouteAll();
+    await page.reload();
+    await shown(page, 'Your account was deleted').waitFor();
+    await shot('account-deleted');
+  },
+);
 
 scene('reminders', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();

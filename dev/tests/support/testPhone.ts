@@ -87,6 +87,7 @@ export class TestPhone {
     for (let n = 0; n < 3 && selectUnsentWork(this.state); n++)
       await this.sync();
     this.goOffline();
+    await this.account.syncNow();
   }
 
   /** Leaves the phone as release 1.0.0 would have: with records, and no journal. */

@@ -30,8 +30,10 @@ function rowOf(ownerId: string | SQL, key: string | SQL): SQL | undefined {
   return and(eq(media.ownerId, ownerId), eq(media.key, key));
 }
 
-function sideOf({ width, height }: Omit<UploadResponse, 'key'>): number {
-  return Math.max(width, height);
+type Renditions = Awaited<ReturnType<typeof render>>;
+
+function sideOf(picture: Renditions | null): number {
+  return picture ? Math.max(picture.width, picture.height) : 0;
 }
 
 const selectStored = statement(queries =>
@@ -89,21 +91,25 @@ export class MediaLibrary {
     if (!row) return this.add(ownerId, bytes, key ?? newId());
     const isWhole =
       row.standInSide === null && (await this.find(ownerId, row.key));
-    const { width, height } = isWhole
-      ? row
-      : await this.mend(ownerId, bytes, row.key);
+    const offered = isWhole ? null : await this.admit(ownerId, bytes);
+    const mended = offered && (await this.mend(ownerId, row.key, offered));
+    const { width, height } = mended ?? row;
     return { key: row.key, width, height };
   }
 
-  /** Notes the owner's pictures that have no files, so that phones send them. */
-  async findLost(ownerId: string): Promise<void> {
+  /** Notes which of an owner's pictures have lost their files, or got them back. */
+  async checkFiles(ownerId: string): Promise<void> {
     const { database, folder } = this.parts;
     const stored = await database.queries
-      .select({ key: media.key })
+      .select({ key: media.key, standInSide: media.standInSide })
       .from(media)
       .where(and(eq(media.ownerId, ownerId), eq(media.state, 'stored')));
     const onDisk = await folder.keys(ownerId);
-    const lost = stored.map(({ key }) => key).filter(key => !onDisk.has(key));
+    const lost: string[] = [];
+    for (const { key, standInSide } of stored) {
+      if (!onDisk.has(key)) lost.push(key);
+      else if (standInSide !== null) await this.mend(ownerId, key, null);
+    }
     if (lost.length > 0) await noteLost(database.queries, ownerId, lost);
   }
 
@@ -141,10 +147,7 @@ export class MediaLibrary {
     );
   }
 
-  private async admit(
-    ownerId: string,
-    bytes: Uint8Array,
-  ): ReturnType<typeof render> {
+  private async admit(ownerId: string, bytes: Uint8Array): Promise<Renditions> {
     const { database, picturesPerDay } = this.parts;
     const allowances = new Allowances(database.queries);
     const name = `pictures:${ownerId}`;
@@ -155,36 +158,35 @@ export class MediaLibrary {
   }
 
   /** Keeps the larger of a phone's copy and whatever is on the disk. */
-  private async mend(
+  private mend(
     ownerId: string,
-    bytes: Uint8Array,
     key: string,
-  ): Promise<Omit<UploadResponse, 'key'>> {
+    offered: Renditions | null,
+  ): Promise<Renditions | null> {
     const { database, folder } = this.parts;
-    const offered = await this.admit(ownerId, bytes);
     return database.transaction(async queries => {
       // Two phones may offer different sizes at once.
-      const row = rowOf(ownerId, key);
-      const [locked] = await queries
+      const row = and(rowOf(ownerId, key), eq(media.state, 'stored'));
+      const locked = await queries
         .select()
         .from(media)
         .where(row)
         .for('update');
-      if (!locked) throw signedOut();
-      if (locked.state !== 'stored') return offered;
-
       const onDisk = await folder.read(ownerId, key, 'full');
-      const held = onDisk && (await render(onDisk));
-      const keeps = held && sideOf(held) >= sideOf(offered);
-      const { files, ...shape } = keeps ? held : offered;
-      const wanted = files.filter(([size]) => !keeps || size !== 'full');
+      // A damaged file is as good as none.
+      const held = onDisk && (await render(onDisk).catch(() => null));
+      const best = sideOf(offered) > sideOf(held) ? offered : held;
+      if (!best || locked.length === 0) return null;
+
+      const { files, ...shape } = best;
+      const wanted = files.filter(([size]) => best !== held || size !== 'full');
       await folder.write(ownerId, key, wanted);
-      const standInSide = standInSideOf(sideOf(shape));
+      const standInSide = standInSideOf(sideOf(best));
       await queries
         .update(media)
         .set({ ...shape, standInSide })
         .where(row);
-      return shape;
+      return best;
     });
   }
 
