@@ -1,172 +1,116 @@
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 
-import {
-  create,
-  forgetUse,
-  recordUse,
-  remove,
-  update,
-} from '@almirah/core/records';
-import { MAX_PHOTOS } from '@almirah/core/schemas';
+import { create } from '@almirah/core/records';
 
 import { sharedServer } from '../../server/test/support/fixtures';
 
+import { backUp } from './support/backUp';
+import { edit, EDITS, newItem, outcomeOf } from './support/household';
 import { TestPhone } from './support/testPhone';
 
 const HOUR_MS = 60 * 60_000;
-const CLOCK_ERRORS_MS = [0, 365 * 24 * HOUR_MS, -3 * HOUR_MS];
-const DAY = '2026-06-01';
+const YEAR_MS = 365 * 24 * HOUR_MS;
+const CLOCK_ERRORS_MS = [0, YEAR_MS, -3 * HOUR_MS, -YEAR_MS, 15 * HOUR_MS];
+const SEEDS = Array.from(
+  { length: Number(process.env.RUNS ?? 5) },
+  (_, n) => Number(process.env.SEED ?? 1) + n,
+);
+
 const server = sharedServer();
 afterEach(() => void vi.useRealTimers());
 
+const fault = fc.constantFrom(
+  undefined,
+  undefined,
+  undefined,
+  'repeat',
+  'lose-request',
+  'lose-answer',
+);
 const step = fc.record({
   phone: fc.nat(2),
-  item: fc.nat(20),
+  pick: fc.nat(59),
   action: fc.constantFrom(
-    ...['sync', 'sync', 'sync', 'restart', 'add', 'delete', 'photo', 'list'],
-    ...['name', 'name', 'brand', 'use', 'use', 'use'],
+    ...EDITS,
+    ...Array(6).fill('sync'),
+    ...['falter', 'falter', 'falter', 'restart', 'clock', 'api'],
+    ...['backUp', 'restore', 'restore'],
   ),
-  /** What happens to each request of a sync, in turn. Any further ones are lost. */
-  faults: fc.array(
-    fc.constantFrom(
-      undefined,
-      undefined,
-      'repeat',
-      'lose-request',
-      'lose-answer',
-    ),
-    {
-      minLength: 2,
-      maxLength: 7,
-    },
-  ),
+  /** What happens to each request of a faltering sync. Any further ones are lost. */
+  faults: fc.array(fault, { minLength: 1, maxLength: 10 }),
 });
 
-/** An item as it must end up: what the edits say, read in the order of real time. */
-const expectedItem = name => ({
-  name,
-  brand: null,
-  photos: [],
-  used: false,
-  listed: false,
-});
-
-async function edit(phone, { action, item }, word, listId, expected) {
-  const known = [...expected.keys()].filter(id => phone.items[id]);
-  const id = known[item % known.length];
-  if (!id || action === 'add')
-    return expected.set(await phone.addItem(word), expectedItem(word));
-
-  const { save } = phone.account;
-  // Another phone may have deleted it, and that wins whatever is done here.
-  const wanted = expected.get(id) ?? expectedItem('');
-  if (action === 'delete') {
-    expected.set(id, null);
-    await save([remove('items', id)]);
-  } else if (action === 'photo') {
-    if (
-      Math.max(wanted.photos.length, phone.items[id].photoKeys.length) ===
-      MAX_PHOTOS
-    )
-      return;
-    wanted.photos.push(await phone.takePhoto());
-    await save([
-      update('items', id, {}, { photos: { add: wanted.photos.slice(-1) } }),
-    ]);
-  } else if (action === 'list') {
-    wanted.listed = true;
-    await save([
-      update('lists', listId, {}, { entries: { put: [{ itemId: id }] } }),
-    ]);
-  } else if (action === 'use') {
-    wanted.used = phone.items[id].useCount === 0;
-    await save([
-      wanted.used
-        ? recordUse(id, DAY, `${DAY}T12:00:00.000Z`)
-        : forgetUse(id, DAY),
-    ]);
-  } else {
-    wanted[action] = word;
-    await save([update('items', id, { [action]: word })]);
-  }
-}
-
-async function play(steps) {
-  vi.useFakeTimers({ toFake: ['Date'] });
-  const owner = await server.signIn();
-  const list = create('lists', { type: 'moving', title: 'Move' });
-  const shared = ['Lamp', 'Rug'].map(name => create('items', { name }));
-  await owner.send([list, ...shared]);
-  const expected = new Map(
-    shared.map(({ id, fields }) => [id, expectedItem(fields.name)]),
-  );
-
-  const phones = [];
-  for (const clockError of CLOCK_ERRORS_MS) {
-    phones.push(
-      await TestPhone.of(await server.signIn(owner.user.email), clockError),
-    );
-    phones.at(-1).goOffline();
-  }
-
-  for (const [index, each] of steps.entries()) {
-    vi.setSystemTime(Date.now() + 10_000);
-    const phone = phones[each.phone];
-    if (each.action === 'sync') {
-      const faults = [...each.faults];
-      phone.link.fault = () =>
-        faults.length ? faults.shift() : 'lose-request';
-      await phone.sync();
-      phone.goOffline();
-      await phone.account.syncNow();
-    } else if (each.action === 'restart') await phone.launch();
-    else await edit(phone, each, `Word ${index}`, list.id, expected);
-  }
-
-  vi.setSystemTime(Date.now() + 10_000);
-  for (const phone of [...phones, ...phones]) {
-    phone.link.fault = () => undefined;
+const EVENTS = {
+  sync: ({ phone }) => phone.visit(),
+  async falter({ phone, faults }) {
+    phone.link.fault = () => (faults.length ? faults.shift() : 'lose-request');
     await phone.sync();
-  }
-
-  const stored = await owner.pull();
-  for (const phone of phones) {
     phone.goOffline();
-    await phone.launch();
-    expect(phone.state.records.queue).toEqual([]);
-    expect(phone.account.records()).toEqual(stored);
-    await phone.close();
-  }
+    await phone.account.syncNow();
+    phone.link.fault = () => undefined;
+  },
+  restart: ({ phone }) => phone.launch(),
+  // Nobody can tell when an edit was made if the clock changes before it is sent.
+  clock({ phone, pick }) {
+    if (phone.state.records.queue.length) return;
+    phone.clockErrorMs = CLOCK_ERRORS_MS[pick % CLOCK_ERRORS_MS.length];
+  },
+  // What no phone has seen is lost in a restore, so one of them looks at once.
+  async api({ phone, owner, pick, expected }) {
+    const ids = Object.keys(expected.items);
+    const [id, brand] = [ids[pick % ids.length], `API ${pick}`];
+    const { status } = await owner.patch(`/items/${id}`, { brand });
+    if (status === 200) Object.assign(expected.items[id] ?? {}, { brand });
+    await phone.visit();
+  },
+  backUp: async ({ owner, backups }) =>
+    backups.push(await backUp(server, owner)),
+  restore: ({ backups, pick }) => backups[pick % backups.length](),
+};
 
-  const { entries } = stored.tables.lists[list.id];
-  const actual = Object.values(stored.tables.items).map(
-    ({ id, name, brand, photoKeys, useCount }) => [
-      id,
-      {
-        name,
-        brand,
-        photos: [...photoKeys].sort(),
-        used: useCount === 1,
-        listed: entries.some(entry => entry.itemId === id),
-      },
-    ],
-  );
-  expected.forEach(item => item?.photos.sort());
-  expect(new Map(actual)).toEqual(
-    new Map([...expected].filter(([, item]) => item)),
-  );
-  vi.useRealTimers();
-}
+it.each(SEEDS)(
+  'three phones agree and lose no edit, through faults, restores and wrong clocks (seed %i)',
+  async seed => {
+    vi.useFakeTimers({ toFake: ['Date'], now: new Date().setHours(12) });
+    const owner = await server.signIn();
+    const shared = ['Lamp', 'Rug'].map(name => create('items', { name }));
+    await owner.send([
+      create('lists', { type: 'moving', title: 'Move' }),
+      ...shared,
+    ]);
+    const items = Object.fromEntries(
+      shared.map(({ id, fields }) => [id, newItem(fields.name)]),
+    );
+    const expected = { idleDays: 90, currency: 'USD', items };
 
-it('three phones that edit offline and sync through faults agree, and lose no edit', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 50 }), play),
-    {
-      seed: Number(process.env.SEED ?? 1),
-      numRuns: Number(process.env.RUNS ?? 5),
-      unbiased: true,
-      endOnFailure: true,
-    },
-  );
-}, 600_000);
+    const phones = [];
+    for (const error of CLOCK_ERRORS_MS.slice(0, 3))
+      phones.push(await TestPhone.away(server, owner, error));
+    const backups = [await backUp(server, owner)];
+
+    const steps = fc.sample(step, { seed, numRuns: 50, unbiased: true });
+    for (const [index, each] of steps.entries()) {
+      vi.setSystemTime(Date.now() + 10_000);
+      const phone = phones[each.phone];
+      const event = EVENTS[each.action];
+      if (event) await event({ ...each, phone, owner, backups, expected });
+      else await edit(phone, each, index + 1, expected);
+    }
+
+    vi.setSystemTime(Date.now() + 10_000);
+    for (const phone of [...phones, ...phones]) await phone.visit();
+    const stored = await owner.pull();
+    for (const phone of phones) {
+      await phone.launch();
+      expect(phone.state.records.queue).toEqual([]);
+      expect(phone.account.records()).toEqual(stored);
+    }
+    expect(outcomeOf(stored)).toEqual(expected);
+
+    const rooms = Object.values(stored.tables.rooms).map(({ name }) => name);
+    expect(rooms).toEqual([...new Set(rooms)]);
+    for (const key of Object.values(items).flatMap(item => item?.photos ?? []))
+      expect((await owner.get(`/media/${key}`)).status).toBe(200);
+  },
+);
