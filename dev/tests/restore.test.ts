@@ -375,6 +375,31 @@ it('a phone that missed edits which the server no longer keeps brings them back 
   expect(await meet(owner, a)).toEqual(before);
 });
 
+it('a picture is sent again when a second restore takes back its upload', async () => {
+  const { owner, a, b } = await twoPhones();
+  const restoreFirst = await backUp(server, owner);
+  const key = await a.takePhoto();
+  await a.addItem('Coat', { photoKeys: [key] });
+  await meet(owner, a, b);
+  await restoreFirst();
+  await b.visit();
+  const restoreAgain = await backUp(server, owner);
+
+  const status = async () => (await owner.get(`/media/${key}`)).status;
+  a.link.calls.length = 0;
+  a.link.fault = call =>
+    call === 'GET /sync' &&
+    a.link.calls.includes('GET /sync/lacking') &&
+    'lose-request';
+  await a.visit();
+  expect(await status()).toBe(200);
+
+  await restoreAgain();
+  a.link.fault = () => undefined;
+  await a.visit();
+  expect(await status()).toBe(200);
+});
+
 it('an edit that a restore loses between its push and the pull is sent again, with its photo', async () => {
   const { owner, a } = await twoPhones();
   const restore = await backUp(server, owner);

@@ -18,6 +18,7 @@ import {
 import { openEditQueue } from './editQueue';
 import { createEngine } from './engine';
 import { type LocalValues, openLocalValues } from './localValues';
+import { createLostPictures } from './lostPictures';
 import { openPhotoQueue } from './photoQueue';
 import { createPictureFiles } from './pictureFiles';
 import { createPictures, type Pictures } from './pictures';
@@ -100,16 +101,16 @@ export async function openAccount(
       onLeft: (): void => engine.sendEdits(),
     }),
   ]);
+  const parts = { api, store, pictureFiles, photos, signal };
+  const lostPictures = createLostPictures(parts);
   const engine = createEngine({
-    api,
-    store,
+    ...parts,
     queue,
     journal: createJournal(shelf('journal')),
-    photos,
+    lostPictures,
     accepted: new Set(),
     pages: [],
     now,
-    signal,
   });
 
   const stopWatching = network.watch(`${serverUrl}/health`, reachable => {
@@ -131,14 +132,7 @@ export async function openAccount(
     serverUrl,
     store,
     api,
-    pictures: createPictures({
-      api,
-      store,
-      files,
-      pictureFiles,
-      photos,
-      signal,
-    }),
+    pictures: createPictures({ ...parts, files, lostPictures }),
     local,
     signal,
     records: () => selectRecords(store.getState()),

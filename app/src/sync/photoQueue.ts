@@ -1,13 +1,6 @@
 import { minBy } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import {
-  type LackingPictures,
-  lackingPicturesSchema,
-  PICTURE_SIDES,
-  type PictureSize,
-} from '@almirah/core/schemas';
-
 import { type Api, ApiError, isRefusal } from '../api';
 import {
   type AccountStore,
@@ -29,10 +22,6 @@ const uploadedSchema = z.object({ key: z.string() });
 export interface PhotoQueue {
   /** Queues pictures that were sent before, if this phone holds them all. */
   sendAgain(keys: string[]): Promise<boolean>;
-  /** Queues what this phone holds of the `count` pictures that the server lost. */
-  offerLacking(count: number, restored: boolean): Promise<void>;
-  /** The size asked for, unless the server has only a smaller one for now. */
-  sizeOnServer(key: string, size: PictureSize): PictureSize;
   add(keys: string[]): Promise<void>;
   /** Uploads one now, if it waits. Throws `ApiError`. */
   send(key: string): Promise<void>;
@@ -57,8 +46,6 @@ export async function openPhotoQueue(
   const { api, store, shelf, pictureFiles, signal } = options;
   const uploads = new Map<string, Promise<void>>();
   const failures = new Map<string, number>();
-  const offered = new Set<string>();
-  let lacking: LackingPictures = {};
   let noticeNew = (): void => {};
 
   async function put(keys: string[], refusal: string | null): Promise<void> {
@@ -151,31 +138,6 @@ export async function openPhotoQueue(
       for (const key of keys) if (!(await pictureFiles.find(key))) return false;
       await add(keys);
       return true;
-    },
-
-    async offerLacking(count, restored) {
-      if (restored) {
-        offered.clear();
-        lacking = {};
-      }
-      if (count === Object.keys(lacking).length) return;
-      const listed = await api.get('/sync/lacking', lackingPicturesSchema, {
-        signal,
-      });
-      const sides = await pictureFiles.sides();
-      // A picture that really is of a small size stays listed, so offer it once.
-      const larger = Object.entries(listed)
-        .filter(([key, side]) => (sides.get(key) ?? 0) > side)
-        .flatMap(([key, side]) => (side && offered.has(key) ? [] : key));
-      if (larger.length) await add(larger);
-      larger.forEach(key => offered.add(key));
-      lacking = listed;
-    },
-
-    sizeOnServer(key, size) {
-      const side = lacking[key] ?? Infinity;
-      if (side >= PICTURE_SIDES[size]) return size;
-      return side < PICTURE_SIDES.tile ? 'thumb' : 'tile';
     },
   };
 }

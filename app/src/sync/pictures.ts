@@ -11,6 +11,7 @@ import {
 } from '../store';
 
 import { createDownloadLine } from './downloadLine';
+import type { LostPictures } from './lostPictures';
 import type { PhotoQueue } from './photoQueue';
 import type { PictureFiles } from './pictureFiles';
 
@@ -44,6 +45,7 @@ interface PicturesOptions {
   files: Files;
   pictureFiles: PictureFiles;
   photos: PhotoQueue;
+  lostPictures: LostPictures;
   signal: AbortSignal;
 }
 
@@ -113,7 +115,7 @@ export function createPictures(options: PicturesOptions): Pictures {
     async pathOf(key, wanted = 'full', signal) {
       const file = await pictureFiles.find(key, wanted);
       if (file) return file.path;
-      const size = photos.sizeOnServer(key, wanted);
+      const size = options.lostPictures.sizeOnServer(key, wanted);
       if (selectOnline(store.getState()))
         return inLine(() => download(key, size), signal);
       // A smaller size is better than nothing, so let `peek` learn of one.

@@ -36,7 +36,7 @@ async function fetchPages(context: SyncContext): Promise<PullResponse> {
  * what the server lost is at the head of the queue.
  */
 export async function pull(context: SyncContext): Promise<boolean> {
-  const { store, queue, journal, photos, accepted } = context;
+  const { store, queue, journal, lostPictures, accepted } = context;
   const { cache } = store.getState().records;
   const last = await fetchPages(context);
   const { cursor, serverTime: pulledAt } = last;
@@ -67,6 +67,6 @@ export async function pull(context: SyncContext): Promise<boolean> {
 
   // On a full phone the journal falls behind, and catches up when there is room.
   await journal.write(stretch, today).catch(() => null);
-  await photos.offerLacking(last.lacking, reset);
+  await lostPictures.offer(last.lacking);
   return reset || pushWasLost;
 }

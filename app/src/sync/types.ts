@@ -4,6 +4,7 @@ import type { Api } from '../api';
 import type { AccountStore, Journal } from '../store';
 
 import type { EditQueue } from './editQueue';
+import type { LostPictures } from './lostPictures';
 import type { PhotoQueue } from './photoQueue';
 
 /** What a push and a pull work with. The two never run at the same time. */
@@ -13,6 +14,7 @@ export interface SyncContext {
   queue: EditQueue;
   journal: Journal;
   photos: PhotoQueue;
+  lostPictures: LostPictures;
   /** Edits that the server has applied and no pull has brought back yet. */
   accepted: Set<string>;
   /** The server's cursor once it had applied them. */

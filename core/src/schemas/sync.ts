@@ -64,8 +64,8 @@ export const pullResponseSchema = z.object({
   reset: z.boolean(),
   serverTime: instant,
   user: userSchema,
-  /** How many pictures the server has lost, and asks phones for. */
-  lacking: z.int(),
+  /** A digest of the list of pictures that the server has lost, if any. */
+  lacking: z.string().nullable(),
   rows: unchecked<{ [E in TableEntity]?: Row<E>[] }>(z.array(z.unknown())),
   /** The whole history of each item whose history changed, by item id. */
   history: unchecked<Record<string, ItemHistory>>(z.unknown()),

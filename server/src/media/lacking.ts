@@ -24,8 +24,9 @@ function lackedBy(ownerId: string | SQL): SQL | undefined {
   );
 }
 
-export const LACKING_COUNT = sql<number>`(select count(*)::int from ${media}
-  where ${lackedBy(given('ownerId'))})`;
+export const LACKING_DIGEST = sql<string | null>`(
+  select md5(string_agg(concat(key, stand_in_side), '' order by key))
+  from ${media} where ${lackedBy(given('ownerId'))})`;
 
 export async function lackingPictures(
   queries: Queries,

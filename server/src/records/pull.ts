@@ -7,7 +7,7 @@ import type { Database, Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
 import { given, statement } from '../db/sql';
 import { signedOut } from '../http/errors';
-import { LACKING_COUNT } from '../media/lacking';
+import { LACKING_DIGEST } from '../media/lacking';
 
 import { cursorAt, isKnown, readCursor, revisionOf } from './cursors';
 import { readHistories } from './histories';
@@ -30,7 +30,7 @@ const selectOwner = statement(queries =>
     .select({
       owner: users,
       cursor: cursorAt(users.revision),
-      lacking: LACKING_COUNT,
+      lacking: LACKING_DIGEST,
     })
     .from(users)
     .where(eq(users.id, given('ownerId'))),
