@@ -66,7 +66,7 @@ function whyNotOnline({ status }: State): ApiError {
 }
 
 export function createPictures(options: PicturesOptions): Pictures {
-  const { api, store, files, pictureFiles, photos } = options;
+  const { api, store, files, pictureFiles, photos, lostPictures } = options;
   const inLine = createDownloadLine();
   const downloads = new Map<string, Promise<void>>();
 
@@ -115,7 +115,7 @@ export function createPictures(options: PicturesOptions): Pictures {
     async pathOf(key, wanted = 'full', signal) {
       const file = await pictureFiles.find(key, wanted);
       if (file) return file.path;
-      const size = options.lostPictures.sizeOnServer(key, wanted);
+      const size = lostPictures.sizeOnServer(key, wanted);
       if (selectOnline(store.getState()))
         return inLine(() => download(key, size), signal);
       // A smaller size is better than nothing, so let `peek` learn of one.
@@ -124,7 +124,7 @@ export function createPictures(options: PicturesOptions): Pictures {
     },
 
     async closestPath(key, wanted, signal) {
-      const size = photos.sizeOnServer(key, wanted);
+      const size = lostPictures.sizeOnServer(key, wanted);
       const held =
         (await pictureFiles.find(key, size)) ?? (await pictureFiles.find(key));
       const state = store.getState();
