@@ -20,7 +20,8 @@ test('a typed name fills the form offline, and an owned code does not throw it a
   await expect(button(page, 'Category, Appliances')).toBeVisible();
   await expect(shown(page, /^Expected to last \d+ years$/)).toBeVisible();
   await press(page, 'Kind, Toaster');
-  await page.getByRole('searchbox').last().fill('couch');
+  // Key by key, so that the list shrinks under rows that are being measured.
+  await page.getByRole('searchbox').last().pressSequentially('couch');
   await page.getByRole('radio', { name: /^Sofa/ }).first().click();
   await expect(button(page, 'Category, Furniture')).toBeVisible();
 

@@ -73,7 +73,7 @@ export function ThingLabels({ item, onPress }: Props): ReactElement {
           <NameInput item={item} />
         </Stack>
         <IconButton
-          variant="tinted"
+          variant="plain"
           icon="unfold-more-horizontal"
           label={`Kind, ${kind ?? 'not set'}`}
           onPress={() => onPress('kind')}

@@ -13,7 +13,6 @@ import {
   ActionTile,
   Banner,
   Button,
-  ButtonRow,
   IconButton,
   ModalScreen,
   Spinner,
@@ -117,9 +116,9 @@ export function Editor({
               />
             ))}
           </Stack>
-          <ButtonRow>
+          <Stack row wrap justify="space-around">
             <Button
-              grow
+              size="small"
               variant="plain"
               label="Back to automatic"
               disabled={busy}
@@ -127,14 +126,14 @@ export function Editor({
             />
             {showOriginal && (
               <Button
-                grow
+                size="small"
                 variant="plain"
                 label="Use the original"
                 disabled={busy}
                 onPress={showOriginal}
               />
             )}
-          </ButtonRow>
+          </Stack>
         </>
       }
     >
