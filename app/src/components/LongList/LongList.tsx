@@ -4,8 +4,10 @@ import {
   useDeferredValue,
   useLayoutEffect,
   useMemo,
+  useRef,
   useState,
 } from 'react';
+import { View, type ViewProps } from 'react-native';
 import {
   FlashList,
   type FlashListProps,
@@ -26,6 +28,16 @@ function useCommitted<T>(value: T): T {
   return inBackground ? committed : value;
 }
 
+/** A row's size can arrive after the row has gone, and FlashList then throws. */
+function Cell({ onLayout, ...view }: ViewProps): ReactElement {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = undefined);
+  }, [onLayout]);
+  return <View {...view} onLayout={event => report.current?.(event)} />;
+}
+
 /**
  * A list that draws only the rows in view. FlashList records its rows while it
  * renders, so after a render that React abandons it would ask for rows that are
@@ -38,6 +50,7 @@ export function LongList<T>(
   return useMemo(
     () => (
       <FlashList
+        CellRendererComponent={Cell}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
         {...committed}
