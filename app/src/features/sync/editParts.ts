@@ -78,6 +78,7 @@ function fieldParts(
       label: 'Paper',
       detail: paper.name,
     }));
+  if (name === 'setByOwner' || name === 'touchUps') return [];
   if (name === 'itemIds') return each(piece);
   if (name === 'entries')
     return each(({ itemId }: { itemId: string }) => piece(itemId));
