@@ -1,6 +1,6 @@
 // Prints what the Python scripts need of the catalogue, for their standard input.
 
-import { allKinds } from '@almirah/core/catalogue';
+import { allKinds } from '../../core/src/catalogue';
 
 import { allPrompts } from './prompts';
 

@@ -1,4 +1,4 @@
-import type { Fabric, Length, Pattern, Sleeves } from '@almirah/core/schemas';
+import type { Fabric, Length, Pattern, Sleeves } from '../../../core/src/schemas';
 
 const sleeves: Record<Sleeves, string[]> = {
   strapless: ['strapless clothing'],

@@ -1,4 +1,4 @@
-import { allKinds, type Kind } from '@almirah/core/catalogue';
+import { allKinds, type Kind } from '../../../core/src/catalogue';
 
 import { CLOTHES } from './clothes';
 import { EVERYDAY, RARE } from './commonness';

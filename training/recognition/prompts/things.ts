@@ -1,4 +1,4 @@
-import type { KindId } from '@almirah/core/catalogue';
+import type { KindId } from '../../../core/src/catalogue';
 
 /**
  * Things whose own name would mislead the model, as it is told of them. It
