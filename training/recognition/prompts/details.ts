@@ -1,4 +1,9 @@
-import type { Fabric, Length, Pattern, Sleeves } from '../../../core/src/schemas';
+import type {
+  Fabric,
+  Length,
+  Pattern,
+  Sleeves,
+} from '../../../core/src/schemas';
 
 const sleeves: Record<Sleeves, string[]> = {
   strapless: ['strapless clothing'],

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 
 import { isKindId } from '../../../core/src/catalogue';
-
 import rows from '../../../imaging/models/prompts.weights.json';
 
 import { allPrompts } from '.';
