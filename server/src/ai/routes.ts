@@ -26,6 +26,7 @@ import { readEvidence, readParticulars, readWardrobe } from './inputs';
 import { startJob } from './job';
 import type { AiProvider, Job } from './provider';
 import { type Allowances, DEFAULT_ALLOWANCES } from './settings';
+import { readToTryOn } from './tryOnPictures';
 
 export interface AiParts {
   provider: AiProvider;
@@ -129,7 +130,9 @@ export function registerAiRoutes(
       const pieces = await Promise.all(
         chosen.map(async ({ key, ...piece }) => ({
           ...piece,
-          picture: key ? await media.read(ownerId, key) : null,
+          picture: key
+            ? await readToTryOn(media, ownerId, key, piece.type)
+            : null,
         })),
       );
       const input = { pieces, options, generate };

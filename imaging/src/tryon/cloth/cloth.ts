@@ -17,6 +17,7 @@ import type { Pin } from '../geometry/warp';
 
 import { extended } from './extend';
 import { Mask } from './mask';
+import { perCloth } from './perCloth';
 import { axisOf } from './symmetry';
 import { whiten } from './whiten';
 
@@ -29,7 +30,7 @@ export interface Cloth {
   pixelsPerCell: number;
 }
 
-export interface PressedCloth extends Cloth {
+interface PressedCloth extends Cloth {
   /** The share of its shape that its mirror image covers. */
   symmetry: number;
 }
@@ -44,6 +45,8 @@ const SIZES: Record<Slot, number> = {
   accessory: 300,
 };
 const MASK_SIDE = 160;
+/** Cells from its middle that a shape may reach once it is set upright. */
+const UPRIGHT_REACH = 112;
 /** Fewer points of the mask than this are a speck, not a garment. */
 const FEWEST_POINTS = 150;
 
@@ -96,7 +99,6 @@ export function pictureOf(piece: PieceToDress): Uint8Array {
  */
 const CLOTHS_KEPT = 10;
 const recall = keepingRecent(CLOTHS_KEPT, unfold);
-const pressings = new WeakMap<Cloth, PressedCloth>();
 
 /** The piece's cut-out, or its drawing if it has none or an empty one. */
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {
@@ -110,19 +112,12 @@ export async function readCloth(piece: PieceToDress): Promise<Cloth> {
     : recall(pictureOf({ ...piece, picture: null }), how);
 }
 
-/** Ready to cut: upright, with its line of symmetry at x = 0, and opaque all over. */
-export function pressed(cloth: Cloth): PressedCloth {
-  const done = pressings.get(cloth) ?? press(cloth);
-  pressings.set(cloth, done);
-  return done;
-}
-
 function press(cloth: Cloth): PressedCloth {
   const tidy = cloth.mask.withoutScraps();
   const { through, lean, match } = axisOf(tidy);
   const toTexture = (point: Point): Point =>
     cloth.toTexture(moved(through, turned(point, lean)));
-  const mask = maskOf(cloth.texture, toTexture, MASK_SIDE * 0.75);
+  const mask = maskOf(cloth.texture, toTexture, UPRIGHT_REACH);
   return {
     ...cloth,
     symmetry: match,
@@ -131,6 +126,9 @@ function press(cloth: Cloth): PressedCloth {
     mask: tidy.size < cloth.mask.size ? mask.withoutScraps() : mask,
   };
 }
+
+/** Ready to cut: upright, with its line of symmetry at x = 0, and opaque all over. */
+export const pressed = perCloth(press);
 
 /** The part of a panel that says what it is made of, from pins on the mask. */
 export function cutFrom(

@@ -4,7 +4,7 @@ import type { Colour } from '@almirah/core/schemas';
 import { best, spaced } from '../../maths/numbers';
 import type { Point } from '../../maths/points';
 import { brightnessOf, hex, type Packed, rgb } from '../paint/colour';
-import { samplerOf } from '../paint/sampler';
+import { colourAt, pixelsOf } from '../paint/sampler';
 
 import type { Cloth } from './cloth';
 
@@ -18,7 +18,7 @@ const NAMED = { boost: 3, reach: 1.8 };
 const VIVID_BOOST = 4;
 const CANDIDATES = 32;
 
-function chromaOf(colour: Packed): number {
+export function chromaOf(colour: Packed): number {
   const levels = [colour & 255, (colour >> 8) & 255, (colour >> 16) & 255];
   return (
     (Math.max(...levels) - Math.min(...levels)) / (brightnessOf(colour) + NOISE)
@@ -55,12 +55,12 @@ export function dabberOf(
   cloth: Cloth,
   reach: number,
 ): (point: Point) => Packed {
-  const colourAt = samplerOf(cloth.texture);
+  const texture = pixelsOf(cloth.texture);
   const step = reach * cloth.pixelsPerCell * 256;
   return point => {
     const [x, y] = cloth.toTexture(point);
     const near = (dx: number, dy: number): Packed =>
-      colourAt((x * 256 + dx * step) | 0, (y * 256 + dy * step) | 0);
+      colourAt(texture, (x * 256 + dx * step) | 0, (y * 256 + dy * step) | 0);
     return meanColour([
       near(0, 0),
       near(-1, 0),

@@ -13,6 +13,7 @@ function soundPixels({ data, width, height }: Bitmap): Int32Array {
   for (let y = FRINGE; y < height - FRINGE; y++) {
     for (let at = y * width + FRINGE; at < (y + 1) * width - FRINGE; at++) {
       const alpha = at * 4 + ALPHA;
+      if (data[alpha]! < LEAST_ALPHA.opaque) continue;
       const faintest = Math.min(
         data[alpha]!,
         data[alpha - across]!,

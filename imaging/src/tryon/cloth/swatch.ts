@@ -1,4 +1,4 @@
-import { best, clamp, mean, median } from '../../maths/numbers';
+import { best, clamp, mean, median, spaced } from '../../maths/numbers';
 import { moved, type Point, type Size } from '../../maths/points';
 import {
   type Bitmap,
@@ -9,10 +9,11 @@ import {
 import { blur } from '../../raster/blur';
 import type { PieceToDress } from '../../types';
 import { brightnessOf, OPAQUE, type Packed } from '../paint/colour';
-import { samplerOf } from '../paint/sampler';
+import { colourAt, pixelsOf } from '../paint/sampler';
 
 import type { Cloth } from './cloth';
 import { commonest, dabberOf, meanColour, unlikeness } from './colours';
+import { perCloth } from './perCloth';
 
 /** A typical square of a piece's own material, to make drawn parts from. */
 export interface Swatch {
@@ -25,6 +26,8 @@ type Labelled = Pick<PieceToDress, 'colour' | 'pattern'> & { cloth: Cloth };
 
 /** Cells of the mask between the places where its colour is read. */
 const SPACING = 4;
+/** With no dye that has this share of it, a piece's colour is the blend of them all. */
+const DOMINANT = 0.17;
 /** A square's side is at most so many readings. A print needs room to repeat. */
 const LARGEST = { plain: 5, printed: 9 };
 /** Light and shade broader than this share of the square are ironed out. */
@@ -61,14 +64,14 @@ function keyOf(x: number, y: number): number {
 function snip(cloth: Cloth, corner: Point, cells: number): Bitmap {
   const side = Math.ceil(cells * cloth.pixelsPerCell) + 1;
   const square = createBitmap({ width: side, height: side });
-  const colourAt = samplerOf(cloth.texture);
+  const texture = pixelsOf(cloth.texture);
   const pixels = packed(square);
   for (let at = 0; at < pixels.length; at++) {
     const offset: Point = [at % side, Math.floor(at / side)];
     const [x, y] = cloth.toTexture(
       moved(corner, offset, 1 / cloth.pixelsPerCell),
     );
-    pixels[at] = colourAt((x * 256) | 0, (y * 256) | 0) | OPAQUE;
+    pixels[at] = colourAt(texture, (x * 256) | 0, (y * 256) | 0) | OPAQUE;
   }
   return square;
 }
@@ -83,9 +86,13 @@ function iron(
   coloursOf(square).forEach((plane, channel) => {
     const broad = blur(plane, radius).data;
     const level = (ground >> (channel * 8)) & 255;
-    const grain = plane.data.map((value, at) => (value - broad[at]!) * 255);
-    const usual = grain.map(Math.abs).sort()[grain.length >> 1]!;
-    const most = usual * LOUDEST[surface];
+    const grain = plane.data;
+    for (let at = 0; at < grain.length; at++)
+      grain[at] = (grain[at]! - broad[at]!) * 255;
+    const some = spaced(0, grain.length - 1, 99).map(at =>
+      Math.abs(grain[at | 0]!),
+    );
+    const most = median(some) * LOUDEST[surface];
     for (let at = 0; at < grain.length; at++)
       square.data[at * 4 + channel] = level + clamp(grain[at]!, -most, most);
   });
@@ -99,9 +106,11 @@ function withoutGlare(colours: Packed[], typical: Packed): Packed {
     : typical;
 }
 
-/** `centimetres` is about the real length of the piece's longer side. */
-export function swatchOf(piece: Labelled, centimetres: number): Swatch {
-  const { cloth, pattern } = piece;
+function sample(
+  cloth: Cloth,
+  named: Labelled['colour'],
+  pattern: Labelled['pattern'],
+): Omit<Swatch, 'pixelsPerCm'> {
   const isPrinted = pattern && pattern !== 'solid' && pattern !== 'graphic';
   const surface = isPrinted ? 'printed' : 'plain';
   const points = cloth.mask.pointsWhere(() => true, SPACING);
@@ -109,7 +118,8 @@ export function swatchOf(piece: Labelled, centimetres: number): Swatch {
   const readings = new Map(
     points.map((point, at) => [keyOf(...point), colours[at]!]),
   );
-  const typical = commonest(colours, piece.colour).colour;
+  const main = commonest(colours, named);
+  const typical = main.share > DOMINANT ? main.colour : meanColour(colours);
   const spreadOf = (some: Packed[]): number =>
     mean(some.map(colour => unlikeness(colour, typical)));
   const [ground, spread] = isPrinted
@@ -127,11 +137,24 @@ export function swatchOf(piece: Labelled, centimetres: number): Swatch {
       Math.abs(spreadOf(colours) - spread),
   );
   const square = snip(cloth, chosen.corner, (side - 1) * SPACING);
-  const dye = piece.colour === 'black' ? withoutGlare(colours, ground) : ground;
+  const dye = named === 'black' ? withoutGlare(colours, ground) : ground;
   const colour = isPrinted ? meanColour(chosen.colours) : dye;
   iron(square, colour, surface);
+  return { colour, square };
+}
+
+const sampleOf = perCloth(sample);
+
+/** `centimetres` is about the real length of the piece's longer side. */
+export function swatchOf(
+  { cloth, colour, pattern }: Labelled,
+  centimetres: number,
+): Swatch {
   const { width, height } = cloth.texture;
-  return { colour, square, pixelsPerCm: Math.max(width, height) / centimetres };
+  return {
+    ...sampleOf(cloth, colour, pattern),
+    pixelsPerCm: Math.max(width, height) / centimetres,
+  };
 }
 
 /** A length of the material, measured in centimetres: its square, mirrored to and fro. */

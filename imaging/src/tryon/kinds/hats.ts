@@ -81,7 +81,7 @@ export const HAT_CUTS: KindTable<HatCut> = {
       parts: [
         part([oval([0, -3.2], 0.9, 0.6)]),
         part(whole('M0 -3.2 C5.8 -3.2 8.7 0.4 8.8 8 C6 6.6 3 6 0 6'), {
-          rows: [0.1, 0.66],
+          rows: [0.1, 0.76],
         }),
         part(
           whole(

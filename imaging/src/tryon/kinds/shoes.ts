@@ -12,7 +12,9 @@ export interface ShoeCut {
   /** Centimetres that a boot's shaft is lower than its length says, and stands off the leg. */
   lower: number;
   room: number;
-  details: readonly ('laces' | 'toe-cap' | 'flash' | 'gusset' | 'cuff')[];
+  details: readonly (
+    'laces' | 'toe-cap' | 'flash' | 'gusset' | 'cuff' | 'piping'
+  )[];
 }
 
 const LACED_BOOTS = { sole: 1.4, room: 1, details: ['laces'] } as const;
@@ -49,10 +51,10 @@ export const SHOE_CUTS: KindTable<ShoeCut> = {
       sole: 1.6,
       rubber: true,
       gloss: 0.2,
-      details: ['laces'],
+      details: ['laces', 'flash'],
     },
-    'running-shoes': { sole: 1.9, details: ['laces', 'flash'] },
-    'football-boots': { sole: 0.8, details: ['laces', 'flash'] },
+    'running-shoes': { sole: 1.9 },
+    'football-boots': { sole: 0.8 },
     'canvas-shoes': { sole: 1.4, gloss: 0 },
     'high-tops': { lower: 4, details: ['laces', 'toe-cap'] },
     boots: { upper: 'boot', sole: 0.9 },
@@ -65,7 +67,7 @@ export const SHOE_CUTS: KindTable<ShoeCut> = {
     'snow-boots': SOFT_BOOTS,
     'sheepskin-boots': SOFT_BOOTS,
     'rain-boots': { ...SOFT_BOOTS, gloss: 1, room: 1.3 },
-    sandals: { upper: 'straps', sole: 0.9, gloss: 0.3 },
+    sandals: { upper: 'straps', sole: 0.9, gloss: 0.3, details: ['piping'] },
     'flip-flops': { upper: 'thong' },
     slides: { upper: 'band', sole: 1.3 },
     espadrilles: { upper: 'slip-on', sole: 1.1, rubber: true, gloss: 0 },

@@ -8,6 +8,7 @@ import {
 } from '../../maths/points';
 import type { Cloth } from '../cloth/cloth';
 import type { Mask } from '../cloth/mask';
+import { perCloth } from '../cloth/perCloth';
 import type { UpperCut } from '../kinds/cuts';
 
 import type { Bodice } from './bodice';
@@ -104,7 +105,7 @@ function collarEnds(mask: Mask, { chest, shoulder }: Bodice): Sided<Point> {
  * The outline shows only the back of the neck. The front is the curve along
  * which the photo shows a clear edge, or else the one that is usual for the kind.
  */
-export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
+function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   const { mask } = cloth;
   const { chest } = bodice;
   if (bodice.sleeves === 'strapless') {
@@ -135,7 +136,7 @@ export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   const lines = spaced(
     Math.max(back, usual * DEPTHS.least),
     usual * DEPTHS.most,
-    24,
+    20,
   ).flatMap(depth =>
     shapes.flatMap(shape =>
       [ends, otherEnds].map((tried): Neckline => ({
@@ -157,3 +158,5 @@ export function findNeck(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   const top = meanOfSides(side => mask.topAt(ends[side][0]));
   return { ...line, collar, top: Math.min(level - 1, top) };
 }
+
+export const findNeck = perCloth(search);

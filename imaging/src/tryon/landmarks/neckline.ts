@@ -9,7 +9,7 @@ import {
   SIDES,
 } from '../../maths/points';
 import type { Cloth } from '../cloth/cloth';
-import { samplerOf } from '../paint/sampler';
+import { colourAt, pixelsOf } from '../paint/sampler';
 
 /** Each shape's width, from 1 at the shoulders (0) to nothing at its lowest (1). */
 const SHAPES = {
@@ -60,9 +60,9 @@ export function onNeckline(
  * across the line but not along it, and the same way all round. A print does not.
  */
 export function edgeStrength(cloth: Cloth, line: Neckline): number {
-  const colourAt = samplerOf(cloth.texture);
+  const texture = pixelsOf(cloth.texture);
   const brightness = (x: number, y: number): number => {
-    const colour = colourAt((x * 256) | 0, (y * 256) | 0);
+    const colour = colourAt(texture, (x * 256) | 0, (y * 256) | 0);
     return (
       NOISE + (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255)
     );

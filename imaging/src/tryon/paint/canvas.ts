@@ -5,7 +5,7 @@ import { mixed, OPAQUE, shaded, WHITE } from './colour';
 import { type Field, readRow } from './field';
 import type { Mark, Panel, Ply, Projection } from './panel';
 import { type Raster, rasterise } from './raster';
-import { samplerOf } from './sampler';
+import { colourAt, type Pixels, pixelsOf } from './sampler';
 
 /** How much of the lamp's light is added as white, or black cloth would show no form. */
 const SHEEN = 0.7;
@@ -13,103 +13,148 @@ const SHEEN = 0.7;
 const FADES = { panel: [0, 40], shadow: [70, 130] } as const;
 
 /**
- * A transparent picture that panels are painted on, back to front. Its sums
- * are in whole 256ths, since they run a million times a picture.
+ * A transparent picture that panels are painted on. Its sums are in whole
+ * 256ths, since they run for every pixel.
  */
 export class Canvas {
   /** Packed, and premultiplied. */
   readonly pixels: Int32Array;
-  private readonly rows: [Float32Array, Float32Array, Float32Array];
+  private readonly xs: Float32Array;
+  private readonly ys: Float32Array;
+  private readonly line: Float32Array;
 
   constructor(readonly size: Size) {
-    const row = (): Float32Array => new Float32Array(size.width);
     this.pixels = new Int32Array(size.width * size.height);
-    this.rows = [row(), row(), row()];
+    this.xs = new Float32Array(size.width);
+    this.ys = new Float32Array(size.width);
+    this.line = new Float32Array(size.width);
   }
 
-  paint(ply: Ply, project: Projection): void {
-    const rasters = ply.map(panel => rasterise(panel, project, this.size));
-    for (const { panel, shadow } of rasters) {
-      if (shadow) this.darken(panel, shadow);
-    }
-    for (const raster of rasters) {
-      this.cover(raster);
-      for (const { mark, cover } of raster.marks)
-        this.mark(mark, cover, raster.coverage);
+  /** Paints back to front, having looked from the front to see what will be hidden. */
+  paint(plies: readonly Ply[], project: Projection): void {
+    const view = { ...this.size, hidden: new Uint8Array(this.pixels.length) };
+    const fromFront = plies
+      .toReversed()
+      .map(ply =>
+        ply
+          .toReversed()
+          .flatMap(panel => rasterise(panel, project, view) ?? []),
+      );
+    for (const rasters of fromFront.reverse()) {
+      for (const { panel, shadow } of rasters) {
+        if (shadow) this.darken(panel, shadow);
+      }
+      for (const raster of rasters.reverse()) {
+        this.cover(raster);
+        for (const { mark, cover } of raster.marks)
+          this.mark(mark, cover, raster);
+      }
     }
   }
 
-  private darken(panel: Panel, shadow: Field): void {
-    const { pixels } = this;
+  private darken({ fadeIn, shadow: depth }: Panel, shadow: Field): void {
     const { left, top, width, height } = shadow.box;
-    const [line] = this.rows;
     for (let y = top; y < top + height; y++) {
       const fade =
-        panel.fadeIn === 'shadow' ? ramp(y - top, ...FADES.shadow) : 1;
-      const strength = panel.shadow * fade * 256;
+        fadeIn === 'shadow'
+          ? ramp(y - top, FADES.shadow[0], FADES.shadow[1])
+          : 1;
       const start = y * this.size.width;
+      let [from, to] = [left, left + width];
+      while (from < to && this.pixels[start + from] === 0) from++;
+      while (to > from && this.pixels[start + to - 1] === 0) to--;
       // The lamp is above, so the shadow falls a cell lower.
-      readRow(shadow, y - shadow.cell, left, left + width, line);
-      for (let x = left; x < left + width; x++) {
-        const beneath = pixels[start + x]!;
-        const depth = (strength * line[x]!) | 0;
-        if (beneath !== 0 && depth > 0)
-          pixels[start + x] = shaded(beneath, depth);
-      }
+      readRow(shadow, y - shadow.cell, from, to, this.line);
+      this.shadeRun(start, from, to, (depth * fade * 256) | 0);
     }
   }
 
-  private cover({ panel, coverage, light, across, down }: Raster): void {
-    const { pixels } = this;
-    const { left, top, width, height } = coverage.box;
-    const [xs, ys, lights] = this.rows;
-    const colourAt = samplerOf(panel.texture);
-    const [isPlain, plain] = [!panel.pins, colourAt(0, 0)];
-    const roundness = panel.roundness * 256;
-    const inside = coverage.data;
-    for (let y = top; y < top + height; y++) {
-      const opacity =
-        panel.fadeIn === 'panel' ? ramp(y - top, ...FADES.panel) * 256 : 256;
+  private shadeRun(
+    start: number,
+    from: number,
+    to: number,
+    strength: number,
+  ): void {
+    const { pixels, line } = this;
+    for (let x = from; x < to; x++) {
+      const beneath = pixels[start + x]!;
+      const depth = (strength * line[x]!) | 0;
+      if (beneath !== 0 && depth > 0)
+        pixels[start + x] = shaded(beneath, depth);
+    }
+  }
+
+  private cover({ panel, coverage, runs, light, across, down }: Raster): void {
+    const { left, top } = coverage.box;
+    const texture = pixelsOf(panel.texture);
+    const roundness = (panel.roundness * 256) | 0;
+    const fades = panel.fadeIn === 'panel';
+    for (const { y, from, to } of runs) {
+      const opacity = fades ? ramp(y - top, FADES.panel[0], FADES.panel[1]) : 1;
       const row = (y - top) * coverage.width - left;
-      const start = y * this.size.width;
-      if (!isPlain) {
-        readRow(across, y, left, left + width, xs);
-        readRow(down, y, left, left + width, ys);
-      }
-      readRow(light, y, left, left + width, lights);
-      for (let x = left; x < left + width; x++) {
-        const covered = (inside[row + x]! * opacity) | 0;
-        if (covered === 0) continue;
-        const colour = isPlain
-          ? plain
-          : colourAt((xs[x]! * 256) | 0, (ys[x]! * 256) | 0);
-        const lit = lights[x]! * roundness;
-        const shown =
-          lit < 0
-            ? shaded(colour, -lit | 0)
-            : mixed(colour, WHITE, (lit * SHEEN) | 0);
-        const alpha = (covered * (colour >>> 24) + 256) >> 8;
-        if (alpha > 1)
-          pixels[start + x] = mixed(pixels[start + x]!, shown | OPAQUE, alpha);
-      }
+      if (opacity < 1)
+        for (let x = from; x < to; x++) coverage.data[row + x]! *= opacity;
+      readRow(across, y, from, to, this.xs);
+      readRow(down, y, from, to, this.ys);
+      readRow(light, y, from, to, this.line);
+      this.coverRun(
+        texture,
+        roundness,
+        coverage.data,
+        row,
+        y * this.size.width,
+        from,
+        to,
+      );
     }
   }
 
-  private mark({ ink, opacity }: Mark, cover: Field, within: Field): void {
-    const { pixels } = this;
-    const [own, clip] = [cover.box, within.box];
-    const left = Math.max(own.left, clip.left);
-    const right = Math.min(own.left + own.width, clip.left + clip.width);
-    const bottom = Math.min(own.top + own.height, clip.top + clip.height);
+  private coverRun(
+    texture: Pixels,
+    roundness: number,
+    inside: Float32Array,
+    row: number,
+    start: number,
+    from: number,
+    to: number,
+  ): void {
+    const { pixels, xs, ys, line } = this;
+    for (let x = from; x < to; x++) {
+      const colour = colourAt(texture, (xs[x]! * 256) | 0, (ys[x]! * 256) | 0);
+      const lit = (line[x]! * roundness) | 0;
+      const shown =
+        OPAQUE |
+        (lit < 0
+          ? shaded(colour, -lit)
+          : mixed(colour, WHITE, (lit * SHEEN) | 0));
+      const alpha = (inside[row + x]! * ((colour >>> 24) + 1)) | 0;
+      if (alpha > 1)
+        pixels[start + x] =
+          alpha < 256 ? mixed(pixels[start + x]!, shown, alpha) : shown;
+    }
+  }
+
+  private mark(
+    { ink, opacity }: Mark,
+    cover: Field,
+    { coverage, runs }: Raster,
+  ): void {
+    const { pixels, line } = this;
+    const { left, top, width, height } = cover.box;
     const isShade = ink === 'shade';
     const colour = typeof ink === 'number' ? ink : WHITE;
-    const [line] = this.rows;
-    for (let y = Math.max(own.top, clip.top); y < bottom; y++) {
-      const row = (y - clip.top) * within.width - clip.left;
-      const start = y * this.size.width;
-      readRow(cover, y, left, right, line);
-      for (let x = left; x < right; x++) {
-        const share = (line[x]! * within.data[row + x]! * opacity * 256) | 0;
+    const strength = (opacity * 256) | 0;
+    const inside = coverage.data;
+    for (const run of runs) {
+      if (run.y < top || run.y >= top + height) continue;
+      const from = Math.max(run.from, left);
+      const to = Math.min(run.to, left + width);
+      const row =
+        (run.y - coverage.box.top) * coverage.width - coverage.box.left;
+      const start = run.y * this.size.width;
+      readRow(cover, run.y, from, to, line);
+      for (let x = from; x < to; x++) {
+        const share = (line[x]! * inside[row + x]! * strength) | 0;
         if (share <= 0) continue;
         pixels[start + x] = isShade
           ? shaded(pixels[start + x]!, share)

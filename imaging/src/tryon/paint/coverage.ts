@@ -1,4 +1,3 @@
-import { clamp } from '../../maths/numbers';
 import type { Box, Outline } from '../../maths/points';
 
 import { createField, type Field } from './field';
@@ -32,35 +31,31 @@ function markEdges(
   { data, width, height, box, cell }: Field,
   outline: Outline,
 ): void {
-  const xs = Float64Array.from(outline, point => (point[0] - box.left) / cell);
-  const ys = Float64Array.from(
-    outline,
-    point => ((point[1] - box.top) / cell) * SCANS - 0.5,
-  );
-  const winding = Math.sign(
-    xs.reduce(
-      (area, x, at) => area + (x + xs.at(at - 1)!) * (ys.at(at - 1)! - ys[at]!),
-      0,
-    ),
-  );
+  let area = 0;
+  let from = outline[outline.length - 1]!;
+  for (const to of outline) {
+    area += (to[0] + from[0]) * (from[1] - to[1]);
+    from = to;
+  }
 
-  for (let to = 0, from = xs.length - 1; to < xs.length; from = to++) {
-    const rise = ys[to]! - ys[from]!;
-    const weight = (winding * Math.sign(rise)) / SCANS;
-    const last = Math.min(Math.max(ys[from]!, ys[to]!), height * SCANS);
+  for (const to of outline) {
+    const x = (from[0] - box.left) / cell;
+    const y = ((from[1] - box.top) / cell) * SCANS - 0.5;
+    const endY = ((to[1] - box.top) / cell) * SCANS - 0.5;
+    const slope = (to[0] - from[0]) / cell / (endY - y);
+    const weight = (area > 0 === endY > y ? 1 : -1) / SCANS;
+    const last = Math.min(Math.max(y, endY), height * SCANS);
     for (
-      let scan = Math.max(0, Math.ceil(Math.min(ys[from]!, ys[to]!)));
+      let scan = Math.max(0, Math.ceil(Math.min(y, endY))) | 0;
       scan < last;
       scan++
     ) {
-      const x = clamp(
-        xs[from]! + ((xs[to]! - xs[from]!) * (scan - ys[from]!)) / rise,
-        0,
-        width - 2,
-      );
-      const at = ((scan / SCANS) | 0) * width + (x | 0);
-      data[at]! += weight * (1 - (x - (x | 0)));
-      data[at + 1]! += weight * (x - (x | 0));
+      const edge = Math.min(Math.max(x + slope * (scan - y), 0), width - 2);
+      const at = ((scan / SCANS) | 0) * width + (edge | 0);
+      const past = weight * (edge - (edge | 0));
+      data[at]! += weight - past;
+      data[at + 1]! += past;
     }
+    from = to;
   }
 }

@@ -1,5 +1,5 @@
 import type { Box } from '../../maths/points';
-import { createPlane, type Plane } from '../../raster/plane';
+import type { Plane } from '../../raster/plane';
 
 /** Numbers over part of the picture, one for each `cell` pixels square. */
 export interface Field extends Plane {
@@ -8,11 +8,15 @@ export interface Field extends Plane {
 }
 
 export function createField(box: Box, cell: number): Field {
-  const size = {
-    width: ((box.width / cell) | 0) + 3,
-    height: ((box.height / cell) | 0) + 3,
+  const width = ((box.width / cell) | 0) + 3;
+  const height = ((box.height / cell) | 0) + 3;
+  return {
+    box,
+    cell: cell | 0,
+    width,
+    height,
+    data: new Float32Array(width * height),
   };
-  return { ...createPlane(size), box, cell };
 }
 
 /** Fills `line`, from `from` up to `to`, with the values along a row of the picture. */
@@ -25,25 +29,21 @@ export function readRow(
 ): void {
   if (cell === 1) {
     const first = (y - box.top) * width - box.left;
-    line.set(data.subarray(first + from, first + to), from);
+    for (let x = from; x < to; x++) line[x] = data[first + x]!;
     return;
   }
   const step = 1 / cell;
-  const row = Math.max(0, (y - box.top + 0.5) / cell - 0.5);
-  const start = (row | 0) * width;
+  const row = Math.max(0, (y - box.top + 0.5) * step - 0.5);
   const down = row - (row | 0);
-  for (let x = from; x < to;) {
-    const column = Math.max(0, (x - box.left + 0.5) * step - 0.5);
-    const at = start + (column | 0);
-    const left = data[at]! + (data[at + width]! - data[at]!) * down;
-    const right =
-      data[at + 1]! + (data[at + width + 1]! - data[at + 1]!) * down;
-    for (
-      let across = column - (column | 0);
-      across < 1 && x < to;
-      across += step
-    ) {
+  const column = Math.max(0, (from - box.left + 0.5) * step - 0.5);
+  let at = (row | 0) * width + (column | 0);
+  let across = column - (column | 0);
+  let left = data[at]! + (data[at + width]! - data[at]!) * down;
+  for (let x = from; x < to; across--) {
+    at++;
+    const right = data[at]! + (data[at + width]! - data[at]!) * down;
+    for (; across < 1 && x < to; across += step)
       line[x++] = left + (right - left) * across;
-    }
+    left = right;
   }
 }

@@ -17,9 +17,15 @@ export interface CastShadow {
   fades?: readonly [from: number, to: number];
 }
 
+/** It is so soft that this many rows can share one reading. */
+const SHADOW_ROWS = 3;
+
 function silhouetteOf({ pixels, size }: Canvas, shadow: CastShadow): Field {
   const cell = shadow.softness;
-  const field = createField({ ...size, left: 0, top: 0 }, cell);
+  const field = createField(
+    { width: size.width, height: size.height, left: 0, top: 0 },
+    cell,
+  );
   const [dx, dy] = shadow.offset;
   for (let at = 0; at < field.data.length; at++) {
     const x = (((at % field.width) + 0.5) * cell - dx) | 0;
@@ -31,30 +37,45 @@ function silhouetteOf({ pixels, size }: Canvas, shadow: CastShadow): Field {
   return field;
 }
 
+function setOn(scene: Int32Array, canvas: Canvas, shadow: CastShadow): void {
+  const { width, height } = canvas.size;
+  const silhouette = silhouetteOf(canvas, shadow);
+  const line = new Float32Array(width);
+  for (let y = 0; y < height; y++) {
+    const fade = shadow.fades ? 1 - ramp(y, ...shadow.fades) : 1;
+    if (y % SHADOW_ROWS === 0) readRow(silhouette, y, 0, width, line);
+    setRow(scene, canvas.pixels, y * width, line, shadow.depth * fade);
+  }
+}
+
+function setRow(
+  scene: Int32Array,
+  pixels: Int32Array,
+  start: number,
+  shadow: Float32Array,
+  strength: number,
+): void {
+  for (let x = 0, at = start; x < shadow.length; x++, at++) {
+    const painted = pixels[at]!;
+    const alpha = painted >>> 24;
+    if (alpha === 255) {
+      scene[at] = painted;
+    } else if (alpha > 0 || shadow[x]! > 1) {
+      const behind = shaded(scene[at]!, (shadow[x]! * strength) | 0);
+      scene[at] = (painted + mixed(behind, 0, alpha && alpha + 1)) | 0;
+    }
+  }
+}
+
 /** Sets what was painted in front of a backdrop of the same size, as a JPEG. */
 export async function photograph(
   canvas: Canvas,
   backdrop: Bitmap,
   shadow: CastShadow,
 ): Promise<Picture> {
-  const { pixels, size } = canvas;
-  const { width, height } = size;
+  const { size } = canvas;
   const picture = { ...size, data: backdrop.data.slice() };
-  const scene = packed(picture);
-  const silhouette = silhouetteOf(canvas, shadow);
-  const line = new Float32Array(width);
-  for (let y = 0; y < height; y++) {
-    const strength =
-      shadow.depth * (shadow.fades ? 1 - ramp(y, ...shadow.fades) : 1);
-    readRow(silhouette, y, 0, width, line);
-    for (let x = 0, at = y * width; x < width; x++, at++) {
-      const painted = pixels[at]!;
-      const depth = (line[x]! * strength) | 0;
-      if (painted === 0 && depth === 0) continue;
-      const behind = shaded(scene[at]!, depth);
-      scene[at] = painted + mixed(behind, 0, (painted >>> 24) + 1);
-    }
-  }
+  setOn(packed(picture), canvas, shadow);
   // The media store encodes it again, so nothing is spent on making it small.
   const bytes = await fromBitmap(picture)
     .removeAlpha()

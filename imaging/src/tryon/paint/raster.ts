@@ -9,10 +9,23 @@ import type { Mark, Panel, Projection } from './panel';
 import { type Bump, lightOn } from './relief';
 import { PIXELS_PER_CM } from './stage';
 
+interface Run {
+  y: number;
+  from: number;
+  to: number;
+}
+
+/** The picture, and which of its pixels the panels in front have covered. */
+interface View extends Size {
+  hidden: Uint8Array;
+}
+
 /** A panel worked out over the picture's pixels. */
 export interface Raster {
   panel: Panel;
   coverage: Field;
+  /** The stretches of it that nothing in front hides. */
+  runs: Run[];
   shadow: Field | null;
   light: Field;
   /** The texture's x and y at each place. */
@@ -26,7 +39,7 @@ const SHADOW = { sharpest: 2, softest: 4, perSide: 1 / 40 };
 /** A blurred shape reaches this many cells past its outline. */
 const BLUR_REACH = 4;
 /** The warp is smooth, so it is worked out this sparsely and interpolated. */
-const WARP_CELL = 12;
+const WARP_CELL = 14;
 /** Pixels left round a form, for its light to be carried past its edge. */
 const FORM_MARGIN = 8;
 
@@ -81,16 +94,48 @@ function warpOver(
   return { across, down };
 }
 
+/** What shows of a coverage. If it is opaque, it then hides what is behind it. */
+function runsOf(
+  { data, width, box }: Field,
+  view: View,
+  opaque: boolean,
+): Run[] {
+  const { hidden } = view;
+  const right = box.left + box.width;
+  const runs: Run[] = [];
+  for (let y = box.top; y < box.top + box.height; y++) {
+    const row = (y - box.top) * width - box.left;
+    const start = y * view.width;
+    for (let x = box.left; x < right; x++) {
+      const from = x;
+      for (; x < right && data[row + x]! > 0 && hidden[start + x] === 0; x++) {
+        if (opaque && data[row + x] === 1) hidden[start + x] = 1;
+      }
+      if (x > from) runs.push({ y, from, to: x });
+    }
+  }
+  return runs;
+}
+
+/** Null when none of it shows. Panels must come from the front backwards. */
 export function rasterise(
   panel: Panel,
   project: Projection,
-  picture: Size,
-): Raster {
+  picture: View,
+): Raster | null {
   const toPixels = (outlines: readonly Outline[] = []): Outline[] =>
     outlines.map(outline => outline.map(project));
   const [outlines, holes] = [toPixels(panel.outlines), toPixels(panel.holes)];
   const form = [...outlines, ...toPixels(panel.form)];
   const box = pixelsAround(outlines, 1, picture);
+  const coverage = coverageOf(box, 1, outlines, holes);
+  // Only what is unshaded is a cut-out with clear parts.
+  const runs = runsOf(
+    coverage,
+    picture,
+    panel.roundness > 0 && panel.fadeIn !== 'panel',
+  );
+  if (runs.length === 0) return null;
   const bumps = (panel.bumps ?? []).map(({ centre, spread, height }): Bump => ({
     centre: project(centre),
     spread: [spread[0] * PIXELS_PER_CM, spread[1] * PIXELS_PER_CM],
@@ -113,7 +158,8 @@ export function rasterise(
   );
   return {
     panel,
-    coverage: coverageOf(box, 1, outlines, holes),
+    coverage,
+    runs,
     shadow:
       panel.shadow > 0 ? softened(picture, shadowCell, outlines, holes) : null,
     light:

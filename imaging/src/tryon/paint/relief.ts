@@ -13,10 +13,10 @@ export interface Bump {
 }
 
 /** A form is modelled on a grid about this many cells square, whatever its size. */
-const GRID = 70;
-const SWEEPS = 36;
-/** Over-relaxation: near the best for shapes some 40 cells wide. */
-const OVERSHOOT = 1.82;
+const GRID = 48;
+const SWEEPS = 24;
+/** Over-relaxation: near the best for shapes some 30 cells wide. */
+const OVERSHOOT = 1.76;
 /** A body is about this deep for its width. */
 const DEPTH = 0.85;
 /** The unit vector towards the lamp: above, to the left and in front. */
@@ -65,7 +65,7 @@ function emboss(field: Field, bumps: readonly Bump[]): Float32Array {
     centre: number,
     spread: number,
   ): Float32Array =>
-    Float32Array.from({ length: count }, (_, at) =>
+    new Float32Array(count).map((_, at) =>
       Math.exp(-(((start + (at + 0.5) * cell - centre) / spread) ** 2)),
     );
   for (const bump of bumps) {
@@ -90,7 +90,7 @@ export function lightOn(
   const cell = clamp(
     Math.round(Math.sqrt(box.width * box.height) / GRID),
     2,
-    5,
+    6,
   );
   const inside = coverageOf(box, cell, form);
   const squares = inflate(inside.data, inside.width);

@@ -62,7 +62,11 @@ export async function layFlat(
     : [];
   const canvas = new Canvas(size);
   canvas.paint(
-    await Promise.all(pieces.map(piece => lay(piece, card ? ON_MAT : SQUARE))),
+    [
+      await Promise.all(
+        pieces.map(piece => lay(piece, card ? ON_MAT : SQUARE)),
+      ),
+    ],
     point => point,
   );
   return photograph(canvas, await backdrop(size, ...frame), ON_THE_TABLE);

@@ -70,10 +70,9 @@ async function onCard(plies: Ply[], pieces: Piece[]): Promise<Picture> {
   );
   const canvas = new Canvas(CARD);
   const aside = FIGURE_MIDDLE - PICTURE.width / 2;
-  for (const ply of plies)
-    canvas.paint(ply, point => moved(onStage(posed(point)), [aside, 0]));
+  canvas.paint(plies, point => moved(onStage(posed(point)), [aside, 0]));
   canvas.paint(
-    pieces.map((piece, index) => onTile(piece, tiles[index]!)),
+    [pieces.map((piece, index) => onTile(piece, tiles[index]!))],
     point => point,
   );
   return photograph(canvas, await page, ON_THE_WALL);
@@ -90,8 +89,8 @@ export async function portrait(
   );
   if (card) return onCard(plies, pieces);
   const canvas = new Canvas(PICTURE);
-  for (const ply of plies) canvas.paint(ply, point => onStage(posed(point)));
-  canvas.paint(setBeside(unworn), onStage);
+  canvas.paint(plies, point => onStage(posed(point)));
+  canvas.paint([setBeside(unworn)], onStage);
   return photograph(
     canvas,
     await backdrop(PICTURE, alcove(PICTURE.width / 2)),

@@ -1,6 +1,6 @@
 import { spaced } from '../../maths/numbers';
 import { type Point, within } from '../../maths/points';
-import { commonest, dabberOf, unlikeness } from '../cloth/colours';
+import { chromaOf, commonest, dabberOf, unlikeness } from '../cloth/colours';
 import { swatchOf } from '../cloth/swatch';
 import type { ShoeCut } from '../kinds/shoes';
 import type { ShoeMaterial } from '../kinds/shoeUppers';
@@ -19,8 +19,10 @@ import type { Piece } from './fitting';
 const PAIR = 30;
 /** How unlike the upper another material's colour is, at least. */
 const DISTINCT = 1.5;
-/** The least share of the photo that is trim, and of its lower edge that is sole. */
-const LEAST_SHARE = { trim: 0.03, sole: 0.16 };
+/** The least share of the photo that is trim or pale laces, and of its lower edge that is sole. */
+const LEAST_SHARE = { trim: 0.03, laces: 0.07, sole: 0.16 };
+/** A second dye has this much more chroma than the upper. A tan lining has not. */
+const VIVID = 0.17;
 /** Cells above the outline's lower edge where the sole is looked for. */
 const SOLE_HEIGHTS = [2, 4, 6];
 /** In 256ths: a leather sole's shade, and the white in laces and in a pale sole, which lay in shadow. */
@@ -45,7 +47,7 @@ function contrast(
 export function materialsOf(
   piece: Piece,
   cut: ShoeCut,
-): Record<ShoeMaterial, Material> {
+): Record<ShoeMaterial, Material> & { isTwoTone: boolean } {
   const { mask } = piece.cloth;
   const upper = swatchOf(piece, PAIR);
   const dab = dabberOf(piece.cloth, 1 / 2);
@@ -59,11 +61,20 @@ export function materialsOf(
   const sole = edge && mixed(edge, WHITE, TINTS.paleSole);
   const all = mask.pointsWhere(() => true, 4).map(dab);
   const tonal = mixed(upper.colour, WHITE, TINTS.laces);
+  const vivid = all.filter(
+    colour => chromaOf(colour) > VIVID + chromaOf(upper.colour),
+  );
+  const accent =
+    vivid.length > LEAST_SHARE.trim * all.length
+      ? commonest(vivid).colour
+      : null;
+  const second = contrast(all, upper.colour, LEAST_SHARE.laces);
   return {
+    isTwoTone: accent !== null,
     upper,
     sole:
       sole ?? (cut.rubber ? upper.colour : shaded(upper.colour, TINTS.leather)),
-    trim: contrast(all, upper.colour, LEAST_SHARE.trim) ?? tonal,
-    laces: sole ?? tonal,
+    trim: accent ?? contrast(all, upper.colour, LEAST_SHARE.trim) ?? tonal,
+    laces: (second && sole) ?? tonal,
   };
 }

@@ -41,7 +41,9 @@ const SHAFTS: Partial<Record<Length, number>> = {
 };
 /** In centimetres: between eyelets, half the way across, and a lace's width. */
 const LACES = { spacing: 1.45, across: [1.35, -0.45], width: 0.36 } as const;
+/** In centimetres: the band at the top of a boot, and the edging of a strap. */
 const CUFF = 3;
+const PIPING = 1;
 const STRONGEST_SHINE = 0.34;
 
 export interface Shoes {
@@ -71,11 +73,18 @@ function lacesUpTo(height: number): Mark<ShoeMaterial>[] {
   ];
 }
 
-function detailsOf({ details }: ShoeCut, height: number): Mark<ShoeMaterial>[] {
+function detailsOf(
+  { details, upper }: ShoeCut,
+  height: number,
+  isTwoTone: boolean,
+): Mark<ShoeMaterial>[] {
   const marks: Record<ShoeCut['details'][number], Mark<ShoeMaterial>[]> = {
     laces: lacesUpTo(height),
     'toe-cap': [inked(TOE_CAP, 'sole')],
-    flash: [inked(FLASH, 'trim')],
+    flash: isTwoTone ? [inked(FLASH, 'trim')] : [],
+    piping: isTwoTone
+      ? [inked(bands(upperOf(upper).outlines, PIPING), 'trim')]
+      : [],
     gusset: [shade(GUSSET, 0.45)],
     cuff: [inked([oval([0, -height], 4 * CUFF, CUFF)], 'trim', 0.9)],
   };
@@ -111,6 +120,7 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
   const lowered = (by: number): Outline[] =>
     tread.map(outline => outline.map(point => moved(point, [0, by])));
 
+  const { isTwoTone, ...materials } = materialsOf(piece, cut);
   const sole: Part<ShoeMaterial> = {
     of: 'sole',
     outlines: spaced(0, cut.sole, 3).flatMap(lowered),
@@ -123,10 +133,9 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
     marks: [
       ...marks,
       gleam([...TOE_SHINE, ...shin], cut.gloss * STRONGEST_SHINE, 1),
-      ...detailsOf(cut, height),
+      ...detailsOf(cut, height, isTwoTone),
     ],
   };
-  const materials = materialsOf(piece, cut);
   const onFeet = (parts: Part<ShoeMaterial>[]): Ply[] =>
     SIDES.flatMap(side => sketch(parts, materials, onAnkle(build, side)));
   return {

@@ -27,7 +27,7 @@ export async function generateTryOn(
   const figure = await imaging.dress(pieces, options, job.signal);
   const jpeg = await toJpeg(figure.bytes);
   const outfit = listWords(pieces.map(({ type }) => typeNoun(type)));
-  const prompt = `Turn this shop-window figure into a full-length studio photograph of an adult of the same build and skin tone, standing in soft daylight against a plain backdrop. They wear exactly these clothes: the ${outfit}. Keep each piece's colour, pattern, print, length and cut. Add no other clothes and no text.`;
+  const prompt = `Turn this illustrated figure into a full-length studio photograph of an adult of the same size, shape, skin tone and hair or headscarf, standing in soft daylight against a plain backdrop. They wear exactly these clothes: the ${outfit}. Keep each piece's colour, pattern, print, length and cut. Add no other clothes and no text.`;
   const size = '1024x1536';
   const bytes = await editImage(settings, { prompt, jpeg, size }, job);
   return { bytes, source: 'model' };
