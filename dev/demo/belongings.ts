@@ -111,8 +111,10 @@ const DETAILS: Record<string, Pick<DemoBelonging, 'unusedFor' | 'fields'>> = {
     unusedFor: 118,
     fields: { maintenanceNote: 'Tyres at 4.5 bar. Oil the chain monthly.' },
   },
-  'Two-person tent': { fields: { status: 'lent' } },
-  Skis: { fields: { status: 'for_sale' } },
+  'Two-person tent': { fields: { lentTo: 'Next door' } },
+  'Dining chair': { fields: { quantity: 4 } },
+  'Smart bulbs': { fields: { quantity: 5 } },
+  Skis: { fields: { status: 'for_sale', place: 'Top shelf' } },
   Skateboard: { fields: { status: 'for_sale' } },
   Violin: { unusedFor: 210 },
   'Grandmother’s clock': {

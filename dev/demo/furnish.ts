@@ -80,6 +80,12 @@ function paperwork(idOf: (name: string) => string): Change[] {
     create('lists', {
       type: 'report',
       title: 'Contents insurance',
+      policy: {
+        holder: 'Demo owner',
+        address: '1 Example Street\nExampletown',
+        insurer: null,
+        number: 'HC-204817',
+      },
       entries: entries(
         ...BELONGINGS.filter(({ price }) => price >= 700).map(
           ({ name }) => name,

@@ -11,6 +11,7 @@ import {
   complete,
   contentsOf,
   listCsv,
+  picturesPrinted,
   removeLines,
   reopen,
   reportHtml,
@@ -42,7 +43,7 @@ function listIn({ tables }) {
 
 function printed(contents) {
   const pictures = new Map(
-    contents.lines.map(line => [line.itemId, line.photoKeys[0]]),
+    [...picturesPrinted(contents).keys()].map(key => [key, key]),
   );
   const options = { locale: 'en-US', owner: 'owner@example.com', pictures };
   return [listCsv(contents), reportHtml(contents, options)];
@@ -64,7 +65,9 @@ async function listed(type) {
     name: 'Camera',
     status: 'stored',
     categoryId: electronics.id,
+    quantity: 2,
     photoKeys: [await uploadPhoto(owner)],
+    papers: [{ key: await uploadPhoto(owner) }],
   });
   const lamp = await owner.add('/items', { ...bought, name: 'Lamp' });
   const headphones = await owner.add('/items', { name: 'Headphones' });
@@ -112,10 +115,14 @@ describe.each(['A then B', 'B then A'])('phones that sync %s', order => {
       remove('items', camera.id),
     ]);
     expect(printed(await meet(a, b))).toEqual(report);
-    const photo = `/media/${camera.photoKeys[0]}`;
-    expect((await owner.get(photo)).status).toBe(200);
+    const files = [camera.photoKeys[0], camera.papers[0].key];
+    const statuses = () =>
+      Promise.all(
+        files.map(async key => (await owner.get(`/media/${key}`)).status),
+      );
+    expect(await statuses()).toEqual([200, 200]);
     await owner.delete(`/lists/${list.id}`);
-    expect((await owner.get(photo)).status).toBe(404);
+    expect(await statuses()).toEqual([404, 404]);
   });
 
   it.each(['before', 'after'])(

@@ -6,7 +6,7 @@ import { CONDITION_LABELS } from '../browse';
 import type { AmountField, Contents } from './contents';
 import type { Line } from './lines';
 
-type Column = (line: Line, list: ItemList) => string | null;
+type Column = (line: Line, list: ItemList) => string | number | null;
 
 const yesOrNo = (yes: boolean): string => (yes ? 'Yes' : 'No');
 
@@ -33,13 +33,23 @@ const COLUMNS = {
   'Replacement is an estimate': line =>
     yesOrNo(line.replacementIsEstimate && line.replacementCostMinor !== null),
   Currency: line => line.currency,
-  'Missing proof': line => line.missing.join(', '),
+  Quantity: line => line.quantity,
+  Place: line => line.place,
+  Papers: line => line.papers.map(paper => paper.name).join('; '),
   Recipient: (_, list) => list.recipient,
   'Donation date': (_, list) => list.date,
 } satisfies Record<string, Column>;
 
 const HEADINGS: Record<ListType, (keyof typeof COLUMNS)[]> = {
-  moving: ['Name', 'Room', 'Box label', 'Value', 'Currency', 'Packed'],
+  moving: [
+    'Name',
+    'Room',
+    'Box label',
+    'Value',
+    'Currency',
+    'Packed',
+    'Quantity',
+  ],
   donation: [
     'Name',
     'Category',
@@ -50,6 +60,7 @@ const HEADINGS: Record<ListType, (keyof typeof COLUMNS)[]> = {
     'Currency',
     'Recipient',
     'Donation date',
+    'Quantity',
   ],
   report: [
     'Name',
@@ -66,7 +77,9 @@ const HEADINGS: Record<ListType, (keyof typeof COLUMNS)[]> = {
     'Replacement cost',
     'Replacement is an estimate',
     'Currency',
-    'Missing proof',
+    'Quantity',
+    'Place',
+    'Papers',
   ],
 };
 

@@ -6,4 +6,5 @@ export * from './labels';
 export type { Line, ListSource } from './lines';
 export { missingProof } from './proof';
 export { reportHtml } from './report/page';
+export { picturesPrinted } from './report/pictures';
 export { listSummary } from './summary';

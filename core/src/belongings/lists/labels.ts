@@ -1,5 +1,5 @@
 import { formatDay, localDay } from '../../basics/dates';
-import type { ItemList, ListType } from '../../schemas';
+import type { ItemList, ListType, Policy } from '../../schemas';
 
 export const LIST_TYPE_LABELS: Record<ListType, string> = {
   moving: 'Moving list',
@@ -22,4 +22,18 @@ export function particularsOf(list: ItemList): string[] {
     ...(recipient ? [`To ${recipient}`] : []),
     ...(day ? [`${state} ${formatDay(day)}`] : []),
   ];
+}
+
+export const POLICY_LABELS: Record<keyof Policy, string> = {
+  holder: 'Policyholder',
+  address: 'Address',
+  insurer: 'Insurer',
+  number: 'Policy number',
+};
+
+/** Whose report it is, in a line. Empty while it does not say. */
+export function policyLine({ policy }: ItemList): string {
+  return [policy?.holder, policy?.number && `Policy ${policy.number}`]
+    .filter(Boolean)
+    .join(' · ');
 }

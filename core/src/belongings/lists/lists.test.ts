@@ -13,6 +13,7 @@ import {
   listCsv,
   listSummary,
   nextBoxLabel,
+  picturesPrinted,
   reportHtml,
   totalsOf,
 } from '.';
@@ -96,10 +97,10 @@ describe('a moving list', () => {
 
   test('exports name, room, box label and value', () => {
     expect(listCsv(move).split('\r\n')).toEqual([
-      '\uFEFFName,Room,Box label,Value,Currency,Packed',
-      'Lamp,Attic,Box 2,40.00,USD,Yes',
-      'Camera,Study,Box 10,600.00,USD,No',
-      'Vase,,,4800,JPY,No',
+      '\uFEFFName,Room,Box label,Value,Currency,Packed,Quantity',
+      'Lamp,Attic,Box 2,40.00,USD,Yes,1',
+      'Camera,Study,Box 10,600.00,USD,No,1',
+      'Vase,,,4800,JPY,No,1',
       '',
     ]);
   });
@@ -150,33 +151,104 @@ describe('a donation', () => {
   });
 });
 
-test('an insurance report goes by room, and marks estimates and gaps', () => {
+test('an insurance report goes by room, marks estimates, and keeps gaps for the owner', () => {
   const report = listOf('report', [[vase], [camera], [lamp]]);
   expect(rowsOf(listCsv(report))).toMatchObject([
-    { Name: 'Lamp', Room: 'Attic', 'Missing proof': '' },
+    { Name: 'Lamp', Room: 'Attic' },
     {
       Name: 'Camera',
       'Value is an estimate': 'No',
       'Replacement cost': '1000.00',
       'Replacement is an estimate': 'Yes',
-      'Missing proof': 'photo, serial number',
     },
     { Name: 'Vase', 'Value is an estimate': 'Yes' },
   ]);
   const page = reportHtml(report, options);
   expect(page).toContain('est.</i> ¥4,800');
-  expect(page).toContain('No photo or serial number on record');
+  expect(report.lines[1].missing).toEqual(['photo', 'serial number']);
+  expect(page + listCsv(report)).not.toMatch(/proof|serial number/);
+});
+
+const textOf = (page: string) =>
+  page.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+
+test('an insurance report names the policy, sums each room and files the papers', () => {
+  const chairs = itemNamed('Chair', {
+    ...bought(300, TODAY),
+    quantity: 6,
+    roomId: 'attic',
+    papers: [
+      { key: 'slip', name: 'Till slip', type: 'photo' },
+      { key: 'order', name: 'Order 17', type: 'pdf' },
+    ],
+  });
+  const policy = {
+    holder: 'The owner',
+    address: '1 High Street',
+    insurer: null,
+    number: 'HC-42',
+  };
+  const report = listOf('report', [[camera], [lamp], [chairs]], { policy });
+  expect(Object.fromEntries(picturesPrinted(report))).toEqual({
+    lamp: 'tile',
+    slip: 'full',
+  });
+
+  const pictures = new Map([['slip', 'SLIP']]);
+  const page = reportHtml(report, { ...options, pictures });
+  expect(page).toContain('base64,SLIP');
+  for (const text of [
+    'Policyholder The owner Address 1 High Street Policy number HC-42',
+    'Attic 2 7 $340.00 $340.00',
+    'Total 3 8 $1,340.00 $940.00',
+    '2 papers in the appendix 6 ',
+    '1. Chair Till slip',
+    '1 Chair Order 17 PDF',
+  ])
+    expect(textOf(page)).toContain(text);
+  expect(rowsOf(listCsv(report))[0]).toMatchObject({
+    Quantity: '6',
+    Papers: 'Till slip; Order 17',
+  });
+});
+
+test('a long report prints small photos, and the receipts of its 100 dearest items', () => {
+  const books = Array.from({ length: 201 }, (_, price): Listed => [
+    itemNamed(`Book ${price}`, {
+      ...bought(price, TODAY),
+      photoKeys: [`photo ${price}`],
+      papers: [{ key: `slip ${price}`, name: 'Receipt', type: 'photo' }],
+    }),
+  ]);
+  const sizes = picturesPrinted(listOf('report', books));
+  expect(
+    ['photo 0', 'slip 100', 'slip 101'].map(key => sizes.get(key)),
+  ).toEqual(['thumb', undefined, 'full']);
 });
 
 test.each(['moving', 'donation', 'report'] as const)(
   'hostile text stays text in a %s list',
   type => {
     const tag = '<img src=x onerror=alert(1)>';
-    const marked = itemNamed(tag, { brand: tag, model: tag, serial: tag });
+    const marked = itemNamed(tag, {
+      brand: tag,
+      model: tag,
+      serial: tag,
+      papers: [{ key: 'key', name: tag, type: 'pdf' }],
+    });
     const contents = listOf(
       type,
       [[marked, { boxLabel: tag }], [itemNamed('=1+1')]],
-      { title: `</title>${tag}`, recipient: tag },
+      {
+        title: `</title>${tag}`,
+        recipient: tag,
+        policy: {
+          holder: `'}</style>${tag}`,
+          address: tag,
+          insurer: tag,
+          number: tag,
+        },
+      },
     );
     expect(rowsOf(listCsv(contents))).toMatchObject([
       { Name: tag },

@@ -9,8 +9,9 @@ import type { Line } from './lines';
 const MAX_LINES = 200;
 
 function lineText(line: Line, locale: string): string {
-  const { name, valueMinor, currency } = line;
-  const bullet = `${line.packed ? '✓' : '•'} ${name}`;
+  const { name, quantity, valueMinor, currency } = line;
+  const times = quantity > 1 ? ` ×${quantity}` : '';
+  const bullet = `${line.packed ? '✓' : '•'} ${name}${times}`;
   if (valueMinor === null) return bullet;
   const value = formatMoney(valueMinor, currency, locale);
   return `${bullet}: ${value}${line.valueIsEstimate ? ' (estimate)' : ''}`;

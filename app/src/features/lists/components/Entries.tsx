@@ -27,6 +27,7 @@ import { LIST_LOOKS } from '../listTypes';
 
 import { EntryRow } from './EntryRow';
 import { ListOverview } from './ListOverview';
+import { PolicyCard } from './PolicyCard';
 
 interface Props {
   contents: Contents;
@@ -44,6 +45,7 @@ export function Entries({ contents, shown, selection }: Props): ReactElement {
   const header = (
     <Stack gap="md">
       <ListOverview contents={contents} />
+      {list.type === 'report' && <PolicyCard list={list} />}
       {unproven > 0 && (
         <Banner
           tone="warning"

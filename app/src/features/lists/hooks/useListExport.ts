@@ -5,6 +5,7 @@ import {
   type Contents,
   listCsv,
   listSummary,
+  picturesPrinted,
   reportHtml,
 } from '@almirah/core/belongings/lists';
 
@@ -31,7 +32,7 @@ export interface ListExport {
 const PICTURE_BATCH = 24;
 
 export function useListExport(contents: Contents): ListExport {
-  const { list, lines } = contents;
+  const { list } = contents;
   const { device, files, printer, sharing } = useServices();
   const { locale } = device;
   const { pictures, filePath } = useAccount();
@@ -43,12 +44,10 @@ export function useListExport(contents: Contents): ListExport {
   // Only the title's words, since a file name cannot hold every sign.
   const name = wordsOf(list.title).join(' ').slice(0, 60) || 'List';
 
-  async function readThumbnails(
+  async function readPictures(
     signal: AbortSignal,
   ): Promise<{ found: Map<string, string>; lacking: number }> {
-    const wanted = lines.flatMap(({ itemId, photoKeys: [key] }) =>
-      key ? { itemId, key } : [],
-    );
+    const wanted = [...picturesPrinted(contents)];
     const found = new Map<string, string>();
     for (
       let at = 0;
@@ -57,9 +56,9 @@ export function useListExport(contents: Contents): ListExport {
     ) {
       setProgress(at / wanted.length);
       await Promise.allSettled(
-        wanted.slice(at, at + PICTURE_BATCH).map(async ({ itemId, key }) => {
-          const path = await pictures.pathOf(key, 'thumb', signal);
-          found.set(itemId, await files.readBase64(path));
+        wanted.slice(at, at + PICTURE_BATCH).map(async ([key, size]) => {
+          const path = await pictures.closestPath(key, size, signal);
+          if (path) found.set(key, await files.readBase64(path));
         }),
       );
     }
@@ -69,7 +68,7 @@ export function useListExport(contents: Contents): ListExport {
 
   const printing = useRequest(
     async signal => {
-      const { found, lacking } = await readThumbnails(signal);
+      const { found, lacking } = await readPictures(signal);
       if (signal.aborted) return;
       const path = filePath('list.pdf');
       await printer.writePdf(

@@ -3,6 +3,7 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
+import { maxBy } from 'es-toolkit/array';
 import { useFormik } from 'formik';
 
 import { formatDay } from '@almirah/core/basics/dates';
@@ -19,6 +20,7 @@ import {
   TextField,
 } from '../../../components';
 import { useRow, useRows, useSave, useToday } from '../../../hooks';
+import { PolicyFields } from '../components/PolicyFields';
 import { LIST_LOOKS } from '../listTypes';
 
 /** With an `id` it edits that list. A new one starts with `itemIds` on it. */
@@ -38,6 +40,10 @@ export function ListFormScreen({ route }: Props): ReactElement {
   // As it was when opened, so that only what is changed here is saved.
   const [list] = useState(useRow('lists', id));
   const owned = useRows('items').filter(isOwned);
+  const lastInsured = maxBy(
+    useRows('lists').filter(other => other.type === type && other.policy),
+    other => Date.parse(other.createdAt),
+  );
   const { word, purpose } = LIST_LOOKS[type];
   const usualTitle = `${word}, ${formatDay(today, 'longMonthYear')}`;
   const startsEmpty = !list && !itemIds && owned.length > 0;
@@ -47,13 +53,15 @@ export function ListFormScreen({ route }: Props): ReactElement {
       title: list?.title ?? '',
       recipient: list?.recipient ?? '',
       date: list?.date ?? null,
+      policy: (list ?? lastInsured)?.policy ?? null,
       everything: startsEmpty && type === 'report',
     },
-    async onSubmit({ title, recipient, date, everything }) {
+    async onSubmit({ title, recipient, date, policy, everything }) {
       const fields = {
         title: title.trim() || usualTitle,
         recipient: recipient.trim() || null,
         date,
+        policy,
       };
       if (list) {
         const change = diff('lists', list, fields);
@@ -114,6 +122,12 @@ export function ListFormScreen({ route }: Props): ReactElement {
           />
         )}
       </Card>
+      {type === 'report' && (
+        <PolicyFields
+          policy={values.policy}
+          onChange={policy => setFieldValue('policy', policy)}
+        />
+      )}
       {startsEmpty && type !== 'donation' && (
         <Card>
           <SwitchRow

@@ -1,6 +1,6 @@
 import { formatDay } from '../../../basics/dates';
 import { formatMoney } from '../../../basics/money';
-import { listWords } from '../../../basics/text';
+import { formatCount, plural } from '../../../basics/text';
 import type { ListType } from '../../../schemas';
 import { CONDITION_LABELS } from '../../browse';
 import type { AmountField } from '../contents';
@@ -12,8 +12,14 @@ export interface ReportOptions {
   locale: string;
   /** The owner's e-mail address. */
   owner: string;
-  /** Thumbnails in base 64, by item id. */
+  /** Those of `picturesPrinted` that could be had, in base 64. */
   pictures: ReadonlyMap<string, string>;
+}
+
+export interface Printing extends ReportOptions {
+  columns: Column[];
+  /** What the appendix, or a claim, calls each line. */
+  numbers: ReadonlyMap<Line, string>;
 }
 
 export interface Column {
@@ -22,7 +28,10 @@ export interface Column {
   width?: number;
   /** Set on columns of money, which are totalled. */
   amount?: AmountField;
-  cell(line: Line, options: ReportOptions): Content;
+  isCount?: boolean;
+  /** Set on a column that is left out unless some line needs it. */
+  isNeededBy?(line: Line): boolean;
+  cell(line: Line, printing: Printing): Content;
 }
 
 export const ESTIMATE_MARK = 'est.';
@@ -39,7 +48,7 @@ function money(heading: string, amount: AmountField): Column {
   return {
     heading,
     amount,
-    width: 82,
+    width: 74,
     cell(line, { locale }) {
       const minor = line[amount];
       if (minor === null) return UNKNOWN;
@@ -52,15 +61,26 @@ function money(heading: string, amount: AmountField): Column {
   };
 }
 
+export function image(
+  key: string | undefined,
+  { pictures }: Printing,
+): Content {
+  const base64 = key && pictures.get(key);
+  return base64 && markup`<img alt="" src="data:image/jpeg;base64,${base64}">`;
+}
+
+export const NUMBER: Column = {
+  heading: 'No.',
+  width: 22,
+  cell: (line, { numbers }) =>
+    markup`<span class="quiet number">${numbers.get(line)}</span>`,
+};
+
 const picture: Column = {
   heading: '',
-  width: 42,
-  cell({ itemId }, { pictures }) {
-    const base64 = pictures.get(itemId);
-    return base64
-      ? markup`<img class="picture" alt="" src="data:image/jpeg;base64,${base64}">`
-      : markup`<span class="picture"></span>`;
-  },
+  width: 52,
+  cell: ({ photoKeys: [key] }, printing) =>
+    markup`<span class="picture">${image(key, printing)}</span>`,
 };
 
 const tick: Column = {
@@ -72,38 +92,61 @@ const tick: Column = {
 
 const description: Column = {
   heading: 'Item',
-  cell({ name, brand, model, serial, condition, missing }) {
+  cell({ name, brand, model, serial, condition, papers }) {
     const make = [brand, model].filter(Boolean).join(' ');
     const state = `${CONDITION_LABELS[condition]} condition`;
     return [
       markup`<b>${typed(name)}</b>`,
       markup`<small>${joined([typed(make), state], ' · ')}</small>`,
       serial && markup`<small>Serial ${typed(serial)}</small>`,
-      missing.length > 0 &&
-        markup`<small class="missing">No ${listWords(missing, 'or')} on record</small>`,
+      papers.length > 0 &&
+        markup`<small class="papers">${plural(papers.length, 'paper')} in the appendix</small>`,
     ];
   },
 };
 
+const quantity: Column = {
+  heading: 'Qty',
+  width: 32,
+  isCount: true,
+  isNeededBy: line => line.quantity > 1,
+  cell: line => formatCount(line.quantity),
+};
+
 const bought: Column = {
   heading: 'Bought',
-  width: 68,
+  width: 64,
+  isNeededBy: line => line.purchaseDate !== null,
   cell: ({ purchaseDate }) =>
     purchaseDate ? formatDay(purchaseDate) : UNKNOWN,
 };
-const paid = money('Paid', 'purchasePriceMinor');
+
+const paid: Column = {
+  ...money('Paid', 'purchasePriceMinor'),
+  isNeededBy: line => line.purchasePriceMinor !== null,
+};
 
 export const COLUMNS: Record<ListType, Column[]> = {
   moving: [
     tick,
     { heading: 'Item', cell: line => markup`<b>${typed(line.name)}</b>` },
+    quantity,
     { heading: 'Room', width: 120, cell: line => typed(line.room) },
     money('Value', 'valueMinor'),
   ],
-  donation: [picture, description, bought, paid, money('Value', 'valueMinor')],
-  report: [
+  donation: [
     picture,
     description,
+    quantity,
+    bought,
+    paid,
+    money('Value', 'valueMinor'),
+  ],
+  report: [
+    NUMBER,
+    picture,
+    description,
+    quantity,
     bought,
     paid,
     money('Current value', 'valueMinor'),

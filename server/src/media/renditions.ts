@@ -1,0 +1,32 @@
+import { MAX_PDF_BYTES, PDF_TOO_LARGE } from '@almirah/core/schemas';
+import { render } from '@almirah/imaging';
+
+import { HttpError } from '../http/errors';
+
+export type Renditions = Awaited<ReturnType<typeof render>> & {
+  isPdf: boolean;
+};
+
+/** Web shops' invoices may have a byte order mark or blank lines before it. */
+const PDF_HEADER = /^\s*%PDF-/;
+const HEADER_BYTES = 1024;
+
+/** The files to store for an upload. A PDF is never opened, and stays as it came. */
+export async function renditionsOf(upload: Uint8Array): Promise<Renditions> {
+  const bytes = Buffer.from(upload.buffer, upload.byteOffset, upload.length);
+  if (!PDF_HEADER.test(bytes.toString('utf8', 0, HEADER_BYTES))) {
+    return { ...(await render(bytes)), isPdf: false };
+  }
+  if (bytes.length > MAX_PDF_BYTES)
+    throw new HttpError(413, 'too_large', PDF_TOO_LARGE);
+  if (bytes.lastIndexOf('%%EOF') < 0) {
+    throw new HttpError(422, 'broken_pdf', 'This PDF is damaged or cut short');
+  }
+  return {
+    width: 0,
+    height: 0,
+    transparent: false,
+    isPdf: true,
+    files: [['full', bytes]],
+  };
+}
