@@ -3,7 +3,14 @@ import { afterEach } from 'vitest';
 import { atLocalTime } from '../src/basics/dates';
 import type { Home } from '../src/belongings/browse';
 import { valueHome } from '../src/belongings/value';
-import type { Category, Item, Room, ValueMark } from '../src/schemas';
+import {
+  type Category,
+  type Item,
+  itemSchema,
+  type Room,
+  type ValueMark,
+  withDefaults,
+} from '../src/schemas';
 
 export const TODAY = '2027-01-07';
 
@@ -32,46 +39,14 @@ const room = (id: string, name: string): Room => ({ ...record(id), name });
 
 /** Its id is its name, so that a test can name what it expects. */
 export function itemNamed(name: string, fields: Partial<Item> = {}): Item {
-  return {
+  return withDefaults(itemSchema, {
     ...record(name),
     name,
-    kindId: null,
     categoryId: 'other',
-    roomId: null,
-    status: 'active',
-    statusBeforeArchive: null,
-    disposedOn: null,
-    condition: 'good',
-    brand: null,
-    model: null,
-    serial: null,
-    barcode: null,
-    purchaseDate: null,
-    purchasePriceMinor: null,
-    soldPriceMinor: null,
     currency: 'USD',
     lifeYears: 5,
-    residualPct: 10,
-    estValueMinor: null,
-    estConfidence: null,
-    resaleValueMinor: null,
-    resaleConfidence: null,
-    replacementCostMinor: null,
-    replacementConfidence: null,
-    warrantyEnd: null,
-    insuranceNote: null,
-    maintenanceNote: null,
-    resaleNote: null,
-    story: null,
-    sentimental: false,
-    photoKeys: [],
-    touchUps: [],
-    clothing: null,
-    setByOwner: [],
-    lastUsedAt: null,
-    useCount: 0,
     ...fields,
-  };
+  });
 }
 
 export function homeOf(

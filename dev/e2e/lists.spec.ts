@@ -110,6 +110,7 @@ test('an insurance report points out missing proof and prints names as text', as
   await phone.signIn();
   await openLists(phone);
   await press(page, 'New insurance report');
+  await field(page, 'Policy number').fill('HC-42');
   await press(page, 'Save');
   await press(page, 'Review');
   await expect(shown(page, 'No photo')).toBeVisible();
@@ -122,8 +123,13 @@ test('an insurance report points out missing proof and prints names as text', as
   const report = await page.context().newPage();
   await report.setContent((await printing).postData()!);
   await expect(report.getByText(MARKUP)).toBeVisible();
+  await expect(report.getByText('HC-42')).toBeVisible();
   await expect(report.getByRole('row', { name: '電気ケトル' })).toContainText(
     '10 Mar 2020$60.00',
   );
   await expect(report.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+
+  await press(page, 'Back');
+  await choose(page, 'New list', 'Insurance report');
+  await expect(field(page, 'Policy number')).toHaveValue('HC-42');
 });

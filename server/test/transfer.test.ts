@@ -9,6 +9,7 @@ import { ENTITIES } from '@almirah/core/schemas';
 
 import { fileForm } from './support/client';
 import { furnish, sharedServer } from './support/fixtures';
+import { PDF } from './support/pdf';
 
 const server = sharedServer();
 
@@ -23,7 +24,11 @@ async function exportOf(owner) {
 test("the export holds all of one owner's records and pictures, and imports as no change", async () => {
   const [owner, neighbour] = [await server.signIn(), await server.signIn()];
   const [{ keys }] = await Promise.all([furnish(owner), furnish(neighbour)]);
-  await owner.add('/items', { name: '=1+1' });
+  const { key: pdf } = (await owner.upload(PDF)).body;
+  await owner.add('/items', {
+    name: '=1+1',
+    papers: [{ key: pdf, type: 'pdf' }],
+  });
   const read = await exportOf(owner);
 
   for (const entity of ENTITIES) {
@@ -38,7 +43,10 @@ test("the export holds all of one owner's records and pictures, and imports as n
     );
   }
 
+  expect(await read(`pdfs/${pdf}.pdf`)).toEqual(PDF);
+
   const sheet = await read('items.csv');
+  expect(String(sheet)).toContain(`pdfs/${pdf}.pdf`);
   expect(String(sheet)).toContain(`"'=1+1"`);
   expect(String(sheet)).toMatch(
     new RegExp(`,5\\.00,1,[\\d-]+,pictures/${keys.photo}`),

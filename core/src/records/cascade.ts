@@ -44,7 +44,7 @@ export function isGone(
     return false;
   const present =
     target === 'media'
-      ? step.draft.picture(id) === 'present'
+      ? ['present', 'pdf'].includes(step.draft.picture(id))
       : step.draft.get(target, id) !== undefined;
   if (!present) overlookMissing(step, target, id, field);
   return !present;

@@ -11,7 +11,7 @@ import {
 } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
-import { warrantyReminderId } from './ids';
+import { loanReminderId, warrantyReminderId } from './ids';
 import { isPlace } from './namesakes';
 import { referredIds } from './referenceIndex';
 import { idsAt, type Target } from './references';
@@ -63,6 +63,7 @@ function reachOfChange(change: Change, { tables }: Replica): string[] {
   const row = isTableEntity(entity) && tables[entity][id];
   return [
     (op === 'delete' && change.itemId) || id,
+    ...(op === 'update' ? [change.some?.id ?? change.takesBack ?? id] : []),
     ...THINGS.flatMap(target => needs(change, target)),
     // Even the items of frozen entries, which this change may have frozen.
     ...DEFINITIONS[entity].references.flatMap(({ field, within, to }) =>
@@ -95,7 +96,8 @@ const outlineSchema = z.object({
   changes: z.array(
     z
       .object({ op: z.string(), entity: z.string(), id: field.id })
-      .extend({ fields: z.object({ warrantyEnd: z.unknown().optional() }) })
+      .extend({ fields: z.looseObject({}) })
+      .extend({ some: z.object({ id: field.id }).optional() })
       .nullable()
       .catch(null),
   ),
@@ -110,6 +112,8 @@ function idsMadeBy(edit: object): Set<string> {
   ids = new Set();
   for (const change of outlineSchema.safeParse(edit).data?.changes ?? []) {
     if (change?.op === 'create') ids.add(change.id);
+    if (change?.some) ids.add(change.some.id);
+    if (change?.fields.lentUntil) ids.add(loanReminderId(change.id));
     if (change?.fields.warrantyEnd) ids.add(warrantyReminderId(change.id));
   }
   madeIds.set(edit, ids);

@@ -29,4 +29,5 @@ export interface RecordSource {
   picture(key: string): Presence;
 }
 
-export type Presence = 'present' | 'deleted' | 'unknown';
+/** Only the server can tell that a file that is present is a `pdf`. */
+export type Presence = 'present' | 'pdf' | 'deleted' | 'unknown';

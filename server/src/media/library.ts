@@ -2,8 +2,12 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 
 import { newId, notFound } from '@almirah/core/records';
-import type { PictureSize, UploadResponse } from '@almirah/core/schemas';
-import { type Format, formatOf, render } from '@almirah/imaging';
+import {
+  PICTURE_SIDES,
+  type PictureSize,
+  type UploadResponse,
+} from '@almirah/core/schemas';
+import { type Format, formatOf } from '@almirah/imaging';
 
 import { Allowances } from '../db/allowances';
 import type { Database } from '../db/database';
@@ -13,6 +17,7 @@ import { loggable, signedOut, tooManyRequests } from '../http/errors';
 
 import type { MediaFolder } from './folder';
 import { noteLost, standInSideOf } from './lacking';
+import { type Renditions, renditionsOf } from './renditions';
 
 interface LibraryParts {
   database: Database;
@@ -23,16 +28,15 @@ interface LibraryParts {
 
 interface StoredPicture extends UploadResponse {
   bytes: Buffer;
-  format: Format;
+  format: Format | 'pdf';
 }
 
 function rowOf(ownerId: string | SQL, key: string | SQL): SQL | undefined {
   return and(eq(media.ownerId, ownerId), eq(media.key, key));
 }
 
-type Renditions = Awaited<ReturnType<typeof render>>;
-
 function sideOf(picture: Renditions | null): number {
+  if (picture?.isPdf) return PICTURE_SIDES.full;
   return picture ? Math.max(picture.width, picture.height) : 0;
 }
 
@@ -45,7 +49,7 @@ const selectStored = statement(queries =>
     ),
 );
 
-/** Owners' pictures: a row in the database and three files for each. */
+/** Owners' pictures and PDFs: a row in the database, and a file for each size. */
 export class MediaLibrary {
   private readonly parts: LibraryParts;
 
@@ -60,14 +64,15 @@ export class MediaLibrary {
   ): Promise<StoredPicture | null> {
     const { database, folder } = this.parts;
     const [row] = await selectStored(database.queries, { ownerId, key });
-    if (!row) return null;
+    if (!row || (row.isPdf && size !== 'full')) return null;
     const { width, height, transparent, standInSide } = row;
     const bytes = await folder.read(ownerId, key, size);
     if (!bytes) {
       if (standInSide !== 0) await noteLost(database.queries, ownerId, [key]);
       return null;
     }
-    return { key, width, height, bytes, format: formatOf(transparent, size) };
+    const format = row.isPdf ? 'pdf' : formatOf(transparent, size);
+    return { key, width, height, bytes, format };
   }
 
   async read(
@@ -76,7 +81,7 @@ export class MediaLibrary {
     size?: PictureSize,
   ): Promise<Buffer> {
     const picture = await this.find(ownerId, key, size);
-    if (!picture) throw notFound('media');
+    if (!picture || picture.format === 'pdf') throw notFound('media');
     return picture.bytes;
   }
 
@@ -154,7 +159,7 @@ export class MediaLibrary {
     if (!(await allowances.take(name, picturesPerDay, DAY_SECONDS))) {
       throw tooManyRequests('Too many pictures today. The rest go tomorrow.');
     }
-    return render(bytes);
+    return renditionsOf(bytes);
   }
 
   /** Keeps the larger of a phone's copy and whatever is on the disk. */
@@ -174,7 +179,7 @@ export class MediaLibrary {
         .for('update');
       const onDisk = await folder.read(ownerId, key, 'full');
       // A damaged file is as good as none.
-      const held = onDisk && (await render(onDisk).catch(() => null));
+      const held = onDisk && (await renditionsOf(onDisk).catch(() => null));
       const best = sideOf(offered) > sideOf(held) ? offered : held;
       if (!best || locked.length === 0) return null;
 

@@ -17,7 +17,7 @@ export function registerMediaRoutes(api: Api, { media }: ServerContext): void {
     {
       schema: {
         tags,
-        summary: 'Upload a picture',
+        summary: 'Upload a picture or a PDF',
         ...MULTIPART,
         querystring: z.object({ key: field.mediaKey.optional() }),
         response: { 201: uploadResponseSchema },
@@ -35,18 +35,30 @@ export function registerMediaRoutes(api: Api, { media }: ServerContext): void {
     {
       schema: {
         tags,
-        summary: 'Get a picture',
+        summary: 'Get a picture or a PDF',
         params: z.object({ key: field.mediaKey }),
         querystring: z.object({ size: z.enum(PICTURE_SIZES).optional() }),
         response: {
-          200: { content: { 'image/*': { schema: z.unknown() } } },
+          200: {
+            content: {
+              'image/*': { schema: z.unknown() },
+              'application/pdf': { schema: z.unknown() },
+            },
+          },
         },
       },
     },
     async ({ ownerId, params, query }, reply) => {
       const picture = await media.find(ownerId, params.key, query.size);
       if (!picture) throw notFound('media');
-      return reply.type(`image/${picture.format}`).send(picture.bytes);
+      const { key, format, bytes } = picture;
+      if (format !== 'pdf') return reply.type(`image/${format}`).send(bytes);
+      // A PDF can hold scripts, so no browser may show it as a page of this server.
+      return reply
+        .type('application/pdf')
+        .header('content-disposition', `attachment; filename="${key}.pdf"`)
+        .header('content-security-policy', 'sandbox')
+        .send(bytes);
     },
   );
 }

@@ -32,7 +32,7 @@ const selectLines = statement(queries =>
 
 const selectPictures = statement(queries =>
   queries
-    .select({ key: media.key, state: media.state })
+    .select({ key: media.key, state: media.state, isPdf: media.isPdf })
     .from(media)
     .where(and(eq(media.ownerId, given('ownerId')), among(media.key))),
 );
@@ -167,9 +167,10 @@ export class LoadedRecords implements RecordSource {
       ownerId: this.user.id,
       ids: keys,
     });
-    for (const { key, state } of pictures) {
+    for (const { key, state, isPdf } of pictures) {
       if (state === 'writing') continue;
-      this.pictures.set(key, state === 'stored' ? 'present' : 'deleted');
+      const stored = isPdf ? 'pdf' : 'present';
+      this.pictures.set(key, state === 'stored' ? stored : 'deleted');
     }
   }
 }

@@ -62,6 +62,8 @@ async function itemSheet(
       'Last used': item => histories[item.id]?.uses.at(-1) ?? null,
       Photos: item =>
         item.photoKeys.flatMap(key => files.get(key) ?? []).join(' '),
+      Papers: item =>
+        item.papers.flatMap(({ key }) => files.get(key) ?? []).join(' '),
     },
   );
 }
@@ -111,7 +113,8 @@ export async function exportArchive(
     for (const key of keys) {
       const picture = await media.find(ownerId, key);
       if (!picture) continue;
-      const name = `pictures/${key}.${picture.format}`;
+      const folder = picture.format === 'pdf' ? 'pdfs' : 'pictures';
+      const name = `${folder}/${key}.${picture.format}`;
       files.set(key, name);
       await add(name, picture.bytes);
     }

@@ -5,9 +5,7 @@ import {
   isOwned,
   type Item,
   MAX_ITEMS,
-  MAX_PAPERS,
   MAX_PHOTOS,
-  TOO_MANY_PAPERS,
 } from '../../schemas';
 import { shownIn } from '../amounts';
 import { EditError, fieldError } from '../editError';
@@ -23,6 +21,7 @@ import {
   withNamedLabels,
 } from './itemKinds';
 import { followLoan, loanFields, withLentStatus } from './loans';
+import { checkPapers } from './papers';
 import type { Rules } from './types';
 import { withValueEdit } from './valuations';
 import { recordBookEdit, rescaleHistory } from './valuePoints';
@@ -40,8 +39,6 @@ function checkLimits(step: Step, item: Item, isNew: boolean): void {
   if (item.photoKeys.length > MAX_PHOTOS) {
     throw fieldError('photoKeys', `An item holds up to ${MAX_PHOTOS} photos`);
   }
-  if (item.papers.length > MAX_PAPERS)
-    throw fieldError('papers', TOO_MANY_PAPERS);
 }
 
 function statusFields(
@@ -106,6 +103,7 @@ export const itemRules: Rules<'items'> = {
       clothing: clothingOf(step, merged, before),
     };
     checkLimits(step, item, !before);
+    checkPapers(step, item, before);
     checkParting(step, item, before);
     if (before) rescaleHistory(step, item, before.currency);
 

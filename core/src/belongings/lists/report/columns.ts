@@ -28,7 +28,7 @@ export interface Column {
   width?: number;
   /** Set on columns of money, which are totalled. */
   amount?: AmountField;
-  isCount?: boolean;
+  alignsRight?: boolean;
   /** Set on a column that is left out unless some line needs it. */
   isNeededBy?(line: Line): boolean;
   cell(line: Line, printing: Printing): Content;
@@ -108,14 +108,15 @@ const description: Column = {
 const quantity: Column = {
   heading: 'Qty',
   width: 32,
-  isCount: true,
+  alignsRight: true,
   isNeededBy: line => line.quantity > 1,
   cell: line => formatCount(line.quantity),
 };
 
 const bought: Column = {
   heading: 'Bought',
-  width: 64,
+  width: 68,
+  alignsRight: true,
   isNeededBy: line => line.purchaseDate !== null,
   cell: ({ purchaseDate }) =>
     purchaseDate ? formatDay(purchaseDate) : UNKNOWN,

@@ -20,13 +20,13 @@ const SUMMARY_COLUMNS: SummaryColumn[] = [
   {
     heading: 'Items',
     width: 44,
-    isCount: true,
+    alignsRight: true,
     cell: lines => formatCount(lines.length),
   },
   {
     heading: 'Quantity',
     width: 52,
-    isCount: true,
+    alignsRight: true,
     cell: lines => formatCount(sumBy(lines, line => line.quantity)),
   },
 ];

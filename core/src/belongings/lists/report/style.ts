@@ -36,7 +36,7 @@ small.papers { color: #5756ce; }
 .cover { break-after: page; }
 .cover .basis { margin-top: 12pt; }
 .policy { display: flex; gap: 16pt; margin-top: 14pt; padding-top: 12pt; border-top: 0.5pt solid #d8d8dc; }
-.policy div { flex: 1; font-size: 10.5pt; white-space: pre-line; }
+.policy div { flex: auto; font-size: 10.5pt; white-space: pre-line; }
 .figures { display: flex; gap: 8pt; margin: 14pt 0 8pt; }
 .figures div { flex: auto; padding: 9pt 11pt; border-radius: 7pt; background: #f2f2f6; }
 .figures b { display: block; font-size: 14pt; }

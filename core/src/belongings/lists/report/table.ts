@@ -10,8 +10,8 @@ export type Heading = Omit<Column, 'cell'>;
 /** A table this short moves whole to the next page rather than split. */
 const SHORT_TABLE = 4;
 
-function alignment({ amount, isCount }: Heading): Content {
-  return (amount ?? isCount) && 'amount';
+function alignment({ amount, alignsRight }: Heading): Content {
+  return (amount ?? alignsRight) && 'amount';
 }
 
 export function row<C extends Heading>(
