@@ -51,6 +51,7 @@ const KINDS_OF_LABEL: Record<string, KindId[]> = {
   'sports shoes': ['sneakers'],
   'stuffed animal': ['soft-toy'],
   ties: ['tie'],
+  'waffle iron': ['waffle-maker'],
   wallets: ['wallet'],
   watches: ['watch'],
   'weighing scale': ['kitchen-scales', 'bathroom-scales'],
