@@ -13,6 +13,8 @@ import { PREVIEW_CONFIG, ROOT } from './paths';
 
 export interface Site extends Stack {
   url: string;
+  databaseUrl: string;
+  mediaDir: string;
 }
 
 export const makeTempFolder = (): Promise<string> =>
@@ -66,6 +68,8 @@ export async function startSite(
   return {
     ...stack,
     url: pages.resolvedUrls!.local[0]!,
+    databaseUrl: database.url,
+    mediaDir: media,
     async close() {
       await Promise.all([pages.close(), stack.close()]);
       await Promise.all([database.drop(), removeFolder(media)]);
