@@ -93,7 +93,7 @@ test.each([
   ],
   ['Where do I keep my drill?', 'in the Attic', ['Cordless drill']],
   ['Did I lend my drill?', 'not lent out', ['Cordless drill']],
-  ['What could I get for my laptop?', 'fetch about $96', ['Laptop']],
+  ['What could I get for my laptop?', 'fetch about $343', ['Laptop']],
   ['What would replacing the camera cost?', 'about $1,000', ['Camera']],
   ['Is my laptop insured?', 'no policy note', ['Laptop']],
   ['What is out of warranty?', 'I can tell you where', []],

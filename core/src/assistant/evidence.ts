@@ -1,6 +1,5 @@
 import { type AdviceFacts, adviceFacts } from '../belongings/advice';
 import type { Home } from '../belongings/browse';
-import { estimateItem } from '../belongings/estimate';
 import type { Item, ItemList, MaintenanceEntry, Reminder } from '../schemas';
 
 /** Everything that the assistant may look at. */
@@ -25,13 +24,8 @@ export function factFinder(evidence: Evidence): (item: Item) => AdviceFacts {
   return item => {
     let facts = known.get(item);
     if (!facts) {
-      const category = home.categories[item.categoryId];
-      const estimates = estimateItem(item, category, home.today);
-      facts = adviceFacts(item, home, locale, {
-        upkeepMinor: upkeep.get(item.id),
-        resaleMinor: estimates?.resale.amountMinor,
-        replacementMinor: estimates?.replacement?.amountMinor,
-      });
+      const upkeepMinor = upkeep.get(item.id);
+      facts = adviceFacts(item, home, locale, { upkeepMinor });
       known.set(item, facts);
     }
     return facts;

@@ -1,7 +1,7 @@
 import { formatMoney, totalIn } from '../basics/money';
 import { plural } from '../basics/text';
 import { valueIn } from '../belongings/browse';
-import { replacementCost } from '../belongings/value';
+import { replacementCost } from '../belongings/estimate';
 import type { Item, ItemNote, NextStep } from '../schemas';
 
 import type { Question } from './question';
@@ -28,8 +28,8 @@ export function valueOf({ evidence }: Question): AmountOf {
 
 export function replacementOf({ evidence: { home } }: Question): AmountOf {
   return item => {
-    const kind = home.categories[item.categoryId]?.kind;
-    return replacementCost(item, kind, valueIn(home, item), home.today);
+    const category = home.categories[item.categoryId];
+    return replacementCost(item, category, valueIn(home, item), home.today);
   };
 }
 

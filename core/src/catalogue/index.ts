@@ -1,3 +1,4 @@
+export { type Brand, readBrand } from './brands';
 export { careOf } from './care';
 export { goesOut } from './dressCodes';
 export { categoryFor, usualWear, withKind } from './filing';

@@ -20,4 +20,5 @@ export * from './reminder';
 export * from './sticker';
 export * from './styling';
 export * from './sync';
+export * from './tier';
 export * from './tryOn';

@@ -16,7 +16,8 @@ function declined(what: string): HttpError {
 }
 
 function priceNeeded(): HttpError {
-  const message = 'Enter roughly what it cost new, and estimate again.';
+  const message =
+    'Choose its kind or enter roughly what it cost, and estimate again.';
   return new HttpError(422, 'price_needed', message, {
     purchasePriceMinor: message,
   });

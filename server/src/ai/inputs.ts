@@ -14,21 +14,15 @@ type Records = ServerContext['records'];
 export async function readParticulars(
   records: Records,
   ownerId: string,
-  { categoryId, ...request }: ValueRequest,
+  { categoryId, garmentType, ...request }: ValueRequest,
 ): Promise<Particulars> {
   const [user, category] = await Promise.all([
     records.user(ownerId),
     categoryId ? records.one(ownerId, 'categories', categoryId) : null,
   ]);
   return {
-    brand: null,
-    model: null,
-    condition: 'good',
-    purchaseDate: null,
-    purchasePriceMinor: null,
     currency: user.currency,
-    lifeYears: null,
-    garmentType: null,
+    clothing: garmentType && { type: garmentType },
     today: localDay(),
     ...request,
     category,

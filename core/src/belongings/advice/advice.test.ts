@@ -49,7 +49,7 @@ describe('advice', () => {
     [
       { ...idle, purchasePriceMinor: 1500 },
       'Donate it',
-      'Idle 142 days and would fetch only about $9',
+      'Idle 142 days and would fetch only about $8',
     ],
     [
       { ...idle, clothing: { ...BLANK_CLOTHING, season: 'summer' } },

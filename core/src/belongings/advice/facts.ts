@@ -2,6 +2,7 @@ import type { Day } from '../../basics/dates';
 import { formatMoney, toMajor } from '../../basics/money';
 import type { CategoryKind, Item } from '../../schemas';
 import { type Home, isIdleIn, isLowValueIn, valueIn } from '../browse';
+import { replacementCost, resaleValue } from '../estimate';
 import { bookWorking, daysUnused } from '../value';
 
 /** Everything that advice on one item rests on. Amounts are in its currency. */
@@ -13,6 +14,7 @@ export interface AdviceFacts {
   daysUnused: number;
   lowValue: boolean;
   valueMinor: number | null;
+  /** This and the next are estimated where the item has none. */
   resaleMinor: number | null;
   replacementMinor: number | null;
   upkeepMinor: number;
@@ -25,13 +27,6 @@ export interface AdviceFacts {
   money(amountMinor: number): string;
 }
 
-/** Resale and replacement figures here stand in where the item has none. */
-interface ExtraFigures {
-  upkeepMinor?: number;
-  resaleMinor?: number | null;
-  replacementMinor?: number | null;
-}
-
 /** Advice is approximate, so only small amounts keep their cents. */
 const CENTS_MATTER_BELOW = 10;
 
@@ -39,25 +34,24 @@ export function adviceFacts(
   item: Item,
   home: Home,
   locale: string,
-  extra: ExtraFigures = {},
+  { upkeepMinor = 0 }: { upkeepMinor?: number } = {},
 ): AdviceFacts {
   const book = bookWorking(item, home.today);
   const { totalMinor, owned, otherCurrencies } = home.value;
   const counted = Math.max(1, owned - otherCurrencies);
+  const category = home.categories[item.categoryId];
+  const valueMinor = valueIn(home, item);
   return {
     item,
     today: home.today,
-    kind: item.clothing
-      ? 'clothing'
-      : (home.categories[item.categoryId]?.kind ?? 'other'),
+    kind: item.clothing ? 'clothing' : (category?.kind ?? 'other'),
     idle: isIdleIn(home, item),
     daysUnused: daysUnused(item, home.today),
     lowValue: isLowValueIn(home, item),
-    valueMinor: valueIn(home, item),
-    resaleMinor: item.resaleValueMinor ?? extra.resaleMinor ?? null,
-    replacementMinor:
-      item.replacementCostMinor ?? extra.replacementMinor ?? null,
-    upkeepMinor: extra.upkeepMinor ?? 0,
+    valueMinor,
+    resaleMinor: resaleValue(item, category, valueMinor, home.today),
+    replacementMinor: replacementCost(item, category, valueMinor, home.today),
+    upkeepMinor,
     yearlyLossMinor: book
       ? Math.min(book.yearlyLossMinor, book.amountMinor - book.floorMinor)
       : 0,

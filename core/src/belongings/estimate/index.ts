@@ -1,2 +1,1 @@
-export { estimateItem, estimateValue } from './estimate';
-export type { Particulars } from './particulars';
+export * from '../../records/estimate';

@@ -10,8 +10,9 @@ import {
   type ListType,
 } from '../../schemas';
 import type { Home } from '../browse';
-import { type MarksOf, replacementCost } from '../value';
+import type { MarksOf } from '../value';
 
+import { firstReleaseReplacement } from './firstRelease';
 import { missingProof, type Proof } from './proof';
 
 export interface ListSource extends Pick<
@@ -54,7 +55,7 @@ function lineOf(
   const facts = entry.frozen ?? (item && factsOf(item, list.type, source));
   if (!facts) return undefined;
 
-  const { categoryKind, valueMinor } = facts;
+  const { categoryKind } = facts;
   const day = valuedOn(list, source.today);
   return {
     item,
@@ -64,8 +65,8 @@ function lineOf(
     missing: list.type === 'report' ? missingProof(facts, categoryKind) : [],
     ...facts,
     ...entry,
-    // Release 1.0.0 froze no estimate, only what this one is worked out from.
-    replacementCostMinor: replacementCost(facts, categoryKind, valueMinor, day),
+    replacementCostMinor:
+      facts.replacementCostMinor ?? firstReleaseReplacement(facts, day),
   };
 }
 

@@ -65,6 +65,7 @@ export const INSTRUMENTS = {
     life: 50,
     floor: 20,
     usd: [3500, 7000, 16_000],
+    resale: 'furniture',
     care: 'piano',
   },
   'grand-piano': {
@@ -83,6 +84,7 @@ export const INSTRUMENTS = {
     hints: 'keyboard',
     life: 12,
     usd: [150, 650, 2200],
+    resale: 'camera-and-hi-fi',
     care: 'electronics',
   },
   accordion: {
@@ -153,6 +155,7 @@ export const INSTRUMENTS = {
     life: 12,
     floor: 20,
     usd: [15, 70, 220],
+    resale: 'camera-and-hi-fi',
     care: 'general',
   },
 } as const satisfies Rows;

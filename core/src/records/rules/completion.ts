@@ -15,8 +15,9 @@ import {
   withDefaults,
 } from '../../schemas';
 import { Contest } from '../clocks';
+import { replacementCost } from '../estimate';
 import { clocksOf, saveRow, type Step } from '../step';
-import { currentValue, isEstimate, replacementCost } from '../value';
+import { currentValue, isEstimate } from '../value';
 
 /** A list keeps, beyond its item's life, only the photos that it prints. */
 const PHOTOS_PRINTED: Record<ListType, number> = {
@@ -26,7 +27,7 @@ const PHOTOS_PRINTED: Record<ListType, number> = {
 };
 
 interface Surroundings {
-  category?: Pick<Category, 'name' | 'kind'>;
+  category?: Category;
   room?: Pick<Room, 'name'>;
   marks: readonly ValueMark[];
 }
@@ -39,10 +40,9 @@ export function freezeItem(
   on: Day,
 ): FrozenItem {
   const value = currentValue(item, marks, on);
-  const categoryKind = category?.kind ?? null;
   return {
     category: category?.name ?? '',
-    categoryKind,
+    categoryKind: category?.kind ?? null,
     room: room?.name ?? null,
     name: item.name,
     brand: item.brand,
@@ -61,7 +61,7 @@ export function freezeItem(
     valueIsEstimate: isEstimate(value.source),
     replacementCostMinor: replacementCost(
       item,
-      categoryKind,
+      category,
       value.amountMinor,
       on,
     ),

@@ -1,4 +1,3 @@
 export * from './bookValue';
 export * from './currentValue';
-export * from './replacement';
 export * from './standing';

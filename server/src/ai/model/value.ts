@@ -16,7 +16,7 @@ import { oneOf, prose } from './answerFields';
 import { complete } from './completion';
 import { ModelFailure } from './failure';
 
-const INSTRUCTIONS = `You value a person's belongings. Give three figures for the item:
+const INSTRUCTIONS = `You value a person's belongings. Give three figures for the item, each for its whole quantity:
 - value: what it is worth today, at its age and in its condition.
 - resale: what a private buyer would pay for it.
 - replacement: what a new equivalent costs today.
@@ -37,7 +37,7 @@ export async function value(
   subject: Particulars,
   job: Job,
 ): Promise<ValueResponse> {
-  const { category, purchasePriceMinor: price, ...facts } = subject;
+  const { category, purchasePriceMinor: price = null, ...facts } = subject;
   const { currency } = subject;
   const data = {
     ...facts,

@@ -8,7 +8,6 @@ import {
   TOPIC_LABELS,
   type Verdict,
 } from '@almirah/core/belongings/advice';
-import { estimateItem } from '@almirah/core/belongings/estimate';
 import { upkeepOf } from '@almirah/core/belongings/value';
 import type { Item } from '@almirah/core/schemas';
 
@@ -45,15 +44,8 @@ export function AdviceCard({ item }: { item: Item }): ReactElement {
   const { setStatus } = useItemActions();
   const [open, setOpen] = useState(false);
 
-  const guide = estimateItem(
-    item,
-    home.categories[item.categoryId],
-    home.today,
-  );
   const facts = adviceFacts(item, home, locale, {
     upkeepMinor: upkeepOf(entries),
-    resaleMinor: guide?.resale.amountMinor,
-    replacementMinor: guide?.replacement?.amountMinor,
   });
   const { verdict, headline, reason } = adviseOn(facts);
   const advice = { ...LOOKS[verdict], title: headline, subtitle: reason };
