@@ -28,7 +28,10 @@ export interface Recognition {
   kinds: Kind[];
   /** What the photo shows of a garment. A label is null when unsure. */
   labels: Partial<
-    Pick<Clothing, 'colour' | 'pattern' | 'sleeves' | 'length' | 'fabric'>
+    Pick<
+      Clothing,
+      'colour' | 'pattern' | 'sleeves' | 'length' | 'fabric' | 'department'
+    >
   >;
   /** A garment's likeliest, best first. */
   colours: Colour[];

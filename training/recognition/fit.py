@@ -62,6 +62,23 @@ def detail_lesson(photos: list[Photo], vectors: Floats, question: str) -> Lesson
     )
 
 
+def department_lesson(photos: list[Photo], vectors: Floats) -> Lesson:
+    """Contributors marked only children's clothes, and not all of those."""
+    scores = prompt_scores("department", vectors)
+
+    def allowed(photo: Photo) -> list[str]:
+        if photo["kids"] == "true":
+            return ["children"]
+        return ["women"] if photo["label"] in ("dress", "skirt", "blouse") else ["women", "men"]
+
+    return Lesson(
+        np.stack(list(scores.values()), axis=1),
+        np.array([[answer in allowed(photo) for answer in scores] for photo in photos]),
+        [("department", "children")],
+        np.array([[answer == "children" for answer in scores]], float),
+    )
+
+
 def unseen_scores(lesson: Lesson, photos: list[Photo], vectors: Floats) -> Floats:
     """Each photo's scores, corrected by a fit that left its home out."""
     folds = np.array([int(photo["contributor"]) % FOLDS for photo in photos])
@@ -83,6 +100,7 @@ def main() -> None:
     vectors = vectors_of(photos)
     lessons = {"kind": kind_lesson(photos, vectors, json.load(sys.stdin)["types"])}
     lessons |= {question: detail_lesson(photos, vectors, question) for question in DETAILS}
+    lessons["department"] = department_lesson(photos, vectors)
 
     rows = []
     for name, lesson in lessons.items():

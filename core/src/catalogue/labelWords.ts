@@ -1,5 +1,6 @@
 import type {
   Colour,
+  Department,
   Fabric,
   Pattern,
   Season,
@@ -24,6 +25,7 @@ interface Labels {
   season: Season;
   rain: Cut['rain'];
   code: DressCodeId;
+  department: Department;
 }
 
 /** Every value that a name gives for each label, in reading order. */
@@ -40,7 +42,7 @@ const WORDS: {
     beige: 'beige, tan, camel, khaki, nude, sand, taupe, apricot',
     brown: 'brown, chocolate, cognac, chestnut, coffee, mocha, tobacco, clay',
     navy: 'navy, navy blue, dark blue, indigo',
-    blue: 'blue, cobalt, azure, chambray',
+    blue: 'blue, baby blue, cobalt, azure, chambray',
     teal: 'teal, turquoise, aqua, petrol',
     green: 'green, emerald, mint, sage, lime',
     olive: 'olive, olive green, army green, khaki green, moss',
@@ -48,7 +50,7 @@ const WORDS: {
     orange: 'orange, rust, coral, terracotta, peach',
     red: 'red, scarlet, crimson, cherry',
     burgundy: 'burgundy, maroon, wine, wine red, dark red, oxblood, bordeaux',
-    pink: 'pink, blush, rose, fuchsia, magenta, salmon',
+    pink: 'pink, baby pink, blush, rose, fuchsia, magenta, salmon',
     purple: 'purple, violet, lavender, lilac, plum, mauve',
     gold: 'gold, golden, goldtone, rose gold, yellow gold, brass, bronze',
     silver: 'silver, sterling, silvertone, white gold, steel',
@@ -62,7 +64,7 @@ const WORDS: {
       'checked, check, checks, checkered, chequered, plaid, tartan, gingham, houndstooth',
     dotted: 'dotted, dot, dots, polka, spotted, spotty',
     floral: 'floral, flower, flowers, flowery, tropical',
-    graphic: 'graphic, logo, slogan',
+    graphic: 'graphic, logo, slogan, band tee, band t-shirt',
     patterned:
       'patterned, pattern, print, printed, paisley, leopard, cheetah, zebra, camo, camouflage, aztec, tribal, chevron, fair isle, argyle',
   },
@@ -116,6 +118,11 @@ const WORDS: {
     summer: 'summer, sun, beach, seersucker',
     winter: 'winter, snow, ski',
   },
+  department: {
+    women: 'women, womens, ladies',
+    men: 'men, mens',
+    children: 'child, children, childrens, kids, boys, girls, toddler, baby',
+  },
   rain: { proof: 'waterproof, rainproof, rain, gore tex, waxed' },
   code: {
     home: 'pyjama, pajama, sleep, lounge',
@@ -130,7 +137,8 @@ const WORDS: {
 };
 
 /** Phrases in which one of those words means something else. */
-const NO_LABELS = 'lace up, sport coat, sports coat, long strap';
+const NO_LABELS =
+  'lace up, sport coat, sports coat, long strap, baby doll, baby tee';
 
 type Meaning = [label: keyof Labels, value: string];
 

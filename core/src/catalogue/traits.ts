@@ -1,6 +1,7 @@
 import {
   type Clothing,
   type Colour,
+  type Department,
   type Formality,
   type GarmentType,
   type Length,
@@ -29,6 +30,7 @@ export interface Traits extends Omit<Cut, 'type' | 'code'>, DressCode {
   colour: Colour | null;
   pattern: Pattern | null;
   warmth: Warmth;
+  department: Department;
 }
 
 type Hems = Partial<Record<NonNullable<Said['hem']>[number], Length>>;
@@ -190,11 +192,17 @@ function resolve(garment: Named): Traits {
     length: own.length ?? named.length ?? usual.length,
     warmth: own.warmth ?? said.warmth?.[0] ?? cloth.warmth ?? 'medium',
   };
+  const code = cut
+    ? dressCodeOf(cut, said.code?.[0] ?? cloth.code, own.formality)
+    : DRESS_CODES.unseen;
+  // Spelled out, because spreading took half the time of reading a closet.
   return {
-    ...shape,
-    ...(cut
-      ? dressCodeOf(cut, said.code?.[0] ?? cloth.code, own.formality)
-      : DRESS_CODES.unseen),
+    sleeves: shape.sleeves,
+    length: shape.length,
+    warmth: shape.warmth,
+    wornTo: code.wornTo,
+    formality: code.formality,
+    dressiness: code.dressiness,
     kind,
     type,
     fabric,
@@ -203,6 +211,7 @@ function resolve(garment: Named): Traits {
     season: own.season ?? said.season?.[0] ?? cloth.season ?? usual.season,
     rain: said.rain?.[0] ?? cloth.rain ?? usual.rain,
     fit: own.fit ?? said.fit?.[0] ?? usual.fit,
+    department: own.department ?? said.department?.[0] ?? 'anyone',
     clo: cut ? cloOf(cut, shape) : 0,
     layer: usual.layer,
     collar: usual.collar,

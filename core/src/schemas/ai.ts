@@ -49,6 +49,7 @@ const draftSchema = itemSchema
         sleeves: true,
         length: true,
         fabric: true,
+        department: true,
       })
       .partial(),
   })

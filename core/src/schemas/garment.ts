@@ -144,6 +144,10 @@ export type Fabric = (typeof FABRICS)[number];
 export const WARMTHS = ['light', 'medium', 'warm'] as const;
 export type Warmth = (typeof WARMTHS)[number];
 
+/** Whom it was made for. One closet may hold a whole family's clothes. */
+export const DEPARTMENTS = ['anyone', 'women', 'men', 'children'] as const;
+export type Department = (typeof DEPARTMENTS)[number];
+
 export const WEATHERS = ['cold', 'mild', 'hot'] as const;
 export type Weather = (typeof WEATHERS)[number];
 
@@ -166,6 +170,7 @@ export const clothingSchema = z.object({
   fit: z.enum(FITS).nullable(),
   fabric: z.enum(FABRICS).nullable(),
   warmth: z.enum(WARMTHS).nullable(),
+  department: z.enum(DEPARTMENTS).nullable(),
   styling: stylingSchema.nullable(),
   /** What the owner said it is, or is not, for. The rest is as its kind says. */
   occasions: z.partialRecord(z.enum(OCCASIONS), z.boolean()).nullable(),

@@ -13,7 +13,15 @@ import { bestOf, likeliestFirst } from './guesses';
 import type { Sighting } from './sighting';
 
 /** Below these chances a label stays blank, and the kind's usual one holds. */
-const SURE = { sleeves: 0.6, length: 0.5, pattern: 0.5, fabric: 0.8 };
+const SURE = {
+  sleeves: 0.6,
+  length: 0.5,
+  pattern: 0.5,
+  fabric: 0.8,
+  department: 0.8,
+};
+/** Low, because the labels that it was fitted to miss many children's clothes. */
+const SURE_OF_CHILDREN = 0.13;
 
 /** Where the hem may fall, for the types in which it varies most. */
 const HEMS: Partial<Record<GarmentType, Length[]>> = {
@@ -42,7 +50,12 @@ export function readDetails(
 
   const named = labelsInName(kind.name, cut.type);
   const fabric = read('fabric', [...FABRICS, 'none']);
+  const { women = 0, men = 0, children = 0 } = sighting.department;
+  const isChilds = children > SURE_OF_CHILDREN * (women + men + children);
   return {
+    department: isChilds
+      ? 'children'
+      : read('department', ['women', 'men'] as const),
     pattern: read('pattern', PATTERNS),
     sleeves: cut.sleeves && (named.sleeves ?? read('sleeves', SLEEVES)),
     length: named.length ?? read('length', HEMS[cut.type] ?? []),

@@ -12,7 +12,7 @@ import { type Answers, scoreAgainst } from './scores';
 /** Each answer's odds against the others. A kind of `none` is no belonging. */
 export type Odds = Record<string, number>;
 export type Sighting = Record<
-  'kind' | 'sleeves' | 'length' | 'pattern' | 'fabric',
+  'kind' | 'sleeves' | 'length' | 'pattern' | 'fabric' | 'department',
   Odds
 >;
 
@@ -64,5 +64,6 @@ export async function lookAt(
     length: oddsOf('length'),
     pattern: oddsOf('pattern'),
     fabric: oddsOf('fabric'),
+    department: oddsOf('department'),
   };
 }

@@ -20,7 +20,7 @@ export const EVERYDAY = kinds(`
   cutlery water-bottle lamp table-lamp desk-lamp floor-lamp rug curtains
   cushion duvet pillow blanket towel mirror clock vase picture-frame candle
   houseplant suitcase umbrella scissors soft-toy board-game drill hammer
-  screwdriver bicycle book
+  screwdriver bicycle book ripped-jeans sports-sandals
 `);
 
 /** What few homes have, or a photo can seldom tell from a commoner kind. */

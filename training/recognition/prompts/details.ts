@@ -1,4 +1,5 @@
 import type {
+  Department,
   Fabric,
   Length,
   Pattern,
@@ -49,5 +50,11 @@ const fabric: Partial<Record<Fabric | 'none', string[]>> = {
   straw: ['woven straw clothing'],
 };
 
+const department: Record<Exclude<Department, 'anyone'>, string[]> = {
+  women: ["women's clothing"],
+  men: ["men's clothing"],
+  children: ["children's clothing", 'baby clothing'],
+};
+
 /** What is asked about a garment besides its kind. */
-export const DETAILS = { sleeves, length, pattern, fabric };
+export const DETAILS = { sleeves, length, pattern, fabric, department };

@@ -30,7 +30,7 @@ export function garmentLabels(garment: Named): GarmentLabel[] {
     .filter(key => !lacks[key])
     .map(key => ({
       key,
-      title: capitalise(key),
+      title: key === 'department' ? 'Made for' : capitalise(key),
       options: LABEL_OPTIONS[key],
       value: known?.[key] ?? null,
     }));

@@ -10,6 +10,7 @@ import {
 import {
   type Colour,
   COLOURS,
+  DEPARTMENTS,
   FABRICS,
   FORMALITIES,
   GARMENT_TYPES,
@@ -58,4 +59,5 @@ export const LABEL_OPTIONS = {
   warmth: labelled(WARMTHS),
   season: labelled(SEASONS, season => SEASON_LABELS[season]),
   formality: labelled(FORMALITIES, formality => FORMALITY_LABELS[formality]),
+  department: labelled(DEPARTMENTS),
 };

@@ -74,6 +74,7 @@ export const LABEL_NAMES = [
   'warmth',
   'season',
   'formality',
+  'department',
 ] as const;
 
 /** The form holds these just as the item does. */

@@ -107,6 +107,7 @@ export const BOTTOMS = {
     includes: 'jeggings',
     fit: 'close',
   },
+  'ripped-jeans': { is: 'jeans', words: 'distressed jeans', code: 'relaxed' },
   'wide-leg-jeans': {
     is: 'jeans',
     noun: 'wide-leg jeans',

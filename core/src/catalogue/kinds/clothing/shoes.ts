@@ -201,6 +201,11 @@ export const SHOES = {
     season: 'summer',
     usd: [18, 55, 180],
   },
+  'sports-sandals': {
+    is: 'sandals',
+    words: 'hiking sandals, walking sandals',
+    code: 'outdoor',
+  },
   'flip-flops': {
     is: 'sandals',
     noun: 'flip-flops',
