@@ -8,7 +8,7 @@ import { seededRandom } from '../../dev/demo/random';
 import { addBatchGradient, type Example } from './gradients';
 
 // Chosen on the last 2,500 training outfits, held out.
-const EPOCHS = 12;
+const EPOCHS = 14;
 const LEARNING_RATE = 0.02;
 /** Outfits whose garments compete. The cost grows with its square. */
 const BATCH = 24;

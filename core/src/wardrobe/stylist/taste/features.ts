@@ -1,4 +1,4 @@
-import { compact, difference } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array';
 
 import { type Named, readLabels, traitsOf } from '../../../catalogue';
 import { type Colour, SLOT_OF_TYPE, SLOTS } from '../../../schemas';
@@ -25,9 +25,7 @@ const FAMILIES: Partial<Record<Colour, string>> = {
   purple: 'pink',
 };
 
-function wordsIn(text: string): string[] {
-  return text.toLowerCase().match(/[a-z\u00e0-\u024f]+/g) ?? [];
-}
+const WORDS = /[a-z\u00e0-\u024f]+/g;
 
 /** What the model reads of a garment. `role` is an index into `ROLES`. */
 export function featuresOf(garment: Named): {
@@ -38,24 +36,20 @@ export function featuresOf(garment: Named): {
     traitsOf(garment);
   const role = type === 'bag' ? type : type ? SLOT_OF_TYPE[type] : 'unknown';
   const features = new Set([`type:${type}`]);
-  const addForRole = (feature: string): unknown =>
-    features.add(feature).add(`${role}+${feature}`);
-
-  // A label counts the same whether it was stored or spelled out in the name.
-  const labelled = wordsIn([kind?.noun, colour, pattern, fabric].join());
-  difference(wordsIn(garment.name), labelled).forEach(addForRole);
-
+  for (const word of garment.name.toLowerCase().match(WORDS) ?? []) {
+    features.add(word).add(`${role}+${word}`);
+  }
   if (kind) features.add(`kind:${kind.id}`);
-  if (fabric) addForRole(`fabric:${fabric}`);
+  if (fabric) features.add(`fabric:${fabric}`);
   if (season !== 'all') features.add(`season:${season}`);
   if (formality !== 'casual') features.add(`formality:${formality}`);
   const named = readLabels(garment.name).colour ?? [];
   for (const shade of compact([colour, ...named])) {
-    addForRole(`colour:${shade}`);
+    features.add(`colour:${shade}`);
     if (FAMILIES[shade]) features.add(`family:${FAMILIES[shade]}`);
   }
   if (pattern && pattern !== 'solid') {
-    addForRole(`pattern:${pattern}`);
+    features.add(`pattern:${pattern}`);
     features.add('pattern:any');
   }
   return { role: ROLES.indexOf(role), features };
