@@ -1,3 +1,4 @@
 export * from './browse';
 export * from './insights';
+export * from './occasions';
 export * from './wearCost';

@@ -30,7 +30,7 @@ const GAP = 6;
 /** A waistband lies over the hem, as if the top were tucked in. */
 const TUCK = 5;
 /** How far a top shows from under a jumper, and a coat from behind a blazer. */
-const SHOWING = { top: { x: -22, y: -13 }, coat: { x: 16, y: -36 } };
+const SHOWING = { top: { x: -22, y: -13 }, coat: { x: 16, y: -28 } };
 /** The canvas shows at least this much, so that one shoe does not fill it. */
 const LEAST_VIEW = 112;
 /** The side column is tried at each of these widths, narrowest first. */
@@ -107,9 +107,15 @@ function withBehind(
   piece: PicturedPiece,
   by: { x: number; y: number },
 ): Column {
-  const { x, y } = column.boxes[0]!;
+  const front = column.boxes[0]!;
+  const hem = front.y + front.height / 2;
+  const outline = outlineOf(piece);
   const boxes = [
-    { ...outlineOf(piece), x: x + by.x, y: y + by.y },
+    {
+      ...outline,
+      x: front.x + by.x,
+      y: Math.min(front.y, hem - outline.height / 2) + by.y,
+    },
     ...column.boxes,
   ];
   const left = Math.min(...boxes.map(box => box.x - box.width / 2));

@@ -56,7 +56,7 @@ const REUSE: Record<Rail, number> = {
   'one-piece': 6,
   middle: 2.4,
   bottom: 1.6,
-  outer: 1.2,
+  outer: 0.8,
   shoes: 1,
   accessory: 2,
 };
@@ -64,6 +64,8 @@ const REUSE: Record<Rail, number> = {
 const SEEN_SHARE = 0.3;
 /** What a start loses for having been in such a look, and for each turn in this deal. */
 const AGAIN = { seen: 3.5, dealt: 5, samePiece: 1 };
+/** A top and a bottom that go this badly are offered only if no others go at all. */
+const CLASH = -2.5;
 /** Stands in for the pairing that a one-piece has no need of. */
 const ONE_PIECE_MATCH = 0.3;
 /** Enough chance to reorder close calls, and too little to pick a poor look. */
@@ -215,6 +217,7 @@ class Composer {
     const { judge, kept, brief } = this;
     const seen = new Pairings(brief.seen);
     const starts: Start[] = [];
+    const clashing: Start[] = [];
     for (const added of this.coverings()) {
       const chosen = kept.slice();
       let score = added[0]?.profile.rail === 'one-piece' ? ONE_PIECE_MATCH : 0;
@@ -223,12 +226,13 @@ class Composer {
         chosen.push(candidate);
       }
       if (score === -Infinity || chosen.length > MAX_PIECES) continue;
+      const sort = score < CLASH * Math.max(1, kept.length) ? clashing : starts;
       const pieces = piecesOf(chosen);
       if (seen.has(pieces)) score -= AGAIN.seen;
       if (brief.seed !== null) score -= judge.owner.weariness(pieces);
-      starts.push({ added, score, finish: HOPE, triedWith: [], turns: 0 });
+      sort.push({ added, score, finish: HOPE, triedWith: [], turns: 0 });
     }
-    return starts;
+    return starts.length > 0 ? starts : clashing;
   }
 
   /** A one-piece is as much of a look as a top and a bottom are. */

@@ -5,17 +5,20 @@ import { callFor } from './accessories';
 import { needsShirt } from './agreement';
 import type { Conditions } from './conditions';
 import type { Candidate, Judge } from './judge';
+import type { Profile } from './profile';
 import { warmthCost } from './weather';
 import { isTooThin, tooPlainTop } from './wholeLook';
 
 export type Shortlist = Record<Rail, Candidate[]>;
 
 /** What a look loses. Running shoes at work are nearer than none, and flip-flops are not. */
-const LACK = { shoes: 7.5, warmth: 5, polish: 3 };
+const LACK = { shoes: 7.5, warmth: 3, polish: 3 };
 /** Shoes that go worse than this are left off, even if there are no others. */
 const WORST_SHOES = -3;
 /** What a piece that is not needed must bring to be worth putting on. */
 const BOTHER = 0.45;
+/** Little shows of a top that is added under a jumper, so its merit counts for less. */
+const HIDDEN_SHARE = 0.3;
 
 function needsCoat({ weather, rain }: Conditions): boolean {
   return weather === 'cold' || Boolean(rain);
@@ -24,8 +27,9 @@ function needsCoat({ weather, rain }: Conditions): boolean {
 /** A look as it is being put together. */
 export class Draft {
   readonly chosen: Candidate[] = [];
-  places = 0;
-  clo = 0;
+  private readonly profiles: Profile[] = [];
+  private places = 0;
+  private clo = 0;
   private gained = 0;
 
   constructor(
@@ -40,11 +44,10 @@ export class Draft {
   /** The cost of what is not there at all. */
   get lack(): number {
     const { conditions } = this.judge;
-    const look = this.chosen.map(({ profile }) => profile);
     return (
       (this.places & PLACE.feet ? 0 : LACK.shoes) +
-      (isTooThin(look, conditions) ? LACK.warmth : 0) +
-      (tooPlainTop(look, conditions) ? LACK.polish : 0)
+      (isTooThin(this.profiles, conditions) ? LACK.warmth : 0) +
+      (tooPlainTop(this.profiles, conditions) ? LACK.polish : 0)
     );
   }
 
@@ -68,7 +71,8 @@ export class Draft {
       ...middle.filter(it => !it.profile.isPullover),
       ...(conditions.weather === 'hot' ? [] : [...outer, ...base]),
     ];
-    while (this.addBest(layers, BOTHER));
+    const isShivering = (): boolean => isTooThin(this.profiles, conditions);
+    while (this.addBest(layers, isShivering() ? -BOTHER : BOTHER));
 
     const call = ({ profile }: Candidate): number =>
       callFor(profile, this.places, conditions);
@@ -76,7 +80,7 @@ export class Draft {
       this.addBest(accessory, 2 * BOTHER, call);
     }
     if (this.chosen.length < MIN_PIECES) {
-      const barely = -LACK.shoes / 2;
+      const barely = -2 * BOTHER;
       if (!this.addBest(layers, barely)) this.addBest(accessory, barely, call);
     }
     return this;
@@ -84,6 +88,7 @@ export class Draft {
 
   private put(candidate: Candidate): void {
     this.chosen.push(candidate);
+    this.profiles.push(candidate.profile);
     this.places |= candidate.profile.places;
     this.clo += candidate.profile.traits.clo;
   }
@@ -111,7 +116,7 @@ export class Draft {
       const match = judge.match(candidate, chosen);
       // Faults add up, but praise does not: more pieces are not a better look.
       const worth =
-        this.meritOf(candidate) +
+        this.meritOf(candidate) * (profile.rail === 'base' ? HIDDEN_SHARE : 1) +
         called +
         (match > 0 ? match / Math.sqrt(chosen.length) : match);
       const gain =

@@ -2,7 +2,7 @@ import type { Colour } from '../../schemas';
 import { oncePerPiece, PLACE } from '../pieces';
 
 import { isHalfASuit, stepsApart } from './agreement';
-import { baresShoulders, type Profile } from './profile';
+import { type Profile } from './profile';
 import { pairTaste, styleOf } from './taste/taste';
 import { seasonOf } from './weather';
 
@@ -23,11 +23,14 @@ const FAULTS = {
   mixedSeasons: 1.5,
   /** For each step between a coat and what is under it. */
   mixedDressiness: 0.8,
+  /** A denim jacket over a blazer. */
+  bulk: 3.5,
   /** Of styles: one that would raise an eyebrow, and one that is only second best. */
   odd: 1.5,
   awkward: 0.6,
 };
 const WHOLE_SUIT = 1;
+const SMART_CASUAL = 3;
 
 const MUDDY_WITH_BLACK: (Colour | null)[] = ['navy', 'brown'];
 
@@ -76,17 +79,18 @@ function isOddWith(piece: Profile, other: Profile): unknown {
     const isOffDuty = type === 'shorts' || other.is['tank-top'];
     return isSkirted || (isOffDuty && !is['boat-shoes']);
   }
+  if (is['baseball-cap']) return isSkirted || formality === 'smart';
+  if (traits.type === 'sandals')
+    return other.traits.dressiness[0] >= SMART_CASUAL;
   if (is.shorts) {
     return other.is.blazer ?? other.is.coat ?? other.is.boots ?? other.is.heels;
   }
-  // Only a coat is cut to go over tailoring, or over another jacket.
-  if (rail === 'outer' && traits.type !== 'coat') {
+  if (is.gilet)
     return (
-      other.places & PLACE.blazer ||
-      type === 'jacket' ||
-      (is.gilet && baresShoulders(other))
+      other.traits.layer === 'base' &&
+      other.rail !== 'bottom' &&
+      other.traits.sleeves !== 'long'
     );
-  }
   if (is.sweatshirt ?? is['fleece-jacket']) {
     return (
       type === 'dress' ||
@@ -122,11 +126,42 @@ function isAwkwardWith({ is, traits }: Profile, other: Profile): unknown {
       other.isPatterned || (other.is.shirt && other.traits.colour === 'black')
     );
   if (is.suit) return other.isPullover && !other.is.turtleneck;
-  if (is.hoodie) return type === 'skirt';
+  if (is.sweatshirt) return type === 'skirt';
   if (is['running-shoes']) return formality === 'smart';
   if (is.cardigan)
     return other.places & PLACE.top && other.traits.fabric === 'knit';
   return false;
+}
+
+/** A man's jumper goes with anyone's jeans, but his shoes do not with a dress. */
+function wearerFault(
+  { traits }: Profile,
+  { is, traits: { department } }: Profile,
+): number {
+  if (traits.department === 'children') {
+    return department === 'children' ? 0 : FAULTS.odd;
+  }
+  if (traits.department !== 'men' || department !== 'women') return 0;
+  const isFeminine =
+    is.dress ??
+    is.skirt ??
+    is.blouse ??
+    is.cardigan ??
+    is.heels ??
+    is['ballet-flats'];
+  return isFeminine ? FAULTS.odd : FAULTS.awkward;
+}
+
+/** A coat is cut to go over tailoring or another jacket, and a roomy jacket will do. */
+function bulkFault({ rail, traits }: Profile, other: Profile): number {
+  const isJacket = rail === 'outer' && traits.type !== 'coat';
+  if (
+    !isJacket ||
+    !(other.places & PLACE.blazer || other.traits.type === 'jacket')
+  )
+    return 0;
+  const isRoomy = traits.season === 'winter' || traits.rain === 'proof';
+  return isRoomy ? FAULTS.awkward : FAULTS.bulk;
 }
 
 function faultsOf(piece: Profile, other: Profile): number {
@@ -137,6 +172,8 @@ function faultsOf(piece: Profile, other: Profile): number {
   return (
     (isOddWith(piece, other) ? FAULTS.odd : 0) +
     (isAwkwardWith(piece, other) ? FAULTS.awkward : 0) +
+    wearerFault(piece, other) +
+    bulkFault(piece, other) +
     (isMuddy ? FAULTS.muddyDarks : 0)
   );
 }

@@ -26,7 +26,17 @@ const SHORTFALL: Partial<Record<Rail, number>> = { shoes: 5, outer: 3 };
 /** Bright or printed trousers, coats and shoes are hard to wear well. */
 const LOUD = 0.5;
 const NOT_WATERPROOF = { outer: 3, shoes: 0.4 };
-const NEEDLESS_RAINWEAR = 0.5;
+const NEEDLESS_RAINWEAR = 1.3;
+
+const SQUAT = 1.15;
+const DOUBT = 8;
+
+/** A "dress" or "trousers" whose cut-out is wider than it is long may be a skirt or shorts. */
+function looksMislabelled({ piece, traits, rail, is }: Profile): boolean {
+  const shouldBeLong =
+    is.trousers ?? (rail === 'one-piece' && traits.sleeves !== 'long');
+  return shouldBeLong && (piece.clothing.cutoutAspect ?? 0) > SQUAT;
+}
 
 function aptnessOf(profile: Profile, conditions: Conditions): number {
   const { rail, traits, is, brightness, isPatterned } = profile;
@@ -36,10 +46,12 @@ function aptnessOf(profile: Profile, conditions: Conditions): number {
   if (
     rail === 'outer' ||
     rail === 'shoes' ||
+    is.hat ||
     (rail === 'bottom' && !is.skirt)
   ) {
     cost += LOUD * (brightness + Number(isPatterned));
   }
+  if (looksMislabelled(profile)) cost += DOUBT;
   if (!conditions.rain) {
     if (is['rain-boots'] ?? is['rain-jacket'] ?? is.raincoat)
       cost += NEEDLESS_RAINWEAR;
@@ -72,6 +84,7 @@ export class Judge {
   constructor(
     readonly owner: Owner,
     readonly conditions: Conditions,
+    private readonly isForChild: boolean,
   ) {}
 
   readonly consider = (piece: Piece): Candidate => {
@@ -81,7 +94,7 @@ export class Judge {
       const profile = profileOf(piece);
       const short = weatherMisfit(profile, conditions)
         ? Infinity
-        : stepsShort(profile, conditions.occasion);
+        : stepsShort(profile, conditions.occasion, this.isForChild);
       const aptness = short === Infinity ? 0 : aptnessOf(profile, conditions);
       const shortfall = short * (SHORTFALL[profile.rail!] ?? USUAL_SHORTFALL);
       candidate = { profile, short, shortfall, aptness, matches: null };

@@ -15,7 +15,7 @@ import {
 import { stepsApart } from './agreement';
 import { type Conditions, forConditions } from './conditions';
 import type { Judge } from './judge';
-import { type Profile, profileOf } from './profile';
+import { isChilds, type Profile, profileOf } from './profile';
 import { isWinterCoat } from './weather';
 import { isTooThin, tooPlainTop } from './wholeLook';
 
@@ -23,6 +23,9 @@ interface Lack {
   what: string;
   where: Rail | Slot;
 }
+
+/** In clo. However much is worn under a lighter jacket, it is no coat for the cold. */
+const FLIMSY = 0.4;
 
 const BETTER: Record<Occasion, string> = {
   casual: 'everyday',
@@ -50,7 +53,7 @@ function weatherLack(profiles: Profile[], { conditions }: Judge): Lack | null {
   const coat = profiles.find(({ rail }) => rail === 'outer');
   if (conditions.weather === 'cold') {
     const isThin = isTooThin(profiles, conditions);
-    if (!coat || (isThin && !isWinterCoat(coat))) {
+    if (!coat || coat.traits.clo < FLIMSY || (isThin && !isWinterCoat(coat))) {
       return { what: 'a warm coat', where: 'outer' };
     }
     if (isThin) return { what: 'a warm layer', where: 'middle' };
@@ -115,6 +118,16 @@ function inTheLaundry(
     : '';
 }
 
+/** Points to pieces whose labels keep them out, in case those are wrong. */
+function passedOver(pool: readonly Piece[]): string {
+  const untyped = pool.filter(piece => !slotOf(piece)).length;
+  const count = untyped || pool.filter(isChilds).length;
+  const label = untyped ? 'with no type yet' : 'labelled as made for children';
+  return count > 0
+    ? ` Your closet has ${plural(count, 'piece')} ${label}.`
+    : '';
+}
+
 /** For a look that is only the nearest to be had, what it lacks. */
 export function missingFrom(
   judge: Judge,
@@ -156,12 +169,7 @@ export function whyNoLook(
     where: slot,
   }));
   if (lacks.length > 0) {
-    const untyped = pool.filter(piece => !slotOf(piece)).length;
-    const hint =
-      inTheLaundry(judge, garments, lacks) ||
-      (untyped > 0
-        ? ` Your closet has ${plural(untyped, 'piece')} with no type yet.`
-        : '');
+    const hint = inTheLaundry(judge, garments, lacks) || passedOver(pool);
     return `You need ${listWords(lacks.map(({ what }) => what))}${purpose}.${hint}`;
   }
   if (kept.length + missingSlots(kept).length > MAX_PIECES) {

@@ -2,7 +2,13 @@ import { goesOut } from '../../catalogue';
 import { type Occasion, OCCASIONS } from '../../schemas';
 import type { Piece } from '../pieces';
 
-import { baresShoulders, isMini, type Profile, profileOf } from './profile';
+import {
+  baresShoulders,
+  isChilds,
+  isMini,
+  type Profile,
+  profileOf,
+} from './profile';
 
 /** Steps of dressiness, as the catalogue's dress codes count them. */
 const STEP_OF: Record<Occasion, number> = {
@@ -77,12 +83,17 @@ const STEPS_SHORT: Record<Occasion, (profile: Profile) => number> = {
  * How far a piece is from doing for an occasion: 0 if it does, 1 if it would at
  * a pinch, and without end for what stays at home. The owner's word comes first.
  */
-export function stepsShort(profile: Profile, occasion?: Occasion): number {
+export function stepsShort(
+  profile: Profile,
+  occasion?: Occasion,
+  isForChild = false,
+): number {
   const said = profile.piece.clothing.occasions;
   if (occasion && said?.[occasion] !== undefined) {
     return said[occasion] ? 0 : Infinity;
   }
   if (!goesOut(profile.traits)) return Infinity;
+  if (isChilds(profile.piece) && !isForChild) return Infinity;
   return occasion ? STEPS_SHORT[occasion](profile) : 0;
 }
 
@@ -137,7 +148,7 @@ const COSTS: Record<
         is.sweater ?? is.chinos ?? is['pencil-skirt'] ?? is['shift-dress'],
     ],
     [
-      0.3,
+      0.7,
       ({ traits }) =>
         traits.pattern === 'checked' || traits.pattern === 'striped',
     ],
@@ -151,7 +162,7 @@ const COSTS: Record<
       -0.3,
       ({ traits }) => traits.colour === 'black' || traits.colour === 'burgundy',
     ],
-    [-0.3, ({ is }) => is.dress ?? is.heels ?? is.blazer],
+    [-0.5, ({ is }) => is.dress ?? is.heels ?? is.blazer],
   ],
   sport: [[0.6, ({ traits }) => traits.formality !== 'sporty']],
 };

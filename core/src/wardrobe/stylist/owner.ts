@@ -26,7 +26,7 @@ export interface Wardrobe {
 // Scores share the taste model's scale, on which a good pair earns about 0.5.
 
 /** A piece's pull grows for a month, by when it outweighs a weak pairing. */
-const NEGLECT = { pull: 1.8, days: 30, neverWorn: 0.9 };
+const NEGLECT = { pull: 1.8, days: 30, neverWorn: 1.2 };
 /** Yesterday's top is noticed more, and for longer, than yesterday's shoes. */
 const REST = {
   main: { push: 2.5, days: 6 },

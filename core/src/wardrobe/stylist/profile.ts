@@ -66,7 +66,9 @@ export const profileOf = oncePerPiece((piece): Profile => {
     isPullover: isPullover(piece),
     isClothing: rail !== 'shoes' && rail !== 'accessory',
     brightness: colour && !isBlueDenim ? (BRIGHTNESS[colour] ?? 0) : 0,
-    isPatterned: colour === 'multi' || (pattern ?? 'solid') !== 'solid',
+    isPatterned:
+      (colour === 'multi' && rail !== 'shoes') ||
+      (pattern ?? 'solid') !== 'solid',
   };
 });
 
@@ -80,4 +82,8 @@ export function baresShoulders({ traits }: Profile): boolean {
   return (
     layer === 'base' && (sleeves === 'sleeveless' || sleeves === 'strapless')
   );
+}
+
+export function isChilds(piece: Piece): boolean {
+  return traitsOf(piece).department === 'children';
 }

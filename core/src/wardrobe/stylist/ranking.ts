@@ -13,6 +13,7 @@ export type Fit =
   | 'clash'
   | 'occasion'
   | 'home'
+  | 'child'
   | WeatherMisfit;
 
 export interface RankedPiece {
@@ -33,6 +34,7 @@ const SUNK = { misfit: -100, clash: -200, away: -400 };
 function misfitOf({ profile, short }: Candidate, judge: Judge): Fit | null {
   if (short === 0 || !profile.rail) return null;
   if (!goesOut(profile.traits)) return 'home';
+  if (profile.traits.department === 'children') return 'child';
   return weatherMisfit(profile, judge.conditions) ?? 'occasion';
 }
 

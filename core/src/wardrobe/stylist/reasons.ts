@@ -93,7 +93,9 @@ function occasion({ all, conditions, isApt }: Subject): string | null {
   const jeans = indoors.find(({ is }) => is.jeans);
   const purpose = setting === 'work' ? 'work' : 'an evening out';
   if (jeans) return `${they(leading, 'smarten')} up jeans for ${purpose}`;
-  return `${they(leading, 'make')} it ${setting === 'work' ? 'smart' : 'dressy'} enough for ${purpose}`;
+  return setting === 'work'
+    ? `${they(leading, 'make')} it smart enough for work`
+    : `${they(leading, 'set')} the tone for ${purpose}`;
 }
 
 function weather({ all, clothes, conditions }: Subject): string | null {
@@ -116,7 +118,12 @@ function weather({ all, clothes, conditions }: Subject): string | null {
   }
   if (conditions.weather === 'cold') {
     if (outermost?.rail !== 'outer' || isTooThin(all, conditions)) return null;
-    if (layers.length === 1 && !isWinterCoat(outermost)) return null;
+    if (!isWinterCoat(outermost)) {
+      const [under] = layers.slice(-2, -1);
+      return under
+        ? `${they([under], 'add')} warmth under the ${nounOf(outermost)}`
+        : null;
+    }
     const baresLegs = clothes.some(
       ({ is, traits }) => (is.dress ?? is.skirt) && traits.length !== 'ankle',
     );
@@ -188,8 +195,11 @@ function unworn({ clothes, owner }: Subject): string | null {
     : null;
 }
 
-/** With nothing to praise, a look is only described. */
-function plain({ all }: Subject): string {
+/** With nothing else to say, a look is only described. */
+function plain({ all, isApt, conditions }: Subject): string {
+  if (isApt && conditions.occasion === 'casual') {
+    return `${they(all.slice(0, 2), 'keep')} it easy on a day off`;
+  }
   const [first, second] = all.map(({ piece }) => piece.name);
   return second ? `${first} with ${second}` : first!;
 }

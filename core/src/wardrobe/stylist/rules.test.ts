@@ -280,6 +280,24 @@ describe('the first look', () => {
     expect([itemIds.length, missing]).toEqual([size, `Missing: ${lack}.`]);
   });
 
+  it('leaves children’s clothes out, unless one of them is being styled', () => {
+    const stylist = stylistOf(
+      closet('Baby blue shirt, Chinos, Kids tee, Toddler jeans'),
+    );
+    const looks = request =>
+      stylist.suggest(request).looks.map(it => it.itemIds.join());
+    expect(looks({})).toEqual(['Baby blue shirt,Chinos']);
+    expect(looks({ keep: ['Kids tee'] })[0]).toBe('Kids tee,Toddler jeans');
+  });
+
+  it('is not the same for work and a party', () => {
+    const names = 'White shirt, Navy polo, Black trousers, Blue jeans, Loafers';
+    const [work, party] = ['work', 'party'].map(
+      occasion => first(names, { occasion }).itemIds,
+    );
+    expect(party).not.toEqual(work);
+  });
+
   it('follows the owner’s word over the kind', () => {
     const garments = [
       piece('Hoodie', { occasions: { work: true } }),

@@ -18,6 +18,7 @@ import type { Conditions } from './conditions';
 import { Judge } from './judge';
 import { missingFrom, objectionTo, whyNoLook } from './missing';
 import { Owner, type Wardrobe } from './owner';
+import { isChilds } from './profile';
 import { type RankedPiece, rankPieces } from './ranking';
 import { type Reason, reasonsFor } from './reasons';
 
@@ -90,14 +91,23 @@ export function isOnOffer(piece: Piece): boolean {
 export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
   const { garments } = wardrobe;
   const judges = new Map<string, Judge>();
+  const isChildsCloset =
+    garments.filter(it => it.clothing.department === 'children').length >
+    garments.length / 2;
   let knownOwner: Owner | undefined;
 
   const owner = (): Owner => (knownOwner ??= new Owner(wardrobe, today));
 
-  function judgeFor({ weather, rain, occasion }: Conditions = {}): Judge {
-    const key = `${weather} ${Boolean(rain)} ${occasion}`;
+  /** Children's clothes join only one of theirs, unless most of the closet is. */
+  function judgeFor(
+    { weather, rain, occasion }: Conditions = {},
+    chosen: readonly Piece[],
+  ): Judge {
+    const isForChild = isChildsCloset || chosen.some(isChilds);
+    const key = `${weather} ${Boolean(rain)} ${occasion} ${isForChild}`;
     const judge =
-      judges.get(key) ?? new Judge(owner(), { weather, rain, occasion });
+      judges.get(key) ??
+      new Judge(owner(), { weather, rain, occasion }, isForChild);
     judges.set(key, judge);
     return judge;
   }
@@ -119,8 +129,8 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
   }
 
   function complete(request: LookRequest): Suggestions {
-    const judge = judgeFor(request);
     const kept = [...keptIn(request), ...(request.imagined ?? [])];
+    const judge = judgeFor(request, kept);
     const pool = request.pool ?? garments.filter(isOnOffer);
     const brief = {
       pool,
@@ -129,10 +139,14 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
       count: request.count ?? USUAL_LOOK_COUNT,
       seed: seedOf(request),
     };
+    const forWork = { ...request, occasion: 'work' } as const;
     const best = composeLooks(judge, brief);
     const looks =
       request.occasion === 'party' && best.length > 1
-        ? unlikeFirst(judgeFor({ ...request, occasion: 'work' }), best, brief)
+        ? unlikeFirst(judgeFor(forWork, kept), best, {
+            ...brief,
+            seed: seedOf(forWork),
+          })
         : best;
     return {
       looks: reasonsFor(looks, judge).map((reason, at) => ({
@@ -157,7 +171,7 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
     },
 
     appraise(pieces, conditions) {
-      const judge = judgeFor(conditions);
+      const judge = judgeFor(conditions, pieces);
       const score = scoreOf(judge, pieces);
       const missing = missingFrom(judge, [], pieces);
       return { score, missing, isGood: score >= GOOD_LOOK && !missing };
@@ -165,7 +179,7 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
 
     rank: (among, chosenIds, conditions) =>
       rankPieces(
-        judgeFor(conditions),
+        judgeFor(conditions, owner().piecesOf(chosenIds)),
         garments.filter(
           it => isOwned(it) && (slotOf(it) === among || railOf(it) === among),
         ),
@@ -185,7 +199,7 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
         ) &&
         missingSlots([...staying, option]).length <= bare;
       return rankPieces(
-        judgeFor(conditions),
+        judgeFor(conditions, staying),
         garments.filter(canStandIn),
         staying,
       );

@@ -8,12 +8,12 @@ export type WeatherMisfit = 'warm' | 'light' | 'wet';
 
 /** The clo that a whole look should add up to. */
 export const COMFORT: Record<Weather, { least: number; most: number }> = {
-  cold: { least: 1.25, most: 1.8 },
-  mild: { least: 0.55, most: 0.95 },
+  cold: { least: 1.15, most: 1.8 },
+  mild: { least: 0.5, most: 0.95 },
   hot: { least: 0, most: 0.36 },
 };
 /** What a look loses for each clo outside comfort. */
-const DISCOMFORT = 4;
+const DISCOMFORT = { chilly: 7, stuffy: 4 };
 
 /** In clo: a winter coat, a flannel shirt, and the lightest of jackets. */
 const HEAVY = { coat: 0.6, top: 0.3, layer: 0.28 };
@@ -73,11 +73,12 @@ export function weatherMisfit(
   return rain && isExposed && traits.rain === 'poor' ? 'wet' : null;
 }
 
-/** From 0 for arms and legs that are covered, to about 1 for a beach's worth. */
+/** From 0 for arms and legs that are covered, to about 2 for a beach's worth. */
 function bareness(profile: Profile): number {
   const { type, sleeves, length, layer } = profile.traits;
   if (type === 'shorts') return 1.5;
-  if (type === 'sandals') return 1;
+  if (type === 'sandals') return 2;
+  if (profile.is['ballet-flats'] ?? profile.is.mules) return 0.4;
   const arms = baresShoulders(profile)
     ? 0.6
     : 0.3 * Number(layer === 'base' && sleeves === 'short');
@@ -125,7 +126,8 @@ export function weatherCost(
 export function warmthCost(clo: number, weather: Weather | undefined): number {
   if (!weather) return 0;
   const { least, most } = COMFORT[weather];
-  return DISCOMFORT * (clo < least ? least - clo : clo > most ? clo - most : 0);
+  if (clo < least) return DISCOMFORT.chilly * (least - clo);
+  return clo > most ? DISCOMFORT.stuffy * (clo - most) : 0;
 }
 
 /** 1 for a piece that looks like winter, -1 for summer, and 0 for most. */

@@ -1,11 +1,9 @@
-import { PLACE } from '../pieces';
-
 import type { Conditions } from './conditions';
 import type { Profile } from './profile';
 import { isWinterCoat } from './weather';
 
 /** In clo. A winter coat covers more than its figure says, so less will do. */
-const LEAST_FOR_COLD = { winterCoat: 0.85, jacket: 1.05 };
+const LEAST_FOR_COLD = { winterCoat: 0.85, jacket: 1 };
 
 export function cloOf(look: readonly Profile[]): number {
   return look.reduce((sum, { traits }) => sum + traits.clo, 0);
@@ -20,18 +18,19 @@ export function isTooThin(
   return weather === 'cold' && cloOf(look) < least;
 }
 
-/** A T-shirt does for work or a party only under something smarter. */
+/** A T-shirt does for work or a party only under something, and jeans only with something. */
 export function tooPlainTop(
   look: readonly Profile[],
   { occasion }: Conditions,
 ): Profile | undefined {
   if (occasion !== 'work' && occasion !== 'party') return undefined;
-  if (look.some(({ places }) => places & (PLACE.knit | PLACE.blazer)))
-    return undefined;
-  return look.find(
-    ({ rail, traits, piece }) =>
-      rail === 'base' &&
-      traits.dressiness[0] === 0 &&
-      !piece.clothing.occasions?.[occasion],
-  );
+  const isMeantForIt = ({ piece, traits }: Profile): boolean =>
+    piece.clothing.occasions?.[occasion] ?? traits.wornTo.includes(occasion);
+  const indoors = look.filter(it => it.isClothing && it.rail !== 'outer');
+  const top =
+    look.find(it => it.isPullover) ?? look.find(it => it.rail === 'base');
+  if (!top || isMeantForIt(top)) return undefined;
+  const isBareTee =
+    top.traits.dressiness[0] === 0 && !indoors.some(it => it.rail === 'middle');
+  return isBareTee || !indoors.some(isMeantForIt) ? top : undefined;
 }
