@@ -72,6 +72,8 @@ test('the builder follows fingers and buttons alike, and keeps the layout', asyn
   await button(canvas, 'White tee').tap();
   await button(page, 'Lock White tee').tap();
   await button(page, 'Done').tap();
+  await button(page, 'Mild').tap();
+  await page.getByRole('menuitem', { name: 'Hot' }).tap();
   await button(page, 'Complete the look').tap();
   await expect(page.getByText('3 of 6')).toBeVisible();
   const completed = await piecesIn(canvas);
@@ -155,6 +157,7 @@ test('an outfit is mended, planned, duplicated, tried on and deleted', async ({
   await button(page, 'Find a piece').tap();
   await page.getByRole('searchbox').fill('tee');
   await button(page, /^White tee/).tap();
+  await pick(page, 'Layers', 'Grey sweater');
   await button(page, 'Try on').tap();
   await button(page, /^Save (to|as) outfit/).tap();
   await savedOutfits(account, 2);
@@ -256,4 +259,20 @@ test('an outfit that was deleted elsewhere is kept when it is saved', async ({
     expect(await savedOutfits(account, 1)).toMatchObject([{ name, itemIds }]);
     await expect(page.getByRole('heading', { name }).first()).toBeVisible();
   }
+});
+
+test('a jumper goes over a shirt, and by hand so does another top', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await addCloset(account);
+  await openBuilder(phone);
+  await pick(page, 'Tops', 'White tee');
+  await pick(page, 'Layers', 'Grey sweater');
+  await pick(page, 'Tops', 'Navy striped shirt');
+  await expect(page.getByText('2 of 6')).toBeVisible();
+  await expect(button(canvasOf(page), 'White tee')).toBeHidden();
+  await button(page, 'Wear both').tap();
+  await expect(page.getByText('3 of 6')).toBeVisible();
 });

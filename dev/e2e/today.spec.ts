@@ -77,9 +77,10 @@ test('a plan leads Today, where looks are swiped, locked, swapped and dismissed'
   const unwanted = await piecesIn(look);
   await button(page, 'More for this look').tap();
   await page.getByRole('menuitem', { name: 'Not for me' }).tap();
+  await button(page, 'No, just not together').tap();
   await expect.poll(() => piecesIn(look)).not.toEqual(unwanted);
   await button(page, 'Cold').tap();
-  await expect(page.getByText('You need a coat or jacket')).toBeVisible();
+  await expect(page.getByText('Missing: a warm coat').last()).toBeVisible();
 });
 
 test('the server suggests outfits, and a garment is styled without it', async ({
@@ -152,4 +153,57 @@ test('Today keeps swaps and locks, and Style this drops what goes to the laundry
   await phone.setOffline(false);
   await expect(withTee).toHaveCount(0);
   await expect(button(page, /Open in builder$/).first()).toBeVisible();
+});
+
+test('the owner’s word on a piece is kept, and Suggest outfit repeats no look', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const ids = await addCloset(account);
+  for (const name of [
+    'Black tee',
+    'Blue shirt',
+    'Beige chinos',
+    'Black jeans',
+  ]) {
+    await account.post('/items', { name });
+  }
+  const saidOf = name => async () =>
+    (await account.get(`/items/${ids[name]}`)).clothing.occasions;
+  await phone.signIn();
+  await expect(page.getByText('Mild · Casual')).toBeVisible();
+  await button(page, /^More looks/).tap();
+
+  const shown = new Set();
+  for (let visit = 0; visit < 2; visit++) {
+    const answered = page.waitForResponse('**/ai/outfits');
+    await button(page, 'Suggest outfit').tap();
+    const response = await answered;
+    const { seen } = response.request().postDataJSON();
+    expect(seen.length).toBeGreaterThanOrEqual(5);
+    for (const itemIds of seen) shown.add(itemIds.join());
+    for (const { itemIds } of (await response.json()).outfits) {
+      expect(shown).not.toContain(itemIds.join());
+      shown.add(itemIds.join());
+    }
+    await expect(page.getByText('Chosen from your closet')).toBeVisible();
+    await button(page, 'Back').tap();
+  }
+
+  await button(page, 'Casual').tap();
+  await page.getByRole('menuitem', { name: 'Work' }).tap();
+  await expect(button(page, 'Work')).toBeVisible();
+  const [shoes] = await piecesIn(lookOn(page));
+  await button(page, 'More for this look').tap();
+  await page.getByRole('menuitem', { name: 'Not for me' }).tap();
+  await button(page.getByRole('dialog'), shoes).tap();
+  await expect(button(lookOn(page), shoes)).toBeHidden();
+  await expect.poll(saidOf(shoes)).toEqual({ work: false });
+
+  await button(page, 'What you wear where').tap();
+  const tile = page.getByRole('checkbox', { name: shoes });
+  await expect(tile).not.toBeChecked();
+  await tile.tap();
+  await expect.poll(saidOf(shoes)).toEqual({ work: true });
 });

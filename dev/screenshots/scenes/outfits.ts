@@ -15,6 +15,15 @@ scene('today', async ({ page, phone, fillDemo, shot }) => {
   await phone.setOffline(false);
   await page.getByRole('button', { name: /^Swap/ }).click();
   await shot('today-swap');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'More for this look' }).click();
+  await page.getByRole('menuitem', { name: 'Not for me' }).click();
+  await shot('today-not-for-me');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'What you wear where' }).click();
+  await shot('occasions');
 });
 
 scene('suggestions', async ({ page, phone, server, fillDemo, shot }) => {

@@ -23,6 +23,7 @@ const FIT_LABELS: Record<Fit, string> = {
   clash: 'Clashes',
   occasion: 'Not for this',
   home: 'Stays home',
+  child: 'A child’s',
   warm: 'Too warm',
   light: 'Too light',
   wet: 'Not in rain',

@@ -9,6 +9,8 @@ import { space } from '../../theme';
 
 import { Collage } from './Collage';
 import { LookMenu } from './LookMenu';
+import { MissingNote } from './MissingNote';
+import { useDismissAction } from './useDismissAction';
 import { useLookActions } from './useLookActions';
 import { usePieces } from './usePieces';
 import { usePlanAction } from './usePlanAction';
@@ -27,7 +29,8 @@ export function SuggestionCard({ look, occasion, width }: Props): ReactElement {
     usePieces(itemIds).map(piece => piece.name),
     'and',
   );
-  const { keep, edit, dismiss } = useLookActions(itemIds, occasion);
+  const { keep, edit } = useLookActions(itemIds, occasion);
+  const dismiss = useDismissAction(itemIds, occasion);
   const { worn, ...wear } = useWearAction(look);
   const plan = usePlanAction(look);
   const tryOn = useTryOnAction(itemIds);
@@ -40,9 +43,12 @@ export function SuggestionCard({ look, occasion, width }: Props): ReactElement {
       >
         <Collage itemIds={itemIds} width={width - space.sm} />
       </PictureTile>
-      <Text variant="footnote" weight="medium" style={styles.reason}>
-        {reason}
-      </Text>
+      <Stack gap="xs" style={styles.reason}>
+        <Text variant="footnote" weight="medium">
+          {reason}
+        </Text>
+        {look.missing && <MissingNote text={look.missing} />}
+      </Stack>
       <Stack
         row
         wrap
@@ -56,9 +62,10 @@ export function SuggestionCard({ look, occasion, width }: Props): ReactElement {
           size="small"
           variant={worn ? 'filled' : 'tinted'}
         />
-        <LookMenu actions={[keep, tryOn, edit, plan.action, dismiss]} />
+        <LookMenu actions={[keep, tryOn, edit, plan.action, dismiss.action]} />
       </Stack>
       {plan.picker}
+      {dismiss.sheet}
     </Card>
   );
 }

@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { create, remove } from '@almirah/core/records';
 import { MIN_PIECES, type Occasion } from '@almirah/core/schemas';
 import { findLook } from '@almirah/core/wardrobe/calendar';
 
 import { type Action, useToast } from '../../components';
-import { useRows, useSave } from '../../hooks';
+import { useRows } from '../../hooks';
 
 import { useSaveOutfit } from './useSaveOutfit';
 
-/** What can be done with a suggested look, apart from wearing it. */
+/** Saving a suggested look, and opening it in the builder. */
 export function useLookActions(
   itemIds: string[],
   occasion: Occasion,
-): Record<'keep' | 'edit' | 'dismiss', Action> {
+): Record<'keep' | 'edit', Action> {
   const navigation = useNavigation();
   const saved = findLook(useRows('outfits'), itemIds);
   const saveOutfit = useSaveOutfit();
-  const save = useSave();
   const toast = useToast();
 
   const open = (id: string): void =>
@@ -28,14 +26,6 @@ export function useLookActions(
     if (!id) return;
     toast('Saved to Outfits', {
       action: { label: 'Open', onPress: () => open(id) },
-    });
-  }
-
-  function dismiss(): Promise<boolean> {
-    const dismissal = create('dismissedLooks', { itemIds });
-    return save([dismissal], {
-      message: 'You’ll see fewer looks like this',
-      undo: [remove('dismissedLooks', dismissal.id)],
     });
   }
 
@@ -57,11 +47,6 @@ export function useLookActions(
       icon: 'pencil-outline',
       onPress: () =>
         navigation.navigate('OutfitBuilder', { itemIds, occasion }),
-    },
-    dismiss: {
-      label: 'Not for me',
-      icon: 'thumb-down-outline',
-      onPress: dismiss,
     },
   };
 }

@@ -5,6 +5,7 @@ import { dashboardFigures } from '@almirah/core/belongings/dashboard';
 
 import { Card, EmptyState, IconButton, TabScreen } from '../../../components';
 import { useHome, useRows, useValueMarks } from '../../../hooks';
+import { TodayCard } from '../../outfits';
 import { ReminderRow, useDueReminders } from '../../reminders';
 import { SyncBadge } from '../../sync';
 import { CategoriesCard } from '../components/CategoriesCard';
@@ -56,6 +57,7 @@ export function DashboardScreen(): ReactElement {
         change={figures.change}
       />
       <Uncounted value={home.value} />
+      <TodayCard />
       {items.length === 0 ? (
         <Card>
           <EmptyState

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { OCCASION_LABELS, WEATHER_LABELS } from '@almirah/core/catalogue';
 import { OCCASIONS, WEATHERS } from '@almirah/core/schemas';
 
-import { Chip, ChipDivider, ChipRow } from '../../../components';
+import { Chip, ChipDivider, ChipRow, Menu } from '../../../components';
 import type { DayConditions } from '../../../shared/looks';
 
 interface Props {
@@ -17,6 +18,16 @@ export function ConditionChips({
   weatherOnly,
   onChange,
 }: Props): ReactElement {
+  const navigation = useNavigation();
+  const occasions = OCCASIONS.map(occasion => ({
+    label: OCCASION_LABELS[occasion],
+    checked: occasion === value.occasion,
+    onPress: () => onChange({ ...value, occasion }),
+  }));
+  const sort = {
+    label: 'What you wear where',
+    onPress: () => navigation.navigate('Occasions'),
+  };
   return (
     <ChipRow label="Weather and occasion">
       {WEATHERS.map(weather => (
@@ -27,16 +38,24 @@ export function ConditionChips({
           onPress={() => onChange({ ...value, weather })}
         />
       ))}
+      <Chip
+        label="Rain"
+        selected={value.rain}
+        onPress={() => onChange({ ...value, rain: !value.rain })}
+      />
       {!weatherOnly && <ChipDivider />}
-      {!weatherOnly &&
-        OCCASIONS.map(occasion => (
-          <Chip
-            key={occasion}
-            label={OCCASION_LABELS[occasion]}
-            selected={occasion === value.occasion}
-            onPress={() => onChange({ ...value, occasion })}
-          />
-        ))}
+      {!weatherOnly && (
+        <Menu actions={[...occasions, sort]}>
+          {open => (
+            <Chip
+              dropdown
+              selected
+              label={OCCASION_LABELS[value.occasion]}
+              onPress={open}
+            />
+          )}
+        </Menu>
+      )}
     </ChipRow>
   );
 }

@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { isOwned } from '@almirah/core/schemas';
 
 import { Banner, Card, EmptyState, Row, Stack } from '../../../components';
-import { useOfflineReason, useOnline } from '../../../hooks';
+import { useLocalValue, useOfflineReason, useOnline } from '../../../hooks';
 import { useAddClothes } from '../../../shared/garments';
 import { useGarments } from '../../../shared/looks';
 import { GarmentFan } from '../../../shared/pictures';
 import { space } from '../../../theme';
 import { usePieceTip } from '../hooks/usePieceTip';
 import { type TodayDeck, useTodayDeck } from '../hooks/useTodayDeck';
+import { HAS_SEEN_OCCASIONS } from '../screens/OccasionsScreen';
 
 import { ConditionChips } from './ConditionChips';
 import { LookCanvas } from './today/LookCanvas';
@@ -46,6 +47,7 @@ function Looks(): ReactElement {
   const deck = useTodayDeck();
   const { conditions, setConditions } = deck;
   const { tip } = usePieceTip();
+  const [hasSorted] = useLocalValue(HAS_SEEN_OCCASIONS);
   const shown = deck.cards[deck.index];
   return (
     <>
@@ -77,8 +79,20 @@ function Looks(): ReactElement {
             title="Suggest outfit"
             hint={online ? null : offlineReason}
             disabled={!online}
-            onPress={() => navigation.navigate('Suggestions')}
+            onPress={() =>
+              navigation.navigate('Suggestions', {
+                seen: deck.cards.map(card => card.itemIds),
+              })
+            }
           />
+          {!hasSorted && (
+            <Row
+              icon="briefcase-outline"
+              hue="teal"
+              title="What you wear where"
+              onPress={() => navigation.navigate('Occasions')}
+            />
+          )}
         </Card>
       </Stack>
     </>

@@ -13,7 +13,7 @@ export function useClosetKey(): string {
     () =>
       lookKey(
         garments.map(({ id, name, status, kindId, clothing }) => {
-          const labels = Object.values(omit(clothing, CUTOUT_FIELDS));
+          const labels = JSON.stringify(omit(clothing, CUTOUT_FIELDS));
           return [id, name, status, kindId, labels].join();
         }),
       ),

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
 
@@ -27,13 +27,16 @@ import {
 import { space } from '../../../theme';
 import { BriefField } from '../components/BriefField';
 import { ConditionChips } from '../components/ConditionChips';
+import { useFreshLooks } from '../hooks/useFreshLooks';
 import { useSuggestions } from '../hooks/useSuggestions';
 
 const LOOKS = { first: 6, most: 18 };
 
 export function SuggestionsScreen({
   route,
-}: StaticScreenProps<{ keep?: string[] } | undefined>): ReactElement {
+}: StaticScreenProps<
+  { keep?: string[]; seen?: string[][] } | undefined
+>): ReactElement {
   const keep = route.params?.keep;
   const today = useToday();
   const addClothes = useAddClothes();
@@ -47,6 +50,7 @@ export function SuggestionsScreen({
   );
   const [brief, setBrief] = useState('');
   const [count, setCount] = useState(LOOKS.first);
+  const { fresh, remember } = useFreshLooks(conditions, route.params?.seen);
   const request = useMemo(
     // A brief names its own occasion.
     () => ({
@@ -54,11 +58,15 @@ export function SuggestionsScreen({
       keep,
       count,
       ...conditions,
+      ...(!keep && !brief && fresh),
       ...(brief && { brief, occasion: undefined }),
     }),
-    [today, keep, count, conditions, brief],
+    [today, keep, count, conditions, brief, fresh],
   );
   const { answer, looks, state, failure, retry } = useSuggestions(request);
+  useEffect(() => {
+    if (answer && !keep) remember(answer.outfits);
+  }, [answer, keep, remember]);
 
   return (
     <PushedScreen

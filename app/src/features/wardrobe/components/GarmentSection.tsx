@@ -27,6 +27,8 @@ import {
 import { OutfitTile } from '../../../shared/looks';
 import { space } from '../../../theme';
 
+import { OccasionChips } from './OccasionChips';
+
 const OUTFIT_WIDTH = 132;
 
 /** What a garment's detail has that other items' do not. */
@@ -103,6 +105,7 @@ export function GarmentSection({
               value={clothing.skipSuggestions}
               onChange={skipSuggestions => set({ skipSuggestions })}
             />
+            {!clothing.skipSuggestions && <OccasionChips garment={garment} />}
           </>
         )}
       </Card>

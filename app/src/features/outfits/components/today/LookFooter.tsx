@@ -8,6 +8,8 @@ import { useRow } from '../../../../hooks';
 import { useServices } from '../../../../services';
 import {
   LookMenu,
+  MissingNote,
+  useDismissAction,
   useLookActions,
   usePlanAction,
   useWearAction,
@@ -50,7 +52,8 @@ export function LookFooter({ card, occasion, onShuffle }: Props): ReactElement {
   const look = { itemIds, outfitId: entry?.outfitId ?? undefined };
   const { haptics } = useServices();
   const { worn, ...wear } = useWearAction(look);
-  const { keep, edit, dismiss } = useLookActions(itemIds, occasion);
+  const { keep, edit } = useLookActions(itemIds, occasion);
+  const dismiss = useDismissAction(itemIds, occasion);
   const plan = usePlanAction(look);
 
   function shuffle(): void {
@@ -63,9 +66,17 @@ export function LookFooter({ card, occasion, onShuffle }: Props): ReactElement {
       <Stack row align="center" style={styles.caption}>
         <Caption card={card} />
         <LookMenu
-          actions={[keep, edit, plan.action, ...(entry ? [] : [dismiss])]}
+          actions={[
+            keep,
+            edit,
+            plan.action,
+            ...(entry ? [] : [dismiss.action]),
+          ]}
         />
       </Stack>
+      {card.missing && !entry && (
+        <MissingNote text={card.missing} style={styles.missing} />
+      )}
       <LookButtons
         {...look}
         main={<Button {...wear} grow variant={worn ? 'tinted' : 'filled'} />}
@@ -80,11 +91,17 @@ export function LookFooter({ card, occasion, onShuffle }: Props): ReactElement {
         }
       />
       {plan.picker}
+      {dismiss.sheet}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: space.md, paddingBottom: space.md },
+  missing: {
+    marginTop: -space.xs,
+    paddingLeft: space.xs,
+    paddingBottom: space.sm,
+  },
   caption: { paddingLeft: space.xs, paddingVertical: 2, marginRight: 3 },
 });
