@@ -25,6 +25,8 @@ import { RecordReader } from './records/reader';
 import { registerRestRoutes } from './records/restRoutes';
 import { registerSyncRoutes } from './records/syncRoutes';
 import { registerTransferRoutes } from './transfer/routes';
+import { registerTripRoute } from './wardrobe/tripRoute';
+import { registerWorthBuyingRoute } from './wardrobe/worthBuyingRoute';
 
 export interface ServerOptions extends ApiOptions {
   databaseUrl: string;
@@ -60,6 +62,8 @@ async function registerOwnerRoutes(
   registerSyncRoutes(api, context);
   registerMediaRoutes(api, context);
   registerTransferRoutes(api, context);
+  registerTripRoute(api, context);
+  registerWorthBuyingRoute(api, context);
   registerAiRoutes(api, context, ai);
 }
 

@@ -71,6 +71,11 @@ function trespasses(mine, theirs) {
     editMine('items', { papers: { put: [{ key }] } }),
     ['POST /items/{id}/split', `/items/${itemId}/split`, { quantity: 1 }],
     editMine('lists', { entries: { put: [{ itemId }] } }),
+    post('/lists', {
+      type: 'trip',
+      title: 'Away',
+      looks: [{ id: newId(), itemIds: [itemId] }],
+    }),
     ['GET /media/{key}', `/media/${key}`],
     ['GET /media/{key}', `/media/${key}?size=thumb`],
     post('/ai/identify', { key }),
@@ -99,6 +104,7 @@ function glances(theirs, [since, until]) {
     ['GET /sync/lacking', '/sync/lacking'],
     ['GET /export', '/export'],
     ['GET /kinds', '/kinds'],
+    ['POST /worth-buying', '/worth-buying', { name: 'Black hat' }],
     ['GET /ai/capabilities', '/ai/capabilities'],
     ['POST /ai/chat', '/ai/chat', { question: 'Where is my heirloom?' }],
     [
@@ -125,7 +131,12 @@ test("every route treats another owner's ids and keys as missing", async () => {
     JSON.stringify(theirs).replace(UUID, () => newId()),
   );
 
-  const walked = new Set(['POST /media', 'POST /auth/sign-out', 'DELETE /me']);
+  const walked = new Set([
+    'POST /media',
+    'POST /trips',
+    'POST /auth/sign-out',
+    'DELETE /me',
+  ]);
   async function send([route, path, body]) {
     walked.add(route);
     return caller.call(route.split(' ')[0], path, body);

@@ -5,17 +5,20 @@ import {
   MAX_ITEMS,
   MAX_PAPERS,
   MAX_PHOTOS,
+  MAX_TRIP_LOOKS,
   MIN_PIECES,
   paperSchema,
   policySchema,
   type Row,
   touchUpSchema,
+  tripLookSchema,
   withoutCutout,
 } from '../schemas';
 
 import { monthlyPointId, usageEventId, warrantyReminderId } from './ids';
 import { entries, type Merge, part, set } from './merges';
 import {
+  idsAt,
   listed,
   optional,
   partOf,
@@ -165,17 +168,24 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
     required: ['type', 'title'],
     merges: [
       entries('entries', givenEntrySchema, 'itemId', MAX_ITEMS),
+      entries('looks', tripLookSchema, 'id', MAX_TRIP_LOOKS),
       part('policy', policySchema),
     ],
     references: [
       {
         ...optional('entries.itemId', 'items'),
         // A frozen entry has its own copy of the item, and outlives it.
-        idsOf: ({ entries = [] }) =>
-          entries.filter(entry => !entry.frozen).map(entry => entry.itemId),
+        idsOf: ({ entries = [], looks = [] }) => [
+          ...entries.filter(entry => !entry.frozen).map(entry => entry.itemId),
+          ...idsAt(looks, ['itemIds']),
+        ],
         without: (list, id) => ({
           ...list,
-          entries: list.entries.filter(entry => entry.itemId !== id),
+          entries: list.entries.filter(it => it.frozen ?? it.itemId !== id),
+          looks: list.looks.map(look => ({
+            ...look,
+            itemIds: look.itemIds.filter(itemId => itemId !== id),
+          })),
         }),
       },
       optional('entries.frozen.photoKeys', 'media'),

@@ -4,7 +4,7 @@ import type { TouchUp } from './cutout';
 import type { Entity, Row } from './entities';
 import type { Clothing } from './garment';
 import type { Settings } from './home';
-import type { ListEntry } from './list';
+import type { ListEntry, TripLook } from './list';
 import type { Paper } from './paper';
 
 type Managed =
@@ -45,6 +45,11 @@ export interface Update<E extends Entity> extends Write<E> {
    * this brings back, after another phone removed it, returns as it was `seen`.
    */
   entries?: { put?: EntryFields[]; seen?: EntryFields[]; remove?: string[] };
+  /** And a trip's looks. */
+  looks?: {
+    put?: (Pick<TripLook, 'id'> & Partial<TripLook>)[];
+    remove?: string[];
+  };
   /** And an item's touch-ups, by photo. */
   touchUps?: { put: (Pick<TouchUp, 'photo'> & Partial<TouchUp>)[] };
   /** And its papers, by key. */

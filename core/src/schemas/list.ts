@@ -1,7 +1,7 @@
 import { isPlainObject } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
-import { withDefaults } from './defaults';
+import { startingAs, withDefaults } from './defaults';
 import {
   amountMinor,
   day,
@@ -11,10 +11,12 @@ import {
   recordFields,
   text,
 } from './fields';
+import { OCCASIONS, WEATHERS } from './garment';
 import { categorySchema } from './home';
 import { itemSchema, MAX_ITEMS } from './item';
+import { pieces } from './outfit';
 
-export const LIST_TYPES = ['moving', 'donation', 'report'] as const;
+export const LIST_TYPES = ['moving', 'donation', 'report', 'trip'] as const;
 export type ListType = (typeof LIST_TYPES)[number];
 
 /**
@@ -77,14 +79,44 @@ export const policySchema = z.object({
 });
 export type Policy = z.infer<typeof policySchema>;
 
+export const MAX_TRIP_DAYS = 31;
+export const TRIP_LENGTH = `A trip lasts 1 to ${MAX_TRIP_DAYS} days`;
+export const MAX_TRIP_LOOKS = 100;
+export const TOO_MANY_LOOKS = `A trip holds up to ${MAX_TRIP_LOOKS} looks`;
+
+export const forecastSchema = z.object({
+  weather: z.enum(WEATHERS),
+  rain: z.boolean(),
+});
+export type Forecast = z.infer<typeof forecastSchema>;
+
+export const tripLookSchema = z.object({
+  id,
+  /** How many days after the trip's date it is worn. */
+  dayIndex: startingAs(
+    0,
+    z
+      .int()
+      .min(0)
+      .max(MAX_TRIP_DAYS - 1, TRIP_LENGTH),
+  ),
+  occasion: startingAs('casual', z.enum(OCCASIONS)),
+  /** Empty while the closet can make no look for it. */
+  itemIds: pieces(0),
+});
+export type TripLook = z.infer<typeof tripLookSchema>;
+
 export const itemListSchema = z.object({
   ...recordFields,
   type: z.enum(LIST_TYPES),
   title: name(120),
   recipient: text(120).nullable(),
-  /** The day of the donation or the move. */
+  /** The day of the donation or the move, or a trip's first. */
   date: day.nullable(),
   policy: policySchema.nullable(),
+  /** Only a trip has these two. */
+  forecast: forecastSchema.nullable(),
+  looks: z.array(tripLookSchema).max(MAX_TRIP_LOOKS, TOO_MANY_LOOKS),
   completedAt: instant.nullable(),
   entries: z.array(listEntrySchema).max(MAX_ITEMS),
 });

@@ -6,7 +6,7 @@ import { day, id, mediaKey, name, recordFields, text } from './fields';
 export const MIN_PIECES = 2;
 export const MAX_PIECES = 6;
 
-function pieces(fewest: number): z.ZodArray<typeof id> {
+export function pieces(fewest: number): z.ZodArray<typeof id> {
   const message = `Choose ${fewest} to ${MAX_PIECES} pieces`;
   return z
     .array(id)

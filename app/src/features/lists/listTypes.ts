@@ -39,4 +39,12 @@ export const LIST_LOOKS: Record<ListType, Look> = {
     start: 'Add the things that the report should cover.',
     complete: 'Finalise report',
   },
+  trip: {
+    icon: 'bag-suitcase',
+    hue: 'teal',
+    word: 'Trip',
+    purpose: 'A look for each day, from a few pieces',
+    start: 'Add the things that you are taking.',
+    complete: 'Finish trip',
+  },
 };

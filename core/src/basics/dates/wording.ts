@@ -9,6 +9,7 @@ const FORMATS = {
   date: 'D MMM YYYY',
   dayMonth: 'D MMM',
   weekdayDate: 'ddd D MMM',
+  weekdayDay: 'ddd D',
   longDate: 'dddd D MMMM',
   weekday: 'ddd',
   month: 'MMM',

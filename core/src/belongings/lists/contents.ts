@@ -29,6 +29,7 @@ const SECTIONS: Record<ListType, [by: (line: Line) => string | null, string]> =
     moving: [line => line.boxLabel, 'No box yet'],
     donation: [() => null, 'On the list'],
     report: [line => line.room, 'No room'],
+    trip: [() => null, 'To pack'],
   };
 
 function byName(lines: Line[]): Line[] {

@@ -81,6 +81,7 @@ const HEADINGS: Record<ListType, (keyof typeof COLUMNS)[]> = {
     'Place',
     'Papers',
   ],
+  trip: ['Name', 'Room', 'Packed'],
 };
 
 export function listCsv({ list, lines }: Contents): string {

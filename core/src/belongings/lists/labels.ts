@@ -5,12 +5,14 @@ export const LIST_TYPE_LABELS: Record<ListType, string> = {
   moving: 'Moving list',
   donation: 'Donation list',
   report: 'Insurance report',
+  trip: 'Trip',
 };
 
 const COMPLETED_LABELS: Record<ListType, string> = {
   moving: 'Moved',
   donation: 'Donated',
   report: 'Finalised',
+  trip: 'Travelled',
 };
 
 /** Who it goes to and when: "To Oxfam", "Donated 7 Jan 2027". */

@@ -24,6 +24,7 @@ const PHOTOS_PRINTED: Record<ListType, number> = {
   moving: 0,
   donation: 1,
   report: 1,
+  trip: 0,
 };
 
 interface Surroundings {

@@ -4,6 +4,7 @@ import type { EntryFields, ListEntry, Update } from '../../schemas';
 import { idsInEdit, type Step } from '../step';
 
 import { completedEntries } from './completion';
+import { settleTrip } from './trips';
 import type { Rules } from './types';
 
 function unfrozen(entries: EntryFields[] = []): EntryFields[] {
@@ -48,10 +49,11 @@ export const listRules: Rules<'lists'> = {
       ? { ...held, entries: unfrozen(held.entries) }
       : held,
 
-  settle: (step, list, before) => ({
-    ...list,
-    entries: list.completedAt
+  settle(step, merged, before) {
+    const list = settleTrip(step, merged, before);
+    const entries = list.completedAt
       ? completedEntries(step, list, before)
-      : openEntries(step, list.entries),
-  }),
+      : openEntries(step, list.entries);
+    return { ...list, entries };
+  },
 };

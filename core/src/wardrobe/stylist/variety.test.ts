@@ -1,47 +1,19 @@
-import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { closet, piece, stylistOf, TODAY } from '../../../test/closet';
+import { closet, sixtyPieces, stylistOf, TODAY } from '../../../test/closet';
 import { addDays } from '../../basics/dates';
-import { COLOURS, PATTERNS, TYPES_BY_SLOT } from '../../schemas';
-
 import { mainPieces, slotOf } from '../pieces';
+
 import { suits } from '.';
 
 const SMALL = closet(
   'White tee, Black tee, Striped shirt, Red blouse, Navy polo, Grey sweater, Blue jeans, Black trousers, Beige chinos, Green skirt, White sneakers, Brown boots, Black loafers',
 );
-const SIXTY = {
-  top: 20,
-  bottom: 12,
-  'one-piece': 5,
-  layer: 7,
-  shoes: 8,
-  accessory: 8,
-};
 
 const pairIn = ids =>
   mainPieces(SMALL.filter(({ id }) => ids.includes(id)))
     .map(({ id }) => id)
     .join();
-
-function sixtyPieces(seed) {
-  return Object.entries(SIXTY).flatMap(([slot, numRuns], at) =>
-    fc
-      .sample(
-        fc.record({
-          type: fc.constantFrom(...TYPES_BY_SLOT[slot]),
-          colour: fc.constantFrom(...COLOURS),
-          pattern: fc.constantFrom(...PATTERNS, ...Array(17).fill('solid')),
-        }),
-        { seed: seed * 10 + at, numRuns, unbiased: true },
-      )
-      .map((clothing, index) => ({
-        ...piece('', clothing),
-        id: `${slot} ${seed} ${index}`,
-      })),
-  );
-}
 
 it('gives ten different pairs from six tops, four bottoms and three pairs of shoes', () => {
   const { looks } = stylistOf(SMALL).suggest({

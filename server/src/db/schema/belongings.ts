@@ -103,6 +103,8 @@ export const lists = recordTable('lists', {
   recipient: text(),
   date: date(),
   policy: jsonb(),
+  forecast: jsonb(),
+  looks: jsonb().notNull().default([]),
   completedAt: instant(),
   entries: jsonb().notNull(),
 });

@@ -153,4 +153,5 @@ export const COLUMNS: Record<ListType, Column[]> = {
     money('Current value', 'valueMinor'),
     money('Replacement cost', 'replacementCostMinor'),
   ],
+  trip: [tick, description],
 };

@@ -1,0 +1,148 @@
+import { intersection, maxBy, uniq } from 'es-toolkit/array';
+
+import { isPullover, mainPieces, type Piece, PLACE, placesOf } from '../pieces';
+import type { Stylist } from '../stylist';
+
+import { daysFor, type SortOfDay } from './days';
+
+interface GoodLook {
+  pieces: Piece[];
+  day: SortOfDay;
+  score: number;
+}
+
+/** What a piece is paired with. Each one that it goes with counts as one look. */
+interface Partners {
+  noun: string;
+  includes(piece: Piece): boolean;
+}
+
+export interface Pairing {
+  /** What the owner calls the partners, such as "bottoms". */
+  noun: string;
+  /** Those in the closet, and those that are for any of the same days. */
+  owned: number;
+  tried: number;
+  /** The sorts of day that it has a good look for. */
+  days: SortOfDay[];
+  /** The best good look with each partner that has one. */
+  looks: GoodLook[];
+}
+
+/** A look that would merely do is no reason to buy anything. */
+const WORTH_WEARING = 0.25;
+/** The stylist's best looks for a day supply the shoes and layers for the rest. */
+const IDEAS = 5;
+/** What a look loses, among the best, for each piece of a better one. */
+const REPEATED_PIECE = 0.6;
+
+const covers = (piece: Piece, place: number): boolean =>
+  (placesOf(piece) & place) > 0;
+const isTop = (piece: Piece): boolean =>
+  placesOf(piece) === PLACE.top || isPullover(piece);
+const isShoes = (piece: Piece): boolean => covers(piece, PLACE.feet);
+
+function partnersOf(piece: Piece): Partners {
+  if (covers(piece, PLACE.legs)) {
+    return covers(piece, PLACE.top)
+      ? { noun: 'pairs of shoes', includes: isShoes }
+      : { noun: 'tops', includes: isTop };
+  }
+  return isTop(piece)
+    ? {
+        noun: 'bottoms',
+        includes: it => covers(it, PLACE.legs) && !covers(it, PLACE.top),
+      }
+    : { noun: 'bottoms and dresses', includes: it => covers(it, PLACE.legs) };
+}
+
+/**
+ * Has the stylist dress a piece with each of its partners in turn. Other shoes
+ * or another scarf would multiply the count, and make no look that feels new.
+ */
+export function pairUp(
+  wanted: Piece,
+  closet: readonly Piece[],
+  stylist: Stylist,
+): Pairing {
+  const { noun, includes } = partnersOf(wanted);
+  const partners = closet.filter(includes);
+  const byId = new Map([...closet, wanted].map(piece => [piece.id, piece]));
+  const hasShoes = [...byId.values()].some(isShoes);
+  // No scarf is to flatter it, and no jumper to hide it.
+  const hides = (piece: Piece): boolean =>
+    covers(wanted, PLACE.top) && isPullover(piece);
+  const clothes = closet.filter(it => placesOf(it) > 0 && !hides(it));
+  const days = new Set<SortOfDay>();
+  const best = new Map<Piece, GoodLook>();
+  const tried = new Set<Piece>();
+
+  /** Null for a poor look. Bare feet are no fault while no shoes are recorded. */
+  function scoreOf(pieces: Piece[], day: SortOfDay): number | null {
+    const { score, isGood } = stylist.appraise(pieces, day);
+    return (isGood || !hasShoes) && score >= WORTH_WEARING ? score : null;
+  }
+
+  function dress(
+    day: SortOfDay,
+    pool: readonly Piece[],
+    kept?: Piece,
+  ): Piece[][] {
+    const { looks } = stylist.complete({
+      ...day,
+      imagined: kept ? [wanted, kept] : [wanted],
+      pool,
+      count: kept ? 1 : IDEAS,
+      seed: null,
+    });
+    return looks.map(({ itemIds }) => itemIds.map(id => byId.get(id)!));
+  }
+
+  function note(pieces: Piece[], day: SortOfDay): void {
+    const partner = [...mainPieces(pieces), ...pieces].find(includes);
+    const score = scoreOf(pieces, day);
+    if (!partner || score === null) return;
+    days.add(day);
+    if (score > (best.get(partner)?.score ?? -Infinity))
+      best.set(partner, { pieces, day, score });
+  }
+
+  for (const day of daysFor(wanted)) {
+    const suited = partners.filter(it => daysFor(it).includes(day));
+    const ideas = dress(day, clothes);
+    for (const pieces of ideas) note(pieces, day);
+    const extras = uniq(ideas.flat()).filter(
+      it => it !== wanted && !includes(it),
+    );
+    for (const partner of suited) {
+      tried.add(partner);
+      if (best.has(partner)) continue;
+      for (const pieces of dress(day, extras, partner)) note(pieces, day);
+    }
+  }
+
+  return {
+    noun,
+    owned: partners.length,
+    tried: tried.size,
+    days: [...days],
+    looks: [...best.values()],
+  };
+}
+
+/** The best looks that are also unlike each other. */
+export function bestOf(looks: readonly GoodLook[], count: number): GoodLook[] {
+  const chosen: GoodLook[] = [];
+  while (chosen.length < Math.min(count, looks.length)) {
+    const shown = chosen.flatMap(look => look.pieces);
+    const merit = ({ score, pieces }: GoodLook): number =>
+      score - REPEATED_PIECE * intersection(pieces, shown).length;
+    chosen.push(
+      maxBy(
+        looks.filter(look => !chosen.includes(look)),
+        merit,
+      )!,
+    );
+  }
+  return chosen;
+}

@@ -1,0 +1,2 @@
+ALTER TABLE "lists" ADD COLUMN "forecast" jsonb;--> statement-breakpoint
+ALTER TABLE "lists" ADD COLUMN "looks" jsonb DEFAULT '[]'::jsonb NOT NULL;
