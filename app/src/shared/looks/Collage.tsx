@@ -15,6 +15,8 @@ import { usePieces } from './usePieces';
 
 interface Props {
   itemIds: readonly string[];
+  /** One more piece, which is not in the closet. */
+  unowned?: Garment;
   layout?: readonly Placement[] | null;
   /** A column shows only what covers the body, to fit a calendar's day. */
   shape?: 'square' | 'column';
@@ -33,13 +35,15 @@ const WIDEST_WITH_THUMBS = 100;
 /** Back to front. */
 export function useFramedPieces({
   itemIds,
+  unowned,
   layout = null,
   shape,
   width,
   height = width,
 }: Props): FramedPiece[] {
-  const pieces = usePieces(itemIds);
+  const owned = usePieces(itemIds);
   return useMemo(() => {
+    const pieces = unowned ? [unowned, ...owned] : owned;
     const pieceFor = ({ itemId }: { itemId: string }): Garment =>
       pieces.find(({ id }) => id === itemId)!;
     const frames =
@@ -49,7 +53,7 @@ export function useFramedPieces({
             frameOf(pieceFor(it), it, width),
           );
     return frames.map(frame => ({ frame, piece: pieceFor(frame) }));
-  }, [pieces, layout, shape, width, height]);
+  }, [owned, unowned, layout, shape, width, height]);
 }
 
 export function frameStyle({

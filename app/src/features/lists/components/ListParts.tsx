@@ -42,7 +42,8 @@ export function PackingProgress({
 }: {
   contents: Contents;
 }): ReactElement | null {
-  if (list.type !== 'moving' || lines.length === 0) return null;
+  const isPacked = list.type === 'moving' || list.type === 'trip';
+  if (!isPacked || lines.length === 0) return null;
   const packed = lines.filter(line => line.packed).length;
   return (
     <Stack row align="center" gap="md">

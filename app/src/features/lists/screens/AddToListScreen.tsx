@@ -42,7 +42,10 @@ export function AddToListScreen({ route }: Props): ReactElement {
         only={only}
         onStart={type =>
           navigation.dispatch(
-            StackActions.replace('ListForm', { type, itemIds }),
+            StackActions.replace(type === 'trip' ? 'TripForm' : 'ListForm', {
+              type,
+              itemIds,
+            }),
           )
         }
       />

@@ -16,9 +16,13 @@ export function ListsScreen(): ReactElement {
   const open = lists.filter(({ list }) => !list.completedAt);
   const completed = lists.filter(({ list }) => list.completedAt);
   const show = ({ list }: Contents): void =>
-    navigation.navigate('ListDetail', { id: list.id });
+    navigation.navigate(list.type === 'trip' ? 'Trip' : 'ListDetail', {
+      id: list.id,
+    });
   const start = (type: ListType): void =>
-    navigation.navigate('ListForm', { type });
+    type === 'trip'
+      ? navigation.navigate('TripForm', {})
+      : navigation.navigate('ListForm', { type });
 
   return (
     <PushedScreen title="Lists" actions={<NewListMenu onStart={start} />}>

@@ -16,6 +16,7 @@ import { CalendarView } from '../../calendar';
 import { OutfitsView, TodayView } from '../../outfits';
 import { ClosetSelectionBar } from '../components/ClosetSelectionBar';
 import { ClosetView } from '../components/ClosetView';
+import { useErrands } from '../components/Errands';
 import { useClosetQuery } from '../hooks/useClosetQuery';
 
 const VIEWS = [
@@ -79,6 +80,7 @@ export function WardrobeScreen({
 
 function AddMenu(): ReactElement {
   const { navigate } = useNavigation();
+  const errands = useErrands();
   return (
     <Menu
       actions={[
@@ -97,6 +99,7 @@ function AddMenu(): ReactElement {
           icon: 'tshirt-crew-outline',
           onPress: () => navigate('OutfitBuilder', {}),
         },
+        ...errands,
       ]}
     >
       {open => (

@@ -1,0 +1,3 @@
+import { WorthBuyingScreen } from './screens/WorthBuyingScreen';
+
+export const shoppingRoutes = { modals: { WorthBuying: WorthBuyingScreen } };
