@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { isOwned } from '@almirah/core/schemas';
 
@@ -19,13 +19,18 @@ import { LookCanvas } from './today/LookCanvas';
 import { LookFooter } from './today/LookFooter';
 import { LookPager } from './today/LookPager';
 
-export function TodayView(): ReactElement {
+interface Props {
+  /** Shown last, once there are clothes. */
+  footer: ReactNode;
+}
+
+export function TodayView({ footer }: Props): ReactElement {
   const hasClothes = useGarments().some(isOwned);
   const addClothes = useAddClothes();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {hasClothes ? (
-        <Looks />
+        <Looks footer={footer} />
       ) : (
         <Card style={styles.welcome}>
           <EmptyState
@@ -40,7 +45,7 @@ export function TodayView(): ReactElement {
   );
 }
 
-function Looks(): ReactElement {
+function Looks({ footer }: Props): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const offlineReason = useOfflineReason();
@@ -94,6 +99,7 @@ function Looks(): ReactElement {
             />
           )}
         </Card>
+        {footer}
       </Stack>
     </>
   );

@@ -16,7 +16,7 @@ import { CalendarView } from '../../calendar';
 import { OutfitsView, TodayView } from '../../outfits';
 import { ClosetSelectionBar } from '../components/ClosetSelectionBar';
 import { ClosetView } from '../components/ClosetView';
-import { useErrands } from '../components/Errands';
+import { Errands, useErrands } from '../components/Errands';
 import { useClosetQuery } from '../hooks/useClosetQuery';
 
 const VIEWS = [
@@ -68,7 +68,7 @@ export function WardrobeScreen({
         )
       }
     >
-      {view === 'today' && <TodayView />}
+      {view === 'today' && <TodayView footer={<Errands />} />}
       {view === 'closet' && (
         <ClosetView browsing={browsing} selection={selection} />
       )}
