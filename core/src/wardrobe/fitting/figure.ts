@@ -1,11 +1,11 @@
 import type { Figure, FigureTone, HairColour } from '../../schemas';
 
 export const TONE_SWATCHES: Record<FigureTone, string> = {
-  porcelain: '#f6dccd',
-  ivory: '#efd0b7',
-  peach: '#eabda0',
+  porcelain: '#f3d3bf',
+  ivory: '#ebc8a9',
+  peach: '#e7b898',
   sand: '#ddb08b',
-  honey: '#cf9f72',
+  honey: '#cf9c73',
   caramel: '#bd895e',
   bronze: '#a9744d',
   chestnut: '#8a5a3c',

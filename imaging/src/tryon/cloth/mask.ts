@@ -84,8 +84,8 @@ export class Mask {
     return spaced(this.level(from), this.level(to), SEARCH_STEPS);
   }
 
-  above(level: number): Mask {
-    return new Mask(this.area, (x, y) => y <= level && this.has(x, y));
+  where(test: (x: number, y: number) => boolean): Mask {
+    return new Mask(this.area, (x, y) => this.has(x, y) && test(x, y));
   }
 
   has(x: number, y: number): boolean {

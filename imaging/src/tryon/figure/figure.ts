@@ -112,7 +112,7 @@ export function tubeOf(limb: Limb, from: number, to: number): Outline {
 /** The level at which the round of the shoulder has become the arm. */
 export const DELTOID = 43;
 /** The slopes that the round of the shoulder joins: the shoulder's, and the arm's. */
-const CAP_SLOPE = { shoulder: 0.5, arm: 0.16 };
+const CAP_SLOPE = { shoulder: 0.6, arm: 0.2 };
 
 /** The round of the shoulder, from its tip down to the outer edge of an arm or sleeve. */
 export function shoulderCap(tip: Point, arm: Limb): Outline {

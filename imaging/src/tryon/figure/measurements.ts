@@ -31,8 +31,8 @@ export const LEVEL = {
  * the centre line of the body, or of the limb.
  */
 const FEMININE = {
-  face: [7.3, 7.9],
-  neck: [4.1, 5.3],
+  face: [7.3, 8],
+  neck: [4.1, 5.5],
   shoulder: [14.8, 18],
   chest: [12.8, 17.4],
   bust: [13.1, 18.8],
@@ -48,7 +48,7 @@ const FEMININE = {
   /** Between the centre line and the inside of the knee, and of the ankle. */
   kneeGap: [1.7, 1],
   ankleGap: [2.6, 3.6],
-  upperArm: [3.3, 5.5],
+  upperArm: [3.3, 5.2],
   elbow: [2.7, 4.1],
   wrist: [1.9, 2.5],
   /** How far the bust stands out. */

@@ -26,7 +26,7 @@ interface Room {
   sleeve: number;
   /** How far a side seam follows the waist in, from 0 to 1. */
   shaping: number;
-  /** A trouser leg's radius below the knee, from the leg's own (0) to the thigh's (1). */
+  /** A trouser leg's radius below the knee, from the leg's own (0) to one that falls straight (1). */
   leg: Range;
   /** Centimetres that a skirt widens by, for each that it falls below the hips. */
   flare: Range;

@@ -20,6 +20,8 @@ interface Upper extends Pick<Part<ShoeMaterial>, 'outlines' | 'marks'> {
   /** The top of the sole, and any heel that stands under it. */
   tread: Outline[];
   heel?: Part<ShoeMaterial>;
+  /** Whether a photo may show more of its lining than of itself. */
+  lowCut?: boolean;
 }
 
 /** From the heel, round the toe, to the outer side of the instep. */
@@ -90,12 +92,14 @@ export const SHOE_UPPERS = {
     ],
   },
   flat: {
+ lowCut: true,
     ...CLOSED,
     outlines: path(
       `M-3.5 4.6 ${ROUND_TOE} C6.6 10 5.8 11.2 4 11.2 C1.6 11.2 -1.4 8.4 -3.5 4.6`,
     ),
   },
   mule: {
+ lowCut: true,
     ...CLOSED,
     outlines: path(
       `M-1.6 10.6 C-0.4 13 3 14.9 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6
@@ -138,6 +142,7 @@ export const SHOE_UPPERS = {
     ),
   },
   pump: {
+ lowCut: true,
     ...HEELED,
     outlines: path(
       `M-3.2 0.6 ${POINTED_TOE} C5.6 10.4 5.2 11.6 3.8 11.6 C1.2 11.4 -0.2 5.6 -3.2 0.6`,

@@ -52,6 +52,8 @@ const ARMHOLE = { usual: 0.8, least: 0.45, sleeveless: [0.65, 1.3] } as const;
 /** From the middle out to the tip of the shoulder, and to a strap, in chests. */
 const SHOULDER = 0.92;
 const STRAP: Range = [0.3, 1.1];
+/** Shoulders that reach further, in chests, end in cap sleeves. */
+const CAPPED = 0.82;
 /** The slopes at which the outline turns the corner of a shoulder, and of an armpit. */
 const CORNER = { shoulder: 0.9, armpit: 0.3 };
 /** Below the armpit the body widens by at most this much a row. */
@@ -100,7 +102,11 @@ export function findBodice(
     return sleeveless(mask);
   if (jut > (isLong && doubt !== 'some' ? JUT.long : JUT.sleeve))
     return withSleeves(mask, torso, cut, 'spread');
-  if (doubt === 'any') return sleeveless(mask);
+  if (doubt === 'any') {
+    const bare = sleeveless(mask);
+    const shoulder = meanOfSides(side => side * bare.shoulder[side][0]);
+    if (expected === 'sleeveless' || shoulder < CAPPED * bare.chest) return bare;
+  }
 
   const middle = mask.level(LIES.middle);
   const width = sided(side => {
@@ -203,9 +209,10 @@ function sleeveless(mask: Mask): Bodice {
     meanOfSides(side => shoulder[side][1]),
     mask.level(LIES.shoulders[1]),
   );
+  const belowNeck = Math.min(mask.topAt(0) + rough * ARMHOLE.least, mask.level(LIES.bust));
   // The armpit is the corner where the armhole stops curving outwards.
   const levels = spaced(...ARMHOLE.sleeveless, 20).map(down =>
-    clamp(top + down * rough, top + 1, mask.level(LIES.middle)),
+    clamp(top + down * rough, Math.max(top, belowNeck) + 1, mask.level(LIES.middle)),
   );
   const armpit = best(levels, y => widthOf(mask, y) - CORNER.armpit * y);
   const chest = widthOf(mask, armpit);

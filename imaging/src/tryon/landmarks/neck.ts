@@ -23,7 +23,7 @@ export interface Neck extends Neckline {
 /** In chests from the middle: a crew neck's ends, the narrowest, and a collar's. */
 const WIDTH = { crew: 0.38, least: 0.32, collar: 0.26 };
 /** In chests: how far collars and hoods stand above the shoulder tips, and the neck's base. */
-const RISE = { collar: 0.5, hood: 0.85, base: 0.42, leastBand: 0.1 };
+const RISE = { collar: 0.5, hood: 0.74, base: 0.42, leastBand: 0.1 };
 /** In chests: how far below its crown a hood is still broad, and how far off centre a collar lies. */
 const HOOD_BROW = 0.3;
 const ASKEW = 0.2;
@@ -34,7 +34,7 @@ const WIDTH_PULL = 0.16;
 /** From the top of a strapless bodice up to where the neck would be, in chests. */
 const BARE_SHOULDERS = 0.95;
 /** The depths that are tried, as multiples of the usual one. The back dips by at most `back` chests. */
-const DEPTHS = { least: 0.7, most: 2.2, unusualShape: 1.4, back: 1.1 };
+const DEPTHS = { least: 0.7, most: 2.2, unusualShape: 1.4, back: 1.8 };
 /** A band makes the opening narrower than the outline says, and lapels make it wider. */
 const OTHER_WIDTH = { band: 0.84, lapels: 1.3 };
 /** On a hanger a shirt's collar sags open, this many times as deep. */

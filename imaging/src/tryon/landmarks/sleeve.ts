@@ -10,6 +10,7 @@ import {
 } from '../../maths/points';
 import { tabled } from '../../maths/profile';
 import { type Mask, traced } from '../cloth/mask';
+import { perCloth } from '../cloth/perCloth';
 import { type Patch, patch } from '../geometry/patch';
 
 import type { Bodice } from './bodice';
@@ -123,8 +124,7 @@ function measure(
   };
 }
 
-/** Both sleeves. Where one is incomplete, the other stands in for it. */
-export function findSleeves(mask: Mask, bodice: Bodice): Sided<Sleeve> {
+function search(mask: Mask, bodice: Bodice): Sided<Sleeve> {
   const cloth = sided(side => clothOf(mask, bodice, side));
   const fuller = cloth[1].length > cloth[-1].length ? 1 : -1;
   return sided(own => {
@@ -133,3 +133,6 @@ export function findSleeves(mask: Mask, bodice: Bodice): Sided<Sleeve> {
     return measure(mask, cloth[side], bodice, side);
   });
 }
+
+/** Both sleeves. Where one is incomplete, the other stands in for it. */
+export const findSleeves = perCloth(search);

@@ -7,7 +7,7 @@ const SCANS = 4;
 /** Running sums leave crumbs, which must not count as cover. */
 const CRUMB = 1e-3;
 
-/** How much of each cell in the box lies inside the outlines and outside the holes. */
+/** How much of each cell in the box lies inside the outlines. A hole cuts through one of them. */
 export function coverageOf(
   box: Box,
   cell: number,
@@ -15,13 +15,13 @@ export function coverageOf(
   holes: readonly Outline[] = [],
 ): Field {
   const field = createField(box, cell);
-  for (const outline of outlines) markEdges(field, outline);
-  const cut = holes.length > 0 ? coverageOf(box, cell, holes).data : null;
+  for (const outline of outlines) markEdges(field, outline, 1);
+  for (const hole of holes) markEdges(field, hole, -1);
   const { data } = field;
   for (let at = 0, sum = 0; at < data.length; at++) {
     sum += data[at]!;
     data[at] =
-      sum < CRUMB ? 0 : (sum > 1 - CRUMB ? 1 : sum) * (cut ? 1 - cut[at]! : 1);
+      sum < CRUMB ? 0 : sum > 1 - CRUMB ? 1 : sum;
   }
   return field;
 }
@@ -30,6 +30,7 @@ export function coverageOf(
 function markEdges(
   { data, width, height, box, cell }: Field,
   outline: Outline,
+  cover: number,
 ): void {
   let area = 0;
   let from = outline[outline.length - 1]!;
@@ -43,7 +44,7 @@ function markEdges(
     const y = ((from[1] - box.top) / cell) * SCANS - 0.5;
     const endY = ((to[1] - box.top) / cell) * SCANS - 0.5;
     const slope = (to[0] - from[0]) / cell / (endY - y);
-    const weight = (area > 0 === endY > y ? 1 : -1) / SCANS;
+    const weight = (area > 0 === endY > y ? cover : -cover) / SCANS;
     const last = Math.min(Math.max(y, endY), height * SCANS);
     for (
       let scan = Math.max(0, Math.ceil(Math.min(y, endY))) | 0;

@@ -79,7 +79,7 @@ export async function photograph(
   // The media store encodes it again, so nothing is spent on making it small.
   const bytes = await fromBitmap(picture)
     .removeAlpha()
-    .jpeg({ quality: 95, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .jpeg({ quality: 95, optimiseCoding: false })
     .toBuffer();
   return { bytes, ...size };
 }

@@ -31,7 +31,7 @@ export function tailorJumpsuit(
   const waist = best(mask.levels(WAIST_LIES), y => -middleWidth(y));
   const top = tailorUpper(
     { ...piece, length: null, scale: 1, lift: 0 },
-    { ...cloth, mask: mask.above(waist) },
+    { ...cloth, mask: mask.where((_, y) => y <= waist) },
     cut,
     fitting,
     { ...setting, waistband: null },

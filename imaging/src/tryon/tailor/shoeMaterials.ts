@@ -1,9 +1,13 @@
-import { spaced } from '../../maths/numbers';
+import { memoize } from 'es-toolkit/function';
+
+import { lerp, spaced } from '../../maths/numbers';
 import { type Point, within } from '../../maths/points';
 import { chromaOf, commonest, dabberOf, unlikeness } from '../cloth/colours';
+import type { Cloth } from '../cloth/cloth';
+import { perCloth } from '../cloth/perCloth';
 import { swatchOf } from '../cloth/swatch';
 import type { ShoeCut } from '../kinds/shoes';
-import type { ShoeMaterial } from '../kinds/shoeUppers';
+import { type ShoeMaterial, upperOf } from '../kinds/shoeUppers';
 import {
   brightnessOf,
   mixed,
@@ -23,6 +27,7 @@ const DISTINCT = 1.5;
 const LEAST_SHARE = { trim: 0.03, laces: 0.07, sole: 0.16 };
 /** A second dye has this much more chroma than the upper. A tan lining has not. */
 const VIVID = 0.17;
+const NEAR_SIDE = 0.33;
 /** Cells above the outline's lower edge where the sole is looked for. */
 const SOLE_HEIGHTS = [2, 4, 6];
 /** In 256ths: a leather sole's shade, and the white in laces and in a pale sole, which lay in shadow. */
@@ -44,12 +49,20 @@ function contrast(
   return share * others.length > leastShare * colours.length ? colour : null;
 }
 
+/** The lowest part of each column. From above that is the toes, and from the side the shoe's flank. */
+const nearSide = perCloth((cloth: Cloth): Cloth => {
+  const { mask } = cloth;
+  const highest = memoize((x: number) => lerp(mask.bottomAt(x), mask.topAt(x), NEAR_SIDE));
+  return { ...cloth, mask: mask.where((x, y) => y >= highest(x)) };
+});
+
 export function materialsOf(
   piece: Piece,
   cut: ShoeCut,
 ): Record<ShoeMaterial, Material> & { isTwoTone: boolean } {
   const { mask } = piece.cloth;
-  const upper = swatchOf(piece, PAIR);
+  const outside = upperOf(cut.upper).lowCut ? nearSide(piece.cloth) : piece.cloth;
+  const upper = swatchOf({ ...piece, cloth: outside }, PAIR);
   const dab = dabberOf(piece.cloth, 1 / 2);
   const lowerEdge = spaced(0, 1, 40)
     .map(across => within(mask.box, [across, 0])[0])

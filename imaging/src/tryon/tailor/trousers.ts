@@ -51,7 +51,7 @@ export interface Legs {
 
 interface Shape extends Legs {
   hem: number;
-  /** By level: a leg's radius, from the limb's own (0) to the thigh's (1). */
+  /** By level: a leg's radius, from the limb's own (0) to a straight leg's (1). */
   fullness: Profile;
   gathered: boolean;
 }
@@ -90,6 +90,8 @@ const FLY = 0.1;
 const INTO_BOOTS = 0.6;
 /** Centimetres by which a full hem falls further, on to the shoe. */
 const OVER_SHOE = 5;
+/** A leg that falls straight is this many centimetres rounder than the calf. */
+const STRAIGHT_LEG = 3.3;
 const SUIT = { fullness: 0.4, crease: { width: 0.5, gleam: 0.09 } };
 
 function halfOf(
@@ -99,7 +101,7 @@ function halfOf(
 ): TrouserLeg & { outer: Profile } {
   const { waistband, hem, fullness, gathered } = shape;
   const limb = legOf(build, side);
-  const thigh = limb.radius(LEVEL.seat);
+  const loosest = build.calf + STRAIGHT_LEG;
   // Loose cloth bridges the knee and the ankle, instead of following them in.
   const bridged = (y: number): number =>
     lerp(
@@ -109,7 +111,7 @@ function halfOf(
     );
   const levels = spaced(FORK, hem, 9);
   const hung = curve(
-    levels.map(y => [y, lerp(bridged(y), thigh, fullness(y) ** 2)]),
+    levels.map(y => [y, lerp(bridged(y), Math.max(loosest, bridged(y)), fullness(y) ** 2)]),
   );
   const axis = curve(
     levels.map(y => {
@@ -133,7 +135,7 @@ function halfOf(
     y => {
       const skin = limb.centre(y) + edge * limb.radius(y);
       const beyond = Math.max(0, edge * (axis(y) - skin) + hung(y)) + ankle(y);
-      const loose = gathered ? 1 - ramp(y, hem - 3 * CUFF, hem - CUFF) : 1;
+      const loose = gathered ? 1 - ramp(y, hem - 5 * CUFF, hem - CUFF) : 1;
       return skin + edge * (CLEARANCE + beyond * loose);
     };
   const hip = (y: number): number => build.trunk(y) + CLEARANCE;
@@ -265,7 +267,7 @@ export function tailorTrousers(
     }),
   );
 
-  const gathered = long && cut.cuff === 'gathered';
+  const gathered = usualHem > LEVEL.shin && cut.cuff === 'gathered';
   const overShoe =
     usualHem > LEVEL.shin && !gathered
       ? OVER_SHOE * ramp(fullness(LEVEL.ankle), 0, INTO_BOOTS)
