@@ -33,7 +33,7 @@ const PAIRS_OF_SHOES = 12;
 const TO_A_SHEET = 4;
 const BATCH = 10;
 /** In pixels: the part of a try-on that holds the figure, and each photo beside it. */
-const FIGURE = { left: 170, top: 0, width: 580, height: 1350 };
+const FIGURE = { left: 140, top: 0, width: 620, height: 1350 };
 const PHOTO = { width: 250, height: 270 };
 const HAIR: Record<Figure['build'], HairStyle[]> = {
   feminine: ['bob', 'bun', 'wavy', 'afro', 'long', 'headscarf', 'braids'],
@@ -94,10 +94,8 @@ function slotsOf(outfit: number): Slot[] {
 }
 
 function figureFor(garments: Garment[], outfit: number): Partial<Figure> {
-  const isSkirted = garments.some(
-    ({ piece }) => piece.type === 'dress' || piece.type === 'skirt',
-  );
-  const build = outfit % 2 === 1 && !isSkirted ? 'masculine' : 'feminine';
+  const isWomenswear = garments.some(({ piece }) => ['dress', 'skirt', 'heels'].includes(piece.type));
+  const build = outfit % 2 === 1 && !isWomenswear ? 'masculine' : 'feminine';
   return {
     build,
     tone: FIGURE_TONES[(3 * outfit) % FIGURE_TONES.length],
@@ -157,7 +155,7 @@ for (const size of sizes) {
       some,
       {
         columns: TO_A_SHEET,
-        tileWidth: 498,
+        tileWidth: 522,
         tileHeight: 810,
       },
     );

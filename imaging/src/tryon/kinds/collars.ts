@@ -4,6 +4,7 @@ import {
   bands,
   flipped,
   gleam,
+  inked,
   pair,
   path,
   shade,
@@ -18,20 +19,20 @@ export const DRAWN_NECK = 4.4;
 export interface DrawnCollar {
   /** What it leaves open of the front, on the right and from the top down. */
   opening: Outline;
-  parts: Part<'cloth'>[];
+  /** The facing is whatever the photo shows beside the neck: a contrasting collar, or a hood's lining. */
+  parts: Part<'cloth' | 'facing'>[];
 }
 
 /** A left and a right leaf, each with a fine edge that shows on any cloth. */
-function leaves(right: string, folds = ''): Part<'cloth'>[] {
+function leaves<const Of extends string>(of: Of, right: string): Part<Of>[] {
   return [path(right), flipped(path(right))].map(outlines => ({
-    of: 'cloth',
+    of,
     outlines,
     roundness: 0.16,
     shadow: 0.42,
     marks: [
       gleam(bands(outlines, 0.8), 0.09),
       shade(bands(outlines, 0.24), 0.22),
-      ...(folds ? [shade(strokes(pair(folds), 1.1), 0.3, 1)] : []),
     ],
   }));
 }
@@ -44,14 +45,14 @@ const RIBS = spaced(-1, 1, 17).map((share): Outline => [
 export const COLLARS = {
   shirt: {
     opening: path('M4.4 24.6 C4.3 27.4 3.2 29.8 2.3 31 L0 35')[0]!,
-    parts: leaves(
+    parts: leaves('facing',
       `M4.3 23.4 C5.4 23.6 6.2 25.2 7.6 27.6 C8 30 7.4 32.8 6.4 35
        C5 33.2 3.6 31.8 2.1 31.1 C3.6 29 4.6 26.4 4.3 23.4`,
     ),
   },
   buttoned: {
     opening: path('M4.4 24.6 C4 27 2.2 28.6 0 29.2')[0]!,
-    parts: leaves(
+    parts: leaves('facing',
       `M4.3 23.4 C5.3 23.5 5.9 25 6.9 27.2 C7 29.6 6 32.2 4.5 34.4
        C3 32.4 1.6 30.4 0 29.1 C2.8 28 4.4 26 4.3 23.4`,
     ),
@@ -60,7 +61,7 @@ export const COLLARS = {
     opening: path('M4.4 24.6 C4 27 2.2 28.6 0 29.2')[0]!,
     parts: [
       {
-        of: 'cloth',
+        of: 'facing',
         outlines: whole(
           'M0 24.6 C2 24.6 4 23.8 4.8 22.4 C5.4 24 5.3 26 5.8 27.4 C4.6 29.6 2.2 30.4 0 30.4',
         ),
@@ -70,11 +71,10 @@ export const COLLARS = {
   },
   hood: {
     opening: path('M4.6 24.6 C4.2 28 2.4 30.6 0 32.2')[0]!,
-    parts: leaves(
+    parts: leaves('cloth',
       `M4.3 20.8 C7.6 20 10.6 23.4 11.2 27.6 C10.8 31.6 5 34.8 0.05 35
        L0.05 32.2 C3 30 4.8 26 4.3 20.8`,
-      'M6.2 21.6 C8 26 5.6 30.8 0.6 33.4',
-    ).map(leaf => ({ ...leaf, roundness: 0.34 })),
+    ).map(leaf => ({ ...leaf, roundness: 0.34, marks: [inked(strokes(pair('M4.3 20 C5.4 26 3.6 30.4 -0.4 32.8'), 2.2), 'facing'), shade(strokes(pair('M6.2 21.6 C8 26 5.6 30.8 0.6 33.4'), 1.1), 0.3, 1)] })),
   },
 } satisfies Record<string, DrawnCollar>;
 
@@ -91,5 +91,5 @@ export const LAPEL = {
   parts: [
     'M0 32.4 L3.4 34.8 L6.2 35.6 C5.6 45 3 55 0 62 L0 47 L0 32.4',
     'M0 24.8 L1.1 24.6 C2.8 26.4 4.4 29.6 5.2 33.2 L3.4 34.8 L0 32.4 L0 24',
-  ].map(right => leaves(right)[0]!),
+  ].map(right => leaves('cloth', right)[0]!),
 };

@@ -60,14 +60,14 @@ export const UPPER_CUTS: KindTable<UpperCut> = {
     turtleneck: { collar: 'roll', ease: 1.2 },
     'chunky-sweater': { ease: 2.6 },
     hoodie: { ...KNIT, ease: 2.2, collar: 'hood' },
-    cardigan: { ...KNIT, hem: [75, 108], neckDepth: 0.8 },
+    cardigan: { ...KNIT, hem: [62, 108], neckDepth: 0.8 },
     waistcoat: { hem: [72, 76], ease: 1, neckDepth: 1.1, sleeves: 'usual' },
     'nehru-jacket': { collar: 'own', neckDepth: 0.36 },
     gilet: { ...OUTER, hem: [76, 86], neckDepth: 0.42 },
     blazer: TAILORED,
     suit: { ...TAILORED, hem: [81, 86] },
     sherwani: { collar: 'own', neckDepth: 0.36 },
-    jacket: { ...OUTER, hem: [70, 86], neckDepth: 0.42 },
+    jacket: { ...OUTER, hem: [66, 86], neckDepth: 0.42 },
     'bomber-jacket': { cuff: 'gathered' },
     'track-jacket': { cuff: 'gathered' },
     'puffer-jacket': { ease: 3.6, cuff: 'gathered' },
@@ -93,7 +93,7 @@ interface LowerCut {
 }
 
 export const LOWER_CUTS: KindTable<LowerCut> = {
-  usual: { hem: [164, 167], rise: 0, cuff: 'plain' },
+  usual: { hem: [165.5, 167], rise: 0, cuff: 'plain' },
   rows: {
     joggers: { cuff: 'gathered' },
     leggings: { hem: [162, 164], rise: 1 },

@@ -13,7 +13,7 @@ import {
 } from '../sketch/shapes';
 import type { Part } from '../sketch/sketch';
 
-export type ShoeMaterial = 'upper' | 'sole' | 'trim' | 'laces';
+export type ShoeMaterial = 'upper' | 'sole' | 'trim' | 'laces' | 'cuff';
 
 interface Upper extends Pick<Part<ShoeMaterial>, 'outlines' | 'marks'> {
   stance: Stance;
@@ -109,9 +109,7 @@ export const SHOE_UPPERS = {
   boot: {
     ...CLOSED,
     outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
-    marks: [
-      shade(
-        strokes(path('M-1 3.6 Q1.4 4.4 3.6 3 M0.2 6 Q2.4 6.2 4.4 5'), 0.4),
+    marks: [TOE_SEAM, shade(strokes(path('M-1 3.6 Q1.4 4.4 3.6 3 M0.2 6 Q2.4 6.2 4.4 5'), 0.4),
         0.25,
         0.5,
       ),

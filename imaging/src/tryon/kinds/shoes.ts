@@ -17,14 +17,10 @@ export interface ShoeCut {
   )[];
 }
 
-const LACED_BOOTS = { sole: 1.4, room: 1, details: ['laces'] } as const;
+const LACED_BOOTS = { sole: 1.4, details: ['laces', 'cuff'] } as const;
 const SOFT_BOOTS = {
   sole: 1.3,
-  rubber: true,
-  gloss: 0,
-  lower: 7,
-  room: 1.7,
-  details: ['cuff'],
+  gloss: 0, lower: 7, room: 1.7,
 } as const;
 
 export const SHOE_CUTS: KindTable<ShoeCut> = {
@@ -57,13 +53,13 @@ export const SHOE_CUTS: KindTable<ShoeCut> = {
     'football-boots': { sole: 0.8 },
     'canvas-shoes': { sole: 1.4, gloss: 0 },
     'high-tops': { lower: 4, details: ['laces', 'toe-cap'] },
-    boots: { upper: 'boot', sole: 0.9 },
-    'chelsea-boots': { gloss: 0.8, details: ['gusset'] },
-    'heeled-boots': { upper: 'heeled-boot', sole: 0.35, room: 0.4 },
+    boots: { upper: 'boot', sole: 1.1, rubber: true, room: 1, details: ['cuff'] },
+    'chelsea-boots': { room: 0.6, gloss: 0.8, details: ['gusset'] },
+    'heeled-boots': { upper: 'heeled-boot', sole: 0.35, rubber: false, room: 0.5 },
     'cowboy-boots': { room: 1.2 },
     'combat-boots': LACED_BOOTS,
-    'work-boots': { ...LACED_BOOTS, rubber: true, gloss: 0.2 },
-    'hiking-boots': { ...LACED_BOOTS, lower: 3, rubber: true, gloss: 0.2 },
+    'work-boots': { ...LACED_BOOTS, gloss: 0.2 },
+    'hiking-boots': { ...LACED_BOOTS, lower: 3, gloss: 0.2 },
     'snow-boots': SOFT_BOOTS,
     'sheepskin-boots': SOFT_BOOTS,
     'rain-boots': { ...SOFT_BOOTS, gloss: 1, room: 1.3 },

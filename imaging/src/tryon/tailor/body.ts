@@ -91,16 +91,16 @@ function hemOf(
   piece: Piece,
   cut: UpperCut,
   build: Build,
-  { waistband, tucked }: Setting,
+  { waistband, tucked, over }: Setting,
 ): number {
   const seen = clamp(LEVEL.neck + measured, ...cut.hem);
   const usual =
     (piece.length ? clamp(seen, ...HEMS[piece.length]) : seen) +
     build.extraLength;
   const nudged = LEVEL.neck + (usual - LEVEL.neck) * piece.scale - piece.lift;
-  // A gap above the waistband is never left to the outline.
+  // Bare skin above the waistband is never left to the outline.
   const cropped =
-    !tucked && (piece.length === 'waist' || piece.scale < 1 || piece.lift > 0);
+    !tucked && (over > 0 || piece.length === 'waist' || piece.scale < 1 || piece.lift > 0);
   return clamp(
     nudged,
     waistband === null || cropped ? HIGHEST_WAIST : waistband + OVERLAP,

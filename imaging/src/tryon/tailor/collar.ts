@@ -109,7 +109,7 @@ export function tailorStand(
 }
 
 /** The garment's own cloth, unless the photo shows a collar of another colour. */
-export function collarClothOf(
+export function facingOf(
   cloth: Cloth,
   { bodice, neck }: Landmarks,
   swatch: Swatch,

@@ -23,10 +23,11 @@ import type { Piece } from './fitting';
 const PAIR = 30;
 /** How unlike the upper another material's colour is, at least. */
 const DISTINCT = 1.5;
-/** The least share of the photo that is trim or pale laces, and of its lower edge that is sole. */
-const LEAST_SHARE = { trim: 0.03, laces: 0.07, sole: 0.16 };
+/** The least share of the photo that is trim or pale laces, of its lower edge that is sole, and of its top that is cuff. */
+const LEAST_SHARE = { trim: 0.03, laces: 0.07, sole: 0.16, cuff: 0.22 };
 /** A second dye has this much more chroma than the upper. A tan lining has not. */
-const VIVID = 0.17;
+const VIVID = 0.21;
+/** The share of a photo's height that counts as its top, or as its near side. */
 const NEAR_SIDE = 0.33;
 /** Cells above the outline's lower edge where the sole is looked for. */
 const SOLE_HEIGHTS = [2, 4, 6];
@@ -64,9 +65,9 @@ export function materialsOf(
   const outside = upperOf(cut.upper).lowCut ? nearSide(piece.cloth) : piece.cloth;
   const upper = swatchOf({ ...piece, cloth: outside }, PAIR);
   const dab = dabberOf(piece.cloth, 1 / 2);
-  const lowerEdge = spaced(0, 1, 40)
-    .map(across => within(mask.box, [across, 0])[0])
-    .flatMap(x => SOLE_HEIGHTS.map((up): Point => [x, mask.bottomAt(x) - up]))
+  const columns = spaced(0, 1, 40).map(across => within(mask.box, [across, 0])[0]);
+  const top = mask.pointsWhere((_, y) => y < mask.level(NEAR_SIDE), 4).map(dab);
+  const lowerEdge = columns.flatMap(x => SOLE_HEIGHTS.map((up): Point => [x, mask.bottomAt(x) - up]))
     .filter(point => mask.has(...point));
   const edge = cut.rubber
     ? contrast(lowerEdge.map(dab), upper.colour, LEAST_SHARE.sole)
@@ -88,6 +89,7 @@ export function materialsOf(
     sole:
       sole ?? (cut.rubber ? upper.colour : shaded(upper.colour, TINTS.leather)),
     trim: accent ?? contrast(all, upper.colour, LEAST_SHARE.trim) ?? tonal,
+    cuff: contrast(top, upper.colour, LEAST_SHARE.cuff) ?? upper.colour,
     laces: (second && sole) ?? tonal,
   };
 }

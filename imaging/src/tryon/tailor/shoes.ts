@@ -42,8 +42,10 @@ const SHAFTS: Partial<Record<Length, number>> = {
 /** In centimetres: between eyelets, half the way across, and a lace's width. */
 const LACES = { spacing: 1.45, across: [1.35, -0.45], width: 0.36 } as const;
 /** In centimetres: the band at the top of a boot, and the edging of a strap. */
-const CUFF = 3;
+const CUFF = 3.6;
 const PIPING = 1;
+/** The lines along the top and bottom of a sole, which set it off from a black upper. */
+const WELT = { width: 0.6, gleam: 0.16, shade: 0.35 };
 const STRONGEST_SHINE = 0.34;
 
 export interface Shoes {
@@ -86,7 +88,7 @@ function detailsOf(
       ? [inked(bands(upperOf(upper).outlines, PIPING), 'trim')]
       : [],
     gusset: [shade(GUSSET, 0.45)],
-    cuff: [inked([oval([0, -height], 4 * CUFF, CUFF)], 'trim', 0.9)],
+    cuff: [inked([oval([0, -height], 4 * CUFF, CUFF)], 'cuff', 0.9)],
   };
   return details.flatMap(detail => marks[detail]);
 }
@@ -125,7 +127,7 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
     of: 'sole',
     outlines: spaced(0, cut.sole, 3).flatMap(lowered),
     roundness: 0.3,
-    marks: [shade(bands(lowered(cut.sole), 0.5), 0.35)],
+    marks: [gleam(bands(tread, WELT.width), WELT.gleam), shade(bands(lowered(cut.sole), WELT.width), WELT.shade)],
   };
   const upper: Part<ShoeMaterial> = {
     of: 'upper',

@@ -29,7 +29,7 @@ import { madeOf, sketch } from '../sketch/sketch';
 
 import { flatChestOf, type Setting, tailorBody } from './body';
 import {
-  collarClothOf,
+  facingOf,
   drawnCollarOf,
   roundNeck,
   tailorLapels,
@@ -198,7 +198,7 @@ export function tailorUpper(
     plies.push(
       ...sketch(
         drawn.parts,
-        { cloth: collarClothOf(cloth, found, swatch()) },
+        { cloth: swatch(), facing: facingOf(cloth, found, swatch()) },
         onNeck,
       ),
     );
