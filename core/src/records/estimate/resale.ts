@@ -6,7 +6,7 @@ import type { Kind } from '../../catalogue';
 import { fromDollars } from './economy';
 import { type Figure, together } from './figure';
 import type { NewPrice } from './newPrice';
-import weights from './resale.weights.json';
+import weights from './resale.weights.json' with { type: 'json' };
 import { likelyAge, type Subject } from './subject';
 
 export type Market =
