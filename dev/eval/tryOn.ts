@@ -94,7 +94,9 @@ function slotsOf(outfit: number): Slot[] {
 }
 
 function figureFor(garments: Garment[], outfit: number): Partial<Figure> {
-  const isWomenswear = garments.some(({ piece }) => ['dress', 'skirt', 'heels'].includes(piece.type));
+  const isWomenswear = garments.some(({ piece }) =>
+    ['dress', 'skirt', 'heels'].includes(piece.type),
+  );
   const build = outfit % 2 === 1 && !isWomenswear ? 'masculine' : 'feminine';
   return {
     build,

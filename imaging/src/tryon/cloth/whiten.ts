@@ -14,14 +14,18 @@ export function whiten({ data }: Bitmap): void {
   const highlights = [0, 1, 2].map(channel => {
     const levels = [WELL_LIT.level];
     for (let at = 0; at < data.length; at += 4 * STRIDE) {
-      if (data[at + ALPHA]! >= LEAST_ALPHA.opaque) levels.push(data[at + channel]!);
+      if (data[at + ALPHA]! >= LEAST_ALPHA.opaque)
+        levels.push(data[at + channel]!);
     }
     return Math.max(1, quantile(levels, WELL_LIT.share));
   });
   const gain = clamp(WELL_LIT.level / mean(highlights), 1, MOST_GAIN);
   highlights.forEach((highlight, channel) => {
     const tint = clamp(mean(highlights) / highlight, 1 / MOST_TINT, MOST_TINT);
-    const lit = new Uint8ClampedArray(256).map((_, level) => level * gain * tint);
-    for (let at = channel; at < data.length; at += 4) data[at] = lit[data[at]!]!;
+    const lit = new Uint8ClampedArray(256).map(
+      (_, level) => level * gain * tint,
+    );
+    for (let at = channel; at < data.length; at += 4)
+      data[at] = lit[data[at]!]!;
   });
 }

@@ -45,14 +45,16 @@ const RIBS = spaced(-1, 1, 17).map((share): Outline => [
 export const COLLARS = {
   shirt: {
     opening: path('M4.4 24.6 C4.3 27.4 3.2 29.8 2.3 31 L0 35')[0]!,
-    parts: leaves('facing',
+    parts: leaves(
+      'facing',
       `M4.3 23.4 C5.4 23.6 6.2 25.2 7.6 27.6 C8 30 7.4 32.8 6.4 35
        C5 33.2 3.6 31.8 2.1 31.1 C3.6 29 4.6 26.4 4.3 23.4`,
     ),
   },
   buttoned: {
     opening: path('M4.4 24.6 C4 27 2.2 28.6 0 29.2')[0]!,
-    parts: leaves('facing',
+    parts: leaves(
+      'facing',
       `M4.3 23.4 C5.3 23.5 5.9 25 6.9 27.2 C7 29.6 6 32.2 4.5 34.4
        C3 32.4 1.6 30.4 0 29.1 C2.8 28 4.4 26 4.3 23.4`,
     ),
@@ -71,10 +73,21 @@ export const COLLARS = {
   },
   hood: {
     opening: path('M4.6 24.6 C4.2 28 2.4 30.6 0 32.2')[0]!,
-    parts: leaves('cloth',
+    parts: leaves(
+      'cloth',
       `M4.3 20.8 C7.6 20 10.6 23.4 11.2 27.6 C10.8 31.6 5 34.8 0.05 35
        L0.05 32.2 C3 30 4.8 26 4.3 20.8`,
-    ).map(leaf => ({ ...leaf, roundness: 0.34, marks: [inked(strokes(pair('M4.3 20 C5.4 26 3.6 30.4 -0.4 32.8'), 2.2), 'facing'), shade(strokes(pair('M6.2 21.6 C8 26 5.6 30.8 0.6 33.4'), 1.1), 0.3, 1)] })),
+    ).map(leaf => ({
+      ...leaf,
+      roundness: 0.34,
+      marks: [
+        inked(
+          strokes(pair('M4.3 20 C5.4 26 3.6 30.4 -0.4 32.8'), 2.2),
+          'facing',
+        ),
+        shade(strokes(pair('M6.2 21.6 C8 26 5.6 30.8 0.6 33.4'), 1.1), 0.3, 1),
+      ],
+    })),
   },
 } satisfies Record<string, DrawnCollar>;
 

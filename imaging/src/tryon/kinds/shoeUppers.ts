@@ -92,14 +92,14 @@ export const SHOE_UPPERS = {
     ],
   },
   flat: {
- lowCut: true,
+    lowCut: true,
     ...CLOSED,
     outlines: path(
       `M-3.5 4.6 ${ROUND_TOE} C6.6 10 5.8 11.2 4 11.2 C1.6 11.2 -1.4 8.4 -3.5 4.6`,
     ),
   },
   mule: {
- lowCut: true,
+    lowCut: true,
     ...CLOSED,
     outlines: path(
       `M-1.6 10.6 C-0.4 13 3 14.9 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6
@@ -109,7 +109,10 @@ export const SHOE_UPPERS = {
   boot: {
     ...CLOSED,
     outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
-    marks: [TOE_SEAM, shade(strokes(path('M-1 3.6 Q1.4 4.4 3.6 3 M0.2 6 Q2.4 6.2 4.4 5'), 0.4),
+    marks: [
+      TOE_SEAM,
+      shade(
+        strokes(path('M-1 3.6 Q1.4 4.4 3.6 3 M0.2 6 Q2.4 6.2 4.4 5'), 0.4),
         0.25,
         0.5,
       ),
@@ -140,7 +143,7 @@ export const SHOE_UPPERS = {
     ),
   },
   pump: {
- lowCut: true,
+    lowCut: true,
     ...HEELED,
     outlines: path(
       `M-3.2 0.6 ${POINTED_TOE} C5.6 10.4 5.2 11.6 3.8 11.6 C1.2 11.4 -0.2 5.6 -3.2 0.6`,

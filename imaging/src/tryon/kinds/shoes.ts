@@ -20,7 +20,9 @@ export interface ShoeCut {
 const LACED_BOOTS = { sole: 1.4, details: ['laces', 'cuff'] } as const;
 const SOFT_BOOTS = {
   sole: 1.3,
-  gloss: 0, lower: 7, room: 1.7,
+  gloss: 0,
+  lower: 7,
+  room: 1.7,
 } as const;
 
 export const SHOE_CUTS: KindTable<ShoeCut> = {
@@ -53,9 +55,20 @@ export const SHOE_CUTS: KindTable<ShoeCut> = {
     'football-boots': { sole: 0.8 },
     'canvas-shoes': { sole: 1.4, gloss: 0 },
     'high-tops': { lower: 4, details: ['laces', 'toe-cap'] },
-    boots: { upper: 'boot', sole: 1.1, rubber: true, room: 1, details: ['cuff'] },
+    boots: {
+      upper: 'boot',
+      sole: 1.1,
+      rubber: true,
+      room: 1,
+      details: ['cuff'],
+    },
     'chelsea-boots': { room: 0.6, gloss: 0.8, details: ['gusset'] },
-    'heeled-boots': { upper: 'heeled-boot', sole: 0.35, rubber: false, room: 0.5 },
+    'heeled-boots': {
+      upper: 'heeled-boot',
+      sole: 0.35,
+      rubber: false,
+      room: 0.5,
+    },
     'cowboy-boots': { room: 1.2 },
     'combat-boots': LACED_BOOTS,
     'work-boots': { ...LACED_BOOTS, gloss: 0.2 },
@@ -64,6 +77,7 @@ export const SHOE_CUTS: KindTable<ShoeCut> = {
     'sheepskin-boots': SOFT_BOOTS,
     'rain-boots': { ...SOFT_BOOTS, gloss: 1, room: 1.3 },
     sandals: { upper: 'straps', sole: 0.9, gloss: 0.3, details: ['piping'] },
+    'sports-sandals': { sole: 1.6 },
     'flip-flops': { upper: 'thong' },
     slides: { upper: 'band', sole: 1.3 },
     espadrilles: { upper: 'slip-on', sole: 1.1, rubber: true, gloss: 0 },

@@ -105,7 +105,8 @@ export function findBodice(
   if (doubt === 'any') {
     const bare = sleeveless(mask);
     const shoulder = meanOfSides(side => side * bare.shoulder[side][0]);
-    if (expected === 'sleeveless' || shoulder < CAPPED * bare.chest) return bare;
+    if (expected === 'sleeveless' || shoulder < CAPPED * bare.chest)
+      return bare;
   }
 
   const middle = mask.level(LIES.middle);
@@ -209,10 +210,17 @@ function sleeveless(mask: Mask): Bodice {
     meanOfSides(side => shoulder[side][1]),
     mask.level(LIES.shoulders[1]),
   );
-  const belowNeck = Math.min(mask.topAt(0) + rough * ARMHOLE.least, mask.level(LIES.bust));
+  const belowNeck = Math.min(
+    mask.topAt(0) + rough * ARMHOLE.least,
+    mask.level(LIES.bust),
+  );
   // The armpit is the corner where the armhole stops curving outwards.
   const levels = spaced(...ARMHOLE.sleeveless, 20).map(down =>
-    clamp(top + down * rough, Math.max(top, belowNeck) + 1, mask.level(LIES.middle)),
+    clamp(
+      top + down * rough,
+      Math.max(top, belowNeck) + 1,
+      mask.level(LIES.middle),
+    ),
   );
   const armpit = best(levels, y => widthOf(mask, y) - CORNER.armpit * y);
   const chest = widthOf(mask, armpit);

@@ -20,8 +20,7 @@ export function coverageOf(
   const { data } = field;
   for (let at = 0, sum = 0; at < data.length; at++) {
     sum += data[at]!;
-    data[at] =
-      sum < CRUMB ? 0 : sum > 1 - CRUMB ? 1 : sum;
+    data[at] = sum < CRUMB ? 0 : sum > 1 - CRUMB ? 1 : sum;
   }
   return field;
 }

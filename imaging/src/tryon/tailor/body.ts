@@ -100,7 +100,8 @@ function hemOf(
   const nudged = LEVEL.neck + (usual - LEVEL.neck) * piece.scale - piece.lift;
   // Bare skin above the waistband is never left to the outline.
   const cropped =
-    !tucked && (over > 0 || piece.length === 'waist' || piece.scale < 1 || piece.lift > 0);
+    !tucked &&
+    (over > 0 || piece.length === 'waist' || piece.scale < 1 || piece.lift > 0);
   return clamp(
     nudged,
     waistband === null || cropped ? HIGHEST_WAIST : waistband + OVERLAP,

@@ -68,7 +68,10 @@ function tailorBottom(
 function upperClothOf({ type, cloth }: Piece): Cloth {
   const { mask, ...whole } = pressed(cloth);
   const hem = mask.top + mask.box.width * SUIT_JACKET.ofWidth;
-  return { ...whole, mask: type === 'suit' ? mask.where((_, y) => y <= hem) : mask };
+  return {
+    ...whole,
+    mask: type === 'suit' ? mask.where((_, y) => y <= hem) : mask,
+  };
 }
 
 function cutOf({ kind }: Piece): UpperCut {

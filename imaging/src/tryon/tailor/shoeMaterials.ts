@@ -2,8 +2,8 @@ import { memoize } from 'es-toolkit/function';
 
 import { lerp, spaced } from '../../maths/numbers';
 import { type Point, within } from '../../maths/points';
-import { chromaOf, commonest, dabberOf, unlikeness } from '../cloth/colours';
 import type { Cloth } from '../cloth/cloth';
+import { chromaOf, commonest, dabberOf, unlikeness } from '../cloth/colours';
 import { perCloth } from '../cloth/perCloth';
 import { swatchOf } from '../cloth/swatch';
 import type { ShoeCut } from '../kinds/shoes';
@@ -29,6 +29,8 @@ const LEAST_SHARE = { trim: 0.03, laces: 0.07, sole: 0.16, cuff: 0.22 };
 const VIVID = 0.21;
 /** The share of a photo's height that counts as its top, or as its near side. */
 const NEAR_SIDE = 0.33;
+/** A dimmer patch at the top of a boot is the shine of its leather. */
+const GLARE = 360;
 /** Cells above the outline's lower edge where the sole is looked for. */
 const SOLE_HEIGHTS = [2, 4, 6];
 /** In 256ths: a leather sole's shade, and the white in laces and in a pale sole, which lay in shadow. */
@@ -53,7 +55,9 @@ function contrast(
 /** The lowest part of each column. From above that is the toes, and from the side the shoe's flank. */
 const nearSide = perCloth((cloth: Cloth): Cloth => {
   const { mask } = cloth;
-  const highest = memoize((x: number) => lerp(mask.bottomAt(x), mask.topAt(x), NEAR_SIDE));
+  const highest = memoize((x: number) =>
+    lerp(mask.bottomAt(x), mask.topAt(x), NEAR_SIDE),
+  );
   return { ...cloth, mask: mask.where((x, y) => y >= highest(x)) };
 });
 
@@ -62,12 +66,17 @@ export function materialsOf(
   cut: ShoeCut,
 ): Record<ShoeMaterial, Material> & { isTwoTone: boolean } {
   const { mask } = piece.cloth;
-  const outside = upperOf(cut.upper).lowCut ? nearSide(piece.cloth) : piece.cloth;
+  const outside = upperOf(cut.upper).lowCut
+    ? nearSide(piece.cloth)
+    : piece.cloth;
   const upper = swatchOf({ ...piece, cloth: outside }, PAIR);
   const dab = dabberOf(piece.cloth, 1 / 2);
-  const columns = spaced(0, 1, 40).map(across => within(mask.box, [across, 0])[0]);
+  const columns = spaced(0, 1, 40).map(
+    across => within(mask.box, [across, 0])[0],
+  );
   const top = mask.pointsWhere((_, y) => y < mask.level(NEAR_SIDE), 4).map(dab);
-  const lowerEdge = columns.flatMap(x => SOLE_HEIGHTS.map((up): Point => [x, mask.bottomAt(x) - up]))
+  const lowerEdge = columns
+    .flatMap(x => SOLE_HEIGHTS.map((up): Point => [x, mask.bottomAt(x) - up]))
     .filter(point => mask.has(...point));
   const edge = cut.rubber
     ? contrast(lowerEdge.map(dab), upper.colour, LEAST_SHARE.sole)
@@ -82,6 +91,7 @@ export function materialsOf(
     vivid.length > LEAST_SHARE.trim * all.length
       ? commonest(vivid).colour
       : null;
+  const fleece = contrast(top, upper.colour, LEAST_SHARE.cuff);
   const second = contrast(all, upper.colour, LEAST_SHARE.laces);
   return {
     isTwoTone: accent !== null,
@@ -89,7 +99,10 @@ export function materialsOf(
     sole:
       sole ?? (cut.rubber ? upper.colour : shaded(upper.colour, TINTS.leather)),
     trim: accent ?? contrast(all, upper.colour, LEAST_SHARE.trim) ?? tonal,
-    cuff: contrast(top, upper.colour, LEAST_SHARE.cuff) ?? upper.colour,
+    cuff:
+      fleece && brightnessOf(fleece) > GLARE
+        ? fleece
+        : (accent ?? upper.colour),
     laces: (second && sole) ?? tonal,
   };
 }

@@ -127,7 +127,10 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
     of: 'sole',
     outlines: spaced(0, cut.sole, 3).flatMap(lowered),
     roundness: 0.3,
-    marks: [gleam(bands(tread, WELT.width), WELT.gleam), shade(bands(lowered(cut.sole), WELT.width), WELT.shade)],
+    marks: [
+      gleam(bands(tread, WELT.width), WELT.gleam),
+      shade(bands(lowered(cut.sole), WELT.width), WELT.shade),
+    ],
   };
   const upper: Part<ShoeMaterial> = {
     of: 'upper',

@@ -111,7 +111,10 @@ function halfOf(
     );
   const levels = spaced(FORK, hem, 9);
   const hung = curve(
-    levels.map(y => [y, lerp(bridged(y), Math.max(loosest, bridged(y)), fullness(y) ** 2)]),
+    levels.map(y => [
+      y,
+      lerp(bridged(y), Math.max(loosest, bridged(y)), fullness(y) ** 2),
+    ]),
   );
   const axis = curve(
     levels.map(y => {

@@ -28,12 +28,7 @@ import { bands, shade } from '../sketch/shapes';
 import { madeOf, sketch } from '../sketch/sketch';
 
 import { flatChestOf, type Setting, tailorBody } from './body';
-import {
-  facingOf,
-  drawnCollarOf,
-  roundNeck,
-  tailorLapels,
-} from './collar';
+import { drawnCollarOf, facingOf, roundNeck, tailorLapels } from './collar';
 import { type Flutes, flutesOf } from './drape';
 import {
   CLOTH_FINISH,
