@@ -29,7 +29,7 @@ test('a packed trip is a list of its looks’ pieces, which a deleted one leaves
   const trip = await owner.add('/trips', TRIP);
   expect(trip).toMatchObject({
     type: 'trip',
-    title: 'Trip, March 2027',
+    title: 'Trip, 1 Mar 2027',
     forecast: { weather: 'mild', rain: false },
   });
   expect(trip.looks.map(look => look.itemIds.length)).toEqual([3, 3, 3]);

@@ -2,7 +2,7 @@ import { TripFormScreen } from './screens/TripFormScreen';
 import { TripLookScreen } from './screens/TripLookScreen';
 import { TripScreen } from './screens/TripScreen';
 
-export { ComingTrips } from './components/ComingTrips';
+export { TripsTile, useNewTripAction } from './components/TripsTile';
 
 export const tripsRoutes = {
   pushed: { Trip: TripScreen, TripLook: TripLookScreen },

@@ -42,7 +42,7 @@ export function datesText(trip: Itinerary): string {
 }
 
 export function usualTitle(date: Day): string {
-  return `Trip, ${formatDay(date, 'longMonthYear')}`;
+  return `Trip, ${formatDay(date)}`;
 }
 
 export function looksInOrder({ looks }: Pick<Itinerary, 'looks'>): TripLook[] {

@@ -4,7 +4,15 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { isOwned } from '@almirah/core/schemas';
 
-import { Banner, Card, EmptyState, Row, Stack } from '../../../components';
+import {
+  ActionTile,
+  Banner,
+  Card,
+  EmptyState,
+  Row,
+  Stack,
+  Text,
+} from '../../../components';
 import { useLocalValue, useOfflineReason, useOnline } from '../../../hooks';
 import { useAddClothes } from '../../../shared/garments';
 import { useGarments } from '../../../shared/looks';
@@ -20,17 +28,17 @@ import { LookFooter } from './today/LookFooter';
 import { LookPager } from './today/LookPager';
 
 interface Props {
-  /** Shown last, once there are clothes. */
-  footer: ReactNode;
+  /** Shown beside Suggest outfit. */
+  tiles: ReactNode;
 }
 
-export function TodayView({ footer }: Props): ReactElement {
+export function TodayView({ tiles }: Props): ReactElement {
   const hasClothes = useGarments().some(isOwned);
   const addClothes = useAddClothes();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {hasClothes ? (
-        <Looks footer={footer} />
+        <Looks tiles={tiles} />
       ) : (
         <Card style={styles.welcome}>
           <EmptyState
@@ -45,7 +53,7 @@ export function TodayView({ footer }: Props): ReactElement {
   );
 }
 
-function Looks({ footer }: Props): ReactElement {
+function Looks({ tiles }: Props): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const offlineReason = useOfflineReason();
@@ -77,12 +85,10 @@ function Looks({ footer }: Props): ReactElement {
             />
           </Card>
         )}
-        <Card>
-          <Row
-            solidIcon
+        <Stack row gap="sm">
+          <ActionTile
             icon="creation"
-            title="Suggest outfit"
-            hint={online ? null : offlineReason}
+            label="Suggest outfit"
             disabled={!online}
             onPress={() =>
               navigation.navigate('Suggestions', {
@@ -90,16 +96,23 @@ function Looks({ footer }: Props): ReactElement {
               })
             }
           />
-          {!hasSorted && (
+          {tiles}
+        </Stack>
+        {!online && (
+          <Text variant="footnote" tone="secondary">
+            {offlineReason}
+          </Text>
+        )}
+        {!hasSorted && (
+          <Card>
             <Row
               icon="briefcase-outline"
               hue="teal"
               title="What you wear where"
               onPress={() => navigation.navigate('Occasions')}
             />
-          )}
-        </Card>
-        {footer}
+          </Card>
+        )}
       </Stack>
     </>
   );

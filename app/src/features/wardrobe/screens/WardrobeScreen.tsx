@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 
 import {
+  type Action,
+  ActionTile,
   Button,
   IconButton,
   Menu,
@@ -14,9 +16,9 @@ import {
 } from '../../../components';
 import { CalendarView } from '../../calendar';
 import { OutfitsView, TodayView } from '../../outfits';
+import { TripsTile, useNewTripAction } from '../../trips';
 import { ClosetSelectionBar } from '../components/ClosetSelectionBar';
 import { ClosetView } from '../components/ClosetView';
-import { Errands, useErrands } from '../components/Errands';
 import { useClosetQuery } from '../hooks/useClosetQuery';
 
 const VIEWS = [
@@ -34,6 +36,7 @@ export function WardrobeScreen({
   const navigation = useNavigation();
   const selection = useSelection();
   const browsing = useClosetQuery();
+  const worthBuying = useWorthBuyingAction();
   const view = route.params?.view ?? 'today';
   const { stop } = selection;
   useEffect(stop, [stop, view]);
@@ -68,7 +71,16 @@ export function WardrobeScreen({
         )
       }
     >
-      {view === 'today' && <TodayView footer={<Errands />} />}
+      {view === 'today' && (
+        <TodayView
+          tiles={
+            <>
+              <TripsTile />
+              <ActionTile {...worthBuying} />
+            </>
+          }
+        />
+      )}
       {view === 'closet' && (
         <ClosetView browsing={browsing} selection={selection} />
       )}
@@ -78,9 +90,18 @@ export function WardrobeScreen({
   );
 }
 
+function useWorthBuyingAction(): Action {
+  const { navigate } = useNavigation();
+  return {
+    label: 'Worth buying?',
+    icon: 'tag-outline',
+    onPress: () => navigate('WorthBuying'),
+  };
+}
+
 function AddMenu(): ReactElement {
   const { navigate } = useNavigation();
-  const errands = useErrands();
+  const errands = [useNewTripAction(), useWorthBuyingAction()];
   return (
     <Menu
       actions={[
