@@ -1,7 +1,7 @@
 import type { Day } from '../../basics/dates';
 import { toMinor } from '../../basics/money';
 
-import economy from './economy.weights.json';
+import economy from './economy.weights.json' with { type: 'json' };
 import { yearsBetween } from './subject';
 
 /** A level for each year, from the first. */
