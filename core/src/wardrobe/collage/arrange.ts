@@ -108,13 +108,12 @@ function withBehind(
   by: { x: number; y: number },
 ): Column {
   const front = column.boxes[0]!;
-  const hem = front.y + front.height / 2;
   const outline = outlineOf(piece);
   const boxes = [
     {
       ...outline,
       x: front.x + by.x,
-      y: Math.min(front.y, hem - outline.height / 2) + by.y,
+      y: front.y - Math.abs(front.height - outline.height) / 2 + by.y,
     },
     ...column.boxes,
   ];
@@ -178,8 +177,9 @@ export function arrange(pieces: readonly PicturedPiece[]): Placement[] {
   const others = pieces.filter(
     piece => !main.boxes.some(box => box.itemId === piece.id),
   );
+  const first = pieces.find(({ id }) => id === main.boxes[0]?.itemId);
   const under =
-    main.boxes.length > 1
+    first && isLayer(first)
       ? others.find(it => railOf(it) === 'base')
       : undefined;
   const body = under ? withBehind(main, under, SHOWING.top) : main;

@@ -1,7 +1,7 @@
 import { PLACE } from '../pieces';
 
 import { dressinessOf } from './occasion';
-import type { Profile } from './profile';
+import { isHalfASuit, type Profile } from './profile';
 
 /** A tie or a waistcoat, which goes over a shirt and nothing else. */
 export function needsShirt({ is }: Profile): boolean {
@@ -13,15 +13,6 @@ export function stepsApart(one: Profile, other: Profile): number {
   const first = dressinessOf(one);
   const second = dressinessOf(other);
   return Math.max(0, first[0] - second[1], second[0] - first[1]);
-}
-
-const SUIT = /\b(suit|tuxedo)\b/i;
-
-/** The jacket or the trousers of a suit that was added as two pieces. */
-export function isHalfASuit({ piece, traits, rail }: Profile): boolean {
-  return (
-    (traits.type === 'blazer' || rail === 'bottom') && SUIT.test(piece.name)
-  );
 }
 
 function fitsUnderBlazer({ is, traits }: Profile): boolean {

@@ -5,7 +5,7 @@ import { callFor } from './accessories';
 import { needsShirt } from './agreement';
 import type { Conditions } from './conditions';
 import type { Candidate, Judge } from './judge';
-import type { Profile } from './profile';
+import { isHalfASuit, type Profile } from './profile';
 import { warmthCost } from './weather';
 import { isTooThin, tooPlainTop } from './wholeLook';
 
@@ -17,7 +17,7 @@ const LACK = { shoes: 7.5, warmth: 3, polish: 3 };
 const WORST_SHOES = -3;
 /** What a piece that is not needed must bring to be worth putting on. */
 const BOTHER = 0.45;
-/** Little shows of a top that is added under a jumper, so its merit counts for less. */
+/** Little shows of a top that is added under a jumper, so its faults count for less. */
 const HIDDEN_SHARE = 0.3;
 
 function needsCoat({ weather, rain }: Conditions): boolean {
@@ -60,6 +60,12 @@ export class Draft {
   /** Adds what the day asks for, and then whatever helps. */
   finish({ base, middle, outer, shoes, accessory }: Shortlist): this {
     const { conditions } = this.judge;
+    if (this.profiles.some(isHalfASuit)) {
+      this.addBest(
+        middle.filter(it => isHalfASuit(it.profile)),
+        -Infinity,
+      );
+    }
     if (needsCoat(conditions)) this.addBest(outer, -Infinity);
     this.addBest(
       shoes.filter(it => this.judge.match(it, this.chosen) > WORST_SHOES),
@@ -114,9 +120,10 @@ export class Draft {
       if (called === -Infinity) continue;
       if (!(places & PLACE.top) && needsShirt(profile)) continue;
       const match = judge.match(candidate, chosen);
+      const merit = this.meritOf(candidate);
       // Faults add up, but praise does not: more pieces are not a better look.
       const worth =
-        this.meritOf(candidate) * (profile.rail === 'base' ? HIDDEN_SHARE : 1) +
+        (merit < 0 && profile.rail === 'base' ? HIDDEN_SHARE * merit : merit) +
         called +
         (match > 0 ? match / Math.sqrt(chosen.length) : match);
       const gain =

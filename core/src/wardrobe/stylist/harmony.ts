@@ -1,8 +1,8 @@
 import type { Colour } from '../../schemas';
 import { oncePerPiece, PLACE } from '../pieces';
 
-import { isHalfASuit, stepsApart } from './agreement';
-import { type Profile } from './profile';
+import { stepsApart } from './agreement';
+import { isHalfASuit, type Profile } from './profile';
 import { pairTaste, styleOf } from './taste/taste';
 import { seasonOf } from './weather';
 
@@ -72,12 +72,20 @@ function isOddWith(piece: Profile, other: Profile): unknown {
         other.is.handbag)
     )
       return true;
+    if (isGymWear && other.rail === 'outer') return formality === 'smart';
     if (isGymWear && other.rail === 'shoes')
       return type === 'shoes' || type === 'heels';
   }
   if (is['dress-shoes'] ?? is['boat-shoes'] ?? is['work-boots']) {
     const isOffDuty = type === 'shorts' || other.is['tank-top'];
     return isSkirted || (isOffDuty && !is['boat-shoes']);
+  }
+  if (is.belt && other.rail === 'shoes') {
+    const leathers = [traits.colour, other.traits.colour];
+    return (
+      leathers.includes('black') &&
+      (leathers.includes('brown') || leathers.includes('beige'))
+    );
   }
   if (is['baseball-cap']) return isSkirted || formality === 'smart';
   if (traits.type === 'sandals')
@@ -102,9 +110,12 @@ function isOddWith(piece: Profile, other: Profile): unknown {
   return false;
 }
 
-function isAwkwardWith({ is, traits }: Profile, other: Profile): unknown {
+function isAwkwardWith(
+  { is, traits, places }: Profile,
+  other: Profile,
+): unknown {
   const { type, sleeves, formality } = other.traits;
-  if (traits.formality === 'sporty' && traits.layer === 'base') {
+  if (traits.formality === 'sporty' && places & PLACE.legs) {
     return (
       type === 'boots' ||
       (other.is.top && !other.traits.wornTo.includes('sport'))

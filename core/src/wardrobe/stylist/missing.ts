@@ -12,9 +12,9 @@ import {
   unavailability,
 } from '../pieces';
 
-import { stepsApart } from './agreement';
 import { type Conditions, forConditions } from './conditions';
 import type { Judge } from './judge';
+import { dressinessOf } from './occasion';
 import { isChilds, type Profile, profileOf } from './profile';
 import { isWinterCoat } from './weather';
 import { isTooThin, tooPlainTop } from './wholeLook';
@@ -49,24 +49,19 @@ function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): string {
   return `${rain || weather === 'cold' ? 'sturdy ' : ''}shoes to go with it`;
 }
 
-function weatherLack(profiles: Profile[], { conditions }: Judge): Lack | null {
-  const coat = profiles.find(({ rail }) => rail === 'outer');
-  if (conditions.weather === 'cold') {
-    const isThin = isTooThin(profiles, conditions);
-    if (!coat || coat.traits.clo < FLIMSY || (isThin && !isWinterCoat(coat))) {
-      return { what: 'a warm coat', where: 'outer' };
-    }
-    if (isThin) return { what: 'a warm layer', where: 'middle' };
-  }
-  if (conditions.rain && coat?.traits.rain !== 'proof') {
-    return { what: 'a raincoat or an umbrella', where: 'outer' };
-  }
-  const isOutdressed = (it: Profile): boolean =>
-    it.traits.dressiness[0] > coat!.traits.dressiness[1] &&
-    stepsApart(it, coat!) > 0;
-  return coat && profiles.some(isOutdressed)
-    ? { what: 'a smarter coat', where: 'outer' }
-    : null;
+/** The coat that a look should have, unless the one that it has will do. */
+function betterCoat(look: Profile[], conditions: Conditions): string | null {
+  const coat = look.find(({ rail }) => rail === 'outer');
+  const isWarmEnough =
+    coat &&
+    coat.traits.clo >= FLIMSY &&
+    (isWinterCoat(coat) || !isTooThin(look, conditions));
+  if (conditions.weather === 'cold' && !isWarmEnough) return 'a warm coat';
+  if (conditions.rain && coat?.traits.rain !== 'proof')
+    return 'a raincoat or an umbrella';
+  const isOutdressed =
+    coat && look.some(it => it.traits.dressiness[0] > dressinessOf(coat)[1]);
+  return isOutdressed ? 'a smarter coat' : null;
 }
 
 /** What a look would need to be right. What the owner chose is never at fault. */
@@ -77,8 +72,11 @@ function lacksOf(
 ): Lack[] {
   const { occasion } = judge.conditions;
   const profiles = pieces.map(profileOf);
-  const forWeather = weatherLack(profiles, judge);
-  const lacks = forWeather ? [forWeather] : [];
+  const coat = betterCoat(profiles, judge.conditions);
+  const lacks: Lack[] = coat ? [{ what: coat, where: 'outer' }] : [];
+  if (profiles.some(isWinterCoat) && isTooThin(profiles, judge.conditions)) {
+    lacks.push({ what: 'a warm layer', where: 'middle' });
+  }
   const plainTop = tooPlainTop(profiles, judge.conditions);
   for (const { profile, short } of pieces.map(judge.consider)) {
     const { piece, rail } = profile;
@@ -87,7 +85,7 @@ function lacksOf(
       occasion &&
       rail &&
       fallsShort &&
-      rail !== forWeather?.where &&
+      !(coat && rail === 'outer') &&
       !kept.includes(piece)
     ) {
       lacks.push({ what: better(profile, occasion), where: rail });

@@ -5,6 +5,7 @@ import type { Piece } from '../pieces';
 import {
   baresShoulders,
   isChilds,
+  isHalfASuit,
   isMini,
   type Profile,
   profileOf,
@@ -42,8 +43,10 @@ function shortOfSmart({ traits, rail, is }: Profile): number {
 }
 
 const STEPS_SHORT: Record<Occasion, (profile: Profile) => number> = {
-  casual({ traits: { formality, dressiness, wornTo }, rail }) {
-    if (rail === 'outer') return 0;
+  casual(profile) {
+    const { formality, dressiness, wornTo } = profile.traits;
+    if (profile.rail === 'outer') return 0;
+    if (isHalfASuit(profile)) return 2;
     if (formality === 'formal' || dressiness[0] >= BUSINESS) return 2;
     return formality === 'sporty' && !wornTo.includes('casual') ? 1 : 0;
   },
@@ -54,6 +57,7 @@ const STEPS_SHORT: Record<Occasion, (profile: Profile) => number> = {
     const isForEvening = formality === 'formal' && !wornTo.includes('work');
     const isSkimpy =
       sleeves === 'strapless' ||
+      profile.is.camisole ||
       (baresShoulders(profile) &&
         !wornTo.includes('work') &&
         formality !== 'smart');
@@ -131,17 +135,23 @@ const COSTS: Record<
   work: [
     [0.7, ({ traits }) => !traits.wornTo.includes('work')],
     [0.3, ({ traits }) => traits.formality !== 'smart'],
-    [0.6, ({ is }) => is['t-shirt']],
+    [0.6, ({ is }) => is['t-shirt'] ?? is['denim-shirt']],
     [0.3, ({ brightness }) => brightness === 1],
     [0.3, it => it.isPatterned && !it.is.shirt && !it.is.tie],
     [0.3, baresShoulders],
+    [
+      1,
+      ({ traits: { fabric } }) =>
+        fabric !== 'silk' && EVENING_FABRICS.includes(fabric!),
+    ],
     [0.4, ({ is, traits }) => is.shirt && traits.colour === 'black'],
     [-0.4, ({ is }) => is.blazer ?? is.suit],
   ],
   party: [
+    [0.8, ({ rail, traits }) => rail === 'outer' && traits.dressiness[0] === 0],
     [4, ({ traits }) => traits.dressiness[0] > BUSINESS && traits.layer],
     [0.7, ({ traits }) => !traits.wornTo.includes('party')],
-    [0.7, ({ is }) => is['t-shirt'] ?? is['polo-shirt']],
+    [0.7, ({ is }) => is['t-shirt'] ?? is['polo-shirt'] ?? is['denim-shirt']],
     [
       0.3,
       ({ is }) =>

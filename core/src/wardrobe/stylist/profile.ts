@@ -87,3 +87,12 @@ export function baresShoulders({ traits }: Profile): boolean {
 export function isChilds(piece: Piece): boolean {
   return traitsOf(piece).department === 'children';
 }
+
+const SUIT = /\b(suit|tuxedo)\b/i;
+
+/** The jacket or the trousers of a suit that was added as two pieces. */
+export function isHalfASuit({ piece, traits, rail }: Profile): boolean {
+  return (
+    (traits.type === 'blazer' || rail === 'bottom') && SUIT.test(piece.name)
+  );
+}

@@ -6,11 +6,10 @@ import { typeNoun } from '../../catalogue';
 import type { Pattern } from '../../schemas';
 import { mainPieces, type Piece, PLACE } from '../pieces';
 
-import { isHalfASuit } from './agreement';
 import type { Conditions } from './conditions';
 import type { Judge } from './judge';
 import type { Owner } from './owner';
-import { type Profile, profileOf } from './profile';
+import { isHalfASuit, type Profile, profileOf } from './profile';
 import { COMFORT, isWinterCoat } from './weather';
 import { cloOf, isTooThin, tooPlainTop } from './wholeLook';
 
@@ -156,11 +155,13 @@ function shadesOf(profiles: Profile[]): string[] {
   return shades.includes(null) ? [] : [...new Set(shades as string[])];
 }
 
+function drawsTheEye({ brightness, isPatterned }: Profile): boolean {
+  return isPatterned || brightness >= 0.5;
+}
+
 /** One piece draws the eye, and the others are known to be quiet. */
 function accent({ clothes }: Subject): string | null {
-  const [loud, ...rivals] = clothes.filter(
-    it => it.brightness > 0 || it.isPatterned,
-  );
+  const [loud, ...rivals] = clothes.filter(drawsTheEye);
   const quiet = shadesOf(clothes.filter(it => it !== loud));
   if (!loud || rivals.length > 0 || quiet.length === 0) return null;
   const { pattern, colour } = loud.traits;
@@ -180,7 +181,7 @@ function colour({ all, clothes }: Subject): string | null {
     }
   }
   const shades = shadesOf(clothes);
-  const isQuiet = clothes.every(it => it.brightness === 0 && !it.isPatterned);
+  const isQuiet = !clothes.some(drawsTheEye);
   if (!isQuiet || shades.length === 0 || clothes.length < 2) return null;
   return shades.length === 1
     ? `All in ${shades[0]}, for one clean line`

@@ -29,6 +29,7 @@ function isForSummer(profile: Profile): boolean {
     type === 'shorts' ||
     type === 'sandals' ||
     fabric === 'linen' ||
+    (profile.is['maxi-dress'] && baresShoulders(profile)) ||
     Boolean(profile.is.gilet ?? profile.is['heeled-sandals'])
   );
 }

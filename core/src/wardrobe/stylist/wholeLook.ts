@@ -15,7 +15,14 @@ export function isTooThin(
 ): boolean {
   const least =
     LEAST_FOR_COLD[look.some(isWinterCoat) ? 'winterCoat' : 'jacket'];
-  return weather === 'cold' && cloOf(look) < least;
+  const baresArms =
+    look.some(
+      it =>
+        it.rail === 'base' &&
+        it.traits.sleeves !== 'long' &&
+        it.traits.sleeves !== 'three-quarter',
+    ) && !look.some(it => it.rail === 'middle');
+  return weather === 'cold' && (baresArms || cloOf(look) < least);
 }
 
 /** A T-shirt does for work or a party only under something, and jeans only with something. */
