@@ -26,6 +26,7 @@ describe('with the recogniser', () => {
         length: { knee: 1 },
         pattern: { solid: 1 },
         fabric: { none: 1 },
+        department: { women: 1 },
         ...details,
       },
       scoresOf({ none: 1 }),
@@ -71,7 +72,16 @@ describe('with the recogniser', () => {
       sleeves: 'short',
       length: null,
       fabric: 'lace',
+      department: 'women',
     });
+  });
+
+  test('a small chance of children’s clothes is enough, and doubt between men and women is not', () => {
+    const madeFor = department =>
+      see({ jeans: 1 }, { department }).labels.department;
+    expect(madeFor({ women: 4, children: 1 })).toBe('children');
+    expect(madeFor({ women: 1, men: 9 })).toBe('men');
+    expect(madeFor({ women: 3, men: 2 })).toBeNull();
   });
 
   test('labels never contradict the kind', () => {

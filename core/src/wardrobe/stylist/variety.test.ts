@@ -70,8 +70,13 @@ it.each([
         for (const id of itemIds) uses.set(id, [...daysUsed(id), date]);
         calendarEntries.push({ date, itemIds, state: 'worn' });
       }
+      // In the cold, short sleeves wait for something to go under.
+      const isOptional = it =>
+        slotOf(it) === 'accessory' ||
+        (conditions.weather === 'cold' &&
+          ['t-shirt', 'polo', 'tank'].includes(it.clothing.type));
       const suitable = garments.filter(
-        it => suits(it, conditions) && slotOf(it) !== 'accessory',
+        it => suits(it, conditions) && !isOptional(it),
       );
       expect(
         new Set(
