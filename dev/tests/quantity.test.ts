@@ -5,6 +5,7 @@ import { remove, update } from '@almirah/core/records';
 
 import { sharedServer } from '../../server/test/support/fixtures';
 
+import { backUp } from './support/backUp';
 import { TestPhone } from './support/testPhone';
 
 const server = sharedServer();
@@ -103,4 +104,14 @@ it('the API splits off some, and refuses all, more or half of one', async () => 
     status: 'active',
     purchasePriceMinor: 667,
   });
+});
+
+it('a sale of some that a restore lost is made again, once', async () => {
+  const { owner, a, part, meet } = await sixChairs();
+  const restore = await backUp(server, owner);
+  await part(a, 2, 'sold');
+  const sold = await meet();
+  await restore();
+  expect(await meet()).toEqual(sold);
+  expect(await owner.rows('/items')).toHaveLength(2);
 });

@@ -15,7 +15,7 @@ import { useRows, useRowsById } from '../../hooks';
 interface Props {
   /** The room whose places come first. */
   roomId: string | null;
-  /** A place in use comes with its room. One that is typed has none. */
+  /** A place in use comes with its room, if it has one. */
   onPick: (to: Whereabouts) => unknown;
   onClose: () => void;
 }
@@ -61,7 +61,7 @@ export function PlaceSheet({ roomId, onPick, onClose }: Props): ReactElement {
             }
             value={plural(count, 'item')}
             chevron={false}
-            onPress={() => pick(known)}
+            onPress={() => pick(known.roomId ? known : { place: known.place })}
           />
         ))}
       </Card>

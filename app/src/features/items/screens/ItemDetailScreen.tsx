@@ -67,7 +67,7 @@ function Detail({ item }: { item: Item }): ReactElement {
 
   return (
     <PushedScreen
-      title={item.name}
+      title={item.quantity > 1 ? `${item.name} ×${item.quantity}` : item.name}
       actions={
         <>
           <BarButton
