@@ -75,7 +75,9 @@ test('check 3: 1,000 bought two years ago has a book value of 600, until it is e
   await press(page, 'Estimate value');
   await expect(field(page, 'Replacement cost')).not.toHaveValue('');
   await expect(field(page, 'Resale value')).toHaveValue('400');
-  await expect(page.getByText(/^(Low|Medium) confidence\. \w/)).toHaveCount(2);
+  await expect(
+    page.getByText(/^(Low|Medium) confidence: \$.+ to \$.+\. \w/),
+  ).toHaveCount(2);
   await press(page, 'Save');
   await expect(value).toContainText(/Estimate.*Book value \$600\.00/);
   await expect

@@ -41,7 +41,8 @@ function makes({ trade }: Brand, kind: Kind): boolean {
 }
 
 /** The first known maker of this kind of thing that the text names. */
-export function readBrand(text: string, kind: Kind): Brand | null {
+export function readBrand(text: string, kind: Kind | null): Brand | null {
+  if (!kind) return null;
   const tokens = tokensOf(text);
   if (tokens.some(token => IMITATIONS.has(token))) return null;
   const end = tokens.findIndex(token => OTHER_THINGS.has(token));

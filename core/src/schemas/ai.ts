@@ -72,6 +72,10 @@ export type IdentifyResponse = z.infer<typeof identifyResponseSchema>;
 
 export const valueRequestSchema = itemSchema
   .pick({
+    kindId: true,
+    quantity: true,
+    tier: true,
+    newAround: true,
     categoryId: true,
     brand: true,
     model: true,
@@ -88,6 +92,9 @@ export type ValueRequest = z.infer<typeof valueRequestSchema>;
 
 const estimateSchema = z.object({
   amountMinor,
+  /** The likely range. A model's estimate has none. */
+  lowMinor: amountMinor.optional(),
+  highMinor: amountMinor.optional(),
   confidence,
   /** One short sentence on where the figure comes from. */
   basis: z.string(),
@@ -97,8 +104,7 @@ export type Estimate = z.infer<typeof estimateSchema>;
 export const valueResponseSchema = z.object({
   value: estimateSchema,
   resale: estimateSchema,
-  /** Null when there is a second-hand guide to go on, but no price. */
-  replacement: estimateSchema.nullable(),
+  replacement: estimateSchema,
   source: aiSource,
 });
 export type ValueResponse = z.infer<typeof valueResponseSchema>;

@@ -20,5 +20,4 @@ export * from './reminder';
 export * from './sticker';
 export * from './styling';
 export * from './sync';
-export * from './tier';
 export * from './tryOn';

@@ -42,6 +42,10 @@ export type Status = (typeof STATUSES)[number];
 export const CONDITIONS = ['new', 'good', 'fair', 'poor'] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
+/** Where a thing stands among the prices of its kind. */
+export const TIERS = ['budget', 'middle', 'premium'] as const;
+export type Tier = (typeof TIERS)[number];
+
 export const confidence = z.enum(['low', 'med', 'high']);
 export type Confidence = z.infer<typeof confidence>;
 
@@ -93,6 +97,10 @@ export const itemSchema = z.object({
   model: text(120).nullable(),
   serial: text(120).nullable(),
   barcode: text(2000).nullable(),
+  /** Null leaves the tier to its brand. */
+  tier: z.enum(TIERS).nullable(),
+  /** Roughly when it was new. Only estimates read it, where there is no purchase date. */
+  newAround: day.nullable(),
   purchaseDate: day.nullable(),
   purchasePriceMinor: amountMinor.nullable(),
   soldPriceMinor: amountMinor.nullable(),

@@ -61,9 +61,11 @@ test('an estimate needs only a name, or a price for a thing of no known kind', a
   const estimate = async (thing: object) =>
     (await owner.post('/ai/value', thing)).body;
   expect(await estimate({ name: 'Sofa' })).toMatchObject({
-    replacement: { amountMinor: 110_000, confidence: 'low' },
+    replacement: { amountMinor: 110_000, lowMinor: 37_000, confidence: 'low' },
     source: 'built-in',
   });
+  const two = { name: 'Zxq', kindId: 'sofa', tier: 'budget', quantity: 2 };
+  expect((await estimate(two)).replacement.amountMinor).toBe(80_000);
   expect((await estimate({ name: 'Zxq' })).error).toMatchObject({
     code: 'price_needed',
     fields: { purchasePriceMinor: expect.any(String) },

@@ -5,8 +5,6 @@ import { ItemResultsScreen } from './screens/ItemResultsScreen';
 import { ItemsScreen } from './screens/ItemsScreen';
 import { ScanScreen } from './screens/ScanScreen';
 
-export { readAmount } from './form/readAmount';
-
 export const itemsRoutes = {
   tabs: { Items: ItemsScreen },
   pushed: { ItemDetail: ItemDetailScreen, ItemResults: ItemResultsScreen },

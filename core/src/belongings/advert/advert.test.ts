@@ -8,6 +8,9 @@ const camera = {
   model: 'K1000',
   condition: 'good',
   clothing: null,
+  quantity: 1,
+  purchaseDate: '2024-01-01',
+  warrantyEnd: '2027-06-01',
   resaleValueMinor: 12_000,
   currency: 'GBP',
   story: 'From my grandmother',
@@ -17,17 +20,27 @@ const camera = {
   purchasePriceMinor: 4000,
 } as const;
 
-test('a listing holds the public facts, and never the story, room, serial or insurance note', () => {
-  expect(advertText(camera, 'en-GB')).toBe(
-    'For sale: Film camera\nBrand: Pentax\nModel: K1000\nCondition: Good\nPrice: £120',
-  );
+test('a listing reads as an advert, and never gives the story, room, serial or price paid', () => {
+  expect(advertText(camera, 'en-GB', '2027-01-07').split('\n\n')).toEqual([
+    'Pentax K1000 film camera – £120',
+    'For sale, in good condition. I’ve had it for 3 years. Still under warranty until June 2027.',
+    'Asking £120, or a near offer. Message me with any questions.',
+  ]);
 });
 
-test('facts that are not known are left out', () => {
-  expect(
-    advertText(
-      { ...camera, brand: null, model: null, resaleValueMinor: null },
-      'en-GB',
-    ),
-  ).toBe('For sale: Film camera\nCondition: Good');
+test('it repeats nothing, and leaves out what is not known', () => {
+  const chairs = {
+    ...camera,
+    name: 'Ercol chair',
+    brand: 'Ercol',
+    model: null,
+    quantity: 4,
+    purchaseDate: null,
+    resaleValueMinor: null,
+  };
+  expect(advertText(chairs, 'en-GB', '2028-01-01').split('\n\n')).toEqual([
+    'Ercol chair, set of 4',
+    'For sale, in good condition.',
+    'Offers welcome. Message me with any questions.',
+  ]);
 });

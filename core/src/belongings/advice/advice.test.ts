@@ -4,7 +4,13 @@ import { describe, expect, it } from 'vitest';
 import { homeOf, itemNamed, noonOn } from '../../../test/belongings';
 import { BLANK_CLOTHING, CONDITIONS, type Item, STATUSES } from '../../schemas';
 
-import { adviceFacts, adviseOn, tipsFor } from '.';
+import {
+  adviceFacts,
+  adviseOn,
+  dayOfLastUse,
+  tipsFor,
+  worthAskingAbout,
+} from '.';
 
 const restOfHome = Array.from({ length: 500 }, (_, at) =>
   itemNamed(`Thing ${at}`, { purchasePriceMinor: 10000 }),
@@ -40,6 +46,13 @@ describe('advice', () => {
 
   it.each<[Partial<Item>, string, string]>([
     [{ useCount: 40 }, 'Keep it', 'Used 40 times, at $25 a time'],
+    [
+      { name: 'Sofa', purchasePriceMinor: null, purchaseDate: null },
+      'Keep it',
+      expect.stringMatching(
+        /^Sofas last about 13 years\. It would fetch about \$\d{3}, and cost \$1,100 to replace$/,
+      ),
+    ],
     [{}, 'Keep it', 'About 3 years of its expected life to go'],
     [
       { ...idle, resaleValueMinor: 52000 },
@@ -109,6 +122,26 @@ describe('advice', () => {
       { seed: 4, numRuns: 150 },
     );
   });
+});
+
+it('a new owner is asked about the dearest things whose use is unknown', () => {
+  const worth = (name: string, estValueMinor: number, more = {}) =>
+    itemNamed(name, { estValueMinor, ...more });
+  const items = [
+    worth('Tent', 100, { purchaseDate: '2026-12-01' }),
+    worth('Guitar', 500),
+    worth('Sofa', 900),
+    worth('Violin', 900, { sentimental: true }),
+    worth('Camera', 900, idle),
+    itemNamed('Drill'),
+  ];
+  const asked = worthAskingAbout(items, homeOf(items));
+  expect(
+    asked.map(item => [item.name, dayOfLastUse(item, 365, '2027-01-07')]),
+  ).toEqual([
+    ['Guitar', '2026-01-07'],
+    ['Tent', '2026-12-01'],
+  ]);
 });
 
 describe('tips', () => {

@@ -65,11 +65,6 @@ export function adviceFacts(
   };
 }
 
-/** What a new one costs, or failing that what this one did. */
-export function newPriceOf(facts: AdviceFacts): number | null {
-  return facts.replacementMinor ?? facts.item.purchasePriceMinor;
-}
-
 /** The warranty's last day, while it still runs. */
 export function warrantyUntil({ item, today }: AdviceFacts): Day | null {
   return item.warrantyEnd && item.warrantyEnd >= today

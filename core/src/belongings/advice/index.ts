@@ -1,3 +1,4 @@
 export { type AdviceFacts, adviceFacts } from './facts';
+export * from './lastUse';
 export * from './tips';
 export * from './verdict';

@@ -3,7 +3,7 @@ import { listWords } from '../../basics/text';
 import { careOf, kindOf } from '../../catalogue';
 import { missingProof } from '../lists';
 
-import { type AdviceFacts, newPriceOf, warrantyUntil } from './facts';
+import { type AdviceFacts, warrantyUntil } from './facts';
 
 export const TOPIC_LABELS = {
   maintenance: 'Maintenance',
@@ -40,7 +40,7 @@ function insuranceTip(facts: AdviceFacts): string | null {
 
 function planningTip(facts: AdviceFacts): string | null {
   const { item, yearsLeft, money } = facts;
-  const newPrice = newPriceOf(facts);
+  const newPrice = facts.replacementMinor;
   const willBeReplaced =
     !facts.idle && !item.sentimental && item.status !== 'for_sale';
   if (!newPrice || yearsLeft === null || !willBeReplaced) return null;

@@ -1,7 +1,9 @@
-import { formatDay, spanText } from '../../basics/dates';
-import { plural } from '../../basics/text';
+import { formatDay, relativeDay, spanText } from '../../basics/dates';
+import { capitalise, plural } from '../../basics/text';
+import { kindOf } from '../../catalogue';
+import { lastUseDay } from '../value';
 
-import { type AdviceFacts, newPriceOf, warrantyUntil } from './facts';
+import { type AdviceFacts, warrantyUntil } from './facts';
 
 export type Verdict = 'keep' | 'repair' | 'sell' | 'donate' | 'replace';
 
@@ -83,7 +85,7 @@ function whenWorn(facts: AdviceFacts): Advice | null {
     return repair(`${worn} and under warranty until ${formatDay(warranty)}`);
   }
 
-  const newPrice = newPriceOf(facts);
+  const newPrice = facts.replacementMinor;
   const headline = newPrice
     ? `Replace for about ${money(newPrice)}`
     : 'Replace it';
@@ -102,6 +104,25 @@ function whenWorn(facts: AdviceFacts): Advice | null {
   return repair(`${worn}. A repair under ${limit} beats buying new`);
 }
 
+function stillServes(facts: AdviceFacts): string {
+  const { item, today } = facts;
+  if (item.lastUsedAt) {
+    const when = relativeDay(lastUseDay(item), today);
+    return `${item.clothing ? 'Worn' : 'Used'} ${when}`;
+  }
+  const kind = kindOf(item, facts);
+  return kind?.life
+    ? `${capitalise(kind.plural)} last about ${plural(kind.life, 'year')}`
+    : `In ${item.condition} condition`;
+}
+
+function costOfParting(facts: AdviceFacts): string | null {
+  const { resaleMinor, replacementMinor, money } = facts;
+  return resaleMinor && replacementMinor
+    ? `It would fetch about ${money(resaleMinor)}, and cost ${money(replacementMinor)} to replace`
+    : null;
+}
+
 function whyKeep(facts: AdviceFacts): string {
   const { item, yearsLeft, valueMinor, money } = facts;
   if (item.useCount > 1) {
@@ -118,7 +139,7 @@ function whyKeep(facts: AdviceFacts): string {
   if (item.lifeYears === 0 && valueMinor) {
     return `It holds its value of ${money(valueMinor)}`;
   }
-  return `In ${item.condition} condition and needs nothing`;
+  return [stillServes(facts), costOfParting(facts)].filter(Boolean).join('. ');
 }
 
 /** Sentiment comes first: such things are never advised for sale or donation. */

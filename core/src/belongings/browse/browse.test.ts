@@ -120,6 +120,7 @@ describe('groups', () => {
     expect(subtotal(items, home)).toEqual({
       measure: 'value',
       count: 6,
+      estimatedMinor: 0,
       totalMinor: 180900,
       otherCurrencies: 1,
       unvalued: 1,

@@ -7,7 +7,7 @@ import {
   type Room,
   type Settings,
 } from '../../schemas';
-import { type HomeValue, isIdle, isLowValue } from '../value';
+import { estimatedPart, type HomeValue, isIdle, isLowValue } from '../value';
 
 /** What one item is judged against: the rest of the home, today. */
 export interface Home extends Pick<Settings, 'currency' | 'idleDays'> {
@@ -41,6 +41,7 @@ export type Measure = 'value' | 'paid';
 export interface Subtotal extends Total {
   measure: Measure;
   count: number;
+  estimatedMinor: number;
   /** Left out for being sold, donated or archived. */
   gone: number;
 }
@@ -58,6 +59,9 @@ export function subtotal(
     ),
     measure,
     count: items.length,
+    estimatedMinor: paid
+      ? 0
+      : estimatedPart(counted, home.value, home.currency),
     gone: items.length - counted.length,
   };
 }

@@ -110,7 +110,8 @@ export function dashboardFigures(
     change: changeOver(months, owned, marksOf, home),
     categories: categorySlices(owned, home),
     mostUsed: highest(owned, MOST_USED, item => item.useCount).filter(
-      item => item.useCount > 0,
+      // One use long ago says that a thing is idle, not that it is a favourite.
+      item => item.useCount > (isIdleIn(home, item) ? 1 : 0),
     ),
     idleCount: idle.length,
     dearestIdle: highest(idle, IDLE_SHOWN, item =>

@@ -1,1 +1,2 @@
 export * from '../../records/estimate';
+export * from './suggestions';

@@ -8,6 +8,7 @@ import {
   kindOf,
   labelsInName,
   type Named,
+  readBrand,
   traitsOf,
   usualWear,
   withKind,
@@ -70,6 +71,18 @@ function hasAutomaticSeason(item: Described): boolean {
 
 function nameOf(kind: Kind | null, clothing: Clothing | null): string {
   return kind ? automaticName(kind, clothing) : '';
+}
+
+/** A new name's brand replaces none, or the old name's. */
+function brandAfter(
+  { name, brand }: Described,
+  was: Kind | null,
+  newName: string | undefined,
+  kind: Kind | null,
+): string | null {
+  const isOwners = brand !== null && brand !== readBrand(name, was)?.name;
+  if (newName === undefined || isOwners) return brand;
+  return readBrand(newName, kind)?.name ?? brand;
 }
 
 interface Filing {
@@ -159,6 +172,7 @@ export function corrected(
       { kind, category },
     ),
     name: said.name ?? (isRenamed ? nameOf(kind, clothing) : item.name),
+    brand: brandAfter(item, was, said.name, kind),
     categoryId,
     clothing,
     setByOwner: ownersFields(item, said),

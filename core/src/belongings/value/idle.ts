@@ -31,15 +31,20 @@ function isLogged(item: Used & Named, category?: Filing): boolean {
   );
 }
 
-export function isIdle(
-  item: Used & Named & Pick<Item, 'status'>,
-  { today, idleDays }: { today: Day; idleDays: number },
-  category?: Filing,
-): boolean {
+type Tracked = Used & Named & Pick<Item, 'status'>;
+
+export function canBeIdle(item: Tracked, category?: Filing): boolean {
   return (
     item.status === 'active' &&
     category?.trackUse !== false &&
-    daysUnused(item, today) > idleDays &&
     isLogged(item, category)
   );
+}
+
+export function isIdle(
+  item: Tracked,
+  { today, idleDays }: { today: Day; idleDays: number },
+  category?: Filing,
+): boolean {
+  return daysUnused(item, today) > idleDays && canBeIdle(item, category);
 }

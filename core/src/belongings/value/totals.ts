@@ -2,7 +2,8 @@ import { type Day, localDay } from '../../basics/dates';
 import { type Total, totalIn } from '../../basics/money';
 import {
   boughtNumber,
-  currentAmount,
+  currentValue,
+  isEstimate,
   latestAppraisal,
   type MarksOf,
   resolveValue,
@@ -16,11 +17,23 @@ import { bookValueBeside, pricesOfRest } from './lots';
 export interface HomeValue extends Total {
   /** Every item's current value in its own currency; null is no value yet. */
   values: ReadonlyMap<string, number | null>;
+  /** The ids of the items whose value is an estimate, and their part of the total. */
+  estimated: ReadonlySet<string>;
+  estimatedMinor: number;
   purchaseMinor: number;
   owned: number;
 }
 
 const LOW_VALUE_PCT = 2;
+
+export function estimatedPart(
+  owned: readonly Item[],
+  { values, estimated }: Pick<HomeValue, 'values' | 'estimated'>,
+  currency: string,
+): number {
+  const items = owned.filter(({ id }) => estimated.has(id));
+  return totalIn(currency, items, ({ id }) => values.get(id)).totalMinor;
+}
 
 export function valueHome(
   items: readonly Item[],
@@ -29,14 +42,19 @@ export function valueHome(
   today: Day,
 ): HomeValue {
   const values = new Map<string, number | null>();
+  const estimated = new Set<string>();
   for (const item of items) {
-    values.set(item.id, currentAmount(item, marksOf(item.id), today));
+    const { amountMinor, source } = currentValue(item, marksOf(item.id), today);
+    values.set(item.id, amountMinor);
+    if (isEstimate(source)) estimated.add(item.id);
   }
   const owned = items.filter(isOwned);
   const paid = totalIn(currency, owned, item => item.purchasePriceMinor);
   return {
     values,
     ...totalIn(currency, owned, item => values.get(item.id)),
+    estimated,
+    estimatedMinor: estimatedPart(owned, { values, estimated }, currency),
     purchaseMinor: paid.totalMinor,
     owned: owned.length,
   };

@@ -15,7 +15,7 @@ export interface Figure {
   basis: string;
 }
 
-export type RangedEstimate = Estimate & { lowMinor: number; highMinor: number };
+export type RangedEstimate = Required<Estimate>;
 
 const WIDEST_FOR_HIGH = 1.15;
 const WIDEST_FOR_MEDIUM = 1.6;

@@ -10,18 +10,18 @@ import {
   type Named,
   readBrand,
 } from '../../catalogue';
-import type { Category, CategoryKind, Item, Tier } from '../../schemas';
+import type { Category, CategoryKind, Item } from '../../schemas';
 
 /** What may be known of a thing to value. An item will do. */
 export type Thing = Named &
-  Pick<Item, 'currency'> & {
-    tier?: Tier | null;
-    newAround?: Day | null;
-  } & Partial<
+  Pick<Item, 'currency'> &
+  Partial<
     Pick<
       Item,
       | 'condition'
       | 'quantity'
+      | 'tier'
+      | 'newAround'
       | 'purchaseDate'
       | 'purchasePriceMinor'
       | 'lifeYears'

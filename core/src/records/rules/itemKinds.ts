@@ -7,6 +7,7 @@ import {
   kindOf,
   labelsInName,
   type Named,
+  readBrand,
   usualWear,
 } from '../../catalogue';
 import type { Category, Clothing, Fields, Item } from '../../schemas';
@@ -48,7 +49,7 @@ export function withNamedLabels<F extends Given>(step: Step, fields: F): F {
   return { ...fields, clothing: { ...clothing, ...named } };
 }
 
-/** A new item's category, life and floor. A category given alone sets the life. */
+/** A new item's category, brand, life and floor. A category given alone sets the life. */
 export function filingOf(step: Step, fields: Given): Partial<Item> {
   const given = givenCategory(step, fields);
   const kind = given
@@ -59,7 +60,13 @@ export function filingOf(step: Step, fields: Given): Partial<Item> {
     given ??
     (isOddGarment ? null : categoryFor(kind, step.draft.all('categories'))) ??
     starterCategory(step, 'clothing');
-  return { categoryId: category.id, ...usualWear(kind, category) };
+  const named = { name: '', ...fields };
+  const brand = readBrand(named.name, kind ?? kindOf(named, category));
+  return {
+    categoryId: category.id,
+    brand: brand?.name ?? null,
+    ...usualWear(kind, category),
+  };
 }
 
 /** A suggested kind or category brings its life, as it would on a new item. */

@@ -42,6 +42,8 @@ export const items = recordTable('items', {
   model: text(),
   serial: text(),
   barcode: text(),
+  tier: text(),
+  newAround: date(),
   purchaseDate: date(),
   purchasePriceMinor: bigint(AS_NUMBER),
   soldPriceMinor: bigint(AS_NUMBER),

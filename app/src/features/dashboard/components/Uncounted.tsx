@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { plural } from '@almirah/core/basics/text';
 import type { HomeValue } from '@almirah/core/belongings/value';
 
-import { Card, Row } from '../../../components';
+import { ActionRow, Card, Row } from '../../../components';
 import { useShowItems } from '../hooks/useShowItems';
 
 /** What the total leaves out. */
@@ -12,6 +13,7 @@ export function Uncounted({
 }: {
   value: HomeValue;
 }): ReactElement | null {
+  const navigation = useNavigation();
   const showItems = useShowItems();
   if (otherCurrencies + unvalued === 0) return null;
   return (
@@ -30,8 +32,15 @@ export function Uncounted({
           icon="help-circle-outline"
           hue="grey"
           title={`${plural(unvalued, 'item')} with no value yet`}
-          subtitle="Add a price or an estimate"
+          subtitle="Not counted in the total"
           onPress={() => showItems('No value yet', { unvalued: true }, 'date')}
+        />
+      )}
+      {unvalued > 0 && (
+        <ActionRow
+          icon="creation"
+          label="Estimate all"
+          onPress={() => navigation.navigate('EstimateAll')}
         />
       )}
     </Card>

@@ -11,6 +11,7 @@ import type { HomeValue } from '@almirah/core/belongings/value';
 import { Badge, Card, Stack, Text, Touchable } from '../../../components';
 import { LineChart } from '../../../components/charts';
 import { useMoney, useUser } from '../../../hooks';
+import { estimatedText } from '../../../shared/values';
 import { space } from '../../../theme';
 import { useShowItems } from '../hooks/useShowItems';
 
@@ -59,6 +60,11 @@ export function ValueCard({
         <Text variant="callout" tone="secondary">
           Purchase total {money(value.purchaseMinor, 'exact')}
         </Text>
+        {value.estimatedMinor > 0 && (
+          <Text variant="footnote" tone="secondary">
+            {estimatedText(value, money)}
+          </Text>
+        )}
       </Touchable>
       {months.some(month => month.valueMinor > 0) && (
         <Stack style={styles.chart}>

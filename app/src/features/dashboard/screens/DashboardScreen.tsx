@@ -10,6 +10,7 @@ import { ReminderRow, useDueReminders } from '../../reminders';
 import { SyncBadge } from '../../sync';
 import { CategoriesCard } from '../components/CategoriesCard';
 import { IdleCard } from '../components/IdleCard';
+import { LastUseCard } from '../components/LastUseCard';
 import { MostUsedCard } from '../components/MostUsedCard';
 import { SpendingCard } from '../components/SpendingCard';
 import { Tiles } from '../components/Tiles';
@@ -78,6 +79,7 @@ export function DashboardScreen(): ReactElement {
           forSale={figures.forSaleCount}
         />
       )}
+      <LastUseCard />
       <CategoriesCard
         slices={figures.categories}
         itemCount={home.value.owned}

@@ -2,8 +2,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { plural } from '@almirah/core/basics/text';
+import type { Item } from '@almirah/core/schemas';
 
 import { Heading, LongList, type Selection, Stack } from '../../../components';
+import { EstimateSheet } from '../../../shared/values';
 import { space } from '../../../theme';
 import type { Batch } from '../hooks/useBatch';
 
@@ -26,6 +28,7 @@ export function ReviewGrid({
   children,
 }: Props): ReactElement {
   const [fix, setFix] = useState<Fix | null>(null);
+  const [pricing, setPricing] = useState<Item | null>(null);
   const unsure = selection.active ? [] : batch.unsure;
   const tiles = batch.jobs.filter(job => !unsure.includes(job));
   const select = { label: 'Select', onPress: () => selection.start() };
@@ -67,6 +70,7 @@ export function ReviewGrid({
             }
             onToggle={selection.toggle}
             onFix={setFix}
+            onPrice={setPricing}
             onRetry={batch.retry}
           />
         )}
@@ -74,6 +78,13 @@ export function ReviewGrid({
         contentContainerStyle={styles.grid}
       />
       {fix && <FixSheet {...fix} onClose={() => setFix(null)} />}
+      {pricing && (
+        <EstimateSheet
+          item={pricing}
+          suggestOnly={!pricing.estConfidence}
+          onClose={() => setPricing(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Item } from '@almirah/core/schemas';
+
 import {
   Button,
   Card,
@@ -16,6 +18,7 @@ import type { Job } from '../jobs';
 import type { Fix } from './FixSheet';
 import { GarmentLabels, ThingLabels } from './TileLabels';
 import { TileMenu } from './TileMenu';
+import { TileValue } from './TileValue';
 
 interface Props {
   job: Job;
@@ -23,6 +26,7 @@ interface Props {
   checked: boolean | undefined;
   onToggle: (itemId: string) => void;
   onFix: (fix: Fix) => void;
+  onPrice: (item: Item) => void;
   onRetry: (itemId: string) => void;
 }
 
@@ -32,6 +36,7 @@ export const ReviewTile = memo(function ReviewTile({
   checked,
   onToggle,
   onFix,
+  onPrice,
   onRetry,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -65,6 +70,7 @@ export const ReviewTile = memo(function ReviewTile({
           )}
         </View>
         {item && <Labels key={item.id} item={item} onPress={fix} />}
+        {item && <TileValue item={item} onPress={() => onPrice(item)} />}
         {item && checked !== undefined && (
           <Touchable
             role="checkbox"

@@ -4,15 +4,20 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 
+import { totalIn } from '@almirah/core/basics/money';
+import { plural } from '@almirah/core/basics/text';
+import { acceptValues, suggestValues } from '@almirah/core/belongings/estimate';
+
 import {
   Button,
   ButtonRow,
   Card,
   ModalScreen,
+  Row,
   SelectField,
   useSelection,
 } from '../../../components';
-import { useAccount } from '../../../hooks';
+import { useAccount, useHome, useMoney, useSave } from '../../../hooks';
 import { useHomeOptions, useItemActions } from '../../../shared/items';
 import { ObstacleBanner, usePhotoPicker } from '../../../shared/photo-picker';
 import { Introduction } from '../components/Introduction';
@@ -37,6 +42,11 @@ export function AddManyScreen({
   const { moveTo } = useItemActions();
   const account = useAccount();
   const picker = usePhotoPicker(uris => addPicked(account, uris, kind, roomId));
+  const save = useSave();
+  const home = useHome();
+  const money = useMoney(home.currency);
+  const values = suggestValues(batch.items, home);
+  const worth = totalIn(home.currency, values, each => each.amountMinor);
   const reviewing = batch.jobs.length > 0;
 
   // The camera opens again after each photo, until the owner closes it.
@@ -52,6 +62,9 @@ export function AddManyScreen({
     if (roomless.length > 0) void moveTo(roomless, { roomId: chosen });
   };
   const finish = (): void => {
+    const { changes, undo } = acceptValues(values);
+    const message = `${plural(values.length, 'item')} valued`;
+    if (values.length > 0) void save(changes, { message, undo });
     void batch.finish();
     if (kind === 'garments')
       navigation.navigate('Wardrobe', { view: 'closet' });
@@ -59,15 +72,13 @@ export function AddManyScreen({
   };
 
   const room = kind === 'belongings' && (
-    <Card>
-      <SelectField
-        label="Room"
-        value={roomId}
-        options={rooms}
-        noneLabel="No room"
-        onChange={enterRoom}
-      />
-    </Card>
+    <SelectField
+      label="Room"
+      value={roomId}
+      options={rooms}
+      noneLabel="No room"
+      onChange={enterRoom}
+    />
   );
 
   return (
@@ -106,12 +117,21 @@ export function AddManyScreen({
     >
       {reviewing ? (
         <ReviewGrid batch={batch} selection={selection}>
-          {room}
+          <Card>
+            {room}
+            {values.length > 0 && (
+              <Row
+                title="Estimated value"
+                value={`≈ ${money(worth.totalMinor)}`}
+                valueTone="text"
+              />
+            )}
+          </Card>
         </ReviewGrid>
       ) : (
         <>
           <Introduction kind={kind} />
-          {room}
+          {room && <Card>{room}</Card>}
         </>
       )}
     </ModalScreen>

@@ -2,11 +2,11 @@ import { pick } from 'es-toolkit/object';
 
 import { formatDay } from '@almirah/core/basics/dates';
 import { parseDecimal } from '@almirah/core/basics/money';
+import { readAmount } from '@almirah/core/belongings/currency';
 import { isUnnamed } from '@almirah/core/belongings/labelling';
 import { type Fields, itemSchema } from '@almirah/core/schemas';
 
 import { describedBy } from './description';
-import { readAmount } from './readAmount';
 import {
   AMOUNT_FIELDS,
   AMOUNT_NAMES,

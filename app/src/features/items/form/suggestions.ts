@@ -58,8 +58,8 @@ export function withInput<K extends InputName>(
     estimated: values.estimated.filter(other => other !== name),
     revalued: values.revalued || name === 'value',
   };
-  // Amounts keep their numbers in another currency, estimates among them.
-  if (name === 'currency') return next;
+  // A price keeps its number in another currency, and so do estimates made from it.
+  if (name === 'currency' && values.price) return next;
   next.changes = omit(next.changes, overruled(next, name, context));
   if (next.seen?.key && !next.photoKeys.includes(next.seen.key))
     next.seen = null;

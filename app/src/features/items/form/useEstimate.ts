@@ -32,7 +32,7 @@ export interface Estimating {
   run(): Promise<void>;
 }
 
-export function useEstimate(form: ItemForm, atOnce: boolean): Estimating {
+export function useEstimate(form: ItemForm): Estimating {
   const { api } = useAccount();
   const today = useToday();
   const toast = useToast();
@@ -59,11 +59,6 @@ export function useEstimate(form: ItemForm, atOnce: boolean): Estimating {
     if (!response) return;
     form.update(current => withEstimates(current, values, response, context));
   }
-
-  const start = useEffectEvent(run);
-  useEffect(() => {
-    if (atOnce) start();
-  }, [atOnce]);
 
   // The phone knows only the built-in guide, so a model is asked again.
   const { estimates, estimatedBy } = form.values;

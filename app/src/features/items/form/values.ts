@@ -83,6 +83,8 @@ export const PLAIN_FIELDS = [
   'status',
   'condition',
   'currency',
+  'tier',
+  'newAround',
   'purchaseDate',
   'warrantyEnd',
   'sentimental',
@@ -118,7 +120,7 @@ export interface ItemValues extends Inputs {
   isSeenAfresh: boolean;
   /** Amounts that hold an estimate, untouched since. */
   estimated: EstimateName[];
-  estimates: Partial<Record<EstimateName, Estimate | null>>;
+  estimates: Partial<Record<EstimateName, Estimate>>;
   /** The phone makes them again when what they came from changes. */
   estimatedBy: AiSource | 'phone' | null;
   /** Whether the value was typed, cleared or estimated since the form opened. */

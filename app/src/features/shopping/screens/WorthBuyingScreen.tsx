@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { plural } from '@almirah/core/basics/text';
+import { readAmount } from '@almirah/core/belongings/currency';
 import { itemSchema } from '@almirah/core/schemas';
 import { purchaseOf, type Weighing } from '@almirah/core/wardrobe/shopping';
 
@@ -28,7 +29,6 @@ import { useServices } from '../../../services';
 import { ObstacleBanner, usePhotoPicker } from '../../../shared/photo-picker';
 import { GarmentFan } from '../../../shared/pictures';
 import { useIntake } from '../../intake';
-import { readAmount } from '../../items';
 import { AlikeCard } from '../components/AlikeCard';
 import { BestLooks } from '../components/BestLooks';
 import { LabelChips } from '../components/LabelChips';

@@ -2,10 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { advertText } from '@almirah/core/belongings/advert';
+import { valueIn } from '@almirah/core/belongings/browse';
+import { resaleValue } from '@almirah/core/belongings/estimate';
 import type { Item } from '@almirah/core/schemas';
 
 import { ActionRow, Button, Card, Sheet, TextField } from '../../../components';
-import { useAttempt } from '../../../hooks';
+import { useAttempt, useHome } from '../../../hooks';
 import { useServices } from '../../../services';
 import { useSharePicture } from '../../../shared/made-pictures';
 import { makeStyles } from '../../../theme';
@@ -59,7 +61,17 @@ function ListingSheet({
     ),
   ];
   const [chosen, setChosen] = useState(keys[0]);
-  const [text, setText] = useState(() => advertText(item, device.locale));
+  const home = useHome();
+  const [text, setText] = useState(() => {
+    const category = home.categories[item.categoryId];
+    const resaleValueMinor = resaleValue(
+      item,
+      category,
+      valueIn(home, item),
+      home.today,
+    );
+    return advertText({ ...item, resaleValueMinor }, device.locale, home.today);
+  });
   const share = (): Promise<boolean> =>
     chosen
       ? sharePicture(chosen, 'listing', text)

@@ -9,8 +9,7 @@ import {
 
 import { ActionRow, Card, DateField, TextField } from '../../../../components';
 import { useSave, useToday } from '../../../../hooks';
-
-import { AmountSheet } from './AmountSheet';
+import { AmountSheet } from '../../../../shared/values';
 
 interface Props {
   item: Item;

@@ -8,9 +8,8 @@ import type { Item } from '@almirah/core/schemas';
 import { DateField } from '../../../../components';
 import { useToday } from '../../../../hooks';
 import { useItemActions } from '../../../../shared/items';
+import { AmountSheet } from '../../../../shared/values';
 import { useHowMany } from '../../hooks/useHowMany';
-
-import { AmountSheet } from './AmountSheet';
 
 interface Props {
   item: Item;

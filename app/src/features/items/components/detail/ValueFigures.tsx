@@ -1,38 +1,39 @@
 import { StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { OwnershipCost } from '@almirah/core/belongings/value';
-import { isOwned, type Item } from '@almirah/core/schemas';
+import type { Item } from '@almirah/core/schemas';
 
-import { Button, Divider, Stack, Stat } from '../../../../components';
-import { useMoney, useOnline } from '../../../../hooks';
+import { Divider, Stack, Stat } from '../../../../components';
+import { useMoney } from '../../../../hooks';
 import { space } from '../../../../theme';
+import type { Worth } from '../../hooks/useWorth';
 
 interface Props {
   item: Item;
-  cost: OwnershipCost | null;
+  worth: Worth;
 }
 
-/** The foot of the value card. It offers an estimate where it lacks figures. */
-export function ValueFigures({ item, cost }: Props): ReactElement | null {
-  const navigation = useNavigation();
-  const online = useOnline();
+/** The foot of the value card. */
+export function ValueFigures({ item, worth }: Props): ReactElement | null {
   const money = useMoney(item.currency);
-  const { resaleValueMinor, replacementCostMinor } = item;
+  const { cost, resaleMinor, replacementMinor, estimates } = worth;
   const figures = [
     cost?.sold
       ? { label: 'Sold for', amount: cost.recoveredMinor }
-      : { label: 'Resale', amount: resaleValueMinor },
-    { label: 'Replacement', amount: replacementCostMinor },
+      : { label: 'Resale', amount: resaleMinor, rough: estimates.resale },
+    {
+      label: 'Replacement',
+      amount: replacementMinor,
+      rough: estimates.replacement,
+    },
     { label: 'Cost to own', amount: cost?.totalMinor ?? null },
-  ].flatMap(({ label, amount }) =>
-    amount === null ? [] : { label, value: money(amount) },
+  ].flatMap(({ label, amount, rough }) =>
+    amount === null
+      ? []
+      : { label, value: `${rough ? '≈ ' : ''}${money(amount)}` },
   );
   if (figures.length === 0) return null;
 
-  const unestimated =
-    resaleValueMinor === null && replacementCostMinor === null;
   return (
     <>
       <Divider inset />
@@ -40,17 +41,6 @@ export function ValueFigures({ item, cost }: Props): ReactElement | null {
         {figures.map(figure => (
           <Stat key={figure.label} {...figure} />
         ))}
-        {unestimated && online && isOwned(item) && (
-          <Button
-            size="small"
-            variant="plain"
-            icon="creation"
-            label="Estimate resale"
-            onPress={() =>
-              navigation.navigate('ItemForm', { id: item.id, task: 'estimate' })
-            }
-          />
-        )}
       </Stack>
     </>
   );

@@ -7,9 +7,9 @@ import type { Item, ValueMark } from '@almirah/core/schemas';
 
 import { Menu, Row } from '../../../../components';
 import { useMoney, useSave } from '../../../../hooks';
+import { AmountSheet } from '../../../../shared/values';
 import { useWorth } from '../../hooks/useWorth';
 
-import { AmountSheet } from './AmountSheet';
 import { LogCard } from './LogCard';
 
 /** Only valuations carry an id. Monthly points are the app's own record. */

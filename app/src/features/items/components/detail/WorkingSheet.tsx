@@ -2,21 +2,16 @@ import type { ReactElement } from 'react';
 
 import { addDays, formatDay } from '@almirah/core/basics/dates';
 import { plural } from '@almirah/core/basics/text';
-import { CONFIDENCE_LABELS } from '@almirah/core/belongings/browse';
 import {
   type CurrentValue,
   VALUE_LIFE_DAYS,
 } from '@almirah/core/belongings/value';
 import type { Item } from '@almirah/core/schemas';
 
-import { Banner, Card, Row, Sheet } from '../../../../components';
+import { Banner, Card, NoteRow, Row, Sheet } from '../../../../components';
 import { useMoney } from '../../../../hooks';
-import {
-  AMOUNT_FIELDS,
-  CONFIDENCE_FIELDS,
-  ESTIMATE_LABELS,
-  ESTIMATE_NAMES,
-} from '../../form/values';
+import { doubtText } from '../../../../shared/values';
+import { ESTIMATE_LABELS, ESTIMATE_NAMES } from '../../form/values';
 import type { Worth } from '../../hooks/useWorth';
 
 interface Props {
@@ -51,9 +46,8 @@ export function WorkingSheet({ item, worth, onClose }: Props): ReactElement {
   const money = (amountMinor: number): string => format(amountMinor, 'exact');
   const { current, book, cost } = worth;
   const estimates = ESTIMATE_NAMES.flatMap(name => {
-    const amount = item[AMOUNT_FIELDS[name]];
-    const confidence = item[CONFIDENCE_FIELDS[name]];
-    return amount !== null && confidence ? { name, amount, confidence } : [];
+    const estimate = worth.estimates[name];
+    return estimate ? { name, ...estimate } : [];
   });
 
   return (
@@ -101,12 +95,11 @@ export function WorkingSheet({ item, worth, onClose }: Props): ReactElement {
       )}
       {estimates.length > 0 && (
         <Card label="Estimates">
-          {estimates.map(({ name, amount, confidence }) => (
-            <Row
-              key={name}
-              title={ESTIMATE_LABELS[name]}
-              subtitle={CONFIDENCE_LABELS[confidence]}
-              value={money(amount)}
+          {estimates.map(estimate => (
+            <NoteRow
+              key={estimate.name}
+              label={`${ESTIMATE_LABELS[estimate.name]}, ${format(estimate.amountMinor)}`}
+              text={`${doubtText(estimate, format)}. ${estimate.basis}`}
             />
           ))}
         </Card>

@@ -64,9 +64,8 @@ export function NameAndPlace({
 
 export function Purchase({
   form,
-  autoFocus,
   priceWanted,
-}: Props & { autoFocus: boolean; priceWanted?: string }): ReactElement {
+}: Props & { priceWanted?: string }): ReactElement {
   const today = useToday();
   const [pickingCurrency, setPickingCurrency] = useState(false);
   const { price, currency, changes } = form.values;
@@ -80,7 +79,6 @@ export function Purchase({
     >
       <MoneyField
         label="Price"
-        autoFocus={autoFocus}
         currency={currency}
         onPressCurrency={() => setPickingCurrency(true)}
         {...form.text('price')}

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import type { ScrollView } from 'react-native';
 
 import {
   Button,
@@ -29,7 +29,7 @@ import { PhotoTiles } from './PhotoTiles';
 import { ValueFields } from './ValueFields';
 
 /** What the form was opened to do, which it starts at once. */
-export type Task = 'estimate' | 'price' | 'story';
+export type Task = 'story';
 
 interface Props {
   initialValues: ItemValues;
@@ -55,7 +55,7 @@ export function ItemEditor({
     context,
     useSaveItem(origin, context),
   );
-  const estimating = useEstimate(form, task === 'estimate');
+  const estimating = useEstimate(form);
   const [addingPhotos, setAddingPhotos] = useState(false);
   const busy = form.saving || addingPhotos;
   const { values } = form;
@@ -86,12 +86,6 @@ export function ItemEditor({
     else navigation.navigate('ItemDetail', { id });
   }
 
-  function showPrice(y: number): void {
-    const untouched = Object.keys(values.changes).length === 0;
-    const onValue = task === 'estimate' || task === 'price';
-    if (onValue && untouched) scroller.current?.scrollTo({ y });
-  }
-
   function addAnother(): void {
     toast(`${values.name.trim()} saved`);
     onAnother(values);
@@ -111,13 +105,7 @@ export function ItemEditor({
       <PhotoTiles form={form} onAdding={setAddingPhotos} />
       <IdentifyNotice form={form} />
       <NameAndPlace form={form} autoFocus={!origin && !captured} />
-      <View onLayout={({ nativeEvent }) => showPrice(nativeEvent.layout.y)}>
-        <Purchase
-          form={form}
-          autoFocus={task === 'price'}
-          priceWanted={estimating.priceWanted}
-        />
-      </View>
+      <Purchase form={form} priceWanted={estimating.priceWanted} />
       <ValueFields form={form} unfolded={unfolded} estimating={estimating} />
       {isClothing && <GarmentFields form={form} />}
       {unfolded ? (

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { CONFIDENCE_LABELS } from '@almirah/core/belongings/browse';
-
 import { ActionRow, Card, MoneyField } from '../../../../components';
 import { useMoney, useOfflineReason, useOnline } from '../../../../hooks';
 import { SOURCE_NAMES } from '../../../../shared/items';
+import { AgeField, doubtText, TierField } from '../../../../shared/values';
 import type { Estimating } from '../../form/useEstimate';
 import type { ItemForm } from '../../form/useItemForm';
 import {
@@ -34,12 +33,14 @@ export function ValueFields({
     name => values[name] || values.changes[name],
   );
 
+  const isOpen = unfolded || inUse || Boolean(failure);
+
   function hintFor(name: EstimateName): string | null {
     const estimate = values.estimates[name];
     if (!estimate) return null;
-    const { amountMinor, confidence, basis } = estimate;
+    const { amountMinor, basis } = estimate;
     if (values.estimated.includes(name)) {
-      return `${CONFIDENCE_LABELS[confidence]}. ${basis}`;
+      return `${doubtText(estimate, money)}. ${basis}`;
     }
     return (
       basis && `Left as you set it. The estimate is ${money(amountMinor)}.`
@@ -60,7 +61,11 @@ export function ValueFields({
         hint={online ? failure : offlineReason}
         onPress={run}
       />
-      {(unfolded || inUse || failure) &&
+      {isOpen && !values.price && <TierField {...form.choice('tier')} />}
+      {isOpen && !values.purchaseDate && (
+        <AgeField {...form.choice('newAround')} />
+      )}
+      {isOpen &&
         ESTIMATE_NAMES.map(name => (
           <MoneyField
             key={name}

@@ -22,6 +22,7 @@ import {
   ListLink,
   useItemList,
 } from '../../../../shared/items';
+import { estimatedText } from '../../../../shared/values';
 
 import { ArrangeSheet, BEST_MATCH } from './ArrangeSheet';
 import { BulkActions } from './BulkActions';
@@ -92,7 +93,7 @@ export function ItemBrowser(props: Props): ReactElement {
         list={list}
         grouping={grouping}
         selection={selection}
-        footnote={leftOutText(sum)}
+        footnote={`${estimatedText(sum, money)} ${leftOutText(sum)}`.trim()}
       />
       {arranging && (
         <ArrangeSheet

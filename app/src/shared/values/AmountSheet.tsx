@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { amountText } from '@almirah/core/basics/money';
+import { readAmount } from '@almirah/core/belongings/currency';
 
 import {
   Card,
@@ -8,9 +9,8 @@ import {
   MoneyField,
   Sheet,
   useConfirm,
-} from '../../../../components';
-import { useServices } from '../../../../services';
-import { readAmount } from '../../form/readAmount';
+} from '../../components';
+import { useServices } from '../../services';
 
 interface Props {
   title: string;
@@ -22,6 +22,8 @@ interface Props {
   /** Rows above the amount, and whether they hold anything unsaved. */
   fields?: ReactNode;
   dirty?: boolean;
+  /** What follows from the amount as it is typed, shown first. */
+  outcome?: (amountMinor: number | null) => ReactNode;
   /** Resolves to whether it was saved, and so whether the sheet closes. */
   onSave: (amountMinor: number | null) => Promise<boolean>;
   onClose: () => void;
@@ -62,6 +64,7 @@ export function AmountSheet(props: Props): ReactElement {
       onClose={close}
       confirm={{ label: 'Save', busy, onPress: save }}
     >
+      {props.outcome?.(readAmount(text, currency, locale).amountMinor)}
       <Card footer={props.note}>
         {props.fields}
         <MoneyField

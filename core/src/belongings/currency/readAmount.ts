@@ -1,5 +1,5 @@
-import { amountText, parseAmount, toMinor } from '@almirah/core/basics/money';
-import { field } from '@almirah/core/schemas';
+import { amountText, parseAmount, toMinor } from '../../basics/money';
+import { field } from '../../schemas';
 
 const EXAMPLE_AMOUNT = 24.9;
 

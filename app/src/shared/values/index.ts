@@ -1,0 +1,4 @@
+export * from './AmountSheet';
+export * from './EstimateSheet';
+export * from './GuessFields';
+export * from './wording';

@@ -1,3 +1,0 @@
-/** Where a thing stands among the prices of its kind. */
-export const TIERS = ['budget', 'middle', 'premium'] as const;
-export type Tier = (typeof TIERS)[number];

@@ -1,0 +1,2 @@
+ALTER TABLE "items" ADD COLUMN "tier" text;--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "new_around" date;
