@@ -79,7 +79,7 @@ export function basis(
       : [];
   });
   const sentences = [
-    `Values are as of ${formatDay(valuedOn)}: the owner’s own figure, or else the price paid less straight-line depreciation.`,
+    `Values are as of ${formatDay(valuedOn)}: the owner’s figure or an estimate, or else the price paid less straight-line depreciation.`,
     amounts.includes('replacementCostMinor') &&
       'Replacement cost is the price of the same thing new.',
     lines.some(line => line.quantity > 1) &&
