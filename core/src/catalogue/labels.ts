@@ -52,15 +52,6 @@ export const TYPE_LABELS: Record<GarmentType, string> = {
   bra: 'Bra',
 };
 
-export const SLOT_LABELS: Record<Slot, string> = {
-  top: 'Top',
-  layer: 'Layer',
-  bottom: 'Bottom',
-  'one-piece': 'Dress',
-  shoes: 'Shoes',
-  accessory: 'Accessory',
-};
-
 export const SLOT_PLURALS: Record<Slot, string> = {
   top: 'Tops',
   layer: 'Layers',

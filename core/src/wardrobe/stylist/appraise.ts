@@ -1,10 +1,9 @@
-import { sumBy } from 'es-toolkit/math';
-
 import { missingSlots, type Piece, PLACE } from '../pieces';
 
 import { needsShirt } from './agreement';
 import type { Judge } from './judge';
 import { warmthCost } from './weather';
+import { cloOf } from './wholeLook';
 
 /** A look with nothing to fault scores about this or more. */
 export const GOOD_LOOK = -1;
@@ -17,10 +16,9 @@ export function scoreOf(judge: Judge, pieces: readonly Piece[]): number {
     profiles.some(needsShirt) && !profiles.some(it => it.places & PLACE.top);
   if (lacksShirt || missingSlots(pieces).length > 0) return -Infinity;
   if (chosen.some(({ short }) => short === Infinity)) return -Infinity;
-  const clo = sumBy(profiles, ({ traits }) => traits.clo);
   return chosen.reduce(
     (score, it, at) =>
       score + it.aptness + judge.match(it, chosen.slice(0, at)),
-    -warmthCost(clo, judge.conditions.weather),
+    -warmthCost(cloOf(profiles), judge.conditions.weather),
   );
 }

@@ -1,20 +1,15 @@
 import { difference, uniq } from 'es-toolkit/array';
 
 import { MAX_PIECES, MIN_PIECES } from '../../schemas';
-import {
-  inDressingOrder,
-  type Piece,
-  PLACE,
-  type Rail,
-  RAILS,
-} from '../pieces';
+import { inDressingOrder, type Piece, type Rail } from '../pieces';
 
-import { needsShirt } from './agreement';
-import { Draft, type Shortlist } from './finish';
+import { coverings } from './coverings';
+import { Draft } from './finish';
 import type { Candidate, Judge } from './judge';
 import { clothesKey, Pairings } from './owner';
+import { drawUpShortlist, type Shortlist } from './shortlist';
 
-export interface Brief {
+interface Brief {
   /** The pieces that may be added. */
   pool: readonly Piece[];
   kept: readonly Piece[];
@@ -36,16 +31,6 @@ interface Start {
   turns: number;
 }
 
-/** Only each rail's most deserving pieces compete, whatever the closet's size. */
-const SHORTLIST: Record<Rail, number> = {
-  base: 18,
-  bottom: 14,
-  'one-piece': 12,
-  middle: 14,
-  outer: 8,
-  shoes: 12,
-  accessory: 16,
-};
 /** How many starts may be finished in search of the first look, and of each other. */
 const FINALISTS = { first: 16, later: 5, whileShort: 40 };
 /** A little more than finishing usually gains, so that untried starts get a turn. */
@@ -68,21 +53,8 @@ const AGAIN = { seen: 3.5, dealt: 5, samePiece: 1 };
 const CLASH = -2.5;
 /** Stands in for the pairing that a one-piece has no need of. */
 const ONE_PIECE_MATCH = 0.3;
-/** Enough chance to reorder close calls, and too little to pick a poor look. */
-const WHIM = 0.35;
 /** Looks further than this behind the nearest are not worth showing. */
 const MOST_BEHIND = 18;
-
-/** A fixed number from 0 to 1 for each text and seed. */
-function chance(text: string, seed: number): number {
-  let hash = Math.imul(seed + 1, 0x9e3779b1);
-  // The end of an id is as random as the whole.
-  for (let at = Math.max(0, text.length - 12); at < text.length; at++) {
-    hash = Math.imul(hash ^ text.charCodeAt(at), 0x85ebca6b);
-    hash ^= hash >>> 15;
-  }
-  return (hash >>> 0) / 2 ** 32;
-}
 
 function piecesOf(candidates: readonly Candidate[]): Piece[] {
   return candidates.map(({ profile }) => profile.piece);
@@ -90,34 +62,24 @@ function piecesOf(candidates: readonly Candidate[]): Piece[] {
 
 /** Builds looks one after another, each steering away from the earlier ones. */
 class Composer {
-  private readonly shortlist = {} as Shortlist;
+  private readonly shortlist: Shortlist;
   private readonly kept: Candidate[];
-  private readonly merits = new Map<Candidate, number>();
+  private readonly merits: Map<Candidate, number>;
   private readonly uses = new Map<Candidate, number>();
 
   constructor(
     private readonly judge: Judge,
     private readonly brief: Brief,
   ) {
-    const kept = (this.kept = brief.kept.map(judge.consider));
-    const promise = new Map<Candidate, number>();
-    for (const rail of RAILS) this.shortlist[rail] = [];
-    for (const piece of brief.pool) {
-      const candidate = judge.consider(piece);
-      const { rail } = candidate.profile;
-      if (!rail || candidate.short === Infinity) continue;
-      const match = kept.length > 0 ? judge.match(candidate, kept) : 0;
-      if (match === -Infinity) continue;
-      const merit = this.firstMerit(candidate);
-      this.merits.set(candidate, merit);
-      promise.set(candidate, merit + match);
-      this.shortlist[rail].push(candidate);
-    }
-    for (const rail of RAILS) {
-      this.shortlist[rail]
-        .sort((one, other) => promise.get(other)! - promise.get(one)!)
-        .splice(SHORTLIST[rail]);
-    }
+    this.kept = brief.kept.map(judge.consider);
+    const { shortlist, merits } = drawUpShortlist(
+      judge,
+      brief.pool,
+      this.kept,
+      brief.seed,
+    );
+    this.shortlist = shortlist;
+    this.merits = merits;
     for (const pieces of brief.seen) {
       this.countUses(pieces.map(judge.consider), SEEN_SHARE);
     }
@@ -156,19 +118,6 @@ class Composer {
     return [...(looks.size > 0 ? looks : repeats).values()].slice(0, count);
   }
 
-  private firstMerit({
-    profile: { piece },
-    aptness,
-    shortfall,
-  }: Candidate): number {
-    const { seed } = this.brief;
-    const ofTheDay =
-      seed === null
-        ? 0
-        : this.judge.owner.freshness(piece) + WHIM * chance(piece.id, seed);
-    return aptness - shortfall + ofTheDay;
-  }
-
   /** Each further use costs half as much, so that variety never buys a fault. */
   private countUses(candidates: readonly Candidate[], share: number): void {
     for (const candidate of candidates) {
@@ -189,36 +138,12 @@ class Composer {
       .reduce((sum, it) => sum + it.shortfall, lack);
   }
 
-  /** Every way to cover the body, given what is kept. */
-  private coverings(): Candidate[][] {
-    const { kept } = this;
-    const { base, middle, bottom, 'one-piece': onePiece } = this.shortlist;
-    const keeps = (place: number): boolean =>
-      kept.some(({ profile }) => profile.places & place);
-    const isPullover = (it: Candidate): boolean => it.profile.isPullover;
-    const wantsShirt = kept.some(it => needsShirt(it.profile));
-    const isCovered =
-      keeps(PLACE.top) || (kept.some(isPullover) && !wantsShirt);
-
-    const pullovers = wantsShirt && !isCovered ? [] : middle.filter(isPullover);
-    const tops = [...(isCovered ? [] : base), ...pullovers].map(top => [top]);
-    if (isCovered) tops.push([]);
-    if (keeps(PLACE.legs)) return tops;
-    return [...bottom, ...onePiece, ...middle]
-      .filter(({ profile }) => profile.places & PLACE.legs)
-      .flatMap(legs =>
-        legs.profile.places & PLACE.top
-          ? [[legs]]
-          : tops.map(top => [...top, legs]),
-      );
-  }
-
   private starts(): Start[] {
     const { judge, kept, brief } = this;
     const seen = new Pairings(brief.seen);
     const starts: Start[] = [];
     const clashing: Start[] = [];
-    for (const added of this.coverings()) {
+    for (const added of coverings(this.shortlist, kept)) {
       const chosen = kept.slice();
       let score = added[0]?.profile.rail === 'one-piece' ? ONE_PIECE_MATCH : 0;
       for (const candidate of added) {

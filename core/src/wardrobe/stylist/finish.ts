@@ -1,15 +1,14 @@
 import { MAX_PIECES, MIN_PIECES } from '../../schemas';
-import { PLACE, type Rail } from '../pieces';
+import { PLACE } from '../pieces';
 
 import { callFor } from './accessories';
 import { needsShirt } from './agreement';
 import type { Conditions } from './conditions';
 import type { Candidate, Judge } from './judge';
 import { isHalfASuit, type Profile } from './profile';
+import type { Shortlist } from './shortlist';
 import { warmthCost } from './weather';
 import { isTooThin, tooPlainTop } from './wholeLook';
-
-export type Shortlist = Record<Rail, Candidate[]>;
 
 /** What a look loses. Running shoes at work are nearer than none, and flip-flops are not. */
 const LACK = { shoes: 7.5, warmth: 3, polish: 3 };

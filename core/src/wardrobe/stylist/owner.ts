@@ -62,7 +62,8 @@ class PairTally {
 }
 
 const kindOf = oncePerPiece(
-  piece => `${traitsOf(piece).colour} ${garmentTypeOf(piece)}`,
+  piece =>
+    `${piece.clothing.colour ?? traitsOf(piece).colour} ${garmentTypeOf(piece)}`,
 );
 
 function capped(votes: number): number {
