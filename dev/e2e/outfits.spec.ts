@@ -162,7 +162,7 @@ test('an outfit is mended, planned, duplicated, tried on and deleted', async ({
   await button(page, /^Save (to|as) outfit/).tap();
   await savedOutfits(account, 2);
   await button(page, 'Close').tap();
-  await button(page, 'Cancel').tap();
+  await button(page, 'Cancel').click();
   await button(page, 'Keep editing').tap();
   await button(page, 'Save').tap();
   await button(page, 'Delete outfit').click();
