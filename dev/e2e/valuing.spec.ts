@@ -35,7 +35,9 @@ test('offline, things with no price are valued at once, and a short pass gives a
   await expect(shown(page, '3 of 3')).toBeVisible();
   await press(page, 'Skip');
   await expect(shown(page, /^Sell for about \$\d+\.$/)).toBeVisible();
-  await expect(shown(page, /Used 3 days ago\. It would fetch/)).toBeVisible();
+  await expect(
+    shown(page, /Used in the last week\. It would fetch/),
+  ).toBeVisible();
   await press(page, 'Done');
   await expect(button(page, /^Worth keeping/)).toBeHidden();
 

@@ -19,6 +19,7 @@ export interface Brand {
 /** A brand after these made something else: "case for iPhone". */
 const OTHER_THINGS = new Set(['for', 'fits', 'with', 'from', 'like']);
 const IMITATIONS = new Set(['replica', 'fake', 'dupe', 'inspired', 'style']);
+const NAMESAKES = ['coach jacket', 'Tiffany blue', 'Columbia University'];
 
 const brandBook = once(() => {
   const book: PhraseBook<Brand> = {};
@@ -31,6 +32,7 @@ const brandBook = once(() => {
       }
     }
   }
+  for (const phrase of NAMESAKES) addPhrase(book, tokensOf(phrase));
   return book;
 });
 

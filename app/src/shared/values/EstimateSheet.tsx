@@ -54,6 +54,7 @@ export function EstimateSheet({
       outcome={price => (
         <Outcome estimates={estimateAt(price)} currency={item.currency} />
       )}
+      dirty={Object.keys(said).length > 0}
       onSave={keep}
       onClose={onClose}
     >

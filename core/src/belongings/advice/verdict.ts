@@ -107,7 +107,10 @@ function whenWorn(facts: AdviceFacts): Advice | null {
 function stillServes(facts: AdviceFacts): string {
   const { item, today } = facts;
   if (item.lastUsedAt) {
-    const when = relativeDay(lastUseDay(item), today);
+    const when =
+      facts.daysUnused < 7
+        ? 'in the last week'
+        : relativeDay(lastUseDay(item), today);
     return `${item.clothing ? 'Worn' : 'Used'} ${when}`;
   }
   const kind = kindOf(item, facts);

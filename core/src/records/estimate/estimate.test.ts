@@ -56,6 +56,7 @@ describe('with no price', () => {
     ['Apple peeler', 'Peeler'],
     ['Martin’s guitar', 'Guitar'],
     ['Chanel style handbag', 'Handbag'],
+    ['Tiffany blue dress', 'Dress'],
     ['Charger for iPhone', 'Charger'],
   ])('"%s" names no maker', (name, plain) => {
     expect(newPrice(name)).toBe(newPrice(plain));

@@ -56,7 +56,7 @@ const BROADEST: Partial<Record<CategoryKind, KindId>> = {
   household: 'household-item',
 };
 
-function brandOf({ brand, name }: Thing, kind: Kind): Brand | null {
+function brandOf({ brand, name }: Thing, kind: Kind | null): Brand | null {
   return readBrand(brand || name, kind);
 }
 
@@ -100,7 +100,7 @@ export function subjectOf(
     condition,
     quantity,
     kind,
-    brand: kind && brandOf(thing, kind),
+    brand: brandOf(thing, kind),
     words,
     age: since ? yearsBetween(since, today) : null,
   };

@@ -57,9 +57,11 @@ export function ValueCard({
         >
           {total}
         </Text>
-        <Text variant="callout" tone="secondary">
-          Purchase total {money(value.purchaseMinor, 'exact')}
-        </Text>
+        {(value.purchaseMinor > 0 || value.estimatedMinor === 0) && (
+          <Text variant="callout" tone="secondary">
+            Purchase total {money(value.purchaseMinor, 'exact')}
+          </Text>
+        )}
         {value.estimatedMinor > 0 && (
           <Text variant="footnote" tone="secondary">
             {estimatedText(value, money)}
