@@ -43,6 +43,7 @@ const server = await createServer({
   smtpUrl: settings.SMTP_URL,
   mailFrom: 'Almirah <hello@almirah.test>',
   mediaDir: settings.MEDIA_DIR,
+  signUp: ['*'],
   limits: RELAXED_LIMITS,
   logger: { level: 'error' },
   ai: { provider, imaging, allowances: models.allowances },

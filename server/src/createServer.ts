@@ -20,6 +20,7 @@ import { registerHealthRoute } from './http/health';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 import { MediaFolder } from './media/folder';
 import { MediaLibrary } from './media/library';
+import { Quota } from './media/quota';
 import { registerMediaRoutes } from './media/routes';
 import { RecordReader } from './records/reader';
 import { registerRestRoutes } from './records/restRoutes';
@@ -36,7 +37,7 @@ export interface ServerOptions extends ApiOptions {
   mediaDir: string;
   ai: AiParts;
   limits?: Partial<Limits>;
-  /** The addresses and `@domain`s that may sign up. Left out, anyone may. */
+  /** Who may sign up: addresses, `@domain`s or `*`. Left out, only the first. */
   signUp?: string[];
 }
 
@@ -87,7 +88,7 @@ export async function createServer(options: ServerOptions): Promise<Api> {
     media: new MediaLibrary({
       database,
       folder: new MediaFolder(mediaDir),
-      picturesPerDay: limits.picturesPerDay,
+      quota: new Quota(database.queries, limits),
       log: api.log,
     }),
   };

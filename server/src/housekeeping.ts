@@ -37,6 +37,13 @@ async function tidyRows({ database }: ServerContext): Promise<void> {
     [sessions, lt(sessions.lastUsedAt, daysAgo(SESSION_IDLE_DAYS))],
     [erasedSessions, lt(erasedSessions.erasedAt, daysAgo(RECEIPT_DAYS))],
     [appliedEdits, and(lt(appliedAt, daysAgo(RECEIPT_DAYS)), superseded)],
+    [
+      media,
+      and(
+        eq(media.state, 'deleted'),
+        lt(media.releasedAt, daysAgo(RECEIPT_DAYS)),
+      ),
+    ],
   ] as const;
   for (const [table, expired] of expiries) {
     await database.queries.delete(table).where(expired);

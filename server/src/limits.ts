@@ -1,4 +1,7 @@
+export const GIGABYTE = 1e9;
+
 export const DEFAULT_LIMITS = {
+  /** For one e-mail address, from one network. */
   codesPerAddressPerHour: 5,
   /** A household or an office shares an IP address. */
   codesPerIpPerHour: 60,
@@ -7,6 +10,15 @@ export const DEFAULT_LIMITS = {
   requestsPerMinute: 6000,
   /** For one owner: 1,000 photos in an evening, with cut-outs and try-ons. */
   picturesPerDay: 10_000,
+  /** An account's pictures and PDFs. */
+  storageBytes: 20 * GIGABYTE,
+  /** Every photo and paper of a full account. Lost and deleted ones count too. */
+  pictures: 500_000,
+  /** Sync remembers each for good. This is a full account three times over. */
+  deletedRecords: 10_000_000,
+  receipts: 1_000_000,
+  /** Ten times what a phone keeps. */
+  journalBytes: 40_000_000,
 };
 
 export type Limits = typeof DEFAULT_LIMITS;

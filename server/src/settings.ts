@@ -2,6 +2,7 @@ import { pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import type { ServerOptions } from './createServer';
+import { DEFAULT_LIMITS, GIGABYTE } from './limits';
 
 interface Settings extends Omit<ServerOptions, 'ai'> {
   host: string;
@@ -24,6 +25,7 @@ const list = z.string().transform(text =>
 const SECRET = 'Give at least 32 random characters: openssl rand -hex 32';
 const SENDER = 'Give a sender such as "Almirah <almirah@example.com>"';
 const PROXIES = 'Give "true", or list IP addresses and ranges';
+const GIGABYTES = 'Give a number of gigabytes, such as 20';
 const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
 
 const proxy = z.union(
@@ -32,7 +34,7 @@ const proxy = z.union(
 );
 const invitee = z
   .string()
-  .regex(/^[^@]*@[^@]+$/, 'List addresses and @domains');
+  .regex(/^(\*|[^@]*@[^@]+)$/, 'List addresses and @domains, or give *');
 
 const variables = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user@host/almirah'),
@@ -52,6 +54,10 @@ const variables = z.object({
     .union([z.stringbool(), list.pipe(z.array(proxy))], PROXIES)
     .optional(),
   SIGN_UP_ALLOW: list.pipe(z.array(invitee)).optional(),
+  STORAGE_LIMIT_GB: z.coerce
+    .number(GIGABYTES)
+    .positive(GIGABYTES)
+    .default(DEFAULT_LIMITS.storageBytes / GIGABYTE),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
 });
 
@@ -70,6 +76,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     // Trusting every sender would let anyone choose their own IP address.
     trustProxy: env.TRUST_PROXY === true ? PRIVATE_NETWORKS : env.TRUST_PROXY,
     signUp: env.SIGN_UP_ALLOW,
+    limits: { storageBytes: env.STORAGE_LIMIT_GB * GIGABYTE },
     logger: { level: env.LOG_LEVEL },
   };
 }

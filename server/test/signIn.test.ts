@@ -8,6 +8,7 @@ import { startTestServer } from './support/testServer';
 
 const logs = [];
 const server = sharedServer({
+  trustProxy: 'loopback',
   logger: { stream: { write: line => logs.push(line) } },
 });
 
@@ -18,8 +19,8 @@ async function serverWith(options) {
   return other;
 }
 
-function visitor(email = `${newId()}@example.com`, at = server) {
-  const post = (path, body) => request(at.url + path, 'POST', { body });
+function visitor(email = `${newId()}@example.com`, at = server, ip = '') {
+  const post = (path, body) => request(at.url + path, 'POST', { body, ip });
   const code = () => at.mailbox.codeFor(email);
   const verify = (given = code()) =>
     post('/auth/verify', { email, code: given });
@@ -67,7 +68,7 @@ test('a code ends after ten minutes, or when another is sent', async () => {
   expect((await verify()).status).toBe(401);
 });
 
-test('a code has five tries, and an address ten failures a day', async () => {
+test('a code has five tries, and a network ten failures a day', async () => {
   const { ask, guess, verify } = visitor();
   await ask();
   expect(await statuses(20, guess)).toEqual(Array(20).fill(401));
@@ -86,6 +87,57 @@ test('a code has five tries, and an address ten failures a day', async () => {
     429,
     'Too many wrong codes. Try again tomorrow.',
   ]);
+});
+
+test('a stranger can neither lock an owner out nor void their code', async () => {
+  const at = await serverWith({
+    trustProxy: 'loopback',
+    limits: { codesPerAddressPerHour: 5 },
+  });
+  const owner = visitor(undefined, at, '192.0.2.1');
+  await owner.ask();
+  const code = owner.code();
+
+  // One site's IPv6 addresses are one network.
+  const stranger = n => visitor(owner.email, at, `2001:db8:1:${n}::1`);
+  await statuses(6, stranger(0).guess);
+  for (let n = 1; n <= 5; n++) {
+    await stranger(n).ask();
+    await statuses(6, stranger(n).guess);
+  }
+  expect((await stranger(6).ask()).status).toBe(429);
+  expect((await stranger(6).verify()).status).toBe(429);
+
+  expect((await owner.verify(code)).status).toBe(200);
+  expect((await owner.ask()).status).toBe(204);
+  const roaming = visitor(owner.email, at, '192.0.2.2');
+  expect((await roaming.verify()).status).toBe(200);
+  expect((await owner.verify()).status).toBe(401);
+});
+
+test('all networks together get under 100 guesses at an address in a day', async () => {
+  const { email } = visitor();
+  const answers = [];
+  for (let n = 1; n <= 21; n++) {
+    const { ask, guess } = visitor(email, server, `192.0.2.${n}`);
+    await ask();
+    answers.push(...(await statuses(5, guess)));
+  }
+  expect(answers).toEqual([...Array(99).fill(401), ...Array(6).fill(429)]);
+});
+
+test('by default only the first account can be made, even by two at once', async () => {
+  const fresh = await startTestServer({ signUp: undefined });
+  onTestFinished(() => fresh.close());
+  const rivals = [visitor(undefined, fresh), visitor(undefined, fresh)];
+  for (const { ask } of rivals) await ask();
+  const answers = await Promise.all(rivals.map(({ verify }) => verify()));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 401]);
+
+  await visitor(undefined, fresh).ask();
+  expect(fresh.mailbox.messages.at(-1).code).toBeNull();
+  const [{ email }] = await fresh.sql('select email from users');
+  expect((await fresh.signIn(email)).user.email).toBe(email);
 });
 
 test('sends are limited by address and by IP, across servers', async () => {

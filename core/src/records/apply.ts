@@ -3,6 +3,7 @@ import type { Change, Create, Edit, Entity, Update } from '../schemas';
 import { Draft } from './draft';
 import { withMergedIds } from './namesakes';
 import { changeSettings, createRow, deleteRow, updateRow } from './operations';
+import { checkRowLimits } from './rowLimits';
 import { afterRecount } from './rules/lots';
 import { recordMonth } from './rules/valuePoints';
 import type { RecordSource } from './source';
@@ -53,5 +54,6 @@ export function draftEdit(source: RecordSource, edit: Edit): Outcome {
   const ids = edit.changes.map(change =>
     applyChange(step, withMergedIds(step, change)),
   );
+  checkRowLimits(step);
   return { draft: step.draft, ids };
 }

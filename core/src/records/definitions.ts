@@ -32,6 +32,8 @@ interface Definition<R> {
   /** What the owner calls one. */
   noun: string;
   route: string;
+  /** How many an account may make. */
+  most: number;
   /** What a create must give. */
   required: Key<R>[];
   /** Set by the rules. An edit may carry them, as a fetched row does, in vain. */
@@ -54,6 +56,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   categories: {
     noun: 'category',
     route: '/categories',
+    most: 2000,
     required: ['name'],
     managed: ['kind'],
     references: [],
@@ -61,12 +64,14 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   rooms: {
     noun: 'room',
     route: '/rooms',
+    most: 2000,
     required: ['name'],
     references: [],
   },
   items: {
     noun: 'item',
     route: '/items',
+    most: MAX_ITEMS,
     required: ['name'],
     managed: ['lastUsedAt', 'useCount', 'lotId'],
     money: [
@@ -98,6 +103,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   usageEvents: {
     noun: 'use',
     route: '/usage-events',
+    most: 1_000_000,
     required: ['itemId'],
     references: [partOf('itemId', 'items')],
     derivedId: ({ itemId, day }) => itemId && day && usageEventId(itemId, day),
@@ -105,6 +111,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   valuePoints: {
     noun: 'value point',
     route: '/value-points',
+    most: 2_000_000,
     required: ['itemId', 'valueMinor'],
     money: ['valueMinor'],
     references: [partOf('itemId', 'items')],
@@ -116,6 +123,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   maintenanceEntries: {
     noun: 'maintenance entry',
     route: '/maintenance-entries',
+    most: 100_000,
     required: ['itemId'],
     money: ['amountMinor'],
     references: [partOf('itemId', 'items')],
@@ -123,6 +131,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   reminders: {
     noun: 'reminder',
     route: '/reminders',
+    most: 100_000,
     required: ['dueDate'],
     references: [partOf('itemId', 'items')],
     derivedId: ({ itemId, kind }) =>
@@ -131,6 +140,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   outfits: {
     noun: 'outfit',
     route: '/outfits',
+    most: 10_000,
     required: ['name', 'itemIds'],
     references: [
       several('itemIds', 'items', () => MIN_PIECES),
@@ -141,6 +151,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   calendarEntries: {
     noun: 'calendar entry',
     route: '/calendar-entries',
+    most: 50_000,
     required: ['date', 'itemIds'],
     references: [
       several('itemIds', 'items', ({ state }) =>
@@ -152,6 +163,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   dismissedLooks: {
     noun: 'dismissed look',
     route: '/dismissed-looks',
+    most: 20_000,
     required: ['itemIds'],
     // Without one of its pieces it is a look that was never dismissed.
     references: [partOf('itemIds', 'items')],
@@ -159,12 +171,14 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   stickers: {
     noun: 'sticker',
     route: '/stickers',
+    most: 20_000,
     required: ['itemId', 'style', 'imageKey'],
     references: [partOf('itemId', 'items'), partOf('imageKey', 'media')],
   },
   lists: {
     noun: 'list',
     route: '/lists',
+    most: 2000,
     required: ['type', 'title'],
     merges: [
       entries('entries', givenEntrySchema, 'itemId', MAX_ITEMS),
@@ -195,6 +209,7 @@ export const DEFINITIONS: { [E in Entity]: Definition<Row<E>> } = {
   chatMessages: {
     noun: 'message',
     route: '/chat-messages',
+    most: 50_000,
     required: ['role', 'text'],
     references: [optional('itemRefs', 'items')],
   },

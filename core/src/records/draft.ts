@@ -23,7 +23,7 @@ export class Draft implements RecordSource {
   private readonly writes = new Map<Entity, Map<string, Write>>();
   private readonly source: RecordSource;
   private readonly index = new ReferenceIndex();
-  private itemsAdded = 0;
+  private readonly growth = new Map<Entity, number>();
 
   constructor(source: RecordSource) {
     this.source = source;
@@ -31,8 +31,13 @@ export class Draft implements RecordSource {
     this.settingsClocks = source.settingsClocks;
   }
 
-  get itemCount(): number {
-    return this.source.itemCount + this.itemsAdded;
+  count(entity: Entity): number {
+    return this.source.count(entity) + this.added(entity);
+  }
+
+  /** How many more rows it holds than its source. */
+  added(entity: Entity): number {
+    return this.growth.get(entity) ?? 0;
   }
 
   get<E extends Entity>(
@@ -86,9 +91,8 @@ export class Draft implements RecordSource {
 
   write<E extends Entity>(write: Write<E>): void {
     const { entity, row, removed } = write;
-    if (entity === 'items') {
-      this.itemsAdded += Number(!removed) - Number(!!this.get(entity, row.id));
-    }
+    const added = Number(!removed) - Number(!!this.get(entity, row.id));
+    this.growth.set(entity, this.added(entity) + added);
     const writes = this.writes.get(entity) ?? new Map<string, Write>();
     this.writes.set(entity, writes.set(row.id, write));
     if (!removed) this.index.add(entity, row);

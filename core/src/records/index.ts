@@ -27,6 +27,7 @@ export {
 } from './replica/replica';
 export * from './replica/upgrade';
 export { retimed } from './retime';
+export { HEADROOM } from './rowLimits';
 export { isGoneBy, plansWith, samePieces } from './rules/calendar';
 export { freezeItem } from './rules/completion';
 export { whyNotOn } from './rules/dates';

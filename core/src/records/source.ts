@@ -9,7 +9,8 @@ import type { Clocks } from './clocks';
 export interface RecordSource {
   readonly user: User;
   readonly settingsClocks: Clocks;
-  readonly itemCount: number;
+  /** Only the server counts uses and value points. */
+  count(entity: Entity): number;
   /** A phone finds a use or value point only through its `itemId`. */
   get<E extends Entity>(
     entity: E,

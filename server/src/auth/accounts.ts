@@ -3,8 +3,9 @@ import { eq, like } from 'drizzle-orm';
 import { newId, starterChanges } from '@almirah/core/records';
 
 import type { ServerContext } from '../context';
-import type { Database, Queries } from '../db/database';
+import type { Queries } from '../db/database';
 import { allowances, erasures, users } from '../db/schema';
+import { lockName } from '../db/sql';
 import { applyDirectly, editOf } from '../records/directEdit';
 import { Workspace } from '../records/workspace';
 
@@ -21,48 +22,50 @@ export async function findAccount(
   return user?.id;
 }
 
-/** `invited` holds addresses and `@domain`s. Without it anyone may sign up. */
-export function isInvited(email: string, invited?: string[]): boolean {
+/** `invited` holds addresses, `@domain`s or `*`. Without it, only the first is. */
+export async function isInvited(
+  queries: Queries,
+  email: string,
+  invited?: string[],
+): Promise<boolean> {
+  if (!invited) return (await queries.$count(users)) === 0;
   const domain = email.slice(email.lastIndexOf('@'));
-  return !invited || invited.includes(email) || invited.includes(domain);
+  return [email, domain, '*'].some(name => invited.includes(name));
 }
 
-/** The id of the address's account, made with its starter rows if it is new. */
+/** The id of the address's account, made if it is new and invited. */
 export function openAccount(
-  database: Database,
-  email: string,
-  currency = 'USD',
-): Promise<string> {
-  const id = newId();
-  const now = new Date();
-
+  { database, limits }: ServerContext,
+  { email, currency = 'USD' }: { email: string; currency?: string },
+  invited?: string[],
+): Promise<string | undefined> {
   return database.transaction(async queries => {
-    await queries
-      .insert(users)
-      .values({
-        id,
-        email,
-        currency,
-        createdAt: now.toISOString(),
-        updatedAt: now.toISOString(),
-        settingsClocks: { created: 0 },
-      })
-      .onConflictDoNothing();
-    const ownerId = (await findAccount(queries, email)) ?? id;
-    if (ownerId !== id) return ownerId;
+    // Of two who sign up at once, only one is the first.
+    await lockName(queries, 'sign-up');
+    const known = await findAccount(queries, email);
+    if (known || !(await isInvited(queries, email, invited))) return known;
 
+    const [id, now] = [newId(), new Date().toISOString()];
+    await queries.insert(users).values({
+      id,
+      email,
+      currency,
+      createdAt: now,
+      updatedAt: now,
+      settingsClocks: { created: 0 },
+    });
     const starters = editOf(starterChanges());
-    await applyDirectly(await Workspace.lock(queries, id), starters);
+    await applyDirectly(await Workspace.lock(queries, id, limits), starters);
     return id;
   });
 }
 
 export async function deleteAccount(
-  { database, media }: ServerContext,
+  { database, media, limits }: ServerContext,
   ownerId: string,
 ): Promise<void> {
   await database.transaction(async queries => {
-    await Workspace.lock(queries, ownerId);
+    await Workspace.lock(queries, ownerId, limits);
     await eraseSessions(queries, ownerId);
     await queries.delete(users).where(eq(users.id, ownerId));
     await queries

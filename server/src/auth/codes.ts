@@ -1,15 +1,22 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import { Allowances } from '../db/allowances';
-import type { Database } from '../db/database';
+import type { Database, Queries } from '../db/database';
 import { signInCodes } from '../db/schema';
-import { DAY_SECONDS, inSeconds } from '../db/sql';
+import { DAY_SECONDS, inSeconds, lockName } from '../db/sql';
 
 export const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
-const FAILURES_PER_DAY = 10;
+const FAILURES_PER_DAY = { here: 10, anywhere: 99 };
+
+interface Asker {
+  email: string;
+  network: string;
+}
+
+type Scopes = [here: string, anywhere: string];
 
 export function newCode(): string {
   return String(randomInt(1_000_000)).padStart(6, '0');
@@ -32,52 +39,75 @@ export class Codes {
       .digest('hex');
   }
 
-  /** Replaces the address's earlier code. */
-  async remember(email: string, code: string): Promise<void> {
+  /** What an address's codes and counts are kept under: by network, and in all. */
+  scopesOf({ email, network }: Asker): Scopes {
+    const address = this.hash(email);
+    return [`${address}:${this.hash(network)}`, address];
+  }
+
+  /** Replaces the code that this network last asked for. */
+  remember(asker: Asker, code: string): Promise<void> {
     const fresh = {
-      codeHash: this.hash(email, code),
+      codeHash: this.hash(asker.email, code),
       tries: 0,
       expiresAt: inSeconds(CODE_MINUTES * 60),
     };
-    await this.database.queries
-      .insert(signInCodes)
-      .values({ addressHash: this.hash(email), ...fresh })
-      .onConflictDoUpdate({ target: signInCodes.addressHash, set: fresh });
+    return this.inTurn(asker, async (queries, scopes) => {
+      await queries
+        .insert(signInCodes)
+        .values(scopes.map(addressHash => ({ addressHash, ...fresh })))
+        .onConflictDoUpdate({ target: signInCodes.addressHash, set: fresh });
+    });
   }
 
-  /** The code's row lock makes simultaneous guesses take turns. */
-  redeem(
-    email: string,
-    code: string,
-  ): Promise<'accepted' | 'wrong' | 'locked'> {
-    const addressHash = this.hash(email);
-    const ofAddress = eq(signInCodes.addressHash, addressHash);
-    const failures = `failures:${addressHash}`;
+  /**
+   * A guess is at the code that its own network asked for, which no other can
+   * replace or use up. A phone that has changed networks tries the newest.
+   */
+  redeem(asker: Asker, code: string): Promise<'accepted' | 'wrong' | 'locked'> {
+    const { addressHash, codeHash, expiresAt } = signInCodes;
 
-    return this.database.transaction(async queries => {
+    return this.inTurn(asker, async (queries, [here, anywhere]) => {
       const [live] = await queries
-        .update(signInCodes)
-        .set({ tries: sql`${signInCodes.tries} + 1` })
+        .select()
+        .from(signInCodes)
         .where(
           and(
-            ofAddress,
-            lt(signInCodes.tries, TRIES_PER_CODE),
-            gt(signInCodes.expiresAt, sql`now()`),
+            inArray(addressHash, [here, anywhere]),
+            gt(expiresAt, sql`now()`),
           ),
         )
-        .returning();
-      if (!live) return 'wrong';
+        .orderBy(desc(eq(addressHash, here)));
+      if (!live || live.tries >= TRIES_PER_CODE) return 'wrong';
 
       const allowances = new Allowances(queries);
-      if (!(await allowances.take(failures, FAILURES_PER_DAY, DAY_SECONDS))) {
-        return 'locked';
-      }
-      const given = Buffer.from(this.hash(email, code));
-      if (!timingSafeEqual(given, Buffer.from(live.codeHash))) return 'wrong';
+      const failures = {
+        [`failures:${here}`]: FAILURES_PER_DAY.here,
+        [`failures:${anywhere}`]: FAILURES_PER_DAY.anywhere,
+      };
+      if (!(await allowances.takeAll(failures, DAY_SECONDS))) return 'locked';
 
-      await allowances.giveBack(failures);
-      await queries.delete(signInCodes).where(ofAddress);
+      const given = Buffer.from(this.hash(asker.email, code));
+      if (!timingSafeEqual(given, Buffer.from(live.codeHash))) {
+        await queries
+          .update(signInCodes)
+          .set({ tries: live.tries + 1 })
+          .where(eq(addressHash, live.addressHash));
+        return 'wrong';
+      }
+      await allowances.giveBack(...Object.keys(failures));
+      await queries.delete(signInCodes).where(eq(codeHash, live.codeHash));
       return 'accepted';
+    });
+  }
+
+  private inTurn<T>(
+    asker: Asker,
+    work: (queries: Queries, scopes: Scopes) => Promise<T>,
+  ): Promise<T> {
+    return this.database.transaction(async queries => {
+      await lockName(queries, this.hash(asker.email));
+      return work(queries, this.scopesOf(asker));
     });
   }
 }

@@ -26,6 +26,11 @@ interface SignInParts {
 const MINUTE = 60;
 const HOUR = 3600;
 
+/** One site is given up to a /48, and so could pass for 65,536 smaller ones. */
+const IPV6_NETWORK_BITS = 48;
+/** How many networks' worth of codes one mailbox is sent. */
+const NETWORKS_PER_ADDRESS = 10;
+
 const TOO_MANY_CODES = 'Too many codes were asked for. Try again in an hour.';
 const TOO_FAST = 'Too many tries. Wait a minute, then try again.';
 const LOCKED = 'Too many wrong codes. Try again tomorrow.';
@@ -39,10 +44,10 @@ const bodyLimit = 2048;
 
 export function registerSignInRoutes(
   api: Api,
-  { database, records, allowances, limits }: ServerContext,
+  context: ServerContext,
   { codes, mailer, invited }: SignInParts,
 ): void {
-  const ipHash = (ip: string): string => codes.hash(normalizeIP(ip));
+  const { database, records, allowances, limits } = context;
 
   api.post(
     '/auth/code',
@@ -56,11 +61,17 @@ export function registerSignInRoutes(
       },
     },
     async ({ body: { email }, ip, log }, reply) => {
-      const byIp = `codes-by-ip:${ipHash(ip)}`;
-      const byAddress = `codes:${codes.hash(email)}`;
+      const network = normalizeIP(ip, IPV6_NETWORK_BITS);
+      const byIp = `codes-by-ip:${codes.hash(network)}`;
+      const [here, anywhere] = codes.scopesOf({ email, network });
+      const byAddress = {
+        [`codes:${here}`]: limits.codesPerAddressPerHour,
+        [`codes:${anywhere}`]:
+          limits.codesPerAddressPerHour * NETWORKS_PER_ADDRESS,
+      };
       if (
         !(await allowances.take(byIp, limits.codesPerIpPerHour, HOUR)) ||
-        !(await allowances.take(byAddress, limits.codesPerAddressPerHour, HOUR))
+        !(await allowances.takeAll(byAddress, HOUR))
       ) {
         throw tooManyRequests(TOO_MANY_CODES);
       }
@@ -68,19 +79,18 @@ export function registerSignInRoutes(
       // Everyone is mailed, so neither the answer nor its timing tells who has
       // an account. A code that was never sent is stored for the same reason.
       const known = await findAccount(database.queries, email);
+      const welcome = await isInvited(database.queries, email, invited);
       const code = newCode();
       const letter =
-        known || isInvited(email, invited)
-          ? codeLetter(code, CODE_MINUTES)
-          : NOT_INVITED_LETTER;
+        known || welcome ? codeLetter(code, CODE_MINUTES) : NOT_INVITED_LETTER;
       try {
         await mailer(email, letter);
       } catch (error) {
         log.error(loggable(error), 'The mail server did not take a code');
-        await allowances.giveBack(byAddress);
+        await allowances.giveBack(...Object.keys(byAddress));
         throw new HttpError(503, 'mail_failed', NOT_SENT);
       }
-      await codes.remember(email, code);
+      await codes.remember({ email, network }, code);
       return reply.code(204).send(null);
     },
   );
@@ -97,25 +107,28 @@ export function registerSignInRoutes(
       },
     },
     async ({ body: { email, code, currency, accountId }, ip }) => {
-      const byIp = `sign-ins-by-ip:${ipHash(ip)}`;
+      const network = normalizeIP(ip, IPV6_NETWORK_BITS);
+      const byIp = `sign-ins-by-ip:${codes.hash(network)}`;
       if (
         !(await allowances.take(byIp, limits.signInsPerIpPerMinute, MINUTE))
       ) {
         throw tooManyRequests(TOO_FAST);
       }
 
-      const verdict = await codes.redeem(email, code);
+      const verdict = await codes.redeem({ email, network }, code);
       if (verdict === 'locked') throw tooManyRequests(LOCKED);
       const known = await findAccount(database.queries, email);
       if (verdict === 'accepted' && accountId && accountId !== known)
         throw new HttpError(404, NO_ACCOUNT, GONE);
-      if (verdict === 'wrong' || !(known || isInvited(email, invited))) {
+      const ownerId =
+        verdict === 'accepted' &&
+        (known ?? (await openAccount(context, { email, currency }, invited)));
+      if (!ownerId) {
         throw new HttpError(401, 'wrong_code', WRONG_CODE, {
           code: WRONG_CODE,
         });
       }
 
-      const ownerId = known ?? (await openAccount(database, email, currency));
       const token = await startSession(database.queries, ownerId);
       return { token, user: await records.user(ownerId) };
     },

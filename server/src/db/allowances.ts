@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 
 import type { Queries } from './database';
 import { allowances } from './schema';
@@ -35,10 +35,26 @@ export class Allowances {
     return taken.rowCount === 1;
   }
 
-  async giveBack(name: string): Promise<void> {
+  /** Counts one use of each of these limits, by name, or of none. */
+  async takeAll(
+    limits: Record<string, number>,
+    windowSeconds: number,
+  ): Promise<boolean> {
+    const taken: string[] = [];
+    for (const [name, limit] of Object.entries(limits)) {
+      if (!(await this.take(name, limit, windowSeconds))) {
+        await this.giveBack(...taken);
+        return false;
+      }
+      taken.push(name);
+    }
+    return true;
+  }
+
+  async giveBack(...names: string[]): Promise<void> {
     await this.queries
       .update(allowances)
       .set({ used: sql`greatest(${allowances.used} - 1, 0)` })
-      .where(eq(allowances.name, name));
+      .where(inArray(allowances.name, names));
   }
 }

@@ -46,3 +46,10 @@ export const DAY_SECONDS = 86_400;
 export function daysAgo(days: number): SQL {
   return inSeconds(-days * DAY_SECONDS);
 }
+
+/** Makes transactions that give the same name take turns, on all servers. */
+export async function lockName(queries: Queries, name: string): Promise<void> {
+  await queries.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+  );
+}

@@ -5,11 +5,13 @@ import {
   readFile,
   rename,
   rm,
+  stat,
   writeFile,
 } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { PictureSize } from '@almirah/core/schemas';
+import { PICTURE_SIZES } from '@almirah/imaging';
 
 function orNone(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -48,6 +50,17 @@ export class MediaFolder {
     size: PictureSize,
   ): Promise<Buffer | null> {
     return readFile(join(this.root, ownerId, key, size)).catch(orNone);
+  }
+
+  async byteCount(ownerId: string, key: string): Promise<number> {
+    let total = 0;
+    for (const size of PICTURE_SIZES) {
+      const file = await stat(join(this.root, ownerId, key, size)).catch(
+        orNone,
+      );
+      total += file?.size ?? 0;
+    }
+    return total;
   }
 
   async keys(ownerId: string): Promise<Set<string>> {

@@ -54,13 +54,16 @@ export async function expectPictures(
   queries: Queries,
   ownerId: string,
   keys: string[],
+  most: number,
 ): Promise<void> {
+  const held = queries.$count(media, eq(media.ownerId, ownerId));
   const side = sql`greatest(media.width, media.height)`;
   await queries.execute(sql`
     insert into ${media}
       (owner_id, key, state, width, height, transparent, stand_in_side)
     select distinct ${ownerId}::uuid, key, 'stored', 0, 0, false, 0
     from unnest(${sql.param(keys)}::uuid[]) as key
+    limit greatest(${most} - ${held}, 0)
     on conflict (owner_id, key) do update set
       state = 'stored',
       stand_in_side = case when media.state <> 'stored' then 0

@@ -9,20 +9,20 @@ import {
 } from '@almirah/core/schemas';
 import { type Format, formatOf } from '@almirah/imaging';
 
-import { Allowances } from '../db/allowances';
 import type { Database } from '../db/database';
 import { erasures, media } from '../db/schema';
-import { DAY_SECONDS, given, statement } from '../db/sql';
-import { loggable, signedOut, tooManyRequests } from '../http/errors';
+import { given, statement } from '../db/sql';
+import { loggable, signedOut } from '../http/errors';
 
 import type { MediaFolder } from './folder';
 import { noteLost, standInSideOf } from './lacking';
+import type { Quota } from './quota';
 import { type Renditions, renditionsOf } from './renditions';
 
 interface LibraryParts {
   database: Database;
   folder: MediaFolder;
-  picturesPerDay: number;
+  quota: Quota;
   log: FastifyBaseLogger;
 }
 
@@ -91,29 +91,47 @@ export class MediaLibrary {
     bytes: Uint8Array,
     key?: string,
   ): Promise<UploadResponse> {
-    const { queries } = this.parts.database;
-    const [row] = key ? await selectStored(queries, { ownerId, key }) : [];
-    if (!row) return this.add(ownerId, bytes, key ?? newId());
+    const { database, quota } = this.parts;
+    const [row] = key
+      ? await selectStored(database.queries, { ownerId, key })
+      : [];
     const isWhole =
-      row.standInSide === null && (await this.find(ownerId, row.key));
-    const offered = isWhole ? null : await this.admit(ownerId, bytes);
-    const mended = offered && (await this.mend(ownerId, row.key, offered));
-    const { width, height } = mended ?? row;
-    return { key: row.key, width, height };
+      row?.standInSide === null && (await this.find(ownerId, row.key));
+    if (isWhole) return { key: row.key, width: row.width, height: row.height };
+
+    return quota.spend(ownerId, async () => {
+      const offered = await renditionsOf(bytes);
+      await quota.checkRoom(ownerId, offered.byteCount, row ? 'lost' : 'new');
+      key ??= newId();
+      const { width, height } = row
+        ? ((await this.mend(ownerId, key, offered)) ?? row)
+        : await this.add(ownerId, key, offered);
+      return { key, width, height };
+    });
   }
 
   /** Notes which of an owner's pictures have lost their files, or got them back. */
   async checkFiles(ownerId: string): Promise<void> {
     const { database, folder } = this.parts;
     const stored = await database.queries
-      .select({ key: media.key, standInSide: media.standInSide })
+      .select({
+        key: media.key,
+        standInSide: media.standInSide,
+        byteCount: media.byteCount,
+      })
       .from(media)
       .where(and(eq(media.ownerId, ownerId), eq(media.state, 'stored')));
     const onDisk = await folder.keys(ownerId);
     const lost: string[] = [];
-    for (const { key, standInSide } of stored) {
+    for (const { key, standInSide, byteCount } of stored) {
       if (!onDisk.has(key)) lost.push(key);
       else if (standInSide !== null) await this.mend(ownerId, key, null);
+      else if (byteCount === null) {
+        await database.queries
+          .update(media)
+          .set({ byteCount: await folder.byteCount(ownerId, key) })
+          .where(rowOf(ownerId, key));
+      }
     }
     if (lost.length > 0) await noteLost(database.queries, ownerId, lost);
   }
@@ -126,7 +144,7 @@ export class MediaLibrary {
       database.transaction(async queries => {
         const condemned = await queries
           .update(media)
-          .set({ state: 'deleted' })
+          .set({ state: 'deleted', releasedAt: sql`now()` })
           .where(and(eq(media.ownerId, ownerId), eq(media.state, 'deleting')))
           .returning({ key: media.key });
         for (const { key } of condemned) await folder.remove(ownerId, key);
@@ -150,16 +168,6 @@ export class MediaLibrary {
     await removal.catch(error =>
       this.parts.log.error(loggable(error), 'Files could not be removed yet'),
     );
-  }
-
-  private async admit(ownerId: string, bytes: Uint8Array): Promise<Renditions> {
-    const { database, picturesPerDay } = this.parts;
-    const allowances = new Allowances(database.queries);
-    const name = `pictures:${ownerId}`;
-    if (!(await allowances.take(name, picturesPerDay, DAY_SECONDS))) {
-      throw tooManyRequests('Too many pictures today. The rest go tomorrow.');
-    }
-    return renditionsOf(bytes);
   }
 
   /** Keeps the larger of a phone's copy and whatever is on the disk. */
@@ -197,12 +205,12 @@ export class MediaLibrary {
 
   private async add(
     ownerId: string,
-    bytes: Uint8Array,
     key: string,
-  ): Promise<UploadResponse> {
+    picture: Renditions,
+  ): Promise<Renditions> {
     const { database, folder } = this.parts;
     const { queries } = database;
-    const { files, ...shape } = await this.admit(ownerId, bytes);
+    const { files, ...shape } = picture;
     const writing = {
       ...shape,
       state: 'writing',
@@ -229,6 +237,6 @@ export class MediaLibrary {
       await folder.remove(ownerId, key);
       throw signedOut();
     }
-    return { key, ...shape };
+    return picture;
   }
 }

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { MAX_PDF_BYTES, PDF_TOO_LARGE } from '@almirah/core/schemas';
 import { render } from '@almirah/imaging';
 
@@ -5,6 +7,7 @@ import { HttpError } from '../http/errors';
 
 export type Renditions = Awaited<ReturnType<typeof render>> & {
   isPdf: boolean;
+  byteCount: number;
 };
 
 /** Web shops' invoices may have a byte order mark or blank lines before it. */
@@ -15,7 +18,9 @@ const HEADER_BYTES = 1024;
 export async function renditionsOf(upload: Uint8Array): Promise<Renditions> {
   const bytes = Buffer.from(upload.buffer, upload.byteOffset, upload.length);
   if (!PDF_HEADER.test(bytes.toString('utf8', 0, HEADER_BYTES))) {
-    return { ...(await render(bytes)), isPdf: false };
+    const picture = await render(bytes);
+    const byteCount = sumBy(picture.files, ([, file]) => file.length);
+    return { ...picture, isPdf: false, byteCount };
   }
   if (bytes.length > MAX_PDF_BYTES)
     throw new HttpError(413, 'too_large', PDF_TOO_LARGE);
@@ -27,6 +32,7 @@ export async function renditionsOf(upload: Uint8Array): Promise<Renditions> {
     height: 0,
     transparent: false,
     isPdf: true,
+    byteCount: bytes.length,
     files: [['full', bytes]],
   };
 }

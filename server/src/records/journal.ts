@@ -1,4 +1,5 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 
 import { newId } from '@almirah/core/records';
 import {
@@ -12,6 +13,7 @@ import type { Queries } from '../db/database';
 import { appliedEdits } from '../db/schema';
 import { given, statement } from '../db/sql';
 import { upsert } from '../db/upsert';
+import type { Limits } from '../limits';
 
 import { isKnown, revisionOf } from './cursors';
 
@@ -19,6 +21,8 @@ import { isKnown, revisionOf } from './cursors';
 // server holds each for a while only so that the other phones can fetch it.
 
 const PAGE_EDITS = 1000;
+/** Trimming reads the whole journal, so it comes about once a twentieth of one. */
+const TRIMS_PER_JOURNAL = 20;
 
 const BETWEEN = and(
   eq(appliedEdits.ownerId, given('ownerId')),
@@ -46,12 +50,33 @@ const selectEntries = statement(queries =>
     .orderBy(appliedEdits.revision),
 );
 
+/** The oldest make way, as they do with age, so no edit is ever refused. */
+async function trim(
+  queries: Queries,
+  ownerId: string,
+  { receipts, journalBytes }: Limits,
+): Promise<void> {
+  const own = eq(appliedEdits.ownerId, ownerId);
+  await queries.execute(sql`
+    delete from ${appliedEdits} where ${own} and revision <= (
+      select revision from ${appliedEdits} where ${own} and revision is not null
+      order by revision desc offset ${receipts} limit 1)`);
+  await queries.execute(sql`
+    update ${appliedEdits} set edit = null
+    where ${own} and edit is not null and revision <= (
+      select max(revision) from (
+        select revision, sum(octet_length(edit)) over (order by revision desc)
+        from ${appliedEdits} where ${own} and edit is not null
+      ) as newer where sum > ${journalBytes})`);
+}
+
 /** Gives stamped edits the revisions `after` this one, and returns the cursor. */
 export async function writeJournal(
   queries: Queries,
   ownerId: string,
   edits: Edit[],
   after: number,
+  limits: Limits,
 ): Promise<string> {
   const [mark, appliedAt] = [newId(), new Date()];
   const entries = edits.map((edit, index) => {
@@ -67,6 +92,9 @@ export async function writeJournal(
     };
   });
   await upsert(queries, appliedEdits, entries);
+  const length = sumBy(entries, ({ edit }) => edit?.length ?? 0);
+  if (Math.random() * limits.journalBytes < length * TRIMS_PER_JOURNAL)
+    await trim(queries, ownerId, limits);
   return `${mark}:${after + edits.length}`;
 }
 

@@ -2,11 +2,13 @@ import { and, eq } from 'drizzle-orm';
 
 import {
   type Clocks,
+  type Draft,
   type Presence,
   type RecordSource,
   ReferenceIndex,
 } from '@almirah/core/records';
 import {
+  ENTITIES,
   type Entity,
   isTableEntity,
   type Row,
@@ -15,11 +17,17 @@ import {
 } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
-import { ledger, media } from '../db/schema';
+import { ledger, media, type RowCounts } from '../db/schema';
 import { among, given, statement } from '../db/sql';
 
 import { Loader } from './loader';
-import { type Owner, type Selection, selectRows, userOf } from './rows';
+import {
+  type Owner,
+  type Selection,
+  selectRows,
+  tableOf,
+  userOf,
+} from './rows';
 
 type LedgerLine = typeof ledger.$inferSelect;
 
@@ -41,11 +49,11 @@ const selectPictures = statement(queries =>
 export class LoadedRecords implements RecordSource {
   readonly user: User;
   readonly settingsClocks: Clocks;
-  readonly itemCount: number;
   readonly loader = new Loader();
 
   private readonly queries: Queries;
   private readonly rows = new Map<Entity, Map<string, Row>>();
+  private readonly counts: RowCounts;
   private readonly index = new ReferenceIndex();
   private readonly lines = new Map<string, LedgerLine>();
   private readonly pictures = new Map<string, Presence>();
@@ -54,7 +62,18 @@ export class LoadedRecords implements RecordSource {
     this.queries = queries;
     this.user = userOf(owner);
     this.settingsClocks = owner.settingsClocks;
-    this.itemCount = owner.itemCount;
+    this.counts = { ...owner.rowCounts };
+  }
+
+  count(entity: Entity): number {
+    if (!(entity in this.counts)) {
+      this.loader.has(`count ${entity}`, entity, async () => {
+        const table = tableOf(entity);
+        const own = eq(table.ownerId, this.user.id);
+        this.counts[entity] = await this.queries.$count(table, own);
+      });
+    }
+    return this.counts[entity] ?? 0;
   }
 
   get<E extends Entity>(entity: E, id: string): Row<E> | undefined {
@@ -120,6 +139,19 @@ export class LoadedRecords implements RecordSource {
   /** A row as it stood before the edits, if they read it. */
   before<E extends Entity>(entity: E, id: string): Row<E> | undefined {
     return this.rows.get(entity)?.get(id) as Row<E> | undefined;
+  }
+
+  /** The counts that are known, as they stand once a draft is stored. */
+  countsAfter(draft: Draft): RowCounts & { deleted: number } {
+    const counts = { deleted: 0, ...this.counts };
+    for (const entity of ENTITIES) {
+      const count = counts[entity];
+      if (count !== undefined) counts[entity] = count + draft.added(entity);
+      counts.deleted += draft
+        .writesTo(entity)
+        .filter(one => one.removed).length;
+    }
+    return counts;
   }
 
   private indexed<E extends Entity>(

@@ -13,14 +13,13 @@ import { ledger, users } from '../db/schema';
 import { among, given, statement } from '../db/sql';
 import { upsert } from '../db/upsert';
 
-import { writeJournal } from './journal';
 import { type Owner, tableOf } from './rows';
 
 type Line = typeof ledger.$inferInsert;
 
 const OWNER_COLUMNS = [
   ...Object.keys(settingsSchema.shape),
-  ...['updatedAt', 'settingsClocks', 'itemCount', 'revision', 'clock'],
+  ...['updatedAt', 'settingsClocks', 'rowCounts', 'revision', 'clock'],
 ];
 
 const saveOwner = statement(queries =>
@@ -74,13 +73,13 @@ function ledgerLines(
   return { lines, revision };
 }
 
-/** Stores stamped edits and their draft, under the owner's lock. Gives the cursor. */
+/** Stores a draft, under the owner's lock. Gives the revision before its edits'. */
 export async function saveDraft(
   queries: Queries,
   owner: Owner,
   draft: Draft,
   edits: Edit[],
-): Promise<string> {
+): Promise<number> {
   // Rows come after what they refer to, and go before it.
   for (const entity of ENTITIES) {
     const kept = draft.writesTo(entity).filter(write => !write.removed);
@@ -100,14 +99,14 @@ export async function saveDraft(
   const { lines, revision } = ledgerLines(owner, draft);
   await upsert(queries, ledger, lines);
 
-  const { user, settingsClocks, itemCount } = draft;
+  const { user, settingsClocks } = draft;
   const times = edits.map(edit => Date.parse(edit.updatedAt));
   await saveOwner(queries, {
     settingsClocks,
-    itemCount,
+    rowCounts: owner.rowCounts,
     revision: revision + edits.length,
     clock: Math.max(owner.clock, ...times),
     ...user,
   });
-  return writeJournal(queries, owner.id, edits, revision);
+  return revision;
 }

@@ -3,19 +3,22 @@ import { eq } from 'drizzle-orm';
 import {
   DEFINITIONS,
   type Draft,
+  EditError,
   mediaKeysOfRow,
   type RecordSource,
 } from '@almirah/core/records';
-import { type Edit, TABLE_ENTITIES } from '@almirah/core/schemas';
+import { type Edit, ENTITIES, TABLE_ENTITIES } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
 import type { Queries } from '../db/database';
 import { media, users } from '../db/schema';
 import { among, given, statement } from '../db/sql';
 import { signedOut } from '../http/errors';
+import type { Limits } from '../limits';
 import { expectPictures } from '../media/lacking';
 import { condemnUnused, startGrace } from '../media/unused';
 
+import { writeJournal } from './journal';
 import { LoadedRecords } from './loadedRecords';
 import type { Owner } from './rows';
 import { saveDraft } from './saveDraft';
@@ -37,17 +40,23 @@ export class Workspace {
   /** Whether some picture's files are to go once the transaction commits. */
   condemned = false;
   private readonly records: LoadedRecords;
+  private readonly limits: Limits;
 
-  private constructor(queries: Queries, owner: Owner) {
+  private constructor(queries: Queries, owner: Owner, limits: Limits) {
+    this.limits = limits;
     this.queries = queries;
     this.owner = owner;
     this.records = new LoadedRecords(queries, owner);
   }
 
-  static async lock(queries: Queries, ownerId: string): Promise<Workspace> {
+  static async lock(
+    queries: Queries,
+    ownerId: string,
+    limits: Limits,
+  ): Promise<Workspace> {
     const [owner] = await lockOwner(queries, { ownerId });
     if (!owner) throw signedOut();
-    return new Workspace(queries, owner);
+    return new Workspace(queries, owner, limits);
   }
 
   /** Runs pure rules on these edits, several times if they must load rows. */
@@ -66,12 +75,25 @@ export class Workspace {
 
   /** Stores the draft of these stamped edits, and gives the cursor after them. */
   async save(draft: Draft, edits: Edit[]): Promise<string> {
-    const { queries, owner } = this;
-    const cursor = await saveDraft(queries, owner, draft, edits);
+    const { queries, limits } = this;
+    const owner = { ...this.owner, rowCounts: this.records.countsAfter(draft) };
+    const grows = ENTITIES.some(entity => draft.added(entity) > 0);
+    if (grows && owner.rowCounts.deleted > limits.deletedRecords) {
+      const message = 'This account has made and deleted too many records';
+      throw new EditError('limit', message);
+    }
+    const revision = await saveDraft(queries, owner, draft, edits);
+    const cursor = await writeJournal(
+      queries,
+      owner.id,
+      edits,
+      revision,
+      limits,
+    );
 
     const { added, deleted, replaced } = this.changedPictures(draft);
     if (added.length > 0 && edits.some(one => one.replayed || one.recovered))
-      await expectPictures(queries, owner.id, added);
+      await expectPictures(queries, owner.id, added, limits.pictures);
     if (replaced.length > 0) await startGrace(queries, owner.id, replaced);
     this.condemned =
       deleted.length > 0 &&
@@ -109,9 +131,9 @@ export async function inWorkspace<T>(
   ownerId: string,
   work: (workspace: Workspace) => Promise<T>,
 ): Promise<T> {
-  const { database } = context;
+  const { database, limits } = context;
   const { result, condemned } = await database.transaction(async queries => {
-    const workspace = await Workspace.lock(queries, ownerId);
+    const workspace = await Workspace.lock(queries, ownerId, limits);
     return { result: await work(workspace), condemned: workspace.condemned };
   });
   if (condemned) await context.media.removeCondemned(ownerId);

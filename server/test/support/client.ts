@@ -25,13 +25,14 @@ interface Answer {
 export async function request(
   url: string,
   method: string,
-  { token, body }: { token?: string; body?: unknown } = {},
+  { token, body, ip }: { token?: string; body?: unknown; ip?: string } = {},
 ): Promise<Answer> {
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(url, {
     method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
+      ...(ip && { 'x-forwarded-for': ip }),
       ...(isJson && { 'content-type': 'application/json' }),
     },
     body: isJson ? JSON.stringify(body) : body,

@@ -28,6 +28,7 @@ export async function startProduction(
     AUTH_SECRET: 'a secret for one run of the built server',
     MAIL_FROM: 'almirah@example.com',
     PORT: '0',
+    SIGN_UP_ALLOW: '*',
     // A folder that cannot be made keeps it from fetching anything.
     MODELS_DIR: hasWeights ? weights.folder : '/dev/null/models',
     // As `npm start` sets it.

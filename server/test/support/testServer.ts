@@ -48,6 +48,7 @@ export async function startTestServer(
     smtpUrl: mailbox.url,
     mailFrom: 'Almirah <almirah@example.com>',
     mediaDir,
+    signUp: ['*'],
     ai: { provider: createAiProvider(imaging), imaging },
     ...overrides,
     limits: { ...RELAXED_LIMITS, ...overrides.limits },

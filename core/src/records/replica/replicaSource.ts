@@ -15,7 +15,7 @@ export function replicaSource(replica: Replica): RecordSource {
   const { user, tables } = replica;
   const index = new ReferenceIndex();
   const indexed = new Set<Entity>();
-  let itemCount: number | undefined;
+  const counts: Partial<Record<Entity, number>> = {};
 
   function historyRows(entity: Entity, itemId: string): Row[] {
     return (entity === 'usageEvents' ? usageRows : pointRows)(replica, itemId);
@@ -40,9 +40,10 @@ export function replicaSource(replica: Replica): RecordSource {
   return {
     user,
     settingsClocks: NO_CLOCKS,
-    get itemCount() {
-      return (itemCount ??= Object.keys(tables.items).length);
-    },
+    count: entity =>
+      isTableEntity(entity)
+        ? (counts[entity] ??= Object.keys(tables[entity]).length)
+        : 0,
     get: get as RecordSource['get'],
     referring: referring as RecordSource['referring'],
     all: entity => Object.values(tables[entity]),

@@ -1,14 +1,7 @@
 import type { Day } from '../../basics/dates';
-import { formatCount } from '../../basics/text';
-import {
-  BLANK_CLOTHING,
-  isOwned,
-  type Item,
-  MAX_ITEMS,
-  MAX_PHOTOS,
-} from '../../schemas';
+import { BLANK_CLOTHING, isOwned, type Item, MAX_PHOTOS } from '../../schemas';
 import { shownIn } from '../amounts';
-import { EditError, fieldError } from '../editError';
+import { fieldError } from '../editError';
 import type { Step } from '../step';
 
 import { withOwnCutout } from './cutouts';
@@ -27,15 +20,7 @@ import { withValueEdit } from './valuations';
 import { recordBookEdit, rescaleHistory } from './valuePoints';
 import { replaceWarrantyReminder } from './warranty';
 
-export function checkRoomForItem(step: Step): void {
-  if (step.draft.itemCount >= MAX_ITEMS) {
-    const message = `An account holds up to ${formatCount(MAX_ITEMS)} items`;
-    throw new EditError('limit', message);
-  }
-}
-
-function checkLimits(step: Step, item: Item, isNew: boolean): void {
-  if (isNew) checkRoomForItem(step);
+function checkLimits(item: Item): void {
   if (item.photoKeys.length > MAX_PHOTOS) {
     throw fieldError('photoKeys', `An item holds up to ${MAX_PHOTOS} photos`);
   }
@@ -102,7 +87,7 @@ export const itemRules: Rules<'items'> = {
       ...loanFields(merged),
       clothing: clothingOf(step, merged, before),
     };
-    checkLimits(step, item, !before);
+    checkLimits(item);
     checkPapers(step, item, before);
     checkParting(step, item, before);
     if (before) rescaleHistory(step, item, before.currency);

@@ -21,8 +21,6 @@ import {
   type Step,
 } from '../step';
 
-import { checkRoomForItem } from './items';
-
 // Alike things are one item until some of them go their own way. The division is
 // made on the item as it then stands, so two phones may each sell some.
 
@@ -62,7 +60,6 @@ function saveRecounted(step: Step, before: Item, item: Item): void {
 }
 
 function divide(step: Step, whole: Item, id: string, quantity: number): void {
-  checkRoomForItem(step);
   const share = (amount: number): number =>
     shareOf(amount, quantity, whole.quantity);
   const rest = (amount: number): number => amount - share(amount);

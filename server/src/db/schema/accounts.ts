@@ -10,9 +10,11 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { Clocks } from '@almirah/core/records';
-import type { Figure } from '@almirah/core/schemas';
+import type { Entity, Figure } from '@almirah/core/schemas';
 
 import { AS_NUMBER, instant } from './columns';
+
+export type RowCounts = Partial<Record<Entity | 'deleted', number>>;
 
 /** Every write to an owner's records holds the lock on this row. */
 export const users = pgTable('users', {
@@ -24,7 +26,8 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
   updatedAt: instant().notNull(),
   settingsClocks: jsonb().$type<Clocks>().notNull(),
-  itemCount: integer().notNull().default(0),
+  /** Counting at each write would be slow. A table left out is counted afresh. */
+  rowCounts: jsonb().$type<RowCounts>().notNull().default({}),
   /** Counts changes in the order that they commit, which a sequence does not. */
   revision: bigint(AS_NUMBER).notNull().default(0),
   /** The time of the newest edit. It never goes back, whatever servers say. */

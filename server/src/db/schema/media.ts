@@ -26,6 +26,8 @@ export const media = pgTable(
     transparent: boolean().notNull(),
     /** A PDF is one file, kept as it came, and has no width or height. */
     isPdf: boolean().notNull().default(false),
+    /** Of all its files. Null until housekeeping has measured them. */
+    byteCount: integer(),
     /** Null unless it was lost. Then the longer side of the copy held, or 0. */
     standInSide: integer(),
     /** When it was uploaded, or last let go by a record. */
