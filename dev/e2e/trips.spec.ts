@@ -69,7 +69,7 @@ test('a piece is weighed up offline, and joins the closet only once bought', asy
   await field(page, 'Name').fill('Grey jumper');
   await press(page, 'Check it');
   await expect(shown(page, 'Leave it')).toBeVisible();
-  await press(page, 'Another');
+  await press(page, 'Start over');
   await answer(page, 'Forget it');
 
   await field(page, 'Name').fill('Beige chinos');

@@ -1,4 +1,5 @@
 import { intersection, maxBy, uniq } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 
 import { isPullover, mainPieces, type Piece, PLACE, placesOf } from '../pieces';
 import type { Stylist } from '../stylist';
@@ -29,10 +30,15 @@ export interface Pairing {
   looks: GoodLook[];
 }
 
-/** A look that would merely do is no reason to buy anything. */
-const WORTH_WEARING = 0.25;
+/**
+ * A look that would merely do is no reason to buy. A good one scores nearly as
+ * the closet's own best do, so that its odd shoes are not held against a skirt.
+ */
+const STANDARD = { behind: 0.5, least: -0.75, most: 0.25 };
 /** The stylist's best looks for a day supply the shoes and layers for the rest. */
 const IDEAS = 5;
+/** A pair that is poor on this many sorts of day is given up. */
+const MOST_TRIES = 4;
 /** What a look loses, among the best, for each piece of a better one. */
 const REPEATED_PIECE = 0.6;
 
@@ -56,6 +62,16 @@ function partnersOf(piece: Piece): Partners {
     : { noun: 'bottoms and dresses', includes: it => covers(it, PLACE.legs) };
 }
 
+function standardOf(pool: readonly Piece[], stylist: Stylist): number {
+  const day = { weather: 'mild', occasion: 'casual' } as const;
+  const scores = stylist
+    .complete({ ...day, pool, count: IDEAS, seed: null })
+    .looks.map(({ itemIds }) => pool.filter(({ id }) => itemIds.includes(id)))
+    .map(pieces => stylist.appraise(pieces, day).score);
+  const { behind, least, most } = STANDARD;
+  return scores.length > 0 ? clamp(Math.min(...scores) - behind, least, most) : least;
+}
+
 /**
  * Has the stylist dress a piece with each of its partners in turn. Other shoes
  * or another scarf would multiply the count, and make no look that feels new.
@@ -72,15 +88,17 @@ export function pairUp(
   // No scarf is to flatter it, and no jumper to hide it.
   const hides = (piece: Piece): boolean =>
     covers(wanted, PLACE.top) && isPullover(piece);
-  const clothes = closet.filter(it => placesOf(it) > 0 && !hides(it));
+  const clothes = closet.filter(it => placesOf(it) > 0);
+  const companions = clothes.filter(it => !hides(it));
+  const standard = standardOf(clothes, stylist);
   const days = new Set<SortOfDay>();
   const best = new Map<Piece, GoodLook>();
-  const tried = new Set<Piece>();
+  const tries = new Map<Piece, number>();
 
   /** Null for a poor look. Bare feet are no fault while no shoes are recorded. */
   function scoreOf(pieces: Piece[], day: SortOfDay): number | null {
     const { score, isGood } = stylist.appraise(pieces, day);
-    return (isGood || !hasShoes) && score >= WORTH_WEARING ? score : null;
+    return (isGood || !hasShoes) && score >= standard ? score : null;
   }
 
   function dress(
@@ -108,15 +126,17 @@ export function pairUp(
   }
 
   for (const day of daysFor(wanted)) {
-    const suited = partners.filter(it => daysFor(it).includes(day));
-    const ideas = dress(day, clothes);
+    const isForDay = (piece: Piece): boolean => daysFor(piece).includes(day);
+    const ideas = dress(day, companions.filter(isForDay));
     for (const pieces of ideas) note(pieces, day);
     const extras = uniq(ideas.flat()).filter(
       it => it !== wanted && !includes(it),
     );
-    for (const partner of suited) {
-      tried.add(partner);
-      if (best.has(partner)) continue;
+    for (const partner of partners.filter(isForDay)) {
+      const before = tries.get(partner) ?? 0;
+      const isHopeful = days.has(day) && !best.has(partner) && before < MOST_TRIES;
+      tries.set(partner, before + Number(isHopeful));
+      if (!isHopeful) continue;
       for (const pieces of dress(day, extras, partner)) note(pieces, day);
     }
   }
@@ -124,7 +144,7 @@ export function pairUp(
   return {
     noun,
     owned: partners.length,
-    tried: tried.size,
+    tried: tries.size,
     days: [...days],
     looks: [...best.values()],
   };

@@ -115,6 +115,10 @@ it('gives each day its own look that lacks nothing, and wears no top more than t
             .missing ?? [],
       );
       expect(lacks).toEqual([]);
+      for (const [at, pieces] of worn.entries()) {
+        const again = pieces.filter(it => worn[at + 1]?.includes(it));
+        expect(again.map(railOf)).not.toContain('base');
+      }
       const tops = worn.flat().filter(it => railOf(it) === 'base');
       expect(
         Math.max(...Object.values(countBy(tops, it => it.id))),

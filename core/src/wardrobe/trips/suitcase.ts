@@ -94,7 +94,7 @@ export class Suitcase {
   /** What a look adds to carry, and the case against wearing it that day. */
   costOf(look: readonly Piece[]): number {
     let cost = this.repeats.get(likenessKey(look)) ?? 0;
-    if (this.nearbyTops.has(shownTop(look))) cost += SAME_TOP_AS_NEXT_DAY;
+    if (look.some(piece => this.nearbyTops.has(piece))) cost += SAME_TOP_AS_NEXT_DAY;
     for (const piece of look) {
       cost += this.bulkOf(piece);
       const wear = this.wear.get(piece);
@@ -138,6 +138,6 @@ export class Suitcase {
     const again = SAME_LOOK[isSameWeek ? 'sameWeek' : 'otherWeek'];
     repeats.set(key, (repeats.get(key) ?? 0) + again);
     if (Math.abs(dayIndex - outing.dayIndex) <= 1)
-      this.nearbyTops.add(shownTop(pieces));
+      this.nearbyTops.add(shownTop(pieces)).add(pieces.find(isTop));
   }
 }

@@ -21,7 +21,8 @@ export function AlikeCard({ alike }: Pick<Weighing, 'alike'>): ReactElement {
         <Row icon="check" hue="green" title="You own nothing like it" />
       )}
       {alike.map(({ itemId, likeness }) => {
-        const item = items[itemId]!;
+        const item = items[itemId];
+        if (!item) return null;
         return (
           <Row
             key={itemId}

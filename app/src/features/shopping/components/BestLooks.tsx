@@ -13,7 +13,6 @@ import {
 import type { Weighing } from '@almirah/core/wardrobe/shopping';
 
 import {
-  Badge,
   Card,
   PictureTile,
   Stack,
@@ -54,9 +53,10 @@ export function BestLooks({ piece, looks }: Props): ReactElement {
     <>
       <Card
         title={looks.length > 1 ? 'Best looks' : 'Its one look'}
+        detail={`${WEATHER_LABELS[look.weather]} · ${OCCASION_LABELS[look.occasion]}`}
         footer={`With ${others}.`}
       >
-        <Stack row style={{ height: 3 * tile, marginTop: 1 }}>
+        <Stack row style={{ height: 3 * tile }}>
           <View style={[styles.mirror, tryOn.current && styles.worn]}>
             {tryOn.current ? (
               <StoredPicture
@@ -72,14 +72,8 @@ export function BestLooks({ piece, looks }: Props): ReactElement {
                 width={width - tile - space.sm}
               />
             )}
-            <View style={styles.badge}>
-              <Badge
-                tone="overlay"
-                label={`${WEATHER_LABELS[look.weather]} · ${OCCASION_LABELS[look.occasion]}`}
-              />
-            </View>
           </View>
-          <View role="radiogroup" aria-label="Look to try on">
+          {looks.length > 1 && <View role="radiogroup" aria-label="Look to try on">
             {looks.map((each, at) => (
               <PictureTile
                 key={at}
@@ -96,7 +90,7 @@ export function BestLooks({ piece, looks }: Props): ReactElement {
                 />
               </PictureTile>
             ))}
-          </View>
+          </View>}
         </Stack>
       </Card>
       <MakingNotice picture={tryOn} purpose="see it worn" />
@@ -114,5 +108,4 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.canvas,
   },
   worn: { backgroundColor: TRY_ON_BACKDROP },
-  badge: { position: 'absolute', top: 6, left: 6 },
 }));

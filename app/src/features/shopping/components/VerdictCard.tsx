@@ -17,7 +17,7 @@ const VERDICTS: Record<Weighing['verdict'], { title: string; tone: Tone }> = {
   buy: { title: 'Worth buying', tone: 'positive' },
   maybe: { title: 'Think twice', tone: 'warning' },
   skip: { title: 'Leave it', tone: 'destructive' },
-  unknown: { title: 'Can’t tell yet', tone: 'text' },
+  unknown: { title: 'Can’t tell', tone: 'text' },
 };
 
 const PICTURE_SIDE = 88;
@@ -53,7 +53,7 @@ export function VerdictCard({ wanted, weighing }: Props): ReactElement {
               <Stat label="Wears a year" value={`~${wears.aYear}`} />
               {costPerWearMinor !== null && (
                 <Stat
-                  label="Cost per wear"
+                  label="Per wear"
                   value={`~${money(costPerWearMinor)}`}
                 />
               )}

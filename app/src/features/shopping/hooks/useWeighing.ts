@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Garment } from '@almirah/core/schemas';
 import { type Weighing, weighUp } from '@almirah/core/wardrobe/shopping';
@@ -6,25 +6,15 @@ import { type Weighing, weighUp } from '@almirah/core/wardrobe/shopping';
 import { useToday, useUseDays, useUser } from '../../../hooks';
 import { useGarments, useStylist } from '../../../shared/looks';
 
-export function useWeighing(
-  piece: Garment,
-  priceMinor: number | null,
-): Weighing {
-  const garments = useGarments();
-  const stylist = useStylist();
+export function useWeighing(piece: Garment, priceMinor: number | null): Weighing {
   const uses = useUseDays();
-  const today = useToday();
-  const { currency } = useUser();
-  const atPrice = useMemo(
-    () =>
-      weighUp(piece, {
-        garments,
-        stylist,
-        daysUsed: id => uses[id] ?? [],
-        currency,
-        today,
-      }),
-    [piece, garments, stylist, uses, currency, today],
-  );
-  return atPrice(priceMinor);
+  // The closet as it was on opening, or a bought piece would meet its own twin.
+  const [shopper] = useState({
+    garments: useGarments(),
+    stylist: useStylist(),
+    daysUsed: (itemId: string) => uses[itemId] ?? [],
+    currency: useUser().currency,
+    today: useToday(),
+  });
+  return useMemo(() => weighUp(piece, shopper), [piece, shopper])(priceMinor);
 }

@@ -117,7 +117,7 @@ function Check({ onAnother }: { onAnother: () => void }): ReactElement {
     const disabled = !isWeighed || price.error !== undefined;
     return [
       { label: 'I bought it', icon: 'check', disabled, onPress: buy },
-      { label: 'Another', onPress: onAnother },
+      { label: 'Start over', onPress: onAnother },
     ];
   }
   const [main, other] = buttons();
