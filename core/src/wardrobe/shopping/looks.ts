@@ -69,7 +69,9 @@ function standardOf(pool: readonly Piece[], stylist: Stylist): number {
     .looks.map(({ itemIds }) => pool.filter(({ id }) => itemIds.includes(id)))
     .map(pieces => stylist.appraise(pieces, day).score);
   const { behind, least, most } = STANDARD;
-  return scores.length > 0 ? clamp(Math.min(...scores) - behind, least, most) : least;
+  return scores.length > 0
+    ? clamp(Math.min(...scores) - behind, least, most)
+    : least;
 }
 
 /**
@@ -134,7 +136,8 @@ export function pairUp(
     );
     for (const partner of partners.filter(isForDay)) {
       const before = tries.get(partner) ?? 0;
-      const isHopeful = days.has(day) && !best.has(partner) && before < MOST_TRIES;
+      const isHopeful =
+        days.has(day) && !best.has(partner) && before < MOST_TRIES;
       tries.set(partner, before + Number(isHopeful));
       if (!isHopeful) continue;
       for (const pieces of dress(day, extras, partner)) note(pieces, day);

@@ -47,7 +47,8 @@ const FEWEST_PRICES = 3;
 function whyUnstyled(wanted: Piece): string | null {
   const { type, colour, department } = traitsOf(wanted);
   if (!type) return 'Say what kind of piece it is, such as a shirt or boots.';
-  if (department === 'children') return 'It seems to be a child’s, and only adults’ looks are counted.';
+  if (department === 'children')
+    return 'It seems to be a child’s, and only adults’ looks are counted.';
   if (daysFor(wanted).length === 0)
     return 'It is not part of a look for going out, so there are none to count.';
   return colour ? null : 'Give its colour, to see what it goes with.';

@@ -94,7 +94,8 @@ export class Suitcase {
   /** What a look adds to carry, and the case against wearing it that day. */
   costOf(look: readonly Piece[]): number {
     let cost = this.repeats.get(likenessKey(look)) ?? 0;
-    if (look.some(piece => this.nearbyTops.has(piece))) cost += SAME_TOP_AS_NEXT_DAY;
+    if (look.some(piece => this.nearbyTops.has(piece)))
+      cost += SAME_TOP_AS_NEXT_DAY;
     for (const piece of look) {
       cost += this.bulkOf(piece);
       const wear = this.wear.get(piece);

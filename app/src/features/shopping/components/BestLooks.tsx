@@ -12,12 +12,7 @@ import {
 } from '@almirah/core/wardrobe/fitting';
 import type { Weighing } from '@almirah/core/wardrobe/shopping';
 
-import {
-  Card,
-  PictureTile,
-  Stack,
-  useColumnWidth,
-} from '../../../components';
+import { Card, PictureTile, Stack, useColumnWidth } from '../../../components';
 import { useUser } from '../../../hooks';
 import { Collage, usePieces } from '../../../shared/looks';
 import { MakingNotice, useMadePicture } from '../../../shared/made-pictures';
@@ -73,24 +68,26 @@ export function BestLooks({ piece, looks }: Props): ReactElement {
               />
             )}
           </View>
-          {looks.length > 1 && <View role="radiogroup" aria-label="Look to try on">
-            {looks.map((each, at) => (
-              <PictureTile
-                key={at}
-                role="radio"
-                label={`Look ${at + 1}`}
-                selected={each === look}
-                width={tile}
-                onPress={() => setIndex(at)}
-              >
-                <Collage
-                  itemIds={each.itemIds}
-                  unowned={piece}
-                  width={tile - space.sm}
-                />
-              </PictureTile>
-            ))}
-          </View>}
+          {looks.length > 1 && (
+            <View role="radiogroup" aria-label="Look to try on">
+              {looks.map((each, at) => (
+                <PictureTile
+                  key={at}
+                  role="radio"
+                  label={`Look ${at + 1}`}
+                  selected={each === look}
+                  width={tile}
+                  onPress={() => setIndex(at)}
+                >
+                  <Collage
+                    itemIds={each.itemIds}
+                    unowned={piece}
+                    width={tile - space.sm}
+                  />
+                </PictureTile>
+              ))}
+            </View>
+          )}
         </Stack>
       </Card>
       <MakingNotice picture={tryOn} purpose="see it worn" />

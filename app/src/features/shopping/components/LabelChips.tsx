@@ -28,7 +28,8 @@ export function LabelChips({
   const close = (): void => setPicking(null);
   const { kind } = traitsOf(piece);
   const labels = garmentLabels(piece).filter(
-    ({ key, value }) => key === 'colour' || key === 'pattern' || value === 'children',
+    ({ key, value }) =>
+      key === 'colour' || key === 'pattern' || value === 'children',
   );
   const picked = labels.find(({ key }) => key === picking);
   return (

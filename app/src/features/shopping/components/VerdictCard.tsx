@@ -52,10 +52,7 @@ export function VerdictCard({ wanted, weighing }: Props): ReactElement {
               <Stat label="New looks" value={newLooks ?? 0} />
               <Stat label="Wears a year" value={`~${wears.aYear}`} />
               {costPerWearMinor !== null && (
-                <Stat
-                  label="Per wear"
-                  value={`~${money(costPerWearMinor)}`}
-                />
+                <Stat label="Per wear" value={`~${money(costPerWearMinor)}`} />
               )}
             </Stack>
           </>

@@ -6,7 +6,10 @@ import { type Weighing, weighUp } from '@almirah/core/wardrobe/shopping';
 import { useToday, useUseDays, useUser } from '../../../hooks';
 import { useGarments, useStylist } from '../../../shared/looks';
 
-export function useWeighing(piece: Garment, priceMinor: number | null): Weighing {
+export function useWeighing(
+  piece: Garment,
+  priceMinor: number | null,
+): Weighing {
   const uses = useUseDays();
   // The closet as it was on opening, or a bought piece would meet its own twin.
   const [shopper] = useState({
