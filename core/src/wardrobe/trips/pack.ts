@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit/function';
 
 import { type Day, daysBetween } from '../../basics/dates';
 import type { Occasion, TripLook } from '../../schemas';
-import { type Piece, unavailability } from '../pieces';
+import { idsOf, type Piece, unavailability } from '../pieces';
 import { isOnOffer, type Stylist, type Wardrobe } from '../stylist';
 
 import { Choices } from './choices';
@@ -28,9 +28,10 @@ export interface PackingWishes {
 const PACKING_ORDER: Occasion[] = ['work', 'party', 'sport', 'casual'];
 /** How many looks the stylist offers: some more than there are days for. */
 const IDEAS = { spare: 2, most: 8 };
-/** What fits a cabin bag. Beyond it, taste gives way until the trip fits. */
-const CABIN_BAG = 14;
-const THRIFTS = [1, 2, 3];
+/** A week fits a cabin bag. Each look after that may add a piece. */
+const CABIN_BAG = { pieces: 14, looks: 7 };
+/** Until a trip fits, taste gives way, and last of all a piece is worn once more. */
+const THRIFTS = [2, 3, 5];
 /** With this many days to go, what is in the laundry will be clean. */
 const DAYS_TO_WASH = 3;
 
@@ -89,17 +90,18 @@ export function packLooks(
 
   for (const it of open) dress(it, choicesFor(it.occasion).ideas, 1);
   // The first days were dressed before the later ones' pieces were known.
+  for (const it of open) dress(it, [it.pieces], 1);
+
+  const room = CABIN_BAG.pieces + Math.max(0, looks.length - CABIN_BAG.looks);
   for (const thrift of THRIFTS) {
-    for (const it of open) {
-      const afresh = thrift > 1 ? choicesFor(it.occasion).ideas : [];
-      dress(it, [it.pieces, ...afresh], thrift);
-    }
-    if (uniq(outings.flatMap(it => it.pieces)).length <= CABIN_BAG) break;
+    if (uniq(open.flatMap(it => it.pieces)).length <= room) break;
+    for (const it of open)
+      dress(it, [it.pieces, ...choicesFor(it.occasion).ideas], thrift);
   }
 
   return outings.map(({ pieces, ...look }) =>
     look.itemIds.length > 0
       ? look
-      : { ...look, itemIds: pieces.map(it => it.id) },
+      : { ...look, itemIds: idsOf(pieces) },
   );
 }

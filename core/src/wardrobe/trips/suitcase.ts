@@ -45,7 +45,7 @@ const FIRST_IS_FREE: readonly (Rail | null)[] = [
 /** What is left of a piece's cost for each other look that shares it. */
 const SHARED = 0.2;
 const ONE_WEAR_TOO_MANY = 4;
-const SAME_TOP_AS_NEXT_DAY = 2.5;
+const SAME_TOP_AS_NEXT_DAY = 4;
 const SAME_LOOK = { sameWeek: 8, otherWeek: 0.4 };
 
 /** Equal for two looks that nobody would tell apart the next day. */

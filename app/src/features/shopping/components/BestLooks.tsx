@@ -51,7 +51,7 @@ export function BestLooks({ piece, looks }: Props): ReactElement {
         detail={`${WEATHER_LABELS[look.weather]} · ${OCCASION_LABELS[look.occasion]}`}
         footer={`With ${others}.`}
       >
-        <Stack row style={{ height: 3 * tile }}>
+        <Stack row style={{ height: 3 * tile, marginTop: 1 }}>
           <View style={[styles.mirror, tryOn.current && styles.worn]}>
             {tryOn.current ? (
               <StoredPicture

@@ -45,7 +45,7 @@ export function TripFormScreen({ route }: Props): ReactElement {
     const length = daysBetween(date, day) + 1;
     const error =
       length < 1
-        ? 'Choose the day you leave, or a later one'
+        ? 'The last day cannot come before the first'
         : length > MAX_TRIP_DAYS
           ? TRIP_LENGTH
           : null;
