@@ -100,8 +100,6 @@ export function packLooks(
   }
 
   return outings.map(({ pieces, ...look }) =>
-    look.itemIds.length > 0
-      ? look
-      : { ...look, itemIds: idsOf(pieces) },
+    look.itemIds.length > 0 ? look : { ...look, itemIds: idsOf(pieces) },
   );
 }
