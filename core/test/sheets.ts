@@ -1,9 +1,10 @@
-import { previewImport } from '../src/imports';
+import { importChanges, previewImport } from '../src/imports';
 
 import { memoryAccount } from './memoryAccount';
 
 export const recordsOf = home => ({
   currency: home.replica.user.currency,
+  today: home.today,
   items: home.rows('items'),
   categories: home.rows('categories'),
   rooms: home.rows('rooms'),
@@ -11,3 +12,13 @@ export const recordsOf = home => ({
 
 export const preview = (lines, choices?, home = memoryAccount()) =>
   previewImport([lines].flat().join('\n'), recordsOf(home), choices);
+
+/** Imports a sheet, and gives the changes that would undo it. */
+export function importInto(home, lines) {
+  const { changes, undo } = importChanges(
+    preview(lines, {}, home).items,
+    recordsOf(home),
+  );
+  home.save(...changes);
+  return undo;
+}

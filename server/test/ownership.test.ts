@@ -110,8 +110,9 @@ function glances(theirs, [since, until]) {
     [
       'POST /imports/preview',
       '/imports/preview',
-      fileForm(`Name,ID\nMine,${itemId}`),
+      fileForm(`Name,Almirah ID\nMine,${itemId}`),
     ],
+    ['POST /imports/rows', '/imports/rows', fileForm('Name\nMine')],
     ['GET /me', '/me'],
     ['PATCH /me', '/me', { id: theirs.rows.items.ownerId, idleDays: 1 }],
   ];

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import StreamZip from 'node-stream-zip';
@@ -13,9 +13,9 @@ import { PDF } from './support/pdf';
 
 const server = sharedServer();
 
-async function exportOf(owner) {
+async function exportOf(owner, query = '') {
   const file = join(server.mediaDir, `${owner.user.id}.zip`);
-  await writeFile(file, (await owner.get('/export')).body);
+  await writeFile(file, (await owner.get(`/export${query}`)).body);
   const zip = new StreamZip.async({ file });
   onTestFinished(() => zip.close());
   return name => zip.entryData(name);
@@ -45,6 +45,8 @@ test("the export holds all of one owner's records and pictures, and imports as n
 
   expect(await read(`pdfs/${pdf}.pdf`)).toEqual(PDF);
 
+  await expect(read('MISSING.txt')).rejects.toThrow('not found');
+
   const sheet = await read('items.csv');
   expect(String(sheet)).toContain(`pdfs/${pdf}.pdf`);
   expect(String(sheet)).toContain(`"'=1+1"`);
@@ -53,6 +55,24 @@ test("the export holds all of one owner's records and pictures, and imports as n
   );
   const { body } = await owner.post('/imports/preview', fileForm(sheet));
   expect(body).toMatchObject({ items: [], problems: [], unchanged: 3 });
+});
+
+test('an export says what it lacks', async () => {
+  const owner = await server.signIn();
+  const { key } = (await owner.upload(PDF)).body;
+  await owner.add('/items', { name: 'Drill', papers: [{ key, type: 'pdf' }] });
+  for (const file of await readdir(server.mediaDir, { recursive: true })) {
+    if (file.includes(key))
+      await rm(join(server.mediaDir, file), { recursive: true, force: true });
+  }
+
+  const missing = String(
+    await (
+      await exportOf(owner, '?unsent=8+changes')
+    )('MISSING.txt'),
+  );
+  expect(missing).toContain('8 changes had not been sent');
+  expect(missing).toContain('of the item “Drill” is missing');
 });
 
 test('an export of more than a page is whole, and one that fails does not look whole', async () => {
@@ -86,8 +106,7 @@ test('a preview takes choices, saves nothing, and refuses what is no sheet', asy
 
   for (const [form, status, cause] of [
     [[''], 400, 'empty'],
-    [[Buffer.from('Name\nÉcharpe', 'latin1')], 415, 'CSV UTF-8'],
-    [[Buffer.from(sheet, 'utf16le')], 415, 'CSV UTF-8'],
+    [[PDF], 415, 'This is a PDF'],
     [['a\n'.repeat(5_300_000)], 413, '10 MB'],
     [[sheet, { choices: '{' }], 400, 'JSON'],
   ]) {

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -9,12 +8,6 @@ import {
 } from '@react-native-documents/picker';
 
 import type { DocumentPicker } from '../services';
-
-const SPREADSHEET_TYPES = Platform.select({
-  ios: ['public.delimited-values-text', 'public.plain-text'],
-  // Some Android file providers label every CSV as an Excel file.
-  default: ['text/*', 'application/csv', 'application/vnd.ms-excel'],
-});
 
 /** Null when cancelled. */
 async function pickOne(type: string[]): Promise<DocumentPickerResponse | null> {
@@ -38,9 +31,10 @@ async function copyOf(uri: string, fileName: string): Promise<string> {
 
 export const documentPicker: DocumentPicker = {
   async pickSpreadsheet() {
-    const file = await pickOne(SPREADSHEET_TYPES);
+    // File providers label spreadsheets loosely, and the server names any other format.
+    const file = await pickOne([types.allFiles]);
     if (!file) return null;
-    const uri = await copyOf(file.uri, 'import.csv');
+    const uri = await copyOf(file.uri, 'spreadsheet');
     return { uri, name: file.name ?? 'Spreadsheet', size: file.size };
   },
 

@@ -38,7 +38,7 @@ export interface PhotoPicker {
 }
 
 export interface DocumentPicker {
-  /** A temporary copy of a CSV or TSV file, or null when cancelled. */
+  /** A temporary copy of a file to import, or null when cancelled. */
   pickSpreadsheet(): Promise<{
     uri: string;
     name: string;

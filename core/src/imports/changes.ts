@@ -1,41 +1,72 @@
-import { create, diff } from '../records';
-import type { Change, ImportedItem } from '../schemas';
+import { pick } from 'es-toolkit/object';
 
-import { byName, type ExistingRecords, nameKey } from './existing';
+import { create, diff, remove, type Undoable, update } from '../records';
+import type { Change, Clothing, ImportedItem, Item, Update } from '../schemas';
+
+import { type ExistingRecords, finderOf } from './existing';
+
+/** The fields that the rules change along with another. */
+const FOLLOWERS: Partial<Record<keyof Item, (keyof Item)[]>> = {
+  status: ['disposedOn', 'soldPriceMinor', 'lentTo', 'lentUntil'],
+  estValueMinor: ['estConfidence'],
+  clothing: ['kindId'],
+};
+
+function reversed({ fields }: Update<'items'>, item: Item): Change {
+  const keys = (Object.keys(fields) as (keyof Item)[]).flatMap(key => [
+    key,
+    ...(FOLLOWERS[key] ?? []),
+  ]);
+  const labels = Object.keys(fields.clothing ?? {}) as (keyof Clothing)[];
+  const before = {
+    ...pick(item, keys),
+    ...(fields.clothing &&
+      item.clothing && { clothing: pick(item.clothing, labels) }),
+  };
+  return update('items', item.id, before, { amountsIn: item.currency });
+}
 
 /** The changes that carry out a preview, each after what it refers to. */
 export function importChanges(
   imported: readonly ImportedItem[],
   existing: ExistingRecords,
-): Change[] {
+): Undoable {
   const changes: Change[] = [];
+  const undo: Change[] = [];
   const items = new Map(existing.items.map(item => [item.id, item]));
-  const places: Record<'categories' | 'rooms', Map<string, { id: string }>> = {
-    categories: byName(existing.categories),
-    rooms: byName(existing.rooms),
-  };
 
-  function idOf(entity: 'categories' | 'rooms', name: string): string {
-    const known = places[entity].get(nameKey(name));
-    if (known) return known.id;
-    const made = create(entity, { name });
-    places[entity].set(nameKey(name), made);
-    changes.push(made as Change);
-    return made.id;
+  function idsOf(entity: 'categories' | 'rooms'): (name: string) => string {
+    const own = finderOf<{ id: string; name: string }>(existing[entity]);
+    const made = new Map<string, string>();
+    return name => {
+      const known = own(name)?.id ?? made.get(name);
+      if (known) return known;
+      const change = create(entity, { name });
+      made.set(name, change.id);
+      changes.push(change as Change);
+      undo.push(remove(entity, change.id));
+      return change.id;
+    };
   }
+  const [categoryIdOf, roomIdOf] = [idsOf('categories'), idsOf('rooms')];
 
   for (const { action, id, changed, category, room, ...rest } of imported) {
     const fields = {
       ...rest,
-      ...(category && { categoryId: idOf('categories', category) }),
-      ...(room && { roomId: idOf('rooms', room) }),
+      ...(category && { categoryId: categoryIdOf(category) }),
+      ...(room && { roomId: roomIdOf(room) }),
     };
+    if (action === 'add') {
+      const change = create('items', fields);
+      changes.push(change);
+      undo.push(remove('items', change.id));
+      continue;
+    }
     const item = items.get(id ?? '');
-    const change =
-      action === 'add'
-        ? create('items', fields)
-        : item && diff('items', item, fields);
-    if (change) changes.push(change);
+    const change = item && diff('items', item, fields);
+    if (!change) continue;
+    changes.push(change);
+    undo.push(reversed(change, item));
   }
-  return changes;
+  return { changes, undo: undo.reverse() };
 }

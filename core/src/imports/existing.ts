@@ -1,3 +1,4 @@
+import type { Day } from '../basics/dates';
 import { fold } from '../basics/text';
 import type { Category, Item, Room } from '../schemas';
 
@@ -8,6 +9,12 @@ export interface ExistingRecords {
   rooms: readonly Room[];
 }
 
+/** All of an account that the reading of a file depends on. */
+export interface Household extends Omit<ExistingRecords, 'items'> {
+  currency: string;
+  today: Day;
+}
+
 /** "TOOL" finds the category "Tools". */
 export function nameKey(name: string): string {
   return fold(name)
@@ -15,10 +22,19 @@ export function nameKey(name: string): string {
     .replace(/s?\.?$/, '');
 }
 
-export function byName<T extends { name: string }>(
+/** Finds a row by its very name, or else by one much like it. */
+export function finderOf<T extends { name: string; kind?: string | null }>(
   rows: readonly T[],
-): Map<string, T> {
-  return new Map(rows.map(row => [nameKey(row.name), row]));
+): (name: string) => T | undefined {
+  const exact = new Map(rows.map(row => [row.name, row]));
+  const alike = new Map([
+    // A starter category that was renamed still answers to what it holds.
+    ...rows.flatMap(row =>
+      row.kind ? [[nameKey(row.kind), row] as const] : [],
+    ),
+    ...rows.map(row => [nameKey(row.name), row] as const),
+  ]);
+  return name => exact.get(name) ?? alike.get(nameKey(name));
 }
 
 /** The names of categories and rooms, by id. */

@@ -1,5 +1,8 @@
 export { importChanges } from './changes';
-export type { ExistingRecords } from './existing';
-export { SHEET_FIELDS, sheetLabel } from './fields';
+export { SHEET_FIELDS, sheetLabel, takesSeveral } from './columns/fields';
+export type { ExistingRecords, Household } from './existing';
 export { writeItemSheet } from './itemSheet';
-export { previewImport } from './preview';
+export { compareImport, previewImport, whyTooMany } from './preview';
+export { readImport } from './reading';
+export type { Spreadsheet } from './sheets/table';
+export { contrast, shownFields } from './spelling';

@@ -70,7 +70,7 @@ export const photoPicker: PhotoPicker = {
 
 export const documentPicker: DocumentPicker = {
   async pickSpreadsheet() {
-    const [file] = await chooseFiles('.csv,.tsv,.txt');
+    const [file] = await chooseFiles('');
     return file
       ? { uri: URL.createObjectURL(file), name: file.name, size: file.size }
       : null;

@@ -1,18 +1,16 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, scene } from '../scene';
 
-const SHEET = `Item,Category,Room,Qty,Price,Bought,Shop,Receipt kept
-Dining chair,Furniture,Kitchen,4,50,03/04/2024,Market,yes
-Cordless drill,Tools,Garage,1,89.90,11/06/2023,,no
-Navy striped sweater,Clothes,Bedroom,1,45,,,
-Red wool coat,Clothes,Bedroom,1,180,02/11/2022,,
-Upright piano with stool and a box of sheet music,Instruments,Living room,1,"12,400",,,
-Hall rug,Household,Hall,1,two hundred,,,
-Tent,Sports,Garage,1,140,,,
-`;
+/** A sheet for each of two rooms, with titles and totals, and a wish list. */
+const WORKBOOK = new URL('inventory.xlsx', import.meta.url);
+const LATER = 'Gear,Room,Price\nDining chair,Office,65\nTent,Storage,140\n';
 
 scene('import', async ({ page, phone, shot }) => {
   const tap = (name: string | RegExp): Promise<void> =>
     page.getByRole('button', { name }).click();
+  const choose = (name: string, bytes: Buffer): Promise<void> =>
+    phone.chooseFiles(() => tap('Choose a file'), [{ name, bytes }]);
 
   await phone.signIn();
   await phone.openTab('More');
@@ -22,15 +20,31 @@ scene('import', async ({ page, phone, shot }) => {
   await shot('import-offline');
   await phone.setOffline(false);
 
-  const file = { name: 'Home inventory.csv', bytes: Buffer.from(SHEET) };
-  await phone.chooseFiles(() => tap('Choose a file'), [file]);
+  await choose('Home inventory.xlsx', await readFile(WORKBOOK));
+  await tap('3 Apr 2024');
+  await shot('import-questions');
+  await tap('For one');
+  await tap(/2 of 3 sheets/);
+  await shot('import-sheets');
+  await tap('Done');
   await tap(/matched/);
+  await page.getByText(/^Leave out all/).scrollIntoViewIfNeeded();
   await shot('import-columns');
 
   await tap('Done');
-  await tap('3 Apr 2024');
-  await expect(page.getByText('6 to add, 1 left out')).toBeVisible();
-  await shot('import-preview');
-  await page.getByText('Show 1 more').scrollIntoViewIfNeeded();
+  await page.getByText(/^Paid .* in all/).scrollIntoViewIfNeeded();
   await shot('import-rows');
+  await tap(/^Dining chair/);
+  await shot('import-row');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await tap('Import 6 items');
+
+  await phone.openTab('More');
+  await tap(/^Import/);
+  await choose('More things.csv', Buffer.from(LATER));
+  await expect(page.getByText('Which column holds the names?')).toBeVisible();
+  await shot('import-names');
+  await tap(/^Gear/);
+  await expect(page.getByText('2 to decide')).toBeVisible();
+  await shot('import-near-matches');
 });

@@ -10,18 +10,19 @@ import { DEFINITIONS, mediaKeysOfRow } from '@almirah/core/records';
 import { ENTITIES, type Entity } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
+import { lackingPictures } from '../media/lacking';
 import type { RecordReader } from '../records/reader';
 
-import { readExisting } from './existing';
+import { readHousehold } from './household';
 
 const PAGE_ROWS = 1000;
 
-/** An entity's rows as a JSON array, noting the pictures that they use. */
+/** An entity's rows as a JSON array, noting what uses each picture. */
 async function* jsonOf(
   records: RecordReader,
   ownerId: string,
   entity: Entity,
-  keys: Set<string>,
+  users: Map<string, string>,
 ): AsyncGenerator<string> {
   let after: string | undefined;
   yield '[\n';
@@ -31,7 +32,10 @@ async function* jsonOf(
       after,
     });
     for (const row of page.data) {
-      mediaKeysOfRow(entity, row).forEach(key => keys.add(key));
+      const user = `the ${DEFINITIONS[entity].noun} ${'name' in row ? `“${row.name}”` : row.id}`;
+      for (const key of mediaKeysOfRow(entity, row)) {
+        if (!users.has(key)) users.set(key, user);
+      }
     }
     after = page.next ?? undefined;
     const lines = page.data.map(row => JSON.stringify(row)).join(',\n');
@@ -45,10 +49,11 @@ async function itemSheet(
   today: Day,
   files: Map<string, string>,
 ): Promise<string> {
-  const existing = await readExisting(records, ownerId);
+  const home = await readHousehold(records, ownerId);
+  const items = await records.all(ownerId, 'items');
   const histories = await records.histories(ownerId);
   return writeItemSheet(
-    { ...existing, items: sortByName(existing.items) },
+    { ...home, items: sortByName(items) },
     {
       'Current value': item => {
         const value = currentAmount(
@@ -73,9 +78,9 @@ async function itemSheet(
  * before it has gone out, so a slow phone costs no memory.
  */
 export async function exportArchive(
-  { records, media }: ServerContext,
+  { database, records, media }: ServerContext,
   ownerId: string,
-  today = localDay(),
+  { today = localDay(), unsent }: { today?: Day; unsent?: string },
 ): Promise<Readable> {
   // Exports are rare, and loading this takes a tenth of the idle memory.
   const { ZipArchive } = await import('archiver');
@@ -97,28 +102,41 @@ export async function exportArchive(
   }
 
   async function fill(): Promise<void> {
-    const keys = new Set<string>();
+    const users = new Map<string, string>();
     await add(
       'records/account.json',
       JSON.stringify(await records.user(ownerId)),
     );
     for (const entity of ENTITIES) {
-      const json = Readable.from(jsonOf(records, ownerId, entity, keys), {
+      const json = Readable.from(jsonOf(records, ownerId, entity, users), {
         objectMode: false,
       });
       await add(`records${DEFINITIONS[entity].route}.json`, json);
     }
 
     const files = new Map<string, string>();
-    for (const key of keys) {
+    const lacking = await lackingPictures(database.queries, ownerId);
+    const gaps = unsent ? [`${unsent} had not been sent from the phone.`] : [];
+    for (const [key, user] of users) {
       const picture = await media.find(ownerId, key);
-      if (!picture) continue;
+      if (!picture) {
+        gaps.push(`A picture or PDF of ${user} is missing (${key}).`);
+        continue;
+      }
+      if (lacking[key])
+        gaps.push(`A picture of ${user} is only a small copy (${key}).`);
       const folder = picture.format === 'pdf' ? 'pdfs' : 'pictures';
       const name = `${folder}/${key}.${picture.format}`;
       files.set(key, name);
       await add(name, picture.bytes);
     }
     await add('items.csv', await itemSheet(records, ownerId, today, files));
+    if (gaps.length > 0) {
+      await add(
+        'MISSING.txt',
+        ['This export is not complete.', '', ...gaps, ''].join('\r\n'),
+      );
+    }
     await archive.finalize();
   }
 

@@ -1,14 +1,19 @@
-import { isUtf8 } from 'node:buffer';
-
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { previewImport } from '@almirah/core/imports';
+import {
+  type Household,
+  previewImport,
+  readImport,
+  type Spreadsheet,
+} from '@almirah/core/imports';
 import { checked } from '@almirah/core/records';
 import {
   field,
   type ImportChoices,
   importChoicesSchema,
   importPreviewSchema,
+  importReadingSchema,
   MAX_IMPORT_MEGABYTES,
 } from '@almirah/core/schemas';
 
@@ -17,17 +22,17 @@ import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
 import { MULTIPART, readUpload } from '../http/upload';
 
-import { readExisting } from './existing';
 import { exportArchive } from './exportArchive';
+import { readHousehold } from './household';
 
 const tags = ['Import and export'];
 
-function textOf(bytes: Buffer): string {
-  if (isUtf8(bytes) && !bytes.includes(0))
-    return new TextDecoder().decode(bytes);
-  const message = 'This file is not UTF-8 text. Save it as “CSV UTF-8”.';
-  throw new HttpError(415, 'unsupported_type', message);
-}
+const IMPORT = {
+  tags,
+  description:
+    'Takes an .xlsx, CSV or TSV file. An optional text field `choices` holds JSON: `{sheets, hasHeadings, columns, dateOrder, amountsFor, matches}`.',
+  ...MULTIPART,
+};
 
 function choicesOf(json: unknown = '{}'): ImportChoices {
   let choices = json;
@@ -42,24 +47,52 @@ function choicesOf(json: unknown = '{}'): ImportChoices {
 export function registerTransferRoutes(api: Api, context: ServerContext): void {
   const { records } = context;
 
+  async function readRequest(request: FastifyRequest): Promise<{
+    file: Spreadsheet;
+    choices: ImportChoices;
+    home: Household;
+  }> {
+    const { bytes, fields } = await readUpload(request, MAX_IMPORT_MEGABYTES);
+    const choices = choicesOf(fields.choices);
+    // Imports are rare, so their libraries are not kept in memory until one comes.
+    const { openSpreadsheet } = await import('./spreadsheet');
+    const file = await openSpreadsheet(bytes);
+    return {
+      file,
+      choices,
+      home: await readHousehold(records, request.ownerId),
+    };
+  }
+
   api.post(
     '/imports/preview',
     {
       schema: {
-        tags,
-        summary: 'Say what importing a CSV or TSV would do, saving nothing',
-        description:
-          'An optional text field `choices` holds JSON: `{columns, dateOrder}`.',
-        ...MULTIPART,
+        ...IMPORT,
+        summary: 'Say what importing a spreadsheet would do, saving nothing',
         response: { 200: importPreviewSchema },
       },
     },
     async request => {
-      const { bytes, fields } = await readUpload(request, MAX_IMPORT_MEGABYTES);
-      const [text, choices] = [textOf(bytes), choicesOf(fields.choices)];
-      const { currency } = await records.user(request.ownerId);
-      const existing = await readExisting(records, request.ownerId);
-      return previewImport(text, { ...existing, currency }, choices);
+      const { file, choices, home } = await readRequest(request);
+      const items = await records.all(request.ownerId, 'items');
+      return previewImport(file, { ...home, items }, choices);
+    },
+  );
+
+  api.post(
+    '/imports/rows',
+    {
+      schema: {
+        ...IMPORT,
+        summary:
+          'Read the rows of a spreadsheet, for a client to compare with its own records',
+        response: { 200: importReadingSchema },
+      },
+    },
+    async request => {
+      const { file, choices, home } = await readRequest(request);
+      return readImport(file, home, choices);
     },
   );
 
@@ -70,7 +103,15 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
       schema: {
         tags,
         summary: 'Get a ZIP of every record and picture',
-        querystring: z.object({ today: field.day.optional() }),
+        querystring: z.object({
+          today: field.day.optional(),
+          unsent: field
+            .text(100)
+            .optional()
+            .describe(
+              'What the client has yet to send, for the ZIP to say that it lacks',
+            ),
+        }),
         response: {
           200: { content: { 'application/zip': { schema: z.unknown() } } },
         },
@@ -80,6 +121,6 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
       reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="almirah.zip"')
-        .send(await exportArchive(context, ownerId, query.today)),
+        .send(await exportArchive(context, ownerId, query)),
   );
 }

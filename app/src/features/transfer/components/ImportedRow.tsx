@@ -10,6 +10,7 @@ import type { ImportedItem } from '@almirah/core/schemas';
 import { type IconName, IconTile, Row } from '../../../components';
 import { useRows } from '../../../hooks';
 import { useServices } from '../../../services';
+import { QuantityMark } from '../../../shared/items';
 import { GarmentDrawing } from '../../../shared/pictures';
 import { makeStyles, radius, space } from '../../../theme';
 
@@ -20,6 +21,7 @@ function summaryOf({
   clothing,
   category,
   room,
+  place,
   purchaseDate,
 }: ImportedItem): string {
   if (changed) return `Changes ${listWords(changed, 'and').toLowerCase()}`;
@@ -28,13 +30,19 @@ function summaryOf({
       ? describeGarment({ ...clothing, type: clothing.type })
       : category,
     room,
+    place,
     purchaseDate && formatDay(purchaseDate),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-export function ImportedRow({ item }: { item: ImportedItem }): ReactElement {
+interface Props {
+  item: ImportedItem;
+  onPress(): void;
+}
+
+export function ImportedRow({ item, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { locale } = useServices().device;
   const { name, clothing, purchasePriceMinor: price, currency } = item;
@@ -45,6 +53,9 @@ export function ImportedRow({ item }: { item: ImportedItem }): ReactElement {
   return (
     <Row
       title={name}
+      titleIcon={<QuantityMark quantity={item.quantity ?? 1} />}
+      onPress={onPress}
+      chevron={false}
       subtitle={summaryOf(item)}
       leading={
         clothing?.type ? (

@@ -16,7 +16,7 @@ export function Introduction(): ReactElement {
       </Card>
       <Card
         label="Works with"
-        footer={`Save it as CSV or TSV, up to ${MAX_IMPORT_MEGABYTES} MB.`}
+        footer={`Excel (.xlsx), CSV or TSV, up to ${MAX_IMPORT_MEGABYTES} MB.`}
       >
         <Row
           icon="table"
@@ -34,7 +34,7 @@ export function Introduction(): ReactElement {
           icon="package-variant"
           hue="amber"
           title="An export"
-          subtitle="From Almirah or Homebox"
+          subtitle="From Almirah, Homebox, Sortly, Amazon, Goodreads or Discogs"
         />
       </Card>
     </>

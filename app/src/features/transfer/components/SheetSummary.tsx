@@ -1,25 +1,34 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { formatCount } from '@almirah/core/basics/text';
+import type { ImportPreview } from '@almirah/core/schemas';
 
 import { Card, Row } from '../../../components';
-import type { ReadSheet } from '../hooks/useSheetPreview';
 
 interface Props {
-  sheet: ReadSheet;
-  /** Whether a question must be answered before the counts mean anything. */
-  undecided: boolean;
+  name: string;
+  /** Left out while a question keeps the counts from meaning anything. */
+  preview: ImportPreview | undefined;
   onChange?(): void;
+  children: ReactNode;
 }
 
-function countsOf({ preview }: ReadSheet): string {
-  const { items, unchanged, problems } = preview;
+/** Every row of the file is in one of these. */
+function countsOf({
+  items,
+  unchanged,
+  problems,
+  nearMatches,
+  layoutRows,
+}: ImportPreview): string {
   const added = items.filter(({ action }) => action === 'add').length;
   return Object.entries({
     'to add': added,
     'to update': items.length - added,
+    'to decide': nearMatches.filter(({ answer }) => !answer).length,
     'here already': unchanged,
     'left out': problems.length,
+    [layoutRows.length === 1 ? 'not an item' : 'not items']: layoutRows.length,
   })
     .flatMap(([words, count]) =>
       count ? `${formatCount(count)} ${words}` : [],
@@ -28,9 +37,10 @@ function countsOf({ preview }: ReadSheet): string {
 }
 
 export function SheetSummary({
-  sheet,
-  undecided,
+  name,
+  preview,
   onChange,
+  children,
 }: Props): ReactElement {
   return (
     <Card>
@@ -38,13 +48,14 @@ export function SheetSummary({
         strong
         icon="file-table-outline"
         hue="teal"
-        title={sheet.name}
-        subtitle={undecided ? 'One question first' : countsOf(sheet)}
+        title={name}
+        subtitle={preview ? countsOf(preview) : 'Needs an answer first'}
         value={onChange && 'Change'}
         valueTone="accent"
         chevron={false}
         onPress={onChange}
       />
+      {children}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
 import { formatCount } from '@almirah/core/basics/text';
 
@@ -10,6 +10,10 @@ const MORE_ROWS = 50;
 interface Props<T> {
   label: string;
   footer?: string;
+  /** How many rows show at first. */
+  first?: number;
+  /** Rows to show above the list. */
+  children?: ReactNode;
   rows: readonly T[];
   renderRow(row: T): ReactElement;
 }
@@ -18,14 +22,17 @@ interface Props<T> {
 export function ShortList<T>({
   rows,
   renderRow,
+  first = FIRST_ROWS,
+  children,
   ...card
 }: Props<T>): ReactElement | null {
-  const [shown, setShown] = useState(FIRST_ROWS);
+  const [shown, setShown] = useState(first);
   if (rows.length === 0) return null;
   const next = Math.min(rows.length - shown, MORE_ROWS);
 
   return (
     <Card {...card}>
+      {children}
       {rows.slice(0, shown).map((row, position) => (
         <Fragment key={position}>{renderRow(row)}</Fragment>
       ))}

@@ -3,7 +3,11 @@ import { useState } from 'react';
 import { importChanges } from '@almirah/core/imports';
 import type { Change, ImportedItem } from '@almirah/core/schemas';
 
+import { useToast } from '../../../components';
 import { useAccount, useSave } from '../../../hooks';
+import { useServices } from '../../../services';
+
+import { existingIn } from './useImportPreview';
 
 /** Keeps each queued edit well under the 2 MB that Android can read back. */
 const EDIT_LENGTH = 300_000;
@@ -29,28 +33,34 @@ export function useSaveImport(): {
 } {
   const account = useAccount();
   const save = useSave();
+  const toast = useToast();
+  const { haptics } = useServices();
   const [progress, setProgress] = useState<number | null>(null);
+
+  async function saveAll(changes: Change[]): Promise<boolean> {
+    const edits = inEdits(changes);
+    let saved = true;
+    for (const [done, edit] of edits.entries()) {
+      setProgress(done / edits.length);
+      saved = await save(edit);
+      if (!saved) break;
+    }
+    setProgress(null);
+    return saved;
+  }
 
   async function saveImport(
     items: ImportedItem[],
     message: string,
   ): Promise<boolean> {
-    const { tables } = account.records();
-    const edits = inEdits(
-      importChanges(items, {
-        items: Object.values(tables.items),
-        categories: Object.values(tables.categories),
-        rooms: Object.values(tables.rooms),
-      }),
+    const { changes, undo } = importChanges(
+      items,
+      existingIn(account.records()),
     );
-    let saved = true;
-    for (const [done, changes] of edits.entries()) {
-      setProgress(done / edits.length);
-      saved = await save(changes, done === edits.length - 1 ? { message } : {});
-      if (!saved) break;
-    }
-    setProgress(null);
-    return saved;
+    if (!(await saveAll(changes))) return false;
+    haptics.succeed();
+    toast(message, { undo: () => saveAll(undo) });
+    return true;
   }
   return { progress, saveImport };
 }

@@ -12,22 +12,27 @@ import {
 } from '../../../components';
 import { useOfflineReason, useOnline } from '../../../hooks';
 import { ColumnsCard } from '../components/ColumnsCard';
-import { DateQuestion } from '../components/DateQuestion';
 import { Introduction } from '../components/Introduction';
+import { NearMatches } from '../components/NearMatches';
 import { Outcome } from '../components/Outcome';
+import { isUndecided, Questions } from '../components/Questions';
+import { SheetsRow } from '../components/SheetsRow';
 import { SheetSummary } from '../components/SheetSummary';
+import { useImportPreview } from '../hooks/useImportPreview';
 import { useSaveImport } from '../hooks/useSaveImport';
-import { useSheetPreview } from '../hooks/useSheetPreview';
+import { useSheetReading } from '../hooks/useSheetReading';
 
 export function ImportScreen(): ReactElement {
   const { navigate } = useNavigation();
   const online = useOnline();
-  const { sheet, reading, failure, pick, correct } = useSheetPreview();
+  const { sheet, busy, failure, pick, correct } = useSheetReading();
   const { progress, saveImport } = useSaveImport();
+  const { preview, tooMany, answer } = useImportPreview(sheet);
 
-  const items = sheet?.preview.items ?? [];
-  const question = sheet?.preview.dateQuestion;
-  const undecided = Boolean(question && !sheet.choices.dateOrder);
+  const items = preview?.items ?? [];
+  const undecided = sheet !== undefined && isUndecided(sheet);
+  const isHeldUp =
+    undecided || tooMany || preview?.nearMatches.some(match => !match.answer);
   const counted = plural(items.length, 'item');
 
   async function finish(): Promise<void> {
@@ -41,16 +46,16 @@ export function ImportScreen(): ReactElement {
   function mainAction(): ReactElement {
     if (progress !== null)
       return <ProgressBar label="Importing" value={progress} />;
-    if (undecided)
-      return <Button label="Import" disabled busy={reading} onPress={finish} />;
+    if (isHeldUp)
+      return <Button label="Import" disabled busy={busy} onPress={finish} />;
     if (items.length > 0)
       return (
-        <Button label={`Import ${counted}`} busy={reading} onPress={finish} />
+        <Button label={`Import ${counted}`} busy={busy} onPress={finish} />
       );
     return (
       <Button
         label={sheet ? 'Choose another file' : 'Choose a file'}
-        busy={reading}
+        busy={busy}
         disabled={!online}
         onPress={pick}
       />
@@ -60,8 +65,9 @@ export function ImportScreen(): ReactElement {
   const offlineReason = useOfflineReason(
     sheet ? 'make corrections' : 'read a spreadsheet',
   );
+  const error = failure ?? tooMany;
   const notice = online ? (
-    failure && <Banner tone="error" message={failure} />
+    error && <Banner tone="error" message={error} />
   ) : (
     <Banner icon="cloud-off-outline" message={offlineReason} />
   );
@@ -76,22 +82,29 @@ export function ImportScreen(): ReactElement {
         </Stack>
       }
     >
-      {sheet ? (
+      {sheet && preview ? (
         <>
           <SheetSummary
-            sheet={sheet}
-            undecided={undecided}
+            name={sheet.name}
+            preview={undecided ? undefined : preview}
             onChange={online ? pick : undefined}
+          >
+            {preview.sheets.length > 0 && (
+              <SheetsRow sheets={preview.sheets} onCorrect={correct} />
+            )}
+          </SheetSummary>
+          <Questions sheet={sheet} onAnswer={correct} />
+          <ColumnsCard
+            columns={preview.columns}
+            hasHeadings={preview.hasHeadings}
+            onCorrect={correct}
           />
-          {question && (
-            <DateQuestion
-              question={question}
-              answer={sheet.choices.dateOrder}
-              onAnswer={dateOrder => correct({ dateOrder })}
-            />
+          {!undecided && (
+            <>
+              <NearMatches matches={preview.nearMatches} onAnswer={answer} />
+              <Outcome {...preview} />
+            </>
           )}
-          <ColumnsCard columns={sheet.preview.columns} onCorrect={correct} />
-          {!undecided && <Outcome {...sheet.preview} />}
         </>
       ) : (
         <Introduction />
