@@ -84,14 +84,6 @@ export function flowing(points: Outline): Outline {
   );
 }
 
-/** A smooth loop through the points. */
-export function rounded(points: Outline): Outline {
-  return flowing([...points.slice(-1), ...points, ...points.slice(0, 2)]).slice(
-    FLOW_STEPS,
-    -FLOW_STEPS,
-  );
-}
-
 export interface Size {
   width: number;
   height: number;

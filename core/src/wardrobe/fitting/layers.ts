@@ -95,7 +95,7 @@ export function layersOf<Piece extends Described>(
   });
 }
 
-export interface Tuck<Piece> {
+interface Tuck<Piece> {
   top: Piece;
   /** Whether it goes in whatever the owner says, or if the owner says nothing. */
   always: boolean;

@@ -113,7 +113,9 @@ function sample(
 ): Omit<Swatch, 'pixelsPerCm'> {
   const isPrinted = pattern && pattern !== 'solid' && pattern !== 'graphic';
   const surface = isPrinted ? 'printed' : 'plain';
-  const points = cloth.mask.pointsWhere(() => true, SPACING);
+  const { mask } = cloth;
+  // A chain can pass between all the readings, so its highest point is added.
+  const points = [...mask.pointsWhere(() => true, SPACING), ...mask.rim(0, 0)];
   const colours = points.map(dabberOf(cloth, SPACING / 2));
   const readings = new Map(
     points.map((point, at) => [keyOf(...point), colours[at]!]),

@@ -45,7 +45,7 @@ const UNDERFOOT = {
 /** An arm is painted again from this many centimetres up its sleeve. */
 const UP_THE_SLEEVE = 8;
 
-export function onBothSides(outline: (side: Side) => Outline): Outline[] {
+function onBothSides(outline: (side: Side) => Outline): Outline[] {
   return SIDES.map(side => outline(side).map(point => onSide(side, point)));
 }
 

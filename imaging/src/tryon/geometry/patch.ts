@@ -72,10 +72,12 @@ export function outlineOf(shape: Patch): Outline {
   ];
 }
 
+const WITH_MARGIN = [-0.05, 1.05] as const;
+
 /** A frame with room for the soft edge of a cut-out that fills the patch. */
 export function outlineAround(shape: Patch): Outline {
   return outlineOf((across, down) =>
-    shape(lerp(-0.05, 1.05, across), lerp(-0.05, 1.05, down)),
+    shape(lerp(...WITH_MARGIN, across), lerp(...WITH_MARGIN, down)),
   );
 }
 

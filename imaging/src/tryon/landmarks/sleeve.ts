@@ -35,6 +35,8 @@ const FULLEST = 0.6;
 const ABOVE_CUFF = { direction: 0.55, width: 0.14 };
 /** The cuff is at this quantile of the sleeve's points, which leaves out stray threads. */
 const CUFF_END = 0.99;
+/** Shares of the way down between which its width is taken. */
+const NEAR_CUFF = [0.7, 0.9] as const;
 
 function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
   const [tip, top] = bodice.shoulder[side];
@@ -106,7 +108,7 @@ function measure(
     side * bodice.width[side](bodice.armpit),
     bodice.armpit,
   ];
-  const start = Math.min(measured(armpit, along), length * 0.9);
+  const start = Math.min(measured(armpit, along), length * NEAR_CUFF[1]);
   const inner = traced(share => {
     const down = square(lerp(start, length, share));
     let across = outer(down / length) + NARROWEST * chest;
@@ -120,7 +122,7 @@ function measure(
       share => at(share * length, outer(share)),
     ),
     length: length / chest,
-    width: mean([0.7, 0.9].map(share => inner(share) - outer(share))) / chest,
+    width: mean(NEAR_CUFF.map(share => inner(share) - outer(share))) / chest,
   };
 }
 

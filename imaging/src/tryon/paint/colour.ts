@@ -14,7 +14,6 @@ export function hex(colour: string): Packed {
   return Buffer.from(`${colour.slice(1)}ff`, 'hex').readInt32LE();
 }
 
-export const BLACK = hex('#000000');
 export const WHITE = hex('#ffffff');
 
 /** The sum of red, green and blue. */

@@ -30,7 +30,7 @@ import {
 import { tailorUpper } from './upper';
 
 /** The outfit's clothes, in the order that they are painted. */
-export interface Clothes {
+interface Clothes {
   linings: Ply[];
   /** What a necklace lies on, and the open layers that cover it. */
   inner: Ply[];

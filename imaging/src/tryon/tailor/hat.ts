@@ -21,7 +21,7 @@ const FROM_FRONT = 0.84;
 const INSET = 0.88;
 const UNDER_BRIM = 0.35;
 
-export interface Hat {
+interface Hat {
   behind: Ply[];
   inFront: Ply[];
   /** The level above which it leaves no room for hair. */

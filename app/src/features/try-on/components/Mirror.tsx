@@ -85,7 +85,7 @@ const useStyles = makeStyles(({ colours }) => ({
   mirror: {
     ...OVER_FIRST_ROW,
     flexGrow: 1,
-    minHeight: 300,
+    minHeight: 264,
     overflow: 'hidden',
     backgroundColor: colours.canvas,
   },

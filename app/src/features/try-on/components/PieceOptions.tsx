@@ -27,8 +27,8 @@ const FRONTS = [
   { value: 'open', label: 'Open' },
   { value: 'closed', label: 'Closed' },
 ];
-/** Two rows of chips, so that the figure keeps its size from tab to tab. */
-const PANEL_HEIGHT = 96;
+/** That of the swap strip, so that the figure keeps its size from tab to tab. */
+const PANEL_HEIGHT = 76;
 
 /** Swaps the selected piece, or corrects how it is worn. */
 export function PieceOptions({
