@@ -218,6 +218,20 @@ describe('shoes and accessories', { timeout: 60_000 }, () => {
     },
   );
 
+  test.each([
+    ['heels', [4, 13.5]],
+    ['sandals', [3.5, 9.6]],
+  ] as const)(
+    '%s do not take the colour of their insoles',
+    async (type, toes) => {
+      const picture = Buffer.from(
+        '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 60 100"><path d="M0 0h60v62H0Z" fill="#d11"/><path d="M0 62h60v38H0Z" fill="#1c1"/></svg>',
+      );
+      const look = await tryOn([{ type, picture }]);
+      expect(look.at(...onAnkle(buildOf(figureOf({})), 1)(toes))).toBe('green');
+    },
+  );
+
   test('narrow trousers go inside tall boots, and wide ones over them', async () => {
     const shin = async (fit: Fit) => {
       const look = await tryOn([

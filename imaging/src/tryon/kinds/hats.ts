@@ -111,9 +111,9 @@ export const HAT_CUTS: KindTable<HatCut> = {
       ],
     },
     'sun-hat': {
-      behind: [oval([0, 9], 19, 6)],
+      behind: [oval([0, 9.4], 16, 5)],
       parts: [
-        part(whole('M0 2 C8 2 16 4.6 19 8.8 C13 7 6 7.6 0 7.6'), {
+        part(whole('M0 2 C8 2 13.6 4.6 16 9.4 C12 7.6 6 7.6 0 7.6'), {
           roundness: 0.25,
         }),
         part(whole('M0 -3.4 C5.4 -3.4 8 -1 8.5 4.4 Q4.4 5.8 0 5.8'), {

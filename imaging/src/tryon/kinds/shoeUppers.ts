@@ -20,8 +20,8 @@ interface Upper extends Pick<Part<ShoeMaterial>, 'outlines' | 'marks'> {
   /** The top of the sole, and any heel that stands under it. */
   tread: Outline[];
   heel?: Part<ShoeMaterial>;
-  /** Whether a photo may show more of its lining than of itself. */
-  lowCut?: boolean;
+  /** What a photo may show more of than the upper itself. */
+  shows?: 'lining' | 'footbed';
 }
 
 /** From the heel, round the toe, to the outer side of the instep. */
@@ -38,7 +38,7 @@ const CLOSED = {
      C8.3 14.5 9.2 13.2 8.6 11.5 C7.4 9.6 3 6 -1 6`,
   ),
 } as const;
-const OPEN = { ...CLOSED, stance: 'flat' } as const;
+const OPEN = { ...CLOSED, stance: 'flat', shows: 'footbed' } as const;
 const HEELED = {
   stance: 'raised',
   tread: RAISED_TREAD,
@@ -92,14 +92,14 @@ export const SHOE_UPPERS = {
     ],
   },
   flat: {
-    lowCut: true,
+    shows: 'lining',
     ...CLOSED,
     outlines: path(
       `M-3.5 4.6 ${ROUND_TOE} C6.6 10 5.8 11.2 4 11.2 C1.6 11.2 -1.4 8.4 -3.5 4.6`,
     ),
   },
   mule: {
-    lowCut: true,
+    shows: 'lining',
     ...CLOSED,
     outlines: path(
       `M-1.6 10.6 C-0.4 13 3 14.9 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6
@@ -143,7 +143,7 @@ export const SHOE_UPPERS = {
     ),
   },
   pump: {
-    lowCut: true,
+    shows: 'lining',
     ...HEELED,
     outlines: path(
       `M-3.2 0.6 ${POINTED_TOE} C5.6 10.4 5.2 11.6 3.8 11.6 C1.2 11.4 -0.2 5.6 -3.2 0.6`,

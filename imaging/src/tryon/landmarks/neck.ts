@@ -53,18 +53,22 @@ const RARITY: Record<NecklineShape, number> = {
   v: 0.13,
 };
 
-/** The kind's collar, unless the outline shows a hood that it lacks, or lacks its hood. */
+/** The kind's collar, unless the outline shows a collar or hood that it lacks, or lacks its hood. */
 function collarOf(
   mask: Mask,
   { chest, shoulder }: Bodice,
   cut: UpperCut,
 ): Neck['collar'] {
-  if (cut.collar !== 'own' && cut.collar !== 'hood') return cut.collar;
+  const isKnit =
+    cut.collar === 'none' && cut.sleeves === 'usual' && cut.cuff === 'gathered';
+  if (!isKnit && cut.collar !== 'own' && cut.collar !== 'hood')
+    return cut.collar;
   const crown = quantile(
     spaced(-WIDTH.crew, WIDTH.crew, 13).map(x => mask.topAt(x * chest)),
     PAST_THE_HOOK,
   );
   const rise = (meanOfSides(side => shoulder[side][1]) - crown) / chest;
+  if (isKnit && rise < RISE.collar) return 'none';
   if (cut.collar === 'hood') return rise > RISE.collar ? 'hood' : 'own';
   const brow = meanOfSides(side =>
     mask.reachAt(side, crown + HOOD_BROW * chest),

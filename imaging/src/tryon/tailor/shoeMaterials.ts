@@ -31,6 +31,8 @@ const VIVID = 0.21;
 const NEAR_SIDE = 0.33;
 /** A dimmer patch at the top of a boot is the shine of its leather. */
 const GLARE = 360;
+/** Straps of their own colour are this unlike the footbed, and more than this share of the photo. */
+const STRAPS = { unlikeness: 2, share: 0.2 };
 /** Cells above the outline's lower edge where the sole is looked for. */
 const SOLE_HEIGHTS = [2, 4, 6];
 /** In 256ths: a leather sole's shade, and the white in laces and in a pale sole, which lay in shadow. */
@@ -61,14 +63,26 @@ const nearSide = perCloth((cloth: Cloth): Cloth => {
   return { ...cloth, mask: mask.where((x, y) => y >= highest(x)) };
 });
 
+/** In a sandal of two colours, the commoner is the footbed. */
+function strapsOnFootbed(
+  colours: Packed[],
+): Record<'upper' | 'sole', Packed> | null {
+  const sole = commonest(colours).colour;
+  const others = colours.filter(
+    colour => unlikeness(colour, sole) > STRAPS.unlikeness,
+  );
+  return others.length > STRAPS.share * colours.length
+    ? { sole, upper: commonest(others).colour }
+    : null;
+}
+
 export function materialsOf(
   piece: Piece,
   cut: ShoeCut,
 ): Record<ShoeMaterial, Material> & { isTwoTone: boolean } {
   const { mask } = piece.cloth;
-  const outside = upperOf(cut.upper).lowCut
-    ? nearSide(piece.cloth)
-    : piece.cloth;
+  const { shows } = upperOf(cut.upper);
+  const outside = shows === 'lining' ? nearSide(piece.cloth) : piece.cloth;
   const upper = swatchOf({ ...piece, cloth: outside }, PAIR);
   const dab = dabberOf(piece.cloth, 1 / 2);
   const columns = spaced(0, 1, 40).map(
@@ -104,5 +118,6 @@ export function materialsOf(
         ? fleece
         : (accent ?? upper.colour),
     laces: (second && sole) ?? tonal,
+    ...(shows === 'footbed' && strapsOnFootbed(all)),
   };
 }

@@ -92,6 +92,8 @@ const INTO_BOOTS = 0.6;
 const OVER_SHOE = 5;
 /** A leg that falls straight is this many centimetres rounder than the calf. */
 const STRAIGHT_LEG = 3.3;
+/** A cuffed leg narrows to less than this share of its width at the knee. */
+const CUFFED = 0.85;
 const SUIT = { fullness: 0.4, crease: { width: 0.5, gleam: 0.09 } };
 
 function halfOf(
@@ -270,7 +272,10 @@ export function tailorTrousers(
     }),
   );
 
-  const gathered = usualHem > LEVEL.shin && cut.cuff === 'gathered';
+  const gathered =
+    usualHem > LEVEL.shin &&
+    cut.cuff === 'gathered' &&
+    across('leg', MEASURED_AT.leg.at(-1)!) < CUFFED * across('leg', 0.5);
   const overShoe =
     usualHem > LEVEL.shin && !gathered
       ? OVER_SHOE * ramp(fullness(LEVEL.ankle), 0, INTO_BOOTS)
