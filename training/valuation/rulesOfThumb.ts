@@ -1,6 +1,6 @@
 import type { Market } from '../../core/src/records/estimate/resale';
 
-export type RuleOfThumb = readonly [
+type RuleOfThumb = readonly [
   start: number,
   yearly: number,
   levelsOffAt: number,
