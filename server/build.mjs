@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
@@ -11,10 +11,17 @@ const external = [
   ...['onnxruntime-node', 'sharp'],
 ];
 
+rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', worker: '@almirah/imaging/worker' },
+  entryPoints: {
+    main: 'src/main.ts',
+    side: 'src/side.ts',
+    worker: '@almirah/imaging/worker',
+  },
   outdir: 'dist',
   bundle: true,
+  // So that each process loads only the code and packages that it runs.
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

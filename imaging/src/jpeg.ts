@@ -3,12 +3,15 @@
 import sharp from 'sharp';
 
 import { padded, shrunk } from './raster/bitmap';
+import type { JpegWanted } from './types';
 
 /** A model that redraws a picture would copy its artefacts. */
 const FINE = { quality: 90 };
 
 /** As it is, or scaled down to a side for a model that only looks at it. */
-export function toJpeg(picture: Uint8Array, side?: number): Promise<Buffer> {
+export function toJpeg(input: JpegWanted): Promise<Buffer> {
+  if ('margin' in input) return centred(input.picture, input);
+  const { picture, side } = input;
   const opaque = sharp(picture).flatten({ background: 'white' });
   return side
     ? shrunk(opaque, side).jpeg().toBuffer()
@@ -16,7 +19,7 @@ export function toJpeg(picture: Uint8Array, side?: number): Promise<Buffer> {
 }
 
 /** A cut-out in the middle of a plain square. */
-export function centredJpeg(
+function centred(
   cutout: Uint8Array,
   square: { side: number; margin: number; background: string },
 ): Promise<Buffer> {

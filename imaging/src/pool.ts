@@ -1,23 +1,25 @@
-import pLimit from 'p-limit';
-
+import { Turns } from '@almirah/core/basics/turns';
 import type { CutoutBox } from '@almirah/core/schemas';
 
 import { ImagingError } from './error';
-import { isCutOut } from './raster/bitmap';
 import { keepingRecent } from './recent';
 import { recognise } from './recognition/recognise';
 import type { Sighting } from './recognition/sighting';
 import type { Weights } from './recognition/weights';
-import type { Imaging, TouchUps } from './types';
+import type { Caller, Imaging, TouchUps } from './types';
 import type { ToCut } from './worker';
 import { createWorker } from './workerProcess';
 
-/** Keeps the workers fed, though two jobs often wait for one reading. */
+/** Of one owner's. Keeps the workers fed, though two jobs often wait for one reading. */
 const MOST_RUNNING = 4;
 /** The last in the queue still gets its answer within the phone's timeout. */
 const MOST_WAITING = 64;
 /** A whole pile of photos, at a quarter of a megabyte each. */
 const READINGS_KEPT = 64;
+/** Twelve megapixels. More can take seconds, and hundreds of megabytes. */
+const USUAL_DECODED_BYTES = 50e6;
+const LARGE_IDLE_MS = 5000;
+const JPEG_FIRST_BYTE = 0xff;
 
 export interface ImagingOptions {
   /** Where `worker.ts` was built to. */
@@ -44,94 +46,135 @@ export function createImaging({
   const reader = createWorker(workerFile);
   const painter = createWorker(workerFile);
   const recogniser = createWorker(workerFile);
-  const queue = pLimit(MOST_RUNNING);
+  const decoder = createWorker(workerFile, 'decoder');
+  const largeDecoder = createWorker(workerFile, 'decoder', LARGE_IDLE_MS);
+  const workers = [reader, painter, recogniser, decoder, largeDecoder];
+  const turns = new Turns(MOST_RUNNING);
+  let jobs = 0;
 
   async function enqueue<Result>(
-    signal: AbortSignal | undefined,
-    job: () => Promise<Result>,
+    { ownerId = '', signal }: Caller = {},
+    job: (ownerId: string) => Promise<Result>,
   ): Promise<Result> {
-    if (queue.pendingCount >= mostWaiting) {
+    if (jobs >= mostWaiting) {
       const message = 'The server is busy with pictures. Try again shortly.';
       throw new ImagingError('busy', message);
     }
-    return queue(() => {
-      signal?.throwIfAborted();
-      return job();
-    });
+    jobs++;
+    return turns
+      .take(ownerId, () => {
+        signal?.throwIfAborted();
+        return job(ownerId);
+      })
+      .finally(() => jobs--);
   }
 
   // Naming a photo, cutting it out and touching it up run the network once.
   const read = keepingRecent(
     READINGS_KEPT,
-    (picture: Uint8Array, box?: CutoutBox) =>
-      reader.run('read', { picture, box }),
+    (picture, { ownerId, box }: { ownerId: string; box?: CutoutBox }) =>
+      reader.run(ownerId, 'read', { picture, box }),
   );
 
-  const look = keepingRecent(READINGS_KEPT, picture =>
-    recogniser.run('look', { picture, weightsFolder: weights.folder }),
+  const look = keepingRecent(READINGS_KEPT, (picture, ownerId: string) =>
+    recogniser.run(ownerId, 'look', { picture, weightsFolder: weights.folder }),
   );
 
-  async function sight(photo: Uint8Array): Promise<Sighting | null> {
+  async function sight(
+    ownerId: string,
+    photo: Uint8Array,
+  ): Promise<Sighting | null> {
     const state = weights.state();
     if (state.is !== 'fetching')
-      return state.is === 'ready' ? look(photo) : null;
+      return state.is === 'ready' ? look(photo, ownerId) : null;
     throw new ImagingError(
       'model_pending',
       `Almirah is still fetching what it needs to recognise things (${state.percent}%).`,
     );
   }
 
-  async function toCut(picture: Uint8Array, options: TouchUps): Promise<ToCut> {
+  async function toCut(
+    ownerId: string,
+    picture: Uint8Array,
+    options: TouchUps,
+  ): Promise<ToCut> {
     painter.wake();
-    const done = await isCutOut(picture);
-    const reading = done ? null : await read(picture, options.box);
+    const done =
+      picture[0] !== JPEG_FIRST_BYTE &&
+      (await painter.run(ownerId, 'isCutOut', picture));
+    const reading = done
+      ? null
+      : await read(picture, { ownerId, box: options.box });
     return { picture, reading, options };
   }
 
   /** A photo in which nothing is found is left to the drawing of its type. */
-  async function toWear(picture: Uint8Array): Promise<Uint8Array | null> {
-    const input = await toCut(picture, {});
+  async function toWear(
+    ownerId: string,
+    picture: Uint8Array,
+  ): Promise<Uint8Array | null> {
+    const input = await toCut(ownerId, picture, {});
     if (!input.reading) return picture;
-    const cutout = await painter.run('cut', input);
+    const cutout = await painter.run(ownerId, 'cut', input);
     return cutout && cutout.bytes;
   }
 
   return {
-    cutOut: (photo, options, signal) =>
-      enqueue(signal, async () =>
-        orRefuse(await painter.run('cut', await toCut(photo, options))),
+    render: (bytes, caller) =>
+      enqueue(caller, async ownerId => {
+        const usual = { bytes, mostBytes: USUAL_DECODED_BYTES };
+        return (
+          (await decoder.run(ownerId, 'render', usual)) ??
+          (await largeDecoder.run(ownerId, 'render', { bytes }))!
+        );
+      }),
+
+    toJpeg: (wanted, caller) =>
+      enqueue(caller, ownerId => decoder.run(ownerId, 'toJpeg', wanted)),
+
+    cutOut: (photo, options, caller) =>
+      enqueue(caller, async ownerId =>
+        orRefuse(
+          await painter.run(
+            ownerId,
+            'cut',
+            await toCut(ownerId, photo, options),
+          ),
+        ),
       ),
 
     recognisesAnything: () => weights.state().is !== 'missing',
 
-    recognise: (photo, signal) =>
-      enqueue(signal, async () => {
+    recognise: (photo, caller) =>
+      enqueue(caller, async ownerId => {
         const [sighting, { scores }] = await Promise.all([
-          sight(photo),
-          read(photo),
+          sight(ownerId, photo),
+          read(photo, { ownerId }),
         ]);
         return recognise(sighting, scores);
       }),
 
-    dress: (given, options, signal) =>
-      enqueue(signal, async () => {
+    dress: (given, options, caller) =>
+      enqueue(caller, async ownerId => {
         const pieces = await Promise.all(
           given.map(async piece => ({
             ...piece,
-            picture: piece.picture && (await toWear(piece.picture)),
+            picture: piece.picture && (await toWear(ownerId, piece.picture)),
           })),
         );
-        return painter.run('tryOn', { pieces, options });
+        return painter.run(ownerId, 'tryOn', { pieces, options });
       }),
 
-    makeSticker: (picture, { style, ...options }, signal) =>
-      enqueue(signal, async () => {
-        const input = await toCut(picture, options);
-        return orRefuse(await painter.run('sticker', { ...input, style }));
+    makeSticker: (picture, { style, ...options }, caller) =>
+      enqueue(caller, async ownerId => {
+        const input = await toCut(ownerId, picture, options);
+        return orRefuse(
+          await painter.run(ownerId, 'sticker', { ...input, style }),
+        );
       }),
 
     async close() {
-      await Promise.all([reader.close(), painter.close(), recogniser.close()]);
+      await Promise.all(workers.map(worker => worker.close()));
     },
   };
 }

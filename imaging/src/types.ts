@@ -9,6 +9,8 @@ import type {
   TryOnPiece,
 } from '@almirah/core/schemas';
 
+import type { Renditions } from './renditions';
+
 /** An encoded picture. */
 export interface Picture {
   bytes: Uint8Array;
@@ -49,32 +51,43 @@ export interface PieceToDress extends Omit<TryOnPiece, 'key'> {
   picture: Uint8Array | null;
 }
 
+/** With a margin, a cut-out is set in the middle of a plain square. */
+export type JpegWanted = { picture: Uint8Array } & (
+  { side?: number } | { side: number; margin: number; background: string }
+);
+
+export interface Caller {
+  /** Whose turn the work takes. */
+  ownerId?: string;
+  signal?: AbortSignal;
+}
+
 /**
  * Image work, run off the request thread behind a bounded queue. A picture
  * with transparency counts as cut out already; a photo is cut out first.
  */
 export interface Imaging {
+  /** Every size of an uploaded picture, or a refusal that says what is wrong. */
+  render(bytes: Uint8Array, caller?: Caller): Promise<Renditions>;
+  toJpeg(wanted: JpegWanted, caller?: Caller): Promise<Buffer>;
   cutOut(
     photo: Uint8Array,
     options: TouchUps,
-    signal?: AbortSignal,
+    caller?: Caller,
   ): Promise<Cutout>;
   /** False when the recogniser could not be had, and only clothes are known. */
   recognisesAnything(): boolean;
   /** Null for no belonging. It refuses while the recogniser is being fetched. */
-  recognise(
-    photo: Uint8Array,
-    signal?: AbortSignal,
-  ): Promise<Recognition | null>;
+  recognise(photo: Uint8Array, caller?: Caller): Promise<Recognition | null>;
   dress(
     pieces: PieceToDress[],
     options: TryOnOptions,
-    signal?: AbortSignal,
+    caller?: Caller,
   ): Promise<Picture>;
   makeSticker(
     picture: Uint8Array,
     options: StickerOptions,
-    signal?: AbortSignal,
+    caller?: Caller,
   ): Promise<Picture>;
   close(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-// What the pool's threads can be asked to do.
+// What the pool's workers can be asked to do.
 
 import type {
   CutoutBox,
@@ -13,6 +13,8 @@ import { lookAt, type Sighting } from './recognition/sighting';
 import { makeSticker } from './sticker/makeSticker';
 import { dress } from './tryon';
 import type { Cutout, Picture, PieceToDress, TouchUps } from './types';
+
+export { isCutOut } from './raster/bitmap';
 
 export interface ToCut {
   picture: Uint8Array;

@@ -6,7 +6,7 @@ import { ALPHA, decode, visibleArea } from '../src/raster/bitmap';
 import { drawnPhoto } from './drawnPhoto';
 import { startImaging } from './startImaging';
 
-const imaging = startImaging({ mostWaiting: 3 });
+const imaging = startImaging({ mostWaiting: 7 });
 afterAll(() => imaging.close());
 
 const jeans = await drawnPhoto({ type: 'jeans', colour: 'blue' });
@@ -101,6 +101,17 @@ describe('the queue', () => {
     await expect(imaging.cutOut(jeans.alone, {})).resolves.toBeDefined();
   });
 
+  test('lets an owner pass the jobs that another has waiting', async () => {
+    const finished = [];
+    await Promise.all(
+      [...Array(6).fill('busy'), 'other'].map(async ownerId => {
+        await imaging.render(jeans.photo, { ownerId });
+        finished.push(ownerId);
+      }),
+    );
+    expect(finished.indexOf('other')).toBe(1);
+  });
+
   test('fails its jobs, and not the server, when a worker cannot start', async () => {
     const broken = startImaging({
       workerFile: new URL('./missing.mjs', import.meta.url),
@@ -122,7 +133,7 @@ describe('the queue', () => {
 
   test('skips a job whose caller has gone', async () => {
     const caller = new AbortController();
-    const job = imaging.recognise(jeans.photo, caller.signal);
+    const job = imaging.recognise(jeans.photo, caller);
     caller.abort();
     await expect(job).rejects.toMatchObject({ name: 'AbortError' });
   });

@@ -9,34 +9,38 @@ import { Codes } from './auth/codes';
 import { createMailer } from './auth/mailer';
 import { requireSession } from './auth/sessions';
 import { registerSignInRoutes } from './auth/signInRoutes';
-import type { ServerContext } from './context';
-import { Allowances } from './db/allowances';
-import { Database } from './db/database';
+import {
+  type ContextOptions,
+  createContext,
+  type ServerContext,
+} from './context';
+import {
+  acceptHandOvers,
+  handOverAll,
+  handOverLargeWork,
+} from './fairness/handOver';
+import { SHARED_THREAD } from './fairness/largeWork';
+import { takeTurns } from './fairness/requestTurns';
+import type { SideServer } from './fairness/sideProcess';
 import { scheduleHousekeeping } from './housekeeping';
 import type { Api } from './http/api';
 import { type ApiOptions, createApi } from './http/createApi';
 import { tooManyRequests } from './http/errors';
 import { registerHealthRoute } from './http/health';
-import { DEFAULT_LIMITS, type Limits } from './limits';
-import { MediaFolder } from './media/folder';
-import { MediaLibrary } from './media/library';
-import { Quota } from './media/quota';
 import { registerMediaRoutes } from './media/routes';
-import { RecordReader } from './records/reader';
 import { registerRestRoutes } from './records/restRoutes';
 import { registerSyncRoutes } from './records/syncRoutes';
 import { registerTransferRoutes } from './transfer/routes';
 import { registerTripRoute } from './wardrobe/tripRoute';
 import { registerWorthBuyingRoute } from './wardrobe/worthBuyingRoute';
 
-export interface ServerOptions extends ApiOptions {
-  databaseUrl: string;
+export interface ServerOptions extends ApiOptions, ContextOptions {
   authSecret: string;
   smtpUrl: string;
   mailFrom: string;
-  mediaDir: string;
   ai: AiParts;
-  limits?: Partial<Limits>;
+  /** Without one, large requests run on the thread that answers the others. */
+  side?: SideServer;
   /** Who may sign up: addresses, `@domain`s or `*`. Left out, only the first. */
   signUp?: string[];
 }
@@ -47,7 +51,7 @@ const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 async function registerOwnerRoutes(
   api: Api,
   context: ServerContext,
-  ai: AiParts,
+  { ai, side }: Pick<ServerOptions, 'ai' | 'side'>,
 ): Promise<void> {
   requireSession(api, context.database.queries);
   await api.register(rateLimit, {
@@ -57,41 +61,34 @@ async function registerOwnerRoutes(
     errorResponseBuilder: () =>
       tooManyRequests('Too many requests. Try again in a minute.'),
   });
+  takeTurns(api);
+  if (side) handOverLargeWork(api, side, context.limits.atOnce);
 
   registerAccountRoutes(api, context);
   registerRestRoutes(api, context);
   registerSyncRoutes(api, context);
   registerMediaRoutes(api, context);
-  registerTransferRoutes(api, context);
   registerTripRoute(api, context);
   registerWorthBuyingRoute(api, context);
   registerAiRoutes(api, context, ai);
+  await api.register(async transfer => {
+    if (side) handOverAll(transfer);
+    registerTransferRoutes(transfer, context);
+  });
 }
 
 /** Migrates the database, and gives a server that is ready to `listen`. */
 export async function createServer(options: ServerOptions): Promise<Api> {
-  const { logger, trustProxy, mediaDir } = options;
+  const { logger, trustProxy, mediaDir, ai, side } = options;
   await mkdir(mediaDir, { recursive: true });
   await access(mediaDir, constants.W_OK);
 
   const api = await createApi({ logger, trustProxy });
-  const database = new Database(options.databaseUrl, api.log);
+  const limits = { ...(side && { atOnce: SHARED_THREAD }), ...options.limits };
+  const context = createContext({ ...options, limits }, ai.imaging, api.log);
+  const { database } = context;
   await database.migrate(MIGRATIONS);
   api.addHook('onClose', () => database.close());
-
-  const limits = { ...DEFAULT_LIMITS, ...options.limits };
-  const context: ServerContext = {
-    database,
-    limits,
-    records: new RecordReader(database.queries),
-    allowances: new Allowances(database.queries),
-    media: new MediaLibrary({
-      database,
-      folder: new MediaFolder(mediaDir),
-      quota: new Quota(database.queries, limits),
-      log: api.log,
-    }),
-  };
 
   scheduleHousekeeping(api, context);
   registerHealthRoute(api, context);
@@ -101,7 +98,19 @@ export async function createServer(options: ServerOptions): Promise<Api> {
     invited: options.signUp,
   });
   await api.register(signedIn =>
-    registerOwnerRoutes(signedIn, context, options.ai),
+    registerOwnerRoutes(signedIn, context, options),
   );
+  return api;
+}
+
+/** The owners' routes alone, for the requests that a server hands over. */
+export async function createSideServer({
+  ai,
+  ...options
+}: ServerOptions): Promise<Api> {
+  const api = await createApi({ logger: { level: 'error' } });
+  const context = createContext(options, ai.imaging, api.log);
+  acceptHandOvers(api);
+  await registerOwnerRoutes(api, context, { ai });
   return api;
 }

@@ -1,3 +1,5 @@
+import { UNBOUNDED } from './fairness/largeWork';
+
 export const GIGABYTE = 1e9;
 
 export const DEFAULT_LIMITS = {
@@ -19,6 +21,8 @@ export const DEFAULT_LIMITS = {
   receipts: 1_000_000,
   /** Ten times what a phone keeps. */
   journalBytes: 40_000_000,
+  /** Bounded only where there is a side server to hand larger work to. */
+  atOnce: UNBOUNDED,
 };
 
 export type Limits = typeof DEFAULT_LIMITS;

@@ -1,26 +1,15 @@
-import { z } from 'zod';
-
-import { createImaging, openWeights } from '@almirah/imaging';
-
-import { createAiProvider, readAiSettings } from './ai';
 import { createServer } from './createServer';
-import { readSettings } from './settings';
+import { createSideProcess } from './fairness/sideProcess';
+import { hostedOptions } from './hostedOptions';
+import { explain } from './settings';
 
 /** Time for requests under way to finish. Docker waits ten seconds. */
 const SHUTDOWN_GRACE_MS = 8000;
 
 async function start(): Promise<void> {
-  const { host, port, modelsDir, ...settings } = readSettings(process.env);
-  const { allowances, ...models } = readAiSettings(process.env);
-
-  const workerFile = new URL('./worker.js', import.meta.url);
-  const weights = openWeights(modelsDir);
-  const imaging = createImaging({ workerFile, weights });
-  const provider = createAiProvider(imaging, models);
-  const server = await createServer({
-    ...settings,
-    ai: { provider, imaging, allowances },
-  });
+  const { host, port, weights, ...options } = hostedOptions();
+  const side = createSideProcess(new URL('./side.js', import.meta.url));
+  const server = await createServer({ ...options, side });
 
   async function stop(signal: string): Promise<void> {
     server.log.info({ signal }, 'Shutting down');
@@ -30,17 +19,11 @@ async function start(): Promise<void> {
     // A connection that was busy just now would be kept alive once it is done.
     setInterval(() => server.server.closeIdleConnections(), 100).unref();
     await server.close();
-    await imaging.close();
+    await options.ai.imaging.close();
   }
   process.once('SIGTERM', stop).once('SIGINT', stop);
   void weights.fetch(server.log);
   await server.listen({ host, port });
-}
-
-function explain(error: NodeJS.ErrnoException): string {
-  return error instanceof z.ZodError
-    ? `Some settings are wrong.\n${z.prettifyError(error)}`
-    : error.message || String(error.code);
 }
 
 start().catch(error => {

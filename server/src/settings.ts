@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { ServerOptions } from './createServer';
 import { DEFAULT_LIMITS, GIGABYTE } from './limits';
 
-interface Settings extends Omit<ServerOptions, 'ai'> {
+export interface Settings extends Omit<ServerOptions, 'ai'> {
   host: string;
   port: number;
   modelsDir?: string;
@@ -79,4 +79,10 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     limits: { storageBytes: env.STORAGE_LIMIT_GB * GIGABYTE },
     logger: { level: env.LOG_LEVEL },
   };
+}
+
+export function explain(error: NodeJS.ErrnoException): string {
+  return error instanceof z.ZodError
+    ? `Some settings are wrong.\n${z.prettifyError(error)}`
+    : error.message || String(error.code);
 }

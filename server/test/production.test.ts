@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -10,7 +11,7 @@ import { create, newId } from '@almirah/core/records';
 
 import { drawnPhoto } from '../../imaging/test/drawnPhoto';
 
-import { editOf, request, signIn } from './support/client';
+import { editOf, fileForm, request, signIn } from './support/client';
 import { createDatabase, query } from './support/database';
 import { filesOf, plainPicture } from './support/fixtures';
 import { startMailbox } from './support/mailbox';
@@ -80,11 +81,11 @@ test('wrong settings stop it, and each is named', async () => {
 });
 
 test('the build holds nothing from dev/ or test/', async () => {
-  const built = await readFile(
-    new URL('../dist/main.js', import.meta.url),
-    'utf8',
+  const dist = new URL('../dist/', import.meta.url);
+  const built = await Promise.all(
+    (await readdir(dist)).map(name => readFile(new URL(name, dist))),
   );
-  const sources = built.match(/^\/\/ \S+\.ts$/gm);
+  const sources = built.join('\n').match(/^\/\/ \S+\.ts$/gm);
   expect(sources).toContain('// src/main.ts');
   expect(
     sources.filter(
@@ -102,6 +103,80 @@ test('it runs its network, with the telemetry of ONNX Runtime off', async () => 
   // Telemetry keeps a device id and its queue in the home folder.
   const files = await readdir(settings.HOME, { recursive: true });
   expect(files.filter(file => file.includes('onnxruntime'))).toEqual([]);
+});
+
+/** The id of the server's child process that runs this file. */
+const childRunning = file =>
+  Number(execFileSync('pgrep', ['-P', server.pid, '-f', file]));
+
+test('large work is done by another process, while everyone else is answered', async () => {
+  const [owner, other] = [
+    await signIn(server.url, mailbox),
+    await signIn(server.url, mailbox),
+  ];
+  const { id: categoryId } = await owner.add('/categories', { name: 'Stock' });
+  const fields = {
+    name: 'Lamp',
+    categoryId,
+    purchasePriceMinor: 500,
+    purchaseDate: '2020-01-01',
+  };
+  await owner.send(Array.from({ length: 1600 }, () => create('items', fields)));
+
+  const side = childRunning('side.js');
+  process.kill(side, 'SIGSTOP');
+  const months = ['2021-01-01', '2021-02-01'].map(today =>
+    editOf([{ op: 'recordMonth' }], { today }),
+  );
+  const large = [
+    owner.delete(`/categories/${categoryId}`),
+    owner.post('/sync', { sentAt: new Date(), edits: months }),
+    owner.post('/imports/preview', fileForm('Name\nRug')),
+    owner.get('/export'),
+  ];
+  const small = async () => (
+    await other.add('/rooms', { name: 'Attic' }),
+    owner.pull()
+  );
+  const first = await Promise.race([...large, small()]).finally(() =>
+    process.kill(side, 'SIGCONT'),
+  );
+  expect(Object.keys(first.tables.items)).toHaveLength(1600);
+
+  const answers = await Promise.all(large);
+  expect(answers.map(({ status }) => status)).toEqual([204, 200, 200, 200]);
+  expect(answers[3].headers.get('content-type')).toBe('application/zip');
+  const [{ id }] = await owner.rows('/items');
+  expect(await owner.rows(`/value-points?itemId=${id}`)).toHaveLength(2);
+
+  // Node aborts when its heap is full.
+  const room = create('rooms', { name: 'Loft' });
+  const { outcome, release } = await holdAt('rooms', () =>
+    owner.send([room, { op: 'recordMonth' }]),
+  );
+  process.kill(side, 'SIGABRT');
+  expect((await outcome).message).toMatch(/^422.*smaller parts/);
+  await release();
+  expect((await owner.get('/export')).status).toBe(200);
+});
+
+test("one owner's flood of writes holds one connection, and all are answered", async () => {
+  const [owner, other] = [
+    await signIn(server.url, mailbox),
+    await signIn(server.url, mailbox),
+  ];
+  const { outcome, release } = await holdAt('rooms', () =>
+    Promise.all(
+      Array.from({ length: 30 }, (_, n) =>
+        owner.add('/rooms', { name: `Room ${n}` }),
+      ),
+    ),
+  );
+  expect((await other.post('/items', { name: 'Lamp' })).status).toBe(201);
+  const waiting = `select 1 ${OTHERS} and wait_event_type = 'Lock'`;
+  expect(await query(database.url, waiting)).toHaveLength(1);
+  await release();
+  expect(await outcome).toHaveLength(30);
 });
 
 test('killed during a sync, it keeps none of the batch and then takes it once', async () => {

@@ -62,7 +62,7 @@ export const cutoutResponseSchema = z.object({
 });
 export type CutoutResponse = z.infer<typeof cutoutResponseSchema>;
 
-/** A stroke as an SVG path in a photo's pixels, alike on phone and server. */
+/** A stroke as an SVG path in a photo's pixels. */
 export function strokeShape(
   { points, radius }: Stroke,
   { width, height }: { width: number; height: number },

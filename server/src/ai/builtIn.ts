@@ -33,9 +33,9 @@ export function createBuiltInProvider(imaging: Imaging): AiProvider {
       imageModel: false,
     }),
 
-    async identify({ photo, categories }, { signal }) {
+    async identify({ photo, categories }, job) {
       if (!photo) throw declined('Naming a thing from its barcode');
-      const seen = await imaging.recognise(photo, signal);
+      const seen = await imaging.recognise(photo, job);
       return { ...fromRecognition(seen, categories), source };
     },
 
@@ -59,15 +59,15 @@ export function createBuiltInProvider(imaging: Imaging): AiProvider {
       };
     },
 
-    async tryOn({ pieces, options, generate }, { signal }) {
+    async tryOn({ pieces, options, generate }, job) {
       if (generate) throw declined('A try-on photo');
-      const { bytes } = await imaging.dress(pieces, options, signal);
+      const { bytes } = await imaging.dress(pieces, options, job);
       return { bytes, source };
     },
 
-    async sticker({ picture, options, generate }, { signal }) {
+    async sticker({ picture, options, generate }, job) {
       if (generate) throw declined('A generated sticker');
-      const { bytes } = await imaging.makeSticker(picture, options, signal);
+      const { bytes } = await imaging.makeSticker(picture, options, job);
       return { bytes, source };
     },
   };

@@ -30,10 +30,13 @@ export function createAiProvider(
     }),
     ...(text && {
       async identify(input, job) {
-        if (!input.photo) return identify(text, input, job);
+        if (!input.photo) return identify(text, imaging, input, job);
         const seen = await builtIn.identify(input, job);
         if (seen.draft.kindId && seen.draft.clothing) return seen;
-        return withModelsAnswer(seen, await identify(text, input, job));
+        return withModelsAnswer(
+          seen,
+          await identify(text, imaging, input, job),
+        );
       },
       value: (subject, job) => value(text, subject, job),
       chat: (input, job) => chat(text, input, job),

@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 
 import type { ServerContext } from '../context';
 import { DAY_SECONDS } from '../db/sql';
-import { HttpError } from '../http/errors';
+import { cancelled, HttpError } from '../http/errors';
 
 import type { Job } from './provider';
 import type { Allowances, ModelKind } from './settings';
@@ -16,9 +16,7 @@ function usedUp(who: string, kind: ModelKind): HttpError {
 
 function whileWaiting({ raw }: FastifyReply): AbortSignal {
   const controller = new AbortController();
-  // 499 is nginx's status for this. It only ever reaches the log.
-  const cancel = (): void =>
-    controller.abort(new HttpError(499, 'cancelled', 'Nobody was waiting.'));
+  const cancel = (): void => controller.abort(cancelled());
   if (raw.destroyed) cancel();
   raw.once('close', () => {
     if (!raw.writableEnded) cancel();
@@ -33,6 +31,7 @@ export function startJob(
 ): Job {
   const { ownerId } = reply.request;
   return {
+    ownerId,
     signal: whileWaiting(reply),
 
     async spend(kind) {

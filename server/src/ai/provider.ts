@@ -21,6 +21,7 @@ import type { ModelKind } from './settings';
 
 /** One request by one owner. */
 export interface Job {
+  ownerId: string;
   /** Aborts when the phone stops waiting. */
   signal: AbortSignal;
   /** Counts a model call, and throws once the day's allowance is used. */

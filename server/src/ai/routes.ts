@@ -30,7 +30,7 @@ import { readToTryOn } from './tryOnPictures';
 
 export interface AiParts {
   provider: AiProvider;
-  /** Makes the cut-outs, which no provider replaces. */
+  /** Reads uploads and makes the cut-outs, which no provider replaces. */
   imaging: Imaging;
   allowances?: Allowances;
 }
@@ -90,7 +90,7 @@ export function registerAiRoutes(
     described('Cut a thing out', cutoutRequestSchema, cutoutResponseSchema),
     async ({ ownerId, body: { key, ...options } }, reply) => {
       const photo = await media.read(ownerId, key);
-      const cutout = await imaging.cutOut(photo, options, job(reply).signal);
+      const cutout = await imaging.cutOut(photo, options, job(reply));
       const saved = await media.save(ownerId, cutout.bytes);
       return { ...saved, turn: cutout.turn };
     },

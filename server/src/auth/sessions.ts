@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { and, eq, gt, sql } from 'drizzle-orm';
 
+import { Turns } from '@almirah/core/basics/turns';
 import { ACCOUNT_DELETED } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
@@ -73,6 +74,9 @@ export function requireSession(api: Api, queries: Queries): void {
     )
     .prepare('find_session');
 
+  // A flood from one phone would otherwise fill the pool's queue.
+  const turns = new Turns(2);
+
   api.decorateRequest('ownerId', '');
   api.decorateRequest('tokenHash', '');
   api.addHook('onRequest', async request => {
@@ -80,7 +84,9 @@ export function requireSession(api: Api, queries: Queries): void {
     if (!bearer?.[1]) throw signedOut();
 
     const tokenHash = hashToken(bearer[1]);
-    const [session] = await findSession.execute({ tokenHash });
+    const [session] = await turns.take(tokenHash, () =>
+      findSession.execute({ tokenHash }),
+    );
     if (!session) throw await whyEnded(queries, tokenHash);
     if (session.stale) {
       await queries

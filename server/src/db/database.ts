@@ -19,7 +19,7 @@ export class Database {
   private readonly pool: pg.Pool;
   private readonly connections = new WeakMap<pg.PoolClient, Queries>();
 
-  constructor(url: string, log: FastifyBaseLogger) {
+  constructor(url: string, log: Pick<FastifyBaseLogger, 'warn'>) {
     this.pool = new pg.Pool({
       connectionString: url,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

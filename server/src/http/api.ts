@@ -19,5 +19,7 @@ declare module 'fastify' {
     tokenHash: string;
     /** When its headers came in, in milliseconds since 1970. */
     arrivedAt: number;
+    /** A JSON body, as it came. */
+    bodyText: string;
   }
 }

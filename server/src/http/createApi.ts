@@ -1,7 +1,10 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyServerOptions } from 'fastify';
+import Fastify, {
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 import {
   jsonSchemaTransform,
   type ZodTypeProvider,
@@ -35,6 +38,25 @@ const describeRoute: typeof jsonSchemaTransform = route =>
     },
   });
 
+/** Parses JSON bodies, unless `objection` gives an error for a request's text. */
+export function acceptJson(
+  api: Api,
+  objection?: (request: FastifyRequest) => Error | undefined,
+): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.removeContentTypeParser('application/json');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      request.bodyText = text;
+      const error = objection?.(request) ?? null;
+      // Many clients name JSON as the type even of a DELETE that has no body.
+      return text && !error ? parse(request, text, done) : done(error);
+    },
+  );
+}
+
 /** A server with validation, error answers and OpenAPI, but no routes yet. */
 export async function createApi(options: ApiOptions): Promise<Api> {
   const api = Fastify({
@@ -54,20 +76,13 @@ export async function createApi(options: ApiOptions): Promise<Api> {
   // Rows were checked on their way in. Response schemas type and document.
   api.setSerializerCompiler(() => data => JSON.stringify(data));
 
-  // Many clients name JSON as the type even of a DELETE that has no body.
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) =>
-      body ? parseJson(request, body, done) : done(null),
-  );
-
+  acceptJson(api);
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'There is no such route');
   });
   api.decorateRequest('arrivedAt', 0);
+  api.decorateRequest('bodyText', '');
   api.addHook('onRequest', async (request, reply) => {
     request.arrivedAt = Date.now();
     // A phone's HTTP cache would keep private data after sign-out.

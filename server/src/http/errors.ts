@@ -33,6 +33,11 @@ export function signedOut(): HttpError {
   return new HttpError(401, 'unauthorised', 'Sign in again to continue');
 }
 
+/** 499 is nginx's status for this. It only ever reaches the log. */
+export function cancelled(): HttpError {
+  return new HttpError(499, 'cancelled', 'Nobody was waiting.');
+}
+
 export function refusalOf({ code, message, fields }: Refusal): Refusal {
   return { code, message, fields };
 }

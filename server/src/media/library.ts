@@ -7,12 +7,17 @@ import {
   type PictureSize,
   type UploadResponse,
 } from '@almirah/core/schemas';
-import { type Format, formatOf } from '@almirah/imaging';
+import {
+  type Format,
+  formatOf,
+  type Imaging,
+  ImagingError,
+} from '@almirah/imaging';
 
 import type { Database } from '../db/database';
 import { erasures, media } from '../db/schema';
 import { given, statement } from '../db/sql';
-import { loggable, signedOut } from '../http/errors';
+import { HttpError, loggable, signedOut } from '../http/errors';
 
 import type { MediaFolder } from './folder';
 import { noteLost, standInSideOf } from './lacking';
@@ -22,8 +27,9 @@ import { type Renditions, renditionsOf } from './renditions';
 interface LibraryParts {
   database: Database;
   folder: MediaFolder;
+  imaging: Imaging;
   quota: Quota;
-  log: FastifyBaseLogger;
+  log: Pick<FastifyBaseLogger, 'error'>;
 }
 
 interface StoredPicture extends UploadResponse {
@@ -38,6 +44,13 @@ function rowOf(ownerId: string | SQL, key: string | SQL): SQL | undefined {
 function sideOf(picture: Renditions | null): number {
   if (picture?.isPdf) return PICTURE_SIDES.full;
   return picture ? Math.max(picture.width, picture.height) : 0;
+}
+
+/** A worker that is busy, or has died, says nothing of the file. */
+function ifDamaged(error: Error): null {
+  const refused = error instanceof ImagingError && error.code !== 'busy';
+  if (refused || error instanceof HttpError) return null;
+  throw error;
 }
 
 const selectStored = statement(queries =>
@@ -100,7 +113,7 @@ export class MediaLibrary {
     if (isWhole) return { key: row.key, width: row.width, height: row.height };
 
     return quota.spend(ownerId, async () => {
-      const offered = await renditionsOf(bytes);
+      const offered = await this.render(ownerId, bytes);
       await quota.checkRoom(ownerId, offered.byteCount, row ? 'lost' : 'new');
       key ??= newId();
       const { width, height } = row
@@ -170,6 +183,13 @@ export class MediaLibrary {
     );
   }
 
+  private render(ownerId: string, upload: Uint8Array): Promise<Renditions> {
+    const { imaging } = this.parts;
+    return renditionsOf(upload, picture =>
+      imaging.render(picture, { ownerId }),
+    );
+  }
+
   /** Keeps the larger of a phone's copy and whatever is on the disk. */
   private mend(
     ownerId: string,
@@ -187,7 +207,8 @@ export class MediaLibrary {
         .for('update');
       const onDisk = await folder.read(ownerId, key, 'full');
       // A damaged file is as good as none.
-      const held = onDisk && (await renditionsOf(onDisk).catch(() => null));
+      const held =
+        onDisk && (await this.render(ownerId, onDisk).catch(ifDamaged));
       const best = sideOf(offered) > sideOf(held) ? offered : held;
       if (!best || locked.length === 0) return null;
 

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit/math';
 
 import { MAX_PDF_BYTES, PDF_TOO_LARGE } from '@almirah/core/schemas';
-import { render } from '@almirah/imaging';
+import type { Renditions as Sizes } from '@almirah/imaging';
 
 import { HttpError } from '../http/errors';
 
-export type Renditions = Awaited<ReturnType<typeof render>> & {
+export type Renditions = Sizes & {
   isPdf: boolean;
   byteCount: number;
 };
@@ -15,7 +15,10 @@ const PDF_HEADER = /^\s*%PDF-/;
 const HEADER_BYTES = 1024;
 
 /** The files to store for an upload. A PDF is never opened, and stays as it came. */
-export async function renditionsOf(upload: Uint8Array): Promise<Renditions> {
+export async function renditionsOf(
+  upload: Uint8Array,
+  render: (picture: Buffer) => Promise<Sizes>,
+): Promise<Renditions> {
   const bytes = Buffer.from(upload.buffer, upload.byteOffset, upload.length);
   if (!PDF_HEADER.test(bytes.toString('utf8', 0, HEADER_BYTES))) {
     const picture = await render(bytes);

@@ -6,6 +6,10 @@ import type { ItemHistory, ValueSource } from '@almirah/core/schemas';
 import type { Queries } from '../db/database';
 import { usageEvents as uses, valuePoints as points } from '../db/schema';
 import { among } from '../db/sql';
+import { within } from '../fairness/largeWork';
+
+/** So many value points take as long to read as an item. */
+const POINTS_PER_ROW = 8;
 
 /**
  * Histories by item id, packed by the database. Without `itemIds` it gives
@@ -14,6 +18,7 @@ import { among } from '../db/sql';
 export async function readHistories(
   queries: Queries,
   ownerId: string,
+  mostRows: number,
   itemIds?: string[],
 ): Promise<Record<string, ItemHistory>> {
   const histories: Record<string, ItemHistory> = {};
@@ -56,7 +61,9 @@ export async function readHistories(
     })
     .from(points)
     .where(and(wanted(points), ne(points.source, 'depreciation')))
-    .orderBy(points.at, points.updatedAt, points.id);
+    .orderBy(points.at, points.updatedAt, points.id)
+    .limit(mostRows * POINTS_PER_ROW + 1);
+  within(mostRows * POINTS_PER_ROW, estimates);
 
   const months = itemIds ? await monthly : [];
   for (const { itemId, ...packed } of [...used, ...months]) {

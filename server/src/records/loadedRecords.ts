@@ -19,6 +19,7 @@ import {
 import type { Queries } from '../db/database';
 import { ledger, media, type RowCounts } from '../db/schema';
 import { among, given, statement } from '../db/sql';
+import type { Bounds } from '../fairness/largeWork';
 
 import { Loader } from './loader';
 import {
@@ -49,7 +50,7 @@ const selectPictures = statement(queries =>
 export class LoadedRecords implements RecordSource {
   readonly user: User;
   readonly settingsClocks: Clocks;
-  readonly loader = new Loader();
+  readonly loader: Loader;
 
   private readonly queries: Queries;
   private readonly rows = new Map<Entity, Map<string, Row>>();
@@ -57,8 +58,11 @@ export class LoadedRecords implements RecordSource {
   private readonly index = new ReferenceIndex();
   private readonly lines = new Map<string, LedgerLine>();
   private readonly pictures = new Map<string, Presence>();
+  private rowsLeft: number;
 
-  constructor(queries: Queries, owner: Owner) {
+  constructor(queries: Queries, owner: Owner, bounds: Bounds) {
+    this.loader = new Loader(bounds.milliseconds);
+    this.rowsLeft = bounds.rows;
     this.queries = queries;
     this.user = userOf(owner);
     this.settingsClocks = owner.settingsClocks;
@@ -185,7 +189,9 @@ export class LoadedRecords implements RecordSource {
       this.user.id,
       entity,
       selection,
+      this.rowsLeft,
     );
+    this.rowsLeft -= rows.length;
     const loaded = this.rows.get(entity) ?? new Map<string, Row>();
     this.rows.set(entity, loaded);
     for (const row of rows) {

@@ -1,3 +1,5 @@
+import { LargeWork } from '../fairness/largeWork';
+
 type Load = (keys: string[]) => Promise<void>;
 
 /**
@@ -11,9 +13,16 @@ export class Loader {
     string,
     { keys: Set<string>; load: Load }
   >();
+  private readonly mostMilliseconds: number;
+  private deadline = Infinity;
+
+  constructor(mostMilliseconds: number) {
+    this.mostMilliseconds = mostMilliseconds;
+  }
 
   /** Whether `key` is loaded for this kind of read. If not, it will be. */
   has(kind: string, key: string, load: Load): boolean {
+    if (performance.now() > this.deadline) throw new LargeWork();
     if (this.loaded.get(kind)?.has(key)) return true;
     const missed = this.missed.get(kind) ?? { keys: new Set<string>(), load };
     missed.keys.add(key);
@@ -25,11 +34,14 @@ export class Loader {
   async run<T>(work: () => T): Promise<T> {
     for (;;) {
       await this.loadMissed();
+      this.deadline = performance.now() + this.mostMilliseconds;
       try {
         const result = work();
         if (this.missed.size === 0) return result;
       } catch (error) {
-        if (this.missed.size === 0) throw error;
+        if (this.missed.size === 0 || error instanceof LargeWork) throw error;
+      } finally {
+        this.deadline = Infinity;
       }
     }
   }

@@ -3,7 +3,8 @@ import { and, count, eq, gt } from 'drizzle-orm';
 import { SYNC_VERSION } from '@almirah/core/records';
 import { type PullResponse, TABLE_ENTITIES } from '@almirah/core/schemas';
 
-import type { Database, Queries } from '../db/database';
+import type { ServerContext } from '../context';
+import type { Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
 import { given, statement } from '../db/sql';
 import { signedOut } from '../http/errors';
@@ -59,6 +60,7 @@ async function changesAfter(
   queries: Queries,
   ownerId: string,
   since: number,
+  mostRows: number,
 ): Promise<Changes & { revision: number }> {
   const lines = await selectUnseen(queries, { ownerId, since });
 
@@ -83,7 +85,9 @@ async function changesAfter(
 
   const itemIds = idsOf('history', false);
   const history =
-    itemIds.length > 0 ? await readHistories(queries, ownerId, itemIds) : {};
+    itemIds.length > 0
+      ? await readHistories(queries, ownerId, mostRows, itemIds)
+      : {};
   const last = lines.at(-1)?.revision ?? since;
   const [{ remaining } = NO_CHANGES] =
     lines.length < PAGE_CHANGES
@@ -115,7 +119,7 @@ async function lastPage(
 
 /** The next page of changes after a cursor. */
 export async function pull(
-  database: Database,
+  { database, limits }: ServerContext,
   ownerId: string,
   held?: string,
 ): Promise<PullResponse> {
@@ -130,6 +134,7 @@ export async function pull(
       queries,
       ownerId,
       since,
+      limits.atOnce.rows,
     );
     const more = changes.remaining > 0;
     const next = more && (await readCursor(queries, ownerId, revision));

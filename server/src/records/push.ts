@@ -147,18 +147,18 @@ function applyAll(
   return { draft, results, times, applied: [...applied.values()] };
 }
 
-/** Applies a phone's queued edits in one transaction, each at most once ever. */
-export function push(
+/** Applies edits in one transaction, each at most once ever. */
+function pushTogether(
   context: ServerContext,
   { ownerId, tokenHash, arrivedAt }: Sender,
-  { sentAt, after, edits }: PushRequest,
+  { sentAt, after }: PushRequest,
+  received: Received[],
 ): Promise<PushResponse> {
   const behind = arrivedAt - Date.parse(sentAt);
-  const received = receive(edits);
   const valid = received.flatMap(({ edit }) =>
     edit instanceof EditError ? [] : edit,
   );
-  const ids = edits.map(({ id }) => id);
+  const ids = received.map(({ sent }) => sent.id);
   const version = SYNC_VERSION;
 
   return inWorkspace(context, ownerId, async workspace => {
@@ -193,4 +193,21 @@ export function push(
     await saveProgress(queries, { tokenHash, lastEditAt: stamper.lastEditAt });
     return { version, cursor, ...answer };
   });
+}
+
+/** Applies a phone's queued edits. Only one month's points are in memory at a time. */
+export async function push(
+  context: ServerContext,
+  sender: Sender,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const received = receive(request.edits);
+  const months = received.flatMap(({ edit }, at) =>
+    'changes' in edit && edit.changes.some(({ op }) => op === 'recordMonth')
+      ? at
+      : [],
+  );
+  for (const next of months.slice(1))
+    await pushTogether(context, sender, request, received.slice(0, next));
+  return pushTogether(context, sender, request, received);
 }

@@ -13,8 +13,10 @@ import { type Page, selectRows, userOf } from './rows';
 /** Reads an owner's records. Nothing here can reach another owner's. */
 export class RecordReader {
   private readonly queries: Queries;
+  private readonly mostRows: number;
 
-  constructor(queries: Queries) {
+  constructor(queries: Queries, mostRows: number) {
+    this.mostRows = mostRows;
     this.queries = queries;
   }
 
@@ -41,7 +43,13 @@ export class RecordReader {
   }
 
   all<E extends Entity>(ownerId: string, entity: E): Promise<Row<E>[]> {
-    return selectRows(this.queries, ownerId, entity, { by: 'owner' });
+    return selectRows(
+      this.queries,
+      ownerId,
+      entity,
+      { by: 'owner' },
+      this.mostRows,
+    );
   }
 
   async page<E extends Entity>(
@@ -56,6 +64,6 @@ export class RecordReader {
   }
 
   histories(ownerId: string): Promise<Record<string, ItemHistory>> {
-    return readHistories(this.queries, ownerId);
+    return readHistories(this.queries, ownerId, this.mostRows);
   }
 }

@@ -14,6 +14,7 @@ import {
 import type { Queries } from '../db/database';
 import * as schema from '../db/schema';
 import { among, given, type Statement, statement } from '../db/sql';
+import { UNBOUNDED, within } from '../fairness/largeWork';
 
 /** Fails to compile when a row has a field that its table lacks. */
 const TABLES: { [E in Entity]: PgTable & Record<keyof Row<E>, PgColumn> } =
@@ -87,9 +88,8 @@ function selectStatement(
       .select()
       .from(table as PgTable)
       .where(and(eq(table.ownerId, given('ownerId')), filterOf(entity, by)));
-    return by === 'page'
-      ? query.orderBy(table.id).limit(sql.placeholder('limit'))
-      : query;
+    const ordered = by === 'page' ? query.orderBy(table.id) : query;
+    return ordered.limit(sql.placeholder('limit'));
   });
 }
 
@@ -101,12 +101,19 @@ export async function selectRows<E extends Entity>(
   ownerId: string,
   entity: E,
   selection: Selection,
+  most = UNBOUNDED.rows,
 ): Promise<Row<E>[]> {
   const key = `${entity} by ${selection.by}`;
   const select = selects.get(key) ?? selectStatement(entity, selection.by);
   selects.set(key, select);
-  const values = { after: null, itemId: null, ...selection, ownerId };
-  const rows = await select(queries, values);
+  const values = {
+    after: null,
+    itemId: null,
+    limit: most + 1,
+    ...selection,
+    ownerId,
+  };
+  const rows = within(most, await select(queries, values));
   // What an earlier release stored as JSON may lack the newer keys.
   return rows.map(row => withDefaults(ROW_SCHEMAS[entity], row) as Row<E>);
 }

@@ -67,7 +67,7 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
     },
     ({ ownerId, query }) => {
       checkVersion(query);
-      return pull(context.database, ownerId, query.since);
+      return pull(context, ownerId, query.since);
     },
   );
 

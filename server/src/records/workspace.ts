@@ -46,7 +46,7 @@ export class Workspace {
     this.limits = limits;
     this.queries = queries;
     this.owner = owner;
-    this.records = new LoadedRecords(queries, owner);
+    this.records = new LoadedRecords(queries, owner, limits.atOnce);
   }
 
   static async lock(
@@ -131,11 +131,14 @@ export async function inWorkspace<T>(
   ownerId: string,
   work: (workspace: Workspace) => Promise<T>,
 ): Promise<T> {
-  const { database, limits } = context;
-  const { result, condemned } = await database.transaction(async queries => {
-    const workspace = await Workspace.lock(queries, ownerId, limits);
-    return { result: await work(workspace), condemned: workspace.condemned };
-  });
+  const { database, limits, writers } = context;
+  // Waiting for the lock in the database would hold a connection meanwhile.
+  const { result, condemned } = await writers.take(ownerId, () =>
+    database.transaction(async queries => {
+      const workspace = await Workspace.lock(queries, ownerId, limits);
+      return { result: await work(workspace), condemned: workspace.condemned };
+    }),
+  );
   if (condemned) await context.media.removeCondemned(ownerId);
   return result;
 }

@@ -9,7 +9,7 @@ import {
   PATTERNS,
   SEASONS,
 } from '@almirah/core/schemas';
-import { toJpeg } from '@almirah/imaging';
+import type { Imaging } from '@almirah/imaging';
 
 import { clothingCategory, toDraft } from '../draft';
 import type { IdentifyInput, Job } from '../provider';
@@ -46,6 +46,7 @@ function wordFor({ name }: Category): string {
 
 export async function identify(
   settings: ModelSettings,
+  imaging: Imaging,
   { photo, barcode, categories }: IdentifyInput,
   job: Job,
 ): Promise<IdentifyResponse> {
@@ -57,7 +58,9 @@ export async function identify(
       name: 'identify',
       instructions: INSTRUCTIONS,
       data: { categories: words, barcode },
-      jpeg: photo ? await toJpeg(photo, PHOTO_SIDE) : undefined,
+      jpeg: photo
+        ? await imaging.toJpeg({ picture: photo, side: PHOTO_SIDE }, job)
+        : undefined,
       answer: z.object({
         name: label,
         category: oneOf(words),

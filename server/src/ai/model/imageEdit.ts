@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { render } from '@almirah/imaging';
+import type { Imaging } from '@almirah/imaging';
 
 import type { Job } from '../provider';
 import type { ModelSettings } from '../settings';
@@ -37,6 +37,7 @@ function download(
 /** Has the image model redraw a picture. The result is proven by decoding. */
 export async function editImage(
   settings: ModelSettings,
+  imaging: Imaging,
   { prompt, jpeg, size }: ImageEdit,
   job: Job,
 ): Promise<Buffer> {
@@ -57,7 +58,7 @@ export async function editImage(
   const bytes = image.b64_json
     ? Buffer.from(image.b64_json, 'base64')
     : await download(settings, image.url ?? '', job.signal);
-  await render(bytes).catch((error: Error) => {
+  await imaging.render(bytes, job).catch((error: Error) => {
     throw new ModelFailure('unreadable', error.message);
   });
   return bytes;

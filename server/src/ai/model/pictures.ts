@@ -1,7 +1,7 @@
 import { listWords } from '@almirah/core/basics/text';
 import { typeNoun } from '@almirah/core/catalogue';
 import type { StickerStyle } from '@almirah/core/schemas';
-import { centredJpeg, type Imaging, toJpeg } from '@almirah/imaging';
+import type { Imaging } from '@almirah/imaging';
 
 import type { Job, MadePicture, StickerInput, TryOnInput } from '../provider';
 import type { ModelSettings } from '../settings';
@@ -24,12 +24,12 @@ export async function generateTryOn(
   { pieces, options }: TryOnInput,
   job: Job,
 ): Promise<MadePicture> {
-  const figure = await imaging.dress(pieces, options, job.signal);
-  const jpeg = await toJpeg(figure.bytes);
+  const figure = await imaging.dress(pieces, options, job);
+  const jpeg = await imaging.toJpeg({ picture: figure.bytes }, job);
   const outfit = listWords(pieces.map(({ type }) => typeNoun(type)));
   const prompt = `Turn this illustrated figure into a full-length studio photograph of an adult of the same size, shape, skin tone and hair or headscarf, standing in soft daylight against a plain backdrop. They wear exactly these clothes: the ${outfit}. Keep each piece's colour, pattern, print, length and cut. Add no other clothes and no text.`;
   const size = '1024x1536';
-  const bytes = await editImage(settings, { prompt, jpeg, size }, job);
+  const bytes = await editImage(settings, imaging, { prompt, jpeg, size }, job);
   return { bytes, source: 'model' };
 }
 
@@ -40,13 +40,21 @@ export async function generateSticker(
   { picture, options: { style, ...touchUps } }: StickerInput,
   job: Job,
 ): Promise<MadePicture> {
-  const cutout = await imaging.cutOut(picture, touchUps, job.signal);
-  const jpeg = await centredJpeg(cutout.bytes, BACKDROP);
+  const cutout = await imaging.cutOut(picture, touchUps, job);
+  const jpeg = await imaging.toJpeg(
+    { picture: cutout.bytes, ...BACKDROP },
+    job,
+  );
   const prompt = `Redraw this object as ${STYLE_PROMPTS[style]}. Keep its shape and the details that make it recognisable. Keep the plain grey background, and add no shadow, border or text.`;
   const size = '1024x1024';
-  const drawing = await editImage(settings, { prompt, jpeg, size }, job);
+  const drawing = await editImage(
+    settings,
+    imaging,
+    { prompt, jpeg, size },
+    job,
+  );
 
   const dieCut = { style: null, turn: 0 };
-  const { bytes } = await imaging.makeSticker(drawing, dieCut, job.signal);
+  const { bytes } = await imaging.makeSticker(drawing, dieCut, job);
   return { bytes, source: 'model' };
 }
