@@ -67,7 +67,7 @@ export const UPPER_CUTS: KindTable<UpperCut> = {
     blazer: TAILORED,
     suit: { ...TAILORED, hem: [81, 86] },
     sherwani: { collar: 'own', neckDepth: 0.36 },
-    jacket: { ...OUTER, hem: [66, 86], neckDepth: 0.42 },
+    jacket: { ...OUTER, hem: [70, 86], neckDepth: 0.42 },
     'bomber-jacket': { cuff: 'gathered' },
     'track-jacket': { cuff: 'gathered' },
     'puffer-jacket': { ease: 3.6, cuff: 'gathered' },

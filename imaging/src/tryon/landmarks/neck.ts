@@ -18,6 +18,8 @@ export interface Neck extends Neckline {
   collar: UpperCut['collar'];
   /** The highest level of the collar or hood. */
   top: number;
+  /** How many times deeper it is in the photo than when worn. */
+  sag: number;
 }
 
 /** In chests from the middle: a crew neck's ends, the narrowest, and a collar's. */
@@ -37,7 +39,7 @@ const BARE_SHOULDERS = 0.95;
 const DEPTHS = { least: 0.7, most: 2.2, unusualShape: 1.4, back: 1.8 };
 /** A band makes the opening narrower than the outline says, and lapels make it wider. */
 const OTHER_WIDTH = { band: 0.84, lapels: 1.3 };
-/** On a hanger a shirt's collar sags open, this many times as deep. */
+/** On a hanger a neck sags open, this many times as deep. */
 const HANGER_SAG = 1.7;
 /** The edge strength that an unusual depth costs, so that a faint fold does not win. */
 const SURPRISE_COST = 0.45;
@@ -115,15 +117,18 @@ function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   if (bodice.sleeves === 'strapless') {
     const top = bodice.armpit - BARE_SHOULDERS * chest;
     const ends = sided((side): Point => [side * chest, top]);
-    return { ends, top, depth: 0, shape: 'round', collar: 'none' };
+    return { ends, top, depth: 0, sag: 1, shape: 'round', collar: 'none' };
   }
   const collar = collarOf(mask, bodice, cut);
   const isPlain = collar === 'none';
   const ends = (isPlain ? plainEnds : collarEnds)(mask, bodice);
   const [centre, level] = between(ends[-1], ends[1], 0.5);
   const back = clamp((mask.topAt(centre) - level) / chest, 0, DEPTHS.back);
-  const isHung = collar === 'shirt' && bodice.sleeves === 'alongside';
-  const usual = Math.max(cut.neckDepth * (isHung ? HANGER_SAG : 1), back);
+  const isHung =
+    bodice.sleeves === 'alongside' &&
+    (collar === 'shirt' || (isPlain && cut.sleeves === 'usual'));
+  const sag = isHung && cut.neckDepth < LAPEL_DEPTH ? HANGER_SAG : 1;
+  const usual = Math.max(cut.neckDepth * sag, back);
   const shapes: NecklineShape[] =
     cut.neckDepth > LAPEL_DEPTH
       ? ['v']
@@ -160,7 +165,7 @@ function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
     return edgeStrength(cloth, candidate) - doubt;
   });
   const top = meanOfSides(side => mask.topAt(ends[side][0]));
-  return { ...line, collar, top: Math.min(level - 1, top) };
+  return { ...line, collar, sag, top: Math.min(level - 1, top) };
 }
 
 export const findNeck = perCloth(search);

@@ -93,7 +93,7 @@ const OVER_SHOE = 5;
 /** A leg that falls straight is this many centimetres rounder than the calf. */
 const STRAIGHT_LEG = 3.3;
 /** A cuffed leg narrows to less than this share of its width at the knee. */
-const CUFFED = 0.85;
+const CUFFED = 0.9;
 const SUIT = { fullness: 0.4, crease: { width: 0.5, gleam: 0.09 } };
 
 function halfOf(

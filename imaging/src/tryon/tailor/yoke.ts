@@ -112,7 +112,9 @@ export function tailorYoke(
   const depth =
     neck.collar === 'lapel'
       ? cut.neckDepth * flatChestOf(build)
-      : (neck.collar === 'shirt' ? cut.neckDepth * bodice.chest : neck.depth) *
+      : (neck.collar === 'shirt'
+          ? cut.neckDepth * bodice.chest
+          : neck.depth / neck.sag) *
         centimetres *
         WORN.depth;
   return {
