@@ -1,5 +1,5 @@
 import type { Evidence } from '../src/assistant';
-import { addDays } from '../src/basics/dates';
+import { addDays, localDay } from '../src/basics/dates';
 import type { Item, ItemList, Reminder } from '../src/schemas';
 
 import { homeOf, itemNamed, noonOn, TODAY } from './belongings';
@@ -15,7 +15,19 @@ export const bought = (dollars: number, purchaseDate: string) => ({
 });
 
 export function evidenceOf(items: Item[], more = {}): Evidence {
-  const records = { reminders: [], lists: [], maintenanceEntries: [] };
+  const records = {
+    reminders: [],
+    lists: [],
+    maintenanceEntries: [],
+    outfits: [],
+    calendarEntries: [],
+    dismissedLooks: [],
+    marksOf: () => [],
+    daysUsed: (id: string) =>
+      items.flatMap(it =>
+        it.id === id && it.lastUsedAt ? localDay(it.lastUsedAt) : [],
+      ),
+  };
   return { items, home: homeOf(items), locale: 'en-US', ...records, ...more };
 }
 
@@ -76,6 +88,7 @@ export const SAMPLE_EVIDENCE = evidenceOf(
     lists: [
       {
         type: 'moving',
+        title: 'Move',
         entries: [{ itemId: 'Watering can', boxLabel: 'Box 3' }],
       } as ItemList,
     ],

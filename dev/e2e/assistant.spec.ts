@@ -54,6 +54,41 @@ test('the assistant answers from the records and offers the next step', async ({
   await expect(button(page, 'Add reminder')).toBeVisible();
 });
 
+test('an answer pictures looks and follows on, and a next step reaches every match', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const idle = { createdAt: '2020-01-01T12:00:00Z', purchasePriceMinor: 9000 };
+  await account.apply([
+    ...['White shirt', 'Green skirt', 'Black loafers'].map(name =>
+      create('items', { name }),
+    ),
+    ...Array.from({ length: 60 }, (_, at) =>
+      create('items', { name: `Camera ${at}`, ...idle }),
+    ),
+  ]);
+  await phone.signIn();
+  await phone.openTab('Assistant');
+
+  await ask(page, 'What goes with my green skirt?');
+  await expect(page.getByRole('group', { name: 'Looks' })).toHaveCount(1);
+  await press(page, 'Wear');
+  await expect.poll(() => account.list('/calendar-entries')).toHaveLength(1);
+  await press(page, 'And for work?');
+  await expect(page.getByText(/^For work .* with “Green skirt”/)).toBeVisible();
+
+  await press(page, 'Underused items');
+  await press(page, 'Mark all 60 for sale');
+  await expect
+    .poll(async () =>
+      (await account.list('/items')).filter(
+        (item: any) => item.status === 'for_sale',
+      ),
+    )
+    .toHaveLength(60);
+});
+
 test('a model hears of 200 items and totals for all, and a failed question is sent again', async ({
   page,
   phone,

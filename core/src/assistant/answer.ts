@@ -1,147 +1,126 @@
-import type { Topic as TipTopic } from '../belongings/advice';
-import type { ChatResponse, Item, ItemNote } from '../schemas';
+import { uniq, uniqBy } from 'es-toolkit/array';
 
-import { donate, letGo, resale, storage, underused } from './answers/letGo';
+import { listWords } from '../basics/text';
 import {
-  partedWith,
-  spending,
-  usage,
-  where,
-  whereabouts,
-  withStatus,
-  worth,
-} from './answers/lookUps';
-import { adviceOn } from './answers/oneThing';
-import { plan, replace } from './answers/planning';
-import { maintenance, warranty } from './answers/upkeep';
-import { highValue, insurance } from './answers/valuables';
-import type { Evidence } from './evidence';
-import { type Finding, type Note, valueOf } from './finding';
-import { type Question, readQuestion } from './question';
-import type { Topic } from './topics';
+  type ChatResponse,
+  type Item,
+  type ItemNote,
+  MAX_ANSWER_LENGTH,
+  MAX_ANSWER_LOOKS,
+  MAX_CAPTION_LENGTH,
+} from '../schemas';
+
+import { noteShowing } from './answers/notes';
+import { contextOf, type Evidence } from './evidence';
+import type { Finding, Note } from './finding';
+import { type Turn, turnsOf } from './turns';
+import { joined, type Optional, quoted } from './wording';
 
 /** More than anyone reads in a chat, and it keeps saved answers small. */
 const MAX_LINKED = 50;
-const MAX_CAPTION = 200;
+const MAX_LINES = 20;
 
-const WHAT_I_CAN_DO =
-  'I can tell you where a thing is, what it cost and what it is worth, also by room or category.\n\nI can say what is idle, what to sell, donate, store, repair, replace or insure, and what to set aside each month.\n\nTry “Where is my drill?” or “What are my electronics worth?”';
-const WHERE_LOOKS_ARE =
-  'For looks from your own clothes, open Wardrobe and choose Today. You can set the weather and the occasion there.';
-
-const ANSWERS: Record<
-  Exclude<Topic, 'beyond' | 'outfit'>,
-  (question: Question) => Finding
-> = {
-  underused,
-  resale,
-  replace,
-  highValue,
-  plan,
-  donate,
-  letGo,
-  storage,
-  storing: storage,
-  maintenance,
-  warranty,
-  insurance,
-  verdict: underused,
-  where,
-  worth,
-  count: worth,
-  spending,
-  lastUsed: usage,
-  mostUsed: usage,
-  lent: withStatus('lent', 'lent out'),
-  listed: withStatus('for_sale', 'marked for sale'),
-  stored: withStatus('stored', 'in storage'),
-  sold: partedWith('sold'),
-  donated: partedWith('donated'),
-};
-
-/** Asked of a thing by name, these get its own advice and the matching tip. */
-const TIP_FOR_NAMED: Partial<Record<Topic, TipTopic | undefined>> = {
-  resale: 'resale',
-  replace: 'planning',
-  storage: 'storage',
-  storing: 'storage',
-  maintenance: 'maintenance',
-  insurance: 'insurance',
-  donate: undefined,
-  letGo: undefined,
-  verdict: undefined,
-};
-
-/** These also speak of things that the owner no longer has. */
-const LOOK_BACK: (Topic | null)[] = ['spending', 'sold', 'donated'];
-
-export function investigate(question: Question): Finding {
-  const { topic, items, gone, named, within, unknown, evidence } = question;
-  if (topic === 'outfit') return { sentences: [WHERE_LOOKS_ARE] };
-  if (topic === 'beyond' || (!topic && !named && (unknown || !within))) {
-    return { sentences: [WHAT_I_CAN_DO] };
-  }
-  if (evidence.items.length === 0) {
-    return { sentences: ['Add a few of your things first, and ask me again.'] };
-  }
-  if (unknown && !named) {
-    const sentence = `I found nothing called “${unknown}”${within || ' among your things'}.`;
-    return { sentences: [sentence, 'Try its name, its brand or a room.'] };
-  }
-  if (named && items.length === 0 && !LOOK_BACK.includes(topic)) {
-    const caption = whereabouts(question);
-    return {
-      sentences: ['You no longer have that.'],
-      items: gone,
-      noteOf: item => ({ caption: caption(item) }),
-    };
-  }
-  if (named && topic && topic in TIP_FOR_NAMED) {
-    return adviceOn(question, TIP_FOR_NAMED[topic]);
-  }
-  return ANSWERS[topic ?? 'worth'](question);
+export interface Answer {
+  reply: Omit<ChatResponse, 'source'>;
+  /** Every word was understood and answered, so no model could do better. */
+  isExact: boolean;
 }
 
-/** An exact answer from the owner's own figures, with no model. */
-export function answerQuestion(
-  typed: string,
-  evidence: Evidence,
-): Omit<ChatResponse, 'source'> {
-  const question = readQuestion(typed, evidence);
-  const placeOf = whereabouts(question);
-  const placeAndValue = (item: Item): Note => ({
-    caption: placeOf(item, evidence.home.categories[item.categoryId]?.name),
-    amountMinor: valueOf(question)(item),
-  });
-  const {
-    sentences,
-    items = [],
-    linked,
-    noteOf = placeAndValue,
-    nextSteps = [],
-  } = investigate(question);
-
-  const itemNotes = items
-    .slice(0, linked ?? MAX_LINKED)
-    .map((item): ItemNote => {
-      const { caption, amountMinor = null, amountLabel = null } = noteOf(item);
-      return {
-        itemId: item.id,
-        caption: caption.slice(0, MAX_CAPTION).trim(),
-        amountMinor,
-        amountLabel: amountMinor === null ? null : amountLabel,
-      };
-    });
-  const { named, unknown } = question;
-  const guess =
-    named && unknown && `This is the closest match to “${unknown}”.`;
-  const cut = !linked && items.length > MAX_LINKED;
+function itemNote(
+  { id }: Item,
+  { caption, amountMinor = null, amountLabel = null }: Note,
+): ItemNote {
+  const isGain = amountMinor !== null && amountMinor < 0;
   return {
-    text: [guess, ...sentences, cut && `The list shows the top ${MAX_LINKED}.`]
-      .filter(Boolean)
-      .join(' '),
-    itemRefs: itemNotes.map(note => note.itemId),
-    itemNotes,
-    nextSteps,
+    itemId: id,
+    caption: clipped(caption, MAX_CAPTION_LENGTH),
+    amountMinor: amountMinor === null ? null : Math.abs(amountMinor),
+    amountLabel: amountMinor === null ? null : isGain ? 'gained' : amountLabel,
+  };
+}
+
+/** Never through the middle of an emoji, half of which cannot be stored. */
+function clipped(text: string, length: number): string {
+  if (text.length <= length) return text;
+  return `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+function textOf({ sentences, lines = [] }: Finding): string {
+  const more = lines.length - MAX_LINES;
+  const listed = joined(
+    [...lines.slice(0, MAX_LINES), more > 0 && `And ${more} more.`],
+    '\n',
+  );
+  return joined([joined(uniq(sentences)), listed], '\n\n');
+}
+
+function corrections(turns: Turn[], question: string): Optional {
+  const corrected = turns
+    .flatMap(turn => turn.tags)
+    .filter(({ typed }) => typed && question.toLowerCase().includes(typed))
+    .map(({ typed = '', text }) => `${quoted(typed)} as ${quoted(text)}`);
+  return corrected.length > 0 && `I read ${listWords(uniq(corrected))}.`;
+}
+
+/** An answer from the owner's own figures. `earlier` has their questions before it. */
+export function answerQuestion(
+  question: string,
+  evidence: Evidence,
+  earlier: readonly string[] = [],
+): Answer {
+  const context = contextOf(evidence);
+  const turns = turnsOf([...earlier, question], context);
+  const findings = turns.map(turn => turn.finding());
+  const looks = findings
+    .flatMap(finding => finding.looks ?? [])
+    .slice(0, MAX_ANSWER_LOOKS);
+  const rows = uniqBy(
+    // The last question's rows come first, since it may follow on from the others.
+    [...findings]
+      .reverse()
+      .flatMap(({ items = [], noteOf = noteShowing([], context) }) =>
+        items.map(item => ({ item, noteOf })),
+      ),
+    ({ item }) => item,
+  );
+  const itemNotes = rows
+    .slice(0, MAX_LINKED)
+    .map(({ item, noteOf }) => itemNote(item, noteOf(item)));
+  const unlinked = rows.slice(MAX_LINKED).map(({ item }) => item.id);
+  // A step acts on every row, so each must be a match of its own answer.
+  const nextSteps =
+    findings.find(
+      it => it.nextSteps?.length && it.items?.length === rows.length,
+    )?.nextSteps ?? [];
+
+  const cues = turns.flatMap(turn => turn.tags.map(tag => tag.cue));
+  const isOpinion =
+    cues.includes('opinion') && turns[0]?.query.topic === 'things';
+  const text = joined([
+    corrections(turns, question),
+    isOpinion && 'That is for you to judge.',
+    uniq(findings.map(textOf)).join('\n\n'),
+    unlinked.length > 0 && `The list shows the first ${MAX_LINKED}.`,
+  ]);
+  return {
+    reply: {
+      text: clipped(text, MAX_ANSWER_LENGTH),
+      itemRefs: uniq([
+        ...itemNotes.map(note => note.itemId),
+        ...looks.flatMap(look => look.itemIds),
+      ]),
+      itemNotes,
+      nextSteps,
+      moreRefs: nextSteps.length > 0 ? unlinked : [],
+      looks: looks.map(look => ({
+        ...look,
+        reason: clipped(look.reason, MAX_CAPTION_LENGTH),
+      })),
+      suggestions: findings.at(-1)?.suggestions ?? [],
+    },
+    isExact:
+      !isOpinion &&
+      !cues.includes('why') &&
+      findings.every(finding => !finding.isPartial),
   };
 }

@@ -2,11 +2,29 @@ import { create } from '../records';
 import {
   type Change,
   type ChatMessage,
+  type ChatRequest,
   type ChatResponse,
   isOwned,
   type Item,
+  MAX_QUESTION_LENGTH,
   type NextStep,
 } from '../schemas';
+
+/** The suggested questions. Each is understood by its words, like any other. */
+export const CHIPS = [
+  'Underused items',
+  'Resale opportunities',
+  'Replacement priorities',
+  'High-value items',
+  'Plan a purchase',
+] as const;
+
+/** The owner's side of a conversation, which is all that a follow-up leans on. */
+export function questionsOf(history: ChatRequest['history'] = []): string[] {
+  return history
+    .filter(({ role }) => role === 'user')
+    .map(({ text }) => text.slice(0, MAX_QUESTION_LENGTH));
+}
 
 /** A question that failed has no answer. */
 export interface Exchange {

@@ -1,36 +1,57 @@
-import { formatMoney, totalIn } from '../basics/money';
-import { plural } from '../basics/text';
-import { valueIn } from '../belongings/browse';
-import { replacementCost } from '../belongings/estimate';
-import type { Item, ItemNote, NextStep } from '../schemas';
+import { totalIn } from '../basics/money';
+import { listWords, plural } from '../basics/text';
+import type { ChatResponse, Item, ItemNote, NextStep } from '../schemas';
 
-import type { Question } from './question';
+import type { Context } from './evidence';
+import type { MoneyField, Query } from './query';
+import { describe } from './things/describe';
+import { AMOUNTS } from './things/figures';
+import type { Optional } from './wording';
+
+/** A query, with the things that it is about. */
+export interface Question extends Context {
+  query: Query;
+  items: Item[];
+  /** They are a few things that were named, and not a group. */
+  isParticular: boolean;
+}
 
 export type Note = Pick<ItemNote, 'caption'> &
   Partial<Pick<ItemNote, 'amountMinor' | 'amountLabel'>>;
 
-/** An answer before it is cut to length. Empty sentences are dropped. */
+/** An answer before it is cut to length. */
 export interface Finding {
-  sentences: (string | false | null | undefined)[];
-  /** The whole ranking, most important first. */
+  sentences: Optional[];
+  /** Set out under the sentences, one to a line. */
+  lines?: string[];
+  /** Every match, most important first. */
   items?: Item[];
-  /** How many of them to link, where the answer speaks of only the first. */
-  linked?: number;
+  /** What "it" or "those" means next, where that is not `items`. */
+  about?: Item[];
   noteOf?(item: Item): Note;
   nextSteps?: NextStep[];
+  looks?: ChatResponse['looks'];
+  suggestions?: string[];
+  /** A model might do better: this does not fully answer the question. */
+  isPartial?: boolean;
 }
 
 export type AmountOf = (item: Item) => number | null;
 
-export function valueOf({ evidence }: Question): AmountOf {
-  return item => valueIn(evidence.home, item);
+export function amountOf(context: Context, field: MoneyField): AmountOf {
+  return item => AMOUNTS[field](item, context);
 }
 
-export function replacementOf({ evidence: { home } }: Question): AmountOf {
-  return item => {
-    const category = home.categories[item.categoryId];
-    return replacementCost(item, category, valueIn(home, item), home.today);
-  };
+/** "12 items in the Garage". */
+export function described(question: Question, items = question.items): string {
+  return describe(items, question.query.filters, question);
+}
+
+/** " among your 12 items in the Garage", or nothing for the whole home. */
+export function among(question: Question): string {
+  return question.query.filters.length > 0
+    ? ` among your ${described(question)}`
+    : '';
 }
 
 export function highestFirst(
@@ -45,42 +66,39 @@ export function highestFirst(
 
 /** Amounts in other currencies cannot be compared, so those items go last. */
 export function dearestFirst(
-  { evidence }: Question,
+  { home }: Context,
   items: readonly Item[],
-  amountOf: AmountOf,
+  amount: AmountOf,
 ): Item[] {
   return highestFirst(items, item =>
-    item.currency === evidence.home.currency ? (amountOf(item) ?? 0) : -1,
+    item.currency === home.currency
+      ? (amount(item) ?? 0)
+      : Number.MIN_SAFE_INTEGER,
   );
 }
 
 /** In the owner's currency. Pair it with `leftOut`. */
 export function sumOf(
-  { evidence }: Question,
+  { home }: Context,
   items: readonly Item[],
-  amountOf: AmountOf,
+  amount: AmountOf,
 ): number {
-  return totalIn(evidence.home.currency, items, amountOf).totalMinor;
+  return totalIn(home.currency, items, amount).totalMinor;
 }
 
 /** Says which of the items a sum could not count. */
 export function leftOut(
-  { evidence }: Question,
+  { home }: Context,
   items: readonly Item[],
-): string | false {
-  const { length } = items.filter(
-    item => item.currency !== evidence.home.currency,
-  );
-  return (
-    length > 0 &&
-    `That leaves out ${plural(length, 'item in another currency', 'items in other currencies')}.`
-  );
-}
-
-export function exactly({ evidence }: Question, minor: number): string {
-  return formatMoney(minor, evidence.home.currency, evidence.locale, 'trim');
-}
-
-export function roughly({ evidence }: Question, minor: number): string {
-  return formatMoney(minor, evidence.home.currency, evidence.locale, 'whole');
+  amount: AmountOf,
+): Optional {
+  const own = items.filter(item => item.currency === home.currency);
+  const foreign = items.length - own.length;
+  const { unvalued } = totalIn(home.currency, own, amount);
+  const parts = [
+    foreign > 0 &&
+      plural(foreign, 'item in another currency', 'items in other currencies'),
+    unvalued > 0 && `${plural(unvalued, 'item')} with no figure`,
+  ].filter(part => part !== false);
+  return parts.length > 0 && `The sum leaves out ${listWords(parts)}.`;
 }

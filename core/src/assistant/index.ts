@@ -2,4 +2,3 @@ export { answerQuestion } from './answer';
 export * from './conversation';
 export type { Evidence } from './evidence';
 export { summarise } from './summary';
-export { CHIPS } from './topics';

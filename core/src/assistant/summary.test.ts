@@ -7,6 +7,7 @@ import {
   SAMPLE_EVIDENCE,
   unusedFor,
 } from '../../test/evidence';
+import { BLANK_CLOTHING } from '../schemas';
 
 import { CHIPS, summarise } from '.';
 
@@ -44,6 +45,12 @@ test('rows follow the chip’s ranking over all items', () => {
 test('what the question mentions comes first, however little it is worth', () => {
   const names = namesFor('Would a child enjoy learning the theremin?');
   expect(names.slice(0, 2)).toEqual(['Theremin', 'Jar 500']);
+});
+
+test('a question on what to wear sends the clothes', () => {
+  const dress = itemNamed('Dress', { clothing: BLANK_CLOTHING });
+  const evidence = evidenceOf([...FIVE_HUNDRED.items, dress]);
+  expect(namesFor('What should I wear to dinner?', evidence)[0]).toBe('Dress');
 });
 
 test('a row holds only the five fields, and nothing sold is sent', () => {

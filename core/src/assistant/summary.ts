@@ -1,7 +1,7 @@
-import { plainWords } from '../basics/text';
 import { groupItems, isIdleIn, subtotal, valueIn } from '../belongings/browse';
 import { daysUnused } from '../belongings/value';
 import {
+  isGarment,
   isOwned,
   type Item,
   MAX_SUMMARY_CATEGORIES,
@@ -11,12 +11,13 @@ import {
   type SummaryTotals,
 } from '../schemas';
 
-import { investigate } from './answer';
-import type { Evidence } from './evidence';
-import { dearestFirst, valueOf } from './finding';
-import { itemsMentioned } from './naming';
-import { type Question, readQuestion } from './question';
-import { readTopic } from './topics';
+import { type Context, contextOf, type Evidence } from './evidence';
+import { amountOf, dearestFirst, highestFirst } from './finding';
+import { questionFor } from './investigate';
+import type { Figure, Topic } from './query';
+import { measure } from './things/figures';
+import { withTerm } from './things/names';
+import { type Turn, turnsOf } from './turns';
 
 function rowOf(item: Item, { home }: Evidence): SummaryItem {
   const category = home.categories[item.categoryId];
@@ -56,23 +57,56 @@ function totalsOf(owned: Item[], { home }: Evidence): SummaryTotals {
   };
 }
 
-/** What the question names, then its topic's ranking, then the most valuable. */
-function mostRelevant(question: Question, owned: Item[]): Item[] {
-  const { typed, topic, named, items, within } = question;
-  const parting =
-    !named && (topic === 'resale' || topic === 'donate' || topic === 'letGo');
+const PARTING: Topic[] = ['sell', 'donate', 'letGo'];
+const WEARING: Topic[] = ['looks', 'outfits', 'calendar'];
+
+/** What the question names, then what suits its topic, then the most valuable. */
+function mostRelevant(
+  { query, tags }: Turn,
+  context: Context,
+  owned: Item[],
+): Item[] {
+  const { topic, filters } = query;
+  const { home } = context;
+  const { items, isParticular } = questionFor(query, context);
+  const isParting = PARTING.includes(topic);
+  const isDressing =
+    WEARING.includes(topic) ||
+    tags.some(tag => tag.cue === 'wear' || tag.term?.suits);
+  const dearest = (some: Item[]): Item[] =>
+    dearestFirst(context, some, amountOf(context, 'value'));
+  const ranked = (figure: Figure, sign: number): Item[] =>
+    highestFirst(
+      items,
+      item => sign * (measure(figure, item, context) ?? item.lifeYears),
+    );
+
   const sources = [
-    (): Item[] => (named ? items : []),
-    (): Item[] => itemsMentioned(items, readTopic(plainWords(typed)).words),
-    (): Item[] => investigate({ ...question, unknown: null }).items ?? [],
-    (): Item[] => (within ? items : []),
-    (): Item[] => dearestFirst(question, owned, valueOf(question)),
+    (): Item[] => (isParticular ? items : []),
+    (): Item[] =>
+      tags.flatMap(({ term }) =>
+        term && items.length === 0 ? withTerm(owned, term, context) : [],
+      ),
+    (): Item[] =>
+      isDressing
+        ? highestFirst(owned.filter(isGarment), item => item.useCount)
+        : [],
+    (): Item[] =>
+      isParting || tags.some(tag => tag.cue === 'idle')
+        ? ranked('idle', 1).filter(item => isIdleIn(home, item))
+        : [],
+    (): Item[] =>
+      topic === 'replace' || topic === 'repair' || topic === 'save'
+        ? ranked('life', -1)
+        : [],
+    (): Item[] => (filters.length > 0 ? dearest(items) : []),
+    (): Item[] => dearest(owned),
   ];
 
   const chosen = new Set<Item>();
   for (const source of sources) {
-    for (const item of source()) {
-      if (!(parting && item.sentimental)) chosen.add(item);
+    for (const item of source().filter(isOwned)) {
+      if (isParticular || !(isParting && item.sentimental)) chosen.add(item);
       if (chosen.size === MAX_SUMMARY_ITEMS) return [...chosen];
     }
   }
@@ -80,11 +114,18 @@ function mostRelevant(question: Question, owned: Item[]): Item[] {
 }
 
 /** What a model is told: at most 200 rows, and totals over every item. */
-export function summarise(typed: string, evidence: Evidence): Summary {
+export function summarise(
+  question: string,
+  evidence: Evidence,
+  earlier: readonly string[] = [],
+): Summary {
+  const context = contextOf(evidence);
   const owned = evidence.items.filter(isOwned);
-  const items = mostRelevant(readQuestion(typed, evidence), owned);
+  const [turn] = turnsOf([...earlier, question], context);
   return {
-    items: items.map(item => rowOf(item, evidence)),
+    items: mostRelevant(turn!, context, owned).map(item =>
+      rowOf(item, evidence),
+    ),
     totals: totalsOf(owned, evidence),
   };
 }

@@ -151,7 +151,7 @@ export type StickerRequest = z.infer<typeof stickerRequestSchema>;
 export const MAX_SUMMARY_ITEMS = 200;
 export const MAX_SUMMARY_CATEGORIES = 40;
 export const MAX_QUESTION_LENGTH = 1000;
-export const MAX_HISTORY_TURNS = 6;
+export const MAX_HISTORY_TURNS = 20;
 
 const summaryItemSchema = itemSchema
   .pick({ id: true, name: true, status: true })
@@ -213,6 +213,14 @@ export const chatRequestSchema = z.object({
 export type ChatRequest = z.infer<typeof chatRequestSchema>;
 
 export const chatResponseSchema = chatMessageSchema
-  .pick({ text: true, itemRefs: true, itemNotes: true, nextSteps: true })
+  .pick({
+    text: true,
+    itemRefs: true,
+    itemNotes: true,
+    nextSteps: true,
+    moreRefs: true,
+    looks: true,
+    suggestions: true,
+  })
   .extend({ source: aiSource });
 export type ChatResponse = z.infer<typeof chatResponseSchema>;

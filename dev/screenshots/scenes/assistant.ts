@@ -26,6 +26,16 @@ scene('assistant', async ({ page, phone, server, fillDemo, shot }) => {
   await expect(answers).toHaveCount(4);
   await shot('assistant-plan');
 
+  await ask(page, 'What goes with my burgundy skirt?');
+  await expect(answers).toHaveCount(5);
+  await shot('assistant-looks');
+
+  await ask(page, 'Which room is worth the most?');
+  await expect(answers).toHaveCount(6);
+  await ask(page, 'Which tools are metric?');
+  await expect(answers).toHaveCount(7);
+  await shot('assistant-unclear');
+
   await server.setAi('failing');
   await press(page, 'Underused items');
   await expect(button(page, 'Send again')).toBeVisible();

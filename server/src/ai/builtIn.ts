@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit/object';
 
-import { answerQuestion } from '@almirah/core/assistant';
+import { answerQuestion, questionsOf } from '@almirah/core/assistant';
 import { estimateValue } from '@almirah/core/belongings/estimate';
 import { createStylist } from '@almirah/core/wardrobe/stylist';
 import type { Imaging } from '@almirah/imaging';
@@ -45,8 +45,11 @@ export function createBuiltInProvider(imaging: Imaging): AiProvider {
       return { ...estimates, source };
     },
 
-    async chat({ question, evidence }) {
-      return { ...answerQuestion(question, evidence), source };
+    async chat({ question, evidence, history }) {
+      return {
+        ...answerQuestion(question, evidence, questionsOf(history)).reply,
+        source,
+      };
     },
 
     async outfits({ wardrobe, today, brief, ...wishes }) {

@@ -1,3 +1,4 @@
+import { answerQuestion, questionsOf } from '@almirah/core/assistant';
 import type { Imaging } from '@almirah/imaging';
 
 import { createBuiltInProvider } from './builtIn';
@@ -39,7 +40,17 @@ export function createAiProvider(
         );
       },
       value: (subject, job) => value(text, subject, job),
-      chat: (input, job) => chat(text, input, job),
+      async chat(input, job) {
+        const { question, evidence, history } = input;
+        const { reply, isExact } = answerQuestion(
+          question,
+          evidence,
+          questionsOf(history),
+        );
+        return isExact
+          ? { ...reply, source: 'built-in' }
+          : chat(text, input, job);
+      },
       outfits: (input, job) =>
         input.brief
           ? chooseOutfits(text, input, job)

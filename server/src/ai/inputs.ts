@@ -3,7 +3,7 @@ import { keyBy } from 'es-toolkit/array';
 import type { Evidence } from '@almirah/core/assistant';
 import { atLocalTime, type Day, localDay } from '@almirah/core/basics/dates';
 import type { Particulars } from '@almirah/core/belongings/estimate';
-import { valueHome } from '@almirah/core/belongings/value';
+import { type MarksOf, valueHome } from '@almirah/core/belongings/value';
 import { isGarment, type ValueRequest } from '@almirah/core/schemas';
 import type { Wardrobe } from '@almirah/core/wardrobe/stylist';
 
@@ -29,24 +29,31 @@ export async function readParticulars(
   };
 }
 
+async function readLooks(
+  records: Records,
+  ownerId: string,
+): Promise<Pick<Evidence, 'outfits' | 'calendarEntries' | 'dismissedLooks'>> {
+  const [outfits, calendarEntries, dismissedLooks] = await Promise.all([
+    records.all(ownerId, 'outfits'),
+    records.all(ownerId, 'calendarEntries'),
+    records.all(ownerId, 'dismissedLooks'),
+  ]);
+  return { outfits, calendarEntries, dismissedLooks };
+}
+
 export async function readWardrobe(
   records: Records,
   ownerId: string,
 ): Promise<Wardrobe> {
-  const [items, histories, outfits, calendarEntries, dismissedLooks] =
-    await Promise.all([
-      records.all(ownerId, 'items'),
-      records.histories(ownerId),
-      records.all(ownerId, 'outfits'),
-      records.all(ownerId, 'calendarEntries'),
-      records.all(ownerId, 'dismissedLooks'),
-    ]);
+  const [items, histories, looks] = await Promise.all([
+    records.all(ownerId, 'items'),
+    records.histories(ownerId),
+    readLooks(records, ownerId),
+  ]);
   return {
     garments: items.filter(isGarment),
     daysUsed: itemId => histories[itemId]?.uses ?? [],
-    outfits,
-    calendarEntries,
-    dismissedLooks,
+    ...looks,
   };
 }
 
@@ -63,10 +70,11 @@ export async function readEvidence(
     records.all(ownerId, 'categories'),
     records.all(ownerId, 'rooms'),
   ]);
-  const [reminders, lists, maintenanceEntries] = await Promise.all([
+  const [reminders, lists, maintenanceEntries, looks] = await Promise.all([
     records.all(ownerId, 'reminders'),
     records.all(ownerId, 'lists'),
     records.all(ownerId, 'maintenanceEntries'),
+    readLooks(records, ownerId),
   ]);
 
   // The owner's own day of use, so that idle days match the phone's wherever
@@ -78,18 +86,24 @@ export async function readEvidence(
       : item;
   });
   const { currency, idleDays } = user;
+  const marksOf: MarksOf = itemId => histories[itemId]?.estimates ?? [];
   const home = {
     today,
     currency,
     idleDays,
     categories: keyBy(categories, row => row.id),
     rooms: keyBy(rooms, row => row.id),
-    value: valueHome(
-      items,
-      itemId => histories[itemId]?.estimates ?? [],
-      currency,
-      today,
-    ),
+    value: valueHome(items, marksOf, currency, today),
   };
-  return { items, home, locale, reminders, lists, maintenanceEntries };
+  return {
+    items,
+    home,
+    locale,
+    marksOf,
+    daysUsed: itemId => histories[itemId]?.uses ?? [],
+    reminders,
+    lists,
+    maintenanceEntries,
+    ...looks,
+  };
 }

@@ -11,11 +11,16 @@ export interface ModelSettings {
   timeoutMs: number;
 }
 
+export interface TextModelSettings extends ModelSettings {
+  /** The most that one answer may use, its thinking included. */
+  maxTokens: number;
+}
+
 /** Model calls a day, for one owner and for all of them together. */
 export type Allowances = Record<ModelKind, { owner: number; server: number }>;
 
 export interface AiSettings {
-  text: ModelSettings | null;
+  text: TextModelSettings | null;
   image: ModelSettings | null;
   allowances: Allowances;
 }
@@ -26,24 +31,28 @@ export const DEFAULT_ALLOWANCES: Allowances = {
   image: { owner: 20, server: 100 },
 };
 
+/** Room for a reasoning model to think, within the 16,384 that many others allow. */
+const USUAL_MAX_TOKENS = 16_000;
+
 const address = z
   .url({ protocol: /^https?$/, error: 'Use an http or https address' })
   .transform(url => url.replace(/\/+$/, ''))
   .optional();
-const seconds = z.coerce.number().positive().max(300).default(30);
+const seconds = z.coerce.number().positive().max(300);
 const calls = z.coerce.number().int().min(0);
 
 const variables = z.object({
   AI_BASE_URL: address,
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
-  AI_TIMEOUT_SECONDS: seconds,
+  AI_TIMEOUT_SECONDS: seconds.default(30),
+  AI_MAX_TOKENS: z.coerce.number().int().positive().default(USUAL_MAX_TOKENS),
   AI_DAILY_PER_OWNER: calls.default(DEFAULT_ALLOWANCES.text.owner),
   AI_DAILY_TOTAL: calls.default(DEFAULT_ALLOWANCES.text.server),
   AI_IMAGE_BASE_URL: address,
   AI_IMAGE_MODEL: z.string().optional(),
   AI_IMAGE_API_KEY: z.string().optional(),
-  AI_IMAGE_TIMEOUT_SECONDS: seconds,
+  AI_IMAGE_TIMEOUT_SECONDS: seconds.default(240),
   AI_IMAGE_DAILY_PER_OWNER: calls.default(DEFAULT_ALLOWANCES.image.owner),
   AI_IMAGE_DAILY_TOTAL: calls.default(DEFAULT_ALLOWANCES.image.server),
 });
@@ -67,8 +76,9 @@ const settings = variables.transform((env, context): AiSettings => {
     return null;
   }
 
+  const text = model('AI');
   return {
-    text: model('AI'),
+    text: text && { ...text, maxTokens: env.AI_MAX_TOKENS },
     image: model('AI_IMAGE'),
     allowances: {
       text: { owner: env.AI_DAILY_PER_OWNER, server: env.AI_DAILY_TOTAL },

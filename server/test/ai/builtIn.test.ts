@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { recordUse } from '@almirah/core/records';
+import { recordUse, remove } from '@almirah/core/records';
 
 import { drawnPhoto } from '../../../imaging/test/drawnPhoto';
 import { hasWeights } from '../../../imaging/test/realInputs';
@@ -98,6 +98,27 @@ test('chat answers from the caller’s records, counting the owner’s own days'
   expect((await stranger.post('/ai/chat', { question })).body.itemRefs).toEqual(
     [],
   );
+});
+
+test('chat follows on from the history, and its looks are kept until a piece goes', async () => {
+  const dresser = await server.signIn();
+  await fillCloset(dresser);
+  const { body } = await dresser.post('/ai/chat', {
+    question: 'And for work?',
+    history: [
+      { role: 'user', text: 'What goes with my blue trousers?' },
+      { role: 'ai', text: 'Try these.' },
+    ],
+  });
+  expect(body.looks[0]).toMatchObject({ occasion: 'work' });
+
+  const message = await dresser.add('/chat-messages', { ...body, role: 'ai' });
+  expect(message.looks).toEqual(body.looks);
+  const trousers = (await dresser.rows('/items')).find(
+    ({ name }) => name === 'Blue trousers',
+  );
+  await dresser.send([remove('items', trousers.id)]);
+  expect(await dresser.rows('/chat-messages')).toMatchObject([{ looks: [] }]);
 });
 
 test('outfits keep a chosen piece, which must be the caller’s', async () => {

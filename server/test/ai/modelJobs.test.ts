@@ -102,7 +102,20 @@ describe('value', () => {
 });
 
 describe('chat', () => {
-  const question = 'What is it all worth?';
+  const question = 'What would a minimalist make of my home?';
+
+  test('an exact answer needs no model, and the rest go to it', async () => {
+    const exact = await owner.post('/ai/chat', {
+      question: 'Where are my jeans?',
+    });
+    expect(exact.body.source).toBe('built-in');
+    expect(model.requests).toEqual([]);
+
+    const { body } = await owner.post('/ai/chat', {
+      question: 'What should I wear to a regatta?',
+    });
+    expect(body.source).toBe('model');
+  });
 
   test('with 500 items, totals cover all and the prompt holds 200 short rows', async () => {
     const hoarder = await server.signIn();
@@ -141,8 +154,12 @@ describe('chat', () => {
     expect(body).toMatchObject({ itemRefs: [], nextSteps: [] });
   });
 
-  test('references that were not sent are dropped', async () => {
-    model.reply(says({ answer: 'This one.', items: [0, 2, 2, 1.5, 99] }));
+  test.each([
+    [[0, 2, 2, 1.5, 99]],
+    [['2', 'shirt']],
+    [['[2] shirt', '3-seat sofa', {}]],
+  ])('%j means only row 2', async items => {
+    model.reply(says({ answer: 'This one.', items }));
     const { body } = await owner.post('/ai/chat', { question });
     expect(body.itemRefs.map((id: string) => `Blue ${closet.get(id)}`)).toEqual(
       [lastSent().data.items[1][1]],
@@ -172,6 +189,16 @@ describe('chat', () => {
     expect(body.itemRefs).toEqual([]);
   });
 
+  test.each(['{"items": [1]}', '```json\n{}\n```', '[1, 2]'])(
+    '%s is cut from the end of a sentence',
+    async json => {
+      model.reply(says({ answer: `Sell it. ${json}`, items: [] }));
+      expect((await owner.post('/ai/chat', { question })).body.text).toBe(
+        'Sell it.',
+      );
+    },
+  );
+
   test('raw JSON is never an answer', async () => {
     model.reply(says({ answer: '{"answer": "Sell it"}', items: [] }));
     expect((await owner.post('/ai/chat', { question })).status).toBe(502);
@@ -185,7 +212,7 @@ describe('outfits', () => {
     const twoBottoms = [...closet.keys()].slice(2, 4);
     const picks = [
       { look: 99, reason: 'Bold.' },
-      { look: 2, reason: 'Easy to dance in.', itemIds: twoBottoms },
+      { look: '[2] shirt', reason: 'Easy to dance in.', itemIds: twoBottoms },
     ];
     model.reply(says({ picks }));
     const { body } = await owner.post('/ai/outfits', { today, brief });

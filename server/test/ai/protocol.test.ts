@@ -23,6 +23,7 @@ const settings = {
   model: 'small',
   apiKey: 'secret-key',
   timeoutMs: 30_000,
+  maxTokens: 4000,
 };
 const job = { signal: new AbortController().signal, spend: async () => {} };
 const prompt = {
@@ -140,6 +141,15 @@ describe('an image edit', async () => {
       'size',
       'image[]',
     ]);
+  });
+
+  test('is not asked again after a timeout, which could be billed twice', async () => {
+    model.reply(stalls);
+    const request = { prompt: 'Redraw it', jpeg, size: '1024x1024' } as const;
+    await expect(
+      editImage({ ...settings, timeoutMs: 750 }, request, job),
+    ).rejects.toMatchObject({ code: 'ai_timeout' });
+    expect(model.requests).toHaveLength(1);
   });
 
   test('follows an address on the model’s own server', async () => {

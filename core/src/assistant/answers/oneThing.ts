@@ -1,65 +1,111 @@
-import { plural } from '../../basics/text';
 import {
   type AdviceFacts,
   adviseOn,
   tipsFor,
   type Topic as TipTopic,
-  type Verdict,
 } from '../../belongings/advice';
-import type { Item } from '../../schemas';
-import { type Finding, type Note, valueOf } from '../finding';
-import type { Question } from '../question';
+import { isOwned, type Item, type NextStep } from '../../schemas';
+import type { Finding, Question } from '../finding';
+import type { Field, Topic } from '../query';
+import { ageOf, FACTS } from '../things/facts';
+import { joined, type Optional, quoted } from '../wording';
 
-/** The fact that was asked for, which the verdict may not mention. */
-function factOn(
-  { item, money, resaleMinor, replacementMinor }: AdviceFacts,
-  verdict: Verdict,
-  about?: TipTopic,
-): string | null {
-  if (about === 'resale' && verdict === 'keep' && resaleMinor) {
-    return item.sentimental
-      ? null
-      : `It would fetch about ${money(resaleMinor)}.`;
-  }
-  if (about === 'planning' && verdict !== 'replace' && replacementMinor) {
-    return `A new one would cost about ${money(replacementMinor)}.`;
-  }
-  if (about !== 'insurance') return null;
-  return `It has ${item.insuranceNote ? 'a' : 'no'} policy note.`;
+import { factsAbout } from './things';
+
+type Adviser = (facts: AdviceFacts, question: Question) => Optional[];
+
+const tipOn = (about: TipTopic, facts: AdviceFacts): Optional =>
+  tipsFor(facts).find(({ topic }) => topic === about)?.text;
+
+function verdictOn(facts: AdviceFacts): string {
+  const { headline, reason } = adviseOn(facts);
+  return `${quoted(facts.item.name)}: ${headline}. ${reason}.`;
 }
 
-/** Advice on things that were asked about by name, as their screens give it. */
-export function adviceOn(question: Question, about?: TipTopic): Finding {
-  const { items, factsOf } = question;
-  const [first] = items;
-  if (!first) return { sentences: [] };
+const also = (field: Field, item: Item, question: Question): string =>
+  `It ${FACTS[field](item, question)}.`;
 
-  const advice = adviseOn(factsOf(first));
-  const tip = tipsFor(factsOf(first)).find(({ topic }) => topic === about);
-  const asksForVerdict = !about || about === 'resale' || about === 'planning';
-  const verdicts = new Set(items.map(item => adviseOn(factsOf(item)).verdict));
-  const step = (['sell', 'donate'] as const).find(
-    verdict => asksForVerdict && verdicts.size === 1 && verdicts.has(verdict),
-  );
-  const verdict =
-    items.length > 1
-      ? `Here is my advice on ${plural(items.length, 'item')} of that name.`
-      : `${advice.headline}. ${advice.reason}.`;
-  const tipApplies = about === 'resale' ? step === 'sell' : true;
-  const whose = items.length > 1 ? `For “${first.name}”: ` : '';
-  const verdictNote = (item: Item): Note => ({
-    caption: adviseOn(factsOf(item)).headline,
-    amountMinor: valueOf(question)(item),
+const parting: Adviser = (facts, question) => {
+  const { verdict } = adviseOn(facts);
+  return [
+    verdictOn(facts),
+    verdict === 'keep' &&
+      !facts.item.sentimental &&
+      facts.resaleMinor !== null &&
+      also('resale', facts.item, question),
+    verdict === 'sell' && tipOn('resale', facts),
+  ];
+};
+
+/** The item's own advice, were it in poor condition: the record may not know yet. */
+const mending: Adviser = (facts, question) => {
+  const { item, upkeepMinor, replacementMinor } = facts;
+  const age = ageOf(item, question);
+  const { headline, reason } = adviseOn({
+    ...facts,
+    idle: false,
+    item: { ...item, status: 'active', condition: 'poor' },
   });
+  const isKnown = question.query.isBroken || item.condition === 'poor';
+  return [
+    `${quoted(item.name)}${isKnown ? '' : ', if it needs a repair'}: ${headline}.`,
+    `${reason.replace('In poor condition', item.condition === 'poor' ? '$&' : 'It is faulty')}.`,
+    age && `It is ${age} old, and ${FACTS.life(item, question)}.`,
+    also('warranty', item, question),
+    upkeepMinor > 0 && also('upkeep', item, question),
+    replacementMinor !== null &&
+      `A new one would cost about ${facts.money(replacementMinor)}.`,
+  ];
+};
 
+const replacing: Adviser = (facts, question) => [
+  verdictOn(facts),
+  also('life', facts.item, question),
+  facts.replacementMinor !== null && also('replacement', facts.item, question),
+  tipOn('planning', facts),
+];
+
+const ADVISERS: Partial<Record<Topic, Adviser>> = {
+  sell: parting,
+  donate: parting,
+  letGo: parting,
+  keep: parting,
+  repair: mending,
+  replace: replacing,
+  care: facts => [
+    `${quoted(facts.item.name)}: ${tipOn('maintenance', facts)}`,
+    facts.item.maintenanceNote &&
+      `Your note says ${quoted(facts.item.maintenanceNote)}`,
+  ],
+  store: facts => [`${quoted(facts.item.name)}: ${tipOn('storage', facts)}`],
+  insure: (facts, question) => [
+    factsAbout(facts.item, ['insurance', 'value', 'replacement'], question),
+    tipOn('insurance', facts),
+  ],
+};
+
+function stepsFor({ query, items, factsOf }: Question): NextStep[] {
+  if (query.topic === 'insure') return ['insure'];
+  if (ADVISERS[query.topic] !== parting) return [];
+  return (['sell', 'donate'] as const).filter(step =>
+    items.every(item => adviseOn(factsOf(item)).verdict === step),
+  );
+}
+
+/** Advice on things that were named, as their screens give it. Null on other topics. */
+export function adviceOn(question: Question): Finding | null {
+  const { query, items, factsOf } = question;
+  const advise = ADVISERS[query.topic];
+  if (!advise) return null;
+  const [first, ...others] = items.map(item =>
+    isOwned(item)
+      ? joined(advise(factsOf(item), question))
+      : factsAbout(item, [], question),
+  );
   return {
-    sentences: [
-      items.length === 1 && factOn(factsOf(first), advice.verdict, about),
-      asksForVerdict && verdict,
-      tipApplies && tip && whose + tip.text,
-    ],
+    sentences: [first],
+    lines: others,
     items,
-    noteOf: asksForVerdict ? verdictNote : undefined,
-    nextSteps: about === 'insurance' ? ['insure'] : step && [step],
+    nextSteps: stepsFor(question),
   };
 }

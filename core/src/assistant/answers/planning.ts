@@ -1,32 +1,26 @@
 import { spanText } from '../../basics/dates';
-import { parseAmount } from '../../basics/money';
 import { plural } from '../../basics/text';
 import { adviseOn } from '../../belongings/advice';
 import { isIdleIn } from '../../belongings/browse';
 import { bookWorking } from '../../belongings/value';
 import type { Item } from '../../schemas';
 import {
+  among,
+  amountOf,
   dearestFirst,
-  exactly,
   type Finding,
   leftOut,
   type Note,
-  replacementOf,
-  roughly,
+  type Question,
   sumOf,
 } from '../finding';
-import { monthsIn } from '../period';
-import type { Question } from '../question';
+import { namesOf, type Optional, roughly } from '../wording';
 
-import { idleAdvisedTo, resaleOf } from './letGo';
-
-const PRICE =
-  /(?:[$£€₹¥] ?|\b(?:for|of|at|about|save|afford|costs?|costing) (?:an? )?)(\d(?:[\d.,]*\d)?)(?![\d.,]* ?(?:\d|day|week|month|year|inch))/i;
+const MOST_NAMED = 3;
 
 /** What is in use and fails within a year: the worn out, then the dearest. */
-function wearingOut(question: Question): Item[] {
-  const { evidence, factsOf } = question;
-  const { home } = evidence;
+export function wearingOut(question: Question): Item[] {
+  const { home, factsOf } = question;
   const wornOut: Item[] = [];
   const ageing: Item[] = [];
   for (const item of question.items) {
@@ -41,11 +35,11 @@ function wearingOut(question: Question): Item[] {
     }
   }
   return [wornOut, ageing].flatMap(items =>
-    dearestFirst(question, items, replacementOf(question)),
+    dearestFirst(question, items, amountOf(question, 'replacement')),
   );
 }
 
-function wearNote(question: Question): (item: Item) => Note {
+export function wearNote(question: Question): (item: Item) => Note {
   return item => {
     const facts = question.factsOf(item);
     const advice = adviseOn(facts);
@@ -56,75 +50,42 @@ function wearNote(question: Question): (item: Item) => Note {
         : `Past its ${item.lifeYears}-year life`;
     return {
       caption: advice.verdict === 'replace' ? advice.reason : life,
-      amountMinor: replacementOf(question)(item),
+      amountMinor: amountOf(question, 'replacement')(item),
       amountLabel: 'to replace',
     };
   };
 }
 
+function worthRepairing({ items, factsOf }: Question): Optional {
+  const poor = items.filter(
+    item =>
+      item.condition === 'poor' && adviseOn(factsOf(item)).verdict === 'repair',
+  );
+  const which =
+    poor.length > MOST_NAMED ? plural(poor.length, 'item') : namesOf(poor);
+  return (
+    poor.length > 0 && `Try a repair first for ${which}, in poor condition.`
+  );
+}
+
 export function replace(question: Question): Finding {
-  const { within } = question;
-  const items = wearingOut(question);
+  const within = among(question);
+  const items = wearingOut(question).slice(0, question.query.limit);
   const [first] = items;
   if (!first) {
     const none = `Nothing that you use${within} is due to wear out within a year.`;
-    return { sentences: [none] };
+    return { sentences: [none, worthRepairing(question)] };
   }
-  const cost = sumOf(question, items, replacementOf(question));
+  const cost = sumOf(question, items, amountOf(question, 'replacement'));
   const urgent = adviseOn(question.factsOf(first)).verdict === 'replace';
   return {
     sentences: [
       `${plural(items.length, 'item')}${within} may need replacing within a year, for about ${roughly(question, cost)}.`,
-      leftOut(question, items),
+      leftOut(question, items, amountOf(question, 'replacement')),
       urgent
         ? `Start with “${first.name}”: it is already worn out.`
-        : 'Nothing is worn out yet, so there is time to wait for a good price.',
-    ],
-    items,
-    noteOf: wearNote(question),
-  };
-}
-
-function salesCouldRaise(question: Question): string | false {
-  const everything = { ...question, items: [...question.evidence.items] };
-  const sellable = idleAdvisedTo('sell', everything);
-  const raised = sumOf(question, sellable, resaleOf(question));
-  return (
-    raised > 0 &&
-    `Selling ${plural(sellable.length, 'idle item')} could raise about ${roughly(question, raised)}.`
-  );
-}
-
-function saveFor(question: Question, priceMinor: number): Finding {
-  const months = monthsIn(question.typed.toLowerCase()) ?? 12;
-  const monthly = exactly(question, Math.ceil(priceMinor / months));
-  return {
-    sentences: [
-      `Set aside ${monthly} a month to have ${exactly(question, priceMinor)} in ${plural(months, 'month')}.`,
-      salesCouldRaise(question),
-    ],
-  };
-}
-
-export function plan(question: Question): Finding {
-  const { typed, within, evidence } = question;
-  const price = parseAmount(
-    PRICE.exec(typed)?.[1] ?? '',
-    evidence.home.currency,
-    evidence.locale,
-  );
-  if (price) return saveFor(question, price);
-
-  const items = wearingOut(question);
-  const cost = sumOf(question, items, replacementOf(question));
-  return {
-    sentences: [
-      items.length > 0
-        ? `Set aside ${roughly(question, Math.ceil(cost / 12))} a month. That covers ${plural(items.length, 'item')}${within} likely to wear out within a year, at about ${roughly(question, cost)}.`
-        : `Nothing that you use${within} is due to wear out within a year, so nothing needs setting aside.`,
-      leftOut(question, items),
-      salesCouldRaise(question),
-      'For something new, give me its price: “Save 900 in 6 months”.',
+        : 'None of these is worn out yet, so there is time to wait for a good price.',
+      worthRepairing(question),
     ],
     items,
     noteOf: wearNote(question),

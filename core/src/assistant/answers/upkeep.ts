@@ -1,16 +1,15 @@
-import { addDays, dayNumber, formatDay, relativeDay } from '../../basics/dates';
+import { addDays, dayNumber, relativeDay } from '../../basics/dates';
 import { listWords, plural } from '../../basics/text';
 import { adviseOn } from '../../belongings/advice';
 import type { Item, Reminder } from '../../schemas';
-import { type Finding, highestFirst } from '../finding';
-import type { Question } from '../question';
+import { among, type Finding, highestFirst, type Question } from '../finding';
 
 const SOON_DAYS = 30;
 
 /** Each item's earliest maintenance that is overdue or due soon. */
-function dueSoon({ evidence }: Question): Map<string | null, Reminder> {
-  const horizon = addDays(evidence.home.today, SOON_DAYS);
-  const latestFirst = evidence.reminders
+function dueSoon({ home, reminders }: Question): Map<string | null, Reminder> {
+  const horizon = addDays(home.today, SOON_DAYS);
+  const latestFirst = reminders
     .filter(({ kind, state }) => kind === 'maintenance' && state !== 'done')
     .filter(({ dueDate }) => dueDate <= horizon)
     .sort((a, b) => dayNumber(b.dueDate) - dayNumber(a.dueDate));
@@ -18,8 +17,9 @@ function dueSoon({ evidence }: Question): Map<string | null, Reminder> {
 }
 
 export function maintenance(question: Question): Finding {
-  const { within, factsOf, evidence } = question;
-  const { today } = evidence.home;
+  const { factsOf, home } = question;
+  const within = among(question);
+  const { today } = home;
   const reminders = dueSoon(question);
   const due = highestFirst(
     question.items.filter(item => reminders.has(item.id)),
@@ -53,31 +53,6 @@ export function maintenance(question: Question): Finding {
   return {
     sentences: [`You have ${listWords(needs)}${within}.`],
     items: [...new Set([...due, ...toRepair])],
-    noteOf: item => ({ caption: caption(item) }),
-  };
-}
-
-export function warranty(question: Question): Finding {
-  const { named, within, evidence } = question;
-  const { today } = evidence.home;
-  const covered = highestFirst(
-    question.items.filter(({ warrantyEnd }) => (warrantyEnd ?? '') >= today),
-    item => -dayNumber(item.warrantyEnd ?? today),
-  );
-  const firstEnd = covered[0]?.warrantyEnd;
-
-  function caption({ warrantyEnd }: Item): string {
-    if (!warrantyEnd) return 'No warranty recorded';
-    const state = warrantyEnd >= today ? 'Covered until' : 'Warranty ended';
-    return `${state} ${formatDay(warrantyEnd)}`;
-  }
-  return {
-    sentences: [
-      firstEnd
-        ? `${plural(covered.length, `item${within} is`, `items${within} are`)} under warranty. ${covered.length > 1 ? 'The first' : 'It'} ends ${relativeDay(firstEnd, today)}.`
-        : `I have no record of a warranty${within} that still runs${named ? ' for that' : ''}.`,
-    ],
-    items: named ? question.items : covered,
     noteOf: item => ({ caption: caption(item) }),
   };
 }

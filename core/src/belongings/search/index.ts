@@ -9,7 +9,7 @@ import { type Entry, entryOf, searchable } from './entries';
 import { createSpeller, type Speller } from './spelling';
 import { holding, isOfKind, SHORTEST_CODE, termsOf } from './terms';
 
-export { termsOf };
+export { createSpeller };
 
 /** Items that hold every word of the query, best first. */
 export type Search = (query: string) => Item[];

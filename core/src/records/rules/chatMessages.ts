@@ -19,5 +19,8 @@ export const chatMessageRules: Rules<'chatMessages'> = {
     itemNotes: message.itemNotes.filter(({ itemId }) =>
       message.itemRefs.includes(itemId),
     ),
+    looks: message.looks.filter(({ itemIds }) =>
+      itemIds.every(id => message.itemRefs.includes(id)),
+    ),
   }),
 };

@@ -24,6 +24,22 @@ export function oneOf<const T extends string>(
     .catch(null);
 }
 
+/** A row's number, or null. Models also write it as "2" or "[2] shirt". */
+export const rowNumber = z
+  .preprocess(
+    value =>
+      typeof value === 'string'
+        ? Number(
+            /^\W*(?:(?:row|item|look)\W*)?(\d+)(?![\w-]|\.\d)/i.exec(
+              value,
+            )?.[1],
+          )
+        : value,
+    z.number(),
+  )
+  .nullable()
+  .catch(null);
+
 /**
  * Small models repeat an unbounded list until they time out. The bound is only
  * told to the server: a longer list is still a usable answer.

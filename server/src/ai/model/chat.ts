@@ -1,26 +1,30 @@
 import { z } from 'zod';
 
-import { summarise } from '@almirah/core/assistant';
+import { questionsOf, summarise } from '@almirah/core/assistant';
 import { toMajor } from '@almirah/core/basics/money';
 import {
   type ChatResponse,
+  MAX_ANSWER_LENGTH,
   NEXT_STEPS,
   type Summary,
   type SummaryItem,
 } from '@almirah/core/schemas';
 
 import type { ChatInput, Job } from '../provider';
-import type { ModelSettings } from '../settings';
+import type { TextModelSettings } from '../settings';
 
-import { oneOf, prose, upTo } from './answerFields';
+import { oneOf, prose, rowNumber, upTo } from './answerFields';
 import { complete } from './completion';
 import { ModelFailure } from './failure';
 
 /** Small local models have little context, so names and old turns are clipped. */
 const NAME_LENGTH = 60;
 const TURN_LENGTH = 400;
+const TURNS = 6;
 const MAX_LINKED = 20;
-const LOOKS_LIKE_JSON = /^(```|\{\s*"|\[\s*[{"])/;
+/** A fence, an object, a list or one of the answer's own fields. */
+const START_OF_JSON =
+  /```|\{\s*["']?\w+["']?\s*:|\[\s*[[{"]|\[[\d,\s]+\]\s*$|"(items|nextStep)"\s*:/;
 
 const INSTRUCTIONS = `You are the assistant in Almirah, an app that records a person's belongings. Answer their question with practical advice on using, maintaining, storing, insuring, selling, replacing or buying things.
 "totals" covers everything they own: quote it and never add up the rows, which may be only a selection. Each row of "items" is [number, name, category, value, status, days unused]. If the data cannot answer the question, say so.
@@ -30,8 +34,8 @@ Fields:
 - nextStep: ${NEXT_STEPS.join(', ')} if you advise that for all of those items, otherwise null.`;
 
 const answer = z.object({
-  answer: prose(8000),
-  items: upTo(MAX_LINKED, z.number()).catch([]),
+  answer: prose(MAX_ANSWER_LENGTH),
+  items: upTo(MAX_LINKED, rowNumber).catch([]),
   nextStep: oneOf(NEXT_STEPS),
 });
 
@@ -66,14 +70,19 @@ function describe({ items, totals }: Summary): object {
   };
 }
 
-function summaryFor({ question, summary, evidence }: ChatInput): Summary {
+function summaryFor({
+  question,
+  summary,
+  evidence,
+  history,
+}: ChatInput): Summary {
   const { items, totals } = summary ?? {};
   if (items && totals) return { items, totals };
-  return { ...summarise(question, evidence), ...summary };
+  return { ...summarise(question, evidence, questionsOf(history)), ...summary };
 }
 
 export async function chat(
-  settings: ModelSettings,
+  settings: TextModelSettings,
   input: ChatInput,
   job: Job,
 ): Promise<ChatResponse> {
@@ -84,10 +93,9 @@ export async function chat(
   const data = {
     today: evidence.home.today,
     ...describe({ ...summary, items: sent }),
-    earlierTurns: history.map(({ role, text }) => [
-      role,
-      text.slice(0, TURN_LENGTH),
-    ]),
+    earlierTurns: history
+      .slice(-TURNS)
+      .map(({ role, text }) => [role, text.slice(0, TURN_LENGTH)]),
     question,
   };
   const said = await complete(
@@ -95,21 +103,25 @@ export async function chat(
     { name: 'chat', instructions: INSTRUCTIONS, data, answer },
     job,
   );
-  if (!said.answer || LOOKS_LIKE_JSON.test(said.answer)) {
+  const words = said.answer.split(START_OF_JSON)[0]?.trim();
+  if (!words || (words.endsWith(':') && words !== said.answer)) {
     throw new ModelFailure('unreadable', 'The answer is empty or is JSON');
   }
 
   // The rows do not say what is sentimental, so that rule is kept here.
   const parting = said.nextStep === 'sell' || said.nextStep === 'donate';
   const itemRefs = [
-    ...new Set(said.items.flatMap(number => sent[number - 1]?.id ?? [])),
+    ...new Set(said.items.flatMap(number => sent[(number ?? 0) - 1]?.id ?? [])),
   ].filter(id => !(parting && own.get(id)?.sentimental));
 
   return {
-    text: said.answer,
+    text: words,
     itemRefs,
     itemNotes: [],
     nextSteps: said.nextStep && itemRefs.length > 0 ? [said.nextStep] : [],
+    moreRefs: [],
+    looks: [],
+    suggestions: [],
     source: 'model',
   };
 }

@@ -1,13 +1,10 @@
 import { z } from 'zod';
 
 import type { Job } from '../provider';
-import type { ModelSettings } from '../settings';
+import type { TextModelSettings } from '../settings';
 
 import { ModelFailure } from './failure';
 import { callModel, parseAnswer } from './transport';
-
-/** Answers are short, but a reasoning model's thinking counts as well. */
-const MAX_COMPLETION_TOKENS = 4000;
 
 interface Prompt<T> {
   name: string;
@@ -42,7 +39,10 @@ function strictJsonSchema(schema: z.ZodType): object {
   return strict;
 }
 
-function requestFor<T>(model: string, prompt: Prompt<T>): object {
+function requestFor<T>(
+  { model, maxTokens }: TextModelSettings,
+  prompt: Prompt<T>,
+): object {
   const text = JSON.stringify(prompt.data);
   const url = `data:image/jpeg;base64,${prompt.jpeg?.toString('base64')}`;
   const content = prompt.jpeg
@@ -65,7 +65,7 @@ function requestFor<T>(model: string, prompt: Prompt<T>): object {
         schema: strictJsonSchema(prompt.answer),
       },
     },
-    max_completion_tokens: MAX_COMPLETION_TOKENS,
+    max_completion_tokens: maxTokens,
     store: false,
   };
 }
@@ -78,14 +78,14 @@ function objectIn(content: string): string {
 
 /** One chat completion whose answer is checked against the prompt's schema. */
 export async function complete<T>(
-  settings: ModelSettings,
+  settings: TextModelSettings,
   prompt: Prompt<T>,
   job: Job,
 ): Promise<T> {
   await job.spend('text');
   const call = {
     url: `${settings.baseUrl}/chat/completions`,
-    body: JSON.stringify(requestFor(settings.model, prompt)),
+    body: JSON.stringify(requestFor(settings, prompt)),
   };
   const reply = await callModel(settings, call, job.signal);
 

@@ -13,7 +13,7 @@ import type { Imaging } from '@almirah/imaging';
 
 import { clothingCategory, toDraft } from '../draft';
 import type { IdentifyInput, Job } from '../provider';
-import type { ModelSettings } from '../settings';
+import type { TextModelSettings } from '../settings';
 
 import { oneOf, prose } from './answerFields';
 import { complete } from './completion';
@@ -45,7 +45,7 @@ function wordFor({ name }: Category): string {
 }
 
 export async function identify(
-  settings: ModelSettings,
+  settings: TextModelSettings,
   imaging: Imaging,
   { photo, barcode, categories }: IdentifyInput,
   job: Job,

@@ -52,7 +52,11 @@ export async function editImage(
     'picture.jpg',
   );
   const url = `${settings.baseUrl}/images/edits`;
-  const reply = await callModel(settings, { url, body }, job.signal);
+  const reply = await callModel(
+    settings,
+    { url, body, isCostly: true },
+    job.signal,
+  );
 
   const [image] = parseAnswer(reply.toString(), imagesSchema).data;
   const bytes = image.b64_json

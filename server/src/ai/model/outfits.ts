@@ -9,9 +9,9 @@ import {
 } from '@almirah/core/wardrobe/stylist';
 
 import type { Job, OutfitsInput } from '../provider';
-import type { ModelSettings } from '../settings';
+import type { TextModelSettings } from '../settings';
 
-import { prose, upTo } from './answerFields';
+import { prose, rowNumber, upTo } from './answerFields';
 import { complete } from './completion';
 import { ModelFailure } from './failure';
 
@@ -22,7 +22,7 @@ const INSTRUCTIONS = `You are a stylist. From the numbered looks, choose those t
 Fields:
 - picks: a list of objects, each with look (its number) and reason (one short sentence on why it suits the brief, naming only its own pieces).`;
 
-const pickSchema = z.object({ look: z.number(), reason: prose(160) });
+const pickSchema = z.object({ look: rowNumber, reason: prose(160) });
 
 /** With no occasion chosen, the brief may mean any of them. */
 function candidatesFor(input: OutfitsInput): {
@@ -47,7 +47,7 @@ function candidatesFor(input: OutfitsInput): {
 
 /** The model only ranks the stylist's looks, so it cannot break a rule. */
 export async function chooseOutfits(
-  settings: ModelSettings,
+  settings: TextModelSettings,
   input: OutfitsInput,
   job: Job,
 ): Promise<OutfitsResponse> {
@@ -80,18 +80,16 @@ export async function chooseOutfits(
 
   const chosen = new Map<Look, string>();
   for (const pick of picks) {
-    const look = looks[pick.look - 1];
+    const look = looks[(pick.look ?? 0) - 1];
     if (look && !chosen.has(look)) chosen.set(look, pick.reason || look.reason);
   }
   if (chosen.size === 0) {
     throw new ModelFailure('unreadable', 'It chose none of the looks offered');
   }
-  const outfits = [...chosen]
-    .slice(0, count)
-    .map(([look, reason]) => ({
-      itemIds: look.itemIds,
-      reason,
-      missing: look.missing,
-    }));
+  const outfits = [...chosen].slice(0, count).map(([look, reason]) => ({
+    itemIds: look.itemIds,
+    reason,
+    missing: look.missing,
+  }));
   return { outfits, source: 'model' };
 }

@@ -21,6 +21,8 @@ const WORTH_A_RETRY: FailureKind[] = [
 interface Call {
   url: string;
   body?: string | FormData;
+  /** Work that timed out may still be finished and billed, so it is not asked again. */
+  isCostly?: boolean;
 }
 
 function kindOf(status: number): FailureKind {
@@ -104,7 +106,8 @@ export async function callModel(
     if (!(error instanceof ModelFailure)) throw error;
     const { kind, retryAfterMs: asked } = error;
     const tooLong = asked !== undefined && Date.now() + asked > deadline;
-    if (tooLong || !WORTH_A_RETRY.includes(kind)) throw error;
+    const mayBillTwice = call.isCostly && kind === 'timeout';
+    if (tooLong || mayBillTwice || !WORTH_A_RETRY.includes(kind)) throw error;
 
     await sleep(asked ?? RETRY_PAUSE_MS);
     return attempt(settings, call, signal);

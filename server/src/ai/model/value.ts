@@ -10,7 +10,7 @@ import {
 } from '@almirah/core/schemas';
 
 import type { Job } from '../provider';
-import type { ModelSettings } from '../settings';
+import type { TextModelSettings } from '../settings';
 
 import { oneOf, prose } from './answerFields';
 import { complete } from './completion';
@@ -33,7 +33,7 @@ const figure = z.object({
 const answer = z.object({ value: figure, resale: figure, replacement: figure });
 
 export async function value(
-  settings: ModelSettings,
+  settings: TextModelSettings,
   subject: Particulars,
   job: Job,
 ): Promise<ValueResponse> {

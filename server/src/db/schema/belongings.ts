@@ -117,6 +117,9 @@ export const chatMessages = recordTable('chatMessages', {
   itemRefs: uuid().array().notNull(),
   itemNotes: jsonb().notNull(),
   nextSteps: text().array().notNull(),
+  moreRefs: uuid().array().notNull().default([]),
+  looks: jsonb().notNull().default([]),
+  suggestions: text().array().notNull().default([]),
   source: text(),
   at: instant().notNull(),
 });

@@ -14,6 +14,7 @@ import { useMoney, useRowsById, useToday } from '../../../hooks';
 import { ItemRow } from '../../../shared/items';
 import { space } from '../../../theme';
 
+import { LookStrip } from './LookStrip';
 import { NextStepRow } from './NextStepRow';
 
 const SOURCES: Record<AiSource, string> = {
@@ -49,11 +50,16 @@ export const Answer = memo(function Answer({
 }: {
   message: ChatMessage;
 }): ReactElement {
-  const { text, itemRefs, itemNotes, nextSteps, source, at } = message;
+  const { text, itemRefs, itemNotes, moreRefs, nextSteps, looks, source, at } =
+    message;
   const byId = useRowsById('items');
   const today = useToday();
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const items = itemRefs.flatMap(id => byId[id] ?? []);
+  const itemsOf = (ids: string[]): Item[] => ids.flatMap(id => byId[id] ?? []);
+  // The pieces of a look are shown in its picture.
+  const items = itemsOf(
+    looks.length > 0 ? itemNotes.map(note => note.itemId) : itemRefs,
+  );
   // One more item takes no more room than the row that would offer it.
   const shown = items.length > limit + 1 ? items.slice(0, limit) : items;
   const more = items.length - shown.length;
@@ -88,9 +94,14 @@ export const Answer = memo(function Answer({
           />
         )}
         {nextSteps.map(step => (
-          <NextStepRow key={step} step={step} items={items} />
+          <NextStepRow
+            key={step}
+            step={step}
+            items={[...items, ...itemsOf(moreRefs)]}
+          />
         ))}
       </Card>
+      {looks.length > 0 && <LookStrip looks={looks} />}
       {source && (
         <Text variant="footnote" tone="secondary" style={styles.source}>
           {SOURCES[source]}

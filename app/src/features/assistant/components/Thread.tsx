@@ -12,6 +12,7 @@ import { makeStyles, radius, space, useTheme } from '../../../theme';
 import type { Conversation } from '../hooks/useConversation';
 
 import { Answer } from './Answer';
+import { QuestionChips } from './QuestionChips';
 
 interface Props {
   conversation: Conversation;
@@ -62,6 +63,13 @@ export function Thread({ conversation, scrollRef }: Props): ReactElement {
             </View>
           )}
           {answer && <Answer message={answer} />}
+          {answer && id === last?.id && (
+            <QuestionChips
+              label="Ask next"
+              questions={answer.suggestions}
+              onAsk={conversation.ask}
+            />
+          )}
           {!answer && question && id === last?.id && (
             <Awaited conversation={conversation} question={question.text} />
           )}

@@ -2,8 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { CHIPS } from '@almirah/core/assistant';
 
-import { Card, Chip, ChipRow, Heading, Row, Stack } from '../../../components';
+import { Card, Heading, Row, Stack } from '../../../components';
 import { space } from '../../../theme';
+
+import { QuestionChips } from './QuestionChips';
 
 interface Props {
   disabled: boolean;
@@ -43,8 +45,8 @@ const LOOKS: Record<(typeof CHIPS)[number], Look> = {
 const EXAMPLES = [
   'What is it all worth?',
   'What can I donate?',
-  'What needs repairs?',
-  'What should I insure?',
+  'What should I wear?',
+  'What is lent out?',
 ];
 
 export function Welcome({ disabled, onAsk }: Props): ReactElement {
@@ -64,17 +66,11 @@ export function Welcome({ disabled, onAsk }: Props): ReactElement {
       </Card>
       <Stack gap="xs" style={{ marginTop: space.sm }}>
         <Heading label="Or in your own words" />
-        <ChipRow wrap label="Example questions">
-          {EXAMPLES.map(example => (
-            <Chip
-              key={example}
-              tinted
-              label={example}
-              disabled={disabled}
-              onPress={() => onAsk(example)}
-            />
-          ))}
-        </ChipRow>
+        <QuestionChips
+          label="Example questions"
+          questions={EXAMPLES}
+          onAsk={onAsk}
+        />
       </Stack>
     </>
   );

@@ -6,6 +6,7 @@ import {
   exchangesOf,
   keepAnswer,
   nextMoment,
+  questionsOf,
   summarise,
 } from '@almirah/core/assistant';
 import { create, remove } from '@almirah/core/records';
@@ -15,14 +16,9 @@ import {
   MAX_HISTORY_TURNS,
 } from '@almirah/core/schemas';
 
-import {
-  useAccount,
-  useHome,
-  useRequest,
-  useRows,
-  useSave,
-} from '../../../hooks';
-import { useServices } from '../../../services';
+import { useAccount, useRequest, useRows, useSave } from '../../../hooks';
+
+import { useEvidence } from './useEvidence';
 
 export interface Conversation {
   exchanges: Exchange[];
@@ -39,33 +35,23 @@ export interface Conversation {
 /** Edits go up in a moment, but a queue of photos could take minutes. */
 const SYNC_PATIENCE_MS = 2000;
 
-function useEvidence(): Evidence {
-  return {
-    items: useRows('items'),
-    home: useHome(),
-    locale: useServices().device.locale,
-    reminders: useRows('reminders'),
-    lists: useRows('lists'),
-    maintenanceEntries: useRows('maintenanceEntries'),
-  };
-}
-
 function requestFor(
   question: string,
   exchanges: Exchange[],
   evidence: Evidence,
 ): ChatRequest {
+  const history = exchanges
+    .flatMap(each =>
+      each.question && each.answer ? [each.question, each.answer] : [],
+    )
+    .slice(-MAX_HISTORY_TURNS)
+    .map(({ role, text }) => ({ role, text }));
   return {
     question,
+    history,
     today: evidence.home.today,
     locale: evidence.locale,
-    summary: summarise(question, evidence),
-    history: exchanges
-      .flatMap(each =>
-        each.question && each.answer ? [each.question, each.answer] : [],
-      )
-      .slice(-MAX_HISTORY_TURNS)
-      .map(({ role, text }) => ({ role, text })),
+    summary: summarise(question, evidence, questionsOf(history)),
   };
 }
 

@@ -1,0 +1,193 @@
+import { uniq } from 'es-toolkit/array';
+
+import { isOwned, type Item } from '../../schemas';
+import {
+  amountOf,
+  described,
+  type Finding,
+  leftOut,
+  type Question,
+  sumOf,
+} from '../finding';
+import type { Dimension, Field, Filter, Query } from '../query';
+import { FACTS, notesOf } from '../things/facts';
+import { isMoney } from '../things/figures';
+import { alternativesIn, namesThings, select } from '../things/select';
+import { STATES } from '../things/states';
+import { exactly, joined, quoted } from '../wording';
+
+import { compared, grouped } from './groups';
+import { aboutLists } from './lists';
+import { noteShowing } from './notes';
+import { beyond, ranked, winnerAmong } from './ranking';
+import { totalled } from './totals';
+
+/** Of one thing, "which room" is its room, and no grouping. */
+const FIELD_OF: Record<Dimension, Field> = {
+  room: 'where',
+  category: 'category',
+  brand: 'make',
+  colour: 'labels',
+  kind: 'make',
+  status: 'status',
+  condition: 'condition',
+  box: 'where',
+  borrower: 'loan',
+  month: 'bought',
+  year: 'bought',
+};
+
+/** The field that shows why a thing passes a filter, or fails it. */
+function shownBy(filter: Filter): Field[] {
+  if (filter.by === 'state') return [STATES[filter.state][1]];
+  if ('field' in filter)
+    return [
+      filter.field === 'uses' && filter.isNegated ? 'lastUsed' : filter.field,
+    ];
+  if (filter.by === 'borrower') return ['loan'];
+  return filter.by === 'list' ? ['lists'] : [];
+}
+
+function fieldsShown({ fields, filters }: Query): Field[] {
+  return uniq([...fields, ...filters.flatMap(shownBy)]);
+}
+
+/** "“Laptop” is worth $900 today. It is in the Office." */
+export function factsAbout(
+  item: Item,
+  asked: readonly Field[],
+  question: Question,
+): string {
+  const ofNow: Field[] = ['value', 'book', 'resale', 'loan'];
+  const fields: readonly Field[] = isOwned(item)
+    ? asked
+    : ['status', ...asked.filter(field => !ofNow.includes(field))];
+  const facts = uniq(fields.map(field => FACTS[field](item, question)));
+  return joined(
+    facts.map(
+      (fact, at) =>
+        `${at === 0 ? quoted(item.name) : 'It'} ${fact}${/[.!?]”$/.test(fact) ? '' : '.'}`,
+    ),
+  );
+}
+
+function outlineOf(item: Item): Field[] {
+  const fields: (Field | false)[] = [
+    'where',
+    item.status === 'for_sale' && 'status',
+    item.quantity > 1 && 'quantity',
+    item.brand !== null && 'make',
+    'value',
+    item.purchasePriceMinor !== null && 'paid',
+    notesOf(item).length > 0 && 'notes',
+  ];
+  return fields.filter(field => field !== false);
+}
+
+/** A few things that were named, each in a sentence of its own. */
+function particulars(question: Question): Finding {
+  const { query, items } = question;
+  const isPlaced = query.filters.some(
+    ({ by }) => by === 'room' || by === 'place' || by === 'box',
+  );
+  const fields = uniq<Field>([
+    ...(query.groupBy ? [FIELD_OF[query.groupBy]] : []),
+    ...fieldsShown(query),
+    ...(isPlaced ? (['where'] as const) : []),
+  ]);
+  const [money] = fields.filter(isMoney).filter(field => field !== 'perUse');
+  const isContest =
+    items.length > 1 && Boolean(query.order ?? query.tally === 'compare');
+  const counted = money === 'value' ? items.filter(isOwned) : items;
+  const amount =
+    money && counted.length > 1 && !isContest && amountOf(question, money);
+  const usual = (item: Item): Field[] =>
+    items.length > 1 ? ['where'] : outlineOf(item);
+  return {
+    sentences: [
+      fields.length === 0 &&
+        items.every(isOwned) &&
+        !isContest &&
+        query.filters.every(
+          it =>
+            it.by === 'name' &&
+            it.isDefinite === false &&
+            it.terms.some(term => term.kinds),
+        ) &&
+        `You have ${described(question)}.`,
+      isContest && winnerAmong(question, fields),
+      ...items.map(item =>
+        factsAbout(
+          item,
+          fields.length > 0 ? fields : isContest ? ['value'] : usual(item),
+          question,
+        ),
+      ),
+      amount &&
+        `Together that is ${exactly(question, sumOf(question, counted, amount))}.`,
+      amount && leftOut(question, counted, amount),
+    ],
+    items,
+    noteOf: noteShowing(fields.filter(isMoney).slice(0, 1), question),
+  };
+}
+
+/** Any question about the fields of the records. */
+export function aboutThings(question: Question): Finding {
+  const { query, items, isParticular } = question;
+  const { filters, fields, groupBy, order, tally } = query;
+  const names = filters.filter(namesThings);
+  const named = names.map(name => select([name], question));
+  const sides = alternativesIn(filters).find(alike => alike.length > 1);
+  const isCounted =
+    tally === 'count' && fields.length === 0 && filters.length === names.length;
+  const isSummed = tally === 'average' || tally === 'share' || isCounted;
+
+  if (
+    named.length > 0 &&
+    named.every(({ length }) => length === 1) &&
+    !isSummed
+  ) {
+    const [only] = named.flat();
+    if (tally === 'compare' && order && named.length === 1 && fields.length < 2)
+      return beyond(only!, question);
+    // "Is my drill in the garage?" is answered by where it is.
+    return particulars({ ...question, items: uniq(named.flat()) });
+  }
+  const shown = fieldsShown(query);
+  if (items.length === 0) {
+    return {
+      sentences: [`You have ${described(question)}.`],
+      items: named.flat(),
+      noteOf: noteShowing(shown, question),
+    };
+  }
+  if (
+    sides &&
+    !groupBy &&
+    !query.limit &&
+    (order ?? tally ?? fields.find(isMoney))
+  ) {
+    const answer = compared(question, sides);
+    if (answer) return answer;
+  }
+  if (
+    isParticular &&
+    !isSummed &&
+    (!order || groupBy) &&
+    (fields.length > 0 || groupBy || items.length === 1)
+  )
+    return particulars(question);
+  if (groupBy) return grouped(question, groupBy);
+  if (order)
+    return (
+      (sides && sides[0]?.by !== 'name' && compared(question, sides)) ||
+      ranked(question, shown)
+    );
+
+  const finding = totalled(question, shown);
+  return {
+    ...finding,
+    sentences: [...finding.sentences, ...aboutLists(question)],
+  };
+}

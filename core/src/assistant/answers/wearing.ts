@@ -1,0 +1,156 @@
+import { groupBy, orderBy, sortBy, uniq } from 'es-toolkit/array';
+
+import { type Day, formatDay } from '../../basics/dates';
+import { listWords, plural } from '../../basics/text';
+import { occasionLabel } from '../../catalogue';
+import {
+  isGarment,
+  type Item,
+  MAX_PIECES,
+  type Occasion,
+  OCCASIONS,
+  type Outfit,
+} from '../../schemas';
+import { daysWorn } from '../../wardrobe/stylist';
+import { described, type Finding, type Question } from '../finding';
+import { fallsIn } from '../things/figures';
+import { joined, namesOf, quoted } from '../wording';
+
+import { looks } from './looks';
+
+function occasionOf(outfit?: Outfit): Occasion {
+  return OCCASIONS.find(occasion => occasion === outfit?.occasion) ?? 'casual';
+}
+
+function piecesOf(
+  { everything }: Question,
+  itemIds: readonly string[],
+): Item[] {
+  return everything.filter(({ id }) => itemIds.includes(id));
+}
+
+const namesIn = (pieces: Item[]): string =>
+  listWords(pieces.map(it => it.name));
+
+/** What was worn, or is planned, day by day. */
+export function calendar(question: Question): Finding {
+  const { query, home, daysUsed, calendarEntries, outfits } = question;
+  const { period } = query;
+  const isMeant = (day: Day): boolean =>
+    period ? fallsIn(period, day) : day >= home.today;
+  const entries = calendarEntries.filter(({ date }) => isMeant(date));
+  const uses = question.everything.filter(isGarment).flatMap(({ id }) =>
+    daysUsed(id)
+      .filter(
+        day =>
+          isMeant(day) &&
+          !entries.some(it => it.date === day && it.itemIds.includes(id)),
+      )
+      .map(date => ({ date, id })),
+  );
+  const alone = Object.entries(groupBy(uses, use => use.date)).map(
+    ([date, worn]) => ({
+      date,
+      itemIds: worn.map(use => use.id),
+      state: 'worn',
+      outfitId: null,
+    }),
+  );
+  const days = sortBy([...entries, ...alone], ['date']).map(
+    ({ date, state, itemIds, outfitId }) => ({
+      itemIds,
+      outfit: outfits.find(({ id }) => id === outfitId),
+      title: `${formatDay(date, 'weekdayDate')}, ${state}`,
+    }),
+  );
+
+  const when = period?.when ?? 'from today on';
+  if (days.length === 0) {
+    if (period && period.to < home.today)
+      return { sentences: [`Nothing is logged as worn ${when}.`] };
+    const ideas = looks(question);
+    return {
+      ...ideas,
+      sentences: [`Your calendar has nothing ${when}.`, ...ideas.sentences],
+    };
+  }
+  return {
+    sentences: [`Here is your calendar ${when}.`],
+    lines: days.map(
+      ({ title, outfit, itemIds }) =>
+        `${title}: ${joined([outfit && quoted(outfit.name), namesIn(piecesOf(question, itemIds))], ', with ')}`,
+    ),
+    looks: days.map(({ itemIds, title, outfit }) => ({
+      itemIds: itemIds.slice(0, MAX_PIECES),
+      reason: title,
+      occasion: occasionOf(outfit),
+    })),
+    about: piecesOf(question, uniq(days.flatMap(day => day.itemIds))),
+  };
+}
+
+/** Saved outfits, most worn first. */
+export function outfits(question: Question): Finding {
+  const { query, items, daysUsed, isParticular } = question;
+  const occasion = query.conditions?.occasion;
+  const named = query.filters.flatMap(it =>
+    it.by === 'outfit' ? it.keys : [],
+  );
+  const hasPieces = named.length === 0 && query.filters.length > 0;
+  const pieces = new Set(items.map(item => item.id));
+  const found = orderBy(
+    question.outfits
+      .filter(({ id }) => named.length === 0 || named.includes(id))
+      .filter(
+        outfit => named.length > 0 || !occasion || outfit.occasion === occasion,
+      )
+      .filter(({ itemIds }) => !hasPieces || itemIds.some(id => pieces.has(id)))
+      .map(outfit => ({
+        outfit,
+        worn: daysWorn(outfit.itemIds, daysUsed).filter(day =>
+          fallsIn(query.period, day),
+        ),
+      })),
+    [({ worn }) => worn.length],
+    [query.order === 'least' ? 'asc' : 'desc'],
+  );
+
+  function wearOf({ worn }: (typeof found)[number]): string {
+    const last = worn.at(-1);
+    return joined([
+      `worn ${plural(worn.length, 'time')}`,
+      query.period?.when,
+      last && `(last on ${formatDay(last)})`,
+    ]);
+  }
+  const [first] = found;
+  const which = joined([
+    found.length > 0
+      ? plural(found.length, 'saved outfit')
+      : 'no saved outfits',
+    occasion && `for ${occasionLabel(occasion).toLowerCase()}`,
+    hasPieces &&
+      `with ${isParticular ? namesOf(items) : `any of your ${described(question)}`}`,
+  ]);
+  return {
+    sentences: [
+      named.length === 0 && `You have ${which}.`,
+      first &&
+        found.length > 1 &&
+        `${quoted(first.outfit.name)} is the ${query.order ?? 'most'} worn.`,
+      first &&
+        found.length === 1 &&
+        `${quoted(first.outfit.name)} is ${namesIn(piecesOf(question, first.outfit.itemIds))}. It has been ${wearOf(first)}.`,
+    ],
+    lines:
+      found.length > 1
+        ? found.map(each => `${each.outfit.name}: ${wearOf(each)}`)
+        : [],
+    looks: found.map(({ outfit }) => ({
+      itemIds: outfit.itemIds,
+      reason: outfit.name,
+      occasion: occasionOf(outfit),
+    })),
+    about: hasPieces ? items : piecesOf(question, first?.outfit.itemIds ?? []),
+  };
+}

@@ -1,0 +1,254 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { fixedHome } from '../../test/fixedHome';
+import { chatResponseSchema } from '../schemas';
+
+import { answerQuestion } from '.';
+import { cueBook } from './reading/words/cues';
+
+const home = fixedHome();
+
+/** Earlier questions come first, each followed by " > ". */
+function converse(conversation: string) {
+  const earlier = conversation.split(' > ');
+  return answerQuestion(earlier.pop()!, home, earlier);
+}
+
+const namesIn = (ids: string[]) =>
+  ids.map(id => home.items.find(item => item.id === id)!.name).join(', ');
+
+function check(conversation: string, words: string, rows?: string) {
+  const { text, itemNotes } = converse(conversation).reply;
+  expect(text).toContain(words);
+  if (typeof rows === 'string')
+    expect(namesIn(itemNotes.map(note => note.itemId))).toBe(rows);
+}
+
+const table = (title: string, cases: [string, string, string?][]) =>
+  describe(title, () => test.each(cases)('%s', check));
+
+table('which things', [
+  ['Where is my dining table?', 'in the Kitchen', 'Oak dining table'],
+  ['wheres teh ketle', '“ketle” as “kettle”', 'Kettle'],
+  [
+    'How much are my laptop and camera worth?',
+    '$1,654.44',
+    'MacBook Pro, Mirrorless camera',
+  ],
+  ['what Apple stuff do I have', '$1,896.95', 'MacBook Pro, iPhone 16'],
+  [
+    'which of my shoes are black or brown',
+    '3 items',
+    'Brown Chelsea boots, Black loafers, Black heels',
+  ],
+  [
+    'things over $500 in the lounge',
+    '3 items',
+    'Grey sofa, Vinyl records, Samsung TV',
+  ],
+  ['electronics older than 5 years', 'before 8 Jan 2022', 'Inkjet printer'],
+  ['value of everything except furniture', '$16,019.21'],
+  ['what’s in the corner cupboard', '2 items', 'Wine glasses, Bread maker'],
+  [
+    'which items don’t have a price',
+    'no price',
+    'Hall mirror, Grandma’s clock',
+  ],
+  [
+    'Which clothes have I never worn?',
+    '3 garments',
+    'Grey cashmere sweater, Red cocktail dress, Straw hat',
+  ],
+  ['what havent i worn in 6 months', '5 garments not worn since 8 Jul 2026'],
+  [
+    'what haven’t I packed yet',
+    '3 items',
+    'Floor lamp, Wine glasses, Hall mirror',
+  ],
+  ['what does Sam have', 'lent to Sam', 'Step ladder, Tent'],
+  [
+    'any warranties running out soon?',
+    'by 8 Apr 2027',
+    'Samsung TV, iPhone 16',
+  ],
+]);
+
+table('what about them', [
+  ['serial number of my TV', '0AB73CKT400', 'Samsung TV'],
+  ['is the drill in the kitchen', 'in the Garage (Red toolbox)'],
+  ['is my grey hoodie clean', 'is in the laundry'],
+  ['cost per wear of my camel coat', '$22.31 a wear'],
+  ['did i make a loss on the ps4', '$279 less'],
+  ['how much have I spent on repairs for the bike', '$205'],
+  ['tyre pressure for bike', '90 psi'],
+  ['whats the policy number', 'HC-204817'],
+  ['when is the bike due a service', '3 May 2027'],
+  ['what did I wear yesterday', 'First frost'],
+  ['what’s planned for saturday', 'Market morning'],
+]);
+
+table('when', [
+  ['How much did I spend today?', '$89', 'Bluetooth speaker'],
+  ['what did i spend last year', '$3,971 for 16 items bought in 2026'],
+  ['what did i spend in the last year', 'since 8 Jan 2026'],
+  [
+    'what did i buy in december',
+    'December 2026',
+    'Grey cashmere sweater, Wine glasses',
+  ],
+  ['what did I buy between march and june 2025', '1 Mar 2025 and 30 Jun 2025'],
+  ['what did i buy on boxing day', '26 Dec 2026', 'Grey cashmere sweater'],
+  ['what did I buy last Sunday', '3 Jan 2027', 'Floor lamp'],
+]);
+
+table('how', [
+  ['Top 3', 'most valuable', 'Engagement ring, Grey sofa, MacBook Pro'],
+  ['cheapest thing in kitchen', '$45', 'Kettle'],
+  ['how many dining chairs', '6 dining chairs'],
+  ['average price of my shoes', '$119.17'],
+  ['what percent of my total is electronics', '19%'],
+  ['which room has the most stuff', 'Bedroom has the most: 41 items'],
+  [
+    'did i spend more in 2025 or 2026',
+    '2025 has the most: $4,785, a difference of $814',
+  ],
+  ['is my laptop worth more than my camera', 'by $637.02'],
+  [
+    'what is worth more than my laptop',
+    '2 items',
+    'Engagement ring, Grey sofa',
+  ],
+]);
+
+table('advice and plans', [
+  ['Save 5k in 10 months', '$500 a month'],
+  ['900 by June', '$180 a month to have $900 in 5 months, by 1 Jun 2027'],
+  ['Save 1200 in 1.5 years', 'in 18 months'],
+  ['two grand in a year and a half', '$2,000 in 18 months'],
+  ['if i save 50 a week how long to get 800', '16 weeks'],
+  ['What should I not sell?', 'Keep what means something'],
+  ['My dishwasher is broken, repair or replace?', '8 years old'],
+  [
+    'My dishwasher is broken, repair or replace?',
+    'out of warranty since 20 May 2020',
+  ],
+  ['My dishwasher is broken, repair or replace?', 'A new one would cost'],
+]);
+
+table('remarks and follow-ups', [
+  ['hey I’m looking for the drill, any idea where I put it?', 'in the Garage'],
+  ['I’m moving next month, what’s in the attic?', '4 items in the Attic,'],
+  ['I’m skint, what could I flog', 'could resell'],
+  ['whats in the kitchen > And in the garage?', '8 items in the Garage'],
+  ['what did i spend last year > and in 2025? > just on clothes', '$1,295'],
+  ['most expensive thing i own > thanks > where is it', '(Safe)'],
+  [
+    'how many pairs of shoes > how many are black?',
+    '2 black',
+    'Black loafers, Black heels',
+  ],
+  ['who has my tent > what else does he have', 'Sam', 'Step ladder, Tent'],
+  ['where is my drill > What is it all worth?', '85 items'],
+  ['when did I buy the sofa and how much was it', '$1,900'],
+]);
+
+table('no guessing', [
+  ['What is in box 1?', 'no box called “Box 1”', ''],
+  ['whats in the basement', 'no room called “Basement”', ''],
+  ['do i own a kayak', 'nothing called “kayak”', ''],
+  ['did i lend anything to bob', 'Nothing is recorded as lent to Bob', ''],
+  [
+    'How much did I spend at Harrods last year?',
+    'did not follow “harrods”',
+    '',
+  ],
+  ['Which electronics are refurbished?', 'did not follow “refurbished”', ''],
+  ['What is the capital of France?', 'did not follow', ''],
+  ['How much is it worth?', 'Which thing', ''],
+  ['where did I buy my sofa', 'do not hold that'],
+  ['mark the drill as lent', 'changed nothing'],
+]);
+
+test('looks are built around the garment, and follow on', () => {
+  const { looks } = converse(
+    'what goes with my green skirt? > and for work?',
+  ).reply;
+  expect(looks).toHaveLength(3);
+  for (const { itemIds, occasion } of looks) {
+    expect(namesIn(itemIds)).toContain('Green skirt');
+    expect(occasion).toBe('work');
+  }
+});
+
+test('every question that is offered can be answered exactly', () => {
+  for (const question of [
+    'Is my TV haunted?',
+    'What should I wear?',
+    'What is in box 9?',
+    'Which garage things are metric?',
+    'What did I spend at Harrods in May?',
+  ]) {
+    const { suggestions } = converse(question).reply;
+    expect(suggestions).not.toEqual([]);
+    for (const next of suggestions)
+      expect(converse(`${question} > ${next}`).isExact, next).toBe(true);
+  }
+});
+
+test('a strange word in a question is never passed over in silence', () => {
+  for (const question of [
+    'how much did I spend on shoes last year',
+    'where is my drill',
+    'what should I sell in the garage',
+  ]) {
+    const words = question.split(' ');
+    for (let at = 2; at <= words.length; at++) {
+      const { reply, isExact } = converse(
+        [...words.slice(0, at), 'zxqv', ...words.slice(at)].join(' '),
+      );
+      expect(reply.text).toContain('zxqv');
+      if (!reply.text.includes('nothing called')) expect(isExact).toBe(false);
+    }
+  }
+});
+
+test('any conversation gets an answer that can be stored', () => {
+  const word = fc.oneof(
+    { weight: 5, arbitrary: fc.constantFrom(...cueBook().keys()) },
+    {
+      weight: 5,
+      arbitrary: fc.constantFrom(
+        ...'my,the,it,those,did,should,is,drill,jeans,green skirt,clothes,garage,Sam,futon,rug,box 2,3,0,$500,9999999999999999999999,2026,31 february,last year,by june,in 999 years,?'.split(
+          ',',
+        ),
+      ),
+    },
+    {
+      weight: 1,
+      arbitrary: fc
+        .string({ unit: 'grapheme', maxLength: 6 })
+        .map(text => text.replace(/\0/g, '')),
+    },
+  );
+  const question = fc
+    .array(word, { minLength: 1, maxLength: 7 })
+    .map(words => words.join(' '));
+  fc.assert(
+    fc.property(
+      question,
+      fc.array(question, { maxLength: 2 }),
+      (last, earlier) => {
+        const { reply } = answerQuestion(last, home, earlier);
+        expect(reply.text).toMatch(
+          /^(?!.*(NaN|undefined|Infinity|∞|Invalid Date)).+/s,
+        );
+        chatResponseSchema.parse({ ...reply, source: 'built-in' });
+      },
+    ),
+    {
+      seed: Number(process.env.SEED ?? 7),
+      numRuns: Number(process.env.RUNS ?? 300),
+    },
+  );
+});

@@ -1,0 +1,191 @@
+import { isCue, isFiller, isNoun } from './grammar/sentence';
+import { type Cue, SUBJECT_CUES } from './words/cues';
+import { dressingBook } from './words/dressing';
+import { AUXILIARIES, DEFINITE } from './words/filler';
+import { BREAK } from './words/split';
+import type { Tag } from './words/tags';
+
+type Clause = Tag[];
+
+export const QUESTION_CUES: Cue[] = [
+  'what',
+  'where',
+  'when',
+  'who',
+  'why',
+  'how',
+  'howMuch',
+  'howMany',
+  'howLong',
+  'whatAbout',
+  'age',
+];
+const MOST_QUESTIONS = 3;
+
+export const PRONOUN =
+  /\b(it|its|they|them|their|those|these|both|that|this)\b/;
+
+const opensQuestion = (tag: Tag): boolean =>
+  /^(what|which|where|when|who|why|how|show|list)\b/.test(tag.text) &&
+  !isFiller(tag);
+
+function isAsking(clause: Clause): boolean {
+  return (
+    clause.some(opensQuestion) ||
+    clause.some(
+      ({ text, after }, at) =>
+        AUXILIARIES.has(text) && (at === 0 || after === 'i'),
+    )
+  );
+}
+
+const saysWhatIsWanted = (clause: Clause): boolean =>
+  clause.some(
+    tag => isCue(tag, ...SUBJECT_CUES, 'where', 'howMany') || tag.filter,
+  );
+
+/** "I am moving next month" comes before the question, and is no part of it. */
+function isBackground(clause: Clause, isLeading: boolean): boolean {
+  if (isAsking(clause) || clause.some(({ text }) => text === 'if'))
+    return false;
+  if (
+    clause.some(({ text }) => /^(i|we|is|its|am|was|has|because)$/.test(text))
+  )
+    return true;
+  if (
+    isLeading &&
+    clause.some(
+      ({ text, term }) => !term && /^(\w+ing|needs?|wants?)\b/.test(text),
+    )
+  )
+    return !isCue(clause[0], 'not', 'all', 'things');
+  return (
+    clause.some(tag => tag.isUnknown) &&
+    (isLeading || clause.every(tag => tag.isUnknown || isFiller(tag)))
+  );
+}
+
+function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
+  if (tag.text === 'because') return true;
+  if (tag.text === 'and' || tag.text === 'but') {
+    const opens =
+      next &&
+      (opensQuestion(next) ||
+        (AUXILIARIES.has(next.text) && /^(it|i|they)$/.test(next.after)));
+    return (
+      Boolean(opens) &&
+      clause.some(
+        it => it.term ?? it.filter ?? isCue(it, ...SUBJECT_CUES, 'things'),
+      )
+    );
+  }
+  return (
+    opensQuestion(tag) &&
+    isBackground(clause, true) &&
+    !/^(of|than|to|by|vs)$/.test(tag.before) &&
+    tag.text !== 'which'
+  );
+}
+
+function clausesOf(tags: readonly Tag[]): Clause[] {
+  const clauses: Clause[] = [[]];
+  tags.forEach((tag, at) => {
+    if (tag.text === BREAK || startsClause(clauses.at(-1)!, tag, tags[at + 1]))
+      clauses.push([]);
+    // "Don't I have a drill?" and "No, the garage" deny nothing.
+    const clause = clauses.at(-1)!;
+    const isOpening = clause.length === 1 && AUXILIARIES.has(tag.before);
+    const isIdleNot =
+      tag.cue === 'not' &&
+      (isOpening ||
+        (clause.length === 0 &&
+          /^(|i|the|my)$/.test(tag.after) &&
+          tag.text === 'no'));
+    if (tag.text !== BREAK && !isIdleNot) clause.push(tag);
+  });
+  const telling = clauses.filter(clause =>
+    clause.some(tag => !isFiller(tag) && !isCue(tag, 'help', 'thanks')),
+  );
+  return telling.length > 0 ? telling : [[...tags]];
+}
+
+/** What a question needs from the remarks around it. */
+function borrowed(question: Clause, background: Clause): Tag[] {
+  const has = (clause: Clause, ...cues: Cue[]): boolean =>
+    clause.some(tag => isCue(tag, ...cues));
+  const known = background.filter(
+    tag =>
+      !(
+        tag.isUnknown ||
+        (tag.typed && tag.term && !DEFINITE.has(tag.before))
+      ) ||
+      (tag.before === 'my' && !background.some(isNoun)),
+  );
+  const refers = question.some(tag => !tag.time && PRONOUN.test(tag.text));
+  if (!saysWhatIsWanted(question) && !question.some(isNoun)) return known;
+  if (has(question, 'save', 'month', 'week') || has(background, 'save'))
+    return known;
+
+  const isDressing = has(
+    [...question, ...background],
+    'wear',
+    'outfit',
+    'outfits',
+    'goesWith',
+  );
+  if (isDressing && !saysWhatIsWanted(question)) return known;
+  const lacksThings =
+    !question.some(tag => isNoun(tag) || (tag.filter && !refers)) &&
+    !has(question, 'all');
+  if (lacksThings && refers && has(background, 'things') && !known.some(isNoun))
+    return known;
+  const isWished =
+    !refers &&
+    known.some(tag => isNoun(tag) && /^(a|an|new)$/.test(tag.before));
+  return known.filter(
+    tag =>
+      tag.cue === 'broken' ||
+      (has(question, 'wear', 'outfit', 'outfits', 'goesWith') &&
+        (dressingBook().has(tag.text) ||
+          tag.time ||
+          tag.after === 'degrees')) ||
+      (lacksThings &&
+        !isWished &&
+        (tag.term ??
+          tag.isUnknown ??
+          (tag.filter && tag.filter.by !== 'list'))),
+  );
+}
+
+/** The questions in a message, each with what it needs from the rest. */
+export function questionsIn(tags: readonly Tag[]): Tag[][] {
+  const clauses = clausesOf(tags);
+  const firstAsking = clauses.findIndex(isAsking);
+  const asides = clauses.filter((clause, at) =>
+    isBackground(clause, at < firstAsking),
+  );
+  const main =
+    asides.length < clauses.length
+      ? clauses.filter(it => !asides.includes(it))
+      : clauses;
+  const background = main === clauses ? [] : asides.flat();
+
+  const comma: Tag = { text: BREAK, before: '', after: '', lead: '' };
+  const questions: Clause[] = [];
+  for (const clause of main) {
+    const open = questions.at(-1);
+    const isOwn =
+      open &&
+      !open.some(tag => tag.cue === 'save') &&
+      isAsking(open) &&
+      isAsking(clause) &&
+      clause.some(tag => !isFiller(tag) && !isCue(tag, 'what', 'and', 'one'));
+    if (open && !isOwn) open.push(comma, ...clause);
+    else questions.push([...clause]);
+  }
+  return questions
+    .slice(0, MOST_QUESTIONS)
+    .map((question, at) =>
+      at === 0 ? [...borrowed(question, background), ...question] : question,
+    );
+}

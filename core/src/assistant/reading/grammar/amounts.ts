@@ -1,0 +1,130 @@
+import { maxBy } from 'es-toolkit/array';
+
+import { MAX_AMOUNT_MINOR, toMinor } from '../../../basics/money';
+import type { Context } from '../../evidence';
+import type { AmountFilter, Figure, Filter, Saving } from '../../query';
+import { isMoney } from '../../things/figures';
+import { exactly } from '../../wording';
+import type { Tag } from '../words/tags';
+
+import { readFields } from './fields';
+import { isCue, type Sentence } from './sentence';
+
+type Bound = 'over' | 'under' | 'at least' | 'at most' | 'around' | 'exactly';
+
+const AROUND = 0.15;
+
+/** Amounts are whole, so one more is the least that is over. */
+const RANGES: Record<Bound, (amount: number) => [number, number]> = {
+  over: amount => [amount + 1, Infinity],
+  under: amount => [-Infinity, amount - 1],
+  'at least': amount => [amount, Infinity],
+  'at most': amount => [-Infinity, amount],
+  around: amount => [amount * (1 - AROUND), amount * (1 + AROUND)],
+  exactly: amount => [amount, amount],
+};
+
+const isSum = ({ text }: Tag): boolean => text.startsWith('$');
+
+/** Takes the words that make a number a limit. */
+function takeBound(s: Sentence, tag: Tag): Bound | null {
+  const [before] = s.before(tag);
+  const [after] = s.after(tag);
+  if (before?.cue === 'than') {
+    const side = s
+      .before(tag)
+      .find(it => isCue(it, 'more', 'less', 'cheap', 'dearest'));
+    s.take(before, side, s.find('dear', 'valuable'));
+    return isCue(side, 'less', 'cheap') ? 'under' : 'over';
+  }
+  if (before?.cue === 'over' || before?.cue === 'under') return before.cue;
+  if (isCue(before, 'atLeast') || isCue(after, 'atLeast')) return 'at least';
+  if (isCue(before, 'atMost') || isCue(after, 'atMost')) return 'at most';
+  if (isCue(before, 'around') || (tag.before === 'about' && s.asksMoney))
+    return 'around';
+  const isAmount =
+    isSum(tag) ||
+    tag.after === 'times' ||
+    isCue(before, 'cost', 'pay', 'value');
+  return isAmount ? 'exactly' : null;
+}
+
+function figureFor(s: Sentence, tag: Tag): Figure {
+  const [money] = readFields(s).filter(isMoney);
+  if (/^(times?|wears|uses)$/.test(tag.after)) return 'uses';
+  if (!isSum(tag) && !money && s.has('have') && s.says('of')) return 'quantity';
+  return money ?? (s.has('buy') ? 'paid' : 'value');
+}
+
+/** "Over $500", "between 100 and 200", "more than 10 times". */
+export function readAmounts(s: Sentence, context: Context): Filter[] {
+  const filters: Filter[] = [];
+  for (const tag of s.tags) {
+    if (tag.number === undefined || !s.left().includes(tag)) continue;
+    const field = figureFor(s, tag);
+    const amountOf = ({ number = 0 }: Tag): number =>
+      isMoney(field) ? toMinor(number, context.home.currency) : number;
+    const say = (amount: number): string =>
+      isMoney(field) ? exactly(context, amount) : `${amount}`;
+
+    let range: Pick<AmountFilter, 'least' | 'most' | 'text'>;
+    const upper = s
+      .after(tag)
+      .slice(0, 2)
+      .find(it => it.number !== undefined);
+    if (
+      upper &&
+      (s.has('between') || tag.after === 'to' || tag.after === upper.text)
+    ) {
+      const [least, most] = [amountOf(tag), amountOf(upper)];
+      range = { least, most, text: `${say(least)} to ${say(most)}` };
+      s.take(upper);
+    } else {
+      const bound = takeBound(s, tag);
+      if (!bound) continue;
+      const [least, most] = RANGES[bound](amountOf(tag));
+      range = { least, most, text: `${bound} ${say(amountOf(tag))}` };
+    }
+    s.take(tag);
+    const verb =
+      field === 'uses' ? s.find('wear', 'use') : s.find('value', 'cost', 'pay');
+    filters.push({
+      by: 'amount',
+      field,
+      ...range,
+      isNegated: s.takeDenial(tag, verb),
+    });
+  }
+  return filters;
+}
+
+/** "I have 200 and save 50 a week. How long until 900?" */
+export function readSaving(s: Sentence, { home }: Context): Saving {
+  const minor = (tag?: Tag): number | undefined =>
+    tag && toMinor(tag.number!, home.currency);
+  const sums = s.tags.filter(
+    tag => tag.number && minor(tag)! > 0 && minor(tag)! <= MAX_AMOUNT_MINOR,
+  );
+  const rate = sums.find(
+    tag =>
+      /^(a|per|each|every|monthly|weekly|pm)$/.test(tag.after) &&
+      s
+        .after(tag)
+        .slice(0, 2)
+        .some(it => isCue(it, 'month', 'week')),
+  );
+  const others = sums.filter(tag => tag !== rate);
+  const goal = maxBy(others, tag => tag.number!);
+  const saved = s.says('already', 'saved', 'have', 'got')
+    ? others.find(tag => tag !== goal)
+    : undefined;
+  s.take(rate, goal, saved);
+  const isWeekly =
+    s.has('week') || (!s.has('month') && /week|days/.test(s.time?.text ?? ''));
+  return {
+    goal: minor(goal),
+    saved: minor(saved),
+    rate: minor(rate),
+    per: isWeekly ? 'week' : 'month',
+  };
+}

@@ -1,0 +1,139 @@
+import type { Field, MoneyField } from '../../query';
+import type { Cue } from '../words/cues';
+
+import type { Sentence } from './sentence';
+
+type Rule<F> = [F, (s: Sentence) => boolean];
+
+/** Cues that name a field outright. */
+export const NAMED_FIELDS: Partial<Record<Cue, Field>> = {
+  serial: 'serial',
+  barcode: 'barcode',
+  fabric: 'labels',
+  notes: 'notes',
+  story: 'story',
+  papers: 'papers',
+  photos: 'photos',
+  age: 'bought',
+  life: 'life',
+  policy: 'insurance',
+};
+
+const isAboutUse = (s: Sentence): boolean =>
+  s.has('wear', 'use') && !s.denies('wear', 'use') && !s.has('rarely');
+
+/** These share words such as "cost" and "value", so only the first that fits is meant. */
+const PARTICULAR_SUMS: Rule<MoneyField>[] = [
+  [
+    'perUse',
+    s =>
+      s.has('perUse', 'goodValue') ||
+      (s.has('best', 'worst') && s.says('value') && s.has('value')),
+  ],
+  ['ownership', s => s.has('ownership')],
+  ['book', s => s.has('book')],
+  ['upkeep', s => s.has('repair', 'repaired')],
+  ['loss', s => s.has('loss', 'gained', 'holdValue', 'trend')],
+  [
+    'loss',
+    s =>
+      s.has('lose') &&
+      (s.asksMoney || s.hasSold || s.has('most', 'least')) &&
+      !s.says('if'),
+  ],
+  ['soldFor', s => s.hasSold && !s.has('pay', 'cost')],
+  [
+    'replacement',
+    s =>
+      s.has('replace', 'disaster') ||
+      (s.has('newOne') && !s.isPast) ||
+      (s.has('lose') && s.says('if')),
+  ],
+  ['resale', s => !s.hasSold && s.has('fetch', 'sell', 'sold')],
+  [
+    'resale',
+    s =>
+      s.has('earn', 'get') &&
+      s.isOpen &&
+      (s.has('howMuch') || s.has('what')) &&
+      !s.has('value', 'cost', 'back'),
+  ],
+];
+
+function moneyFields(s: Sentence): MoneyField[] {
+  const [particular] = PARTICULAR_SUMS.find(([, fits]) => fits(s)) ?? [];
+  if (particular) return [particular];
+
+  const paid = s.find(
+    'cost',
+    'pay',
+    'spend',
+    'dear',
+    'dearest',
+    'cheap',
+    'newOne',
+  );
+  const value = s.find('value', 'valuable');
+  const both = s.tags.flatMap((tag): MoneyField[] => {
+    if (tag === paid) return ['paid'];
+    return tag === value ? ['value'] : [];
+  });
+  if (both.length > 0) return both;
+
+  if (s.has('biggest', 'smallest') && s.has('buy')) return ['paid'];
+  if (!s.has('howMuch', 'money') || isAboutUse(s) || s.has('life', 'warranty'))
+    return [];
+  return s.isPast || s.has('buy') ? ['paid'] : ['value'];
+}
+
+const asksTime = (s: Sentence): boolean => s.has('when', 'howLong');
+
+const OTHERS: Rule<Field>[] = [
+  [
+    'where',
+    s => s.has('where') || (s.has('lose') && moneyFields(s).length === 0),
+  ],
+  ['lastUsed', s => s.has('wear', 'use') && (asksTime(s) || s.has('last'))],
+  ['idle', s => s.has('longest') && s.has('idle', 'wear', 'use', 'unworn')],
+  ['uses', s => isAboutUse(s) && !asksTime(s) && !s.has('last', 'longest')],
+  [
+    'uses',
+    s =>
+      s.has('favourite') ||
+      (s.says('often', 'times') && !s.has('repair', 'repaired')),
+  ],
+  ['added', s => s.has('added')],
+  ['bought', s => s.has('oldest', 'newest')],
+  [
+    'bought',
+    s =>
+      s.has('buy', 'get') &&
+      !s.hasSold &&
+      (asksTime(s) || s.has('last', 'first')),
+  ],
+  [
+    'bought',
+    s =>
+      s.has('howLong', 'longest') &&
+      s.says('had', 'owned') &&
+      !s.names('borrower'),
+  ],
+  [
+    'life',
+    s =>
+      s.has('howLong') &&
+      s.says('last', 'left') &&
+      !s.has('warranty', 'covered', 'wear', 'use'),
+  ],
+];
+
+/** What is asked about the things, most telling first. */
+export function readFields(s: Sentence): Field[] {
+  return [
+    ...new Set([
+      ...moneyFields(s),
+      ...OTHERS.filter(([, fits]) => fits(s)).map(([field]) => field),
+      ...s.left().flatMap(({ cue }) => (cue && NAMED_FIELDS[cue]) ?? []),
+    ]),
+  ];
+}

@@ -1,0 +1,144 @@
+import type { Dimension, Field, Query } from '../../query';
+import type { Cue } from '../words/cues';
+import type { Tag } from '../words/tags';
+
+import { isCue, isNoun, type Sentence } from './sentence';
+
+type Shape = Pick<Query, 'order' | 'limit' | 'groupBy' | 'tally'>;
+
+const MOST: Cue[] = [
+  'most',
+  'more',
+  'best',
+  'biggest',
+  'dearest',
+  'newest',
+  'longest',
+  'favourite',
+];
+const LEAST: Cue[] = ['least', 'less', 'worst', 'smallest', 'cheap', 'oldest'];
+export const ORDER_CUES: Cue[] = [
+  ...MOST,
+  ...LEAST,
+  'dear',
+  'valuable',
+  'first',
+  'last',
+  'next',
+];
+
+const DIMENSIONS: (Cue & Dimension)[] = [
+  'room',
+  'category',
+  'brand',
+  'colour',
+  'kind',
+  'status',
+  'condition',
+  'box',
+  'month',
+  'year',
+];
+
+function readOrder(s: Sentence, [field]: Field[]): Query['order'] {
+  // The best value is the lowest cost, and what holds its value loses least.
+  if (s.has('holdValue')) return s.has('least', 'worst') ? 'most' : 'least';
+  if (field === 'perUse' && s.has('best', 'worst', 'goodValue'))
+    return s.has('worst', 'least') ? 'most' : 'least';
+  if (field === 'loss' && s.has('worst')) return 'most';
+  if (field === 'loss' && s.has('gained'))
+    return s.has('most') ? 'least' : undefined;
+  if (field === 'bought' && s.has('longest')) return 'least';
+
+  if (s.has(...LEAST)) return 'least';
+  if (s.has(...MOST, 'dear', 'valuable')) return 'most';
+  if (s.has('first', 'next')) return 'least';
+  return s.has('last') && field !== 'life' && field !== 'upkeep'
+    ? 'most'
+    : undefined;
+}
+
+/** A bare number is how many are wanted: "top 3", "5 things to sell". */
+export function takeLimit(s: Sentence): number | undefined {
+  const tag = s.left().find(({ text }) => /^[1-9]\d{0,2}$/.test(text));
+  if (!tag) return s.has('second') ? 2 : undefined;
+  const next = s.after(tag)[0];
+  if (
+    !s.has(...ORDER_CUES) &&
+    !isCue(next, 'things', 'outfits', 'advice', 'one')
+  )
+    return undefined;
+  s.take(tag);
+  return tag.number;
+}
+
+function isSingular(s: Sentence): boolean {
+  if (s.has('thing') || s.says('one', 'purchase')) return true;
+  if (
+    s.has('things') ||
+    s.says(
+      'are',
+      'ones',
+      'rank',
+      'ranked',
+      'sort',
+      'sorted',
+      'purchases',
+      'valuables',
+    )
+  )
+    return false;
+  const noun = s.tags.filter(isNoun).at(-1)?.term;
+  const isOne = noun?.kinds?.some(
+    kind => kind.noun !== kind.plural && !noun.text.endsWith('s'),
+  );
+  return (
+    isOne ||
+    s.has('next', 'first') ||
+    /^(appliance|tool|gadget|device|garment)$/.test(noun?.text ?? '') ||
+    s.says('is', 'was', 'has')
+  );
+}
+
+function isAskedFor(s: Sentence, tag: Tag): boolean {
+  const [before] = s.before(tag);
+  if (isCue(before, 'each', 'breakdown', 'howMany')) return true;
+  if (tag.cue === 'condition')
+    return isCue(before, 'what') || !s.has('best', 'worst');
+  return (
+    !isCue(tag, 'month', 'year') || !tag.text.startsWith('a ') || s.has('spend')
+  );
+}
+
+function readGrouping(s: Sentence): Dimension | undefined {
+  const tag = s
+    .left()
+    .find(it => isCue(it, ...DIMENSIONS) && isAskedFor(s, it));
+  if (tag) return tag.cue as Dimension;
+  if (s.has('breakdown')) return 'category';
+  if (!s.has('most'))
+    return s.has('where') && s.has('money') ? 'category' : undefined;
+  if (s.has('who')) return 'borrower';
+  if (s.find('most')?.after === 'of' && s.has('where'))
+    return s.has('money', 'spend') ? 'category' : 'room';
+  if (s.find('most')?.after === 'of' && s.has('have')) return 'kind';
+  return s.has('spend') && s.says('do') ? 'category' : undefined;
+}
+
+function readTally(s: Sentence): Query['tally'] {
+  if (s.has('average')) return 'average';
+  if (s.has('share')) return 'share';
+  if (s.has('compare', 'than')) return 'compare';
+  return s.has('howMany') ? 'count' : undefined;
+}
+
+/** How the answer is laid out: ranked, grouped, counted or compared. */
+export function readShape(s: Sentence, fields: Field[]): Shape {
+  const order = readOrder(s, fields);
+  return {
+    order,
+    limit: order && (takeLimit(s) ?? (isSingular(s) ? 1 : undefined)),
+    groupBy: readGrouping(s),
+    tally: readTally(s),
+  };
+}

@@ -1,0 +1,301 @@
+import { once } from 'es-toolkit/function';
+
+// Each cue lists the words that give it. Commas part phrases, and a slash gives
+// a choice of word. A phrase also matches with a word of SKIPPED inside it.
+
+const ASKING = {
+  what: 'what, which, show, list, tell, display, give me, pull/bring up, search, look up',
+  where: `where, whereabouts, location/locations, locate/located, find, not find, seen, misplaced,
+    looking/look/hunting for, were is/are/did/do, happened to, became of, what/which shelf/drawer/place`,
+  when: 'when, date/dates, what/which day/date, how long ago, how soon',
+  who: 'who, whom, anyone/anybody, someone/somebody',
+  why: 'why, how come',
+  how: 'how, best way, way/ways to, tip/tips',
+  howMuch: 'how much',
+  howMany: 'how many, count, number/no of, quantity/qty, tally, how much stuff',
+  howLong: 'how long, how much longer/time, how many days/weeks/months/years',
+  whatAbout:
+    'what/how about, same for/with/but, what if, meant, i mean, instead, make it/that',
+  advice: `should/shall/ought, recommend/recommendation/recommendations, suggest/suggestion/suggestions,
+    advise/advice, idea/ideas, opportunities, priority/priorities, candidates, time to, better to/off,
+    pick, choose, options, worth it`,
+  opinion:
+    'too many/much/few, enough, overpay/overpaid, good deal/buy, bargain, ripped off',
+};
+
+const JOINING = {
+  and: 'and, or, plus, as well as, along with, nor',
+  not: `not, no, never, without, missing, lack/lacks/lacking, except, excluding/exclude, apart/aside from,
+    other/rather than, instead of, besides, minus, ignoring/ignore, leave/leaving out, non, yet to, not have got`,
+  have: 'have/has/had, own/owns/owned, have/has got, got any, possess',
+  thing: 'thing, item, piece, possession, object, asset, belonging',
+  things: `things, items, pieces, possessions, objects, assets, belongings, stuff, gear, kit, equipment,
+    products, goods, anything, something, bits`,
+  all: `everything, all, whole, entire, house, home, flat, apartment, inventory, contents, overall,
+    whole lot, whole/entire house/flat/apartment/place`,
+  one: 'one, ones',
+  else: 'else, another, other/others, different, shuffle, try again, any more',
+};
+
+const SHAPING = {
+  most: 'most, highest, top, max/maximum, greatest, mostly, main, commonest, fastest, rank/ranked, sort/sorted by',
+  least: 'least, lowest, fewest, bottom, min/minimum',
+  best: 'best, better, nicest',
+  worst: 'worst, worse',
+  biggest: 'biggest/bigger, largest/larger',
+  smallest: 'smallest/smaller',
+  more: 'more, higher, greater',
+  less: 'less, lower, fewer',
+  than: 'than',
+  compare: 'compare/compared/comparison, vs/versus, against, difference',
+  over: 'over, above, exceeding/exceeds, upwards/north of',
+  under: 'under, below',
+  atLeast: 'at least, no/not less than, or/and more/over/above/up',
+  atMost: 'at most, up to, no/not more than, or/and less/under/below/fewer',
+  between: 'between',
+  around: 'around, roughly, approximately/approx',
+  second: 'second/2nd, runner up, after that',
+  last: 'last, latest, most recent/recently, last time',
+  first: 'first, earliest',
+  next: 'next, soonest, upcoming, coming up',
+  longest: 'longest/longer',
+  total:
+    'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, grand total',
+  average: 'average/avg, typical/typically, usually',
+  share: 'percent/percentage, share, proportion, fraction',
+  each: 'by, per, each, every',
+  breakdown:
+    'breakdown, break/broken down, split, spread, distribution, grouped',
+};
+
+const DIMENSIONS = {
+  room: 'room/rooms',
+  category: 'category/categories',
+  brand:
+    'brand/brands, manufacturer, maker, who made/makes, what make, make and/of, model/models, model number/no',
+  colour: 'colour/colours/color/colors, palette',
+  kind: 'kind/kinds, type/types, sort/sorts',
+  status: 'status',
+  condition: 'condition, shape, state, nick',
+  box: 'box/boxes, moving box/boxes',
+  month: 'month/months, monthly, a month, pm',
+  week: 'week/weeks, weekly, a week',
+  year: 'year/years, yearly, annual/annually, a year',
+};
+
+const MONEY = {
+  value:
+    'worth, value/values/valued, valuation, net worth, tied up, appraised, estimate',
+  valuable: 'valuable/valuables, high value/worth, big ticket, precious',
+  money: 'money, cash, dollars, amount',
+  book: 'book value',
+  cost: 'cost/costs/costing, price/prices/priced',
+  pay: 'pay/paid/paying, purchase/original/buying price/cost/total, set me/us back, shell/shelled/fork/forked out',
+  spend: `spend/spent/spending/spends, splurge/splurged, splash/splashed, blow/blew/blown, outlay,
+    expense/expenses/expenditure, the damage, invest/invested, drop/dropped on, sunk`,
+  dear: 'expensive, pricey, costly, dear',
+  dearest: 'priciest/pricier, dearest/dearer, costliest',
+  cheap: 'cheap, cheapest/cheaper, inexpensive',
+  fetch: `fetch/fetches/fetched, get/got/go/goes/went/sell/sells/ask/charge for, resale/resell/selling/sale/asking/fair/market price/value,
+    second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
+  earn: 'make/made, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped',
+  newOne: `a new, new one/ones, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
+  disaster:
+    'burn/burns/burned/burnt down, fire, flood/flooded, burgled/burglary, robbed, stolen',
+  loss: `depreciation/depreciated/depreciate/depreciates/depreciating, loss/losses, profit,
+    lose/lost/loses/losing value/money, gone/go/went/going down, dropped/drop/fallen/fell, devalued`,
+  lose: 'lose/lost/loses/losing',
+  holdValue:
+    'hold/holds/held/holding/keep/keeps/kept/retained value, hold/holds/held/holding/keeps/kept their/its value',
+  gained:
+    'gained/gain/gaining, appreciated/appreciate/appreciating, gone/go/went/going up, increased, risen',
+  trend:
+    'trend/trending, changed, up or down, gone/go/went/going up or down, over time, value change/history',
+  ownership: `ownership, cost/costs to own, cost me to own, owning, true/real/lifetime cost,
+    including/with/counting repairs/maintenance/upkeep`,
+  perUse: 'per/each/a wear/use/ride/wearing, cpw',
+  goodValue: 'value for money, bang for buck, money/moneys worth',
+  lowValue:
+    'low value, worthless, junk, not worth much/anything, worth little/nothing, next to nothing',
+  unvalued: 'unvalued, unpriced',
+  foreign:
+    'currency/currencies, foreign, abroad, euro/euros/eur, pounds/gbp/sterling, yen, rupees',
+};
+
+const EVENTS = {
+  buy: 'buy/buys/buying, bought, purchase/purchases/purchased, acquire/acquired, picked up, shopping',
+  get: 'get/got/gotten/getting',
+  added: 'added, did add, entered, addition/additions',
+  age: 'how old/new, age/ages',
+  oldest: 'oldest/older, had/owned longest',
+  newest: 'newest/newer, youngest',
+  life: 'life, lifespan, lifetime, life expectancy',
+  pastLife:
+    'past/beyond their/its life/lifespan/expected/useful, past/beyond life/lifespan/expected, fully depreciated, outlived',
+  wear: 'wear/wears/wearing, wore, worn, put/have/had on',
+  use: 'use/uses/used/using/usage, touch/touched, ride/rode/ridden, play/played',
+  often:
+    'often, times, frequently/frequent, regularly, how many times, a lot, all time',
+  favourite: 'favourite/favourites/favorite/favorites/fave/fav, go to',
+  idle: `idle, unused, underused, under used, neglected/neglecting, gathering/collecting dust, dusty, forgotten,
+    sitting/lying/laying around/there/about, just sitting/sits/sit, going to waste, untouched, taking up space/room`,
+  rarely:
+    'rarely, seldom, hardly, barely, no longer, stopped, in/for ages/while/forever/months, in/for long time/while',
+  unworn: 'unworn, tags on',
+  sell: 'sell/sells/selling, resell/resale, flog, offload, cash in, put up for sale',
+  sold: 'sold, sales',
+  donate:
+    'donate/donating, give/giving, give/giving away, charity, charity/thrift shop/store, goodwill, donation',
+  donated: 'donated, donations, gave/given, gave/given away',
+  letGo: `rid, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
+    let go, part with, downsize/downsizing, purge, cull, can/could go, do/live without, dispose, clearout,
+    free up, make/save/need space/room`,
+  gone: 'no longer have/own/owned/mine, not have/own anymore, got/gotten rid, threw/thrown, parted with, disposed',
+  archived: 'archived, in archive, did archive',
+  forSale:
+    'for/on sale, listed, am/are selling, trying to sell, on market, marked to sell',
+  active: 'active, in use',
+  lend: 'lend/lent/lending/lended, loan/loans/loaned, borrow/borrowed/borrowing, owe/owes',
+  back: 'back, return/returned/returning, give/gave/given/get/got/getting/bring/brought back, chase',
+  due: 'due, outstanding, pending',
+  overdue: 'overdue, late, past due, behind on, missed',
+  reminder: `reminder/reminders, todo/todos, need/have to do, to do list, tasks, chores, attention, forgetting,
+    deal with, need to remember, agenda, deadlines, renew/renews/renewal/renewing`,
+  warranty: 'warranty/warranties, guarantee/guarantees/guaranteed, applecare',
+  covered: 'covered, have/has cover',
+  expire:
+    'expire/expires/expiring/expiry/expiration, run/runs/running out, end/ends/ending, finish/finishes, lapse',
+  expired:
+    'expired, ran out, ended, lapsed, out of warranty/guarantee, no longer under/in/covered',
+  pack: 'pack/packing',
+  packed: 'packed, boxed',
+  unpacked: 'unpacked, need/needs packing, to packed',
+  laundry:
+    'laundry, need to do laundry/washing, wash/washing/washed, dirty, in hamper, laundry basket, dry cleaners',
+  clean: 'clean/cleaning',
+  stored: 'stored, storage, stashed, packed away, have put away',
+  store:
+    'store/storing, put/pack away, put/go/move in/into/to storage, storage tips/advice/ideas',
+  keep: 'keep/keeping, hang/hold on/onto, do with/about',
+  care: 'care, look/looking after, maintain/maintaining, descale, protect',
+  repair:
+    'repair/repairs/repairing, fix/fixes/fixing, mend/mending, service/services/servicing, maintenance, upkeep',
+  repaired:
+    'repaired, fixed, mended, serviced, maintained, work done, repair/service/maintenance history/log/record/records',
+  broken: `broken/broke/busted/bust, died/dead/dying, faulty, leaking/leaks, cracked, smashed, kaput, torn,
+    not/stopped/quit working, not work/start/charge/drain/spin, not turn/turning/switch on, playing/acting up,
+    on blink/fritz, has packed up/in, conked, on last legs, on its last legs, keeps breaking, broke down, making noise`,
+  replace: `replace/replaced/replacing/replacement/replacements, upgrade/upgrading, wear/wears/wearing out,
+    to/will break/die/fail, end of life, end of its/their life, on way out`,
+  insure: `insure/insured/insurance/insuring, cover/coverage, claim, underinsured, contents/home insurance/cover`,
+  uninsured: 'uninsured',
+  policy:
+    'policy, policy number/no, policyholder, insurer, insured with/by, insurance company/provider',
+  save: 'save/saving/savings/saved, set/put/putting/setting aside/by, afford, budget/budgeting',
+  plan: 'plan/plans/planned/planning, scheduled, lined up, calendar',
+  lists: 'lists, reports, trips',
+};
+
+const DETAILS = {
+  serial:
+    'serial/serials, serial number/numbers/no/num, sn, imei, frame number',
+  barcode: 'barcode/barcodes, bar/qr code, upc, ean',
+  fabric: 'fabric, material, made of/from, what season/pattern',
+  notes:
+    'note/notes/noted, did write, wrote/written, comments, maintenance/insurance/resale/policy note/notes',
+  story:
+    'story/stories, history, memory/memories, backstory, gave me, come/came from, special about',
+  papers:
+    'receipt/receipts, invoice/invoices, papers/paperwork, documents/docs, manual/manuals, proof, proof of purchase',
+  photos:
+    'photo/photos, picture/pictures, pic/pics, image/images, photographed',
+  about: 'details/detail, info/information, me/know/everything about, describe',
+  sentimental:
+    'sentimental, sentimental/emotional value, irreplaceable, mean/means something/lot/most, treasured, cherished',
+  mint: 'new/mint/perfect condition, brand/like/as new, condition new',
+  good: 'good/great/decent condition/shape/nick/state',
+  fair: 'fair, fair condition/shape',
+  poor: 'poor, poor/terrible condition/shape/state, worn out, falling apart, knackered, wrecked',
+  shabby:
+    'bad/rough condition/shape/state/nick, damaged, tatty, shabby, scruffy, battered, beat up, worse for wear',
+  unrecorded: `house/flat/apartment worth, time is it, size/sizes, weigh/weighs/weight, heaviest/lightest/tallest/widest, dimensions, measurements, height/width/depth,
+    how big/tall/wide/heavy/large, what/which shop/store/website, retailer, seller, online, password, pin, wattage,
+    electricity, energy, mileage, phone number, address, tax/taxes, premium, deductible, excess, rent, mortgage,
+    salary, bank, credit card, bill/bills, groceries, food, forecast, recall/recalled, battery life/health`,
+};
+
+const DRESSING = {
+  outfit: 'outfit, a look, ootd, get dressed, dress me/for, should/do dress',
+  gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
+  outfits: 'outfits, looks, combos/combinations',
+  goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/good/well/nice/ok/okay/best with, match/matches/matching,
+    go/work together, style/styling, pair it/them, clash/clashes`,
+};
+
+const TALKING = {
+  overview:
+    'overview, summary, summarise/summarize, rundown, stats, snapshot, big picture, how am doing',
+  help: 'help, hello, hi, hey, can you do, can ask, who/what/how are you, does this work, good morning',
+  thanks: 'thanks/thx/ty/ta, thank you, cheers, bye/goodbye, never mind',
+  command: `add, mark, delete, remove, rename, change, update, edit, set, log, create, remind me to, order, email,
+    send, call, text, archive, export, print`,
+};
+
+const CUE_WORDS = {
+  ...ASKING,
+  ...JOINING,
+  ...SHAPING,
+  ...DIMENSIONS,
+  ...MONEY,
+  ...EVENTS,
+  ...DETAILS,
+  ...DRESSING,
+  ...TALKING,
+};
+
+export type Cue = keyof typeof CUE_WORDS;
+
+const cuesIn = (...groups: object[]): Cue[] =>
+  groups.flatMap(Object.keys) as Cue[];
+
+export const MONEY_CUES = cuesIn(MONEY);
+export const EVENT_CUES = cuesIn(EVENTS);
+export const DIMENSION_CUES = cuesIn(DIMENSIONS);
+/** These say what is wanted, and the rest only how. */
+export const SUBJECT_CUES = cuesIn(
+  DIMENSIONS,
+  MONEY,
+  EVENTS,
+  DETAILS,
+  DRESSING,
+);
+
+export const SKIPPED = new Set(
+  'i we my our the a an it them be been still ever really actually currently'.split(
+    ' ',
+  ),
+);
+
+function spellingsOf(phrase: string): string[] {
+  return phrase
+    .trim()
+    .split(' ')
+    .map(choice => choice.split('/'))
+    .reduce((starts, words) =>
+      starts.flatMap(start => words.map(word => `${start} ${word}`)),
+    );
+}
+
+/** Every phrase of a table that is written as above, with its key. */
+export function phrasesIn<Key extends string>(
+  table: Record<Key, string>,
+): [phrase: string, key: Key][] {
+  return (Object.entries(table) as [Key, string][]).flatMap(([key, phrases]) =>
+    phrases
+      .split(',')
+      .flatMap(spellingsOf)
+      .map((phrase): [string, Key] => [phrase, key]),
+  );
+}
+
+export const cueBook = once(() => new Map(phrasesIn(CUE_WORDS)));

@@ -1,0 +1,185 @@
+import { parseDecimal } from '../../../basics/money';
+import { fold } from '../../../basics/text';
+import { plainName } from '../../things/names';
+
+/** Stands for any mark that ends a clause. */
+export const BREAK = ',';
+
+const REWRITES: [RegExp, string][] = [
+  [/\b(can'?t|cannot)\b/g, 'can not'],
+  [/\bwon'?t\b/g, 'will not'],
+  [
+    /\b(do|does|did|is|are|was|were|have?|has|had|[sw]h?ould|could)n'?t\b/g,
+    '$1 not',
+  ],
+  [/\b(what|where|who|when|how|that|there|it|\w+thing)'s\b/g, '$1 is'],
+  [/'ve\b/g, ' have'],
+  [/'ll\b/g, ' will'],
+  [/'re\b/g, ' are'],
+  [/'m\b/g, ' am'],
+  [/'d\b/g, ''],
+  [/^wears (?=my|the)/, 'where is '],
+  [/\bs\/n\b/g, 'serial'],
+  [/\bw\/o\b/g, 'without'],
+  [/\bw\//g, 'with '],
+  [/\/ ?(mo|month|wk|week|wear|use)\b/g, ' per $1'],
+  [/\b(no|vs|approx)\./g, '$1'],
+  [/(\d)(k|mo|mos|mths|months?|wks?|weeks?|yrs?|years?|days?|x)\b/g, '$1 $2'],
+  [/\btop(\d)/g, 'top $1'],
+  [/(\d|k) ?\+(?! ?\d)/g, '$1 or more '],
+  [/[&+]/g, ' and '],
+  [/>/g, ' over '],
+  [/</g, ' under '],
+  [/%/g, ' percent '],
+  [/[$£€₹¥]+(?! ?\d)/g, ' dollars '],
+  [/\b(a )?year and a half\b/g, '18 months'],
+  [/\bhalf a year\b/g, '6 months'],
+  [/\b(a )?fortnight\b/g, '2 weeks'],
+  [/\b(a )?decade\b/g, '10 years'],
+  [/\b(the )?day before yesterday\b/g, '2 days ago'],
+  [/\b(a )?couple (of )?(?=day|week|month|year|hundred|grand)/g, '2 '],
+  [/\b(a )?few (?=day|week|month|year)/g, '3 '],
+  [/\b(a|one) (?=hundred|thousand|grand\b|million)/g, '1 '],
+  [/\bone (?=day|week|month|year|time)/g, '1 '],
+  [/\b(box|top|than|number) one\b/g, '$1 1'],
+  [/\b(only|just|than|least|worn|wore|used) once\b/g, '$1 1 times'],
+  [/\b(only |just )?(a )?(few|couple of|handful of) times\b/g, 'under 5 times'],
+  [/\bhow big is (?=(my|the) (wardrobe|closet|collection))/g, 'how many in '],
+  [/\btwice\b/g, '2 times'],
+];
+
+/** Slips and shorthand too short, or too far off, for the speller. */
+const SHORTHAND = {
+  what: 'wat wot wht wut waht',
+  'what is': 'whats wats wots whts',
+  where: 'wher whr wer',
+  'where is': 'wheres whers weres',
+  'who is': 'whos',
+  'when is': 'whens',
+  'how is': 'hows',
+  'that is': 'thats',
+  'there is': 'theres',
+  'i am': 'im',
+  'i have': 'ive',
+  'want to': 'wanna',
+  'going to': 'gonna',
+  'need to': 'gotta',
+  'give me': 'gimme',
+  'how much': 'howmuch',
+  'how many': 'howmany',
+  'not know': 'dunno idk',
+  which: 'wich whch witch',
+  when: 'wen whn',
+  how: 'hw hwo',
+  much: 'mch',
+  many: 'mny',
+  have: 'hav hv hve',
+  should: 'shud shld shd',
+  could: 'cud cld',
+  would: 'wud wld',
+  the: 'teh da th hte',
+  my: 'mi ma ym',
+  you: 'u ya',
+  are: 'r',
+  and: 'n nd adn',
+  with: 'w wiv wth',
+  about: 'abt bout',
+  because: 'cos coz cuz bc cause',
+  buy: 'biy',
+  bought: 'baught',
+  paid: 'payed',
+  clothes: 'cloths',
+  times: 'x',
+  today: 'tdy 2day',
+  tonight: 'tonite 2nite',
+  tomorrow: 'tmrw tmr tmw tomoz 2moro',
+  yesterday: 'yday',
+  week: 'wk',
+  weeks: 'wks',
+  month: 'mo mth',
+  months: 'mos mths',
+  year: 'yr',
+  years: 'yrs',
+  last: 'lst',
+  christmas: 'xmas',
+};
+
+const SPELT_OUT = new Map(
+  Object.entries(SHORTHAND).flatMap(([meant, typed]) =>
+    typed.split(' ').map(word => [word, meant.split(' ')] as const),
+  ),
+);
+
+/** "One" is mostly a pronoun, so only a rewrite makes it a number. */
+const NUMBERS = new Map([
+  ...'two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
+    .split(' ')
+    .map((word, at) => [word, at + 2] as const),
+  ...'twenty thirty forty fifty sixty seventy eighty ninety'
+    .split(' ')
+    .map((word, at) => [word, (at + 2) * 10] as const),
+]);
+const SCALES = new Map(
+  Object.entries({
+    k: 1e3,
+    grand: 1e3,
+    thousand: 1e3,
+    lakh: 1e5,
+    million: 1e6,
+  }),
+);
+const CURRENCY = /^(dollars?|bucks?|usd|quid|pounds?|gbp|euros?|eur|rupees?)$/;
+
+/** A date or a number, whose marks are its own, or else a mark that ends a clause. */
+const NOT_A_WORD =
+  /(\b\d{4}-\d\d-\d\d|\b\d+\/\d+(?:\/\d+)?|(?:[$£€₹¥] ?)?\b\d+(?:[.,]\d+)*\b|[,.;:?!…—–()]| - )/;
+
+function tokenOf(part: string, locale: string): string {
+  if (!/\d/.test(part)) return BREAK;
+  const digits = part.replace(/^\D+/, '');
+  const number = parseDecimal(digits, locale);
+  if (number === null) return part;
+  return digits === part ? `${number}` : `$${number}`;
+}
+
+/** The number that a word leaves, if it carries on from the one before it. */
+function carriedOn(number: number, word: string): number | null {
+  const small = NUMBERS.get(word);
+  if (small) return number % 10 === 0 && number > small ? number + small : null;
+  if (word === 'hundred') return number + (number % 1000) * 99;
+  const scale = SCALES.get(word);
+  return scale ? Math.round(number * scale) : null;
+}
+
+function withDigits(words: string[]): string[] {
+  const read: string[] = [];
+  for (const word of words) {
+    if (word === 'half' && /^\d+ and a$/.test(read.slice(-3).join(' '))) {
+      read.splice(-3, 3, `${read.at(-3)}.5`);
+      continue;
+    }
+    const [, sign, digits] = /^(\$?)([\d.]+)$/.exec(read.at(-1) ?? '') ?? [];
+    const number = digits ? carriedOn(Number(digits), word) : null;
+    if (number !== null) read.splice(-1, 1, `${sign}${number}`);
+    else if (digits && CURRENCY.test(word)) read.splice(-1, 1, `$${digits}`);
+    else read.push(`${NUMBERS.get(word) ?? word}`);
+  }
+  return read;
+}
+
+/** Plain words, with breaks between clauses. "Two grand" is `2000`, and money `$5`. */
+export function splitWords(typed: string, locale: string): string[] {
+  const text = REWRITES.reduce(
+    (soFar, [pattern, meant]) => soFar.replace(pattern, meant),
+    fold(typed),
+  );
+  return withDigits(
+    text
+      .split(NOT_A_WORD)
+      .flatMap((part, at) =>
+        at % 2 ? tokenOf(part, locale) : plainName(part).split(' '),
+      )
+      .filter(Boolean)
+      .flatMap(word => SPELT_OUT.get(word) ?? word),
+  );
+}

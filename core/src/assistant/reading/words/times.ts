@@ -1,0 +1,195 @@
+import { addDays, type Day, formatDay } from '../../../basics/dates';
+import type { Period } from '../../query';
+
+import {
+  between,
+  type Clock,
+  dateAt,
+  type Found,
+  MONTH,
+  type Reader,
+  readerOf,
+  shifted,
+  UNIT,
+  WEEKDAY,
+} from './dates';
+
+/** Which way "in June" or "in 6 months" points is known only from the verb. */
+export interface Time {
+  past: Period;
+  future: Period;
+  text: string;
+}
+
+export const TIME_WORDS =
+  `${MONTH}|${WEEKDAY}|today|tonight|yesterday|tomorrow|weekend|christmas|recent|recently|lately|soon|past|previous|eve|boxing|beginning|ytd|nye`.split(
+    '|',
+  );
+
+const [EARLIEST, LATEST] = ['1000-01-01', '9999-12-31'];
+/** What "recently" and "soon" are taken to mean. An answer gives the dates. */
+const NEAR_DAYS = 90;
+
+const COUNT = '\\d{1,3}(?:\\.\\d+)?|an?';
+const MORE = 'over|more than|at least|longer than';
+const LESS = 'under|less than';
+
+/** These are also things, or other words, unless something marks them as a time. */
+const DOUBTFUL =
+  /^(may|mar|sat|sun|wed|mon|christmas|halloween|(19|20)[05]0|(the )?(spring|summer|autumn|fall|winter))$/;
+
+export const before = (day: Day): Period => ({
+  from: EARLIEST,
+  to: addDays(day, -1),
+  when: `before ${formatDay(day)}`,
+});
+
+export const since = (from: Day, to: Day): Period => ({
+  from,
+  to,
+  when: `since ${formatDay(from)}`,
+});
+
+const until = (from: Day, to: Day): Period => ({
+  from,
+  to,
+  when: `by ${formatDay(to)}`,
+});
+
+const back = ([, count, unit = '']: string[], today: Day): Day =>
+  shifted(today, -(Number(count) || 1), unit);
+
+const older: Reader = (parts, { today }) => before(back(parts, today));
+const newer: Reader = (parts, { today }) => since(back(parts, today), today);
+const coming: Reader = ([, count, unit = ''], { today }) =>
+  until(today, shifted(today, Number(count) || 1, unit));
+const span: Reader = (parts, clock) =>
+  (clock.isAhead ? coming : newer)(parts, clock);
+const near =
+  (read: Reader): Reader =>
+  (_, clock) =>
+    read(['', `${NEAR_DAYS}`, 'day'], clock);
+
+const spanAt = readerOf([
+  [`older than (${COUNT}) (${UNIT})s?(?: old)?`, older],
+  [`(?:${MORE}) (${COUNT}) (${UNIT})s? (?:old|ago)`, older],
+  [`(${COUNT}) or more (${UNIT})s? (?:old|ago)`, older],
+  [`(?:newer|younger) than (${COUNT}) (${UNIT})s?(?: old)?`, newer],
+  [`(?:${LESS}) (${COUNT}) (${UNIT})s? (?:old|ago)`, newer],
+  [
+    `(?:over )?(?:the |this )?(?:last|past|previous) (${COUNT}) (${UNIT})s?`,
+    newer,
+  ],
+  [`(?:over )?(?:the last|the past|this past|past) ()(${UNIT})`, newer],
+  [`(?:over )?(?:the )?(?:next|coming) (${COUNT}) (${UNIT})s?`, coming],
+  [`(?:over )?(?:the next|the coming|within the) ()(${UNIT})`, coming],
+  [`(?:in )?(${COUNT}) (${UNIT})s? (?:from now|time)`, coming],
+  [
+    `(?:in|for|within|over) (?:(?:${MORE}|${LESS}|about|like|almost|nearly) )?(${COUNT}) (?:or more )?(${UNIT})s?(?! ago| old)(?: or more)?`,
+    span,
+  ],
+  [
+    `(?:(?:${MORE}) )?(\\d{1,3}(?:\\.\\d+)?) (?:or more )?(${UNIT})s?(?! ago| back)`,
+    span,
+  ],
+  ['recently|recent|lately', near(newer)],
+  ['soon|shortly|about to', near(coming)],
+]);
+
+/** "The end of June" is its last day, and "the start of the year" its first. */
+function edgeAt(text: string, clock: Clock): Found | null {
+  const [lead, edge, unit] =
+    /^(?:the )?(end|start|beginning) of (?:(?:the )?(week|month|year)\b)?/.exec(
+      text,
+    ) ?? [];
+  if (!lead) return dateAt(text, clock);
+  const found = dateAt(unit ? `this ${unit}` : text.slice(lead.length), clock);
+  if (!found) return null;
+  const day = edge === 'end' ? found.period.to : found.period.from;
+  return {
+    period: { ...found.period, on: day },
+    text: unit ? lead : lead + found.text,
+  };
+}
+
+function rangeAt(text: string, clock: Clock): Found | null {
+  const [lead = ''] = /^(between|from) /.exec(text) ?? [];
+  const first = lead && dateAt(text.slice(lead.length), clock);
+  if (!first) return null;
+  const start = lead + first.text;
+  const [link] =
+    /^ (and|to|until|through) /.exec(text.slice(start.length)) ?? [];
+  const last = link && dateAt(text.slice((start + link).length), clock);
+  if (!last) return null;
+  // "Between March and June 2025" gives the year once.
+  const { from } = dateAt(first.text, {
+    ...clock,
+    ...(new RegExp(`^(${MONTH})$`).test(first.text) && {
+      today: last.period.to,
+      isAhead: false,
+    }),
+  })!.period;
+  return {
+    period: between(from, last.period.to),
+    text: start + link + last.text,
+  };
+}
+
+function bounded(word: string, period: Period, today: Day): Period {
+  const { from, to, on } = period;
+  switch (word) {
+    case 'since':
+      return since(on ?? from, today);
+    case 'before':
+      return before(on ?? from);
+    case 'after':
+      return {
+        from: addDays(on ?? to, 1),
+        to: LATEST,
+        when: `after ${formatDay(on ?? to)}`,
+      };
+    case 'by':
+    case 'until':
+    case 'till':
+      return until(today, on ?? (from > today ? from : to));
+    default:
+      return period;
+  }
+}
+
+function boundedAt(text: string, clock: Clock): Found | null {
+  const [lead = '', word = ''] =
+    /^(since|before|after|by|until|till|in|on|at|during|from|and|about|for(?= christmas)|over(?= the| christmas)) /.exec(
+      text,
+    ) ?? [];
+  const found = edgeAt(text.slice(lead.length), clock);
+  if (!found) return null;
+  const isSeason = /^(the )?(spring|summer|autumn|fall|winter)$/.test(
+    found.text,
+  );
+  const isJoined = word === 'and' || word === 'about';
+  if (DOUBTFUL.test(found.text) && !lead) return null;
+  if (isSeason && (isJoined || word === 'on')) return null;
+  if (isJoined && found.text !== 'may') return null;
+  return {
+    period: bounded(word, found.period, clock.today),
+    text: lead + found.text,
+  };
+}
+
+/** The stretch of time that a text starts with. */
+export function timeAt(text: string, today: Day, locale: string): Time | null {
+  const read = (isAhead: boolean): Found | null => {
+    const clock = { today, locale, isAhead };
+    // "In the last month" is a span, and not "last month".
+    if (/^(in|during|from) the (last|next|coming)/.test(text)) return null;
+    return (
+      spanAt(text, clock) ?? rangeAt(text, clock) ?? boundedAt(text, clock)
+    );
+  };
+  const past = read(false);
+  const future = past && read(true);
+  return (
+    future && { past: past.period, future: future.period, text: past.text }
+  );
+}

@@ -1,0 +1,172 @@
+import { sortBy } from 'es-toolkit/array';
+
+import { formatCount, listWords } from '../../basics/text';
+import { SLOT_PLURALS } from '../../catalogue';
+import { isGarment, type Item } from '../../schemas';
+import type { Context } from '../evidence';
+import type {
+  DateFilter,
+  Field,
+  Filter,
+  NameFilter,
+  PlaceFilter,
+} from '../query';
+import { inBox, inRoom, joined, quoted } from '../wording';
+
+import { alternativesIn } from './select';
+import { STATES } from './states';
+
+const PLACES: Record<PlaceFilter['by'], (label: string) => string> = {
+  room: inRoom,
+  place: label => `kept at ${quoted(label)}`,
+  box: inBox,
+  borrower: label => `lent to ${label}`,
+  list: label => `on ${quoted(label)}`,
+  outfit: label => `in the outfit ${quoted(label)}`,
+};
+
+const EVENTS: Record<DateFilter['field'], string> = {
+  bought: 'bought',
+  added: 'added',
+  lastUsed: 'last used',
+  uses: 'used',
+  upkeep: 'maintained',
+  warranty: 'with a warranty ending',
+  loan: 'due back',
+  status: '',
+};
+
+const NOUNS: Partial<Record<Field, string>> = {
+  book: 'book value',
+  paid: 'price',
+  resale: 'resale value',
+  replacement: 'replacement cost',
+  soldFor: 'sale price',
+  upkeep: 'maintenance',
+  ownership: 'cost of ownership',
+  perUse: 'cost per use',
+  bought: 'purchase date',
+  where: 'room',
+  make: 'brand',
+  serial: 'serial number',
+  notes: 'note',
+  papers: 'receipt or other paper',
+  photos: 'photo',
+};
+
+/** A thing's place is said first, and the day of a sale straight after "sold". */
+const SAID_LAST: Filter['by'][] = ['having', 'amount', 'state', 'date'];
+
+export function typedName({ terms }: NameFilter): string {
+  return joined(terms.map(term => !term.ids && term.text)).replace(
+    'tshirt',
+    'T-shirt',
+  );
+}
+
+function categoryOf({ terms }: NameFilter, { home }: Context): string {
+  return joined(terms.map(it => home.categories[it.categoryId ?? '']?.name));
+}
+
+/** What a filter is called when it stands alone, as one side of a comparison. */
+export function titleOf(filter: Filter, context: Context): string {
+  if (filter.by === 'date') return filter.period.when;
+  if ('label' in filter) return filter.label;
+  if (filter.by !== 'name') return phraseOf(filter, context);
+  return (
+    (filter.terms.length === 1 && categoryOf(filter, context)) ||
+    typedName(filter)
+  );
+}
+
+function phraseOf(filter: Filter, context: Context): string {
+  const not = filter.isNegated && 'not';
+  switch (filter.by) {
+    case 'name':
+      return joined([not && 'other than', titleOf(filter, context)]);
+    case 'state':
+      return joined([
+        not,
+        STATES[filter.state][0],
+        filter.state === 'idle' && `for over ${context.home.idleDays} days`,
+      ]);
+    case 'date':
+      return joined([not, EVENTS[filter.field], filter.period.when]);
+    case 'having':
+      if (!not && (filter.field === 'upkeep' || filter.field === 'bought'))
+        return '';
+      return `with ${not ? 'no' : 'a'} ${NOUNS[filter.field] ?? filter.field}`;
+    case 'amount': {
+      const { field, text } = filter;
+      if (field === 'value') return joined([not, 'worth', text]);
+      if (field === 'uses') return joined([not, 'used', text, 'times']);
+      return `${not ? 'without' : 'with'} a ${NOUNS[field] ?? field} of ${text}`;
+    }
+    default:
+      return joined([not, PLACES[filter.by](filter.label)]);
+  }
+}
+
+/** "black dresses", "pairs of jeans", "“sony” items in Electronics". */
+function nounOf(name: NameFilter, count: number, context: Context): string {
+  const terms = name.terms.filter(term => !term.ids && !term.isLoose);
+  const head = terms.filter(term => term.kinds?.length === 1).at(-1);
+  const kind = head?.kinds?.[0];
+  const before = terms
+    .filter(
+      term =>
+        term !== head && !term.categoryId && !term.isClothes && !term.slot,
+    )
+    .map(({ text, traits, suits }) => (traits || suits ? text : quoted(text)));
+  const s = count === 1 ? '' : 's';
+
+  let noun = terms.some(term => term.isClothes) ? `garment${s}` : `item${s}`;
+  if (kind?.noun.endsWith('s') && kind.noun === kind.plural) {
+    before.unshift(`${kind.garment ? 'pair' : 'set'}${s} of`);
+    noun = kind.noun;
+  } else if (kind) {
+    noun = count === 1 ? kind.noun : kind.plural;
+  }
+  const slot = terms.find(term => term.slot)?.slot;
+  const category = slot ? SLOT_PLURALS[slot] : categoryOf(name, context);
+  const isCarried = name.terms.some(term => term.ids);
+  return joined([
+    ...before,
+    noun,
+    isCarried && 'from the last answer',
+    category && `in ${category}`,
+  ]);
+}
+
+/** What was understood, as a phrase: "3 black dresses bought in 2026". */
+export function describe(
+  items: readonly Item[],
+  filters: readonly Filter[],
+  context: Context,
+  count = items.length,
+): string {
+  const names = filters.filter(it => it.by === 'name' && !it.isNegated);
+  const [only] = names.length === 1 ? (names as NameFilter[]) : [];
+  const others = sortBy(
+    filters.filter(filter => !names.includes(filter)),
+    [filter => SAID_LAST.indexOf(filter.by)],
+  );
+  const either = (alternatives: Filter[]): string =>
+    listWords(
+      alternatives.map(filter => phraseOf(filter, context)),
+      'or',
+    );
+  const isWorn =
+    only?.terms.some(term => term.isClothes || term.kinds?.[0]?.garment) ||
+    (items.length > 0 && items.every(isGarment));
+  const after = joined([
+    ...alternativesIn(others).map(either),
+    ...others.map(filter => filter.isNegated && phraseOf(filter, context)),
+  ]);
+  return joined([
+    count === 0 ? 'no' : formatCount(count),
+    nounOf(only ?? { by: 'name', terms: [] }, count, context),
+    names.length > 1 && `(${either(names)})`,
+    isWorn ? after.replace(/\bused\b/g, 'worn') : after,
+  ]);
+}

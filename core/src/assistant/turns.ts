@@ -1,0 +1,48 @@
+import { once } from 'es-toolkit/function';
+
+import type { Context } from './evidence';
+import type { Finding } from './finding';
+import { investigate } from './investigate';
+import { questionsIn } from './reading/clauses';
+import { type Earlier, followOn } from './reading/followUp';
+import { type Reading, readQuery } from './reading/grammar/readQuery';
+import { homeWordsOf } from './reading/words/homeWords';
+import { tagsOf } from './reading/words/tags';
+
+/** One question of a message. Its answer is worked out only when it is wanted. */
+export interface Turn extends Earlier, Reading {
+  finding(): Finding;
+}
+
+/**
+ * The questions in the last of the messages. No state is kept between them: an
+ * earlier message is read again, and only if a later one leans on it.
+ */
+export function turnsOf(messages: readonly string[], context: Context): Turn[] {
+  const home = homeWordsOf(context);
+
+  function turnsAt(index: number): Turn[] {
+    let earlier = once(() => lastBefore(index));
+    return questionsIn(tagsOf(messages[index]!, home, context)).map(own => {
+      const tags = followOn(own, earlier, context);
+      const reading = readQuery(tags, context);
+      const finding = once(() => investigate(reading, context));
+      const turn: Turn = {
+        ...reading,
+        tags,
+        finding,
+        items: () => finding().about ?? finding().items ?? [],
+        isRanking: Boolean(reading.query.order) && !reading.query.groupBy,
+      };
+      earlier = () => turn;
+      return turn;
+    });
+  }
+
+  function lastBefore(index: number): Turn | undefined {
+    const turn = index > 0 ? turnsAt(index - 1).at(-1) : undefined;
+    return turn?.query.topic === 'thanks' ? lastBefore(index - 1) : turn;
+  }
+
+  return turnsAt(messages.length - 1);
+}
