@@ -182,6 +182,28 @@ test('what is saved is what the preview showed', async () => {
   }
 });
 
+test.each([
+  ['&quot;£&quot;#,##0.00', 'GBP'],
+  ['#,##0.00\\ [$€-407]', 'EUR'],
+  ['[$CHF]\\ 0.00', 'CHF'],
+  ['[$-809]0.00', 'USD'],
+])('a number in the format %s is in %s', async (format, currency) => {
+  const text = (address, words) =>
+    `<c r="${address}" t="inlineStr"><is><t>${words}</t></is></c>`;
+  const workbook = zipSync({
+    ...unzipSync(await bytesOf('enc-workbook.xlsx')),
+    'xl/styles.xml': strToU8(
+      `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${format}"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
+    ),
+    'xl/worksheets/sheet1.xml': strToU8(
+      `<worksheet><sheetData><row r="1">${text('A1', 'Name')}${text('B1', 'Price')}</row><row r="2">${text('A2', 'Mug')}<c r="B2" s="1"><v>4.126</v></c></row></sheetData></worksheet>`,
+    ),
+  });
+  expect((await send(Buffer.from(workbook))).body.items).toMatchObject([
+    { currency, purchasePriceMinor: 413 },
+  ]);
+});
+
 test('a workbook past the limits is refused, and another format is named', async () => {
   const whole = await bytesOf('enc-workbook.xlsx');
   const withSheet = xml =>

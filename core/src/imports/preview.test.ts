@@ -198,6 +198,7 @@ test.each([
 
 test('rooms are no names, and a first item is no heading', () => {
   expect(preview(['Room,Price', 'Kitchen,5']).items).toEqual([]);
+  expect(preview(['Sofa', 'Books', 'TV']).items).toHaveLength(3);
   expect(preview(['Name', 'CUP', 'MOP']).items).toHaveLength(2);
 });
 

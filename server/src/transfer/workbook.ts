@@ -7,6 +7,8 @@ import { MAX_IMPORT_COLUMNS, MAX_ITEMS } from '@almirah/core/schemas';
 
 import { HttpError } from '../http/errors';
 
+import { currencySigns } from './currencyFormats';
+
 const MAX_UNPACKED_MEGABYTES = 50;
 /** So much unpacks to 16 MB at the very most, which bounds the overshoot. */
 const CHUNK_BYTES = 16 * 1024;
@@ -86,6 +88,13 @@ function cellText(cell: unknown): string {
     : String(cell ?? '');
 }
 
+function addSign(rows: string[][], address: string, sign: string): void {
+  const cells = rows[Number(address.replace(/\D/g, '')) - 1];
+  const column = columnNumber(address.replace(/\d/g, '')) - 1;
+  if (cells && /^[\d.]+$/.test(cells[column] ?? ''))
+    cells[column] = sign + cells[column];
+}
+
 /** The cells of each sheet of an .xlsx file, as text. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Spreadsheet> {
   const parts = unpack(bytes);
@@ -101,8 +110,10 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Spreadsheet> {
   // The reader is given the very parts that were measured.
   const measured = Buffer.from(zipSync(parts, { level: 0 }));
   const sheets = await readWorkbookFile(measured, { parseNumber: numberText });
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.map(row => row.map(cellText)),
-  }));
+  const signs = currencySigns(parts);
+  return sheets.map(({ sheet, data }, at) => {
+    const rows = data.map(row => row.map(cellText));
+    for (const [address, sign] of signs[at] ?? []) addSign(rows, address, sign);
+    return { name: sheet, rows };
+  });
 }

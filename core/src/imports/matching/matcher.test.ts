@@ -268,6 +268,23 @@ test('a thing that was moved, repriced or renamed is asked about', () => {
   });
 });
 
+test('an export that Excel has rounded the codes of changes nothing', () => {
+  const home = memoryAccount();
+  home.add('items', {
+    name: 'Radio',
+    barcode: '9780306406157',
+    serial: '00412',
+  });
+  const sheet = writeItemSheet(recordsOf(home), {}).replace(
+    '00412,9780306406157',
+    '412,9.78031E+12',
+  );
+  expect(preview(sheet, {}, home)).toMatchObject({
+    unchanged: 1,
+    remarks: [{ row: 2 }],
+  });
+});
+
 test('chairs that 1.0.0 imported gain their quantity', () => {
   const home = memoryAccount();
   home.add('items', { name: 'Chair × 4', purchasePriceMinor: 20_000 });

@@ -72,8 +72,11 @@ function isSameText(written: unknown, held: unknown): boolean {
 export function updateOf(item: Held, row: ReadRow): ImportedItem | null {
   const { category, room, ...said } =
     row.id === item.id ? row.stated : fromElsewhere(item, row);
-  const story =
-    withNotes(said.story ?? item.story ?? '', row.notes) || item.story;
+  // An export that was opened in Excel has its long codes rounded. The item has them whole.
+  const notes = row.notes.filter(
+    note => row.id !== item.id || !/\dE\+\d+$/.test(note),
+  );
+  const story = withNotes(said.story ?? item.story ?? '', notes) || item.story;
   const wanted = omitBy({ ...said, story }, (value, field) =>
     isSameText(value, item[field]),
   );

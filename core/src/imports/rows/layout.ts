@@ -132,6 +132,9 @@ class Layout {
     }
     if (room) return { room: asTitle(room) };
     const known = this.sectionCalled(text);
+    // In a plain list, "Books" is one more thing.
+    if (known?.category === name && name && !this.standsOut.alone)
+      return undefined;
     if (known || category) return known ?? { category: asTitle(text) };
 
     const isMarked =

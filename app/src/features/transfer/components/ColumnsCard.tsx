@@ -116,7 +116,7 @@ export function ColumnsCard({
       )}
       {unfolded && noted.length > 1 && (
         <ActionRow
-          label={`Leave out all ${noted.length} in the notes`}
+          label="Leave out all that have no field"
           onPress={() =>
             onCorrect({
               columns: Object.fromEntries(noted.map(({ at }) => [at, null])),

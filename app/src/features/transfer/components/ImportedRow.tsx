@@ -17,6 +17,7 @@ import { makeStyles, radius, space } from '../../../theme';
 const SIDE = 44;
 
 function summaryOf({
+  name,
   changed,
   clothing,
   category,
@@ -25,10 +26,10 @@ function summaryOf({
   purchaseDate,
 }: ImportedItem): string {
   if (changed) return `Changes ${listWords(changed, 'and').toLowerCase()}`;
+  const garment =
+    clothing?.type && describeGarment({ ...clothing, type: clothing.type });
   return [
-    clothing?.type
-      ? describeGarment({ ...clothing, type: clothing.type })
-      : category,
+    garment && garment !== name ? garment : category,
     room,
     place,
     purchaseDate && formatDay(purchaseDate),

@@ -81,7 +81,7 @@ export function NearMatches({ matches, onAnswer }: Props): ReactElement {
           detail="Answer for all of them, or for each below."
         >
           <Either
-            labels={{ same: 'All the same', different: 'All new' }}
+            labels={{ same: 'Yes, all', different: 'No, none' }}
             answer={ofAll}
             onAnswer={answer =>
               onAnswer(
