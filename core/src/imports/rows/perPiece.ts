@@ -17,7 +17,7 @@ import type { Entry } from './entry';
 type Basis = NonNullable<ImportChoices['amountsFor']>;
 
 /** A sheet's rows and columns, from which its amounts are understood. */
-export interface Figures {
+interface Figures {
   columns: Column[];
   listed: Entry[];
   /** Rows that are no items, totals among them. */

@@ -28,7 +28,7 @@ export interface ReadingRules extends Conventions {
   perPiece: SheetField[];
 }
 
-export type Values = Partial<Record<SheetField, unknown>>;
+type Values = Partial<Record<SheetField, unknown>>;
 
 /** A cell's value, or why it has none. */
 type Read = { value: unknown } | { why: string };
