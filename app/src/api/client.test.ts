@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 
 import { createApi } from './client';
@@ -25,3 +25,21 @@ it.each([
     expect(await api.post(path, body, z.number())).toBe(seconds * 1000);
   },
 );
+
+it.each([
+  [5, 'offline'],
+  [60, 'busy'],
+])('takes a network error after %i s to mean %s', async (seconds, kind) => {
+  const { adapter } = axios.defaults;
+  vi.useFakeTimers();
+  onTestFinished(() => {
+    axios.defaults.adapter = adapter;
+    vi.useRealTimers();
+  });
+  axios.defaults.adapter = async () => {
+    vi.advanceTimersByTime(seconds * 1000);
+    throw new axios.AxiosError('Network Error', 'ERR_NETWORK');
+  };
+  const api = createApi({ serverUrl: 'https://almirah.example' });
+  await expect(api.get('/me', z.unknown())).rejects.toMatchObject({ kind });
+});

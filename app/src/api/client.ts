@@ -10,6 +10,9 @@ import { createPatience } from './patience';
 /** The body of a 204. A portal's web page must not pass for one. */
 export const noContent = z.literal('');
 
+/** The timer that ends a request does not run on the wall clock. */
+const TIMER_SLACK_MS = 500;
+
 interface CallOptions {
   signal?: AbortSignal;
 }
@@ -42,9 +45,10 @@ interface ApiOptions {
   session?: { token(): string; onExpired(error: ApiError): void };
 }
 
-function errorOfSilence(error: unknown): ApiError {
+/** Goes by the clock, since Android reports a timeout as a network error. */
+function errorOfSilence(error: unknown, deadline: number): ApiError {
   if (axios.isCancel(error)) return new ApiError('cancelled');
-  return axios.isAxiosError(error) && error.code === 'ETIMEDOUT'
+  return Date.now() > deadline - TIMER_SLACK_MS
     ? new ApiError('busy', { message: 'The server took too long to answer.' })
     : new ApiError('offline');
 }
@@ -56,7 +60,6 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
     // The token must reach no other address, whatever a path holds.
     allowAbsoluteUrls: false,
     validateStatus: null,
-    transitional: { clarifyTimeoutError: true },
   });
 
   const timed = createPatience();
@@ -77,15 +80,20 @@ export function createApi({ serverUrl, files, session }: ApiOptions): Api {
   ): Promise<T> {
     const { status, data, headers }: AxiosResponse<unknown> = await timed(
       `${request.method} ${request.url.split('?')[0]}`,
-      timeoutMs =>
-        http.request({
-          ...request,
-          headers: { ...request.headers, ...credentials() },
-          timeout: request.url.startsWith('/ai/')
-            ? aiTimeout(request.url, request.data, models)
-            : timeoutMs,
-        }),
-    ).catch(error => fail(errorOfSilence(error)));
+      usualMs => {
+        const timeout = request.url.startsWith('/ai/')
+          ? aiTimeout(request.url, request.data, models)
+          : usualMs;
+        const deadline = Date.now() + timeout;
+        return http
+          .request({
+            ...request,
+            headers: { ...request.headers, ...credentials() },
+            timeout,
+          })
+          .catch(error => fail(errorOfSilence(error, deadline)));
+      },
+    );
 
     if (status >= 300)
       fail(errorOfResponse(status, data, headers['retry-after']));
