@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   TextInput,
@@ -27,6 +28,11 @@ export interface TextFieldProps extends TextInputProps {
   suffix?: ReactNode;
   suggested?: boolean;
 }
+
+/** iOS lifts a field above the keyboard only if it grows instead of scrolling. */
+const GROWING = Platform.select<TextInputProps>({
+  ios: { scrollEnabled: false, numberOfLines: undefined },
+});
 
 export function TextField({
   label,
@@ -78,6 +84,7 @@ export function TextField({
           selectionColor={colours.accent}
           multiline={multiline}
           {...input}
+          {...(multiline && GROWING)}
           onFocus={event => {
             setFocused(true);
             input.onFocus?.(event);
