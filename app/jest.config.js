@@ -22,6 +22,7 @@ function project(platform) {
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
+      '<rootDir>/test/nativeModules.ts',
     ],
     transform: { '^.+\\.(js|ts|tsx)$': ['babel-jest', { root: __dirname }] },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],

@@ -8,6 +8,7 @@ import { CodeScanner } from './CodeScanner';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
+import { deviceLocale } from './locale';
 import { network } from './network';
 import { notifications } from './notifications';
 import { photoPicker } from './photoPicker';
@@ -18,7 +19,7 @@ import { vault } from './vault';
 
 export const nativeServices: Services = {
   device: {
-    locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    locale: deviceLocale(),
     defaultServerUrl: serverUrl,
     allowsPlainHttp: __DEV__,
     openSystemSettings: () => void Linking.openSettings(),

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import notifee, {
+  AlarmType,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -67,7 +68,13 @@ export const notifications: Notifications = {
             pressAction: { id: 'default' },
           },
         },
-        { type: TriggerType.TIMESTAMP, timestamp: at },
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: at,
+          // The default waits for an idle Android phone to wake, and an exact
+          // alarm needs a permission.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        },
       );
     }
   },

@@ -5,18 +5,28 @@ import type { Printer } from '../services';
 
 import { absolutePath, makeRoomFor } from './paths';
 
-const A4_POINTS = { width: 595, height: 842 };
+/**
+ * A4, in points. iOS ignores the page's own margins, and its paper is grey by
+ * default. Pages ask for their backgrounds in CSS, because the library's
+ * `shouldPrintBackgrounds` touches WebKit off the main thread.
+ */
+const PAPER = { width: 595, height: 842, padding: 36, bgColor: '#FFFFFF' };
+
+const print: Printer['writePdf'] = async (html, path) => {
+  const pdf = await generatePDF({ html, ...PAPER }).catch(error => {
+    if (error.code !== 'PDF_CONVERSION_TIMEOUT') throw error;
+  });
+  if (!pdf) return 'too long';
+  return RNFS.moveFile(pdf.filePath, await makeRoomFor(absolutePath(path)));
+};
+
+/** The library has one web view, and a cancelled export goes on printing in it. */
+let lastJob: Promise<unknown> = Promise.resolve();
 
 export const printer: Printer = {
-  async writePdf(html, path) {
-    const { filePath } = await generatePDF({
-      html,
-      ...A4_POINTS,
-      // iOS ignores the page's own margins, and its paper is grey by default.
-      padding: 36,
-      bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
-    });
-    await RNFS.moveFile(filePath, await makeRoomFor(absolutePath(path)));
+  writePdf(html, path) {
+    const job = lastJob.then(() => print(html, path));
+    lastJob = job.catch(() => null);
+    return job;
   },
 };

@@ -32,6 +32,7 @@ export type PickedPhotos =
   | { outcome: 'picked'; uris: string[] }
   | { outcome: 'cancelled' | 'denied' | 'unavailable' };
 
+/** A call made before the last has answered is cancelled. */
 export interface PhotoPicker {
   fromGallery(limit: number): Promise<PickedPhotos>;
   fromCamera(): Promise<PickedPhotos>;
@@ -86,8 +87,11 @@ export interface Sharing {
 }
 
 export interface Printer {
-  /** Renders a self-contained page as a PDF at a `Files` path. */
-  writePdf(html: string, path: string): Promise<void>;
+  /**
+   * Renders a self-contained page as a PDF at a `Files` path. Android gives up
+   * on one that takes over 30 seconds.
+   */
+  writePdf(html: string, path: string): Promise<'too long' | void>;
 }
 
 export interface PlannedNotification {

@@ -1,7 +1,20 @@
-import { type Role, type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type Role,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { makeStyles, radius, space, type Tone, TOUCH } from '../../theme';
+import {
+  makeStyles,
+  radius,
+  space,
+  type Tone,
+  TOUCH,
+  useTheme,
+} from '../../theme';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -79,14 +92,31 @@ interface AddProps {
   caption?: string;
   onPress: () => unknown;
   disabled?: boolean;
+  busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function AddTile({ caption, style, ...touch }: AddProps): ReactElement {
+export function AddTile({
+  caption,
+  busy,
+  disabled,
+  style,
+  ...touch
+}: AddProps): ReactElement {
   const styles = useStyles();
+  const { colours } = useTheme();
   return (
-    <Touchable {...touch} style={[styles.add, style]}>
-      <Icon name="plus" size={24} tone="accent" />
+    <Touchable
+      {...touch}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.add, style]}
+    >
+      {busy ? (
+        <ActivityIndicator color={colours.accent} aria-hidden />
+      ) : (
+        <Icon name="plus" size={24} tone="accent" />
+      )}
       {caption ? (
         <Text variant="footnote" weight="medium" tone="accent" align="center">
           {caption}

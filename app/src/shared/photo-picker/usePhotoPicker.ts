@@ -13,6 +13,7 @@ export interface Obstacle {
 interface PhotoPicking {
   take(): Promise<boolean>;
   choose(limit: number): Promise<boolean>;
+  /** From opening on: the picker closes well before it has loaded many photos. */
   keeping: boolean;
   /** Why the last try opened nothing. */
   obstacle: Obstacle | null;
@@ -49,22 +50,28 @@ export function usePhotoPicker(
     setObstacle(opened ? null : { source, reason: outcome });
     if (outcome !== 'picked') return false;
 
-    setKeeping(true);
     const readable = await Promise.all(
       picked.uris.map(uri => source === 'camera' || isPicture(uri)),
     );
     const uris = picked.uris.filter((_, index) => readable[index]);
     if (readable.includes(false))
       setObstacle({ source, reason: 'unavailable' });
-    const isKept = uris.length > 0 && (await attempt(keep(uris)));
-    setKeeping(false);
-    return isKept;
+    return uris.length > 0 && attempt(keep(uris));
+  }
+
+  function waitFor(
+    picking: Promise<PickedPhotos>,
+    source: Obstacle['source'],
+  ): Promise<boolean> {
+    setKeeping(true);
+    return picking
+      .then(picked => receive(picked, source))
+      .finally(() => setKeeping(false));
   }
 
   return {
-    take: async () => receive(await photoPicker.fromCamera(), 'camera'),
-    choose: async limit =>
-      receive(await photoPicker.fromGallery(limit), 'gallery'),
+    take: () => waitFor(photoPicker.fromCamera(), 'camera'),
+    choose: limit => waitFor(photoPicker.fromGallery(limit), 'gallery'),
     keeping,
     obstacle,
   };

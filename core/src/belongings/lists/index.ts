@@ -6,5 +6,5 @@ export * from './labels';
 export type { Line, ListSource } from './lines';
 export { missingProof } from './proof';
 export { reportHtml } from './report/page';
-export { picturesPrinted } from './report/pictures';
+export { lighterPictures, picturesPrinted } from './report/pictures';
 export { listSummary } from './summary';

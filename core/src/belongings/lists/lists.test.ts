@@ -10,6 +10,7 @@ import {
   addItems,
   complete,
   contentsOf,
+  lighterPictures,
   listCsv,
   listSummary,
   nextBoxLabel,
@@ -224,6 +225,17 @@ test('a long report prints small photos, and the receipts of its 100 dearest ite
   expect(
     ['photo 0', 'slip 100', 'slip 101'].map(key => sizes.get(key)),
   ).toEqual(['thumb', undefined, 'full']);
+});
+
+test('a report that is too heavy loses its receipts and sharpness, then its photos', () => {
+  const lighter = lighterPictures(
+    new Map([
+      ['lamp', 'tile'],
+      ['slip', 'full'],
+    ]),
+  );
+  expect(Object.fromEntries(lighter)).toEqual({ lamp: 'thumb' });
+  expect(lighterPictures(lighter).size).toBe(0);
 });
 
 test.each(['moving', 'donation', 'report'] as const)(

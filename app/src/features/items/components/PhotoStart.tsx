@@ -73,6 +73,7 @@ export function PhotoStart({
               grow
               icon="camera"
               label="Take photo"
+              disabled={picker.keeping}
               onPress={picker.take}
             />
             <Button
@@ -80,6 +81,7 @@ export function PhotoStart({
               variant="tinted"
               icon="image-multiple"
               label="Gallery"
+              busy={picker.keeping}
               onPress={() => picker.choose(1)}
             />
           </ButtonRow>

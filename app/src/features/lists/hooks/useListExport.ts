@@ -3,12 +3,15 @@ import { useState } from 'react';
 import { plural, wordsOf } from '@almirah/core/basics/text';
 import {
   type Contents,
+  lighterPictures,
   listCsv,
   listSummary,
   picturesPrinted,
   reportHtml,
 } from '@almirah/core/belongings/lists';
+import type { PictureSize } from '@almirah/core/schemas';
 
+import { ShowableError } from '../../../api';
 import { type Action, useToast } from '../../../components';
 import {
   useAccount,
@@ -45,9 +48,10 @@ export function useListExport(contents: Contents): ListExport {
   const name = wordsOf(list.title).join(' ').slice(0, 60) || 'List';
 
   async function readPictures(
+    sizes: Map<string, PictureSize>,
     signal: AbortSignal,
   ): Promise<{ found: Map<string, string>; lacking: number }> {
-    const wanted = [...picturesPrinted(contents)];
+    const wanted = [...sizes];
     const found = new Map<string, string>();
     for (
       let at = 0;
@@ -66,25 +70,40 @@ export function useListExport(contents: Contents): ListExport {
     return { found, lacking: wanted.length - found.size };
   }
 
-  const printing = useRequest(
-    async signal => {
-      const { found, lacking } = await readPictures(signal);
-      if (signal.aborted) return;
-      const path = filePath('list.pdf');
-      await printer.writePdf(
-        reportHtml(contents, { locale, owner, pictures: found }),
-        path,
+  async function sharePdf(
+    sizes: Map<string, PictureSize>,
+    signal: AbortSignal,
+    isLightened = false,
+  ): Promise<void> {
+    const { found, lacking } = await readPictures(sizes, signal);
+    if (signal.aborted) return;
+    const path = filePath('list.pdf');
+    const outcome = await printer.writePdf(
+      reportHtml(contents, { locale, owner, pictures: found }),
+      path,
+    );
+    if (signal.aborted) return;
+    if (outcome === 'too long') {
+      if (found.size > 0) return sharePdf(lighterPictures(sizes), signal, true);
+      throw new ShowableError(
+        'Too long for this phone to print. Export a CSV.',
       );
-      if (signal.aborted) return;
-      if (lacking > 0) {
-        toast(`The PDF lacks ${plural(lacking, 'photo')}. ${offlineReason}.`);
-      }
-      await sharing.shareFile({
-        path,
-        name: `${name}.pdf`,
-        mimeType: 'application/pdf',
-      });
-    },
+    }
+    if (lacking > 0) {
+      toast(`The PDF lacks ${plural(lacking, 'photo')}. ${offlineReason}.`);
+    } else if (isLightened) {
+      const has = sizes.size > 0 ? 'small photos and no receipts' : 'no photos';
+      toast(`Too long for this phone to print whole, so the PDF has ${has}.`);
+    }
+    await sharing.shareFile({
+      path,
+      name: `${name}.pdf`,
+      mimeType: 'application/pdf',
+    });
+  }
+
+  const printing = useRequest(
+    signal => sharePdf(picturesPrinted(contents), signal),
     { onError: error => toast(error.message) },
   );
 

@@ -90,11 +90,13 @@ function Check({ onAnother }: { onAnother: () => void }): ReactElement {
   const camera: Action = {
     label: 'Camera',
     icon: 'camera-outline',
+    disabled: photos.keeping,
     onPress: photos.take,
   };
   const gallery: Action = {
     label: 'Gallery',
     icon: 'image-outline',
+    busy: photos.keeping,
     onPress: () => photos.choose(1),
   };
 

@@ -23,3 +23,12 @@ export function picturesPrinted({ lines }: Contents): Map<string, PictureSize> {
     .forEach(({ key }) => sizes.set(key, 'full'));
   return sizes;
 }
+
+/** For a printer that gave up: small photos and no receipts, and after that none. */
+export function lighterPictures(
+  sizes: Map<string, PictureSize>,
+): Map<string, PictureSize> {
+  if ([...sizes.values()].every(size => size === 'thumb')) return new Map();
+  const photos = [...sizes].filter(([, size]) => size !== 'full');
+  return new Map(photos.map(([key]) => [key, 'thumb']));
+}

@@ -113,6 +113,7 @@ export function PhotoTiles({ form, onAdding }: Props): ReactElement {
               <AddTile
                 label="Add photo"
                 caption="Photo"
+                busy={capture.keeping}
                 style={TILE}
                 onPress={open}
               />
