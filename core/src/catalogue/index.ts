@@ -5,6 +5,7 @@ export { categoryFor, usualWear, withKind } from './filing';
 export {
   allKinds,
   isA,
+  isDressy,
   isKindId,
   type Kind,
   kindById,

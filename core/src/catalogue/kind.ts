@@ -1,6 +1,7 @@
 import { capitalise } from '../basics/text';
 import type { GarmentType } from '../schemas';
 
+import { DRESS_CODES } from './dressCodes';
 import { ROWS } from './kinds';
 import { TYPE_LABELS } from './labels';
 import { pluralOf } from './phrases';
@@ -110,6 +111,12 @@ export function allKinds(): Kind[] {
 /** Whether it is that kind or a narrower one: sneakers are shoes. */
 export function isA(kind: Kind | null, id: KindId): boolean {
   return kind !== null && (kind.id === id || isA(kind.broader, id));
+}
+
+/** Whether it is usually worn to work or a party. */
+export function isDressy(kind: Kind | null): boolean {
+  const settings = kind?.garment ? DRESS_CODES[kind.garment.code].wornTo : [];
+  return settings.includes('work') || settings.includes('party');
 }
 
 /** The kind that says no more than a garment's type does. They share a name. */

@@ -15,6 +15,7 @@ import type { Cut } from './row';
 /** What the describing words in a garment's name can say. */
 interface Labels {
   colour: Colour;
+  shade: 'dark' | 'light';
   pattern: Pattern;
   fabric: Fabric;
   sleeves: Sleeves;
@@ -35,13 +36,13 @@ const WORDS: {
   [Label in keyof Labels]: Partial<Record<Labels[Label], string>>;
 } = {
   colour: {
-    black: 'black, noir, onyx, jet',
-    white: 'white',
+    black: 'black, blk, blak, LBD, noir, onyx, jet',
+    white: 'white, wht, whte',
     cream: 'cream, ivory, ecru, off white, oatmeal',
     grey: 'grey, gray, charcoal, slate, gunmetal, graphite',
-    beige: 'beige, tan, camel, khaki, nude, sand, taupe, apricot',
+    beige: 'beige, biege, tan, camel, khaki, nude, sand, taupe, apricot',
     brown: 'brown, chocolate, cognac, chestnut, coffee, mocha, tobacco, clay',
-    navy: 'navy, navy blue, dark blue, indigo',
+    navy: 'navy, navey, navy blue, dark blue, indigo',
     blue: 'blue, baby blue, cobalt, azure, chambray',
     teal: 'teal, turquoise, aqua, petrol',
     green: 'green, emerald, mint, sage, lime',
@@ -49,7 +50,7 @@ const WORDS: {
     yellow: 'yellow, mustard, lemon, ochre',
     orange: 'orange, rust, coral, terracotta, peach',
     red: 'red, scarlet, crimson, cherry',
-    burgundy: 'burgundy, maroon, wine, wine red, dark red, oxblood, bordeaux',
+    burgundy: 'burgundy, burgandy, maroon, wine, wine red, dark red, oxblood, bordeaux',
     pink: 'pink, baby pink, blush, rose, fuchsia, magenta, salmon',
     purple: 'purple, violet, lavender, lilac, plum, mauve',
     gold: 'gold, golden, goldtone, rose gold, yellow gold, brass, bronze',
@@ -57,14 +58,18 @@ const WORDS: {
     multi:
       'multi, multicolour, multicolor, multicoloured, multicolored, colourful, rainbow, colorful',
   },
+  shade: {
+    dark: 'dark, charcoal, slate, gunmetal, graphite, chocolate, plum',
+    light: 'light, pale, pastel, sky, baby blue, mint, sage, lavender, lilac',
+  },
   pattern: {
     solid: 'solid, plain',
-    striped: 'striped, stripe, stripes, stripy, breton, pinstripe, pinstriped',
+    striped: 'striped, stripe, stripes, stripy, stripey, breton, pinstripe, pinstriped',
     checked:
       'checked, check, checks, checkered, chequered, plaid, tartan, gingham, houndstooth',
     dotted: 'dotted, dot, dots, polka, spotted, spotty',
     floral: 'floral, flower, flowers, flowery, tropical',
-    graphic: 'graphic, logo, slogan, band tee, band t-shirt',
+    graphic: 'graphic, logo, slogan, merch, band tee, band t-shirt, band tshirt, band shirt, tour tee, tour shirt, concert tee, concert shirt',
     patterned:
       'patterned, pattern, print, printed, paisley, leopard, cheetah, zebra, camo, camouflage, aztec, tribal, chevron, fair isle, argyle',
   },
@@ -87,7 +92,7 @@ const WORDS: {
     chiffon: 'chiffon, georgette, organza, tulle',
     lace: 'lace',
     velvet: 'velvet',
-    sequin: 'sequin, sequins, sequined, sequinned',
+    sequin: 'sequin, sequins, sequined, sequinned, sparkly',
     straw: 'straw, raffia',
     synthetic: 'synthetic, polyester, nylon, lycra, spandex',
   },
@@ -95,9 +100,9 @@ const WORDS: {
     strapless: 'strapless, bandeau',
     sleeveless: 'sleeveless, halter, halterneck, spaghetti strap',
     short:
-      'short sleeve, short sleeves, short sleeved, cap sleeve, cap sleeves, half sleeve',
+      'short sleeve, short sleeves, short sleeved, s/s, cap sleeve, cap sleeves, half sleeve',
     'three-quarter': 'quarter sleeve, quarter sleeves, 3/4 sleeve, 3/4 sleeves',
-    long: 'long sleeve, long sleeves, long sleeved, longsleeve, full sleeve',
+    long: 'long sleeve, long sleeves, long sleeved, longsleeve, l/s, full sleeve',
   },
   hem: {
     cropped: 'cropped, crop',
@@ -125,12 +130,13 @@ const WORDS: {
   },
   rain: { proof: 'waterproof, rainproof, rain, gore tex, waxed' },
   code: {
-    home: 'pyjama, pajama, sleep, lounge',
+    home: 'pyjama, pajama, PJ, sleep, lounge, lounging',
     swim: 'swim, swimming, bikini',
     sporty:
       'sport, sports, running, gym, yoga, track, training, athletic, activewear, workout, hiking, cycling, tennis',
     evening: 'evening, cocktail, prom, bridal, wedding, tuxedo, glitter',
     beach: 'beach',
+    leisure: 'scruffy, gardening, painting, decorating',
     relaxed: 'cargo, ripped, distressed',
     'smart-casual': 'smart, tailored, formal, office',
   },
@@ -138,13 +144,13 @@ const WORDS: {
 
 /** Phrases in which one of those words means something else. */
 const NO_LABELS =
-  'lace up, sport coat, sports coat, long strap, baby doll, baby tee';
+  'lace up, sport coat, sports coat, long strap, baby doll, baby tee, Old Navy, White Stuff, Red Wing, girls night';
 
 type Meaning = [label: keyof Labels, value: string];
 
 let book: PhraseBook<Meaning> | undefined;
 
-function labelBook(): PhraseBook<Meaning> {
+export function labelBook(): PhraseBook<Meaning> {
   if (book) return book;
   book = {};
   for (const [label, values] of Object.entries(WORDS)) {

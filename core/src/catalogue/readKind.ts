@@ -8,9 +8,11 @@ import {
   SLOT_OF_TYPE,
 } from '../schemas';
 
+import { cuedKind } from './cues';
 import { DRESS_CODES, goesOut } from './dressCodes';
 import { isA, type Kind, kindById, kindOfType } from './kind';
 import { kindBook, type Sense } from './kindWords';
+import { respelled } from './misspellings';
 import {
   BREAK,
   findPhrases,
@@ -180,12 +182,38 @@ function implied({ type, heading, category }: Clues): Kind | null {
   return heading ?? (category === 'books' ? kindById('book') : null);
 }
 
-/** The kind of thing that an English name gives, or null. */
-export function readKind(name: string, clues: Clues = {}): Kind | null {
-  const { isGarment, type, heading, make } = clues;
-  const tokens = tokensOf(name);
-  const clauses = clausesOf(tokens, clues);
-  const head = headOf(clauses, Boolean(isGarment || type || heading));
+interface Parsing {
+  tokens: string[];
+  clauses: Mention[][];
+  head: Mention | undefined;
+}
+
+/**
+ * Only a garment's spelling is mended, since the catalogue lacks too many other
+ * things. A mended word may extend a noun, but not overrule it: "Dress, Coast".
+ */
+function parse(name: string, clues: Clues): Parsing {
+  const isGarment = Boolean(clues.isGarment || clues.type || clues.heading);
+  const parsed = (tokens: string[]): Parsing => {
+    const clauses = clausesOf(tokens, clues);
+    return { tokens, clauses, head: headOf(clauses, isGarment) };
+  };
+  const typed = parsed(tokensOf(name));
+  if (!isGarment) return typed;
+  const tokens = typed.tokens.map(respelled);
+  if (tokens.every((token, at) => token === typed.tokens[at])) return typed;
+  const mended = parsed(tokens);
+  if (!typed.head) return mended;
+  if (!mended.head) return typed;
+  const [was, now] = [typed.head.phrase, mended.head.phrase];
+  const isBetter =
+    now.start <= was.start || (mended.head.endsClause && !isNoun(typed.head));
+  return isBetter && now.end >= was.end ? mended : typed;
+}
+
+function kindIn(name: string, clues: Clues): Kind | null {
+  const { make } = clues;
+  const { tokens, clauses, head } = parse(name, clues);
   const lines = make ? linesIn(make, clues) : [];
   let kind = head ? narrowed(head, tokens, clues) : lines.at(-1)?.kind;
   if (!kind) return implied(clues);
@@ -195,7 +223,18 @@ export function readKind(name: string, clues: Clues = {}): Kind | null {
         kind = other.kind;
     }
   }
-  return kind;
+  // An Oxford shirt is one whoever made it.
+  const isExact = head && isNoun(head) && head.phrase.end > head.phrase.start + 1;
+  const cued = isExact ? null : cuedKind(kind, tokens);
+  return cued && isPossible(cued, clues) ? cued : kind;
+}
+
+/** The kind of thing that an English name gives, or null. */
+export function readKind(name: string, clues: Clues = {}): Kind | null {
+  const { type, heading, make } = clues;
+  // A type was mostly stored from the name, which must then read as it first did.
+  const first = type && kindIn(name, { isGarment: true, heading, make });
+  return first && first.garment?.type === type ? first : kindIn(name, clues);
 }
 
 /** What an item's kind is read from. */

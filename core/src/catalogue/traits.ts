@@ -28,6 +28,8 @@ export interface Traits extends Omit<Cut, 'type' | 'code'>, DressCode {
   kind: Kind | null;
   type: GarmentType | null;
   colour: Colour | null;
+  /** Charcoal is a dark grey. It holds only while the colour is the name's. */
+  shade: NonNullable<Said['shade']>[number] | null;
   pattern: Pattern | null;
   warmth: Warmth;
   department: Department;
@@ -185,6 +187,7 @@ function resolve(garment: Named): Traits {
   const said = readLabels(garment.name);
   const named = stated(said, type);
 
+  const colour = own.colour ?? named.colour;
   const fabric = own.fabric ?? named.fabric ?? usual.fabric;
   const cloth = fabric && fabric !== usual.fabric ? CLOTHS[fabric] : {};
   const shape = {
@@ -206,7 +209,8 @@ function resolve(garment: Named): Traits {
     kind,
     type,
     fabric,
-    colour: own.colour ?? named.colour,
+    colour,
+    shade: colour === named.colour ? (said.shade?.[0] ?? null) : null,
     pattern: own.pattern ?? named.pattern,
     season: own.season ?? said.season?.[0] ?? cloth.season ?? usual.season,
     rain: said.rain?.[0] ?? cloth.rain ?? usual.rain,

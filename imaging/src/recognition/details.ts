@@ -1,4 +1,6 @@
-import { type Kind, labelsInName } from '@almirah/core/catalogue';
+import { sum, sumBy } from 'es-toolkit/math';
+
+import { isDressy, type Kind, kindById, labelsInName } from '@almirah/core/catalogue';
 import {
   FABRICS,
   type GarmentType,
@@ -20,8 +22,11 @@ const SURE = {
   fabric: 0.8,
   department: 0.8,
 };
+const SURE_OF_PADDING = 0.5;
+/** Below this chance of being any kind that is worn to work or a party, it is casual. */
+const SURE_OF_DRESSY = 0.75;
 /** Low, because the labels that it was fitted to miss many children's clothes. */
-const SURE_OF_CHILDREN = 0.13;
+const SURE_OF_CHILDREN = { usual: 0.13, skirted: 0.05 };
 
 /** Where the hem may fall, for the types in which it varies most. */
 const HEMS: Partial<Record<GarmentType, Length[]>> = {
@@ -30,6 +35,13 @@ const HEMS: Partial<Record<GarmentType, Length[]>> = {
   coat: ['hip', 'thigh', 'knee', 'calf'],
   shorts: ['thigh', 'knee'],
 };
+
+function chanceOfDressy({ kind: odds }: Sighting): number {
+  const dressy = sumBy(Object.entries(odds), ([id, chance]) =>
+    isDressy(kindById(id)) ? chance : 0,
+  );
+  return dressy / sum(Object.values(odds));
+}
 
 /** What the photo adds to a garment's kind. It never contradicts the kind's name. */
 export function readDetails(
@@ -51,7 +63,15 @@ export function readDetails(
   const named = labelsInName(kind.name, cut.type);
   const fabric = read('fabric', [...FABRICS, 'none']);
   const { women = 0, men = 0, children = 0 } = sighting.department;
-  const isChilds = children > SURE_OF_CHILDREN * (women + men + children);
+  const isSkirted = cut.type === 'dress' || cut.type === 'skirt';
+  const least = SURE_OF_CHILDREN[isSkirted ? 'skirted' : 'usual'];
+  const isChilds = children > least * (women + men + children);
+  // A coat's kind already says how warm it is.
+  const isPadded =
+    (cut.layer === 'base' || cut.layer === 'middle') &&
+    (sighting.fabric.padded ?? 0) > SURE_OF_PADDING * sum(Object.values(sighting.fabric));
+  const isDoubtful =
+    isDressy(kind) && (isPadded || chanceOfDressy(sighting) < SURE_OF_DRESSY);
   return {
     department: isChilds
       ? 'children'
@@ -60,5 +80,7 @@ export function readDetails(
     sleeves: cut.sleeves && (named.sleeves ?? read('sleeves', SLEEVES)),
     length: named.length ?? read('length', HEMS[cut.type] ?? []),
     fabric: cut.fabric || fabric === 'none' ? null : fabric,
+    warmth: isPadded ? 'warm' : null,
+    formality: isDoubtful ? 'casual' : null,
   };
 }

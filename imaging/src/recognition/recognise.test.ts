@@ -73,7 +73,17 @@ describe('with the recogniser', () => {
       length: null,
       fabric: 'lace',
       department: 'women',
+      warmth: null,
+      formality: null,
     });
+  });
+
+  test('a smart kind is labelled casual when it is in doubt, or padded', () => {
+    expect(see({ trousers: 6, leggings: 4 }).labels.formality).toBe('casual');
+    expect(see({ trousers: 6, chinos: 4 }).labels.formality).toBeNull();
+    expect(
+      see({ blouse: 1 }, { fabric: { padded: 3, none: 1 } }).labels,
+    ).toMatchObject({ warmth: 'warm', formality: 'casual', fabric: null });
   });
 
   test('a small chance of children’s clothes is enough, and doubt between men and women is not', () => {

@@ -9,6 +9,7 @@ export const CLOTHES: Partial<Record<KindId, string[]>> = {
   'strapless-top': ['a strapless tube top'],
   shirt: ['a button-up shirt'],
   'short-sleeved-shirt': ['a short sleeve button-up shirt'],
+  'quarter-zip': ['a quarter zip pullover'],
   'chunky-sweater': ['a chunky cable knit sweater'],
   'dinner-jacket': ['a tuxedo jacket with satin lapels'],
   waistcoat: ['a suit waistcoat'],

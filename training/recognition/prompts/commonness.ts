@@ -25,7 +25,8 @@ export const EVERYDAY = kinds(`
 
 /** What few homes have, or a photo can seldom tell from a commoner kind. */
 export const RARE = kinds(`
-  thermal-top rugby-shirt strapless-top bodysuit crop-top tunic
+  thermal-top rugby-shirt strapless-top bodysuit crop-top tunic quarter-zip
+  pocket-square
   christmas-sweater poncho dinner-jacket tuxedo overshirt duffle-coat
   ski-trousers hiking-trousers cropped-trousers cycling-shorts wedding-dress
   tracksuit lehenga salwar-kameez kurta dashiki salwar sherwani nehru-jacket

@@ -34,8 +34,9 @@ const pattern: Record<Pattern, string[]> = {
 };
 
 /** Only fabrics that a photo can show. Fur is left out: a hood's trim passes for it. */
-const fabric: Partial<Record<Fabric | 'none', string[]>> = {
+const fabric: Partial<Record<Fabric | 'none' | 'padded', string[]>> = {
   none: ['cotton clothing', 'polyester clothing', 'nylon clothing', 'clothing'],
+  padded: ['quilted padded clothing'],
   knit: ['knitted clothing'],
   tweed: ['tweed clothing'],
   fleece: ['polar fleece clothing'],

@@ -19,7 +19,7 @@ export const LUXURY = {
   },
   necklace: {
     is: 'jewellery',
-    includes: 'pendant, choker, locket, mangalsutra, gold chain, silver chain',
+    includes: 'pendant, choker, locket, mangalsutra, gold chain, silver chain', words: "neckless",
     hints: 'chain',
   },
   'pearl-necklace': {

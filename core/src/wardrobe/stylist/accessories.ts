@@ -12,6 +12,7 @@ export function callFor(
   { weather, occasion }: Conditions,
 ): number {
   const isOffDuty = occasion !== 'work' && occasion !== 'party';
+  if (is.tights) return CALL.none;
   if (is.headscarf ?? is.turban) return CALL.strong;
   if (is.tie ?? is.cufflinks) {
     const hasShirt = places & PLACE.top && places & PLACE.blazer;

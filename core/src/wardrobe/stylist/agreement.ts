@@ -29,6 +29,15 @@ function fitsUnderPullover(
   return Boolean(is['t-shirt']) || (!wantsPlainNeck && !is['tank-top']);
 }
 
+/** The step of dressiness above which shoes are too polished for track wear. */
+const NEAT = 2;
+
+function isTrackWear({ is, traits }: Profile): boolean {
+  const isMadeForSport =
+    is.joggers ?? is.tracksuit ?? is['sports-shorts'] ?? is['sports-leggings'];
+  return Boolean(isMadeForSport) && traits.formality === 'sporty';
+}
+
 function refuses(piece: Profile, other: Profile): boolean {
   const { is, places } = piece;
   const { collar, type } = other.traits;
@@ -49,6 +58,9 @@ function refuses(piece: Profile, other: Profile): boolean {
         other.rail === 'bottom' && other.traits.formality !== 'casual';
       return !isTailored || piece.traits.colour !== other.traits.colour;
     }
+  }
+  if (other.rail === 'shoes' && isTrackWear(piece)) {
+    return other.traits.dressiness[0] > 0 && other.traits.dressiness[1] > NEAT;
   }
   if (piece.traits.type === 'sandals') {
     return other.isPullover || type === 'coat' || type === 'suit';

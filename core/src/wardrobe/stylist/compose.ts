@@ -47,6 +47,8 @@ const REUSE: Record<Rail, number> = {
 };
 /** The share of that which a piece of a look from before a shuffle loses. */
 const SEEN_SHARE = 0.3;
+/** What a top or a dress also loses each time that it leads, so that none leads them all. */
+const LEADING = 1;
 /** What a start loses for having been in such a look, and for each turn in this deal. */
 const AGAIN = { seen: 3.5, dealt: 5, samePiece: 1 };
 /** A top and a bottom that go this badly are offered only if no others go at all. */
@@ -113,6 +115,8 @@ class Composer {
       if (short > nearest + MOST_BEHIND) break;
       nearest = Math.min(nearest, short);
       this.countUses(draft.chosen, 1);
+      const lead = start.added.find(it => it.profile.rail !== 'bottom');
+      if (lead) this.merits.set(lead, this.merits.get(lead)! - LEADING);
       (seenKeys.has(key) ? repeats : looks).set(key, pieces);
     }
     return [...(looks.size > 0 ? looks : repeats).values()].slice(0, count);

@@ -3,25 +3,20 @@ import { PLACE } from '../pieces';
 
 import { callFor } from './accessories';
 import { needsShirt } from './agreement';
-import type { Conditions } from './conditions';
 import type { Candidate, Judge } from './judge';
-import { isHalfASuit, type Profile } from './profile';
+import { baresLegs, isHalfASuit, type Profile } from './profile';
 import type { Shortlist } from './shortlist';
 import { warmthCost } from './weather';
-import { isTooThin, tooPlainTop } from './wholeLook';
+import { isOutdressed, isTooThin, keepsWarm, tooPlainTop } from './wholeLook';
 
 /** What a look loses. Running shoes at work are nearer than none, and flip-flops are not. */
 const LACK = { shoes: 7.5, warmth: 3, polish: 3 };
-/** Shoes that go worse than this are left off, even if there are no others. */
-const WORST_SHOES = -3;
+/** Shoes or tights that go worse than this are left off, even if there are no others. */
+const WORST_MATCH = -3;
 /** What a piece that is not needed must bring to be worth putting on. */
 const BOTHER = 0.45;
 /** Little shows of a top that is added under a jumper, so its faults count for less. */
 const HIDDEN_SHARE = 0.3;
-
-function needsCoat({ weather, rain }: Conditions): boolean {
-  return weather === 'cold' || Boolean(rain);
-}
 
 /** A look as it is being put together. */
 export class Draft {
@@ -65,19 +60,26 @@ export class Draft {
         -Infinity,
       );
     }
-    if (needsCoat(conditions)) this.addBest(outer, -Infinity);
+    const isCold = conditions.weather === 'cold';
+    if (isCold) this.addWarmCoat(outer);
+    else if (conditions.rain) this.addBest(outer, -Infinity);
     this.addBest(
-      shoes.filter(it => this.judge.match(it, this.chosen) > WORST_SHOES),
+      shoes.filter(it => this.judge.match(it, this.chosen) > WORST_MATCH),
       -LACK.shoes,
     );
 
-    // A jumper is chosen as a look's top, and never thrown over another.
+    if (isCold && this.profiles.some(baresLegs)) {
+      this.addBest(accessory.filter(it => it.profile.is.tights), WORST_MATCH);
+    }
+
+    // A jumper is chosen as a look's top, and thrown over another only in need.
     const layers = [
       ...middle.filter(it => !it.profile.isPullover),
       ...(conditions.weather === 'hot' ? [] : [...outer, ...base]),
     ];
     const isShivering = (): boolean => isTooThin(this.profiles, conditions);
     while (this.addBest(layers, isShivering() ? -BOTHER : BOTHER));
+    if (isShivering()) this.addBest(middle, -LACK.warmth);
 
     const call = ({ profile }: Candidate): number =>
       callFor(profile, this.places, conditions);
@@ -89,6 +91,16 @@ export class Draft {
       if (!this.addBest(layers, barely)) this.addBest(accessory, barely, call);
     }
     return this;
+  }
+
+  /** Warmth comes first, then dressiness, and only then colour and whose turn it is. */
+  private addWarmCoat(coats: readonly Candidate[]): void {
+    const { profiles } = this;
+    const warm = coats.filter(({ profile }) =>
+      keepsWarm(profile, [...profiles, profile]),
+    );
+    const fitting = warm.filter(it => !isOutdressed(it.profile, profiles));
+    [fitting, warm, coats].some(choice => this.addBest(choice, -Infinity));
   }
 
   private put(candidate: Candidate): void {

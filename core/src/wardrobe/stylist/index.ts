@@ -6,10 +6,9 @@ export type { Fit, RankedPiece } from './ranking';
 export type { ReasonKind } from './reasons';
 export {
   createStylist,
-  isOnOffer,
   type Look,
   type Stylist,
   USUAL_LOOK_COUNT,
 } from './stylist';
-export { conditionsFor, suits } from './suiting';
+export { conditionsFor, isOnOffer, leftOutAsChildrens, suits } from './suiting';
 export { tasteOfNames } from './taste/taste';

@@ -40,6 +40,7 @@ function looksMislabelled({ piece, traits, rail, is }: Profile): boolean {
 
 function aptnessOf(profile: Profile, conditions: Conditions): number {
   const { rail, traits, is, brightness, isPatterned } = profile;
+  if (is.tights) return 0;
   let cost =
     weatherCost(profile, conditions) +
     occasionCost(profile, conditions.occasion);

@@ -1,107 +1,27 @@
-import { uniq } from 'es-toolkit/array';
+import { partition, uniq } from 'es-toolkit/array';
 
 import { listWords, plural } from '../../basics/text';
-import { MAX_PIECES, type Occasion, type Slot } from '../../schemas';
+import { MAX_PIECES, type Slot } from '../../schemas';
 import {
   missingSlots,
   type Piece,
-  PLACE,
   type Rail,
   railOf,
   slotOf,
   unavailability,
 } from '../pieces';
 
-import { type Conditions, forConditions } from './conditions';
+import { forConditions } from './conditions';
 import type { Judge } from './judge';
-import { dressinessOf } from './occasion';
-import { isChilds, type Profile, profileOf } from './profile';
-import { isWinterCoat } from './weather';
-import { isTooThin, tooPlainTop } from './wholeLook';
-
-interface Lack {
-  what: string;
-  where: Rail | Slot;
-}
-
-/** In clo. However much is worn under a lighter jacket, it is no coat for the cold. */
-const FLIMSY = 0.4;
-
-const BETTER: Record<Occasion, string> = {
-  casual: 'everyday',
-  work: 'smarter',
-  party: 'dressier',
-  sport: 'sports',
-};
-
-function better({ rail }: Profile, occasion: Occasion): string {
-  const sort = BETTER[occasion];
-  if (rail === 'shoes') return `${sort} shoes`;
-  if (rail === 'bottom') return `${sort} trousers`;
-  const noun =
-    rail === 'outer' ? 'coat' : rail === 'one-piece' ? 'outfit' : 'top';
-  return `${occasion === 'casual' ? 'an' : 'a'} ${sort} ${noun}`;
-}
-
-function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): string {
-  if (occasion !== 'casual')
-    return `${occasion === 'sport' ? 'sports' : occasion} shoes to go with it`;
-  return `${rain || weather === 'cold' ? 'sturdy ' : ''}shoes to go with it`;
-}
-
-/** The coat that a look should have, unless the one that it has will do. */
-function betterCoat(look: Profile[], conditions: Conditions): string | null {
-  const coat = look.find(({ rail }) => rail === 'outer');
-  const isWarmEnough =
-    coat &&
-    coat.traits.clo >= FLIMSY &&
-    (isWinterCoat(coat) || !isTooThin(look, conditions));
-  if (conditions.weather === 'cold' && !isWarmEnough) return 'a warm coat';
-  if (conditions.rain && coat?.traits.rain !== 'proof')
-    return 'a raincoat or an umbrella';
-  const isOutdressed =
-    coat && look.some(it => it.traits.dressiness[0] > dressinessOf(coat)[1]);
-  return isOutdressed ? 'a smarter coat' : null;
-}
-
-/** What a look would need to be right. What the owner chose is never at fault. */
-function lacksOf(
-  judge: Judge,
-  pieces: readonly Piece[],
-  kept: readonly Piece[],
-): Lack[] {
-  const { occasion } = judge.conditions;
-  const profiles = pieces.map(profileOf);
-  const coat = betterCoat(profiles, judge.conditions);
-  const lacks: Lack[] = coat ? [{ what: coat, where: 'outer' }] : [];
-  if (profiles.some(isWinterCoat) && isTooThin(profiles, judge.conditions)) {
-    lacks.push({ what: 'a warm layer', where: 'middle' });
-  }
-  const plainTop = tooPlainTop(profiles, judge.conditions);
-  for (const { profile, short } of pieces.map(judge.consider)) {
-    const { piece, rail } = profile;
-    const fallsShort = short > 0 || profile === plainTop;
-    if (
-      occasion &&
-      rail &&
-      fallsShort &&
-      !(coat && rail === 'outer') &&
-      !kept.includes(piece)
-    ) {
-      lacks.push({ what: better(profile, occasion), where: rail });
-    }
-  }
-  if (!profiles.some(({ places }) => places & PLACE.feet)) {
-    lacks.push({ what: shoesFor(judge.conditions), where: 'shoes' });
-  }
-  return lacks;
-}
+import { type Lack, lacksOf } from './lacks';
+import { isChilds } from './profile';
+import { isOnOffer } from './suiting';
 
 /** Points to pieces that the owner has, but that are being washed. */
 function inTheLaundry(
   judge: Judge,
   garments: readonly Piece[],
-  lacks: Lack[],
+  lacks: { where: Rail | Slot }[],
 ): string {
   const washing = garments.filter(
     piece =>
@@ -126,17 +46,41 @@ function passedOver(pool: readonly Piece[]): string {
     : '';
 }
 
+const stocks = new WeakMap<Judge, Record<string, boolean>>();
+
+/** Only what the closet lacks is called missing. For the rest there is a caveat. */
+export function noteOn(
+  judge: Judge,
+  garments: readonly Piece[],
+  lacks: Lack[],
+): string | undefined {
+  if (lacks.length === 0) return undefined;
+  const stock = stocks.get(judge) ?? {};
+  stocks.set(judge, stock);
+  const [owned, absent] = partition(
+    lacks,
+    ({ what, caveat, isMetBy }) =>
+      (stock[what + caveat] ??= garments.some(piece => {
+        const candidate = isOnOffer(piece) && judge.consider(piece);
+        return candidate && candidate.short < Infinity && isMetBy(candidate);
+      })),
+  );
+  const sentences = uniq(owned.map(({ caveat }) => caveat));
+  const list = listWords(uniq(absent.map(({ what }) => what)));
+  if (absent.length > 0) sentences.push(`Missing: ${list}.`);
+  return sentences.join(' ');
+}
+
 /** For a look that is only the nearest to be had, what it lacks. */
 export function missingFrom(
   judge: Judge,
   garments: readonly Piece[],
   pieces: readonly Piece[],
-  kept: readonly Piece[] = [],
+  kept: readonly Piece[],
 ): string | undefined {
   const lacks = lacksOf(judge, pieces, kept);
-  if (lacks.length === 0) return undefined;
-  const list = listWords(uniq(lacks.map(({ what }) => what)));
-  return `Missing: ${list}.${inTheLaundry(judge, garments, lacks)}`;
+  const note = noteOn(judge, garments, lacks);
+  return note && note + inTheLaundry(judge, garments, lacks);
 }
 
 /** Why no look can keep these pieces, or null when one may. */

@@ -52,12 +52,13 @@ const STEPS_SHORT: Record<Occasion, (profile: Profile) => number> = {
   },
 
   work(profile) {
-    const { type, formality, wornTo, sleeves } = profile.traits;
+    const { type, formality, wornTo, sleeves, length } = profile.traits;
     if (profile.rail === 'outer') return shortOfSmart(profile);
     const isForEvening = formality === 'formal' && !wornTo.includes('work');
     const isSkimpy =
       sleeves === 'strapless' ||
       profile.is.camisole ||
+      (length === 'waist' && profile.rail === 'base') ||
       (baresShoulders(profile) &&
         !wornTo.includes('work') &&
         formality !== 'smart');
@@ -96,8 +97,9 @@ export function stepsShort(
   if (occasion && said?.[occasion] !== undefined) {
     return said[occasion] ? 0 : Infinity;
   }
-  if (!goesOut(profile.traits)) return Infinity;
   if (isChilds(profile.piece) && !isForChild) return Infinity;
+  if (profile.is.tights) return 0;
+  if (!goesOut(profile.traits)) return Infinity;
   return occasion ? STEPS_SHORT[occasion](profile) : 0;
 }
 
@@ -118,6 +120,18 @@ const EVENING_FABRICS = [
   'chiffon',
 ];
 
+/** Its kind may be smart, but the owner or a doubtful photo says otherwise. */
+function isLabelledCasual({ piece, traits: { wornTo } }: Profile): boolean {
+  return (
+    piece.clothing.formality === 'casual' &&
+    (wornTo.includes('work') || wornTo.includes('party'))
+  );
+}
+
+function isPlainCoat({ rail, traits }: Profile): boolean {
+  return rail === 'outer' && traits.dressiness[0] === 0;
+}
+
 /** What each of these costs a piece that will do. Below zero, it is a merit. */
 const COSTS: Record<
   Occasion,
@@ -130,9 +144,11 @@ const COSTS: Record<
       0.4,
       ({ traits, rail }) => traits.formality === 'smart' && rail !== 'outer',
     ],
-    [0.5, ({ is }) => is.blazer ?? is.heels],
+    [0.5, ({ is }) => is.blazer ?? is.heels ?? is['dress-shoes']],
   ],
   work: [
+    [0.8, isLabelledCasual],
+    [0.6, isPlainCoat],
     [0.7, ({ traits }) => !traits.wornTo.includes('work')],
     [0.3, ({ traits }) => traits.formality !== 'smart'],
     [0.6, ({ is }) => is['t-shirt'] ?? is['denim-shirt']],
@@ -148,7 +164,8 @@ const COSTS: Record<
     [-0.4, ({ is }) => is.blazer ?? is.suit],
   ],
   party: [
-    [0.8, ({ rail, traits }) => rail === 'outer' && traits.dressiness[0] === 0],
+    [1.2, isLabelledCasual],
+    [1.5, isPlainCoat],
     [4, ({ traits }) => traits.dressiness[0] > BUSINESS && traits.layer],
     [0.7, ({ traits }) => !traits.wornTo.includes('party')],
     [0.7, ({ is }) => is['t-shirt'] ?? is['polo-shirt'] ?? is['denim-shirt']],

@@ -84,8 +84,18 @@ export function baresShoulders({ traits }: Profile): boolean {
   );
 }
 
+export function baresLegs({ traits: { type, length, twoPiece } }: Profile): boolean {
+  return (type === 'skirt' || type === 'dress') && length !== 'ankle' && !twoPiece;
+}
+
 export function isChilds(piece: Piece): boolean {
   return traitsOf(piece).department === 'children';
+}
+
+/** Where most is labelled as a child's, the closet is taken to be one's. */
+export function isChildsCloset(garments: readonly Piece[]): boolean {
+  const theirs = garments.filter(it => it.clothing.department === 'children');
+  return theirs.length > garments.length / 2;
 }
 
 const SUIT = /\b(suit|tuxedo)\b/i;

@@ -3,13 +3,13 @@ import { maxBy } from 'es-toolkit/array';
 import { spanText } from '../../basics/dates';
 import { capitalise, listWords } from '../../basics/text';
 import { typeNoun } from '../../catalogue';
-import type { Pattern } from '../../schemas';
+import type { Colour, Pattern } from '../../schemas';
 import { mainPieces, type Piece, PLACE } from '../pieces';
 
 import type { Conditions } from './conditions';
 import type { Judge } from './judge';
 import type { Owner } from './owner';
-import { isHalfASuit, type Profile, profileOf } from './profile';
+import { baresLegs, isHalfASuit, type Profile, profileOf } from './profile';
 import { COMFORT, isWinterCoat } from './weather';
 import { cloOf, isTooThin, tooPlainTop } from './wholeLook';
 
@@ -123,10 +123,8 @@ function weather({ all, clothes, conditions }: Subject): string | null {
         ? `${they([under], 'add')} warmth under the ${nounOf(outermost)}`
         : null;
     }
-    const baresLegs = clothes.some(
-      ({ is, traits }) => (is.dress ?? is.skirt) && traits.length !== 'ankle',
-    );
-    return `${they(layers.slice(-2), 'keep')} out the cold${baresLegs ? '. Add tights' : ''}`;
+    const needsTights = clothes.some(baresLegs) && !all.some(it => it.is.tights);
+    return `${they(layers.slice(-2), 'keep')} out the cold${needsTights ? '. Add tights' : ''}`;
   }
   const isSpare =
     outermost &&
@@ -135,8 +133,9 @@ function weather({ all, clothes, conditions }: Subject): string | null {
     clothes.some(
       it => it !== outermost && (it.places & PLACE.top || it.isPullover),
     );
+  const when = conditions.occasion === 'party' ? 'once you are indoors' : 'if the day warms up';
   return conditions.weather === 'mild' && !conditions.rain && isSpare
-    ? `${they([outermost], 'come')} off if the day warms up`
+    ? `${they([outermost], 'come')} off ${when}`
     : null;
 }
 
@@ -159,12 +158,20 @@ function drawsTheEye({ brightness, isPatterned }: Profile): boolean {
   return isPatterned || brightness >= 0.5;
 }
 
+function hueOf({ traits: { colour, fabric } }: Profile): Colour | null {
+  return colour === 'navy' || (!colour && fabric === 'denim') ? 'blue' : colour;
+}
+
 /** One piece draws the eye, and the others are known to be quiet. */
 function accent({ clothes }: Subject): string | null {
   const [loud, ...rivals] = clothes.filter(drawsTheEye);
   const quiet = shadesOf(clothes.filter(it => it !== loud));
   if (!loud || rivals.length > 0 || quiet.length === 0) return null;
   const { pattern, colour } = loud.traits;
+  const blendsIn = clothes.some(
+    it => it !== loud && hueOf(it) === hueOf(loud),
+  );
+  if (blendsIn && !loud.isPatterned) return null;
   const print =
     pattern === 'graphic' ? 'printed' : pattern !== 'solid' && pattern;
   const look = print || (colour === 'multi' ? 'colourful' : colour);

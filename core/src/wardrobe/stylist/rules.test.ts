@@ -6,7 +6,7 @@ import { allKinds, isA, traitsOf } from '../../catalogue';
 import { COLOURS, OCCASIONS, SLOT_OF_TYPE, WEATHERS } from '../../schemas';
 
 const WEARABLES = allKinds().filter(kind => kind.garment && !kind.isGroup);
-const STAPLES = ['shirt', 'jeans', 'trousers', 'sweater', 'suit', 'tie'];
+const STAPLES = ['shirt', 'jeans', 'trousers', 'sweater', 'suit', 'tie', 'tights', 'joggers'];
 
 const namedCloset = fc
   .array(
@@ -52,8 +52,8 @@ const anyConditions = fc.record({
 
 const isClean = ({ status, clothing }) =>
   status === 'active' && !clothing.inLaundry && !clothing.skipSuggestions;
-const staysHome = ({ wornTo }) =>
-  wornTo.every(it => it === 'home' || it === 'swim');
+const staysHome = ({ kind, wornTo }) =>
+  !isA(kind, 'tights') && wornTo.every(it => it === 'home' || it === 'swim');
 const slot = ({ type }) => SLOT_OF_TYPE[type];
 
 /** Every look of many closets, each piece with its traits. */
@@ -169,7 +169,7 @@ describe('over random closets', () => {
       ({ rain }) => rain,
       ({ worn, missing }) =>
         (worn.some(it => it.layer === 'outer' && it.rain === 'proof') ||
-          /coat/.test(missing)) &&
+          /coat|umbrella|cold/.test(missing)) &&
         !worn.some(it => slot(it) === 'shoes' && it.rain === 'poor'),
     );
   });
@@ -184,6 +184,38 @@ describe('over random closets', () => {
     holds(
       ({ worn }) => !worn.some(it => slot(it) === 'shoes'),
       ({ missing }) => missing.includes('shoes'),
+    );
+  });
+
+  it.each([
+    ['a warm coat', it => it.layer === 'outer' && it.clo >= 0.6],
+    ['a warm layer', it => it.type === 'sweater' && it.season === 'winter'],
+    ['a raincoat', it => isA(it.kind, 'rain-jacket') && !it.fabric],
+    ['a smarter coat', it => isA(it.kind, 'overcoat') && it.rain !== 'poor'],
+    ['a smarter top', it => isA(it.kind, 'dress-shirt') && !it.fabric],
+    ['smarter trousers', it => isA(it.kind, 'chinos') && it.fabric === 'cotton'],
+    ['smarter shoes', it => isA(it.kind, 'loafers') && !it.fabric],
+  ])('%s is never called missing while one is clean', (what, isOne) => {
+    const isToHand = it =>
+      isOne(it) && isClean(it) && !staysHome(it) && !it.clothing.occasions;
+    holds(
+      ({ all }) => all.some(isToHand),
+      ({ missing = '' }) => !missing.includes(what),
+    );
+  });
+
+  it('tights go under a short dress or skirt in the cold, and nowhere else', () => {
+    const isTights = it => isA(it.kind, 'tights');
+    holds(
+      ({ worn }) => worn.some(isTights),
+      look => look.weather === 'cold' && (has('dress')(look) || has('skirt')(look)),
+    );
+  });
+
+  it('joggers never meet polished shoes', () => {
+    holds(
+      ({ worn }) => worn.some(it => isA(it.kind, 'joggers')),
+      ({ worn }) => !worn.some(it => slot(it) === 'shoes' && it.dressiness[1] > 3),
     );
   });
 
@@ -246,6 +278,7 @@ describe('the first look', () => {
     ],
     ['Navy dress, Cream cardigan, Ballet flats', 'mild', 'casual'],
     ['White shirt, Navy suit, Brogues, Burgundy tie', 'mild', 'work'],
+    ['Navy dress, Overcoat, Boots, Black tights', 'cold', 'work'],
     ['White tee, Dungarees, Sneakers', 'mild', 'casual'],
   ])('layers all of %s', (names, weather, occasion) => {
     const { itemIds, missing } = first(names, { weather, occasion });
@@ -278,6 +311,12 @@ describe('the first look', () => {
   ])('from %s is the nearest for %j, and says so', (names, day, size, lack) => {
     const { itemIds, missing } = first(names, day);
     expect([itemIds.length, missing]).toEqual([size, `Missing: ${lack}.`]);
+  });
+
+  it('gives a caveat, and calls nothing missing, when the closet has what a look lacks', () => {
+    const garments = closet('Dress, Bomber jacket, Heels, Ski jacket');
+    const { missing } = stylistOf(garments).appraise(garments.slice(0, 3), { weather: 'cold' });
+    expect(missing).toBe('Light for a cold day.');
   });
 
   it('leaves children’s clothes out, unless one of them is being styled', () => {

@@ -16,11 +16,13 @@ import { GOOD_LOOK, scoreOf } from './appraise';
 import { composeLooks, unlikeFirst } from './compose';
 import type { Conditions } from './conditions';
 import { Judge } from './judge';
-import { missingFrom, objectionTo, whyNoLook } from './missing';
+import { lacksOf } from './lacks';
+import { missingFrom, noteOn, objectionTo, whyNoLook } from './missing';
 import { Owner, type Wardrobe } from './owner';
-import { isChilds } from './profile';
+import { isChilds, isChildsCloset } from './profile';
 import { type RankedPiece, rankPieces } from './ranking';
 import { type Reason, reasonsFor } from './reasons';
+import { isOnOffer } from './suiting';
 
 interface LookRequest extends Conditions {
   /** Pieces that every look must hold, whether or not they suit the day. */
@@ -84,16 +86,10 @@ export const USUAL_LOOK_COUNT = 5;
 /** Keep one day's shuffles apart from the next day's, and from another occasion's. */
 const SEEDS = { day: 10_007, occasion: 2003 };
 
-export function isOnOffer(piece: Piece): boolean {
-  return unavailability(piece) === null && !piece.clothing.skipSuggestions;
-}
-
 export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
   const { garments } = wardrobe;
   const judges = new Map<string, Judge>();
-  const isChildsCloset =
-    garments.filter(it => it.clothing.department === 'children').length >
-    garments.length / 2;
+  const isForChildren = isChildsCloset(garments);
   let knownOwner: Owner | undefined;
 
   const owner = (): Owner => (knownOwner ??= new Owner(wardrobe, today));
@@ -103,7 +99,7 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
     { weather, rain, occasion }: Conditions = {},
     chosen: readonly Piece[],
   ): Judge {
-    const isForChild = isChildsCloset || chosen.some(isChilds);
+    const isForChild = isForChildren || chosen.some(isChilds);
     const key = `${weather} ${Boolean(rain)} ${occasion} ${isForChild}`;
     const judge =
       judges.get(key) ??
@@ -173,7 +169,7 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
     appraise(pieces, conditions) {
       const judge = judgeFor(conditions, pieces);
       const score = scoreOf(judge, pieces);
-      const missing = missingFrom(judge, [], pieces);
+      const missing = noteOn(judge, garments, lacksOf(judge, pieces));
       return { score, missing, isGood: score >= GOOD_LOOK && !missing };
     },
 

@@ -1,10 +1,22 @@
 import { OCCASIONS, type Weather, WEATHERS } from '../../schemas';
-import type { Piece } from '../pieces';
+import { type Piece, unavailability } from '../pieces';
 
 import type { Conditions } from './conditions';
 import { stepsShort } from './occasion';
-import { profileOf } from './profile';
+import { isChildsCloset, profileOf } from './profile';
 import { weatherMisfit } from './weather';
+
+export function isOnOffer(piece: Piece): boolean {
+  return unavailability(piece) === null && !piece.clothing.skipSuggestions;
+}
+
+/** The pieces that only their label as a child's keeps out of every look. */
+export function leftOutAsChildrens<P extends Piece>(garments: readonly P[]): P[] {
+  if (isChildsCloset(garments)) return [];
+  return garments.filter(
+    it => it.clothing.department === 'children' && isOnOffer(it),
+  );
+}
 
 /** Whether a piece is right for the conditions, whatever it is worn with. */
 export function suits(piece: Piece, conditions: Conditions): boolean {

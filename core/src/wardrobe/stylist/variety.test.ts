@@ -1,3 +1,4 @@
+import { countBy } from 'es-toolkit/array';
 import { expect, it } from 'vitest';
 
 import { closet, sixtyPieces, stylistOf, TODAY } from '../../../test/closet';
@@ -89,3 +90,11 @@ it.each([
     }
   },
 );
+
+it('lets no top lead most of a row while others will do', () => {
+  const { looks } = stylistOf(
+    closet('White blouse, Grey shirt, Blue shirt, Blue jeans, Black skirt, Denim skirt, Black trousers, Boots'),
+  ).suggest({ weather: 'mild', occasion: 'party' });
+  const leads = Object.values(countBy(looks, ({ itemIds }) => itemIds[0]));
+  expect(leads.toSorted()).toEqual([1, 2, 2]);
+});

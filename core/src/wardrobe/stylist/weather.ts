@@ -53,10 +53,10 @@ function isHeavy({ traits, rail, is }: Profile, rain?: boolean): boolean {
   if (rail === 'middle') {
     return !(type === 'blazer' || is.kimono) || clo > HEAVY.layer;
   }
-  if (rail === 'base') return clo >= HEAVY.top;
+  if (rail === 'base') return clo >= HEAVY.top || fabric === 'knit';
   if (rail === 'bottom') return fabric === 'leather' || Boolean(is.joggers);
   return (
-    type === 'boots' || type === 'gloves' || (type === 'scarf' && !is.headscarf)
+    type === 'boots' || type === 'gloves' || type === 'socks' || (type === 'scarf' && !is.headscarf)
   );
 }
 
@@ -96,13 +96,14 @@ const COST_OF_BARENESS: Record<Weather, number> = {
 const OUT_OF_SEASON = 0.5;
 const LONG_SLEEVES_IN_HEAT = 0.7;
 const JEANS_IN_HEAT = 0.5;
+const TROUSERS_ON_HOT_DAY_OFF = 0.7;
 const JACKET_IN_COLD = 2;
 const HEMS_IN_PUDDLES = 0.6;
 
 /** What a piece loses for being wearable in this weather, but not ideal. */
 export function weatherCost(
   profile: Profile,
-  { weather, rain }: Conditions,
+  { weather, rain, occasion }: Conditions,
 ): number {
   if (!weather) return 0;
   const { season, sleeves, type, length } = profile.traits;
@@ -111,7 +112,10 @@ export function weatherCost(
       ? season === 'autumn'
       : season === 'summer' || (weather === 'mild' && season === 'winter');
   const trails = length === 'ankle' && (type === 'skirt' || type === 'dress');
+  const couldBeShorts =
+    weather === 'hot' && occasion === 'casual' && (profile.is.trousers ?? profile.is.leggings) && season !== 'summer';
   return (
+    (couldBeShorts ? TROUSERS_ON_HOT_DAY_OFF : 0) +
     COST_OF_BARENESS[weather] * bareness(profile) +
     (isOutOfSeason ? OUT_OF_SEASON : 0) +
     (weather === 'hot' && sleeves === 'long' ? LONG_SLEEVES_IN_HEAT : 0) +

@@ -1,9 +1,13 @@
 import type { Conditions } from './conditions';
+import { dressinessOf } from './occasion';
 import type { Profile } from './profile';
 import { isWinterCoat } from './weather';
 
 /** In clo. A winter coat covers more than its figure says, so less will do. */
 const LEAST_FOR_COLD = { winterCoat: 0.85, jacket: 1 };
+
+/** In clo. However much is worn under a lighter jacket, it is no coat for the cold. */
+const FLIMSY = 0.4;
 
 export function cloOf(look: readonly Profile[]): number {
   return look.reduce((sum, { traits }) => sum + traits.clo, 0);
@@ -23,6 +27,21 @@ export function isTooThin(
         it.traits.sleeves !== 'three-quarter',
     ) && !look.some(it => it.rail === 'middle');
   return weather === 'cold' && (baresArms || cloOf(look) < least);
+}
+
+/** Whether a look's coat is enough for the cold. */
+export function keepsWarm(coat: Profile, look: readonly Profile[]): boolean {
+  return (
+    isWinterCoat(coat) ||
+    (coat.traits.clo >= FLIMSY && !isTooThin(look, { weather: 'cold' }))
+  );
+}
+
+export function isOutdressed(coat: Profile, look: readonly Profile[]): boolean {
+  const most = dressinessOf(coat)[1];
+  return look.some(
+    it => it.rail !== 'accessory' && it.traits.dressiness[0] > most,
+  );
 }
 
 /** A T-shirt does for work or a party only under something, and jeans only with something. */

@@ -121,7 +121,7 @@ export const ACCESSORIES = {
   },
   beanie: {
     is: 'hat',
-    words: 'woolly hat, bobble hat, knit hat, knitted hat, winter hat, toque',
+    words: "woolly hat, bobble hat, knit hat, knitted hat, winter hat, toque, beany",
     includes: 'balaclava, earmuffs, trapper hat',
     clo: 0.05,
     code: 'practical',
@@ -222,7 +222,7 @@ export const ACCESSORIES = {
   tie: {
     is: 'clothing',
     words: 'necktie',
-    includes: 'silk tie, cravat, pocket square',
+    includes: 'silk tie, cravat',
     hints: 'tie',
     type: 'tie',
     clo: 0.01,
@@ -236,6 +236,13 @@ export const ACCESSORIES = {
     words: 'bowtie',
     includes: 'cummerbund',
     code: 'black-tie',
+  },
+  'pocket-square': {
+    is: 'silk-scarf',
+    includes: 'handkerchief, hanky',
+    clo: 0,
+    code: 'special',
+    usd: [6, 20, 80],
   },
   sunglasses: {
     is: 'clothing',

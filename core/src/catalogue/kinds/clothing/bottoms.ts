@@ -8,21 +8,20 @@ export const BOTTOMS = {
     type: 'trousers',
     layer: 'base',
     clo: 0.2,
-    code: 'everyday',
+    code: 'leisure',
     length: 'ankle',
     usd: [20, 55, 180],
   },
   trousers: {
     is: 'bottoms',
-    words: 'pants, trouser, pant',
+    words: "pants, trouser, pant, trews",
     code: 'smart-casual',
     life: 5,
     source: 'NJC',
   },
   'dress-trousers': {
     is: 'trousers',
-    words:
-      'dress pants, suit trousers, suit pants, formal trousers, tailored trousers, slacks',
+    words: "dress pants, suit trousers, suit pants, formal trousers, tailored trousers, slacks, suit bottoms",
     clo: 0.24,
     code: 'smart',
     usd: [30, 80, 280],
@@ -46,7 +45,7 @@ export const BOTTOMS = {
   },
   'cargo-trousers': {
     is: 'trousers',
-    words: 'cargo pants, cargos, combat trousers, combats',
+    words: 'cargo pants, cargos, combat trousers, combats', includes: "parachute pants",
     code: 'relaxed',
   },
   'hiking-trousers': {
@@ -60,7 +59,7 @@ export const BOTTOMS = {
     is: 'trousers',
     noun: 'wide-leg trousers',
     words: 'wide-leg pants, palazzo pants, palazzo trousers, palazzos',
-    includes: 'flares, flared trousers',
+    includes: 'flares, flared trousers', hints: "wide legs",
     fit: 'wide',
   },
   'cropped-trousers': {
@@ -73,8 +72,7 @@ export const BOTTOMS = {
   },
   joggers: {
     is: 'trousers',
-    words:
-      'sweatpants, sweatpant, sweat pants, jogging bottoms, jogging pants, jogger pants, tracksuit bottoms, track pants, trackpants, trackies, sweats',
+    words: "sweatpants, sweatpant, sweat pants, jogging bottoms, jogging pants, jogger pants, tracksuit bottoms, track pants, trackpants, trackies, sweats, trackie bottoms, tracky bottoms, trackie pants, trackie daks, tracky dacks, track bottoms, tracksuit pants, tracksuit trousers, jog pants, jogger bottoms, joggies, sweat bottoms",
     clo: 0.28,
     code: 'sporty',
     life: 3,
@@ -93,7 +91,7 @@ export const BOTTOMS = {
   jeans: {
     is: 'trousers',
     words: 'denim pants, denim trousers, denims',
-    lines: "Levi's",
+    lines: "Levi's", hints: "501s, 511s, bootcuts",
     type: 'jeans',
     clo: 0.24,
     code: 'everyday',
@@ -128,8 +126,7 @@ export const BOTTOMS = {
   },
   'sports-leggings': {
     is: 'leggings',
-    words:
-      'gym leggings, yoga pants, yoga leggings, running tights, running leggings, workout leggings, training tights',
+    words: "gym leggings, yoga pants, yoga leggings, running tights, running leggings, workout leggings, training tights, gym tights, sports tights", hints: "lulus, lululemons",
     care: 'technical',
   },
 
@@ -159,8 +156,7 @@ export const BOTTOMS = {
     is: 'shorts',
     words:
       'gym shorts, sport shorts, athletic shorts, training shorts, workout shorts',
-    includes:
-      'running shorts, football shorts, basketball shorts, tennis shorts',
+    includes: "running shorts, football shorts, basketball shorts, tennis shorts, sweat shorts, jogger shorts, footy shorts",
     clo: 0.06,
     code: 'sport',
     care: 'technical',

@@ -33,7 +33,7 @@ export const DRESSES = {
   },
   'midi-dress': { is: 'dress', length: 'calf' },
   'maxi-dress': {
-    is: 'dress',
+    is: 'dress', hints: "maxi",
     clo: 0.3,
     code: 'going-out',
     sleeves: 'sleeveless',
@@ -84,7 +84,7 @@ export const DRESSES = {
   'cocktail-dress': {
     is: 'dress',
     words: 'party dress',
-    includes: 'bodycon dress, little black dress',
+    includes: "bodycon dress, little black dress, LBD", hints: "bodycon",
     clo: 0.23,
     code: 'evening',
     sleeves: 'sleeveless',
@@ -132,7 +132,7 @@ export const DRESSES = {
   },
   dungarees: {
     is: 'jumpsuit',
-    words: 'overalls',
+    words: "overalls, dungas",
     clo: 0.3,
     code: 'relaxed',
     sleeves: 'sleeveless',

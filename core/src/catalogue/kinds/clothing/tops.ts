@@ -22,7 +22,7 @@ export const TOPS = {
     type: 't-shirt',
     layer: 'base',
     clo: 0.1,
-    code: 'versatile',
+    code: 'everyday',
     sleeves: 'short',
     length: 'hip',
     usd: [12, 30, 100],
@@ -31,7 +31,7 @@ export const TOPS = {
   't-shirt': {
     is: 'top',
     noun: 'T-shirt',
-    words: 'tee, tshirt, tee shirt',
+    words: "tee, tshirt, tee shirt, teeshirt",
     clo: 0.08,
     code: 'easy',
     usd: [8, 22, 70],
@@ -46,8 +46,8 @@ export const TOPS = {
   },
   'football-shirt': {
     is: 't-shirt',
-    words: 'soccer jersey, football jersey, team jersey',
-    includes: 'basketball jersey, hockey jersey, baseball jersey, football kit',
+    words: "soccer jersey, football jersey, team jersey, footy shirt, footie shirt, football top, footy top, soccer shirt",
+    includes: "basketball jersey, hockey jersey, baseball jersey, football kit, home kit, away kit",
     hints: 'jersey',
     code: 'sporty',
     usd: [25, 80, 150],
@@ -58,14 +58,14 @@ export const TOPS = {
     words:
       'long-sleeved top, long-sleeve t-shirt, long-sleeved t-shirt, long-sleeve tee, long-sleeved tee, long-sleeve tshirt, longsleeve',
     includes: 'henley, Breton top, long-sleeve crop top',
-    hints: 'long sleeve',
+    hints: "long sleeve, breton",
     type: 'long-sleeve',
     clo: 0.2,
     sleeves: 'long',
   },
   'thermal-top': {
     is: 'long-sleeve-top',
-    words: 'base layer, baselayer, thermal shirt',
+    words: 'base layer, baselayer, thermal shirt', hints: "heattech",
     code: 'sport',
     fit: 'close',
     season: 'winter',
@@ -90,8 +90,8 @@ export const TOPS = {
   'tank-top': {
     is: 'top',
     words: 'vest top, tanktop, singlet, sleeveless top',
-    includes: 'muscle tee',
-    hints: 'tank, vest',
+    includes: "muscle tee, running vest, gym vest",
+    hints: 'tank, vest, racerback',
     type: 'tank',
     clo: 0.06,
     code: 'easy',
@@ -167,7 +167,7 @@ export const TOPS = {
   },
   'flannel-shirt': {
     is: 'shirt',
-    words: 'lumberjack shirt',
+    words: "lumberjack shirt, flanno",
     hints: 'flannel',
     clo: 0.34,
     code: 'relaxed',
@@ -210,12 +210,18 @@ export const TOPS = {
   },
   turtleneck: {
     is: 'sweater',
-    words:
-      'turtleneck sweater, turtleneck jumper, roll-neck jumper, roll-neck sweater, polo-neck jumper, rollneck',
+    words: "turtleneck sweater, turtleneck jumper, roll-neck jumper, roll-neck sweater, polo-neck jumper, rollneck, skivvy",
     includes: 'mockneck',
     hints: 'roll neck, polo neck, turtle neck, mock neck',
     collar: 'high',
     season: 'winter',
+  },
+  'quarter-zip': {
+    is: 'sweater',
+    words: 'quarter-zip jumper, quarter-zip sweater, half-zip jumper, half-zip sweater',
+    hints: 'quarter zip, half zip, 1/4 zip, 1/2 zip, zip neck',
+    code: 'everyday',
+    collar: 'high',
   },
   'chunky-sweater': {
     is: 'sweater',
@@ -242,8 +248,8 @@ export const TOPS = {
   },
   sweatshirt: {
     is: 'sweater',
-    words: 'sweat shirt, sweat top',
-    hints: 'sweat, quarter zip, half zip',
+    words: 'sweat shirt, sweat top', includes: "crewneck sweat",
+    hints: 'sweat',
     clo: 0.34,
     code: 'leisure',
     life: 3,
@@ -253,7 +259,7 @@ export const TOPS = {
   },
   hoodie: {
     is: 'sweatshirt',
-    words: 'hoody, hooded sweatshirt, hooded top',
+    words: "hoody, hooded sweatshirt, hooded top, hoodi", hints: "zip up",
     type: 'hoodie',
     collar: 'hood',
     usd: [20, 50, 140],

@@ -1,0 +1,132 @@
+import type { Occasion } from '../../schemas';
+import { type Piece, PLACE, type Rail } from '../pieces';
+
+import { type Conditions, FOR_OCCASION } from './conditions';
+import type { Candidate, Judge } from './judge';
+import { type Profile, profileOf } from './profile';
+import { isWinterCoat } from './weather';
+import { isOutdressed, isTooThin, keepsWarm, tooPlainTop } from './wholeLook';
+
+/** One way in which a look falls short. */
+export interface Lack {
+  /** What would mend it. */
+  what: string;
+  where: Rail;
+  /** Whether a piece in the closet is such a thing. */
+  isMetBy: (candidate: Candidate) => boolean;
+  /** What to say instead when the closet has one, though this look has not. */
+  caveat: string;
+}
+
+const BETTER: Record<Occasion, string> = {
+  casual: 'everyday',
+  work: 'smarter',
+  party: 'dressier',
+  sport: 'sports',
+};
+
+const PARTS: Record<Rail, string> = {
+  base: 'top',
+  middle: 'top',
+  bottom: 'trousers',
+  'one-piece': 'outfit',
+  outer: 'coat',
+  shoes: 'shoes',
+  accessory: 'accessory',
+};
+
+const TOO_LIGHT = 'Light for a cold day.';
+
+const WARM_COAT: Lack = {
+  what: 'a warm coat',
+  where: 'outer',
+  isMetBy: ({ profile }) => isWinterCoat(profile),
+  caveat: TOO_LIGHT,
+};
+
+const WARM_LAYER: Lack = {
+  what: 'a warm layer',
+  where: 'middle',
+  isMetBy: ({ profile }) => profile.places === PLACE.knit,
+  caveat: TOO_LIGHT,
+};
+
+const RAINCOAT: Lack = {
+  what: 'a raincoat or an umbrella',
+  where: 'outer',
+  isMetBy: ({ profile: { rail, traits } }) =>
+    rail === 'outer' && traits.rain === 'proof',
+  caveat: 'Take an umbrella.',
+};
+
+const SMARTER_COAT: Lack = {
+  what: 'a smarter coat',
+  where: 'outer',
+  isMetBy: ({ profile: { rail, traits } }) =>
+    rail === 'outer' && traits.formality === 'smart',
+  caveat: 'The coat is plainer than the rest.',
+};
+
+function better(rail: Rail, occasion: Occasion): Lack {
+  const part = PARTS[rail];
+  const article = occasion === 'casual' ? 'an ' : 'a ';
+  const subject =
+    rail === 'shoes' ? 'shoes are' : `${rail === 'bottom' ? 'bottom half' : part} is`;
+  return {
+    what: `${part.endsWith('s') ? '' : article}${BETTER[occasion]} ${part}`,
+    where: rail,
+    isMetBy: ({ profile, short }) =>
+      short === 0 &&
+      PARTS[profile.rail!] === part &&
+      !tooPlainTop([profile], { occasion }),
+    caveat: `The ${subject} a stretch for ${FOR_OCCASION[occasion]}.`,
+  };
+}
+
+function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): Lack {
+  const sturdy = rain || weather === 'cold' ? 'sturdy ' : '';
+  const sort = { casual: sturdy, sport: 'sports ', work: 'work ', party: 'party ' };
+  return {
+    what: `${sort[occasion]}shoes to go with it`,
+    where: 'shoes',
+    isMetBy: ({ profile, short }) => short === 0 && profile.rail === 'shoes',
+    caveat: 'It has no shoes yet.',
+  };
+}
+
+/** The coat that a look should have, unless the one that it has will do. */
+function betterCoat(look: Profile[], conditions: Conditions): Lack | null {
+  const coat = look.find(({ rail }) => rail === 'outer');
+  const isWarmEnough = coat && keepsWarm(coat, look);
+  if (conditions.weather === 'cold' && !isWarmEnough) return WARM_COAT;
+  if (conditions.rain && coat?.traits.rain !== 'proof') return RAINCOAT;
+  return coat && isOutdressed(coat, look) ? SMARTER_COAT : null;
+}
+
+/** What a look would need to be right. What the owner chose is never at fault. */
+export function lacksOf(
+  { conditions, consider }: Judge,
+  pieces: readonly Piece[],
+  kept: readonly Piece[] = [],
+): Lack[] {
+  const { occasion } = conditions;
+  const profiles = pieces.map(profileOf);
+  const coat = betterCoat(profiles, conditions);
+  const lacks = coat ? [coat] : [];
+  if (profiles.some(isWinterCoat) && isTooThin(profiles, conditions)) {
+    lacks.push(WARM_LAYER);
+  }
+  const plainTop = tooPlainTop(profiles, conditions);
+  for (const { profile, short } of pieces.map(consider)) {
+    const { piece, rail } = profile;
+    const fallsShort = short > 0 || profile === plainTop;
+    const isExcused = kept.includes(piece) || (coat && rail === 'outer');
+    if (occasion && rail && fallsShort && !isExcused) {
+      lacks.push(better(rail, occasion));
+    }
+  }
+  if (!profiles.some(({ places }) => places & PLACE.feet)) {
+    lacks.push(shoesFor(conditions));
+  }
+  return lacks;
+}
