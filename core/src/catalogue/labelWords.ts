@@ -81,7 +81,7 @@ const WORDS: {
     knit: 'knit, knitted',
     tweed: 'tweed',
     fleece: 'fleece, sherpa',
-    denim: 'denim, jean',
+    denim: 'denim, demin, jean',
     corduroy: 'corduroy, needlecord',
     canvas: 'canvas',
     leather: 'leather, pleather, patent',

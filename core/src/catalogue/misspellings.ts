@@ -34,8 +34,10 @@ const vocabulary = once(() => {
   gather(kindBook(), known);
   gather(labelBook(), known);
   gather(kindBook(), worn, it => it.kind.garment);
-  // Longest first, since a letter is more often dropped than added.
-  const words = [...worn].sort((one, other) => other.length - one.length || (one < other ? -1 : 1));
+  // Whole names first, and then long words: a letter is more often dropped than added.
+  const rank = (word: string): number =>
+    word.length + (kindBook().before?.get(word)?.meanings ? 100 : 0);
+  const words = [...worn].sort().sort((one, other) => rank(other) - rank(one));
   return { known, byInitial: groupBy(words, word => word[0]!) };
 });
 

@@ -1,32 +1,14 @@
-import type { Clothing, GarmentType } from '../../schemas';
+import type { Traits } from '../../catalogue';
+import type { Colour, Fabric } from '../../schemas';
 
-import { ACCESSORIES } from './designs/accessories';
-import { BOTTOMS } from './designs/bottoms';
-import { KNITS } from './designs/knits';
-import { LAYERS } from './designs/layers';
-import { ONE_PIECES } from './designs/onePieces';
-import { SHOES } from './designs/shoes';
-import { SMALLS } from './designs/smalls';
-import { TAILORING } from './designs/tailoring';
-import { TOPS } from './designs/tops';
+import { designOf, type Outlined } from './designOf';
 import { type Ink, type Inks, inksFor } from './inks';
 import { group, type Paints } from './marks';
 import { graphic, surfaceOf } from './surfaces';
-import type { Design } from './types';
 
-const DESIGNS: Record<GarmentType, Design> = {
-  ...TOPS,
-  ...KNITS,
-  ...LAYERS,
-  ...BOTTOMS,
-  ...ONE_PIECES,
-  ...SHOES,
-  ...ACCESSORIES,
-  ...TAILORING,
-  ...SMALLS,
-};
+export type Drawn = Outlined & Partial<Pick<Traits, 'colour' | 'shade' | 'pattern' | 'fabric'>>;
 
-const UNKNOWN_TYPE: GarmentType = 't-shirt';
+const UNDYED: Partial<Record<Fabric, Colour>> = { denim: 'blue', tweed: 'brown', straw: 'beige' };
 
 type Stop = [offset: number, ink: Ink, opacity: number];
 
@@ -70,16 +52,16 @@ function stops(list: Stop[], inks: Inks): string {
  * share a page also share its ids, so each of those needs its own `scope`.
  */
 export function drawGarment(
-  garment: Partial<Pick<Clothing, 'type' | 'colour' | 'pattern'>>,
+  garment: Drawn,
   scope = '',
 ): string {
-  const type = garment.type ?? UNKNOWN_TYPE;
-  const design = DESIGNS[type];
-  const colour = garment.colour ?? design.usual;
+  const { type, fabric, shade } = garment;
+  const design = designOf(garment);
+  const colour = garment.colour ?? (fabric && UNDYED[fabric]) ?? design.usual;
   const pattern = garment.pattern ?? 'solid';
-  const inks = inksFor(colour);
+  const inks = inksFor(colour, shade);
   const tile = surfaceOf(design, colour, pattern);
-  const id = `${type}-${colour}-${pattern}${scope.replace(/\W/g, '')}`;
+  const id = `${type ?? 'any'}-${colour}-${pattern}${scope.replace(/\W/g, '')}`;
   const paints: Paints = {
     inks,
     surface: tile && `url(#${id}-p)`,
@@ -105,7 +87,7 @@ export function drawGarment(
 }
 
 /** The drawing's width over its height. */
-export function drawingAspect(type: GarmentType | null): number {
-  const [, , width, height] = DESIGNS[type ?? UNKNOWN_TYPE].frame;
+export function drawingAspect(garment: Outlined): number {
+  const [, , width, height] = designOf(garment).frame;
   return width / height;
 }

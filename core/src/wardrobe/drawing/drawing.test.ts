@@ -1,13 +1,15 @@
 import { describe, expect, test } from 'vitest';
 
-import { describeGarment, occasionLabel, SWATCHES } from '../../catalogue';
+import { allKinds, describeGarment, occasionLabel, SWATCHES, traitsOf } from '../../catalogue';
 import { COLOURS, GARMENT_TYPES, PATTERNS } from '../../schemas';
 
-import { drawGarment, drawingAspect } from '.';
+import { drawGarment } from '.';
 import { whole } from './paths';
 
 const idsOf = (svg: string) =>
   [...svg.matchAll(/ id="([^"]+)"/g)].map(match => match[1]);
+
+const drawn = name => drawGarment(traitsOf({ name, clothing: {} }));
 
 describe('words', () => {
   test('a garment is named by colour, pattern and type', () => {
@@ -56,11 +58,38 @@ describe('drawings', () => {
     );
   });
 
-  test('a garment with no details is drawn as a T-shirt', () => {
-    expect(drawGarment({ type: null, colour: null, pattern: null })).toBe(
-      drawGarment({ type: 't-shirt' }),
-    );
-    expect(drawingAspect(null)).toBe(drawingAspect('t-shirt'));
+  test('every kind draws, as small as its type does', () => {
+    for (const { name } of allKinds().filter(kind => kind.garment)) {
+      expect(drawn(name), name).not.toMatch(/NaN|undefined|null/);
+      expect(drawn(`Floral ${name}`).length, name).toBeLessThan(16_000);
+    }
+  });
+
+  test.each([
+    'Beanie, Fedora, Cap',
+    'Earrings, Necklace, Ring',
+    'Tights, Socks',
+    'Slippers, Brogues, Oxfords, Loafers',
+    'Puffer, Denim jacket, Biker jacket, Parka, Overcoat, Dressing gown',
+    'Joggers, Dress trousers, Running shorts, Chino shorts',
+    'Pencil skirt, Pleated skirt, Mini skirt, Maxi skirt',
+    'Turtleneck, Quarter zip, Sweatshirt, Jumper, Aran jumper',
+    'Dress, Wrap dress, Sundress, LBD, Long sleeve dress, Midi dress',
+    'Shirt, Short sleeve shirt, T-shirt, Thingummy',
+  ])('these are drawn apart: %s', list => {
+    const shapes = list
+      .split(', ')
+      .map(name => drawn(name).match(/ d="[^"]+"/g).join());
+    expect(new Set(shapes).size).toBe(shapes.length);
+  });
+
+  test('a kind with no design takes its broader kind’s', () => {
+    expect(drawn('Red cycling shorts')).toBe(drawn('Red gym shorts'));
+  });
+
+  test('denim is blue unless dyed, and charcoal is darker than grey', () => {
+    expect(drawn('Denim jacket')).toContain(`fill="${SWATCHES.blue}"`);
+    expect(drawn('Charcoal trousers')).toContain('fill="#4e4f53"');
   });
 
   test('two drawings on one page share no ids', () => {

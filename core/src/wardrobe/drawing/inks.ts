@@ -1,4 +1,4 @@
-import { SWATCHES } from '../../catalogue';
+import { SWATCHES, type Traits } from '../../catalogue';
 import type { Colour } from '../../schemas';
 
 /** Materials that keep their colour whatever the cloth is dyed. */
@@ -31,8 +31,8 @@ export type Ink = Dye | keyof typeof FITTINGS;
 export type Inks = Record<Ink, string>;
 
 /** Every tone that a drawing needs, derived from its one colour. */
-export function inksFor(colour: Colour): Inks {
-  const cloth = SWATCHES[colour];
+export function inksFor(colour: Colour, shade?: Traits['shade']): Inks {
+  const cloth = dyed(SWATCHES[colour], shade);
   const brightness = brightnessOf(cloth);
   const dark = brightness < DARK_BELOW;
   const pale = brightness > PALE_ABOVE;
@@ -52,6 +52,14 @@ export function inksFor(colour: Colour): Inks {
     light: mix(cloth, '#ffffff', 0.2 + 0.65 * brightness),
     contrast: pale ? SWATCHES.navy : FITTINGS.ivory,
   };
+}
+
+/** A "light black jacket" is light to wear, so only middling colours take a shade. */
+function dyed(swatch: string, shade?: Traits['shade']): string {
+  const brightness = brightnessOf(swatch);
+  if (!shade || brightness < DARK_BELOW) return swatch;
+  if (shade === 'light') return mix(swatch, '#ffffff', 0.5);
+  return mix(swatch, '#101014', brightness > PALE_ABOVE ? 0.2 : 0.55);
 }
 
 function channels(hex: string): number[] {

@@ -1,10 +1,11 @@
+import type { KindId, Traits } from '../../catalogue';
 import type { Colour } from '../../schemas';
 
 import type { Mark } from './marks';
 
 export type Weave = 'twill' | 'cable' | 'rib';
 
-/** How one type of garment is drawn. Clothes use two units to the centimetre. */
+/** How one sort of garment is drawn. Clothes use two units to the centimetre. */
 export interface Design {
   /** The tight frame around the marks: left, top, width, height. */
   frame: [number, number, number, number];
@@ -19,3 +20,10 @@ export interface Design {
   /** Back to front. */
   marks: Mark[];
 }
+
+export type Shape = Pick<Traits, 'sleeves' | 'length'>;
+
+/** A design that is made when it is first needed, to a garment's sleeves and length. */
+export type Cutter = (shape: Shape) => Design;
+
+export type Designs = Partial<Record<KindId, Design | Cutter>>;

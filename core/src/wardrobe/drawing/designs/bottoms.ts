@@ -1,43 +1,9 @@
 import type { Ink } from '../inks';
-import {
-  buttons,
-  creases,
-  flat,
-  fold,
-  gleam,
-  group,
-  line,
-  type Mark,
-  pair,
-  panel,
-  raised,
-  seam,
-  solid,
-  stitch,
-} from '../marks';
-import { whole } from '../paths';
-import type { Design } from '../types';
+import { buttons, cord, creases, fold, gleam, group, line, pair, panel, raised, ribbing, seam, stitch } from '../marks';
+import { roundedBox } from '../paths';
+import type { Cutter, Design, Designs } from '../types';
 
-function waistband(side: number, depth: number): Mark {
-  return group(
-    solid(whole(`M0 -1Q20 -1 ${side - 1} 0L${side - 1} 5L0 6`), 'inside'),
-    raised(
-      whole(
-        `M0 3Q20 3 ${side - 1} 0L${side + 0.6} ${depth}Q20 ${depth + 3} 0 ${depth + 3}`,
-      ),
-    ),
-  );
-}
-
-/** A waistband with belt loops, a button and a fly. */
-function fastening(thread: Ink, button: Ink): Mark {
-  return group(
-    stitch('M8 11V36Q8 44 0 46', thread),
-    waistband(37, 8),
-    pair(solid('M16 2H19V13H16ZM32 0.5H34.6V11H32Z', 'trim')),
-    buttons(1, [7], 2, button),
-  );
-}
+import { ELASTIC_WAIST, fastening, waistband } from './parts';
 
 const SLANT_POCKET = group(
   seam('M28 10Q32 28 44.5 36'),
@@ -137,30 +103,83 @@ const shorts: Design = {
   ],
 };
 
-const PLEATS = [-4, -3, -2, -1, 0, 1, 2, 3];
+export const BOTTOMS = { trousers, jeans, leggings, shorts };
 
-/** The point of the skirt's curved hem that lies `step` pleats from its middle. */
-function hemPoint(step: number): string {
-  return `${step * 16} ${(132 - step * step * 0.62).toFixed(1)}`;
-}
+const DRAWSTRING = group(
+  ELASTIC_WAIST,
+  cord('M-2 8Q-7 18 -5 30M2 8Q7 17 6 26', 'ivory', 1.3),
+);
 
-function pleats(from: number, to: number): string {
-  return PLEATS.map(
-    pleat =>
-      `M${(pleat + from) * 8} 9L${hemPoint(pleat + from)}L${hemPoint(pleat + to)}Z`,
-  ).join('');
-}
-
-const skirt: Design = {
-  frame: [-66, -2, 132, 136],
-  usual: 'burgundy',
+const joggers: Cutter = () => ({
+  frame: [-49, -2, 98, 203],
+  usual: 'grey',
   marks: [
-    panel(whole('M0 8L32 7C44 36 55 82 65 122Q34 132.5 0 132.5')),
-    flat(pleats(0.125, 0.375), 'deep', 0.24),
-    flat(pleats(0.5, 0.875), 'light', 0.1),
-    pair(stitch('M0 128Q33 128 63.8 118')),
-    waistband(32, 9),
+    pair(
+      panel('M18 184H39L38 200H19Z', 'trim'),
+      ribbing('M19 193H38', 13),
+      panel('M0 8L37 6C45 22 48 42 48 62C48 110 46 150 43 178Q42 186 38 187H19Q15 184 14 176C10 140 5 98 0 62Z'),
+      fold([25, 40, 30, 180], 4.4),
+      creases([2, 61, 10, 58, 18, 50], [16, 170, 26, 178, 40, 172], [12, 120, 22, 126, 34, 123]),
+      SLANT_POCKET,
+    ),
+    DRAWSTRING,
   ],
-};
+});
 
-export const BOTTOMS = { trousers, jeans, leggings, shorts, skirt };
+const sportsShorts: Cutter = () => ({
+  frame: [-54, -2, 108, 84],
+  usual: 'navy',
+  marks: [
+    pair(
+      panel('M0 8L37 6C46 24 50 46 53 68Q34 82 7 80Q4 66 0 58Z'),
+      fold([24, 20, 30, 74], 4),
+      line('M37 13C44 28 47 46 50 66.6Q33 79 7.6 77', 'contrast', 1.4, 0.9),
+    ),
+    DRAWSTRING,
+  ],
+});
+
+function withCargoPockets(design: Design, x: number, y: number): Design {
+  const pocket = pair(raised(roundedBox(x, y, 19, 26, 2)), raised(roundedBox(x - 0.5, y - 1, 20, 8, 1.5)));
+  return { ...design, usual: 'olive', marks: [...design.marks, pocket] };
+}
+
+function wideLegged(design: Design, thread: Ink): Cutter {
+  return () => ({
+    ...design,
+    frame: [-62, -2, 124, 205],
+    marks: [
+      pair(
+        panel('M0 8L37 6C44 22 47 42 49 62L61 199Q32 204 4 200L0 60Z'),
+        fold([22, 24, 22, 198], 4),
+        fold([34, 60, 45, 198], 4.4),
+        SLANT_POCKET,
+      ),
+      fastening(thread, 'brass'),
+    ],
+  });
+}
+
+export const FINER_BOTTOMS = {
+  joggers,
+  'pyjama-bottoms': { ...trousers, usual: 'blue', marks: [trousers.marks[0]!, DRAWSTRING] },
+  'cargo-trousers': withCargoPockets(trousers, 29, 78),
+  'wide-leg-trousers': wideLegged(trousers, 'thread'),
+  'wide-leg-jeans': wideLegged(jeans, 'brass'),
+  'cargo-shorts': withCargoPockets(shorts, 31, 46),
+  'sports-shorts': sportsShorts,
+  'swim-shorts': sportsShorts,
+  'pyjama-shorts': sportsShorts,
+  tights: {
+    ...leggings,
+    frame: [-46, -2, 92, 222],
+    marks: [
+      pair(
+        panel('M0 8L32 6C39 26 42 42 41 60C40 88 35 108 35 126C36 148 29 172 28 192L44 210Q46 220 36 218L17 204Q14 200 16 192C15 170 10 148 11 124C9 100 4 78 0 56Z'),
+        gleam([23, 30, 23, 118], 9),
+        gleam([23, 126, 22, 186], 5),
+      ),
+      waistband(32, 6),
+    ],
+  },
+} satisfies Designs;

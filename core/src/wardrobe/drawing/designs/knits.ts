@@ -1,30 +1,8 @@
-import {
-  buttons,
-  cord,
-  creases,
-  flat,
-  line,
-  pair,
-  panel,
-  raised,
-  ribbing,
-  seam,
-  shade,
-  solid,
-  stitch,
-} from '../marks';
+import { buttons, cord, creases, flat, line, type Mark, pair, panel, raised, ribbing, seam, solid, stitch } from '../marks';
 import { roundedBox, whole } from '../paths';
-import type { Design } from '../types';
+import type { Design, Designs } from '../types';
 
-import {
-  CREW_NECK,
-  drape,
-  label,
-  RIBBED_SLEEVE,
-  ribbedHem,
-  sleeves,
-  slimCut,
-} from './parts';
+import { CREW_NECK, drape, HOOD, label, RIBBED_SLEEVE, ribbedHem, sleeves, slimCut, STAND_COLLAR, zip } from './parts';
 
 const KNIT_BODY = [
   sleeves([49, 12], 15, RIBBED_SLEEVE),
@@ -54,11 +32,7 @@ const hoodie: Design = {
     ...KNIT_BODY,
     raised(whole('M0 88L21 88Q24 102 33 107L31 120Q16 122 0 122')),
     pair(stitch('M18.4 89Q21 103 32 109.6')),
-    shade([-34, 24, 34, 24], 12),
-    raised(whole('M0 -20C13 -20 25 -16 29 -5C33 8 20 23 0 27')),
-    flat(whole('M0 -12C8 -12 16 -10 17 -2C17 8 8 16 0 22'), 'inside'),
-    shade([-15, -4, 15, -4], 8),
-    seam('M0 -20V6M0 22V27'),
+    HOOD,
     pair(
       stitch('M0 -15.5C10 -15.5 20 -12 21 -2C21 9 12 19 3 24.5'),
       buttons(8, [21], 1.4, 'steel'),
@@ -88,3 +62,42 @@ const cardigan: Design = {
 };
 
 export const KNITS = { sweater, hoodie, cardigan };
+
+function highNecked(usual: Design['usual'], ...marks: Mark[]): Design {
+  return {
+    frame: [-77, -15, 154, 153],
+    usual,
+    marks: slimCut(...KNIT_BODY, STAND_COLLAR, ...marks),
+  };
+}
+
+const zipped = highNecked('navy', zip(-5, 136), pair(line('M30 84L36 108', 'seam', 1.8)));
+
+export const FINER_KNITS = {
+  sweater: { ...sweater, weave: 'rib' },
+  'chunky-sweater': sweater,
+  'sweater-vest': {
+    ...sweater,
+    frame: [-46, -2, 92, 140],
+    marks: slimCut(...KNIT_BODY.slice(1), CREW_NECK),
+  },
+  sweatshirt: {
+    ...sweater,
+    usual: 'grey',
+    weave: undefined,
+    marks: [...sweater.marks, pair(stitch('M17 10Q30 26 43 54M6 22L0 32'))],
+  },
+  turtleneck: {
+    ...highNecked('black', ribbing('M-18 -2Q0 12 18 -2', 17), seam('M-19.6 1Q0 22 19.6 1')),
+    weave: 'rib',
+  },
+  'quarter-zip': highNecked('navy', zip(-5, 46)),
+  'fleece-jacket': zipped,
+  'track-jacket': zipped,
+  tracksuit: zipped,
+  'bomber-jacket': {
+    frame: sweater.frame,
+    usual: 'olive',
+    marks: [...sweater.marks, zip(18, 136), pair(line('M27 84L33 108', 'seam', 2.4))],
+  },
+} satisfies Designs;

@@ -29,7 +29,7 @@ import {
 } from './parts';
 
 /** The lining and back collar that show between lapels meeting at `depth`. */
-function lining(depth: number): Mark {
+export function lining(depth: number): Mark {
   return group(
     flat(whole(`M0 0L16 -2Q14 30 0 ${depth}`), 'inside'),
     gleam([-3, 14, -1, depth - 14], 4),

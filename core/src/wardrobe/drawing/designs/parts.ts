@@ -1,21 +1,8 @@
-import {
-  buttons,
-  creases,
-  flat,
-  fold,
-  group,
-  type Mark,
-  pair,
-  panel,
-  placed,
-  raised,
-  ribbing,
-  seam,
-  shade,
-  solid,
-  stitch,
-} from '../marks';
+import type { Ink } from '../inks';
+import { buttons, creases, dashes, fitting, flat, fold, group, line, type Mark, pair, panel, placed, raised, ribbing, seam, shade, solid, stitch } from '../marks';
 import { roundedBox, whole } from '../paths';
+import type { Shape } from '../types';
+
 
 /**
  * Both sleeves. Each is drawn hanging from the origin and then swung out from
@@ -153,5 +140,66 @@ export function patchPocket(x: number, y: number, width: number): Mark {
     shade([-half, width + 1, half, width + 1], 2.5),
     seam(whole(`M0 0L${half} 0L${half} ${width - 2}L0 ${width + 2}`)),
     stitch(`M${-half} 4H${half}`),
+  );
+}
+
+/** The sleeves of that length, if any. `long` is the full one. */
+export function armsOf(
+  length: Shape['sleeves'],
+  shoulder: [x: number, y: number],
+  long: Mark,
+): Mark {
+  if (length === 'long') return sleeves(shoulder, 15, long);
+  if (length === 'three-quarter')
+    return sleeves(shoulder, 19, placed('scale(1 .74)', long));
+  return length === 'short' ? sleeves(shoulder, 38, SHORT_SLEEVE) : group();
+}
+
+export function hasArms(length: Shape['sleeves']): boolean {
+  return length !== 'sleeveless' && length !== 'strapless';
+}
+
+export const STAND_COLLAR = group(
+  raised(whole('M0 -11Q10 -11 17 -13L21 4Q14 17 0 18'), 'trim'),
+  flat(whole('M0 -14Q12 -14.5 17 -13Q10 -6 0 -5'), 'inside'),
+);
+
+export const HOOD = group(
+  shade([-34, 24, 34, 24], 12),
+  raised(whole('M0 -20C13 -20 25 -16 29 -5C33 8 20 23 0 27')),
+  flat(whole('M0 -12C8 -12 16 -10 17 -2C17 8 8 16 0 22'), 'inside'),
+  shade([-15, -4, 15, -4], 8),
+  seam('M0 -20V6M0 22V27'),
+);
+
+export function zip(top: number, bottom: number): Mark {
+  const track = `M0 ${top}V${bottom}`;
+  return group(
+    line(track, 'deep', 3, 0.7),
+    dashes(track, 'steel', 1.8, '.8 .6'),
+    fitting(roundedBox(-1.5, top + 2, 3, 8, 1.2), 'steel'),
+  );
+}
+
+export function waistband(side: number, depth: number): Mark {
+  return group(
+    solid(whole(`M0 -1Q20 -1 ${side - 1} 0L${side - 1} 5L0 6`), 'inside'),
+    raised(
+      whole(
+        `M0 3Q20 3 ${side - 1} 0L${side + 0.6} ${depth}Q20 ${depth + 3} 0 ${depth + 3}`,
+      ),
+    ),
+  );
+}
+
+export const ELASTIC_WAIST = group(waistband(37, 8), ribbing('M-36 4Q0 10 36 4', 7.5));
+
+/** A waistband with belt loops, a button and a fly. */
+export function fastening(thread: Ink, button: Ink): Mark {
+  return group(
+    stitch('M8 11V36Q8 44 0 46', thread),
+    waistband(37, 8),
+    pair(solid('M16 2H19V13H16ZM32 0.5H34.6V11H32Z', 'trim')),
+    buttons(1, [7], 2, button),
   );
 }

@@ -1,20 +1,8 @@
-import {
-  cord,
-  creases,
-  fitting,
-  flat,
-  fold,
-  gleam,
-  pair,
-  panel,
-  placed,
-  ribbing,
-  seam,
-  solid,
-  stitch,
-} from '../marks';
+import { cord, creases, fitting, flat, fold, gleam, pair, panel, placed, ribbing, seam, solid, stitch } from '../marks';
 import { roundedBox, whole } from '../paths';
-import type { Design } from '../types';
+import type { Design, Designs } from '../types';
+
+import { ELASTIC_WAIST } from './parts';
 
 const swimsuit: Design = {
   frame: [-37, -1, 74, 135],
@@ -96,3 +84,19 @@ const socks: Design = {
 };
 
 export const SMALLS = { swimsuit, underwear, bra, socks };
+
+export const FINER_SMALLS = {
+  bikini: {
+    frame: [-37, -1, 74, 121],
+    usual: 'teal',
+    marks: [...bra.marks, placed('translate(0 70)', ...underwear.marks)],
+  },
+  'boxer-shorts': {
+    frame: [-47, -2, 94, 72],
+    usual: 'grey',
+    marks: [
+      pair(panel('M0 8L37 6Q44 30 46 60L8 68L0 52Z'), stitch('M11 11Q13 40 0 50M8 64L45 56')),
+      ELASTIC_WAIST,
+    ],
+  },
+} satisfies Designs;

@@ -1,19 +1,5 @@
-import {
-  buttons,
-  creases,
-  flat,
-  fold,
-  gleam,
-  pair,
-  panel,
-  placed,
-  raised,
-  seam,
-  shade,
-  solid,
-  stitch,
-} from '../marks';
-import { whole } from '../paths';
+import { buttons, cord, creases, flat, fold, gleam, pair, panel, placed, raised, seam, shade, solid, stitch } from '../marks';
+import { roundedBox, whole } from '../paths';
 import type { Design } from '../types';
 
 import { LAYERS } from './layers';
@@ -91,3 +77,16 @@ const gloves: Design = {
 };
 
 export const TAILORING = { waistcoat, suit, tie, gloves };
+
+/** For a garment of no known type: its cloth, over a hanger. */
+export const hanger: Design = {
+  frame: [-54, -2, 108, 106],
+  usual: 'grey',
+  marks: [
+    cord('M-7 7C-7 -2 8 -2 8 7C8 13 0 13 0 22', 'steel', 1.8),
+    cord('M0 22L49 44Q53 49 46 49H-46Q-53 49 -49 44Z', 'tan', 3.4),
+    panel(roundedBox(-29, 50, 62, 53, 2), 'inside'),
+    panel(roundedBox(-32, 45, 64, 52, 3)),
+    pair(fold([12, 50, 16, 96], 4)),
+  ],
+};

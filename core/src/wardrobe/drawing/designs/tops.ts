@@ -1,32 +1,8 @@
-import {
-  buttons,
-  cord,
-  creases,
-  flat,
-  fold,
-  line,
-  pair,
-  panel,
-  raised,
-  seam,
-  solid,
-  stitch,
-} from '../marks';
+import { buttons, cord, creases, flat, fold, gleam, group, line, pair, panel, placed, raised, seam, solid, stitch } from '../marks';
 import { roundedBox, whole } from '../paths';
-import type { Design } from '../types';
+import type { Cutter, Design, Designs } from '../types';
 
-import {
-  CREW_NECK,
-  CUFFED_SLEEVE,
-  drape,
-  label,
-  patchPocket,
-  SHIRT_COLLAR,
-  SHORT_SLEEVE,
-  sleeves,
-  SLIM_SLEEVE,
-  slimCut,
-} from './parts';
+import { armsOf, CREW_NECK, CUFFED_SLEEVE, drape, hasArms, label, patchPocket, SHIRT_COLLAR, SHORT_SLEEVE, sleeves, SLIM_SLEEVE, slimCut } from './parts';
 
 const JERSEY_BODY = [
   panel(
@@ -56,6 +32,23 @@ const longSleeve: Design = {
   marks: slimCut(sleeves([47, 11], 15, SLIM_SLEEVE), ...JERSEY_BODY, CREW_NECK),
 };
 
+const jersey: Design = {
+  ...tShirt,
+  usual: 'red',
+  marks: [
+    ...tShirt.marks,
+    pair(line('M22 5L42 14L64 43M39 58Q36 95 40 128', 'contrast', 2, 0.9)),
+    flat('M16 36H26V44L21 48L16 44Z', 'contrast', 0.9),
+  ],
+};
+
+const POLO_NECK = group(
+  raised(roundedBox(-4, 17, 8, 31, 0.8), 'trim'),
+  stitch('M-4 43.5H4'),
+  buttons(0, [27, 37], 1.5, 'ivory'),
+  SHIRT_COLLAR,
+);
+
 const polo: Design = {
   frame: [-70, -7, 140, 146],
   usual: 'green',
@@ -69,19 +62,16 @@ const polo: Design = {
       line('M4 42.6Q-10 45.5 -25 43.6', 'contrast', 0.8),
     ),
     ...JERSEY_BODY,
-    raised(roundedBox(-4, 17, 8, 31, 0.8), 'trim'),
-    stitch('M-4 43.5H4'),
-    buttons(0, [27, 37], 1.5, 'ivory'),
-    SHIRT_COLLAR,
+    POLO_NECK,
   ),
 };
 
-const shirt: Design = {
-  frame: [-77, -7, 154, 154],
+const shirt: Cutter = shape => ({
+  frame: hasArms(shape.sleeves) ? [-77, -7, 154, 154] : [-45, -7, 90, 154],
   usual: 'blue',
   pinstripes: true,
   marks: slimCut(
-    sleeves([47, 11], 15, CUFFED_SLEEVE),
+    armsOf(shape.sleeves, [47, 11], CUFFED_SLEEVE),
     panel(
       whole(
         'M0 4L18 0Q34 5 47 11Q43 32 47 52C44 80 45 106 47 130C36 132 30 146 0 146',
@@ -94,16 +84,14 @@ const shirt: Design = {
     buttons(0, [27, 47, 67, 87, 107, 127], 1.5, 'ivory'),
     SHIRT_COLLAR,
   ),
-};
+});
 
-const blouse: Design = {
-  frame: [-77, -1, 154, 135],
+const blouse: Cutter = shape => ({
+  frame: hasArms(shape.sleeves) ? [-77, -1, 154, 135] : [-45, -1, 90, 135],
   usual: 'cream',
   pinstripes: true,
   marks: slimCut(
-    sleeves(
-      [41, 10],
-      19,
+    armsOf(shape.sleeves, [41, 10], placed('rotate(-4)',
       panel(
         'M0 0C10 1 11 24 12 50C14 76 19 100 4 108L-10 108C-23 102 -19 70 -19 34L-10 2Z',
       ),
@@ -116,7 +104,7 @@ const blouse: Design = {
         [1, 3, 5, 10, 5, 22],
       ),
       solid(roundedBox(-11, 107, 16, 9, 1.5)),
-    ),
+    )),
     panel(
       whole(
         'M0 4Q11 4 17 0Q30 4 41 10Q38 30 43 48C40 72 43 100 48 120Q30 133 0 133',
@@ -140,7 +128,7 @@ const blouse: Design = {
       1.5,
     ),
   ),
-};
+});
 
 const tank: Design = {
   frame: [-40, -1, 80, 134],
@@ -172,3 +160,30 @@ export const TOPS = {
   blouse,
   tank,
 };
+
+const camisole: Cutter = shape => {
+  const hem = shape.length === 'waist' ? 84 : 126;
+  const top = shape.sleeves === 'strapless' ? 26 : -1;
+  return {
+    frame: [-40, top, 80, hem + 3 - top],
+    usual: 'black',
+    marks: slimCut(
+      top < 0 ? pair(cord('M24 30L21 1Q17 20 17 38', 'trim', 1.4)) : group(),
+      panel(whole(`M0 42Q12 38 24 28Q32 42 41 48C38 64 38 ${hem - 20} 42 ${hem - 3}Q22 ${hem + 2} 0 ${hem + 1}`)),
+      pair(gleam([19, 38, 17, 68], 10), fold([22, 64, 24, hem], 3.6)),
+    ),
+  };
+};
+
+export const FINER_TOPS = {
+  camisole,
+  'crop-top': camisole,
+  'strapless-top': camisole,
+  'rugby-shirt': {
+    ...polo,
+    frame: [-76, -7, 152, 146],
+    marks: slimCut(sleeves([47, 11], 15, SLIM_SLEEVE), ...JERSEY_BODY, POLO_NECK),
+  },
+  'football-shirt': jersey,
+  'sports-top': { ...jersey, usual: 'black' },
+} satisfies Designs;
