@@ -61,7 +61,7 @@ export async function dress(account: Account): Promise<void> {
             pattern,
             inLaundry: IN_LAUNDRY.includes(name),
             cutoutKey: key,
-            cutoutAspect: drawingAspect(type),
+            cutoutAspect: drawingAspect({ type }),
           },
           ...bought(daysAgo(45 + index * 17), price),
         });

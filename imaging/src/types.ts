@@ -32,7 +32,7 @@ export interface Recognition {
   labels: Partial<
     Pick<
       Clothing,
-      'colour' | 'pattern' | 'sleeves' | 'length' | 'fabric' | 'department'
+      'colour' | 'pattern' | 'sleeves' | 'length' | 'fabric' | 'warmth' | 'formality' | 'department'
     >
   >;
   /** A garment's likeliest, best first. */
@@ -47,7 +47,7 @@ export interface StickerOptions extends CutoutOptions {
 }
 
 export interface PieceToDress extends Omit<TryOnPiece, 'key'> {
-  /** A cut-out, a photo to cut out, or null for the drawing of its type. */
+  /** A cut-out, a photo to cut out, or null for the drawing of its kind. */
   picture: Uint8Array | null;
 }
 

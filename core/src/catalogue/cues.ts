@@ -53,7 +53,7 @@ const CUES: Cue[] = [
       tights: 'sports-leggings',
       leggings: 'sports-leggings',
       shorts: 'sports-shorts',
-      shoes: 'running-shoes',
+      shoes: 'sneakers',
     },
   },
   {

@@ -1,75 +1,87 @@
 import { groupBy } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 
-import { kindBook } from './kindWords';
+import { kindBook, type Sense } from './kindWords';
 import { labelBook } from './labelWords';
-import type { PhraseBook } from './phrases';
+import type { Found } from './phrases';
 
-/** In letters. Shorter words are too often a slip away from another. */
-const SHORTEST = { slip: 4, wrongLetter: 5, byEar: 6 };
+/** In letters. Shorter words are too often that near to another. */
+const SHORTEST = { slip: 4, wrongLetter: 6, byEar: 7, rareName: 8 };
 
-/** Adds the words of the phrases that count, and says whether any does. */
-function gather<Meaning>(
-  { meanings, before }: PhraseBook<Meaning>,
-  words: Set<string>,
-  counts: (meaning: Meaning) => unknown = Boolean,
-): boolean {
-  let isUsed = meanings?.some(counts) ?? false;
-  before?.forEach((longer, word) => {
-    if (!gather(longer, words, counts)) return;
-    words.add(word);
-    isUsed = true;
-  });
-  return isUsed;
-}
-
-/** Vowels and double letters are what people who spell by ear get wrong. */
+/** What people who spell by ear get wrong: vowels, and double letters. */
 function soundOf(word: string): string {
-  return word.replace(/[aeiouy]/g, '').replace(/(.)\1/g, '$1');
+  return word.length < SHORTEST.byEar
+    ? word.replace(/e[ae]|o[eo]/, pair => `${pair[0]}*`)
+    : word.replace(/\B[aeiouy]/g, '').replace(/(.)\1/g, '$1');
 }
 
-const vocabulary = once(() => {
-  const known = new Set<string>();
-  const worn = new Set<string>();
-  gather(kindBook(), known);
-  gather(labelBook(), known);
-  gather(kindBook(), worn, it => it.kind.garment);
-  // Whole names first, and then long words: a letter is more often dropped than added.
-  const rank = (word: string): number =>
-    word.length + (kindBook().before?.get(word)?.meanings ? 100 : 0);
-  const words = [...worn].sort().sort((one, other) => rank(other) - rank(one));
-  return { known, byInitial: groupBy(words, word => word[0]!) };
+/** Garments' names of one word. Long ones first: a letter is more often dropped than added. */
+const namesByInitial = once(() => {
+  const names = [...kindBook().before!].flatMap(([word, { meanings }]) => {
+    const counts = ({ kind, among }: Sense): unknown =>
+      kind.garment && (among !== 'includes' || word.length >= SHORTEST.rareName);
+    return meanings?.some(counts) ? word : [];
+  });
+  names.sort((one, other) => other.length - one.length || (one < other ? -1 : 1));
+  return groupBy(
+    names.map(word => ({ word, sound: soundOf(word) })),
+    ({ word }) => word[0]!,
+  );
 });
 
-/** A letter dropped, added or mistyped, or two in each other's place. */
-function isSlip(typed: string, word: string): boolean {
+function isUnknown(word: string | undefined): word is string {
+  return (
+    word !== undefined &&
+    word.length >= SHORTEST.slip &&
+    !kindBook().before?.get(word)?.meanings &&
+    !labelBook().before?.has(word)
+  );
+}
+
+/** After the right first letter, one that is dropped, swapped, doubled or, if `loosely`, wrong. */
+function isSlip(typed: string, word: string, loosely = false): boolean {
+  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 1) return false;
   let at = 1;
   while (at < typed.length && typed[at] === word[at]) at++;
   const rejoin = (skipped: number, missed: number): boolean =>
     typed.slice(at + skipped) === word.slice(at + missed);
-  if (typed.length !== word.length) return rejoin(0, 1) || rejoin(1, 0);
   const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
-  return isSwap
-    ? rejoin(2, 2)
-    : typed.length >= SHORTEST.wrongLetter && rejoin(1, 1);
+  return (
+    rejoin(0, 1) ||
+    (isSwap && rejoin(2, 2)) ||
+    ((loosely || typed[at] === typed[at - 1]) && rejoin(1, 0)) ||
+    (loosely && rejoin(1, 1))
+  );
 }
 
-/** The word for something to wear that an unknown word nearly is, or else itself. */
-export function respelled(typed: string): string {
-  const endsPhrase =
-    kindBook().before?.has(typed) || labelBook().before?.has(typed);
-  if (endsPhrase || typed.length < SHORTEST.slip) return typed;
-  const { known, byInitial } = vocabulary();
-  if (known.has(typed) || typed < 'a') return typed;
-  const near = (byInitial[typed[0]!] ?? []).filter(
-    word => Math.abs(word.length - typed.length) <= 2,
-  );
-  const slipped = near.find(word => isSlip(typed, word));
-  if (slipped || typed.length < SHORTEST.byEar) return slipped ?? typed;
-  const sound = soundOf(typed);
+function nameLike(typed: string): string | undefined {
+  const names = namesByInitial()[typed[0]!] ?? [];
+  const loosely = typed.length >= SHORTEST.wrongLetter;
+  const heard = soundOf(typed);
   return (
-    near.find(
-      word => word.length >= SHORTEST.byEar && soundOf(word) === sound,
-    ) ?? typed
-  );
+    names.find(({ word }) => isSlip(typed, word, loosely)) ??
+    names.find(({ sound }) => sound === heard)
+  )?.word;
+}
+
+/**
+ * A garment's name with its slips mended, or null if it has none. Once a noun
+ * is found, only the words beside it are doubted: "runing shoes", "dress shrit".
+ */
+export function respelled(tokens: string[], noun?: Found<Sense>): string[] | null {
+  let mended: string[] | null = null;
+  function mend(at: number, like: (typed: string) => string | undefined): void {
+    const typed = tokens[at];
+    const word = isUnknown(typed) && like(typed);
+    if (word) (mended ??= [...tokens])[at] = word;
+  }
+
+  if (noun) {
+    const sorts = noun.longer.before;
+    if (sorts) mend(noun.start - 1, typed => [...sorts.keys()].find(word => isSlip(typed, word)));
+    mend(noun.end, nameLike);
+  } else {
+    tokens.forEach((_, at) => mend(at, nameLike));
+  }
+  return mended;
 }

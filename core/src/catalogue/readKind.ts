@@ -199,15 +199,14 @@ function parse(name: string, clues: Clues): Parsing {
     return { tokens, clauses, head: headOf(clauses, isGarment) };
   };
   const typed = parsed(tokensOf(name));
-  if (!isGarment) return typed;
-  const tokens = typed.tokens.map(respelled);
-  if (tokens.every((token, at) => token === typed.tokens[at])) return typed;
+  const tokens = isGarment && respelled(typed.tokens, typed.head?.phrase);
+  if (!tokens) return typed;
   const mended = parsed(tokens);
   if (!typed.head) return mended;
   if (!mended.head) return typed;
   const [was, now] = [typed.head.phrase, mended.head.phrase];
   const isBetter =
-    now.start <= was.start || (mended.head.endsClause && !isNoun(typed.head));
+    (now.start <= was.start && now.end - now.start > was.end - was.start) || (now.end > was.end && mended.head.endsClause && !isNoun(typed.head));
   return isBetter && now.end >= was.end ? mended : typed;
 }
 

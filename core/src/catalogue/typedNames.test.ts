@@ -71,6 +71,11 @@ test.each(['Arsenal season ticket', 'Sandles', 'Nike', 'Blower'])(
   name => expect(readKind(name)?.garment ?? null).toBeNull(),
 );
 
+test.each(['Red check thing', 'Paris style', 'New season', 'Elizabeth James'])(
+  '%s is no slip for a garment',
+  name => expect(readKind(name, { isGarment: true })).toBeNull(),
+);
+
 test.each(['Grey bottoms', 'Blue top', 'Gardening trousers', 'Nike shirt'])(
   '%s is not taken for work wear',
   name => expect(traitsOf({ name, clothing: {} }).wornTo).not.toContain('work'),

@@ -1,10 +1,9 @@
 import { memo, type ReactElement, useId } from 'react';
 import { SvgXml } from 'react-native-svg';
 
-import type { Clothing } from '@almirah/core/schemas';
-import { drawGarment } from '@almirah/core/wardrobe/drawing';
+import { drawGarment, type Drawn } from '@almirah/core/wardrobe/drawing';
 
-type Props = Partial<Pick<Clothing, 'type' | 'colour' | 'pattern'>> & {
+type Props = Drawn & {
   /** Without a side the drawing fills its parent. */
   side?: number;
 };

@@ -70,15 +70,11 @@ function Likeness({
   const styles = useStyles();
   const category = useRow('categories', item.categoryId);
   const garment = isGarment(item) ? traitsOf(item) : null;
-  if (garment?.type) {
+  if (garment) {
     return (
       <View style={StyleSheet.absoluteFill}>
         <Lifted>
-          <GarmentDrawing
-            type={garment.type}
-            colour={garment.colour}
-            pattern={garment.pattern}
-          />
+          <GarmentDrawing {...garment} />
         </Lifted>
       </View>
     );

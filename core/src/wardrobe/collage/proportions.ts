@@ -1,3 +1,4 @@
+import { traitsOf } from '../../catalogue';
 import type { Garment, GarmentType } from '../../schemas';
 import { drawingAspect } from '../drawing';
 import { garmentTypeOf, type Piece } from '../pieces';
@@ -63,9 +64,9 @@ const UNKNOWN_CENTIMETRES = [60, 80] as const;
 /** Width over height of what is shown: a cut-out, a square photo or a drawing. */
 export function aspectOf(piece: PicturedPiece): number {
   const { cutoutKey, cutoutAspect } = piece.clothing;
-  const usual = drawingAspect(garmentTypeOf(piece));
-  if (cutoutKey) return cutoutAspect ?? usual;
-  return piece.photoKeys.length > 0 ? 1 : usual;
+  if (cutoutKey && cutoutAspect) return cutoutAspect;
+  const isPhoto = !cutoutKey && piece.photoKeys.length > 0;
+  return isPhoto ? 1 : drawingAspect(traitsOf(piece));
 }
 
 export function outlineOf(piece: PicturedPiece): Outline {

@@ -55,7 +55,8 @@ export function drawGarment(
   garment: Drawn,
   scope = '',
 ): string {
-  const { type, fabric, shade } = garment;
+  const { type, kind, shade } = garment;
+  const fabric = garment.fabric ?? kind?.garment?.fabric;
   const design = designOf(garment);
   const colour = garment.colour ?? (fabric && UNDYED[fabric]) ?? design.usual;
   const pattern = garment.pattern ?? 'solid';

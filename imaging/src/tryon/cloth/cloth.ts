@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
+import { kindOfPiece } from '@almirah/core/wardrobe/fitting';
 
 import { moved, type Point, turned } from '../../maths/points';
 import {
@@ -90,7 +91,7 @@ async function unfold(
 }
 
 export function pictureOf(piece: PieceToDress): Uint8Array {
-  return piece.picture ?? Buffer.from(drawGarment(piece));
+  return piece.picture ?? Buffer.from(drawGarment({ ...piece, kind: kindOfPiece(piece) }));
 }
 
 /**

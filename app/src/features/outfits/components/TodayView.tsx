@@ -23,6 +23,7 @@ import { type TodayDeck, useTodayDeck } from '../hooks/useTodayDeck';
 import { HAS_SEEN_OCCASIONS } from '../screens/OccasionsScreen';
 
 import { ConditionChips } from './ConditionChips';
+import { ChildrensNotice } from './today/ChildrensNotice';
 import { LookCanvas } from './today/LookCanvas';
 import { LookFooter } from './today/LookFooter';
 import { LookPager } from './today/LookPager';
@@ -66,6 +67,7 @@ function Looks({ tiles }: Props): ReactElement {
     <>
       <ConditionChips value={conditions} onChange={setConditions} />
       <Stack gap="md" style={styles.filling}>
+        <ChildrensNotice />
         {(!shown || deck.missing) && <NoLook deck={deck} />}
         {shown && (
           <Card style={styles.filling}>

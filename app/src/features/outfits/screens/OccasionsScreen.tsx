@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { goesOut, traitsOf } from '@almirah/core/catalogue';
@@ -10,9 +10,7 @@ import { inDressingOrder } from '@almirah/core/wardrobe/pieces';
 import { isFor } from '@almirah/core/wardrobe/stylist';
 
 import {
-  CheckMark,
   EmptyState,
-  PictureTile,
   PushedScreen,
   SegmentedControl,
   Text,
@@ -20,8 +18,8 @@ import {
 } from '../../../components';
 import { localValue, useLocalValue, useRows, useSave } from '../../../hooks';
 import { useAddClothes } from '../../../shared/garments';
-import { ItemPicture } from '../../../shared/pictures';
 import { space } from '../../../theme';
+import { TickTile } from '../components/TickTile';
 
 export const HAS_SEEN_OCCASIONS = localValue(
   'outfits.hasSeenOccasions',
@@ -73,20 +71,7 @@ function Tile({
     );
   }
 
-  return (
-    <PictureTile
-      role="checkbox"
-      label={garment.name}
-      selected={checked}
-      width={width}
-      onPress={toggle}
-    >
-      <ItemPicture item={garment} />
-      <View style={styles.mark}>
-        <CheckMark checked={checked} />
-      </View>
-    </PictureTile>
-  );
+  return <TickTile {...{ garment, width, checked }} onPress={toggle} />;
 }
 
 /** Starts from the stylist's own guesses, so that the owner only corrects them. */
@@ -144,5 +129,4 @@ export function OccasionsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { paddingBottom: space.xs },
-  mark: { position: 'absolute', top: 2, right: 2 },
 });

@@ -187,10 +187,10 @@ export const BOTTOMS = {
   'midi-skirt': { is: 'skirt', clo: 0.18, length: 'calf' },
   'maxi-skirt': { is: 'skirt', clo: 0.2, length: 'ankle' },
   'pencil-skirt': { is: 'skirt', code: 'smart', fit: 'close' },
-  'pleated-skirt': { is: 'skirt', code: 'smart-casual' },
+  'pleated-skirt': { is: 'skirt', includes: "pleated midi skirt, pleated maxi skirt", code: 'smart-casual' },
   'denim-skirt': {
     is: 'skirt',
-    words: 'jean skirt',
+    words: 'jean skirt', includes: "denim mini skirt, denim midi skirt",
     code: 'everyday',
     length: 'thigh',
     fabric: 'denim',
