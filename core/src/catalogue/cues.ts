@@ -16,7 +16,7 @@ const CUES: Cue[] = [
     turns: { top: 'polo-shirt', trousers: 'chinos', shorts: 'chino-shorts' },
   },
   {
-    words: `home, away, FC, United, Utd, football, footy, soccer, goalie,
+    words: `home, away, FC, Man United, Manchester, Utd, football, footy, soccer, goalie,
       World Cup, NBA, NFL, NHL, MLB, Arsenal, Chelsea, Liverpool, Man City,
       Man U, Spurs, Tottenham, Everton, Newcastle, Aston Villa, West Ham, Leeds,
       Celtic, Rangers, Barcelona, Barca, Real Madrid, Juventus, AC Milan,
@@ -32,7 +32,7 @@ const CUES: Cue[] = [
   },
   {
     words: `band, tour, concert, gig, festival, merch, graphic, logo, slogan,
-      crew neck, crewneck, v-neck, tie dye, Metallica, Nirvana, Beatles,
+      crew neck, crewneck, tie dye, Metallica, Nirvana, Beatles,
       Ramones, Disney, Marvel, Star Wars, NASA`,
     turns: { shirt: 't-shirt' },
   },

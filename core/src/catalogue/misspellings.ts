@@ -1,25 +1,25 @@
 import { groupBy } from 'es-toolkit/array';
-import { once } from 'es-toolkit/function';
+import { memoize, once } from 'es-toolkit/function';
 
 import { kindBook, type Sense } from './kindWords';
 import { labelBook } from './labelWords';
 import type { Found } from './phrases';
 
 /** In letters. Shorter words are too often that near to another. */
-const SHORTEST = { slip: 4, wrongLetter: 6, byEar: 7, rareName: 8 };
+const SHORTEST = { slip: 4, wrongLetter: 6, byEar: 7, rareName: 6 };
 
 /** What people who spell by ear get wrong: vowels, and double letters. */
 function soundOf(word: string): string {
   return word.length < SHORTEST.byEar
     ? word.replace(/e[ae]|o[eo]/, pair => `${pair[0]}*`)
-    : word.replace(/\B[aeiouy]/g, '').replace(/(.)\1/g, '$1');
+    : word.slice(0, 2) + word.slice(2).replace(/[aeiouy]/g, '').replace(/(.)\1/g, '$1');
 }
 
 /** Garments' names of one word. Long ones first: a letter is more often dropped than added. */
 const namesByInitial = once(() => {
   const names = [...kindBook().before!].flatMap(([word, { meanings }]) => {
     const counts = ({ kind, among }: Sense): unknown =>
-      kind.garment && (among !== 'includes' || word.length >= SHORTEST.rareName);
+      kind.garment && (among === 'words' || word.length >= SHORTEST.rareName) && (kind.noun === kind.plural || !/[^s]s$/.test(word));
     return meanings?.some(counts) ? word : [];
   });
   names.sort((one, other) => other.length - one.length || (one < other ? -1 : 1));
@@ -28,6 +28,10 @@ const namesByInitial = once(() => {
     ({ word }) => word[0]!,
   );
 });
+
+const byInitial = memoize((phrases: Map<string, unknown>) =>
+  groupBy([...phrases.keys()], word => word[0]!),
+);
 
 function isUnknown(word: string | undefined): word is string {
   return (
@@ -47,7 +51,8 @@ function isSlip(typed: string, word: string, loosely = false): boolean {
     typed.slice(at + skipped) === word.slice(at + missed);
   const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
   return (
-    rejoin(0, 1) ||
+    // A park is no parka.
+    (rejoin(0, 1) && (at < typed.length || word[at] === word[at - 1])) ||
     (isSwap && rejoin(2, 2)) ||
     ((loosely || typed[at] === typed[at - 1]) && rejoin(1, 0)) ||
     (loosely && rejoin(1, 1))
@@ -78,7 +83,7 @@ export function respelled(tokens: string[], noun?: Found<Sense>): string[] | nul
 
   if (noun) {
     const sorts = noun.longer.before;
-    if (sorts) mend(noun.start - 1, typed => [...sorts.keys()].find(word => isSlip(typed, word)));
+    if (sorts) mend(noun.start - 1, typed => byInitial(sorts)[typed[0]!]?.find(word => isSlip(typed, word)));
     mend(noun.end, nameLike);
   } else {
     tokens.forEach((_, at) => mend(at, nameLike));

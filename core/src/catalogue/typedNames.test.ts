@@ -4,7 +4,7 @@ import { isA, readKind, traitsOf } from '.';
 
 /** Model-written names, each under its kind or a broader one. */
 const TYPED = {
-  't-shirt': 'blk tee; white teeshirt; Nirvana shirt; grey tshrit; Eras tour shirt; v neck shirt; Hanes t-shrt; old uni tee; Disney shirt; plain white T shirt x3',
+  't-shirt': 'blk tee; white teeshirt; Nirvana shirt; grey tshrit; Eras tour shirt; crew neck shirt; Hanes t-shrt; old uni tee; Disney shirt; plain white T shirt x3',
   'football-shirt': 'Arsenal home shirt; Man Utd away top; Liverpool shirt 2019; England shirt; Lakers jersey; footy top; Barca away kit; Nike PSG shirt; Hull City FC shirt',
   'sports-top': 'Nike dri-fit shirt; Gymshark top; Under Armour shirt; parkrun top; black top Sweaty Betty; runing top; marathon shirt',
   'long-sleeve-top': 'Boden breton; grey henly; Uniqlo heattech; long sleve tee',
