@@ -215,19 +215,17 @@ test('a piece taken for a child’s is pointed out once, and claimed with a tick
 }) => {
   const childs = { department: 'children' };
   await account.post('/items', { name: 'Blue jeans' });
+  await account.post('/items', { name: 'Brown brogues' });
   await account.post('/items', { name: 'Red turtleneck', clothing: childs });
   await account.post('/items', { name: 'Pink sundress', clothing: childs });
   await phone.signIn();
   await phone.openTab('Wardrobe');
 
   await expect(page.getByText('2 pieces left out as children’s')).toBeVisible();
-  await page.screenshot({ path: '.local/x/ui1.png' }); //SHOT
   await button(page, 'Check').tap();
   await page.getByRole('checkbox', { name: 'Red turtleneck' }).tap();
-  await page.waitForTimeout(500); await page.screenshot({ path: '.local/x/ui2.png' }); await page.emulateMedia({ colorScheme: 'dark' }); await page.waitForTimeout(700); await page.screenshot({ path: '.local/x/ui3.png' }); //SHOT
   await button(page, 'Done').tap();
 
   await expect(button(lookOn(page), 'Red turtleneck')).toBeVisible();
   await expect(page.getByText('left out as children’s')).toBeHidden();
-  await page.screenshot({ path: '.local/x/ui4.png' }); //SHOT
 });

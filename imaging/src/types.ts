@@ -32,7 +32,14 @@ export interface Recognition {
   labels: Partial<
     Pick<
       Clothing,
-      'colour' | 'pattern' | 'sleeves' | 'length' | 'fabric' | 'warmth' | 'formality' | 'department'
+      | 'colour'
+      | 'pattern'
+      | 'sleeves'
+      | 'length'
+      | 'fabric'
+      | 'warmth'
+      | 'formality'
+      | 'department'
     >
   >;
   /** A garment's likeliest, best first. */

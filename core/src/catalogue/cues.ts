@@ -83,7 +83,8 @@ const ORIGINS = ['from', 'in', 'of'];
 const cueBook = once(() => {
   const book: PhraseBook<Cue> = {};
   for (const cue of CUES) {
-    for (const word of cue.words.split(',')) addPhrase(book, tokensOf(word), cue);
+    for (const word of cue.words.split(','))
+      addPhrase(book, tokensOf(word), cue);
   }
   return book;
 });

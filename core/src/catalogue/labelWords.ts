@@ -50,7 +50,8 @@ const WORDS: {
     yellow: 'yellow, mustard, lemon, ochre',
     orange: 'orange, rust, coral, terracotta, peach',
     red: 'red, scarlet, crimson, cherry',
-    burgundy: 'burgundy, burgandy, maroon, wine, wine red, dark red, oxblood, bordeaux',
+    burgundy:
+      'burgundy, burgandy, maroon, wine, wine red, dark red, oxblood, bordeaux',
     pink: 'pink, baby pink, blush, rose, fuchsia, magenta, salmon',
     purple: 'purple, violet, lavender, lilac, plum, mauve',
     gold: 'gold, golden, goldtone, rose gold, yellow gold, brass, bronze',
@@ -64,12 +65,14 @@ const WORDS: {
   },
   pattern: {
     solid: 'solid, plain',
-    striped: 'striped, stripe, stripes, stripy, stripey, breton, pinstripe, pinstriped',
+    striped:
+      'striped, stripe, stripes, stripy, stripey, breton, pinstripe, pinstriped',
     checked:
       'checked, check, checks, checkered, chequered, plaid, tartan, gingham, houndstooth',
     dotted: 'dotted, dot, dots, polka, spotted, spotty',
     floral: 'floral, flower, flowers, flowery, tropical',
-    graphic: 'graphic, logo, slogan, merch, band tee, band t-shirt, band tshirt, band shirt, tour tee, tour shirt, concert tee, concert shirt',
+    graphic:
+      'graphic, logo, slogan, merch, band tee, band t-shirt, band tshirt, band shirt, tour tee, tour shirt, concert tee, concert shirt',
     patterned:
       'patterned, pattern, print, printed, paisley, leopard, cheetah, zebra, camo, camouflage, aztec, tribal, chevron, fair isle, argyle',
   },

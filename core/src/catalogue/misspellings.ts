@@ -12,17 +12,25 @@ const SHORTEST = { slip: 4, wrongLetter: 6, byEar: 7, rareName: 6 };
 function soundOf(word: string): string {
   return word.length < SHORTEST.byEar
     ? word.replace(/e[ae]|o[eo]/, pair => `${pair[0]}*`)
-    : word.slice(0, 2) + word.slice(2).replace(/[aeiouy]/g, '').replace(/(.)\1/g, '$1');
+    : word.slice(0, 2) +
+        word
+          .slice(2)
+          .replace(/[aeiouy]/g, '')
+          .replace(/(.)\1/g, '$1');
 }
 
 /** Garments' names of one word. Long ones first: a letter is more often dropped than added. */
 const namesByInitial = once(() => {
   const names = [...kindBook().before!].flatMap(([word, { meanings }]) => {
     const counts = ({ kind, among }: Sense): unknown =>
-      kind.garment && (among === 'words' || word.length >= SHORTEST.rareName) && (kind.noun === kind.plural || !/[^s]s$/.test(word));
+      kind.garment &&
+      (among === 'words' || word.length >= SHORTEST.rareName) &&
+      (kind.noun === kind.plural || !/[^s]s$/.test(word));
     return meanings?.some(counts) ? word : [];
   });
-  names.sort((one, other) => other.length - one.length || (one < other ? -1 : 1));
+  names.sort(
+    (one, other) => other.length - one.length || (one < other ? -1 : 1),
+  );
   return groupBy(
     names.map(word => ({ word, sound: soundOf(word) })),
     ({ word }) => word[0]!,
@@ -44,7 +52,8 @@ function isUnknown(word: string | undefined): word is string {
 
 /** After the right first letter, one that is dropped, swapped, doubled or, if `loosely`, wrong. */
 function isSlip(typed: string, word: string, loosely = false): boolean {
-  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 1) return false;
+  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 1)
+    return false;
   let at = 1;
   while (at < typed.length && typed[at] === word[at]) at++;
   const rejoin = (skipped: number, missed: number): boolean =>
@@ -73,7 +82,10 @@ function nameLike(typed: string): string | undefined {
  * A garment's name with its slips mended, or null if it has none. Once a noun
  * is found, only the words beside it are doubted: "runing shoes", "dress shrit".
  */
-export function respelled(tokens: string[], noun?: Found<Sense>): string[] | null {
+export function respelled(
+  tokens: string[],
+  noun?: Found<Sense>,
+): string[] | null {
   let mended: string[] | null = null;
   function mend(at: number, like: (typed: string) => string | undefined): void {
     const typed = tokens[at];
@@ -83,7 +95,10 @@ export function respelled(tokens: string[], noun?: Found<Sense>): string[] | nul
 
   if (noun) {
     const sorts = noun.longer.before;
-    if (sorts) mend(noun.start - 1, typed => byInitial(sorts)[typed[0]!]?.find(word => isSlip(typed, word)));
+    if (sorts)
+      mend(noun.start - 1, typed =>
+        byInitial(sorts)[typed[0]!]?.find(word => isSlip(typed, word)),
+      );
     mend(noun.end, nameLike);
   } else {
     tokens.forEach((_, at) => mend(at, nameLike));

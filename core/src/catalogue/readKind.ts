@@ -206,7 +206,8 @@ function parse(name: string, clues: Clues): Parsing {
   if (!mended.head) return typed;
   const [was, now] = [typed.head.phrase, mended.head.phrase];
   const isBetter =
-    (now.start <= was.start && now.end - now.start > was.end - was.start) || (now.end > was.end && mended.head.endsClause && !isNoun(typed.head));
+    (now.start <= was.start && now.end - now.start > was.end - was.start) ||
+    (now.end > was.end && mended.head.endsClause && !isNoun(typed.head));
   return isBetter && now.end >= was.end ? mended : typed;
 }
 
@@ -223,7 +224,8 @@ function kindIn(name: string, clues: Clues): Kind | null {
     }
   }
   // An Oxford shirt is one whoever made it.
-  const isExact = head && isNoun(head) && head.phrase.end > head.phrase.start + 1;
+  const isExact =
+    head && isNoun(head) && head.phrase.end > head.phrase.start + 1;
   const cued = isExact ? null : cuedKind(kind, tokens);
   return cued && isPossible(cued, clues) ? cued : kind;
 }

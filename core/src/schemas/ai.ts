@@ -49,6 +49,8 @@ const draftSchema = itemSchema
         sleeves: true,
         length: true,
         fabric: true,
+        warmth: true,
+        formality: true,
         department: true,
       })
       .partial(),

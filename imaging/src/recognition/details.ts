@@ -1,6 +1,11 @@
 import { sum, sumBy } from 'es-toolkit/math';
 
-import { isDressy, type Kind, kindById, labelsInName } from '@almirah/core/catalogue';
+import {
+  isDressy,
+  type Kind,
+  kindById,
+  labelsInName,
+} from '@almirah/core/catalogue';
 import {
   FABRICS,
   type GarmentType,
@@ -69,7 +74,8 @@ export function readDetails(
   // A coat's kind already says how warm it is.
   const isPadded =
     (cut.layer === 'base' || cut.layer === 'middle') &&
-    (sighting.fabric.padded ?? 0) > SURE_OF_PADDING * sum(Object.values(sighting.fabric));
+    (sighting.fabric.padded ?? 0) >
+      SURE_OF_PADDING * sum(Object.values(sighting.fabric));
   const isDoubtful =
     isDressy(kind) && (isPadded || chanceOfDressy(sighting) < SURE_OF_DRESSY);
   return {

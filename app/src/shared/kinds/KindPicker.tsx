@@ -27,7 +27,11 @@ interface Props {
 function optionOf(kind: Kind, categories: readonly Category[]): Option {
   const category = categoryFor(kind, categories);
   const picture = kind.garment
-    ? { leading: <GarmentDrawing kind={kind} type={kind.garment.type} side={30} /> }
+    ? {
+        leading: (
+          <GarmentDrawing kind={kind} type={kind.garment.type} side={30} />
+        ),
+      }
     : { icon: category?.icon as IconName, hue: category?.colour };
   return {
     value: kind.id,

@@ -19,7 +19,8 @@ export const LUXURY = {
   },
   necklace: {
     is: 'jewellery',
-    includes: 'pendant, choker, locket, mangalsutra, gold chain, silver chain', words: "neckless",
+    includes: 'pendant, choker, locket, mangalsutra, gold chain, silver chain',
+    words: 'neckless',
     hints: 'chain',
   },
   'pearl-necklace': {

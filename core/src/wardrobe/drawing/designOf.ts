@@ -1,4 +1,9 @@
-import { type Kind, type KindId, kindOfType, type Traits } from '../../catalogue';
+import {
+  type Kind,
+  type KindId,
+  kindOfType,
+  type Traits,
+} from '../../catalogue';
 import type { GarmentType } from '../../schemas';
 
 import { ACCESSORIES } from './designs/accessories';
@@ -17,7 +22,9 @@ import { FINER_TOPS, TOPS } from './designs/tops';
 import type { Cutter, Design, Designs } from './types';
 
 /** What decides a garment's outline. */
-export type Outlined = Partial<Pick<Traits, 'type' | 'kind' | 'sleeves' | 'length'>>;
+export type Outlined = Partial<
+  Pick<Traits, 'type' | 'kind' | 'sleeves' | 'length'>
+>;
 
 const BY_TYPE: Record<GarmentType, Design | Cutter> = {
   ...TOPS,
@@ -46,7 +53,10 @@ const BY_KIND: Designs = {
 };
 
 /** The nearest kind of that type with a design of its own. */
-function drawnKind(kind: Kind | null | undefined, type: GarmentType): KindId | null {
+function drawnKind(
+  kind: Kind | null | undefined,
+  type: GarmentType,
+): KindId | null {
   if (kind?.garment?.type !== type) return null;
   return BY_KIND[kind.id] ? kind.id : drawnKind(kind.broader, type);
 }
@@ -60,8 +70,12 @@ export function designOf({ type, kind, sleeves, length }: Outlined): Design {
   const design = id ? BY_KIND[id]! : BY_TYPE[type];
   if (typeof design !== 'function') return design;
 
-  const usual = kind?.garment?.type === type ? kind.garment : kindOfType(type).garment!;
-  const shape = { sleeves: sleeves ?? usual.sleeves, length: length ?? usual.length };
+  const usual =
+    kind?.garment?.type === type ? kind.garment : kindOfType(type).garment!;
+  const shape = {
+    sleeves: sleeves ?? usual.sleeves,
+    length: length ?? usual.length,
+  };
   const key = `${type} ${id} ${shape.sleeves} ${shape.length}`;
   if (!made.has(key)) made.set(key, design(shape));
   return made.get(key)!;

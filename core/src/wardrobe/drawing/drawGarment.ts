@@ -6,9 +6,14 @@ import { type Ink, type Inks, inksFor } from './inks';
 import { group, type Paints } from './marks';
 import { graphic, surfaceOf } from './surfaces';
 
-export type Drawn = Outlined & Partial<Pick<Traits, 'colour' | 'shade' | 'pattern' | 'fabric'>>;
+export type Drawn = Outlined &
+  Partial<Pick<Traits, 'colour' | 'shade' | 'pattern' | 'fabric'>>;
 
-const UNDYED: Partial<Record<Fabric, Colour>> = { denim: 'blue', tweed: 'brown', straw: 'beige' };
+const UNDYED: Partial<Record<Fabric, Colour>> = {
+  denim: 'blue',
+  tweed: 'brown',
+  straw: 'beige',
+};
 
 type Stop = [offset: number, ink: Ink, opacity: number];
 
@@ -51,10 +56,7 @@ function stops(list: Stop[], inks: Inks): string {
  * A garment laid flat, as SVG that phones and sharp both draw. Drawings that
  * share a page also share its ids, so each of those needs its own `scope`.
  */
-export function drawGarment(
-  garment: Drawn,
-  scope = '',
-): string {
+export function drawGarment(garment: Drawn, scope = ''): string {
   const { type, kind, shade } = garment;
   const fabric = garment.fabric ?? kind?.garment?.fabric;
   const design = designOf(garment);

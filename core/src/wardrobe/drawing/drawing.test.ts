@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
-import { allKinds, describeGarment, occasionLabel, SWATCHES, traitsOf } from '../../catalogue';
+import {
+  allKinds,
+  describeGarment,
+  occasionLabel,
+  SWATCHES,
+  traitsOf,
+} from '../../catalogue';
 import { COLOURS, GARMENT_TYPES, PATTERNS } from '../../schemas';
 
 import { drawGarment } from '.';
@@ -77,9 +83,11 @@ describe('drawings', () => {
     'Dress, Wrap dress, Sundress, LBD, Long sleeve dress, Midi dress',
     'Shirt, Short sleeve shirt, T-shirt, Thingummy',
   ])('these are drawn apart: %s', list => {
-    const shapes = list
-      .split(', ')
-      .map(name => drawn(name).match(/ d="[^"]+"/g).join());
+    const shapes = list.split(', ').map(name =>
+      drawn(name)
+        .match(/ d="[^"]+"/g)
+        .join(),
+    );
     expect(new Set(shapes).size).toBe(shapes.length);
   });
 

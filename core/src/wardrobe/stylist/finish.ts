@@ -69,7 +69,10 @@ export class Draft {
     );
 
     if (isCold && this.profiles.some(baresLegs)) {
-      this.addBest(accessory.filter(it => it.profile.is.tights), WORST_MATCH);
+      this.addBest(
+        accessory.filter(it => it.profile.is.tights),
+        WORST_MATCH,
+      );
     }
 
     // A jumper is chosen as a look's top, and thrown over another only in need.

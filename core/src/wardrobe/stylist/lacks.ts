@@ -71,7 +71,9 @@ function better(rail: Rail, occasion: Occasion): Lack {
   const part = PARTS[rail];
   const article = occasion === 'casual' ? 'an ' : 'a ';
   const subject =
-    rail === 'shoes' ? 'shoes are' : `${rail === 'bottom' ? 'bottom half' : part} is`;
+    rail === 'shoes'
+      ? 'shoes are'
+      : `${rail === 'bottom' ? 'bottom half' : part} is`;
   return {
     what: `${part.endsWith('s') ? '' : article}${BETTER[occasion]} ${part}`,
     where: rail,
@@ -85,7 +87,12 @@ function better(rail: Rail, occasion: Occasion): Lack {
 
 function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): Lack {
   const sturdy = rain || weather === 'cold' ? 'sturdy ' : '';
-  const sort = { casual: sturdy, sport: 'sports ', work: 'work ', party: 'party ' };
+  const sort = {
+    casual: sturdy,
+    sport: 'sports ',
+    work: 'work ',
+    party: 'party ',
+  };
   return {
     what: `${sort[occasion]}shoes to go with it`,
     where: 'shoes',

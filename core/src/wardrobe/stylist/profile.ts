@@ -84,8 +84,12 @@ export function baresShoulders({ traits }: Profile): boolean {
   );
 }
 
-export function baresLegs({ traits: { type, length, twoPiece } }: Profile): boolean {
-  return (type === 'skirt' || type === 'dress') && length !== 'ankle' && !twoPiece;
+export function baresLegs({
+  traits: { type, length, twoPiece },
+}: Profile): boolean {
+  return (
+    (type === 'skirt' || type === 'dress') && length !== 'ankle' && !twoPiece
+  );
 }
 
 export function isChilds(piece: Piece): boolean {

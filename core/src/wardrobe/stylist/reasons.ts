@@ -123,7 +123,8 @@ function weather({ all, clothes, conditions }: Subject): string | null {
         ? `${they([under], 'add')} warmth under the ${nounOf(outermost)}`
         : null;
     }
-    const needsTights = clothes.some(baresLegs) && !all.some(it => it.is.tights);
+    const needsTights =
+      clothes.some(baresLegs) && !all.some(it => it.is.tights);
     return `${they(layers.slice(-2), 'keep')} out the cold${needsTights ? '. Add tights' : ''}`;
   }
   const isSpare =
@@ -133,7 +134,10 @@ function weather({ all, clothes, conditions }: Subject): string | null {
     clothes.some(
       it => it !== outermost && (it.places & PLACE.top || it.isPullover),
     );
-  const when = conditions.occasion === 'party' ? 'once you are indoors' : 'if the day warms up';
+  const when =
+    conditions.occasion === 'party'
+      ? 'once you are indoors'
+      : 'if the day warms up';
   return conditions.weather === 'mild' && !conditions.rain && isSpare
     ? `${they([outermost], 'come')} off ${when}`
     : null;
@@ -168,9 +172,7 @@ function accent({ clothes }: Subject): string | null {
   const quiet = shadesOf(clothes.filter(it => it !== loud));
   if (!loud || rivals.length > 0 || quiet.length === 0) return null;
   const { pattern, colour } = loud.traits;
-  const blendsIn = clothes.some(
-    it => it !== loud && hueOf(it) === hueOf(loud),
-  );
+  const blendsIn = clothes.some(it => it !== loud && hueOf(it) === hueOf(loud));
   if (blendsIn && !loud.isPatterned) return null;
   const print =
     pattern === 'graphic' ? 'printed' : pattern !== 'solid' && pattern;

@@ -6,7 +6,16 @@ import { allKinds, isA, traitsOf } from '../../catalogue';
 import { COLOURS, OCCASIONS, SLOT_OF_TYPE, WEATHERS } from '../../schemas';
 
 const WEARABLES = allKinds().filter(kind => kind.garment && !kind.isGroup);
-const STAPLES = ['shirt', 'jeans', 'trousers', 'sweater', 'suit', 'tie', 'tights', 'joggers'];
+const STAPLES = [
+  'shirt',
+  'jeans',
+  'trousers',
+  'sweater',
+  'suit',
+  'tie',
+  'tights',
+  'joggers',
+];
 
 const namedCloset = fc
   .array(
@@ -193,7 +202,10 @@ describe('over random closets', () => {
     ['a raincoat', it => isA(it.kind, 'rain-jacket') && !it.fabric],
     ['a smarter coat', it => isA(it.kind, 'overcoat') && it.rain !== 'poor'],
     ['a smarter top', it => isA(it.kind, 'dress-shirt') && !it.fabric],
-    ['smarter trousers', it => isA(it.kind, 'chinos') && it.fabric === 'cotton'],
+    [
+      'smarter trousers',
+      it => isA(it.kind, 'chinos') && it.fabric === 'cotton',
+    ],
     ['smarter shoes', it => isA(it.kind, 'loafers') && !it.fabric],
   ])('%s is never called missing while one is clean', (what, isOne) => {
     const isToHand = it =>
@@ -208,14 +220,16 @@ describe('over random closets', () => {
     const isTights = it => isA(it.kind, 'tights');
     holds(
       ({ worn }) => worn.some(isTights),
-      look => look.weather === 'cold' && (has('dress')(look) || has('skirt')(look)),
+      look =>
+        look.weather === 'cold' && (has('dress')(look) || has('skirt')(look)),
     );
   });
 
   it('joggers never meet polished shoes', () => {
     holds(
       ({ worn }) => worn.some(it => isA(it.kind, 'joggers')),
-      ({ worn }) => !worn.some(it => slot(it) === 'shoes' && it.dressiness[1] > 3),
+      ({ worn }) =>
+        !worn.some(it => slot(it) === 'shoes' && it.dressiness[1] > 3),
     );
   });
 
@@ -315,7 +329,9 @@ describe('the first look', () => {
 
   it('gives a caveat, and calls nothing missing, when the closet has what a look lacks', () => {
     const garments = closet('Dress, Bomber jacket, Heels, Ski jacket');
-    const { missing } = stylistOf(garments).appraise(garments.slice(0, 3), { weather: 'cold' });
+    const { missing } = stylistOf(garments).appraise(garments.slice(0, 3), {
+      weather: 'cold',
+    });
     expect(missing).toBe('Light for a cold day.');
   });
 

@@ -11,7 +11,9 @@ export function isOnOffer(piece: Piece): boolean {
 }
 
 /** The pieces that only their label as a child's keeps out of every look. */
-export function leftOutAsChildrens<P extends Piece>(garments: readonly P[]): P[] {
+export function leftOutAsChildrens<P extends Piece>(
+  garments: readonly P[],
+): P[] {
   if (isChildsCloset(garments)) return [];
   return garments.filter(
     it => it.clothing.department === 'children' && isOnOffer(it),

@@ -56,7 +56,10 @@ function isHeavy({ traits, rail, is }: Profile, rain?: boolean): boolean {
   if (rail === 'base') return clo >= HEAVY.top || fabric === 'knit';
   if (rail === 'bottom') return fabric === 'leather' || Boolean(is.joggers);
   return (
-    type === 'boots' || type === 'gloves' || type === 'socks' || (type === 'scarf' && !is.headscarf)
+    type === 'boots' ||
+    type === 'gloves' ||
+    type === 'socks' ||
+    (type === 'scarf' && !is.headscarf)
   );
 }
 
@@ -113,7 +116,10 @@ export function weatherCost(
       : season === 'summer' || (weather === 'mild' && season === 'winter');
   const trails = length === 'ankle' && (type === 'skirt' || type === 'dress');
   const couldBeShorts =
-    weather === 'hot' && occasion === 'casual' && (profile.is.trousers ?? profile.is.leggings) && season !== 'summer';
+    weather === 'hot' &&
+    occasion === 'casual' &&
+    (profile.is.trousers ?? profile.is.leggings) &&
+    season !== 'summer';
   return (
     (couldBeShorts ? TROUSERS_ON_HOT_DAY_OFF : 0) +
     COST_OF_BARENESS[weather] * bareness(profile) +

@@ -91,7 +91,10 @@ async function unfold(
 }
 
 export function pictureOf(piece: PieceToDress): Uint8Array {
-  return piece.picture ?? Buffer.from(drawGarment({ ...piece, kind: kindOfPiece(piece) }));
+  return (
+    piece.picture ??
+    Buffer.from(drawGarment({ ...piece, kind: kindOfPiece(piece) }))
+  );
 }
 
 /**

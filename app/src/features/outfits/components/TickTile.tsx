@@ -15,7 +15,12 @@ interface Props {
 
 export function TickTile({ garment, checked, ...tile }: Props): ReactElement {
   return (
-    <PictureTile role="checkbox" label={garment.name} selected={checked} {...tile}>
+    <PictureTile
+      role="checkbox"
+      label={garment.name}
+      selected={checked}
+      {...tile}
+    >
       <ItemPicture item={garment} />
       <View style={styles.mark}>
         <CheckMark checked={checked} />

@@ -121,7 +121,8 @@ export const ACCESSORIES = {
   },
   beanie: {
     is: 'hat',
-    words: "woolly hat, bobble hat, knit hat, knitted hat, winter hat, toque, beany",
+    words:
+      'woolly hat, bobble hat, knit hat, knitted hat, winter hat, toque, beany',
     includes: 'balaclava, earmuffs, trapper hat',
     clo: 0.05,
     code: 'practical',

@@ -14,14 +14,15 @@ export const BOTTOMS = {
   },
   trousers: {
     is: 'bottoms',
-    words: "pants, trouser, pant, trews",
+    words: 'pants, trouser, pant, trews',
     code: 'smart-casual',
     life: 5,
     source: 'NJC',
   },
   'dress-trousers': {
     is: 'trousers',
-    words: "dress pants, suit trousers, suit pants, formal trousers, tailored trousers, slacks, suit bottoms",
+    words:
+      'dress pants, suit trousers, suit pants, formal trousers, tailored trousers, slacks, suit bottoms',
     clo: 0.24,
     code: 'smart',
     usd: [30, 80, 280],
@@ -45,7 +46,8 @@ export const BOTTOMS = {
   },
   'cargo-trousers': {
     is: 'trousers',
-    words: 'cargo pants, cargos, combat trousers, combats', includes: "parachute pants",
+    words: 'cargo pants, cargos, combat trousers, combats',
+    includes: 'parachute pants',
     code: 'relaxed',
   },
   'hiking-trousers': {
@@ -59,7 +61,8 @@ export const BOTTOMS = {
     is: 'trousers',
     noun: 'wide-leg trousers',
     words: 'wide-leg pants, palazzo pants, palazzo trousers, palazzos',
-    includes: 'flares, flared trousers', hints: "wide legs",
+    includes: 'flares, flared trousers',
+    hints: 'wide legs',
     fit: 'wide',
   },
   'cropped-trousers': {
@@ -72,7 +75,8 @@ export const BOTTOMS = {
   },
   joggers: {
     is: 'trousers',
-    words: "sweatpants, sweatpant, sweat pants, jogging bottoms, jogging pants, jogger pants, tracksuit bottoms, track pants, trackpants, trackies, sweats, trackie bottoms, tracky bottoms, trackie pants, trackie daks, tracky dacks, track bottoms, tracksuit pants, tracksuit trousers, jog pants, jogger bottoms, joggies, sweat bottoms",
+    words:
+      'sweatpants, sweatpant, sweat pants, jogging bottoms, jogging pants, jogger pants, tracksuit bottoms, track pants, trackpants, trackies, sweats, trackie bottoms, tracky bottoms, trackie pants, trackie daks, tracky dacks, track bottoms, tracksuit pants, tracksuit trousers, jog pants, jogger bottoms, joggies, sweat bottoms',
     clo: 0.28,
     code: 'sporty',
     life: 3,
@@ -91,7 +95,8 @@ export const BOTTOMS = {
   jeans: {
     is: 'trousers',
     words: 'denim pants, denim trousers, denims',
-    lines: "Levi's", hints: "501s, 511s, bootcuts",
+    lines: "Levi's",
+    hints: '501s, 511s, bootcuts',
     type: 'jeans',
     clo: 0.24,
     code: 'everyday',
@@ -126,7 +131,9 @@ export const BOTTOMS = {
   },
   'sports-leggings': {
     is: 'leggings',
-    words: "gym leggings, yoga pants, yoga leggings, running tights, running leggings, workout leggings, training tights, gym tights, sports tights", hints: "lulus, lululemons",
+    words:
+      'gym leggings, yoga pants, yoga leggings, running tights, running leggings, workout leggings, training tights, gym tights, sports tights',
+    hints: 'lulus, lululemons',
     care: 'technical',
   },
 
@@ -156,7 +163,8 @@ export const BOTTOMS = {
     is: 'shorts',
     words:
       'gym shorts, sport shorts, athletic shorts, training shorts, workout shorts',
-    includes: "running shorts, football shorts, basketball shorts, tennis shorts, sweat shorts, jogger shorts, footy shorts",
+    includes:
+      'running shorts, football shorts, basketball shorts, tennis shorts, sweat shorts, jogger shorts, footy shorts',
     clo: 0.06,
     code: 'sport',
     care: 'technical',
@@ -187,10 +195,15 @@ export const BOTTOMS = {
   'midi-skirt': { is: 'skirt', clo: 0.18, length: 'calf' },
   'maxi-skirt': { is: 'skirt', clo: 0.2, length: 'ankle' },
   'pencil-skirt': { is: 'skirt', code: 'smart', fit: 'close' },
-  'pleated-skirt': { is: 'skirt', includes: "pleated midi skirt, pleated maxi skirt", code: 'smart-casual' },
+  'pleated-skirt': {
+    is: 'skirt',
+    includes: 'pleated midi skirt, pleated maxi skirt',
+    code: 'smart-casual',
+  },
   'denim-skirt': {
     is: 'skirt',
-    words: 'jean skirt', includes: "denim mini skirt, denim midi skirt",
+    words: 'jean skirt',
+    includes: 'denim mini skirt, denim midi skirt',
     code: 'everyday',
     length: 'thigh',
     fabric: 'denim',

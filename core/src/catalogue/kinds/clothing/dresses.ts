@@ -33,7 +33,8 @@ export const DRESSES = {
   },
   'midi-dress': { is: 'dress', length: 'calf' },
   'maxi-dress': {
-    is: 'dress', hints: "maxi",
+    is: 'dress',
+    hints: 'maxi',
     clo: 0.3,
     code: 'going-out',
     sleeves: 'sleeveless',
@@ -84,7 +85,8 @@ export const DRESSES = {
   'cocktail-dress': {
     is: 'dress',
     words: 'party dress',
-    includes: "bodycon dress, little black dress, LBD", hints: "bodycon",
+    includes: 'bodycon dress, little black dress, LBD',
+    hints: 'bodycon',
     clo: 0.23,
     code: 'evening',
     sleeves: 'sleeveless',
@@ -132,7 +134,7 @@ export const DRESSES = {
   },
   dungarees: {
     is: 'jumpsuit',
-    words: "overalls, dungas",
+    words: 'overalls, dungas',
     clo: 0.3,
     code: 'relaxed',
     sleeves: 'sleeveless',

@@ -3,7 +3,7 @@ import type { Rows } from '../../row';
 export const LAYERS = {
   cardigan: {
     is: 'sweater',
-    words: "cardi, cardigan sweater, cardie, cardy",
+    words: 'cardi, cardigan sweater, cardie, cardy',
     includes: 'shrug, bolero',
     type: 'cardigan',
   },
@@ -100,7 +100,8 @@ export const LAYERS = {
   },
   'leather-jacket': {
     is: 'jacket',
-    words: 'biker jacket, moto jacket', hints: "biker",
+    words: 'biker jacket, moto jacket',
+    hints: 'biker',
     clo: 0.45,
     code: 'going-out',
     fabric: 'leather',
@@ -133,7 +134,8 @@ export const LAYERS = {
   'quilted-jacket': { is: 'jacket', clo: 0.5, season: 'autumn' },
   'puffer-jacket': {
     is: 'jacket',
-    words: "down jacket, padded jacket, puffa jacket, winter jacket, puffy jacket, bubble jacket",
+    words:
+      'down jacket, padded jacket, puffa jacket, winter jacket, puffy jacket, bubble jacket',
     lines: 'Nuptse',
     hints: 'puffer, puffa',
     clo: 0.7,
@@ -144,9 +146,10 @@ export const LAYERS = {
   },
   'rain-jacket': {
     is: 'jacket',
-    words: "waterproof jacket, anorak, cagoule, shell jacket, kagoule, pac-a-mac",
+    words:
+      'waterproof jacket, anorak, cagoule, shell jacket, kagoule, pac-a-mac',
     includes: 'waxed jacket, wax jacket',
-    hints: "waterproof, barbour",
+    hints: 'waterproof, barbour',
     clo: 0.3,
     collar: 'hood',
     rain: 'proof',
@@ -222,7 +225,7 @@ export const LAYERS = {
   },
   overcoat: {
     is: 'coat',
-    words: "topcoat, greatcoat, crombie",
+    words: 'topcoat, greatcoat, crombie',
     clo: 0.7,
     fabric: 'wool',
   },
@@ -251,7 +254,7 @@ export const LAYERS = {
   },
   raincoat: {
     is: 'coat',
-    words: "rain coat, mackintosh, rain mac, waterproof coat, rain slicker",
+    words: 'rain coat, mackintosh, rain mac, waterproof coat, rain slicker',
     hints: 'mac',
     clo: 0.4,
     code: 'practical',
@@ -264,7 +267,8 @@ export const LAYERS = {
   },
   parka: {
     is: 'coat',
-    words: 'parka jacket, parka coat', hints: "Canada Goose",
+    words: 'parka jacket, parka coat',
+    hints: 'Canada Goose',
     clo: 0.8,
     code: 'practical',
     collar: 'hood',

@@ -15,7 +15,8 @@ export const SHOES = {
   'dress-shoes': {
     is: 'shoes',
     words: 'formal shoes, smart shoes, office shoes',
-    includes: "oxfords, Oxford shoes, derbies, Derby shoes, monk straps, derbys",
+    includes:
+      'oxfords, Oxford shoes, derbies, Derby shoes, monk straps, derbys',
     code: 'smart',
     fabric: 'leather',
     usd: [50, 140, 500],
@@ -26,7 +27,12 @@ export const SHOES = {
     words: 'loafer',
     includes: 'moccasins, driving shoes, smoking slippers',
   },
-  'boat-shoes': { is: 'shoes', words: 'deck shoes', lines: "Sperrys", code: 'everyday' },
+  'boat-shoes': {
+    is: 'shoes',
+    words: 'deck shoes',
+    lines: 'Sperrys',
+    code: 'everyday',
+  },
   'ballet-flats': {
     is: 'shoes',
     words: 'flats, flat shoes, ballerinas, ballet pumps',
@@ -57,8 +63,10 @@ export const SHOES = {
 
   sneakers: {
     is: 'shoes',
-    words: "trainers, sneaker, sneaks, creps",
-    lines: "Air Force 1, Air Max, Air Jordan, Jordans, Stan Smith, Adidas Samba, Adidas Gazelle, Adidas Superstar, Nike Dunk, Nike Blazer, New Balance, Yeezy, Veja, AF1, Air Forces, Sambas, Gazelles, Dunks, Nikes, Reeboks, Allbirds, Skechers", hints: "kicks",
+    words: 'trainers, sneaker, sneaks, creps',
+    lines:
+      'Air Force 1, Air Max, Air Jordan, Jordans, Stan Smith, Adidas Samba, Adidas Gazelle, Adidas Superstar, Nike Dunk, Nike Blazer, New Balance, Yeezy, Veja, AF1, Air Forces, Sambas, Gazelles, Dunks, Nikes, Reeboks, Allbirds, Skechers',
+    hints: 'kicks',
     type: 'sneakers',
     code: 'easy',
     usd: [30, 85, 220],
@@ -68,7 +76,7 @@ export const SHOES = {
     words:
       'running trainers, running sneakers, sports shoes, sport shoes, athletic shoes, gym shoes, training shoes, workout shoes',
     includes: 'tennis shoes, trail shoes, walking shoes',
-    lines: "Ultraboost, Nike Pegasus, Hoka, Asics, Saucony",
+    lines: 'Ultraboost, Nike Pegasus, Hoka, Asics, Saucony',
     hints: 'runners',
     code: 'outdoor',
     life: 2,
@@ -78,8 +86,8 @@ export const SHOES = {
     is: 'sneakers',
     words: 'plimsolls, canvas sneakers, canvas trainers',
     includes: 'skate shoes',
-    lines: "Converse, Chuck Taylor, Vans, Keds, Superga, Chucks",
-    hints: "slip-ons, slip-on, low top, daps",
+    lines: 'Converse, Chuck Taylor, Vans, Keds, Superga, Chucks',
+    hints: 'slip-ons, slip-on, low top, daps',
     rain: 'poor',
     fabric: 'canvas',
     usd: [18, 55, 100],
@@ -118,7 +126,8 @@ export const SHOES = {
   'chelsea-boots': {
     is: 'ankle-boots',
     noun: 'Chelsea boots',
-    lines: 'Blundstone', words: "chelseas",
+    lines: 'Blundstone',
+    words: 'chelseas',
   },
   'heeled-boots': {
     is: 'boots',
@@ -137,7 +146,8 @@ export const SHOES = {
     is: 'boots',
     words: 'army boots, military boots',
     includes: 'biker boots',
-    lines: "Dr Martens, Doc Martens, Doc Martins, Dr Martins, DMs", hints: "docs",
+    lines: 'Dr Martens, Doc Martens, Doc Martins, Dr Martins, DMs',
+    hints: 'docs',
     code: 'everyday',
   },
   'cowboy-boots': {
@@ -149,7 +159,7 @@ export const SHOES = {
   'work-boots': {
     is: 'boots',
     words: 'safety boots, steel-toe boots',
-    lines: "Timberland, Timbs",
+    lines: 'Timberland, Timbs',
     code: 'relaxed',
     rain: 'proof',
   },
@@ -181,7 +191,8 @@ export const SHOES = {
   },
   'rain-boots': {
     is: 'boots',
-    words: "wellies, wellingtons, wellington boots, rubber boots, gumboots, galoshes, welly boots, wellys",
+    words:
+      'wellies, wellingtons, wellington boots, rubber boots, gumboots, galoshes, welly boots, wellys',
     code: 'relaxed',
     rain: 'proof',
     length: 'knee',
@@ -192,7 +203,7 @@ export const SHOES = {
     is: 'shoes',
     words: 'sandal',
     includes: 'chappals',
-    lines: "Birkenstock, Teva, Birks",
+    lines: 'Birkenstock, Teva, Birks',
     type: 'sandals',
     code: 'everyday',
     rain: 'poor',
@@ -225,7 +236,8 @@ export const SHOES = {
   heels: {
     is: 'shoes',
     words: 'high heels, pump, court shoes, heeled shoes',
-    includes: 'stilettos, slingbacks, kitten heels', lines: "Louboutins, Manolos",
+    includes: 'stilettos, slingbacks, kitten heels',
+    lines: 'Louboutins, Manolos',
     hints: 'courts, platforms',
     type: 'heels',
     code: 'smart',

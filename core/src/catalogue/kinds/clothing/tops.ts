@@ -31,7 +31,7 @@ export const TOPS = {
   't-shirt': {
     is: 'top',
     noun: 'T-shirt',
-    words: "tee, tshirt, tee shirt, teeshirt",
+    words: 'tee, tshirt, tee shirt, teeshirt',
     clo: 0.08,
     code: 'easy',
     usd: [8, 22, 70],
@@ -46,8 +46,10 @@ export const TOPS = {
   },
   'football-shirt': {
     is: 't-shirt',
-    words: "soccer jersey, football jersey, team jersey, footy shirt, footie shirt, football top, footy top, soccer shirt",
-    includes: "basketball jersey, hockey jersey, baseball jersey, football kit, home kit, away kit",
+    words:
+      'soccer jersey, football jersey, team jersey, footy shirt, footie shirt, football top, footy top, soccer shirt',
+    includes:
+      'basketball jersey, hockey jersey, baseball jersey, football kit, home kit, away kit',
     hints: 'jersey',
     code: 'sporty',
     usd: [25, 80, 150],
@@ -58,14 +60,15 @@ export const TOPS = {
     words:
       'long-sleeved top, long-sleeve t-shirt, long-sleeved t-shirt, long-sleeve tee, long-sleeved tee, long-sleeve tshirt, longsleeve',
     includes: 'henley, Breton top, long-sleeve crop top',
-    hints: "long sleeve, breton",
+    hints: 'long sleeve, breton',
     type: 'long-sleeve',
     clo: 0.2,
     sleeves: 'long',
   },
   'thermal-top': {
     is: 'long-sleeve-top',
-    words: 'base layer, baselayer, thermal shirt', hints: "heattech",
+    words: 'base layer, baselayer, thermal shirt',
+    hints: 'heattech',
     code: 'sport',
     fit: 'close',
     season: 'winter',
@@ -90,7 +93,7 @@ export const TOPS = {
   'tank-top': {
     is: 'top',
     words: 'vest top, tanktop, singlet, sleeveless top',
-    includes: "muscle tee, running vest, gym vest",
+    includes: 'muscle tee, running vest, gym vest',
     hints: 'tank, vest, racerback',
     type: 'tank',
     clo: 0.06,
@@ -167,7 +170,7 @@ export const TOPS = {
   },
   'flannel-shirt': {
     is: 'shirt',
-    words: "lumberjack shirt, flanno",
+    words: 'lumberjack shirt, flanno',
     hints: 'flannel',
     clo: 0.34,
     code: 'relaxed',
@@ -210,7 +213,8 @@ export const TOPS = {
   },
   turtleneck: {
     is: 'sweater',
-    words: "turtleneck sweater, turtleneck jumper, roll-neck jumper, roll-neck sweater, polo-neck jumper, rollneck, skivvy",
+    words:
+      'turtleneck sweater, turtleneck jumper, roll-neck jumper, roll-neck sweater, polo-neck jumper, rollneck, skivvy',
     includes: 'mockneck',
     hints: 'roll neck, polo neck, turtle neck, mock neck',
     collar: 'high',
@@ -218,7 +222,8 @@ export const TOPS = {
   },
   'quarter-zip': {
     is: 'sweater',
-    words: 'quarter-zip jumper, quarter-zip sweater, half-zip jumper, half-zip sweater',
+    words:
+      'quarter-zip jumper, quarter-zip sweater, half-zip jumper, half-zip sweater',
     hints: 'quarter zip, half zip, 1/4 zip, 1/2 zip, zip neck',
     code: 'everyday',
     collar: 'high',
@@ -248,7 +253,8 @@ export const TOPS = {
   },
   sweatshirt: {
     is: 'sweater',
-    words: 'sweat shirt, sweat top', includes: "crewneck sweat",
+    words: 'sweat shirt, sweat top',
+    includes: 'crewneck sweat',
     hints: 'sweat',
     clo: 0.34,
     code: 'leisure',
@@ -259,7 +265,8 @@ export const TOPS = {
   },
   hoodie: {
     is: 'sweatshirt',
-    words: "hoody, hooded sweatshirt, hooded top, hoodi", hints: "zip up",
+    words: 'hoody, hooded sweatshirt, hooded top, hoodi',
+    hints: 'zip up',
     type: 'hoodie',
     collar: 'hood',
     usd: [20, 50, 140],

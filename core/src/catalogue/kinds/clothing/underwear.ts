@@ -18,7 +18,10 @@ export const UNDERWEAR = {
     includes: 'thong, y-fronts',
     clo: 0.03,
   },
-  'boxer-shorts': { is: 'underwear', words: "boxers, boxer briefs, boxer trunks" },
+  'boxer-shorts': {
+    is: 'underwear',
+    words: 'boxers, boxer briefs, boxer trunks',
+  },
   bra: {
     is: 'underwear',
     words: 'brassiere',
@@ -67,7 +70,7 @@ export const UNDERWEAR = {
   tights: {
     is: 'socks',
     words: 'pantyhose, hosiery',
-    includes: "stockings, hold-ups",
+    includes: 'stockings, hold-ups',
     clo: 0.02,
     life: 1,
     usd: [5, 14, 50],
@@ -87,7 +90,8 @@ export const UNDERWEAR = {
   },
   pyjamas: {
     is: 'sleepwear',
-    words: "pajamas, PJs, pyjama set, pajama set, jammies, night suit, jammys, jim-jams, pjays",
+    words:
+      'pajamas, PJs, pyjama set, pajama set, jammies, night suit, jammys, jim-jams, pjays',
     clo: 0.5,
     sleeves: 'long',
     length: 'hip',
@@ -130,7 +134,8 @@ export const UNDERWEAR = {
   },
   'dressing-gown': {
     is: 'sleepwear',
-    words: 'bathrobe, bath robe, robe, housecoat', includes: "oodie",
+    words: 'bathrobe, bath robe, robe, housecoat',
+    includes: 'oodie',
     type: 'coat',
     layer: 'outer',
     clo: 0.5,
@@ -163,7 +168,7 @@ export const UNDERWEAR = {
   },
   swimsuit: {
     is: 'swimwear',
-    words: "swimming costume, bathing suit, swim suit, cossie, cozzie, bathers",
+    words: 'swimming costume, bathing suit, swim suit, cossie, cozzie, bathers',
     includes: 'tankini, burkini',
   },
   bikini: { is: 'swimwear', includes: 'bikini top, bikini bottoms' },

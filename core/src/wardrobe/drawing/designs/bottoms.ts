@@ -1,5 +1,19 @@
 import type { Ink } from '../inks';
-import { buttons, cord, creases, fold, gleam, group, line, pair, panel, raised, ribbing, seam, stitch } from '../marks';
+import {
+  buttons,
+  cord,
+  creases,
+  fold,
+  gleam,
+  group,
+  line,
+  pair,
+  panel,
+  raised,
+  ribbing,
+  seam,
+  stitch,
+} from '../marks';
 import { roundedBox } from '../paths';
 import type { Cutter, Design, Designs } from '../types';
 
@@ -117,9 +131,15 @@ const joggers: Cutter = () => ({
     pair(
       panel('M18 184H39L38 200H19Z', 'trim'),
       ribbing('M19 193H38', 13),
-      panel('M0 8L37 6C45 22 48 42 48 62C48 110 46 150 43 178Q42 186 38 187H19Q15 184 14 176C10 140 5 98 0 62Z'),
+      panel(
+        'M0 8L37 6C45 22 48 42 48 62C48 110 46 150 43 178Q42 186 38 187H19Q15 184 14 176C10 140 5 98 0 62Z',
+      ),
       fold([25, 40, 30, 180], 4.4),
-      creases([2, 61, 10, 58, 18, 50], [16, 170, 26, 178, 40, 172], [12, 120, 22, 126, 34, 123]),
+      creases(
+        [2, 61, 10, 58, 18, 50],
+        [16, 170, 26, 178, 40, 172],
+        [12, 120, 22, 126, 34, 123],
+      ),
       SLANT_POCKET,
     ),
     DRAWSTRING,
@@ -140,7 +160,10 @@ const sportsShorts: Cutter = () => ({
 });
 
 function withCargoPockets(design: Design, x: number, y: number): Design {
-  const pocket = pair(raised(roundedBox(x, y, 19, 26, 2)), raised(roundedBox(x - 0.5, y - 1, 20, 8, 1.5)));
+  const pocket = pair(
+    raised(roundedBox(x, y, 19, 26, 2)),
+    raised(roundedBox(x - 0.5, y - 1, 20, 8, 1.5)),
+  );
   return { ...design, usual: 'olive', marks: [...design.marks, pocket] };
 }
 
@@ -162,7 +185,11 @@ function wideLegged(design: Design, thread: Ink): Cutter {
 
 export const FINER_BOTTOMS = {
   joggers,
-  'pyjama-bottoms': { ...trousers, usual: 'blue', marks: [trousers.marks[0]!, DRAWSTRING] },
+  'pyjama-bottoms': {
+    ...trousers,
+    usual: 'blue',
+    marks: [trousers.marks[0]!, DRAWSTRING],
+  },
   'cargo-trousers': withCargoPockets(trousers, 29, 78),
   'wide-leg-trousers': wideLegged(trousers, 'thread'),
   'wide-leg-jeans': wideLegged(jeans, 'brass'),
@@ -175,7 +202,9 @@ export const FINER_BOTTOMS = {
     frame: [-46, -2, 92, 222],
     marks: [
       pair(
-        panel('M0 8L32 6C39 26 42 42 41 60C40 88 35 108 35 126C36 148 29 172 28 192L44 210Q46 220 36 218L17 204Q14 200 16 192C15 170 10 148 11 124C9 100 4 78 0 56Z'),
+        panel(
+          'M0 8L32 6C39 26 42 42 41 60C40 88 35 108 35 126C36 148 29 172 28 192L44 210Q46 220 36 218L17 204Q14 200 16 192C15 170 10 148 11 124C9 100 4 78 0 56Z',
+        ),
         gleam([23, 30, 23, 118], 9),
         gleam([23, 126, 22, 186], 5),
       ),

@@ -1,14 +1,33 @@
-import { buttons, cord, creases, dashes, fold, group, type Mark, pair, panel, raised, shade, solid, stitch } from '../marks';
+import {
+  buttons,
+  cord,
+  creases,
+  dashes,
+  fold,
+  group,
+  type Mark,
+  pair,
+  panel,
+  raised,
+  shade,
+  solid,
+  stitch,
+} from '../marks';
 import { oval, roundedBox, whole } from '../paths';
 import type { Designs } from '../types';
 
-
 function band(outline: string, width: number): Mark {
-  return group(cord(outline, 'cloth', width), dashes(outline, 'light', width / 3, '26 18', 0.8));
+  return group(
+    cord(outline, 'cloth', width),
+    dashes(outline, 'light', width / 3, '26 18', 0.8),
+  );
 }
 
 function pearl(x: number, y: number, radius: number): Mark {
-  return group(buttons(x, [y], radius, 'ivory'), shade([x + 3, y - 3, x, y + radius], radius / 2));
+  return group(
+    buttons(x, [y], radius, 'ivory'),
+    shade([x + 3, y - 3, x, y + radius], radius / 2),
+  );
 }
 
 /** Jewellery, bags and what goes with a suit. */
@@ -27,12 +46,19 @@ export const FINERY = {
   ring: () => ({
     frame: [-27, -36, 54, 63],
     usual: 'gold',
-    marks: [band(oval(0, 0, 23), 5.5), solid('M-9 -29H9L5 -20H-5Z', 'trim'), pearl(0, -29, 6.4)],
+    marks: [
+      band(oval(0, 0, 23), 5.5),
+      solid('M-9 -29H9L5 -20H-5Z', 'trim'),
+      pearl(0, -29, 6.4),
+    ],
   }),
   bracelet: () => ({
     frame: [-42, -28, 84, 56],
     usual: 'gold',
-    marks: [band(oval(0, 0, 38, 23), 5), solid(roundedBox(-6, 19, 12, 8, 2), 'trim')],
+    marks: [
+      band(oval(0, 0, 38, 23), 5),
+      solid(roundedBox(-6, 19, 12, 8, 2), 'trim'),
+    ],
   }),
   'tote-bag': () => ({
     frame: [-51, -42, 102, 124],
@@ -49,7 +75,11 @@ export const FINERY = {
     frame: [-46, -12, 92, 114],
     usual: 'navy',
     marks: [
-      cord('M-9 2C-9 -13 9 -13 9 2M30 24Q52 60 36 92M-30 24Q-52 60 -36 92', 'inside', 4),
+      cord(
+        'M-9 2C-9 -13 9 -13 9 2M30 24Q52 60 36 92M-30 24Q-52 60 -36 92',
+        'inside',
+        4,
+      ),
       panel(whole('M0 0C26 0 36 14 37 40L39 90Q39 101 28 101L0 101')),
       stitch('M-32 50C-33 16 -22 7 0 7S33 16 32 50'),
       raised(roundedBox(-27, 56, 54, 37, 6)),
@@ -69,13 +99,19 @@ export const FINERY = {
     frame: [-37, -19, 74, 39],
     usual: 'black',
     marks: [
-      pair(solid('M3 -5L33 -18Q39 0 33 18L3 5Z'), creases([6, -2, 14, -5, 24, -6], [6, 2, 14, 3, 24, 7])),
+      pair(
+        solid('M3 -5L33 -18Q39 0 33 18L3 5Z'),
+        creases([6, -2, 14, -5, 24, -6], [6, 2, 14, 3, 24, 7]),
+      ),
       raised(roundedBox(-6, -8, 12, 16, 3)),
     ],
   }),
   'pocket-square': () => ({
     frame: [-31, -1, 62, 66],
     usual: 'white',
-    marks: [solid('M-30 30L-14 4L4 30L16 6L30 30V60H-30Z', 'trim'), raised('M-30 36L0 0L30 36V63H-30Z')],
+    marks: [
+      solid('M-30 30L-14 4L4 30L16 6L30 30V60H-30Z', 'trim'),
+      raised('M-30 36L0 0L30 36V63H-30Z'),
+    ],
   }),
 } satisfies Designs;

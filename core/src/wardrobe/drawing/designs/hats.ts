@@ -1,7 +1,15 @@
-import { creases, pair, panel, raised, ribbing, seam, solid, stitch } from '../marks';
+import {
+  creases,
+  pair,
+  panel,
+  raised,
+  ribbing,
+  seam,
+  solid,
+  stitch,
+} from '../marks';
 import { oval, whole } from '../paths';
 import type { Cutter, Designs } from '../types';
-
 
 const beanie: Cutter = () => ({
   frame: [-37, -1, 74, 71],

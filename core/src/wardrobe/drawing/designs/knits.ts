@@ -1,8 +1,33 @@
-import { buttons, cord, creases, flat, line, type Mark, pair, panel, raised, ribbing, seam, solid, stitch } from '../marks';
+import {
+  buttons,
+  cord,
+  creases,
+  flat,
+  line,
+  type Mark,
+  pair,
+  panel,
+  raised,
+  ribbing,
+  seam,
+  solid,
+  stitch,
+} from '../marks';
 import { roundedBox, whole } from '../paths';
 import type { Design, Designs } from '../types';
 
-import { CREW_NECK, drape, HOOD, label, RIBBED_SLEEVE, ribbedHem, sleeves, slimCut, STAND_COLLAR, zip } from './parts';
+import {
+  CREW_NECK,
+  drape,
+  HOOD,
+  label,
+  RIBBED_SLEEVE,
+  ribbedHem,
+  sleeves,
+  slimCut,
+  STAND_COLLAR,
+  zip,
+} from './parts';
 
 const KNIT_BODY = [
   sleeves([49, 12], 15, RIBBED_SLEEVE),
@@ -71,7 +96,11 @@ function highNecked(usual: Design['usual'], ...marks: Mark[]): Design {
   };
 }
 
-const zipped = highNecked('navy', zip(-5, 136), pair(line('M30 84L36 108', 'seam', 1.8)));
+const zipped = highNecked(
+  'navy',
+  zip(-5, 136),
+  pair(line('M30 84L36 108', 'seam', 1.8)),
+);
 
 export const FINER_KNITS = {
   sweater: { ...sweater, weave: 'rib' },
@@ -88,7 +117,11 @@ export const FINER_KNITS = {
     marks: [...sweater.marks, pair(stitch('M17 10Q30 26 43 54M6 22L0 32'))],
   },
   turtleneck: {
-    ...highNecked('black', ribbing('M-18 -2Q0 12 18 -2', 17), seam('M-19.6 1Q0 22 19.6 1')),
+    ...highNecked(
+      'black',
+      ribbing('M-18 -2Q0 12 18 -2', 17),
+      seam('M-19.6 1Q0 22 19.6 1'),
+    ),
     weave: 'rib',
   },
   'quarter-zip': highNecked('navy', zip(-5, 46)),
@@ -98,6 +131,10 @@ export const FINER_KNITS = {
   'bomber-jacket': {
     frame: sweater.frame,
     usual: 'olive',
-    marks: [...sweater.marks, zip(18, 136), pair(line('M27 84L33 108', 'seam', 2.4))],
+    marks: [
+      ...sweater.marks,
+      zip(18, 136),
+      pair(line('M27 84L33 108', 'seam', 2.4)),
+    ],
   },
 } satisfies Designs;

@@ -1,16 +1,44 @@
 import type { Length } from '../../../schemas';
-import { buttons, cord, creases, flat, fold, gleam, group, type Mark, pair, panel, placed, seam, solid, stitch } from '../marks';
+import {
+  buttons,
+  cord,
+  creases,
+  flat,
+  fold,
+  gleam,
+  group,
+  type Mark,
+  pair,
+  panel,
+  placed,
+  seam,
+  solid,
+  stitch,
+} from '../marks';
 import { whole } from '../paths';
 import type { Cutter, Design, Designs, Shape } from '../types';
 
-import { armsOf, CREW_NECK, hasArms, label, sash, SHIRT_COLLAR, sleeves, SLIM_SLEEVE } from './parts';
+import {
+  armsOf,
+  CREW_NECK,
+  hasArms,
+  label,
+  sash,
+  SHIRT_COLLAR,
+  sleeves,
+  SLIM_SLEEVE,
+} from './parts';
 
 const BUST = pair(
   gleam([19, 30, 17, 62], 11),
   creases([18, 78, 18, 68, 20, 58], [26, 77, 28, 70, 31, 63]),
 );
 
-const HEMS: Partial<Record<Length, number>> = { knee: 214, calf: 242, ankle: 274 };
+const HEMS: Partial<Record<Length, number>> = {
+  knee: 214,
+  calf: 242,
+  ankle: 274,
+};
 
 function flared(hem: number): Mark {
   return group(
@@ -30,7 +58,11 @@ function flared(hem: number): Mark {
 
 function straight(hem: number): Mark {
   return group(
-    panel(whole(`M0 78L31 78C38 92 44 106 44 124L40 ${hem - 2}Q20 ${hem + 1} 0 ${hem}`)),
+    panel(
+      whole(
+        `M0 78L31 78C38 92 44 106 44 124L40 ${hem - 2}Q20 ${hem + 1} 0 ${hem}`,
+      ),
+    ),
     pair(gleam([22, 92, 20, hem - 16], 11), fold([14, 130, 18, hem - 2], 3.6)),
   );
 }
@@ -42,7 +74,10 @@ const FLUTTER_SLEEVES = sleeves(
   creases([0, 10, 1, 22, 0, 35], [-7, 16, -9, 26, -10, 35]),
 );
 
-const SCOOP = group(flat(whole('M0 5Q12 5 19 0Q18 24 0 25'), 'inside'), label(9));
+const SCOOP = group(
+  flat(whole('M0 5Q12 5 19 0Q18 24 0 25'), 'inside'),
+  label(9),
+);
 const WRAP = group(
   flat(whole('M0 5Q12 5 19 0Q15 22 0 36'), 'inside'),
   label(9),
@@ -51,14 +86,18 @@ const WRAP = group(
   sash(32.5, 80),
 );
 const STRAPS = pair(cord('M23 29L21 1Q17 18 17 29', 'trim', 1.6));
-const BARE_BODICE = panel(whole('M0 40Q10 27 23 28Q35 32 40 44Q37 64 31 80L0 82'));
+const BARE_BODICE = panel(
+  whole('M0 40Q10 27 23 28Q35 32 40 44Q37 64 31 80L0 82'),
+);
 
 function bodice(arms: Shape['sleeves'], neck: Mark): Mark[] {
   if (arms === 'strapless') return [BARE_BODICE, BUST];
   if (neck === STRAPS && !hasArms(arms)) return [STRAPS, BARE_BODICE, BUST];
   const shoulder = hasArms(arms) ? 'L39 9Q36 28' : 'L31 4Q30 32';
   return [
-    arms === 'short' ? FLUTTER_SLEEVES : armsOf(arms, [38, 9], placed('scale(.9)', SLIM_SLEEVE)),
+    arms === 'short'
+      ? FLUTTER_SLEEVES
+      : armsOf(arms, [38, 9], placed('scale(.9)', SLIM_SLEEVE)),
     panel(whole(`M0 5Q12 5 19 0${shoulder} 41 44Q37 64 31 80L0 82`)),
     BUST,
     neck === STRAPS ? SCOOP : neck,
@@ -91,7 +130,11 @@ export const DRESSES = {
   thobe: dress(straight, CREW_NECK),
   'shirt-dress': dress(
     flared,
-    group(buttons(0, [30, 48, 66, 100, 120, 140], 1.5, 'ivory'), SHIRT_COLLAR, sash(32.5, 80)),
+    group(
+      buttons(0, [30, 48, 66, 100, 120, 140], 1.5, 'ivory'),
+      SHIRT_COLLAR,
+      sash(32.5, 80),
+    ),
     -7,
   ),
 } satisfies Designs;

@@ -1,32 +1,74 @@
 import { range } from 'es-toolkit/math';
 
 import type { Length } from '../../../schemas';
-import { buttons, cord, fold, gleam, group, line, type Mark, pair, panel, raised, seam } from '../marks';
+import {
+  buttons,
+  cord,
+  fold,
+  gleam,
+  group,
+  line,
+  type Mark,
+  pair,
+  panel,
+  raised,
+  seam,
+} from '../marks';
 import { roundedBox, tidy, whole } from '../paths';
 import type { Cutter, Designs, Shape } from '../types';
 
 import { LAYERS, lining } from './layers';
-import { armsOf, CUFFED_SLEEVE, drape, hasArms, HOOD, patchPocket, sash, sleeves, SLIM_SLEEVE, slimCut, STAND_COLLAR, TAILORED_SLEEVE, zip } from './parts';
+import {
+  armsOf,
+  CUFFED_SLEEVE,
+  drape,
+  hasArms,
+  HOOD,
+  patchPocket,
+  sash,
+  sleeves,
+  SLIM_SLEEVE,
+  slimCut,
+  STAND_COLLAR,
+  TAILORED_SLEEVE,
+  zip,
+} from './parts';
 
-const HEMS: Partial<Record<Length, number>> = { thigh: 172, knee: 208, calf: 232, ankle: 250 };
+const HEMS: Partial<Record<Length, number>> = {
+  thigh: 172,
+  knee: 208,
+  calf: 232,
+  ankle: 250,
+};
 
 function hemOf({ length }: Shape): number {
   return HEMS[length!] ?? 134;
 }
 
 function body(hem: number): Mark {
-  return panel(whole(`M0 3L18 0Q36 4 50 11Q47 33 51 54L53 ${hem - 3}Q26 ${hem + 1} 0 ${hem}`));
+  return panel(
+    whole(
+      `M0 3L18 0Q36 4 50 11Q47 33 51 54L53 ${hem - 3}Q26 ${hem + 1} 0 ${hem}`,
+    ),
+  );
 }
 
 /** Bands of down, each bulging between its seams. */
-function baffles(left: number, right: number, top: number, bottom: number): Mark {
+function baffles(
+  left: number,
+  right: number,
+  top: number,
+  bottom: number,
+): Mark {
   const count = Math.round((bottom - top) / 24);
   const depth = tidy((bottom - top) / count);
   const levels = range(count).map(band => tidy(top + band * depth));
   const across = (down: number): string =>
     levels.map(y => `M${left + 7} ${tidy(y + down)}H${right - 7}`).join('');
   return group(
-    panel(levels.map(y => roundedBox(left, y, right - left, depth, 7)).join('')),
+    panel(
+      levels.map(y => roundedBox(left, y, right - left, depth, 7)).join(''),
+    ),
     line(across(8), 'light', 7, 0.16),
     line(across(depth - 2.5), 'deep', 4, 0.16),
   );
@@ -39,7 +81,11 @@ const puffer: Cutter = shape => {
     frame: [-side, -15, 2 * side, hem + 17],
     usual: 'black',
     marks: slimCut(
-      armsOf(shape.sleeves, [50, 12], group(TAILORED_SLEEVE, baffles(-20, 13, 22, 120))),
+      armsOf(
+        shape.sleeves,
+        [50, 12],
+        group(TAILORED_SLEEVE, baffles(-20, 13, 22, 120)),
+      ),
       body(hem),
       baffles(-54, 54, 34, hem),
       gleam([-44, 20, 44, 20], 8),
@@ -91,7 +137,12 @@ const dressingGown: Cutter = () => ({
   frame: [-79, -7, 158, 231],
   usual: 'white',
   marks: slimCut(
-    sleeves([50, 11], 15, SLIM_SLEEVE, raised(roundedBox(-16, 104, 24, 17, 3), 'trim')),
+    sleeves(
+      [50, 11],
+      15,
+      SLIM_SLEEVE,
+      raised(roundedBox(-16, 104, 24, 17, 3), 'trim'),
+    ),
     body(222),
     pair(fold([22, 108, 30, 218], 5.5), patchPocket(33, 128, 24)),
     seam('M0 78L-14 100V222'),
@@ -113,6 +164,9 @@ export const OUTERWEAR = {
   parka: hooded,
   'duffle-coat': hooded,
   'leather-jacket': biker,
-  'trench-coat': { ...LAYERS.coat, marks: [...LAYERS.coat.marks, sash(43, 95)] },
+  'trench-coat': {
+    ...LAYERS.coat,
+    marks: [...LAYERS.coat.marks, sash(43, 95)],
+  },
   'dressing-gown': dressingGown,
 } satisfies Designs;

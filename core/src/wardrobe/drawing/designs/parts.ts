@@ -1,8 +1,26 @@
 import type { Ink } from '../inks';
-import { buttons, creases, dashes, fitting, flat, fold, group, line, type Mark, pair, panel, placed, raised, ribbing, seam, shade, solid, stitch } from '../marks';
+import {
+  buttons,
+  creases,
+  dashes,
+  fitting,
+  flat,
+  fold,
+  group,
+  line,
+  type Mark,
+  pair,
+  panel,
+  placed,
+  raised,
+  ribbing,
+  seam,
+  shade,
+  solid,
+  stitch,
+} from '../marks';
 import { roundedBox, whole } from '../paths';
 import type { Shape } from '../types';
-
 
 /**
  * Both sleeves. Each is drawn hanging from the origin and then swung out from
@@ -192,7 +210,10 @@ export function waistband(side: number, depth: number): Mark {
   );
 }
 
-export const ELASTIC_WAIST = group(waistband(37, 8), ribbing('M-36 4Q0 10 36 4', 7.5));
+export const ELASTIC_WAIST = group(
+  waistband(37, 8),
+  ribbing('M-36 4Q0 10 36 4', 7.5),
+);
 
 /** A waistband with belt loops, a button and a fly. */
 export function fastening(thread: Ink, button: Ink): Mark {

@@ -1,9 +1,23 @@
 import type { Length } from '../../../schemas';
 import type { Ink } from '../inks';
-import { cord, dashes, fitting, flat, gleam, group, line, type Mark, placed, raised, ribbing, seam, solid, stitch } from '../marks';
+import {
+  cord,
+  dashes,
+  fitting,
+  flat,
+  gleam,
+  group,
+  line,
+  type Mark,
+  placed,
+  raised,
+  ribbing,
+  seam,
+  solid,
+  stitch,
+} from '../marks';
 import { roundedBox } from '../paths';
 import type { Cutter, Design, Designs } from '../types';
-
 
 /** A pair lying on its side. The two never touch, so try-on can lift one out. */
 function laidOut(offset: [x: number, y: number], ...shoe: Mark[]): Mark[] {
@@ -150,20 +164,31 @@ const LACING = group(
 );
 
 /** Flat shoes, on a sole seen a little from above. */
-function flatShoes(usual: Design['usual'], sole: Ink, ...upper: Mark[]): Design {
+function flatShoes(
+  usual: Design['usual'],
+  sole: Ink,
+  ...upper: Mark[]
+): Design {
   return {
     frame: [1, -26, 121, 76],
     usual,
     marks: laidOut(
       [12, -40],
       fitting('M2 39H108Q110 47 100 48Q50 50 7 48Q1 47 2 39Z', 'inside'),
-      fitting('M2 39C2 32 30 33 52 34C76 32 106 33 108 39C108 45 76 46 52 44C30 43 2 46 2 39Z', sole),
+      fitting(
+        'M2 39C2 32 30 33 52 34C76 32 106 33 108 39C108 45 76 46 52 44C30 43 2 46 2 39Z',
+        sole,
+      ),
       ...upper,
     ),
   };
 }
 
-const SHAFTS: Partial<Record<Length, number>> = { calf: -26, knee: -70, thigh: -100 };
+const SHAFTS: Partial<Record<Length, number>> = {
+  calf: -26,
+  knee: -70,
+  thigh: -100,
+};
 
 function plainBoots(...fastening: Mark[]): Cutter {
   return ({ length }) => {
@@ -174,12 +199,17 @@ function plainBoots(...fastening: Mark[]): Cutter {
       marks: laidOut(
         [58, -47],
         fitting('M4 76H30L29 89H6Z', 'wood'),
-        solid(`M4 ${top}Q25 ${top + 4} 47 ${top}C44 18 45 34 52 44C62 56 78 60 91 63C101 65 105 72 103 80Q70 85 52 81Q38 77 3 77C-1 62 7 50 8 36Z`),
+        solid(
+          `M4 ${top}Q25 ${top + 4} 47 ${top}C44 18 45 34 52 44C62 56 78 60 91 63C101 65 105 72 103 80Q70 85 52 81Q38 77 3 77C-1 62 7 50 8 36Z`,
+        ),
         stitch(`M5 ${top + 6}Q25 ${top + 10} 46 ${top + 6}M4 56Q22 58 27 76`),
         gleam([60, 61, 100, 71], 5),
         gleam([28, top + 8, 30, 56], 7),
         ...fastening,
-        fitting('M2 75Q36 75 52 79Q72 83 105 78V83Q76 91 52 86Q38 81 2 81Z', 'wood'),
+        fitting(
+          'M2 75Q36 75 52 79Q72 83 105 78V83Q76 91 52 86Q38 81 2 81Z',
+          'wood',
+        ),
       ),
     };
   };
@@ -187,14 +217,24 @@ function plainBoots(...fastening: Mark[]): Cutter {
 
 const lacedBoots = plainBoots(
   seam('M33 4Q32 50 62 66'),
-  cord('M37 10H45M37 19H45M38 29L46 27M41 39L49 36M46 48L53 44M53 55L59 50M61 60L66 55', 'tan', 1.4),
+  cord(
+    'M37 10H45M37 19H45M38 29L46 27M41 39L49 36M46 48L53 44M53 55L59 50M61 60L66 55',
+    'tan',
+    1.4,
+  ),
 );
 
 export const FINER_SHOES = {
   'dress-shoes': leatherShoes(LACING),
   brogues: leatherShoes(
     LACING,
-    dashes('M77 17.6Q60 24 50 36M95 22Q88 29 90 38M3 24Q15 25 18 34', 'deep', 1.2, '1.2 1.6', 0.7),
+    dashes(
+      'M77 17.6Q60 24 50 36M95 22Q88 29 90 38M3 24Q15 25 18 34',
+      'deep',
+      1.2,
+      '1.2 1.6',
+      0.7,
+    ),
   ),
   slippers: flatShoes(
     'beige',
@@ -206,12 +246,26 @@ export const FINER_SHOES = {
     'black',
     'tan',
     fitting('M5 24Q40 28 76 29L60 42H8Z', 'tan'),
-    solid('M2 42Q0 30 5 23C24 38 58 41 76 28C94 30 108 33 108 41Q100 47 56 47Q10 47 2 42Z'),
+    solid(
+      'M2 42Q0 30 5 23C24 38 58 41 76 28C94 30 108 33 108 41Q100 47 56 47Q10 47 2 42Z',
+    ),
     cord('M78 30q-8 -7 -8 0zq8 -7 8 0z', 'trim', 1),
   ),
-  mules: flatShoes('brown', 'tan', solid('M48 44Q50 26 60 20C82 26 104 28 108 40Q90 47 48 44Z')),
-  'flip-flops': flatShoes('blue', 'cloth', cord('M46 43Q58 14 88 36Q70 18 54 34', 'trim', 3.4)),
-  slides: flatShoes('black', 'cloth', raised('M52 44Q52 24 62 18Q80 20 92 28Q86 34 88 45Z')),
+  mules: flatShoes(
+    'brown',
+    'tan',
+    solid('M48 44Q50 26 60 20C82 26 104 28 108 40Q90 47 48 44Z'),
+  ),
+  'flip-flops': flatShoes(
+    'blue',
+    'cloth',
+    cord('M46 43Q58 14 88 36Q70 18 54 34', 'trim', 3.4),
+  ),
+  slides: flatShoes(
+    'black',
+    'cloth',
+    raised('M52 44Q52 24 62 18Q80 20 92 28Q86 34 88 45Z'),
+  ),
   'knee-high-boots': plainBoots(),
   'rain-boots': plainBoots(),
   'cowboy-boots': plainBoots(),

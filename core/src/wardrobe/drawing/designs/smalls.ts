@@ -1,4 +1,18 @@
-import { cord, creases, fitting, flat, fold, gleam, pair, panel, placed, ribbing, seam, solid, stitch } from '../marks';
+import {
+  cord,
+  creases,
+  fitting,
+  flat,
+  fold,
+  gleam,
+  pair,
+  panel,
+  placed,
+  ribbing,
+  seam,
+  solid,
+  stitch,
+} from '../marks';
 import { roundedBox, whole } from '../paths';
 import type { Design, Designs } from '../types';
 
@@ -95,7 +109,10 @@ export const FINER_SMALLS = {
     frame: [-47, -2, 94, 72],
     usual: 'grey',
     marks: [
-      pair(panel('M0 8L37 6Q44 30 46 60L8 68L0 52Z'), stitch('M11 11Q13 40 0 50M8 64L45 56')),
+      pair(
+        panel('M0 8L37 6Q44 30 46 60L8 68L0 52Z'),
+        stitch('M11 11Q13 40 0 50M8 64L45 56'),
+      ),
       ELASTIC_WAIST,
     ],
   },

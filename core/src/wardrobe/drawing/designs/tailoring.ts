@@ -1,4 +1,19 @@
-import { buttons, cord, creases, flat, fold, gleam, pair, panel, placed, raised, seam, shade, solid, stitch } from '../marks';
+import {
+  buttons,
+  cord,
+  creases,
+  flat,
+  fold,
+  gleam,
+  pair,
+  panel,
+  placed,
+  raised,
+  seam,
+  shade,
+  solid,
+  stitch,
+} from '../marks';
 import { roundedBox, whole } from '../paths';
 import type { Design } from '../types';
 

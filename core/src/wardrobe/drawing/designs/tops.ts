@@ -1,8 +1,37 @@
-import { buttons, cord, creases, flat, fold, gleam, group, line, pair, panel, placed, raised, seam, solid, stitch } from '../marks';
+import {
+  buttons,
+  cord,
+  creases,
+  flat,
+  fold,
+  gleam,
+  group,
+  line,
+  pair,
+  panel,
+  placed,
+  raised,
+  seam,
+  solid,
+  stitch,
+} from '../marks';
 import { roundedBox, whole } from '../paths';
 import type { Cutter, Design, Designs } from '../types';
 
-import { armsOf, CREW_NECK, CUFFED_SLEEVE, drape, hasArms, label, patchPocket, SHIRT_COLLAR, SHORT_SLEEVE, sleeves, SLIM_SLEEVE, slimCut } from './parts';
+import {
+  armsOf,
+  CREW_NECK,
+  CUFFED_SLEEVE,
+  drape,
+  hasArms,
+  label,
+  patchPocket,
+  SHIRT_COLLAR,
+  SHORT_SLEEVE,
+  sleeves,
+  SLIM_SLEEVE,
+  slimCut,
+} from './parts';
 
 const JERSEY_BODY = [
   panel(
@@ -91,20 +120,25 @@ const blouse: Cutter = shape => ({
   usual: 'cream',
   pinstripes: true,
   marks: slimCut(
-    armsOf(shape.sleeves, [41, 10], placed('rotate(-4)',
-      panel(
-        'M0 0C10 1 11 24 12 50C14 76 19 100 4 108L-10 108C-23 102 -19 70 -19 34L-10 2Z',
+    armsOf(
+      shape.sleeves,
+      [41, 10],
+      placed(
+        'rotate(-4)',
+        panel(
+          'M0 0C10 1 11 24 12 50C14 76 19 100 4 108L-10 108C-23 102 -19 70 -19 34L-10 2Z',
+        ),
+        fold([4, 40, 5, 104], 3.2),
+        fold([-8, 52, -8, 106], 3),
+        creases(
+          [-7, 108, -13, 98, -13, 86],
+          [-3, 108, -4, 98, -3, 88],
+          [1, 108, 7, 100, 8, 88],
+          [1, 3, 5, 10, 5, 22],
+        ),
+        solid(roundedBox(-11, 107, 16, 9, 1.5)),
       ),
-      fold([4, 40, 5, 104], 3.2),
-      fold([-8, 52, -8, 106], 3),
-      creases(
-        [-7, 108, -13, 98, -13, 86],
-        [-3, 108, -4, 98, -3, 88],
-        [1, 108, 7, 100, 8, 88],
-        [1, 3, 5, 10, 5, 22],
-      ),
-      solid(roundedBox(-11, 107, 16, 9, 1.5)),
-    )),
+    ),
     panel(
       whole(
         'M0 4Q11 4 17 0Q30 4 41 10Q38 30 43 48C40 72 43 100 48 120Q30 133 0 133',
@@ -169,7 +203,11 @@ const camisole: Cutter = shape => {
     usual: 'black',
     marks: slimCut(
       top < 0 ? pair(cord('M24 30L21 1Q17 20 17 38', 'trim', 1.4)) : group(),
-      panel(whole(`M0 42Q12 38 24 28Q32 42 41 48C38 64 38 ${hem - 20} 42 ${hem - 3}Q22 ${hem + 2} 0 ${hem + 1}`)),
+      panel(
+        whole(
+          `M0 42Q12 38 24 28Q32 42 41 48C38 64 38 ${hem - 20} 42 ${hem - 3}Q22 ${hem + 2} 0 ${hem + 1}`,
+        ),
+      ),
       pair(gleam([19, 38, 17, 68], 10), fold([22, 64, 24, hem], 3.6)),
     ),
   };
@@ -182,7 +220,11 @@ export const FINER_TOPS = {
   'rugby-shirt': {
     ...polo,
     frame: [-76, -7, 152, 146],
-    marks: slimCut(sleeves([47, 11], 15, SLIM_SLEEVE), ...JERSEY_BODY, POLO_NECK),
+    marks: slimCut(
+      sleeves([47, 11], 15, SLIM_SLEEVE),
+      ...JERSEY_BODY,
+      POLO_NECK,
+    ),
   },
   'football-shirt': jersey,
   'sports-top': { ...jersey, usual: 'black' },

@@ -12,9 +12,19 @@ import { localValue, useLocalValue, useSave } from '../../../../hooks';
 import { useGarments, usePieces } from '../../../../shared/looks';
 import { TickTile } from '../TickTile';
 
-const REVIEWED = localValue('outfits.reviewedChildrens', z.array(z.string()), []);
+const REVIEWED = localValue(
+  'outfits.reviewedChildrens',
+  z.array(z.string()),
+  [],
+);
 
-function WhoseSheet({ itemIds, onClose }: { itemIds: string[]; onClose: () => void }): ReactElement {
+function WhoseSheet({
+  itemIds,
+  onClose,
+}: {
+  itemIds: string[];
+  onClose: () => void;
+}): ReactElement {
   const save = useSave();
 
   function tile(garment: Garment, width: number): ReactElement {
@@ -23,17 +33,30 @@ function WhoseSheet({ itemIds, onClose }: { itemIds: string[]; onClose: () => vo
     return (
       <TickTile
         {...{ garment, width, checked }}
-        onPress={() => save([update('items', garment.id, { clothing: { department } })])}
+        onPress={() =>
+          save([update('items', garment.id, { clothing: { department } })])
+        }
       />
     );
   }
 
   return (
-    <Sheet visible scroll={false} title="Are any of these yours?" closeLabel="Done" onClose={onClose}>
+    <Sheet
+      visible
+      scroll={false}
+      title="Are any of these yours?"
+      closeLabel="Done"
+      onClose={onClose}
+    >
       <Text variant="footnote" tone="secondary" align="center">
         Ticked pieces are suggested for you.
       </Text>
-      <TileGrid data={usePieces(itemIds)} narrowest={100} keyOf={({ id }) => id} renderTile={tile} />
+      <TileGrid
+        data={usePieces(itemIds)}
+        narrowest={100}
+        keyOf={({ id }) => id}
+        renderTile={tile}
+      />
     </Sheet>
   );
 }
@@ -41,7 +64,10 @@ function WhoseSheet({ itemIds, onClose }: { itemIds: string[]; onClose: () => vo
 /** A photo may pass for a child's piece, so each one is shown to the owner once. */
 export function ChildrensNotice(): ReactElement | null {
   const garments = useGarments();
-  const leftOut = useMemo(() => idsOf(leftOutAsChildrens(garments)), [garments]);
+  const leftOut = useMemo(
+    () => idsOf(leftOutAsChildrens(garments)),
+    [garments],
+  );
   const [reviewed, setReviewed] = useLocalValue(REVIEWED);
   const [asked, ask] = useState<string[] | null>(null);
   const fresh = leftOut.filter(id => !reviewed.includes(id));
