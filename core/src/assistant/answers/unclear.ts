@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit/array';
 
 import {
   capitalise,
+  fold,
   listWords,
   plainWords,
   sortByName,
@@ -77,9 +78,11 @@ export function notesMentioning(
   words: readonly string[],
   items: readonly Item[],
 ): { item: Item; sentence: string }[] {
-  if (words.length === 0) return [];
+  const forms = words.flatMap(formsOf);
   return items.flatMap(item =>
     notesOf(item)
+      // Splitting every note into words is slow, so most are ruled out first.
+      .filter(note => forms.some(form => fold(note).includes(form)))
       .filter(note => {
         const rest = words.filter(word => !holds(plainWords(note), word));
         return (

@@ -1,9 +1,28 @@
 import type { Day } from '../../basics/dates';
 import type { Item } from '../../schemas';
 
-import { estimateItem } from './estimate';
+import { estimateItem, type Estimates } from './estimate';
 import { roughly } from './figure';
 import type { Filing } from './subject';
+
+// An edit replaces its record, so an estimate holds for the day.
+const made = new WeakMap<
+  Item,
+  { category: Filing | undefined; today: Day; estimates: Estimates | null }
+>();
+
+function estimatesOf(
+  item: Item,
+  category: Filing | undefined,
+  today: Day,
+): Estimates | null {
+  const known = made.get(item);
+  if (known?.today === today && known.category === category)
+    return known.estimates;
+  const estimates = estimateItem(item, category, today);
+  made.set(item, { category, today, estimates });
+  return estimates;
+}
 
 // Each gives the item's recorded figure, or else an estimate that agrees with
 // `valueMinor`, its current value. Null means that there is nothing to go on.
@@ -16,7 +35,7 @@ export function replacementCost(
   today: Day,
 ): number | null {
   if (item.replacementCostMinor !== null) return item.replacementCostMinor;
-  const estimate = estimateItem(item, category, today)?.replacement;
+  const estimate = estimatesOf(item, category, today)?.replacement;
   return Math.max(estimate?.amountMinor ?? 0, valueMinor ?? 0) || null;
 }
 
@@ -28,7 +47,7 @@ export function resaleValue(
   today: Day,
 ): number | null {
   if (item.resaleValueMinor !== null) return item.resaleValueMinor;
-  const estimates = estimateItem(item, category, today);
+  const estimates = estimatesOf(item, category, today);
   if (!estimates) return null;
   const { resale, value } = estimates;
   const isOwners = valueMinor === item.estValueMinor && !item.estConfidence;
