@@ -148,6 +148,18 @@ table('remarks and follow-ups', [
     '2 black',
     'Black loafers, Black heels',
   ],
+  [
+    'how many appliances do i have and whats the newest',
+    '“Espresso machine” is the most recently',
+  ],
+  [
+    'top five not counting the ring > just electronics',
+    '10 items in Electronics',
+  ],
+  [
+    'what should i wear > it’s raining > what about for work',
+    'For work on a mild, wet day',
+  ],
   ['who has my tent > what else does he have', 'Sam', 'Step ladder, Tent'],
   ['where is my drill > What is it all worth?', '85 items'],
   ['when did I buy the sofa and how much was it', '$1,900'],

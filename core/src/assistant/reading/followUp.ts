@@ -212,7 +212,22 @@ function isElliptical(tags: Tag[]): boolean {
   )
     return true;
   if (tags.some(tag => tag.filter ?? tag.time)) return false;
-  if (has(tags, ...ORDER_CUES) && !has(tags, 'last')) return has(tags, 'one');
+  if (has(tags, ...ORDER_CUES) && !has(tags, 'last'))
+    return (
+      has(tags, 'one') ||
+      (opening !== undefined &&
+        !has(
+          tags,
+          'wear',
+          'use',
+          'buy',
+          'have',
+          'loss',
+          'lose',
+          'idle',
+          ...DIMENSION_CUES,
+        ))
+    );
   if (opening?.cue === 'who') return !has(tags, ...EVENT_CUES);
   if (opening?.cue === 'what')
     return (
@@ -299,7 +314,9 @@ export function followOn(
   // "What is it all worth?" after one thing is about the whole home.
   if (
     all.length <= 1 &&
-    (has(tags, 'all') || (!pronoun && (all.length === 0 || has(tags, 'total'))))
+    (has(tags, 'all') ||
+      (!pronoun &&
+        (all.length === 0 || has(tags, 'total', 'most', ...SUPERLATIVES))))
   )
     return tags;
   const isOne =

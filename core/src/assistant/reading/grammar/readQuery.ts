@@ -171,7 +171,12 @@ function unusedIn(
       (/^(since|before|after)$/.test(tag.lead) &&
         !tag.time &&
         !s.has('howLong')) ||
-      (tag.text === 'should' && s.has('spend')),
+      (tag.text === 'should' && s.has('spend')) ||
+      // "Which has more?" does not say of what.
+      (isCue(tag, 'more', 'less') &&
+        fields.length === 0 &&
+        filters.length < 2 &&
+        !groupBy),
   );
 }
 

@@ -229,7 +229,7 @@ const DRESSING = {
   gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
   outfits: 'outfits, looks, combos/combinations',
   goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/good/well/nice/ok/okay/best with, match/matches/matching,
-    go/work together, style/styling, pair it/them, clash/clashes`,
+    go/work together, can/could go with, style/styling, pair it/them, clash/clashes`,
 };
 
 const TALKING = {
