@@ -39,11 +39,10 @@ function questionOf(
   };
 }
 
-/** Says what importing a file's rows would do to these records. */
-export function compareImport(
-  { rows, ...reading }: ImportReading,
-  existing: ExistingRecords,
-  answers: Answers = {},
+function decide(
+  reading: Omit<ImportReading, 'rows'>,
+  pairs: Pair[],
+  answers: Answers,
 ): ImportPreview {
   const problems = [...reading.problems];
   const preview: ImportPreview = {
@@ -57,7 +56,7 @@ export function compareImport(
     problems.push({ sheet, row, name: stated.name, message });
   }
 
-  for (const pair of pairRows(rows, existing)) {
+  for (const pair of pairs) {
     const { row, held, earlier } = pair;
     if (row.id && earlier) {
       leaveOut(row, 'An earlier row has the same ID. Clear it to add a copy');
@@ -79,6 +78,15 @@ export function compareImport(
   return preview;
 }
 
+/** Finds a file's rows among these records once, and then gives the preview for any answers. */
+export function compareImport(
+  { rows, ...reading }: ImportReading,
+  existing: ExistingRecords,
+): (answers?: Answers) => ImportPreview {
+  const pairs = pairRows(rows, existing);
+  return (answers = {}) => decide(reading, pairs, answers);
+}
+
 /** Why an account cannot take what a preview would add, or null if it can. */
 export function whyTooMany(
   { items }: ImportPreview,
@@ -96,11 +104,11 @@ export function previewImport(
   existing: ExistingRecords & Household,
   choices: ImportChoices = {},
 ): ImportPreview {
-  const preview = compareImport(
+  const previewWith = compareImport(
     readImport(file, existing, choices),
     existing,
-    choices.matches,
   );
+  const preview = previewWith(choices.matches);
   const tooMany = whyTooMany(preview, existing);
   if (tooMany) throw new EditError('limit', tooMany);
   return preview;

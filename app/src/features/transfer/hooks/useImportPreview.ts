@@ -34,12 +34,17 @@ export function useImportPreview(sheet: ReadSheet | undefined): {
   const answers = byFile[path];
 
   // Saving changes the records edit by edit, so they are read and not watched.
-  const compared = useMemo(() => {
-    if (!sheet) return {};
+  const comparison = useMemo(() => {
     const existing = existingIn(account.records());
-    const preview = compareImport(sheet.reading, existing, answers);
-    return { preview, tooMany: whyTooMany(preview, existing) };
-  }, [account, sheet, answers]);
+    return (
+      sheet && { existing, previewWith: compareImport(sheet.reading, existing) }
+    );
+  }, [account, sheet]);
+  const compared = useMemo(() => {
+    if (!comparison) return {};
+    const preview = comparison.previewWith(answers);
+    return { preview, tooMany: whyTooMany(preview, comparison.existing) };
+  }, [comparison, answers]);
 
   return {
     ...compared,
