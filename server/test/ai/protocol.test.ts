@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
+import { startImaging } from '../../../imaging/test/startImaging';
 import { complete } from '../../src/ai/model/completion';
 import { editImage } from '../../src/ai/model/imageEdit';
 import { plainPicture } from '../support/fixtures';
@@ -128,8 +129,15 @@ test('a key that the model server repeats stays out of the log', async () => {
 
 describe('an image edit', async () => {
   const jpeg = await plainPicture().jpeg().toBuffer();
+  const imaging = startImaging();
+  afterAll(() => imaging.close());
   const edit = () =>
-    editImage(settings, { prompt: 'Redraw it', jpeg, size: '1024x1024' }, job);
+    editImage(
+      settings,
+      imaging,
+      { prompt: 'Redraw it', jpeg, size: '1024x1024' },
+      job,
+    );
   const gives = (image: object) => status(200, { data: [image] });
   const sendsPicture: Reply = response => response.end(jpeg);
 
@@ -147,7 +155,7 @@ describe('an image edit', async () => {
     model.reply(stalls);
     const request = { prompt: 'Redraw it', jpeg, size: '1024x1024' } as const;
     await expect(
-      editImage({ ...settings, timeoutMs: 750 }, request, job),
+      editImage({ ...settings, timeoutMs: 750 }, imaging, request, job),
     ).rejects.toMatchObject({ code: 'ai_timeout' });
     expect(model.requests).toHaveLength(1);
   });
