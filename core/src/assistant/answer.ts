@@ -20,7 +20,7 @@ import { joined, type Optional, quoted } from './wording';
 const MAX_LINKED = 50;
 const MAX_LINES = 20;
 
-export interface Answer {
+interface Answer {
   reply: Omit<ChatResponse, 'source'>;
   /** Every word was understood and answered, so no model could do better. */
   isExact: boolean;
