@@ -15,12 +15,14 @@ export async function readPiece(piece: PieceToDress): Promise<Piece> {
     trait: Trait,
   ): (typeof own)[Trait] | null =>
     own[trait] === usual[trait] ? null : own[trait];
+  // A drawing was cut as its kind is, so its outline need not be guessed at.
+  const drawn = piece.picture ? null : own;
   return {
     ...piece,
     kind,
     cloth: await readCloth(piece),
-    sleeves: piece.sleeves ?? null,
-    length: piece.length ?? implied('length'),
+    sleeves: piece.sleeves ?? drawn?.sleeves ?? null,
+    length: piece.length ?? drawn?.length ?? implied('length'),
     fit:
       piece.fit ?? implied('fit') ?? (own.fit === 'regular' ? null : own.fit),
     scale: piece.scale ?? 1,
