@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
+import { kindById } from '@almirah/core/catalogue';
 import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
-import { kindOfPiece } from '@almirah/core/wardrobe/fitting';
 
 import { moved, type Point, turned } from '../../maths/points';
 import {
@@ -93,7 +93,7 @@ async function unfold(
 export function pictureOf(piece: PieceToDress): Uint8Array {
   return (
     piece.picture ??
-    Buffer.from(drawGarment({ ...piece, kind: kindOfPiece(piece) }))
+    Buffer.from(drawGarment({ ...piece, kind: kindById(piece.kindId) }))
   );
 }
 
