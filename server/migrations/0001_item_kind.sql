@@ -1,1 +1,0 @@
-ALTER TABLE "items" ADD COLUMN "kind_id" text;

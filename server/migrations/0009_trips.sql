@@ -1,2 +1,0 @@
-ALTER TABLE "lists" ADD COLUMN "forecast" jsonb;--> statement-breakpoint
-ALTER TABLE "lists" ADD COLUMN "looks" jsonb DEFAULT '[]'::jsonb NOT NULL;
