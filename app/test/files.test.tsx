@@ -7,7 +7,6 @@ import { sharing } from '../src/native/sharing';
 jest.mock('@react-native-documents/viewer', () => ({
   viewDocument: jest.fn(async () => null),
 }));
-jest.mock('react-native-fs', () => jest.requireActual('./fileSystem'));
 jest.mock('react-native-share', () => ({ open: async () => {} }));
 
 beforeEach(() => RNFS.disk.clear());

@@ -5,7 +5,6 @@ import { VisionCamera } from 'react-native-vision-camera';
 import { files } from '../src/native/files';
 import { photoPicker } from '../src/native/photoPicker';
 
-jest.mock('react-native-fs', () => jest.requireActual('./fileSystem'));
 jest.mock('react-native-vision-camera', () => ({
   VisionCamera: { requestCameraPermission: jest.fn(async () => true) },
 }));

@@ -4,8 +4,6 @@ import RNFS from 'react-native-fs';
 import { files } from '../src/native/files';
 import { printer } from '../src/native/printer';
 
-jest.mock('react-native-fs', () => jest.requireActual('./fileSystem'));
-
 const { convert } = NativeModules.HtmlToPdf;
 const failure = code => Object.assign(new Error(code), { code });
 
