@@ -4,10 +4,13 @@ import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
-// The workspaces are TypeScript source, so they are bundled. The server's own
+// The workspaces are TypeScript source, so they are bundled. So are the large
+// packages of which little is used, which saves idle memory. The server's other
 // packages stay outside, as do those of imaging that load files of their own.
+const BUNDLED = /^@almirah\/|^(drizzle-orm|es-toolkit)$|zod$/;
 const external = [
-  ...Object.keys(dependencies).filter(name => !name.startsWith('@almirah/')),
+  ...Object.keys(dependencies).filter(name => !BUNDLED.test(name)),
+  '@fastify/*',
   ...['onnxruntime-node', 'sharp'],
 ];
 
@@ -16,6 +19,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     side: 'src/side.ts',
+    accounts: 'src/accounts.ts',
     worker: '@almirah/imaging/worker',
   },
   outdir: 'dist',

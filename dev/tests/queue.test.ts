@@ -306,5 +306,5 @@ it('watches its own server, and sends the token to no other', async () => {
     phone.account.api.get(`${other.url}/me`, noContent),
   ).rejects.toMatchObject({ status: 404 });
   expect(other.calls).toEqual([]);
-  expect(phone.device.watchedUrl).toBe(`${phone.link.url}/health`);
+  expect(phone.device.watchedUrl).toBe(`${phone.link.url}/health?media=false`);
 });

@@ -94,7 +94,11 @@ export async function createServer(options: ServerOptions): Promise<Api> {
   registerHealthRoute(api, context);
   registerSignInRoutes(api, context, {
     codes: new Codes(database, options.authSecret),
-    mailer: createMailer(options.smtpUrl, options.mailFrom),
+    mailer: createMailer(
+      options.smtpUrl,
+      options.mailFrom,
+      context.limits.mailTimeoutMs,
+    ),
     invited: options.signUp,
   });
   await api.register(signedIn =>

@@ -21,6 +21,10 @@ export const DEFAULT_LIMITS = {
   receipts: 1_000_000,
   /** Ten times what a phone keeps. */
   journalBytes: 40_000_000,
+  /** With less room than this, the media folder counts as full. */
+  freeBytes: 100e6,
+  /** Someone is waiting at the sign-in screen, so a silent server fails soon. */
+  mailTimeoutMs: 10_000,
   /** Bounded only where there is a side server to hand larger work to. */
   atOnce: UNBOUNDED,
 };

@@ -15,7 +15,11 @@ import { editOf, fileForm, request, signIn } from './support/client';
 import { createDatabase, query } from './support/database';
 import { filesOf, plainPicture } from './support/fixtures';
 import { startMailbox } from './support/mailbox';
-import { buildProduction, startProduction } from './support/production';
+import {
+  buildProduction,
+  runAccounts,
+  startProduction,
+} from './support/production';
 
 let database, mailbox, settings, server;
 
@@ -105,6 +109,28 @@ test('it runs its network, with the telemetry of ONNX Runtime off', async () => 
   expect(files.filter(file => file.includes('onnxruntime'))).toEqual([]);
 });
 
+test('the accounts command lists, unlocks and removes', async () => {
+  const email = 'ada@example.com';
+  const owner = await signIn(server.url, mailbox, email);
+  await owner.add('/items', { name: 'Lamp' });
+  await owner.upload(Buffer.from('%PDF-'.padEnd(1_200_000) + '%%EOF'));
+  const accounts = (...words) => runAccounts(settings, ...words);
+  expect(await accounts('list')).toContain(`\t1\t1.2\t${email}\n`);
+
+  await query(
+    database.url,
+    `update allowances set used = 99 where name like 'failures:%'`,
+  );
+  await expect(signIn(server.url, mailbox, email)).rejects.toThrow('429');
+  await accounts('unlock', 'Ada@Example.com');
+  await signIn(server.url, mailbox, email);
+
+  await expect(accounts('remove', email)).rejects.toThrow('Add --yes');
+  await accounts('remove', email, '--yes');
+  expect((await owner.get('/me')).body.error.code).toBe('account_deleted');
+  expect(await filesOf(settings.MEDIA_DIR, owner.user.id)).toEqual([]);
+});
+
 /** The id of the server's child process that runs this file. */
 const childRunning = file =>
   Number(execFileSync('pgrep', ['-P', server.pid, '-f', file]));
@@ -125,8 +151,8 @@ test('large work is done by another process, while everyone else is answered', a
 
   const side = childRunning('side.js');
   process.kill(side, 'SIGSTOP');
-  const months = ['2021-01-01', '2021-02-01'].map(today =>
-    editOf([{ op: 'recordMonth' }], { today }),
+  const months = [1, 2, 3, 4].map(month =>
+    editOf([{ op: 'recordMonth' }], { today: `2021-0${month}-01` }),
   );
   const large = [
     owner.delete(`/categories/${categoryId}`),
@@ -147,7 +173,7 @@ test('large work is done by another process, while everyone else is answered', a
   expect(answers.map(({ status }) => status)).toEqual([204, 200, 200, 200]);
   expect(answers[3].headers.get('content-type')).toBe('application/zip');
   const [{ id }] = await owner.rows('/items');
-  expect(await owner.rows(`/value-points?itemId=${id}`)).toHaveLength(2);
+  expect(await owner.rows(`/value-points?itemId=${id}`)).toHaveLength(4);
 
   // Node aborts when its heap is full.
   const room = create('rooms', { name: 'Loft' });

@@ -7,9 +7,10 @@ import { sharedServer } from './support/fixtures';
 import { startTestServer } from './support/testServer';
 
 const logs = [];
+const logger = { stream: { write: line => logs.push(line) } };
 const server = sharedServer({
   trustProxy: 'loopback',
-  logger: { stream: { write: line => logs.push(line) } },
+  logger,
 });
 
 async function serverWith(options) {
@@ -176,16 +177,24 @@ test('only invited addresses can sign up, and no answer tells who is who', async
   expect((await stranger.verify(elsewhere.code())).status).toBe(401);
 });
 
-test('when SMTP fails the answer says so, and the earlier code still works', async () => {
-  const { ask, verify } = visitor();
-  await ask();
-  server.mailbox.refusing = true;
-  const { status, body } = await ask();
-  server.mailbox.refusing = false;
+test.each([
+  ['refuses', 10_000, 'RCPT TO: 550'],
+  ['hangs', 300, 'ETIMEDOUT'],
+])(
+  'when SMTP %s the answer says so, the log names no one, and the earlier code works',
+  async (fault, mailTimeoutMs, reason) => {
+    const { email, ask, verify } = visitor();
+    await ask();
+    const failing = await serverWith({ logger, limits: { mailTimeoutMs } });
+    failing.mailbox.fault = fault;
+    const { status, body } = await visitor(email, failing).ask();
 
-  expect([status, body.error.code]).toEqual([503, 'mail_failed']);
-  expect((await verify()).status).toBe(200);
-});
+    expect([status, body.error.code]).toEqual([503, 'mail_failed']);
+    expect(logs.join()).toContain(reason);
+    expect(logs.join()).not.toContain(email);
+    expect((await verify()).status).toBe(200);
+  },
+);
 
 test('a session ends at sign-out or after 90 days unused, and use renews it', async () => {
   const phone = await server.signIn();

@@ -7,4 +7,4 @@ export {
   messageOf,
   ShowableError,
 } from './errors';
-export { parseServerAddress, serverName } from './serverAddress';
+export { healthUrl, parseServerAddress, serverName } from './serverAddress';

@@ -25,3 +25,8 @@ export function parseServerAddress(
 export function serverName(url: string): string {
   return url.replace(/^https?:\/\//, '');
 }
+
+/** Records still sync, and pictures can be deleted, while its disk is full. */
+export function healthUrl(serverUrl: string): string {
+  return `${serverUrl}/health?media=false`;
+}

@@ -1,7 +1,7 @@
 import type { Replica } from '@almirah/core/records';
 import { ACCOUNT_DELETED, type Change } from '@almirah/core/schemas';
 
-import { type Api, ApiError, createApi } from '../api';
+import { type Api, ApiError, createApi, healthUrl } from '../api';
 import type { Services } from '../services/types';
 import {
   type AccountStore,
@@ -113,7 +113,7 @@ export async function openAccount(
     now,
   });
 
-  const stopWatching = network.watch(`${serverUrl}/health`, reachable => {
+  const stopWatching = network.watch(healthUrl(serverUrl), reachable => {
     const wasOnline = selectOnline(store.getState());
     store.dispatch(statusChanged({ reachable }));
     if (reachable && !wasOnline) void engine.syncNow();

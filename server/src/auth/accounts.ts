@@ -1,10 +1,11 @@
-import { eq, like } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { newId, starterChanges } from '@almirah/core/records';
 
 import type { ServerContext } from '../context';
+import { Allowances } from '../db/allowances';
 import type { Queries } from '../db/database';
-import { allowances, erasures, users } from '../db/schema';
+import { erasures, users } from '../db/schema';
 import { lockName } from '../db/sql';
 import { applyDirectly, editOf } from '../records/directEdit';
 import { Workspace } from '../records/workspace';
@@ -68,9 +69,7 @@ export async function deleteAccount(
     await Workspace.lock(queries, ownerId, limits);
     await eraseSessions(queries, ownerId);
     await queries.delete(users).where(eq(users.id, ownerId));
-    await queries
-      .delete(allowances)
-      .where(like(allowances.name, `%${ownerId}%`));
+    await new Allowances(queries).forget(ownerId);
     await queries.insert(erasures).values({ ownerId }).onConflictDoNothing();
   });
   await media.erase(ownerId);

@@ -1,5 +1,3 @@
-import { createTransport } from 'nodemailer';
-
 export interface Letter {
   subject: string;
   text: string;
@@ -7,18 +5,27 @@ export interface Letter {
 
 export type Mailer = (to: string, letter: Letter) => Promise<void>;
 
-/** Someone is waiting at the sign-in screen, so a silent server fails soon. */
-const SMTP_TIMEOUT_MS = 10_000;
-
-export function createMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport({
+export function createMailer(
+  smtpUrl: string,
+  from: string,
+  timeoutMs: number,
+): Mailer {
+  const settings = {
     url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  };
   return async (to, letter) => {
-    await transport.sendMail({ from, to, ...letter });
+    // Most days nobody signs in, so it is not kept in memory until someone does.
+    const { createTransport } = await import('nodemailer');
+    await createTransport(settings)
+      .sendMail({ from, to, ...letter })
+      .catch(({ code, command, responseCode, message }) => {
+        // The mail server's own words quote the address, and this is logged.
+        const reason = responseCode ?? message.replace(/\S*@\S*/g, '…');
+        throw new Error(`${code} at ${command}: ${reason}`);
+      });
   };
 }
 

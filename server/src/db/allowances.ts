@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray, like, sql } from 'drizzle-orm';
 
 import type { Queries } from './database';
 import { allowances } from './schema';
@@ -49,6 +49,13 @@ export class Allowances {
       taken.push(name);
     }
     return true;
+  }
+
+  /** Ends every count that names an owner's id or an address's hash. */
+  async forget(subject: string): Promise<void> {
+    await this.queries
+      .delete(allowances)
+      .where(like(allowances.name, `%${subject}%`));
   }
 
   async giveBack(...names: string[]): Promise<void> {

@@ -8,7 +8,7 @@ import { HttpError } from './errors';
 
 export function registerHealthRoute(
   api: Api,
-  { database }: ServerContext,
+  { database, folder, limits }: ServerContext,
 ): void {
   api.get(
     '/health',
@@ -17,15 +17,24 @@ export function registerHealthRoute(
       logLevel: 'warn',
       schema: {
         tags: ['Server'],
-        summary: 'Whether the server and its database answer',
+        summary: 'Whether the database answers and pictures can be stored',
         security: [],
+        querystring: z.object({
+          media: z
+            .stringbool()
+            .default(true)
+            .describe('False asks only about the database'),
+        }),
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
-    async () => {
+    async ({ query }) => {
       await database.queries.execute(sql`select 1`).catch(() => {
         throw new HttpError(503, 'unavailable', 'The database does not answer');
       });
+      const fault = query.media && (await folder.fault(limits.freeBytes));
+      if (fault)
+        throw new HttpError(503, 'unavailable', `The media folder ${fault}`);
       return { status: 'ok' as const };
     },
   );

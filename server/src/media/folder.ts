@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import {
+  access,
+  constants,
   mkdir,
   readdir,
   readFile,
   rename,
   rm,
   stat,
+  statfs,
   writeFile,
 } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -26,7 +29,7 @@ export class MediaFolder {
     this.root = root;
   }
 
-  /** Each file is on the disk, whole, before it takes its name. */
+  /** All the files are on the disk, whole, before any takes its name. */
   async write(
     ownerId: string,
     key: string,
@@ -34,13 +37,33 @@ export class MediaFolder {
   ): Promise<void> {
     const folder = join(this.root, ownerId, key);
     await mkdir(folder, { recursive: true, mode: 0o700 });
-    await Promise.all(
-      files.map(async ([size, bytes]) => {
-        const partial = join(folder, `${randomUUID()}.partial`);
-        await writeFile(partial, bytes, { flush: true });
-        await rename(partial, join(folder, size));
-      }),
+    const attempt = randomUUID();
+    const partial = (size: PictureSize): string =>
+      join(folder, `${size}.${attempt}.partial`);
+    const writes = files.map(([size, bytes]) =>
+      writeFile(partial(size), bytes, { flush: true }),
     );
+    try {
+      await Promise.all(writes);
+      for (const [size] of files)
+        await rename(partial(size), join(folder, size));
+    } catch (error) {
+      await Promise.allSettled(writes);
+      await Promise.allSettled(files.map(([size]) => rm(partial(size))));
+      throw error;
+    }
+  }
+
+  /** Why nothing can be stored. It writes nothing, which would upset a backup. */
+  async fault(freeBytes: number): Promise<string | null> {
+    try {
+      await access(this.root, constants.W_OK);
+      const { bavail, bsize, files, ffree } = await statfs(this.root);
+      const lacksInodes = files > 0 && ffree <= PICTURE_SIZES.length;
+      return lacksInodes || bavail * bsize < freeBytes ? 'is full' : null;
+    } catch {
+      return 'cannot be written to';
+    }
   }
 
   /** Null when the file is missing, as it can be after a restore. */

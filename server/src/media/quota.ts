@@ -10,7 +10,7 @@ import { DAY_SECONDS, given, statement } from '../db/sql';
 import { HttpError, tooManyRequests } from '../http/errors';
 import { GIGABYTE, type Limits } from '../limits';
 
-const STORED_BYTES = sql`coalesce(sum(${media.byteCount})
+export const STORED_BYTES = sql`coalesce(sum(${media.byteCount})
   filter (where ${media.state} = 'stored' and ${media.standInSide} is distinct from 0), 0)`.mapWith(
   Number,
 );

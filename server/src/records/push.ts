@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
 
 import {
   dependsOn,
@@ -77,6 +78,8 @@ function orRefusal<T>(work: () => T): T | EditError {
 
 /** Each is a few bytes that write a point for every item. */
 const MAX_MONTHS_PER_PUSH = 24;
+/** As many of a full account's months as fit in memory together. */
+const MONTHS_AT_ONCE = 3;
 
 function receive(edits: PushRequest['edits']): Received[] {
   let months = 0;
@@ -195,7 +198,7 @@ function pushTogether(
   });
 }
 
-/** Applies a phone's queued edits. Only one month's points are in memory at a time. */
+/** Applies a phone's queued edits. Each round passes over those of the rounds before. */
 export async function push(
   context: ServerContext,
   sender: Sender,
@@ -207,7 +210,7 @@ export async function push(
       ? at
       : [],
   );
-  for (const next of months.slice(1))
+  for (const [next] of chunk(months, MONTHS_AT_ONCE).slice(1))
     await pushTogether(context, sender, request, received.slice(0, next));
   return pushTogether(context, sender, request, received);
 }

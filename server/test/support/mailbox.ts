@@ -17,8 +17,8 @@ export interface Mailbox {
   url: string;
   /** Oldest first. */
   messages: Mail[];
-  /** While true, every message is turned away. */
-  refusing: boolean;
+  /** While set, every recipient is turned away, or never answered. */
+  fault: 'refuses' | 'hangs' | null;
   /** The newest code sent to an address. It throws when there is none. */
   codeFor(email: string): string;
   close(): Promise<void>;
@@ -32,7 +32,6 @@ export async function startMailbox({
   const messages: Mail[] = [];
 
   async function keep(to: string, raw: Buffer): Promise<void> {
-    if (mailbox.refusing) throw new Error('The mailbox is unavailable');
     const { subject = '', text = '' } = await PostalMime.parse(raw);
     const code = /\b\d{6}\b/.exec(text)?.[0] ?? null;
     const mail = { to, subject, text, code, at: new Date().toISOString() };
@@ -44,6 +43,10 @@ export async function startMailbox({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      if (mailbox.fault === 'hangs') return;
+      done(mailbox.fault && new Error(`<${address}>: no such user`));
+    },
     onData(stream, { envelope }, done) {
       buffer(stream)
         .then(raw => keep(envelope.rcptTo[0]?.address ?? '', raw))
@@ -57,7 +60,7 @@ export async function startMailbox({
   const mailbox: Mailbox = {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     messages,
-    refusing: false,
+    fault: null,
     codeFor(email) {
       const to = email.trim().toLowerCase();
       const code = messages.filter(mail => mail.to === to).at(-1)?.code;

@@ -9,8 +9,33 @@ import { hasWeights, weights } from '../../../imaging/test/realInputs';
 
 const cwd = fileURLToPath(new URL('../..', import.meta.url));
 
+const USUAL_SETTINGS = {
+  AUTH_SECRET: 'a secret for one run of the built server',
+  MAIL_FROM: 'almirah@example.com',
+  PORT: '0',
+  SIGN_UP_ALLOW: '*',
+  // A folder that cannot be made keeps it from fetching anything.
+  MODELS_DIR: hasWeights ? weights.folder : '/dev/null/models',
+  // As `npm start` sets it.
+  MALLOC_ARENA_MAX: '2',
+};
+
 export async function buildProduction(): Promise<void> {
   await promisify(execFile)(process.execPath, ['build.mjs'], { cwd });
+}
+
+/** What the built accounts command prints. It rejects if that fails. */
+export async function runAccounts(
+  settings: Record<string, string>,
+  ...words: string[]
+): Promise<string> {
+  const env = { ...USUAL_SETTINGS, ...settings };
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ['dist/accounts.js', ...words],
+    { cwd, env },
+  );
+  return stdout;
 }
 
 interface ServerProcess {
@@ -24,17 +49,7 @@ interface ServerProcess {
 export async function startProduction(
   settings: Record<string, string>,
 ): Promise<ServerProcess> {
-  const env = {
-    AUTH_SECRET: 'a secret for one run of the built server',
-    MAIL_FROM: 'almirah@example.com',
-    PORT: '0',
-    SIGN_UP_ALLOW: '*',
-    // A folder that cannot be made keeps it from fetching anything.
-    MODELS_DIR: hasWeights ? weights.folder : '/dev/null/models',
-    // As `npm start` sets it.
-    MALLOC_ARENA_MAX: '2',
-    ...settings,
-  };
+  const env = { ...USUAL_SETTINGS, ...settings };
   const child = spawn(process.execPath, ['dist/main.js'], { cwd, env });
   const exited = once(child, 'exit');
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { parseServerAddress } from '../../../api';
+import { healthUrl, parseServerAddress } from '../../../api';
 import { useServices } from '../../../services';
 
 /** Belongs to no account, so it outlives sign-out. */
@@ -30,7 +30,7 @@ export function useServer(): Server {
 
   useEffect(() => {
     if (!url) return;
-    return network.watch(`${url}/health`, reachable =>
+    return network.watch(healthUrl(url), reachable =>
       setUnreachableUrl(reachable ? null : url),
     );
   }, [network, url]);
