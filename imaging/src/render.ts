@@ -12,6 +12,8 @@ import {
 } from './renditions';
 
 const MAX_MEGAPIXELS = 50;
+/** An interlaced PNG is held whole. This is the largest at 8 bits, with no alpha. */
+const MAX_INTERLACED_BYTES = MAX_MEGAPIXELS * 3e6;
 const QUALITY = 80;
 
 const FORMATS: string[] = ['jpeg', 'png', 'webp'] satisfies Format[];
@@ -24,9 +26,12 @@ function unsupported(what: string): ImagingError {
 /** The bytes of its pixels. Reads only the header, so that a refusal is quick. */
 async function decodedSize(bytes: Uint8Array): Promise<number> {
   if (bytes.length === 0) throw unsupported('This file is empty');
-  const { format, width, height, channels, depth } = await sharp(bytes, {
-    limitInputPixels: false,
-  })
+  const { format, width, height, channels, depth, isProgressive } = await sharp(
+    bytes,
+    {
+      limitInputPixels: false,
+    },
+  )
     .metadata()
     .catch(() => {
       throw unsupported('This file is not a picture, or it is damaged');
@@ -40,7 +45,13 @@ async function decodedSize(bytes: Uint8Array): Promise<number> {
     const message = `This picture is larger than ${MAX_MEGAPIXELS} megapixels`;
     throw new ImagingError('too_large', message);
   }
-  return width * height * channels * (depth === 'uchar' ? 1 : 2);
+  const size = width * height * channels * (depth === 'uchar' ? 1 : 2);
+  if (format === 'png' && isProgressive && size > MAX_INTERLACED_BYTES) {
+    const message =
+      'This interlaced PNG is too large. Save it without interlacing, or as a JPEG.';
+    throw new ImagingError('too_large', message);
+  }
+  return size;
 }
 
 function hasTransparency(pixels: Buffer): boolean {

@@ -24,8 +24,8 @@ const noise = () =>
 const halfOf = bytes => bytes.subarray(0, bytes.length / 2);
 
 /** A small PNG whose header claims this many pixels a side. */
-async function claimingToBe(side) {
-  const png = await plainPicture().png().toBuffer();
+async function claimingToBe(side, picture = plainPicture().png()) {
+  const png = await picture.toBuffer();
   png.writeUInt32BE(side, 16);
   png.writeUInt32BE(side, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
@@ -34,7 +34,7 @@ async function claimingToBe(side) {
 
 test('a photo is turned upright, stripped of metadata and served in three sizes', async () => {
   const owner = await server.signIn();
-  const photo = await plainPicture(2000, 1000)
+  const photo = await plainPicture(6000, 3000)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitude: '51/1 30/1 3230/100' } })
     .jpeg()
@@ -76,6 +76,9 @@ test('transparency is kept, and unusual colour spaces keep their colour', async 
 
 test('a broken, huge or mislabelled picture is refused with its cause', async () => {
   const owner = await server.signIn();
+  const interlaced = plainPicture()
+    .toColourspace('rgb16')
+    .png({ progressive: true });
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   for (const [bytes, status, cause] of [
     [Buffer.alloc(0), 415, 'empty'],
@@ -87,6 +90,7 @@ test('a broken, huge or mislabelled picture is refused with its cause', async ()
     [halfOf(await noise().png().toBuffer()), 422, 'cut short'],
     [await claimingToBe(7100), 413, '50 megapixels'],
     [await claimingToBe(100_000), 413, '50 megapixels'],
+    [await claimingToBe(5100, interlaced), 413, 'without interlacing'],
     [Buffer.alloc(21 * 1024 * 1024), 413, '20 MB'],
   ]) {
     const { status: given, body } = await owner.upload(bytes);
