@@ -18,6 +18,8 @@ function project(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
+    // Jest's resolver misreads this package's export pattern with two stars.
+    moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
     testMatch: ['<rootDir>/test/*.test.tsx'],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
