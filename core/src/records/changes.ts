@@ -55,28 +55,29 @@ export function setValue(
   {
     confidence = null,
     at,
-  }: { confidence?: Item['estConfidence']; at?: Day } = {},
-): Change[] {
+    id,
+  }: { confidence?: Item['estConfidence']; at?: Day; id?: string } = {},
+): [Update<'items'>, Create<'valuePoints'>] {
   const source = confidence ? 'ai' : 'manual';
+  const copy = { estValueMinor: valueMinor, estConfidence: confidence };
+  const point = { itemId, valueMinor, source, ...(at && { at }) } as const;
   return [
-    update('items', itemId, {
-      estValueMinor: valueMinor,
-      estConfidence: confidence,
-    }),
-    create('valuePoints', { itemId, valueMinor, source, ...(at && { at }) }),
-  ].map(change => ({ ...change, amountsIn: currency }));
+    update('items', itemId, copy, { amountsIn: currency }),
+    { ...create('valuePoints', point, id), amountsIn: currency },
+  ];
 }
 
 export function removeValues(
-  { id: itemId, estConfidence }: Item,
+  { id: itemId, currency, estConfidence }: Item,
   valuations: readonly Valuation[],
 ): Undoable {
   return {
     changes: valuations.map(({ id }) => remove('valuePoints', id, { itemId })),
     undo: [
-      ...valuations.map(({ at, valueMinor, source, updatedAt: createdAt }) =>
-        create('valuePoints', { itemId, at, valueMinor, source, createdAt }),
-      ),
+      ...valuations.map(({ at, valueMinor, source, updatedAt: createdAt }) => ({
+        ...create('valuePoints', { itemId, at, valueMinor, source, createdAt }),
+        amountsIn: currency,
+      })),
       ...(estConfidence ? [update('items', itemId, { estConfidence })] : []),
     ],
   };

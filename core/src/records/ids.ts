@@ -11,6 +11,7 @@ const USE = 0x1000_0000;
 const MONTH = 0x2000_0000;
 const WARRANTY = 0x3000_0000;
 const LOAN = 0x4000_0000;
+const FIRST_ESTIMATE = 0x5000_0000;
 
 function mix(hex: string, tag: number, oddMultiplier: number): string {
   const word = parseInt(hex, 16) ^ Math.imul(tag, oddMultiplier);
@@ -51,6 +52,11 @@ export function warrantyReminderId(itemId: string): string {
 
 export function loanReminderId(itemId: string): string {
   return derive(itemId, LOAN);
+}
+
+/** The point of an estimate that was accepted because the item had no value. */
+export function firstEstimateId(itemId: string): string {
+  return derive(itemId, FIRST_ESTIMATE);
 }
 
 /** The point that an edit of an item's value writes, on phone and server. */

@@ -15,7 +15,7 @@ export { Draft, type Write } from './draft';
 export { EditError } from './editError';
 export { fieldsSchema } from './editSchemas';
 export { EMPTY_HISTORY, marksOf } from './history';
-export { newId, warrantyReminderId } from './ids';
+export { firstEstimateId, newId, warrantyReminderId } from './ids';
 export { ReferenceIndex } from './referenceIndex';
 export { applyEdit, makeEdit, replayEdits } from './replica/edits';
 export { recoveryEdits } from './replica/recovery';

@@ -1,4 +1,9 @@
-import { remove, setValue, type Undoable } from '../../records';
+import {
+  firstEstimateId,
+  remove,
+  setValue,
+  type Undoable,
+} from '../../records';
 import { estimateItem, type Estimates } from '../../records/estimate';
 import { isOwned, type Item } from '../../schemas';
 import type { Home } from '../browse';
@@ -25,14 +30,14 @@ export function suggestValues(
   });
 }
 
+/** Each gives way to a value that the owner had typed on another phone. */
 export function acceptValues(suggestions: readonly SuggestedValue[]): Undoable {
   const edit: Undoable = { changes: [], undo: [] };
   for (const { item, amountMinor, confidence } of suggestions) {
-    for (const change of setValue(item, amountMinor, { confidence })) {
-      edit.changes.push(change);
-      if (change.op === 'create')
-        edit.undo.push(remove('valuePoints', change.id, { itemId: item.id }));
-    }
+    const id = firstEstimateId(item.id);
+    const [copy, point] = setValue(item, amountMinor, { confidence, id });
+    edit.changes.push({ ...copy, suggested: true }, point);
+    edit.undo.push(remove('valuePoints', id, { itemId: item.id }));
   }
   return edit;
 }

@@ -1,5 +1,5 @@
 import type { Day } from '../../basics/dates';
-import { toMinor } from '../../basics/money';
+import { toMajor, toMinor } from '../../basics/money';
 
 import economy from './economy.weights.json' with { type: 'json' };
 import { yearsBetween } from './subject';
@@ -27,6 +27,15 @@ export const RATES_ON = ratesOn;
 export function fromDollars(dollars: number, currency: string): number | null {
   const rate = perDollar[currency];
   return rate ? toMinor(dollars * rate, currency) : null;
+}
+
+export function exchanged(
+  minor: number,
+  from: string,
+  to: string,
+): number | null {
+  const rate = perDollar[from];
+  return rate ? fromDollars(toMajor(minor, from) / rate, to) : null;
 }
 
 /** A year's level is its average, so it holds at midsummer. */

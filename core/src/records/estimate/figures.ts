@@ -1,9 +1,17 @@
 import type { Day } from '../../basics/dates';
+import { MAX_AMOUNT_MINOR, rescale } from '../../basics/money';
 import type { Item } from '../../schemas';
 
+import { exchanged } from './economy';
 import { estimateItem, type Estimates } from './estimate';
 import { roughly } from './figure';
 import type { Filing } from './subject';
+
+/** A saved estimate in another currency. With no rate, it keeps its number. */
+export function estimateIn(minor: number, from: string, to: string): number {
+  const exact = exchanged(minor, from, to) ?? rescale(minor, from, to);
+  return Math.min(MAX_AMOUNT_MINOR, roughly(exact, to, 3));
+}
 
 // An edit replaces its record, so an estimate holds for the day.
 const made = new WeakMap<
@@ -34,9 +42,11 @@ export function replacementCost(
   valueMinor: number | null,
   today: Day,
 ): number | null {
-  if (item.replacementCostMinor !== null) return item.replacementCostMinor;
-  const estimate = estimatesOf(item, category, today)?.replacement;
-  return Math.max(estimate?.amountMinor ?? 0, valueMinor ?? 0) || null;
+  const { replacementCostMinor: recorded, replacementConfidence } = item;
+  if (recorded !== null && !replacementConfidence) return recorded;
+  const estimate =
+    recorded ?? estimatesOf(item, category, today)?.replacement.amountMinor;
+  return Math.max(estimate ?? 0, valueMinor ?? 0) || null;
 }
 
 /** A value given to this very thing says more than its kind's prices do. */

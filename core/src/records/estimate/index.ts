@@ -1,3 +1,3 @@
 export { estimateItem, type Estimates, estimateValue } from './estimate';
-export { replacementCost, resaleValue } from './figures';
+export { estimateIn, replacementCost, resaleValue } from './figures';
 export type { Particulars } from './subject';

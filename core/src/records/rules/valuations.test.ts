@@ -9,6 +9,7 @@ import {
   removeValues,
   setValue,
   update,
+  upgradeEdit,
 } from '..';
 import { currentAmount } from '../value';
 
@@ -27,6 +28,12 @@ function lamp(fields = {}) {
     value: (amount, more = {}) =>
       home.save(...setValue(home.item(id), amount, more)),
     current: () => currentAmount(home.item(id), valuations(), TODAY),
+    saveFromFirstRelease(...changes) {
+      const now = `${TODAY}T12:00:00.000Z`;
+      const edit = makeEdit(home.replica, changes, { now, today: TODAY });
+      const upgraded = upgradeEdit({ ...edit, version: undefined });
+      home.replica = applyEdit(home.replica, upgraded);
+    },
     clearing: update('items', id, { estValueMinor: null }),
   };
 }
@@ -102,13 +109,36 @@ test('the item repeats its latest valuation', () => {
 });
 
 test('a removal queued by 1.0.0, which also blanks the item’s copy, takes only its own point', () => {
-  const { home, id, value, valuations, current, clearing } = lamp({
-    estValueMinor: 333,
-  });
+  const {
+    home,
+    id,
+    value,
+    valuations,
+    current,
+    clearing,
+    saveFromFirstRelease,
+  } = lamp({ estValueMinor: 333 });
   value(900);
-  home.save(
+  saveFromFirstRelease(
     remove('valuePoints', valuations()[1].id, { itemId: id }),
     clearing,
   );
   expect([current(), home.item(id).estValueMinor]).toEqual([333, 333]);
+});
+
+test('a field cleared in 1.0.0, which had no Undo for it, removes no value', () => {
+  const { value, valuations, clearing, saveFromFirstRelease } = lamp({
+    estValueMinor: 333,
+  });
+  value(900);
+  saveFromFirstRelease(clearing);
+  expect(valuations()).toHaveLength(2);
+});
+
+test('a value that was removed as the currency changed comes back with its number', () => {
+  const { home, id, valuations, current } = lamp({ estValueMinor: 5000 });
+  const { changes, undo } = removeValues(home.item(id), valuations());
+  home.save(update('items', id, { currency: 'JPY' }), ...changes);
+  home.save(...undo);
+  expect(current()).toBe(50);
 });

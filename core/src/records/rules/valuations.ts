@@ -1,5 +1,5 @@
 import type { Fields, Item, ValuePoint } from '../../schemas';
-import { monthlyPointId, valueEditPointId } from '../ids';
+import { firstEstimateId, monthlyPointId, valueEditPointId } from '../ids';
 import {
   addRow,
   dropRow,
@@ -22,11 +22,6 @@ const valued = idsInEdit(
     change.entity === 'valuePoints' &&
     change.fields.source !== 'depreciation' &&
     change.fields.itemId,
-);
-
-const unvalued = idsInEdit(
-  change =>
-    change.op === 'delete' && change.entity === 'valuePoints' && change.itemId,
 );
 
 /** A point keeps no confidence, so an estimate that stands again has the least. */
@@ -54,14 +49,27 @@ function correctMonth(step: Step, item: Item, gone: ValuePoint[]): void {
   else saveRow(step, 'valuePoints', { ...point, valueMinor });
 }
 
+/** An estimate for want of a value goes once it turns out that the owner had given one. */
+function dropUncalledFor(step: Step, item: Item): void {
+  const points = step.draft.estimates(item.id);
+  if (points.length < 2) return;
+  const id = firstEstimateId(item.id);
+  const estimate = points.find(point => point.id === id);
+  if (!estimate) return;
+  const wasValued = points.some(
+    point => point.source === 'manual' && point.updatedAt < estimate.updatedAt,
+  );
+  if (!wasValued) return;
+  dropRow(step, 'valuePoints', estimate);
+  correctMonth(step, item, [estimate]);
+}
+
 function withValueCleared(step: Step, item: Item): Item {
   // Whoever cleared it cannot have meant a value that was given afterwards.
   const known = step.draft
     .estimates(item.id)
     .filter(point => point.updatedAt <= step.instant);
-  const gone = unvalued(step).has(item.id)
-    ? []
-    : clearedWithValue(item, known, step.today);
+  const gone = clearedWithValue(item, known, step.today);
   for (const point of gone) dropRow(step, 'valuePoints', point);
   const cleared = withLatestValue(step, item);
   correctMonth(step, cleared, gone);
@@ -85,7 +93,9 @@ export function withValueEdit(
     valueMinor: item.estValueMinor,
     source: item.estConfidence ? 'ai' : 'manual',
   });
-  return isNew ? item : withLatestValue(step, item);
+  if (isNew) return item;
+  dropUncalledFor(step, item);
+  return withLatestValue(step, item);
 }
 
 export const valuePointRules: Rules<'valuePoints'> = {
@@ -103,6 +113,7 @@ export const valuePointRules: Rules<'valuePoints'> = {
       const restored = { ...point, updatedAt: instant };
       saveRow({ ...step, instant }, 'valuePoints', restored);
     }
+    if (isNew) dropUncalledFor(step, held);
     const item = withLatestValue(step, held);
     if (item !== held) saveRow(step, 'items', item);
     if (!isNew) correctMonth(step, item, [point]);
