@@ -7,7 +7,7 @@ import {
   changeCurrency,
   type CurrencyChange,
 } from '@almirah/core/belongings/currency';
-import type { Change } from '@almirah/core/schemas';
+import { type Change, MAX_ITEMS } from '@almirah/core/schemas';
 
 import { SelectField, useAsk, useToast } from '../../../components';
 import { useAccount, useRows, useSave, useUser } from '../../../hooks';
@@ -16,6 +16,8 @@ import { CURRENCY_OPTIONS } from '../../../shared/items';
 
 /** Years of monthly values can take more changes to put back than one edit holds. */
 const CHANGES_AN_EDIT = 2000;
+/** The setting and every item change together. Estimates may follow in further edits. */
+const SETTING_AND_ITEMS = MAX_ITEMS + 1;
 
 function whatIsKept(
   { rounded }: CurrencyChange,
@@ -23,7 +25,8 @@ function whatIsKept(
   locale: string,
 ): string {
   const [example] = rounded;
-  if (!example) return `an item that changes to ${currency} keeps its numbers.`;
+  if (!example)
+    return `an item that changes to ${currency} keeps your numbers.`;
   const { item, amountMinor } = example;
   const was = formatMoney(amountMinor, item.currency, locale);
   const becomes = formatMoney(
@@ -31,7 +34,7 @@ function whatIsKept(
     currency,
     locale,
   );
-  return `numbers are kept, but those of ${plural(rounded.length, 'item')} would be rounded. For ${item.name}, ${was} becomes ${becomes}.`;
+  return `your numbers are kept, but those of ${plural(rounded.length, 'item')} would be rounded. For ${item.name}, ${was} becomes ${becomes}.`;
 }
 
 export function CurrencyField(): ReactElement {
@@ -43,9 +46,10 @@ export function CurrencyField(): ReactElement {
   const ask = useAsk();
   const toast = useToast();
 
-  async function takeBack(undo: Change[]): Promise<void> {
-    for (const changes of chunk(undo, CHANGES_AN_EDIT))
-      if (!(await save(changes))) return;
+  async function saveBy(size: number, all: Change[]): Promise<boolean> {
+    for (const changes of chunk(all, size))
+      if (!(await save(changes))) return false;
+    return true;
   }
 
   async function change(currency: string): Promise<void> {
@@ -58,15 +62,19 @@ export function CurrencyField(): ReactElement {
     const scope = affected.length
       ? await ask({
           title: `Change to ${currency}?`,
-          message: `You have ${plural(affected.length, 'item')} in ${current}, which totals would leave out. Nothing is converted: ${whatIsKept(ways.all, currency, locale)}`,
+          message: `You have ${plural(affected.length, 'item')} in ${current}, which totals would leave out. Only estimates are converted: ${whatIsKept(ways.all, currency, locale)}`,
           choices: [
             { value: 'new', label: 'Only for new items' },
             { value: 'all', label: 'For existing items too' },
           ],
         })
       : 'new';
-    if (!scope || !(await save(ways[scope].changes))) return;
-    toast(`Changed to ${currency}`, { undo: () => takeBack(ways[scope].undo) });
+    if (!scope) return;
+    const { changes, undo } = ways[scope];
+    if (!(await saveBy(SETTING_AND_ITEMS, changes))) return;
+    toast(`Changed to ${currency}`, {
+      undo: () => saveBy(CHANGES_AN_EDIT, undo),
+    });
   }
 
   return (
