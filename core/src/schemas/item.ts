@@ -89,7 +89,7 @@ export const itemSchema = z.object({
   statusBeforeArchive: z.enum(STATUSES).nullable(),
   /** The day it was sold, donated or archived. */
   disposedOn: day.nullable(),
-  /** Who has it, and when it is due back. Both are null unless it is lent. */
+  /** Who has it, and when it is due back. Both are null unless it `keepsLoan`. */
   lentTo: text(120).nullable(),
   lentUntil: day.nullable(),
   condition: startingAs('good', z.enum(CONDITIONS)),
@@ -164,4 +164,9 @@ export function withoutCutout(item: Item): Item {
 /** Sold, donated and archived items stay in history but leave every total. */
 export function isOwned({ status }: Pick<Item, 'status'>): boolean {
   return status !== 'sold' && status !== 'donated' && status !== 'archived';
+}
+
+/** Archiving does not end a loan, since restoring the item makes it lent again. */
+export function keepsLoan({ status }: Pick<Item, 'status'>): boolean {
+  return status === 'lent' || status === 'archived';
 }

@@ -25,7 +25,9 @@ export const STATUS_LOOKS: Record<Status, { icon: IconName; hue: Hue }> = {
 };
 
 export function statusWords({ status, lentTo }: Item): string {
-  return lentTo ? `Lent to ${lentTo}` : STATUS_LABELS[status];
+  return status === 'lent' && lentTo
+    ? `Lent to ${lentTo}`
+    : STATUS_LABELS[status];
 }
 
 export const STATUS_OPTIONS = STATUSES.map(value => ({

@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit/object';
+
 import type { Day } from '../../basics/dates';
 import { type Undoable, update } from '../../records';
 import type { Change, EntryFields, ItemList } from '../../schemas';
@@ -61,8 +63,9 @@ export function changeLines(
   };
 }
 
-function giveBack({ itemId, status }: Line): Change {
-  return update('items', itemId, { status });
+function giveBack({ itemId, status, item }: Line): Change {
+  const loan = item?.status === 'lent' && pick(item, ['lentTo', 'lentUntil']);
+  return update('items', itemId, { status, ...loan });
 }
 
 /**

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { homeOf, itemNamed, noonOn, TODAY } from '../../../test/belongings';
 import { bought } from '../../../test/evidence';
+import { memoryAccount } from '../../../test/memoryAccount';
 import { freezeItem } from '../../records';
 import type { Item, ItemList, ListEntry, ListType } from '../../schemas';
 
@@ -272,3 +273,28 @@ test.each(['moving', 'donation', 'report'] as const)(
     expect(page).toContain('&#60;img src=x onerror=alert(1)&#62;');
   },
 );
+
+test('donating a lent item ends its loan, and Undo brings the loan back', () => {
+  const home = memoryAccount();
+  const loan = { lentTo: 'Sam', lentUntil: '2027-02-01' };
+  const itemId = home.add('items', { name: 'Drill', ...loan });
+  home.add('lists', {
+    type: 'donation',
+    title: 'For Sam',
+    entries: [{ itemId }],
+  });
+  const source = {
+    ...home.replica.tables,
+    today: home.today,
+    marksOf: () => [],
+  };
+  const contents = contentsOf(home.rows('lists')[0], source);
+  const { changes, undo } = complete(contents, noonOn(home.today), home.today);
+
+  home.save(...changes);
+  expect(home.item(itemId)).toMatchObject({ status: 'donated', lentTo: null });
+  expect(home.rows('reminders')).toEqual([]);
+  home.save(...undo);
+  expect(home.item(itemId)).toMatchObject({ status: 'lent', ...loan });
+  expect(home.rows('reminders')).toHaveLength(1);
+});

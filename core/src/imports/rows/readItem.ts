@@ -2,6 +2,7 @@ import {
   isOwned,
   type Item,
   itemSchema,
+  keepsLoan,
   type SheetField,
   sheetItemSchema,
 } from '../../schemas';
@@ -199,7 +200,7 @@ function fitted(values: Values, entry: Entry): Values {
   }
   if (isOwned(values as Pick<Item, 'status'>))
     drop('disposedOn', 'is for something that has gone');
-  if (values.status !== 'lent') {
+  if (!keepsLoan(values as Pick<Item, 'status'>)) {
     drop('lentTo', 'is for something that is lent');
     drop('lentUntil', 'is for something that is lent');
   }

@@ -19,6 +19,8 @@ import { replacementCost } from '../estimate';
 import { clocksOf, saveRow, type Step } from '../step';
 import { currentValue, isEstimate } from '../value';
 
+import { followLoan, loanFields } from './loans';
+
 /** A list keeps, beyond its item's life, only the photos that it prints. */
 const PHOTOS_PRINTED: Record<ListType, number> = {
   moving: 0,
@@ -93,11 +95,13 @@ function donate(step: Step, itemId: string, on: Day): void {
   const { purchaseDate } = item;
   const donated: Item = {
     ...item,
+    ...loanFields({ status: 'donated' }),
     status: 'donated',
     statusBeforeArchive: null,
     disposedOn: purchaseDate && purchaseDate > on ? purchaseDate : on,
   };
   saveRow(step, 'items', donated, contest.clocks);
+  followLoan(step, donated, item);
 }
 
 /** The entries that a phone froze and sent, as it completed this list. */

@@ -29,6 +29,18 @@ it.each(['active', 'sold'])('ends the loan once the item is %s', status => {
   expect(reminder()).toBeUndefined();
 });
 
+it('gives an archived item back with its borrower, day and reminder', () => {
+  const { edit, drill, reminder } = lentDrill();
+  edit({ status: 'archived' });
+  edit({ status: drill().statusBeforeArchive });
+  expect(drill()).toMatchObject({
+    status: 'lent',
+    lentTo: 'Sam',
+    lentUntil: '2027-02-01',
+  });
+  expect(reminder().dueDate).toBe('2027-02-01');
+});
+
 it('reminds again for a longer loan, but not for a corrected name', () => {
   const { home, edit, reminder } = lentDrill();
   home.save(update('reminders', reminder().id, { state: 'done' }));

@@ -1,4 +1,4 @@
-import type { Fields, Item } from '../../schemas';
+import { type Fields, type Item, keepsLoan } from '../../schemas';
 import { loanReminderId } from '../ids';
 import { addRow, dropRow, recordFields, saveRow, type Step } from '../step';
 
@@ -8,8 +8,8 @@ export function withLentStatus(fields: Fields<'items'>): Fields<'items'> {
   return lends ? { status: 'lent', ...fields } : fields;
 }
 
-export function loanFields({ status }: Item): Partial<Item> {
-  return status === 'lent' ? {} : { lentTo: null, lentUntil: null };
+export function loanFields(item: Pick<Item, 'status'>): Partial<Item> {
+  return keepsLoan(item) ? {} : { lentTo: null, lentUntil: null };
 }
 
 function noteFor(item: Item | undefined): string {
