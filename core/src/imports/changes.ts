@@ -1,6 +1,13 @@
 import { pick } from 'es-toolkit/object';
 
-import { create, diff, remove, type Undoable, update } from '../records';
+import {
+  create,
+  diff,
+  remove,
+  setValue,
+  type Undoable,
+  update,
+} from '../records';
 import type { Change, Clothing, ImportedItem, Item, Update } from '../schemas';
 
 import { type ExistingRecords, finderOf } from './existing';
@@ -8,7 +15,6 @@ import { type ExistingRecords, finderOf } from './existing';
 /** The fields that the rules change along with another. */
 const FOLLOWERS: Partial<Record<keyof Item, (keyof Item)[]>> = {
   status: ['disposedOn', 'soldPriceMinor', 'lentTo', 'lentUntil'],
-  estValueMinor: ['estConfidence'],
   clothing: ['kindId'],
 };
 
@@ -24,6 +30,27 @@ function reversed({ fields }: Update<'items'>, item: Item): Change {
       item.clothing && { clothing: pick(item.clothing, labels) }),
   };
   return update('items', item.id, before, { amountsIn: item.currency });
+}
+
+/** A new value gets a point that Undo can name: giving the old one again would renew it. */
+function undoable(change: Update<'items'>, item: Item): Undoable {
+  const { estValueMinor, ...fields } = change.fields;
+  if (estValueMinor == null)
+    return { changes: [change], undo: [reversed(change, item)] };
+
+  const { estConfidence = null, currency = item.currency } = fields;
+  const rest = { ...change, fields: { ...fields, estConfidence } };
+  const [copy, point] = setValue({ id: item.id, currency }, estValueMinor, {
+    confidence: estConfidence,
+  });
+  return {
+    // In this order they make one point, even when an import divides them between edits.
+    changes: [rest, point, copy],
+    undo: [
+      remove('valuePoints', point.id, { itemId: item.id }),
+      reversed(rest, item),
+    ],
+  };
 }
 
 /** The changes that carry out a preview, each after what it refers to. */
@@ -65,8 +92,9 @@ export function importChanges(
     const item = items.get(id ?? '');
     const change = item && diff('items', item, fields);
     if (!change) continue;
-    changes.push(change);
-    undo.push(reversed(change, item));
+    const edit = undoable(change, item);
+    changes.push(...edit.changes);
+    undo.push(...edit.undo.reverse());
   }
   return { changes, undo: undo.reverse() };
 }
