@@ -73,12 +73,16 @@ function figuresOf(item: Item, evidence: Evidence): Row {
   const facts = adviceFacts(item, home, locale, {
     upkeepMinor: upkeepOf(jobs),
   });
+  const cost = ownershipCost(
+    isOwned(item) ? { ...item, resaleValueMinor: facts.resaleMinor } : item,
+    jobs,
+  );
   return {
     name: item.name,
     value: money(facts.valueMinor, item.currency),
     resale: money(facts.resaleMinor, item.currency),
     replacement: money(facts.replacementMinor, item.currency),
-    'cost to own': money(ownershipCost(item, jobs)?.totalMinor, item.currency),
+    'cost to own': money(cost?.totalMinor, item.currency),
     'life, years': item.lifeYears,
     'years left': facts.yearsLeft?.toFixed(1),
     uses: item.useCount,

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit/array';
 import { daysBetween, formatDay, spanText } from '../../basics/dates';
 import { listWords, plural } from '../../basics/text';
 import { isIdleIn } from '../../belongings/browse';
-import { daysUnused, ownershipCost } from '../../belongings/value';
+import { daysUnused } from '../../belongings/value';
 import {
   COLOUR_LABELS,
   PATTERN_LABELS,
@@ -26,6 +26,7 @@ import {
 
 import {
   AMOUNTS,
+  costToOwn,
   DAYS,
   maintenanceDuring,
   measure,
@@ -148,7 +149,7 @@ export const FACTS: Record<Field, Fact> = {
     sum => `would cost about ${sum} to replace`,
   ),
   ownership: amount('ownership', 'price', (_, item, context) => {
-    const cost = ownershipCost(item, context.maintenanceOf(item))!;
+    const cost = costToOwn(item, context)!;
     const say = (minor: number): string =>
       exactly(context, minor, item.currency);
     return joined(

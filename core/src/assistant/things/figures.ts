@@ -6,10 +6,16 @@ import {
   bookWorking,
   daysUnused,
   lastUseDay,
+  type OwnershipCost,
   ownershipCost,
   upkeepOf,
 } from '../../belongings/value';
-import { CONDITIONS, type Item, type MaintenanceEntry } from '../../schemas';
+import {
+  CONDITIONS,
+  isOwned,
+  type Item,
+  type MaintenanceEntry,
+} from '../../schemas';
 import { costPerWear } from '../../wardrobe/closet';
 import type { Context } from '../evidence';
 import type { DayField, Field, Figure, MoneyField, Period } from '../query';
@@ -43,6 +49,15 @@ function estimated(figure: typeof resaleValue): Measure {
     );
 }
 
+/** As on the item's page, it counts an estimated resale value while the item is owned. */
+export const costToOwn: Measure<OwnershipCost> = (item, context) =>
+  ownershipCost(
+    isOwned(item)
+      ? { ...item, resaleValueMinor: estimated(resaleValue)(item, context) }
+      : item,
+    context.maintenanceOf(item),
+  );
+
 /** The screens' own figures, in the item's currency. */
 export const AMOUNTS: Record<MoneyField, Measure> = {
   value: (item, { home }) => valueIn(home, item),
@@ -61,8 +76,7 @@ export const AMOUNTS: Record<MoneyField, Measure> = {
     const entries = maintenanceDuring(item, context);
     return entries.length > 0 ? upkeepOf(entries) : null;
   },
-  ownership: (item, { maintenanceOf }) =>
-    ownershipCost(item, maintenanceOf(item))?.totalMinor ?? null,
+  ownership: (item, context) => costToOwn(item, context)?.totalMinor ?? null,
   perUse: costPerWear,
 };
 
