@@ -69,15 +69,6 @@ export function filingOf(step: Step, fields: Given): Partial<Item> {
   };
 }
 
-/** A suggested kind or category brings its life, as it would on a new item. */
-export function suggestedWear(step: Step, id: string, fields: Given): Given {
-  const isOwnersChoice = step.draft.clocks('items', id)?.categoryId;
-  if (isOwnersChoice || !(fields.categoryId ?? fields.kindId)) return {};
-  const item = { ...step.draft.get('items', id), ...fields };
-  const category = givenCategory(step, item);
-  return category ? usualWear(kindById(item.kindId), category) : {};
-}
-
 /** The labels that were read from a name follow it when it says otherwise. */
 function renamedLabels(
   clothing: Clothing,

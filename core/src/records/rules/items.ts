@@ -6,13 +6,7 @@ import type { Step } from '../step';
 
 import { withOwnCutout } from './cutouts';
 import { checkParting } from './dates';
-import {
-  checkKind,
-  filingOf,
-  inStep,
-  suggestedWear,
-  withNamedLabels,
-} from './itemKinds';
+import { checkKind, filingOf, inStep, withNamedLabels } from './itemKinds';
 import { followLoan, loanFields, withLentStatus } from './loans';
 import { checkPapers } from './papers';
 import type { Rules } from './types';
@@ -64,15 +58,12 @@ function clothingOf(
 export const itemRules: Rules<'items'> = {
   prepare(step, change) {
     if (step.mode === 'recovered') return change;
-    const { id } = change;
     const fields = withLentStatus(change.fields);
     checkKind(fields);
     if (change.op === 'create') {
       return { ...change, fields: withNamedLabels(step, fields) };
     }
-    return change.suggested
-      ? { ...change, fields: { ...suggestedWear(step, id, fields), ...fields } }
-      : { ...change, fields };
+    return { ...change, fields };
   },
 
   defaults: (step, fields) => ({
