@@ -1,12 +1,19 @@
 import { totalIn } from '../basics/money';
 import { listWords, plural } from '../basics/text';
-import type { ChatResponse, Item, ItemNote, NextStep } from '../schemas';
+import { estimatedPart } from '../belongings/value';
+import {
+  type ChatResponse,
+  isOwned,
+  type Item,
+  type ItemNote,
+  type NextStep,
+} from '../schemas';
 
 import type { Context } from './evidence';
 import type { MoneyField, Query } from './query';
 import { describe } from './things/describe';
 import { AMOUNTS } from './things/figures';
-import type { Optional } from './wording';
+import { exactly, joined, type Optional } from './wording';
 
 /** A query, with the things that it is about. */
 export interface Question extends Context {
@@ -101,4 +108,21 @@ export function leftOut(
     unvalued > 0 && `${plural(unvalued, 'item')} with no figure`,
   ].filter(part => part !== false);
   return parts.length > 0 && `The sum leaves out ${listWords(parts)}.`;
+}
+
+/** What a screen says under the same total: what it leaves out, and how much is estimated. */
+export function smallPrint(
+  context: Context,
+  items: readonly Item[],
+  field: MoneyField,
+): string {
+  const { value, currency } = context.home;
+  const amount = amountOf(context, field);
+  const owned = items.filter(isOwned);
+  const part = field === 'value' ? estimatedPart(owned, value, currency) : 0;
+  return joined([
+    leftOut(context, items, amount),
+    part > 0 &&
+      `${part === sumOf(context, owned, amount) ? 'All' : exactly(context, part)} of the value is estimated.`,
+  ]);
 }

@@ -194,9 +194,15 @@ export function investigate(
   const question = questionFor(query, context);
   if (unread.length === 0) return answer(question);
 
+  const named = query.filters.flatMap(it =>
+    isMissing(it, context) ? typedName(it).split(' ') : [],
+  );
   const [note] = question.isParticular
     ? unread.flatMap(word => notesMentioning([word], question.items))
-    : [];
+    : notesMentioning(
+        [...unread, ...named],
+        named.length > 0 ? context.everything : [],
+      );
   if (note) return { sentences: [note.sentence], items: [note.item] };
   if (query.topic in SMALL_TALK) return answer(question);
   if (isUnclear) return unclear(question, unread);

@@ -205,5 +205,7 @@ export interface Query {
   /** How often "something else" has been asked. */
   shuffles?: number;
   saving?: Saving;
+  /** A repair's quote, or what a sale should raise, in minor units. */
+  sum?: number;
   isBroken?: boolean;
 }

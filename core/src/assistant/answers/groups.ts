@@ -12,8 +12,8 @@ import {
   dearestFirst,
   described,
   type Finding,
-  leftOut,
   type Question,
+  smallPrint,
   sumOf,
 } from '../finding';
 import type { Dimension, Field, Filter, MoneyField } from '../query';
@@ -114,7 +114,7 @@ function weighed(
           `By ${WEIGHTS[weight] ?? weight}, they come to ${say(all)}.`,
       tally === 'average' &&
         `The average over ${count} is ${say(Math.round(all / count))}.`,
-      weight === money && leftOut(question, question.items, amount),
+      weight !== 'uses' && smallPrint(question, question.items, money),
     ],
     lines: ranking
       .slice(0, limit && limit > 1 ? limit : undefined)

@@ -9,6 +9,7 @@ import {
   highestFirst,
   leftOut,
   type Question,
+  smallPrint,
   sumOf,
 } from '../finding';
 import { roughly } from '../wording';
@@ -50,8 +51,9 @@ export function insurance(question: Question): Finding {
   return {
     sentences: [
       `Buying everything${within} again would cost about ${roughly(question, newForOld)}, so look for at least that much cover.`,
-      `Today it is worth ${roughly(question, sumOf(question, ranked, value))}.`,
       leftOut(question, question.items, price),
+      `Today it is worth ${roughly(question, sumOf(question, ranked, value))}.`,
+      smallPrint(question, question.items, 'value'),
       unproven.length > 0
         ? `Fill the gaps in ${plural(unproven.length, 'valuable item')} to make a claim easier.`
         : 'Your valuable items all have the proof that a claim would need.',

@@ -13,7 +13,7 @@ import {
   type Question,
   sumOf,
 } from '../finding';
-import { quoted, roughly } from '../wording';
+import { exactly, type Optional, quoted, roughly } from '../wording';
 
 import { noteShowing } from './notes';
 
@@ -38,14 +38,29 @@ export function resaleOf({ factsOf }: Question): AmountOf {
   return item => factsOf(item).resaleMinor ?? factsOf(item).valueMinor;
 }
 
+/** How what a sale would raise stands to the sum that was named. */
+export function againstSum(question: Question, raised: number): Optional {
+  const { sum } = question.query;
+  if (!sum || sum === raised) return null;
+  return raised < sum
+    ? `That is ${roughly(question, sum - raised)} short of ${exactly(question, sum)}.`
+    : `That is ${roughly(question, raised - sum)} more than ${exactly(question, sum)}.`;
+}
+
 export function sell(question: Question): Finding {
   const { factsOf, query } = question;
   const fetches = resaleOf(question);
-  const items = dearestFirst(
+  const items: Item[] = [];
+  let raised = 0;
+  for (const item of dearestFirst(
     question,
     idleAdvisedTo('sell', question),
     fetches,
-  ).slice(0, query.limit);
+  ).slice(0, query.limit)) {
+    if (query.sum && raised >= query.sum) break;
+    items.push(item);
+    raised += sumOf(question, [item], fetches);
+  }
   if (items.length === 0) {
     const listed = question.items.filter(item => item.status === 'for_sale');
     const none = `Nothing idle${among(question)} is worth the trouble of selling just now.`;
@@ -59,7 +74,8 @@ export function sell(question: Question): Finding {
   const [fastest] = dearestFirst(question, items.filter(lossOf), lossOf);
   return {
     sentences: [
-      `${plural(items.length, 'idle item')}${among(question)} could resell for about ${roughly(question, sumOf(question, items, fetches))}.`,
+      `${plural(items.length, 'idle item')}${among(question)} could resell for about ${roughly(question, raised)}.`,
+      againstSum(question, raised),
       leftOut(question, items, fetches),
       items.length > 1 &&
         fastest &&

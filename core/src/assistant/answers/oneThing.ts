@@ -1,6 +1,7 @@
 import {
   type AdviceFacts,
   adviseOn,
+  REPAIR_LIMIT,
   tipsFor,
   type Topic as TipTopic,
 } from '../../belongings/advice';
@@ -8,8 +9,10 @@ import { isOwned, type Item, type NextStep } from '../../schemas';
 import type { Finding, Question } from '../finding';
 import type { Field, Topic } from '../query';
 import { ageOf, FACTS } from '../things/facts';
-import { joined, type Optional, quoted } from '../wording';
+import { STATES } from '../things/states';
+import { exactly, joined, type Optional, quoted } from '../wording';
 
+import { againstSum } from './letGo';
 import { factsAbout } from './things';
 
 type Adviser = (facts: AdviceFacts, question: Question) => Optional[];
@@ -27,6 +30,14 @@ const also = (field: Field, item: Item, question: Question): string =>
 
 const parting: Adviser = (facts, question) => {
   const { verdict } = adviseOn(facts);
+  const { item, resaleMinor } = facts;
+  if (question.query.sum && resaleMinor !== null)
+    return [
+      verdictOn(facts),
+      also('resale', item, question),
+      item.currency === question.home.currency &&
+        againstSum(question, resaleMinor),
+    ];
   return [
     verdictOn(facts),
     verdict === 'keep' &&
@@ -37,19 +48,49 @@ const parting: Adviser = (facts, question) => {
   ];
 };
 
+/** A quote settles what the item's own advice leaves to the price of the repair. */
+function onQuote(
+  { item, replacementMinor, valueMinor, money }: AdviceFacts,
+  question: Question,
+): Optional {
+  const { sum } = question.query;
+  const isCovered = STATES.covered[2](item, question);
+  if (
+    !sum ||
+    !replacementMinor ||
+    isCovered ||
+    item.currency !== question.home.currency
+  )
+    return null;
+  const limit = Math.round(replacementMinor * REPAIR_LIMIT);
+  const [verb, side] =
+    sum < limit ? ['Repair', 'under'] : ['Replace', 'not under'];
+  return joined([
+    `${quoted(item.name)}: ${verb} it. At ${exactly(question, sum)}, the repair is ${side} the ${money(limit)} at which buying new is better.`,
+    sum < limit &&
+      valueMinor !== null &&
+      sum > valueMinor &&
+      `It is more than the ${money(valueMinor)} that it is worth, though.`,
+  ]);
+}
+
 /** The item's own advice, were it in poor condition: the record may not know yet. */
 const mending: Adviser = (facts, question) => {
   const { item, upkeepMinor, replacementMinor } = facts;
   const age = ageOf(item, question);
-  const { headline, reason } = adviseOn({
+  const { verdict, headline, reason } = adviseOn({
     ...facts,
     idle: false,
     item: { ...item, status: 'active', condition: 'poor' },
   });
+  const why = reason.replace(
+    'In poor condition',
+    item.condition === 'poor' ? '$&' : 'It is faulty',
+  );
   const isKnown = question.query.isBroken || item.condition === 'poor';
   return [
-    `${quoted(item.name)}${isKnown ? '' : ', if it needs a repair'}: ${headline}.`,
-    `${reason.replace('In poor condition', item.condition === 'poor' ? '$&' : 'It is faulty')}.`,
+    (verdict === 'repair' && onQuote(facts, question)) ||
+      `${quoted(item.name)}${isKnown ? '' : ', if it needs a repair'}: ${headline}. ${why}.`,
     age && `It is ${age} old, and ${FACTS.life(item, question)}.`,
     also('warranty', item, question),
     upkeepMinor > 0 && also('upkeep', item, question),

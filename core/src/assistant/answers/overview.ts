@@ -7,6 +7,7 @@ import {
   described,
   type Finding,
   type Question,
+  smallPrint,
   sumOf,
 } from '../finding';
 import { passing } from '../things/select';
@@ -51,6 +52,7 @@ export function trend(question: Question): Finding {
     return {
       sentences: [
         `By book value, expect ${exactly(question, worthOn)} for ${things} on ${formatDay(day)}, against ${now} today.`,
+        smallPrint(question, items, 'value'),
       ],
       about: items,
     };
@@ -72,6 +74,7 @@ export function trend(question: Question): Finding {
     sentences: [
       `The value of ${things} is ${now} today. On ${formatDay(day)} it was ${exactly(question, then)}.`,
       `From ${formatDay(start)} to ${formatDay(end)}, depreciation took off ${exactly(question, worn)}.`,
+      smallPrint(question, items, 'value'),
     ],
     about: items,
   };

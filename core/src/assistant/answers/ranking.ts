@@ -6,6 +6,7 @@ import {
   type Finding,
   highestFirst,
   type Question,
+  smallPrint,
   sumOf,
 } from '../finding';
 import type { Field, Figure } from '../query';
@@ -156,8 +157,10 @@ export function ranked(question: Question, shown: readonly Field[]): Finding {
       `${named.length > 1 ? quoted(first.item.name) : 'It'} ${FACTS[figure](first.item, question)}.`,
       isSummed &&
         `The ${items.length} listed come to ${sum}${sum === total ? '' : `, out of ${total}`}.`,
-      !!foreign &&
-        `That leaves out ${plural(foreign, 'item')} in another currency.`,
+      isSummed
+        ? smallPrint(question, question.items, figure)
+        : !!foreign &&
+          `That leaves out ${plural(foreign, 'item')} in another currency.`,
     ],
     items,
     noteOf: noteShowing([...new Set([figure, ...shown])], question),

@@ -5,8 +5,8 @@ import {
   amountOf,
   described,
   type Finding,
-  leftOut,
   type Question,
+  smallPrint,
   sumOf,
 } from '../finding';
 import type { Dimension, Field, Filter, Query } from '../query';
@@ -125,7 +125,7 @@ function particulars(question: Question): Finding {
       ),
       amount &&
         `Together that is ${exactly(question, sumOf(question, counted, amount))}.`,
-      amount && leftOut(question, counted, amount),
+      amount && smallPrint(question, counted, money),
     ],
     items,
     noteOf: noteShowing(fields.filter(isMoney).slice(0, 1), question),

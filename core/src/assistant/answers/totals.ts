@@ -8,8 +8,8 @@ import {
   described,
   type Finding,
   highestFirst,
-  leftOut,
   type Question,
+  smallPrint,
   sumOf,
 } from '../finding';
 import type { Field, MoneyField } from '../query';
@@ -109,7 +109,7 @@ function summed(question: Question, field: MoneyField): Optional[] {
     query.tally === 'average' &&
       `The average is ${exactly(question, Math.round(sum / counted.length))}.`,
     query.tally === 'share' && share(question, field),
-    leftOut(question, items, amount),
+    smallPrint(question, items, field),
     field === 'paid' && goneToo(question),
   ];
 }

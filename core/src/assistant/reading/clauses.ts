@@ -144,7 +144,9 @@ function borrowed(question: Clause, background: Clause): Tag[] {
     known.some(tag => isNoun(tag) && /^(a|an|new)$/.test(tag.before));
   return known.filter(
     tag =>
-      tag.cue === 'broken' ||
+      isCue(tag, 'broken', 'quote') ||
+      (tag.number !== undefined &&
+        has(question, 'repair', 'replace', 'newOne', 'sell')) ||
       (has(question, 'wear', 'outfit', 'outfits', 'goesWith') &&
         (dressingBook().has(tag.text) ||
           tag.time ||

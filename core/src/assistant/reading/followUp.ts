@@ -161,10 +161,15 @@ function pronounIn(tags: Tag[]): Tag | undefined {
       /^(that|this|those|these)$/.test(text) &&
       (tags[at + 1]?.term ||
         after === 'i' ||
-        isCue(tags[at - 1], 'things', 'thing', 'all'));
+        (isCue(tags[at - 1], 'things', 'thing', 'all') &&
+          (before !== 'all' || tags.some(it => it.filter))));
+    // "Which room has most in it?" supplies its own "it".
+    const isBound =
+      /^(in|inside)$/.test(before) &&
+      has(tags.slice(0, at), 'room', 'box', 'category');
     const isWeather =
       text === 'it' && isDressing(tags) && /^(is|will)$/.test(after);
-    if (isRelative || isWeather) return false;
+    if (isRelative || isBound || isWeather) return false;
     if (before === 'of') return true;
     if (hasNoun)
       return (
@@ -275,7 +280,14 @@ export function followOn(
   );
   const isWeather =
     tags.some(({ text }) => dressingBook().has(text)) && subjects.length === 0;
-  const pronoun = isWeather ? undefined : pronounIn(tags);
+  // In "what if it is 600?" only the number is new.
+  const isNumber =
+    continues &&
+    tags.every(
+      tag => isFiller(tag) || tag.number || isCue(tag, 'whatAbout', 'and'),
+    ) &&
+    tags.some(tag => tag.number);
+  const pronoun = isWeather || isNumber ? undefined : pronounIn(tags);
   const isFragment =
     (!isWhole ||
       (isWeather && !tags.some(isNoun) && !has(tags, 'what', 'things'))) &&

@@ -109,6 +109,13 @@ function countsUses(filter: Filter): boolean {
   return 'field' in filter && filter.field === 'uses';
 }
 
+/** What was bought last week has not gone unused for a year. */
+function wasThereFor(filter: Filter, { purchaseDate }: Item): boolean {
+  if (filter.by !== 'date' || !countsUses(filter) || !purchaseDate) return true;
+  const { from, to, when } = filter.period;
+  return purchaseDate <= (when.startsWith('since') ? from : to);
+}
+
 /** What passes, whether or not it is still owned. */
 export function passing(filters: readonly Filter[], context: Context): Item[] {
   const barred = filters.filter(filter => filter.isNegated);
@@ -119,7 +126,7 @@ export function passing(filters: readonly Filter[], context: Context): Item[] {
     }),
     ...barred.map((filter): Test => {
       const test = testOf(filter, context);
-      return item => !test(item);
+      return item => !test(item) && wasThereFor(filter, item);
     }),
   ];
   if (filters.some(countsUses)) tests.push(item => isUseLogged(item, context));

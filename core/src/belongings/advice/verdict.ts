@@ -15,7 +15,7 @@ interface Advice {
 }
 
 /** The repairer's rule of thumb: mend it for under half the price of new. */
-const REPAIR_LIMIT = 0.5;
+export const REPAIR_LIMIT = 0.5;
 
 /**
  * In a large home nearly everything is low value, a good camera included.

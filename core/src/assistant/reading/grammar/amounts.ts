@@ -13,6 +13,8 @@ import { isCue, type Sentence } from './sentence';
 type Bound = 'over' | 'under' | 'at least' | 'at most' | 'around' | 'exactly';
 
 const AROUND = 0.15;
+/** Nobody knows these to the cent, so "worth $500" is about that. */
+const WORKED_OUT: Figure[] = ['value', 'resale', 'replacement'];
 
 /** Amounts are whole, so one more is the least that is over. */
 const RANGES: Record<Bound, (amount: number) => [number, number]> = {
@@ -80,8 +82,10 @@ export function readAmounts(s: Sentence, context: Context): Filter[] {
       range = { least, most, text: `${say(least)} to ${say(most)}` };
       s.take(upper);
     } else {
-      const bound = takeBound(s, tag);
-      if (!bound) continue;
+      const said = takeBound(s, tag);
+      if (!said) continue;
+      const bound =
+        said === 'exactly' && WORKED_OUT.includes(field) ? 'around' : said;
       const [least, most] = RANGES[bound](amountOf(tag));
       range = { least, most, text: `${bound} ${say(amountOf(tag))}` };
     }
@@ -96,6 +100,24 @@ export function readAmounts(s: Sentence, context: Context): Filter[] {
     });
   }
   return filters;
+}
+
+/** A sum that is no limit and no count: "the quote is 300", "to raise $800". */
+export function takeSum(s: Sentence, { home }: Context): number | undefined {
+  if (s.has('over', 'under', 'than', 'atMost', 'between')) return undefined;
+  const tag = s.left().find(it => {
+    if (!it.number) return false;
+    const next = s.after(it).find(({ before }) => before === it.text);
+    const isCount =
+      next?.term ||
+      isCue(next, 'things', 'one', 'often') ||
+      /^(top|best|first|which|what)$/.test(it.before);
+    return isSum(it) || !isCount;
+  });
+  const minor = tag && toMinor(tag.number!, home.currency);
+  if (!minor || minor > MAX_AMOUNT_MINOR) return undefined;
+  s.take(tag);
+  return minor;
 }
 
 /** "I have 200 and save 50 a week. How long until 900?" */

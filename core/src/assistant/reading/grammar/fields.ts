@@ -121,8 +121,9 @@ const OTHERS: Rule<Field>[] = [
   [
     'life',
     s =>
-      s.has('howLong') &&
-      s.says('last', 'left') &&
+      (s.has('howLong', 'year') || (s.says('will') && s.has('last'))) &&
+      s.says('last', 'left', 'remaining') &&
+      !s.isPast &&
       !s.has('warranty', 'covered', 'wear', 'use'),
   ],
 ];

@@ -9,7 +9,7 @@ import { PREPOSITIONS } from '../words/filler';
 import type { Tag } from '../words/tags';
 import { before, since } from '../words/times';
 
-import { readAmounts, readSaving } from './amounts';
+import { readAmounts, readSaving, takeSum } from './amounts';
 import { readConditions } from './conditions';
 import { readDates } from './dates';
 import { readFields } from './fields';
@@ -123,7 +123,9 @@ function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
   if (fields[0] === 'upkeep') filters.push({ by: 'having', field: 'upkeep' });
   const isOnlyNamed = filters.every(filter => filter.by === 'name');
   if (s.has('when', 'howLong') && fields.length === 0 && isOnlyNamed)
-    fields.push('bought');
+    fields.push(
+      s.has('howLong') && s.says('will', 'until', 'going') ? 'life' : 'bought',
+    );
   const shape = readShape(s, fields);
   if (shape.groupBy === 'year') filters.push({ by: 'having', field: 'bought' });
   // The dashboard's twelve months, unless others are named.
@@ -187,6 +189,10 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
     topic === 'looks' || topic === 'outfits' || topic === 'calendar';
   const conditions = isDressing ? readConditions(s) : undefined;
   const saving = topic === 'save' ? readSaving(s, context) : undefined;
+  const sum =
+    topic === 'sell' || (topic === 'repair' && s.hasNoun)
+      ? takeSum(s, context)
+      : undefined;
   withoutOccasions(s, topic);
   if (topic === 'keep' || topic === 'letGo')
     s.takeDenial(
@@ -208,6 +214,7 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
           fields: readAspect(s),
           conditions,
           saving,
+          sum,
           limit: takeLimit(s),
           order:
             s.has('least') ||

@@ -7,7 +7,7 @@ import type { Sentence } from './sentence';
 /** A state, the cues that give it, and when they do. */
 type Rule = [State, Cue[], ((s: Sentence) => boolean)?];
 
-const isLoan = (s: Sentence): boolean =>
+export const isLoan = (s: Sentence): boolean =>
   s.has('lend', 'back') ||
   s.names('borrower') ||
   (s.has('who') && s.has('have', 'get', 'overdue'));
@@ -50,7 +50,8 @@ const RULES: Rule[] = [
   ['shabby', ['shabby']],
   ['sentimental', ['sentimental']],
   ['lowValue', ['lowValue']],
-  ['gained', ['gained']],
+  // "Gone up since June" asks how the value moved, and narrows nothing.
+  ['gained', ['gained'], s => !s.time],
   [
     'gained',
     ['than'],

@@ -4,6 +4,7 @@ import { SUBJECT_CUES } from '../words/cues';
 import { dressingBook } from '../words/dressing';
 
 import { isCue, isFiller, isNoun, type Sentence } from './sentence';
+import { isLoan } from './states';
 
 /** Longer than this, what was worn is told by garment and not day by day. */
 const DIARY_DAYS = 14;
@@ -37,10 +38,15 @@ function isCommand(s: Sentence): boolean {
 
 /** A loan has a day of return, but none for its start. */
 function asksWhenLent(s: Sentence): boolean {
-  const isLoan = s.has('lend') || s.names('borrower');
   const asksStart = s.has('howLong', 'longest') || (s.has('when') && s.isPast);
-  return isLoan && asksStart && !s.has('back', 'due', 'overdue');
+  return isLoan(s) && asksStart && !s.has('back', 'due', 'overdue');
 }
+
+const asksForecast = (s: Sentence): boolean =>
+  s.says('weather') ||
+  (s.says('it') &&
+    s.says('will', 'going') &&
+    s.tags.some(({ text }) => dressingBook().has(text)));
 
 function isSaving(s: Sentence): boolean {
   if (s.has('outfit', 'outfits', 'papers', 'photos', 'serial')) return false;
@@ -177,7 +183,12 @@ function wantsToKeep(s: Sentence): boolean {
 function wantsToSell(s: Sentence): boolean {
   if (s.hasSold || s.has('forSale')) return false;
   if (!s.has('sell'))
-    return s.has('earn') && s.has('money') && s.isOpen && !s.hasNoun;
+    return (
+      s.has('earn') &&
+      (s.has('money') || s.tags.some(tag => tag.number)) &&
+      (s.isOpen || s.has('how') || s.says('need', 'want')) &&
+      !s.hasNoun
+    );
   // With a sum asked of given things, it is their resale value.
   const isGiven = s.hasNoun || s.has('all', 'most') || s.names('room');
   return !(s.asksMoney && isGiven) || s.wantsAdvice;
@@ -190,6 +201,7 @@ function wantsRepair(s: Sentence): boolean {
       !(isListing && !s.says('my', 'the', 'our')) &&
       !s.has('warranty', 'covered', 'serial', 'papers', 'where')
     );
+  if (s.has('quote')) return true;
   if (!s.has('repair', 'repaired')) return false;
   if (s.isOpen || s.has('replace') || s.says('need', 'needs', 'needing', 'to'))
     return true;
@@ -245,6 +257,16 @@ const TOPICS: [Topic, (s: Sentence) => boolean][] = [
       s.has('lists') ||
       (s.has('policy') && !s.hasNoun && !s.has('reminder', 'when', 'due')),
   ],
+  // A list that has no such name is best answered with those that there are.
+  [
+    'lists',
+    s =>
+      s.tags.at(-1)?.text === 'list' &&
+      s.says('on') &&
+      !s.hasNoun &&
+      !s.names('list') &&
+      !s.has('sell', 'forSale', 'lend'),
+  ],
   ['save', isSaving],
   ['reminders', isAboutReminders],
   ['calendar', isAboutCalendar],
@@ -277,6 +299,14 @@ const TOPICS: [Topic, (s: Sentence) => boolean][] = [
   ],
   ['repair', wantsRepair],
   ['keep', wantsToKeep],
+  [
+    'donate',
+    s =>
+      s.has('letGo') &&
+      s.find('donate')?.lead === 'to' &&
+      !s.has('sell') &&
+      !s.isPast,
+  ],
   ['letGo', s => s.has('letGo') && !s.isPast],
   [
     'letGo',
@@ -314,7 +344,7 @@ const TOPICS: [Topic, (s: Sentence) => boolean][] = [
   ['buy', s => s.has('gap')],
   [
     'unrecorded',
-    s => s.says('weather') && !s.hasNoun && !s.has('things', 'have'),
+    s => asksForecast(s) && !s.hasNoun && !s.has('things', 'have'),
   ],
   ['trend', s => s.has('trend') && !namesGarment(s)],
   [

@@ -13,7 +13,8 @@ const ASKING = {
   how: 'how, best way, way/ways to, tip/tips',
   howMuch: 'how much',
   howMany: 'how many, count, number/no of, quantity/qty, tally, how much stuff',
-  howLong: 'how long, how much longer/time, how many days/weeks/months/years',
+  howLong: `how long, how much longer/time, how much more time, how many days/weeks/months/years,
+    how many more days/weeks/months/years`,
   whatAbout:
     'what/how about, same for/with/but, what if, meant, i mean, instead, make it/that',
   advice: `should/shall/ought, recommend/recommendation/recommendations, suggest/suggestion/suggestions,
@@ -180,6 +181,7 @@ const EVENTS = {
   care: 'care, look/looking after, maintain/maintaining, descale, protect',
   repair:
     'repair/repairs/repairing, fix/fixes/fixing, mend/mending, service/services/servicing, maintenance, upkeep',
+  quote: 'quote/quotes/quoted',
   repaired:
     'repaired, fixed, mended, serviced, maintained, work done, repair/service/maintenance history/log/record/records',
   broken: `broken/broke/busted/bust, died/dead/dying, faulty, leaking/leaks, cracked, smashed, kaput, torn,
@@ -221,7 +223,7 @@ const DETAILS = {
   unrecorded: `house/flat/apartment worth, time is it, size/sizes, weigh/weighs/weight, heaviest/lightest/tallest/widest, dimensions, measurements, height/width/depth,
     how big/tall/wide/heavy/large, what/which shop/store/website, retailer, seller, online, password, pin, wattage,
     electricity, energy, mileage, phone number, address, tax/taxes, premium, deductible, excess, rent, mortgage,
-    salary, bank, credit card, bill/bills, groceries, food, forecast, recall/recalled, battery life/health`,
+    salary, bank, credit card, bill/bills, groceries, food, forecast, rained/snowed, recall/recalled, battery life/health`,
 };
 
 const DRESSING = {

@@ -30,7 +30,7 @@ export const FILLER = new Set([
     either both just only even still yet already again anymore ever now currently current presently atm
     rn nowadays moment up down out off away along across among within through throughout during since
     until till before after ago once onto towards regarding re via including include includes included
-    counting such own same rest
+    counting such own same rest remaining
 
     please pls plz kindly sorry ok okay alright right yes yeah yep yup nope nah oh ah um umm uh er hm hmm
     ugh argh oops wow lol haha omg btw fyi tbh yo oi hiya well anyway actually really honestly seriously

@@ -101,6 +101,16 @@ function roomsOf({ home }: Context): Entry[] {
   return [...usual, ...own];
 }
 
+/** "January clear-out" is also "the January list" and "the clear-out pile". */
+function waysToSayList(key: string): string[] {
+  const words = key.split(' ');
+  const parts = words
+    .flatMap((_, at) => [words.slice(0, at + 1), words.slice(at)])
+    .filter(part => !part.every(word => PREPOSITIONS.has(word)))
+    .flatMap(part => [part.join(' '), part.join('')]);
+  return [key, ...parts.flatMap(part => [`${part} list`, `${part} pile`])];
+}
+
 function listsOf({ lists, outfits }: Context): Entry[] {
   const byType = phrasesIn(LISTS).flatMap(([phrase, type]): Entry[] => {
     const all = lists.filter(list => list.type === type);
@@ -111,11 +121,21 @@ function listsOf({ lists, outfits }: Context): Entry[] {
       listWords(meant.map(list => list.title)) || LIST_TYPE_LABELS[type];
     return [[phrase, { by: 'list', label, keys: meant.map(list => list.id) }]];
   });
+  const byTitle = entriesFor(
+    'list',
+    lists.map(list => list.title),
+    waysToSayList,
+  ).map(([way, filter]): Entry => [
+    way,
+    {
+      ...filter,
+      keys: lists
+        .filter(list => filter.keys.includes(list.title))
+        .map(list => list.id),
+    },
+  ]);
   return [
-    ...lists.map(({ id, title }): Entry => [
-      keyOf(title),
-      { by: 'list', label: title, keys: [id] },
-    ]),
+    ...byTitle,
     ...outfits.map(({ id, name }): Entry => [
       keyOf(name),
       { by: 'outfit', label: name, keys: [id] },
