@@ -6,6 +6,7 @@ import { loadNetwork } from './runtime';
 export const SIDES = { glance: 256, fine: 384 };
 
 const garments = loadNetwork('garments.onnx');
+const outlines = loadNetwork('outlines.onnx');
 const colours = loadNetwork('colours.onnx');
 
 /** Chances that each add up to 1, in the vocabulary's order. */
@@ -17,7 +18,7 @@ export interface Scores {
   turns: Float32Array;
 }
 
-/** A first look, whose colours a small network then betters. */
+/** A first look, whose mask and colours the two small networks then better. */
 export interface Glance {
   mask: Plane;
   scores: Scores;
@@ -36,6 +37,18 @@ export async function glanceAt(photo: Channels): Promise<Glance> {
       turns: output('turns'),
     },
     tokens: output('tokens'),
+  };
+}
+
+/** The chances that each pixel is the subject's, and that a hanger hides it. */
+export async function outline(
+  photo: Channels,
+  { mask, tokens }: Glance,
+): Promise<{ mask: Plane; hanger: Plane }> {
+  const output = await outlines(photo, { rough: mask.data, tokens });
+  return {
+    mask: { ...photo[0], data: output('mask') },
+    hanger: { ...photo[0], data: output('hanger') },
   };
 }
 

@@ -1,29 +1,20 @@
 import type { CutoutBox } from '@almirah/core/schemas';
 
 import { areaOf, asPortrait, boxOfMask, WHOLE_PHOTO } from './cutout/box';
-import { tidyMask } from './cutout/tidyMask';
+import { hangerPixels } from './cutout/hanger';
+import { solidShape, tidyMask } from './cutout/tidyMask';
 import type { Box } from './maths/points';
-import {
-  type Glance,
-  glanceAt,
-  scoreColours,
-  type Scores,
-  SIDES,
-} from './network';
-import {
-  type Bitmap,
-  type Channels,
-  coloursOf,
-  fromBitmap,
-  toBitmap,
-} from './raster/bitmap';
-import { createPlane, mapPlane, type Plane, sample } from './raster/plane';
+import { type Glance, glanceAt, outline, scoreColours, type Scores, SIDES } from './network';
+import { type Bitmap, type Channels, coloursOf, fromBitmap, toBitmap } from './raster/bitmap';
+import type { Plane } from './raster/plane';
 
 /** What the networks made of a photo. It is slow to get and small to keep. */
 export interface Reading {
   /** The part of the photo that the mask is stretched over. */
   area: Box;
   mask: Plane;
+  /** The pixels of the mask where a hanger lies in front of the cloth. */
+  hanger: number[];
   scores: Scores;
 }
 
@@ -34,11 +25,7 @@ const BEHIND_CUT_OUTS = '#cfc8bd';
 /** A second look doubles the work, so it is taken only when this much closer. */
 const WORTH_A_CLOSE_UP = 0.66;
 
-async function squeezed(
-  photo: Bitmap,
-  area: Box,
-  side: number,
-): Promise<Channels> {
+async function squeezed(photo: Bitmap, area: Box, side: number): Promise<Channels> {
   const square = fromBitmap(photo)
     .extract(area)
     .flatten({ background: BEHIND_CUT_OUTS })
@@ -47,10 +34,7 @@ async function squeezed(
 }
 
 /** Looks at the owner's box, or else the whole photo and then a small thing in it. */
-async function findSubject(
-  photo: Bitmap,
-  box?: CutoutBox,
-): Promise<[Box, Glance]> {
+async function findSubject(photo: Bitmap, box?: CutoutBox): Promise<[Box, Glance]> {
   const look = async (area: Box): Promise<[Box, Glance]> => [
     area,
     await glanceAt(await squeezed(photo, area, SIDES.glance)),
@@ -58,7 +42,7 @@ async function findSubject(
   if (box) return look(areaOf(box, photo, BOX_MARGIN));
 
   const [whole, glance] = await look(areaOf(WHOLE_PHOTO, photo));
-  const found = boxOfMask(tidyMask(glance.mask)) ?? WHOLE_PHOTO;
+  const found = boxOfMask(solidShape(glance.mask)) ?? WHOLE_PHOTO;
   const closeUp = areaOf(asPortrait(found, photo), photo, BOX_MARGIN);
   const share = (closeUp.width * closeUp.height) / (photo.width * photo.height);
   return share < WORTH_A_CLOSE_UP ? look(closeUp) : [whole, glance];
@@ -70,19 +54,13 @@ export async function readPhoto(
 ): Promise<Reading> {
   const [area, glance] = await findSubject(photo, box);
   const fine = await squeezed(photo, area, SIDES.fine);
-  const mask = tidyMask(glance.mask);
-  const scale = SIDES.glance / SIDES.fine;
-  const enlarged = mapPlane(createPlane(fine[0]), (_, at) =>
-    sample(
-      mask,
-      (at % SIDES.fine) * scale,
-      Math.floor(at / SIDES.fine) * scale,
-    ),
-  );
-  const colours = await scoreColours(fine, enlarged, glance);
+  const chances = await outline(fine, glance);
+  const mask = tidyMask(chances.mask);
+  const colours = await scoreColours(fine, mask, glance);
   return {
     area,
     mask,
+    hanger: hangerPixels(chances.hanger),
     scores: { ...glance.scores, colours },
   };
 }

@@ -31,7 +31,8 @@ class Outlines(nn.Module):
     def forward(self, photo: Tensor, rough: Tensor, tokens: Tensor) -> tuple[Tensor, ...]:
         pixels = clues(photo, rough)
         overview = self.refiner.overview(nn.functional.avg_pool2d(pixels, CELL), tokens)
-        return tuple(self.refiner(pixels, overview).sigmoid().split(1, 1))
+        mask, hanger = self.refiner(pixels, overview).sigmoid().split(1, 1)
+        return mask, hanger * mask
 
 
 class Colours(nn.Module):

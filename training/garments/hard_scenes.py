@@ -23,7 +23,7 @@ SLEEVELESS = ("undershirt", "top", "dress")
 TOPS = (*SLEEVED, *SLEEVELESS, "t-shirt", "polo", "blouse")
 BOTTOMS = ("pants", "shorts", "skirt")
 ANY = (*TOPS, *BOTTOMS, "shoes", "hat")
-MIX = {"gaps": 0.36, "hanger": 0.24, "box": 0.13, "mat": 0.09, "straps": 0.09, "thing": 0.09}
+MIX = {"gaps": 0.3, "hanger": 0.2, "clutter": 0.16, "box": 0.11, "mat": 0.08, "straps": 0.08, "thing": 0.07}
 
 studio = cache(Studio)
 
@@ -141,12 +141,36 @@ def hung(layers: Pixels, by_clips: bool, random: Generator) -> Pixels:
     return staged
 
 
+def among_clutter(labels: tuple[str, ...], random: Generator) -> Pixels:
+    """Furniture and other clothes, which reach in from the photo's edge and pass behind it."""
+    layers = moved(any_of(labels, random), random.uniform(0.85, 1.05), random)
+    canvas = layers[..., :ALPHA].astype(np.float32)
+    for _ in range(random.integers(1, 4)):
+        angle = random.normal(np.pi / 2, 1.3)
+        away = np.array([np.cos(angle), np.sin(angle)])
+        away *= SIDE * random.uniform(0.42, 0.56) / np.abs(away).max()
+        if random.random() < 0.5:
+            zoom = random.uniform(0.4, 0.9)
+            move = np.column_stack([zoom * np.eye(2), away + SIDE * (1 - zoom) / 2])
+            other = cv2.warpAffine(any_of(labels, random)[..., :HANGER], move, (SIDE, SIDE))
+            colours, area = other[..., :ALPHA].astype(np.float32), alpha_of(np.asarray(other))
+        else:
+            size = (random.uniform(150, 300), 12 + 150 * random.random() ** 2)
+            along = 90 * round(angle / (np.pi / 2)) + random.normal(0, 8)
+            area = props.shape(cv2.boxPoints((tuple(away + SIDE / 2), size, along)))
+            colours = props.moulded(area, random) if random.random() < 0.6 else ground(random) / 2
+        props.cover(canvas, colours, area)
+    return laid_on(canvas, layers, random)
+
+
 def staged_scene(random: Generator) -> Pixels:
     kind = random.choice(list(MIX), p=list(MIX.values()))
     bottom = kind != "straps" and random.random() < 0.25
     if kind == "thing":
         scene = studio().pasted(None, random)
         return layered(*(cv2.resize(part, (SIDE, SIDE)) for part in (scene.pixels, scene.alpha)))
+    if kind == "clutter":
+        return among_clutter(("shoes",) if random.random() < 0.3 else ANY, random)
     if kind == "box":
         layers = moved(any_of(("shoes",), random), random.uniform(0.7, 1), random)
         canvas = ground(random)

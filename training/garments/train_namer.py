@@ -28,6 +28,14 @@ def example(photo: Photo, names: list[str]) -> list[Tensor]:
     return [*sampled(picture, (mask[None] > 0.6).float(), tokens), guess, wanted / wanted.sum()]
 
 
+def relit(pixels: Tensor, inside: Tensor) -> Tensor:
+    """A camera answers a warm background by making everything bluer, so black looks navy."""
+    warmth = torch.randn(BATCH, 1, 1) * torch.tensor([1.0, 0, -1])
+    light = 1 + 0.1 * torch.randn(BATCH, 1, 1) + 0.012 * torch.randn(BATCH, 1, 3) - 0.03 * warmth
+    background = 0.15 * warmth + 0.06 * torch.randn(BATCH, 1, 3)
+    return (pixels * (light + (1 - inside) * background)).clamp(0, 1)
+
+
 def main() -> None:
     with (LABELS / "colours.csv").open() as file:
         names = {row["photo"]: row["colours"].split() for row in csv.DictReader(file)}
@@ -40,8 +48,7 @@ def main() -> None:
     def batch_loss() -> Tensor:
         batch = torch.multinomial((~held_out).float(), BATCH)
         shown = batch[:, None], torch.randint(pixels.shape[1], (PIXELS_SHOWN,))
-        light = 1 + 0.09 * torch.randn(BATCH, 1, 1) + 0.015 * torch.randn(BATCH, 1, 3)
-        lit = (pixels[shown] * light).clamp(0, 1)
+        lit = relit(pixels[shown], inside[shown])
         logits = namer(lit, inside[shown], cloth[batch], guess[batch])
         ridge = RIDGE * namer.from_tokens.weight.square().sum()
         return functional.cross_entropy(logits, wanted[batch]) + ridge

@@ -9,6 +9,7 @@ import type { Reading } from '../reading';
 import type { TouchUps } from '../types';
 
 import { clearOutside } from './box';
+import { paintOverHanger } from './hanger';
 import { matte } from './matte';
 import { applyStrokes } from './strokes';
 import { uprightTurn } from './upright';
@@ -36,6 +37,7 @@ export async function cutOut(
   const cutout = reading
     ? await matte(photo, reading.mask, reading.area)
     : { ...photo, data: photo.data.slice() };
+  if (reading) await paintOverHanger(cutout, reading);
   if (box) clearOutside(cutout, box);
   if (strokes?.length) await applyStrokes(cutout, photo, strokes);
 

@@ -1,4 +1,4 @@
-import { clamp, ramp } from '../maths/numbers';
+import { clamp, lerp, ramp } from '../maths/numbers';
 import type { Box } from '../maths/points';
 import {
   ALPHA,
@@ -12,7 +12,7 @@ import {
   toBitmap,
 } from '../raster/bitmap';
 import { blur, blurWithin } from '../raster/blur';
-import { mapPlane, type Plane, rampPlane, sample } from '../raster/plane';
+import { createPlane, mapPlane, type Plane, rampPlane, sample } from '../raster/plane';
 
 /** How far colour may move the edge, as depth: about one pixel of the mask. */
 const PULL = 0.36;
@@ -20,8 +20,10 @@ const PULL = 0.36;
 const EDGE_DEPTH = 0.56;
 /** Only between these depths can colour change the answer, so the rest is copied or left. */
 const RIM = { outer: 0.05, inner: 0.99 };
-/** In pixels of the mask: how far around an edge its colours are gathered. */
-const NEIGHBOURHOOD = 3;
+/** Colours around an edge are gathered from every `step`th pixel of the mask, `reach` steps far. */
+const NEIGHBOURHOOD = { step: 2, reach: 2 };
+/** How much the mask counts beside its depth, which blurs a strap or a sliver away. */
+const SHARPNESS = 0.4;
 /** Squared colour distance that a camera's noise accounts for. */
 const NOISE = 0.004;
 
@@ -31,8 +33,14 @@ interface Side {
   variance: Plane;
 }
 
+function thinned({ data, width, height }: Plane): Plane {
+  const { step } = NEIGHBOURHOOD;
+  const few = createPlane({ width: width / step, height: height / step });
+  return mapPlane(few, (_, at) => data[step * (Math.floor(at / few.width) * width + (at % few.width))]!);
+}
+
 function describeSide(colours: Channels, weights: Plane): Side {
-  const average = blurWithin(weights, NEIGHBOURHOOD);
+  const average = blurWithin(weights, NEIGHBOURHOOD.reach);
   const squared = ([red, green, blue]: Channels): Plane =>
     mapPlane(
       red,
@@ -68,12 +76,13 @@ export async function matte(
   );
   // Rises from 0 outside to 1 inside over about four pixels of the mask.
   const depths = blur(mask, 1);
-  const front = describeSide(small, rampPlane(depths, 0.9, 1));
+  const [colours, fewDepths] = [mapChannels(small, thinned), thinned(depths)];
+  const front = describeSide(colours, rampPlane(fewDepths, 0.9, 1));
   // The gap beside a sleeve is too thin to be deep, but shows its own colour.
-  const gaps = rampPlane(mask, 0.7, 0.1).data;
+  const gaps = rampPlane(thinned(mask), 0.7, 0.1).data;
   const back = describeSide(
-    small,
-    mapPlane(depths, (depth, at) => ramp(depth, 0.1, 0) + 0.2 * gaps[at]!),
+    colours,
+    mapPlane(fewDepths, (depth, at) => ramp(depth, 0.1, 0) + 0.2 * gaps[at]!),
   );
 
   const scaleX = mask.width / area.width;
@@ -85,19 +94,22 @@ export async function matte(
   const contrast = new Float32Array(3);
 
   function blendEdge(at: number, x: number, y: number, depth: number): void {
+    const across = x / NEIGHBOURHOOD.step;
+    const down = y / NEIGHBOURHOOD.step;
     let along = 0;
     let distance = 0;
     for (let channel = 0; channel < 3; channel++) {
-      const behind = sample(back.colours[channel]!, x, y);
-      const step = sample(front.colours[channel]!, x, y) - behind;
+      const behind = sample(back.colours[channel]!, across, down);
+      const step = sample(front.colours[channel]!, across, down) - behind;
       contrast[channel] = step;
       along += (photo.data[at + channel]! / 255 - behind) * step;
       distance += step * step;
     }
     const share = clamp(along / (distance + 1e-6), 0, 1);
-    const clutter = sample(front.variance, x, y) + sample(back.variance, x, y);
+    const clutter = sample(front.variance, across, down) + sample(back.variance, across, down);
     const trust = distance / (distance + 2 * clutter + NOISE);
-    const lean = depth + PULL * trust * (2 * share - 1) - EDGE_DEPTH;
+    const cover = lerp(depth, sample(mask, x, y), SHARPNESS);
+    const lean = cover + PULL * trust * (2 * share - 1) - EDGE_DEPTH;
     const spread = softness + (PULL * trust) / 2;
     const alpha = ramp(lean, -spread, spread);
     if (alpha === 0) return;

@@ -15,7 +15,7 @@ const SURE_TURNS = [0.5, 0.8, 0.99, 0.8];
 const MOST_TILT = 25;
 /** Straightening must make the two halves this alike, and gain this much. */
 const SYMMETRY = { least: 0.92, gain: 0.025 };
-const SAMPLE_STEP = 3;
+const SAMPLE_STEP = 5;
 
 /** Degrees clockwise that make a shape's left and right halves match best. */
 export function straighteningTurn(mask: Plane, size: Size): number {
