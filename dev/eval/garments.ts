@@ -16,7 +16,14 @@ import {
 
 const SHEETS = '.local/eval/garments';
 const DRAWN = 60;
-const PER_SHEET = 15;
+const PER_SHEET = 6;
+/** Any patch of floor, bed or wall that is left shows against this blue. */
+const LAYOUT = {
+  columns: 4,
+  tileWidth: 270,
+  tileHeight: 330,
+  background: '#bfe3f0',
+};
 
 const { folders, seed } = readArguments('eval:garments');
 const paths = (await Promise.all(folders.map(photosIn))).flat();
@@ -38,10 +45,11 @@ await imaging.close();
 
 await rm(SHEETS, { recursive: true, force: true });
 for (let first = 0; first < pairs.length; first += PER_SHEET) {
-  const file = join(SHEETS, `cut-outs-${first / PER_SHEET + 1}.jpg`);
-  // Any patch of floor, bed or wall that is left shows against this blue.
-  await writeContactSheet(file, pairs.slice(first, first + PER_SHEET).flat(), {
-    background: '#bfe3f0',
-  });
+  const file = join(SHEETS, `cut-outs-${first / PER_SHEET + 1}.png`);
+  await writeContactSheet(
+    file,
+    pairs.slice(first, first + PER_SHEET).flat(),
+    LAYOUT,
+  );
 }
 console.log(`Sheets of ${pairs.length} photos (seed ${seed}) are in ${SHEETS}`);

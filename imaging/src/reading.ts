@@ -2,11 +2,26 @@ import type { CutoutBox } from '@almirah/core/schemas';
 
 import { areaOf, asPortrait, boxOfMask, WHOLE_PHOTO } from './cutout/box';
 import { hangerPixels } from './cutout/hanger';
+import { hangs } from './cutout/hangs';
 import { solidShape, tidyMask } from './cutout/tidyMask';
 import type { Box } from './maths/points';
-import { type Glance, glanceAt, outline, scoreColours, type Scores, SIDES } from './network';
-import { type Bitmap, type Channels, coloursOf, fromBitmap, toBitmap } from './raster/bitmap';
-import type { Plane } from './raster/plane';
+import {
+  type Glance,
+  glanceAt,
+  outline,
+  scoreColours,
+  type Scores,
+  SIDES,
+} from './network';
+import {
+  type Bitmap,
+  type Channels,
+  coloursOf,
+  fromBitmap,
+  toBitmap,
+} from './raster/bitmap';
+import { mapPlane, type Plane, rampPlane, sample } from './raster/plane';
+import { guessGarment } from './recognition/garmentsOnly';
 
 /** What the networks made of a photo. It is slow to get and small to keep. */
 export interface Reading {
@@ -24,8 +39,14 @@ const BOX_MARGIN = 0.12;
 const BEHIND_CUT_OUTS = '#cfc8bd';
 /** A second look doubles the work, so it is taken only when this much closer. */
 const WORTH_A_CLOSE_UP = 0.66;
+/** Below this chance, what the first look keeps is more often background than not. */
+const FAIRLY_SURE = 0.6;
 
-async function squeezed(photo: Bitmap, area: Box, side: number): Promise<Channels> {
+async function squeezed(
+  photo: Bitmap,
+  area: Box,
+  side: number,
+): Promise<Channels> {
   const square = fromBitmap(photo)
     .extract(area)
     .flatten({ background: BEHIND_CUT_OUTS })
@@ -34,7 +55,10 @@ async function squeezed(photo: Bitmap, area: Box, side: number): Promise<Channel
 }
 
 /** Looks at the owner's box, or else the whole photo and then a small thing in it. */
-async function findSubject(photo: Bitmap, box?: CutoutBox): Promise<[Box, Glance]> {
+async function findSubject(
+  photo: Bitmap,
+  box?: CutoutBox,
+): Promise<[Box, Glance]> {
   const look = async (area: Box): Promise<[Box, Glance]> => [
     area,
     await glanceAt(await squeezed(photo, area, SIDES.glance)),
@@ -48,6 +72,23 @@ async function findSubject(photo: Bitmap, box?: CutoutBox): Promise<[Box, Glance
   return share < WORTH_A_CLOSE_UP ? look(closeUp) : [whole, glance];
 }
 
+/** The refiner learnt from clothes, and takes a lid or a bow on top of a thing for a hanger. */
+function withSureParts(fine: Plane, rough: Plane): Plane {
+  const scaled = (pixel: number): number =>
+    ((pixel + 0.5) * rough.width) / fine.width - 0.5;
+  const sure = rampPlane(rough, FAIRLY_SURE, 1);
+  return mapPlane(fine, (chance, at) =>
+    Math.max(
+      chance,
+      sample(
+        sure,
+        scaled(at % fine.width),
+        scaled(Math.floor(at / fine.width)),
+      ),
+    ),
+  );
+}
+
 export async function readPhoto(
   photo: Bitmap,
   box?: CutoutBox,
@@ -55,12 +96,16 @@ export async function readPhoto(
   const [area, glance] = await findSubject(photo, box);
   const fine = await squeezed(photo, area, SIDES.fine);
   const chances = await outline(fine, glance);
-  const mask = tidyMask(chances.mask);
+  const mask = tidyMask(
+    guessGarment(glance.scores)
+      ? chances.mask
+      : withSureParts(chances.mask, glance.mask),
+  );
   const colours = await scoreColours(fine, mask, glance);
   return {
     area,
     mask,
-    hanger: hangerPixels(chances.hanger),
+    hanger: hangs(glance.scores) ? hangerPixels(chances.hanger, mask) : [],
     scores: { ...glance.scores, colours },
   };
 }

@@ -31,8 +31,7 @@ class Outlines(nn.Module):
     def forward(self, photo: Tensor, rough: Tensor, tokens: Tensor) -> tuple[Tensor, ...]:
         pixels = clues(photo, rough)
         overview = self.refiner.overview(nn.functional.avg_pool2d(pixels, CELL), tokens)
-        mask, hanger = self.refiner(pixels, overview).sigmoid().split(1, 1)
-        return mask, hanger * mask
+        return tuple(self.refiner(pixels, overview).sigmoid().split(1, 1))
 
 
 class Colours(nn.Module):

@@ -1,9 +1,7 @@
-"""What the exported garment network makes of a picture, which the later networks learn from.
-
-Run this file to store it for every photo.
-"""
+"""What the exported garment network makes of a picture, which the later networks learn from."""
 
 from functools import cache
+from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
@@ -11,7 +9,7 @@ import onnxruntime
 from numpy.typing import NDArray
 
 from encoder import SIDE
-from photos import WORK, Photo, Pixels, all_photos, square, work_file
+from photos import Photo, Pixels, square, work_file
 from trunk import session
 
 
@@ -23,7 +21,7 @@ class Glance(NamedTuple):
 
 @cache
 def network() -> onnxruntime.InferenceSession:
-    return session(WORK / "garments.onnx")
+    return session(Path(__file__).parents[2] / "imaging/models/garments.onnx")
 
 
 def glance(pixels: Pixels) -> Glance:
@@ -37,8 +35,3 @@ def stored_glance(photo: Photo) -> Glance:
     if not path.exists():
         np.savez(path, **glance(photo.read())._asdict())
     return Glance(**np.load(path))
-
-
-if __name__ == "__main__":
-    for each in all_photos():
-        stored_glance(each)

@@ -23,7 +23,15 @@ SLEEVELESS = ("undershirt", "top", "dress")
 TOPS = (*SLEEVED, *SLEEVELESS, "t-shirt", "polo", "blouse")
 BOTTOMS = ("pants", "shorts", "skirt")
 ANY = (*TOPS, *BOTTOMS, "shoes", "hat")
-MIX = {"gaps": 0.3, "hanger": 0.2, "clutter": 0.16, "box": 0.11, "mat": 0.08, "straps": 0.08, "thing": 0.07}
+MIX = {
+    "gaps": 0.3,
+    "hanger": 0.2,
+    "clutter": 0.16,
+    "box": 0.11,
+    "mat": 0.08,
+    "straps": 0.08,
+    "thing": 0.07,
+}
 
 studio = cache(Studio)
 

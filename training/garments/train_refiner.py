@@ -98,7 +98,7 @@ def main(steps: int) -> None:
             first_guess(cells) + overviews[:, :2], coarse
         )
 
-    fit(refiner, [(refiner.parameters(), 4e-3)], batch_loss, steps, checkpoint_of(refiner), Muon)
+    fit(refiner, [(refiner.parameters(), 3e-3)], batch_loss, steps, checkpoint_of(refiner), Muon)
 
 
 if __name__ == "__main__":

@@ -13,6 +13,7 @@ import {
 import { SCORED_TYPES } from '../recognition/vocabulary';
 
 import { cutOut } from './cutOut';
+import { hangerPixels, paintOverHanger } from './hanger';
 import { matte } from './matte';
 import { tidyMask } from './tidyMask';
 import { straighteningTurn, uprightTurn } from './upright';
@@ -77,6 +78,45 @@ test('tidying drops a peg and fills a print, but keeps a pair and a real gap', a
     pair: at(70, 50),
     peg: at(94, 5),
   }).toEqual({ gap: 0, print: 1, pair: 1, peg: 0 });
+});
+
+test('a strap and a gap of two pixels in the mask both survive', async () => {
+  const top =
+    '<path d="M20 50h29v40h-29zM51 50h29v40h-29zM30 10h2v40h-2z" fill="#f00"/>';
+  const photo = await draw(
+    `<rect width="100" height="100" fill="#0f0"/>${top}`,
+    400,
+  );
+  const cutout = await matte(photo, tidyMask(await drawMask(top)), {
+    left: 0,
+    top: 0,
+    width: 400,
+    height: 400,
+  });
+  expect(pixel(cutout, 124, 100)[ALPHA]).toBeGreaterThan(200);
+  expect(pixel(cutout, 200, 280)[ALPHA]).toBeLessThan(20);
+});
+
+test("a hanger takes the cloth's colour, but a doubtful label and a glint stay", async () => {
+  const shirt = '<rect x="10" y="20" width="80" height="70" fill="#f00"/>';
+  const bar = '<rect x="35" y="24" width="30" height="4"/>';
+  const label = (paint: string) =>
+    `<rect x="45" y="75" width="10" height="8" ${paint}/>`;
+  const glint = '<rect x="19" y="79" width="2" height="2" fill="#fff"/>';
+  const cutout = await draw(shirt + bar + label('fill="#fff"') + glint, 400);
+  const mask = await drawMask(shirt);
+  const chances = await drawMask(bar + label('opacity="0.4"') + glint);
+  await paintOverHanger(cutout, {
+    area: { left: 0, top: 0, width: 400, height: 400 },
+    mask,
+    hanger: hangerPixels(chances, mask),
+  });
+  const [red, ...others] = pixel(cutout, 200, 104);
+  expect(red).toBeGreaterThan(245);
+  expect(others).toEqual([0, 0, 255]);
+  expect(pixel(cutout, 200, 316)).toEqual([255, 255, 255, 255]);
+  expect(pixel(cutout, 80, 320)).toEqual([255, 255, 255, 255]);
+  expect(pixel(cutout, 200, 76)).toEqual([0, 0, 0, 0]);
 });
 
 test('a tilted garment is straightened, and a crumpled one left alone', async () => {

@@ -1,9 +1,22 @@
 import { lerp } from '../maths/numbers';
 import type { Box } from '../maths/points';
-import { ALPHA, type Bitmap, coloursOf, fromBitmap, mapChannels, toBitmap } from '../raster/bitmap';
+import {
+  ALPHA,
+  type Bitmap,
+  coloursOf,
+  fromBitmap,
+  mapChannels,
+  toBitmap,
+} from '../raster/bitmap';
 import { blur, blurWithin } from '../raster/blur';
 import { findParts, meanOfPart } from '../raster/parts';
-import { createPlane, mapPlane, type Plane, rampPlane, sample } from '../raster/plane';
+import {
+  createPlane,
+  mapPlane,
+  type Plane,
+  rampPlane,
+  sample,
+} from '../raster/plane';
 
 /** A part reaches as far as the first chance, and counts if its mean is the second. */
 const LIKELY = { rim: 0.3, whole: 0.55 };
@@ -15,10 +28,11 @@ const REACH = { near: 3, far: 14 };
 const FAR_WEIGHT = 0.03;
 
 /** Where a hanger surely lies in front of the cloth, as in a neck or on a waistband. */
-export function hangerPixels(chances: Plane): number[] {
-  return findParts(chances, chance => chance > LIKELY.rim)
+export function hangerPixels(chances: Plane, mask: Plane): number[] {
+  const inFront = mapPlane(chances, (chance, at) => chance * mask.data[at]!);
+  return findParts(inFront, chance => chance > LIKELY.rim)
     .filter(part => part.pixels.length >= LEAST_PART)
-    .filter(part => meanOfPart(chances, part) > LIKELY.whole)
+    .filter(part => meanOfPart(inFront, part) > LIKELY.whole)
     .flatMap(part => [...part.pixels]);
 }
 
@@ -35,11 +49,20 @@ export async function paintOverHanger(
   const inside = rampPlane(blur(mask, 1), 0.8, 1).data;
   const cloth = mapPlane(cover, (hidden, at) => (1 - hidden) * inside[at]!);
 
-  const small = fromBitmap(cutout).extract(area).resize(mask.width, mask.height, { fit: 'fill', kernel: 'linear' });
+  const small = fromBitmap(cutout)
+    .extract(area)
+    .resize(mask.width, mask.height, { fit: 'fill', kernel: 'linear' });
   const far = blurWithin(cloth, REACH.far);
-  const near = blurWithin(mapPlane(cloth, weight => weight + FAR_WEIGHT), REACH.near);
+  const near = blurWithin(
+    mapPlane(cloth, weight => weight + FAR_WEIGHT),
+    REACH.near,
+  );
   const paint = mapChannels(coloursOf(await toBitmap(small)), plane =>
-    near(mapPlane(far(plane), (value, at) => lerp(value, plane.data[at]!, cloth.data[at]!))),
+    near(
+      mapPlane(far(plane), (value, at) =>
+        lerp(value, plane.data[at]!, cloth.data[at]!),
+      ),
+    ),
   );
 
   const { data } = cutout;

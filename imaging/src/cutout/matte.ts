@@ -12,7 +12,13 @@ import {
   toBitmap,
 } from '../raster/bitmap';
 import { blur, blurWithin } from '../raster/blur';
-import { createPlane, mapPlane, type Plane, rampPlane, sample } from '../raster/plane';
+import {
+  createPlane,
+  mapPlane,
+  type Plane,
+  rampPlane,
+  sample,
+} from '../raster/plane';
 
 /** How far colour may move the edge, as depth: about one pixel of the mask. */
 const PULL = 0.36;
@@ -36,7 +42,11 @@ interface Side {
 function thinned({ data, width, height }: Plane): Plane {
   const { step } = NEIGHBOURHOOD;
   const few = createPlane({ width: width / step, height: height / step });
-  return mapPlane(few, (_, at) => data[step * (Math.floor(at / few.width) * width + (at % few.width))]!);
+  return mapPlane(
+    few,
+    (_, at) =>
+      data[step * (Math.floor(at / few.width) * width + (at % few.width))]!,
+  );
 }
 
 function describeSide(colours: Channels, weights: Plane): Side {
@@ -106,7 +116,9 @@ export async function matte(
       distance += step * step;
     }
     const share = clamp(along / (distance + 1e-6), 0, 1);
-    const clutter = sample(front.variance, across, down) + sample(back.variance, across, down);
+    const clutter =
+      sample(front.variance, across, down) +
+      sample(back.variance, across, down);
     const trust = distance / (distance + 2 * clutter + NOISE);
     const cover = lerp(depth, sample(mask, x, y), SHARPNESS);
     const lean = cover + PULL * trust * (2 * share - 1) - EDGE_DEPTH;

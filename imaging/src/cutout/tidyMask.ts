@@ -9,8 +9,8 @@ const LEAST_PART = 0.2;
 const LEAST_PART_AT_EDGE = 0.5;
 /** Of the largest part. Smaller holes are buttons and glints. */
 const LEAST_HOLE = 0.0005;
-/** A hole that the network half believes in is a print or a shadow. */
-const SURE_HOLE = 0.3;
+/** A hole that the network half believes in is a print, a lining or a shadow. */
+const SURE_HOLE = 0.28;
 
 /** Chances this near to `SOLID` are doubt. */
 const DOUBT = 0.3;

@@ -1,10 +1,9 @@
-import { SLOT_OF_TYPE } from '@almirah/core/schemas';
-
 import { radians } from '../maths/numbers';
 import { centreOf, type Point, type Size, symmetryOf } from '../maths/points';
 import { isSolid, type Plane, sample } from '../raster/plane';
 import type { Reading } from '../reading';
-import { guessGarment } from '../recognition/garmentsOnly';
+
+import { hangs } from './hangs';
 
 /**
  * The chance needed for each number of quarter turns. A wrong turn is worse
@@ -44,8 +43,7 @@ export function straighteningTurn(mask: Plane, size: Size): number {
 
 /** Degrees clockwise that set a garment upright. Other things stay as shot. */
 export function uprightTurn({ area, mask, scores }: Reading): number {
-  const type = guessGarment(scores)?.kinds[0]?.garment?.type;
-  if (!type || ['shoes', 'accessory'].includes(SLOT_OF_TYPE[type])) return 0;
+  if (!hangs(scores)) return 0;
   const quarters = scores.turns.findIndex(
     (chance, count) => chance >= SURE_TURNS[count]!,
   );
