@@ -14,7 +14,7 @@ import { createWorker } from './workerProcess';
 const MOST_RUNNING = 4;
 /** The last in the queue still gets its answer within the phone's timeout. */
 const MOST_WAITING = 64;
-/** A whole pile of photos, at a quarter of a megabyte each. */
+/** A whole pile of photos, at 0.6 MB each. */
 const READINGS_KEPT = 64;
 /** Twelve megapixels. More can take seconds, and hundreds of megabytes. */
 const USUAL_DECODED_BYTES = 50e6;
