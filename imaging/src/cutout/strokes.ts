@@ -71,8 +71,8 @@ function drag(
         right = Math.max(right, x);
       }
     }
-    const start = row * columns + Math.max(0, Math.ceil(left));
-    const end = row * columns + Math.min(columns, Math.floor(right) + 1);
+    const start = row * columns + Math.max(0, Math.floor(left) + 1);
+    const end = row * columns + Math.min(columns, Math.ceil(right));
     if (start < end) data.fill(mark, start, end);
   }
 }
