@@ -17,9 +17,7 @@ function project(platform) {
     rootDir: __dirname,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-    resolver: 'react-native-reanimated/jest/resolver',
-    // Jest's resolver misreads this package's export pattern with two stars.
-    moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
+    resolver: '<rootDir>/test/resolver.js',
     testMatch: ['<rootDir>/test/*.test.tsx'],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
