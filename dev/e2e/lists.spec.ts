@@ -87,11 +87,11 @@ test('check 12: a moving list exports name, room, box label and value', async ({
   const csv = await phone.shared(() => choose(page, 'Share', 'Export CSV'));
   expect(csv.name).toBe('Flat 2 3.csv');
   expect(csv.bytes.toString().split('\r\n')).toEqual([
-    '\uFEFFName,Room,Box label,Value,Currency,Packed',
-    'Desk lamp,Study,Box 1,40.50,USD,Yes',
-    'Żółty fotel,Study,Box 1,40.50,USD,No',
-    `${MARKUP},Study,Box 2,40.50,USD,No`,
-    `"'=1+1",Study,Box 2,40.50,USD,No`,
+    '\uFEFFName,Room,Box label,Value,Currency,Packed,Quantity',
+    'Desk lamp,Study,Box 1,40.50,USD,Yes,1',
+    'Żółty fotel,Study,Box 1,40.50,USD,No,1',
+    `${MARKUP},Study,Box 2,40.50,USD,No,1`,
+    `"'=1+1",Study,Box 2,40.50,USD,No,1`,
     '',
   ]);
   const text = await phone.shared(() => choose(page, 'Share', 'Share summary'));

@@ -32,14 +32,16 @@ async function payloadOf(
 
 /**
  * A test clicks faster than anyone taps, and a busy machine stretches a double
- * click. This stamps clicks a second apart, and both halves of a double alike.
+ * click. This stamps clicks and touches a second apart, and both halves of a
+ * double click alike.
  */
 function paceClicks(): void {
   let value = 0;
   addEventListener(
     'click',
     click => {
-      if (click.detail < 2) value += 1000;
+      const { pointerType } = click as PointerEvent;
+      if (click.detail < 2 || pointerType === 'touch') value += 1000;
       Object.defineProperty(click, 'timeStamp', { value });
     },
     { capture: true },
