@@ -14,11 +14,13 @@ import { noteShowing } from './answers/notes';
 import { contextOf, type Evidence } from './evidence';
 import type { Finding, Note } from './finding';
 import { type Turn, turnsOf } from './turns';
+import { unheededIn } from './unheeded';
 import { joined, type Optional, quoted } from './wording';
 
 /** More than anyone reads in a chat, and it keeps saved answers small. */
 const MAX_LINKED = 50;
 const MAX_LINES = 20;
+const MAX_UNHEEDED = 5;
 
 interface Answer {
   reply: Omit<ChatResponse, 'source'>;
@@ -62,6 +64,14 @@ function corrections(turns: Turn[], question: string): Optional {
   return corrected.length > 0 && `I read ${listWords(uniq(corrected))}.`;
 }
 
+function caveat(unheeded: string[]): Optional {
+  const named = unheeded.slice(0, MAX_UNHEEDED).map(quoted);
+  if (unheeded.length > named.length) named.push('some other words');
+  return (
+    named.length > 0 && `This takes no account of ${listWords(named, 'or')}.`
+  );
+}
+
 /** An answer from the owner's own figures. `earlier` has their questions before it. */
 export function answerQuestion(
   question: string,
@@ -98,6 +108,7 @@ export function answerQuestion(
     cues.includes('opinion') && turns[0]?.query.topic === 'things';
   const text = joined([
     corrections(turns, question),
+    caveat(unheededIn(turns, context)),
     isOpinion && 'That is for you to judge.',
     uniq(findings.map(textOf)).join('\n\n'),
     unlinked.length > 0 && `The list shows the first ${MAX_LINKED}.`,

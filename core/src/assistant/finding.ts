@@ -1,6 +1,6 @@
 import { totalIn } from '../basics/money';
 import { listWords, plural } from '../basics/text';
-import { estimatedPart } from '../belongings/value';
+import { estimatedPart, estimatedText } from '../belongings/value';
 import {
   type ChatResponse,
   isOwned,
@@ -41,6 +41,8 @@ export interface Finding {
   suggestions?: string[];
   /** A model might do better: this does not fully answer the question. */
   isPartial?: boolean;
+  /** It only says why there is no answer. */
+  isDeclined?: boolean;
 }
 
 export type AmountOf = (item: Item) => number | null;
@@ -123,6 +125,9 @@ export function smallPrint(
   return joined([
     leftOut(context, items, amount),
     part > 0 &&
-      `${part === sumOf(context, owned, amount) ? 'All' : exactly(context, part)} of the value is estimated.`,
+      estimatedText(
+        { totalMinor: sumOf(context, owned, amount), estimatedMinor: part },
+        minor => exactly(context, minor),
+      ),
   ]);
 }

@@ -93,6 +93,7 @@ function withoutName(name: NameFilter, question: Question): Finding {
     return {
       sentences: ['Which thing do you mean? Give me its name.'],
       isPartial: true,
+      isDeclined: true,
     };
 
   const none = `I found nothing called ${quoted(typed)} among your things.`;
@@ -139,6 +140,7 @@ function withoutName(name: NameFilter, question: Question): Finding {
     sentences: [none, isPriced && typicalPrice(question)?.sentence],
     // "Where is Paris?" may be no question about the home at all.
     isPartial: !name.isDefinite && !name.terms.some(term => term.kinds),
+    isDeclined: true,
   };
 }
 
@@ -166,7 +168,7 @@ function answer(question: Question): Finding {
   const nowhere = filters.find(
     (it): it is PlaceFilter => 'keys' in it && it.keys.length === 0,
   );
-  if (nowhere) return noSuchPlace(question, nowhere);
+  if (nowhere) return { ...noSuchPlace(question, nowhere), isDeclined: true };
   const missing = filters.find(filter => isMissing(filter, question));
   if (missing) return withoutName(missing, question);
 

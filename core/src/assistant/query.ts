@@ -197,6 +197,8 @@ export interface Query {
   /** Which end of the first figure is wanted. */
   order?: 'most' | 'least';
   limit?: number;
+  /** "The third oldest": only the last within the limit is wanted. */
+  isNth?: boolean;
   groupBy?: Dimension;
   tally?: 'count' | 'average' | 'share' | 'compare';
   /** A time that is no filter: the calendar's day, or a plan's end. */

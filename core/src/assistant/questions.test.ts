@@ -180,7 +180,8 @@ table('sums that are a goal or a quote', [
   ],
   ['fix the dishwasher for 300? > what if its 600', 'Replace it. At $600'],
   ['3 things to sell', '3 idle items'],
-  ['dishwasher broke, quote is 300. fix or buy new?', 'Repair it. At $300'],
+  ['dishwasher broke, quote is 300. fix or buy new?', 'Replace it. At $300'],
+  ['dishwasher broke, quote is 80. fix or buy new?', 'Repair it. At $80'],
   ['is it worth fixing the dishwasher for $500', 'Replace it. At $500'],
 ]);
 
@@ -194,6 +195,9 @@ table('words that are easily misread', [
   ['whats on the clear out list', '3 items on “January clear-out”'],
   ['whats on my shopping list', 'You have 3 lists'],
   ['has my stuff gone up in value since last month', 'is $19,684.97 today'],
+  ['warranty reminders', '8 open warranty reminders'],
+  ['what should i sell thats worth over 500', 'over $500', 'Mirrorless camera'],
+  ['which outfits havent i worn this month', 'Each has been worn 1 time'],
   ['what psi do my bike tyres need', '90 psi'],
   ['what kitchen things could go to charity', 'donated', 'Bread maker'],
   ['clothes i havent worn in a year', '2 garments', 'Tan sandals, Straw hat'],
@@ -215,6 +219,72 @@ test.each([
   expect(reply.text).toContain(
     'leaves out 1 item in another currency and 1 item with no figure. $3,100 of the value is estimated.',
   );
+});
+
+table('what is ruled out', [
+  ['i want to keep the guitar, what else could i sell', '5 idle items'],
+  [
+    'i dont want to sell the guitar or the camera. what should i sell',
+    '4 idle items',
+  ],
+  [
+    'whats lent out with no return date',
+    'no return date',
+    'Tent, Denim jacket',
+  ],
+  ['which of my outfits have no heels', '6 saved outfits without heels'],
+  ['what havent i used in over a year', '6 items'],
+  [
+    'second most expensive appliance',
+    'after “Fridge freezer”',
+    'Espresso machine',
+  ],
+  ['my third most valuable thing', '$1,145.73', 'MacBook Pro'],
+  [
+    'whats in the first frost outfit > when did i last wear it',
+    'worn 13 times (last on 7 Jan 2027)',
+  ],
+]);
+
+test.each([
+  'outfit for a party, no heels',
+  'my heels are dirty, what should i wear to a party',
+  'i hate heels, what should i wear to work',
+  'i lent my heels out, what should i wear to a party',
+  'i dont want to wear heels, what should i wear to a party',
+])('a look leaves out what is refused: %s', question => {
+  const { looks } = converse(question).reply;
+  expect(looks).not.toEqual([]);
+  expect(namesIn(looks.flatMap(look => look.itemIds))).not.toContain('heels');
+});
+
+table('a constraint that has no bearing on the answer is owned up to', [
+  [
+    'I’m moving next month, what’s in the attic?',
+    'no account of “moving” or “next month”',
+  ],
+  ['i only have 50 dollars, whats due', 'no account of “$50”'],
+  ['save 2000 by december at 100 a month', 'no account of “by december”'],
+  ['what needs replacing in 2030', 'no account of “in 2030”'],
+  ['what should i sell or repair', 'no account of “sell”'],
+  ['whats the oldest thing i should donate', 'no account of “oldest”'],
+  ['what should i wear, not formal', 'no account of “not formal”'],
+]);
+
+test.each([
+  'what should i wear today',
+  'what hasnt been returned',
+  'which warranties expired last year',
+  'my jeans are in the wash, what should i wear',
+  'when is priya giving the projector back',
+  'im clearing out the kitchen. what can i donate?',
+  'which clothes have i never worn',
+  'my dishwasher is broken, repair or replace?',
+  'should i sell or donate the guitar',
+  'how much is the stuff priya borrowed worth',
+  'save 1200 for a laptop by june',
+])('a constraint that is met needs no caveat: %s', question => {
+  expect(converse(question).reply.text).not.toContain('no account');
 });
 
 table('no guessing', [

@@ -3,7 +3,7 @@ import { once } from 'es-toolkit/function';
 import type { Context } from './evidence';
 import type { Finding } from './finding';
 import { investigate } from './investigate';
-import { questionsIn } from './reading/clauses';
+import { type Clause, clausesOf, questionsIn } from './reading/clauses';
 import { type Earlier, followOn } from './reading/followUp';
 import { type Reading, readQuery } from './reading/grammar/readQuery';
 import { homeWordsOf } from './reading/words/homeWords';
@@ -11,6 +11,8 @@ import { tagsOf } from './reading/words/tags';
 
 /** One question of a message. Its answer is worked out only when it is wanted. */
 export interface Turn extends Earlier, Reading {
+  /** All that was said along with it. */
+  message: Clause[];
   finding(): Finding;
 }
 
@@ -23,13 +25,15 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
 
   function turnsAt(index: number): Turn[] {
     let earlier = once(() => lastBefore(index));
-    return questionsIn(tagsOf(messages[index]!, home, context)).map(own => {
+    const message = clausesOf(tagsOf(messages[index]!, home, context));
+    return questionsIn(message).map(own => {
       const tags = followOn(own, earlier, context);
       const reading = readQuery(tags, context);
       const finding = once(() => investigate(reading, context));
       const turn: Turn = {
         ...reading,
         tags,
+        message,
         finding,
         items: () => finding().about ?? finding().items ?? [],
         isRanking: Boolean(reading.query.order) && !reading.query.groupBy,

@@ -13,16 +13,3 @@ export function doubtText(
     ? label
     : `${label}: ${money(lowMinor)} to ${money(highMinor)}`;
 }
-
-/** How much of a total is estimated. Empty when none is. */
-export function estimatedText(
-  {
-    totalMinor,
-    estimatedMinor,
-  }: { totalMinor: number; estimatedMinor: number },
-  money: Money,
-): string {
-  if (estimatedMinor === 0) return '';
-  const part = estimatedMinor === totalMinor ? 'All' : money(estimatedMinor);
-  return `${part} of the value is estimated.`;
-}

@@ -1,7 +1,7 @@
 import {
   type AdviceFacts,
   adviseOn,
-  REPAIR_LIMIT,
+  repairLimit,
   tipsFor,
   type Topic as TipTopic,
 } from '../../belongings/advice';
@@ -49,20 +49,19 @@ const parting: Adviser = (facts, question) => {
 };
 
 /** A quote settles what the item's own advice leaves to the price of the repair. */
-function onQuote(
-  { item, replacementMinor, valueMinor, money }: AdviceFacts,
-  question: Question,
-): Optional {
+function onQuote(facts: AdviceFacts, question: Question): Optional {
+  const { item, replacementMinor, valueMinor, money } = facts;
   const { sum } = question.query;
   const isCovered = STATES.covered[2](item, question);
   if (
     !sum ||
     !replacementMinor ||
     isCovered ||
+    item.sentimental ||
     item.currency !== question.home.currency
   )
     return null;
-  const limit = Math.round(replacementMinor * REPAIR_LIMIT);
+  const limit = repairLimit(facts, replacementMinor);
   const [verb, side] =
     sum < limit ? ['Repair', 'under'] : ['Replace', 'not under'];
   return joined([

@@ -114,7 +114,7 @@ export function beyond(mark: Item, question: Question): Finding {
 }
 
 export function ranked(question: Question, shown: readonly Field[]): Finding {
-  const { limit, order } = question.query;
+  const { limit, order, isNth } = question.query;
   const figure = shown.find(isFigure) ?? 'value';
   const all = rankedBy(figure, question);
   const [first] = all;
@@ -124,6 +124,20 @@ export function ranked(question: Question, shown: readonly Field[]): Finding {
         `I cannot rank your ${described(question)}: none has that figure yet.`,
       ],
       items: question.items,
+    };
+  }
+
+  const noteOf = noteShowing([...new Set([figure, ...shown])], question);
+  const nth = isNth && limit && all[limit - 1]?.item;
+  if (nth) {
+    const ahead = all.slice(0, limit - 1).map(({ item }) => item);
+    return {
+      sentences: [
+        `Of your ${described(question)}, ${quoted(nth.name)} is the ${endOf(figure, question)} after ${namesOf(ahead)}.`,
+        `It ${FACTS[figure](nth, question)}.`,
+      ],
+      items: [nth],
+      noteOf,
     };
   }
 
@@ -163,7 +177,7 @@ export function ranked(question: Question, shown: readonly Field[]): Finding {
           `That leaves out ${plural(foreign, 'item')} in another currency.`,
     ],
     items,
-    noteOf: noteShowing([...new Set([figure, ...shown])], question),
+    noteOf,
     nextSteps: figure === 'value' && order === 'most' ? ['insure'] : [],
   };
 }

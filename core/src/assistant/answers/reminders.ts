@@ -11,6 +11,7 @@ import { dated, joined, namesOf } from '../wording';
 const KINDS: Partial<Record<Field, ReminderKind>> = {
   upkeep: 'maintenance',
   insurance: 'insurance',
+  warranty: 'warranty',
 };
 
 export function reminders(question: Question): Finding {

@@ -67,6 +67,7 @@ function declining(question: Question, ...sentences: Optional[]): Finding {
     items: question.isParticular ? question.items : [],
     suggestions: nearestQuestions(question),
     isPartial: true,
+    isDeclined: true,
   };
 }
 

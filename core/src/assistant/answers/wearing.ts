@@ -13,7 +13,9 @@ import {
 } from '../../schemas';
 import { daysWorn } from '../../wardrobe/stylist';
 import { described, type Finding, type Question } from '../finding';
+import { titleOf } from '../things/describe';
 import { fallsIn } from '../things/figures';
+import { passing } from '../things/select';
 import { joined, namesOf, quoted } from '../wording';
 
 import { looks } from './looks';
@@ -96,7 +98,13 @@ export function outfits(question: Question): Finding {
   const named = query.filters.flatMap(it =>
     it.by === 'outfit' ? it.keys : [],
   );
-  const hasPieces = named.length === 0 && query.filters.length > 0;
+  const barred = query.filters.filter(it => it.by === 'name' && it.isNegated);
+  const unwanted = new Set(
+    barred
+      .flatMap(it => passing([{ ...it, isNegated: false }], question))
+      .map(item => item.id),
+  );
+  const hasPieces = named.length === 0 && query.filters.length > barred.length;
   const pieces = new Set(items.map(item => item.id));
   const found = orderBy(
     question.outfits
@@ -105,6 +113,7 @@ export function outfits(question: Question): Finding {
         outfit => named.length > 0 || !occasion || outfit.occasion === occasion,
       )
       .filter(({ itemIds }) => !hasPieces || itemIds.some(id => pieces.has(id)))
+      .filter(({ itemIds }) => !itemIds.some(id => unwanted.has(id)))
       .map(outfit => ({
         outfit,
         worn: daysWorn(outfit.itemIds, daysUsed).filter(day =>
@@ -124,6 +133,9 @@ export function outfits(question: Question): Finding {
     ]);
   }
   const [first] = found;
+  const leaders = found
+    .filter(({ worn }) => worn.length === first?.worn.length)
+    .map(({ outfit }) => outfit);
   const which = joined([
     found.length > 0
       ? plural(found.length, 'saved outfit')
@@ -131,13 +143,20 @@ export function outfits(question: Question): Finding {
     occasion && `for ${occasionLabel(occasion).toLowerCase()}`,
     hasPieces &&
       `with ${isParticular ? namesOf(items) : `any of your ${described(question)}`}`,
+    barred.length > 0 &&
+      `without ${listWords(
+        barred.map(it => titleOf(it, question)),
+        'or',
+      )}`,
   ]);
   return {
     sentences: [
       named.length === 0 && `You have ${which}.`,
       first &&
         found.length > 1 &&
-        `${quoted(first.outfit.name)} is the ${query.order ?? 'most'} worn.`,
+        (leaders.length === found.length
+          ? `${joined(['Each has been worn', plural(first.worn.length, 'time'), query.period?.when])}.`
+          : `${namesOf(leaders)} ${leaders.length > 1 ? 'are' : 'is'} the ${query.order ?? 'most'} worn.`),
       first &&
         found.length === 1 &&
         `${quoted(first.outfit.name)} is ${namesIn(piecesOf(question, first.outfit.itemIds))}. It has been ${wearOf(first)}.`,

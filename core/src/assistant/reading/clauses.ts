@@ -1,11 +1,12 @@
 import { isCue, isFiller, isNoun } from './grammar/sentence';
+import { ruledOut } from './ruledOut';
 import { type Cue, SUBJECT_CUES } from './words/cues';
 import { dressingBook } from './words/dressing';
 import { AUXILIARIES, DEFINITE } from './words/filler';
 import { BREAK } from './words/split';
 import type { Tag } from './words/tags';
 
-type Clause = Tag[];
+export type Clause = Tag[];
 
 export const QUESTION_CUES: Cue[] = [
   'what',
@@ -52,6 +53,8 @@ function isBackground(clause: Clause, isLeading: boolean): boolean {
     clause.some(({ text }) => /^(i|we|is|its|am|was|has|because)$/.test(text))
   )
     return true;
+  if (isLeading && clause.some(({ text }) => /^(are|were)$/.test(text)))
+    return true;
   if (
     isLeading &&
     clause.some(
@@ -87,7 +90,7 @@ function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
   );
 }
 
-function clausesOf(tags: readonly Tag[]): Clause[] {
+export function clausesOf(tags: readonly Tag[]): Clause[] {
   const clauses: Clause[] = [[]];
   tags.forEach((tag, at) => {
     if (tag.text === BREAK || startsClause(clauses.at(-1)!, tag, tags[at + 1]))
@@ -122,6 +125,8 @@ function borrowed(question: Clause, background: Clause): Tag[] {
       (tag.before === 'my' && !background.some(isNoun)),
   );
   const refers = question.some(tag => !tag.time && PRONOUN.test(tag.text));
+  const barred = refers ? [] : ruledOut(question, known);
+  if (barred.length > 0) return barred;
   if (!saysWhatIsWanted(question) && !question.some(isNoun)) return known;
   if (has(question, 'save', 'month', 'week') || has(background, 'save'))
     return known;
@@ -160,8 +165,7 @@ function borrowed(question: Clause, background: Clause): Tag[] {
 }
 
 /** The questions in a message, each with what it needs from the rest. */
-export function questionsIn(tags: readonly Tag[]): Tag[][] {
-  const clauses = clausesOf(tags);
+export function questionsIn(clauses: Clause[]): Tag[][] {
   const firstAsking = clauses.findIndex(isAsking);
   const asides = clauses.filter((clause, at) =>
     isBackground(clause, at < firstAsking),

@@ -161,6 +161,9 @@ function pronounIn(tags: Tag[]): Tag | undefined {
       /^(that|this|those|these)$/.test(text) &&
       (tags[at + 1]?.term ||
         after === 'i' ||
+        (text === 'that' &&
+          AUXILIARIES.has(after) &&
+          isCue(tags[at - 1], ...EVENT_CUES, 'have')) ||
         (isCue(tags[at - 1], 'things', 'thing', 'all') &&
           (before !== 'all' || tags.some(it => it.filter))));
     // "Which room has most in it?" supplies its own "it".
@@ -321,6 +324,10 @@ export function followOn(
   )
     return substituted(before.tags, tags);
   if (!pronoun && !isElliptical(tags)) return tags;
+
+  const outfit = before.tags.filter(({ filter }) => filter?.by === 'outfit');
+  if (outfit.length > 0 && pronoun?.text === 'it' && has(tags, 'wear'))
+    return [...tags, ...outfit];
 
   const all = before.items();
   // "What is it all worth?" after one thing is about the whole home.

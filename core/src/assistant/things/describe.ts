@@ -46,6 +46,7 @@ const NOUNS: Partial<Record<Field, string>> = {
   ownership: 'cost of ownership',
   perUse: 'cost per use',
   bought: 'purchase date',
+  loan: 'return date',
   where: 'room',
   make: 'brand',
   serial: 'serial number',

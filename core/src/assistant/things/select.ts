@@ -109,9 +109,12 @@ function countsUses(filter: Filter): boolean {
   return 'field' in filter && filter.field === 'uses';
 }
 
-/** What was bought last week has not gone unused for a year. */
-function wasThereFor(filter: Filter, { purchaseDate }: Item): boolean {
-  if (filter.by !== 'date' || !countsUses(filter) || !purchaseDate) return true;
+/** What was bought last week, or is away with no use ever logged, has not gone unused for a year. */
+function wasThereFor(filter: Filter, item: Item): boolean {
+  const { purchaseDate, useCount, status } = item;
+  if (filter.by !== 'date' || !countsUses(filter)) return true;
+  if (useCount === 0 && !item.clothing && status !== 'active') return false;
+  if (!purchaseDate) return true;
   const { from, to, when } = filter.period;
   return purchaseDate <= (when.startsWith('since') ? from : to);
 }

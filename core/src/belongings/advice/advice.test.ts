@@ -75,6 +75,15 @@ describe('advice', () => {
       'In poor condition. A repair under $550 beats buying new',
     ],
     [
+      {
+        condition: 'poor',
+        replacementCostMinor: 110000,
+        purchaseDate: '2023-01-07',
+      },
+      'Repair it',
+      'In poor condition. A repair under $220 beats buying new',
+    ],
+    [
       { condition: 'poor', warrantyEnd: '2027-03-01' },
       'Repair it',
       'In poor condition and under warranty until 1 Mar 2027',

@@ -15,7 +15,7 @@ interface Advice {
 }
 
 /** The repairer's rule of thumb: mend it for under half the price of new. */
-export const REPAIR_LIMIT = 0.5;
+const REPAIR_LIMIT = 0.5;
 
 /**
  * In a large home nearly everything is low value, a good camera included.
@@ -75,6 +75,15 @@ function whenIdle(facts: AdviceFacts): Advice {
     : keep(`${idle}, but a sale would bring nothing`);
 }
 
+/** The most that a repair is worth: it only buys back the life that is left. */
+export function repairLimit(
+  { item, yearsLeft }: AdviceFacts,
+  newPriceMinor: number,
+): number {
+  const left = yearsLeft === null ? 1 : Math.max(0, yearsLeft) / item.lifeYears;
+  return Math.round(newPriceMinor * Math.min(REPAIR_LIMIT, left));
+}
+
 function whenWorn(facts: AdviceFacts): Advice | null {
   const { item, upkeepMinor, yearsLeft, money } = facts;
   if (item.condition !== 'poor' && item.condition !== 'fair') return null;
@@ -100,7 +109,7 @@ function whenWorn(facts: AdviceFacts): Advice | null {
 
   if (item.condition === 'fair') return null;
   if (!newPrice) return repair(`${worn}. Get a quote before you replace it`);
-  const limit = money(Math.round(newPrice * REPAIR_LIMIT));
+  const limit = money(repairLimit(facts, newPrice));
   return repair(`${worn}. A repair under ${limit} beats buying new`);
 }
 

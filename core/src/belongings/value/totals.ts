@@ -35,6 +35,19 @@ export function estimatedPart(
   return totalIn(currency, items, ({ id }) => values.get(id)).totalMinor;
 }
 
+/** How much of a total is estimated. Empty when none is. */
+export function estimatedText(
+  {
+    totalMinor,
+    estimatedMinor,
+  }: { totalMinor: number; estimatedMinor: number },
+  money: (minor: number) => string,
+): string {
+  if (estimatedMinor === 0) return '';
+  const part = estimatedMinor === totalMinor ? 'All' : money(estimatedMinor);
+  return `${part} of the value is estimated.`;
+}
+
 export function valueHome(
   items: readonly Item[],
   marksOf: MarksOf,

@@ -6,12 +6,11 @@ import type {
   MonthFigures,
   ValueChange,
 } from '@almirah/core/belongings/dashboard';
-import type { HomeValue } from '@almirah/core/belongings/value';
+import { estimatedText, type HomeValue } from '@almirah/core/belongings/value';
 
 import { Badge, Card, Stack, Text, Touchable } from '../../../components';
 import { LineChart } from '../../../components/charts';
 import { useMoney, useUser } from '../../../hooks';
-import { estimatedText } from '../../../shared/values';
 import { space } from '../../../theme';
 import { useShowItems } from '../hooks/useShowItems';
 

@@ -266,5 +266,6 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
 function readAspect(s: Sentence): Query['fields'] {
   if (s.has('gap')) return ['labels'];
   if (s.has('repair')) return ['upkeep'];
+  if (s.has('warranty')) return ['warranty'];
   return s.has('insure', 'policy') ? ['insurance'] : [];
 }

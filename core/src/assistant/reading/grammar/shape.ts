@@ -4,7 +4,7 @@ import type { Tag } from '../words/tags';
 
 import { isCue, isNoun, type Sentence } from './sentence';
 
-type Shape = Pick<Query, 'order' | 'limit' | 'groupBy' | 'tally'>;
+type Shape = Pick<Query, 'order' | 'limit' | 'isNth' | 'groupBy' | 'tally'>;
 
 const MOST: Cue[] = [
   'most',
@@ -58,10 +58,17 @@ function readOrder(s: Sentence, [field]: Field[]): Query['order'] {
     : undefined;
 }
 
+const PLACINGS = [/^(third|3rd)/, /^(fourth|4th)/, /^(fifth|5th)/];
+
+function readPlacing(s: Sentence): number | undefined {
+  const tag = s.find('second');
+  return tag && 3 + PLACINGS.findIndex(words => words.test(tag.text));
+}
+
 /** A bare number is how many are wanted: "top 3", "5 things to sell". */
 export function takeLimit(s: Sentence): number | undefined {
   const tag = s.left().find(({ text }) => /^[1-9]\d{0,2}$/.test(text));
-  if (!tag) return s.has('second') ? 2 : undefined;
+  if (!tag) return readPlacing(s);
   const next = s.after(tag)[0];
   if (
     !s.has(...ORDER_CUES) &&
@@ -138,6 +145,7 @@ export function readShape(s: Sentence, fields: Field[]): Shape {
   return {
     order,
     limit: order && (takeLimit(s) ?? (isSingular(s) ? 1 : undefined)),
+    isNth: s.has('second'),
     groupBy: readGrouping(s),
     tally: readTally(s),
   };

@@ -96,11 +96,16 @@ function byWarranty(s: Sentence): Filter[] {
 
 /** "Not given back" and "who has it" both ask what is lent. */
 function byLoan(s: Sentence): Filter[] {
+  const back = s.find('back', 'due');
+  const isUndated =
+    /^(dates?|day|deadline)$/.test(back?.after ?? '') && s.takeDenial(back);
   s.takeDenial(s.find('back'));
   const isSaid = s.has('lend', 'overdue') || s.names('borrower');
-  return isLoan(s) && !isSaid && !s.hasDonated && !s.hasSold
-    ? [stateFilter('lent')]
-    : [];
+  const filters: Filter[] = [];
+  if (isLoan(s) && !isSaid && !s.hasDonated && !s.hasSold)
+    filters.push(stateFilter('lent'));
+  if (isUndated) filters.push({ by: 'having', field: 'loan', isNegated: true });
+  return filters;
 }
 
 const RECORDED: Partial<Record<Cue, Field>> = {

@@ -138,7 +138,8 @@ function isAboutOutfits(s: Sentence): boolean {
     return false;
   return (
     isRanking(s) ||
-    s.has('howMany', 'have', 'save', 'not', 'use') ||
+    s.has('howMany', 'have', 'save', 'use') ||
+    (s.denies('wear') && !s.says('want')) ||
     s.says('which', 'include', 'includes') ||
     s.find('outfits')?.before === 'my' ||
     s.find('outfits')?.before === 'what'

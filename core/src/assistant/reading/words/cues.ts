@@ -27,7 +27,8 @@ const ASKING = {
 const JOINING = {
   and: 'and, or, plus, as well as, along with, nor',
   not: `not, no, never, without, missing, lack/lacks/lacking, except, excluding/exclude, apart/aside from,
-    other/rather than, instead of, besides, minus, ignoring/ignore, leave/leaving out, non, yet to, not have got`,
+    other/rather than, instead of, besides, minus, ignoring/ignore, leave/leaving out, non, yet to, not have got,
+    hate/dislike, avoid/avoiding, skip/skipping`,
   have: 'have/has/had, own/owns/owned, have/has got, got any, possess',
   thing: 'thing, item, piece, possession, object, asset, belonging',
   things: `things, items, pieces, possessions, objects, assets, belongings, stuff, gear, kit, equipment,
@@ -55,7 +56,7 @@ const SHAPING = {
   atMost: 'at most, up to, no/not more than, or/and less/under/below/fewer',
   between: 'between',
   around: 'around, roughly, approximately/approx',
-  second: 'second/2nd, runner up, after that',
+  second: 'second/2nd, third/3rd, fourth/4th, fifth/5th, runner up, after that',
   last: 'last, latest, most recent/recently, last time',
   first: 'first, earliest',
   next: 'next, soonest, upcoming, coming up',

@@ -8,6 +8,7 @@ import {
   SORT_LABELS,
   subtotal,
 } from '@almirah/core/belongings/browse';
+import { estimatedText } from '@almirah/core/belongings/value';
 
 import {
   type PushedScreen,
@@ -22,7 +23,6 @@ import {
   ListLink,
   useItemList,
 } from '../../../../shared/items';
-import { estimatedText } from '../../../../shared/values';
 
 import { ArrangeSheet, BEST_MATCH } from './ArrangeSheet';
 import { BulkActions } from './BulkActions';

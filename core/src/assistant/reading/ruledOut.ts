@@ -1,0 +1,68 @@
+import { dropWhile, takeWhile } from 'es-toolkit/array';
+
+import { isCue, isFiller } from './grammar/sentence';
+import { dressingBook } from './words/dressing';
+import type { Tag } from './words/tags';
+
+const isParting = (tag?: Tag): boolean => isCue(tag, 'sell', 'donate', 'letGo');
+const isDressing = (tag?: Tag): boolean =>
+  isCue(tag, 'wear', 'outfit', 'outfits');
+const isOfDay = (tag: Tag): boolean => dressingBook().has(tag.text);
+const isThing = (tag?: Tag): boolean => Boolean(tag?.term && !isOfDay(tag));
+
+/** The word that puts the things of a remark out of the running. */
+function reasonAgainst(question: Tag[], told: Tag[]): Tag | undefined {
+  const denial = (
+    denies: (next: Tag | undefined, not: Tag) => boolean,
+  ): Tag | undefined =>
+    told.find((tag, at) => tag.cue === 'not' && denies(told[at + 1], tag));
+  if (question.some(isParting))
+    return (
+      denial(isParting) ??
+      told.find(tag => tag.cue === 'keep' || tag.lead === 'love') ??
+      question.find(tag => tag.cue === 'else')
+    );
+  if (!question.some(isDressing)) return undefined;
+  return (
+    denial(
+      (next, not) =>
+        isThing(next) || (isDressing(next) && not.after === 'want'),
+    ) ??
+    told.find(tag => isCue(tag, 'laundry', 'lend') && !told.some(isDressing))
+  );
+}
+
+/**
+ * "I am keeping the guitar, so what can I sell?" names it only to rule it out.
+ * Gives what the question needs from such a remark, and nothing for any other.
+ */
+export function ruledOut(question: Tag[], remark: Tag[]): Tag[] {
+  const told = remark.filter(tag => !isFiller(tag));
+  const reason = reasonAgainst(question, told);
+  if (!reason) return [];
+  const isDenial = reason.cue === 'not';
+  const things = takeWhile(
+    dropWhile(
+      told.slice(isDenial ? told.indexOf(reason) : 0),
+      tag => !isThing(tag),
+    ),
+    tag => isThing(tag) || tag.cue === 'and',
+  );
+  if (things.length === 0) return [];
+  const rest = remark.filter(
+    tag =>
+      tag.number !== undefined ||
+      (question.some(isDressing) &&
+        (isOfDay(tag) ||
+          tag.time ||
+          (isDenial && tag.term && !things.includes(tag)))),
+  );
+  const not: Tag = {
+    text: reason.text,
+    cue: 'not',
+    before: '',
+    after: '',
+    lead: '',
+  };
+  return [...rest, isDenial ? reason : not, ...things];
+}

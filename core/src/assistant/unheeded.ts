@@ -1,0 +1,191 @@
+import { uniq } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { plainWords } from '../basics/text';
+
+import type { Context } from './evidence';
+import type { Finding } from './finding';
+import { investigate } from './investigate';
+import type { Topic } from './query';
+import { readQuery } from './reading/grammar/readQuery';
+import { isCue, isFiller } from './reading/grammar/sentence';
+import { type Cue, cueBook } from './reading/words/cues';
+import { dressingBook } from './reading/words/dressing';
+import type { Tag } from './reading/words/tags';
+import { namesThings } from './things/select';
+import type { Turn } from './turns';
+import { joined } from './wording';
+
+/** One tag, or a denial with the words up to what it denies. */
+type Constraint = [Tag, ...Tag[]];
+
+/** The advice on a named thing weighs all of these. */
+const VERDICTS: (Cue & Topic)[] = [
+  'sell',
+  'donate',
+  'letGo',
+  'repair',
+  'replace',
+];
+const DRESSING: Topic[] = ['looks', 'outfits', 'calendar'];
+
+/** Each raises a topic of its own, or picks some things out from others. */
+const TELLING_CUES: Cue[] = [
+  ...VERDICTS,
+  'insure',
+  'uninsured',
+  'warranty',
+  'lend',
+  'overdue',
+  'laundry',
+  'packed',
+  'unpacked',
+  'forSale',
+  'unworn',
+  'serial',
+  'papers',
+  'photos',
+  'sentimental',
+  'poor',
+  'mint',
+  'cheap',
+  'dear',
+  'dearest',
+  'oldest',
+  'newest',
+  'second',
+  'average',
+  'share',
+];
+
+/** Answering again is the slow part, so a very long message is judged by its reading. */
+const MOST_TRIALS = 8;
+
+function constrains(tag: Tag): boolean {
+  const { term, filter, time, number, isUnknown } = tag;
+  if (term) return !term.isLoose;
+  return (
+    Boolean(filter ?? time ?? isUnknown) ||
+    number !== undefined ||
+    isCue(tag, ...TELLING_CUES)
+  );
+}
+
+function constraintsIn(clause: readonly Tag[]): Constraint[] {
+  const found: Constraint[] = [];
+  clause.forEach((tag, at) => {
+    if (found.at(-1)?.includes(tag)) return;
+    if (tag.cue === 'not') {
+      const rest = clause.slice(at + 1);
+      const denied = rest.findIndex(it => !isFiller(it));
+      found.push([tag, ...rest.slice(0, denied + 1)]);
+    } else if (constrains(tag)) {
+      found.push([tag]);
+    }
+  });
+  return found;
+}
+
+/** It asks for what the answer would have assumed anyway. */
+function goesWithoutSaying(
+  tag: Tag,
+  { tags, query: { topic, filters, saving } }: Turn,
+  { home }: Context,
+): boolean {
+  if (tag.time?.future.to === home.today && tag.time.past.from === home.today)
+    return true;
+  if (DRESSING.includes(topic))
+    return Boolean(
+      (tag.time && topic === 'looks') ||
+      tag.term?.isClothes ||
+      dressingBook().has(tag.text),
+    );
+  // In "giving the tent back" nothing is given away.
+  if (tag.cue === 'donate' && tags.some(it => it.cue === 'back')) return true;
+  if (saving) return !tag.time && tag.number === undefined && tag.cue !== 'not';
+  return (
+    isCue(tag, ...VERDICTS) &&
+    [...VERDICTS, 'keep'].includes(topic) &&
+    (topic === 'letGo' || filters.some(namesThings))
+  );
+}
+
+const wordsOf = ({ sentences, lines = [] }: Finding): string =>
+  joined([...sentences, ...lines]);
+
+const gistOf = (finding: Finding): unknown => [
+  wordsOf(finding),
+  finding.items?.map(({ id }) => id),
+  finding.looks,
+];
+
+function isSpokenOf([tag]: Constraint, answer: string): boolean {
+  if (tag.cue === 'not') return false;
+  return tag.cue
+    ? answer.split(' ').some(word => cueBook().get(word) === tag.cue)
+    : ` ${answer} `.includes(` ${plainWords(tag.text)} `);
+}
+
+/** Asks the question again without the constraint, to see if anything hangs on it. */
+function shapes(
+  constraint: Constraint,
+  turn: Turn,
+  context: Context,
+  mayAnswerAgain: boolean,
+): boolean {
+  const [tag] = constraint;
+  const { tags, query } = turn;
+  // "I am clearing out" is only why the advice is wanted.
+  if (tag.cue === 'letGo' && VERDICTS.some(it => it === query.topic))
+    return true;
+  // A remark's "in the wash" may have gone into the question as a denial.
+  if (!tags.includes(tag))
+    return (
+      tag.cue !== 'not' &&
+      tags.some(it => it.cue === 'not' && it.text === tag.text)
+    );
+  if (goesWithoutSaying(tag, turn, context)) return true;
+  const without = readQuery(
+    tags.filter(tag => !constraint.includes(tag)),
+    context,
+  );
+  const { term } = tag;
+  // An answer about things applies every filter, or shows the fact that settles it.
+  if (
+    query.topic === 'things' &&
+    (query.filters.some(
+      it => term && 'terms' in it && it.terms.includes(term),
+    ) ||
+      !isEqual(without.query.filters, query.filters))
+  )
+    return true;
+  if (isEqual(without.query, query)) return false;
+  return (
+    !mayAnswerAgain ||
+    !isEqual(gistOf(investigate(without, context)), gistOf(turn.finding()))
+  );
+}
+
+/**
+ * The constraints of a message, remarks included, that had no bearing on its
+ * answer. It judges by the outcome, so it holds whichever rule let one fall.
+ */
+export function unheededIn(turns: readonly Turn[], context: Context): string[] {
+  const findings = turns.map(turn => turn.finding());
+  if (findings.every(finding => finding.isDeclined)) return [];
+  const answer = plainWords(joined(findings.map(wordsOf)));
+  const unheeded = (turns[0]?.message ?? [])
+    .flatMap(constraintsIn)
+    .filter(constraint => !isSpokenOf(constraint, answer))
+    .filter(
+      (constraint, at) =>
+        !turns.some(turn =>
+          shapes(constraint, turn, context, at < MOST_TRIALS),
+        ),
+    );
+  return uniq(
+    unheeded.map(tags =>
+      joined(tags.map(tag => tag.text !== 'i' && (tag.typed ?? tag.text))),
+    ),
+  );
+}
