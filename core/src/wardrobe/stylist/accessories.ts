@@ -1,9 +1,13 @@
+import type { Colour } from '../../schemas';
 import { PLACE } from '../pieces';
 
 import type { Conditions } from './conditions';
 import type { Profile } from './profile';
 
 const CALL = { strong: 0.8, some: 0.3, none: -Infinity };
+
+/** A brimmed hat in one of these is more often straw than felt. */
+const STRAW: (Colour | null)[] = ['white', 'cream', 'beige'];
 
 /** How much a day calls for an accessory, in a look that takes these places. */
 export function callFor(
@@ -27,7 +31,9 @@ export function callFor(
     return weather === 'cold' ? CALL.some : CALL.none;
   }
   if (is.hat ?? is.sunglasses) {
-    const shades = traits.season === 'summer' || is['baseball-cap'];
+    const shades =
+      traits.season === 'summer' ||
+      (is['baseball-cap'] ?? (is.fedora && STRAW.includes(traits.colour)));
     const isDayForIt = weather === (shades ? 'hot' : 'cold');
     return isOffDuty && isDayForIt ? CALL.some : CALL.none;
   }

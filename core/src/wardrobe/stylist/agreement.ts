@@ -17,7 +17,8 @@ export function stepsApart(one: Profile, other: Profile): number {
 
 function fitsUnderBlazer({ is, traits }: Profile): boolean {
   if (is.waistcoat) return true;
-  return traits.type === 'sweater' && !is.sweatshirt && !is['chunky-sweater'];
+  const isBulky = is.sweatshirt ?? is['chunky-sweater'] ?? is['quarter-zip'];
+  return traits.type === 'sweater' && !isBulky;
 }
 
 function fitsUnderPullover(
@@ -25,8 +26,8 @@ function fitsUnderPullover(
   pullover: Profile,
 ): boolean {
   if (traits.length !== 'hip') return false;
-  const wantsPlainNeck = pullover.is.sweatshirt ?? pullover.is.turtleneck;
-  return Boolean(is['t-shirt']) || (!wantsPlainNeck && !is['tank-top']);
+  if (pullover.is.turtleneck) return Boolean(is['thermal-top']);
+  return Boolean(is['t-shirt']) || (!pullover.is.sweatshirt && !is['tank-top']);
 }
 
 /** The step of dressiness above which shoes are too polished for track wear. */

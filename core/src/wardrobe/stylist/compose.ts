@@ -62,6 +62,10 @@ function piecesOf(candidates: readonly Candidate[]): Piece[] {
   return candidates.map(({ profile }) => profile.piece);
 }
 
+function isShod(candidates: readonly Candidate[]): boolean {
+  return candidates.some(({ profile }) => profile.rail === 'shoes');
+}
+
 /** Builds looks one after another, each steering away from the earlier ones. */
 class Composer {
   private readonly shortlist: Shortlist;
@@ -99,7 +103,8 @@ class Composer {
       const pieces = inDressingOrder(piecesOf(draft.chosen));
       const key = clothesKey(pieces);
       const isWhole = pieces.length >= MIN_PIECES;
-      const isNew = !looks.has(key) && !repeats.has(key);
+      const lostShoes = isShod(start.triedWith) && !isShod(draft.chosen);
+      const isNew = !lostShoes && !looks.has(key) && !repeats.has(key);
       start.triedWith.push(...draft.chosen);
       start.score -= AGAIN.dealt;
       if (

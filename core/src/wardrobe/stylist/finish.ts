@@ -7,10 +7,16 @@ import type { Candidate, Judge } from './judge';
 import { baresLegs, isHalfASuit, type Profile } from './profile';
 import type { Shortlist } from './shortlist';
 import { warmthCost } from './weather';
-import { isOutdressed, isTooThin, keepsWarm, tooPlainTop } from './wholeLook';
+import {
+  baresArms,
+  isOutdressed,
+  isTooThin,
+  keepsWarm,
+  tooPlainTop,
+} from './wholeLook';
 
 /** What a look loses. Running shoes at work are nearer than none, and flip-flops are not. */
-const LACK = { shoes: 7.5, warmth: 3, polish: 3 };
+const LACK = { shoes: 7.5, warmth: 3, sleeves: 5, polish: 3 };
 /** Shoes or tights that go worse than this are left off, even if there are no others. */
 const WORST_MATCH = -3;
 /** What a piece that is not needed must bring to be worth putting on. */
@@ -40,9 +46,15 @@ export class Draft {
     const { conditions } = this.judge;
     return (
       (this.places & PLACE.feet ? 0 : LACK.shoes) +
-      (isTooThin(this.profiles, conditions) ? LACK.warmth : 0) +
+      this.chill +
       (tooPlainTop(this.profiles, conditions) ? LACK.polish : 0)
     );
+  }
+
+  /** Bare arms cost more, so that they count where every look is too thin. */
+  private get chill(): number {
+    if (!isTooThin(this.profiles, this.judge.conditions)) return 0;
+    return LACK.warmth + (baresArms(this.profiles) ? LACK.sleeves : 0);
   }
 
   /** What all that was added comes to. */
@@ -80,9 +92,8 @@ export class Draft {
       ...middle.filter(it => !it.profile.isPullover),
       ...(conditions.weather === 'hot' ? [] : [...outer, ...base]),
     ];
-    const isShivering = (): boolean => isTooThin(this.profiles, conditions);
-    while (this.addBest(layers, isShivering() ? -BOTHER : BOTHER));
-    if (isShivering()) this.addBest(middle, -LACK.warmth);
+    while (this.addBest(layers, this.chill > 0 ? -BOTHER : BOTHER));
+    if (this.chill > 0) this.addBest(middle, -this.chill);
 
     const call = ({ profile }: Candidate): number =>
       callFor(profile, this.places, conditions);

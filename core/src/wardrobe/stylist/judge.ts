@@ -23,6 +23,8 @@ export interface Candidate {
 /** What a step short costs: more than taste or rotation can earn. */
 const USUAL_SHORTFALL = 12;
 const SHORTFALL: Partial<Record<Rail, number>> = { shoes: 5, outer: 3 };
+/** Less than other shoes, so that plain sandals beat having none. */
+const SANDALS_IN_HEAT = 3.5;
 /** Bright or printed trousers, coats and shoes are hard to wear well. */
 const LOUD = 0.5;
 const NOT_WATERPROOF = { outer: 3, shoes: 0.4 };
@@ -36,6 +38,14 @@ function looksMislabelled({ piece, traits, rail, is }: Profile): boolean {
   const shouldBeLong =
     is.trousers ?? (rail === 'one-piece' && traits.sleeves !== 'long');
   return shouldBeLong && (piece.clothing.cutoutAspect ?? 0) > SQUAT;
+}
+
+function costOfStep(
+  { rail, traits }: Profile,
+  { weather }: Conditions,
+): number {
+  if (traits.type === 'sandals' && weather === 'hot') return SANDALS_IN_HEAT;
+  return SHORTFALL[rail!] ?? USUAL_SHORTFALL;
 }
 
 function aptnessOf(profile: Profile, conditions: Conditions): number {
@@ -97,7 +107,7 @@ export class Judge {
         ? Infinity
         : stepsShort(profile, conditions.occasion, this.isForChild);
       const aptness = short === Infinity ? 0 : aptnessOf(profile, conditions);
-      const shortfall = short * (SHORTFALL[profile.rail!] ?? USUAL_SHORTFALL);
+      const shortfall = short * costOfStep(profile, conditions);
       candidate = { profile, short, shortfall, aptness, matches: null };
       this.candidates.set(piece, candidate);
     }

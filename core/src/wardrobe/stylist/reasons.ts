@@ -17,6 +17,8 @@ interface Subject {
   all: Profile[];
   /** Without shoes and accessories. */
   clothes: Profile[];
+  /** The clothes, less a top that a jumper hides. */
+  onShow: Profile[];
   owner: Owner;
   conditions: Conditions;
   /** Whether every piece is right for the conditions. */
@@ -167,12 +169,12 @@ function hueOf({ traits: { colour, fabric } }: Profile): Colour | null {
 }
 
 /** One piece draws the eye, and the others are known to be quiet. */
-function accent({ clothes }: Subject): string | null {
-  const [loud, ...rivals] = clothes.filter(drawsTheEye);
-  const quiet = shadesOf(clothes.filter(it => it !== loud));
+function accent({ onShow }: Subject): string | null {
+  const [loud, ...rivals] = onShow.filter(drawsTheEye);
+  const quiet = shadesOf(onShow.filter(it => it !== loud));
   if (!loud || rivals.length > 0 || quiet.length === 0) return null;
   const { pattern, colour } = loud.traits;
-  const blendsIn = clothes.some(it => it !== loud && hueOf(it) === hueOf(loud));
+  const blendsIn = onShow.some(it => it !== loud && hueOf(it) === hueOf(loud));
   if (blendsIn && !loud.isPatterned) return null;
   const print =
     pattern === 'graphic' ? 'printed' : pattern !== 'solid' && pattern;
@@ -181,17 +183,17 @@ function accent({ clothes }: Subject): string | null {
   return `${capitalise(listWords(quiet))} ${verb} the ${look} ${nounOf(loud)} stand out`;
 }
 
-function colour({ all, clothes }: Subject): string | null {
-  for (const piece of clothes) {
+function colour({ all, onShow }: Subject): string | null {
+  for (const piece of onShow) {
     const shade = piece.traits.colour;
     const echo = all.find(it => !it.isClothing && it.traits.colour === shade);
     if (echo && shade && shade !== 'black' && shade !== 'multi') {
       return `${they([echo], 'pick')} up the ${shade} of the ${nounOf(piece)}`;
     }
   }
-  const shades = shadesOf(clothes);
-  const isQuiet = !clothes.some(drawsTheEye);
-  if (!isQuiet || shades.length === 0 || clothes.length < 2) return null;
+  const shades = shadesOf(onShow);
+  const isQuiet = !onShow.some(drawsTheEye);
+  if (!isQuiet || shades.length === 0 || onShow.length < 2) return null;
   return shades.length === 1
     ? `All in ${shades[0]}, for one clean line`
     : `${capitalise(listWords(shades))} are easy together`;
@@ -242,10 +244,13 @@ export function reasonsFor(
   for (const pieces of looks) {
     const all = pieces.map(profileOf);
     const clothes = all.filter(({ isClothing }) => isClothing);
+    const onShow = clothes.some(it => it.isPullover)
+      ? clothes.filter(it => it.rail !== 'base')
+      : clothes;
     const isApt =
       pieces.every(piece => consider(piece).short === 0) &&
       !tooPlainTop(all, conditions);
-    const subject = { all, clothes, owner, conditions, isApt };
+    const subject = { all, clothes, onShow, owner, conditions, isApt };
     const truths = Object.entries(TELLERS).flatMap(([kind, tell]) => {
       const reason = tell(subject);
       return reason ? { reasonKind: kind as ReasonKind, reason } : [];

@@ -1,3 +1,5 @@
+import { maxBy, partition } from 'es-toolkit/array';
+
 import { garmentTypeOf, type Piece, type Rail, RAILS } from '../pieces';
 
 import type { Candidate, Judge } from './judge';
@@ -28,6 +30,27 @@ function chance(text: string, seed: number): number {
     hash ^= hash >>> 15;
   }
   return (hash >>> 0) / 2 ** 32;
+}
+
+/** For work, being left unworn never lifts jeans above every smarter bottom. */
+function holdBackJeans(
+  bottoms: readonly Candidate[],
+  merits: Map<Candidate, number>,
+): void {
+  const [jeans, others] = partition(
+    bottoms,
+    ({ profile: { is, piece } }) =>
+      Boolean(is.jeans) && !piece.clothing.occasions?.work,
+  );
+  const smarter = others.filter(
+    it => it.short === 0 && it.profile.traits.wornTo.includes('work'),
+  );
+  const best = maxBy(smarter, it => merits.get(it)!);
+  if (!best) return;
+  const mostDue = merits.get(best)! - best.aptness;
+  for (const pair of jeans) {
+    merits.set(pair, Math.min(merits.get(pair)!, pair.aptness + mostDue));
+  }
 }
 
 /** The pieces that may join the kept ones, each with the case for wearing it today. */
@@ -75,5 +98,7 @@ export function drawUpShortlist(
       .sort((one, other) => promise.get(other)! - promise.get(one)!)
       .splice(SHORTLIST[rail]);
   }
+  if (judge.conditions.occasion === 'work')
+    holdBackJeans(shortlist.bottom, merits);
   return { shortlist, merits };
 }

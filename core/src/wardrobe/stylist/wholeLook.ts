@@ -13,20 +13,25 @@ export function cloOf(look: readonly Profile[]): number {
   return look.reduce((sum, { traits }) => sum + traits.clo, 0);
 }
 
+/** Once the coat is off. */
+export function baresArms(look: readonly Profile[]): boolean {
+  return (
+    look.some(
+      it =>
+        it.rail === 'base' &&
+        it.traits.sleeves !== 'long' &&
+        it.traits.sleeves !== 'three-quarter',
+    ) && !look.some(it => it.rail === 'middle')
+  );
+}
+
 export function isTooThin(
   look: readonly Profile[],
   { weather }: Conditions,
 ): boolean {
   const least =
     LEAST_FOR_COLD[look.some(isWinterCoat) ? 'winterCoat' : 'jacket'];
-  const baresArms =
-    look.some(
-      it =>
-        it.rail === 'base' &&
-        it.traits.sleeves !== 'long' &&
-        it.traits.sleeves !== 'three-quarter',
-    ) && !look.some(it => it.rail === 'middle');
-  return weather === 'cold' && (baresArms || cloOf(look) < least);
+  return weather === 'cold' && (baresArms(look) || cloOf(look) < least);
 }
 
 /** Whether a look's coat is enough for the cold. */

@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+
+import { closet, stylistOf } from '../../../test/closet';
+
+const looksFrom = (names, conditions, history = {}) =>
+  stylistOf(closet(names), history).suggest(conditions).looks;
+
+const scoreOf = (names, conditions = {}) =>
+  stylistOf([]).appraise(closet(names), conditions).score;
+
+describe('a look that someone would wear', () => {
+  it('covers bare arms in the cold, even with a knit that clashes', () => {
+    const [look] = looksFrom(
+      'Pink tee, Blue floral skirt, Red striped cardigan, Sneakers',
+      { weather: 'cold', occasion: 'party' },
+    );
+    expect(look.itemIds).toContain('Red striped cardigan');
+  });
+
+  it('does not give up its only knit in the cold for variety’s sake', () => {
+    const looks = looksFrom(
+      'Grey tee, Pink tee, Black tee, Jeans, Blue floral pleated skirt, White striped cardigan, Sneakers, Boots',
+      { weather: 'cold', occasion: 'party' },
+    );
+    expect(looks).toHaveLength(5);
+    for (const { itemIds } of looks)
+      expect(itemIds).toContain('White striped cardigan');
+  });
+
+  it('is not praised for a top that a jumper hides', () => {
+    const names = 'Red striped tee, Blue jeans, Grey hoodie, Red sneakers';
+    const [look] = looksFrom(names, { keep: names.split(', ') });
+    expect(look.reason).toBe('Denim and grey are easy together');
+  });
+
+  it.each([
+    'Breton top, Black polo neck, Trousers',
+    'Navy quarter zip, Grey trousers, Navy blazer',
+  ])('is never layered as %s', names => {
+    expect(scoreOf(names)).toBe(-Infinity);
+  });
+
+  it('keeps a pale fedora for the sun', () => {
+    const names =
+      'Grey shirt, Beige trousers, Navy coat, Loafers, White fedora';
+    const daysUsed = id => (id === 'White fedora' ? [] : ['2030-04-05']);
+    const worn = weather =>
+      looksFrom(names, { weather }, { daysUsed }).flatMap(it => it.itemIds);
+    expect(worn('cold')).not.toContain('White fedora');
+    expect(worn('hot')).toContain('White fedora');
+  });
+
+  it.each(['work', 'party'])(
+    'has sandals for %s in the heat, sooner than no shoes',
+    occasion => {
+      const looks = looksFrom(
+        'Floral blouse, Striped polo, Green shirt, White trousers, Pink sandals',
+        { weather: 'hot', occasion },
+      );
+      expect(looks).toHaveLength(3);
+      for (const { itemIds } of looks)
+        expect(itemIds).toContain('Pink sandals');
+    },
+  );
+
+  it('has trousers for work before jeans, though they were worn this week', () => {
+    const lastWorn = { 'Black trousers': '2030-04-13' };
+    const [look] = looksFrom(
+      'White blouse, Black jeans, Black trousers, Black heels',
+      { weather: 'mild', occasion: 'work' },
+      { daysUsed: id => [lastWorn[id] ?? '2030-03-01'] },
+    );
+    expect(look.itemIds).toContain('Black trousers');
+  });
+});
