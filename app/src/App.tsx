@@ -21,6 +21,7 @@ import {
 } from './hooks';
 import { Navigation } from './navigation';
 import { type Services, ServicesContext } from './services';
+import { useReadAhead } from './shared/items';
 
 export function App({ services }: { services: Services }): ReactElement {
   const { standing, auth, deleted, restore, signInAfresh } =
@@ -66,5 +67,6 @@ function BackgroundWork(): null {
   useReminderNotifications();
   useIntakeWork();
   useLocalTouchUps();
+  useReadAhead();
   return null;
 }

@@ -11,3 +11,4 @@ export * from './useBoxes';
 export * from './useHomeOptions';
 export * from './useItemActions';
 export * from './useItemList';
+export * from './useReadAhead';
