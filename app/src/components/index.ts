@@ -27,6 +27,7 @@ export { Menu } from './Menu/Menu';
 export { BarMenu, MoreMenu } from './Menu/MenuButtons';
 export { useAsk, useConfirm, useToast } from './Notices/hooks';
 export { type Option, OptionPicker } from './OptionPicker/OptionPicker';
+export { OutOfSight } from './OutOfSight/OutOfSight';
 export { PageDots, ProgressBar, Spinner } from './Progress/Progress';
 export { ActionRow } from './Row/ActionRow';
 export { CheckMark } from './Row/CheckMark';

@@ -3,7 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import { dashboardFigures } from '@almirah/core/belongings/dashboard';
 
-import { Card, EmptyState, IconButton, TabScreen } from '../../../components';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  OutOfSight,
+  TabScreen,
+} from '../../../components';
 import { useHome, useRows, useValueMarks } from '../../../hooks';
 import { TodayCard } from '../../outfits';
 import { ReminderRow, useDueReminders } from '../../reminders';
@@ -84,22 +90,24 @@ export function DashboardScreen(): ReactElement {
         slices={figures.categories}
         itemCount={home.value.owned}
       />
-      <MostUsedCard items={figures.mostUsed} />
-      {due.length > 0 && (
-        <Card
-          title="Reminders"
-          action={{
-            label: 'See all',
-            onPress: () => navigation.navigate('Reminders'),
-          }}
-        >
-          {due.slice(0, REMINDERS_SHOWN).map(reminder => (
-            <ReminderRow key={reminder.id} reminder={reminder} showItem />
-          ))}
-        </Card>
-      )}
-      <SpendingCard months={figures.months} />
-      <IdleCard items={figures.dearestIdle} />
+      <OutOfSight>
+        <MostUsedCard items={figures.mostUsed} />
+        {due.length > 0 && (
+          <Card
+            title="Reminders"
+            action={{
+              label: 'See all',
+              onPress: () => navigation.navigate('Reminders'),
+            }}
+          >
+            {due.slice(0, REMINDERS_SHOWN).map(reminder => (
+              <ReminderRow key={reminder.id} reminder={reminder} showItem />
+            ))}
+          </Card>
+        )}
+        <SpendingCard months={figures.months} />
+        <IdleCard items={figures.dearestIdle} />
+      </OutOfSight>
     </TabScreen>
   );
 }

@@ -11,6 +11,7 @@ import {
   BarButton,
   Card,
   EmptyState,
+  OutOfSight,
   PushedScreen,
 } from '../../../components';
 import { useRow } from '../../../hooks';
@@ -91,26 +92,28 @@ function Detail({ item }: { item: Item }): ReactElement {
       {isOwned(item) && <AdviceCard item={item} />}
       <FactsCards item={item} />
       <LotCard item={item} />
-      <PapersCard item={item} />
-      <StickerShelf itemId={item.id} />
-      {reminders.length > 0 && (
-        <Card title="Reminders">
-          {reminders.map(reminder => (
-            <ReminderRow key={reminder.id} reminder={reminder} />
-          ))}
+      <OutOfSight>
+        <PapersCard item={item} />
+        <StickerShelf itemId={item.id} />
+        {reminders.length > 0 && (
+          <Card title="Reminders">
+            {reminders.map(reminder => (
+              <ReminderRow key={reminder.id} reminder={reminder} />
+            ))}
+          </Card>
+        )}
+        <MaintenanceLog item={item} />
+        <UsageLog item={item} />
+        <ValueHistory item={item} />
+        <Card>
+          <ActionRow
+            destructive
+            icon="trash-can-outline"
+            label="Delete item"
+            onPress={deleteItem}
+          />
         </Card>
-      )}
-      <MaintenanceLog item={item} />
-      <UsageLog item={item} />
-      <ValueHistory item={item} />
-      <Card>
-        <ActionRow
-          destructive
-          icon="trash-can-outline"
-          label="Delete item"
-          onPress={deleteItem}
-        />
-      </Card>
+      </OutOfSight>
       {StatusSheet && (
         <StatusSheet item={item} onClose={() => ask(undefined)} />
       )}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Appear,
   IconButton,
+  OutOfSight,
   PageDots,
   Stack,
   Text,
@@ -71,9 +72,9 @@ export function LookPager<Page extends { key: string }>({
           {pages.map((page, at) => (
             <View key={at} style={[styles.page, { width }]}>
               {Math.abs(at - index) <= 1 && (
-                <Appear key={page.key}>
-                  {renderPage(page, side, at === index)}
-                </Appear>
+                <OutOfSight key={page.key} inSight={at === index}>
+                  <Appear>{renderPage(page, side, at === index)}</Appear>
+                </OutOfSight>
               )}
             </View>
           ))}
