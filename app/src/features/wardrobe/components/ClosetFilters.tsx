@@ -1,5 +1,5 @@
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { plural } from '@almirah/core/basics/text';
 import { SEASON_LABELS, SLOT_PLURALS } from '@almirah/core/catalogue';
@@ -44,9 +44,11 @@ const NO_FILTER: Record<keyof ClosetFilter, undefined> = {
 export function ClosetFilters({
   count,
   actions,
-  ...refining
+  closet,
+  query,
+  refine,
 }: Refining & { count: number; actions: Action[] }): ReactElement {
-  const { query, refine } = refining;
+  const { slot, colour, season, inLaundry } = query;
   const pieces = plural(count, 'piece');
   const sorts = Object.entries(CLOSET_SORT_LABELS).map(
     ([sort, label]): Action => ({
@@ -71,13 +73,9 @@ export function ClosetFilters({
           }}
         />
       )}
-      <KindChips {...refining} />
+      <KindChips {...{ closet, refine, slot, colour, season, inLaundry }} />
       <View style={styles.line}>
-        <ColourChoices
-          closet={refining.closet}
-          value={query.colour}
-          onChange={colour => refine({ colour })}
-        />
+        <ColourChoices closet={closet} value={colour} onChange={refine} />
         {query.text === undefined && (
           <IconButton
             icon="magnify"
@@ -109,11 +107,14 @@ export function ClosetFilters({
   );
 }
 
-function KindChips({
+const KindChips = memo(function KindChips({
   closet,
-  query: { slot, colour, season, inLaundry },
   refine,
-}: Refining): ReactElement {
+  slot,
+  colour,
+  season,
+  inLaundry,
+}: Omit<Refining, 'query'> & ClosetFilter): ReactElement {
   const seasons = SEASONS.map((each): Action => {
     const value = each === 'all' ? undefined : each;
     return {
@@ -160,7 +161,7 @@ function KindChips({
       )}
     </FilterRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg },

@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactElement,
   useCallback,
   useEffect,
@@ -12,7 +13,9 @@ import { chunk } from 'es-toolkit/array';
 import type { Garment } from '@almirah/core/schemas';
 
 import {
+  Card,
   CardCell,
+  EmptyState,
   listContent,
   LongList,
   type LongListRef,
@@ -26,7 +29,7 @@ interface Props {
   garments: readonly Garment[];
   query: ClosetQuery;
   selection: Selection;
-  empty: ReactElement;
+  onClear: () => void;
 }
 
 const COLUMNS = [0, 1, 2];
@@ -36,11 +39,11 @@ const DRAW_DISTANCE = 200;
 /** A screenful in one layout pass, where the default takes three. */
 const FIRST_DRAW = { initialDrawBatchSize: 5 };
 
-export function ClosetGrid({
+export const ClosetGrid = memo(function ClosetGrid({
   garments,
   query,
   selection,
-  empty,
+  onClear,
 }: Props): ReactElement {
   const navigation = useNavigation();
   const list = useRef<LongListRef<(Garment | undefined)[]>>(null);
@@ -89,11 +92,20 @@ export function ClosetGrid({
         </CardCell>
       )}
       ListHeaderComponent={<BatchReminder kind="garments" />}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={
+        <Card>
+          <EmptyState
+            icon="magnify"
+            title="No pieces match"
+            message="Try another word, or fewer filters."
+            secondaryAction={{ label: 'Show all pieces', onPress: onClear }}
+          />
+        </Card>
+      }
       contentContainerStyle={listContent}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   shelf: {

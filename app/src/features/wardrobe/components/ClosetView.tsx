@@ -1,12 +1,7 @@
 import { ScrollView } from 'react-native';
 import type { ReactElement } from 'react';
 
-import {
-  Card,
-  EmptyState,
-  listContent,
-  type Selection,
-} from '../../../components';
+import { listContent, type Selection } from '../../../components';
 import type { ClosetBrowsing } from '../hooks/useClosetQuery';
 
 import { ClosetFilters } from './ClosetFilters';
@@ -14,7 +9,7 @@ import { ClosetGrid } from './ClosetGrid';
 import { EmptyCloset } from './EmptyCloset';
 
 export function ClosetView({
-  browsing: { closet, query, shown, refine, clear },
+  browsing: { closet, query, settled, shown, refine, clear },
   selection,
 }: {
   browsing: ClosetBrowsing;
@@ -49,18 +44,9 @@ export function ClosetView({
       />
       <ClosetGrid
         garments={shown}
-        query={query}
+        query={settled}
         selection={selection}
-        empty={
-          <Card>
-            <EmptyState
-              icon="magnify"
-              title="No pieces match"
-              message="Try another word, or fewer filters."
-              secondaryAction={{ label: 'Show all pieces', onPress: clear }}
-            />
-          </Card>
-        }
+        onClear={clear}
       />
     </>
   );

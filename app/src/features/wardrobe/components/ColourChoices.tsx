@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -13,13 +13,13 @@ import { makeStyles, radius, TOUCH, useTheme } from '../../../theme';
 interface Props {
   closet: readonly Garment[];
   value?: Colour;
-  onChange: (colour?: Colour) => void;
+  onChange: (change: { colour?: Colour }) => void;
 }
 
 const FADE = 32;
 
 /** The colours that the closet holds, commonest first, and always the chosen one. */
-export function ColourChoices({
+export const ColourChoices = memo(function ColourChoices({
   closet,
   value,
   onChange,
@@ -49,7 +49,9 @@ export function ColourChoices({
               key={colour}
               label={COLOUR_LABELS[colour]}
               selected={selected}
-              onPress={() => onChange(selected ? undefined : colour)}
+              onPress={() =>
+                onChange({ colour: selected ? undefined : colour })
+              }
               style={styles.target}
             >
               <View style={[styles.ring, selected && styles.selected]}>
@@ -62,7 +64,7 @@ export function ColourChoices({
       <Fade />
     </>
   );
-}
+});
 
 /** Dissolves the end of the colours, to show that they scroll on. */
 function Fade(): ReactElement {

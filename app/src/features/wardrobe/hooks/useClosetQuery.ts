@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { createSearch } from '@almirah/core/belongings/search';
 import { type Garment, isGarment } from '@almirah/core/schemas';
@@ -22,6 +22,8 @@ export interface ClosetQuery extends ClosetFilter {
 export interface ClosetBrowsing {
   closet: readonly Garment[];
   query: ClosetQuery;
+  /** The query that `shown` answers. It follows a moment behind. */
+  settled: ClosetQuery;
   shown: readonly Garment[];
   refine(change: Partial<ClosetQuery>): void;
   clear(): void;
@@ -46,8 +48,12 @@ export function useClosetQuery(): ClosetBrowsing {
   return {
     closet,
     query,
+    settled,
     shown,
-    refine: change => setQuery(current => ({ ...current, ...change })),
-    clear: () => setQuery(({ sort }) => ({ sort })),
+    refine: useCallback(
+      change => setQuery(current => ({ ...current, ...change })),
+      [],
+    ),
+    clear: useCallback(() => setQuery(({ sort }) => ({ sort })), []),
   };
 }
