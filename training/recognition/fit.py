@@ -63,11 +63,14 @@ def detail_lesson(photos: list[Photo], vectors: Floats, question: str) -> Lesson
 
 
 def department_lesson(photos: list[Photo], vectors: Floats) -> Lesson:
-    """Contributors marked only children's clothes, and not all of those."""
+    """Contributors marked under half of the children's clothes, so `wearer` overrules them."""
     scores = prompt_scores("department", vectors)
 
     def allowed(photo: Photo) -> list[str]:
-        if photo["kids"] == "true":
+        wearer = photo.get("wearer") or ("child" if photo["kids"] == "true" else "adult")
+        if wearer == "unclear":
+            return []
+        if wearer == "child":
             return ["children"]
         return ["women"] if photo["label"] in ("dress", "skirt", "blouse") else ["women", "men"]
 

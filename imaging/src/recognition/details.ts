@@ -1,6 +1,7 @@
 import { sum, sumBy } from 'es-toolkit/math';
 
 import {
+  isA,
   isDressy,
   type Kind,
   kindById,
@@ -30,8 +31,10 @@ const SURE = {
 const SURE_OF_PADDING = 0.5;
 /** Below this chance of being any kind that is worn to work or a party, it is casual. */
 const SURE_OF_DRESSY = 0.75;
-/** Low, because the labels that it was fitted to miss many children's clothes. */
-const SURE_OF_CHILDREN = { usual: 0.13, skirted: 0.05 };
+/** The limit with the fewest mistakes on homes that the fit left out. */
+const SURE_OF_CHILDREN = 0.4;
+/** A top with this chance of being a child's is casual, so it seldom leads smarter looks. */
+const MAY_BE_CHILDS = 0.15;
 
 /** Where the hem may fall, for the types in which it varies most. */
 const HEMS: Partial<Record<GarmentType, Length[]>> = {
@@ -68,16 +71,18 @@ export function readDetails(
   const named = labelsInName(kind.name, cut.type);
   const fabric = read('fabric', [...FABRICS, 'none']);
   const { women = 0, men = 0, children = 0 } = sighting.department;
-  const isSkirted = cut.type === 'dress' || cut.type === 'skirt';
-  const least = SURE_OF_CHILDREN[isSkirted ? 'skirted' : 'usual'];
-  const isChilds = children > least * (women + men + children);
+  const chanceOfChilds = children / (women + men + children);
+  const isChilds = chanceOfChilds > SURE_OF_CHILDREN;
+  const mayBeChildsTop =
+    !isChilds && chanceOfChilds > MAY_BE_CHILDS && isA(kind, 'top');
   // A coat's kind already says how warm it is.
   const isPadded =
     (cut.layer === 'base' || cut.layer === 'middle') &&
     (sighting.fabric.padded ?? 0) >
       SURE_OF_PADDING * sum(Object.values(sighting.fabric));
   const isDoubtful =
-    isDressy(kind) && (isPadded || chanceOfDressy(sighting) < SURE_OF_DRESSY);
+    isDressy(kind) &&
+    (isPadded || mayBeChildsTop || chanceOfDressy(sighting) < SURE_OF_DRESSY);
   return {
     department: isChilds
       ? 'children'

@@ -86,12 +86,22 @@ describe('with the recogniser', () => {
     ).toMatchObject({ warmth: 'warm', formality: 'casual', fabric: null });
   });
 
-  test('a small chance of children’s clothes is enough, and doubt between men and women is not', () => {
+  test('an even chance of children’s clothes is enough, and doubt between men and women is not', () => {
     const madeFor = department =>
       see({ jeans: 1 }, { department }).labels.department;
-    expect(madeFor({ women: 4, children: 1 })).toBe('children');
+    expect(madeFor({ women: 1, children: 1 })).toBe('children');
+    expect(madeFor({ women: 3, children: 1 })).toBe('women');
     expect(madeFor({ women: 1, men: 9 })).toBe('men');
     expect(madeFor({ women: 3, men: 2 })).toBeNull();
+  });
+
+  test('a top that may be a child’s is casual, and such a dress is left as it is', () => {
+    const department = { women: 3, children: 1 };
+    expect(see({ blouse: 1 }, { department }).labels.formality).toBe('casual');
+    expect(see({ 'wrap-dress': 1 }, { department }).labels).toMatchObject({
+      department: 'women',
+      formality: null,
+    });
   });
 
   test('labels never contradict the kind', () => {
