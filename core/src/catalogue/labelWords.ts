@@ -135,8 +135,9 @@ const WORDS: {
   code: {
     home: 'pyjama, pajama, PJ, sleep, lounge, lounging',
     swim: 'swim, swimming, bikini',
+    sport: 'running, gym, workout',
     sporty:
-      'sport, sports, running, gym, yoga, track, training, athletic, activewear, workout, hiking, cycling, tennis',
+      'sport, sports, yoga, track, training, athletic, activewear, hiking, cycling, tennis',
     evening: 'evening, cocktail, prom, bridal, wedding, tuxedo, glitter',
     beach: 'beach',
     leisure: 'scruffy, gardening, painting, decorating',

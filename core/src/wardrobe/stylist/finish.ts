@@ -4,7 +4,7 @@ import { PLACE } from '../pieces';
 import { callFor } from './accessories';
 import { needsShirt } from './agreement';
 import type { Candidate, Judge } from './judge';
-import { baresLegs, isHalfASuit, type Profile } from './profile';
+import { baresFeet, baresLegs, isHalfASuit, type Profile } from './profile';
 import type { Shortlist } from './shortlist';
 import { warmthCost } from './weather';
 import {
@@ -75,10 +75,7 @@ export class Draft {
     const isCold = conditions.weather === 'cold';
     if (isCold) this.addWarmCoat(outer);
     else if (conditions.rain) this.addBest(outer, -Infinity);
-    this.addBest(
-      shoes.filter(it => this.judge.match(it, this.chosen) > WORST_MATCH),
-      -LACK.shoes,
-    );
+    this.addShoes(shoes, isCold);
 
     if (isCold && this.profiles.some(baresLegs)) {
       this.addBest(
@@ -115,6 +112,19 @@ export class Draft {
     );
     const fitting = warm.filter(it => !isOutdressed(it.profile, profiles));
     [fitting, warm, coats].some(choice => this.addBest(choice, -Infinity));
+  }
+
+  /** In the cold, flats and mules wait while any boots will do. */
+  private addShoes(shoes: readonly Candidate[], isCold: boolean): void {
+    const matching = shoes.filter(
+      it => this.judge.match(it, this.chosen) > WORST_MATCH,
+    );
+    const hasWarmer =
+      isCold && matching.some(it => it.profile.is.boots && it.short === 0);
+    this.addBest(
+      hasWarmer ? matching.filter(it => !baresFeet(it.profile)) : matching,
+      -LACK.shoes,
+    );
   }
 
   private put(candidate: Candidate): void {

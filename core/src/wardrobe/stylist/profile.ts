@@ -110,3 +110,7 @@ export function isHalfASuit({ piece, traits, rail }: Profile): boolean {
     (traits.type === 'blazer' || rail === 'bottom') && SUIT.test(piece.name)
   );
 }
+
+export function baresFeet({ is }: Profile): boolean {
+  return Boolean(is['ballet-flats'] ?? is.mules);
+}

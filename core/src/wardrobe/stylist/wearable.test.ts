@@ -40,6 +40,26 @@ describe('a look that someone would wear', () => {
     expect(scoreOf(names)).toBe(-Infinity);
   });
 
+  it('has ballet flats in the cold only for want of boots', () => {
+    const names = 'Cream jumper, Grey jumper, Jeans, Wool coat, Ballet flats';
+    const daysUsed = id => (id === 'Boots' ? ['2030-04-13'] : []);
+    const worn = (owned, weather) =>
+      looksFrom(owned, { weather }, { daysUsed }).flatMap(it => it.itemIds);
+    expect(worn(`${names}, Boots`, 'cold')).not.toContain('Ballet flats');
+    expect(worn(`${names}, Boots`, 'mild')).toContain('Ballet flats');
+    expect(worn(names, 'cold')).toContain('Ballet flats');
+  });
+
+  it.each(['Running vest', 'Gym tank top'])('keeps a %s for sport', name => {
+    const worn = occasion =>
+      looksFrom(
+        `${name}, White tee, Black tee, Blue shirt, Denim shorts, Chinos, Running shorts, Trainers`,
+        { weather: 'hot', occasion },
+      ).flatMap(it => it.itemIds);
+    expect(worn('casual')).not.toContain(name);
+    expect(worn('sport')).toContain(name);
+  });
+
   it('keeps a pale fedora for the sun', () => {
     const names =
       'Grey shirt, Beige trousers, Navy coat, Loafers, White fedora';

@@ -2,7 +2,7 @@ import type { Weather } from '../../schemas';
 import { PLACE } from '../pieces';
 
 import type { Conditions } from './conditions';
-import { baresShoulders, isMini, type Profile } from './profile';
+import { baresFeet, baresShoulders, isMini, type Profile } from './profile';
 
 export type WeatherMisfit = 'warm' | 'light' | 'wet';
 
@@ -82,7 +82,7 @@ function bareness(profile: Profile): number {
   const { type, sleeves, length, layer } = profile.traits;
   if (type === 'shorts') return 1.5;
   if (type === 'sandals') return 2;
-  if (profile.is['ballet-flats'] ?? profile.is.mules) return 0.4;
+  if (baresFeet(profile)) return 0.4;
   const arms = baresShoulders(profile)
     ? 0.6
     : 0.3 * Number(layer === 'base' && sleeves === 'short');
