@@ -68,24 +68,27 @@ test('renames an item through its form', async () => {
   expect(await see('Reading lamp')).toHaveLength(1);
 });
 
-test('a form waits for photos that the picker is still loading', async () => {
-  let answer;
-  const photoPicker = {
-    fromGallery: () => new Promise(resolve => (answer = resolve)),
-  };
-  const addPhoto = () => screen.getByRole('button', { name: 'Add photo' });
-  render(<App services={{ ...(await signedInServices(HOME)), photoPicker }} />);
-  await press('tab', 'Items');
-  await press('button', /Desk lamp/);
-  await press('button', 'Edit');
-  await press('button', 'Add photo');
-  fireEvent.press((await see('Choose from gallery'))[0]);
-  expect(addPhoto()).toBeBusy();
-  await act(async () => answer({ outcome: 'cancelled' }));
-  expect(addPhoto()).toBeEnabled();
-});
-
+// An iOS menu opens only once it has been measured, which Jest cannot do.
 if (Platform.OS === 'android') {
+  test('a form waits for photos that the picker is still loading', async () => {
+    let answer;
+    const photoPicker = {
+      fromGallery: () => new Promise(resolve => (answer = resolve)),
+    };
+    const addPhoto = () => screen.getByRole('button', { name: 'Add photo' });
+    render(
+      <App services={{ ...(await signedInServices(HOME)), photoPicker }} />,
+    );
+    await press('tab', 'Items');
+    await press('button', /Desk lamp/);
+    await press('button', 'Edit');
+    await press('button', 'Add photo');
+    fireEvent.press((await see('Choose from gallery'))[0]);
+    expect(addPhoto()).toBeBusy();
+    await act(async () => answer({ outcome: 'cancelled' }));
+    expect(addPhoto()).toBeEnabled();
+  });
+
   test('back closes an open menu first, and then its screen', async () => {
     const back = () =>
       act(async () => void DeviceEventEmitter.emit('hardwareBackPress'));
