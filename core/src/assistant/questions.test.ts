@@ -306,6 +306,79 @@ table('no guessing', [
   ['mark the drill as lent', 'changed nothing'],
 ]);
 
+table('what a question only points at', [
+  [
+    'which box are the records in > what else is in that box',
+    'in Box 3',
+    'Vinyl records, Wedding album',
+  ],
+  [
+    'where are the cookbooks > anything else in the same box',
+    '3 items in Box 2',
+  ],
+  [
+    'where is the bread maker > what else is in there',
+    'Corner cupboard',
+    'Wine glasses, Bread maker',
+  ],
+  ['which box is worth the most > whats in it', '2 items in Box 3'],
+  [
+    'who makes the camera > what else do i have from that brand',
+    '$849.68',
+    'Mirrorless camera, Headphones',
+  ],
+  [
+    'what did i buy the same day as the loafers',
+    '$440 for 3 items bought on 25 Jan 2025',
+  ],
+  [
+    'is the pan in the same box as the records',
+    'Box 3',
+    'Cast-iron pan, Vinyl records',
+  ],
+  [
+    'when did i last wear the heels > what else did i wear that day',
+    'Little black dress',
+  ],
+  [
+    'what did i wear on monday > did i buy anything that day',
+    'no items bought on 4 Jan 2027',
+  ],
+  ['how much did i spend in 2024 > and the year before', 'bought in 2023'],
+  ['what did i wear last tuesday > and the day after', 'Park run'],
+  [
+    'how old is my phone > and the laptop > which is worth more',
+    '2 items from the last answer, “MacBook Pro” is the most valuable',
+  ],
+]);
+
+table('everyday wording', [
+  [
+    'kettle is playing up, fix it or buy a new one?',
+    'A new one would cost about $59',
+  ],
+  ['kettle broke what now', 'Repair it'],
+  ['is it worth hanging on to the bread maker', 'Donate it'],
+  ['do i really need the pressure washer', 'Sell for about $100'],
+  ['where is the guitar > do i still need it', 'Sell for about $480'],
+  ['how many days til the move', '71 days to go'],
+  ['how many days till the clear out', '8 days to go'],
+  ['which outfit did i wear last', '“First frost” is the most recently worn'],
+  ['can i wear park run tomorrow', '“Teal running top” is in the laundry'],
+  ['how many wine glasses > how much each', '$11.89 each'],
+  ['is there anything i bought twice', 'did not follow'],
+]);
+
+test.each([
+  'what will need replacing soon',
+  'whats in the same room as the tv',
+  'whats hanging in my wardrobe',
+])('“%s” is answered with no caveat', question => {
+  expect(converse(question).reply.text).not.toMatch(
+    /no account|not follow|I read/,
+  );
+});
+
 test('looks are built around the garment, and follow on', () => {
   const { looks } = converse(
     'what goes with my green skirt? > and for work?',

@@ -3,6 +3,7 @@ import { once } from 'es-toolkit/function';
 import type { Context } from './evidence';
 import type { Finding } from './finding';
 import { investigate } from './investigate';
+import { pointedAt } from './reading/alike';
 import { type Clause, clausesOf, questionsIn } from './reading/clauses';
 import { type Earlier, followOn } from './reading/followUp';
 import { type Reading, readQuery } from './reading/grammar/readQuery';
@@ -27,7 +28,7 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
     let earlier = once(() => lastBefore(index));
     const message = clausesOf(tagsOf(messages[index]!, home, context));
     return questionsIn(message).map(own => {
-      const tags = followOn(own, earlier, context);
+      const tags = followOn(pointedAt(own, earlier, context), earlier, context);
       const reading = readQuery(tags, context);
       const finding = once(() => investigate(reading, context));
       const turn: Turn = {
@@ -35,6 +36,7 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
         tags,
         message,
         finding,
+        previous: earlier,
         items: () => finding().about ?? finding().items ?? [],
         isRanking: Boolean(reading.query.order) && !reading.query.groupBy,
       };

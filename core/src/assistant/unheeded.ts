@@ -89,7 +89,7 @@ function constraintsIn(clause: readonly Tag[]): Constraint[] {
 /** It asks for what the answer would have assumed anyway. */
 function goesWithoutSaying(
   tag: Tag,
-  { tags, query: { topic, filters, saving } }: Turn,
+  { tags, query: { topic, filters, period, saving } }: Turn,
   { home }: Context,
 ): boolean {
   if (tag.time?.future.to === home.today && tag.time.past.from === home.today)
@@ -97,9 +97,12 @@ function goesWithoutSaying(
   if (DRESSING.includes(topic))
     return Boolean(
       (tag.time && topic === 'looks') ||
+      (tag.time && topic === 'outfits' && period && period.from > home.today) ||
       tag.term?.isClothes ||
       dressingBook().has(tag.text),
     );
+  const isSoon = /^(soon|shortly|about to)$/.test(tag.text);
+  if (isSoon && (topic === 'replace' || topic === 'repair')) return true;
   // In "giving the tent back" nothing is given away.
   if (tag.cue === 'donate' && tags.some(it => it.cue === 'back')) return true;
   if (saving) return !tag.time && tag.number === undefined && tag.cue !== 'not';
@@ -138,6 +141,7 @@ function shapes(
   // "I am clearing out" is only why the advice is wanted.
   if (tag.cue === 'letGo' && VERDICTS.some(it => it === query.topic))
     return true;
+  if (tags.some(it => it.standsFor?.includes(tag))) return true;
   // A remark's "in the wash" may have gone into the question as a denial.
   if (!tags.includes(tag))
     return (

@@ -34,8 +34,12 @@ export function aboutLists({ query, lists, home }: Question): string[] {
     .map(list => `${lineFor(list, home.today)}.`);
 }
 
-export function lists({ lists, query, home }: Question): Finding {
+export function lists(question: Question): Finding {
+  const { lists, query, home } = question;
   const isPolicy = query.fields.includes('insurance');
+  const named = aboutLists(question);
+  if (named.length > 0 && !isPolicy)
+    return { sentences: named, about: question.items };
   const meant = lists.filter(list => !isPolicy || list.policy);
   if (meant.length === 0) {
     const none = isPolicy

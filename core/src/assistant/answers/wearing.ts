@@ -91,9 +91,14 @@ export function calendar(question: Question): Finding {
   };
 }
 
-/** Saved outfits, most worn first. */
+/** Saved outfits, by how often or how lately they were worn. */
 export function outfits(question: Question): Finding {
-  const { query, items, daysUsed, isParticular } = question;
+  const { query, items, home, daysUsed, isParticular } = question;
+  const isAhead = query.period && query.period.from > home.today;
+  const period = isAhead ? undefined : query.period;
+  const isByDay = query.fields.includes('lastUsed');
+  const rankOf = ({ worn }: { worn: Day[] }): Day | number =>
+    isByDay ? (worn.at(-1) ?? '') : worn.length;
   const occasion = query.conditions?.occasion;
   const named = query.filters.flatMap(it =>
     it.by === 'outfit' ? it.keys : [],
@@ -117,10 +122,10 @@ export function outfits(question: Question): Finding {
       .map(outfit => ({
         outfit,
         worn: daysWorn(outfit.itemIds, daysUsed).filter(day =>
-          fallsIn(query.period, day),
+          fallsIn(period, day),
         ),
       })),
-    [({ worn }) => worn.length],
+    [rankOf],
     [query.order === 'least' ? 'asc' : 'desc'],
   );
 
@@ -128,14 +133,16 @@ export function outfits(question: Question): Finding {
     const last = worn.at(-1);
     return joined([
       `worn ${plural(worn.length, 'time')}`,
-      query.period?.when,
+      period?.when,
       last && `(last on ${formatDay(last)})`,
     ]);
   }
   const [first] = found;
   const leaders = found
-    .filter(({ worn }) => worn.length === first?.worn.length)
+    .filter(each => rankOf(each) === rankOf(first!))
     .map(({ outfit }) => outfit);
+  const own = piecesOf(question, first?.outfit.itemIds ?? []);
+  const washing = own.filter(item => item.clothing?.inLaundry);
   const which = joined([
     found.length > 0
       ? plural(found.length, 'saved outfit')
@@ -154,12 +161,15 @@ export function outfits(question: Question): Finding {
       named.length === 0 && `You have ${which}.`,
       first &&
         found.length > 1 &&
-        (leaders.length === found.length
-          ? `${joined(['Each has been worn', plural(first.worn.length, 'time'), query.period?.when])}.`
-          : `${namesOf(leaders)} ${leaders.length > 1 ? 'are' : 'is'} the ${query.order ?? 'most'} worn.`),
+        (leaders.length === found.length && !isByDay
+          ? `${joined(['Each has been worn', plural(first.worn.length, 'time'), period?.when])}.`
+          : `${namesOf(leaders)} ${leaders.length > 1 ? 'are' : 'is'} the ${query.order ?? 'most'} ${isByDay ? 'recently ' : ''}worn.`),
       first &&
         found.length === 1 &&
-        `${quoted(first.outfit.name)} is ${namesIn(piecesOf(question, first.outfit.itemIds))}. It has been ${wearOf(first)}.`,
+        `${quoted(first.outfit.name)} is ${namesIn(own)}. It has been ${wearOf(first)}.`,
+      found.length === 1 &&
+        washing.length > 0 &&
+        `${namesOf(washing)} ${washing.length > 1 ? 'are' : 'is'} in the laundry.`,
     ],
     lines:
       found.length > 1
@@ -170,6 +180,6 @@ export function outfits(question: Question): Finding {
       reason: outfit.name,
       occasion: occasionOf(outfit),
     })),
-    about: hasPieces ? items : piecesOf(question, first?.outfit.itemIds ?? []),
+    about: hasPieces ? items : own,
   };
 }

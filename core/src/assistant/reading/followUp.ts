@@ -25,6 +25,7 @@ export interface Earlier {
   /** What its answer was about, first things first. */
   items(): Item[];
   isRanking: boolean;
+  previous(): Earlier | undefined;
 }
 
 /** Keeps the words on its two sides from being read as one name. */
@@ -154,7 +155,7 @@ function pronounIn(tags: Tag[]): Tag | undefined {
       tag.term ||
       !PRONOUN.test(text) ||
       isCue(tag, 'help', 'second', 'pastLife', 'holdValue', 'whatAbout') ||
-      /^end of/.test(text)
+      /^end of|last legs$/.test(text)
     )
       return false;
     const isRelative =
@@ -251,6 +252,18 @@ function isElliptical(tags: Tag[]): boolean {
   );
 }
 
+/** After one thing and then another, "which is older?" and "both" are about the two. */
+function itemsMeant(tags: Tag[], before: Earlier): Item[] {
+  const items = before.items();
+  const wantsTwo = tags.some(
+    ({ text }) =>
+      /^(both|together|combined)$/.test(text) ||
+      (text === 'which' && has(tags, ...ORDER_CUES)),
+  );
+  const other = wantsTwo && items.length === 1 && before.previous()?.items();
+  return other && other.length === 1 ? uniq([...other, ...items]) : items;
+}
+
 /** A question's tags, with what it takes over from the one before. */
 export function followOn(
   tags: Tag[],
@@ -329,7 +342,7 @@ export function followOn(
   if (outfit.length > 0 && pronoun?.text === 'it' && has(tags, 'wear'))
     return [...tags, ...outfit];
 
-  const all = before.items();
+  const all = itemsMeant(tags, before);
   // "What is it all worth?" after one thing is about the whole home.
   if (
     all.length <= 1 &&

@@ -20,6 +20,7 @@ import {
   inRoom,
   joined,
   namesOf,
+  type Optional,
   percent,
   quoted,
 } from '../wording';
@@ -53,6 +54,15 @@ function amount(
       ? `has no ${lacking} recorded`
       : say(money(item, context, minor), item, context);
   };
+}
+
+/** "for all 6 ($90 each)", of a set. */
+function forAll(field: MoneyField, item: Item, context: Context): Optional {
+  const { quantity } = item;
+  const each = Math.round(AMOUNTS[field](item, context)! / quantity);
+  return (
+    quantity > 1 && `for all ${quantity} (${money(item, context, each)} each)`
+  );
 }
 
 const loan: Fact = (item, context) => {
@@ -132,13 +142,14 @@ export const FACTS: Record<Field, Fact> = {
   lastUsed,
   loss,
   soldFor: status,
-  value: amount('value', 'price or value', sum => `is worth ${sum} today`),
+  value: amount('value', 'price or value', (sum, item, context) =>
+    joined([`is worth ${sum} today`, forAll('value', item, context)]),
+  ),
   book: amount('book', 'price and date', sum => `has a book value of ${sum}`),
   paid: amount('paid', 'price', (sum, item, context) =>
     joined([
       `cost ${sum}`,
-      item.quantity > 1 &&
-        `for all ${item.quantity} (${money(item, context, Math.round(item.purchasePriceMinor! / item.quantity))} each)`,
+      forAll('paid', item, context),
       item.purchaseDate && `on ${formatDay(item.purchaseDate)}`,
     ]),
   ),

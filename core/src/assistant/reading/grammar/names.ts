@@ -46,6 +46,7 @@ function isAlternative(s: Sentence, earlier: Phrase, later: Phrase): boolean {
     between.some(
       tag => isCue(tag, 'and', 'than', 'compare') || tag.text === BREAK,
     ) ||
+    (s.says('same') && between.some(({ text }) => text === 'as')) ||
     (s.has('compare') &&
       between.some(({ text }) => text === 'to' || text === 'with'))
   );

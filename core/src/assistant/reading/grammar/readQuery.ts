@@ -94,7 +94,7 @@ function readFilters(s: Sentence, topic: Topic, context: Context): Filter[] {
 
 /** In advice, "before the move" is why it is asked, and not which things. */
 function withoutOccasions(s: Sentence, topic: Topic): void {
-  if (topic === 'things') return;
+  if (topic === 'things' || topic === 'lists') return;
   s.take(
     ...s.tags.filter(
       ({ filter, term, lead }) =>
@@ -161,19 +161,18 @@ function unusedIn(
 ): Tag[] {
   const meaningful = s.tags.filter(tag => !isFiller(tag));
   // The whole home's total must be asked for, and is never a fallback.
-  const isAsked =
-    filters.length > 0 ||
-    order ||
-    groupBy ||
-    fields.some(isMoney) ||
-    s.has('all', 'things', 'have', 'total');
+  const isPointed =
+    filters.length > 0 || order || groupBy || fields.some(isMoney);
+  const isAsked = isPointed || s.has('all', 'things', 'have', 'total');
   if (!isAsked) return meaningful.filter(tag => !isCue(tag, 'what'));
   return meaningful.filter(
     tag =>
       (/^(since|before|after)$/.test(tag.lead) &&
         !tag.time &&
         !s.has('howLong')) ||
-      (tag.text === 'should' && s.has('spend')) ||
+      (tag.text === 'should' && (s.has('spend') || !isPointed)) ||
+      // Only uses are counted in times, and "bought twice" is none.
+      (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||
       // "Which has more?" does not say of what.
       (isCue(tag, 'more', 'less') &&
         fields.length === 0 &&
@@ -262,9 +261,11 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
   };
 }
 
-/** Which reminders, lists or purchases are meant. */
+/** Which reminders, lists, outfits or purchases are meant. */
 function readAspect(s: Sentence): Query['fields'] {
   if (s.has('gap')) return ['labels'];
+  if (s.has('outfit', 'outfits') && s.has('last', 'longest'))
+    return ['lastUsed'];
   if (s.has('repair')) return ['upkeep'];
   if (s.has('warranty')) return ['warranty'];
   return s.has('insure', 'policy') ? ['insurance'] : [];

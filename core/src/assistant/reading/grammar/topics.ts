@@ -36,10 +36,13 @@ function isCommand(s: Sentence): boolean {
   );
 }
 
-/** A loan has a day of return, but none for its start. */
-function asksWhenLent(s: Sentence): boolean {
+/** No day is kept for the start of a loan, a sale or a time in storage. */
+function asksSinceWhen(s: Sentence): boolean {
   const asksStart = s.has('howLong', 'longest') || (s.has('when') && s.isPast);
-  return isLoan(s) && asksStart && !s.has('back', 'due', 'overdue');
+  const isUndated =
+    isLoan(s) ||
+    (s.has('forSale', 'stored') && !s.has('buy', 'get', 'use', 'wear', 'idle'));
+  return isUndated && asksStart && !s.has('back', 'due', 'overdue');
 }
 
 const asksForecast = (s: Sentence): boolean =>
@@ -130,6 +133,7 @@ function isAboutCalendar(s: Sentence): boolean {
 function isAboutOutfits(s: Sentence): boolean {
   if (s.has('value', 'cost', 'pay', 'laundry', 'clean')) return false;
   if (s.names('outfit')) return true;
+  if (s.has('goesWith') && s.isPast && s.says('did')) return true;
   if (
     !s.has('outfit', 'outfits') ||
     s.isOpen ||
@@ -168,8 +172,17 @@ function wantsLooks(s: Sentence): boolean {
   return true;
 }
 
+/** "Do I really need the drill?", but not "do I need the receipt?" */
+const doubtsNeed = (s: Sentence): boolean =>
+  s.says('do') &&
+  s.tags.every(tag => !tag.cue || isCue(tag, 'and', 'keep')) &&
+  s.tags.some(({ text, after }) =>
+    /\bneed (my|our|the|it|them|that|those|both)\b/.test(`${text} ${after}`),
+  );
+
 /** "What should I not sell?" asks what to keep. */
 function wantsToKeep(s: Sentence): boolean {
+  if (doubtsNeed(s)) return true;
   if (s.denies('sell', 'donate', 'letGo')) return !s.isPast;
   return (
     s.has('keep') &&
@@ -195,11 +208,21 @@ function wantsToSell(s: Sentence): boolean {
   return !(s.asksMoney && isGiven) || s.wantsAdvice;
 }
 
+/** "Kettle broke, what now?" has named its thing before it asks. */
+function asksWhichAreBroken(s: Sentence): boolean {
+  const which = s.find('what', 'things', 'howMany', 'one');
+  return (
+    which !== undefined &&
+    !s.before(which).some(isNoun) &&
+    !s.isOpen &&
+    !s.says('my', 'the', 'our')
+  );
+}
+
 function wantsRepair(s: Sentence): boolean {
-  const isListing = s.has('what', 'things', 'howMany', 'one') && !s.isOpen;
   if (s.has('broken'))
     return (
-      !(isListing && !s.says('my', 'the', 'our')) &&
+      !asksWhichAreBroken(s) &&
       !s.has('warranty', 'covered', 'serial', 'papers', 'where')
     );
   if (s.has('quote')) return true;
@@ -251,12 +274,20 @@ const TOPICS: [Topic, (s: Sentence) => boolean][] = [
       s.has('unrecorded') ||
       (s.has('where') && s.has('buy') && !s.says('find')),
   ],
-  ['unrecorded', asksWhenLent],
+  ['unrecorded', asksSinceWhen],
   [
     'lists',
     s =>
       s.has('lists') ||
       (s.has('policy') && !s.hasNoun && !s.has('reminder', 'when', 'due')),
+  ],
+  [
+    'lists',
+    s =>
+      s.names('list') &&
+      s.has('when', 'howLong') &&
+      !s.hasNoun &&
+      !s.has(...SUBJECT_CUES),
   ],
   // A list that has no such name is best answered with those that there are.
   [

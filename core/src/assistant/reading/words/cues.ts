@@ -19,7 +19,7 @@ const ASKING = {
     'what/how about, same for/with/but, what if, meant, i mean, instead, make it/that',
   advice: `should/shall/ought, recommend/recommendation/recommendations, suggest/suggestion/suggestions,
     advise/advice, idea/ideas, opportunities, priority/priorities, candidates, time to, better to/off,
-    pick, choose, options, worth it`,
+    pick, choose, options, worth it, any/no/much point`,
   opinion:
     'too many/much/few, enough, overpay/overpaid, good deal/buy, bargain, ripped off',
 };
@@ -151,7 +151,7 @@ const EVENTS = {
   donated: 'donated, donations, gave/given, gave/given away',
   letGo: `rid, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
     let go, part with, downsize/downsizing, purge, cull, can/could go, do/live without, dispose, clearout,
-    free up, make/save/need space/room`,
+    take to tip/dump, free up, make/save/need space/room`,
   gone: 'no longer have/own/owned/mine, not have/own anymore, got/gotten rid, threw/thrown, parted with, disposed',
   archived: 'archived, in archive, did archive',
   forSale:
@@ -178,16 +178,17 @@ const EVENTS = {
   stored: 'stored, storage, stashed, packed away, have put away',
   store:
     'store/storing, put/pack away, put/go/move in/into/to storage, storage tips/advice/ideas',
-  keep: 'keep/keeping, hang/hold on/onto, do with/about',
-  care: 'care, look/looking after, maintain/maintaining, descale, protect',
+  keep: 'keep/keeping, hang/hold/hanging/holding on/onto, do with/about, do need it/them',
+  care: 'care, look/looking after, maintain/maintaining, descale/descaling, protect',
   repair:
     'repair/repairs/repairing, fix/fixes/fixing, mend/mending, service/services/servicing, maintenance, upkeep',
   quote: 'quote/quotes/quoted',
   repaired:
     'repaired, fixed, mended, serviced, maintained, work done, repair/service/maintenance history/log/record/records',
-  broken: `broken/broke/busted/bust, died/dead/dying, faulty, leaking/leaks, cracked, smashed, kaput, torn,
+  broken: `broken/broke/busted/bust, died/dead/dying, faulty, leaking/leaks, cracked, smashed, kaput, torn, ripped, snapped,
+    jammed/jamming, overheating, rattling, flickering, glitching, keeps jamming/crashing/freezing/stopping, cutting out,
     not/stopped/quit working, not work/start/charge/drain/spin, not turn/turning/switch on, playing/acting up,
-    on blink/fritz, has packed up/in, conked, on last legs, on its last legs, keeps breaking, broke down, making noise`,
+    on blink/fritz, has packed up/in, conked, on last legs, on its/their last legs, keeps breaking, broke down, making noise`,
   replace: `replace/replaced/replacing/replacement/replacements, upgrade/upgrading, wear/wears/wearing out,
     to/will break/die/fail, end of life, end of its/their life, on way out`,
   insure: `insure/insured/insurance/insuring, cover/coverage, claim, underinsured, contents/home insurance/cover`,

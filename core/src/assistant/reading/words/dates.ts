@@ -72,7 +72,7 @@ export function between(from: Day, to: Day): Period {
 }
 
 /** The day, week, weekend, month or year that holds a day. */
-function whole(unit: string, day: Day): Period {
+export function whole(unit: string, day: Day): Period {
   const monday = addDays(day, -weekdayOf(day));
   const year = day.slice(0, 4);
   switch (unit) {
@@ -184,6 +184,10 @@ const DATES: [string, Reader][] = [
   [
     `(?:the )?(${UNIT}) before(?: last| that)?`,
     ([, unit = ''], clock) => ago(['', '2', unit], clock),
+  ],
+  [
+    `(?:the )?(${UNIT}) after(?: next| that| tomorrow|$)`,
+    ([, unit = ''], clock) => ago(['', '-2', unit], clock),
   ],
   [`(\\d{1,3}|an?) (${UNIT})s? (?:ago|back)`, ago],
   [`(?:(this|last|next|the) )?(${Object.keys(SEASONS).join('|')})`, season],

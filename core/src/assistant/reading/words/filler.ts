@@ -47,7 +47,7 @@ export const FILLER = new Set([
     says ask asking asked asks wants want wanted wanting need needs needed needing like love hope hoping wish
     try trying tried let lets see look looking check checking checked confirm remember remind forget forgot
     figure calculate go goes going gone went come comes coming came take takes taking took put putting kept
-    left leave leaving live lives living sit sits sitting lying hiding hidden hide stash stick stuck
+    left leave leaving live lives living sit sits sitting lying hanging hiding hidden hide stash stick stuck
     hold holds holding contain contains bring brought bringing turn happen happens happening mean means mind bother consider
     considering decide deciding start expect expected able likely possible sure ready available handy
     recorded record records logged marked tagged flagged filed registered tracked tracking attached

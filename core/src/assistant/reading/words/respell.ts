@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
 
 import { createSpeller } from '../../../belongings/search';
@@ -40,6 +41,8 @@ const ownWords = once(
 function isSlipFor(typed: string, word: string): boolean {
   const extra = Math.abs(word.length - typed.length);
   if (extra > (typed.length < 7 ? 1 : 2)) return false;
+  // With two new letters it is another word: "hanging" is not "hunting".
+  if (difference([...new Set(word)], [...typed]).length > 1) return false;
   return (
     extra === 0 ||
     word.at(-1) === typed.at(-1) ||

@@ -101,6 +101,7 @@ const SHORTHAND = {
   year: 'yr',
   years: 'yrs',
   last: 'lst',
+  until: 'til untill',
   christmas: 'xmas',
 };
 

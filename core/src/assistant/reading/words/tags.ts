@@ -38,6 +38,8 @@ export interface Tag extends Meaning {
   lead: string;
   /** As it was typed, where that was corrected. */
   typed?: string;
+  /** The words that it was worked out from: "the same room as my TV". */
+  standsFor?: Tag[];
 }
 
 /** A place in a question: the words from there to the end of the clause. */

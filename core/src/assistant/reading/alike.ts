@@ -1,0 +1,184 @@
+import { isEqual } from 'es-toolkit/predicate';
+
+import { traitsOf } from '../../catalogue';
+import { isGarment, type Item } from '../../schemas';
+import type { Context } from '../evidence';
+import type { Period, PlaceFilter } from '../query';
+import { DAYS } from '../things/figures';
+import { itemsCalled, plainName } from '../things/names';
+
+import type { Earlier } from './followUp';
+import { isCue, isNoun } from './grammar/sentence';
+import { shifted, UNIT, whole } from './words/dates';
+import { DEFINITE } from './words/filler';
+import type { Tag } from './words/tags';
+
+type Meaning = Pick<Tag, 'filter' | 'term' | 'time'> | undefined;
+/** What to ask for, to find the things that have this in common with one. */
+type Likeness = (item: Item, context: Context) => Meaning;
+
+const A_UNIT = new RegExp(`^(${UNIT})$`);
+const STEP = new RegExp(`\\b(${UNIT}) (before|after)( that)?$`);
+
+function at(by: PlaceFilter['by'], key?: string | null, label = key): Meaning {
+  return key && label ? { filter: { by, label, keys: [key] } } : undefined;
+}
+
+const place: Likeness = item => at('place', item.place);
+const box: Likeness = (item, context) =>
+  at('box', context.boxes.get(item.id)) ?? place(item, context);
+const room: Likeness = ({ roomId }, { home }) =>
+  at('room', roomId, home.rooms[roomId ?? '']?.name);
+const nearby: Likeness = (item, context) =>
+  box(item, context) ?? room(item, context);
+const brand: Likeness = item =>
+  item.brand ? { term: { text: plainName(item.brand) } } : undefined;
+const category: Likeness = ({ categoryId }) => ({
+  term: { text: 'category', categoryId },
+});
+const colour: Likeness = item => {
+  const text = isGarment(item) && traitsOf(item).colour;
+  return text ? { term: { text, traits: { colour: text } } } : undefined;
+};
+
+const LIKENESSES: [RegExp, Likeness][] = [
+  [/^box$/, box],
+  [/^(cupboard|cabinet|drawer|shelf|crate)$/, place],
+  [/^room$/, room],
+  [/^(place|spot|there|with)$/, nearby],
+  [/^(brand|make|maker|manufacturer|company)$/, brand],
+  [/^category$/, category],
+  [/^colou?r$/, colour],
+];
+
+/** The day of a thing is when it was bought, unless its use was spoken of. */
+function sameTime(unit: string, asked: readonly Tag[]): Likeness {
+  const isUse = asked.some(tag => isCue(tag, 'wear', 'use'));
+  return item => {
+    const day = DAYS[isUse ? 'lastUsed' : 'bought'](item);
+    if (!day) return undefined;
+    const period = whole(unit, day);
+    return { time: { past: period, future: period, text: unit } };
+  };
+}
+
+function likenessOf(word: string, asked: readonly Tag[]): Likeness | undefined {
+  return A_UNIT.test(word)
+    ? sameTime(word, asked)
+    : LIKENESSES.find(([words]) => words.test(word))?.[1];
+}
+
+function points(tag: Tag, tags: readonly Tag[]): boolean {
+  const { text, before, after, filter } = tag;
+  const isMore = tags.some(it => it.cue === 'else');
+  if (text === 'it' || text === 'there')
+    return before === 'in' && !tags.some(it => it.filter ?? isGrouping(it));
+  if (text === 'with') return /^(is|in|kept|stored|packed)$/.test(before);
+  return (
+    !filter &&
+    likenessOf(text, tags) !== undefined &&
+    (/^(that|this|same)$/.test(before) ||
+      (before === 'the' && (after === 'with' || isMore)))
+  );
+}
+
+const isGrouping = (tag: Tag): boolean => isCue(tag, 'room', 'box', 'category');
+
+const isOneThing = (tag: Tag): boolean =>
+  tag.text === 'it' || (isNoun(tag) && DEFINITE.has(tag.before));
+
+function sharedBy(
+  items: readonly Item[],
+  likeness: Likeness | undefined,
+  context: Context,
+): Meaning {
+  const [first, ...rest] = items.map(item => likeness?.(item, context));
+  return rest.every(other => isEqual(other, first)) ? first : undefined;
+}
+
+function fromEarlier(
+  { text }: Tag,
+  earlier: Earlier | undefined,
+  context: Context,
+): Meaning {
+  if (!earlier) return undefined;
+  const { tags, isRanking } = earlier;
+  const time = A_UNIT.test(text) && tags.find(tag => tag.time)?.time;
+  if (time && whole(text, time.past.from).when === time.past.when)
+    return { time };
+  if (text === 'there' && tags.some(tag => tag.filter)) return undefined;
+  // After "which room is worth most?", "it" is a room.
+  const word =
+    (/^(it|there)$/.test(text) && tags.find(isGrouping)?.cue) || text;
+  const items = earlier.items().slice(0, isRanking ? 1 : undefined);
+  return sharedBy(items, likenessOf(word, tags), context);
+}
+
+/** "In that box" and "the same day as my loafers" take a place, brand or day from a thing. */
+function likeAThing(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+  context: Context,
+): Tag[] | null {
+  const index = tags.findIndex(tag => points(tag, tags));
+  const word = tags[index];
+  if (!word) return null;
+  const link = tags.findIndex(
+    ({ text }, i) => i >= index && /^(as|with)$/.test(text),
+  );
+  const said = (link < 0 ? [] : tags.slice(link + 1)).filter(
+    tag => tag.term ?? /^(it|them)$/.test(tag.text),
+  );
+  // "Is the pan in the same box as the books?" is answered by where each is.
+  if (link >= 0 && (said.length === 0 || tags.slice(0, index).some(isOneThing)))
+    return null;
+
+  const terms = said.flatMap(tag => tag.term ?? []);
+  const meaning =
+    terms.length > 0
+      ? sharedBy(
+          itemsCalled({ by: 'name', terms, isDefinite: true }, context),
+          likenessOf(word.text, tags),
+          context,
+        )
+      : fromEarlier(word, earlier(), context);
+  if (!meaning) return null;
+
+  const { after, lead } = word;
+  const standsFor = [word, ...said];
+  return tags.flatMap((tag, i) => {
+    if (tag === word)
+      return { text: 'same', before: '', after, lead, standsFor, ...meaning };
+    const isPointer = i === index - 1 && /^(that|this)$/.test(tag.text);
+    return isPointer || tag.cue === 'else' || said.includes(tag) ? [] : tag;
+  });
+}
+
+/** "And the year before?" counts from the time that was last asked about. */
+function stepped(tag: Tag, earlier: () => Earlier | undefined): Tag {
+  const [, unit, way] = (tag.time && STEP.exec(tag.text)) ?? [];
+  const start = unit && earlier()?.tags.find(it => it.time)?.time;
+  if (!start || /^(before|after)/.test(start.past.when)) return tag;
+  const step = ({ from, to }: Period): Period =>
+    whole(
+      unit,
+      way === 'after' ? shifted(to, 1, unit) : shifted(from, -1, unit),
+    );
+  const { past, future } = start;
+  return {
+    ...tag,
+    time: { past: step(past), future: step(future), text: tag.text },
+    standsFor: [tag],
+  };
+}
+
+/** A question's tags, with each place, brand or time that it only points at filled in. */
+export function pointedAt(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+  context: Context,
+): Tag[] {
+  return (
+    likeAThing(tags, earlier, context) ?? tags.map(tag => stepped(tag, earlier))
+  );
+}
