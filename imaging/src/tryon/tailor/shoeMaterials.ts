@@ -5,13 +5,14 @@ import { type Point, within } from '../../maths/points';
 import type { Cloth } from '../cloth/cloth';
 import { chromaOf, commonest, dabberOf, unlikeness } from '../cloth/colours';
 import { perCloth } from '../cloth/perCloth';
-import { swatchOf } from '../cloth/swatch';
+import { type Swatch, swatchOf } from '../cloth/swatch';
 import type { ShoeCut } from '../kinds/shoes';
 import { type ShoeMaterial, upperOf } from '../kinds/shoeUppers';
 import {
   brightnessOf,
   mixed,
   type Packed,
+  plain,
   shaded,
   WHITE,
 } from '../paint/colour';
@@ -37,6 +38,23 @@ const STRAPS = { unlikeness: 2, share: 0.2 };
 const SOLE_HEIGHTS = [2, 4, 6];
 /** In 256ths: a leather sole's shade, and the white in laces and in a pale sole, which lay in shadow. */
 const TINTS = { leather: 110, laces: 26, paleSole: 90 };
+/** The brightness of a white upper in daylight. A dimmer or more vivid one than these is another dye. */
+const WHITE_UPPER = { lit: 705, dimmest: 270, chroma: 0.12 };
+
+/** Much of a shoe lies in its own shade, so a white one's typical colour is grey. */
+function inDaylight(swatch: Swatch): Swatch {
+  const { lit, dimmest, chroma } = WHITE_UPPER;
+  const seen = brightnessOf(swatch.colour);
+  if (seen < dimmest || seen > lit || chromaOf(swatch.colour) > chroma)
+    return swatch;
+  const share = (lit - seen) / (brightnessOf(WHITE) - seen);
+  const colour = mixed(swatch.colour, WHITE, Math.round(256 * share));
+  const [from, to] = [plain(swatch.colour).data, plain(colour).data];
+  const data = swatch.square.data.map(
+    (level, at) => (level * to[at % 4]!) / from[at % 4]!,
+  );
+  return { ...swatch, colour, square: { ...swatch.square, data } };
+}
 
 /** The commonest of the colours that are unlike the upper's, if there is enough of it. */
 function contrast(
@@ -83,7 +101,8 @@ export function materialsOf(
   const { mask } = piece.cloth;
   const { shows } = upperOf(cut.upper);
   const outside = shows === 'lining' ? nearSide(piece.cloth) : piece.cloth;
-  const upper = swatchOf({ ...piece, cloth: outside }, PAIR);
+  const seen = swatchOf({ ...piece, cloth: outside }, PAIR);
+  const upper = piece.colour === 'white' ? inDaylight(seen) : seen;
   const dab = dabberOf(piece.cloth, 1 / 2);
   const columns = spaced(0, 1, 40).map(
     across => within(mask.box, [across, 0])[0],
@@ -99,7 +118,7 @@ export function materialsOf(
   const all = mask.pointsWhere(() => true, 4).map(dab);
   const tonal = mixed(upper.colour, WHITE, TINTS.laces);
   const vivid = all.filter(
-    colour => chromaOf(colour) > VIVID + chromaOf(upper.colour),
+    colour => chromaOf(colour) > VIVID + chromaOf(seen.colour),
   );
   const accent =
     vivid.length > LEAST_SHARE.trim * all.length
