@@ -123,10 +123,12 @@ export function body(
   stance: Stance,
 ): Panel {
   const lower = legs(build, skin, stance);
+  // They lie under the lowest place where a forearm can still be fading in.
+  const overlap = LEVEL.elbow + UP_THE_SLEEVE;
   const upperArms = onBothSides(() => [
     ...shoulderCap([build.shoulder, LEVEL.shoulder], arm),
-    ...edgeOf(arm, 1, DELTOID, LEVEL.waist),
-    ...edgeOf(arm, -1, LEVEL.waist, LEVEL.shoulder + 2),
+    ...edgeOf(arm, 1, DELTOID, overlap),
+    ...edgeOf(arm, -1, overlap, LEVEL.shoulder + 2),
   ]);
   return {
     ...lower,
