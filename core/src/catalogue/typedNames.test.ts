@@ -36,7 +36,8 @@ const TYPED = {
   'puffer-jacket':
     'black puffa; puffy jacket; Uniqlo down jaket; north face pufer',
   'rain-jacket': 'green Barbour; kagoule; yellow anorack; rain jaket',
-  'fleece-jacket': 'Patagonia half zip; grey fleese; Berghaus fleece',
+  'fleece-jacket':
+    'Patagonia half zip; Patagonia better sweater; grey fleese; Berghaus fleece',
   coat: 'camel caot; Canada Goose; navy crombie; trenchcoat; green parker coat',
   joggers:
     'grey trackie bottoms; tracky bottoms; Adidas bottoms; Nike pants; trackie daks; black jogers; sweat pants; joggies; tracksuit trousers; gym trousers; grey sweatpnats; Puma trousers',

@@ -43,7 +43,8 @@ function refuses(piece: Profile, other: Profile): boolean {
   const { is, places } = piece;
   const { collar, type } = other.traits;
   if (other.places & PLACE.top) {
-    if (is.tie ?? is.cufflinks) return collar !== 'shirt';
+    if (is.tie ?? is.cufflinks)
+      return collar !== 'shirt' || other.traits.fabric === 'linen';
     if (needsShirt(piece)) return type !== 'shirt' && type !== 'blouse';
     if (piece.isPullover) return !fitsUnderPullover(other, piece);
   }

@@ -6,7 +6,7 @@ import { needsShirt } from './agreement';
 import type { Candidate, Judge } from './judge';
 import { baresFeet, baresLegs, isHalfASuit, type Profile } from './profile';
 import type { Shortlist } from './shortlist';
-import { warmthCost } from './weather';
+import { isWinterCoat, warmthCost } from './weather';
 import {
   baresArms,
   isOutdressed,
@@ -16,7 +16,7 @@ import {
 } from './wholeLook';
 
 /** What a look loses. Running shoes at work are nearer than none, and flip-flops are not. */
-const LACK = { shoes: 7.5, warmth: 3, sleeves: 5, polish: 3 };
+const LACK = { shoes: 7.5, warmth: 3, sleeves: 6, polish: 3 };
 /** Shoes or tights that go worse than this are left off, even if there are no others. */
 const WORST_MATCH = -3;
 /** What a piece that is not needed must bring to be worth putting on. */
@@ -107,9 +107,13 @@ export class Draft {
   /** Warmth comes first, then dressiness, and only then colour and whose turn it is. */
   private addWarmCoat(coats: readonly Candidate[]): void {
     const { profiles } = this;
-    const warm = coats.filter(({ profile }) =>
-      keepsWarm(profile, [...profiles, profile]),
-    );
+    const winter = coats.filter(it => isWinterCoat(it.profile));
+    const warm =
+      winter.length > 0
+        ? winter
+        : coats.filter(({ profile }) =>
+            keepsWarm(profile, [...profiles, profile]),
+          );
     const fitting = warm.filter(it => !isOutdressed(it.profile, profiles));
     [fitting, warm, coats].some(choice => this.addBest(choice, -Infinity));
   }

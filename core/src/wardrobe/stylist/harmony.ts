@@ -130,8 +130,11 @@ function isAwkwardWith(
     );
   }
   if (is.shorts) return sleeves === 'long';
-  if (is['dress-shoes'])
-    return other.is['t-shirt'] ?? (type === 'jeans' && !is.brogues);
+  if (is['dress-shoes']) {
+    const isRelaxed =
+      type === 'jeans' || type === 'polo' || other.traits.fabric === 'linen';
+    return other.is['t-shirt'] ?? (isRelaxed && !is.brogues);
+  }
   if (is.tie)
     return (
       other.isPatterned || (other.is.shirt && other.traits.colour === 'black')

@@ -52,8 +52,7 @@ function aptnessOf(profile: Profile, conditions: Conditions): number {
   const { rail, traits, is, brightness, isPatterned } = profile;
   if (is.tights) return 0;
   let cost =
-    weatherCost(profile, conditions) +
-    occasionCost(profile, conditions.occasion);
+    weatherCost(profile, conditions) + occasionCost(profile, conditions);
   if (
     rail === 'outer' ||
     rail === 'shoes' ||
@@ -105,7 +104,7 @@ export class Judge {
       const profile = profileOf(piece);
       const short = weatherMisfit(profile, conditions)
         ? Infinity
-        : stepsShort(profile, conditions.occasion, this.isForChild);
+        : stepsShort(profile, conditions, this.isForChild);
       const aptness = short === Infinity ? 0 : aptnessOf(profile, conditions);
       const shortfall = short * costOfStep(profile, conditions);
       candidate = { profile, short, shortfall, aptness, matches: null };

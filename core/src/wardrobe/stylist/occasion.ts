@@ -2,6 +2,7 @@ import { goesOut } from '../../catalogue';
 import { type Occasion, OCCASIONS } from '../../schemas';
 import type { Piece } from '../pieces';
 
+import type { Conditions } from './conditions';
 import {
   baresShoulders,
   isChilds,
@@ -42,11 +43,22 @@ function shortOfSmart({ traits, rail, is }: Profile): number {
   return is.hoodie && short > 0 ? 2 : short;
 }
 
+const PARTY_CLOTH = /\b(tulle|organza|taffeta)\b/i;
+const DRAWSTRING = /\bdraw ?(string|cord)\b/i;
+
+function isPartyDress({ piece, is, traits }: Profile): boolean {
+  if (!is.dress || is.sundress) return false;
+  return (
+    (traits.sleeves === 'strapless' && traits.season !== 'summer') ||
+    PARTY_CLOTH.test(piece.name)
+  );
+}
+
 const STEPS_SHORT: Record<Occasion, (profile: Profile) => number> = {
   casual(profile) {
     const { formality, dressiness, wornTo } = profile.traits;
     if (profile.rail === 'outer') return 0;
-    if (isHalfASuit(profile)) return 2;
+    if (isHalfASuit(profile) || isPartyDress(profile)) return 2;
     if (formality === 'formal' || dressiness[0] >= BUSINESS) return 2;
     return formality === 'sporty' && !wornTo.includes('casual') ? 1 : 0;
   },
@@ -63,7 +75,10 @@ const STEPS_SHORT: Record<Occasion, (profile: Profile) => number> = {
         !wornTo.includes('work') &&
         formality !== 'smart');
     if (isForEvening || isSkimpy) return Math.max(2, shortOfSmart(profile));
-    const isOffDuty = isMini(profile) || type === 'sandals';
+    const isOffDuty =
+      isMini(profile) ||
+      type === 'sandals' ||
+      (profile.rail === 'bottom' && DRAWSTRING.test(profile.piece.name));
     return shortOfSmart(profile) + Number(isOffDuty);
   },
 
@@ -90,7 +105,7 @@ const STEPS_SHORT: Record<Occasion, (profile: Profile) => number> = {
  */
 export function stepsShort(
   profile: Profile,
-  occasion?: Occasion,
+  { occasion, weather }: Conditions,
   isForChild = false,
 ): number {
   const said = profile.piece.clothing.occasions;
@@ -100,6 +115,9 @@ export function stepsShort(
   if (isChilds(profile.piece) && !isForChild) return Infinity;
   if (profile.is.tights) return 0;
   if (!goesOut(profile.traits)) return Infinity;
+  const isLooseShorts =
+    profile.is['sports-shorts'] && !profile.is['cycling-shorts'];
+  if (isLooseShorts && weather === 'hot' && occasion === 'casual') return 0;
   return occasion ? STEPS_SHORT[occasion](profile) : 0;
 }
 
@@ -107,7 +125,7 @@ export function stepsShort(
 export function isFor(piece: Piece, occasion: Occasion): boolean {
   return (
     !piece.clothing.skipSuggestions &&
-    stepsShort(profileOf(piece), occasion) === 0
+    stepsShort(profileOf(piece), { occasion }) === 0
   );
 }
 
@@ -130,6 +148,15 @@ function isLabelledCasual({ piece, traits: { wornTo } }: Profile): boolean {
 
 function isPlainCoat({ rail, traits }: Profile): boolean {
   return rail === 'outer' && traits.dressiness[0] === 0;
+}
+
+/** At work or a party. In the cold it is still better than no knit. */
+const OFF_DUTY_KNIT = { cold: 1, otherwise: 3.5 };
+
+function isOffDutyKnit(profile: Profile): boolean {
+  const { is, isPatterned, brightness } = profile;
+  if (!(is.sweater ?? is.cardigan)) return false;
+  return (isPatterned && brightness > 0) || isLabelledCasual(profile);
 }
 
 /** What each of these costs a piece that will do. Below zero, it is a merit. */
@@ -194,11 +221,17 @@ const COSTS: Record<
   sport: [[0.6, ({ traits }) => traits.formality !== 'sporty']],
 };
 
-export function occasionCost(profile: Profile, occasion?: Occasion): number {
+export function occasionCost(
+  profile: Profile,
+  { occasion, weather }: Conditions,
+): number {
   const costs = COSTS[occasion ?? 'casual'];
   let total = 0;
   for (let at = 0; at < costs.length; at++) {
     if (costs[at]![1](profile)) total += costs[at]![0];
+  }
+  if ((occasion === 'work' || occasion === 'party') && isOffDutyKnit(profile)) {
+    total += OFF_DUTY_KNIT[weather === 'cold' ? 'cold' : 'otherwise'];
   }
   const isChosen = occasion && profile.piece.clothing.occasions?.[occasion];
   return isChosen ? Math.min(0, total) : total;

@@ -81,6 +81,8 @@ function occasion({ all, conditions, isApt }: Subject): string | null {
   const leading = indoors
     .filter(({ traits: { wornTo, dressiness }, rail }) => {
       const isMadeForIt = dressiness[0] >= least && dressiness[0] <= most;
+      if (setting === 'party' && rail === 'bottom' && wornTo.includes('work'))
+        return false;
       return wornTo.includes(setting) && (isMadeForIt || rail === 'one-piece');
     })
     .sort(

@@ -24,8 +24,7 @@ export function leftOutAsChildrens<P extends Piece>(
 export function suits(piece: Piece, conditions: Conditions): boolean {
   const profile = profileOf(piece);
   return (
-    !weatherMisfit(profile, conditions) &&
-    stepsShort(profile, conditions.occasion) === 0
+    !weatherMisfit(profile, conditions) && stepsShort(profile, conditions) === 0
   );
 }
 

@@ -83,6 +83,81 @@ describe('a look that someone would wear', () => {
     },
   );
 
+  it.each([
+    ['Black gym shorts', 'White tee, Blue jeans, Sneakers', 'hot', 'casual'],
+    [
+      'Brown loafers',
+      'White shirt, Grey trousers, Black oxfords',
+      'hot',
+      'work',
+    ],
+    [
+      'Black puffer',
+      'Camel rollneck, Jeans, Leather biker jacket, Boots',
+      'cold',
+      'party',
+    ],
+    [
+      'Grey trousers',
+      'Navy jumper, White trousers, Wool coat, White sneakers',
+      'cold',
+      'casual',
+    ],
+    [
+      'Black polo shirt',
+      'Blue striped sweater, Grey trousers, Loafers',
+      'mild',
+      'work',
+    ],
+    [
+      'Blue jeans',
+      'White shirt, Black drawstring trousers, Loafers',
+      'mild',
+      'work',
+    ],
+    [
+      'White tee',
+      'Black strapless tulle dress, Jeans, Sneakers',
+      'hot',
+      'casual',
+    ],
+  ])(
+    'opens with %s, given also %s (%s, %s)',
+    (name, rest, weather, occasion) => {
+      const [look] = looksFrom(`${rest}, ${name}`, {
+        weather,
+        occasion,
+        seed: null,
+      });
+      expect(look.itemIds).toContain(name);
+    },
+  );
+
+  it.each(['Navy polo', 'White linen shirt'])(
+    'keeps oxfords from a %s',
+    top => {
+      const [look] = looksFrom(
+        `${top}, Beige chinos, Black oxfords, White sneakers`,
+        { weather: 'hot', occasion: 'work', seed: null },
+      );
+      expect(look.itemIds).toContain('White sneakers');
+    },
+  );
+
+  it('has no tie on a linen shirt', () => {
+    expect(scoreOf('White linen shirt, Navy suit, Navy tie')).toBe(-Infinity);
+    expect(scoreOf('White shirt, Navy suit, Navy tie')).not.toBe(-Infinity);
+  });
+
+  it('does not owe an evening’s tone to plain cords', () => {
+    const names = 'White tee, Blue shirt, Grey jumper, Black cords, Sneakers';
+    const reasons = looksFrom(names, { occasion: 'party' }).map(
+      it => it.reason,
+    );
+    expect(reasons.join()).toContain('The shirt sets the tone');
+    expect(reasons.join()).not.toContain('trousers set the tone');
+  });
+
   it('has trousers for work before jeans, though they were worn this week', () => {
     const lastWorn = { 'Black trousers': '2030-04-13' };
     const [look] = looksFrom(

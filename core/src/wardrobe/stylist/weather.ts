@@ -100,7 +100,11 @@ const OUT_OF_SEASON = 0.5;
 const LONG_SLEEVES_IN_HEAT = 0.7;
 const JEANS_IN_HEAT = 0.5;
 const TROUSERS_ON_HOT_DAY_OFF = 0.7;
+/** A merit, and not a cost. */
+const AIRY_ON_HOT_DAY_OFF = 1.2;
 const JACKET_IN_COLD = 2;
+const LACE_UPS_IN_HEAT = 1;
+const WHITE_LEGS_IN_COLD = 2;
 const HEMS_IN_PUDDLES = 0.6;
 
 /** What a piece loses for being wearable in this weather, but not ideal. */
@@ -115,12 +119,20 @@ export function weatherCost(
       ? season === 'autumn'
       : season === 'summer' || (weather === 'mild' && season === 'winter');
   const trails = length === 'ankle' && (type === 'skirt' || type === 'dress');
+  const isHotDayOff = weather === 'hot' && occasion === 'casual';
+  const isAiry = type === 'shorts' || (type === 'sandals' && !rain);
   const couldBeShorts =
-    weather === 'hot' &&
-    occasion === 'casual' &&
+    isHotDayOff &&
     (profile.is.trousers ?? profile.is.leggings) &&
     season !== 'summer';
+  const looksSummery =
+    profile.rail === 'bottom' &&
+    profile.traits.colour === 'white' &&
+    profile.traits.warmth !== 'warm';
   return (
+    (weather === 'cold' && looksSummery ? WHITE_LEGS_IN_COLD : 0) +
+    (weather === 'hot' && profile.is['dress-shoes'] ? LACE_UPS_IN_HEAT : 0) +
+    (isHotDayOff && isAiry ? -AIRY_ON_HOT_DAY_OFF : 0) +
     (couldBeShorts ? TROUSERS_ON_HOT_DAY_OFF : 0) +
     COST_OF_BARENESS[weather] * bareness(profile) +
     (isOutOfSeason ? OUT_OF_SEASON : 0) +
@@ -129,7 +141,9 @@ export function weatherCost(
     (weather === 'cold' && profile.rail === 'outer' && !isWinterCoat(profile)
       ? JACKET_IN_COLD
       : 0) +
-    (rain && (trails || profile.traits.rain === 'poor') ? HEMS_IN_PUDDLES : 0)
+    (rain && (trails || looksSummery || profile.traits.rain === 'poor')
+      ? HEMS_IN_PUDDLES
+      : 0)
   );
 }
 

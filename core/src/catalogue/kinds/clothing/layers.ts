@@ -168,6 +168,7 @@ export const LAYERS = {
   'fleece-jacket': {
     is: 'jacket',
     words: 'fleece top',
+    lines: 'Better Sweater, Synchilla',
     hints: 'fleece',
     layer: 'middle',
     code: 'leisure',
