@@ -1,4 +1,3 @@
-import { missingSlots } from '../pieces';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { memoryAccount, TODAY } from '../../../test/memoryAccount';
@@ -12,6 +11,7 @@ import {
   remove,
   update,
 } from '../../records';
+import { missingSlots } from '../pieces';
 
 import {
   calendarMonth,

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit/array';
+import type { ReactElement } from 'react';
 
 import { isTrip, lastDayOf } from '@almirah/core/wardrobe/trips';
 

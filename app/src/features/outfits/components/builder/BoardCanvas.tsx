@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { type Rail, RAIL_LABELS } from '@almirah/core/wardrobe/pieces';
 import { frameOf } from '@almirah/core/wardrobe/collage';
+import { type Rail, RAIL_LABELS } from '@almirah/core/wardrobe/pieces';
 
 import { AddTile, IconButton, useCanvasSize } from '../../../../components';
 import { frameStyle } from '../../../../shared/looks';
