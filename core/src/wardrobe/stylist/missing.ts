@@ -67,7 +67,9 @@ export function noteOn(
   );
   const sentences = uniq(owned.map(({ caveat }) => caveat));
   const list = listWords(uniq(absent.map(({ what }) => what)));
-  if (absent.length > 0) sentences.push(`Missing: ${list}.`);
+  // The closet may hold smart clothes that only the heat rules out.
+  const when = judge.conditions.weather === 'hot' ? ' for the heat' : '';
+  if (absent.length > 0) sentences.push(`Missing${when}: ${list}.`);
   return sentences.join(' ');
 }
 

@@ -327,6 +327,13 @@ describe('the first look', () => {
     expect([itemIds.length, missing]).toEqual([size, `Missing: ${lack}.`]);
   });
 
+  it('blames the heat when the smart shoes are too warm for it', () => {
+    const day = { weather: 'hot', occasion: 'work' };
+    expect(
+      first('Polo, Chinos, Running shoes, Chelsea boots', day).missing,
+    ).toBe('Missing for the heat: smarter shoes.');
+  });
+
   it('gives a caveat, and calls nothing missing, when the closet has what a look lacks', () => {
     const garments = closet('Dress, Bomber jacket, Heels, Ski jacket');
     const { missing } = stylistOf(garments).appraise(garments.slice(0, 3), {
