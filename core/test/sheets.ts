@@ -17,7 +17,7 @@ export const preview = (lines, choices?, home = memoryAccount()) =>
 export function importInto(home, lines) {
   const { changes, undo } = importChanges(
     preview(lines, {}, home).items,
-    recordsOf(home),
+    home.replica,
   );
   home.save(...changes);
   return undo;

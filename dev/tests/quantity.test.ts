@@ -1,7 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { expect, it } from 'vitest';
 
 import { partWith } from '@almirah/core/belongings/status';
-import { remove, update } from '@almirah/core/records';
+import { remove, setValue, update } from '@almirah/core/records';
 
 import { sharedServer } from '../../server/test/support/fixtures';
 
@@ -72,6 +74,38 @@ it('a phone parts with no more than another has left', async () => {
     ['donated', 1, 10_000, 5000],
     ['sold', 5, 50_000, 25_000],
   ]);
+});
+
+it.each(['before', 'after'])(
+  'amounts typed %s a sale that the phone has not heard of are shared with it',
+  async when => {
+    const { id, a, b, part, meet } = await sixChairs();
+    if (when === 'after') await part(a, 2, 'sold');
+    await part(b, 1, 'donated');
+    await b.account.save([
+      update('items', id, { purchasePriceMinor: 1001 }),
+      ...setValue(b.items[id], 500),
+    ]);
+    if (when === 'before') {
+      await setTimeout(200);
+      await part(a, 2, 'sold');
+    }
+    expect(await meet()).toEqual([
+      ['active', 3, 601, 15_000, 300],
+      ['donated', 1, 10_000, 5000],
+      ['sold', 2, 400, 10_000, 200],
+    ]);
+  },
+);
+
+it('an amount typed for four is raised to the six that another phone has made of them', async () => {
+  const { id, a, b, part, meet } = await sixChairs();
+  const { undo } = await part(a, 2, 'sold');
+  await meet();
+  await a.account.save(undo);
+  await a.visit();
+  await b.account.save([update('items', id, { purchasePriceMinor: 400 })]);
+  expect(await meet()).toEqual([['active', 6, 600, 30_000]]);
 });
 
 it('nothing is split off an item that another phone deleted', async () => {

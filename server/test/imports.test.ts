@@ -25,12 +25,7 @@ const preview = async (name, owner?) =>
   (await send(await bytesOf(name), owner)).body;
 
 async function save(owner, imported) {
-  const [items, categories, rooms] = await Promise.all(
-    ['/items', '/categories', '/rooms'].map(route => owner.rows(route)),
-  );
-  await owner.send(
-    importChanges(imported, { items, categories, rooms }).changes,
-  );
+  await owner.send(importChanges(imported, await owner.pull()).changes);
   return owner.rows('/items');
 }
 

@@ -1,16 +1,18 @@
 import { pick } from 'es-toolkit/object';
 
+import { relabellerOf } from '../belongings/currency';
 import {
   create,
   diff,
   remove,
+  type Replica,
   setValue,
   type Undoable,
   update,
 } from '../records';
 import type { Change, Clothing, ImportedItem, Item, Update } from '../schemas';
 
-import { type ExistingRecords, finderOf } from './existing';
+import { finderOf } from './existing';
 
 /** The fields that the rules change along with another. */
 const FOLLOWERS: Partial<Record<keyof Item, (keyof Item)[]>> = {
@@ -38,7 +40,8 @@ function undoable(change: Update<'items'>, item: Item): Undoable {
   if (estValueMinor == null)
     return { changes: [change], undo: [reversed(change, item)] };
 
-  const { estConfidence = null, currency = item.currency } = fields;
+  const { estConfidence = null } = fields;
+  const currency = change.amountsIn ?? item.currency;
   const rest = { ...change, fields: { ...fields, estConfidence } };
   const [copy, point] = setValue({ id: item.id, currency }, estValueMinor, {
     confidence: estConfidence,
@@ -56,14 +59,17 @@ function undoable(change: Update<'items'>, item: Item): Undoable {
 /** The changes that carry out a preview, each after what it refers to. */
 export function importChanges(
   imported: readonly ImportedItem[],
-  existing: ExistingRecords,
+  replica: Replica,
 ): Undoable {
   const changes: Change[] = [];
   const undo: Change[] = [];
-  const items = new Map(existing.items.map(item => [item.id, item]));
+  const { tables } = replica;
+  const relabelled = relabellerOf(replica);
 
   function idsOf(entity: 'categories' | 'rooms'): (name: string) => string {
-    const own = finderOf<{ id: string; name: string }>(existing[entity]);
+    const own = finderOf<{ id: string; name: string }>(
+      Object.values(tables[entity]),
+    );
     const made = new Map<string, string>();
     return name => {
       const known = own(name)?.id ?? made.get(name);
@@ -89,12 +95,17 @@ export function importChanges(
       undo.push(remove('items', change.id));
       continue;
     }
-    const item = items.get(id ?? '');
-    const change = item && diff('items', item, fields);
-    if (!change) continue;
-    const edit = undoable(change, item);
-    changes.push(...edit.changes);
-    undo.push(...edit.undo.reverse());
+    const held = tables.items[id ?? ''];
+    if (!held) continue;
+    const { item, ...first } = relabelled(
+      held,
+      fields.currency ?? held.currency,
+    );
+    const change = diff('items', item, fields);
+    for (const edit of change ? [first, undoable(change, item)] : [first]) {
+      changes.push(...edit.changes);
+      undo.push(...edit.undo.reverse());
+    }
   }
   return { changes, undo: undo.reverse() };
 }

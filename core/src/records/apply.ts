@@ -5,6 +5,7 @@ import { withMergedIds } from './namesakes';
 import { changeSettings, createRow, deleteRow, updateRow } from './operations';
 import { checkRowLimits } from './rowLimits';
 import { afterRecount } from './rules/lots';
+import { sharedOut } from './rules/lotShares';
 import { recordMonth } from './rules/valuePoints';
 import type { RecordSource } from './source';
 import type { Step } from './step';
@@ -51,7 +52,8 @@ export function draftEdit(source: RecordSource, edit: Edit): Outcome {
     today: edit.today,
     changes: edit.changes,
   };
-  const ids = edit.changes.map(change =>
+  step.changes = edit.changes.flatMap(change => sharedOut(step, change));
+  const ids = step.changes.map(change =>
     applyChange(step, withMergedIds(step, change)),
   );
   checkRowLimits(step);

@@ -6,12 +6,12 @@ import type {
   Entity,
   Fields,
   Item,
-  ItemHistory,
   Row,
   Update,
 } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
+import type { Valuation } from './history';
 import { newId, usageEventId } from './ids';
 
 /** No changes means that there was nothing left to do. */
@@ -46,8 +46,6 @@ export function remove(
   return { op: 'delete', entity, id, ...more };
 }
 
-export type Valuation = ItemHistory['estimates'][number];
-
 /** A value stands from its day, even if it is the same figure as the last. */
 export function setValue(
   { id: itemId, currency }: Pick<Item, 'id' | 'currency'>,
@@ -60,7 +58,13 @@ export function setValue(
 ): [Update<'items'>, Create<'valuePoints'>] {
   const source = confidence ? 'ai' : 'manual';
   const copy = { estValueMinor: valueMinor, estConfidence: confidence };
-  const point = { itemId, valueMinor, source, ...(at && { at }) } as const;
+  const point = {
+    itemId,
+    valueMinor,
+    source,
+    confidence,
+    ...(at && { at }),
+  } as const;
   return [
     update('items', itemId, copy, { amountsIn: currency }),
     { ...create('valuePoints', point, id), amountsIn: currency },
@@ -68,18 +72,15 @@ export function setValue(
 }
 
 export function removeValues(
-  { id: itemId, currency, estConfidence }: Item,
+  { id: itemId, currency }: Pick<Item, 'id' | 'currency'>,
   valuations: readonly Valuation[],
 ): Undoable {
   return {
     changes: valuations.map(({ id }) => remove('valuePoints', id, { itemId })),
-    undo: [
-      ...valuations.map(({ at, valueMinor, source, updatedAt: createdAt }) => ({
-        ...create('valuePoints', { itemId, at, valueMinor, source, createdAt }),
-        amountsIn: currency,
-      })),
-      ...(estConfidence ? [update('items', itemId, { estConfidence })] : []),
-    ],
+    undo: valuations.map(({ id, updatedAt: createdAt, ...mark }) => ({
+      ...create('valuePoints', { ...mark, itemId, createdAt }),
+      amountsIn: currency,
+    })),
   };
 }
 

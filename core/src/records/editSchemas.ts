@@ -67,6 +67,7 @@ export function writeSchema(
     id: field.id,
     fields: fieldsSchema(entity, op),
     amountsIn: field.currency.optional(),
+    apartFrom: z.record(field.id, itemSchema.shape.quantity).optional(),
     ...(op === 'create'
       ? { ifMissing: z.boolean().optional() }
       : { suggested: z.boolean().optional(), ...listPatches(entity) }),

@@ -17,6 +17,14 @@ export function byDayThenTime(a: Timed, b: Timed): number {
   return compare(a.at, b.at) || compare(a.updatedAt, b.updatedAt);
 }
 
+export type Valuation = ItemHistory['estimates'][number];
+
+export function valuationOf(point: Valuation): Valuation {
+  const { id, at, valueMinor, source, updatedAt, confidence } = point;
+  const mark = { id, at, valueMinor, source, updatedAt };
+  return confidence ? { ...mark, confidence } : mark;
+}
+
 export function monthlyMarks({ monthly }: ItemHistory): ValueMark[] {
   if (monthly === '') return [];
   return monthly.split(',').map(packed => ({

@@ -1,4 +1,5 @@
 export { type ItemHistory, TABLE_ENTITIES, type TableEntity } from '../schemas';
+export { shownIn } from './amounts';
 export { draftEdit } from './apply';
 export { notFound } from './cascade';
 export * from './changes';
@@ -14,7 +15,7 @@ export { diff } from './diff';
 export { Draft, type Write } from './draft';
 export { EditError } from './editError';
 export { fieldsSchema } from './editSchemas';
-export { EMPTY_HISTORY, marksOf } from './history';
+export { EMPTY_HISTORY, marksOf, type Valuation, valuationOf } from './history';
 export { firstEstimateId, newId, warrantyReminderId } from './ids';
 export { ReferenceIndex } from './referenceIndex';
 export { applyEdit, makeEdit, replayEdits } from './replica/edits';

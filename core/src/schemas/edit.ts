@@ -28,6 +28,11 @@ interface Write<E extends Entity> {
   fields: Fields<E>;
   /** The currency that the amounts in `fields` were entered in. */
   amountsIn?: string;
+  /**
+   * The quantity of each record that the phone knew to be split off the item.
+   * Its amounts are shared with any other that has been.
+   */
+  apartFrom?: Record<string, number>;
 }
 
 export interface Create<E extends Entity> extends Write<E> {

@@ -4,6 +4,7 @@ import type { Day } from '../basics/dates';
 
 import { startingAs } from './defaults';
 import { amountMinor, day, id, instant, recordFields, text } from './fields';
+import { type Confidence, confidence } from './item';
 
 export const usageEventSchema = z.object({
   ...recordFields,
@@ -24,6 +25,8 @@ export const valuePointSchema = z.object({
   /** In the item's currency. */
   valueMinor: amountMinor,
   source: startingAs('manual', z.enum(VALUE_SOURCES)),
+  /** Only an estimate has one. */
+  confidence: confidence.nullable(),
 });
 export type ValuePoint = z.infer<typeof valuePointSchema>;
 
@@ -31,7 +34,9 @@ export type ValuePoint = z.infer<typeof valuePointSchema>;
  * What the value rules need of a point. An item's marks are ordered oldest
  * first, and within one day by `updatedAt`, so that the later one wins.
  */
-export type ValueMark = Pick<ValuePoint, 'at' | 'valueMinor' | 'source'>;
+export type ValueMark = Pick<ValuePoint, 'at' | 'valueMinor' | 'source'> & {
+  confidence?: Confidence | null;
+};
 
 export const maintenanceEntrySchema = z.object({
   ...recordFields,

@@ -31,6 +31,8 @@ const frozenItemSchema = itemSchema
     serial: true,
     condition: true,
     status: true,
+    lentTo: true,
+    lentUntil: true,
     quantity: true,
     place: true,
     photoKeys: true,

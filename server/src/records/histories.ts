@@ -1,7 +1,11 @@
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 
-import { EMPTY_HISTORY } from '@almirah/core/records';
-import type { ItemHistory, ValueSource } from '@almirah/core/schemas';
+import { EMPTY_HISTORY, valuationOf } from '@almirah/core/records';
+import type {
+  Confidence,
+  ItemHistory,
+  ValueSource,
+} from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
 import { usageEvents as uses, valuePoints as points } from '../db/schema';
@@ -57,6 +61,7 @@ export async function readHistories(
       at: points.at,
       valueMinor: points.valueMinor,
       source: sql<ValueSource>`${points.source}`,
+      confidence: sql<Confidence | null>`${points.confidence}`,
       updatedAt: points.updatedAt,
     })
     .from(points)
@@ -69,8 +74,7 @@ export async function readHistories(
   for (const { itemId, ...packed } of [...used, ...months]) {
     Object.assign(historyOf(itemId), packed);
   }
-  for (const { itemId, ...mark } of estimates) {
-    historyOf(itemId).estimates.push(mark);
-  }
+  for (const point of estimates)
+    historyOf(point.itemId).estimates.push(valuationOf(point));
   return histories;
 }

@@ -1,2 +1,3 @@
 export * from './change';
 export * from './readAmount';
+export * from './relabel';

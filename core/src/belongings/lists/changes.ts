@@ -1,5 +1,3 @@
-import { pick } from 'es-toolkit/object';
-
 import type { Day } from '../../basics/dates';
 import { type Undoable, update } from '../../records';
 import type { Change, EntryFields, ItemList } from '../../schemas';
@@ -63,8 +61,8 @@ export function changeLines(
   };
 }
 
-function giveBack({ itemId, status, item }: Line): Change {
-  const loan = item?.status === 'lent' && pick(item, ['lentTo', 'lentUntil']);
+function giveBack({ itemId, status, lentTo, lentUntil }: Line): Change {
+  const loan = status === 'lent' && { lentTo, lentUntil };
   return update('items', itemId, { status, ...loan });
 }
 

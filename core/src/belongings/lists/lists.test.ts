@@ -16,6 +16,7 @@ import {
   listSummary,
   nextBoxLabel,
   picturesPrinted,
+  reopen,
   reportHtml,
   totalsOf,
 } from '.';
@@ -274,27 +275,37 @@ test.each(['moving', 'donation', 'report'] as const)(
   },
 );
 
-test('donating a lent item ends its loan, and Undo brings the loan back', () => {
-  const home = memoryAccount();
-  const loan = { lentTo: 'Sam', lentUntil: '2027-02-01' };
-  const itemId = home.add('items', { name: 'Drill', ...loan });
-  home.add('lists', {
-    type: 'donation',
-    title: 'For Sam',
-    entries: [{ itemId }],
-  });
-  const source = {
-    ...home.replica.tables,
-    today: home.today,
-    marksOf: () => [],
-  };
-  const contents = contentsOf(home.rows('lists')[0], source);
-  const { changes, undo } = complete(contents, noonOn(home.today), home.today);
+test.each(['Undo', 'Reopen'])(
+  'donating a lent item ends its loan, and %s brings it back',
+  way => {
+    const home = memoryAccount();
+    const loan = { lentTo: 'Sam', lentUntil: '2027-02-01' };
+    const itemId = home.add('items', { name: 'Drill', ...loan });
+    home.add('lists', {
+      type: 'donation',
+      title: 'For Sam',
+      entries: [{ itemId }],
+    });
+    const contents = () =>
+      contentsOf(home.rows('lists')[0], {
+        ...home.replica.tables,
+        today: home.today,
+        marksOf: () => [],
+      });
+    const { changes, undo } = complete(
+      contents(),
+      noonOn(home.today),
+      home.today,
+    );
 
-  home.save(...changes);
-  expect(home.item(itemId)).toMatchObject({ status: 'donated', lentTo: null });
-  expect(home.rows('reminders')).toEqual([]);
-  home.save(...undo);
-  expect(home.item(itemId)).toMatchObject({ status: 'lent', ...loan });
-  expect(home.rows('reminders')).toHaveLength(1);
-});
+    home.save(...changes);
+    expect(home.item(itemId)).toMatchObject({
+      status: 'donated',
+      lentTo: null,
+    });
+    expect(home.rows('reminders')).toEqual([]);
+    home.save(...(way === 'Undo' ? undo : reopen(contents())));
+    expect(home.item(itemId)).toMatchObject({ status: 'lent', ...loan });
+    expect(home.rows('reminders')).toHaveLength(1);
+  },
+);

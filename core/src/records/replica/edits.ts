@@ -1,8 +1,11 @@
+import { groupBy } from 'es-toolkit/array';
+
 import type { Day } from '../../basics/dates';
 import {
   type Change,
   type Edit,
   isTableEntity,
+  type Item,
   type ItemHistory,
 } from '../../schemas';
 import { amountsOf, hasCurrency } from '../amounts';
@@ -11,6 +14,7 @@ import { Draft } from '../draft';
 import { EditError } from '../editError';
 import { EMPTY_HISTORY } from '../history';
 import { newId } from '../ids';
+import { isPricing, pricedId } from '../rules/lotShares';
 import { parseEdit } from '../validate';
 import { SYNC_VERSION, zoneAt } from '../versions';
 
@@ -43,6 +47,19 @@ function withCurrencies(replica: Replica, changes: Change[]): Change[] {
   });
 }
 
+/** Notes beside an item's amounts the other records of its lot, which they are not for. */
+function withLots({ tables: { items } }: Replica, changes: Change[]): Change[] {
+  let lots: Record<string, Item[]> | undefined;
+  return changes.map(change => {
+    const item = isPricing(change) && items[pricedId(change)];
+    if (!item || change.apartFrom) return change;
+    lots ??= groupBy(Object.values(items), ({ lotId }) => lotId ?? '');
+    const others = lots[item.lotId ?? item.id] ?? [];
+    const apart = others.map(({ id, quantity }) => [id, quantity]);
+    return { ...change, apartFrom: Object.fromEntries(apart) };
+  });
+}
+
 /** A valid edit, ready to queue, or an `EditError`. */
 export function makeEdit(
   replica: Replica,
@@ -58,7 +75,10 @@ export function makeEdit(
     changes,
     ...(notBefore && { notBefore }),
   });
-  return { ...edit, changes: withCurrencies(replica, edit.changes) };
+  return {
+    ...edit,
+    changes: withLots(replica, withCurrencies(replica, edit.changes)),
+  };
 }
 
 function withDraft(replica: Replica, draft: Draft): Replica {

@@ -1,7 +1,12 @@
 import { monthOf } from '../../basics/dates';
 import type { ItemHistory, UsageEvent, ValuePoint } from '../../schemas';
 import type { Write } from '../draft';
-import { byDayThenTime, EMPTY_HISTORY, monthlyMarks } from '../history';
+import {
+  byDayThenTime,
+  EMPTY_HISTORY,
+  monthlyMarks,
+  valuationOf,
+} from '../history';
 import { monthlyPointId, usageEventId } from '../ids';
 
 import type { Replica } from './replica';
@@ -28,6 +33,7 @@ export function usageRows(replica: Replica, itemId: string): UsageEvent[] {
 export function estimateRows(replica: Replica, itemId: string): ValuePoint[] {
   const { estimates } = replica.history[itemId] ?? EMPTY_HISTORY;
   return estimates.map(mark => ({
+    confidence: null,
     ...mark,
     ownerId: replica.user.id,
     createdAt: mark.updatedAt,
@@ -39,6 +45,7 @@ export function pointRows(replica: Replica, itemId: string): ValuePoint[] {
   const marks = monthlyMarks(replica.history[itemId] ?? EMPTY_HISTORY);
   const monthly = marks.map(mark => ({
     ...mark,
+    confidence: null,
     id: monthlyPointId(itemId, mark.at),
     ownerId: replica.user.id,
     createdAt: `${mark.at}T00:00:00.000Z`,
@@ -81,11 +88,11 @@ export function packPoint(
   history: ItemHistory,
   write: Write<'valuePoints'>,
 ): ItemHistory {
-  const { id, at, valueMinor, source, updatedAt } = write.row;
+  const { id, source } = write.row;
   if (source === 'depreciation') {
     return { ...history, monthly: packMonthly(history.monthly, write) };
   }
   const estimates = history.estimates.filter(mark => mark.id !== id);
-  if (!write.removed) estimates.push({ id, at, valueMinor, source, updatedAt });
+  if (!write.removed) estimates.push(valuationOf(write.row));
   return { ...history, estimates: estimates.sort(byDayThenTime) };
 }

@@ -3,6 +3,7 @@ import { mapValues } from 'es-toolkit/object';
 import { ROW_SCHEMAS, withDefaults } from '../../schemas';
 
 import { catchUpPlans } from './catchUpPlans';
+import { keepConfidences } from './keepConfidences';
 import { keepWhatWasShown } from './keepWhatWasShown';
 import type { Replica, Tables } from './replica';
 
@@ -13,6 +14,7 @@ import type { Replica, Tables } from './replica';
 const MIGRATIONS: ((replica: Replica) => Replica)[] = [
   catchUpPlans,
   keepWhatWasShown,
+  keepConfidences,
 ];
 
 export const REPLICA_VERSION = MIGRATIONS.length + 1;

@@ -53,6 +53,8 @@ export function freezeItem(
     serial: item.serial,
     condition: item.condition,
     status: item.status,
+    lentTo: item.lentTo,
+    lentUntil: item.lentUntil,
     quantity: item.quantity,
     place: item.place,
     photoKeys: item.photoKeys.slice(0, PHOTOS_PRINTED[type]),

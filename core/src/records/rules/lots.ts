@@ -8,25 +8,28 @@ import {
   type ValuePoint,
 } from '../../schemas';
 import { removeRow } from '../cascade';
-import { Contest } from '../clocks';
 import { DEFINITIONS } from '../definitions';
 import { fieldError } from '../editError';
-import { changedKeys } from '../merges';
-import {
-  addRow,
-  clocksOf,
-  dropRow,
-  recordFields,
-  saveRow,
-  type Step,
-} from '../step';
+import { clocksOf, dropRow, recordFields, saveRow, type Step } from '../step';
 
 // Alike things are one item until some of them go their own way. The division is
 // made on the item as it then stands, so two phones may each sell some.
 
 /** What a sale brought in belongs to the record that was sold. */
-const SHARED =
+export const SHARED =
   DEFINITIONS.items.money?.filter(key => key !== 'soldPriceMinor') ?? [];
+
+/** These say what the amounts mean. */
+export const ABOUT_AMOUNTS = [
+  'currency',
+  'estConfidence',
+  'resaleConfidence',
+  'replacementConfidence',
+] as const;
+
+/** Before a part's id in an item's clocks: when it left the item, and when it came back. */
+export const PARTED = 'parted.';
+export const REJOINED = 'rejoined.';
 
 function withAmounts(
   item: Item,
@@ -40,7 +43,10 @@ function withAmounts(
 }
 
 /** The id of the point that holds a part's share of `point`. */
-function twinId(point: ValuePoint, itemId: string): string {
+export function twinId(
+  point: Partial<ValuePoint> & { id: string },
+  itemId: string,
+): string {
   return (
     DEFINITIONS.valuePoints.derivedId?.({ ...point, itemId }) ??
     v5(point.id, itemId)
@@ -52,11 +58,11 @@ function savePoint(step: Step, point: ValuePoint): void {
   saveRow({ ...step, instant: point.updatedAt }, 'valuePoints', point);
 }
 
-/** An earlier edit that has yet to arrive was about another number of things. */
-function saveRecounted(step: Step, before: Item, item: Item): void {
-  const contest = new Contest(clocksOf(step, 'items', before), step.at);
-  contest.winners(changedKeys(before, item));
-  saveRow(step, 'items', item, contest.clocks);
+/** An earlier count that has yet to arrive was of another number of things. */
+function saveRecounted(step: Step, item: Item, event: string): void {
+  const clocks = clocksOf(step, 'items', item);
+  const quantity = Math.max(clocks.quantity ?? 0, step.at);
+  saveRow(step, 'items', item, { ...clocks, quantity, [event]: step.at });
 }
 
 function divide(step: Step, whole: Item, id: string, quantity: number): void {
@@ -64,7 +70,7 @@ function divide(step: Step, whole: Item, id: string, quantity: number): void {
     shareOf(amount, quantity, whole.quantity);
   const rest = (amount: number): number => amount - share(amount);
 
-  addRow(step, 'items', {
+  const part = {
     ...withAmounts(whole, share),
     id,
     quantity,
@@ -72,11 +78,22 @@ function divide(step: Step, whole: Item, id: string, quantity: number): void {
     soldPriceMinor: null,
     lastUsedAt: null,
     useCount: 0,
+  };
+  // Its amounts are as old as the whole's, so that both take the same edits.
+  const clocks = clocksOf(step, 'items', whole);
+  const ages = [...SHARED, ...ABOUT_AMOUNTS].map(key => [
+    key,
+    clocks[key] ?? clocks.created,
+  ]);
+  saveRow(step, 'items', part, {
+    ...Object.fromEntries(ages),
+    created: step.at,
   });
-  saveRecounted(step, whole, {
-    ...withAmounts(whole, rest),
-    quantity: whole.quantity - quantity,
-  });
+  saveRecounted(
+    step,
+    { ...withAmounts(whole, rest), quantity: whole.quantity - quantity },
+    PARTED + id,
+  );
   for (const point of step.draft.referring('valuePoints', 'items', whole.id)) {
     savePoint(step, { ...point, valueMinor: rest(point.valueMinor) });
     savePoint(step, {
@@ -117,7 +134,7 @@ function rejoin(step: Step, wholeId: string, partId: string): void {
   );
   const estValueMinor =
     draft.estimates(wholeId).at(-1)?.valueMinor ?? item.estValueMinor;
-  saveRecounted(step, whole, { ...item, quantity, estValueMinor });
+  saveRecounted(step, { ...item, quantity, estValueMinor }, REJOINED + partId);
   removeRow(step, 'items', part);
 }
 

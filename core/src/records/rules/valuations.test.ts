@@ -10,6 +10,7 @@ import {
   setValue,
   update,
   upgradeEdit,
+  upgradeReplica,
 } from '..';
 import { currentAmount } from '../value';
 
@@ -99,7 +100,7 @@ test('the item repeats its latest valuation', () => {
   home.save(remove('valuePoints', point, { itemId: id }));
   expect(home.item(id)).toMatchObject({
     estValueMinor: 333,
-    estConfidence: 'low',
+    estConfidence: 'med',
   });
   home.save(...removeValues(home.item(id), valuations()).changes);
   expect(home.item(id)).toMatchObject({
@@ -142,3 +143,23 @@ test('a value that was removed as the currency changed comes back with its numbe
   home.save(...undo);
   expect(current()).toBe(50);
 });
+
+test.each(['stored', 'queued'])(
+  'an estimate that 1.0.0 %s is as sure as it was when it stands again',
+  how => {
+    const { home, id, value, valuations, saveFromFirstRelease } = lamp();
+    const [copy, point] = setValue(home.item(id), 333, {
+      confidence: 'high',
+      at: '2027-01-01',
+    });
+    delete point.fields.confidence;
+    saveFromFirstRelease(copy, point);
+    if (how === 'stored') {
+      delete valuations()[0].confidence;
+      home.replica = upgradeReplica(home.replica, 1);
+    }
+    value(900);
+    home.save(...removeValues(home.item(id), valuations().slice(1)).changes);
+    expect(home.item(id).estConfidence).toBe('high');
+  },
+);

@@ -24,12 +24,12 @@ const valued = idsInEdit(
     change.fields.itemId,
 );
 
-/** A point keeps no confidence, so an estimate that stands again has the least. */
+/** An estimate that names no confidence has the least. */
 function withLatestValue({ draft }: Step, item: Item): Item {
   const latest = draft.estimates(item.id).at(-1);
   const estValueMinor = latest?.valueMinor ?? null;
-  const known = estValueMinor === item.estValueMinor && item.estConfidence;
-  const estConfidence = latest?.source === 'ai' ? known || 'low' : null;
+  const estConfidence =
+    latest?.source === 'ai' ? (latest.confidence ?? 'low') : null;
   return estValueMinor === item.estValueMinor &&
     estConfidence === item.estConfidence
     ? item
@@ -92,6 +92,7 @@ export function withValueEdit(
     at: step.today,
     valueMinor: item.estValueMinor,
     source: item.estConfidence ? 'ai' : 'manual',
+    confidence: item.estConfidence,
   });
   if (isNew) return item;
   dropUncalledFor(step, item);
@@ -99,7 +100,12 @@ export function withValueEdit(
 }
 
 export const valuePointRules: Rules<'valuePoints'> = {
-  defaults: ({ today }) => ({ at: today }),
+  // An estimate may come just after the item's copy, which says how sure it is.
+  defaults({ draft, today }, { itemId = '', source, valueMinor }) {
+    const item = source === 'ai' ? draft.get('items', itemId) : undefined;
+    const isCopied = item && item.estValueMinor === valueMinor;
+    return { at: today, confidence: isCopied ? item.estConfidence : null };
+  },
 
   changed(step, point, isNew) {
     // A recovered item brings its own copy of the latest value.

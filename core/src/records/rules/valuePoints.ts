@@ -28,6 +28,7 @@ function writeMonthlyPoint(
     at: step.today,
     valueMinor,
     source: 'depreciation',
+    confidence: null,
   });
 }
 

@@ -82,6 +82,7 @@ export const valuePoints = recordTable('valuePoints', {
   at: date().notNull(),
   valueMinor: bigint(AS_NUMBER).notNull(),
   source: text().notNull(),
+  confidence: text(),
 });
 
 export const maintenanceEntries = recordTable('maintenanceEntries', {

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit/object';
 
+import { relabel } from '@almirah/core/belongings/currency';
 import { clearedWithValue, standingMark } from '@almirah/core/belongings/value';
 import {
   create,
@@ -16,7 +17,7 @@ import type { FormContext, ItemValues, Origin } from './values';
 
 /** An estimate that went with its grounds takes none of the owner's values along. */
 function clearing(
-  { item, valuations }: Origin,
+  { item, valuations }: ReturnType<typeof relabel>,
   { estimated }: ItemValues,
   { today }: FormContext,
 ): Undoable {
@@ -45,16 +46,29 @@ export function changesOf(
 
   if (origin?.editing) {
     const { id } = origin.item;
+    const sureness = pick(fields, [
+      'resaleConfidence',
+      'replacementConfidence',
+    ]);
+    const relabelled = relabel(
+      { ...origin.item, ...sureness },
+      currency,
+      origin.history,
+    );
     const edit = diff('items', origin.item, fields);
     let value: Undoable = { changes: [], undo: [] };
     if (revalued && valueMinor === null)
-      value = clearing(origin, values, context);
+      value = clearing(relabelled, values, context);
     if (revalued && valueMinor !== null)
       value.changes = setValue({ id, currency }, valueMinor, { confidence });
     return {
       id,
       ...value,
-      changes: [...(edit ? [edit] : []), ...value.changes],
+      changes: [
+        ...relabelled.changes,
+        ...(edit ? [edit] : []),
+        ...value.changes,
+      ],
     };
   }
 
@@ -72,7 +86,7 @@ export function changesOf(
   // A copied value is as old as the one that it was copied from.
   const at =
     origin && !revalued
-      ? standingMark(origin.item, origin.valuations, context.today)?.at
+      ? standingMark(origin.item, origin.history.estimates, context.today)?.at
       : undefined;
   const value =
     valueMinor === null

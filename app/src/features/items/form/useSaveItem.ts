@@ -31,7 +31,7 @@ export function useSaveItem(
     if (isNewCode && !(await mayAdd(values.barcode))) return undefined;
 
     const { id, changes, undo } = changesOf(values, context, origin);
-    const removed = changes.filter(({ op }) => op === 'delete').length;
+    const removed = undo.length;
     const message = `${plural(removed, 'value')} removed from the history`;
     if (!(await save(changes, removed > 0 ? { message, undo } : {})))
       return undefined;

@@ -10,7 +10,6 @@ import {
 } from '@almirah/core/belongings/labelling';
 import { withStandingValue } from '@almirah/core/belongings/value';
 import { usualWear } from '@almirah/core/catalogue';
-import type { Valuation } from '@almirah/core/records';
 import {
   type AiSource,
   BLANK_CLOTHING,
@@ -19,6 +18,7 @@ import {
   type Estimate,
   type IdentifyResponse,
   type Item,
+  type ItemHistory,
   itemSchema,
   withDefaults,
 } from '@almirah/core/schemas';
@@ -136,7 +136,7 @@ export interface FormContext {
 /** The item that the form was filled from, as it was then. */
 export interface Origin {
   item: Item;
-  valuations: readonly Valuation[];
+  history: ItemHistory;
   /** False when the form makes a copy of it. */
   editing: boolean;
 }
@@ -227,9 +227,9 @@ const NOT_COPIED: Partial<Item> = {
 };
 
 export function valuesOf(
-  { item, valuations, editing }: Origin,
+  { item, history, editing }: Origin,
   context: FormContext,
 ): ItemValues {
-  const shown = withStandingValue(item, valuations, context.today);
+  const shown = withStandingValue(item, history.estimates, context.today);
   return filledFrom({ ...shown, ...(!editing && NOT_COPIED) }, context);
 }

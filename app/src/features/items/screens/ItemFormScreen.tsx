@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { StaticScreenProps } from '@react-navigation/native';
 
+import { EMPTY_HISTORY } from '@almirah/core/records';
 import { BLANK_CLOTHING } from '@almirah/core/schemas';
 
 import {
@@ -55,8 +56,8 @@ export function ItemFormScreen({
 
   const [start, setStart] = useState((): Start => {
     if (item) {
-      const valuations = account.records().history[item.id]?.estimates ?? [];
-      const origin = { item, valuations, editing: id !== undefined };
+      const history = account.records().history[item.id] ?? EMPTY_HISTORY;
+      const origin = { item, history, editing: id !== undefined };
       return { round: 0, values: valuesOf(origin, context), origin };
     }
     const forClothes = Object.values(categories).filter(

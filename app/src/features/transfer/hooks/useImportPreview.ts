@@ -14,7 +14,7 @@ import type { ReadSheet } from './useSheetReading';
 
 export type Answers = Record<string, MatchAnswer>;
 
-export function existingIn({ tables }: Replica): ExistingRecords {
+function existingIn({ tables }: Replica): ExistingRecords {
   return {
     items: Object.values(tables.items),
     categories: Object.values(tables.categories),

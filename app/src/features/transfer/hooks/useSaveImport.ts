@@ -7,8 +7,6 @@ import { useToast } from '../../../components';
 import { useAccount, useSave } from '../../../hooks';
 import { useServices } from '../../../services';
 
-import { existingIn } from './useImportPreview';
-
 /** Keeps each queued edit well under the 2 MB that Android can read back. */
 const EDIT_LENGTH = 300_000;
 
@@ -53,10 +51,7 @@ export function useSaveImport(): {
     items: ImportedItem[],
     message: string,
   ): Promise<boolean> {
-    const { changes, undo } = importChanges(
-      items,
-      existingIn(account.records()),
-    );
+    const { changes, undo } = importChanges(items, account.records());
     if (!(await saveAll(changes))) return false;
     haptics.succeed();
     toast(message, { undo: () => saveAll(undo) });

@@ -1,0 +1,92 @@
+import { sum, sumBy } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
+
+import { MAX_AMOUNT_MINOR, shareOf } from '../../basics/money';
+import type { Change, Create, Item, Update } from '../../schemas';
+import { amountsOf } from '../amounts';
+import { Contest } from '../clocks';
+import { clocksOf, type Step } from '../step';
+
+import { ABOUT_AMOUNTS, PARTED, REJOINED, SHARED, twinId } from './lots';
+
+// An amount is for all the things that its phone showed, though another phone
+// may have split some off by then, or taken some back.
+
+type Pricing = Update<'items'> | Create<'valuePoints'>;
+
+const PRICING_FIELDS = [...SHARED, 'currency'];
+
+/** Whether a change says what an item's things cost or are worth. */
+export function isPricing(change: Change): change is Pricing {
+  if (change.op === 'create') return change.entity === 'valuePoints';
+  return (
+    change.op === 'update' &&
+    change.entity === 'items' &&
+    !change.some &&
+    PRICING_FIELDS.some(key => key in change.fields)
+  );
+}
+
+export function pricedId(change: Pricing): string {
+  return change.op === 'create' ? (change.fields.itemId ?? '') : change.id;
+}
+
+/** The records split off an item, or off those, that are not `known`. */
+function partsOf(step: Step, item: Item, known: object): Item[] {
+  return Object.keys(clocksOf(step, 'items', item)).flatMap(path => {
+    const id = path.startsWith(PARTED) && path.slice(PARTED.length);
+    const part = id && !(id in known) && step.draft.get('items', id);
+    return part ? [part, ...partsOf(step, part, { ...known, [id]: 0 })] : [];
+  });
+}
+
+function withShares(change: Pricing, share: (all: number) => number): Pricing {
+  const shares = amountsOf(change.entity, change.fields)
+    .filter(([key]) => key !== 'soldPriceMinor')
+    .map(([key, all]) => [key, Math.min(share(all), MAX_AMOUNT_MINOR)]);
+  const fields = { ...change.fields, ...Object.fromEntries(shares) };
+  return { ...change, fields };
+}
+
+function forPart(change: Pricing, itemId: string): Pricing {
+  if (change.op === 'create') {
+    const id = twinId({ ...change.fields, id: change.id }, itemId);
+    return { ...change, id, fields: { ...change.fields, itemId } };
+  }
+  return {
+    ...pick(change, ['op', 'entity', 'amountsIn', 'suggested']),
+    id: itemId,
+    fields: pick(change.fields as Item, [...SHARED, ...ABOUT_AMOUNTS]),
+  };
+}
+
+/** A change for each record that now holds some of the things that it was about. */
+export function sharedOut(step: Step, change: Change): Change[] {
+  if (!isPricing(change) || !change.apartFrom) return [change];
+  const item = step.draft.get('items', pricedId(change));
+  if (!item) return [change];
+  const clocks = clocksOf(step, 'items', item);
+  const parts = partsOf(step, item, change.apartFrom);
+  const returned = sumBy(Object.entries(change.apartFrom), ([id, quantity]) =>
+    REJOINED + id in clocks ? quantity : 0,
+  );
+  if (parts.length === 0 && returned === 0) return [change];
+
+  const counted = change.op === 'update' && change.fields.quantity;
+  const isRecounted = counted && new Contest(clocks, step.at).wins('quantity');
+  const parted = parts.map(part => part.quantity);
+  const shown = counted || Math.max(item.quantity + sum(parted) - returned, 1);
+  const quantities = [...parted, isRecounted ? counted : item.quantity];
+
+  // Each takes what its things add to those before, so the shares add up.
+  return quantities.map((quantity, place) => {
+    const before = sum(quantities.slice(0, place));
+    const shared = withShares(
+      change,
+      all =>
+        shareOf(all, before + quantity, shown) - shareOf(all, before, shown),
+    );
+    const part = parts[place];
+    return part ? forPart(shared, part.id) : shared;
+  });
+}
