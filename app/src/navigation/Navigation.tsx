@@ -89,11 +89,11 @@ export function Navigation(): ReactElement {
       >
         <Root.Screen name="Tabs" component={Tabs} />
         {PRESENTATIONS.flatMap(([kind, presentation]) =>
-          screensOf(kind).map(([name, screen]) => (
+          screensOf(kind).map(([name, load]) => (
             <Root.Screen
               key={name}
               name={name}
-              component={screen}
+              getComponent={load}
               options={{ presentation }}
             />
           )),

@@ -62,8 +62,8 @@ function TabStack({ tab }: { tab: string }): ReactElement {
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
     >
-      {[first, ...screensOf('pushed')].map(([name, screen]) => (
-        <Stack.Screen key={name} name={name} component={screen} />
+      {[first, ...screensOf('pushed')].map(([name, load]) => (
+        <Stack.Screen key={name} name={name} getComponent={load} />
       ))}
     </Stack.Navigator>
   );

@@ -5,10 +5,12 @@ import * as FEATURES from './features';
 type Kind = 'tabs' | 'pushed' | 'modals' | 'fullScreen';
 type FeatureRoutes = { [K in Kind]?: Record<string, unknown> };
 
-export function screensOf(kind: Kind): [name: string, screen: ComponentType][] {
+/** A screen is behind a function so that its modules run only when it is needed. */
+type Route = [name: string, load: () => ComponentType];
+
+export function screensOf(kind: Kind): Route[] {
   return Object.values(FEATURES).flatMap(
-    (feature: FeatureRoutes) =>
-      Object.entries(feature[kind] ?? {}) as [string, ComponentType][],
+    (feature: FeatureRoutes) => Object.entries(feature[kind] ?? {}) as Route[],
   );
 }
 
@@ -16,7 +18,7 @@ type ValuesOf<T> = T extends unknown ? T[keyof T] : never;
 type EntriesOf<T> = T extends unknown
   ? { [K in keyof T]: [K, T[K]] }[keyof T]
   : never;
-type ParamsOf<Screen> = Screen extends (props: infer Props) => unknown
+type ParamsOf<Load> = Load extends () => (props: infer Props) => unknown
   ? Props extends { route: { params: infer Params } }
     ? Params
     : undefined

@@ -1,3 +1,3 @@
 import { AssistantScreen } from './screens/AssistantScreen';
 
-export const assistantRoutes = { tabs: { Assistant: AssistantScreen } };
+export const assistantRoutes = { tabs: { Assistant: () => AssistantScreen } };

@@ -2,6 +2,6 @@ import { DashboardScreen } from './screens/DashboardScreen';
 import { EstimateAllScreen } from './screens/EstimateAllScreen';
 
 export const dashboardRoutes = {
-  tabs: { Dashboard: DashboardScreen },
-  modals: { EstimateAll: EstimateAllScreen },
+  tabs: { Dashboard: () => DashboardScreen },
+  modals: { EstimateAll: () => EstimateAllScreen },
 };

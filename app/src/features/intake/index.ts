@@ -5,4 +5,4 @@ export { CategoryPicker } from './components/CategoryPicker';
 export { useIntake, useIntakeWork } from './hooks/useIntake';
 export { isModelPending, rest } from './patience';
 
-export const intakeRoutes = { modals: { AddMany: AddManyScreen } };
+export const intakeRoutes = { modals: { AddMany: () => AddManyScreen } };

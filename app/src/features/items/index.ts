@@ -6,11 +6,14 @@ import { ItemsScreen } from './screens/ItemsScreen';
 import { ScanScreen } from './screens/ScanScreen';
 
 export const itemsRoutes = {
-  tabs: { Items: ItemsScreen },
-  pushed: { ItemDetail: ItemDetailScreen, ItemResults: ItemResultsScreen },
+  tabs: { Items: () => ItemsScreen },
+  pushed: {
+    ItemDetail: () => ItemDetailScreen,
+    ItemResults: () => ItemResultsScreen,
+  },
   modals: {
-    AddItem: AddItemScreen,
-    ItemForm: ItemFormScreen,
-    Scan: ScanScreen,
+    AddItem: () => AddItemScreen,
+    ItemForm: () => ItemFormScreen,
+    Scan: () => ScanScreen,
   },
 };

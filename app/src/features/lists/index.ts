@@ -8,6 +8,6 @@ export { useListActions } from './hooks/useListActions';
 export { useList } from './hooks/useLists';
 
 export const listsRoutes = {
-  pushed: { Lists: ListsScreen, ListDetail: ListDetailScreen },
-  modals: { AddToList: AddToListScreen, ListForm: ListFormScreen },
+  pushed: { Lists: () => ListsScreen, ListDetail: () => ListDetailScreen },
+  modals: { AddToList: () => AddToListScreen, ListForm: () => ListFormScreen },
 };

@@ -1,3 +1,3 @@
 import { MoreScreen } from './screens/MoreScreen';
 
-export const moreRoutes = { tabs: { More: MoreScreen } };
+export const moreRoutes = { tabs: { More: () => MoreScreen } };

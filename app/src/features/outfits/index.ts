@@ -10,9 +10,9 @@ export { TodayView } from './components/TodayView';
 
 export const outfitsRoutes = {
   pushed: {
-    Occasions: OccasionsScreen,
-    OutfitDetail: OutfitDetailScreen,
-    Suggestions: SuggestionsScreen,
+    Occasions: () => OccasionsScreen,
+    OutfitDetail: () => OutfitDetailScreen,
+    Suggestions: () => SuggestionsScreen,
   },
-  fullScreen: { OutfitBuilder: OutfitBuilderScreen },
+  fullScreen: { OutfitBuilder: () => OutfitBuilderScreen },
 };

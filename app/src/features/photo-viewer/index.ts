@@ -1,5 +1,5 @@
 import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 
 export const photoViewerRoutes = {
-  fullScreen: { PhotoViewer: PhotoViewerScreen },
+  fullScreen: { PhotoViewer: () => PhotoViewerScreen },
 };

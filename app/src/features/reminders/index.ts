@@ -6,6 +6,6 @@ export { useReminderNotifications } from './hooks/useNotifications';
 export { useDueReminders, useItemReminders } from './hooks/useReminders';
 
 export const remindersRoutes = {
-  pushed: { Reminders: RemindersScreen },
-  modals: { ReminderForm: ReminderFormScreen },
+  pushed: { Reminders: () => RemindersScreen },
+  modals: { ReminderForm: () => ReminderFormScreen },
 };

@@ -8,10 +8,10 @@ export { useAppearance } from './hooks/useAppearance';
 
 export const settingsRoutes = {
   pushed: {
-    Settings: SettingsScreen,
-    Rooms: RoomsScreen,
-    Categories: CategoriesScreen,
-    Privacy: PrivacyScreen,
+    Settings: () => SettingsScreen,
+    Rooms: () => RoomsScreen,
+    Categories: () => CategoriesScreen,
+    Privacy: () => PrivacyScreen,
   },
-  modals: { CategoryForm: CategoryFormScreen },
+  modals: { CategoryForm: () => CategoryFormScreen },
 };

@@ -1,3 +1,5 @@
 import { WorthBuyingScreen } from './screens/WorthBuyingScreen';
 
-export const shoppingRoutes = { modals: { WorthBuying: WorthBuyingScreen } };
+export const shoppingRoutes = {
+  modals: { WorthBuying: () => WorthBuyingScreen },
+};

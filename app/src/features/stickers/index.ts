@@ -5,6 +5,6 @@ export { ListingCard } from './components/ListingCard';
 export { StickerShelf } from './components/StickerShelf';
 
 export const stickersRoutes = {
-  pushed: { StickerCollection: StickerCollectionScreen },
-  modals: { StickerStudio: StickerStudioScreen },
+  pushed: { StickerCollection: () => StickerCollectionScreen },
+  modals: { StickerStudio: () => StickerStudioScreen },
 };

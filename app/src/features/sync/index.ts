@@ -7,6 +7,6 @@ export { FirstSyncScreen } from './screens/FirstSyncScreen';
 export { selectSyncState, SYNC_LOOKS } from './syncState';
 
 export const syncRoutes = {
-  pushed: { SyncStatus: SyncStatusScreen },
-  modals: { FixEdit: FixEditScreen },
+  pushed: { SyncStatus: () => SyncStatusScreen },
+  modals: { FixEdit: () => FixEditScreen },
 };

@@ -2,4 +2,4 @@ import { TouchUpScreen } from './screens/TouchUpScreen';
 
 export { useLocalTouchUps } from './hooks/useLocalTouchUps';
 
-export const touchUpRoutes = { fullScreen: { TouchUp: TouchUpScreen } };
+export const touchUpRoutes = { fullScreen: { TouchUp: () => TouchUpScreen } };

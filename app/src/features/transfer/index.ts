@@ -2,4 +2,4 @@ import { ImportScreen } from './screens/ImportScreen';
 
 export { useExportEverything } from './hooks/useExportEverything';
 
-export const transferRoutes = { modals: { Import: ImportScreen } };
+export const transferRoutes = { modals: { Import: () => ImportScreen } };

@@ -5,6 +5,6 @@ import { TripScreen } from './screens/TripScreen';
 export { TripsTile, useNewTripAction } from './components/TripsTile';
 
 export const tripsRoutes = {
-  pushed: { Trip: TripScreen, TripLook: TripLookScreen },
-  modals: { TripForm: TripFormScreen },
+  pushed: { Trip: () => TripScreen, TripLook: () => TripLookScreen },
+  modals: { TripForm: () => TripFormScreen },
 };

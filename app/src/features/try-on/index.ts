@@ -1,3 +1,3 @@
 import { TryOnScreen } from './screens/TryOnScreen';
 
-export const tryOnRoutes = { modals: { TryOn: TryOnScreen } };
+export const tryOnRoutes = { modals: { TryOn: () => TryOnScreen } };

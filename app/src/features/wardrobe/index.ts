@@ -4,6 +4,6 @@ import { WardrobeScreen } from './screens/WardrobeScreen';
 export { GarmentSection } from './components/GarmentSection';
 
 export const wardrobeRoutes = {
-  tabs: { Wardrobe: WardrobeScreen },
-  pushed: { WardrobeInsights: InsightsScreen },
+  tabs: { Wardrobe: () => WardrobeScreen },
+  pushed: { WardrobeInsights: () => InsightsScreen },
 };

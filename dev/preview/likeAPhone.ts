@@ -1,0 +1,36 @@
+import type { Plugin } from 'vite';
+
+/**
+ * A phone starts from one file of bytecode. The nearest thing in Chromium is one
+ * classic script, which it keeps compiled. It parses a module in every new tab.
+ */
+export const oneScript: Plugin = {
+  name: 'one-script',
+  apply: 'build',
+  config: () => ({
+    build: {
+      cssCodeSplit: false,
+      modulePreload: false,
+      rolldownOptions: {
+        output: { format: 'iife', strict: true, charset: 'ascii' },
+      },
+    },
+  }),
+  transformIndexHtml: html => html.replace('type="module"', 'defer'),
+};
+
+/** Metro's inline requires run a screen's modules when its route first asks for it. */
+export const screensOnDemand: Plugin = {
+  name: 'screens-on-demand',
+  apply: 'build',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /\/app\/src\/features\/[^/]+\/index\.ts$/ },
+    handler: code => ({
+      code: code
+        .replace(/^import .*Screen';$/gm, '')
+        .replace(/=> (\w+Screen)\b/g, "=> require('./screens/$1').$1"),
+      map: null,
+    }),
+  },
+};
