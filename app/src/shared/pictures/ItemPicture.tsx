@@ -2,13 +2,18 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { traitsOf } from '@almirah/core/catalogue';
-import { isGarment, type Item, type PictureSize } from '@almirah/core/schemas';
+import {
+  isGarment,
+  type Item,
+  type PictureSize,
+  type Garment,
+} from '@almirah/core/schemas';
 
 import { Icon, type IconName } from '../../components';
 import { useRow } from '../../hooks';
 import { HUES, makeStyles, radius } from '../../theme';
 
-import { GarmentDrawing } from './GarmentDrawing';
+import { GarmentDrawing, LARGEST_THUMB } from './GarmentDrawing';
 import { Lifted } from './Lifted';
 import { StoredPicture } from './StoredPicture';
 
@@ -21,9 +26,6 @@ interface Props {
   bare?: boolean;
 }
 
-/** Up to this many points, a thumbnail looks sharp. */
-const LARGEST_THUMB = 56;
-
 /** The best there is: a cut-out, a photo, a drawing or the category's icon. */
 export const ItemPicture = memo(function ItemPicture({
   item,
@@ -34,59 +36,62 @@ export const ItemPicture = memo(function ItemPicture({
   const styles = useStyles();
   const cutoutKey = item.clothing?.cutoutKey;
   const pictureKey = cutoutKey ?? item.photoKeys[0];
-  const bleeds = bare || (pictureKey && !cutoutKey);
-  const likeness = <Likeness item={item} iconSize={side ? side / 2 : 40} />;
+  const room = bare ? StyleSheet.absoluteFill : styles.inset;
+  const likeness = isGarment(item) ? (
+    <Lifted style={pictureKey ? StyleSheet.absoluteFill : room}>
+      <Drawing garment={item} small={size === 'thumb'} />
+    </Lifted>
+  ) : (
+    <CategoryIcon id={item.categoryId} size={side ? side / 2 : 40} />
+  );
+
   return (
     <View
       style={[
+        styles.frame,
         !bare && styles.tile,
-        { width: side ?? '100%', height: side ?? '100%' },
+        side ? { width: side, height: side } : styles.filling,
       ]}
     >
-      <View style={bleeds ? StyleSheet.absoluteFill : styles.inset}>
-        {pictureKey ? (
-          <StoredPicture
-            pictureKey={pictureKey}
-            size={size}
-            lifted={Boolean(cutoutKey)}
-            fallback={likeness}
-            style={cutoutKey ? undefined : styles.photo}
-          />
-        ) : (
-          likeness
-        )}
-      </View>
+      {pictureKey ? (
+        <StoredPicture
+          pictureKey={pictureKey}
+          size={size}
+          lifted={Boolean(cutoutKey)}
+          fallback={likeness}
+          style={cutoutKey ? room : [StyleSheet.absoluteFill, styles.photo]}
+        />
+      ) : (
+        likeness
+      )}
     </View>
   );
 });
 
-function Likeness({
-  item,
-  iconSize,
+function Drawing({
+  garment,
+  small,
 }: {
-  item: Item;
-  iconSize: number;
+  garment: Garment;
+  small: boolean;
 }): ReactElement {
-  const styles = useStyles();
-  const category = useRow('categories', item.categoryId);
-  const garment = isGarment(item) ? traitsOf(item) : null;
-  if (garment) {
-    return (
-      <View style={StyleSheet.absoluteFill}>
-        <Lifted>
-          <GarmentDrawing {...garment} />
-        </Lifted>
-      </View>
-    );
-  }
+  return <GarmentDrawing {...traitsOf(garment)} small={small} />;
+}
+
+function CategoryIcon({
+  id,
+  size,
+}: {
+  id: string;
+  size: number;
+}): ReactElement {
+  const category = useRow('categories', id);
   return (
-    <View style={styles.centre}>
-      <Icon
-        name={(category?.icon ?? 'shape') as IconName}
-        size={iconSize}
-        colour={HUES[category?.colour ?? 'grey']}
-      />
-    </View>
+    <Icon
+      name={(category?.icon ?? 'shape') as IconName}
+      size={size}
+      colour={HUES[category?.colour ?? 'grey']}
+    />
   );
 }
 
@@ -99,6 +104,7 @@ const useStyles = makeStyles(({ colours }) => ({
     left: '8%',
     right: '8%',
   },
-  photo: { flex: 1, borderRadius: radius.sm, overflow: 'hidden' },
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  photo: { borderRadius: radius.sm, overflow: 'hidden' },
+  filling: { width: '100%', height: '100%' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,14 +1,12 @@
-import { Platform, View, type ViewStyle } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { Platform, View, type ViewStyle, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { makeStyles } from '../../theme';
 
 /** A shadow that follows a cut-out's outline. In the dark it is a glow, so that black shows. */
-export function Lifted({ children }: { children: ReactNode }): ReactElement {
+export function Lifted({ style, ...view }: ViewProps): ReactElement {
   return (
-    <View shouldRasterizeIOS style={useStyles().lifted}>
-      {children}
-    </View>
+    <View shouldRasterizeIOS {...view} style={[useStyles().lifted, style]} />
   );
 }
 
@@ -17,7 +15,6 @@ const useStyles = makeStyles(({ colours, dark }) => {
   const blur = dark ? 4 : 3;
   return {
     lifted: {
-      flex: 1,
       ...Platform.select<ViewStyle>({
         ios: {
           shadowColor: colours.lift,

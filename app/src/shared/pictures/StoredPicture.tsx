@@ -51,7 +51,7 @@ export function StoredPicture({
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}
       style={style ?? styles.fill}
     >
-      {lifted && image ? <Lifted>{image}</Lifted> : image}
+      {lifted && image ? <Lifted style={styles.fill}>{image}</Lifted> : image}
       {!image && failed && (
         <View style={styles.missing}>
           {fallback ?? <Icon name="image-off-outline" tone="faint" />}

@@ -2,9 +2,11 @@ import type { Traits } from '../../catalogue';
 import type { Colour, Fabric } from '../../schemas';
 
 import { designOf, type Outlined } from './designOf';
-import { type Ink, type Inks, inksFor } from './inks';
+import { inksFor } from './inks';
+import { gradientOf, type Light } from './lights';
 import { group, type Paints } from './marks';
 import { graphic, surfaceOf } from './surfaces';
+import { markup, node, type SvgNode } from './svg';
 
 export type Drawn = Outlined &
   Partial<Pick<Traits, 'colour' | 'shade' | 'pattern' | 'fabric'>>;
@@ -15,48 +17,18 @@ const UNDYED: Partial<Record<Fabric, Colour>> = {
   straw: 'beige',
 };
 
-type Stop = [offset: number, ink: Ink, opacity: number];
-
-const ACROSS: Stop[] = [
-  [0, 'deep', 0.24],
-  [0.16, 'deep', 0],
-  [0.17, 'light', 0],
-  [0.42, 'light', 0.16],
-  [0.7, 'light', 0],
-  [0.71, 'deep', 0],
-  [1, 'deep', 0.28],
-];
-const DOWN: Stop[] = [
-  [0, 'light', 0.24],
-  [0.5, 'light', 0],
-  [0.51, 'deep', 0],
-  [1, 'deep', 0.18],
-];
-const SHADE: Stop[] = [
-  [0, 'deep', 0.24],
-  [0.5, 'deep', 0.11],
-  [1, 'deep', 0],
-];
-const GLEAM: Stop[] = [
-  [0, 'light', 0.28],
-  [0.5, 'light', 0.13],
-  [1, 'light', 0],
-];
-
-function stops(list: Stop[], inks: Inks): string {
-  return list
-    .map(
-      ([offset, ink, opacity]) =>
-        `<stop offset="${offset}" stop-color="${inks[ink]}" stop-opacity="${opacity}"/>`,
-    )
-    .join('');
+interface Manner {
+  /** Drawings that share a page also share its ids, so each needs its own. */
+  scope?: string;
+  /** Leaves out folds, stitches and slight shading, which a thumbnail is too small to show. */
+  small?: boolean;
 }
 
-/**
- * A garment laid flat, as SVG that phones and sharp both draw. Drawings that
- * share a page also share its ids, so each of those needs its own `scope`.
- */
-export function drawGarment(garment: Drawn, scope = ''): string {
+/** A garment laid flat, in only such SVG as phones and sharp both draw. */
+export function garmentSvg(
+  garment: Drawn,
+  { scope = '', small = false }: Manner = {},
+): SvgNode {
   const { type, kind, shade } = garment;
   const fabric = garment.fabric ?? kind?.garment?.fabric;
   const design = designOf(garment);
@@ -65,28 +37,43 @@ export function drawGarment(garment: Drawn, scope = ''): string {
   const inks = inksFor(colour, shade);
   const tile = surfaceOf(design, colour, pattern);
   const id = `${type ?? 'any'}-${colour}-${pattern}${scope.replace(/\W/g, '')}`;
+  const lights = new Set<Light>();
+  let parts = 0;
   const paints: Paints = {
     inks,
-    surface: tile && `url(#${id}-p)`,
-    across: `url(#${id}-a)`,
-    down: `url(#${id}-d)`,
-    shade: `url(#${id}-s)`,
-    gleam: `url(#${id}-g)`,
+    small,
+    surface: tile && `url(#${id}-surface)`,
+    light(name) {
+      lights.add(name);
+      return `url(#${id}-${name})`;
+    },
+    newId: () => `${id}-${parts++}`,
   };
-  return [
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${design.frame.join(' ')}"><defs>`,
-    `<linearGradient id="${id}-a" x1="0" y1="0" x2="1" y2="0">${stops(ACROSS, inks)}</linearGradient>`,
-    `<linearGradient id="${id}-d" x1="0" y1="0" x2="0" y2="1">${stops(DOWN, inks)}</linearGradient>`,
-    `<radialGradient id="${id}-s">${stops(SHADE, inks)}</radialGradient>`,
-    `<radialGradient id="${id}-g">${stops(GLEAM, inks)}</radialGradient>`,
-    tile
-      ? `<pattern id="${id}-p" patternUnits="userSpaceOnUse" width="${tile.size[0]}" height="${tile.size[1]}">${tile.mark(paints)}</pattern>`
-      : '',
-    '</defs>',
-    group(...design.marks)(paints),
-    pattern === 'graphic' && design.chest ? graphic(design.chest)(paints) : '',
-    '</svg>',
-  ].join('');
+  const print =
+    pattern === 'graphic' && design.chest ? [graphic(design.chest)] : [];
+  const marks = group(...design.marks, ...print)(paints);
+
+  const definitions = [...lights].map(name =>
+    gradientOf(name, inks, `${id}-${name}`),
+  );
+  if (tile) {
+    const [width, height] = tile.size;
+    const repeat = { patternUnits: 'userSpaceOnUse', width, height };
+    definitions.push(
+      node('pattern', { id: `${id}-surface`, ...repeat }, tile.mark(paints)),
+    );
+  }
+  return node('svg', { viewBox: design.frame.join(' ') }, [
+    node('defs', {}, definitions),
+    ...marks,
+  ]);
+}
+
+/** The same, as the text of an SVG file. */
+export function drawGarment(garment: Drawn, scope?: string): string {
+  const svg = garmentSvg(garment, { scope });
+  svg.attributes.xmlns = 'http://www.w3.org/2000/svg';
+  return markup(svg);
 }
 
 /** The drawing's width over its height. */

@@ -100,6 +100,18 @@ describe('drawings', () => {
     expect(drawn('Charcoal trousers')).toContain('fill="#4e4f53"');
   });
 
+  test('a part is drawn before it is reused, as iOS needs', () => {
+    const svgs = allKinds()
+      .filter(kind => kind.garment)
+      .map(({ name }) => drawn(name));
+    expect(svgs.join()).toContain('<use');
+    for (const svg of svgs) {
+      expect(new Set(idsOf(svg)).size).toBe(idsOf(svg).length);
+      for (const use of svg.matchAll(/href="#([^"]+)"/g))
+        expect(idsOf(svg.slice(0, use.index))).toContain(use[1]);
+    }
+  });
+
   test('two drawings on one page share no ids', () => {
     const ids = ['«r1»', '«r2»'].flatMap(scope =>
       idsOf(drawGarment({ type: 'jeans' }, scope)),

@@ -1,1 +1,2 @@
 export * from './drawGarment';
+export type { SvgNode } from './svg';

@@ -1,42 +1,78 @@
 import type { Ink, Inks } from './inks';
+import type { Light } from './lights';
 import { oval, tidy } from './paths';
+import { node, type SvgNode } from './svg';
 
-/** What one drawing is painted with. All but `inks` are SVG paint references. */
+/** What one drawing is painted with. */
 export interface Paints {
   inks: Inks;
-  /** The print or weave over the cloth, if it has one. */
+  small: boolean;
+  /** The paint of the print or weave over the cloth, if it has one. */
   surface: string | null;
-  /** Shading across a tube of cloth, and down a solid thing such as a shoe. */
-  across: string;
-  down: string;
-  /** Spots that fade to nothing: the stand-in for blur, which phones lack. */
-  shade: string;
-  gleam: string;
+  light(name: Light): string;
+  newId(): string;
 }
 
-/** One stroke of the illustrator's pen, as SVG. */
-export type Mark = (paints: Paints) => string;
+/** One stroke of the illustrator's pen. On a phone each node is a view, so they are kept few. */
+export type Mark = (paints: Paints) => SvgNode[];
 
 export function group(...marks: Mark[]): Mark {
-  return paints => marks.map(mark => mark(paints)).join('');
+  return paints => marks.flatMap(mark => mark(paints));
+}
+
+function fine(mark: Mark): Mark {
+  return paints => (paints.small ? [] : mark(paints));
+}
+
+function moved(nodes: SvgNode[], transform: string): SvgNode[] {
+  if (nodes.length > 1) return [node('g', { transform }, nodes)];
+  return nodes.map(({ tag, attributes, children }) => {
+    const both = `${transform} ${attributes.transform ?? ''}`.trim();
+    return node(tag, { ...attributes, transform: both }, children);
+  });
 }
 
 export function placed(transform: string, ...marks: Mark[]): Mark {
-  return paints => `<g transform="${transform}">${group(...marks)(paints)}</g>`;
+  return paints => moved(group(...marks)(paints), transform);
+}
+
+/** The marks, over a copy of them that is placed elsewhere. */
+export function twice(transform: string, ...marks: Mark[]): Mark {
+  return paints => {
+    const nodes = group(...marks)(paints);
+    if (nodes.length < 3 && nodes.every(({ tag }) => tag !== 'g'))
+      return [...moved(nodes, transform), ...nodes];
+    const id = paints.newId();
+    // iOS can reuse only what it has already drawn.
+    return [
+      node('g', { transform }, [node('g', { id }, nodes)]),
+      node('use', { href: `#${id}` }),
+    ];
+  };
 }
 
 /** The marks, and their mirror image across the centre line. */
 export function pair(...marks: Mark[]): Mark {
-  return group(placed('scale(-1 1)', ...marks), ...marks);
+  return twice('scale(-1 1)', ...marks);
 }
 
-function shaped(outline: string, ink: Ink, light: 'across' | 'down'): Mark {
-  return paints =>
-    flat(outline, ink)(paints) +
-    (ink === 'cloth' && paints.surface
-      ? `<path d="${outline}" fill="${paints.surface}"/>`
-      : '') +
-    `<path d="${outline}" fill="${paints[light]}" stroke="${paints.inks.edge}" stroke-opacity=".8" stroke-width=".55" stroke-linejoin="round"/>`;
+const EDGE = { strokeOpacity: 0.8, strokeWidth: 0.55, strokeLinejoin: 'round' };
+
+/** Coats of dye, print and light. The last one carries the edge. */
+function shaped(d: string, ink: Ink, light: Light): Mark {
+  return paints => {
+    const { inks, surface, small } = paints;
+    const coats = [inks[ink]];
+    if (ink === 'cloth' && surface) coats.push(surface);
+    if (light === 'across' || !small) coats.push(paints.light(light));
+    const last = node('path', {
+      d,
+      fill: coats.pop()!,
+      stroke: inks.edge,
+      ...EDGE,
+    });
+    return [...coats.map(fill => node('path', { d, fill })), last];
+  };
 }
 
 /** A cut piece of cloth, rounded by light from side to side. */
@@ -49,37 +85,44 @@ export function solid(outline: string, ink: Ink = 'cloth'): Mark {
   return shaped(outline, ink, 'down');
 }
 
-export function flat(outline: string, ink: Ink, opacity = 1): Mark {
-  const faded = opacity < 1 ? ` fill-opacity="${opacity}"` : '';
-  return ({ inks }) => `<path d="${outline}" fill="${inks[ink]}"${faded}/>`;
+export function flat(d: string, ink: Ink, fillOpacity = 1): Mark {
+  return ({ inks }) => [node('path', { d, fill: inks[ink], fillOpacity })];
 }
 
 /** A part in another material, such as a sole or a buckle. */
-export function fitting(outline: string, ink: Ink): Mark {
-  return ({ inks }) =>
-    `<path d="${outline}" fill="${inks[ink]}" stroke="${inks.jet}" stroke-opacity=".35" stroke-width=".5"/>`;
+export function fitting(d: string, ink: Ink): Mark {
+  return ({ inks }) => [
+    node('path', {
+      d,
+      fill: inks[ink],
+      stroke: inks.jet,
+      strokeOpacity: 0.35,
+      strokeWidth: 0.5,
+    }),
+  ];
 }
 
 /** A collar, flap or pocket, with the thin shadow that it casts. */
 export function raised(outline: string, ink: Ink = 'cloth'): Mark {
   return group(
-    placed('translate(.3 1.5)', flat(outline, 'deep', 0.25)),
+    fine(placed('translate(.3 1.5)', flat(outline, 'deep', 0.25))),
     solid(outline, ink),
   );
 }
 
-function stroked(path: string, ink: Ink, width: number, extra: string): Mark {
-  return ({ inks }) =>
-    `<path d="${path}" fill="none" stroke="${inks[ink]}" stroke-width="${width}" ${extra}/>`;
+function stroked(d: string, ink: Ink, pen: SvgNode['attributes']): Mark {
+  return ({ inks }) => [
+    node('path', { d, fill: 'none', stroke: inks[ink], ...pen }),
+  ];
 }
 
 export function line(path: string, ink: Ink, width: number, opacity = 1): Mark {
-  return stroked(
-    path,
-    ink,
-    width,
-    `stroke-opacity="${opacity}" stroke-linecap="round" stroke-linejoin="round"`,
-  );
+  return stroked(path, ink, {
+    strokeWidth: width,
+    strokeOpacity: opacity,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  });
 }
 
 export function dashes(
@@ -89,12 +132,11 @@ export function dashes(
   rhythm: string,
   opacity = 1,
 ): Mark {
-  return stroked(
-    path,
-    ink,
-    width,
-    `stroke-opacity="${opacity}" stroke-dasharray="${rhythm}"`,
-  );
+  return stroked(path, ink, {
+    strokeWidth: width,
+    strokeOpacity: opacity,
+    strokeDasharray: rhythm,
+  });
 }
 
 export function seam(path: string): Mark {
@@ -102,7 +144,7 @@ export function seam(path: string): Mark {
 }
 
 export function stitch(path: string, ink: Ink = 'thread'): Mark {
-  return dashes(path, ink, 0.5, '1.5 1', 0.85);
+  return fine(dashes(path, ink, 0.5, '1.5 1', 0.85));
 }
 
 /** Knitted ribbing: a wide stroke whose dashes stand across the band. */
@@ -135,8 +177,10 @@ function spot(
   const length = tidy(Math.hypot(x2 - x1, y2 - y1) / 2);
   const turn = tidy((Math.atan2(x1 - x2, y2 - y1) * 180) / Math.PI);
   const transform = `translate(${tidy((x1 + x2) / 2)} ${tidy((y1 + y2) / 2)}) rotate(${turn})`;
-  return paints =>
-    `<ellipse cx="${tidy(aside)}" rx="${width}" ry="${length}" transform="${transform}" fill="${paints[paint]}"/>`;
+  const oblong = { cx: tidy(aside), rx: width, ry: length, transform };
+  return fine(paints => [
+    node('ellipse', { ...oblong, fill: paints.light(paint) }),
+  ]);
 }
 
 export function shade(span: Span, width: number): Mark {
@@ -167,5 +211,5 @@ export function creases(...curves: Curve[]): Mark {
     ([x1, y1, bendX, bendY, x2, y2]) =>
       `M${x1} ${y1}Q${bendX} ${bendY} ${x2} ${y2}Q${bendX + 2} ${bendY + 2} ${x1} ${y1}Z`,
   );
-  return flat(crescents.join(''), 'deep', 0.22);
+  return fine(flat(crescents.join(''), 'deep', 0.22));
 }

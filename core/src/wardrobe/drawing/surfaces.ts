@@ -3,6 +3,7 @@ import type { Colour, Pattern } from '../../schemas';
 
 import { flat, group, line, type Mark, placed } from './marks';
 import { oval } from './paths';
+import { node } from './svg';
 import type { Design, Weave } from './types';
 
 /** One repeat of a print or weave. */
@@ -16,7 +17,7 @@ function tile(size: Tile['size'], ...marks: Mark[]): Tile {
 }
 
 function dyed(outline: string, colour: string): Mark {
-  return () => `<path d="${outline}" fill="${colour}"/>`;
+  return () => [node('path', { d: outline, fill: colour })];
 }
 
 function flower(x: number, y: number, size: number, colour: string): Mark {

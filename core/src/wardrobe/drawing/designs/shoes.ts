@@ -9,19 +9,19 @@ import {
   group,
   line,
   type Mark,
-  placed,
   raised,
   ribbing,
   seam,
   solid,
   stitch,
+  twice,
 } from '../marks';
 import { roundedBox } from '../paths';
 import type { Cutter, Design, Designs } from '../types';
 
 /** A pair lying on its side. The two never touch, so try-on can lift one out. */
 function laidOut(offset: [x: number, y: number], ...shoe: Mark[]): Mark[] {
-  return [placed(`translate(${offset.join(' ')})`, ...shoe), ...shoe];
+  return [twice(`translate(${offset.join(' ')})`, ...shoe)];
 }
 
 const sneakers: Design = {
