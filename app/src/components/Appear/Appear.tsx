@@ -1,27 +1,26 @@
-import { type ReactElement, useEffect } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { Animated, type ViewProps } from 'react-native';
+
+import { glide, isMotionReduced } from '../glide';
 
 interface Props extends ViewProps {
   /** How far below its place it starts. */
   rise?: number;
 }
 
-const TIMING = { duration: 200, easing: Easing.out(Easing.cubic) };
+/** It starts one frame into its fade, so that no tap is answered with a blank. */
+const FADE = { inputRange: [0, 0.6, 1], outputRange: [0.3, 1, 1] };
 
 /** Fades its children in as it mounts. */
 export function Appear({ rise = 0, style, ...rest }: Props): ReactElement {
-  const shown = useSharedValue(useReducedMotion() ? 1 : 0);
-  useEffect(() => shown.set(withTiming(1, TIMING)), [shown]);
-  const motion = useAnimatedStyle(() => ({
-    opacity: Math.min(1, shown.get() * 1.5),
-    transform: [{ translateY: (1 - shown.get()) * rise }],
-  }));
+  const [shown] = useState(() => new Animated.Value(isMotionReduced() ? 1 : 0));
+  useEffect(() => glide(shown, 1, 200), [shown]);
+  const motion = useMemo(() => {
+    const translateY = shown.interpolate({
+      inputRange: [0, 1],
+      outputRange: [rise, 0],
+    });
+    return { opacity: shown.interpolate(FADE), transform: [{ translateY }] };
+  }, [shown, rise]);
   return <Animated.View {...rest} style={[style, motion]} />;
 }

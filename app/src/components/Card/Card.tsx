@@ -98,8 +98,7 @@ const useStyles = makeStyles(({ colours }) => ({
   footer: { paddingHorizontal: space.lg },
   divider: {
     height: StyleSheet.hairlineWidth,
-    backgroundColor: colours.separator,
-    opacity: 0.7,
+    backgroundColor: colours.rule,
   },
   atTop: { position: 'absolute', top: 0, left: 0, right: 0 },
 }));

@@ -47,13 +47,12 @@ export function Chip({
           {choice.label}
         </Text>
         {dropdown && (
-          <View style={styles.arrow}>
-            <Icon
-              name="chevron-down"
-              size={17}
-              tone={choice.selected ? tone : 'secondary'}
-            />
-          </View>
+          <Icon
+            name="chevron-down"
+            size={17}
+            tone={choice.selected ? tone : 'secondary'}
+            style={styles.arrow}
+          />
         )}
       </View>
     </Choice>

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { space } from '../../theme';
@@ -33,9 +33,12 @@ export function SelectRow({
       value={chosen ?? placeholder}
       valueTone={tone}
       trailing={
-        <View style={styles.arrows}>
-          <Icon name="unfold-more-horizontal" size={18} tone={tone} />
-        </View>
+        <Icon
+          name="unfold-more-horizontal"
+          size={18}
+          tone={tone}
+          style={styles.arrows}
+        />
       }
       onPress={() => {
         Keyboard.dismiss();

@@ -1,10 +1,7 @@
-import { View } from 'react-native';
-import type { ReactElement } from 'react';
+import { glide } from '../glide';
+import { View, Animated } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Switch as PaperSwitch } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { useServices } from '../../services';
 import { type Hue, makeStyles, MATERIAL, radius, shadow } from '../../theme';
@@ -54,9 +51,10 @@ export function SwitchRow({
 
 function Toggle({ on }: { on: boolean }): ReactElement {
   const styles = useStyles();
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(on ? 20 : 0, { duration: 150 }) }],
-  }));
+  const place = on ? 20 : 0;
+  const [translateX] = useState(() => new Animated.Value(place));
+  useEffect(() => glide(translateX, place, 150), [translateX, place]);
+  const slide = { transform: [{ translateX }] };
   return (
     <View style={[styles.track, on && styles.on]}>
       <Animated.View style={[styles.knob, slide]} />

@@ -1,3 +1,4 @@
+import { type StyleProp, type TextStyle } from 'react-native';
 import { memo, type ReactElement } from 'react';
 import {
   MaterialDesignIcons,
@@ -15,6 +16,7 @@ interface Props {
   colour?: string;
   /** Without a label the icon is decoration, and is not spoken. */
   label?: string;
+  style?: StyleProp<TextStyle>;
 }
 
 export const Icon = memo(function Icon({
@@ -23,6 +25,7 @@ export const Icon = memo(function Icon({
   tone = 'text',
   colour,
   label,
+  style,
 }: Props): ReactElement {
   const { colours } = useTheme();
   return (
@@ -33,6 +36,7 @@ export const Icon = memo(function Icon({
       role={label ? 'img' : undefined}
       aria-label={label}
       aria-hidden={!label}
+      style={style}
     />
   );
 });

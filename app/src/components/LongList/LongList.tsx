@@ -6,6 +6,8 @@ import {
   useMemo,
   useRef,
   useState,
+  useEffect,
+  useCallback,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
 import {
@@ -18,6 +20,21 @@ export type LongListRef<T> = FlashListRef<T>;
 
 /** Anchoring to a row would hide those that arrive above it. */
 const UNANCHORED = { disabled: true };
+
+const DRAW_DISTANCE = 250;
+/** Time for the first rows' pictures to arrive, but not for a hand to scroll. */
+const SETTLING_MS = 100;
+
+/** Whether rows beyond the screen may be drawn yet, and what to call once the first show. */
+function useSettled(): [boolean, () => void] {
+  const [isSettled, setSettled] = useState(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+  const onLoad = useCallback(() => {
+    timer.current = setTimeout(() => setSettled(true), SETTLING_MS);
+  }, []);
+  return [isSettled, onLoad];
+}
 
 /** The value, except in a background render, where it waits for the commit. */
 function useCommitted<T>(value: T): T {
@@ -44,9 +61,10 @@ function Cell({ onLayout, ...view }: ViewProps): ReactElement {
  * not there. It is therefore kept out of any render that can be abandoned.
  */
 export function LongList<T>(
-  props: FlashListProps<T> & { ref?: Ref<LongListRef<T>> },
+  props: Omit<FlashListProps<T>, 'onLoad'> & { ref?: Ref<LongListRef<T>> },
 ): ReactElement {
   const committed = useCommitted(props);
+  const [isSettled, onLoad] = useSettled();
   return useMemo(
     () => (
       <FlashList
@@ -54,8 +72,10 @@ export function LongList<T>(
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
         {...committed}
+        onLoad={onLoad}
+        drawDistance={isSettled ? (committed.drawDistance ?? DRAW_DISTANCE) : 0}
       />
     ),
-    [committed],
+    [committed, isSettled, onLoad],
   );
 }

@@ -73,18 +73,47 @@ export const Row = memo(function Row({
     typeof value === 'string' &&
     value.length * DIGIT_WIDTH * fontScale > width * WIDEST_AMOUNT;
   const align = valueBelow ? undefined : 'right';
-  const valueWords = value != null && (
-    <>
-      <Text align={align} tone={valueTone ?? (leading ? 'text' : 'secondary')}>
-        {value}
-      </Text>
-      {valueCaption ? (
+  const titleRoom = [
+    styles.words,
+    itemLike || value == null ? styles.fill : styles.keep,
+  ];
+  const valueRoom = !valueBelow && [
+    styles.words,
+    itemLike ? styles.keep : styles.fill,
+  ];
+
+  // A lone text stands in for the view that would hold it: lists have many rows.
+  const valueText = value != null && (
+    <Text
+      align={align}
+      tone={valueTone ?? (leading ? 'text' : 'secondary')}
+      style={!valueCaption && valueRoom}
+    >
+      {value}
+    </Text>
+  );
+  const valueWords =
+    valueText && valueCaption ? (
+      <View style={valueRoom}>
+        {valueText}
         <Text variant="footnote" tone="secondary" align={align}>
           {valueCaption}
         </Text>
-      ) : null}
-    </>
+      </View>
+    ) : (
+      valueText
+    );
+  const isTitleAlone = !titleIcon && !itemLike;
+  const titleText = (
+    <Text
+      variant={strong ? 'headline' : 'body'}
+      numberOfLines={leading ? 2 : undefined}
+      style={isTitleAlone ? titleRoom : styles.title}
+    >
+      {title}
+    </Text>
   );
+
   return (
     <RowFrame
       {...(checkable && { role: 'checkbox', selected: checked })}
@@ -98,43 +127,34 @@ export const Row = memo(function Row({
         )
       }
     >
-      <View
-        style={[
-          styles.words,
-          itemLike || value == null ? styles.fill : styles.keep,
-        ]}
-      >
-        <View style={styles.titleLine}>
-          <Text
-            variant={strong ? 'headline' : 'body'}
-            numberOfLines={leading ? 2 : undefined}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {typeof titleIcon === 'string' ? (
-            <Icon name={titleIcon} size={15} tone="destructive" />
+      {isTitleAlone ? (
+        titleText
+      ) : (
+        <View style={titleRoom}>
+          {titleIcon ? (
+            <View style={styles.titleLine}>
+              {titleText}
+              {typeof titleIcon === 'string' ? (
+                <Icon name={titleIcon} size={15} tone="destructive" />
+              ) : (
+                titleIcon
+              )}
+            </View>
           ) : (
-            titleIcon
+            titleText
           )}
-        </View>
-        {subtitle ? (
-          <Text variant="footnote" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-        {valueBelow && valueWords}
-      </View>
-      {valueWords && !valueBelow && (
-        <View style={[styles.words, itemLike ? styles.keep : styles.fill]}>
-          {valueWords}
+          {subtitle ? (
+            <Text variant="footnote" tone="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+          {valueBelow && valueWords}
         </View>
       )}
+      {!valueBelow && valueWords}
       {trailing}
       {(chevron ?? (frame.onPress && !checkable)) && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-right" tone="faint" />
-        </View>
+        <Icon name="chevron-right" tone="faint" style={styles.chevron} />
       )}
     </RowFrame>
   );

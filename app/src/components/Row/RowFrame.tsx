@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { space } from '../../theme';
-import { Divider } from '../Card/Card';
+import { space, makeStyles } from '../../theme';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
@@ -19,40 +18,52 @@ interface Props extends Omit<
 }
 
 /** The separator, margins, press feedback and notes that all rows share. */
-export function RowFrame({
-  leading,
-  accessory,
-  error,
-  hint,
-  children,
-  ...touch
-}: Props): ReactElement {
+export function RowFrame(props: Props): ReactElement {
+  const { leading, accessory, error, hint, children, ...touch } = props;
+  const styles = useStyles();
+  // A note or accessory that comes and goes must not remount the field beside it.
+  const isPlain = !(
+    'error' in props ||
+    'hint' in props ||
+    'accessory' in props
+  );
+  const style = [styles.main, 'accessory' in props && styles.beside];
   const content = (
     <>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
-      <View style={[styles.body, accessory ? styles.beforeAccessory : null]}>
-        <Divider atTop />
+      <View
+        style={[
+          styles.ruled,
+          styles.body,
+          accessory ? styles.beforeAccessory : null,
+        ]}
+      >
         {children}
       </View>
     </>
   );
+  const main =
+    touch.onPress || touch.onLongPress ? (
+      <Touchable {...touch} feedback="highlight" style={style}>
+        {content}
+      </Touchable>
+    ) : (
+      <View style={style}>{content}</View>
+    );
+  if (isPlain) return main;
+
   return (
     <View>
-      <View style={styles.across}>
-        {touch.onPress || touch.onLongPress ? (
-          <Touchable {...touch} feedback="highlight" style={styles.main}>
-            {content}
-          </Touchable>
-        ) : (
-          <View style={styles.main}>{content}</View>
-        )}
-        {accessory ? (
-          <View style={styles.accessory}>
-            <Divider atTop />
-            {accessory}
-          </View>
-        ) : null}
-      </View>
+      {'accessory' in props ? (
+        <View style={styles.across}>
+          {main}
+          {accessory ? (
+            <View style={[styles.ruled, styles.accessory]}>{accessory}</View>
+          ) : null}
+        </View>
+      ) : (
+        main
+      )}
       {error || hint ? (
         <Text
           role={error ? 'alert' : undefined}
@@ -67,9 +78,14 @@ export function RowFrame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colours }) => ({
   across: { flexDirection: 'row' },
-  main: { flex: 1, flexDirection: 'row', paddingLeft: space.lg },
+  beside: { flex: 1 },
+  ruled: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.rule,
+  },
+  main: { flexDirection: 'row', paddingLeft: space.lg },
   leading: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -96,4 +112,4 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     marginTop: -space.xs,
   },
-});
+}));

@@ -1,18 +1,16 @@
-import { type ReactElement, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { glide } from '../glide';
+import { type ReactElement, useContext, useRef, useState } from 'react';
 import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+  KeyboardAvoidingView,
+  Modal,
+  View,
+  Animated,
+  type GestureResponderEvent,
+} from 'react-native';
+
 import { Portal } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { makeStyles, radius, space } from '../../theme';
 import type { Action } from '../action';
@@ -58,12 +56,10 @@ function OpenSheet(props: Omit<Props, 'visible'>): ReactElement {
       aria-label={props.title}
       onRequestClose={() => (dialog ? dialog.onAnswer(null) : props.onClose())}
     >
-      <GestureHandlerRootView>
-        <Portal.Host>
-          <Backdrop onDismiss={props.onClose} />
-          <Panel {...props} />
-        </Portal.Host>
-      </GestureHandlerRootView>
+      <Portal.Host>
+        <Backdrop onDismiss={props.onClose} />
+        <Panel {...props} />
+      </Portal.Host>
     </Modal>
   );
 }
@@ -77,18 +73,12 @@ function Panel({
 }: Omit<Props, 'visible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const drag = useSharedValue(0);
-  const pan = usePanGesture({
-    activeOffsetY: space.sm,
-    onUpdate: event => drag.set(Math.max(0, event.translationY)),
-    onDeactivate: () => {
-      if (drag.get() > DISMISS_DRAG) scheduleOnRN(onClose);
-      drag.set(withTiming(0));
-    },
-  });
-  const dragged = useAnimatedStyle(() => ({
-    transform: [{ translateY: drag.get() }],
-  }));
+  const [drag] = useState(() => new Animated.Value(0));
+  const grabbedAt = useRef(0);
+  const dragged = { transform: [{ translateY: drag }] };
+  const pulled = ({ nativeEvent }: GestureResponderEvent): number =>
+    Math.max(0, nativeEvent.pageY - grabbedAt.current);
+  const letGo = (): void => glide(drag, 0, 300);
   const height = frame.scroll === false ? styles.tall : styles.hugging;
 
   return (
@@ -107,16 +97,27 @@ function Panel({
             dragged,
           ]}
         >
-          <GestureDetector gesture={pan}>
-            <View collapsable={false}>
-              <View style={styles.grabber} />
-              <Bar
-                title={title}
-                exit={{ kind: 'close', label: closeLabel, onPress: onClose }}
-                actions={confirm && <BarButton {...confirm} strong />}
-              />
-            </View>
-          </GestureDetector>
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderTerminationRequest={() => false}
+            onResponderGrant={({ nativeEvent }) => {
+              grabbedAt.current = nativeEvent.pageY;
+            }}
+            onResponderMove={event => drag.setValue(pulled(event))}
+            onResponderRelease={event => {
+              if (pulled(event) > DISMISS_DRAG) onClose();
+              letGo();
+            }}
+            onResponderTerminate={letGo}
+          >
+            <View style={styles.grabber} />
+            <Bar
+              title={title}
+              exit={{ kind: 'close', label: closeLabel, onPress: onClose }}
+              actions={confirm && <BarButton {...confirm} strong />}
+            />
+          </View>
+
           <Frame {...frame} layer="sheet" />
         </Animated.View>
       </Appear>

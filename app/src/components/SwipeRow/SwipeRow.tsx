@@ -1,24 +1,14 @@
+import { glide } from '../glide';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  type PanGestureConfig,
-  usePanGesture,
-} from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+  Animated,
+  PanResponder,
+  Pressable,
+  StyleSheet,
+  View,
+  type PanResponderInstance,
+} from 'react-native';
+import { clamp } from 'es-toolkit/math';
 
 import { BAR_TEXT_SCALE, makeStyles } from '../../theme';
 import type { Action } from '../action';
@@ -36,7 +26,41 @@ interface Props {
 
 const ACTION_WIDTH = 68;
 /** How far a finger moves before it is swiping, or else scrolling. */
-const SLOP: [number, number] = [-12, 12];
+const SLOP = 12;
+
+interface Swipe extends Pick<PanResponderInstance, 'panHandlers'> {
+  shift: Animated.Value;
+  settle(open: boolean): void;
+  close(): void;
+}
+
+function createSwipe(setUncovered: (uncovered: boolean) => void): Swipe {
+  const shift = new Animated.Value(0);
+  let resting = 0;
+
+  function close(): void {
+    shift.setValue((resting = 0));
+    setUncovered(false);
+  }
+
+  function settle(open: boolean): void {
+    resting = open ? -ACTION_WIDTH : 0;
+    glide(shift, resting, 160, open ? undefined : close);
+  }
+
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponder: (_, { dx, dy }) =>
+      Math.abs(dy) < SLOP && (resting === 0 ? -dx : Math.abs(dx)) > SLOP,
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderGrant: () => setUncovered(true),
+    onPanResponderMove: (_, { dx }) =>
+      shift.setValue(clamp(resting + dx, -ACTION_WIDTH, 0)),
+    onPanResponderRelease: (_, { dx }) =>
+      settle(resting + dx < -ACTION_WIDTH / 2),
+    onPanResponderTerminate: () => settle(false),
+  });
+  return { shift, settle, close, panHandlers };
+}
 
 /** The action is drawn only once it is uncovered, which keeps long lists light. */
 export function SwipeRow({
@@ -47,52 +71,13 @@ export function SwipeRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const [uncovered, setUncovered] = useState(false);
-  const shift = useSharedValue(0);
-
-  const settle = useCallback(
-    (open: boolean): void => {
-      'worklet';
-      shift.set(
-        withTiming(open ? -ACTION_WIDTH : 0, { duration: 160 }, finished => {
-          if (finished && !open) scheduleOnRN(setUncovered, false);
-        }),
-      );
-    },
-    [shift],
+  const [{ shift, settle, close, panHandlers }] = useState(() =>
+    createSwipe(setUncovered),
   );
-  // Kept, or every reuse of a list's cell would send it to the UI thread again.
-  const swipe = useMemo(
-    (): PanGestureConfig => ({
-      enabled,
-      activeOffsetX: SLOP,
-      failOffsetY: SLOP,
-      onActivate: () => {
-        'worklet';
-        scheduleOnRN(setUncovered, true);
-      },
-      onUpdate: event => {
-        'worklet';
-        shift.set(clamp(shift.get() + event.changeX, -ACTION_WIDTH, 0));
-      },
-      onDeactivate: () => {
-        'worklet';
-        settle(shift.get() < -ACTION_WIDTH / 2);
-      },
-    }),
-    [enabled, settle, shift],
-  );
-  const pan = usePanGesture(swipe);
-  const shifted = useAnimatedStyle(() => ({
-    transform: [{ translateX: shift.get() }],
-  }));
 
   useEffect(() => {
-    if (!uncovered) return;
-    return () => {
-      shift.set(0);
-      setUncovered(false);
-    };
-  }, [uncovered, resetKey, enabled, shift]);
+    if (uncovered) return close;
+  }, [uncovered, resetKey, enabled, close]);
 
   return (
     <View style={styles.row}>
@@ -116,26 +101,27 @@ export function SwipeRow({
           </Text>
         </Touchable>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.front, shifted]}>
-          <TouchTaken value={uncovered}>{children}</TouchTaken>
-          {uncovered && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={() => settle(false)}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </Animated.View>
-      </GestureDetector>
+      <Animated.View
+        {...(enabled && panHandlers)}
+        style={[styles.front, { transform: [{ translateX: shift }] }]}
+      >
+        <TouchTaken value={uncovered}>{children}</TouchTaken>
+        {uncovered && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => settle(false)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Animated.View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
   row: { overflow: 'hidden' },
-  front: { backgroundColor: colours.card },
+  front: { backgroundColor: colours.card, userSelect: 'none' },
   action: {
     position: 'absolute',
     top: 0,

@@ -51,17 +51,19 @@ export function ItemRow({
     <Row
       title={item.name}
       titleIcon={
-        <>
-          <QuantityMark quantity={item.quantity} />
-          {item.sentimental && (
-            <Icon
-              name="heart"
-              size={15}
-              tone="destructive"
-              label="Sentimental"
-            />
-          )}
-        </>
+        (item.quantity > 1 || item.sentimental) && (
+          <>
+            <QuantityMark quantity={item.quantity} />
+            {item.sentimental && (
+              <Icon
+                name="heart"
+                size={15}
+                tone="destructive"
+                label="Sentimental"
+              />
+            )}
+          </>
+        )
       }
       subtitle={
         caption ?? (
