@@ -95,8 +95,11 @@ textarea {
   }
 }
 
-/* A phone keeps a covered screen laid out. Without that a list forgets where it was scrolled to. */
-[aria-hidden='true'][style*='display: none'] {
+/*
+ * A phone neither restyles nor paints a covered screen or another tab, but keeps
+ * it laid out. Without that a list forgets where it was scrolled to.
+ */
+[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
