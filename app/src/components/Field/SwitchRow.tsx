@@ -1,10 +1,10 @@
-import { glide } from '../glide';
-import { View, Animated } from 'react-native';
 import { type ReactElement, useEffect, useState } from 'react';
+import { Animated,View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
 import { useServices } from '../../services';
 import { type Hue, makeStyles, MATERIAL, radius, shadow } from '../../theme';
+import { glide } from '../glide';
 import type { IconName } from '../Icon/Icon';
 import { Row } from '../Row/Row';
 

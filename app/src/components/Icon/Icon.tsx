@@ -1,5 +1,5 @@
-import { type StyleProp, type TextStyle } from 'react-native';
 import { memo, type ReactElement } from 'react';
+import { type StyleProp, type TextStyle } from 'react-native';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,

@@ -1,13 +1,13 @@
 import {
   type ReactElement,
   type Ref,
+  useCallback,
   useDeferredValue,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
   useState,
-  useEffect,
-  useCallback,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
 import {

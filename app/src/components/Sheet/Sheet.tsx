@@ -1,15 +1,12 @@
-import { glide } from '../glide';
 import { type ReactElement, useContext, useRef, useState } from 'react';
 import {
+  Animated,
+  type GestureResponderEvent,
   KeyboardAvoidingView,
   Modal,
   View,
-  Animated,
-  type GestureResponderEvent,
 } from 'react-native';
-
 import { Portal } from 'react-native-paper';
-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, radius, space } from '../../theme';
@@ -18,6 +15,7 @@ import { Appear } from '../Appear/Appear';
 import { Backdrop } from '../Backdrop/Backdrop';
 import { Bar } from '../Bar/Bar';
 import { BarButton } from '../Bar/BarButton';
+import { glide } from '../glide';
 import { NoticesContext } from '../Notices/context';
 import { Frame, type FrameProps } from '../Screen/Frame';
 

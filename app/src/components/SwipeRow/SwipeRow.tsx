@@ -1,17 +1,17 @@
-import { glide } from '../glide';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import {
   Animated,
   PanResponder,
+  type PanResponderInstance,
   Pressable,
   StyleSheet,
   View,
-  type PanResponderInstance,
 } from 'react-native';
 import { clamp } from 'es-toolkit/math';
 
 import { BAR_TEXT_SCALE, makeStyles } from '../../theme';
 import type { Action } from '../action';
+import { glide } from '../glide';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable, TouchTaken } from '../Touchable/Touchable';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { traitsOf } from '@almirah/core/catalogue';
 import {
+  type Garment,
   isGarment,
   type Item,
   type PictureSize,
-  type Garment,
 } from '@almirah/core/schemas';
 
 import { Icon, type IconName } from '../../components';

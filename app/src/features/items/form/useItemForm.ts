@@ -1,4 +1,6 @@
-import { useFormik } from 'formik';
+import { useMemo } from 'react';
+import { isEmptyObject } from 'es-toolkit/predicate';
+import { type FormikProps,useFormik } from 'formik';
 
 import type { Fields } from '@almirah/core/schemas';
 
@@ -19,8 +21,7 @@ type TypedName = {
 export interface ItemForm {
   values: ItemValues;
   context: FormContext;
-  dirty: boolean;
-  saving: boolean;
+
   /** An error shows once its field has been left or Save has been tried. */
   errorOf(name: InputName): string | undefined;
   /** Sets an input as the owner. */
@@ -35,6 +36,12 @@ export interface ItemForm {
   ): Bound<Inputs[K]> & { onChange(value: Inputs[K]): void };
   /** The item's fields, or null after showing what is wrong. */
   check(): Fields<'items'> | null;
+}
+
+/** Kept apart from the fields, so that saving does not redraw them. */
+interface Submission {
+  dirty: boolean;
+  saving: boolean;
   /** Resolves to the item's id once it is saved. */
   submit(): Promise<string | undefined>;
 }
@@ -43,13 +50,63 @@ export function useItemForm(
   initialValues: ItemValues,
   context: FormContext,
   onSubmit: (values: ItemValues) => Promise<string | undefined>,
-): ItemForm {
+): Submission & { form: ItemForm } {
   const formik = useFormik<ItemValues>({
     initialValues,
     validate: values => readForm(values, context).errors,
     onSubmit,
   });
-  const { values, errors, touched, setValues, setTouched } = formik;
+  const { values, errors, setValues, setTouched, setFieldTouched } = formik;
+  const touched = isEmptyObject(errors)
+    ? formik.initialTouched
+    : formik.touched;
+  const form = useMemo(
+    () =>
+      bindFields(
+        {
+          initialValues,
+          values,
+          errors,
+          touched,
+          setValues,
+          setTouched,
+          setFieldTouched,
+        },
+        context,
+      ),
+    [
+      initialValues,
+      values,
+      errors,
+      touched,
+      setValues,
+      setTouched,
+      setFieldTouched,
+      context,
+    ],
+  );
+  return {
+    form,
+    dirty: formik.dirty,
+    saving: formik.isSubmitting,
+    submit: formik.submitForm,
+  };
+}
+
+type FieldState = Pick<
+  FormikProps<ItemValues>,
+  | 'initialValues'
+  | 'values'
+  | 'errors'
+  | 'touched'
+  | 'setValues'
+  | 'setTouched'
+  | 'setFieldTouched'
+>;
+
+function bindFields(formik: FieldState, context: FormContext): ItemForm {
+  const { initialValues, values, errors, touched, setValues, setTouched } =
+    formik;
 
   const errorOf: ItemForm['errorOf'] = name =>
     touched[name] ? (errors[name] as string | undefined) : undefined;
@@ -70,8 +127,6 @@ export function useItemForm(
   return {
     values,
     context,
-    dirty: formik.dirty,
-    saving: formik.isSubmitting,
     errorOf,
     set,
     update: setValues,
@@ -90,6 +145,5 @@ export function useItemForm(
       setTouched(Object.fromEntries(wrong.map(name => [name, true])));
       return null;
     },
-    submit: formik.submitForm,
   };
 }

@@ -5,7 +5,7 @@ import { STATUS_LABELS } from '@almirah/core/belongings/browse';
 import type { Item } from '@almirah/core/schemas';
 
 import { useAsk } from '../../../components';
-import { useRows } from '../../../hooks';
+import { useAccount } from '../../../hooks';
 
 /** Opens the one item, or the list of them when there are several. */
 export function useOpenMatches(): (matches: readonly Item[]) => void {
@@ -29,11 +29,12 @@ export function useOpenMatches(): (matches: readonly Item[]) => void {
 export function useDuplicateCheck(
   mayLeave?: () => Promise<boolean>,
 ): (code: string) => Promise<boolean> {
-  const items = useRows('items');
+  const account = useAccount();
   const ask = useAsk();
   const open = useOpenMatches();
 
   return async code => {
+    const items = Object.values(account.records().tables.items);
     const matches = findByCode(items, code);
     const [first] = matches;
     if (!first) return true;

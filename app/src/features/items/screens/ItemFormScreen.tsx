@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo,useState } from 'react';
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { EMPTY_HISTORY } from '@almirah/core/records';
@@ -52,7 +52,11 @@ export function ItemFormScreen({
   const categories = useRowsById('categories');
   const item = useRow('items', id ?? duplicateOf);
   const account = useAccount();
-  const context = { locale, categories, today: useToday() };
+  const today = useToday();
+  const context = useMemo(
+    () => ({ locale, categories, today }),
+    [locale, categories, today],
+  );
 
   const [start, setStart] = useState((): Start => {
     if (item) {

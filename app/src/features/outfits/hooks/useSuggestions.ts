@@ -11,7 +11,7 @@ import { unavailability } from '@almirah/core/wardrobe/pieces';
 import { useAccount, useAnswer, useOnline, useRows } from '../../../hooks';
 import { usePiecesOf, useStylist } from '../../../shared/looks';
 
-import { useClosetKey } from './useClosetKey';
+import { useClosetVersion } from './useClosetVersion';
 
 interface Suggestions {
   answer: OutfitsResponse | undefined;
@@ -36,7 +36,7 @@ export function useSuggestions(request: OutfitsRequest): Suggestions {
 
   // The stylist is held as it was when asked, so that wearing a look leaves the list still.
   const stylist = useStylist();
-  const closet = useClosetKey();
+  const closet = useClosetVersion();
   const [asked, setAsked] = useState({ request, closet, stylist });
   if (asked.request !== request || asked.closet !== closet) {
     setAsked({ request, closet, stylist });

@@ -30,7 +30,7 @@ import {
   standing,
   withHeld,
 } from './hand';
-import { useClosetKey } from './useClosetKey';
+import { useClosetVersion } from './useClosetVersion';
 
 export interface LookCard extends Omit<DealtLook, 'place'> {
   /** Its place among the suggestions, if it is one. */
@@ -84,7 +84,7 @@ export function useTodayDeck(): TodayDeck {
     piecesOf([id]).some(piece => !unavailability(piece)),
   );
   const { request, locked, held } = hand;
-  const basis = { today, closet: useClosetKey(), conditions, request };
+  const basis = { today, closet: useClosetVersion(), conditions, request };
 
   function dealFor(next: typeof basis): Deal {
     const asked = { ...next.conditions, ...next.request };

@@ -1,12 +1,12 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions,View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { COLOUR_LABELS } from '@almirah/core/catalogue';
 import type { Colour, Garment } from '@almirah/core/schemas';
 import { paletteOf } from '@almirah/core/wardrobe/closet';
 
-import { Choice } from '../../../components';
+import { Choice, OutOfSight } from '../../../components';
 import { ColourDot } from '../../../shared/garments';
 import { makeStyles, radius, TOUCH, useTheme } from '../../../theme';
 
@@ -25,6 +25,7 @@ export const ColourChoices = memo(function ColourChoices({
   onChange,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const palette = useMemo(
     () => paletteOf(closet).map(({ colour }) => colour),
     [closet],
@@ -42,22 +43,23 @@ export const ColourChoices = memo(function ColourChoices({
         style={styles.colours}
         contentContainerStyle={styles.dots}
       >
-        {offered.map(colour => {
+        {offered.map((colour, index) => {
           const selected = colour === value;
           return (
-            <Choice
-              key={colour}
-              label={COLOUR_LABELS[colour]}
-              selected={selected}
-              onPress={() =>
-                onChange({ colour: selected ? undefined : colour })
-              }
-              style={styles.target}
-            >
-              <View style={[styles.ring, selected && styles.selected]}>
-                <ColourDot colour={colour} side={28} />
-              </View>
-            </Choice>
+            <OutOfSight key={colour} inSight={(index + 2) * TOUCH < width}>
+              <Choice
+                label={COLOUR_LABELS[colour]}
+                selected={selected}
+                onPress={() =>
+                  onChange({ colour: selected ? undefined : colour })
+                }
+                style={styles.target}
+              >
+                <View style={[styles.ring, selected && styles.selected]}>
+                  <ColourDot colour={colour} side={28} />
+                </View>
+              </Choice>
+            </OutOfSight>
           );
         })}
       </ScrollView>

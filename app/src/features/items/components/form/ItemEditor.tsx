@@ -2,31 +2,17 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { ScrollView } from 'react-native';
 
-import {
-  Button,
-  Card,
-  Icon,
-  ModalScreen,
-  Row,
-  useToast,
-} from '../../../../components';
+import { Button, ModalScreen, useToast } from '../../../../components';
 import { useServices } from '../../../../services';
-import { useEstimate } from '../../form/useEstimate';
 import { useItemForm } from '../../form/useItemForm';
 import { useSaveItem } from '../../form/useSaveItem';
 import {
-  categoryOf,
   type FormContext,
   type ItemValues,
   type Origin,
 } from '../../form/values';
 
-import { NameAndPlace, Purchase } from './Basics';
-import { GarmentFields } from './GarmentFields';
-import { IdentifyNotice } from './IdentifyNotice';
-import { MoreFields } from './MoreFields';
-import { PhotoTiles } from './PhotoTiles';
-import { ValueFields } from './ValueFields';
+import { ItemFields } from './ItemFields';
 
 /** What the form was opened to do, which it starts at once. */
 export type Task = 'story';
@@ -50,23 +36,17 @@ export function ItemEditor({
   const { haptics } = useServices();
   const toast = useToast();
   const scroller = useRef<ScrollView>(null);
-  const form = useItemForm(
+  const { form, dirty, saving, submit } = useItemForm(
     initialValues,
     context,
     useSaveItem(origin, context),
   );
-  const estimating = useEstimate(form);
-  const [addingPhotos, setAddingPhotos] = useState(false);
-  const busy = form.saving || addingPhotos;
-  const { values } = form;
-  const isClothing = categoryOf(values, context)?.isClothing;
-  const captured = !origin && Boolean(values.photoKeys[0] ?? values.barcode);
 
-  // Nothing that a scan or a draft has filled in stays out of sight.
-  const [unfolded, setUnfolded] = useState(origin !== undefined);
-  const { brand, model, barcode, condition } = values;
-  if (!unfolded && (brand || model || barcode || condition !== 'good'))
-    setUnfolded(true);
+  const [addingPhotos, setAddingPhotos] = useState(false);
+  const busy = saving || addingPhotos;
+  const { values } = form;
+
+  const captured = !origin && Boolean(values.photoKeys[0] ?? values.barcode);
 
   async function save(then: (id: string) => void): Promise<void> {
     if (!form.check()) {
@@ -74,7 +54,7 @@ export function ItemEditor({
       else toast('Check the marked fields');
       return;
     }
-    const id = await form.submit();
+    const id = await submit();
     if (!id) return;
     haptics.succeed();
     then(id);
@@ -94,7 +74,7 @@ export function ItemEditor({
   return (
     <ModalScreen
       title={origin?.editing ? 'Edit item' : 'New item'}
-      dirty={form.dirty || captured}
+      dirty={dirty || captured}
       scrollRef={scroller}
       confirm={{
         label: 'Save',
@@ -102,28 +82,12 @@ export function ItemEditor({
         onPress: () => save(finish),
       }}
     >
-      <PhotoTiles form={form} onAdding={setAddingPhotos} />
-      <IdentifyNotice form={form} />
-      <NameAndPlace form={form} autoFocus={!origin && !captured} />
-      <Purchase form={form} priceWanted={estimating.priceWanted} />
-      <ValueFields form={form} unfolded={unfolded} estimating={estimating} />
-      {isClothing && <GarmentFields form={form} />}
-      {unfolded ? (
-        <>
-          <MoreFields form={form} focusStory={task === 'story'} />
-          {!isClothing && <GarmentFields optional form={form} />}
-        </>
-      ) : (
-        <Card>
-          <Row
-            title="More details"
-            subtitle="Condition, brand, warranty, notes, story"
-            chevron={false}
-            trailing={<Icon name="chevron-down" tone="faint" />}
-            onPress={() => setUnfolded(true)}
-          />
-        </Card>
-      )}
+      <ItemFields
+        form={form}
+        startsUnfolded={origin !== undefined}
+        focus={origin || captured ? task : 'name'}
+        onAddingPhotos={setAddingPhotos}
+      />
       {!origin?.editing && (
         <Button
           variant="tinted"
