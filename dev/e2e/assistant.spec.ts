@@ -8,7 +8,7 @@ import { button, field, press, shown } from './steps';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 
-test('the assistant answers from the records and offers the next step', async ({
+test('the assistant answers from the phone’s records and offers the next step', async ({
   page,
   phone,
   account,
@@ -25,6 +25,7 @@ test('the assistant answers from the records and offers the next step', async ({
     purchasePriceMinor: 300,
     ...idle,
   });
+  await page.route(/ai\/chat/, route => route.abort());
   await phone.signIn();
   await phone.openTab('Assistant');
 

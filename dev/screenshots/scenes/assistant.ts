@@ -1,8 +1,9 @@
+import { status } from '../../../server/test/ai/modelDouble';
 import { ask } from '../../e2e/listSteps';
 import { button, press, shown } from '../../e2e/steps';
 import { expect, scene } from '../scene';
 
-scene('assistant', async ({ page, phone, server, fillDemo, shot }) => {
+scene('assistant', async ({ page, phone, server, model, fillDemo, shot }) => {
   const answers = page.getByText('Worked out from your records');
   await fillDemo();
   await phone.signIn();
@@ -36,8 +37,13 @@ scene('assistant', async ({ page, phone, server, fillDemo, shot }) => {
   await expect(answers).toHaveCount(7);
   await shot('assistant-unclear');
 
-  await server.setAi('failing');
-  await press(page, 'Underused items');
+  await server.setAi('model');
+  model.reply(status(401, 'Unauthorized'));
+  const heard = page.waitForResponse(/ai\/capabilities/);
+  await page.reload();
+  await heard;
+  await phone.openTab('Assistant');
+  await ask(page, 'Do I have too many shoes?');
   await expect(button(page, 'Send again')).toBeVisible();
   await phone.setOffline(true);
   await expect(shown(page, 'Connect to ask a question')).toBeVisible();

@@ -1,4 +1,5 @@
 import { keyBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 
 import type { Evidence } from '@almirah/core/assistant';
 import { atLocalTime, type Day, localDay } from '@almirah/core/basics/dates';
@@ -57,20 +58,28 @@ export async function readWardrobe(
   };
 }
 
-export async function readEvidence(
+async function readWholeHome(
   records: Records,
   ownerId: string,
-  today: Day = localDay(),
-  locale = 'en',
+  today: Day,
+  locale: string,
 ): Promise<Evidence> {
-  const [user, stored, histories, categories, rooms] = await Promise.all([
-    records.user(ownerId),
+  const [
+    items,
+    histories,
+    user,
+    categories,
+    rooms,
+    reminders,
+    lists,
+    maintenanceEntries,
+    looks,
+  ] = await Promise.all([
     records.all(ownerId, 'items'),
     records.histories(ownerId),
+    records.user(ownerId),
     records.all(ownerId, 'categories'),
     records.all(ownerId, 'rooms'),
-  ]);
-  const [reminders, lists, maintenanceEntries, looks] = await Promise.all([
     records.all(ownerId, 'reminders'),
     records.all(ownerId, 'lists'),
     records.all(ownerId, 'maintenanceEntries'),
@@ -79,12 +88,11 @@ export async function readEvidence(
 
   // The owner's own day of use, so that idle days match the phone's wherever
   // the server stands.
-  const items = stored.map(item => {
+  const noonOn = memoize((day: Day) => atLocalTime(day, 12).toISOString());
+  for (const item of items) {
     const day = histories[item.id]?.uses.at(-1);
-    return day
-      ? { ...item, lastUsedAt: atLocalTime(day, 12).toISOString() }
-      : item;
-  });
+    if (day) item.lastUsedAt = noonOn(day);
+  }
   const { currency, idleDays } = user;
   const marksOf: MarksOf = itemId => histories[itemId]?.estimates ?? [];
   const home = {
@@ -106,4 +114,21 @@ export async function readEvidence(
     maintenanceEntries,
     ...looks,
   };
+}
+
+/** Held weakly: it serves the next question, but never keeps memory in use. */
+let lastRead: { key: string; evidence: WeakRef<Evidence> } | undefined;
+
+export async function readEvidence(
+  records: Records,
+  ownerId: string,
+  today: Day = localDay(),
+  locale = 'en',
+): Promise<Evidence> {
+  const key = [await records.version(ownerId), today, locale].join();
+  const known = lastRead?.key === key && lastRead.evidence.deref();
+  const evidence =
+    known || (await readWholeHome(records, ownerId, today, locale));
+  lastRead = { key, evidence: new WeakRef(evidence) };
+  return evidence;
 }

@@ -17,7 +17,7 @@ const POINTS_PER_ROW = 8;
 
 /**
  * Histories by item id, packed by the database. Without `itemIds` it gives
- * every item's, but not their monthly points, which only phones show.
+ * every item's, but not the monthly points or times of use, which only phones need.
  */
 export async function readHistories(
   queries: Queries,
@@ -33,12 +33,13 @@ export async function readHistories(
 
   itemIds?.forEach(historyOf);
 
+  const usedAt = sql<number[]>`json_agg(
+    (date_part('epoch', ${uses.at}) * 1000)::bigint order by ${uses.day})`;
   const used = await queries
     .select({
       itemId: uses.itemId,
       uses: sql<string[]>`json_agg(${uses.day} order by ${uses.day})`,
-      usedAt: sql<number[]>`json_agg(
-        (date_part('epoch', ${uses.at}) * 1000)::bigint order by ${uses.day})`,
+      ...(itemIds && { usedAt }),
     })
     .from(uses)
     .where(wanted(uses))

@@ -5,10 +5,11 @@ import type { Entity, ItemHistory, Row, User } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
 import { users } from '../db/schema';
+import { LargeWork } from '../fairness/largeWork';
 import { signedOut } from '../http/errors';
 
 import { readHistories } from './histories';
-import { type Page, selectRows, userOf } from './rows';
+import { type Owner, type Page, selectRows, userOf } from './rows';
 
 /** Reads an owner's records. Nothing here can reach another owner's. */
 export class RecordReader {
@@ -20,13 +21,27 @@ export class RecordReader {
     this.queries = queries;
   }
 
-  async user(ownerId: string): Promise<User> {
+  private async owner(ownerId: string): Promise<Owner> {
     const [owner] = await this.queries
       .select()
       .from(users)
       .where(eq(users.id, ownerId));
     if (!owner) throw signedOut();
-    return userOf(owner);
+    return owner;
+  }
+
+  async user(ownerId: string): Promise<User> {
+    return userOf(await this.owner(ownerId));
+  }
+
+  /**
+   * Text that changes with every edit, to ask for before reading a whole home.
+   * It stops at once where reading the items would.
+   */
+  async version(ownerId: string): Promise<string> {
+    const { rowCounts, revision, clock } = await this.owner(ownerId);
+    if ((rowCounts.items ?? 0) > this.mostRows) throw new LargeWork();
+    return [ownerId, revision, clock].join();
   }
 
   async one<E extends Entity>(

@@ -88,6 +88,10 @@ test('chat answers from the caller’s records, counting the owner’s own days'
     itemRefs: [drill.id],
     source: 'built-in',
   });
+  await owner.patch(`/rooms/${room.id}`, { name: 'Barn' });
+  expect((await owner.post('/ai/chat', { question })).body.text).toContain(
+    'Barn',
+  );
   const idle = await owner.post('/ai/chat', {
     question: 'Underused items',
     today: '2025-01-07',

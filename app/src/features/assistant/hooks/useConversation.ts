@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import {
-  type Evidence,
+  answerQuestion,
   type Exchange,
   exchangesOf,
   keepAnswer,
@@ -11,14 +11,23 @@ import {
 } from '@almirah/core/assistant';
 import { create, remove } from '@almirah/core/records';
 import {
+  type Change,
   type ChatRequest,
+  type ChatResponse,
   chatResponseSchema,
   MAX_HISTORY_TURNS,
 } from '@almirah/core/schemas';
 
-import { useAccount, useRequest, useRows, useSave } from '../../../hooks';
+import {
+  useAccount,
+  useCapabilities,
+  useRequest,
+  useRows,
+  useSave,
+} from '../../../hooks';
 
 import { useEvidence } from './useEvidence';
+import { usePreparation } from './usePreparation';
 
 export interface Conversation {
   exchanges: Exchange[];
@@ -35,68 +44,88 @@ export interface Conversation {
 /** Edits go up in a moment, but a queue of photos could take minutes. */
 const SYNC_PATIENCE_MS = 2000;
 
-function requestFor(
-  question: string,
-  exchanges: Exchange[],
-  evidence: Evidence,
-): ChatRequest {
-  const history = exchanges
+function historyOf(exchanges: Exchange[]): ChatRequest['history'] {
+  return exchanges
     .flatMap(each =>
       each.question && each.answer ? [each.question, each.answer] : [],
     )
     .slice(-MAX_HISTORY_TURNS)
     .map(({ role, text }) => ({ role, text }));
-  return {
-    question,
-    history,
-    today: evidence.home.today,
-    locale: evidence.locale,
-    summary: summarise(question, evidence, questionsOf(history)),
-  };
 }
 
 export function useConversation(): Conversation {
   const account = useAccount();
   const save = useSave();
+  const { textModel } = useCapabilities();
   const evidence = useEvidence();
+  usePreparation(evidence);
   const messages = useRows('chatMessages');
   const exchanges = useMemo(() => exchangesOf(messages), [messages]);
+  const history = historyOf(exchanges);
+  const earlier = questionsOf(history);
 
-  const answering = useRequest(async (signal, question: string) => {
-    // The server answers from its own copy, which should have the latest edits.
+  function kept(answer: ChatResponse, notBefore: number): Change {
+    const { items, chatMessages } = account.records().tables;
+    const at = nextMoment(Object.values(chatMessages), notBefore);
+    return keepAnswer(answer, items, at);
+  }
+
+  const model = useRequest(async (signal, question: string) => {
+    // The server checks the items against its copy, which should have the latest edits.
     await Promise.race([
       account.syncNow(),
       new Promise<void>(resolve => setTimeout(resolve, SYNC_PATIENCE_MS)),
     ]);
+    const request: ChatRequest = {
+      question,
+      history,
+      today: evidence.home.today,
+      locale: evidence.locale,
+      summary: summarise(question, evidence, earlier),
+    };
     const answer = await account.api.post(
       '/ai/chat',
-      requestFor(question, exchanges, evidence),
+      request,
       chatResponseSchema,
       { signal },
     );
-    const { items, chatMessages } = account.records().tables;
-    const at = nextMoment(Object.values(chatMessages), Date.now());
-    await account.save([keepAnswer(answer, items, at)]);
+    await account.save([kept(answer, Date.now())]);
   });
+
+  /** `unsaved` has the question, if it is new: it is saved and drawn with its answer. */
+  async function answer(
+    question: string,
+    askedAt: number,
+    unsaved: Change[] = [],
+  ): Promise<boolean> {
+    const { reply, isExact } = answerQuestion(question, evidence, earlier);
+    if (isExact || !textModel) {
+      model.cancel();
+      const own = kept({ ...reply, source: 'built-in' }, askedAt + 1);
+      return save([...unsaved, own]);
+    }
+    const saving = unsaved.length === 0 || save(unsaved);
+    void model.run(question);
+    const saved = await saving;
+    if (!saved) model.cancel();
+    return saved;
+  }
 
   return {
     exchanges,
-    thinking: answering.busy,
-    failure: answering.error?.message,
-    askAgain: answering.run,
-    stop: answering.cancel,
+    thinking: model.busy,
+    failure: model.error?.message,
+    askAgain: question => answer(question, Date.now()),
+    stop: model.cancel,
 
-    async ask(text) {
+    ask(text) {
       const at = nextMoment(messages, Date.now());
-      const saving = save([create('chatMessages', { role: 'user', text, at })]);
-      void answering.run(text);
-      const saved = await saving;
-      if (!saved) answering.cancel();
-      return saved;
+      const asked = create('chatMessages', { role: 'user', text, at });
+      return answer(text, Date.parse(at), [asked]);
     },
 
     clear() {
-      answering.cancel();
+      model.cancel();
       return save(messages.map(({ id }) => remove('chatMessages', id)));
     },
   };

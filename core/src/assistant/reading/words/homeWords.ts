@@ -2,7 +2,7 @@ import { groupBy, uniq } from 'es-toolkit/array';
 
 import { capitalise, listWords } from '../../../basics/text';
 import { LIST_TYPE_LABELS } from '../../../belongings/lists';
-import type { Category, CategoryKind, ListType } from '../../../schemas';
+import type { Category, CategoryKind, Item, ListType } from '../../../schemas';
 import type { Context } from '../../evidence';
 import type { PlaceFilter } from '../../query';
 import { formsOf, nameOf, plainName } from '../../things/names';
@@ -177,32 +177,25 @@ function waysToSayCategory({ name, kind }: Category): string[] {
   ].flatMap(formsOf);
 }
 
-export function homeWordsOf(context: Context): HomeWords {
-  const { everything: items, home, boxes } = context;
-  const names = uniq(items.map(nameOf)).join('\n');
+type ItemWords = Pick<HomeWords, 'places' | 'nameWords' | 'inName'> & {
+  borrowers: Entry[];
+};
+
+function itemWordsOf(items: readonly Item[]): ItemWords {
+  const names = items.map(nameOf).join('\n');
   const nameWords = new Set(names.split(' '));
   return {
     nameWords,
-    filters: new Map([
-      ...entriesFor(
-        'borrower',
-        items.map(item => item.lentTo),
-        waysToSayPerson,
-      ),
-      ...entriesFor('box', [...boxes.values()], waysToSayBox),
-      ...listsOf(context),
-      ...roomsOf(context),
-    ]),
+    borrowers: entriesFor(
+      'borrower',
+      items.map(item => item.lentTo),
+      waysToSayPerson,
+    ),
     places: new Map(
       entriesFor(
         'place',
         items.map(item => item.place),
         key => [key, key.split(' ').at(-1)!],
-      ),
-    ),
-    categories: new Map(
-      Object.values(home.categories).flatMap(category =>
-        waysToSayCategory(category).map(way => [way, category] as const),
       ),
     ),
     inName: words =>
@@ -214,5 +207,28 @@ export function homeWordsOf(context: Context): HomeWords {
             .filter(run => names.includes(run)),
         [' '],
       ).length > 0,
+  };
+}
+
+// An edit replaces the list, so its words hold from one question to the next.
+const itemWords = new WeakMap<readonly Item[], ItemWords>();
+
+export function homeWordsOf(context: Context): HomeWords {
+  const { everything: items, home, boxes } = context;
+  if (!itemWords.has(items)) itemWords.set(items, itemWordsOf(items));
+  const { borrowers, ...words } = itemWords.get(items)!;
+  return {
+    ...words,
+    filters: new Map([
+      ...borrowers,
+      ...entriesFor('box', [...boxes.values()], waysToSayBox),
+      ...listsOf(context),
+      ...roomsOf(context),
+    ]),
+    categories: new Map(
+      Object.values(home.categories).flatMap(category =>
+        waysToSayCategory(category).map(way => [way, category] as const),
+      ),
+    ),
   };
 }
