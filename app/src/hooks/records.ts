@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { Day } from '@almirah/core/basics/dates';
 import type { Home } from '@almirah/core/belongings/browse';
+import type { MarksOf } from '@almirah/core/belongings/value';
 import {
   EMPTY_HISTORY,
   marksOf,
@@ -15,7 +16,7 @@ import {
   selectHome,
   selectRecords,
   selectUseDays,
-  selectValueMarks,
+  selectMarksOf,
 } from '../store';
 
 import { useAccountState } from './account';
@@ -51,9 +52,9 @@ export function useUseDays(): ById<readonly Day[]> {
   return useAccountState(selectUseDays);
 }
 
-/** The estimates by item id, oldest first: all that the value rules read. */
-export function useValueMarks(): ById<readonly ValueMark[]> {
-  return useAccountState(selectValueMarks);
+/** Gives an item's estimates, oldest first: all that the value rules read. */
+export function useMarksOf(): MarksOf {
+  return useAccountState(selectMarksOf);
 }
 
 /** One item's uses and value points, the monthly ones included. */

@@ -1,9 +1,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import type { Day } from '@almirah/core/basics/dates';
 import { listWords, plural } from '@almirah/core/basics/text';
 import type { Home } from '@almirah/core/belongings/browse';
-import { valueHome } from '@almirah/core/belongings/value';
-import type { ItemHistory, Replica } from '@almirah/core/records';
+import { type MarksOf, valueHome } from '@almirah/core/belongings/value';
+import { EMPTY_HISTORY, type ItemHistory, type Replica } from '@almirah/core/records';
 
 import type { State } from './openStore';
 
@@ -40,44 +41,32 @@ export const rowsOf: <T>(table: ById<T>) => readonly T[] = weakMapMemoize(
   Object.values,
 );
 
-function byItem<T>(
-  histories: ById<ItemHistory>,
-  pick: (history: ItemHistory) => readonly T[],
-): ById<readonly T[]> {
-  const picked: Record<string, readonly T[]> = {};
-  for (const [itemId, history] of Object.entries(histories)) {
-    const list = pick(history);
-    if (list.length) picked[itemId] = list;
-  }
-  return picked;
-}
-
 function selectHistories(state: State): ById<ItemHistory> {
   return selectRecords(state).history;
 }
 
-export const selectUseDays = createSelector([selectHistories], histories =>
-  byItem(histories, history => history.uses),
-);
+export const selectUseDays = createSelector([selectHistories], histories => {
+  const days: Record<string, readonly Day[]> = {};
+  for (const itemId in histories) {
+    const { uses } = histories[itemId]!;
+    if (uses.length) days[itemId] = uses;
+  }
+  return days;
+});
 
-export const selectValueMarks = createSelector([selectHistories], histories =>
-  byItem(histories, history => history.estimates),
+export const selectMarksOf = createSelector(
+  [selectHistories],
+  (histories): MarksOf => itemId => (histories[itemId] ?? EMPTY_HISTORY).estimates,
 );
 
 const selectHomeValue = createSelector(
   [
-    (state: State) => selectRecords(state).tables.items,
-    selectHistories,
+    (state: State) => rowsOf(selectRecords(state).tables.items),
+    selectMarksOf,
     (state: State) => selectRecords(state).user.currency,
     (state: State) => state.status.today,
   ],
-  (items, histories, currency, today) =>
-    valueHome(
-      rowsOf(items),
-      itemId => histories[itemId]?.estimates ?? [],
-      currency,
-      today,
-    ),
+  valueHome,
 );
 
 export const selectHome = createSelector(

@@ -5,12 +5,17 @@ export type Day = string;
 // which is too slow for that without a JIT.
 
 const MS_A_DAY = 86_400_000;
+const ZERO = '0'.charCodeAt(0);
 const DAYS_BEFORE_MONTH = [
   0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334,
 ];
 
 function twoDigits(value: number): string {
   return value < 10 ? `0${value}` : String(value);
+}
+
+function twoDigitsAt(text: string, at: number): number {
+  return (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
 }
 
 /** The day that an instant falls on where the phone is. The default is now. */
@@ -55,10 +60,10 @@ export function weekdayOf(day: Day): number {
  * the 28th. On it an anniversary is always a whole number of years away.
  */
 export function dayNumber365(day: Day): number {
-  const month = Number(day.slice(5, 7));
-  const date = Number(day.slice(8));
+  const month = twoDigitsAt(day, 5);
+  const date = twoDigitsAt(day, 8);
   return (
-    Number(day.slice(0, 4)) * 365 +
+    (twoDigitsAt(day, 0) * 100 + twoDigitsAt(day, 2)) * 365 +
     (DAYS_BEFORE_MONTH[month - 1] ?? 0) +
     (month === 2 && date === 29 ? 28 : date)
   );

@@ -3,15 +3,21 @@ import { exponentOf } from './currencies';
 /** The largest amount accepted: 20,000 of them still sum to a safe integer. */
 export const MAX_AMOUNT_MINOR = 400_000_000_000;
 
+/** Up to here, a division's error is too small to cross a half. */
+const EXACT_PRODUCT = 2 ** 50;
+
 /**
- * `amount × numerator ÷ denominator`, rounded half up. The amount is divided
- * first so that no product leaves the safe integers.
+ * `amount × numerator ÷ denominator`, rounded half up. A very large amount is
+ * divided first, so that no product leaves the safe integers.
  */
 export function shareOf(
   amountMinor: number,
   numerator: number,
   denominator: number,
 ): number {
+  const product = amountMinor * numerator;
+  if (product > 0 && product < EXACT_PRODUCT)
+    return Math.round(product / denominator);
   const rest = amountMinor % denominator;
   const whole = (amountMinor - rest) / denominator;
   return (
@@ -45,12 +51,13 @@ export function totalIn<T extends { currency: string }>(
   things: readonly T[],
   amountOf: (thing: T) => number | null | undefined,
 ): Total {
-  const total = { totalMinor: 0, unvalued: 0, otherCurrencies: 0 };
-  for (const thing of things) {
+  let [totalMinor, unvalued, otherCurrencies] = [0, 0, 0];
+  for (let at = 0; at < things.length; at++) {
+    const thing = things[at]!;
     const amountMinor = amountOf(thing);
-    if (amountMinor == null) total.unvalued++;
-    if (thing.currency === currency) total.totalMinor += amountMinor ?? 0;
-    else total.otherCurrencies++;
+    if (amountMinor == null) unvalued++;
+    if (thing.currency === currency) totalMinor += amountMinor ?? 0;
+    else otherCurrencies++;
   }
-  return total;
+  return { totalMinor, unvalued, otherCurrencies };
 }

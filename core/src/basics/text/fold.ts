@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 
-const NOT_ASCII = /[^\t-~]/;
+const ASCII = /^[\t-~]*$/;
 
 /**
  * Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points.
@@ -33,7 +33,7 @@ const BETWEEN_WORDS =
 
 /** Text as it is compared: without case or accents. */
 export function fold(text: string): string {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  if (ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,5 +1,7 @@
+import { partition } from 'es-toolkit/array';
+
 import type { Month } from '../../basics/dates';
-import { isOwned, type Item, type Status, STATUSES } from '../../schemas';
+import { isOwned, type Item, type Status } from '../../schemas';
 
 import { type Home, isIdleIn, isLowValueIn, valueIn } from './home';
 
@@ -28,7 +30,7 @@ export interface ItemFilter extends Partial<Record<ItemFlag, boolean>> {
 
 type Test = (item: Item) => boolean;
 
-function testsOf(filter: ItemFilter, home: Home): Test[] {
+function passing(items: readonly Item[], filter: ItemFilter, home: Home): Item[] {
   const { categoryIds, roomIds, statuses, boughtIn, ids } = filter;
   const tests: Test[] = [];
   if (ids) {
@@ -40,15 +42,11 @@ function testsOf(filter: ItemFilter, home: Home): Test[] {
     tests.push(item => categoryIds.includes(item.categoryId));
   }
   if (roomIds?.length) tests.push(item => roomIds.includes(item.roomId));
-
-  // A month's spending, like a named set, includes what has since been sold.
   if (statuses?.length) tests.push(item => statuses.includes(item.status));
-  else if (!ids && !boughtIn) tests.push(isOwned);
-
   for (const flag of Object.keys(FLAGS) as ItemFlag[]) {
     if (filter[flag]) tests.push(item => FLAGS[flag](home, item));
   }
-  return tests;
+  return tests.reduce((left, test) => left.filter(test), items.slice());
 }
 
 export function filterItems(
@@ -56,10 +54,10 @@ export function filterItems(
   filter: ItemFilter,
   home: Home,
 ): Item[] {
-  return testsOf(filter, home).reduce(
-    (left, test) => left.filter(test),
-    [...items],
-  );
+  const kept = passing(items, filter, home);
+  // A month's spending, like a named set, includes what has since been sold.
+  const { statuses, ids, boughtIn } = filter;
+  return statuses?.length || ids || boughtIn ? kept : kept.filter(isOwned);
 }
 
 /**
@@ -71,7 +69,6 @@ export function filterMatches(
   filter: ItemFilter,
   home: Home,
 ): Item[] {
-  const statuses = filter.statuses?.length ? filter.statuses : [...STATUSES];
-  const kept = filterItems(matches, { ...filter, statuses }, home);
-  return kept.filter(isOwned).concat(kept.filter(item => !isOwned(item)));
+  const [owned, gone] = partition(passing(matches, filter, home), isOwned);
+  return owned.concat(gone);
 }

@@ -53,9 +53,10 @@ export function subtotal(
 ): Subtotal {
   const paid = measure === 'paid';
   const counted = paid ? items : items.filter(isOwned);
+  const { values } = home.value;
   return {
     ...totalIn(home.currency, counted, item =>
-      paid ? item.purchasePriceMinor : valueIn(home, item),
+      paid ? item.purchasePriceMinor : values.get(item.id),
     ),
     measure,
     count: items.length,

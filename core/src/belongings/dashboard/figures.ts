@@ -67,7 +67,10 @@ function lastMonths(
     today,
   ]);
 
-  const bought = groupBy(items, item => monthOf(item.purchaseDate ?? ''));
+  const bought = groupBy(
+    items.filter(item => (item.purchaseDate ?? '') >= months[0]!),
+    item => monthOf(item.purchaseDate!),
+  );
   const priceOf = (item: Item): number | null => item.purchasePriceMinor;
   return months.map((month, index) => ({
     month,

@@ -1,12 +1,13 @@
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
+import { totalIn } from '../../basics/money';
 import {
   CATEGORY_COLOURS,
   type CategoryColour,
   type Item,
 } from '../../schemas';
-import { type Home, subtotal } from '../browse';
+import { type Home, valueIn } from '../browse';
 
 export interface CategorySlice {
   name: string;
@@ -41,8 +42,9 @@ export function categorySlices(
 ): CategorySlice[] {
   const byCategory = groupBy(owned, item => item.categoryId);
   const all = Object.values(home.categories).map(({ id, name, colour }) => {
-    const { totalMinor, count } = subtotal(byCategory[id] ?? [], home);
-    return { name, colour, categoryIds: [id], totalMinor, itemCount: count };
+    const items = byCategory[id] ?? [];
+    const { totalMinor } = totalIn(home.currency, items, item => valueIn(home, item));
+    return { name, colour, categoryIds: [id], totalMinor, itemCount: items.length };
   });
   const valued = all.some(slice => slice.totalMinor > 0);
   const slices = all

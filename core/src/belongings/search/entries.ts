@@ -1,7 +1,7 @@
 import { codeKey, withoutSeparators } from '../../basics/barcodes';
 import { fold } from '../../basics/text';
-import { type Kind, kindById, traitsOf } from '../../catalogue';
-import type { Item } from '../../schemas';
+import { type Kind, kindById, kindOf, traitsOf } from '../../catalogue';
+import type { Category, Item } from '../../schemas';
 
 /** An item's folded text. Each part starts with a space, as every word does. */
 interface ItemText {
@@ -12,7 +12,15 @@ interface ItemText {
   codes: string;
 }
 
-export type Entry = ItemText & { kind: Kind | null };
+export interface Entry extends ItemText {
+  category: Category | undefined;
+  /** Read when a query first names a kind. */
+  kind: Kind | null | undefined;
+}
+
+export function kindOfEntry(entry: Entry): Kind | null {
+  return (entry.kind ??= kindOf(entry.item, entry.category));
+}
 
 // An edit replaces one row, so the other rows' entries outlive it.
 const entries = new WeakMap<Item, ItemText>();

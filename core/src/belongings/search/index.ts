@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 
 import { codeKey, withoutSeparators } from '../../basics/barcodes';
 import { fold } from '../../basics/text';
-import { kindOf } from '../../catalogue';
 import type { Category, Item } from '../../schemas';
 
 import { type Entry, entryOf, searchable } from './entries';
@@ -24,6 +24,12 @@ function withCode(entries: readonly Entry[], query: string): Entry[] {
   );
 }
 
+function holdsAll(text: string, terms: string[]): boolean {
+  for (let at = 0; at < terms.length; at++)
+    if (!text.includes(terms[at]!)) return false;
+  return true;
+}
+
 function ranked(found: readonly Entry[], terms: string[]): Item[] {
   const phrase = ` ${terms.join(' ')}`;
   const startsName: Item[] = [];
@@ -31,13 +37,15 @@ function ranked(found: readonly Entry[], terms: string[]): Item[] {
   const startsWord: Item[] = [];
   const inName: Item[] = [];
   const elsewhere: Item[] = [];
-  for (const { item, name, text } of found) {
-    if (name.startsWith(phrase)) startsName.push(item);
-    else if (name.includes(phrase)) startsWordInName.push(item);
-    else if (text.includes(phrase)) startsWord.push(item);
-    else if (terms.every(term => name.includes(term))) inName.push(item);
+  found.forEach(({ item, name, text }) => {
+    // The text begins with the name.
+    const at = text.indexOf(phrase);
+    if (at === 0) startsName.push(item);
+    else if (at >= name.length) startsWord.push(item);
+    else if (at > 0) startsWordInName.push(item);
+    else if (holdsAll(name, terms)) inName.push(item);
     else elsewhere.push(item);
-  }
+  });
   return startsName.concat(startsWordInName, startsWord, inName, elsewhere);
 }
 
@@ -50,14 +58,16 @@ export function createSearch(
   extraText: (item: Item) => string = () => '',
   categories: Readonly<Record<string, Category>> = {},
 ): Search {
-  const entries = items.map(item => {
+  const folded = memoize(searchable);
+  const entries = items.map((item): Entry => {
     const { name, text, codes } = entryOf(item);
     return {
       item,
       name,
       codes,
-      kind: kindOf(item, categories[item.categoryId]),
-      text: [text, searchable(extraText(item))].join(' \n '),
+      category: categories[item.categoryId],
+      kind: undefined,
+      text: [text, folded(extraText(item))].join(' \n '),
     };
   });
   let speller: Speller | undefined;

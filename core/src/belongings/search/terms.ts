@@ -4,7 +4,7 @@ import { withoutSeparators } from '../../basics/barcodes';
 import { fold } from '../../basics/text';
 import { isA, type Kind, kindsCalled, readLabels } from '../../catalogue';
 
-import type { Entry } from './entries';
+import { type Entry, kindOfEntry } from './entries';
 
 /** Fewer characters turn up in most barcodes by chance. */
 export const SHORTEST_CODE = 4;
@@ -67,7 +67,7 @@ export function isOfKind(kinds: Kind[]): (entry: Entry) => boolean {
   const isMeant = memoize((kind: Kind | null) =>
     kinds.some(({ id }) => isA(kind, id)),
   );
-  return entry => isMeant(entry.kind);
+  return entry => isMeant(kindOfEntry(entry));
 }
 
 /** The entries that hold a term's words, or are of its kind or a narrower one. */

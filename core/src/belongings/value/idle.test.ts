@@ -6,9 +6,10 @@ import {
   noonOn,
   TODAY,
 } from '../../../test/belongings';
+import { addDays } from '../../basics/dates';
 import { STATUSES } from '../../schemas';
 
-import { isIdle } from '.';
+import { daysUnused, isIdle } from '.';
 
 const rule = { today: TODAY, idleDays: 90 };
 const usedOn = (day: string) => itemNamed('Tent', { lastUsedAt: noonOn(day) });
@@ -27,6 +28,20 @@ describe('idle', () => {
     moveTo('Pacific/Honolulu');
     expect(isIdle(item, rule)).toBe(true);
   });
+
+  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+    'agrees with the days counted, however the time was written, in %s',
+    zone => {
+      moveTo(zone);
+      for (let ago = 86; ago < 96; ago++) {
+        for (const time of ['00:00:00+23:59', '23:59:59-23:59']) {
+          const lastUsedAt = `${addDays(TODAY, -ago)}T${time}`;
+          const item = itemNamed('Tent', { lastUsedAt });
+          expect(isIdle(item, rule)).toBe(daysUnused(item, TODAY) > 90);
+        }
+      }
+    },
+  );
 
   it('counts from the day an unused item was added', () => {
     const old = itemNamed('Tent', { createdAt: noonOn('2026-01-01') });

@@ -1,4 +1,5 @@
 import {
+  addDays,
   type Day,
   dayNumber,
   localDay,
@@ -41,10 +42,32 @@ export function canBeIdle(item: Tracked, category?: Filing): boolean {
   );
 }
 
+interface IdleRule {
+  today: Day;
+  idleDays: number;
+}
+
+/** The most that time zones can move an instant from the day that it names. */
+const ZONE_DAYS = 2;
+let doubt: (IdleRule & { from: Day; until: Day }) | undefined;
+
+/** Local time is slow on a phone, so it decides only near the limit. */
+function isLongUnused(item: Used, { today, idleDays }: IdleRule): boolean {
+  if (doubt?.today !== today || doubt.idleDays !== idleDays) {
+    const from = addDays(today, -idleDays - ZONE_DAYS);
+    doubt = { today, idleDays, from, until: addDays(from, 2 * ZONE_DAYS) };
+  }
+  const last = item.lastUsedAt ?? item.createdAt;
+  return (
+    last < doubt.from ||
+    (last < doubt.until && daysUnused(item, today) > idleDays)
+  );
+}
+
 export function isIdle(
   item: Tracked,
-  { today, idleDays }: { today: Day; idleDays: number },
+  rule: IdleRule,
   category?: Filing,
 ): boolean {
-  return daysUnused(item, today) > idleDays && canBeIdle(item, category);
+  return isLongUnused(item, rule) && canBeIdle(item, category);
 }

@@ -2,4 +2,5 @@ export * from '../../records/value';
 export * from './curve';
 export * from './idle';
 export * from './ownershipCost';
+export * from './series';
 export * from './totals';

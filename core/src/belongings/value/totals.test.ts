@@ -5,7 +5,7 @@ import { homeOf, itemNamed, noonOn, TODAY } from '../../../test/belongings';
 import { addDays } from '../../basics/dates';
 import { STATUSES, VALUE_SOURCES } from '../../schemas';
 
-import { isLowValue, valueSeries } from '.';
+import { isLowValue, valueHome, valueSeries } from '.';
 
 const priced = (name: string, purchasePriceMinor: number, fields = {}) =>
   itemNamed(name, { purchasePriceMinor, lifeYears: 0, ...fields });
@@ -61,7 +61,7 @@ describe('the total over time', () => {
     ]);
   });
 
-  it('always ends on today’s total', () => {
+  it('is each day’s own total, and ends on today’s', () => {
     const day = fc.integer({ min: -900, max: 30 }).map(n => addDays(TODAY, n));
     const amount = fc.option(fc.nat(500000));
     const fields = fc.record({
@@ -72,6 +72,7 @@ describe('the total over time', () => {
       createdAt: day.map(noonOn),
       purchasePriceMinor: amount,
       estValueMinor: amount,
+      lifeYears: fc.nat(3),
     });
     const mark = fc.record({
       at: day,
@@ -79,11 +80,17 @@ describe('the total over time', () => {
       source: fc.constantFrom(...VALUE_SOURCES),
     });
     fc.assert(
-      fc.property(fc.array(fc.tuple(fields, mark)), rows => {
+      fc.property(fc.array(fc.tuple(fields, fc.array(mark, { maxLength: 1 }))), rows => {
         const items = rows.map(([row], at) => itemNamed(String(at), row));
-        const marks = Object.fromEntries(rows.map(([, m], at) => [at, [m]]));
+        const marks = Object.fromEntries(rows.map(([, m], at) => [at, m]));
         expect(valueSeries(items, id => marks[id]!, 'USD', days).at(-1)).toBe(
           homeOf(items, marks).value.totalMinor,
+        );
+        const kept = items.filter(
+          item => item.status === 'active' && (item.purchaseDate ?? TODAY) < days[0]!,
+        );
+        expect(valueSeries(kept, id => marks[id]!, 'USD', days)).toEqual(
+          days.map(on => valueHome(kept, id => marks[id]!, 'USD', on).totalMinor),
         );
       }),
       { seed: 3 },

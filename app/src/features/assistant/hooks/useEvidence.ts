@@ -1,16 +1,16 @@
 import type { Evidence } from '@almirah/core/assistant';
 
-import { useHome, useRows, useUseDays, useValueMarks } from '../../../hooks';
+import { useHome, useRows, useUseDays, useMarksOf } from '../../../hooks';
 import { useServices } from '../../../services';
 
 export function useEvidence(): Evidence {
-  const marks = useValueMarks();
+  const marksOf = useMarksOf();
   const uses = useUseDays();
   return {
     items: useRows('items'),
     home: useHome(),
     locale: useServices().device.locale,
-    marksOf: itemId => marks[itemId] ?? [],
+    marksOf,
     daysUsed: itemId => uses[itemId] ?? [],
     reminders: useRows('reminders'),
     lists: useRows('lists'),

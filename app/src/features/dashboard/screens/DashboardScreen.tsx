@@ -10,7 +10,7 @@ import {
   OutOfSight,
   TabScreen,
 } from '../../../components';
-import { useHome, useRows, useValueMarks } from '../../../hooks';
+import { useHome, useRows, useMarksOf } from '../../../hooks';
 import { TodayCard } from '../../outfits';
 import { ReminderRow, useDueReminders } from '../../reminders';
 import { SyncBadge } from '../../sync';
@@ -28,12 +28,12 @@ const REMINDERS_SHOWN = 3;
 export function DashboardScreen(): ReactElement {
   const navigation = useNavigation();
   const items = useRows('items');
-  const marks = useValueMarks();
+  const marksOf = useMarksOf();
   const home = useHome();
   const due = useDueReminders();
   const figures = useMemo(
-    () => dashboardFigures(items, id => marks[id] ?? [], home),
-    [items, marks, home],
+    () => dashboardFigures(items, marksOf, home),
+    [items, marksOf, home],
   );
   const addItem = (): void => navigation.navigate('AddItem');
 

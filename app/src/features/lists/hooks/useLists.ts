@@ -11,16 +11,16 @@ import {
   useRow,
   useRows,
   useRowsById,
-  useValueMarks,
+  useMarksOf,
 } from '../../../hooks';
 
 function useListSource(): ListSource {
   const { categories, rooms, today } = useHome();
   const items = useRowsById('items');
-  const marks = useValueMarks();
+  const marksOf = useMarksOf();
   return useMemo(
-    () => ({ items, categories, rooms, today, marksOf: id => marks[id] ?? [] }),
-    [items, categories, rooms, today, marks],
+    () => ({ items, categories, rooms, today, marksOf }),
+    [items, categories, rooms, today, marksOf],
   );
 }
 

@@ -35,7 +35,7 @@ export interface Column {
 }
 
 export const ESTIMATE_MARK = 'est.';
-const UNKNOWN = markup`<span class="quiet">–</span>`;
+const UNKNOWN = markup`<span class="quiet">&ndash;</span>`;
 
 export function isEstimated(line: Line, field: AmountField): boolean {
   if (line[field] === null || field === 'purchasePriceMinor') return false;
