@@ -14,9 +14,9 @@ import {
   type ById,
   rowsOf,
   selectHome,
+  selectMarksOf,
   selectRecords,
   selectUseDays,
-  selectMarksOf,
 } from '../store';
 
 import { useAccountState } from './account';

@@ -4,7 +4,11 @@ import type { Day } from '@almirah/core/basics/dates';
 import { listWords, plural } from '@almirah/core/basics/text';
 import type { Home } from '@almirah/core/belongings/browse';
 import { type MarksOf, valueHome } from '@almirah/core/belongings/value';
-import { EMPTY_HISTORY, type ItemHistory, type Replica } from '@almirah/core/records';
+import {
+  EMPTY_HISTORY,
+  type ItemHistory,
+  type Replica,
+} from '@almirah/core/records';
 
 import type { State } from './openStore';
 
@@ -56,7 +60,9 @@ export const selectUseDays = createSelector([selectHistories], histories => {
 
 export const selectMarksOf = createSelector(
   [selectHistories],
-  (histories): MarksOf => itemId => (histories[itemId] ?? EMPTY_HISTORY).estimates,
+  (histories): MarksOf =>
+    itemId =>
+      (histories[itemId] ?? EMPTY_HISTORY).estimates,
 );
 
 const selectHomeValue = createSelector(

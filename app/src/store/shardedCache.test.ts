@@ -72,3 +72,21 @@ it('writes nothing over a cache that it failed to read', async () => {
   expect(store.getState().records.cache).toBeNull();
   expect(values).toEqual(before);
 });
+
+it('fills and rewrites the rows of a cache that was stored with other fields', async () => {
+  const { storage, values, ids } = await cachedHome(1);
+  const whole = new Map(values);
+  const name = `items/${ids[0].at(-1)}`;
+  const older = values.get(`cache/${name}`).replace('"papers":[],', '');
+  const head = JSON.parse(values.get('cache/head'));
+  head.fields = head.fields.replace('papers,', '');
+  head.lengths[name] = older.length;
+  values.set(`cache/${name}`, older).set('cache/head', JSON.stringify(head));
+
+  const store = await open(storage);
+  await store.flushCache();
+  expect(JSON.parse(values.get(`cache/${name}`))[ids[0]].papers).toEqual([]);
+  expect(JSON.parse(values.get('cache/head'))).toEqual(
+    JSON.parse(whole.get('cache/head')),
+  );
+});

@@ -8,15 +8,25 @@ import {
   TABLE_ENTITIES,
   upgradeReplica,
 } from '@almirah/core/records';
-import { storedUserSchema } from '@almirah/core/schemas';
+import {
+  fieldNames,
+  ROW_SCHEMAS,
+  storedUserSchema,
+} from '@almirah/core/schemas';
 
 import type { Cache } from './records';
 import { readStored, type Shelf } from './shelf';
 
 const HEAD = 'head';
 
+const FIELDS = TABLE_ENTITIES.map(entity =>
+  fieldNames(ROW_SCHEMAS[entity]),
+).join(';');
+
 const headSchema = z.object({
   version: z.int().min(1).max(REPLICA_VERSION),
+  /** With today's version and fields, no row needs looking at. */
+  fields: z.string().optional(),
   cursor: z.string(),
   pulledAt: z.string(),
   user: storedUserSchema,
@@ -78,14 +88,14 @@ export function createShardedCache(
       if (!group || text?.length !== length) return undefined;
       Object.assign(entriesOf(replica, group), JSON.parse(text));
     }
-    const { version, cursor, pulledAt } = head;
-    const cache = {
-      replica: upgradeReplica(replica, version),
-      cursor,
-      pulledAt,
-    };
-    // What a migration changed must be written with the new version.
-    stored = version === REPLICA_VERSION ? cache : { ...cache, replica };
+    const { version, fields, cursor, pulledAt } = head;
+    const asStored = { replica, cursor, pulledAt };
+    const cache =
+      version === REPLICA_VERSION && fields === FIELDS
+        ? asStored
+        : { ...asStored, replica: upgradeReplica(replica, version) };
+    // What the upgrade changed is then written, with the new head.
+    stored = asStored;
     storedLengths = head.lengths;
     return cache;
   }
@@ -107,7 +117,14 @@ export function createShardedCache(
       );
     }
     const { user } = replica;
-    const head = { version: REPLICA_VERSION, cursor, pulledAt, user, lengths };
+    const head = {
+      version: REPLICA_VERSION,
+      fields: FIELDS,
+      cursor,
+      pulledAt,
+      user,
+      lengths,
+    };
     await shelf.write({ ...texts, [HEAD]: JSON.stringify(head) });
     stored = cache;
     storedLengths = lengths;

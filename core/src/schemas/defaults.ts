@@ -70,3 +70,14 @@ export function withDefaults<S extends z.ZodObject>(
   if (!fill) fills.set(schema, (fill = objectFill(schema)));
   return fill(value) as z.output<S>;
 }
+
+/** The names of a schema's fields, at any depth. */
+export function fieldNames(schema: z.core.$ZodType): string[] {
+  if (schema instanceof z.ZodNullable) return fieldNames(schema.unwrap());
+  if (schema instanceof z.ZodArray) return fieldNames(schema.element);
+  if (!(schema instanceof z.ZodObject)) return [];
+  return Object.entries(schema.shape).flatMap(([name, field]) => [
+    name,
+    ...fieldNames(field).map(part => `${name}.${part}`),
+  ]);
+}

@@ -3,7 +3,7 @@ export * from './ai';
 export * from './api';
 export * from './chat';
 export * from './cutout';
-export { withDefaults } from './defaults';
+export { fieldNames, withDefaults } from './defaults';
 export * from './edit';
 export * from './entities';
 export * as field from './fields';

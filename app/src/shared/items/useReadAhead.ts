@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { chunk } from 'es-toolkit/array';
 
 import { createSearch } from '@almirah/core/belongings/search';
+import { kindOf } from '@almirah/core/catalogue';
 
 import { useAccount } from '../../hooks';
 
@@ -21,7 +22,9 @@ export function useReadAhead(): void {
     const unread = chunk(Object.values(items), ITEMS_AT_ONCE);
     let timer = setTimeout(readSome, DELAY_MS);
     function readSome(): void {
-      createSearch(unread.pop() ?? [], undefined, categories);
+      const some = unread.pop() ?? [];
+      createSearch(some);
+      for (const item of some) kindOf(item, categories[item.categoryId]);
       if (unread.length > 0) timer = setTimeout(readSome, 0);
     }
     return () => clearTimeout(timer);

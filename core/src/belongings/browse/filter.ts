@@ -30,7 +30,11 @@ export interface ItemFilter extends Partial<Record<ItemFlag, boolean>> {
 
 type Test = (item: Item) => boolean;
 
-function passing(items: readonly Item[], filter: ItemFilter, home: Home): Item[] {
+function passing(
+  items: readonly Item[],
+  filter: ItemFilter,
+  home: Home,
+): Item[] {
   const { categoryIds, roomIds, statuses, boughtIn, ids } = filter;
   const tests: Test[] = [];
   if (ids) {

@@ -43,8 +43,16 @@ export function categorySlices(
   const byCategory = groupBy(owned, item => item.categoryId);
   const all = Object.values(home.categories).map(({ id, name, colour }) => {
     const items = byCategory[id] ?? [];
-    const { totalMinor } = totalIn(home.currency, items, item => valueIn(home, item));
-    return { name, colour, categoryIds: [id], totalMinor, itemCount: items.length };
+    const { totalMinor } = totalIn(home.currency, items, item =>
+      valueIn(home, item),
+    );
+    return {
+      name,
+      colour,
+      categoryIds: [id],
+      totalMinor,
+      itemCount: items.length,
+    };
   });
   const valued = all.some(slice => slice.totalMinor > 0);
   const slices = all

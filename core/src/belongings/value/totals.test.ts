@@ -80,19 +80,26 @@ describe('the total over time', () => {
       source: fc.constantFrom(...VALUE_SOURCES),
     });
     fc.assert(
-      fc.property(fc.array(fc.tuple(fields, fc.array(mark, { maxLength: 1 }))), rows => {
-        const items = rows.map(([row], at) => itemNamed(String(at), row));
-        const marks = Object.fromEntries(rows.map(([, m], at) => [at, m]));
-        expect(valueSeries(items, id => marks[id]!, 'USD', days).at(-1)).toBe(
-          homeOf(items, marks).value.totalMinor,
-        );
-        const kept = items.filter(
-          item => item.status === 'active' && (item.purchaseDate ?? TODAY) < days[0]!,
-        );
-        expect(valueSeries(kept, id => marks[id]!, 'USD', days)).toEqual(
-          days.map(on => valueHome(kept, id => marks[id]!, 'USD', on).totalMinor),
-        );
-      }),
+      fc.property(
+        fc.array(fc.tuple(fields, fc.array(mark, { maxLength: 1 }))),
+        rows => {
+          const items = rows.map(([row], at) => itemNamed(String(at), row));
+          const marks = Object.fromEntries(rows.map(([, m], at) => [at, m]));
+          expect(valueSeries(items, id => marks[id]!, 'USD', days).at(-1)).toBe(
+            homeOf(items, marks).value.totalMinor,
+          );
+          const kept = items.filter(
+            item =>
+              item.status === 'active' &&
+              (item.purchaseDate ?? TODAY) < days[0]!,
+          );
+          expect(valueSeries(kept, id => marks[id]!, 'USD', days)).toEqual(
+            days.map(
+              on => valueHome(kept, id => marks[id]!, 'USD', on).totalMinor,
+            ),
+          );
+        },
+      ),
       { seed: 3 },
     );
   });

@@ -8,10 +8,10 @@ import {
 
 import {
   useHome,
+  useMarksOf,
   useRow,
   useRows,
   useRowsById,
-  useMarksOf,
 } from '../../../hooks';
 
 function useListSource(): ListSource {
