@@ -34,6 +34,11 @@ export function moved(from: Point, by: Point, times = 1): Point {
   return [from[0] + by[0] * times, from[1] + by[1] * times];
 }
 
+/** How far a point lies from another in a direction, which is one unit long. */
+export function reachAlong(from: Point, way: Point, to: Point): number {
+  return (to[0] - from[0]) * way[0] + (to[1] - from[1]) * way[1];
+}
+
 /** Turns a point clockwise about the origin, by radians. */
 export function turned([x, y]: Point, angle: number): Point {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];

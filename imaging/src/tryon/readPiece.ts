@@ -21,6 +21,7 @@ export async function readPiece(piece: PieceToDress): Promise<Piece> {
     ...piece,
     kind,
     cloth: await readCloth(piece),
+    isDrawn: !piece.picture,
     sleeves: piece.sleeves ?? drawn?.sleeves ?? null,
     length: piece.length ?? drawn?.length ?? implied('length'),
     fit:

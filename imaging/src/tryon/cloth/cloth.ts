@@ -45,6 +45,14 @@ const SIZES: Record<Slot, number> = {
   shoes: 260,
   accessory: 300,
 };
+/**
+ * The most that the light is multiplied by. More would bleach a pastel that was
+ * called white, but much of a shoe lies in its own shade.
+ */
+const DAYLIGHT = {
+  cloth: { white: 1.25, other: 1 },
+  shoes: { white: 1.7, other: 1.15 },
+};
 const MASK_SIDE = 160;
 /** Cells from its middle that a shape may reach once it is set upright. */
 const UPRIGHT_REACH = 112;
@@ -77,12 +85,12 @@ function maskOf(
 
 async function unfold(
   picture: Uint8Array,
-  { size, isWhite }: { size: number; isWhite: boolean },
+  { size, daylight }: { size: number; daylight: number },
 ): Promise<Cloth> {
   // The clear border keeps a cut-out that touches its edge from streaking past it.
   const fitted = sharp(picture).resize(size - 2, size - 2, { fit: 'inside' });
   const texture = await toBitmap(padded(fitted, 1));
-  if (isWhite) whiten(texture);
+  if (daylight > 1) whiten(texture, daylight);
   const pixelsPerCell = size / MASK_SIDE;
   const toTexture = (point: Point): Point =>
     moved([texture.width / 2, texture.height / 2], point, pixelsPerCell);
@@ -106,9 +114,11 @@ const recall = keepingRecent(CLOTHS_KEPT, unfold);
 
 /** The piece's cut-out, or its drawing if it has none or an empty one. */
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {
+  const slot = SLOT_OF_TYPE[piece.type];
+  const { white, other } = DAYLIGHT[slot === 'shoes' ? 'shoes' : 'cloth'];
   const how = {
-    size: SIZES[SLOT_OF_TYPE[piece.type]],
-    isWhite: piece.colour === 'white',
+    size: SIZES[slot],
+    daylight: piece.colour === 'white' ? white : other,
   };
   const cloth = await recall(pictureOf(piece), how);
   return cloth.mask.size >= FEWEST_POINTS

@@ -2,33 +2,30 @@
 
 import type { Outline } from '../../maths/points';
 import type { Stance } from '../figure/extremities';
-import {
-  bands,
-  gleam,
-  inked,
-  oval,
-  path,
-  shade,
-  strokes,
-} from '../sketch/shapes';
+import { bands, path, strokes } from '../sketch/shapes';
 import type { Part } from '../sketch/sketch';
 
-export type ShoeMaterial = 'upper' | 'sole' | 'trim' | 'laces' | 'cuff';
+export type ShoeMaterial = 'upper' | 'sole' | 'footbed';
+/** A footbed shows best at the heel, unless a strap goes round there. */
+export type Inside = 'lining' | 'heel-bed' | 'toe-bed';
 
-interface Upper extends Pick<Part<ShoeMaterial>, 'outlines' | 'marks'> {
+interface Upper {
+  outlines: Outline[];
   stance: Stance;
   /** The top of the sole, and any heel that stands under it. */
   tread: Outline[];
   heel?: Part<ShoeMaterial>;
   /** What a photo may show more of than the upper itself. */
-  shows?: 'lining' | 'footbed';
+  shows?: Inside;
+  /** The share of its length, from the toe, in which no gap shows that. */
+  solid?: number;
 }
 
 /** From the heel, round the toe, to the outer side of the instep. */
 const ROUND_TOE = `C-4 5 -4.1 6.8 -3.9 8.2 C-2.8 9.8 -1.6 10.4 -0.7 11.8
   C0.8 13.8 3.4 14.8 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6 C7.9 10.4 7 9.2 6.2 8.2`;
 const POINTED_TOE = `C-4.1 2 -4 3.8 -3.3 5 C-2.2 6.8 -1.4 9 -0.9 11.8
-  C-0.4 14.2 3.2 16.2 6.4 16.6 C7.4 15 7 12 5.3 8.4`;
+  C-0.4 14.3 3.1 16.3 6.1 16.5 C7.6 15.4 7.1 12.1 5.3 8.4`;
 const RAISED_TREAD = path(`M-3 3 ${POINTED_TOE}`);
 
 const CLOSED = {
@@ -38,14 +35,14 @@ const CLOSED = {
      C8.3 14.5 9.2 13.2 8.6 11.5 C7.4 9.6 3 6 -1 6`,
   ),
 } as const;
-const OPEN = { ...CLOSED, stance: 'flat', shows: 'footbed' } as const;
+const OPEN = { ...CLOSED, stance: 'flat', shows: 'toe-bed' } as const;
 const HEELED = {
   stance: 'raised',
   tread: RAISED_TREAD,
   heel: {
     of: 'upper',
     outlines: path(
-      'M-3.8 3.4 C-3.3 6 -3 9 -3.1 12.2 L-2.2 12.3 C-2.2 9.6 -2 8 -0.8 7',
+      'M-3.8 3.4 C-3.3 6 -3 9 -3.3 12.2 L-2 12.3 C-2 9.6 -2 8 -0.8 7',
     ),
   },
 } as const;
@@ -59,11 +56,6 @@ const OPEN_RAISED_TREAD = path(
 const SLIP_ON = path(
   `M-3.4 3.6 ${ROUND_TOE} C5.6 7.2 5 6.2 4.4 5.2 C3 4.6 0.6 5.2 -0.2 7.4 C-1.4 6.8 -2.6 5.4 -3.4 3.6`,
 );
-const APRON = path('M0.4 8 C1.4 11 3.8 13.2 6 12.8 C7.6 12.2 6.6 9.8 5 7.2');
-const TOE_SEAM = shade(
-  bands(path('M1.6 13.8 C2.4 11.2 5 9.8 7.6 10.2'), 0.2),
-  0.25,
-);
 
 export const SHOE_UPPERS = {
   'lace-up': {
@@ -71,35 +63,20 @@ export const SHOE_UPPERS = {
     outlines: path(
       `M-3.4 2.2 ${ROUND_TOE} C5 6.6 3.8 4.2 3.2 1.6 C2.4 0.8 0.2 1 -0.6 2.2 L-1 3.8 C-2 4 -2.8 3.2 -3.4 2.2`,
     ),
-    marks: [
-      TOE_SEAM,
-      shade(bands(path('M-0.8 3.2 C-0.2 6 1.2 8.8 2.8 10.8'), 0.2), 0.3),
-    ],
   },
   'slip-on': {
     ...CLOSED,
     outlines: SLIP_ON,
-    marks: [shade(bands(path('M-0.2 7.4 L0.4 10'), 0.5), 0.3)],
-  },
-  loafer: {
-    ...CLOSED,
-    outlines: SLIP_ON,
-    marks: [
-      shade(bands(APRON, 0.5), 0.3),
-      gleam(bands(APRON, 0.16), 0.2),
-      shade(bands(path('M-0.4 9.8 C1 7.6 3.6 6.8 5.8 7.4'), 1.3), 0.28),
-      inked(strokes(path('M1.6 8 Q2.8 7.3 4.2 7.3'), 0.5), 'trim'),
-    ],
   },
   flat: {
     shows: 'lining',
+    solid: 0.14,
     ...CLOSED,
     outlines: path(
-      `M-3.5 4.6 ${ROUND_TOE} C6.6 10 5.8 11.2 4 11.2 C1.6 11.2 -1.4 8.4 -3.5 4.6`,
+      `M-3.5 4.6 ${ROUND_TOE} C6 9.4 5 10.4 3.4 10.4 C1.2 10.4 -1.4 8.2 -3.5 4.6`,
     ),
   },
   mule: {
-    shows: 'lining',
     ...CLOSED,
     outlines: path(
       `M-1.6 10.6 C-0.4 13 3 14.9 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6
@@ -109,14 +86,6 @@ export const SHOE_UPPERS = {
   boot: {
     ...CLOSED,
     outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
-    marks: [
-      TOE_SEAM,
-      shade(
-        strokes(path('M-1 3.6 Q1.4 4.4 3.6 3 M0.2 6 Q2.4 6.2 4.4 5'), 0.4),
-        0.25,
-        0.5,
-      ),
-    ],
   },
   straps: {
     ...OPEN,
@@ -125,25 +94,37 @@ export const SHOE_UPPERS = {
        M-2.4 10 C-1.6 6.6 1.4 4.6 4 4.8 L4.9 6.6 C2.4 6.4 0 8.2 -1.1 11.2
        M-3.2 0.4 Q0 2 3.1 0.8 L3.3 2.3 Q0.4 3.4 -1.6 2.6 L-2.3 9.6 L-3.6 8.8 L-3.2 0.4`,
     ),
-    marks: [inked([oval([1.9, 1.9], 0.5)], 'trim')],
+  },
+  cage: {
+    ...OPEN,
+    outlines: path(
+      `M-0.6 12 C0.4 9.6 3.4 7.8 5.8 8.2 L7.9 11.2 C5.6 10.6 3 12 1.9 14.1
+       M-2.7 9.8 C-2 6.4 1.2 4.2 3.8 4.4 L5.1 6.9 C2.6 6.6 0 8.4 -1.2 11.1
+       M-3.3 1 Q0 2 3.1 1.2 L3.5 3.2 Q0.4 4.2 -1.8 3.6 L-2.6 9.6 L-3.7 8.8 L-3.3 1
+       M0.4 2.4 L1.9 2.2 C2.6 5.4 3.8 7.6 5 9.4 L3.4 10.2 C2 8 1 5.4 0.4 2.4`,
+    ),
   },
   band: {
     ...OPEN,
+    shows: 'heel-bed',
+    solid: 1,
     outlines: path(
       'M-1.4 11 C-0.6 7.8 2.4 5.8 4.8 6.2 L7.5 10.4 C5 9.6 2.2 11 1 13.6',
     ),
   },
   thong: {
     ...OPEN,
+    shows: 'heel-bed',
     outlines: bands(
       path(
-        'M-1.6 10.4 C-1 7.4 1.8 8.2 3.1 11.8 M5.6 8.4 C4 6.4 2.8 8.6 3.1 11.8',
+        'M-2 9.8 C-0.8 7.6 1.8 8.6 3.2 11.8 M5 7.4 C3.8 7.6 3.2 9.4 3.2 11.8',
       ),
-      0.95,
+      1.2,
     ),
   },
   pump: {
     shows: 'lining',
+    solid: 0.14,
     ...HEELED,
     outlines: path(
       `M-3.2 0.6 ${POINTED_TOE} C5.6 10.4 5.2 11.6 3.8 11.6 C1.2 11.4 -0.2 5.6 -3.2 0.6`,
@@ -151,15 +132,21 @@ export const SHOE_UPPERS = {
   },
   'heeled-boot': {
     ...HEELED,
+    heel: {
+      of: 'upper',
+      outlines: path('M-3.9 3.4 L-3.7 11.6 Q-2.6 12.4 -1.5 12 L-0.6 7'),
+    },
     outlines: path(`M-3 -2 L-3.4 0.6 ${POINTED_TOE} C4 5.4 3.1 2 3 -2`),
   },
   'heeled-straps': {
     ...HEELED,
+    shows: 'heel-bed',
     tread: OPEN_RAISED_TREAD,
     outlines: HEELED_STRAPS,
   },
   wedge: {
     ...HEELED,
+    shows: 'heel-bed',
     tread: OPEN_RAISED_TREAD,
     heel: {
       of: 'sole',
@@ -176,11 +163,11 @@ export function upperOf(name: ShoeUpper): Upper {
 
 /** Where the lamp catches the toe. */
 export const TOE_SHINE = strokes(path('M1.4 9 C2.4 11.6 4 13 6 13.2'), 1.1);
-/** The line that laces cross, from the toe up to the ankle. */
-export const LACING = path('M4.4 9.4 C3 7.2 1.8 4.8 1.2 2.4')[0]!;
-export const TOE_CAP = path('M2.2 15 C2.6 11.6 5.4 10 8 10.6 L10 15');
-export const FLASH = strokes(
-  path('M-3.8 4.6 C-2.4 8 -0.4 9.6 2.2 11.8 M-3.8 6.8 Q-2 9.4 0.6 11.8'),
-  0.7,
+/** For a shoe with no photo to show its own. */
+export const LACES = bands(
+  path(
+    `M3 9.8 L4.4 9 L5.7 9 M2 8.1 L3.3 7.3 L4.6 7.2 M1.1 6.4 L2.4 5.6 L3.8 5.5
+     M0.4 4.6 L1.7 3.8 L3.1 3.7`,
+  ),
+  0.42,
 );
-export const GUSSET = path('M-2.8 -12 L-2.6 1 Q-1.6 2.8 -0.8 1 L-0.6 -12');

@@ -14,6 +14,8 @@ export interface Part<Name extends string> extends Partial<
   outlines: readonly Outline[];
   of: Name;
   marks?: readonly Mark<Name>[];
+  /** Pixels that are stretched over it in place of its material. */
+  photo?: Required<Pick<Panel, 'texture' | 'pins'>>;
 }
 
 const FINISH = { roundness: 0.5, shadow: 0.3 };
@@ -45,18 +47,29 @@ export function sketch<Name extends string>(
     const material: Material = materials[ink];
     return typeof material === 'number' ? material : material.colour;
   };
-  return parts.map(({ of, outlines, holes, form, marks = [], ...finish }) => [
-    {
-      ...FINISH,
-      ...finish,
-      ...madeOf(materials[of], placed(outlines)),
-      holes: placed(holes),
-      form: placed(form),
-      marks: marks.map(mark => ({
-        ...mark,
-        outlines: placed(mark.outlines),
-        ink: inkOf(mark.ink),
-      })),
-    },
-  ]);
+  return parts.map(
+    ({ of, outlines, holes, form, marks = [], photo, ...finish }) => [
+      {
+        ...FINISH,
+        ...finish,
+        ...(photo
+          ? {
+              outlines: placed(outlines),
+              texture: photo.texture,
+              pins: photo.pins.map(pin => ({
+                ...pin,
+                place: place(pin.place),
+              })),
+            }
+          : madeOf(materials[of], placed(outlines))),
+        holes: placed(holes),
+        form: placed(form),
+        marks: marks.map(mark => ({
+          ...mark,
+          outlines: placed(mark.outlines),
+          ink: inkOf(mark.ink),
+        })),
+      },
+    ],
+  );
 }

@@ -14,6 +14,8 @@ export interface Piece extends Pick<
 > {
   kind: Kind;
   cloth: Cloth;
+  /** Whether that is the drawing of its kind, for want of a photo. */
+  isDrawn: boolean;
   /** Null leaves each to the outline. */
   sleeves: Sleeves | null;
   length: Length | null;

@@ -1,142 +1,92 @@
-import { memoize } from 'es-toolkit/function';
+import { zip } from 'es-toolkit/array';
 
-import { lerp, spaced } from '../../maths/numbers';
-import { type Point, within } from '../../maths/points';
+import type { Colour } from '@almirah/core/schemas';
+
+import { ramp, spaced } from '../../maths/numbers';
+import { between } from '../../maths/points';
+import { polyline } from '../../maths/profile';
+import { type Bitmap, createBitmap, packed } from '../../raster/bitmap';
 import type { Cloth } from '../cloth/cloth';
-import { chromaOf, commonest, dabberOf, unlikeness } from '../cloth/colours';
+import { dabberOf, unlikeness } from '../cloth/colours';
 import { perCloth } from '../cloth/perCloth';
-import { type Swatch, swatchOf } from '../cloth/swatch';
-import type { ShoeCut } from '../kinds/shoes';
-import { type ShoeMaterial, upperOf } from '../kinds/shoeUppers';
+import { type Last, LASTS } from '../kinds/lasts';
 import {
-  brightnessOf,
-  mixed,
-  type Packed,
-  plain,
-  shaded,
-  WHITE,
-} from '../paint/colour';
-import type { Material } from '../sketch/sketch';
+  type ShoeMaterial,
+  type ShoeUpper,
+  upperOf,
+} from '../kinds/shoeUppers';
+import { findShoe, findThroat } from '../landmarks/shoe';
+import { findBand, findColours, findStraps } from '../landmarks/shoeColours';
+import { mixed, type Packed } from '../paint/colour';
 
-import type { Piece } from './fitting';
-
-/** Centimetres across a photo of a pair. */
-const PAIR = 30;
-/** How unlike the upper another material's colour is, at least. */
-const DISTINCT = 1.5;
-/** The least share of the photo that is trim or pale laces, of its lower edge that is sole, and of its top that is cuff. */
-const LEAST_SHARE = { trim: 0.03, laces: 0.07, sole: 0.16, cuff: 0.22 };
-/** A second dye has this much more chroma than the upper. A tan lining has not. */
-const VIVID = 0.21;
-/** The share of a photo's height that counts as its top, or as its near side. */
-const NEAR_SIDE = 0.33;
-/** A dimmer patch at the top of a boot is the shine of its leather. */
-const GLARE = 360;
-/** Straps of their own colour are this unlike the footbed, and more than this share of the photo. */
-const STRAPS = { unlikeness: 2, share: 0.2 };
-/** Cells above the outline's lower edge where the sole is looked for. */
-const SOLE_HEIGHTS = [2, 4, 6];
-/** In 256ths: a leather sole's shade, and the white in laces and in a pale sole, which lay in shadow. */
-const TINTS = { leather: 110, laces: 26, paleSole: 90 };
-/** The brightness of a white upper in daylight. A dimmer or more vivid one than these is another dye. */
-const WHITE_UPPER = { lit: 705, dimmest: 270, chroma: 0.12 };
-
-/** Much of a shoe lies in its own shade, so a white one's typical colour is grey. */
-function inDaylight(swatch: Swatch): Swatch {
-  const { lit, dimmest, chroma } = WHITE_UPPER;
-  const seen = brightnessOf(swatch.colour);
-  if (seen < dimmest || seen > lit || chromaOf(swatch.colour) > chroma)
-    return swatch;
-  const share = (lit - seen) / (brightnessOf(WHITE) - seen);
-  const colour = mixed(swatch.colour, WHITE, Math.round(256 * share));
-  const [from, to] = [plain(swatch.colour).data, plain(colour).data];
-  const data = swatch.square.data.map(
-    (level, at) => (level * to[at % 4]!) / from[at % 4]!,
-  );
-  return { ...swatch, colour, square: { ...swatch.square, data } };
+interface ShoeMaterials {
+  /** One shoe of the photo, squared up: across from its sole, and down from its toe. */
+  hide: Bitmap;
+  sideOn: number;
+  colours: Record<ShoeMaterial, Packed>;
+  /** The kind's own, unless the photo shows other straps. */
+  shape: ShoeUpper;
 }
 
-/** The commonest of the colours that are unlike the upper's, if there is enough of it. */
-function contrast(
-  colours: Packed[],
-  upper: Packed,
-  leastShare: number,
-): Packed | null {
-  // What is darker may only be the shadow under or inside the shoe.
-  const others = colours.filter(
-    colour =>
-      unlikeness(colour, upper) > DISTINCT &&
-      brightnessOf(colour) > brightnessOf(upper),
-  );
-  const { colour, share } = commonest(others);
-  return share * others.length > leastShare * colours.length ? colour : null;
+/** In pixels: about what a worn shoe covers. */
+const HIDE = { width: 44, height: 110 };
+/** A pixel is taken for the inside between these unlikenesses to it, and these ratios of that to its unlikeness to the upper. */
+const LIKE_INSIDE = { within: [2.6, 1.6], ratio: [1.6, 0.8] } as const;
+/** An open shoe has no throat to find, and this share of its length is used. */
+const OPEN_LENGTH = 0.88;
+/** The shares of the way back between which a slide's band is drawn. */
+const DRAWN_BAND = [0.19, 0.5];
+
+function withoutInside(colour: Packed, inside: Packed, upper: Packed): Packed {
+  const apart = unlikeness(colour, inside);
+  const hidden =
+    ramp(apart, ...LIKE_INSIDE.within) *
+    ramp(apart / (unlikeness(colour, upper) || 1), ...LIKE_INSIDE.ratio);
+  return mixed(colour, upper, Math.round(256 * hidden));
 }
 
-/** The lowest part of each column. From above that is the toes, and from the side the shoe's flank. */
-const nearSide = perCloth((cloth: Cloth): Cloth => {
-  const { mask } = cloth;
-  const highest = memoize((x: number) =>
-    lerp(mask.bottomAt(x), mask.topAt(x), NEAR_SIDE),
+function cutOut(
+  cloth: Cloth,
+  last: Last,
+  usual: ShoeUpper,
+  named: Colour | null | undefined,
+): ShoeMaterials {
+  const shoe = findShoe(cloth, last);
+  const { shows } = upperOf(usual);
+  const { upper, sole, inside } = findColours(shoe, shows, named);
+  const shape = usual === 'straps' ? findStraps(shoe, inside) : usual;
+  const { throat } = LASTS[last];
+  const used = shows ? OPEN_LENGTH : findThroat(shoe, throat) / throat[1];
+  const band = shape === 'band' && inside !== null && findBand(shoe, inside);
+  const backAt = polyline(
+    band
+      ? zip(DRAWN_BAND, band)
+      : [
+          [0, 0],
+          [1, used],
+        ],
   );
-  return { ...cloth, mask: mask.where((x, y) => y >= highest(x)) };
-});
+  const { solid = 0 } = upperOf(shape);
 
-/** In a sandal of two colours, the commoner is the footbed. */
-function strapsOnFootbed(
-  colours: Packed[],
-): Record<'upper' | 'sole', Packed> | null {
-  const sole = commonest(colours).colour;
-  const others = colours.filter(
-    colour => unlikeness(colour, sole) > STRAPS.unlikeness,
-  );
-  return others.length > STRAPS.share * colours.length
-    ? { sole, upper: commonest(others).colour }
-    : null;
+  const dab = dabberOf(cloth, 1 / 3);
+  const columns = spaced(0, 1, HIDE.width);
+  const hide = createBitmap(HIDE);
+  spaced(0, 1, HIDE.height)
+    .map(backAt)
+    .forEach((back, row) => {
+      const [near, far] = [shoe.flat(0, back), shoe.flat(1, back)];
+      const colours = columns.map(across => {
+        const point = between(near, far, across);
+        if (!cloth.mask.has(point[0], point[1])) return upper;
+        return inside === null || back < solid
+          ? dab(point)
+          : withoutInside(dab(point), inside, upper);
+      });
+      packed(hide).set(colours, row * HIDE.width);
+    });
+  const colours = { upper, sole, footbed: inside ?? upper };
+  return { hide, sideOn: shoe.sideOn, colours, shape };
 }
 
-export function materialsOf(
-  piece: Piece,
-  cut: ShoeCut,
-): Record<ShoeMaterial, Material> & { isTwoTone: boolean } {
-  const { mask } = piece.cloth;
-  const { shows } = upperOf(cut.upper);
-  const outside = shows === 'lining' ? nearSide(piece.cloth) : piece.cloth;
-  const seen = swatchOf({ ...piece, cloth: outside }, PAIR);
-  const upper = piece.colour === 'white' ? inDaylight(seen) : seen;
-  const dab = dabberOf(piece.cloth, 1 / 2);
-  const columns = spaced(0, 1, 40).map(
-    across => within(mask.box, [across, 0])[0],
-  );
-  const top = mask.pointsWhere((_, y) => y < mask.level(NEAR_SIDE), 4).map(dab);
-  const lowerEdge = columns
-    .flatMap(x => SOLE_HEIGHTS.map((up): Point => [x, mask.bottomAt(x) - up]))
-    .filter(point => mask.has(...point));
-  const edge = cut.rubber
-    ? contrast(lowerEdge.map(dab), upper.colour, LEAST_SHARE.sole)
-    : null;
-  const sole = edge && mixed(edge, WHITE, TINTS.paleSole);
-  const all = mask.pointsWhere(() => true, 4).map(dab);
-  const tonal = mixed(upper.colour, WHITE, TINTS.laces);
-  const vivid = all.filter(
-    colour => chromaOf(colour) > VIVID + chromaOf(seen.colour),
-  );
-  const accent =
-    vivid.length > LEAST_SHARE.trim * all.length
-      ? commonest(vivid).colour
-      : null;
-  const fleece = contrast(top, upper.colour, LEAST_SHARE.cuff);
-  const second = contrast(all, upper.colour, LEAST_SHARE.laces);
-  return {
-    isTwoTone: accent !== null,
-    upper,
-    sole:
-      sole ?? (cut.rubber ? upper.colour : shaded(upper.colour, TINTS.leather)),
-    trim: accent ?? contrast(all, upper.colour, LEAST_SHARE.trim) ?? tonal,
-    cuff:
-      fleece && brightnessOf(fleece) > GLARE
-        ? fleece
-        : (accent ?? upper.colour),
-    laces: (second && sole) ?? tonal,
-    ...(shows === 'footbed' && strapsOnFootbed(all)),
-  };
-}
+/** The foot hides a lining or a footbed, so the upper's colour takes their place. */
+export const materialsOf = perCloth(cutOut);

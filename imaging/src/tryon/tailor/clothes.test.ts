@@ -1,0 +1,205 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+
+import { figureOf } from '@almirah/core/wardrobe/fitting';
+
+import { cutout, tryOn, worn } from '../../../test/tryOn';
+import { CLEAR } from '../../raster/bitmap';
+import { buildOf } from '../figure/builds';
+import { LEVEL } from '../figure/measurements';
+
+describe('clothes', { timeout: 60_000 }, () => {
+  test('a crooked top is straightened, with its sleeves down and the neck in front', async () => {
+    const look = await tryOn([
+      cutout('t-shirt', 'red', 14),
+      cutout('shorts', 'blue', -9),
+    ]);
+    for (const side of [-1, 1]) {
+      expect(look.at(side * 12, 33)).toBe('red');
+      expect(look.at(side * 18, 44)).toBe('red');
+      expect(look.at(side * 27, 44)).toBe('pale');
+      expect(look.at(side * 22, 76)).toBe('skin');
+      expect(look.at(side * 9, 98)).toBe('blue');
+      expect(look.at(side * 8, 140)).toBe('skin');
+    }
+    expect(look.at(0, LEVEL.neck + 2)).toBe('skin');
+  });
+
+  test.each([true, false])(
+    'no midriff shows above a low waistband (tucked: %s)',
+    async tuck => {
+      const look = await tryOn(
+        [
+          cutout('tank', 'red'),
+          { ...(await cutout('skirt', 'blue')), lift: -0.15 },
+        ],
+        { tuck },
+      );
+      for (let y = LEVEL.armpit; y < 100; y++)
+        expect(look.at(4, y)).not.toBe('skin');
+      expect(look.at(4, LEVEL.hip)).toBe(tuck ? 'blue' : 'red');
+    },
+  );
+
+  test('a layer is worn open over the top, in whatever order they are sent', async () => {
+    const look = await tryOn(
+      [
+        cutout('coat', 'green'),
+        cutout('jeans', 'blue'),
+        cutout('shirt', 'red'),
+      ],
+      { build: 'masculine' },
+    );
+    expect([-22, -11, 0, 11, 22].map(x => look.at(x, 58))).toEqual([
+      'green',
+      'green',
+      'red',
+      'green',
+      'green',
+    ]);
+    expect(look.at(9, 155)).toBe('blue');
+  });
+
+  test("the garment's own print is kept, the right way round, and a hole is mended", async () => {
+    const { picture } = await cutout('t-shirt', 'red');
+    const marks = (shapes: string) =>
+      Buffer.from(
+        `<svg xmlns="http://www.w3.org/2000/svg" width="300" height="250">${shapes}</svg>`,
+      );
+    const printed = await sharp(picture!)
+      .composite([
+        {
+          input: marks(
+            '<path d="M110 110h40v50h-40Z" fill="#0c0"/><path d="M150 110h40v50h-40Z" fill="#00d"/>',
+          ),
+          left: 0,
+          top: 0,
+        },
+        {
+          input: marks('<circle cx="150" cy="225" r="20"/>'),
+          left: 0,
+          top: 0,
+          blend: 'dest-out',
+        },
+      ])
+      .toBuffer();
+    const look = await tryOn([
+      { type: 't-shirt', picture: printed },
+      { type: 'hat', picture: null },
+    ]);
+    expect([look.at(-4, 52), look.at(4, 52), look.at(0, 70)]).toEqual([
+      'green',
+      'blue',
+      'red',
+    ]);
+  });
+
+  test('a piece with no picture, or an empty one, is drawn in its colour', async () => {
+    const empty = await sharp({
+      create: { width: 40, height: 40, channels: 4, background: CLEAR },
+    })
+      .png()
+      .toBuffer();
+    const look = await tryOn([
+      { type: 'sweater', colour: 'green', picture: empty },
+      { type: 'skirt', colour: 'red', picture: null },
+    ]);
+    expect([look.at(4, 55), look.at(4, 105)]).toEqual(['green', 'red']);
+  });
+});
+
+describe(
+  'labels are obeyed, whatever the outline shows',
+  { timeout: 60_000 },
+  () => {
+    const { arm } = buildOf(figureOf({}));
+    test.each([
+      ['strapless', 0],
+      ['sleeveless', 1],
+      ['short', 2],
+      ['three-quarter', 3],
+      ['long', 4],
+    ] as const)('%s', async (sleeves, covered) => {
+      const look = await tryOn([worn('t-shirt', 'red', { sleeves })]);
+      const down = [
+        look.at(10, 31.5),
+        ...[42, 64, 83].map(y => look.at(arm.centre(y) + 1, y)),
+      ];
+      expect(down).toEqual(
+        down.map((_, at) => (at < covered ? 'red' : 'skin')),
+      );
+      expect(look.at(4, 52)).toBe('red');
+    });
+
+    test.each([
+      ['thigh', 98, 116],
+      ['knee', 116, 136],
+      ['calf', 136, 157],
+      ['ankle', 158, 174],
+    ] as const)('a dress to the %s', async (length, above, below) => {
+      const look = await tryOn([worn('dress', 'red', { length })]);
+      expect([look.at(6, above), look.at(6, below + 2)]).toEqual([
+        'red',
+        'skin',
+      ]);
+    });
+  },
+);
+
+describe('layers', { timeout: 60_000 }, () => {
+  test("a shirt's collar and cuffs show under a jumper and a coat", async () => {
+    const look = await tryOn([
+      cutout('coat', 'green'),
+      cutout('sweater', 'blue'),
+      cutout('shirt', 'red'),
+    ]);
+    const wrist = Array.from({ length: 8 }, (_, x) => look.at(22 + x, 87));
+    expect([look.at(3, 30.6), look.at(0, 55), look.at(12, 55)]).toEqual([
+      'red',
+      'blue',
+      'green',
+    ]);
+    expect(wrist).toContain('red');
+  });
+
+  test('an open coat shows the blazer under it, and a closed one hides it', async () => {
+    const across = async (open: boolean) => {
+      const look = await tryOn([
+        cutout('t-shirt', 'red'),
+        cutout('blazer', 'blue'),
+        worn('coat', 'green', { open }),
+      ]);
+      return [0, 7, 12].map(x => look.at(x, 64));
+    };
+    expect(await across(true)).toEqual(['red', 'blue', 'green']);
+    expect(await across(false)).toEqual(['green', 'green', 'green']);
+  });
+
+  test('a suit brings its trousers, and shows a tie on the shirt', async () => {
+    const look = await tryOn(
+      [cutout('suit', 'blue'), cutout('shirt', 'green'), cutout('tie', 'red')],
+      { build: 'masculine' },
+    );
+    expect([
+      look.at(0, 42),
+      look.at(3.2, 36),
+      look.at(12, 70),
+      look.at(9, 140),
+    ]).toEqual(['red', 'green', 'blue', 'blue']);
+  });
+
+  test.each([
+    [undefined, 'green'],
+    [false, 'red'],
+  ])('a belt never lies over a shirt (tuck: %s)', async (tuck, shown) => {
+    const look = await tryOn(
+      [
+        cutout('shirt', 'red'),
+        cutout('jeans', 'blue'),
+        cutout('belt', 'green'),
+      ],
+      { tuck },
+    );
+    expect(look.at(6, 68.6)).toBe(shown);
+  });
+});

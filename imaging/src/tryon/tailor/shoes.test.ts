@@ -1,0 +1,127 @@
+import { describe, expect, test } from 'vitest';
+
+import { type Colour, type Fit, TYPES_BY_SLOT } from '@almirah/core/schemas';
+import { figureOf } from '@almirah/core/wardrobe/fitting';
+
+import { cutout, shapes, tryOn, worn } from '../../../test/tryOn';
+import { type Point, SIDES } from '../../maths/points';
+import type { PieceToDress } from '../../types';
+import { readCloth } from '../cloth/cloth';
+import { buildOf } from '../figure/builds';
+import { onAnkle } from '../figure/extremities';
+import { brightnessOf } from '../paint/colour';
+
+import { materialsOf } from './shoeMaterials';
+
+/** Two shoes from above, toes down unless they are turned. */
+function pair(fill: string, more = '', turn = 0) {
+  const shoe = `<path d="M0 8Q11 8 11 24L14 66Q14 92 0 92Q-14 92 -14 66L-11 24Q-11 8 0 8Z" fill="${fill}"/>${more}`;
+  return shapes(
+    `<g transform="rotate(${turn} 0 50)"><g transform="translate(-14)">${shoe}</g><g transform="translate(14)">${shoe}</g></g>`,
+  );
+}
+
+async function onFoot(piece: PieceToDress, ...places: Point[]) {
+  const look = await tryOn([piece]);
+  return places
+    .map(onAnkle(buildOf(figureOf({})), 1))
+    .map(at => look.at(...at));
+}
+
+describe('shoes', { timeout: 60_000 }, () => {
+  test.each(TYPES_BY_SLOT.shoes)(
+    '%s photographed in a heap are on both feet',
+    async type => {
+      const heap = { ...(await cutout('bag', 'green')), type };
+      const look = await tryOn([heap], { size: 'xxl' });
+      const build = buildOf(figureOf({ size: 'xxl' }));
+      const toes: Point = type === 'heels' ? [4, 13.5] : [3.5, 9.6];
+      expect(SIDES.map(side => look.at(...onAnkle(build, side)(toes)))).toEqual(
+        ['green', 'green'],
+      );
+    },
+  );
+
+  test('narrow trousers go inside tall boots, and wide ones over them', async () => {
+    const shin = async (fit: Fit) => {
+      const look = await tryOn([
+        worn('jeans', 'blue', { fit }),
+        worn('boots', 'red', { kindId: 'knee-high-boots' }),
+      ]);
+      return look.at(6, 150);
+    };
+    expect([await shin('close'), await shin('wide')]).toEqual(['red', 'blue']);
+  });
+
+  test.each([0, 40, -90, 180])(
+    'a toe cap stays on the toe of a pair turned by %i°',
+    async turn => {
+      const picture = pair(
+        '#11d',
+        '<path d="M13 74Q11 92 0 92Q-11 92 -13 74Z" fill="#1c1"/><ellipse cy="24" rx="8" ry="13" fill="#300"/>',
+        turn,
+      );
+      expect(
+        await onFoot(
+          { type: 'sneakers', picture },
+          [6, 12.6],
+          [2, 6],
+          [1.4, 3],
+        ),
+      ).toEqual(['green', 'blue', 'blue']);
+    },
+  );
+
+  test.each([
+    ['heels', 'heels', [4, 14], [-2, 5]],
+    ['shoes', 'ballet-flats', [5, 13], [-1, 10]],
+  ] as const)(
+    '%s do not take the colour of their linings',
+    async (type, kindId, toe, side) => {
+      const picture = pair(
+        '#1c1',
+        '<rect x="-10.5" y="12" width="21" height="60" rx="9" fill="#d11"/>',
+      );
+      expect(await onFoot({ type, kindId, picture }, toe, side)).toEqual([
+        'green',
+        'green',
+      ]);
+    },
+  );
+
+  test.each([
+    ['thong', 'M-12 50L0 72L12 50'],
+    ['band', 'M-12 52H12M-13 57H13M-13 62H13M-13 67H13'],
+    ['straps', 'M-11 28H11M-12 52H12M-13 64H13M-13 68H13'],
+  ])(
+    'plain sandals are drawn with the %s of their photo',
+    async (shape, straps) => {
+      const picture = pair(
+        '#d11',
+        `<path d="${straps}" fill="none" stroke="#1c1" stroke-width="5"/>`,
+      );
+      const cloth = await readCloth({ type: 'sandals', picture });
+      expect(materialsOf(cloth, 'low', 'straps', null).shape).toBe(shape);
+      expect(await onFoot({ type: 'sandals', picture }, [2.7, 10.2])).toEqual([
+        'green',
+      ]);
+    },
+  );
+
+  test.each<[Colour, string, number]>([
+    ['white', '#888888', 231],
+    ['grey', '#888888', 156],
+    ['white', '#202020', 54],
+  ])(
+    'sneakers named %s and photographed as %s are drawn at level %i',
+    async (colour, fill, level) => {
+      const cloth = await readCloth({
+        type: 'sneakers',
+        colour,
+        picture: pair(fill),
+      });
+      const { upper } = materialsOf(cloth, 'low', 'lace-up', colour).colours;
+      expect(brightnessOf(upper) / 3).toBeCloseTo(level, -1);
+    },
+  );
+});
