@@ -2,6 +2,7 @@ type Code =
   | 'unsupported_picture'
   | 'broken_picture'
   | 'too_large'
+  | 'not_found'
   | 'nothing_to_cut_out'
   | 'model_pending'
   | 'busy';

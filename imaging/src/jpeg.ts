@@ -3,15 +3,17 @@
 import sharp from 'sharp';
 
 import { padded, shrunk } from './raster/bitmap';
+import { bytesOf } from './source';
 import type { JpegWanted } from './types';
 
 /** A model that redraws a picture would copy its artefacts. */
 const FINE = { quality: 90 };
 
 /** As it is, or scaled down to a side for a model that only looks at it. */
-export function toJpeg(input: JpegWanted): Promise<Buffer> {
-  if ('margin' in input) return centred(input.picture, input);
-  const { picture, side } = input;
+export async function toJpeg(input: JpegWanted): Promise<Buffer> {
+  const picture = await bytesOf(input.picture);
+  if ('margin' in input) return centred(picture, input);
+  const { side } = input;
   const opaque = sharp(picture).flatten({ background: 'white' });
   return side
     ? shrunk(opaque, side).jpeg().toBuffer()

@@ -2,30 +2,39 @@ import { Turns } from '@almirah/core/basics/turns';
 import type { CutoutBox } from '@almirah/core/schemas';
 
 import { ImagingError } from './error';
+import { MemoryBudget } from './processes/memoryBudget';
+import { createWorker } from './processes/worker';
 import { keepingRecent } from './recent';
 import { recognise } from './recognition/recognise';
 import type { Sighting } from './recognition/sighting';
 import type { Weights } from './recognition/weights';
-import type { Caller, Imaging, TouchUps } from './types';
-import type { ToCut } from './worker';
-import { createWorker } from './workerProcess';
+import type { Caller, Imaging, Renditions, Source, TouchUps } from './types';
+import type { ToCut } from './workers/painter';
 
 /** Of one owner's. Keeps the workers fed, though two jobs often wait for one reading. */
 const MOST_RUNNING = 4;
 /** The last in the queue still gets its answer within the phone's timeout. */
 const MOST_WAITING = 64;
-/** A whole pile of photos, at 0.6 MB each. */
-const READINGS_KEPT = 64;
-/** Twelve megapixels. More can take seconds, and hundreds of megabytes. */
-const USUAL_DECODED_BYTES = 50e6;
-const LARGE_IDLE_MS = 5000;
+/** A pile of photos, at 0.6 MB each. */
+const READINGS_KEPT = 32;
+/** Whatever phones send, and a camera's own JPEGs. More can take seconds. */
+const USUAL_DECODING_MEGABYTES = 25;
+const FRESH_DECODER_MEGABYTES = 45;
 const JPEG_FIRST_BYTE = 0xff;
 
 export interface ImagingOptions {
-  /** Where `worker.ts` was built to. */
+  /** Where `workers/main.ts` was built to. */
   workerFile: URL;
   weights: Weights;
+  /** Left out, the workers take what memory they need. */
+  budget?: MemoryBudget;
   mostWaiting?: number;
+}
+
+function isOpaque(picture: Source): boolean | undefined {
+  return picture instanceof Uint8Array
+    ? picture[0] === JPEG_FIRST_BYTE
+    : picture.isOpaque;
 }
 
 function orRefuse<Result>(result: Result | null): Result {
@@ -39,15 +48,16 @@ function orRefuse<Result>(result: Result | null): Result {
 export function createImaging({
   workerFile,
   weights,
+  budget = new MemoryBudget(),
   mostWaiting = MOST_WAITING,
 }: ImagingOptions): Imaging {
   // A network takes memory in each worker that runs it, so only one does. It
   // reads the next photo while the other worker cuts out the last.
-  const reader = createWorker(workerFile);
-  const painter = createWorker(workerFile);
-  const recogniser = createWorker(workerFile);
-  const decoder = createWorker(workerFile, 'decoder');
-  const largeDecoder = createWorker(workerFile, 'decoder', LARGE_IDLE_MS);
+  const reader = createWorker(workerFile, 'reader', budget);
+  const painter = createWorker(workerFile, 'painter', budget);
+  const recogniser = createWorker(workerFile, 'recogniser', budget);
+  const decoder = createWorker(workerFile, 'decoder', budget);
+  const largeDecoder = createWorker(workerFile, 'decoder', budget);
   const workers = [reader, painter, recogniser, decoder, largeDecoder];
   const turns = new Turns(MOST_RUNNING);
   let jobs = 0;
@@ -72,17 +82,22 @@ export function createImaging({
   // Naming a photo, cutting it out and touching it up run the network once.
   const read = keepingRecent(
     READINGS_KEPT,
-    (picture, { ownerId, box }: { ownerId: string; box?: CutoutBox }) =>
+    (picture: Source, { ownerId, box }: { ownerId: string; box?: CutoutBox }) =>
       reader.run(ownerId, 'read', { picture, box }),
   );
 
-  const look = keepingRecent(READINGS_KEPT, (picture, ownerId: string) =>
-    recogniser.run(ownerId, 'look', { picture, weightsFolder: weights.folder }),
+  const look = keepingRecent(
+    READINGS_KEPT,
+    (picture: Source, ownerId: string) =>
+      recogniser.run(ownerId, 'look', {
+        picture,
+        weightsFolder: weights.folder,
+      }),
   );
 
   async function sight(
     ownerId: string,
-    photo: Uint8Array,
+    photo: Source,
   ): Promise<Sighting | null> {
     const state = weights.state();
     if (state.is !== 'fetching')
@@ -95,13 +110,12 @@ export function createImaging({
 
   async function toCut(
     ownerId: string,
-    picture: Uint8Array,
+    picture: Source,
     options: TouchUps,
   ): Promise<ToCut> {
     painter.wake();
     const done =
-      picture[0] !== JPEG_FIRST_BYTE &&
-      (await painter.run(ownerId, 'isCutOut', picture));
+      !isOpaque(picture) && (await painter.run(ownerId, 'isCut', picture));
     const reading = done
       ? null
       : await read(picture, { ownerId, box: options.box });
@@ -111,8 +125,8 @@ export function createImaging({
   /** A photo in which nothing is found is left to the drawing of its type. */
   async function toWear(
     ownerId: string,
-    picture: Uint8Array,
-  ): Promise<Uint8Array | null> {
+    picture: Source,
+  ): Promise<Source | null> {
     const input = await toCut(ownerId, picture, {});
     if (!input.reading) return picture;
     const cutout = await painter.run(ownerId, 'cut', input);
@@ -120,13 +134,14 @@ export function createImaging({
   }
 
   return {
-    render: (bytes, caller) =>
+    render: (picture, caller) =>
       enqueue(caller, async ownerId => {
-        const usual = { bytes, mostBytes: USUAL_DECODED_BYTES };
-        return (
-          (await decoder.run(ownerId, 'render', usual)) ??
-          (await largeDecoder.run(ownerId, 'render', { bytes }))!
-        );
+        const usual = { picture, mostMegabytes: USUAL_DECODING_MEGABYTES };
+        const outcome = await decoder.run(ownerId, 'render', usual);
+        if (typeof outcome !== 'number') return outcome;
+        const needed = FRESH_DECODER_MEGABYTES + outcome;
+        const large = largeDecoder.run(ownerId, 'render', { picture }, needed);
+        return large as Promise<Renditions>;
       }),
 
     toJpeg: (wanted, caller) =>

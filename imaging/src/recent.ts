@@ -1,25 +1,37 @@
 import { createHash } from 'node:crypto';
 
-type Work<How extends unknown[], Result> = (
-  picture: Uint8Array,
+import type { Source } from './types';
+
+type Work<Given, How extends unknown[], Result> = (
+  picture: Given,
   ...how: How
 ) => Promise<Result>;
 
-/** Keeps the results of slow work on the pictures that were last asked for. */
-export function keepingRecent<How extends [unknown?], Result>(
-  most: number,
-  work: Work<How, Result>,
-): Work<How, Result> {
+const KEPT_MS = 3 * 60_000;
+
+/** Keeps, for a while, the results of slow work on the pictures that were last asked for. */
+export function keepingRecent<
+  Given extends Source,
+  How extends [unknown?],
+  Result,
+>(most: number, work: Work<Given, How, Result>): Work<Given, How, Result> {
   const kept = new Map<string, Promise<Result>>();
+  // Beside React Native's types, in dev/, a timer seems to be a number.
+  const timer: unknown = setTimeout(() => kept.clear(), KEPT_MS);
+  const forget = (timer as NodeJS.Timeout).unref();
   return (picture, ...how) => {
-    const hash = createHash('sha256').update(picture).digest('base64');
-    const key = JSON.stringify([hash, how[0]]);
+    const content =
+      picture instanceof Uint8Array
+        ? createHash('sha256').update(picture).digest('base64')
+        : picture;
+    const key = JSON.stringify([content, how[0]]);
     const result = kept.get(key) ?? work(picture, ...how);
     result.catch(() => kept.delete(key));
     // A map lists its keys oldest first.
     kept.delete(key);
     kept.set(key, result);
     if (kept.size > most) kept.delete(kept.keys().next().value!);
+    forget.refresh();
     return result;
   };
 }

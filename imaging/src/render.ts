@@ -1,58 +1,20 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { PICTURE_SIDES, type PictureSize } from '@almirah/core/schemas';
 
 import { ImagingError } from './error';
+import { megabytesToDecode } from './header';
 import { ALPHA, shrunk } from './raster/bitmap';
-import {
-  type Format,
-  formatOf,
-  PICTURE_SIZES,
-  type Renditions,
-} from './renditions';
+import { formatOf } from './renditions';
+import { bytesOf } from './source';
+import type { Renditions, Source } from './types';
 
-const MAX_MEGAPIXELS = 50;
-/** An interlaced PNG is held whole. This is the largest at 8 bits, with no alpha. */
-const MAX_INTERLACED_BYTES = MAX_MEGAPIXELS * 3e6;
-const QUALITY = 80;
-
-const FORMATS: string[] = ['jpeg', 'png', 'webp'] satisfies Format[];
-
-function unsupported(what: string): ImagingError {
-  const message = `${what}. Use a JPEG, PNG or WebP picture.`;
-  return new ImagingError('unsupported_picture', message);
-}
-
-/** The bytes of its pixels. Reads only the header, so that a refusal is quick. */
-async function decodedSize(bytes: Uint8Array): Promise<number> {
-  if (bytes.length === 0) throw unsupported('This file is empty');
-  const { format, width, height, channels, depth, isProgressive } = await sharp(
-    bytes,
-    {
-      limitInputPixels: false,
-    },
-  )
-    .metadata()
-    .catch(() => {
-      throw unsupported('This file is not a picture, or it is damaged');
-    });
-
-  if (!FORMATS.includes(format)) {
-    const name = format === 'heif' ? 'HEIC or AVIF' : format.toUpperCase();
-    throw unsupported(`This file is ${name}`);
-  }
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    const message = `This picture is larger than ${MAX_MEGAPIXELS} megapixels`;
-    throw new ImagingError('too_large', message);
-  }
-  const size = width * height * channels * (depth === 'uchar' ? 1 : 2);
-  if (format === 'png' && isProgressive && size > MAX_INTERLACED_BYTES) {
-    const message =
-      'This interlaced PNG is too large. Save it without interlacing, or as a JPEG.';
-    throw new ImagingError('too_large', message);
-  }
-  return size;
-}
+const ENCODINGS = {
+  jpeg: { quality: 80 },
+  // A third quicker than the usual effort, for a twentieth more bytes.
+  webp: { quality: 80, effort: 2 },
+  png: {},
+};
 
 function hasTransparency(pixels: Buffer): boolean {
   for (let alpha = ALPHA; alpha < pixels.length; alpha += 4) {
@@ -61,22 +23,9 @@ function hasTransparency(pixels: Buffer): boolean {
   return false;
 }
 
-/**
- * Every size of a picture, upright. They are encoded from its bare pixels, so
- * nothing else in the file, such as where it was taken, is kept. Null if those
- * pixels would take more than `mostBytes`.
- */
-export async function render({
-  bytes,
-  mostBytes = Infinity,
-}: {
-  bytes: Uint8Array;
-  mostBytes?: number;
-}): Promise<Renditions | null> {
-  if ((await decodedSize(bytes)) > mostBytes) return null;
-  // Some phones' JPEGs draw harmless warnings, which by default would fail.
-  const upright = sharp(bytes, { failOn: 'error', autoOrient: true });
-  const { data, info } = await shrunk(upright, PICTURE_SIDES.full)
+/** Every size that is stored. */
+export async function encodeSizes(image: Sharp): Promise<Renditions> {
+  const { data, info } = await shrunk(image, PICTURE_SIDES.full)
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
@@ -87,13 +36,35 @@ export async function render({
 
   const { width, height, channels } = info;
   const transparent = channels === 4 && hasTransparency(data);
-  const encode = async (size: PictureSize): Promise<[PictureSize, Buffer]> => {
+  function encode(size: PictureSize): Promise<Buffer> {
     const format = formatOf(transparent, size);
     const pixels = sharp(data, { raw: { width, height, channels } });
-    const options = format === 'png' ? {} : { quality: QUALITY };
     const sized = shrunk(pixels, PICTURE_SIDES[size]);
-    return [size, await sized.toFormat(format, options).toBuffer()];
-  };
-  const files = await Promise.all(PICTURE_SIZES.map(encode));
-  return { width, height, transparent, files };
+    return sized.toFormat(format, ENCODINGS[format]).toBuffer();
+  }
+  const [bytes, tile, thumb] = await Promise.all([
+    encode('full'),
+    encode('tile'),
+    encode('thumb'),
+  ]);
+  return { bytes, width, height, transparent, tile, thumb };
+}
+
+/**
+ * Every size of a picture, upright. They are encoded from its bare pixels, so
+ * nothing else in the file, such as where it was taken, is kept. If that would
+ * take more than `mostMegabytes`, it only says how many.
+ */
+export async function render({
+  picture,
+  mostMegabytes = Infinity,
+}: {
+  picture: Source;
+  mostMegabytes?: number;
+}): Promise<Renditions | number> {
+  const bytes = await bytesOf(picture);
+  const megabytes = await megabytesToDecode(bytes);
+  if (megabytes > mostMegabytes) return megabytes;
+  // Some phones' JPEGs draw harmless warnings, which by default would fail.
+  return encodeSizes(sharp(bytes, { failOn: 'error', autoOrient: true }));
 }

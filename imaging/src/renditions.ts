@@ -4,13 +4,6 @@ export const PICTURE_SIZES = Object.keys(PICTURE_SIDES) as PictureSize[];
 
 export type Format = 'jpeg' | 'png' | 'webp';
 
-export interface Renditions {
-  width: number;
-  height: number;
-  transparent: boolean;
-  files: [PictureSize, Buffer][];
-}
-
 /** A sticker is shared as PNG. Grids take the far smaller WebP. */
 export function formatOf(transparent: boolean, size: PictureSize): Format {
   if (!transparent) return 'jpeg';

@@ -11,8 +11,13 @@ export type Network = (
   others?: Record<string, Float32Array>,
 ) => Promise<(name: string) => Float32Array>;
 
-/** The other cores are for the painting worker and for requests. */
-const ONE_CORE = { intraOpNumThreads: 1 };
+const OPTIONS = {
+  // The other cores are for the other workers and for requests.
+  intraOpNumThreads: 1,
+  // With these, each network would keep working memory of its own for good.
+  enableCpuMemArena: false,
+  enableMemPattern: false,
+};
 
 async function open(
   file: string,
@@ -22,13 +27,13 @@ async function open(
   // By the package's name, which finds it from the server's bundle too.
   const { resolve } = createRequire(import.meta.url);
   const path = resolve(`@almirah/imaging/models/${file}`);
-  if (!weightsFolder) return InferenceSession.create(path, ONE_CORE);
+  if (!weightsFolder) return InferenceSession.create(path, OPTIONS);
 
   // Only a graph that is given as bytes can have its weights elsewhere.
   const session = {
     model_external_initializers_file_folder_path: weightsFolder,
   };
-  const options = { ...ONE_CORE, extra: { session } };
+  const options = { ...OPTIONS, extra: { session } };
   return InferenceSession.create(await readFile(path), options);
 }
 

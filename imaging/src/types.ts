@@ -9,7 +9,16 @@ import type {
   TryOnPiece,
 } from '@almirah/core/schemas';
 
-import type { Renditions } from './renditions';
+/** Only the worker reads it, so a job that waits its turn holds no picture. */
+export interface PictureFile {
+  path: string;
+  /** With the path, it tells one content from another. */
+  byteCount: number;
+  /** Spares a look for transparency. */
+  isOpaque?: boolean;
+}
+
+export type Source = Uint8Array | PictureFile;
 
 /** An encoded picture. */
 export interface Picture {
@@ -18,7 +27,14 @@ export interface Picture {
   height: number;
 }
 
-export interface Cutout extends Picture {
+/** A picture as it is stored. Its own bytes are those of the full size. */
+export interface Renditions extends Picture {
+  transparent: boolean;
+  tile: Uint8Array;
+  thumb: Uint8Array;
+}
+
+export interface Cutout extends Renditions {
   /** Degrees clockwise that the photo was turned by. */
   turn: number;
 }
@@ -53,13 +69,16 @@ export interface StickerOptions extends CutoutOptions {
   style: StickerStyle | null;
 }
 
-export interface PieceToDress extends Omit<TryOnPiece, 'key'> {
+export interface PieceToDress<Given = Uint8Array> extends Omit<
+  TryOnPiece,
+  'key'
+> {
   /** A cut-out, a photo to cut out, or null for the drawing of its kind. */
-  picture: Uint8Array | null;
+  picture: Given | null;
 }
 
 /** With a margin, a cut-out is set in the middle of a plain square. */
-export type JpegWanted = { picture: Uint8Array } & (
+export type JpegWanted = { picture: Source } & (
   { side?: number } | { side: number; margin: number; background: string }
 );
 
@@ -75,26 +94,22 @@ export interface Caller {
  */
 export interface Imaging {
   /** Every size of an uploaded picture, or a refusal that says what is wrong. */
-  render(bytes: Uint8Array, caller?: Caller): Promise<Renditions>;
+  render(picture: Source, caller?: Caller): Promise<Renditions>;
   toJpeg(wanted: JpegWanted, caller?: Caller): Promise<Buffer>;
-  cutOut(
-    photo: Uint8Array,
-    options: TouchUps,
-    caller?: Caller,
-  ): Promise<Cutout>;
+  cutOut(photo: Source, options: TouchUps, caller?: Caller): Promise<Cutout>;
   /** False when the recogniser could not be had, and only clothes are known. */
   recognisesAnything(): boolean;
   /** Null for no belonging. It refuses while the recogniser is being fetched. */
-  recognise(photo: Uint8Array, caller?: Caller): Promise<Recognition | null>;
+  recognise(photo: Source, caller?: Caller): Promise<Recognition | null>;
   dress(
-    pieces: PieceToDress[],
+    pieces: PieceToDress<Source>[],
     options: TryOnOptions,
     caller?: Caller,
-  ): Promise<Picture>;
+  ): Promise<Renditions>;
   makeSticker(
-    picture: Uint8Array,
+    picture: Source,
     options: StickerOptions,
     caller?: Caller,
-  ): Promise<Picture>;
+  ): Promise<Renditions>;
   close(): Promise<void>;
 }

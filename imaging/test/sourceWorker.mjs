@@ -3,4 +3,4 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-await import('../src/workerMain.ts');
+await import('../src/workers/main.ts');

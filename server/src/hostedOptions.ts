@@ -1,4 +1,4 @@
-import { createImaging, openWeights } from '@almirah/imaging';
+import { createImaging, MemoryBudget, openWeights } from '@almirah/imaging';
 
 import { type AiParts, createAiProvider, readAiSettings } from './ai';
 import { readSettings, type Settings } from './settings';
@@ -6,7 +6,11 @@ import { readSettings, type Settings } from './settings';
 interface HostedOptions extends Settings {
   ai: AiParts;
   weights: ReturnType<typeof openWeights>;
+  budget: MemoryBudget;
 }
+
+/** With the main process and the code that all share, it makes 800. */
+const CHILDREN_MEGABYTES = 620;
 
 /** What the built programs run on. Nothing is started or fetched yet. */
 export function hostedOptions(): HostedOptions {
@@ -14,7 +18,13 @@ export function hostedOptions(): HostedOptions {
   const { allowances, ...models } = readAiSettings(process.env);
   const workerFile = new URL('./worker.js', import.meta.url);
   const weights = openWeights(settings.modelsDir);
-  const imaging = createImaging({ workerFile, weights });
+  const budget = new MemoryBudget(CHILDREN_MEGABYTES);
+  const imaging = createImaging({ workerFile, weights, budget });
   const provider = createAiProvider(imaging, models);
-  return { ...settings, weights, ai: { provider, imaging, allowances } };
+  return {
+    ...settings,
+    weights,
+    budget,
+    ai: { provider, imaging, allowances },
+  };
 }

@@ -7,8 +7,8 @@ import { explain } from './settings';
 const SHUTDOWN_GRACE_MS = 8000;
 
 async function start(): Promise<void> {
-  const { host, port, weights, ...options } = hostedOptions();
-  const side = createSideProcess(new URL('./side.js', import.meta.url));
+  const { host, port, weights, budget, ...options } = hostedOptions();
+  const side = createSideProcess(new URL('./side.js', import.meta.url), budget);
   const server = await createServer({ ...options, side });
 
   async function stop(signal: string): Promise<void> {

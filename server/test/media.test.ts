@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { utimes, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 
 import sharp from 'sharp';
@@ -24,10 +26,14 @@ const noise = () =>
 const halfOf = bytes => bytes.subarray(0, bytes.length / 2);
 
 /** A small PNG whose header claims this many pixels a side. */
-async function claimingToBe(side, picture = plainPicture().png()) {
+async function claimingToBe(
+  side,
+  picture = plainPicture().png(),
+  height = side,
+) {
   const png = await picture.toBuffer();
   png.writeUInt32BE(side, 16);
-  png.writeUInt32BE(side, 20);
+  png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
 }
@@ -91,6 +97,7 @@ test('a broken, huge or mislabelled picture is refused with its cause', async ()
     [await claimingToBe(7100), 413, '50 megapixels'],
     [await claimingToBe(100_000), 413, '50 megapixels'],
     [await claimingToBe(5100, interlaced), 413, 'without interlacing'],
+    [await claimingToBe(1e6, undefined, 49), 413, 'longer than 65535'],
     [Buffer.alloc(21 * 1024 * 1024), 413, '20 MB'],
   ]) {
     const { status: given, body } = await owner.upload(bytes);
@@ -155,6 +162,9 @@ test('housekeeping removes pictures that were unused for 30 days, and no others'
   await owner.patch(`/items/${id}`, { photoKeys: [attached] });
 
   const { databaseUrl, mediaDir } = server;
+  const crashed = join(mediaDir, owner.user.id, 'upload.partial');
+  await writeFile(crashed, 'half');
+  await utimes(crashed, 0, 0);
   const restarted = await startTestServer({ databaseUrl, mediaDir });
   onTestFinished(() => restarted.close());
 

@@ -147,7 +147,7 @@ test('large work is done by another process, while everyone else is answered', a
     purchasePriceMinor: 500,
     purchaseDate: '2020-01-01',
   };
-  await owner.send(Array.from({ length: 1600 }, () => create('items', fields)));
+  await owner.send(Array.from({ length: 2100 }, () => create('items', fields)));
 
   const side = childRunning('side.js');
   process.kill(side, 'SIGSTOP');
@@ -167,7 +167,7 @@ test('large work is done by another process, while everyone else is answered', a
   const first = await Promise.race([...large, small()]).finally(() =>
     process.kill(side, 'SIGCONT'),
   );
-  expect(Object.keys(first.tables.items)).toHaveLength(1600);
+  expect(Object.keys(first.tables.items)).toHaveLength(2100);
 
   const answers = await Promise.all(large);
   expect(answers.map(({ status }) => status)).toEqual([204, 200, 200, 200]);
@@ -184,6 +184,38 @@ test('large work is done by another process, while everyone else is answered', a
   expect((await outcome).message).toMatch(/^422.*smaller parts/);
   await release();
   expect((await owner.get('/export')).status).toBe(200);
+});
+
+test('a body of any length, stated or not, gets the same answer', async () => {
+  const owner = await signIn(server.url, mailbox);
+  const { key } = (
+    await owner.upload(await plainPicture().ensureAlpha(0.4).png().toBuffer())
+  ).body;
+  for (const [path, fields, spaces, status] of [
+    ['/items', { name: 'Lamp' }, 0, 201],
+    ['/items', { name: 'Lamp' }, 400_000, 201],
+    ['/items', { name: 'Lamp' }, 5e6, 413],
+    ['/ai/cutout', { key }, 400_000, 200],
+  ]) {
+    const text = new Blob([JSON.stringify(fields), ' '.repeat(spaces)]);
+    for (const body of [text, text.stream()]) {
+      const answer = await fetch(server.url + path, {
+        method: 'POST',
+        headers: {
+          authorization: `Bearer ${owner.token}`,
+          'content-type': 'application/json',
+        },
+        body,
+        duplex: 'half',
+      });
+      expect(answer.status).toBe(status);
+    }
+  }
+  const { body } = await owner.post(
+    '/imports/preview',
+    fileForm('a'.repeat(2e7)),
+  );
+  expect(body.error.message).toContain('larger than 10 MB');
 });
 
 test("one owner's flood of writes holds one connection, and all are answered", async () => {

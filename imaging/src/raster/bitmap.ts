@@ -1,7 +1,6 @@
 import sharp, { type Color, type Sharp } from 'sharp';
 
 import type { Box, Size } from '../maths/points';
-import type { Picture } from '../types';
 
 import { areaWhere, createPlane, type Plane } from './plane';
 
@@ -65,13 +64,6 @@ const LONGEST_SIDE = 1600;
 
 export function decode(picture: Uint8Array): Promise<Bitmap> {
   return toBitmap(shrunk(sharp(picture, { autoOrient: true }), LONGEST_SIDE));
-}
-
-/** Barely compressed, since the media store encodes whatever it keeps. */
-export async function encode(bitmap: Bitmap): Promise<Picture> {
-  const png = fromBitmap(bitmap).png({ compressionLevel: 1 });
-  const { width, height } = bitmap;
-  return { bytes: await png.toBuffer(), width, height };
 }
 
 /** One channel, from 0 to 1. */

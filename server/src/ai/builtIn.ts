@@ -64,14 +64,14 @@ export function createBuiltInProvider(imaging: Imaging): AiProvider {
 
     async tryOn({ pieces, options, generate }, job) {
       if (generate) throw declined('A try-on photo');
-      const { bytes } = await imaging.dress(pieces, options, job);
-      return { bytes, source };
+      const picture = await imaging.dress(pieces, options, job);
+      return { picture, source };
     },
 
     async sticker({ picture, options, generate }, job) {
       if (generate) throw declined('A generated sticker');
-      const { bytes } = await imaging.makeSticker(picture, options, job);
-      return { bytes, source };
+      const sticker = await imaging.makeSticker(picture, options, job);
+      return { picture: sticker, source };
     },
   };
 }

@@ -15,7 +15,7 @@ import type {
   ValueResponse,
 } from '@almirah/core/schemas';
 import type { Wardrobe } from '@almirah/core/wardrobe/stylist';
-import type { PieceToDress } from '@almirah/imaging';
+import type { PieceToDress, Renditions, Source } from '@almirah/imaging';
 
 import type { ModelKind } from './settings';
 
@@ -29,7 +29,7 @@ export interface Job {
 }
 
 export interface IdentifyInput {
-  photo: Uint8Array | null;
+  photo: Source | null;
   barcode: string | null;
   categories: Category[];
 }
@@ -43,19 +43,19 @@ export interface OutfitsInput extends OutfitsRequest {
 }
 
 export interface TryOnInput {
-  pieces: PieceToDress[];
+  pieces: PieceToDress<Source>[];
   options: TryOnOptions;
   generate: boolean;
 }
 
 export interface StickerInput {
-  picture: Uint8Array;
+  picture: Source;
   options: CutoutOptions & { style: StickerStyle };
   generate: boolean;
 }
 
 export interface MadePicture {
-  bytes: Uint8Array;
+  picture: Renditions;
   source: AiSource;
 }
 

@@ -24,7 +24,7 @@ import type { Api } from '../http/api';
 
 import { readEvidence, readParticulars, readWardrobe } from './inputs';
 import { startJob } from './job';
-import type { AiProvider, Job } from './provider';
+import type { AiProvider, Job, MadePicture } from './provider';
 import { type Allowances, DEFAULT_ALLOWANCES } from './settings';
 import { readToTryOn } from './tryOnPictures';
 
@@ -63,6 +63,13 @@ export function registerAiRoutes(
   const job = (reply: FastifyReply): Job =>
     startJob(reply, context.allowances, allowances);
 
+  async function keep(
+    ownerId: string,
+    { picture, source }: MadePicture,
+  ): Promise<z.infer<typeof pictureResponseSchema>> {
+    return { key: (await media.save(ownerId, picture)).key, source };
+  }
+
   api.get(
     '/ai/capabilities',
     {
@@ -79,7 +86,7 @@ export function registerAiRoutes(
     '/ai/identify',
     described('Draft an item', identifyRequestSchema, identifyResponseSchema),
     async ({ ownerId, body: { key, barcode = null } }, reply) => {
-      const photo = key ? await media.read(ownerId, key) : null;
+      const photo = key ? await media.picture(ownerId, key) : null;
       const categories = await records.all(ownerId, 'categories');
       return provider.identify({ photo, barcode, categories }, job(reply));
     },
@@ -89,9 +96,9 @@ export function registerAiRoutes(
     '/ai/cutout',
     described('Cut a thing out', cutoutRequestSchema, cutoutResponseSchema),
     async ({ ownerId, body: { key, ...options } }, reply) => {
-      const photo = await media.read(ownerId, key);
+      const photo = await media.picture(ownerId, key);
       const cutout = await imaging.cutOut(photo, options, job(reply));
-      const saved = await media.save(ownerId, cutout.bytes);
+      const saved = await media.save(ownerId, cutout);
       return { ...saved, turn: cutout.turn };
     },
   );
@@ -136,8 +143,8 @@ export function registerAiRoutes(
         })),
       );
       const input = { pieces, options, generate };
-      const { bytes, source } = await provider.tryOn(input, job(reply));
-      return { key: (await media.save(ownerId, bytes)).key, source };
+      const made = await provider.tryOn(input, job(reply));
+      return keep(ownerId, made);
     },
   );
 
@@ -145,10 +152,10 @@ export function registerAiRoutes(
     '/ai/sticker',
     described('Make a sticker', stickerRequestSchema, pictureResponseSchema),
     async ({ ownerId, body: { key, generate = false, ...options } }, reply) => {
-      const picture = await media.read(ownerId, key);
+      const picture = await media.picture(ownerId, key);
       const input = { picture, options, generate };
-      const { bytes, source } = await provider.sticker(input, job(reply));
-      return { key: (await media.save(ownerId, bytes)).key, source };
+      const made = await provider.sticker(input, job(reply));
+      return keep(ownerId, made);
     },
   );
 }

@@ -1,4 +1,5 @@
 import { type GarmentType, SLOT_OF_TYPE } from '@almirah/core/schemas';
+import type { PictureFile } from '@almirah/imaging';
 
 import type { ServerContext } from '../context';
 
@@ -11,10 +12,10 @@ export async function readToTryOn(
   ownerId: string,
   key: string,
   type: GarmentType,
-): Promise<Buffer> {
+): Promise<PictureFile> {
   const tile =
     SLOT_OF_TYPE[type] === 'one-piece'
       ? null
       : await media.find(ownerId, key, 'tile');
-  return tile?.format === 'webp' ? tile.bytes : media.read(ownerId, key);
+  return tile?.format === 'webp' ? tile.file : media.picture(ownerId, key);
 }

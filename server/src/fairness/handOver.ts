@@ -5,39 +5,52 @@ import { noop } from 'es-toolkit/function';
 import { omit, pick } from 'es-toolkit/object';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import { Turns } from '@almirah/core/basics/turns';
+
 import type { Api } from '../http/api';
-import { acceptJson } from '../http/createApi';
 import { cancelled } from '../http/errors';
 
 import { type Bounds, LargeWork } from './largeWork';
+import { holdTurn } from './requestTurns';
 import type { SideServer } from './sideProcess';
+import { spool, type Spooled } from './spool';
 
 /** Sync corrects a phone's clock by it, so the wait for a turn must not count. */
 const ARRIVED_AT = 'x-arrived-at';
 /** A download that has stood still this long gives up its turn. */
 const STALLED_MS = 60_000;
-/** Their brush strokes can be long, and the image workers are on this side. */
-const BRUSHED = ['/ai/cutout', '/ai/sticker'];
+/** The image workers are on this side. Only brush strokes make these long. */
+const PICTURE_ROUTES = /^\/ai\/(identify|cutout|sticker|tryon)$/;
+
+const spooled = new WeakMap<FastifyRequest, Spooled>();
 
 function askAgain(
   port: number,
   request: FastifyRequest,
 ): Promise<IncomingMessage> {
-  const { method, url: path, raw, bodyText, arrivedAt } = request;
+  const { method, url: path, bodyText, arrivedAt } = request;
+  const body = spooled.get(request);
   const headers = {
     ...pick(request.headers, ['authorization', 'content-type']),
-    ...(bodyText && { 'content-length': Buffer.byteLength(bodyText) }),
+    'content-length': body?.length ?? Buffer.byteLength(bodyText),
     [ARRIVED_AT]: arrivedAt,
   };
   return new Promise((resolve, reject) => {
+    const content = body?.read();
     const asking = ask(
       { host: '127.0.0.1', port, method, path, headers },
       resolve,
     );
     asking.on('error', reject);
-    if (raw.readableEnded) asking.end(bodyText);
-    else raw.on('error', error => asking.destroy(error)).pipe(asking);
+    if (content) pipeline(content, asking).catch(reject);
+    else asking.end(bodyText);
   });
+}
+
+function mayBeLonger({ headers }: FastifyRequest, length: number): boolean {
+  return (
+    'transfer-encoding' in headers || Number(headers['content-length']) > length
+  );
 }
 
 async function relay(
@@ -61,9 +74,17 @@ export function handOverLargeWork(
   side: SideServer,
   { characters }: Bounds,
 ): void {
-  acceptJson(api, ({ bodyText, routeOptions }) => {
-    if (bodyText.length > characters && !BRUSHED.includes(routeOptions.url!))
-      return new LargeWork();
+  const longBodies = new Turns(1, 1);
+  api.addHook('preParsing', async (request, reply, payload) => {
+    const { url = '', schema } = request.routeOptions;
+    if (schema?.consumes || !mayBeLonger(request, characters)) return payload;
+    const body = await spool(reply);
+    spooled.set(request, body);
+    if (body.length > characters) {
+      if (!PICTURE_ROUTES.test(url)) throw new LargeWork();
+      await holdTurn(longBodies, request.ownerId, reply);
+    }
+    return body.read();
   });
 
   api.setErrorHandler(async (error, request, reply) => {
@@ -78,7 +99,10 @@ export function handOverLargeWork(
 
 /** For routes whose work cannot be told until it is under way. */
 export function handOverAll(api: Api): void {
-  api.addHook('preParsing', () => Promise.reject(new LargeWork()));
+  api.addHook('preParsing', async (request, reply) => {
+    if (mayBeLonger(request, 0)) spooled.set(request, await spool(reply));
+    throw new LargeWork();
+  });
 }
 
 export function acceptHandOvers(side: Api): void {

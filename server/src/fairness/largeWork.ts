@@ -1,7 +1,7 @@
 /** What one request may do on the thread that answers everyone. */
 export const SHARED_THREAD = {
-  /** Rows that it reads. Pages of 1,000 fit. */
-  rows: 1500,
+  /** Rows that it reads. Pages fit, and so do the categories that naming a photo needs. */
+  rows: 2000,
   /** Of its JSON body. The batches that phones send fit. */
   characters: 300_000,
   /** In one run of the rules. */

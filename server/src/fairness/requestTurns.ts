@@ -3,6 +3,7 @@ import type { ServerResponse } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { noop } from 'es-toolkit/function';
+import type { FastifyReply } from 'fastify';
 
 import { Turns } from '@almirah/core/basics/turns';
 
@@ -21,6 +22,21 @@ async function answered(response: ServerResponse): Promise<void> {
     await sleep(100, null, { ref: false });
 }
 
+/** Waits for a turn, which the request then holds until it is answered. */
+export function holdTurn(
+  turns: Turns,
+  line: string,
+  { raw }: FastifyReply,
+): Promise<void> {
+  return new Promise((proceed, refuse) => {
+    void turns.take(line, async () => {
+      if (raw.destroyed) return refuse(cancelled());
+      proceed();
+      await answered(raw);
+    });
+  });
+}
+
 /**
  * Lets in a few of an owner's requests at a time, and leaves the others' bodies
  * unread. Slow pictures and models have lines apart from records.
@@ -28,16 +44,11 @@ async function answered(response: ServerResponse): Promise<void> {
 export function takeTurns(api: Api): void {
   const turns = new Turns(AT_ONCE);
 
-  api.addHook('preParsing', (request, { raw }, _body, proceed) => {
+  api.addHook('preParsing', async (request, reply) => {
     const kind = /^\/(media|ai)\b/.exec(request.routeOptions.url ?? '')?.[1];
     const line = [request.ownerId, kind, request.method === 'GET'].join();
     if (turns.lengthOf(line) >= MOST_WAITING)
-      return proceed(tooManyRequests('Too many requests at once.'));
-
-    void turns.take(line, async () => {
-      if (raw.destroyed) return proceed(cancelled());
-      proceed();
-      await answered(raw);
-    });
+      throw tooManyRequests('Too many requests at once.');
+    await holdTurn(turns, line, reply);
   });
 }

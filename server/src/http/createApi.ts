@@ -2,7 +2,8 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, {
-  type FastifyRequest,
+  type FastifySchemaCompiler,
+  type FastifySerializerCompiler,
   type FastifyServerOptions,
 } from 'fastify';
 import {
@@ -38,11 +39,24 @@ const describeRoute: typeof jsonSchemaTransform = route =>
     },
   });
 
-/** Parses JSON bodies, unless `objection` gives an error for a request's text. */
-export function acceptJson(
-  api: Api,
-  objection?: (request: FastifyRequest) => Error | undefined,
-): void {
+/** Given from the start, they keep Fastify from loading Ajv and its serialiser. */
+const COMPILERS = {
+  buildValidator:
+    (): FastifySchemaCompiler<z.ZodType> =>
+    ({ schema }) =>
+    input => {
+      try {
+        return { value: checked(schema, input) };
+      } catch (error) {
+        return { error: error as Error };
+      }
+    },
+  // Rows were checked on their way in. Response schemas type and document.
+  buildSerializer: (): FastifySerializerCompiler<z.ZodType> => () => data =>
+    JSON.stringify(data),
+};
+
+function acceptJson(api: Api): void {
   const parse = api.getDefaultJsonParser('error', 'error');
   api.removeContentTypeParser('application/json');
   api.addContentTypeParser<string>(
@@ -50,9 +64,8 @@ export function acceptJson(
     { parseAs: 'string' },
     (request, text, done) => {
       request.bodyText = text;
-      const error = objection?.(request) ?? null;
       // Many clients name JSON as the type even of a DELETE that has no body.
-      return text && !error ? parse(request, text, done) : done(error);
+      return text ? parse(request, text, done) : done(null);
     },
   );
 }
@@ -64,17 +77,8 @@ export async function createApi(options: ApiOptions): Promise<Api> {
     requestTimeout: RECEIVE_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: answerError,
+    schemaController: { compilersFactory: COMPILERS as never },
   }).withTypeProvider<ZodTypeProvider>();
-
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => input => {
-    try {
-      return { value: checked(schema, input) };
-    } catch (error) {
-      return { error: error as Error };
-    }
-  });
-  // Rows were checked on their way in. Response schemas type and document.
-  api.setSerializerCompiler(() => data => JSON.stringify(data));
 
   acceptJson(api);
   api.setErrorHandler(answerError);

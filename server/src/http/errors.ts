@@ -47,6 +47,7 @@ const IMAGING_STATUS = {
   unsupported_picture: 415,
   broken_picture: 422,
   too_large: 413,
+  not_found: 404,
   nothing_to_cut_out: 422,
   model_pending: 503,
   busy: 503,

@@ -12,6 +12,7 @@ import {
   formatOf,
   type Imaging,
   ImagingError,
+  type PictureFile,
 } from '@almirah/imaging';
 
 import type { Database } from '../db/database';
@@ -22,7 +23,7 @@ import { HttpError, loggable, signedOut } from '../http/errors';
 import type { MediaFolder } from './folder';
 import { noteLost, standInSideOf } from './lacking';
 import type { Quota } from './quota';
-import { type Renditions, renditionsOf } from './renditions';
+import { type Renditions, renditionsOf, type Upload } from './renditions';
 
 interface LibraryParts {
   database: Database;
@@ -33,7 +34,7 @@ interface LibraryParts {
 }
 
 interface StoredPicture extends UploadResponse {
-  bytes: Buffer;
+  file: PictureFile;
   format: Format | 'pdf';
 }
 
@@ -79,29 +80,25 @@ export class MediaLibrary {
     const [row] = await selectStored(database.queries, { ownerId, key });
     if (!row || (row.isPdf && size !== 'full')) return null;
     const { width, height, transparent, standInSide } = row;
-    const bytes = await folder.read(ownerId, key, size);
-    if (!bytes) {
+    const file = await folder.find(ownerId, key, size);
+    if (!file) {
       if (standInSide !== 0) await noteLost(database.queries, ownerId, [key]);
       return null;
     }
     const format = row.isPdf ? 'pdf' : formatOf(transparent, size);
-    return { key, width, height, bytes, format };
+    return { key, width, height, file, format };
   }
 
-  async read(
-    ownerId: string,
-    key: string,
-    size?: PictureSize,
-  ): Promise<Buffer> {
-    const picture = await this.find(ownerId, key, size);
+  async picture(ownerId: string, key: string): Promise<PictureFile> {
+    const picture = await this.find(ownerId, key);
     if (!picture || picture.format === 'pdf') throw notFound('media');
-    return picture.bytes;
+    return { ...picture.file, isOpaque: picture.format === 'jpeg' };
   }
 
   /** Saving a key again changes nothing, unless its picture was lost. */
   async save(
     ownerId: string,
-    bytes: Uint8Array,
+    upload: Upload,
     key?: string,
   ): Promise<UploadResponse> {
     const { database, quota } = this.parts;
@@ -113,7 +110,7 @@ export class MediaLibrary {
     if (isWhole) return { key: row.key, width: row.width, height: row.height };
 
     return quota.spend(ownerId, async () => {
-      const offered = await this.render(ownerId, bytes);
+      const offered = await this.render(ownerId, upload);
       await quota.checkRoom(ownerId, offered.byteCount, row ? 'lost' : 'new');
       key ??= newId();
       const { width, height } = row
@@ -134,7 +131,7 @@ export class MediaLibrary {
       })
       .from(media)
       .where(and(eq(media.ownerId, ownerId), eq(media.state, 'stored')));
-    const onDisk = await folder.keys(ownerId);
+    const onDisk = await folder.sweep(ownerId);
     const lost: string[] = [];
     for (const { key, standInSide, byteCount } of stored) {
       if (!onDisk.has(key)) lost.push(key);
@@ -183,7 +180,7 @@ export class MediaLibrary {
     );
   }
 
-  private render(ownerId: string, upload: Uint8Array): Promise<Renditions> {
+  private render(ownerId: string, upload: Upload): Promise<Renditions> {
     const { imaging } = this.parts;
     return renditionsOf(upload, picture =>
       imaging.render(picture, { ownerId }),
@@ -205,7 +202,7 @@ export class MediaLibrary {
         .from(media)
         .where(row)
         .for('update');
-      const onDisk = await folder.read(ownerId, key, 'full');
+      const onDisk = await folder.find(ownerId, key, 'full');
       // A damaged file is as good as none.
       const held =
         onDisk && (await this.render(ownerId, onDisk).catch(ifDamaged));

@@ -8,10 +8,15 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { MULTIPART, readUpload } from '../http/upload';
 
+import { contentOf } from './folder';
+
 const MAX_PICTURE_MEGABYTES = 20;
 const tags = ['Media'];
 
-export function registerMediaRoutes(api: Api, { media }: ServerContext): void {
+export function registerMediaRoutes(
+  api: Api,
+  { media, folder }: ServerContext,
+): void {
   api.post(
     '/media',
     {
@@ -24,8 +29,11 @@ export function registerMediaRoutes(api: Api, { media }: ServerContext): void {
       },
     },
     async (request, reply) => {
-      const { bytes } = await readUpload(request, MAX_PICTURE_MEGABYTES);
-      const saved = await media.save(request.ownerId, bytes, request.query.key);
+      const { ownerId, query } = request;
+      const saved = await folder.withArrival(ownerId, async keep => {
+        const { file } = await readUpload(request, MAX_PICTURE_MEGABYTES, keep);
+        return media.save(ownerId, file, query.key);
+      });
       return reply.code(201).send(saved);
     },
   );
@@ -51,7 +59,9 @@ export function registerMediaRoutes(api: Api, { media }: ServerContext): void {
     async ({ ownerId, params, query }, reply) => {
       const picture = await media.find(ownerId, params.key, query.size);
       if (!picture) throw notFound('media');
-      const { key, format, bytes } = picture;
+      const { key, format, file } = picture;
+      const bytes = await contentOf(file);
+      reply.header('content-length', file.byteCount);
       if (format !== 'pdf') return reply.type(`image/${format}`).send(bytes);
       // A PDF can hold scripts, so no browser may show it as a page of this server.
       return reply

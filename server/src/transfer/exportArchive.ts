@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
 import { type Day, localDay } from '@almirah/core/basics/dates';
@@ -128,7 +129,7 @@ export async function exportArchive(
       const folder = picture.format === 'pdf' ? 'pdfs' : 'pictures';
       const name = `${folder}/${key}.${picture.format}`;
       files.set(key, name);
-      await add(name, picture.bytes);
+      await add(name, await readFile(picture.file.path));
     }
     await add('items.csv', await itemSheet(records, ownerId, today, files));
     if (gaps.length > 0) {

@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers';
+
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
@@ -27,6 +29,9 @@ import { readHousehold } from './household';
 
 const tags = ['Import and export'];
 
+/** The file, with room for the form's other fields. */
+const FORM_BYTES = (MAX_IMPORT_MEGABYTES + 0.75) * 1024 * 1024;
+
 const IMPORT = {
   tags,
   description:
@@ -52,11 +57,11 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
     choices: ImportChoices;
     home: Household;
   }> {
-    const { bytes, fields } = await readUpload(request, MAX_IMPORT_MEGABYTES);
-    const choices = choicesOf(fields.choices);
+    const upload = await readUpload(request, MAX_IMPORT_MEGABYTES, buffer);
+    const choices = choicesOf(upload.fields.choices);
     // Imports are rare, so their libraries are not kept in memory until one comes.
     const { openSpreadsheet } = await import('./spreadsheet');
-    const file = await openSpreadsheet(bytes);
+    const file = await openSpreadsheet(upload.file);
     return {
       file,
       choices,
@@ -67,6 +72,7 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
   api.post(
     '/imports/preview',
     {
+      bodyLimit: FORM_BYTES,
       schema: {
         ...IMPORT,
         summary: 'Say what importing a spreadsheet would do, saving nothing',
@@ -83,6 +89,7 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
   api.post(
     '/imports/rows',
     {
+      bodyLimit: FORM_BYTES,
       schema: {
         ...IMPORT,
         summary:

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Imaging } from '@almirah/imaging';
+import type { Imaging, Renditions } from '@almirah/imaging';
 
 import type { Job } from '../provider';
 import type { ModelSettings } from '../settings';
@@ -40,7 +40,7 @@ export async function editImage(
   imaging: Imaging,
   { prompt, jpeg, size }: ImageEdit,
   job: Job,
-): Promise<Buffer> {
+): Promise<Renditions> {
   await job.spend('image');
   const body = new FormData();
   body.set('model', settings.model);
@@ -62,8 +62,7 @@ export async function editImage(
   const bytes = image.b64_json
     ? Buffer.from(image.b64_json, 'base64')
     : await download(settings, image.url ?? '', job.signal);
-  await imaging.render(bytes, job).catch((error: Error) => {
+  return imaging.render(bytes, job).catch((error: Error) => {
     throw new ModelFailure('unreadable', error.message);
   });
-  return bytes;
 }

@@ -29,8 +29,13 @@ export async function generateTryOn(
   const outfit = listWords(pieces.map(({ type }) => typeNoun(type)));
   const prompt = `Turn this illustrated figure into a full-length studio photograph of an adult of the same size, shape, skin tone and hair or headscarf, standing in soft daylight against a plain backdrop. They wear exactly these clothes: the ${outfit}. Keep each piece's colour, pattern, print, length and cut. Add no other clothes and no text.`;
   const size = '1024x1536';
-  const bytes = await editImage(settings, imaging, { prompt, jpeg, size }, job);
-  return { bytes, source: 'model' };
+  const picture = await editImage(
+    settings,
+    imaging,
+    { prompt, jpeg, size },
+    job,
+  );
+  return { picture, source: 'model' };
 }
 
 /** Few models draw on transparency, so the cut and the border are ours. */
@@ -55,6 +60,6 @@ export async function generateSticker(
   );
 
   const dieCut = { style: null, turn: 0 };
-  const { bytes } = await imaging.makeSticker(drawing, dieCut, job);
-  return { bytes, source: 'model' };
+  const sticker = await imaging.makeSticker(drawing.bytes, dieCut, job);
+  return { picture: sticker, source: 'model' };
 }

@@ -1,0 +1,79 @@
+import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { Child } from './child';
+import { MemoryBudget } from './memoryBudget';
+
+/** Children of one budget of 100 MB, whose processes only note that they run. */
+function family() {
+  const budget = new MemoryBudget(100);
+  const running = new Set();
+  const children = {};
+
+  /** Asks for work, and gives the function that ends it. */
+  async function work(name, megabytes, holdsAfter = megabytes) {
+    const child = (children[name] ??= new Child({
+      budget,
+      idleMs: 60_000,
+      isSlow: name === 'slow',
+      fork() {
+        running.add(name);
+        const kill = () => running.delete(name);
+        return Object.assign(new EventEmitter(), { connected: true, kill });
+      },
+    }));
+    onTestFinished(() => child.stop());
+    let end;
+    void child.use(megabytes, async process => {
+      await new Promise(resolve => (end = resolve));
+      process.emit('message', { megabytes: holdsAfter });
+    });
+    await setImmediate();
+    return () => (end(), setImmediate());
+  }
+  return { work, running: () => [...running] };
+}
+
+test('only as many idle processes stop as must, the longest idle first', async () => {
+  const { work, running } = family();
+  for (const name of ['a', 'b', 'c', 'a']) await (await work(name, 30))();
+  await work('d', 30);
+  expect(running()).toEqual(['a', 'c', 'd']);
+});
+
+test('an idle process counts for what it holds, not for what it asked', async () => {
+  const { work, running } = family();
+  await (
+    await work('small', 90, 10)
+  )();
+  await (
+    await work('large', 10, 80)
+  )();
+  expect(running()).toEqual(['small', 'large']);
+  await work('next', 30);
+  expect(running()).toEqual(['next']);
+});
+
+test('large work waits for busy processes, and small work does not pass it', async () => {
+  const { work, running } = family();
+  const endFirst = await work('first', 40);
+  const endHuge = await work('huge', 150);
+  await work('small', 10);
+  expect(running()).toEqual(['first']);
+  await endFirst();
+  expect(running()).toEqual(['huge']);
+  await endHuge();
+  expect(running()).toEqual(['small']);
+});
+
+test('what waits for slow work holds up no one', async () => {
+  const { work, running } = family();
+  const endSlow = await work('slow', 50);
+  await work('large', 70);
+  await work('small', 10);
+  expect(running()).toEqual(['slow', 'small']);
+  await endSlow();
+  expect(running()).toEqual(['small', 'large']);
+});
