@@ -50,6 +50,11 @@ test('a stored label beats the name and the kind', () => {
   expect(traits('Blue linen mini sundress', labels)).toMatchObject(labels);
 });
 
+test('a fleece that is labelled casual is still not for work', () => {
+  const { wornTo } = traits('Fleece sweater', { formality: 'casual' });
+  expect(wornTo).toEqual(['sport', 'casual']);
+});
+
 test.each([
   'House slippers',
   'Silk pyjama trousers',

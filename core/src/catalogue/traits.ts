@@ -124,9 +124,11 @@ function dressCodeOf(
     DRESS_CODES[usual.code],
     isNamedLoosely ? undefined : named,
   );
-  return formality && formality !== code.formality
-    ? { ...restyled(code, CODE_OF_FORMALITY[formality]), formality }
-    : code;
+  if (!formality || formality === code.formality) return code;
+  // To call a fleece casual does not make it as neat as a casual shirt.
+  const isEased = formality === 'casual' && code.formality === 'sporty';
+  const id = isEased ? 'leisure' : CODE_OF_FORMALITY[formality];
+  return { ...restyled(code, id), formality };
 }
 
 /**

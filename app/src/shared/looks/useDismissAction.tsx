@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { create, remove } from '@almirah/core/records';
-import type { Garment, Occasion } from '@almirah/core/schemas';
+import { type Garment, MIN_PIECES, type Occasion } from '@almirah/core/schemas';
 import { setOccasion } from '@almirah/core/wardrobe/closet';
 import { FOR_OCCASION } from '@almirah/core/wardrobe/stylist';
 
@@ -64,11 +64,11 @@ function NotForMeSheet({ itemIds, occasion, onClose }: Props): ReactElement {
           </PictureTile>
         ))}
       </Stack>
-      <Button
+      {itemIds.length >= MIN_PIECES && (<Button
         variant="tinted"
         label="No, just not together"
         onPress={dismiss}
-      />
+      />)}
     </Sheet>
   );
 }

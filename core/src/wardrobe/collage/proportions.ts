@@ -1,5 +1,5 @@
 import { traitsOf } from '../../catalogue';
-import type { Garment, GarmentType } from '../../schemas';
+import type { Garment, GarmentType, Length } from '../../schemas';
 import { drawingAspect } from '../drawing';
 import { garmentTypeOf, type Piece } from '../pieces';
 
@@ -60,6 +60,8 @@ const CENTIMETRES: Record<GarmentType, [extent: number, longest: number]> = {
   bra: [30, 38],
 };
 const UNKNOWN_CENTIMETRES = [60, 80] as const;
+/** A short skirt is no wider than a long one, so it takes less of the canvas. */
+const SKIRT_SHARES: Partial<Record<Length, number>> = { thigh: 0.68, knee: 0.85 };
 
 /** Width over height of what is shown: a cut-out, a square photo or a drawing. */
 export function aspectOf(piece: PicturedPiece): number {
@@ -73,6 +75,7 @@ export function outlineOf(piece: PicturedPiece): Outline {
   const type = garmentTypeOf(piece);
   const [extent, longest] = type ? CENTIMETRES[type] : UNKNOWN_CENTIMETRES;
   const stretch = Math.sqrt(aspectOf(piece));
-  const side = Math.min(extent, longest / stretch, longest * stretch);
+  const share = (type === 'skirt' && SKIRT_SHARES[traitsOf(piece).length!]) || 1;
+  const side = Math.min(extent * share, longest / stretch, longest * stretch);
   return { itemId: piece.id, width: side * stretch, height: side / stretch };
 }

@@ -27,7 +27,9 @@ function fitsUnderPullover(
 ): boolean {
   if (traits.length !== 'hip') return false;
   if (pullover.is.turtleneck) return Boolean(is['thermal-top']);
-  return Boolean(is['t-shirt']) || (!pullover.is.sweatshirt && !is['tank-top']);
+  if (is['t-shirt']) return true;
+  if (pullover.is['quarter-zip']) return Boolean(is.shirt ?? is['polo-shirt']);
+  return !(pullover.is.sweatshirt ?? is['tank-top'] ?? is['rugby-shirt']);
 }
 
 /** The step of dressiness above which shoes are too polished for track wear. */

@@ -1,6 +1,6 @@
 import { difference, uniq } from 'es-toolkit/array';
 
-import { MAX_PIECES, MIN_PIECES } from '../../schemas';
+import { MAX_PIECES } from '../../schemas';
 import { inDressingOrder, type Piece, type Rail } from '../pieces';
 
 import { coverings } from './coverings';
@@ -15,6 +15,7 @@ interface Brief {
   kept: readonly Piece[];
   seen: readonly (readonly Piece[])[];
   count: number;
+  fewestPieces: number;
   /** Null leaves out all that depends on the day: rest, neglect and chance. */
   seed: number | null;
 }
@@ -92,7 +93,7 @@ class Composer {
   }
 
   compose(): Piece[][] {
-    const { count, seen } = this.brief;
+    const { count, seen, fewestPieces } = this.brief;
     const seenKeys = new Set(seen.map(clothesKey));
     const looks = new Map<string, Piece[]>();
     const repeats = new Map<string, Piece[]>();
@@ -102,7 +103,7 @@ class Composer {
       const { start, draft } = this.bestDraft(starts, nearest);
       const pieces = inDressingOrder(piecesOf(draft.chosen));
       const key = clothesKey(pieces);
-      const isWhole = pieces.length >= MIN_PIECES;
+      const isWhole = pieces.length >= fewestPieces;
       const lostShoes = isShod(start.triedWith) && !isShod(draft.chosen);
       const isNew = !lostShoes && !looks.has(key) && !repeats.has(key);
       start.triedWith.push(...draft.chosen);
@@ -216,6 +217,7 @@ class Composer {
     };
     return new Draft(this.judge, [...this.kept, ...added], meritOf).finish(
       this.shortlist,
+      this.brief.fewestPieces,
     );
   }
 }

@@ -1,10 +1,10 @@
-import { MAX_PIECES, MIN_PIECES } from '../../schemas';
+import { MAX_PIECES } from '../../schemas';
 import { PLACE } from '../pieces';
 
 import { callFor } from './accessories';
 import { needsShirt } from './agreement';
 import type { Candidate, Judge } from './judge';
-import { baresFeet, baresLegs, isHalfASuit, type Profile } from './profile';
+import { baresFeet, isHalfASuit, isMini, type Profile } from './profile';
 import type { Shortlist } from './shortlist';
 import { isWinterCoat, warmthCost } from './weather';
 import {
@@ -12,13 +12,19 @@ import {
   isOutdressed,
   isTooThin,
   keepsWarm,
+  letsDown,
   tooPlainTop,
+  wantsTights,
 } from './wholeLook';
 
-/** What a look loses. Running shoes at work are nearer than none, and flip-flops are not. */
-const LACK = { shoes: 7.5, warmth: 3, sleeves: 6, polish: 3 };
+/** What a look loses. */
+const LACK = { shoes: 3, warmth: 3, sleeves: 8, polish: 3 };
+/** Few people record their tights, so these are no lack. A party is worth cold knees. */
+const BARE_LEGS = { knees: 1.5, thighs: 2.5 };
 /** Shoes or tights that go worse than this are left off, even if there are no others. */
-const WORST_MATCH = -3;
+const WORST_MATCH = { shoes: -2.2, tights: -3 };
+/** Running shoes at work are nearer than none, and flip-flops are not. */
+const WORST_SHOES = -4;
 /** What a piece that is not needed must bring to be worth putting on. */
 const BOTHER = 0.45;
 /** Little shows of a top that is added under a jumper, so its faults count for less. */
@@ -44,8 +50,11 @@ export class Draft {
   /** The cost of what is not there at all. */
   get lack(): number {
     const { conditions } = this.judge;
+    const isShod = this.profiles.some(
+      it => it.rail === 'shoes' && !letsDown(it, this.profiles, conditions),
+    );
     return (
-      (this.places & PLACE.feet ? 0 : LACK.shoes) +
+      (isShod ? 0 : LACK.shoes) +
       this.chill +
       (tooPlainTop(this.profiles, conditions) ? LACK.polish : 0)
     );
@@ -60,11 +69,22 @@ export class Draft {
   /** What all that was added comes to. */
   get score(): number {
     const { weather } = this.judge.conditions;
-    return this.gained - warmthCost(this.clo, weather) - this.lack;
+    return (
+      this.gained - warmthCost(this.clo, weather) - this.lack - this.draught
+    );
+  }
+
+  private get draught(): number {
+    const { conditions } = this.judge;
+    const skirt = wantsTights(this.profiles, conditions);
+    if (!skirt) return 0;
+    const isParty = conditions.occasion === 'party';
+    if (isParty && skirt.is.dress) return 0;
+    return (isParty ? 0 : BARE_LEGS.knees) + (isMini(skirt) ? BARE_LEGS.thighs : 0);
   }
 
   /** Adds what the day asks for, and then whatever helps. */
-  finish({ base, middle, outer, shoes, accessory }: Shortlist): this {
+  finish({ base, middle, outer, shoes, accessory }: Shortlist, fewest: number): this {
     const { conditions } = this.judge;
     if (this.profiles.some(isHalfASuit)) {
       this.addBest(
@@ -72,15 +92,14 @@ export class Draft {
         -Infinity,
       );
     }
-    const isCold = conditions.weather === 'cold';
-    if (isCold) this.addWarmCoat(outer);
+    if (conditions.weather === 'cold') this.addWarmCoat(outer);
     else if (conditions.rain) this.addBest(outer, -Infinity);
-    this.addShoes(shoes, isCold);
+    this.addShoes(shoes);
 
-    if (isCold && this.profiles.some(baresLegs)) {
+    if (wantsTights(this.profiles, conditions)) {
       this.addBest(
         accessory.filter(it => it.profile.is.tights),
-        WORST_MATCH,
+        WORST_MATCH.tights,
       );
     }
 
@@ -97,9 +116,10 @@ export class Draft {
     if (this.addBest(accessory, BOTHER, call)) {
       this.addBest(accessory, 2 * BOTHER, call);
     }
-    if (this.chosen.length < MIN_PIECES) {
+    if (this.chosen.length < fewest) {
       const barely = -2 * BOTHER;
-      if (!this.addBest(layers, barely)) this.addBest(accessory, barely, call);
+      if (!this.addBest(layers, barely) && !this.addBest(accessory, barely, call))
+        this.addBest(shoes, -Infinity);
     }
     return this;
   }
@@ -118,17 +138,19 @@ export class Draft {
     [fitting, warm, coats].some(choice => this.addBest(choice, -Infinity));
   }
 
-  /** In the cold, flats and mules wait while any boots will do. */
-  private addShoes(shoes: readonly Candidate[], isCold: boolean): void {
-    const matching = shoes.filter(
-      it => this.judge.match(it, this.chosen) > WORST_MATCH,
-    );
+  /** Whose turn it is counts only among shoes that are equally right for the day. */
+  private addShoes(shoes: readonly Candidate[]): void {
+    const { judge, chosen, profiles } = this;
+    const { conditions } = judge;
+    const bearable = shoes.filter(it =>
+        it.aptness - it.shortfall > WORST_SHOES &&
+        judge.match(it, chosen) > WORST_MATCH.shoes &&
+        !letsDown(it.profile, profiles, conditions));
+    const right = bearable.filter(it => it.short === 0);
     const hasWarmer =
-      isCold && matching.some(it => it.profile.is.boots && it.short === 0);
-    this.addBest(
-      hasWarmer ? matching.filter(it => !baresFeet(it.profile)) : matching,
-      -LACK.shoes,
-    );
+      conditions.weather === 'cold' && right.some(it => it.profile.is.boots);
+    const best = hasWarmer ? right.filter(it => !baresFeet(it.profile)) : right;
+    this.addBest(best.length > 0 ? best : bearable, -Infinity);
   }
 
   private put(candidate: Candidate): void {

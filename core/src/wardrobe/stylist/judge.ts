@@ -3,10 +3,13 @@ import { type Piece, PLACE, type Rail } from '../pieces';
 import { agree } from './agreement';
 import type { Conditions } from './conditions';
 import { harmony } from './harmony';
-import { occasionCost, stepsShort } from './occasion';
+import { stepsShort } from './occasion';
+import { occasionCost } from './occasionCost';
 import type { Owner } from './owner';
 import { type Profile, profileOf } from './profile';
-import { weatherCost, weatherMisfit } from './weather';
+import { riskOf } from './risk';
+import { weatherMisfit } from './weather';
+import { weatherCost } from './weatherCost';
 
 /** A piece as it stands in one set of conditions. */
 export interface Candidate {
@@ -22,56 +25,16 @@ export interface Candidate {
 
 /** What a step short costs: more than taste or rotation can earn. */
 const USUAL_SHORTFALL = 12;
-const SHORTFALL: Partial<Record<Rail, number>> = { shoes: 5, outer: 3 };
-/** Less than other shoes, so that plain sandals beat having none. */
-const SANDALS_IN_HEAT = 3.5;
-/** Bright or printed trousers, coats and shoes are hard to wear well. */
-const LOUD = 0.5;
-const NOT_WATERPROOF = { outer: 3, shoes: 0.4 };
-const NEEDLESS_RAINWEAR = 1.3;
+const SHORTFALL: Partial<Record<Rail, number>> = { shoes: 2, outer: 3 };
 
-const SQUAT = 1.15;
-const DOUBT = 8;
-
-/** A "dress" or "trousers" whose cut-out is wider than it is long may be a skirt or shorts. */
-function looksMislabelled({ piece, traits, rail, is }: Profile): boolean {
-  const shouldBeLong =
-    is.trousers ?? (rail === 'one-piece' && traits.sleeves !== 'long');
-  return shouldBeLong && (piece.clothing.cutoutAspect ?? 0) > SQUAT;
-}
-
-function costOfStep(
-  { rail, traits }: Profile,
-  { weather }: Conditions,
-): number {
-  if (traits.type === 'sandals' && weather === 'hot') return SANDALS_IN_HEAT;
-  return SHORTFALL[rail!] ?? USUAL_SHORTFALL;
-}
-
-function aptnessOf(profile: Profile, conditions: Conditions): number {
-  const { rail, traits, is, brightness, isPatterned } = profile;
-  if (is.tights) return 0;
-  let cost =
-    weatherCost(profile, conditions) + occasionCost(profile, conditions);
-  if (
-    rail === 'outer' ||
-    rail === 'shoes' ||
-    is.hat ||
-    (rail === 'bottom' && !is.skirt)
-  ) {
-    cost += LOUD * (brightness + Number(isPatterned));
-  }
-  if (looksMislabelled(profile)) cost += DOUBT;
-  if (!conditions.rain) {
-    if (is['rain-boots'] ?? is['rain-jacket'] ?? is.raincoat)
-      cost += NEEDLESS_RAINWEAR;
-  } else if (
-    (rail === 'outer' || rail === 'shoes') &&
-    traits.rain !== 'proof'
-  ) {
-    cost += is.boots ? 0 : NOT_WATERPROOF[rail];
-  }
-  return -cost;
+function aptnessOf(profile: Profile, { conditions, owner }: Judge): number {
+  if (profile.is.tights) return 0;
+  const isTried = owner.daysSinceWorn(profile.piece) !== null;
+  return -(
+    weatherCost(profile, conditions) +
+    occasionCost(profile, conditions) +
+    riskOf(profile, conditions, isTried)
+  );
 }
 
 /** How the top goes with the bottom matters more than any other pairing. */
@@ -105,8 +68,8 @@ export class Judge {
       const short = weatherMisfit(profile, conditions)
         ? Infinity
         : stepsShort(profile, conditions, this.isForChild);
-      const aptness = short === Infinity ? 0 : aptnessOf(profile, conditions);
-      const shortfall = short * costOfStep(profile, conditions);
+      const aptness = short === Infinity ? 0 : aptnessOf(profile, this);
+      const shortfall = short * (SHORTFALL[profile.rail!] ?? USUAL_SHORTFALL);
       candidate = { profile, short, shortfall, aptness, matches: null };
       this.candidates.set(piece, candidate);
     }

@@ -3,9 +3,9 @@ import { type Piece, PLACE, type Rail } from '../pieces';
 
 import { type Conditions, FOR_OCCASION } from './conditions';
 import type { Candidate, Judge } from './judge';
-import { type Profile, profileOf } from './profile';
+import { baresFeet, type Profile, profileOf } from './profile';
 import { isWinterCoat } from './weather';
-import { isOutdressed, isTooThin, keepsWarm, tooPlainTop } from './wholeLook';
+import { isOutdressed, isTooThin, keepsWarm, letsDown, tooPlainTop } from './wholeLook';
 
 /** One way in which a look falls short. */
 export interface Lack {
@@ -13,7 +13,7 @@ export interface Lack {
   what: string;
   where: Rail;
   /** Whether a piece in the closet is such a thing. */
-  isMetBy: (candidate: Candidate) => boolean;
+  isMetBy: (candidate: Pick<Candidate, 'profile' | 'short'>) => boolean;
   /** What to say instead when the closet has one, though this look has not. */
   caveat: string;
 }
@@ -51,6 +51,13 @@ const WARM_LAYER: Lack = {
   caveat: TOO_LIGHT,
 };
 
+const WARM_SHOES: Lack = {
+  what: 'warmer shoes',
+  where: 'shoes',
+  isMetBy: ({ profile }) => Boolean(profile.is.boots),
+  caveat: 'The shoes are light for a cold day.',
+};
+
 const RAINCOAT: Lack = {
   what: 'a raincoat or an umbrella',
   where: 'outer',
@@ -67,6 +74,14 @@ const SMARTER_COAT: Lack = {
   caveat: 'The coat is plainer than the rest.',
 };
 
+/** Whether it does for the occasion with no help from other pieces. */
+function isUpTo({ profile, short }: Pick<Candidate, 'profile' | 'short'>, occasion: Occasion): boolean {
+  const isTooPlain =
+    tooPlainTop([profile], { occasion }) ??
+    (occasion === 'party' && profile.is.sneakers);
+  return short === 0 && !isTooPlain;
+}
+
 function better(rail: Rail, occasion: Occasion): Lack {
   const part = PARTS[rail];
   const article = occasion === 'casual' ? 'an ' : 'a ';
@@ -77,10 +92,7 @@ function better(rail: Rail, occasion: Occasion): Lack {
   return {
     what: `${part.endsWith('s') ? '' : article}${BETTER[occasion]} ${part}`,
     where: rail,
-    isMetBy: ({ profile, short }) =>
-      short === 0 &&
-      PARTS[profile.rail!] === part &&
-      !tooPlainTop([profile], { occasion }),
+    isMetBy: it => PARTS[it.profile.rail!] === part && isUpTo(it, occasion),
     caveat: `The ${subject} a stretch for ${FOR_OCCASION[occasion]}.`,
   };
 }
@@ -96,8 +108,8 @@ function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): Lack {
   return {
     what: `${sort[occasion]}shoes to go with it`,
     where: 'shoes',
-    isMetBy: ({ profile, short }) => short === 0 && profile.rail === 'shoes',
-    caveat: 'It has no shoes yet.',
+    isMetBy: it => it.profile.rail === 'shoes' && isUpTo(it, occasion),
+    caveat: 'None of your shoes suits it.',
   };
 }
 
@@ -116,7 +128,7 @@ export function lacksOf(
   pieces: readonly Piece[],
   kept: readonly Piece[] = [],
 ): Lack[] {
-  const { occasion } = conditions;
+  const { occasion, weather } = conditions;
   const profiles = pieces.map(profileOf);
   const coat = betterCoat(profiles, conditions);
   const lacks = coat ? [coat] : [];
@@ -126,7 +138,7 @@ export function lacksOf(
   const plainTop = tooPlainTop(profiles, conditions);
   for (const { profile, short } of pieces.map(consider)) {
     const { piece, rail } = profile;
-    const fallsShort = short > 0 || profile === plainTop;
+    const fallsShort = short > 0 || profile === plainTop || letsDown(profile, profiles, conditions);
     const isExcused = kept.includes(piece) || (coat && rail === 'outer');
     if (occasion && rail && fallsShort && !isExcused) {
       lacks.push(better(rail, occasion));
@@ -134,6 +146,10 @@ export function lacksOf(
   }
   if (!profiles.some(({ places }) => places & PLACE.feet)) {
     lacks.push(shoesFor(conditions));
+  }
+  if (weather === 'cold' && occasion !== 'party') {
+    const shoes = profiles.find(baresFeet);
+    if (shoes && !kept.includes(shoes.piece)) lacks.push(WARM_SHOES);
   }
   return lacks;
 }

@@ -14,8 +14,10 @@ import {
 import { forConditions } from './conditions';
 import type { Judge } from './judge';
 import { type Lack, lacksOf } from './lacks';
-import { isChilds } from './profile';
+import { stepsShort } from './occasion';
+import { isChilds, profileOf } from './profile';
 import { isOnOffer } from './suiting';
+import { weatherMisfit } from './weather';
 
 /** Points to pieces that the owner has, but that are being washed. */
 function inTheLaundry(
@@ -46,7 +48,30 @@ function passedOver(pool: readonly Piece[]): string {
     : '';
 }
 
-const stocks = new WeakMap<Judge, Record<string, boolean>>();
+/** Whether the closet has what a look lacks, and if so what keeps it back. */
+type Stock = 'owned' | 'tooWarm' | 'childs' | 'absent';
+
+function stockOf(
+  { conditions, consider }: Judge,
+  garments: readonly Piece[],
+  { isMetBy }: Lack,
+): Stock {
+  let stock: Stock = 'absent';
+  for (const piece of garments) {
+    if (!isOnOffer(piece)) continue;
+    const profile = profileOf(piece);
+    const short = stepsShort(profile, conditions, true);
+    if (short === Infinity || !isMetBy({ profile, short })) continue;
+    if (consider(piece).short < Infinity) return 'owned';
+    const misfit = weatherMisfit(profile, conditions);
+    if (!misfit) stock = 'childs';
+    else if (misfit === 'warm' && conditions.weather === 'hot' && !isChilds(piece))
+      stock = 'tooWarm';
+  }
+  return stock;
+}
+
+const stocks = new WeakMap<Judge, Record<string, Stock>>();
 
 /** Only what the closet lacks is called missing. For the rest there is a caveat. */
 export function noteOn(
@@ -55,21 +80,17 @@ export function noteOn(
   lacks: Lack[],
 ): string | undefined {
   if (lacks.length === 0) return undefined;
-  const stock = stocks.get(judge) ?? {};
-  stocks.set(judge, stock);
-  const [owned, absent] = partition(
-    lacks,
-    ({ what, caveat, isMetBy }) =>
-      (stock[what + caveat] ??= garments.some(piece => {
-        const candidate = isOnOffer(piece) && judge.consider(piece);
-        return candidate && candidate.short < Infinity && isMetBy(candidate);
-      })),
-  );
+  const known = stocks.get(judge) ?? {};
+  stocks.set(judge, known);
+  const stock = (lack: Lack): Stock =>
+    (known[lack.what + lack.caveat] ??= stockOf(judge, garments, lack));
+  const [owned, absent] = partition(lacks, it => stock(it) === 'owned');
   const sentences = uniq(owned.map(({ caveat }) => caveat));
   const list = listWords(uniq(absent.map(({ what }) => what)));
-  // The closet may hold smart clothes that only the heat rules out.
-  const when = judge.conditions.weather === 'hot' ? ' for the heat' : '';
+  const when = absent.some(it => stock(it) === 'tooWarm') ? ' for the heat' : '';
   if (absent.length > 0) sentences.push(`Missing${when}: ${list}.`);
+  if (absent.some(it => stock(it) === 'childs'))
+    sentences.push('Pieces labelled as a child’s are left out.');
   return sentences.join(' ');
 }
 

@@ -25,15 +25,18 @@ export interface Wardrobe {
 
 // Scores share the taste model's scale, on which a good pair earns about 0.5.
 
-/** A piece's pull grows for a month, by when it outweighs a weak pairing. */
-const NEGLECT = { pull: 1.8, days: 30, neverWorn: 1.2 };
+/**
+ * A piece's pull grows for a month, by when it outweighs a weak pairing. One that
+ * was never worn pulls harder as the others are, so the safest come first.
+ */
+const NEGLECT = { pull: 1.8, days: 30, neverWorn: 3.5 };
 /** Yesterday's top is noticed more, and for longer, than yesterday's shoes. */
 const REST = {
   main: { push: 2.5, days: 6 },
   other: { push: 0.8, days: 3 },
 };
 /** A pairing worn or planned this near today returns only to avoid a clash. */
-const REPEAT = { push: 3.5, days: 30 };
+const REPEAT = { push: 4.5, days: 30 };
 /** A piece planned for the coming week rests as if it was worn yesterday. */
 const PLANS_AHEAD_DAYS = 7;
 const VOTES = { saved: 2, worn: 1, dismissed: -2 };

@@ -1,5 +1,5 @@
 import { type Kind, type KindId, type Traits, traitsOf } from '../../catalogue';
-import type { Colour } from '../../schemas';
+import type { Colour, Pattern } from '../../schemas';
 import {
   isPullover,
   oncePerPiece,
@@ -23,6 +23,8 @@ export interface Profile {
   /** How much its colour draws the eye: 0 for a neutral, 1 for a bright. */
   brightness: number;
   isPatterned: boolean;
+  /** A print or many colours, where stripes, checks and dots are classic. */
+  isBold: boolean;
 }
 
 const BRIGHTNESS: Partial<Record<Colour, number>> = {
@@ -39,6 +41,9 @@ const BRIGHTNESS: Partial<Record<Colour, number>> = {
   purple: 1,
   multi: 1,
 };
+
+const BOLD: (Pattern | null)[] = ['floral', 'graphic', 'patterned'];
+const DARK: (Colour | null)[] = ['black', 'navy', 'burgundy', 'brown'];
 
 const lineages = new Map<Kind, Profile['is']>();
 
@@ -57,6 +62,7 @@ export const profileOf = oncePerPiece((piece): Profile => {
   const { colour, fabric, pattern } = traits;
   const rail = railOf(piece);
   const isBlueDenim = fabric === 'denim' && colour === 'blue';
+  const isMotley = colour === 'multi' && rail !== 'shoes';
   return {
     piece,
     traits,
@@ -66,15 +72,32 @@ export const profileOf = oncePerPiece((piece): Profile => {
     isPullover: isPullover(piece),
     isClothing: rail !== 'shoes' && rail !== 'accessory',
     brightness: colour && !isBlueDenim ? (BRIGHTNESS[colour] ?? 0) : 0,
-    isPatterned:
-      (colour === 'multi' && rail !== 'shoes') ||
-      (pattern ?? 'solid') !== 'solid',
+    isPatterned: isMotley || (pattern ?? 'solid') !== 'solid',
+    isBold: isMotley || BOLD.includes(pattern),
   };
 });
 
+/** Clothes that stay on indoors. */
+export function isIndoors({ isClothing, rail }: Profile): boolean {
+  return isClothing && rail !== 'outer';
+}
+
+/** Its kind may be smart, but the owner or its photo says otherwise. */
+export function isLabelledCasual(profile: Profile): boolean {
+  return profile.piece.clothing.formality === 'casual' && isIndoors(profile);
+}
+
+export function isDark({ traits: { colour, shade } }: Profile): boolean {
+  return shade === 'dark' || DARK.includes(colour);
+}
+
+export function isSkirted({ traits: { type } }: Profile): boolean {
+  return type === 'skirt' || type === 'dress';
+}
+
 /** A skirt or dress that ends above the knee. */
-export function isMini({ traits: { type, length } }: Profile): boolean {
-  return (type === 'skirt' || type === 'dress') && length === 'thigh';
+export function isMini(profile: Profile): boolean {
+  return isSkirted(profile) && profile.traits.length === 'thigh';
 }
 
 export function baresShoulders({ traits }: Profile): boolean {
@@ -84,12 +107,9 @@ export function baresShoulders({ traits }: Profile): boolean {
   );
 }
 
-export function baresLegs({
-  traits: { type, length, twoPiece },
-}: Profile): boolean {
-  return (
-    (type === 'skirt' || type === 'dress') && length !== 'ankle' && !twoPiece
-  );
+export function baresLegs(profile: Profile): boolean {
+  const { length, twoPiece } = profile.traits;
+  return isSkirted(profile) && length !== 'ankle' && !twoPiece;
 }
 
 export function isChilds(piece: Piece): boolean {

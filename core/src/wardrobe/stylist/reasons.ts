@@ -9,9 +9,9 @@ import { mainPieces, type Piece, PLACE } from '../pieces';
 import type { Conditions } from './conditions';
 import type { Judge } from './judge';
 import type { Owner } from './owner';
-import { baresLegs, isHalfASuit, type Profile, profileOf } from './profile';
+import { baresShoulders, isHalfASuit, isLabelledCasual, type Profile, profileOf } from './profile';
 import { COMFORT, isWinterCoat } from './weather';
-import { cloOf, isTooThin, tooPlainTop } from './wholeLook';
+import { cloOf, isTooThin, tooPlainTop, wantsTights } from './wholeLook';
 
 interface Subject {
   all: Profile[];
@@ -71,9 +71,10 @@ function neglected({ all, owner }: Subject): string | null {
   return `${longest.piece.name} not worn for ${span}`;
 }
 
-function occasion({ all, conditions, isApt }: Subject): string | null {
+function occasion({ all, onShow, conditions, isApt }: Subject): string | null {
   const { occasion: setting } = conditions;
   if (!isApt || !setting || setting === 'casual') return null;
+  if (setting !== 'sport' && onShow.some(isLabelledCasual)) return null;
   const indoors = all.filter(
     it => it.rail !== 'outer' && (it.rail !== 'accessory' || it.is.tie),
   );
@@ -96,9 +97,10 @@ function occasion({ all, conditions, isApt }: Subject): string | null {
   const jeans = indoors.find(({ is }) => is.jeans);
   const purpose = setting === 'work' ? 'work' : 'an evening out';
   if (jeans) return `${they(leading, 'smarten')} up jeans for ${purpose}`;
-  return setting === 'work'
-    ? `${they(leading, 'make')} it smart enough for work`
-    : `${they(leading, 'set')} the tone for ${purpose}`;
+  const isFestive = setting === 'party' && leading.some(it => it.isClothing && !it.is.shirt);
+  return isFestive
+    ? `${they(leading, 'set')} the tone for ${purpose}`
+    : `${they(leading, 'make')} it smart enough for ${purpose}`;
 }
 
 function weather({ all, clothes, conditions }: Subject): string | null {
@@ -110,10 +112,10 @@ function weather({ all, clothes, conditions }: Subject): string | null {
     const linen = clothes.find(({ traits }) => traits.fabric === 'linen');
     if (linen) return `Linen keeps the ${nounOf(linen)} cool in the heat`;
     const airy = all.filter(
-      ({ traits: { sleeves, type } }) =>
-        type === 'shorts' ||
-        type === 'sandals' ||
-        (sleeves && sleeves !== 'long'),
+      it =>
+        it.is.shorts ??
+        it.is.sandals ??
+        (it.traits.sleeves === 'short' || baresShoulders(it)),
     );
     return cloOf(all) <= COMFORT.hot.most && airy.length > 0
       ? `${they(airy.slice(0, 2), 'keep')} you cool in the heat`
@@ -127,9 +129,7 @@ function weather({ all, clothes, conditions }: Subject): string | null {
         ? `${they([under], 'add')} warmth under the ${nounOf(outermost)}`
         : null;
     }
-    const needsTights =
-      clothes.some(baresLegs) && !all.some(it => it.is.tights);
-    return `${they(layers.slice(-2), 'keep')} out the cold${needsTights ? '. Add tights' : ''}`;
+    return `${they(layers.slice(-2), 'keep')} out the cold`;
   }
   const isSpare =
     outermost &&
@@ -267,5 +267,10 @@ export function reasonsFor(
         truths[0] ?? { reasonKind: 'plain', reason: plain(subject) },
     );
   }
-  return given;
+  // Few people record their tights, so they are advice, and not called missing.
+  return given.map((it, at) =>
+    wantsTights(looks[at]!.map(profileOf), conditions)
+      ? { ...it, reason: `${it.reason}. Add tights` }
+      : it,
+  );
 }

@@ -169,7 +169,7 @@ describe('taste', () => {
     ]);
     expect(ranked.map(it => it.fit)).toEqual([
       'best',
-      'fair',
+      'clash',
       'occasion',
       null,
     ]);

@@ -1,5 +1,5 @@
 import { type Day, dayNumber } from '../../basics/dates';
-import { isOwned, OCCASIONS, type Slot } from '../../schemas';
+import { isOwned, MIN_PIECES, OCCASIONS, type Slot } from '../../schemas';
 import {
   idsOf,
   missingSlots,
@@ -32,6 +32,8 @@ interface LookRequest extends Conditions {
   /** The only pieces that may be added, whether or not they are clean. */
   pool?: readonly Piece[];
   count?: number;
+  /** With 1, a dress that no shoes suit is a look, though it cannot be saved as an outfit. */
+  fewestPieces?: number;
   /**
    * Another seed gives other looks, and the same one repeats them all day. Null
    * gives the best for any day, whatever was worn lately.
@@ -133,6 +135,7 @@ export function createStylist(wardrobe: Wardrobe, today: Day): Stylist {
       kept,
       seen: (request.seen ?? []).map(itemIds => owner().piecesOf(itemIds)),
       count: request.count ?? USUAL_LOOK_COUNT,
+      fewestPieces: request.fewestPieces ?? MIN_PIECES,
       seed: seedOf(request),
     };
     const forWork = { ...request, occasion: 'work' } as const;

@@ -144,6 +144,18 @@ describe('a look that someone would wear', () => {
     },
   );
 
+  it('doubts that clogs go out, until they have been worn', () => {
+    const names = 'White tee, Black tee, Jeans, Clogs';
+    const worn = daysUsed => looksFrom(names, { weather: 'mild' }, { daysUsed })[0].itemIds;
+    expect(worn(() => [])).not.toContain('Clogs');
+    expect(worn(() => ['2030-03-01'])).toContain('Clogs');
+  });
+
+  it('keeps a leather jacket from track pants', () => {
+    const [look] = looksFrom('Hoodie, Track pants, Leather jacket, Bomber jacket, Sneakers', { weather: 'cold' });
+    expect(look.itemIds).toContain('Bomber jacket');
+  });
+
   it('has no tie on a linen shirt', () => {
     expect(scoreOf('White linen shirt, Navy suit, Navy tie')).toBe(-Infinity);
     expect(scoreOf('White shirt, Navy suit, Navy tie')).not.toBe(-Infinity);
@@ -154,7 +166,7 @@ describe('a look that someone would wear', () => {
     const reasons = looksFrom(names, { occasion: 'party' }).map(
       it => it.reason,
     );
-    expect(reasons.join()).toContain('The shirt sets the tone');
+    expect(reasons.join()).toContain('The shirt makes it smart enough');
     expect(reasons.join()).not.toContain('trousers set the tone');
   });
 

@@ -1,8 +1,7 @@
 import type { Weather } from '../../schemas';
-import { PLACE } from '../pieces';
 
 import type { Conditions } from './conditions';
-import { baresFeet, baresShoulders, isMini, type Profile } from './profile';
+import { baresShoulders, type Profile } from './profile';
 
 export type WeatherMisfit = 'warm' | 'light' | 'wet';
 
@@ -28,9 +27,10 @@ function isForSummer(profile: Profile): boolean {
     season === 'summer' ||
     type === 'shorts' ||
     type === 'sandals' ||
+    profile.is['cropped-trousers'] ||
     fabric === 'linen' ||
     (profile.is['maxi-dress'] && baresShoulders(profile)) ||
-    Boolean(profile.is.gilet ?? profile.is['heeled-sandals'])
+    Boolean(profile.is.gilet ?? profile.is.clogs ?? profile.is['heeled-sandals'])
   );
 }
 
@@ -68,83 +68,14 @@ export function weatherMisfit(
   profile: Profile,
   { weather, rain }: Conditions,
 ): WeatherMisfit | null {
-  const { rail, traits } = profile;
-  if (weather === 'cold' && rail === 'outer' && !profile.is.gilet) return null;
+  const { rail, traits, is } = profile;
+  if (weather === 'cold' && rail === 'outer' && !is.gilet) return null;
   if (weather === 'cold' && isForSummer(profile)) return 'light';
+  if (weather === 'mild' && (is['flip-flops'] ?? is.slides)) return 'light';
   if (weather === 'mild' && isForFrost(profile)) return 'warm';
   if (weather === 'hot' && isHeavy(profile, rain)) return 'warm';
   const isExposed = rail === 'outer' || !profile.isClothing;
   return rain && isExposed && traits.rain === 'poor' ? 'wet' : null;
-}
-
-/** From 0 for arms and legs that are covered, to about 2 for a beach's worth. */
-function bareness(profile: Profile): number {
-  const { type, sleeves, length, layer } = profile.traits;
-  if (type === 'shorts') return 1.5;
-  if (type === 'sandals') return 2;
-  if (baresFeet(profile)) return 0.4;
-  const arms = baresShoulders(profile)
-    ? 0.6
-    : 0.3 * Number(layer === 'base' && sleeves === 'short');
-  const showsShins =
-    profile.places & PLACE.legs && layer === 'base' && length !== 'ankle';
-  return arms + (isMini(profile) ? 0.9 : showsShins ? 0.25 : 0);
-}
-
-const COST_OF_BARENESS: Record<Weather, number> = {
-  cold: 1.6,
-  mild: 0.6,
-  hot: 0,
-};
-const OUT_OF_SEASON = 0.5;
-const LONG_SLEEVES_IN_HEAT = 0.7;
-const JEANS_IN_HEAT = 0.5;
-const TROUSERS_ON_HOT_DAY_OFF = 0.7;
-/** A merit, and not a cost. */
-const AIRY_ON_HOT_DAY_OFF = 1.2;
-const JACKET_IN_COLD = 2;
-const LACE_UPS_IN_HEAT = 1;
-const WHITE_LEGS_IN_COLD = 2;
-const HEMS_IN_PUDDLES = 0.6;
-
-/** What a piece loses for being wearable in this weather, but not ideal. */
-export function weatherCost(
-  profile: Profile,
-  { weather, rain, occasion }: Conditions,
-): number {
-  if (!weather) return 0;
-  const { season, sleeves, type, length } = profile.traits;
-  const isOutOfSeason =
-    weather === 'hot'
-      ? season === 'autumn'
-      : season === 'summer' || (weather === 'mild' && season === 'winter');
-  const trails = length === 'ankle' && (type === 'skirt' || type === 'dress');
-  const isHotDayOff = weather === 'hot' && occasion === 'casual';
-  const isAiry = type === 'shorts' || (type === 'sandals' && !rain);
-  const couldBeShorts =
-    isHotDayOff &&
-    (profile.is.trousers ?? profile.is.leggings) &&
-    season !== 'summer';
-  const looksSummery =
-    profile.rail === 'bottom' &&
-    profile.traits.colour === 'white' &&
-    profile.traits.warmth !== 'warm';
-  return (
-    (weather === 'cold' && looksSummery ? WHITE_LEGS_IN_COLD : 0) +
-    (weather === 'hot' && profile.is['dress-shoes'] ? LACE_UPS_IN_HEAT : 0) +
-    (isHotDayOff && isAiry ? -AIRY_ON_HOT_DAY_OFF : 0) +
-    (couldBeShorts ? TROUSERS_ON_HOT_DAY_OFF : 0) +
-    COST_OF_BARENESS[weather] * bareness(profile) +
-    (isOutOfSeason ? OUT_OF_SEASON : 0) +
-    (weather === 'hot' && sleeves === 'long' ? LONG_SLEEVES_IN_HEAT : 0) +
-    (weather === 'hot' && type === 'jeans' ? JEANS_IN_HEAT : 0) +
-    (weather === 'cold' && profile.rail === 'outer' && !isWinterCoat(profile)
-      ? JACKET_IN_COLD
-      : 0) +
-    (rain && (trails || looksSummery || profile.traits.rain === 'poor')
-      ? HEMS_IN_PUDDLES
-      : 0)
-  );
 }
 
 /** What a look loses for the sum of its warmth. */

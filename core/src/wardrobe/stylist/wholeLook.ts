@@ -1,13 +1,13 @@
 import type { Conditions } from './conditions';
 import { dressinessOf } from './occasion';
-import type { Profile } from './profile';
+import { baresLegs, isIndoors, isSkirted, type Profile } from './profile';
 import { isWinterCoat } from './weather';
 
 /** In clo. A winter coat covers more than its figure says, so less will do. */
-const LEAST_FOR_COLD = { winterCoat: 0.85, jacket: 1 };
+const LEAST_FOR_COLD = { winterCoat: 0.85, jacket: 1.1 };
 
 /** In clo. However much is worn under a lighter jacket, it is no coat for the cold. */
-const FLIMSY = 0.4;
+export const FLIMSY = 0.4;
 
 export function cloOf(look: readonly Profile[]): number {
   return look.reduce((sum, { traits }) => sum + traits.clo, 0);
@@ -29,9 +29,10 @@ export function isTooThin(
   look: readonly Profile[],
   { weather }: Conditions,
 ): boolean {
+  if (weather !== 'cold') return false;
   const least =
     LEAST_FOR_COLD[look.some(isWinterCoat) ? 'winterCoat' : 'jacket'];
-  return weather === 'cold' && (baresArms(look) || cloOf(look) < least);
+  return baresArms(look) || cloOf(look) < least;
 }
 
 /** Whether a look's coat is enough for the cold. */
@@ -57,11 +58,34 @@ export function tooPlainTop(
   if (occasion !== 'work' && occasion !== 'party') return undefined;
   const isMeantForIt = ({ piece, traits }: Profile): boolean =>
     piece.clothing.occasions?.[occasion] ?? traits.wornTo.includes(occasion);
-  const indoors = look.filter(it => it.isClothing && it.rail !== 'outer');
+  const indoors = look.filter(isIndoors);
   const top =
     look.find(it => it.isPullover) ?? look.find(it => it.rail === 'base');
   if (!top || isMeantForIt(top)) return undefined;
   const isBareTee =
     top.traits.dressiness[0] === 0 && !indoors.some(it => it.rail === 'middle');
   return isBareTee || !indoors.some(isMeantForIt) ? top : undefined;
+}
+
+/** Sneakers do for a party with trousers, but let a dress or a skirt down. */
+export function letsDown(
+  { is, piece }: Profile,
+  look: readonly Profile[],
+  { occasion }: Conditions,
+): boolean {
+  return (
+    occasion === 'party' &&
+    Boolean(is.sneakers) &&
+    !piece.clothing.occasions?.party &&
+    look.some(isSkirted)
+  );
+}
+
+/** The skirt or dress that leaves the legs bare in the cold. */
+export function wantsTights(
+  look: readonly Profile[],
+  { weather }: Conditions,
+): Profile | undefined {
+  const isCovered = weather !== 'cold' || look.some(it => it.is.tights);
+  return isCovered ? undefined : look.find(baresLegs);
 }
