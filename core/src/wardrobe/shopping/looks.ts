@@ -1,7 +1,7 @@
-import { intersection, maxBy, uniq } from 'es-toolkit/array';
+import { groupBy, intersection, maxBy, sortBy, uniq } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 
-import { isPullover, mainPieces, type Piece, PLACE, placesOf } from '../pieces';
+import { isPullover, mainPieces, type Piece, PLACE, placesOf, railOf } from '../pieces';
 import type { Stylist } from '../stylist';
 
 import { daysFor, type SortOfDay } from './days';
@@ -21,8 +21,9 @@ interface Partners {
 export interface Pairing {
   /** What the owner calls the partners, such as "bottoms". */
   noun: string;
-  /** Those in the closet, and those that are for any of the same days. */
+  /** Those in the closet, those drawn from them, and of these any for the same days. */
   owned: number;
+  drawn: number;
   tried: number;
   /** The sorts of day that it has a good look for. */
   days: SortOfDay[];
@@ -39,6 +40,8 @@ const STANDARD = { behind: 0.5, least: -0.75, most: 0.25 };
 const IDEAS = 5;
 /** A pair that is poor on this many sorts of day is given up. */
 const MOST_TRIES = 4;
+/** A larger closet is judged by this many partners, and others of each rail. */
+const SAMPLE = { partners: 80, others: 24 };
 /** What a look loses, among the best, for each piece of a better one. */
 const REPEATED_PIECE = 0.6;
 
@@ -60,6 +63,18 @@ function partnersOf(piece: Piece): Partners {
         includes: it => covers(it, PLACE.legs) && !covers(it, PLACE.top),
       }
     : { noun: 'bottoms and dresses', includes: it => covers(it, PLACE.legs) };
+}
+
+/** The ends of ids are random, so the lowest are a fair sample that is the same each time. */
+function sampleOf(pieces: readonly Piece[], most: number): readonly Piece[] {
+  return pieces.length > most
+    ? sortBy(pieces, [({ id }) => id.slice(-12)]).slice(0, most)
+    : pieces;
+}
+
+/** How many of all its partners a piece makes a good look with. */
+export function matchesIn({ looks, owned, drawn }: Pairing): number {
+  return Math.round((looks.length * owned) / drawn) || 0;
 }
 
 function standardOf(pool: readonly Piece[], stylist: Stylist): number {
@@ -84,13 +99,20 @@ export function pairUp(
   stylist: Stylist,
 ): Pairing {
   const { noun, includes } = partnersOf(wanted);
-  const partners = closet.filter(includes);
+  const owned = closet.filter(includes);
+  const partners = sampleOf(owned, SAMPLE.partners);
   const byId = new Map([...closet, wanted].map(piece => [piece.id, piece]));
   const hasShoes = [...byId.values()].some(isShoes);
   // No scarf is to flatter it, and no jumper to hide it.
   const hides = (piece: Piece): boolean =>
     covers(wanted, PLACE.top) && isPullover(piece);
-  const clothes = closet.filter(it => placesOf(it) > 0);
+  const rails = groupBy(
+    closet.filter(it => placesOf(it) > 0 && !includes(it)),
+    it => railOf(it)!,
+  );
+  const clothes = partners.concat(
+    ...Object.values(rails).map(rail => sampleOf(rail, SAMPLE.others)),
+  );
   const companions = clothes.filter(it => !hides(it));
   const standard = standardOf(clothes, stylist);
   const days = new Set<SortOfDay>();
@@ -146,7 +168,8 @@ export function pairUp(
 
   return {
     noun,
-    owned: partners.length,
+    owned: owned.length,
+    drawn: partners.length,
     tried: tries.size,
     days: [...days],
     looks: [...best.values()],

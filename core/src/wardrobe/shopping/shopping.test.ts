@@ -74,6 +74,15 @@ it('counts a look once, however many shoes there are, and with none', () => {
     ).toBe(3);
 });
 
+it('judges a very large closet by a sample, and says so', () => {
+  const jeans = Array.from({ length: 200 }, (_, at) => piece(`Jeans ${at}`));
+  const garments = [...jeans, piece('White sneakers')];
+  expect(weigh('Grey sweater', { garments })).toMatchObject({
+    newLooks: 200,
+    reason: 'It goes with about 200 of your 200 bottoms.',
+  });
+});
+
 it('passes no verdict on a closet that is barely recorded', () => {
   expect(
     weigh('Grey sweater', { garments: closet('Blue jeans') }).verdict,

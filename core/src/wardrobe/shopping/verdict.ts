@@ -1,7 +1,7 @@
 import { plural } from '../../basics/text';
 import type { Piece } from '../pieces';
 
-import type { Pairing } from './looks';
+import { matchesIn, type Pairing } from './looks';
 
 export const VERDICTS = ['buy', 'maybe', 'skip', 'unknown'] as const;
 
@@ -26,11 +26,12 @@ const SELDOM_A_YEAR = 5;
 const DEAR = 2.5;
 
 export function verdictOn({
-  pairing: { noun, owned, tried, looks },
+  pairing,
   twin,
   wearsAYear,
   dearness,
 }: Findings): Verdict {
+  const { noun, owned, drawn, tried, looks } = pairing;
   if (twin) {
     const reason = `You already own much the same: “${twin.name}”.`;
     return { verdict: 'skip', reason };
@@ -41,19 +42,20 @@ export function verdictOn({
   }
 
   const count = looks.length;
+  const some = `${drawn < owned ? 'about ' : ''}${matchesIn(pairing)}`;
   const yours = `your ${owned} ${noun}`;
   if (count === 0)
     return {
       verdict: 'skip',
-      reason: `It makes no good look with any of ${yours}.`,
+      reason: `It makes no good look with any of ${drawn < owned ? `${drawn} of ` : ''}${yours}.`,
     };
   if (count < EARNS.looks || count < EARNS.share * tried)
     return {
       verdict: 'maybe',
-      reason: `It goes with only ${count} of ${yours}.`,
+      reason: `It goes with only ${some} of ${yours}.`,
     };
 
-  const goes = `It goes with ${count === owned ? 'each' : count} of ${yours}`;
+  const goes = `It goes with ${count === owned ? 'each' : some} of ${yours}`;
   if (wearsAYear < SELDOM_A_YEAR) {
     const reason = `${goes}, but would get only about ${plural(wearsAYear, 'wear')} a year.`;
     return { verdict: 'maybe', reason };

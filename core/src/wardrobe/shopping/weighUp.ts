@@ -14,7 +14,7 @@ import type { Stylist, Wardrobe } from '../stylist';
 
 import { daysFor } from './days';
 import { type Likeness, piecesLike } from './likeness';
-import { bestOf, pairUp } from './looks';
+import { bestOf, matchesIn, pairUp } from './looks';
 import { type Verdict, verdictOn } from './verdict';
 import { type LikelyWears, likelyWears } from './wears';
 
@@ -128,7 +128,7 @@ export function weighUp(
     return {
       ...verdictOn({ pairing, twin, wearsAYear: likely.aYear, dearness }),
       ...known,
-      newLooks: twin ? 0 : pairing.looks.length,
+      newLooks: twin ? 0 : matchesIn(pairing),
       bestLooks,
       wears,
       costPerWearMinor:
