@@ -54,6 +54,26 @@ test('a week is packed and planned offline in five taps, and syncs', async ({
   expect(entries.filter(entry => entry.packed)).toHaveLength(1);
 });
 
+test('what every day of a trip lacks is said once', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.apply(
+    ['Grey sweater', 'Navy sweater', 'Black hoodie', 'Blue jeans', 'Boots'].map(
+      name => create('items', { name, clothing: {} }),
+    ),
+  );
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await press(page, 'Pack for a trip');
+  await page.getByRole('tab', { name: 'Cold' }).click();
+  await press(page, 'Pack');
+
+  await expect(shown(page, 'Every day')).toBeVisible();
+  await expect(page.getByText('Missing: a warm coat.')).toHaveCount(1);
+});
+
 test('a piece is weighed up offline, and joins the closet only once bought', async ({
   page,
   phone,

@@ -93,7 +93,15 @@ it('packs any week from sixty pieces into 14', () => {
         ).toBeLessThanOrEqual(14);
       },
     ),
-    { seed: 14, numRuns: 80 },
+    {
+      seed: 14,
+      numRuns: 80,
+      // These fit only when a piece is singled out to stay at home.
+      examples: [
+        [404, 'casual work casual party work sport sport'],
+        [646, 'work party sport work work sport casual'],
+      ].map(([seed, days]) => [seed, days.split(' '), { weather: 'cold', rain: false }]),
+    },
   );
 });
 

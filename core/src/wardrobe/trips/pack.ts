@@ -80,11 +80,11 @@ export function packLooks(
     return new Choices(stylist, conditions, ideas, unwanted);
   });
 
-  function dress(outing: Outing, starts: Piece[][], thrift: number): void {
+  function dress(outing: Outing, starts: Piece[][], thrift: number, unwelcome?: Piece): void {
     const others = outings.filter(it => it !== outing && it.pieces.length > 0);
     outing.pieces = choicesFor(outing.occasion).cheapest(
       starts.filter(pieces => pieces.length > 0),
-      new Suitcase(outing, others, forecast.weather, piecesOf(taken), thrift),
+      new Suitcase(outing, others, forecast.weather, piecesOf(taken), thrift, unwelcome),
     );
   }
 
@@ -93,10 +93,22 @@ export function packLooks(
   for (const it of open) dress(it, [it.pieces], 1);
 
   const room = CABIN_BAG.pieces + Math.max(0, looks.length - CABIN_BAG.looks);
+  const packed = (): Piece[] => uniq(open.flatMap(it => it.pieces));
   for (const thrift of THRIFTS) {
-    if (uniq(open.flatMap(it => it.pieces)).length <= room) break;
+    if (packed().length <= room) break;
     for (const it of open)
       dress(it, [it.pieces, ...choicesFor(it.occasion).ideas], thrift);
+  }
+
+  // No one day gains by giving up a piece that others share, so they try it together.
+  const wearersOf = (piece: Piece): Outing[] =>
+    open.filter(it => it.pieces.includes(piece));
+  for (const piece of sortBy(packed(), [it => wearersOf(it).length])) {
+    const before = packed().length;
+    if (before <= room) break;
+    const held = wearersOf(piece).map(it => [it, it.pieces] as const);
+    for (const [it] of held) dress(it, [it.pieces], Math.max(...THRIFTS), piece);
+    if (packed().length >= before) for (const [it, pieces] of held) it.pieces = pieces;
   }
 
   return outings.map(({ pieces, ...look }) =>

@@ -46,6 +46,8 @@ const FIRST_IS_FREE: readonly (Rail | null)[] = [
 const SHARED = 0.2;
 const ONE_WEAR_TOO_MANY = 4;
 const SAME_TOP_AS_NEXT_DAY = 4;
+/** Enough to have another piece worn once more, but not to have a look repeated. */
+const UNWELCOME = 7;
 const SAME_LOOK = { sameWeek: 8, otherWeek: 0.4 };
 
 /** Equal for two looks that nobody would tell apart the next day. */
@@ -81,6 +83,8 @@ export class Suitcase {
     taken: readonly Piece[],
     /** Multiplies what a piece costs to carry. */
     private readonly thrift: number,
+    /** A piece to do without, however many looks share it. */
+    private readonly unwelcome?: Piece,
   ) {
     for (const piece of taken) this.uses.set(piece, 1);
     for (const other of others) this.note(other);
@@ -107,6 +111,7 @@ export class Suitcase {
   }
 
   private bulkOf(piece: Piece): number {
+    if (piece === this.unwelcome) return UNWELCOME;
     const rail = railOf(piece);
     if (!this.rails.has(rail) && FIRST_IS_FREE.includes(rail))
       return this.thrift - 1;

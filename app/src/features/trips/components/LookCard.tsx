@@ -11,18 +11,17 @@ import { dayOfLook, type Trip } from '@almirah/core/wardrobe/trips';
 import { Stack, Text, Touchable } from '../../../components';
 import { Collage, usePieces } from '../../../shared/looks';
 import { makeStyles, radius, space } from '../../../theme';
-import { useLookNote } from '../hooks/useLookNote';
 
 interface Props {
   trip: Trip;
   look: TripLook;
+  note: string | undefined;
   width: number;
 }
 
-export function LookCard({ trip, look, width }: Props): ReactElement {
+export function LookCard({ trip, look, note, width }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const note = useLookNote(trip, look);
   const names = listWords(usePieces(look.itemIds).map(piece => piece.name));
   const day = formatDay(dayOfLook(trip, look), 'weekdayDate');
   const occasion = OCCASION_LABELS[look.occasion];

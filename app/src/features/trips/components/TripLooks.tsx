@@ -13,6 +13,7 @@ import {
 import { Banner, Card, Row, Stack, useColumnWidth } from '../../../components';
 import { useAddClothes } from '../../../shared/garments';
 import { useStylist } from '../../../shared/looks';
+import { useLookNotes } from '../hooks/useLookNotes';
 import { usePack, useSaveTrip } from '../hooks/usePacking';
 import { useTripActions } from '../hooks/useTripActions';
 
@@ -25,6 +26,17 @@ export function TripLooks({ trip }: { trip: Trip }): ReactElement {
   const dressed = trip.looks.filter(look => look.itemIds.length > 0);
   const bare = trip.looks.find(look => look.itemIds.length === 0);
   const pieces = uniq(dressed.flatMap(look => look.itemIds));
+  const looks = looksInOrder(trip);
+  const notes = looks.map(useLookNotes(trip));
+  // What holds for most of the days is said once.
+  const daysWith = (note?: string): number => notes.filter(it => it === note).length;
+  const common = notes.find(
+    (note, at) =>
+      note &&
+      dressed.includes(looks[at]!) &&
+      daysWith(note) > Math.max(1, looks.length / 2),
+  );
+  const isEveryDay = daysWith(common) === looks.length;
   return (
     <>
       <Card>
@@ -43,9 +55,16 @@ export function TripLooks({ trip }: { trip: Trip }): ReactElement {
         />
       </Card>
       {bare && <BareDays trip={trip} look={bare} />}
+      {common && (
+        <Banner
+          tone="warning"
+          title={isEveryDay ? 'Every day' : 'Most days'}
+          message={common}
+        />
+      )}
       <Stack row wrap gap="md">
-        {looksInOrder(trip).map(look => (
-          <LookCard key={look.id} trip={trip} look={look} width={width} />
+        {looks.map((look, at) => (
+          <LookCard key={look.id} trip={trip} look={look} note={notes[at] === common ? undefined : notes[at]} width={width} />
         ))}
       </Stack>
     </>

@@ -21,7 +21,7 @@ import { makeStyles, radius } from '../../../theme';
 import { OutfitChooser } from '../../outfits';
 import { LookPieces } from '../components/LookPieces';
 import { OccasionControl } from '../components/OccasionControl';
-import { useLookNote } from '../hooks/useLookNote';
+import { useLookNotes } from '../hooks/useLookNotes';
 import { useTripLook } from '../hooks/useTripLook';
 
 type Props = StaticScreenProps<{ id: string; lookId: string }>;
@@ -48,7 +48,7 @@ function LookDetail({
 }): ReactElement {
   const styles = useStyles();
   const change = useTripLook(trip, look);
-  const note = useLookNote(trip, look);
+  const note = useLookNotes(trip)(look);
   const tryOn = useTryOnAction(look.itemIds);
   const [choosingTo, setChoosingTo] = useState<'swapFor' | 'add' | null>(null);
   const sharesItsDay = trip.looks.some(
