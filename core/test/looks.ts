@@ -80,7 +80,12 @@ export const slot = ({ type }) => SLOT_OF_TYPE[type];
 /** Every look of many closets, each piece with its traits. */
 const LOOKS = fc
   .sample(fc.tuple(anyGarments, anyConditions), { seed: 4, numRuns: 700 })
-  .concat(fc.sample(fc.tuple(tailoredCloset, fc.constant({ occasion: 'work' })), { seed: 4, numRuns: 20 }))
+  .concat(
+    fc.sample(fc.tuple(tailoredCloset, fc.constant({ occasion: 'work' })), {
+      seed: 4,
+      numRuns: 20,
+    }),
+  )
   .flatMap(([garments, day]) => {
     const all = garments.map(it => ({ ...it, ...traitsOf(it) }));
     return stylistOf(garments)
@@ -111,4 +116,3 @@ export const has =
   type =>
   ({ worn }) =>
     worn.some(it => it.type === type);
-

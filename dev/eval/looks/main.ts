@@ -50,7 +50,11 @@ await mkdir(out, { recursive: true });
 const lines: string[] = [];
 for (const sky of SKIES) {
   const rows = OCCASIONS.map((occasion): LookRow => {
-    const { looks, missing } = stylist.suggest({ ...sky, occasion, fewestPieces: 1 });
+    const { looks, missing } = stylist.suggest({
+      ...sky,
+      occasion,
+      fewestPieces: 1,
+    });
     return {
       title: `${WEATHER_LABELS[sky.weather]}${sky.rain ? ', rain' : ''} · ${OCCASION_LABELS[occasion]}`,
       missing,

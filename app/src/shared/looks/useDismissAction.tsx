@@ -64,11 +64,13 @@ function NotForMeSheet({ itemIds, occasion, onClose }: Props): ReactElement {
           </PictureTile>
         ))}
       </Stack>
-      {itemIds.length >= MIN_PIECES && (<Button
-        variant="tinted"
-        label="No, just not together"
-        onPress={dismiss}
-      />)}
+      {itemIds.length >= MIN_PIECES && (
+        <Button
+          variant="tinted"
+          label="No, just not together"
+          onPress={dismiss}
+        />
+      )}
     </Sheet>
   );
 }

@@ -61,7 +61,10 @@ const CENTIMETRES: Record<GarmentType, [extent: number, longest: number]> = {
 };
 const UNKNOWN_CENTIMETRES = [60, 80] as const;
 /** A short skirt is no wider than a long one, so it takes less of the canvas. */
-const SKIRT_SHARES: Partial<Record<Length, number>> = { thigh: 0.68, knee: 0.85 };
+const SKIRT_SHARES: Partial<Record<Length, number>> = {
+  thigh: 0.68,
+  knee: 0.85,
+};
 
 /** Width over height of what is shown: a cut-out, a square photo or a drawing. */
 export function aspectOf(piece: PicturedPiece): number {
@@ -75,7 +78,8 @@ export function outlineOf(piece: PicturedPiece): Outline {
   const type = garmentTypeOf(piece);
   const [extent, longest] = type ? CENTIMETRES[type] : UNKNOWN_CENTIMETRES;
   const stretch = Math.sqrt(aspectOf(piece));
-  const share = (type === 'skirt' && SKIRT_SHARES[traitsOf(piece).length!]) || 1;
+  const share =
+    (type === 'skirt' && SKIRT_SHARES[traitsOf(piece).length!]) || 1;
   const side = Math.min(extent * share, longest / stretch, longest * stretch);
   return { itemId: piece.id, width: side * stretch, height: side / stretch };
 }

@@ -1,7 +1,14 @@
 import { groupBy, intersection, maxBy, sortBy, uniq } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 
-import { isPullover, mainPieces, type Piece, PLACE, placesOf, railOf } from '../pieces';
+import {
+  isPullover,
+  mainPieces,
+  type Piece,
+  PLACE,
+  placesOf,
+  railOf,
+} from '../pieces';
 import type { Stylist } from '../stylist';
 
 import { daysFor, type SortOfDay } from './days';

@@ -80,11 +80,16 @@ export class Draft {
     if (!skirt) return 0;
     const isParty = conditions.occasion === 'party';
     if (isParty && skirt.is.dress) return 0;
-    return (isParty ? 0 : BARE_LEGS.knees) + (isMini(skirt) ? BARE_LEGS.thighs : 0);
+    return (
+      (isParty ? 0 : BARE_LEGS.knees) + (isMini(skirt) ? BARE_LEGS.thighs : 0)
+    );
   }
 
   /** Adds what the day asks for, and then whatever helps. */
-  finish({ base, middle, outer, shoes, accessory }: Shortlist, fewest: number): this {
+  finish(
+    { base, middle, outer, shoes, accessory }: Shortlist,
+    fewest: number,
+  ): this {
     const { conditions } = this.judge;
     if (this.profiles.some(isHalfASuit)) {
       this.addBest(
@@ -118,7 +123,10 @@ export class Draft {
     }
     if (this.chosen.length < fewest) {
       const barely = -2 * BOTHER;
-      if (!this.addBest(layers, barely) && !this.addBest(accessory, barely, call))
+      if (
+        !this.addBest(layers, barely) &&
+        !this.addBest(accessory, barely, call)
+      )
         this.addBest(shoes, -Infinity);
     }
     return this;
@@ -142,10 +150,12 @@ export class Draft {
   private addShoes(shoes: readonly Candidate[]): void {
     const { judge, chosen, profiles } = this;
     const { conditions } = judge;
-    const bearable = shoes.filter(it =>
+    const bearable = shoes.filter(
+      it =>
         it.aptness - it.shortfall > WORST_SHOES &&
         judge.match(it, chosen) > WORST_MATCH.shoes &&
-        !letsDown(it.profile, profiles, conditions));
+        !letsDown(it.profile, profiles, conditions),
+    );
     const right = bearable.filter(it => it.short === 0);
     const hasWarmer =
       conditions.weather === 'cold' && right.some(it => it.profile.is.boots);

@@ -5,7 +5,13 @@ import { type Conditions, FOR_OCCASION } from './conditions';
 import type { Candidate, Judge } from './judge';
 import { baresFeet, type Profile, profileOf } from './profile';
 import { isWinterCoat } from './weather';
-import { isOutdressed, isTooThin, keepsWarm, letsDown, tooPlainTop } from './wholeLook';
+import {
+  isOutdressed,
+  isTooThin,
+  keepsWarm,
+  letsDown,
+  tooPlainTop,
+} from './wholeLook';
 
 /** One way in which a look falls short. */
 export interface Lack {
@@ -75,7 +81,10 @@ const SMARTER_COAT: Lack = {
 };
 
 /** Whether it does for the occasion with no help from other pieces. */
-function isUpTo({ profile, short }: Pick<Candidate, 'profile' | 'short'>, occasion: Occasion): boolean {
+function isUpTo(
+  { profile, short }: Pick<Candidate, 'profile' | 'short'>,
+  occasion: Occasion,
+): boolean {
   const isTooPlain =
     tooPlainTop([profile], { occasion }) ??
     (occasion === 'party' && profile.is.sneakers);
@@ -138,7 +147,10 @@ export function lacksOf(
   const plainTop = tooPlainTop(profiles, conditions);
   for (const { profile, short } of pieces.map(consider)) {
     const { piece, rail } = profile;
-    const fallsShort = short > 0 || profile === plainTop || letsDown(profile, profiles, conditions);
+    const fallsShort =
+      short > 0 ||
+      profile === plainTop ||
+      letsDown(profile, profiles, conditions);
     const isExcused = kept.includes(piece) || (coat && rail === 'outer');
     if (occasion && rail && fallsShort && !isExcused) {
       lacks.push(better(rail, occasion));

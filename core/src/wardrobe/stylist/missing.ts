@@ -65,7 +65,11 @@ function stockOf(
     if (consider(piece).short < Infinity) return 'owned';
     const misfit = weatherMisfit(profile, conditions);
     if (!misfit) stock = 'childs';
-    else if (misfit === 'warm' && conditions.weather === 'hot' && !isChilds(piece))
+    else if (
+      misfit === 'warm' &&
+      conditions.weather === 'hot' &&
+      !isChilds(piece)
+    )
       stock = 'tooWarm';
   }
   return stock;
@@ -87,7 +91,9 @@ export function noteOn(
   const [owned, absent] = partition(lacks, it => stock(it) === 'owned');
   const sentences = uniq(owned.map(({ caveat }) => caveat));
   const list = listWords(uniq(absent.map(({ what }) => what)));
-  const when = absent.some(it => stock(it) === 'tooWarm') ? ' for the heat' : '';
+  const when = absent.some(it => stock(it) === 'tooWarm')
+    ? ' for the heat'
+    : '';
   if (absent.length > 0) sentences.push(`Missing${when}: ${list}.`);
   if (absent.some(it => stock(it) === 'childs'))
     sentences.push('Pieces labelled as a child’s are left out.');

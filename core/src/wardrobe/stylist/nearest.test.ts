@@ -59,17 +59,28 @@ describe('the first look', () => {
 
   it('does not blame the heat when there are no smart shoes at all', () => {
     const day = { weather: 'hot', occasion: 'work' };
-    expect(first('Polo, Chinos', day).missing).toBe('Missing: work shoes to go with it.');
+    expect(first('Polo, Chinos', day).missing).toBe(
+      'Missing: work shoes to go with it.',
+    );
   });
 
   it('says when what is missing may only be mislabelled as a child’s', () => {
-    const { missing } = first('Sweater, Jeans, Boots, Kids parka', { weather: 'cold' });
-    expect(missing).toBe('Missing: a warm coat. Pieces labelled as a child’s are left out.');
+    const { missing } = first('Sweater, Jeans, Boots, Kids parka', {
+      weather: 'cold',
+    });
+    expect(missing).toBe(
+      'Missing: a warm coat. Pieces labelled as a child’s are left out.',
+    );
   });
 
   it('is a party dress that no shoes suit, where one piece may be a look', () => {
     const names = 'Navy dress, Checked shirt, Jeans, Sneakers';
-    const day = { weather: 'hot', occasion: 'party', fewestPieces: 1, count: 1 };
+    const day = {
+      weather: 'hot',
+      occasion: 'party',
+      fewestPieces: 1,
+      count: 1,
+    };
     expect(first(names, day)).toMatchObject({
       itemIds: ['Navy dress'],
       missing: 'Missing: party shoes to go with it.',

@@ -57,7 +57,10 @@ function isPartyDress({ piece, is, traits }: Profile): boolean {
   );
 }
 
-const STEPS_SHORT: Record<Occasion, (profile: Profile, conditions: Conditions) => number> = {
+const STEPS_SHORT: Record<
+  Occasion,
+  (profile: Profile, conditions: Conditions) => number
+> = {
   casual(profile) {
     const { formality, dressiness, wornTo } = profile.traits;
     if (profile.rail === 'outer') return 0;
@@ -90,7 +93,8 @@ const STEPS_SHORT: Record<Occasion, (profile: Profile, conditions: Conditions) =
   party(profile, { weather }) {
     const { is, traits } = profile;
     if (is.sundress) return 0;
-    if (is.trousers && profile.isBold && !isDark(profile)) return 1 + shortOfSmart(profile);
+    if (is.trousers && profile.isBold && !isDark(profile))
+      return 1 + shortOfSmart(profile);
     if (traits.wornTo.includes('party')) return shortOfSmart(profile);
     if (traits.type === 'bag') return 2;
     const areSummerShoes = weather === 'hot' && traits.department !== 'men';

@@ -3,7 +3,13 @@ import type { Colour, Fabric, Occasion } from '../../schemas';
 import type { Conditions } from './conditions';
 import { type Costs, totalOf } from './costs';
 import { BUSINESS } from './occasion';
-import { baresShoulders, isDark, isIndoors, isLabelledCasual, type Profile } from './profile';
+import {
+  baresShoulders,
+  isDark,
+  isIndoors,
+  isLabelledCasual,
+  type Profile,
+} from './profile';
 
 const EVENING_FABRICS: (Fabric | null)[] = [
   'silk',

@@ -9,7 +9,13 @@ import { mainPieces, type Piece, PLACE } from '../pieces';
 import type { Conditions } from './conditions';
 import type { Judge } from './judge';
 import type { Owner } from './owner';
-import { baresShoulders, isHalfASuit, isLabelledCasual, type Profile, profileOf } from './profile';
+import {
+  baresShoulders,
+  isHalfASuit,
+  isLabelledCasual,
+  type Profile,
+  profileOf,
+} from './profile';
 import { COMFORT, isWinterCoat } from './weather';
 import { cloOf, isTooThin, tooPlainTop, wantsTights } from './wholeLook';
 
@@ -97,7 +103,8 @@ function occasion({ all, onShow, conditions, isApt }: Subject): string | null {
   const jeans = indoors.find(({ is }) => is.jeans);
   const purpose = setting === 'work' ? 'work' : 'an evening out';
   if (jeans) return `${they(leading, 'smarten')} up jeans for ${purpose}`;
-  const isFestive = setting === 'party' && leading.some(it => it.isClothing && !it.is.shirt);
+  const isFestive =
+    setting === 'party' && leading.some(it => it.isClothing && !it.is.shirt);
   return isFestive
     ? `${they(leading, 'set')} the tone for ${purpose}`
     : `${they(leading, 'make')} it smart enough for ${purpose}`;

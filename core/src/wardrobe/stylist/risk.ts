@@ -29,7 +29,11 @@ const DOUBTS: Costs = [
   // One with a slogan, or for fancy dress.
   [0.8, ({ is }) => is.hat && !(is.beanie ?? is.turban)],
   // Dancing shoes.
-  [3, (it, { occasion }) => occasion === 'work' && it.is.heels && it.brightness === 1],
+  [
+    3,
+    (it, { occasion }) =>
+      occasion === 'work' && it.is.heels && it.brightness === 1,
+  ],
   // A skirt, a top or shorts.
   [8, it => shouldBeLong(it) && aspectOf(it) > 1.15],
   // Cropped, or a child's.

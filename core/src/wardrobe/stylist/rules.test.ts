@@ -2,11 +2,23 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { stylistOf } from '../../../test/closet';
-import { always, anyConditions, anyGarments, has, holds, isClean, slot, staysHome } from '../../../test/looks';
+import {
+  always,
+  anyConditions,
+  anyGarments,
+  has,
+  holds,
+  isClean,
+  slot,
+  staysHome,
+} from '../../../test/looks';
 import { isA } from '../../catalogue';
 import { COLOURS } from '../../schemas';
 
-const wears = kind => ({ worn }) => worn.some(it => isA(it.kind, kind));
+const wears =
+  kind =>
+  ({ worn }) =>
+    worn.some(it => isA(it.kind, kind));
 const isSkirted = look => has('dress')(look) || has('skirt')(look);
 
 describe('over random closets', () => {
@@ -140,23 +152,40 @@ describe('over random closets', () => {
       look =>
         look.weather === 'cold' &&
         !wears('tights')(look) &&
-        look.worn.some(it => ['skirt', 'dress'].includes(it.type) && it.length !== 'ankle' && !it.twoPiece),
+        look.worn.some(
+          it =>
+            ['skirt', 'dress'].includes(it.type) &&
+            it.length !== 'ankle' &&
+            !it.twoPiece,
+        ),
       ({ reason }) => reason.endsWith('. Add tights'),
     );
     holds(
-      look => look.weather === 'cold' && look.occasion !== 'party' && wears('ballet-flats')(look),
+      look =>
+        look.weather === 'cold' &&
+        look.occasion !== 'party' &&
+        wears('ballet-flats')(look),
       ({ missing }) => missing.includes('shoes'),
     );
   });
 
   it('flip-flops wait for the heat, and cropped trousers stay out of the cold', () => {
-    holds(({ weather }) => weather === 'mild', look => !wears('flip-flops')(look));
-    holds(({ weather }) => weather === 'cold', look => !wears('cropped-trousers')(look) && !wears('clogs')(look));
+    holds(
+      ({ weather }) => weather === 'mild',
+      look => !wears('flip-flops')(look),
+    );
+    holds(
+      ({ weather }) => weather === 'cold',
+      look => !wears('cropped-trousers')(look) && !wears('clogs')(look),
+    );
   });
 
   it('a party dress or skirt has no sneakers without a note', () => {
     holds(
-      look => look.occasion === 'party' && isSkirted(look) && look.all.some(it => it.type === 'sneakers'),
+      look =>
+        look.occasion === 'party' &&
+        isSkirted(look) &&
+        look.all.some(it => it.type === 'sneakers'),
       look => !has('sneakers')(look) || look.missing.includes('shoes'),
     );
   });
@@ -166,7 +195,8 @@ describe('over random closets', () => {
     ['party', /quarter zip|Floral trousers|fleece sweater/],
   ])('what is a stretch for %s says so', (setting, names) => {
     holds(
-      ({ occasion, worn }) => occasion === setting && worn.some(it => names.test(it.name)),
+      ({ occasion, worn }) =>
+        occasion === setting && worn.some(it => names.test(it.name)),
       ({ missing }) => /stretch|smarter|dressier/.test(missing),
     );
   });
@@ -231,4 +261,3 @@ describe('over random closets', () => {
     );
   });
 });
-

@@ -46,7 +46,9 @@ function isOddWithShoes({ is, traits }: Profile, other: Profile): unknown {
     return (other.is.trousers ?? sleeves === 'long') && season !== 'summer';
   }
   const isOfficeShirt =
-    collar === 'shirt' && season !== 'summer' && [department, traits.department].includes('men');
+    collar === 'shirt' &&
+    season !== 'summer' &&
+    [department, traits.department].includes('men');
   return is.sandals && (dressiness[0] >= SMART_CASUAL || isOfficeShirt);
 }
 
@@ -77,7 +79,9 @@ function isOddWith(piece: Profile, other: Profile): unknown {
   if (is['quarter-zip']) return isSkirted(other) || other.is.heels;
   if (is.sweatshirt ?? is['fleece-jacket']) {
     const isSmart =
-      formality === 'smart' && other.rail !== 'outer' && !(other.is.trousers ?? other.is.loafers);
+      formality === 'smart' &&
+      other.rail !== 'outer' &&
+      !(other.is.trousers ?? other.is.loafers);
     return type === 'dress' || isSmart || other.is['fur-coat'];
   }
   return false;
@@ -139,7 +143,8 @@ function isAwkwardWith(piece: Profile, other: Profile): unknown {
 function isFeminine(profile: Profile): boolean {
   const { is, traits } = profile;
   if (traits.department === 'men') return false;
-  const isByKind = is.blouse ?? is.heels ?? is['ballet-flats'] ?? is['fur-coat'];
+  const isByKind =
+    is.blouse ?? is.heels ?? is['ballet-flats'] ?? is['fur-coat'];
   const isByCut =
     traits.department === 'women' &&
     (is.cardigan ?? is['tank-top'] ?? is.sandals ?? isSkirted(profile));

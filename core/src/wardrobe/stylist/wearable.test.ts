@@ -146,13 +146,17 @@ describe('a look that someone would wear', () => {
 
   it('doubts that clogs go out, until they have been worn', () => {
     const names = 'White tee, Black tee, Jeans, Clogs';
-    const worn = daysUsed => looksFrom(names, { weather: 'mild' }, { daysUsed })[0].itemIds;
+    const worn = daysUsed =>
+      looksFrom(names, { weather: 'mild' }, { daysUsed })[0].itemIds;
     expect(worn(() => [])).not.toContain('Clogs');
     expect(worn(() => ['2030-03-01'])).toContain('Clogs');
   });
 
   it('keeps a leather jacket from track pants', () => {
-    const [look] = looksFrom('Hoodie, Track pants, Leather jacket, Bomber jacket, Sneakers', { weather: 'cold' });
+    const [look] = looksFrom(
+      'Hoodie, Track pants, Leather jacket, Bomber jacket, Sneakers',
+      { weather: 'cold' },
+    );
     expect(look.itemIds).toContain('Bomber jacket');
   });
 

@@ -30,7 +30,9 @@ function isForSummer(profile: Profile): boolean {
     profile.is['cropped-trousers'] ||
     fabric === 'linen' ||
     (profile.is['maxi-dress'] && baresShoulders(profile)) ||
-    Boolean(profile.is.gilet ?? profile.is.clogs ?? profile.is['heeled-sandals'])
+    Boolean(
+      profile.is.gilet ?? profile.is.clogs ?? profile.is['heeled-sandals'],
+    )
   );
 }
 

@@ -51,9 +51,17 @@ const COSTS: Record<Weather, Costs> = {
     [0.4, showsShins],
     [0.4, isMini],
     [1, baresFeet],
-    [0.6, ({ is }, { occasion }) => is.loafers ?? (is.heels && occasion !== 'party')],
+    [
+      0.6,
+      ({ is }, { occasion }) =>
+        is.loafers ?? (is.heels && occasion !== 'party'),
+    ],
     [2, hasWhiteLegs],
-    [1, (it, { occasion }) => looksThin(it) && (it.isBold || occasion !== 'party')],
+    [
+      1,
+      (it, { occasion }) =>
+        looksThin(it) && (it.isBold || occasion !== 'party'),
+    ],
     [2, it => it.rail === 'outer' && !isWinterCoat(it)],
     [1.5, it => it.rail === 'outer' && it.traits.clo < FLIMSY],
     [-0.7, (it, { occasion }) => it.isPullover && occasion !== 'party'],
@@ -67,7 +75,10 @@ const COSTS: Record<Weather, Costs> = {
     [0.25, baresFeet],
     [0.7, ({ is, traits }) => is.coat && traits.season === 'winter'],
     [1.3, ({ traits: { type } }) => type === 'shorts' || type === 'sandals'],
-    [0.5, ({ traits: { season } }) => season === 'summer' || season === 'winter'],
+    [
+      0.5,
+      ({ traits: { season } }) => season === 'summer' || season === 'winter',
+    ],
   ],
   hot: [
     [1, ({ traits }) => traits.sleeves === 'long' && traits.warmth !== 'light'],
@@ -85,14 +96,20 @@ const COSTS: Record<Weather, Costs> = {
         traits.season !== 'summer',
     ],
     [-1.2, ({ is }, day) => is.shorts && isDayOff(day)],
-    [-1.2, ({ is }, day) => is.sandals && day.occasion !== 'party' && !day.rain],
+    [
+      -1.2,
+      ({ is }, day) => is.sandals && day.occasion !== 'party' && !day.rain,
+    ],
     [0.9, ({ is }) => is['flip-flops'] ?? is.slides],
   ],
 };
 
 const WHEN_WET: Costs = [
   [3, ({ rail, traits }) => rail === 'outer' && traits.rain !== 'proof'],
-  [0.4, it => it.rail === 'shoes' && it.traits.rain !== 'proof' && !it.is.boots],
+  [
+    0.4,
+    it => it.rail === 'shoes' && it.traits.rain !== 'proof' && !it.is.boots,
+  ],
   [
     0.6,
     it =>

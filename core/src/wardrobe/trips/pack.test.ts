@@ -100,7 +100,11 @@ it('packs any week from sixty pieces into 14', () => {
       examples: [
         [404, 'casual work casual party work sport sport'],
         [646, 'work party sport work work sport casual'],
-      ].map(([seed, days]) => [seed, days.split(' '), { weather: 'cold', rain: false }]),
+      ].map(([seed, days]) => [
+        seed,
+        days.split(' '),
+        { weather: 'cold', rain: false },
+      ]),
     },
   );
 });

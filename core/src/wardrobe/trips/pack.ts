@@ -80,11 +80,23 @@ export function packLooks(
     return new Choices(stylist, conditions, ideas, unwanted);
   });
 
-  function dress(outing: Outing, starts: Piece[][], thrift: number, unwelcome?: Piece): void {
+  function dress(
+    outing: Outing,
+    starts: Piece[][],
+    thrift: number,
+    unwelcome?: Piece,
+  ): void {
     const others = outings.filter(it => it !== outing && it.pieces.length > 0);
     outing.pieces = choicesFor(outing.occasion).cheapest(
       starts.filter(pieces => pieces.length > 0),
-      new Suitcase(outing, others, forecast.weather, piecesOf(taken), thrift, unwelcome),
+      new Suitcase(
+        outing,
+        others,
+        forecast.weather,
+        piecesOf(taken),
+        thrift,
+        unwelcome,
+      ),
     );
   }
 
@@ -107,8 +119,10 @@ export function packLooks(
     const before = packed().length;
     if (before <= room) break;
     const held = wearersOf(piece).map(it => [it, it.pieces] as const);
-    for (const [it] of held) dress(it, [it.pieces], Math.max(...THRIFTS), piece);
-    if (packed().length >= before) for (const [it, pieces] of held) it.pieces = pieces;
+    for (const [it] of held)
+      dress(it, [it.pieces], Math.max(...THRIFTS), piece);
+    if (packed().length >= before)
+      for (const [it, pieces] of held) it.pieces = pieces;
   }
 
   return outings.map(({ pieces, ...look }) =>

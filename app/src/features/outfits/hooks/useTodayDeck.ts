@@ -87,7 +87,7 @@ export function useTodayDeck(): TodayDeck {
   const basis = { today, closet: useClosetVersion(), conditions, request };
 
   function dealFor(next: typeof basis): Deal {
-    const asked = { ...next.conditions, ...next.request };
+    const asked = { ...next.conditions, ...next.request, fewestPieces: 1 };
     return { basis: next, ...stylist.suggest(asked) };
   }
 

@@ -29,7 +29,8 @@ export function TripLooks({ trip }: { trip: Trip }): ReactElement {
   const looks = looksInOrder(trip);
   const notes = looks.map(useLookNotes(trip));
   // What holds for most of the days is said once.
-  const daysWith = (note?: string): number => notes.filter(it => it === note).length;
+  const daysWith = (note?: string): number =>
+    notes.filter(it => it === note).length;
   const common = notes.find(
     (note, at) =>
       note &&
@@ -64,7 +65,13 @@ export function TripLooks({ trip }: { trip: Trip }): ReactElement {
       )}
       <Stack row wrap gap="md">
         {looks.map((look, at) => (
-          <LookCard key={look.id} trip={trip} look={look} note={notes[at] === common ? undefined : notes[at]} width={width} />
+          <LookCard
+            key={look.id}
+            trip={trip}
+            look={look}
+            note={notes[at] === common ? undefined : notes[at]}
+            width={width}
+          />
         ))}
       </Stack>
     </>
