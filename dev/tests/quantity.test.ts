@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { expect, it } from 'vitest';
 
 import { partWith } from '@almirah/core/belongings/status';
@@ -8,6 +6,7 @@ import { remove, setValue, update } from '@almirah/core/records';
 import { sharedServer } from '../../server/test/support/fixtures';
 
 import { backUp } from './support/backUp';
+import { aMinutePasses } from './support/clock';
 import { TestPhone } from './support/testPhone';
 
 const server = sharedServer();
@@ -87,7 +86,7 @@ it.each(['before', 'after'])(
       ...setValue(b.items[id], 500),
     ]);
     if (when === 'before') {
-      await setTimeout(200);
+      aMinutePasses();
       await part(a, 2, 'sold');
     }
     expect(await meet()).toEqual([
@@ -107,6 +106,25 @@ it('an amount typed for four is raised to the six that another phone has made of
   await b.account.save([update('items', id, { purchasePriceMinor: 400 })]);
   expect(await meet()).toEqual([['active', 6, 600, 30_000]]);
 });
+
+it.each([
+  ['before', 8, 6],
+  ['after', 4, 4],
+])(
+  'a count typed %s a sale means the same, though they arrive the other way round',
+  async (when, quantity, left) => {
+    const { id, a, b, part, meet } = await sixChairs();
+    const count = phone =>
+      phone.account.save([update('items', id, { quantity })]);
+    await (when === 'before' ? count(b) : part(b, 2, 'sold'));
+    aMinutePasses();
+    await (when === 'before' ? part(a, 2, 'sold') : count(a));
+    expect(await meet()).toEqual([
+      ['active', left, 40_000, 20_000],
+      ['sold', 2, 20_000, 10_000],
+    ]);
+  },
+);
 
 it('nothing is split off an item that another phone deleted', async () => {
   const { id, a, b, part, meet } = await sixChairs();

@@ -1,5 +1,4 @@
-import sharp from 'sharp';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   create,
@@ -9,57 +8,20 @@ import {
   update,
 } from '@almirah/core/records';
 
-import { editOf } from '../../server/test/support/client';
-import {
-  furnish,
-  plainPicture,
-  sharedServer,
-} from '../../server/test/support/fixtures';
-import { startTestServer } from '../../server/test/support/testServer';
+import { furnish, sharedServer } from '../../server/test/support/fixtures';
 
 import { backUp } from './support/backUp';
 import { TestPhone } from './support/testPhone';
+import { JOURNALS, meet, ORDERS, twoPhones } from './support/twoPhones';
 
 const server = sharedServer();
-
-async function twoPhones() {
-  const owner = await server.signIn();
-  const { id: lamp } = await owner.add('/items', {
-    name: 'Lamp',
-    purchasePriceMinor: 4000,
-  });
-  const [a, b] = [
-    await TestPhone.away(server, owner),
-    await TestPhone.away(server, owner),
-  ];
-  return { owner, a, b, lamp };
-}
-
-/** The server's records, once the phones have come back in turn and agree. */
-async function meet(owner, ...phones) {
-  for (const phone of [...phones, ...phones]) await phone.visit();
-  const stored = await owner.pull();
-  for (const phone of phones) {
-    expect(phone.state.records.queue).toEqual([]);
-    expect(phone.account.records()).toEqual(stored);
-  }
-  return stored;
-}
 
 const untimed = value =>
   JSON.parse(
     JSON.stringify(value, (key, inner) => (key === 'updatedAt' ? 0 : inner)),
   );
 
-const ORDERS = [
-  ['A then B', (a, b) => [a, b]],
-  ['B then A', (a, b) => [b, a]],
-];
-
-describe.each([
-  ['after a restart', phone => phone.launch()],
-  ['with no journal', phone => phone.dropJournal()],
-])('%s', (_name, prepare) => {
+describe.each(JOURNALS)('%s', (_name, prepare) => {
   it('a phone that was ahead of the backup puts it right', async () => {
     const owner = await server.signIn();
     const phone = await TestPhone.of(await server.signIn(owner.user.email));
@@ -106,7 +68,7 @@ describe.each([
   });
 
   it('one phone brings back every kind of record that others made', async () => {
-    const { owner, a, lamp } = await twoPhones();
+    const { owner, a, lamp } = await twoPhones(server);
     const restore = await backUp(server, owner);
     const { rows, hat } = await furnish(owner);
     await owner.patch(`/items/${lamp}`, {
@@ -224,7 +186,7 @@ describe.each([
 
   describe.each(ORDERS)('when %s come back', (_order, inOrder) => {
     it('offline edits and synced ones all stand, on old items and new', async () => {
-      const { owner, a, b, lamp } = await twoPhones();
+      const { owner, a, b, lamp } = await twoPhones(server);
       const restore = await backUp(server, owner);
       const rug = await a.addItem('Rug');
       await meet(owner, a, b);
@@ -252,42 +214,12 @@ describe.each([
         });
       expect(user).toMatchObject({ idleDays: 30, currency: 'EUR' });
     });
-
-    it('a thumbnail stands in for a photo only until the original comes', async () => {
-      const { owner, a, b } = await twoPhones();
-      const restore = await backUp(server, owner);
-      const key = await a.takePhoto(
-        await plainPicture(900, 600).jpeg().toBuffer(),
-      );
-      await a.addItem('Coat', { photoKeys: [key] });
-      await a.visit();
-      await b.sync();
-      await b.account.pictures.pathOf(key, 'thumb');
-      b.goOffline();
-
-      await restore();
-      await Promise.all([a, b].map(prepare));
-      const widthOf = async bytes => (await sharp(bytes).metadata()).width;
-      const served = [];
-      for (const phone of inOrder(a, b)) {
-        await phone.visit();
-        await phone.sync();
-        await phone.account.pictures.pathOf(key, 'full');
-        served.push(await widthOf((await owner.get(`/media/${key}`)).body));
-      }
-      expect(served).toEqual([inOrder(900, 128)[0], 900]);
-
-      await b.sync();
-      const path = await b.account.pictures.pathOf(key, 'full');
-      expect(await widthOf(b.device.contents.get(path))).toBe(900);
-      expect((await owner.get('/sync/lacking')).body).toEqual({});
-    });
   });
 });
 
 describe.each(ORDERS)('from their journals, %s', (_order, inOrder) => {
   it('leave deleted a monthly point, and an item that was made after the backup', async () => {
-    const { owner, a, b, lamp } = await twoPhones();
+    const { owner, a, b, lamp } = await twoPhones(server);
     await owner.send([{ op: 'recordMonth' }]);
     const restore = await backUp(server, owner);
     const rug = await a.addItem('Rug');
@@ -303,7 +235,7 @@ describe.each(ORDERS)('from their journals, %s', (_order, inOrder) => {
   });
 
   it('notice a restore after the server has counted past their cursors', async () => {
-    const { owner, a, b, lamp } = await twoPhones();
+    const { owner, a, b, lamp } = await twoPhones(server);
     const restore = await backUp(server, owner);
     await a.account.save([update('items', lamp, { brand: 'Norr' })]);
     await a.visit();
@@ -318,7 +250,7 @@ describe.each(ORDERS)('from their journals, %s', (_order, inOrder) => {
 });
 
 it('one phone brings back exactly what the API and a lost phone did, however often it is restored', async () => {
-  const { owner, a, b, lamp } = await twoPhones();
+  const { owner, a, b, lamp } = await twoPhones(server);
   const restoreOlder = await backUp(server, owner);
   const { rows } = await furnish(owner);
   await owner.patch(`/reminders/${rows.reminders.id}`, { state: 'snoozed' });
@@ -337,81 +269,4 @@ it('one phone brings back exactly what the API and a lost phone did, however oft
     await restore();
     expect(await meet(owner, b)).toEqual(before);
   }
-});
-
-it('the copy from an app of release 1.0.0 is taken, but for what it never saw', async () => {
-  const { owner, b, lamp } = await twoPhones();
-  await b.account.save([update('items', lamp, { name: 'Desk lamp' })]);
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 60_000 });
-  onTestFinished(() => void vi.useRealTimers());
-  const copy = editOf(
-    [update('items', lamp, { name: 'Lamp', brand: 'Norr' })],
-    { recovered: true },
-  );
-  vi.setSystemTime(Date.now() + 60_000);
-  await b.visit();
-  await owner.push([copy]);
-  expect(await owner.rows('/items')).toMatchObject([
-    { name: 'Desk lamp', brand: 'Norr' },
-  ]);
-});
-
-it('a phone that missed edits which the server no longer keeps brings them back from its copy', async () => {
-  const { owner, a, lamp } = await twoPhones();
-  const restore = await backUp(server, owner);
-  await owner.patch(`/items/${lamp}`, { story: 'From Lisbon' });
-  await server.sql(
-    `update applied_edits set applied_at = now() - interval '31 days'`,
-  );
-  const { databaseUrl, mediaDir } = server;
-  onTestFinished((await startTestServer({ databaseUrl, mediaDir })).close);
-  const kept = () =>
-    server.sql('select from applied_edits where edit is not null');
-  await expect.poll(kept, { timeout: 20_000 }).toEqual([]);
-  await owner.patch(`/items/${lamp}`, { brand: 'Norr' });
-  const before = await meet(owner, a);
-
-  await restore();
-  expect(await meet(owner, a)).toEqual(before);
-});
-
-it('a picture is sent again when a second restore takes back its upload', async () => {
-  const { owner, a, b } = await twoPhones();
-  const restoreFirst = await backUp(server, owner);
-  const key = await a.takePhoto();
-  await a.addItem('Coat', { photoKeys: [key] });
-  await meet(owner, a, b);
-  await restoreFirst();
-  await b.visit();
-  const restoreAgain = await backUp(server, owner);
-
-  const status = async () => (await owner.get(`/media/${key}`)).status;
-  a.link.calls.length = 0;
-  a.link.fault = call =>
-    call === 'GET /sync' &&
-    a.link.calls.includes('GET /sync/lacking') &&
-    'lose-request';
-  await a.visit();
-  expect(await status()).toBe(200);
-
-  await restoreAgain();
-  a.link.fault = () => undefined;
-  await a.visit();
-  expect(await status()).toBe(200);
-});
-
-it('an edit that a restore loses between its push and the pull is sent again, with its photo', async () => {
-  const { owner, a } = await twoPhones();
-  const restore = await backUp(server, owner);
-  const key = await a.takePhoto();
-  const coat = await a.addItem('Coat', { photoKeys: [key] });
-  a.link.fault = async call => {
-    if (call !== 'GET /sync' || !a.link.calls.includes('POST /sync')) return;
-    a.link.fault = () => undefined;
-    await restore();
-  };
-
-  expect((await meet(owner, a)).tables.items[coat].photoKeys).toEqual([key]);
-  expect((await owner.get(`/media/${key}`)).status).toBe(200);
-  expect(a.link.calls.filter(call => call === 'POST /media')).toHaveLength(2);
 });

@@ -4,9 +4,10 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { create } from '@almirah/core/records';
 
 import { sharedServer } from '../../server/test/support/fixtures';
+import { PDF } from '../../server/test/support/pdf';
 
 import { backUp } from './support/backUp';
-import { edit, EDITS, newItem, outcomeOf } from './support/household';
+import { edit, EDITS, newItem, outcomeOf, QUANTITY } from './support/household';
 import { TestPhone } from './support/testPhone';
 
 const HOUR_MS = 60 * 60_000;
@@ -74,7 +75,9 @@ it.each(SEEDS)(
   async seed => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date().setHours(12) });
     const owner = await server.signIn();
-    const shared = ['Lamp', 'Rug'].map(name => create('items', { name }));
+    const shared = ['Lamp', 'Rug'].map(name =>
+      create('items', { name, quantity: QUANTITY }),
+    );
     await owner.send([
       create('lists', { type: 'moving', title: 'Move' }),
       ...shared,
@@ -89,7 +92,7 @@ it.each(SEEDS)(
       phones.push(await TestPhone.away(server, owner, error));
     const backups = [await backUp(server, owner)];
 
-    const steps = fc.sample(step, { seed, numRuns: 50, unbiased: true });
+    const steps = fc.sample(step, { seed, numRuns: 55, unbiased: true });
     for (const [index, each] of steps.entries()) {
       vi.setSystemTime(Date.now() + 10_000);
       const phone = phones[each.phone];
@@ -112,5 +115,9 @@ it.each(SEEDS)(
     expect(rooms).toEqual([...new Set(rooms)]);
     for (const key of Object.values(items).flatMap(item => item?.photos ?? []))
       expect((await owner.get(`/media/${key}`)).status).toBe(200);
+    for (const key of Object.values(items).flatMap(
+      item => item?.receipts ?? [],
+    ))
+      expect((await owner.get(`/media/${key}`)).body).toEqual(PDF);
   },
 );

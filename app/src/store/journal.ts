@@ -15,6 +15,8 @@ const HEAD = 'head';
 /** Edits with none left out, from a cursor on, each with the cursor after it. */
 export interface Stretch {
   since: string;
+  /** The phone has all that reached the server by this time, without the edits. */
+  seenAt?: string;
   entries: { cursor: string; edit: Edit }[];
 }
 
@@ -24,6 +26,7 @@ const headSchema = z.object({
     z.object({
       name: z.string(),
       since: z.string(),
+      seenAt: z.string().optional(),
       day: z.string(),
       length: z.int(),
     }),
@@ -75,13 +78,13 @@ export function createJournal(shelf: Shelf): Journal {
         since: head.end,
         entries: [],
       };
-      for (const { name, since, length } of [
+      for (const { name, since, seenAt, length } of [
         ...(head?.parts ?? []),
       ].reverse()) {
         const text = (await shelf.read(name)) ?? '';
         const entries = readStored(z.array(z.any()), `[${text.slice(1)}]`);
         if (!entries || text.length !== length) break;
-        stretch = { since, entries: entries.concat(stretch?.entries) };
+        stretch = { since, seenAt, entries: entries.concat(stretch?.entries) };
       }
       return stretch;
     },
@@ -94,16 +97,19 @@ export function createJournal(shelf: Shelf): Journal {
       const added = stretch.entries
         .map(one => `,${JSON.stringify(one)}`)
         .join('');
-      if (added) {
+      if (added || !parts.length) {
         const last = parts.at(-1);
         const isOpen = last?.day === today && last.length < PART_LENGTH;
-        const { name, since, length } = (isOpen && parts.pop()) || {
+        const { since, seenAt } = stretch;
+        const part = (isOpen && parts.pop()) || {
           name: newId(),
-          since: stretch.since,
+          since,
+          seenAt,
+          day: today,
           length: 0,
         };
-        texts[name] = ((await shelf.read(name)) ?? '') + added;
-        parts.push({ name, since, day: today, length: length + added.length });
+        texts[part.name] = ((await shelf.read(part.name)) ?? '') + added;
+        parts.push({ ...part, length: part.length + added.length });
       }
 
       const next = { end: endOf(stretch), parts: newest(parts, today) };

@@ -32,6 +32,12 @@ const storedEditSchema = z.object({
   failure: refusalSchema.nullable(),
 });
 
+/** What an earlier release failed to send gets another try. */
+function upgraded(queued: QueuedEdit): QueuedEdit {
+  const edit = upgradeEdit(queued.edit);
+  return edit === queued.edit ? queued : { ...queued, edit, failure: null };
+}
+
 export type Failures = Map<string, QueuedEdit['failure']>;
 
 /** Each edit has a storage key of its own, apart from the cache. */
@@ -86,7 +92,7 @@ export async function openEditQueue(
   show(
     texts
       .flatMap(text => readStored(storedEditSchema, text) ?? [])
-      .map(queued => ({ ...queued, edit: upgradeEdit(queued.edit) })),
+      .map(upgraded),
   );
   let nextPosition = (queue().at(-1)?.position ?? 0) + 1;
 

@@ -1,5 +1,5 @@
 import { localDay } from '@almirah/core/basics/dates';
-import { applyPages, emptyReplica, recoveryEdits } from '@almirah/core/records';
+import { applyPages, emptyReplica } from '@almirah/core/records';
 import type { PullResponse } from '@almirah/core/schemas';
 
 import { statusChanged } from '../store';
@@ -36,7 +36,7 @@ async function fetchPages(context: SyncContext): Promise<PullResponse> {
  * what the server lost is at the head of the queue.
  */
 export async function pull(context: SyncContext): Promise<boolean> {
-  const { store, queue, journal, lostPictures, accepted } = context;
+  const { store, queue, journal, lostPictures, accepted, pages } = context;
   const { cache } = store.getState().records;
   const last = await fetchPages(context);
   const { cursor, serverTime: pulledAt } = last;
@@ -44,19 +44,22 @@ export async function pull(context: SyncContext): Promise<boolean> {
 
   const { pushedTo = cursor } = context;
   const pushWasLost = pushedTo !== cursor && (await isLost(context, pushedTo));
-  const { stretch, lost, covered } = await compareJournals(context, cursor);
-
-  // Nothing is given up until what replaces it is stored, so the app can be
-  // closed between any two of these steps.
-  const pages = context.pages.splice(0);
   const reset = pages.some(page => page.reset);
   const before = cache && !reset ? cache.replica : emptyReplica(last.user);
   const replica = applyPages(before, pages);
-  const copies =
-    cache && reset && !covered.includes(cache.cursor)
-      ? recoveryEdits(cache.replica, replica, { ...cache, today })
-      : [];
-  await queue.putFirst([...lost, ...copies]);
+  const { stretch, lost } = await compareJournals(
+    context,
+    last,
+    reset ? replica : undefined,
+  );
+  pages.length = 0;
+
+  // Nothing is given up until what replaces it is stored, so the app can be
+  // closed between any two of these steps.
+  await queue.putFirst(lost);
+  // An edit may have been refused only for naming what the backup lacked.
+  const refused = reset ? queue.stored().filter(one => one.failure) : [];
+  await queue.mark(new Map(refused.map(({ edit }) => [edit.id, null])));
 
   if (pushWasLost) accepted.clear();
   const changed = cursor !== cache?.cursor || accepted.size > 0;

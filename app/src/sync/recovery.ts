@@ -1,30 +1,41 @@
-import { upgradeEdit } from '@almirah/core/records';
-import { type Edit, MAX_JOURNAL_LENGTH } from '@almirah/core/schemas';
+import { differenceBy } from 'es-toolkit/array';
+
+import { localDay } from '@almirah/core/basics/dates';
+import {
+  copyEdits,
+  recoveryEdits,
+  type Replica,
+  upgradeEdit,
+} from '@almirah/core/records';
+import {
+  type Edit,
+  MAX_JOURNAL_LENGTH,
+  type PullResponse,
+} from '@almirah/core/schemas';
 
 import { endOf, type Stretch } from '../store';
 
 import { getJournal, isLost } from './syncApi';
 import type { SyncContext } from './types';
 
+type Entries = Stretch['entries'];
+
 interface Comparison {
   /** What brings the phone's journal up to the server's. */
   stretch: Stretch;
-  /** The edits that the server has lost, in order and ready to queue. */
+  /** What the server has lost, in order and ready to queue. */
   lost: Edit[];
-  /** The cursors that those edits, with what the server has, add up to. */
-  covered: string[];
 }
 
-/** The server's edits between two cursors, or null if it has lost the first. */
-async function fetchStretch(
+/** A stretch with the server's edits up to a pull, or null if it has lost its end. */
+async function extended(
   context: SyncContext,
-  since: string,
-  until: string,
+  from: Stretch,
+  { cursor: until, editedAt }: PullResponse,
 ): Promise<Stretch | null> {
-  let stretch: Stretch = { since, entries: [] };
+  let stretch = { ...from, entries: [...from.entries] };
   let length = 0;
-  while (endOf(stretch) !== until) {
-    if (length > MAX_JOURNAL_LENGTH) return { since: until, entries: [] };
+  while (endOf(stretch) !== until && length <= MAX_JOURNAL_LENGTH) {
     const { reset, entries } = await getJournal(context, endOf(stretch), until);
     if (reset) return null;
     if (!entries.length) break;
@@ -34,7 +45,9 @@ async function fetchStretch(
       else stretch = { since: cursor, entries: [] };
     }
   }
-  return stretch;
+  if (length > MAX_JOURNAL_LENGTH || !stretch.since)
+    stretch = { since: until, entries: [] };
+  return { seenAt: stretch.entries[0]?.edit.arrivedAt ?? editedAt, ...stretch };
 }
 
 /** How many of the cursors, which are in order, the server still knows. */
@@ -51,37 +64,69 @@ async function countKnown(
   return least;
 }
 
-/** Holds the phone's journal against the server's, and changes neither. */
+function editsOnlyIn(ours: Entries, theirs: Entries): Edit[] {
+  return differenceBy(ours, theirs, ({ edit }) => edit.id).map(({ edit }) =>
+    upgradeEdit(edit),
+  );
+}
+
+/**
+ * Holds the phone's journal against the server's, and changes neither. After a
+ * pull that was reset, `restored` is all that the server holds.
+ */
 export async function compareJournals(
   context: SyncContext,
-  until: string,
+  last: PullResponse,
+  restored?: Replica,
 ): Promise<Comparison> {
-  const { journal, store } = context;
-  const end =
-    (await journal.end()) ?? store.getState().records.cache?.cursor ?? until;
-  const followed = await fetchStretch(context, end, until);
-  if (followed) return { stretch: followed, lost: [], covered: [end] };
+  const { journal, store, queue } = context;
+  const { cache } = store.getState().records;
+  const pulledAt = cache?.pulledAt ?? last.editedAt;
+  const end = (await journal.end()) ?? cache?.cursor ?? last.cursor;
+  const onward = { since: end, seenAt: pulledAt, entries: [] };
+  const followed = await extended(context, onward, last);
+  if (followed && !(restored && end !== cache?.cursor))
+    return { stretch: followed, lost: [] };
 
-  const { since = end, entries = [] } = (await journal.read()) ?? {};
+  const {
+    since,
+    seenAt = pulledAt,
+    entries,
+  } = (await journal.read()) ?? onward;
   const cursors = [since, ...entries.map(({ cursor }) => cursor)];
-  const shared = (await countKnown(context, cursors)) - 1;
-  const fork = cursors[shared];
-  const afresh = { since: until, entries: [] };
-  if (!fork) return { stretch: afresh, lost: [], covered: [] };
+  const known = await countKnown(context, cursors);
+  const shared = known
+    ? { since, seenAt, entries: entries.slice(0, known - 1) }
+    : { since: '', entries: [] };
+  const stretch = await extended(context, shared, last);
+  if (!stretch) return compareJournals(context, last, restored);
 
-  const theirs = await fetchStretch(context, fork, until);
-  if (!theirs) return compareJournals(context, until);
-  // Another phone may have sent them back already.
-  const applied = new Set(theirs.entries.map(({ edit }) => edit.id));
+  // Another phone may have sent some of them back already.
+  const lost = editsOnlyIn(
+    entries.slice(shared.entries.length),
+    stretch.entries,
+  ).map(edit => ({ ...edit, replayed: true, undo: undefined }));
+  const today = localDay(last.serverTime);
+  if (!cache || !restored) return { stretch, lost };
+  if (!cursors.includes(cache.cursor)) {
+    // The journal has fallen behind the records, as it does on a full phone.
+    const copies = copyEdits(cache.replica, restored, {
+      seenAt: pulledAt,
+      today,
+    });
+    return { stretch, lost: [...lost, ...copies] };
+  }
+  if (known) return { stretch, lost };
+
+  const queued = queue.stored().map(({ edit }) => edit);
+  const theirs = editsOnlyIn(stretch.entries, entries);
   return {
-    stretch:
-      theirs.since === fork
-        ? { since, entries: [...entries.slice(0, shared), ...theirs.entries] }
-        : theirs,
-    lost: entries
-      .slice(shared)
-      .filter(({ edit }) => !applied.has(edit.id))
-      .map(({ edit }) => ({ ...upgradeEdit(edit), replayed: true })),
-    covered: cursors,
+    // The phone has still not seen what others did between then and the restore.
+    stretch: { ...stretch, seenAt },
+    lost: recoveryEdits(
+      { ...cache, seenAt, lost, queued },
+      { replica: restored, journal: theirs },
+      today,
+    ),
   };
 }

@@ -4,7 +4,7 @@ import { pickBy } from 'es-toolkit/object';
  * When each field of a row was last set, in milliseconds, by its path. A field
  * that is not listed is as it was when the row was `created`. The server adds
  * when it first `received` the row, and a row that came back from a phone's
- * copy has the time up to which it was `copied`.
+ * copy has the time up to which it was `copied`, and of its last `copiedEdit`.
  */
 export interface Clocks {
   created: number;

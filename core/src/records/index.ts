@@ -18,6 +18,7 @@ export { fieldsSchema } from './editSchemas';
 export { EMPTY_HISTORY, marksOf, type Valuation, valuationOf } from './history';
 export { firstEstimateId, newId, warrantyReminderId } from './ids';
 export { ReferenceIndex } from './referenceIndex';
+export { copyEdits } from './replica/copies';
 export { applyEdit, makeEdit, replayEdits } from './replica/edits';
 export { recoveryEdits } from './replica/recovery';
 export {
@@ -37,5 +38,6 @@ export { SNOOZE_DAYS, snoozedUntil } from './rules/reminders';
 export type { Presence, RecordSource } from './source';
 export { starterChanges } from './starters';
 export { acceptable } from './suggestions';
+export { undoOf } from './undo';
 export { checked, fieldLabel, parseEdit } from './validate';
 export { SYNC_VERSION, upgradeEdit } from './versions';

@@ -3,7 +3,7 @@ import type { Change, Entity, Row } from '../schemas';
 
 import { DEFINITIONS } from './definitions';
 import type { Values } from './merges';
-import type { Step } from './step';
+import { isUnseen, type Step } from './step';
 
 // Two phones may each add a room or a category of one name before they meet.
 // The second to arrive merges into the first, and its id then stands for that.
@@ -36,7 +36,7 @@ export function joinNamesake<E extends Entity>(
   entity: E,
   row: Row<E>,
 ): Row<E> | undefined {
-  if (!isPlace(entity) || step.mode !== 'queued') return undefined;
+  if (!isPlace(entity) || step.mode === 'direct') return undefined;
   const { draft, at } = step;
   const ids = namesIn(step);
   const name = entity + fold((row as Row<Place>).name);
@@ -46,6 +46,9 @@ export function joinNamesake<E extends Entity>(
     ids.set(name, row.id);
     return undefined;
   }
+  // A copy's phone held both of those that it had seen, or had deleted the other.
+  if (step.mode === 'recovered' && !isUnseen(step, entity, namesake.id))
+    return undefined;
   const clocks = { created: at };
   draft.write<E>({ entity, row, removed: true, mergedInto: id, clocks, at });
   return namesake as Row<E>;

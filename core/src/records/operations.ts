@@ -25,7 +25,14 @@ import { EditError, fieldError } from './editError';
 import type { Values } from './merges';
 import { joinNamesake } from './namesakes';
 import { RULES } from './rules';
-import { clocksOf, dropRow, recordFields, saveRow, type Step } from './step';
+import {
+  clocksOf,
+  dropRow,
+  isUnseen,
+  recordFields,
+  saveRow,
+  type Step,
+} from './step';
 
 /** Puts the amounts that a change gave in the currency that `row` is held in. */
 function inCurrencyOf<T extends object>(
@@ -81,16 +88,15 @@ function newRow<E extends Entity>(
 }
 
 /** A copy does not say when each field was set, so any edit of the row beats it. */
-function firstClocks({ mode, at }: Step, row: Row): Clocks {
-  return mode === 'recovered'
-    ? { created: Math.min(at, Date.parse(row.createdAt)), copied: at }
-    : { created: at };
+function firstClocks({ mode, at, seenAt }: Step, row: Row): Clocks {
+  if (mode !== 'recovered') return { created: at };
+  const created = Math.min(at, Date.parse(row.createdAt));
+  return { created, copied: seenAt, copiedEdit: at };
 }
 
-/** Whether a row, or its deletion, arrived after a copy's phone last pulled. */
-function isUnseen(step: Step, entity: Entity, id: string): boolean {
-  if (step.mode !== 'recovered') return false;
-  return (step.draft.clocks(entity, id)?.received ?? 0) > step.seenAt;
+/** Whether the copy that brought a row back already holds an edit's outcome. */
+function isInCopy(step: Step, { copied = 0, copiedEdit = 0 }: Clocks): boolean {
+  return step.arrivedAt < copied && step.at <= copiedEdit;
 }
 
 export function createRow<E extends Entity>(
@@ -133,8 +139,7 @@ function mergeRow<E extends Entity>(
   const { entity, suggested } = update;
   const change = { ...(RULES[entity]?.prepare?.(step, update) ?? update) };
   const clocks = clocksOf(step, entity, before);
-  // The copy that brought this row back already holds the edit's outcome.
-  if (step.arrivedAt < (clocks.copied ?? -Infinity)) return before.id;
+  if (isInCopy(step, clocks)) return before.id;
   const contest = new Contest(clocks, step.at, suggested, step.seenAt);
 
   // The currency is settled first, since it says what every amount means.
@@ -161,12 +166,19 @@ export function updateRow<E extends Entity>(
   return id;
 }
 
-/** A use that two phones both took back stays away until the later of them. */
+/**
+ * A use that two phones both took back stays away until the later of them, and
+ * a row that a restore lost must not come back from some phone's older copy.
+ */
 function deleteAgain(step: Step, { entity, id, itemId }: Delete): void {
-  const { draft, mode, at } = step;
-  const ofItem = itemId && !isTableEntity(entity) && draft.get('items', itemId);
-  if (mode !== 'queued' || !ofItem) return overlookMissing(step, entity, id);
-  if ((draft.deletedAt(entity, id) ?? 0) < at)
+  const { draft, mode, replayed, at } = step;
+  const isUse = !isTableEntity(entity);
+  const isNoted = isUse
+    ? mode === 'queued' && itemId && draft.get('items', itemId)
+    : replayed;
+  if (!isNoted) return overlookMissing(step, entity, id);
+  const deletedAt = draft.deletedAt(entity, id);
+  if (deletedAt === null || (isUse && deletedAt < at))
     dropRow(step, entity, { ...recordFields(step, id), itemId } as Row);
 }
 

@@ -57,6 +57,12 @@ export function clocksOf(step: Step, entity: Entity, row: Row): Clocks {
   );
 }
 
+/** Whether a row, or its deletion, arrived after a copy's phone last pulled. */
+export function isUnseen(step: Step, entity: Entity, id: string): boolean {
+  if (step.mode !== 'recovered') return false;
+  return (step.draft.clocks(entity, id)?.received ?? 0) > step.seenAt;
+}
+
 export function addRow<E extends Entity>(
   step: Step,
   entity: E,

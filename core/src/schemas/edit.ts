@@ -107,4 +107,6 @@ export interface Edit {
   arrivedAt?: string;
   /** Set by the server, on an edit that a REST route made. */
   direct?: boolean;
+  /** Set by the server, on an edit that came back after a restore: its reverse. */
+  undo?: Change[];
 }

@@ -63,6 +63,8 @@ export const pullResponseSchema = z.object({
   /** A backup was restored, so the pages start again from nothing. */
   reset: z.boolean(),
   serverTime: instant,
+  /** When the account's newest edit was made. */
+  editedAt: instant,
   user: userSchema,
   /** A digest of the list of pictures that the server has lost, if any. */
   lacking: z.string().nullable(),

@@ -1,5 +1,7 @@
 import { addDays, localDay } from '@almirah/core/basics/dates';
 import { exponentOf } from '@almirah/core/basics/money';
+import { addPaper } from '@almirah/core/belongings/papers';
+import { partWith } from '@almirah/core/belongings/status';
 import { latestAppraisal } from '@almirah/core/belongings/value';
 import {
   create,
@@ -13,15 +15,26 @@ import {
   type Change,
   type Fields,
   type Item,
+  MAX_PAPERS,
   MAX_PHOTOS,
+  type Update,
 } from '@almirah/core/schemas';
+
+import { PDF } from '../../../server/test/support/pdf';
 
 import type { TestPhone } from './testPhone';
 
 // What owners do in the three-phone test, and the account as it must end up:
 // what their edits say, read in the order of real time.
 
-type Wanted = Record<string, unknown> & { photos: string[] };
+/** Its price and value are those of one thing. */
+type Counted = Record<string, unknown> & { quantity: number };
+
+type Wanted = Counted & {
+  photos: string[];
+  receipts: string[];
+  sold: Record<string, Counted>;
+};
 
 interface Expected {
   items: Record<string, Wanted | undefined>;
@@ -44,10 +57,17 @@ const DAY = addDays(localDay(), -400);
 
 const oneOf = <T>(values: readonly T[], n: number): T =>
   values[n % values.length]!;
-const unitOf = ({ currency }: Item): number => 10 ** exponentOf(currency);
+const unitOf = ({ currency, quantity }: Item): number =>
+  quantity * 10 ** exponentOf(currency);
+
+/** More than a run can sell. */
+export const QUANTITY = 200;
 
 export const newItem = (name: string): Wanted => ({
   name,
+  quantity: QUANTITY,
+  sold: {},
+  receipts: [],
   brand: null,
   status: 'active',
   currency: 'USD',
@@ -64,6 +84,25 @@ function set(item: Item, wanted: Wanted, fields: Fields<'items'>): Change[] {
   return [update('items', item.id, fields)];
 }
 
+/** A count does not say what one thing costs, so these get no amounts. */
+const recounted = new WeakSet<Wanted>();
+
+/** It also holds for the things that the phone does not know were sold. */
+function noteForAll({ phone, wanted }: Turn, facts: object): void {
+  Object.assign(wanted, facts);
+  for (const [id, sold] of Object.entries(wanted.sold))
+    if (!phone.items[id]) Object.assign(sold, facts);
+}
+
+function amount(name: string, field: keyof Item): (turn: Turn) => Change[] {
+  return turn => {
+    const { item, wanted, n } = turn;
+    if (recounted.has(wanted)) return [];
+    noteForAll(turn, { [name]: n });
+    return [update('items', item.id, { [field]: n * unitOf(item) })];
+  };
+}
+
 /** Each notes its outcome in `wanted` and gives its changes. */
 const ON_AN_ITEM: Record<string, (turn: Turn) => Change[] | Promise<Change[]>> =
   {
@@ -71,17 +110,32 @@ const ON_AN_ITEM: Record<string, (turn: Turn) => Change[] | Promise<Change[]>> =
     brand: ({ item, wanted, n }) => set(item, wanted, { brand: `Brand ${n}` }),
     status: ({ item, wanted, n }) =>
       set(item, wanted, { status: oneOf(STATUSES, n) }),
-    currency: ({ item, wanted, n }) =>
-      set(item, wanted, { currency: oneOf(CURRENCIES, n) }),
-    price({ item, wanted, n }) {
-      wanted.price = n;
-      return [
-        update('items', item.id, { purchasePriceMinor: n * unitOf(item) }),
-      ];
+    currency(turn) {
+      const fields = { currency: oneOf(CURRENCIES, turn.n) };
+      noteForAll(turn, fields);
+      return [update('items', turn.item.id, fields)];
     },
-    value({ item, wanted, n }) {
-      wanted.value = n;
-      return [update('items', item.id, { estValueMinor: n * unitOf(item) })];
+    price: amount('price', 'purchasePriceMinor'),
+    value: amount('value', 'estValueMinor'),
+    count({ item, wanted, n }) {
+      if (wanted.price || wanted.value) return [];
+      recounted.add(wanted);
+      return set(item, wanted, { quantity: QUANTITY + n });
+    },
+    sellSome({ item, wanted, n }) {
+      const quantity = 1 + (n % 3);
+      const { changes } = partWith(item, quantity, { status: 'sold' });
+      const { id } = (changes[0] as Update<'items'>).some!;
+      const { currency, price, value } = wanted;
+      wanted.sold[id] = { status: 'sold', quantity, currency, price, value };
+      wanted.quantity -= quantity;
+      return changes;
+    },
+    async receipt({ item, wanted, phone }) {
+      if (wanted.receipts.length === MAX_PAPERS) return [];
+      const key = await phone.takePhoto(PDF);
+      wanted.receipts = [...wanted.receipts, key].sort();
+      return [addPaper(item, key, 'pdf')];
     },
     room({ item, wanted, n, phone }) {
       const name = (wanted.room = oneOf(ROOMS, n));
@@ -140,7 +194,10 @@ export async function edit(
     Object.assign(expected, fields);
     await phone.account.save([{ op: 'settings', fields }]);
   } else if (action === 'add' || !item) {
-    const id = await phone.addItem(`Name ${n}`, { currency: 'USD' });
+    const id = await phone.addItem(`Name ${n}`, {
+      currency: 'USD',
+      quantity: QUANTITY,
+    });
     expected.items[id] = newItem(`Name ${n}`);
   } else {
     // Another phone may have deleted it, and that wins whatever is done here.
@@ -154,20 +211,34 @@ export async function edit(
 /** Stored records, in the shape of what is expected of them. */
 export function outcomeOf({ user, tables, history }: Replica): object {
   const { entries } = Object.values(tables.lists)[0]!;
-  const items = Object.values(tables.items).map(item => {
-    const { id, name, brand, status, currency } = item;
-    const shown = (minor: number | null = null): number | null =>
+  function countedOf(item: Item): Counted {
+    const { id, status, quantity, currency } = item;
+    const each = (minor: number | null = null): number | null =>
       minor && minor / unitOf(item);
     const appraisal = latestAppraisal(history[id]?.estimates ?? [], localDay());
+    const price = each(item.purchasePriceMinor);
+    return {
+      status,
+      quantity,
+      currency,
+      price,
+      value: each(appraisal?.valueMinor),
+    };
+  }
+  const ofLot = (id: string | null): Item[] =>
+    Object.values(tables.items).filter(item => item.lotId === id);
+
+  const items = ofLot(null).map(item => {
+    const { id, name, brand } = item;
     const outcome = {
-      price: shown(item.purchasePriceMinor),
-      value: shown(appraisal?.valueMinor),
       room: tables.rooms[item.roomId ?? '']?.name ?? null,
       photos: item.photoKeys.toSorted(),
+      receipts: item.papers.map(({ key }) => key).sort(),
+      sold: Object.fromEntries(ofLot(id).map(one => [one.id, countedOf(one)])),
       used: item.useCount === 1,
       listed: entries.some(entry => entry.itemId === id),
     };
-    return [id, { name, brand, status, currency, ...outcome }];
+    return [id, { name, brand, ...countedOf(item), ...outcome }];
   });
   const { idleDays, currency } = user;
   return { idleDays, currency, items: Object.fromEntries(items) };

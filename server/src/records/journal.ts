@@ -50,6 +50,19 @@ const selectEntries = statement(queries =>
     .orderBy(appliedEdits.revision),
 );
 
+/** The receipt that the journal's unbroken end follows. */
+const selectStart = statement(queries => {
+  const { ownerId, revision, mark } = appliedEdits;
+  const own = eq(ownerId, given('ownerId'));
+  const start = sql`(
+    select coalesce(max(revision) filter (where edit is null), min(revision))
+    from ${appliedEdits} where ${own})`;
+  return queries
+    .select({ cursor: sql<string>`concat(${mark}, ':', ${revision})` })
+    .from(appliedEdits)
+    .where(and(own, eq(revision, start)));
+});
+
 /** The oldest make way, as they do with age, so no edit is ever refused. */
 async function trim(
   queries: Queries,
@@ -98,12 +111,16 @@ export async function writeJournal(
   return `${mark}:${after + edits.length}`;
 }
 
-/** The first page of the edits that led from one cursor to another. */
+/** The first page of the edits between two cursors. With no `since`, where they start. */
 export async function readJournal(
   queries: Queries,
   ownerId: string,
   cursors: { since: string; until: string },
 ): Promise<JournalResponse> {
+  if (!cursors.since) {
+    const start = await selectStart(queries, { ownerId });
+    return { reset: false, entries: start.map(at => ({ ...at, edit: null })) };
+  }
   if (!(await isKnown(queries, ownerId, cursors.since)))
     return { reset: true, entries: [] };
 

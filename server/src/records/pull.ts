@@ -111,6 +111,7 @@ async function lastPage(
     more: false,
     reset: false,
     serverTime: new Date(Math.max(now, owner.clock)).toISOString(),
+    editedAt: new Date(owner.clock).toISOString(),
     user: userOf(owner),
     lacking,
     ...NO_CHANGES,

@@ -10,6 +10,7 @@ import {
   parseEdit,
   type RecordSource,
   SYNC_VERSION,
+  undoOf,
 } from '@almirah/core/records';
 import type {
   Edit,
@@ -143,6 +144,8 @@ function applyAll(
       );
       return { ...reject(sent, outcome), ...(missing.length && { missing }) };
     }
+    if (edit.replayed || edit.recovered)
+      stamped.undo = undoOf(draft, outcome.draft);
     draft.absorb(outcome.draft);
     applied.set(id, stamped);
     return accept(sent, Date.parse(stamped.updatedAt));

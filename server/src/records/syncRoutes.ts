@@ -22,16 +22,15 @@ import { push } from './push';
 
 const tags = ['Sync'];
 
-/** Raise it when apps of a version can no longer read what they pull. */
-const OLDEST_VERSION = 1;
+const UPDATE_TO_RECOVER =
+  'Your server was restored from a backup. Update the app, without signing out, and it will send back what the backup lacks.';
 
 const versioned = z.object({
   version: z.coerce.number().int().default(1).describe('What the app speaks'),
 });
 
 function checkVersion({ version }: z.infer<typeof versioned>): void {
-  if (version < OLDEST_VERSION)
-    throw new HttpError(426, 'app_outdated', UPDATE_THE.app);
+  if (version < 1) throw new HttpError(426, 'app_outdated', UPDATE_THE.app);
   if (version > SYNC_VERSION)
     throw new HttpError(426, 'server_outdated', UPDATE_THE.server);
 }
@@ -65,9 +64,13 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
         response: { 200: pullResponseSchema },
       },
     },
-    ({ ownerId, query }) => {
+    async ({ ownerId, query }) => {
       checkVersion(query);
-      return pull(context, ownerId, query.since);
+      const page = await pull(context, ownerId, query.since);
+      // It cannot send back fields that it does not know, so it must keep its copy.
+      if (page.reset && query.version < SYNC_VERSION)
+        throw new HttpError(426, 'app_outdated', UPDATE_TO_RECOVER);
+      return page;
     },
   );
 
@@ -77,7 +80,10 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
       schema: {
         tags,
         summary: 'Get a page of the edits between two cursors',
-        querystring: z.object({ since: z.string(), until: z.string() }),
+        querystring: z.object({
+          since: z.string().default(''),
+          until: z.string(),
+        }),
         response: { 200: journalResponseSchema },
       },
     },

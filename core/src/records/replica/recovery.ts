@@ -1,109 +1,50 @@
 import type { Day } from '../../basics/dates';
-import {
-  type Change,
-  type Edit,
-  type Entity,
-  type Row,
-  settingsSchema,
-  TABLE_ENTITIES,
-  type TableEntity,
-} from '../../schemas';
-import { create, remove } from '../changes';
-import { diff } from '../diff';
-import { newId } from '../ids';
-import { changedKeys } from '../merges';
-import { RULES } from '../rules';
-import type { Rules } from '../rules/types';
-import { parseEdit } from '../validate';
-import { SYNC_VERSION } from '../versions';
+import type { Change, Edit } from '../../schemas';
 
-import { pointRows, usageRows } from './historyRows';
+import { copyEdits } from './copies';
+import { replayEdits } from './edits';
 import type { Replica } from './replica';
+import { withoutUnseen } from './unseen';
 
-/** A change, and when by the server's clock it was first made. */
-type Lost = { change: Change; at: string };
+interface Knowledge {
+  /** The phone's records, and when it pulled them. */
+  replica: Replica;
+  pulledAt: string;
+  /** When its journal began, and the edits in it that the server lacks. */
+  seenAt: string;
+  lost: Edit[];
+  queued: Edit[];
+}
 
-function lostChanges(
-  entity: Entity,
-  rowsOf: (replica: Replica) => Row[],
-  { old, fresh, pulledAt }: { old: Replica; fresh: Replica; pulledAt: string },
-): Lost[] {
-  const restored = new Map(rowsOf(fresh).map(row => [row.id, row]));
-  const rules = RULES[entity] as Rules<Entity> | undefined;
-  const lost: Lost[] = [];
-
-  for (const row of rowsOf(old)) {
-    const theirs = restored.get(row.id);
-    restored.delete(row.id);
-    // Even if theirs is newer: only the server knows which of its fields are.
-    const change = theirs
-      ? diff(entity, theirs, rules?.recoverable?.(row, theirs) ?? row)
-      : create(entity, row, row.id);
-    if (!change) continue;
-    const itemId = ('itemId' in row && row.itemId) || '';
-    const amountsIn = old.tables.items[itemId]?.currency;
-    lost.push({
-      change: { amountsIn, ...change } as Change,
-      at: row.updatedAt,
-    });
-  }
-  // What is left was deleted, or else reached the server after the last pull.
-  // The server can tell which for all but monthly points, which stay.
-  for (const row of restored.values()) {
-    const { id, updatedAt, itemId, source } = row as Row<'valuePoints'>;
-    if (updatedAt > pulledAt || source === 'depreciation') continue;
-    const change = remove(entity, id, itemId ? { itemId } : {});
-    lost.push({ change, at: pulledAt });
-  }
-  return lost;
+function idsOf(op: Change['op'], { changes }: Edit): string[] {
+  return changes.flatMap(one => (one.op === op && 'id' in one ? one.id : []));
 }
 
 /**
- * The edits that bring a server, restored from a backup, up to the copy that
- * a phone last pulled at `pulledAt`, when its journal does not reach back to
- * the backup. They yield to whatever the phone had not seen.
+ * What a phone sends to a restored server when its journal does not reach back
+ * to the backup. Only what the journal cannot explain goes as a copy, dated at
+ * the journal's start, so that it undoes nothing that came later.
  */
 export function recoveryEdits(
-  old: Replica,
-  fresh: Replica,
-  { pulledAt, today }: { pulledAt: string; today: Day },
+  { replica, pulledAt, seenAt, lost, queued }: Knowledge,
+  server: { replica: Replica; journal: Edit[] },
+  today: Day,
 ): Edit[] {
-  const compare = (entity: Entity, rowsOf: (of: Replica) => Row[]): Lost[] =>
-    lostChanges(entity, rowsOf, { old, fresh, pulledAt });
-  const inTable = (entity: TableEntity): Lost[] =>
-    compare(entity, ({ tables }) => Object.values<Row>(tables[entity]));
-  const inHistory = (itemId: string): Lost[] =>
-    JSON.stringify(old.history[itemId]) ===
-    JSON.stringify(fresh.history[itemId])
-      ? []
-      : [
-          ...compare('usageEvents', replica => usageRows(replica, itemId)),
-          ...compare('valuePoints', replica => pointRows(replica, itemId)),
-        ];
-
-  const lost: Lost[] = [
-    ...TABLE_ENTITIES.flatMap(inTable),
-    ...Object.keys(old.tables.items).flatMap(inHistory),
-  ];
-  const fields = changedKeys(fresh.user, settingsSchema.parse(old.user));
-  if (Object.keys(fields).length > 0) {
-    lost.push({ change: { op: 'settings', fields }, at: old.user.updatedAt });
-  }
-
-  // Deletions go last, when no recovered row still refers to what they take.
-  const isDeletion = ({ change }: Lost): boolean => change.op === 'delete';
-  return [
-    ...lost.filter(one => !isDeletion(one)),
-    ...lost.filter(isDeletion),
-  ].map(({ change, at }) =>
-    parseEdit({
-      id: newId(),
-      version: SYNC_VERSION,
-      updatedAt: at,
+  const restored = withoutUnseen(server.replica, server.journal, replica);
+  // The queue may still hold the deletions that an earlier restore undid.
+  const copied = queued.filter(edit => edit.recovered);
+  const deleted = new Set(copied.flatMap(edit => idsOf('delete', edit)));
+  const beyond = (edits: Edit[], at: string): Edit[] =>
+    copyEdits(replica, replayEdits(restored, edits), {
+      seenAt: at,
       today,
-      changes: [change],
-      notBefore: pulledAt,
-      recovered: true,
-    }),
-  );
+    }).filter(copy => !idsOf('create', copy).some(id => deleted.has(id)));
+
+  const replayed = lost.filter(edit => !edit.recovered);
+  const edits = [...beyond(replayed, seenAt), ...replayed];
+  if (replayed.length === 0) return edits;
+
+  // A copied amount holds the outcome of a sale, say, which divides it again.
+  const repairs = beyond(edits, pulledAt);
+  return [...edits, ...repairs.filter(copy => !idsOf('delete', copy).length)];
 }

@@ -1,22 +1,29 @@
-import { sum, sumBy } from 'es-toolkit/math';
+import { clamp, sum, sumBy } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 
 import { MAX_AMOUNT_MINOR, shareOf } from '../../basics/money';
-import type { Change, Create, Item, Update } from '../../schemas';
+import {
+  type Change,
+  type Create,
+  type Item,
+  MAX_QUANTITY,
+  type Update,
+} from '../../schemas';
 import { amountsOf } from '../amounts';
 import { Contest } from '../clocks';
 import { clocksOf, type Step } from '../step';
 
 import { ABOUT_AMOUNTS, PARTED, REJOINED, SHARED, twinId } from './lots';
 
-// An amount is for all the things that its phone showed, though another phone
+// An amount or a count is for all the things that its phone showed, though another phone
 // may have split some off by then, or taken some back.
 
 type Pricing = Update<'items'> | Create<'valuePoints'>;
+type Known = NonNullable<Pricing['apartFrom']>;
 
-const PRICING_FIELDS = [...SHARED, 'currency'];
+const PRICING_FIELDS = [...SHARED, 'currency', 'quantity'];
 
-/** Whether a change says what an item's things cost or are worth. */
+/** Whether a change says how many things an item is, or what they cost or are worth. */
 export function isPricing(change: Change): change is Pricing {
   if (change.op === 'create') return change.entity === 'valuePoints';
   return (
@@ -32,7 +39,7 @@ export function pricedId(change: Pricing): string {
 }
 
 /** The records split off an item, or off those, that are not `known`. */
-function partsOf(step: Step, item: Item, known: object): Item[] {
+function partsOf(step: Step, item: Item, known: Known): Item[] {
   return Object.keys(clocksOf(step, 'items', item)).flatMap(path => {
     const id = path.startsWith(PARTED) && path.slice(PARTED.length);
     const part = id && !(id in known) && step.draft.get('items', id);
@@ -60,6 +67,19 @@ function forPart(change: Pricing, itemId: string): Pricing {
   };
 }
 
+/** A count, less the things that left after it was typed, and with those that came back. */
+function countNow(step: Step, item: Item, count: number, known: Known): number {
+  const clocks = clocksOf(step, 'items', item);
+  const isSince = (path: string): boolean => (clocks[path] ?? 0) > step.at;
+  const left = partsOf(step, item, {})
+    .filter(({ id }) => isSince(PARTED + id))
+    .flatMap(part => [part, ...partsOf(step, part, {})]);
+  const back = Object.entries(known).filter(([id]) => isSince(REJOINED + id));
+  const now =
+    count - sumBy(left, part => part.quantity) + sumBy(back, ([, n]) => n);
+  return clamp(now, 1, MAX_QUANTITY);
+}
+
 /** A change for each record that now holds some of the things that it was about. */
 export function sharedOut(step: Step, change: Change): Change[] {
   if (!isPricing(change) || !change.apartFrom) return [change];
@@ -72,21 +92,24 @@ export function sharedOut(step: Step, change: Change): Change[] {
   );
   if (parts.length === 0 && returned === 0) return [change];
 
-  const counted = change.op === 'update' && change.fields.quantity;
-  const isRecounted = counted && new Contest(clocks, step.at).wins('quantity');
   const parted = parts.map(part => part.quantity);
-  const shown = counted || Math.max(item.quantity + sum(parted) - returned, 1);
-  const quantities = [...parted, isRecounted ? counted : item.quantity];
+  const typed = change.op === 'update' && change.fields.quantity;
+  const shown = typed || Math.max(item.quantity + sum(parted) - returned, 1);
+  const quantity =
+    typed && new Contest(clocks, step.at).wins('quantity')
+      ? countNow(step, item, typed, change.apartFrom)
+      : item.quantity;
 
   // Each takes what its things add to those before, so the shares add up.
-  return quantities.map((quantity, place) => {
-    const before = sum(quantities.slice(0, place));
+  return [...parted, quantity].map((own, place) => {
+    const before = sum(parted.slice(0, place));
     const shared = withShares(
       change,
-      all =>
-        shareOf(all, before + quantity, shown) - shareOf(all, before, shown),
+      all => shareOf(all, before + own, shown) - shareOf(all, before, shown),
     );
     const part = parts[place];
-    return part ? forPart(shared, part.id) : shared;
+    if (part) return forPart(shared, part.id);
+    const fields = { ...shared.fields, ...(typed && { quantity }) };
+    return { ...shared, fields } as Change;
   });
 }

@@ -58,11 +58,14 @@ function savePoint(step: Step, point: ValuePoint): void {
   saveRow({ ...step, instant: point.updatedAt }, 'valuePoints', point);
 }
 
-/** An earlier count that has yet to arrive was of another number of things. */
 function saveRecounted(step: Step, item: Item, event: string): void {
-  const clocks = clocksOf(step, 'items', item);
-  const quantity = Math.max(clocks.quantity ?? 0, step.at);
-  saveRow(step, 'items', item, { ...clocks, quantity, [event]: step.at });
+  const clocks = { ...clocksOf(step, 'items', item), [event]: step.at };
+  saveRow(step, 'items', item, clocks);
+}
+
+/** A count that was typed after this edit stands, though it arrived first. */
+function isCountedSince(step: Step, item: Item): boolean {
+  return (clocksOf(step, 'items', item).quantity ?? 0) > step.at;
 }
 
 function divide(step: Step, whole: Item, id: string, quantity: number): void {
@@ -113,7 +116,8 @@ function rejoin(step: Step, wholeId: string, partId: string): void {
   ];
   if (!whole || !part || part === whole || part.currency !== whole.currency)
     return;
-  const quantity = whole.quantity + part.quantity;
+  const quantity =
+    whole.quantity + (isCountedSince(step, whole) ? 0 : part.quantity);
   if (quantity > MAX_QUANTITY) return;
 
   // An amount that was given since the division has no share to take back.
@@ -150,7 +154,11 @@ export function afterRecount(
   const ofPart = { ...change, id: some.id };
   // After a restore, a phone's copy may have brought both records back already.
   if (step.draft.get('items', some.id)) return ofPart;
-  const whole = step.draft.get('items', id);
+  const held = step.draft.get('items', id);
+  const whole =
+    held && isCountedSince(step, held)
+      ? { ...held, quantity: held.quantity + some.quantity }
+      : held;
   if (whole && some.quantity < whole.quantity) {
     divide(step, whole, some.id, some.quantity);
     return ofPart;
