@@ -170,7 +170,7 @@ export function forearms(
     ),
   );
   const from = cuff
-    ? Math.max(cuff - UP_THE_SLEEVE, LEVEL.armpit)
+    ? Math.max(cuff - UP_THE_SLEEVE, LEVEL.armpit - UP_THE_SLEEVE / 2)
     : (clear ?? LEVEL.armpit - UP_THE_SLEEVE);
   return hands(arm, skin, from).map(panel => ({ ...panel, fadeIn: 'panel' }));
 }

@@ -91,11 +91,6 @@ export const COLLARS = {
   },
 } satisfies Record<string, DrawnCollar>;
 
-export const THIN_STRAPS: Part<'cloth'> = {
-  of: 'cloth',
-  outlines: bands(pair('M9.4 29.2 Q8.8 36 7.4 43.4'), 0.7),
-};
-
 /** A notched lapel and its collar, measured out from the edge of the front. */
 export const LAPEL = {
   top: 23.4,

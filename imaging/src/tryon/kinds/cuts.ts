@@ -15,7 +15,7 @@ export interface UpperCut {
   cuff: 'plain' | 'gathered';
   /** Unless they are stated: the kind's `usual` ones, `some` of either length, or `any` or none. */
   sleeves: 'usual' | 'some' | 'any';
-  /** Thin straps are drawn, since a cut-out seldom keeps them. */
+  /** Whether it has thin straps even if its cut-out has lost them. */
   thinStraps: boolean;
   skirted: boolean;
 }
@@ -98,7 +98,7 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
     joggers: { cuff: 'gathered' },
     leggings: { hem: [162, 164], rise: 1 },
     'wide-leg-trousers': { rise: 2 },
-    shorts: { hem: [99, 123] },
+    shorts: { hem: [99, 120] },
     skirt: { hem: [104, 162], rise: 1 },
   },
 };

@@ -43,10 +43,13 @@ const RIBS = shade(
     ]),
     0.24,
   ),
-  0.16,
+  0.09,
 );
 const HATBAND = shade(bands(path('M-9 3.6 Q0 6 9 3.6'), 1.9), 0.45);
 const BRIM_EDGE = 'M-11.6 10 C-8.6 9.8 -5 8.4 0 8.4 C5 8.4 8.6 9.8 11.6 10';
+/** A peak that pointed straight at us would pass for a turned-up brim. */
+const PEAK_EDGE =
+  'C12.4 10.4 9 8.6 5 8.6 C1 8.6 -2 10.2 -4.6 10 Q-7.4 9.4 -8.6 7.2';
 
 export const HAT_CUTS: KindTable<HatCut> = {
   usual: {
@@ -79,21 +82,19 @@ export const HAT_CUTS: KindTable<HatCut> = {
     'baseball-cap': {
       widest: 1.2,
       parts: [
-        part([oval([0, -3.2], 0.9, 0.6)]),
-        part(whole('M0 -3.2 C5.8 -3.2 8.7 0.4 8.8 8 C6 6.6 3 6 0 6'), {
-          rows: [0.1, 0.76],
+        part([oval([0, -4], 0.9, 0.6)]),
+        part(whole('M0 -4 C6 -4 8.8 0 8.8 7.4 C6 7 3 7 0 7'), {
+          rows: [0.14, 0.76],
         }),
         part(
-          whole(
-            'M0 5.2 C4 5.2 7.4 6 8.7 7.2 C9.5 8.2 9.7 9.8 9.2 10.6 C6.6 8.8 3.4 8.3 0 8.3',
+          path(
+            `M-8.6 7.2 C-4 5.2 4 4.6 8.6 5.2 C10.6 6 12.6 7.6 13.2 9.4 ${PEAK_EDGE}`,
           ),
           {
-            rows: [0.74, 0.93],
+            rows: [0.7, 0.93],
             roundness: 0.3,
-            shadow: 0.55,
-            marks: [
-              gleam(bands(pair('M0 8.2 C3.4 8.2 6.6 8.7 9.2 10.5'), 0.5), 0.14),
-            ],
+            shadow: 0.6,
+            marks: [gleam(bands(path(`M13.2 9.4 ${PEAK_EDGE}`), 0.6), 0.16)],
           },
         ),
       ],
@@ -122,9 +123,9 @@ export const HAT_CUTS: KindTable<HatCut> = {
       ],
     },
     fedora: {
-      behind: [oval([0, 6.4], 13.6, 3.4)],
+      behind: [oval([0, 6.4], 12.2, 3)],
       parts: [
-        part(whole('M0 3 C6 3 12 3.4 13.8 5.4 C11 7.6 5 8.2 0 8.2'), {
+        part(whole('M0 3 C6 3 11 3.4 12.4 5.4 C10 7.6 5 8.2 0 8.2'), {
           roundness: 0.3,
         }),
         part(

@@ -12,7 +12,16 @@ export const HEMS: Record<Length, Range> = {
   ankle: [161, 167],
 };
 
-/** Likewise for cuffs: from a cap to just above the elbow, mid forearm, and the wrist. */
+/** A stated length's levels, narrowed to those that are usual for the kind if any are. */
+export function hemsOf(length: Length | null, usual: Range): Range {
+  if (!length) return usual;
+  const [highest, lowest] = HEMS[length];
+  return highest < usual[1] && lowest > usual[0]
+    ? [Math.max(highest, usual[0]), Math.min(lowest, usual[1])]
+    : HEMS[length];
+}
+
+/** The levels of cuffs: from a cap to just above the elbow, mid forearm, and the wrist. */
 export const CUFFS = {
   short: [43, 56],
   'three-quarter': [69, 75],

@@ -3,6 +3,7 @@ import type { Sleeves } from '@almirah/core/schemas';
 import { best, clamp, quantile, type Range, spaced } from '../../maths/numbers';
 import {
   meanOfSides,
+  type Outline,
   type Point,
   type Side,
   type Sided,
@@ -12,6 +13,8 @@ import {
 import type { Mask } from '../cloth/mask';
 import type { UpperCut } from '../kinds/cuts';
 
+import { withoutHood } from './hood';
+import { findStraps } from './straps';
 import { findTorso, type Torso } from './torso';
 
 /** The landmarks of a top, a layer or a dress. */
@@ -22,7 +25,9 @@ export interface Bodice extends Torso {
   shoulder: Sided<Point>;
   armpit: number;
   /** `alongside` sleeves hang against the body, so only a label says that they are there. */
-  sleeves: 'strapless' | 'none' | 'spread' | 'alongside';
+  sleeves: 'none' | 'spread' | 'alongside';
+  /** If it stops short of the shoulders: its top edge, from the middle out, and its straps' width in chests. */
+  bare?: { edge: Sided<Outline>; straps: number | null };
 }
 
 /** Where each part is looked for, in shares of the outline's height. */
@@ -52,6 +57,12 @@ const ARMHOLE = { usual: 0.8, least: 0.45, sleeveless: [0.65, 1.3] } as const;
 /** From the middle out to the tip of the shoulder, and to a strap, in chests. */
 const SHOULDER = 0.92;
 const STRAP: Range = [0.3, 1.1];
+/** In chests: straps are narrower than these, and rise further. If they rise less than `lost`, the cut-out has none. */
+const STRAPS = { width: 0.19, onSquare: 0.3, rise: 0.5, lost: 0.4 };
+/** In chests below a bare-shouldered neckline: where the armpit is looked for. */
+const BELOW_NECKLINE: Range = [0.1, 0.5];
+/** Shares of the way from the middle to the armpit at which such a top edge is read. */
+export const EDGE = spaced(0, 0.9, 7);
 /** Shoulders that reach further, in chests, end in cap sleeves. */
 const CAPPED = 0.82;
 /** The slopes at which the outline turns the corner of a shoulder, and of an armpit. */
@@ -72,14 +83,31 @@ const WAISTCOAT = {
 const NARROWEST = 3;
 
 export function findBodice(
-  mask: Mask,
+  whole: Mask,
   cut: UpperCut,
   sleeves: { stated: Sleeves | null; usual: Sleeves },
 ): Bodice {
+  const mask = cut.skirted ? whole : withoutHood(whole);
   const expected = sleeves.stated ?? sleeves.usual;
   const doubt = sleeves.stated ? null : cut.sleeves;
-  if (expected === 'strapless' || (expected === 'sleeveless' && cut.thinStraps))
-    return strapless(mask);
+  if (
+    expected === 'strapless' ||
+    expected === 'sleeveless' ||
+    doubt === 'any'
+  ) {
+    const straps = findStraps(mask, widthOf(mask, mask.level(LIES.bust)));
+    if (expected === 'strapless') return bareShouldered(straps.body(), null);
+    const { width, rise, isSquare } = straps;
+    const isNarrow = width < STRAPS[isSquare ? 'onSquare' : 'width'];
+    if (
+      expected === 'sleeveless' &&
+      cut.thinStraps &&
+      (isNarrow || rise < STRAPS.lost)
+    )
+      return bareShouldered(straps.body(), 0);
+    if (isNarrow && rise > STRAPS.rise)
+      return bareShouldered(straps.body(), width);
+  }
   if (expected === 'sleeveless' && doubt !== 'any') return sleeveless(mask);
 
   const bodyShare = BODY_SHARE[doubt === 'any' ? 'short' : expected];
@@ -227,21 +255,30 @@ function sleeveless(mask: Mask): Bodice {
   return { ...findTorso(mask, 1), chest, shoulder, armpit, sleeves: 'none' };
 }
 
-/** It begins at the first row that is cloth from side to side, below any hanging loops. */
-function strapless(mask: Mask): Bodice {
+function bareShouldered(mask: Mask, straps: number | null): Bodice {
   const torso = findTorso(mask, 1);
-  const rough = meanOfSides(side =>
-    torso.width[side](mask.level(LIES.shoulders[1])),
+  const rough = widthOf(mask, mask.level(LIES.shoulders[1]));
+  const neckline = Math.min(mask.topAt(0), mask.level(LIES.shoulders[1]));
+  const armpit = best(
+    spaced(...BELOW_NECKLINE, 12).map(down =>
+      Math.min(neckline + down * rough, mask.level(LIES.middle)),
+    ),
+    y => widthOf(mask, y) - CORNER.armpit * y,
   );
-  const tops = spaced(-rough / 2, rough / 2, 9).map(x => mask.topAt(x));
-  const armpit = Math.min(
-    Math.max(...tops) + rough * ARMHOLE.least,
-    mask.level(LIES.bust),
-  );
-  const chest = Math.max(
-    NARROWEST,
-    meanOfSides(side => torso.width[side](armpit)),
+  const chest = widthOf(mask, armpit);
+  const edge = sided(side =>
+    EDGE.map((out): Point => {
+      const x = side * out * torso.width[side](armpit);
+      return [x, Math.min(mask.topAt(x), armpit - 1)];
+    }),
   );
   const shoulder = sided((side): Point => [side * chest, armpit]);
-  return { ...torso, chest, shoulder, armpit, sleeves: 'strapless' };
+  return {
+    ...torso,
+    chest,
+    shoulder,
+    armpit,
+    sleeves: 'none',
+    bare: { edge, straps },
+  };
 }

@@ -93,3 +93,23 @@ test("a hanger's hook is not taken for a hood", async () => {
   );
   expect(neck.collar).toBe('own');
 });
+
+test('a hood as wide as the body is not taken for the shoulders', async () => {
+  const { neck, bodice } = await upper(
+    'jacket',
+    'M-22 0H22V24L12 32L22 36L62 58L58 68L22 54V98H-22V54L-58 68L-62 58L-22 36L-12 32L-22 24Z',
+  );
+  expect(neck.collar).toBe('hood');
+  expect(bodice.shoulder[1][1] - neck.top).toBeGreaterThan(bodice.chest);
+});
+
+test.each([
+  ['v', 'L0 30L14 0'],
+  ['round', 'C-14 36 14 36 14 0'],
+])('a deep neck in the outline is %s', async (shape, neckline) => {
+  const { neck } = await upper(
+    'tank',
+    `M-14 0${neckline}H24Q24 30 32 36V98H-32V36Q-24 30 -24 0Z`,
+  );
+  expect(neck.shape).toBe(shape);
+});

@@ -25,7 +25,13 @@ export interface Neck extends Neckline {
 /** In chests from the middle: a crew neck's ends, the narrowest, and a collar's. */
 const WIDTH = { crew: 0.38, least: 0.32, collar: 0.26 };
 /** In chests: how far collars and hoods stand above the shoulder tips, and the neck's base. */
-const RISE = { collar: 0.5, hood: 0.74, base: 0.42, leastBand: 0.1 };
+const RISE = {
+  collar: 0.5,
+  hood: 0.74,
+  pointedHood: 1.15,
+  base: 0.42,
+  leastBand: 0.1,
+};
 /** In chests: how far below its crown a hood is still broad, and how far off centre a collar lies. */
 const HOOD_BROW = 0.3;
 const ASKEW = 0.2;
@@ -36,7 +42,15 @@ const WIDTH_PULL = 0.16;
 /** From the top of a strapless bodice up to where the neck would be, in chests. */
 const BARE_SHOULDERS = 0.95;
 /** The depths that are tried, as multiples of the usual one. The back dips by at most `back` chests. */
-const DEPTHS = { least: 0.7, most: 2.2, unusualShape: 1.4, back: 1.8 };
+const DEPTHS = {
+  least: 0.7,
+  most: 2.2,
+  unusualShape: 1.4,
+  back: 1.8,
+  likeFront: 0.36,
+};
+/** In chests: this far from its point, a V has risen by more than this. */
+const POINTED = { out: 0.2, rise: 0.12 };
 /** A band makes the opening narrower than the outline says, and lapels make it wider. */
 const OTHER_WIDTH = { band: 0.84, lapels: 1.3 };
 /** On a hanger a neck sags open, this many times as deep. */
@@ -72,6 +86,7 @@ function collarOf(
   const rise = (meanOfSides(side => shoulder[side][1]) - crown) / chest;
   if (isKnit && rise < RISE.collar) return 'none';
   if (cut.collar === 'hood') return rise > RISE.collar ? 'hood' : 'own';
+  if (rise > RISE.pointedHood) return 'hood';
   const brow = meanOfSides(side =>
     mask.reachAt(side, crown + HOOD_BROW * chest),
   );
@@ -114,7 +129,7 @@ function collarEnds(mask: Mask, { chest, shoulder }: Bodice): Sided<Point> {
 function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
   const { mask } = cloth;
   const { chest } = bodice;
-  if (bodice.sleeves === 'strapless') {
+  if (bodice.bare) {
     const top = bodice.armpit - BARE_SHOULDERS * chest;
     const ends = sided((side): Point => [side * chest, top]);
     return { ends, top, depth: 0, sag: 1, shape: 'round', collar: 'none' };
@@ -155,9 +170,20 @@ function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
       })),
     ),
   );
-  const fromTable = { ends, shape: shapes[0]!, depth: usual * chest };
+  // A back that dips so far is cut like the front.
+  const isLikeFront = back > DEPTHS.likeFront;
+  const beside = meanOfSides(side =>
+    mask.topAt(centre + side * POINTED.out * chest),
+  );
+  const isPointed =
+    isLikeFront && mask.topAt(centre) - beside > POINTED.rise * chest;
+  const fromTable: Neckline = {
+    ends,
+    shape: isPointed ? 'v' : shapes[0]!,
+    depth: usual * chest,
+  };
   const line = best([fromTable, ...lines], candidate => {
-    if (candidate === fromTable) return CLEAR_EDGE;
+    if (candidate === fromTable) return CLEAR_EDGE * (isLikeFront ? 2 : 1);
     const expected =
       usual * (candidate.shape === shapes[0] ? 1 : DEPTHS.unusualShape);
     const surprise = Math.log(candidate.depth / chest / expected) ** 2;

@@ -9,6 +9,7 @@ import {
   SIDES,
 } from '../../maths/points';
 import type { Cloth } from '../cloth/cloth';
+import { brightnessOf } from '../paint/colour';
 import { colourAt, pixelsOf } from '../paint/sampler';
 
 /** Each shape's width, from 1 at the shoulders (0) to nothing at its lowest (1). */
@@ -61,12 +62,8 @@ export function onNeckline(
  */
 export function edgeStrength(cloth: Cloth, line: Neckline): number {
   const texture = pixelsOf(cloth.texture);
-  const brightness = (x: number, y: number): number => {
-    const colour = colourAt(texture, (x * 256) | 0, (y * 256) | 0);
-    return (
-      NOISE + (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255)
-    );
-  };
+  const brightness = (x: number, y: number): number =>
+    NOISE + brightnessOf(colourAt(texture, (x * 256) | 0, (y * 256) | 0));
   const step = (at: Point, dx: number, dy: number): number =>
     clamp(
       Math.log(

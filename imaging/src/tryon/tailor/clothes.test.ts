@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import { figureOf } from '@almirah/core/wardrobe/fitting';
 
-import { cutout, tryOn, worn } from '../../../test/tryOn';
+import { cutout, shapes, tryOn, worn } from '../../../test/tryOn';
+import { spaced } from '../../maths/numbers';
 import { CLEAR } from '../../raster/bitmap';
 import { buildOf } from '../figure/builds';
 import { LEVEL } from '../figure/measurements';
@@ -93,6 +94,22 @@ describe('clothes', { timeout: 60_000 }, () => {
       'red',
     ]);
   });
+
+  test.each([
+    [2, 1.2],
+    [6.5, 3.5],
+  ])(
+    "a vest's straps of %d units in the photo are about %d cm wide",
+    async (width, worn) => {
+      const half = `M0 34H12V2H${12 + width}V30L30 42V98H0Z`;
+      const picture = shapes(
+        `<g fill="#d11"><path d="${half}"/><path transform="scale(-1 1)" d="${half}"/></g>`,
+      );
+      const look = await tryOn([{ type: 'tank', picture }]);
+      const across = spaced(0, 16, 81).filter(x => look.at(x, 33.5) === 'red');
+      expect(Math.abs(across.length / 5 - worn)).toBeLessThan(0.3 * worn + 0.2);
+    },
+  );
 
   test('a piece with no picture, or an empty one, is drawn in its colour', async () => {
     const empty = await sharp({

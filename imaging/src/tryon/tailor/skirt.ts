@@ -11,7 +11,7 @@ import {
   wrapped,
 } from '../geometry/patch';
 import { LOWER_CUTS } from '../kinds/cuts';
-import { HEMS, ROOM } from '../kinds/labels';
+import { HEMS, hemsOf, ROOM } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
 import { findSkirt } from '../landmarks/lower';
 
@@ -48,9 +48,7 @@ export function tailorSkirt(
     Math.max(1, distance(flat(0, down), flat(1, down)));
   const centimetres = FLAT_WAIST / lerp(across(0), across(HIPS.down), HIPS.say);
   const length = distance(flat(0.5, 0), flat(0.5, 1)) * centimetres;
-  const hems = piece.length
-    ? HEMS[piece.length]
-    : lookUp(LOWER_CUTS, piece.kind).hem;
+  const hems = hemsOf(piece.length, lookUp(LOWER_CUTS, piece.kind).hem);
   const usualHem = clamp(build.waistband + length, ...hems);
   const hem = clamp(
     waistband + (usualHem - build.waistband) * piece.scale,

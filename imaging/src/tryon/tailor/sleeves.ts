@@ -48,8 +48,8 @@ interface Armhole {
   padding: number;
 }
 
-/** Sleeves crumple when laid out, so one that measures more centimetres than this is long. */
-const LONGEST_SHORT = 33;
+/** Sleeves crumple when laid out, so each length measures at most so many centimetres. */
+const LONGEST = { short: 33, threeQuarter: 49 };
 /** A sleeve in the photo is stretched to at most this many times its length, and squeezed to this share. */
 const STRETCH = { most: 2.2, least: 0.66 };
 /** The radius of a sleeve when worn, for each centimetre of its flat width. */
@@ -70,7 +70,10 @@ function lengthOf(
   const isSeen = cut.sleeves !== 'usual' && bodice.sleeves === 'spread';
   const label = piece.sleeves ?? (isSeen ? null : piece.kind.garment!.sleeves);
   if (label && label !== 'sleeveless' && label !== 'strapless') return label;
-  return measured > LONGEST_SHORT ? 'long' : 'short';
+  if (measured <= LONGEST.short) return 'short';
+  return cut.sleeves === 'any' && measured <= LONGEST.threeQuarter
+    ? 'three-quarter'
+    : 'long';
 }
 
 /** The right sleeve, across from the underarm and down from the armhole. */

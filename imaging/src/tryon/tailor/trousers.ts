@@ -25,7 +25,7 @@ import {
   wrapped,
 } from '../geometry/patch';
 import { LOWER_CUTS } from '../kinds/cuts';
-import { HEMS, ROOM } from '../kinds/labels';
+import { hemsOf, ROOM } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
 import { findTrousers, type TrouserLeg } from '../landmarks/lower';
 import type { Panel } from '../paint/panel';
@@ -244,7 +244,7 @@ export function tailorTrousers(
 ): TailoredLegs {
   const { build } = fitting;
   const cut = lookUp(LOWER_CUTS, piece.kind);
-  const hems = piece.length ? HEMS[piece.length] : cut.hem;
+  const hems = hemsOf(piece.length, cut.hem);
   const long = hems[0] > LEVEL.knee;
   const flat = findTrousers(cloth.mask, long, waistLevel);
   const across = (part: 'seat' | 'leg', down: number): number =>

@@ -17,7 +17,6 @@ import { type Swatch, swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { shoulderCap } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
-import { THIN_STRAPS } from '../kinds/collars';
 import type { UpperCut } from '../kinds/cuts';
 import { findBodice } from '../landmarks/bodice';
 import { findNeck, type Neck } from '../landmarks/neck';
@@ -113,7 +112,7 @@ function panelsOf(
   const flutes = flutesOf(front.body.width, front.body.end);
   const halves = sided(side => halfOutline(front, side, flutes));
   const whole = enclosed(halves[1], halves[-1]);
-  const hasSleeves = ['spread', 'alongside'].includes(front.bodice.sleeves);
+  const hasSleeves = front.bodice.sleeves !== 'none';
   // Lit as one form with the tops of the sleeves, or the shoulders would look puffed.
   const shoulders = mirrored([
     ...shoulderCap(front.yoke.tip, build.arm),
@@ -197,20 +196,17 @@ export function tailorUpper(
         onNeck,
       ),
     );
-  if (
-    bodice.sleeves === 'strapless' &&
-    cut.thinStraps &&
-    piece.sleeves !== 'strapless'
-  )
-    plies.push(...sketch([THIN_STRAPS], { cloth: swatch() }, onNeck));
+  const straps = yoke.straps?.length
+    ? [{ ...CLOTH_FINISH, ...madeOf(swatch(), yoke.straps) }]
+    : [];
   const armhole = { tip: yoke.tip, armpit, padding, yoke: mirrored(yoke.edge) };
   return {
-    panels: panelsOf(front, opening, cloth, cut, build),
+    panels: [...straps, ...panelsOf(front, opening, cloth, cut, build)],
     lining: gap && body.end > LEVEL.crotch ? [liningOf(front, swatch())] : [],
     collar: { style: neck.collar, plies },
     girth: covered(girth, body.width, LEVEL.armpit, body.end),
     sleeves:
-      bodice.sleeves === 'none' || bodice.sleeves === 'strapless'
+      bodice.sleeves === 'none'
         ? null
         : tailorSleeves(piece, { cloth, swatch, bodice }, cut, build, armhole),
   };

@@ -1,8 +1,10 @@
-import { clamp, lerp, spaced } from '../../maths/numbers';
+import { best, clamp, lerp, spaced } from '../../maths/numbers';
 import {
   between,
+  enclosed,
   flowing,
   meanOfSides,
+  moved,
   onSide,
   type Outline,
   type Point,
@@ -14,7 +16,9 @@ import type { Build } from '../figure/builds';
 import { NECK_FLARE, shoulderLine } from '../figure/figure';
 import type { Pin } from '../geometry/warp';
 import type { UpperCut } from '../kinds/cuts';
+import { type Bodice, EDGE } from '../landmarks/bodice';
 import type { Neckline } from '../landmarks/neckline';
+import { flipped } from '../sketch/shapes';
 
 import { flatChestOf, type Landmarks } from './body';
 import { tailorStand } from './collar';
@@ -25,32 +29,62 @@ export interface Yoke {
   edge: Outline;
   /** Where the sleeve or the armhole begins. */
   tip: Point;
-  /** Null when it is strapless. */
+  /** Null when the shoulders are bare, or have only straps. */
   neckline: Neckline | null;
+  straps?: Outline[];
   pins(side: Side): Pin[];
 }
 
 /** The share of its flat width, and of its depth, that a neck opening keeps when worn. */
 const WORN = { width: 0.68, depth: 0.72 };
 /** In centimetres: a neckline clears the throat, and a strap and a shoulder are at least this wide. */
-const LEAST = { depth: 4.4, strap: 1.2, shoulder: 4.5, besideCollar: 3 };
+const LEAST = { depth: 4.4, strap: 2, shoulder: 4.5, besideCollar: 3.8 };
 /** The lowest level of a neckline on bare skin, and over another piece. */
-const LOWEST_NECK = { bare: 42, over: 60 };
+const LOWEST_NECK = { bare: 43.5, over: 60 };
 /** An armhole is deepest at these shares of the way across and down it, by `scoop` centimetres more if bare. */
 const HOLLOW = { across: 0.25, down: 0.6, scoop: 0.7 };
-/** A strapless edge: centimetres above the armpit, at shares of the way out from the middle. */
-const SWEETHEART: Outline = [
-  [0, 2],
-  [0.45, 3.4],
-  [0.85, 2.4],
-  [1, 0],
-];
+/** A bare-shouldered edge's centimetres above the armpit: for each chest in the photo, and their limits. */
+const BARE = { perChest: 16, least: 1.6, most: 9.5 };
+/** In centimetres: a strap's width for each chest in the photo, the thinnest, and how far it runs on under the edge. */
+const STRAP = { perChest: 13, thinnest: 0.8, overlap: 1.2 };
+/** Shares of the way out to the armpit where a strap usually joins and crosses the shoulder, and the centimetres of height that straying costs. */
+const STRAP_OUT = { joins: 0.56, crosses: 0.66, pull: 5 };
 
-function strapless(armpit: Point): Yoke {
-  const edge = flowing(
-    SWEETHEART.map(([out, up]) => [out * armpit[0], armpit[1] - up]),
+/** Its top edge is the photo's, with the two sides made alike. */
+function bareYoke(
+  { chest, armpit: flatArmpit }: Bodice,
+  { edge: flat, straps }: NonNullable<Bodice['bare']>,
+  armpit: Point,
+  onShoulder: (x: number) => Point,
+): Yoke {
+  const places = EDGE.map((out, at): Point => {
+    const rise = meanOfSides(side => flatArmpit - flat[side][at]![1]) / chest;
+    return [
+      out * armpit[0],
+      armpit[1] - clamp(rise * BARE.perChest, BARE.least, BARE.most),
+    ];
+  });
+  const peak = best(
+    places,
+    ([x, y]) => -y - STRAP_OUT.pull * Math.abs(x / armpit[0] - STRAP_OUT.joins),
   );
-  return { edge, tip: armpit, neckline: null, pins: () => [] };
+  const half = Math.max(STRAP.thinnest, (straps ?? 0) * STRAP.perChest) / 2;
+  const border = (out: number): Outline => [
+    onShoulder(STRAP_OUT.crosses * armpit[0] + out),
+    moved(peak, [out, STRAP.overlap + half]),
+  ];
+  const strap = enclosed(border(-half), border(half));
+  return {
+    edge: flowing([...places, armpit]),
+    tip: armpit,
+    neckline: null,
+    straps: straps === null ? [] : [strap, ...flipped([strap])],
+    pins: side =>
+      places.map((place, at) => ({
+        place: onSide(side, place),
+        cloth: flat[side][at]!,
+      })),
+  };
 }
 
 export function tailorYoke(
@@ -60,9 +94,9 @@ export function tailorYoke(
   fit: { armpit: Point; padding: number; isOver: boolean },
 ): Yoke {
   const { mask, bodice, neck } = found;
-  if (bodice.sleeves === 'strapless') return strapless(fit.armpit);
   const slope = shoulderLine(build);
   const onShoulder = (x: number): Point => [x, slope(x) - fit.padding];
+  if (bodice.bare) return bareYoke(bodice, bodice.bare, fit.armpit, onShoulder);
   const centimetres = flatChestOf(build) / bodice.chest;
   const worn = (points: Sided<Point>): number =>
     meanOfSides(side => side * points[side][0]) * centimetres * WORN.width;
