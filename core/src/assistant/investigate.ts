@@ -68,7 +68,6 @@ const NEED_NOTHING: Topic[] = [
 ];
 
 export function questionFor(query: Query, context: Context): Question {
-  const items = select(query.filters, context);
   const names = query.filters.filter(namesThings);
   const [during] = query.filters.flatMap(it =>
     it.by === 'date' &&
@@ -77,6 +76,7 @@ export function questionFor(query: Query, context: Context): Question {
       ? it.period
       : [],
   );
+  const items = select(query.filters, { ...context, during });
   const isParticular = items.length > 0 && items.length <= FEW * names.length;
   return { ...context, during, query, items, isParticular };
 }

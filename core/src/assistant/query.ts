@@ -79,6 +79,7 @@ export type State =
   | 'late'
   | 'idle'
   | 'used'
+  | 'inUse'
   | 'unused'
   | 'laundry'
   | 'clean'
@@ -118,6 +119,8 @@ export interface Period {
   when: string;
   /** The very day that "a year ago" points at. */
   on?: Day;
+  /** "On Mondays": only these days within it count. Monday is 0. */
+  weekdays?: number[];
 }
 
 /** A word or phrase for things. A thing matches by its name, or in any of these senses. */
@@ -133,6 +136,9 @@ export interface Term {
   parts?: Term[];
   /** What "it" or "those" stands for. */
   ids?: string[];
+  /** How those are spoken of: by the filters that found them, or else by the label. */
+  origin?: Filter[];
+  label?: string;
   /** "My old phone": it narrows only if some name has the word. */
   isLoose?: boolean;
   /** Its kind is only likely, so things of that kind are near, and no match. */
@@ -159,6 +165,8 @@ export interface AmountFilter {
   /** Both inclusive. Money is in minor units of the owner's currency. */
   least: number;
   most: number;
+  /** The bounds are ten-thousandths of the price paid. */
+  isOfPrice?: boolean;
   /** "over $500". */
   text: string;
 }
@@ -171,7 +179,11 @@ export interface DateFilter {
   isAge?: boolean;
 }
 
-export type Filter = { isNegated?: boolean } & (
+export type Filter = {
+  isNegated?: boolean;
+  /** It is an alternative to a filter of another sort: "broken or over 8 years old". */
+  isEither?: boolean;
+} & (
   | NameFilter
   | PlaceFilter
   | AmountFilter
@@ -200,7 +212,8 @@ export interface Query {
   /** "The third oldest": only the last within the limit is wanted. */
   isNth?: boolean;
   groupBy?: Dimension;
-  tally?: 'count' | 'average' | 'share' | 'compare';
+  /** `every` asks whether all the things pass, and `lacking` which groups have none. */
+  tally?: 'count' | 'average' | 'share' | 'compare' | 'every' | 'lacking';
   /** A time that is no filter: the calendar's day, or a plan's end. */
   period?: Period;
   conditions?: Conditions;

@@ -2,19 +2,37 @@ import { once } from 'es-toolkit/function';
 
 import type { Context } from './evidence';
 import type { Finding } from './finding';
-import { investigate } from './investigate';
-import { pointedAt } from './reading/alike';
+import { investigate, questionFor } from './investigate';
 import { type Clause, clausesOf, questionsIn } from './reading/clauses';
-import { type Earlier, followOn } from './reading/followUp';
+import type { Earlier } from './reading/followUp/earlier';
+import { followOn } from './reading/followUp/followOn';
 import { type Reading, readQuery } from './reading/grammar/readQuery';
 import { homeWordsOf } from './reading/words/homeWords';
-import { tagsOf } from './reading/words/tags';
+import { type Tag, tagsOf } from './reading/words/tags';
 
 /** One question of a message. Its answer is worked out only when it is wanted. */
 export interface Turn extends Earlier, Reading {
   /** All that was said along with it. */
   message: Clause[];
   finding(): Finding;
+}
+
+function turnOf(
+  tags: Tag[],
+  setting: Pick<Turn, 'message' | 'previous'>,
+  context: Context,
+): Turn {
+  const reading = readQuery(tags, context);
+  const finding = once(() => investigate(reading, context));
+  return {
+    ...reading,
+    ...setting,
+    tags,
+    finding,
+    items: () => finding().about ?? finding().items ?? [],
+    pool: once(() => questionFor(reading.query, context).items),
+    reworded: others => turnOf(others, setting, context),
+  };
 }
 
 /**
@@ -28,18 +46,8 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
     let earlier = once(() => lastBefore(index));
     const message = clausesOf(tagsOf(messages[index]!, home, context));
     return questionsIn(message).map(own => {
-      const tags = followOn(pointedAt(own, earlier, context), earlier, context);
-      const reading = readQuery(tags, context);
-      const finding = once(() => investigate(reading, context));
-      const turn: Turn = {
-        ...reading,
-        tags,
-        message,
-        finding,
-        previous: earlier,
-        items: () => finding().about ?? finding().items ?? [],
-        isRanking: Boolean(reading.query.order) && !reading.query.groupBy,
-      };
+      const tags = followOn(own, earlier, context);
+      const turn = turnOf(tags, { message, previous: earlier }, context);
       earlier = () => turn;
       return turn;
     });

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { takeWhile, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { plainWords } from '../basics/text';
@@ -11,6 +11,7 @@ import { readQuery } from './reading/grammar/readQuery';
 import { isCue, isFiller } from './reading/grammar/sentence';
 import { type Cue, cueBook } from './reading/words/cues';
 import { dressingBook } from './reading/words/dressing';
+import { DEFINITE, PEOPLE } from './reading/words/filler';
 import type { Tag } from './reading/words/tags';
 import { namesThings } from './things/select';
 import type { Turn } from './turns';
@@ -61,12 +62,17 @@ const TELLING_CUES: Cue[] = [
 /** Answering again is the slow part, so a very long message is judged by its reading. */
 const MOST_TRIALS = 8;
 
+const isPerson = (tag: Tag): boolean =>
+  isFiller(tag) && PEOPLE.has(tag.text) && DEFINITE.has(tag.before);
+
 function constrains(tag: Tag): boolean {
   const { term, filter, time, number, isUnknown } = tag;
   if (term) return !term.isLoose;
+  if (tag.text === 'percent' && Number(tag.before)) return false;
   return (
     Boolean(filter ?? time ?? isUnknown) ||
     number !== undefined ||
+    isPerson(tag) ||
     isCue(tag, ...TELLING_CUES)
   );
 }
@@ -78,7 +84,8 @@ function constraintsIn(clause: readonly Tag[]): Constraint[] {
     if (tag.cue === 'not') {
       const rest = clause.slice(at + 1);
       const denied = rest.findIndex(it => !isFiller(it));
-      found.push([tag, ...rest.slice(0, denied + 1)]);
+      const { length } = takeWhile(rest.slice(denied), it => Boolean(it.term));
+      found.push([tag, ...rest.slice(0, denied + Math.max(1, length))]);
     } else if (constrains(tag)) {
       found.push([tag]);
     }
@@ -89,7 +96,7 @@ function constraintsIn(clause: readonly Tag[]): Constraint[] {
 /** It asks for what the answer would have assumed anyway. */
 function goesWithoutSaying(
   tag: Tag,
-  { tags, query: { topic, filters, period, saving } }: Turn,
+  { tags, query: { topic, filters, fields, period, saving } }: Turn,
   { home }: Context,
 ): boolean {
   if (tag.time?.future.to === home.today && tag.time.past.from === home.today)
@@ -101,6 +108,7 @@ function goesWithoutSaying(
       tag.term?.isClothes ||
       dressingBook().has(tag.text),
     );
+  if (tag.cue === 'share' && fields[0] === 'loss') return true;
   const isSoon = /^(soon|shortly|about to)$/.test(tag.text);
   if (isSoon && (topic === 'replace' || topic === 'repair')) return true;
   // In "giving the tent back" nothing is given away.
@@ -141,6 +149,8 @@ function shapes(
   // "I am clearing out" is only why the advice is wanted.
   if (tag.cue === 'letGo' && VERDICTS.some(it => it === query.topic))
     return true;
+  // Only in a question about things might a person say which are meant.
+  if (isPerson(tag)) return query.topic !== 'things' || !tags.includes(tag);
   if (tags.some(it => it.standsFor?.includes(tag))) return true;
   // A remark's "in the wash" may have gone into the question as a denial.
   if (!tags.includes(tag))

@@ -12,7 +12,10 @@ import {
 import type { Change, Fields } from '../../src/schemas';
 import { newReplica } from '../newReplica';
 
-import { GARMENTS, type Line, OUTFITS, THINGS } from './things';
+import { GARMENTS, OUTFITS } from './closet';
+import { EQUIPMENT } from './equipment';
+import type { Line } from './line';
+import { POSSESSIONS } from './possessions';
 
 const TODAY = '2027-01-08';
 const DIARY_DAYS = 180;
@@ -41,7 +44,8 @@ export function evidenceIn(replica: Replica, today: string): Evidence {
 }
 
 const LINES = Object.entries({
-  ...THINGS,
+  ...EQUIPMENT,
+  ...POSSESSIONS,
   clothing: GARMENTS.map(([name, dollars, bought, more]): Line => [
     name,
     'Bedroom',

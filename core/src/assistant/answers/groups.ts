@@ -1,4 +1,4 @@
-import { groupBy, orderBy } from 'es-toolkit/array';
+import { difference, groupBy, orderBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { formatDay, monthOf } from '../../basics/dates';
@@ -152,6 +152,33 @@ function spanOf(
   );
 }
 
+function counted(count: number, dimension: Dimension): string {
+  const stem = dimension.replace(/y$/, 'ie').replace(/[sx]$/, '$&e');
+  return plural(count, dimension, `${stem}s`);
+}
+
+/** "Which rooms have no electronics?" */
+export function groupsLacking(
+  question: Question,
+  dimension: Dimension,
+): Finding {
+  const titlesOf = (items: Item[]): string[] =>
+    uniq(items.flatMap(item => KEYS[dimension](item, question) || []));
+  const all =
+    dimension === 'room'
+      ? Object.values(question.home.rooms).map(room => room.name)
+      : titlesOf(select([], question));
+  const lacking = difference(all, titlesOf(question.items)).sort();
+  return {
+    sentences: [
+      `You have ${described(question)}.`,
+      lacking.length > 0
+        ? `There are none in ${counted(lacking.length, dimension)}: ${listWords(lacking)}.`
+        : `Every ${dimension} has some.`,
+    ],
+  };
+}
+
 /** "Which room is worth most?" and "spending by month". */
 export function grouped(question: Question, dimension: Dimension): Finding {
   const keyed = groupBy(
@@ -173,7 +200,6 @@ export function grouped(question: Question, dimension: Dimension): Finding {
       ],
     };
   }
-  const many = `${dimension.replace(/y$/, 'ie').replace(/[sx]$/, '$&e')}s`;
   const none = keyed[' ']?.length;
   const items = groups.flatMap(group => group.items);
   const finding = weighed(
@@ -185,7 +211,7 @@ export function grouped(question: Question, dimension: Dimension): Finding {
   return {
     ...finding,
     sentences: [
-      `Your ${described(question)} fall under ${plural(groups.length, dimension, many)}${none ? `, apart from ${none} with none` : ''}.`,
+      `Your ${described(question)} fall under ${counted(groups.length, dimension)}${none ? `, apart from ${none} with none` : ''}.`,
       ...finding.sentences,
     ],
   };

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { difference, partition, uniq } from 'es-toolkit/array';
 
 import { isOwned, type Item } from '../../schemas';
 import {
@@ -10,17 +10,20 @@ import {
   sumOf,
 } from '../finding';
 import type { Dimension, Field, Filter, Query } from '../query';
+import { describe } from '../things/describe';
 import { FACTS, notesOf } from '../things/facts';
 import { isMoney } from '../things/figures';
 import { alternativesIn, namesThings, select } from '../things/select';
-import { STATES } from '../things/states';
-import { exactly, joined, quoted } from '../wording';
+import { shownBy } from '../things/states';
+import { exactly, joined, namesOf, quoted } from '../wording';
 
-import { compared, grouped } from './groups';
+import { compared, grouped, groupsLacking } from './groups';
 import { aboutLists } from './lists';
 import { noteShowing } from './notes';
 import { beyond, ranked, winnerAmong } from './ranking';
 import { totalled } from './totals';
+
+const NAMED_IN_TEXT = 3;
 
 /** Of one thing, "which room" is its room, and no grouping. */
 const FIELD_OF: Record<Dimension, Field> = {
@@ -36,17 +39,6 @@ const FIELD_OF: Record<Dimension, Field> = {
   month: 'bought',
   year: 'bought',
 };
-
-/** The field that shows why a thing passes a filter, or fails it. */
-function shownBy(filter: Filter): Field[] {
-  if (filter.by === 'state') return [STATES[filter.state][1]];
-  if ('field' in filter)
-    return [
-      filter.field === 'uses' && filter.isNegated ? 'lastUsed' : filter.field,
-    ];
-  if (filter.by === 'borrower') return ['loan'];
-  return filter.by === 'list' ? ['lists'] : [];
-}
 
 function fieldsShown({ fields, filters }: Query): Field[] {
   return uniq([...fields, ...filters.flatMap(shownBy)]);
@@ -132,6 +124,38 @@ function particulars(question: Question): Finding {
   };
 }
 
+/** "Are all my appliances under warranty?" lists the exceptions. */
+function checked(question: Question, shown: readonly Field[]): Finding {
+  const { filters } = question.query;
+  const [states, others] = partition(
+    filters,
+    it => it.by === 'state' || it.by === 'having',
+  );
+  const scope: Filter[] =
+    states.length > 0 ? others : filters.filter(it => it.by === 'name');
+  const all = select(scope, question);
+  const failing = difference(all, question.items);
+  const noteOf = noteShowing(shown, question);
+  if (failing.length === 0)
+    return {
+      sentences: [all.length > 0 && 'Yes.', `You have ${described(question)}.`],
+      items: all,
+      noteOf,
+    };
+  const which =
+    failing.length > NAMED_IN_TEXT
+      ? `the ${failing.length} below`
+      : namesOf(failing);
+  return {
+    sentences: [
+      `No, not ${which}.`,
+      `Out of ${describe(all, scope, question)}, you have ${describe(question.items, difference(filters, scope), question)}.`,
+    ],
+    items: failing,
+    noteOf,
+  };
+}
+
 /** Any question about the fields of the records. */
 export function aboutThings(question: Question): Finding {
   const { query, items, isParticular } = question;
@@ -141,8 +165,11 @@ export function aboutThings(question: Question): Finding {
   const sides = alternativesIn(filters).find(alike => alike.length > 1);
   const isCounted =
     tally === 'count' && fields.length === 0 && filters.length === names.length;
-  const isSummed = tally === 'average' || tally === 'share' || isCounted;
+  // One thing's loss is given as a share of its own price.
+  const isShared = tally === 'share' && !(isParticular && fields[0] === 'loss');
+  const isSummed = tally === 'average' || isShared || isCounted;
 
+  if (groupBy && tally === 'lacking') return groupsLacking(question, groupBy);
   if (
     named.length > 0 &&
     named.every(({ length }) => length === 1) &&
@@ -155,6 +182,7 @@ export function aboutThings(question: Question): Finding {
     return particulars({ ...question, items: uniq(named.flat()) });
   }
   const shown = fieldsShown(query);
+  if (tally === 'every') return checked(question, shown);
   if (items.length === 0) {
     return {
       sentences: [`You have ${described(question)}.`],
@@ -175,7 +203,7 @@ export function aboutThings(question: Question): Finding {
     isParticular &&
     !isSummed &&
     (!order || groupBy) &&
-    (fields.length > 0 || groupBy || items.length === 1)
+    (fields.length > 0 || groupBy || tally === 'compare' || items.length === 1)
   )
     return particulars(question);
   if (groupBy) return grouped(question, groupBy);

@@ -1,6 +1,7 @@
-import { sumBy } from 'es-toolkit/math';
+import { meanBy, sumBy } from 'es-toolkit/math';
 
-import { capitalise, formatCount, plural } from '../../basics/text';
+import { daysBetween, formatDay, spanText } from '../../basics/dates';
+import { formatCount, plural } from '../../basics/text';
 import { isGarment, isOwned, type Item } from '../../schemas';
 import {
   amountOf,
@@ -107,6 +108,7 @@ function summed(question: Question, field: MoneyField): Optional[] {
   return [
     sum < 0 ? total.replace('lost', 'gained') : total,
     query.tally === 'average' &&
+      (query.fields.length === 0 || query.fields.includes(field)) &&
       `The average is ${exactly(question, Math.round(sum / counted.length))}.`,
     query.tally === 'share' && share(question, field),
     smallPrint(question, items, field),
@@ -128,6 +130,13 @@ function inOrder(question: Question, shown: readonly Field[]): Item[] {
   });
 }
 
+function ages({ items, home }: Question): Optional {
+  const days = items.flatMap(item => item.purchaseDate ?? []).sort();
+  if (days.length < 2) return null;
+  const mean = meanBy(days, day => Math.max(0, daysBetween(day, home.today)));
+  return `They were bought from ${formatDay(days[0]!)} to ${formatDay(days.at(-1)!)}, and are ${spanText(Math.round(mean))} old on average.`;
+}
+
 /** A group of things: how many, what they come to, and the list. */
 export function totalled(question: Question, shown: readonly Field[]): Finding {
   const { query } = question;
@@ -145,14 +154,13 @@ export function totalled(question: Question, shown: readonly Field[]): Finding {
     sumBy(items, item => usesDuring(item, question));
   return {
     sentences: [
+      query.fields.includes('bought') && ages(question),
       ...sums.flatMap(field => summed(question, field)),
       query.tally === 'count' &&
         pieces > items.length &&
         `That is ${plural(items.length, 'record')}, and ${formatCount(pieces)} counting each one of a set.`,
       uses !== false &&
-        capitalise(
-          `${plural(uses, items.every(isGarment) ? 'wear' : 'use')} in all.`,
-        ),
+        `${plural(uses, items.every(isGarment) ? 'wear' : 'use')} in all${query.tally === 'average' ? `, or ${Math.round(uses / items.length)} each on average` : ''}.`,
       items.length === 1 &&
         detail &&
         `${quoted(items[0]!.name)} ${FACTS[detail](items[0]!, question)}.`,

@@ -123,6 +123,8 @@ export function noSuchPlace(
       suggestions: ['What have I lent out?'],
     };
   }
+  if (by === 'place')
+    return { sentences: [`Nothing is recorded as kept ${label}.`] };
   if (by === 'list')
     return { sentences: [`You have no ${label.toLowerCase()}.`] };
   const known =

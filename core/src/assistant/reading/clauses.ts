@@ -1,4 +1,11 @@
-import { isCue, isFiller, isNoun } from './grammar/sentence';
+import {
+  has,
+  implied,
+  isCue,
+  isDressing,
+  isFiller,
+  isNoun,
+} from './grammar/sentence';
 import { ruledOut } from './ruledOut';
 import { type Cue, SUBJECT_CUES } from './words/cues';
 import { dressingBook } from './words/dressing';
@@ -77,6 +84,7 @@ function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
         (AUXILIARIES.has(next.text) && /^(it|i|they)$/.test(next.after)));
     return (
       Boolean(opens) &&
+      (!has(clause, 'between') || has(clause, 'and')) &&
       clause.some(
         it => it.term ?? it.filter ?? isCue(it, ...SUBJECT_CUES, 'things'),
       )
@@ -87,6 +95,19 @@ function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
     isBackground(clause, true) &&
     !/^(of|than|to|by|vs)$/.test(tag.before) &&
     tag.text !== 'which'
+  );
+}
+
+/** "Everything but the kitchen". */
+function meansExcept(
+  clause: Clause,
+  { text, after }: Tag,
+  next?: Tag,
+): boolean {
+  return (
+    text === 'but' &&
+    clause.some(it => it.cue === 'all' || /^(anything|every)$/.test(it.text)) &&
+    Boolean(DEFINITE.has(after) || (next?.term ?? next?.filter))
   );
 }
 
@@ -104,7 +125,10 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
         (clause.length === 0 &&
           /^(|i|the|my)$/.test(tag.after) &&
           tag.text === 'no'));
-    if (tag.text !== BREAK && !isIdleNot) clause.push(tag);
+    if (tag.text !== BREAK && !isIdleNot)
+      clause.push(
+        meansExcept(clause, tag, tags[at + 1]) ? { ...tag, cue: 'not' } : tag,
+      );
   });
   const telling = clauses.filter(clause =>
     clause.some(tag => !isFiller(tag) && !isCue(tag, 'help', 'thanks')),
@@ -114,8 +138,6 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
 
 /** What a question needs from the remarks around it. */
 function borrowed(question: Clause, background: Clause): Tag[] {
-  const has = (clause: Clause, ...cues: Cue[]): boolean =>
-    clause.some(tag => isCue(tag, ...cues));
   const known = background.filter(
     tag =>
       !(
@@ -131,14 +153,8 @@ function borrowed(question: Clause, background: Clause): Tag[] {
   if (has(question, 'save', 'month', 'week') || has(background, 'save'))
     return known;
 
-  const isDressing = has(
-    [...question, ...background],
-    'wear',
-    'outfit',
-    'outfits',
-    'goesWith',
-  );
-  if (isDressing && !saysWhatIsWanted(question)) return known;
+  if (isDressing([...question, ...background]) && !saysWhatIsWanted(question))
+    return known;
   const lacksThings =
     !question.some(tag => isNoun(tag) || (tag.filter && !refers)) &&
     !has(question, 'all');
@@ -152,7 +168,7 @@ function borrowed(question: Clause, background: Clause): Tag[] {
       isCue(tag, 'broken', 'quote') ||
       (tag.number !== undefined &&
         has(question, 'repair', 'replace', 'newOne', 'sell')) ||
-      (has(question, 'wear', 'outfit', 'outfits', 'goesWith') &&
+      (isDressing(question) &&
         (dressingBook().has(tag.text) ||
           tag.time ||
           tag.after === 'degrees')) ||
@@ -176,7 +192,6 @@ export function questionsIn(clauses: Clause[]): Tag[][] {
       : clauses;
   const background = main === clauses ? [] : asides.flat();
 
-  const comma: Tag = { text: BREAK, before: '', after: '', lead: '' };
   const questions: Clause[] = [];
   for (const clause of main) {
     const open = questions.at(-1);
@@ -186,7 +201,7 @@ export function questionsIn(clauses: Clause[]): Tag[][] {
       isAsking(open) &&
       isAsking(clause) &&
       clause.some(tag => !isFiller(tag) && !isCue(tag, 'what', 'and', 'one'));
-    if (open && !isOwn) open.push(comma, ...clause);
+    if (open && !isOwn) open.push(implied(BREAK), ...clause);
     else questions.push([...clause]);
   }
   return questions

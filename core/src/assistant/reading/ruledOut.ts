@@ -1,6 +1,6 @@
 import { dropWhile, takeWhile } from 'es-toolkit/array';
 
-import { isCue, isFiller } from './grammar/sentence';
+import { implied, isCue, isFiller } from './grammar/sentence';
 import { dressingBook } from './words/dressing';
 import type { Tag } from './words/tags';
 
@@ -57,12 +57,5 @@ export function ruledOut(question: Tag[], remark: Tag[]): Tag[] {
           tag.time ||
           (isDenial && tag.term && !things.includes(tag)))),
   );
-  const not: Tag = {
-    text: reason.text,
-    cue: 'not',
-    before: '',
-    after: '',
-    lead: '',
-  };
-  return [...rest, isDenial ? reason : not, ...things];
+  return [...rest, isDenial ? reason : implied(reason.text, 'not'), ...things];
 }

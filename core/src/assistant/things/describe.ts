@@ -1,4 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
+import { partition, sortBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
 import { formatCount, listWords } from '../../basics/text';
 import { SLOT_PLURALS } from '../../catalogue';
@@ -76,7 +77,8 @@ export function titleOf(filter: Filter, context: Context): string {
   if (filter.by !== 'name') return phraseOf(filter, context);
   return (
     (filter.terms.length === 1 && categoryOf(filter, context)) ||
-    typedName(filter)
+    typedName(filter) ||
+    'those'
   );
 }
 
@@ -99,6 +101,7 @@ function phraseOf(filter: Filter, context: Context): string {
       return `with ${not ? 'no' : 'a'} ${NOUNS[filter.field] ?? filter.field}`;
     case 'amount': {
       const { field, text } = filter;
+      if (field === 'loss') return joined([not, 'down in value by', text]);
       if (field === 'value') return joined([not, 'worth', text]);
       if (field === 'uses') return joined([not, 'used', text, 'times']);
       return `${not ? 'without' : 'with'} a ${NOUNS[field] ?? field} of ${text}`;
@@ -130,13 +133,47 @@ function nounOf(name: NameFilter, count: number, context: Context): string {
   }
   const slot = terms.find(term => term.slot)?.slot;
   const category = slot ? SLOT_PLURALS[slot] : categoryOf(name, context);
-  const isCarried = name.terms.some(term => term.ids);
   return joined([
     ...before,
     noun,
-    isCarried && 'from the last answer',
+    name.terms.find(term => term.label)?.label,
     category && `in ${category}`,
   ]);
+}
+
+const isName = (filter: Filter): filter is NameFilter =>
+  filter.by === 'name' && !filter.isNegated;
+
+/** "Those" as the filters that found them, unless the two sets would read as alternatives. */
+function spelledOut(filters: readonly Filter[]): readonly Filter[] {
+  const [[name, ...more], own] = partition(filters, isName);
+  const origin = name?.terms.find(term => term.origin)?.origin;
+  if (!name || !origin || more.length > 0) return filters;
+  const [names, theirs] = partition(spelledOut(origin), isName);
+  const added = own.filter(it => !theirs.some(other => isEqual(it, other)));
+  const terms = [
+    ...names.flatMap(it => it.terms),
+    ...name.terms.filter(it => !it.ids),
+  ];
+  const [apart, mixed] = [[theirs, added], [[...theirs, ...added]]].map(
+    sets => sets.flatMap(alternativesIn).length,
+  );
+  return names.length > 1 ||
+    apart !== mixed ||
+    terms.filter(it => it.kinds).length > 1
+    ? filters
+    : [{ by: 'name', terms }, ...theirs, ...added];
+}
+
+/** "Other than white or black", "with a photo and no receipt". */
+function runTogether(phrases: string[]): string {
+  return joined(
+    phrases.map((phrase, at) => {
+      const [opening] = /^(other than|not in|with) /.exec(phrase) ?? [];
+      if (!opening || !phrases[at - 1]?.startsWith(opening)) return phrase;
+      return phrase.replace(opening, opening === 'with ' ? 'and ' : 'or ');
+    }),
+  );
 }
 
 /** What was understood, as a phrase: "3 black dresses bought in 2026". */
@@ -146,12 +183,9 @@ export function describe(
   context: Context,
   count = items.length,
 ): string {
-  const names = filters.filter(it => it.by === 'name' && !it.isNegated);
-  const [only] = names.length === 1 ? (names as NameFilter[]) : [];
-  const others = sortBy(
-    filters.filter(filter => !names.includes(filter)),
-    [filter => SAID_LAST.indexOf(filter.by)],
-  );
+  const [names, rest] = partition(spelledOut(filters), isName);
+  const [only] = names.length === 1 ? names : [];
+  const others = sortBy<Filter>(rest, [it => SAID_LAST.indexOf(it.by)]);
   const either = (alternatives: Filter[]): string =>
     listWords(
       alternatives.map(filter => phraseOf(filter, context)),
@@ -160,9 +194,9 @@ export function describe(
   const isWorn =
     only?.terms.some(term => term.isClothes || term.kinds?.[0]?.garment) ||
     (items.length > 0 && items.every(isGarment));
-  const after = joined([
+  const after = runTogether([
     ...alternativesIn(others).map(either),
-    ...others.map(filter => filter.isNegated && phraseOf(filter, context)),
+    ...others.filter(it => it.isNegated).map(it => phraseOf(it, context)),
   ]);
   return joined([
     count === 0 ? 'no' : formatCount(count),

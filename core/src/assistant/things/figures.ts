@@ -1,4 +1,4 @@
-import { type Day, dayNumber, localDay } from '../../basics/dates';
+import { type Day, dayNumber, localDay, weekdayOf } from '../../basics/dates';
 import { valueIn } from '../../belongings/browse';
 import { replacementCost, resaleValue } from '../../belongings/estimate';
 import {
@@ -23,7 +23,11 @@ import type { DayField, Field, Figure, MoneyField, Period } from '../query';
 type Measure<T = number> = (item: Item, context: Context) => T | null;
 
 export function fallsIn(period: Period | undefined, day: Day): boolean {
-  return !period || (day >= period.from && day <= period.to);
+  if (!period) return true;
+  const { from, to, weekdays } = period;
+  return (
+    day >= from && day <= to && (weekdays?.includes(weekdayOf(day)) ?? true)
+  );
 }
 
 export function maintenanceDuring(
@@ -104,7 +108,7 @@ export function isMoney(field: Field): field is MoneyField {
   return field in AMOUNTS;
 }
 
-function isDay(field: Field): field is DayField {
+export function isDay(field: Field): field is DayField {
   return field in DAYS;
 }
 

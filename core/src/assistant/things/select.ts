@@ -15,6 +15,7 @@ const STATUSES: State[] = [...GONE, 'active', 'stored', 'lent', 'forSale'];
 
 /** Filters of one sort are alternatives: "sold or donated", "the hall and the attic". */
 function sortOf(filter: Filter): string {
+  if (filter.isEither) return 'either';
   if (filter.by === 'amount') return `amount ${filter.text}`;
   if ('field' in filter) return `${filter.by} ${filter.field}`;
   if (filter.by !== 'state') return filter.by;
@@ -80,11 +81,14 @@ function testOf(filter: Filter, context: Context): Test {
         );
     case 'amount':
       return item => {
-        const { field, least, most } = filter;
+        const { field, least, most, isOfPrice } = filter;
         if (isMoney(field) && item.currency !== context.home.currency)
           return false;
         const amount = measure(field, item, context);
-        return amount !== null && amount >= least && amount <= most;
+        const unit = isOfPrice ? (item.purchasePriceMinor ?? 0) / 10_000 : 1;
+        return (
+          amount !== null && amount / unit >= least && amount / unit <= most
+        );
       };
     default:
       return isAt(filter, context);
@@ -129,7 +133,12 @@ export function passing(filters: readonly Filter[], context: Context): Item[] {
     }),
     ...barred.map((filter): Test => {
       const test = testOf(filter, context);
-      return item => !test(item) && wasThereFor(filter, item);
+      // A thing with no figure is neither over a sum nor under it.
+      const isKnown =
+        filter.by === 'amount' &&
+        testOf({ ...filter, least: -Infinity, most: Infinity }, context);
+      return item =>
+        !test(item) && (isKnown ? isKnown(item) : wasThereFor(filter, item));
     }),
   ];
   if (filters.some(countsUses)) tests.push(item => isUseLogged(item, context));

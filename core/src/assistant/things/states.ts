@@ -1,7 +1,8 @@
 import { isIdleIn, isLowValueIn } from '../../belongings/browse';
+import { daysUnused } from '../../belongings/value';
 import { type Condition, isOwned, type Item, type Status } from '../../schemas';
 import type { Context } from '../evidence';
-import type { Field, State } from '../query';
+import type { Field, Filter, State } from '../query';
 
 import { notesOf } from './facts';
 import { isFigure, measure } from './figures';
@@ -65,6 +66,12 @@ export const STATES: Record<State, Definition> = {
 
   idle: ['sitting idle', 'idle', (item, { home }) => isIdleIn(home, item)],
   used: ['used at least once', 'uses', item => item.useCount > 0],
+  inUse: [
+    'still being used',
+    'uses',
+    (item, { home }) =>
+      item.useCount > 0 && daysUnused(item, home.today) <= home.idleDays,
+  ],
   unused: [
     'never used',
     'uses',
@@ -129,6 +136,17 @@ export const STATES: Record<State, Definition> = {
     (item, { home }) => item.currency !== home.currency,
   ],
 };
+
+/** The field that shows why a thing passes a filter, or fails it. */
+export function shownBy(filter: Filter): Field[] {
+  if (filter.by === 'state') return [STATES[filter.state][1]];
+  if ('field' in filter)
+    return [
+      filter.field === 'uses' && filter.isNegated ? 'lastUsed' : filter.field,
+    ];
+  if (filter.by === 'borrower') return ['loan'];
+  return filter.by === 'list' ? ['lists'] : [];
+}
 
 export const GONE: readonly State[] = ['sold', 'donated', 'archived', 'gone'];
 

@@ -51,11 +51,26 @@ function takeBound(s: Sentence, tag: Tag): Bound | null {
   return isAmount ? 'exactly' : null;
 }
 
+/** In "cost over 1000 but is worth under 600", each number has its own verb. */
+function verbOf(s: Sentence, tag: Tag): Tag | undefined {
+  return [...s.before(tag), ...s.after(tag)].find(it =>
+    isCue(it, 'value', 'cost', 'pay', 'spend'),
+  );
+}
+
 function figureFor(s: Sentence, tag: Tag): Figure {
-  const [money] = readFields(s).filter(isMoney);
+  const [money, other] = readFields(s).filter(isMoney);
   if (/^(times?|wears|uses)$/.test(tag.after)) return 'uses';
+  if (tag.after === 'percent') return s.has('loss', 'lose') ? 'loss' : 'value';
   if (!isSum(tag) && !money && s.has('have') && s.says('of')) return 'quantity';
-  return money ?? (s.has('buy') ? 'paid' : 'value');
+  if (other) return verbOf(s, tag)?.cue === 'value' ? 'value' : 'paid';
+  const isPrice = money
+    ? isCue(
+        s.before(tag).find(it => isCue(it, 'buy', 'value')),
+        'buy',
+      ) && money === 'value'
+    : s.has('buy');
+  return isPrice ? 'paid' : (money ?? 'value');
 }
 
 /** "Over $500", "between 100 and 200", "more than 10 times". */
@@ -63,21 +78,30 @@ export function readAmounts(s: Sentence, context: Context): Filter[] {
   const filters: Filter[] = [];
   for (const tag of s.tags) {
     if (tag.number === undefined || !s.left().includes(tag)) continue;
-    const field = figureFor(s, tag);
-    const amountOf = ({ number = 0 }: Tag): number =>
-      isMoney(field) ? toMinor(number, context.home.currency) : number;
-    const say = (amount: number): string =>
-      isMoney(field) ? exactly(context, amount) : `${amount}`;
-
-    let range: Pick<AmountFilter, 'least' | 'most' | 'text'>;
     const upper = s
       .after(tag)
       .slice(0, 2)
-      .find(it => it.number !== undefined);
-    if (
-      upper &&
-      (s.has('between') || tag.after === 'to' || tag.after === upper.text)
-    ) {
+      .find(
+        it =>
+          it.number !== undefined &&
+          (s.has('between') || tag.after === 'to' || tag.after === it.text),
+      );
+    const field = figureFor(s, upper ?? tag);
+    const isOfPrice = (upper ?? tag).after === 'percent';
+    const isCash = isMoney(field) && !isOfPrice;
+    const amountOf = ({ number = 0 }: Tag): number =>
+      isCash
+        ? toMinor(number, context.home.currency)
+        : number * (isOfPrice ? 100 : 1);
+    const say = (amount: number): string =>
+      isCash
+        ? exactly(context, amount)
+        : isOfPrice
+          ? `${amount / 100}% of the price`
+          : `${amount}`;
+
+    let range: Pick<AmountFilter, 'least' | 'most' | 'text'>;
+    if (upper) {
       const [least, most] = [amountOf(tag), amountOf(upper)];
       range = { least, most, text: `${say(least)} to ${say(most)}` };
       s.take(upper);
@@ -90,11 +114,12 @@ export function readAmounts(s: Sentence, context: Context): Filter[] {
       range = { least, most, text: `${bound} ${say(amountOf(tag))}` };
     }
     s.take(tag);
-    const verb =
-      field === 'uses' ? s.find('wear', 'use') : s.find('value', 'cost', 'pay');
+    const verb = field === 'uses' ? s.find('wear', 'use') : verbOf(s, tag);
+    if (isOfPrice) s.take(s.find('share'), s.find('pay', 'cost'));
     filters.push({
       by: 'amount',
       field,
+      isOfPrice,
       ...range,
       isNegated: s.takeDenial(tag, verb),
     });

@@ -1,14 +1,16 @@
 import type { Day } from '../../../basics/dates';
-import type { DateFilter, Filter } from '../../query';
+import type { DateFilter, Filter, Period, Topic } from '../../query';
 import type { Cue } from '../words/cues';
+import { EARLIEST } from '../words/dates';
 import type { Tag } from '../words/tags';
+import { before } from '../words/times';
 
 import { isCue, type Sentence } from './sentence';
 
 type Event = DateFilter['field'];
 
 const EVENTS: [Event, Cue[]][] = [
-  ['bought', ['buy', 'pay', 'spend', 'cost']],
+  ['bought', ['buy', 'pay', 'spend', 'cost', 'newOne']],
   ['uses', ['wear', 'use', 'idle', 'unworn']],
   ['warranty', ['warranty', 'covered', 'expire', 'expired']],
   ['status', ['sold', 'donated', 'gone', 'archived']],
@@ -21,7 +23,9 @@ function eventOf(s: Sentence, tag: Tag): Event | undefined {
   if (isCue(tag, 'sell', 'fetch', 'earn', 'get') && s.hasSold) return 'status';
   if (isCue(tag, 'donate', 'letGo') && s.isPast) return 'status';
   const [event] = EVENTS.find(([, cues]) => isCue(tag, ...cues)) ?? [];
-  return event === 'bought' && s.has('repair', 'repaired') ? 'upkeep' : event;
+  return event === 'bought' && s.has('repair', 'repaired', 'care')
+    ? 'upkeep'
+    : event;
 }
 
 /** With no verb, a time is when things were bought: "electronics from 2020". */
@@ -53,14 +57,37 @@ export function readDates(s: Sentence, today: Day): Filter[] {
       (event === 'warranty' || event === 'loan') &&
       !s.isPast &&
       !s.has('expired');
+    const period = isAhead ? tag.time.future : tag.time.past;
     return [
       {
         by: 'date',
         field: isLastUse ? 'lastUsed' : event,
-        period: isAhead ? tag.time.future : tag.time.past,
+        // What is still to expire before June has not expired already.
+        period:
+          isAhead && event === 'warranty' && period.from === EARLIEST
+            ? { ...period, from: today }
+            : period,
         isAge: !verb && !s.has('get'),
         isNegated,
       },
     ];
   });
+}
+
+/** A time that is no filter: the calendar's day, or a plan's end. */
+export function takePeriod(
+  s: Sentence,
+  topic: Topic,
+  today: Day,
+): Period | undefined {
+  if (s.has('overdue') && !s.time) return before(today);
+  const tag = s.time;
+  s.take(tag);
+  const looksBack =
+    topic === 'trend' || topic === 'outfits'
+      ? !s.says('will') &&
+        (!/^in (an?|\d{1,3}) /.test(tag?.text ?? '') ||
+          s.says('has', 'have', 'did'))
+      : s.isPast || s.says('worn', 'been');
+  return looksBack && !s.has('plan') ? tag?.time?.past : tag?.time?.future;
 }

@@ -32,7 +32,7 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
   ],
   ['ownership', s => s.has('ownership')],
   ['book', s => s.has('book')],
-  ['upkeep', s => s.has('repair', 'repaired')],
+  ['upkeep', s => s.has('repair', 'repaired', 'care')],
   ['loss', s => s.has('loss', 'gained', 'holdValue', 'trend')],
   [
     'loss',
@@ -41,6 +41,7 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
       (s.asksMoney || s.hasSold || s.has('most', 'least')) &&
       !s.says('if'),
   ],
+  ['loss', s => s.says('difference') && s.has('pay', 'cost') && s.has('value')],
   ['soldFor', s => s.hasSold && !s.has('pay', 'cost')],
   [
     'replacement',
@@ -101,6 +102,11 @@ const OTHERS: Rule<Field>[] = [
     s =>
       s.has('favourite') ||
       (s.says('often', 'times') && !s.has('repair', 'repaired')),
+  ],
+  [
+    'loan',
+    s =>
+      s.has('who') ? s.has('have', 'lend') : s.has('when') && s.has('back'),
   ],
   ['added', s => s.has('added')],
   ['bought', s => s.has('oldest', 'newest')],

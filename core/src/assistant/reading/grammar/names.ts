@@ -1,4 +1,4 @@
-import type { Filter, NameFilter, Topic } from '../../query';
+import type { Filter, NameFilter, PlaceFilter, Topic } from '../../query';
 import { ARTICLES, DEFINITE, PREPOSITIONS } from '../words/filler';
 import { BREAK } from '../words/split';
 import type { Tag } from '../words/tags';
@@ -79,7 +79,8 @@ export function readNames(s: Sentence, topic: Topic): Filter[] {
     const isNegated = s.takeDenial(...phrase);
     const open = sets.at(-1);
     if (
-      open?.isNegated === isNegated &&
+      open?.isNegated === false &&
+      !isNegated &&
       topic !== 'looks' &&
       !isAlternative(s, open.last, phrase)
     ) {
@@ -105,11 +106,40 @@ export function readNames(s: Sentence, topic: Topic): Filter[] {
   ];
 }
 
+function saidOf(
+  filter: PlaceFilter,
+  isNegated: boolean,
+  s: Sentence,
+): Filter[] {
+  if (filter.by !== 'borrower' || !isNegated) return [{ ...filter, isNegated }];
+  // "What has Sam not given back?" denies the return.
+  if (s.has('back')) return [filter];
+  const lent: Filter[] = s.has('lend') ? [{ by: 'state', state: 'lent' }] : [];
+  return [...lent, { ...filter, isNegated }];
+}
+
+/** "What is under the bed?" is not about the bed. */
+function isContainer(tag: Tag, s: Sentence): boolean {
+  return (
+    Boolean(tag.term?.kinds) &&
+    /^(in|inside|under|behind)$/.test(tag.lead) &&
+    DEFINITE.has(tag.before) &&
+    s.after(tag).length === 0 &&
+    s
+      .before(tag)
+      .every(it => isCue(it, 'what', 'things', 'under', 'have', 'keep'))
+  );
+}
+
 /** Rooms, boxes and the like. A strange name where a borrower's would be is one too. */
 export function readPlaces(s: Sentence): Filter[] {
   return s.left().flatMap((tag): Filter[] => {
     const { filter, text, before, after } = tag;
-    if (filter) return [{ ...filter, isNegated: s.takeDenial(tag) }];
+    if (filter) return saidOf(filter, s.takeDenial(tag), s);
+    if (isContainer(tag, s)) {
+      s.take(tag);
+      return [{ by: 'place', label: `${tag.lead} the ${text}`, keys: [] }];
+    }
     const isBorrower = s.has('lend')
       ? /^(to|did|has|lend|lent)$/.test(before)
       : s.has('what') &&

@@ -1,30 +1,20 @@
-import { uniq } from 'es-toolkit/array';
-
-import { addMonths, type Day, startOfMonth } from '../../../basics/dates';
 import type { Context } from '../../evidence';
-import type { Filter, Period, Query, Topic } from '../../query';
-import { isMoney } from '../../things/figures';
-import { SUBJECT_CUES } from '../words/cues';
-import { PREPOSITIONS } from '../words/filler';
+import type { Filter, Query, Topic } from '../../query';
 import type { Tag } from '../words/tags';
-import { before, since } from '../words/times';
 
+import { aboutThings } from './aboutThings';
 import { readAmounts, readSaving, takeSum } from './amounts';
 import { readConditions } from './conditions';
-import { readDates } from './dates';
-import { readFields } from './fields';
+import { readDates, takePeriod } from './dates';
+import { type LeftOver, leftOverIn } from './leftOver';
 import { readNames, readPlaces } from './names';
-import { isCue, isFiller, Sentence } from './sentence';
-import { readShape, takeLimit } from './shape';
+import { Sentence } from './sentence';
+import { takeLack, takeLimit } from './shape';
 import { readStates } from './states';
-import { readTopic } from './topics';
+import { readTopic } from './topics/readTopic';
 
-export interface Reading {
+export interface Reading extends LeftOver {
   query: Query;
-  /** The words that no rule used. */
-  unread: string[];
-  /** Some of those could change the answer, so none is to be given. */
-  isUnclear: boolean;
 }
 
 /** Their words, such as "wash" or "due", are the topic itself and no state. */
@@ -62,17 +52,6 @@ const WITH_PERIOD: Topic[] = [
   'trend',
 ];
 
-function takePeriod(s: Sentence, topic: Topic, today: Day): Period | undefined {
-  if (s.has('overdue') && !s.time) return before(today);
-  const tag = s.time;
-  s.take(tag);
-  const looksBack =
-    topic === 'trend' || topic === 'outfits'
-      ? !s.says('will')
-      : s.isPast || s.says('worn', 'been');
-  return looksBack && !s.has('plan') ? tag?.time?.past : tag?.time?.future;
-}
-
 function readFilters(s: Sentence, topic: Topic, context: Context): Filter[] {
   const things = [...readPlaces(s), ...readNames(s, topic)];
   if (STATELESS.includes(topic)) return things;
@@ -104,83 +83,6 @@ function withoutOccasions(s: Sentence, topic: Topic): void {
   );
 }
 
-function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
-  if (
-    s.time?.time?.past.from === today ||
-    s.time?.lead === 'for' ||
-    s.has('disaster')
-  )
-    s.take(s.time);
-  const fields = readFields(s);
-  if (s.time && (fields[0] === 'value' || fields[0] === 'loss')) {
-    return {
-      topic: 'trend',
-      filters,
-      fields,
-      period: takePeriod(s, 'trend', today),
-    };
-  }
-  if (fields[0] === 'upkeep') filters.push({ by: 'having', field: 'upkeep' });
-  const isOnlyNamed = filters.every(filter => filter.by === 'name');
-  if (s.has('when', 'howLong') && fields.length === 0 && isOnlyNamed)
-    fields.push(
-      s.has('howLong') && s.says('will', 'until', 'going') ? 'life' : 'bought',
-    );
-  const shape = readShape(s, fields);
-  if (shape.groupBy === 'year') filters.push({ by: 'having', field: 'bought' });
-  // The dashboard's twelve months, unless others are named.
-  if (shape.groupBy === 'month' && !filters.some(it => it.by === 'date'))
-    filters.push({
-      by: 'date',
-      field: 'bought',
-      period: since(startOfMonth(addMonths(today, -11)), today),
-    });
-  // "Worth more than I paid" is a state, and no ranking.
-  if (
-    s.has('than') &&
-    filters.some(it => it.by === 'state' && it.state === 'gained')
-  )
-    return { topic: 'things', filters, fields: ['loss'] };
-  return { topic: 'things', filters, fields, ...shape };
-}
-
-/** After "is", "that" or "from", a strange word likely says which things are meant. */
-function narrows({ isUnknown, lead, after }: Tag): boolean {
-  return (
-    !isUnknown ||
-    PREPOSITIONS.has(lead) ||
-    /^(is|are|was|were|most|least|more|less|not|many|which|what)$/.test(lead) ||
-    /^(things?|items?|stuff|gear|ones?)$/.test(after)
-  );
-}
-
-/** Words that are known, but that a question about the records has no use for. */
-function unusedIn(
-  s: Sentence,
-  { filters, fields, order, groupBy }: Query,
-): Tag[] {
-  const meaningful = s.tags.filter(tag => !isFiller(tag));
-  // The whole home's total must be asked for, and is never a fallback.
-  const isPointed =
-    filters.length > 0 || order || groupBy || fields.some(isMoney);
-  const isAsked = isPointed || s.has('all', 'things', 'have', 'total');
-  if (!isAsked) return meaningful.filter(tag => !isCue(tag, 'what'));
-  return meaningful.filter(
-    tag =>
-      (/^(since|before|after)$/.test(tag.lead) &&
-        !tag.time &&
-        !s.has('howLong')) ||
-      (tag.text === 'should' && (s.has('spend') || !isPointed)) ||
-      // Only uses are counted in times, and "bought twice" is none.
-      (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||
-      // "Which has more?" does not say of what.
-      (isCue(tag, 'more', 'less') &&
-        fields.length === 0 &&
-        filters.length < 2 &&
-        !groupBy),
-  );
-}
-
 export function readQuery(tags: readonly Tag[], context: Context): Reading {
   const s = new Sentence(tags);
   const topic = readTopic(s);
@@ -203,6 +105,7 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
   if (saving?.goal)
     s.take(...tags.filter(tag => tag.term ?? tag.filter ?? tag.isUnknown));
 
+  const isLacking = topic === 'things' && takeLack(s);
   const filters = readFilters(s, topic, context);
   const query: Query =
     topic === 'things'
@@ -226,39 +129,11 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
           shuffles: tags.filter(tag => tag.cue === 'else').length,
           isBroken: s.has('broken'),
         };
+  if (isLacking) query.tally = 'lacking';
   if (TIMELESS.includes(topic))
     s.take(s.time, ...tags.filter(tag => tag.text === 'missing'));
 
-  const left = s.left().filter(
-    // A number before a noun only counts or sizes it: "my 2 bikes".
-    tag =>
-      tag.isUnknown ||
-      tag.term ||
-      tag.time ||
-      tag.cue === 'not' ||
-      (tag.number !== undefined && !s.after(tag)[0]?.term),
-  );
-  // What is said of a named thing, or of a look, stays true whatever else was meant.
-  const isSafe =
-    topic === 'looks' ||
-    filters.some(it => it.by === 'name' && (it.isDefinite || it.terms[0]?.ids));
-  const asks =
-    topic !== 'things' ||
-    s.has('where', 'who', 'when', 'howMuch', 'howMany', ...SUBJECT_CUES);
-  const passedBy =
-    topic === 'things' && left.length === 0 ? unusedIn(s, query) : [];
-  return {
-    query,
-    unread: uniq([...left, ...passedBy].map(tag => tag.typed ?? tag.text)),
-    isUnclear:
-      passedBy.length > 0 ||
-      (left.length > 0 &&
-        (!asks ||
-          (topic === 'things' &&
-            filters.length === 0 &&
-            !s.has('all', 'thing', 'things')) ||
-          left.some(tag => (isSafe ? tag.cue === 'not' : narrows(tag))))),
-  };
+  return { query, ...leftOverIn(s, query) };
 }
 
 /** Which reminders, lists, outfits or purchases are meant. */

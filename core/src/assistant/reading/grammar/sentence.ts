@@ -11,6 +11,19 @@ export function isCue(tag: Tag | undefined, ...cues: Cue[]): boolean {
   return tag?.cue !== undefined && cues.includes(tag.cue);
 }
 
+export function has(tags: readonly Tag[], ...cues: Cue[]): boolean {
+  return tags.some(tag => isCue(tag, ...cues));
+}
+
+export function isDressing(tags: readonly Tag[]): boolean {
+  return has(tags, 'wear', 'outfit', 'outfits', 'goesWith');
+}
+
+/** A word that the owner did not type. */
+export function implied(text: string, cue?: Cue): Tag {
+  return { text, cue, before: '', after: '', lead: '' };
+}
+
 /** A word for things, and not one that only describes them. */
 export function isNoun({ term }: Tag): boolean {
   return Boolean(term && !term.traits && !term.suits && !term.isLoose);
@@ -106,6 +119,13 @@ export class Sentence {
     return nots.length > 0;
   }
 
+  /** For a "not" that is about something other than the words after it. */
+  cancelDenial(not: Tag): void {
+    this.take(not);
+    for (const [tag, by] of this.denials)
+      if (by === not) this.denials.delete(tag);
+  }
+
   get hasNoun(): boolean {
     return this.tags.some(isNoun);
   }
@@ -131,6 +151,11 @@ export class Sentence {
       this.wantsAdvice ||
       this.says('can', 'could', 'would', 'might', 'if', 'will')
     );
+  }
+
+  get isYesOrNo(): boolean {
+    const opening = this.tags.find(tag => tag.cue !== 'and');
+    return /^(is|are|do|does|have|has)\b/.test(opening?.text ?? '');
   }
 
   get isPast(): boolean {

@@ -1,8 +1,10 @@
+import { uniq } from 'es-toolkit/array';
+
 import type { Dimension, Field, Query } from '../../query';
 import type { Cue } from '../words/cues';
 import type { Tag } from '../words/tags';
 
-import { isCue, isNoun, type Sentence } from './sentence';
+import { isCue, isFiller, isNoun, type Sentence } from './sentence';
 
 type Shape = Pick<Query, 'order' | 'limit' | 'isNth' | 'groupBy' | 'tally'>;
 
@@ -52,6 +54,7 @@ function readOrder(s: Sentence, [field]: Field[]): Query['order'] {
 
   if (s.has(...LEAST)) return 'least';
   if (s.has(...MOST, 'dear', 'valuable')) return 'most';
+  if (field === 'uses' && s.says('usually', 'normally')) return 'most';
   if (s.has('first', 'next')) return 'least';
   return s.has('last') && field !== 'life' && field !== 'upkeep'
     ? 'most'
@@ -60,15 +63,63 @@ function readOrder(s: Sentence, [field]: Field[]): Query['order'] {
 
 const PLACINGS = [/^(third|3rd)/, /^(fourth|4th)/, /^(fifth|5th)/];
 
-function readPlacing(s: Sentence): number | undefined {
-  const tag = s.find('second');
-  return tag && 3 + PLACINGS.findIndex(words => words.test(tag.text));
+export function placingOf({ text }: Tag): number {
+  return 3 + PLACINGS.findIndex(words => words.test(text));
+}
+
+const MEASURES: [Field, Cue[]][] = [
+  ['bought', ['oldest', 'newest']],
+  ['paid', ['cheap', 'dear', 'dearest', 'cost', 'pay', 'spend']],
+  ['value', ['value', 'valuable']],
+  ['uses', ['wear', 'use', 'favourite']],
+];
+
+/** "The least worn thing I paid over 100 for" ranks by the word that goes with "least". */
+export function rankedFirst(s: Sentence, fields: Field[]): Field[] {
+  const order = s.find(...ORDER_CUES);
+  if (!order) return fields;
+  const [figure] = [
+    order,
+    ...s.after(order).filter(it => it.before === order.text),
+    ...s.before(order),
+  ].flatMap(tag => MEASURES.find(([, cues]) => isCue(tag, ...cues))?.[0] ?? []);
+  const isPlain = MEASURES.some(([field]) => field === fields[0]);
+  return figure && isPlain && fields.includes(figure)
+    ? uniq([figure, ...fields])
+    : fields;
+}
+
+/** In "which rooms have no electronics?" it is the rooms that lack them. */
+export function takeLack(s: Sentence): boolean {
+  const group = s.find('room', 'category', 'box');
+  if (
+    !group ||
+    !s.before(group).every(tag => isCue(tag, 'what', 'howMany', 'and'))
+  )
+    return false;
+  const none = s.tags
+    .slice(s.tags.indexOf(group) + 1)
+    .find(
+      tag =>
+        /^(nothing|none)$/.test(tag.text) ||
+        !(isFiller(tag) || tag.cue === 'have'),
+    );
+  if (
+    !none ||
+    !(isFiller(none) || none.cue === 'not') ||
+    /^(apart|aside|ex|other|besides)/.test(none.text) ||
+    s.has(...ORDER_CUES)
+  )
+    return false;
+  s.cancelDenial(none);
+  return true;
 }
 
 /** A bare number is how many are wanted: "top 3", "5 things to sell". */
 export function takeLimit(s: Sentence): number | undefined {
   const tag = s.left().find(({ text }) => /^[1-9]\d{0,2}$/.test(text));
-  if (!tag) return readPlacing(s);
+  const placing = s.find('second');
+  if (!tag) return placing && placingOf(placing);
   const next = s.after(tag)[0];
   if (
     !s.has(...ORDER_CUES) &&
@@ -80,6 +131,7 @@ export function takeLimit(s: Sentence): number | undefined {
 }
 
 function isSingular(s: Sentence): boolean {
+  if (s.has('more', 'less')) return false;
   if (s.has('thing') || s.says('one', 'purchase')) return true;
   if (
     s.has('things') ||

@@ -25,7 +25,9 @@ const RULES: Rule[] = [
   [
     'stored',
     ['stored'],
-    s => s.says('storage') || !(s.has('where') || s.names('room', 'place')),
+    s =>
+      s.says('storage', 'but', 'not') ||
+      !(s.has('where') || s.names('room', 'place')),
   ],
   ['stored', ['store'], s => s.says('storage', 'away')],
   ['laundry', ['laundry']],
@@ -119,9 +121,10 @@ const RECORDED: Partial<Record<Cue, Field>> = {
 };
 
 /** "With no receipt", and "which things have a story". */
-function byRecord(s: Sentence): Filter[] {
+function byRecord(s: Sentence, limited: readonly Field[]): Filter[] {
   const isListing =
-    s.has('things', 'howMany') ||
+    s.has('things', 'howMany', 'all') ||
+    (s.isYesOrNo && s.has('have')) ||
     (s.has('what') && (s.has('have') || !s.hasNoun));
   return s.left().flatMap((tag): Filter[] => {
     const { cue } = tag;
@@ -130,7 +133,7 @@ function byRecord(s: Sentence): Filter[] {
     if (cue === 'uninsured') return [stateFilter('insured', true)];
     const field = cue && RECORDED[cue];
     if (!field || field === 'labels' || field === 'insurance') return [];
-    if (s.takeDenial(tag)) {
+    if (!limited.includes(field) && s.takeDenial(tag)) {
       s.take(tag);
       return [{ by: 'having', field, isNegated: true }];
     }
@@ -140,11 +143,11 @@ function byRecord(s: Sentence): Filter[] {
   });
 }
 
-/** `dated` lists the fields that a time already narrows. */
-export function readStates(s: Sentence, dated: readonly Field[]): Filter[] {
+/** `limited` lists the fields that a time or an amount already narrows. */
+export function readStates(s: Sentence, limited: readonly Field[]): Filter[] {
   const isSettled = (state: State): boolean =>
-    (dated.includes('warranty') && state === 'expired') ||
-    (dated.includes('uses') && (state === 'idle' || state === 'unused'));
+    (limited.includes('warranty') && state === 'expired') ||
+    (limited.includes('uses') && (state === 'idle' || state === 'unused'));
   return [
     ...RULES.flatMap(([state, cues, fits = () => true]) => {
       const tag = s.find(...cues);
@@ -152,9 +155,9 @@ export function readStates(s: Sentence, dated: readonly Field[]): Filter[] {
         ? stateFilter(state, s.takeDenial(tag))
         : [];
     }),
-    ...(dated.includes('uses') ? [] : byUse(s)),
-    ...(dated.includes('warranty') ? [] : byWarranty(s)),
+    ...(limited.includes('uses') ? [] : byUse(s)),
+    ...(limited.includes('warranty') ? [] : byWarranty(s)),
     ...byLoan(s),
-    ...(dated.includes('bought') && s.denies('buy') ? [] : byRecord(s)),
+    ...byRecord(s, limited),
   ];
 }

@@ -26,7 +26,7 @@ const ASKING = {
 
 const JOINING = {
   and: 'and, or, plus, as well as, along with, nor',
-  not: `not, no, never, without, missing, lack/lacks/lacking, except, excluding/exclude, apart/aside from,
+  not: `not, no, never, neither, without, missing, lack/lacks/lacking, except, excluding/exclude, apart/aside from,
     other/rather than, instead of, besides, minus, ignoring/ignore, leave/leaving out, non, yet to, not have got,
     hate/dislike, avoid/avoiding, skip/skipping`,
   have: 'have/has/had, own/owns/owned, have/has got, got any, possess',
@@ -36,7 +36,7 @@ const JOINING = {
   all: `everything, all, whole, entire, house, home, flat, apartment, inventory, contents, overall,
     whole lot, whole/entire house/flat/apartment/place`,
   one: 'one, ones',
-  else: 'else, another, other/others, different, shuffle, try again, any more',
+  else: 'else, elsewhere, another, other/others, different, shuffle, try again, any more',
 };
 
 const SHAPING = {
@@ -49,14 +49,16 @@ const SHAPING = {
   more: 'more, higher, greater',
   less: 'less, lower, fewer',
   than: 'than',
-  compare: 'compare/compared/comparison, vs/versus, against, difference',
+  compare:
+    'compare/compared/comparison, vs/versus, against, difference, gap between',
   over: 'over, above, exceeding/exceeds, upwards/north of',
   under: 'under, below',
   atLeast: 'at least, no/not less than, or/and more/over/above/up',
   atMost: 'at most, up to, no/not more than, or/and less/under/below/fewer',
   between: 'between',
   around: 'around, roughly, approximately/approx',
-  second: 'second/2nd, third/3rd, fourth/4th, fifth/5th, runner up, after that',
+  second:
+    'second/2nd, third/3rd, fourth/4th, fifth/5th, runner up, after/before that',
   last: 'last, latest, most recent/recently, last time',
   first: 'first, earliest',
   next: 'next, soonest, upcoming, coming up',
@@ -138,7 +140,8 @@ const EVENTS = {
   use: 'use/uses/used/using/usage, touch/touched, ride/rode/ridden, play/played',
   often:
     'often, times, frequently/frequent, regularly, how many times, a lot, all time',
-  favourite: 'favourite/favourites/favorite/favorites/fave/fav, go to',
+  favourite:
+    'favourite/favourites/favorite/favorites/fave/fav, go to, most useful',
   idle: `idle, unused, underused, under used, neglected/neglecting, gathering/collecting dust, dusty, forgotten,
     sitting/lying/laying around/there/about, just sitting/sits/sit, going to waste, untouched, taking up space/room`,
   rarely:
@@ -152,7 +155,7 @@ const EVENTS = {
   letGo: `rid, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
     let go, part with, downsize/downsizing, purge, cull, can/could go, do/live without, dispose, clearout,
     take to tip/dump, free up, make/save/need space/room`,
-  gone: 'no longer have/own/owned/mine, not have/own anymore, got/gotten rid, threw/thrown, parted with, disposed',
+  gone: 'no longer have/own/owned/mine, not have/own/mine anymore, got/gotten rid, threw/thrown, parted with, disposed',
   archived: 'archived, in archive, did archive',
   forSale:
     'for/on sale, listed, am/are selling, trying to sell, on market, marked to sell',
@@ -225,7 +228,8 @@ const DETAILS = {
   unrecorded: `house/flat/apartment worth, time is it, size/sizes, weigh/weighs/weight, heaviest/lightest/tallest/widest, dimensions, measurements, height/width/depth,
     how big/tall/wide/heavy/large, what/which shop/store/website, retailer, seller, online, password, pin, wattage,
     electricity, energy, mileage, phone number, address, tax/taxes, premium, deductible, excess, rent, mortgage,
-    salary, bank, credit card, bill/bills, groceries, food, forecast, rained/snowed, recall/recalled, battery life/health`,
+    salary, bank, credit card, bill/bills, groceries, food, forecast, rained/snowed, recall/recalled, battery life/health,
+    most/least important, buy/bought on sale, buy/bought second hand, buy/bought used/secondhand, get/got for christmas/birthday`,
 };
 
 const DRESSING = {

@@ -11,6 +11,7 @@ import {
   startOfMonth,
   weekdayOf,
 } from '../../../basics/dates';
+import { capitalise } from '../../../basics/text';
 import type { Period } from '../../query';
 
 /** "June" and "Friday" are the last ones, or with `isAhead` the next. */
@@ -26,6 +27,12 @@ export const MONTH =
   'january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept|sep|oct|nov|dec';
 export const WEEKDAY =
   'monday|tuesday|wednesday|thursday|friday|saturday|sunday|mon|tues|tue|weds|wed|thurs|thu|fri|sat|sun';
+export const EVERY_WEEK = [
+  ...WEEKDAY.split('|').slice(0, 7),
+  'weekend',
+  'weekday',
+];
+export const [EARLIEST, LATEST] = ['1000-01-01', '9999-12-31'];
 export const UNIT = 'day|week|month|year';
 
 const YEAR = '(?:19|20)\\d\\d';
@@ -71,6 +78,9 @@ export function between(from: Day, to: Day): Period {
   return { from, to, when: `between ${formatDay(from)} and ${formatDay(to)}` };
 }
 
+const threeMonths = (from: Day): Period =>
+  between(from, endOfMonth(addMonths(from, 2)));
+
 /** The day, week, weekend, month or year that holds a day. */
 export function whole(unit: string, day: Day): Period {
   const monday = addDays(day, -weekdayOf(day));
@@ -115,10 +125,15 @@ const dayOfMonth: Reader = ([, date = ''], { today, isAhead }) => {
   return whole('day', isWrongSide ? addMonths(day, isAhead ? 1 : -1) : day);
 };
 
+const yearCalled = (
+  which: string | undefined,
+  today: Day,
+): number | undefined =>
+  which ? Number(today.slice(0, 4)) + (STEPS[which] ?? 0) : undefined;
+
 const namedMonth: Reader = ([, which, name, year, whichYear], clock) => {
   const { today } = clock;
-  const said =
-    year ?? (whichYear && Number(today.slice(0, 4)) + (STEPS[whichYear] ?? 0));
+  const said = year ?? yearCalled(whichYear, today);
   const step = STEPS[which ?? ''] ?? 0;
   const day = parseDay(`1 ${name} ${said ?? ''}`, {
     ...clock,
@@ -141,10 +156,9 @@ const ago: Reader = ([, count, unit = ''], { today }) => {
 
 const season: Reader = ([, which = '', name = ''], { today, isAhead }) => {
   const january = `${today.slice(0, 4)}-01-01`;
-  const seasons = [-24, -12, 0, 12].map(months => {
-    const from = addMonths(january, months + SEASONS[name]!);
-    return between(from, endOfMonth(addMonths(from, 2)));
-  });
+  const seasons = [-24, -12, 0, 12].map(months =>
+    threeMonths(addMonths(january, months + SEASONS[name]!)),
+  );
   if (which === 'last') return seasons.filter(it => it.to < today).at(-1)!;
   if (which === 'next') return seasons.find(it => it.from > today)!;
   return isAhead
@@ -152,13 +166,28 @@ const season: Reader = ([, which = '', name = ''], { today, isAhead }) => {
     : seasons.filter(it => it.from <= today).at(-1)!;
 };
 
-const quarter: Reader = ([, number, year], { today }) => {
+const quarter: Reader = ([, number, said, which], { today }) => {
+  const year = said ?? yearCalled(which, today);
   const start = addMonths(
     `${year ?? today.slice(0, 4)}-01-01`,
     3 * (Number(number) - 1),
   );
   const from = year || start <= today ? start : addMonths(start, -12);
-  return between(from, endOfMonth(addMonths(from, 2)));
+  return threeMonths(from);
+};
+
+const relativeQuarter: Reader = ([, which = ''], { today }) => {
+  const into = (Number(today.slice(5, 7)) - 1) % 3;
+  return threeMonths(
+    addMonths(startOfMonth(today), 3 * (STEPS[which] ?? 0) - into),
+  );
+};
+
+const everyWeek: Reader = ([, name = ''], { today }) => {
+  const day = WEEKDAY.split('|').indexOf(name);
+  const weekdays = { weekend: [5, 6], weekday: [0, 1, 2, 3, 4] }[name] ?? [day];
+  const when = `on ${day < 0 ? name : capitalise(name)}s`;
+  return { from: EARLIEST, to: today, when, weekdays };
 };
 
 const PART_OF_DAY = '(?: (?:morning|afternoon|evening|night))?';
@@ -192,7 +221,9 @@ const DATES: [string, Reader][] = [
   [`(\\d{1,3}|an?) (${UNIT})s? (?:ago|back)`, ago],
   [`(?:(this|last|next|the) )?(${Object.keys(SEASONS).join('|')})`, season],
   [`(?:the year )?(${YEAR})`, ([, year]) => whole('year', `${year}-01-01`)],
-  [`q([1-4])(?: (?:of )?(${YEAR}))?`, quarter],
+  [`q([1-4])(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`, quarter],
+  [`(?:the )?(${WHICH}) quarter(?! of)`, relativeQuarter],
+  [`(${EVERY_WEEK.join('|')})s(?! outfit| look)`, everyWeek],
   ['ytd|year to date', (_, { today }) => whole('year', today)],
 ];
 

@@ -68,7 +68,7 @@ export const fillerPhrases = once(
           any/no idea/clue/chance, by chance, by any chance, not know/remember/recall/sure/decide, or not, or so/something/what/anything,
           right now, at moment/present, these days, so far, to date, as of today/now, by way, in case, just in case,
           out of interest/curiosity, kind/sort of like, work out, at all, of all, of all time, all right, first of all,
-          one more thing/question, last question/one, next question, i have question, got question, on record/file,
+          one more thing/question, last question, next question, i have question, got question, on record/file,
           at home, around/in house/home, if any/anything/so, more or less, give or take, no worries, no wait,
           make sense, makes sense, make sure, can/could/may see/get/have list, a list, lying around anywhere,
           got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, a second, top of head`,

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniq } from 'es-toolkit/array';
 
 import { kindsCalled } from '../../../catalogue';
 import type { Context } from '../../evidence';
@@ -114,11 +114,19 @@ const cue: Matcher = spot => {
   return match?.length === 1 && isThingHere(spot) ? null : match;
 };
 
-const filter: Matcher = ({ words, home }) =>
+const filter: Matcher = ({ words, lead, home, context }) =>
   longestPhrase(words, phrase => {
     const key = phrase.replace(/^box (number|no) /, 'box ');
     const found = home.filters.get(key);
     if (found) return { filter: found };
+    if (lead === 'in' && /^(a|any) box$/.test(key) && context.boxes.size > 0)
+      return {
+        filter: {
+          by: 'box',
+          label: 'a box',
+          keys: uniq([...context.boxes.values()]),
+        },
+      };
     return (
       /^box (\d+|[b-h])$/.test(key) && {
         filter: { by: 'box', label: key, keys: [] },
@@ -129,8 +137,9 @@ const filter: Matcher = ({ words, home }) =>
 const place: Matcher = ({ words, before, lead, earlier, home }) => {
   const preposition = earlier.filter(tag => tag.text === lead).at(-1);
   const isPlaced =
-    PLACING.test(lead) &&
-    (lead !== 'on' || BEFORE_A_PLACE.test(preposition?.before ?? ''));
+    earlier.at(-1)?.filter?.by === 'room' ||
+    (PLACING.test(lead) &&
+      (lead !== 'on' || BEFORE_A_PLACE.test(preposition?.before ?? '')));
   return longestPhrase(words, phrase => {
     const found = home.places.get(phrase);
     if (!found || (CLOTHES.test(phrase) && before !== 'the')) return false;
@@ -154,10 +163,23 @@ const filler: Matcher = spot => {
     !FILLER.has(next)
   )
     return { term: { text: word }, length: 1 };
+  // Nothing records whose things are.
+  if (
+    PEOPLE.has(word) &&
+    (/^(things|stuff|items)$/.test(next) || CLOTHES.test(next))
+  )
+    return { isUnknown: true, length: 1 };
   return FILLER.has(word) && !isThingHere(spot) ? { length: 1 } : null;
 };
 
-const term: Matcher = ({ words, home }) => {
+const term: Matcher = ({ words, lead, home }) => {
+  // "In the kitchen cupboard" is a room and a place, and no piece of furniture.
+  if (
+    PLACING.test(lead) &&
+    home.filters.has(words[0]!) &&
+    home.places.has(words[1] ?? '')
+  )
+    return null;
   for (
     let length = Math.min(LONGEST_TERM, words.length);
     length > 0;

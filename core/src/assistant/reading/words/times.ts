@@ -1,11 +1,19 @@
-import { addDays, type Day, formatDay } from '../../../basics/dates';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  formatDay,
+} from '../../../basics/dates';
 import type { Period } from '../../query';
 
 import {
   between,
   type Clock,
   dateAt,
+  EARLIEST,
+  EVERY_WEEK,
   type Found,
+  LATEST,
   MONTH,
   type Reader,
   readerOf,
@@ -22,11 +30,10 @@ export interface Time {
 }
 
 export const TIME_WORDS =
-  `${MONTH}|${WEEKDAY}|today|tonight|yesterday|tomorrow|weekend|christmas|recent|recently|lately|soon|past|previous|eve|boxing|beginning|ytd|nye`.split(
+  `${MONTH}|${WEEKDAY}|${EVERY_WEEK.join('s|')}s|early|middle|half|quarter|near|today|tonight|yesterday|tomorrow|weekend|christmas|recent|recently|lately|soon|past|previous|eve|boxing|beginning|ytd|nye`.split(
     '|',
   );
 
-const [EARLIEST, LATEST] = ['1000-01-01', '9999-12-31'];
 /** What "recently" and "soon" are taken to mean. An answer gives the dates. */
 const NEAR_DAYS = 90;
 
@@ -96,18 +103,39 @@ const spanAt = readerOf([
   ['soon|shortly|about to', near(coming)],
 ]);
 
-/** "The end of June" is its last day, and "the start of the year" its first. */
-function edgeAt(text: string, clock: Clock): Found | null {
-  const [lead, edge, unit] =
-    /^(?:the )?(end|start|beginning) of (?:(?:the )?(week|month|year)\b)?/.exec(
+/** From and to, in sixths of the whole. */
+const PARTS: [RegExp, from: number, to: number][] = [
+  [/start|beginning|early/, 0, 2],
+  [/first/, 0, 3],
+  [/mid/, 2, 4],
+  [/second/, 3, 6],
+  [/end|late/, 4, 6],
+];
+
+function partOf({ from, to }: Period, words: string): Period {
+  const days = daysBetween(from, to) + 1;
+  const [length, unit] = days >= 365 ? [12, 'month'] : [days, 'day'];
+  const [, start, end] = PARTS.find(([part]) => part.test(words))!;
+  return between(
+    shifted(from, Math.floor((length * start) / 6), unit),
+    addDays(shifted(from, Math.ceil((length * end) / 6), unit), -1),
+  );
+}
+
+/** "Early last year" is a part of it. "By the end of June" is by its very last day. */
+function partAt(text: string, clock: Clock): Found | null {
+  const [lead, part = '', unit] =
+    /^(?:the )?((?:end|start|beginning|middle|(?:first|second) half) of|early|mid|late) (?:(?:the )?(week|month|year)\b)?/.exec(
       text,
     ) ?? [];
   if (!lead) return dateAt(text, clock);
   const found = dateAt(unit ? `this ${unit}` : text.slice(lead.length), clock);
   if (!found) return null;
-  const day = edge === 'end' ? found.period.to : found.period.from;
+  const { from, to } = found.period;
+  if (part === 'late' && daysBetween(from, to) < 7) return null;
+  const on = { 'end of': to, 'start of': from, 'beginning of': from }[part];
   return {
-    period: { ...found.period, on: day },
+    period: { ...partOf(found.period, part), on },
     text: unit ? lead : lead + found.text,
   };
 }
@@ -135,7 +163,7 @@ function rangeAt(text: string, clock: Clock): Found | null {
   };
 }
 
-function bounded(word: string, period: Period, today: Day): Period {
+export function bounded(word: string, period: Period, today: Day): Period {
   const { from, to, on } = period;
   switch (word) {
     case 'since':
@@ -162,7 +190,7 @@ function boundedAt(text: string, clock: Clock): Found | null {
     /^(since|before|after|by|until|till|in|on|at|during|from|and|about|for(?= christmas)|over(?= the| christmas)) /.exec(
       text,
     ) ?? [];
-  const found = edgeAt(text.slice(lead.length), clock);
+  const found = partAt(text.slice(lead.length), clock);
   if (!found) return null;
   const isSeason = /^(the )?(spring|summer|autumn|fall|winter)$/.test(
     found.text,

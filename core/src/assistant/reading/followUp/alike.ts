@@ -1,23 +1,30 @@
+import { uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { traitsOf } from '../../catalogue';
-import { isGarment, type Item } from '../../schemas';
-import type { Context } from '../evidence';
-import type { Period, PlaceFilter } from '../query';
-import { DAYS } from '../things/figures';
-import { itemsCalled, plainName } from '../things/names';
+import { listWords } from '../../../basics/text';
+import { traitsOf } from '../../../catalogue';
+import { isGarment, type Item } from '../../../schemas';
+import type { Context } from '../../evidence';
+import type { Period, PlaceFilter } from '../../query';
+import { DAYS } from '../../things/figures';
+import { plainName } from '../../things/names';
+import { select } from '../../things/select';
+import { has, isCue, isNoun } from '../grammar/sentence';
+import { shifted, UNIT, whole } from '../words/dates';
+import { DEFINITE } from '../words/filler';
+import type { Tag } from '../words/tags';
+import { bounded } from '../words/times';
 
-import type { Earlier } from './followUp';
-import { isCue, isNoun } from './grammar/sentence';
-import { shifted, UNIT, whole } from './words/dates';
-import { DEFINITE } from './words/filler';
-import type { Tag } from './words/tags';
+import { type Earlier, isRanking } from './earlier';
+import { pronounIn } from './pronouns';
 
 type Meaning = Pick<Tag, 'filter' | 'term' | 'time'> | undefined;
 /** What to ask for, to find the things that have this in common with one. */
 type Likeness = (item: Item, context: Context) => Meaning;
 
 const A_UNIT = new RegExp(`^(${UNIT})$`);
+const SIDE = /^(before|after|since)( that)?$/;
+const LINK = /^(as|with|near|next to|before|after|since)$/;
 const STEP = new RegExp(`\\b(${UNIT}) (before|after)( that)?$`);
 
 function at(by: PlaceFilter['by'], key?: string | null, label = key): Meaning {
@@ -45,26 +52,28 @@ const LIKENESSES: [RegExp, Likeness][] = [
   [/^box$/, box],
   [/^(cupboard|cabinet|drawer|shelf|crate)$/, place],
   [/^room$/, room],
-  [/^(place|spot|there|with)$/, nearby],
+  [/^(place|spot|there|with|near|next to)$/, nearby],
   [/^(brand|make|maker|manufacturer|company)$/, brand],
   [/^category$/, category],
   [/^colou?r$/, colour],
 ];
 
 /** The day of a thing is when it was bought, unless its use was spoken of. */
-function sameTime(unit: string, asked: readonly Tag[]): Likeness {
-  const isUse = asked.some(tag => isCue(tag, 'wear', 'use'));
-  return item => {
+function timeOf(word: string, asked: readonly Tag[]): Likeness {
+  const isUse = has(asked, 'wear', 'use') && !SIDE.test(word);
+  return (item, { home }) => {
     const day = DAYS[isUse ? 'lastUsed' : 'bought'](item);
     if (!day) return undefined;
-    const period = whole(unit, day);
-    return { time: { past: period, future: period, text: unit } };
+    const period = SIDE.test(word)
+      ? bounded(word.replace(' that', ''), whole('day', day), home.today)
+      : whole(word, day);
+    return { time: { past: period, future: period, text: word } };
   };
 }
 
 function likenessOf(word: string, asked: readonly Tag[]): Likeness | undefined {
-  return A_UNIT.test(word)
-    ? sameTime(word, asked)
+  return A_UNIT.test(word) || SIDE.test(word)
+    ? timeOf(word, asked)
     : LIKENESSES.find(([words]) => words.test(word))?.[1];
 }
 
@@ -73,7 +82,9 @@ function points(tag: Tag, tags: readonly Tag[]): boolean {
   const isMore = tags.some(it => it.cue === 'else');
   if (text === 'it' || text === 'there')
     return before === 'in' && !tags.some(it => it.filter ?? isGrouping(it));
-  if (text === 'with') return /^(is|in|kept|stored|packed)$/.test(before);
+  if (SIDE.test(text)) return has(tags, 'buy', 'get', 'spend');
+  if (/^(with|near|next to)$/.test(text))
+    return /^(is|in|kept|stored|packed)$/.test(before);
   return (
     !filter &&
     likenessOf(text, tags) !== undefined &&
@@ -102,7 +113,7 @@ function fromEarlier(
   context: Context,
 ): Meaning {
   if (!earlier) return undefined;
-  const { tags, isRanking } = earlier;
+  const { tags } = earlier;
   const time = A_UNIT.test(text) && tags.find(tag => tag.time)?.time;
   if (time && whole(text, time.past.from).when === time.past.when)
     return { time };
@@ -110,7 +121,7 @@ function fromEarlier(
   // After "which room is worth most?", "it" is a room.
   const word =
     (/^(it|there)$/.test(text) && tags.find(isGrouping)?.cue) || text;
-  const items = earlier.items().slice(0, isRanking ? 1 : undefined);
+  const items = earlier.items().slice(0, isRanking(earlier) ? 1 : undefined);
   return sharedBy(items, likenessOf(word, tags), context);
 }
 
@@ -123,9 +134,7 @@ function likeAThing(
   const index = tags.findIndex(tag => points(tag, tags));
   const word = tags[index];
   if (!word) return null;
-  const link = tags.findIndex(
-    ({ text }, i) => i >= index && /^(as|with)$/.test(text),
-  );
+  const link = tags.findIndex(({ text }, i) => i >= index && LINK.test(text));
   const said = (link < 0 ? [] : tags.slice(link + 1)).filter(
     tag => tag.term ?? /^(it|them)$/.test(tag.text),
   );
@@ -137,7 +146,7 @@ function likeAThing(
   const meaning =
     terms.length > 0
       ? sharedBy(
-          itemsCalled({ by: 'name', terms, isDefinite: true }, context),
+          select([{ by: 'name', terms, isDefinite: true }], context),
           likenessOf(word.text, tags),
           context,
         )
@@ -181,4 +190,40 @@ export function pointedAt(
   return (
     likeAThing(tags, earlier, context) ?? tags.map(tag => stepped(tag, earlier))
   );
+}
+
+/** "What else is in there?" and "What else has she got?" */
+export function placeMeant(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+  { home }: Context,
+): Tag[] | null {
+  const word = tags.find(({ text, before, after }) =>
+    text === 'there'
+      ? before === 'in' || (after === '' && has(tags, 'else', 'spend', 'buy'))
+      : /^(he|she|him|her)$/.test(text) && !pronounIn(tags),
+  );
+  const before = word && earlier();
+  if (!before || tags.some(tag => tag.filter)) return null;
+  const by: PlaceFilter['by'] = word.text === 'there' ? 'room' : 'borrower';
+  const said = before.tags.filter(
+    ({ filter }) =>
+      filter && (filter.by === 'borrower') === (by === 'borrower'),
+  );
+  if (said.length > 0) return [...tags, ...said];
+  // Where money was spent is a shop, and so a brand.
+  if (by === 'room' && word.before !== 'in' && has(tags, 'spend', 'buy'))
+    return [...tags, ...before.tags.filter(tag => tag.term)];
+  const keys = uniq(
+    before
+      .items()
+      .flatMap(item => (by === 'room' ? item.roomId : item.lentTo) ?? []),
+  );
+  const label = listWords(
+    keys.map(key => home.rooms[key]?.name ?? key),
+    'or',
+  );
+  return keys.length > 0
+    ? [...tags, { ...word, filter: { by, label, keys } }]
+    : null;
 }

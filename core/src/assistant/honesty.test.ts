@@ -1,0 +1,156 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { converse, home, table } from '../../test/fixedHome/converse';
+import { chatResponseSchema } from '../schemas';
+
+import { answerQuestion } from '.';
+import { cueBook } from './reading/words/cues';
+
+test.each([
+  'what is it all worth',
+  'value by room',
+  'top 3',
+  'how has the value changed',
+  'how much insurance do i need',
+])('a total says what it leaves out and what is estimated: %s', question => {
+  const ring = home.items.find(item => item.name === 'Engagement ring')!;
+  const value = { ...home.home.value, estimated: new Set([ring.id]) };
+  const { reply } = answerQuestion(question, {
+    ...home,
+    home: { ...home.home, value },
+  });
+  expect(reply.text).toContain(
+    'leaves out 1 item in another currency and 1 item with no figure. $3,100 of the value is estimated.',
+  );
+});
+
+table('a constraint that has no bearing on the answer is owned up to', [
+  [
+    'I’m moving next month, what’s in the attic?',
+    'no account of “moving” or “next month”',
+  ],
+  ['i only have 50 dollars, whats due', 'no account of “$50”'],
+  ['save 2000 by december at 100 a month', 'no account of “by december”'],
+  ['what needs replacing in 2030', 'no account of “in 2030”'],
+  ['what should i sell or repair', 'no account of “sell”'],
+  ['whats the oldest thing i should donate', 'no account of “oldest”'],
+  ['what should i wear, not formal', 'no account of “not formal”'],
+]);
+
+test.each([
+  'what should i wear today',
+  'what hasnt been returned',
+  'which warranties expired last year',
+  'my jeans are in the wash, what should i wear',
+  'when is priya giving the projector back',
+  'im clearing out the kitchen. what can i donate?',
+  'which clothes have i never worn',
+  'my dishwasher is broken, repair or replace?',
+  'should i sell or donate the guitar',
+  'how much is the stuff priya borrowed worth',
+  'save 1200 for a laptop by june',
+])('a constraint that is met needs no caveat: %s', question => {
+  expect(converse(question).reply.text).not.toContain('no account');
+});
+
+table('no guessing', [
+  ['What is in box 1?', 'no box called “Box 1”', ''],
+  ['whats in the basement', 'no room called “Basement”', ''],
+  ['do i own a kayak', 'nothing called “kayak”', ''],
+  ['did i lend anything to bob', 'Nothing is recorded as lent to Bob', ''],
+  [
+    'How much did I spend at Harrods last year?',
+    'did not follow “harrods”',
+    '',
+  ],
+  ['Which electronics are refurbished?', 'did not follow “refurbished”', ''],
+  ['What is the capital of France?', 'did not follow', ''],
+  ['How much is it worth?', 'Which thing', ''],
+  ['who has had my stuff the longest', 'do not hold that'],
+  ['what can i fix for 100', 'did not follow “100”'],
+  ['where did I buy my sofa', 'do not hold that'],
+  ['mark the drill as lent', 'changed nothing'],
+]);
+
+test.each([
+  'what will need replacing soon',
+  'whats in the same room as the tv',
+  'whats hanging in my wardrobe',
+])('“%s” is answered with no caveat', question => {
+  expect(converse(question).reply.text).not.toMatch(
+    /no account|not follow|I read/,
+  );
+});
+
+test('every question that is offered can be answered exactly', () => {
+  for (const question of [
+    'Is my TV haunted?',
+    'What should I wear?',
+    'What is in box 9?',
+    'Which garage things are metric?',
+    'What did I spend at Harrods in May?',
+  ]) {
+    const { suggestions } = converse(question).reply;
+    expect(suggestions).not.toEqual([]);
+    for (const next of suggestions)
+      expect(converse(`${question} > ${next}`).isExact, next).toBe(true);
+  }
+});
+
+test('a strange word in a question is never passed over in silence', () => {
+  for (const question of [
+    'how much did I spend on shoes last year',
+    'where is my drill',
+    'what should I sell in the garage',
+  ]) {
+    const words = question.split(' ');
+    for (let at = 2; at <= words.length; at++) {
+      const { reply, isExact } = converse(
+        [...words.slice(0, at), 'zxqv', ...words.slice(at)].join(' '),
+      );
+      expect(reply.text).toContain('zxqv');
+      if (!reply.text.includes('nothing called')) expect(isExact).toBe(false);
+    }
+  }
+});
+
+test('any conversation gets an answer that can be stored', () => {
+  const word = fc.oneof(
+    { weight: 5, arbitrary: fc.constantFrom(...cueBook().keys()) },
+    {
+      weight: 5,
+      arbitrary: fc.constantFrom(
+        ...'my,the,it,those,the rest,the last one,both,or,but,only,on mondays,early may,50%,did,should,is,drill,jeans,green skirt,clothes,garage,Sam,futon,rug,box 2,3,0,$500,9999999999999999999999,2026,31 february,last year,by june,in 999 years,?'.split(
+          ',',
+        ),
+      ),
+    },
+    {
+      weight: 1,
+      arbitrary: fc
+        .string({ unit: 'grapheme', maxLength: 6 })
+        .map(text => text.replace(/\0/g, '')),
+    },
+  );
+  const question = fc
+    .array(word, { minLength: 1, maxLength: 7 })
+    .map(words => words.join(' '));
+  fc.assert(
+    fc.property(
+      question,
+      fc.array(question, { maxLength: 2 }),
+      (last, earlier) => {
+        const { reply } = answerQuestion(last, home, earlier);
+        expect(reply.text).toMatch(
+          /^(?!.*(NaN|undefined|Infinity|∞|Invalid Date)).+/s,
+        );
+        chatResponseSchema.parse({ ...reply, source: 'built-in' });
+      },
+    ),
+    {
+      seed: Number(process.env.SEED ?? 7),
+      numRuns: Number(process.env.RUNS ?? 300),
+    },
+  );
+});

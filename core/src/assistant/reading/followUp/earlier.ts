@@ -1,0 +1,53 @@
+import type { Item } from '../../../schemas';
+import type { Query } from '../../query';
+import { implied } from '../grammar/sentence';
+import type { Tag } from '../words/tags';
+
+/** A question that a later one may lean on. */
+export interface Earlier {
+  tags: Tag[];
+  query: Query;
+  /** What its answer was about, first things first. */
+  items(): Item[];
+  /** All that passes its filters, before any ranking or advice. */
+  pool(): Item[];
+  previous(): Earlier | undefined;
+  /** The turn that it would have been with other words. */
+  reworded(tags: Tag[]): Earlier;
+}
+
+/** "It" or "those", with the question whose answer gave them. */
+export interface Carried extends Tag {
+  source: Earlier;
+}
+
+/** Keeps the words on its two sides from being read as one name. */
+export const GAP = implied('');
+
+export const isCarried = (tag: Tag): tag is Carried => 'source' in tag;
+
+export const isRanking = ({ query }: Earlier): boolean =>
+  Boolean(query.order) && !query.groupBy;
+
+/** A question, and each that it took its things from. */
+export function lineageOf(turn: Earlier): Earlier[] {
+  const source = turn.tags.find(isCarried)?.source;
+  return source ? [turn, ...lineageOf(source)] : [turn];
+}
+
+export function standingFor(
+  items: readonly Item[],
+  source: Earlier,
+  label?: string,
+): Carried {
+  const { topic, filters } = source.query;
+  const isWhole =
+    !label && topic === 'things' && items.length === source.pool().length;
+  const term = {
+    text: 'that',
+    ids: items.map(item => item.id),
+    label: label ?? 'from the last answer',
+    origin: isWhole ? filters : undefined,
+  };
+  return { ...implied('that'), before: 'the', term, source };
+}

@@ -1,0 +1,233 @@
+import type { Item } from '../../../schemas';
+import type { Context } from '../../evidence';
+import { QUESTION_CUES } from '../clauses';
+import { has, implied, isCue, isFiller, isNoun } from '../grammar/sentence';
+import { ORDER_CUES } from '../grammar/shape';
+import { DIMENSION_CUES, SUBJECT_CUES } from '../words/cues';
+import { dressingBook } from '../words/dressing';
+import { AUXILIARIES } from '../words/filler';
+import type { Tag } from '../words/tags';
+
+import { placeMeant, pointedAt } from './alike';
+import {
+  type Earlier,
+  GAP,
+  isCarried,
+  isRanking,
+  standingFor,
+} from './earlier';
+import { pickedOut, theOthers } from './parts';
+import { isElliptical, pronounIn } from './pronouns';
+import { roleOf, rolesBehind, substituted, SUPERLATIVES } from './substitute';
+import { comparedWith, together } from './together';
+
+/** How much of a question some words are by themselves. */
+interface Form {
+  /** It opens with "and" or "what about". */
+  continues: boolean;
+  /** "Why?", "Something else". */
+  isEmpty: boolean;
+  /** "In the garage?" */
+  isFragment: boolean;
+  /** "Just the idle ones", "without heels", "overall": it means nothing alone. */
+  qualifies: boolean;
+  pronoun?: Tag;
+  subjects: Tag[];
+}
+
+function formOf(tags: Tag[]): Form {
+  const first = tags.find(
+    tag => !isFiller(tag) || AUXILIARIES.has(tag.text) || tag.text === 'i',
+  );
+  const continues = has(tags, 'whatAbout') || first?.cue === 'and';
+  const isWhole =
+    has(tags, ...QUESTION_CUES.filter(cue => cue !== 'whatAbout')) ||
+    (!continues && (!first || isFiller(first) || has(tags, 'command')));
+  const subjects = tags.filter(
+    tag => isCue(tag, ...SUBJECT_CUES) && !isCue(tag, ...SUPERLATIVES),
+  );
+  const isEmpty = tags.every(
+    tag =>
+      isFiller(tag) ||
+      isCue(tag, 'what', 'why', 'one', 'and', 'else', 'second'),
+  );
+  const isWeather =
+    tags.some(({ text }) => dressingBook().has(text)) && subjects.length === 0;
+  // In "what if it is 600?" only the number is new.
+  const isNumber =
+    continues &&
+    tags.every(
+      tag => isFiller(tag) || tag.number || isCue(tag, 'whatAbout', 'and'),
+    ) &&
+    tags.some(tag => tag.number);
+  const pronoun = isWeather || isNumber ? undefined : pronounIn(tags);
+  const opening = tags.find(
+    tag =>
+      !/^(and|but|now|ok|okay|something)$/.test(tag.text) &&
+      tag.cue !== 'whatAbout',
+  );
+  const qualifies =
+    /^(just|only|as|overall)$/.test(opening?.text ?? '') ||
+    (opening?.cue === 'not' && !/^(never|missing|non)$/.test(opening.text)) ||
+    tags.some(tag => tag.text === 'ones') ||
+    tags.at(-1)?.text === 'only';
+  const isFragment =
+    (!isWhole ||
+      (isWeather && !tags.some(isNoun) && !has(tags, 'what', 'things'))) &&
+    !pronoun &&
+    (continues ||
+      qualifies ||
+      !has(tags, 'things', 'all') ||
+      has(tags, 'else') ||
+      isWeather);
+  return { continues, isEmpty, isFragment, qualifies, pronoun, subjects };
+}
+
+/** Whether the words only change a part of the question before. */
+function amends(tags: Tag[], form: Form, before: Earlier): boolean {
+  const { continues, isEmpty, isFragment, qualifies, pronoun, subjects } = form;
+  const roles = rolesBehind(before);
+  const isParallel = subjects.every(
+    tag => continues && roles.has(roleOf(tag) ?? ''),
+  );
+  const reranks =
+    isRanking(before) &&
+    has(tags, ...ORDER_CUES) &&
+    !has(tags, 'last') &&
+    !pronoun &&
+    !tags.some(isNoun);
+  // "Break it down by room" is the same sum, set out another way.
+  const regroups =
+    before.query.topic === 'things' &&
+    !isRanking(before) &&
+    has(tags, 'each', 'breakdown') &&
+    (subjects.length > 0 || has(tags, 'breakdown')) &&
+    subjects.every(tag => isCue(tag, ...DIMENSION_CUES)) &&
+    !has(tags, 'things', 'all') &&
+    !tags.some(isNoun) &&
+    before.items().length > 1;
+  return (
+    isEmpty ||
+    regroups ||
+    (isFragment && (isParallel || qualifies)) ||
+    (reranks && (continues || subjects.length === 0))
+  );
+}
+
+/** After a ranking, "it" is the winner, and so is "them" if that is a pair of boots. */
+function itemsMeant(
+  tags: Tag[],
+  pronoun: Tag | undefined,
+  before: Earlier,
+): Item[] {
+  const all = before.items();
+  if (
+    !pronoun ||
+    !isRanking(before) ||
+    has(tags, 'all', 'total') ||
+    pronoun.before === 'of'
+  )
+    return all;
+  const isPair =
+    all[0]?.name.endsWith('s') &&
+    !before.query.limit &&
+    !before.tags.some(
+      tag => tag.cue === 'things' || /^(sort|rank)/.test(tag.text),
+    );
+  return isPair || /\b(it|its|that|this)\b/.test(pronoun.text)
+    ? all.slice(0, 1)
+    : all;
+}
+
+function aboutTheSame(
+  tags: Tag[],
+  pronoun: Tag | undefined,
+  before: Earlier,
+): Tag[] {
+  const outfit = before.tags.filter(({ filter }) => filter?.by === 'outfit');
+  if (outfit.length > 0 && pronoun?.text === 'it' && has(tags, 'wear'))
+    return [...tags, ...outfit];
+
+  const { length } = before.items();
+  // "What is it all worth?" after one thing is about the whole home.
+  if (
+    length <= 1 &&
+    (has(tags, 'all') ||
+      (!pronoun &&
+        !has(tags, 'often') &&
+        (length === 0 || has(tags, 'total', 'most', ...SUPERLATIVES))))
+  )
+    return tags;
+  const at = pronoun ? tags.indexOf(pronoun) + 1 : tags.length;
+  const things = standingFor(itemsMeant(tags, pronoun, before), before);
+  return [...tags.slice(0, at), things, GAP, ...tags.slice(at)];
+}
+
+const opensWithAnything = (tags: readonly Tag[]): boolean =>
+  tags.find(tag => tag.cue !== 'and')?.text === 'anything';
+
+/** "Anything over $500?" looks through the room, box or list that was just listed. */
+function amongThose(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+): Tag[] | null {
+  const isOwn = tags.some(
+    tag =>
+      tag.filter ??
+      isCue(tag, 'else', 'due', 'overdue', 'reminder', 'plan', 'next'),
+  );
+  const before = opensWithAnything(tags) && !isOwn && earlier();
+  if (!before) return null;
+  const again = opensWithAnything(before.tags) && before.tags.find(isCarried);
+  if (again) return [...tags, GAP, again];
+  const isList =
+    before.query.topic === 'things' &&
+    !isRanking(before) &&
+    before.tags.some(tag => tag.filter ?? tag.cue === 'stored') &&
+    before.items().length > 1;
+  return isList ? [...tags, GAP, standingFor(before.items(), before)] : null;
+}
+
+function leaningOn(tags: Tag[], earlier: () => Earlier | undefined): Tag[] {
+  const form = formOf(tags);
+  const { pronoun } = form;
+  const lacksThings = Boolean(pronoun) || isElliptical(tags);
+  if (!form.isFragment && !form.isEmpty && !lacksThings) return tags;
+
+  const before = earlier();
+  if (!before) {
+    const isGeneral =
+      has(tags, 'all', 'things', 'save') || tags.some(tag => tag.filter);
+    const nothing = {
+      ...implied('that'),
+      before: 'the',
+      term: { text: 'that', ids: [] },
+    };
+    return pronoun && !isGeneral ? [nothing, ...tags] : tags;
+  }
+  if (amends(tags, form, before)) return substituted(before, tags);
+  return lacksThings ? aboutTheSame(tags, pronoun, before) : tags;
+}
+
+/** A question's tags, with what it takes over from those before. */
+export function followOn(
+  own: Tag[],
+  earlier: () => Earlier | undefined,
+  context: Context,
+): Tag[] {
+  const tags = pointedAt(own, earlier, context);
+  const isSmallTalk =
+    has(tags, 'help', 'thanks', 'overview') &&
+    tags.every(tag => isFiller(tag) || tag.cue) &&
+    !has(tags, ...SUBJECT_CUES);
+  if (isSmallTalk) return tags;
+  return (
+    placeMeant(tags, earlier, context) ??
+    theOthers(tags, earlier) ??
+    pickedOut(tags, earlier) ??
+    together(tags, earlier) ??
+    comparedWith(tags, earlier) ??
+    amongThose(tags, earlier) ??
+    leaningOn(tags, earlier)
+  );
+}

@@ -1,0 +1,129 @@
+import { PRONOUN, QUESTION_CUES } from '../clauses';
+import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
+import { ORDER_CUES } from '../grammar/shape';
+import { type Cue, DIMENSION_CUES, EVENT_CUES } from '../words/cues';
+import { AUXILIARIES } from '../words/filler';
+import type { Tag } from '../words/tags';
+
+/** With one of these, a question says what it is about. */
+const OWN_SUBJECTS: Cue[] = [
+  'thing',
+  'things',
+  'all',
+  'spend',
+  'outfit',
+  'outfits',
+  'reminder',
+  'save',
+  'policy',
+  'lists',
+  'overview',
+];
+
+/** In "things that are lent" and "both old and idle", the word points at nothing earlier. */
+function isRelative(tags: Tag[], at: number): boolean {
+  const { text, before, after } = tags[at]!;
+  if (text === 'both') return after !== 'of' && has(tags.slice(at), 'and');
+  if (!/^(that|this|those|these)$/.test(text)) return false;
+  const goesOn =
+    text === 'that' &&
+    (AUXILIARIES.has(after) ||
+      (/^(costs?|needs?)$/.test(after) && !AUXILIARIES.has(before))) &&
+    tags
+      .slice(0, at)
+      .some(
+        it => it.filter ?? it.time ?? isCue(it, ...EVENT_CUES, 'have', 'pay'),
+      );
+  return (
+    goesOn ||
+    Boolean(tags[at + 1]?.term) ||
+    after === 'i' ||
+    (isCue(tags[at - 1], 'things', 'thing', 'all') &&
+      (before !== 'all' || tags.some(it => it.filter)))
+  );
+}
+
+/** The word that stands for what was last spoken of, if any does. */
+export function pronounIn(tags: Tag[]): Tag | undefined {
+  const hasNoun = tags.some(isNoun);
+  return tags.find((tag, at) => {
+    const { text, before, after } = tag;
+    if (
+      tag.time ||
+      tag.term ||
+      !PRONOUN.test(text) ||
+      isCue(tag, 'help', 'second', 'pastLife', 'holdValue', 'whatAbout') ||
+      /^end of|last legs$/.test(text)
+    )
+      return false;
+    // "Which room has most in it?" and "what lost half its value?" supply their own.
+    const isBound = /^(its|their)$/.test(text)
+      ? has(tags.slice(0, at), 'lose') &&
+        !tags.slice(0, at).some(it => PRONOUN.test(it.text))
+      : /^(in|inside)$/.test(before) &&
+        has(tags.slice(0, at), 'room', 'box', 'category');
+    const isWeather =
+      text === 'it' && isDressing(tags) && /^(is|will)$/.test(after);
+    if (isRelative(tags, at) || isBound || isWeather) return false;
+    if (before === 'of') return true;
+    if (hasNoun)
+      return (
+        before === 'with' ||
+        (has(tags, 'than', 'compare', 'goesWith') &&
+          (at < tags.findIndex(isNoun) || /^(than|to)$/.test(before)) &&
+          after !== 'is')
+      );
+    return (
+      text !== 'it' ||
+      !tags.some(
+        it => it.text === 'everything' || (it.filter && has(tags, 'replace')),
+      )
+    );
+  });
+}
+
+/** "Which is oldest?" and "How much did I pay?" leave out what they are about. */
+export function isElliptical(tags: Tag[]): boolean {
+  if (tags.some(isNoun) || has(tags, ...OWN_SUBJECTS)) return false;
+  if (tags.some(tag => tag.text === 'my' || tag.isUnknown)) return false;
+  const opening = tags.find(tag => isCue(tag, ...QUESTION_CUES));
+  const picks = opening?.text === 'which' || opening?.cue === 'howMany';
+  if (
+    picks &&
+    (AUXILIARIES.has(opening.after) ||
+      /^(|ones?|in|of|still|came|went|lost|(cost|need|expire|end|run)s?)$/.test(
+        opening.after,
+      ))
+  )
+    return true;
+  if (tags.some(tag => tag.filter ?? tag.time)) return false;
+  if (has(tags, ...ORDER_CUES) && !has(tags, 'last'))
+    return (
+      has(tags, 'one') ||
+      (opening !== undefined &&
+        !has(
+          tags,
+          'wear',
+          'use',
+          'buy',
+          'have',
+          'loss',
+          'lose',
+          'idle',
+          ...DIMENSION_CUES,
+        ))
+    );
+  if (opening?.cue === 'who') return !has(tags, ...EVENT_CUES);
+  if (opening?.cue === 'what')
+    return (
+      !has(tags, ...EVENT_CUES, 'have', 'gained', 'lowValue', 'not') &&
+      !/^(is|are)$/.test(tags.at(-1)?.before ?? '') &&
+      tags.at(-1)?.before !== 'in'
+    );
+  return (
+    opening !== undefined ||
+    (tags.filter(tag => !isFiller(tag)).length <= 3 &&
+      !has(tags, 'advice', 'plan') &&
+      !/s$/.test(tags.at(-1)?.text ?? ''))
+  );
+}

@@ -1,0 +1,106 @@
+import { differenceBy } from 'es-toolkit/array';
+
+import { has, implied, isCue, isFiller } from '../grammar/sentence';
+import { ORDER_CUES } from '../grammar/shape';
+import { SUBJECT_CUES } from '../words/cues';
+import type { Tag } from '../words/tags';
+
+import { type Earlier, GAP, isRanking, standingFor } from './earlier';
+import { roleOf } from './substitute';
+
+const constraintsOf = (tags: readonly Tag[]): Tag[] =>
+  tags.filter(tag => tag.term ?? tag.filter ?? tag.time);
+
+const onlyIn = (one: Earlier, other: Earlier): Tag[] =>
+  differenceBy(constraintsOf(one.tags), other.tags, tag => tag.text);
+
+/** What stood in place of its room, time or thing in each like question before. */
+function sidesBefore(turn: Earlier, most: number): Tag[][] {
+  const previous = most > 0 && turn.previous();
+  if (!previous || previous.query.topic !== 'things') return [];
+  const [was, is] = [onlyIn(previous, turn), onlyIn(turn, previous)];
+  const [old, fresh] = [was.at(-1), is.at(-1)];
+  return old && fresh && roleOf(old) === roleOf(fresh)
+    ? [was, ...sidesBefore(previous, most - 1)]
+    : [];
+}
+
+/** "Is that more than last year?" sets something beside its like in the last question. */
+export function comparedWith(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+): Tag[] | null {
+  const at = tags.findIndex(tag => isCue(tag, 'than', 'compare'));
+  const isOneSided =
+    at >= 0 &&
+    constraintsOf(tags.slice(0, at)).length === 0 &&
+    !has(tags.slice(0, at), 'what', 'things', 'thing') &&
+    !has(tags.slice(at), 'and');
+  const [fresh, ...more] = isOneSided ? constraintsOf(tags) : [];
+  const before = fresh && more.length === 0 && earlier();
+  if (!before || before.query.topic !== 'things' || isRanking(before))
+    return null;
+  const isThing = fresh.term && before.items().length === 1;
+  return !isThing && before.tags.some(tag => roleOf(tag) === roleOf(fresh))
+    ? [...before.tags, GAP, ...tags.filter(tag => !isFiller(tag))]
+    : null;
+}
+
+/** "Both together?" and "which was more?" are about the last few answers at once. */
+export function together(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+): Tag[] | null {
+  const says = (words: RegExp): boolean =>
+    tags.some(tag => words.test(tag.text));
+  const order = says(/^which$/) && tags.find(tag => isCue(tag, ...ORDER_CUES));
+  const isPair = says(/^(both|difference|gap between)$/);
+  const isSum =
+    says(/^(together|combined|altogether)$/) ||
+    (has(tags, 'total') && !has(tags, ...SUBJECT_CUES));
+  if (!(order || isPair || isSum) || constraintsOf(tags).length > 0)
+    return null;
+  if (
+    has(tags, 'thing', 'things', 'outfit', 'outfits') ||
+    says(/^(my|everything)$/)
+  )
+    return null;
+  const before = earlier();
+  if (!before) return null;
+
+  const isOne = before.items().length === 1;
+  const picksWithin = order ? !/^(more|less)$|er$/.test(order.text) : false;
+  if (
+    !isOne &&
+    !isPair &&
+    (picksWithin || says(/^(they|them|those|these|that|it)$/))
+  )
+    return null;
+  if (
+    order &&
+    !tags.some(
+      tag =>
+        tag.text === 'which' &&
+        /^(is|was|has|had|did|do|one|of|costs?)$/.test(tag.after),
+    )
+  )
+    return null;
+
+  const sides =
+    before.query.topic === 'things'
+      ? sidesBefore(before, isPair ? 1 : Infinity)
+      : [];
+  if (sides.length > 0) {
+    const others = sides.flatMap(side => [implied('and', 'and'), ...side]);
+    return has(tags, ...SUBJECT_CUES)
+      ? [...tags, GAP, ...constraintsOf(before.tags), ...others]
+      : [...before.tags, ...others, ...tags.filter(tag => !isFiller(tag))];
+  }
+  const pair = new Set([
+    ...(isOne ? (before.previous()?.items() ?? []) : []),
+    ...before.items(),
+  ]);
+  return isOne && pair.size === 2
+    ? [...tags, GAP, standingFor([...pair], before, 'from the last answers')]
+    : null;
+}

@@ -1,0 +1,73 @@
+import type { Topic } from '../../../query';
+import { type Cue, SUBJECT_CUES } from '../../words/cues';
+import { dressingBook } from '../../words/dressing';
+import { isCue, isFiller, type Sentence } from '../sentence';
+import { isLoan } from '../states';
+
+import { ADVICE } from './advice';
+import { PLANS } from './plans';
+import type { Rule } from './rule';
+import { namesGarment, WEARING } from './wearing';
+
+const hasOnly = (s: Sentence, ...cues: Cue[]): boolean =>
+  s.tags.every(tag => isFiller(tag) || isCue(tag, 'help', ...cues));
+
+const isThanks = (s: Sentence): boolean =>
+  s.has('thanks') && hasOnly(s, 'thanks', 'all', 'often');
+
+const wantsHelp = (s: Sentence): boolean =>
+  hasOnly(s, 'advice', 'what', 'how', 'else', 'and', 'not', 'why', 'kind');
+
+function isCommand(s: Sentence): boolean {
+  const first = s.tags.find(tag => !isFiller(tag) && tag.cue !== 'help');
+  return (
+    first?.cue === 'command' &&
+    !/^(i|we|a|the|my)$/.test(first.before) &&
+    !s.has('howMuch', 'howMany', 'where', 'when', 'value')
+  );
+}
+
+/** No day is kept for the start of a loan, a sale or a time in storage. */
+function asksSinceWhen(s: Sentence): boolean {
+  const asksStart = s.has('howLong', 'longest') || (s.has('when') && s.isPast);
+  const isUndated =
+    isLoan(s) ||
+    (s.has('forSale', 'stored') && !s.has('buy', 'get', 'use', 'wear', 'idle'));
+  return isUndated && asksStart && !s.has('back', 'due', 'overdue');
+}
+
+function asksForecast(s: Sentence): boolean {
+  if (s.hasNoun || s.has('things', 'have')) return false;
+  const hasDay = s.tags.some(({ text }) => dressingBook().has(text));
+  return (
+    s.says('weather') || (s.says('it') && s.says('will', 'going') && hasDay)
+  );
+}
+
+const asksWhichShop = (s: Sentence): boolean =>
+  s.has('where') && s.has('buy') && !s.says('find');
+
+const wantsOverview = (s: Sentence): boolean =>
+  s.has('overview') &&
+  !s.hasNoun &&
+  !s.names('room') &&
+  !s.has(...SUBJECT_CUES);
+
+/** A sentence is about the first of these that fits, and otherwise about things. */
+const TOPICS: Rule[] = [
+  ['thanks', isThanks],
+  ['help', wantsHelp],
+  ['command', isCommand],
+  ['unrecorded', s => s.has('unrecorded') || asksWhichShop(s)],
+  ['unrecorded', asksSinceWhen],
+  ...PLANS,
+  ...WEARING,
+  ...ADVICE,
+  ['unrecorded', asksForecast],
+  ['trend', s => s.has('trend') && !namesGarment(s)],
+  ['overview', wantsOverview],
+];
+
+export function readTopic(sentence: Sentence): Topic {
+  return TOPICS.find(([, fits]) => fits(sentence))?.[0] ?? 'things';
+}

@@ -1,0 +1,113 @@
+import type { More } from './line';
+
+const inLaundry = { inLaundry: true };
+
+export const GARMENTS: [
+  name: string,
+  dollars: number,
+  bought: string,
+  more?: More,
+][] = [
+  ['White T-shirt', 20, '2026-04-11', { brand: 'Uniqlo' }],
+  ['Navy striped T-shirt', 35, '2025-05-17'],
+  ['White Oxford shirt', 60, '2025-09-06', { brand: 'Uniqlo' }],
+  ['Blue linen shirt', 65, '2025-06-14', { used: [7, 130, 9] }],
+  ['Pink silk blouse', 85, '2026-02-21', { brand: 'Zara' }],
+  ['Black long-sleeve top', 30, '2025-10-25', { used: [12, 9, 12] }],
+  ['Cream wool sweater', 110, '2024-11-09'],
+  ['Grey cashmere sweater', 180, '2026-12-26', { condition: 'new' }],
+  [
+    'Grey hoodie',
+    60,
+    '2023-10-01',
+    { brand: 'Nike', clothing: inLaundry, used: [35, 5, 7] },
+  ],
+  [
+    'Teal running top',
+    28,
+    '2026-03-30',
+    { brand: 'Nike', clothing: inLaundry },
+  ],
+  ['Olive cardigan', 80, '2024-03-16', { used: [4, 280, 15] }],
+  ['Navy blazer', 190, '2025-01-25', { brand: 'Zara' }],
+  ['Black leather jacket', 320, '2022-10-15'],
+  ['Denim jacket', 90, '2021-04-24', { lentTo: 'Priya', used: [9, 100, 20] }],
+  ['Camel wool coat', 290, '2025-11-15'],
+  ['Yellow raincoat', 120, '2024-09-28', { used: [8, 40, 25] }],
+  ['Blue jeans', 90, '2024-08-17', { brand: 'Levi’s' }],
+  ['Black jeans', 85, '2025-03-08', { brand: 'Levi’s', used: [16, 9, 10] }],
+  ['Black trousers', 110, '2025-01-25', { brand: 'Zara' }],
+  [
+    'Beige chinos',
+    65,
+    '2025-04-19',
+    { clothing: inLaundry, used: [10, 6, 16] },
+  ],
+  ['Green skirt', 70, '2026-05-09'],
+  ['Black leggings', 45, '2026-03-30', { brand: 'Nike' }],
+  [
+    'White linen shorts',
+    40,
+    '2024-06-22',
+    { status: 'stored', used: [6, 140, 8] },
+  ],
+  ['Little black dress', 140, '2023-12-02'],
+  ['Red cocktail dress', 220, '2026-06-13'],
+  ['Green floral summer dress', 95, '2025-07-05', { used: [5, 150, 12] }],
+  ['White sneakers', 95, '2025-08-23', { brand: 'Adidas', condition: 'fair' }],
+  ['Grey running shoes', 130, '2026-03-30', { brand: 'Nike' }],
+  ['Brown Chelsea boots', 170, '2024-10-12'],
+  ['Black heels', 120, '2023-12-02'],
+  ['Black loafers', 140, '2025-01-25'],
+  ['Tan sandals', 60, '2022-07-09', { used: [3, 520, 10] }],
+  ['Brown leather tote', 180, '2024-02-17'],
+  ['Burgundy scarf', 45, '2023-11-18'],
+  ['Straw hat', 35, '2025-07-05'],
+];
+
+/** Each is worn on its day of the week, Monday being 0, once in so many weeks. */
+export const OUTFITS: [
+  name: string,
+  occasion: string,
+  pieces: string,
+  weekday: number,
+  weeks: number,
+][] = [
+  [
+    'Monday meeting',
+    'work',
+    'White Oxford shirt, Black trousers, Navy blazer, Black loafers, Brown leather tote',
+    0,
+    1,
+  ],
+  ['Soft office', 'work', 'Pink silk blouse, Green skirt, Black loafers', 1, 2],
+  [
+    'Park run',
+    'sport',
+    'Teal running top, Black leggings, Grey running shoes',
+    2,
+    3,
+  ],
+  [
+    'First frost',
+    'casual',
+    'Cream wool sweater, Blue jeans, Camel wool coat, Brown Chelsea boots, Burgundy scarf',
+    3,
+    2,
+  ],
+  ['Little black number', 'party', 'Little black dress, Black heels', 4, 9],
+  [
+    'Market morning',
+    'casual',
+    'White T-shirt, Blue jeans, Black leather jacket, White sneakers',
+    5,
+    2,
+  ],
+  [
+    'Easy stripes',
+    'casual',
+    'Navy striped T-shirt, Blue jeans, White sneakers',
+    6,
+    3,
+  ],
+];
