@@ -99,6 +99,7 @@ it('packs any week from sixty pieces into 14', () => {
       // These fit only when a piece is singled out to stay at home.
       examples: [
         [404, 'casual work casual party work sport sport'],
+        [554, 'sport sport party sport sport party work'],
         [646, 'work party sport work work sport casual'],
       ].map(([seed, days]) => [
         seed,

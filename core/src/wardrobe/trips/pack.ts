@@ -8,7 +8,7 @@ import { isOnOffer, type Stylist, type Wardrobe } from '../stylist';
 
 import { Choices } from './choices';
 import type { Itinerary } from './itinerary';
-import { likenessKey, type Outing, Suitcase } from './suitcase';
+import { likenessKey, type Outing, Suitcase, type Unwelcome } from './suitcase';
 
 interface Closet extends Pick<Wardrobe, 'garments' | 'dismissedLooks'> {
   stylist: Stylist;
@@ -30,8 +30,10 @@ const PACKING_ORDER: Occasion[] = ['work', 'party', 'sport', 'casual'];
 const IDEAS = { spare: 2, most: 8 };
 /** A week fits a cabin bag. Each look after that may add a piece. */
 const CABIN_BAG = { pieces: 14, looks: 7 };
-/** Until a trip fits, taste gives way, and last of all a piece is worn once more. */
+/** Until a trip fits, taste gives way, and then a piece is worn once more. */
 const THRIFTS = [2, 3, 5];
+/** Then each piece in turn costs this much. The last is worth repeating a look for. */
+const EVICTIONS = [7, 14];
 /** With this many days to go, what is in the laundry will be clean. */
 const DAYS_TO_WASH = 3;
 
@@ -84,7 +86,7 @@ export function packLooks(
     outing: Outing,
     starts: Piece[][],
     thrift: number,
-    unwelcome?: Piece,
+    unwelcome?: Unwelcome,
   ): void {
     const others = outings.filter(it => it !== outing && it.pieces.length > 0);
     outing.pieces = choicesFor(outing.occasion).cheapest(
@@ -115,14 +117,15 @@ export function packLooks(
   // No one day gains by giving up a piece that others share, so they try it together.
   const wearersOf = (piece: Piece): Outing[] =>
     open.filter(it => it.pieces.includes(piece));
-  for (const piece of sortBy(packed(), [it => wearersOf(it).length])) {
+  function evict(unwelcome: Unwelcome): void {
     const before = packed().length;
-    if (before <= room) break;
-    const held = wearersOf(piece).map(it => [it, it.pieces] as const);
-    for (const [it] of held)
-      dress(it, [it.pieces], Math.max(...THRIFTS), piece);
-    if (packed().length >= before)
-      for (const [it, pieces] of held) it.pieces = pieces;
+    if (before <= room) return;
+    const held = wearersOf(unwelcome.piece).map(it => [it, it.pieces] as const);
+    for (const [it, pieces] of held) dress(it, [pieces], Math.max(...THRIFTS), unwelcome);
+    if (packed().length >= before) for (const [it, pieces] of held) it.pieces = pieces;
+  }
+  for (const cost of EVICTIONS) {
+    for (const piece of sortBy(packed(), [it => wearersOf(it).length])) evict({ piece, cost });
   }
 
   return outings.map(({ pieces, ...look }) =>

@@ -18,6 +18,12 @@ export interface Outing {
   pieces: Piece[];
 }
 
+/** A piece to do without, and what it costs however many looks share it. */
+export interface Unwelcome {
+  piece: Piece;
+  cost: number;
+}
+
 /** On a longer trip, everything is washed once a week. */
 const DAYS_BETWEEN_WASHES = 7;
 
@@ -46,8 +52,6 @@ const FIRST_IS_FREE: readonly (Rail | null)[] = [
 const SHARED = 0.2;
 const ONE_WEAR_TOO_MANY = 4;
 const SAME_TOP_AS_NEXT_DAY = 4;
-/** Enough to have another piece worn once more, but not to have a look repeated. */
-const UNWELCOME = 7;
 const SAME_LOOK = { sameWeek: 8, otherWeek: 0.4 };
 
 /** Equal for two looks that nobody would tell apart the next day. */
@@ -83,8 +87,7 @@ export class Suitcase {
     taken: readonly Piece[],
     /** Multiplies what a piece costs to carry. */
     private readonly thrift: number,
-    /** A piece to do without, however many looks share it. */
-    private readonly unwelcome?: Piece,
+    private readonly unwelcome?: Unwelcome,
   ) {
     for (const piece of taken) this.uses.set(piece, 1);
     for (const other of others) this.note(other);
@@ -111,7 +114,7 @@ export class Suitcase {
   }
 
   private bulkOf(piece: Piece): number {
-    if (piece === this.unwelcome) return UNWELCOME;
+    if (piece === this.unwelcome?.piece) return this.unwelcome.cost;
     const rail = railOf(piece);
     if (!this.rails.has(rail) && FIRST_IS_FREE.includes(rail))
       return this.thrift - 1;
