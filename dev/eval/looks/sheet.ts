@@ -14,7 +14,7 @@ export interface LookRow {
 }
 
 const SIDE = 380;
-const ROW_HEIGHT = 520;
+const ROW_HEIGHT = 545;
 const MARGIN = 10;
 
 function text(

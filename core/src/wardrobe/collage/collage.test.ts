@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { anyCloset, closet } from '../../../test/closet';
+import { anyCloset, closet, piece } from '../../../test/closet';
 import { placementSchema } from '../../schemas';
 import { railOf } from '../pieces';
 
@@ -133,4 +133,16 @@ it('keeps a piece within reach', () => {
   expect(
     withinCanvas({ itemId: 'a', x: -1, y: 2, size: 0, turn: 730 }),
   ).toEqual({ itemId: 'a', x: 0, y: 1, size: 0.1, turn: 10 });
+});
+
+it('draws a mini skirt narrower than its top, and spread sleeves at full length', () => {
+  const shaped = (name, cutoutAspect) =>
+    piece(name, { cutoutKey: 'key', cutoutAspect });
+  const { Tee, Miniskirt, Sweater } = framesOf([
+    shaped('Tee', 1),
+    shaped('Miniskirt', 1.2),
+    shaped('Sweater', 1.9),
+  ]);
+  expect(Miniskirt.width).toBeLessThan(0.8 * Tee.width);
+  expect(Sweater.height).toBeGreaterThan(0.9 * Tee.height);
 });

@@ -66,6 +66,9 @@ const SKIRT_SHARES: Partial<Record<Length, number>> = {
   knee: 0.85,
 };
 
+/** A top with its sleeves spread wide is still this long, or it looks like a child's. */
+const SPREAD = { height: 62, width: 118 };
+
 /** Width over height of what is shown: a cut-out, a square photo or a drawing. */
 export function aspectOf(piece: PicturedPiece): number {
   const { cutoutKey, cutoutAspect } = piece.clothing;
@@ -76,10 +79,17 @@ export function aspectOf(piece: PicturedPiece): number {
 
 export function outlineOf(piece: PicturedPiece): Outline {
   const type = garmentTypeOf(piece);
+  const { length, sleeves } = traitsOf(piece);
   const [extent, longest] = type ? CENTIMETRES[type] : UNKNOWN_CENTIMETRES;
   const stretch = Math.sqrt(aspectOf(piece));
-  const share =
-    (type === 'skirt' && SKIRT_SHARES[traitsOf(piece).length!]) || 1;
-  const side = Math.min(extent * share, longest / stretch, longest * stretch);
+  const share = (type === 'skirt' && SKIRT_SHARES[length!]) || 1;
+  const spread =
+    sleeves === 'long' && length === 'hip'
+      ? Math.min(SPREAD.height * stretch, SPREAD.width / stretch)
+      : 0;
+  const side = Math.max(
+    spread,
+    Math.min(extent * share, longest / stretch, longest * stretch),
+  );
   return { itemId: piece.id, width: side * stretch, height: side / stretch };
 }

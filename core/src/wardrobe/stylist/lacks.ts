@@ -3,6 +3,7 @@ import { type Piece, PLACE, type Rail } from '../pieces';
 
 import { type Conditions, FOR_OCCASION } from './conditions';
 import type { Candidate, Judge } from './judge';
+import { stepsShort } from './occasion';
 import { baresFeet, type Profile, profileOf } from './profile';
 import { isWinterCoat } from './weather';
 import {
@@ -126,9 +127,18 @@ function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): Lack {
 function betterCoat(look: Profile[], conditions: Conditions): Lack | null {
   const coat = look.find(({ rail }) => rail === 'outer');
   const isWarmEnough = coat && keepsWarm(coat, look);
-  if (conditions.weather === 'cold' && !isWarmEnough) return WARM_COAT;
+  const isTooPlain = coat && isOutdressed(coat, look);
+  if (conditions.weather === 'cold' && !isWarmEnough) {
+    const isShort =
+      coat &&
+      conditions.occasion !== 'sport' &&
+      stepsShort(coat, conditions, true) > 0;
+    return isTooPlain || isShort
+      ? { ...WARM_COAT, what: 'a warmer, smarter coat' }
+      : WARM_COAT;
+  }
   if (conditions.rain && coat?.traits.rain !== 'proof') return RAINCOAT;
-  return coat && isOutdressed(coat, look) ? SMARTER_COAT : null;
+  return isTooPlain ? SMARTER_COAT : null;
 }
 
 /** What a look would need to be right. What the owner chose is never at fault. */

@@ -95,7 +95,7 @@ export function noteOn(
     ? ' for the heat'
     : '';
   if (absent.length > 0) sentences.push(`Missing${when}: ${list}.`);
-  if (absent.some(it => stock(it) === 'childs'))
+  if (absent.some(it => it.where === 'outer' && stock(it) === 'childs'))
     sentences.push('Pieces labelled as a child’s are left out.');
   return sentences.join(' ');
 }

@@ -1,5 +1,5 @@
 import { goesOut } from '../../catalogue';
-import { type Occasion, OCCASIONS } from '../../schemas';
+import { type Fabric, type Occasion, OCCASIONS } from '../../schemas';
 import type { Piece } from '../pieces';
 
 import type { Conditions } from './conditions';
@@ -45,6 +45,7 @@ function shortOfSmart({ traits, rail, is }: Profile): number {
 }
 
 const PARTY_CLOTH = /\b(tulle|organza|taffeta)\b/i;
+const AFTER_DARK: (Fabric | null)[] = ['lace', 'satin', 'velvet'];
 const REVEALING =
   /\b((off|one|cold)\W+(the\W+)?shoulder|bardot|backless|plunge|corset|see\Wthrough)/i;
 const DRAWSTRING = /\bdraw ?(string|cord)\b/i;
@@ -85,6 +86,7 @@ const STEPS_SHORT: Record<
     const isOffDuty =
       (isMini(profile) && !(type === 'dress' && formality === 'smart')) ||
       type === 'sandals' ||
+      (type === 'dress' && AFTER_DARK.includes(profile.traits.fabric)) ||
       (profile.is.trousers && profile.isBold) ||
       (profile.rail === 'bottom' && DRAWSTRING.test(profile.piece.name));
     return shortOfSmart(profile) + Number(isOffDuty);

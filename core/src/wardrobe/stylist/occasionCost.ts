@@ -32,7 +32,7 @@ const DRESSED_UP: Costs = [
   [0.8, ({ rail, traits }) => rail === 'outer' && traits.dressiness[0] === 0],
   [1.5, it => isKnit(it) && it.isPatterned],
   [1.5, it => isKnit(it) && it.isPatterned && it.brightness > 0],
-  [1, ({ is }) => is['cropped-trousers']],
+  [1.8, ({ is }) => is['cropped-trousers']],
   [1.5, ({ is, isPatterned }) => is['polo-shirt'] && isPatterned],
 ];
 
@@ -43,9 +43,18 @@ const COSTS: Record<Occasion, Costs> = {
     [0.4, it => it.traits.formality === 'smart' && it.rail !== 'outer'],
     [0.5, ({ traits }) => traits.collar === 'shirt'],
     [0.7, ({ is }) => is.blazer],
-    [1, ({ is }) => is['fur-coat'] ?? is['dress-shoes']],
+    [1, ({ is }) => is['dress-shoes']],
+    [2, ({ is }) => is['fur-coat']],
     [2, ({ is }) => is.heels && !is.wedges],
     [1, ({ traits }) => EVENING_FABRICS.includes(traits.fabric)],
+    [
+      0.5,
+      it =>
+        it.is.dress &&
+        it.traits.wornTo.includes('party') &&
+        !it.isBold &&
+        !isLabelledCasual(it),
+    ],
     [-0.3, ({ is }) => is.jeans],
   ],
   work: [
@@ -58,7 +67,8 @@ const COSTS: Record<Occasion, Costs> = {
     [0.3, it => it.isPatterned && it.traits.pattern !== 'striped'],
     [0.7, ({ isBold }) => isBold],
     [1.2, ({ isBold, rail }) => isBold && rail === 'bottom'],
-    [0.6, ({ is }) => is['maxi-skirt'] ?? is['fur-coat']],
+    [0.6, ({ is }) => is['maxi-skirt']],
+    [1.5, ({ is }) => is['fur-coat']],
     [0.4, baresShoulders],
     [
       1.5,

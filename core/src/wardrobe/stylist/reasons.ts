@@ -182,6 +182,8 @@ function accent({ onShow }: Subject): string | null {
   const [loud, ...rivals] = onShow.filter(drawsTheEye);
   const quiet = shadesOf(onShow.filter(it => it !== loud));
   if (!loud || rivals.length > 0 || quiet.length === 0) return null;
+  // A loud coat is more often the only one than a choice.
+  if (loud.rail === 'outer') return null;
   const { pattern, colour } = loud.traits;
   const blendsIn = onShow.some(it => it !== loud && hueOf(it) === hueOf(loud));
   if (blendsIn && !loud.isPatterned) return null;

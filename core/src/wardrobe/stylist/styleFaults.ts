@@ -4,7 +4,7 @@ import { isSkirted, type Profile } from './profile';
 
 const FAULTS = {
   /** One that would raise an eyebrow, and one that is only second best. */
-  odd: 1.5,
+  odd: 2,
   awkward: 0.6,
   /** Enough that a look goes without them. */
   oddShoes: 3,
@@ -43,6 +43,7 @@ function isOddWithShoes({ is, traits }: Profile, other: Profile): unknown {
     return isOffDuty && !is['boat-shoes'];
   }
   if (is['flip-flops'] ?? is.slides) {
+    if (other.is.dress) return season !== 'summer' && !other.isBold;
     return (other.is.trousers ?? sleeves === 'long') && season !== 'summer';
   }
   const isOfficeShirt =
@@ -76,7 +77,8 @@ function isOddWith(piece: Profile, other: Profile): unknown {
     const isTop = other.places & PLACE.top;
     return isSkirted(other) || (isTop && other.traits.sleeves !== 'long');
   }
-  if (is['quarter-zip']) return isSkirted(other) || other.is.heels;
+  if (is['quarter-zip'])
+    return isSkirted(other) || (other.is.heels ?? other.is['fur-coat']);
   if (is.sweatshirt ?? is['fleece-jacket']) {
     const isSmart =
       formality === 'smart' &&
@@ -96,6 +98,10 @@ function isAwkwardWith(piece: Profile, other: Profile): unknown {
       (other.is.top && !other.traits.wornTo.includes('sport'))
     );
   }
+  if (piece.rail === 'one-piece' && other.rail === 'shoes') {
+    const areBright = piece.brightness * other.brightness > 0.7;
+    return areBright && traits.colour !== other.traits.colour;
+  }
   // What shows at a jumper's neck and hem is best a quiet shirt or T-shirt.
   if (piece.isPullover && other.rail === 'base') {
     const isLoud = other.isBold || other.brightness > 0.5;
@@ -111,6 +117,8 @@ function isAwkwardWith(piece: Profile, other: Profile): unknown {
     );
   }
   if (is.shorts) return sleeves === 'long';
+  if (is['tank-top'] && traits.department === 'men')
+    return formality === 'smart' || other.is.cardigan;
   if (is['dress-shoes']) {
     const isRelaxed =
       type === 'jeans' || type === 'polo' || other.traits.fabric === 'linen';
@@ -121,6 +129,7 @@ function isAwkwardWith(piece: Profile, other: Profile): unknown {
       other.isPatterned || (other.is.shirt && other.traits.colour === 'black')
     );
   if (is.suit) return other.isPullover && !other.is.turtleneck;
+  if (traits.fabric === 'fleece' && isDressyCoat(other)) return true;
   if (is.sweatshirt ?? (is.top && traits.pattern === 'graphic')) {
     return (
       formality === 'smart' ||

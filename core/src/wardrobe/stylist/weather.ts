@@ -17,8 +17,10 @@ const DISCOMFORT = { chilly: 7, stuffy: 4 };
 /** In clo: a winter coat, a flannel shirt, and the lightest of jackets. */
 const HEAVY = { coat: 0.6, top: 0.3, layer: 0.28 };
 
-export function isWinterCoat({ rail, traits }: Profile): boolean {
-  return rail === 'outer' && traits.clo >= HEAVY.coat;
+export function isWinterCoat({ rail, traits, is }: Profile): boolean {
+  const isShortOne =
+    Boolean(is.coat) && traits.season === 'winter' && traits.warmth !== 'light';
+  return rail === 'outer' && (traits.clo >= HEAVY.coat || isShortOne);
 }
 
 function isForSummer(profile: Profile): boolean {

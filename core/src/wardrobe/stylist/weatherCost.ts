@@ -74,7 +74,9 @@ const COSTS: Record<Weather, Costs> = {
     [0.4, isMini],
     [0.25, baresFeet],
     [0.7, ({ is, traits }) => is.coat && traits.season === 'winter'],
-    [1.3, ({ traits: { type } }) => type === 'shorts' || type === 'sandals'],
+    [2.5, ({ is }) => is.shorts],
+    [1.3, ({ is }) => is.sandals],
+    [0.6, ({ is }) => is['cropped-trousers'] ?? is.wedges],
     [
       0.5,
       ({ traits: { season } }) => season === 'summer' || season === 'winter',

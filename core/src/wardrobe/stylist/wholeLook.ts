@@ -1,3 +1,5 @@
+import { PLACE } from '../pieces';
+
 import type { Conditions } from './conditions';
 import { dressinessOf } from './occasion';
 import { baresLegs, isIndoors, isSkirted, type Profile } from './profile';
@@ -13,16 +15,13 @@ export function cloOf(look: readonly Profile[]): number {
   return look.reduce((sum, { traits }) => sum + traits.clo, 0);
 }
 
-/** Once the coat is off. */
+/** Once the coat is off. A dress may go sleeveless under a winter coat. */
 export function baresArms(look: readonly Profile[]): boolean {
-  return (
-    look.some(
-      it =>
-        it.rail === 'base' &&
-        it.traits.sleeves !== 'long' &&
-        it.traits.sleeves !== 'three-quarter',
-    ) && !look.some(it => it.rail === 'middle')
-  );
+  const top = look.find(it => it.places & PLACE.top);
+  if (!top || look.some(it => it.rail === 'middle')) return false;
+  const { sleeves } = top.traits;
+  if (sleeves === 'long' || sleeves === 'three-quarter') return false;
+  return top.rail === 'base' || !look.some(isWinterCoat);
 }
 
 export function isTooThin(

@@ -121,11 +121,14 @@ export function packLooks(
     const before = packed().length;
     if (before <= room) return;
     const held = wearersOf(unwelcome.piece).map(it => [it, it.pieces] as const);
-    for (const [it, pieces] of held) dress(it, [pieces], Math.max(...THRIFTS), unwelcome);
-    if (packed().length >= before) for (const [it, pieces] of held) it.pieces = pieces;
+    for (const [it, pieces] of held)
+      dress(it, [pieces], Math.max(...THRIFTS), unwelcome);
+    if (packed().length >= before)
+      for (const [it, pieces] of held) it.pieces = pieces;
   }
   for (const cost of EVICTIONS) {
-    for (const piece of sortBy(packed(), [it => wearersOf(it).length])) evict({ piece, cost });
+    for (const piece of sortBy(packed(), [it => wearersOf(it).length]))
+      evict({ piece, cost });
   }
 
   return outings.map(({ pieces, ...look }) =>
