@@ -60,3 +60,14 @@ table('whether something holds for all', [
     'No, not the 6 below',
   ],
 ]);
+
+table('a denial or a tense that belongs to another part', [
+  ['i dont have a tent, do i?', 'You have 1 tent'],
+  ['which lent things arent overdue', '3 items lent out'],
+  ['clothes that are neither black nor white, how many', '23 garments'],
+  [
+    'what did i buy last year that cost over 300 and still has a warranty',
+    '5 items',
+  ],
+  ['which clothes are too small', 'did not follow “small”'],
+]);

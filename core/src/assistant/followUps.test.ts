@@ -211,3 +211,31 @@ table('a fragment that qualifies the last question', [
   ],
   ['how much is my laptop worth > what about in a year', 'on 8 Jan 2028'],
 ]);
+
+table('a follow-up neither drifts to the whole home nor repeats itself', [
+  [
+    'should i sell the rowing machine > what would i get',
+    '$441',
+    'Rowing machine',
+  ],
+  ['whats the ring worth > more than i paid?', 'gained $700'],
+  ['most valuable furniture > second? > third?', '$525.75', 'Oak dining table'],
+  [
+    'things with no photo > in the office > and with a photo?',
+    '2 items in the Office with a photo',
+  ],
+  [
+    'what have i bought from ikea > only furniture',
+    '3 “ikea” items in Furniture',
+  ],
+  [
+    'i need to raise 600 > without selling the camera > what if i keep the guitar too',
+    'other than camera or guitar',
+  ],
+  ['what did the furniture cost > what about now', '$3,665.76'],
+  ['what did the furniture cost > each?', 'did not follow “each”'],
+  [
+    'what did i spend in march > and april > and may > whats the average',
+    '$397.33',
+  ],
+]);

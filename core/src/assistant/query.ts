@@ -29,6 +29,8 @@ export type Topic =
   | 'command'
   | 'unrecorded';
 
+export const DRESSING_TOPICS: Topic[] = ['looks', 'outfits', 'calendar'];
+
 export type MoneyField =
   | 'value'
   | 'book'

@@ -131,6 +131,7 @@ table('everyday wording', [
 table('parts of the calendar, and times set by a thing', [
   ['what did i buy in the first half of 2026', '1 Jan 2026 and 30 Jun 2026'],
   ['what did i buy at the end of 2025', '1 Sep 2025 and 31 Dec 2025'],
+  ['whats due for the rest of the month', 'due by 31 Jan 2027'],
   ['what did i spend last quarter', '$625'],
   ['what did i spend in the second quarter of last year', '$1,009'],
   ['what do i usually wear on mondays', '26 times on Mondays'],

@@ -14,7 +14,7 @@ import {
 import { type Context, contextOf, type Evidence } from './evidence';
 import { amountOf, dearestFirst, highestFirst } from './finding';
 import { questionFor } from './investigate';
-import type { Figure, Topic } from './query';
+import { DRESSING_TOPICS, type Figure, type Topic } from './query';
 import { measure } from './things/figures';
 import { withTerm } from './things/names';
 import { type Turn, turnsOf } from './turns';
@@ -58,7 +58,6 @@ function totalsOf(owned: Item[], { home }: Evidence): SummaryTotals {
 }
 
 const PARTING: Topic[] = ['sell', 'donate', 'letGo'];
-const WEARING: Topic[] = ['looks', 'outfits', 'calendar'];
 
 /** What the question names, then what suits its topic, then the most valuable. */
 function mostRelevant(
@@ -71,7 +70,7 @@ function mostRelevant(
   const { items, isParticular } = questionFor(query, context);
   const isParting = PARTING.includes(topic);
   const isDressing =
-    WEARING.includes(topic) ||
+    DRESSING_TOPICS.includes(topic) ||
     tags.some(tag => tag.cue === 'wear' || tag.term?.suits);
   const dearest = (some: Item[]): Item[] =>
     dearestFirst(context, some, amountOf(context, 'value'));

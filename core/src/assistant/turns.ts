@@ -55,7 +55,9 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
 
   function lastBefore(index: number): Turn | undefined {
     const turn = index > 0 ? turnsAt(index - 1).at(-1) : undefined;
-    return turn?.query.topic === 'thanks' ? lastBefore(index - 1) : turn;
+    const isAside =
+      turn?.query.topic === 'thanks' || turn?.tags.every(tag => tag.isUnknown);
+    return isAside ? lastBefore(index - 1) : turn;
   }
 
   return turnsAt(messages.length - 1);

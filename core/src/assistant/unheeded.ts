@@ -6,7 +6,7 @@ import { plainWords } from '../basics/text';
 import type { Context } from './evidence';
 import type { Finding } from './finding';
 import { investigate } from './investigate';
-import type { Topic } from './query';
+import { DRESSING_TOPICS, type Topic } from './query';
 import { readQuery } from './reading/grammar/readQuery';
 import { isCue, isFiller } from './reading/grammar/sentence';
 import { type Cue, cueBook } from './reading/words/cues';
@@ -28,7 +28,6 @@ const VERDICTS: (Cue & Topic)[] = [
   'repair',
   'replace',
 ];
-const DRESSING: Topic[] = ['looks', 'outfits', 'calendar'];
 
 /** Each raises a topic of its own, or picks some things out from others. */
 const TELLING_CUES: Cue[] = [
@@ -101,7 +100,7 @@ function goesWithoutSaying(
 ): boolean {
   if (tag.time?.future.to === home.today && tag.time.past.from === home.today)
     return true;
-  if (DRESSING.includes(topic))
+  if (DRESSING_TOPICS.includes(topic))
     return Boolean(
       (tag.time && topic === 'looks') ||
       (tag.time && topic === 'outfits' && period && period.from > home.today) ||

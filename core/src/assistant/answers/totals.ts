@@ -95,7 +95,12 @@ function summed(question: Question, field: MoneyField): Optional[] {
       (isOwned(item) || !isOfNow),
   );
   const sum = sumOf(question, counted, amount);
-  const isByPiece = query.tally === 'count' && query.filters.some(namesThings);
+  const isByPiece =
+    query.tally === 'count' &&
+    query.filters.some(
+      it =>
+        namesThings(it) && 'terms' in it && it.terms.some(term => !term.ids),
+    );
   const things = describe(
     items,
     query.filters,

@@ -164,7 +164,7 @@ function borrowed(question: Clause, background: Clause): Tag[] {
     !refers &&
     known.some(tag => isNoun(tag) && /^(a|an|new)$/.test(tag.before));
   return known.filter(
-    tag =>
+    (tag, at) =>
       isCue(tag, 'broken', 'quote') ||
       (tag.number !== undefined &&
         has(question, 'repair', 'replace', 'newOne', 'sell')) ||
@@ -176,7 +176,9 @@ function borrowed(question: Clause, background: Clause): Tag[] {
         !isWished &&
         (tag.term ??
           tag.isUnknown ??
-          (tag.filter && tag.filter.by !== 'list'))),
+          (isCue(tag, 'not', 'and')
+            ? known[at + 1]?.term
+            : tag.filter && tag.filter.by !== 'list'))),
   );
 }
 

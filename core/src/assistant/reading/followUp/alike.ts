@@ -10,7 +10,7 @@ import { DAYS } from '../../things/figures';
 import { plainName } from '../../things/names';
 import { select } from '../../things/select';
 import { has, isCue, isNoun } from '../grammar/sentence';
-import { shifted, UNIT, whole } from '../words/dates';
+import { shifted, UNIT, WEEKDAY, whole } from '../words/dates';
 import { DEFINITE } from '../words/filler';
 import type { Tag } from '../words/tags';
 import { bounded } from '../words/times';
@@ -23,6 +23,7 @@ type Meaning = Pick<Tag, 'filter' | 'term' | 'time'> | undefined;
 type Likeness = (item: Item, context: Context) => Meaning;
 
 const A_UNIT = new RegExp(`^(${UNIT})$`);
+const A_WEEKDAY = new RegExp(`^(${WEEKDAY})$`);
 const SIDE = /^(before|after|since)( that)?$/;
 const LINK = /^(as|with|near|next to|before|after|since)$/;
 const STEP = new RegExp(`\\b(${UNIT}) (before|after)( that)?$`);
@@ -53,7 +54,7 @@ const LIKENESSES: [RegExp, Likeness][] = [
   [/^(cupboard|cabinet|drawer|shelf|crate)$/, place],
   [/^room$/, room],
   [/^(place|spot|there|with|near|next to)$/, nearby],
-  [/^(brand|make|maker|manufacturer|company)$/, brand],
+  [/^(brand|make|maker|manufacturer|company|them)$/, brand],
   [/^category$/, category],
   [/^colou?r$/, colour],
 ];
@@ -82,6 +83,7 @@ function points(tag: Tag, tags: readonly Tag[]): boolean {
   const isMore = tags.some(it => it.cue === 'else');
   if (text === 'it' || text === 'there')
     return before === 'in' && !tags.some(it => it.filter ?? isGrouping(it));
+  if (text === 'them') return isMore && /^(by|from)$/.test(before);
   if (SIDE.test(text)) return has(tags, 'buy', 'get', 'spend');
   if (/^(with|near|next to)$/.test(text))
     return /^(is|in|kept|stored|packed)$/.test(before);
@@ -165,12 +167,13 @@ function likeAThing(
 
 /** "And the year before?" counts from the time that was last asked about. */
 function stepped(tag: Tag, earlier: () => Earlier | undefined): Tag {
-  const [, unit, way] = (tag.time && STEP.exec(tag.text)) ?? [];
+  const said = A_WEEKDAY.test(tag.text) ? `week ${tag.after}` : tag.text;
+  const [, unit, way] = (tag.time && STEP.exec(said)) ?? [];
   const start = unit && earlier()?.tags.find(it => it.time)?.time;
   if (!start || /^(before|after)/.test(start.past.when)) return tag;
   const step = ({ from, to }: Period): Period =>
     whole(
-      unit,
+      said === tag.text ? unit : 'day',
       way === 'after' ? shifted(to, 1, unit) : shifted(from, -1, unit),
     );
   const { past, future } = start;
@@ -201,7 +204,10 @@ export function placeMeant(
   const word = tags.find(({ text, before, after }) =>
     text === 'there'
       ? before === 'in' || (after === '' && has(tags, 'else', 'spend', 'buy'))
-      : /^(he|she|him|her)$/.test(text) && !pronounIn(tags),
+      : (text === 'they' &&
+          has(tags, 'else') &&
+          has(tags, 'lend', 'have', 'get')) ||
+        (/^(he|she|him|her)$/.test(text) && !pronounIn(tags)),
   );
   const before = word && earlier();
   if (!before || tags.some(tag => tag.filter)) return null;

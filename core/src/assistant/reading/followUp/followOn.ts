@@ -1,6 +1,9 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import type { Item } from '../../../schemas';
 import type { Context } from '../../evidence';
 import { QUESTION_CUES } from '../clauses';
+import { readQuery } from '../grammar/readQuery';
 import { has, implied, isCue, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
 import { DIMENSION_CUES, SUBJECT_CUES } from '../words/cues';
@@ -87,9 +90,10 @@ function formOf(tags: Tag[]): Form {
 function amends(tags: Tag[], form: Form, before: Earlier): boolean {
   const { continues, isEmpty, isFragment, qualifies, pronoun, subjects } = form;
   const roles = rolesBehind(before);
-  const isParallel = subjects.every(
-    tag => continues && roles.has(roleOf(tag) ?? ''),
-  );
+  const isParallel = subjects.every(tag => {
+    const role = roleOf(tag) ?? '';
+    return roles.has(role) && (continues || !/^(verb|money)$/.test(role));
+  });
   const reranks =
     isRanking(before) &&
     has(tags, ...ORDER_CUES) &&
@@ -100,8 +104,8 @@ function amends(tags: Tag[], form: Form, before: Earlier): boolean {
   const regroups =
     before.query.topic === 'things' &&
     !isRanking(before) &&
-    has(tags, 'each', 'breakdown') &&
-    (subjects.length > 0 || has(tags, 'breakdown')) &&
+    (has(tags, 'breakdown', 'average') ||
+      (has(tags, 'each') && subjects.length > 0)) &&
     subjects.every(tag => isCue(tag, ...DIMENSION_CUES)) &&
     !has(tags, 'things', 'all') &&
     !tags.some(isNoun) &&
@@ -174,7 +178,16 @@ function amongThose(
   const isOwn = tags.some(
     tag =>
       tag.filter ??
-      isCue(tag, 'else', 'due', 'overdue', 'reminder', 'plan', 'next'),
+      isCue(
+        tag,
+        'else',
+        'laundry',
+        'due',
+        'overdue',
+        'reminder',
+        'plan',
+        'next',
+      ),
   );
   const before = opensWithAnything(tags) && !isOwn && earlier();
   if (!before) return null;
@@ -188,10 +201,49 @@ function amongThose(
   return isList ? [...tags, GAP, standingFor(before.items(), before)] : null;
 }
 
-function leaningOn(tags: Tag[], earlier: () => Earlier | undefined): Tag[] {
+/** Words that would only get the last answer again have not been understood. */
+function amended(before: Earlier, tags: Tag[]): Tag[] {
+  const again = substituted(before, tags);
+  const mayRepeat =
+    before.query.topic !== 'things' ||
+    tags.every(isFiller) ||
+    tags.some(
+      tag => tag.term ?? tag.filter ?? tag.time ?? tag.isUnknown ?? tag.number,
+    ) ||
+    has(tags, 'why', 'what', 'total', 'all', 'else');
+  if (mayRepeat || !isEqual(before.reworded(again).query, before.query))
+    return again;
+  const text = tags.map(tag => tag.text).join(' ');
+  return [{ ...implied(text), isUnknown: true }];
+}
+
+/** "What would I get?" is about the whole home only if nothing came before it. */
+function isAdrift(tags: Tag[], context: Context): boolean {
+  if (
+    has(tags, 'all', 'things', 'thing', 'have', 'spend') ||
+    tags.some(tag => tag.text === 'my')
+  )
+    return false;
+  const { topic, filters, fields, order, groupBy } = readQuery(
+    tags,
+    context,
+  ).query;
+  if (topic !== 'things' || groupBy) return false;
+  return (
+    isCue(tags[0], 'more', 'less') ||
+    (filters.length === 0 && fields.length > 0 && !order)
+  );
+}
+
+function leaningOn(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+  context: Context,
+): Tag[] {
   const form = formOf(tags);
   const { pronoun } = form;
-  const lacksThings = Boolean(pronoun) || isElliptical(tags);
+  const lacksThings =
+    Boolean(pronoun) || isElliptical(tags) || isAdrift(tags, context);
   if (!form.isFragment && !form.isEmpty && !lacksThings) return tags;
 
   const before = earlier();
@@ -205,7 +257,7 @@ function leaningOn(tags: Tag[], earlier: () => Earlier | undefined): Tag[] {
     };
     return pronoun && !isGeneral ? [nothing, ...tags] : tags;
   }
-  if (amends(tags, form, before)) return substituted(before, tags);
+  if (amends(tags, form, before)) return amended(before, tags);
   return lacksThings ? aboutTheSame(tags, pronoun, before) : tags;
 }
 
@@ -228,6 +280,6 @@ export function followOn(
     together(tags, earlier) ??
     comparedWith(tags, earlier) ??
     amongThose(tags, earlier) ??
-    leaningOn(tags, earlier)
+    leaningOn(tags, earlier, context)
   );
 }

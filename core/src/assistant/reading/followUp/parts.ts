@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit/array';
 
 import type { Item } from '../../../schemas';
+import { DRESSING_TOPICS } from '../../query';
 import { PRONOUN, QUESTION_CUES } from '../clauses';
 import { has, implied, isCue, isFiller, isNoun } from '../grammar/sentence';
 import { placingOf } from '../grammar/shape';
@@ -57,7 +58,8 @@ export function pickedOut(
   const list =
     before &&
     lineageOf(before).find(it => it.items().length > 1 || isRanking(it));
-  if (!before || !list) return null;
+  if (!before || !list || DRESSING_TOPICS.includes(list.query.topic))
+    return null;
 
   const words = tags.slice(at, at + 2);
   const [place, { number: count = 1 }] = words as [Tag, Tag];

@@ -45,6 +45,7 @@ const ROLES: [role: string, cues: Cue[]][] = [
   ],
   ['money', ['dear', 'valuable']],
   ['order', ORDER_CUES],
+  ['placing', ['second']],
   ['dimension', DIMENSION_CUES],
   ['money', MONEY_CUES],
   ['verb', EVENT_CUES],
@@ -113,8 +114,10 @@ function displaced(
   if (roles.has('noun') && !(saysOnly(tags) && !had.has('noun')))
     roles.add('label');
   if (roles.has('bound') && has(earlier, 'than')) roles.add('order');
-  if (has(tags, ...SUPERLATIVES) && has(earlier, ...ORDER_CUES))
-    roles.add('money');
+  if (roles.has('number') || roles.has('order')) roles.add('placing');
+  const namesFigure =
+    has(tags, ...SUPERLATIVES) || (said.has('order') && said.has('verb'));
+  if (namesFigure && has(earlier, ...ORDER_CUES)) roles.add('money');
   return roles;
 }
 
@@ -134,18 +137,60 @@ function withOtherSource(earlier: Tag[], carried: Carried, tags: Tag[]): Tag[] {
     : other.tags;
 }
 
-/** "And last year?" is the earlier question, with that in place of its time. */
-export function substituted({ tags: earlier }: Earlier, tags: Tag[]): Tag[] {
-  const dressing = isDressing(earlier);
+const isBrand = ({ term }: Tag): boolean =>
+  Object.keys(term ?? {}).length === 1;
+
+/** The words of a follow-up that bring something new. */
+function freshIn(tags: Tag[], { tags: earlier }: Earlier): Tag[] {
+  const isSpared =
+    has(earlier, 'sell', 'donate', 'letGo', 'earn') &&
+    tags.some(isNoun) &&
+    has(tags, 'keep') !== has(tags, 'not');
+  // "Without selling the camera" and "if I keep the camera" both leave it out.
+  if (isSpared && has(tags, 'keep', 'sell', 'donate', 'letGo'))
+    return [
+      ...(has(earlier, 'earn') ? [implied('sell', 'sell')] : []),
+      { ...implied('not', 'not'), standsFor: tags },
+      ...tags.filter((tag, at) => tag.term ?? (at > 0 && tag.cue === 'and')),
+    ];
   const fresh = tags.filter(
     (tag, at) =>
       !isCue(tag, 'whatAbout', 'what', 'why', 'one') &&
       !(at === 0 && tag.cue === 'and') &&
       !isFiller(tag),
   );
-  const said = rolesIn(has(tags, 'not') ? [] : fresh, dressing);
+  const isOfToday =
+    fresh.length === 0 &&
+    tags.at(-1)?.text === 'now' &&
+    has(earlier, 'cost', 'pay');
+  return isOfToday ? [implied('worth', 'value')] : fresh;
+}
+
+/** A word that hangs on its neighbours, as "over" does on its number, keeps their company. */
+function swapped(earlier: Tag[], fresh: Tag): Tag[] | null {
+  const role = roleOf(fresh) ?? '';
+  const old =
+    /^(bound|detail|condition)$/.test(role) &&
+    earlier.find(tag => roleOf(tag) === role);
+  if (!old || old.cue === 'than') return null;
+  const isAffirmed =
+    fresh.lead === 'with' && new Sentence(earlier).takeDenial(old);
+  return earlier
+    .filter(tag => !(isAffirmed && tag.cue === 'not'))
+    .map(tag => (tag === old ? fresh : tag));
+}
+
+/** "And last year?" is the earlier question, with that in place of its time. */
+export function substituted(before: Earlier, tags: Tag[]): Tag[] {
+  const earlier = before.tags;
+  const dressing = isDressing(earlier);
+  const fresh = freshIn(tags, before);
+  const isDenial = has(fresh, 'not');
+  const said = rolesIn(isDenial ? [] : fresh, dressing);
   if (extendsDenial(earlier, tags, said))
     return [...earlier, implied('or', 'and'), ...fresh];
+  const inPlace = fresh.length === 1 && swapped(earlier, fresh[0]!);
+  if (inPlace) return inPlace;
 
   const carried = earlier.find(isCarried);
   if (carried && said.size > 0 && !said.has('noun') && !saysOnly(tags)) {
@@ -156,17 +201,15 @@ export function substituted({ tags: earlier }: Earlier, tags: Tag[]): Tag[] {
 
   const roles = displaced(said, earlier, tags);
   const sentence = new Sentence(earlier);
-  const kept = earlier.filter(
-    tag =>
-      (!roles.has(roleOf(tag, dressing) ?? '') ||
-        (!tag.cue && sentence.takeDenial(tag))) &&
-      !(
-        has(tags, 'not') &&
-        tag.cue !== 'not' &&
-        fresh.some(it => it.text === tag.text)
-      ) &&
-      !(roles.has('number') && tag.cue === 'thing') &&
-      !((roles.has('number') || roles.has('order')) && tag.cue === 'second'),
-  );
-  return [...kept, GAP, ...fresh];
+  const keepsBrand = saysOnly(tags) && !fresh.some(isBrand);
+  function stays(tag: Tag): boolean {
+    if (isDenial)
+      return tag.cue === 'not' || !fresh.some(it => it.text === tag.text);
+    if (tag.cue === 'thing') return !roles.has('number');
+    if (!tag.cue && sentence.takeDenial(tag)) return true;
+    return (
+      (keepsBrand && isBrand(tag)) || !roles.has(roleOf(tag, dressing) ?? '')
+    );
+  }
+  return [...earlier.filter(stays), GAP, ...fresh];
 }

@@ -1,12 +1,16 @@
 import { differenceBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
+import { PRONOUN } from '../clauses';
 import { has, implied, isCue, isFiller } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
-import { SUBJECT_CUES } from '../words/cues';
+import { DIMENSION_CUES, SUBJECT_CUES } from '../words/cues';
 import type { Tag } from '../words/tags';
 
 import { type Earlier, GAP, isRanking, standingFor } from './earlier';
 import { roleOf } from './substitute';
+
+const PICKING = /\bwhich (is|was|has|had|did|do|one|of|costs?)\b/;
 
 const constraintsOf = (tags: readonly Tag[]): Tag[] =>
   tags.filter(tag => tag.term ?? tag.filter ?? tag.time);
@@ -17,7 +21,12 @@ const onlyIn = (one: Earlier, other: Earlier): Tag[] =>
 /** What stood in place of its room, time or thing in each like question before. */
 function sidesBefore(turn: Earlier, most: number): Tag[][] {
   const previous = most > 0 && turn.previous();
-  if (!previous || previous.query.topic !== 'things') return [];
+  if (
+    !previous ||
+    previous.query.topic !== 'things' ||
+    !isEqual(previous.query.fields, turn.query.fields)
+  )
+    return [];
   const [was, is] = [onlyIn(previous, turn), onlyIn(turn, previous)];
   const [old, fresh] = [was.at(-1), is.at(-1)];
   return old && fresh && roleOf(old) === roleOf(fresh)
@@ -51,39 +60,27 @@ export function together(
   tags: Tag[],
   earlier: () => Earlier | undefined,
 ): Tag[] | null {
-  const says = (words: RegExp): boolean =>
-    tags.some(tag => words.test(tag.text));
-  const order = says(/^which$/) && tags.find(tag => isCue(tag, ...ORDER_CUES));
-  const isPair = says(/^(both|difference|gap between)$/);
+  const words = tags.map(tag => tag.text).join(' ');
+  const asks = tags.some(
+    tag => isCue(tag, ...SUBJECT_CUES) && !isCue(tag, ...DIMENSION_CUES),
+  );
+  const order =
+    PICKING.test(words) && tags.find(tag => isCue(tag, ...ORDER_CUES));
+  const isPair = /\b(both|difference|between them)\b/.test(words);
   const isSum =
-    says(/^(together|combined|altogether)$/) ||
-    (has(tags, 'total') && !has(tags, ...SUBJECT_CUES));
-  if (!(order || isPair || isSum) || constraintsOf(tags).length > 0)
-    return null;
-  if (
+    /together|combined/.test(words) || (has(tags, 'total', 'average') && !asks);
+  const isOwn =
+    constraintsOf(tags).length > 0 ||
     has(tags, 'thing', 'things', 'outfit', 'outfits') ||
-    says(/^(my|everything)$/)
-  )
-    return null;
-  const before = earlier();
+    /\b(my|everything)\b/.test(words);
+  const before = (order || isPair || isSum) && !isOwn && earlier();
   if (!before) return null;
 
+  // "Which is oldest?" and "what are they worth together?" stay within a list.
   const isOne = before.items().length === 1;
-  const picksWithin = order ? !/^(more|less)$|er$/.test(order.text) : false;
-  if (
-    !isOne &&
-    !isPair &&
-    (picksWithin || says(/^(they|them|those|these|that|it)$/))
-  )
-    return null;
-  if (
-    order &&
-    !tags.some(
-      tag =>
-        tag.text === 'which' &&
-        /^(is|was|has|had|did|do|one|of|costs?)$/.test(tag.after),
-    )
-  )
+  const isWithin =
+    PRONOUN.test(words) || (order && !/^(more|less)$|er$/.test(order.text));
+  if (isWithin && !isOne && !isPair && !has(tags, ...DIMENSION_CUES))
     return null;
 
   const sides =
@@ -92,7 +89,7 @@ export function together(
       : [];
   if (sides.length > 0) {
     const others = sides.flatMap(side => [implied('and', 'and'), ...side]);
-    return has(tags, ...SUBJECT_CUES)
+    return asks
       ? [...tags, GAP, ...constraintsOf(before.tags), ...others]
       : [...before.tags, ...others, ...tags.filter(tag => !isFiller(tag))];
   }

@@ -56,7 +56,9 @@ function narrowsByUse(
     return false;
   if (order) return fields[0] !== 'uses' && !s.has('and', 'than');
   return (
-    s.has('what', 'howMany', 'share') && s.says('i', 'we') && !s.has('often')
+    (s.has('what', 'howMany', 'share') || s.find('howMuch')?.after === 'of') &&
+    s.says('i', 'we') &&
+    !s.has('often')
   );
 }
 
@@ -100,7 +102,7 @@ export function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
       s.has('howLong') && s.says('will', 'until', 'going') ? 'life' : 'bought',
     );
   if (s.has('total') && !s.has('howMany') && fields.length === 0 && isOnlyNamed)
-    fields.push('value');
+    fields.push(s.has('buy') ? 'paid' : 'value');
   const shape = readShape(s, fields);
   const shown = [...fields, ...filters.flatMap(shownBy)];
   if (s.has('first', 'next', 'last') && !shown.some(isFigure))

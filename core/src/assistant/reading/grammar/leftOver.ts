@@ -45,6 +45,11 @@ function unusedIn(
       (/^(since|before|after)$/.test(tag.lead) &&
         !tag.time &&
         !s.has('howLong')) ||
+      // "Which are too small?" is about something that no record holds.
+      (tag.term?.isLoose &&
+        tag.after === '' &&
+        !s.has('buy', 'get') &&
+        fields.length === 0) ||
       (tag.text === 'should' && (s.has('spend') || !isPointed)) ||
       // Only uses are counted in times, and "bought twice" is none.
       (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||

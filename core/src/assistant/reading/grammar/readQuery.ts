@@ -1,5 +1,10 @@
 import type { Context } from '../../evidence';
-import type { Filter, Query, Topic } from '../../query';
+import {
+  DRESSING_TOPICS,
+  type Filter,
+  type Query,
+  type Topic,
+} from '../../query';
 import type { Tag } from '../words/tags';
 
 import { aboutThings } from './aboutThings';
@@ -8,7 +13,7 @@ import { readConditions } from './conditions';
 import { readDates, takePeriod } from './dates';
 import { type LeftOver, leftOverIn } from './leftOver';
 import { readNames, readPlaces } from './names';
-import { Sentence } from './sentence';
+import { isCue, Sentence } from './sentence';
 import { takeLack, takeLimit } from './shape';
 import { readStates } from './states';
 import { readTopic } from './topics/readTopic';
@@ -86,9 +91,9 @@ function withoutOccasions(s: Sentence, topic: Topic): void {
 export function readQuery(tags: readonly Tag[], context: Context): Reading {
   const s = new Sentence(tags);
   const topic = readTopic(s);
-  const isDressing =
-    topic === 'looks' || topic === 'outfits' || topic === 'calendar';
-  const conditions = isDressing ? readConditions(s) : undefined;
+  const conditions = DRESSING_TOPICS.includes(topic)
+    ? readConditions(s)
+    : undefined;
   const saving = topic === 'save' ? readSaving(s, context) : undefined;
   const sum =
     topic === 'sell' || (topic === 'repair' && s.hasNoun)
@@ -97,9 +102,7 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
   withoutOccasions(s, topic);
   if (topic === 'keep' || topic === 'letGo')
     s.takeDenial(
-      ...tags.filter(
-        ({ cue }) => cue && ['sell', 'donate', 'letGo', 'keep'].includes(cue),
-      ),
+      ...tags.filter(tag => isCue(tag, 'sell', 'donate', 'letGo', 'keep')),
     );
   // What the money is for changes no sum.
   if (saving?.goal)

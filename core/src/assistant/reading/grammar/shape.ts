@@ -54,7 +54,10 @@ function readOrder(s: Sentence, [field]: Field[]): Query['order'] {
 
   if (s.has(...LEAST)) return 'least';
   if (s.has(...MOST, 'dear', 'valuable')) return 'most';
-  if (field === 'uses' && s.says('usually', 'normally')) return 'most';
+  const isHabit =
+    s.says('usually', 'normally') ||
+    (s.has('often') && s.has('what') && !s.says('times', 'how'));
+  if (field === 'uses' && isHabit) return 'most';
   if (s.has('first', 'next')) return 'least';
   return s.has('last') && field !== 'life' && field !== 'upkeep'
     ? 'most'

@@ -14,7 +14,11 @@ export const isLoan = (s: Sentence): boolean =>
 
 const RULES: Rule[] = [
   ['late', ['overdue'], isLoan],
-  ['lent', ['lend'], s => !s.names('borrower') && !s.has('overdue')],
+  [
+    'lent',
+    ['lend'],
+    s => !s.names('borrower') && (!s.has('overdue') || s.denies('overdue')),
+  ],
   ['sold', ['sold', 'sell', 'fetch', 'earn', 'get'], s => s.hasSold],
   ['donated', ['donated', 'donate'], s => s.hasDonated],
   ['gone', ['gone', 'letGo'], s => s.has('gone') || s.isPast],
@@ -57,7 +61,11 @@ const RULES: Rule[] = [
   [
     'gained',
     ['than'],
-    s => s.has('more') && s.has('value') && s.has('pay', 'cost', 'buy'),
+    s =>
+      s.has('more') &&
+      (s.has('value') || s.find('than')?.after === 'i') &&
+      s.has('pay', 'cost', 'buy') &&
+      !s.has('spend'),
   ],
   ['pastLife', ['pastLife']],
   ['foreign', ['foreign']],
@@ -92,7 +100,8 @@ function byUse(s: Sentence): Filter[] {
 function byWarranty(s: Sentence): Filter[] {
   const cue = s.find('warranty', 'covered', 'expire');
   if (!cue || s.has('expired', 'insure')) return [];
-  if (s.isPast) return [stateFilter('expired')];
+  if (s.isPast && !s.has('buy', 'pay', 'spend'))
+    return [stateFilter('expired')];
   return [stateFilter('covered', s.takeDenial(cue))];
 }
 

@@ -65,7 +65,7 @@ const SHAPING = {
   longest: 'longest/longer',
   total:
     'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, grand total',
-  average: 'average/avg, typical/typically, usually',
+  average: 'average/avg, typical/typically, usually, per item/piece/thing',
   share: 'percent/percentage, share, proportion, fraction',
   each: 'by, per, each, every',
   breakdown:
@@ -120,7 +120,7 @@ const MONEY = {
   perUse: 'per/each/a wear/use/ride/wearing, cpw',
   goodValue: 'value for money, bang for buck, money/moneys worth',
   lowValue:
-    'low value, worthless, junk, not worth much/anything, worth little/nothing, next to nothing',
+    'low value, worthless, junk, not worth much/anything, worth little/nothing, worth almost/nearly/very little/nothing, next to nothing',
   unvalued: 'unvalued, unpriced',
   foreign:
     'currency/currencies, foreign, abroad, euro/euros/eur, pounds/gbp/sterling, yen, rupees',
@@ -139,7 +139,7 @@ const EVENTS = {
   wear: 'wear/wears/wearing, wore, worn, put/have/had on',
   use: 'use/uses/used/using/usage, touch/touched, ride/rode/ridden, play/played',
   often:
-    'often, times, frequently/frequent, regularly, how many times, a lot, all time',
+    'often, times, frequently/frequent, regularly, daily, every day, how many times, a lot, all time',
   favourite:
     'favourite/favourites/favorite/favorites/fave/fav, go to, most useful',
   idle: `idle, unused, underused, under used, neglected/neglecting, gathering/collecting dust, dusty, forgotten,

@@ -12,6 +12,11 @@ const REWRITES: [RegExp, string][] = [
     /\b(do|does|did|is|are|was|were|have?|has|had|[sw]h?ould|could)n'?t\b/g,
     '$1 not',
   ],
+  // "I do not have a tent, do I?" denies nothing.
+  [
+    /\b(is|are|was|do|does|did|have|has) not ([^,]+), \1 (i|we|it|they)\b/,
+    '$1 $2',
+  ],
   [/\b(what|where|who|when|how|that|there|it|\w+thing)'s\b/g, '$1 is'],
   [/'ve\b/g, ' have'],
   [/'ll\b/g, ' will'],
@@ -38,6 +43,8 @@ const REWRITES: [RegExp, string][] = [
   [/\b(than|over|under|least) half\b/g, '$1 50 percent'],
   [/\blost half\b/g, 'lost at least 50 percent'],
   [/\bthe (two|2) (of them|together)\b/g, 'both'],
+  [/\b(nearly|almost) out of warranty/g, 'warranty ends soon'],
+  [/\bthis time last year\b/g, '12 months ago'],
   [/\bonce or twice\b/g, '1 to 2 times'],
   ...['first', 'second', 'third', 'fourth'].map((nth, at): [RegExp, string] => [
     new RegExp(`\\b(the )?${nth} quarter`, 'g'),

@@ -20,6 +20,7 @@ import {
   shifted,
   UNIT,
   WEEKDAY,
+  whole,
 } from './dates';
 
 /** Which way "in June" or "in 6 months" points is known only from the verb. */
@@ -72,6 +73,8 @@ const coming: Reader = ([, count, unit = ''], { today }) =>
   until(today, shifted(today, Number(count) || 1, unit));
 const span: Reader = (parts, clock) =>
   (clock.isAhead ? coming : newer)(parts, clock);
+const rest: Reader = ([, unit = ''], { today }) =>
+  until(today, whole(unit, today).to);
 const near =
   (read: Reader): Reader =>
   (_, clock) =>
@@ -99,6 +102,7 @@ const spanAt = readerOf([
     `(?:(?:${MORE}) )?(\\d{1,3}(?:\\.\\d+)?) (?:or more )?(${UNIT})s?(?! ago| back)`,
     span,
   ],
+  ['(?:the )?rest of (?:the|this) (week|month|year)', rest],
   ['recently|recent|lately', near(newer)],
   ['soon|shortly|about to', near(coming)],
 ]);

@@ -55,6 +55,7 @@ function isAboutReminders(s: Sentence): boolean {
   if (s.has('due', 'overdue')) return true;
   if (s.has('repair', 'care') && !s.isPast && !s.has('last'))
     return s.has('when', 'next', 'plan');
+  if (s.has('when') && s.has('next') && !s.has(...SUBJECT_CUES)) return true;
   // "What is on next week?"
   const isAhead =
     s.has('next') ||
