@@ -1,6 +1,6 @@
 import { uniq, uniqBy } from 'es-toolkit/array';
 
-import { listWords } from '../basics/text';
+import { clipped, listWords } from '../basics/text';
 import {
   type ChatResponse,
   type Item,
@@ -39,12 +39,6 @@ function itemNote(
     amountMinor: amountMinor === null ? null : Math.abs(amountMinor),
     amountLabel: amountMinor === null ? null : isGain ? 'gained' : amountLabel,
   };
-}
-
-/** Never through the middle of an emoji, half of which cannot be stored. */
-function clipped(text: string, length: number): string {
-  if (text.length <= length) return text;
-  return `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
 function textOf({ sentences, lines = [] }: Finding): string {

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { clipped } from '@almirah/core/basics/text';
+
 /** Text fit to store: no NUL, and shortened rather than refused when long. */
 export function prose(maxLength: number): z.ZodString {
-  return z.string().overwrite(value => {
-    const text = value.replaceAll('\0', '').trim();
-    return text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text;
-  });
+  return z
+    .string()
+    .overwrite(value => clipped(value.replaceAll('\0', '').trim(), maxLength));
 }
 
 /**

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { questionsOf, summarise } from '@almirah/core/assistant';
 import { toMajor } from '@almirah/core/basics/money';
+import { clipped } from '@almirah/core/basics/text';
 import {
   type ChatResponse,
   MAX_ANSWER_LENGTH,
@@ -44,7 +45,7 @@ function rowOf(item: SummaryItem, number: number, usual: string): unknown[] {
   const amount = valueMinor === null ? null : toMajor(valueMinor, currency);
   const value =
     amount === null || currency === usual ? amount : `${amount} ${currency}`;
-  const shortName = name.slice(0, NAME_LENGTH);
+  const shortName = clipped(name, NAME_LENGTH);
   return [number, shortName, category, value, item.status, item.idleDays];
 }
 
@@ -95,7 +96,7 @@ export async function chat(
     ...describe({ ...summary, items: sent }),
     earlierTurns: history
       .slice(-TURNS)
-      .map(({ role, text }) => [role, text.slice(0, TURN_LENGTH)]),
+      .map(({ role, text }) => [role, clipped(text, TURN_LENGTH)]),
     question,
   };
   const said = await complete(
