@@ -19,13 +19,13 @@ import {
   useAccountState,
   useUpkeep,
 } from './hooks';
-import { Navigation } from './navigation';
+import { Navigation, useEarlyWarmUp, useWarmUp } from './navigation';
 import { type Services, ServicesContext } from './services';
-import { useReadAhead } from './shared/items';
 
 export function App({ services }: { services: Services }): ReactElement {
   const { standing, auth, deleted, restore, signInAfresh } =
     useAuthState(services);
+  useEarlyWarmUp();
   return (
     <ServicesContext value={services}>
       <AuthContext value={auth}>
@@ -67,6 +67,6 @@ function BackgroundWork(): null {
   useReminderNotifications();
   useIntakeWork();
   useLocalTouchUps();
-  useReadAhead();
+  useWarmUp();
   return null;
 }

@@ -42,3 +42,6 @@ jest.mock('react-native-fs', () => {
     moveFile: async (from, to) => void (disk.delete(from) && disk.add(to)),
   };
 });
+
+// Never idle, so that every screen is loaded by being opened.
+global.requestIdleCallback = () => {};

@@ -11,6 +11,10 @@ import { browserServices } from './standIns';
 /** Wider than any phone: the app is then shown in a frame, beside the dev controls. */
 const WIDE_WINDOW = 760;
 
+// Safari lacks this, which a phone has.
+window.requestIdleCallback ??= work =>
+  window.setTimeout(work, 1, { timeRemaining: () => 0 });
+
 createRoot(document.getElementById('root')!).render(
   innerWidth > WIDE_WINDOW ? <Frame /> : <App services={browserServices} />,
 );

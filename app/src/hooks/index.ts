@@ -12,3 +12,4 @@ export * from './usePictureUri';
 export * from './useRequest';
 export * from './useSave';
 export * from './useUpkeep';
+export * from './whenIdle';

@@ -14,6 +14,10 @@ export function screensOf(kind: Kind): Route[] {
   );
 }
 
+export function loadersOf(kind: Kind): Route[1][] {
+  return screensOf(kind).map(([, load]) => load);
+}
+
 type ValuesOf<T> = T extends unknown ? T[keyof T] : never;
 type EntriesOf<T> = T extends unknown
   ? { [K in keyof T]: [K, T[K]] }[keyof T]

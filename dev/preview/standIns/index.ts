@@ -12,7 +12,7 @@ import { storage, vault } from './storage';
 
 export const browserServices: Services = {
   device: {
-    locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    locale: navigator.language,
     defaultServerUrl: `${location.origin}/api`,
     allowsPlainHttp: true,
     // The only thing that the owner goes there for is to allow the camera.

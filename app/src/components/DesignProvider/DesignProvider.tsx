@@ -5,7 +5,6 @@ import {
   useMemo,
 } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import {
   initialWindowMetrics,
@@ -39,21 +38,19 @@ export function DesignProvider({
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paper = useMemo(() => paperTheme(theme), [theme]);
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider
-        initialMetrics={initialWindowMetrics}
-        style={{ backgroundColor: theme.colours.page }}
-      >
-        <ThemeContext value={theme}>
-          <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-          <NoticesProvider>
-            <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
-              <ErrorBoundary>{children}</ErrorBoundary>
-              <NoticeHost layer="root" />
-            </PaperProvider>
-          </NoticesProvider>
-        </ThemeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={{ backgroundColor: theme.colours.page }}
+    >
+      <ThemeContext value={theme}>
+        <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+        <NoticesProvider>
+          <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
+            <ErrorBoundary>{children}</ErrorBoundary>
+            <NoticeHost layer="root" />
+          </PaperProvider>
+        </NoticesProvider>
+      </ThemeContext>
+    </SafeAreaProvider>
   );
 }

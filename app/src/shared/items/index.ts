@@ -11,4 +11,3 @@ export * from './useBoxes';
 export * from './useHomeOptions';
 export * from './useItemActions';
 export * from './useItemList';
-export * from './useReadAhead';

@@ -5,6 +5,7 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { isOwned, MIN_PIECES } from '@almirah/core/schemas';
 import { type Rail, railOf, RAILS } from '@almirah/core/wardrobe/pieces';
@@ -68,78 +69,80 @@ export function OutfitBuilderScreen({
   }
 
   return (
-    <ModalScreen
-      fullScreen
-      title={params.outfitId ? 'Edit outfit' : 'New outfit'}
-      dirty={
-        board.canUndo || name !== first.name || occasion !== first.occasion
-      }
-      actions={
-        <BarButton
-          icon="undo"
-          label="Undo"
-          disabled={!board.canUndo}
-          onPress={board.undo}
-        />
-      }
-      confirm={{
-        label: 'Save',
-        disabled: !isSavable,
-        busy: saving,
-        onPress: save,
-      }}
-      footer={
-        <LookButtons
-          itemIds={itemIds}
-          outfitId={id}
-          builderKey={key}
-          main={
-            <Button
-              grow
-              icon="creation"
-              label="Complete the look"
-              onPress={styling.complete}
+    <GestureHandlerRootView>
+      <ModalScreen
+        fullScreen
+        title={params.outfitId ? 'Edit outfit' : 'New outfit'}
+        dirty={
+          board.canUndo || name !== first.name || occasion !== first.occasion
+        }
+        actions={
+          <BarButton
+            icon="undo"
+            label="Undo"
+            disabled={!board.canUndo}
+            onPress={board.undo}
+          />
+        }
+        confirm={{
+          label: 'Save',
+          disabled: !isSavable,
+          busy: saving,
+          onPress: save,
+        }}
+        footer={
+          <LookButtons
+            itemIds={itemIds}
+            outfitId={id}
+            builderKey={key}
+            main={
+              <Button
+                grow
+                icon="creation"
+                label="Complete the look"
+                onPress={styling.complete}
+              />
+            }
+          />
+        }
+      >
+        <Card style={styles.card}>
+          <View style={styles.canvas}>
+            <BoardCanvas
+              board={board}
+              onRemove={styling.toggle}
+              onFill={gap => (gap === rail ? styling.fill(gap) : setRail(gap))}
             />
-          }
-        />
-      }
-    >
-      <Card style={styles.card}>
-        <View style={styles.canvas}>
-          <BoardCanvas
-            board={board}
-            onRemove={styling.toggle}
-            onFill={gap => (gap === rail ? styling.fill(gap) : setRail(gap))}
+            <BoardTools
+              board={board}
+              onFind={() => setFinding(true)}
+              styling={styling}
+            />
+          </View>
+          <NameRow
+            name={name}
+            placeholder={isSavable ? suggestedName : 'Name'}
+            occasion={occasion}
+            onName={setName}
+            onOccasion={setOccasion}
           />
-          <BoardTools
-            board={board}
-            onFind={() => setFinding(true)}
-            styling={styling}
+        </Card>
+        <Tray
+          board={board}
+          rail={rail}
+          conditions={styling.conditions}
+          onRail={setRail}
+          onToggle={styling.toggle}
+        />
+        {finding && (
+          <PieceFinder
+            excludeIds={itemIds}
+            onChoose={styling.toggle}
+            onClose={() => setFinding(false)}
           />
-        </View>
-        <NameRow
-          name={name}
-          placeholder={isSavable ? suggestedName : 'Name'}
-          occasion={occasion}
-          onName={setName}
-          onOccasion={setOccasion}
-        />
-      </Card>
-      <Tray
-        board={board}
-        rail={rail}
-        conditions={styling.conditions}
-        onRail={setRail}
-        onToggle={styling.toggle}
-      />
-      {finding && (
-        <PieceFinder
-          excludeIds={itemIds}
-          onChoose={styling.toggle}
-          onClose={() => setFinding(false)}
-        />
-      )}
-    </ModalScreen>
+        )}
+      </ModalScreen>
+    </GestureHandlerRootView>
   );
 }
 

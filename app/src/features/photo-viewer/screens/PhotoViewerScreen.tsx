@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StatusBar } from 'react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
   BarButton,
@@ -38,59 +39,61 @@ export function PhotoViewerScreen({
   return (
     <ThemeContext value={DARK_THEME}>
       <StatusBar barStyle="light-content" />
-      <ModalScreen
-        fullScreen
-        scroll={false}
-        title={title}
-        actions={
-          zoom > 1 ? (
-            <BarButton
-              icon="magnify-minus-outline"
-              label="Zoom out"
-              onPress={() => setZoom(1)}
-            />
-          ) : (
-            <BarButton
-              icon="magnify-plus-outline"
-              label="Zoom in"
-              onPress={() => setZoom(CLOSE_UP)}
-            />
-          )
-        }
-        footer={
-          keys.length > 1 && (
-            <Stack row align="center" justify="space-between">
-              <IconButton
-                repeats
-                icon="chevron-left"
-                label="Previous photo"
-                disabled={index === 0}
-                onPress={() => turn(-1)}
+      <GestureHandlerRootView>
+        <ModalScreen
+          fullScreen
+          scroll={false}
+          title={title}
+          actions={
+            zoom > 1 ? (
+              <BarButton
+                icon="magnify-minus-outline"
+                label="Zoom out"
+                onPress={() => setZoom(1)}
               />
-              <PageDots count={keys.length} index={index} />
-              <IconButton
-                repeats
-                icon="chevron-right"
-                label="Next photo"
-                disabled={index === keys.length - 1}
-                onPress={() => turn(1)}
+            ) : (
+              <BarButton
+                icon="magnify-plus-outline"
+                label="Zoom in"
+                onPress={() => setZoom(CLOSE_UP)}
               />
-            </Stack>
-          )
-        }
-      >
-        {pictureKey && (
-          <ZoomablePicture
-            key={pictureKey}
-            pictureKey={pictureKey}
-            label={title}
-            cutout={cutout}
-            zoom={zoom}
-            onZoom={setZoom}
-            onSwipe={turn}
-          />
-        )}
-      </ModalScreen>
+            )
+          }
+          footer={
+            keys.length > 1 && (
+              <Stack row align="center" justify="space-between">
+                <IconButton
+                  repeats
+                  icon="chevron-left"
+                  label="Previous photo"
+                  disabled={index === 0}
+                  onPress={() => turn(-1)}
+                />
+                <PageDots count={keys.length} index={index} />
+                <IconButton
+                  repeats
+                  icon="chevron-right"
+                  label="Next photo"
+                  disabled={index === keys.length - 1}
+                  onPress={() => turn(1)}
+                />
+              </Stack>
+            )
+          }
+        >
+          {pictureKey && (
+            <ZoomablePicture
+              key={pictureKey}
+              pictureKey={pictureKey}
+              label={title}
+              cutout={cutout}
+              zoom={zoom}
+              onZoom={setZoom}
+              onSwipe={turn}
+            />
+          )}
+        </ModalScreen>
+      </GestureHandlerRootView>
     </ThemeContext>
   );
 }

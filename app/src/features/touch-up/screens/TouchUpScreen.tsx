@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { cutoutSourceOf } from '@almirah/core/schemas';
 
@@ -14,7 +15,11 @@ export function TouchUpScreen({
   const photoKey =
     params.photoKey ?? (item && cutoutSourceOf(item)) ?? item?.photoKeys[0];
   if (item && photoKey)
-    return <Editor key={photoKey} item={item} photoKey={photoKey} />;
+    return (
+      <GestureHandlerRootView>
+        <Editor key={photoKey} item={item} photoKey={photoKey} />
+      </GestureHandlerRootView>
+    );
   return (
     <ModalScreen fullScreen title="Touch up">
       <EmptyState
