@@ -229,3 +229,22 @@ test('a piece taken for a child’s is pointed out once, and claimed with a tick
   await expect(button(lookOn(page), 'Red turtleneck')).toBeVisible();
   await expect(page.getByText('left out as children’s')).toBeHidden();
 });
+
+test('a dress with no shoes is still a look, which can be worn', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.post('/items', { name: 'Green wrap dress' });
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+
+  await expect(button(lookOn(page), 'Green wrap dress')).toBeVisible();
+  await button(page, 'More for this look').tap();
+  await page.getByRole('menuitem', { name: 'Not for me' }).tap();
+  await expect(button(page, 'Cancel')).toBeVisible();
+  await expect(button(page, 'No, just not together')).toBeHidden();
+  await button(page, 'Cancel').tap();
+  await button(page, 'Wear this').tap();
+  await expect.poll(() => account.list('/calendar-entries')).toHaveLength(1);
+});
