@@ -9,7 +9,7 @@ from correction import Lesson, fit
 from photos import Photo, all_photos, vectors_of
 from rows import FITTED, Floats, packed, prompt_scores, write_rows
 
-DETAILS = ("sleeves", "length", "pattern")
+DETAILS = ("sleeves", "length", "pattern", "style")
 FOLDS = 4
 
 # What contributors meant by a label, where it is not one type. They had none for a cardigan or a
@@ -25,6 +25,8 @@ TYPES_OF_LABEL = {
     "pants": ["trousers", "jeans", "leggings"],
     "shoes": ["sneakers", "boots", "sandals", "heels", "shoes"],
 }
+
+DEPARTMENTS_OF_WEARER = {"child": ["children"], "woman": ["women"], "man": ["men"], "unclear": []}
 
 
 def types_of(photo: Photo) -> list[str]:
@@ -68,17 +70,15 @@ def department_lesson(photos: list[Photo], vectors: Floats) -> Lesson:
 
     def allowed(photo: Photo) -> list[str]:
         wearer = photo.get("wearer") or ("child" if photo["kids"] == "true" else "adult")
-        if wearer == "unclear":
-            return []
-        if wearer == "child":
-            return ["children"]
+        if wearer in DEPARTMENTS_OF_WEARER:
+            return DEPARTMENTS_OF_WEARER[wearer]
         return ["women"] if photo["label"] in ("dress", "skirt", "blouse") else ["women", "men"]
 
     return Lesson(
         np.stack(list(scores.values()), axis=1),
         np.array([[answer in allowed(photo) for answer in scores] for photo in photos]),
-        [("department", "children")],
-        np.array([[answer == "children" for answer in scores]], float),
+        [("department", answer) for answer in scores],
+        np.eye(len(scores)),
     )
 
 

@@ -1,4 +1,4 @@
-import type { Formality, Occasion } from '../schemas';
+import type { Formality, GarmentType, Occasion } from '../schemas';
 
 /** Where a garment is at home. The last four are never a day's suggestion. */
 export type Setting = Occasion | 'home' | 'swim' | 'beach' | 'ceremony';
@@ -55,6 +55,13 @@ export const DRESS_CODES = {
   'black-tie': code('formal', [5, 5], ['party', 'ceremony']),
 };
 export type DressCodeId = keyof typeof DRESS_CODES;
+
+/** A formal one of these is for the evening. A formal shirt is for business. */
+export const EVENING_TYPES: readonly GarmentType[] = [
+  'dress',
+  'jumpsuit',
+  'heels',
+];
 
 /** False for sleepwear, slippers, underwear, swimwear and the like. */
 export function goesOut({ wornTo }: Pick<DressCode, 'wornTo'>): boolean {

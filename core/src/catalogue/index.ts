@@ -1,6 +1,6 @@
 export { type Brand, readBrand } from './brands';
 export { careOf } from './care';
-export { goesOut } from './dressCodes';
+export { DRESS_CODES, EVENING_TYPES, goesOut } from './dressCodes';
 export { categoryFor, usualWear, withKind } from './filing';
 export {
   allKinds,

@@ -50,6 +50,12 @@ test('a stored label beats the name and the kind', () => {
   expect(traits('Blue linen mini sundress', labels)).toMatchObject(labels);
 });
 
+test('a formal dress is for the evening, and a formal shirt for work too', () => {
+  const wornTo = name => traits(name, { formality: 'formal' }).wornTo;
+  expect(wornTo('Dress')).toEqual(['party', 'ceremony']);
+  expect(wornTo('Shirt')).toContain('work');
+});
+
 test('a fleece that is labelled casual is still not for work', () => {
   const { wornTo } = traits('Fleece sweater', { formality: 'casual' });
   expect(wornTo).toEqual(['sport', 'casual']);

@@ -15,6 +15,7 @@ import {
   DRESS_CODES,
   type DressCode,
   type DressCodeId,
+  EVENING_TYPES,
   goesOut,
 } from './dressCodes';
 import { CLOTHS } from './fabrics';
@@ -127,7 +128,13 @@ function dressCodeOf(
   if (!formality || formality === code.formality) return code;
   // To call a fleece casual does not make it as neat as a casual shirt.
   const isEased = formality === 'casual' && code.formality === 'sporty';
-  const id = isEased ? 'leisure' : CODE_OF_FORMALITY[formality];
+  const isForEvening =
+    formality === 'formal' && EVENING_TYPES.includes(usual.type);
+  const id = isEased
+    ? 'leisure'
+    : isForEvening
+      ? 'evening'
+      : CODE_OF_FORMALITY[formality];
   return { ...restyled(code, id), formality };
 }
 

@@ -1,12 +1,6 @@
-import { sum, sumBy } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math';
 
-import {
-  isA,
-  isDressy,
-  type Kind,
-  kindById,
-  labelsInName,
-} from '@almirah/core/catalogue';
+import { isA, type Kind, labelsInName } from '@almirah/core/catalogue';
 import {
   FABRICS,
   type GarmentType,
@@ -17,6 +11,7 @@ import {
 
 import type { Recognition } from '../types';
 
+import { readFormality } from './formality';
 import { bestOf, likeliestFirst } from './guesses';
 import type { Sighting } from './sighting';
 
@@ -26,13 +21,11 @@ const SURE = {
   length: 0.5,
   pattern: 0.5,
   fabric: 0.8,
-  department: 0.8,
+  department: 0.7,
 };
 const SURE_OF_PADDING = 0.5;
-/** Below this chance of being any kind that is worn to work or a party, it is casual. */
-const SURE_OF_DRESSY = 0.75;
 /** The limit with the fewest mistakes on homes that the fit left out. */
-const SURE_OF_CHILDREN = 0.4;
+const SURE_OF_CHILDREN = 0.5;
 /** A top with this chance of being a child's is casual, so it seldom leads smarter looks. */
 const MAY_BE_CHILDS = 0.15;
 
@@ -43,13 +36,6 @@ const HEMS: Partial<Record<GarmentType, Length[]>> = {
   coat: ['hip', 'thigh', 'knee', 'calf'],
   shorts: ['thigh', 'knee'],
 };
-
-function chanceOfDressy({ kind: odds }: Sighting): number {
-  const dressy = sumBy(Object.entries(odds), ([id, chance]) =>
-    isDressy(kindById(id)) ? chance : 0,
-  );
-  return dressy / sum(Object.values(odds));
-}
 
 /** What the photo adds to a garment's kind. It never contradicts the kind's name. */
 export function readDetails(
@@ -80,9 +66,6 @@ export function readDetails(
     (cut.layer === 'base' || cut.layer === 'middle') &&
     (sighting.fabric.padded ?? 0) >
       SURE_OF_PADDING * sum(Object.values(sighting.fabric));
-  const isDoubtful =
-    isDressy(kind) &&
-    (isPadded || mayBeChildsTop || chanceOfDressy(sighting) < SURE_OF_DRESSY);
   return {
     department: isChilds
       ? 'children'
@@ -92,6 +75,6 @@ export function readDetails(
     length: named.length ?? read('length', HEMS[cut.type] ?? []),
     fabric: cut.fabric || fabric === 'none' ? null : fabric,
     warmth: isPadded ? 'warm' : null,
-    formality: isDoubtful ? 'casual' : null,
+    formality: readFormality(kind, sighting, isPadded || mayBeChildsTop),
   };
 }

@@ -33,9 +33,11 @@ export function recognise(
     return { ...seen, labels: {}, colours: [] };
   }
 
+  // The recogniser also sees the background, so it has half a say.
   const colours = likeliestFirst(
     SCORED_COLOURS,
-    (_, at) => scores.colours[at]!,
+    (label, at) =>
+      scores.colours[at]! * Math.sqrt(sighting?.colour[label] ?? 1),
   );
   return {
     ...seen,

@@ -12,7 +12,14 @@ import { type Answers, scoreAgainst } from './scores';
 /** Each answer's odds against the others. A kind of `none` is no belonging. */
 export type Odds = Record<string, number>;
 export type Sighting = Record<
-  'kind' | 'sleeves' | 'length' | 'pattern' | 'fabric' | 'department',
+  | 'kind'
+  | 'sleeves'
+  | 'length'
+  | 'pattern'
+  | 'fabric'
+  | 'department'
+  | 'style'
+  | 'colour',
   Odds
 >;
 
@@ -65,5 +72,7 @@ export async function lookAt(
     pattern: oddsOf('pattern'),
     fabric: oddsOf('fabric'),
     department: oddsOf('department'),
+    style: oddsOf('style'),
+    colour: oddsOf('colour'),
   };
 }

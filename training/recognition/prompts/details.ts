@@ -1,4 +1,5 @@
 import type {
+  Colour,
   Department,
   Fabric,
   Length,
@@ -21,6 +22,27 @@ const length: Record<Length, string[]> = {
   knee: ['knee length clothing'],
   calf: ['midi length clothing'],
   ankle: ['maxi length clothing'],
+};
+
+const colour: Partial<Record<Colour, string[]>> = {
+  black: ['black clothing'],
+  white: ['white clothing'],
+  cream: ['cream clothing'],
+  grey: ['grey clothing', 'dark grey clothing', 'light grey clothing'],
+  beige: ['beige clothing', 'tan clothing'],
+  brown: ['brown clothing'],
+  navy: ['navy blue clothing'],
+  blue: ['blue clothing', 'light blue clothing', 'royal blue clothing'],
+  teal: ['teal clothing', 'turquoise clothing'],
+  green: ['green clothing', 'dark green clothing', 'light green clothing'],
+  olive: ['olive green clothing'],
+  yellow: ['yellow clothing', 'mustard yellow clothing'],
+  orange: ['orange clothing'],
+  red: ['red clothing'],
+  burgundy: ['burgundy clothing'],
+  pink: ['pink clothing', 'light pink clothing', 'hot pink clothing'],
+  purple: ['purple clothing', 'lilac clothing'],
+  multi: ['multicolored clothing'],
 };
 
 const pattern: Record<Pattern, string[]> = {
@@ -57,5 +79,22 @@ const department: Record<Exclude<Department, 'anyone'>, string[]> = {
   children: ["children's clothing", 'baby clothing'],
 };
 
+/** Neat would pass in a relaxed office. Casual and party would not. */
+const style = {
+  sporty: ['sportswear clothing'],
+  casual: ['casual clothing'],
+  neat: ['smart casual clothing'],
+  smart: ['office clothing'],
+  party: ['party clothing'],
+};
+
 /** What is asked about a garment besides its kind. */
-export const DETAILS = { sleeves, length, pattern, fabric, department };
+export const DETAILS = {
+  sleeves,
+  length,
+  colour,
+  pattern,
+  fabric,
+  department,
+  style,
+};

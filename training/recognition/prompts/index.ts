@@ -4,6 +4,7 @@ import { CLOTHES } from './clothes';
 import { EVERYDAY, RARE } from './commonness';
 import { DETAILS } from './details';
 import { NO_BELONGING, THINGS } from './things';
+import { VARIANTS } from './variants';
 
 interface Prompt {
   question: string;
@@ -18,7 +19,8 @@ const COMMONNESS = 1.25;
 function phrasesFor({ id, noun, plural }: Kind): string[] {
   const article = /^[aeiou]/i.test(noun) ? 'an' : 'a';
   const plain = noun === plural ? noun : `${article} ${noun}`;
-  return CLOTHES[id] ?? THINGS[id] ?? [plain.toLowerCase()];
+  const usual = CLOTHES[id] ?? THINGS[id] ?? [plain.toLowerCase()];
+  return [...usual, ...(VARIANTS[id] ?? [])];
 }
 
 function biasOf(answer: string): number {
