@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Paper's index would load every one of its components at launch.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

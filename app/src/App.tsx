@@ -25,7 +25,7 @@ import { type Services, ServicesContext } from './services';
 export function App({ services }: { services: Services }): ReactElement {
   const { standing, auth, deleted, restore, signInAfresh } =
     useAuthState(services);
-  useEarlyWarmUp();
+  useEarlyWarmUp(services.device.locale);
   return (
     <ServicesContext value={services}>
       <AuthContext value={auth}>

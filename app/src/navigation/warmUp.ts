@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { chunk } from 'es-toolkit/array';
 
+import { decimalSignOf } from '@almirah/core/basics/money';
 import { createSearch } from '@almirah/core/belongings/search';
 import { kindOf, readKind } from '@almirah/core/catalogue';
 
@@ -11,9 +12,12 @@ import { loadersOf } from './routes';
 /** Few enough that a tap meanwhile is not kept waiting. */
 const ITEMS_AT_ONCE = 100;
 
-/** While the cache is being read, builds the catalogue's index of names. */
-export function useEarlyWarmUp(): void {
-  useEffect(() => whenIdle([() => readKind('')]), []);
+/** While the cache is being read, loads the locale and indexes the catalogue. */
+export function useEarlyWarmUp(locale: string): void {
+  useEffect(
+    () => whenIdle([() => decimalSignOf(locale), () => readKind('')]),
+    [locale],
+  );
 }
 
 /**

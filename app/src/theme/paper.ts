@@ -1,13 +1,14 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 
+/** Not from `MD3DarkTheme`: Paper's Babel plugin would load the whole library for it. */
 export function paperTheme({ dark, colours }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colours.accent,
       onPrimary: colours.onAccent,
       primaryContainer: colours.accentSoft,
@@ -20,12 +21,14 @@ export function paperTheme({ dark, colours }: Theme): MD3Theme {
       onSurface: colours.text,
       surfaceVariant: colours.fill,
       onSurfaceVariant: colours.onFill,
+      surfaceDisabled: `${colours.text}1F`,
+      onSurfaceDisabled: `${colours.text}61`,
       outline: colours.faint,
       outlineVariant: colours.separator,
       error: colours.destructive,
       backdrop: colours.scrim,
       elevation: {
-        ...base.colors.elevation,
+        ...DefaultTheme.colors.elevation,
         level1: colours.card,
         level2: colours.raised,
         level3: colours.raised,

@@ -44,3 +44,12 @@ test('it repeats nothing, and leaves out what is not known', () => {
     'Offers welcome. Message me with any questions.',
   ]);
 });
+
+test.each([
+  ['Large fridge', 'GE', 'GE large fridge'],
+  ['Levi’s 501s', "Levi's", 'Levi’s 501s'],
+  ['小米手机', '小米', '小米手机'],
+])('%s by %s is titled %s', (name, brand, title) => {
+  const item = { ...camera, name, brand, model: null, resaleValueMinor: null };
+  expect(advertText(item, 'en-GB', '2027-01-07').split('\n')[0]).toBe(title);
+});

@@ -1,6 +1,6 @@
 import { type Day, daysBetween, formatDay, spanText } from '../../basics/dates';
 import { formatMoney } from '../../basics/money';
-import { capitalise, fold } from '../../basics/text';
+import { capitalise, plainWords } from '../../basics/text';
 import { COLOUR_LABELS, readLabels } from '../../catalogue';
 import type { Condition, Item } from '../../schemas';
 
@@ -26,12 +26,19 @@ const STATES: Record<Condition, string> = {
   poor: 'well worn and sold as seen',
 };
 
+/** A space around each Latin word and number, so that "GE" is not in "fridge". */
+function spaced(text: string): string {
+  return plainWords(text)
+    .replace(/[a-z]+|\d+/g, ' $& ')
+    .replace(/ +/g, ' ');
+}
+
 /** The make, model and colour go before the name, unless it has them already. */
 function titleOf({ name, brand, model, clothing }: PublicFacts): string {
   const colour =
     clothing?.colour && COLOUR_LABELS[clothing.colour].toLowerCase();
   const lacking = [brand, model, !readLabels(name).colour && colour].filter(
-    word => word && !fold(name).includes(fold(word)),
+    word => word && !spaced(name).includes(spaced(word)),
   );
   // "Film camera" loses its capital after a make, and "MacBook Air" keeps it.
   const isPlain = name === capitalise(name.toLowerCase());
