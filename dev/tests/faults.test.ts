@@ -94,6 +94,28 @@ it('shows no half of a first sync that was cut off', async () => {
   expect(Object.keys(phone.items)).toHaveLength(1200);
 });
 
+it('fetches pages together, and misses nothing that changes meanwhile', async () => {
+  const owner = await server.signIn();
+  const phone = await TestPhone.away(server, owner);
+  const reminders = Array.from({ length: 3100 }, () =>
+    create('reminders', { dueDate: '2030-01-01' }),
+  );
+  await owner.send(reminders);
+
+  const pulls = () => phone.link.calls.filter(call => call === 'GET /sync');
+  phone.link.calls.length = 0;
+  phone.link.fault = async call => {
+    if (call !== 'GET /sync' || pulls().length !== 2) return;
+    await vi.waitUntil(() => pulls().length === 4, 20_000);
+    await owner.patch(`/reminders/${reminders[1500].id}`, { note: 'Moved' });
+  };
+  await phone.sync();
+  expect(phone.account.records()).toEqual(await owner.pull());
+  expect(
+    phone.account.records().tables.reminders[reminders[1500].id].note,
+  ).toBe('Moved');
+});
+
 describe('a damaged cache causes a fresh pull and spares the queue', () => {
   it.each([
     ['/cache/head', 'cut short', text => text.slice(0, -9)],

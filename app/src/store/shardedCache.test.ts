@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 
 import {
@@ -55,11 +56,35 @@ it('holds more than one 2 MB value could, and writes only what changed', async (
   await pull(store, [remove('items', ids[1])]);
 
   expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual(
-    ids.slice(0, 2).map(id => [`cache/items/${id.at(-1)}`, 'cache/head']),
+    [`${ids[0].at(-1)}+`, ids[1].at(-1)].map(shard => [
+      `cache/items/${shard}`,
+      'cache/head',
+    ]),
   );
   expect((await open(storage)).getState().records.cache).toEqual(
     store.getState().records.cache,
   );
+});
+
+it('reads back what it holds after any run of changes and launches', async () => {
+  const { storage, ids } = await cachedHome(200);
+  const steps = fc.sample(fc.tuple(fc.nat(), fc.nat(9)), {
+    seed: 1,
+    numRuns: 150,
+  });
+  let store = await open(storage);
+  for (const [n, [pick, roll]] of steps.entries()) {
+    const at = pick % ids.length;
+    await pull(store, [
+      roll
+        ? update('items', ids[at], { name: `Name ${n}` })
+        : remove('items', ids.splice(at, 1)[0]),
+    ]);
+    if (roll > 2) continue;
+    const { cache } = store.getState().records;
+    store = await open(storage);
+    expect(store.getState().records.cache).toEqual(cache);
+  }
 });
 
 it('writes nothing over a cache that it failed to read', async () => {

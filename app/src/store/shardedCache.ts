@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import type { Storage } from 'redux-persist';
 import { z } from 'zod';
 
@@ -18,6 +20,10 @@ import type { Cache } from './records';
 import { readStored, type Shelf } from './shelf';
 
 const HEAD = 'head';
+/** After a shard's name: its entries that changed since it was last written whole. */
+const RECENT = '+';
+/** Launch reads those twice, so they are kept to this share of their shard. */
+const MOST_RECENT = 1 / 4;
 
 const FIELDS = TABLE_ENTITIES.map(entity =>
   fieldNames(ROW_SCHEMAS[entity]),
@@ -47,18 +53,30 @@ function digitOf(id: string): string {
   return id.slice(-1);
 }
 
-function changedShards(before: Entries, after: Entries): Map<string, Entries> {
-  const shards = new Map<string, Entries>();
+/** The ids to write, by the digit of each changed shard or of its recent part. */
+function changedShards(
+  before: Entries,
+  after: Entries,
+  recentIn: (digit: string) => string[],
+): Map<string, string[]> {
+  const shards = new Map<string, string[]>();
   if (before === after) return shards;
 
-  const ids = Object.keys(after);
-  for (const id of ids)
-    if (before[id] !== after[id]) shards.set(digitOf(id), {});
-  for (const id of Object.keys(before))
-    if (!after[id]) shards.set(digitOf(id), {});
-  for (const id of ids) {
-    const shard = shards.get(digitOf(id));
-    if (shard) shard[id] = after[id];
+  const whole = groupBy(Object.keys(after), digitOf);
+  const thinned = new Set(
+    Object.keys(before).flatMap(id => (after[id] ? [] : digitOf(id))),
+  );
+  for (const digit of new Set([...Object.keys(whole), ...thinned])) {
+    const ids = whole[digit] ?? [];
+    const changed = ids.filter(id => before[id] !== after[id]);
+    if (!changed.length && !thinned.has(digit)) continue;
+    const recent = [...new Set([...recentIn(digit), ...changed])];
+    if (recent.length <= ids.length * MOST_RECENT && !thinned.has(digit)) {
+      shards.set(digit + RECENT, recent);
+    } else {
+      shards.set(digit, ids);
+      if (recentIn(digit).length) shards.set(digit + RECENT, []);
+    }
   }
   return shards;
 }
@@ -74,6 +92,7 @@ export function createShardedCache(
 ): Storage {
   let stored: Cache | undefined;
   let storedLengths: Record<string, number> = {};
+  let storedIds: Record<string, string[]> = {};
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   async function read(): Promise<Cache | undefined> {
@@ -82,11 +101,14 @@ export function createShardedCache(
     if (!head) return undefined;
 
     const replica = emptyReplica(head.user);
+    const ids: typeof storedIds = {};
     for (const [name, length] of Object.entries(head.lengths)) {
       const text = texts.get(name);
       const group = GROUPS.find(each => name.startsWith(`${each}/`));
       if (!group || text?.length !== length) return undefined;
-      Object.assign(entriesOf(replica, group), JSON.parse(text));
+      const entries: Entries = JSON.parse(text);
+      Object.assign(entriesOf(replica, group), entries);
+      if (name.endsWith(RECENT)) ids[name] = Object.keys(entries);
     }
     const { version, fields, cursor, pulledAt } = head;
     const asStored = { replica, cursor, pulledAt };
@@ -97,6 +119,7 @@ export function createShardedCache(
     // What the upgrade changed is then written, with the new head.
     stored = asStored;
     storedLengths = head.lengths;
+    storedIds = ids;
     return cache;
   }
 
@@ -105,16 +128,18 @@ export function createShardedCache(
     const { replica, cursor, pulledAt } = cache;
     const texts: Record<string, string> = {};
     const lengths = { ...storedLengths };
+    const ids = { ...storedIds };
 
     for (const group of GROUPS) {
       const before = stored ? entriesOf(stored.replica, group) : {};
-      changedShards(before, entriesOf(replica, group)).forEach(
-        (shard, digit) => {
-          const text = JSON.stringify(shard);
-          texts[`${group}/${digit}`] = text;
-          lengths[`${group}/${digit}`] = text.length;
-        },
-      );
+      const after = entriesOf(replica, group);
+      const recentIn = (digit: string): string[] =>
+        storedIds[`${group}/${digit}${RECENT}`] ?? [];
+      for (const [shard, own] of changedShards(before, after, recentIn)) {
+        const name = `${group}/${shard}`;
+        const text = JSON.stringify(pick(after, own));
+        [texts[name], lengths[name], ids[name]] = [text, text.length, own];
+      }
     }
     const { user } = replica;
     const head = {
@@ -128,6 +153,7 @@ export function createShardedCache(
     await shelf.write({ ...texts, [HEAD]: JSON.stringify(head) });
     stored = cache;
     storedLengths = lengths;
+    storedIds = ids;
     onWritten();
   }
 

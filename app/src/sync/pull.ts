@@ -4,9 +4,12 @@ import type { PullResponse } from '@almirah/core/schemas';
 
 import { statusChanged } from '../store';
 
-import { compareJournals } from './recovery';
+import { compareJournals, pushedStretch } from './recovery';
 import { getPage, isLost } from './syncApi';
 import type { SyncContext } from './types';
+
+/** On a slower line, pages that travel together would time out. */
+const QUICK_PAGE_MS = 5000;
 
 function sizeOf({ rows, history }: PullResponse): number {
   return Object.values(rows).reduce(
@@ -18,13 +21,26 @@ function sizeOf({ rows, history }: PullResponse): number {
 /** Goes on from the pages that an earlier try fetched, and gives the last. */
 async function fetchPages(context: SyncContext): Promise<PullResponse> {
   const { store, pages } = context;
+  const asked = new Map<string, Promise<PullResponse | undefined>>();
   for (;;) {
-    const from = pages.at(-1) ?? store.getState().records.cache;
-    const page = await getPage(context, from?.cursor);
+    const { cursor = '' } =
+      pages.at(-1) ?? store.getState().records.cache ?? {};
+    const started = Date.now();
+    const page = (await asked.get(cursor)) ?? (await getPage(context, cursor));
+    if (page.reset) asked.clear();
     if (page.reset) pages.length = 0;
     pages.push(page);
     if (!page.more) return page;
 
+    const isQuick = Date.now() - started < QUICK_PAGE_MS;
+    for (const next of isQuick ? [page.cursor, ...page.ahead] : []) {
+      // One that fails is asked for again in its turn.
+      if (!asked.has(next))
+        asked.set(
+          next,
+          getPage(context, next).catch(() => undefined),
+        );
+    }
     const received = pages.reduce((sum, each) => sum + sizeOf(each), 0);
     const pullProgress = received / (received + page.remaining || 1);
     store.dispatch(statusChanged({ pullProgress }));
@@ -38,6 +54,7 @@ async function fetchPages(context: SyncContext): Promise<PullResponse> {
 export async function pull(context: SyncContext): Promise<boolean> {
   const { store, queue, journal, lostPictures, accepted, pages } = context;
   const { cache } = store.getState().records;
+  const begun = pushedStretch(context).catch(() => null);
   const last = await fetchPages(context);
   const { cursor, serverTime: pulledAt } = last;
   const today = localDay(pulledAt);
@@ -50,6 +67,7 @@ export async function pull(context: SyncContext): Promise<boolean> {
   const { stretch, lost } = await compareJournals(
     context,
     last,
+    await begun,
     reset ? replica : undefined,
   );
   pages.length = 0;

@@ -31,7 +31,7 @@ interface Comparison {
 async function extended(
   context: SyncContext,
   from: Stretch,
-  { cursor: until, editedAt }: PullResponse,
+  { cursor: until, editedAt }: { cursor: string; editedAt?: string },
 ): Promise<Stretch | null> {
   let stretch = { ...from, entries: [...from.entries] };
   let length = 0;
@@ -47,7 +47,19 @@ async function extended(
   }
   if (length > MAX_JOURNAL_LENGTH || !stretch.since)
     stretch = { since: until, entries: [] };
-  return { seenAt: stretch.entries[0]?.edit.arrivedAt ?? editedAt, ...stretch };
+  const { seenAt = stretch.entries[0]?.edit.arrivedAt ?? editedAt } = stretch;
+  return { ...stretch, seenAt };
+}
+
+/** The edits up to the last push, which need not wait for the pull's pages. */
+export async function pushedStretch(
+  context: SyncContext,
+): Promise<Stretch | null> {
+  const { journal, store, pushedTo: cursor } = context;
+  const since = cursor && (await journal.end());
+  if (!since) return null;
+  const seenAt = store.getState().records.cache?.pulledAt;
+  return extended(context, { since, seenAt, entries: [] }, { cursor });
 }
 
 /** How many of the cursors, which are in order, the server still knows. */
@@ -77,6 +89,7 @@ function editsOnlyIn(ours: Entries, theirs: Entries): Edit[] {
 export async function compareJournals(
   context: SyncContext,
   last: PullResponse,
+  begun: Stretch | null,
   restored?: Replica,
 ): Promise<Comparison> {
   const { journal, store, queue } = context;
@@ -84,7 +97,7 @@ export async function compareJournals(
   const pulledAt = cache?.pulledAt ?? last.editedAt;
   const end = (await journal.end()) ?? cache?.cursor ?? last.cursor;
   const onward = { since: end, seenAt: pulledAt, entries: [] };
-  const followed = await extended(context, onward, last);
+  const followed = await extended(context, begun ?? onward, last);
   if (followed && !(restored && end !== cache?.cursor))
     return { stretch: followed, lost: [] };
 
@@ -99,7 +112,7 @@ export async function compareJournals(
     ? { since, seenAt, entries: entries.slice(0, known - 1) }
     : { since: '', entries: [] };
   const stretch = await extended(context, shared, last);
-  if (!stretch) return compareJournals(context, last, restored);
+  if (!stretch) return compareJournals(context, last, null, restored);
 
   // Another phone may have sent some of them back already.
   const lost = editsOnlyIn(

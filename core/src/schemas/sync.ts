@@ -60,6 +60,8 @@ export const pullResponseSchema = z.object({
   more: z.boolean(),
   /** How many changes come after this page. */
   remaining: z.int(),
+  /** The cursors that the next pages will likely end at, so that they can be fetched together. */
+  ahead: z.array(z.string()),
   /** A backup was restored, so the pages start again from nothing. */
   reset: z.boolean(),
   serverTime: instant,

@@ -1,5 +1,6 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
 
 import { newId } from '@almirah/core/records';
 import {
@@ -44,7 +45,7 @@ const selectLengths = statement(queries =>
 
 const selectEntries = statement(queries =>
   queries
-    .select()
+    .select(pick(getTableColumns(appliedEdits), ['mark', 'revision', 'edit']))
     .from(appliedEdits)
     .where(BETWEEN)
     .orderBy(appliedEdits.revision),

@@ -1,4 +1,4 @@
-import { and, count, eq, gt } from 'drizzle-orm';
+import { and, count, eq, gt, sql } from 'drizzle-orm';
 
 import { SYNC_VERSION } from '@almirah/core/records';
 import { type PullResponse, TABLE_ENTITIES } from '@almirah/core/schemas';
@@ -16,6 +16,7 @@ import { selectRows, userOf } from './rows';
 
 /** About a megabyte of items: short work for the server, and fine progress. */
 const PAGE_CHANGES = 1000;
+const PAGES_AHEAD = 2;
 
 type Changes = Pick<PullResponse, 'rows' | 'history' | 'removed' | 'remaining'>;
 
@@ -55,6 +56,16 @@ const selectUnseen = statement(queries => {
 const countUnseen = statement(queries =>
   queries.select({ remaining: count() }).from(ledger).where(UNSEEN),
 );
+
+const selectPageEnds = statement(queries => {
+  const lines = sql`select revision, row_number() over (order by revision) as n
+    from ${ledger} where ${UNSEEN}
+    order by revision limit ${PAGES_AHEAD * PAGE_CHANGES}`;
+  return queries
+    .select({ cursor: cursorAt(sql`lines.revision`) })
+    .from(sql`(${lines}) as lines`)
+    .where(sql`n % ${PAGE_CHANGES} = 0`);
+});
 
 async function changesAfter(
   queries: Queries,
@@ -109,6 +120,7 @@ async function lastPage(
     version: SYNC_VERSION,
     cursor,
     more: false,
+    ahead: [],
     reset: false,
     serverTime: new Date(Math.max(now, owner.clock)).toISOString(),
     editedAt: new Date(owner.clock).toISOString(),
@@ -137,8 +149,11 @@ export async function pull(
       since,
       limits.atOnce.rows,
     );
-    const more = changes.remaining > 0;
-    const next = more && (await readCursor(queries, ownerId, revision));
-    return { ...last, ...changes, cursor: next || last.cursor, more, reset };
+    const page = { ...last, ...changes, reset };
+    if (changes.remaining === 0) return page;
+    const cursor =
+      (await readCursor(queries, ownerId, revision)) ?? last.cursor;
+    const ends = await selectPageEnds(queries, { ownerId, since: revision });
+    return { ...page, cursor, more: true, ahead: ends.map(end => end.cursor) };
   });
 }

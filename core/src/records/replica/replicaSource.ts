@@ -31,7 +31,7 @@ export function replicaSource(replica: Replica): RecordSource {
     if (!isTableEntity(entity)) return historyRows(entity, id);
     const table: Record<string, Row> = tables[entity];
     if (!indexed.has(entity)) {
-      for (const row of Object.values(table)) index.add<Entity>(entity, row);
+      for (const row of Object.values(table)) index.add(entity, row);
       indexed.add(entity);
     }
     return index.find(entity, target, id).flatMap(rowId => table[rowId] ?? []);
