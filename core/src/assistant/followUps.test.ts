@@ -239,3 +239,22 @@ table('a follow-up neither drifts to the whole home nor repeats itself', [
     '$397.33',
   ],
 ]);
+
+table('a follow-up that names no figure keeps the last one', [
+  [
+    'how much did i spend on shoes > which was the most',
+    '$170',
+    'Brown Chelsea boots',
+  ],
+  ['what should i sell > how much for them', '$1,745'],
+  ['what did i pay for the tv > how much is it now', '$521.18'],
+  [
+    'whats the guitar worth > if i sold it with the camera?',
+    'Together that is $1,000',
+  ],
+  ['whats my total value > what was it a year ago', 'On 8 Jan 2026 it was'],
+  [
+    'whats my laptops warranty > and the phones > which ends sooner',
+    '“iPhone 16” is the first to leave warranty',
+  ],
+]);

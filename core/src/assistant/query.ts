@@ -141,6 +141,8 @@ export interface Term {
   /** How those are spoken of: by the filters that found them, or else by the label. */
   origin?: Filter[];
   label?: string;
+  /** What a bare "how much?" or "the most" asks of them. */
+  sum?: MoneyField;
   /** "My old phone": it narrows only if some name has the word. */
   isLoose?: boolean;
   /** Its kind is only likely, so things of that kind are near, and no match. */

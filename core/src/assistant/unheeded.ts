@@ -6,7 +6,7 @@ import { plainWords } from '../basics/text';
 import type { Context } from './evidence';
 import type { Finding } from './finding';
 import { investigate } from './investigate';
-import { DRESSING_TOPICS, type Topic } from './query';
+import { DRESSING_TOPICS, type Query, type Topic } from './query';
 import { readQuery } from './reading/grammar/readQuery';
 import { isCue, isFiller } from './reading/grammar/sentence';
 import { type Cue, cueBook } from './reading/words/cues';
@@ -148,8 +148,13 @@ function shapes(
   // "I am clearing out" is only why the advice is wanted.
   if (tag.cue === 'letGo' && VERDICTS.some(it => it === query.topic))
     return true;
-  // Only in a question about things might a person say which are meant.
-  if (isPerson(tag)) return query.topic !== 'things' || !tags.includes(tag);
+  // A person may say which things are meant, where nothing else does.
+  if (isPerson(tag))
+    return (
+      query.topic !== 'things' ||
+      !tags.includes(tag) ||
+      query.filters.some(namesThings)
+    );
   if (tags.some(it => it.standsFor?.includes(tag))) return true;
   // A remark's "in the wash" may have gone into the question as a denial.
   if (!tags.includes(tag))
@@ -173,6 +178,10 @@ function shapes(
   )
     return true;
   if (isEqual(without.query, query)) return false;
+  // The stylist keeps to its whole brief, and is slow to ask again.
+  const brief = (it: Query): unknown => [it.filters, it.conditions];
+  if (query.topic === 'looks' && !isEqual(brief(without.query), brief(query)))
+    return true;
   return (
     !mayAnswerAgain ||
     !isEqual(gistOf(investigate(without, context)), gistOf(turn.finding()))

@@ -136,12 +136,14 @@ function checked(question: Question, shown: readonly Field[]): Finding {
   const all = select(scope, question);
   const failing = difference(all, question.items);
   const noteOf = noteShowing(shown, question);
-  if (failing.length === 0)
+  if (failing.length === 0 || failing.length === all.length) {
+    const verdict = question.items.length > 0 ? 'Yes.' : 'No.';
     return {
-      sentences: [all.length > 0 && 'Yes.', `You have ${described(question)}.`],
+      sentences: [verdict, `You have ${described(question)}.`],
       items: all,
       noteOf,
     };
+  }
   const which =
     failing.length > NAMED_IN_TEXT
       ? `the ${failing.length} below`

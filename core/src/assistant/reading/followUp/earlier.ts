@@ -1,6 +1,7 @@
 import type { Item } from '../../../schemas';
-import type { Query } from '../../query';
-import { implied } from '../grammar/sentence';
+import type { MoneyField, Query } from '../../query';
+import { isMoney } from '../../things/figures';
+import { has, implied } from '../grammar/sentence';
 import type { Tag } from '../words/tags';
 
 /** A question that a later one may lean on. */
@@ -35,6 +36,12 @@ export function lineageOf(turn: Earlier): Earlier[] {
   return source ? [turn, ...lineageOf(source)] : [turn];
 }
 
+function sumBehind({ query, tags }: Earlier): MoneyField | undefined {
+  if (query.topic === 'sell') return 'resale';
+  if (has(tags, 'buy', 'spend') && !query.fields.some(isMoney)) return 'paid';
+  return query.fields.find(isMoney) ?? tags.find(isCarried)?.term?.sum;
+}
+
 export function standingFor(
   items: readonly Item[],
   source: Earlier,
@@ -47,6 +54,7 @@ export function standingFor(
     text: 'that',
     ids: items.map(item => item.id),
     label: label ?? 'from the last answer',
+    sum: sumBehind(source),
     origin: isWhole ? filters : undefined,
   };
   return { ...implied('that'), before: 'the', term, source };

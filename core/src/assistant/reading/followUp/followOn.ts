@@ -51,7 +51,8 @@ function formOf(tags: Tag[]): Form {
   );
   const isEmpty = tags.every(
     tag =>
-      isFiller(tag) ||
+      (isFiller(tag) &&
+        !/^(in it|of (that|those|them))$/.test(`${tag.before} ${tag.text}`)) ||
       isCue(tag, 'what', 'why', 'one', 'and', 'else', 'second'),
   );
   const isWeather =
@@ -110,8 +111,14 @@ function amends(tags: Tag[], form: Form, before: Earlier): boolean {
     !has(tags, 'things', 'all') &&
     !tags.some(isNoun) &&
     before.items().length > 1;
+  // In "what was it a year ago?" it is the last figure.
+  const redates =
+    pronoun?.text === 'it' &&
+    subjects.length === 0 &&
+    tags.some(tag => tag.time && !/^(today|tonight)$/.test(tag.text));
   return (
     isEmpty ||
+    redates ||
     regroups ||
     (isFragment && (isParallel || qualifies)) ||
     (reranks && (continues || subjects.length === 0))
@@ -164,7 +171,11 @@ function aboutTheSame(
     return tags;
   const at = pronoun ? tags.indexOf(pronoun) + 1 : tags.length;
   const things = standingFor(itemsMeant(tags, pronoun, before), before);
-  return [...tags.slice(0, at), things, GAP, ...tags.slice(at)];
+  const link =
+    pronoun?.after === 'with' && tags.some(isNoun)
+      ? implied('and', 'and')
+      : GAP;
+  return [...tags.slice(0, at), things, link, ...tags.slice(at)];
 }
 
 const opensWithAnything = (tags: readonly Tag[]): boolean =>

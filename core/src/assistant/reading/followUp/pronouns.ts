@@ -2,7 +2,7 @@ import { PRONOUN, QUESTION_CUES } from '../clauses';
 import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
 import { type Cue, DIMENSION_CUES, EVENT_CUES } from '../words/cues';
-import { AUXILIARIES } from '../words/filler';
+import { AUXILIARIES, DEFINITE } from '../words/filler';
 import type { Tag } from '../words/tags';
 
 /** With one of these, a question says what it is about. */
@@ -69,6 +69,8 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
     if (hasNoun)
       return (
         before === 'with' ||
+        (/^(with|and|plus)$/.test(after) &&
+          DEFINITE.has(tags[at + 1]?.after ?? '')) ||
         (has(tags, 'than', 'compare', 'goesWith') &&
           (at < tags.findIndex(isNoun) || /^(than|to)$/.test(before)) &&
           after !== 'is')

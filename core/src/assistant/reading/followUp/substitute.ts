@@ -195,6 +195,8 @@ export function substituted(before: Earlier, tags: Tag[]): Tag[] {
   const carried = earlier.find(isCarried);
   if (carried && said.size > 0 && !said.has('noun') && !saysOnly(tags)) {
     const [had, behind] = [rolesIn(earlier), rolesBehind(carried.source)];
+    // One thing has no order of its own.
+    if (carried.term?.ids?.length === 1) had.delete('order');
     if ([...said].every(role => !had.has(role) && behind.has(role)))
       return withOtherSource(earlier, carried, tags);
   }

@@ -64,7 +64,12 @@ function narrowsByUse(
 
 /** Filters of different sorts must all hold, unless "or" stands between them. */
 function markEither(s: Sentence, filters: Filter[]): void {
-  const or = s.tags.find(tag => tag.text === 'or');
+  // In "or did I move it?" it joins two questions.
+  const or = s.tags.find(
+    (tag, at) =>
+      tag.text === 'or' &&
+      !/^(i|we|it|that)$/.test(s.tags[at + 1]?.after ?? ''),
+  );
   const sorts = alternativesIn(filters);
   if (!or || sorts.length < filters.length) return;
   const sides = [s.before(or)[0], s.after(or)[0]];
@@ -107,6 +112,16 @@ export function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
   const shown = [...fields, ...filters.flatMap(shownBy)];
   if (s.has('first', 'next', 'last') && !shown.some(isFigure))
     fields.push(...daysBehind(filters));
+  const sum = s.tags.find(tag => tag.term?.sum)?.term?.sum;
+  if (sum && !s.has(...MONEY_CUES) && !s.says('now', 'today')) {
+    if (fields[0] === 'value') fields[0] = sum;
+    else if (
+      shape.order &&
+      !shape.groupBy &&
+      ![...fields, ...shown].some(isFigure)
+    )
+      fields.push(sum);
+  }
   if (
     !filters.flatMap(shownBy).includes('uses') &&
     narrowsByUse(s, fields, shape)

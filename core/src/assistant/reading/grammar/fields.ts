@@ -109,7 +109,8 @@ const OTHERS: Rule<Field>[] = [
       s.has('who') ? s.has('have', 'lend') : s.has('when') && s.has('back'),
   ],
   ['added', s => s.has('added')],
-  ['bought', s => s.has('oldest', 'newest')],
+  ['lists', s => s.endsWith('list') && s.says('on')],
+  ['bought', s => s.has('oldest', 'newest') || s.endsWith('old', 'new')],
   [
     'bought',
     s =>

@@ -65,6 +65,8 @@ export class Sentence {
     for (let next = 0; rest[next]?.cue === 'and'; next += 2) {
       const other = rest[next + 1];
       if (!other || (other.cue && rest[next]?.text === 'and')) break;
+      // "Not worn, or barely worn" says much the same thing twice.
+      if (other.cue === 'rarely') break;
       this.denials.set(other, not);
     }
   }
@@ -102,6 +104,10 @@ export class Sentence {
 
   says(...words: string[]): boolean {
     return words.some(word => this.words.has(word));
+  }
+
+  endsWith(...words: string[]): boolean {
+    return this.tags.some(tag => words.includes(tag.text) && !tag.after);
   }
 
   names(...sorts: PlaceFilter['by'][]): boolean {

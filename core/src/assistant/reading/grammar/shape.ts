@@ -52,7 +52,7 @@ function readOrder(s: Sentence, [field]: Field[]): Query['order'] {
     return s.has('most') ? 'least' : undefined;
   if (field === 'bought' && s.has('longest')) return 'least';
 
-  if (s.has(...LEAST)) return 'least';
+  if (s.has(...LEAST) || s.endsWith('old')) return 'least';
   if (s.has(...MOST, 'dear', 'valuable')) return 'most';
   const isHabit =
     s.says('usually', 'normally') ||

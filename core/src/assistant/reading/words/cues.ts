@@ -61,7 +61,7 @@ const SHAPING = {
     'second/2nd, third/3rd, fourth/4th, fifth/5th, runner up, after/before that',
   last: 'last, latest, most recent/recently, last time',
   first: 'first, earliest',
-  next: 'next, soonest, upcoming, coming up',
+  next: 'next, soonest/sooner, upcoming, coming up',
   longest: 'longest/longer',
   total:
     'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, grand total',

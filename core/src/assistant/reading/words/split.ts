@@ -42,9 +42,10 @@ const REWRITES: [RegExp, string][] = [
   [/\bhalf a year\b/g, '6 months'],
   [/\b(than|over|under|least) half\b/g, '$1 50 percent'],
   [/\blost half\b/g, 'lost at least 50 percent'],
-  [/\bthe (two|2) (of them|together)\b/g, 'both'],
+  [/\bthe (two|2) (of them|together)\b|\bthe two\W*$/g, 'both'],
   [/\b(nearly|almost) out of warranty/g, 'warranty ends soon'],
   [/\bthis time last year\b/g, '12 months ago'],
+  [/^is that (all|it|everything)\W*$/, 'anything else'],
   [/\bonce or twice\b/g, '1 to 2 times'],
   ...['first', 'second', 'third', 'fourth'].map((nth, at): [RegExp, string] => [
     new RegExp(`\\b(the )?${nth} quarter`, 'g'),

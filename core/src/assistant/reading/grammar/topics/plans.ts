@@ -11,9 +11,7 @@ function isAboutLists(s: Sentence): boolean {
     return s.has('when', 'howLong') && !s.has(...SUBJECT_CUES);
   // A list that has no such name is best answered with those that there are.
   return (
-    s.tags.at(-1)?.text === 'list' &&
-    s.says('on') &&
-    !s.has('sell', 'forSale', 'lend')
+    s.endsWith('list') && s.says('on') && !s.has('sell', 'forSale', 'lend')
   );
 }
 
