@@ -8,7 +8,14 @@ import { keepingRecent } from './recent';
 import { recognise } from './recognition/recognise';
 import type { Sighting } from './recognition/sighting';
 import type { Weights } from './recognition/weights';
-import type { Caller, Imaging, Renditions, Source, TouchUps } from './types';
+import type {
+  Caller,
+  Imaging,
+  PieceToDress,
+  Renditions,
+  Source,
+  TouchUps,
+} from './types';
 import type { ToCut } from './workers/painter';
 
 /** Of one owner's. Keeps the workers fed, though two jobs often wait for one reading. */
@@ -108,14 +115,23 @@ export function createImaging({
     );
   }
 
+  async function cutOutsAmong(
+    ownerId: string,
+    pictures: Source[],
+  ): Promise<Source[]> {
+    painter.wake();
+    const doubtful = pictures.filter(picture => !isOpaque(picture));
+    if (doubtful.length === 0) return [];
+    const areCut = await painter.run(ownerId, 'areCut', doubtful);
+    return doubtful.filter((_, at) => areCut[at]);
+  }
+
   async function toCut(
     ownerId: string,
     picture: Source,
     options: TouchUps,
   ): Promise<ToCut> {
-    painter.wake();
-    const done =
-      !isOpaque(picture) && (await painter.run(ownerId, 'isCut', picture));
+    const [done] = await cutOutsAmong(ownerId, [picture]);
     const reading = done
       ? null
       : await read(picture, { ownerId, box: options.box });
@@ -125,12 +141,22 @@ export function createImaging({
   /** A photo in which nothing is found is left to the drawing of its type. */
   async function toWear(
     ownerId: string,
-    picture: Source,
-  ): Promise<Source | null> {
-    const input = await toCut(ownerId, picture, {});
-    if (!input.reading) return picture;
-    const cutout = await painter.run(ownerId, 'cut', input);
-    return cutout && cutout.bytes;
+    pieces: PieceToDress<Source>[],
+  ): Promise<PieceToDress<Source>[]> {
+    const done = await cutOutsAmong(
+      ownerId,
+      pieces.flatMap(({ picture }) => (picture ? [picture] : [])),
+    );
+    const ready = pieces.map(async ({ picture, ...piece }) => {
+      if (!picture || done.includes(picture)) return { ...piece, picture };
+      const cutout = await painter.run(
+        ownerId,
+        'cut',
+        await toCut(ownerId, picture, {}),
+      );
+      return { ...piece, picture: cutout && cutout.bytes };
+    });
+    return Promise.all(ready);
   }
 
   return {
@@ -171,12 +197,7 @@ export function createImaging({
 
     dress: (given, options, caller) =>
       enqueue(caller, async ownerId => {
-        const pieces = await Promise.all(
-          given.map(async piece => ({
-            ...piece,
-            picture: piece.picture && (await toWear(ownerId, piece.picture)),
-          })),
-        );
+        const pieces = await toWear(ownerId, given);
         return painter.run(ownerId, 'tryOn', { pieces, options });
       }),
 

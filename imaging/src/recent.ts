@@ -9,10 +9,13 @@ type Work<Given, How extends unknown[], Result> = (
 
 const KEPT_MS = 3 * 60_000;
 
-/** Keeps, for a while, the results of slow work on the pictures that were last asked for. */
+/**
+ * Keeps, for a while, the results of slow work on the pictures that were last
+ * asked for. Any third argument must follow from the first two.
+ */
 export function keepingRecent<
   Given extends Source,
-  How extends [unknown?],
+  How extends unknown[],
   Result,
 >(most: number, work: Work<Given, How, Result>): Work<Given, How, Result> {
   const kept = new Map<string, Promise<Result>>();

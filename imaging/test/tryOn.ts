@@ -43,10 +43,9 @@ export async function tryOn(
   pieces: (Promise<PieceToDress> | PieceToDress)[],
   options: TryOnOptions = {},
 ) {
-  const { bytes } = await dress(await Promise.all(pieces), options);
-  const pixels = await sharp(bytes).raw().toBuffer();
+  const { data: pixels } = await dress(await Promise.all(pieces), options);
   const nameAt = (x: number, y: number) => {
-    const at = (Math.round(y) * PICTURE.width + Math.round(x)) * 3;
+    const at = (Math.round(y) * PICTURE.width + Math.round(x)) * 4;
     const [red = 0, green = 0, blue = 0] = pixels.subarray(at, at + 3);
     if (red > 2.5 * green && red > blue) return 'red';
     if (green > 1.5 * red) return 'green';

@@ -23,9 +23,10 @@ export function quantile(values: readonly number[], share: number): number {
 
 /** `count` evenly spaced numbers, both ends included. */
 export function spaced(from: number, to: number, count: number): number[] {
-  return Array.from({ length: count }, (_, step) =>
-    lerp(from, to, step / Math.max(1, count - 1)),
-  );
+  const values = [];
+  for (let step = 0; step < count; step++)
+    values.push(lerp(from, to, step / Math.max(1, count - 1)));
+  return values;
 }
 
 export function mean(values: readonly number[]): number {

@@ -27,7 +27,7 @@ export function between(from: Point, to: Point, share: number): Point {
 }
 
 export function distance(from: Point, to: Point): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+  return Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2);
 }
 
 export function moved(from: Point, by: Point, times = 1): Point {

@@ -6,15 +6,23 @@ interface Part {
   touchesEdge: boolean;
 }
 
+function marked(
+  data: Float32Array,
+  belongs: (value: number) => boolean,
+): Uint8Array {
+  const marks = new Uint8Array(data.length);
+  for (let index = 0; index < data.length; index++) {
+    if (belongs(data[index]!)) marks[index] = 1;
+  }
+  return marks;
+}
+
 /** The separate parts that pass the test, largest first. */
 export function findParts(
   { data, width }: Plane,
   belongs: (value: number) => boolean,
 ): Part[] {
-  const open = new Uint8Array(data.length);
-  for (let index = 0; index < data.length; index++) {
-    if (belongs(data[index]!)) open[index] = 1;
-  }
+  const open = marked(data, belongs);
   const queue = new Int32Array(data.length);
   let end = 0;
   const visit = (index: number): void => {

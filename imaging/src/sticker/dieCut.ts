@@ -2,7 +2,7 @@ import type { Range } from '../maths/numbers';
 import { blur } from '../raster/blur';
 import { distanceTo } from '../raster/distance';
 import { fillPart, findParts } from '../raster/parts';
-import { isSolid, type Plane, rampPlane } from '../raster/plane';
+import { type Plane, rampPlane } from '../raster/plane';
 
 import { enlarge, halve } from './scale';
 
@@ -17,7 +17,7 @@ const isGap = (cover: number): boolean => cover < 1;
 
 /** The paper that a shape is printed on: a little larger, and without holes. */
 export function dieCut(shape: Plane): Plane {
-  const distance = distanceTo(halve(shape), isSolid);
+  const distance = distanceTo(halve(shape));
   const paper = rampPlane(distance, BORDER + 1, BORDER - 1);
   for (const gap of findParts(paper, isGap)) {
     if (!gap.touchesEdge) fillPart(paper, gap, 1);

@@ -42,7 +42,11 @@ function flow(colours: Channels, open: Float32Array, step: number): void {
 
 /** Irons out weave and noise with a recursive filter that stops at edges. */
 export function flatten(colours: Channels): Channels {
-  const flat = mapChannels(colours, plane => structuredClone(plane));
+  const flat = mapChannels(colours, ({ data, width, height }) => ({
+    data: data.slice(),
+    width,
+    height,
+  }));
   // A row's end flows into the next row's start, which the margin makes harmless.
   for (const reach of [REACH, REACH / 2]) {
     for (const step of [1, flat[0].width]) {

@@ -3,13 +3,15 @@ import sharp from 'sharp';
 
 import { clamp, quantile, ramp } from '../maths/numbers';
 import { centreOf, distance, type Point } from '../maths/points';
-import { ALPHA, type Bitmap, type Channels, toBitmap } from '../raster/bitmap';
+import { ALPHA, type Bitmap, packed, toBitmap } from '../raster/bitmap';
+import { hex, mixed } from '../raster/colour';
 import { type Plane, rampPlane } from '../raster/plane';
 
 import { findBorders, findCreases } from './ridges';
-import { pixelsOf, type Subject } from './subject';
+import { samplesOf, type Subject } from './subject';
 import { trace } from './trace';
 
+const INK = hex('#141414');
 /** Depths: the outline is about four pixels wide, and inner lines stop short of it. */
 const OUTLINE = [0.95, 0.865] as const;
 const FREE = [0.97, 0.971] as const;
@@ -19,9 +21,9 @@ const CREASE_PEN = { shortest: 26, prominence: 3 };
 const CREASE_START = { least: 0.0075, most: 0.08, overWeave: 5, share: 0.96 };
 
 /** A crease must be among its cloth's strongest, and well above its weave. */
-function creaseStart({ data }: Plane, shape: Plane): number {
+function creaseStart(strength: Plane, shape: Plane): number {
   const { least, most, overWeave, share } = CREASE_START;
-  const strengths = pixelsOf(shape).map(at => data[at]!);
+  const strengths = samplesOf(strength, shape);
   const weave = quantile(strengths, 0.7);
   return clamp(
     Math.max(quantile(strengths, share), overWeave * weave),
@@ -80,31 +82,38 @@ function penStroke(traced: Point[], width: number): string {
   return `<polygon points="${[...side(1), ...side(-1).reverse()].join(' ')}"/>`;
 }
 
-function addStrokes({ data: ink }: Plane, { data }: Bitmap): void {
-  for (let at = 0; at < ink.length; at++) {
-    const cover = data[at * 4 + ALPHA]!;
-    if (cover > 0) ink[at] = Math.max(ink[at]!, cover / 255);
+function addInk(
+  page: Bitmap,
+  { data: strokes }: Bitmap,
+  { shape, depth }: Subject,
+): void {
+  const pixels = packed(page);
+  for (let at = 0; at < pixels.length; at++) {
+    if (shape.data[at] === 0) continue;
+    const outline = 256 * ramp(depth.data[at]!, OUTLINE[0], OUTLINE[1]);
+    const cover = Math.max(strokes[at * 4 + ALPHA]!, outline | 0);
+    if (cover > 0) pixels[at] = mixed(pixels[at]!, INK, cover);
   }
 }
 
-/** How much ink covers each pixel: a bold outline, and finer lines inside it. */
+/** Draws on the page: a bold outline, and finer lines inside it. */
 export async function drawInk(
-  { colours, shape, depth }: Subject,
-  flat: Channels,
+  page: Bitmap,
+  subject: Subject,
   lineWidth: number,
-): Promise<Plane> {
+): Promise<Bitmap> {
+  const { colours, flat, shape, depth } = subject;
   const free = rampPlane(depth, ...FREE);
-  const creases = findCreases(colours, shape);
+  const creases = findCreases(colours);
   const start = creaseStart(creases.strength, shape);
   const lines = withoutScribble([
-    ...trace(findBorders(flat, shape), BORDER_PEN, free),
+    ...trace(findBorders(flat), BORDER_PEN, free),
     ...trace(creases, { ...CREASE_PEN, start }, free).filter(goesSomewhere),
   ]);
 
   const strokes = lines.map(line => penStroke(line, lineWidth)).join('');
   const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${shape.width}"
     height="${shape.height}"><g transform="scale(0.1)">${strokes}</g></svg>`;
-  const ink = rampPlane(depth, ...OUTLINE);
-  addStrokes(ink, await toBitmap(sharp(Buffer.from(drawing))));
-  return ink;
+  addInk(page, await toBitmap(sharp(Buffer.from(drawing))), subject);
+  return page;
 }

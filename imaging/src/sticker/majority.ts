@@ -1,8 +1,6 @@
-import { lerp } from '../maths/numbers';
-import { type Channels, channels } from '../raster/bitmap';
-import { createPlane, type Plane } from '../raster/plane';
-
-export type Rgb = [red: number, green: number, blue: number];
+import { type Bitmap, createBitmap, packed } from '../raster/bitmap';
+import { mixed, type Packed } from '../raster/colour';
+import type { Plane } from '../raster/plane';
 
 const REACH = 2;
 
@@ -34,41 +32,39 @@ function isUnanimous(choices: Uint8Array, at: number, width: number): boolean {
   );
 }
 
+/** A running mean that favours the most voted for. It leaves the votes at 0. */
+function blend(votes: Int32Array, paints: Int32Array): Packed {
+  let [colour, total] = [0, 0];
+  for (let index = 0; index < votes.length; index++) {
+    const count = votes[index]!;
+    if (count === 0) continue;
+    votes[index] = 0;
+    const cubed = count * count * count;
+    total += cubed * cubed;
+    colour = mixed(colour, paints[index]!, ((256 * cubed * cubed) / total) | 0);
+  }
+  return colour;
+}
+
 /**
  * Gives each pixel of a shape the paint that most of its neighbours chose. That
  * removes specks and rounds borders, and a close vote anti-aliases them.
  */
 export function paintByMajority(
   choices: Uint8Array,
-  paints: Rgb[],
+  paints: Int32Array,
   shape: Plane,
-): Channels {
+): Bitmap {
   const { data: cover, width } = shape;
-  const painted = channels(() => createPlane(shape));
-  const [{ data: red }, { data: green }, { data: blue }] = painted;
-  const palette = Float32Array.from(paints.flat());
+  const painted = createBitmap(shape);
+  const pixels = packed(painted);
   const votes = new Int32Array(paints.length);
-
   for (let at = 0; at < choices.length; at++) {
-    const own = 3 * choices[at]!;
-    red[at] = palette[own]!;
-    green[at] = palette[own + 1]!;
-    blue[at] = palette[own + 2]!;
-    if (cover[at] === 0 || isUnanimous(choices, at, width)) continue;
-
-    countVotes(votes, choices, at, width);
-    let total = 0;
-    for (let index = 0; index < votes.length; index++) {
-      const count = votes[index]!;
-      if (count === 0) continue;
-      votes[index] = 0;
-      const cubed = count * count * count;
-      total += cubed * cubed;
-      // A running mean, so the first paint replaces the pixel's own.
-      const share = (cubed * cubed) / total;
-      red[at] = lerp(red[at]!, palette[3 * index]!, share);
-      green[at] = lerp(green[at]!, palette[3 * index + 1]!, share);
-      blue[at] = lerp(blue[at]!, palette[3 * index + 2]!, share);
+    if (cover[at] === 0 || isUnanimous(choices, at, width)) {
+      pixels[at] = paints[choices[at]!]!;
+    } else {
+      countVotes(votes, choices, at, width);
+      pixels[at] = blend(votes, paints);
     }
   }
   return painted;

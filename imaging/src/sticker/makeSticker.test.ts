@@ -6,6 +6,7 @@ import { STICKER_STYLES } from '@almirah/core/schemas';
 import { type Bitmap, toBitmap } from '../raster/bitmap';
 
 import { makeSticker } from './makeSticker';
+import { prepareSubject } from './subject';
 
 // A cushion of noisy cloth with a seam down its middle and a hole near a corner.
 const cushion = await toBitmap(
@@ -19,10 +20,11 @@ const cushion = await toBitmap(
     </svg>`),
   ),
 );
+const subject = await prepareSubject(cushion);
 const stickers = {
-  cartoon: await makeSticker(cushion, 'cartoon'),
-  outline: await makeSticker(cushion, 'outline'),
-  watercolour: await makeSticker(cushion, 'watercolour'),
+  cartoon: await makeSticker(subject, 'cartoon'),
+  outline: await makeSticker(subject, 'outline'),
+  watercolour: await makeSticker(subject, 'watercolour'),
 };
 
 function pixels(
@@ -83,5 +85,16 @@ test('a sliver still makes a sticker', async () => {
     height: 1,
   };
   for (const style of STICKER_STYLES)
-    expect((await makeSticker(sliver, style)).width).toBe(640);
+    expect((await makeSticker(await prepareSubject(sliver), style)).width).toBe(
+      640,
+    );
+});
+
+test('drawing a subject leaves it as it was for the next style', async () => {
+  const plain = await makeSticker(subject, null);
+  const again = await makeSticker(subject, null);
+  const cartoon = await makeSticker(subject, 'cartoon');
+  expect(again).not.toBe(plain);
+  expect(cloth(again)).toEqual(cloth(plain));
+  expect(cloth(cartoon)).toEqual(cloth(stickers.cartoon));
 });

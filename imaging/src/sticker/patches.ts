@@ -1,12 +1,14 @@
-import { meanBy } from 'es-toolkit/math';
-
-import { clamp, lerp, mean } from '../maths/numbers';
-import { type Channels, mapChannels } from '../raster/bitmap';
+import { clamp, lerp, mean, quantile } from '../maths/numbers';
+import type { Size } from '../maths/points';
+import type { Bitmap, Channels } from '../raster/bitmap';
+import { type Packed, rgb } from '../raster/colour';
 import type { Plane } from '../raster/plane';
 
-import { paintByMajority, type Rgb } from './majority';
-import { enlarge } from './scale';
-import { pixelsOf, type Subject } from './subject';
+import { paintByMajority } from './majority';
+import { sampleHalf } from './scale';
+import { samplesOf, type Subject } from './subject';
+
+type Rgb = Record<'red' | 'green' | 'blue', number>;
 
 interface PaintStyle {
   saturation: number;
@@ -18,8 +20,8 @@ const PAINTS = { least: 3, most: 9 };
 /** Colours this close, as `difference` measures them, need no separate paints. */
 const CLOSE_ENOUGH = 0.016;
 const ROUNDS = 4;
-/** A pixel of less depth is too far from the subject to have a vote in it. */
-const FAR_OUTSIDE = 0.001;
+/** Not the very worst served, which is a stray pixel. */
+const WORST = 0.99;
 
 /** Hue counts for more than shade, so that a small print keeps its colours. */
 function difference(
@@ -28,9 +30,9 @@ function difference(
   green: number,
   blue: number,
 ): number {
-  const redder = red - paint[0];
-  const greener = green - paint[1];
-  const bluer = blue - paint[2];
+  const redder = red - paint.red;
+  const greener = green - paint.green;
+  const bluer = blue - paint.blue;
   const lighter = (redder + 2 * greener + bluer) / 4;
   return lighter ** 2 + 2 * ((redder - greener) ** 2 + (bluer - greener) ** 2);
 }
@@ -54,29 +56,30 @@ function nearest(
 }
 
 function mix(colours: Rgb[]): Rgb {
-  const of = (channel: 0 | 1 | 2): number =>
-    meanBy(colours, one => one[channel]);
-  return [of(0), of(1), of(2)];
+  const paint = { red: 0, green: 0, blue: 0 };
+  for (const { red, green, blue } of colours) {
+    paint.red += red / colours.length;
+    paint.green += green / colours.length;
+    paint.blue += blue / colours.length;
+  }
+  return paint;
 }
 
 /** k-means, adding a paint for the worst-served colours until few are left. */
 function choosePaints(samples: Rgb[]): Rgb[] {
-  let paints = [mix(samples)];
+  const paints = [mix(samples)];
   while (paints.length < PAINTS.most) {
-    const misfits = samples
-      .map(colour => ({
-        colour,
-        gap: difference(paints[nearest(paints, ...colour)]!, ...colour),
-      }))
-      .sort((one, other) => other.gap - one.gap);
-    // Not the very worst, which is a stray pixel.
-    const { colour, gap } = misfits[Math.floor(misfits.length / 100)]!;
+    const gaps = samples.map(({ red, green, blue }) =>
+      difference(paints[nearest(paints, red, green, blue)]!, red, green, blue),
+    );
+    const gap = quantile(gaps, WORST);
     if (gap < CLOSE_ENOUGH && paints.length >= PAINTS.least) break;
-    paints.push(colour);
+    paints.push(samples[gaps.indexOf(gap)]!);
     for (let round = 0; round < ROUNDS; round++) {
       const groups = paints.map((paint): Rgb[] => [paint]);
-      for (const one of samples) groups[nearest(paints, ...one)]!.push(one);
-      paints = groups.map(mix);
+      for (const one of samples)
+        groups[nearest(paints, one.red, one.green, one.blue)]!.push(one);
+      groups.forEach((group, index) => (paints[index] = mix(group)));
     }
   }
   return paints;
@@ -87,47 +90,75 @@ function enliven(
   paint: Rgb,
   average: Rgb,
   { saturation, contrast, darkest }: PaintStyle,
-): Rgb {
-  const grey = mean(paint);
-  const shade = lerp(mean(average), grey, contrast);
+): Packed {
+  const grey = mean(Object.values(paint));
+  const shade = lerp(mean(Object.values(average)), grey, contrast);
   const channel = (value: number): number =>
-    lerp(darkest, 1, clamp(shade + (value - grey) * saturation, 0, 1));
-  return [channel(paint[0]), channel(paint[1]), channel(paint[2])];
+    255 * lerp(darkest, 1, clamp(shade + (value - grey) * saturation, 0, 1));
+  return rgb(channel(paint.red), channel(paint.green), channel(paint.blue));
 }
 
 function nearestPaints(
   [{ data: red }, { data: green }, { data: blue }]: Channels,
   paints: Rgb[],
-  { data: depth }: Plane,
 ): Uint8Array {
-  const choices = new Uint8Array(depth.length);
-  for (let at = 0; at < choices.length; at++) {
-    if (depth[at]! < FAR_OUTSIDE) continue;
+  const choices = new Uint8Array(red.length);
+  for (let at = 0; at < choices.length; at++)
     choices[at] = nearest(paints, red[at]!, green[at]!, blue[at]!);
+  return choices;
+}
+
+/** A pixel between four that chose one paint would choose it too, so only borders are looked at again. */
+function choicesAtFullSize(
+  flat: Channels,
+  paints: Rgb[],
+  { width, height }: Size,
+): Uint8Array {
+  const [red, green, blue] = flat;
+  const coarse = nearestPaints(flat, paints);
+  const choices = new Uint8Array(width * height);
+  for (let y = 1; y < height - 2; y++) {
+    for (let x = 1; x < width - 2; x++) {
+      const above = ((y - 1) >> 1) * red.width + ((x - 1) >> 1);
+      const below = above + red.width;
+      const own = coarse[above]!;
+      choices[y * width + x] =
+        own === coarse[above + 1] &&
+        own === coarse[below] &&
+        own === coarse[below + 1]
+          ? own
+          : nearest(
+              paints,
+              sampleHalf(red, x, y),
+              sampleHalf(green, x, y),
+              sampleHalf(blue, x, y),
+            );
+    }
   }
   return choices;
 }
 
-/** Repaints `flatten`'s colours at full size, as a few patches with calm borders. */
+/** Repaints the subject at full size, as a few patches with calm borders. */
 export function paintPatches(
-  flat: Channels,
-  { shape, depth }: Subject,
+  { flat, shape }: Subject,
   style: PaintStyle,
-): Channels {
-  const colours = mapChannels(flat, plane => enlarge(plane, shape));
-  const [red, green, blue] = colours;
-  const colourAt = (at: number): Rgb => [
-    red.data[at]!,
-    green.data[at]!,
-    blue.data[at]!,
-  ];
+): Bitmap {
   // The middle pixel is there for a subject too thin to have any other.
-  const samples = [shape.data.length >> 1, ...pixelsOf(shape)].map(colourAt);
+  const of = (plane: Plane): number[] => [
+    sampleHalf(plane, shape.width / 2, shape.height / 2),
+    ...samplesOf(plane, shape),
+  ];
+  const [greens, blues] = [of(flat[1]), of(flat[2])];
+  const samples = of(flat[0]).map((red, at) => ({
+    red,
+    green: greens[at]!,
+    blue: blues[at]!,
+  }));
   const paints = choosePaints(samples);
   const average = mix(samples);
   return paintByMajority(
-    nearestPaints(colours, paints, depth),
-    paints.map(paint => enliven(paint, average, style)),
+    choicesAtFullSize(flat, paints, shape),
+    Int32Array.from(paints, paint => enliven(paint, average, style)),
     shape,
   );
 }

@@ -1,15 +1,13 @@
-import type { Size } from '../maths/points';
 import { type Channels, channels } from '../raster/bitmap';
 import { blur } from '../raster/blur';
 import { createPlane, mapPlane, type Plane } from '../raster/plane';
 
-import { enlarge } from './scale';
 import { lightnessOf } from './subject';
 
-/** Where a line could be drawn, and which way it would run. */
+/** Where a line could be drawn, and which way it would run, at half size. */
 export interface Ridges {
   strength: Plane;
-  /** Of twice the angle across the line, which has no sign. At half size. */
+  /** Of twice the angle across the line, which has no sign. */
   cosine: Plane;
   sine: Plane;
 }
@@ -24,7 +22,7 @@ function toneOf(colours: Channels): Plane {
 }
 
 /** Thin dark lines: seams, hems, pockets and folds. */
-export function findCreases(colours: Channels, size: Size): Ridges {
+export function findCreases(colours: Channels): Ridges {
   const tone = toneOf(colours);
   const { data, width } = tone;
   const [strength, cosines, sines] = channels(() => createPlane(tone));
@@ -42,14 +40,14 @@ export function findCreases(colours: Channels, size: Size): Ridges {
   }
   // Curvature is noisy, so a pen steers by its neighbourhood's.
   return {
-    strength: enlarge(strength, size),
+    strength,
     cosine: blur(cosines, 1),
     sine: blur(sines, 1),
   };
 }
 
 /** Where one colour meets another. */
-export function findBorders(flat: Channels, size: Size): Ridges {
+export function findBorders(flat: Channels): Ridges {
   const [strength, cosine, sine] = channels(() => createPlane(flat[0]));
   const { width } = strength;
   for (let at = width + 1; at < strength.data.length - width - 1; at++) {
@@ -70,5 +68,5 @@ export function findBorders(flat: Channels, size: Size): Ridges {
     sine.data[at] = 2 * slanted;
     strength.data[at] = Math.sqrt(sideways + upright);
   }
-  return { cosine, sine, strength: enlarge(strength, size) };
+  return { cosine, sine, strength };
 }

@@ -1,6 +1,8 @@
 import { lerp } from '../maths/numbers';
 import type { Size } from '../maths/points';
-import { createPlane, type Plane } from '../raster/plane';
+import { type Bitmap, createBitmap, packed } from '../raster/bitmap';
+import { mixed } from '../raster/colour';
+import { createPlane, type Plane, sample } from '../raster/plane';
 
 /** A quarter of the pixels, for the steps whose result has no fine detail. */
 export function halve({ data, width, height }: Plane): Plane {
@@ -14,6 +16,25 @@ export function halve({ data, width, height }: Plane): Plane {
     }
   }
   return half;
+}
+
+export function halveBitmap(bitmap: Bitmap): Bitmap {
+  const { width, height } = bitmap;
+  const half = createBitmap({ width: width >> 1, height: height >> 1 });
+  const [from, to] = [packed(bitmap), packed(half)];
+  const pair = (at: number): number => mixed(from[at]!, from[at + 1]!, 128);
+  for (let row = 0, at = 0; row < half.height; row++) {
+    for (let column = 0; column < half.width; column++, at++) {
+      const above = 2 * (row * width + column);
+      to[at] = mixed(pair(above), pair(above + width), 128);
+    }
+  }
+  return half;
+}
+
+/** A half-size plane's value at a pixel of the full size. */
+export function sampleHalf(plane: Plane, x: number, y: number): number {
+  return sample(plane, x / 2 - 0.25, y / 2 - 0.25);
 }
 
 /** Smoothly back to the size that a plane had before `halve`. */

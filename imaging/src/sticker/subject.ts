@@ -9,7 +9,6 @@ import {
   coloursOf,
   fromBitmap,
   LEAST_ALPHA,
-  mapChannels,
   packed,
   padded,
   toBitmap,
@@ -17,15 +16,17 @@ import {
 import { blur } from '../raster/blur';
 import { createPlane, isSolid, type Plane, rampPlane } from '../raster/plane';
 
-import { enlarge, halve } from './scale';
+import { dieCut } from './dieCut';
+import { flatten } from './flatten';
+import { enlarge, halveBitmap } from './scale';
 
 /** Every cut-out is drawn at one size, so that line widths match across a set. */
 const SIDE = 584;
 /** Room for the border. */
 const MARGIN = 28;
 export const STICKER_SIDE = SIDE + 2 * MARGIN;
-/** Indoor photos are dim. Highlights are lifted towards this, within a limit. */
-const EXPOSURE = { highlight: 225, mostGain: 1.25 };
+/** Indoor photos are dim. Highlights are lifted towards this, within a limit, judged from every so many pixels. */
+const EXPOSURE = { highlight: 225, mostGain: 1.25, every: 23 };
 /** The depths that the shape fades in between, about a pixel apart. */
 const OUTLINE: Range = [0.38, 0.58];
 /** A prime, so that the samples never fall in step with a pattern. */
@@ -33,19 +34,29 @@ const SAMPLE_EVERY = 97;
 
 /** A cut-out made ready for drawing. */
 export interface Subject {
-  /** Its colours run on past the outline, so no filter sees an edge there. */
   photo: Bitmap;
-  /** At half size, which is enough to find lines and patches in. */
+  /**
+   * At half size, which is enough to find lines and patches in. They run on
+   * past the outline, so no filter sees an edge there.
+   */
   colours: Channels;
+  /** Those without weave or noise. */
+  flat: Channels;
   /** A calmer outline than the photo's. */
   shape: Plane;
   /** Rises from 0.5 on the outline to 1 about five pixels inside it. */
   depth: Plane;
+  paper: Plane;
 }
 
-/** Enough pixels, spread over the subject, to take its statistics from. */
-export function pixelsOf({ data }: Plane): number[] {
-  return range(0, data.length, SAMPLE_EVERY).filter(at => isSolid(data[at]!));
+/** Enough of a half-size plane's pixels, spread over the subject, to take statistics from. */
+export function samplesOf({ data, width }: Plane, shape: Plane): number[] {
+  return range(0, shape.data.length, SAMPLE_EVERY)
+    .filter(at => isSolid(shape.data[at]!))
+    .map(
+      at =>
+        data[((at / shape.width) >> 1) * width + ((at % shape.width) >> 1)]!,
+    );
 }
 
 export function lightnessOf([red, green, blue]: Channels): Plane {
@@ -59,7 +70,7 @@ export function lightnessOf([red, green, blue]: Channels): Plane {
 
 function brighten({ data }: Bitmap): void {
   const brightest = [];
-  for (let at = 0; at < data.length; at += 4 * SAMPLE_EVERY) {
+  for (let at = 0; at < data.length; at += 4 * EXPOSURE.every) {
     if (data[at + ALPHA]! >= LEAST_ALPHA.solid)
       brightest.push(Math.max(...data.subarray(at, at + ALPHA)));
   }
@@ -98,16 +109,23 @@ function bleed(bitmap: Bitmap): void {
   }
 }
 
+/** In place. */
+export function retouched(photo: Bitmap): Bitmap {
+  brighten(photo);
+  bleed(photo);
+  return photo;
+}
+
 export async function prepareSubject(cutout: Bitmap): Promise<Subject> {
   const fitted = fromBitmap(cutout).resize(SIDE, SIDE, {
     fit: 'inside',
     kernel: 'mitchell',
   });
   const bitmap = await toBitmap(padded(fitted, MARGIN));
-  const depth = enlarge(blur(halve(channelOf(bitmap, ALPHA)), 1), bitmap);
+  const half = halveBitmap(bitmap);
+  const depth = enlarge(blur(channelOf(half, ALPHA), 1), bitmap);
   const shape = rampPlane(depth, ...OUTLINE);
-  brighten(bitmap);
-  bleed(bitmap);
-  const colours = mapChannels(coloursOf(bitmap), halve);
-  return { photo: bitmap, colours, shape, depth };
+  const colours = coloursOf(retouched(half));
+  const [flat, paper] = [flatten(colours), dieCut(shape)];
+  return { photo: bitmap, colours, flat, shape, depth, paper };
 }

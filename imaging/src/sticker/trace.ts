@@ -3,6 +3,7 @@ import { between, distance, type Point, turned } from '../maths/points';
 import { isSolid, type Plane, sample } from '../raster/plane';
 
 import type { Ridges } from './ridges';
+import { sampleHalf } from './scale';
 
 interface Pen {
   /** A line starts only where the ridge is this strong. */
@@ -75,20 +76,19 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
     let [headingX, headingY] = [0, 0];
     while (points.length < MOST_STEPS) {
       const angle =
-        Math.atan2(sample(sine, x / 2, y / 2), sample(cosine, x / 2, y / 2)) /
-        2;
+        Math.atan2(sampleHalf(sine, x, y), sampleHalf(cosine, x, y)) / 2;
       const [acrossX, acrossY] = [Math.cos(angle), Math.sin(angle)];
       const onward = headingY * acrossX - headingX * acrossY || way;
       if (Math.abs(onward) < SHARPEST_BEND) break;
       headingX = -acrossY * Math.sign(onward);
       headingY = acrossX * Math.sign(onward);
 
-      const left = sample(strength, x - acrossX, y - acrossY);
-      const right = sample(strength, x + acrossX, y + acrossY);
+      const left = sampleHalf(strength, x - acrossX, y - acrossY);
+      const right = sampleHalf(strength, x + acrossX, y + acrossY);
       const towardsCrest = (1.5 * (right - left)) / (right + left + 1e-9);
       x += headingX * STEP + acrossX * towardsCrest;
       y += headingY * STEP + acrossY * towardsCrest;
-      if (sample(strength, x, y) < pen.start * FADE) break;
+      if (sampleHalf(strength, x, y) < pen.start * FADE) break;
       if (!isSolid(sample(free, x, y))) break;
       points.push([x, y]);
       if (points.length > 4 && distance(start, [x, y]) < STEP) break;
@@ -100,10 +100,10 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
     const length = line.length * STEP;
     if (length < pen.shortest) return false;
     if (length > LONG && wavering(line) < CALM) return true;
-    const along = line.map(([x, y]) => sample(strength, x, y));
+    const along = line.map(([x, y]) => sampleHalf(strength, x, y));
     const [middleX, middleY] = line[line.length >> 1]!;
     const around = SURROUNDINGS.map(([x, y]) =>
-      sample(strength, middleX + x, middleY + y),
+      sampleHalf(strength, middleX + x, middleY + y),
     );
     // The line itself fills about a quarter of its surroundings.
     return median(along) > pen.prominence * quantile(around, 0.7);
@@ -112,8 +112,11 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
   const lines = [];
   const peaks = findPeaks(strength, pen.start);
   for (const at of peaks.sort((one, other) => data[other]! - data[one]!)) {
-    if (!free.data[at]) continue;
-    const peak: Point = [at % width, Math.floor(at / width)];
+    const peak: Point = [
+      2 * (at % width) + 0.5,
+      2 * Math.floor(at / width) + 0.5,
+    ];
+    if (!isSolid(sample(free, peak[0], peak[1]))) continue;
     const line = [...follow(peak, -1).reverse(), peak, ...follow(peak, 1)];
     if (!worthDrawing(line)) continue;
     claim(free, line);

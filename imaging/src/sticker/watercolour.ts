@@ -1,11 +1,12 @@
 import { clamp, ramp } from '../maths/numbers';
-import { type Channels, mapChannels } from '../raster/bitmap';
+import { type Bitmap, coloursOf, createBitmap, packed } from '../raster/bitmap';
 import { blur } from '../raster/blur';
-import { createPlane, type Plane, sample } from '../raster/plane';
+import { rgb } from '../raster/colour';
+import { type Plane, sample } from '../raster/plane';
+import { colourAt, pixelsOf } from '../raster/sampler';
 
-import { flatten } from './flatten';
 import { paintPatches } from './patches';
-import { enlarge, halve } from './scale';
+import { halveBitmap, sampleHalf } from './scale';
 import { lightnessOf, STICKER_SIDE, type Subject } from './subject';
 import { wetPaper } from './wetPaper';
 
@@ -31,48 +32,13 @@ function contrastOf(tone: Plane, reach: number): Plane {
   return contrast;
 }
 
-/** Lets the paper push a plane about. */
-function wobbled(plane: Plane, shape: Plane): Plane {
-  const { driftX, driftY } = wetPaper();
-  const { data: cover, width, height } = shape;
-  const moved = createPlane(shape);
-  for (let row = 0, at = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, at++) {
-      if (cover[at] === 0) continue;
-      const x = column + driftX[row * STICKER_SIDE + column]!;
-      const y = row + driftY[row * STICKER_SIDE + column]!;
-      moved.data[at] = sample(plane, x, y);
-    }
-  }
-  return moved;
-}
-
-/** How many layers of pigment dry on each pixel. */
-function layersOf(washes: Channels, { shape, depth }: Subject): Plane {
-  const { settling } = wetPaper();
-  const contrast = contrastOf(halve(lightnessOf(washes)), 1);
-  const edges = wobbled(enlarge(contrast, shape), shape).data;
-  const layers = wobbled(depth, shape);
-  const { data, width, height } = layers;
-  for (let row = 0, at = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, at++) {
-      const wet = data[at]!;
-      const thickness =
-        settling[row * STICKER_SIDE + column]! +
-        WASH_EDGE * clamp(-edges[at]!, 0, 0.05) +
-        OUTER_EDGE * ramp(wet, 1, 0.7);
-      data[at] = clamp(thickness, 0.2, MOST_LAYERS) * ramp(wet, 0.5, 0.66);
-    }
-  }
-  return layers;
-}
-
-/** Brushes the photo's seams and folds over a flat wash. */
-function withFolds(wash: Plane, { data: folds }: Plane): Plane {
-  const { data } = wash;
-  for (let at = 0; at < data.length; at++)
-    data[at]! += clamp(folds[at]!, FOLD.darker, FOLD.lighter);
-  return wash;
+/** How many layers of pigment dry on a pixel. */
+function layersOf(settling: number, contrast: number, depth: number): number {
+  const thickness =
+    settling +
+    WASH_EDGE * clamp(-contrast, 0, 0.05) +
+    OUTER_EDGE * ramp(depth, 1, 0.7);
+  return clamp(thickness, 0.2, MOST_LAYERS) * ramp(depth, 0.5, 0.66);
 }
 
 /** Fine enough that the paper's grain hides the steps. */
@@ -82,39 +48,53 @@ const STEPS = { perColour: 256, perLayer: 64 };
  * Each layer of pigment lets the same share of the light through. It is a
  * table because a power for each pixel would be the slowest step of all.
  */
-const LIGHT_THROUGH = new Float32Array(
+const LIGHT_THROUGH = new Uint8ClampedArray(
   STEPS.perColour * (STEPS.perLayer * MOST_LAYERS + 1),
 ).map((_, at) => {
   const colour = ((at % STEPS.perColour) + 0.5) / STEPS.perColour;
-  return colour ** (Math.floor(at / STEPS.perColour) / STEPS.perLayer);
+  return 255 * colour ** (Math.floor(at / STEPS.perColour) / STEPS.perLayer);
 });
 
-function dried(wash: Plane, { data: layers }: Plane, tint: number): Plane {
-  const { flood } = wetPaper();
-  const { data, width, height } = wash;
-  for (let row = 0, at = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, at++) {
-      const parted = data[at]! + tint * flood[row * STICKER_SIDE + column]!;
-      const colour =
-        (clamp(parted, WASH.darkest, WASH.palest) * STEPS.perColour) | 0;
-      const layer = (layers[at]! * STEPS.perLayer) | 0;
-      data[at] = LIGHT_THROUGH[layer * STEPS.perColour + colour]!;
-    }
-  }
-  return wash;
+/** One channel of a wash, as a byte, after it is made this much lighter. */
+function dried(level: number, lighter: number, layer: number): number {
+  const colour = clamp(level / 255 + lighter, WASH.darkest, WASH.palest);
+  return LIGHT_THROUGH[((layer + colour) * STEPS.perColour) | 0]!;
 }
 
 /** Translucent washes that dry darker at their edges, on grainy paper. */
-export function watercolour(subject: Subject): Channels {
-  const { colours, shape } = subject;
-  const washes = paintPatches(flatten(colours), subject, PIGMENT);
-  const layers = layersOf(washes, subject);
-  const folds = enlarge(contrastOf(lightnessOf(colours), 3), shape);
-  return mapChannels(washes, (wash, channel) =>
-    dried(
-      wobbled(withFolds(wash, folds), shape),
-      layers,
-      SEPARATION * (channel - 1),
-    ),
-  );
+export function watercolour(subject: Subject): Bitmap {
+  const { colours, shape, depth } = subject;
+  const { driftX, driftY, flood, settling } = wetPaper();
+  const patches = paintPatches(subject, PIGMENT);
+  const washes = pixelsOf(patches);
+  const edges = contrastOf(lightnessOf(coloursOf(halveBitmap(patches))), 1);
+  const folds = contrastOf(lightnessOf(colours), 3);
+  const page = createBitmap(shape);
+  const pixels = packed(page);
+
+  function paintRow(row: number): void {
+    for (let column = 0; column < shape.width; column++) {
+      const at = row * shape.width + column;
+      if (shape.data[at] === 0) continue;
+      const onPaper = row * STICKER_SIDE + column;
+      const x = column + driftX[onPaper]!;
+      const y = row + driftY[onPaper]!;
+      const layers = layersOf(
+        settling[onPaper]!,
+        sampleHalf(edges, x, y),
+        sample(depth, x, y),
+      );
+      const layer = (layers * STEPS.perLayer) | 0;
+      const wash = colourAt(washes, (x * 256 + 128) | 0, (y * 256 + 128) | 0);
+      const fold = clamp(sampleHalf(folds, x, y), FOLD.darker, FOLD.lighter);
+      const cooler = SEPARATION * flood[onPaper]!;
+      pixels[at] = rgb(
+        dried(wash & 255, fold - cooler, layer),
+        dried((wash >> 8) & 255, fold, layer),
+        dried((wash >> 16) & 255, fold + cooler, layer),
+      );
+    }
+  }
+  for (let row = 0; row < shape.height; row++) paintRow(row);
+  return page;
 }

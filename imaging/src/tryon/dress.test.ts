@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -72,12 +71,9 @@ describe('the figure', { timeout: 60_000 }, () => {
       cutout('dress', 'red'),
       cutout('bag', 'blue'),
     ]);
-    const { bytes } = await dress(pieces, { card: true });
-    const { data, info } = await sharp(bytes)
-      .raw()
-      .toBuffer({ resolveWithObject: true });
+    const { data, ...info } = await dress(pieces, { card: true });
     const pixel = (x: number, y: number) =>
-      [...data.subarray((y * info.width + x) * 3).subarray(0, 3)].map(
+      [...data.subarray((y * info.width + x) * 4).subarray(0, 3)].map(
         level => level > 128,
       );
     expect(info).toMatchObject({ width: 1080, height: 1350 });

@@ -1,6 +1,7 @@
 import type { TryOnOptions } from '@almirah/core/schemas';
 
-import type { Picture, PieceToDress } from '../types';
+import type { Bitmap } from '../raster/bitmap';
+import type { PieceToDress } from '../types';
 
 import { readPiece } from './readPiece';
 import { type LaidPiece, layFlat } from './scenes/flatLay';
@@ -10,7 +11,7 @@ import { portrait } from './scenes/portrait';
 export async function dress(
   pieces: PieceToDress[],
   options: TryOnOptions,
-): Promise<Picture> {
+): Promise<Bitmap> {
   return pieces.every((piece): piece is LaidPiece => Boolean(piece.placement))
     ? layFlat(pieces, options.card)
     : portrait(await Promise.all(pieces.map(readPiece)), options);

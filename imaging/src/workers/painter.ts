@@ -1,13 +1,13 @@
-import sharp from 'sharp';
-
 import type { StickerStyle, TryOnOptions } from '@almirah/core/schemas';
 
 import { cutOut } from '../cutout/cutOut';
 import { decode, fromBitmap, isCutOut } from '../raster/bitmap';
 import type { Reading } from '../reading';
+import { keepingRecent } from '../recent';
 import { encodeSizes } from '../render';
 import { bytesOf } from '../source';
 import { makeSticker } from '../sticker/makeSticker';
+import { prepareSubject } from '../sticker/subject';
 import { dress } from '../tryon';
 import type {
   Cutout,
@@ -23,8 +23,14 @@ export interface ToCut {
   options: TouchUps;
 }
 
-export async function isCut(picture: Source): Promise<boolean> {
-  return isCutOut(await bytesOf(picture));
+/** A wardrobe's worth, since an answer is a boolean. */
+const ANSWERS_KEPT = 200;
+const isCut = keepingRecent(ANSWERS_KEPT, async (picture: Source) =>
+  isCutOut(await bytesOf(picture)),
+);
+
+export function areCut(pictures: Source[]): Promise<boolean[]> {
+  return Promise.all(pictures.map(picture => isCut(picture)));
 }
 
 export async function cut(input: ToCut): Promise<Cutout | null> {
@@ -38,13 +44,21 @@ export async function cut(input: ToCut): Promise<Cutout | null> {
   );
 }
 
+/** The studio asks for every style of one picture at once. */
+const subjectOf = keepingRecent(
+  1,
+  async (picture: Source, options: TouchUps, reading: Reading | null) => {
+    const photo = await decode(await bytesOf(picture));
+    const cutout = await cutOut(photo, reading, { ...options, inPlace: false });
+    return cutout && prepareSubject(cutout.bitmap);
+  },
+);
+
 export async function sticker(
   input: ToCut & { style: StickerStyle | null },
 ): Promise<Renditions | null> {
-  const photo = await decode(await bytesOf(input.picture));
-  const options = { ...input.options, inPlace: false };
-  const cutout = await cutOut(photo, input.reading, options);
-  const made = cutout && (await makeSticker(cutout.bitmap, input.style));
+  const subject = await subjectOf(input.picture, input.options, input.reading);
+  const made = subject && (await makeSticker(subject, input.style));
   return made && encodeSizes(fromBitmap(made));
 }
 
@@ -56,6 +70,6 @@ export async function tryOn(input: {
     ...piece,
     picture: piece.picture && (await bytesOf(piece.picture)),
   }));
-  const { bytes } = await dress(await Promise.all(pieces), input.options);
-  return encodeSizes(sharp(bytes));
+  const look = await dress(await Promise.all(pieces), input.options);
+  return encodeSizes(fromBitmap(look).removeAlpha());
 }

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { kindById } from '@almirah/core/catalogue';
-import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
+import { PICTURE_SIDES, type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 import { moved, type Point, turned } from '../../maths/points';
@@ -39,8 +39,8 @@ interface PressedCloth extends Cloth {
 /** The longer side in pixels: about what is painted, so that fine checks do not shimmer. */
 const SIZES: Record<Slot, number> = {
   top: 480,
-  layer: 540,
-  bottom: 600,
+  layer: PICTURE_SIDES.tile,
+  bottom: PICTURE_SIDES.tile,
   'one-piece': 700,
   shoes: 260,
   accessory: 300,
@@ -88,10 +88,10 @@ async function unfold(
   { size, daylight }: { size: number; daylight: number },
 ): Promise<Cloth> {
   // The clear border keeps a cut-out that touches its edge from streaking past it.
-  const fitted = sharp(picture).resize(size - 2, size - 2, { fit: 'inside' });
+  const fitted = sharp(picture).resize(size, size, { fit: 'inside' });
   const texture = await toBitmap(padded(fitted, 1));
   if (daylight > 1) whiten(texture, daylight);
-  const pixelsPerCell = size / MASK_SIDE;
+  const pixelsPerCell = (size + 2) / MASK_SIDE;
   const toTexture = (point: Point): Point =>
     moved([texture.width / 2, texture.height / 2], point, pixelsPerCell);
   const mask = maskOf(texture, toTexture, MASK_SIDE / 2);

@@ -3,8 +3,8 @@ import type { Colour } from '@almirah/core/schemas';
 
 import { best, spaced } from '../../maths/numbers';
 import type { Point } from '../../maths/points';
-import { brightnessOf, hex, type Packed, rgb } from '../paint/colour';
-import { colourAt, pixelsOf } from '../paint/sampler';
+import { brightnessOf, hex, type Packed, rgb } from '../../raster/colour';
+import { colourAt, pixelsOf } from '../../raster/sampler';
 
 import type { Cloth } from './cloth';
 

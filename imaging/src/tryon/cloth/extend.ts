@@ -1,4 +1,11 @@
-import { ALPHA, type Bitmap, LEAST_ALPHA, packed } from '../../raster/bitmap';
+import {
+  ALPHA,
+  type Bitmap,
+  createBitmap,
+  LEAST_ALPHA,
+  packed,
+} from '../../raster/bitmap';
+import { OPAQUE } from '../../raster/colour';
 
 /** A cut-out's outermost pixels still hold some of the floor it lay on. */
 const FRINGE = 3;
@@ -27,9 +34,12 @@ function soundPixels({ data, width, height }: Bitmap): Int32Array {
   return sound;
 }
 
-/** Spreads outwards ring by ring, telling each pixel which sound one it was reached from. */
-function spread(origins: Int32Array, width: number): void {
-  const queue = new Int32Array(origins.length);
+/** Queues the sound pixels that have an unknown neighbour, and counts them. */
+function queueEdge(
+  queue: Int32Array,
+  origins: Int32Array,
+  width: number,
+): number {
   let end = 0;
   for (let at = 0; at < origins.length; at++) {
     if (origins[at] !== at) continue;
@@ -40,6 +50,13 @@ function spread(origins: Int32Array, width: number): void {
       origins[at + width]!;
     if (neighbours === UNKNOWN) queue[end++] = at;
   }
+  return end;
+}
+
+/** Spreads outwards ring by ring, telling each pixel which sound one it was reached from. */
+function spread(origins: Int32Array, width: number): Int32Array {
+  const queue = new Int32Array(origins.length);
+  let end = queueEdge(queue, origins, width);
   const steps = Int32Array.of(-1, 1, -width, width);
   for (let next = 0; next < end; next++) {
     const from = queue[next]!;
@@ -50,10 +67,10 @@ function spread(origins: Int32Array, width: number): void {
       queue[end++] = at;
     }
   }
+  return origins;
 }
 
-function reflect(texture: Bitmap, origins: Int32Array): void {
-  const pixels = packed(texture);
+function reflect(pixels: Int32Array, origins: Int32Array): void {
   for (let at = 0; at < origins.length; at++) {
     const edge = origins[at]!;
     if (edge !== UNKNOWN && edge !== at) {
@@ -64,7 +81,7 @@ function reflect(texture: Bitmap, origins: Int32Array): void {
         origins[reflected] === reflected;
       pixels[at] = pixels[sound ? reflected : edge]!;
     }
-    texture.data[at * 4 + ALPHA] = 255;
+    pixels[at]! |= OPAQUE;
   }
 }
 
@@ -73,9 +90,8 @@ function reflect(texture: Bitmap, origins: Int32Array): void {
  * prints continue. A pin that lands a little outside then does no harm.
  */
 export function extended(texture: Bitmap): Bitmap {
-  const origins = soundPixels(texture);
-  spread(origins, texture.width);
-  const whole = { ...texture, data: texture.data.slice() };
-  reflect(whole, origins);
+  const whole = createBitmap(texture);
+  whole.data.set(texture.data);
+  reflect(packed(whole), spread(soundPixels(texture), texture.width));
   return whole;
 }

@@ -8,6 +8,7 @@ import {
   tabled,
 } from '../../maths/profile';
 import { findParts } from '../../raster/parts';
+import { createPlane } from '../../raster/plane';
 
 /** A part smaller than this share of the largest is no second shoe or half of a jacket. */
 const SCRAP = 0.5;
@@ -115,21 +116,13 @@ export class Mask {
     return side === 1 ? (runs.at(-1)?.[1] ?? 0) : -(runs[0]?.[0] ?? 0);
   }
 
-  /** The separate shapes, largest first, without scraps of floor that a cut-out kept. */
-  shapes(): Point[][] {
-    const { left, top, width } = this.area;
-    return this.mainParts().map(pixels =>
-      Array.from(pixels, (at): Point => [
-        left + (at % width),
-        top + Math.floor(at / width),
-      ]),
-    );
-  }
-
+  /** Without scraps of floor that a cut-out kept. */
   withoutScraps(): Mask {
     const { left, top, width } = this.area;
+    const parts = this.mainParts();
+    if (parts[0]?.length === this.size) return this;
     const kept = new Uint8Array(this.cells.length);
-    for (const pixels of this.mainParts()) pixels.forEach(at => (kept[at] = 1));
+    for (const pixels of parts) pixels.forEach(at => (kept[at] = 1));
     return new Mask(
       this.area,
       (x, y) => kept[(y - top) * width + x - left] === 1,
@@ -137,10 +130,9 @@ export class Mask {
   }
 
   private mainParts(): Int32Array[] {
-    const parts = findParts(
-      { ...this.area, data: new Float32Array(this.cells) },
-      Boolean,
-    ).map(part => part.pixels);
+    const plane = createPlane(this.area);
+    plane.data.set(this.cells);
+    const parts = findParts(plane, Boolean).map(part => part.pixels);
     return parts.filter(pixels => pixels.length > parts[0]!.length * SCRAP);
   }
 

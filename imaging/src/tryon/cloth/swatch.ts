@@ -7,9 +7,9 @@ import {
   packed,
 } from '../../raster/bitmap';
 import { blur } from '../../raster/blur';
+import { brightnessOf, OPAQUE, type Packed } from '../../raster/colour';
+import { colourAt, pixelsOf } from '../../raster/sampler';
 import type { PieceToDress } from '../../types';
-import { brightnessOf, OPAQUE, type Packed } from '../paint/colour';
-import { colourAt, pixelsOf } from '../paint/sampler';
 
 import type { Cloth } from './cloth';
 import { commonest, dabberOf, meanColour, unlikeness } from './colours';
@@ -168,9 +168,11 @@ export function woven({ square, pixelsPerCm }: Swatch, size: Size): Bitmap {
   const side = square.width;
   const folded = (at: number): number =>
     Math.min(at % (2 * side), 2 * side - 1 - (at % (2 * side)));
+  const columns = new Int32Array(width).map((_, x) => folded(x));
   for (let y = 0; y < height; y++) {
     const row = folded(y) * side;
-    for (let x = 0; x < width; x++) to[y * width + x] = from[row + folded(x)]!;
+    for (let x = 0; x < width; x++)
+      to[y * width + x] = from[row + columns[x]!]!;
   }
   return length;
 }

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function';
+
 import { lerp, ramp, spaced } from '../../maths/numbers';
 import {
   between,
@@ -21,7 +23,7 @@ import {
 import type { Part } from '../sketch/sketch';
 
 import type { HeadMaterial } from './face';
-import type { Hairstyle, Lock } from './hairstyles';
+import { HAIRSTYLES, type Lock } from './hairstyles';
 
 type Hair = Part<HeadMaterial>;
 
@@ -154,8 +156,11 @@ function shaved(lock: Patch): Hair {
 
 const GRAINS = { straight, wavy, coiled, braided, shaved };
 
-export function combed(locks: Lock[], grain: Hairstyle['grain']): Hair[] {
-  return locks.map(([outer, inner]) =>
-    GRAINS[grain](patch(along(outer!), along(inner!))),
-  );
-}
+export const combed = memoize(
+  (style: keyof typeof HAIRSTYLES): Record<'behind' | 'inFront', Hair[]> => {
+    const { grain, behind, inFront } = HAIRSTYLES[style];
+    const comb = ([outer, inner]: Lock): Hair =>
+      GRAINS[grain](patch(along(outer!), along(inner!)));
+    return { behind: behind.map(comb), inFront: inFront.map(comb) };
+  },
+);

@@ -6,7 +6,7 @@ import { flipped, path } from '../sketch/shapes';
 /** Its outer edge and its inner, each from root to tip. */
 export type Lock = Outline[];
 
-export interface Hairstyle {
+interface Hairstyle {
   grain: 'straight' | 'wavy' | 'coiled' | 'braided' | 'shaved';
   /** Behind the neck, and over the head and shoulders. Each shades the one before. */
   behind: Lock[];

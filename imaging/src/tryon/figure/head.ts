@@ -4,14 +4,13 @@ import { HAIR_SWATCHES, TONE_SWATCHES } from '@almirah/core/wardrobe/fitting';
 
 import { lerp, ramp } from '../../maths/numbers';
 import { between, distance, type Point } from '../../maths/points';
-import { hex, mixed, shaded } from '../paint/colour';
+import { hex, mixed, shaded } from '../../raster/colour';
 import type { Ply } from '../paint/panel';
 import { type Material, type Part, sketch } from '../sketch/sketch';
 
 import type { Build } from './builds';
 import { faceOf } from './face';
 import { combed } from './hair';
-import { HAIRSTYLES } from './hairstyles';
 import { HEADSCARF } from './headscarf';
 import { LEVEL } from './measurements';
 
@@ -79,10 +78,10 @@ export function headOf(
       behind: [],
       inFront: draw([...faceOf(figure), ...HEADSCARF]),
     };
-  const { grain, behind, inFront } = HAIRSTYLES[figure.hair];
+  const { behind, inFront } = combed(figure.hair);
   return {
     skin,
-    behind: draw(combed(behind, grain), shaded(hair, TINTS.nape)),
-    inFront: draw([...faceOf(figure), ...combed(inFront, grain)]),
+    behind: draw(behind, shaded(hair, TINTS.nape)),
+    inFront: draw([...faceOf(figure), ...inFront]),
   };
 }

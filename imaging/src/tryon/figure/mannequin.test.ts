@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { FIGURE_TONES } from '@almirah/core/schemas';
@@ -14,18 +13,17 @@ import { LEVEL } from './measurements';
 
 test('no backdrop shows across a bare elbow', { timeout: 60_000 }, async () => {
   const figure = { size: 'xxl', tone: FIGURE_TONES[7] } as const;
-  const { bytes } = await dress(
+  const { data } = await dress(
     [
       { type: 'tank', fit: 'regular', picture: null },
       { type: 'skirt', picture: null },
     ],
     { ...figure, tuck: false },
   );
-  const blue = await sharp(bytes).extractChannel('blue').raw().toBuffer();
   const { arm } = buildOf(figureOf(figure));
   const levels = spaced(LEVEL.waist - 1, LEVEL.waist + 1, 15).map(level => {
     const [x, y] = onStage(posed([arm.centre(level), level]));
-    return blue[Math.round(y) * PICTURE.width + Math.round(x)]!;
+    return data[4 * (Math.round(y) * PICTURE.width + Math.round(x)) + 2]!;
   });
   expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(8);
 });

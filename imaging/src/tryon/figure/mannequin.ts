@@ -9,7 +9,7 @@ import {
   SIDES,
 } from '../../maths/points';
 import type { Profile } from '../../maths/profile';
-import { hex } from '../paint/colour';
+import { hex } from '../../raster/colour';
 import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import type { Bump } from '../paint/relief';
 import { inked, oval, pair, path, shade, strokes } from '../sketch/shapes';

@@ -40,15 +40,15 @@ export function patch(
   other: Edge,
   ends: { top?: Edge; bottom?: Edge } = {},
 ): Patch {
-  const ruled: Patch = (across, down) =>
-    between(one(down), other(down), across);
-  const sag = (end: Edge | undefined, across: number, down: number): Point =>
-    end ? moved(end(across), ruled(across, down), -1) : [0, 0];
+  const sagOf = (end: Edge | undefined, down: number): Edge => {
+    const chord = straight(one(down), other(down));
+    return across => (end ? moved(end(across), chord(across), -1) : [0, 0]);
+  };
+  const [top, bottom] = [sagOf(ends.top, 0), sagOf(ends.bottom, 1)];
   return (across, down) =>
     moved(
-      moved(ruled(across, down), sag(ends.top, across, 0), 1 - down),
-      sag(ends.bottom, across, 1),
-      down,
+      between(one(down), other(down), across),
+      between(top(across), bottom(across), down),
     );
 }
 
@@ -62,8 +62,8 @@ export function sagging(from: Point, to: Point, depth: number): Edge {
     moved(between(from, to, share), [0, depth], 4 * share * (1 - share));
 }
 
-export function outlineOf(shape: Patch): Outline {
-  const [across, down] = [spaced(0, 1, 48), spaced(0, 1, 64)];
+export function outlineOf(shape: Patch, pointsAcross = 12): Outline {
+  const [across, down] = [spaced(0, 1, pointsAcross), spaced(0, 1, 64)];
   return [
     ...across.map(share => shape(share, 0)),
     ...down.map(share => shape(1, share)),

@@ -11,6 +11,7 @@ import {
   SIDES,
 } from '../../maths/points';
 import type { Mask } from '../cloth/mask';
+import { perCloth } from '../cloth/perCloth';
 import type { UpperCut } from '../kinds/cuts';
 
 import { withoutHood } from './hood';
@@ -82,7 +83,7 @@ const WAISTCOAT = {
 /** In cells, so that nothing is divided by a sliver. */
 const NARROWEST = 3;
 
-export function findBodice(
+function search(
   whole: Mask,
   cut: UpperCut,
   sleeves: { stated: Sleeves | null; usual: Sleeves },
@@ -282,3 +283,5 @@ function bareShouldered(mask: Mask, straps: number | null): Bodice {
     bare: { edge, straps },
   };
 }
+
+export const findBodice = perCloth(search);

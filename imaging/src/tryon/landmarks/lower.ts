@@ -9,6 +9,7 @@ import {
 } from '../../maths/points';
 import { type Knots, polyline, type Profile } from '../../maths/profile';
 import type { Mask } from '../cloth/mask';
+import { perCloth } from '../cloth/perCloth';
 import { type Edge, type Patch, patch, straight } from '../geometry/patch';
 
 import { border, corner, seam } from './edges';
@@ -125,7 +126,7 @@ function findLeg(
 }
 
 /** Both halves of trousers or shorts; of a jumpsuit, the part below `waistLevel`. */
-export function findTrousers(
+function search(
   mask: Mask,
   long: boolean,
   waistLevel?: number,
@@ -191,3 +192,5 @@ export function findTrousers(
     };
   });
 }
+
+export const findTrousers = perCloth(search);

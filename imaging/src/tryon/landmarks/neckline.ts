@@ -8,9 +8,9 @@ import {
   type Sided,
   SIDES,
 } from '../../maths/points';
+import { brightnessOf } from '../../raster/colour';
+import { colourAt, pixelsOf } from '../../raster/sampler';
 import type { Cloth } from '../cloth/cloth';
-import { brightnessOf } from '../paint/colour';
-import { colourAt, pixelsOf } from '../paint/sampler';
 
 /** Each shape's width, from 1 at the shoulders (0) to nothing at its lowest (1). */
 const SHAPES = {

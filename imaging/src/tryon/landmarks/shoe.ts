@@ -10,11 +10,11 @@ import {
   turned,
 } from '../../maths/points';
 import { polyline } from '../../maths/profile';
+import { brightnessOf, type Packed } from '../../raster/colour';
 import type { Cloth } from '../cloth/cloth';
 import { dabberOf, meanColour, unlikeness } from '../cloth/colours';
 import type { Patch } from '../geometry/patch';
 import type { Last } from '../kinds/lasts';
-import { brightnessOf, type Packed } from '../paint/colour';
 
 import { nearerShoe, SPACING } from './pair';
 

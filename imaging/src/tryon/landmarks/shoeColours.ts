@@ -1,9 +1,9 @@
 import type { Colour } from '@almirah/core/schemas';
 
 import { lerp, mean, type Range, spaced } from '../../maths/numbers';
+import { brightnessOf, mixed, type Packed, WHITE } from '../../raster/colour';
 import { commonest, unlikeness } from '../cloth/colours';
 import type { Inside, ShoeUpper } from '../kinds/shoeUppers';
-import { brightnessOf, mixed, type Packed, WHITE } from '../paint/colour';
 
 import type { Area, Shoe } from './shoe';
 

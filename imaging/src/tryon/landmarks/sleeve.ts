@@ -4,6 +4,7 @@ import {
   moved,
   type Outline,
   type Point,
+  reachAlong,
   type Side,
   type Sided,
   sided,
@@ -85,8 +86,8 @@ function measure(
   );
   const along: Point = [side * Math.sin(swing), Math.cos(swing)];
   const inward: Point = [-side * Math.cos(swing), Math.sin(swing)];
-  const measured = ([x, y]: Point, [dx, dy]: Point): number =>
-    (x - shoulder[0]) * dx + (y - shoulder[1]) * dy;
+  const measured = (point: Point, way: Point): number =>
+    reachAlong(shoulder, way, point);
   const at = (down: number, across: number): Point =>
     moved(moved(shoulder, along, down), inward, across);
 

@@ -1,11 +1,11 @@
 import { ramp } from '../../maths/numbers';
 import type { Size } from '../../maths/points';
+import { mixed, OPAQUE, shaded, WHITE } from '../../raster/colour';
+import { colourAt, type Pixels, pixelsOf } from '../../raster/sampler';
 
-import { mixed, OPAQUE, shaded, WHITE } from './colour';
 import { type Field, readRow } from './field';
 import type { Mark, Panel, Ply, Projection } from './panel';
 import { type Raster, rasterise } from './raster';
-import { colourAt, type Pixels, pixelsOf } from './sampler';
 
 /** How much of the lamp's light is added as white, or black cloth would show no form. */
 const SHEEN = 0.7;
@@ -32,7 +32,8 @@ export class Canvas {
 
   /** Paints back to front, having looked from the front to see what will be hidden. */
   paint(plies: readonly Ply[], project: Projection): void {
-    const view = { ...this.size, hidden: new Uint8Array(this.pixels.length) };
+    const { width, height } = this.size;
+    const view = { width, height, hidden: new Uint8Array(this.pixels.length) };
     const fromFront = plies
       .toReversed()
       .map(ply =>

@@ -1,8 +1,8 @@
 import type { Outline, Point } from '../../maths/points';
 import type { Bitmap } from '../../raster/bitmap';
+import type { Packed } from '../../raster/colour';
 import type { Pin } from '../geometry/warp';
 
-import type { Packed } from './colour';
 import type { Bump } from './relief';
 
 /** A seam, a fold or a gleam. It shows only where it lies on its panel. */

@@ -1,11 +1,10 @@
 import { ramp } from '../../maths/numbers';
 import type { Point } from '../../maths/points';
-import { type Bitmap, fromBitmap, packed } from '../../raster/bitmap';
+import { type Bitmap, packed } from '../../raster/bitmap';
 import { blur } from '../../raster/blur';
-import type { Picture } from '../../types';
+import { mixed, shaded } from '../../raster/colour';
 
 import type { Canvas } from './canvas';
-import { mixed, shaded } from './colour';
 import { createField, type Field, readRow } from './field';
 
 /** The shadow that all that was painted throws on the backdrop, in pixels. */
@@ -67,19 +66,13 @@ function setRow(
   }
 }
 
-/** Sets what was painted in front of a backdrop of the same size, as a JPEG. */
-export async function photograph(
+/** Sets what was painted in front of a backdrop of the same size. */
+export function photograph(
   canvas: Canvas,
   backdrop: Bitmap,
   shadow: CastShadow,
-): Promise<Picture> {
-  const { size } = canvas;
-  const picture = { ...size, data: backdrop.data.slice() };
+): Bitmap {
+  const picture = { ...canvas.size, data: backdrop.data.slice() };
   setOn(packed(picture), canvas, shadow);
-  // The media store encodes it again, so nothing is spent on making it small.
-  const bytes = await fromBitmap(picture)
-    .removeAlpha()
-    .jpeg({ quality: 95, optimiseCoding: false })
-    .toBuffer();
-  return { bytes, ...size };
+  return picture;
 }

@@ -2,8 +2,8 @@ import sharp from 'sharp';
 
 import { radians } from '../../maths/numbers';
 import { type Box, moved, turned, within } from '../../maths/points';
-import { CLEAR, toBitmap } from '../../raster/bitmap';
-import type { Picture, PieceToDress } from '../../types';
+import { type Bitmap, CLEAR, toBitmap } from '../../raster/bitmap';
+import type { PieceToDress } from '../../types';
 import { pictureOf } from '../cloth/cloth';
 import { boxPatch, laidFlat, outlineOf, type Patch } from '../geometry/patch';
 import { Canvas } from '../paint/canvas';
@@ -47,7 +47,7 @@ async function lay(piece: LaidPiece, table: Box): Promise<Panel> {
 export async function layFlat(
   pieces: LaidPiece[],
   card = false,
-): Promise<Picture> {
+): Promise<Bitmap> {
   const size = card ? CARD : { width: SQUARE.width, height: SQUARE.height };
   const frame = card
     ? [

@@ -2,7 +2,7 @@ import type { TryOnOptions } from '@almirah/core/schemas';
 import { figureOf } from '@almirah/core/wardrobe/fitting';
 
 import { type Box, centred, moved } from '../../maths/points';
-import type { Picture } from '../../types';
+import type { Bitmap } from '../../raster/bitmap';
 import { dressFigure } from '../dressFigure';
 import { posed } from '../figure/figure';
 import { Canvas } from '../paint/canvas';
@@ -60,7 +60,7 @@ function onTile(piece: Piece, box: Box): Panel {
 }
 
 /** The figure beside the real pieces that it wears. */
-async function onCard(plies: Ply[], pieces: Piece[]): Promise<Picture> {
+async function onCard(plies: Ply[], pieces: Piece[]): Promise<Bitmap> {
   const tiles = tilesFor(pieces.length);
   const page = backdrop(
     CARD,
@@ -82,7 +82,7 @@ async function onCard(plies: Ply[], pieces: Piece[]): Promise<Picture> {
 export async function portrait(
   pieces: Piece[],
   { tuck, card, ...figure }: TryOnOptions,
-): Promise<Picture> {
+): Promise<Bitmap> {
   const { plies, unworn } = dressFigure(
     planOutfit(pieces, tuck),
     figureOf(figure),

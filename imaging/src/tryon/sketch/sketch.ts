@@ -1,7 +1,7 @@
 import { boxOf, type Outline, type Point } from '../../maths/points';
+import { type Packed, plain } from '../../raster/colour';
 import { type Swatch, woven } from '../cloth/swatch';
 import { boxPatch, laidFlat } from '../geometry/patch';
-import { type Packed, plain } from '../paint/colour';
 import type { Mark, Panel, Ply } from '../paint/panel';
 
 /** One colour, or cloth from a photo. */

@@ -1,8 +1,8 @@
 import { lerp } from '../../maths/numbers';
 import { centred } from '../../maths/points';
+import { hex } from '../../raster/colour';
 import { swatchOf } from '../cloth/swatch';
 import { boxPatch, outlineOf, sagging } from '../geometry/patch';
-import { hex } from '../paint/colour';
 import type { Ply } from '../paint/panel';
 import { sketch } from '../sketch/sketch';
 

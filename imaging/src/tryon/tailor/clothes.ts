@@ -66,12 +66,11 @@ function tailorBottom(
 
 /** Any trousers in a suit's photo hang below the jacket. */
 function upperClothOf({ type, cloth }: Piece): Cloth {
-  const { mask, ...whole } = pressed(cloth);
+  const whole = pressed(cloth);
+  if (type !== 'suit') return whole;
+  const { mask } = whole;
   const hem = mask.top + mask.box.width * SUIT_JACKET.ofWidth;
-  return {
-    ...whole,
-    mask: type === 'suit' ? mask.where((_, y) => y <= hem) : mask,
-  };
+  return { ...whole, mask: mask.where((_, y) => y <= hem) };
 }
 
 function cutOf({ kind }: Piece): UpperCut {

@@ -6,6 +6,7 @@ import { ramp, spaced } from '../../maths/numbers';
 import { between } from '../../maths/points';
 import { polyline } from '../../maths/profile';
 import { type Bitmap, createBitmap, packed } from '../../raster/bitmap';
+import { mixed, type Packed } from '../../raster/colour';
 import type { Cloth } from '../cloth/cloth';
 import { dabberOf, unlikeness } from '../cloth/colours';
 import { perCloth } from '../cloth/perCloth';
@@ -17,7 +18,6 @@ import {
 } from '../kinds/shoeUppers';
 import { findShoe, findThroat } from '../landmarks/shoe';
 import { findBand, findColours, findStraps } from '../landmarks/shoeColours';
-import { mixed, type Packed } from '../paint/colour';
 
 interface ShoeMaterials {
   /** One shoe of the photo, squared up: across from its sole, and down from its toe. */

@@ -36,6 +36,8 @@ const FALL = { share: 0.7, hip: 17 };
 const STEEPEST = 0.42;
 /** The hem's dip, as a share of its half-width. */
 const HEM_DIP = 0.12;
+/** Enough for its flutes to be round. */
+const HEM_POINTS = 48;
 
 export function tailorSkirt(
   piece: Piece,
@@ -87,8 +89,9 @@ export function tailorSkirt(
     bottom: sagging(edge[-1](1), edge[1](1), width[1](hem) * HEM_DIP),
   });
   const { dip, marks } = flutesOf(width, hem);
-  const fluted = outlineOf((share, down) =>
-    moved(place(share, down), [0, dip(2 * share - 1)], down),
+  const fluted = outlineOf(
+    (share, down) => moved(place(share, down), [0, dip(2 * share - 1)], down),
+    HEM_POINTS,
   );
   return {
     panels: [

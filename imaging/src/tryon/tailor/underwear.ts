@@ -1,10 +1,10 @@
 import { isA } from '@almirah/core/catalogue';
 
 import type { Outline } from '../../maths/points';
+import { hex } from '../../raster/colour';
 import { swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { trunkOf } from '../figure/mannequin';
-import { hex } from '../paint/colour';
 import type { Ply } from '../paint/panel';
 import type { Plan } from '../plan';
 import { whole } from '../sketch/shapes';

@@ -12,6 +12,7 @@ import {
   SIDES,
 } from '../../maths/points';
 import { curve, type Profile } from '../../maths/profile';
+import { shaded } from '../../raster/colour';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { type Swatch, swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
@@ -21,7 +22,6 @@ import type { UpperCut } from '../kinds/cuts';
 import { findBodice } from '../landmarks/bodice';
 import { findNeck, type Neck } from '../landmarks/neck';
 import { onNeckline } from '../landmarks/neckline';
-import { shaded } from '../paint/colour';
 import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
 import { madeOf, sketch } from '../sketch/sketch';

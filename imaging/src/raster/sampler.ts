@@ -1,6 +1,6 @@
-import type { Size } from '../../maths/points';
-import { type Bitmap, packed } from '../../raster/bitmap';
+import type { Size } from '../maths/points';
 
+import { type Bitmap, packed } from './bitmap';
 import { mixed, type Packed } from './colour';
 
 export interface Pixels extends Size {

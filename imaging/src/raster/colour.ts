@@ -1,4 +1,4 @@
-import type { Bitmap } from '../../raster/bitmap';
+import type { Bitmap } from './bitmap';
 
 /** A pixel as one number, with red in its lowest byte and alpha in its highest. */
 export type Packed = number;
