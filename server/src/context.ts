@@ -40,7 +40,7 @@ export function createContext(
   const quota = new Quota(database.queries, limits);
   return {
     database,
-    records: new RecordReader(database.queries, limits.atOnce.rows),
+    records: new RecordReader(database.queries, limits.atOnce),
     writers: new Turns(1),
     media: new MediaLibrary({ database, folder, imaging, quota, log }),
     folder,

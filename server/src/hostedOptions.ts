@@ -10,7 +10,7 @@ interface HostedOptions extends Settings {
 }
 
 /** With the main process and the code that all share, it makes 800. */
-const CHILDREN_MEGABYTES = 620;
+const CHILDREN_MEGABYTES = 640;
 
 /** What the built programs run on. Nothing is started or fetched yet. */
 export function hostedOptions(): HostedOptions {

@@ -1,4 +1,4 @@
-import { UNBOUNDED } from './fairness/largeWork';
+import { LAST_RESORT } from './fairness/largeWork';
 
 export const GIGABYTE = 1e9;
 
@@ -25,8 +25,8 @@ export const DEFAULT_LIMITS = {
   freeBytes: 100e6,
   /** Someone is waiting at the sign-in screen, so a silent server fails soon. */
   mailTimeoutMs: 10_000,
-  /** Bounded only where there is a side server to hand larger work to. */
-  atOnce: UNBOUNDED,
+  /** Tighter where there is a side server to hand larger work to. */
+  atOnce: LAST_RESORT,
 };
 
 export type Limits = typeof DEFAULT_LIMITS;

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import pg from 'pg';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { create, newId } from '@almirah/core/records';
 
@@ -181,6 +181,12 @@ test('large work is done by another process, while everyone else is answered', a
     owner.send([room, { op: 'recordMonth' }]),
   );
   process.kill(side, 'SIGABRT');
+  const roomy = await vi.waitFor(() => childRunning('size=450'), 30_000);
+  const stuck = `select 1 ${OTHERS} and wait_event_type = 'Lock'`;
+  await expect
+    .poll(() => query(database.url, stuck), { timeout: 30_000 })
+    .toHaveLength(2);
+  process.kill(roomy, 'SIGABRT');
   expect((await outcome).message).toMatch(/^422.*smaller parts/);
   await release();
   expect((await owner.get('/export')).status).toBe(200);

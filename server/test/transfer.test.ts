@@ -8,7 +8,7 @@ import { create, DEFINITIONS } from '@almirah/core/records';
 import { ENTITIES } from '@almirah/core/schemas';
 
 import { fileForm } from './support/client';
-import { furnish, sharedServer } from './support/fixtures';
+import { furnish, sharedServer, uploadPhoto } from './support/fixtures';
 import { PDF } from './support/pdf';
 
 const server = sharedServer();
@@ -116,4 +116,52 @@ test('a preview takes choices, saves nothing, and refuses what is no sheet', asy
       expect.stringContaining(cause),
     ]);
   }
+});
+
+test('the longest rows come in short pages, by every route, and none is lost', async () => {
+  const owner = await server.signIn();
+  const note = '€'.repeat(4000);
+  const texts = {
+    story: '€'.repeat(10_000),
+    resaleNote: note,
+    insuranceNote: note,
+  };
+  const stroke = {
+    brush: 'keep',
+    radius: 0.1,
+    points: Array(500).fill([1 / 3, 1 / 7]),
+  };
+  const photo = await uploadPhoto(owner);
+  const edits = { strokes: Array(200).fill(stroke) };
+  const items = [
+    ...Array.from({ length: 90 }, () => ({ name: 'Diary', ...texts })),
+    {
+      name: 'Coat',
+      photoKeys: [photo],
+      touchUps: [{ photo, edits, useOriginal: false }],
+    },
+    ...Array.from({ length: 120 }, () => ({ name: 'Lamp' })),
+  ].map(fields => create('items', fields));
+  await owner.send(items);
+
+  const listed = [];
+  for (let after = ''; after !== undefined;) {
+    const { data, next } = (await owner.get(`/items?limit=1000${after}`)).body;
+    listed.push(data);
+    after = next ? `&after=${next}` : undefined;
+  }
+  const pulled = (await owner.pages()).map(({ rows }) => rows.items ?? []);
+  const idsOf = rows => rows.map(({ id }) => id).sort();
+  for (const pages of [listed, pulled]) {
+    expect(idsOf(pages.flat())).toEqual(idsOf(items));
+    const long = pages.filter(
+      rows => Buffer.byteLength(JSON.stringify(rows)) > 3e6,
+    );
+    expect(long.flat().map(({ name }) => name)).toEqual(['Coat']);
+  }
+
+  const read = await exportOf(owner);
+  expect(String(await read('items.csv')).match(/Coat|Diary|Lamp/g)).toEqual(
+    items.map(({ fields }) => fields.name).sort(),
+  );
 });

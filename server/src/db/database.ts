@@ -3,6 +3,8 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
+import { together } from './together';
+
 /** The pool, or the one connection that holds a transaction. */
 export type Queries = NodePgDatabase & { $client: Pick<pg.Pool, 'query'> };
 
@@ -25,6 +27,8 @@ export class Database {
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
       keepAlive: true,
+      // Queries that are asked for together travel together, in their order.
+      pipeline: true,
     });
     // A cut connection emits an error, which unheard would end the process.
     this.pool.on('error', () => {});
@@ -73,8 +77,8 @@ export class Database {
     this.connections.set(client, queries);
     let broken = false;
     try {
-      await client.query(begin);
-      const result = await work(queries);
+      // `begin` fails only with its connection, and so do the queries behind it.
+      const [, result] = await together([client.query(begin), work(queries)]);
       await client.query('commit');
       return result;
     } catch (error) {

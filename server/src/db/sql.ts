@@ -12,15 +12,16 @@ export type Statement<T> = (queries: Queries, values: Values) => Promise<T>;
 
 /**
  * A query that is built once for each connection, since building one costs
- * more than running it. It has no name, so PostgreSQL still plans each run for
+ * more than running it. Without a name, PostgreSQL still plans each run for
  * its values: a plan that suits a small home would crawl in a large one.
  */
 export function statement<T>(
   build: (queries: Queries) => Preparable<T>,
+  name = '',
 ): Statement<T> {
   const built = new WeakMap<Queries, ReturnType<Preparable<T>['prepare']>>();
   return (queries, values) => {
-    const query = built.get(queries) ?? build(queries).prepare('');
+    const query = built.get(queries) ?? build(queries).prepare(name);
     built.set(queries, query);
     return query.execute(values);
   };

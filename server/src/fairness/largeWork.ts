@@ -1,7 +1,11 @@
+import { HttpError } from '../http/errors';
+
 /** What one request may do on the thread that answers everyone. */
 export const SHARED_THREAD = {
   /** Rows that it reads. Pages fit, and so do the categories that naming a photo needs. */
   rows: 2000,
+  /** Of the rows that one query gives, as JSON. */
+  bytes: 3e6,
   /** Of its JSON body. The batches that phones send fit. */
   characters: 300_000,
   /** In one run of the rules. */
@@ -10,17 +14,33 @@ export const SHARED_THREAD = {
 
 export type Bounds = typeof SHARED_THREAD;
 
-export const UNBOUNDED: Bounds = {
-  rows: Number.MAX_SAFE_INTEGER,
+/** What it may do where there is nowhere else to start it again. */
+export const LAST_RESORT: Bounds = {
+  rows: 1e9,
+  bytes: 80e6,
   characters: Infinity,
   milliseconds: Infinity,
 };
 
-/** Stops a request that has outgrown its bounds, to start it again elsewhere. */
-export class LargeWork extends Error {}
+/** Stops a request that has outgrown its bounds, to start it again elsewhere if it can. */
+export class LargeWork extends HttpError {
+  constructor() {
+    super(422, 'limit', 'This is too much at once. Do it in smaller parts.');
+  }
+}
 
-/** For a query that was limited to one more than `most`. */
-export function within<T>(most: number, rows: T[]): T[] {
-  if (rows.length > most) throw new LargeWork();
-  return rows;
+/** Asks for fewer and fewer rows until they fit the shared thread. A single one need not. */
+export async function largestPage<Page>(
+  most: number,
+  bounds: Bounds,
+  read: (limit: number, bounds: Bounds) => Promise<Page>,
+): Promise<Page> {
+  for (let limit = most; limit > 1; limit = Math.ceil(limit / 4)) {
+    try {
+      return await read(limit, SHARED_THREAD);
+    } catch (error) {
+      if (!(error instanceof LargeWork)) throw error;
+    }
+  }
+  return read(1, bounds);
 }

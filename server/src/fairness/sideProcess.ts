@@ -5,19 +5,21 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Turns } from '@almirah/core/basics/turns';
 import { Child, type MemoryBudget, newsFrom } from '@almirah/imaging';
 
-import { HttpError } from '../http/errors';
+import { LargeWork } from './largeWork';
 
 const OWNERS_AT_ONCE = 2;
-const IDLE_MS = 60_000;
-const HEAP_MEGABYTES = 220;
-/** With young objects and buffers, which lie outside that heap. */
-const MEGABYTES = HEAP_MEGABYTES + 80;
+/** Beside a heap lie young objects and buffers. This leaves room for cutting out. */
+const USUAL = { heap: 200, megabytes: 300, idleMs: 60_000 };
+/** For an edit of some 100,000 rows or more. Pictures wait meanwhile. */
+const ROOMY = { heap: 450, megabytes: 640, idleMs: 0 };
 /** A connection breaks just before the end of its process is known. */
 const EXIT_MS = 1000;
 
+type Work = (port: number) => Promise<void>;
+
 /** A second copy of the owners' routes, where large work holds up no one else. */
 export interface SideServer {
-  inTurn(ownerId: string, work: (port: number) => Promise<void>): Promise<void>;
+  inTurn(ownerId: string, work: Work): Promise<void>;
   close(): void;
 }
 
@@ -27,21 +29,17 @@ interface Running {
   exhausted: Promise<boolean>;
 }
 
-export function createSideProcess(file: URL, budget: MemoryBudget): SideServer {
-  const turns = new Turns(1, OWNERS_AT_ONCE);
-  const child = new Child({
-    fork: start,
-    budget,
-    idleMs: IDLE_MS,
-    isSlow: true,
-  });
+function createProcess(
+  file: URL,
+  budget: MemoryBudget,
+  { heap, megabytes, idleMs }: typeof USUAL,
+): { manages(work: Work): Promise<boolean>; stop(): void } {
+  const child = new Child({ fork: start, budget, idleMs, isSlow: true });
   let running: Running;
   let requests = 0;
 
   function start(): ChildProcess {
-    const started = fork(file, {
-      execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`],
-    });
+    const started = fork(file, { execArgv: [`--max-old-space-size=${heap}`] });
     const exhausted = once(started, 'exit').then(
       ([, signal]) => signal === 'SIGABRT' && requests === 1,
       () => false,
@@ -50,23 +48,43 @@ export function createSideProcess(file: URL, budget: MemoryBudget): SideServer {
     return started;
   }
 
-  async function run(work: (port: number) => Promise<void>): Promise<void> {
+  async function run(work: Work): Promise<boolean> {
     const { port, exhausted } = running;
     requests++;
     try {
       await work(await port);
+      return true;
     } catch (error) {
-      if (!(await Promise.race([exhausted, sleep(EXIT_MS)]))) throw error;
-      const message = 'This is too much at once. Do it in smaller parts.';
-      throw new HttpError(422, 'limit', message);
+      if (await Promise.race([exhausted, sleep(EXIT_MS)])) return false;
+      throw error;
     } finally {
       requests--;
     }
   }
 
   return {
-    close: () => child.stop(),
+    manages: work => child.use(megabytes, () => run(work)),
+    stop: () => child.stop(),
+  };
+}
+
+export function createSideProcess(file: URL, budget: MemoryBudget): SideServer {
+  const usual = createProcess(file, budget, USUAL);
+  const roomy = createProcess(file, budget, ROOMY);
+  const turns = new Turns(1, OWNERS_AT_ONCE);
+  const alone = new Turns(1, 1);
+  /** A phone may give up before the second try, and then asks again. */
+  const needingRoom = new Set<string>();
+
+  return {
+    close: () => [usual, roomy].forEach(one => one.stop()),
     inTurn: (ownerId, work) =>
-      turns.take(ownerId, () => child.use(MEGABYTES, () => run(work))),
+      turns.take(ownerId, async () => {
+        if (!needingRoom.has(ownerId) && (await usual.manages(work))) return;
+        needingRoom.add(ownerId);
+        const managed = await alone.take(ownerId, () => roomy.manages(work));
+        needingRoom.delete(ownerId);
+        if (!managed) throw new LargeWork();
+      }),
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { finished, type Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 
 import { noop } from 'es-toolkit/function';
 import type { FastifyReply } from 'fastify';
@@ -30,10 +30,12 @@ export async function spool({ request, raw }: FastifyReply): Promise<Spooled> {
   const path = join(tmpdir(), `almirah-${randomUUID()}`);
   const file = await open(path, 'wx+', 0o600);
   const reading = new AbortController();
-  finished(raw, () => {
+  function close(): void {
     reading.abort();
     file.close().catch(noop);
-  });
+  }
+  if (raw.destroyed) close();
+  else raw.once('close', close);
   // With no name, it cannot outlast a crash.
   await rm(path);
 

@@ -10,10 +10,12 @@ import type {
 import type { Queries } from '../db/database';
 import { usageEvents as uses, valuePoints as points } from '../db/schema';
 import { among } from '../db/sql';
-import { within } from '../fairness/largeWork';
+import { type Bounds, LargeWork } from '../fairness/largeWork';
 
 /** So many value points take as long to read as an item. */
 const POINTS_PER_ROW = 8;
+/** Of a use or a monthly point. */
+const PACKED_BYTES = 20;
 
 /**
  * Histories by item id, packed by the database. Without `itemIds` it gives
@@ -22,7 +24,7 @@ const POINTS_PER_ROW = 8;
 export async function readHistories(
   queries: Queries,
   ownerId: string,
-  mostRows: number,
+  { rows, bytes }: Bounds,
   itemIds?: string[],
 ): Promise<Record<string, ItemHistory>> {
   const histories: Record<string, ItemHistory> = {};
@@ -31,14 +33,19 @@ export async function readHistories(
   const wanted = (table: typeof uses | typeof points): SQL | undefined =>
     and(eq(table.ownerId, ownerId), itemIds && among(table.itemId, itemIds));
 
+  const unlessTooMany = <T>(packed: SQL): SQL<T> =>
+    sql`case when sum(count(*)) over () <= ${bytes / PACKED_BYTES} then ${packed} end`;
+
   itemIds?.forEach(historyOf);
 
-  const usedAt = sql<number[]>`json_agg(
-    (date_part('epoch', ${uses.at}) * 1000)::bigint order by ${uses.day})`;
+  const usedAt = unlessTooMany<number[]>(sql`json_agg(
+    (date_part('epoch', ${uses.at}) * 1000)::bigint order by ${uses.day})`);
   const used = await queries
     .select({
       itemId: uses.itemId,
-      uses: sql<string[]>`json_agg(${uses.day} order by ${uses.day})`,
+      uses: unlessTooMany<string[]>(
+        sql`json_agg(${uses.day} order by ${uses.day})`,
+      ),
       ...(itemIds && { usedAt }),
     })
     .from(uses)
@@ -48,8 +55,8 @@ export async function readHistories(
   const monthly = queries
     .select({
       itemId: points.itemId,
-      monthly: sql<string>`string_agg(
-        ${points.at} || '=' || ${points.valueMinor}, ',' order by ${points.at})`,
+      monthly: unlessTooMany<string>(sql`string_agg(
+        ${points.at} || '=' || ${points.valueMinor}, ',' order by ${points.at})`),
     })
     .from(points)
     .where(and(wanted(points), eq(points.source, 'depreciation')))
@@ -68,11 +75,12 @@ export async function readHistories(
     .from(points)
     .where(and(wanted(points), ne(points.source, 'depreciation')))
     .orderBy(points.at, points.updatedAt, points.id)
-    .limit(mostRows * POINTS_PER_ROW + 1);
-  within(mostRows * POINTS_PER_ROW, estimates);
+    .limit(rows * POINTS_PER_ROW + 1);
+  if (estimates.length > rows * POINTS_PER_ROW) throw new LargeWork();
 
   const months = itemIds ? await monthly : [];
   for (const { itemId, ...packed } of [...used, ...months]) {
+    if (Object.values(packed).some(part => !part)) throw new LargeWork();
     Object.assign(historyOf(itemId), packed);
   }
   for (const point of estimates)

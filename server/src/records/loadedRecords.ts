@@ -58,11 +58,11 @@ export class LoadedRecords implements RecordSource {
   private readonly index = new ReferenceIndex();
   private readonly lines = new Map<string, LedgerLine>();
   private readonly pictures = new Map<string, Presence>();
-  private rowsLeft: number;
+  private readonly left: Bounds;
 
   constructor(queries: Queries, owner: Owner, bounds: Bounds) {
     this.loader = new Loader(bounds.milliseconds);
-    this.rowsLeft = bounds.rows;
+    this.left = { ...bounds };
     this.queries = queries;
     this.user = userOf(owner);
     this.settingsClocks = owner.settingsClocks;
@@ -189,9 +189,9 @@ export class LoadedRecords implements RecordSource {
       this.user.id,
       entity,
       selection,
-      this.rowsLeft,
+      this.left,
     );
-    this.rowsLeft -= rows.length;
+    this.left.rows -= rows.length;
     const loaded = this.rows.get(entity) ?? new Map<string, Row>();
     this.rows.set(entity, loaded);
     for (const row of rows) {

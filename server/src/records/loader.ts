@@ -2,6 +2,9 @@ import { LargeWork } from '../fairness/largeWork';
 
 type Load = (keys: string[]) => Promise<void>;
 
+/** A run with so few reads is slow only once, while the catalogue's indexes are built. */
+const FEW_READS = 100;
+
 /**
  * Lets pure code read from the database without knowing it. Each read of what
  * is not loaded yet is noted; the notes are loaded, one query for each kind of
@@ -15,6 +18,7 @@ export class Loader {
   >();
   private readonly mostMilliseconds: number;
   private deadline = Infinity;
+  private reads = 0;
 
   constructor(mostMilliseconds: number) {
     this.mostMilliseconds = mostMilliseconds;
@@ -22,7 +26,8 @@ export class Loader {
 
   /** Whether `key` is loaded for this kind of read. If not, it will be. */
   has(kind: string, key: string, load: Load): boolean {
-    if (performance.now() > this.deadline) throw new LargeWork();
+    if (++this.reads > FEW_READS && performance.now() > this.deadline)
+      throw new LargeWork();
     if (this.loaded.get(kind)?.has(key)) return true;
     const missed = this.missed.get(kind) ?? { keys: new Set<string>(), load };
     missed.keys.add(key);

@@ -7,6 +7,7 @@ import type { ServerContext } from '../context';
 import type { Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
 import { given, statement } from '../db/sql';
+import { type Bounds, largestPage } from '../fairness/largeWork';
 import { signedOut } from '../http/errors';
 import { LACKING_DIGEST } from '../media/lacking';
 
@@ -50,7 +51,7 @@ const selectUnseen = statement(queries => {
     .from(ledger)
     .where(UNSEEN)
     .orderBy(revision)
-    .limit(PAGE_CHANGES);
+    .limit(sql.placeholder('limit'));
 });
 
 const countUnseen = statement(queries =>
@@ -71,9 +72,10 @@ async function changesAfter(
   queries: Queries,
   ownerId: string,
   since: number,
-  mostRows: number,
+  limit: number,
+  bounds: Bounds,
 ): Promise<Changes & { revision: number }> {
-  const lines = await selectUnseen(queries, { ownerId, since });
+  const lines = await selectUnseen(queries, { ownerId, since, limit });
 
   const idsOf = (kind: string, deleted: boolean): string[] =>
     lines
@@ -87,21 +89,27 @@ async function changesAfter(
     const [kept, gone] = [idsOf(kind, false), idsOf(kind, true)];
     if (gone.length > 0) removed[kind] = gone;
     if (kept.length === 0) continue;
-    const found = await selectRows(queries, ownerId, kind, {
-      by: 'id',
-      ids: kept,
-    });
+    const found = await selectRows(
+      queries,
+      ownerId,
+      kind,
+      {
+        by: 'id',
+        ids: kept,
+      },
+      bounds,
+    );
     Object.assign(rows, { [kind]: found });
   }
 
   const itemIds = idsOf('history', false);
   const history =
     itemIds.length > 0
-      ? await readHistories(queries, ownerId, mostRows, itemIds)
+      ? await readHistories(queries, ownerId, bounds, itemIds)
       : {};
   const last = lines.at(-1)?.revision ?? since;
   const [{ remaining } = NO_CHANGES] =
-    lines.length < PAGE_CHANGES
+    lines.length < limit
       ? []
       : await countUnseen(queries, { ownerId, since: last });
   return { rows, history, removed, remaining, revision: last };
@@ -143,11 +151,10 @@ export async function pull(
     const last = await lastPage(queries, ownerId);
     const reset = !!held && !(await isKnown(queries, ownerId, held));
     const since = held && !reset ? revisionOf(held) : 0;
-    const { revision, ...changes } = await changesAfter(
-      queries,
-      ownerId,
-      since,
-      limits.atOnce.rows,
+    const { revision, ...changes } = await largestPage(
+      PAGE_CHANGES,
+      limits.atOnce,
+      (limit, bounds) => changesAfter(queries, ownerId, since, limit, bounds),
     );
     const page = { ...last, ...changes, reset };
     if (changes.remaining === 0) return page;

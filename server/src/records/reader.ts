@@ -5,19 +5,25 @@ import type { Entity, ItemHistory, Row, User } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
 import { users } from '../db/schema';
-import { LargeWork } from '../fairness/largeWork';
+import { type Bounds, LargeWork, SHARED_THREAD } from '../fairness/largeWork';
 import { signedOut } from '../http/errors';
 
 import { readHistories } from './histories';
-import { type Owner, type Page, selectRows, userOf } from './rows';
+import {
+  type Owner,
+  type Page,
+  selectFirstRows,
+  selectRows,
+  userOf,
+} from './rows';
 
 /** Reads an owner's records. Nothing here can reach another owner's. */
 export class RecordReader {
   private readonly queries: Queries;
-  private readonly mostRows: number;
+  private readonly bounds: Bounds;
 
-  constructor(queries: Queries, mostRows: number) {
-    this.mostRows = mostRows;
+  constructor(queries: Queries, bounds: Bounds) {
+    this.bounds = bounds;
     this.queries = queries;
   }
 
@@ -40,7 +46,7 @@ export class RecordReader {
    */
   async version(ownerId: string): Promise<string> {
     const { rowCounts, revision, clock } = await this.owner(ownerId);
-    if ((rowCounts.items ?? 0) > this.mostRows) throw new LargeWork();
+    if ((rowCounts.items ?? 0) > this.bounds.rows) throw new LargeWork();
     return [ownerId, revision, clock].join();
   }
 
@@ -49,12 +55,18 @@ export class RecordReader {
     entity: E,
     id: string,
   ): Promise<Row<E>> {
-    const [row] = await selectRows(this.queries, ownerId, entity, {
-      by: 'id',
-      ids: [id],
-    });
+    const [row] = await this.some(ownerId, entity, [id]);
     if (!row) throw notFound(entity);
     return row;
+  }
+
+  some<E extends Entity>(
+    ownerId: string,
+    entity: E,
+    ids: string[],
+  ): Promise<Row<E>[]> {
+    const selection = { by: 'id', ids } as const;
+    return selectRows(this.queries, ownerId, entity, selection, this.bounds);
   }
 
   all<E extends Entity>(ownerId: string, entity: E): Promise<Row<E>[]> {
@@ -63,22 +75,34 @@ export class RecordReader {
       ownerId,
       entity,
       { by: 'owner' },
-      this.mostRows,
+      this.bounds,
     );
   }
 
+  /** Long rows make a page shorter than its limit, down to a single row. */
   async page<E extends Entity>(
     ownerId: string,
     entity: E,
-    { limit, after, itemId }: Page,
+    { limit, after, itemId }: Page & { limit: number },
   ): Promise<{ data: Row<E>[]; next: string | null }> {
-    const page = { by: 'page', limit: limit + 1, after, itemId } as const;
-    const rows = await selectRows(this.queries, ownerId, entity, page);
-    const data = rows.slice(0, limit);
-    return { data, next: (rows.length > limit && data.at(-1)?.id) || null };
+    for (const bounds of [
+      { rows: limit, bytes: SHARED_THREAD.bytes },
+      { rows: 1, bytes: this.bounds.bytes },
+    ]) {
+      const { rows, more } = await selectFirstRows(
+        this.queries,
+        ownerId,
+        entity,
+        { by: 'page', after, itemId },
+        bounds,
+      );
+      const next = more ? rows.at(-1)?.id : null;
+      if (next !== undefined) return { data: rows, next };
+    }
+    throw new LargeWork();
   }
 
   histories(ownerId: string): Promise<Record<string, ItemHistory>> {
-    return readHistories(this.queries, ownerId, this.mostRows);
+    return readHistories(this.queries, ownerId, this.bounds);
   }
 }

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { compact } from 'es-toolkit/array';
 
 import { DEFINITIONS } from '@almirah/core/records';
 import {
@@ -12,9 +13,10 @@ import {
 } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
+import { jsonRows } from '../db/jsonRows';
 import * as schema from '../db/schema';
-import { among, given, type Statement, statement } from '../db/sql';
-import { UNBOUNDED, within } from '../fairness/largeWork';
+import { among, given } from '../db/sql';
+import { type Bounds, LargeWork } from '../fairness/largeWork';
 
 /** Fails to compile when a row has a field that its table lacks. */
 const TABLES: { [E in Entity]: PgTable & Record<keyof Row<E>, PgColumn> } =
@@ -29,7 +31,6 @@ export function columnOf(entity: Entity, field = ''): PgColumn | undefined {
 }
 
 export interface Page {
-  limit: number;
   after?: string;
   itemId?: string;
 }
@@ -78,44 +79,54 @@ function filterOf(entity: Entity, by: Selection['by']): SQL | undefined {
   }
 }
 
-function selectStatement(
+const selects = new Map<string, ReturnType<typeof jsonRows>>();
+
+function selectOf(
   entity: Entity,
   by: Selection['by'],
-): Statement<object[]> {
+): ReturnType<typeof jsonRows> {
   const table = tableOf(entity);
-  return statement<object[]>(queries => {
-    const query = queries
-      .select()
-      .from(table as PgTable)
-      .where(and(eq(table.ownerId, given('ownerId')), filterOf(entity, by)));
-    const ordered = by === 'page' ? query.orderBy(table.id) : query;
-    return ordered.limit(sql.placeholder('limit'));
-  });
+  const wanted = and(eq(table.ownerId, given('ownerId')), filterOf(entity, by));
+  const order = sql`order by ${table.id}`.if(by === 'page');
+  return jsonRows(table, sql`where ${wanted} ${order}`);
 }
 
-const selects = new Map<string, Statement<object[]>>();
-
-/** The one way that records are read as rows, and always for one owner. */
-export async function selectRows<E extends Entity>(
+/**
+ * The one way that records are read as rows, and always for one owner. It gives
+ * as many as are within the bounds, and says if there are more.
+ */
+export async function selectFirstRows<E extends Entity>(
   queries: Queries,
   ownerId: string,
   entity: E,
   selection: Selection,
-  most = UNBOUNDED.rows,
-): Promise<Row<E>[]> {
+  { rows: most, bytes }: Pick<Bounds, 'rows' | 'bytes'>,
+): Promise<{ rows: Row<E>[]; more: boolean }> {
   const key = `${entity} by ${selection.by}`;
-  const select = selects.get(key) ?? selectStatement(entity, selection.by);
+  const select = selects.get(key) ?? selectOf(entity, selection.by);
   selects.set(key, select);
-  const values = {
+  const found = await select(queries, {
     after: null,
     itemId: null,
-    limit: most + 1,
     ...selection,
     ownerId,
-  };
-  const rows = within(most, await select(queries, values));
-  // What an earlier release stored as JSON may lack the newer keys.
-  return rows.map(row => withDefaults(ROW_SCHEMAS[entity], row) as Row<E>);
+    limit: most + 1,
+    bytes,
+  });
+  const rows = compact(found.slice(0, most).map(({ row }) => row)).map(
+    // What an earlier release stored as JSON may lack the newer keys.
+    row => withDefaults(ROW_SCHEMAS[entity], row) as Row<E>,
+  );
+  return { rows, more: rows.length < found.length };
+}
+
+/** All the rows that are selected, or else `LargeWork`. */
+export async function selectRows<E extends Entity>(
+  ...asked: Parameters<typeof selectFirstRows<E>>
+): Promise<Row<E>[]> {
+  const { rows, more } = await selectFirstRows(...asked);
+  if (more) throw new LargeWork();
+  return rows;
 }
 
 export type Owner = typeof schema.users.$inferSelect;

@@ -11,8 +11,11 @@ import {
 import type { Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
 import { among, given, statement } from '../db/sql';
+import { together } from '../db/together';
 import { upsert } from '../db/upsert';
+import type { Limits } from '../limits';
 
+import { writeJournal } from './journal';
 import { type Owner, tableOf } from './rows';
 
 type Line = typeof ledger.$inferInsert;
@@ -22,11 +25,13 @@ const OWNER_COLUMNS = [
   ...['updatedAt', 'settingsClocks', 'rowCounts', 'revision', 'clock'],
 ];
 
-const saveOwner = statement(queries =>
-  queries
-    .update(users)
-    .set(Object.fromEntries(OWNER_COLUMNS.map(key => [key, given(key)])))
-    .where(eq(users.id, given('id'))),
+const saveOwner = statement(
+  queries =>
+    queries
+      .update(users)
+      .set(Object.fromEntries(OWNER_COLUMNS.map(key => [key, given(key)])))
+      .where(eq(users.id, given('id'))),
+  'save_owner',
 );
 
 function ledgerLines(
@@ -73,19 +78,35 @@ function ledgerLines(
   return { lines, revision };
 }
 
-/** Stores a draft, under the owner's lock. Gives the revision before its edits'. */
+/** Stores a draft and its edits, under the owner's lock. Gives the cursor after them. */
 export async function saveDraft(
   queries: Queries,
   owner: Owner,
   draft: Draft,
   edits: Edit[],
-): Promise<number> {
+  limits: Limits,
+): Promise<string> {
+  const { lines, revision } = ledgerLines(owner, draft);
+  const { user, settingsClocks } = draft;
+  const times = edits.map(edit => Date.parse(edit.updatedAt));
+
   // Rows come after what they refer to, and go before it.
-  for (const entity of ENTITIES) {
-    const kept = draft.writesTo(entity).filter(write => !write.removed);
-    const rows = kept.map(write => write.row);
-    await upsert(queries, tableOf(entity), rows);
-  }
+  const [cursor] = await together([
+    writeJournal(queries, owner.id, edits, revision, limits),
+    ...ENTITIES.map(entity => {
+      const kept = draft.writesTo(entity).filter(write => !write.removed);
+      const rows = kept.map(write => write.row);
+      return upsert(queries, tableOf(entity), rows);
+    }),
+    upsert(queries, ledger, lines),
+    saveOwner(queries, {
+      settingsClocks,
+      rowCounts: owner.rowCounts,
+      revision: revision + edits.length,
+      clock: Math.max(owner.clock, ...times),
+      ...user,
+    }),
+  ]);
   for (const entity of ENTITIES.toReversed()) {
     const removed = draft.writesTo(entity).filter(write => write.removed);
     if (removed.length === 0) continue;
@@ -95,18 +116,5 @@ export async function saveDraft(
       .delete(table)
       .where(and(eq(table.ownerId, owner.id), among(table.id, ids)));
   }
-
-  const { lines, revision } = ledgerLines(owner, draft);
-  await upsert(queries, ledger, lines);
-
-  const { user, settingsClocks } = draft;
-  const times = edits.map(edit => Date.parse(edit.updatedAt));
-  await saveOwner(queries, {
-    settingsClocks,
-    rowCounts: owner.rowCounts,
-    revision: revision + edits.length,
-    clock: Math.max(owner.clock, ...times),
-    ...user,
-  });
-  return revision;
+  return cursor;
 }

@@ -18,19 +18,20 @@ import type { Limits } from '../limits';
 import { expectPictures } from '../media/lacking';
 import { condemnUnused, startGrace } from '../media/unused';
 
-import { writeJournal } from './journal';
 import { LoadedRecords } from './loadedRecords';
 import type { Owner } from './rows';
 import { saveDraft } from './saveDraft';
 
 type ChangedPictures = Record<'added' | 'deleted' | 'replaced', string[]>;
 
-const lockOwner = statement(queries =>
-  queries
-    .select()
-    .from(users)
-    .where(eq(users.id, given('ownerId')))
-    .for('no key update'),
+const lockOwner = statement(
+  queries =>
+    queries
+      .select()
+      .from(users)
+      .where(eq(users.id, given('ownerId')))
+      .for('no key update'),
+  'lock_owner',
 );
 
 /** One owner's records, locked against every other writer until commit. */
@@ -82,14 +83,7 @@ export class Workspace {
       const message = 'This account has made and deleted too many records';
       throw new EditError('limit', message);
     }
-    const revision = await saveDraft(queries, owner, draft, edits);
-    const cursor = await writeJournal(
-      queries,
-      owner.id,
-      edits,
-      revision,
-      limits,
-    );
+    const cursor = await saveDraft(queries, owner, draft, edits, limits);
 
     const { added, deleted, replaced } = this.changedPictures(draft);
     if (added.length > 0 && edits.some(one => one.replayed || one.recovered))

@@ -3,27 +3,25 @@ import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
 import { type Day, localDay } from '@almirah/core/basics/dates';
-import { amountText } from '@almirah/core/basics/money';
-import { sortByName } from '@almirah/core/basics/text';
-import { currentAmount } from '@almirah/core/belongings/value';
-import { writeItemSheet } from '@almirah/core/imports';
 import { DEFINITIONS, mediaKeysOfRow } from '@almirah/core/records';
-import { ENTITIES, type Entity } from '@almirah/core/schemas';
+import { ENTITIES, type Entity, type Row } from '@almirah/core/schemas';
 
 import type { ServerContext } from '../context';
 import { lackingPictures } from '../media/lacking';
 import type { RecordReader } from '../records/reader';
 
-import { readHousehold } from './household';
+import { itemSheet } from './itemSheet';
 
-const PAGE_ROWS = 1000;
+const PAGE_ROWS = 2000;
+/** The next page is read while this one is compressed. */
+const READ_AHEAD = { objectMode: false, highWaterMark: 4e6 };
 
-/** An entity's rows as a JSON array, noting what uses each picture. */
+/** An entity's rows as a JSON array. */
 async function* jsonOf(
   records: RecordReader,
   ownerId: string,
   entity: Entity,
-  users: Map<string, string>,
+  note: (entity: Entity, row: Row) => void,
 ): AsyncGenerator<string> {
   let after: string | undefined;
   yield '[\n';
@@ -32,46 +30,13 @@ async function* jsonOf(
       limit: PAGE_ROWS,
       after,
     });
-    for (const row of page.data) {
-      const user = `the ${DEFINITIONS[entity].noun} ${'name' in row ? `“${row.name}”` : row.id}`;
-      for (const key of mediaKeysOfRow(entity, row)) {
-        if (!users.has(key)) users.set(key, user);
-      }
-    }
+    for (const row of page.data) note(entity, row);
+    // The rows that a page promised may have been deleted since.
+    if (after && page.data.length > 0) yield ',\n';
+    yield page.data.map(row => JSON.stringify(row)).join(',\n');
     after = page.next ?? undefined;
-    const lines = page.data.map(row => JSON.stringify(row)).join(',\n');
-    yield lines + (after ? ',\n' : '\n]\n');
   } while (after);
-}
-
-async function itemSheet(
-  records: RecordReader,
-  ownerId: string,
-  today: Day,
-  files: Map<string, string>,
-): Promise<string> {
-  const home = await readHousehold(records, ownerId);
-  const items = await records.all(ownerId, 'items');
-  const histories = await records.histories(ownerId);
-  return writeItemSheet(
-    { ...home, items: sortByName(items) },
-    {
-      'Current value': item => {
-        const value = currentAmount(
-          item,
-          histories[item.id]?.estimates ?? [],
-          today,
-        );
-        return value === null ? null : amountText(value, item.currency);
-      },
-      'Times used': item => item.useCount,
-      'Last used': item => histories[item.id]?.uses.at(-1) ?? null,
-      Photos: item =>
-        item.photoKeys.flatMap(key => files.get(key) ?? []).join(' '),
-      Papers: item =>
-        item.papers.flatMap(({ key }) => files.get(key) ?? []).join(' '),
-    },
-  );
+  yield '\n]\n';
 }
 
 /**
@@ -85,7 +50,7 @@ export async function exportArchive(
 ): Promise<Readable> {
   // Exports are rare, and loading this takes a tenth of the idle memory.
   const { ZipArchive } = await import('archiver');
-  const archive = new ZipArchive();
+  const archive = new ZipArchive({ zlib: { level: 2 } });
   const closed = new AbortController();
   archive.once('close', () => closed.abort());
 
@@ -102,16 +67,28 @@ export async function exportArchive(
     await written;
   }
 
+  const items: { id: string; name: string }[] = [];
+  /** What uses each picture. */
+  const users = new Map<string, string>();
+  function note(entity: Entity, row: Row): void {
+    const name = 'name' in row ? row.name : '';
+    if (entity === 'items') items.push({ id: row.id, name });
+    for (const key of mediaKeysOfRow(entity, row)) {
+      const user = `the ${DEFINITIONS[entity].noun} ${name ? `“${name}”` : row.id}`;
+      if (!users.has(key)) users.set(key, user);
+    }
+  }
+
   async function fill(): Promise<void> {
-    const users = new Map<string, string>();
     await add(
       'records/account.json',
       JSON.stringify(await records.user(ownerId)),
     );
     for (const entity of ENTITIES) {
-      const json = Readable.from(jsonOf(records, ownerId, entity, users), {
-        objectMode: false,
-      });
+      const json = Readable.from(
+        jsonOf(records, ownerId, entity, note),
+        READ_AHEAD,
+      );
       await add(`records${DEFINITIONS[entity].route}.json`, json);
     }
 
@@ -131,7 +108,8 @@ export async function exportArchive(
       files.set(key, name);
       await add(name, await readFile(picture.file.path));
     }
-    await add('items.csv', await itemSheet(records, ownerId, today, files));
+    const sheet = itemSheet(records, ownerId, items, { today, files });
+    await add('items.csv', Readable.from(sheet, READ_AHEAD));
     if (gaps.length > 0) {
       await add(
         'MISSING.txt',

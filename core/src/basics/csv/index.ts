@@ -1,1 +1,1 @@
-export { type Cell, unguard, writeCsv } from './write';
+export { type Cell, unguard, writeCsv, writeCsvLines } from './write';

@@ -8,9 +8,14 @@ const FORMULA = /^'*[=+\-@\t\r]/;
 
 export type Cell = string | number | null;
 
+export function writeCsvLines(rows: Cell[][]): string {
+  if (rows.length === 0) return '';
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+}
+
 /** The BOM makes Excel read the file as UTF-8. */
 export function writeCsv(rows: Cell[][]): string {
-  return `\uFEFF${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+  return `\uFEFF${writeCsvLines(rows)}`;
 }
 
 /** Takes off the apostrophe that `writeCsv` puts before a formula. */

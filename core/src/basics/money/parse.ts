@@ -43,6 +43,7 @@ function withoutCurrency(
   locale: string,
 ): string {
   const text = typed.trim().toUpperCase();
+  if (/^\d(.*\d)?$/.test(text)) return text;
   const symbol = currencySymbol(currency, locale).toUpperCase();
   for (const mark of [currency, symbol]) {
     if (text.startsWith(mark)) return text.slice(mark.length);

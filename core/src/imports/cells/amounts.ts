@@ -70,6 +70,7 @@ export function currencyInHeading(
 
 const MAX_AMOUNT_LENGTH = 40;
 const ROUGHLY = /^(~|≈|about|around|approx\.?|ca\.)|\?$/gi;
+const BARE_FIGURE = /^\d{1,15}([.,]\d{1,15})?$/;
 const SCIENTIFIC = /^\d+(?:([.,])\d+)?E[+-]?\d\d?$/i;
 
 /** "1.2E+03" as "1200". A third decimal would pass for thousands. */
@@ -80,6 +81,7 @@ function writtenOut(figure: string, sign = '.'): string {
 
 /** "€ 1.234,50" as its figure and its mark. A minus stays with the mark. */
 export function splitAmount(cell: string): { figure: string; mark: string } {
+  if (BARE_FIGURE.test(cell)) return { figure: cell, mark: '' };
   if (/^(free|gift(ed)?)$/i.test(cell)) return { figure: '0', mark: '' };
   const text = cell
     .slice(0, MAX_AMOUNT_LENGTH)

@@ -82,10 +82,12 @@ export function matchRows(
       if (!free.has(key)) free.set(key, []);
       free.get(key)!.push(at);
     });
+    if (free.size === 0) continue;
 
     rows.forEach((row, position) => {
       const key = matches.has(position) ? null : keyIn(pass, row);
-      const alike = key === null ? [] : (free.get(key) ?? []);
+      const alike = key !== null && free.get(key);
+      if (!alike) return;
       const at = alike
         .slice(0, MAX_NAMESAKES)
         .find(one => differences(row, items[one]!) <= pass.allows);

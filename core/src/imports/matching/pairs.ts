@@ -33,27 +33,36 @@ export function itemOf({ stated, assumed, notes }: ReadRow): SheetItem {
   };
 }
 
-function heldIn(existing: ExistingRecords): Held[] {
+function heldIn(existing: ExistingRecords): (at: number) => Held {
   const names = placeNames(existing);
   const lots = new Set(existing.items.map(({ lotId }) => lotId));
-  return existing.items.map(item => ({
-    ...item,
-    category: names.get(item.categoryId),
-    room: names.get(item.roomId ?? ''),
-    isDivided: item.lotId !== null || lots.has(item.id),
-  }));
-}
-
-/** Every item starts as active, so that says nothing about which it is. */
-function identityOfHeld(item: Held): Identity {
-  return {
-    ...identityOf(item),
-    ...(item.status === 'active' && { status: '' }),
+  return at => {
+    const item = existing.items[at]!;
+    return {
+      ...item,
+      category: names.get(item.categoryId),
+      room: names.get(item.roomId ?? ''),
+      isDivided: item.lotId !== null || lots.has(item.id),
+    };
   };
 }
 
-function matchesById(rows: ReadRow[], held: Held[]): Map<number, Match> {
-  const positions = new Map(held.map(({ id }, at) => [id, at]));
+function identitiesIn({ items, rooms }: ExistingRecords): Identity[] {
+  const roomKeys = new Map(rooms.map(({ id, name }) => [id, nameKey(name)]));
+  return items.map(item => {
+    const identity = identityOf(item);
+    identity.room = roomKeys.get(item.roomId ?? '') ?? '';
+    // Every item starts as active, so that says nothing about which it is.
+    if (item.status === 'active') identity.status = '';
+    return identity;
+  });
+}
+
+function matchesById(
+  rows: ReadRow[],
+  { items }: ExistingRecords,
+): Map<number, Match> {
+  const positions = new Map(items.map(({ id }, at) => [id, at]));
   return new Map(
     rows.flatMap(({ id = '' }, position) => {
       const at = positions.get(id);
@@ -68,17 +77,18 @@ function matchesById(rows: ReadRow[], held: Held[]): Map<number, Match> {
 function twinsOf(
   rows: ReadRow[],
   said: Identity[],
-  held: Held[],
+  existing: ExistingRecords,
   known: Identity[],
 ): Map<ReadRow, Held> {
-  const matches = matchesById(rows, held);
+  const matches = matchesById(rows, existing);
   matchRows(
     said.map(one => ({ ...one, room: '' })),
     known,
     matches,
   );
+  const heldAt = heldIn(existing);
   const twins = [...matches].flatMap(([position, { at, isSure }]) => {
-    const [row, item] = [rows[position]!, held[at]!];
+    const [row, item] = [rows[position]!, heldAt(at)];
     const isProven = (['price', 'bought', 'serial', 'barcode'] as const).some(
       detail => said[position]![detail] && known[at]![detail],
     );
@@ -92,14 +102,14 @@ function twinsOf(
 
 /** Finds each row among the owner's items, and spells its room and category as they do. */
 export function pairRows(read: ReadRow[], existing: ExistingRecords): Pair[] {
-  const held = heldIn(existing);
-  const known = held.map(identityOfHeld);
+  const heldAt = heldIn(existing);
+  const known = identitiesIn(existing);
   // A colour that was only read from the name may have been corrected since.
   const said = read.map(row =>
     identityOf({ ...itemOf(row), clothing: row.stated.clothing }),
   );
 
-  const twins = once(() => twinsOf(read, said, held, known));
+  const twins = once(() => twinsOf(read, said, existing, known));
   const twinOf = (row: ReadRow): Held | undefined => twins().get(row);
   const roomOf = ownNames('room', read, existing.rooms, twinOf);
   const categoryOf = ownNames('category', read, existing.categories, twinOf);
@@ -115,7 +125,7 @@ export function pairRows(read: ReadRow[], existing: ExistingRecords): Pair[] {
     };
   });
 
-  const matches = matchesById(rows, held);
+  const matches = matchesById(rows, existing);
   matchRows(
     said.map((one, at) => ({
       ...one,
@@ -135,7 +145,7 @@ export function pairRows(read: ReadRow[], existing: ExistingRecords): Pair[] {
     return {
       row,
       earlier,
-      held: match && held[match.at],
+      held: match && heldAt(match.at),
       isSure: match?.isSure,
     };
   });

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 
 import type { DateOrder, ImportReading } from '../../schemas';
 import {
@@ -22,6 +23,8 @@ export interface Conventions {
   headedIn: Cells;
   decimalSign?: DecimalSign;
   dateOrder?: DateOrder;
+  /** It reads each spelling once. */
+  readDate: typeof readingsOf;
   dateQuestion: ImportReading['dateQuestion'];
 }
 
@@ -46,9 +49,10 @@ export function conventionsOf(
         : [],
     );
 
+  const readDate = memoize(readingsOf);
   const dates = uniq(cellsOf('day')).map(text => ({
     text,
-    readings: readingsOf(text),
+    readings: readDate(text),
   }));
   const dateOrder = provenOrder(dates.map(({ readings }) => readings));
   const [unclear = null] = dates.flatMap(({ text, readings }) =>
@@ -67,6 +71,7 @@ export function conventionsOf(
     headedIn,
     decimalSign: provenDecimalSign(amounts),
     dateOrder,
+    readDate,
     dateQuestion: dateOrder ? null : unclear,
   };
 }

@@ -14,7 +14,7 @@ import {
   splitAmount,
 } from '../cells/amounts';
 import { readChoice, readFlag } from '../cells/choices';
-import { inThePast, readingsOf, readsBothWays } from '../cells/days';
+import { inThePast, readsBothWays } from '../cells/days';
 import { shortName } from '../cells/texts';
 import { formOf } from '../columns/fields';
 import type { Household } from '../existing';
@@ -86,9 +86,9 @@ function settleCurrency(entry: Entry, rules: ReadingRules): string | undefined {
 function readDay(
   field: SheetField,
   cell: string,
-  { dateOrder, home }: ReadingRules,
+  { dateOrder, readDate, home }: ReadingRules,
 ): Read {
-  const readings = readingsOf(cell);
+  const readings = readDate(cell);
   if (readsBothWays(readings) && !dateOrder)
     return { why: 'could have the day or the month first' };
   const day =
