@@ -3,12 +3,10 @@ import { useEffect, useMemo } from 'react';
 import { createSearch, type Search } from '@almirah/core/belongings/search';
 import type { Item } from '@almirah/core/schemas';
 
-import { useRows, useRowsById } from '../../hooks';
+import { useRows, useRowsById, whenIdle } from '../../hooks';
 
 import { boxName, useBoxes } from './useBoxes';
 
-/** Long enough for a screen to finish opening before the index is built. */
-const WARM_UP_DELAY_MS = 400;
 /** A word that is found nowhere, so that spelling correction is readied too. */
 const WARM_UP_QUERY = 'qqqq';
 
@@ -31,10 +29,7 @@ export function useItemSearch(): Search {
       (built ??= createSearch(items, whereabouts, categories))(query);
   }, [items, categories, rooms, boxes]);
 
-  useEffect(() => {
-    const timer = setTimeout(() => search(WARM_UP_QUERY), WARM_UP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [search]);
+  useEffect(() => whenIdle([() => search(WARM_UP_QUERY)]), [search]);
 
   return search;
 }
