@@ -36,6 +36,9 @@ const NEGLECTED_DAYS = 21;
 /** From here on, months read better than weeks. */
 const MONTHS_FROM_DAYS = 63;
 
+/** In letters. A card shows two lines, and would cut off what follows. */
+const ROOM_BEFORE_ADVICE = 56;
+
 export const PATTERN_NOUNS: Partial<Record<Pattern, string>> = {
   striped: 'stripes',
   checked: 'checks',
@@ -262,9 +265,12 @@ export function reasonsFor(
       pieces.every(piece => consider(piece).short === 0) &&
       !tooPlainTop(all, conditions);
     const subject = { all, clothes, onShow, owner, conditions, isApt };
+    // Few people record their tights, so they are advice, and not called missing.
+    const advice = wantsTights(all, conditions) ? '. Add tights' : '';
     const truths = Object.entries(TELLERS).flatMap(([kind, tell]) => {
-      const reason = tell(subject);
-      return reason ? { reasonKind: kind as ReasonKind, reason } : [];
+      const truth = tell(subject);
+      if (!truth || (advice && truth.length > ROOM_BEFORE_ADVICE)) return [];
+      return { reasonKind: kind as ReasonKind, reason: truth + advice };
     });
     const unsaid = truths.filter(
       ({ reason }) => !given.some(it => it.reason === reason),
@@ -273,13 +279,8 @@ export function reasonsFor(
     given.push(
       unsaid.find(it => !recentKinds.includes(it.reasonKind)) ??
         unsaid[0] ??
-        truths[0] ?? { reasonKind: 'plain', reason: plain(subject) },
+        truths[0] ?? { reasonKind: 'plain', reason: plain(subject) + advice },
     );
   }
-  // Few people record their tights, so they are advice, and not called missing.
-  return given.map((it, at) =>
-    wantsTights(looks[at]!.map(profileOf), conditions)
-      ? { ...it, reason: `${it.reason}. Add tights` }
-      : it,
-  );
+  return given;
 }
