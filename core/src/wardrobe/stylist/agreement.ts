@@ -67,7 +67,8 @@ function refuses(piece: Profile, other: Profile): boolean {
     return other.traits.dressiness[0] > 0 && other.traits.dressiness[1] > NEAT;
   }
   if (piece.traits.type === 'sandals') {
-    return other.isPullover || type === 'coat' || type === 'suit';
+    const isCosy = other.isPullover || other.traits.fabric === 'fleece';
+    return isCosy || type === 'coat' || type === 'suit';
   }
   if (is.belt && other.places & PLACE.legs) {
     return (

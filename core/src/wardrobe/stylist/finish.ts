@@ -18,7 +18,9 @@ import {
 } from './wholeLook';
 
 /** What a look loses. */
-const LACK = { shoes: 3, warmth: 3, sleeves: 8, polish: 3 };
+const LACK = { shoes: 3, warmth: 3, sleeves: 10, polish: 3 };
+/** Warmth counts this much at a party: want of a coat is no reason to go in a jumper. */
+const PARTY_OUTDOORS = 0.4;
 /** Few people record their tights, so these are no lack. A party is worth cold knees. */
 const BARE_LEGS = { knees: 1.5, thighs: 2.5 };
 /** Shoes or tights that go worse than this are left off, even if there are no others. */
@@ -62,16 +64,23 @@ export class Draft {
 
   /** Bare arms cost more, so that they count where every look is too thin. */
   private get chill(): number {
-    if (!isTooThin(this.profiles, this.judge.conditions)) return 0;
-    return LACK.warmth + (baresArms(this.profiles) ? LACK.sleeves : 0);
+    const { conditions } = this.judge;
+    if (!isTooThin(this.profiles, conditions)) return 0;
+    return (
+      LACK.warmth * this.shareOutdoors +
+      (baresArms(this.profiles, conditions) ? LACK.sleeves : 0)
+    );
+  }
+
+  private get shareOutdoors(): number {
+    return this.judge.conditions.occasion === 'party' ? PARTY_OUTDOORS : 1;
   }
 
   /** What all that was added comes to. */
   get score(): number {
-    const { weather } = this.judge.conditions;
-    return (
-      this.gained - warmthCost(this.clo, weather) - this.lack - this.draught
-    );
+    const discomfort =
+      warmthCost(this.clo, this.judge.conditions.weather) * this.shareOutdoors;
+    return this.gained - discomfort - this.lack - this.draught;
   }
 
   private get draught(): number {

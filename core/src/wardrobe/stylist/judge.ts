@@ -29,11 +29,12 @@ const SHORTFALL: Partial<Record<Rail, number>> = { shoes: 2, outer: 3 };
 
 function aptnessOf(profile: Profile, { conditions, owner }: Judge): number {
   if (profile.is.tights) return 0;
-  const isTried = owner.daysSinceWorn(profile.piece) !== null;
+  const isTrusted =
+    owner.hasWornMost() || owner.daysSinceWorn(profile.piece) !== null;
   return -(
     weatherCost(profile, conditions) +
     occasionCost(profile, conditions) +
-    riskOf(profile, conditions, isTried)
+    riskOf(profile, conditions, isTrusted)
   );
 }
 

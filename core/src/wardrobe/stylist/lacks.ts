@@ -4,7 +4,14 @@ import { type Piece, PLACE, type Rail } from '../pieces';
 import { type Conditions, FOR_OCCASION } from './conditions';
 import type { Candidate, Judge } from './judge';
 import { stepsShort } from './occasion';
-import { baresFeet, type Profile, profileOf } from './profile';
+import {
+  baresFeet,
+  isLabelledCasual,
+  isMini,
+  isPlainCoat,
+  type Profile,
+  profileOf,
+} from './profile';
 import { isWinterCoat } from './weather';
 import {
   isOutdressed,
@@ -81,6 +88,16 @@ const SMARTER_COAT: Lack = {
   caveat: 'The coat is plainer than the rest.',
 };
 
+/** A top or dress that its label keeps from work, unless the owner wears it there. */
+function isDressedDown(profile: Profile, occasion?: Occasion): boolean {
+  return (
+    occasion === 'work' &&
+    (profile.places & PLACE.top) > 0 &&
+    isLabelledCasual(profile) &&
+    !profile.piece.clothing.occasions?.work
+  );
+}
+
 /** Whether it does for the occasion with no help from other pieces. */
 function isUpTo(
   { profile, short }: Pick<Candidate, 'profile' | 'short'>,
@@ -89,7 +106,7 @@ function isUpTo(
   const isTooPlain =
     tooPlainTop([profile], { occasion }) ??
     (occasion === 'party' && profile.is.sneakers);
-  return short === 0 && !isTooPlain;
+  return short === 0 && !isTooPlain && !isDressedDown(profile, occasion);
 }
 
 function better(rail: Rail, occasion: Occasion): Lack {
@@ -127,7 +144,11 @@ function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): Lack {
 function betterCoat(look: Profile[], conditions: Conditions): Lack | null {
   const coat = look.find(({ rail }) => rail === 'outer');
   const isWarmEnough = coat && keepsWarm(coat, look);
-  const isTooPlain = coat && isOutdressed(coat, look);
+  const isOverPartyDress =
+    conditions.occasion === 'party' && look.some(({ is }) => is.dress);
+  const isTooPlain =
+    coat &&
+    (isOutdressed(coat, look) || (isOverPartyDress && isPlainCoat(coat)));
   if (conditions.weather === 'cold' && !isWarmEnough) {
     const isShort =
       coat &&
@@ -160,10 +181,16 @@ export function lacksOf(
     const fallsShort =
       short > 0 ||
       profile === plainTop ||
+      isDressedDown(profile, occasion) ||
       letsDown(profile, profiles, conditions);
     const isExcused = kept.includes(piece) || (coat && rail === 'outer');
     if (occasion && rail && fallsShort && !isExcused) {
-      lacks.push(better(rail, occasion));
+      const lack = better(rail, occasion);
+      const isTooShort =
+        occasion === 'work' && rail === 'bottom' && isMini(profile);
+      lacks.push(
+        isTooShort ? { ...lack, what: `a longer skirt or ${lack.what}` } : lack,
+      );
     }
   }
   if (!profiles.some(({ places }) => places & PLACE.feet)) {

@@ -87,6 +87,15 @@ describe('the first look', () => {
     });
   });
 
+  it('for a cold party is a dress, though only a jumper would be warm enough', () => {
+    const names =
+      'Black dress, White shirt, Grey sweater, Jeans, Leather jacket, Boots';
+    expect(first(names, { weather: 'cold', occasion: 'party' })).toMatchObject({
+      itemIds: ['Black dress', 'Leather jacket', 'Boots'],
+      missing: 'Missing: a warm coat.',
+    });
+  });
+
   it('gives a caveat, and calls nothing missing, when the closet has what a look lacks', () => {
     const garments = closet('Dress, Bomber jacket, Heels, Ski jacket');
     const { missing } = stylistOf(garments).appraise(garments.slice(0, 3), {
@@ -111,6 +120,19 @@ describe('the first look', () => {
       occasion => first(names, { occasion }).itemIds,
     );
     expect(party).not.toEqual(work);
+  });
+
+  it('passes over a top that is labelled casual for work, or says what it lacks', () => {
+    const garments = [
+      piece('White blouse', { formality: 'casual' }),
+      ...closet('Green polo, Chinos, Loafers'),
+    ];
+    expect(
+      stylistOf(garments).suggest({ occasion: 'work' }).looks,
+    ).toMatchObject([
+      { itemIds: ['Green polo', 'Chinos', 'Loafers'], missing: undefined },
+      { missing: 'The top is a stretch for work.' },
+    ]);
   });
 
   it('follows the owner’s word over the kind', () => {

@@ -8,6 +8,7 @@ import {
   isDark,
   isIndoors,
   isLabelledCasual,
+  isPlainCoat,
   type Profile,
 } from './profile';
 
@@ -28,8 +29,12 @@ function isKnit({ is }: Profile): boolean {
 /** What holds for work and a party alike. A label is the owner's word, or a photo's. */
 const DRESSED_UP: Costs = [
   [2.5, isLabelledCasual],
-  [-0.6, ({ piece }) => piece.clothing.formality === 'smart'],
-  [0.8, ({ rail, traits }) => rail === 'outer' && traits.dressiness[0] === 0],
+  [
+    -0.6,
+    ({ piece, is, rail }) =>
+      piece.clothing.formality === 'smart' && !is.blazer && rail !== 'outer',
+  ],
+  [0.8, isPlainCoat],
   [1.5, it => isKnit(it) && it.isPatterned],
   [1.5, it => isKnit(it) && it.isPatterned && it.brightness > 0],
   [1.8, ({ is }) => is['cropped-trousers']],
@@ -82,7 +87,7 @@ const COSTS: Record<Occasion, Costs> = {
   party: [
     ...DRESSED_UP,
     [0.7, ({ traits }) => !traits.wornTo.includes('party')],
-    [0.7, ({ rail, traits }) => rail === 'outer' && traits.dressiness[0] === 0],
+    [0.7, isPlainCoat],
     [5, ({ traits }) => traits.dressiness[0] > BUSINESS && traits.layer],
     [1, ({ is }) => is['t-shirt'] ?? is['polo-shirt'] ?? is['denim-shirt']],
     [1.8, ({ is }) => is.sneakers],

@@ -29,7 +29,7 @@ export interface Wardrobe {
  * A piece's pull grows for a month, by when it outweighs a weak pairing. One that
  * was never worn pulls harder as the others are, so the safest come first.
  */
-const NEGLECT = { pull: 1.8, days: 30, neverWorn: 3.5 };
+const NEGLECT = { pull: 1.8, days: 30, neverWorn: 4 };
 /** Yesterday's top is noticed more, and for longer, than yesterday's shoes. */
 const REST = {
   main: { push: 2.5, days: 6 },
@@ -176,8 +176,10 @@ export class Owner {
     const slot = slotOf(piece);
     const isMain = slot === 'top' || slot === 'bottom' || slot === 'one-piece';
     const rest = isMain ? REST.main : REST.other;
+    // A dress has to pull as hard as a top and a bottom together.
+    const novelty = NEGLECT.neverWorn * (slot === 'one-piece' ? 2 : 1);
     return (
-      (lastWorn === null ? NEGLECT.neverWorn * this.wornShare : 0) +
+      (lastWorn === null ? novelty * this.wornShare : 0) +
       NEGLECT.pull * (Math.min(1, days / NEGLECT.days) - usual) -
       rest.push * Math.max(0, 1 - days / rest.days)
     );

@@ -134,3 +134,17 @@ export function isHalfASuit({ piece, traits, rail }: Profile): boolean {
 export function baresFeet({ is }: Profile): boolean {
   return Boolean(is['ballet-flats'] ?? is.mules);
 }
+
+/** Heels or dressy boots in a bright colour. */
+export function areShowy({ is, brightness, traits }: Profile): boolean {
+  return (
+    Boolean(is.heels ?? is.boots) &&
+    brightness > 0.7 &&
+    traits.wornTo.includes('party')
+  );
+}
+
+/** One that is worn for the weather alone, as a puffer is. */
+export function isPlainCoat({ rail, traits }: Profile): boolean {
+  return rail === 'outer' && traits.dressiness[0] === 0;
+}

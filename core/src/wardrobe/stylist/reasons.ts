@@ -113,6 +113,15 @@ function occasion({ all, onShow, conditions, isApt }: Subject): string | null {
     : `${they(leading, 'make')} it smart enough for ${purpose}`;
 }
 
+function isAiry(profile: Profile): boolean {
+  const { is, piece, traits } = profile;
+  // A dress has short sleeves by its kind only for want of a label.
+  const { sleeves } = is.dress ? piece.clothing : traits;
+  return (
+    is.shorts ?? is.sandals ?? (sleeves === 'short' || baresShoulders(profile))
+  );
+}
+
 function weather({ all, clothes, conditions }: Subject): string | null {
   const layers = clothes.filter(
     it => it.rail === 'middle' || it.rail === 'outer',
@@ -121,12 +130,7 @@ function weather({ all, clothes, conditions }: Subject): string | null {
   if (conditions.weather === 'hot') {
     const linen = clothes.find(({ traits }) => traits.fabric === 'linen');
     if (linen) return `Linen keeps the ${nounOf(linen)} cool in the heat`;
-    const airy = all.filter(
-      it =>
-        it.is.shorts ??
-        it.is.sandals ??
-        (it.traits.sleeves === 'short' || baresShoulders(it)),
-    );
+    const airy = all.filter(isAiry);
     return cloOf(all) <= COMFORT.hot.most && airy.length > 0
       ? `${they(airy.slice(0, 2), 'keep')} you cool in the heat`
       : null;

@@ -1,6 +1,6 @@
 import type { Conditions } from './conditions';
 import { type Costs, totalOf } from './costs';
-import type { Profile } from './profile';
+import { areShowy, type Profile } from './profile';
 
 function isHardToWear({ rail, is }: Profile): boolean {
   return rail === 'outer' || rail === 'shoes' || rail === 'bottom' || !!is.hat;
@@ -18,22 +18,21 @@ function aspectOf({ piece }: Profile): number {
 /** What makes a piece a risk on any day. */
 const RISKS: Costs = [
   [0.7, it => it.brightness > 0.7 && isHardToWear(it)],
+  [1, ({ is, brightness }) => brightness > 0.7 && is.blazer],
   [0.5, it => it.isPatterned && isHardToWear(it)],
   [1.5, ({ is, isBold }) => isBold && (is.trousers ?? is.leggings)],
 ];
 
-/** What it may really be, until the owner has worn it or said what it is for. */
+/** What it may really be, until the owner has worn it or most of the closet, or said what it is for. */
 const DOUBTS: Costs = [
   // House shoes.
   [4, ({ is }) => is.clogs],
   // One with a slogan, or for fancy dress.
   [0.8, ({ is }) => is.hat && !(is.beanie ?? is.turban)],
+  // An undershirt, or for the gym.
+  [1, ({ is, traits }) => is['tank-top'] && traits.department === 'men'],
   // Dancing shoes.
-  [
-    3,
-    (it, { occasion }) =>
-      occasion === 'work' && it.is.heels && it.brightness === 1,
-  ],
+  [3.5, (it, { occasion }) => occasion !== 'party' && areShowy(it)],
   // A skirt, a top or shorts.
   [8, it => shouldBeLong(it) && aspectOf(it) > 1.15],
   // Cropped, or a child's.
@@ -43,10 +42,10 @@ const DOUBTS: Costs = [
 export function riskOf(
   profile: Profile,
   conditions: Conditions,
-  isTried: boolean,
+  isTrusted: boolean,
 ): number {
   const isVouchedFor =
-    isTried || profile.piece.clothing.occasions?.[conditions.occasion!];
+    isTrusted || profile.piece.clothing.occasions?.[conditions.occasion!];
   return (
     totalOf(RISKS, profile, conditions) +
     (isVouchedFor ? 0 : totalOf(DOUBTS, profile, conditions))

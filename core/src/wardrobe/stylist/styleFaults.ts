@@ -1,6 +1,6 @@
 import { PLACE } from '../pieces';
 
-import { isSkirted, type Profile } from './profile';
+import { areShowy, isSkirted, type Profile } from './profile';
 
 const FAULTS = {
   /** One that would raise an eyebrow, and one that is only second best. */
@@ -53,12 +53,22 @@ function isOddWithShoes({ is, traits }: Profile, other: Profile): unknown {
   return is.sandals && (dressiness[0] >= SMART_CASUAL || isOfficeShirt);
 }
 
+/** Showy shoes want quiet clothes, or their own colour. */
+function vies(shoes: Profile, other: Profile): boolean {
+  return (
+    areShowy(shoes) &&
+    other.brightness > 0.5 &&
+    other.traits.colour !== shoes.traits.colour
+  );
+}
+
 function isOddWith(piece: Profile, other: Profile): unknown {
   const { is, traits, rail } = piece;
   const { type, formality } = other.traits;
   const isSportier = traits.formality === 'sporty' && formality !== 'sporty';
   if (isSportier && isOddWithSportswear(piece, other)) return true;
-  if (rail === 'shoes') return isOddWithShoes(piece, other);
+  if (rail === 'shoes')
+    return vies(piece, other) || isOddWithShoes(piece, other);
   if (is.belt && other.rail === 'shoes') {
     const leathers = [traits.colour, other.traits.colour];
     return (
@@ -68,6 +78,7 @@ function isOddWith(piece: Profile, other: Profile): unknown {
   }
   if (is['baseball-cap'])
     return isSkirted(other) || formality === 'smart' || other.is.shirt;
+  if (is.blouse) return other.isPullover;
   if (is.fedora) return formality === 'sporty';
   if (is.shorts) {
     const areHeels = other.is.heels && !other.is.wedges;
@@ -84,7 +95,9 @@ function isOddWith(piece: Profile, other: Profile): unknown {
       formality === 'smart' &&
       other.rail !== 'outer' &&
       !(other.is.trousers ?? other.is.loafers);
-    return type === 'dress' || isSmart || other.is['fur-coat'];
+    return (
+      type === 'dress' || isSmart || (other.is['fur-coat'] ?? other.is.heels)
+    );
   }
   return false;
 }
@@ -98,9 +111,8 @@ function isAwkwardWith(piece: Profile, other: Profile): unknown {
       (other.is.top && !other.traits.wornTo.includes('sport'))
     );
   }
-  if (piece.rail === 'one-piece' && other.rail === 'shoes') {
-    const areBright = piece.brightness * other.brightness > 0.7;
-    return areBright && traits.colour !== other.traits.colour;
+  if (piece.rail === 'one-piece' && other.isClothing) {
+    return piece.brightness * other.brightness > 0.4;
   }
   // What shows at a jumper's neck and hem is best a quiet shirt or T-shirt.
   if (piece.isPullover && other.rail === 'base') {
@@ -138,7 +150,7 @@ function isAwkwardWith(piece: Profile, other: Profile): unknown {
   }
   if (is.sandals) return sleeves === 'long' && other.traits.season !== 'summer';
   if (is.loafers) return isSkirted(other) && formality === 'formal';
-  if (is['knee-high-boots']) return type === 'trousers';
+  if (is['knee-high-boots']) return type === 'trousers' || other.is.sweatshirt;
   if (is['running-shoes']) return formality === 'smart';
   if (is['fur-coat']) return other.is.sneakers ?? other.places & PLACE.blazer;
   if (is.cardigan)

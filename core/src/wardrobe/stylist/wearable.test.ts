@@ -152,6 +152,17 @@ describe('a look that someone would wear', () => {
     expect(worn(() => ['2030-03-01'])).toContain('Clogs');
   });
 
+  it('has bright boots only with quiet clothes, and at first only for a party', () => {
+    const hasBoots = (dress, occasion) =>
+      looksFrom(`${dress}, Black jacket, Teal boots`, {
+        weather: 'cold',
+        occasion,
+      })[0].itemIds.includes('Teal boots');
+    expect(hasBoots('Black dress', 'party')).toBe(true);
+    expect(hasBoots('Burgundy dress', 'party')).toBe(false);
+    expect(hasBoots('Black dress', 'work')).toBe(false);
+  });
+
   it('keeps a leather jacket from track pants', () => {
     const [look] = looksFrom(
       'Hoodie, Track pants, Leather jacket, Bomber jacket, Sneakers',

@@ -86,6 +86,7 @@ const COSTS: Record<Weather, Costs> = {
     [1, ({ traits }) => traits.sleeves === 'long' && traits.warmth !== 'light'],
     [0.6, it => it.traits.sleeves === 'long' && isDark(it)],
     [0.6, (it, day) => it.traits.sleeves === 'long' && isDayOff(day)],
+    [0.7, ({ is, traits }) => traits.sleeves === 'long' && is.dress],
     [0.5, ({ traits }) => traits.sleeves === 'three-quarter'],
     [0.5, ({ traits }) => traits.season === 'autumn'],
     [0.5, ({ traits }) => traits.type === 'jeans'],

@@ -15,23 +15,29 @@ export function cloOf(look: readonly Profile[]): number {
   return look.reduce((sum, { traits }) => sum + traits.clo, 0);
 }
 
-/** Once the coat is off. A dress may go sleeveless under a winter coat. */
-export function baresArms(look: readonly Profile[]): boolean {
+/** Once the coat is off. A winter coat excuses a dress's short sleeves, and any coat a party dress. */
+export function baresArms(
+  look: readonly Profile[],
+  { occasion }: Conditions,
+): boolean {
   const top = look.find(it => it.places & PLACE.top);
   if (!top || look.some(it => it.rail === 'middle')) return false;
   const { sleeves } = top.traits;
   if (sleeves === 'long' || sleeves === 'three-quarter') return false;
-  return top.rail === 'base' || !look.some(isWinterCoat);
+  if (top.rail === 'base') return true;
+  return occasion === 'party'
+    ? !look.some(it => it.rail === 'outer')
+    : sleeves !== 'short' || !look.some(isWinterCoat);
 }
 
 export function isTooThin(
   look: readonly Profile[],
-  { weather }: Conditions,
+  conditions: Conditions,
 ): boolean {
-  if (weather !== 'cold') return false;
+  if (conditions.weather !== 'cold') return false;
   const least =
     LEAST_FOR_COLD[look.some(isWinterCoat) ? 'winterCoat' : 'jacket'];
-  return baresArms(look) || cloOf(look) < least;
+  return baresArms(look, conditions) || cloOf(look) < least;
 }
 
 /** Whether a look's coat is enough for the cold. */
@@ -66,17 +72,18 @@ export function tooPlainTop(
   return isBareTee || !indoors.some(isMeantForIt) ? top : undefined;
 }
 
-/** Sneakers do for a party with trousers, but let a dress or a skirt down. */
+/** Sneakers let down a smart skirt or dress at work, and any of those or a blouse at a party. */
 export function letsDown(
   { is, piece }: Profile,
   look: readonly Profile[],
   { occasion }: Conditions,
 ): boolean {
+  if (!is.sneakers || piece.clothing.occasions?.[occasion!]) return false;
+  if (occasion === 'party')
+    return look.some(it => isSkirted(it) || it.is.blouse);
   return (
-    occasion === 'party' &&
-    Boolean(is.sneakers) &&
-    !piece.clothing.occasions?.party &&
-    look.some(isSkirted)
+    occasion === 'work' &&
+    look.some(it => isSkirted(it) && it.traits.formality === 'smart')
   );
 }
 
