@@ -1,4 +1,5 @@
 import { request } from '../../server/test/support/client';
+import { query } from '../../server/test/support/database';
 import { expect, test } from '../harness/fixtures';
 
 import { openItem } from './itemSteps';
@@ -147,4 +148,28 @@ test('a phone whose account was deleted elsewhere says so, and erases its copy',
   await expect(shown(page, 'Your account was deleted')).toBeVisible();
   await expect(field(page, 'E-mail')).toBeVisible();
   expect(await storedKeys(page)).not.toContain(ownerId);
+});
+
+test('signing in again to an account that is gone makes no new one, and erases nothing unasked', async ({
+  page,
+  phone,
+  account,
+  site,
+}) => {
+  const { ownerId } = await account.post('/items', { name: 'Lamp' });
+  await phone.signIn();
+  await expect.poll(() => storedKeys(page)).toContain('cache/head');
+  const sql = text => query(site.databaseUrl, text, [account.email]);
+  await sql('delete from users where email = $1');
+
+  await page.reload();
+  await openFromMore(phone, 'Sync');
+  await press(page, 'Sign in again');
+  await press(page, 'Send code');
+  await field(page, 'Six-digit code').waitFor();
+  await field(page, 'Six-digit code').fill(site.mailbox.codeFor(account.email));
+
+  await expect(shown(page, 'Account not found')).toBeVisible();
+  expect(await sql('select from users where email = $1')).toEqual([]);
+  expect(await storedKeys(page)).toContain(ownerId);
 });

@@ -147,7 +147,9 @@ it('a second restore, before the copies for the first are sent, leaves a deletio
   a.link.fault = call => call === 'POST /sync' && 'lose-request';
   await online(a);
   await restoreOlder();
-  a.link.fault = () => undefined;
+  // One edit a request, as the ends of a long recovery would be.
+  a.link.fault = (call, body) =>
+    call === 'POST /sync' && JSON.parse(body).edits.length > 1 && { status: 413 };
   expect(Object.keys((await meet(owner, a)).tables.items)).toEqual([lamp]);
 });
 

@@ -52,7 +52,7 @@ export function draftEdit(source: RecordSource, edit: Edit): Outcome {
     today: edit.today,
     changes: edit.changes,
   };
-  step.changes = edit.changes.flatMap(change => sharedOut(step, change));
+  step.changes = sharedOut(step, edit.changes);
   const ids = step.changes.map(change =>
     applyChange(step, withMergedIds(step, change)),
   );

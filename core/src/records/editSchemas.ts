@@ -14,7 +14,7 @@ import { DEFINITIONS } from './definitions';
 import { SYNC_VERSION } from './versions';
 
 /** Room for an import of a full account, with its new rooms and categories. */
-const MAX_CHANGES = MAX_ITEMS + 5000;
+export const MAX_CHANGES = MAX_ITEMS + 5000;
 
 const MINUTES_A_DAY = 1440;
 
@@ -69,7 +69,7 @@ export function writeSchema(
     amountsIn: field.currency.optional(),
     apartFrom: z.record(field.id, itemSchema.shape.quantity).optional(),
     ...(op === 'create'
-      ? { ifMissing: z.boolean().optional() }
+      ? { ifMissing: z.boolean().optional(), lotId: field.id.optional() }
       : { suggested: z.boolean().optional(), ...listPatches(entity) }),
     ...(op === 'update' && entity === 'items' && RECOUNT),
   }));

@@ -39,6 +39,8 @@ export interface Create<E extends Entity> extends Write<E> {
   op: 'create';
   /** Leaves alone a row that has this id, rather than merging into it. */
   ifMissing?: boolean;
+  /** The lot of an item that a phone's copy brings back. */
+  lotId?: string;
 }
 
 export interface Update<E extends Entity> extends Write<E> {

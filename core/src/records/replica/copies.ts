@@ -44,8 +44,9 @@ function lostChanges(
     if (!change) continue;
     const itemId = ('itemId' in row && row.itemId) || '';
     const amountsIn = old.tables.items[itemId]?.currency;
+    const lotId = ('lotId' in row && row.lotId) || undefined;
     lost.push({
-      change: { amountsIn, ...change } as Change,
+      change: { amountsIn, lotId, ...change } as Change,
       at: theirs ? earlier(row.updatedAt, seenAt) : row.updatedAt,
     });
   }

@@ -57,7 +57,10 @@ function clothingOf(
 
 export const itemRules: Rules<'items'> = {
   prepare(step, change) {
-    if (step.mode === 'recovered') return change;
+    if (step.mode === 'recovered') {
+      const lotId = change.op === 'create' && change.lotId;
+      return lotId ? { ...change, fields: { ...change.fields, lotId } } : change;
+    }
     const fields = withLentStatus(change.fields);
     checkKind(fields);
     if (change.op === 'create') {

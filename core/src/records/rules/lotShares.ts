@@ -11,6 +11,8 @@ import {
 } from '../../schemas';
 import { amountsOf } from '../amounts';
 import { Contest } from '../clocks';
+import { EditError } from '../editError';
+import { MAX_CHANGES } from '../editSchemas';
 import { clocksOf, type Step } from '../step';
 
 import { ABOUT_AMOUNTS, PARTED, REJOINED, SHARED, twinId } from './lots';
@@ -43,7 +45,7 @@ function partsOf(step: Step, item: Item, known: Known): Item[] {
   return Object.keys(clocksOf(step, 'items', item)).flatMap(path => {
     const id = path.startsWith(PARTED) && path.slice(PARTED.length);
     const part = id && !(id in known) && step.draft.get('items', id);
-    return part ? [part, ...partsOf(step, part, { ...known, [id]: 0 })] : [];
+    return part ? [part, ...partsOf(step, part, known)] : [];
   });
 }
 
@@ -81,7 +83,7 @@ function countNow(step: Step, item: Item, count: number, known: Known): number {
 }
 
 /** A change for each record that now holds some of the things that it was about. */
-export function sharedOut(step: Step, change: Change): Change[] {
+function sharesOf(step: Step, change: Change): Change[] {
   if (!isPricing(change) || !change.apartFrom) return [change];
   const item = step.draft.get('items', pricedId(change));
   if (!item) return [change];
@@ -111,5 +113,16 @@ export function sharedOut(step: Step, change: Change): Change[] {
     if (part) return forPart(shared, part.id);
     const fields = { ...shared.fields, ...(typed && { quantity }) };
     return { ...shared, fields } as Change;
+  });
+}
+
+export function sharedOut(step: Step, changes: Change[]): Change[] {
+  let added = 0;
+  return changes.flatMap(change => {
+    const shares = sharesOf(step, change);
+    added += shares.length - 1;
+    if (added > MAX_CHANGES)
+      throw new EditError('limit', 'This changes too many records at once');
+    return shares;
   });
 }
