@@ -159,23 +159,33 @@ it('the API splits off some, and refuses all, more or half of one', async () => 
   });
 });
 
-it.each(JOURNALS)('a sale of some that a restore lost is made again, once, %s', async (_name, prepare) => {
-  const { owner, id, a, b, part, meet } = await sixChairs();
-  const restore = await backUp(server, owner);
-  await part(a, 2, 'sold');
-  const sold = await meet();
-  await restore();
-  await Promise.all([a, b].map(prepare));
-  expect(await meet()).toEqual(sold);
-  const lots = (await owner.rows('/items')).map(({ lotId }) => lotId);
-  expect(new Set(lots)).toEqual(new Set([null, id]));
-});
+it.each(JOURNALS)(
+  'a sale of some that a restore lost is made again, once, %s',
+  async (_name, prepare) => {
+    const { owner, id, a, b, part, meet } = await sixChairs();
+    const restore = await backUp(server, owner);
+    await part(a, 2, 'sold');
+    const sold = await meet();
+    await restore();
+    await Promise.all([a, b].map(prepare));
+    expect(await meet()).toEqual(sold);
+    const lots = (await owner.rows('/items')).map(({ lotId }) => lotId);
+    expect(new Set(lots)).toEqual(new Set([null, id]));
+  },
+);
 
 it('refuses an edit that would be shared out into too many changes', async () => {
   const owner = await server.signIn();
   const item = await owner.add('/items', { name: 'Nail', quantity: 900 });
   const sale = () => partWith(item, 1, { status: 'sold' }).changes[0];
   await owner.send(Array.from({ length: 200 }, sale));
-  const pricing = update('items', item.id, { purchasePriceMinor: 900 }, { apartFrom: {} });
-  await expect(owner.send(Array(200).fill(pricing))).rejects.toThrow('too many records');
+  const pricing = update(
+    'items',
+    item.id,
+    { purchasePriceMinor: 900 },
+    { apartFrom: {} },
+  );
+  await expect(owner.send(Array(200).fill(pricing))).rejects.toThrow(
+    'too many records',
+  );
 });

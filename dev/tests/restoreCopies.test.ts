@@ -149,7 +149,8 @@ it('a second restore, before the copies for the first are sent, leaves a deletio
   await restoreOlder();
   // One edit a request, as the ends of a long recovery would be.
   a.link.fault = (call, body) =>
-    call === 'POST /sync' && JSON.parse(body).edits.length > 1 && { status: 413 };
+    call === 'POST /sync' &&
+    JSON.parse(body).edits.length > 1 && { status: 413 };
   expect(Object.keys((await meet(owner, a)).tables.items)).toEqual([lamp]);
 });
 

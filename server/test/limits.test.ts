@@ -119,6 +119,9 @@ test('the journal, lost pictures and deleted records are bounded', async () => {
   for (const { id } of rows.items) await owner.delete(`/items/${id}`);
   expect((await owner.pages(cursor))[0].removed.items).toHaveLength(6);
   expect((await owner.post('/items', { name: 'B' })).status).toBe(422);
+  await expect(
+    replay(owner, { op: 'delete', entity: 'items', id: newId() }),
+  ).rejects.toThrow('too many records');
 });
 
 test('storage is limited for each account, and older pictures count too', async () => {

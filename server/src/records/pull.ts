@@ -74,7 +74,7 @@ async function changesAfter(
   since: number,
   limit: number,
   bounds: Bounds,
-): Promise<Changes & { revision: number }> {
+): Promise<Changes & { revision: number; limit: number }> {
   const lines = await selectUnseen(queries, { ownerId, since, limit });
 
   const idsOf = (kind: string, deleted: boolean): string[] =>
@@ -112,7 +112,7 @@ async function changesAfter(
     lines.length < limit
       ? []
       : await countUnseen(queries, { ownerId, since: last });
-  return { rows, history, removed, remaining, revision: last };
+  return { rows, history, removed, remaining, revision: last, limit };
 }
 
 /** The page for a phone that has everything. */
@@ -151,16 +151,20 @@ export async function pull(
     const last = await lastPage(queries, ownerId);
     const reset = !!held && !(await isKnown(queries, ownerId, held));
     const since = held && !reset ? revisionOf(held) : 0;
-    const { revision, ...changes } = await largestPage(
+    const { revision, limit, ...changes } = await largestPage(
       PAGE_CHANGES,
       limits.atOnce,
-      (limit, bounds) => changesAfter(queries, ownerId, since, limit, bounds),
+      (most, bounds) => changesAfter(queries, ownerId, since, most, bounds),
     );
     const page = { ...last, ...changes, reset };
     if (changes.remaining === 0) return page;
     const cursor =
       (await readCursor(queries, ownerId, revision)) ?? last.cursor;
-    const ends = await selectPageEnds(queries, { ownerId, since: revision });
+    // Long rows make short pages, whose ends cannot be foretold.
+    const ends =
+      limit < PAGE_CHANGES
+        ? []
+        : await selectPageEnds(queries, { ownerId, since: revision });
     return { ...page, cursor, more: true, ahead: ends.map(end => end.cursor) };
   });
 }

@@ -70,11 +70,8 @@ function ledgerLines(
       revision: ++revision,
     });
   }
-  const announce = (entity: Line['entity'], id: string): number =>
-    lines.push({ ownerId, entity, id, revision: ++revision });
-  for (const id of changedHistories) announce('history', id);
-  const settingsChanged = draft.settingsClocks !== owner.settingsClocks;
-  if (settingsChanged) announce('settings', ownerId);
+  for (const id of changedHistories)
+    lines.push({ ownerId, entity: 'history', id, revision: ++revision });
   return { lines, revision };
 }
 

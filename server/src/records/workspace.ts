@@ -78,7 +78,17 @@ export class Workspace {
   async save(draft: Draft, edits: Edit[]): Promise<string> {
     const { queries, limits } = this;
     const owner = { ...this.owner, rowCounts: this.records.countsAfter(draft) };
-    const grows = ENTITIES.some(entity => draft.added(entity) > 0);
+    // Deleting a row that was never here also adds a line to the ledger.
+    const grows = ENTITIES.some(
+      entity =>
+        draft.added(entity) > 0 ||
+        draft
+          .writesTo(entity)
+          .some(
+            ({ row, removed }) =>
+              removed && !this.records.before(entity, row.id),
+          ),
+    );
     if (grows && owner.rowCounts.deleted > limits.deletedRecords) {
       const message = 'This account has made and deleted too many records';
       throw new EditError('limit', message);

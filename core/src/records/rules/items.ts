@@ -59,7 +59,9 @@ export const itemRules: Rules<'items'> = {
   prepare(step, change) {
     if (step.mode === 'recovered') {
       const lotId = change.op === 'create' && change.lotId;
-      return lotId ? { ...change, fields: { ...change.fields, lotId } } : change;
+      return lotId
+        ? { ...change, fields: { ...change.fields, lotId } }
+        : change;
     }
     const fields = withLentStatus(change.fields);
     checkKind(fields);

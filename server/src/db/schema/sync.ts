@@ -24,7 +24,7 @@ export const ledger = pgTable(
   {
     ...owned,
     id: uuid().notNull(),
-    entity: text().$type<Entity | 'history' | 'settings'>().notNull(),
+    entity: text().$type<Entity | 'history'>().notNull(),
     /** Null for a use or value point, which no phone pulls singly. */
     revision: bigint(AS_NUMBER),
     clocks: jsonb().$type<Clocks>(),
