@@ -204,7 +204,7 @@ export const FACTS: Record<Field, Fact> = {
     if (lifeYears === 0) return 'is expected to keep its value';
     if (years === null) return `has an expected life of ${lifeYears} years`;
     return years > 0
-      ? `has about ${spanText(Math.ceil(years * 365))} left of its ${lifeYears}-year life`
+      ? `has about ${years < 2 ? spanText(Math.ceil(years * 365)) : plural(Math.round(years), 'year')} left of its ${lifeYears}-year life`
       : `is past its ${lifeYears}-year life`;
   },
 

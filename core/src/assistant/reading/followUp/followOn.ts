@@ -21,6 +21,7 @@ import {
 } from './earlier';
 import { pickedOut, theOthers } from './parts';
 import { isElliptical, pronounIn } from './pronouns';
+import { standsAlone } from './standsAlone';
 import { roleOf, rolesBehind, substituted, SUPERLATIVES } from './substitute';
 import { comparedWith, together } from './together';
 
@@ -268,6 +269,8 @@ function leaningOn(
     };
     return pronoun && !isGeneral ? [nothing, ...tags] : tags;
   }
+  const isTied = form.continues || form.qualifies || form.isEmpty || pronoun;
+  if (!isTied && standsAlone(tags, before, context)) return tags;
   if (amends(tags, form, before)) return amended(before, tags);
   return lacksThings ? aboutTheSame(tags, pronoun, before) : tags;
 }

@@ -65,7 +65,9 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
     const isWeather =
       text === 'it' && isDressing(tags) && /^(is|will)$/.test(after);
     if (isRelative(tags, at) || isBound || isWeather) return false;
-    if (before === 'of') return true;
+    // In "keep the fan or get rid of it?" it is the fan.
+    if (before === 'of')
+      return text !== 'it' || !tags.slice(0, at).some(isNoun);
     if (hasNoun)
       return (
         before === 'with' ||
@@ -84,20 +86,24 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
   });
 }
 
+/** "Which are lent?" and "How many came from IKEA?" */
+export function picksAmongThem(tags: Tag[]): boolean {
+  const opening = tags.find(tag => isCue(tag, ...QUESTION_CUES));
+  return (
+    (opening?.text === 'which' || opening?.cue === 'howMany') &&
+    (AUXILIARIES.has(opening.after) ||
+      /^(|ones?|in|of|still|came|went|lost|(cost|need|expire|end|run)s?)$/.test(
+        opening.after,
+      ))
+  );
+}
+
 /** "Which is oldest?" and "How much did I pay?" leave out what they are about. */
 export function isElliptical(tags: Tag[]): boolean {
   if (tags.some(isNoun) || has(tags, ...OWN_SUBJECTS)) return false;
   if (tags.some(tag => tag.text === 'my' || tag.isUnknown)) return false;
   const opening = tags.find(tag => isCue(tag, ...QUESTION_CUES));
-  const picks = opening?.text === 'which' || opening?.cue === 'howMany';
-  if (
-    picks &&
-    (AUXILIARIES.has(opening.after) ||
-      /^(|ones?|in|of|still|came|went|lost|(cost|need|expire|end|run)s?)$/.test(
-        opening.after,
-      ))
-  )
-    return true;
+  if (picksAmongThem(tags)) return true;
   if (tags.some(tag => tag.filter ?? tag.time)) return false;
   if (has(tags, ...ORDER_CUES) && !has(tags, 'last'))
     return (

@@ -96,7 +96,7 @@ const MONEY = {
   cost: 'cost/costs/costing, price/prices/priced',
   pay: 'pay/paid/paying, purchase/original/buying price/cost/total, set me/us back, shell/shelled/fork/forked out',
   spend: `spend/spent/spending/spends, splurge/splurged, splash/splashed, blow/blew/blown, outlay,
-    expense/expenses/expenditure, the damage, invest/invested, drop/dropped on, sunk`,
+    expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk`,
   dear: 'expensive, pricey, costly, dear',
   dearest: 'priciest/pricier, dearest/dearer, costliest',
   cheap: 'cheap, cheapest/cheaper, inexpensive',

@@ -10,10 +10,10 @@ const OCCASIONS: Record<Occasion, string> = {
     picnic, pub, cinema, movies, walk, school, class, uni, college, travel/travelling/traveling, flight,
     holiday, weekend, vacation, trip, bbq, barbecue, museum, day off/out, sightseeing`,
   work: `work, office, meeting/meetings, interview, job, business, presentation, conference, client/clients,
-    professional, smart, smart/business casual, court, church, funeral, workwear`,
+    professional, smart/smarter, smart/business casual, court, church, funeral, workwear`,
   party: `party/parties, dinner, date, date night, night/going/evening out, evening, wedding, married, drinks,
     cocktail/cocktails, club/clubbing, bar, birthday, anniversary, gala, theatre/theater, opera, concert, gig,
-    restaurant, celebration, graduation, reception, dressy, fancy, formal, dancing`,
+    restaurant, celebration, graduation, reception, dressy/dressier, fancy/fancier, formal, dancing`,
   sport: `sport/sporty, gym, workout, working out, exercise/exercising, run/running, jog/jogging, yoga, pilates,
     hike/hiking, training, tennis, cycling, activewear, sportswear`,
 };

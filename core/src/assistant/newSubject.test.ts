@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+
+import { converse, table } from '../../test/fixedHome/converse';
+
+const EARLIER = [
+  'whats in the garage',
+  'where is my drill',
+  'what did i spend last year',
+  'most expensive thing i own',
+  'what should i wear to work',
+  'what can i sell',
+  'how many black shoes do i have',
+];
+
+test.each([
+  'cheapest thing in the kitchen',
+  'my third most valuable thing',
+  'black clothes except shoes',
+  'jackets under 100',
+  'what is worth over 500',
+  'which warranty runs out next',
+  'how much stuff is in the bedroom',
+  'how much insurance do i need',
+  'net worth',
+  'I need to raise 600',
+  '900 by June',
+  'should i keep the bread maker or get rid of it',
+  'will it snow this weekend',
+])('“%s” gets the same answer whatever came before', question => {
+  const { text } = converse(question).reply;
+  for (const earlier of EARLIER)
+    expect(converse(`${earlier} > ${question}`).reply.text, earlier).toBe(text);
+});
+
+table('words that do lean on the last question', [
+  [
+    'what should i wear to an interview > something more casual?',
+    'For casual wear',
+  ],
+  ['outfit for the pub > something smarter', 'For work'],
+  ['save 2400 in 8 months > what if i had a year', '$200 a month'],
+]);
