@@ -194,3 +194,19 @@ it('a phone that missed edits which the server no longer keeps brings them back 
   await restore();
   expect(await meet(owner, a)).toEqual(before);
 });
+
+it('a phone that is older than all the server’s receipts replays nothing', async () => {
+  const { owner, a, lamp } = await twoPhones(server);
+  const rug = create('items', { name: 'Unnamed' });
+  await online(a, rug);
+  await owner.send([
+    update('items', rug.id, { name: 'Rug' }, { suggested: true }),
+  ]);
+  await server.sql('delete from applied_edits where owner_id = $1', [
+    owner.user.id,
+  ]);
+  await owner.patch(`/items/${lamp}`, { brand: 'Norr' });
+
+  const before = await owner.pull();
+  expect(await meet(owner, a)).toEqual(before);
+});

@@ -89,3 +89,15 @@ it('an edit that was refused for an item that the backup lacked follows that ite
   await markRefused(a, SYNC_VERSION);
   expect((await meet(owner, a)).tables.items[rug].brand).toBe('Norr');
 });
+
+it('it carries on from a cursor whose receipt has only expired', async () => {
+  const owner = await server.signIn();
+  const [{ cursor }] = await owner.pages();
+  await server.sql('delete from applied_edits where owner_id = $1', [
+    owner.user.id,
+  ]);
+  await owner.add('/items', { name: 'Lamp' });
+  expect(await owner.pages(cursor)).toMatchObject([
+    { reset: false, rows: { items: [{ name: 'Lamp' }] } },
+  ]);
+});

@@ -1,5 +1,9 @@
 import { localDay } from '@almirah/core/basics/dates';
-import { applyPages, emptyReplica } from '@almirah/core/records';
+import {
+  applyPages,
+  emptyReplica,
+  sparingDeletions,
+} from '@almirah/core/records';
 import type { PullResponse } from '@almirah/core/schemas';
 
 import { statusChanged } from '../store';
@@ -74,7 +78,8 @@ export async function pull(context: SyncContext): Promise<boolean> {
 
   // Nothing is given up until what replaces it is stored, so the app can be
   // closed between any two of these steps.
-  await queue.putFirst(lost);
+  const queued = queue.stored().map(({ edit }) => edit);
+  await queue.putFirst(sparingDeletions(lost, queued));
   // An edit may have been refused only for naming what the backup lacked.
   const refused = reset ? queue.stored().filter(one => one.failure) : [];
   await queue.mark(new Map(refused.map(({ edit }) => [edit.id, null])));

@@ -92,14 +92,13 @@ export async function compareJournals(
   begun: Stretch | null,
   restored?: Replica,
 ): Promise<Comparison> {
-  const { journal, store, queue } = context;
+  const { journal, store } = context;
   const { cache } = store.getState().records;
   const pulledAt = cache?.pulledAt ?? last.editedAt;
   const end = (await journal.end()) ?? cache?.cursor ?? last.cursor;
   const onward = { since: end, seenAt: pulledAt, entries: [] };
   const followed = await extended(context, begun ?? onward, last);
-  if (followed && !(restored && end !== cache?.cursor))
-    return { stretch: followed, lost: [] };
+  if (followed && !restored) return { stretch: followed, lost: [] };
 
   const {
     since,
@@ -121,8 +120,8 @@ export async function compareJournals(
   ).map(edit => ({ ...edit, replayed: true, undo: undefined }));
   const today = localDay(last.serverTime);
   if (!cache || !restored) return { stretch, lost };
-  if (!cursors.includes(cache.cursor)) {
-    // The journal has fallen behind the records, as it does on a full phone.
+  if (followed || !cursors.includes(cache.cursor)) {
+    // The journal is older than the server's receipts, or fell behind on a full phone.
     const copies = copyEdits(cache.replica, restored, {
       seenAt: pulledAt,
       today,
@@ -131,13 +130,12 @@ export async function compareJournals(
   }
   if (known) return { stretch, lost };
 
-  const queued = queue.stored().map(({ edit }) => edit);
   const theirs = editsOnlyIn(stretch.entries, entries);
   return {
     // The phone has still not seen what others did between then and the restore.
     stretch: { ...stretch, seenAt },
     lost: recoveryEdits(
-      { ...cache, seenAt, lost, queued },
+      { ...cache, seenAt, lost },
       { replica: restored, journal: theirs },
       today,
     ),

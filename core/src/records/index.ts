@@ -20,7 +20,7 @@ export { firstEstimateId, newId, warrantyReminderId } from './ids';
 export { ReferenceIndex } from './referenceIndex';
 export { copyEdits } from './replica/copies';
 export { applyEdit, makeEdit, replayEdits } from './replica/edits';
-export { recoveryEdits } from './replica/recovery';
+export { recoveryEdits, sparingDeletions } from './replica/recovery';
 export {
   applyPages,
   emptyReplica,

@@ -53,3 +53,21 @@ export async function isKnown(
 ): Promise<boolean> {
   return cursor === (await readCursor(queries, ownerId, revisionOf(cursor)));
 }
+
+/**
+ * Whether a cursor is older than every receipt that is still kept. The one that
+ * stands for all of release 1.0.0 has no time, and says that none has gone.
+ */
+export async function isForgotten(
+  queries: Queries,
+  ownerId: string,
+  cursor: string,
+): Promise<boolean> {
+  const revision = revisionOf(cursor);
+  const asOld = sql`revision <= ${revision} or (revision is not null and made_at is null)`;
+  const kept = and(eq(appliedEdits.ownerId, ownerId), sql`(${asOld})`);
+  return (
+    (await queries.$count(appliedEdits, kept)) === 0 &&
+    (await readCursor(queries, ownerId, revision)) !== undefined
+  );
+}

@@ -16,7 +16,7 @@ import { given, statement } from '../db/sql';
 import { upsert } from '../db/upsert';
 import type { Limits } from '../limits';
 
-import { isKnown, revisionOf } from './cursors';
+import { isForgotten, isKnown, revisionOf } from './cursors';
 
 // Phones keep the owner's recent edits, to send them back after a restore. The
 // server holds each for a while only so that the other phones can fetch it.
@@ -118,12 +118,13 @@ export async function readJournal(
   ownerId: string,
   cursors: { since: string; until: string },
 ): Promise<JournalResponse> {
-  if (!cursors.since) {
-    const start = await selectStart(queries, { ownerId });
-    return { reset: false, entries: start.map(at => ({ ...at, edit: null })) };
+  if (!(await isKnown(queries, ownerId, cursors.since))) {
+    if (cursors.since && !(await isForgotten(queries, ownerId, cursors.since)))
+      return { reset: true, entries: [] };
+    const [start] = await selectStart(queries, { ownerId });
+    const cursor = start?.cursor ?? cursors.until;
+    return { reset: false, entries: [{ cursor, edit: null }] };
   }
-  if (!(await isKnown(queries, ownerId, cursors.since)))
-    return { reset: true, entries: [] };
 
   const since = revisionOf(cursors.since);
   const until = revisionOf(cursors.until);

@@ -16,6 +16,7 @@ import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
 import { lackingPictures } from '../media/lacking';
 
+import { isForgotten, readCursor, revisionOf } from './cursors';
 import { readJournal } from './journal';
 import { pull } from './pull';
 import { push } from './push';
@@ -34,6 +35,21 @@ function checkVersion({ version }: z.infer<typeof versioned>): void {
   if (version > SYNC_VERSION)
     throw new HttpError(426, 'server_outdated', UPDATE_THE.server);
 }
+
+/** That app cannot send back fields that it does not know, so it must keep its copy. */
+const pullForFirstRelease: typeof pull = async (
+  context,
+  ownerId,
+  held = '',
+) => {
+  const page = await pull(context, ownerId, held);
+  if (!page.reset) return page;
+  const { queries } = context.database;
+  if (!(await isForgotten(queries, ownerId, held)))
+    throw new HttpError(426, 'app_outdated', UPDATE_TO_RECOVER);
+  const renewed = await readCursor(queries, ownerId, revisionOf(held));
+  return pull(context, ownerId, renewed);
+};
 
 export function registerSyncRoutes(api: Api, context: ServerContext): void {
   api.post(
@@ -64,13 +80,10 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
         response: { 200: pullResponseSchema },
       },
     },
-    async ({ ownerId, query }) => {
+    ({ ownerId, query }) => {
       checkVersion(query);
-      const page = await pull(context, ownerId, query.since);
-      // It cannot send back fields that it does not know, so it must keep its copy.
-      if (page.reset && query.version < SYNC_VERSION)
-        throw new HttpError(426, 'app_outdated', UPDATE_TO_RECOVER);
-      return page;
+      const pullFor = query.version === 1 ? pullForFirstRelease : pull;
+      return pullFor(context, ownerId, query.since);
     },
   );
 

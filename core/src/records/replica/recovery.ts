@@ -1,5 +1,5 @@
 import type { Day } from '../../basics/dates';
-import type { Change, Edit } from '../../schemas';
+import type { Edit } from '../../schemas';
 
 import { copyEdits } from './copies';
 import { replayEdits } from './edits';
@@ -13,11 +13,6 @@ interface Knowledge {
   /** When its journal began, and the edits in it that the server lacks. */
   seenAt: string;
   lost: Edit[];
-  queued: Edit[];
-}
-
-function idsOf(op: Change['op'], { changes }: Edit): string[] {
-  return changes.flatMap(one => (one.op === op && 'id' in one ? one.id : []));
 }
 
 /**
@@ -26,25 +21,36 @@ function idsOf(op: Change['op'], { changes }: Edit): string[] {
  * the journal's start, so that it undoes nothing that came later.
  */
 export function recoveryEdits(
-  { replica, pulledAt, seenAt, lost, queued }: Knowledge,
+  { replica, pulledAt, seenAt, lost }: Knowledge,
   server: { replica: Replica; journal: Edit[] },
   today: Day,
 ): Edit[] {
   const restored = withoutUnseen(server.replica, server.journal, replica);
-  // The queue may still hold the deletions that an earlier restore undid.
-  const copied = queued.filter(edit => edit.recovered);
-  const deleted = new Set(copied.flatMap(edit => idsOf('delete', edit)));
   const beyond = (edits: Edit[], at: string): Edit[] =>
-    copyEdits(replica, replayEdits(restored, edits), {
-      seenAt: at,
-      today,
-    }).filter(copy => !idsOf('create', copy).some(id => deleted.has(id)));
+    copyEdits(replica, replayEdits(restored, edits), { seenAt: at, today });
 
   const replayed = lost.filter(edit => !edit.recovered);
   const edits = [...beyond(replayed, seenAt), ...replayed];
   if (replayed.length === 0) return edits;
 
   // A copied amount holds the outcome of a sale, say, which divides it again.
-  const repairs = beyond(edits, pulledAt);
-  return [...edits, ...repairs.filter(copy => !idsOf('delete', copy).length)];
+  const repairs = beyond(edits, pulledAt).filter(({ changes }) =>
+    changes.every(({ op }) => op !== 'delete'),
+  );
+  return [...edits, ...repairs];
+}
+
+/** The queue may still hold deletions that an earlier restore undid. */
+export function sparingDeletions(lost: Edit[], queued: Edit[]): Edit[] {
+  const deleted = new Set(
+    queued
+      .flatMap(edit => (edit.recovered ? edit.changes : []))
+      .map(change => change.op === 'delete' && change.id),
+  );
+  return lost.map(edit => ({
+    ...edit,
+    changes: edit.changes.filter(
+      change => change.op !== 'create' || !deleted.has(change.id),
+    ),
+  }));
 }

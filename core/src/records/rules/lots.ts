@@ -152,9 +152,14 @@ export function afterRecount(
   if (!some) return change;
 
   const ofPart = { ...change, id: some.id };
-  // After a restore, a phone's copy may have brought both records back already.
-  if (step.draft.get('items', some.id)) return ofPart;
-  const held = step.draft.get('items', id);
+  // After a restore, a phone's copy may hold the division's outcome already.
+  const { draft } = step;
+  if (
+    draft.get('items', some.id) ||
+    (draft.deletedAt('items', some.id) ?? 0) > 0
+  )
+    return ofPart;
+  const held = draft.get('items', id);
   const whole =
     held && isCountedSince(step, held)
       ? { ...held, quantity: held.quantity + some.quantity }
