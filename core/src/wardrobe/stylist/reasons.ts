@@ -23,7 +23,7 @@ interface Subject {
   all: Profile[];
   /** Without shoes and accessories. */
   clothes: Profile[];
-  /** The clothes, less a top that a jumper hides. */
+  /** The clothes, less a top that a jumper hides and a loud coat, which is seldom a choice. */
   onShow: Profile[];
   owner: Owner;
   conditions: Conditions;
@@ -189,8 +189,6 @@ function accent({ onShow }: Subject): string | null {
   const [loud, ...rivals] = onShow.filter(drawsTheEye);
   const quiet = shadesOf(onShow.filter(it => it !== loud));
   if (!loud || rivals.length > 0 || quiet.length === 0) return null;
-  // A loud coat is more often the only one than a choice.
-  if (loud.rail === 'outer') return null;
   const { pattern, colour } = loud.traits;
   const blendsIn = onShow.some(it => it !== loud && hueOf(it) === hueOf(loud));
   if (blendsIn && !loud.isPatterned) return null;
@@ -262,9 +260,12 @@ export function reasonsFor(
   for (const pieces of looks) {
     const all = pieces.map(profileOf);
     const clothes = all.filter(({ isClothing }) => isClothing);
-    const onShow = clothes.some(it => it.isPullover)
-      ? clothes.filter(it => it.rail !== 'base')
-      : clothes;
+    const hasPullover = clothes.some(it => it.isPullover);
+    const onShow = clothes.filter(it =>
+      it.rail === 'outer'
+        ? !drawsTheEye(it)
+        : !(hasPullover && it.rail === 'base'),
+    );
     const isApt =
       pieces.every(piece => consider(piece).short === 0) &&
       !tooPlainTop(all, conditions);
