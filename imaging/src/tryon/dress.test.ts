@@ -8,6 +8,7 @@ import {
   GARMENT_TYPES,
   HAIR_STYLES,
 } from '@almirah/core/schemas';
+import { NO_NUDGE, nudged, nudgesFor } from '@almirah/core/wardrobe/fitting';
 
 import { cutout, tryOn } from '../../test/tryOn';
 
@@ -39,6 +40,23 @@ describe('accessories', { timeout: 60_000 }, () => {
       look.at(-11, 170),
     ]).toEqual(['blue', 'green', 'blue', 'green', 'green']);
   });
+
+  test.each(['boots', 'heels', 'hat', 'socks', 'bag'] as const)(
+    'the nudges offered for %s are those that change the picture',
+    async type => {
+      const draw = async (nudge: object | null) =>
+        Buffer.from(
+          (await dress([{ type, picture: null, ...nudge }], {})).data,
+        );
+      const usual = await draw(NO_NUDGE);
+      const working = [];
+      for (const what of ['scale', 'lift'] as const) {
+        if (!usual.equals(await draw(nudged(NO_NUDGE, what, 1))))
+          working.push(what);
+      }
+      expect(nudgesFor(type)).toEqual(working);
+    },
+  );
 
   test('a second bottom is set beside the figure', async () => {
     const look = await tryOn([cutout('jeans', 'blue'), cutout('skirt', 'red')]);

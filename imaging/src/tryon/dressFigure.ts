@@ -76,7 +76,7 @@ export function dressFigure(
       ...worn('underLayers'),
       ...clothes.outer,
       ...worn('inHand'),
-      forearms(arm, head.skin, clothes.cuff, clothes.dressed.girth[1]),
+      forearms(arm, head.skin, clothes.cuff),
       ...worn('onWrist'),
       ...clothes.sleeves(arm),
       ...clothes.hoods,

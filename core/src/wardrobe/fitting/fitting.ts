@@ -1,5 +1,11 @@
 import { labelsInName, type Named, traitsOf } from '../../catalogue';
-import { type Garment, NUDGE_LIMITS, type TryOnPiece } from '../../schemas';
+import {
+  type Garment,
+  type GarmentType,
+  NUDGE_LIMITS,
+  SLOT_OF_TYPE,
+  type TryOnPiece,
+} from '../../schemas';
 
 /** The colour at the edges of every try-on picture, for a screen to carry on. */
 export const TRY_ON_BACKDROP = '#f5f1ea';
@@ -9,6 +15,23 @@ export const NO_NUDGE: Nudge = { scale: 1, lift: 0 };
 
 /** One tap: about three centimetres on a hem, and two up or down. */
 const STEPS: Nudge = { scale: 0.05, lift: 0.01 };
+
+const CLOSE_FITTING: GarmentType[] = [
+  'hat',
+  'gloves',
+  'swimsuit',
+  'bra',
+  'underwear',
+];
+
+/** Those that change how a garment of this type is worn. */
+export function nudgesFor(type: GarmentType): (keyof Nudge)[] {
+  if (type === 'boots') return ['scale'];
+  if (type === 'socks') return ['lift'];
+  const isFixed =
+    SLOT_OF_TYPE[type] === 'shoes' || CLOSE_FITTING.includes(type);
+  return isFixed ? [] : ['scale', 'lift'];
+}
 
 /** One step further, or null at the limit. */
 export function nudged(

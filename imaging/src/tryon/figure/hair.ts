@@ -4,13 +4,12 @@ import { lerp, ramp, spaced } from '../../maths/numbers';
 import {
   between,
   distance,
-  enclosed,
   moved,
   type Outline,
   type Point,
   turned,
 } from '../../maths/points';
-import { along, type Patch, patch } from '../geometry/patch';
+import { along, outlineOf, type Patch, patch } from '../geometry/patch';
 import {
   gleam,
   inked,
@@ -50,12 +49,6 @@ function lengthOf(line: Outline): number {
     (length, point, at) => length + distance(line[at - 1] ?? point, point),
     0,
   );
-}
-
-function outlineOf(lock: Patch): Outline {
-  const edge = (across: number): Outline =>
-    spaced(0, 1, 60).map(down => lock(across, down));
-  return enclosed(edge(0), edge(1));
 }
 
 function straight(lock: Patch): Hair {

@@ -8,7 +8,6 @@ import {
   type Side,
   SIDES,
 } from '../../maths/points';
-import type { Profile } from '../../maths/profile';
 import { hex } from '../../raster/colour';
 import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import type { Bump } from '../paint/relief';
@@ -44,6 +43,12 @@ const UNDERFOOT = {
 };
 /** An arm is painted again from this many centimetres up its sleeve. */
 const UP_THE_SLEEVE = 8;
+/** Where an arm comes out in front of the clothes: radii from its middle, and levels. */
+const ARMHOLE: Outline = [
+  [0.6, 36],
+  [0, 42],
+  [-1.1, 46],
+];
 
 function onBothSides(outline: (side: Side) => Outline): Outline[] {
   return SIDES.map(side => outline(side).map(point => onSide(side, point)));
@@ -155,22 +160,24 @@ export function hands(arm: Limb, material: Material, from: number): Ply {
 }
 
 /**
- * The arms again, where they hang in front of the clothes. They fade in up a
- * sleeve, or where a bare arm is clear of the waist, or else on the shoulder.
+ * The arms again, where they hang in front of the clothes. Each fades in up its
+ * sleeve, or on the outside of the shoulder, clear of the armhole.
  */
-export function forearms(
-  arm: Limb,
-  skin: Material,
-  cuff: number | null,
-  girth: Profile,
-): Ply {
-  const clear = spaced(LEVEL.armpit, LEVEL.elbow, 7).find(y =>
-    [y, y + UP_THE_SLEEVE / 2].every(
-      level => arm.centre(level) - arm.radius(level) > girth(level),
-    ),
-  );
-  const from = cuff
-    ? Math.max(cuff - UP_THE_SLEEVE, LEVEL.armpit - UP_THE_SLEEVE / 2)
-    : (clear ?? LEVEL.armpit - UP_THE_SLEEVE);
-  return hands(arm, skin, from).map(panel => ({ ...panel, fadeIn: 'panel' }));
+export function forearms(arm: Limb, skin: Material, cuff: number | null): Ply {
+  const from = Math.max(cuff ?? 0, LEVEL.armpit) - UP_THE_SLEEVE;
+  const armhole = (out: number, y: number): Point => [
+    arm.centre(y) + out * arm.radius(y),
+    y,
+  ];
+  const border = flowing(ARMHOLE.map(([out, y]) => armhole(out, y)));
+  const inside: Outline = [
+    ...border,
+    [0, border.at(-1)![1]],
+    [0, border[0]![1]],
+  ];
+  return hands(arm, skin, from).map(panel => ({
+    ...panel,
+    holes: onBothSides(() => inside),
+    fadeIn: 'panel',
+  }));
 }

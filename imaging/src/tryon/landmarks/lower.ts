@@ -42,7 +42,7 @@ const RISE = {
 const DEEPEST_FRONT = 0.15;
 
 /** The outline shows the back of a waistband. The front is lower by this share of its width. */
-const FRONT_DIP = 0.06;
+const FRONT_DIP = 0.08;
 
 function dipped(edge: Edge, dip: Profile): Edge {
   return share => moved(edge(share), [0, dip(share)]);

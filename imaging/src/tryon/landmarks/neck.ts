@@ -1,6 +1,7 @@
 import { best, clamp, quantile, spaced } from '../../maths/numbers';
 import {
   between,
+  distance,
   meanOfSides,
   type Point,
   type Sided,
@@ -59,6 +60,8 @@ const HANGER_SAG = 1.7;
 const SURPRISE_COST = 0.45;
 /** A weaker line may be a fold or a print, so the kind's usual neck is taken instead. */
 const CLEAR_EDGE = 0.3;
+/** With sleeves, a round neck is no deeper than this for its width. */
+const SLIT = 0.75;
 /** Only lapels and a cardigan's bands usually meet lower than this. */
 const LAPEL_DEPTH = 0.7;
 /** How much stronger an edge must be to be believed, for the rarer shapes. */
@@ -187,6 +190,12 @@ function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
     const expected =
       usual * (candidate.shape === shapes[0] ? 1 : DEPTHS.unusualShape);
     const surprise = Math.log(candidate.depth / chest / expected) ** 2;
+    const isSlit =
+      isPlain &&
+      candidate.shape !== 'v' &&
+      bodice.sleeves !== 'none' &&
+      candidate.depth > SLIT * distance(candidate.ends[-1], candidate.ends[1]);
+    if (isSlit) return 0;
     const doubt = SURPRISE_COST * surprise + RARITY[candidate.shape];
     return edgeStrength(cloth, candidate) - doubt;
   });

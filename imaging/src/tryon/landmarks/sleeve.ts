@@ -8,6 +8,7 @@ import {
   type Side,
   type Sided,
   sided,
+  SIDES,
 } from '../../maths/points';
 import { tabled } from '../../maths/profile';
 import { type Mask, traced } from '../cloth/mask';
@@ -17,6 +18,8 @@ import { type Patch, patch } from '../geometry/patch';
 import type { Bodice } from './bodice';
 
 interface Sleeve {
+  /** The side of the photo that it was taken from. */
+  side: Side;
   /** Across from the underarm seam to the outer edge, and down to the cuff. */
   cloth: Patch;
   /** Along the outer edge, and across the cuff end, in chests. */
@@ -30,6 +33,8 @@ const NARROWEST = 0.3;
 const INCOMPLETE = 0.6;
 /** In rows. Whatever lies below a longer break is the flare of the hem, not the sleeve. */
 const BREAK = 2;
+/** In chests. Less than this beside the seam, below a shorter sleeve, is the side of the body. */
+const SLIVER = 0.14;
 /** In chests: the allowance beside the side seam, the most added to `NARROWEST`, and how far above the cuff its direction and width are read. */
 const SEAM_ALLOWANCE = 0.08;
 const FULLEST = 0.6;
@@ -38,8 +43,15 @@ const ABOVE_CUFF = { direction: 0.55, width: 0.14 };
 const CUFF_END = 0.99;
 /** Shares of the way down between which its width is taken. */
 const NEAR_CUFF = [0.7, 0.9] as const;
+/** In chests: the spread sleeve's length, and how much less the other side reaches at this share of the way down it. */
+const FOLDED = { length: 1.5, shortfall: 0.25, seenAt: 0.7 };
 
-function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
+function clothOf(
+  mask: Mask,
+  bodice: Bodice,
+  side: Side,
+  isLong: boolean,
+): Outline {
   const [tip, top] = bodice.shoulder[side];
   const seams = Array.from({ length: mask.box.height + 1 }, (_, row) => {
     const y = mask.top + row;
@@ -49,7 +61,16 @@ function clothOf(mask: Mask, bodice: Bodice, side: Side): Outline {
       clamp((y - top) / (bodice.armpit - top), 0, 1),
     );
   });
-  const beyond = mask.pointsWhere((x, y) => side * x > seams[y - mask.top]!);
+  const reaches = seams.map((_, row) => mask.reachAt(side, mask.top + row));
+  const sliver =
+    bodice.sleeves === 'spread' && !isLong ? SLIVER * bodice.chest : 0;
+  const beyond = mask.pointsWhere((x, y) => {
+    const seam = seams[y - mask.top]!;
+    return (
+      side * x > seam &&
+      (y <= bodice.armpit || reaches[y - mask.top]! > seam + sliver)
+    );
+  });
   const broken = beyond.findIndex(
     (point, index) =>
       point[1] > bodice.armpit &&
@@ -118,6 +139,7 @@ function measure(
     return across;
   });
   return {
+    side,
     cloth: patch(
       share => at(lerp(start, length, share), inner(share)),
       share => at(share * length, outer(share)),
@@ -127,8 +149,8 @@ function measure(
   };
 }
 
-function search(mask: Mask, bodice: Bodice): Sided<Sleeve> {
-  const cloth = sided(side => clothOf(mask, bodice, side));
+function search(mask: Mask, bodice: Bodice, isLong: boolean): Sided<Sleeve> {
+  const cloth = sided(side => clothOf(mask, bodice, side, isLong));
   const fuller = cloth[1].length > cloth[-1].length ? 1 : -1;
   return sided(own => {
     const side =
@@ -139,3 +161,16 @@ function search(mask: Mask, bodice: Bodice): Sided<Sleeve> {
 
 /** Both sleeves. Where one is incomplete, the other stands in for it. */
 export const findSleeves = perCloth(search);
+
+/** The side of a long sleeve that was folded across the front, while the other lies spread. */
+export function findFoldedSleeve(mask: Mask, bodice: Bodice): Side | undefined {
+  if (bodice.sleeves !== 'spread') return undefined;
+  return SIDES.find(own => {
+    const { side, length, cloth } = findSleeves(mask, bodice, true)[own];
+    const [, level] = cloth(0.5, FOLDED.seenAt);
+    const shortfall = mask.reachAt(side, level) - mask.reachAt(own, level);
+    return (
+      length > FOLDED.length && shortfall > FOLDED.shortfall * bodice.chest
+    );
+  });
+}

@@ -111,6 +111,23 @@ describe('clothes', { timeout: 60_000 }, () => {
     },
   );
 
+  test.each([
+    ['solid', 'red'],
+    ['graphic', 'blue'],
+  ] as const)(
+    'where a sleeve lies folded across it, a %s jumper is %s',
+    async (pattern, shown) => {
+      const picture = shapes(
+        `<path d="M-34 8L-22 2H-8L4 8L34 54L26 58L4 26V62H-34V34L-44 28Z" fill="#d11"/>
+       <path d="M-32 32H-14V56H-32Z" fill="#11d"/>`,
+      );
+      const look = await tryOn([
+        { type: 'sweater', sleeves: 'long', pattern, picture },
+      ]);
+      expect(look.at(-7, 62)).toBe(shown);
+    },
+  );
+
   test('a piece with no picture, or an empty one, is drawn in its colour', async () => {
     const empty = await sharp({
       create: { width: 40, height: 40, channels: 4, background: CLEAR },

@@ -110,7 +110,7 @@ export function tailorSleeves(
   build: Build,
   armhole: Armhole,
 ): Sleeves {
-  const flat = findSleeves(cloth.mask, bodice);
+  const flat = findSleeves(cloth.mask, bodice, piece.sleeves === 'long');
   const flatChest = flatChestOf(build);
   const measured = meanOfSides(side => flat[side].length) * flatChest;
   const label = lengthOf(piece, cut, bodice, measured);

@@ -1,5 +1,7 @@
 import { once } from 'es-toolkit/function';
 
+import { canOpen } from '@almirah/core/wardrobe/fitting';
+
 import { ramp, spaced } from '../../maths/numbers';
 import {
   enclosed,
@@ -14,14 +16,16 @@ import {
 import { curve, type Profile } from '../../maths/profile';
 import { shaded } from '../../raster/colour';
 import { type Cloth, cutFrom } from '../cloth/cloth';
+import { mended } from '../cloth/mend';
 import { type Swatch, swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { shoulderCap } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
-import { findBodice } from '../landmarks/bodice';
+import { type Bodice, findBodice } from '../landmarks/bodice';
 import { findNeck, type Neck } from '../landmarks/neck';
 import { onNeckline } from '../landmarks/neckline';
+import { findFoldedSleeve } from '../landmarks/sleeve';
 import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
 import { madeOf, sketch } from '../sketch/sketch';
@@ -64,6 +68,8 @@ const LAYER_SHOWN = 3.4;
 const TURNED_EDGE = { width: 0.5, shade: 0.18 };
 /** In 256ths. */
 const LINING_SHADE = 130;
+/** In chests from the middle: the front that a folded sleeve leaves clear. It lies from this far above the armpit. */
+const SOUND = { from: 0.3, to: 0.85, above: 0.2 };
 
 function openFront({ neck }: Build, overOpen: number): Profile {
   return y =>
@@ -142,6 +148,20 @@ function panelsOf(
     : [panel(whole, SIDES)];
 }
 
+/** The cloth, without any sleeve that lies across it. A picture cannot be made up, so it keeps the sleeve. */
+function frontOf(piece: Piece, cloth: Cloth, bodice: Bodice): Cloth {
+  if (piece.sleeves === 'short' || piece.pattern === 'graphic') return cloth;
+  const folded = findFoldedSleeve(cloth.mask, bodice);
+  if (!folded) return cloth;
+  const { chest, armpit } = bodice;
+  return mended(cloth, {
+    side: folded === 1 ? -1 : 1,
+    from: canOpen(piece) ? 0 : SOUND.from * chest,
+    to: SOUND.to * chest,
+    top: armpit - SOUND.above * chest,
+  });
+}
+
 function liningOf({ body }: Front, { colour }: Swatch): Panel {
   const back = mirrored(
     spaced(body.armpit, body.end, 12).map(y => [body.width[1](y) - 1, y]),
@@ -201,7 +221,10 @@ export function tailorUpper(
     : [];
   const armhole = { tip: yoke.tip, armpit, padding, yoke: mirrored(yoke.edge) };
   return {
-    panels: [...straps, ...panelsOf(front, opening, cloth, cut, build)],
+    panels: [
+      ...straps,
+      ...panelsOf(front, opening, frontOf(piece, cloth, bodice), cut, build),
+    ],
     lining: gap && body.end > LEVEL.crotch ? [liningOf(front, swatch())] : [],
     collar: { style: neck.collar, plies },
     girth: covered(girth, body.width, LEVEL.armpit, body.end),

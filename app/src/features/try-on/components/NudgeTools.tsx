@@ -7,8 +7,9 @@ import {
   type Nudge,
   nudged,
   nudgeOf,
+  nudgesFor,
+  tryOnPiece,
 } from '@almirah/core/wardrobe/fitting';
-import { slotOf } from '@almirah/core/wardrobe/pieces';
 
 import { IconButton } from '../../../components';
 import { space } from '../../../theme';
@@ -27,13 +28,14 @@ export function NudgeTools({
 }: {
   fitting: Fitting;
   piece: Garment;
-}): ReactElement {
+}): ReactElement | null {
   const nudge = nudgeOf(piece);
   const onChange = (next: Nudge): void => fitting.restyle(piece, next);
-  // Shoes stay on the floor.
+  const type = tryOnPiece(piece)?.type;
   const tools = TOOLS.filter(
-    ({ what }) => what === 'scale' || slotOf(piece) !== 'shoes',
+    ({ what }) => type && nudgesFor(type).includes(what),
   );
+  if (tools.length === 0) return null;
   const untouched =
     nudge.scale === NO_NUDGE.scale && nudge.lift === NO_NUDGE.lift;
   return (
