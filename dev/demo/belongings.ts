@@ -111,7 +111,6 @@ const DETAILS: Record<string, Pick<DemoBelonging, 'unusedFor' | 'fields'>> = {
     unusedFor: 118,
     fields: { maintenanceNote: 'Tyres at 4.5 bar. Oil the chain monthly.' },
   },
-  'Two-person tent': { fields: { lentTo: 'Next door' } },
   'Dining chair': { fields: { quantity: 4 } },
   'Smart bulbs': { fields: { quantity: 5 } },
   Skis: { fields: { status: 'for_sale', place: 'Top shelf' } },
@@ -126,6 +125,12 @@ const DETAILS: Record<string, Pick<DemoBelonging, 'unusedFor' | 'fields'>> = {
   },
   'First teddy bear': { fields: { sentimental: true, condition: 'fair' } },
 };
+
+/** These came with no price, and are valued by estimates. */
+export const HAND_ME_DOWNS = [
+  { name: 'Saxophone', emoji: 'saxophone', room: 'Living room' },
+  { name: 'Desktop computer', emoji: 'desktop-computer', room: 'Office' },
+];
 
 export const BELONGINGS: DemoBelonging[] = Object.entries(LINES).flatMap(
   ([kind, lines]) =>

@@ -4,6 +4,7 @@ import type { Account } from '../harness/account';
 
 import { dress } from './dress';
 import { furnish } from './furnish';
+import { liveIn } from './liveIn';
 
 /** Writes the points that opening the app in each of the last months would have. */
 export async function recordMonths(
@@ -24,5 +25,5 @@ export async function fillDemo(
 ): Promise<void> {
   await furnish(account);
   if (drawnCloset) await dress(account);
-  await recordMonths(account, 12);
+  await Promise.all([liveIn(account), recordMonths(account, 12)]);
 }

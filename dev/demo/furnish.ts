@@ -1,9 +1,9 @@
 import { create, update } from '@almirah/core/records';
-import type { Category, Change, Room } from '@almirah/core/schemas';
+import type { Category, Change, Fields, Room } from '@almirah/core/schemas';
 
 import type { Account } from '../harness/account';
 
-import { BELONGINGS, type DemoBelonging } from './belongings';
+import { BELONGINGS, type DemoBelonging, HAND_ME_DOWNS } from './belongings';
 import { bought, daysAgo, usedOn } from './history';
 import { emojiPicture } from './pictures';
 
@@ -30,6 +30,11 @@ function paperwork(idOf: (name: string) => string): Change[] {
     update('items', idOf('Television'), { warrantyEnd: daysAgo(-24) }),
     update('items', idOf('Phone'), { warrantyEnd: daysAgo(-210) }),
     update('items', idOf('Sapphire ring'), { estValueMinor: 265_000 }),
+    update('items', idOf('Two-person tent'), {
+      status: 'lent',
+      lentTo: 'Next door',
+      lentUntil: daysAgo(-9),
+    }),
     create('maintenanceEntries', {
       itemId: bicycle,
       date: daysAgo(200),
@@ -100,14 +105,21 @@ export async function furnish(account: Account): Promise<void> {
   const categories = await account.list<Category>('/categories');
   const rooms = await account.list<Room>('/rooms');
   const ids = new Map<string, string>();
+  const placed = async ({
+    name,
+    emoji,
+    room,
+  }: Pick<DemoBelonging, 'name' | 'emoji' | 'room'>): Promise<Fields<'items'> & { name: string }> => ({
+    name,
+    roomId: rooms.find(each => each.name === room)?.id,
+    photoKeys: [await account.upload(await emojiPicture(emoji))],
+  });
 
   const items = await Promise.all(
     BELONGINGS.map(async belonging => {
       const item = create('items', {
-        name: belonging.name,
+        ...(await placed(belonging)),
         categoryId: categories.find(({ kind }) => kind === belonging.kind)?.id,
-        roomId: rooms.find(({ name }) => name === belonging.room)?.id,
-        photoKeys: [await account.upload(await emojiPicture(belonging.emoji))],
         ...bought(daysAgo(ageInDays(belonging)), belonging.price),
         ...belonging.fields,
       });
@@ -115,6 +127,10 @@ export async function furnish(account: Account): Promise<void> {
       return [item, ...usesOf(item.id, belonging)];
     }),
   );
-  await account.apply(items.flat());
+  const unpriced = await Promise.all(HAND_ME_DOWNS.map(placed));
+  await account.apply([
+    ...items.flat(),
+    ...unpriced.map(fields => create('items', fields)),
+  ]);
   await account.apply(paperwork(name => ids.get(name)!));
 }

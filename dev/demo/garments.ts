@@ -81,6 +81,7 @@ export const OUTFITS: [name: string, occasion: Occasion, pieces: string[]][] = [
     'First frost',
     'casual',
     [
+      'White Oxford shirt',
       'Cream wool sweater',
       'Straight jeans',
       'Camel coat',
@@ -107,12 +108,12 @@ export const OUTFITS: [name: string, occasion: Occasion, pieces: string[]][] = [
   [
     'Soft office',
     'work',
-    ['Pink silk blouse', 'Dotted navy skirt', 'Black loafers'],
+    ['Pink silk blouse', 'Olive cardigan', 'Dotted navy skirt', 'Black loafers'],
   ],
   [
     'Bonfire night',
     'casual',
-    ['Flannel shirt', 'Black jeans', 'Chelsea boots'],
+    ['White T-shirt', 'Flannel shirt', 'Black jeans', 'Chelsea boots'],
   ],
   ['Easy Friday', 'work', ['Rust sweater', 'Beige chinos', 'White sneakers']],
 ];
