@@ -7,9 +7,9 @@ import type {
   CalendarMonth,
 } from '@almirah/core/wardrobe/calendar';
 
-import { Card, Choice, Icon, Text } from '../../../components';
+import { Choice, Icon, Text } from '../../../components';
 import { Collage } from '../../../shared/looks';
-import { makeStyles, radius, space } from '../../../theme';
+import { BAR_TEXT_SCALE, makeStyles, radius, space, TOUCH } from '../../../theme';
 import { useLookWarning } from '../hooks/useLookWarning';
 
 interface Props {
@@ -19,7 +19,9 @@ interface Props {
 }
 
 const WEEKDAYS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
-const GUTTER = 2;
+const PADDING = space.xs;
+/** A narrower screen gives up its margins, so that each day is a full target. */
+const ROOM_FOR_MARGINS = WEEKDAYS.length * TOUCH + 2 * (PADDING + space.lg);
 const LOOK_HEIGHT = 52;
 
 export function MonthGrid({
@@ -27,8 +29,9 @@ export function MonthGrid({
   ...cell
 }: Props & Pick<CalendarMonth, 'weeks'>): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
-    <Card style={styles.month}>
+    <View style={[styles.month, width < ROOM_FOR_MARGINS && styles.edgeToEdge]}>
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((initial, place) => (
           <Text
@@ -36,6 +39,7 @@ export function MonthGrid({
             variant="caption"
             tone="secondary"
             align="center"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             style={styles.weekday}
           >
             {initial}
@@ -53,7 +57,7 @@ export function MonthGrid({
           )}
         </View>
       ))}
-    </Card>
+    </View>
   );
 }
 
@@ -87,7 +91,7 @@ function DayCell({
           variant="caption"
           weight="semibold"
           tone={isToday ? 'onAccent' : tone}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
         >
           {Number(day.slice(-2))}
         </Text>
@@ -123,19 +127,23 @@ function DayCell({
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  month: { padding: 5, gap: GUTTER },
-  week: { flexDirection: 'row', gap: GUTTER },
+  month: { padding: PADDING, borderRadius: radius.md, backgroundColor: colours.card },
+  edgeToEdge: { marginHorizontal: -space.lg, borderRadius: 0 },
+  week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: space.xs },
+  // The gutter is a border, which takes touches as a gap would not.
   cell: {
     flex: 1,
     alignItems: 'center',
     paddingTop: 1,
     paddingBottom: 3,
-    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colours.card,
+    borderRadius: radius.sm + 1,
   },
   worn: { backgroundColor: colours.canvas },
   date: {
-    width: 20,
+    minWidth: 20,
     height: 20,
     alignItems: 'center',
     justifyContent: 'center',

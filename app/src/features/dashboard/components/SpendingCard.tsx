@@ -20,7 +20,7 @@ export function SpendingCard({
   if (yearMinor === 0) return null;
 
   const bars = months.map(({ month, spentMinor }) => ({
-    tick: formatDay(month, 'month').charAt(0),
+    tick: formatDay(month, 'month'),
     label: `Spent ${money(spentMinor, 'whole')} in ${formatDay(month, 'longMonthYear')}`,
     value: spentMinor,
     onPress: () =>
