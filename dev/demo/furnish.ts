@@ -109,7 +109,9 @@ export async function furnish(account: Account): Promise<void> {
     name,
     emoji,
     room,
-  }: Pick<DemoBelonging, 'name' | 'emoji' | 'room'>): Promise<Fields<'items'> & { name: string }> => ({
+  }: Pick<DemoBelonging, 'name' | 'emoji' | 'room'>): Promise<
+    Fields<'items'> & { name: string }
+  > => ({
     name,
     roomId: rooms.find(each => each.name === room)?.id,
     photoKeys: [await account.upload(await emojiPicture(emoji))],

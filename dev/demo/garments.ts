@@ -108,7 +108,12 @@ export const OUTFITS: [name: string, occasion: Occasion, pieces: string[]][] = [
   [
     'Soft office',
     'work',
-    ['Pink silk blouse', 'Olive cardigan', 'Dotted navy skirt', 'Black loafers'],
+    [
+      'Pink silk blouse',
+      'Olive cardigan',
+      'Dotted navy skirt',
+      'Black loafers',
+    ],
   ],
   [
     'Bonfire night',

@@ -2,7 +2,6 @@ import { keyBy } from 'es-toolkit/array';
 
 import { localDay } from '@almirah/core/basics/dates';
 import { acceptValues, suggestValues } from '@almirah/core/belongings/estimate';
-import { create } from '@almirah/core/records';
 import type {
   Category,
   Change,
@@ -47,7 +46,13 @@ function packedTrip(items: Item[]): Change {
   const today = localDay();
   const garments = closetOf(items);
   const stylist = createStylist(
-    { garments, daysUsed: () => [], outfits: [], calendarEntries: [], dismissedLooks: [] },
+    {
+      garments,
+      daysUsed: () => [],
+      outfits: [],
+      calendarEntries: [],
+      dismissedLooks: [],
+    },
     today,
   );
   const itinerary: Itinerary = {

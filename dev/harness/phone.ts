@@ -99,6 +99,11 @@ export class Phone {
     return this.#flip('camera-denied', true);
   }
 
+  /** Only a development build follows this. */
+  setLargeText(large: boolean): Promise<void> {
+    return this.#flip('large-text', large);
+  }
+
   async chooseFiles(trigger: Trigger, files: ChosenFile[]): Promise<void> {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),

@@ -1,5 +1,5 @@
 /** Dev switches are cookies, so that they hold for one browser and the proxy sees them. */
-export type Switch = 'offline' | 'camera-denied';
+export type Switch = 'offline' | 'camera-denied' | 'large-text';
 
 export function isOn(name: Switch, cookies: string): boolean {
   return cookies.split('; ').includes(`almirah-${name}=on`);

@@ -3,26 +3,41 @@ import { join } from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { pick } from 'es-toolkit/object';
 
 import { fillDemo } from '../demo/fillDemo';
 import { expect, test } from '../harness/fixtures';
 import { LOCAL } from '../harness/paths';
+import type { Phone } from '../harness/phone';
 
 import { writeStrip } from './strip';
 
 const FOLDER = join(LOCAL, 'screenshots');
 const SETTLE_MS = 350;
-const VARIANTS = [
-  { colorScheme: 'light', width: 390, height: 800 },
-  { colorScheme: 'dark', width: 390, height: 800 },
-  { colorScheme: 'light', width: 320, height: 600 },
-  { colorScheme: 'dark', width: 430, height: 800 },
-] as const;
+
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  width: number;
+  height: number;
+  largeText?: boolean;
+}
+
+const USUAL: Variant = { colorScheme: 'light', width: 390, height: 800 };
+const VARIANTS: Record<string, Variant> = {
+  light: USUAL,
+  dark: { ...USUAL, colorScheme: 'dark' },
+  narrow: { colorScheme: 'light', width: 320, height: 600 },
+  large: { colorScheme: 'light', width: 320, height: 600, largeText: true },
+  wide: { colorScheme: 'dark', width: 430, height: 800 },
+};
+const WANTED = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
 async function show(
-  page: Page,
-  { colorScheme, ...viewport }: (typeof VARIANTS)[number],
+  phone: Phone,
+  { colorScheme, largeText = false, ...viewport }: Variant,
 ): Promise<void> {
+  const { page } = phone;
+  await phone.setLargeText(largeText);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   // Pictures arrive one by one: wait until the page has stopped changing.
@@ -54,7 +69,7 @@ async function seriousFindings(page: Page): Promise<string[]> {
 
 interface SceneTools {
   fillDemo: () => Promise<void>;
-  /** Saves the screen light and dark, narrow and wide, and checks its accessibility. */
+  /** Saves the screen light and dark, narrow, wide and in large text, and checks its accessibility. */
   shot: (name: string) => Promise<void>;
 }
 
@@ -63,7 +78,7 @@ export const scene = test.extend<SceneTools>({
     await use(() => fillDemo(account));
   },
 
-  async shot({ page }, use) {
+  async shot({ page, phone }, use) {
     const complaints = new Set<string>();
     page.on('console', message => {
       // The browser itself logs each refused request, which offline scenes cause on purpose.
@@ -75,8 +90,8 @@ export const scene = test.extend<SceneTools>({
 
     await use(async name => {
       const pictures: Buffer[] = [];
-      for (const variant of VARIANTS) {
-        await show(page, variant);
+      for (const variant of Object.values(pick(VARIANTS, WANTED))) {
+        await show(phone, variant);
         pictures.push(await page.screenshot());
         if (variant.width === 390)
           expect
@@ -87,7 +102,7 @@ export const scene = test.extend<SceneTools>({
             .toEqual([]);
       }
       await writeStrip(pictures, join(FOLDER, `${name}.png`));
-      await show(page, VARIANTS[0]);
+      await show(phone, USUAL);
     });
     expect([...complaints], 'the console').toEqual([]);
   },

@@ -2,3 +2,4 @@ export { type Colours, type Hue, HUES, type Tone } from './colours';
 export * from './measures';
 export * from './paper';
 export * from './theme';
+export * from './useLargeText';

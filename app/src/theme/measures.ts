@@ -75,5 +75,13 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** As on the phone's own screens, type that is already large grows less than the rest. */
+export const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = {
+  hero: 1.2,
+  largeTitle: 1.3,
+  figure: 1.4,
+  title: 1.7,
+};
+
 /** The widest that a character of an amount gets in a row's type. */
 export const DIGIT_WIDTH = 10.5;

@@ -94,6 +94,7 @@ export function Frame(): ReactElement {
         <h2>Pretend</h2>
         <PhoneSwitch name="offline" label="Go offline" />
         <PhoneSwitch name="camera-denied" label="Deny the camera" />
+        <PhoneSwitch name="large-text" label="Double the text size" />
         <Toggle
           label="Stop the server"
           initial={false}

@@ -14,6 +14,9 @@ scene('signing in', async ({ page, phone, account, site, shot }) => {
   await phone.open();
   await field(page, 'E-mail').waitFor();
   await shot('sign-in');
+  await press(page, /^Server,/);
+  await shot('server');
+  await press(page, 'Cancel');
 
   await field(page, 'E-mail').fill(account.email);
   await press(page, 'Send code');
@@ -99,6 +102,12 @@ scene('settings', async ({ page, phone, server, fillDemo, shot }) => {
   await phone.signIn();
   await openFromMore(phone, 'Settings');
   await shot('settings');
+  await press(page, /^Idle after/);
+  await shot('idle-days');
+  await press(page, 'Cancel');
+  await press(page, /^Currency/);
+  await shot('currencies');
+  await page.keyboard.press('Escape');
   await press(page, 'Delete account');
   await shot('settings-delete');
   await answer(page, 'Cancel');

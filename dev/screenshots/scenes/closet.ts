@@ -1,5 +1,6 @@
 import { garmentPhotos } from '../../demo/garmentPhotos';
 import { kettlePicture } from '../../demo/kettle';
+import { press } from '../../e2e/steps';
 import { expect, scene } from '../scene';
 
 scene('closet', async ({ page, phone, fillDemo, shot }) => {
@@ -16,6 +17,9 @@ scene('closet', async ({ page, phone, fillDemo, shot }) => {
   await page.getByRole('button', { name: 'Sort and select' }).click();
   await shot('closet-selecting');
   await page.getByRole('menuitem', { name: 'Newest' }).click();
+  await press(page, 'Edit');
+  await shot('closet-labels');
+  await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('button', { name: 'Straight jeans' }).click();
@@ -29,6 +33,9 @@ scene('calendar and insights', async ({ page, phone, fillDemo, shot }) => {
   await phone.openTab('Wardrobe');
   await phone.openTab('Calendar');
   await shot('calendar');
+  await press(page, 'Log a saved outfit');
+  await shot('outfit-chooser');
+  await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Previous month' }).click();
   await page
     .getByRole('button', { name: /, worn$/ })

@@ -9,6 +9,8 @@ scene('dashboard', async ({ page, phone, fillDemo, shot }) => {
   await shot('dashboard-offline');
   await page.getByText('Most used').evaluate(title => title.scrollIntoView());
   await shot('dashboard-lower');
+  await page.getByText('Spending').evaluate(title => title.scrollIntoView());
+  await shot('dashboard-spending');
 });
 
 scene(

@@ -43,6 +43,9 @@ scene('item detail', async ({ page, phone, fillDemo, shot }) => {
   await phone.openTab('Items');
   await openItem(page, 'Mirrorless camera');
   await shot('item');
+  await press(page, /^View photo 1/);
+  await shot('photo');
+  await press(page, 'Close');
   await press(page, /see the working/);
   await shot('item-working');
   await press(page, 'Close');
@@ -84,6 +87,7 @@ scene('scanning', async ({ page, phone, account, shot }) => {
   await phone.signIn();
   await press(page, 'Add item');
   await press(page, /^Scan a code/);
+  await shot('scan');
   await phone.chooseFiles(
     () => press(page, /picture of a code/),
     [await codePicture('0036000291452')],

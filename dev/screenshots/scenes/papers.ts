@@ -53,6 +53,9 @@ scene(
     await shot('item-lent');
     await button(page, 'Add a photo or PDF').scrollIntoViewIfNeeded();
     await shot('item-papers');
+    await choose(page, 'Options for Order 20417', 'Rename');
+    await shot('paper-name');
+    await press(page, 'Cancel');
 
     await openLists(phone);
     await press(page, 'New insurance report');

@@ -1,12 +1,12 @@
-import { button, field, press, tick } from '../../e2e/steps';
+import { button, choose, field, press, tick } from '../../e2e/steps';
 import { scene } from '../scene';
 
 scene('trips and shopping', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
   await phone.signIn();
   await phone.openTab('Wardrobe');
-  await press(page, 'Pack for a trip');
-  await field(page, 'Where to').fill('Lisbon');
+  await choose(page, 'Your trips', 'Pack for a trip');
+  await field(page, 'Where to').fill('Edinburgh');
   await press(page, 'Work trip');
   await shot('trip-form');
   await press(page, 'Pack');
@@ -15,6 +15,9 @@ scene('trips and shopping', async ({ page, phone, fillDemo, shot }) => {
     .first()
     .click();
   await shot('trip-look');
+  await button(page, /^Swap/).first().click();
+  await shot('trip-swap');
+  await page.keyboard.press('Escape');
   await press(page, 'Back');
   await page.getByRole('tab', { name: 'Packing list' }).click();
   await tick(page, 'look').first().click();
@@ -22,6 +25,7 @@ scene('trips and shopping', async ({ page, phone, fillDemo, shot }) => {
   await press(page, 'Back');
 
   await press(page, 'Worth buying?');
+  await shot('worth-buying-start');
   await field(page, 'Name').fill('Olive chinos');
   await press(page, 'Check it');
   await page.getByRole('img', { name: /^Try-on with/ }).waitFor();

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space, TOUCH } from '../../theme';
+import { space, TOUCH, useLargeText } from '../../theme';
 import type { Action } from '../action';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -23,8 +23,15 @@ export const Heading = memo(function Heading({
   action,
   trailing,
 }: HeadingProps): ReactElement {
+  const largeText = useLargeText();
   return (
-    <View style={[styles.line, title ? styles.titled : styles.labelled]}>
+    <View
+      style={[
+        styles.line,
+        title ? styles.titled : styles.labelled,
+        largeText && styles.wrapping,
+      ]}
+    >
       <View style={styles.words}>
         {title ? (
           <Text heading variant="title" style={styles.shrink}>
@@ -72,8 +79,10 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   titled: { paddingLeft: space.xs },
   labelled: { paddingLeft: space.lg },
+  wrapping: { flexWrap: 'wrap', rowGap: space.md },
   words: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -2,7 +2,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
-import { makeStyles, MATERIAL, radius, shadow, space } from '../../theme';
+import {
+  makeStyles,
+  MATERIAL,
+  radius,
+  shadow,
+  space,
+  useLargeText,
+} from '../../theme';
 import type { Action } from '../action';
 import { Appear } from '../Appear/Appear';
 import { Backdrop } from '../Backdrop/Backdrop';
@@ -32,6 +39,7 @@ export function Dialog({
   onAnswer,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
   const dismiss: Action = { label: cancel, onPress: () => onAnswer(null) };
   const answers = choices.map(({ value, ...choice }): Action => ({
     ...choice,
@@ -57,6 +65,7 @@ export function Dialog({
   }
 
   const paired =
+    !largeText &&
     answers.length === 1 &&
     [dismiss, ...answers].every(({ label }) => label.length <= SHORT_LABEL);
   const buttons = paired ? [dismiss, ...answers] : [...answers, dismiss];

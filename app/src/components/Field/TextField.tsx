@@ -8,7 +8,14 @@ import {
   View,
 } from 'react-native';
 
-import { makeStyles, MATERIAL, space, TOUCH, useTheme } from '../../theme';
+import {
+  makeStyles,
+  MATERIAL,
+  space,
+  TOUCH,
+  useLargeText,
+  useTheme,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { RowFrame } from '../Row/RowFrame';
 import { Text } from '../Text/Text';
@@ -51,7 +58,7 @@ export function TextField({
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useRef<TextInput>(null);
-  const inline = !stacked && !bare;
+  const inline = !useLargeText() && !stacked && !bare;
   const active = focused ? 'accent' : undefined;
   const tone = error ? 'destructive' : active;
 

@@ -6,7 +6,13 @@ import {
   View,
 } from 'react-native';
 
-import { DIGIT_WIDTH, type Hue, space, type Tone } from '../../theme';
+import {
+  DIGIT_WIDTH,
+  type Hue,
+  isLargeText,
+  space,
+  type Tone,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
 import { Text } from '../Text/Text';
@@ -63,15 +69,21 @@ export const Row = memo(function Row({
   ...frame
 }: Props): ReactElement {
   const checkable = checked !== undefined;
+  const window = useWindowDimensions();
+  const largeText = isLargeText(window);
   const picture =
-    leading ?? (icon && <IconTile icon={icon} hue={hue} solid={solidIcon} />);
+    leading ??
+    (icon && !largeText && (
+      <IconTile icon={icon} hue={hue} solid={solidIcon} />
+    ));
   // Beside a picture the value is a short amount; beside a label it can be long.
-  const itemLike = Boolean(leading ?? subtitle);
-  const { width, fontScale } = useWindowDimensions();
+  const itemLike = largeText || Boolean(leading ?? subtitle);
   const valueBelow =
-    Boolean(leading) &&
-    typeof value === 'string' &&
-    value.length * DIGIT_WIDTH * fontScale > width * WIDEST_AMOUNT;
+    largeText ||
+    (Boolean(leading) &&
+      typeof value === 'string' &&
+      value.length * DIGIT_WIDTH * window.fontScale >
+        window.width * WIDEST_AMOUNT);
   const align = valueBelow ? undefined : 'right';
   const titleRoom = [
     styles.words,
@@ -107,7 +119,7 @@ export const Row = memo(function Row({
   const titleText = (
     <Text
       variant={strong ? 'headline' : 'body'}
-      numberOfLines={leading ? 2 : undefined}
+      numberOfLines={leading && !largeText ? 2 : undefined}
       style={isTitleAlone ? titleRoom : styles.title}
     >
       {title}
@@ -153,9 +165,10 @@ export const Row = memo(function Row({
       )}
       {!valueBelow && valueWords}
       {trailing}
-      {(chevron ?? (frame.onPress && !checkable)) && (
-        <Icon name="chevron-right" tone="faint" style={styles.chevron} />
-      )}
+      {(chevron ?? (frame.onPress && !checkable)) &&
+        !(largeText && picture) && (
+          <Icon name="chevron-right" tone="faint" style={styles.chevron} />
+        )}
     </RowFrame>
   );
 });

@@ -2,7 +2,13 @@ import { createContext, memo, type ReactElement, useContext } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { mapValues } from 'es-toolkit/object';
 
-import { makeStyles, type Tone, typography, weights } from '../../theme';
+import {
+  makeStyles,
+  MOST_GROWTH,
+  type Tone,
+  typography,
+  weights,
+} from '../../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -42,6 +48,7 @@ export const Text = memo(function Text({
     <InsideText value>
       <NativeText
         role={heading ? 'heading' : undefined}
+        maxFontSizeMultiplier={variant && MOST_GROWTH[variant]}
         {...rest}
         style={[
           (variant ?? outermost) && variants[variant ?? 'body'],

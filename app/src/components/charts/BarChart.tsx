@@ -33,7 +33,8 @@ export function BarChart({ bars, formatLevel }: Props): ReactElement {
   // Half a bar at the edge shows that there are more.
   const inView = Math.round(room / TOUCH) - 0.5;
   const column = [styles.column, { width: Math.max(TOUCH, room / inView) }];
-  const showLast = (): void => scroller.current?.scrollToEnd({ animated: false });
+  const showLast = (): void =>
+    scroller.current?.scrollToEnd({ animated: false });
 
   return (
     <View style={styles.chart}>
@@ -46,24 +47,19 @@ export function BarChart({ bars, formatLevel }: Props): ReactElement {
         onLayout={event => setRoom(event.nativeEvent.layout.width)}
         onContentSizeChange={showLast}
       >
-      {bars.map(({ tick, label, value, onPress }) => (
-        <Touchable
-          key={label}
-          label={label}
-          onPress={onPress}
-          style={column}
-        >
-          <View style={styles.well}>
-            {value > 0 && (
-              <View style={[styles.bar, { height: HEIGHT - yOf(value) }]} />
-            )}
-          </View>
-          <Text {...AXIS_TEXT} align="center">
-            {tick}
-          </Text>
-        </Touchable>
-      ))}
-</ScrollView>
+        {bars.map(({ tick, label, value, onPress }) => (
+          <Touchable key={label} label={label} onPress={onPress} style={column}>
+            <View style={styles.well}>
+              {value > 0 && (
+                <View style={[styles.bar, { height: HEIGHT - yOf(value) }]} />
+              )}
+            </View>
+            <Text {...AXIS_TEXT} align="center">
+              {tick}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
     </View>
   );
 }

@@ -9,7 +9,13 @@ import type {
 
 import { Choice, Icon, Text } from '../../../components';
 import { Collage } from '../../../shared/looks';
-import { BAR_TEXT_SCALE, makeStyles, radius, space, TOUCH } from '../../../theme';
+import {
+  BAR_TEXT_SCALE,
+  makeStyles,
+  radius,
+  space,
+  TOUCH,
+} from '../../../theme';
 import { useLookWarning } from '../hooks/useLookWarning';
 
 interface Props {
@@ -127,7 +133,11 @@ function DayCell({
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  month: { padding: PADDING, borderRadius: radius.md, backgroundColor: colours.card },
+  month: {
+    padding: PADDING,
+    borderRadius: radius.md,
+    backgroundColor: colours.card,
+  },
   edgeToEdge: { marginHorizontal: -space.lg, borderRadius: 0 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: space.xs },
