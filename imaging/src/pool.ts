@@ -1,10 +1,8 @@
 import { Turns } from '@almirah/core/basics/turns';
-import type { CutoutBox } from '@almirah/core/schemas';
 
 import { ImagingError } from './error';
 import { MemoryBudget } from './processes/memoryBudget';
 import { createWorker } from './processes/worker';
-import { keepingRecent } from './recent';
 import { recognise } from './recognition/recognise';
 import type { Sighting } from './recognition/sighting';
 import type { Weights } from './recognition/weights';
@@ -22,8 +20,6 @@ import type { ToCut } from './workers/painter';
 const MOST_RUNNING = 4;
 /** The last in the queue still gets its answer within the phone's timeout. */
 const MOST_WAITING = 64;
-/** A pile of photos, at 0.6 MB each. */
-const READINGS_KEPT = 32;
 /** Whatever phones send, and a camera's own JPEGs. More can take seconds. */
 const USUAL_DECODING_MEGABYTES = 25;
 const FRESH_DECODER_MEGABYTES = 45;
@@ -86,29 +82,14 @@ export function createImaging({
       .finally(() => jobs--);
   }
 
-  // Naming a photo, cutting it out and touching it up run the network once.
-  const read = keepingRecent(
-    READINGS_KEPT,
-    (picture: Source, { ownerId, box }: { ownerId: string; box?: CutoutBox }) =>
-      reader.run(ownerId, 'read', { picture, box }),
-  );
-
-  const look = keepingRecent(
-    READINGS_KEPT,
-    (picture: Source, ownerId: string) =>
-      recogniser.run(ownerId, 'look', {
-        picture,
-        weightsFolder: weights.folder,
-      }),
-  );
-
   async function sight(
     ownerId: string,
     photo: Source,
   ): Promise<Sighting | null> {
     const state = weights.state();
+    const input = { picture: photo, weightsFolder: weights.folder };
     if (state.is !== 'fetching')
-      return state.is === 'ready' ? look(photo, ownerId) : null;
+      return state.is === 'ready' ? recogniser.run(ownerId, 'look', input) : null;
     throw new ImagingError(
       'model_pending',
       `Almirah is still fetching what it needs to recognise things (${state.percent}%).`,
@@ -134,7 +115,7 @@ export function createImaging({
     const [done] = await cutOutsAmong(ownerId, [picture]);
     const reading = done
       ? null
-      : await read(picture, { ownerId, box: options.box });
+      : await reader.run(ownerId, 'read', { picture, box: options.box });
     return { picture, reading, options };
   }
 
@@ -188,9 +169,9 @@ export function createImaging({
 
     recognise: (photo, caller) =>
       enqueue(caller, async ownerId => {
-        const [sighting, { scores }] = await Promise.all([
+        const [sighting, scores] = await Promise.all([
           sight(ownerId, photo),
-          read(photo, { ownerId }),
+          reader.run(ownerId, 'score', photo),
         ]);
         return recognise(sighting, scores);
       }),

@@ -7,10 +7,8 @@ type Work<Given, How extends unknown[], Result> = (
   ...how: How
 ) => Promise<Result>;
 
-const KEPT_MS = 3 * 60_000;
-
 /**
- * Keeps, for a while, the results of slow work on the pictures that were last
+ * Keeps the results of slow work on the pictures that were last
  * asked for. Any third argument must follow from the first two.
  */
 export function keepingRecent<
@@ -19,9 +17,6 @@ export function keepingRecent<
   Result,
 >(most: number, work: Work<Given, How, Result>): Work<Given, How, Result> {
   const kept = new Map<string, Promise<Result>>();
-  // Beside React Native's types, in dev/, a timer seems to be a number.
-  const timer: unknown = setTimeout(() => kept.clear(), KEPT_MS);
-  const forget = (timer as NodeJS.Timeout).unref();
   return (picture, ...how) => {
     const content =
       picture instanceof Uint8Array
@@ -34,7 +29,6 @@ export function keepingRecent<
     kept.delete(key);
     kept.set(key, result);
     if (kept.size > most) kept.delete(kept.keys().next().value!);
-    forget.refresh();
     return result;
   };
 }

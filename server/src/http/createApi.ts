@@ -2,9 +2,12 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, {
+  type FastifyReply,
+  type FastifyRequest,
   type FastifySchemaCompiler,
   type FastifySerializerCompiler,
   type FastifyServerOptions,
+  LogController,
 } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -56,6 +59,17 @@ const COMPILERS = {
     JSON.stringify(data),
 };
 
+/** Logs a request once, after its answer has gone. */
+class OneLineEach extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(err: Error | null | undefined, req: FastifyRequest, res: FastifyReply): void {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) res.log.error({ ...line, err }, 'request errored');
+    else res.log.info(line, 'request completed');
+  }
+}
+
 function acceptJson(api: Api): void {
   const parse = api.getDefaultJsonParser('error', 'error');
   api.removeContentTypeParser('application/json');
@@ -76,6 +90,7 @@ export async function createApi(options: ApiOptions): Promise<Api> {
     ...options,
     requestTimeout: RECEIVE_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
+    logController: new OneLineEach(),
     frameworkErrors: answerError,
     schemaController: { compilersFactory: COMPILERS as never },
   }).withTypeProvider<ZodTypeProvider>();

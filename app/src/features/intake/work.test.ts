@@ -67,10 +67,10 @@ function intakeOf(count: number) {
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-it('works on three photos at a time, and on each once', async () => {
+it('works on five photos at a time, and on each once', async () => {
   const intake = intakeOf(7);
   await vi.advanceTimersByTimeAsync(CALL_MS);
-  expect(intake.post).toHaveBeenCalledTimes(3);
+  expect(intake.post).toHaveBeenCalledTimes(5);
   await vi.runAllTimersAsync();
   expect(intake.post).toHaveBeenCalledTimes(14);
   expect(intake.names()).toEqual(Array(7).fill('Red skirt'));

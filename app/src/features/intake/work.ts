@@ -6,8 +6,8 @@ import { isModelPending, isPassing, rest } from './patience';
 import { savePicked } from './picked';
 import { recognise } from './recognise';
 
-/** Enough to keep the server's workers busy while answers travel. */
-const PHOTOS_AT_ONCE = 3;
+/** Enough to keep the server's three workers busy while photos and answers travel. */
+const PHOTOS_AT_ONCE = 5;
 /** Time for a server, its database or its model to restart. No photo fails sooner. */
 const OUTAGE_MS = 20_000;
 
