@@ -89,7 +89,9 @@ export function createImaging({
     const state = weights.state();
     const input = { picture: photo, weightsFolder: weights.folder };
     if (state.is !== 'fetching')
-      return state.is === 'ready' ? recogniser.run(ownerId, 'look', input) : null;
+      return state.is === 'ready'
+        ? recogniser.run(ownerId, 'look', input)
+        : null;
     throw new ImagingError(
       'model_pending',
       `Almirah is still fetching what it needs to recognise things (${state.percent}%).`,

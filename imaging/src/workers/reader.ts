@@ -16,7 +16,10 @@ const recall = keepingRecent(
     readPhoto(await decode(await bytesOf(picture)), box),
 );
 
-export function read(input: { picture: Source; box?: CutoutBox }): Promise<Reading> {
+export function read(input: {
+  picture: Source;
+  box?: CutoutBox;
+}): Promise<Reading> {
   return recall(input.picture, input.box);
 }
 

@@ -63,7 +63,11 @@ const COMPILERS = {
 class OneLineEach extends LogController {
   override incomingRequest(): void {}
 
-  override requestCompleted(err: Error | null | undefined, req: FastifyRequest, res: FastifyReply): void {
+  override requestCompleted(
+    err: Error | null | undefined,
+    req: FastifyRequest,
+    res: FastifyReply,
+  ): void {
     const line = { req, res, responseTime: res.elapsedTime };
     if (err) res.log.error({ ...line, err }, 'request errored');
     else res.log.info(line, 'request completed');
