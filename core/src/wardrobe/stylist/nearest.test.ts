@@ -50,6 +50,24 @@ describe('the first look', () => {
     expect([itemIds.length, missing]).toEqual([size, `Missing: ${lack}.`]);
   });
 
+  it('does not pass off a jumper and jeans as party wear for the shirt beneath', () => {
+    const pieces = closet('Shirt, Green sweater, Jeans, Overcoat, Boots');
+    const noteFor = occasion =>
+      stylistOf(pieces).appraise(pieces, { weather: 'cold', occasion }).missing;
+    expect(noteFor('party')).toBe('The top is a stretch for a party.');
+    expect(noteFor('work')).toBeUndefined();
+  });
+
+  it('does not lead with a blouse that looks padded', () => {
+    const padded = piece('White blouse', { warmth: 'warm' });
+    const pieces = [padded, ...closet('Pencil skirt, Floral dress, Heels')];
+    const day = { weather: 'mild', occasion: 'work' };
+    expect(stylistOf(pieces).suggest(day).looks[0].itemIds).toEqual([
+      'Floral dress',
+      'Heels',
+    ]);
+  });
+
   it('blames the heat when the smart shoes are too warm for it', () => {
     const day = { weather: 'hot', occasion: 'work' };
     expect(

@@ -35,6 +35,8 @@ const DOUBTS: Costs = [
   [3.5, (it, { occasion }) => occasion !== 'party' && areShowy(it)],
   // A skirt, a top or shorts.
   [8, it => shouldBeLong(it) && aspectOf(it) > 1.15],
+  // A quilted jacket.
+  [6, ({ is, piece }) => is.blouse && piece.clothing.warmth === 'warm'],
   // Cropped, or a child's.
   [1, it => it.is.top && aspectOf(it) > 1.55],
 ];

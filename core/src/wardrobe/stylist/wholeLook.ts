@@ -69,7 +69,11 @@ export function tooPlainTop(
   if (!top || isMeantForIt(top)) return undefined;
   const isBareTee =
     top.traits.dressiness[0] === 0 && !indoors.some(it => it.rail === 'middle');
-  return isBareTee || !indoors.some(isMeantForIt) ? top : undefined;
+  // A collar under a jumper does for work, but makes no party of it.
+  const onShow = indoors.filter(
+    it => occasion === 'work' || it.rail !== 'base',
+  );
+  return isBareTee || !onShow.some(isMeantForIt) ? top : undefined;
 }
 
 /** Sneakers let down a smart skirt or dress at work, and any of those or a blouse at a party. */
