@@ -1,7 +1,13 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { partWith } from '@almirah/core/belongings/status';
-import { create, remove, update } from '@almirah/core/records';
+import {
+  create,
+  forgetUse,
+  recordUse,
+  remove,
+  update,
+} from '@almirah/core/records';
 
 import { sharedServer } from '../../server/test/support/fixtures';
 import { startTestServer } from '../../server/test/support/testServer';
@@ -116,6 +122,18 @@ it('a later copy takes back what an earlier one brought back', async () => {
   await dropJournals(a, b);
   const { items } = (await meet(owner, a, b)).tables;
   expect(items[lamp]).toMatchObject({ status: 'active', brand: 'Norr' });
+});
+
+it('taking back a lost use does not fail when its item has been deleted', async () => {
+  const { owner, a, b, lamp } = await twoPhones(server);
+  const restore = await backUp(server, owner);
+  await online(a, recordUse(lamp, '2026-06-01', '2026-06-01T12:00:00.000Z'));
+  await offline(a, forgetUse(lamp, '2026-06-01'));
+  await online(b, remove('items', lamp));
+
+  await restore();
+  await dropJournals(a, b);
+  expect((await meet(owner, b, a)).tables.items).toEqual({});
 });
 
 it('a sale in a short journal divides a copied price once', async () => {

@@ -173,10 +173,11 @@ export function updateRow<E extends Entity>(
 function deleteAgain(step: Step, { entity, id, itemId }: Delete): void {
   const { draft, mode, replayed, at } = step;
   const isUse = !isTableEntity(entity);
-  const isNoted = isUse
-    ? mode === 'queued' && itemId && draft.get('items', itemId)
-    : replayed;
-  if (!isNoted) return overlookMissing(step, entity, id);
+  if (isUse && itemId && mode === 'queued') {
+    if (!draft.get('items', itemId))
+      return overlookMissing(step, 'items', itemId);
+  } else if (isUse || !replayed) return overlookMissing(step, entity, id);
+
   const deletedAt = draft.deletedAt(entity, id);
   if (deletedAt === null || (isUse && deletedAt < at))
     dropRow(step, entity, { ...recordFields(step, id), itemId } as Row);
