@@ -56,7 +56,13 @@ interface CellProps {
 export function CardCell({ first, last, children }: CellProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.surface, first && styles.first, last && styles.last]}>
+    <View
+      style={[
+        styles.surface,
+        first && [styles.first, styles.level],
+        last && styles.last,
+      ]}
+    >
       {first && <View style={styles.lift} />}
       {children}
     </View>
@@ -95,6 +101,8 @@ const useStyles = makeStyles(({ colours }) => ({
   padded: { padding: space.lg },
   // Every row has a line on top. This lifts the first one out of sight.
   lift: { marginTop: -1 },
+  // A list would not notice that one row is a point shorter, and leave a gap.
+  level: { paddingBottom: 1 },
   footer: { paddingHorizontal: space.lg },
   divider: {
     height: StyleSheet.hairlineWidth,

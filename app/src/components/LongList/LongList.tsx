@@ -22,6 +22,8 @@ export type LongListRef<T> = FlashListRef<T>;
 const UNANCHORED = { disabled: true };
 
 const DRAW_DISTANCE = 250;
+/** More than a screen holds. FlashList finds a place for every row that it is given. */
+const FIRST_ROWS = 120;
 /** Time for the first rows' pictures to arrive, but not for a hand to scroll. */
 const SETTLING_MS = 100;
 
@@ -71,9 +73,13 @@ export function LongList<T>(
         CellRendererComponent={Cell}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
+        drawDistance={DRAW_DISTANCE}
         {...committed}
         onLoad={onLoad}
-        drawDistance={isSettled ? (committed.drawDistance ?? DRAW_DISTANCE) : 0}
+        {...(!isSettled && {
+          drawDistance: 0,
+          data: committed.data?.slice(0, FIRST_ROWS),
+        })}
       />
     ),
     [committed, isSettled, onLoad],

@@ -1,3 +1,4 @@
+import { rowsOf } from '../../store';
 import { z } from 'zod';
 
 import { isUnnamed, likeliestKinds } from '@almirah/core/belongings/labelling';
@@ -73,7 +74,7 @@ export function jobsToReview(
       .filter(job => job.kind !== 'cutout' && (job.picked ?? items[job.itemId]))
       .map(job => [job.itemId, job]),
   );
-  for (const item of Object.values(items)) {
+  for (const item of rowsOf(items)) {
     const photoKey = item.photoKeys[0];
     if (!photoKey || !isUnnamed(item) || !isOwned(item)) continue;
     const job = jobs.get(item.id);

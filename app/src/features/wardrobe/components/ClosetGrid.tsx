@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: GUTTER,
   },
-  top: { paddingTop: GUTTER + 1 },
+  top: { paddingTop: GUTTER + 1, paddingBottom: GUTTER - 1 },
   gap: { flex: 1 },
 });

@@ -16,6 +16,7 @@ import {
   Stack,
   Stat,
   SwitchRow,
+  OutOfSight,
 } from '../../../components';
 import {
   useItemHistory,
@@ -118,13 +119,15 @@ export function GarmentSection({
             style={styles.strip}
             contentContainerStyle={styles.tiles}
           >
-            {outfits.map(outfit => (
-              <OutfitTile
-                key={outfit.id}
-                outfit={outfit}
-                width={OUTFIT_WIDTH}
-              />
-            ))}
+            <OutOfSight>
+              {outfits.map(outfit => (
+                <OutfitTile
+                  key={outfit.id}
+                  outfit={outfit}
+                  width={OUTFIT_WIDTH}
+                />
+              ))}
+            </OutOfSight>
           </ScrollView>
         </Stack>
       )}
@@ -136,5 +139,9 @@ const styles = StyleSheet.create({
   top: { padding: space.lg, paddingTop: space.md },
   outfits: { marginTop: space.sm },
   strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  tiles: { gap: space.sm, paddingHorizontal: space.lg },
+  tiles: {
+    minHeight: OUTFIT_WIDTH,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
 });

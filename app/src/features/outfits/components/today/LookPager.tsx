@@ -1,5 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 
 import {
   Appear,
@@ -20,6 +25,9 @@ interface Props<Page> {
   renderPage: (page: Page, side: number, isShown: boolean) => ReactNode;
 }
 
+/** Of the window's height. Banners and toasts make the screen scroll before they take this. */
+const LEAST_SHARE = 0.35;
+
 /** Square pages that are swiped through, or stepped through by the arrows. */
 export function LookPager<Page extends { key: string }>({
   pages,
@@ -30,6 +38,7 @@ export function LookPager<Page extends { key: string }>({
 }: Props<Page>): ReactElement {
   const styles = useStyles();
   const { width, side, onLayout } = useCanvasSize();
+  const minHeight = useWindowDimensions().height * LEAST_SHARE;
   const strip = useRef<ScrollView>(null);
   const offset = useRef(0);
 
@@ -53,7 +62,7 @@ export function LookPager<Page extends { key: string }>({
           {tip}
         </Text>
       )}
-      <View style={styles.window} onLayout={onLayout}>
+      <View style={{ flexGrow: 1, minHeight }} onLayout={onLayout}>
         <ScrollView
           ref={strip}
           horizontal
@@ -108,7 +117,7 @@ export function LookPager<Page extends { key: string }>({
 const useStyles = makeStyles(({ colours }) => ({
   canvas: { flexGrow: 1, backgroundColor: colours.canvas },
   tip: { marginTop: space.sm, marginBottom: -space.sm },
-  window: { flexGrow: 1, minHeight: 180 },
+
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   steps: {
     marginTop: -space.lg,
