@@ -22,7 +22,7 @@ export { SwitchRow } from './Field/SwitchRow';
 export { TextField } from './Field/TextField';
 export { Icon, type IconName } from './Icon/Icon';
 export { IconTile } from './Icon/IconTile';
-export { LongList, type LongListRef } from './LongList/LongList';
+export { LongList } from './LongList/LongList';
 export { Menu } from './Menu/Menu';
 export { BarMenu, MoreMenu } from './Menu/MenuButtons';
 export { useAsk, useConfirm, useToast } from './Notices/hooks';

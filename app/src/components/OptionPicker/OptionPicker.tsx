@@ -144,6 +144,7 @@ function OpenPicker<T extends string>({
     >
       {searchable ? (
         <LongList
+          question={sought}
           data={shown}
           keyExtractor={option => `${option.group}/${option.value}`}
           renderItem={({ item, index }) => draw(item, index)}

@@ -96,6 +96,7 @@ function OpenChooser({
       }
     >
       <LongList
+        question={list.query}
         data={items}
         keyExtractor={item => item.id}
         {...ITEM_LIST_PROPS}

@@ -88,11 +88,15 @@ function Detail({ item }: { item: Item }): ReactElement {
       <StatusCard item={item} onAsk={ask} />
       <ListingCard item={item} />
       {isGarment(item) && <GarmentSection garment={item} />}
-      <ValueCard item={item} />
-      {isOwned(item) && <AdviceCard item={item} />}
-      <FactsCards item={item} />
-      <LotCard item={item} />
+      <OutOfSight inSight={!isGarment(item) || !isOwned(item)}>
+        <ValueCard item={item} />
+        {isOwned(item) && <AdviceCard item={item} />}
+      </OutOfSight>
+      <OutOfSight inSight={!isGarment(item) && item.photoKeys.length === 0}>
+        <FactsCards item={item} />
+      </OutOfSight>
       <OutOfSight>
+        <LotCard item={item} />
         <PapersCard item={item} />
         <StickerShelf itemId={item.id} />
         {reminders.length > 0 && (

@@ -58,7 +58,7 @@ function Looks({ tiles }: Props): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const offlineReason = useOfflineReason();
-  const deck = useTodayDeck();
+  const deck = useTodayDeck({ canShuffle: true });
   const { conditions, setConditions } = deck;
   const { tip } = usePieceTip();
   const [hasSorted] = useLocalValue(HAS_SEEN_OCCASIONS);

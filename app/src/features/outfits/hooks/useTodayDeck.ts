@@ -1,3 +1,4 @@
+import { useDealtAhead } from './useDealtAhead';
 import { useState } from 'react';
 import { last, xor } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
@@ -56,7 +57,7 @@ export interface TodayDeck {
 
 interface Deal {
   /** What the looks were dealt for. */
-  basis: object;
+  basis: { request: Hand['request'] };
   looks: Look[];
   missing: string | null;
 }
@@ -70,7 +71,7 @@ const HAND = localValue('outfits.hand', handSchema, NEW_HAND);
  * Today's plans, then suggestions. Wearing or saving a look changes what the
  * stylist would say, so a deal is held: cards never move under a finger.
  */
-export function useTodayDeck(): TodayDeck {
+export function useTodayDeck({ canShuffle = false } = {}): TodayDeck {
   const account = useAccount();
   const stylist = useStylist();
   const piecesOf = usePiecesOf();
@@ -122,10 +123,22 @@ export function useTodayDeck(): TodayDeck {
     show(firstToShow(next));
   }
 
+  const afresh = { seed: request.seed, keep: locked, seen: [] };
+  const seen = [...request.seen, ...deal.looks.map(look => look.itemIds)];
+  const shuffled = {
+    seed: request.seed + 1,
+    keep: locked,
+    seen: seen.slice(-LOOKS_REMEMBERED),
+  };
+  const dealShuffled = useDealtAhead(
+    stylist,
+    { ...conditions, ...shuffled },
+    canShuffle,
+  );
+
   /** The owner asked for other looks, so the first of them is shown. */
-  function redeal(change: Partial<Hand['request']>, under = conditions): void {
-    const asked = { seed: request.seed, keep: locked, seen: [], ...change };
-    const next = dealFor({ ...basis, conditions: under, request: asked });
+  function redeal(next: Deal): void {
+    const asked = next.basis.request;
     storeHand({ ...hand, request: asked, locked: asked.keep, held: [] });
     setDeal(next);
     show(
@@ -153,17 +166,16 @@ export function useTodayDeck(): TodayDeck {
 
     setConditions(next) {
       storeConditions(next);
-      redeal({}, next);
+      redeal(dealFor({ ...basis, conditions: next, request: afresh }));
     },
 
-    shuffle() {
-      const seen = [...request.seen, ...deal.looks.map(look => look.itemIds)];
-      redeal({ seed: request.seed + 1, seen: seen.slice(-LOOKS_REMEMBERED) });
-    },
+    shuffle: () =>
+      redeal({ basis: { ...basis, request: shuffled }, ...dealShuffled() }),
 
     toggleLock: (card, itemId) => hold(card, xor(locked, [itemId])),
 
-    unlockAll: () => redeal({ keep: [] }),
+    unlockAll: () =>
+      redeal(dealFor({ ...basis, request: { ...afresh, keep: [] } })),
 
     swap(card, oldId, newId) {
       const swapped = (ids: string[]): string[] =>

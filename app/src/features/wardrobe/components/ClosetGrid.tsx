@@ -1,11 +1,4 @@
-import {
-  memo,
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-} from 'react';
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { chunk } from 'es-toolkit/array';
@@ -18,7 +11,6 @@ import {
   EmptyState,
   listContent,
   LongList,
-  type LongListRef,
   type Selection,
 } from '../../../components';
 import { GarmentTile } from '../../../shared/garments';
@@ -46,7 +38,7 @@ export const ClosetGrid = memo(function ClosetGrid({
   onClear,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const list = useRef<LongListRef<(Garment | undefined)[]>>(null);
+
   const open = useCallback(
     (id: string) => navigation.navigate('ItemDetail', { id }),
     [navigation],
@@ -58,11 +50,10 @@ export const ClosetGrid = memo(function ClosetGrid({
       ),
     [garments],
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [query]);
 
   return (
     <LongList
-      ref={list}
+      question={query}
       role="group"
       aria-label="Garments"
       data={shelves}

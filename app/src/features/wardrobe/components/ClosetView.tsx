@@ -9,7 +9,7 @@ import { ClosetGrid } from './ClosetGrid';
 import { EmptyCloset } from './EmptyCloset';
 
 export function ClosetView({
-  browsing: { closet, query, settled, shown, refine, clear },
+  browsing: { closet, query, shown, refine, clear },
   selection,
 }: {
   browsing: ClosetBrowsing;
@@ -44,7 +44,7 @@ export function ClosetView({
       />
       <ClosetGrid
         garments={shown}
-        query={settled}
+        query={query}
         selection={selection}
         onClear={clear}
       />

@@ -140,7 +140,6 @@ const styles = StyleSheet.create({
   outfits: { marginTop: space.sm },
   strip: { flexGrow: 0, marginHorizontal: -space.lg },
   tiles: {
-    minHeight: OUTFIT_WIDTH,
     gap: space.sm,
     paddingHorizontal: space.lg,
   },

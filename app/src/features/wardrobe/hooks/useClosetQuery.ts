@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { createSearch } from '@almirah/core/belongings/search';
 import { type Garment, isGarment } from '@almirah/core/schemas';
@@ -22,8 +22,7 @@ export interface ClosetQuery extends ClosetFilter {
 export interface ClosetBrowsing {
   closet: readonly Garment[];
   query: ClosetQuery;
-  /** The query that `shown` answers. It follows a moment behind. */
-  settled: ClosetQuery;
+
   shown: readonly Garment[];
   refine(change: Partial<ClosetQuery>): void;
   clear(): void;
@@ -33,22 +32,21 @@ export function useClosetQuery(): ClosetBrowsing {
   const closet = useCloset();
   const { currency } = useUser();
   const [query, setQuery] = useState<ClosetQuery>({ sort: 'newest' });
-  const settled = useDeferredValue(query);
-  const searching = settled.text !== undefined;
+
+  const searching = query.text !== undefined;
   const search = useMemo(
     () => (searching ? createSearch(closet) : null),
     [closet, searching],
   );
 
   const shown = useMemo(() => {
-    const found = search?.(settled.text ?? '').filter(isGarment) ?? closet;
-    return sortCloset(filterCloset(found, settled), settled.sort, currency);
-  }, [closet, search, settled, currency]);
+    const found = search?.(query.text ?? '').filter(isGarment) ?? closet;
+    return sortCloset(filterCloset(found, query), query.sort, currency);
+  }, [closet, search, query, currency]);
 
   return {
     closet,
     query,
-    settled,
     shown,
     refine: useCallback(
       change => setQuery(current => ({ ...current, ...change })),

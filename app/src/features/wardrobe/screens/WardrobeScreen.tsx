@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import {
   type StaticScreenProps,
   useNavigation,
@@ -28,7 +28,15 @@ const VIEWS = [
   { value: 'calendar', label: 'Calendar' },
 ] as const;
 
-type Params = { view?: (typeof VIEWS)[number]['value'] } | undefined;
+type ViewName = (typeof VIEWS)[number]['value'];
+type Params = { view?: ViewName } | undefined;
+
+/** Kept here rather than in the route, whose change redraws every navigator. */
+function useView(params: Params): [ViewName, (view: ViewName) => void] {
+  const [chosen, choose] = useState<{ view: ViewName; under: Params }>();
+  const latest = chosen && chosen.under === params ? chosen : params;
+  return [latest?.view ?? 'today', view => choose({ view, under: params })];
+}
 
 export function WardrobeScreen({
   route,
@@ -37,7 +45,7 @@ export function WardrobeScreen({
   const selection = useSelection();
   const browsing = useClosetQuery();
   const worthBuying = useWorthBuyingAction();
-  const view = route.params?.view ?? 'today';
+  const [view, setView] = useView(route.params);
   const { stop } = selection;
   useEffect(stop, [stop, view]);
 
@@ -62,7 +70,7 @@ export function WardrobeScreen({
           label="Wardrobe view"
           options={VIEWS}
           value={view}
-          onChange={next => navigation.setParams({ view: next })}
+          onChange={setView}
         />
       }
       footer={

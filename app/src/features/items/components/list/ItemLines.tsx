@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -11,7 +11,6 @@ import type { Item } from '@almirah/core/schemas';
 import {
   Heading,
   LongList,
-  type LongListRef,
   type Selection,
   Text,
 } from '../../../../components';
@@ -60,7 +59,6 @@ export function ItemLines({
   const home = useHome();
   const boxes = useBoxes();
   const money = useMoney(home.currency);
-  const scroller = useRef<LongListRef<Line>>(null);
 
   const lines = useMemo((): readonly Line[] => {
     if (!grouping) return items;
@@ -68,9 +66,10 @@ export function ItemLines({
     return groups.flatMap(group => [group, ...group.items]);
   }, [items, grouping, home, measure]);
 
-  useEffect(() => {
-    scroller.current?.scrollToTop({ animated: false });
-  }, [query, filter, sort, grouping]);
+  const question = useMemo(
+    () => [query, filter, sort, grouping],
+    [query, filter, sort, grouping],
+  );
 
   function draw(line: Line, index: number): ReactElement {
     if (!isItem(line)) {
@@ -101,7 +100,7 @@ export function ItemLines({
 
   return (
     <LongList
-      ref={scroller}
+      question={question}
       role="group"
       aria-label="Item list"
       data={lines}

@@ -1,0 +1,29 @@
+import { useEffect, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { once } from 'es-toolkit/function';
+
+import type { Stylist } from '@almirah/core/wardrobe/stylist';
+
+type Request = Parameters<Stylist['suggest']>[0];
+
+/** Long enough for the looks that show to fade in. */
+const DELAY_MS = 250;
+
+/** Suggestions that are worked out while the owner looks at the last ones. */
+export function useDealtAhead(
+  stylist: Stylist,
+  request: Request,
+  isLikely: boolean,
+): () => ReturnType<Stylist['suggest']> {
+  const isWanted = useIsFocused() && isLikely;
+  const asked = JSON.stringify(request);
+  const deal = useMemo(
+    () => once(() => stylist.suggest(JSON.parse(asked))),
+    [stylist, asked],
+  );
+  useEffect(() => {
+    const timer = isWanted ? setTimeout(deal, DELAY_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [deal, isWanted]);
+  return deal;
+}
