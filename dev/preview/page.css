@@ -99,7 +99,8 @@ textarea {
  * A phone neither restyles nor paints a covered screen or another tab, but keeps
  * it laid out. Without that a list forgets where it was scrolled to.
  */
-[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   content-visibility: hidden;
 }

@@ -3,10 +3,10 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { type IconName, TabBar } from '../components';
-import { RequestScope, ScreenStore } from '../hooks';
+import { RequestScope, ScreenStore, whenIdle } from '../hooks';
 
 import { screensOf } from './routes';
 
@@ -74,6 +74,12 @@ function RoutedTabBar({
   descriptors,
   navigation,
 }: BottomTabBarProps): ReactElement {
+  // Items is where most launches go next, so it is built behind Dashboard.
+  useEffect(
+    () => whenIdle([() => navigation.preload(stackOf('Items'))]),
+    [navigation],
+  );
+
   const tabs = state.routes.map(({ key, name }) => {
     const title = descriptors[key]!.options.title!;
     const [focusedIcon, unfocusedIcon] = ICONS[title]!;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { isEmptyObject } from 'es-toolkit/predicate';
-import { type FormikProps,useFormik } from 'formik';
+import { type FormikProps, useFormik } from 'formik';
 
 import type { Fields } from '@almirah/core/schemas';
 
@@ -135,7 +135,7 @@ function bindFields(formik: FieldState, context: FormContext): ItemForm {
       value: values[name] ?? '',
       onChangeText: text => set(name, text),
       // An empty field that was only passed through is not yet a mistake.
-      onBlur: () => values[name] && formik.setFieldTouched(name),
+      onBlur: () => values[name] && formik.setFieldTouched(name, true, false),
     }),
     choice: name => ({ ...bind(name), onChange: value => set(name, value) }),
     check() {
