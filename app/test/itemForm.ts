@@ -2,7 +2,6 @@ import { currentValue } from '@almirah/core/belongings/value';
 import { EMPTY_HISTORY, marksOf } from '@almirah/core/records';
 
 import { memoryAccount, TODAY } from '../../core/test/memoryAccount';
-
 import { changesOf } from '../src/features/items/form/changes';
 import { withEstimates } from '../src/features/items/form/estimates';
 import { readForm } from '../src/features/items/form/readForm';

@@ -1,9 +1,9 @@
+import { type ReactElement, useEffect } from 'react';
 import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect } from 'react';
 
 import { type IconName, TabBar } from '../components';
 import { RequestScope, ScreenStore, whenIdle } from '../hooks';

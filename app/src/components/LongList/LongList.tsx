@@ -1,10 +1,11 @@
-import { Cell, IsSettled } from './Cell';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
+
+import { Cell, IsSettled } from './Cell';
 
 interface Props<T> extends FlashListProps<T> {
   /** What the rows answer, such as a search. A new one starts again from the top. */

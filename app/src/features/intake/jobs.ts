@@ -1,9 +1,9 @@
-import { rowsOf } from '../../store';
 import { z } from 'zod';
 
 import { isUnnamed, likeliestKinds } from '@almirah/core/belongings/labelling';
 import { colour, garmentType, isOwned, type Item } from '@almirah/core/schemas';
 
+import { rowsOf } from '../../store';
 import { type Account, localValue } from '../../sync';
 
 export const MOST_AT_ONCE = 50;

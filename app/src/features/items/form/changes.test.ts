@@ -4,7 +4,6 @@ import { newId } from '@almirah/core/records';
 
 import { estimateIn } from '../../../../../core/src/records/estimate';
 import { TODAY } from '../../../../../core/test/memoryAccount';
-
 import { formOn, LONG_AGO } from '../../../../test/itemForm';
 
 describe('saving', () => {

@@ -4,10 +4,9 @@ import { once } from 'es-toolkit/function';
 
 import type { Stylist } from '@almirah/core/wardrobe/stylist';
 
-type Request = Parameters<Stylist['suggest']>[0];
+import { whenIdle } from '../../../hooks';
 
-/** Long enough for the looks that show to fade in. */
-const DELAY_MS = 250;
+type Request = Parameters<Stylist['suggest']>[0];
 
 /** Suggestions that are worked out while the owner looks at the last ones. */
 export function useDealtAhead(
@@ -21,9 +20,6 @@ export function useDealtAhead(
     () => once(() => stylist.suggest(JSON.parse(asked))),
     [stylist, asked],
   );
-  useEffect(() => {
-    const timer = isWanted ? setTimeout(deal, DELAY_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [deal, isWanted]);
+  useEffect(() => (isWanted ? whenIdle([deal]) : undefined), [deal, isWanted]);
   return deal;
 }

@@ -1,4 +1,3 @@
-import { useDealtAhead } from './useDealtAhead';
 import { useState } from 'react';
 import { last, xor } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
@@ -32,6 +31,7 @@ import {
   withHeld,
 } from './hand';
 import { useClosetVersion } from './useClosetVersion';
+import { useDealtAhead } from './useDealtAhead';
 
 export interface LookCard extends Omit<DealtLook, 'place'> {
   /** Its place among the suggestions, if it is one. */

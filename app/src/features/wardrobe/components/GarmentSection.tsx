@@ -13,10 +13,10 @@ import {
   ButtonRow,
   Card,
   Heading,
+  OutOfSight,
   Stack,
   Stat,
   SwitchRow,
-  OutOfSight,
 } from '../../../components';
 import {
   useItemHistory,

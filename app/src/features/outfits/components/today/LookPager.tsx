@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
-  View,
   useWindowDimensions,
+  View,
 } from 'react-native';
 
 import {
