@@ -1,7 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { pick } from 'es-toolkit/object';
 
@@ -10,6 +9,7 @@ import { expect, test } from '../harness/fixtures';
 import { LOCAL } from '../harness/paths';
 import type { Phone } from '../harness/phone';
 
+import { accessFindings, layoutFindings } from './findings';
 import { writeStrip } from './strip';
 
 const FOLDER = join(LOCAL, 'screenshots');
@@ -20,26 +20,28 @@ interface Variant {
   width: number;
   height: number;
   largeText?: boolean;
+  check?(page: Page): Promise<string[]>;
 }
 
 const USUAL: Variant = { colorScheme: 'light', width: 390, height: 800 };
+const NARROW: Variant = { colorScheme: 'light', width: 320, height: 600 };
 const VARIANTS: Record<string, Variant> = {
-  light: USUAL,
-  dark: { ...USUAL, colorScheme: 'dark' },
-  narrow: { colorScheme: 'light', width: 320, height: 600 },
-  large: { colorScheme: 'light', width: 320, height: 600, largeText: true },
+  light: { ...USUAL, check: accessFindings },
+  dark: { ...USUAL, colorScheme: 'dark', check: accessFindings },
+  narrow: { ...NARROW, check: layoutFindings },
+  large: { ...NARROW, largeText: true, check: layoutFindings },
   wide: { colorScheme: 'dark', width: 430, height: 800 },
 };
 const WANTED = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
 async function show(
   phone: Phone,
-  { colorScheme, largeText = false, ...viewport }: Variant,
+  { colorScheme, largeText = false, width, height }: Variant,
 ): Promise<void> {
   const { page } = phone;
   await phone.setLargeText(largeText);
   await page.emulateMedia({ colorScheme });
-  await page.setViewportSize(viewport);
+  await page.setViewportSize({ width, height });
   // Pictures arrive one by one: wait until the page has stopped changing.
   let before = '';
   for (let tries = 0; tries < 12; tries++) {
@@ -48,23 +50,6 @@ async function show(
     before = now;
     await page.waitForTimeout(SETTLE_MS);
   }
-}
-
-async function seriousFindings(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes
-        .slice(0, 3)
-        .map(
-          node =>
-            `${id}: ${node.any[0]?.message ?? ''} ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
-        ),
-    );
 }
 
 interface SceneTools {
@@ -90,16 +75,11 @@ export const scene = test.extend<SceneTools>({
 
     await use(async name => {
       const pictures: Buffer[] = [];
-      for (const variant of Object.values(pick(VARIANTS, WANTED))) {
+      for (const [label, variant] of Object.entries(pick(VARIANTS, WANTED))) {
         await show(phone, variant);
         pictures.push(await page.screenshot());
-        if (variant.width === 390)
-          expect
-            .soft(
-              await seriousFindings(page),
-              `${name}, ${variant.colorScheme}`,
-            )
-            .toEqual([]);
+        const findings = (await variant.check?.(page)) ?? [];
+        expect.soft(findings, `${name}, ${label}`).toEqual([]);
       }
       await writeStrip(pictures, join(FOLDER, `${name}.png`));
       await show(phone, USUAL);

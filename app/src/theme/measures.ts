@@ -7,9 +7,6 @@ export const radius = { sm: 8, md: 10, lg: 16, pill: 999 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TOUCH = 44;
 
-/** How far text grows in bars, which cannot scroll or wrap. */
-export const BAR_TEXT_SCALE = 1.3;
-
 /** Cards are flat. Only what floats above them casts a shadow. */
 export const shadow = {
   low: '0 1px 3px rgba(0, 0, 0, 0.14)',
@@ -74,14 +71,6 @@ export const typography = {
     letterSpacing: 0,
   },
 } as const satisfies Record<string, TextStyle>;
-
-/** As on the phone's own screens, type that is already large grows less than the rest. */
-export const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = {
-  hero: 1.2,
-  largeTitle: 1.3,
-  figure: 1.4,
-  title: 1.7,
-};
 
 /** The widest that a character of an amount gets in a row's type. */
 export const DIGIT_WIDTH = 10.5;

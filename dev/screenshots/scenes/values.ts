@@ -35,7 +35,6 @@ scene('things with no price', async ({ page, phone, account, shot }) => {
   await press(page, /^Kind,/);
   await shot('kinds');
   await page.keyboard.press('Escape');
-  await press(page, /^More details/);
   await page.getByText('Depreciation').last().scrollIntoViewIfNeeded();
   await shot('item-form-more');
   await press(page, 'Scan the code');

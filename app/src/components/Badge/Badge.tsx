@@ -7,6 +7,7 @@ import {
   radius,
   space,
   type Tone,
+  useLargeText,
   useTheme,
 } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -29,11 +30,12 @@ interface Props {
 
 export function Badge({ label, icon, tone = 'accent' }: Props): ReactElement {
   const { colours } = useTheme();
+  const largeText = useLargeText();
   const [ground, ink] = LOOKS[tone];
   return (
     <View style={styles.hug}>
       <View style={[styles.badge, { backgroundColor: colours[ground] }]}>
-        {icon && (
+        {icon && !largeText && (
           <Icon
             name={icon}
             size={15}

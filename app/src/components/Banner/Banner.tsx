@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, useLargeText, useTheme } from '../../theme';
 import type { Action } from '../action';
 import { Button } from '../Button/Button';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -33,13 +33,18 @@ export function Banner({
   action,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  const largeText = useLargeText();
   const look = LOOKS[tone];
   return (
     <View
       role={tone === 'info' ? 'status' : 'alert'}
-      style={[styles.banner, { backgroundColor: colours[look.ground] }]}
+      style={[
+        styles.banner,
+        largeText ? styles.stacked : styles.inLine,
+        { backgroundColor: colours[look.ground] },
+      ]}
     >
-      <Icon name={icon ?? look.icon} tone={look.ink} />
+      {!largeText && <Icon name={icon ?? look.icon} tone={look.ink} />}
       <View style={styles.words}>
         {title ? (
           <Text variant="callout" weight="semibold">
@@ -54,12 +59,13 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.md,
-    paddingRight: space.xs,
-    borderRadius: radius.md,
+  banner: { paddingRight: space.xs, borderRadius: radius.md },
+  inLine: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+  stacked: { paddingLeft: space.xs },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: space.md,
+    paddingHorizontal: 10,
   },
-  words: { flex: 1, paddingVertical: space.md, paddingHorizontal: 10 },
 });

@@ -5,10 +5,12 @@ import { Button as PaperButton } from 'react-native-paper';
 import {
   BAR_TEXT_SCALE,
   type Colours,
+  CONTROL_TEXT_SCALE,
   MATERIAL,
   radius,
   space,
   TOUCH,
+  useLargeText,
   useTheme,
 } from '../../theme';
 import type { Action } from '../action';
@@ -39,7 +41,8 @@ function paint(
 }
 
 export function Button(props: Props): ReactElement {
-  const { label, accessibleName = label, icon, iconOnly, busy, grow } = props;
+  const { label, accessibleName = label, iconOnly, busy, grow } = props;
+  const icon = useLargeText() && !iconOnly ? undefined : props.icon;
   const { ground, ink } = paint(useTheme().colours, props);
   const small = props.size === 'small';
   const disabled = props.disabled || busy;
@@ -52,6 +55,7 @@ export function Button(props: Props): ReactElement {
         textColor={ink}
         icon={icon}
         loading={busy}
+        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
         disabled={disabled}
         accessibilityLabel={accessibleName}
         onPress={singleTap(props.onPress)}
@@ -88,7 +92,7 @@ export function Button(props: Props): ReactElement {
             variant={small ? 'callout' : 'headline'}
             weight="semibold"
             align="center"
-            maxFontSizeMultiplier={small ? BAR_TEXT_SCALE : undefined}
+            maxFontSizeMultiplier={small ? BAR_TEXT_SCALE : CONTROL_TEXT_SCALE}
             style={[styles.label, { color: ink }]}
           >
             {label}

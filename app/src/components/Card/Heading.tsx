@@ -29,7 +29,7 @@ export const Heading = memo(function Heading({
       style={[
         styles.line,
         title ? styles.titled : styles.labelled,
-        largeText && styles.wrapping,
+        largeText && action && styles.wrapping,
       ]}
     >
       <View style={styles.words}>
@@ -59,7 +59,7 @@ export const Heading = memo(function Heading({
           label={action.label}
           onPress={action.onPress}
           disabled={action.disabled || action.busy}
-          style={styles.action}
+          style={[styles.action, !largeText && styles.overhanging]}
         >
           {action.icon && <Icon name={action.icon} size={18} tone="accent" />}
           <Text
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   titled: { paddingLeft: space.xs },
   labelled: { paddingLeft: space.lg },
-  wrapping: { flexWrap: 'wrap', rowGap: space.md },
+  wrapping: { flexWrap: 'wrap' },
   words: {
     flexGrow: 1,
     flexShrink: 1,
@@ -91,10 +91,10 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.2 },
   // The target overhangs the line, so that an action does not make it taller.
+  overhanging: { marginVertical: -space.md },
   action: {
     minHeight: TOUCH,
     minWidth: TOUCH,
-    marginVertical: -space.md,
     paddingHorizontal: space.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,13 @@
 import { ScrollView, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { makeStyles, radius, space, TOUCH } from '../../theme';
+import {
+  CONTROL_TEXT_SCALE,
+  makeStyles,
+  radius,
+  space,
+  TOUCH,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Choice } from '../Touchable/Choice';
@@ -42,6 +48,7 @@ export function Chip({
           weight={tinted ? 'semibold' : 'medium'}
           tone={tone}
           numberOfLines={1}
+          maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
           style={styles.label}
         >
           {choice.label}

@@ -4,14 +4,21 @@ import {
   type ReactNode,
   useMemo,
 } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import { DARK_THEME, LIGHT_THEME, paperTheme, ThemeContext } from '../../theme';
+import {
+  DARK_THEME,
+  isLargeText,
+  LargeTextContext,
+  LIGHT_THEME,
+  paperTheme,
+  ThemeContext,
+} from '../../theme';
 import { ErrorBoundary } from '../ErrorBoundary/ErrorBoundary';
 import { Icon, type IconName } from '../Icon/Icon';
 import { NoticeHost } from '../Notices/NoticeHost';
@@ -37,6 +44,7 @@ export function DesignProvider({
   const scheme = appearance === 'system' ? system : appearance;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paper = useMemo(() => paperTheme(theme), [theme]);
+  const largeText = isLargeText(useWindowDimensions());
   return (
     <SafeAreaProvider
       initialMetrics={initialWindowMetrics}
@@ -44,12 +52,14 @@ export function DesignProvider({
     >
       <ThemeContext value={theme}>
         <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-        <NoticesProvider>
-          <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
-            <ErrorBoundary>{children}</ErrorBoundary>
-            <NoticeHost layer="root" />
-          </PaperProvider>
-        </NoticesProvider>
+        <LargeTextContext value={largeText}>
+          <NoticesProvider>
+            <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
+              <ErrorBoundary>{children}</ErrorBoundary>
+              <NoticeHost layer="root" />
+            </PaperProvider>
+          </NoticesProvider>
+        </LargeTextContext>
       </ThemeContext>
     </SafeAreaProvider>
   );

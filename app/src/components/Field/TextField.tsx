@@ -58,7 +58,8 @@ export function TextField({
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useRef<TextInput>(null);
-  const inline = !useLargeText() && !stacked && !bare;
+  const largeText = useLargeText();
+  const inline = !largeText && !stacked && !bare;
   const active = focused ? 'accent' : undefined;
   const tone = error ? 'destructive' : active;
 
@@ -103,6 +104,7 @@ export function TextField({
           style={[
             styles.input,
             inline && styles.inlineInput,
+            largeText && styles.largeInput,
             multiline && styles.multiline,
             style,
           ]}
@@ -129,13 +131,14 @@ export function TextField({
 
 const useStyles = makeStyles(({ colours }) => ({
   field: { flex: 1 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   labelText: { flexShrink: 1 },
   inlineLabel: { maxWidth: '62%', paddingVertical: space.sm },
   stackedLabel: { marginTop: 10, marginBottom: -space.sm },
   input: { ...inputText, minHeight: TOUCH, color: colours.text },
-  inlineInput: { flex: 1, textAlign: 'right' },
+  inlineInput: { flex: 1, minWidth: TOUCH, textAlign: 'right' },
+  largeInput: { paddingVertical: space.sm },
   multiline: {
     minHeight: 84,
     paddingTop: 11,

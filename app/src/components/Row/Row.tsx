@@ -9,9 +9,9 @@ import {
 import {
   DIGIT_WIDTH,
   type Hue,
-  isLargeText,
   space,
   type Tone,
+  useLargeText,
 } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
@@ -70,12 +70,13 @@ export const Row = memo(function Row({
 }: Props): ReactElement {
   const checkable = checked !== undefined;
   const window = useWindowDimensions();
-  const largeText = isLargeText(window);
+  const largeText = useLargeText();
   const picture =
     leading ??
     (icon && !largeText && (
       <IconTile icon={icon} hue={hue} solid={solidIcon} />
     ));
+  const isCrowded = largeText && checkable && frame.accessory;
   // Beside a picture the value is a short amount; beside a label it can be long.
   const itemLike = largeText || Boolean(leading ?? subtitle);
   const valueBelow =
@@ -134,7 +135,7 @@ export const Row = memo(function Row({
         (checkable || picture) && (
           <>
             {checkable && <CheckMark checked={checked} />}
-            {picture}
+            {!isCrowded && picture}
           </>
         )
       }

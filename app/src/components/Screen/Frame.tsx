@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
+import { BAR_TEXT_SCALE, space,TextLimit } from '../../theme';
 import { Divider } from '../Card/Card';
 import { type Layer, NoticeHost } from '../Notices/NoticeHost';
 
@@ -34,33 +34,35 @@ export function Frame({
 }: FrameProps & { layer: Layer | null }): ReactElement {
   const [scrolled, setScrolled] = useState(false);
   return (
-    <>
+    <TextLimit value={BAR_TEXT_SCALE}>
       {header ? <View style={styles.header}>{header}</View> : null}
       <View
         style={layer === 'sheet' && scroll ? styles.hugging : styles.filling}
       >
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            scrollEventThrottle={100}
-            onScroll={event =>
-              setScrolled(event.nativeEvent.contentOffset.y > space.xs)
-            }
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            style={styles.scroll}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {scroll && scrolled && <Divider atTop />}
-        {layer && <NoticeHost layer={layer} />}
+        <TextLimit value={Infinity}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              scrollEventThrottle={100}
+              onScroll={event =>
+                setScrolled(event.nativeEvent.contentOffset.y > space.xs)
+              }
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+              style={styles.scroll}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {scroll && scrolled && <Divider atTop />}
+          {layer && <NoticeHost layer={layer} />}
+        </TextLimit>
       </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </>
+    </TextLimit>
   );
 }
 

@@ -1,7 +1,14 @@
 import { TextInput, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { makeStyles, radius, space, TOUCH, useTheme } from '../../theme';
+import {
+  CONTROL_TEXT_SCALE,
+  makeStyles,
+  radius,
+  space,
+  TOUCH,
+  useTheme,
+} from '../../theme';
 import type { Action } from '../action';
 import { IconButton } from '../Button/IconButton';
 import { inputText } from '../Field/inputText';
@@ -30,6 +37,7 @@ export function SearchField({
       <TextInput
         {...input}
         role="searchbox"
+        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colours.onFill}

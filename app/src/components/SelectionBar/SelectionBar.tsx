@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '@almirah/core/basics/text';
 
-import { space } from '../../theme';
+import { space,useLargeText } from '../../theme';
 import type { Action } from '../action';
 import { Button } from '../Button/Button';
 import { MoreMenu } from '../Menu/MenuButtons';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** As many tiles as fit the narrowest phone. The rest go in a menu. */
-const MOST_TILES = 4;
+const MOST_TILES = { usual: 4, largeText: 3 };
 
 export function SelectionBar({
   count,
@@ -30,6 +30,7 @@ export function SelectionBar({
   onSelectAll,
   actions,
 }: Props): ReactElement {
+  const tiles = MOST_TILES[useLargeText() ? 'largeText' : 'usual'];
   const usable = actions.map(action => ({
     ...action,
     disabled: action.disabled || count === 0,
@@ -62,16 +63,16 @@ export function SelectionBar({
           size="small"
           onPress={onCancel}
         />
-        {usable.length > MOST_TILES && (
+        {usable.length > tiles && (
           <MoreMenu
             variant="tinted"
             label="More actions"
-            actions={usable.slice(MOST_TILES)}
+            actions={usable.slice(tiles)}
           />
         )}
       </View>
       <Stack row gap="sm">
-        {usable.slice(0, MOST_TILES).map(action => (
+        {usable.slice(0, tiles).map(action => (
           <ActionTile key={action.label} {...action} />
         ))}
       </Stack>

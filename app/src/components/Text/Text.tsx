@@ -5,6 +5,7 @@ import { mapValues } from 'es-toolkit/object';
 import {
   makeStyles,
   MOST_GROWTH,
+  TextLimit,
   type Tone,
   typography,
   weights,
@@ -39,16 +40,21 @@ export const Text = memo(function Text({
   weight,
   align,
   heading,
+  maxFontSizeMultiplier = variant && MOST_GROWTH[variant],
   style,
   ...rest
 }: Props): ReactElement {
   const tones = useTones();
   const outermost = !useContext(InsideText);
+  const most = Math.min(
+    useContext(TextLimit),
+    maxFontSizeMultiplier ?? Infinity,
+  );
   return (
     <InsideText value>
       <NativeText
         role={heading ? 'heading' : undefined}
-        maxFontSizeMultiplier={variant && MOST_GROWTH[variant]}
+        maxFontSizeMultiplier={most < Infinity ? most : undefined}
         {...rest}
         style={[
           (variant ?? outermost) && variants[variant ?? 'body'],

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { makeStyles, radius, space } from '../../theme';
+import { CONTROL_TEXT_SCALE, makeStyles, radius, space } from '../../theme';
 import type { Action } from '../action';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -26,7 +26,13 @@ export function ActionTile({
       style={[styles.tile, active && styles.active]}
     >
       {icon && <Icon name={icon} size={23} tone={tone} />}
-      <Text variant="footnote" weight="medium" tone={tone} align="center">
+      <Text
+        variant="footnote"
+        weight="medium"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -8,6 +8,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 
 import {
+  BAR_TEXT_SCALE,
   makeStyles,
   radius,
   space,
@@ -69,6 +70,7 @@ export function PictureTile({
           tone={tone}
           align="center"
           numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={styles.caption}
         >
           {caption}
@@ -118,7 +120,13 @@ export function AddTile({
         <Icon name="plus" size={24} tone="accent" />
       )}
       {caption ? (
-        <Text variant="footnote" weight="medium" tone="accent" align="center">
+        <Text
+          variant="footnote"
+          weight="medium"
+          tone="accent"
+          align="center"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {caption}
         </Text>
       ) : null}

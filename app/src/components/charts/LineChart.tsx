@@ -1,7 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { makeStyles, radius, space } from '../../theme';
+import {
+  BAR_TEXT_SCALE,
+  makeStyles,
+  radius,
+  space,
+  TextLimit,
+} from '../../theme';
 import { Text } from '../Text/Text';
 
 import { AXIS_WIDTH, Levels } from './Levels';
@@ -104,12 +110,14 @@ export function LineChart({
                 : { left: xOf(touched.x) },
             ]}
           >
-            <Text variant="footnote" weight="semibold" tone="onAccent">
-              {formatValue(touched.y)}
-            </Text>
-            <Text variant="caption" tone="onAccent">
-              {touched.caption}
-            </Text>
+            <TextLimit value={BAR_TEXT_SCALE}>
+              <Text variant="footnote" weight="semibold" tone="onAccent">
+                {formatValue(touched.y)}
+              </Text>
+              <Text variant="caption" tone="onAccent">
+                {touched.caption}
+              </Text>
+            </TextLimit>
           </View>
         )}
         <View

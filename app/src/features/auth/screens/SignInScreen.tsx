@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner, PlainScreen, Stack, Text } from '../../../components';
-import { space } from '../../../theme';
+import { space,useLargeText } from '../../../theme';
 import { Artwork } from '../components/Artwork';
 import { SignInForm } from '../components/SignInForm';
 
@@ -13,6 +13,7 @@ interface Props {
 
 export function SignInScreen({ deleted }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  const largeText = useLargeText();
 
   // The phone brings only the field into view; its button must show too.
   useEffect(() => {
@@ -26,7 +27,7 @@ export function SignInScreen({ deleted }: Props): ReactElement {
     <PlainScreen scrollRef={scroller}>
       <View style={styles.above} />
       <Stack gap="lg">
-        <Artwork />
+        {!largeText && <Artwork />}
         <Stack gap="xs">
           <Text heading variant="largeTitle" align="center">
             Almirah

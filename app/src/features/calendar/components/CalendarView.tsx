@@ -15,7 +15,7 @@ import { idsOf } from '@almirah/core/wardrobe/pieces';
 import { Heading, IconButton, listContent, Stack } from '../../../components';
 import { useRows, useToday, useUseDays } from '../../../hooks';
 import { useGarments } from '../../../shared/looks';
-import { space } from '../../../theme';
+import { BAR_TEXT_SCALE, space,TextLimit } from '../../../theme';
 
 import { DayLooks } from './DayLooks';
 import { MonthGrid } from './MonthGrid';
@@ -47,33 +47,35 @@ export function CalendarView(): ReactElement {
   return (
     <>
       <View style={styles.month}>
-        <Heading
-          title={formatDay(first, 'longMonthYear')}
-          detail={[
-            worn > 0 && `${worn} worn`,
-            planned > 0 && `${planned} planned`,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          trailing={
-            <Stack row style={styles.arrows}>
-              <IconButton
-                repeats
-                icon="chevron-left"
-                variant="plain"
-                label="Previous month"
-                onPress={() => turn(-1)}
-              />
-              <IconButton
-                repeats
-                icon="chevron-right"
-                variant="plain"
-                label="Next month"
-                onPress={() => turn(1)}
-              />
-            </Stack>
-          }
-        />
+        <TextLimit value={BAR_TEXT_SCALE}>
+          <Heading
+            title={formatDay(first, 'longMonthYear')}
+            detail={[
+              worn > 0 && `${worn} worn`,
+              planned > 0 && `${planned} planned`,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={
+              <Stack row style={styles.arrows}>
+                <IconButton
+                  repeats
+                  icon="chevron-left"
+                  variant="plain"
+                  label="Previous month"
+                  onPress={() => turn(-1)}
+                />
+                <IconButton
+                  repeats
+                  icon="chevron-right"
+                  variant="plain"
+                  label="Next month"
+                  onPress={() => turn(1)}
+                />
+              </Stack>
+            }
+          />
+        </TextLimit>
       </View>
       <ScrollView ref={scroller} contentContainerStyle={styles.content}>
         <MonthGrid

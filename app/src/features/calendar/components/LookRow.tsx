@@ -10,6 +10,7 @@ import { type Action, MoreMenu, Row, Stack, Text } from '../../../components';
 import { useRow } from '../../../hooks';
 import { usePieces } from '../../../shared/looks';
 import { ItemPicture } from '../../../shared/pictures';
+import { useLargeText } from '../../../theme';
 import { useLookWarning } from '../hooks/useLookWarning';
 
 /** From this width there is room for a third picture beside the name. */
@@ -24,6 +25,8 @@ export function LookRow({
 }): ReactElement {
   const { navigate } = useNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const fitting = width / fontScale >= ROOMY ? 3 : 2;
+  const pictured = useLargeText() ? 1 : fitting;
 
   const outfit = useRow('outfits', entry.outfitId);
   const { itemIds } = entry;
@@ -54,7 +57,7 @@ export function LookRow({
       }
       leading={
         <Stack row gap="xs">
-          {pieces.slice(0, width / fontScale >= ROOMY ? 3 : 2).map(piece => (
+          {pieces.slice(0, pictured).map(piece => (
             <ItemPicture key={piece.id} item={piece} side={48} />
           ))}
         </Stack>

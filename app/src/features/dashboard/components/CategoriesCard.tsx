@@ -61,7 +61,14 @@ export function CategoriesCard({
           {parts.map(({ name, value, colour, onPress }) => (
             <Touchable key={colour} onPress={onPress} style={styles.entry}>
               <View style={[styles.dot, { backgroundColor: colour }]} />
-              <Text variant="callout" numberOfLines={2} style={styles.name}>
+              <Text
+                variant="callout"
+                numberOfLines={2}
+                style={[
+                  styles.name,
+                  { flexBasis: (LEGEND_WIDTH / 2) * fontScale },
+                ]}
+              >
                 {name}
               </Text>
               <Text variant="callout" tone="secondary">
@@ -86,9 +93,11 @@ const styles = StyleSheet.create({
   entry: {
     minHeight: TOUCH,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    alignContent: 'center',
+    columnGap: space.sm,
   },
   dot: { width: 9, height: 9, borderRadius: 5 },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

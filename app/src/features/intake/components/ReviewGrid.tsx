@@ -6,7 +6,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Heading, LongList, type Selection, Stack } from '../../../components';
 import { EstimateSheet } from '../../../shared/values';
-import { space } from '../../../theme';
+import { space,useLargeText } from '../../../theme';
 import type { Batch } from '../hooks/useBatch';
 
 import { BatchStatus } from './BatchStatus';
@@ -29,6 +29,7 @@ export function ReviewGrid({
 }: Props): ReactElement {
   const [fix, setFix] = useState<Fix | null>(null);
   const [pricing, setPricing] = useState<Item | null>(null);
+  const columns = useLargeText() ? 1 : 2;
   const unsure = selection.active ? [] : batch.unsure;
   const tiles = batch.jobs.filter(job => !unsure.includes(job));
   const select = { label: 'Select', onPress: () => selection.start() };
@@ -60,7 +61,7 @@ export function ReviewGrid({
     <>
       <LongList
         data={tiles}
-        numColumns={2}
+        numColumns={columns}
         keyExtractor={job => job.itemId}
         renderItem={({ item: job }) => (
           <ReviewTile

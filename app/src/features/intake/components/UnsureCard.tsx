@@ -6,7 +6,7 @@ import { likeliestKinds } from '@almirah/core/belongings/labelling';
 import { Card, Chip, ChipRow, Stack } from '../../../components';
 import { useRow } from '../../../hooks';
 import { ItemPicture } from '../../../shared/pictures';
-import { space } from '../../../theme';
+import { space,useLargeText } from '../../../theme';
 import { useIntake } from '../hooks/useIntake';
 import type { Job } from '../jobs';
 
@@ -23,11 +23,12 @@ interface Props {
 export function UnsureCard({ job, onFix }: Props): ReactElement | null {
   const item = useRow('items', job.itemId);
   const intake = useIntake();
+  const beside = !useLargeText();
   if (!item) return null;
   return (
     <View role="group" aria-label={item.name}>
-      <Card style={styles.card}>
-        <View style={styles.photo}>
+      <Card style={[styles.card, beside && styles.across]}>
+        <View style={beside && styles.photo}>
           <View style={styles.picture}>
             <ItemPicture item={item} />
             <TileMenu
@@ -60,7 +61,8 @@ export function UnsureCard({ job, onFix }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: space.xs, paddingBottom: 0 },
+  card: { padding: space.xs, paddingBottom: 0 },
+  across: { flexDirection: 'row' },
   photo: { width: '38%', marginRight: space.sm },
   picture: { aspectRatio: 1 },
 });

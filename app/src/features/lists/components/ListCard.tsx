@@ -11,7 +11,7 @@ import {
 import { Card, Icon, Stack, Text, Touchable } from '../../../components';
 import { useServices } from '../../../services';
 import { ItemPicture } from '../../../shared/pictures';
-import { makeStyles, radius } from '../../../theme';
+import { BAR_TEXT_SCALE, makeStyles, radius } from '../../../theme';
 
 import { ListTitle, PackingProgress } from './ListParts';
 
@@ -66,7 +66,12 @@ function Glimpse({
       })}
       {lines.length > pictured && (
         <View style={[styles.place, styles.rest]}>
-          <Text variant="footnote" weight="semibold" tone="onFill">
+          <Text
+            variant="footnote"
+            weight="semibold"
+            tone="onFill"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             +{formatCount(lines.length - pictured)}
           </Text>
         </View>

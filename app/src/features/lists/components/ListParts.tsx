@@ -5,6 +5,7 @@ import type { Contents } from '@almirah/core/belongings/lists';
 import type { ItemList } from '@almirah/core/schemas';
 
 import { IconTile, ProgressBar, Stack, Text } from '../../../components';
+import { useLargeText } from '../../../theme';
 import { LIST_LOOKS } from '../listTypes';
 
 interface TitleProps {
@@ -21,9 +22,10 @@ export function ListTitle({
   trailing,
 }: TitleProps): ReactElement {
   const { icon, hue } = list.completedAt ? COMPLETED : LIST_LOOKS[list.type];
+  const largeText = useLargeText();
   return (
     <Stack row align="center" gap="md">
-      <IconTile solid icon={icon} hue={hue} size={44} />
+      {!largeText && <IconTile solid icon={icon} hue={hue} size={44} />}
       <Stack grow>
         <Text variant="headline">{list.title}</Text>
         {details.map(detail => (

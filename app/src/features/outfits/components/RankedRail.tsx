@@ -1,11 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 
 import type { RankedPiece } from '@almirah/core/wardrobe/stylist';
 
 import { LongList } from '../../../components';
 import { RankedTile } from '../../../shared/garments';
-import { space } from '../../../theme';
+import { BAR_TEXT_SCALE, space } from '../../../theme';
 
 interface Props {
   pieces: readonly RankedPiece[];
@@ -28,8 +29,10 @@ export function RankedRail({
   empty,
 }: Props): ReactElement {
   const window = useWindowDimensions();
-  const width = TILE_WIDTH[window.height < SHORT_WINDOW ? 'short' : 'usual'];
-  const height = width + CAPTION_HEIGHT * window.fontScale;
+  const scale = clamp(window.fontScale, 1, BAR_TEXT_SCALE);
+  const width =
+    scale * TILE_WIDTH[window.height < SHORT_WINDOW ? 'short' : 'usual'];
+  const height = width + CAPTION_HEIGHT * scale;
   if (pieces.length === 0) {
     return <View style={[styles.empty, { minHeight: height }]}>{empty}</View>;
   }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { ReasonKind } from '@almirah/core/wardrobe/stylist';
 
 import { Icon, type IconName, Stack, Text } from '../../../components';
+import { useLargeText } from '../../../theme';
 
 export const REASON_ICONS: Record<ReasonKind, IconName> = {
   neglected: 'history',
@@ -30,7 +31,7 @@ export function Reason({
       <Text
         variant="callout"
         weight="medium"
-        numberOfLines={2}
+        numberOfLines={useLargeText() ? undefined : 2}
         aria-live="polite"
         style={styles.text}
       >

@@ -24,7 +24,7 @@ import {
   useConditions,
   usePiecesOf,
 } from '../../../shared/looks';
-import { space } from '../../../theme';
+import { space,useLargeText } from '../../../theme';
 import { BriefField } from '../components/BriefField';
 import { ConditionChips } from '../components/ConditionChips';
 import { useFreshLooks } from '../hooks/useFreshLooks';
@@ -43,7 +43,7 @@ export function SuggestionsScreen({
   const piecesOf = usePiecesOf();
   const { textModel } = useCapabilities();
   const offlineReason = useOfflineReason('get suggestions');
-  const width = useColumnWidth(2, space.sm);
+  const width = useColumnWidth(useLargeText() ? 1 : 2, space.sm);
   const [lastChosen] = useConditions();
   const [conditions, setConditions] = useState(() =>
     conditionsFor(piecesOf(keep ?? []), lastChosen),

@@ -6,7 +6,7 @@ import { type Garment, MIN_PIECES } from '@almirah/core/schemas';
 import { correctionsFor, tryOnPiece } from '@almirah/core/wardrobe/fitting';
 
 import { BarButton, Text, TextTabs } from '../../../components';
-import { space } from '../../../theme';
+import { BAR_TEXT_SCALE, space } from '../../../theme';
 import type { Fitting } from '../hooks/useFitting';
 
 import { WordChoices } from './Choices';
@@ -48,7 +48,11 @@ export function PieceOptions({
   return (
     <>
       <View style={styles.heading}>
-        <Text numberOfLines={1} style={styles.name}>
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.name}
+        >
           {piece.name}
         </Text>
         <BarButton

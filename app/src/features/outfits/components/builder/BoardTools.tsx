@@ -124,7 +124,7 @@ export function BoardTools({
     onPress: styling.shuffle,
   };
   return (
-    <Stack row wrap align="center" style={styles.strip}>
+    <Stack row wrap align="center" justify="flex-end" style={styles.strip}>
       <View aria-live="polite" style={styles.count}>
         <Badge tone="overlay" label={count} />
       </View>
@@ -133,7 +133,9 @@ export function BoardTools({
       ) : (
         <WeatherMenu value={styling.conditions} onChange={styling.setSky} />
       )}
-      <Tools tools={board.layout ? [tidy, find, shuffle] : [find, shuffle]} />
+      <Stack row>
+        <Tools tools={board.layout ? [tidy, find, shuffle] : [find, shuffle]} />
+      </Stack>
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { occasionLabel } from '@almirah/core/catalogue';
 import { OCCASIONS, outfitSchema } from '@almirah/core/schemas';
 
 import { Icon, Menu, Text, TextField, Touchable } from '../../../../components';
-import { TOUCH } from '../../../../theme';
+import { BAR_TEXT_SCALE, TOUCH } from '../../../../theme';
 
 interface Props {
   name: string;
@@ -48,7 +48,12 @@ export function NameRow({
               onPress={open}
               style={styles.occasion}
             >
-              <Text tone="accent" numberOfLines={1} style={styles.label}>
+              <Text
+                tone="accent"
+                numberOfLines={1}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                style={styles.label}
+              >
                 {occasion ? labelOf(occasion) : 'Occasion'}
               </Text>
               <Icon name="unfold-more-horizontal" size={20} tone="accent" />

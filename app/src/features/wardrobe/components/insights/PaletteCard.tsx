@@ -6,7 +6,7 @@ import type { ColourCount } from '@almirah/core/wardrobe/closet';
 
 import { Card, Text } from '../../../../components';
 import { ColourDot } from '../../../../shared/garments';
-import { makeStyles, radius, space } from '../../../../theme';
+import { makeStyles, radius, space,useLargeText } from '../../../../theme';
 
 const MOST_NAMED = 6;
 
@@ -16,6 +16,7 @@ export function PaletteCard({
   palette: ColourCount[];
 }): ReactElement | null {
   const styles = useStyles();
+  const width = useLargeText() ? '100%' : '50%';
   if (palette.length === 0) return null;
   return (
     <Card title="Colour palette" padded>
@@ -42,7 +43,7 @@ export function PaletteCard({
       </View>
       <View style={styles.legend}>
         {palette.slice(0, MOST_NAMED).map(({ colour, count }) => (
-          <View key={colour} accessible style={styles.entry}>
+          <View key={colour} accessible style={[styles.entry, { width }]}>
             <ColourDot colour={colour} side={14} />
             <Text variant="callout" style={styles.fill}>
               {COLOUR_LABELS[colour]}
@@ -74,7 +75,6 @@ const useStyles = makeStyles(({ colours }) => ({
     marginHorizontal: -space.md,
   },
   entry: {
-    width: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
