@@ -176,3 +176,20 @@ test('housekeeping removes pictures that were unused for 30 days, and no others'
     expect((await owner.get(`/media/${key}`)).status).toBe(200);
   }
 });
+
+test('housekeeping finds every lost picture, however many there are', async () => {
+  const owner = await server.signIn();
+  await uploadPhoto(owner);
+  await server.sql(
+    `insert into media (owner_id, key, state, width, height, transparent)
+     select $1, gen_random_uuid(), 'stored', 9, 9, false from generate_series(1, 4500)`,
+    [owner.user.id],
+  );
+  const { databaseUrl, mediaDir } = server;
+  const restarted = await startTestServer({ databaseUrl, mediaDir });
+  onTestFinished(() => restarted.close());
+
+  const lacking = async () =>
+    Object.keys((await owner.get('/sync/lacking')).body).length;
+  await expect.poll(lacking, { timeout: 20_000 }).toBe(4500);
+});

@@ -5,6 +5,7 @@ import { type LackingPictures, PICTURE_SIDES } from '@almirah/core/schemas';
 import type { Queries } from '../db/database';
 import { media } from '../db/schema';
 import { among, given } from '../db/sql';
+import { type Bounds, LargeWork } from '../fairness/largeWork';
 
 // The server asks phones for the pictures that it has lost. A phone may hold
 // only a small size, which stands in until another sends a larger.
@@ -31,8 +32,14 @@ export const LACKING_DIGEST = sql<string | null>`(
 export async function lackingPictures(
   queries: Queries,
   ownerId: string,
+  bounds: Bounds,
 ): Promise<LackingPictures> {
-  const rows = await queries.select().from(media).where(lackedBy(ownerId));
+  const rows = await queries
+    .select({ key: media.key, standInSide: media.standInSide })
+    .from(media)
+    .where(lackedBy(ownerId))
+    .limit(bounds.rows + 1);
+  if (rows.length > bounds.rows) throw new LargeWork();
   return Object.fromEntries(rows.map(row => [row.key, row.standInSide ?? 0]));
 }
 

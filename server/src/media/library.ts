@@ -24,6 +24,7 @@ import type { MediaFolder } from './folder';
 import { noteLost, standInSideOf } from './lacking';
 import type { Quota } from './quota';
 import { type Renditions, renditionsOf, type Upload } from './renditions';
+import { storedPictures } from './stored';
 
 interface LibraryParts {
   database: Database;
@@ -123,18 +124,14 @@ export class MediaLibrary {
   /** Notes which of an owner's pictures have lost their files, or got them back. */
   async checkFiles(ownerId: string): Promise<void> {
     const { database, folder } = this.parts;
-    const stored = await database.queries
-      .select({
-        key: media.key,
-        standInSide: media.standInSide,
-        byteCount: media.byteCount,
-      })
-      .from(media)
-      .where(and(eq(media.ownerId, ownerId), eq(media.state, 'stored')));
     const onDisk = await folder.sweep(ownerId);
     const lost: string[] = [];
-    for (const { key, standInSide, byteCount } of stored) {
-      if (!onDisk.has(key)) lost.push(key);
+    for await (const row of storedPictures(database.queries, ownerId)) {
+      const { key, standInSide, byteCount } = row;
+      // It may have come since the folder was listed.
+      const isThere =
+        onDisk.has(key) || (await folder.find(ownerId, key, 'full'));
+      if (!isThere) lost.push(key);
       else if (standInSide !== null) await this.mend(ownerId, key, null);
       else if (byteCount === null) {
         await database.queries

@@ -14,6 +14,7 @@ import type { Queries } from '../db/database';
 import { appliedEdits } from '../db/schema';
 import { given, statement } from '../db/sql';
 import { upsert } from '../db/upsert';
+import { type Bounds, LargeWork } from '../fairness/largeWork';
 import type { Limits } from '../limits';
 
 import { isForgotten, isKnown, revisionOf } from './cursors';
@@ -117,6 +118,7 @@ export async function readJournal(
   queries: Queries,
   ownerId: string,
   cursors: { since: string; until: string },
+  bounds: Bounds,
 ): Promise<JournalResponse> {
   if (!(await isKnown(queries, ownerId, cursors.since))) {
     if (cursors.since && !(await isForgotten(queries, ownerId, cursors.since)))
@@ -131,6 +133,7 @@ export async function readJournal(
   const page = { ownerId, since, until: since };
   let room = SYNC_BATCH_LENGTH;
   for (const entry of await selectLengths(queries, { ...page, until })) {
+    if (entry.length > bounds.bytes) throw new LargeWork();
     page.until = entry.revision ?? since;
     room -= entry.length;
     if (room <= 0) break;

@@ -102,7 +102,7 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
     },
     ({ ownerId, query }) =>
       context.database.snapshot(queries =>
-        readJournal(queries, ownerId, query),
+        readJournal(queries, ownerId, query, context.limits.atOnce),
       ),
   );
 
@@ -115,6 +115,7 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
         response: { 200: lackingPicturesSchema },
       },
     },
-    ({ ownerId }) => lackingPictures(context.database.queries, ownerId),
+    ({ ownerId }) =>
+      lackingPictures(context.database.queries, ownerId, context.limits.atOnce),
   );
 }

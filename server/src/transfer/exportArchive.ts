@@ -44,7 +44,7 @@ async function* jsonOf(
  * before it has gone out, so a slow phone costs no memory.
  */
 export async function exportArchive(
-  { database, records, media }: ServerContext,
+  { database, records, media, limits }: ServerContext,
   ownerId: string,
   { today = localDay(), unsent }: { today?: Day; unsent?: string },
 ): Promise<Readable> {
@@ -93,7 +93,11 @@ export async function exportArchive(
     }
 
     const files = new Map<string, string>();
-    const lacking = await lackingPictures(database.queries, ownerId);
+    const lacking = await lackingPictures(
+      database.queries,
+      ownerId,
+      limits.atOnce,
+    );
     const gaps = unsent ? [`${unsent} had not been sent from the phone.`] : [];
     for (const [key, user] of users) {
       const picture = await media.find(ownerId, key);

@@ -65,9 +65,9 @@ async function open(bytes: Buffer): Promise<Spreadsheet> {
 }
 
 /** A file's text or cells. Any other format is refused by name, with what to do. */
-export async function openSpreadsheet(bytes: Uint8Array): Promise<Spreadsheet> {
+export async function openSpreadsheet(bytes: Buffer): Promise<Spreadsheet> {
   try {
-    return await open(Buffer.from(bytes));
+    return await open(bytes);
   } catch (error) {
     if (error instanceof HttpError) throw error;
     throw unsupported(

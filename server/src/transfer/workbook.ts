@@ -2,6 +2,7 @@ import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbookFile from 'read-excel-file/node';
 
 import { formatCount } from '@almirah/core/basics/text';
+import { Turns } from '@almirah/core/basics/turns';
 import type { Spreadsheet } from '@almirah/core/imports';
 import { MAX_IMPORT_COLUMNS, MAX_ITEMS } from '@almirah/core/schemas';
 
@@ -95,8 +96,11 @@ function addSign(rows: string[][], address: string, sign: string): void {
     cells[column] = sign + cells[column];
 }
 
-/** The cells of each sheet of an .xlsx file, as text. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Spreadsheet> {
+/** The reader is given the very parts that were measured. */
+function measure(bytes: Uint8Array): {
+  measured: Buffer;
+  signs: ReturnType<typeof currencySigns>;
+} {
   const parts = unpack(bytes);
   const extent = Object.values(parts).reduce(
     (sum, part) => sum + extentOf(part),
@@ -107,13 +111,27 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Spreadsheet> {
       `reaches past ${formatCount(MAX_ITEMS)} rows or ${MAX_IMPORT_COLUMNS} columns`,
     );
   }
-  // The reader is given the very parts that were measured.
-  const measured = Buffer.from(zipSync(parts, { level: 0 }));
+  const { buffer, byteOffset, length } = zipSync(parts, { level: 0 });
+  return {
+    measured: Buffer.from(buffer, byteOffset, length),
+    signs: currencySigns(parts),
+  };
+}
+
+async function readSheets(bytes: Uint8Array): Promise<Spreadsheet> {
+  const { measured, signs } = measure(bytes);
   const sheets = await readWorkbookFile(measured, { parseNumber: numberText });
-  const signs = currencySigns(parts);
   return sheets.map(({ sheet, data }, at) => {
     const rows = data.map(row => row.map(cellText));
     for (const [address, sign] of signs[at] ?? []) addSign(rows, address, sign);
     return { name: sheet, rows };
   });
+}
+
+/** Unpacked parts lie outside the heap, whose limit does not bound them. */
+const oneAtATime = new Turns(1);
+
+/** The cells of each sheet of an .xlsx file, as text. */
+export function readWorkbook(bytes: Uint8Array): Promise<Spreadsheet> {
+  return oneAtATime.take('workbook', () => readSheets(bytes));
 }
