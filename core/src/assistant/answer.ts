@@ -11,8 +11,10 @@ import {
 } from '../schemas';
 
 import { noteShowing } from './answers/notes';
+import { unclear } from './answers/unclear';
 import { contextOf, type Evidence } from './evidence';
 import type { Finding, Note } from './finding';
+import { questionFor } from './investigate';
 import { type Turn, turnsOf } from './turns';
 import { unheededIn } from './unheeded';
 import { joined, type Optional, quoted } from './wording';
@@ -20,7 +22,6 @@ import { joined, type Optional, quoted } from './wording';
 /** More than anyone reads in a chat, and it keeps saved answers small. */
 const MAX_LINKED = 50;
 const MAX_LINES = 20;
-const MAX_UNHEEDED = 5;
 
 interface Answer {
   reply: Omit<ChatResponse, 'source'>;
@@ -59,8 +60,7 @@ function corrections(turns: Turn[], question: string): Optional {
 }
 
 function caveat(unheeded: string[]): Optional {
-  const named = unheeded.slice(0, MAX_UNHEEDED).map(quoted);
-  if (unheeded.length > named.length) named.push('some other words');
+  const named = unheeded.map(quoted);
   return (
     named.length > 0 && `This takes no account of ${listWords(named, 'or')}.`
   );
@@ -74,7 +74,10 @@ export function answerQuestion(
 ): Answer {
   const context = contextOf(evidence);
   const turns = turnsOf([...earlier, question], context);
-  const findings = turns.map(turn => turn.finding());
+  const unheeded = unheededIn(turns, context);
+  const findings = unheeded.isUnclear
+    ? [unclear(questionFor(turns[0]!.query, context), unheeded.words)]
+    : turns.map(turn => turn.finding());
   const looks = findings
     .flatMap(finding => finding.looks ?? [])
     .slice(0, MAX_ANSWER_LOOKS);
@@ -102,7 +105,7 @@ export function answerQuestion(
     cues.includes('opinion') && turns[0]?.query.topic === 'things';
   const text = joined([
     corrections(turns, question),
-    caveat(unheededIn(turns, context)),
+    !unheeded.isUnclear && caveat(unheeded.words),
     isOpinion && 'That is for you to judge.',
     uniq(findings.map(textOf)).join('\n\n'),
     unlinked.length > 0 && `The list shows the first ${MAX_LINKED}.`,

@@ -130,6 +130,7 @@ function withoutName(name: NameFilter, question: Question): Finding {
     return {
       sentences: [none, 'These are the nearest.'],
       items: near,
+      about: [],
       noteOf: noteShowing(query.fields, question),
     };
   }
@@ -207,7 +208,8 @@ export function investigate(
       );
   if (note) return { sentences: [note.sentence], items: [note.item] };
   if (query.topic in SMALL_TALK) return answer(question);
-  if (isUnclear) return unclear(question, unread);
+  if (isUnclear || !(question.isParticular || query.topic === 'looks'))
+    return unclear(question, unread);
   return after(`${notFollowed(unread)}, so this answers the rest.`, {
     suggestions: nearestQuestions(question),
     ...answer(question),

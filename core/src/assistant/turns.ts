@@ -14,12 +14,14 @@ import { type Tag, tagsOf } from './reading/words/tags';
 export interface Turn extends Earlier, Reading {
   /** All that was said along with it. */
   message: Clause[];
+  /** Its tags before any were taken from earlier questions. */
+  own: Tag[];
   finding(): Finding;
 }
 
 function turnOf(
   tags: Tag[],
-  setting: Pick<Turn, 'message' | 'previous'>,
+  setting: Pick<Turn, 'message' | 'own' | 'previous'>,
   context: Context,
 ): Turn {
   const reading = readQuery(tags, context);
@@ -47,7 +49,7 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
     const message = clausesOf(tagsOf(messages[index]!, home, context));
     return questionsIn(message).map(own => {
       const tags = followOn(own, earlier, context);
-      const turn = turnOf(tags, { message, previous: earlier }, context);
+      const turn = turnOf(tags, { message, own, previous: earlier }, context);
       earlier = () => turn;
       return turn;
     });

@@ -1,14 +1,15 @@
 import { takeWhile, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { addMonths } from '../basics/dates';
 import { plainWords } from '../basics/text';
 
 import type { Context } from './evidence';
 import type { Finding } from './finding';
 import { investigate } from './investigate';
 import { DRESSING_TOPICS, type Query, type Topic } from './query';
-import { readQuery } from './reading/grammar/readQuery';
-import { isCue, isFiller } from './reading/grammar/sentence';
+import { readQuery, TIMELESS } from './reading/grammar/readQuery';
+import { has, isCue, isFiller } from './reading/grammar/sentence';
 import { type Cue, cueBook } from './reading/words/cues';
 import { dressingBook } from './reading/words/dressing';
 import { DEFINITE, PEOPLE } from './reading/words/filler';
@@ -62,7 +63,10 @@ const TELLING_CUES: Cue[] = [
 const MOST_TRIALS = 8;
 
 const isPerson = (tag: Tag): boolean =>
-  isFiller(tag) && PEOPLE.has(tag.text) && DEFINITE.has(tag.before);
+  isFiller(tag) &&
+  PEOPLE.has(tag.text) &&
+  DEFINITE.has(tag.before) &&
+  tag.text !== 'friends';
 
 function constrains(tag: Tag): boolean {
   const { term, filter, time, number, isUnknown } = tag;
@@ -100,16 +104,28 @@ function goesWithoutSaying(
 ): boolean {
   if (tag.time?.future.to === home.today && tag.time.past.from === home.today)
     return true;
+  if (tag.cue === 'not' && (topic === 'outfits' || has(tags, 'rarely')))
+    return true;
   if (DRESSING_TOPICS.includes(topic))
     return Boolean(
       (tag.time && topic === 'looks') ||
       (tag.time && topic === 'outfits' && period && period.from > home.today) ||
       tag.term?.isClothes ||
+      tag.isUnknown ||
       dressingBook().has(tag.text),
     );
+  if (tag.cue === 'cheap' && topic === 'repair') return true;
   if (tag.cue === 'share' && fields[0] === 'loss') return true;
-  const isSoon = /^(soon|shortly|about to)$/.test(tag.text);
-  if (isSoon && (topic === 'replace' || topic === 'repair')) return true;
+  // Advice holds for the months ahead, and "before the move" is only why it is wanted.
+  const isSoon =
+    tag.time &&
+    tag.time.future.to >= home.today &&
+    tag.time.future.from <= addMonths(home.today, 12);
+  if (
+    TIMELESS.includes(topic) &&
+    (isSoon || tag.filter?.by === 'list' || dressingBook().has(tag.text))
+  )
+    return true;
   // In "giving the tent back" nothing is given away.
   if (tag.cue === 'donate' && tags.some(it => it.cue === 'back')) return true;
   if (saving) return !tag.time && tag.number === undefined && tag.cue !== 'not';
@@ -164,7 +180,12 @@ function shapes(
     );
   if (goesWithoutSaying(tag, turn, context)) return true;
   const without = readQuery(
-    tags.filter(tag => !constraint.includes(tag)),
+    // "Listed for sale" says one thing twice.
+    tags.filter(
+      it =>
+        !constraint.includes(it) &&
+        !(tag.cue && tag.cue !== 'not' && it.cue === tag.cue),
+    ),
     context,
   );
   const { term } = tag;
@@ -188,26 +209,77 @@ function shapes(
   );
 }
 
+/** Most of a remark is only why the question is asked. This is the rest. */
+function bearsOn(constraint: Constraint, { tags, query }: Turn): boolean {
+  const { term, filter, time, isUnknown, before } = constraint.at(-1)!;
+  const { topic, filters, conditions } = query;
+  // "I have a christening on Sunday" may be what the look is for.
+  if (topic === 'looks')
+    return Boolean(
+      term?.kinds?.[0]?.garment ??
+      (isUnknown && /^an?$/.test(before) && !conditions?.occasion),
+    );
+  if (topic !== 'things' || has(tags, 'all')) return false;
+  if (time)
+    return (
+      has(tags, 'buy', 'spend', 'wear') &&
+      !tags.some(tag => tag.time) &&
+      !filters.some(namesThings)
+    );
+  if (filters.length > 0)
+    return (
+      Boolean(term) &&
+      !term?.kinds &&
+      !term?.isClothes &&
+      !term?.suits &&
+      !term?.categoryId &&
+      filters.every(it => it.by === 'name' && !namesThings(it))
+    );
+  return Boolean(term ?? (filter && filter.by !== 'list'));
+}
+
+export interface Unheeded {
+  words: string[];
+  /** They could change which things, dates or figure are meant, so no answer is to be given. */
+  isUnclear: boolean;
+}
+
 /**
- * The constraints of a message, remarks included, that had no bearing on its
- * answer. It judges by the outcome, so it holds whichever rule let one fall.
+ * The constraints of a message that should have borne on its answer and did
+ * not. It judges by the outcome, so it holds whichever rule let one fall.
  */
-export function unheededIn(turns: readonly Turn[], context: Context): string[] {
+export function unheededIn(turns: readonly Turn[], context: Context): Unheeded {
   const findings = turns.map(turn => turn.finding());
-  if (findings.every(finding => finding.isDeclined)) return [];
   const answer = plainWords(joined(findings.map(wordsOf)));
-  const unheeded = (turns[0]?.message ?? [])
+  const message = findings.every(finding => finding.isDeclined)
+    ? []
+    : turns[0]!.message;
+  const unheeded = message
     .flatMap(constraintsIn)
     .filter(constraint => !isSpokenOf(constraint, answer))
+    .filter(constraint =>
+      turns.some(
+        turn => turn.own.includes(constraint[0]) || bearsOn(constraint, turn),
+      ),
+    )
     .filter(
       (constraint, at) =>
         !turns.some(turn =>
           shapes(constraint, turn, context, at < MOST_TRIALS),
         ),
     );
-  return uniq(
-    unheeded.map(tags =>
-      joined(tags.map(tag => tag.text !== 'i' && (tag.typed ?? tag.text))),
-    ),
+  // What is said of one named thing stays true whatever else was asked of it.
+  const isOfOne = turns.every(
+    turn => turn.query.filters.some(namesThings) && turn.pool().length === 1,
   );
+  return {
+    words: uniq(
+      unheeded.map(tags =>
+        joined(tags.map(tag => tag.text !== 'i' && (tag.typed ?? tag.text))),
+      ),
+    ),
+    isUnclear: unheeded.some(
+      ([tag]) => !isOfOne || !isCue(tag, ...TELLING_CUES),
+    ),
+  };
 }

@@ -31,6 +31,7 @@ export function reminders(question: Question): Finding {
     .filter(reminder => !kind || reminder.kind === kind);
   const meant = open.filter(({ dueDate }) => fallsIn(query.period, dueDate));
   const overdue = open.filter(({ dueDate }) => dueDate < today);
+  const due = remindersThatAre(['due'], meant, byId, today);
   const unlisted = overdue.filter(reminder => !meant.includes(reminder));
 
   function lineFor(reminder: Reminder): string {
@@ -47,6 +48,10 @@ export function reminders(question: Question): Finding {
   return {
     sentences: [
       `You have ${count}${whose}${query.period ? ` due ${query.period.when}` : ''}.`,
+      !query.period &&
+        due.length > 0 &&
+        due.length < meant.length &&
+        `The first ${due.length > 1 ? `${due.length} are` : 'is'} due now, and the rest come later.`,
       unlisted.length > 0 &&
         `Apart from that, ${plural(unlisted.length, 'is', 'are')} overdue.`,
     ],

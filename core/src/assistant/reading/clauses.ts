@@ -7,7 +7,7 @@ import {
   isNoun,
 } from './grammar/sentence';
 import { ruledOut } from './ruledOut';
-import { type Cue, SUBJECT_CUES } from './words/cues';
+import { type Cue, EVENT_CUES, SUBJECT_CUES } from './words/cues';
 import { dressingBook } from './words/dressing';
 import { AUXILIARIES, DEFINITE } from './words/filler';
 import { BREAK } from './words/split';
@@ -75,6 +75,25 @@ function isBackground(clause: Clause, isLeading: boolean): boolean {
   );
 }
 
+/** "I forget who has what" only leads up to a whole question. */
+function isMusing(clause: Clause, next: Clause = []): boolean {
+  const first = clause.find(
+    tag =>
+      opensQuestion(tag) ||
+      /^(i|we)$/.test(tag.text) ||
+      AUXILIARIES.has(tag.text),
+  );
+  return (
+    /^(i|we)$/.test(first?.text ?? '') &&
+    !clause.some(
+      tag => tag.term ?? tag.filter ?? tag.number ?? tag.text === 'if',
+    ) &&
+    isAsking(next) &&
+    saysWhatIsWanted(next) &&
+    next[0]?.text !== 'and'
+  );
+}
+
 function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
   if (tag.text === 'because') return true;
   if (tag.text === 'and' || tag.text === 'but') {
@@ -93,6 +112,8 @@ function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
   return (
     opensQuestion(tag) &&
     isBackground(clause, true) &&
+    // "I lost how much?" is one question.
+    !(clause.length === 2 && clause[1]!.cue) &&
     !/^(of|than|to|by|vs)$/.test(tag.before) &&
     tag.text !== 'which'
   );
@@ -136,24 +157,84 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
   return telling.length > 0 ? telling : [[...tags]];
 }
 
+/** "The rug" is a thing that is owned. "Wine" and "a bit short" are only talk. */
+function isPointedOut(remark: Clause, at: number): boolean {
+  const { before, term } = remark[at]!;
+  if (
+    /^(|my|our|the|this|that|these|those)$/.test(before) ||
+    term?.categoryId ||
+    term?.isClothes
+  )
+    return true;
+  const last = remark[at - 1];
+  return (
+    Boolean(last && (last.term ?? last.isUnknown ?? last.cue === 'and')) &&
+    isPointedOut(remark, at - 1)
+  );
+}
+
+/** The words of a remark that can be trusted to mean what they seem to. */
+function knownIn(remark: Clause, needsThings: boolean): Tag[] {
+  const pointed = remark.filter(
+    (tag, at) => isNoun(tag) && isPointedOut(remark, at),
+  );
+  return remark.filter(tag => {
+    if (tag.isUnknown)
+      return tag.before === 'my' && !remark.some(isNoun) && needsThings;
+    if (tag.filter?.keys.length === 0) return needsThings;
+    return (
+      !isNoun(tag) ||
+      pointed.includes(tag) ||
+      (needsThings && pointed.length === 0 && !tag.typed)
+    );
+  });
+}
+
+/** "It is cold. Which clothes do you suggest?" asks for a look. */
+const asksWhatSuits = (question: Clause): boolean =>
+  !saysWhatIsWanted(question) &&
+  question.some(({ term }) => term?.isClothes ?? term?.kinds?.[0]?.garment) &&
+  question.some(
+    tag =>
+      isCue(tag, 'advice', 'best') || /^(can|could|would|good)$/.test(tag.text),
+  );
+
 /** What a question needs from the remarks around it. */
 function borrowed(question: Clause, background: Clause): Tag[] {
-  const known = background.filter(
-    tag =>
-      !(
-        tag.isUnknown ||
-        (tag.typed && tag.term && !DEFINITE.has(tag.before))
-      ) ||
-      (tag.before === 'my' && !background.some(isNoun)),
-  );
   const refers = question.some(tag => !tag.time && PRONOUN.test(tag.text));
-  const barred = refers ? [] : ruledOut(question, known);
+  const isOpen =
+    has(question, 'what', 'things') && has(question, ...EVENT_CUES);
+  const known = knownIn(background, refers || !isOpen);
+  const barred = refers
+    ? []
+    : ruledOut(
+        question,
+        background.filter(tag => !tag.isUnknown),
+      );
   if (barred.length > 0) return barred;
-  if (!saysWhatIsWanted(question) && !question.some(isNoun)) return known;
-  if (has(question, 'save', 'month', 'week') || has(background, 'save'))
+  const day = known.filter(({ text }) => dressingBook().has(text));
+  if (!saysWhatIsWanted(question) && !question.some(isNoun))
+    return known.filter(
+      tag =>
+        !tag.time ||
+        day.length > 0 ||
+        has(known, ...SUBJECT_CUES) ||
+        known.some(it => it.number),
+    );
+  if (day.length > 0 && asksWhatSuits(question))
+    return [...day, implied('wear', 'wear')];
+  if (
+    has(question, 'save', 'month', 'week') ||
+    (has(background, 'save') &&
+      !question.some(({ text }) => /^(did|spent|worth)$/.test(text)))
+  )
     return known;
 
-  if (isDressing([...question, ...background]) && !saysWhatIsWanted(question))
+  if (
+    isDressing([...question, ...background]) &&
+    !saysWhatIsWanted(question) &&
+    !has(question, 'have')
+  )
     return known;
   const lacksThings =
     !question.some(tag => isNoun(tag) || (tag.filter && !refers)) &&
@@ -174,6 +255,7 @@ function borrowed(question: Clause, background: Clause): Tag[] {
           tag.after === 'degrees')) ||
       (lacksThings &&
         !isWished &&
+        !question.some(it => it.term && it.text === tag.text) &&
         (tag.term ??
           tag.isUnknown ??
           (isCue(tag, 'not', 'and')
@@ -185,8 +267,10 @@ function borrowed(question: Clause, background: Clause): Tag[] {
 /** The questions in a message, each with what it needs from the rest. */
 export function questionsIn(clauses: Clause[]): Tag[][] {
   const firstAsking = clauses.findIndex(isAsking);
-  const asides = clauses.filter((clause, at) =>
-    isBackground(clause, at < firstAsking),
+  const asides = clauses.filter(
+    (clause, at) =>
+      isBackground(clause, at < firstAsking) ||
+      isMusing(clause, clauses[at + 1]),
   );
   const main =
     asides.length < clauses.length

@@ -24,7 +24,7 @@ export interface AdviceFacts {
   yearsLeft: number | null;
   /** The value of the home's average item; null in another currency. */
   averageMinor: number | null;
-  money(amountMinor: number): string;
+  money(amountMinor: number, options?: { isExact: boolean }): string;
 }
 
 /** Advice is approximate, so only small amounts keep their cents. */
@@ -57,9 +57,9 @@ export function adviceFacts(
       : 0,
     yearsLeft: book && item.lifeYears > 0 ? item.lifeYears - book.years : null,
     averageMinor: item.currency === home.currency ? totalMinor / counted : null,
-    money(amountMinor) {
+    money(amountMinor, options) {
       const small = toMajor(amountMinor, item.currency) < CENTS_MATTER_BELOW;
-      const style = small ? 'trim' : 'whole';
+      const style = small || options?.isExact ? 'trim' : 'whole';
       return formatMoney(amountMinor, item.currency, locale, style);
     },
   };

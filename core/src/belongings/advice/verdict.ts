@@ -1,7 +1,7 @@
 import { formatDay, relativeDay, spanText } from '../../basics/dates';
 import { capitalise, plural } from '../../basics/text';
 import { kindOf } from '../../catalogue';
-import { lastUseDay } from '../value';
+import { costPerWear, lastUseDay } from '../value';
 
 import { type AdviceFacts, warrantyUntil } from './facts';
 
@@ -139,9 +139,8 @@ function whyKeep(facts: AdviceFacts): string {
   const { item, yearsLeft, valueMinor, money } = facts;
   if (item.useCount > 1) {
     const used = `${item.clothing ? 'Worn' : 'Used'} ${plural(item.useCount, 'time')}`;
-    if (!item.purchasePriceMinor) return used;
-    const spent = item.purchasePriceMinor + facts.upkeepMinor;
-    return `${used}, at ${money(Math.round(spent / item.useCount))} a time`;
+    const each = costPerWear(item);
+    return each ? `${used}, at ${money(each, { isExact: true })} a time` : used;
   }
   if (yearsLeft !== null) {
     return yearsLeft > 0

@@ -4,3 +4,4 @@ export * from './idle';
 export * from './ownershipCost';
 export * from './series';
 export * from './totals';
+export * from './wearCost';

@@ -1,3 +1,4 @@
+import { costPerWear } from '../../belongings/value';
 import { traitsOf } from '../../catalogue';
 import {
   type Colour,
@@ -9,8 +10,6 @@ import {
   type Slot,
 } from '../../schemas';
 import { slotOf } from '../pieces';
-
-import { costPerWear } from './wearCost';
 
 export interface ClosetFilter {
   slot?: Slot;

@@ -1,4 +1,4 @@
+export { costPerWear } from '../../belongings/value';
 export * from './browse';
 export * from './insights';
 export * from './occasions';
-export * from './wearCost';

@@ -207,7 +207,9 @@ export function placeMeant(
       : (text === 'they' &&
           has(tags, 'else') &&
           has(tags, 'lend', 'have', 'get')) ||
-        (/^(he|she|him|her)$/.test(text) && !pronounIn(tags)),
+        (/^(he|she|him|her)$/.test(text) &&
+          !pronounIn(tags) &&
+          !has(tags, 'when')),
   );
   const before = word && earlier();
   if (!before || tags.some(tag => tag.filter)) return null;

@@ -19,9 +19,9 @@ import {
   isRanking,
   standingFor,
 } from './earlier';
+import { needsEarlier } from './needsEarlier';
 import { pickedOut, theOthers } from './parts';
 import { isElliptical, pronounIn } from './pronouns';
-import { standsAlone } from './standsAlone';
 import { roleOf, rolesBehind, substituted, SUPERLATIVES } from './substitute';
 import { comparedWith, together } from './together';
 
@@ -73,11 +73,28 @@ function formOf(tags: Tag[]): Form {
   );
   const qualifies =
     /^(just|only|as|overall)$/.test(opening?.text ?? '') ||
-    (opening?.cue === 'not' && !/^(never|missing|non)$/.test(opening.text)) ||
-    tags.some(tag => tag.text === 'ones') ||
+    (opening?.cue === 'not' &&
+      !/^(never|missing|non)$/.test(opening.text) &&
+      !(
+        /^not?$/.test(opening.text) &&
+        subjects.length > 0 &&
+        tags.some(tag => tag.time ?? isNoun(tag)) &&
+        !has(tags, 'sell')
+      )) ||
+    tags.some(
+      tag =>
+        tag.text === 'ones' ||
+        (tag.cue === 'one' &&
+          /^with/.test(tag.after) &&
+          !/^(the|which)$/.test(tag.before)),
+    ) ||
     tags.at(-1)?.text === 'only';
   const isFragment =
     (!isWhole ||
+      (qualifies &&
+        has(tags, 'one') &&
+        !has(tags, ...QUESTION_CUES, 'have') &&
+        subjects.length === 0) ||
       (isWeather && !tags.some(isNoun) && !has(tags, 'what', 'things'))) &&
     !pronoun &&
     (continues ||
@@ -164,7 +181,7 @@ function aboutTheSame(
   // "What is it all worth?" after one thing is about the whole home.
   if (
     length <= 1 &&
-    (has(tags, 'all') ||
+    ((has(tags, 'all') && (pronoun?.text ?? 'it') === 'it') ||
       (!pronoun &&
         !has(tags, 'often') &&
         (length === 0 || has(tags, 'total', 'most', ...SUPERLATIVES))))
@@ -187,21 +204,8 @@ function amongThose(
   tags: Tag[],
   earlier: () => Earlier | undefined,
 ): Tag[] | null {
-  const isOwn = tags.some(
-    tag =>
-      tag.filter ??
-      isCue(
-        tag,
-        'else',
-        'laundry',
-        'due',
-        'overdue',
-        'reminder',
-        'plan',
-        'next',
-      ),
-  );
-  const before = opensWithAnything(tags) && !isOwn && earlier();
+  const isLimit = tags.some(tag => tag.number) && !tags.some(tag => tag.filter);
+  const before = opensWithAnything(tags) && isLimit && earlier();
   if (!before) return null;
   const again = opensWithAnything(before.tags) && before.tags.find(isCarried);
   if (again) return [...tags, GAP, again];
@@ -217,11 +221,13 @@ function amongThose(
 function amended(before: Earlier, tags: Tag[]): Tag[] {
   const again = substituted(before, tags);
   const mayRepeat =
-    before.query.topic !== 'things' ||
-    tags.every(isFiller) ||
-    tags.some(
-      tag => tag.term ?? tag.filter ?? tag.time ?? tag.isUnknown ?? tag.number,
+    tags.every(
+      tag =>
+        isFiller(tag) ||
+        isCue(tag, 'and', 'whatAbout') ||
+        before.tags.some(({ text }) => text === tag.text),
     ) ||
+    tags.some(tag => tag.isUnknown) ||
     has(tags, 'why', 'what', 'total', 'all', 'else');
   if (mayRepeat || !isEqual(before.reworded(again).query, before.query))
     return again;
@@ -270,7 +276,7 @@ function leaningOn(
     return pronoun && !isGeneral ? [nothing, ...tags] : tags;
   }
   const isTied = form.continues || form.qualifies || form.isEmpty || pronoun;
-  if (!isTied && standsAlone(tags, before, context)) return tags;
+  if (!isTied && !needsEarlier(tags, before, context)) return tags;
   if (amends(tags, form, before)) return amended(before, tags);
   return lacksThings ? aboutTheSame(tags, pronoun, before) : tags;
 }

@@ -2,6 +2,7 @@ import { PRONOUN, QUESTION_CUES } from '../clauses';
 import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
 import { type Cue, DIMENSION_CUES, EVENT_CUES } from '../words/cues';
+import { dressingBook } from '../words/dressing';
 import { AUXILIARIES, DEFINITE } from '../words/filler';
 import type { Tag } from '../words/tags';
 
@@ -63,11 +64,12 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
       : /^(in|inside)$/.test(before) &&
         has(tags.slice(0, at), 'room', 'box', 'category');
     const isWeather =
-      text === 'it' && isDressing(tags) && /^(is|will)$/.test(after);
+      text === 'it' &&
+      /^(is|will)$/.test(after) &&
+      (isDressing(tags) || dressingBook().has(tags[at + 1]?.after ?? ''));
     if (isRelative(tags, at) || isBound || isWeather) return false;
     // In "keep the fan or get rid of it?" it is the fan.
-    if (before === 'of')
-      return text !== 'it' || !tags.slice(0, at).some(isNoun);
+    if (before === 'of') return !tags.slice(0, at).some(isNoun);
     if (hasNoun)
       return (
         before === 'with' ||
@@ -77,6 +79,11 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
           (at < tags.findIndex(isNoun) || /^(than|to)$/.test(before)) &&
           after !== 'is')
       );
+    // "If I sold everything, what would that bring?"
+    const isSaid = tags
+      .slice(0, at)
+      .some(it => /^(everything|something|things|stuff)$/.test(it.text));
+    if (isSaid && AUXILIARIES.has(before)) return false;
     return (
       text !== 'it' ||
       !tags.some(
@@ -90,7 +97,7 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
 export function picksAmongThem(tags: Tag[]): boolean {
   const opening = tags.find(tag => isCue(tag, ...QUESTION_CUES));
   return (
-    (opening?.text === 'which' || opening?.cue === 'howMany') &&
+    (opening?.text === 'which' || opening?.text === 'how many') &&
     (AUXILIARIES.has(opening.after) ||
       /^(|ones?|in|of|still|came|went|lost|(cost|need|expire|end|run)s?)$/.test(
         opening.after,

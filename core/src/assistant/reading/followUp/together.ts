@@ -19,8 +19,8 @@ const onlyIn = (one: Earlier, other: Earlier): Tag[] =>
   differenceBy(constraintsOf(one.tags), other.tags, tag => tag.text);
 
 /** What stood in place of its room, time or thing in each like question before. */
-function sidesBefore(turn: Earlier, most: number): Tag[][] {
-  const previous = most > 0 && turn.previous();
+function sidesBefore(turn: Earlier, isPair: boolean): Tag[][] {
+  const previous = (isPair || turn.tags.includes(GAP)) && turn.previous();
   if (
     !previous ||
     previous.query.topic !== 'things' ||
@@ -30,7 +30,7 @@ function sidesBefore(turn: Earlier, most: number): Tag[][] {
   const [was, is] = [onlyIn(previous, turn), onlyIn(turn, previous)];
   const [old, fresh] = [was.at(-1), is.at(-1)];
   return old && fresh && roleOf(old) === roleOf(fresh)
-    ? [was, ...sidesBefore(previous, most - 1)]
+    ? [was, ...(isPair ? [] : sidesBefore(previous, false))]
     : [];
 }
 
@@ -79,13 +79,20 @@ export function together(
   // "Which is oldest?" and "what are they worth together?" stay within a list.
   const isOne = before.items().length === 1;
   const isWithin =
-    PRONOUN.test(words) || (order && !/^(more|less)$|er$/.test(order.text));
+    PRONOUN.test(words) ||
+    (has(tags, 'one') && !before.tags.includes(GAP)) ||
+    (order && !/^(more|less)$|er$/.test(order.text));
   if (isWithin && !isOne && !isPair && !has(tags, ...DIMENSION_CUES))
     return null;
 
+  // Two sums that were asked for apart can still be set side by side.
+  const isContest =
+    Boolean(order) &&
+    !before.tags.includes(GAP) &&
+    before.query.fields.length > 0;
   const sides =
     before.query.topic === 'things'
-      ? sidesBefore(before, isPair ? 1 : Infinity)
+      ? sidesBefore(before, isPair || isContest)
       : [];
   if (sides.length > 0) {
     const others = sides.flatMap(side => [implied('and', 'and'), ...side]);

@@ -104,7 +104,11 @@ export function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
   const isOnlyNamed = filters.every(filter => filter.by === 'name');
   if (s.has('when', 'howLong') && fields.length === 0 && isOnlyNamed)
     fields.push(
-      s.has('howLong') && s.says('will', 'until', 'going') ? 'life' : 'bought',
+      s.has('howLong') && s.says('will', 'until', 'going')
+        ? 'life'
+        : s.has('last')
+          ? 'lastUsed'
+          : 'bought',
     );
   if (s.has('total') && !s.has('howMany') && fields.length === 0 && isOnlyNamed)
     fields.push(s.has('buy') ? 'paid' : 'value');

@@ -2,8 +2,8 @@ import { uniq } from 'es-toolkit/array';
 
 import type { Query } from '../../query';
 import { isMoney } from '../../things/figures';
+import { namesThings } from '../../things/select';
 import { SUBJECT_CUES } from '../words/cues';
-import { PREPOSITIONS } from '../words/filler';
 import type { Tag } from '../words/tags';
 
 import { isCue, isFiller, type Sentence } from './sentence';
@@ -15,30 +15,20 @@ export interface LeftOver {
   isUnclear: boolean;
 }
 
-/** After "is", "that" or "from", a strange word likely says which things are meant. */
-function narrows({ isUnknown, lead, before, after }: Tag): boolean {
-  return (
-    !isUnknown ||
-    PREPOSITIONS.has(lead) ||
-    /^(is|are|was|were|most|least|more|less|than|not|many|which|what)$/.test(
-      lead,
-    ) ||
-    [before, after].some(word =>
-      /^(\w*things?|items?|stuff|gear|ones?)$/.test(word),
-    )
-  );
-}
-
 /** Words that are known, but that a question about the records has no use for. */
 function unusedIn(
   s: Sentence,
-  { filters, fields, order, groupBy }: Query,
+  { filters, fields, order, groupBy, tally }: Query,
 ): Tag[] {
   const meaningful = s.tags.filter(tag => !isFiller(tag));
   // The whole home's total must be asked for, and is never a fallback.
   const isPointed =
     filters.length > 0 || order || groupBy || fields.some(isMoney);
-  const isAsked = isPointed || s.has('all', 'things', 'have', 'total');
+  const isAsked =
+    isPointed ||
+    (s.has('all', 'things', 'have', 'total') &&
+      (fields.length > 0 ||
+        !s.has(...SUBJECT_CUES.filter(cue => cue !== 'get' && cue !== 'buy'))));
   if (!isAsked) return meaningful.filter(tag => !isCue(tag, 'what'));
   return meaningful.filter(
     tag =>
@@ -47,49 +37,65 @@ function unusedIn(
         !s.has('howLong')) ||
       // "Which are too small?" is about something that no record holds.
       (tag.term?.isLoose &&
-        tag.after === '' &&
+        (tag.after === '' || /^(most|more|least|less)$/.test(tag.before)) &&
         !s.has('buy', 'get') &&
         fields.length === 0) ||
       (tag.text === 'should' && (s.has('spend') || !isPointed)) ||
+      // A plain list is no advice.
+      (tag.cue === 'advice' &&
+        fields.length === 0 &&
+        !order &&
+        filters.every(it => it.by === 'name')) ||
       // Only uses are counted in times, and "bought twice" is none.
       (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||
+      // A comparison needs its other side.
+      (tag.cue === 'than' &&
+        tally === 'compare' &&
+        filters.length < 2 &&
+        fields.length < 2 &&
+        fields[0] !== 'loss' &&
+        !filters.some(namesThings)) ||
       // "Which has more?" does not say of what.
-      (isCue(tag, 'more', 'less') &&
+      (tag === s.find('more', 'less') &&
         fields.length === 0 &&
         filters.length < 2 &&
         !groupBy),
   );
 }
 
+/** The things and the figure were both named outright, so a strange word changes neither. */
+function isSettled(
+  s: Sentence,
+  { topic, filters, fields, conditions }: Query,
+): boolean {
+  if (topic === 'looks')
+    return Boolean(conditions?.occasion) || filters.length > 0;
+  return (
+    filters.some(it => namesThings(it) && it.by === 'name' && it.isDefinite) &&
+    (topic !== 'things' || fields.length > 0 || filters.length > 1) &&
+    s.has('where', ...SUBJECT_CUES)
+  );
+}
+
 export function leftOverIn(s: Sentence, query: Query): LeftOver {
-  const { topic, filters } = query;
+  const { topic } = query;
+  // Once the occasion is known, "invited" and "heading" change no look.
+  const isDressed = topic === 'looks' && query.conditions?.occasion;
   const left = s.left().filter(
     // A number before a noun only counts or sizes it: "my 2 bikes".
     tag =>
-      tag.isUnknown ||
+      (tag.isUnknown && !(isDressed && /(ed|ing|ly)$/.test(tag.text))) ||
       tag.term ||
       tag.time ||
       tag.cue === 'not' ||
       (tag.number !== undefined && !s.after(tag)[0]?.term),
   );
-  // What is said of a named thing, or of a look, stays true whatever else was meant.
-  const isSafe =
-    topic === 'looks' ||
-    filters.some(it => it.by === 'name' && (it.isDefinite || it.terms[0]?.ids));
-  const asks =
-    topic !== 'things' ||
-    s.has('where', 'who', 'when', 'howMuch', 'howMany', ...SUBJECT_CUES);
   const passedBy =
     topic === 'things' && left.length === 0 ? unusedIn(s, query) : [];
   return {
     unread: uniq([...left, ...passedBy].map(tag => tag.typed ?? tag.text)),
     isUnclear:
       passedBy.length > 0 ||
-      (left.length > 0 &&
-        (!asks ||
-          (topic === 'things' &&
-            filters.length === 0 &&
-            !s.has('all', 'thing', 'things')) ||
-          left.some(tag => (isSafe ? tag.cue === 'not' : narrows(tag))))),
+      left.some(tag => !tag.isUnknown || !isSettled(s, query)),
   };
 }

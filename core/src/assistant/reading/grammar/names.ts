@@ -63,6 +63,18 @@ function withSharedNoun(phrases: Phrase[]): Phrase[] {
   );
 }
 
+/** In "dining table and chairs" they are the dining chairs, if there are any. */
+function withSharedModifier(phrase: Phrase, at: number, all: Phrase[]): Phrase {
+  const [noun, ...more] = phrase;
+  if (more.length > 0 || noun!.before !== 'and' || !noun!.term?.kinds)
+    return phrase;
+  const modifiers = (all[at - 1] ?? [])
+    .flatMap(({ term }) => term?.parts ?? term ?? [])
+    .slice(0, -1)
+    .map(term => ({ ...noun!, term: { ...term, isLoose: true } }));
+  return [...modifiers, ...phrase];
+}
+
 /** "Which shoes are black?" names one set of things. "Shoes and hats" names two. */
 export function readNames(s: Sentence, topic: Topic): Filter[] {
   const sets: { tags: Phrase; last: Phrase; isNegated: boolean }[] = [];
@@ -92,6 +104,17 @@ export function readNames(s: Sentence, topic: Topic): Filter[] {
     }
   }
 
+  // "Which jeans, blue or black?" has two sides and not three.
+  if (
+    sets.length > 2 &&
+    sets[0]!.last[0]!.before === 'which' &&
+    s.says('or') &&
+    s.says(BREAK)
+  ) {
+    const nouns = sets.shift()!.tags;
+    for (const { tags } of sets) if (!tags.some(isNoun)) tags.push(...nouns);
+  }
+
   const filterOf = (tags: Phrase): NameFilter => ({
     by: 'name',
     terms: tags.map(({ term, text }) => term ?? { text }),
@@ -101,7 +124,10 @@ export function readNames(s: Sentence, topic: Topic): Filter[] {
     sets.filter(set => set.isNegated === isNegated).map(set => set.tags),
   );
   return [
-    ...(topic === 'looks' ? wanted : withSharedNoun(wanted)).map(filterOf),
+    ...(topic === 'looks'
+      ? wanted
+      : withSharedNoun(wanted).map(withSharedModifier)
+    ).map(filterOf),
     ...barred.map(tags => ({ ...filterOf(tags), isNegated: true })),
   ];
 }

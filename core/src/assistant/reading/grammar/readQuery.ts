@@ -36,7 +36,7 @@ const STATELESS: Topic[] = [
   'command',
 ];
 /** They hold for today, so "this weekend" or "before June" changes nothing. */
-const TIMELESS: Topic[] = [
+export const TIMELESS: Topic[] = [
   'sell',
   'donate',
   'letGo',

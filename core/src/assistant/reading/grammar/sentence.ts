@@ -59,7 +59,11 @@ export class Sentence {
       tag => canBeDenied(tag) || tag.cue === 'and',
     );
     // "Which receipts are missing?" denies what came before.
-    const denied = first ?? this.tags.slice(0, at).filter(canBeDenied).at(-1);
+    const isAfter =
+      not.text === 'missing' &&
+      isCue(this.tags[at - 1], 'papers', 'photos', 'serial');
+    const denied =
+      (!isAfter && first) || this.tags.slice(0, at).filter(canBeDenied).at(-1);
     if (!denied) return;
     this.denials.set(denied, not);
     for (let next = 0; rest[next]?.cue === 'and'; next += 2) {
@@ -180,6 +184,7 @@ export class Sentence {
         'spend',
         'dear',
         'dearest',
+        'cheap',
       ) ||
       (worth !== undefined && !worth.after.endsWith('ing'))
     );

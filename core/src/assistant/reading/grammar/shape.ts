@@ -165,6 +165,12 @@ function isSingular(s: Sentence): boolean {
 function isAskedFor(s: Sentence, tag: Tag): boolean {
   const [before] = s.before(tag);
   if (isCue(before, 'each', 'breakdown', 'howMany')) return true;
+  // "The month of March" and "the colour red" name one, and ask for none.
+  const [next] = s.after(tag);
+  const isNamed = isCue(tag, 'month', 'year')
+    ? next?.time && tag.after === 'of'
+    : next?.before === tag.text && (next.term ?? next.filter);
+  if (isNamed && !isCue(before, 'what', ...ORDER_CUES)) return false;
   if (tag.cue === 'condition')
     return isCue(before, 'what') || !s.has('best', 'worst');
   return (

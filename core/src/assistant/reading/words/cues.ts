@@ -19,7 +19,7 @@ const ASKING = {
     'what/how about, same for/with/but, what if, meant, i mean, instead, make it/that',
   advice: `should/shall/ought, recommend/recommendation/recommendations, suggest/suggestion/suggestions,
     advise/advice, idea/ideas, opportunities, priority/priorities, candidates, time to, better to/off,
-    pick, choose, options, worth it, any/no/much point`,
+    pick, choose, option/options, worth it, any/no/much point`,
   opinion:
     'too many/much/few, enough, overpay/overpaid, good deal/buy, bargain, ripped off',
 };
@@ -29,10 +29,10 @@ const JOINING = {
   not: `not, no, never, neither, without, missing, lack/lacks/lacking, except, excluding/exclude, apart/aside from,
     other/rather than, instead of, besides, minus, ignoring/ignore, leave/leaving out, non, yet to, not have got,
     hate/dislike, avoid/avoiding, skip/skipping`,
-  have: 'have/has/had, own/owns/owned, have/has got, got any, possess',
+  have: 'have/has/had, is/am/are having, own/owns/owned, have/has got, got any, possess',
   thing: 'thing, item, piece, possession, object, asset, belonging',
   things: `things, items, pieces, possessions, objects, assets, belongings, stuff, gear, kit, equipment,
-    products, goods, anything, something, bits`,
+    products, goods, owt, anything, something, bits`,
   all: `everything, all, whole, entire, house, home, flat, apartment, inventory, contents, overall,
     whole lot, whole/entire house/flat/apartment/place`,
   one: 'one, ones',
@@ -64,7 +64,7 @@ const SHAPING = {
   next: 'next, soonest/sooner, upcoming, coming up',
   longest: 'longest/longer',
   total:
-    'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, grand total',
+    'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, all told, grand total',
   average: 'average/avg, typical/typically, usually, per item/piece/thing',
   share: 'percent/percentage, share, proportion, fraction',
   each: 'by, per, each, every',
@@ -100,9 +100,9 @@ const MONEY = {
   dear: 'expensive, pricey, costly, dear',
   dearest: 'priciest/pricier, dearest/dearer, costliest',
   cheap: 'cheap, cheapest/cheaper, inexpensive',
-  fetch: `fetch/fetches/fetched, get/got/go/goes/went/sell/sells/ask/charge for, resale/resell/selling/sale/asking/fair/market price/value,
+  fetch: `resale, fetch/fetches/fetched, get/got/go/goes/went/sell/sells/ask/charge for, resale/resell/selling/sale/asking/fair/market price/value,
     second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
-  earn: 'make/made, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped',
+  earn: 'make/made, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped, receive/received',
   newOne: `a new, new one/ones, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
   disaster:
     'burn/burns/burned/burnt down, fire, flood/flooded, burgled/burglary, robbed, stolen',
@@ -145,14 +145,15 @@ const EVENTS = {
   idle: `idle, unused, underused, under used, neglected/neglecting, gathering/collecting dust, dusty, forgotten,
     sitting/lying/laying around/there/about, just sitting/sits/sit, going to waste, untouched, taking up space/room`,
   rarely:
-    'rarely, seldom, hardly, barely, no longer, stopped, in/for ages/while/forever/months, in/for long time/while',
+    'rarely, seldom, hardly, barely, no longer, stopped, in/for ages/while/forever/months, in/for/since long time/while',
   unworn: 'unworn, tags on',
-  sell: 'sell/sells/selling, resell/resale, flog, offload, cash in, put up for sale',
-  sold: 'sold, sales',
+  sell: 'sell/sells/selling, resell, for resale, resale opportunities/ideas/candidates/suggestions/advice, flog, offload, cash in, put up for sale',
+  sold: 'sold, sales, flogged, offloaded',
   donate:
     'donate/donating, give/giving, give/giving away, charity, charity/thrift shop/store, goodwill, donation',
-  donated: 'donated, donations, gave/given, gave/given away',
-  letGo: `rid, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
+  donated:
+    'donated, donations, gave/given, gave/given away, gone/went to charity/goodwill',
+  letGo: `rid, shot of, to throw, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
     let go, part with, downsize/downsizing, purge, cull, can/could go, do/live without, dispose, clearout,
     take to tip/dump, free up, make/save/need space/room`,
   gone: 'no longer have/own/owned/mine, not have/own/mine anymore, got/gotten rid, threw/thrown, parted with, disposed',
@@ -160,21 +161,21 @@ const EVENTS = {
   forSale:
     'for/on sale, listed, am/are selling, trying to sell, on market, marked to sell',
   active: 'active, in use',
-  lend: 'lend/lent/lending/lended, loan/loans/loaned, borrow/borrowed/borrowing, owe/owes',
+  lend: 'lend/lent/lending, loan/loans/loaned, borrow/borrowed/borrowing/borrower/borrowers, owe/owes',
   back: 'back, return/returned/returning, give/gave/given/get/got/getting/bring/brought back, chase',
   due: 'due, outstanding, pending',
   overdue: 'overdue, late, past due, behind on, missed',
   reminder: `reminder/reminders, todo/todos, need/have to do, to do list, tasks, chores, attention, forgetting,
-    deal with, need to remember, agenda, deadlines, renew/renews/renewal/renewing`,
+    to/should/must deal with, need to remember, agenda, deadlines, renew/renews/renewal/renewing`,
   warranty: 'warranty/warranties, guarantee/guarantees/guaranteed, applecare',
   covered: 'covered, have/has cover',
   expire:
-    'expire/expires/expiring/expiry/expiration, run/runs/running out, end/ends/ending, finish/finishes, lapse',
+    'expire/expires/expiring/expiry/expiration, run/runs/running out, end/ends/ending, finish/finishes/finishing, lapse',
   expired:
     'expired, ran out, ended, lapsed, out of warranty/guarantee, no longer under/in/covered',
   pack: 'pack/packing',
   packed: 'packed, boxed',
-  unpacked: 'unpacked, need/needs packing, to packed',
+  unpacked: 'unpacked, need/needs packing, to packed/boxed',
   laundry:
     'laundry, need to do laundry/washing, wash/washing/washed, dirty, in hamper, laundry basket, dry cleaners',
   clean: 'clean/cleaning',
@@ -216,7 +217,8 @@ const DETAILS = {
     'receipt/receipts, invoice/invoices, papers/paperwork, documents/docs, manual/manuals, proof, proof of purchase',
   photos:
     'photo/photos, picture/pictures, pic/pics, image/images, photographed',
-  about: 'details/detail, info/information, me/know/everything about, describe',
+  about:
+    'details/detail, info/information, me/know/everything about, describe, deal with',
   sentimental:
     'sentimental, sentimental/emotional value, irreplaceable, mean/means something/lot/most, treasured, cherished',
   mint: 'new/mint/perfect condition, brand/like/as new, condition new',
@@ -233,7 +235,8 @@ const DETAILS = {
 };
 
 const DRESSING = {
-  outfit: 'outfit, a look, ootd, get dressed, dress me/for, should/do dress',
+  outfit:
+    'outfit, a look, ootd, put/throw together, get dressed, dress me/for, should/do dress',
   gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
   outfits: 'outfits, looks, combos/combinations',
   goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/good/well/nice/ok/okay/best with, match/matches/matching,

@@ -14,6 +14,8 @@ import {
 import { capitalise } from '../../../basics/text';
 import type { Period } from '../../query';
 
+import { HOLIDAYS } from './holidays';
+
 /** "June" and "Friday" are the last ones, or with `isAhead` the next. */
 export interface Clock {
   today: Day;
@@ -33,6 +35,7 @@ export const EVERY_WEEK = [
   'weekday',
 ];
 export const [EARLIEST, LATEST] = ['1000-01-01', '9999-12-31'];
+export const HOLIDAY = Object.keys(HOLIDAYS).join('|');
 export const UNIT = 'day|week|month|year';
 
 const YEAR = '(?:19|20)\\d\\d';
@@ -52,20 +55,6 @@ const SEASONS: Record<string, number> = {
   autumn: 8,
   fall: 8,
   winter: 11,
-};
-const HOLIDAYS: Record<string, string> = {
-  'christmas eve': '24 december',
-  'christmas day': '25 december',
-  christmas: '25 december',
-  'boxing day': '26 december',
-  'new years eve': '31 december',
-  'new year eve': '31 december',
-  nye: '31 december',
-  'new years day': '1 january',
-  'new year day': '1 january',
-  'new years': '1 january',
-  'new year': '1 january',
-  halloween: '31 october',
 };
 
 export function shifted(day: Day, count: number, unit: string): Day {
@@ -115,7 +104,7 @@ function parseDay(text: string, { today, locale, isAhead }: Clock): Day | null {
 }
 
 const oneDay: Reader = ([, text = ''], clock) => {
-  const day = parseDay(HOLIDAYS[text] ?? text, clock);
+  const day = parseDay(text, clock);
   return day ? whole('day', day) : null;
 };
 
@@ -141,6 +130,21 @@ const namedMonth: Reader = ([, which, name, year, whichYear], clock) => {
     isAhead: step === 0 ? clock.isAhead : step > 0,
   });
   return day ? whole('month', day) : null;
+};
+
+const holiday: Reader = ([, which, name = '', year, whichYear], clock) => {
+  const { today } = clock;
+  const dayIn = HOLIDAYS[name]!;
+  const said = year ?? yearCalled(whichYear, today);
+  if (said) return whole('day', dayIn(Number(said)));
+  const days = [-1, 0, 1].map(step => dayIn(yearCalled('this', today)! + step));
+  const isAhead = which === 'next' || (clock.isAhead && which !== 'last');
+  return whole(
+    'day',
+    isAhead
+      ? days.find(day => day >= today)!
+      : days.filter(day => day <= today).at(-1)!,
+  );
 };
 
 const relative: Reader = ([, which = '', unit = ''], { today, isAhead }) => {
@@ -202,7 +206,10 @@ const DATES: [string, Reader][] = [
   [`(today|tonight|yesterday|tomorrow)s?${PART_OF_DAY}`, oneDay],
   ['(last night|this (?:morning|afternoon|evening))', oneDay],
   [`((?:(?:last|this|next) )?(?:${WEEKDAY}))${PART_OF_DAY}`, oneDay],
-  [`(?:last |this |next )?(${Object.keys(HOLIDAYS).join('|')})`, oneDay],
+  [
+    `(?:(last|this|next) )?(${HOLIDAY})(?: day)?(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`,
+    holiday,
+  ],
   ['the (\\d\\d?)(?:st|nd|rd|th)(?! most| \\w+est)', dayOfMonth],
   [
     `(?:(${WHICH}) )?(${MONTH})(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`,
@@ -220,7 +227,10 @@ const DATES: [string, Reader][] = [
   ],
   [`(\\d{1,3}|an?) (${UNIT})s? (?:ago|back)`, ago],
   [`(?:(this|last|next|the) )?(${Object.keys(SEASONS).join('|')})`, season],
-  [`(?:the year )?(${YEAR})`, ([, year]) => whole('year', `${year}-01-01`)],
+  [
+    `(?:(?:the )?year )?(${YEAR})`,
+    ([, year]) => whole('year', `${year}-01-01`),
+  ],
   [`q([1-4])(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`, quarter],
   [`(?:the )?(${WHICH}) quarter(?! of)`, relativeQuarter],
   [`(${EVERY_WEEK.join('|')})s(?! outfit| look)`, everyWeek],

@@ -6,11 +6,11 @@ import type { Conditions } from '../../../wardrobe/stylist';
 import { phrasesIn } from './cues';
 
 const OCCASIONS: Record<Occasion, string> = {
-  casual: `casual/casually, everyday, relaxed, lazy, chill/chilling, brunch, lunch, coffee, errands, shops, park,
+  casual: `casual/casually, everyday, relaxed, comfortable, lazy, chill/chilling, brunch, lunch, coffee, errands, shops, park,
     picnic, pub, cinema, movies, walk, school, class, uni, college, travel/travelling/traveling, flight,
     holiday, weekend, vacation, trip, bbq, barbecue, museum, day off/out, sightseeing`,
   work: `work, office, meeting/meetings, interview, job, business, presentation, conference, client/clients,
-    professional, smart/smarter, smart/business casual, court, church, funeral, workwear`,
+    professional, smart/smarter, smart/business casual, court, church, christening, funeral, workwear`,
   party: `party/parties, dinner, date, date night, night/going/evening out, evening, wedding, married, drinks,
     cocktail/cocktails, club/clubbing, bar, birthday, anniversary, gala, theatre/theater, opera, concert, gig,
     restaurant, celebration, graduation, reception, dressy/dressier, fancy/fancier, formal, dancing`,

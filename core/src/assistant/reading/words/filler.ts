@@ -38,6 +38,9 @@ export const FILLER = new Set([
     definitely generally normally originally initially totally absolutely very quite pretty rather super
     kinda sorta ish bit lot lots loads much many few several couple far ballpark realistically
     nearly almost properly accidentally apparently obviously hopefully finally usually unfortunately specifically
+    completely entirely truly certainly clearly frankly personally essentially effectively technically eventually
+    constantly desperately urgently briefly genuinely slightly somehow sometime anyhow always sir madam gosh blimey
+    explain mention notice recall guessing reckoned meaning managed manage bothered interested
     according based given telling talking looked figured realised realized noticed remembered sorting tidying
     skint busy bored tired worried stressed
     cool great nice good fine lovely awesome brilliant perfect wait hang damn bloody hell heck earth
@@ -47,7 +50,7 @@ export const FILLER = new Set([
     says ask asking asked asks wants want wanted wanting need needs needed needing like love hope hoping wish
     try trying tried let lets see look looking check checking checked confirm remember remind forget forgot
     figure calculate go goes going gone went come comes coming came take takes taking took put putting kept
-    left leave leaving live lives living sit sits sitting lying hanging hiding hidden hide stash stick stuck
+    keeps stay stays staying hunting searching offered left leave leaving live lives living sit sits sitting lying hanging hiding hidden hide stash stick stuck
     hold holds holding contain contains bring brought bringing turn happen happens happening mean means mind bother consider
     considering decide deciding start expect expected able likely possible sure ready available handy
     recorded record records logged marked tagged flagged filed registered tracked tracking attached

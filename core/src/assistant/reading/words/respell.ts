@@ -1,4 +1,3 @@
-import { difference } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
 
 import { createSpeller } from '../../../belongings/search';
@@ -37,18 +36,33 @@ const ownWords = once(
     ]),
 );
 
-/** Search also takes a word for part of a longer one, which a question must not. */
-function isSlipFor(typed: string, word: string): boolean {
-  const extra = Math.abs(word.length - typed.length);
-  if (extra > (typed.length < 7 ? 1 : 2)) return false;
-  // With two new letters it is another word: "hanging" is not "hunting".
-  if (difference([...new Set(word)], [...typed]).length > 1) return false;
-  return (
-    extra === 0 ||
-    word.at(-1) === typed.at(-1) ||
-    word.startsWith(typed) ||
-    typed.startsWith(word)
-  );
+/** What is left of two words once the start and end that they share are cut off. */
+function differing(one: string, other: string): [string, string] {
+  if (one && one[0] === other[0])
+    return differing(one.slice(1), other.slice(1));
+  return one && one.at(-1) === other.at(-1)
+    ? differing(one.slice(0, -1), other.slice(0, -1))
+    : [one, other];
+}
+
+const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');
+const bySound = (word: string): string =>
+  undoubled(word.replace(/[aeiouy]/g, 'a'));
+
+/**
+ * Most words that are a letter or two from a known one are other words:
+ * "staying" is not "saving". So only the slips that seldom make a word count.
+ */
+function isSlipFor(typed: string, word: string, isName: boolean): boolean {
+  const [wrong, right] = differing(typed, word);
+  const isSwap = wrong.length === 2 && right === `${wrong[1]}${wrong[0]}`;
+  if (isSwap || undoubled(typed) === undoubled(word)) return true;
+  const { length } = word.replace(/(ed|ing|s)$/, '');
+  if (length >= 6 && bySound(typed) === bySound(word)) return true;
+  if (wrong.length > 1 || right.length > 1) return false;
+  if (!wrong) return word.length >= 5;
+  // Another ending is another word: "finished" is not "finishes".
+  return length >= (isName ? 6 : 7) && typed.at(-1) === word.at(-1);
 }
 
 /** What each word that nothing knows was likely meant to be, where anything is close. */
@@ -78,7 +92,7 @@ export function correctionsFor(
   return new Map(
     (strange.length > MOST_SLIPS ? [] : strange).flatMap(typed => {
       const close = spellerFor(typed[0]!)(typed).filter(word =>
-        isSlipFor(typed, word),
+        isSlipFor(typed, word, nameWords.has(word) || homeWords.has(word)),
       );
       const meant = close.find(word => nameWords.has(word)) ?? close[0];
       return meant ? [[typed, meant] as const] : [];

@@ -31,8 +31,28 @@ const REWRITES: [RegExp, string][] = [
   [/\/ ?(mo|month|wk|week|wear|use)\b/g, ' per $1'],
   [/\b(no|vs|approx)\./g, '$1'],
   [/(\d)(k|mo|mos|mths|months?|wks?|weeks?|yrs?|years?|days?|x)\b/g, '$1 $2'],
+  [/\bmost (old|new|young)\b/g, '$1est'],
+  [/\bmore (old|new|young)\b/g, '$1er'],
+  [
+    /\bthis (week|month|year) (than|or|and|vs|with|to) last\W*$/,
+    'this $1 $2 last $1',
+  ],
+  [/\bthe (january|summer|boxing day|black friday) sales?\b/g, '$1'],
+  [
+    /^(?:and )?(?:from|of|out of|among) (?:these|those|them),? ([^?]+)/,
+    '$1 of those',
+  ],
+  [/\bi dress\W*$/, 'i wear'],
+  [/\b(?:in |from )?(\d{4}) or (?:later|after|newer)\b/g, 'since $1'],
+  [/\b(my|the) (mobile|cell)\b(?! ?phone)/g, '$1 phone'],
   [/\btop(\d)/g, 'top $1'],
   [/(\d|k) ?\+(?! ?\d)/g, '$1 or more '],
+  [/# ?(?=\d)/g, ' '],
+  [/#( of\b)?/g, ' number of '],
+  [
+    /\b((?:warrant|guarantee)\w*(?: \w+){0,4}) (finished|over\W*$)/,
+    '$1 expired',
+  ],
   [/[&+]/g, ' and '],
   [/>/g, ' over '],
   [/</g, ' under '],
@@ -112,7 +132,6 @@ const SHORTHAND = {
   because: 'cos coz cuz bc cause',
   buy: 'biy',
   bought: 'baught',
-  paid: 'payed',
   clothes: 'cloths',
   times: 'x',
   today: 'tdy 2day',
@@ -130,11 +149,41 @@ const SHORTHAND = {
   christmas: 'xmas',
 };
 
-const SPELT_OUT = new Map(
-  Object.entries(SHORTHAND).flatMap(([meant, typed]) =>
+/** Verbs whose past a learner may make with "-ed": "buyed", or even "boughted". */
+const IRREGULAR = {
+  buy: 'bought',
+  pay: 'paid',
+  cost: 'cost',
+  spend: 'spent',
+  sell: 'sold',
+  wear: 'worn',
+  lend: 'lent',
+  give: 'gave',
+  get: 'got',
+  lose: 'lost',
+  keep: 'kept',
+  put: 'put',
+  break: 'broken',
+  throw: 'threw',
+  make: 'made',
+  take: 'took',
+  ride: 'rode',
+  leave: 'left',
+};
+
+const withEd = (verb: string): string[] => [
+  verb.replace(/e?$/, 'ed'),
+  `${verb}${verb.at(-1)}ed`,
+];
+
+const SPELT_OUT = new Map<string, readonly string[]>([
+  ...Object.entries(SHORTHAND).flatMap(([meant, typed]) =>
     typed.split(' ').map(word => [word, meant.split(' ')] as const),
   ),
-);
+  ...Object.entries(IRREGULAR).flatMap(([verb, past]) =>
+    [verb, past].flatMap(withEd).map(word => [word, [past]] as const),
+  ),
+]);
 
 /** "One" is mostly a pronoun, so only a rewrite makes it a number. */
 const NUMBERS = new Map([

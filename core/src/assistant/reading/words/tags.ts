@@ -84,7 +84,11 @@ function isThingHere({ words, before, earlier, home }: Spot): boolean {
   if (NUMBER.test(next) || /^(things?|items?|of|most)$/.test(next))
     return false;
   if (earlier.at(-1)?.term?.traits) return Boolean(kindsCalled(word)?.length);
-  if (word === 'top') return /^(what|which|a)$/.test(before);
+  if (word === 'top')
+    return (
+      /^(what|which|a)$/.test(before) ||
+      (!next && /^(worn|expensive|\w+est|favou?rite)$/.test(before))
+    );
   return (
     (DEFINITE.has(before) || before === 'many') &&
     FILLER.has(word) &&
@@ -94,9 +98,6 @@ function isThingHere({ words, before, earlier, home }: Spot): boolean {
 
 const time: Matcher = ({ words, lead, home, context }) => {
   const text = words.slice(0, 2 * LONGEST_PHRASE).join(' ');
-  // These move from year to year, and are not a colour and a weekday.
-  if (/^(black friday|cyber monday|good friday)/.test(text))
-    return { isUnknown: true, length: 2 };
   const found = timeAt(text, context.home.today, context.locale);
   if (!found) return null;
   const { length } = found.text.split(' ');

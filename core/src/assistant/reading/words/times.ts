@@ -13,6 +13,7 @@ import {
   EARLIEST,
   EVERY_WEEK,
   type Found,
+  HOLIDAY,
   LATEST,
   MONTH,
   type Reader,
@@ -31,8 +32,8 @@ export interface Time {
 }
 
 export const TIME_WORDS =
-  `${MONTH}|${WEEKDAY}|${EVERY_WEEK.join('s|')}s|early|middle|half|quarter|near|today|tonight|yesterday|tomorrow|weekend|christmas|recent|recently|lately|soon|past|previous|eve|boxing|beginning|ytd|nye`.split(
-    '|',
+  `${MONTH}|${WEEKDAY}|${EVERY_WEEK.join('s|')}s|early|middle|half|quarter|near|today|tonight|yesterday|tomorrow|weekend|${HOLIDAY}|recent|recently|lately|soon|past|previous|beginning|ytd`.split(
+    /[| ]/,
   );
 
 /** What "recently" and "soon" are taken to mean. An answer gives the dates. */
@@ -156,7 +157,7 @@ function rangeAt(text: string, clock: Clock): Found | null {
   // "Between March and June 2025" gives the year once.
   const { from } = dateAt(first.text, {
     ...clock,
-    ...(new RegExp(`^(${MONTH})$`).test(first.text) && {
+    ...(new RegExp(`^(${MONTH}|${HOLIDAY})$`).test(first.text) && {
       today: last.period.to,
       isAhead: false,
     }),

@@ -77,7 +77,11 @@ function wantsRepair(s: Sentence): boolean {
     );
   if (s.has('quote')) return true;
   if (!s.has('repair', 'repaired')) return false;
-  if (s.isOpen || s.has('replace') || s.says('need', 'needs', 'needing', 'to'))
+  if (
+    s.isOpen ||
+    s.has('replace', 'idle') ||
+    s.says('need', 'needs', 'needing', 'to')
+  )
     return true;
   return (
     !s.has('repaired', 'last', 'when', 'have') && !s.isPast && !s.asksMoney

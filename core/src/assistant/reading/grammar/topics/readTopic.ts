@@ -37,10 +37,16 @@ function asksSinceWhen(s: Sentence): boolean {
 }
 
 function asksForecast(s: Sentence): boolean {
-  if (s.hasNoun || s.has('things', 'have')) return false;
+  if (s.hasNoun || s.has('things', 'have', 'advice', ...SUBJECT_CUES))
+    return false;
   const hasDay = s.tags.some(({ text }) => dressingBook().has(text));
   return (
-    s.says('weather') || (s.says('it') && s.says('will', 'going') && hasDay)
+    (s.says('weather') &&
+      (s.has('what', 'how') || s.tags[0]?.text === 'weather')) ||
+    (hasDay &&
+      s.tags.some(
+        ({ text, before }) => text === 'it' && /^(is|will)$/.test(before),
+      ))
   );
 }
 
@@ -60,10 +66,10 @@ const TOPICS: Rule[] = [
   ['command', isCommand],
   ['unrecorded', s => s.has('unrecorded') || asksWhichShop(s)],
   ['unrecorded', asksSinceWhen],
+  ['unrecorded', asksForecast],
   ...PLANS,
   ...WEARING,
   ...ADVICE,
-  ['unrecorded', asksForecast],
   ['trend', s => s.has('trend') && !namesGarment(s)],
   ['overview', wantsOverview],
 ];

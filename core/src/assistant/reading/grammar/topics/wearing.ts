@@ -63,7 +63,8 @@ function wantsLooks(s: Sentence): boolean {
   if (s.isOpen || s.find('wear')?.before === 'to')
     return !s.has('more', 'most');
   const isHabit =
-    s.says('worn', 'usually', 'normally') || s.time?.time?.past.weekdays;
+    s.says('worn', 'wears', 'usually', 'normally') ||
+    s.time?.time?.past.weekdays;
   return (
     !isHabit &&
     !s.has('not', 'when', 'howMany', 'oldest', 'newest', 'cheap') &&
