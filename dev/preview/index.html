@@ -9,18 +9,6 @@
     <meta name="color-scheme" content="light dark" />
     <title>Almirah</title>
     <link rel="icon" href="data:," />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../node_modules/@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"
-    />
   </head>
   <body>
     <div id="root"></div>

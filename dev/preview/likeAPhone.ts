@@ -25,6 +25,24 @@ export const oneScript: Plugin = {
   transformIndexHtml: html => html.replace('type="module"', 'defer'),
 };
 
+/** A phone has its fonts before it draws. */
+export const fontsAtHand: Plugin = {
+  name: 'fonts-at-hand',
+  transformIndexHtml: (_html, { bundle = {} }) =>
+    Object.keys(bundle)
+      .filter(file => /\.(ttf|woff2)$/.test(file))
+      .map(file => ({
+        tag: 'link',
+        attrs: {
+          rel: 'preload',
+          as: 'font',
+          crossorigin: true,
+          href: `/${file}`,
+        },
+        injectTo: 'head',
+      })),
+};
+
 /** Metro's inline requires run a screen's modules when its route first asks for it. */
 export const screensOnDemand: Plugin = {
   name: 'screens-on-demand',

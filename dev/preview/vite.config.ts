@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { oneScript, screensOnDemand } from './likeAPhone.ts';
+import { fontsAtHand, oneScript, screensOnDemand } from './likeAPhone.ts';
 import { allWorklets, libraryWorklets } from './worklets.ts';
 
 /** Libraries ship their browser code as `.web.js`. The app has no such files. */
@@ -15,7 +15,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     logLevel: 'warn',
-    plugins: [react(), allWorklets(), oneScript, screensOnDemand],
+    plugins: [react(), allWorklets(), oneScript, fontsAtHand, screensOnDemand],
     define,
     resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
     optimizeDeps: {
