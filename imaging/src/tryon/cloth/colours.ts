@@ -3,7 +3,14 @@ import type { Colour } from '@almirah/core/schemas';
 
 import { best, spaced } from '../../maths/numbers';
 import type { Point } from '../../maths/points';
-import { brightnessOf, hex, type Packed, rgb } from '../../raster/colour';
+import {
+  brightnessOf,
+  hex,
+  mixed,
+  OPAQUE,
+  type Packed,
+  rgb,
+} from '../../raster/colour';
 import { colourAt, pixelsOf } from '../../raster/sampler';
 
 import type { Cloth } from './cloth';
@@ -17,6 +24,8 @@ const NAMED = { boost: 3, reach: 1.8 };
 /** A thing is remembered by its dye, not by its greys and shadows. */
 const VIVID_BOOST = 4;
 const CANDIDATES = 32;
+/** In 256ths: one of a dab's five readings. */
+const MIDDLE_SHARE = 51;
 
 export function chromaOf(colour: Packed): number {
   const levels = [colour & 255, (colour >> 8) & 255, (colour >> 16) & 255];
@@ -56,18 +65,18 @@ export function dabberOf(
   reach: number,
 ): (point: Point) => Packed {
   const texture = pixelsOf(cloth.texture);
-  const step = reach * cloth.pixelsPerCell * 256;
+  const step = (reach * cloth.pixelsPerCell * 256) | 0;
+  const ends = (x: number, y: number, dx: number, dy: number): Packed =>
+    mixed(
+      colourAt(texture, x - dx, y - dy),
+      colourAt(texture, x + dx, y + dy),
+      128,
+    );
   return point => {
-    const [x, y] = cloth.toTexture(point);
-    const near = (dx: number, dy: number): Packed =>
-      colourAt(texture, (x * 256 + dx * step) | 0, (y * 256 + dy * step) | 0);
-    return meanColour([
-      near(0, 0),
-      near(-1, 0),
-      near(1, 0),
-      near(0, -1),
-      near(0, 1),
-    ]);
+    const at = cloth.toTexture(point);
+    const [x, y] = [(at[0] * 256) | 0, (at[1] * 256) | 0];
+    const around = mixed(ends(x, y, step, 0), ends(x, y, 0, step), 128);
+    return mixed(around, colourAt(texture, x, y), MIDDLE_SHARE) | OPAQUE;
   };
 }
 

@@ -1,5 +1,4 @@
 import {
-  ALPHA,
   type Bitmap,
   createBitmap,
   LEAST_ALPHA,
@@ -13,23 +12,19 @@ const FRINGE = 3;
 const UNKNOWN = -1;
 
 /** For each pixel, itself if it is safely inside the cloth. */
-function soundPixels({ data, width, height }: Bitmap): Int32Array {
-  const sound = new Int32Array(width * height).fill(UNKNOWN);
-  const across = FRINGE * 4;
-  const down = across * width;
-  for (let y = FRINGE; y < height - FRINGE; y++) {
-    for (let at = y * width + FRINGE; at < (y + 1) * width - FRINGE; at++) {
-      const alpha = at * 4 + ALPHA;
-      if (data[alpha]! < LEAST_ALPHA.opaque) continue;
-      const faintest = Math.min(
-        data[alpha]!,
-        data[alpha - across]!,
-        data[alpha + across]!,
-        data[alpha - down]!,
-        data[alpha + down]!,
-      );
-      if (faintest >= LEAST_ALPHA.opaque) sound[at] = at;
-    }
+function soundPixels(pixels: Int32Array, width: number): Int32Array {
+  const sound = new Int32Array(pixels.length).fill(UNKNOWN);
+  const down = FRINGE * width;
+  const least = LEAST_ALPHA.opaque;
+  for (let at = down; at < pixels.length - down; at++) {
+    if (
+      pixels[at]! >>> 24 >= least &&
+      pixels[at - FRINGE]! >>> 24 >= least &&
+      pixels[at + FRINGE]! >>> 24 >= least &&
+      pixels[at - down]! >>> 24 >= least &&
+      pixels[at + down]! >>> 24 >= least
+    )
+      sound[at] = at;
   }
   return sound;
 }
@@ -92,6 +87,9 @@ function reflect(pixels: Int32Array, origins: Int32Array): void {
 export function extended(texture: Bitmap): Bitmap {
   const whole = createBitmap(texture);
   whole.data.set(texture.data);
-  reflect(packed(whole), spread(soundPixels(texture), texture.width));
+  reflect(
+    packed(whole),
+    spread(soundPixels(packed(texture), texture.width), texture.width),
+  );
   return whole;
 }

@@ -1,8 +1,14 @@
 import type { Colour } from '@almirah/core/schemas';
 
 import { lerp, mean, type Range, spaced } from '../../maths/numbers';
-import { brightnessOf, mixed, type Packed, WHITE } from '../../raster/colour';
-import { commonest, unlikeness } from '../cloth/colours';
+import {
+  brightnessOf,
+  mixed,
+  type Packed,
+  shaded,
+  WHITE,
+} from '../../raster/colour';
+import { chromaOf, commonest, unlikeness } from '../cloth/colours';
 import type { Inside, ShoeUpper } from '../kinds/shoeUppers';
 
 import type { Area, Shoe } from './shoe';
@@ -53,6 +59,8 @@ const TOE_RIM: Area = {
 };
 /** A sole is paler than the upper if this share of it looks so, and has so many 256ths of white added for its shade. */
 const PALE_SOLE = { share: 0.22, white: 60 };
+/** A dark edge this much more vivid than the upper mirrors the floor. The sole is then the upper, in this shade. */
+const FLOOR = { chroma: 0.12, shade: 90 };
 
 function soleOf({ coloursIn, sideOn }: Shoe, upper: Packed): Packed {
   const welt = [
@@ -64,9 +72,13 @@ function soleOf({ coloursIn, sideOn }: Shoe, upper: Packed): Packed {
       unlikeness(colour, upper) > 1 &&
       brightnessOf(colour) > Math.max(GLARE, brightnessOf(upper)),
   );
-  return pale.length > PALE_SOLE.share * welt.length
-    ? mixed(commonest(pale).colour, WHITE, PALE_SOLE.white)
-    : commonest(welt).colour;
+  if (pale.length > PALE_SOLE.share * welt.length)
+    return mixed(commonest(pale).colour, WHITE, PALE_SOLE.white);
+  const { colour } = commonest(welt);
+  const isFloor =
+    brightnessOf(colour) < GLARE &&
+    chromaOf(colour) > chromaOf(upper) + FLOOR.chroma;
+  return isFloor ? shaded(upper, FLOOR.shade) : colour;
 }
 
 export function findColours(

@@ -19,12 +19,15 @@ const FADES = { panel: [0, 40], shadow: [70, 130] } as const;
 export class Canvas {
   /** Packed, and premultiplied. */
   readonly pixels: Int32Array;
+  /** The columns that they were painted between. */
+  readonly painted: { left: number; right: number };
   private readonly xs: Float32Array;
   private readonly ys: Float32Array;
   private readonly line: Float32Array;
 
   constructor(readonly size: Size) {
     this.pixels = new Int32Array(size.width * size.height);
+    this.painted = { left: size.width, right: 0 };
     this.xs = new Float32Array(size.width);
     this.ys = new Float32Array(size.width);
     this.line = new Float32Array(size.width);
@@ -86,7 +89,9 @@ export class Canvas {
   }
 
   private cover({ panel, coverage, runs, light, across, down }: Raster): void {
-    const { left, top } = coverage.box;
+    const { left, top, width } = coverage.box;
+    this.painted.left = Math.min(this.painted.left, left);
+    this.painted.right = Math.max(this.painted.right, left + width);
     const texture = pixelsOf(panel.texture);
     const roundness = (panel.roundness * 256) | 0;
     const fades = panel.fadeIn === 'panel';

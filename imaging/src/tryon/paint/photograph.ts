@@ -18,6 +18,8 @@ export interface CastShadow {
 
 /** It is so soft that this many rows can share one reading. */
 const SHADOW_ROWS = 3;
+/** It fades out within so many times its softness. */
+const SHADOW_REACH = 3;
 
 function silhouetteOf({ pixels, size }: Canvas, shadow: CastShadow): Field {
   const cell = shadow.softness;
@@ -40,10 +42,20 @@ function setOn(scene: Int32Array, canvas: Canvas, shadow: CastShadow): void {
   const { width, height } = canvas.size;
   const silhouette = silhouetteOf(canvas, shadow);
   const line = new Float32Array(width);
+  const reach = SHADOW_REACH * shadow.softness;
+  const from = Math.max(0, canvas.painted.left - reach);
+  const to = Math.min(width, canvas.painted.right + shadow.offset[0] + reach);
+  const stretch = line.subarray(from, to);
   for (let y = 0; y < height; y++) {
     const fade = shadow.fades ? 1 - ramp(y, ...shadow.fades) : 1;
-    if (y % SHADOW_ROWS === 0) readRow(silhouette, y, 0, width, line);
-    setRow(scene, canvas.pixels, y * width, line, shadow.depth * fade);
+    if (y % SHADOW_ROWS === 0) readRow(silhouette, y, from, to, line);
+    setRow(
+      scene,
+      canvas.pixels,
+      y * width + from,
+      stretch,
+      shadow.depth * fade,
+    );
   }
 }
 

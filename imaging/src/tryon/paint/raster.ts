@@ -39,7 +39,7 @@ const SHADOW = { sharpest: 2, softest: 4, perSide: 1 / 40 };
 /** A blurred shape reaches this many cells past its outline. */
 const BLUR_REACH = 4;
 /** The warp is smooth, so it is worked out this sparsely and interpolated. */
-const WARP_CELL = 14;
+const WARP_CELL = 18;
 /** Pixels left round a form, for its light to be carried past its edge. */
 const FORM_MARGIN = 8;
 

@@ -13,10 +13,12 @@ export interface Bump {
 }
 
 /** A form is modelled on a grid about this many cells square, whatever its size. */
-const GRID = 48;
-const SWEEPS = 24;
-/** Over-relaxation: near the best for shapes some 30 cells wide. */
-const OVERSHOOT = 1.76;
+const GRID = 36;
+/** In pixels. */
+const CELLS = [2, 8] as const;
+const SWEEPS = 18;
+/** Over-relaxation: near the best for shapes some 22 cells wide. */
+const OVERSHOOT = 1.7;
 /** A body is about this deep for its width. */
 const DEPTH = 0.85;
 /** The unit vector towards the lamp: above, to the left and in front. */
@@ -89,8 +91,7 @@ export function lightOn(
 ): Field {
   const cell = clamp(
     Math.round(Math.sqrt(box.width * box.height) / GRID),
-    2,
-    6,
+    ...CELLS,
   );
   const inside = coverageOf(box, cell, form);
   const squares = inflate(inside.data, inside.width);
