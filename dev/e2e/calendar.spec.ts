@@ -3,7 +3,7 @@ import { addDays, formatDay, localDay } from '@almirah/core/basics/dates';
 import { expect, test } from '../harness/fixtures';
 
 import { addCloset } from './outfitSteps';
-import { button } from './steps';
+import { button, smallestTarget } from './steps';
 
 test('a plan shows its sold piece, follows the swap, and goes only after a warning', async ({
   page,
@@ -27,6 +27,8 @@ test('a plan shows its sold piece, follows the swap, and goes only after a warni
   await phone.openTab('Wardrobe');
   await phone.openTab('Calendar');
   await expect(button(page, /^Brown loafers.*Worn/)).toBeVisible();
+  const days = button(page, /^\w+day,? \d+ /);
+  expect(await smallestTarget(days)).toBeGreaterThanOrEqual(44);
 
   await button(page, /^Office.*Sold: Black skirt/).tap();
   await button(page, 'Swap Black skirt').tap();

@@ -2,6 +2,8 @@ import { localDay } from '@almirah/core/basics/dates';
 
 import { expect, test } from '../harness/fixtures';
 
+import { button, smallestTarget } from './steps';
+
 test('each dashboard tile, slice and bar opens the items behind its figure', async ({
   page,
   phone,
@@ -55,11 +57,16 @@ test('each dashboard tile, slice and bar opens the items behind its figure', asy
     await page.getByRole('button', { name: /^Back/ }).click();
   }
 
+  const bars = button(page, /^Spent/);
+  expect(await smallestTarget(bars)).toBeGreaterThanOrEqual(44);
+
   await account.patch(`/items/${laptop.id}`, {
     status: 'sold',
     soldPriceMinor: 100,
   });
   await page.reload();
+  await page.getByText('Spending').evaluate(title => title.scrollIntoView());
+  await expect(bars.last()).toBeInViewport({ ratio: 0.9 });
   await page.getByRole('button', { name: /^Spent \$600/ }).click();
   await expect(
     page.getByRole('button', { name: /Laptop.*Sold/ }),

@@ -47,3 +47,19 @@ export async function openFromMore(phone: Phone, row: string): Promise<void> {
   await phone.openTab('More');
   await press(phone.page, new RegExp(`^${row}`));
 }
+
+/** The shortest side among these controls, on the narrowest phone. */
+export async function smallestTarget(controls: Locator): Promise<number> {
+  const page = controls.page();
+  const usual = page.viewportSize()!;
+  await page.setViewportSize({ ...usual, width: 320 });
+  await controls.last().hover({ trial: true });
+  const sides = await controls.evaluateAll(all =>
+    all.flatMap(one => {
+      const { width, height } = one.getBoundingClientRect();
+      return [width, height];
+    }),
+  );
+  await page.setViewportSize(usual);
+  return Math.min(...sides);
+}

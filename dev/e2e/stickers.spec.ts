@@ -1,12 +1,15 @@
 import sharp from 'sharp';
 
+import { stalls, status } from '../../server/test/ai/modelDouble';
 import { garmentPicture } from '../demo/pictures';
 import { expect, test } from '../harness/fixtures';
 
-test('a sticker is made, shared, saved, put on a listing and deleted', async ({
+test('a sticker is made, shared, redrawn, saved, put on a listing and deleted', async ({
   page,
   phone,
   account,
+  server,
+  model,
 }) => {
   const button = (name: string) =>
     page.getByRole('button', { name, exact: true });
@@ -18,6 +21,7 @@ test('a sticker is made, shared, saved, put on a listing and deleted', async ({
     insuranceNote: 'Policy 4411',
     photoKeys: [await account.upload(await garmentPicture({ type: 'bag' }))],
   });
+  await server.setAi('model');
   await phone.signIn();
   await phone.openTab('Items');
   await page.getByRole('button', { name: /^Satchel/ }).click();
@@ -26,6 +30,35 @@ test('a sticker is made, shared, saved, put on a listing and deleted', async ({
   const cartoon = await phone.shared(() => button('Share').click());
   expect(cartoon.name).toBe('sticker.png');
   expect((await sharp(cartoon.bytes).stats()).isOpaque).toBe(false);
+
+  await test.step('the model redraws it only when asked, and that can be cancelled or taken back', async () => {
+    const shared = async () =>
+      (await phone.shared(() => button('Share').click())).bytes;
+    const redrawn = await garmentPicture({ type: 'bag', colour: 'green' });
+    expect(model.requests).toEqual([]);
+    model.reply(
+      stalls,
+      status(400, { error: 'No' }),
+      status(200, { data: [{ b64_json: redrawn.toString('base64') }] }),
+    );
+    await button('Redraw with AI').click();
+    await expect.poll(() => model.requests).toHaveLength(1);
+    await button('Cancel the drawing').click();
+    await model.requests[0].closed;
+
+    await button('Redraw with AI').click();
+    await expect(button('Try again')).toBeInViewport();
+    await button('Try again').click();
+    await expect(page.getByText('Made by AI')).toBeVisible();
+    const [red, green] = (await sharp(await shared()).stats()).channels;
+    expect(green.mean).toBeGreaterThan(red.mean);
+
+    await button('Go back to your photo').click();
+    expect((await shared()).equals(cartoon.bytes)).toBe(true);
+    await button('Redraw with AI').click();
+    await expect(page.getByText('Made by AI')).toBeVisible();
+    expect(model.requests).toHaveLength(3);
+  });
 
   await page.getByRole('radio', { name: 'Outline' }).click();
   await button('Save to item').dblclick();

@@ -1,9 +1,10 @@
 import { localDay } from '@almirah/core/basics/dates';
 
+import { says, status } from '../../server/test/ai/modelDouble';
 import { expect, test } from '../harness/fixtures';
 
 import { addCloset, centreOf, piecesIn, touch } from './outfitSteps';
-import { button } from './steps';
+import { button, field } from './steps';
 
 const lookOn = page => page.getByRole('group', { name: 'Pieces' });
 
@@ -88,6 +89,7 @@ test('the server suggests outfits, and a garment is styled without it', async ({
   phone,
   account,
   server,
+  model,
 }) => {
   await addCloset(account);
   await server.setAi('model');
@@ -95,21 +97,32 @@ test('the server suggests outfits, and a garment is styled without it', async ({
   await phone.openTab('Wardrobe');
   await button(page, 'Suggest outfit').tap();
   await expect(page.getByText(/by Almirah’s built-in AI/)).toBeVisible();
-  await page
-    .getByRole('textbox', { name: 'What are you dressing for?' })
-    .fill('Gallery opening');
+  expect(model.requests).toEqual([]);
+
+  const brief = field(page, 'What are you dressing for?');
+  const looks = page.getByRole('button', { name: /Open in builder$/ });
+  const reason = 'Quiet enough to let the art speak.';
+  model.reply(status(400, { error: 'No' }), says({ picks: [{ look: 3, reason }] }));
+  await brief.fill('Gallery opening');
   await button(page, 'Ask').tap();
+  await button(page, 'Try again').tap();
   await expect(page.getByText(/by your server’s AI model/)).toBeVisible();
+  await expect(page.getByText(reason)).toBeVisible();
+  const { data } = model.requests[1];
+  expect(data.brief).toBe('Gallery opening');
+  for (const piece of data.looks[2].pieces)
+    await expect(looks).toHaveAccessibleName(new RegExp(piece.split(',')[0]));
   await button(page, 'More for this look').first().tap();
   await page.getByRole('menuitem', { name: 'Save outfit' }).tap();
   await expect.poll(() => account.list('/outfits')).toHaveLength(1);
+  await brief.clear();
+  await expect(page.getByText(/by Almirah’s built-in AI/)).toBeVisible();
 
   await phone.setOffline(true);
   await button(page, 'Back').tap();
   await phone.openTab('Closet');
   await button(page, 'Black skirt').tap();
   await button(page, 'Style this').tap();
-  const looks = page.getByRole('button', { name: /Open in builder$/ });
   await expect(looks.nth(2)).toBeVisible();
   for (const look of await looks.all())
     await expect(look).toHaveAccessibleName(/Black skirt/);

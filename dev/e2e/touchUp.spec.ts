@@ -1,6 +1,7 @@
 import { drawnPhoto } from '../../imaging/test/drawnPhoto';
 import { expect, test } from '../harness/fixtures';
 
+import { centreOf, touch } from './outfitSteps';
 import {
   addGarment,
   canvasOf,
@@ -9,7 +10,7 @@ import {
   openTouchUp,
 } from './touchUpSteps';
 
-test('a cut-out is boxed, brushed, turned and swapped for the original', async ({
+test('a cut-out is boxed, brushed, pinched, turned and swapped for the original', async ({
   page,
   phone,
   account,
@@ -66,6 +67,36 @@ test('a cut-out is boxed, brushed, turned and swapped for the original', async (
 
   const mended = await stored();
   expect(mended.touchUps).toMatchObject([{ edits: { box, strokes, turn } }]);
+
+  await test.step('a pinch and Move draw nothing, and the brush follows them', async () => {
+    await openTouchUp(page);
+    const { x, y } = await centreOf(canvasOf(page));
+    const dab = (down: number) =>
+      touch(page, t => [{ x: x + 4 * t, y: y + down }]);
+    await dab(0);
+    await dab(60);
+    await touch(page, t =>
+      [-1, 1].map(side => ({ x, y: y + side * (5 + 245 * t) })),
+    );
+    await expect(button('Zoom in')).toBeDisabled();
+    await dab(0);
+    await button('Move the photo').click();
+    await touch(page, t => [{ x, y: y + 120 - 240 * t }]);
+    await button('Move the photo').click();
+    await dab(0);
+
+    await button('Save').click();
+    const added = async () =>
+      (await stored()).touchUps[0].edits.strokes.slice(strokes.length);
+    await expect.poll(added).toHaveLength(4);
+    const [middle, below, pinched, moved] = await added();
+    expect(pinched.radius).toBeCloseTo(middle.radius / 4, 4);
+    const drop = (from, to) => to.points[0][1] - from.points[0][1];
+    expect(drop(middle, pinched)).toBeCloseTo(0, 1);
+    expect(drop(pinched, moved)).toBeCloseTo(drop(middle, below), 2);
+    await button('Undo').click();
+    await expect.poll(added).toEqual([]);
+  });
 
   await openTouchUp(page);
   await button('Back to automatic').click();

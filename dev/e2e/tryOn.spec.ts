@@ -1,10 +1,12 @@
 import sharp from 'sharp';
 
-import { status } from '../../server/test/ai/modelDouble';
+import { stalls, status } from '../../server/test/ai/modelDouble';
 import { garmentPicture } from '../demo/pictures';
 import type { Account } from '../harness/account';
 import { expect, test } from '../harness/fixtures';
 import type { Phone } from '../harness/phone';
+
+import { press } from './steps';
 
 /** A shirt with a cut-out, and three garments that only have their drawings. */
 async function openTryOn(account: Account, phone: Phone) {
@@ -122,7 +124,7 @@ test('a look is tried on, changed, shared and saved, and still shows offline', a
   expect(await colourOfChest(await share())).toBe('green');
 });
 
-test('an image model makes a photo only when asked, and a failure can be tried again', async ({
+test('an image model makes a photo only when asked, which is cancelled, tried again and saved', async ({
   page,
   phone,
   account,
@@ -130,17 +132,30 @@ test('an image model makes a photo only when asked, and a failure can be tried a
   model,
 }) => {
   await server.setAi('model');
-  const sent = model.requests.length;
   await openTryOn(account, phone);
   await phone.openTab('Photo');
   await expect(page.getByText('Styling preview')).toBeVisible({
     timeout: 30_000,
   });
-  expect(model.requests).toHaveLength(sent);
+  expect(model.requests).toEqual([]);
 
-  model.reply(status(400, { error: 'No' }));
+  model.reply(stalls, status(400, { error: 'No' }));
+  await press(page, 'Make the photo');
+  await expect.poll(() => model.requests).toHaveLength(1);
+  await press(page, 'Cancel the photo');
+  await model.requests[0].closed;
+
   await page.getByRole('button', { name: 'Make the photo' }).click();
   await expect(page.getByRole('button', { name: /^Try-on of/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  const made = page.waitForResponse('**/ai/tryon');
+  await press(page, 'Try again');
   await expect(page.getByText('Made by AI')).toBeVisible({ timeout: 30_000 });
+
+  const { key } = await (await made).json();
+  await press(page, 'Save to outfit');
+  await expect
+    .poll(() => account.list('/outfits'))
+    .toMatchObject([{ tryOnKey: key }]);
+  expect(model.requests).toHaveLength(3);
 });

@@ -45,7 +45,8 @@ export const test = base.extend<EachTest, EachWorker>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  async server({ site }, use) {
+  async server({ site, model }, use) {
+    model.reset();
     await site.api.start();
     await site.api.setAi('built-in');
     await use(site.api);
