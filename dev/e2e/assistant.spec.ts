@@ -26,8 +26,7 @@ test('the assistant answers from the phone’s records and offers the next step'
     ...idle,
   });
   await page.route(/ai\/chat/, route => route.abort());
-  await phone.signIn();
-  await phone.openTab('Assistant');
+  await phone.startAt('Assistant');
 
   await press(page, /^Resale opportunities/);
   await expect(
@@ -69,8 +68,7 @@ test('an answer pictures looks and follows on, and a next step reaches every mat
       create('items', { name: `Camera ${at}`, ...idle }),
     ),
   ]);
-  await phone.signIn();
-  await phone.openTab('Assistant');
+  await phone.startAt('Assistant');
 
   await ask(page, 'What goes with my green skirt?');
   await expect(page.getByRole('group', { name: 'Looks' })).toHaveCount(1);
@@ -107,8 +105,7 @@ test('a model hears of 200 items and totals for all, and a failed question is se
     status(401, 'Unauthorized'),
     says({ answer: `${MARKUP} =1+1`, items: [1] }),
   );
-  await phone.signIn();
-  await phone.openTab('Assistant');
+  await phone.startAt('Assistant');
 
   await ask(page, 'Do I have too many jars?');
   await expect(page.getByRole('alert')).toContainText('did not accept');

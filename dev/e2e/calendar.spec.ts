@@ -23,9 +23,7 @@ test('a plan shows its sold piece, follows the swap, and goes only after a warni
   });
   await account.post('/usage-events', { itemId: ids['Brown loafers'] });
   await account.patch(`/items/${ids['Black skirt']}`, { status: 'sold' });
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Calendar');
+  await phone.startAt('Wardrobe', 'Calendar');
   await expect(button(page, /^Brown loafers.*Worn/)).toBeVisible();
   const days = button(page, /^\w+day,? \d+ /);
   expect(await smallestTarget(days)).toBeGreaterThanOrEqual(44);

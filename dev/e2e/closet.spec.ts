@@ -43,9 +43,7 @@ test('the closet is filtered, sorted and changed in bulk', async ({
     await page.getByRole('button', { name: opener }).click();
     await page.getByRole('menuitem', { name }).click();
   };
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Closet');
+  await phone.startAt('Wardrobe', 'Closet');
 
   await button(page, 'Bottoms').click();
   await button(page, 'Navy').click();
@@ -105,9 +103,7 @@ test('the calendar plans and logs days, and Insights agrees', async ({
       .getByRole('button', { name: /Seaside/ })
       .click();
   };
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Calendar');
+  await phone.startAt('Wardrobe', 'Calendar');
 
   await button(page, 'Next month').click();
   await chooseSeaside('Plan a saved outfit');

@@ -30,9 +30,7 @@ test('the closet outlasts filters changed faster than it can draw', async ({
       }),
     ),
   );
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Closet');
+  await phone.startAt('Wardrobe', 'Closet');
   await phone.slowDown(4);
 
   // React draws in slices, a message apart. Grey is tapped between two of them.

@@ -9,7 +9,7 @@ import { recordUse } from '@almirah/core/records';
 import { expect, test } from '../harness/fixtures';
 
 import { openItem, swipeLeft } from './itemSteps';
-import { button, field, press, shown } from './steps';
+import { button, choose, field, press, shown } from './steps';
 
 test('check 6: an item last used 100 days ago is idle until "Used today"', async ({
   page,
@@ -50,8 +50,7 @@ test('the list searches, filters, archives with Undo, moves several and groups',
   });
   await account.post('/items', { name: 'Kettle', purchasePriceMinor: 4000 });
   await account.post('/items', { name: 'Letters', sentimental: true });
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await expect(shown(page, '3 items · $65.00')).toBeVisible();
 
   await page.getByRole('searchbox').fill('ketle');
@@ -91,12 +90,7 @@ test('an item is maintained, valued, sold, copied and deleted', async ({
     resaleValueMinor: 40_000,
   });
   const value = page.getByRole('group', { name: 'Value' });
-  const choose = async (name: string) => {
-    await press(page, 'More actions');
-    await page.getByRole('menuitem', { name }).click();
-  };
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await openItem(page, 'Camera');
 
   await press(page, 'Log a repair or service');
@@ -113,13 +107,13 @@ test('an item is maintained, valued, sold, copied and deleted', async ({
   await page.getByRole('menuitem', { name: 'Remove this value' }).click();
   await expect(value).toContainText('Book value$600.00');
 
-  await choose('Mark sold');
+  await choose(page, 'More actions', 'Mark sold');
   await field(page, 'Sold for').fill('250');
   await press(page, 'Save');
   await expect(shown(page, /^Sold for \$250 on/)).toBeVisible();
   await expect(shown(page, '$830')).toBeVisible();
 
-  await choose('Duplicate');
+  await choose(page, 'More actions', 'Duplicate');
   await field(page, 'Name').fill('Second camera');
   await press(page, 'Currency, USD');
   await page.getByRole('dialog').getByRole('searchbox').fill('yen');

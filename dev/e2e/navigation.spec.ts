@@ -22,8 +22,7 @@ test('a notification asks before it closes a form, and opens the item and its ph
       [NOTIFICATION_CHANNEL, id],
     );
 
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await press('Add to wardrobe');
   await page.getByRole('menuitem', { name: 'One piece by hand' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Scarf');

@@ -6,9 +6,7 @@ import { button } from './steps';
 const canvasOf = page => page.getByRole('group', { name: 'Canvas' });
 
 async function openBuilder(phone) {
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Outfits');
+  await phone.startAt('Wardrobe', 'Outfits');
   await button(phone.page, 'Build an outfit').tap();
 }
 
@@ -139,9 +137,7 @@ test('an outfit is mended, planned, duplicated, tried on and deleted', async ({
     itemIds: [ids['Grey sweater'], ids['Black skirt']],
   });
   await account.patch(`/items/${ids['Black skirt']}`, { status: 'lent' });
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Outfits');
+  await phone.startAt('Wardrobe', 'Outfits');
   await button(page, 'Office, a piece is unavailable').tap();
   await button(page, 'Swap Black skirt').tap();
   await button(page, 'Blue jeans, Best match').tap();
@@ -240,9 +236,7 @@ test('an outfit that was deleted elsewhere is kept when it is saved', async ({
   const ids = await addCloset(account);
   const itemIds = [ids['Grey sweater'], ids['Black skirt']];
   const { id } = await account.post('/outfits', { name: 'Office', itemIds });
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Outfits');
+  await phone.startAt('Wardrobe', 'Outfits');
   await button(page, 'Office').tap();
 
   for (const name of ['Unaware', 'Aware']) {

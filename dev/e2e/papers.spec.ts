@@ -49,8 +49,7 @@ test('things are put in a box, found by it, lent and returned', async ({
 }) => {
   await account.post('/items', { name: 'Saw', place: 'Blue box' });
   for (const name of ['Drill', 'Torch']) await account.post('/items', { name });
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await press(page, 'Select');
   for (const name of ['Drill', 'Torch']) await tick(page, name).click();
   await press(page, 'Move');
@@ -78,8 +77,7 @@ test('a receipt and a PDF are filed and opened offline, and sync later', async (
   account,
 }) => {
   const { id } = await account.post('/items', { name: 'Kettle' });
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await openItem(page, 'Kettle');
   await phone.setOffline(true);
 

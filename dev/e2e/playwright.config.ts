@@ -14,7 +14,7 @@ export default defineConfig({
   outputDir: join(LOCAL, 'test-results', process.env.TEST_RUN),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

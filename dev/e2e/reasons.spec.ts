@@ -10,8 +10,7 @@ test('a use or a sale cannot be dated before the purchase', async ({
 }) => {
   await account.post('/items', { name: 'Tent', purchaseDate: '2026-03-04' });
   const reason = 'Tent was bought later, on 4 Mar 2026';
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await openItem(page, 'Tent');
   await press(page, 'Log a past use');
   await page.getByLabel('Used on').fill('2026-03-03');
@@ -25,18 +24,10 @@ test('a use or a sale cannot be dated before the purchase', async ({
   await expect(page.getByRole('alert')).toHaveText(reason);
 });
 
-test('an expired sign-in is not called offline', async ({
-  page,
-  phone,
-  site,
-}) => {
-  const signedIn = page
-    .waitForResponse('**/auth/verify')
-    .then(response => response.json());
+test('an expired sign-in is not called offline', async ({ page, phone }) => {
   await phone.signIn();
-  const headers = { authorization: `Bearer ${(await signedIn).token}` };
   await press(page, 'Add item');
-  await fetch(`${site.api.url}/auth/sign-out`, { method: 'POST', headers });
+  await phone.expireSession();
 
   await phone.setOffline(true);
   await expect(shown(page, /^Connect to have the details/)).toBeVisible();

@@ -14,8 +14,7 @@ test('check 11: a warranty that ends in 40 days makes a reminder dated in 10', a
   account,
 }) => {
   const { id } = await account.post('/items', { name: 'Washer' });
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await openItem(page, 'Washer');
   await press(page, 'Edit');
   await pickDate(page, 'Warranty ends', inDays(40));

@@ -59,9 +59,6 @@ test('signing out asks about unsynced work, wipes the phone and revokes the toke
   site,
 }) => {
   await account.post('/reminders', { note: 'Renew', dueDate: '2999-01-01' });
-  const signedIn = page
-    .waitForResponse('**/auth/verify')
-    .then(response => response.json());
   await phone.signIn();
   await expect.poll(() => phone.notifications()).toHaveLength(1);
 
@@ -76,7 +73,7 @@ test('signing out asks about unsynced work, wipes the phone and revokes the toke
 
   await expect(field(page, 'E-mail')).toBeVisible();
   expect(await phone.notifications()).toEqual([]);
-  const headers = { authorization: `Bearer ${(await signedIn).token}` };
+  const headers = { authorization: `Bearer ${phone.token}` };
   await expect
     .poll(async () => (await fetch(`${site.api.url}/me`, { headers })).status)
     .toBe(401);

@@ -22,8 +22,7 @@ test('a sticker is made, shared, redrawn, saved, put on a listing and deleted', 
     photoKeys: [await account.upload(await garmentPicture({ type: 'bag' }))],
   });
   await server.setAi('model');
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await page.getByRole('button', { name: /^Satchel/ }).click();
   await button('Make sticker').click();
 

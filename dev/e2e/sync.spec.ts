@@ -69,8 +69,7 @@ test('check 10: a rename made offline syncs on reconnecting, and the AI buttons 
     .toMatchObject([{ name: 'Desk lamp' }]);
 
   const other = await newPhone();
-  await other.signIn();
-  await other.openTab('Items');
+  await other.startAt('Items');
   await expect(shown(other.page, 'Desk lamp')).toBeVisible();
 
   await test.step('the first open of the month wrote one value point', () =>
@@ -85,12 +84,8 @@ test('a queue outlives its session, and a refused edit shows why and can be fixe
   account,
   site,
 }) => {
-  const signedIn = page
-    .waitForResponse('**/auth/verify')
-    .then(response => response.json());
   await queueOnePhotoTooMany(phone, account);
-  const headers = { authorization: `Bearer ${(await signedIn).token}` };
-  await fetch(`${site.api.url}/auth/sign-out`, { method: 'POST', headers });
+  await phone.expireSession();
 
   await openFromMore(phone, 'Sync');
   await expect(shown(page, /keeping 1 change and 1 photo/)).toBeVisible();

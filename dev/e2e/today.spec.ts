@@ -51,8 +51,7 @@ test('a plan leads Today, where looks are swiped, locked, swapped and dismissed'
     state: 'planned',
     itemIds: [ids['Grey sweater'], ids['Black skirt']],
   });
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await expect(page.getByText('Planned for today')).toBeVisible();
 
   const look = lookOn(page);
@@ -93,8 +92,7 @@ test('the server suggests outfits, and a garment is styled without it', async ({
 }) => {
   await addCloset(account);
   await server.setAi('model');
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await button(page, 'Suggest outfit').tap();
   await expect(page.getByText(/by Almirah’s built-in AI/)).toBeVisible();
   expect(model.requests).toEqual([]);
@@ -102,7 +100,10 @@ test('the server suggests outfits, and a garment is styled without it', async ({
   const brief = field(page, 'What are you dressing for?');
   const looks = page.getByRole('button', { name: /Open in builder$/ });
   const reason = 'Quiet enough to let the art speak.';
-  model.reply(status(400, { error: 'No' }), says({ picks: [{ look: 3, reason }] }));
+  model.reply(
+    status(400, { error: 'No' }),
+    says({ picks: [{ look: 3, reason }] }),
+  );
   await brief.fill('Gallery opening');
   await button(page, 'Ask').tap();
   await button(page, 'Try again').tap();
@@ -134,8 +135,7 @@ test('Today keeps swaps and locks, and Style this drops what goes to the laundry
   account,
 }) => {
   const ids = await addCloset(account);
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await button(page, 'Next look').tap();
   await expect(page.getByRole('img', { name: /^2 of/ })).toBeVisible();
   const look = lookOn(page);
@@ -231,8 +231,7 @@ test('a piece taken for a child’s is pointed out once, and claimed with a tick
   await account.post('/items', { name: 'Brown brogues' });
   await account.post('/items', { name: 'Red turtleneck', clothing: childs });
   await account.post('/items', { name: 'Pink sundress', clothing: childs });
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
 
   await expect(page.getByText('2 pieces left out as children’s')).toBeVisible();
   await button(page, 'Check').tap();
@@ -249,8 +248,7 @@ test('a dress with no shoes is still a look, which can be worn', async ({
   account,
 }) => {
   await account.post('/items', { name: 'Green wrap dress' });
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
 
   await expect(button(lookOn(page), 'Green wrap dress')).toBeVisible();
   await button(page, 'More for this look').tap();

@@ -31,9 +31,7 @@ export async function addGarment(
 }
 
 export async function openGarment(page: Page, phone: Phone): Promise<void> {
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Closet');
+  await phone.startAt('Wardrobe', 'Closet');
   await page.getByRole('button', { name: 'Sailor top' }).click();
 }
 

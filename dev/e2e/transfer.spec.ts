@@ -21,8 +21,7 @@ test('a home-made sheet is previewed, corrected and imported once, then exported
       [{ name: 'home.csv', bytes }],
     );
   }
-  await phone.signIn();
-  await phone.openTab('More');
+  await phone.startAt('More');
   await button(/^Import/).click();
 
   await choose(Buffer.from('%PDF-1.7'));

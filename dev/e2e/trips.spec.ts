@@ -64,8 +64,7 @@ test('what every day of a trip lacks is said once', async ({
       name => create('items', { name, clothing: {} }),
     ),
   );
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await press(page, 'Pack for a trip');
   await page.getByRole('tab', { name: 'Cold' }).click();
   await press(page, 'Pack');

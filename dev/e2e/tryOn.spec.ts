@@ -25,9 +25,7 @@ async function openTryOn(account: Account, phone: Phone) {
     name: 'Saturday',
     itemIds: [ids.shirt, ids.jeans],
   });
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Outfits');
+  await phone.startAt('Wardrobe', 'Outfits');
   await phone.page.getByRole('button', { name: 'Saturday' }).click();
   await phone.page.getByRole('button', { name: 'Try on' }).click();
   return ids;

@@ -1,14 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { PlannedNotification } from '../../app/src/services';
+import { request, signIn } from '../../server/test/support/client';
 import {
   cookieFor,
   NETWORK_CHANNEL,
   NOTIFICATION_CHANNEL,
   type Switch,
+  VAULT_KEY,
 } from '../preview/switches';
 
 import type { Site } from './site';
@@ -48,9 +50,16 @@ function paceClicks(): void {
   );
 }
 
+function storeOnce({ key, secret }: { key: string; secret: string }): void {
+  if (!sessionStorage.getItem(secret)) localStorage.setItem(key, secret);
+  sessionStorage.setItem(secret, 'stored');
+}
+
 /** The preview in one browser, used as its owner would. */
 export class Phone {
   readonly page: Page;
+  /** That of the latest `signIn`. */
+  token = '';
   readonly #site: Site;
   readonly #email: string;
 
@@ -65,20 +74,29 @@ export class Phone {
     await this.page.goto(this.#site.url);
   }
 
+  /** Opens the app with a new session in its vault, which spares each test the form. */
   async signIn(): Promise<void> {
-    const { page } = this;
-    await this.open();
-    await page.getByRole('textbox', { name: 'E-mail' }).fill(this.#email);
-    await Promise.all([
-      page.waitForResponse('**/auth/code'),
-      page.getByRole('button', { name: 'Send code' }).click(),
-    ]);
-    await page
-      .getByRole('textbox', { name: /code/i })
-      .fill(this.#site.mailbox.codeFor(this.#email));
-    await expect(page.getByText('Current value')).toBeVisible({
-      timeout: 60_000,
+    const { api, mailbox, url } = this.#site;
+    const { token, user } = await signIn(api.url, mailbox, this.#email);
+    this.token = token;
+    await this.page.addInitScript(storeOnce, {
+      key: VAULT_KEY,
+      secret: JSON.stringify({ token, user, serverUrl: `${url}api` }),
     });
+    await this.open();
+    await this.page.getByText('Current value').waitFor({ timeout: 60_000 });
+  }
+
+  /** Signs in and opens these tabs, each within the one before. */
+  async startAt(...tabs: string[]): Promise<void> {
+    await this.signIn();
+    for (const tab of tabs) await this.openTab(tab);
+  }
+
+  /** Ends the session on the server, without the phone's knowing. */
+  async expireSession(): Promise<void> {
+    const { token } = this;
+    await request(`${this.#site.api.url}/auth/sign-out`, 'POST', { token });
   }
 
   /** Runs the page so many times slower, like a cheap phone. */

@@ -13,3 +13,5 @@ export function cookieFor(name: Switch, on: boolean): string {
 export const NETWORK_CHANNEL = 'almirah-network';
 /** Carries a tap on a pending notification to the app. */
 export const NOTIFICATION_CHANNEL = 'almirah-notifications';
+/** Where the vault's stand-in keeps the session. */
+export const VAULT_KEY = 'almirah-vault';

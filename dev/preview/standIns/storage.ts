@@ -9,6 +9,7 @@ import {
 } from 'idb-keyval';
 
 import type { KeyValueStorage, Vault } from '../../../app/src/services';
+import { VAULT_KEY } from '../switches';
 
 const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
 const store = createStore('almirah-storage', 'values');
@@ -40,7 +41,7 @@ export const storage: KeyValueStorage = {
 };
 
 export const vault: Vault = {
-  read: async () => localStorage.getItem('almirah-vault'),
-  write: async secret => localStorage.setItem('almirah-vault', secret),
-  clear: async () => localStorage.removeItem('almirah-vault'),
+  read: async () => localStorage.getItem(VAULT_KEY),
+  write: async secret => localStorage.setItem(VAULT_KEY, secret),
+  clear: async () => localStorage.removeItem(VAULT_KEY),
 };

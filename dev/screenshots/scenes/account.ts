@@ -80,8 +80,7 @@ scene(
 
 scene('reminders', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('More');
+  await phone.startAt('More');
   await shot('more');
   await press(page, /^Reminders/);
   await shot('reminders');

@@ -6,8 +6,7 @@ import { expect, scene } from '../scene';
 scene('assistant', async ({ page, phone, server, model, fillDemo, shot }) => {
   const answers = page.getByText('Worked out from your records');
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Assistant');
+  await phone.startAt('Assistant');
   await shot('assistant-welcome');
 
   await ask(page, 'Where is my telescope?');

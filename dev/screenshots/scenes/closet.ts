@@ -5,9 +5,7 @@ import { expect, scene } from '../scene';
 
 scene('closet', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Closet');
+  await phone.startAt('Wardrobe', 'Closet');
   await shot('closet');
 
   await page
@@ -29,9 +27,7 @@ scene('closet', async ({ page, phone, fillDemo, shot }) => {
 
 scene('calendar and insights', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Calendar');
+  await phone.startAt('Wardrobe', 'Calendar');
   await shot('calendar');
   await press(page, 'Log a saved outfit');
   await shot('outfit-chooser');
@@ -51,9 +47,7 @@ scene('calendar and insights', async ({ page, phone, fillDemo, shot }) => {
 
 scene('adding many', async ({ page, phone, shot }) => {
   const photos = await garmentPhotos(6);
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Closet');
+  await phone.startAt('Wardrobe', 'Closet');
   await shot('closet-empty');
   await page.getByRole('button', { name: 'Add clothes' }).click();
   await shot('add-many');

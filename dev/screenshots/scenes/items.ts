@@ -14,8 +14,7 @@ const scrollTo = (page: Page, text: string): Promise<void> =>
 
 scene('item list', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await swipeLeft(page, page.getByRole('button', { name: /\$\d/ }).nth(3));
   await shot('items');
   await press(page, /^Sort and group/);
@@ -39,8 +38,7 @@ scene('item list', async ({ page, phone, fillDemo, shot }) => {
 
 scene('item detail', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await openItem(page, 'Mirrorless camera');
   await shot('item');
   await press(page, /^View photo 1/);
@@ -61,8 +59,7 @@ scene('item detail', async ({ page, phone, fillDemo, shot }) => {
 
 scene('adding an item', async ({ page, phone, server, shot }) => {
   await server.setAi('model');
-  await phone.signIn();
-  await phone.openTab('Items');
+  await phone.startAt('Items');
   await shot('items-empty');
   await press(page, 'Add item');
   await shot('add-item');

@@ -2,8 +2,7 @@ import { expect, scene } from '../scene';
 
 scene('today', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await shot('today');
 
   const pieces = page.getByRole('group', { name: 'Pieces' });
@@ -29,8 +28,7 @@ scene('today', async ({ page, phone, fillDemo, shot }) => {
 scene('suggestions', async ({ page, phone, server, fillDemo, shot }) => {
   await server.setAi('model');
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await page.getByRole('button', { name: 'Suggest outfit' }).click();
   await expect(page.getByText('Chosen from your closet')).toBeVisible();
   await shot('suggestions');
@@ -38,8 +36,7 @@ scene('suggestions', async ({ page, phone, server, fillDemo, shot }) => {
 
 scene('builder', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await page.getByRole('button', { name: 'Add to wardrobe' }).click();
   await page.getByRole('menuitem', { name: 'New outfit' }).click();
   await shot('builder-empty');
@@ -57,9 +54,7 @@ scene('builder', async ({ page, phone, fillDemo, shot }) => {
 
 scene('outfits', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Outfits');
+  await phone.startAt('Wardrobe', 'Outfits');
   await shot('outfits');
 
   await page.getByRole('button', { name: 'Work', exact: true }).click();
@@ -70,9 +65,7 @@ scene('outfits', async ({ page, phone, fillDemo, shot }) => {
 });
 
 scene('nothing to wear', async ({ page, phone, account, shot }) => {
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Today');
+  await phone.startAt('Wardrobe', 'Today');
   await shot('today-empty');
   await phone.openTab('Outfits');
   await shot('outfits-empty');

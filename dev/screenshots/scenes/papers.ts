@@ -30,8 +30,7 @@ scene(
         { key: await account.upload(PDF), type: 'pdf', name: 'Order 20417' },
       ],
     });
-    await phone.signIn();
-    await phone.openTab('Items');
+    await phone.startAt('Items');
     await openItem(page, 'Dining chair');
 
     await press(page, 'Edit');

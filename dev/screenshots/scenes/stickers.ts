@@ -2,8 +2,7 @@ import type { Phone } from '../../harness/phone';
 import { expect, scene } from '../scene';
 
 async function openCollection(phone: Phone): Promise<void> {
-  await phone.signIn();
-  await phone.openTab('More');
+  await phone.startAt('More');
   await phone.page.getByRole('button', { name: /^Sticker/ }).click();
 }
 

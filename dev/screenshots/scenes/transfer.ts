@@ -12,8 +12,7 @@ scene('import', async ({ page, phone, shot }) => {
   const choose = (name: string, bytes: Buffer): Promise<void> =>
     phone.chooseFiles(() => tap('Choose a file'), [{ name, bytes }]);
 
-  await phone.signIn();
-  await phone.openTab('More');
+  await phone.startAt('More');
   await tap(/^Import/);
   await phone.setOffline(true);
   await expect(page.getByText('Connect to read a spreadsheet')).toBeVisible();

@@ -3,8 +3,7 @@ import { scene } from '../scene';
 
 scene('trips and shopping', async ({ page, phone, fillDemo, shot }) => {
   await fillDemo();
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
+  await phone.startAt('Wardrobe');
   await choose(page, 'Your trips', 'Pack for a trip');
   await field(page, 'Where to').fill('Edinburgh');
   await press(page, 'Work trip');

@@ -10,9 +10,7 @@ async function dressed(page: Page): Promise<void> {
 }
 
 async function tryOn(phone: Phone, outfit: string): Promise<void> {
-  await phone.signIn();
-  await phone.openTab('Wardrobe');
-  await phone.openTab('Outfits');
+  await phone.startAt('Wardrobe', 'Outfits');
   await phone.page.getByRole('button', { name: 'Casual', exact: true }).click();
   await phone.page.getByRole('button', { name: outfit }).click();
   await phone.page.getByRole('button', { name: 'Try on' }).click();
