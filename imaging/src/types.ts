@@ -21,7 +21,7 @@ export interface PictureFile {
 export type Source = Uint8Array | PictureFile;
 
 /** An encoded picture. */
-export interface Picture {
+interface Picture {
   bytes: Uint8Array;
   width: number;
   height: number;

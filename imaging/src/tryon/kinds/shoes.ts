@@ -1,7 +1,7 @@
 import type { KindTable } from './lookUp';
 import type { ShoeUpper } from './shoeUppers';
 
-export interface ShoeCut {
+interface ShoeCut {
   upper: ShoeUpper;
   /** The sole's thickness, in centimetres. */
   sole: number;
