@@ -9,8 +9,8 @@ interface HostedOptions extends Settings {
   budget: MemoryBudget;
 }
 
-/** With the main process and the code that all share, it makes 800. */
-const CHILDREN_MEGABYTES = 640;
+/** For all the processes. The rest of 800 is for tasks that pass their estimates. */
+const MEGABYTES = 770;
 
 /** What the built programs run on. Nothing is started or fetched yet. */
 export function hostedOptions(): HostedOptions {
@@ -18,7 +18,7 @@ export function hostedOptions(): HostedOptions {
   const { allowances, ...models } = readAiSettings(process.env);
   const workerFile = new URL('./worker.js', import.meta.url);
   const weights = openWeights(settings.modelsDir);
-  const budget = new MemoryBudget(CHILDREN_MEGABYTES);
+  const budget = new MemoryBudget(() => MEGABYTES - process.memoryUsage.rss() / 2 ** 20);
   const imaging = createImaging({ workerFile, weights, budget });
   const provider = createAiProvider(imaging, models);
   return {

@@ -8,7 +8,9 @@ import { MemoryBudget } from './memoryBudget';
 
 /** Children of one budget of 100 MB, whose processes only note that they run. */
 function family() {
-  const budget = new MemoryBudget(100);
+  let total = 100;
+  const budget = new MemoryBudget(() => total);
+  const shrinkTo = megabytes => ((total = megabytes), budget.shed());
   const running = new Set();
   const children = {};
 
@@ -33,7 +35,7 @@ function family() {
     await setImmediate();
     return () => (end(), setImmediate());
   }
-  return { work, running: () => [...running] };
+  return { work, shrinkTo, running: () => [...running] };
 }
 
 test('only as many idle processes stop as must, the longest idle first', async () => {
@@ -76,4 +78,14 @@ test('what waits for slow work holds up no one', async () => {
   expect(running()).toEqual(['slow', 'small']);
   await endSlow();
   expect(running()).toEqual(['small', 'large']);
+});
+
+test('a budget that shrinks stops idle processes, and never a busy one', async () => {
+  const { work, shrinkTo, running } = family();
+  await work('busy', 30);
+  for (const name of ['a', 'b']) await (await work(name, 30))();
+  shrinkTo(70);
+  expect(running()).toEqual(['busy', 'b']);
+  shrinkTo(10);
+  expect(running()).toEqual(['busy']);
 });

@@ -21,13 +21,21 @@ interface Claim {
  * is room for it, and idle processes are stopped to make that room.
  */
 export class MemoryBudget {
-  private readonly total: number;
+  private readonly total: () => number;
   /** The one that has rested longest comes first. */
   private readonly holders = new Set<Holder>();
   private readonly claims = new Set<Claim>();
 
-  constructor(megabytes = Infinity) {
+  constructor(megabytes = (): number => Infinity) {
     this.total = megabytes;
+  }
+
+  /** Call it when the budget may have shrunk. */
+  shed(): void {
+    const all = [...this.holders];
+    const total = this.total();
+    for (const one of all)
+      if (!one.isBusy && sumBy(all, each => each.megabytes) > total) one.stop();
   }
 
   claim(claim: Claim): void {
@@ -57,6 +65,6 @@ export class MemoryBudget {
   private fits({ holder, megabytes }: Claim, beside: Holder[]): boolean {
     const held = sumBy(beside, one => one.megabytes);
     const wanted = Math.max(megabytes, holder.megabytes);
-    return held === 0 || held + wanted <= this.total;
+    return held === 0 || held + wanted <= this.total();
   }
 }

@@ -22,7 +22,7 @@ const fitsSoFar = (length: SQL): SQL =>
 export function jsonRows(
   table: PgTable,
   clauses: SQL,
-): Statement<{ row: object | null }[]> {
+): Statement<{ json: string | null }[]> {
   const columns = Object.entries(getTableColumns(table));
   const fields = columns.map(
     ([key, column]) => sql`${asInRow(column)} as ${sql.identifier(key)}`,
@@ -44,13 +44,7 @@ export function jsonRows(
 
   return statement(queries =>
     queries
-      .select({
-        row: sql<
-          object | null
-        >`case when ${fitsSoFar(sql`octet_length(text)`)} then text end`.mapWith(
-          text => JSON.parse(text),
-        ),
-      })
+      .select({ json: sql<string | null>`case when ${fitsSoFar(sql`octet_length(text)`)} then text end` })
       .from(sql`(${written}) as written`)
       .limit(sql.placeholder('limit')),
   );

@@ -89,15 +89,16 @@ export class RecordReader {
       { rows: limit, bytes: SHARED_THREAD.bytes },
       { rows: 1, bytes: this.bounds.bytes },
     ]) {
-      const { rows, more } = await selectFirstRows(
+      const { read, more } = await selectFirstRows(
         this.queries,
         ownerId,
         entity,
         { by: 'page', after, itemId },
         bounds,
       );
-      const next = more ? rows.at(-1)?.id : null;
-      if (next !== undefined) return { data: rows, next };
+      const data = read();
+      const next = more ? data.at(-1)?.id : null;
+      if (next !== undefined) return { data, next };
     }
     throw new LargeWork();
   }

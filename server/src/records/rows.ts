@@ -91,17 +91,21 @@ function selectOf(
   return jsonRows(table, sql`where ${wanted} ${order}`);
 }
 
-/**
- * The one way that records are read as rows, and always for one owner. It gives
- * as many as are within the bounds, and says if there are more.
- */
-export async function selectFirstRows<E extends Entity>(
+type Asked<E extends Entity> = [
   queries: Queries,
   ownerId: string,
   entity: E,
   selection: Selection,
-  { rows: most, bytes }: Pick<Bounds, 'rows' | 'bytes'>,
-): Promise<{ rows: Row<E>[]; more: boolean }> {
+  bounds: Pick<Bounds, 'rows' | 'bytes'>,
+];
+
+/**
+ * The one way that records are read as rows, and always for one owner. It has
+ * as many as are within the bounds, and says if there are more.
+ */
+export async function selectFirstRows<E extends Entity>(
+  ...[queries, ownerId, entity, selection, { rows: most, bytes }]: Asked<E>
+): Promise<{ read(): Row<E>[]; more: boolean }> {
   const key = `${entity} by ${selection.by}`;
   const select = selects.get(key) ?? selectOf(entity, selection.by);
   selects.set(key, select);
@@ -113,20 +117,18 @@ export async function selectFirstRows<E extends Entity>(
     limit: most + 1,
     bytes,
   });
-  const rows = compact(found.slice(0, most).map(({ row }) => row)).map(
-    // What an earlier release stored as JSON may lack the newer keys.
-    row => withDefaults(ROW_SCHEMAS[entity], row) as Row<E>,
-  );
-  return { rows, more: rows.length < found.length };
+  const texts = compact(found.slice(0, most).map(({ json }) => json));
+  // What an earlier release stored as JSON may lack the newer keys.
+  const rowOf = (json: string): Row<E> =>
+    withDefaults(ROW_SCHEMAS[entity], JSON.parse(json)) as Row<E>;
+  return { read: () => texts.map(rowOf), more: texts.length < found.length };
 }
 
 /** All the rows that are selected, or else `LargeWork`. */
-export async function selectRows<E extends Entity>(
-  ...asked: Parameters<typeof selectFirstRows<E>>
-): Promise<Row<E>[]> {
-  const { rows, more } = await selectFirstRows(...asked);
+export async function selectRows<E extends Entity>(...asked: Asked<E>): Promise<Row<E>[]> {
+  const { read, more } = await selectFirstRows(...asked);
   if (more) throw new LargeWork();
-  return rows;
+  return read();
 }
 
 export type Owner = typeof schema.users.$inferSelect;
