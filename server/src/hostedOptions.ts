@@ -18,7 +18,9 @@ export function hostedOptions(): HostedOptions {
   const { allowances, ...models } = readAiSettings(process.env);
   const workerFile = new URL('./worker.js', import.meta.url);
   const weights = openWeights(settings.modelsDir);
-  const budget = new MemoryBudget(() => MEGABYTES - process.memoryUsage.rss() / 2 ** 20);
+  const budget = new MemoryBudget(
+    () => MEGABYTES - process.memoryUsage.rss() / 2 ** 20,
+  );
   const imaging = createImaging({ workerFile, weights, budget });
   const provider = createAiProvider(imaging, models);
   return {

@@ -14,7 +14,10 @@ async function start(): Promise<void> {
   const { host, port, weights, budget, ...options } = hostedOptions();
   const side = createSideProcess(new URL('./side.js', import.meta.url), budget);
   const server = await createServer({ ...options, side });
-  server.server.on('request', throttle(() => budget.shed(), SHED_EVERY_MS));
+  server.server.on(
+    'request',
+    throttle(() => budget.shed(), SHED_EVERY_MS),
+  );
 
   async function stop(signal: string): Promise<void> {
     server.log.info({ signal }, 'Shutting down');

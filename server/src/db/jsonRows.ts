@@ -44,7 +44,11 @@ export function jsonRows(
 
   return statement(queries =>
     queries
-      .select({ json: sql<string | null>`case when ${fitsSoFar(sql`octet_length(text)`)} then text end` })
+      .select({
+        json: sql<
+          string | null
+        >`case when ${fitsSoFar(sql`octet_length(text)`)} then text end`,
+      })
       .from(sql`(${written}) as written`)
       .limit(sql.placeholder('limit')),
   );

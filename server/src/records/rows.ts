@@ -125,7 +125,9 @@ export async function selectFirstRows<E extends Entity>(
 }
 
 /** All the rows that are selected, or else `LargeWork`. */
-export async function selectRows<E extends Entity>(...asked: Asked<E>): Promise<Row<E>[]> {
+export async function selectRows<E extends Entity>(
+  ...asked: Asked<E>
+): Promise<Row<E>[]> {
   const { read, more } = await selectFirstRows(...asked);
   if (more) throw new LargeWork();
   return read();

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
+import { noop } from 'es-toolkit/function';
+
 import { type Day, localDay } from '@almirah/core/basics/dates';
 import { DEFINITIONS, mediaKeysOfRow } from '@almirah/core/records';
 import { ENTITIES, type Entity, type Row } from '@almirah/core/schemas';
@@ -13,7 +15,7 @@ import type { RecordReader } from '../records/reader';
 import { itemSheet } from './itemSheet';
 
 const PAGE_ROWS = 2000;
-/** The next page is read while this one is compressed. */
+/** So that reading, writing and compressing overlap. */
 const READ_AHEAD = { objectMode: false, highWaterMark: 4e6 };
 
 /** An entity's rows as a JSON array. */
@@ -23,19 +25,24 @@ async function* jsonOf(
   entity: Entity,
   note: (entity: Entity, row: Row) => void,
 ): AsyncGenerator<string> {
-  let after: string | undefined;
+  function read(after?: string): ReturnType<typeof records.page<Entity>> {
+    const reading = records.page(ownerId, entity, { limit: PAGE_ROWS, after });
+    // It may fail while a slow phone keeps it from being awaited.
+    reading.catch(noop);
+    return reading;
+  }
+
+  let separator = '';
   yield '[\n';
-  do {
-    const page = await records.page(ownerId, entity, {
-      limit: PAGE_ROWS,
-      after,
-    });
+  for (let reading: ReturnType<typeof read> | null = read(); reading;) {
+    const page: Awaited<ReturnType<typeof read>> = await reading;
+    reading = page.next ? read(page.next) : null;
     for (const row of page.data) note(entity, row);
-    // The rows that a page promised may have been deleted since.
-    if (after && page.data.length > 0) yield ',\n';
-    yield page.data.map(row => JSON.stringify(row)).join(',\n');
-    after = page.next ?? undefined;
-  } while (after);
+    // The rows that the last page promised may have been deleted since.
+    if (page.data.length === 0) break;
+    yield separator + page.data.map(row => JSON.stringify(row)).join(',\n');
+    separator = ',\n';
+  }
   yield '\n]\n';
 }
 

@@ -80,8 +80,10 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
       },
     },
     async request => {
-      const { file, choices, home } = await readRequest(request);
-      const items = await records.all(request.ownerId, 'items');
+      const [{ file, choices, home }, items] = await Promise.all([
+        readRequest(request),
+        records.all(request.ownerId, 'items'),
+      ]);
       return previewImport(file, { ...home, items }, choices);
     },
   );

@@ -25,12 +25,11 @@ export function itemOf({ stated, assumed, notes }: ReadRow): SheetItem {
     ...assumed.clothing,
     ...stated.clothing,
   };
-  return {
-    ...assumed,
-    ...stated,
-    ...(story && { story }),
-    ...(clothing && { clothing }),
-  };
+  // Several times quicker than spreading them.
+  const item = Object.assign({}, assumed, stated);
+  if (story) item.story = story;
+  if (clothing) item.clothing = clothing;
+  return item;
 }
 
 function heldIn(existing: ExistingRecords): (at: number) => Held {

@@ -89,18 +89,17 @@ export class Filing {
       { ...cells, name: cells.name ?? '', kindId: null, clothing },
       category,
     );
-    return {
-      ...(category && { category: category.name }),
-      // A kind that the name gives is not stored as well.
-      ...(kind && kind !== named && { kindId: kind.id }),
+    const assumed: ReadRow['assumed'] = {};
+    if (category) assumed.category = category.name;
+    // A kind that the name gives is not stored as well.
+    if (kind && kind !== named) assumed.kindId = kind.id;
+    if (kind) {
       // A category that the import makes has no life to go by.
-      ...(kind &&
-        usualWear(
-          kind,
-          category ?? { kind: 'other', defaultLifeYears: kind.life },
-        )),
-      ...(clothing && { clothing }),
-    };
+      const made = { kind: 'other', defaultLifeYears: kind.life } as const;
+      Object.assign(assumed, usualWear(kind, category ?? made));
+    }
+    if (clothing) assumed.clothing = clothing;
+    return assumed;
   }
 
   /** Of "Power; Tools", the one that the owner has, or that names clothes, or the first. */
