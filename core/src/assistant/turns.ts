@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 
 import type { Context } from './evidence';
@@ -7,6 +8,7 @@ import { type Clause, clausesOf, questionsIn } from './reading/clauses';
 import type { Earlier } from './reading/followUp/earlier';
 import { followOn } from './reading/followUp/followOn';
 import { type Reading, readQuery } from './reading/grammar/readQuery';
+import { isNoun } from './reading/grammar/sentence';
 import { homeWordsOf } from './reading/words/homeWords';
 import { type Tag, tagsOf } from './reading/words/tags';
 
@@ -45,9 +47,14 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
   const home = homeWordsOf(context);
 
   function turnsAt(index: number): Turn[] {
-    let earlier = once(() => lastBefore(index));
     const message = clausesOf(tagsOf(messages[index]!, home, context));
-    return questionsIn(message).map(own => {
+    const questions = questionsIn(message);
+    // A remark that names a thing or a place has changed the subject.
+    const isNew = difference(message.flat(), questions.flat()).some(
+      tag => isNoun(tag) || tag.filter?.by === 'room',
+    );
+    let earlier = once(() => (isNew ? undefined : lastBefore(index)));
+    return questions.map(own => {
       const tags = followOn(own, earlier, context);
       const turn = turnOf(tags, { message, own, previous: earlier }, context);
       earlier = () => turn;

@@ -193,7 +193,14 @@ function shapes(
   if (
     query.topic === 'things' &&
     (query.filters.some(
-      it => term && 'terms' in it && it.terms.includes(term),
+      it =>
+        term &&
+        'terms' in it &&
+        it.terms.some(
+          ({ text, categoryId }) =>
+            text === term.text ||
+            (categoryId && categoryId === term.categoryId),
+        ),
     ) ||
       !isEqual(without.query.filters, query.filters))
   )
@@ -238,7 +245,7 @@ function bearsOn(constraint: Constraint, { tags, query }: Turn): boolean {
   return Boolean(term ?? (filter && filter.by !== 'list'));
 }
 
-export interface Unheeded {
+interface Unheeded {
   words: string[];
   /** They could change which things, dates or figure are meant, so no answer is to be given. */
   isUnclear: boolean;

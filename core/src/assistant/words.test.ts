@@ -36,6 +36,22 @@ table('words that go together', [
   ['im a bit short, is there anything i could sell', '6 idle items'],
   ['today is cold, which clothes you suggest', 'on a cold day'],
   ['whats the weather going to be like this weekend', 'do not hold that'],
+  ['which electronics have more than 3 years', 'bought before 8 Jan 2024'],
+  ['what have i got thats made by bosch', '2 “bosch” items'],
+  ['whats the last thing i sold', 'latest to go', 'Golf clubs'],
+  ['would anyone pay much for the bread maker', 'fetch about $38'],
+  ['is my cashmere jumper the dearest thing i own', 'rather not guess'],
+  [
+    'how many sweaters > have i worn the grey one',
+    'never',
+    'Grey cashmere sweater',
+  ],
+  [
+    'how many shoes > which pair have i had the longest',
+    '“Tan sandals” is the oldest',
+  ],
+  ["what'd i wear on tuesday", 'calendar on 5 Jan 2027'],
+  ['can you book me a table', 'changed nothing'],
   ['should i keep the bike', 'at $41.67 a time'],
 ]);
 

@@ -85,6 +85,7 @@ function particulars(question: Question): Finding {
   const fields = uniq<Field>([
     ...(query.groupBy ? [FIELD_OF[query.groupBy]] : []),
     ...fieldsShown(query),
+    ...(isPlaced && query.tally === 'count' ? (['quantity'] as const) : []),
     ...(isPlaced ? (['where'] as const) : []),
   ]);
   const [money] = fields.filter(isMoney).filter(field => field !== 'perUse');

@@ -114,7 +114,7 @@ function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
     isBackground(clause, true) &&
     // "I lost how much?" is one question.
     !(clause.length === 2 && clause[1]!.cue) &&
-    !/^(of|than|to|by|vs)$/.test(tag.before) &&
+    !/^(of|than|to|by|vs|believe)$/.test(tag.before) &&
     tag.text !== 'which'
   );
 }
@@ -201,7 +201,12 @@ const asksWhatSuits = (question: Clause): boolean =>
 
 /** What a question needs from the remarks around it. */
 function borrowed(question: Clause, background: Clause): Tag[] {
-  const refers = question.some(tag => !tag.time && PRONOUN.test(tag.text));
+  const refers = question.some(
+    tag =>
+      !tag.time &&
+      (PRONOUN.test(tag.text) ||
+        /^(in there|(?!of)\w+ (mine|ours))$/.test(`${tag.before} ${tag.text}`)),
+  );
   const isOpen =
     has(question, 'what', 'things') && has(question, ...EVENT_CUES);
   const known = knownIn(background, refers || !isOpen);
@@ -238,7 +243,7 @@ function borrowed(question: Clause, background: Clause): Tag[] {
     return known;
   const lacksThings =
     !question.some(tag => isNoun(tag) || (tag.filter && !refers)) &&
-    !has(question, 'all');
+    (!has(question, 'all') || question.some(({ text }) => text === 'there'));
   if (lacksThings && refers && has(background, 'things') && !known.some(isNoun))
     return known;
   const isWished =
@@ -255,7 +260,6 @@ function borrowed(question: Clause, background: Clause): Tag[] {
           tag.after === 'degrees')) ||
       (lacksThings &&
         !isWished &&
-        !question.some(it => it.term && it.text === tag.text) &&
         (tag.term ??
           tag.isUnknown ??
           (isCue(tag, 'not', 'and')

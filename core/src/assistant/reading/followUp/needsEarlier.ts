@@ -9,10 +9,10 @@ import type { Tag } from '../words/tags';
 
 import { type Earlier, isRanking } from './earlier';
 import { picksAmongThem } from './pronouns';
-import { roleOf, rolesBehind } from './substitute';
+import { isBrand, roleOf, rolesBehind } from './substitute';
 
 const OF_THE_HOME =
-  /\b(net worth|(am i|are we) worth|do (i|we) need|the money|how much (stuff|have (i|we)))\b/;
+  /\b(net worth|(am i|are we) worth|do (i|we) need|purchases?$|the money|how much (stuff|have (i|we)))\b/;
 /** Whoever says more than this has said what it is about. */
 const LONGEST_ELLIPSIS = 7;
 /** Advice that can be asked with its object left out: "Worth fixing?" */
@@ -68,6 +68,7 @@ function swapsAPart(tags: Tag[], { filters }: Query, before: Earlier): boolean {
     roles.has('noun') &&
     before.query.topic !== 'save' &&
     isOne === wasOne &&
+    (isOne || tags.some(isBrand) === before.tags.some(isBrand)) &&
     !more.at(-1)?.text.endsWith('s')
   );
 }
@@ -85,7 +86,7 @@ function lacksThings(tags: Tag[], query: Query, before: Earlier): boolean {
     return order
       ? isRanking(before) ||
           (!wasOfOne && (limit ?? 1) === 1) ||
-          has(tags, 'last')
+          fields[0] === 'lastUsed'
       : true;
   // "Never worn" and "bought last month" pick things out by themselves.
   const picks =
@@ -135,7 +136,10 @@ export function needsEarlier(
   );
   if (isSearch || tags.length > LONGEST_ELLIPSIS) return false;
   if (topic === 'things') return lacksThings(tags, query, before);
-  if (topic === 'reminders') return has(tags, 'when');
+  if (topic === 'reminders')
+    return (
+      has(tags, 'when') && before.items().length === 1 && !has(tags, 'reminder')
+    );
   return (
     ON_A_THING.includes(topic) &&
     filters.length === 0 &&

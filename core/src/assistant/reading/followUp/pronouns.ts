@@ -1,7 +1,12 @@
 import { PRONOUN, QUESTION_CUES } from '../clauses';
 import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
-import { type Cue, DIMENSION_CUES, EVENT_CUES } from '../words/cues';
+import {
+  type Cue,
+  DIMENSION_CUES,
+  EVENT_CUES,
+  SUBJECT_CUES,
+} from '../words/cues';
 import { dressingBook } from '../words/dressing';
 import { AUXILIARIES, DEFINITE } from '../words/filler';
 import type { Tag } from '../words/tags';
@@ -38,7 +43,7 @@ function isRelative(tags: Tag[], at: number): boolean {
   return (
     goesOn ||
     Boolean(tags[at + 1]?.term) ||
-    after === 'i' ||
+    /^(i|we)$/.test(after) ||
     (isCue(tags[at - 1], 'things', 'thing', 'all') &&
       (before !== 'all' || tags.some(it => it.filter)))
   );
@@ -49,6 +54,9 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
   const hasNoun = tags.some(isNoun);
   return tags.find((tag, at) => {
     const { text, before, after } = tag;
+    // "Have I worn the grey one?"
+    if (tag.cue === 'one' && tags[at - 1]?.term?.traits)
+      return !hasNoun && has(tags, ...SUBJECT_CUES, 'where', 'howMuch');
     if (
       tag.time ||
       tag.term ||
@@ -65,8 +73,9 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
         has(tags.slice(0, at), 'room', 'box', 'category');
     const isWeather =
       text === 'it' &&
-      /^(is|will)$/.test(after) &&
-      (isDressing(tags) || dressingBook().has(tags[at + 1]?.after ?? ''));
+      ((isDressing(tags) &&
+        (/^(is|will)$/.test(after) || /^(if|when)$/.test(before))) ||
+        (after === 'is' && dressingBook().has(tags[at + 1]?.after ?? '')));
     if (isRelative(tags, at) || isBound || isWeather) return false;
     // In "keep the fan or get rid of it?" it is the fan.
     if (before === 'of') return !tags.slice(0, at).some(isNoun);
@@ -99,7 +108,7 @@ export function picksAmongThem(tags: Tag[]): boolean {
   return (
     (opening?.text === 'which' || opening?.text === 'how many') &&
     (AUXILIARIES.has(opening.after) ||
-      /^(|ones?|in|of|still|came|went|lost|(cost|need|expire|end|run)s?)$/.test(
+      /^(|ones?|pair|in|of|still|came|went|lost|(cost|need|expire|end|run)s?)$/.test(
         opening.after,
       ))
   );

@@ -137,7 +137,7 @@ function withOtherSource(earlier: Tag[], carried: Carried, tags: Tag[]): Tag[] {
     : other.tags;
 }
 
-const isBrand = ({ term }: Tag): boolean =>
+export const isBrand = ({ term }: Tag): boolean =>
   Object.keys(term ?? {}).length === 1;
 
 /** The words of a follow-up that bring something new. */

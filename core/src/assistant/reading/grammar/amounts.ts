@@ -62,7 +62,13 @@ function figureFor(s: Sentence, tag: Tag): Figure {
   const [money, other] = readFields(s).filter(isMoney);
   if (/^(times?|wears|uses)$/.test(tag.after)) return 'uses';
   if (tag.after === 'percent') return s.has('loss', 'lose') ? 'loss' : 'value';
-  if (!isSum(tag) && !money && s.has('have') && s.says('of')) return 'quantity';
+  if (
+    !isSum(tag) &&
+    !money &&
+    s.has('have') &&
+    (s.says('of') || tag.number === 1)
+  )
+    return 'quantity';
   if (other) return verbOf(s, tag)?.cue === 'value' ? 'value' : 'paid';
   const isPrice = money
     ? isCue(

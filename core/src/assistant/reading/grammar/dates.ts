@@ -57,7 +57,12 @@ export function readDates(s: Sentence, today: Day): Filter[] {
       (event === 'warranty' || event === 'loan') &&
       !s.isPast &&
       !s.has('expired');
-    const period = isAhead ? tag.time.future : tag.time.past;
+    const { past, future } = tag.time;
+    // What has been had "for more than 3 years" was bought before then.
+    const isOwnedLonger =
+      !verb &&
+      /(over|(more|longer) than|least) (an?|[\d.]+) \w+$/.test(tag.text);
+    const period = isAhead ? future : isOwnedLonger ? before(past.from) : past;
     return [
       {
         by: 'date',

@@ -42,13 +42,17 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
       !s.says('if'),
   ],
   ['loss', s => s.says('difference') && s.has('pay', 'cost') && s.has('value')],
-  ['soldFor', s => s.hasSold && !s.has('pay', 'cost')],
+  ['soldFor', s => s.hasSold && !s.has('pay', 'cost', 'last', 'first')],
   [
     'replacement',
     s =>
       s.has('replace', 'disaster') ||
       (s.has('newOne') && !s.isPast) ||
       (s.has('lose') && s.says('if')),
+  ],
+  [
+    'resale',
+    s => s.isOpen && s.has('pay') && (s.has('who') || s.says('people')),
   ],
   ['resale', s => !s.hasSold && s.has('fetch', 'sell', 'sold')],
   [
@@ -108,6 +112,7 @@ const OTHERS: Rule<Field>[] = [
     s =>
       s.has('who') ? s.has('have', 'lend') : s.has('when') && s.has('back'),
   ],
+  ['status', s => (s.hasSold || s.hasDonated) && s.has('last', 'first')],
   ['added', s => s.has('added')],
   ['lists', s => s.endsWith('list') && s.says('on')],
   ['bought', s => s.has('oldest', 'newest') || s.endsWith('old', 'new')],

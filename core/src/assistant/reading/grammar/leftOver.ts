@@ -30,11 +30,14 @@ function unusedIn(
       (fields.length > 0 ||
         !s.has(...SUBJECT_CUES.filter(cue => cue !== 'get' && cue !== 'buy'))));
   if (!isAsked) return meaningful.filter(tag => !isCue(tag, 'what'));
-  return meaningful.filter(
+  return s.tags.filter(
     tag =>
       (/^(since|before|after)$/.test(tag.lead) &&
+        !isFiller(tag) &&
+        !(tag.cue === 'when' && s.has('have')) &&
         !tag.time &&
         !s.has('howLong')) ||
+      (tag.term?.isLoose && !s.hasNoun && s.takeDenial(tag)) ||
       // "Which are too small?" is about something that no record holds.
       (tag.term?.isLoose &&
         (tag.after === '' || /^(most|more|least|less)$/.test(tag.before)) &&
@@ -42,12 +45,21 @@ function unusedIn(
         fields.length === 0) ||
       (tag.text === 'should' && (s.has('spend') || !isPointed)) ||
       // A plain list is no advice.
-      (tag.cue === 'advice' &&
+      ((tag.cue === 'advice' ||
+        (/^(can|could|would)$/.test(tag.text) &&
+          tag.after === 'i' &&
+          s.has('what', 'how'))) &&
+        !groupBy &&
         fields.length === 0 &&
         !order &&
         filters.every(it => it.by === 'name')) ||
       // Only uses are counted in times, and "bought twice" is none.
       (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||
+      // "Is my coat the dearest thing?" is no ranking of coats.
+      (tag.cue === 'thing' &&
+        order &&
+        s.isYesOrNo &&
+        filters.some(namesThings)) ||
       // A comparison needs its other side.
       (tag.cue === 'than' &&
         tally === 'compare' &&

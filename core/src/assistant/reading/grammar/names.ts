@@ -1,4 +1,6 @@
-import type { Filter, NameFilter, PlaceFilter, Topic } from '../../query';
+import { uniqBy } from 'es-toolkit/array';
+
+import type { Filter, NameFilter, PlaceFilter, Term, Topic } from '../../query';
 import { ARTICLES, DEFINITE, PREPOSITIONS } from '../words/filler';
 import { BREAK } from '../words/split';
 import type { Tag } from '../words/tags';
@@ -117,7 +119,10 @@ export function readNames(s: Sentence, topic: Topic): Filter[] {
 
   const filterOf = (tags: Phrase): NameFilter => ({
     by: 'name',
-    terms: tags.map(({ term, text }) => term ?? { text }),
+    terms: uniqBy(
+      tags.map(({ term, text }): Term => term ?? { text }),
+      term => term.ids ?? term.categoryId ?? term.text,
+    ),
     isDefinite: DEFINITE.has(tags[0]!.before),
   });
   const [wanted = [], barred = []] = [false, true].map(isNegated =>

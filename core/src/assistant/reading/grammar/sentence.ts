@@ -194,7 +194,9 @@ export class Sentence {
     if (this.has('sold')) return !this.says('if', 'be') && !this.wantsAdvice;
     const tookMoney =
       this.has('sell', 'fetch') ||
-      (this.has('earn') && (this.asksMoney || this.has('what'))) ||
+      (this.has('earn') &&
+        this.find('earn')?.after !== 'by' &&
+        (this.asksMoney || this.has('what'))) ||
       (this.has('get') &&
         this.has('howMuch') &&
         !this.has('value', 'cost', 'pay', 'spend'));

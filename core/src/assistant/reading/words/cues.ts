@@ -26,7 +26,7 @@ const ASKING = {
 
 const JOINING = {
   and: 'and, or, plus, as well as, along with, nor',
-  not: `not, no, never, neither, without, missing, lack/lacks/lacking, except, excluding/exclude, apart/aside from,
+  not: `not, no, never, neither, without, missing, lack/lacks/lacking, except, excluding/exclude/excl, apart/aside from,
     other/rather than, instead of, besides, minus, ignoring/ignore, leave/leaving out, non, yet to, not have got,
     hate/dislike, avoid/avoiding, skip/skipping`,
   have: 'have/has/had, is/am/are having, own/owns/owned, have/has got, got any, possess',
@@ -69,7 +69,7 @@ const SHAPING = {
   share: 'percent/percentage, share, proportion, fraction',
   each: 'by, per, each, every',
   breakdown:
-    'breakdown, break/broken down, split, spread, distribution, grouped',
+    'breakdown, break/broken down, break that/this/those down, split, spread, distribution, grouped',
 };
 
 const DIMENSIONS = {
@@ -93,10 +93,10 @@ const MONEY = {
   valuable: 'valuable/valuables, high value/worth, big ticket, precious',
   money: 'money, cash, dollars, amount',
   book: 'book value',
-  cost: 'cost/costs/costing, price/prices/priced',
+  cost: 'cost/costs/costing, run me/us, price/prices/priced',
   pay: 'pay/paid/paying, purchase/original/buying price/cost/total, set me/us back, shell/shelled/fork/forked out',
   spend: `spend/spent/spending/spends, splurge/splurged, splash/splashed, blow/blew/blown, outlay,
-    expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk`,
+    expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk, put into`,
   dear: 'expensive, pricey, costly, dear',
   dearest: 'priciest/pricier, dearest/dearer, costliest',
   cheap: 'cheap, cheapest/cheaper, inexpensive',
@@ -150,7 +150,7 @@ const EVENTS = {
   sell: 'sell/sells/selling, resell, for resale, resale opportunities/ideas/candidates/suggestions/advice, flog, offload, cash in, put up for sale',
   sold: 'sold, sales, flogged, offloaded',
   donate:
-    'donate/donating, give/giving, give/giving away, charity, charity/thrift shop/store, goodwill, donation',
+    'donate/donating, give/giving, give/giving away, charity, poor people, charity/thrift shop/store, goodwill, donation',
   donated:
     'donated, donations, gave/given, gave/given away, gone/went to charity/goodwill',
   letGo: `rid, shot of, to throw, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
@@ -239,16 +239,16 @@ const DRESSING = {
     'outfit, a look, ootd, put/throw together, get dressed, dress me/for, should/do dress',
   gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
   outfits: 'outfits, looks, combos/combinations',
-  goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/good/well/nice/ok/okay/best with, match/matches/matching,
+  goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/put/team/combine/good/well/nice/ok/okay/best with, match/matches/matching,
     go/work together, can/could go with, style/styling, pair it/them, clash/clashes`,
 };
 
 const TALKING = {
   overview:
     'overview, summary, summarise/summarize, rundown, stats, snapshot, big picture, how am doing',
-  help: 'help, hello, hi, hey, can you do, can ask, who/what/how are you, does this work, good morning',
+  help: 'help, hello, hi, hey, can you do, can ask, who/what/how are you, does this work, good morning/afternoon/evening',
   thanks: 'thanks/thx/ty/ta, thank you, cheers, bye/goodbye, never mind',
-  command: `add, mark, delete, remove, rename, change, update, edit, set, log, create, remind me to, order, email,
+  command: `add, mark, delete, remove, rename, change, update, edit, set, log, create, remind me to, book me/us, order, email,
     send, call, text, archive, export, print`,
 };
 

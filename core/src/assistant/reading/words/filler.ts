@@ -50,7 +50,7 @@ export const FILLER = new Set([
     says ask asking asked asks wants want wanted wanting need needs needed needing like love hope hoping wish
     try trying tried let lets see look looking check checking checked confirm remember remind forget forgot
     figure calculate go goes going gone went come comes coming came take takes taking took put putting kept
-    keeps stay stays staying hunting searching offered left leave leaving live lives living sit sits sitting lying hanging hiding hidden hide stash stick stuck
+    gets keeps stay stays staying hunting searching offered left leave leaving live lives living sit sits sitting lying hanging hiding hidden hide stash stick stuck
     hold holds holding contain contains bring brought bringing turn happen happens happening mean means mind bother consider
     considering decide deciding start expect expected able likely possible sure ready available handy
     recorded record records logged marked tagged flagged filed registered tracked tracking attached
@@ -59,7 +59,7 @@ export const FILLER = new Set([
     pair pairs set sets number numbers figure time day days place spot way point part full complete
     single individual individually separate separately together various certain particular specific actual
     real exact rough proper main general usual normal regular important useful valid somewhere anywhere
-    everywhere around nothing none whatever collection level wise terms order round`),
+    everywhere around nothing none whatever collection situation level wise terms order round`),
 ]);
 
 /** Turns of phrase whose words would otherwise be read one by one. */
@@ -69,8 +69,8 @@ export const fillerPhrases = once(
       phrasesIn({
         filler: `can/could/would/will/do you, can/could/would/will you please, help me/us, let me know/see,
           any/no idea/clue/chance, by chance, by any chance, not know/remember/recall/sure/decide, or not, or so/something/what/anything,
-          right now, at moment/present, these days, so far, to date, as of today/now, by way, in case, just in case,
-          out of interest/curiosity, kind/sort of like, work out, at all, of all, of all time, all right, first of all,
+          right now, at moment/present, these days, over years, so far, to date, as of today/now, by way, in case, just in case,
+          out of interest/curiosity, kind/sort of like, work/works/worked out, at all, of all, of all time, all right, first of all,
           one more thing/question, last question, next question, i have question, got question, on record/file,
           at home, around/in house/home, if any/anything/so, more or less, give or take, no worries, no wait,
           make sense, makes sense, make sure, can/could/may see/get/have list, a list, lying around anywhere,
@@ -82,4 +82,4 @@ export const fillerPhrases = once(
 /** They describe a thing without telling it from another, unless a name has them. */
 export const LOOSE =
   wordsIn(`old new big little small large tiny huge spare dark light pale bright
-  trusty fancy posh comfy stupid beloved main good nice lovely current`);
+  trusty fancy posh decent comfy stupid beloved main good nice lovely current`);

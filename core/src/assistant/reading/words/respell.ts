@@ -60,9 +60,9 @@ function isSlipFor(typed: string, word: string, isName: boolean): boolean {
   const { length } = word.replace(/(ed|ing|s)$/, '');
   if (length >= 6 && bySound(typed) === bySound(word)) return true;
   if (wrong.length > 1 || right.length > 1) return false;
-  if (!wrong) return word.length >= 5;
   // Another ending is another word: "finished" is not "finishes".
-  return length >= (isName ? 6 : 7) && typed.at(-1) === word.at(-1);
+  if (!isName && typed.at(-1) !== word.at(-1)) return false;
+  return wrong ? length >= (isName ? 6 : 7) : word.length >= 5;
 }
 
 /** What each word that nothing knows was likely meant to be, where anything is close. */

@@ -51,7 +51,9 @@ function asksForecast(s: Sentence): boolean {
 }
 
 const asksWhichShop = (s: Sentence): boolean =>
-  s.has('where') && s.has('buy') && !s.says('find');
+  s.has('where') &&
+  (s.has('buy') || (s.has('get') && s.says('did') && s.says('i', 'we'))) &&
+  !s.says('find');
 
 const wantsOverview = (s: Sentence): boolean =>
   s.has('overview') &&
