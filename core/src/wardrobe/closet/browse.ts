@@ -35,9 +35,9 @@ export function closetOf(items: readonly Item[]): Garment[] {
     .map(({ garment }) => garment);
 }
 
-/** A garment for all year, or with no season, belongs to every season. */
-function suitsSeason({ clothing }: Garment, season: Season): boolean {
-  return clothing.season === season || (clothing.season ?? 'all') === 'all';
+/** A garment for all year belongs to every season. */
+function suitsSeason(garment: Garment, season: Season): boolean {
+  return [season, 'all'].includes(traitsOf(garment).season);
 }
 
 export function filterCloset(

@@ -55,6 +55,13 @@ describe('browsing', () => {
     expect(namesOf(filterCloset(closet, filter))).toEqual(names);
   });
 
+  it('filters by the season that a piece’s page shows, even if nobody set it', () => {
+    const pieces = ['Parka', 'Linen shirt', 'Jeans'].map(name => garment(name));
+    const inSeason = season => namesOf(filterCloset(pieces, { season }));
+    expect(inSeason('summer')).toEqual(['Linen shirt', 'Jeans']);
+    expect(inSeason('winter')).toEqual(['Parka', 'Jeans']);
+  });
+
   it('sorts by wears and by cost, never comparing two currencies', () => {
     const pieces = [
       priced('unpriced', null, 1),
