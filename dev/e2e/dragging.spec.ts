@@ -1,31 +1,17 @@
+import { create } from '@almirah/core/records';
+import { touch } from './outfitSteps';
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from '../harness/fixtures';
 
 import { button, press } from './steps';
 
-const STEPS = 8;
-
 /** With a finger, from the middle of the target. */
 async function drag(target: Locator, across: number, down: number) {
-  const page = target.page();
-  const screen = await page.context().newCDPSession(page);
   const { x, y, width, height } = await target.boundingBox();
-  for (let step = 0; step <= STEPS; step++) {
-    await screen.send('Input.dispatchTouchEvent', {
-      type: step ? 'touchMove' : 'touchStart',
-      touchPoints: [
-        {
-          x: x + width / 2 + (across * step) / STEPS,
-          y: y + height / 2 + (down * step) / STEPS,
-        },
-      ],
-    });
-  }
-  await screen.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+  await touch(target.page(), part => [
+    { x: x + width / 2 + across * part, y: y + height / 2 + down * part },
+  ]);
 }
 
 test('rows and sheets follow a finger', async ({ page, phone, account }) => {
@@ -54,4 +40,33 @@ test('rows and sheets follow a finger', async ({ page, phone, account }) => {
     await drag(title, 0, 130);
     await expect(title).toBeHidden();
   });
+});
+
+test('a long list scrolls to its end, and a search starts again from the top', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.apply(
+    Array.from({ length: 200 }, (_, index) =>
+      create('items', { name: `Jar ${100 + index}` }),
+    ),
+  );
+  await phone.signIn();
+  await phone.openTab('Items');
+  await press(page, /^Sort and group/);
+  await press(page, 'Name');
+  await press(page, 'Done');
+
+  await button(page, /^Jar 100/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(button(page, /^Jar 299/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await page.getByRole('searchbox').fill('jar');
+  await expect(page.getByRole('group', { name: 'Item list' })).toHaveJSProperty(
+    'scrollTop',
+    0,
+  );
 });

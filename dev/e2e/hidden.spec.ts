@@ -39,3 +39,24 @@ test('what a search or a filter keeps out of sight is still told', async ({
     await expect(shown(page, '6 pieces')).toBeVisible();
   });
 });
+
+test('a banner, a prompt and a toast leave the look large', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await addCloset(account);
+  await account.post('/items', {
+    name: 'Pink sundress',
+    clothing: { department: 'children' },
+  });
+  await phone.signIn();
+  await phone.openTab('Wardrobe');
+  await button(page, 'Wear this').tap();
+
+  await expect(button(page, 'Check')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(button(page, 'Worn today')).toBeInViewport();
+  const room = await page.getByRole('group', { name: 'Looks' }).boundingBox();
+  expect(room.height).toBeGreaterThanOrEqual(280);
+});
