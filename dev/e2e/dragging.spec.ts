@@ -1,9 +1,10 @@
-import { create } from '@almirah/core/records';
-import { touch } from './outfitSteps';
 import type { Locator } from '@playwright/test';
+
+import { create } from '@almirah/core/records';
 
 import { expect, test } from '../harness/fixtures';
 
+import { touch } from './outfitSteps';
 import { button, press } from './steps';
 
 /** With a finger, from the middle of the target. */

@@ -3,3 +3,4 @@ export * from './GarmentFan';
 export * from './ItemPicture';
 export * from './StoredPicture';
 export * from './Thumbnail';
+export * from './usePicturesAhead';

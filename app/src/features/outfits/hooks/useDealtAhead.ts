@@ -5,6 +5,8 @@ import { once } from 'es-toolkit/function';
 import type { Stylist } from '@almirah/core/wardrobe/stylist';
 
 import { whenIdle } from '../../../hooks';
+import { usePiecesOf } from '../../../shared/looks';
+import { usePicturesAhead } from '../../../shared/pictures';
 
 type Request = Parameters<Stylist['suggest']>[0];
 
@@ -20,6 +22,13 @@ export function useDealtAhead(
     () => once(() => stylist.suggest(JSON.parse(asked))),
     [stylist, asked],
   );
-  useEffect(() => (isWanted ? whenIdle([deal]) : undefined), [deal, isWanted]);
+  const piecesOf = usePiecesOf();
+  const fetchAhead = usePicturesAhead();
+  useEffect(() => {
+    if (!isWanted) return;
+    return whenIdle([
+      () => fetchAhead(piecesOf(deal().looks[0]?.itemIds ?? [])),
+    ]);
+  }, [deal, isWanted, piecesOf, fetchAhead]);
   return deal;
 }

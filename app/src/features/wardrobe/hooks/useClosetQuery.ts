@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect,useMemo, useState } from 'react';
 
 import { createSearch } from '@almirah/core/belongings/search';
 import { type Garment, isGarment } from '@almirah/core/schemas';
@@ -9,7 +9,8 @@ import {
   sortCloset,
 } from '@almirah/core/wardrobe/closet';
 
-import { useUser } from '../../../hooks';
+import { useUser, whenIdle } from '../../../hooks';
+import { usePicturesAhead } from '../../../shared/pictures';
 
 import { useCloset } from './useCloset';
 
@@ -28,10 +29,19 @@ export interface ClosetBrowsing {
   clear(): void;
 }
 
+/** Five shelves, which fill a tall phone. */
+const FIRST_SHOWN = 15;
+
 export function useClosetQuery(): ClosetBrowsing {
   const closet = useCloset();
   const { currency } = useUser();
   const [query, setQuery] = useState<ClosetQuery>({ sort: 'newest' });
+
+  const fetchAhead = usePicturesAhead();
+  useEffect(
+    () => whenIdle([() => fetchAhead(closet.slice(0, FIRST_SHOWN))]),
+    [closet, fetchAhead],
+  );
 
   const searching = query.text !== undefined;
   const search = useMemo(
