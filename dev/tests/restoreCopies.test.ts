@@ -9,6 +9,7 @@ import {
   update,
 } from '@almirah/core/records';
 
+import { editOf } from '../../server/test/support/client';
 import { sharedServer } from '../../server/test/support/fixtures';
 import { startTestServer } from '../../server/test/support/testServer';
 
@@ -227,4 +228,20 @@ it('a phone that is older than all the server’s receipts replays nothing', asy
 
   const before = await owner.pull();
   expect(await meet(owner, a)).toEqual(before);
+});
+
+it('a replayed copy spares an item that it never saw, though one push brings both', async () => {
+  const owner = await server.signIn();
+  const rug = create('items', { name: 'Rug' });
+  const made = editOf([rug], { replayed: true });
+  aMinutePasses();
+  const notBefore = new Date().toISOString();
+  const copy = editOf([remove('items', rug.id)], {
+    replayed: true,
+    recovered: true,
+    notBefore,
+  });
+  aMinutePasses();
+  await owner.push([{ ...made, arrivedAt: new Date().toISOString() }, copy]);
+  expect(await owner.rows('/items')).toMatchObject([{ name: 'Rug' }]);
 });

@@ -31,8 +31,10 @@ async function fetchPages(context: SyncContext): Promise<PullResponse> {
       pages.at(-1) ?? store.getState().records.cache ?? {};
     const started = Date.now();
     const page = (await asked.get(cursor)) ?? (await getPage(context, cursor));
-    if (page.reset) asked.clear();
-    if (page.reset) pages.length = 0;
+    if (page.reset) {
+      asked.clear();
+      pages.length = 0;
+    }
     pages.push(page);
     if (!page.more) return page;
 

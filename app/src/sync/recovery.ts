@@ -120,7 +120,7 @@ export async function compareJournals(
   ).map(edit => ({ ...edit, replayed: true, undo: undefined }));
   const today = localDay(last.serverTime);
   if (!cache || !restored) return { stretch, lost };
-  if (followed || !cursors.includes(cache.cursor)) {
+  if ((followed && followed.since !== end) || !cursors.includes(cache.cursor)) {
     // The journal is older than the server's receipts, or fell behind on a full phone.
     const copies = copyEdits(cache.replica, restored, {
       seenAt: pulledAt,

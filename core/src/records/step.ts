@@ -60,7 +60,11 @@ export function clocksOf(step: Step, entity: Entity, row: Row): Clocks {
 /** Whether a row, or its deletion, arrived after a copy's phone last pulled. */
 export function isUnseen(step: Step, entity: Entity, id: string): boolean {
   if (step.mode !== 'recovered') return false;
-  return (step.draft.clocks(entity, id)?.received ?? 0) > step.seenAt;
+  const { received, created, copied }: Partial<Clocks> =
+    step.draft.clocks(entity, id) ?? {};
+  if (received) return received > step.seenAt;
+  // One that the same push made, other than by the same copy, has only now arrived.
+  return Number.isFinite(created) && copied !== step.seenAt;
 }
 
 export function addRow<E extends Entity>(
