@@ -52,6 +52,21 @@ table('words that go together', [
   ],
   ["what'd i wear on tuesday", 'calendar on 5 Jan 2027'],
   ['can you book me a table', 'changed nothing'],
+  ['what sort of condition is the mower in', 'poor condition'],
+  ['which warranties have already run out', '4 items whose warranty has ended'],
+  ['how much would it cost to buy all my clothes again', 'Replacing your 35'],
+  [
+    'ive not picked up the guitar in forever, do you think i should sell it',
+    'Sell for about $480',
+  ],
+  [
+    'my mum gave me some money, is there anything that needs replacing',
+    '5 items may need',
+  ],
+  [
+    'im trying to work out if the watch was worth it, how often do i wear it',
+    '40 times',
+  ],
   ['should i keep the bike', 'at $41.67 a time'],
 ]);
 

@@ -9,7 +9,7 @@ import {
 import { ruledOut } from './ruledOut';
 import { type Cue, EVENT_CUES, SUBJECT_CUES } from './words/cues';
 import { dressingBook } from './words/dressing';
-import { AUXILIARIES, DEFINITE } from './words/filler';
+import { AUXILIARIES, DEFINITE, PEOPLE } from './words/filler';
 import { BREAK } from './words/split';
 import type { Tag } from './words/tags';
 
@@ -40,6 +40,7 @@ const opensQuestion = (tag: Tag): boolean =>
 function isAsking(clause: Clause): boolean {
   return (
     clause.some(opensQuestion) ||
+    (/^\w+ you\b/.test(clause[0]?.text ?? '') && saysWhatIsWanted(clause)) ||
     clause.some(
       ({ text, after }, at) =>
         AUXILIARIES.has(text) && (at === 0 || after === 'i'),
@@ -52,15 +53,21 @@ const saysWhatIsWanted = (clause: Clause): boolean =>
     tag => isCue(tag, ...SUBJECT_CUES, 'where', 'howMany') || tag.filter,
   );
 
+/** "If I sold it" is part of a question, and "I am working out if" is not. */
+const isCondition = ({ text, before }: Tag): boolean =>
+  text === 'if' && !/^(out|decide|see)$/.test(before);
+
 /** "I am moving next month" comes before the question, and is no part of it. */
 function isBackground(clause: Clause, isLeading: boolean): boolean {
-  if (isAsking(clause) || clause.some(({ text }) => text === 'if'))
-    return false;
+  if (isAsking(clause) || clause.some(isCondition)) return false;
   if (
     clause.some(({ text }) => /^(i|we|is|its|am|was|has|because)$/.test(text))
   )
     return true;
-  if (isLeading && clause.some(({ text }) => /^(are|were)$/.test(text)))
+  if (
+    isLeading &&
+    clause.some(({ text }) => /^(are|were)$/.test(text) || PEOPLE.has(text))
+  )
     return true;
   if (
     isLeading &&

@@ -80,7 +80,8 @@ const DIMENSIONS = {
   colour: 'colour/colours/color/colors, palette',
   kind: 'kind/kinds, type/types, sort/sorts',
   status: 'status',
-  condition: 'condition, shape, state, nick',
+  condition:
+    'condition, shape, state, nick, sort/kind of condition/shape/state/nick',
   box: 'box/boxes, moving box/boxes',
   month: 'month/months, monthly, a month, pm',
   week: 'week/weeks, weekly, a week',
@@ -172,7 +173,7 @@ const EVENTS = {
   expire:
     'expire/expires/expiring/expiry/expiration, run/runs/running out, end/ends/ending, finish/finishes/finishing, lapse',
   expired:
-    'expired, ran out, ended, lapsed, out of warranty/guarantee, no longer under/in/covered',
+    'expired, ran out, has/have/already run out, ended, lapsed, out of warranty/guarantee, no longer under/in/covered',
   pack: 'pack/packing',
   packed: 'packed, boxed',
   unpacked: 'unpacked, need/needs packing, to packed/boxed',

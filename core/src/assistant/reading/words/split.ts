@@ -52,6 +52,7 @@ const REWRITES: [RegExp, string][] = [
     ',',
   ],
   [/\bthe (christmas|easter)\W*$/, '$1'],
+  [/\bto buy ([\w ]{1,40}) (?:again|new)\W*$/, 'to replace $1'],
   [/\btop(\d)/g, 'top $1'],
   [/(\d|k) ?\+(?! ?\d)/g, '$1 or more '],
   [/# ?(?=\d)/g, ' '],
