@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { create } from '@almirah/core/records';
@@ -66,6 +66,21 @@ test('renames an item through its form', async () => {
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Reading lamp');
   await press('button', 'Save');
   expect(await see('Reading lamp')).toHaveLength(1);
+});
+
+test('large text grows in full only where it can scroll', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 320, fontScale: 2 } });
+  const limitOf = async text =>
+    (await see(text))[0].props.maxFontSizeMultiplier;
+  render(<App services={await signedInServices(HOME)} />);
+  await press('tab', 'Items');
+  expect(await limitOf('3 items · $40.00')).toBe(1.3);
+  expect(await limitOf('Desk lamp')).toBeUndefined();
+  expect((await see('Desk lamp'))[0].props.numberOfLines).toBeUndefined();
+  await press('button', /^Sort and group/);
+  expect(await limitOf('Group by')).toBeUndefined();
+  act(() => Dimensions.set({ window }));
 });
 
 // An iOS menu opens only once it has been measured, which Jest cannot do.

@@ -4,6 +4,9 @@ import { stalls, status } from '../../server/test/ai/modelDouble';
 import { garmentPicture } from '../demo/pictures';
 import { expect, test } from '../harness/fixtures';
 
+// Short enough that the studio scrolls.
+test.use({ viewport: { width: 320, height: 600 } });
+
 test('a sticker is made, shared, redrawn, saved, put on a listing and deleted', async ({
   page,
   phone,

@@ -63,6 +63,7 @@ scene(
     await page.route('**/sync?*', route => route.fulfill({ status: 401 }));
     await press(page, 'Sync now');
     await press(page, 'Sign in again');
+    await shot('sign-in-again');
     await press(page, 'Send code');
     await field(page, 'Six-digit code').waitFor();
     await field(page, 'Six-digit code').fill(

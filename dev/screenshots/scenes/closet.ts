@@ -1,6 +1,6 @@
 import { garmentPhotos } from '../../demo/garmentPhotos';
 import { kettlePicture } from '../../demo/kettle';
-import { press } from '../../e2e/steps';
+import { button, press } from '../../e2e/steps';
 import { expect, scene } from '../scene';
 
 scene('closet', async ({ page, phone, fillDemo, shot }) => {
@@ -65,6 +65,11 @@ scene('adding many', async ({ page, phone, shot }) => {
     .first()
     .click();
   await shot('add-many-fix');
+  await page.keyboard.press('Escape');
+  await button(page, /^Colour,/)
+    .first()
+    .click();
+  await shot('add-many-colour');
 });
 
 scene('photographing a room', async ({ page, phone, shot }) => {

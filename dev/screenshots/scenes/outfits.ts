@@ -1,3 +1,4 @@
+import { press } from '../../e2e/steps';
 import { expect, scene } from '../scene';
 
 scene('today', async ({ page, phone, fillDemo, shot }) => {
@@ -40,6 +41,9 @@ scene('builder', async ({ page, phone, fillDemo, shot }) => {
   await page.getByRole('button', { name: 'Add to wardrobe' }).click();
   await page.getByRole('menuitem', { name: 'New outfit' }).click();
   await shot('builder-empty');
+  await press(page, 'Find a piece');
+  await shot('builder-find');
+  await page.keyboard.press('Escape');
 
   await page.getByRole('checkbox').first().click();
   await page.getByRole('tab', { name: 'Bottoms' }).click();
@@ -71,8 +75,15 @@ scene('nothing to wear', async ({ page, phone, account, shot }) => {
   await shot('outfits-empty');
 
   await account.post('/items', { name: 'Tee', clothing: { type: 't-shirt' } });
+  await account.post('/items', { name: 'Grey sweater' });
+  await account.post('/items', {
+    name: 'Pink sundress',
+    clothing: { department: 'children' },
+  });
   await page.reload();
   await phone.openTab('Wardrobe');
   await expect(page.getByText('You need a bottom')).toBeVisible();
   await shot('today-missing');
+  await press(page, 'Check');
+  await shot('today-childrens');
 });

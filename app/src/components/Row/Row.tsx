@@ -76,7 +76,6 @@ export const Row = memo(function Row({
     (icon && !largeText && (
       <IconTile icon={icon} hue={hue} solid={solidIcon} />
     ));
-  const isCrowded = largeText && checkable && frame.accessory;
   // Beside a picture the value is a short amount; beside a label it can be long.
   const itemLike = largeText || Boolean(leading ?? subtitle);
   const valueBelow =
@@ -132,11 +131,13 @@ export const Row = memo(function Row({
       {...(checkable && { role: 'checkbox', selected: checked })}
       {...frame}
       leading={
-        (checkable || picture) && (
-          <>
-            {checkable && <CheckMark checked={checked} />}
-            {!isCrowded && picture}
-          </>
+        checkable ? (
+          <View style={largeText ? styles.markAbove : styles.markBeside}>
+            <CheckMark checked={checked} />
+            {!(largeText && frame.accessory) && picture}
+          </View>
+        ) : (
+          picture
         )
       }
     >
@@ -175,6 +176,8 @@ export const Row = memo(function Row({
 });
 
 const styles = StyleSheet.create({
+  markBeside: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  markAbove: { alignItems: 'center', gap: space.sm },
   words: { paddingVertical: 10 },
   fill: { flex: 1 },
   keep: { maxWidth: '62%' },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '@almirah/core/basics/text';
 
-import { space,useLargeText } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import type { Action } from '../action';
 import { Button } from '../Button/Button';
 import { MoreMenu } from '../Menu/MenuButtons';
@@ -30,11 +30,20 @@ export function SelectionBar({
   onSelectAll,
   actions,
 }: Props): ReactElement {
-  const tiles = MOST_TILES[useLargeText() ? 'largeText' : 'usual'];
+  const largeText = useLargeText();
+  const tiles = MOST_TILES[largeText ? 'largeText' : 'usual'];
   const usable = actions.map(action => ({
     ...action,
     disabled: action.disabled || count === 0,
   }));
+  const selectAll = onSelectAll && {
+    label: 'Select all',
+    onPress: onSelectAll,
+  };
+  const inMenu = [
+    ...(selectAll && largeText ? [selectAll] : []),
+    ...usable.slice(tiles),
+  ];
   return (
     <View role="toolbar" aria-label="Selection">
       <View style={styles.summary}>
@@ -49,13 +58,8 @@ export function SelectionBar({
             <Text tone="warning">, {formatCount(hidden)} hidden</Text>
           )}
         </Text>
-        {onSelectAll && (
-          <Button
-            label="Select all"
-            variant="plain"
-            size="small"
-            onPress={onSelectAll}
-          />
+        {selectAll && !largeText && (
+          <Button {...selectAll} variant="plain" size="small" />
         )}
         <Button
           label="Cancel"
@@ -63,12 +67,8 @@ export function SelectionBar({
           size="small"
           onPress={onCancel}
         />
-        {usable.length > tiles && (
-          <MoreMenu
-            variant="tinted"
-            label="More actions"
-            actions={usable.slice(tiles)}
-          />
+        {inMenu.length > 0 && (
+          <MoreMenu variant="tinted" label="More actions" actions={inMenu} />
         )}
       </View>
       <Stack row gap="sm">

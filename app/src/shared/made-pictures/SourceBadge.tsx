@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { AiSource } from '@almirah/core/schemas';
 
 import { Badge } from '../../components';
-import { space } from '../../theme';
+import { space,TextLimit } from '../../theme';
 
 interface Props {
   source: AiSource | undefined;
@@ -14,7 +14,7 @@ interface Props {
   progress?: string | false;
 }
 
-/** Says, in the corner of a picture, what made it. */
+/** Says, in the corner of a picture, what made it. Any larger, it would cover a face. */
 export function SourceBadge({
   source,
   builtIn,
@@ -28,7 +28,9 @@ export function SourceBadge({
   const label = progress || (source && names[source]);
   return (
     <View aria-live="polite" style={styles.corner}>
-      {label ? <Badge tone="overlay" label={label} /> : null}
+      <TextLimit value={1}>
+        {label ? <Badge tone="overlay" label={label} /> : null}
+      </TextLimit>
     </View>
   );
 }

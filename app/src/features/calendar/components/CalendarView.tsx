@@ -15,7 +15,7 @@ import { idsOf } from '@almirah/core/wardrobe/pieces';
 import { Heading, IconButton, listContent, Stack } from '../../../components';
 import { useRows, useToday, useUseDays } from '../../../hooks';
 import { useGarments } from '../../../shared/looks';
-import { BAR_TEXT_SCALE, space,TextLimit } from '../../../theme';
+import { BAR_TEXT_SCALE, space, TextLimit } from '../../../theme';
 
 import { DayLooks } from './DayLooks';
 import { MonthGrid } from './MonthGrid';
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.lg,
     gap: space.xs,
   },
-  month: { paddingHorizontal: space.lg },
+  month: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   arrows: { marginRight: -space.md },
 });

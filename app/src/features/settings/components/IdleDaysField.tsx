@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { parseDecimal } from '@almirah/core/basics/money';
 import { plural } from '@almirah/core/basics/text';
 import { settingsSchema } from '@almirah/core/schemas';
 
@@ -12,11 +13,13 @@ import {
   TextField,
 } from '../../../components';
 import { useSave, useUser } from '../../../hooks';
+import { useServices } from '../../../services';
 
 const USUAL_DAYS = [30, 90, 180, 365];
 
 function IdleDaysSheet({ onClose }: { onClose(): void }): ReactElement {
   const save = useSave();
+  const { locale } = useServices().device;
   const [text, setText] = useState(String(useUser().idleDays));
   const [error, setError] = useState<string>();
 
@@ -26,7 +29,9 @@ function IdleDaysSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   async function submit(): Promise<void> {
-    const days = settingsSchema.shape.idleDays.safeParse(Number(text));
+    const days = settingsSchema.shape.idleDays.safeParse(
+      parseDecimal(text, locale) ?? 0,
+    );
     if (days.error) return setError(days.error.issues[0]?.message);
     if (await save([{ op: 'settings', fields: { idleDays: days.data } }]))
       onClose();

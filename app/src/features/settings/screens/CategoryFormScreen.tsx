@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useFormik } from 'formik';
 
-import { parseDecimal } from '@almirah/core/basics/money';
+import { decimalText, parseDecimal } from '@almirah/core/basics/money';
 import { create, diff } from '@almirah/core/records';
 import { categorySchema, withDefaults } from '@almirah/core/schemas';
 
@@ -51,7 +51,7 @@ export function CategoryFormScreen({ route }: Props): ReactElement {
     initialValues: {
       ...choicesSchema.parse(start),
       name: start.name,
-      life: String(start.defaultLifeYears),
+      life: decimalText(start.defaultLifeYears, locale),
     },
     validate(values) {
       const name = nameError(values.name, categories, original);

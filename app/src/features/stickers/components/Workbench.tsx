@@ -62,32 +62,34 @@ export function Workbench({
     <ModalScreen
       title="Sticker studio"
       footer={
-        <SaveAndShare
-          saveLabel="Save to item"
-          saved={saved}
-          onSave={
-            sticker &&
-            (() =>
-              save(
-                [
-                  create('stickers', {
-                    itemId: item.id,
-                    style,
-                    imageKey: sticker.key,
-                  }),
-                ],
-                { message: 'Sticker saved' },
-              ))
-          }
-          shareKey={sticker?.key}
-          fileName="sticker"
-        />
+        <>
+          <MakingNotice
+            picture={generated.failure ? generated : preview}
+            purpose="make stickers"
+          />
+          <SaveAndShare
+            saveLabel="Save to item"
+            saved={saved}
+            onSave={
+              sticker &&
+              (() =>
+                save(
+                  [
+                    create('stickers', {
+                      itemId: item.id,
+                      style,
+                      imageKey: sticker.key,
+                    }),
+                  ],
+                  { message: 'Sticker saved' },
+                ))
+            }
+            shareKey={sticker?.key}
+            fileName="sticker"
+          />
+        </>
       }
     >
-      <MakingNotice
-        picture={generated.failure ? generated : preview}
-        purpose="make stickers"
-      />
       <Card>
         <View style={styles.stage}>
           {shown && (

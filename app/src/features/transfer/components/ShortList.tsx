@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 
 import { formatCount } from '@almirah/core/basics/text';
 
@@ -12,8 +12,6 @@ interface Props<T> {
   footer?: string;
   /** How many rows show at first. */
   first?: number;
-  /** Rows to show above the list. */
-  children?: ReactNode;
   rows: readonly T[];
   renderRow(row: T): ReactElement;
 }
@@ -23,7 +21,6 @@ export function ShortList<T>({
   rows,
   renderRow,
   first = FIRST_ROWS,
-  children,
   ...card
 }: Props<T>): ReactElement | null {
   const [shown, setShown] = useState(first);
@@ -32,7 +29,6 @@ export function ShortList<T>({
 
   return (
     <Card {...card}>
-      {children}
       {rows.slice(0, shown).map((row, position) => (
         <Fragment key={position}>{renderRow(row)}</Fragment>
       ))}

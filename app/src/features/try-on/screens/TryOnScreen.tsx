@@ -73,20 +73,22 @@ export function TryOnScreen({
         />
       }
       footer={
-        <SaveAndShare
-          saveLabel="Save to outfit"
-          saved={isSaved}
-          onSave={tryOn && (() => save(tryOn.key))}
-          card={online ? card : null}
-          shareKey={view === 'flat' ? null : (tryOn?.key ?? savedKey)}
-          fileName={view === 'flat' ? 'flat-lay' : 'try-on'}
-        />
+        <>
+          <MakingNotice
+            picture={view === 'photo' && photo.failure ? photo : figure}
+            purpose="try on other looks"
+          />
+          <SaveAndShare
+            saveLabel="Save to outfit"
+            saved={isSaved}
+            onSave={tryOn && (() => save(tryOn.key))}
+            card={online ? card : null}
+            shareKey={view === 'flat' ? null : (tryOn?.key ?? savedKey)}
+            fileName={view === 'flat' ? 'flat-lay' : 'try-on'}
+          />
+        </>
       }
     >
-      <MakingNotice
-        picture={view === 'photo' && photo.failure ? photo : figure}
-        purpose="try on other looks"
-      />
       <FittingNotice fitting={fitting} />
       <Card style={styles.card}>
         <Mirror fitting={fitting} laidFlat={laidFlat} pictureKey={pictureKey}>

@@ -15,7 +15,7 @@ import {
   Text,
   useCanvasSize,
 } from '../../../../components';
-import { makeStyles, space } from '../../../../theme';
+import { BAR_TEXT_SCALE, makeStyles, space } from '../../../../theme';
 
 interface Props<Page> {
   pages: readonly Page[];
@@ -57,6 +57,7 @@ export function LookPager<Page extends { key: string }>({
           variant="footnote"
           tone="onFill"
           align="center"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={styles.tip}
         >
           {tip}
