@@ -5,7 +5,7 @@ import { DRESS_CODES } from './dressCodes';
 import { ROWS } from './kinds';
 import { TYPE_LABELS } from './labels';
 import { pluralOf } from './phrases';
-import type { Cut, Facts, LifeSource, Row, Terms } from './row';
+import type { Cut, Facts, Row, Terms } from './row';
 
 export type KindId = keyof typeof ROWS;
 
@@ -20,8 +20,6 @@ export interface Kind extends Facts {
   broader: Kind | null;
   /** Too broad to be what a photo shows, as "furniture" is. */
   isGroup: boolean;
-  /** Null where the life is model-labelled. */
-  lifeSource: LifeSource | null;
   terms: Terms;
   /** Null unless it is something to wear. */
   garment: Cut | null;
@@ -76,7 +74,6 @@ function resolve(id: KindId): Kind {
     terms: { words, includes, lines, hints, prefixes },
     category: category ?? usual.category,
     life: life ?? usual.life,
-    lifeSource: life === undefined ? usual.lifeSource : (source ?? null),
     floor: floor ?? usual.floor,
     logsUse: logsUse ?? usual.logsUse,
     usd: usd ?? usual.usd,

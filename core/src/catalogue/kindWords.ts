@@ -1,4 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, uniq } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 
 import { allKinds, type Kind } from './kind';
 import {
@@ -49,15 +50,14 @@ function isNamedByHint({ noun, terms }: Kind): boolean {
   return terms.hints?.split(', ').includes(noun) ?? false;
 }
 
-let book: PhraseBook<Sense> | undefined;
-
 /** Every word for a thing. It is built when the first name is read. */
-export function kindBook(): PhraseBook<Sense> {
-  if (book) return book;
-  book = {};
+export const kindBook = once(() => {
+  const book: PhraseBook<Sense> = {};
   for (const kind of allKinds()) {
-    if (!isNamedByHint(kind))
-      addTerm(book, kind.noun, { kind, among: 'words' });
+    const own: Sense = { kind, among: 'words' };
+    if (!isNamedByHint(kind)) addTerm(book, kind.noun, own);
+    if (!kind.isGroup && kind.plural !== pluralOf(kind.noun))
+      addPhrase(book, tokensOf(kind.plural), own);
     for (const [among, terms] of Object.entries(kind.terms) as [
       keyof Terms,
       string?,
@@ -68,7 +68,7 @@ export function kindBook(): PhraseBook<Sense> {
   }
   for (const phrase of NO_THINGS.split(',')) addPhrase(book, tokensOf(phrase));
   return book;
-}
+});
 
 /**
  * The kinds that the whole of `text` is a name for: "couches" gives the sofa.
@@ -84,29 +84,30 @@ export function kindsCalled(text: string): Kind[] | null {
       among === 'words' ||
       (isNamedByHint(kind) && pluralOf(tokens.join(' ')) === kind.plural),
   );
-  return [...new Set(exact.map(({ kind }) => kind))];
+  return uniq(exact.map(({ kind }) => kind));
 }
 
-let searched: { kind: Kind; name: string; others: string }[] | undefined;
-
-/** The kinds with words that start as the typed ones do, best first. */
-export function searchKinds(query: string): Kind[] {
+const searchable = once(() => {
   const spaced = (text: string): string => ` ${tokensOf(text).join(' ')} `;
-  searched ??= sortBy(allKinds(), [kind => kind.noun.length]).map(kind => ({
+  return sortBy(allKinds(), [kind => kind.noun.length]).map(kind => ({
     kind,
     name: spaced(`${kind.noun}, ${kind.plural}`),
     others: spaced(Object.values(kind.terms).join()),
   }));
+});
+
+/** The kinds with words that start as the typed ones do, best first. */
+export function searchKinds(query: string): Kind[] {
   const starts = tokensOf(query).map(token => ` ${token}`);
   const typed = starts.join('');
   const holds = (text: string): boolean =>
     starts.length > 0 && starts.every(start => text.includes(start));
-  const found = searched.filter(({ name, others }) => holds(name + others));
+  const found = searchable().filter(({ name, others }) => holds(name + others));
   const ranked = [
     ...found.filter(({ name }) => name.startsWith(typed)),
     ...found.filter(({ name }) => holds(name)),
     ...found.filter(({ others }) => `,${others}`.includes(`,${typed}`)),
     ...found,
   ].map(({ kind }) => kind);
-  return [...new Set([...(kindsCalled(query) ?? []), ...ranked])];
+  return uniq([...(kindsCalled(query) ?? []), ...ranked]);
 }

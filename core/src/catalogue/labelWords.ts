@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit/function';
+
 import type {
   Colour,
   Department,
@@ -37,7 +39,7 @@ const WORDS: {
 } = {
   colour: {
     black: 'black, blk, blak, LBD, noir, onyx, jet',
-    white: 'white, wht, whte',
+    white: 'white, wht, whte, snow white',
     cream: 'cream, ivory, ecru, off white, oatmeal',
     grey: 'grey, gray, charcoal, slate, gunmetal, graphite',
     beige: 'beige, biege, tan, camel, khaki, nude, sand, taupe, apricot',
@@ -70,11 +72,11 @@ const WORDS: {
     checked:
       'checked, check, checks, checkered, chequered, plaid, tartan, gingham, houndstooth',
     dotted: 'dotted, dot, dots, polka, spotted, spotty',
-    floral: 'floral, flower, flowers, flowery, tropical',
+    floral: 'floral, flower, flowers, flowery, tropical, rose print',
     graphic:
       'graphic, logo, slogan, merch, band tee, band t-shirt, band tshirt, band shirt, tour tee, tour shirt, concert tee, concert shirt',
     patterned:
-      'patterned, pattern, print, printed, paisley, leopard, cheetah, zebra, camo, camouflage, aztec, tribal, chevron, fair isle, argyle',
+      'patterned, pattern, print, printed, paisley, leopard, cheetah, zebra, camo, camouflage, aztec, tribal, chevron, fair isle, argyle, lemon print, cherry print',
   },
   fabric: {
     cotton: 'cotton, poplin, seersucker',
@@ -147,16 +149,15 @@ const WORDS: {
 };
 
 /** Phrases in which one of those words means something else. */
-const NO_LABELS =
-  'lace up, sport coat, sports coat, long strap, baby doll, baby tee, Old Navy, White Stuff, Red Wing, girls night';
+const NO_LABELS = `
+  lace up, sport coat, sports coat, long strap, baby doll, baby tee, girls night,
+  steel toe, Old Navy, White Stuff, White Company, Red Wing, Golden Goose,
+  Pink Floyd, Green Day, Black Sabbath, Red Sox, White Sox`;
 
 type Meaning = [label: keyof Labels, value: string];
 
-let book: PhraseBook<Meaning> | undefined;
-
-export function labelBook(): PhraseBook<Meaning> {
-  if (book) return book;
-  book = {};
+export const labelBook = once(() => {
+  const book: PhraseBook<Meaning> = {};
   for (const [label, values] of Object.entries(WORDS)) {
     for (const [value, terms] of Object.entries<string>(values)) {
       for (const term of terms.split(',')) {
@@ -166,7 +167,7 @@ export function labelBook(): PhraseBook<Meaning> {
   }
   for (const phrase of NO_LABELS.split(',')) addPhrase(book, tokensOf(phrase));
   return book;
-}
+});
 
 /** What words such as "charcoal", "wool" and "sleeveless" say. */
 export function readLabels(text: string): Said {

@@ -61,6 +61,8 @@ describe('what follows the thing only describes it', () => {
     ['Set of 4 dining chairs', 'dining-chair'],
     ['Painting of a boat', 'painting'],
     ['Chest of drawers', 'chest-of-drawers'],
+    ['Bottle of gin', 'bottle-of-spirits'],
+    ['Case of wine', 'bottle-of-wine'],
     ['iPad, case and charger', 'tablet'],
     ['Dell laptop 512GB hard drive', 'laptop'],
   ]);

@@ -37,8 +37,8 @@ export type ResaleBehaviour =
   /** Next to nobody buys it used: a mattress, a helmet, a toothbrush. */
   | 'personal';
 
-/** Who published a life. docs/catalogue.md gives each one's full title. */
-export type LifeSource = 'ATO' | 'BEA' | 'DLI' | 'NAHB' | 'NJC' | 'US military';
+/** Who published a life. docs/catalogue.md names each in full. */
+type LifeSource = 'ATO' | 'BEA' | 'DLI' | 'NAHB' | 'NJC' | 'US military';
 
 /** What holds for a kind of any sort. */
 export interface Facts {

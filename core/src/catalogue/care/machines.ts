@@ -1,7 +1,7 @@
 const electronics = {
-  maintenance: 'Keep vents and ports free of dust, and install its updates.',
+  maintenance: 'Keep vents and ports free of dust, and install any updates.',
   storage: 'Store it cool and dry, with any battery about half charged.',
-  resale: 'Sign out, erase it, and include the cables and the box.',
+  resale: 'Erase any data of yours, and include the cables and the box.',
 };
 
 const appliance = {
@@ -101,7 +101,24 @@ export const CARE_OF_MACHINES = {
     maintenance:
       'Clean it after use, and do not wind the cord tightly around it.',
   },
+  sewing: {
+    ...appliance,
+    maintenance:
+      'Brush out the lint, change the needle often, and oil it as its manual says.',
+    storage: 'Keep it dry and under its cover.',
+  },
+  heating: {
+    maintenance: 'Have it serviced, and any flue checked, once a year.',
+    storage: 'Keep its vents clear, and whatever can burn well away from it.',
+    resale:
+      'Give its model, age and service record, and have a fitter take it out.',
+  },
   powerTool,
+  towed: {
+    maintenance: 'Check its tyres, lights and brakes before each trip.',
+    storage: 'Keep it locked, on firm ground and under a cover that breathes.',
+    resale: 'Give its age, weight and service record.',
+  },
   engine: {
     maintenance: 'Clean it after use, and have it serviced once a year.',
     storage:

@@ -106,6 +106,7 @@ export const COLLECTIBLES = {
     is: 'collectible',
     plural: 'bottles of wine',
     words: 'wine bottle',
+    includes: 'bottle of champagne, bottle of port, case of wine',
     hints: 'wine, champagne',
     usd: [12, 35, 200],
     care: 'wine',
@@ -113,7 +114,8 @@ export const COLLECTIBLES = {
   'bottle-of-spirits': {
     is: 'collectible',
     plural: 'bottles of spirits',
-    includes: 'whisky, whiskey, bourbon, single malt',
+    includes:
+      'whisky, whiskey, bourbon, single malt, bottle of rum, bottle of gin, bottle of brandy, bottle of vodka',
     hints: 'rum, gin, brandy',
     usd: [25, 65, 350],
     care: 'wine',

@@ -33,6 +33,7 @@ export const OTHER = {
     life: 18,
     logsUse: true,
     usd: [15_000, 32_000, 90_000],
+    care: 'towed',
   },
   boat: {
     is: 'vehicle',
@@ -41,7 +42,12 @@ export const OTHER = {
     logsUse: true,
     usd: [4000, 25_000, 90_000],
   },
-  trailer: { is: 'vehicle', logsUse: true, usd: [600, 1800, 5000] },
+  trailer: {
+    is: 'vehicle',
+    logsUse: true,
+    usd: [600, 1800, 5000],
+    care: 'towed',
+  },
   'car-accessory': {
     includes:
       'roof box, roof rack, roof bars, tow bar, snow chains, car mats, tyre, tire',

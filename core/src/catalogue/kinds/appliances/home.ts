@@ -41,6 +41,7 @@ export const HOME_APPLIANCES = {
     lines: 'Janome, Bernina',
     life: 20,
     usd: [100, 280, 1100],
+    care: 'sewing',
   },
   'vacuum-cleaner': {
     is: 'appliance',
@@ -106,6 +107,7 @@ export const HOME_APPLIANCES = {
     life: 20,
     logsUse: false,
     usd: [600, 1600, 4000],
+    care: 'heating',
   },
   boiler: {
     is: 'appliance',
@@ -113,6 +115,7 @@ export const HOME_APPLIANCES = {
     life: 13,
     logsUse: false,
     usd: [600, 1800, 4500],
+    care: 'heating',
   },
   'air-purifier': {
     is: 'appliance',

@@ -177,6 +177,7 @@ export const DRESSES = {
   },
   'salwar-kameez': {
     is: 'dress',
+    plural: 'salwar kameezes',
     words:
       'shalwar kameez, salwar suit, Punjabi suit, churidar suit, kurta set',
     includes: 'anarkali, kurta pyjama, kurta pajama, ao dai',
