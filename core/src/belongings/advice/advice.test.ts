@@ -70,6 +70,11 @@ describe('advice', () => {
       'Idle 142 days, which is usual for summer clothes',
     ],
     [
+      { ...idle, name: 'Parka', clothing: BLANK_CLOTHING },
+      'Keep it',
+      'Idle 142 days, which is usual for winter clothes',
+    ],
+    [
       { condition: 'poor', replacementCostMinor: 110000 },
       'Repair it',
       'In poor condition. A repair under $550 beats buying new',

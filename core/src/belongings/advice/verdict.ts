@@ -1,6 +1,6 @@
 import { formatDay, relativeDay, spanText } from '../../basics/dates';
 import { capitalise, plural } from '../../basics/text';
-import { kindOf } from '../../catalogue';
+import { kindOf, traitsOf } from '../../catalogue';
 import { costPerWear, lastUseDay } from '../value';
 
 import { type AdviceFacts, warrantyUntil } from './facts';
@@ -54,7 +54,7 @@ function whenSentimental({ item }: AdviceFacts): Advice {
 function whenIdle(facts: AdviceFacts): Advice {
   const { item, averageMinor, valueMinor, money } = facts;
   const idle = `Idle ${plural(facts.daysUnused, 'day')}`;
-  const season = item.clothing?.season;
+  const season = item.clothing && traitsOf(item).season;
   if (season && season !== 'all' && facts.daysUnused < 365) {
     return keep(`${idle}, which is usual for ${season} clothes`);
   }

@@ -53,7 +53,7 @@ export function entryOf(item: Item): ItemText {
       traits?.fabric,
       clothing?.type,
       kindById(item.kindId)?.noun,
-      clothing?.season === 'all' ? null : clothing?.season,
+      traits?.season === 'all' ? null : traits?.season,
       item.insuranceNote,
       item.maintenanceNote,
       item.resaleNote,
