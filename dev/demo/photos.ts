@@ -16,7 +16,7 @@ export async function addPhotos(
   account: Account,
   folder: string,
 ): Promise<void> {
-  const paths = await photosIn(resolve(folder));
+  const paths = photosIn([resolve(folder)]);
   const chosen = paths.filter(
     (_, index) => index % Math.ceil(paths.length / MOST_PHOTOS) === 0,
   );

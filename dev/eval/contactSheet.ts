@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
+import { escape } from 'es-toolkit/string';
 import sharp from 'sharp';
 
 export interface Tile {
@@ -39,8 +40,7 @@ export async function writeContactSheet(
 
   const captions = tiles.map(({ caption = '' }, index) => {
     const { left, top } = corner(index);
-    const text = caption.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-    return `<text x="${left + tileWidth / 2}" y="${top + tileHeight + 15}">${text}</text>`;
+    return `<text x="${left + tileWidth / 2}" y="${top + tileHeight + 15}">${escape(caption)}</text>`;
   });
   const page = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
     font-family="sans-serif" font-size="14" text-anchor="middle">

@@ -4,6 +4,8 @@
 import { readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
+import { chunk } from 'es-toolkit/array';
+
 import { startImaging } from '../../imaging/test/startImaging';
 
 import { type Tile, writeContactSheet } from './contactSheet';
@@ -26,7 +28,7 @@ const LAYOUT = {
 };
 
 const { folders, seed } = readArguments('eval:garments');
-const paths = (await Promise.all(folders.map(photosIn))).flat();
+const paths = photosIn(folders);
 const imaging = startImaging();
 
 const pairs: Tile[][] = [];
@@ -44,12 +46,8 @@ for (const path of drawAtRandom(paths, DRAWN, seed)) {
 await imaging.close();
 
 await rm(SHEETS, { recursive: true, force: true });
-for (let first = 0; first < pairs.length; first += PER_SHEET) {
-  const file = join(SHEETS, `cut-outs-${first / PER_SHEET + 1}.png`);
-  await writeContactSheet(
-    file,
-    pairs.slice(first, first + PER_SHEET).flat(),
-    LAYOUT,
-  );
+for (const [index, some] of chunk(pairs, PER_SHEET).entries()) {
+  const file = join(SHEETS, `cut-outs-${index + 1}.png`);
+  await writeContactSheet(file, some.flat(), LAYOUT);
 }
 console.log(`Sheets of ${pairs.length} photos (seed ${seed}) are in ${SHEETS}`);

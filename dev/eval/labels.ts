@@ -1,12 +1,12 @@
 import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
 
-import Papa from 'papaparse';
+import { basename, join } from 'node:path';
 
 import { isA, isKindId, type Kind, type KindId } from '@almirah/core/catalogue';
 import { type GarmentType, TYPES_BY_SLOT } from '@almirah/core/schemas';
+
+import { readTable } from '../../training/valuation/table';
 
 export interface Labelled {
   label: string;
@@ -73,17 +73,15 @@ function testFor(label: string, source?: string): Labelled['fits'] {
 }
 
 /** Each photo's row in the folder's labels.csv, by the photo's path. */
-export async function labelsIn(folder: string): Promise<[string, Labelled][]> {
+export function labelsIn(folder: string): [string, Labelled][] {
   const path = join(folder, 'labels.csv');
   if (!existsSync(path)) return [];
-  const { data } = Papa.parse<{ file: string; label: string; source?: string }>(
-    await readFile(path, 'utf8'),
-    { header: true, skipEmptyLines: true },
+  return readTable<'file' | 'label' | 'source'>(path).map(
+    ({ file, label, source }) => [
+      join(folder, file),
+      { label, source, fits: testFor(label, source) },
+    ],
   );
-  return data.map(({ file, label, source }) => [
-    join(folder, file),
-    { label, source, fits: testFor(label, source) },
-  ]);
 }
 
 /** Settings are chosen on one half of the things, and reported on the other. */

@@ -1,5 +1,5 @@
-import { createHash, randomInt } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { hash, randomInt } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -25,12 +25,13 @@ export function readArguments<More extends Record<string, string>>(
   return { ...(defaults as More & { seed: string }), ...values, folders };
 }
 
-export async function photosIn(folder: string): Promise<string[]> {
-  const names = await readdir(folder, { recursive: true });
-  return names
-    .filter(name => /\.(jpe?g|png|webp)$/i.test(name))
-    .sort()
-    .map(name => join(folder, name));
+export function photosIn(folders: string[]): string[] {
+  return folders.flatMap(folder =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' })
+      .filter(name => /\.(jpe?g|png|webp)$/i.test(name))
+      .sort()
+      .map(name => join(folder, name)),
+  );
 }
 
 /** The same seed draws the same photos again. */
@@ -39,10 +40,7 @@ export function drawAtRandom(
   count: number,
   seed: string,
 ): string[] {
-  const lot = (path: string): string =>
-    createHash('sha256')
-      .update(seed + basename(path))
-      .digest('hex');
+  const lot = (path: string): string => hash('sha256', seed + basename(path));
   return paths
     .toSorted((one, other) => lot(one).localeCompare(lot(other)))
     .slice(0, count)

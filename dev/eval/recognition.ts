@@ -59,8 +59,8 @@ function describe(seen: Recognition | null): string {
 }
 
 const { folders, seed } = readArguments('eval:recognition');
-const paths = (await Promise.all(folders.map(photosIn))).flat();
-const labels = (await Promise.all(folders.map(labelsIn))).flat();
+const paths = photosIn(folders);
+const labels = folders.flatMap(labelsIn);
 
 await weights.fetch(console);
 const imaging = startImaging();

@@ -20,7 +20,7 @@ const PHOTOS = 12;
 const SHEET = '.local/eval/stickers.png';
 
 const { folders, seed } = readArguments('eval:stickers');
-const photos = (await Promise.all(folders.map(photosIn))).flat();
+const photos = photosIn(folders);
 const imaging = startImaging();
 
 const tiles: Tile[] = [];

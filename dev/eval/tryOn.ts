@@ -49,7 +49,7 @@ interface Garment {
 const { folders, seed, size } = readArguments('eval:try-on', { size: 's' });
 const sizes = size.split(',').map(one => figureSchema.shape.size.parse(one));
 const imaging = startImaging();
-let unseen = (await Promise.all(folders.map(photosIn))).flat();
+let unseen = photosIn(folders);
 const recognised: Omit<Garment, 'picture'>[] = [];
 
 /** Where the recogniser is unsure, its first choice is taken. */

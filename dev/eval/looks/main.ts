@@ -27,13 +27,7 @@ const { folders, seed } = readArguments('eval:looks');
 const names = folders.find(path => path.endsWith('.txt'));
 const closet = names
   ? await typed(names)
-  : await photographed(
-      drawAtRandom(
-        (await Promise.all(folders.map(photosIn))).flat(),
-        PHOTOS,
-        seed,
-      ),
-    );
+  : await photographed(drawAtRandom(photosIn(folders), PHOTOS, seed));
 const stylist = createStylist(
   {
     garments: closet,
