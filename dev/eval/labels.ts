@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-
 import { basename, join } from 'node:path';
 
 import { isA, isKindId, type Kind, type KindId } from '@almirah/core/catalogue';
