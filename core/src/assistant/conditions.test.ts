@@ -71,3 +71,9 @@ table('a denial or a tense that belongs to another part', [
   ],
   ['which clothes are too small', 'did not follow “small”'],
 ]);
+
+table('phrases for the day, and matters of taste', [
+  ['it’s chucking it down, what shall I wear?', 'wet day'],
+  ['what should I wear on a night out', 'For a party'],
+  ['would my sister like the red dress?', 'I did not follow'],
+]);

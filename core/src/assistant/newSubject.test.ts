@@ -50,6 +50,10 @@ test.each([
 
 table('words that do lean on the last question', [
   [
+    'electronics that cost between 300 and 900 > just the ones under warranty',
+    '3 items',
+  ],
+  [
     'what should i wear to an interview > something more casual?',
     'For casual wear',
   ],

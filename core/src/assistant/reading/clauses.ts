@@ -158,8 +158,10 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
         meansExcept(clause, tag, tags[at + 1]) ? { ...tag, cue: 'not' } : tag,
       );
   });
-  const telling = clauses.filter(clause =>
-    clause.some(tag => !isFiller(tag) && !isCue(tag, 'help', 'thanks')),
+  const telling = clauses.filter(
+    clause =>
+      clause.some(({ text }) => dressingBook().has(text)) ||
+      clause.some(tag => !isFiller(tag) && !isCue(tag, 'help', 'thanks')),
   );
   return telling.length > 0 ? telling : [[...tags]];
 }

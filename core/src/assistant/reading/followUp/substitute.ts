@@ -63,6 +63,8 @@ export function roleOf(tag: Tag, dressing = false): string | undefined {
   if (tag.filter) return 'place';
   if (isNoun(tag) || tag.isUnknown || isCue(tag, 'all')) return 'noun';
   if (tag.term) return 'label';
+  if (tag.cue === 'under' && /^(warrant|guarantee)/.test(tag.after))
+    return undefined;
   return ROLES.find(([, cues]) => isCue(tag, ...cues))?.[0];
 }
 

@@ -44,6 +44,11 @@ function unusedIn(
         !s.has('buy', 'get') &&
         fields.length === 0) ||
       (tag.text === 'should' && (s.has('spend') || !isPointed)) ||
+      // No record says what suits, fits or pleases.
+      (/^(like|love|suits? me|fits?)\b/.test(`${tag.text} ${tag.after}`) &&
+        (s.isYesOrNo || /^(would|will)$/.test(s.tags[0]!.text)) &&
+        !s.has('have') &&
+        fields.length === 0) ||
       // A plain list is no advice.
       ((tag.cue === 'advice' ||
         (/^(can|could|would)$/.test(tag.text) &&

@@ -51,7 +51,8 @@ interface Spot extends Pick<Tag, 'before' | 'lead'> {
   context: Context;
 }
 
-type Match = Meaning & { length: number };
+/** It has a text where words were skipped: "chucking it down" is "chucking down". */
+type Match = Meaning & { length: number; text?: string };
 type Matcher = (spot: Spot) => Match | null;
 
 const LONGEST_PHRASE = 7;
@@ -65,7 +66,7 @@ const BEFORE_A_PLACE =
 /** The longest run of words that means something, with or without those that are skipped. */
 function longestPhrase(
   words: string[],
-  meaningOf: (phrase: string) => Meaning | false | undefined,
+  meaningOf: (phrase: string) => Omit<Match, 'length'> | false | undefined,
 ): Match | null {
   let match: Match | null = null;
   let phrase = '';
@@ -189,11 +190,14 @@ const term: Matcher = ({ words, lead, home }) => {
     const found = termFor(words.slice(0, length), home);
     if (found) return { term: found, length };
   }
-  return dressingBook().has(words[0]!) ? { length: 1 } : null;
+  return null;
 };
 
+const day: Matcher = ({ words }) =>
+  longestPhrase(words, text => dressingBook().has(text) && { text });
+
 /** The longest match wins, and among equals the first. */
-const MATCHERS = [time, cue, filter, place, number, filler, term];
+const MATCHERS = [time, cue, filter, place, number, filler, term, day];
 
 /** How many words in a row are from one thing's name: "kitchen radio", "watering can". */
 function nameLength({ words, home }: Spot): number {
@@ -251,8 +255,8 @@ export function tagsOf(
     const text = own.join(' ');
     at += length;
     tags.push({
-      ...meaning,
       text,
+      ...meaning,
       before,
       lead,
       after: all[at]?.replace(BREAK, '') ?? '',
