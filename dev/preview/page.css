@@ -99,8 +99,12 @@ textarea {
  * A phone neither restyles nor paints a covered screen or another tab, but keeps
  * it laid out. Without that a list forgets where it was scrolled to.
  */
-[aria-hidden='true'][style*='display: none'],
-[style*='z-index: -1'] > [aria-hidden='true'] {
+[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
+}
+
+/* On children, since Chromium can leave this on an element whose inline style changes. */
+[aria-hidden='true'][style*='display: none'] > *,
+[style*='z-index: -1'] > [aria-hidden='true'] {
   content-visibility: hidden;
 }
