@@ -19,6 +19,8 @@ import { startLink } from './support/link';
 import { PORT_MARK, RELEASES, type ReleaseState } from './support/release';
 import { TestPhone } from './support/testPhone';
 
+const PICTURES = { '1.0.0': 5, '1.1.0': 6 };
+
 async function openRelease(version) {
   const read = name => readFile(join(RELEASES, version, name));
   const database = await createDatabase();
@@ -96,8 +98,34 @@ it.each(await readdir(RELEASES))(
     const answers = await Promise.all(
       pictures.map(key => owner.get(`/media/${key}`)),
     );
-    expect(answers.map(({ status }) => status)).toEqual([
-      200, 200, 200, 200, 200,
-    ]);
+    expect(answers.map(({ status }) => status)).toEqual(
+      Array(PICTURES[version]).fill(200),
+    );
   },
 );
+
+it('keeps the quantity, loan, trip and figure of release 1.1.0, on server and phone', async () => {
+  const { owner, phone } = await openRelease('1.1.0');
+  phone.goOffline();
+  await phone.launch();
+  for (const { user, tables } of [
+    phone.account.records(),
+    await owner.pull(),
+  ]) {
+    expect(user.figure).toMatchObject({ size: 'xl', hair: 'braids' });
+    expect(
+      Object.values(tables.items).find(it => it.name === 'Hat'),
+    ).toMatchObject({
+      kindId: 'beret',
+      quantity: 3,
+      place: 'Top shelf',
+      lentTo: 'A neighbour',
+    });
+    expect(
+      Object.values(tables.lists).find(it => it.type === 'trip'),
+    ).toMatchObject({
+      forecast: { weather: 'cold', rain: true },
+      looks: [{ itemIds: [expect.any(String)] }],
+    });
+  }
+});

@@ -21,7 +21,33 @@ import { PORT_MARK, RELEASES, type ReleaseState } from './release';
 
 const server = await startTestServer();
 const owner = await server.signIn('owner@example.com');
-const { rows } = await furnish(owner);
+const { rows, hat } = await furnish(owner);
+await owner.patch(`/items/${hat.id}`, {
+  kindId: 'beret',
+  quantity: 3,
+  place: 'Top shelf',
+  status: 'lent',
+  lentTo: 'A neighbour',
+});
+await owner.add('/lists', {
+  type: 'trip',
+  title: 'Coast',
+  date: '2030-01-01',
+  forecast: { weather: 'cold', rain: true },
+  looks: [{ id: crypto.randomUUID(), itemIds: [rows.items.id] }],
+});
+await owner.patch('/me', {
+  figure: {
+    build: 'feminine',
+    size: 'xl',
+    shape: 'pear',
+    tone: 'bronze',
+    hair: 'braids',
+    hairColour: 'black',
+    scarfColour: 'navy',
+    beard: false,
+  },
+});
 
 const device = new MemoryDevice();
 const session = { serverUrl: server.url, token: owner.token, user: owner.user };

@@ -18,6 +18,8 @@ import { z } from 'zod';
 import { checked } from '@almirah/core/records';
 import { errorResponseSchema } from '@almirah/core/schemas';
 
+import { version } from '../../package.json';
+
 import type { Api } from './api';
 import { answerError, HttpError } from './errors';
 
@@ -118,7 +120,7 @@ export async function createApi(options: ApiOptions): Promise<Api> {
     transform: describeRoute,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Almirah', version: '1.0.0' },
+      info: { title: 'Almirah', version },
       components: {
         securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
       },
