@@ -27,7 +27,7 @@ const NO_THINGS = `
   microwave safe, mickey mouse, minnie mouse, toy story, propane tank,
   gas tank, fuel tank, bubble wrap, gift wrap, bottle cap, hub cap, fuel cap,
   paper weight, battery powered, battery operated, battery health,
-  battery life, wall mounted`;
+  battery life, wall mounted, satellite dish, mouse trap`;
 
 function addTerm(book: PhraseBook<Sense>, term: string, sense: Sense): void {
   const tokens = tokensOf(term);

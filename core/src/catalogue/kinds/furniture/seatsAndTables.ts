@@ -109,6 +109,8 @@ export const SEATS_AND_TABLES = {
   'dining-set': {
     is: 'dining-table',
     words: 'table and chairs, dining room set, dining suite, dinette',
+    includes:
+      'table and 2 chairs, table and 4 chairs, table and 6 chairs, table and 8 chairs, table and two chairs, table and four chairs, table and six chairs, table and eight chairs',
     usd: [300, 1000, 3500],
   },
   'coffee-table': { is: 'table', words: 'cocktail table', usd: [60, 240, 900] },

@@ -38,7 +38,8 @@ export const GAMES_AND_OUTDOORS = {
   'golf-clubs': {
     is: 'sports-equipment',
     words: 'golf set',
-    includes: 'putter, golf bag, golf driver, golf irons, golf trolley',
+    includes:
+      'putter, sand wedge, pitching wedge, golf bag, golf driver, golf irons, golf trolley',
     lines: 'Callaway, TaylorMade, Titleist',
     life: 10,
     usd: [280, 800, 2400],
