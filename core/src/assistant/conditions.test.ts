@@ -74,6 +74,13 @@ table('a denial or a tense that belongs to another part', [
 
 table('phrases for the day, and matters of taste', [
   ['it’s chucking it down, what shall I wear?', 'wet day'],
+  ['do you know if it’s going to rain this weekend?', 'I cannot tell'],
   ['what should I wear on a night out', 'For a party'],
   ['would my sister like the red dress?', 'I did not follow'],
+]);
+
+table('words with a second sense', [
+  ['anything in poor nick?', 'poor condition', 'Kettle, Lawn mower'],
+  ['how much does the ring cost now?', '$3,100'],
+  ['what’s going to the charity shop?', 'January clear-out'],
 ]);

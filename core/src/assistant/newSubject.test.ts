@@ -24,6 +24,8 @@ test.each([
   'how much stuff is in the bedroom',
   'how much insurance do i need',
   'net worth',
+  'in the wash',
+  'everything over 1000 that doesnt have a receipt',
   'last purchase',
   'no serial electronics',
   'what should i wear if it snows',

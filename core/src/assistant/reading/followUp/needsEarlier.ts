@@ -103,7 +103,8 @@ function lacksThings(tags: Tag[], query: Query, before: Earlier): boolean {
       'last',
       'perUse',
       'often',
-    ) || isFiller(tags[0]!);
+    ) ||
+    (isFiller(tags[0]!) && !PREPOSITIONS.has(tags[0]!.text));
   return wasOfOne && asks && !picks;
 }
 

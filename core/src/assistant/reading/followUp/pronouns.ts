@@ -38,7 +38,10 @@ function isRelative(tags: Tag[], at: number): boolean {
     tags
       .slice(0, at)
       .some(
-        it => it.filter ?? it.time ?? isCue(it, ...EVENT_CUES, 'have', 'pay'),
+        it =>
+          it.filter ??
+          it.time ??
+          isCue(it, ...EVENT_CUES, 'have', 'pay', 'things', 'all'),
       );
   return (
     goesOn ||

@@ -68,6 +68,8 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
 function moneyFields(s: Sentence): MoneyField[] {
   const [particular] = PARTICULAR_SUMS.find(([, fits]) => fits(s)) ?? [];
   if (particular) return [particular];
+  if (s.has('cost') && s.says('now') && !s.isPast && !s.has('value'))
+    return ['value', 'replacement'];
 
   const paid = s.find(
     'cost',

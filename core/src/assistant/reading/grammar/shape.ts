@@ -182,7 +182,10 @@ function readGrouping(s: Sentence): Dimension | undefined {
   const tag = s
     .left()
     .find(it => isCue(it, ...DIMENSIONS) && isAskedFor(s, it));
-  if (tag) return tag.cue as Dimension;
+  const isStated =
+    tag?.cue === 'condition' &&
+    isCue(s.before(tag)[0], 'mint', 'good', 'fair', 'poor', 'shabby');
+  if (tag && !isStated) return tag.cue as Dimension;
   if (s.has('breakdown')) return 'category';
   if (!s.has('most'))
     return s.has('where') && s.has('money') ? 'category' : undefined;

@@ -153,7 +153,7 @@ const EVENTS = {
   donate:
     'donate/donating, give/giving, give/giving away, charity, poor people, charity/thrift shop/store, goodwill, donation',
   donated:
-    'donated, donations, gave/given, gave/given away, gone/went to charity/goodwill',
+    'donated, donations, gave/given, gave/given away, gave/given for/to/as donation/charity, gone/went to charity/goodwill',
   letGo: `rid, shot of, to throw, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
     let go, part with, downsize/downsizing, purge, cull, can/could go, do/live without, dispose, clearout,
     take to tip/dump, free up, make/save/need space/room`,

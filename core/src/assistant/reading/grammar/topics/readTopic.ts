@@ -45,7 +45,9 @@ function asksForecast(s: Sentence): boolean {
       (s.has('what', 'how') || s.tags[0]?.text === 'weather')) ||
     (hasDay &&
       s.tags.some(
-        ({ text, before }) => text === 'it' && /^(is|will)$/.test(before),
+        ({ text, before }) =>
+          text === 'it' &&
+          (/^(is|will|whether)$/.test(before) || s.says('know')),
       ))
   );
 }
