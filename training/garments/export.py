@@ -78,6 +78,16 @@ def shrink(graph: onnx.GraphProto) -> None:
         node.name = ""
 
 
+def restored(path: Path) -> dict[str, Tensor]:
+    """The weights in a file that `shrink` has been over, by their names."""
+    tensors = onnx.load(path).graph.initializer
+    stored = {one.name: torch.tensor(numpy_helper.to_array(one)).float() for one in tensors}
+    return {
+        name.removesuffix(".small"): values * stored.get(name.removesuffix("small") + "step", 1)
+        for name, values in stored.items()
+    }
+
+
 def main(path: Path) -> None:
     export_quantised(Network(), ["mask", *ANSWERS, "tokens"], path)
     model = onnx.load(path)

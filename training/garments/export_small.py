@@ -52,6 +52,8 @@ def write(network: nn.Module, path: Path, outputs: list[str], **inputs: tuple[in
         output_names=outputs,
         opset_version=17,
         dynamo=False,
+        # Keeps the weights' names, so that training can go on from the file.
+        do_constant_folding=False,
     )
     model = onnx.load(path)
     shrink(model.graph)

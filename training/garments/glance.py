@@ -1,15 +1,15 @@
-"""What the exported garment network makes of a picture, which the later networks learn from."""
+"""What the exported networks make of a picture, which the small ones go on learning from."""
 
 from functools import cache
-from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
 import onnxruntime
 from numpy.typing import NDArray
 
+import refiner
 from encoder import SIDE
-from photos import Photo, Pixels, square, work_file
+from photos import MODELS, Floats, Photo, Pixels, shares, square, work_file
 from trunk import session
 
 
@@ -20,13 +20,16 @@ class Glance(NamedTuple):
 
 
 @cache
-def network() -> onnxruntime.InferenceSession:
-    return session(Path(__file__).parents[2] / "imaging/models/garments.onnx")
+def network(file: str) -> onnxruntime.InferenceSession:
+    return session(MODELS / file)
+
+
+def squeezed(pixels: Pixels, side: int) -> Floats:
+    return shares(square(pixels, side).transpose(2, 0, 1)[None])
 
 
 def glance(pixels: Pixels) -> Glance:
-    photo = square(pixels, SIDE).transpose(2, 0, 1)[None].astype(np.float32) / 255
-    outputs = network().run(Glance._fields, {"photo": photo})
+    outputs = network("garments.onnx").run(Glance._fields, {"photo": squeezed(pixels, SIDE)})
     return Glance(*(output.squeeze().astype(np.float16) for output in outputs))
 
 
@@ -35,3 +38,15 @@ def stored_glance(photo: Photo) -> Glance:
     if not path.exists():
         np.savez(path, **glance(photo.read())._asdict())
     return Glance(**np.load(path))
+
+
+def refined(photo: Photo) -> Floats:
+    """The shipped refiner's mask."""
+    path = work_file("refined", f"{photo.name}.npy")
+    if not path.exists():
+        rough, tokens, _ = (part[None].astype(np.float32) for part in stored_glance(photo))
+        pixels = squeezed(photo.read(), refiner.SIDE)
+        inputs = {"photo": pixels, "rough": rough[None], "tokens": tokens}
+        (mask,) = network("outlines.onnx").run(["mask"], inputs)
+        np.save(path, (255 * mask[0]).round().astype(np.uint8))
+    return shares(np.load(path)[0])

@@ -17,6 +17,7 @@ Floats = NDArray[np.float32]
 PHOTOS = Path(os.environ["GARMENT_PHOTOS"])
 WORK = Path(os.environ["GARMENT_WORK"])
 LABELS = Path(__file__).parent / "labels"
+MODELS = Path(__file__).parents[2] / "imaging/models"
 
 IMAGENET_MEAN = (0.485, 0.456, 0.406)
 IMAGENET_DEVIATION = (0.229, 0.224, 0.225)

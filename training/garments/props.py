@@ -1,4 +1,4 @@
-"""Draws what a cut-out should leave behind: hangers, shoeboxes and mats."""
+"""Draws shapes, shadows, shoeboxes and mats for the staged scenes."""
 
 import string
 
@@ -55,69 +55,18 @@ def shadow(alpha: Floats, reach: float, random: Generator) -> Floats:
     return np.asarray(random.uniform(0.1, 0.65) * blurred, np.float32)
 
 
-def moulded(alpha: Floats, random: Generator) -> Floats:
+def softened(alpha: Floats, random: Generator) -> Floats:
+    """As blurred as a camera leaves an edge."""
+    return np.asarray(cv2.GaussianBlur(alpha.clip(0, 1), (0, 0), random.uniform(0.3, 0.9)))
+
+
+def moulded(alpha: Floats, colour: Floats, random: Generator) -> Floats:
     """One colour, lit from a side so that the shape looks round."""
     height = cv2.GaussianBlur(alpha, (0, 0), random.uniform(0.8, 2.5))
     slope = np.roll(height, (-1, random.integers(-1, 2)), (0, 1)) - height
     grain = cv2.resize(random.standard_normal((40, 20), np.float32), (SIDE, SIDE))
     light = random.uniform(0, 170) * slope + random.uniform(0, 6) * grain
-    return np.asarray(any_colour(random) + light[..., None], np.float32)
-
-
-def hook(x: float, y: float, random: Generator) -> Floats:
-    radius, stem = random.uniform(9, 18), random.uniform(6, 28)
-    curl = arc(x, y - stem - radius, radius * random.choice([-1, 1]), 0.8 * radius, 80, -190)
-    return shape([(x, y), (x, y - stem), *curl], random.uniform(1, 6))
-
-
-def shoulder_hanger(alpha: Floats, random: Generator) -> Floats:
-    """As much of a hanger as shows above a top and inside its neck."""
-    _, y, width, height = cv2.boundingRect((alpha > 0.5).astype(np.uint8))
-    tops = np.where(alpha.max(0) > 0.5, (alpha > 0.5).argmax(0), SIDE)
-    shoulders = np.flatnonzero(tops < y + height / 9)
-    middle, reach = (shoulders[0] + shoulders[-1]) // 2, max(width // 4, 36)
-    offsets = np.arange(random.integers(20, 35), reach)
-    sides = (np.clip(middle + way * offsets, 0, SIDE - 1) for way in (-1, 1))
-    left, right = (int(side[tops[side].argmin()]) for side in sides)
-    x, half = (left + right) / 2, (right - left) / 2
-
-    solid = random.random() < 0.5
-    thickness = random.uniform(7, 15) if solid else random.uniform(1.5, 6)
-    ends = np.array([(left, tops[left]), (right, tops[right])]) + np.array([0, thickness / 2 + 2])
-    level = ends[:, 1].mean()
-    apex = np.array([x, level - half * random.uniform(0.05, 0.45)])
-    tips = apex + (ends - apex) * max(random.uniform(0.5, 0.7) * len(shoulders) / half, 1)
-    body = shape([tips[0], apex, tips[1]], thickness)
-    hump, rise = half * random.uniform(0.3, 0.75), random.uniform(4, 22) * random.integers(2)
-    body += shape(arc(x, apex[1] + 4, hump, rise + 4, 180, 360), 0 if solid else thickness)
-    if not solid and random.random() < 0.5:
-        body += shape(arc(x, apex[1] + 4, hump, random.uniform(0, 14), 0, 180), thickness)
-    depth = max(tops[int(x)] - level, 0) + random.uniform(6, 28)
-    if random.random() < 0.6:
-        body += shape(ends + np.array([0, depth * random.uniform(0.4, 0.85)]), random.uniform(2, 6))
-
-    shown = shape([(right, 0), *arc(x, level, half, depth, 0, 180), (left, 0)])
-    if random.random() < 0.15:
-        shown = np.maximum(shown, 1 - alpha)
-    return np.maximum(body.clip(0, 1) * shown, hook(x, apex[1] - rise, random))
-
-
-def clip_hanger(alpha: Floats, random: Generator) -> Floats:
-    """A bar behind a waistband, with a clip in front at each end."""
-    tops = np.where(alpha.max(0) > 0.5, (alpha > 0.5).argmax(0), SIDE)
-    waist = np.flatnonzero(tops < tops.min() + 22)
-    inset = random.uniform(0.06, 0.2)
-    grips = np.array([(x, tops[int(x)]) for x in np.quantile(waist, [inset, 1 - inset])])
-    lift, spare = random.uniform(0, 12), random.uniform(0, 30)
-    ends = grips + np.array([(-spare, -lift), (spare, -lift)])
-    x, y = ends.mean(0)
-    bar = shape(ends, random.uniform(1, 8)) + hook(x, y, random)
-    bar += shape(arc(x, y, random.uniform(5, 45), random.uniform(2, 16), 180, 360))
-    bar *= 1 - alpha
-    half, above, below = random.uniform([4, 2, 7], [12, 14, 20])
-    neck = half * random.uniform(0.5, 1)
-    clip = np.array([(-neck, -lift - above), (neck, -lift - above), (half, below), (-half, below)])
-    return np.asarray((bar + shape(grips[0] + clip) + shape(grips[1] + clip)).clip(0, 1))
+    return np.asarray(colour + light[..., None], np.float32)
 
 
 def corners_under(alpha: Floats, drop: float, random: Generator) -> Floats:

@@ -4,7 +4,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from decoder import convolution, enlarged
+from decoder import enlarged
 from encoder import GRID, WIDTH, Block
 
 SIDE = 384
@@ -59,6 +59,10 @@ def clues(photo: Tensor, mask: Tensor) -> Tensor:
     return torch.cat([2 * photo - 1, logits / SUREST_LOGIT, votes], 1).clamp(-1, 1)
 
 
+def convolution(inputs: int, outputs: int, stride: int = 1) -> nn.Module:
+    return nn.Sequential(nn.Conv2d(inputs, outputs, 2 + stride, stride, 1), nn.ReLU(inplace=True))
+
+
 class Refiner(nn.Module):
     def __init__(self) -> None:
         super().__init__()
@@ -66,14 +70,19 @@ class Refiner(nn.Module):
         self.read_cells = nn.Linear(CLUES * CELLS_IN_PATCH**2, CONTEXT)
         self.dropout = nn.Dropout(0.15)
         self.neighbours = nn.Conv2d(CONTEXT, CONTEXT, 3, padding=1, groups=CONTEXT)
-        self.context = Block(hidden=160, width=CONTEXT, heads=2)
+        self.context = nn.Sequential(*(Block(hidden=160, width=CONTEXT, heads=2) for _ in range(2)))
         self.unfold = nn.Sequential(
             nn.Conv2d(CONTEXT, OVERVIEW * CELLS_IN_PATCH**2, 1), nn.PixelShuffle(CELLS_IN_PATCH)
         )
         self.down2 = convolution(CLUES, 16, stride=2)
         self.down4 = nn.Sequential(convolution(16, 32, stride=2), convolution(32, 32))
         self.down8 = convolution(32, 40, stride=2)
-        self.up8 = nn.Sequential(convolution(40 + OVERVIEW, 48), convolution(48, 32))
+        self.join = convolution(40 + OVERVIEW, 48)
+        # Sees far enough to follow a hanger from its hook into the collar.
+        self.wide = nn.Sequential(
+            convolution(48, 48, stride=2), convolution(48, 64), nn.Conv2d(64, 48, 1)
+        )
+        self.up8 = convolution(48, 32)
         self.up4 = nn.Sequential(convolution(32, 32), nn.Conv2d(32, 16, 1))
         self.up2 = nn.Sequential(convolution(16, 16), nn.Conv2d(16, 2 * 4, 1), nn.PixelShuffle(2))
         # It starts by agreeing with the garment network.
@@ -94,7 +103,8 @@ class Refiner(nn.Module):
         """Logits of the mask and the hanger, for any part of a photo and of its overview."""
         half = self.down2(pixels)
         quarter = self.down4(half)
-        eighth = self.up8(torch.cat([self.down8(quarter), overview], 1))
+        eighth = self.join(torch.cat([self.down8(quarter), overview], 1))
+        eighth = self.up8(eighth + enlarged(self.wide(eighth)))
         quarter = self.up4(enlarged(eighth) + quarter)
         fine = 3 * self.up2(enlarged(quarter) + half)
         return first_guess(pixels) + enlarged(overview[:, :2].contiguous(), CELL) + fine

@@ -1,8 +1,8 @@
-"""The outlines that teach the refiner: the garment network's own, reviewed and corrected.
+"""The outlines that teach the refiner: the shipped networks' own, reviewed and corrected.
 
 labels/outlines.jsonl has a line for each photo that passed review, or that the network was sure
 of. Each correction is a brush, a width and points, in the photo's pixels. With no width it is a
-filled shape.
+filled shape. labels/parts.jsonl marks necklines and hands in the same way, for staging.
 """
 
 import json
@@ -11,7 +11,7 @@ from functools import cache
 import cv2
 import numpy as np
 
-from glance import stored_glance
+from glance import refined
 from masks import without_islands
 from photos import LABELS, Floats, Photo, Pixels, all_photos, shares, square, work_file
 from refiner import SIDE
@@ -25,10 +25,21 @@ Stroke = tuple[str, int, list[int]]
 
 
 @cache
-def reviews() -> dict[Photo, list[Stroke]]:
+def reviews(file: str = "outlines.jsonl") -> dict[Photo, list[Stroke]]:
     photos = {photo.name: photo for photo in all_photos()}
-    lines = map(json.loads, (LABELS / "outlines.jsonl").read_text().splitlines())
+    lines = map(json.loads, (LABELS / file).read_text().splitlines())
     return {photos[name]: strokes for name, *strokes in lines}
+
+
+@cache
+def parts(name: str) -> list[tuple[Photo, Floats]]:
+    """Every neck or every hand that is marked, with its points on the traced photo."""
+    return [
+        (photo, np.asarray(np.reshape(numbers, (-1, 2)) * SIDE / photo.read().shape[1::-1], "f"))
+        for photo, strokes in reviews("parts.jsonl").items()
+        for brush, _, numbers in strokes
+        if brush == name
+    ]
 
 
 def grown(mask: Floats, reach: int) -> Floats:
@@ -93,8 +104,8 @@ def traced(photo: Photo) -> Pixels:
     path = work_file("traced", f"{photo.name}.npy")
     if not path.exists():
         pixels = photo.read()
-        rough = cv2.resize(stored_glance(photo).mask.astype(np.float32), pixels.shape[1::-1])
-        labels = corrected(without_islands(rough > 0.5).astype(np.float32), reviews()[photo])
+        found = cv2.resize(refined(photo), pixels.shape[1::-1])
+        labels = corrected(without_islands(found > 0.5).astype(np.float32), reviews()[photo])
         layers = np.dstack([square(pixels, SIDE), square((255 * labels).astype(np.uint8), SIDE)])
         alpha = 255 * snapped(shares(layers[..., ALPHA]), layers[..., :ALPHA])
         clear = grown(layers[..., HANGER].astype(np.float32), 3) == 0
