@@ -1,7 +1,7 @@
 import type { CutoutBox } from '@almirah/core/schemas';
 
 import { areaOf, asPortrait, boxOfMask, WHOLE_PHOTO } from './cutout/box';
-import { hangerPixels } from './cutout/hanger';
+import { findHanger } from './cutout/hanger';
 import { hangs } from './cutout/hangs';
 import { solidShape, tidyMask } from './cutout/tidyMask';
 import type { Box } from './maths/points';
@@ -104,8 +104,9 @@ export async function readPhoto(
   const colours = await scoreColours(fine, mask, glance);
   return {
     area,
-    mask,
-    hanger: hangs(glance.scores) ? hangerPixels(chances.hanger, mask) : [],
+    ...(hangs(glance.scores)
+      ? findHanger(chances.hanger, mask)
+      : { mask, hanger: [] }),
     scores: { ...glance.scores, colours },
   };
 }

@@ -9,8 +9,8 @@ import type { Reading } from '../reading';
 import type { TouchUps } from '../types';
 
 import { clearOutside } from './box';
-import { paintOverHanger } from './hanger';
 import { matte } from './matte';
+import { patchOver } from './patch';
 import { applyStrokes } from './strokes';
 import { uprightTurn } from './upright';
 
@@ -37,9 +37,10 @@ export async function cutOut(
   const cutout = reading
     ? await matte(photo, reading.mask, reading.area)
     : { ...photo, data: photo.data.slice() };
-  if (reading) await paintOverHanger(cutout, reading);
+  // Cutting a hanger out would leave a slit.
+  if (reading) await patchOver(cutout, reading, reading.hanger);
   if (box) clearOutside(cutout, box);
-  if (strokes?.length) await applyStrokes(cutout, photo, strokes);
+  if (strokes?.length) applyStrokes(cutout, photo, strokes);
 
   turn ??= reading ? uprightTurn(reading) : 0;
   const bitmap = inPlace ? cutout : await trimAndTurn(cutout, turn);

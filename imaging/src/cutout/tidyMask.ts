@@ -10,7 +10,7 @@ const LEAST_PART_AT_EDGE = 0.5;
 /** Of the largest part. Smaller holes are buttons and glints. */
 const LEAST_HOLE = 0.0005;
 /** A hole that the network half believes in is a print, a lining or a shadow. */
-const SURE_HOLE = 0.28;
+const SURE_HOLE = 0.34;
 
 /** Chances this near to `SOLID` are doubt. */
 const DOUBT = 0.3;
