@@ -40,13 +40,6 @@ async function main(): Promise<void> {
     },
   );
 
-  const demo = await openAccount(stack, DEMO_EMAIL);
-  if ((await demo.list('/items')).length === 0) {
-    console.log('Furnishing the demo account…');
-    await fillDemo(demo, { drawnCloset: !flags.photos });
-  }
-  if (flags.photos) await addPhotos(demo, flags.photos);
-
   const preview = await createServer({
     configFile: PREVIEW_CONFIG,
     server: {
@@ -57,6 +50,15 @@ async function main(): Promise<void> {
     },
   });
   await preview.listen();
+
+  // Vite warms up meanwhile.
+  const demo = await openAccount(stack, DEMO_EMAIL);
+  if ((await demo.list('/items')).length === 0) {
+    console.log('Furnishing the demo account…');
+    await fillDemo(demo, { drawnCloset: !flags.photos });
+  }
+  if (flags.photos) await addPhotos(demo, flags.photos);
+
   const { local = [], network = [] } = preview.resolvedUrls ?? {};
   const [address] = [...network, ...local];
   stack.mailbox.messages.length = 0;
