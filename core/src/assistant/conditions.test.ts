@@ -1,4 +1,6 @@
-import { table } from '../../test/fixedHome/converse';
+import { expect, test } from 'vitest';
+
+import { converse, table } from '../../test/fixedHome/converse';
 
 table('what a denial is about', [
   [
@@ -84,3 +86,10 @@ table('words with a second sense', [
   ['how much does the ring cost now?', '$3,100'],
   ['what’s going to the charity shop?', 'January clear-out'],
 ]);
+
+test('money made from selling is made of no fabric', () => {
+  const { itemNotes } = converse(
+    'how much have I made from selling things',
+  ).reply;
+  expect(itemNotes[0].caption).toBe('Sold on 18 Oct 2026 for $275');
+});

@@ -67,6 +67,7 @@ const REWRITES: [RegExp, string][] = [
   [/%/g, ' percent '],
   [/[$£€₹¥]+(?! ?\d)/g, ' dollars '],
   [/\b(a )?year and a half\b/g, '18 months'],
+  [/\bmade from (?=selling|sales)/g, 'made by '],
   [/\bhalf a year\b/g, '6 months'],
   [/\b(had|have|took|take|about|it|say) a (year|month|week)\W*$/, '$1 1 $2'],
   [/\b(less|not (so|as|too)) (formal|smart|dressy|fancy)\b/g, 'casual'],
