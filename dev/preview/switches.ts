@@ -9,7 +9,7 @@ export function cookieFor(name: Switch, on: boolean): string {
   return `almirah-${name}=${on ? 'on' : 'off'}; path=/`;
 }
 
-/** Tells the app's network stand-in to look again, and whether the phone just went offline. */
+/** Tells the stand-ins to look at the switches again, and whether the phone just went offline. */
 export const NETWORK_CHANNEL = 'almirah-network';
 /** Carries a tap on a pending notification to the app. */
 export const NOTIFICATION_CHANNEL = 'almirah-notifications';

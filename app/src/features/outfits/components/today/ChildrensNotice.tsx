@@ -47,10 +47,12 @@ function WhoseSheet({
       title="Are any of these yours?"
       closeLabel="Done"
       onClose={onClose}
+      header={
+        <Text variant="footnote" tone="secondary" align="center">
+          Ticked pieces are suggested for you.
+        </Text>
+      }
     >
-      <Text variant="footnote" tone="secondary" align="center">
-        Ticked pieces are suggested for you.
-      </Text>
       <TileGrid
         data={usePieces(itemIds)}
         narrowest={100}
