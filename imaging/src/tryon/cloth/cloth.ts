@@ -1,7 +1,12 @@
 import sharp from 'sharp';
 
 import { kindById } from '@almirah/core/catalogue';
-import { PICTURE_SIDES, type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
+import {
+  type Colour,
+  PICTURE_SIDES,
+  type Slot,
+  SLOT_OF_TYPE,
+} from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
 
 import { moved, type Point, turned } from '../../maths/points';
@@ -19,8 +24,8 @@ import type { Pin } from '../geometry/warp';
 import { extended } from './extend';
 import { Mask } from './mask';
 import { perCloth } from './perCloth';
+import { type Daylight, relight } from './relight';
 import { axisOf } from './symmetry';
-import { whiten } from './whiten';
 
 /** A garment's pixels, with the shape that its landmarks are found on. */
 export interface Cloth {
@@ -46,12 +51,16 @@ const SIZES: Record<Slot, number> = {
   accessory: 300,
 };
 /**
- * The most that the light is multiplied by. More would bleach a pastel that was
- * called white, but much of a shoe lies in its own shade.
+ * By a piece's named colour; any other keeps its photo's light. More would bleach
+ * a pastel that was called white, but much of a shoe lies in its own shade.
  */
-const DAYLIGHT = {
-  cloth: { white: 1.25, other: 1 },
-  shoes: { white: 1.7, other: 1.15 },
+const DAYLIGHT: Record<'cloth' | 'shoes', Partial<Record<Colour, Daylight>>> = {
+  cloth: { white: { gain: 1.25, tint: 1.025 } },
+  shoes: {
+    white: { gain: 1.7, tint: 1.025 },
+    grey: { gain: 1.1 },
+    black: { gamma: 1.35 },
+  },
 };
 const MASK_SIDE = 160;
 /** Cells from its middle that a shape may reach once it is set upright. */
@@ -85,12 +94,12 @@ function maskOf(
 
 async function unfold(
   picture: Uint8Array,
-  { size, daylight }: { size: number; daylight: number },
+  { size, daylight }: { size: number; daylight: Daylight | undefined },
 ): Promise<Cloth> {
   // The clear border keeps a cut-out that touches its edge from streaking past it.
   const fitted = sharp(picture).resize(size, size, { fit: 'inside' });
   const texture = await toBitmap(padded(fitted, 1));
-  if (daylight > 1) whiten(texture, daylight);
+  if (daylight) relight(texture, daylight);
   const pixelsPerCell = (size + 2) / MASK_SIDE;
   const toTexture = (point: Point): Point =>
     moved([texture.width / 2, texture.height / 2], point, pixelsPerCell);
@@ -115,10 +124,10 @@ const recall = keepingRecent(CLOTHS_KEPT, unfold);
 /** The piece's cut-out, or its drawing if it has none or an empty one. */
 export async function readCloth(piece: PieceToDress): Promise<Cloth> {
   const slot = SLOT_OF_TYPE[piece.type];
-  const { white, other } = DAYLIGHT[slot === 'shoes' ? 'shoes' : 'cloth'];
+  const byColour = DAYLIGHT[slot === 'shoes' ? 'shoes' : 'cloth'];
   const how = {
     size: SIZES[slot],
-    daylight: piece.colour === 'white' ? white : other,
+    daylight: piece.colour ? byColour[piece.colour] : undefined,
   };
   const cloth = await recall(pictureOf(piece), how);
   return cloth.mask.size >= FEWEST_POINTS

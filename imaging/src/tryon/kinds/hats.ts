@@ -1,6 +1,6 @@
 // Centimetres from the crown, on the head of figure/face.ts.
 
-import { type Range, spaced } from '../../maths/numbers';
+import type { Range } from '../../maths/numbers';
 import type { Outline } from '../../maths/points';
 import {
   bands,
@@ -35,16 +35,8 @@ function part(outlines: Outline[], more: Partial<HatPart> = {}): HatPart {
   return { of: 'cloth', outlines, shadow: 0.4, ...more };
 }
 
-const RIBS = shade(
-  bands(
-    spaced(-1, 1, 21).map(share => [
-      [8.4 * share, 2],
-      [9 * share, 11],
-    ]),
-    0.24,
-  ),
-  0.09,
-);
+/** It has no turn-up of its own, so only one that is in the photo shows. */
+const BEANIE_EDGE = 'C6 8.2 3 7.4 0 7.4';
 const HATBAND = shade(bands(path('M-9 3.6 Q0 6 9 3.6'), 1.9), 0.45);
 const BRIM_EDGE = 'M-11.6 10 C-8.6 9.8 -5 8.4 0 8.4 C5 8.4 8.6 9.8 11.6 10';
 /** A peak that pointed straight at us would pass for a turned-up brim. */
@@ -57,25 +49,17 @@ export const HAT_CUTS: KindTable<HatCut> = {
     widest: Infinity,
     behind: [],
     parts: [
-      part(whole('M0 -4.4 C5.6 -4.4 8.7 0 8.8 6.4 L0 6'), {
-        rows: [0.06, 0.68],
+      part(whole(`M0 -4.4 C6.6 -4.4 10.2 1.6 8.7 10.4 ${BEANIE_EDGE}`), {
+        rows: [0.06, 1],
         marks: [
           shade(
             strokes(pair('M1 -4 Q3.4 -2 3.8 1.6 M3 -3.6 Q6.4 -1 6.8 3'), 0.5),
             0.2,
             0.6,
           ),
+          shade(bands(pair(`M8.7 10.4 ${BEANIE_EDGE}`), 2.4), 0.1),
         ],
       }),
-      part(
-        whole(
-          'M0 2.8 C3.6 2.8 7 3.8 9 5.2 C9.5 6.8 9.3 9 8.7 10.4 C6 8.2 3 7.4 0 7.4',
-        ),
-        {
-          rows: [0.7, 0.9],
-          marks: [RIBS],
-        },
-      ),
     ],
   },
   rows: {

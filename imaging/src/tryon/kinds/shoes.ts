@@ -44,7 +44,6 @@ export const SHOE_CUTS: KindTable<ShoeCut> = {
     'running-shoes': { sole: 1.9 },
     'football-boots': { sole: 0.8 },
     'canvas-shoes': { sole: 1.4, gloss: 0 },
-    'high-tops': { lower: 1.6 },
     boots: {
       upper: 'boot',
       sole: 1.1,

@@ -40,12 +40,12 @@ const INSIDES: Record<Inside, { inside: Area; upper: Area; share: number }> = {
     share: 0.5,
   },
   'heel-bed': { inside: middle(0.72, 0.92), upper: VAMP, share: 0.22 },
-  'toe-bed': { inside: middle(0.05, 0.15), upper: VAMP, share: 0.3 },
+  'toe-bed': { inside: middle(0.05, 0.15), upper: VAMP, share: 0.28 },
 };
 /** How unlike the inside an upper of its own colour is, at least. */
 const DISTINCT = 1.5;
 /** Black leather mirrors the room, up to this brightness. */
-const GLARE = 320;
+const GLARE = 280;
 /** The sole shows round the toe, and from the side far along the flank too. */
 const WELT = {
   front: [0, 0.06],

@@ -128,6 +128,38 @@ describe('clothes', { timeout: 60_000 }, () => {
     },
   );
 
+  const JUMPER =
+    'M-8 22H8L20 25L44 58L36 62L19 42V72H-19V42L-36 62L-44 58L-20 25Z';
+
+  test('ties that hang below a hem are not squeezed into the front', async () => {
+    const picture = shapes(
+      `<path d="${JUMPER}" fill="#d11"/><path d="M-4 72H4V98H-4Z" fill="#11d"/>`,
+    );
+    const look = await tryOn([{ type: 'sweater', picture }]);
+    expect(look.at(0, 69)).toBe('red');
+  });
+
+  test('a hood keeps the colour of its trim', async () => {
+    const picture = shapes(
+      `<path d="${JUMPER}" fill="#d11"/><circle cy="14" r="12" fill="#d11"/>
+       <path d="M-10 14A10 10 0 0 1 10 14" fill="none" stroke="#1c1" stroke-width="6"/>`,
+    );
+    const look = await tryOn([{ type: 'hoodie', picture }]);
+    expect([look.at(8.5, 27), look.at(8.5, 45)]).toEqual(['green', 'red']);
+  });
+
+  test('the largest figure has its shoulder seams over its arms, and a crew neck at its throat', async () => {
+    const picture = shapes(
+      `<path d="${JUMPER}" fill="#11d"/><path d="M-8 22H8L19 24.7V72H-19V24.7Z" fill="#d11"/>`,
+    );
+    const look = await tryOn([{ type: 'sweater', picture }], { size: 'xxl' });
+    expect([look.at(0, 33.4), look.at(19, 35.6), look.at(25, 44)]).toEqual([
+      'red',
+      'red',
+      'blue',
+    ]);
+  });
+
   test('a piece with no picture, or an empty one, is drawn in its colour', async () => {
     const empty = await sharp({
       create: { width: 40, height: 40, channels: 4, background: CLEAR },

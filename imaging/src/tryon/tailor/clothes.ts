@@ -21,8 +21,8 @@ import { tailorJumpsuit } from './jumpsuit';
 import { tailorSkirt } from './skirt';
 import type { Sleeves } from './sleeves';
 import { tailorTie } from './tie';
+import type { Legs } from './trouserPattern';
 import {
-  type Legs,
   type TailoredLegs,
   tailorSuitTrousers,
   tailorTrousers,

@@ -1,4 +1,4 @@
-import { ramp } from '../../maths/numbers';
+import { ramp, spaced } from '../../maths/numbers';
 import {
   between,
   flowing,
@@ -55,6 +55,8 @@ const ON_LEAF: Outline = [
   [0.36, 0.2],
   [0.26, 0.24],
 ];
+/** Points on a hood, in chests from the middle and below the outline. */
+const HOOD_RIM = { across: spaced(-0.45, 0.45, 7), down: [0.08, 0.18] };
 /** A contrasting collar is one colour at more than this share of them, and this unlike the rest. */
 const CONTRAST = { share: 0.55, unlikeness: 2.5 };
 
@@ -108,6 +110,29 @@ export function tailorStand(
   };
 }
 
+function contrastAt(seen: Outline, cloth: Cloth, swatch: Swatch): Material {
+  const { colour, share } = commonest(seen.map(dabberOf(cloth, 1)));
+  return share > CONTRAST.share &&
+    unlikeness(colour, swatch.colour) > CONTRAST.unlikeness
+    ? colour
+    : swatch;
+}
+
+/** The garment's own cloth, unless the photo shows a hood of another colour or trimmed with fur. */
+export function hoodOf(
+  cloth: Cloth,
+  { mask, bodice }: Landmarks,
+  swatch: Swatch,
+): Material {
+  const seen = HOOD_RIM.across.flatMap(out =>
+    HOOD_RIM.down.map((down): Point => {
+      const x = out * bodice.chest;
+      return [x, mask.topAt(x) + down * bodice.chest];
+    }),
+  );
+  return contrastAt(seen, cloth, swatch);
+}
+
 /** The garment's own cloth, unless the photo shows a collar of another colour. */
 export function facingOf(
   cloth: Cloth,
@@ -118,11 +143,7 @@ export function facingOf(
   const seen = SIDES.flatMap(side =>
     ON_LEAF.map(point => moved(middle, onSide(side, point), bodice.chest)),
   );
-  const { colour, share } = commonest(seen.map(dabberOf(cloth, 1)));
-  return share > CONTRAST.share &&
-    unlikeness(colour, swatch.colour) > CONTRAST.unlikeness
-    ? colour
-    : swatch;
+  return contrastAt(seen, cloth, swatch);
 }
 
 export function drawnCollarOf(

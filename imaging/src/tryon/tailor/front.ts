@@ -1,4 +1,4 @@
-import { lerp, spaced } from '../../maths/numbers';
+import { clamp, lerp, spaced } from '../../maths/numbers';
 import { between, moved, type Point, type Side } from '../../maths/points';
 import type { Profile } from '../../maths/profile';
 import { unwrapped } from '../geometry/patch';
@@ -27,6 +27,11 @@ const NECK_ALLOWANCE = 1.5;
 const CORNER_ALLOWANCE = 1.5;
 /** In chests. A hem that rises further in the middle has a bite out of it. */
 const HIGHEST_HEM = 0.3;
+/**
+ * The middle of a hem dips at most so many times as far as it does this share of
+ * the way out, and so many chests more. Whatever hangs lower is a tie or a cord.
+ */
+const LOWEST_HEM = { times: 1.6, out: 0.6, more: 0.06 };
 
 /** Where the photo's front edge is at a level: down the lapel if open, then down the middle. */
 function frontEdge(
@@ -51,6 +56,10 @@ function bodyPins(front: Front, side: Side): Pin[] {
     [0, corner],
     [side * (bodice.width[side](corner) - CORNER_ALLOWANCE), corner],
   );
+  const dipAt = (out: number): number => flatHem(out)[1] - 0.5 - corner;
+  const deepest =
+    LOWEST_HEM.times * Math.max(0, dipAt(LOWEST_HEM.out)) +
+    LOWEST_HEM.more * bodice.chest;
   const rows = Math.max(4, Math.ceil((body.hem - body.armpit) / ROW_CM) + 1);
 
   return spaced(body.armpit, body.hem, rows).flatMap(y => {
@@ -64,9 +73,10 @@ function bodyPins(front: Front, side: Side): Pin[] {
         seam,
         unwrapped(share),
       );
-      const flatDip = Math.max(
+      const flatDip = clamp(
+        dipAt(unwrapped(share)),
         -bodice.chest * HIGHEST_HEM,
-        flatHem(unwrapped(share))[1] - 0.5 - corner,
+        deepest,
       );
       return {
         place: [side * x, y + down * body.dip * (1 - share ** 2)],

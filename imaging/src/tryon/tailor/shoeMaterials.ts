@@ -6,9 +6,10 @@ import { ramp, spaced } from '../../maths/numbers';
 import { between } from '../../maths/points';
 import { polyline } from '../../maths/profile';
 import { type Bitmap, createBitmap, packed } from '../../raster/bitmap';
-import { mixed, type Packed } from '../../raster/colour';
+import { mixed, OPAQUE, type Packed } from '../../raster/colour';
+import { colourAt, pixelsOf } from '../../raster/sampler';
 import type { Cloth } from '../cloth/cloth';
-import { dabberOf, unlikeness } from '../cloth/colours';
+import { unlikeness } from '../cloth/colours';
 import { perCloth } from '../cloth/perCloth';
 import { type Last, LASTS } from '../kinds/lasts';
 import {
@@ -29,7 +30,7 @@ interface ShoeMaterials {
 }
 
 /** In pixels: about what a worn shoe covers. */
-const HIDE = { width: 44, height: 110 };
+const HIDE = { width: 72, height: 110 };
 /** A pixel is taken for the inside between these unlikenesses to it, and these ratios of that to its unlikeness to the upper. */
 const LIKE_INSIDE = { within: [2.6, 1.6], ratio: [1.6, 0.8] } as const;
 /** An open shoe has no throat to find, and this share of its length is used. */
@@ -68,7 +69,7 @@ function cutOut(
   );
   const { solid = 0 } = upperOf(shape);
 
-  const dab = dabberOf(cloth, 1 / 3);
+  const texture = pixelsOf(cloth.texture);
   const columns = spaced(0, 1, HIDE.width);
   const hide = createBitmap(HIDE);
   spaced(0, 1, HIDE.height)
@@ -78,9 +79,11 @@ function cutOut(
       const colours = columns.map(across => {
         const point = between(near, far, across);
         if (!cloth.mask.has(point[0], point[1])) return upper;
+        const [x, y] = cloth.toTexture(point);
+        const colour = colourAt(texture, (x * 256) | 0, (y * 256) | 0) | OPAQUE;
         return inside === null || back < solid
-          ? dab(point)
-          : withoutInside(dab(point), inside, upper);
+          ? colour
+          : withoutInside(colour, inside, upper);
       });
       packed(hide).set(colours, row * HIDE.width);
     });

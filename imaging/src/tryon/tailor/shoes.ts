@@ -127,7 +127,6 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
         ? { ...upper, marks: [shine, ...laces] }
         : {
             ...upper,
-            marks: [shine],
             roundness: PHOTO_ROUNDNESS,
             photo: { texture: hide, pins },
           },

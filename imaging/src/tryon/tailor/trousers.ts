@@ -3,6 +3,7 @@ import {
   distance,
   meanOfSides,
   type Outline,
+  type Point,
   type Side,
   type Sided,
   sided,
@@ -11,28 +12,17 @@ import {
 import { curve, type Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import type { Swatch } from '../cloth/swatch';
-import type { Build } from '../figure/builds';
-import { legOf } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
-import {
-  type Edge,
-  laidFlat,
-  outlineOf,
-  patch,
-  sagging,
-  straight,
-  unwrapped,
-  wrapped,
-} from '../geometry/patch';
+import { laidFlat, outlineOf, unwrapped, wrapped } from '../geometry/patch';
 import { LOWER_CUTS } from '../kinds/cuts';
-import { hemsOf, ROOM } from '../kinds/labels';
+import { HEMS, hemsOf, ROOM } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
 import { findTrousers, type TrouserLeg } from '../landmarks/lower';
 import type { Panel } from '../paint/panel';
 import { bands, gleam, shade, strokes } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
 
-import { bunched, creasesOf } from './drape';
+import { creasesOf } from './drape';
 import {
   CLOTH_FINISH,
   covered,
@@ -40,21 +30,14 @@ import {
   type Piece,
   type Tailored,
 } from './fitting';
-import { CLEARANCE } from './hanging';
-
-/** Where trousers begin and end on the figure. */
-export interface Legs {
-  waistband: number;
-  /** The level of the top of the shoes, which narrow trousers go inside. */
-  boots: number;
-}
-
-interface Shape extends Legs {
-  hem: number;
-  /** By level: a leg's radius, from the limb's own (0) to a straight leg's (1). */
-  fullness: Profile;
-  gathered: boolean;
-}
+import {
+  CUFF,
+  FORK,
+  halfOf,
+  LEG_GAP,
+  type Legs,
+  type Shape,
+} from './trouserPattern';
 
 export interface TailoredLegs extends Tailored {
   inBoots: boolean;
@@ -77,113 +60,19 @@ const FLAT_LEG = {
 };
 /** Shares of the way down: where the hips and the legs are measured, and where the seat's pins stop. */
 const MEASURED_AT = { hip: 0.6, leg: [0.15, 0.55, 0.92], seatPins: 0.7 };
-/** In centimetres. Without a gap between the legs, shorts would read as a skirt. */
-const LEG_GAP = { width: 0.5, opens: 0.16, shadow: 1.6, shade: 0.45 };
 /** The floor beside a leg is what a cut-out most often keeps, so only this much across is used. */
 const USED_ACROSS = [0.08, 0.98] as const;
-const FORK = LEVEL.crotch + 1;
-/** In centimetres: the dips of the waistband and the hems, a cuff's height, and the overlap at the fly. */
-const DIP = { waist: 1.2, hem: 0.8, shorts: 3.6 };
-const CUFF = 5;
-const FLY = 0.1;
 /** Trousers no fuller than this at the shin go inside boots. */
 const INTO_BOOTS = 0.6;
 /** Centimetres by which a full hem falls further, on to the shoe. */
 const OVER_SHOE = 5;
-/** A leg that falls straight is this many centimetres rounder than the calf. */
-const STRAIGHT_LEG = 3.3;
-/** A cuffed leg narrows to less than this share of its width at the knee. */
-const CUFFED = 0.9;
-const SUIT = { fullness: 0.4, crease: { width: 0.5, gleam: 0.09 } };
-
-function halfOf(
-  build: Build,
-  side: Side,
-  shape: Shape,
-): TrouserLeg & { outer: Profile } {
-  const { waistband, hem, fullness, gathered } = shape;
-  const limb = legOf(build, side);
-  const loosest = build.calf + STRAIGHT_LEG;
-  // Loose cloth bridges the knee and the ankle, instead of following them in.
-  const bridged = (y: number): number =>
-    lerp(
-      limb.radius(y),
-      Math.max(limb.radius(y), build.calf),
-      ramp(fullness(y), 0, SUIT.fullness),
-    );
-  const levels = spaced(FORK, hem, 9);
-  const hung = curve(
-    levels.map(y => [
-      y,
-      lerp(bridged(y), Math.max(loosest, bridged(y)), fullness(y) ** 2),
-    ]),
-  );
-  const axis = curve(
-    levels.map(y => {
-      const plumb = lerp(
-        limb.centre(LEVEL.seat),
-        limb.centre(LEVEL.ankle),
-        (y - LEVEL.seat) / (LEVEL.ankle - LEVEL.seat),
-      );
-      return [
-        y,
-        Math.max(
-          hung(y),
-          lerp(limb.centre(y), plumb, Math.min(1, fullness(y))),
-        ),
-      ];
-    }),
-  );
-  const ankle = bunched(LEVEL.ankle - CUFF);
-  const border =
-    (edge: Side): Profile =>
-    y => {
-      const skin = limb.centre(y) + edge * limb.radius(y);
-      const beyond = Math.max(0, edge * (axis(y) - skin) + hung(y)) + ankle(y);
-      const loose = gathered ? 1 - ramp(y, hem - 5 * CUFF, hem - CUFF) : 1;
-      return skin + edge * (CLEARANCE + beyond * loose);
-    };
-  const hip = (y: number): number => build.trunk(y) + CLEARANCE;
-  const outer = (y: number): number =>
-    lerp(hip(y), border(1)(y), ramp(y, LEVEL.hip, LEVEL.thigh - CUFF));
-  const inner = (y: number): number =>
-    Math.min(
-      Math.max(
-        Math.min(LEG_GAP.width, limb.centre(y) - limb.radius(y)),
-        border(-1)(y),
-      ),
-      (y - FORK) * LEG_GAP.opens,
-    ) - FLY;
-  const seam =
-    (x: Profile, from: number, to: number): Edge =>
-    down => [side * x(lerp(from, to, down)), lerp(from, to, down)];
-
-  const [inseam, outseam] = [
-    seam(inner, FORK, hem),
-    seam(
-      outer,
-      FORK,
-      hem - lerp(DIP.shorts, DIP.hem, ramp(hem, LEVEL.seat, LEVEL.knee)),
-    ),
-  ];
-  const front = waistband + DIP.waist;
-  return {
-    outer,
-    leg: patch(inseam, outseam, {
-      bottom: sagging(inseam(1), outseam(1), DIP.hem),
-    }),
-    seat: patch(
-      straight([-side * FLY, front], inseam(0)),
-      seam(outer, waistband, FORK),
-      {
-        top: share => [
-          side * lerp(-FLY, hip(waistband), share),
-          front - DIP.waist * share ** 2,
-        ],
-      },
-    ),
-  };
-}
+/** A cuffed leg narrows to less than this share of its width at the knee, and is at most this full. */
+const CUFFED = { narrows: 0.8, fullest: 0.5 };
+/** A leg is at most this much fuller than its hem. More is a fold in the photo, and would balloon. */
+const MOST_TAPER = 0.25;
+/** Centimetres that the shortest shorts ride up. */
+const RIDE_UP = 3;
+const SUIT = { fullness: 0.52, crease: { width: 0.5, gleam: 0.09 } };
 
 function sew(
   { build, girth }: Fitting,
@@ -261,29 +150,32 @@ export function tailorTrousers(
     usualHem > LEVEL.shin
       ? lerp(byHips, FLAT.length / Math.max(1, length), 0.5)
       : byHips;
-  const fullness = curve(
-    MEASURED_AT.leg.map(down => {
-      const y = lerp(FORK, usualHem, down);
-      const [least, most] = [FLAT_LEG.clinging(y), FLAT_LEG.straight(y)];
-      const seen =
-        (across('leg', down) * centimetres * piece.scale - least) /
-        (most - least);
-      return [y, clamp(seen, ...ROOM[piece.fit ?? 'seen'].leg)];
-    }),
-  );
-
+  const seen = MEASURED_AT.leg.map((down): Point => {
+    const y = lerp(FORK, usualHem, down);
+    const [least, most] = [FLAT_LEG.clinging(y), FLAT_LEG.straight(y)];
+    const width = across('leg', down) * centimetres * piece.scale;
+    return [
+      y,
+      clamp((width - least) / (most - least), ...ROOM[piece.fit ?? 'seen'].leg),
+    ];
+  });
   const gathered =
     usualHem > LEVEL.shin &&
     cut.cuff === 'gathered' &&
-    across('leg', MEASURED_AT.leg.at(-1)!) < CUFFED * across('leg', 0.5);
+    across('leg', MEASURED_AT.leg.at(-1)!) <
+      CUFFED.narrows * across('leg', 0.5);
+  const fullest = gathered ? CUFFED.fullest : seen.at(-1)![1] + MOST_TAPER;
+  const fullness = curve(seen.map(([y, full]) => [y, Math.min(full, fullest)]));
+
   const overShoe =
     usualHem > LEVEL.shin && !gathered
       ? OVER_SHOE * ramp(fullness(LEVEL.ankle), 0, INTO_BOOTS)
       : 0;
+  const rideUp = RIDE_UP * ramp(usualHem, HEMS.knee[0], HEMS.thigh[0]);
   const hem = clamp(
     legs.waistband +
       cut.rise +
-      (usualHem + overShoe - build.waistband) * piece.scale,
+      (usualHem + overShoe - rideUp - build.waistband) * piece.scale,
     FORK + CUFF,
     LEVEL.ankle + OVER_SHOE,
   );

@@ -31,7 +31,13 @@ import { bands, shade } from '../sketch/shapes';
 import { madeOf, sketch } from '../sketch/sketch';
 
 import { flatChestOf, type Setting, tailorBody } from './body';
-import { drawnCollarOf, facingOf, roundNeck, tailorLapels } from './collar';
+import {
+  drawnCollarOf,
+  facingOf,
+  hoodOf,
+  roundNeck,
+  tailorLapels,
+} from './collar';
 import { type Flutes, flutesOf } from './drape';
 import {
   CLOTH_FINISH,
@@ -212,7 +218,11 @@ export function tailorUpper(
     plies.push(
       ...sketch(
         drawn.parts,
-        { cloth: swatch(), facing: facingOf(cloth, found, swatch()) },
+        {
+          cloth:
+            neck.collar === 'hood' ? hoodOf(cloth, found, swatch()) : swatch(),
+          facing: facingOf(cloth, found, swatch()),
+        },
         onNeck,
       ),
     );

@@ -12,8 +12,10 @@ import {
   type Sided,
   sided,
 } from '../../maths/points';
+import { polyline } from '../../maths/profile';
 import type { Build } from '../figure/builds';
-import { NECK_FLARE, shoulderLine } from '../figure/figure';
+import { NECK_FLARE, shoulderCap, shoulderLine } from '../figure/figure';
+import { LEVEL } from '../figure/measurements';
 import type { Pin } from '../geometry/warp';
 import type { UpperCut } from '../kinds/cuts';
 import { type Bodice, EDGE } from '../landmarks/bodice';
@@ -35,12 +37,16 @@ export interface Yoke {
   pins(side: Side): Pin[];
 }
 
-/** The share of its flat width, and of its depth, that a neck opening keeps when worn. */
-const WORN = { width: 0.68, depth: 0.72 };
+/** A neck opening keeps this share of its flat width when worn, and at any size is so many centimetres deep for each chest. */
+const WORN = { width: 0.68, depth: 17 };
 /** In centimetres: a neckline clears the throat, and a strap and a shoulder are at least this wide. */
 const LEAST = { depth: 4.4, strap: 2, shoulder: 4.5, besideCollar: 3.8 };
 /** The lowest level of a neckline on bare skin, and over another piece. */
 const LOWEST_NECK = { bare: 43.5, over: 60 };
+/** With sleeves, a round neck is at most this deep for half its width. */
+const DEEPEST_ROUND = 1.1;
+/** Centimetres from the shoulder seam out to the edge of the arm. Any more looks puffed. */
+const WIDEST_SLEEVE_HEAD = 5;
 /** An armhole is deepest at these shares of the way across and down it, by `scoop` centimetres more if bare. */
 const HOLLOW = { across: 0.25, down: 0.6, scoop: 0.7 };
 /** A bare-shouldered edge's centimetres above the armpit: for each chest in the photo, and their limits. */
@@ -95,7 +101,12 @@ export function tailorYoke(
 ): Yoke {
   const { mask, bodice, neck } = found;
   const slope = shoulderLine(build);
-  const onShoulder = (x: number): Point => [x, slope(x) - fit.padding];
+  const cap = shoulderCap([build.shoulder, LEVEL.shoulder], build.arm);
+  const round = polyline(cap);
+  const onShoulder = (x: number): Point => [
+    x,
+    (x > build.shoulder ? round : slope)(x) - fit.padding,
+  ];
   if (bodice.bare) return bareYoke(bodice, bodice.bare, fit.armpit, onShoulder);
   const centimetres = flatChestOf(build) / bodice.chest;
   const worn = (points: Sided<Point>): number =>
@@ -108,7 +119,8 @@ export function tailorYoke(
     (stand?.base[0] ?? build.neck) + LEAST.besideCollar,
     build.shoulder,
   );
-  const tip = onShoulder(sleeveless ? strap : build.shoulder + fit.padding / 2);
+  const armhole = Math.max(build.shoulder, cap.at(-1)![0] - WIDEST_SLEEVE_HEAD);
+  const tip = onShoulder(sleeveless ? strap : armhole + fit.padding / 2);
   const widestNeck = tip[0] - (sleeveless ? LEAST.strap : LEAST.shoulder);
   const start =
     stand?.base ??
@@ -149,15 +161,15 @@ export function tailorYoke(
       : (neck.collar === 'shirt'
           ? cut.neckDepth * bodice.chest
           : neck.depth / neck.sag) *
-        centimetres *
-        WORN.depth;
+        (WORN.depth / bodice.chest);
+  const isRound = !sleeveless && !stand && neck.shape === 'round';
   return {
     tip,
     pins,
     neckline: {
       ends: sided(side => onSide(side, throat)),
       depth: clamp(
-        depth,
+        isRound ? Math.min(depth, DEEPEST_ROUND * throat[0]) : depth,
         LEAST.depth,
         LOWEST_NECK[fit.isOver ? 'over' : 'bare'] - throat[1],
       ),
