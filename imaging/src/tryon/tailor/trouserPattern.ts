@@ -42,7 +42,7 @@ const BRIDGES = curve([
 ]);
 /** Centimetres by which the fork of full trousers hangs lower. */
 const SAG = 5;
-/** Between these fullnesses shorts come to stand off the thigh, until the hem is so many centimetres wider than the seat. */
+/** Between these fullnesses short shorts come to stand off the thigh, until the hem is so many centimetres wider than the seat. */
 const FLARE = { between: [0.3, 0.9], width: 1.4 } as const;
 
 /** One side's seat and leg on the figure, and how far out its side seam is. */
@@ -97,7 +97,8 @@ export function halfOf(
       return skin + edge * (CLEARANCE + beyond * loose);
     };
   const hip = (y: number): number => build.trunk(y) + CLEARANCE;
-  const flare = hem < LEVEL.knee ? ramp(fullness(hem), ...FLARE.between) : 0;
+  const flare =
+    ramp(fullness(hem), ...FLARE.between) * ramp(hem, LEVEL.knee, LEVEL.thigh);
   const outer = (y: number): number => {
     const close = lerp(
       hip(y),
