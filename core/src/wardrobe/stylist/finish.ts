@@ -23,8 +23,8 @@ const LACK = { shoes: 3, warmth: 3, sleeves: 10, polish: 3 };
 const PARTY_OUTDOORS = 0.4;
 /** Few people record their tights, so these are no lack. A party is worth cold knees. */
 const BARE_LEGS = { knees: 1.5, thighs: 2.5 };
-/** Shoes or tights that go worse than this are left off, even if there are no others. */
-const WORST_MATCH = { shoes: -2.2, tights: -3 };
+/** Pieces that go worse than this are left off, even if there are no others. */
+const WORST_MATCH = { shoes: -2.2, tights: -3, hidden: -3 };
 /** Running shoes at work are nearer than none, and flip-flops are not. */
 const WORST_SHOES = -4;
 /** What a piece that is not needed must bring to be worth putting on. */
@@ -124,6 +124,9 @@ export class Draft {
     ];
     while (this.addBest(layers, this.chill > 0 ? -BOTHER : BOTHER));
     if (this.chill > 0) this.addBest(middle, -this.chill);
+    // It may have a zip.
+    if (this.profiles.some(({ is }) => is.hoodie))
+      this.addBest(base, WORST_MATCH.hidden);
 
     const call = ({ profile }: Candidate): number =>
       callFor(profile, this.places, conditions);

@@ -16,6 +16,7 @@ describe('the first look', () => {
     ['Navy dress, Cream cardigan, Ballet flats', 'mild', 'casual'],
     ['White shirt, Navy suit, Brogues, Burgundy tie', 'mild', 'work'],
     ['Navy dress, Overcoat, Boots, Black tights', 'cold', 'work'],
+    ['Navy tee, Jeans, Navy hoodie, Sneakers', 'mild', 'casual'],
     ['White tee, Dungarees, Sneakers', 'mild', 'casual'],
   ])('layers all of %s', (names, weather, occasion) => {
     const { itemIds, missing } = first(names, { weather, occasion });
@@ -38,6 +39,12 @@ describe('the first look', () => {
     ['Sweater, Jeans, Boots', { weather: 'cold' }, 3, 'a warm coat'],
     ['Sweater, Jeans, Boots', { rain: true }, 3, 'a raincoat or an umbrella'],
     ['Shirt, Jeans, Running shoes', { occasion: 'work' }, 3, 'smarter shoes'],
+    [
+      'White sleeveless dress, Overcoat, Heels',
+      { weather: 'cold', occasion: 'party' },
+      3,
+      'a warm layer',
+    ],
     ['Hoodie, Jeans, Boots', { occasion: 'party' }, 3, 'a dressier top'],
     [
       'Tee, Gym shorts, Heels, Slippers',
@@ -66,6 +73,19 @@ describe('the first look', () => {
       'Floral dress',
       'Heels',
     ]);
+  });
+
+  it('never has a jacket with sandals, or praises a print that two layers hide', () => {
+    const looksOf = (names, weather) =>
+      stylistOf(closet(names)).suggest({ weather, occasion: 'casual' }).looks;
+    for (const look of looksOf('Floral dress, Bomber jacket, Sandals', 'mild'))
+      expect(look.itemIds).toHaveLength(2);
+    const layered = looksOf(
+      'Graphic tee, Black joggers, Black track jacket, Red ski jacket, Blue ski jacket, Sneakers',
+      'cold',
+    ).filter(it => it.itemIds.includes('Black track jacket'));
+    expect(layered.length).toBeGreaterThan(1);
+    expect(layered.map(it => it.reason).join()).not.toContain('stand out');
   });
 
   it('blames the heat when the smart shoes are too warm for it', () => {

@@ -23,7 +23,7 @@ interface Subject {
   all: Profile[];
   /** Without shoes and accessories. */
   clothes: Profile[];
-  /** The clothes, less a top that a jumper hides and a loud coat, which is seldom a choice. */
+  /** The clothes, less a top that its layers hide and a loud coat, which is seldom a choice. */
   onShow: Profile[];
   owner: Owner;
   conditions: Conditions;
@@ -260,11 +260,17 @@ export function reasonsFor(
   for (const pieces of looks) {
     const all = pieces.map(profileOf);
     const clothes = all.filter(({ isClothing }) => isClothing);
-    const hasPullover = clothes.some(it => it.isPullover);
+    const isTopHidden = clothes.some(
+      it =>
+        it.isPullover ||
+        (it.rail === 'outer' &&
+          conditions.weather === 'cold' &&
+          clothes.some(({ rail }) => rail === 'middle')),
+    );
     const onShow = clothes.filter(it =>
       it.rail === 'outer'
         ? !drawsTheEye(it)
-        : !(hasPullover && it.rail === 'base'),
+        : !(isTopHidden && it.rail === 'base'),
     );
     const isApt =
       pieces.every(piece => consider(piece).short === 0) &&

@@ -46,6 +46,8 @@ function isOddWithShoes({ is, traits }: Profile, other: Profile): unknown {
     if (other.is.dress) return season !== 'summer' && !other.isBold;
     return (other.is.trousers ?? sleeves === 'long') && season !== 'summer';
   }
+  if (is.sandals && other.rail === 'outer')
+    return other.traits.fabric !== 'denim';
   const isOfficeShirt =
     collar === 'shirt' &&
     season !== 'summer' &&

@@ -25,7 +25,9 @@ export function baresArms(
   const { sleeves } = top.traits;
   if (sleeves === 'long' || sleeves === 'three-quarter') return false;
   if (top.rail === 'base') return true;
-  return occasion === 'party'
+  const isSummery =
+    top.traits.colour === 'white' && top.traits.formality !== 'formal';
+  return occasion === 'party' && !isSummery
     ? !look.some(it => it.rail === 'outer')
     : sleeves !== 'short' || !look.some(isWinterCoat);
 }
