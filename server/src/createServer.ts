@@ -22,6 +22,7 @@ import {
 import { SHARED_THREAD } from './fairness/largeWork';
 import { takeTurns } from './fairness/requestTurns';
 import type { SideServer } from './fairness/sideProcess';
+import { boundUnsentAnswers } from './fairness/slowReaders';
 import { scheduleHousekeeping } from './housekeeping';
 import type { Api } from './http/api';
 import { type ApiOptions, createApi } from './http/createApi';
@@ -62,7 +63,8 @@ async function registerOwnerRoutes(
       tooManyRequests('Too many requests. Try again in a minute.'),
   });
   takeTurns(api);
-  if (side) handOverLargeWork(api, side, context.limits.atOnce);
+  boundUnsentAnswers(api, context.limits);
+  if (side) handOverLargeWork(api, side, context.limits);
 
   registerAccountRoutes(api, context);
   registerRestRoutes(api, context);

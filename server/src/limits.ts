@@ -25,6 +25,10 @@ export const DEFAULT_LIMITS = {
   freeBytes: 100e6,
   /** Someone is waiting at the sign-in screen, so a silent server fails soon. */
   mailTimeoutMs: 10_000,
+  /** Of everyone's long answers that wait in memory to be read. */
+  unsentBytes: 16e6,
+  /** A download that has stood still this long is cut off. */
+  stalledMs: 60_000,
   /** Tighter where there is a side server to hand larger work to. */
   atOnce: LAST_RESORT,
 };

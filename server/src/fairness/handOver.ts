@@ -9,16 +9,15 @@ import { Turns } from '@almirah/core/basics/turns';
 
 import type { Api } from '../http/api';
 import { cancelled } from '../http/errors';
+import type { Limits } from '../limits';
 
-import { type Bounds, LargeWork } from './largeWork';
+import { LargeWork } from './largeWork';
 import { holdTurn } from './requestTurns';
 import type { SideServer } from './sideProcess';
 import { spool, type Spooled } from './spool';
 
 /** Sync corrects a phone's clock by it, so the wait for a turn must not count. */
 const ARRIVED_AT = 'x-arrived-at';
-/** A download that has stood still this long gives up its turn. */
-const STALLED_MS = 60_000;
 /** The image workers are on this side. Only brush strokes make these long. */
 const PICTURE_ROUTES = /^\/ai\/(identify|cutout|sticker|tryon)$/;
 
@@ -56,6 +55,7 @@ function mayBeLonger({ headers }: FastifyRequest, length: number): boolean {
 async function relay(
   answer: IncomingMessage,
   reply: FastifyReply,
+  stalledMs: number,
 ): Promise<void> {
   const headers = omit(answer.headers, [
     'connection',
@@ -63,7 +63,7 @@ async function relay(
     'transfer-encoding',
   ]);
   const { raw } = reply.hijack();
-  raw.writeHead(answer.statusCode!, headers).setTimeout(STALLED_MS);
+  raw.writeHead(answer.statusCode!, headers).setTimeout(stalledMs);
   // Both ends are cut, which tells the phone that what it has is not whole.
   await pipeline(answer, raw).catch(noop);
 }
@@ -72,7 +72,7 @@ async function relay(
 export function handOverLargeWork(
   api: Api,
   side: SideServer,
-  { characters }: Bounds,
+  { atOnce: { characters }, stalledMs }: Limits,
 ): void {
   const longBodies = new Turns(1, 1);
   api.addHook('preParsing', async (request, reply, payload) => {
@@ -91,7 +91,7 @@ export function handOverLargeWork(
     if (!(error instanceof LargeWork)) throw error;
     await side.inTurn(request.ownerId, async port => {
       if (reply.raw.destroyed) throw cancelled();
-      await relay(await askAgain(port, request), reply);
+      await relay(await askAgain(port, request), reply, stalledMs);
     });
   });
   api.addHook('onClose', async () => side.close());
