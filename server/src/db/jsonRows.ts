@@ -12,6 +12,13 @@ function asInRow(column: PgColumn): SQL {
     : sql`${column}`;
 }
 
+/** It costs nothing to learn, and bounds what is written out. All but texts count as compressed. */
+function storedSize(column: PgColumn): SQL {
+  return column.getSQLType() === 'text'
+    ? sql`octet_length(${column})`
+    : sql`pg_column_size(${column})`;
+}
+
 const fitsSoFar = (length: SQL): SQL =>
   sql`sum(${length}) over (rows unbounded preceding) <= ${given('bytes')}::bigint`;
 
@@ -27,10 +34,9 @@ export function jsonRows(
   const fields = columns.map(
     ([key, column]) => sql`${asInRow(column)} as ${sql.identifier(key)}`,
   );
-  // Though compressed, these cost nothing to learn, and bound what is written out.
   const storedSizes = columns
     .filter(([, column]) => OF_ANY_LENGTH.test(column.getSQLType()))
-    .map(([, column]) => sql`+ coalesce(pg_column_size(${column}), 0)`);
+    .map(([, column]) => sql`+ coalesce(${storedSize(column)}, 0)`);
 
   // Not told the limit, the planner takes the index that gives the order. Told,
   // it sorts all of an owner's rows whenever its statistics say they are few.
