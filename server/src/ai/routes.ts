@@ -22,7 +22,8 @@ import type { Imaging } from '@almirah/imaging';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 
-import { readEvidence, readParticulars, readWardrobe } from './inputs';
+import { readEvidence } from './evidence';
+import { readParticulars, readWardrobe } from './inputs';
 import { startJob } from './job';
 import type { AiProvider, Job, MadePicture } from './provider';
 import { type Allowances, DEFAULT_ALLOWANCES } from './settings';
@@ -114,7 +115,7 @@ export function registerAiRoutes(
     '/ai/chat',
     described('Answer a question', chatRequestSchema, chatResponseSchema),
     async ({ ownerId, body: { today, locale, ...asked } }, reply) => {
-      const evidence = await readEvidence(records, ownerId, today, locale);
+      const evidence = await readEvidence(context, ownerId, today, locale);
       return provider.chat({ ...asked, evidence }, job(reply));
     },
   );

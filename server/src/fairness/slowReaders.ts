@@ -40,7 +40,9 @@ export function boundUnsentAnswers(
 
   api.addHook('onSend', async (_request, reply, payload) => {
     const answer =
-      typeof payload === 'string' ? await hold(Buffer.from(payload), reply) : payload;
+      typeof payload === 'string'
+        ? await hold(Buffer.from(payload), reply)
+        : payload;
     reply.raw.setTimeout(stalledMs);
     return answer;
   });

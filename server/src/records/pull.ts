@@ -116,7 +116,7 @@ async function changesAfter(
 }
 
 /** The page for a phone that has everything. */
-async function lastPage(
+export async function lastPage(
   queries: Queries,
   ownerId: string,
 ): Promise<PullResponse> {

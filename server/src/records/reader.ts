@@ -40,14 +40,10 @@ export class RecordReader {
     return userOf(await this.owner(ownerId));
   }
 
-  /**
-   * Text that changes with every edit, to ask for before reading a whole home.
-   * It stops at once where reading the items would.
-   */
-  async version(ownerId: string): Promise<string> {
-    const { rowCounts, revision, clock } = await this.owner(ownerId);
+  /** Stops at once where reading all the items would. */
+  async checkItemsFit(ownerId: string): Promise<void> {
+    const { rowCounts } = await this.owner(ownerId);
     if ((rowCounts.items ?? 0) > this.bounds.rows) throw new LargeWork();
-    return [ownerId, revision, clock].join();
   }
 
   async one<E extends Entity>(
