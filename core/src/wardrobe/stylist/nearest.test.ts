@@ -88,6 +88,11 @@ describe('the first look', () => {
     expect(layered.map(it => it.reason).join()).not.toContain('stand out');
   });
 
+  it('does not credit loafers with an evening out', () => {
+    const { reason } = first('Navy dress, Loafers', { occasion: 'party' });
+    expect(reason).toBe('The dress sets the tone for an evening out');
+  });
+
   it('blames the heat when the smart shoes are too warm for it', () => {
     const day = { weather: 'hot', occasion: 'work' };
     expect(

@@ -89,9 +89,13 @@ function occasion({ all, onShow, conditions, isApt }: Subject): string | null {
   );
   const [least, most] = setting === 'sport' ? [0, 0] : [2, 5];
   const leading = indoors
-    .filter(({ traits: { wornTo, dressiness }, rail }) => {
+    .filter(({ traits: { wornTo, dressiness, type }, rail }) => {
       const isMadeForIt = dressiness[0] >= least && dressiness[0] <= most;
-      if (setting === 'party' && rail === 'bottom' && wornTo.includes('work'))
+      if (
+        setting === 'party' &&
+        (rail === 'bottom' || type === 'shoes') &&
+        wornTo.includes('work')
+      )
         return false;
       return wornTo.includes(setting) && (isMadeForIt || rail === 'one-piece');
     })
@@ -225,8 +229,9 @@ function unworn({ clothes, owner }: Subject): string | null {
 
 /** With nothing else to say, a look is only described. */
 function plain({ all, isApt, conditions }: Subject): string {
-  if (isApt && conditions.occasion === 'casual') {
-    return `${they(all.slice(0, 2), 'keep')} it easy on a day off`;
+  const easy = all.filter(it => it.traits.formality !== 'smart').slice(0, 2);
+  if (isApt && conditions.occasion === 'casual' && easy.length > 0) {
+    return `${they(easy, 'keep')} it easy on a day off`;
   }
   const [first, second] = all.map(({ piece }) => piece.name);
   return second ? `${first} with ${second}` : first!;

@@ -84,7 +84,13 @@ function isOddWith(piece: Profile, other: Profile): unknown {
   if (is.fedora) return formality === 'sporty';
   if (is.shorts) {
     const areHeels = other.is.heels && !other.is.wedges;
-    return other.is.blazer ?? other.is.coat ?? other.is.boots ?? areHeels;
+    return (
+      other.is.kurta ??
+      other.is.blazer ??
+      other.is.coat ??
+      other.is.boots ??
+      areHeels
+    );
   }
   if (is.gilet) {
     const isTop = other.places & PLACE.top;
