@@ -37,15 +37,24 @@ it('it is told to update, and so keeps the records that the backup lacks', async
   const ahead = await cursorNow();
 
   await restore();
-  expect((await owner.get(`/sync?since=${behind}`)).status).toBe(200);
-  expect(await owner.get(`/sync?since=${ahead}`)).toMatchObject({
+  async function asApp(query) {
+    const response = await fetch(`${server.url}/sync?${query}`, {
+      headers: {
+        authorization: `Bearer ${owner.token}`,
+        accept: 'application/json, text/plain, */*',
+      },
+    });
+    return { status: response.status, data: await response.json() };
+  }
+  expect((await asApp(`since=${behind}`)).status).toBe(200);
+  expect(await asApp(`since=${ahead}`)).toMatchObject({
     status: 426,
-    body: { error: { message: expect.stringContaining('Update the app') } },
+    data: { error: { message: expect.stringContaining('Update the app') } },
   });
-  const updated = await owner.get(
-    `/sync?since=${ahead}&version=${SYNC_VERSION}`,
-  );
-  expect(updated.body.reset).toBe(true);
+  const updated = await asApp(`since=${ahead}&version=${SYNC_VERSION}`);
+  expect(updated.data.reset).toBe(true);
+  const script = await owner.get(`/sync?since=${ahead}`);
+  expect(script.body.reset).toBe(true);
 });
 
 it('a copy that it had queued is taken, but for what it never saw', async () => {

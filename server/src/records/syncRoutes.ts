@@ -36,7 +36,10 @@ function checkVersion({ version }: z.infer<typeof versioned>): void {
     throw new HttpError(426, 'server_outdated', UPDATE_THE.server);
 }
 
-/** That app cannot send back fields that it does not know, so it must keep its copy. */
+/** Only axios's header tells the app of release 1.0.0 from a script, which wants `reset`. */
+const FIRST_APP_ACCEPTS = 'application/json, text/plain, */*';
+
+/** In version 1 only a restore resets, and never a cursor whose receipt has expired. */
 const pullForFirstRelease: typeof pull = async (
   context,
   ownerId,
@@ -45,8 +48,7 @@ const pullForFirstRelease: typeof pull = async (
   const page = await pull(context, ownerId, held);
   if (!page.reset) return page;
   const { queries } = context.database;
-  if (!(await isForgotten(queries, ownerId, held)))
-    throw new HttpError(426, 'app_outdated', UPDATE_TO_RECOVER);
+  if (!(await isForgotten(queries, ownerId, held))) return page;
   const renewed = await readCursor(queries, ownerId, revisionOf(held));
   return pull(context, ownerId, renewed);
 };
@@ -80,10 +82,14 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
         response: { 200: pullResponseSchema },
       },
     },
-    ({ ownerId, query }) => {
+    async ({ ownerId, query, headers }) => {
       checkVersion(query);
-      const pullFor = query.version === 1 ? pullForFirstRelease : pull;
-      return pullFor(context, ownerId, query.since);
+      if (query.version > 1) return pull(context, ownerId, query.since);
+      const page = await pullForFirstRelease(context, ownerId, query.since);
+      // That app cannot send back fields that it does not know, so it must keep its copy.
+      if (page.reset && headers.accept === FIRST_APP_ACCEPTS)
+        throw new HttpError(426, 'app_outdated', UPDATE_TO_RECOVER);
+      return page;
     },
   );
 
