@@ -22,21 +22,24 @@ function storedSize(column: PgColumn): SQL {
 const fitsSoFar = (length: SQL): SQL =>
   sql`sum(${length}) over (rows unbounded preceding) <= ${given('bytes')}::bigint`;
 
+export interface JsonRows {
+  /** Up to `limit` rows. Those past the first so many `bytes` come as null. */
+  select: Statement<{ json: string | null }[]>;
+  parse(json: string): object;
+}
+
 /**
- * Up to `limit` rows, which PostgreSQL writes as JSON: that is read several
- * times faster than columns. Those past the first so many `bytes` come as null.
+ * Rows that PostgreSQL writes as JSON, which is read several times faster than
+ * columns. Each is a list of values: with the names it takes a third longer.
  */
-export function jsonRows(
-  table: PgTable,
-  clauses: SQL,
-): Statement<{ json: string | null }[]> {
-  const columns = Object.entries(getTableColumns(table));
-  const fields = columns.map(
-    ([key, column]) => sql`${asInRow(column)} as ${sql.identifier(key)}`,
-  );
+export function jsonRows(table: PgTable, clauses: SQL): JsonRows {
+  const keys = Object.keys(getTableColumns(table));
+  const columns = Object.values(getTableColumns(table));
+  const blank = Object.fromEntries(keys.map(key => [key, null]));
+  const namesLength = sql.raw(`${JSON.stringify(keys).length - 1}`);
   const storedSizes = columns
-    .filter(([, column]) => OF_ANY_LENGTH.test(column.getSQLType()))
-    .map(([, column]) => sql`+ coalesce(${storedSize(column)}, 0)`);
+    .filter(column => OF_ANY_LENGTH.test(column.getSQLType()))
+    .map(column => sql`+ coalesce(${storedSize(column)}, 0)`);
 
   // Not told the limit, the planner takes the index that gives the order. Told,
   // it sorts all of an owner's rows whenever its statistics say they are few.
@@ -44,18 +47,23 @@ export function jsonRows(
     limit (select ${given('limit')}::bigint)`;
   const written = sql`select
     case when ${fitsSoFar(sql`0 ${sql.join(storedSizes)}`)} then
-      (select row_to_json(fields)::text from (select ${sql.join(fields, sql`,`)}) as fields)
+      json_build_array(${sql.join(columns.map(asInRow), sql`,`)})::text
     end as text
     from (${chosen}) as ${table}`;
+  const fits = fitsSoFar(sql`octet_length(text) + ${namesLength}`);
 
-  return statement(queries =>
-    queries
-      .select({
-        json: sql<
-          string | null
-        >`case when ${fitsSoFar(sql`octet_length(text)`)} then text end`,
-      })
-      .from(sql`(${written}) as written`)
-      .limit(sql.placeholder('limit')),
-  );
+  return {
+    select: statement(queries =>
+      queries
+        .select({ json: sql<string | null>`case when ${fits} then text end` })
+        .from(sql`(${written}) as written`)
+        .limit(sql.placeholder('limit')),
+    ),
+    parse(json) {
+      const values: unknown[] = JSON.parse(json);
+      const row: Record<string, unknown> = { ...blank };
+      keys.forEach((key, at) => (row[key] = values[at]));
+      return row;
+    },
+  };
 }

@@ -13,7 +13,7 @@ import {
 } from '@almirah/core/schemas';
 
 import type { Queries } from '../db/database';
-import { jsonRows } from '../db/jsonRows';
+import { type JsonRows, jsonRows } from '../db/jsonRows';
 import * as schema from '../db/schema';
 import { among, given } from '../db/sql';
 import { type Bounds, LargeWork } from '../fairness/largeWork';
@@ -79,12 +79,12 @@ function filterOf(entity: Entity, by: Selection['by']): SQL | undefined {
   }
 }
 
-const selects = new Map<string, ReturnType<typeof jsonRows>>();
+const selects = new Map<string, JsonRows>();
 
 function selectOf(
   entity: Entity,
   by: Selection['by'],
-): ReturnType<typeof jsonRows> {
+): JsonRows {
   const table = tableOf(entity);
   const wanted = and(eq(table.ownerId, given('ownerId')), filterOf(entity, by));
   const order = sql`order by ${table.id}`.if(by === 'page');
@@ -107,9 +107,9 @@ export async function selectFirstRows<E extends Entity>(
   ...[queries, ownerId, entity, selection, { rows: most, bytes }]: Asked<E>
 ): Promise<{ read(): Row<E>[]; more: boolean }> {
   const key = `${entity} by ${selection.by}`;
-  const select = selects.get(key) ?? selectOf(entity, selection.by);
-  selects.set(key, select);
-  const found = await select(queries, {
+  const query = selects.get(key) ?? selectOf(entity, selection.by);
+  selects.set(key, query);
+  const found = await query.select(queries, {
     after: null,
     itemId: null,
     ...selection,
@@ -120,7 +120,7 @@ export async function selectFirstRows<E extends Entity>(
   const texts = compact(found.slice(0, most).map(({ json }) => json));
   // What an earlier release stored as JSON may lack the newer keys.
   const rowOf = (json: string): Row<E> =>
-    withDefaults(ROW_SCHEMAS[entity], JSON.parse(json)) as Row<E>;
+    withDefaults(ROW_SCHEMAS[entity], query.parse(json)) as Row<E>;
   return { read: () => texts.map(rowOf), more: texts.length < found.length };
 }
 
