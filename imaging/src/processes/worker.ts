@@ -52,6 +52,7 @@ export function createWorker(
       }),
   });
   const usual = (): number => Math.max(MEGABYTES[role], child.lastHeld);
+  let isClosed = false;
 
   async function ask<Result>(
     request: Request,
@@ -64,7 +65,7 @@ export function createWorker(
         return newsFrom<Answer>(running);
       },
     );
-    if (megabytes) child.stop();
+    if (megabytes || isClosed) child.stop();
     if (error) throw refusal ? new ImagingError(refusal, error.message) : error;
     return result as Result;
   }
@@ -73,8 +74,14 @@ export function createWorker(
     run: (ownerId, name, input, megabytes) =>
       turns.take(ownerId, () => ask({ name, input }, megabytes)),
     // If it cannot start, that task will say so.
-    wake: () =>
-      void turns.take('wake', () => child.use(usual(), asyncNoop)).catch(noop),
-    close: () => turns.take('close', () => child.stop()),
+    wake() {
+      if (isClosed) return;
+      turns.take('wake', () => child.use(usual(), asyncNoop)).catch(noop);
+    },
+    // It follows every waking. A task that comes later stops the process itself.
+    close() {
+      isClosed = true;
+      return turns.take('wake', () => child.stop());
+    },
   };
 }
