@@ -20,7 +20,7 @@ async function serve(limits) {
   let sent;
   api.addHook('onSend', async (_request, { raw }, payload) => {
     const from = Buffer.isBuffer(payload) ? 'memory' : 'file';
-    sent = { from, closed: once(raw, 'close') };
+    sent = { from, payload, closed: once(raw, 'close') };
   });
   api.get('/', () => LONG);
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
@@ -51,4 +51,12 @@ test.each([
   expect(reader.from).toBe(from);
   await reader.closed;
   await expect(text(reader.answer)).rejects.toThrow('aborted');
+});
+
+test('a file is closed when its reader hangs up', async () => {
+  const ask = await serve({ unsentBytes: 0 });
+  const { answer, payload } = await ask();
+  expect(payload.closed).toBe(false);
+  answer.destroy();
+  await expect.poll(() => payload.closed, { timeout: 5000 }).toBe(true);
 });

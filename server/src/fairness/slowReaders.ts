@@ -1,13 +1,34 @@
-import type { FastifyReply } from 'fastify';
+import { randomUUID } from 'node:crypto';
+import {
+  closeSync,
+  createReadStream,
+  openSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
 
 import type { Api } from '../http/api';
-import { cancelled } from '../http/errors';
 import type { Limits } from '../limits';
-
-import { spoolFile } from './spool';
 
 /** Reading from a file would hold about as much. */
 const SHORT_ANSWER = 64_000;
+
+/** It does not yield, or answers would pile up in memory while they are written. */
+function throughFile(bytes: Buffer): Readable {
+  const path = join(tmpdir(), `almirah-${randomUUID()}`);
+  const fd = openSync(path, 'wx+', 0o600);
+  try {
+    rmSync(path);
+    writeFileSync(fd, bytes);
+    return createReadStream(path, { fd, start: 0 });
+  } catch (error) {
+    closeSync(fd);
+    throw error;
+  }
+}
 
 /**
  * Bounds the memory of answers that are on their way, however many phones are
@@ -19,31 +40,21 @@ export function boundUnsentAnswers(
 ): void {
   let unsent = 0;
 
-  async function hold(bytes: Buffer, reply: FastifyReply): Promise<unknown> {
-    const { raw } = reply;
-    const { length } = bytes;
-    if (length <= SHORT_ANSWER || raw.destroyed) return bytes;
-    if (unsent + length <= unsentBytes) {
-      unsent += length;
-      raw.once('close', () => (unsent -= length));
-      return bytes;
-    }
-    try {
-      const { append, read } = await spoolFile(raw);
-      await append(bytes);
-      reply.header('content-length', length);
-      return read();
-    } catch (error) {
-      throw raw.destroyed ? cancelled() : error;
-    }
-  }
-
   api.addHook('onSend', async (_request, reply, payload) => {
-    const answer =
-      typeof payload === 'string'
-        ? await hold(Buffer.from(payload), reply)
-        : payload;
-    reply.raw.setTimeout(stalledMs);
-    return answer;
+    const { raw } = reply;
+    raw.setTimeout(stalledMs);
+    if (typeof payload !== 'string' || raw.destroyed) return payload;
+    const bytes = Buffer.from(payload);
+    const { length } = bytes;
+    if (length <= SHORT_ANSWER) return bytes;
+
+    if (unsent + length > unsentBytes) {
+      const stream = throughFile(bytes);
+      reply.header('content-length', length);
+      return stream;
+    }
+    unsent += length;
+    raw.once('close', () => (unsent -= length));
+    return bytes;
   });
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
-import type { ServerResponse } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -15,37 +14,9 @@ export interface Spooled {
   read(): Readable;
 }
 
-interface SpoolFile extends Pick<Spooled, 'read'> {
-  append(part: Uint8Array): Promise<void>;
-}
-
-/** A file that lasts until an answer has gone. */
-export async function spoolFile(answer: ServerResponse): Promise<SpoolFile> {
-  const path = join(tmpdir(), `almirah-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
-  const reading = new AbortController();
-  function close(): void {
-    reading.abort();
-    file.close().catch(noop);
-  }
-  if (answer.destroyed) close();
-  else answer.once('close', close);
-  // With no name, it cannot outlast a crash.
-  await rm(path);
-
-  const { signal } = reading;
-  return {
-    append: part => file.appendFile(part),
-    read: () =>
-      file
-        .createReadStream({ start: 0, autoClose: false, signal })
-        .on('error', noop),
-  };
-}
-
 /**
- * Receives a request's body into a file. Neither a long body nor a slow sender
- * then takes memory, or anyone's turn.
+ * Receives a request's body into a file that lasts until the answer. Neither a
+ * long body nor a slow sender then takes memory, or anyone's turn.
  */
 export async function spool({ request, raw }: FastifyReply): Promise<Spooled> {
   const { bodyLimit } = request.routeOptions;
@@ -56,18 +27,36 @@ export async function spool({ request, raw }: FastifyReply): Promise<Spooled> {
   }
   check(Number(request.headers['content-length']));
 
-  const { append, read } = await spoolFile(raw);
+  const path = join(tmpdir(), `almirah-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  const reading = new AbortController();
+  function close(): void {
+    reading.abort();
+    file.close().catch(noop);
+  }
+  if (raw.destroyed) close();
+  else raw.once('close', close);
+  // With no name, it cannot outlast a crash.
+  await rm(path);
+
   let length = 0;
   try {
     for await (const chunk of request.raw.iterator({
       destroyOnReturn: false,
     })) {
       check((length += chunk.length));
-      await append(chunk);
+      await file.appendFile(chunk);
     }
   } catch (error) {
     request.raw.resume();
     throw raw.destroyed ? cancelled() : error;
   }
-  return { length, read };
+  const { signal } = reading;
+  return {
+    length,
+    read: () =>
+      file
+        .createReadStream({ start: 0, autoClose: false, signal })
+        .on('error', noop),
+  };
 }

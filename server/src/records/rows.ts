@@ -81,10 +81,7 @@ function filterOf(entity: Entity, by: Selection['by']): SQL | undefined {
 
 const selects = new Map<string, JsonRows>();
 
-function selectOf(
-  entity: Entity,
-  by: Selection['by'],
-): JsonRows {
+function selectOf(entity: Entity, by: Selection['by']): JsonRows {
   const table = tableOf(entity);
   const wanted = and(eq(table.ownerId, given('ownerId')), filterOf(entity, by));
   const order = sql`order by ${table.id}`.if(by === 'page');
