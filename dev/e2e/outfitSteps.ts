@@ -48,6 +48,7 @@ export async function centreOf(target: Locator): Promise<Point> {
 export async function touch(
   page: Page,
   fingersAt: (progress: number) => Point[],
+  ending: 'touchEnd' | 'touchCancel' = 'touchEnd',
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= TOUCH_STEPS; step++) {
@@ -61,7 +62,7 @@ export async function touch(
   }
   await page.waitForTimeout(REST_MS);
   await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
+    type: ending,
     touchPoints: [],
   });
   await session.detach();

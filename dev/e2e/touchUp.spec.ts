@@ -68,13 +68,14 @@ test('a cut-out is boxed, brushed, pinched, turned and swapped for the original'
   const mended = await stored();
   expect(mended.touchUps).toMatchObject([{ edits: { box, strokes, turn } }]);
 
-  await test.step('a pinch and Move draw nothing, and the brush follows them', async () => {
+  await test.step('a pinch, Move and a cancelled touch draw nothing, and the brush follows them', async () => {
     await openTouchUp(page);
     const { x, y } = await centreOf(canvasOf(page));
     const dab = (down: number) =>
       touch(page, t => [{ x: x + 4 * t, y: y + down }]);
     await dab(0);
     await dab(60);
+    await touch(page, t => [{ x: x + 60 * t, y }], 'touchCancel');
     await touch(page, t =>
       [-1, 1].map(side => ({ x, y: y + side * (5 + 245 * t) })),
     );

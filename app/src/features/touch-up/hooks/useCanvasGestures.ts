@@ -68,6 +68,10 @@ export function useCanvasGestures({
       else if (drawn.length > 0)
         setTrail([...drawn, spotAt(viewport, point.x, point.y)]);
     },
+    // The system took the finger away. A tap never gets here, and stays a dab.
+    onDeactivate: ({ canceled }) => {
+      if (canceled) setTrail([]);
+    },
     onFinalize: () => {
       if (touch.current.trail.length > 0) onDraw(thinned(touch.current.trail));
       setTrail([]);
