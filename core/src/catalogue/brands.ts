@@ -19,7 +19,12 @@ export interface Brand {
 /** A brand after these made something else: "case for iPhone". */
 const OTHER_THINGS = new Set(['for', 'fits', 'with', 'from', 'like']);
 const IMITATIONS = new Set(['replica', 'fake', 'dupe', 'inspired', 'style']);
-const NAMESAKES = ['coach jacket', 'Tiffany blue', 'Columbia University'];
+const NAMESAKES = [
+  'coach jacket',
+  'Tiffany blue',
+  'Columbia University',
+  'Taylor Swift',
+];
 
 const brandBook = once(() => {
   const book: PhraseBook<Brand> = {};

@@ -55,6 +55,7 @@ describe('with no price', () => {
   it.each([
     ['Apple peeler', 'Peeler'],
     ['Martin’s guitar', 'Guitar'],
+    ['Taylor Swift guitar', 'Guitar'],
     ['Chanel style handbag', 'Handbag'],
     ['Tiffany blue dress', 'Dress'],
     ['Charger for iPhone', 'Charger'],
