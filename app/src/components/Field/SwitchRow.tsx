@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated,View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
 import { useServices } from '../../services';

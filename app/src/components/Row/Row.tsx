@@ -23,7 +23,7 @@ import { RowFrame } from './RowFrame';
 interface Props extends AccessibilityProps {
   title: string;
   /** A small mark after the title, such as a heart. */
-  titleIcon?: IconName | ReactElement | false;
+  titleIcon?: ReactElement | false;
   subtitle?: ReactNode;
   value?: ReactNode;
   valueCaption?: string | null;
@@ -148,11 +148,7 @@ export const Row = memo(function Row({
           {titleIcon ? (
             <View style={styles.titleLine}>
               {titleText}
-              {typeof titleIcon === 'string' ? (
-                <Icon name={titleIcon} size={15} tone="destructive" />
-              ) : (
-                titleIcon
-              )}
+              {titleIcon}
             </View>
           ) : (
             titleText

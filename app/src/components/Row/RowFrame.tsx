@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { makeStyles,space } from '../../theme';
+import { makeStyles, space } from '../../theme';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 

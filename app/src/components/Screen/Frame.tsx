@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { BAR_TEXT_SCALE, space,TextLimit } from '../../theme';
+import { BAR_TEXT_SCALE, space, TextLimit } from '../../theme';
 import { Divider } from '../Card/Card';
 import { type Layer, NoticeHost } from '../Notices/NoticeHost';
 

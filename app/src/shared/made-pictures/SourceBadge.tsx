@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { AiSource } from '@almirah/core/schemas';
 
 import { Badge } from '../../components';
-import { space,TextLimit } from '../../theme';
+import { space, TextLimit } from '../../theme';
 
 interface Props {
   source: AiSource | undefined;

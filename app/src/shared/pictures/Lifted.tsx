@@ -1,4 +1,4 @@
-import { Platform, View, type ViewProps,type ViewStyle } from 'react-native';
+import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { makeStyles } from '../../theme';

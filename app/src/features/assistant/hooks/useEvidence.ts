@@ -1,6 +1,6 @@
 import type { Evidence } from '@almirah/core/assistant';
 
-import { useHome, useMarksOf,useRows, useUseDays } from '../../../hooks';
+import { useHome, useMarksOf, useRows, useUseDays } from '../../../hooks';
 import { useServices } from '../../../services';
 
 export function useEvidence(): Evidence {

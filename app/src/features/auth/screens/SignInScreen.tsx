@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner, PlainScreen, Stack, Text } from '../../../components';
-import { space,useLargeText } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 import { Artwork } from '../components/Artwork';
 import { SignInForm } from '../components/SignInForm';
 

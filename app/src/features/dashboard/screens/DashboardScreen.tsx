@@ -10,7 +10,7 @@ import {
   OutOfSight,
   TabScreen,
 } from '../../../components';
-import { useHome, useMarksOf,useRows } from '../../../hooks';
+import { useHome, useMarksOf, useRows } from '../../../hooks';
 import { TodayCard } from '../../outfits';
 import { ReminderRow, useDueReminders } from '../../reminders';
 import { SyncBadge } from '../../sync';

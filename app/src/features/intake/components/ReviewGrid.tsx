@@ -6,7 +6,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { Heading, LongList, type Selection, Stack } from '../../../components';
 import { EstimateSheet } from '../../../shared/values';
-import { space,useLargeText } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 import type { Batch } from '../hooks/useBatch';
 
 import { BatchStatus } from './BatchStatus';

@@ -6,7 +6,7 @@ import { likeliestKinds } from '@almirah/core/belongings/labelling';
 import { Card, Chip, ChipRow, Stack } from '../../../components';
 import { useRow } from '../../../hooks';
 import { ItemPicture } from '../../../shared/pictures';
-import { space,useLargeText } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 import { useIntake } from '../hooks/useIntake';
 import type { Job } from '../jobs';
 

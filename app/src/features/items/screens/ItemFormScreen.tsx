@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo,useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { EMPTY_HISTORY } from '@almirah/core/records';

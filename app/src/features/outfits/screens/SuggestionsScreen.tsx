@@ -24,7 +24,7 @@ import {
   useConditions,
   usePiecesOf,
 } from '../../../shared/looks';
-import { space,useLargeText } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 import { BriefField } from '../components/BriefField';
 import { ConditionChips } from '../components/ConditionChips';
 import { useFreshLooks } from '../hooks/useFreshLooks';

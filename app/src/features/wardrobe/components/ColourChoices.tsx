@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { ScrollView, useWindowDimensions,View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { COLOUR_LABELS } from '@almirah/core/catalogue';

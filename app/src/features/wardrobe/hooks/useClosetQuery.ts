@@ -1,4 +1,4 @@
-import { useCallback, useEffect,useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { createSearch } from '@almirah/core/belongings/search';
 import { type Garment, isGarment } from '@almirah/core/schemas';

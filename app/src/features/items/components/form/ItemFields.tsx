@@ -1,4 +1,4 @@
-import { memo,type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { Card, Icon, Row } from '../../../../components';
 import { useEstimate } from '../../form/useEstimate';

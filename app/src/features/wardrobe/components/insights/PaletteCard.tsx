@@ -6,7 +6,7 @@ import type { ColourCount } from '@almirah/core/wardrobe/closet';
 
 import { Card, Text } from '../../../../components';
 import { ColourDot } from '../../../../shared/garments';
-import { makeStyles, radius, space,useLargeText } from '../../../../theme';
+import { makeStyles, radius, space, useLargeText } from '../../../../theme';
 
 const MOST_NAMED = 6;
 
