@@ -22,7 +22,7 @@ export interface Swatch {
   pixelsPerCm: number;
 }
 
-type Labelled = Pick<PieceToDress, 'colour' | 'pattern'> & { cloth: Cloth };
+export type Labels = Pick<PieceToDress, 'colour' | 'pattern'>;
 
 /** Cells of the mask between the places where its colour is read. */
 const SPACING = 4;
@@ -108,8 +108,8 @@ function withoutGlare(colours: Packed[], typical: Packed): Packed {
 
 function sample(
   cloth: Cloth,
-  named: Labelled['colour'],
-  pattern: Labelled['pattern'],
+  named: Labels['colour'],
+  pattern: Labels['pattern'],
 ): Omit<Swatch, 'pixelsPerCm'> {
   const isPrinted = pattern && pattern !== 'solid' && pattern !== 'graphic';
   const surface = isPrinted ? 'printed' : 'plain';
@@ -149,7 +149,7 @@ const sampleOf = perCloth(sample);
 
 /** `centimetres` is about the real length of the piece's longer side. */
 export function swatchOf(
-  { cloth, colour, pattern }: Labelled,
+  { cloth, colour, pattern }: Labels & { cloth: Cloth },
   centimetres: number,
 ): Swatch {
   const { width, height } = cloth.texture;
@@ -159,6 +159,11 @@ export function swatchOf(
   };
 }
 
+/** The pixel of a square's side that lies so far along its mirrored repeats. */
+export function mirroredTo(side: number, at: number): number {
+  return Math.min(at % (2 * side), 2 * side - 1 - (at % (2 * side)));
+}
+
 /** A length of the material, measured in centimetres: its square, mirrored to and fro. */
 export function woven({ square, pixelsPerCm }: Swatch, size: Size): Bitmap {
   const width = Math.ceil(size.width * pixelsPerCm) + 1;
@@ -166,11 +171,9 @@ export function woven({ square, pixelsPerCm }: Swatch, size: Size): Bitmap {
   const length = createBitmap({ width, height });
   const [from, to] = [packed(square), packed(length)];
   const side = square.width;
-  const folded = (at: number): number =>
-    Math.min(at % (2 * side), 2 * side - 1 - (at % (2 * side)));
-  const columns = new Int32Array(width).map((_, x) => folded(x));
+  const columns = new Int32Array(width).map((_, x) => mirroredTo(side, x));
   for (let y = 0; y < height; y++) {
-    const row = folded(y) * side;
+    const row = mirroredTo(side, y) * side;
     for (let x = 0; x < width; x++)
       to[y * width + x] = from[row + columns[x]!]!;
   }

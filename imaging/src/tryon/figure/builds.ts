@@ -30,7 +30,7 @@ export interface Build extends Sizes {
 /** Each size is a larger step than the one before. */
 const SIZE_GROWTH = 1.25;
 /** Centimetres between an elbow and the waist, and between a wrist and the hip. */
-const ARM_ROOM = { elbow: 0, wrist: 2.4 };
+const ARM_ROOM = { elbow: -0.8, wrist: 2.4 };
 /** How far the elbow hangs outside the top of the arm, at least. */
 const ELBOW_OUT = 3;
 /** The share of the upper arm's radius by which it lies over the chest. */

@@ -46,8 +46,8 @@ const UP_THE_SLEEVE = 8;
 /** Where an arm comes out in front of the clothes: radii from its middle, and levels. */
 const ARMHOLE: Outline = [
   [0.6, 36],
-  [0, 42],
-  [-1.1, 46],
+  [-0.4, 41],
+  [-1.1, 44],
 ];
 
 function onBothSides(outline: (side: Side) => Outline): Outline[] {

@@ -4,7 +4,6 @@ import {
   bands,
   flipped,
   gleam,
-  inked,
   pair,
   path,
   shade,
@@ -42,6 +41,15 @@ const RIBS = spaced(-1, 1, 17).map((share): Outline => [
   [5.7 * share, 31],
 ]);
 
+/** The inside of a hood shows between the neck and its rim. */
+const HOOD_LINING = pair(
+  'M4.3 19.4 L6.4 20.4 C7.6 27 4 31 0.05 33 L0.05 32.2 C3 30 4.6 26.6 4.3 19.4',
+);
+const HOOD_FOLDS = [
+  shade(bands(pair('M7.1 21.4 C7.8 27 4.4 31.2 0.3 33.6'), 0.2), 0.25),
+  shade(strokes(pair('M8.4 24 C9 27.4 7.4 30.4 4 32.8'), 0.9), 0.28, 1),
+];
+
 export const COLLARS = {
   shirt: {
     opening: path('M4.4 24.6 C4.3 27.4 3.2 29.8 2.3 31 L0 35')[0]!,
@@ -73,21 +81,23 @@ export const COLLARS = {
   },
   hood: {
     opening: path('M4.6 24.6 C4.2 28 2.4 30.6 0 32.2')[0]!,
-    parts: leaves(
-      'cloth',
-      `M4.3 20.8 C7.6 20 10.6 23.4 11.2 27.6 C10.8 31.6 5 34.8 0.05 35
-       L0.05 32.2 C3 30 4.8 26 4.3 20.8`,
-    ).map(leaf => ({
-      ...leaf,
-      roundness: 0.34,
-      marks: [
-        inked(
-          strokes(pair('M4.3 20 C5.4 26 3.6 30.4 -0.4 32.8'), 2.2),
-          'facing',
-        ),
-        shade(strokes(pair('M6.2 21.6 C8 26 5.6 30.8 0.6 33.4'), 1.1), 0.3, 1),
-      ],
-    })),
+    parts: [
+      {
+        of: 'facing',
+        outlines: HOOD_LINING,
+        roundness: 0.1,
+        marks: [shade(HOOD_LINING, 0.42)],
+      },
+      ...leaves(
+        'cloth',
+        `M6.2 20.4 C8 21.6 9 24.8 10.8 28 C9.4 31 5 33.8 0.05 35
+         L0.05 32.4 C3.4 30.4 6.8 26 6.2 20.4`,
+      ).map(leaf => ({
+        ...leaf,
+        roundness: 0.22,
+        marks: [...leaf.marks!, ...HOOD_FOLDS],
+      })),
+    ],
   },
 } satisfies Record<string, DrawnCollar>;
 

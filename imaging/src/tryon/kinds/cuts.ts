@@ -60,7 +60,7 @@ export const UPPER_CUTS: KindTable<UpperCut> = {
     turtleneck: { collar: 'roll', ease: 1.2 },
     'chunky-sweater': { ease: 2.6 },
     hoodie: { ...KNIT, ease: 2.2, collar: 'hood' },
-    cardigan: { ...KNIT, hem: [62, 108], neckDepth: 0.8 },
+    cardigan: { ...KNIT, hem: [62, 92], neckDepth: 0.8 },
     waistcoat: { hem: [72, 76], ease: 1, neckDepth: 1.1, sleeves: 'usual' },
     'nehru-jacket': { collar: 'own', neckDepth: 0.36 },
     gilet: { ...OUTER, hem: [76, 86], neckDepth: 0.42 },
@@ -81,6 +81,8 @@ export const UPPER_CUTS: KindTable<UpperCut> = {
     'slip-dress': { thinStraps: true, sleeves: 'usual' },
     cheongsam: { collar: 'own', neckDepth: 0.3 },
     jumpsuit: { ...ONE_PIECE, hem: [66, 66] },
+    'boiler-suit': { ...SHIRT, sleeves: 'usual' },
+    'ski-suit': { ...OUTER, cuff: 'gathered' },
   },
 };
 
@@ -98,6 +100,7 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
     joggers: { cuff: 'gathered' },
     leggings: { hem: [162, 164], rise: 1 },
     'wide-leg-trousers': { rise: 2 },
+    'ski-suit': { cuff: 'gathered' },
     shorts: { hem: [99, 120] },
     skirt: { hem: [104, 162], rise: 1 },
   },

@@ -1,13 +1,14 @@
 // Centimetres from the crown, on the head of figure/face.ts.
 
 import type { Range } from '../../maths/numbers';
-import type { Outline } from '../../maths/points';
+import { between, type Outline } from '../../maths/points';
 import {
   bands,
   gleam,
   oval,
   pair,
   path,
+  scatter,
   shade,
   strokes,
   whole,
@@ -16,7 +17,7 @@ import type { Part } from '../sketch/sketch';
 
 import type { KindTable } from './lookUp';
 
-interface HatPart extends Part<'cloth'> {
+export interface HatPart extends Part<'cloth'> {
   /** Which rows of a photo from the front show this part, from 0 at its top to 1. */
   rows?: Range;
 }
@@ -29,6 +30,8 @@ interface HatCut {
   /** A photo wider than this for its height shows it from the side. */
   widest: number;
   parts: HatPart[];
+  /** Whether something round on top of its photo is a pompom. */
+  isWoolly: boolean;
 }
 
 function part(outlines: Outline[], more: Partial<HatPart> = {}): HatPart {
@@ -43,11 +46,21 @@ const BRIM_EDGE = 'M-11.6 10 C-8.6 9.8 -5 8.4 0 8.4 C5 8.4 8.6 9.8 11.6 10';
 const PEAK_EDGE =
   'C12.4 10.4 9 8.6 5 8.6 C1 8.6 -2 10.2 -4.6 10 Q-7.4 9.4 -8.6 7.2';
 
+export const POMPOM = part(
+  [
+    oval([0, -7], 4).map((point, at) =>
+      between([0, -7], point, 1 - 0.1 * scatter(at)),
+    ),
+  ],
+  { rows: [0.12, 0.88] },
+);
+
 export const HAT_CUTS: KindTable<HatCut> = {
   usual: {
     covers: 7,
     widest: Infinity,
     behind: [],
+    isWoolly: false,
     parts: [
       part(whole(`M0 -4.4 C6.6 -4.4 10.2 1.6 8.7 10.4 ${BEANIE_EDGE}`), {
         rows: [0.06, 1],
@@ -63,6 +76,7 @@ export const HAT_CUTS: KindTable<HatCut> = {
     ],
   },
   rows: {
+    beanie: { isWoolly: true },
     'baseball-cap': {
       widest: 1.2,
       parts: [

@@ -23,7 +23,7 @@ export function hemsOf(length: Length | null, usual: Range): Range {
 
 /** The levels of cuffs: from a cap to just above the elbow, mid forearm, and the wrist. */
 export const CUFFS = {
-  short: [43, 56],
+  short: [44, 56],
   'three-quarter': [69, 75],
   long: [87.5, 87.5],
 } satisfies Record<string, Range>;

@@ -2,10 +2,11 @@
 
 import type { Outline } from '../../maths/points';
 import type { Stance } from '../figure/extremities';
-import { bands, path, strokes } from '../sketch/shapes';
+import type { Mark } from '../paint/panel';
+import { bands, gleam, inked, path, shade, strokes } from '../sketch/shapes';
 import type { Part } from '../sketch/sketch';
 
-export type ShoeMaterial = 'upper' | 'sole' | 'footbed';
+export type ShoeMaterial = 'upper' | 'sole' | 'footbed' | 'laces';
 /** A footbed shows best at the heel, unless a strap goes round there. */
 export type Inside = 'lining' | 'heel-bed' | 'toe-bed';
 
@@ -19,6 +20,10 @@ interface Upper {
   shows?: Inside;
   /** The share of its length, from the toe, in which no gap shows that. */
   solid?: number;
+  /** Its straps never lie just where the photo's do, so they take little but their colour. */
+  isStrappy?: boolean;
+  /** Laces and seams, which are drawn over the photo. */
+  marks?: Mark<ShoeMaterial>[];
 }
 
 /** From the heel, round the toe, to the outer side of the instep. */
@@ -57,9 +62,26 @@ const SLIP_ON = path(
   `M-3.4 3.6 ${ROUND_TOE} C5.6 7.2 5 6.2 4.4 5.2 C3 4.6 0.6 5.2 -0.2 7.4 C-1.4 6.8 -2.6 5.4 -3.4 3.6`,
 );
 
+const LACES = path(
+  `M2.7 9.5 Q3.9 8.4 5.4 8.5 M1.9 8.1 Q3.2 7 4.7 7.1 M1.2 6.7 Q2.5 5.6 4.1 5.7
+   M0.6 5.3 Q1.9 4.2 3.5 4.3`,
+);
+const TONGUE = path(
+  'M0.5 1.6 C0.9 4.6 2 7.6 3.5 9.9 L5 9.3 C3.8 7 3 4.4 2.8 1.4',
+);
+/** Round the lacing. */
+const LACED_SEAMS = path(`M-0.7 3.4 C-0.2 6 1.2 8.8 2.8 10.6 Q4.4 10.6 6 9.2`);
+
 export const SHOE_UPPERS = {
   'lace-up': {
     ...CLOSED,
+    marks: [
+      shade(TONGUE, 0.22),
+      gleam(bands(LACED_SEAMS, 0.5), 0.08),
+      shade(bands(LACED_SEAMS, 0.2), 0.35),
+      shade(bands(LACES, 0.95), 0.3),
+      inked(bands(LACES, 0.5), 'laces'),
+    ],
     outlines: path(
       `M-3.4 2.2 ${ROUND_TOE} C5 6.6 3.8 4.2 3.2 1.6 C2.4 0.8 0.2 1 -0.6 2.2 L-1 3.8 C-2 4 -2.8 3.2 -3.4 2.2`,
     ),
@@ -89,6 +111,7 @@ export const SHOE_UPPERS = {
   },
   straps: {
     ...OPEN,
+    isStrappy: true,
     outlines: path(
       `M-0.3 12.4 C0.8 9.8 3.6 8.2 6 8.4 L7.4 10.4 C5 9.8 2.4 11.2 1.2 13.7
        M-2.4 10 C-1.6 6.6 1.4 4.6 4 4.8 L4.9 6.6 C2.4 6.4 0 8.2 -1.1 11.2
@@ -97,6 +120,7 @@ export const SHOE_UPPERS = {
   },
   cage: {
     ...OPEN,
+    isStrappy: true,
     outlines: path(
       `M-0.6 12 C0.4 9.6 3.4 7.8 5.8 8.2 L7.9 11.2 C5.6 10.6 3 12 1.9 14.1
        M-2.7 9.8 C-2 6.4 1.2 4.2 3.8 4.4 L5.1 6.9 C2.6 6.6 0 8.4 -1.2 11.1
@@ -114,6 +138,7 @@ export const SHOE_UPPERS = {
   },
   thong: {
     ...OPEN,
+    isStrappy: true,
     shows: 'heel-bed',
     outlines: bands(
       path(
@@ -140,12 +165,14 @@ export const SHOE_UPPERS = {
   },
   'heeled-straps': {
     ...HEELED,
+    isStrappy: true,
     shows: 'heel-bed',
     tread: OPEN_RAISED_TREAD,
     outlines: HEELED_STRAPS,
   },
   wedge: {
     ...HEELED,
+    isStrappy: true,
     shows: 'heel-bed',
     tread: OPEN_RAISED_TREAD,
     heel: {
@@ -163,11 +190,3 @@ export function upperOf(name: ShoeUpper): Upper {
 
 /** Where the lamp catches the toe. */
 export const TOE_SHINE = strokes(path('M1.4 9 C2.4 11.6 4 13 6 13.2'), 1.1);
-/** For a shoe with no photo to show its own. */
-export const LACES = bands(
-  path(
-    `M3 9.8 L4.4 9 L5.7 9 M2 8.1 L3.3 7.3 L4.6 7.2 M1.1 6.4 L2.4 5.6 L3.8 5.5
-     M0.4 4.6 L1.7 3.8 L3.1 3.7`,
-  ),
-  0.42,
-);

@@ -3,6 +3,8 @@ import type { ShoeUpper } from './shoeUppers';
 
 interface ShoeCut {
   upper: ShoeUpper;
+  /** For a kind that comes with a heel or without: its shape where the photo shows none. */
+  flat?: ShoeUpper;
   /** The sole's thickness, in centimetres. */
   sole: number;
   /** From 0 for suede to 1 for polished leather. */
@@ -51,7 +53,7 @@ export const SHOE_CUTS: KindTable<ShoeCut> = {
     },
     'chelsea-boots': { room: 0.6, gloss: 0.8 },
     'heeled-boots': HEELED_BOOTS,
-    'knee-high-boots': HEELED_BOOTS,
+    'knee-high-boots': { ...HEELED_BOOTS, flat: 'boot' },
     'cowboy-boots': { room: 1.2 },
     'combat-boots': { sole: 1.4 },
     'work-boots': { sole: 1.4, gloss: 0.2 },

@@ -14,7 +14,7 @@ import type { Mask } from '../cloth/mask';
 import { perCloth } from '../cloth/perCloth';
 import type { UpperCut } from '../kinds/cuts';
 
-import { withoutHood } from './hood';
+import { withoutHood } from './knobs';
 import { findStraps } from './straps';
 import { findTorso, type Torso } from './torso';
 

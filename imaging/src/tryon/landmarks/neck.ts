@@ -1,4 +1,4 @@
-import { best, clamp, quantile, spaced } from '../../maths/numbers';
+import { best, clamp, median, quantile, spaced } from '../../maths/numbers';
 import {
   between,
   distance,
@@ -13,6 +13,7 @@ import { perCloth } from '../cloth/perCloth';
 import type { UpperCut } from '../kinds/cuts';
 
 import type { Bodice } from './bodice';
+import { findInside } from './inside';
 import { edgeStrength, type Neckline, type NecklineShape } from './neckline';
 
 export interface Neck extends Neckline {
@@ -42,10 +43,11 @@ const PAST_THE_HOOK = 0.35;
 const WIDTH_PULL = 0.16;
 /** From the top of a strapless bodice up to where the neck would be, in chests. */
 const BARE_SHOULDERS = 0.95;
-/** The depths that are tried, as multiples of the usual one. The back dips by at most `back` chests. */
+/** The depths that are tried, as multiples of the usual one. In chests, a shirt's ends at most `shirt` below its shoulders, and the back dips by at most `back`. */
 const DEPTHS = {
   least: 0.7,
   most: 2.2,
+  shirt: 0.27,
   unusualShape: 1.4,
   back: 1.8,
   likeFront: 0.36,
@@ -118,7 +120,11 @@ function collarEnds(mask: Mask, { chest, shoulder }: Bodice): Sided<Point> {
     meanOfSides(side => shoulder[side][1]) - RISE.base * chest,
   );
   const centre = clamp(
-    (mask.reachAt(1, level) - mask.reachAt(-1, level)) / 2,
+    median(
+      spaced(mask.top + RISE.leastBand * chest, level, 5).map(
+        y => mask.reachAt(1, y) - mask.reachAt(-1, y),
+      ),
+    ) / 2,
     -ASKEW * chest,
     ASKEW * chest,
   );
@@ -200,7 +206,23 @@ function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
     return edgeStrength(cloth, candidate) - doubt;
   });
   const top = meanOfSides(side => mask.topAt(ends[side][0]));
-  return { ...line, collar, sag, top: Math.min(level - 1, top) };
+  // Under a drawn collar, a deeper one would only drag the chest up out of shape.
+  const deepest =
+    collar === 'shirt'
+      ? Math.max(
+          DEPTHS.shirt * chest,
+          meanOfSides(side => bodice.shoulder[side][1]) +
+            DEPTHS.shirt * chest -
+            level,
+        )
+      : Infinity;
+  // Below a clear edge, what looks like the inside is a band of another colour.
+  const inside =
+    isPlain && line !== fromTable
+      ? 0
+      : findInside(cloth, [centre, level], chest);
+  const depth = Math.max(Math.min(line.depth, deepest), inside * chest);
+  return { ...line, depth, collar, sag, top: Math.min(level - 1, top) };
 }
 
 export const findNeck = perCloth(search);

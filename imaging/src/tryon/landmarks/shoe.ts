@@ -13,6 +13,7 @@ import { polyline } from '../../maths/profile';
 import { brightnessOf, type Packed } from '../../raster/colour';
 import type { Cloth } from '../cloth/cloth';
 import { dabberOf, meanColour, unlikeness } from '../cloth/colours';
+import type { Mask } from '../cloth/mask';
 import type { Patch } from '../geometry/patch';
 import type { Last } from '../kinds/lasts';
 
@@ -46,6 +47,9 @@ const NOISE = 40;
 const OVERLAP = 0.15;
 /** The share of the length that is compared on each side of a throat, and the step of colour that shows one. */
 const THROAT = { reach: 0.09, step: 1.1 };
+
+/** As a share of a tall boot's height. */
+const LOWEST_ARCH = 0.06;
 
 function shoeOf(cloth: Cloth, flat: Patch, sideOn: number): Shoe {
   const dab = dabberOf(cloth, 1 / 2);
@@ -121,4 +125,19 @@ export function findThroat(shoe: Shoe, [first, last]: Range): number {
     if (brightnessOf(after) > brightnessOf(before)) return 0;
     return unlikeness(before, opening) - unlikeness(after, opening);
   });
+}
+
+/** Whether the outline of a boot stands on the floor all along, with no arch before a heel. */
+export function isFlatSoled(mask: Mask): boolean {
+  const { left, width, height } = mask.box;
+  const soles = spaced(left, left + width, 40).map(x => mask.bottomAt(x));
+  return soles.every(
+    (level, at) =>
+      Math.min(
+        Math.max(...soles.slice(0, at + 1)),
+        Math.max(...soles.slice(at)),
+      ) -
+        level <
+      LOWEST_ARCH * height,
+  );
 }

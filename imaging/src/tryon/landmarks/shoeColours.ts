@@ -16,6 +16,7 @@ import type { Area, Shoe } from './shoe';
 interface ShoeColours {
   upper: Packed;
   sole: Packed;
+  laces: Packed;
   /** The lining's or the footbed's, if it can be told from the upper. */
   inside: Packed | null;
 }
@@ -81,6 +82,29 @@ function soleOf({ coloursIn, sideOn }: Shoe, upper: Packed): Packed {
   return isFloor ? shaded(upper, FLOOR.shade) : colour;
 }
 
+export const LACING: Area = {
+  front: [0.33, 0.67],
+  side: [0.68, 0.98],
+  along: [0.3, 0.58],
+};
+/** Laces cover at least `share` of it. Whatever covers more than `most` is the lining of a slip-on. */
+const LACES = { share: 0.2, most: 0.85, white: 36 };
+
+/** Laces of the upper's own colour are a little lighter, or they would not show. */
+function lacesOf(shoe: Shoe, upper: Packed): Packed {
+  const colours = shoe.coloursIn(LACING);
+  const paler = colours.filter(
+    colour =>
+      unlikeness(colour, upper) > DISTINCT &&
+      brightnessOf(colour) > brightnessOf(upper),
+  );
+  const own =
+    paler.length > LACES.share * colours.length
+      ? commonest(paler).colour
+      : upper;
+  return mixed(own, WHITE, LACES.white);
+}
+
 export function findColours(
   shoe: Shoe,
   shows: Inside | undefined,
@@ -96,12 +120,16 @@ export function findColours(
   const others = outside.filter(
     colour => unlikeness(colour, inside) > DISTINCT && !isGlare(colour),
   );
-  const isDistinct = shows && others.length > areas.share * outside.length;
-  const upper = commonest(isDistinct ? others : outside, named).colour;
+  const isDistinct = others.length > areas.share * outside.length;
+  const upper = commonest(shows && isDistinct ? others : outside, named).colour;
   return {
     upper,
     sole: soleOf(shoe, upper),
-    inside: isDistinct ? inside : null,
+    laces: lacesOf(shoe, upper),
+    inside:
+      isDistinct && unlikeness(inside, upper) > (shows ? 0 : DISTINCT)
+        ? inside
+        : null,
   };
 }
 
@@ -129,7 +157,7 @@ export function findBand(shoe: Shoe, footbed: Packed): Range | null {
 }
 
 /** The sort of sandal whose straps hide these parts of its footbed. */
-export function findStraps(shoe: Shoe, footbed: Packed | null): ShoeUpper {
+function findStraps(shoe: Shoe, footbed: Packed | null): ShoeUpper {
   if (footbed === null) return 'cage';
   const cover = (area: Area): number => coverOf(shoe, footbed, area);
   if (cover(STRAPS.heel) > COVER.none)
@@ -137,4 +165,20 @@ export function findStraps(shoe: Shoe, footbed: Packed | null): ShoeUpper {
   return cover(STRAPS.instep) < COVER.none && cover(STRAPS.vamp) < COVER.thong
     ? 'thong'
     : 'band';
+}
+
+/** The kind's own shape, unless the photo shows other straps, or an opening where laces would be. */
+export function findUpper(
+  shoe: Shoe,
+  usual: ShoeUpper,
+  upper: Packed,
+  inside: Packed | null,
+): ShoeUpper {
+  if (usual === 'straps') return findStraps(shoe, inside);
+  if (usual !== 'lace-up' || inside === null) return usual;
+  const throat = middle(0.45, 0.62);
+  const isOpen =
+    coverOf(shoe, upper, throat) > LACES.most &&
+    coverOf(shoe, inside, throat) < 1 - LACES.most;
+  return isOpen ? 'slip-on' : usual;
 }

@@ -8,7 +8,6 @@ import {
   type Side,
   type Sided,
   sided,
-  SIDES,
 } from '../../maths/points';
 import { tabled } from '../../maths/profile';
 import { type Mask, traced } from '../cloth/mask';
@@ -43,8 +42,6 @@ const ABOVE_CUFF = { direction: 0.55, width: 0.14 };
 const CUFF_END = 0.99;
 /** Shares of the way down between which its width is taken. */
 const NEAR_CUFF = [0.7, 0.9] as const;
-/** In chests: the spread sleeve's length, and how much less the other side reaches at this share of the way down it. */
-const FOLDED = { length: 1.5, shortfall: 0.25, seenAt: 0.7 };
 
 function clothOf(
   mask: Mask,
@@ -161,16 +158,3 @@ function search(mask: Mask, bodice: Bodice, isLong: boolean): Sided<Sleeve> {
 
 /** Both sleeves. Where one is incomplete, the other stands in for it. */
 export const findSleeves = perCloth(search);
-
-/** The side of a long sleeve that was folded across the front, while the other lies spread. */
-export function findFoldedSleeve(mask: Mask, bodice: Bodice): Side | undefined {
-  if (bodice.sleeves !== 'spread') return undefined;
-  return SIDES.find(own => {
-    const { side, length, cloth } = findSleeves(mask, bodice, true)[own];
-    const [, level] = cloth(0.5, FOLDED.seenAt);
-    const shortfall = mask.reachAt(side, level) - mask.reachAt(own, level);
-    return (
-      length > FOLDED.length && shortfall > FOLDED.shortfall * bodice.chest
-    );
-  });
-}

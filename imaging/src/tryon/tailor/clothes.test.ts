@@ -128,6 +128,21 @@ describe('clothes', { timeout: 60_000 }, () => {
     },
   );
 
+  test('both sleeves folded across a shirt are patched, and its buttons stay', async () => {
+    const picture = shapes(
+      `<path d="M-8 6H8L22 10L32 34L22 52V84H-22V52L-32 34L-22 10Z" fill="#d11"/>
+       <path d="M-18 44h10v14h-10ZM8 44h10v14h-10Z" fill="#11d"/><path d="M-2 10h4v74h-4Z" fill="#1c1"/>`,
+    );
+    const look = await tryOn([{ type: 'shirt', sleeves: 'long', picture }]);
+    const levels = spaced(48, 70, 12);
+    const down = (x: number) => new Set(levels.map(y => look.at(x, y)));
+    expect([-8, 0, 8].map(x => [...down(x)])).toEqual([
+      ['red'],
+      ['green'],
+      ['red'],
+    ]);
+  });
+
   const JUMPER =
     'M-8 22H8L20 25L44 58L36 62L19 42V72H-19V42L-36 62L-44 58L-20 25Z';
 
@@ -137,6 +152,48 @@ describe('clothes', { timeout: 60_000 }, () => {
     );
     const look = await tryOn([{ type: 'sweater', picture }]);
     expect(look.at(0, 69)).toBe('red');
+  });
+
+  test.each(['shirt', 'hoodie'] as const)(
+    'the label inside the back of a %s is not worn',
+    async type => {
+      const picture = shapes(
+        `<path d="${JUMPER}" fill="#811"/><path d="M-2.5 27h5v4.5h-5Z" fill="#3f3"/>`,
+      );
+      const look = await tryOn([{ type, picture }]);
+      expect(spaced(28, 46, 37).map(y => look.at(0, y))).not.toContain('green');
+    },
+  );
+
+  test('a hooded ski suit has its hood at the neck, and its chest below it', async () => {
+    const picture = shapes(
+      `<path d="M-5 16H5L12 19L36 28L34 35L12 30L13 98H4L0 62L-4 98H-13L-12 30L-34 35L-36 28L-12 19Z" fill="#d11"/>
+       <circle cy="9" r="8.5" fill="#1c1"/>`,
+    );
+    const look = await tryOn([
+      { type: 'jumpsuit', kindId: 'ski-suit', picture },
+    ]);
+    expect([look.at(8.5, 27), look.at(8, 42), look.at(8, 140)]).toEqual([
+      'green',
+      'red',
+      'red',
+    ]);
+  });
+
+  test.each([
+    ['a pompom', '<circle cy="20" r="16" fill="#1c1"/>', 'green'],
+    [
+      'ears',
+      '<circle cx="-20" cy="34" r="9" fill="#1c1"/><circle cx="20" cy="34" r="9" fill="#1c1"/>',
+      'pale',
+    ],
+    ['nothing', '', 'pale'],
+  ])('above a beanie with %s on top', async (_, top, shown) => {
+    const picture = shapes(
+      `<path d="M-40 98V70Q-40 32 0 32Q40 32 40 70V98Z" fill="#d11"/>${top}`,
+    );
+    const look = await tryOn([{ type: 'hat', kindId: 'beanie', picture }]);
+    expect([look.at(0, -8), look.at(0, 3)]).toEqual([shown, 'red']);
   });
 
   test('a hood keeps the colour of its trim', async () => {
@@ -153,11 +210,12 @@ describe('clothes', { timeout: 60_000 }, () => {
       `<path d="${JUMPER}" fill="#11d"/><path d="M-8 22H8L19 24.7V72H-19V24.7Z" fill="#d11"/>`,
     );
     const look = await tryOn([{ type: 'sweater', picture }], { size: 'xxl' });
-    expect([look.at(0, 33.4), look.at(19, 35.6), look.at(25, 44)]).toEqual([
-      'red',
-      'red',
-      'blue',
-    ]);
+    expect([
+      look.at(0, 33.4),
+      look.at(18, 35.6),
+      look.at(23, 44),
+      look.at(26, 42),
+    ]).toEqual(['red', 'red', 'blue', 'pale']);
   });
 
   test('a piece with no picture, or an empty one, is drawn in its colour', async () => {

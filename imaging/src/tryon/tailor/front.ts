@@ -33,16 +33,20 @@ const HIGHEST_HEM = 0.3;
  */
 const LOWEST_HEM = { times: 1.6, out: 0.6, more: 0.06 };
 
+/** In chests. An open front leaves out at least this much of the neck, where the inside of the back may show. */
+const OPEN_NECK = 1.1;
+
 /** Where the photo's front edge is at a level: down the lapel if open, then down the middle. */
 function frontEdge(
-  { mask, neck, gap }: Front,
+  { mask, bodice, neck, gap }: Front,
   side: Side,
   level: number,
 ): Point {
   const [middle, top] = between(neck.ends[-1], neck.ends[1], 0.5);
   const below = Math.max(0, level - top);
-  if (gap && below < neck.depth)
-    return [onNeckline(neck, side, below / neck.depth)[0], level];
+  const depth = Math.max(neck.depth, OPEN_NECK * bodice.chest);
+  if (gap && below < depth)
+    return [onNeckline(neck, side, below / depth)[0], level];
   return [middle * (1 - below / (mask.box.height || 1)), level];
 }
 

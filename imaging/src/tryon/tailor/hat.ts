@@ -5,8 +5,9 @@ import { swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { onHead } from '../figure/head';
 import { boxPatch, laidFlat, type Patch } from '../geometry/patch';
-import { HAT_CUTS } from '../kinds/hats';
+import { HAT_CUTS, type HatPart, POMPOM } from '../kinds/hats';
 import { lookUp } from '../kinds/lookUp';
+import { findKnob } from '../landmarks/knobs';
 import type { Panel, Ply } from '../paint/panel';
 import { shade } from '../sketch/shapes';
 import { sketch } from '../sketch/sketch';
@@ -19,6 +20,8 @@ const HAT = 26;
 const FROM_FRONT = 0.84;
 /** The share of a row's width that is used, clear of the outline. */
 const INSET = 0.88;
+/** The share of a photo's height above which no gap is the end of the crown. */
+const SHORTEST_CROWN = 0.5;
 const UNDER_BRIM = 0.35;
 
 interface Hat {
@@ -41,10 +44,32 @@ function fromRows(panel: Panel, cloth: Cloth, rows: Range): Panel {
   return { ...panel, ...cutFrom(cloth, laidFlat(place, flat)) };
 }
 
+/** A woolly hat's photo as its crown, without what dangles below it, and any pompom. */
+function takeApart(cloth: Cloth): { crown: Cloth; pompom: Cloth | null } {
+  const { mask } = cloth;
+  const rows = (from: number, to: number): Cloth => ({
+    ...cloth,
+    mask: mask.where((_, y) => y >= from && y <= to),
+  });
+  const join = findKnob(mask, 'pompom');
+  let brim = mask.level(SHORTEST_CROWN);
+  while (mask.has(0, brim + 1)) brim++;
+  return {
+    crown: rows(join ?? mask.top, brim),
+    pompom: join === null ? null : rows(mask.top, join),
+  };
+}
+
 /** That kind of hat, drawn on the head in the cloth of its photo. */
 export function tailorHat(piece: Piece, build: Build): Hat {
-  const { covers, behind, widest, parts } = lookUp(HAT_CUTS, piece.kind);
+  const { covers, behind, widest, isWoolly, parts } = lookUp(
+    HAT_CUTS,
+    piece.kind,
+  );
   const cloth = pressed(piece.cloth);
+  const { crown, pompom } = isWoolly
+    ? takeApart(cloth)
+    : { crown: cloth, pompom: null };
   const { width, height } = cloth.mask.box;
   const isFromFront = cloth.symmetry > FROM_FRONT && width < widest * height;
   const materials = { cloth: swatchOf(piece, HAT) };
@@ -55,15 +80,18 @@ export function tailorHat(piece: Piece, build: Build): Hat {
     roundness: 0,
     marks: [shade([brim], UNDER_BRIM)],
   }));
+  const made = ({ rows, ...part }: HatPart, from: Cloth | null): Ply[] =>
+    sketch([part], materials, place).map(ply =>
+      ply.map(panel => (rows && from ? fromRows(panel, from, rows) : panel)),
+    );
   return {
     behind: sketch(brims, materials, place),
-    inFront: parts.flatMap(({ rows, ...part }) =>
-      sketch([part], materials, place).map(ply =>
-        ply.map(panel =>
-          rows && isFromFront ? fromRows(panel, cloth, rows) : panel,
-        ),
+    inFront: [
+      ...parts.flatMap(part =>
+        made(part, isFromFront || pompom ? crown : null),
       ),
-    ),
+      ...(pompom ? made(POMPOM, pompom) : []),
+    ],
     band: covers,
   };
 }

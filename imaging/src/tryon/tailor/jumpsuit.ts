@@ -3,14 +3,15 @@ import { sided } from '../../maths/points';
 import type { Cloth } from '../cloth/cloth';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
+import { withoutHood } from '../landmarks/knobs';
 
 import type { Setting } from './body';
 import type { Fitting, Piece } from './fitting';
 import { tailorTrousers } from './trousers';
 import { type TailoredUpper, tailorUpper } from './upper';
 
-/** Where its waist is looked for, in shares of its height. */
-const WAIST_LIES = [0.26, 0.42] as const;
+/** Where its waist is looked for, in shares of its height below any hood. */
+const WAIST_LIES = [0.3, 0.42] as const;
 
 /** A bodice and trousers, parted where the middle of the outline is narrowest. */
 export function tailorJumpsuit(
@@ -28,7 +29,10 @@ export function tailorJumpsuit(
         (width, [from, to]) => (from <= 0 && to >= 0 ? to - from : width),
         Infinity,
       );
-  const waist = best(mask.levels(WAIST_LIES), y => -middleWidth(y));
+  const waist = best(
+    withoutHood(mask).levels(WAIST_LIES),
+    y => -middleWidth(y),
+  );
   const top = tailorUpper(
     { ...piece, length: null, scale: 1, lift: 0 },
     { ...cloth, mask: mask.where((_, y) => y <= waist) },

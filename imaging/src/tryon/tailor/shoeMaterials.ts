@@ -2,7 +2,7 @@ import { zip } from 'es-toolkit/array';
 
 import type { Colour } from '@almirah/core/schemas';
 
-import { ramp, spaced } from '../../maths/numbers';
+import { lerp, ramp, type Range, spaced } from '../../maths/numbers';
 import { between } from '../../maths/points';
 import { polyline } from '../../maths/profile';
 import { type Bitmap, createBitmap, packed } from '../../raster/bitmap';
@@ -17,8 +17,13 @@ import {
   type ShoeUpper,
   upperOf,
 } from '../kinds/shoeUppers';
-import { findShoe, findThroat } from '../landmarks/shoe';
-import { findBand, findColours, findStraps } from '../landmarks/shoeColours';
+import { type Area, findShoe, findThroat } from '../landmarks/shoe';
+import {
+  findBand,
+  findColours,
+  findUpper,
+  LACING,
+} from '../landmarks/shoeColours';
 
 interface ShoeMaterials {
   /** One shoe of the photo, squared up: across from its sole, and down from its toe. */
@@ -38,12 +43,26 @@ const OPEN_LENGTH = 0.88;
 /** The shares of the way back between which a slide's band is drawn. */
 const DRAWN_BAND = [0.19, 0.5];
 
-function withoutInside(colour: Packed, inside: Packed, upper: Packed): Packed {
-  const apart = unlikeness(colour, inside);
-  const hidden =
+/** The middle of a closed shoe, where a photo shows its lining. */
+const OPENING: Area = { front: [0.2, 0.8], side: [0.55, 1], along: [0.3, 1] };
+/** Where the heel and the platform of a heeled boot lie. */
+const UNDER_BOOT: Area = { front: [0, 1], side: [0, 1], along: [0, 0.45] };
+/** An area fades out over this share of the shoe. */
+const FEATHER = 0.07;
+/** The share of the photo's light and shade that is kept, up to all of what is this unlike the upper; and on straps. */
+const KEPT = { least: 0.6, unlike: [1.5, 3.5], onStraps: 0.25 } as const;
+
+/** From 0 to 1: how surely a colour belongs to something other than the upper. */
+function likeness(colour: Packed, other: Packed, upper: Packed): number {
+  const apart = unlikeness(colour, other);
+  return (
     ramp(apart, ...LIKE_INSIDE.within) *
-    ramp(apart / (unlikeness(colour, upper) || 1), ...LIKE_INSIDE.ratio);
-  return mixed(colour, upper, Math.round(256 * hidden));
+    ramp(apart / (unlikeness(colour, upper) || 1), ...LIKE_INSIDE.ratio)
+  );
+}
+
+function inRange(share: number, [from, to]: Range): number {
+  return ramp(share, from - FEATHER, from) * ramp(share, to + FEATHER, to);
 }
 
 function cutOut(
@@ -53,9 +72,10 @@ function cutOut(
   named: Colour | null | undefined,
 ): ShoeMaterials {
   const shoe = findShoe(cloth, last);
-  const { shows } = upperOf(usual);
-  const { upper, sole, inside } = findColours(shoe, shows, named);
-  const shape = usual === 'straps' ? findStraps(shoe, inside) : usual;
+  const { shows, heel } = upperOf(usual);
+  const { inside, ...found } = findColours(shoe, shows, named);
+  const { upper } = found;
+  const shape = findUpper(shoe, usual, upper, inside);
   const { throat } = LASTS[last];
   const used = shows ? OPEN_LENGTH : findThroat(shoe, throat) / throat[1];
   const band = shape === 'band' && inside !== null && findBand(shoe, inside);
@@ -67,7 +87,25 @@ function cutOut(
           [1, used],
         ],
   );
-  const { solid = 0 } = upperOf(shape);
+  const { solid = 0, isStrappy } = upperOf(shape);
+
+  /** How much of a colour in the photo belongs on the worn shoe. */
+  function keptOf(colour: Packed, across: number, back: number): number {
+    const within = ({ front, side, along }: Area): number =>
+      inRange(across, between(front, side, shoe.sideOn)) * inRange(back, along);
+    const inner = shows ? Number(back >= solid) : within(OPENING);
+    const strays = [
+      inside === null ? 0 : inner * likeness(colour, inside, upper),
+      shape === 'lace-up' ? within(LACING) : 0,
+      heel && last === 'boot'
+        ? within(UNDER_BOOT) * ramp(unlikeness(colour, upper), 1, 2)
+        : 0,
+    ];
+    const kept = isStrappy
+      ? KEPT.onStraps
+      : lerp(KEPT.least, 1, ramp(unlikeness(colour, upper), ...KEPT.unlike));
+    return kept * (1 - Math.max(...strays));
+  }
 
   const texture = pixelsOf(cloth.texture);
   const columns = spaced(0, 1, HIDE.width);
@@ -81,13 +119,11 @@ function cutOut(
         if (!cloth.mask.has(point[0], point[1])) return upper;
         const [x, y] = cloth.toTexture(point);
         const colour = colourAt(texture, (x * 256) | 0, (y * 256) | 0) | OPAQUE;
-        return inside === null || back < solid
-          ? colour
-          : withoutInside(colour, inside, upper);
+        return mixed(upper, colour, (256 * keptOf(colour, across, back)) | 0);
       });
       packed(hide).set(colours, row * HIDE.width);
     });
-  const colours = { upper, sole, footbed: inside ?? upper };
+  const colours = { ...found, footbed: inside ?? upper };
   return { hide, sideOn: shoe.sideOn, colours, shape };
 }
 

@@ -18,12 +18,8 @@ import { LEVEL } from '../figure/measurements';
 import { LASTS } from '../kinds/lasts';
 import { lookUp } from '../kinds/lookUp';
 import { SHOE_CUTS } from '../kinds/shoes';
-import {
-  LACES,
-  type ShoeMaterial,
-  TOE_SHINE,
-  upperOf,
-} from '../kinds/shoeUppers';
+import { type ShoeMaterial, TOE_SHINE, upperOf } from '../kinds/shoeUppers';
+import { isFlatSoled } from '../landmarks/shoe';
 import type { Ply } from '../paint/panel';
 import { bands, gleam, inked, shade, strokes } from '../sketch/shapes';
 import { type Part, sketch } from '../sketch/sketch';
@@ -44,7 +40,7 @@ const INSTEP = 3.6;
 const WELT = { width: 0.6, gleam: 0.16, shade: 0.35 };
 const STRONGEST_SHINE = 0.2;
 /** A photo brings its own light and shade. */
-const PHOTO_ROUNDNESS = 0.3;
+const PHOTO_ROUNDNESS = 0.4;
 /** Centimetres across the drawing of a pair. */
 const PAIR = 30;
 
@@ -80,17 +76,25 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
   const length = piece.length ?? piece.kind.garment!.length;
   const height =
     Math.max(0, ((length && SHAFTS[length]) ?? 0) - cut.lower) * piece.scale;
+  const usual =
+    cut.flat && !piece.isDrawn && isFlatSoled(piece.cloth.mask)
+      ? cut.flat
+      : cut.upper;
   const last =
     piece.type === 'boots' ? 'boot' : upperOf(cut.upper).heel ? 'heel' : 'low';
   const { hide, sideOn, colours, shape } = materialsOf(
     piece.cloth,
     last,
-    cut.upper,
+    usual,
     piece.colour,
   );
-  const { stance, tread, heel, outlines } = upperOf(
-    piece.isDrawn ? cut.upper : shape,
-  );
+  const {
+    stance,
+    tread,
+    heel,
+    outlines,
+    marks = [],
+  } = upperOf(piece.isDrawn ? cut.upper : shape);
   const shaft = height > 0 ? [shaftOf(build, height, cut.room)] : [];
   const shin = strokes([spaced(-height, 0, 5).map(y => [-1, y])], 1);
   const lowered = (by: number): Outline[] =>
@@ -115,8 +119,6 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
   const materials = piece.isDrawn
     ? { ...colours, upper: swatchOf(piece, PAIR) }
     : colours;
-  const laces =
-    cut.upper === 'lace-up' ? [shade(LACES, 1, 0.5), inked(LACES, 'sole')] : [];
   const onFeet = (parts: Part<ShoeMaterial>[]): Ply[] =>
     SIDES.flatMap(side => sketch(parts, materials, onAnkle(build, side)));
   return {
@@ -124,10 +126,11 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
     soles: onFeet(heel ? [heel, sole] : [sole]),
     uppers: onFeet([
       piece.isDrawn
-        ? { ...upper, marks: [shine, ...laces] }
+        ? { ...upper, marks: [shine, ...marks] }
         : {
             ...upper,
             roundness: PHOTO_ROUNDNESS,
+            marks,
             photo: { texture: hide, pins },
           },
     ]),

@@ -50,6 +50,8 @@ interface Armhole {
 
 /** Sleeves crumple when laid out, so each length measures at most so many centimetres. */
 const LONGEST = { short: 33, threeQuarter: 49 };
+/** Centimetres by which a sleeve's seam lies out on the round of the shoulder. */
+const ROUND_SHOULDER = 2.5;
 /** A sleeve in the photo is stretched to at most this many times its length, and squeezed to this share. */
 const STRETCH = { most: 2.2, least: 0.66 };
 /** The radius of a sleeve when worn, for each centimetre of its flat width. */
@@ -117,7 +119,7 @@ export function tailorSleeves(
   const [highest, lowest] = CUFFS[label];
   const level =
     bodice.sleeves === 'spread'
-      ? clamp(LEVEL.shoulder + measured, highest, lowest)
+      ? clamp(LEVEL.shoulder + ROUND_SHOULDER + measured, highest, lowest)
       : lerp(highest, lowest, cut.collar === 'shirt' ? 0.5 : 0);
   const isGathered = cut.cuff === 'gathered' && label !== 'short';
   const ownRadius =

@@ -23,9 +23,9 @@ import { shoulderCap } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
 import { type Bodice, findBodice } from '../landmarks/bodice';
+import { findFolds } from '../landmarks/folds';
 import { findNeck, type Neck } from '../landmarks/neck';
 import { onNeckline } from '../landmarks/neckline';
-import { findFoldedSleeve } from '../landmarks/sleeve';
 import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
 import { madeOf, sketch } from '../sketch/sketch';
@@ -74,8 +74,8 @@ const LAYER_SHOWN = 3.4;
 const TURNED_EDGE = { width: 0.5, shade: 0.18 };
 /** In 256ths. */
 const LINING_SHADE = 130;
-/** In chests from the middle: the front that a folded sleeve leaves clear. It lies from this far above the armpit. */
-const SOUND = { from: 0.3, to: 0.85, above: 0.2 };
+/** In chests: a folded sleeve lies this far above and below the armpit, and up to the buttons or else past the middle. */
+const FOLD = { above: 0.3, below: 2, placket: 0.08, pastMiddle: 0.4 };
 
 function openFront({ neck }: Build, overOpen: number): Profile {
   return y =>
@@ -154,18 +154,27 @@ function panelsOf(
     : [panel(whole, SIDES)];
 }
 
-/** The cloth, without any sleeve that lies across it. A picture cannot be made up, so it keeps the sleeve. */
-function frontOf(piece: Piece, cloth: Cloth, bodice: Bodice): Cloth {
-  if (piece.sleeves === 'short' || piece.pattern === 'graphic') return cloth;
-  const folded = findFoldedSleeve(cloth.mask, bodice);
-  if (!folded) return cloth;
-  const { chest, armpit } = bodice;
-  return mended(cloth, {
-    side: folded === 1 ? -1 : 1,
-    from: canOpen(piece) ? 0 : SOUND.from * chest,
-    to: SOUND.to * chest,
-    top: armpit - SOUND.above * chest,
-  });
+/** The cloth, without any sleeve that lies across it. A print hides one better than a patch would. */
+function frontOf(
+  piece: Piece,
+  cloth: Cloth,
+  { chest, armpit, hem }: Bodice,
+  folds: Side[],
+): Cloth {
+  const isLong = (piece.sleeves ?? piece.kind.garment!.sleeves) === 'long';
+  const isPlain = (piece.pattern ?? 'solid') === 'solid';
+  if (!isLong || !isPlain || folds.length === 0) return cloth;
+  const from = (canOpen(piece) ? FOLD.placket : -FOLD.pastMiddle) * chest;
+  return mended(
+    cloth,
+    { colour: piece.colour, pattern: piece.pattern },
+    folds.map(side => ({
+      side,
+      from,
+      top: armpit - FOLD.above * chest,
+      bottom: Math.min(hem[side], armpit + FOLD.below * chest),
+    })),
+  );
 }
 
 function liningOf({ body }: Front, { colour }: Swatch): Panel {
@@ -198,7 +207,13 @@ export function tailorUpper(
 
   const body = tailorBody(found, piece, cut, fitting, setting);
   const padding = PADDING.first + PADDING.further * setting.over;
-  const armpit: Point = [body.width[1](body.armpit), body.armpit];
+  // A bare arm hangs in front of the side seam, so its armhole runs in under it.
+  const armpit: Point = [
+    bodice.sleeves === 'none'
+      ? build.arm.centre(body.armpit) - build.arm.radius(body.armpit)
+      : body.width[1](body.armpit),
+    body.armpit,
+  ];
   const yoke = tailorYoke(found, cut, build, {
     armpit,
     padding,
@@ -233,7 +248,13 @@ export function tailorUpper(
   return {
     panels: [
       ...straps,
-      ...panelsOf(front, opening, frontOf(piece, cloth, bodice), cut, build),
+      ...panelsOf(
+        front,
+        opening,
+        frontOf(piece, cloth, bodice, findFolds(mask, bodice)),
+        cut,
+        build,
+      ),
     ],
     lining: gap && body.end > LEVEL.crotch ? [liningOf(front, swatch())] : [],
     collar: { style: neck.collar, plies },

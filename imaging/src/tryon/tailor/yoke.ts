@@ -37,8 +37,8 @@ export interface Yoke {
   pins(side: Side): Pin[];
 }
 
-/** A neck opening keeps this share of its flat width when worn, and at any size is so many centimetres deep for each chest. */
-const WORN = { width: 0.68, depth: 17 };
+/** A neck opening keeps this share of its flat width when worn, more if sleeveless, and at any size is so many centimetres deep for each chest. */
+const WORN = { width: 0.68, sleeveless: 0.78, depth: 17 };
 /** In centimetres: a neckline clears the throat, and a strap and a shoulder are at least this wide. */
 const LEAST = { depth: 4.4, strap: 2, shoulder: 4.5, besideCollar: 3.8 };
 /** The lowest level of a neckline on bare skin, and over another piece. */
@@ -109,15 +109,17 @@ export function tailorYoke(
   ];
   if (bodice.bare) return bareYoke(bodice, bodice.bare, fit.armpit, onShoulder);
   const centimetres = flatChestOf(build) / bodice.chest;
+  const sleeveless = bodice.sleeves === 'none';
   const worn = (points: Sided<Point>): number =>
-    meanOfSides(side => side * points[side][0]) * centimetres * WORN.width;
+    meanOfSides(side => side * points[side][0]) *
+    centimetres *
+    WORN[sleeveless ? 'sleeveless' : 'width'];
 
   const stand = tailorStand(found, build, fit.padding);
-  const sleeveless = bodice.sleeves === 'none';
   const strap = clamp(
     worn(bodice.shoulder),
     (stand?.base[0] ?? build.neck) + LEAST.besideCollar,
-    build.shoulder,
+    Math.min(build.shoulder, fit.armpit[0] + LEAST.strap / 2),
   );
   const armhole = Math.max(build.shoulder, cap.at(-1)![0] - WIDEST_SLEEVE_HEAD);
   const tip = onShoulder(sleeveless ? strap : armhole + fit.padding / 2);
