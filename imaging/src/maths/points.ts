@@ -70,6 +70,21 @@ export function enclosed(one: Outline, other: Outline): Outline {
   return [...one, ...other.toReversed()];
 }
 
+/** The outline of a line whose width varies from its start (0) to its end (1). */
+export function ribbon(
+  line: Outline,
+  widthAt: (share: number) => number,
+): Outline {
+  const edge = (side: number): Outline =>
+    line.map((point, at) => {
+      const [from, to] = [line[at - 1] ?? point, line[at + 1] ?? point];
+      const reach = (side * widthAt(at / (line.length - 1))) / 2;
+      const across: Point = [from[1] - to[1], to[0] - from[0]];
+      return moved(point, across, reach / (distance(from, to) || 1));
+    });
+  return enclosed(edge(1), edge(-1));
+}
+
 /** A whole outline from its right half, which runs from top to bottom. */
 export function mirrored(half: Outline): Outline {
   return enclosed(

@@ -1,10 +1,16 @@
 import { range } from 'es-toolkit/math';
-import sharp from 'sharp';
 
 import { clamp, quantile, ramp } from '../maths/numbers';
-import { centreOf, distance, type Point } from '../maths/points';
-import { ALPHA, type Bitmap, packed, toBitmap } from '../raster/bitmap';
+import {
+  centreOf,
+  distance,
+  type Outline,
+  type Point,
+  ribbon,
+} from '../maths/points';
+import { type Bitmap, packed } from '../raster/bitmap';
 import { hex, mixed } from '../raster/colour';
+import { coverageOf } from '../raster/coverage';
 import { type Plane, rampPlane } from '../raster/plane';
 
 import { findBorders, findCreases } from './ridges';
@@ -63,45 +69,34 @@ function calmed(line: Point[]): Point[] {
   });
 }
 
-/** The outline of a pen stroke that tapers at both ends, in tenths of a pixel. */
-function penStroke(traced: Point[], width: number): string {
+/** The outline of a pen stroke that tapers at both ends. */
+function penStroke(traced: Point[], width: number): Outline {
   const line = calmed(traced);
-  const side = (sign: number): string[] =>
-    line.map((point, index) => {
-      const from = line[Math.max(index - 1, 0)]!;
-      const to = line[Math.min(index + 1, line.length - 1)]!;
-      const acrossX = from[1] - to[1];
-      const acrossY = to[0] - from[0];
-      const taper = ramp(Math.min(index, line.length - 1 - index), -2, 4);
-      const out =
-        (sign * width * taper) / 2 / (Math.hypot(acrossX, acrossY) || 1);
-      const x = Math.round(10 * (point[0] + acrossX * out));
-      const y = Math.round(10 * (point[1] + acrossY * out));
-      return `${x},${y}`;
-    });
-  return `<polygon points="${[...side(1), ...side(-1).reverse()].join(' ')}"/>`;
+  const last = line.length - 1;
+  return ribbon(
+    line,
+    share => width * ramp(last * Math.min(share, 1 - share), -2, 4),
+  );
 }
 
-function addInk(
-  page: Bitmap,
-  { data: strokes }: Bitmap,
-  { shape, depth }: Subject,
-): void {
+function addInk(page: Bitmap, strokes: Plane, { shape, depth }: Subject): void {
   const pixels = packed(page);
-  for (let at = 0; at < pixels.length; at++) {
-    if (shape.data[at] === 0) continue;
-    const outline = 256 * ramp(depth.data[at]!, OUTLINE[0], OUTLINE[1]);
-    const cover = Math.max(strokes[at * 4 + ALPHA]!, outline | 0);
-    if (cover > 0) pixels[at] = mixed(pixels[at]!, INK, cover);
+  for (let y = 0, at = 0; y < shape.height; y++) {
+    for (let x = 0; x < shape.width; x++, at++) {
+      if (shape.data[at] === 0) continue;
+      const outline = ramp(depth.data[at]!, OUTLINE[0], OUTLINE[1]);
+      const cover = Math.max(strokes.data[y * strokes.width + x]!, outline);
+      if (cover > 0) pixels[at] = mixed(pixels[at]!, INK, (256 * cover) | 0);
+    }
   }
 }
 
 /** Draws on the page: a bold outline, and finer lines inside it. */
-export async function drawInk(
+export function drawInk(
   page: Bitmap,
   subject: Subject,
   lineWidth: number,
-): Promise<Bitmap> {
+): Bitmap {
   const { colours, flat, shape, depth } = subject;
   const free = rampPlane(depth, ...FREE);
   const creases = findCreases(colours);
@@ -111,9 +106,12 @@ export async function drawInk(
     ...trace(creases, { ...CREASE_PEN, start }, free).filter(goesSomewhere),
   ]);
 
-  const strokes = lines.map(line => penStroke(line, lineWidth)).join('');
-  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${shape.width}"
-    height="${shape.height}"><g transform="scale(0.1)">${strokes}</g></svg>`;
-  addInk(page, await toBitmap(sharp(Buffer.from(drawing))), subject);
+  const strokes = lines.map(line => penStroke(line, lineWidth));
+  const { width, height } = shape;
+  addInk(
+    page,
+    coverageOf({ width, height, left: 0, top: 0 }, 1, strokes),
+    subject,
+  );
   return page;
 }

@@ -10,13 +10,13 @@ const CARTOON_PAINT = { saturation: 1.25, contrast: 1.1, darkest: 0.1 };
 const LINES = { cartoon: 2.4, outline: 2.6 };
 
 /** Flat colour and ink lines. */
-export function cartoon(subject: Subject): Promise<Bitmap> {
+export function cartoon(subject: Subject): Bitmap {
   const page = paintPatches(subject, CARTOON_PAINT);
   return drawInk(page, subject, LINES.cartoon);
 }
 
 /** Ink lines on white. */
-export function outline(subject: Subject): Promise<Bitmap> {
+export function outline(subject: Subject): Bitmap {
   const page = createBitmap(subject.shape);
   page.data.fill(255);
   return drawInk(page, subject, LINES.outline);

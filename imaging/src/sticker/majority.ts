@@ -4,31 +4,31 @@ import type { Plane } from '../raster/plane';
 
 const REACH = 2;
 
-/** Nearer neighbours count for more. */
+/** One each from the thirteen pixels within reach. */
 function countVotes(
   votes: Int32Array,
   choices: Uint8Array,
   at: number,
   width: number,
 ): void {
-  for (let down = -REACH; down <= REACH; down++) {
-    const middle = at + down * width;
-    const nearness = 2 * REACH * REACH - down * down;
-    for (let across = -REACH; across <= REACH; across++) {
-      votes[choices[middle + across]!]! += nearness - across * across;
-    }
+  for (let row = at - width; row <= at + width; row += width) {
+    votes[choices[row - 1]!]!++;
+    votes[choices[row]!]!++;
+    votes[choices[row + 1]!]!++;
   }
+  votes[choices[at - REACH]!]!++;
+  votes[choices[at + REACH]!]!++;
+  votes[choices[at - REACH * width]!]!++;
+  votes[choices[at + REACH * width]!]!++;
 }
 
 function isUnanimous(choices: Uint8Array, at: number, width: number): boolean {
   const own = choices[at];
-  const above = at - REACH * width;
-  const below = at + REACH * width;
   return (
-    choices[above - REACH] === own &&
-    choices[above + REACH] === own &&
-    choices[below - REACH] === own &&
-    choices[below + REACH] === own
+    choices[at - REACH] === own &&
+    choices[at + REACH] === own &&
+    choices[at - REACH * width] === own &&
+    choices[at + REACH * width] === own
   );
 }
 
@@ -39,9 +39,9 @@ function blend(votes: Int32Array, paints: Int32Array): Packed {
     const count = votes[index]!;
     if (count === 0) continue;
     votes[index] = 0;
-    const cubed = count * count * count;
-    total += cubed * cubed;
-    colour = mixed(colour, paints[index]!, ((256 * cubed * cubed) / total) | 0);
+    const weight = count * count * count * count;
+    total += weight;
+    colour = mixed(colour, paints[index]!, ((256 * weight) / total) | 0);
   }
   return colour;
 }

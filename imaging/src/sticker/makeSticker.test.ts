@@ -22,9 +22,9 @@ const cushion = await toBitmap(
 );
 const subject = await prepareSubject(cushion);
 const stickers = {
-  cartoon: await makeSticker(subject, 'cartoon'),
-  outline: await makeSticker(subject, 'outline'),
-  watercolour: await makeSticker(subject, 'watercolour'),
+  cartoon: makeSticker(subject, 'cartoon'),
+  outline: makeSticker(subject, 'outline'),
+  watercolour: makeSticker(subject, 'watercolour'),
 };
 
 function pixels(
@@ -85,15 +85,13 @@ test('a sliver still makes a sticker', async () => {
     height: 1,
   };
   for (const style of STICKER_STYLES)
-    expect((await makeSticker(await prepareSubject(sliver), style)).width).toBe(
-      640,
-    );
+    expect(makeSticker(await prepareSubject(sliver), style).width).toBe(640);
 });
 
 test('drawing a subject leaves it as it was for the next style', async () => {
-  const plain = await makeSticker(subject, null);
-  const again = await makeSticker(subject, null);
-  const cartoon = await makeSticker(subject, 'cartoon');
+  const plain = makeSticker(subject, null);
+  const again = makeSticker(subject, null);
+  const cartoon = makeSticker(subject, 'cartoon');
   expect(again).not.toBe(plain);
   expect(cloth(again)).toEqual(cloth(plain));
   expect(cloth(cartoon)).toEqual(cloth(stickers.cartoon));

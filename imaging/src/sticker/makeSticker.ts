@@ -1,32 +1,35 @@
 import type { StickerStyle } from '@almirah/core/schemas';
 
-import { ALPHA, type Bitmap, packed } from '../raster/bitmap';
-import { mixed, WHITE } from '../raster/colour';
+import { type Bitmap, packed } from '../raster/bitmap';
+import { mixed, OPAQUE, WHITE } from '../raster/colour';
 
 import { cartoon, outline } from './inkedStyles';
 import { retouched, type Subject } from './subject';
 import { watercolour } from './watercolour';
 
-const STYLES: Record<
-  StickerStyle,
-  (subject: Subject) => Bitmap | Promise<Bitmap>
-> = { cartoon, outline, watercolour };
+const STYLES: Record<StickerStyle, (subject: Subject) => Bitmap> = {
+  cartoon,
+  outline,
+  watercolour,
+};
 
 function putOnPaper(art: Bitmap, { shape, paper }: Subject): void {
   const pixels = packed(art);
   for (let at = 0; at < pixels.length; at++) {
-    pixels[at] = mixed(WHITE, pixels[at]!, (shape.data[at]! * 256) | 0);
-    art.data[at * 4 + ALPHA] = (paper.data[at]! * 255) | 0;
+    const cover = shape.data[at]!;
+    const colour =
+      cover === 0 ? WHITE : mixed(WHITE, pixels[at]!, (cover * 256) | 0);
+    pixels[at] = (colour & ~OPAQUE) | ((paper.data[at]! * 255) << 24);
   }
 }
 
 /** Draws a cut-out in a style, or as it is, on white die-cut paper. */
-export async function makeSticker(
+export function makeSticker(
   subject: Subject,
   style: StickerStyle | null,
-): Promise<Bitmap> {
+): Bitmap {
   const art = style
-    ? await STYLES[style](subject)
+    ? STYLES[style](subject)
     : retouched(structuredClone(subject.photo));
   putOnPaper(art, subject);
   return art;

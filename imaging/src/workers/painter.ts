@@ -58,7 +58,7 @@ export async function sticker(
   input: ToCut & { style: StickerStyle | null },
 ): Promise<Renditions | null> {
   const subject = await subjectOf(input.picture, input.options, input.reading);
-  const made = subject && (await makeSticker(subject, input.style));
+  const made = subject && makeSticker(subject, input.style);
   return made && encodeSizes(fromBitmap(made));
 }
 

@@ -3,7 +3,7 @@ import type { Size } from '../../maths/points';
 import { mixed, OPAQUE, shaded, WHITE } from '../../raster/colour';
 import { colourAt, type Pixels, pixelsOf } from '../../raster/sampler';
 
-import { type Field, readRow } from './field';
+import { type Field, readRow } from '../../raster/field';
 import type { Mark, Panel, Ply, Projection } from './panel';
 import { type Raster, rasterise } from './raster';
 

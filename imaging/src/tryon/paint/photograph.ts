@@ -5,7 +5,7 @@ import { blur } from '../../raster/blur';
 import { mixed, shaded } from '../../raster/colour';
 
 import type { Canvas } from './canvas';
-import { createField, type Field, readRow } from './field';
+import { createField, type Field, readRow } from '../../raster/field';
 
 /** The shadow that all that was painted throws on the backdrop, in pixels. */
 export interface CastShadow {

@@ -2,8 +2,8 @@ import { clamp } from '../../maths/numbers';
 import type { Box, Outline, Point } from '../../maths/points';
 import { blur } from '../../raster/blur';
 
-import { coverageOf } from './coverage';
-import { createField, type Field } from './field';
+import { coverageOf } from '../../raster/coverage';
+import { createField, type Field } from '../../raster/field';
 
 /** A soft rise in a surface, or with a negative height a hollow. */
 export interface Bump {

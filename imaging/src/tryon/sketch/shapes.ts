@@ -1,13 +1,12 @@
 import { spaced } from '../../maths/numbers';
 import {
   between,
-  distance,
-  enclosed,
   mirrored,
   moved,
   onSide,
   type Outline,
   type Point,
+  ribbon,
 } from '../../maths/points';
 import type { Mark } from '../paint/panel';
 
@@ -58,18 +57,6 @@ export function oval(centre: Point, across: number, down = across): Outline {
   return spaced(0, 2 * Math.PI, across > 1 ? 33 : 13).map(angle =>
     moved(centre, [across * Math.cos(angle), down * Math.sin(angle)]),
   );
-}
-
-/** The outline of a line whose width varies from its start (0) to its end (1). */
-function ribbon(line: Outline, widthAt: (share: number) => number): Outline {
-  const edge = (side: number): Outline =>
-    line.map((point, at) => {
-      const [from, to] = [line[at - 1] ?? point, line[at + 1] ?? point];
-      const reach = (side * widthAt(at / (line.length - 1))) / 2;
-      const across: Point = [from[1] - to[1], to[0] - from[0]];
-      return moved(point, across, reach / (distance(from, to) || 1));
-    });
-  return enclosed(edge(1), edge(-1));
 }
 
 /** Lines of one width: seams, laces, straps. */

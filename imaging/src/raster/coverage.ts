@@ -1,4 +1,4 @@
-import type { Box, Outline } from '../../maths/points';
+import type { Box, Outline } from '../maths/points';
 
 import { createField, type Field } from './field';
 
