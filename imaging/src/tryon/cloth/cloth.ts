@@ -43,7 +43,7 @@ interface PressedCloth extends Cloth {
 
 /** The longer side in pixels: about what is painted, so that fine checks do not shimmer. */
 const SIZES: Record<Slot, number> = {
-  top: 480,
+  top: PICTURE_SIDES.tile,
   layer: PICTURE_SIDES.tile,
   bottom: PICTURE_SIDES.tile,
   'one-piece': 700,

@@ -24,22 +24,22 @@ const SOFT_BOOTS = {
 
 export const SHOE_CUTS: KindTable<ShoeCut> = {
   usual: {
-    upper: 'slip-on',
+    upper: 'lace-up',
     sole: 0.6,
     gloss: 0.6,
     lower: 0,
     room: 0.6,
   },
   rows: {
-    'dress-shoes': { upper: 'lace-up', gloss: 1 },
-    'boat-shoes': { gloss: 0.3 },
+    'dress-shoes': { gloss: 1 },
+    loafers: { upper: 'slip-on' },
+    'boat-shoes': { upper: 'slip-on', gloss: 0.3 },
     'ballet-flats': { upper: 'flat', sole: 0.3 },
     juttis: { upper: 'flat', sole: 0.3 },
     mules: { upper: 'mule' },
     clogs: { upper: 'mule', sole: 1.4 },
     slippers: { upper: 'mule', gloss: 0 },
     sneakers: {
-      upper: 'lace-up',
       sole: 1.6,
       gloss: 0.2,
     },

@@ -13,13 +13,14 @@ const ACROSS = {
   within: [-0.04, 0.04],
   beyond: spaced(0.26, 0.5, 5),
 };
-const UNLIKE = 1.8;
-/** A label is paler than the cloth, and within so many chests of the neck. A lining fills this share of its rows. */
+/** How unlike the cloth the inside is, and more than any shadow. */
+const UNLIKE = { cloth: 1.8, shadow: 3 };
+/** A label is paler than the cloth or far darker, and within so many chests of the neck. A lining fills this share of its rows. */
 const LABEL_DEPTH = 0.55;
 const LINED = 0.6;
 
 /**
- * How many chests below the middle of the neck a maker's label or a lining
+ * How many chests below the back of the neck a maker's label or a lining
  * shows, or 0. A zip or a row of buttons goes on down, and a print is broader.
  */
 export function findInside(
@@ -44,14 +45,16 @@ export function findInside(
           .every(colour =>
             beside.every(
               other =>
-                unlikeness(colour, other) > UNLIKE && test(colour, other),
+                unlikeness(colour, other) > UNLIKE.cloth && test(colour, other),
             ),
           ),
       );
     return {
       isOdd: showsAny(() => true),
-      isPale: showsAny(
-        (colour, other) => brightnessOf(colour) > brightnessOf(other),
+      isBold: showsAny(
+        (colour, other) =>
+          brightnessOf(colour) > brightnessOf(other) ||
+          unlikeness(colour, other) > UNLIKE.shadow,
       ),
     };
   });
@@ -59,7 +62,7 @@ export function findInside(
     mean(rows.slice(from, to).map(({ isOdd }) => Number(isOdd)));
   const last = rows.slice(0, -CLEAR_BELOW).findLastIndex((row, at) => {
     const isLabel =
-      DEPTHS[at]! < LABEL_DEPTH && row.isPale && rows[at - 1]?.isPale;
+      DEPTHS[at]! < LABEL_DEPTH && row.isBold && rows[at - 1]?.isBold;
     const isLining =
       at > CLEAR_BELOW &&
       row.isOdd &&

@@ -25,13 +25,13 @@ export function findKnob(mask: Mask, knob: keyof typeof KNOBS): number | null {
     Math.max(...spaced(from, to, 12).map(width));
   const bulge = (y: number): number =>
     widest(mask.top, lerp(mask.top, y, WIDEST_ABOVE)) / width(y);
-  const join = best(mask.levels(lies), bulge);
-  return bulge(join) > wider &&
-    // Two ears have a gap between them.
-    (knob === 'hood' || mask.topAt(0) < lerp(mask.top, join, 1 / 4)) &&
-    widest(join, mask.bottom) > below * width(join)
-    ? join
-    : null;
+  const joins = mask
+    .levels(lies)
+    .filter(y => bulge(y) > wider && widest(y, mask.bottom) > below * width(y));
+  if (joins.length === 0) return null;
+  const join = best(joins, bulge);
+  const areEars = mask.topAt(0) > lerp(mask.top, join, 1 / 4);
+  return knob === 'pompom' && areEars ? null : join;
 }
 
 /** A hood can be as wide as the shoulders, and would be taken for them. */

@@ -52,6 +52,8 @@ const DEPTHS = {
   back: 1.8,
   likeFront: 0.36,
 };
+/** In chests: how much of the inside of the back always shows, and the most in a plain neck. More is a print. */
+const BACK_SHOWS = { least: 0.14, most: 0.7 };
 /** In chests: this far from its point, a V has risen by more than this. */
 const POINTED = { out: 0.2, rise: 0.12 };
 /** A band makes the opening narrower than the outline says, and lapels make it wider. */
@@ -74,7 +76,7 @@ const RARITY: Record<NecklineShape, number> = {
   v: 0.13,
 };
 
-/** The kind's collar, unless the outline shows a collar or hood that it lacks, or lacks its hood. */
+/** The kind's collar, unless the outline shows a collar or hood that it lacks. */
 function collarOf(
   mask: Mask,
   { chest, shoulder }: Bodice,
@@ -82,15 +84,13 @@ function collarOf(
 ): Neck['collar'] {
   const isKnit =
     cut.collar === 'none' && cut.sleeves === 'usual' && cut.cuff === 'gathered';
-  if (!isKnit && cut.collar !== 'own' && cut.collar !== 'hood')
-    return cut.collar;
+  if (!isKnit && cut.collar !== 'own') return cut.collar;
   const crown = quantile(
     spaced(-WIDTH.crew, WIDTH.crew, 13).map(x => mask.topAt(x * chest)),
     PAST_THE_HOOK,
   );
   const rise = (meanOfSides(side => shoulder[side][1]) - crown) / chest;
   if (isKnit && rise < RISE.collar) return 'none';
-  if (cut.collar === 'hood') return rise > RISE.collar ? 'hood' : 'own';
   if (rise > RISE.pointedHood) return 'hood';
   const brow = meanOfSides(side =>
     mask.reachAt(side, crown + HOOD_BROW * chest),
@@ -217,10 +217,13 @@ function search(cloth: Cloth, bodice: Bodice, cut: UpperCut): Neck {
         )
       : Infinity;
   // Below a clear edge, what looks like the inside is a band of another colour.
+  const isBanded = isPlain && line !== fromTable && !isLikeFront;
+  const shown = isBanded
+    ? 0
+    : findInside(cloth, [centre, level + back * chest], chest);
   const inside =
-    isPlain && line !== fromTable
-      ? 0
-      : findInside(cloth, [centre, level], chest);
+    back +
+    Math.max(BACK_SHOWS.least, isPlain && shown > BACK_SHOWS.most ? 0 : shown);
   const depth = Math.max(Math.min(line.depth, deepest), inside * chest);
   return { ...line, depth, collar, sag, top: Math.min(level - 1, top) };
 }

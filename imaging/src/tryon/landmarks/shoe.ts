@@ -49,7 +49,7 @@ const OVERLAP = 0.15;
 const THROAT = { reach: 0.09, step: 1.1 };
 
 /** As a share of a tall boot's height. */
-const LOWEST_ARCH = 0.06;
+const LOWEST_ARCH = 0.04;
 
 function shoeOf(cloth: Cloth, flat: Patch, sideOn: number): Shoe {
   const dab = dabberOf(cloth, 1 / 2);

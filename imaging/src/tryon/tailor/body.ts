@@ -51,7 +51,7 @@ const TOP_FLARE = 0.4;
 /** Centimetres that a side seam may widen by, for each that it falls: above the waist, below it, and more if open. */
 const FLARE = { bodice: 0.06, skirt: 0.17, open: 0.04 };
 /** Centimetres by which the hips that a dress is cut for are wider than its bust. */
-const USUAL_HIPS = 2;
+const USUAL_HIPS = 3;
 /** The share of its flat length that shows when worn. On a hanger cloth narrows, and so seems longer. */
 const WORN_LENGTH = { flat: 0.92, hung: 0.8 };
 /** The share of a hem's curve that shows, and its limits in centimetres. */
@@ -166,7 +166,7 @@ export function tailorBody(
     // A skirt stands as far off full hips as it does off slim ones.
     const fuller = cut.skirted
       ? Math.max(0, build.hip - build.bust - USUAL_HIPS) *
-        ramp(y, LEVEL.waist, LEVEL.hip)
+        clamp((y - LEVEL.waist) / (LEVEL.thigh - LEVEL.waist), 0, 1)
       : 0;
     const straight = Math.min(flared + fuller, build.hip + FULLEST);
     const fitted = Math.min(straight, build.trunk(y) + loose);

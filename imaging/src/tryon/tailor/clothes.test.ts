@@ -167,7 +167,7 @@ describe('clothes', { timeout: 60_000 }, () => {
 
   test('a hooded ski suit has its hood at the neck, and its chest below it', async () => {
     const picture = shapes(
-      `<path d="M-5 16H5L12 19L36 28L34 35L12 30L13 98H4L0 62L-4 98H-13L-12 30L-34 35L-36 28L-12 19Z" fill="#d11"/>
+      `<path d="M-5 16H5L12 19L44 20L44 28L12 30L13 98H4L0 62L-4 98H-13L-12 30L-44 28L-44 20L-12 19Z" fill="#d11"/>
        <circle cy="9" r="8.5" fill="#1c1"/>`,
     );
     const look = await tryOn([

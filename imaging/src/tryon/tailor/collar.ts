@@ -58,7 +58,7 @@ const ON_LEAF: Outline = [
 /** Points on a hood, in chests from the middle and below the outline. */
 const HOOD_RIM = { across: spaced(-0.45, 0.45, 7), down: [0.08, 0.18] };
 /** A contrasting collar is one colour at more than this share of them, and this unlike the rest. */
-const CONTRAST = { share: 0.55, unlikeness: 2.5 };
+const CONTRAST = { share: 0.65, unlikeness: 2.5 };
 
 export function tailorStand(
   { mask, bodice, neck }: Landmarks,

@@ -1,8 +1,9 @@
-import { best } from '../../maths/numbers';
+import { best, type Range } from '../../maths/numbers';
 import { sided } from '../../maths/points';
 import type { Cloth } from '../cloth/cloth';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
+import { type KindTable, lookUp } from '../kinds/lookUp';
 import { withoutHood } from '../landmarks/knobs';
 
 import type { Setting } from './body';
@@ -10,8 +11,14 @@ import type { Fitting, Piece } from './fitting';
 import { tailorTrousers } from './trousers';
 import { type TailoredUpper, tailorUpper } from './upper';
 
-/** Where its waist is looked for, in shares of its height below any hood. */
-const WAIST_LIES = [0.3, 0.42] as const;
+/** Where its waist is looked for, in shares of its height below any hood. Overalls have none, and are parted lower. */
+const WAIST_LIES: KindTable<{ waist: Range }> = {
+  usual: { waist: [0.26, 0.42] },
+  rows: {
+    'boiler-suit': { waist: [0.36, 0.44] },
+    'ski-suit': { waist: [0.45, 0.48] },
+  },
+};
 
 /** A bodice and trousers, parted where the middle of the outline is narrowest. */
 export function tailorJumpsuit(
@@ -30,7 +37,7 @@ export function tailorJumpsuit(
         Infinity,
       );
   const waist = best(
-    withoutHood(mask).levels(WAIST_LIES),
+    withoutHood(mask).levels(lookUp(WAIST_LIES, piece.kind).waist),
     y => -middleWidth(y),
   );
   const top = tailorUpper(
