@@ -1,4 +1,5 @@
 import type { Box } from '../maths/points';
+
 import type { Plane } from './plane';
 
 /** Numbers over part of the picture, one for each `cell` pixels square. */

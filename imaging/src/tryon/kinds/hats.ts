@@ -27,10 +27,10 @@ interface HatCut {
   covers: number | null;
   /** The far side of a brim, which the head is in front of. */
   behind: Outline[];
-  /** A photo wider than this for its height shows it from the side. */
-  widest: number;
+  /** A photo wider than this for its height shows it from the side. Null if it is alike all round. */
+  widest: number | null;
   parts: HatPart[];
-  /** Whether something round on top of its photo is a pompom. */
+  /** Whether something round on top of its photo is a pompom, or ears. */
   isWoolly: boolean;
 }
 
@@ -55,10 +55,12 @@ export const POMPOM = part(
   { rows: [0.12, 0.88] },
 );
 
+export const EARS = part([oval([-6, -3.4], 2.3), oval([6, -3.4], 2.3)]);
+
 export const HAT_CUTS: KindTable<HatCut> = {
   usual: {
     covers: 7,
-    widest: Infinity,
+    widest: null,
     behind: [],
     isWoolly: false,
     parts: [
@@ -116,6 +118,7 @@ export const HAT_CUTS: KindTable<HatCut> = {
           roundness: 0.25,
         }),
         part(whole('M0 -3.4 C5.4 -3.4 8 -1 8.5 4.4 Q4.4 5.8 0 5.8'), {
+          rows: [0.15, 0.5],
           marks: [HATBAND],
         }),
       ],

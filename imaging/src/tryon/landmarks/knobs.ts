@@ -28,10 +28,7 @@ export function findKnob(mask: Mask, knob: keyof typeof KNOBS): number | null {
   const joins = mask
     .levels(lies)
     .filter(y => bulge(y) > wider && widest(y, mask.bottom) > below * width(y));
-  if (joins.length === 0) return null;
-  const join = best(joins, bulge);
-  const areEars = mask.topAt(0) > lerp(mask.top, join, 1 / 4);
-  return knob === 'pompom' && areEars ? null : join;
+  return joins.length > 0 ? best(joins, bulge) : null;
 }
 
 /** A hood can be as wide as the shoulders, and would be taken for them. */

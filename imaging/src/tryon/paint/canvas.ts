@@ -1,9 +1,9 @@
 import { ramp } from '../../maths/numbers';
 import type { Size } from '../../maths/points';
 import { mixed, OPAQUE, shaded, WHITE } from '../../raster/colour';
+import { type Field, readRow } from '../../raster/field';
 import { colourAt, type Pixels, pixelsOf } from '../../raster/sampler';
 
-import { type Field, readRow } from '../../raster/field';
 import type { Mark, Panel, Ply, Projection } from './panel';
 import { type Raster, rasterise } from './raster';
 

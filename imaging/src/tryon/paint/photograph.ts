@@ -3,9 +3,9 @@ import type { Point } from '../../maths/points';
 import { type Bitmap, packed } from '../../raster/bitmap';
 import { blur } from '../../raster/blur';
 import { mixed, shaded } from '../../raster/colour';
+import { createField, type Field, readRow } from '../../raster/field';
 
 import type { Canvas } from './canvas';
-import { createField, type Field, readRow } from '../../raster/field';
 
 /** The shadow that all that was painted throws on the backdrop, in pixels. */
 export interface CastShadow {

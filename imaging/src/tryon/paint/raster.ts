@@ -1,10 +1,10 @@
 import { clamp, type Range } from '../../maths/numbers';
 import { type Box, boxOf, type Outline, type Size } from '../../maths/points';
 import { blur } from '../../raster/blur';
-import { type Pin, warpThrough } from '../geometry/warp';
-
 import { coverageOf } from '../../raster/coverage';
 import { createField, type Field } from '../../raster/field';
+import { type Pin, warpThrough } from '../geometry/warp';
+
 import type { Mark, Panel, Projection } from './panel';
 import { type Bump, lightOn } from './relief';
 import { PIXELS_PER_CM } from './stage';

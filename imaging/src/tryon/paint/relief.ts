@@ -1,7 +1,6 @@
 import { clamp } from '../../maths/numbers';
 import type { Box, Outline, Point } from '../../maths/points';
 import { blur } from '../../raster/blur';
-
 import { coverageOf } from '../../raster/coverage';
 import { createField, type Field } from '../../raster/field';
 

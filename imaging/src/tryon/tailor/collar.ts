@@ -110,7 +110,12 @@ export function tailorStand(
   };
 }
 
-function contrastAt(seen: Outline, cloth: Cloth, swatch: Swatch): Material {
+/** The colour at these points if it is plainly another, or else the swatch. */
+export function contrastAt(
+  seen: Outline,
+  cloth: Cloth,
+  swatch: Swatch,
+): Material {
   const { colour, share } = commonest(seen.map(dabberOf(cloth, 1)));
   return share > CONTRAST.share &&
     unlikeness(colour, swatch.colour) > CONTRAST.unlikeness

@@ -1,17 +1,18 @@
 import { lerp, type Range } from '../../maths/numbers';
 import { boxOf } from '../../maths/points';
 import { type Cloth, cutFrom, pressed } from '../cloth/cloth';
-import { swatchOf } from '../cloth/swatch';
+import { type Swatch, swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { onHead } from '../figure/head';
 import { boxPatch, laidFlat, type Patch } from '../geometry/patch';
-import { HAT_CUTS, type HatPart, POMPOM } from '../kinds/hats';
+import { EARS, HAT_CUTS, type HatPart, POMPOM } from '../kinds/hats';
 import { lookUp } from '../kinds/lookUp';
 import { findKnob } from '../landmarks/knobs';
 import type { Panel, Ply } from '../paint/panel';
 import { shade } from '../sketch/shapes';
-import { sketch } from '../sketch/sketch';
+import { type Material, sketch } from '../sketch/sketch';
 
+import { contrastAt } from './collar';
 import type { Piece } from './fitting';
 
 /** Centimetres across a photo of a hat. */
@@ -22,6 +23,10 @@ const FROM_FRONT = 0.84;
 const INSET = 0.88;
 /** The share of a photo's height above which no gap is the end of the crown. */
 const SHORTEST_CROWN = 0.5;
+/** The outline dips between ears by more than this share of their height. */
+const BETWEEN_EARS = 0.25;
+/** Cells of the mask between the places where a colour is read. */
+const SPACING = 6;
 const UNDER_BRIM = 0.35;
 
 interface Hat {
@@ -44,8 +49,8 @@ function fromRows(panel: Panel, cloth: Cloth, rows: Range): Panel {
   return { ...panel, ...cutFrom(cloth, laidFlat(place, flat)) };
 }
 
-/** A woolly hat's photo as its crown, without what dangles below it, and any pompom. */
-function takeApart(cloth: Cloth): { crown: Cloth; pompom: Cloth | null } {
+/** A woolly hat's photo as its crown, without what dangles below it, and whatever is on top. */
+function takeApart(cloth: Cloth): { crown: Cloth; knob: Cloth | null } {
   const { mask } = cloth;
   const rows = (from: number, to: number): Cloth => ({
     ...cloth,
@@ -56,8 +61,15 @@ function takeApart(cloth: Cloth): { crown: Cloth; pompom: Cloth | null } {
   while (mask.has(0, brim + 1)) brim++;
   return {
     crown: rows(join ?? mask.top, brim),
-    pompom: join === null ? null : rows(mask.top, join),
+    knob: join === null ? null : rows(mask.top, join),
   };
+}
+
+/** From the side, those rows of a photo still show if a peak is another colour than its crown. */
+function colourOf(cloth: Cloth, rows: Range, swatch: Swatch): Material {
+  const [from, to] = [cloth.mask.level(rows[0]), cloth.mask.level(rows[1])];
+  const seen = cloth.mask.pointsWhere((_, y) => y >= from && y <= to, SPACING);
+  return contrastAt(seen, cloth, swatch);
 }
 
 /** That kind of hat, drawn on the head in the cloth of its photo. */
@@ -67,12 +79,13 @@ export function tailorHat(piece: Piece, build: Build): Hat {
     piece.kind,
   );
   const cloth = pressed(piece.cloth);
-  const { crown, pompom } = isWoolly
+  const { crown, knob } = isWoolly
     ? takeApart(cloth)
-    : { crown: cloth, pompom: null };
+    : { crown: cloth, knob: null };
   const { width, height } = cloth.mask.box;
-  const isFromFront = cloth.symmetry > FROM_FRONT && width < widest * height;
-  const materials = { cloth: swatchOf(piece, HAT) };
+  const isFromFront =
+    widest === null || (cloth.symmetry > FROM_FRONT && width < widest * height);
+  const swatch = swatchOf(piece, HAT);
   const place = onHead(build);
   const brims = behind.map(brim => ({
     of: 'cloth' as const,
@@ -80,17 +93,19 @@ export function tailorHat(piece: Piece, build: Build): Hat {
     roundness: 0,
     marks: [shade([brim], UNDER_BRIM)],
   }));
-  const made = ({ rows, ...part }: HatPart, from: Cloth | null): Ply[] =>
-    sketch([part], materials, place).map(ply =>
-      ply.map(panel => (rows && from ? fromRows(panel, from, rows) : panel)),
-    );
+  const made = ({ rows, ...part }: HatPart, from: Cloth): Ply[] =>
+    rows && !isFromFront
+      ? sketch([part], { cloth: colourOf(from, rows, swatch) }, place)
+      : sketch([part], { cloth: swatch }, place).map(ply =>
+          ply.map(panel => (rows ? fromRows(panel, from, rows) : panel)),
+        );
+  const hasEars = knob && knob.mask.topAt(0) > knob.mask.level(BETWEEN_EARS);
   return {
-    behind: sketch(brims, materials, place),
+    behind: sketch(brims, { cloth: swatch }, place),
     inFront: [
-      ...parts.flatMap(part =>
-        made(part, isFromFront || pompom ? crown : null),
-      ),
-      ...(pompom ? made(POMPOM, pompom) : []),
+      ...(hasEars ? made(EARS, knob) : []),
+      ...parts.flatMap(part => made(part, crown)),
+      ...(knob && !hasEars ? made(POMPOM, knob) : []),
     ],
     band: covers,
   };
