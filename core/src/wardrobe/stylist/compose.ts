@@ -46,6 +46,8 @@ const REUSE: Record<Rail, number> = {
   shoes: 1,
   accessory: 2,
 };
+/** A bright or bold piece loses this much more, since it is noticed when it returns. */
+const CONSPICUOUS = 1.5;
 /** The share of that which a piece of a look from before a shuffle loses. */
 const SEEN_SHARE = 0.3;
 /** What a top or a dress also loses each time that it leads, so that none leads them all. */
@@ -134,9 +136,9 @@ class Composer {
       const merit = this.merits.get(candidate);
       if (merit === undefined) continue;
       const before = this.uses.get(candidate) ?? 0;
-      const cost =
-        REUSE[candidate.profile.rail!] *
-        (0.5 ** before - 0.5 ** (before + share));
+      const { rail, brightness, isBold } = candidate.profile;
+      const most = REUSE[rail!] + (isBold ? 1 : brightness) * CONSPICUOUS;
+      const cost = most * (0.5 ** before - 0.5 ** (before + share));
       this.uses.set(candidate, before + share);
       this.merits.set(candidate, merit - cost);
     }

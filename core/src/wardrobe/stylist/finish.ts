@@ -3,6 +3,7 @@ import { PLACE } from '../pieces';
 
 import { callFor } from './accessories';
 import { needsShirt } from './agreement';
+import { isDaywear } from './evening';
 import type { Candidate, Judge } from './judge';
 import { baresFeet, isHalfASuit, isMini, type Profile } from './profile';
 import type { Shortlist } from './shortlist';
@@ -18,7 +19,7 @@ import {
 } from './wholeLook';
 
 /** What a look loses. */
-const LACK = { shoes: 3, warmth: 3, sleeves: 10, polish: 3 };
+const LACK = { shoes: 3, warmth: 3, sleeves: 11, polish: 3, evening: 2 };
 /** Warmth counts this much at a party: want of a coat is no reason to go in a jumper. */
 const PARTY_OUTDOORS = 0.4;
 /** Few people record their tights, so these are no lack. A party is worth cold knees. */
@@ -78,9 +79,11 @@ export class Draft {
 
   /** What all that was added comes to. */
   get score(): number {
+    const { conditions } = this.judge;
     const discomfort =
-      warmthCost(this.clo, this.judge.conditions.weather) * this.shareOutdoors;
-    return this.gained - discomfort - this.lack - this.draught;
+      warmthCost(this.clo, conditions.weather) * this.shareOutdoors;
+    const dullness = isDaywear(this.profiles, conditions) ? LACK.evening : 0;
+    return this.gained - discomfort - dullness - this.lack - this.draught;
   }
 
   private get draught(): number {
@@ -169,8 +172,9 @@ export class Draft {
         !letsDown(it.profile, profiles, conditions),
     );
     const right = bearable.filter(it => it.short === 0);
-    const hasWarmer =
-      conditions.weather === 'cold' && right.some(it => it.profile.is.boots);
+    const isWarm = ({ profile: it }: Candidate): unknown =>
+      it.is.boots ?? (conditions.occasion === 'casual' && !baresFeet(it));
+    const hasWarmer = conditions.weather === 'cold' && right.some(isWarm);
     const best = hasWarmer ? right.filter(it => !baresFeet(it.profile)) : right;
     this.addBest(best.length > 0 ? best : bearable, -Infinity);
   }

@@ -2,10 +2,12 @@ import type { Occasion } from '../../schemas';
 import { type Piece, PLACE, type Rail } from '../pieces';
 
 import { type Conditions, FOR_OCCASION } from './conditions';
+import { isDaywear, isFestive } from './evening';
 import type { Candidate, Judge } from './judge';
 import { stepsShort } from './occasion';
 import {
   baresFeet,
+  isIndoors,
   isLabelledCasual,
   isMini,
   isPlainCoat,
@@ -14,6 +16,7 @@ import {
 } from './profile';
 import { isWinterCoat } from './weather';
 import {
+  areOffDuty,
   isOutdressed,
   isTooThin,
   keepsWarm,
@@ -88,6 +91,13 @@ const SMARTER_COAT: Lack = {
   caveat: 'The coat is plainer than the rest.',
 };
 
+const EVENING_WEAR: Lack = {
+  what: 'something for the evening',
+  where: 'base',
+  isMetBy: ({ profile }) => isIndoors(profile) && isFestive(profile),
+  caveat: 'More daytime than party.',
+};
+
 /** A top or dress that its label keeps from work, unless the owner wears it there. */
 function isDressedDown(profile: Profile, occasion?: Occasion): boolean {
   return (
@@ -105,7 +115,7 @@ function isUpTo(
 ): boolean {
   const isTooPlain =
     tooPlainTop([profile], { occasion }) ??
-    (occasion === 'party' && profile.is.sneakers);
+    (occasion === 'party' && areOffDuty(profile));
   return short === 0 && !isTooPlain && !isDressedDown(profile, occasion);
 }
 
@@ -193,6 +203,11 @@ export function lacksOf(
       );
     }
   }
+  const isAccountedFor =
+    lacks.some(({ where }) => where !== 'outer' && where !== 'shoes') ||
+    kept.map(profileOf).some(isIndoors);
+  if (!isAccountedFor && isDaywear(profiles, conditions))
+    lacks.push(EVENING_WEAR);
   if (!profiles.some(({ places }) => places & PLACE.feet)) {
     lacks.push(shoesFor(conditions));
   }

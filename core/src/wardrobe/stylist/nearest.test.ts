@@ -65,6 +65,31 @@ describe('the first look', () => {
     expect(noteFor('work')).toBeUndefined();
   });
 
+  it.each([
+    ['Blue shirt, Grey trousers, Loafers', 'More daytime than party.'],
+    ['Checked dress, Heels', 'More daytime than party.'],
+    ['Polo, Chinos, Black blazer, Loafers', 'More daytime than party.'],
+    ['Black shirt, Grey trousers, Loafers', undefined],
+    ['White shirt, Jeans, Heels', undefined],
+  ])('says whether %s is daywear at a party', (names, note) => {
+    const pieces = closet(names);
+    const stylist = stylistOf([...pieces, piece('Black dress')]);
+    expect(stylist.appraise(pieces, { occasion: 'party' }).missing).toBe(note);
+  });
+
+  it('misses evening wear in a closet of office wear, until the owner says otherwise', () => {
+    const noteWith = shirt =>
+      stylistOf([shirt, ...closet('Chinos, Loafers')]).suggest({
+        occasion: 'party',
+      }).looks[0].missing;
+    expect(noteWith(piece('Shirt'))).toBe(
+      'Missing: something for the evening.',
+    );
+    expect(
+      noteWith(piece('Shirt', { occasions: { party: true } })),
+    ).toBeUndefined();
+  });
+
   it('does not lead with a blouse that looks padded', () => {
     const padded = piece('White blouse', { warmth: 'warm' });
     const pieces = [padded, ...closet('Pencil skirt, Floral dress, Heels')];

@@ -1,10 +1,11 @@
-import type { Colour, Fabric, Occasion } from '../../schemas';
+import type { Colour, Occasion } from '../../schemas';
 
 import type { Conditions } from './conditions';
 import { type Costs, totalOf } from './costs';
 import { BUSINESS } from './occasion';
 import {
   baresShoulders,
+  hasEveningFabric,
   isDark,
   isIndoors,
   isLabelledCasual,
@@ -12,14 +13,6 @@ import {
   type Profile,
 } from './profile';
 
-const EVENING_FABRICS: (Fabric | null)[] = [
-  'silk',
-  'satin',
-  'velvet',
-  'sequin',
-  'lace',
-  'chiffon',
-];
 const DRAB: (Colour | null)[] = ['grey', 'beige', 'brown', 'olive'];
 
 function isKnit({ is }: Profile): boolean {
@@ -35,6 +28,7 @@ const DRESSED_UP: Costs = [
       piece.clothing.formality === 'smart' && !is.blazer && rail !== 'outer',
   ],
   [0.8, isPlainCoat],
+  [1, ({ is }) => is['canvas-shoes']],
   [1.5, it => isKnit(it) && it.isPatterned],
   [1.5, it => isKnit(it) && it.isPatterned && it.brightness > 0],
   [1.8, ({ is }) => is['cropped-trousers']],
@@ -45,13 +39,14 @@ const COSTS: Record<Occasion, Costs> = {
   casual: [
     [0.7, ({ traits }) => !traits.wornTo.includes('casual')],
     [0.6, ({ traits }) => traits.formality === 'sporty'],
+    [1, ({ is, traits }) => is.dress && traits.formality === 'smart'],
     [0.4, it => it.traits.formality === 'smart' && it.rail !== 'outer'],
     [0.5, ({ traits }) => traits.collar === 'shirt'],
     [0.7, ({ is }) => is.blazer],
     [1, ({ is }) => is['dress-shoes']],
     [2, ({ is }) => is['fur-coat']],
     [2, ({ is }) => is.heels && !is.wedges],
-    [1, ({ traits }) => EVENING_FABRICS.includes(traits.fabric)],
+    [1, hasEveningFabric],
     [
       0.5,
       it =>
@@ -75,11 +70,7 @@ const COSTS: Record<Occasion, Costs> = {
     [0.6, ({ is }) => is['maxi-skirt']],
     [1.5, ({ is }) => is['fur-coat']],
     [0.4, baresShoulders],
-    [
-      1.5,
-      ({ traits: { fabric } }) =>
-        fabric !== 'silk' && EVENING_FABRICS.includes(fabric),
-    ],
+    [1.5, it => hasEveningFabric(it) && it.traits.fabric !== 'silk'],
     [0.4, ({ is, traits }) => is.shirt && traits.colour === 'black'],
     [-0.9, ({ is }) => is.blazer],
     [-0.4, ({ is }) => is.suit],
@@ -101,7 +92,7 @@ const COSTS: Record<Occasion, Costs> = {
       ({ traits: { wornTo } }) =>
         wornTo.includes('party') && !wornTo.includes('work'),
     ],
-    [-0.5, ({ traits }) => EVENING_FABRICS.includes(traits.fabric)],
+    [-0.5, hasEveningFabric],
     [-0.3, it => isDark(it) && it.traits.colour !== 'brown'],
     [-1.3, ({ is }) => is.dress],
     [-0.6, ({ is }) => is['cocktail-dress']],

@@ -1,5 +1,5 @@
 import { type Kind, type KindId, type Traits, traitsOf } from '../../catalogue';
-import type { Colour, Pattern } from '../../schemas';
+import type { Colour, Fabric, Pattern } from '../../schemas';
 import {
   isPullover,
   oncePerPiece,
@@ -44,6 +44,15 @@ const BRIGHTNESS: Partial<Record<Colour, number>> = {
 
 const BOLD: (Pattern | null)[] = ['floral', 'graphic', 'patterned'];
 const DARK: (Colour | null)[] = ['black', 'navy', 'burgundy', 'brown'];
+
+const EVENING_FABRICS: (Fabric | null)[] = [
+  'silk',
+  'satin',
+  'velvet',
+  'sequin',
+  'lace',
+  'chiffon',
+];
 
 const lineages = new Map<Kind, Profile['is']>();
 
@@ -91,6 +100,14 @@ export function isDark({ traits: { colour, shade } }: Profile): boolean {
   return shade === 'dark' || DARK.includes(colour);
 }
 
+export function drawsTheEye({ brightness, isPatterned }: Profile): boolean {
+  return isPatterned || brightness >= 0.5;
+}
+
+export function hasEveningFabric({ traits }: Profile): boolean {
+  return EVENING_FABRICS.includes(traits.fabric);
+}
+
 export function isSkirted({ traits: { type } }: Profile): boolean {
   return type === 'skirt' || type === 'dress';
 }
@@ -132,7 +149,7 @@ export function isHalfASuit({ piece, traits, rail }: Profile): boolean {
 }
 
 export function baresFeet({ is }: Profile): boolean {
-  return Boolean(is['ballet-flats'] ?? is.mules);
+  return Boolean(is['ballet-flats'] ?? is.mules ?? is['canvas-shoes']);
 }
 
 /** Heels or dressy boots in a bright colour. */

@@ -6,12 +6,15 @@ import { typeNoun } from '../../catalogue';
 import type { Colour, Pattern } from '../../schemas';
 import { mainPieces, type Piece, PLACE } from '../pieces';
 
-import type { Conditions } from './conditions';
+import { type Conditions, FOR_OCCASION } from './conditions';
+import { isDaywear, isFestive } from './evening';
 import type { Judge } from './judge';
 import type { Owner } from './owner';
 import {
   baresShoulders,
+  drawsTheEye,
   isHalfASuit,
+  isIndoors,
   isLabelledCasual,
   type Profile,
   profileOf,
@@ -110,10 +113,9 @@ function occasion({ all, onShow, conditions, isApt }: Subject): string | null {
   const jeans = indoors.find(({ is }) => is.jeans);
   const purpose = setting === 'work' ? 'work' : 'an evening out';
   if (jeans) return `${they(leading, 'smarten')} up jeans for ${purpose}`;
-  const isFestive =
-    setting === 'party' && leading.some(it => it.isClothing && !it.is.shirt);
-  return isFestive
-    ? `${they(leading, 'set')} the tone for ${purpose}`
+  const festive = setting === 'party' ? leading.filter(isFestive) : [];
+  return festive.some(it => it.isClothing && !it.is.shirt)
+    ? `${they(festive, 'set')} the tone for ${purpose}`
     : `${they(leading, 'make')} it smart enough for ${purpose}`;
 }
 
@@ -180,40 +182,51 @@ function shadesOf(profiles: Profile[]): string[] {
   return shades.includes(null) ? [] : [...new Set(shades as string[])];
 }
 
-function drawsTheEye({ brightness, isPatterned }: Profile): boolean {
-  return isPatterned || brightness >= 0.5;
-}
-
 function hueOf({ traits: { colour, fabric } }: Profile): Colour | null {
   return colour === 'navy' || (!colour && fabric === 'denim') ? 'blue' : colour;
 }
 
+/** A camera takes pale blue for grey and black for navy, so no neutral is named from it. */
+function isSurelyItsColour({ piece, brightness }: Profile): boolean {
+  return !piece.clothing.cutoutKey || brightness > 0.7;
+}
+
 /** One piece draws the eye, and the others are known to be quiet. */
-function accent({ onShow }: Subject): string | null {
+function accent({ clothes, onShow }: Subject): string | null {
   const [loud, ...rivals] = onShow.filter(drawsTheEye);
-  const quiet = shadesOf(onShow.filter(it => it !== loud));
+  const others = onShow.filter(it => it !== loud);
+  const quiet = shadesOf(others);
   if (!loud || rivals.length > 0 || quiet.length === 0) return null;
+  if (clothes.some(it => it.rail === 'outer' && drawsTheEye(it))) return null;
   const { pattern, colour } = loud.traits;
   const blendsIn = onShow.some(it => it !== loud && hueOf(it) === hueOf(loud));
   if (blendsIn && !loud.isPatterned) return null;
   const print =
     pattern === 'graphic' ? 'printed' : pattern !== 'solid' && pattern;
   const look = print || (colour === 'multi' ? 'colourful' : colour);
-  const verb = quiet.length > 1 ? 'let' : 'lets';
-  return `${capitalise(listWords(quiet))} ${verb} the ${look} ${nounOf(loud)} stand out`;
+  if (onShow.every(isSurelyItsColour)) {
+    const verb = quiet.length > 1 ? 'let' : 'lets';
+    return `${capitalise(listWords(quiet))} ${verb} the ${look} ${nounOf(loud)} stand out`;
+  }
+  return `${they(others.slice(0, 1), 'balance')} the ${look} ${nounOf(loud)}`;
 }
 
 function colour({ all, onShow }: Subject): string | null {
   for (const piece of onShow) {
     const shade = piece.traits.colour;
     const echo = all.find(it => !it.isClothing && it.traits.colour === shade);
-    if (echo && shade && shade !== 'black' && shade !== 'multi') {
+    const isSure = echo && [echo, piece].every(isSurelyItsColour);
+    if (isSure && shade && shade !== 'black' && shade !== 'multi') {
       return `${they([echo], 'pick')} up the ${shade} of the ${nounOf(piece)}`;
     }
   }
   const shades = shadesOf(onShow);
   const isQuiet = !onShow.some(drawsTheEye);
   if (!isQuiet || shades.length === 0 || onShow.length < 2) return null;
+  if (!onShow.every(isSurelyItsColour)) {
+    const worn = onShow.filter(isIndoors);
+    return worn[1] ? `${they(worn, 'make')} an easy colour match` : null;
+  }
   return shades.length === 1
     ? `All in ${shades[0]}, for one clean line`
     : `${capitalise(listWords(shades))} are easy together`;
@@ -228,10 +241,16 @@ function unworn({ clothes, owner }: Subject): string | null {
 }
 
 /** With nothing else to say, a look is only described. */
-function plain({ all, isApt, conditions }: Subject): string {
+function plain({ all, onShow, isApt, conditions }: Subject): string {
+  const { occasion: setting } = conditions;
   const easy = all.filter(it => it.traits.formality !== 'smart').slice(0, 2);
-  if (isApt && conditions.occasion === 'casual' && easy.length > 0) {
+  if (isApt && setting === 'casual' && easy.length > 0) {
     return `${they(easy, 'keep')} it easy on a day off`;
+  }
+  const main = onShow.filter(isIndoors).slice(0, 2);
+  if ((setting === 'work' || setting === 'party') && main.length > 0) {
+    const how = isApt && !main.some(isLabelledCasual) ? '' : ' at a pinch';
+    return `The ${listWords(main.map(nounOf))} will do for ${FOR_OCCASION[setting]}${how}`;
   }
   const [first, second] = all.map(({ piece }) => piece.name);
   return second ? `${first} with ${second}` : first!;
@@ -279,7 +298,8 @@ export function reasonsFor(
     );
     const isApt =
       pieces.every(piece => consider(piece).short === 0) &&
-      !tooPlainTop(all, conditions);
+      !tooPlainTop(all, conditions) &&
+      !isDaywear(all, conditions);
     const subject = { all, clothes, onShow, owner, conditions, isApt };
     // Few people record their tights, so they are advice, and not called missing.
     const advice = wantsTights(all, conditions) ? '. Add tights' : '';

@@ -1,9 +1,13 @@
 import type { Conditions } from './conditions';
 import { type Costs, totalOf } from './costs';
-import { areShowy, type Profile } from './profile';
+import { areShowy, drawsTheEye, isIndoors, type Profile } from './profile';
 
 function isHardToWear({ rail, is }: Profile): boolean {
   return rail === 'outer' || rail === 'shoes' || rail === 'bottom' || !!is.hat;
+}
+
+function isGymKit(it: Profile): boolean {
+  return it.traits.formality === 'sporty' && isIndoors(it) && drawsTheEye(it);
 }
 
 function shouldBeLong({ is, rail, traits }: Profile): boolean {
@@ -37,6 +41,10 @@ const DOUBTS: Costs = [
   [8, it => shouldBeLong(it) && aspectOf(it) > 1.15],
   // A quilted jacket.
   [6, ({ is, piece }) => is.blouse && piece.clothing.warmth === 'warm'],
+  // Kit for the gym alone.
+  [1.5, (it, { occasion }) => occasion !== 'sport' && isGymKit(it)],
+  // A slogan or a cartoon.
+  [0.4, ({ traits }) => traits.pattern === 'graphic'],
   // Cropped, or a child's.
   [1, it => it.is.top && aspectOf(it) > 1.55],
 ];

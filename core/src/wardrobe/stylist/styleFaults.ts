@@ -81,6 +81,9 @@ function isOddWith(piece: Profile, other: Profile): unknown {
   if (is['baseball-cap'])
     return isSkirted(other) || formality === 'smart' || other.is.shirt;
   if (is.blouse) return other.isPullover;
+  if (is.blazer && other.isPullover)
+    return other.brightness > 0.7 || other.isPatterned;
+  if (is['fleece-jacket'] && isSkirted(other)) return true;
   if (is.fedora) return formality === 'sporty';
   if (is.shorts) {
     const areHeels = other.is.heels && !other.is.wedges;

@@ -126,6 +126,19 @@ describe('reasons', () => {
     const stylist = stylistOf(closet(names), { daysUsed: () => [ago(10)] });
     expect(stylist.suggest(conditions).looks[0].reason).toBe(reason);
   });
+
+  it.each([
+    [
+      'Grey shirt, Navy chinos, Navy loafers',
+      'The shirt and chinos make an easy colour match',
+    ],
+    ['Striped shirt, Black jeans', 'The jeans balance the striped shirt'],
+  ])('name no neutral that a camera saw in %s', (names, reason) => {
+    const garments = names
+      .split(', ')
+      .map(name => piece(name, { cutoutKey: 'key' }));
+    expect(stylistOf(garments).suggest().looks[0].reason).toBe(reason);
+  });
 });
 
 describe('taste', () => {

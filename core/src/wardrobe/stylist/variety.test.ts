@@ -94,7 +94,7 @@ it.each([
 it('lets no top lead most of a row while others will do', () => {
   const { looks } = stylistOf(
     closet(
-      'White blouse, Grey shirt, Blue shirt, Blue jeans, Black skirt, Denim skirt, Black trousers, Boots',
+      'White blouse, Black shirt, Navy shirt, Blue jeans, Black skirt, Denim skirt, Black trousers, Boots',
     ),
   ).suggest({ weather: 'mild', occasion: 'party' });
   const leads = Object.values(countBy(looks, ({ itemIds }) => itemIds[0]));

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { closet, stylistOf } from '../../../test/closet';
+import { closet, piece, stylistOf } from '../../../test/closet';
 
 const looksFrom = (names, conditions, history = {}) =>
   stylistOf(closet(names), history).suggest(conditions).looks;
@@ -115,6 +115,9 @@ describe('a look that someone would wear', () => {
       'mild',
       'work',
     ],
+    ['Grey joggers', 'White tee, Blue joggers, Sneakers', 'mild', 'casual'],
+    ['Sneakers', 'Jumper, Jeans, Parka, Canvas shoes', 'cold', 'casual'],
+    ['Black shirt', 'White shirt, Jeans, Loafers', 'mild', 'party'],
     [
       'White tee',
       'Black strapless tulle dress, Jeans, Sneakers',
@@ -163,6 +166,19 @@ describe('a look that someone would wear', () => {
     expect(hasBoots('Black dress', 'work')).toBe(false);
   });
 
+  it('keeps boots that look casual from a party dress', () => {
+    const firstWith = boots =>
+      stylistOf([...closet('Black dress, Black coat'), boots]).suggest({
+        weather: 'cold',
+        occasion: 'party',
+      }).looks[0];
+    expect(firstWith(piece('Boots')).itemIds).toContain('Boots');
+    expect(firstWith(piece('Boots', { formality: 'casual' }))).toMatchObject({
+      itemIds: ['Black dress', 'Black coat'],
+      missing: 'Missing: party shoes to go with it.',
+    });
+  });
+
   it('keeps a leather jacket from track pants', () => {
     const [look] = looksFrom(
       'Hoodie, Track pants, Leather jacket, Bomber jacket, Sneakers',
@@ -177,7 +193,7 @@ describe('a look that someone would wear', () => {
   });
 
   it('does not owe an evening’s tone to plain cords', () => {
-    const names = 'White tee, Blue shirt, Grey jumper, Black cords, Sneakers';
+    const names = 'White tee, Navy shirt, Grey jumper, Black cords, Sneakers';
     const reasons = looksFrom(names, { occasion: 'party' }).map(
       it => it.reason,
     );

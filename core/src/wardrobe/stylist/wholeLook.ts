@@ -2,7 +2,13 @@ import { PLACE } from '../pieces';
 
 import type { Conditions } from './conditions';
 import { dressinessOf } from './occasion';
-import { baresLegs, isIndoors, isSkirted, type Profile } from './profile';
+import {
+  baresFeet,
+  baresLegs,
+  isIndoors,
+  isSkirted,
+  type Profile,
+} from './profile';
 import { isWinterCoat } from './weather';
 
 /** In clo. A winter coat covers more than its figure says, so less will do. */
@@ -57,6 +63,10 @@ export function isOutdressed(coat: Profile, look: readonly Profile[]): boolean {
   );
 }
 
+export function topOf(look: readonly Profile[]): Profile | undefined {
+  return look.find(it => it.isPullover) ?? look.find(it => it.rail === 'base');
+}
+
 /** A T-shirt does for work or a party only under something, and jeans only with something. */
 export function tooPlainTop(
   look: readonly Profile[],
@@ -66,8 +76,7 @@ export function tooPlainTop(
   const isMeantForIt = ({ piece, traits }: Profile): boolean =>
     piece.clothing.occasions?.[occasion] ?? traits.wornTo.includes(occasion);
   const indoors = look.filter(isIndoors);
-  const top =
-    look.find(it => it.isPullover) ?? look.find(it => it.rail === 'base');
+  const top = topOf(look);
   if (!top || isMeantForIt(top)) return undefined;
   const isBareTee =
     top.traits.dressiness[0] === 0 && !indoors.some(it => it.rail === 'middle');
@@ -78,13 +87,22 @@ export function tooPlainTop(
   return isBareTee || !onShow.some(isMeantForIt) ? top : undefined;
 }
 
-/** Sneakers let down a smart skirt or dress at work, and any of those or a blouse at a party. */
+/** Sneakers, and boots or shoes that their owner or their photo calls casual. */
+export function areOffDuty(shoes: Profile): boolean {
+  const { type } = shoes.traits;
+  const areClosed = type === 'boots' || (type === 'shoes' && !baresFeet(shoes));
+  const { formality } = shoes.piece.clothing;
+  return type === 'sneakers' || (areClosed && formality === 'casual');
+}
+
+/** Those let down a smart skirt or dress at work, and any of those or a blouse at a party. */
 export function letsDown(
-  { is, piece }: Profile,
+  shoes: Profile,
   look: readonly Profile[],
   { occasion }: Conditions,
 ): boolean {
-  if (!is.sneakers || piece.clothing.occasions?.[occasion!]) return false;
+  if (!areOffDuty(shoes) || shoes.piece.clothing.occasions?.[occasion!])
+    return false;
   if (occasion === 'party')
     return look.some(it => isSkirted(it) || it.is.blouse);
   return (
