@@ -1,8 +1,13 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { getTableConfig, type PgTable } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit/array';
 
 import type { Queries } from './database';
+import { together } from './together';
+
+const ROWS_A_STATEMENT = 2000;
+const STATEMENTS_AT_ONCE = 4;
 
 const statements = new Map<PgTable, string>();
 
@@ -25,7 +30,7 @@ function statementFor(table: PgTable): string {
     on conflict (${key}) do update set ${sets}`;
 }
 
-/** Inserts or replaces any number of whole rows, sent as one JSON parameter. */
+/** Inserts or replaces whole rows, sent as one JSON parameter. */
 export async function upsert(
   queries: Queries,
   table: PgTable,
@@ -36,4 +41,16 @@ export async function upsert(
   statements.set(table, text);
   const name = `upsert_${getTableName(table)}`;
   await queries.$client.query({ name, text, values: [JSON.stringify(rows)] });
+}
+
+/** Upserts any number of rows in the order given, with few of them held as JSON at a time. */
+export async function upsertAll(
+  queries: Queries,
+  writes: (readonly [PgTable, object[]])[],
+): Promise<void> {
+  const parts = writes.flatMap(([table, all]) =>
+    chunk(all, ROWS_A_STATEMENT).map(rows => ({ table, rows })),
+  );
+  for (const some of chunk(parts, STATEMENTS_AT_ONCE))
+    await together(some.map(({ table, rows }) => upsert(queries, table, rows)));
 }

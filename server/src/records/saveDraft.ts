@@ -1,9 +1,12 @@
 import { and, eq } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 import type { Draft, Write } from '@almirah/core/records';
 import {
   type Edit,
   ENTITIES,
+  type Entity,
+  type Row,
   settingsSchema,
   TABLE_ENTITIES,
 } from '@almirah/core/schemas';
@@ -12,7 +15,7 @@ import type { Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
 import { among, given, statement } from '../db/sql';
 import { together } from '../db/together';
-import { upsert } from '../db/upsert';
+import { upsertAll } from '../db/upsert';
 import type { Limits } from '../limits';
 
 import { writeJournal } from './journal';
@@ -86,16 +89,15 @@ export async function saveDraft(
   const { lines, revision } = ledgerLines(owner, draft);
   const { user, settingsClocks } = draft;
   const times = edits.map(edit => Date.parse(edit.updatedAt));
+  function keptIn(entity: Entity): [PgTable, Row[]] {
+    const kept = draft.writesTo(entity).filter(write => !write.removed);
+    return [tableOf(entity), kept.map(write => write.row)];
+  }
 
   // Rows come after what they refer to, and go before it.
   const [cursor] = await together([
     writeJournal(queries, owner.id, edits, revision, limits),
-    ...ENTITIES.map(entity => {
-      const kept = draft.writesTo(entity).filter(write => !write.removed);
-      const rows = kept.map(write => write.row);
-      return upsert(queries, tableOf(entity), rows);
-    }),
-    upsert(queries, ledger, lines),
+    upsertAll(queries, [...ENTITIES.map(keptIn), [ledger, lines]]),
     saveOwner(queries, {
       settingsClocks,
       rowCounts: owner.rowCounts,
