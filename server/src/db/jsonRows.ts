@@ -1,7 +1,7 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-import { given, type Statement, statement } from './sql';
+import { given, type Statement, statement, unplannedLimit } from './sql';
 
 /** Texts, lists and JSON. */
 const OF_ANY_LENGTH = /text|json|\[/;
@@ -32,7 +32,7 @@ export interface JsonRows {
  * Rows that PostgreSQL writes as JSON, which is read several times faster than
  * columns. Each is a list of values: with the names it takes a third longer.
  */
-export function jsonRows(table: PgTable, clauses: SQL): JsonRows {
+export function jsonRows(table: PgTable, clauses: SQL, name: string): JsonRows {
   const keys = Object.keys(getTableColumns(table));
   const columns = Object.values(getTableColumns(table));
   const blank = Object.fromEntries(keys.map(key => [key, null]));
@@ -41,10 +41,7 @@ export function jsonRows(table: PgTable, clauses: SQL): JsonRows {
     .filter(column => OF_ANY_LENGTH.test(column.getSQLType()))
     .map(column => sql`+ coalesce(${storedSize(column)}, 0)`);
 
-  // Not told the limit, the planner takes the index that gives the order. Told,
-  // it sorts all of an owner's rows whenever its statistics say they are few.
-  const chosen = sql`select * from ${table} ${clauses}
-    limit (select ${given('limit')}::bigint)`;
+  const chosen = sql`select * from ${table} ${clauses} ${unplannedLimit('limit')}`;
   const written = sql`select
     case when ${fitsSoFar(sql`0 ${sql.join(storedSizes)}`)} then
       json_build_array(${sql.join(columns.map(asInRow), sql`,`)})::text
@@ -53,11 +50,13 @@ export function jsonRows(table: PgTable, clauses: SQL): JsonRows {
   const fits = fitsSoFar(sql`octet_length(text) + ${namesLength}`);
 
   return {
-    select: statement(queries =>
-      queries
-        .select({ json: sql<string | null>`case when ${fits} then text end` })
-        .from(sql`(${written}) as written`)
-        .limit(sql.placeholder('limit')),
+    select: statement(
+      queries =>
+        queries
+          .select({ json: sql<string | null>`case when ${fits} then text end` })
+          .from(sql`(${written}) as written`)
+          .limit(sql.placeholder('limit')),
+      name,
     ),
     parse(json) {
       const values: unknown[] = JSON.parse(json);

@@ -32,6 +32,14 @@ export function given(name: string): SQL {
   return sql`${sql.placeholder(name)}`;
 }
 
+/**
+ * Not told the limit, the planner takes the index that gives the order. Told,
+ * it sorts all of an owner's rows whenever its statistics say they are few.
+ */
+export function unplannedLimit(name: string): SQL {
+  return sql`limit (select ${given(name)}::bigint)`;
+}
+
 /** The ids go as one parameter. Left out, they are the value named `ids`. */
 export function among(column: SQLWrapper, ids?: string[]): SQL {
   return sql`${column} = any(${ids ? sql.param(ids) : given('ids')}::uuid[])`;

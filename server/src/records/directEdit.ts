@@ -43,15 +43,18 @@ export async function applyDirectly(
     : undefined;
 }
 
-/** Checks and applies one change from a REST route, as sync would. */
+/** Checks and applies one change from a REST route, as sync would. One with no id gets a new one. */
 export function changeDirectly(
   context: ServerContext,
   ownerId: string,
-  change: unknown,
+  change: { op: string; id?: string },
   { updatedAt, today }: When = {},
 ): Promise<Row | undefined> {
-  const edit = parseEdit({ ...editOf([], today), changes: [change] });
-  return inWorkspace(context, ownerId, workspace =>
-    applyDirectly(workspace, edit, updatedAt),
-  );
+  const { id = newId() } = change;
+  const changes = [{ ...change, id }];
+  const edit = parseEdit({ ...editOf([], today), changes });
+  return inWorkspace(context, ownerId, workspace => {
+    if (!change.id) workspace.records.knowUnused(id);
+    return applyDirectly(workspace, edit, updatedAt);
+  });
 }

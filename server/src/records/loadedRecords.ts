@@ -30,14 +30,15 @@ import {
   userOf,
 } from './rows';
 
-type LedgerLine = typeof ledger.$inferSelect;
-
-const selectLines = statement(queries =>
-  queries
-    .select()
+const selectLines = statement(queries => {
+  const { ownerId, id, entity, clocks, deletedAt, mergedInto } = ledger;
+  return queries
+    .select({ id, entity, clocks, deletedAt, mergedInto })
     .from(ledger)
-    .where(and(eq(ledger.ownerId, given('ownerId')), among(ledger.id))),
-);
+    .where(and(eq(ownerId, given('ownerId')), among(id)));
+});
+
+type LedgerLine = Awaited<ReturnType<typeof selectLines>>[number];
 
 const selectPictures = statement(queries =>
   queries
@@ -138,6 +139,11 @@ export class LoadedRecords implements RecordSource {
     const load = (keys: string[]): Promise<void> => this.loadPictures(keys);
     if (!this.loader.has('pictures', key, load)) return 'present';
     return this.pictures.get(key) ?? 'unknown';
+  }
+
+  /** Spares the look-up of an id that the server has just made. */
+  knowUnused(id: string): void {
+    this.loader.markLoaded('ledger', [id]);
   }
 
   /** A row as it stood before the edits, if they read it. */

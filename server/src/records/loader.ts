@@ -35,6 +35,12 @@ export class Loader {
     return false;
   }
 
+  markLoaded(kind: string, keys: Iterable<string>): void {
+    const loaded = this.loaded.get(kind) ?? new Set<string>();
+    for (const key of keys) loaded.add(key);
+    this.loaded.set(kind, loaded);
+  }
+
   /** Only a run that missed nothing counts, for its result or its error. */
   async run<T>(work: () => T): Promise<T> {
     for (;;) {
@@ -55,9 +61,7 @@ export class Loader {
     for (const [kind, { keys, load }] of this.missed) {
       this.missed.delete(kind);
       await load([...keys]);
-      const loaded = this.loaded.get(kind) ?? new Set<string>();
-      keys.forEach(key => loaded.add(key));
-      this.loaded.set(kind, loaded);
+      this.markLoaded(kind, keys);
     }
   }
 }

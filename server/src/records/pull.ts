@@ -6,7 +6,7 @@ import { type PullResponse, TABLE_ENTITIES } from '@almirah/core/schemas';
 import type { ServerContext } from '../context';
 import type { Queries } from '../db/database';
 import { ledger, users } from '../db/schema';
-import { given, statement } from '../db/sql';
+import { given, statement, unplannedLimit } from '../db/sql';
 import { type Bounds, largestPage } from '../fairness/largeWork';
 import { signedOut } from '../http/errors';
 import { LACKING_DIGEST } from '../media/lacking';
@@ -44,29 +44,32 @@ const UNSEEN = and(
   gt(ledger.revision, given('since')),
 );
 
-const selectUnseen = statement(queries => {
-  const { id, entity, revision, deletedAt } = ledger;
-  return queries
-    .select({ id, entity, revision, deletedAt })
-    .from(ledger)
-    .where(UNSEEN)
-    .orderBy(revision)
-    .limit(sql.placeholder('limit'));
-});
+const NEXT_UNSEEN = sql`(
+  select *, row_number() over (order by revision) as n from ${ledger}
+  where ${UNSEEN} order by revision ${unplannedLimit('limit')}) as lines`;
+
+const selectUnseen = statement(queries =>
+  queries
+    .select({
+      id: sql<string>`id`,
+      entity: sql<string>`entity`,
+      revision: sql`revision`.mapWith(Number),
+      isDeleted: sql<boolean>`deleted_at is not null`,
+    })
+    .from(NEXT_UNSEEN)
+    .orderBy(sql`revision`),
+);
 
 const countUnseen = statement(queries =>
   queries.select({ remaining: count() }).from(ledger).where(UNSEEN),
 );
 
-const selectPageEnds = statement(queries => {
-  const lines = sql`select revision, row_number() over (order by revision) as n
-    from ${ledger} where ${UNSEEN}
-    order by revision limit ${PAGES_AHEAD * PAGE_CHANGES}`;
-  return queries
+const selectPageEnds = statement(queries =>
+  queries
     .select({ cursor: cursorAt(sql`lines.revision`) })
-    .from(sql`(${lines}) as lines`)
-    .where(sql`n % ${PAGE_CHANGES} = 0`);
-});
+    .from(NEXT_UNSEEN)
+    .where(sql`n % ${PAGE_CHANGES} = 0`),
+);
 
 async function changesAfter(
   queries: Queries,
@@ -80,7 +83,7 @@ async function changesAfter(
   const idsOf = (kind: string, deleted: boolean): string[] =>
     lines
       .filter(line => line.entity === kind)
-      .filter(line => (line.deletedAt !== null) === deleted)
+      .filter(line => line.isDeleted === deleted)
       .map(line => line.id);
 
   const rows = {};
@@ -164,7 +167,11 @@ export async function pull(
     const ends =
       limit < PAGE_CHANGES
         ? []
-        : await selectPageEnds(queries, { ownerId, since: revision });
+        : await selectPageEnds(queries, {
+            ownerId,
+            since: revision,
+            limit: PAGES_AHEAD * PAGE_CHANGES,
+          });
     return { ...page, cursor, more: true, ahead: ends.map(end => end.cursor) };
   });
 }

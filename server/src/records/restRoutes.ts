@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DEFINITIONS, diff, fieldsSchema, newId } from '@almirah/core/records';
+import { DEFINITIONS, diff, fieldsSchema } from '@almirah/core/records';
 import {
   ENTITIES,
   type Entity,
@@ -85,12 +85,7 @@ function registerEntity(
       },
     },
     async ({ ownerId, query, body }, reply) => {
-      const change = {
-        op: 'create',
-        entity,
-        id: body.id ?? newId(),
-        fields: body,
-      };
+      const change = { op: 'create', entity, id: body.id, fields: body };
       const when = { ...query, updatedAt: body.updatedAt };
       const created = await changeDirectly(context, ownerId, change, when);
       return reply.code(201).send(created);

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { compact } from 'es-toolkit/array';
 
@@ -41,12 +41,11 @@ export type Selection =
   | { by: 'id' | 'estimates' | Entity; ids: string[] }
   | ({ by: 'page' } & Page);
 
-function pageFilter(entity: Entity): SQL | undefined {
-  const [after, itemId] = [given('after'), given('itemId')];
-  const itemColumn = columnOf(entity, 'itemId');
+function pageFilter(entity: Entity, { after, itemId }: Page): SQL | undefined {
+  const itemColumn = itemId && columnOf(entity, 'itemId');
   return and(
-    sql`(${after}::uuid is null or ${tableOf(entity).id} > ${after})`,
-    itemColumn && sql`(${itemId}::uuid is null or ${itemColumn} = ${itemId})`,
+    after ? gt(tableOf(entity).id, given('after')) : undefined,
+    itemColumn ? eq(itemColumn, given('itemId')) : undefined,
   );
 }
 
@@ -63,9 +62,9 @@ function referenceFilter(entity: Entity, target: Entity): SQL | undefined {
     : among(column);
 }
 
-function filterOf(entity: Entity, by: Selection['by']): SQL | undefined {
+function filterOf(entity: Entity, selection: Selection): SQL | undefined {
   const { itemId, source } = schema.valuePoints;
-  switch (by) {
+  switch (selection.by) {
     case 'owner':
       return undefined;
     case 'id':
@@ -73,19 +72,29 @@ function filterOf(entity: Entity, by: Selection['by']): SQL | undefined {
     case 'estimates':
       return and(among(itemId), ne(source, 'depreciation'));
     case 'page':
-      return pageFilter(entity);
+      return pageFilter(entity, selection);
     default:
-      return referenceFilter(entity, by);
+      return referenceFilter(entity, selection.by);
   }
 }
 
 const selects = new Map<string, JsonRows>();
 
-function selectOf(entity: Entity, by: Selection['by']): JsonRows {
+function selectOf(entity: Entity, selection: Selection): JsonRows {
+  const { by, after, itemId }: Page & Pick<Selection, 'by'> = selection;
+  const key = [entity, by, after && 'after', itemId && 'item'].join('_');
+  let select = selects.get(key);
+  if (select) return select;
+
   const table = tableOf(entity);
-  const wanted = and(eq(table.ownerId, given('ownerId')), filterOf(entity, by));
+  const own = eq(table.ownerId, given('ownerId'));
+  const wanted = and(own, filterOf(entity, selection));
   const order = sql`order by ${table.id}`.if(by === 'page');
-  return jsonRows(table, sql`where ${wanted} ${order}`);
+  // A walk through an owner's rows has one plan, whatever their number.
+  const name = 'ids' in selection || itemId ? '' : key;
+  select = jsonRows(table, sql`where ${wanted} ${order}`, name);
+  selects.set(key, select);
+  return select;
 }
 
 type Asked<E extends Entity> = [
@@ -103,12 +112,8 @@ type Asked<E extends Entity> = [
 export async function selectFirstRows<E extends Entity>(
   ...[queries, ownerId, entity, selection, { rows: most, bytes }]: Asked<E>
 ): Promise<{ read(): Row<E>[]; more: boolean }> {
-  const key = `${entity} by ${selection.by}`;
-  const query = selects.get(key) ?? selectOf(entity, selection.by);
-  selects.set(key, query);
+  const query = selectOf(entity, selection);
   const found = await query.select(queries, {
-    after: null,
-    itemId: null,
     ...selection,
     ownerId,
     limit: most + 1,

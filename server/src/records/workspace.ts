@@ -40,7 +40,7 @@ export class Workspace {
   readonly owner: Owner;
   /** Whether some picture's files are to go once the transaction commits. */
   condemned = false;
-  private readonly records: LoadedRecords;
+  readonly records: LoadedRecords;
   private readonly limits: Limits;
 
   private constructor(queries: Queries, owner: Owner, limits: Limits) {
