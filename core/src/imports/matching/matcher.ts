@@ -20,7 +20,7 @@ const MAX_NAMESAKES = 50;
 const NEAR = 2;
 
 /** The surest first, so that no row takes an item that a later row fits better. */
-const PASSES: Pass[] = [
+const BY_NAME: Pass[] = [
   { key: one => [one.name, one.serial], allows: 0, isSure: true },
   {
     key: one => [
@@ -45,7 +45,9 @@ const PASSES: Pass[] = [
   { key: one => [one.name], allows: 0, isSure: true },
   { key: one => [one.name], allows: 1, isSure: false },
   { key: one => [one.name], allows: NEAR, isSure: false },
-  // The rest find a thing that has been renamed.
+];
+
+const RENAMED: Pass[] = [
   { key: one => [one.serial], allows: Infinity, isSure: false },
   { key: one => [one.barcode], allows: NEAR, isSure: false },
   { key: one => [one.bought, roundPrice(one)], allows: 1, isSure: false },
@@ -66,6 +68,12 @@ function keyIn(pass: Pass, thing: Identity): string | null {
   return parts.every(Boolean) ? parts.join('\n') : null;
 }
 
+/** The positions of the things whose name one of the `others` has too. */
+function namesakesOf(others: Identity[], things: Identity[]): number[] {
+  const names = new Set(others.map(({ name }) => name));
+  return [...things.keys()].filter(at => names.has(things[at]!.name));
+}
+
 /** Adds to `matches`, which is by row. Each item stands for one row at most. */
 export function matchRows(
   rows: Identity[],
@@ -73,28 +81,34 @@ export function matchRows(
   matches: Map<number, Match>,
 ): void {
   const taken = new Set([...matches.values()].map(({ at }) => at));
-  for (const pass of PASSES) {
-    if (matches.size === rows.length || taken.size === items.length) return;
+
+  function match(pass: Pass, someRows: number[], someItems: number[]): void {
+    if (matches.size === rows.length) return;
     const free = new Map<string, number[]>();
-    items.forEach((item, at) => {
-      const key = taken.has(at) ? null : keyIn(pass, item);
-      if (key === null) return;
+    for (const at of someItems) {
+      const key = taken.has(at) ? null : keyIn(pass, items[at]!);
+      if (key === null) continue;
       if (!free.has(key)) free.set(key, []);
       free.get(key)!.push(at);
-    });
-    if (free.size === 0) continue;
+    }
+    if (free.size === 0) return;
 
-    rows.forEach((row, position) => {
+    for (const position of someRows) {
+      const row = rows[position]!;
       const key = matches.has(position) ? null : keyIn(pass, row);
       const alike = key !== null && free.get(key);
-      if (!alike) return;
+      if (!alike) continue;
       const at = alike
         .slice(0, MAX_NAMESAKES)
         .find(one => differences(row, items[one]!) <= pass.allows);
-      if (at === undefined) return;
+      if (at === undefined) continue;
       alike.splice(alike.indexOf(at), 1);
       taken.add(at);
       matches.set(position, { at, isSure: pass.isSure });
-    });
+    }
   }
+
+  const named = [namesakesOf(items, rows), namesakesOf(rows, items)] as const;
+  for (const pass of BY_NAME) match(pass, ...named);
+  for (const pass of RENAMED) match(pass, [...rows.keys()], [...items.keys()]);
 }

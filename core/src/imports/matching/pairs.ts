@@ -105,7 +105,7 @@ export function pairRows(read: ReadRow[], existing: ExistingRecords): Pair[] {
   const known = identitiesIn(existing);
   // A colour that was only read from the name may have been corrected since.
   const said = read.map(row =>
-    identityOf({ ...itemOf(row), clothing: row.stated.clothing }),
+    identityOf(Object.assign(itemOf(row), { clothing: row.stated.clothing })),
   );
 
   const twins = once(() => twinsOf(read, said, existing, known));

@@ -85,10 +85,8 @@ export class Filing {
     if (!own && kindInCategory(cells.category)) entry.moveToNotes('category');
 
     const category = cells.category ? own : this.usualCategory(kind, isGarment);
-    const named = kindOf(
-      { ...cells, name: cells.name ?? '', kindId: null, clothing },
-      category,
-    );
+    const { name = '', brand, model } = cells;
+    const named = kindOf({ name, brand, model, clothing }, category);
     const assumed: ReadRow['assumed'] = {};
     if (category) assumed.category = category.name;
     // A kind that the name gives is not stored as well.
