@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { pickBy } from 'es-toolkit/object';
 
 import {
@@ -75,13 +76,14 @@ function renamedLabels(
   before: Item,
   name: string,
 ): Partial<Clothing> {
-  const said = namedLabels({ name: before.name, clothing: {} });
+  const said = once(() => namedLabels({ name: before.name, clothing: {} }));
   return pickBy(
     namedLabels({ name, clothing: {} }),
     (label, key) =>
       label !== null &&
-      clothing[key] === said[key] &&
-      clothing[key] === before.clothing?.[key],
+      label !== clothing[key] &&
+      clothing[key] === before.clothing?.[key] &&
+      clothing[key] === said()[key],
   );
 }
 
