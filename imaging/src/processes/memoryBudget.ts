@@ -38,6 +38,12 @@ export class MemoryBudget {
       if (!one.isBusy && sumBy(all, each => each.megabytes) > total) one.stop();
   }
 
+  /** Whether it could start now, with no other stopping for it. */
+  hasRoomFor(holder: Holder, megabytes: number): boolean {
+    const others = [...this.holders].filter(one => one !== holder);
+    return this.fits({ holder, megabytes }, others);
+  }
+
   claim(claim: Claim): void {
     this.claims.add(claim);
     this.settle();
@@ -62,7 +68,10 @@ export class MemoryBudget {
   }
 
   /** What is larger than the whole budget runs alone. */
-  private fits({ holder, megabytes }: Claim, beside: Holder[]): boolean {
+  private fits(
+    { holder, megabytes }: Omit<Claim, 'begin'>,
+    beside: Holder[],
+  ): boolean {
     const held = sumBy(beside, one => one.megabytes);
     const wanted = Math.max(megabytes, holder.megabytes);
     return held === 0 || held + wanted <= this.total();

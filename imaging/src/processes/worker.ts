@@ -75,7 +75,8 @@ export function createWorker(
       turns.take(ownerId, () => ask({ name, input }, megabytes)),
     // If it cannot start, that task will say so.
     wake() {
-      if (isClosed) return;
+      // It might otherwise stop the worker that the task needs first.
+      if (isClosed || !budget.hasRoomFor(child, usual())) return;
       turns.take('wake', () => child.use(usual(), asyncNoop)).catch(noop);
     },
     // It follows every waking. A task that comes later stops the process itself.
