@@ -155,7 +155,7 @@ test('the longest rows come in short pages, by every route, and none is lost', a
   for (const pages of [listed, pulled]) {
     expect(idsOf(pages.flat())).toEqual(idsOf(items));
     const long = pages.filter(
-      rows => Buffer.byteLength(JSON.stringify(rows)) > 3e6,
+      rows => Buffer.byteLength(JSON.stringify(rows)) > 2e6,
     );
     expect(long.flat().map(({ name }) => name)).toEqual(['Coat']);
   }

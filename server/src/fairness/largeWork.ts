@@ -5,7 +5,7 @@ export const SHARED_THREAD = {
   /** Rows that it reads. Pages fit, and so do the categories that naming a photo needs. */
   rows: 2000,
   /** Of the rows that one query gives, as JSON. */
-  bytes: 3e6,
+  bytes: 2e6,
   /** Of its JSON body. The batches that phones send fit. */
   characters: 300_000,
   /** In one run of the rules. */
