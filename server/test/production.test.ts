@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
+import { isBuiltin } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -17,6 +18,8 @@ import { filesOf, plainPicture } from './support/fixtures';
 import { startMailbox } from './support/mailbox';
 import {
   buildProduction,
+  builtCode,
+  hostedPackages,
   runAccounts,
   startProduction,
 } from './support/production';
@@ -84,12 +87,21 @@ test('wrong settings stop it, and each is named', async () => {
   ).rejects.toThrow(/DATABASE_URL.*AUTH_SECRET.*SMTP_URL.*MEDIA_DIR.*PORT/s);
 });
 
-test('the build holds nothing from dev/ or test/', async () => {
-  const dist = new URL('../dist/', import.meta.url);
-  const built = await Promise.all(
-    (await readdir(dist)).map(name => readFile(new URL(name, dist))),
+test('a hosted install can build and run it, and has nothing of the app', async () => {
+  const installed = await hostedPackages();
+  const used = (await builtCode()).matchAll(
+    /(?:^import .*|^\} from |import\()"(@[\w-]+\/[\w-]+|[\w-]+)["/]/gm,
   );
-  const sources = built.join('\n').match(/^\/\/ \S+\.ts$/gm);
+  const needed = [...used]
+    .map(([, name]) => name)
+    .filter(name => !isBuiltin(name));
+  expect(needed).toContain('fastify');
+  expect(installed).toEqual(expect.arrayContaining(['esbuild', ...needed]));
+  expect(installed.filter(name => /react|vite/.test(name))).toEqual([]);
+});
+
+test('the build holds nothing from dev/ or test/', async () => {
+  const sources = (await builtCode()).match(/^\/\/ \S+\.ts$/gm);
   expect(sources).toContain('// src/main.ts');
   expect(
     sources.filter(
@@ -181,7 +193,7 @@ test('large work is done by another process, while everyone else is answered', a
     owner.send([room, { op: 'recordMonth' }]),
   );
   process.kill(side, 'SIGABRT');
-  const roomy = await vi.waitFor(() => childRunning('size=450'), 30_000);
+  const roomy = await vi.waitFor(() => childRunning('size=340'), 30_000);
   const stuck = `select 1 ${OTHERS} and wait_event_type = 'Lock'`;
   await expect
     .poll(() => query(database.url, stuck), { timeout: 30_000 })

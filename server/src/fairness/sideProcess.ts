@@ -10,8 +10,8 @@ import { LargeWork } from './largeWork';
 const OWNERS_AT_ONCE = 2;
 /** Beside a heap lie young objects and buffers. This leaves room for cutting out. */
 const USUAL = { heap: 200, megabytes: 300, idleMs: 60_000 };
-/** For an edit of some 100,000 rows or more. Pictures wait meanwhile. */
-const ROOMY = { heap: 450, megabytes: 620, idleMs: 0 };
+/** For an edit of some 150,000 rows or more. This leaves room for one picture worker at a time. */
+const ROOMY = { heap: 340, megabytes: 440, idleMs: 0 };
 /** A connection breaks just before the end of its process is known. */
 const EXIT_MS = 1000;
 

@@ -1,5 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
@@ -22,6 +24,24 @@ const USUAL_SETTINGS = {
 
 export async function buildProduction(): Promise<void> {
   await promisify(execFile)(process.execPath, ['build.mjs'], { cwd });
+}
+
+export async function builtCode(): Promise<string> {
+  const names = await readdir(join(cwd, 'dist'));
+  const files = names.map(name => readFile(join(cwd, 'dist', name)));
+  return (await Promise.all(files)).join('\n');
+}
+
+/** The names of the packages that the manual's install brings. */
+export async function hostedPackages(): Promise<string[]> {
+  const command =
+    'ls --omit=dev --workspace server --all --parseable --package-lock-only';
+  const { stdout } = await promisify(execFile)('npm', command.split(' '), {
+    cwd: join(cwd, '..'),
+  });
+  return stdout
+    .split('\n')
+    .flatMap(path => path.split('node_modules/').slice(1));
 }
 
 /** What the built accounts command prints. It rejects if that fails. */
