@@ -9,6 +9,7 @@ import { importChanges } from '@almirah/core/imports';
 
 import { fileForm } from './support/client';
 import { sharedServer } from './support/fixtures';
+import { workbookOf } from './support/workbook';
 
 const server = sharedServer();
 const FOLDER = new URL('sheets/', import.meta.url);
@@ -201,11 +202,6 @@ test.each([
 
 test('a workbook past the limits is refused, and another format is named', async () => {
   const whole = await bytesOf('enc-workbook.xlsx');
-  const withSheet = xml =>
-    zipSync(
-      { ...unzipSync(whole), 'xl/worksheets/sheet1.xml': xml },
-      { level: 1 },
-    );
   const farCell =
     '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
   const ods = {
@@ -214,11 +210,11 @@ test('a workbook past the limits is refused, and another format is named', async
 
   for (const [bytes, status, cause] of [
     [
-      withSheet(new Uint8Array(51 * 1024 * 1024)),
+      workbookOf(new Uint8Array(31 * 1024 * 1024)),
       413,
-      'unpacks to more than 50 MB',
+      'unpacks to more than 30 MB',
     ],
-    [withSheet(strToU8(farCell)), 413, '20,000 rows or 200 columns'],
+    [workbookOf(farCell), 413, '20,000 rows or 200 columns'],
     [whole.subarray(0, 2500), 415, 'damaged'],
     [Buffer.from('d0cf11e0a1b11ae10000', 'hex'), 415, 'older Excel file'],
     [zipSync(ods, { level: 0 }), 415, 'OpenDocument'],

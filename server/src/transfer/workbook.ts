@@ -10,7 +10,8 @@ import { HttpError } from '../http/errors';
 
 import { currencySigns } from './currencyFormats';
 
-const MAX_UNPACKED_MEGABYTES = 50;
+/** Reading takes three times as much outside the heap, and the side process has 100 MB there. */
+const MAX_UNPACKED_MEGABYTES = 30;
 /** So much unpacks to 16 MB at the very most, which bounds the overshoot. */
 const CHUNK_BYTES = 16 * 1024;
 /** The reader fills in every cell above and left of the last one that is used. */
