@@ -10,7 +10,7 @@ import {
 } from '../schemas';
 
 import type { Context } from './evidence';
-import type { MoneyField, Query } from './query';
+import type { MoneyField, PlaceFilter, Query } from './query';
 import { describe } from './things/describe';
 import { AMOUNTS } from './things/figures';
 import { exactly, joined, type Optional } from './wording';
@@ -35,6 +35,7 @@ export interface Finding {
   items?: Item[];
   /** What "it" or "those" means next, where that is not `items`. */
   about?: Item[];
+  outfit?: PlaceFilter;
   noteOf?(item: Item): Note;
   nextSteps?: NextStep[];
   looks?: ChatResponse['looks'];

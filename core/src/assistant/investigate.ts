@@ -69,7 +69,13 @@ const NEED_NOTHING: Topic[] = [
 
 export function questionFor(query: Query, context: Context): Question {
   const names = query.filters.filter(namesThings);
-  const [during] = query.filters.flatMap(it =>
+  // A ranking of "those" keeps to the time that they were found by.
+  const inherited = query.filters.flatMap(it =>
+    it.by === 'name' && (query.order ?? query.groupBy)
+      ? it.terms.flatMap(term => term.origin ?? [])
+      : [],
+  );
+  const [during] = [...query.filters, ...inherited].flatMap(it =>
     it.by === 'date' &&
     !it.isNegated &&
     (it.field === 'uses' || it.field === 'upkeep')

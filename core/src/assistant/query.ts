@@ -143,6 +143,8 @@ export interface Term {
   label?: string;
   /** What a bare "how much?" or "the most" asks of them. */
   sum?: MoneyField;
+  /** What a bare "when?" or "how long?" asks of them. */
+  day?: Field;
   /** "My old phone": it narrows only if some name has the word. */
   isLoose?: boolean;
   /** Its kind is only likely, so things of that kind are near, and no match. */
@@ -224,7 +226,7 @@ export interface Query {
   /** How often "something else" has been asked. */
   shuffles?: number;
   saving?: Saving;
-  /** A repair's quote, or what a sale should raise, in minor units. */
+  /** A repair's quote, what a sale should raise, or what a total is set against, in minor units. */
   sum?: number;
   isBroken?: boolean;
 }

@@ -8,11 +8,12 @@ import type { Context } from './evidence';
 import type { Finding } from './finding';
 import { investigate } from './investigate';
 import { DRESSING_TOPICS, type Query, type Topic } from './query';
+import { isOccasion } from './reading/grammar/dates';
 import { readQuery, TIMELESS } from './reading/grammar/readQuery';
-import { has, isCue, isFiller } from './reading/grammar/sentence';
+import { has, isCue, isFiller, Sentence } from './reading/grammar/sentence';
 import { type Cue, cueBook } from './reading/words/cues';
 import { dressingBook } from './reading/words/dressing';
-import { DEFINITE, PEOPLE } from './reading/words/filler';
+import { DEFINITE, PEOPLE, PREPOSITIONS } from './reading/words/filler';
 import type { Tag } from './reading/words/tags';
 import { namesThings } from './things/select';
 import type { Turn } from './turns';
@@ -99,11 +100,13 @@ function constraintsIn(clause: readonly Tag[]): Constraint[] {
 /** It asks for what the answer would have assumed anyway. */
 function goesWithoutSaying(
   tag: Tag,
-  { tags, query: { topic, filters, fields, period, saving } }: Turn,
+  { tags, query: { topic, filters, fields, groupBy, period, saving } }: Turn,
   { home }: Context,
 ): boolean {
   if (tag.time?.future.to === home.today && tag.time.past.from === home.today)
     return true;
+  if (tag.time && topic === 'trend' && tag.time.past === period) return true;
+  if (isOccasion(new Sentence(tags), tag, home.today)) return true;
   if (tag.cue === 'not' && (topic === 'outfits' || has(tags, 'rarely')))
     return true;
   if (DRESSING_TOPICS.includes(topic))
@@ -114,8 +117,14 @@ function goesWithoutSaying(
       tag.isUnknown ||
       dressingBook().has(tag.text),
     );
+  if (
+    tag.term?.suits &&
+    (PREPOSITIONS.has(tag.lead) || fields[0] === 'life') &&
+    filters.some(namesThings)
+  )
+    return true;
   if (tag.cue === 'cheap' && topic === 'repair') return true;
-  if (tag.cue === 'share' && fields[0] === 'loss') return true;
+  if (tag.cue === 'share' && fields[0] === 'loss') return !groupBy;
   // Advice holds for the months ahead, and "before the move" is only why it is wanted.
   const isSoon =
     tag.time &&

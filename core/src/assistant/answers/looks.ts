@@ -117,9 +117,11 @@ export function looks(question: Question): Finding {
   );
   const sky = joined([day.weather, day.rain && 'wet'], ', ');
   const around = named.length > 0 ? ` with ${namesOf(named)}` : '';
+  const plan = sets.length === 0 && alreadyPlanned(question);
   const added = pieces.filter(piece => !named.includes(piece));
   return {
     sentences: [
+      plan,
       named.length > 1 &&
         (stylist.appraise(pieces, day).isGood
           ? 'They go together.'
@@ -132,7 +134,6 @@ export function looks(question: Question): Finding {
           piece =>
             `${quoted(piece.name)} ${FACTS[piece.status === 'active' ? 'laundry' : 'status'](piece, question)}.`,
         ),
-      sets.length === 0 && alreadyPlanned(question),
     ],
     looks: found.map(({ itemIds, reason }) => ({
       itemIds,

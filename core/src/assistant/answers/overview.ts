@@ -40,10 +40,8 @@ export function trend(question: Question): Finding {
     to: today,
   };
   const day = on ?? (from < today && to >= today ? from : to);
-  const now = exactly(
-    question,
-    sumOf(question, items, amountOf(question, 'value')),
-  );
+  const value = sumOf(question, items, amountOf(question, 'value'));
+  const now = exactly(question, value);
   const things = isParticular ? namesOf(items) : `your ${described(question)}`;
   const worthOn = sumOf(question, items, item =>
     currentAmount(item, marksOf(item.id), day),
@@ -51,7 +49,7 @@ export function trend(question: Question): Finding {
   if (day > today) {
     return {
       sentences: [
-        `By book value, expect ${exactly(question, worthOn)} for ${things} on ${formatDay(day)}, against ${now} today.`,
+        `By book value, expect ${exactly(question, worthOn)} for ${things} on ${formatDay(day)}, against ${now} today: a fall of ${exactly(question, Math.max(0, value - worthOn))}.`,
         smallPrint(question, items, 'value'),
       ],
       about: items,
@@ -72,7 +70,7 @@ export function trend(question: Question): Finding {
   );
   return {
     sentences: [
-      `The value of ${things} is ${now} today. On ${formatDay(day)} it was ${exactly(question, then)}.`,
+      `The value of ${things} is ${now} today. On ${formatDay(day)} it was ${exactly(question, then)}${value === then ? ' too' : `, so it is ${value > then ? 'up' : 'down'} ${exactly(question, Math.abs(value - then))}`}.`,
       `From ${formatDay(start)} to ${formatDay(end)}, depreciation took off ${exactly(question, worn)}.`,
       smallPrint(question, items, 'value'),
     ],

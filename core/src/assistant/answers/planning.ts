@@ -1,8 +1,9 @@
-import { spanText } from '../../basics/dates';
+import { difference } from 'es-toolkit/array';
+
+import { daysBetween, formatDay, spanText } from '../../basics/dates';
 import { plural } from '../../basics/text';
 import { adviseOn } from '../../belongings/advice';
 import { isIdleIn } from '../../belongings/browse';
-import { bookWorking } from '../../belongings/value';
 import type { Item } from '../../schemas';
 import {
   among,
@@ -14,26 +15,49 @@ import {
   type Question,
   sumOf,
 } from '../finding';
+import { LATEST } from '../reading/words/dates';
+import { measure } from '../things/figures';
 import { namesOf, type Optional, roughly } from '../wording';
 
 const MOST_NAMED = 3;
 
-/** What is in use and fails within a year: the worn out, then the dearest. */
+/** How far ahead a plan looks: a year, unless the question says. */
+export function horizonOf({ query, home }: Question): {
+  years: number;
+  when: string;
+} {
+  const end = query.period?.to;
+  return end && end > home.today && end < LATEST
+    ? {
+        years: daysBetween(home.today, end) / 365.25,
+        when: `by ${formatDay(end)}`,
+      }
+    : { years: 1, when: 'within a year' };
+}
+
+const isInUse = (item: Item, { home }: Question): boolean =>
+  item.status === 'active' && !isIdleIn(home, item);
+
+function ageingIn(question: Question): Item[] {
+  const { years } = horizonOf(question);
+  return question.items.filter(
+    item =>
+      !item.sentimental && (measure('life', item, question) ?? years) < years,
+  );
+}
+
+/** What is in use and fails before the horizon: the worn out, then the dearest. */
 export function wearingOut(question: Question): Item[] {
-  const { home, factsOf } = question;
-  const wornOut: Item[] = [];
-  const ageing: Item[] = [];
-  for (const item of question.items) {
-    const inUse = item.status === 'active' && !isIdleIn(home, item);
-    if (!inUse || item.sentimental) continue;
-    const worn = item.condition === 'poor' || item.condition === 'fair';
-    const age = bookWorking(item, home.today)?.years;
-    if (worn && adviseOn(factsOf(item)).verdict === 'replace') {
-      wornOut.push(item);
-    } else if (age && item.lifeYears > 0 && item.lifeYears - age < 1) {
-      ageing.push(item);
-    }
-  }
+  const wornOut = question.items.filter(
+    item =>
+      (item.condition === 'poor' || item.condition === 'fair') &&
+      !item.sentimental &&
+      isInUse(item, question) &&
+      adviseOn(question.factsOf(item)).verdict === 'replace',
+  );
+  const ageing = difference(ageingIn(question), wornOut).filter(item =>
+    isInUse(item, question),
+  );
   return [wornOut, ageing].flatMap(items =>
     dearestFirst(question, items, amountOf(question, 'replacement')),
   );
@@ -68,24 +92,38 @@ function worthRepairing({ items, factsOf }: Question): Optional {
   );
 }
 
+function notInUse(question: Question): Optional {
+  const spare = ageingIn(question).filter(item => !isInUse(item, question));
+  const which =
+    spare.length > 3 * MOST_NAMED
+      ? plural(spare.length, 'item')
+      : namesOf(spare);
+  return (
+    spare.length > 0 &&
+    `Also near or past the end of life, but not in use: ${which}.`
+  );
+}
+
 export function replace(question: Question): Finding {
   const within = among(question);
+  const { when } = horizonOf(question);
   const items = wearingOut(question).slice(0, question.query.limit);
   const [first] = items;
   if (!first) {
-    const none = `Nothing that you use${within} is due to wear out within a year.`;
-    return { sentences: [none, worthRepairing(question)] };
+    const none = `Nothing that you use${within} is due to wear out ${when}.`;
+    return { sentences: [none, worthRepairing(question), notInUse(question)] };
   }
   const cost = sumOf(question, items, amountOf(question, 'replacement'));
   const urgent = adviseOn(question.factsOf(first)).verdict === 'replace';
   return {
     sentences: [
-      `${plural(items.length, 'item')}${within} may need replacing within a year, for about ${roughly(question, cost)}.`,
+      `${plural(items.length, 'item')}${within} may need replacing ${when}, for about ${roughly(question, cost)}.`,
       leftOut(question, items, amountOf(question, 'replacement')),
       urgent
         ? `Start with “${first.name}”: it is already worn out.`
         : 'None of these is worn out yet, so there is time to wait for a good price.',
       worthRepairing(question),
+      notInUse(question),
     ],
     items,
     noteOf: wearNote(question),

@@ -71,7 +71,11 @@ function rankedBy(
     .filter(item => canBeRanked(figure, item, question))
     .flatMap(item => {
       const amount = measure(figure, item, question);
-      return amount === null ? [] : { item, amount };
+      const unit =
+        figure === 'loss' && question.query.tally === 'share'
+          ? item.purchasePriceMinor
+          : 1;
+      return amount === null || !unit ? [] : { item, amount: amount / unit };
     })
     .sort((a, b) => sign * (b.amount - a.amount));
 }
@@ -86,7 +90,10 @@ export function winnerAmong(
   if (!first || !second) return null;
   const gap = Math.abs(first.amount - second.amount);
   if (gap === 0) return 'They are level.';
-  const by = isMoney(figure) ? `, by ${exactly(question, gap)}` : '';
+  const by =
+    isMoney(figure) && question.query.tally !== 'share'
+      ? `, by ${exactly(question, gap)}`
+      : '';
   return `${quoted(first.item.name)} is the ${endOf(figure, question)}${by}.`;
 }
 

@@ -10,10 +10,11 @@ import {
   sumOf,
 } from '../finding';
 import type { Saving } from '../query';
+import { bounded } from '../reading/words/times';
 import { exactly, namesOf, type Optional, roughly } from '../wording';
 
 import { idleAdvisedTo, resaleOf } from './letGo';
-import { wearingOut, wearNote } from './planning';
+import { horizonOf, wearingOut, wearNote } from './planning';
 import { typicalPrice } from './shopping';
 
 const DAYS_IN = { week: 7, month: 365.25 / 12 };
@@ -35,7 +36,8 @@ function schedule(
   const { period } = question.query;
   const { today } = question.home;
   const money = (minor: number): string => exactly(question, minor);
-  const end = period?.to ?? addMonths(today, 12);
+  // What is wanted "next year" or "in June" is to be had by its first day.
+  const end = period ? bounded('by', period, today).to : addMonths(today, 12);
   const steps = Math.max(1, Math.round(daysBetween(today, end) / DAYS_IN[per]));
   if (end < today)
     return [`${formatDay(end)} has passed. Give me a day that lies ahead.`];
@@ -66,16 +68,17 @@ function schedule(
   ];
 }
 
-/** With no sum named, the plan is for what will wear out within a year. */
+/** With no sum named, the plan is for what will wear out. */
 function forReplacements(question: Question): Finding {
   const items = wearingOut(question);
   const price = amountOf(question, 'replacement');
   const cost = sumOf(question, items, price);
+  const { years, when } = horizonOf(question);
   return {
     sentences: [
       items.length > 0
-        ? `Set aside ${roughly(question, Math.ceil(cost / 12))} a month. That covers ${plural(items.length, 'item')}${among(question)} likely to wear out within a year, at about ${roughly(question, cost)}.`
-        : `Nothing that you use${among(question)} is due to wear out within a year, so nothing needs setting aside.`,
+        ? `Set aside ${roughly(question, Math.ceil(cost / Math.max(1, Math.round(12 * years))))} a month. That covers ${plural(items.length, 'item')}${among(question)} likely to wear out ${when}, at about ${roughly(question, cost)}.`
+        : `Nothing that you use${among(question)} is due to wear out ${when}, so nothing needs setting aside.`,
       leftOut(question, items, price),
       salesCouldRaise(question),
       'For something new, give me its price: “Save 900 in 6 months”.',

@@ -20,6 +20,7 @@ import { isFigure, isMoney, measure, usesDuring } from '../things/figures';
 import { namesThings, passing, select } from '../things/select';
 import { exactly, type Optional, percent, quoted } from '../wording';
 
+import { againstSum } from './letGo';
 import { noteShowing } from './notes';
 
 const SUMS: Record<
@@ -115,6 +116,7 @@ function summed(question: Question, field: MoneyField): Optional[] {
     query.tally === 'average' &&
       (query.fields.length === 0 || query.fields.includes(field)) &&
       `The average is ${exactly(question, Math.round(sum / counted.length))}.`,
+    againstSum(question, Math.abs(sum)),
     query.tally === 'share' && share(question, field),
     smallPrint(question, items, field),
     field === 'paid' && goneToo(question),

@@ -1,4 +1,4 @@
-import { addDays, dayNumber, relativeDay } from '../../basics/dates';
+import { addDays, dayNumber, formatDay, relativeDay } from '../../basics/dates';
 import { listWords, plural } from '../../basics/text';
 import { adviseOn } from '../../belongings/advice';
 import type { Item, Reminder } from '../../schemas';
@@ -7,8 +7,12 @@ import { among, type Finding, highestFirst, type Question } from '../finding';
 const SOON_DAYS = 30;
 
 /** Each item's earliest maintenance that is overdue or due soon. */
-function dueSoon({ home, reminders }: Question): Map<string | null, Reminder> {
-  const horizon = addDays(home.today, SOON_DAYS);
+function dueSoon({
+  home,
+  query,
+  reminders,
+}: Question): Map<string | null, Reminder> {
+  const horizon = query.period?.to ?? addDays(home.today, SOON_DAYS);
   const latestFirst = reminders
     .filter(({ kind, state }) => kind === 'maintenance' && state !== 'done')
     .filter(({ dueDate }) => dueDate <= horizon)
@@ -20,6 +24,8 @@ export function maintenance(question: Question): Finding {
   const { factsOf, home } = question;
   const within = among(question);
   const { today } = home;
+  const end = question.query.period?.to;
+  const when = end ? `by ${formatDay(end)}` : `within ${SOON_DAYS} days`;
   const reminders = dueSoon(question);
   const due = highestFirst(
     question.items.filter(item => reminders.has(item.id)),
@@ -32,13 +38,13 @@ export function maintenance(question: Question): Finding {
   );
   const needs = [
     due.length > 0 &&
-      `${plural(due.length, 'item')} with maintenance due within ${SOON_DAYS} days`,
+      `${plural(due.length, 'item')} with maintenance due ${when}`,
     toRepair.length > 0 && `${plural(toRepair.length, 'item')} worth repairing`,
   ].filter(need => need !== false);
   if (needs.length === 0) {
     return {
       sentences: [
-        `Nothing${within} needs a repair, and no maintenance is due within ${SOON_DAYS} days.`,
+        `Nothing${within} needs a repair, and no maintenance is due ${when}.`,
         'Name a thing and I will say how to look after it.',
       ],
     };

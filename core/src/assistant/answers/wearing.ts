@@ -181,5 +181,9 @@ export function outfits(question: Question): Finding {
       occasion: occasionOf(outfit),
     })),
     about: hasPieces ? items : own,
+    outfit:
+      hasPieces || !first
+        ? undefined
+        : { by: 'outfit', label: first.outfit.name, keys: [first.outfit.id] },
   };
 }

@@ -9,7 +9,8 @@ import {
 import { ruledOut } from './ruledOut';
 import { type Cue, EVENT_CUES, SUBJECT_CUES } from './words/cues';
 import { dressingBook } from './words/dressing';
-import { AUXILIARIES, DEFINITE, PEOPLE } from './words/filler';
+import { ARTICLES, AUXILIARIES, DEFINITE, PEOPLE } from './words/filler';
+import { HOLIDAYS } from './words/holidays';
 import { BREAK } from './words/split';
 import type { Tag } from './words/tags';
 
@@ -65,8 +66,16 @@ function isBackground(clause: Clause, isLeading: boolean): boolean {
   )
     return true;
   if (
+    PEOPLE.has(clause.find(tag => !ARTICLES.has(tag.text))?.text ?? '') &&
+    clause.length > 3
+  )
+    return true;
+  if (
     isLeading &&
-    clause.some(({ text }) => /^(are|were)$/.test(text) || PEOPLE.has(text))
+    clause.some(
+      ({ text }) =>
+        /^(are|were|would|will|did|does|had)$/.test(text) || PEOPLE.has(text),
+    )
   )
     return true;
   if (
@@ -88,12 +97,17 @@ function isMusing(clause: Clause, next: Clause = []): boolean {
     tag =>
       opensQuestion(tag) ||
       /^(i|we)$/.test(tag.text) ||
+      PEOPLE.has(tag.text) ||
       AUXILIARIES.has(tag.text),
   );
   return (
-    /^(i|we)$/.test(first?.text ?? '') &&
+    (/^(i|we)$/.test(first?.text ?? '') || PEOPLE.has(first?.text ?? '')) &&
     !clause.some(
-      tag => tag.term ?? tag.filter ?? tag.number ?? tag.text === 'if',
+      tag =>
+        (tag.term?.suits ? undefined : tag.term) ??
+        tag.filter ??
+        tag.number ??
+        tag.text === 'if',
     ) &&
     isAsking(next) &&
     saysWhatIsWanted(next) &&
@@ -168,7 +182,8 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
 
 /** "The rug" is a thing that is owned. "Wine" and "a bit short" are only talk. */
 function isPointedOut(remark: Clause, at: number): boolean {
-  const { before, term } = remark[at]!;
+  const { text, before, term } = remark[at]!;
+  if (text in HOLIDAYS) return Boolean(remark[at + 1]?.term);
   if (
     /^(|my|our|the|this|that|these|those)$/.test(before) ||
     term?.categoryId ||
@@ -190,7 +205,8 @@ function knownIn(remark: Clause, needsThings: boolean): Tag[] {
   return remark.filter(tag => {
     if (tag.isUnknown)
       return tag.before === 'my' && !remark.some(isNoun) && needsThings;
-    if (tag.filter?.keys.length === 0) return needsThings;
+    if (tag.filter?.keys.length === 0)
+      return needsThings && !remark.some(it => it.filter?.keys.length);
     return (
       !isNoun(tag) ||
       pointed.includes(tag) ||
@@ -217,7 +233,9 @@ function borrowed(question: Clause, background: Clause): Tag[] {
         /^(in there|(?!of)\w+ (mine|ours))$/.test(`${tag.before} ${tag.text}`)),
   );
   const isOpen =
-    has(question, 'what', 'things') && has(question, ...EVENT_CUES);
+    has(question, 'what', 'things') &&
+    has(question, ...EVENT_CUES, 'spend') &&
+    !has(question, 'save');
   const known = knownIn(background, refers || !isOpen);
   const barred = refers
     ? []
@@ -261,6 +279,9 @@ function borrowed(question: Clause, background: Clause): Tag[] {
   return known.filter(
     (tag, at) =>
       isCue(tag, 'broken', 'quote') ||
+      // "I wore it a lot last month. How many times?"
+      ((tag.time ?? isCue(tag, 'wear', 'use')) &&
+        question.at(-1)?.text === 'how many times') ||
       (tag.number !== undefined &&
         has(question, 'repair', 'replace', 'newOne', 'sell')) ||
       (isDressing(question) &&

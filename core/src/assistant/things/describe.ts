@@ -102,6 +102,7 @@ function phraseOf(filter: Filter, context: Context): string {
     case 'amount': {
       const { field, text } = filter;
       if (field === 'loss') return joined([not, 'down in value by', text]);
+      if (field === 'life') return `whose expected life ends ${text}`;
       if (field === 'value') return joined([not, 'worth', text]);
       if (field === 'uses') return joined([not, 'used', text, 'times']);
       return `${not ? 'without' : 'with'} a ${NOUNS[field] ?? field} of ${text}`;

@@ -10,10 +10,10 @@ import { DAYS } from '../../things/figures';
 import { plainName } from '../../things/names';
 import { select } from '../../things/select';
 import { has, isCue, isNoun } from '../grammar/sentence';
-import { shifted, UNIT, WEEKDAY, whole } from '../words/dates';
+import { MONTH, shifted, UNIT, WEEKDAY, whole } from '../words/dates';
 import { DEFINITE } from '../words/filler';
 import type { Tag } from '../words/tags';
-import { bounded } from '../words/times';
+import { bounded, timeAt } from '../words/times';
 
 import { type Earlier, isRanking } from './earlier';
 import { pronounIn } from './pronouns';
@@ -24,6 +24,9 @@ type Likeness = (item: Item, context: Context) => Meaning;
 
 const A_UNIT = new RegExp(`^(${UNIT})$`);
 const A_WEEKDAY = new RegExp(`^(${WEEKDAY})$`);
+const A_MONTH = new RegExp(
+  `^(?:(?:in|and|about) )?(${MONTH}|the \\w+ half of)(?: the year)?$`,
+);
 const SIDE = /^(before|after|since)( that)?$/;
 const LINK = /^(as|with|near|next to|before|after|since)$/;
 const STEP = new RegExp(`\\b(${UNIT}) (before|after)( that)?$`);
@@ -184,6 +187,27 @@ function stepped(tag: Tag, earlier: () => Earlier | undefined): Tag {
   };
 }
 
+/** After "March 2025" or "in 2025", "and April?" is in that year. */
+function inSameYear(
+  tag: Tag,
+  earlier: () => Earlier | undefined,
+  { home, locale }: Context,
+): Tag {
+  const said =
+    tag.time &&
+    A_MONTH.test(tag.text) &&
+    earlier()?.tags.find(it => it.time)?.time;
+  const year = said && /\d{4}$/.exec(said.text)?.[0];
+  const text = `${A_MONTH.exec(tag.text)?.[1]} ${year}`;
+  const time =
+    year &&
+    !/^(before|after|since)/.test(said.text) &&
+    timeAt(text, home.today, locale);
+  return time && time.past.from <= home.today
+    ? { ...tag, time, standsFor: [tag] }
+    : tag;
+}
+
 /** A question's tags, with each place, brand or time that it only points at filled in. */
 export function pointedAt(
   tags: Tag[],
@@ -191,7 +215,8 @@ export function pointedAt(
   context: Context,
 ): Tag[] {
   return (
-    likeAThing(tags, earlier, context) ?? tags.map(tag => stepped(tag, earlier))
+    likeAThing(tags, earlier, context) ??
+    tags.map(tag => inSameYear(stepped(tag, earlier), earlier, context))
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Item } from '../../../schemas';
-import type { MoneyField, Query } from '../../query';
+import type { Field, MoneyField, PlaceFilter, Query } from '../../query';
 import { isMoney } from '../../things/figures';
+import { shownBy } from '../../things/states';
 import { has, implied } from '../grammar/sentence';
 import type { Tag } from '../words/tags';
 
@@ -12,6 +13,8 @@ export interface Earlier {
   items(): Item[];
   /** All that passes its filters, before any ranking or advice. */
   pool(): Item[];
+  /** The saved outfit that it was about. */
+  outfit(): PlaceFilter | undefined;
   previous(): Earlier | undefined;
   /** The turn that it would have been with other words. */
   reworded(tags: Tag[]): Earlier;
@@ -42,6 +45,16 @@ function sumBehind({ query, tags }: Earlier): MoneyField | undefined {
   return query.fields.find(isMoney) ?? tags.find(isCarried)?.term?.sum;
 }
 
+function dayBehind({
+  query: { topic, fields, filters },
+}: Earlier): Field | undefined {
+  if (topic !== 'things') return topic === 'replace' ? 'life' : undefined;
+  const field = [...fields, ...filters.flatMap(shownBy)].find(it =>
+    /^(warranty|loan|upkeep|life|lastUsed|uses|idle|added|status)$/.test(it),
+  );
+  return field === 'uses' ? 'lastUsed' : field;
+}
+
 export function standingFor(
   items: readonly Item[],
   source: Earlier,
@@ -55,6 +68,7 @@ export function standingFor(
     ids: items.map(item => item.id),
     label: label ?? 'from the last answer',
     sum: sumBehind(source),
+    day: dayBehind(source),
     origin: isWhole ? filters : undefined,
   };
   return { ...implied('that'), before: 'the', term, source };

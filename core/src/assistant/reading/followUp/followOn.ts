@@ -6,7 +6,7 @@ import { QUESTION_CUES } from '../clauses';
 import { readQuery } from '../grammar/readQuery';
 import { has, implied, isCue, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
-import { DIMENSION_CUES, SUBJECT_CUES } from '../words/cues';
+import { SUBJECT_CUES } from '../words/cues';
 import { dressingBook } from '../words/dressing';
 import { AUXILIARIES } from '../words/filler';
 import type { Tag } from '../words/tags';
@@ -19,9 +19,10 @@ import {
   isRanking,
   standingFor,
 } from './earlier';
+import { retested, withinTheLast } from './inherit';
 import { needsEarlier } from './needsEarlier';
 import { pickedOut, theOthers } from './parts';
-import { isElliptical, pronounIn } from './pronouns';
+import { isElliptical, lacksSubject, pronounIn } from './pronouns';
 import { roleOf, rolesBehind, substituted, SUPERLATIVES } from './substitute';
 import { comparedWith, together } from './together';
 
@@ -108,6 +109,15 @@ function formOf(tags: Tag[]): Form {
 /** Whether the words only change a part of the question before. */
 function amends(tags: Tag[], form: Form, before: Earlier): boolean {
   const { continues, isEmpty, isFragment, qualifies, pronoun, subjects } = form;
+  // "Total?" adds up the few that were ranked.
+  if (
+    tags.at(-1)?.cue === 'total' &&
+    isRanking(before) &&
+    subjects.length === 0
+  )
+    return false;
+  if (before.query.topic === 'outfits' && pronoun?.before === 'of')
+    return has(tags, 'last');
   const roles = rolesBehind(before);
   const isParallel = subjects.every(tag => {
     const role = roleOf(tag) ?? '';
@@ -119,16 +129,6 @@ function amends(tags: Tag[], form: Form, before: Earlier): boolean {
     !has(tags, 'last') &&
     !pronoun &&
     !tags.some(isNoun);
-  // "Break it down by room" is the same sum, set out another way.
-  const regroups =
-    before.query.topic === 'things' &&
-    !isRanking(before) &&
-    (has(tags, 'breakdown', 'average') ||
-      (has(tags, 'each') && subjects.length > 0)) &&
-    subjects.every(tag => isCue(tag, ...DIMENSION_CUES)) &&
-    !has(tags, 'things', 'all') &&
-    !tags.some(isNoun) &&
-    before.items().length > 1;
   // In "what was it a year ago?" it is the last figure.
   const redates =
     pronoun?.text === 'it' &&
@@ -137,7 +137,6 @@ function amends(tags: Tag[], form: Form, before: Earlier): boolean {
   return (
     isEmpty ||
     redates ||
-    regroups ||
     (isFragment && (isParallel || qualifies)) ||
     (reranks && (continues || subjects.length === 0))
   );
@@ -150,6 +149,12 @@ function itemsMeant(
   before: Earlier,
 ): Item[] {
   const all = before.items();
+  const isOfWinner =
+    isRanking(before) &&
+    !before.query.limit &&
+    has(tags, 'when', 'howLong', 'where', 'howMuch', 'age') &&
+    !has(tags, 'all', 'total', ...ORDER_CUES.filter(cue => cue !== 'last'));
+  if (!pronoun && isOfWinner) return all.slice(0, 1);
   if (
     !pronoun ||
     !isRanking(before) ||
@@ -173,10 +178,9 @@ function aboutTheSame(
   pronoun: Tag | undefined,
   before: Earlier,
 ): Tag[] {
-  const outfit = before.tags.filter(({ filter }) => filter?.by === 'outfit');
-  if (outfit.length > 0 && pronoun?.text === 'it' && has(tags, 'wear'))
-    return [...tags, ...outfit];
-
+  const outfit = before.outfit();
+  if (outfit && pronoun?.text === 'it' && has(tags, 'wear'))
+    return [...tags, { ...implied(outfit.label), filter: outfit }];
   const { length } = before.items();
   // "What is it all worth?" after one thing is about the whole home.
   if (
@@ -204,7 +208,11 @@ function amongThose(
   tags: Tag[],
   earlier: () => Earlier | undefined,
 ): Tag[] | null {
-  const isLimit = tags.some(tag => tag.number) && !tags.some(tag => tag.filter);
+  const isOwn =
+    tags.some(tag => tag.time ?? tag.term) ||
+    has(tags, 'else', 'due', 'overdue', 'wear');
+  const isLimit =
+    !tags.some(tag => tag.filter) && (!isOwn || tags.some(tag => tag.number));
   const before = opensWithAnything(tags) && isLimit && earlier();
   if (!before) return null;
   const again = opensWithAnything(before.tags) && before.tags.find(isCarried);
@@ -218,19 +226,27 @@ function amongThose(
 }
 
 /** Words that would only get the last answer again have not been understood. */
-function amended(before: Earlier, tags: Tag[]): Tag[] {
-  const again = substituted(before, tags);
+function amended(before: Earlier, tags: Tag[], same: () => Tag[]): Tag[] {
+  const isNew = (words: Tag[]): boolean =>
+    !isEqual(before.reworded(words).query, before.query);
+  // Once a time's total has been given, "and in total?" is for all time.
+  const isEver =
+    before.query.fields.length > 0 &&
+    tags.every(tag => isFiller(tag) || isCue(tag, 'and', 'total'));
+  const again = substituted(before, tags).filter(
+    tag => !(isEver && has(tags, 'total') && tag.time),
+  );
   const mayRepeat =
     tags.every(
       tag =>
-        isFiller(tag) ||
+        (isFiller(tag) && !/^(after|before|since|up|down)$/.test(tag.text)) ||
         isCue(tag, 'and', 'whatAbout') ||
         before.tags.some(({ text }) => text === tag.text),
     ) ||
     tags.some(tag => tag.isUnknown) ||
     has(tags, 'why', 'what', 'total', 'all', 'else');
-  if (mayRepeat || !isEqual(before.reworded(again).query, before.query))
-    return again;
+  if (mayRepeat || isNew(again)) return again;
+  if (has(tags, ...SUBJECT_CUES) && isNew(same())) return same();
   const text = tags.map(tag => tag.text).join(' ');
   return [{ ...implied(text), isUnknown: true }];
 }
@@ -260,6 +276,9 @@ function leaningOn(
 ): Tag[] {
   const form = formOf(tags);
   const { pronoun } = form;
+  const source = !pronoun && lacksSubject(tags) && earlier();
+  if (source && source.items().length > 0)
+    return aboutTheSame(tags, undefined, source);
   const lacksThings =
     Boolean(pronoun) || isElliptical(tags) || isAdrift(tags, context);
   if (!form.isFragment && !form.isEmpty && !lacksThings) return tags;
@@ -277,8 +296,9 @@ function leaningOn(
   }
   const isTied = form.continues || form.qualifies || form.isEmpty || pronoun;
   if (!isTied && !needsEarlier(tags, before, context)) return tags;
-  if (amends(tags, form, before)) return amended(before, tags);
-  return lacksThings ? aboutTheSame(tags, pronoun, before) : tags;
+  const same = (): Tag[] => aboutTheSame(tags, pronoun, before);
+  if (amends(tags, form, before)) return amended(before, tags, same);
+  return lacksThings || (!isTied && !tags.some(isNoun)) ? same() : tags;
 }
 
 /** A question's tags, with what it takes over from those before. */
@@ -293,13 +313,14 @@ export function followOn(
     tags.every(tag => isFiller(tag) || tag.cue) &&
     !has(tags, ...SUBJECT_CUES);
   if (isSmallTalk) return tags;
-  return (
+  const leaning =
     placeMeant(tags, earlier, context) ??
     theOthers(tags, earlier) ??
     pickedOut(tags, earlier) ??
     together(tags, earlier) ??
     comparedWith(tags, earlier) ??
     amongThose(tags, earlier) ??
-    leaningOn(tags, earlier, context)
-  );
+    withinTheLast(tags, earlier, context) ??
+    leaningOn(tags, earlier, context);
+  return retested(tags, leaning, earlier, context) ?? leaning;
 }

@@ -1,8 +1,10 @@
+import { isGarment } from '../../../schemas';
 import type { Context } from '../../evidence';
 import { DRESSING_TOPICS, type Query, type Topic } from '../../query';
 import { QUESTION_CUES } from '../clauses';
 import { readQuery } from '../grammar/readQuery';
 import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
+import { ORDER_CUES } from '../grammar/shape';
 import { dressingBook } from '../words/dressing';
 import { PREPOSITIONS } from '../words/filler';
 import type { Tag } from '../words/tags';
@@ -82,7 +84,17 @@ function lacksThings(tags: Tag[], query: Query, before: Earlier): boolean {
   if (groupBy) return wasOfOne && !order && !has(tags, 'each', 'breakdown');
   if (has(tags, 'total') && has(tags, 'value', 'loss')) return false;
 
-  if (filters.length === 0 || (fields[0] === 'perUse' && has(tags, 'howMuch')))
+  const isOfWorn =
+    order &&
+    has(tags, 'wear') &&
+    filters.length === 1 &&
+    before.items().every(isGarment) &&
+    before.tags.some(tag => tag.term);
+  if (
+    filters.length === 0 ||
+    isOfWorn ||
+    (fields[0] === 'perUse' && has(tags, 'howMuch'))
+  )
     return order
       ? isRanking(before) ||
           (!wasOfOne && (limit ?? 1) === 1) ||
@@ -120,13 +132,17 @@ export function needsEarlier(
 ): boolean {
   const was = before.query.topic;
   const { query } = readQuery(tags, context);
-  const { topic, saving, period, filters, sum } = query;
+  const { topic, saving, period, filters, fields, sum } = query;
   if (topic === 'unrecorded' || tags.some(tag => tag.isUnknown)) return false;
   if (OF_THE_HOME.test(tags.map(tag => tag.text).join(' '))) return false;
   if (DRESSING_TOPICS.includes(was) && restyles(tags)) return true;
   if (saving)
     return was === 'save' && !(saving.goal && (period ?? saving.rate));
-  if (lacksNoun(tags)) return true;
+  if (
+    lacksNoun(tags) ||
+    (was === 'save' && has(tags, 'week', 'month') && tags.length < 3)
+  )
+    return true;
   if (tags.every(isBarePart)) return swapsAPart(tags, query, before);
   if (tags.some(isNoun) || has(tags, 'thing', 'things', 'all')) return false;
   if (picksAmongThem(tags)) return true;
@@ -135,11 +151,22 @@ export function needsEarlier(
       tag.before === 'any' &&
       !isCue(tag, 'warranty', 'papers', 'photos', 'notes'),
   );
+  // "Dresses", then "unworn?": a bare word or two narrows what was just named.
+  const isBare =
+    topic === 'things' &&
+    tags.length <= 2 &&
+    tags.every(tag => tag.cue && !tag.text.endsWith('s')) &&
+    !has(tags, 'what', 'total', ...ORDER_CUES) &&
+    was === 'things' &&
+    before.query.filters.some(it => it.by === 'name' || fields.length > 0);
+  if (isBare) return true;
   if (isSearch || tags.length > LONGEST_ELLIPSIS) return false;
   if (topic === 'things') return lacksThings(tags, query, before);
   if (topic === 'reminders')
     return (
-      has(tags, 'when') && before.items().length === 1 && !has(tags, 'reminder')
+      has(tags, 'when', 'next') &&
+      (before.items().length === 1 || before.items().every(it => it.lentTo)) &&
+      !has(tags, 'reminder')
     );
   return (
     ON_A_THING.includes(topic) &&

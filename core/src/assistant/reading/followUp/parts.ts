@@ -35,9 +35,12 @@ function askedOf(things: Carried, tags: Tag[], before: Earlier): Tag[] {
   if (isOfThings && !isRanking(before))
     return [...before.tags.filter(tag => !tag.term), GAP, things];
   const sums = before.tags.filter(
-    tag => isCue(tag, ...MONEY_CUES) && !isCue(tag, ...SUPERLATIVES),
+    tag =>
+      (isCue(tag, ...MONEY_CUES) && !isCue(tag, ...SUPERLATIVES)) ||
+      (isRanking(before) && isCue(tag, 'wear', 'use')),
   );
-  return [...sums, GAP, things];
+  const often = has(sums, 'wear', 'use') ? [implied('times', 'often')] : [];
+  return [...often, ...sums, GAP, things];
 }
 
 /** "The second one", "the last two": a part of the list that was last shown. */

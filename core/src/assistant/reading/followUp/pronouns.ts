@@ -57,6 +57,8 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
   const hasNoun = tags.some(isNoun);
   return tags.find((tag, at) => {
     const { text, before, after } = tag;
+    if (/\bone$/.test(text) && has(tags, 'newOne') && has(tags, 'save'))
+      return !hasNoun && !tags.some(it => it.number);
     // "Have I worn the grey one?"
     if (tag.cue === 'one' && tags[at - 1]?.term?.traits)
       return !hasNoun && has(tags, ...SUBJECT_CUES, 'where', 'howMuch');
@@ -81,6 +83,7 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
         (after === 'is' && dressingBook().has(tags[at + 1]?.after ?? '')));
     if (isRelative(tags, at) || isBound || isWeather) return false;
     // In "keep the fan or get rid of it?" it is the fan.
+    if (hasNoun && /^(its|their)$/.test(text)) return false;
     if (before === 'of') return !tags.slice(0, at).some(isNoun);
     if (hasNoun)
       return (
@@ -111,9 +114,28 @@ export function picksAmongThem(tags: Tag[]): boolean {
   return (
     (opening?.text === 'which' || opening?.text === 'how many') &&
     (AUXILIARIES.has(opening.after) ||
-      /^(|ones?|pair|in|of|still|came|went|lost|(cost|need|expire|end|run)s?)$/.test(
+      /^(|\d+|ones?|pair|in|of|still|came|went|lost|lent|sold|idle|unworn|expired|(cost|need|expire|end|run)s?)$/.test(
         opening.after,
       ))
+  );
+}
+
+/** "Did I gain or lose?" and "how many are clothes?" have no subject of their own. */
+export function lacksSubject(tags: Tag[]): boolean {
+  const said = tags.filter(tag => !isFiller(tag) && tag.cue !== 'and');
+  if (picksAmongThem(tags) && /^(are|were)$/.test(said[1]?.before ?? ''))
+    return said.slice(1).every(tag => tag.term) && !said.at(-1)!.after;
+  return (
+    has(tags, 'goodValue', 'gained', 'lose') &&
+    said.every(tag => tag.cue) &&
+    !has(
+      tags,
+      ...OWN_SUBJECTS,
+      ...ORDER_CUES,
+      ...DIMENSION_CUES,
+      'what',
+      'total',
+    )
   );
 }
 

@@ -113,7 +113,10 @@ function displaced(
   if (isNew('place') && !narrows) roles.add('noun').add('carried');
   if ((isNew('noun') && !narrows && !had.has('carried')) || has(tags, 'all'))
     roles.add('place');
-  if (roles.has('noun') && !(saysOnly(tags) && !had.has('noun')))
+  if (
+    roles.has('noun') &&
+    !(saysOnly(tags) && !earlier.some(tag => tag.term?.kinds))
+  )
     roles.add('label');
   if (roles.has('bound') && has(earlier, 'than')) roles.add('order');
   if (roles.has('number') || roles.has('order')) roles.add('placing');
@@ -145,7 +148,7 @@ export const isBrand = ({ term }: Tag): boolean =>
 /** The words of a follow-up that bring something new. */
 function freshIn(tags: Tag[], { tags: earlier }: Earlier): Tag[] {
   const isSpared =
-    has(earlier, 'sell', 'donate', 'letGo', 'earn') &&
+    has(earlier, 'sell', 'sold', 'donate', 'letGo', 'earn') &&
     tags.some(isNoun) &&
     has(tags, 'keep') !== has(tags, 'not');
   // "Without selling the camera" and "if I keep the camera" both leave it out.
@@ -162,7 +165,7 @@ function freshIn(tags: Tag[], { tags: earlier }: Earlier): Tag[] {
       !isFiller(tag),
   );
   const isOfToday =
-    fresh.length === 0 &&
+    fresh.every(tag => tag.cue === 'total') &&
     tags.at(-1)?.text === 'now' &&
     has(earlier, 'cost', 'pay');
   return isOfToday ? [implied('worth', 'value')] : fresh;
@@ -171,6 +174,16 @@ function freshIn(tags: Tag[], { tags: earlier }: Earlier): Tag[] {
 /** A word that hangs on its neighbours, as "over" does on its number, keeps their company. */
 function swapped(earlier: Tag[], fresh: Tag): Tag[] | null {
   const role = roleOf(fresh) ?? '';
+  // After "100 a month", "and at 150?" is a month's sum too.
+  const rate = earlier.find(it => it.number && /^(a|per)$/.test(it.after));
+  if (
+    rate &&
+    role === 'number' &&
+    (fresh.lead === 'at' || !earlier.some(it => it.number && it !== rate))
+  )
+    return earlier.map(it =>
+      it === rate ? { ...fresh, after: 'a', standsFor: [fresh] } : it,
+    );
   const old =
     /^(bound|detail|condition)$/.test(role) &&
     earlier.find(tag => roleOf(tag) === role);

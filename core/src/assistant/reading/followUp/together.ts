@@ -10,7 +10,8 @@ import type { Tag } from '../words/tags';
 import { type Earlier, GAP, isRanking, standingFor } from './earlier';
 import { roleOf } from './substitute';
 
-const PICKING = /\bwhich (is|was|has|had|did|do|one|of|(cost|end|expire)s?)\b/;
+const PICKING =
+  /\bwhich (is|was|has|had|did|do|one|of|(cost|end|expire|go|goe|run)s?)\b/;
 
 const constraintsOf = (tags: readonly Tag[]): Tag[] =>
   tags.filter(tag => tag.term ?? tag.filter ?? tag.time);

@@ -1,24 +1,16 @@
 import { addMonths, type Day, startOfMonth } from '../../../basics/dates';
 import type { Field, Filter, Query } from '../../query';
-import { isDay, isFigure, isMoney } from '../../things/figures';
+import { isFigure, isMoney } from '../../things/figures';
 import { alternativesIn } from '../../things/select';
 import { shownBy } from '../../things/states';
 import { MONEY_CUES } from '../words/cues';
+import { whole } from '../words/dates';
 import { since } from '../words/times';
 
 import { takePeriod } from './dates';
 import { readFields } from './fields';
-import { isCue, type Sentence } from './sentence';
-import { rankedFirst, readShape } from './shape';
-
-/** "Which goes first?" is about the dates that the things were found by. */
-function daysBehind(filters: readonly Filter[]): Field[] {
-  return filters
-    .flatMap(filter => (filter.by === 'name' ? filter.terms : []))
-    .flatMap(({ ids, origin = [] }): Field[] =>
-      ids ? [origin.flatMap(shownBy).find(isDay) ?? 'bought'] : [],
-    );
-}
+import { isCue, isNoun, type Sentence } from './sentence';
+import { rankedFirst, readShape, type Shape } from './shape';
 
 /** "Is everything in box 2 packed?" */
 function asksOfEvery(s: Sentence, filters: readonly Filter[]): boolean {
@@ -30,9 +22,11 @@ function asksOfEvery(s: Sentence, filters: readonly Filter[]): boolean {
       /^(all|everything|every)$/.test(text) && before !== 'that',
   );
   const isNamed = filters.some(it => it.by === 'name');
+  const isOfBox =
+    !isNamed && s.names('box') && !s.has('what', 'howMany', 'things', 'not');
   return (
-    s.isYesOrNo &&
-    (saysAll || (isOfThose && !s.says('of', 'any', 'anything'))) &&
+    (s.isYesOrNo || isOfBox) &&
+    (saysAll || isOfBox || (isOfThose && !s.says('of', 'any', 'anything'))) &&
     filters.some(
       it =>
         it.by === 'state' || it.by === 'having' || (isNamed && 'keys' in it),
@@ -55,6 +49,7 @@ function narrowsByUse(
   )
     return false;
   if (order) return fields[0] !== 'uses' && !s.has('and', 'than');
+  if (verb.after === 'ones') return true;
   return (
     (s.has('what', 'howMany', 'share') || s.find('howMuch')?.after === 'of') &&
     s.says('i', 'we') &&
@@ -83,10 +78,51 @@ function markEither(s: Sentence, filters: Filter[]): void {
   if (pair.length === 2) for (const filter of pair) filter.isEither = true;
 }
 
+/** A bare "when?" or "how long?" goes on with the last answer's day, or else is the purchase. */
+function daysMeant(s: Sentence): Field[] {
+  const day = s.tags.find(tag => tag.term?.day)?.term?.day;
+  if (day && day !== 'status' && !s.says('had', 'owned', 'own')) return [day];
+  if (s.has('howLong') && s.says('will', 'until', 'going', 'longer', 'more'))
+    return ['life'];
+  if (s.has('last')) return ['lastUsed'];
+  // "How long is it good for?" may look either way.
+  const isPast =
+    !s.has('howLong') || s.has('have') || s.isPast || s.says('since');
+  return isPast ? ['bought'] : ['bought', 'life'];
+}
+
+/** Words that name no sum of their own go on with the last answer's. */
+function inheritSum(
+  s: Sentence,
+  fields: Field[],
+  shape: Shape,
+  hasFigure: boolean,
+): void {
+  const { sum, ids = [] } = s.tags.find(tag => tag.term?.sum)?.term ?? {};
+  const isOwn = s.has(...MONEY_CUES) || s.says('now', 'today');
+  const isCounted = s.has('howMany', 'things') || s.says('them', 'those');
+  if (!sum) return;
+  const isAlone =
+    shape.tally === 'compare' && s.tags.filter(isNoun).length === 1;
+  if (isAlone && fields[0] === 'paid' && (sum !== 'paid' || ids.length === 1)) {
+    // "How does that compare with what I paid?" sets two sums side by side.
+    fields.unshift(/^(value|paid|soldFor)$/.test(sum) ? 'loss' : sum);
+    shape.tally = shape.order = shape.limit = undefined;
+  } else if (fields[0] === 'paid' && sum === 'upkeep' && !s.has('buy')) {
+    // After repairs, "what did it cost?" may be either, and "which cost most?" is repairs.
+    fields.splice(0, shape.order ? 1 : 0, sum);
+  } else if (!isOwn && fields[0] === 'value') {
+    fields[0] = sum;
+  } else if (!isOwn && !fields.some(isFigure)) {
+    if (shape.groupBy ? !isCounted : shape.order && !hasFigure)
+      fields.push(sum);
+  }
+}
+
 /** What is asked about the things that the filters give, and how it is to be laid out. */
 export function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
   if (
-    s.time?.time?.past.from === today ||
+    s.time?.time?.past.when === whole('day', today).when ||
     s.time?.lead === 'for' ||
     s.has('disaster')
   )
@@ -103,29 +139,21 @@ export function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
   if (fields[0] === 'upkeep') filters.push({ by: 'having', field: 'upkeep' });
   const isOnlyNamed = filters.every(filter => filter.by === 'name');
   if (s.has('when', 'howLong') && fields.length === 0 && isOnlyNamed)
-    fields.push(
-      s.has('howLong') && s.says('will', 'until', 'going')
-        ? 'life'
-        : s.has('last')
-          ? 'lastUsed'
-          : 'bought',
-    );
+    fields.push(...daysMeant(s));
   if (s.has('total') && !s.has('howMany') && fields.length === 0 && isOnlyNamed)
     fields.push(s.has('buy') ? 'paid' : 'value');
   const shape = readShape(s, fields);
   const shown = [...fields, ...filters.flatMap(shownBy)];
   if (s.has('first', 'next', 'last') && !shown.some(isFigure))
-    fields.push(...daysBehind(filters));
-  const sum = s.tags.find(tag => tag.term?.sum)?.term?.sum;
-  if (sum && !s.has(...MONEY_CUES) && !s.says('now', 'today')) {
-    if (fields[0] === 'value') fields[0] = sum;
-    else if (
-      shape.order &&
-      !shape.groupBy &&
-      ![...fields, ...shown].some(isFigure)
-    )
-      fields.push(sum);
-  }
+    fields.push(
+      ...s.tags.flatMap(({ term }) =>
+        term?.ids ? (term.day ?? 'bought') : [],
+      ),
+    );
+  inheritSum(s, fields, shape, shown.some(isFigure));
+  const isByTime = shape.groupBy === 'month' || shape.groupBy === 'year';
+  if (isByTime && fields.length === 0 && !s.has('howMany', 'things', 'buy'))
+    fields.push('paid');
   if (
     !filters.flatMap(shownBy).includes('uses') &&
     narrowsByUse(s, fields, shape)

@@ -133,6 +133,23 @@ export function readAmounts(s: Sentence, context: Context): Filter[] {
   return filters;
 }
 
+/** In "did I spend over 1000 in March?" the sum is set against the total, and limits nothing. */
+export function takeTotal(s: Sentence, { home }: Context): number | undefined {
+  const [tag, ...more] = s.tags.filter(it => it.number);
+  const isOfAll =
+    /^(did|have|is|are|was)$/.test(
+      s.tags.find(it => it.cue !== 'and')?.text ?? '',
+    ) &&
+    (s.has('spend', 'total') || (s.has('value') && s.has('all', 'things'))) &&
+    !s.has('thing', 'one', 'each', 'not', 'what') &&
+    !s.says('any', 'anything', 'something', 'there', 'ever', 'single') &&
+    !s.tags.some(it => it.term?.kinds);
+  if (!tag || more.length > 0 || !isOfAll || !takeBound(s, tag))
+    return undefined;
+  s.take(tag);
+  return toMinor(tag.number!, home.currency);
+}
+
 /** A sum that is no limit and no count: "the quote is 300", "to raise $800". */
 export function takeSum(s: Sentence, { home }: Context): number | undefined {
   if (s.has('over', 'under', 'than', 'atMost', 'between')) return undefined;

@@ -22,7 +22,7 @@ export function readConditions(s: Sentence): Conditions {
     } else if (said && !(tag.before === 'my' && next && isNoun(next))) {
       s.take(tag);
       // "A work party" is a party, and "it is cold, so a warm one" is cold.
-      if (!s.takeDenial(tag))
+      if (!s.takeDenial(tag) && !(tag.text === 'smart' && conditions.occasion))
         Object.assign(conditions, said, pick(conditions, ['weather']));
     }
   });

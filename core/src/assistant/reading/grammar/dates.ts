@@ -1,10 +1,11 @@
-import type { Day } from '../../../basics/dates';
+import { type Day, daysBetween, formatDay } from '../../../basics/dates';
 import type { DateFilter, Filter, Period, Topic } from '../../query';
 import type { Cue } from '../words/cues';
 import { EARLIEST } from '../words/dates';
 import type { Tag } from '../words/tags';
 import { before } from '../words/times';
 
+import { asksLife, asksPriceNow } from './fields';
 import { isCue, type Sentence } from './sentence';
 
 type Event = DateFilter['field'];
@@ -38,10 +39,51 @@ function isPurchase(s: Sentence, { text, time }: Tag, today: Day): boolean {
   );
 }
 
+/** A day to come is only why a thing is looked for: "I need the tent on Saturday". */
+export function isOccasion(s: Sentence, { time }: Tag, today: Day): boolean {
+  return (
+    time !== undefined &&
+    time.future.to >= today &&
+    (time.past.from > today || daysBetween(today, time.future.to) <= 31) &&
+    s.tags.some(tag => tag.term?.kinds) &&
+    (s.has('where') || (s.says('borrow') && s.has('have'))) &&
+    !s.has('buy', 'get', 'wear', 'use', 'back', 'due', 'warranty')
+  );
+}
+
+/** "Under two years left" and "will it last five more?" count from today. */
+function lifeLeft(s: Sentence, tag: Tag, today: Day): Filter {
+  const { to } = tag.time!.future;
+  const years = daysBetween(today, to) / 365.25;
+  const isLong =
+    s.has('more', 'over', 'atLeast') ||
+    /^(more|over|at least)/.test(tag.text) ||
+    (s.has('last') && !s.has('less', 'under'));
+  const isBeyond = isLong !== s.takeDenial(tag, s.find('last', 'life'));
+  s.take(
+    tag,
+    ...s.tags.filter(it => isCue(it, 'more', 'less', 'than', 'last')),
+  );
+  return {
+    by: 'amount',
+    field: 'life',
+    least: isBeyond ? years : -Infinity,
+    most: isBeyond ? Infinity : years,
+    text: `${isBeyond ? 'after' : 'by'} ${formatDay(to)}`,
+  };
+}
+
 /** Each time belongs to the nearest verb before it, or else the first after it. */
 export function readDates(s: Sentence, today: Day): Filter[] {
   return s.left().flatMap((tag): Filter[] => {
     if (!tag.time) return [];
+    if (tag.time.past.from === today && asksPriceNow(s)) return [];
+    if (tag.time.future.to > today && asksLife(s) && !s.has('buy'))
+      return [lifeLeft(s, tag, today)];
+    if (isOccasion(s, tag, today)) {
+      s.take(tag);
+      return [];
+    }
     const isAge = /\bold|newer|younger/.test(tag.text);
     const verb = isAge
       ? undefined
@@ -95,4 +137,22 @@ export function takePeriod(
           s.says('has', 'have', 'did'))
       : s.isPast || s.says('worn', 'been');
   return looksBack && !s.has('plan') ? tag?.time?.past : tag?.time?.future;
+}
+
+/** How far ahead to look for what will need replacing or servicing. */
+export function takeHorizon(
+  s: Sentence,
+  topic: Topic,
+  today: Day,
+): Period | undefined {
+  const { text = '', time } = s.time ?? {};
+  if (!time || time.future.to <= today || /soon|shortly|about to/.test(text))
+    return undefined;
+  if (
+    !/^(replace|repair|care)$/.test(topic) ||
+    s.has('wear', 'use', 'idle', 'buy')
+  )
+    return undefined;
+  s.take(s.time);
+  return time.future;
 }

@@ -1,7 +1,7 @@
 import type { Field, MoneyField } from '../../query';
-import type { Cue } from '../words/cues';
+import { type Cue, SUBJECT_CUES } from '../words/cues';
 
-import type { Sentence } from './sentence';
+import { isCue, type Sentence } from './sentence';
 
 type Rule<F> = [F, (s: Sentence) => boolean];
 
@@ -22,23 +22,49 @@ export const NAMED_FIELDS: Partial<Record<Cue, Field>> = {
 const isAboutUse = (s: Sentence): boolean =>
   s.has('wear', 'use') && !s.denies('wear', 'use') && !s.has('rarely');
 
+/** "What does it cost today?" does not ask what was paid. */
+export const asksPriceNow = (s: Sentence): boolean =>
+  s.tags.some(({ text }) => /^(now|today|current|actual|these d)/.test(text)) &&
+  s.has('cost') &&
+  !s.isPast &&
+  !s.has('value', 'pay', 'spend', 'buy');
+
+/** "How long has it got left?", "Will it make it another five years?" */
+export function asksLife(s: Sentence): boolean {
+  if (s.has('life')) return true;
+  const isAhead = s.says('left', 'remaining', 'rest', 'will', 'can', 'going');
+  const isSpan = /^(for )?\d/.test(s.time?.text ?? '');
+  const isOther = s.has(
+    ...SUBJECT_CUES.filter(cue => !/^(year|month|get|keep)$/.test(cue)),
+  );
+  return (
+    (isAhead || s.has('last')) &&
+    (s.has('howLong', 'year') || (isAhead && (isSpan || s.has('last')))) &&
+    !isOther &&
+    !s.isPast
+  );
+}
+
 /** These share words such as "cost" and "value", so only the first that fits is meant. */
 const PARTICULAR_SUMS: Rule<MoneyField>[] = [
   [
     'perUse',
     s =>
       s.has('perUse', 'goodValue') ||
-      (s.has('best', 'worst') && s.says('value') && s.has('value')),
+      (s.has('best', 'worst') && s.says('value', 'purchase', 'buy')),
   ],
   ['ownership', s => s.has('ownership')],
   ['book', s => s.has('book')],
   ['upkeep', s => s.has('repair', 'repaired', 'care')],
+  ['upkeep', s => s.has('keep') && s.has('spend', 'cost') && s.says('going')],
   ['loss', s => s.has('loss', 'gained', 'holdValue', 'trend')],
   [
     'loss',
     s =>
       s.has('lose') &&
-      (s.asksMoney || s.hasSold || s.has('most', 'least')) &&
+      (s.asksMoney ||
+        s.hasSold ||
+        s.says('most', 'least', 'much', 'on', 'lot', 'anything')) &&
       !s.says('if'),
   ],
   ['loss', s => s.says('difference') && s.has('pay', 'cost') && s.has('value')],
@@ -48,7 +74,7 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
     s =>
       s.has('replace', 'disaster') ||
       (s.has('newOne') && !s.isPast) ||
-      (s.has('lose') && s.says('if')),
+      (s.has('lose') && s.says('if') && !s.has('sell', 'sold')),
   ],
   [
     'resale',
@@ -67,9 +93,15 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
 
 function moneyFields(s: Sentence): MoneyField[] {
   const [particular] = PARTICULAR_SUMS.find(([, fits]) => fits(s)) ?? [];
+  // "Resale against value" asks for both.
+  const second = s.tags.find(
+    it =>
+      it.cue && /^(vs|versus|against|to)$/.test(it.lead) && s.has('compare'),
+  );
+  if (particular && isCue(second, 'value', 'pay'))
+    return [particular, second?.cue === 'pay' ? 'paid' : 'value'];
   if (particular) return [particular];
-  if (s.has('cost') && s.says('now') && !s.isPast && !s.has('value'))
-    return ['value', 'replacement'];
+  if (asksPriceNow(s)) return ['value', 'replacement'];
 
   const paid = s.find(
     'cost',
@@ -88,7 +120,12 @@ function moneyFields(s: Sentence): MoneyField[] {
   if (both.length > 0) return both;
 
   if (s.has('biggest', 'smallest') && s.has('buy')) return ['paid'];
-  if (!s.has('howMuch', 'money') || isAboutUse(s) || s.has('life', 'warranty'))
+  if (
+    !s.has('howMuch', 'money') ||
+    isAboutUse(s) ||
+    s.has('warranty') ||
+    asksLife(s)
+  )
     return [];
   return s.isPast || s.has('buy') ? ['paid'] : ['value'];
 }
@@ -132,14 +169,7 @@ const OTHERS: Rule<Field>[] = [
       s.says('had', 'owned') &&
       !s.names('borrower'),
   ],
-  [
-    'life',
-    s =>
-      (s.has('howLong', 'year') || (s.says('will') && s.has('last'))) &&
-      s.says('last', 'left', 'remaining') &&
-      !s.isPast &&
-      !s.has('warranty', 'covered', 'wear', 'use'),
-  ],
+  ['life', asksLife],
 ];
 
 /** What is asked about the things, most telling first. */

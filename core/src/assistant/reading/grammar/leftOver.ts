@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit/array';
 import type { Query } from '../../query';
 import { isMoney } from '../../things/figures';
 import { namesThings } from '../../things/select';
-import { SUBJECT_CUES } from '../words/cues';
+import { DIMENSION_CUES, SUBJECT_CUES } from '../words/cues';
 import type { Tag } from '../words/tags';
 
 import { isCue, isFiller, type Sentence } from './sentence';
@@ -30,8 +30,40 @@ function unusedIn(
       (fields.length > 0 ||
         !s.has(...SUBJECT_CUES.filter(cue => cue !== 'get' && cue !== 'buy'))));
   if (!isAsked) return meaningful.filter(tag => !isCue(tag, 'what'));
+  const isSplit =
+    (/^(month|year)$/.test(groupBy ?? '') &&
+      (fields[0] === 'uses' || !filters.some(namesThings))) ||
+    s.tags.filter(tag => tag.time).length > 1;
+  // A thing's outline answers "tell me about it", and nothing more pointed.
+  const isOutline =
+    fields.length === 0 &&
+    !order &&
+    !groupBy &&
+    !tally &&
+    filters.every(namesThings) &&
+    filters.length > 0;
   return s.tags.filter(
     tag =>
+      (isOutline &&
+        isCue(tag, ...SUBJECT_CUES) &&
+        !isCue(
+          tag,
+          ...DIMENSION_CUES,
+          'about',
+          'buy',
+          'keep',
+          'stored',
+          'broken',
+        ) &&
+        !(tag.cue === 'get' && !s.has('what')) &&
+        !(tag.cue === 'earn' && tag.after === 'by') &&
+        !s.has('opinion')) ||
+      // Only purchases are set out by time.
+      (isSplit &&
+        /^(uses|upkeep)$/.test(fields[0] ?? '') &&
+        !s.says('not') &&
+        Boolean(tag.time ?? tag.cue === groupBy)) ||
+      (tag.cue === 'share' && s.has('pay') && fields[0] === 'resale') ||
       (/^(since|before|after)$/.test(tag.lead) &&
         !isFiller(tag) &&
         !(tag.cue === 'when' && s.has('have')) &&

@@ -11,10 +11,24 @@ type Phrase = Tag[];
 
 /** Runs of words for things. A strange word before one is taken to describe it. */
 function phrasesOf(s: Sentence): Phrase[] {
+  // Only clothes suit an occasion, so beside a drill "work" and "trip" say something else.
+  const nouns = s.tags.filter(isNoun);
+  const isAside = ({ term, after }: Tag): boolean =>
+    Boolean(term?.suits) &&
+    nouns.length > 0 &&
+    nouns.every(
+      it =>
+        it.term?.kinds?.every(kind => !kind.garment) &&
+        !it.text.startsWith(after || '|'),
+    );
   const phrases: Phrase[] = [];
   const left = new Set(s.left());
   s.tags.forEach((tag, at) => {
     if (!left.has(tag) || !(tag.term || tag.isUnknown)) return;
+    if (isAside(tag))
+      return s.take(
+        PREPOSITIONS.has(tag.lead) || s.has('howLong') ? tag : undefined,
+      );
     const open = phrases.at(-1);
     const last = s.tags[at - 1];
     const joins =

@@ -8,9 +8,9 @@ import {
 import type { Tag } from '../words/tags';
 
 import { aboutThings } from './aboutThings';
-import { readAmounts, readSaving, takeSum } from './amounts';
+import { readAmounts, readSaving, takeSum, takeTotal } from './amounts';
 import { readConditions } from './conditions';
-import { readDates, takePeriod } from './dates';
+import { readDates, takeHorizon, takePeriod } from './dates';
 import { type LeftOver, leftOverIn } from './leftOver';
 import { readNames, readPlaces } from './names';
 import { isCue, Sentence } from './sentence';
@@ -98,7 +98,9 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
   const sum =
     topic === 'sell' || (topic === 'repair' && s.hasNoun)
       ? takeSum(s, context)
-      : undefined;
+      : topic === 'things'
+        ? takeTotal(s, context)
+        : undefined;
   withoutOccasions(s, topic);
   if (topic === 'keep' || topic === 'letGo')
     s.takeDenial(
@@ -108,11 +110,12 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
   if (saving?.goal)
     s.take(...tags.filter(tag => tag.term ?? tag.filter ?? tag.isUnknown));
 
+  const horizon = takeHorizon(s, topic, context.home.today);
   const isLacking = topic === 'things' && takeLack(s);
   const filters = readFilters(s, topic, context);
   const query: Query =
     topic === 'things'
-      ? aboutThings(s, filters, context.home.today)
+      ? { ...aboutThings(s, filters, context.home.today), sum }
       : {
           topic,
           filters,
@@ -128,7 +131,7 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
               : undefined,
           period: WITH_PERIOD.includes(topic)
             ? takePeriod(s, topic, context.home.today)
-            : undefined,
+            : horizon,
           shuffles: tags.filter(tag => tag.cue === 'else').length,
           isBroken: s.has('broken'),
         };

@@ -64,7 +64,8 @@ export class Sentence {
       isCue(this.tags[at - 1], 'papers', 'photos', 'serial');
     const denied =
       (!isAfter && first) || this.tags.slice(0, at).filter(canBeDenied).at(-1);
-    if (!denied) return;
+    // In "which clothes do I never fancy?" it is not the clothes that are denied.
+    if (!denied || (denied !== first && denied.term && not.after)) return;
     this.denials.set(denied, not);
     for (let next = 0; rest[next]?.cue === 'and'; next += 2) {
       const other = rest[next + 1];

@@ -6,7 +6,10 @@ import type { Tag } from '../words/tags';
 
 import { isCue, isFiller, isNoun, type Sentence } from './sentence';
 
-type Shape = Pick<Query, 'order' | 'limit' | 'isNth' | 'groupBy' | 'tally'>;
+export type Shape = Pick<
+  Query,
+  'order' | 'limit' | 'isNth' | 'groupBy' | 'tally'
+>;
 
 const MOST: Cue[] = [
   'most',
@@ -188,7 +191,9 @@ function readGrouping(s: Sentence): Dimension | undefined {
   if (tag && !isStated) return tag.cue as Dimension;
   if (s.has('breakdown')) return 'category';
   if (!s.has('most'))
-    return s.has('where') && s.has('money') ? 'category' : undefined;
+    return s.has('where') && (s.has('money') || s.says('money'))
+      ? 'category'
+      : undefined;
   if (s.has('who')) return 'borrower';
   if (s.find('most')?.after === 'of' && s.has('where'))
     return s.has('money', 'spend') ? 'category' : 'room';

@@ -57,7 +57,7 @@ const RULES: Rule[] = [
   ['sentimental', ['sentimental']],
   ['lowValue', ['lowValue']],
   // "Gone up since June" asks how the value moved, and narrows nothing.
-  ['gained', ['gained'], s => !s.time],
+  ['gained', ['gained'], s => !s.time && !s.has('lose', 'loss')],
   [
     'gained',
     ['than'],
@@ -141,7 +141,7 @@ function byRecord(s: Sentence, limited: readonly Field[]): Filter[] {
       return [{ by: 'having', field: 'value', isNegated: true }];
     if (cue === 'uninsured') return [stateFilter('insured', true)];
     const field = cue && RECORDED[cue];
-    if (!field || field === 'labels' || field === 'insurance') return [];
+    if (!field || /^(labels|insurance|life)$/.test(field)) return [];
     if (!limited.includes(field) && s.takeDenial(tag)) {
       s.take(tag);
       return [{ by: 'having', field, isNegated: true }];

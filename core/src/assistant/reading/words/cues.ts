@@ -4,7 +4,7 @@ import { once } from 'es-toolkit/function';
 // a choice of word. A phrase also matches with a word of SKIPPED inside it.
 
 const ASKING = {
-  what: 'what, which, show, list, tell, display, give me, pull/bring up, search, look up',
+  what: 'what, which, show, list, tell, display, give me, give to me, pull/bring up, search, look up',
   where: `where, whereabouts, location/locations, locate/located, find, not find, seen, misplaced,
     looking/look/hunting for, were is/are/did/do, happened to, became of, what/which shelf/drawer/place`,
   when: 'when, date/dates, what/which day/date, how long ago, how soon',
@@ -14,12 +14,12 @@ const ASKING = {
   howMuch: 'how much',
   howMany: 'how many, count, number/no of, quantity/qty, tally, how much stuff',
   howLong: `how long, how much longer/time, how much more time, how many days/weeks/months/years,
-    how many more days/weeks/months/years`,
+    how many more days/weeks/months/years, long time`,
   whatAbout:
     'what/how about, same for/with/but, what if, meant, i mean, instead, make it/that',
   advice: `should/shall/ought, recommend/recommendation/recommendations, suggest/suggestion/suggestions,
     advise/advice, idea/ideas, opportunities, priority/priorities, candidates, time to, better to/off,
-    pick, choose, option/options, worth it, any/no/much point`,
+    pick, choose, option/options, worth it, convenient, worthwhile, any/no/much point`,
   opinion:
     'too many/much/few, enough, overpay/overpaid, good deal/buy, bargain, ripped off',
 };
@@ -41,7 +41,7 @@ const JOINING = {
 
 const SHAPING = {
   most: 'most, highest, top, max/maximum, greatest, mostly, main, commonest, fastest, rank/ranked, sort/sorted by',
-  least: 'least, lowest, fewest, bottom, min/minimum',
+  least: 'least, lowest, fewest, shortest, bottom, min/minimum',
   best: 'best, better, nicest',
   worst: 'worst, worse',
   biggest: 'biggest/bigger, largest/larger',
@@ -50,8 +50,8 @@ const SHAPING = {
   less: 'less, lower, fewer',
   than: 'than',
   compare:
-    'compare/compared/comparison, vs/versus, against, difference, gap between',
-  over: 'over, above, exceeding/exceeds, upwards/north of',
+    'compare/compared/comparison, vs/versus, against, relative to, difference, gap between',
+  over: 'over, above, exceed/exceeding/exceeds/exceeded, upwards/north of',
   under: 'under, below',
   atLeast: 'at least, no/not less than, or/and more/over/above/up',
   atMost: 'at most, up to, no/not more than, or/and less/under/below/fewer',
@@ -61,11 +61,12 @@ const SHAPING = {
     'second/2nd, third/3rd, fourth/4th, fifth/5th, runner up, after/before that',
   last: 'last, latest, most recent/recently, last time',
   first: 'first, earliest',
-  next: 'next, soonest/sooner, upcoming, coming up',
+  next: 'next, soonest/sooner, closest/nearest, upcoming, coming up',
   longest: 'longest/longer',
   total:
     'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, all told, grand total',
-  average: 'average/avg, typical/typically, usually, per item/piece/thing',
+  average:
+    'average/avg, typical/typically, usually/normally, per item/piece/thing',
   share: 'percent/percentage, share, proportion, fraction',
   each: 'by, per, each, every',
   breakdown:
@@ -95,30 +96,31 @@ const MONEY = {
   money: 'money, cash, dollars, amount',
   book: 'book value',
   cost: 'cost/costs/costing, run me/us, price/prices/priced',
-  pay: 'pay/paid/paying, purchase/original/buying price/cost/total, set me/us back, shell/shelled/fork/forked out',
+  pay: 'pay/paid/paying, purchase/original/buying price/cost/total, set me/us back, when was/were new, shell/shelled/fork/forked out',
   spend: `spend/spent/spending/spends, splurge/splurged, splash/splashed, blow/blew/blown, outlay,
-    expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk, put into`,
+    expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk, put into, money go/goes/going/went/gone`,
   dear: 'expensive, pricey, costly, dear',
   dearest: 'priciest/pricier, dearest/dearer, costliest',
   cheap: 'cheap, cheapest/cheaper, inexpensive',
   fetch: `resale, fetch/fetches/fetched, get/got/go/goes/went/sell/sells/ask/charge for, resale/resell/selling/sale/asking/fair/market price/value,
-    second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
+    get/got much/anything/lot/more for, should/could/can charge, second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
   earn: 'make/made, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped, receive/received',
   newOne: `a new, new one/ones, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
   disaster:
     'burn/burns/burned/burnt down, fire, flood/flooded, burgled/burglary, robbed, stolen',
   loss: `depreciation/depreciated/depreciate/depreciates/depreciating, loss/losses, profit,
-    lose/lost/loses/losing value/money, gone/go/went/going down, dropped/drop/fallen/fell, devalued`,
+    lose/lost/loses/losing value/money, gone/go/went/going down, dropped/drop/fallen/fell, devalued, am/are down, make/made anything/much/money on, out of pocket`,
   lose: 'lose/lost/loses/losing',
   holdValue:
-    'hold/holds/held/holding/keep/keeps/kept/retained value, hold/holds/held/holding/keeps/kept their/its value',
+    'hold/holds/held/holding/keep/keeps/kept/retained value, retain/retains/retained, hold/holds/held/holding/keeps/kept their/its value',
   gained:
-    'gained/gain/gaining, appreciated/appreciate/appreciating, gone/go/went/going up, increased, risen',
+    'gained/gain/gaining, appreciated/appreciate/appreciating, gone/go/went/going up, increased, risen, grown',
   trend:
     'trend/trending, changed, up or down, gone/go/went/going up or down, over time, value change/history',
   ownership: `ownership, cost/costs to own, cost me to own, owning, true/real/lifetime cost,
     including/with/counting repairs/maintenance/upkeep`,
-  perUse: 'per/each/a wear/use/ride/wearing, cpw',
+  perUse:
+    'per/each/a wear/use/ride/wearing, for each/every time, per time/coffee/cup/loaf/go/outing, cpw',
   goodValue: 'value for money, bang for buck, money/moneys worth',
   lowValue:
     'low value, worthless, junk, not worth much/anything, worth little/nothing, worth almost/nearly/very little/nothing, next to nothing',
@@ -128,13 +130,13 @@ const MONEY = {
 };
 
 const EVENTS = {
-  buy: 'buy/buys/buying, bought, purchase/purchases/purchased, acquire/acquired, picked up, shopping',
+  buy: 'buy/buys/buying, bought, purchase/purchases/purchased, acquire/acquired, picked up, shopping, treat/treated myself',
   get: 'get/got/gotten/getting',
   added: 'added, did add, entered, addition/additions',
   age: 'how old/new, age/ages',
   oldest: 'oldest/older, had/owned longest',
   newest: 'newest/newer, youngest',
-  life: 'life, lifespan, lifetime, life expectancy',
+  life: 'life, lifespan, lifetime, life expectancy, lasts, survive',
   pastLife:
     'past/beyond their/its life/lifespan/expected/useful, past/beyond life/lifespan/expected, fully depreciated, outlived',
   wear: 'wear/wears/wearing, wore, worn, put/have/had on',
@@ -153,8 +155,8 @@ const EVENTS = {
   donate:
     'donate/donating, give/giving, give/giving away, charity, poor people, charity/thrift shop/store, goodwill, donation',
   donated:
-    'donated, donations, gave/given, gave/given away, gave/given for/to/as donation/charity, gone/went to charity/goodwill',
-  letGo: `rid, shot of, to throw, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap it/them, should/can/just bin/scrap,
+    'donated, donations, gave/given, gave/given away, gave/given for/to/as/in donation/charity, gone/went to charity/goodwill',
+  letGo: `rid, shot of, to throw, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap/dump/trash/throw it/them/or, of go, or bin/scrap/dump/trash, should/can/just bin/scrap,
     let go, part with, downsize/downsizing, purge, cull, can/could go, do/live without, dispose, clearout,
     take to tip/dump, free up, make/save/need space/room`,
   gone: 'no longer have/own/owned/mine, not have/own/mine anymore, got/gotten rid, threw/thrown, parted with, disposed',
@@ -164,9 +166,9 @@ const EVENTS = {
   active: 'active, in use',
   lend: 'lend/lent/lending, loan/loans/loaned, borrow/borrowed/borrowing/borrower/borrowers, owe/owes',
   back: 'back, return/returned/returning, give/gave/given/get/got/getting/bring/brought back, chase',
-  due: 'due, outstanding, pending',
+  due: 'due, fall/falls/falling due, outstanding, pending',
   overdue: 'overdue, late, past due, behind on, missed',
-  reminder: `reminder/reminders, todo/todos, need/have to do, to do list, tasks, chores, attention, forgetting,
+  reminder: `reminder/reminders, todo/todos, need/have to do, need/needs doing, to do list, tasks, chores, attention, forgetting,
     to/should/must deal with, need to remember, agenda, deadlines, renew/renews/renewal/renewing`,
   warranty: 'warranty/warranties, guarantee/guarantees/guaranteed, applecare',
   covered: 'covered, have/has cover',
@@ -183,7 +185,7 @@ const EVENTS = {
   stored: 'stored, storage, stashed, packed away, have put away',
   store:
     'store/storing, put/pack away, put/go/move in/into/to storage, storage tips/advice/ideas',
-  keep: 'keep/keeping, hang/hold/hanging/holding on/onto, do with/about, do need it/them',
+  keep: 'keep/keeping, if kept, hang/hold/hanging/holding on/onto, do with/about, do need it/them',
   care: 'care, look/looking after, maintain/maintaining, descale/descaling, protect',
   repair:
     'repair/repairs/repairing, fix/fixes/fixing, mend/mending, service/services/servicing, maintenance, upkeep',
@@ -195,7 +197,7 @@ const EVENTS = {
     not/stopped/quit working, not work/start/charge/drain/spin, not turn/turning/switch on, playing/acting up,
     on blink/fritz, has packed up/in, conked, on last legs, on its/their last legs, keeps breaking, broke down, making noise`,
   replace: `replace/replaced/replacing/replacement/replacements, upgrade/upgrading, wear/wears/wearing out,
-    to/will break/die/fail, end of life, end of its/their life, on way out`,
+    to/will break/die/fail, to change/substitute, end of life, end of its/their life, on way out`,
   insure: `insure/insured/insurance/insuring, cover/coverage, claim, underinsured, contents/home insurance/cover`,
   uninsured: 'uninsured',
   policy:
@@ -207,7 +209,7 @@ const EVENTS = {
 
 const DETAILS = {
   serial:
-    'serial/serials, serial number/numbers/no/num, sn, imei, frame number',
+    'serial/serials, serial number/numbers/no/num, sn, imei, frame number, number of series',
   barcode: 'barcode/barcodes, bar/qr code, upc, ean',
   fabric: 'fabric, material, made of/from, what season/pattern',
   notes:
@@ -217,7 +219,7 @@ const DETAILS = {
   papers:
     'receipt/receipts, invoice/invoices, papers/paperwork, documents/docs, manual/manuals, proof, proof of purchase',
   photos:
-    'photo/photos, picture/pictures, pic/pics, image/images, photographed',
+    'photo/photos, picture/pictures, pic/pics, image/images, photograph/photographs/photographed',
   about:
     'details/detail, info/information, me/know/everything about, describe, deal with',
   sentimental:
@@ -241,7 +243,7 @@ const DRESSING = {
   gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
   outfits: 'outfits, looks, combos/combinations',
   goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/put/team/combine/good/well/nice/ok/okay/best with, match/matches/matching,
-    go/work together, can/could go with, style/styling, pair it/them, clash/clashes`,
+    go/work together, can/could go with, get away with, style/styling, pair it/them, clash/clashes`,
 };
 
 const TALKING = {

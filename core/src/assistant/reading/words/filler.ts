@@ -15,7 +15,7 @@ export const AUXILIARIES = wordsIn(
   'is are was were am do does did have has had can could should shall would will may might',
 );
 export const PEOPLE =
-  wordsIn(`people person friend friends family wife husband partner boyfriend girlfriend sister brother son
+  wordsIn(`people person persons friend friends family wife husband partner boyfriend girlfriend sister brother son
     daughter kids kid children parents cousin neighbour neighbor neighbours boss colleague landlord guy
     lady police company mum mom mother dad father grandson granddaughter uncle aunt flatmate roommate`);
 
@@ -35,11 +35,11 @@ export const FILLER = new Set([
     please pls plz kindly sorry ok okay alright right yes yeah yep yup nope nah oh ah um umm uh er hm hmm
     ugh argh oops wow lol haha omg btw fyi tbh yo oi hiya well anyway actually really honestly seriously
     basically literally exactly precisely simply quickly quick fast asap maybe perhaps probably possibly
-    definitely generally normally originally initially totally absolutely very quite pretty rather super
+    definitely generally originally initially totally absolutely very quite pretty rather super
     kinda sorta ish bit lot lots loads much many few several couple far ballpark realistically
     nearly almost properly accidentally apparently obviously hopefully finally usually unfortunately specifically
     completely entirely truly certainly clearly frankly personally essentially effectively technically eventually
-    constantly desperately urgently briefly genuinely slightly somehow sometime anyhow always sir madam gosh blimey
+    constantly desperately urgently briefly genuinely slightly somehow sometime anyhow always forever later doable feasible realistic exist exists reach reaches taken concern concerns sir madam gosh blimey
     explain mention notice recall guessing reckoned meaning managed manage bothered interested
     according based given telling talking looked figured realised realized noticed remembered sorting tidying
     skint busy bored tired worried stressed
@@ -74,7 +74,8 @@ export const fillerPhrases = once(
           one more thing/question, last question, next question, i have question, got question, on record/file,
           at home, around/in house/home, if any/anything/so, more or less, give or take, no worries, no wait,
           make sense, makes sense, make sure, can/could/may see/get/have list, a list, lying around anywhere,
-          got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, a second, top of head`,
+          got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, a second, top of head,
+          for life of me, ages/while ago/back, back then, accounts/account for, made up of, consist/consists of, cut/cutting back/down, have/had/having/take/took look, other people/persons, since purchase/purchased/buying/new/bought/got, since date/day/time of purchase`,
       }).map(([phrase]) => phrase),
     ),
 );

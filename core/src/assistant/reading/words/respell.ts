@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
 
 import { createSpeller } from '../../../belongings/search';
@@ -6,13 +7,13 @@ import { COLOURS, FABRICS } from '../../../schemas';
 
 import { cueBook } from './cues';
 import { dressingBook } from './dressing';
-import { FILLER, fillerPhrases } from './filler';
+import { ARTICLES, FILLER, fillerPhrases } from './filler';
 import type { HomeWords } from './homeWords';
 import { termFor } from './terms';
 import { TIME_WORDS } from './times';
 
 /** With more strange words than this it is another language, or no question. */
-const MOST_SLIPS = 6;
+export const MOST_SLIPS = 6;
 
 const wordsIn = (phrases: Iterable<string>): string[] =>
   [...phrases]
@@ -57,6 +58,7 @@ function isSlipFor(typed: string, word: string, isName: boolean): boolean {
   const [wrong, right] = differing(typed, word);
   const isSwap = wrong.length === 2 && right === `${wrong[1]}${wrong[0]}`;
   if (isSwap || undoubled(typed) === undoubled(word)) return true;
+  if (typed.endsWith('in') && word === `${typed}g`) return true;
   const { length } = word.replace(/(ed|ing|s)$/, '');
   if (length >= 6 && bySound(typed) === bySound(word)) return true;
   if (wrong.length > 1 || right.length > 1) return false;
@@ -98,4 +100,71 @@ export function correctionsFor(
       return meant ? [[typed, meant] as const] : [];
     }),
   );
+}
+
+const SOUNDS: [RegExp, string][] = [
+  [/^wh/, 'w'],
+  [/pt$/, 't'],
+  [/ould$/, 'ud'],
+  [/gh/, ''],
+  [/ph/, 'f'],
+  [/tch/, 'ch'],
+  [/dge/, 'j'],
+  [/(?<=v)e(?=ry)|(?<=f)t(?=en)/, ''],
+  [/oes$/, 'oos'],
+  [/c(?=[eiy])|z/g, 's'],
+  [/ck|c(?!h)/g, 'k'],
+  [/ew$/, 'ue'],
+  [/(?<=..)in[gk]$/, 'in'],
+  [/(?<=..[^aeio])e(?=s?$)/, ''],
+  [/(?<=...)[aeo]r$/, 'a'],
+  [/[aeiouy]*([eiou]|[ae][ei])(?=r)|(?<=.)ee|(?<=.)ea|ie/g, 'e'],
+  [/ou|oo/g, 'o'],
+  [/e?y$/, 'i'],
+];
+
+/** Alike for "worth" and "werth". With `isLoose`, any vowel is as good as another. */
+function soundOf(word: string, isLoose: boolean): string {
+  const sound = SOUNDS.reduce((it, [from, to]) => it.replace(from, to), word);
+  return undoubled(isLoose ? sound.replace(/[aeiouy]+/g, 'a') : sound);
+}
+
+/** The words that questions are made of, and so are mistyped most. */
+const EVERYDAY =
+  `what where when which who how many much often any anything everything something should does have
+  worth value cost price paid pay buy bought spend spent sell sale sold wear wearing worn wore use used
+  expensive cheap cheapest oldest newest total money number serial receipt warranty expire expired
+  lend lent borrow borrowed overdue due laundry clean dirty repair repairs replace replacing donate insure
+  insurance save keep need most least last next year years month months week weeks clothes outfit
+  today tomorrow yesterday things stuff room still left storage laptop give back party serviced service broken monday tuesday thursday saturday`.split(
+    /\s+/,
+  );
+
+/**
+ * A bolder guess, for a word that leaves a question unanswerable: one that
+ * sounds like it. Where a name would stand, it may be a thing that is not owned.
+ */
+export function guessAt(
+  { text, before, after }: Record<'text' | 'before' | 'after', string>,
+  { nameWords }: HomeWords,
+): string | undefined {
+  if (!/^[a-z]{3,20}$/.test(text)) return undefined;
+  const isName =
+    ARTICLES.has(before) && !/^(of|on|for|exp\w+|worn|used)$/.test(after);
+  const [strict, loose] = [soundOf(text, false), soundOf(text, true)];
+  const isAlike = (word: string, isLoose: boolean): boolean =>
+    soundOf(word, isLoose) === (isLoose ? loose : strict) ||
+    (text.length > 5 && differing(text, word).every(it => it.length < 2));
+  const names = [...nameWords].filter(word => word[0] === text[0]);
+  const alike = [
+    ...names.filter(word => isAlike(word, false)),
+    ...EVERYDAY.filter(it => (!isName || it.length > 4) && isAlike(it, true)),
+  ];
+  // "Ware is it?" opens with a question word, and "how meny" makes a phrase.
+  const rank = (word: string): number => {
+    if (word.startsWith('wh')) return before ? 9 : -2;
+    if (cueBook().has(`${before} ${word}`)) return -1;
+    return differing(text, word).join('').length;
+  };
+  return minBy(alike, rank);
 }

@@ -219,10 +219,13 @@ export function tagsOf(
   question: string,
   home: HomeWords,
   context: Context,
+  guesses?: ReadonlyMap<string, string>,
 ): Tag[] {
   const typed = splitWords(question, context.locale);
   const corrections = correctionsFor(typed, home);
-  const all = typed.map(word => corrections.get(word) ?? word);
+  const all = typed.map(
+    word => corrections.get(word) ?? guesses?.get(word) ?? word,
+  );
   const tags: Tag[] = [];
   let nameEnd = 0;
   let lead = '';

@@ -37,8 +37,9 @@ function wantsToKeep(s: Sentence): boolean {
   return (
     s.has('keep') &&
     !s.denies('keep') &&
-    !s.has('where', 'how') &&
+    !s.has('where', 'how', 'money') &&
     (s.isOpen ||
+      (s.endsWith('keep') && !s.has('what')) ||
       s.has('sell', 'donate', 'letGo') ||
       s.says('to', 'with', 'about'))
   );
@@ -73,7 +74,8 @@ function wantsRepair(s: Sentence): boolean {
   if (s.has('broken'))
     return (
       !asksWhichAreBroken(s) &&
-      !s.has('warranty', 'covered', 'serial', 'papers', 'where')
+      !s.has('warranty', 'covered', 'serial', 'papers', 'where') &&
+      !(s.has('repaired', 'age') && !s.isOpen)
     );
   if (s.has('quote')) return true;
   if (!s.has('repair', 'repaired')) return false;
@@ -84,7 +86,9 @@ function wantsRepair(s: Sentence): boolean {
   )
     return true;
   return (
-    !s.has('repaired', 'last', 'when', 'have') && !s.isPast && !s.asksMoney
+    !s.has('repaired', 'last', 'when', 'have', 'each') &&
+    !s.isPast &&
+    !s.asksMoney
   );
 }
 

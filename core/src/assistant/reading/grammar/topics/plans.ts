@@ -18,6 +18,7 @@ function isAboutLists(s: Sentence): boolean {
 function isSaving(s: Sentence): boolean {
   if (s.has('outfit', 'outfits', 'papers', 'photos', 'serial')) return false;
   if (s.has('save')) return true;
+  if (s.has('store') && s.has('howMuch') && s.has('month', 'week')) return true;
   if (s.has('plan')) return s.has('buy', 'replace', 'money', 'newOne');
   const amount = s.tags.find(tag => tag.number !== undefined);
   const isBound = s.has(

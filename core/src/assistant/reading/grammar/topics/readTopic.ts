@@ -29,9 +29,12 @@ function isCommand(s: Sentence): boolean {
 
 /** No day is kept for the start of a loan, a sale or a time in storage. */
 function asksSinceWhen(s: Sentence): boolean {
-  const asksStart = s.has('howLong', 'longest') || (s.has('when') && s.isPast);
+  const asksStart =
+    s.has('howLong', 'longest') ||
+    (s.has('when') && (s.isPast || s.says('since')));
   const isUndated =
     isLoan(s) ||
+    (s.says('wash', 'washed') && !s.has('wear')) ||
     (s.has('forSale', 'stored') && !s.has('buy', 'get', 'use', 'wear', 'idle'));
   return isUndated && asksStart && !s.has('back', 'due', 'overdue');
 }
