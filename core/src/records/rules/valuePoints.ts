@@ -22,14 +22,16 @@ function writeMonthlyPoint(
   itemId: string,
   valueMinor: number,
 ): void {
-  addRow(step, 'valuePoints', {
-    ...recordFields(step, monthlyPointId(itemId, step.today)),
+  const row = recordFields(step, monthlyPointId(itemId, step.today));
+  const point = {
     itemId,
     at: step.today,
     valueMinor,
     source: 'depreciation',
     confidence: null,
-  });
+  } as const;
+  // They come by the thousand, and spreading takes several times as long.
+  addRow(step, 'valuePoints', Object.assign(row, point));
 }
 
 /** The first phone to record a month writes its points; later ones add none. */
