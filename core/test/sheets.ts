@@ -1,4 +1,4 @@
-import { importChanges, previewImport } from '../src/imports';
+import { importChanges, previewImport, readImport } from '../src/imports';
 
 import { memoryAccount } from './memoryAccount';
 
@@ -10,8 +10,17 @@ export const recordsOf = home => ({
   rooms: home.rows('rooms'),
 });
 
-export const preview = (lines, choices?, home = memoryAccount()) =>
-  previewImport([lines].flat().join('\n'), recordsOf(home), choices);
+export function previewFile(file, choices?, home = memoryAccount()) {
+  const records = recordsOf(home);
+  return previewImport(
+    readImport(file, records, choices),
+    records,
+    choices?.matches,
+  );
+}
+
+export const preview = (lines, choices?, home?) =>
+  previewFile([lines].flat().join('\n'), choices, home);
 
 /** Imports a sheet, and gives the changes that would undo it. */
 export function importInto(home, lines) {

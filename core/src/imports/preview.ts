@@ -3,7 +3,6 @@ import { isEqual } from 'es-toolkit/predicate';
 import { formatCount } from '../basics/text';
 import { EditError } from '../records';
 import {
-  type ImportChoices,
   type ImportPreview,
   type ImportReading,
   type MatchAnswer,
@@ -12,11 +11,9 @@ import {
   type ReadRow,
 } from '../schemas';
 
-import type { ExistingRecords, Household } from './existing';
+import type { ExistingRecords } from './existing';
 import { itemOf, type Pair, pairRows } from './matching/pairs';
 import { updateOf } from './matching/update';
-import { readImport } from './reading';
-import type { Spreadsheet } from './sheets/table';
 
 type Answers = Record<string, MatchAnswer>;
 
@@ -98,17 +95,13 @@ export function whyTooMany(
     : null;
 }
 
-/** Reads a file and compares it. Throws an `EditError` if it cannot be imported. */
+/** Throws an `EditError` if the account cannot take the file's rows. */
 export function previewImport(
-  file: Spreadsheet,
-  existing: ExistingRecords & Household,
-  choices: ImportChoices = {},
+  reading: ImportReading,
+  existing: ExistingRecords,
+  answers?: Answers,
 ): ImportPreview {
-  const previewWith = compareImport(
-    readImport(file, existing, choices),
-    existing,
-  );
-  const preview = previewWith(choices.matches);
+  const preview = compareImport(reading, existing)(answers);
   const tooMany = whyTooMany(preview, existing);
   if (tooMany) throw new EditError('limit', tooMany);
   return preview;

@@ -1,19 +1,15 @@
 import { expect, test } from 'vitest';
 
-import { memoryAccount } from '../../test/memoryAccount';
-import { preview, recordsOf } from '../../test/sheets';
-
-import { previewImport } from '.';
+import { preview, previewFile } from '../../test/sheets';
 
 // Invented rows, under the headings that other programs and printed forms use.
 
 const workbook = (sheets, choices?) =>
-  previewImport(
+  previewFile(
     Object.entries(sheets).map(([name, lines]) => ({
       name,
       rows: lines.map(line => line.split('|')),
     })),
-    recordsOf(memoryAccount()),
     choices,
   );
 const rowsOf = list => list.map(({ row }) => row);

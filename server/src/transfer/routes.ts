@@ -7,7 +7,6 @@ import {
   type Household,
   previewImport,
   readImport,
-  type Spreadsheet,
 } from '@almirah/core/imports';
 import { checked } from '@almirah/core/records';
 import {
@@ -15,6 +14,7 @@ import {
   type ImportChoices,
   importChoicesSchema,
   importPreviewSchema,
+  type ImportReading,
   importReadingSchema,
   MAX_IMPORT_MEGABYTES,
 } from '@almirah/core/schemas';
@@ -53,7 +53,7 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
   const { records } = context;
 
   async function readRequest(request: FastifyRequest): Promise<{
-    file: Spreadsheet;
+    reading: ImportReading;
     choices: ImportChoices;
     home: Household;
   }> {
@@ -62,11 +62,8 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
     // Imports are rare, so their libraries are not kept in memory until one comes.
     const { openSpreadsheet } = await import('./spreadsheet');
     const file = await openSpreadsheet(upload.file);
-    return {
-      file,
-      choices,
-      home: await readHousehold(records, request.ownerId),
-    };
+    const home = await readHousehold(records, request.ownerId);
+    return { reading: readImport(file, home, choices), choices, home };
   }
 
   api.post(
@@ -80,11 +77,11 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
       },
     },
     async request => {
-      const [{ file, choices, home }, items] = await Promise.all([
+      const [{ reading, choices, home }, items] = await Promise.all([
         readRequest(request),
         records.all(request.ownerId, 'items'),
       ]);
-      return previewImport(file, { ...home, items }, choices);
+      return previewImport(reading, { ...home, items }, choices.matches);
     },
   );
 
@@ -99,10 +96,7 @@ export function registerTransferRoutes(api: Api, context: ServerContext): void {
         response: { 200: importReadingSchema },
       },
     },
-    async request => {
-      const { file, choices, home } = await readRequest(request);
-      return readImport(file, home, choices);
-    },
+    async request => (await readRequest(request)).reading,
   );
 
   api.get(
