@@ -35,7 +35,7 @@ interface ShoeMaterials {
 }
 
 /** In pixels: about what a worn shoe covers. */
-const HIDE = { width: 72, height: 110 };
+const HIDE = { width: 56, height: 80 };
 /** A pixel is taken for the inside between these unlikenesses to it, and these ratios of that to its unlikeness to the upper. */
 const LIKE_INSIDE = { within: [2.6, 1.6], ratio: [1.6, 0.8] } as const;
 /** An open shoe has no throat to find, and this share of its length is used. */
@@ -52,16 +52,15 @@ const FEATHER = 0.07;
 /** The share of the photo's light and shade that is kept, up to all of what is this unlike the upper; and on straps. */
 const KEPT = { least: 0.6, unlike: [1.5, 3.5], onStraps: 0.25 } as const;
 
-/** From 0 to 1: how surely a colour belongs to something other than the upper. */
-function likeness(colour: Packed, other: Packed, upper: Packed): number {
-  const apart = unlikeness(colour, other);
+/** From 0 to 1: how surely a colour is the inside's, by how unlike that and the upper it is. */
+function likeness(fromInside: number, fromUpper: number): number {
   return (
-    ramp(apart, ...LIKE_INSIDE.within) *
-    ramp(apart / (unlikeness(colour, upper) || 1), ...LIKE_INSIDE.ratio)
+    ramp(fromInside, ...LIKE_INSIDE.within) *
+    ramp(fromInside / (fromUpper || 1), ...LIKE_INSIDE.ratio)
   );
 }
 
-function inRange(share: number, [from, to]: Range): number {
+function inRange(share: number, { 0: from, 1: to }: Range): number {
   return ramp(share, from - FEATHER, from) * ramp(share, to + FEATHER, to);
 }
 
@@ -89,22 +88,35 @@ function cutOut(
   );
   const { solid = 0, isStrappy } = upperOf(shape);
 
+  const within = ({
+    front,
+    side,
+    along,
+  }: Area): ((across: number, back: number) => number) => {
+    const breadth = between(front, side, shoe.sideOn);
+    return (across, back) => inRange(across, breadth) * inRange(back, along);
+  };
+  const [opening, lacing, underBoot] = [
+    within(OPENING),
+    within(LACING),
+    within(UNDER_BOOT),
+  ];
+
   /** How much of a colour in the photo belongs on the worn shoe. */
   function keptOf(colour: Packed, across: number, back: number): number {
-    const within = ({ front, side, along }: Area): number =>
-      inRange(across, between(front, side, shoe.sideOn)) * inRange(back, along);
-    const inner = shows ? Number(back >= solid) : within(OPENING);
-    const strays = [
-      inside === null ? 0 : inner * likeness(colour, inside, upper),
-      shape === 'lace-up' ? within(LACING) : 0,
-      heel && last === 'boot'
-        ? within(UNDER_BOOT) * ramp(unlikeness(colour, upper), 1, 2)
-        : 0,
-    ];
+    const apart = unlikeness(colour, upper);
+    const inner = shows ? Number(back >= solid) : opening(across, back);
+    const stray = Math.max(
+      inside === null || inner === 0
+        ? 0
+        : inner * likeness(unlikeness(colour, inside), apart),
+      shape === 'lace-up' ? lacing(across, back) : 0,
+      heel && last === 'boot' ? underBoot(across, back) * ramp(apart, 1, 2) : 0,
+    );
     const kept = isStrappy
       ? KEPT.onStraps
-      : lerp(KEPT.least, 1, ramp(unlikeness(colour, upper), ...KEPT.unlike));
-    return kept * (1 - Math.max(...strays));
+      : lerp(KEPT.least, 1, ramp(apart, KEPT.unlike[0], KEPT.unlike[1]));
+    return kept * (1 - stray);
   }
 
   const texture = pixelsOf(cloth.texture);
