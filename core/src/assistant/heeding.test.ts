@@ -56,6 +56,11 @@ table('a follow-up keeps the measure and the time', [
   ['is the tv under warranty > for how much longer', 'until 1 Feb 2027'],
   ['spend march 2025 > and may?', 'May 2025'],
   ['wears of the camel coat since october > and in total?', '13 times'],
+  ['idle stuff > top 3', 'Of your 14 items'],
+  [
+    'which category is worth most > and the second highest?',
+    'Furniture has the most after Electronics',
+  ],
   ['dresses > unworn?', 'never been worn', 'Red cocktail dress'],
   ['which outfit do i wear most > when did i last wear it', '4 Jan 2027'],
 ]);

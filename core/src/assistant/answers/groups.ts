@@ -78,7 +78,7 @@ function weighed(
   weight: Weight,
   count = groups.length,
 ): Finding {
-  const { order, limit, tally } = question.query;
+  const { order, limit, tally, isNth } = question.query;
   const money = weight === 'count' || weight === 'uses' ? 'value' : weight;
   const amount = amountOf(question, money);
   const weigh = (items: Item[]): number => {
@@ -97,7 +97,8 @@ function weighed(
     [order === 'least' ? 'asc' : 'desc'],
   );
   const all = weigh(question.items);
-  const first = ranking[0]!;
+  const ahead = isNth && limit && limit <= ranking.length ? limit - 1 : 0;
+  const first = ranking[ahead]!;
   const leaders = ranking
     .filter(({ total }) => total === first.total)
     .map(it => it.title);
@@ -109,7 +110,7 @@ function weighed(
   return {
     sentences: [
       isContest
-        ? `By ${WEIGHTS[weight] ?? weight}, ${listWords(leaders)} ${leaders.length > 1 ? 'tie for' : 'has'} the ${order ?? 'most'}: ${say(first.total)}${gap ? `, a difference of ${say(gap)}` : ''}.`
+        ? `By ${WEIGHTS[weight] ?? weight}, ${listWords(leaders)} ${leaders.length > 1 ? 'tie for' : 'has'} the ${order ?? 'most'}${ahead ? ` after ${listWords(ranking.slice(0, ahead).map(it => it.title))}` : ''}: ${say(first.total)}${gap ? `, a difference of ${say(gap)}` : ''}.`
         : weight !== 'count' &&
           `By ${WEIGHTS[weight] ?? weight}, they come to ${say(all)}.`,
       tally === 'average' &&

@@ -183,8 +183,15 @@ function aboutTheSame(
     return [...tags, { ...implied(outfit.label), filter: outfit }];
   const { length } = before.items();
   // "What is it all worth?" after one thing is about the whole home.
+  // After a question that got no answer, it is better to ask which things.
+  const isLost =
+    !has(tags, 'all') &&
+    length === 0 &&
+    before.query.filters.length > 0 &&
+    before.pool().length > 1;
   if (
     length <= 1 &&
+    !isLost &&
     ((has(tags, 'all') && (pronoun?.text ?? 'it') === 'it') ||
       (!pronoun &&
         !has(tags, 'often') &&

@@ -97,7 +97,7 @@ function lacksThings(tags: Tag[], query: Query, before: Earlier): boolean {
   )
     return order
       ? isRanking(before) ||
-          (!wasOfOne && (limit ?? 1) === 1) ||
+          (!wasOfOne && ((limit ?? 1) === 1 || tags.length <= 2)) ||
           fields[0] === 'lastUsed'
       : true;
   // "Never worn" and "bought last month" pick things out by themselves.
@@ -164,7 +164,7 @@ export function needsEarlier(
   if (topic === 'things') return lacksThings(tags, query, before);
   if (topic === 'reminders')
     return (
-      has(tags, 'when', 'next') &&
+      (has(tags, 'when', 'next') || tags.length === 1) &&
       (before.items().length === 1 || before.items().every(it => it.lentTo)) &&
       !has(tags, 'reminder')
     );

@@ -94,10 +94,8 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
 function moneyFields(s: Sentence): MoneyField[] {
   const [particular] = PARTICULAR_SUMS.find(([, fits]) => fits(s)) ?? [];
   // "Resale against value" asks for both.
-  const second = s.tags.find(
-    it =>
-      it.cue && /^(vs|versus|against|to)$/.test(it.lead) && s.has('compare'),
-  );
+  const versus = s.find('compare');
+  const [second] = versus ? s.after(versus) : [];
   if (particular && isCue(second, 'value', 'pay'))
     return [particular, second?.cue === 'pay' ? 'paid' : 'value'];
   if (particular) return [particular];

@@ -136,7 +136,7 @@ const EVENTS = {
   age: 'how old/new, age/ages',
   oldest: 'oldest/older, had/owned longest',
   newest: 'newest/newer, youngest',
-  life: 'life, lifespan, lifetime, life expectancy, lasts, survive',
+  life: 'life, lifespan, lifetime, life expectancy, lasts, survive, gives up/out',
   pastLife:
     'past/beyond their/its life/lifespan/expected/useful, past/beyond life/lifespan/expected, fully depreciated, outlived',
   wear: 'wear/wears/wearing, wore, worn, put/have/had on',
@@ -150,7 +150,7 @@ const EVENTS = {
   rarely:
     'rarely, seldom, hardly, barely, no longer, stopped, in/for ages/while/forever/months, in/for/since long time/while',
   unworn: 'unworn, tags on',
-  sell: 'sell/sells/selling, resell, for resale, resale opportunities/ideas/candidates/suggestions/advice, flog, offload, cash in, put up for sale',
+  sell: 'sell/sells/selling, resell, for resale, resale opportunities/ideas/candidates/suggestions/advice, flog, offload, cash in, put up for sale, recommended for sale',
   sold: 'sold, sales, flogged, offloaded',
   donate:
     'donate/donating, give/giving, give/giving away, charity, poor people, charity/thrift shop/store, goodwill, donation',
@@ -243,7 +243,7 @@ const DRESSING = {
   gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
   outfits: 'outfits, looks, combos/combinations',
   goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/put/team/combine/good/well/nice/ok/okay/best with, match/matches/matching,
-    go/work together, can/could go with, get away with, style/styling, pair it/them, clash/clashes`,
+    go/work together, goes good/well/best, can/could go with, get away with, style/styling, pair it/them, clash/clashes`,
 };
 
 const TALKING = {

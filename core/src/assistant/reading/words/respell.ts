@@ -108,6 +108,7 @@ const SOUNDS: [RegExp, string][] = [
   [/ould$/, 'ud'],
   [/gh/, ''],
   [/ph/, 'f'],
+  [/x/, 's'],
   [/tch/, 'ch'],
   [/dge/, 'j'],
   [/(?<=v)e(?=ry)|(?<=f)t(?=en)/, ''],

@@ -68,6 +68,9 @@ const REWRITES: [RegExp, string][] = [
   ],
   [/^and (less|more)\W*$/, 'what about $1'],
   [/\blike a new\b/, 'want a new'],
+  [/\bfor (?:the )?(summer|winter|spring|autumn)(?=.*\bsav)/, 'by $1'],
+  [/\bnot (\w+) never\b/, 'never $1'],
+  [/\bbeyond (?=\d{4})/, 'after '],
   [/\bdid i by\b/, 'did i buy'],
   [
     /\bin (?:a|one) (week|month|year)(?=.*\b(normally|usually|average))/,
