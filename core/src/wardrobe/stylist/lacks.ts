@@ -146,7 +146,7 @@ function shoesFor({ weather, rain, occasion = 'casual' }: Conditions): Lack {
     what: `${sort[occasion]}shoes to go with it`,
     where: 'shoes',
     isMetBy: it => it.profile.rail === 'shoes' && isUpTo(it, occasion),
-    caveat: 'None of your shoes suits it.',
+    caveat: 'No shoes are a sure match, so take your pick.',
   };
 }
 

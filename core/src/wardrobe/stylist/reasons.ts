@@ -134,8 +134,8 @@ function weather({ all, clothes, conditions }: Subject): string | null {
   );
   const outermost = layers[layers.length - 1];
   if (conditions.weather === 'hot') {
-    const linen = clothes.find(({ traits }) => traits.fabric === 'linen');
-    if (linen) return `Linen keeps the ${nounOf(linen)} cool in the heat`;
+    if (clothes.some(({ traits }) => traits.fabric === 'linen'))
+      return 'Linen keeps you cool in the heat';
     const airy = all.filter(isAiry);
     return cloOf(all) <= COMFORT.hot.most && airy.length > 0
       ? `${they(airy.slice(0, 2), 'keep')} you cool in the heat`

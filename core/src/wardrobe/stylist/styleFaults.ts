@@ -83,6 +83,11 @@ function isOddWith(piece: Profile, other: Profile): unknown {
   if (is.blouse) return other.isPullover;
   if (is.blazer && other.isPullover)
     return other.brightness > 0.7 || other.isPatterned;
+  if (is.blazer && type === 'trousers' && formality === 'smart') {
+    // It passes for the halves of two suits.
+    const cloths = [traits.colour, other.traits.colour];
+    return cloths.includes('black') && cloths.includes('navy');
+  }
   if (is['fleece-jacket'] && isSkirted(other)) return true;
   if (is.fedora) return formality === 'sporty';
   if (is.shorts) {

@@ -179,6 +179,16 @@ describe('a look that someone would wear', () => {
     });
   });
 
+  it('keeps a black blazer from navy tailoring', () => {
+    const { looks } = stylistOf(
+      closet(
+        'White shirt, Navy tailored trousers, Black blazer, Black loafers',
+      ),
+    ).suggest({ weather: 'mild', occasion: 'work' });
+    expect(looks[0].itemIds).toContain('Navy tailored trousers');
+    expect(looks[0].itemIds).not.toContain('Black blazer');
+  });
+
   it('keeps a leather jacket from track pants', () => {
     const [look] = looksFrom(
       'Hoodie, Track pants, Leather jacket, Bomber jacket, Sneakers',
