@@ -74,7 +74,10 @@ for (const sky of SKIES) {
 await writeFile(join(out, 'looks.txt'), `${lines.join('\n')}\n`);
 await writeContactSheet(
   join(out, 'closet.png'),
-  closet.map(({ picture, name }) => ({ picture, caption: name })),
+  closet.map(({ picture, name, clothing }) => ({
+    picture,
+    caption: clothing.department === 'children' ? `Child’s: ${name}` : name,
+  })),
   { columns: 8, tileHeight: 220 },
 );
 console.log(`Looks from ${closet.length} garments are in ${out}`);
