@@ -37,23 +37,27 @@ def with_narrow_gaps(layers: Pixels, random: Generator) -> Pixels:
 
 
 def with_thin_straps(layers: Pixels, random: Generator) -> Pixels:
-    """Cuts the shoulders off a garment, and gives it straps of its own cloth."""
+    """Cuts the shoulders off a garment, and gives it straps."""
     alpha, cloth = alpha_of(layers), texture(layers, of_garment=True)
     _, top, _, height = cv2.boundingRect(layers[..., ALPHA] // 128)
     chest = int(max(top + height * random.uniform(0.15, 0.3), 70))
     first, left, x, right, last = np.quantile(
-        np.flatnonzero(alpha[chest : chest + 25].max(0) > 0.5), [0, 0.2, 0.5, 0.8, 1]
+        np.flatnonzero(alpha[chest : chest + 10].max(0) > 0.5), [0, 0.2, 0.5, 0.8, 1]
     )
     neck = props.arc(x, chest, (right - left) / 2, random.uniform(3, 35), 180, 0)
     sides = chest + random.uniform(5, 30)
     corners = [(last, sides), (SIDE, sides), (SIDE, 0), (0, 0), (0, sides), (first, sides)]
     alpha *= 1 - props.shape([*neck, *corners])
-    thickness, length = random.uniform(1, 5), random.uniform(25, 70)
+    thickness, length = 2.6 + 6 * random.random() ** 1.5, random.uniform(30, min(chest, 100))
     straps = np.zeros_like(alpha)
     for foot in (left, right):
-        loop = props.arc(foot, chest + 8 - length / 2, random.uniform(0, 14), length / 2, 0, 360)
-        loop[:, 0] += (chest - loop[:, 1]) * random.normal(0, 0.25)
+        loop = props.arc(foot, chest + 12 - length / 2, random.uniform(-8, 20), length / 2, 0, 360)
+        rise = chest - loop[:, 1]
+        loop[:, 0] += rise * random.normal(0, 0.25) + np.sin(rise / 12) * random.normal(0, 2.5)
         straps = np.maximum(straps, props.shape(loop, thickness))
+    if random.random() < 0.5:
+        plain = cloth_colour(layers) if random.random() < 0.5 else props.any_colour(random)
+        cloth = (props.moulded(straps, plain, random) + plain) / 2
     props.cover(cloth, canvas_of(layers), alpha)
     return layered(cloth, np.maximum(alpha, straps))
 
@@ -147,18 +151,26 @@ def with_label(layers: Pixels, random: Generator) -> Pixels:
 
 
 def with_panels(layers: Pixels, cloth: Floats, random: Generator) -> Pixels:
-    """Cuffs, a hem, side panels or stripes of another cloth, which are no clutter and no gaps."""
+    """Stripes, a hem, cuffs, a lining or a collar of another cloth: no clutter, gap or hanger."""
     alpha, canvas = alpha_of(layers), canvas_of(layers)
     _, top, _, height = cv2.boundingRect(layers[..., ALPHA] // 128)
     inwards = np.minimum(alpha.cumsum(1), alpha[:, ::-1].cumsum(1)[:, ::-1])
     upwards, width = alpha[::-1].cumsum(0)[::-1], random.uniform(10, 55)
     low = np.arange(SIDE)[:, None] > top + height * random.uniform(0.68, 0.9)
-    stripes = np.abs(inwards - width / 2) < random.uniform(3, 10)
-    panel = (inwards < width, upwards < width / 2, low & (inwards < 48), stripes)[
-        random.integers(4)
-    ]
+    pitch, margin = random.uniform(5, 16), random.uniform(-2, 8)
+    bands = (inwards - margin) / pitch
+    stripes = (bands > 0) & (bands < random.integers(1, 4)) & (bands % 1 < 0.6)
+    downwards = alpha.cumsum(0)
+    aside = np.abs(np.arange(SIDE) - rim_towards(alpha, -np.pi / 2)[0])
+    lining = (downwards > random.uniform(0, 14)) & (
+        aside / width + (downwards / random.uniform(40, 220)) ** 2 < 1
+    )
+    cuffs, piping = low & (inwards < 48), inwards < width / 3
+    collar = (aside < random.uniform(28, 55)) & (downwards < random.uniform(6, 22))
+    panels = (stripes, piping, inwards < width, upwards < width / 2, cuffs, lining, collar)
+    panel = panels[random.choice(len(panels), p=(0.24, 0.14, 0.1, 0.1, 0.12, 0.14, 0.16))]
     grey = cv2.blur(canvas.mean(2, np.float32), (3, 3)) + 25
     folds = (grey / cv2.blur(grey, (25, 25)))[..., None] ** random.uniform(0, 0.8)
-    cloth = cloth if random.random() < 0.4 else props.any_colour(random) * random.uniform(0.5, 1)
+    cloth = cloth if random.random() < 0.4 else props.any_colour(random) * random.uniform(0.6, 1.1)
     props.cover(canvas, cloth * folds, props.softened(panel.astype("f"), random) * alpha)
     return layered(canvas, alpha)

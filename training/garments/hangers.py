@@ -5,7 +5,7 @@ import numpy as np
 from numpy.random import Generator
 
 from photos import Floats, Pixels
-from props import any_colour, arc, cover, lettering, moulded, shadow, shape, softened
+from props import any_colour, arc, cover, lettering, motif, moulded, shadow, shape, softened
 from refiner import SIDE
 from staging import alpha_of, canvas_of, cloth_colour, layered
 from tracing import HANGER
@@ -37,15 +37,25 @@ def likely_neck(alpha: Floats, random: Generator) -> Floats:
     return arc(x, level, (right - left) / 2, depth, 180, 0)
 
 
+def between_straps(alpha: Floats, random: Generator) -> Floats:
+    """A neckline from the top of one strap to the top of the other."""
+    tops, middle = tops_of(alpha), int(np.nonzero(alpha)[1].mean())
+    left, right = tops[: middle - 20].argmin(), middle + 20 + tops[middle + 20 :].argmin()
+    half = (right - left) / 2 - random.uniform(3, 10)
+    neck = arc((left + right) / 2, 0, half, random.uniform(15, 40), 180, 0)
+    neck[:, 1] += np.linspace(tops[left], tops[right], len(neck))
+    return neck
+
+
 def shoulder_hanger(alpha: Floats, neck: Floats, random: Generator) -> tuple[Floats, Floats]:
     """As much of a hanger as shows above a top and inside its neck, and what of that is steel."""
     (left, left_y), (right, right_y) = neck[0], neck[-1]
     x, half, level = (left + right) / 2, (right - left) / 2, (left_y + right_y) / 2
     depth = neck[:, 1].max() - level
     solid = random.random() < 0.55
-    thickness = random.uniform(7, 18) if solid else random.uniform(1, 7)
+    thickness = random.uniform(7, 21) if solid else random.uniform(1, 7)
 
-    across = np.linspace(-1, 1, 81) * max(random.uniform(70, 120), 1.2 * half)
+    across = np.linspace(-1, 1, 81) * max(random.uniform(70, 150), 1.2 * half)
     # A collar stands above the shoulders, so its hanger lies deeper.
     sunk = random.uniform(0, 0.5) * min(depth, half) * (half < 45 or random.random() < 0.2)
     slope = half * random.uniform(0.05, 0.5)
@@ -67,8 +77,15 @@ def shoulder_hanger(alpha: Floats, neck: Floats, random: Generator) -> tuple[Flo
         ends = np.column_stack([x + across[[0, -1]], bar])
         body += shape(ends, min(thickness, random.uniform(4, 8)))
 
+    if not solid and random.random() < 0.5:
+        bend = random.uniform(5, 11)
+        for way, (end, y) in ((-1, upper[0]), (1, upper[-1])):
+            turn = arc(end, y + bend, way * bend, bend, -90, 90)
+            body += shape([*turn, (x + way * 1.2 * half, y + 2 * bend)], thickness)
+
     shown = shape([(left, 0), *neck, (right, 0)])
-    if random.random() < 0.15:
+    # Its ends stick out past narrow shoulders.
+    if random.random() < 0.6:
         shown = np.maximum(shown, 1 - alpha)
     body = body.clip(0, 1) * shown
     if random.random() < (0.7 if solid else 0.15):
@@ -106,6 +123,8 @@ def hung(layers: Pixels, neck: Floats | None, random: Generator) -> Pixels:
     if random.random() < 0.12:
         colour += (cloth_colour(layers) - colour) * random.uniform(0.4, 0.7)
     paint, hanger = moulded(body, colour, random), softened(body + steel, random)
+    if random.random() < 0.08:
+        cover(paint, any_colour(random), 0.6 * motif(random))
     cover(paint, STEEL * random.uniform(0.5, 1.5), steel)
     canvas *= 1 - (shadow(hanger, 2.5, random) * (1 - alpha / 2))[..., None]
     cover(canvas, paint, hanger)

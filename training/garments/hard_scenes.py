@@ -24,7 +24,7 @@ from alterations import (
 )
 from glance import Glance, glance, stored_glance
 from hands import held
-from hangers import hung, likely_neck
+from hangers import between_straps, hung, likely_neck
 from photos import Pixels, work_file
 from refiner import SIDE, clues
 from scenes import Studio
@@ -32,6 +32,7 @@ from staging import (
     ANY,
     BOTTOMS,
     SLEEVED,
+    SLEEVELESS,
     TOPS,
     alpha_of,
     any_of,
@@ -41,9 +42,12 @@ from staging import (
     ground,
     laid_on,
     layered,
+    matching_ground,
     moved,
     one_of,
+    printed_ground,
     texture,
+    troublesome,
 )
 from tracing import ALPHA, HANGER, KNOWN, parts, reviews, traced
 
@@ -80,10 +84,10 @@ def cluttered(random: Generator) -> Pixels:
 
 
 def reshot(random: Generator) -> Pixels:
-    """A photo that needed correcting, framed and coloured anew."""
-    layers = one_of([photo for photo, strokes in reviews().items() if strokes], random)
+    """A troublesome photo, framed and coloured anew."""
+    layers = one_of(troublesome(), random)
     layers = dyed(layers, random) if random.random() < 0.5 else layers
-    return moved(layers, random.uniform(0.88, 1.1), random)
+    return moved(layers, random.uniform(0.88, 1.2), random)
 
 
 def thing(random: Generator) -> Pixels:
@@ -111,33 +115,51 @@ def displayed(layers: Pixels, hung_share: float, by_clips: bool, random: Generat
     return moved(layers, random.uniform(0.95, 1.12), random)
 
 
+def relaid(layers: Pixels, random: Generator, plain_share: float = 0.7) -> Pixels:
+    if random.random() < plain_share:
+        return laid_on(ground(random), layers, random)
+    hard_ground = printed_ground if random.random() < 0.5 else matching_ground
+    return laid_on(hard_ground(cloth_colour(layers), random), layers, random)
+
+
+def camouflaged(random: Generator) -> Pixels:
+    return relaid(moved(any_of(ANY, random), random.uniform(0.9, 1.1), random), random, 0)
+
+
 def anywhere(layers: Pixels, random: Generator) -> Pixels:
     layers = with_label(layers, random) if random.random() < 0.22 else layers
-    return laid_on(ground(random), layers, random) if random.random() < 0.4 else layers
+    return relaid(layers, random) if random.random() < 0.45 else layers
 
 
 def on_hanger(random: Generator) -> Pixels:
     bottom = random.random() < 0.3
-    layers = anywhere(any_of(BOTTOMS if bottom else TOPS, random), random)
+    tops = SLEEVELESS if random.random() < 0.5 else TOPS
+    layers = anywhere(any_of(BOTTOMS if bottom else tops, random), random)
     return displayed(layers, 1, bottom, random)
 
 
 def on_hanger_by_its_neck(random: Generator) -> Pixels:
     photo, neck = parts("neck")[random.integers(len(parts("neck")))]
-    layers = hung(anywhere(dyed(traced(photo), random), random), neck, random)
+    layers = dyed(traced(photo), random)
+    if random.random() < 0.2:
+        layers = with_panels(layers, texture(any_of(ANY, random), of_garment=True), random)
+    layers = hung(anywhere(layers, random), neck, random)
     return moved(layers, random.uniform(0.85, 1.12), random)
 
 
 def with_gaps(random: Generator) -> Pixels:
-    bottom = random.random() < 0.2
-    choices = (any_of(("pants",) if bottom else SLEEVED, random) for _ in range(2))
+    bottom = random.random() < 0.45
+    choices = (any_of(("pants", "shorts") if bottom else SLEEVED, random) for _ in range(2))
     layers = with_narrow_gaps(max(choices, key=lambda one: gaps_in(one).sum()), random)
     return displayed(anywhere(layers, random), 0.3, bottom, random)
 
 
 def strappy(random: Generator) -> Pixels:
-    layers = with_thin_straps(any_of(("undershirt", "top", "skirt"), random), random)
-    return displayed(laid_on(ground(random), layers, random), 0.3, False, random)
+    layers = with_thin_straps(any_of((*SLEEVELESS, "skirt"), random), random)
+    layers = relaid(layers, random)
+    if random.random() < 0.4:
+        layers = hung(layers, between_straps(alpha_of(layers), random), random)
+    return moved(layers, random.uniform(0.85, 1.1), random)
 
 
 def holed(random: Generator) -> Pixels:
@@ -147,7 +169,7 @@ def holed(random: Generator) -> Pixels:
 
 def panelled(random: Generator) -> Pixels:
     cloth = texture(any_of(ANY, random), of_garment=True)
-    layers = with_panels(any_of((*SLEEVED, *BOTTOMS), random), cloth, random)
+    layers = with_panels(any_of(BOTTOMS if random.random() < 0.4 else TOPS, random), cloth, random)
     return moved(anywhere(layers, random), random.uniform(0.95, 1.12), random)
 
 
@@ -170,19 +192,20 @@ def with_ties(random: Generator) -> Pixels:
 
 
 MIX = {
-    reshot: 0.2,
-    on_hanger_by_its_neck: 0.125,
-    with_gaps: 0.1,
-    in_hand: 0.085,
-    cluttered: 0.08,
-    panelled: 0.08,
-    on_hanger: 0.07,
-    thing: 0.07,
-    holed: 0.05,
-    trimmed_hat: 0.04,
-    on_mat: 0.03,
-    on_box: 0.03,
-    strappy: 0.02,
+    reshot: 0.21,
+    with_gaps: 0.12,
+    panelled: 0.09,
+    on_hanger_by_its_neck: 0.1,
+    on_hanger: 0.09,
+    camouflaged: 0.06,
+    cluttered: 0.05,
+    thing: 0.06,
+    strappy: 0.06,
+    in_hand: 0.05,
+    holed: 0.03,
+    trimmed_hat: 0.02,
+    on_mat: 0.02,
+    on_box: 0.02,
     with_ties: 0.02,
 }
 
@@ -193,6 +216,13 @@ def staged_scene(random: Generator) -> Pixels:
 
 def photographed(layers: Pixels, random: Generator) -> Pixels:
     light = (random.uniform(0.8, 1.15) * random.normal(1, 0.025, 3)).astype(np.float32)
+    if random.random() < 0.15:
+        # The shadow of whoever takes the photo.
+        blob = cv2.resize(
+            random.standard_normal((4, 4), np.float32), (SIDE, SIDE), interpolation=cv2.INTER_CUBIC
+        )
+        edge = (random.uniform(3, 20) * (blob - 0.4)).clip(0, 1)
+        light = light * (1 - random.uniform(0.15, 0.5) * edge[..., None])
     lit = (layers[..., :ALPHA] * light).clip(0, 255).astype(np.uint8)
     _, jpeg = cv2.imencode(".jpg", lit, [cv2.IMWRITE_JPEG_QUALITY, int(random.integers(80, 98))])
     layers[..., :ALPHA] = cv2.imdecode(jpeg, cv2.IMREAD_COLOR)

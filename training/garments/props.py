@@ -44,6 +44,18 @@ def lettering(x: float, y: float, size: float, random: Generator) -> Floats:
     return shares(page)
 
 
+def motif(random: Generator) -> Floats:
+    """Stripes, leaves or scrolls, all over the picture."""
+    across, down = random.integers(10, 70) * random.uniform(0.7, 1.3, 2)
+    size = (1 if random.random() < 0.2 else int(across), int(down))
+    noise = random.standard_normal(size, np.float32)
+    waves = cv2.resize(noise, (SIDE, SIDE), interpolation=cv2.INTER_CUBIC)
+    turn = cv2.getRotationMatrix2D((SIDE / 2, SIDE / 2), random.uniform(0, 180), 1)
+    waves = cv2.warpAffine(waves, turn, (SIDE, SIDE), borderMode=cv2.BORDER_REFLECT)
+    inked = waves > random.uniform(0.2, 1) if random.random() < 0.6 else np.abs(waves) < 0.22
+    return softened(inked.astype(np.float32), random)
+
+
 def cover(canvas: Floats, colours: Floats, alpha: Floats) -> None:
     canvas += (colours - canvas) * alpha[..., None]
 

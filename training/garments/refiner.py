@@ -34,12 +34,13 @@ def colour_votes(photo: Tensor, rough: Tensor) -> Tensor:
     bins = colour_bins(photo)
     steps = torch.arange(BINS, dtype=torch.float32)
     samples = bins[:, ::SAMPLE_STEP, ::SAMPLE_STEP].flatten(1)
-    light, across, down = (-((samples[..., None] - steps) ** 2)).exp()
+    # Both floors keep the products clear of denormal numbers, which are many times slower.
+    light, across, down = (-((samples[..., None] - steps) ** 2)).clamp(min=-16).exp()
 
     chance = rough[..., ::SAMPLE_STEP, ::SAMPLE_STEP]
     front = functional.avg_pool2d(chance, 3, 1, 1) ** 24
     back = (1 - chance) ** 4 * (0.05 + functional.avg_pool2d(chance, 9, 1, 4))
-    sides = torch.cat([front, back]).flatten(1)
+    sides = torch.cat([front, back]).flatten(1) + 1e-9
     sides = sides / (sides.sum(1, keepdim=True) + 1e-3)
     counts = (sides[:, None] * light.T) @ (across[:, :, None] * down[:, None]).flatten(1)
     darker = steps - steps[:, None]
@@ -63,6 +64,19 @@ def convolution(inputs: int, outputs: int, stride: int = 1) -> nn.Module:
     return nn.Sequential(nn.Conv2d(inputs, outputs, 2 + stride, stride, 1), nn.ReLU(inplace=True))
 
 
+class Residual(nn.Module):
+    """Starts by changing nothing, so one can be added to a trained network."""
+
+    def __init__(self, width: int, hidden: int) -> None:
+        super().__init__()
+        self.look = convolution(width, hidden)
+        self.change = nn.Conv2d(hidden, width, 1, bias=False)
+        nn.init.zeros_(self.change.weight)
+
+    def forward(self, grid: Tensor) -> Tensor:
+        return grid + self.change(self.look(grid))
+
+
 class Refiner(nn.Module):
     def __init__(self) -> None:
         super().__init__()
@@ -83,6 +97,9 @@ class Refiner(nn.Module):
             convolution(48, 48, stride=2), convolution(48, 64), nn.Conv2d(64, 48, 1)
         )
         self.up8 = convolution(48, 32)
+        self.deeper16 = nn.Sequential(Residual(48, 64), Residual(48, 64))
+        self.deeper8 = nn.Sequential(Residual(48, 48), Residual(48, 48))
+        self.deeper4 = Residual(32, 32)
         self.up4 = nn.Sequential(convolution(32, 32), nn.Conv2d(32, 16, 1))
         self.up2 = nn.Sequential(convolution(16, 16), nn.Conv2d(16, 2 * 4, 1), nn.PixelShuffle(2))
         # It starts by agreeing with the garment network.
@@ -104,8 +121,8 @@ class Refiner(nn.Module):
         half = self.down2(pixels)
         quarter = self.down4(half)
         eighth = self.join(torch.cat([self.down8(quarter), overview], 1))
-        eighth = self.up8(eighth + enlarged(self.wide(eighth)))
-        quarter = self.up4(enlarged(eighth) + quarter)
+        eighth = self.up8(self.deeper8(eighth + enlarged(self.deeper16(self.wide(eighth)))))
+        quarter = self.up4(self.deeper4(enlarged(eighth) + quarter))
         fine = 3 * self.up2(enlarged(quarter) + half)
         return first_guess(pixels) + enlarged(overview[:, :2].contiguous(), CELL) + fine
 

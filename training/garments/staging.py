@@ -8,6 +8,7 @@ import numpy as np
 from numpy.random import Generator
 
 import props
+from glance import refined
 from photos import Floats, Photo, Pixels, shares
 from refiner import SIDE
 from tracing import ALPHA, HANGER, reviews, traced
@@ -19,6 +20,7 @@ BOTTOMS = ("pants", "shorts", "skirt")
 ANY = (*TOPS, *BOTTOMS, "shoes", "hat")
 # A few homes gave hundreds of photos, which count by this power of their number.
 HOME_POWER = 0.35
+DOUBTFUL_PIXELS = 400
 
 
 @cache
@@ -26,6 +28,17 @@ def flawless(labels: tuple[str, ...]) -> list[Photo]:
     """Photos that needed no correction, of garments that stay clear of their sides."""
     photos = (one for one, strokes in reviews().items() if one.label in labels and not strokes)
     return [photo for photo in photos if not traced(photo)[:, [0, -1], ALPHA].any()]
+
+
+@cache
+def troublesome() -> list[Photo]:
+    """Photos that needed correcting, or whose outline the shipped refiner is in doubt about."""
+
+    def doubt(photo: Photo) -> int:
+        unsure = (np.abs(refined(photo) - 0.5) < 0.38).astype(np.uint8)
+        return int(cv2.morphologyEx(unsure, cv2.MORPH_OPEN, np.ones((3, 3))).sum())
+
+    return [one for one, strokes in reviews().items() if strokes or doubt(one) > DOUBTFUL_PIXELS]
 
 
 def one_of(photos: list[Photo], random: Generator) -> Pixels:
@@ -86,10 +99,28 @@ def ground(random: Generator) -> Floats:
     return canvas
 
 
+def printed_ground(cloth: Floats, random: Generator) -> Floats:
+    """A rug or a bedspread whose print has much the garment's colour."""
+    canvas = ground(random)
+    for ink in (props.any_colour(random), cloth * random.normal(1, 0.15) + random.normal(0, 9, 3)):
+        props.cover(canvas, ink.astype(np.float32), random.uniform(0.6, 1) * props.motif(random))
+    return canvas
+
+
+def matching_ground(cloth: Floats, random: Generator) -> Floats:
+    """White on a white sheet, or black against a dark door."""
+    canvas = ground(random) + 10
+    gain = (cloth + 10) * random.normal(1, 0.12) / canvas[::8, ::8].mean((0, 1))
+    return np.asarray(canvas * gain ** random.uniform(0.6, 1) - 10, np.float32)
+
+
 def laid_on(canvas: Floats, layers: Pixels, random: Generator) -> Pixels:
     # Drawn in a little, since the outermost pixels hold some of the old background.
     alpha = (2.2 * cv2.GaussianBlur(alpha_of(layers), (0, 0), 0.9) - 1.2).clip(0, 1)
-    canvas *= 1 - props.shadow(alpha, 5, random)[..., None]
+    shade = props.shadow(alpha, 5, random) * random.uniform(0.6, 1.3)
+    # Little light reaches into a gap.
+    shade += (1 - shade) * cv2.blur(alpha, (15, 15)) ** 2 * random.uniform(0, 0.8)
+    canvas *= 1 - shade[..., None]
     props.cover(canvas, canvas_of(layers), alpha)
     return layered(canvas, alpha)
 

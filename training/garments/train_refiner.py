@@ -28,6 +28,7 @@ WRONG, DOUBTFUL, NECK = range(3)
 WINDOWS = [WRONG, DOUBTFUL, DOUBTFUL, NECK]
 # How many times as often as a staged scene a photo is shown.
 CORRECTED, FLAWLESS = 2.0, 0.8
+DIFFICULTY = (0.4, 2.5)
 HANGER_WEIGHT = 3
 RATE = 1.5e-3
 
@@ -78,7 +79,8 @@ def thinness(alpha: Tensor) -> Tensor:
 
 def loss_of(logits: Tensor, labels: Tensor) -> Tensor:
     alpha, hanger, known = labels.unbind(1)
-    for_mask = 1 + 6 * thinness(alpha)
+    # The very edge is uncertain in the labels, and the server settles it by colour.
+    for_mask = 1 - 2.4 * alpha * (1 - alpha) + 6 * thinness(alpha)
     for_hanger = torch.maximum(alpha * (1.5 + HANGER_WEIGHT * hanger), 0.3 * hanger)
     weights = torch.stack([for_mask, for_hanger], 1) * known[:, None]
     return 2 * functional.binary_cross_entropy_with_logits(logits, labels[:, :2], weights)
@@ -109,6 +111,11 @@ def loss_on(refiner: Refiner, batch: list[Scene]) -> Tensor:
     return loss_of(logits, labels) + loss_of(first_guess(cells) + overviews[:, :2], coarse)
 
 
+def difficulty(scene: Scene) -> float:
+    """Most scenes are soon learnt, so those that were last wrong are shown more often."""
+    return float(scene["appeal"][WRONG].sum().sqrt().clamp(*DIFFICULTY))
+
+
 def shipped_refiner() -> Refiner:
     refiner, weights = Refiner(), restored(MODELS / "outlines.onnx")
     refiner.load_state_dict({name: weights[f"refiner.{name}"] for name in refiner.state_dict()})
@@ -124,7 +131,9 @@ def main(steps: int) -> None:
     scenes, weights = [read_scene(path) for path in shares], list(shares.values())
 
     def batch_loss() -> Tensor:
-        return loss_on(refiner, random.choices(scenes, weights, k=SCENES_IN_BATCH))
+        offered = random.choices(scenes, weights, k=10 * SCENES_IN_BATCH)
+        odds = torch.tensor([difficulty(scene) for scene in offered])
+        return loss_on(refiner, [offered[at] for at in torch.multinomial(odds, SCENES_IN_BATCH)])
 
     fit(refiner, [(refiner.parameters(), RATE)], batch_loss, steps, checkpoint_of(refiner), Muon)
 
