@@ -3,6 +3,7 @@ import type { CutoutBox } from '@almirah/core/schemas';
 import { areaOf, asPortrait, boxOfMask, WHOLE_PHOTO } from './cutout/box';
 import { findHanger } from './cutout/hanger';
 import { hangs } from './cutout/hangs';
+import { withoutHaze } from './cutout/haze';
 import { solidShape, tidyMask } from './cutout/tidyMask';
 import type { Box } from './maths/points';
 import {
@@ -98,7 +99,7 @@ export async function readPhoto(
   const chances = await outline(fine, glance);
   const mask = tidyMask(
     guessGarment(glance.scores)
-      ? chances.mask
+      ? withoutHaze(chances.mask)
       : withSureParts(chances.mask, glance.mask),
   );
   const colours = await scoreColours(fine, mask, glance);

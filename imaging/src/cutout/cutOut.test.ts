@@ -14,6 +14,7 @@ import { SCORED_TYPES } from '../recognition/vocabulary';
 
 import { cutOut } from './cutOut';
 import { findHanger } from './hanger';
+import { withoutHaze } from './haze';
 import { matte } from './matte';
 import { patchOver } from './patch';
 import { tidyMask } from './tidyMask';
@@ -79,6 +80,21 @@ test('tidying drops a peg and fills a print, but keeps a pair and a real gap', a
     pair: at(70, 50),
     peg: at(94, 5),
   }).toEqual({ gap: 0, print: 1, pair: 1, peg: 0 });
+});
+
+test('a doubtful patch goes from under the hem, but not from the collar, and a tie stays', async () => {
+  const { data } = tidyMask(
+    withoutHaze(
+      await drawMask(`<rect x="20" y="20" width="60" height="55"/>
+        <path d="M40 5h20v15h-20zM25 75h20v20h-20zM70 75h2v20h-2z" opacity="0.6"/>`),
+    ),
+  );
+  const kept = (x: number, y: number) => data[y * 100 + x]! > 0.5;
+  expect({
+    shadow: kept(35, 85),
+    collar: kept(50, 12),
+    tie: kept(70, 88),
+  }).toEqual({ shadow: false, collar: true, tie: true });
 });
 
 test('a strap and a gap of two pixels in the mask both survive', async () => {
