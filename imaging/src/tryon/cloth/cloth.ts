@@ -55,10 +55,13 @@ const SIZES: Record<Slot, number> = {
  * a pastel that was called white, but much of a shoe lies in its own shade.
  */
 const DAYLIGHT: Record<'cloth' | 'shoes', Partial<Record<Colour, Daylight>>> = {
-  cloth: { white: { gain: 1.25, tint: 1.025 } },
+  cloth: {
+    white: { gain: 1.33, tint: 1.025, lamp: 1.1 },
+    grey: { lamp: 1.06 },
+  },
   shoes: {
-    white: { gain: 1.7, tint: 1.025 },
-    grey: { gain: 1.1 },
+    white: { gain: 1.7, tint: 1.04, lamp: 1.14 },
+    grey: { gain: 1.2, lamp: 1.1 },
     black: { gamma: 1.35 },
   },
 };

@@ -5,12 +5,16 @@ import { ALPHA, type Bitmap, LEAST_ALPHA } from '../../raster/bitmap';
 export interface Daylight {
   gain?: number;
   tint?: number;
+  /** In place of `tint`, for the orange cast of a dim lamp, which is not pink. */
+  lamp?: number;
   gamma?: number;
 }
 
 /** In good light, this share of white or black cloth is at or below this level. */
 const WHITE = { share: 0.85, level: 236 };
 const BLACK = { share: 0.25, level: 26 };
+/** Above this level the light was good, and warm cloth is cream. */
+const DIM = 205;
 /** One pixel in so many is read. A prime, so that no column is favoured. */
 const STRIDE = 97;
 
@@ -32,7 +36,10 @@ export function relight({ data }: Bitmap, most: Daylight): void {
     1,
     most.gamma ?? 1,
   );
-  const { tint: mostTint = 1 } = most;
+  const [red = 0, green = 0, blue = 0] = highlights;
+  const isLamplit =
+    red >= green && red - green < 2 * (green - blue) && green < DIM;
+  const mostTint = (isLamplit ? most.lamp : most.tint) ?? 1;
   highlights.forEach((highlight, channel) => {
     const tint = clamp(mean(highlights) / highlight, 1 / mostTint, mostTint);
     const lit = new Uint8ClampedArray(256).map(

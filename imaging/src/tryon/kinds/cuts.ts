@@ -91,16 +91,18 @@ interface LowerCut {
   hem: Range;
   /** Centimetres above the figure's usual waistband. */
   rise: number;
+  /** Centimetres that the seat and the legs stand off the body. */
+  padding: number;
   cuff: 'plain' | 'gathered';
 }
 
 export const LOWER_CUTS: KindTable<LowerCut> = {
-  usual: { hem: [165.5, 167], rise: 0, cuff: 'plain' },
+  usual: { hem: [165.5, 167], rise: 0, padding: 0, cuff: 'plain' },
   rows: {
     joggers: { cuff: 'gathered' },
     leggings: { hem: [162, 164], rise: 1 },
     'wide-leg-trousers': { rise: 2 },
-    'ski-suit': { cuff: 'gathered' },
+    'ski-suit': { hem: [171, 171], padding: 2, cuff: 'gathered' },
     shorts: { hem: [99, 120] },
     skirt: { hem: [104, 162], rise: 1 },
   },

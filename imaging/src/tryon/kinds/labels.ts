@@ -16,6 +16,7 @@ export const HEMS: Record<Length, Range> = {
 export function hemsOf(length: Length | null, usual: Range): Range {
   if (!length) return usual;
   const [highest, lowest] = HEMS[length];
+  if (length === 'ankle' && usual[0] > lowest) return usual;
   return highest < usual[1] && lowest > usual[0]
     ? [Math.max(highest, usual[0]), Math.min(lowest, usual[1])]
     : HEMS[length];

@@ -1,6 +1,7 @@
 import { clamp } from '../../maths/numbers';
 import { sided } from '../../maths/points';
 import { type Cloth, pressed } from '../cloth/cloth';
+import { lined } from '../cloth/lining';
 import { swatchOf } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
 import { girthOf } from '../figure/figure';
@@ -58,15 +59,17 @@ function tailorBottom(
       fitting,
       legs,
     );
-  const cloth = pressed(piece.cloth);
+  const cloth = clothOf(piece);
   return piece.type === 'skirt'
     ? { ...tailorSkirt(piece, cloth, fitting, legs.waistband), inBoots: false }
     : tailorTrousers(piece, cloth, fitting, legs);
 }
 
 /** Any trousers in a suit's photo hang below the jacket. */
-function upperClothOf({ type, cloth }: Piece): Cloth {
+function clothOf({ type, cloth, pattern, isDrawn }: Piece): Cloth {
   const whole = pressed(cloth);
+  const isPlain = !isDrawn && (pattern ?? 'solid') === 'solid';
+  if (isPlain && (type === 'dress' || type === 'skirt')) return lined(whole);
   if (type !== 'suit') return whole;
   const { mask } = whole;
   const hem = mask.top + mask.box.width * SUIT_JACKET.ofWidth;
@@ -157,7 +160,7 @@ export function tailorClothes(
         uppers.slice(over + 1).some(next => next.piece.type === 'sweater'),
     };
     const tailor = piece.type === 'jumpsuit' ? tailorJumpsuit : tailorUpper;
-    const upper = tailor(piece, upperClothOf(piece), cut, dressed, setting);
+    const upper = tailor(piece, clothOf(piece), cut, dressed, setting);
     const { collar, sleeves } = upper;
     if (open || collar.style !== 'none') onTop.push(...shirtCollar.splice(0));
     if (open) onTop = outer;

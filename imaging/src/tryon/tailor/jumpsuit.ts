@@ -20,6 +20,9 @@ const WAIST_LIES: KindTable<{ waist: Range }> = {
   },
 };
 
+/** Any deeper, and the bodice would look like a cropped top. */
+const SEAM_SHADOW = 0.12;
+
 /** A bodice and trousers, parted where the middle of the outline is narrowest. */
 export function tailorJumpsuit(
   piece: Piece,
@@ -58,7 +61,10 @@ export function tailorJumpsuit(
   );
   return {
     ...top,
-    panels: [...legs.panels, ...top.panels],
+    panels: [
+      ...legs.panels,
+      ...top.panels.map(panel => ({ ...panel, shadow: SEAM_SHADOW })),
+    ],
     girth: sided(
       side => y => Math.max(top.girth[side](y), legs.girth[side](y)),
     ),

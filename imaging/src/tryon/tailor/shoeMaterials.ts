@@ -6,7 +6,7 @@ import { lerp, ramp, type Range, spaced } from '../../maths/numbers';
 import { between } from '../../maths/points';
 import { polyline } from '../../maths/profile';
 import { type Bitmap, createBitmap, packed } from '../../raster/bitmap';
-import { mixed, OPAQUE, type Packed } from '../../raster/colour';
+import { brightnessOf, mixed, OPAQUE, type Packed } from '../../raster/colour';
 import { colourAt, pixelsOf } from '../../raster/sampler';
 import type { Cloth } from '../cloth/cloth';
 import { unlikeness } from '../cloth/colours';
@@ -24,6 +24,7 @@ import {
   findUpper,
   LACING,
 } from '../landmarks/shoeColours';
+import { wipeStrays } from '../landmarks/shoeMarks';
 
 interface ShoeMaterials {
   /** One shoe of the photo, squared up: across from its sole, and down from its toe. */
@@ -51,6 +52,8 @@ const UNDER_BOOT: Area = { front: [0, 1], side: [0, 1], along: [0, 0.45] };
 const FEATHER = 0.07;
 /** The share of the photo's light and shade that is kept, up to all of what is this unlike the upper; and on straps. */
 const KEPT = { least: 0.6, unlike: [1.5, 3.5], onStraps: 0.25 } as const;
+/** Between these brightnesses an upper comes to keep no more than straps do, as shade on it looks like dirt. */
+const PALE = [400, 600] as const;
 
 /** From 0 to 1: how surely a colour is the inside's, by how unlike that and the upper it is. */
 function likeness(fromInside: number, fromUpper: number): number {
@@ -69,6 +72,7 @@ function cutOut(
   last: Last,
   usual: ShoeUpper,
   named: Colour | null | undefined,
+  isPrinted = false,
 ): ShoeMaterials {
   const shoe = findShoe(cloth, last);
   const { shows, heel } = upperOf(usual);
@@ -102,6 +106,9 @@ function cutOut(
     within(UNDER_BOOT),
   ];
 
+  const paleness = ramp(brightnessOf(upper), ...PALE);
+  const shading = lerp(KEPT.least, KEPT.onStraps, paleness);
+
   /** How much of a colour in the photo belongs on the worn shoe. */
   function keptOf(colour: Packed, across: number, back: number): number {
     const apart = unlikeness(colour, upper);
@@ -115,7 +122,7 @@ function cutOut(
     );
     const kept = isStrappy
       ? KEPT.onStraps
-      : lerp(KEPT.least, 1, ramp(apart, KEPT.unlike[0], KEPT.unlike[1]));
+      : lerp(shading, 1, ramp(apart, KEPT.unlike[0], KEPT.unlike[1]));
     return kept * (1 - stray);
   }
 
@@ -135,6 +142,8 @@ function cutOut(
       });
       packed(hide).set(colours, row * HIDE.width);
     });
+  if (!isPrinted && last !== 'boot' && (shows ?? 'lining') === 'lining')
+    wipeStrays(hide, upper, paleness, shoe.sideOn);
   const colours = { ...found, footbed: inside ?? upper };
   return { hide, sideOn: shoe.sideOn, colours, shape };
 }

@@ -87,6 +87,7 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
     last,
     usual,
     piece.colour,
+    (piece.pattern ?? 'solid') !== 'solid',
   );
   const {
     stance,

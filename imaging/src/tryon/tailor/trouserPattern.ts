@@ -22,6 +22,7 @@ export interface Shape extends Legs {
   /** By level: a leg's radius, from the limb's own (0) to a straight leg's (1). */
   fullness: Profile;
   gathered: boolean;
+  padding: number;
 }
 
 /** In centimetres. Without a gap between the legs, shorts would read as a skirt. */
@@ -34,7 +35,7 @@ const FLY = 0.1;
 /** A leg that falls straight is this many centimetres rounder than the calf. */
 const STRAIGHT_LEG = 3.3;
 /** A cuff keeps this share of the leg's room, and gathers the rest in over so many centimetres. */
-const GATHERS = { room: 0.3, over: 20 };
+const GATHERS = { room: 0.3, over: 15 };
 /** The fullness at which cloth falls clear of the knee and of the ankle, instead of following them in. */
 const BRIDGES = curve([
   [LEVEL.calf, 0.4],
@@ -51,7 +52,7 @@ export function halfOf(
   side: Side,
   shape: Shape,
 ): TrouserLeg & { outer: Profile } {
-  const { waistband, hem, fullness, gathered } = shape;
+  const { waistband, hem, fullness, gathered, padding } = shape;
   const limb = legOf(build, side);
   const loosest = build.calf + STRAIGHT_LEG;
   const long = ramp(hem, LEVEL.seat, LEVEL.knee);
@@ -90,13 +91,14 @@ export function halfOf(
     (edge: Side): Profile =>
     y => {
       const skin = limb.centre(y) + edge * limb.radius(y);
-      const beyond = Math.max(0, edge * (axis(y) - skin) + hung(y)) + ankle(y);
+      const beyond =
+        Math.max(0, edge * (axis(y) - skin) + hung(y)) + ankle(y) + padding / 2;
       const loose = gathered
         ? lerp(GATHERS.room, 1, ramp(hem - CUFF - y, 0, GATHERS.over))
         : 1;
       return skin + edge * (CLEARANCE + beyond * loose);
     };
-  const hip = (y: number): number => build.trunk(y) + CLEARANCE;
+  const hip = (y: number): number => build.trunk(y) + CLEARANCE + padding;
   const flare =
     ramp(fullness(hem), ...FLARE.between) * ramp(hem, LEVEL.knee, LEVEL.thigh);
   const outer = (y: number): number => {

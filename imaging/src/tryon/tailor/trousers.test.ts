@@ -37,6 +37,14 @@ describe('trousers', { timeout: 60_000 }, () => {
     expect(named(LEVEL.ankle - 4)).toBe(plain(LEVEL.ankle - 4));
   });
 
+  test('a ski suit is loose to the ankle, however thin its legs lie', async () => {
+    const half = 'M0 2H14L44 26L40 32L16 20V50L13 98H6L0 56Z';
+    const ski = await legOf({ type: 'jumpsuit', kindId: 'ski-suit' }, half);
+    const plain = await legOf({ type: 'jumpsuit' }, half);
+    expect(ski(LEVEL.calf) - plain(LEVEL.calf)).toBeGreaterThan(3);
+    expect(ski(LEVEL.ankle + 1)).toBeGreaterThan(4);
+  });
+
   test('slim jeans narrow from the calf to the ankle', async () => {
     const across = await legOf(
       { type: 'jeans' },

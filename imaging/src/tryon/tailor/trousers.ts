@@ -66,8 +66,10 @@ const USED_ACROSS = [0.08, 0.98] as const;
 const INTO_BOOTS = 0.6;
 /** Centimetres by which a full hem falls further, on to the shoe. */
 const OVER_SHOE = 5;
-/** A cuffed leg narrows to less than this share of its width at the knee, and is at most this full. */
-const CUFFED = { narrows: 0.8, fullest: 0.5 };
+/** A cuffed leg narrows to less than this share of its width at the knee, and is about this full. */
+const CUFFED = { narrows: 0.8, fullness: [0.5, 0.7] } as const;
+/** Padding holds a leg this full, however it lies in the photo. */
+const PADDED = [0.8, 0.9] as const;
 /** A leg is at most this much fuller than its hem. More is a fold in the photo, and would balloon. */
 const MOST_TAPER = 0.25;
 /** Centimetres that the shortest shorts ride up. */
@@ -159,13 +161,22 @@ export function tailorTrousers(
       clamp((width - least) / (most - least), ...ROOM[piece.fit ?? 'seen'].leg),
     ];
   });
+  const padding = piece.fit === 'close' ? 0 : cut.padding;
+  const isPadded = padding > 0;
   const gathered =
     usualHem > LEVEL.shin &&
     cut.cuff === 'gathered' &&
-    across('leg', MEASURED_AT.leg.at(-1)!) <
-      CUFFED.narrows * across('leg', 0.5);
-  const fullest = gathered ? CUFFED.fullest : seen.at(-1)![1] + MOST_TAPER;
-  const fullness = curve(seen.map(([y, full]) => [y, Math.min(full, fullest)]));
+    (isPadded ||
+      across('leg', MEASURED_AT.leg.at(-1)!) <
+        CUFFED.narrows * across('leg', 0.5));
+  const [least, most] = isPadded
+    ? PADDED
+    : gathered && piece.fit !== 'close'
+      ? CUFFED.fullness
+      : [0, seen.at(-1)![1] + MOST_TAPER];
+  const fullness = curve(
+    seen.map(([y, full]) => [y, clamp(full, least, most)]),
+  );
 
   const overShoe =
     usualHem > LEVEL.shin && !gathered
@@ -179,7 +190,7 @@ export function tailorTrousers(
     FORK + CUFF,
     LEVEL.ankle + OVER_SHOE,
   );
-  const shape = { ...legs, hem, fullness, gathered };
+  const shape = { ...legs, hem, fullness, gathered, padding };
   return sew(fitting, shape, (side, half) => {
     const { seat, leg } = flat[side];
     const { seatPins } = MEASURED_AT;
@@ -209,6 +220,7 @@ export function tailorSuitTrousers(
     hem: LEVEL.ankle + OVER_SHOE,
     fullness: () => SUIT.fullness,
     gathered: false,
+    padding: 0,
   };
   return sew(fitting, shape, (_side, half, outlines) => ({
     ...madeOf(cloth, outlines),
