@@ -42,7 +42,9 @@ function paint(
 
 export function Button(props: Props): ReactElement {
   const { label, accessibleName = label, iconOnly, busy, grow } = props;
-  const icon = useLargeText() && !iconOnly ? undefined : props.icon;
+  // Large words take the icon's room, but a bare count means nothing without it.
+  const needsIcon = iconOnly || /^\d+$/.test(label);
+  const icon = useLargeText() && !needsIcon ? undefined : props.icon;
   const { ground, ink } = paint(useTheme().colours, props);
   const small = props.size === 'small';
   const disabled = props.disabled || busy;

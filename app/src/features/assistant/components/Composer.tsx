@@ -5,7 +5,14 @@ import { MAX_QUESTION_LENGTH } from '@almirah/core/schemas';
 
 import { Icon, IconButton, inputText, Text } from '../../../components';
 import { useOfflineReason } from '../../../hooks';
-import { makeStyles, radius, space, TOUCH, useTheme } from '../../../theme';
+import {
+  makeStyles,
+  radius,
+  space,
+  TOUCH,
+  useLargeText,
+  useTheme,
+} from '../../../theme';
 import type { Conversation } from '../hooks/useConversation';
 
 interface Props {
@@ -23,6 +30,7 @@ export function Composer({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
   const { colours } = useTheme();
   const offlineReason = useOfflineReason('ask a question');
   const [draft, setDraft] = useState('');
@@ -50,7 +58,7 @@ export function Composer({
       <View style={styles.field}>
         <TextInput
           aria-label={PROMPT}
-          placeholder={PROMPT}
+          placeholder={largeText ? 'Ask…' : PROMPT}
           placeholderTextColor={colours.secondary}
           selectionColor={colours.accent}
           value={draft}

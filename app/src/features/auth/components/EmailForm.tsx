@@ -22,7 +22,7 @@ export function EmailForm({
         <TextField
           bare
           label="E-mail"
-          placeholder="Your e-mail address"
+          placeholder="Your e-mail"
           icon="email-outline"
           inputMode="email"
           autoComplete="email"

@@ -30,6 +30,11 @@ export function ValueCard({
   const showItems = useShowItems();
 
   const total = money(value.totalMinor, 'exact');
+  const first = months.find(month => month.valueMinor > 0);
+  const risesByAdding =
+    change !== null &&
+    change.amountMinor < 0 &&
+    value.totalMinor > (first?.valueMinor ?? 0);
 
   return (
     <Card padded>
@@ -67,7 +72,7 @@ export function ValueCard({
           </Text>
         )}
       </Touchable>
-      {months.some(month => month.valueMinor > 0) && (
+      {first && (
         <Stack style={styles.chart}>
           <LineChart
             label="Value over 12 months"
@@ -93,6 +98,11 @@ export function ValueCard({
             formatLevel={amount => money(amount, 'compact')}
             height={96}
           />
+          {risesByAdding && (
+            <Text variant="footnote" tone="secondary">
+              The line rises with what you have added.
+            </Text>
+          )}
         </Stack>
       )}
     </Card>

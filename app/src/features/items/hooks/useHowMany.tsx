@@ -5,6 +5,7 @@ import type { Item } from '@almirah/core/schemas';
 
 import { IconButton, Stack, Text, TextField } from '../../../components';
 import { useServices } from '../../../services';
+import { useLargeText } from '../../../theme';
 
 interface HowMany {
   /** Null while what is typed is not a number of the item's things. */
@@ -15,6 +16,7 @@ interface HowMany {
 
 export function useHowMany({ quantity: most }: Item): HowMany {
   const { locale } = useServices().device;
+  const largeText = useLargeText();
   const [text, setText] = useState(String(most));
   const typed = parseDecimal(text, locale) ?? 0;
   const quantity =
@@ -29,10 +31,11 @@ export function useHowMany({ quantity: most }: Item): HowMany {
       selectTextOnFocus
       value={text}
       error={quantity === null && `Use a whole number from 1 to ${most}`}
+      hint={largeText ? `You have ${most}` : null}
       onChangeText={setText}
       suffix={
         <Stack row align="center" gap="xs">
-          <Text tone="secondary">of {most}</Text>
+          {!largeText && <Text tone="secondary">of {most}</Text>}
           <IconButton
             repeats
             icon="minus"

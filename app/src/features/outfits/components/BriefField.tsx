@@ -24,7 +24,7 @@ export function BriefField({
         bare
         icon="creation"
         label="What are you dressing for?"
-        placeholder="A garden wedding…"
+        placeholder="A wedding…"
         value={text}
         maxLength={LONGEST}
         hint={online ? null : offlineReason}

@@ -42,13 +42,16 @@ export function ReminderRow({ reminder, showItem }: Props): ReactElement {
     />
   );
 
+  // A warranty's title holds a date of its own.
+  const [due, later] =
+    kind === 'warranty' ? ['Reminder due', 'Reminder on '] : ['Due', ''];
   const when =
     standing === 'due' ? (
       <Text tone={dueDate < today ? 'destructive' : 'warning'}>
-        Due {relativeDay(dueDate, today)}
+        {due} {relativeDay(dueDate, today)}
       </Text>
     ) : (
-      (state === 'snoozed' ? 'Snoozed until ' : '') + formatDay(dueDate)
+      (state === 'snoozed' ? 'Snoozed until ' : later) + formatDay(dueDate)
     );
 
   return (

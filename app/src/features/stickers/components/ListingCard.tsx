@@ -102,7 +102,7 @@ function ListingSheet({
       <Card footer="Only what you see here is shared.">
         <TextField
           multiline
-          numberOfLines={6}
+          numberOfLines={8}
           label="Description"
           value={text}
           onChangeText={setText}

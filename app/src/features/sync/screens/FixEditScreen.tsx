@@ -103,7 +103,7 @@ export function FixEditScreen({
         <Banner
           tone="error"
           title={error ?? failure?.message}
-          message="Reword it, or untick what to leave out."
+          message="Correct it below, or untick what to leave out."
         />
       }
     >

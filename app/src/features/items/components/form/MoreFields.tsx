@@ -55,7 +55,7 @@ export function MoreFields({ form, focusStory }: Props): ReactElement {
 
       <Card
         label="Depreciation"
-        footer="Its value falls evenly over its life, down to the residual share of the price. A life of 0 keeps the value."
+        footer="Each year of its life takes off an equal share of the price, until only the residual is left. A life of 0 keeps the value."
       >
         <TextField
           label="Expected life"

@@ -49,7 +49,7 @@ function WhoseSheet({
       onClose={onClose}
       header={
         <Text variant="footnote" tone="secondary" align="center">
-          Ticked pieces are suggested for you.
+          These look like children’s clothes. Tick any that you wear.
         </Text>
       }
     >
