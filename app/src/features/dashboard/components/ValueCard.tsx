@@ -73,7 +73,7 @@ export function ValueCard({
         )}
       </Touchable>
       {first && (
-        <Stack style={styles.chart}>
+        <Stack gap="xs" style={styles.chart}>
           <LineChart
             label="Value over 12 months"
             summary={months
