@@ -24,6 +24,8 @@ const SURE = {
   department: 0.7,
 };
 const SURE_OF_PADDING = 0.5;
+/** Below this chance of being plain it has a pattern, though it is unclear which. */
+const MAY_BE_PLAIN = 0.25;
 /** The limit with the fewest mistakes on homes that the fit left out. */
 const SURE_OF_CHILDREN = 0.5;
 /** A top with this chance of being a child's is casual, so it seldom leads smarter looks. */
@@ -66,11 +68,14 @@ export function readDetails(
     (cut.layer === 'base' || cut.layer === 'middle') &&
     (sighting.fabric.padded ?? 0) >
       SURE_OF_PADDING * sum(Object.values(sighting.fabric));
+  const isPatterned =
+    (sighting.pattern.solid ?? 0) <
+    MAY_BE_PLAIN * sum(Object.values(sighting.pattern));
   return {
     department: isChilds
       ? 'children'
       : read('department', ['women', 'men'] as const),
-    pattern: read('pattern', PATTERNS),
+    pattern: read('pattern', PATTERNS) ?? (isPatterned ? 'patterned' : null),
     sleeves: cut.sleeves && (named.sleeves ?? read('sleeves', SLEEVES)),
     length: named.length ?? read('length', HEMS[cut.type] ?? []),
     fabric: cut.fabric || fabric === 'none' ? null : fabric,

@@ -34,6 +34,15 @@ describe('with the recogniser', () => {
       scoresOf({ none: 1 }, colours),
     );
 
+  test('doubt among patterns still says that it is not plain', () => {
+    const patternOf = pattern =>
+      see({ sweater: 1 }, { pattern }).labels.pattern;
+    expect(patternOf({ striped: 0.45, checked: 0.45, solid: 0.1 })).toBe(
+      'patterned',
+    );
+    expect(patternOf({ striped: 0.3, checked: 0.3, solid: 0.4 })).toBe(null);
+  });
+
   test('doubt among sorts of chair gives a chair, and no garment’s labels', () => {
     const seen = see({
       stool: 3,
