@@ -165,10 +165,12 @@ export class Draft {
   private addShoes(shoes: readonly Candidate[]): void {
     const { judge, chosen, profiles } = this;
     const { conditions } = judge;
+    // A coat comes off at the door, and is no reason to go without shoes.
+    const indoors = chosen.filter(it => it.profile.rail !== 'outer');
     const bearable = shoes.filter(
       it =>
         it.aptness - it.shortfall > WORST_SHOES &&
-        judge.match(it, chosen) > WORST_MATCH.shoes &&
+        judge.match(it, indoors) > WORST_MATCH.shoes &&
         !letsDown(it.profile, profiles, conditions),
     );
     const right = bearable.filter(it => it.short === 0);

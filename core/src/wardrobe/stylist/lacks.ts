@@ -98,6 +98,16 @@ const EVENING_WEAR: Lack = {
   caveat: 'More daytime than party.',
 };
 
+/** Sneakers with jeans, and no collar or tailoring to lift them. */
+function areWeekendShoes({ is, piece }: Profile, look: Profile[]): boolean {
+  return (
+    Boolean(is.sneakers) &&
+    !piece.clothing.occasions?.work &&
+    look.some(it => it.is.jeans) &&
+    !look.some(it => it.is.shirt ?? it.is.blouse ?? it.is.blazer)
+  );
+}
+
 /** A top or dress that its label keeps from work, unless the owner wears it there. */
 function isDressedDown(profile: Profile, occasion?: Occasion): boolean {
   return (
@@ -192,7 +202,8 @@ export function lacksOf(
       short > 0 ||
       profile === plainTop ||
       isDressedDown(profile, occasion) ||
-      letsDown(profile, profiles, conditions);
+      letsDown(profile, profiles, conditions) ||
+      (occasion === 'work' && areWeekendShoes(profile, profiles));
     const isExcused = kept.includes(piece) || (coat && rail === 'outer');
     if (occasion && rail && fallsShort && !isExcused) {
       const lack = better(rail, occasion);

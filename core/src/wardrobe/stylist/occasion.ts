@@ -5,6 +5,7 @@ import type { Piece } from '../pieces';
 import type { Conditions } from './conditions';
 import {
   baresShoulders,
+  hasEveningFabric,
   isChilds,
   isDark,
   isHalfASuit,
@@ -58,6 +59,17 @@ function isPartyDress({ piece, is, traits }: Profile): boolean {
   );
 }
 
+/** However formal, these also do for the office. */
+function arePlainCourts(profile: Profile): boolean {
+  const { traits, isPatterned } = profile;
+  return (
+    traits.kind?.id === 'heels' &&
+    isDark(profile) &&
+    !isPatterned &&
+    !hasEveningFabric(profile)
+  );
+}
+
 const STEPS_SHORT: Record<
   Occasion,
   (profile: Profile, conditions: Conditions) => number
@@ -73,7 +85,10 @@ const STEPS_SHORT: Record<
   work(profile) {
     const { type, formality, wornTo, sleeves, length } = profile.traits;
     if (profile.rail === 'outer') return shortOfSmart(profile);
-    const isForEvening = formality === 'formal' && !wornTo.includes('work');
+    const isForEvening =
+      formality === 'formal' &&
+      !wornTo.includes('work') &&
+      !arePlainCourts(profile);
     const isSkimpy =
       sleeves === 'strapless' ||
       profile.is.camisole ||

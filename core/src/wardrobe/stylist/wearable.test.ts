@@ -179,6 +179,27 @@ describe('a look that someone would wear', () => {
     });
   });
 
+  it('wears plain dark heels to work, though they look formal', () => {
+    const shoesWith = name =>
+      stylistOf([
+        ...closet('Blue dress, Grey coat'),
+        piece(name, { formality: 'formal' }),
+      ]).suggest({ weather: 'mild', occasion: 'work', fewestPieces: 1 })
+        .looks[0].itemIds;
+    expect(shoesWith('Black heels')).toContain('Black heels');
+    expect(shoesWith('Gold heels')).not.toContain('Gold heels');
+  });
+
+  it('says that jeans and sneakers need a collar for work', () => {
+    const noteOn = top =>
+      looksFrom(`${top}, Jeans, White sneakers`, {
+        weather: 'mild',
+        occasion: 'work',
+      })[0].missing;
+    expect(noteOn('Navy sweater')).toMatch(/shoes/);
+    expect(noteOn('White shirt')).toBeFalsy();
+  });
+
   it('keeps a black blazer from navy tailoring', () => {
     const { looks } = stylistOf(
       closet(
