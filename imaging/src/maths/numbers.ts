@@ -17,7 +17,7 @@ export function ramp(value: number, from: number, to: number): number {
 }
 
 export function quantile(values: readonly number[], share: number): number {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   return sorted[Math.round((values.length - 1) * share)] ?? 0;
 }
 

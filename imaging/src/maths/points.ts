@@ -18,7 +18,7 @@ export function meanOfSides(measure: (side: Side) => number): number {
   return mean(SIDES.map(measure));
 }
 
-export function onSide(side: Side, [x, y]: Point): Point {
+export function onSide(side: Side, { 0: x, 1: y }: Point): Point {
   return [side * x, y];
 }
 
@@ -40,13 +40,13 @@ export function reachAlong(from: Point, way: Point, to: Point): number {
 }
 
 /** Turns a point clockwise about the origin, by radians. */
-export function turned([x, y]: Point, angle: number): Point {
+export function turned({ 0: x, 1: y }: Point, angle: number): Point {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   return [x * cos - y * sin, x * sin + y * cos];
 }
 
 export function centreOf(points: Outline): Point {
-  return [mean(points.map(([x]) => x)), mean(points.map(([, y]) => y))];
+  return [mean(points.map(at => at[0])), mean(points.map(at => at[1]))];
 }
 
 /** The share of a shape's points that it still covers once they are mirrored in a line. */

@@ -10,7 +10,7 @@ function through(
   knots: Knots,
   blend: (knot: number, share: number, span: number) => number,
 ): Profile {
-  const places = Float64Array.from(knots, knot => knot[0]);
+  const places = new Float64Array(knots.map(knot => knot[0]));
   return at => {
     let knot = 0;
     while (knot < places.length - 2 && at > places[knot + 1]!) knot++;
@@ -28,7 +28,7 @@ export function polyline(knots: Knots): Profile {
 
 /** A smooth (cubic Hermite) curve through the knots, level beyond the ends. */
 export function curve(knots: Knots): Profile {
-  const values = Float64Array.from(knots, knot => knot[1]);
+  const values = new Float64Array(knots.map(knot => knot[1]));
   const slopes = Float64Array.from(knots, (knot, index) => {
     const [before, after] = [
       knots[index - 1] ?? knot,

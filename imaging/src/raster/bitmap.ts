@@ -92,14 +92,15 @@ export function mapChannels(
 
 /** A screenshot's rounded corners do not make it a cut-out. */
 const LEAST_CLEAR_SHARE = 0.01;
+/** One pixel in so many is read. A prime, so that no column is favoured. */
+const CLEAR_STRIDE = 31;
 
-export async function isCutOut(picture: Uint8Array): Promise<boolean> {
-  const image = sharp(picture);
-  if (!(await image.metadata()).hasAlpha) return false;
-  const small = image.resize(64, 64, { fit: 'fill', kernel: 'nearest' });
-  const alpha = await small.extractChannel('alpha').raw().toBuffer();
-  const clear = alpha.filter(value => value < LEAST_ALPHA.solid);
-  return clear.length > alpha.length * LEAST_CLEAR_SHARE;
+export function isCutOut({ data }: Bitmap): boolean {
+  let clear = 0;
+  for (let at = ALPHA; at < data.length; at += 4 * CLEAR_STRIDE) {
+    if (data[at]! < LEAST_ALPHA.solid) clear++;
+  }
+  return clear * 4 * CLEAR_STRIDE > data.length * LEAST_CLEAR_SHARE;
 }
 
 /** The rectangle around all that shows, or null when nothing does. */

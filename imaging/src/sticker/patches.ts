@@ -117,24 +117,38 @@ function choicesAtFullSize(
   const [red, green, blue] = flat;
   const coarse = nearestPaints(flat, paints);
   const choices = new Uint8Array(width * height);
-  for (let y = 1; y < height - 2; y++) {
+  const step = red.width;
+  function between(
+    data: Float32Array,
+    at: number,
+    x: number,
+    y: number,
+  ): number {
+    const across = x & 1 ? 0.25 : 0.75;
+    return lerp(
+      lerp(data[at]!, data[at + 1]!, across),
+      lerp(data[at + step]!, data[at + step + 1]!, across),
+      y & 1 ? 0.25 : 0.75,
+    );
+  }
+  function chooseRow(y: number): void {
     for (let x = 1; x < width - 2; x++) {
-      const above = ((y - 1) >> 1) * red.width + ((x - 1) >> 1);
-      const below = above + red.width;
-      const own = coarse[above]!;
+      const at = ((y - 1) >> 1) * step + ((x - 1) >> 1);
+      const own = coarse[at]!;
       choices[y * width + x] =
-        own === coarse[above + 1] &&
-        own === coarse[below] &&
-        own === coarse[below + 1]
+        own === coarse[at + 1] &&
+        own === coarse[at + step] &&
+        own === coarse[at + step + 1]
           ? own
           : nearest(
               paints,
-              sampleHalf(red, x, y),
-              sampleHalf(green, x, y),
-              sampleHalf(blue, x, y),
+              between(red.data, at, x, y),
+              between(green.data, at, x, y),
+              between(blue.data, at, x, y),
             );
     }
   }
+  for (let y = 1; y < height - 2; y++) chooseRow(y);
   return choices;
 }
 

@@ -1,6 +1,6 @@
 import { type Channels, channels } from '../raster/bitmap';
 import { blur } from '../raster/blur';
-import { createPlane, mapPlane, type Plane } from '../raster/plane';
+import { createPlane, type Plane } from '../raster/plane';
 
 import { lightnessOf } from './subject';
 
@@ -18,14 +18,21 @@ const GRAIN = 0.25;
 /** The logarithm lets a seam in black cloth count as much as one in white. */
 function toneOf(colours: Channels): Plane {
   const tone = blur(lightnessOf(colours), 1);
-  return mapPlane(tone, value => Math.log(value + GRAIN));
+  const { data } = tone;
+  for (let at = 0; at < data.length; at++)
+    data[at] = Math.log(data[at]! + GRAIN);
+  return tone;
 }
 
-/** Thin dark lines: seams, hems, pockets and folds. */
-export function findCreases(colours: Channels): Ridges {
-  const tone = toneOf(colours);
+function blank(size: Plane): Ridges {
+  const [strength, cosine, sine] = channels(() => createPlane(size));
+  return { strength, cosine, sine };
+}
+
+function curvatureOf(tone: Plane): Ridges {
   const { data, width } = tone;
-  const [strength, cosines, sines] = channels(() => createPlane(tone));
+  const ridges = blank(tone);
+  const { strength, cosine: cosines, sine: sines } = ridges;
   for (let at = width + 1; at < data.length - width - 1; at++) {
     const across = data[at - 1]! - 2 * data[at]! + data[at + 1]!;
     const down = data[at - width]! - 2 * data[at]! + data[at + width]!;
@@ -38,17 +45,20 @@ export function findCreases(colours: Channels): Ridges {
     cosines.data[at] = cosine;
     sines.data[at] = sine;
   }
+  return ridges;
+}
+
+/** Thin dark lines: seams, hems, pockets and folds. */
+export function findCreases(colours: Channels): Ridges {
+  const { strength, cosine, sine } = curvatureOf(toneOf(colours));
   // Curvature is noisy, so a pen steers by its neighbourhood's.
-  return {
-    strength,
-    cosine: blur(cosines, 1),
-    sine: blur(sines, 1),
-  };
+  return { strength, cosine: blur(cosine, 1), sine: blur(sine, 1) };
 }
 
 /** Where one colour meets another. */
 export function findBorders(flat: Channels): Ridges {
-  const [strength, cosine, sine] = channels(() => createPlane(flat[0]));
+  const ridges = blank(flat[0]);
+  const { strength, cosine, sine } = ridges;
   const { width } = strength;
   for (let at = width + 1; at < strength.data.length - width - 1; at++) {
     let sideways = 0;
@@ -68,5 +78,5 @@ export function findBorders(flat: Channels): Ridges {
     sine.data[at] = 2 * slanted;
     strength.data[at] = Math.sqrt(sideways + upright);
   }
-  return { cosine, sine, strength };
+  return ridges;
 }

@@ -14,6 +14,7 @@ import {
   toBitmap,
 } from '../raster/bitmap';
 import { blur } from '../raster/blur';
+import { spreadNearest } from '../raster/nearest';
 import { createPlane, isSolid, type Plane, rampPlane } from '../raster/plane';
 
 import { dieCut } from './dieCut';
@@ -72,7 +73,7 @@ function brighten({ data }: Bitmap): void {
   const brightest = [];
   for (let at = 0; at < data.length; at += 4 * EXPOSURE.every) {
     if (data[at + ALPHA]! >= LEAST_ALPHA.solid)
-      brightest.push(Math.max(...data.subarray(at, at + ALPHA)));
+      brightest.push(Math.max(data[at]!, data[at + 1]!, data[at + 2]!));
   }
   const gain = clamp(
     EXPOSURE.highlight / quantile(brightest, 0.9),
@@ -93,20 +94,11 @@ function brighten({ data }: Bitmap): void {
 /** Gives each clear pixel the colour of the nearest solid one. */
 function bleed(bitmap: Bitmap): void {
   const { data, width } = bitmap;
-  const pixels = packed(bitmap);
-  const away = new Uint8Array(pixels.length);
+  const away = new Uint16Array(data.length / 4);
   for (let at = 0; at < away.length; at++) {
     if (data[at * 4 + ALPHA]! < LEAST_ALPHA.opaque) away[at] = MARGIN;
   }
-  for (const step of [1, -1, width, -width]) {
-    const first = step > 0 ? step : away.length - 1 + step;
-    const onward = step > 0 ? 1 : -1;
-    for (let at = first; at >= 0 && at < away.length; at += onward) {
-      if (away[at - step]! + 1 >= away[at]!) continue;
-      away[at] = away[at - step]! + 1;
-      pixels[at] = pixels[at - step]!;
-    }
-  }
+  spreadNearest(packed(bitmap), away, width);
 }
 
 /** In place. */

@@ -53,11 +53,12 @@ function findPeaks({ data, width }: Plane, least: number): number[] {
 }
 
 function claim(free: Plane, line: Point[]): void {
-  for (const [x, y] of line) {
+  const { data, width } = free;
+  for (const { 0: x, 1: y } of line) {
     for (let row = -SPACING; row <= SPACING; row++) {
-      const reach = Math.round(Math.sqrt(SPACING ** 2 - row ** 2));
-      const middle = (Math.round(y) + row) * free.width + Math.round(x);
-      free.data.fill(0, middle - reach, middle + reach + 1);
+      const reach = Math.round(Math.sqrt(SPACING * SPACING - row * row));
+      const middle = (Math.round(y) + row) * width + Math.round(x);
+      for (let at = middle - reach; at <= middle + reach; at++) data[at] = 0;
     }
   }
 }
@@ -77,7 +78,8 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
     while (points.length < MOST_STEPS) {
       const angle =
         Math.atan2(sampleHalf(sine, x, y), sampleHalf(cosine, x, y)) / 2;
-      const [acrossX, acrossY] = [Math.cos(angle), Math.sin(angle)];
+      const acrossX = Math.cos(angle);
+      const acrossY = Math.sin(angle);
       const onward = headingY * acrossX - headingX * acrossY || way;
       if (Math.abs(onward) < SHARPEST_BEND) break;
       headingX = -acrossY * Math.sign(onward);
@@ -100,9 +102,9 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
     const length = line.length * STEP;
     if (length < pen.shortest) return false;
     if (length > LONG && wavering(line) < CALM) return true;
-    const along = line.map(([x, y]) => sampleHalf(strength, x, y));
+    const along = line.map(({ 0: x, 1: y }) => sampleHalf(strength, x, y));
     const [middleX, middleY] = line[line.length >> 1]!;
-    const around = SURROUNDINGS.map(([x, y]) =>
+    const around = SURROUNDINGS.map(({ 0: x, 1: y }) =>
       sampleHalf(strength, middleX + x, middleY + y),
     );
     // The line itself fills about a quarter of its surroundings.

@@ -1,12 +1,19 @@
 import { clamp, ramp } from '../maths/numbers';
-import { type Bitmap, coloursOf, createBitmap, packed } from '../raster/bitmap';
+import type { Size } from '../maths/points';
+import {
+  type Bitmap,
+  type Channels,
+  coloursOf,
+  createBitmap,
+  packed,
+} from '../raster/bitmap';
 import { blur } from '../raster/blur';
 import { rgb } from '../raster/colour';
-import { type Plane, sample } from '../raster/plane';
+import { sample } from '../raster/plane';
 import { colourAt, pixelsOf } from '../raster/sampler';
 
 import { paintPatches } from './patches';
-import { halveBitmap, sampleHalf } from './scale';
+import { enlarge, halveBitmap } from './scale';
 import { lightnessOf, STICKER_SIDE, type Subject } from './subject';
 import { wetPaper } from './wetPaper';
 
@@ -20,16 +27,19 @@ const FOLD = { darker: -0.1, lighter: 0.06 };
 const WASH_EDGE = 9;
 const OUTER_EDGE = 0.9;
 const MOST_LAYERS = 3;
+/** From this depth the outline has no effect. */
+const DEEP = 0.995;
 /** Pigments part a little as they dry, into warmer and cooler pools. */
 const SEPARATION = 0.012;
 
 /** How much lighter each pixel is than those within about `reach` of it. */
-function contrastOf(tone: Plane, reach: number): Plane {
+function contrastOf(half: Channels, reach: number, size: Size): Float32Array {
+  const tone = lightnessOf(half);
   const contrast = blur(tone, reach);
   const { data } = contrast;
   for (let at = 0; at < data.length; at++)
     data[at] = tone.data[at]! - data[at]!;
-  return contrast;
+  return enlarge(contrast, size).data;
 }
 
 /** How many layers of pigment dry on a pixel. */
@@ -67,8 +77,8 @@ export function watercolour(subject: Subject): Bitmap {
   const { driftX, driftY, flood, settling } = wetPaper();
   const patches = paintPatches(subject, PIGMENT);
   const washes = pixelsOf(patches);
-  const edges = contrastOf(lightnessOf(coloursOf(halveBitmap(patches))), 1);
-  const folds = contrastOf(lightnessOf(colours), 3);
+  const edges = contrastOf(coloursOf(halveBitmap(patches)), 1, shape);
+  const folds = contrastOf(colours, 3, shape);
   const page = createBitmap(shape);
   const pixels = packed(page);
 
@@ -79,14 +89,15 @@ export function watercolour(subject: Subject): Bitmap {
       const onPaper = row * STICKER_SIDE + column;
       const x = column + driftX[onPaper]!;
       const y = row + driftY[onPaper]!;
+      const near = ((y + 0.5) | 0) * shape.width + ((x + 0.5) | 0);
       const layers = layersOf(
         settling[onPaper]!,
-        sampleHalf(edges, x, y),
-        sample(depth, x, y),
+        edges[near]!,
+        depth.data[near]! < DEEP ? sample(depth, x, y) : 1,
       );
       const layer = (layers * STEPS.perLayer) | 0;
       const wash = colourAt(washes, (x * 256 + 128) | 0, (y * 256 + 128) | 0);
-      const fold = clamp(sampleHalf(folds, x, y), FOLD.darker, FOLD.lighter);
+      const fold = clamp(folds[near]!, FOLD.darker, FOLD.lighter);
       const cooler = SEPARATION * flood[onPaper]!;
       pixels[at] = rgb(
         dried(wash & 255, fold - cooler, layer),

@@ -23,10 +23,15 @@ export interface ToCut {
   options: TouchUps;
 }
 
+/** A sticker's picture is wanted again just after it is found to be a cut-out. */
+const decoded = keepingRecent(1, async (picture: Source) =>
+  decode(await bytesOf(picture)),
+);
+
 /** A wardrobe's worth, since an answer is a boolean. */
 const ANSWERS_KEPT = 200;
 const isCut = keepingRecent(ANSWERS_KEPT, async (picture: Source) =>
-  isCutOut(await bytesOf(picture)),
+  isCutOut(await decoded(picture)),
 );
 
 export function areCut(pictures: Source[]): Promise<boolean[]> {
@@ -48,7 +53,7 @@ export async function cut(input: ToCut): Promise<Cutout | null> {
 const subjectOf = keepingRecent(
   1,
   async (picture: Source, options: TouchUps, reading: Reading | null) => {
-    const photo = await decode(await bytesOf(picture));
+    const photo = await decoded(picture);
     const cutout = await cutOut(photo, reading, { ...options, inPlace: false });
     return cutout && prepareSubject(cutout.bitmap);
   },

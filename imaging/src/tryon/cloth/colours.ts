@@ -74,7 +74,8 @@ export function dabberOf(
     );
   return point => {
     const at = cloth.toTexture(point);
-    const [x, y] = [(at[0] * 256) | 0, (at[1] * 256) | 0];
+    const x = (at[0] * 256) | 0;
+    const y = (at[1] * 256) | 0;
     const around = mixed(ends(x, y, step, 0), ends(x, y, 0, step), 128);
     return mixed(around, colourAt(texture, x, y), MIDDLE_SHARE) | OPAQUE;
   };

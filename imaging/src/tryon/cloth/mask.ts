@@ -7,7 +7,7 @@ import {
   smoothed,
   tabled,
 } from '../../maths/profile';
-import { findParts } from '../../raster/parts';
+import { fillPart, findParts } from '../../raster/parts';
 import { createPlane } from '../../raster/plane';
 
 /** A part smaller than this share of the largest is no second shoe or half of a jacket. */
@@ -119,21 +119,14 @@ export class Mask {
   /** Without scraps of floor that a cut-out kept. */
   withoutScraps(): Mask {
     const { left, top, width } = this.area;
-    const parts = this.mainParts();
-    if (parts[0]?.length === this.size) return this;
-    const kept = new Uint8Array(this.cells.length);
-    for (const pixels of parts) pixels.forEach(at => (kept[at] = 1));
-    return new Mask(
-      this.area,
-      (x, y) => kept[(y - top) * width + x - left] === 1,
-    );
-  }
-
-  private mainParts(): Int32Array[] {
-    const plane = createPlane(this.area);
-    plane.data.set(this.cells);
-    const parts = findParts(plane, Boolean).map(part => part.pixels);
-    return parts.filter(pixels => pixels.length > parts[0]!.length * SCRAP);
+    const kept = createPlane(this.area);
+    kept.data.set(this.cells);
+    const parts = findParts(kept, Boolean);
+    const least = (parts[0]?.pixels.length ?? 0) * SCRAP;
+    const scraps = parts.filter(part => part.pixels.length <= least);
+    if (scraps.length === 0) return this;
+    for (const scrap of scraps) fillPart(kept, scrap, 0);
+    return this.where((x, y) => kept.data[(y - top) * width + x - left] === 1);
   }
 
   /** A row's unbroken stretches, from left to right. */

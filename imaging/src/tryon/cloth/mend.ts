@@ -1,9 +1,10 @@
-import { ramp } from '../../maths/numbers';
+import { mean, ramp, spaced } from '../../maths/numbers';
 import { moved, type Point, reachAlong, type Side } from '../../maths/points';
 import { packed } from '../../raster/bitmap';
-import { mixed, type Packed } from '../../raster/colour';
+import { brightnessOf, mixed, type Packed } from '../../raster/colour';
 
 import type { Cloth } from './cloth';
+import { commonest, dabberOf, unlikeness } from './colours';
 import { perCloth } from './perCloth';
 import { type Labels, mirroredTo, swatchOf } from './swatch';
 
@@ -19,7 +20,7 @@ interface Flaw {
 const FEATHER = { down: 9, across: 3 };
 
 /** A copy whose every pixel is changed, given its place on the mask. */
-export function repainted(
+function repainted(
   cloth: Cloth,
   paint: (colour: Packed, x: number, y: number) => Packed,
 ): Cloth {
@@ -59,3 +60,40 @@ function mend(cloth: Cloth, labels: Labels, flaws: Flaw[]): Cloth {
 
 /** Patches the cloth with its own swatch. */
 export const mended = perCloth(mend);
+
+/** Cloth at least this bright, and this much of one dye above its hem, is pale and plain. */
+const PALE = { brightness: 430, share: 0.8 };
+/** In shares of the height: how far up a sheer hem reaches, and where the cloth is lined. */
+const SHEER = [0.01, 0.24] as const;
+const LINED = [0.3, 0.55] as const;
+/** A trim is this unlike the cloth, right across it. */
+const TRIM = { unlike: 2.4, share: 0.9 };
+/** How unlike the cloth a stain may stay. */
+const FAINT = 0.24;
+
+function line(cloth: Cloth): Cloth {
+  const { mask } = cloth;
+  const { left, width, height } = mask.box;
+  const dab = dabberOf(cloth, 1);
+  const along = (up: number): Packed[] =>
+    spaced(left, left + width, 24)
+      .map((x): Point => [x, mask.bottomAt(x) - up * height])
+      .filter(point => point[1] > mask.level(LINED[0]) && mask.has(...point))
+      .map(dab);
+  const { colour, share } = commonest(spaced(...LINED, 6).flatMap(along));
+  const isTrim = (row: Packed[]): boolean =>
+    mean(row.map(one => Number(unlikeness(one, colour) > TRIM.unlike))) >
+    TRIM.share;
+  const isPale = brightnessOf(colour) > PALE.brightness && share > PALE.share;
+  const hem = spaced(...SHEER, 12);
+  if (!isPale || hem.map(along).some(isTrim)) return cloth;
+  return repainted(cloth, (pixel, _, y) => {
+    const cover = ramp((mask.bottom - y) / height, LINED[1], SHEER[1]);
+    if (cover === 0) return pixel;
+    const kept = FAINT / Math.sqrt(FAINT ** 2 + unlikeness(pixel, colour) ** 2);
+    return mixed(pixel, colour, (256 * cover * (1 - kept)) | 0);
+  });
+}
+
+/** Without the floor that shows through a pale skirt's lace or sheer hem. */
+export const lined = perCloth(line);

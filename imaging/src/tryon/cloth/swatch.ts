@@ -68,7 +68,7 @@ function snip(cloth: Cloth, corner: Point, cells: number): Bitmap {
   const pixels = packed(square);
   for (let at = 0; at < pixels.length; at++) {
     const offset: Point = [at % side, Math.floor(at / side)];
-    const [x, y] = cloth.toTexture(
+    const { 0: x, 1: y } = cloth.toTexture(
       moved(corner, offset, 1 / cloth.pixelsPerCell),
     );
     pixels[at] = colourAt(texture, (x * 256) | 0, (y * 256) | 0) | OPAQUE;

@@ -44,7 +44,7 @@ const FREE_LEG = curve([
  * Everything is cut to fit a figure standing straight, and bent into the pose
  * only here, on its way to the picture.
  */
-export function posed([x, y]: Point): Point {
+export function posed({ 0: x, 1: y }: Point): Point {
   return [x + SWAY(y), y + x * TILT(y)];
 }
 

@@ -22,8 +22,9 @@ function eliminate(rows: Float64Array[]): void {
       if (Math.abs(rows[row]![column]!) > Math.abs(rows[largest]![column]!))
         largest = row;
     }
-    const lead = rows[largest]![column]!;
-    const pivot = rows[largest]!.map(value => value / lead);
+    const pivot = rows[largest]!;
+    const lead = pivot[column]!;
+    for (let at = column; at < pivot.length; at++) pivot[at]! /= lead;
     rows[largest] = rows[column]!;
     rows[column] = pivot;
     for (const row of rows) {
@@ -39,26 +40,25 @@ function eliminate(rows: Float64Array[]): void {
  * spline. It needs three pins that are not in one line.
  */
 export function warpThrough(pins: readonly Pin[]): (place: Point) => Point {
-  const xs = Float64Array.from(pins, pin => pin.place[0]);
-  const ys = Float64Array.from(pins, pin => pin.place[1]);
-  const rows = [
-    ...pins.map(({ place: [x, y], cloth }, row) => [
-      ...xs.map((other, column) =>
-        row === column ? SLACK ** 2 : bending(x - other, y - ys[column]!),
-      ),
-      1,
-      x,
-      y,
-      ...cloth,
-    ]),
-    ...[xs.map(() => 1), xs, ys].map(terms => [...terms, 0, 0, 0, 0, 0]),
-  ].map(row => Float64Array.from(row));
-  eliminate(rows);
-  const across = Float64Array.from(rows, row => row.at(-2)!);
-  const down = Float64Array.from(rows, row => row.at(-1)!);
   const count = pins.length;
+  const xs = new Float64Array(pins.map(pin => pin.place[0]));
+  const ys = new Float64Array(pins.map(pin => pin.place[1]));
+  const rows = pins.map(({ place: { 0: x, 1: y }, cloth }, own) => {
+    const row = new Float64Array(count + 5);
+    for (let pin = 0; pin < count; pin++)
+      row[pin] = pin === own ? SLACK ** 2 : bending(x - xs[pin]!, y - ys[pin]!);
+    row.set([1, x, y, cloth[0], cloth[1]], count);
+    return row;
+  });
+  for (const terms of [xs.map(() => 1), xs, ys]) {
+    rows.push(new Float64Array(count + 5));
+    rows.at(-1)!.set(terms);
+  }
+  eliminate(rows);
+  const across = new Float64Array(rows.map(row => row[count + 3]!));
+  const down = new Float64Array(rows.map(row => row[count + 4]!));
 
-  return ([x, y]) => {
+  return ({ 0: x, 1: y }) => {
     let u = across[count]! + across[count + 1]! * x + across[count + 2]! * y;
     let v = down[count]! + down[count + 1]! * x + down[count + 2]! * y;
     for (let pin = 0; pin < count; pin++) {

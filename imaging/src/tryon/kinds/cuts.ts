@@ -93,16 +93,17 @@ interface LowerCut {
   rise: number;
   /** Centimetres that the seat and the legs stand off the body. */
   padding: number;
-  cuff: 'plain' | 'gathered';
+  /** If it may have cuffs: how full its legs then are, as in `Room`. */
+  cuffed?: Range;
 }
 
 export const LOWER_CUTS: KindTable<LowerCut> = {
-  usual: { hem: [165.5, 167], rise: 0, padding: 0, cuff: 'plain' },
+  usual: { hem: [165.5, 167], rise: 0, padding: 0 },
   rows: {
-    joggers: { cuff: 'gathered' },
+    joggers: { cuffed: [0.5, 0.7] },
     leggings: { hem: [162, 164], rise: 1 },
     'wide-leg-trousers': { rise: 2 },
-    'ski-suit': { hem: [171, 171], padding: 2, cuff: 'gathered' },
+    'ski-suit': { hem: [171, 171], padding: 2, cuffed: [0.8, 0.9] },
     shorts: { hem: [99, 120] },
     skirt: { hem: [104, 162], rise: 1 },
   },

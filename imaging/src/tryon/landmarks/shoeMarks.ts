@@ -27,33 +27,29 @@ export function wipeStrays(
   paleness: number,
   sideOn: number,
 ): void {
-  const { width } = hide;
   const pixels = packed(hide);
-  const apart = mapPlane(createPlane(hide), (_, at) =>
-    unlikeness(pixels[at]!, upper),
-  );
+  const strays = createPlane(hide);
+  const apart = mapPlane(strays, (_, at) => unlikeness(pixels[at]!, upper));
   const marks = findParts(apart, unlike => unlike > MARK.unlike);
   const covers = (rank: number): number =>
     (marks[rank]?.pixels.length ?? 0) / pixels.length;
   if (paleness < 0.5 && covers(0) > MARK.ground) return;
   const isPrint = covers(Math.round(lerp(...PRINT, paleness)) - 1) > MARK.least;
 
-  const flank = width * lerp(...FLANK.across, sideOn);
-  const strays = createPlane(hide);
+  const flank = hide.width * lerp(...FLANK.across, sideOn);
   marks.forEach((mark, rank) => {
     const places = [...mark.pixels];
     const shareOf = (test: (back: number, x: number) => boolean): number =>
-      places.filter(at => test(at / pixels.length, at % width)).length /
+      places.filter(at => test(at / pixels.length, at % hide.width)).length /
       places.length;
+    const colour = meanColour(places.map(at => pixels[at]!));
     const isCap =
       covers(rank) * shareOf(back => back < CAP) > CAP / 2 &&
       shareOf(back => back < 2 * CAP) > FLANK.share &&
-      brightnessOf(meanColour(places.map(at => pixels[at]!))) >
-        brightnessOf(upper);
+      brightnessOf(colour) > brightnessOf(upper);
+    const onFlank = shareOf((back, x) => back > FLANK.back && x < flank);
     const isDetail =
-      covers(rank) < MARK.blotch &&
-      (isPrint ||
-        shareOf((back, x) => back > FLANK.back && x < flank) > FLANK.share);
+      covers(rank) < MARK.blotch && (isPrint || onFlank > FLANK.share);
     if (!isCap && !isDetail) fillPart(strays, mark, HALO.gain);
   });
   blur(strays, HALO.radius).data.forEach((near, at) => {

@@ -6,6 +6,6 @@ export const PIXELS_PER_CM = 6.6;
 const HEADROOM = 88;
 
 /** From centimetres, measured from the crown of the head, to pixels. */
-export function onStage([x, y]: Point): Point {
+export function onStage({ 0: x, 1: y }: Point): Point {
   return [PICTURE.width / 2 + x * PIXELS_PER_CM, HEADROOM + y * PIXELS_PER_CM];
 }

@@ -1,7 +1,7 @@
 import { clamp } from '../../maths/numbers';
 import { sided } from '../../maths/points';
 import { type Cloth, pressed } from '../cloth/cloth';
-import { lined } from '../cloth/lining';
+import { lined } from '../cloth/mend';
 import { swatchOf } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
 import { girthOf } from '../figure/figure';

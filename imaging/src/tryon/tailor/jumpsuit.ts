@@ -59,12 +59,10 @@ export function tailorJumpsuit(
     { waistband: LEVEL.waist, boots: LEVEL.floor },
     waist,
   );
+  const bodice = top.panels.map(panel => ({ ...panel, shadow: SEAM_SHADOW }));
   return {
     ...top,
-    panels: [
-      ...legs.panels,
-      ...top.panels.map(panel => ({ ...panel, shadow: SEAM_SHADOW })),
-    ],
+    panels: [...legs.panels, ...bodice],
     girth: sided(
       side => y => Math.max(top.girth[side](y), legs.girth[side](y)),
     ),

@@ -82,43 +82,26 @@ function cutOut(
   const { throat } = LASTS[last];
   const used = shows ? OPEN_LENGTH : findThroat(shoe, throat) / throat[1];
   const band = shape === 'band' && inside !== null && findBand(shoe, inside);
-  const backAt = polyline(
-    band
-      ? zip(DRAWN_BAND, band)
-      : [
-          [0, 0],
-          [1, used],
-        ],
-  );
+  const backAt = polyline(zip(band ? DRAWN_BAND : [0, 1], band || [0, used]));
   const { solid = 0, isStrappy } = upperOf(shape);
-
-  const within = ({
-    front,
-    side,
-    along,
-  }: Area): ((across: number, back: number) => number) => {
-    const breadth = between(front, side, shoe.sideOn);
-    return (across, back) => inRange(across, breadth) * inRange(back, along);
-  };
-  const [opening, lacing, underBoot] = [
-    within(OPENING),
-    within(LACING),
-    within(UNDER_BOOT),
-  ];
-
+  const onHeel = heel && last === 'boot';
   const paleness = ramp(brightnessOf(upper), ...PALE);
   const shading = lerp(KEPT.least, KEPT.onStraps, paleness);
+
+  const within = (area: Area, across: number, back: number): number =>
+    inRange(across, between(area.front, area.side, shoe.sideOn)) *
+    inRange(back, area.along);
 
   /** How much of a colour in the photo belongs on the worn shoe. */
   function keptOf(colour: Packed, across: number, back: number): number {
     const apart = unlikeness(colour, upper);
-    const inner = shows ? Number(back >= solid) : opening(across, back);
+    const inner = shows ? Number(back >= solid) : within(OPENING, across, back);
     const stray = Math.max(
       inside === null || inner === 0
         ? 0
         : inner * likeness(unlikeness(colour, inside), apart),
-      shape === 'lace-up' ? lacing(across, back) : 0,
-      heel && last === 'boot' ? underBoot(across, back) * ramp(apart, 1, 2) : 0,
+      shape === 'lace-up' ? within(LACING, across, back) : 0,
+      onHeel ? within(UNDER_BOOT, across, back) * ramp(apart, 1, 2) : 0,
     );
     const kept = isStrappy
       ? KEPT.onStraps
@@ -136,7 +119,7 @@ function cutOut(
       const colours = columns.map(across => {
         const point = between(near, far, across);
         if (!cloth.mask.has(point[0], point[1])) return upper;
-        const [x, y] = cloth.toTexture(point);
+        const { 0: x, 1: y } = cloth.toTexture(point);
         const colour = colourAt(texture, (x * 256) | 0, (y * 256) | 0) | OPAQUE;
         return mixed(upper, colour, (256 * keptOf(colour, across, back)) | 0);
       });

@@ -66,10 +66,8 @@ const USED_ACROSS = [0.08, 0.98] as const;
 const INTO_BOOTS = 0.6;
 /** Centimetres by which a full hem falls further, on to the shoe. */
 const OVER_SHOE = 5;
-/** A cuffed leg narrows to less than this share of its width at the knee, and is about this full. */
-const CUFFED = { narrows: 0.8, fullness: [0.5, 0.7] } as const;
-/** Padding holds a leg this full, however it lies in the photo. */
-const PADDED = [0.8, 0.9] as const;
+/** A cuffed leg narrows to less than this share of its width at the knee. */
+const CUFFED = 0.8;
 /** A leg is at most this much fuller than its hem. More is a fold in the photo, and would balloon. */
 const MOST_TAPER = 0.25;
 /** Centimetres that the shortest shorts ride up. */
@@ -162,18 +160,15 @@ export function tailorTrousers(
     ];
   });
   const padding = piece.fit === 'close' ? 0 : cut.padding;
-  const isPadded = padding > 0;
+  const isCuffed =
+    across('leg', MEASURED_AT.leg.at(-1)!) < CUFFED * across('leg', 0.5);
   const gathered =
+    cut.cuffed !== undefined &&
     usualHem > LEVEL.shin &&
-    cut.cuff === 'gathered' &&
-    (isPadded ||
-      across('leg', MEASURED_AT.leg.at(-1)!) <
-        CUFFED.narrows * across('leg', 0.5));
-  const [least, most] = isPadded
-    ? PADDED
-    : gathered && piece.fit !== 'close'
-      ? CUFFED.fullness
-      : [0, seen.at(-1)![1] + MOST_TAPER];
+    (padding > 0 || isCuffed);
+  const tapered = [0, seen.at(-1)![1] + MOST_TAPER] as const;
+  const [least, most] =
+    gathered && piece.fit !== 'close' ? cut.cuffed! : tapered;
   const fullness = curve(
     seen.map(([y, full]) => [y, clamp(full, least, most)]),
   );
