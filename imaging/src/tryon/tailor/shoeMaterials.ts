@@ -44,6 +44,9 @@ const OPEN_LENGTH = 0.88;
 /** The shares of the way back between which a slide's band is drawn. */
 const DRAWN_BAND = [0.19, 0.5];
 
+/** Those whose photos show a strap, a tongue or a lining close to the toe. */
+const WIPED: ShoeUpper[] = ['lace-up', 'slip-on', 'flat', 'pump'];
+
 /** The middle of a closed shoe, where a photo shows its lining. */
 const OPENING: Area = { front: [0.2, 0.8], side: [0.55, 1], along: [0.3, 1] };
 /** Where the heel and the platform of a heeled boot lie. */
@@ -125,7 +128,7 @@ function cutOut(
       });
       packed(hide).set(colours, row * HIDE.width);
     });
-  if (!isPrinted && last !== 'boot' && (shows ?? 'lining') === 'lining')
+  if (!isPrinted && WIPED.includes(shape))
     wipeStrays(hide, upper, paleness, shoe.sideOn);
   const colours = { ...found, footbed: inside ?? upper };
   return { hide, sideOn: shoe.sideOn, colours, shape };

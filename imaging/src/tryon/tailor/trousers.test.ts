@@ -1,16 +1,22 @@
 import { describe, expect, test } from 'vitest';
 
+import type { TryOnOptions } from '@almirah/core/schemas';
+
 import { shapes, tryOn } from '../../../test/tryOn';
 import { spaced } from '../../maths/numbers';
 import type { PieceToDress } from '../../types';
 import { LEVEL } from '../figure/measurements';
 
 /** Wears a photo with this right half, and gives the centimetres across that leg at a level. */
-async function legOf(piece: Omit<PieceToDress, 'picture'>, half: string) {
+async function legOf(
+  piece: Omit<PieceToDress, 'picture'>,
+  half: string,
+  options: TryOnOptions = {},
+) {
   const picture = shapes(
     `<g fill="#11d"><path d="${half}"/><path transform="scale(-1 1)" d="${half}"/></g>`,
   );
-  const look = await tryOn([{ ...piece, picture }]);
+  const look = await tryOn([{ ...piece, picture }], options);
   return (y: number) =>
     spaced(0, 30, 151).filter(x => look.at(x, y) === 'blue').length / 5;
 }
@@ -39,8 +45,13 @@ describe('trousers', { timeout: 60_000 }, () => {
 
   test('a ski suit is loose to the ankle, however thin its legs lie', async () => {
     const half = 'M0 2H14L44 26L40 32L16 20V50L13 98H6L0 56Z';
-    const ski = await legOf({ type: 'jumpsuit', kindId: 'ski-suit' }, half);
-    const plain = await legOf({ type: 'jumpsuit' }, half);
+    const build = { build: 'masculine' } as const;
+    const ski = await legOf(
+      { type: 'jumpsuit', kindId: 'ski-suit' },
+      half,
+      build,
+    );
+    const plain = await legOf({ type: 'jumpsuit' }, half, build);
     expect(ski(LEVEL.calf) - plain(LEVEL.calf)).toBeGreaterThan(3);
     expect(ski(LEVEL.ankle + 1)).toBeGreaterThan(4);
   });

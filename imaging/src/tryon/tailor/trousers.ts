@@ -144,7 +144,8 @@ export function tailorTrousers(
     distance(flat[side].seat(0.5, 0), flat[side].leg(0.5, 1)),
   );
   const byHips = FLAT.hip / Math.max(1, across('seat', MEASURED_AT.hip));
-  const usualHem = clamp(build.waistband + length * byHips, ...hems);
+  const top = waistLevel === undefined ? build.waistband : legs.waistband;
+  const usualHem = clamp(top + length * byHips, ...hems);
   // Baggy trousers have wide hips too, so where their length is known it has an equal say.
   const centimetres =
     usualHem > LEVEL.shin
@@ -181,7 +182,7 @@ export function tailorTrousers(
   const hem = clamp(
     legs.waistband +
       cut.rise +
-      (usualHem + overShoe - rideUp - build.waistband) * piece.scale,
+      (usualHem + overShoe - rideUp - top) * piece.scale,
     FORK + CUFF,
     LEVEL.ankle + OVER_SHOE,
   );
