@@ -58,14 +58,7 @@ const ANSWERS: Record<Topic, (question: Question) => Finding> = {
 };
 
 /** These have an answer even when nothing that is owned matches. */
-const NEED_NOTHING: Topic[] = [
-  'buy',
-  'save',
-  'help',
-  'thanks',
-  'command',
-  'unrecorded',
-];
+const NEED_NOTHING = ['buy', 'save', ...Object.keys(SMALL_TALK)];
 
 export function questionFor(query: Query, context: Context): Question {
   const names = query.filters.filter(namesThings);
@@ -197,7 +190,7 @@ function answer(question: Question): Finding {
 
 /** Answers what was understood, and owns up to the rest. */
 export function investigate(
-  { query, unread, isUnclear }: Reading,
+  { query, unread, isUnclear, isHarmless }: Reading,
   context: Context,
 ): Finding {
   const question = questionFor(query, context);
@@ -214,7 +207,10 @@ export function investigate(
       );
   if (note) return { sentences: [note.sentence], items: [note.item] };
   if (query.topic in SMALL_TALK) return answer(question);
-  if (isUnclear || !(question.isParticular || query.topic === 'looks'))
+  if (
+    isUnclear ||
+    !(isHarmless || question.isParticular || query.topic === 'looks')
+  )
     return unclear(question, unread);
   return after(`${notFollowed(unread)}, so this answers the rest.`, {
     suggestions: nearestQuestions(question),

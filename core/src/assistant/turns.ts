@@ -67,7 +67,11 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
     }
     if (guesses.size === 0) return turns;
     const guessed = readAt(index, guesses);
-    return guessed.some(turn => turn.isUnclear) ? turns : guessed;
+    const isWorse = (turn: Turn): boolean =>
+      turn.isUnclear ||
+      (turn.tags.some(it => guesses.has(it.typed ?? '') && it.term) &&
+        turn.pool().length === 0);
+    return guessed.some(isWorse) ? turns : guessed;
   }
 
   function readAt(index: number, guesses?: Map<string, string>): Turn[] {
@@ -89,7 +93,7 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
   const lastBefore = memoize((index: number): Turn | undefined => {
     const turn = index > 0 ? turnsAt(index - 1).at(-1) : undefined;
     const isAside =
-      turn?.query.topic === 'thanks' ||
+      /^(thanks|help)$/.test(turn?.query.topic ?? '') ||
       turn?.tags.every(tag => tag.isUnknown) ||
       (turn?.isUnclear && turn.tags.some(isCarried));
     return isAside ? lastBefore(index - 1) : turn;

@@ -44,8 +44,6 @@ const TELLING_CUES: Cue[] = [
   'unpacked',
   'forSale',
   'unworn',
-  'serial',
-  'papers',
   'photos',
   'sentimental',
   'poor',
@@ -124,7 +122,9 @@ function goesWithoutSaying(
   )
     return true;
   if (tag.cue === 'cheap' && topic === 'repair') return true;
+  if (tag.cue === 'sell' && fields[0] === 'resale') return true;
   if (tag.cue === 'share' && fields[0] === 'loss') return !groupBy;
+  if (tag.cue === 'share' && groupBy) return has(tags, 'most', 'biggest');
   // Advice holds for the months ahead, and "before the move" is only why it is wanted.
   const isSoon =
     tag.time &&
@@ -151,6 +151,7 @@ const wordsOf = ({ sentences, lines = [] }: Finding): string =>
 const gistOf = (finding: Finding): unknown => [
   wordsOf(finding),
   finding.items?.map(({ id }) => id),
+  finding.items?.slice(0, 1).map(item => finding.noteOf?.(item)),
   finding.looks,
 ];
 

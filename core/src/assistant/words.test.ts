@@ -40,7 +40,7 @@ table('words that go together', [
   ['what have i got thats made by bosch', '2 “bosch” items'],
   ['whats the last thing i sold', 'latest to go', 'Golf clubs'],
   ['would anyone pay much for the bread maker', 'fetch about $38'],
-  ['is my cashmere jumper the dearest thing i own', 'rather not guess'],
+  ['is my cashmere jumper the dearest thing i own', '“Engagement ring” is'],
   [
     'how many sweaters > have i worn the grey one',
     'never',

@@ -2,6 +2,7 @@ import { sortBy, uniq } from 'es-toolkit/array';
 
 import { formatDay } from '../../basics/dates';
 import { listWords } from '../../basics/text';
+import { traitsOf } from '../../catalogue';
 import { type Garment, isGarment, isOwned } from '../../schemas';
 import { idsOf, slotOf, unavailability } from '../../wardrobe/pieces';
 import {
@@ -22,6 +23,8 @@ import { joined, namesOf, type Optional, quoted } from '../wording';
 const USUAL_DAY = { weather: 'mild', rain: false, occasion: 'casual' } as const;
 const USUAL_COUNT = 3;
 const MOST_LOOKS = 6;
+
+const isSummery = (it: Garment): boolean => traitsOf(it).season === 'summer';
 
 /** Each set is a garment that was named, or those that would do: "which shoes". */
 function wantedSets({ query }: Question): Filter[][] {
@@ -94,9 +97,14 @@ export function looks(question: Question): Finding {
     .filter((piece, at) => at === 0 || !unavailability(piece))
     .slice(0, count);
 
+  // The season is not known, so summer things wait, unless the closet relies on them.
+  const isAnySeason =
+    !query.conditions?.weather &&
+    !named.some(isSummery) &&
+    garments.filter(isSummery).length < garments.length / 4;
   const pool = wearable(
     query.filters.filter(it => it.by === 'name' && it.isNegated),
-  ).filter(isOnOffer);
+  ).filter(it => isOnOffer(it) && !(isAnySeason && isSummery(it)));
   const keeps =
     choices.length > 0 ? choices.map(piece => [...kept, piece]) : [[]];
   const results = keeps.map(pieces =>
@@ -128,6 +136,9 @@ export function looks(question: Question): Finding {
           : 'They are not a strong match.'),
       `For ${FOR_OCCASION[day.occasion]} on a ${sky} day${around}, try ${listWords((added.length > 0 ? added : pieces).map(it => it.name))}.`,
       best.missing,
+      !query.conditions?.weather &&
+        day.weather === USUAL_DAY.weather &&
+        'I assumed mild weather.',
       ...named
         .filter(unavailability)
         .map(

@@ -176,6 +176,9 @@ export function ranked(question: Question, shown: readonly Field[]): Finding {
     sentences: [
       `Of your ${described(question)}, ${names} ${named.length > 1 ? 'are' : 'is'} the ${endOf(figure, question)}.`,
       `${named.length > 1 ? quoted(first.item.name) : 'It'} ${FACTS[figure](first.item, question)}.`,
+      ...question.query.fields
+        .filter(it => it !== figure && it === 'paid')
+        .map(it => `It ${FACTS[it](first.item, question)}.`),
       isSummed &&
         `The ${items.length} listed come to ${sum}${sum === total ? '' : `, out of ${total}`}.`,
       isSummed

@@ -10,12 +10,15 @@ import {
   sumOf,
 } from '../finding';
 import type { Saving } from '../query';
+import { whole } from '../reading/words/dates';
 import { bounded } from '../reading/words/times';
+import { measure } from '../things/figures';
 import { exactly, namesOf, type Optional, roughly } from '../wording';
 
 import { idleAdvisedTo, resaleOf } from './letGo';
 import { horizonOf, wearingOut, wearNote } from './planning';
 import { typicalPrice } from './shopping';
+import { factsAbout } from './things';
 
 const DAYS_IN = { week: 7, month: 365.25 / 12 };
 
@@ -101,12 +104,24 @@ export function save(question: Question): Finding {
     ? sumOf(question, items, amountOf(question, 'replacement'))
     : typical?.amountMinor;
   if (!goal) return forReplacements(question);
+  // With no day given, it is wanted when the old one wears out.
+  const [only] =
+    items.length === 1 && !query.period && !saving.rate ? items : [];
+  const days = Math.ceil(
+    365 * ((only && measure('life', only, question)) ?? 0),
+  );
+  const end = days > 0 && whole('day', addDays(question.home.today, days));
+  const plan = {
+    ...question,
+    query: { ...query, period: end || query.period },
+  };
   return {
     sentences: [
       isParticular
         ? `Replacing ${namesOf(items)} would cost about ${roughly(question, goal)}.`
         : typical?.sentence,
-      ...schedule(question, { ...saving, goal }),
+      end && factsAbout(items[0]!, ['life'], question),
+      ...schedule(plan, { ...saving, goal }),
       salesCouldRaise(question),
     ],
     items: isParticular ? items : [],

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array';
+
 import {
   has,
   implied,
@@ -7,29 +9,23 @@ import {
   isNoun,
 } from './grammar/sentence';
 import { ruledOut } from './ruledOut';
-import { type Cue, EVENT_CUES, SUBJECT_CUES } from './words/cues';
+import { EVENT_CUES, SUBJECT_CUES } from './words/cues';
 import { dressingBook } from './words/dressing';
-import { ARTICLES, AUXILIARIES, DEFINITE, PEOPLE } from './words/filler';
+import {
+  ARTICLES,
+  AUXILIARIES,
+  DEFINITE,
+  PEOPLE,
+  PREPOSITIONS,
+} from './words/filler';
 import { HOLIDAYS } from './words/holidays';
 import { BREAK } from './words/split';
 import type { Tag } from './words/tags';
 
 export type Clause = Tag[];
 
-export const QUESTION_CUES: Cue[] = [
-  'what',
-  'where',
-  'when',
-  'who',
-  'why',
-  'how',
-  'howMuch',
-  'howMany',
-  'howLong',
-  'whatAbout',
-  'age',
-];
 const MOST_QUESTIONS = 3;
+const NARRATING = /^(got|are|were|would|will|did|does|had|again|keeps|always)$/;
 
 export const PRONOUN =
   /\b(it|its|they|them|their|those|these|both|that|this)\b/;
@@ -41,13 +37,17 @@ const opensQuestion = (tag: Tag): boolean =>
 function isAsking(clause: Clause): boolean {
   return (
     clause.some(opensQuestion) ||
-    (/^\w+ you\b/.test(clause[0]?.text ?? '') && saysWhatIsWanted(clause)) ||
+    (clause.slice(0, 2).some(isRequest) && saysWhatIsWanted(clause)) ||
     clause.some(
       ({ text, after }, at) =>
         AUXILIARIES.has(text) && (at === 0 || after === 'i'),
     )
   );
 }
+
+const isRequest = ({ text }: Tag): boolean =>
+  /^(\w+ you\b|tell$|any \w+$)/.test(text);
+const isStrange = (clause: Clause): boolean => clause.some(it => it.isUnknown);
 
 const saysWhatIsWanted = (clause: Clause): boolean =>
   clause.some(
@@ -65,19 +65,19 @@ function isBackground(clause: Clause, isLeading: boolean): boolean {
     clause.some(({ text }) => /^(i|we|is|its|am|was|has|because)$/.test(text))
   )
     return true;
-  if (
-    PEOPLE.has(clause.find(tag => !ARTICLES.has(tag.text))?.text ?? '') &&
-    clause.length > 3
-  )
-    return true;
+  const subject = clause.filter(tag => !ARTICLES.has(tag.text)).slice(0, 2);
+  const isOpen = clause.length > 3 && !PREPOSITIONS.has(clause[0]!.text);
+  if (isOpen && subject.some(tag => PEOPLE.has(tag.text))) return true;
   if (
     isLeading &&
-    clause.some(
-      ({ text }) =>
-        /^(are|were|would|will|did|does|had)$/.test(text) || PEOPLE.has(text),
-    )
+    isOpen &&
+    clause.length > 4 &&
+    clause.every(tag => !tag.cue && !tag.filter)
   )
     return true;
+  const tells = ({ text }: Tag): boolean =>
+    NARRATING.test(text) || PEOPLE.has(text);
+  if (isLeading && clause.some(tells)) return true;
   if (
     isLeading &&
     clause.some(
@@ -86,7 +86,7 @@ function isBackground(clause: Clause, isLeading: boolean): boolean {
   )
     return !isCue(clause[0], 'not', 'all', 'things');
   return (
-    clause.some(tag => tag.isUnknown) &&
+    isStrange(clause) &&
     (isLeading || clause.every(tag => tag.isUnknown || isFiller(tag)))
   );
 }
@@ -164,7 +164,7 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
     const isIdleNot =
       tag.cue === 'not' &&
       (isOpening ||
-        (clause.length === 0 &&
+        (/^(|oh)$/.test(tag.before) &&
           /^(|i|the|my)$/.test(tag.after) &&
           tag.text === 'no'));
     if (tag.text !== BREAK && !isIdleNot)
@@ -210,7 +210,7 @@ function knownIn(remark: Clause, needsThings: boolean): Tag[] {
     return (
       !isNoun(tag) ||
       pointed.includes(tag) ||
-      (needsThings && pointed.length === 0 && !tag.typed)
+      (needsThings && pointed.length === 0 && !tag.typed && tag.before !== 'am')
     );
   });
 }
@@ -270,12 +270,15 @@ function borrowed(question: Clause, background: Clause): Tag[] {
     return known;
   const lacksThings =
     !question.some(tag => isNoun(tag) || (tag.filter && !refers)) &&
-    (!has(question, 'all') || question.some(({ text }) => text === 'there'));
+    (!has(question, 'all') ||
+      question.some(({ text }) => /^(there|that)$/.test(text)));
   if (lacksThings && refers && has(background, 'things') && !known.some(isNoun))
     return known;
   const isWished =
     !refers &&
-    known.some(tag => isNoun(tag) && /^(a|an|new)$/.test(tag.before));
+    !has(question, 'howMany') &&
+    (known.some(tag => isNoun(tag) && /^(a|an|new)$/.test(tag.before)) ||
+      (has(question, 'sell') && known.some(tag => tag.number)));
   return known.filter(
     (tag, at) =>
       isCue(tag, 'broken', 'quote') ||
@@ -294,7 +297,11 @@ function borrowed(question: Clause, background: Clause): Tag[] {
           tag.isUnknown ??
           (isCue(tag, 'not', 'and')
             ? known[at + 1]?.term
-            : tag.filter && tag.filter.by !== 'list'))),
+            : tag.filter &&
+              tag.filter.by !== 'list' &&
+              // "The dishwasher flooded the kitchen" is not about the kitchen.
+              (PREPOSITIONS.has(tag.lead) ||
+                !known.slice(0, at).some(isNoun))))),
   );
 }
 
@@ -306,11 +313,13 @@ export function questionsIn(clauses: Clause[]): Tag[][] {
       isBackground(clause, at < firstAsking) ||
       isMusing(clause, clauses[at + 1]),
   );
-  const main =
-    asides.length < clauses.length
-      ? clauses.filter(it => !asides.includes(it))
-      : clauses;
-  const background = main === clauses ? [] : asides.flat();
+  const rest = difference(clauses, asides);
+  // Where all are remarks and some are strange, the one that is understood asks.
+  const clear = clauses.some(isStrange)
+    ? clauses.filter(it => !isStrange(it) && saysWhatIsWanted(it))
+    : [];
+  const main = [rest, clear].find(({ length }) => length > 0) ?? clauses;
+  const background = difference(clauses, main).flat();
 
   const questions: Clause[] = [];
   for (const clause of main) {

@@ -28,6 +28,13 @@ export interface Carried extends Tag {
 /** Keeps the words on its two sides from being read as one name. */
 export const GAP = implied('');
 
+/** Stands for things that were never named, so that the answer asks which. */
+export const NOTHING: Tag = {
+  ...implied('that'),
+  before: 'the',
+  term: { text: 'that', ids: [] },
+};
+
 export const isCarried = (tag: Tag): tag is Carried => 'source' in tag;
 
 export const isRanking = ({ query }: Earlier): boolean =>

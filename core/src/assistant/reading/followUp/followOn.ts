@@ -2,11 +2,9 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import type { Item } from '../../../schemas';
 import type { Context } from '../../evidence';
-import { QUESTION_CUES } from '../clauses';
-import { readQuery } from '../grammar/readQuery';
 import { has, implied, isCue, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
-import { SUBJECT_CUES } from '../words/cues';
+import { QUESTION_CUES, SUBJECT_CUES } from '../words/cues';
 import { dressingBook } from '../words/dressing';
 import { AUXILIARIES } from '../words/filler';
 import type { Tag } from '../words/tags';
@@ -17,9 +15,10 @@ import {
   GAP,
   isCarried,
   isRanking,
+  NOTHING,
   standingFor,
 } from './earlier';
-import { retested, withinTheLast } from './inherit';
+import { ofTheSameThing, retested, withinTheLast } from './inherit';
 import { needsEarlier } from './needsEarlier';
 import { pickedOut, theOthers } from './parts';
 import { isElliptical, lacksSubject, pronounIn } from './pronouns';
@@ -258,24 +257,6 @@ function amended(before: Earlier, tags: Tag[], same: () => Tag[]): Tag[] {
   return [{ ...implied(text), isUnknown: true }];
 }
 
-/** "What would I get?" is about the whole home only if nothing came before it. */
-function isAdrift(tags: Tag[], context: Context): boolean {
-  if (
-    has(tags, 'all', 'things', 'thing', 'have', 'spend') ||
-    tags.some(tag => tag.text === 'my')
-  )
-    return false;
-  const { topic, filters, fields, order, groupBy } = readQuery(
-    tags,
-    context,
-  ).query;
-  if (topic !== 'things' || groupBy) return false;
-  return (
-    isCue(tags[0], 'more', 'less') ||
-    (filters.length === 0 && fields.length > 0 && !order)
-  );
-}
-
 function leaningOn(
   tags: Tag[],
   earlier: () => Earlier | undefined,
@@ -286,20 +267,14 @@ function leaningOn(
   const source = !pronoun && lacksSubject(tags) && earlier();
   if (source && source.items().length > 0)
     return aboutTheSame(tags, undefined, source);
-  const lacksThings =
-    Boolean(pronoun) || isElliptical(tags) || isAdrift(tags, context);
+  const lacksThings = Boolean(pronoun) || isElliptical(tags);
   if (!form.isFragment && !form.isEmpty && !lacksThings) return tags;
 
   const before = earlier();
   if (!before) {
     const isGeneral =
       has(tags, 'all', 'things', 'save') || tags.some(tag => tag.filter);
-    const nothing = {
-      ...implied('that'),
-      before: 'the',
-      term: { text: 'that', ids: [] },
-    };
-    return pronoun && !isGeneral ? [nothing, ...tags] : tags;
+    return pronoun && !isGeneral ? [NOTHING, ...tags] : tags;
   }
   const isTied = form.continues || form.qualifies || form.isEmpty || pronoun;
   if (!isTied && !needsEarlier(tags, before, context)) return tags;
@@ -318,7 +293,7 @@ export function followOn(
   const isSmallTalk =
     has(tags, 'help', 'thanks', 'overview') &&
     tags.every(tag => isFiller(tag) || tag.cue) &&
-    !has(tags, ...SUBJECT_CUES);
+    !has(tags, ...SUBJECT_CUES, 'howMuch');
   if (isSmallTalk) return tags;
   const leaning =
     placeMeant(tags, earlier, context) ??
@@ -329,5 +304,9 @@ export function followOn(
     amongThose(tags, earlier) ??
     withinTheLast(tags, earlier, context) ??
     leaningOn(tags, earlier, context);
-  return retested(tags, leaning, earlier, context) ?? leaning;
+  return (
+    retested(tags, leaning, earlier, context) ??
+    ofTheSameThing(leaning, earlier, context) ??
+    leaning
+  );
 }

@@ -1,11 +1,11 @@
 import { partition } from 'es-toolkit/array';
 
 import type { Context } from '../../evidence';
-import type { Filter } from '../../query';
+import type { Filter, Query } from '../../query';
 import { isFigure } from '../../things/figures';
 import { namesThings, select } from '../../things/select';
 import { shownBy } from '../../things/states';
-import { readQuery } from '../grammar/readQuery';
+import { readQuery, TIMELESS } from '../grammar/readQuery';
 import { has, implied, isNoun } from '../grammar/sentence';
 import { MONEY_CUES } from '../words/cues';
 import type { Tag } from '../words/tags';
@@ -15,8 +15,10 @@ import {
   GAP,
   isCarried,
   isRanking,
+  NOTHING,
   standingFor,
 } from './earlier';
+import { OF_THE_HOME } from './needsEarlier';
 import { pronounIn } from './pronouns';
 
 /** What a filter tests. A thing has only one room, one warranty and one status. */
@@ -116,4 +118,60 @@ export function withinTheLast(
       ![things.term?.sum, ...was.flatMap(shownBy)].includes(figure));
   if (isOther || source.pool().length < 2 || isRanking(source)) return null;
   return [...tags, GAP, things];
+}
+
+const ANOTHER =
+  /\b(a new$|one new|(new|would|for|buy|the next) one\b|a (\w+ )?replacement(?! (cost|value|price)\b.))/;
+const WIDE = /\b(my(?! money)|our|am i|there any)\b/;
+/** "When is the expiry date?" asks of a thing, and "what has expired?" picks things out. */
+const ITS_OWN = /\b(is|was|does) the (?!.*\ws\b)/;
+
+/** Whether it asks what can only be asked of some thing. */
+function wantsAThing(tags: Tag[], words: string, query: Query): boolean {
+  const { topic, filters, fields, order, groupBy, sum, period } = query;
+  if (has(tags, 'goodValue')) return !has(tags, 'what', 'best', 'worst');
+  if (order ?? groupBy ?? period) return false;
+  if (filters.length > 0)
+    return filters.every(it => 'state' in it) && ITS_OWN.test(words);
+  if (topic === 'things') return fields.length > 0 && !has(tags, 'spend');
+  if (topic === 'insure' && has(tags, 'howMuch')) return false;
+  if (topic === 'sell' && sum) return has(tags, 'sell') && !has(tags, 'what');
+  return TIMELESS.includes(topic) && !has(tags, 'what', 'buy', 'gap');
+}
+
+/**
+ * The whole home must be asked for. Otherwise a question that names no things
+ * is about the thing last named, even in a question that got no answer.
+ */
+export function ofTheSameThing(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+  context: Context,
+): Tag[] | null {
+  if (tags.some(tag => isNoun(tag) || tag.filter)) return null;
+  const words = tags.map(tag => tag.text).join(' ');
+  const { query } = readQuery(tags, context);
+  const isOne = ANOTHER.test(words);
+  const isWide =
+    has(tags, 'all', 'things', 'thing', 'total') ||
+    WIDE.test(words) ||
+    OF_THE_HOME.test(words);
+  const isFund =
+    query.saving &&
+    !query.saving.goal &&
+    /^(replace|repair|life)/.test(
+      earlier()?.query.fields[0] ?? earlier()?.query.topic ?? '',
+    );
+  if (!isOne && (isWide || !(isFund || wantsAThing(tags, words, query))))
+    return null;
+  const before = earlier();
+  const { length } = before?.items() ?? [];
+  const isSum =
+    !isOne && query.topic === 'things' && query.filters.length === 0;
+  if (before && (length === 1 || (length > 1 && isSum)))
+    return [...tags, GAP, standingFor(before.items(), before)];
+  const [name, ...more] = before?.query.filters.filter(namesThings) ?? [];
+  if (name?.by === 'name' && more.length === 0)
+    return [...tags, GAP, ...name.terms.map(term => ({ ...NOTHING, term }))];
+  return isOne && query.topic === 'things' ? [NOTHING, ...tags] : null;
 }

@@ -1,10 +1,10 @@
 import { isGarment } from '../../../schemas';
 import type { Context } from '../../evidence';
-import { DRESSING_TOPICS, type Query, type Topic } from '../../query';
-import { QUESTION_CUES } from '../clauses';
+import { DRESSING_TOPICS, type Query } from '../../query';
 import { readQuery } from '../grammar/readQuery';
 import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
+import { QUESTION_CUES } from '../words/cues';
 import { dressingBook } from '../words/dressing';
 import { PREPOSITIONS } from '../words/filler';
 import type { Tag } from '../words/tags';
@@ -13,22 +13,10 @@ import { type Earlier, isRanking } from './earlier';
 import { picksAmongThem } from './pronouns';
 import { isBrand, roleOf, rolesBehind } from './substitute';
 
-const OF_THE_HOME =
+export const OF_THE_HOME =
   /\b(net worth|(am i|are we) worth|do (i|we) need|purchases?$|the money|how much (stuff|have (i|we)))\b/;
 /** Whoever says more than this has said what it is about. */
 const LONGEST_ELLIPSIS = 7;
-/** Advice that can be asked with its object left out: "Worth fixing?" */
-const ON_A_THING: Topic[] = [
-  'sell',
-  'donate',
-  'letGo',
-  'keep',
-  'care',
-  'store',
-  'repair',
-  'replace',
-  'insure',
-];
 
 /** "Something smarter" and "with the green skirt" ask for other looks. */
 const restyles = (tags: Tag[]): boolean =>
@@ -132,7 +120,7 @@ export function needsEarlier(
 ): boolean {
   const was = before.query.topic;
   const { query } = readQuery(tags, context);
-  const { topic, saving, period, filters, fields, sum } = query;
+  const { topic, saving, period, fields } = query;
   if (topic === 'unrecorded' || tags.some(tag => tag.isUnknown)) return false;
   if (OF_THE_HOME.test(tags.map(tag => tag.text).join(' '))) return false;
   if (DRESSING_TOPICS.includes(was) && restyles(tags)) return true;
@@ -162,17 +150,10 @@ export function needsEarlier(
   if (isBare) return true;
   if (isSearch || tags.length > LONGEST_ELLIPSIS) return false;
   if (topic === 'things') return lacksThings(tags, query, before);
-  if (topic === 'reminders')
-    return (
-      (has(tags, 'when', 'next') || tags.length === 1) &&
-      (before.items().length === 1 || before.items().every(it => it.lentTo)) &&
-      !has(tags, 'reminder')
-    );
   return (
-    ON_A_THING.includes(topic) &&
-    filters.length === 0 &&
-    !(topic === 'sell' && sum && !has(tags, 'sell')) &&
-    !has(tags, 'what') &&
-    before.items().length === 1
+    topic === 'reminders' &&
+    (has(tags, 'when', 'next') || tags.length === 1) &&
+    (before.items().length === 1 || before.items().every(it => it.lentTo)) &&
+    !has(tags, 'reminder')
   );
 }

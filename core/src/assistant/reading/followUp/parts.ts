@@ -2,10 +2,10 @@ import { difference } from 'es-toolkit/array';
 
 import type { Item } from '../../../schemas';
 import { DRESSING_TOPICS } from '../../query';
-import { PRONOUN, QUESTION_CUES } from '../clauses';
+import { PRONOUN } from '../clauses';
 import { has, implied, isCue, isFiller, isNoun } from '../grammar/sentence';
 import { placingOf } from '../grammar/shape';
-import { MONEY_CUES, SUBJECT_CUES } from '../words/cues';
+import { MONEY_CUES, QUESTION_CUES, SUBJECT_CUES } from '../words/cues';
 import type { Tag } from '../words/tags';
 
 import {

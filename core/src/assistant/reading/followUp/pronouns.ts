@@ -1,10 +1,11 @@
-import { PRONOUN, QUESTION_CUES } from '../clauses';
+import { PRONOUN } from '../clauses';
 import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
 import {
   type Cue,
   DIMENSION_CUES,
   EVENT_CUES,
+  QUESTION_CUES,
   SUBJECT_CUES,
 } from '../words/cues';
 import { dressingBook } from '../words/dressing';
@@ -34,7 +35,9 @@ function isRelative(tags: Tag[], at: number): boolean {
   const goesOn =
     text === 'that' &&
     (AUXILIARIES.has(after) ||
-      (/^(costs?|needs?)$/.test(after) && !AUXILIARIES.has(before))) &&
+      (/^(costs?|needs?)$/.test(after) &&
+        !AUXILIARIES.has(before) &&
+        before !== 'all')) &&
     tags
       .slice(0, at)
       .some(
@@ -47,7 +50,7 @@ function isRelative(tags: Tag[], at: number): boolean {
     goesOn ||
     Boolean(tags[at + 1]?.term) ||
     /^(i|we)$/.test(after) ||
-    (isCue(tags[at - 1], 'things', 'thing', 'all') &&
+    (isCue(tags[at - 1], 'things', 'thing', 'all', 'warranty') &&
       (before !== 'all' || tags.some(it => it.filter)))
   );
 }
@@ -57,8 +60,6 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
   const hasNoun = tags.some(isNoun);
   return tags.find((tag, at) => {
     const { text, before, after } = tag;
-    if (/\bone$/.test(text) && has(tags, 'newOne') && has(tags, 'save'))
-      return !hasNoun && !tags.some(it => it.number);
     // "Have I worn the grey one?"
     if (tag.cue === 'one' && tags[at - 1]?.term?.traits)
       return !hasNoun && has(tags, ...SUBJECT_CUES, 'where', 'howMuch');
@@ -87,7 +88,10 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
     if (before === 'of') return !tags.slice(0, at).some(isNoun);
     if (hasNoun)
       return (
-        before === 'with' ||
+        // In "my jacket, what goes with it?" it is the jacket.
+        (before === 'with' &&
+          has(tags.slice(0, tags.findIndex(isNoun)), 'what') ===
+            has(tags, 'what')) ||
         (/^(with|and|plus)$/.test(after) &&
           DEFINITE.has(tags[at + 1]?.after ?? '')) ||
         (has(tags, 'than', 'compare', 'goesWith') &&
@@ -95,10 +99,15 @@ export function pronounIn(tags: Tag[]): Tag | undefined {
           after !== 'is')
       );
     // "If I sold everything, what would that bring?"
-    const isSaid = tags
+    const said = tags
       .slice(0, at)
-      .some(it => /^(everything|something|things|stuff)$/.test(it.text));
-    if (isSaid && AUXILIARIES.has(before)) return false;
+      .map(it => it.text)
+      .join(' ');
+    const isSaid = /^the(ir|y)$/.test(text)
+      ? /\b(things|items|warranties) ./.test(said)
+      : /\b(everything|something|things|stuff)\b/.test(said) &&
+        AUXILIARIES.has(before);
+    if (isSaid) return false;
     return (
       text !== 'it' ||
       !tags.some(
@@ -120,23 +129,12 @@ export function picksAmongThem(tags: Tag[]): boolean {
   );
 }
 
-/** "Did I gain or lose?" and "how many are clothes?" have no subject of their own. */
+/** "How many are clothes?" has no subject of its own. */
 export function lacksSubject(tags: Tag[]): boolean {
-  const said = tags.filter(tag => !isFiller(tag) && tag.cue !== 'and');
-  if (picksAmongThem(tags) && /^(are|were)$/.test(said[1]?.before ?? ''))
-    return said.slice(1).every(tag => tag.term) && !said.at(-1)!.after;
-  return (
-    has(tags, 'goodValue', 'gained', 'lose') &&
-    said.every(tag => tag.cue) &&
-    !has(
-      tags,
-      ...OWN_SUBJECTS,
-      ...ORDER_CUES,
-      ...DIMENSION_CUES,
-      'what',
-      'total',
-    )
-  );
+  const [, ...said] = tags.filter(tag => !isFiller(tag) && tag.cue !== 'and');
+  const isAmong =
+    picksAmongThem(tags) && /^(are|were)$/.test(said[0]?.before ?? '');
+  return isAmong && said.every(tag => tag.term) && !said.at(-1)!.after;
 }
 
 /** "Which is oldest?" and "How much did I pay?" leave out what they are about. */

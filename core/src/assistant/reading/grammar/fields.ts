@@ -74,6 +74,10 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
     s =>
       s.has('replace', 'disaster') ||
       (s.has('newOne') && !s.isPast) ||
+      (s.has('cost') &&
+        s.says('would', 'will', 'going') &&
+        !s.says('be', 'have') &&
+        !s.has('sell', 'value')) ||
       (s.has('lose') && s.says('if') && !s.has('sell', 'sold')),
   ],
   [

@@ -13,7 +13,11 @@ export interface LeftOver {
   unread: string[];
   /** Some of those could change the answer, so none is to be given. */
   isUnclear: boolean;
+  /** They stand where they cannot narrow which things are meant. */
+  isHarmless: boolean;
 }
+
+const IN_OUTLINE = ['about', 'buy', 'keep', 'stored', 'broken'] as const;
 
 /** Words that are known, but that a question about the records has no use for. */
 function unusedIn(
@@ -46,15 +50,7 @@ function unusedIn(
     tag =>
       (isOutline &&
         isCue(tag, ...SUBJECT_CUES) &&
-        !isCue(
-          tag,
-          ...DIMENSION_CUES,
-          'about',
-          'buy',
-          'keep',
-          'stored',
-          'broken',
-        ) &&
+        !isCue(tag, ...DIMENSION_CUES, ...IN_OUTLINE) &&
         !(tag.cue === 'get' && !s.has('what')) &&
         !(tag.cue === 'earn' && tag.after === 'by') &&
         !s.has('opinion')) ||
@@ -66,7 +62,7 @@ function unusedIn(
       (tag.cue === 'share' && s.has('pay') && fields[0] === 'resale') ||
       (/^(since|before|after)$/.test(tag.lead) &&
         !isFiller(tag) &&
-        !(tag.cue === 'when' && s.has('have')) &&
+        !(tag.cue === 'when' && s.has('have', 'warranty')) &&
         !tag.time &&
         !s.has('howLong')) ||
       (tag.term?.isLoose && !s.hasNoun && s.takeDenial(tag)) ||
@@ -92,11 +88,6 @@ function unusedIn(
         filters.every(it => it.by === 'name')) ||
       // Only uses are counted in times, and "bought twice" is none.
       (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||
-      // "Is my coat the dearest thing?" is no ranking of coats.
-      (tag.cue === 'thing' &&
-        order &&
-        s.isYesOrNo &&
-        filters.some(namesThings)) ||
       // A comparison needs its other side.
       (tag.cue === 'than' &&
         tally === 'compare' &&
@@ -126,6 +117,23 @@ function isSettled(
   );
 }
 
+const FIGURE = /^(value|fetch|replace|loss|life|total|pay|cost)$/;
+
+/** "Itemise the…", "classed as…", "the notional value". */
+function standsHarmlessly(tag: Tag, s: Sentence): boolean {
+  const { text, before, after, isUnknown } = tag;
+  const next = s.tags[s.tags.indexOf(tag) + 1];
+  const opens = /^(|please|you) (the|me|my|all|out)$/.test(
+    `${before} ${after}`,
+  );
+  const describes =
+    /(ed|al|ate|ive|ing|ent|able)$/.test(text) &&
+    (after === 'as' || (before === 'the' && FIGURE.test(next?.cue ?? '')));
+  return (
+    Boolean(isUnknown) && (describes || (opens && s.tags.indexOf(tag) < 3))
+  );
+}
+
 export function leftOverIn(s: Sentence, query: Query): LeftOver {
   const { topic } = query;
   // Once the occasion is known, "invited" and "heading" change no look.
@@ -139,12 +147,13 @@ export function leftOverIn(s: Sentence, query: Query): LeftOver {
       tag.cue === 'not' ||
       (tag.number !== undefined && !s.after(tag)[0]?.term),
   );
-  const passedBy =
-    topic === 'things' && left.length === 0 ? unusedIn(s, query) : [];
+  const isHarmless = left.every(tag => standsHarmlessly(tag, s));
+  const passedBy = topic === 'things' && isHarmless ? unusedIn(s, query) : [];
   return {
     unread: uniq([...left, ...passedBy].map(tag => tag.typed ?? tag.text)),
     isUnclear:
       passedBy.length > 0 ||
-      left.some(tag => !tag.isUnknown || !isSettled(s, query)),
+      (!isHarmless && left.some(tag => !tag.isUnknown || !isSettled(s, query))),
+    isHarmless,
   };
 }

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 
 import type { Filter, NameFilter, PlaceFilter, Term, Topic } from '../../query';
-import { ARTICLES, DEFINITE, PREPOSITIONS } from '../words/filler';
+import { ARTICLES, AUXILIARIES, DEFINITE, PREPOSITIONS } from '../words/filler';
 import { BREAK } from '../words/split';
 import type { Tag } from '../words/tags';
 
@@ -41,7 +41,8 @@ function phrasesOf(s: Sentence): Phrase[] {
 
 /** Whether words that nothing knows stand where a thing's name would. */
 function standsAsName([first]: Phrase, s: Sentence, topic: Topic): boolean {
-  const { before, lead } = first!;
+  const { text, before, lead } = first!;
+  if (/^\w{4,}ed$/.test(text) && AUXILIARIES.has(before)) return false;
   if (before === 'my' || before === 'our')
     return !s.hasNoun || !PREPOSITIONS.has(lead);
   if (s.hasNoun) return lead === 'and' || lead === 'or';

@@ -16,7 +16,9 @@ import { readNames, readPlaces } from './names';
 import { isCue, Sentence } from './sentence';
 import { takeLack, takeLimit } from './shape';
 import { readStates } from './states';
+import { ADVICE } from './topics/advice';
 import { readTopic } from './topics/readTopic';
+import { unmetIn, WEAK } from './unmet';
 
 export interface Reading extends LeftOver {
   query: Query;
@@ -36,26 +38,8 @@ const STATELESS: Topic[] = [
   'command',
 ];
 /** They hold for today, so "this weekend" or "before June" changes nothing. */
-export const TIMELESS: Topic[] = [
-  'sell',
-  'donate',
-  'letGo',
-  'keep',
-  'store',
-  'care',
-  'repair',
-  'replace',
-  'insure',
-  'buy',
-];
-const WITH_PERIOD: Topic[] = [
-  'calendar',
-  'looks',
-  'outfits',
-  'reminders',
-  'save',
-  'trend',
-];
+export const TIMELESS = ADVICE.map(([topic]) => topic);
+const WITH_PERIOD: Topic[] = [...DRESSING_TOPICS, 'reminders', 'save', 'trend'];
 
 function readFilters(s: Sentence, topic: Topic, context: Context): Filter[] {
   const things = [...readPlaces(s), ...readNames(s, topic)];
@@ -88,7 +72,7 @@ function withoutOccasions(s: Sentence, topic: Topic): void {
   );
 }
 
-export function readQuery(tags: readonly Tag[], context: Context): Reading {
+function readOnce(tags: readonly Tag[], context: Context): Reading {
   const s = new Sentence(tags);
   const topic = readTopic(s);
   const conditions = DRESSING_TOPICS.includes(topic)
@@ -140,6 +124,28 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
     s.take(s.time, ...tags.filter(tag => tag.text === 'missing'));
 
   return { query, ...leftOverIn(s, query) };
+}
+
+/**
+ * A reading must give all that is asked outright. If it does not, a weak word
+ * has misled it and gives way, or else the owner is asked.
+ */
+export function readQuery(tags: readonly Tag[], context: Context): Reading {
+  const first = readOnce(tags, context);
+  const unmet = unmetIn(tags, first.query);
+  if (unmet.length === 0) return first;
+  for (const weak of tags.filter(({ text }) => WEAK.test(text))) {
+    const rest = tags.map(it => (it === weak ? { ...it, cue: undefined } : it));
+    const other = readOnce(rest, context);
+    if (!other.isUnclear && unmetIn(rest, other.query).length === 0)
+      return other;
+  }
+  const words = unmet.map(tag => tag.typed ?? tag.text);
+  return {
+    ...first,
+    unread: first.unread[0] ? first.unread : words,
+    isUnclear: true,
+  };
 }
 
 /** Which reminders, lists, outfits or purchases are meant. */

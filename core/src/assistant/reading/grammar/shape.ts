@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 
 import type { Dimension, Field, Query } from '../../query';
-import type { Cue } from '../words/cues';
+import { type Cue, DIMENSION_CUES } from '../words/cues';
 import type { Tag } from '../words/tags';
 
 import { isCue, isFiller, isNoun, type Sentence } from './sentence';
@@ -32,18 +32,7 @@ export const ORDER_CUES: Cue[] = [
   'next',
 ];
 
-const DIMENSIONS: (Cue & Dimension)[] = [
-  'room',
-  'category',
-  'brand',
-  'colour',
-  'kind',
-  'status',
-  'condition',
-  'box',
-  'month',
-  'year',
-];
+const DIMENSIONS = DIMENSION_CUES.filter(cue => cue !== 'week');
 
 function readOrder(s: Sentence, [field]: Field[]): Query['order'] {
   // The best value is the lowest cost, and what holds its value loses least.

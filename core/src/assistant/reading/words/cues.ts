@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 
 // Each cue lists the words that give it. Commas part phrases, and a slash gives
@@ -8,7 +9,7 @@ const ASKING = {
   where: `where, whereabouts, location/locations, locate/located, find, not find, seen, misplaced,
     looking/look/hunting for, were is/are/did/do, happened to, became of, what/which shelf/drawer/place`,
   when: 'when, date/dates, what/which day/date, how long ago, how soon',
-  who: 'who, whom, anyone/anybody, someone/somebody',
+  who: 'who, whom, which person/friend/borrower, anyone/anybody, someone/somebody',
   why: 'why, how come',
   how: 'how, best way, way/ways to, tip/tips',
   howMuch: 'how much',
@@ -51,7 +52,7 @@ const SHAPING = {
   than: 'than',
   compare:
     'compare/compared/comparison, vs/versus, against, relative to, difference, gap between',
-  over: 'over, above, exceed/exceeding/exceeds/exceeded, upwards/north of',
+  over: 'over, above, exceed/exceeding/exceeds/exceeded, upwards/north of, in excess of',
   under: 'under, below',
   atLeast: 'at least, no/not less than, or/and more/over/above/up',
   atMost: 'at most, up to, no/not more than, or/and less/under/below/fewer',
@@ -91,24 +92,24 @@ const DIMENSIONS = {
 
 const MONEY = {
   value:
-    'worth, value/values/valued, valuation, net worth, tied up, appraised, estimate',
+    'worth, value/values/valued, valuation, market valuation, net worth, tied up, appraised, estimate',
   valuable: 'valuable/valuables, high value/worth, big ticket, precious',
-  money: 'money, cash, dollars, amount',
+  money: 'money, cash, funds, dollars, amount',
   book: 'book value',
   cost: 'cost/costs/costing, run me/us, price/prices/priced',
   pay: 'pay/paid/paying, purchase/original/buying price/cost/total, set me/us back, when was/were new, shell/shelled/fork/forked out',
-  spend: `spend/spent/spending/spends, splurge/splurged, splash/splashed, blow/blew/blown, outlay,
+  spend: `spend/spent/spending/spends, get/got/went/burn/burned through, splurge/splurged, splash/splashed, blow/blew/blown, outlay,
     expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk, put into, money go/goes/going/went/gone`,
   dear: 'expensive, pricey, costly, dear',
   dearest: 'priciest/pricier, dearest/dearer, costliest',
   cheap: 'cheap, cheapest/cheaper, inexpensive',
   fetch: `resale, fetch/fetches/fetched, get/got/go/goes/went/sell/sells/ask/charge for, resale/resell/selling/sale/asking/fair/market price/value,
-    get/got much/anything/lot/more for, should/could/can charge, second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
-  earn: 'make/made, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped, receive/received',
-  newOne: `a new, new one/ones, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
+    get/got much/anything/lot/more for, should/could/can charge, should ask, amount/price/sum to ask/charge, second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
+  earn: 'make/made, can/could/would gain, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped, receive/received',
+  newOne: `a new, new one/ones, one new, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
   disaster:
-    'burn/burns/burned/burnt down, fire, flood/flooded, burgled/burglary, robbed, stolen',
-  loss: `depreciation/depreciated/depreciate/depreciates/depreciating, loss/losses, profit,
+    'burn/burns/burned/burnt down, fire, flood/flooded, burgled/burglary, robbed, stolen/nicked',
+  loss: `depreciation/depreciated/depreciate/depreciates/depreciating, loss/losses, profit, net loss/gain/profit,
     lose/lost/loses/losing value/money, gone/go/went/going down, dropped/drop/fallen/fell, devalued, am/are down, make/made anything/much/money on, out of pocket`,
   lose: 'lose/lost/loses/losing',
   holdValue:
@@ -120,7 +121,7 @@ const MONEY = {
   ownership: `ownership, cost/costs to own, cost me to own, owning, true/real/lifetime cost,
     including/with/counting repairs/maintenance/upkeep`,
   perUse:
-    'per/each/a wear/use/ride/wearing, for each/every time, per time/coffee/cup/loaf/go/outing, cpw',
+    'per/each/a wear/use/ride/wearing, for each/every time, each/every go/outing, per time/coffee/cup/loaf/go/outing, cpw',
   goodValue: 'value for money, bang for buck, money/moneys worth',
   lowValue:
     'low value, worthless, junk, not worth much/anything, worth little/nothing, worth almost/nearly/very little/nothing, next to nothing',
@@ -130,28 +131,28 @@ const MONEY = {
 };
 
 const EVENTS = {
-  buy: 'buy/buys/buying, bought, purchase/purchases/purchased, acquire/acquired, picked up, shopping, treat/treated myself',
+  buy: 'buy/buys/buying, bought, purchase/purchases/purchased, acquire/acquired/acquisition/acquisitions, picked up, shopping, treat/treated myself',
   get: 'get/got/gotten/getting',
   added: 'added, did add, entered, addition/additions',
   age: 'how old/new, age/ages',
   oldest: 'oldest/older, had/owned longest',
   newest: 'newest/newer, youngest',
-  life: 'life, lifespan, lifetime, life expectancy, lasts, survive, gives up/out',
+  life: 'life, lifespan, lifetime, life expectancy, service/working life, lasts, survive, gives up/out',
   pastLife:
     'past/beyond their/its life/lifespan/expected/useful, past/beyond life/lifespan/expected, fully depreciated, outlived',
-  wear: 'wear/wears/wearing, wore, worn, put/have/had on',
-  use: 'use/uses/used/using/usage, touch/touched, ride/rode/ridden, play/played',
+  wear: 'wear/wears/wearing, wore, worn, put/have/had on, have dressed',
+  use: 'use/uses/used/using/usage, utilised/utilized/utilisation/utilization, touch/touched, ride/rode/ridden, play/plays/played',
   often:
     'often, times, frequently/frequent, regularly, daily, every day, how many times, a lot, all time',
   favourite:
     'favourite/favourites/favorite/favorites/fave/fav, go to, most useful',
-  idle: `idle, unused, underused, under used, neglected/neglecting, gathering/collecting dust, dusty, forgotten,
+  idle: `idle, inactive, dormant, unused, underused, under used, neglected/neglecting, gathering/collecting dust, dusty, forgotten,
     sitting/lying/laying around/there/about, just sitting/sits/sit, going to waste, untouched, taking up space/room`,
   rarely:
     'rarely, seldom, hardly, barely, no longer, stopped, in/for ages/while/forever/months, in/for/since long time/while',
   unworn: 'unworn, tags on',
   sell: 'sell/sells/selling, resell, for resale, resale opportunities/ideas/candidates/suggestions/advice, flog, offload, cash in, put up for sale, recommended for sale',
-  sold: 'sold, sales, flogged, offloaded',
+  sold: 'sold, sales, sale of, flogged, offloaded',
   donate:
     'donate/donating, give/giving, give/giving away, charity, poor people, charity/thrift shop/store, goodwill, donation',
   donated:
@@ -162,10 +163,10 @@ const EVENTS = {
   gone: 'no longer have/own/owned/mine, not have/own/mine anymore, got/gotten rid, threw/thrown, parted with, disposed',
   archived: 'archived, in archive, did archive',
   forSale:
-    'for/on sale, listed, am/are selling, trying to sell, on market, marked to sell',
+    'for/on sale, put for sell, listed, am/are selling, trying to sell, on market, marked to sell',
   active: 'active, in use',
   lend: 'lend/lent/lending, loan/loans/loaned, borrow/borrowed/borrowing/borrower/borrowers, owe/owes',
-  back: 'back, return/returned/returning, give/gave/given/get/got/getting/bring/brought back, chase',
+  back: 'back, return/returned/returning, give/gave/given/get/got/getting/bring/brought back, chase/chasing',
   due: 'due, fall/falls/falling due, outstanding, pending',
   overdue: 'overdue, late, past due, behind on, missed',
   reminder: `reminder/reminders, todo/todos, need/have to do, need/needs doing, to do list, tasks, chores, attention, forgetting,
@@ -191,18 +192,18 @@ const EVENTS = {
     'repair/repairs/repairing, fix/fixes/fixing, mend/mending, service/services/servicing, maintenance, upkeep',
   quote: 'quote/quotes/quoted',
   repaired:
-    'repaired, fixed, mended, serviced, maintained, work done, repair/service/maintenance history/log/record/records',
+    'repaired, fixed, mended, serviced, maintained, looked at, tuned/descaled/sharpened/overhauled, work done, repair/service/maintenance history/log/record/records',
   broken: `broken/broke/busted/bust, died/dead/dying, faulty, leaking/leaks, cracked, smashed, kaput, torn, ripped, snapped,
     jammed/jamming, overheating, rattling, flickering, glitching, keeps jamming/crashing/freezing/stopping, cutting out,
-    not/stopped/quit working, not work/start/charge/drain/spin, not turn/turning/switch on, playing/acting up,
+    not/stopped/quit working/functioning, malfunctioning, defective, not work/start/charge/drain/spin, not turn/turning/switch on, playing/acting up,
     on blink/fritz, has packed up/in, conked, on last legs, on its/their last legs, keeps breaking, broke down, making noise`,
   replace: `replace/replaced/replacing/replacement/replacements, upgrade/upgrading, wear/wears/wearing out,
-    to/will break/die/fail, to change/substitute, end of life, end of its/their life, on way out`,
+    to/will break/die/fail, to/will conk/give out, to change/substitute, change it/them, end of life, end of its/their life, on way out`,
   insure: `insure/insured/insurance/insuring, cover/coverage, claim, underinsured, contents/home insurance/cover`,
   uninsured: 'uninsured',
   policy:
     'policy, policy number/no, policyholder, insurer, insured with/by, insurance company/provider',
-  save: 'save/saving/savings/saved, set/put/putting/setting aside/by, afford, budget/budgeting',
+  save: 'save/saving/savings/saved, set/put/putting/setting aside/by, tuck/stash/sock/squirrel away, set/put/putting money/something aside/by, afford, budget/budgeting/budgeted',
   plan: 'plan/plans/planned/planning, scheduled, lined up, calendar',
   lists: 'lists, reports, trips',
 };
@@ -217,7 +218,7 @@ const DETAILS = {
   story:
     'story/stories, history, memory/memories, backstory, gave me, come/came from, special about',
   papers:
-    'receipt/receipts, invoice/invoices, papers/paperwork, documents/docs, manual/manuals, proof, proof of purchase',
+    'receipt/receipts, invoice/invoices, papers/paperwork, documents/docs/documentation, manual/manuals, proof, proof of purchase',
   photos:
     'photo/photos, picture/pictures, pic/pics, image/images, photograph/photographs/photographed',
   about:
@@ -272,6 +273,10 @@ export type Cue = keyof typeof CUE_WORDS;
 const cuesIn = (...groups: object[]): Cue[] =>
   groups.flatMap(Object.keys) as Cue[];
 
+export const QUESTION_CUES = [
+  ...without(cuesIn(ASKING), 'advice', 'opinion'),
+  'age' as const,
+];
 export const MONEY_CUES = cuesIn(MONEY);
 export const EVENT_CUES = cuesIn(EVENTS);
 export const DIMENSION_CUES = cuesIn(DIMENSIONS);

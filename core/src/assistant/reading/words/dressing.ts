@@ -13,7 +13,7 @@ const OCCASIONS: Record<Occasion, string> = {
     professional, smart/smarter, smart/business casual, court, church, christening, funeral, workwear`,
   party: `party/parties, dinner, date, date night, night/going/evening out, evening, wedding, married, marriage, drinks,
     cocktail/cocktails, club/clubbing, bar, birthday, anniversary, gala, theatre/theater, opera, concert, gig,
-    restaurant, celebration, graduation, reception, dressy/dressier, fancy/fancier, posh, romantic, formal, dancing`,
+    restaurant, celebration, graduation, reception, dressy/dressier, fancy/fancier, posh, romantic, formal, elegant, chic, dancing`,
   sport: `sport/sporty, gym, workout, working out, exercise/exercising, run/running, jog/jogging, yoga, pilates,
     hike/hiking, training, tennis, cycling, activewear, sportswear`,
 };
@@ -25,7 +25,7 @@ const WEATHERS: Record<Weather, string> = {
 };
 
 const SKY = {
-  rain: 'rain/rains/raining/rainy, wet, pouring, drizzle/drizzly/drizzling, showers, storm/stormy, chucking down',
+  rain: 'rain/rains/raining/rainy, wet, pouring, drizzle/drizzly/drizzling, showers, storm/stormy, chucking/bucketing/tipping/pelting down',
   any: 'weather, outside, outdoors, degrees, celsius, fahrenheit, morning, afternoon, night',
 };
 

@@ -56,6 +56,21 @@ export const FILLER = new Set([
     recorded record records logged marked tagged flagged filed registered tracked tracking attached
     uploaded called named name names file system database account data
 
+    provide identify indicate specify enumerate itemise itemize outline determine compute assess obtain retrieve
+    dig inform whose whichever wherein thereof therein hereby herein respectively classified designated
+    categorised categorized considered deemed regarded described documented assigned allocated situated
+    held placed positioned require requires requiring distinct released generated fairly required necessary incurred associated relating related pertaining belong belongs
+    remain remains remained constitute constitutes represent represents comprise comprises qualify qualifies
+    precise true correct accurate supporting experienced performed undergone suffered sustained manufactured conducted undertaken elapsed passed
+    original initial present estimated projected anticipated predicted calculated approximate probable potential
+    aggregate cumulative accumulated accrued collective gross monetary financial nominal existing relevant
+    applicable respective corresponding following eligible period duration term basis extent
+    anyways indeed surely suddenly sadly luckily immediately especially perfectly easily readily
+    reasonably officially formally mainly purely merely ultimately practically ideally presumably
+    ton tons heaps whatsoever crap shit stupidly silly crazy funny weird darling guys folks swear bet
+    promise imagine understand heard hear told talk speak knows knowing thinks believed assume assumed
+    reckons realise realize learn discover found happened worry hurry truth fact honest
+
     pair pairs set sets number numbers figure time day days place spot way point part full complete
     single individual individually separate separately together various certain particular specific actual
     real exact rough proper main general usual normal regular important useful valid somewhere anywhere
@@ -68,13 +83,14 @@ export const fillerPhrases = once(
     new Set(
       phrasesIn({
         filler: `can/could/would/will/do you, can/could/would/will you please, help me/us, let me know/see,
-          any/no idea/clue/chance, by chance, by any chance, not know/remember/recall/sure/decide, or not, or so/something/what/anything,
+          any/no idea/clue/chance, by chance, by any chance, not know/remember/recall/sure/decide/think/imagine/believe,
+          fall/falls within/into, in force/effect/respect/relation/regard, seen better days, lost/lose/losing track, as things stand, or not, or so/something/what/anything,
           right now, at moment/present, these days, over years, so far, to date, as of today/now, by way, in case, just in case,
           out of interest/curiosity, kind/sort of like, work/works/worked out, at all, of all, of all time, all right, first of all,
           one more thing/question, last question, next question, i have question, got question, on record/file,
           at home, around/in house/home, if any/anything/so, more or less, give or take, no worries, no wait,
-          make sense, makes sense, make sure, can/could/may see/get/have list, a list, lying around anywhere,
-          got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, a second, top of head,
+          make/makes/has/have sense, make sure, can/could/may see/get/have list, a list, lying around anywhere,
+          records say/show, my records say/show, to/on my records, go to a/an/the, got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, a second, top of head,
           for life of me, ages/while ago/back, back then, accounts/account for, made up of, consist/consists of, cut/cutting back/down, have/had/having/take/took look, other people/persons, since purchase/purchased/buying/new/bought/got, since date/day/time of purchase`,
       }).map(([phrase]) => phrase),
     ),

@@ -137,7 +137,7 @@ const EVERYDAY =
   expensive cheap cheapest oldest newest total money number serial receipt warranty expire expired
   lend lent borrow borrowed overdue due laundry clean dirty repair repairs replace replacing donate insure
   insurance save keep need most least last next year years month months week weeks clothes outfit
-  today tomorrow yesterday things stuff room still left storage laptop give back party serviced service broken monday tuesday thursday saturday`.split(
+  before after expiring pack today tomorrow yesterday things stuff room still left storage laptop give back party serviced service broken monday tuesday thursday saturday`.split(
     /\s+/,
   );
 
@@ -151,10 +151,13 @@ export function guessAt(
 ): string | undefined {
   if (!/^[a-z]{3,20}$/.test(text)) return undefined;
   const isName =
-    ARTICLES.has(before) && !/^(of|on|for|exp\w+|worn|used)$/.test(after);
+    ARTICLES.has(before) &&
+    before !== 'this' &&
+    !/^(of|on|for|exp\w+|worn|used)$/.test(after);
   const [strict, loose] = [soundOf(text, false), soundOf(text, true)];
   const isAlike = (word: string, isLoose: boolean): boolean =>
-    soundOf(word, isLoose) === (isLoose ? loose : strict) ||
+    (soundOf(word, isLoose) === (isLoose ? loose : strict) &&
+      /^u/.test(word) === /^u/.test(text)) ||
     (text.length > 5 && differing(text, word).every(it => it.length < 2));
   const names = [...nameWords].filter(word => word[0] === text[0]);
   const alike = [

@@ -47,7 +47,10 @@ function labelsIn(text: string): Partial<Traits> | undefined {
 
 /** "Navy blue" is one label. "Black wool" is two, and "black shoes" is more. */
 function traitsCalled(words: readonly string[]): Partial<Traits> | undefined {
-  const traits = words.length > 2 ? undefined : labelsIn(words.join(' '));
+  const traits =
+    words.length > 2 || words[1] === 'all'
+      ? undefined
+      : labelsIn(words.join(' '));
   if (!traits || words.length === 1) return traits;
   const [first, second] = words.map(labelsIn);
   const isOne =

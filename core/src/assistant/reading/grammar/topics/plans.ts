@@ -6,7 +6,8 @@ import { ranks, type Rule } from './rule';
 function isAboutLists(s: Sentence): boolean {
   if (s.has('lists')) return true;
   if (s.hasNoun) return false;
-  if (s.has('policy') && !s.has('reminder', 'when', 'due')) return true;
+  if (s.has('policy') && !s.has('reminder', 'when', 'due', 'advice'))
+    return true;
   if (s.names('list'))
     return s.has('when', 'howLong') && !s.has(...SUBJECT_CUES);
   // A list that has no such name is best answered with those that there are.
@@ -18,7 +19,12 @@ function isAboutLists(s: Sentence): boolean {
 function isSaving(s: Sentence): boolean {
   if (s.has('outfit', 'outfits', 'papers', 'photos', 'serial')) return false;
   if (s.has('save')) return true;
-  if (s.has('store') && s.has('howMuch') && s.has('month', 'week')) return true;
+  if (
+    s.has('howMuch', 'money') &&
+    s.has('month', 'week') &&
+    s.says('put', 'putting', 'replace')
+  )
+    return true;
   if (s.has('plan')) return s.has('buy', 'replace', 'money', 'newOne');
   const amount = s.tags.find(tag => tag.number !== undefined);
   const isBound = s.has(

@@ -51,7 +51,7 @@ function wantsLooks(s: Sentence): boolean {
     return true;
   const hasDay = s.tags.some(({ text }) => dressingBook().has(text));
   if (!s.has('wear')) {
-    const isVague = s.wantsAdvice || s.says('something');
+    const isVague = s.wantsAdvice || s.says('something', 'look');
     return (
       hasDay &&
       isVague &&
