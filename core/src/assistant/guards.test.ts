@@ -5,6 +5,12 @@ import { converse, namesIn, table } from '../../test/fixedHome/converse';
 table('an answer gives what is asked outright, or asks', [
   ['list all purchases made in q4 2026', 'You paid $625 for 3 items'],
   ['how much did i get through in december', 'You paid $276'],
+  ['what is the mean price of my electronics', 'average is $633.50'],
+  [
+    'how much was spent on repairs to the dishwasher',
+    '“Dishwasher” has had $160',
+  ],
+  ['heels wears > how much it costs each time', '$40 a wear'],
   ['total spending in calendar year 2026', 'You paid $3,971'],
   ['what is the value of what is due this week', 'not follow “value”'],
   ['give me the serial numbers of all appliances', '7 items in Appliances'],
@@ -30,6 +36,7 @@ table('a question that names no things keeps to the last one', [
   ],
   ['how old is my mattress > how much would one cost', 'mattresses typically'],
   ['bike age > how much costs one new', '$1,380', 'Road bike'],
+  ['dishwasher age > how much i need for buy another', '$865', 'Dishwasher'],
   ['what would a new one cost', 'Which thing', ''],
   ['where is my drill > what should i sell', '6 idle items'],
   ['where is my drill > what is my total worth', '85 items'],
@@ -43,6 +50,7 @@ table('a strange word passes where it can narrow nothing', [
 ]);
 
 table('a remark is no part of the question', [
+  ['I never wear dresses anymore, when did I last have one on?', '1 Jan 2027'],
   [
     'The washing machine is making a horrible noise, please tell me it’s still under warranty',
     'since 25 Dec 2026',

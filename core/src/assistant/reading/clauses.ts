@@ -25,13 +25,15 @@ import type { Tag } from './words/tags';
 export type Clause = Tag[];
 
 const MOST_QUESTIONS = 3;
-const NARRATING = /^(got|are|were|would|will|did|does|had|again|keeps|always)$/;
+const NARRATING =
+  /^(got|are|were|would|will|did|does|had|again|keeps|always|cleaned .+)$/;
 
 export const PRONOUN =
   /\b(it|its|they|them|their|those|these|both|that|this)\b/;
 
 const opensQuestion = (tag: Tag): boolean =>
   /^(what|which|where|when|who|why|how|show|list)\b/.test(tag.text) &&
+  !(tag.cue === 'who' && PEOPLE.has(tag.before)) &&
   !isFiller(tag);
 
 function isAsking(clause: Clause): boolean {
@@ -236,7 +238,13 @@ function borrowed(question: Clause, background: Clause): Tag[] {
     has(question, 'what', 'things') &&
     has(question, ...EVENT_CUES, 'spend') &&
     !has(question, 'save');
-  const known = knownIn(background, refers || !isOpen);
+  // "I never wear it. When did I last?" denies nothing that is asked.
+  const known = knownIn(background, refers || !isOpen).filter(
+    tag =>
+      tag.cue !== 'not' ||
+      tag.after === 'long' ||
+      !has(question, 'when', 'save'),
+  );
   const barred = refers
     ? []
     : ruledOut(

@@ -121,7 +121,7 @@ export function withinTheLast(
 }
 
 const ANOTHER =
-  /\b(a new$|one new|(new|would|for|buy|the next) one\b|a (\w+ )?replacement(?! (cost|value|price)\b.))/;
+  /\b(a new$|(buy|get) another$|one new|(new|would|for|buy|the next) one\b|a (\w+ )?replacement(?! (cost|value|price)\b.))/;
 const WIDE = /\b(my(?! money)|our|am i|there any)\b/;
 /** "When is the expiry date?" asks of a thing, and "what has expired?" picks things out. */
 const ITS_OWN = /\b(is|was|does) the (?!.*\ws\b)/;
@@ -150,20 +150,20 @@ export function ofTheSameThing(
 ): Tag[] | null {
   if (tags.some(tag => isNoun(tag) || tag.filter)) return null;
   const words = tags.map(tag => tag.text).join(' ');
-  const { query } = readQuery(tags, context);
   const isOne = ANOTHER.test(words);
   const isWide =
     has(tags, 'all', 'things', 'thing', 'total') ||
     WIDE.test(words) ||
     OF_THE_HOME.test(words);
+  if (isWide && !isOne) return null;
+  const { query } = readQuery(tags, context);
   const isFund =
     query.saving &&
     !query.saving.goal &&
     /^(replace|repair|life)/.test(
       earlier()?.query.fields[0] ?? earlier()?.query.topic ?? '',
     );
-  if (!isOne && (isWide || !(isFund || wantsAThing(tags, words, query))))
-    return null;
+  if (!isOne && !isFund && !wantsAThing(tags, words, query)) return null;
   const before = earlier();
   const { length } = before?.items() ?? [];
   const isSum =

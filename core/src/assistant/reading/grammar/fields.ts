@@ -56,7 +56,10 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
   ['ownership', s => s.has('ownership')],
   ['book', s => s.has('book')],
   ['upkeep', s => s.has('repair', 'repaired', 'care')],
-  ['upkeep', s => s.has('keep') && s.has('spend', 'cost') && s.says('going')],
+  [
+    'upkeep',
+    s => s.has('keep') && s.has('spend', 'cost') && s.says('going', 'road'),
+  ],
   ['loss', s => s.has('loss', 'gained', 'holdValue', 'trend')],
   [
     'loss',

@@ -67,7 +67,7 @@ const SHAPING = {
   total:
     'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, all told, grand total',
   average:
-    'average/avg, typical/typically, usually/normally, per item/piece/thing',
+    'average/avg, the mean, typical/typically, usually/normally, per item/piece/thing',
   share: 'percent/percentage, share, proportion, fraction',
   each: 'by, per, each, every',
   breakdown:
@@ -106,7 +106,7 @@ const MONEY = {
   fetch: `resale, fetch/fetches/fetched, get/got/go/goes/went/sell/sells/ask/charge for, resale/resell/selling/sale/asking/fair/market price/value,
     get/got much/anything/lot/more for, should/could/can charge, should ask, amount/price/sum to ask/charge, second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
   earn: 'make/made, can/could/would gain, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped, receive/received',
-  newOne: `a new, new one/ones, one new, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
+  newOne: `a new, new one/ones, one new, buy/get another, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
   disaster:
     'burn/burns/burned/burnt down, fire, flood/flooded, burgled/burglary, robbed, stolen/nicked',
   loss: `depreciation/depreciated/depreciate/depreciates/depreciating, loss/losses, profit, net loss/gain/profit,
@@ -121,7 +121,7 @@ const MONEY = {
   ownership: `ownership, cost/costs to own, cost me to own, owning, true/real/lifetime cost,
     including/with/counting repairs/maintenance/upkeep`,
   perUse:
-    'per/each/a wear/use/ride/wearing, for each/every time, each/every go/outing, per time/coffee/cup/loaf/go/outing, cpw',
+    'per/each/a wear/use/ride/wearing, for/cost/costs each/every time, each/every go/outing, per time/coffee/cup/loaf/go/outing, cpw',
   goodValue: 'value for money, bang for buck, money/moneys worth',
   lowValue:
     'low value, worthless, junk, not worth much/anything, worth little/nothing, worth almost/nearly/very little/nothing, next to nothing',

@@ -17,7 +17,7 @@ export const AUXILIARIES = wordsIn(
 export const PEOPLE =
   wordsIn(`people person persons friend friends family wife husband partner boyfriend girlfriend sister brother son
     daughter kids kid children parents cousin neighbour neighbor neighbours boss colleague landlord guy
-    lady police company mum mom mother dad father grandson granddaughter uncle aunt flatmate roommate`);
+    lady mate police company mum mom mother dad father grandson granddaughter uncle aunt flatmate roommate`);
 
 /** Words that change no answer. Any other word must be understood, or owned up to. */
 export const FILLER = new Set([
@@ -84,7 +84,7 @@ export const fillerPhrases = once(
       phrasesIn({
         filler: `can/could/would/will/do you, can/could/would/will you please, help me/us, let me know/see,
           any/no idea/clue/chance, by chance, by any chance, not know/remember/recall/sure/decide/think/imagine/believe,
-          fall/falls within/into, in force/effect/respect/relation/regard, seen better days, lost/lose/losing track, as things stand, or not, or so/something/what/anything,
+          fall/falls within/into, in force/effect/respect/relation/regard, seen better days, cleaned me/us out, lost/lose/losing track, as things stand, or not, or so/something/what/anything,
           right now, at moment/present, these days, over years, so far, to date, as of today/now, by way, in case, just in case,
           out of interest/curiosity, kind/sort of like, work/works/worked out, at all, of all, of all time, all right, first of all,
           one more thing/question, last question, next question, i have question, got question, on record/file,

@@ -116,6 +116,7 @@ const SOUNDS: [RegExp, string][] = [
   [/c(?=[eiy])|z/g, 's'],
   [/ck|c(?!h)/g, 'k'],
   [/ew$/, 'ue'],
+  [/les$/, 'als'],
   [/(?<=..)in[gk]$/, 'in'],
   [/(?<=..[^aeio])e(?=s?$)/, ''],
   [/(?<=...)[aeo]r$/, 'a'],

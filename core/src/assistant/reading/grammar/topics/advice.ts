@@ -78,7 +78,8 @@ function wantsRepair(s: Sentence): boolean {
       !(s.has('repaired', 'age') && !s.isOpen)
     );
   if (s.has('quote')) return true;
-  if (!s.has('repair', 'repaired')) return false;
+  if (!s.has('repair', 'repaired') || (s.has('spend') && s.isPast))
+    return false;
   if (
     s.isOpen ||
     s.has('replace', 'idle') ||
