@@ -50,6 +50,7 @@ export class Child implements Holder {
   async use<Result>(
     megabytes: number,
     task: (running: ChildProcess) => Promise<Result>,
+    { isUrgent = false } = {},
   ): Promise<Result> {
     const { budget } = this.options;
     await new Promise<void>(resolve => {
@@ -59,7 +60,7 @@ export class Child implements Holder {
         this.tasks++;
         resolve();
       };
-      budget.claim({ holder: this, megabytes, begin });
+      budget.claim({ holder: this, megabytes, isUrgent, begin });
     });
     try {
       return await task(this.running?.connected ? this.running : this.start());

@@ -28,10 +28,14 @@ function family() {
     }));
     onTestFinished(() => child.stop());
     let end;
-    void child.use(megabytes, async process => {
-      await new Promise(resolve => (end = resolve));
-      process.emit('message', { megabytes: holdsAfter });
-    });
+    void child.use(
+      megabytes,
+      async process => {
+        await new Promise(resolve => (end = resolve));
+        process.emit('message', { megabytes: holdsAfter });
+      },
+      { isUrgent: name.startsWith('urgent') },
+    );
     await setImmediate();
     return () => (end(), setImmediate());
   }
@@ -88,4 +92,14 @@ test('a budget that shrinks stops idle processes, and never a busy one', async (
   expect(running()).toEqual(['busy', 'b']);
   shrinkTo(10);
   expect(running()).toEqual(['busy']);
+});
+
+test('urgent work does not wait for slow work, but runs beside it one at a time', async () => {
+  const { work, running } = family();
+  await work('slow', 90);
+  const endFirst = await work('urgent', 30);
+  await work('urgent too', 30);
+  expect(running()).toEqual(['slow', 'urgent']);
+  await endFirst();
+  expect(running()).toEqual(['slow', 'urgent too']);
 });

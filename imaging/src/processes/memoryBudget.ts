@@ -13,6 +13,8 @@ export interface Holder {
 interface Claim {
   holder: Holder;
   megabytes: number;
+  /** Sooner than wait for slow work, it runs alone beside it. */
+  isUrgent?: boolean;
   begin(): void;
 }
 
@@ -55,8 +57,8 @@ export class MemoryBudget {
       const others = [...this.holders].filter(one => one !== claim.holder);
       const busy = others.filter(one => one.isBusy);
       const slow = busy.filter(one => one.isSlow);
-      if (!this.fits(claim, slow)) continue;
-      if (!this.fits(claim, busy)) return;
+      if (!this.fits(claim, slow) && !claim.isUrgent) continue;
+      if (!this.fits(claim, busy) && busy.length > slow.length) return;
 
       for (const one of others)
         if (!one.isBusy && !this.fits(claim, others)) one.stop();

@@ -64,6 +64,7 @@ export function createWorker(
         running.send(request);
         return newsFrom<Answer>(running);
       },
+      { isUrgent: !megabytes },
     );
     if (megabytes || isClosed) child.stop();
     if (error) throw refusal ? new ImagingError(refusal, error.message) : error;
