@@ -115,7 +115,8 @@ function weighed(
           `By ${WEIGHTS[weight] ?? weight}, they come to ${say(all)}.`,
       tally === 'average' &&
         `The average over ${count} is ${say(Math.round(all / count))}.`,
-      weight !== 'uses' && smallPrint(question, question.items, money),
+      weight !== 'uses' &&
+        smallPrint(question, order ? first.items : question.items, money),
     ],
     lines: ranking
       .slice(0, limit && limit > 1 ? limit : undefined)

@@ -88,7 +88,12 @@ export function calendar(question: Question): Finding {
       occasion: occasionOf(outfit),
     })),
     about: piecesOf(question, uniq(days.flatMap(day => day.itemIds))),
+    outfit: days.length === 1 ? filterOn(days[0]!.outfit) : undefined,
   };
+}
+
+function filterOn(outfit: Outfit | undefined): Finding['outfit'] {
+  return outfit && { by: 'outfit', label: outfit.name, keys: [outfit.id] };
 }
 
 /** Saved outfits, by how often or how lately they were worn. */
@@ -181,9 +186,6 @@ export function outfits(question: Question): Finding {
       occasion: occasionOf(outfit),
     })),
     about: hasPieces ? items : own,
-    outfit:
-      hasPieces || !first
-        ? undefined
-        : { by: 'outfit', label: first.outfit.name, keys: [first.outfit.id] },
+    outfit: hasPieces ? undefined : filterOn(first?.outfit),
   };
 }

@@ -157,7 +157,13 @@ function isSingular(s: Sentence): boolean {
 function isAskedFor(s: Sentence, tag: Tag): boolean {
   const [before] = s.before(tag);
   if (isCue(before, 'each', 'breakdown', 'howMany')) return true;
-  // "The month of March" and "the colour red" name one, and ask for none.
+  // "The month of March", "the colour red" and "black colour" name one, and ask for none.
+  if (
+    tag.cue === 'colour' &&
+    before?.after === tag.text &&
+    before.term?.traits?.colour
+  )
+    return false;
   const [next] = s.after(tag);
   const isNamed = isCue(tag, 'month', 'year')
     ? next?.time && tag.after === 'of'

@@ -51,7 +51,7 @@ const LISTS: Record<ListType, string> = {
   moving:
     'move, moving, moving/move/packing list, house move, moving day/date/house',
   donation:
-    'donation/donate/donations/charity list/pile/pickup/bag/box, am/are donating, is/are going to charity/goodwill, is/are going to charity shop, the donation/clearout, the clear out',
+    'donation/donate/donations/charity list/pile/pickup/bag/box, am/are donating, is/are going to charity/goodwill, is/are going to charity shop, am/are/be taking to charity/goodwill, am/are/be taking to charity shop, the donation/clearout, the clear out',
   report: 'report, insurance report/list/schedule',
   trip: 'trip, trip list',
 };
