@@ -108,7 +108,7 @@ export function isMoney(field: Field): field is MoneyField {
   return field in AMOUNTS;
 }
 
-export function isDay(field: Field): field is DayField {
+function isDay(field: Field): field is DayField {
   return field in DAYS;
 }
 
