@@ -80,7 +80,7 @@ function forReplacements(question: Question): Finding {
   return {
     sentences: [
       items.length > 0
-        ? `Set aside ${roughly(question, Math.ceil(cost / Math.max(1, Math.round(12 * years))))} a month. That covers ${plural(items.length, 'item')}${among(question)} likely to wear out ${when}, at about ${roughly(question, cost)}.`
+        ? `Set aside ${roughly(question, Math.ceil(cost / Math.max(1, Math.round(12 * years))))} a month. That covers ${plural(items.length, 'item')}${among(question)} in use and likely to wear out ${when}, at about ${roughly(question, cost)}.`
         : `Nothing that you use${among(question)} is due to wear out ${when}, so nothing needs setting aside.`,
       leftOut(question, items, price),
       salesCouldRaise(question),
