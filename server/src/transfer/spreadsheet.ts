@@ -1,5 +1,3 @@
-import { isUtf8 } from 'node:buffer';
-
 import chardet from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
@@ -48,19 +46,13 @@ function isText(opening: string): boolean {
   return controls.length <= Math.max(1, opening.length * MOST_CONTROLS);
 }
 
-/** Guessing is slow. UTF-16 may pass for UTF-8 but for its zeros, and ISO-2022 but for its escapes. */
-function encodingOf(bytes: Buffer): string {
-  const isPlain = isUtf8(bytes) && !bytes.includes(0) && !bytes.includes(0x1b);
-  return (!isPlain && chardet.detect(bytes)) || 'utf8';
-}
-
 async function open(bytes: Buffer): Promise<Spreadsheet> {
   const { ext = '', mime = '' } = (await fileTypeFromBuffer(bytes)) ?? {};
   if (/^(xl..|zip)$/.test(ext) && bytes.includes('xl/worksheets/'))
     return readWorkbook(bytes);
   if (REFUSALS[ext]) throw unsupported(REFUSALS[ext]);
 
-  const text = iconv.decode(bytes, encodingOf(bytes));
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
   const opening = text.slice(0, OPENING_LENGTH);
   const [, refusal] = OTHER_TEXTS.find(([start]) => start.test(opening)) ?? [];
   if (refusal) throw unsupported(refusal);
