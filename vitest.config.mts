@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+const setupFiles = ['core/test/repeatableIds.ts'];
+
 export default defineConfig({
   test: {
     projects: [
@@ -9,6 +11,7 @@ export default defineConfig({
           isolate: false,
           testTimeout: 60_000,
           include: ['core/src/**/*.test.ts'],
+          setupFiles,
         },
       },
       {
@@ -16,6 +19,7 @@ export default defineConfig({
           name: 'phone',
           testTimeout: 60_000,
           include: ['app/src/**/*.test.ts'],
+          setupFiles,
         },
       },
       {

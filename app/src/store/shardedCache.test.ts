@@ -50,17 +50,20 @@ it('holds more than one 2 MB value could, and writes only what changed', async (
   const { storage, values, ids } = await cachedHome(3000);
   expect([...values.values()].join('').length).toBeGreaterThan(2 * 1024 * 1024);
 
+  const [renamed, removed] = ['a', 'b'].map(digit =>
+    ids.find(id => id.endsWith(digit)),
+  );
   const setMany = vi.spyOn(storage, 'setMany');
   const store = await open(storage);
-  await pull(store, [update('items', ids[0], { name: 'Renamed' })]);
-  await pull(store, [remove('items', ids[1])]);
+  await pull(store, [update('items', renamed, { name: 'Renamed' })]);
+  await pull(store, [remove('items', removed)]);
+  await pull(store, [remove('items', renamed)]);
 
-  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual(
-    [`${ids[0].at(-1)}+`, ids[1].at(-1)].map(shard => [
-      `cache/items/${shard}`,
-      'cache/head',
-    ]),
-  );
+  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([
+    ['cache/items/a+', 'cache/head'],
+    ['cache/items/b', 'cache/head'],
+    ['cache/items/a', 'cache/items/a+', 'cache/head'],
+  ]);
   expect((await open(storage)).getState().records.cache).toEqual(
     store.getState().records.cache,
   );
