@@ -1,6 +1,11 @@
-import type { Fit, Length } from '@almirah/core/schemas';
+import type { Fit, Length, TryOnPiece } from '@almirah/core/schemas';
 
 import type { Range } from '../../maths/numbers';
+
+/** A piece whose pattern nothing states is taken to have none. */
+export function isPlain({ pattern }: Pick<TryOnPiece, 'pattern'>): boolean {
+  return (pattern ?? 'solid') === 'solid';
+}
 
 /** The levels between which a hem of each length falls. The outline decides where. */
 export const HEMS: Record<Length, Range> = {

@@ -7,6 +7,7 @@ import type { Build, Limb } from '../figure/builds';
 import { girthOf } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import { LOWER_CUTS, UPPER_CUTS, type UpperCut } from '../kinds/cuts';
+import { isPlain } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
 import type { Ply } from '../paint/panel';
 import type { Plan } from '../plan';
@@ -68,8 +69,8 @@ function tailorBottom(
 /** Any trousers in a suit's photo hang below the jacket. */
 function clothOf({ type, cloth, pattern, isDrawn }: Piece): Cloth {
   const whole = pressed(cloth);
-  const isPlain = !isDrawn && (pattern ?? 'solid') === 'solid';
-  if (isPlain && (type === 'dress' || type === 'skirt')) return lined(whole);
+  const isSkirted = type === 'dress' || type === 'skirt';
+  if (isSkirted && !isDrawn && isPlain({ pattern })) return lined(whole);
   if (type !== 'suit') return whole;
   const { mask } = whole;
   const hem = mask.top + mask.box.width * SUIT_JACKET.ofWidth;

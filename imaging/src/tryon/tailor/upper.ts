@@ -22,6 +22,7 @@ import type { Build } from '../figure/builds';
 import { shoulderCap } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
+import { isPlain } from '../kinds/labels';
 import { type Bodice, findBodice } from '../landmarks/bodice';
 import { findFolds } from '../landmarks/folds';
 import { findNeck, type Neck } from '../landmarks/neck';
@@ -162,8 +163,7 @@ function frontOf(
   folds: Side[],
 ): Cloth {
   const isLong = (piece.sleeves ?? piece.kind.garment!.sleeves) === 'long';
-  const isPlain = (piece.pattern ?? 'solid') === 'solid';
-  if (!isLong || !isPlain || folds.length === 0) return cloth;
+  if (!isLong || !isPlain(piece) || folds.length === 0) return cloth;
   const from = (canOpen(piece) ? FOLD.placket : -FOLD.pastMiddle) * chest;
   return mended(
     cloth,
