@@ -89,6 +89,7 @@ export const LAYERS = {
     care: 'outerwear',
   },
   jacket: { is: 'outerwear' },
+  'hooded-jacket': { is: 'jacket', collar: 'hood' },
   'denim-jacket': {
     is: 'jacket',
     words: 'jean jacket, jeans jacket, trucker jacket',
@@ -143,6 +144,11 @@ export const LAYERS = {
     season: 'winter',
     usd: [50, 160, 700],
     care: 'technical',
+  },
+  'hooded-puffer-jacket': {
+    is: 'puffer-jacket',
+    words: 'hooded puffer, hooded down jacket',
+    collar: 'hood',
   },
   'rain-jacket': {
     is: 'jacket',

@@ -36,10 +36,14 @@ export const SHOES = {
   'ballet-flats': {
     is: 'shoes',
     words: 'flats, flat shoes, ballerinas, ballet pumps',
-    includes: 'Mary Janes',
     code: 'versatile',
     rain: 'poor',
     usd: [20, 60, 220],
+  },
+  'mary-janes': {
+    is: 'ballet-flats',
+    noun: 'Mary Janes',
+    words: 'Mary Jane shoes',
   },
   mules: { is: 'shoes', words: 'mule', code: 'versatile', rain: 'poor' },
   clogs: { is: 'shoes', lines: 'Crocs', code: 'beach', usd: [20, 50, 140] },
@@ -91,6 +95,16 @@ export const SHOES = {
     rain: 'poor',
     fabric: 'canvas',
     usd: [18, 55, 100],
+  },
+  'slip-on-sneakers': {
+    is: 'sneakers',
+    noun: 'slip-on sneakers',
+    words: 'slip-on trainers',
+  },
+  'velcro-sneakers': {
+    is: 'sneakers',
+    noun: 'Velcro sneakers',
+    words: 'Velcro trainers, Velcro shoes',
   },
   'high-tops': {
     is: 'sneakers',
