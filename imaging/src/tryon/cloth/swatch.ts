@@ -35,6 +35,11 @@ const IRONED = { plain: 1 / 16, printed: 1 / 2 };
 /** A mark more than so many times the usual grain is a seam or a logo, and is not repeated. */
 const LOUDEST = { plain: 1, printed: 8 };
 
+/** Whether a pattern covers all of it. */
+export function isPrinted({ pattern }: Pick<Labels, 'pattern'>): boolean {
+  return !!pattern && pattern !== 'solid' && pattern !== 'graphic';
+}
+
 /** The colours within each square of this many readings that lies wholly on the cloth. */
 function squaresOf(
   readings: Map<number, Packed>,
@@ -111,8 +116,8 @@ function sample(
   named: Labels['colour'],
   pattern: Labels['pattern'],
 ): Omit<Swatch, 'pixelsPerCm'> {
-  const isPrinted = pattern && pattern !== 'solid' && pattern !== 'graphic';
-  const surface = isPrinted ? 'printed' : 'plain';
+  const hasPrint = isPrinted({ pattern });
+  const surface = hasPrint ? 'printed' : 'plain';
   const { mask } = cloth;
   // A chain can pass between all the readings, so its highest point is added.
   const points = [...mask.pointsWhere(() => true, SPACING), ...mask.rim(0, 0)];
@@ -124,7 +129,7 @@ function sample(
   const typical = main.share > DOMINANT ? main.colour : meanColour(colours);
   const spreadOf = (some: Packed[]): number =>
     mean(some.map(colour => unlikeness(colour, typical)));
-  const [ground, spread] = isPrinted
+  const [ground, spread] = hasPrint
     ? [meanColour(colours), spreadOf(colours)]
     : [typical, 0];
 
@@ -140,7 +145,7 @@ function sample(
   );
   const square = snip(cloth, chosen.corner, (side - 1) * SPACING);
   const dye = named === 'black' ? withoutGlare(colours, ground) : ground;
-  const colour = isPrinted ? meanColour(chosen.colours) : dye;
+  const colour = hasPrint ? meanColour(chosen.colours) : dye;
   iron(square, colour, surface);
   return { colour, square };
 }

@@ -85,26 +85,3 @@ export const UPPER_CUTS: KindTable<UpperCut> = {
     'ski-suit': { ...OUTER, cuff: 'gathered' },
   },
 };
-
-/** How trousers, shorts or a skirt are cut. */
-interface LowerCut {
-  hem: Range;
-  /** Centimetres above the figure's usual waistband. */
-  rise: number;
-  /** Centimetres that the seat and the legs stand off the body. */
-  padding: number;
-  /** If it may have cuffs: how full its legs then are, as in `Room`. */
-  cuffed?: Range;
-}
-
-export const LOWER_CUTS: KindTable<LowerCut> = {
-  usual: { hem: [165.5, 167], rise: 0, padding: 0 },
-  rows: {
-    joggers: { cuffed: [0.5, 0.7] },
-    leggings: { hem: [162, 164], rise: 1 },
-    'wide-leg-trousers': { rise: 2 },
-    'ski-suit': { hem: [171, 171], padding: 2, cuffed: [0.8, 0.9] },
-    shorts: { hem: [99, 120] },
-    skirt: { hem: [104, 162], rise: 1 },
-  },
-};

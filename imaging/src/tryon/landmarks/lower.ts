@@ -1,6 +1,7 @@
-import { best, clamp, spaced } from '../../maths/numbers';
+import { best, clamp, lerp, mean, median, spaced } from '../../maths/numbers';
 import {
   between,
+  distance,
   moved,
   type Point,
   type Side,
@@ -8,17 +9,19 @@ import {
   sided,
 } from '../../maths/points';
 import { type Knots, polyline, type Profile } from '../../maths/profile';
+import type { Cloth } from '../cloth/cloth';
+import { dabberOf, unlikeness } from '../cloth/colours';
 import type { Mask } from '../cloth/mask';
 import { perCloth } from '../cloth/perCloth';
-import { type Edge, type Patch, patch, straight } from '../geometry/patch';
+import {
+  type Edge,
+  type Patch,
+  patch,
+  sagging,
+  straight,
+} from '../geometry/patch';
 
 import { border, corner, seam } from './edges';
-
-/** Each patch runs across from the inside of the leg to the side seam, and down. */
-export interface TrouserLeg {
-  seat: Patch;
-  leg: Patch;
-}
 
 /** Trousers longer than this many widths, with no gap, were folded in half. */
 const FOLDED = 3.1;
@@ -41,11 +44,66 @@ const RISE = {
 /** In waists. A deeper dip in the outline is an open fly. */
 const DEEPEST_FRONT = 0.15;
 
-/** The outline shows the back of a waistband. The front is lower by this share of its width. */
-const FRONT_DIP = 0.08;
+/**
+ * The outline shows the back of a waistband. The front lies lower, by these
+ * shares of its width, as far down as its middle is unlike its ends.
+ */
+const FRONT = {
+  dips: [0.02, 0.04, 0.06, 0.08, 0.1],
+  middle: [0.36, 0.43, 0.5, 0.57, 0.64],
+  ends: [0.08, 0.92],
+  unlike: 1,
+};
+/** A half with less than this share of it on the cloth lay bent, and the other is worn in its place. */
+const LEAST_ON_CLOTH = 0.85;
+
+/** Half a pair of trousers, evenly from the waist to the hem, and across from the fly to the side seam. */
+export function joined(seat: Patch, leg: Patch): Patch {
+  const [rise, inseam] = [lengthOf(seat), lengthOf(leg)];
+  const fork = rise / (rise + inseam);
+  return (across, down) =>
+    down < fork
+      ? seat(across, down / fork)
+      : leg(across, (down - fork) / (1 - fork));
+}
+
+export function lengthOf(shape: Patch): number {
+  return Math.max(1, distance(shape(0.5, 0), shape(0.5, 1)));
+}
+
+export function widthOf(shape: Patch, down: number): number {
+  return Math.max(1, distance(shape(0, down), shape(1, down)));
+}
 
 function dipped(edge: Edge, dip: Profile): Edge {
   return share => moved(edge(share), [0, dip(share)]);
+}
+
+/** The plain curve that most of a hem follows between its corners. */
+function hemOf(mask: Mask, from: Point, to: Point): Edge {
+  const sags = spaced(0.2, 0.8, 9).map(share => {
+    const [x, y] = between(from, to, share);
+    return (mask.bottomAt(x) - y) / (4 * share * (1 - share));
+  });
+  return sagging(from, to, median(sags));
+}
+
+/** Cells by which the front of the waistband lies below its back. */
+function frontDipOf(cloth: Cloth, waist: Sided<Point>): number {
+  const dab = dabberOf(cloth, 1);
+  const width = waist[1][0] - waist[-1][0];
+  const showsInside = (dip: number): boolean => {
+    const at = (share: number): number => {
+      const x = lerp(waist[-1][0], waist[1][0], share);
+      return dab([x, cloth.mask.topAt(x) + dip * width]);
+    };
+    const ends = FRONT.ends.map(at);
+    const unlike = FRONT.middle
+      .map(at)
+      .map(colour => Math.min(...ends.map(end => unlikeness(colour, end))));
+    return Math.max(...unlike) > FRONT.unlike;
+  };
+  return width * (FRONT.dips[0]! + (FRONT.dips.findLast(showsInside) ?? 0));
 }
 
 function waistOf(mask: Mask): Sided<Point> {
@@ -54,20 +112,21 @@ function waistOf(mask: Mask): Sided<Point> {
 }
 
 /** A skirt, across from left to right and down from the waist. */
-export function findSkirt(mask: Mask): Patch {
+export function findSkirt(cloth: Cloth): Patch {
+  const { mask } = cloth;
   const waist = waistOf(mask);
   const lower = mask.rim(...LIES.hem);
   const hem = sided(side => corner(lower, [side * CORNER.square, 1]));
   const sides = sided(side =>
     seam(y => side * mask.reachAt(side, y), waist[side][1], hem[side][1]),
   );
+  const dip = frontDipOf(cloth, waist);
   return patch(sides[-1], sides[1], {
     top: dipped(
       border(mask, 'topAt', waist[-1], waist[1]),
-      share =>
-        4 * share * (1 - share) * FRONT_DIP * (waist[1][0] - waist[-1][0]),
+      share => 4 * share * (1 - share) * dip,
     ),
-    bottom: border(mask, 'bottomAt', hem[-1], hem[1]),
+    bottom: hemOf(mask, sides[-1](1), sides[1](1)),
   });
 }
 
@@ -118,19 +177,18 @@ function findLeg(
   const hip =
     crotch[1] -
     side * splay * Math.SQRT1_2 * Math.abs(outer(crotch[1]) - crotch[0]);
-  return patch(
-    seam(inner, crotch[1], Math.max(hem[-1][1], crotch[1] + 1)),
-    seam(outer, Math.min(hip, hem[1][1] - 2), hem[1][1]),
-    { bottom: border(mask, 'bottomAt', hem[-1], hem[1]) },
-  );
+  const inseam = seam(inner, crotch[1], Math.max(hem[-1][1], crotch[1] + 1));
+  const outseam = seam(outer, Math.min(hip, hem[1][1] - 2), hem[1][1]);
+  return patch(inseam, outseam, { bottom: hemOf(mask, inseam(1), outseam(1)) });
 }
 
 /** Both halves of trousers or shorts; of a jumpsuit, the part below `waistLevel`. */
 function search(
-  mask: Mask,
+  cloth: Cloth,
   long: boolean,
   waistLevel?: number,
-): Sided<TrouserLeg> {
+): Sided<Patch> {
+  const { mask } = cloth;
   const waist =
     waistLevel === undefined
       ? waistOf(mask)
@@ -149,11 +207,8 @@ function search(
   );
 
   if (long && gaps.length < FEWEST_GAPS && length > FOLDED * mask.box.width) {
-    const whole = findSkirt(mask);
-    return sided(() => ({
-      seat: (across, down) => whole(across, down / 4),
-      leg: (across, down) => whole(across, (1 + 3 * down) / 4),
-    }));
+    const whole = findSkirt(cloth);
+    return sided(() => whole);
   }
 
   const divide = polyline([
@@ -169,7 +224,8 @@ function search(
     waistLevel ??
       Math.min(mask.topAt(middle[0]), middle[1] + width * DEEPEST_FRONT),
   ];
-  return sided(side => {
+  const dip = waistLevel === undefined ? frontDipOf(cloth, waist) : 0;
+  const halves = sided(side => {
     const leg = findLeg(mask, side, crotch, divide);
     const hip = seam(
       y => side * mask.reachAt(side, y),
@@ -180,17 +236,24 @@ function search(
       waistLevel === undefined
         ? dipped(
             border(mask, 'topAt', front, waist[side]),
-            share => (1 - share ** 2) * FRONT_DIP * width,
+            share => (1 - share ** 2) * dip,
           )
         : undefined;
-    return {
-      leg,
-      seat: patch(straight(front, crotch), hip, {
-        top,
-        bottom: across => leg(across, 0),
-      }),
-    };
+    const bottom: Edge = across => leg(across, 0);
+    return joined(patch(straight(front, crotch), hip, { top, bottom }), leg);
   });
+  const shares = spaced(0.1, 0.9, 6);
+  const onCloth = sided(side =>
+    mean(
+      shares.flatMap(down =>
+        shares.map(across => Number(mask.has(...halves[side](across, down)))),
+      ),
+    ),
+  );
+  const better = halves[onCloth[1] > onCloth[-1] ? 1 : -1];
+  return sided(side =>
+    onCloth[side] < LEAST_ON_CLOTH ? better : halves[side],
+  );
 }
 
 export const findTrousers = perCloth(search);

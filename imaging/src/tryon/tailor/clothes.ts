@@ -6,9 +6,10 @@ import { swatchOf } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
 import { girthOf } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
-import { LOWER_CUTS, UPPER_CUTS, type UpperCut } from '../kinds/cuts';
+import { UPPER_CUTS, type UpperCut } from '../kinds/cuts';
 import { isPlain } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
+import { LOWER_CUTS } from '../kinds/lowerCuts';
 import type { Ply } from '../paint/panel';
 import type { Plan } from '../plan';
 

@@ -1,5 +1,5 @@
-import { clamp, lerp, spaced } from '../../maths/numbers';
-import { distance, moved, sided } from '../../maths/points';
+import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
+import { moved, sided } from '../../maths/points';
 import { curve } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { LEVEL } from '../figure/measurements';
@@ -10,10 +10,10 @@ import {
   sagging,
   wrapped,
 } from '../geometry/patch';
-import { LOWER_CUTS } from '../kinds/cuts';
 import { HEMS, hemsOf, ROOM } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
-import { findSkirt } from '../landmarks/lower';
+import { LOWER_CUTS } from '../kinds/lowerCuts';
+import { findSkirt, lengthOf, widthOf } from '../landmarks/lower';
 
 import { flutesOf } from './drape';
 import {
@@ -25,19 +25,22 @@ import {
   type Tailored,
 } from './fitting';
 import { hanging } from './hanging';
+import { HEM_POINTS, withOwnHem } from './hem';
 
 /** A waistband laid flat, in centimetres. It gives the photo its scale. */
 const FLAT_WAIST = 36;
 /** A gathered waist is narrower than it is worn, so the hips, this far down, have this much say. */
-const HIPS = { down: 0.3, say: 0.3 };
-/** The share of its flat width that a skirt keeps once it falls in folds, on hips of this half-width. */
-const FALL = { share: 0.7, hip: 17 };
+const HIPS = { down: 0.3, say: 0.38 };
+/** A flat skirt widens by so many centimetres a side to clear the hips. Falling in folds, it keeps this share of any more. */
+const FALL = { hips: 5, share: 0.68 };
 /** Centimetres that it stands out by, at most, for each that it falls from the waist. */
-const STEEPEST = 0.42;
+const STEEPEST = 0.46;
 /** The hem's dip, as a share of its half-width. */
 const HEM_DIP = 0.12;
-/** Enough for its flutes to be round. */
-const HEM_POINTS = 48;
+/** A hem begins to flute, and is fully fluted, when it lies this many waists wide. */
+const FLUTED = [1.8, 2.5] as const;
+/** The share of its length by which the hem may follow its photo's. */
+const RAGGED = 0.12;
 
 export function tailorSkirt(
   piece: Piece,
@@ -45,11 +48,10 @@ export function tailorSkirt(
   { build, girth }: Fitting,
   waistband: number,
 ): Tailored {
-  const flat = findSkirt(cloth.mask);
-  const across = (down: number): number =>
-    Math.max(1, distance(flat(0, down), flat(1, down)));
+  const flat = findSkirt(cloth);
+  const across = (down: number): number => widthOf(flat, down);
   const centimetres = FLAT_WAIST / lerp(across(0), across(HIPS.down), HIPS.say);
-  const length = distance(flat(0.5, 0), flat(0.5, 1)) * centimetres;
+  const length = lengthOf(flat) * centimetres;
   const hems = hemsOf(piece.length, lookUp(LOWER_CUTS, piece.kind).hem);
   const usualHem = clamp(build.waistband + length, ...hems);
   const hem = clamp(
@@ -59,21 +61,24 @@ export function tailorSkirt(
   );
 
   const { flare } = ROOM[piece.fit ?? 'seen'];
+  const fallen = (down: number): number =>
+    FALL.share *
+    (((across(down) - across(0)) / 2) * centimetres * piece.scale - FALL.hips);
+  // Too full a skirt is narrowed all the way down, or it would be a bell.
+  const narrowed = FULLEST / Math.max(FULLEST, fallen(1));
   const own = curve(
-    spaced(0, 1, 4).map(down => {
+    spaced(0, 1, 6).map(down => {
       const y = lerp(waistband, hem, down);
-      const fallen =
-        (across(down) / 2) * centimetres * FALL.share * piece.scale;
       const drop = Math.max(0, y - LEVEL.belly);
       const beyondHips = clamp(
-        fallen - FALL.hip,
+        fallen(down) * narrowed,
         flare[0] * drop,
-        Math.min(FULLEST, flare[1] * drop),
+        flare[1] * drop,
       );
       return [
         y,
         Math.min(
-          build.hip + beyondHips,
+          build.hip + Math.min(FULLEST, beyondHips),
           build.trunk(waistband) + STEEPEST * (y - waistband),
         ),
       ];
@@ -89,8 +94,16 @@ export function tailorSkirt(
     bottom: sagging(edge[-1](1), edge[1](1), width[1](hem) * HEM_DIP),
   });
   const { dip, marks } = flutesOf(width, hem);
+  const spare = ramp(across(1) / across(0), ...FLUTED);
+  const hemmed = withOwnHem(
+    place,
+    flat,
+    cloth.mask,
+    RAGGED * (hem - waistband),
+  );
   const fluted = outlineOf(
-    (share, down) => moved(place(share, down), [0, dip(2 * share - 1)], down),
+    (share, down) =>
+      moved(hemmed(share, down), [0, spare * dip(2 * share - 1)], down),
     HEM_POINTS,
   );
   return {
@@ -99,7 +112,7 @@ export function tailorSkirt(
         ...CLOTH_FINISH,
         ...cutFrom(cloth, wrapped(place, flat, 7)),
         outlines: [fluted],
-        marks,
+        marks: marks.map(mark => ({ ...mark, opacity: spare * mark.opacity })),
       },
     ],
     girth: covered(girth, width, waistband, hem),

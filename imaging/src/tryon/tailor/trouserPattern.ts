@@ -4,8 +4,13 @@ import { curve, type Profile } from '../../maths/profile';
 import type { Build } from '../figure/builds';
 import { legOf } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
-import { type Edge, patch, sagging, straight } from '../geometry/patch';
-import type { TrouserLeg } from '../landmarks/lower';
+import {
+  type Edge,
+  type Patch,
+  patch,
+  sagging,
+  straight,
+} from '../geometry/patch';
 
 import { bunched } from './drape';
 import { CLEARANCE } from './hanging';
@@ -21,8 +26,18 @@ export interface Shape extends Legs {
   hem: number;
   /** By level: a leg's radius, from the limb's own (0) to a straight leg's (1). */
   fullness: Profile;
+  /** How far the hem of shorts stands beyond the hips, as a share of them. Less than 0 is within them. */
+  flare: number | null;
   gathered: boolean;
   padding: number;
+}
+
+/** Each patch runs across from the inside of the leg to the side seam, and down. */
+export interface Half {
+  seat: Patch;
+  leg: Patch;
+  /** How far out the side seam is, by level. */
+  outer: Profile;
 }
 
 /** In centimetres. Without a gap between the legs, shorts would read as a skirt. */
@@ -43,16 +58,12 @@ const BRIDGES = curve([
 ]);
 /** Centimetres by which the fork of full trousers hangs lower. */
 const SAG = 5;
-/** Between these fullnesses short shorts come to stand off the thigh, until the hem is so many centimetres wider than the seat. */
-const FLARE = { between: [0.3, 0.9], width: 1.4 } as const;
+/** Centimetres that shorts stand out by, at most, for each that they fall from the hips. */
+const STEEPEST = 0.14;
 
-/** One side's seat and leg on the figure, and how far out its side seam is. */
-export function halfOf(
-  build: Build,
-  side: Side,
-  shape: Shape,
-): TrouserLeg & { outer: Profile } {
-  const { waistband, hem, fullness, gathered, padding } = shape;
+/** One side's seat and leg on the figure. */
+export function halfOf(build: Build, side: Side, shape: Shape): Half {
+  const { waistband, hem, fullness, flare, gathered, padding } = shape;
   const limb = legOf(build, side);
   const loosest = build.calf + STRAIGHT_LEG;
   const long = ramp(hem, LEVEL.seat, LEVEL.knee);
@@ -99,18 +110,16 @@ export function halfOf(
       return skin + edge * (CLEARANCE + beyond * loose);
     };
   const hip = (y: number): number => build.trunk(y) + CLEARANCE + padding;
-  const flare =
-    ramp(fullness(hem), ...FLARE.between) * ramp(hem, LEVEL.knee, LEVEL.thigh);
   const outer = (y: number): number => {
     const close = lerp(
       hip(y),
       border(1)(y),
       ramp(y, LEVEL.hip, LEVEL.thigh - CUFF),
     );
-    const flared =
-      hip(Math.min(y, LEVEL.crotch)) +
-      FLARE.width * Math.max(0, (y - LEVEL.hip) / (hem - LEVEL.hip));
-    return lerp(close, Math.max(close, flared), flare);
+    if (flare === null || y < LEVEL.hip) return close;
+    const slope = Math.min(STEEPEST, (flare * build.hip) / (hem - LEVEL.hip));
+    const stand = slope * (y - LEVEL.hip);
+    return Math.max(close, hip(Math.min(y, LEVEL.crotch)) + stand);
   };
   const inner = (y: number): number =>
     Math.min(

@@ -1,23 +1,12 @@
 import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
-import {
-  distance,
-  meanOfSides,
-  type Outline,
-  type Point,
-  type Side,
-  type Sided,
-  sided,
-  SIDES,
-} from '../../maths/points';
-import { curve, type Profile } from '../../maths/profile';
+import { meanOfSides, type Side, sided, SIDES } from '../../maths/points';
+import type { Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
-import type { Swatch } from '../cloth/swatch';
+import { isPrinted, type Swatch } from '../cloth/swatch';
 import { LEVEL } from '../figure/measurements';
-import { laidFlat, outlineOf, unwrapped, wrapped } from '../geometry/patch';
-import { LOWER_CUTS } from '../kinds/cuts';
-import { HEMS, hemsOf, ROOM } from '../kinds/labels';
-import { lookUp } from '../kinds/lookUp';
-import { findTrousers, type TrouserLeg } from '../landmarks/lower';
+import { outlineOf, type Patch, unwrapped } from '../geometry/patch';
+import type { Pin } from '../geometry/warp';
+import { findTrousers, joined, lengthOf, widthOf } from '../landmarks/lower';
 import type { Panel } from '../paint/panel';
 import { bands, gleam, shade, strokes } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
@@ -30,48 +19,32 @@ import {
   type Piece,
   type Tailored,
 } from './fitting';
+import { HEM_POINTS, withOwnHem } from './hem';
 import {
   CUFF,
   FORK,
+  type Half,
   halfOf,
   LEG_GAP,
   type Legs,
   type Shape,
 } from './trouserPattern';
+import { areLong, INTO_BOOTS, OVER_SHOE, shapeOf } from './trouserShape';
 
 export interface TailoredLegs extends Tailored {
   inBoots: boolean;
 }
 
-/** What gives a photo its scale, in centimetres: half the hips laid flat, and a full-length leg. */
-const FLAT = { hip: 24.5, length: 100 };
-/** The flat width in centimetres of a leg that clings (0) and of one that falls straight (1), from fork to ankle. */
-const FLAT_LEG = {
-  clinging: curve([
-    [LEVEL.crotch, 22],
-    [LEVEL.knee, 14],
-    [LEVEL.ankle, 10.5],
-  ]),
-  straight: curve([
-    [LEVEL.crotch, 31],
-    [LEVEL.knee, 26],
-    [LEVEL.ankle, 25],
-  ]),
-};
-/** Shares of the way down: where the hips and the legs are measured, and where the seat's pins stop. */
-const MEASURED_AT = { hip: 0.6, leg: [0.15, 0.55, 0.92], seatPins: 0.7 };
+/** The shares across that are pinned, and the centimetres between rows of pins. */
+const PINS = { columns: [0, 0.12, 0.5, 0.88, 1], spacing: 11 };
 /** The floor beside a leg is what a cut-out most often keeps, so only this much across is used. */
-const USED_ACROSS = [0.08, 0.98] as const;
-/** Trousers no fuller than this at the shin go inside boots. */
-const INTO_BOOTS = 0.6;
-/** Centimetres by which a full hem falls further, on to the shoe. */
-const OVER_SHOE = 5;
-/** A cuffed leg narrows to less than this share of its width at the knee. */
-const CUFFED = 0.8;
-/** A leg is at most this much fuller than its hem. More is a fold in the photo, and would balloon. */
-const MOST_TAPER = 0.25;
-/** Centimetres that the shortest shorts ride up. */
-const RIDE_UP = 3;
+const USED_ACROSS = [0.08, 0.99] as const;
+/** A print may be so much taller than wide. To keep it so, up to this share of a leg turns out of sight between the legs. */
+const PRINT = { stretch: 1.25, hidden: 0.36 };
+/** Centimetres below the fork over which the cloth turns from round the seat to round a leg. */
+const TURN = 22;
+/** Centimetres by which the hem of shorts may follow its photo's. */
+const RAGGED = 2;
 const SUIT = { fullness: 0.52, crease: { width: 0.5, gleam: 0.09 } };
 
 function sew(
@@ -79,9 +52,8 @@ function sew(
   shape: Shape,
   clothOf: (
     side: Side,
-    half: TrouserLeg,
-    outlines: Outline[],
-  ) => Pick<Panel, 'texture' | 'pins' | 'marks'>,
+    half: Half,
+  ) => Pick<Panel, 'outlines' | 'texture' | 'pins' | 'marks'>,
 ): TailoredLegs {
   const { hem, boots } = shape;
   const isTall = boots < LEVEL.shin;
@@ -90,15 +62,12 @@ function sew(
   const tucked = inBoots && boots < LEVEL.ankle;
   const fullness: Profile = y =>
     shape.fullness(y) * (tucked ? 1 - ramp(y, boots - 4 * CUFF, boots) : 1);
-  const halves: Sided<TrouserLeg & { outer: Profile }> = sided(side =>
-    halfOf(build, side, { ...shape, fullness }),
-  );
+  const halves = sided(side => halfOf(build, side, { ...shape, fullness }));
   return {
     inBoots: tucked,
     panels: SIDES.map(side => {
       const half = halves[side];
-      const outlines = [outlineOf(half.seat), outlineOf(half.leg)];
-      const { marks = [], ...cloth } = clothOf(side, half, outlines);
+      const { marks = [], ...cloth } = clothOf(side, half);
       const onShoe = creasesOf(
         half.leg,
         (LEVEL.ankle - CUFF - FORK) / (hem - FORK),
@@ -109,7 +78,6 @@ function sew(
       return {
         ...CLOTH_FINISH,
         ...cloth,
-        outlines,
         form: [outlineOf(halves[side === 1 ? -1 : 1].seat)],
         marks: [...marks, hem > LEVEL.shin ? onShoe : between],
       };
@@ -123,6 +91,28 @@ function sew(
   };
 }
 
+/** Pins the cloth evenly down its length, wherever its own crotch is, so that no part is smeared. */
+function pinsOf(place: Patch, flat: Patch, hasPrint: boolean): Pin[] {
+  const stretch =
+    (lengthOf(place) / lengthOf(flat)) *
+    (widthOf(flat, 0.6) / widthOf(place, 0.6));
+  const [least, last] = USED_ACROSS;
+  const first = hasPrint
+    ? clamp(1 - PRINT.stretch / stretch, least, PRINT.hidden)
+    : least;
+  const rows = 2 + Math.round(lengthOf(place) / PINS.spacing);
+  return spaced(0, 1, rows).flatMap(down => {
+    const turned = ramp(place(0, down)[1] - FORK, 0, TURN);
+    return PINS.columns.map(across => {
+      const onLeg = lerp(first, last, (unwrapped(2 * across - 1) + 1) / 2);
+      return {
+        place: place(across, down),
+        cloth: flat(lerp(last * unwrapped(across), onLeg, turned), down),
+      };
+    });
+  });
+}
+
 /** Trousers or shorts from pressed cloth; with `waistLevel`, the legs of a jumpsuit. */
 export function tailorTrousers(
   piece: Piece,
@@ -131,77 +121,24 @@ export function tailorTrousers(
   legs: Legs,
   waistLevel?: number,
 ): TailoredLegs {
-  const { build } = fitting;
-  const cut = lookUp(LOWER_CUTS, piece.kind);
-  const hems = hemsOf(piece.length, cut.hem);
-  const long = hems[0] > LEVEL.knee;
-  const flat = findTrousers(cloth.mask, long, waistLevel);
-  const across = (part: 'seat' | 'leg', down: number): number =>
-    meanOfSides(side =>
-      distance(flat[side][part](0, down), flat[side][part](1, down)),
-    );
-  const length = meanOfSides(side =>
-    distance(flat[side].seat(0.5, 0), flat[side].leg(0.5, 1)),
-  );
-  const byHips = FLAT.hip / Math.max(1, across('seat', MEASURED_AT.hip));
-  const top = waistLevel === undefined ? build.waistband : legs.waistband;
-  const usualHem = clamp(top + length * byHips, ...hems);
-  // Baggy trousers have wide hips too, so where their length is known it has an equal say.
-  const centimetres =
-    usualHem > LEVEL.shin
-      ? lerp(byHips, FLAT.length / Math.max(1, length), 0.5)
-      : byHips;
-  const seen = MEASURED_AT.leg.map((down): Point => {
-    const y = lerp(FORK, usualHem, down);
-    const [least, most] = [FLAT_LEG.clinging(y), FLAT_LEG.straight(y)];
-    const width = across('leg', down) * centimetres * piece.scale;
-    return [
-      y,
-      clamp((width - least) / (most - least), ...ROOM[piece.fit ?? 'seen'].leg),
-    ];
+  const long = areLong(piece);
+  const flat = findTrousers(cloth, long, waistLevel);
+  const shape = shapeOf(piece, legs, fitting.build, {
+    length: meanOfSides(side => lengthOf(flat[side])),
+    across: down => meanOfSides(side => widthOf(flat[side], down)),
   });
-  const padding = piece.fit === 'close' ? 0 : cut.padding;
-  const isCuffed =
-    across('leg', MEASURED_AT.leg.at(-1)!) < CUFFED * across('leg', 0.5);
-  const gathered =
-    cut.cuffed !== undefined &&
-    usualHem > LEVEL.shin &&
-    (padding > 0 || isCuffed);
-  const tapered = [0, seen.at(-1)![1] + MOST_TAPER] as const;
-  const [least, most] =
-    gathered && piece.fit !== 'close' ? cut.cuffed! : tapered;
-  const fullness = curve(
-    seen.map(([y, full]) => [y, clamp(full, least, most)]),
-  );
-
-  const overShoe =
-    usualHem > LEVEL.shin && !gathered
-      ? OVER_SHOE * ramp(fullness(LEVEL.ankle), 0, INTO_BOOTS)
-      : 0;
-  const rideUp = RIDE_UP * ramp(usualHem, HEMS.knee[0], HEMS.thigh[0]);
-  const hem = clamp(
-    legs.waistband +
-      cut.rise +
-      (usualHem + overShoe - rideUp - top) * piece.scale,
-    FORK + CUFF,
-    LEVEL.ankle + OVER_SHOE,
-  );
-  const shape = { ...legs, hem, fullness, gathered, padding };
-  return sew(fitting, shape, (side, half) => {
-    const { seat, leg } = flat[side];
-    const { seatPins } = MEASURED_AT;
-    return cutFrom(cloth, [
-      ...laidFlat(
-        (share, down) => half.seat(share, down * seatPins),
-        (share, down) => seat(unwrapped(share), down * seatPins),
-        4,
-      ),
-      ...wrapped(
-        half.leg,
-        (share, down) => leg(lerp(...USED_ACROSS, share), down),
-        long ? 7 : 3,
-      ),
-    ]);
+  return sew(fitting, shape, (side, { seat, leg }) => {
+    const place = joined(seat, leg);
+    const fork = lengthOf(seat) / lengthOf(place);
+    const flatLeg: Patch = (across, down) =>
+      flat[side](across, lerp(fork, 1, down));
+    const hemmed = long
+      ? outlineOf(leg)
+      : outlineOf(withOwnHem(leg, flatLeg, cloth.mask, RAGGED), HEM_POINTS);
+    return {
+      ...cutFrom(cloth, pinsOf(place, flat[side], long && isPrinted(piece))),
+      outlines: [outlineOf(seat), hemmed],
+    };
   });
 }
 
@@ -215,11 +152,12 @@ export function tailorSuitTrousers(
     ...legs,
     hem: LEVEL.ankle + OVER_SHOE,
     fullness: () => SUIT.fullness,
+    flare: null,
     gathered: false,
     padding: 0,
   };
-  return sew(fitting, shape, (_side, half, outlines) => ({
-    ...madeOf(cloth, outlines),
+  return sew(fitting, shape, (_side, half) => ({
+    ...madeOf(cloth, [outlineOf(half.seat), outlineOf(half.leg)]),
     marks: [
       gleam(
         strokes(

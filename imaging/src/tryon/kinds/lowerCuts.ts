@@ -1,0 +1,49 @@
+import type { Length } from '@almirah/core/schemas';
+
+import type { Range } from '../../maths/numbers';
+
+import type { KindTable } from './lookUp';
+
+/** How trousers, shorts or a skirt are cut. */
+export interface LowerCut {
+  /** The levels between which the hem falls, unless a length is stated. */
+  hem: Range;
+  /** Where it falls for a stated length, if not where other garments' do. */
+  stated: Partial<Record<Length, Range>>;
+  /** Centimetres above the figure's usual waistband. */
+  rise: number;
+  /** Centimetres that the seat and the legs stand off the body. */
+  padding: number;
+  /** A leg that narrows to less than this share of its width at the knee has a cuff. */
+  cuffedBelow: number;
+  /** How full its legs then are, as in `Room`. */
+  cuffed: Range;
+  /** A photo shorter than this many half hips shows a cropped pair. */
+  croppedBelow: number;
+}
+
+export const LOWER_CUTS: KindTable<LowerCut> = {
+  usual: {
+    hem: [165.5, 167],
+    stated: {},
+    rise: 0,
+    padding: 0,
+    cuffedBelow: 0.68,
+    cuffed: [0.4, 0.7],
+    croppedBelow: 3.85,
+  },
+  rows: {
+    joggers: { cuffedBelow: 0.82, cuffed: [0.5, 0.7] },
+    leggings: { hem: [162, 164], rise: 1, croppedBelow: 4.4 },
+    'wide-leg-trousers': { rise: 2 },
+    jumpsuit: { croppedBelow: 0 },
+    'ski-suit': {
+      hem: [171, 171],
+      padding: 2,
+      cuffedBelow: Infinity,
+      cuffed: [0.8, 0.9],
+    },
+    shorts: { hem: [96, 124], stated: { thigh: [96, 110], knee: [113, 128] } },
+    skirt: { hem: [101, 162], rise: 1 },
+  },
+};
