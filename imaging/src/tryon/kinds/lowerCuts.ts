@@ -36,7 +36,7 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
     joggers: { cuffedBelow: 0.82, cuffed: [0.5, 0.7] },
     leggings: { hem: [162, 164], rise: 1, croppedBelow: 4.4 },
     'wide-leg-trousers': { rise: 2 },
-    jumpsuit: { croppedBelow: 0 },
+    jumpsuit: { cuffedBelow: 0, croppedBelow: 0 },
     'ski-suit': {
       hem: [171, 171],
       padding: 2,
