@@ -1,14 +1,13 @@
 // Centimetres from the crown, on the head of figure/face.ts.
 
 import type { Range } from '../../maths/numbers';
-import { between, type Outline } from '../../maths/points';
+import type { Outline } from '../../maths/points';
 import {
   bands,
   gleam,
   oval,
   pair,
   path,
-  scatter,
   shade,
   strokes,
   whole,
@@ -20,6 +19,18 @@ import type { KindTable } from './lookUp';
 export interface HatPart extends Part<'cloth'> {
   /** Which rows of a photo from the front show this part, from 0 at its top to 1. */
   rows?: Range;
+  /** Where a photo from the side shows it, if that view differs. */
+  fromSide?: Record<'along' | 'down', Range>;
+}
+
+/** How a hat that lies flat in its photo is worn. */
+export interface Flat {
+  /** A photo narrower than this for its height shows it from above instead. */
+  narrowest: number;
+  /** Half the width of its edge, and of its crown half way up. */
+  half: { edge: number; crown: number };
+  /** The levels of the top of its crown, and of its edge on the brow and at the ears. */
+  level: { top: number; brow: number; ears: number };
 }
 
 interface HatCut {
@@ -27,11 +38,8 @@ interface HatCut {
   covers: number | null;
   /** The far side of a brim, which the head is in front of. */
   behind: Outline[];
-  /** A photo wider than this for its height shows it from the side. Null if it is alike all round. */
-  widest: number | null;
+  flat: Flat | null;
   parts: HatPart[];
-  /** Whether something round on top of its photo is a pompom, or ears. */
-  isWoolly: boolean;
 }
 
 function part(outlines: Outline[], more: Partial<HatPart> = {}): HatPart {
@@ -46,23 +54,11 @@ const BRIM_EDGE = 'M-11.6 10 C-8.6 9.8 -5 8.4 0 8.4 C5 8.4 8.6 9.8 11.6 10';
 const PEAK_EDGE =
   'C12.4 10.4 9 8.6 5 8.6 C1 8.6 -2 10.2 -4.6 10 Q-7.4 9.4 -8.6 7.2';
 
-export const POMPOM = part(
-  [
-    oval([0, -7], 4).map((point, at) =>
-      between([0, -7], point, 1 - 0.1 * scatter(at)),
-    ),
-  ],
-  { rows: [0.12, 0.88] },
-);
-
-export const EARS = part([oval([-6, -3.4], 2.3), oval([6, -3.4], 2.3)]);
-
 export const HAT_CUTS: KindTable<HatCut> = {
   usual: {
     covers: 7,
-    widest: null,
+    flat: null,
     behind: [],
-    isWoolly: false,
     parts: [
       part(whole(`M0 -4.4 C6.6 -4.4 10.2 1.6 8.7 10.4 ${BEANIE_EDGE}`), {
         rows: [0.06, 1],
@@ -78,20 +74,27 @@ export const HAT_CUTS: KindTable<HatCut> = {
     ],
   },
   rows: {
-    beanie: { isWoolly: true },
+    beanie: {
+      flat: {
+        narrowest: 0,
+        half: { edge: 9, crown: 7.9 },
+        level: { top: -3.6, brow: 7.5, ears: 10.4 },
+      },
+    },
     'baseball-cap': {
-      widest: 1.2,
       parts: [
         part([oval([0, -4], 0.9, 0.6)]),
         part(whole('M0 -4 C6 -4 8.8 0 8.8 7.4 C6 7 3 7 0 7'), {
-          rows: [0.14, 0.76],
+          rows: [0.22, 0.79],
+          fromSide: { along: [0.2, 0.82], down: [0.06, 0.9] },
         }),
         part(
           path(
             `M-8.6 7.2 C-4 5.2 4 4.6 8.6 5.2 C10.6 6 12.6 7.6 13.2 9.4 ${PEAK_EDGE}`,
           ),
           {
-            rows: [0.7, 0.93],
+            rows: [0.7, 0.94],
+            fromSide: { along: [0.82, 0.93], down: [0.4, 0.8] },
             roundness: 0.3,
             shadow: 0.6,
             marks: [gleam(bands(path(`M13.2 9.4 ${PEAK_EDGE}`), 0.6), 0.16)],
@@ -100,6 +103,11 @@ export const HAT_CUTS: KindTable<HatCut> = {
       ],
     },
     'bucket-hat': {
+      flat: {
+        narrowest: 1.25,
+        half: { edge: 11.8, crown: 8 },
+        level: { top: -2.6, brow: 8.4, ears: 10 },
+      },
       behind: [oval([0, 9.8], 11.4, 2.4)],
       parts: [
         part(whole('M0 -2.6 C4 -2.6 6.6 -2.2 7.3 -1 L8.8 5.8 L0 6'), {
@@ -112,14 +120,13 @@ export const HAT_CUTS: KindTable<HatCut> = {
       ],
     },
     'sun-hat': {
-      behind: [oval([0, 9.4], 16, 5)],
+      behind: [oval([0, 9.4], 14.4, 4.4)],
       parts: [
-        part(whole('M0 2 C8 2 13.6 4.6 16 9.4 C12 7.6 6 7.6 0 7.6'), {
+        part(whole('M0 2 C8 2 12.4 4.6 14.4 9.4 C11 7.6 6 7.6 0 7.6'), {
           roundness: 0.25,
         }),
         part(whole('M0 -3.4 C5.4 -3.4 8 -1 8.5 4.4 Q4.4 5.8 0 5.8'), {
           rows: [0.15, 0.5],
-          marks: [HATBAND],
         }),
       ],
     },

@@ -1,33 +1,39 @@
-import { lerp, type Range } from '../../maths/numbers';
-import { boxOf } from '../../maths/points';
+import { lerp } from '../../maths/numbers';
+import { boxOf, onSide, type Point } from '../../maths/points';
 import { type Cloth, cutFrom, pressed } from '../cloth/cloth';
-import { type Swatch, swatchOf } from '../cloth/swatch';
+import { swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { onHead } from '../figure/head';
-import { boxPatch, laidFlat, type Patch } from '../geometry/patch';
-import { EARS, HAT_CUTS, type HatPart, POMPOM } from '../kinds/hats';
+import {
+  boxPatch,
+  type Edge,
+  laidFlat,
+  type Patch,
+  sagging,
+  straight,
+  wrapped,
+} from '../geometry/patch';
+import type { Pin } from '../geometry/warp';
+import { type Flat, HAT_CUTS, type HatPart } from '../kinds/hats';
 import { lookUp } from '../kinds/lookUp';
-import { findKnob } from '../landmarks/knobs';
-import type { Panel, Ply } from '../paint/panel';
-import { shade } from '../sketch/shapes';
-import { type Material, sketch } from '../sketch/sketch';
+import {
+  findCrownTop,
+  findEdge,
+  findPeak,
+  rowsOf,
+  stretchOf,
+} from '../landmarks/hat';
+import { type Ply, UNSHADED } from '../paint/panel';
+import { path, shade } from '../sketch/shapes';
+import { sketch } from '../sketch/sketch';
 
-import { contrastAt } from './collar';
 import type { Piece } from './fitting';
 
 /** Centimetres across a photo of a hat. */
 const HAT = 26;
-/** From the front a hat is at least this symmetrical. */
-const FROM_FRONT = 0.84;
-/** The share of a row's width that is used, clear of the outline. */
-const INSET = 0.88;
-/** The share of a photo's height above which no gap is the end of the crown. */
-const SHORTEST_CROWN = 0.5;
-/** The outline dips between ears by more than this share of their height. */
-const BETWEEN_EARS = 0.25;
-/** Cells of the mask between the places where a colour is read. */
-const SPACING = 6;
 const UNDER_BRIM = 0.35;
+/** The room above a crown for ears, a tassel or a pompom, and the most centimetres that they stand. */
+const TRIM = { room: path('M-13 -13 L13 -13 L11 6 L-11 6'), height: 8 };
 
 interface Hat {
   behind: Ply[];
@@ -36,77 +42,77 @@ interface Hat {
   band: number | null;
 }
 
-/** The part made from those rows of the photo, so that a badge or a stripe stays in place. */
-function fromRows(panel: Panel, cloth: Cloth, rows: Range): Panel {
-  const { mask } = cloth;
-  const middle = mask.level(lerp(...rows, 1 / 2));
+/** Pins a hat that lay flat round the head, from its edge to the tip of whatever is on top. */
+function pinsOf({ mask }: Cloth, { half, level }: Flat): Pin[] {
+  const edge = findEdge(mask);
+  const top = findCrownTop(mask, edge);
+  const middle = lerp(top, edge(0.5)[1], 0.5);
   const [left, right] = [-mask.reachAt(-1, middle), mask.reachAt(1, middle)];
-  const flat: Patch = (across, down) => [
-    lerp(left, right, across) * INSET,
-    mask.level(lerp(...rows, down)),
-  ];
-  const place = boxPatch(boxOf(panel.outlines.flat()));
-  return { ...panel, ...cutFrom(cloth, laidFlat(place, flat)) };
-}
-
-/** A woolly hat's photo as its crown, without what dangles below it, and whatever is on top. */
-function takeApart(cloth: Cloth): { crown: Cloth; knob: Cloth | null } {
-  const { mask } = cloth;
-  const rows = (from: number, to: number): Cloth => ({
-    ...cloth,
-    mask: mask.where((_, y) => y >= from && y <= to),
-  });
-  const join = findKnob(mask, 'pompom');
-  let brim = mask.level(SHORTEST_CROWN);
-  while (mask.has(0, brim + 1)) brim++;
-  return {
-    crown: rows(join ?? mask.top, brim),
-    knob: join === null ? null : rows(mask.top, join),
-  };
-}
-
-/** From the side, those rows of a photo still show if a peak is another colour than its crown. */
-function colourOf(cloth: Cloth, rows: Range, swatch: Swatch): Material {
-  const [from, to] = [cloth.mask.level(rows[0]), cloth.mask.level(rows[1])];
-  const seen = cloth.mask.pointsWhere((_, y) => y >= from && y <= to, SPACING);
-  return contrastAt(seen, cloth, swatch);
-}
-
-/** That kind of hat, drawn on the head in the cloth of its photo. */
-export function tailorHat(piece: Piece, build: Build): Hat {
-  const { covers, behind, widest, isWoolly, parts } = lookUp(
-    HAT_CUTS,
-    piece.kind,
+  const trim = ((top - mask.top + 1) * 2 * half.crown) / (right - left || 1);
+  const flat = [mask.top - 1, top, middle].map(y =>
+    straight([left, y], [right, y]),
   );
+  const place = [
+    level.top - Math.min(TRIM.height, trim),
+    level.top,
+    lerp(level.top, level.brow, 0.5),
+  ].map(y => straight([-half.crown, y], [half.crown, y]));
+  const brow = sagging(
+    [-half.edge, level.ears],
+    [half.edge, level.ears],
+    level.brow - level.ears,
+  );
+  const byRows =
+    (...rows: Edge[]): Patch =>
+    (across, down) =>
+      rows[Math.round(3 * down)]!(across);
+  return wrapped(byRows(...place, brow), byRows(...flat, edge), 4);
+}
+
+/** That kind of hat on the head, in the cloth of its photo. One that lay flat keeps whatever stands out from it. */
+export function tailorHat(piece: Piece, build: Build): Hat {
+  const { covers, behind, flat, parts } = lookUp(HAT_CUTS, piece.kind);
   const cloth = pressed(piece.cloth);
-  const { crown, knob } = isWoolly
-    ? takeApart(cloth)
-    : { crown: cloth, knob: null };
-  const { width, height } = cloth.mask.box;
-  const isFromFront =
-    widest === null || (cloth.symmetry > FROM_FRONT && width < widest * height);
-  const swatch = swatchOf(piece, HAT);
-  const place = onHead(build);
-  const brims = behind.map(brim => ({
-    of: 'cloth' as const,
+  const { mask, symmetry } = cloth;
+  const materials = { cloth: swatchOf(piece, HAT) };
+  const whole =
+    flat &&
+    mask.box.width >= flat.narrowest * mask.box.height &&
+    cutFrom(cloth, pinsOf(cloth, flat));
+  const peak = parts.some(part => part.fromSide)
+    ? findPeak(mask, symmetry)
+    : null;
+  const place = (point: Point): Point =>
+    onHead(build)(onSide(peak ?? 1, point));
+  const made = ({ rows, fromSide, ...part }: HatPart): HatPart => {
+    if (whole) return { ...part, photo: whole };
+    const from =
+      peak && fromSide
+        ? stretchOf(mask, peak, fromSide)
+        : rows && rowsOf(mask, rows);
+    const on = boxPatch(boxOf(part.outlines.flat()));
+    return { ...part, photo: from && cutFrom(cloth, laidFlat(on, from)) };
+  };
+  const brims: HatPart[] = behind.map(brim => ({
+    of: 'cloth',
     outlines: [brim],
     roundness: 0,
     marks: [shade([brim], UNDER_BRIM)],
   }));
-  const made = ({ rows, ...part }: HatPart, from: Cloth): Ply[] =>
-    rows && !isFromFront
-      ? sketch([part], { cloth: colourOf(from, rows, swatch) }, place)
-      : sketch([part], { cloth: swatch }, place).map(ply =>
-          ply.map(panel => (rows ? fromRows(panel, from, rows) : panel)),
-        );
-  const hasEars = knob && knob.mask.topAt(0) > knob.mask.level(BETWEEN_EARS);
+  const trims: HatPart[] =
+    whole && !piece.isDrawn && behind.length === 0
+      ? [
+          {
+            ...UNSHADED,
+            of: 'cloth',
+            outlines: TRIM.room,
+            photo: { ...whole, texture: piece.cloth.texture },
+          },
+        ]
+      : [];
   return {
-    behind: sketch(brims, { cloth: swatch }, place),
-    inFront: [
-      ...(hasEars ? made(EARS, knob) : []),
-      ...parts.flatMap(part => made(part, crown)),
-      ...(knob && !hasEars ? made(POMPOM, knob) : []),
-    ],
+    behind: sketch(brims, materials, place),
+    inFront: sketch([...trims, ...parts.map(made)], materials, place),
     band: covers,
   };
 }
