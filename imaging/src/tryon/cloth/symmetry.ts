@@ -13,6 +13,8 @@ interface Axis {
 
 /** Cut-outs arrive roughly upright, and a wider search finds false diagonals. */
 const MOST_LEAN = 0.35;
+/** A shape that matches less well than this is tried round a steeper lean, which must reach that match and gain this much. */
+const ASKEW = { match: 0.94, lean: 0.5, gain: 0.03 };
 /** How far from the middle the line may lie, as a share of the width. */
 const MOST_SHIFT = 0.05;
 /** The match that a lean of one radian must gain, so that a blob stays as it is. */
@@ -41,6 +43,16 @@ export function axisOf(mask: Mask): Axis {
     );
 
   const shift = mask.box.width * MOST_SHIFT;
-  const rough = around(tried(centreOf(points), 0), shift, MOST_LEAN);
-  return around(rough, shift / 4, MOST_LEAN / 6);
+  const from = (lean: number): Axis =>
+    around(
+      around(tried(centreOf(points), lean), shift, MOST_LEAN),
+      shift / 4,
+      MOST_LEAN / 6,
+    );
+  const upright = from(0);
+  if (upright.match > ASKEW.match) return upright;
+  const askew = best([from(-ASKEW.lean), from(ASKEW.lean)], axis => axis.match);
+  const isBetter =
+    askew.match > Math.max(ASKEW.match, upright.match + ASKEW.gain);
+  return isBetter ? askew : upright;
 }

@@ -13,8 +13,8 @@ export interface UpperCut {
   /** `own` is whatever stands up in the photo. The others are drawn in its cloth. */
   collar: 'none' | 'own' | 'shirt' | 'roll' | 'lapel' | 'hood';
   cuff: 'plain' | 'gathered';
-  /** Unless they are stated: the kind's `usual` ones, `some` of either length, or `any` or none. */
-  sleeves: 'usual' | 'some' | 'any';
+  /** Unless they are stated: the kind's `usual` ones, `longer` ones than short, `some` of any length, or `any` or none. */
+  sleeves: 'usual' | 'longer' | 'some' | 'any';
   /** Whether it has thin straps even if its cut-out has lost them. */
   thinStraps: boolean;
   skirted: boolean;
@@ -30,7 +30,7 @@ const KNIT = { ease: 1.7, cuff: 'gathered', sleeves: 'usual' } as const;
 const OUTER = { ease: 2.4, collar: 'own', sleeves: 'usual' } as const;
 const TAILORED = {
   ...OUTER,
-  hem: [77, 88],
+  hem: [68, 90],
   ease: 1.9,
   neckDepth: 1.5,
   collar: 'lapel',
@@ -39,7 +39,7 @@ const ONE_PIECE = { ease: 0.6, neckDepth: 0.46, sleeves: 'any' } as const;
 
 export const UPPER_CUTS: KindTable<UpperCut> = {
   usual: {
-    hem: [73, 81],
+    hem: [58, 85],
     ease: 1.1,
     neckDepth: 0.36,
     collar: 'none',
@@ -51,26 +51,27 @@ export const UPPER_CUTS: KindTable<UpperCut> = {
   rows: {
     'tank-top': { ease: 0.5, neckDepth: 0.54, sleeves: 'usual' },
     camisole: { thinStraps: true },
-    'long-sleeve-top': { sleeves: 'usual' },
+    'long-sleeve-top': { sleeves: 'longer' },
     'polo-shirt': { ...SHIRT, ease: 1.1 },
-    shirt: { ...SHIRT, hem: [76, 83] },
+    shirt: { ...SHIRT, hem: [72, 84] },
     kurta: { collar: 'own', cuff: 'plain' },
     blouse: { sleeves: 'any', neckDepth: 0.46, cuff: 'gathered' },
-    sweater: KNIT,
+    sweater: { ...KNIT, sleeves: 'longer' },
     turtleneck: { collar: 'roll', ease: 1.2 },
     'chunky-sweater': { ease: 2.6 },
     hoodie: { ...KNIT, ease: 2.2, collar: 'hood' },
-    cardigan: { ...KNIT, hem: [62, 92], neckDepth: 0.8 },
+    cardigan: { ...KNIT, hem: [62, 110], neckDepth: 0.8 },
     waistcoat: { hem: [72, 76], ease: 1, neckDepth: 1.1, sleeves: 'usual' },
     'nehru-jacket': { collar: 'own', neckDepth: 0.36 },
-    gilet: { ...OUTER, hem: [76, 86], neckDepth: 0.42 },
+    gilet: { ...OUTER, hem: [72, 92], neckDepth: 0.42 },
     blazer: TAILORED,
     suit: { ...TAILORED, hem: [81, 86] },
     sherwani: { collar: 'own', neckDepth: 0.36 },
-    jacket: { ...OUTER, hem: [70, 86], neckDepth: 0.42 },
-    'bomber-jacket': { cuff: 'gathered' },
-    'track-jacket': { cuff: 'gathered' },
-    'puffer-jacket': { ease: 3.6, cuff: 'gathered' },
+    jacket: { ...OUTER, hem: [64, 92], neckDepth: 0.42 },
+    'denim-jacket': { hem: [64, 79] },
+    'bomber-jacket': { cuff: 'gathered', hem: [64, 79] },
+    'track-jacket': { cuff: 'gathered', hem: [64, 83] },
+    'puffer-jacket': { hem: [64, 110], ease: 3.6, cuff: 'gathered' },
     coat: { ...OUTER, hem: [90, 138], neckDepth: 0.6 },
     overcoat: { collar: 'lapel', neckDepth: 1 },
     'trench-coat': { collar: 'lapel', neckDepth: 1 },

@@ -1,10 +1,19 @@
-import type { Fit, Length, TryOnPiece } from '@almirah/core/schemas';
+import type { Kind } from '@almirah/core/catalogue';
+import type { Fit, Length, Sleeves, TryOnPiece } from '@almirah/core/schemas';
 
 import type { Range } from '../../maths/numbers';
 
 /** A piece whose pattern nothing states is taken to have none. */
 export function isPlain({ pattern }: Pick<TryOnPiece, 'pattern'>): boolean {
   return (pattern ?? 'solid') === 'solid';
+}
+
+/** Those that are stated, or else the kind's. */
+export function sleevesOf(piece: {
+  sleeves: Sleeves | null;
+  kind: Kind;
+}): Sleeves {
+  return piece.sleeves ?? piece.kind.garment!.sleeves ?? 'sleeveless';
 }
 
 /** The levels between which a hem of each length falls. The outline decides where. */
@@ -29,8 +38,8 @@ export function hemsOf(length: Length | null, usual: Range): Range {
 
 /** The levels of cuffs: from a cap to just above the elbow, mid forearm, and the wrist. */
 export const CUFFS = {
-  short: [44, 56],
-  'three-quarter': [69, 75],
+  short: [39.5, 59],
+  'three-quarter': [66, 76],
   long: [87.5, 87.5],
 } satisfies Record<string, Range>;
 export type SleeveLength = keyof typeof CUFFS;
@@ -70,5 +79,5 @@ export const ROOM: Record<Fit | 'seen', Room> = {
     leg: [0.95, 1.25],
     flare: [0.16, 0.3],
   },
-  seen: { chest: 0, sleeve: 0, shaping: 0.5, leg: [0, 1.1], flare: [-1, 0.3] },
+  seen: { chest: 0, sleeve: 0, shaping: 0.4, leg: [0, 1.1], flare: [-1, 0.3] },
 };

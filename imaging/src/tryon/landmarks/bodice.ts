@@ -16,7 +16,7 @@ import type { UpperCut } from '../kinds/cuts';
 
 import { withoutHood } from './knobs';
 import { findStraps } from './straps';
-import { findTorso, type Torso } from './torso';
+import { findTorso, STEEPEST_FLARE, type Torso } from './torso';
 
 /** The landmarks of a top, a layer or a dress. */
 export interface Bodice extends Torso {
@@ -68,8 +68,6 @@ export const EDGE = spaced(0, 0.9, 7);
 const CAPPED = 0.82;
 /** The slopes at which the outline turns the corner of a shoulder, and of an armpit. */
 const CORNER = { shoulder: 0.9, armpit: 0.3 };
-/** Below the armpit the body widens by at most this much a row. */
-const STEEPEST_FLARE = 0.6;
 /**
  * Widths over the one above, at three depths in shoulder widths: an armhole
  * drops straight, then steps out, but less than a sleeve.
@@ -112,7 +110,8 @@ function search(
   if (expected === 'sleeveless' && doubt !== 'any') return sleeveless(mask);
 
   const bodyShare = BODY_SHARE[doubt === 'any' ? 'short' : expected];
-  const torso = findTorso(mask, bodyShare - DOUBT);
+  const corner = cut.collar === 'shirt' ? 'tail' : 'square';
+  const torso = findTorso(mask, bodyShare - DOUBT, corner);
   const juts = SIDES.map(side => {
     const beyond = mask
       .levels(LIES.sleeves)

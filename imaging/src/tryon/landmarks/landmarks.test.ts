@@ -34,7 +34,7 @@ async function upper(type: GarmentType, outline?: string) {
   return {
     bodice,
     neck: findNeck(cloth, bodice, cut),
-    sleeve: findSleeves(cloth.mask, bodice, false)[1],
+    sleeve: findSleeves(cloth.mask, bodice, null)[1],
   };
 }
 

@@ -1,3 +1,5 @@
+import type { Sleeves } from '@almirah/core/schemas';
+
 import { best, clamp, lerp, mean, quantile } from '../../maths/numbers';
 import {
   distance,
@@ -16,7 +18,7 @@ import { type Patch, patch } from '../geometry/patch';
 
 import type { Bodice } from './bodice';
 
-interface Sleeve {
+export interface Sleeve {
   /** The side of the photo that it was taken from. */
   side: Side;
   /** Across from the underarm seam to the outer edge, and down to the cuff. */
@@ -24,6 +26,8 @@ interface Sleeve {
   /** Along the outer edge, and across the cuff end, in chests. */
   length: number;
   width: number;
+  /** How far it stands out from the body, in chests. */
+  jut: number;
 }
 
 /** A sleeve is at least this wide, in chests, even if most of it lies on the body. */
@@ -47,7 +51,7 @@ function clothOf(
   mask: Mask,
   bodice: Bodice,
   side: Side,
-  isLong: boolean,
+  stated: Sleeves | null,
 ): Outline {
   const [tip, top] = bodice.shoulder[side];
   const seams = Array.from({ length: mask.box.height + 1 }, (_, row) => {
@@ -60,7 +64,9 @@ function clothOf(
   });
   const reaches = seams.map((_, row) => mask.reachAt(side, mask.top + row));
   const sliver =
-    bodice.sleeves === 'spread' && !isLong ? SLIVER * bodice.chest : 0;
+    bodice.sleeves === 'spread' && stated !== 'long'
+      ? SLIVER * bodice.chest
+      : 0;
   const beyond = mask.pointsWhere((x, y) => {
     const seam = seams[y - mask.top]!;
     return (
@@ -118,6 +124,10 @@ function measure(
     outers[slice] = Math.min(outers[slice]!, measured(point, inward));
     inners[slice] = Math.max(inners[slice]!, measured(point, inward));
   }
+  // A slice with no cloth lies between the shoulder and the sleeve, and carries on from the one before.
+  outers.forEach((across, slice) => {
+    if (inners[slice]! < across) outers[slice] = outers[slice - 1] ?? 0;
+  });
   // A slanted cuff tapers to a point, so widths are read just above it.
   const square = (down: number): number =>
     Math.min(down, length - chest * ABOVE_CUFF.width);
@@ -135,19 +145,25 @@ function measure(
     while (across < furthest && mask.has(...at(down, across + 1))) across++;
     return across;
   });
+  const outs = points.map(([x]) => side * x);
   return {
     side,
     cloth: patch(
       share => at(lerp(start, length, share), inner(share)),
       share => at(share * length, outer(share)),
     ),
+    jut: (Math.max(...outs) - side * armpit[0]) / chest,
     length: length / chest,
     width: mean(NEAR_CUFF.map(share => inner(share) - outer(share))) / chest,
   };
 }
 
-function search(mask: Mask, bodice: Bodice, isLong: boolean): Sided<Sleeve> {
-  const cloth = sided(side => clothOf(mask, bodice, side, isLong));
+function search(
+  mask: Mask,
+  bodice: Bodice,
+  stated: Sleeves | null,
+): Sided<Sleeve> {
+  const cloth = sided(side => clothOf(mask, bodice, side, stated));
   const fuller = cloth[1].length > cloth[-1].length ? 1 : -1;
   return sided(own => {
     const side =

@@ -15,6 +15,8 @@ export interface Torso {
 const LOPSIDED = 1.16;
 /** A side seam widens upwards by at most this much a row; a sleeve juts faster. */
 const SEAM_SLOPE = 0.3;
+/** Below the armpit the body widens by at most this much a row. */
+export const STEEPEST_FLARE = 0.6;
 /** A row wider than the seam by this share of the height has a sleeve over the seam. */
 const SLEEVE_OVER = 0.035;
 /** Cloth that begins further out than this share of its reach is a cuff below the hem. */
@@ -23,9 +25,15 @@ const CUFF = 0.5;
 const OPEN_FRONT = 0.2;
 /**
  * The hem's level is this quantile of the outline within this share of its
- * width from the middle. Its corners lie below `highest`, where it has this slope.
+ * width from the middle. Its corners lie below `highest`, where it has the slope of their shape.
  */
-const HEM = { quantile: 0.7, middle: 0.2, highest: 0.7, slope: 1.3 };
+const HEM = {
+  quantile: 0.7,
+  middle: 0.2,
+  highest: 0.7,
+  square: 1.3,
+  tail: 0.6,
+};
 /** The waist is this quantile of the widths below this share of the height. */
 const WAIST = { quantile: 0.2, below: 0.3 };
 
@@ -52,7 +60,11 @@ function unbrokenWidth(mask: Mask, side: Side, y: number): number {
  * it, the seam is taken to carry straight on underneath. The body is at least
  * `leastShare` of the outline's waist, whatever is bitten out of the hem.
  */
-export function findTorso(mask: Mask, leastShare: number): Torso {
+export function findTorso(
+  mask: Mask,
+  leastShare: number,
+  corner: 'square' | 'tail' = 'square',
+): Torso {
   const { top, height, width: breadth } = mask.box;
   const levels = spaced(top, top + height, height + 1);
   const raw = sided(side => levels.map(y => unbrokenWidth(mask, side, y)));
@@ -69,7 +81,7 @@ export function findTorso(mask: Mask, leastShare: number): Torso {
     const own = despeckled(raw[side], 4);
     const hemRow = best(
       spaced(lowest * HEM.highest, lowest, 40).map(Math.round),
-      row => own[row]! + HEM.slope * row,
+      row => own[row]! + HEM[corner] * row,
     );
     const least =
       leastShare *
@@ -86,6 +98,12 @@ export function findTorso(mask: Mask, leastShare: number): Torso {
         Math.max(least, below + (hidden ? 0 : SEAM_SLOPE)),
       );
     }
+    // A sudden step out, low down, is a cuff that touches the hem.
+    for (let row = hemRow >> 1; leastShare < 1 && row < own.length - 1; row++)
+      widths[row + 1] = Math.min(
+        widths[row + 1]!,
+        widths[row]! + STEEPEST_FLARE,
+      );
     return { hemRow, widths };
   });
 

@@ -1,16 +1,20 @@
-import { best, clamp, lerp, median, ramp, spaced } from '../../maths/numbers';
+import { best, clamp, lerp, ramp, spaced } from '../../maths/numbers';
 import { meanOfSides, type Sided, sided } from '../../maths/points';
 import { polyline, type Profile, smoothed } from '../../maths/profile';
 import type { Mask } from '../cloth/mask';
 import type { Build } from '../figure/builds';
 import { LEVEL } from '../figure/measurements';
+import { type Patch, unwrapped } from '../geometry/patch';
 import type { UpperCut } from '../kinds/cuts';
-import { HEMS, ROOM } from '../kinds/labels';
+import { ROOM } from '../kinds/labels';
 import type { Bodice } from '../landmarks/bodice';
+import { findHem } from '../landmarks/hem';
 import type { Neck } from '../landmarks/neck';
 
-import { type Fitting, FULLEST, HIGHEST_WAIST, type Piece } from './fitting';
+import { type Fitting, FULLEST, type Piece } from './fitting';
 import { hanging } from './hanging';
+import { withOwnHem } from './hem';
+import { flatLengthOf, hemOf } from './length';
 
 export interface Landmarks {
   mask: Mask;
@@ -29,14 +33,23 @@ export interface Setting {
   /** How many pieces are worn under it, and how many of those are open. */
   over: number;
   overOpen: number;
+  /** The level of the lowest hem of those, or 0. */
+  beneath: number;
 }
 
 /** The length and width of a garment's body on the figure. */
 export interface Body {
   armpit: number;
-  /** The hem's level at the side seams, and how much lower it is in the middle. */
+  /** The hem's level at the side seams. */
   hem: number;
-  dip: number;
+  /** How much lower it is from the middle (0) to a seam (1), and its trim lower still. */
+  dip: Profile;
+  trim: Sided<Profile>;
+  /** Its level in the photo. */
+  flatHem: Sided<Profile>;
+  /** Centimetres down the figure for each cell down the photo. */
+  scale: number;
+  hasPicture: boolean;
   /** The level at which it goes out of sight: the hem, or the waistband if tucked in. */
   end: number;
   width: Sided<Profile>;
@@ -52,12 +65,10 @@ const TOP_FLARE = 0.4;
 const FLARE = { bodice: 0.06, skirt: 0.17, open: 0.04 };
 /** Centimetres by which the hips that a dress is cut for are wider than its bust. */
 const USUAL_HIPS = 3;
-/** The share of its flat length that shows when worn. On a hanger cloth narrows, and so seems longer. */
-const WORN_LENGTH = { flat: 0.92, hung: 0.8 };
-/** The share of a hem's curve that shows, and its limits in centimetres. */
-const DIP = { shown: 0.6, range: [1.2, 3.6] } as const;
-/** A top overlaps the waistband by at least this many centimetres. */
-const OVERLAP = 5;
+/** Centimetres that the middle of a hem dips: at least, and at most. A skirt fans out when flat, but hangs level. */
+const DIP = { least: 1.2, top: 7.5, skirt: 3.6 };
+/** Scallops and frills stray so many centimetres from a hem, but less towards its corners, which lie crumpled. */
+const TRIM = { most: 1.3, fades: [0.95, 0.7] } as const;
 /** A waist is narrower than the chest, with a skirt that flares from it. A shift has neither. */
 const WAIST = {
   lies: [0.1, 0.42],
@@ -66,6 +77,8 @@ const WAIST = {
   flare: 1.2,
   skirt: 0.9,
 } as const;
+/** How far up and down the cloth's armpit may slip, in shares of the side seam. */
+const ARMPIT_SLIPS = [-0.15, 0.25] as const;
 /** Wrinkles in a side seam shorter than this share of it are ignored. */
 const WRINKLE = 0.08;
 /** In centimetres: the least ease, and what doubling the size adds. */
@@ -88,51 +101,63 @@ function waistOf(flatWidth: Profile): number | null {
   return flares && flatWidth(waist) < WAIST.ofChest ? waist : null;
 }
 
-function hemOf(
-  measured: number,
-  piece: Piece,
+/** The photo's own hem, with its two sides made alike except for their trim. */
+function edgeOf(
+  { mask, bodice }: Landmarks,
   cut: UpperCut,
-  build: Build,
-  { waistband, tucked, over }: Setting,
-): number {
-  const seen = clamp(LEVEL.neck + measured, ...cut.hem);
-  const usual =
-    (piece.length ? clamp(seen, ...HEMS[piece.length]) : seen) +
-    build.extraLength;
-  const nudged = LEVEL.neck + (usual - LEVEL.neck) * piece.scale - piece.lift;
-  // Bare skin above the waistband is never left to the outline.
-  const cropped =
-    !tucked &&
-    (over > 0 || piece.length === 'waist' || piece.scale < 1 || piece.lift > 0);
-  return clamp(
-    nudged,
-    waistband === null || cropped ? HIGHEST_WAIST : waistband + OVERLAP,
-    LEVEL.ankle,
-  );
+  scale: number,
+): Pick<Body, 'flatHem' | 'dip' | 'trim'> {
+  const flat = sided(side => findHem(mask, bodice, side));
+  const seen = (out: number): number =>
+    Math.max(
+      0,
+      scale * meanOfSides(side => flat[side].sweep(out) - flat[side].sweep(1)),
+    );
+  const depth = Math.max(...spaced(0, 1, 7).map(seen));
+  const shown = Math.min(1, DIP[cut.skirted ? 'skirt' : 'top'] / depth);
+  const sag = Math.max(0, DIP.least - seen(0));
+  // A strip one centimetre high, of which only the lower edge is wanted.
+  const strip: Patch = (across, down) => {
+    const [side, out] = [
+      across < 0.5 ? -1 : 1,
+      Math.abs(2 * across - 1),
+    ] as const;
+    const x = side * out * bodice.width[side](bodice.hem[side]);
+    return [x, flat[side].sweep(out) + (down - 1) / scale];
+  };
+  const own = withOwnHem((_, down) => [0, down - 1], strip, mask, TRIM.most);
+  return {
+    flatHem: sided(side => flat[side].sweep),
+    dip: share => shown * seen(unwrapped(share)) + sag * (1 - share ** 2),
+    trim: sided(
+      side => share =>
+        ramp(share, ...TRIM.fades) * own((1 + side * share) / 2, 1)[1] +
+        scale * flat[side].tie(unwrapped(share)),
+    ),
+  };
 }
 
 export function tailorBody(
-  { mask, bodice, neck }: Landmarks,
+  found: Landmarks,
   piece: Piece,
   cut: UpperCut,
   { build, girth }: Fitting,
   setting: Setting,
 ): Body {
+  const { bodice } = found;
   const flatHem = meanOfSides(side => bodice.hem[side]);
-  const flatTop = meanOfSides(side => neck.ends[side][1]);
-  const centimetres = flatChestOf(build) / bodice.chest;
-  const flatDip =
-    median(spaced(-0.5, 0.5, 9).map(x => mask.bottomAt(x * bodice.chest))) -
-    flatHem;
-  const worn = WORN_LENGTH[bodice.sleeves === 'alongside' ? 'hung' : 'flat'];
-  const hem = hemOf(
-    (flatHem - flatTop) * centimetres * worn,
-    piece,
-    cut,
-    build,
-    setting,
-  );
+  const hem = hemOf(found, piece, cut, build, setting);
   const armpit = LEVEL.armpit + cut.ease;
+  const length = flatLengthOf(found);
+  const below = Math.max(1, flatHem - bodice.armpit);
+  // Under a sleeve the armpit need not meet the figure's, so the cloth keeps one scale from neck to hem.
+  const evenly =
+    1 - (length * bodice.chest * (hem - armpit)) / ((hem - LEVEL.neck) * below);
+  const start =
+    bodice.sleeves === 'none' || cut.skirted
+      ? 0
+      : clamp(evenly, ...ARMPIT_SLIPS);
+  const scale = (hem - armpit) / (below * (1 - start));
 
   const flatWidth = smoothed(share => {
     const level = lerp(bodice.armpit, flatHem, clamp(share, 0, 1));
@@ -140,7 +165,7 @@ export function tailorBody(
   }, WRINKLE);
   const waist = cut.skirted && hem > LEVEL.hip ? waistOf(flatWidth) : null;
   const progress = polyline([
-    [armpit, 0],
+    [armpit, start],
     ...(waist === null ? [] : [[LEVEL.waist, waist] as const]),
     [hem, 1],
   ]);
@@ -172,9 +197,18 @@ export function tailorBody(
     const fitted = Math.min(straight, build.trunk(y) + loose);
     const isFree = piece.fit === 'close' ? 0 : ramp(y, LEVEL.waist, LEVEL.hip);
     const shaping = cut.skirted ? Math.sqrt(room.shaping) : room.shaping;
-    return lerp(straight, fitted, shaping * (1 - isFree));
+    // A top that is not shaped hangs in one line from the bust to the hips.
+    const bridge = cut.skirted
+      ? 0
+      : lerp(
+          chest,
+          build.belly + loose,
+          clamp((y - LEVEL.bust) / (LEVEL.belly - LEVEL.bust), 0, 1),
+        );
+    return lerp(Math.max(straight, bridge), fitted, shaping * (1 - isFree));
   };
-  const band = setting.tucked ? setting.waistband : null;
+  const band =
+    setting.tucked && hem > setting.waistband! ? setting.waistband : null;
   const width = sided((side): Profile => {
     const loose = hanging(own, girth[side], armpit, hem);
     if (setting.open)
@@ -191,8 +225,10 @@ export function tailorBody(
   return {
     armpit,
     hem,
-    dip: clamp(flatDip * centimetres * DIP.shown, ...DIP.range),
+    ...edgeOf(found, cut, scale),
     end: band === null ? hem : band + 2,
+    scale,
+    hasPicture: piece.pattern === 'graphic',
     width,
     progress,
   };

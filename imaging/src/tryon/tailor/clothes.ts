@@ -125,6 +125,7 @@ export function tailorClothes(
   ];
   const sleeved: Parameters<typeof sewSleeves>[0] = [];
   let onTop = inner;
+  let beneath = 0;
   // A shirt's collar is turned out over the pullovers, so it waits for them.
   let shirtCollar: Ply[] = [];
 
@@ -155,6 +156,7 @@ export function tailorClothes(
       waistband: waistband ?? (over < tucked ? LEVEL.waist : null),
       open,
       over,
+      beneath,
       overOpen: uppers.slice(0, over).filter(under => under.open).length,
       tucked: over < tucked,
       buttoned:
@@ -167,6 +169,7 @@ export function tailorClothes(
     if (open || collar.style !== 'none') onTop.push(...shirtCollar.splice(0));
     if (open) onTop = outer;
     putOn(upper);
+    beneath = Math.max(beneath, upper.end);
     if (collar.style === 'shirt') shirtCollar = collar.plies;
     else (collar.style === 'hood' ? hoods : onTop).push(...collar.plies);
     if (tie?.over === piece) {

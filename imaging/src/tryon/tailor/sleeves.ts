@@ -1,12 +1,14 @@
-import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
+import { clamp, lerp, ramp, type Range, spaced } from '../../maths/numbers';
 import {
   between,
   meanOfSides,
   onSide,
   type Outline,
   type Point,
+  type Sided,
   SIDES,
 } from '../../maths/points';
+import { polyline } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import type { Swatch } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
@@ -22,16 +24,17 @@ import {
   wrapped,
 } from '../geometry/patch';
 import type { UpperCut } from '../kinds/cuts';
-import { CUFFS, ROOM, type SleeveLength } from '../kinds/labels';
+import { CUFFS, ROOM, type SleeveLength, sleevesOf } from '../kinds/labels';
 import type { Bodice } from '../landmarks/bodice';
-import { findSleeves } from '../landmarks/sleeve';
+import { findSleeves, type Sleeve } from '../landmarks/sleeve';
 import type { Ply } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
 
-import { flatChestOf } from './body';
+import { flatChestOf, type Landmarks } from './body';
 import { bunched, creasesOf } from './drape';
 import { CLOTH_FINISH, type Piece } from './fitting';
+import { flatLengthOf } from './length';
 
 /** Sleeves are sewn last, when the arms have moved to clear all the clothes. */
 export interface Sleeves {
@@ -48,10 +51,30 @@ interface Armhole {
   padding: number;
 }
 
-/** Sleeves crumple when laid out, so each length measures at most so many centimetres. */
-const LONGEST = { short: 33, threeQuarter: 49 };
-/** Centimetres by which a sleeve's seam lies out on the round of the shoulder. */
-const ROUND_SHOULDER = 2.5;
+/** The level of a cuff, by the length of its sleeve in chests. */
+const REACH = polyline([
+  [0.35, 43],
+  [0.6, 48.5],
+  [0.8, 53],
+  [1.2, 60],
+  [1.5, 69],
+  [2.2, 76],
+]);
+/** Sleeves crumple when laid out, so an unstated one is longer than it measures. The most, in chests, that is still short or three-quarter. */
+const LONGEST = {
+  some: [1.3, 1.55],
+  any: [1.3, 2.1],
+  longer: [0, 1.5],
+  usual: [0, 0],
+} satisfies Record<UpperCut['sleeves'], Range>;
+/** In chests: a sleeve that stands out from the body no more than this, and is no longer, only caps the shoulder. */
+const CAP = { jut: [0.17, 0.34], length: [0.8, 1] } as const;
+/** Centimetres below its highest at which a cuff is, if the outline hides it. So a short sleeve that does not stand out is a cap. */
+const UNSEEN = 2;
+/** A dress is cut this much narrower than a top. */
+const DRESS = 1.2;
+/** A top longer than this, in chests, has narrowed on a hanger, and its sleeves are as much shorter than they seem. */
+const USUAL_TOP = 3.1;
 /** A sleeve in the photo is stretched to at most this many times its length, and squeezed to this share. */
 const STRETCH = { most: 2.2, least: 0.66 };
 /** The radius of a sleeve when worn, for each centimetre of its flat width. */
@@ -60,22 +83,45 @@ const TUBE_RADIUS = 1 / Math.PI;
 const SLACK = { least: 0.25, ofPadding: 0.6, ofEase: 0.2, flare: 0.7 };
 /** In centimetres: a cuff's height, the cloth gathered into it, the dip of its edge and the curve of the armhole. */
 const CUFF = { height: 4.2, gathers: 3, dip: 0.5 };
-const ARMHOLE_CURVE = 3;
+const ARMHOLE_CURVE = 5;
 const SEAM = { width: 0.2, shade: 0.25 };
 
-function lengthOf(
+function labelOf(
   piece: Piece,
   cut: UpperCut,
-  bodice: Bodice,
+  { sleeves }: Bodice,
   measured: number,
 ): SleeveLength {
-  const isSeen = cut.sleeves !== 'usual' && bodice.sleeves === 'spread';
-  const label = piece.sleeves ?? (isSeen ? null : piece.kind.garment!.sleeves);
-  if (label && label !== 'sleeveless' && label !== 'strapless') return label;
-  if (measured <= LONGEST.short) return 'short';
-  return cut.sleeves === 'any' && measured <= LONGEST.threeQuarter
-    ? 'three-quarter'
-    : 'long';
+  const isSeen =
+    !piece.sleeves && cut.sleeves !== 'usual' && sleeves === 'spread';
+  const label = sleevesOf(piece);
+  if (!isSeen && label !== 'sleeveless' && label !== 'strapless') return label;
+  const [short, threeQuarter] = LONGEST[cut.sleeves];
+  if (measured <= short) return 'short';
+  return measured <= threeQuarter ? 'three-quarter' : 'long';
+}
+
+/** Which length of sleeve it is, and the level of its cuff. */
+function reachOf(
+  piece: Piece,
+  cut: UpperCut,
+  found: Landmarks,
+  flat: Sided<Sleeve>,
+): { label: SleeveLength; level: number } {
+  const narrowed = cut.skirted
+    ? DRESS
+    : Math.max(1, flatLengthOf(found) / USUAL_TOP);
+  const length = meanOfSides(side => flat[side].length) / narrowed;
+  const label = labelOf(piece, cut, found.bodice, length);
+  const [highest, lowest] = CUFFS[label];
+  if (found.bodice.sleeves === 'alongside')
+    return { label, level: Math.min(highest + UNSEEN, lowest) };
+  const jut = Math.max(flat[1].jut, flat[-1].jut);
+  const full = Math.max(ramp(jut, ...CAP.jut), ramp(length, ...CAP.length));
+  return {
+    label,
+    level: lerp(highest, clamp(REACH(length), highest, lowest), full),
+  };
 }
 
 /** The right sleeve, across from the underarm and down from the armhole. */
@@ -84,10 +130,11 @@ function patternOf(
   cuff: number,
   { tip, armpit }: Armhole,
 ): Patch {
-  const outer = along([
+  const edge = [
     ...shoulderCap(tip, sleeve),
-    ...edgeOf(sleeve, 1, DELTOID, cuff),
-  ]);
+    ...edgeOf(sleeve, 1, DELTOID, Math.max(cuff, DELTOID + 1)).slice(1),
+  ];
+  const outer = along(edge.filter(([, y]) => y <= cuff));
   const inner = along(
     edgeOf(sleeve, -1, armpit[1], Math.max(cuff, armpit[1]) + CUFF.dip),
   );
@@ -103,24 +150,15 @@ function patternOf(
 
 export function tailorSleeves(
   piece: Piece,
-  {
-    cloth,
-    swatch,
-    bodice,
-  }: { cloth: Cloth; swatch: () => Swatch; bodice: Bodice },
+  found: Landmarks & { cloth: Cloth; swatch: () => Swatch },
   cut: UpperCut,
   build: Build,
   armhole: Armhole,
 ): Sleeves {
-  const flat = findSleeves(cloth.mask, bodice, piece.sleeves === 'long');
+  const { cloth, swatch, bodice } = found;
+  const flat = findSleeves(cloth.mask, bodice, piece.sleeves);
   const flatChest = flatChestOf(build);
-  const measured = meanOfSides(side => flat[side].length) * flatChest;
-  const label = lengthOf(piece, cut, bodice, measured);
-  const [highest, lowest] = CUFFS[label];
-  const level =
-    bodice.sleeves === 'spread'
-      ? clamp(LEVEL.shoulder + ROUND_SHOULDER + measured, highest, lowest)
-      : lerp(highest, lowest, cut.collar === 'shirt' ? 0.5 : 0);
+  const { label, level } = reachOf(piece, cut, found, flat);
   const isGathered = cut.cuff === 'gathered' && label !== 'short';
   const ownRadius =
     meanOfSides(side => flat[side].width) * flatChest * TUBE_RADIUS;
@@ -142,7 +180,7 @@ export function tailorSleeves(
         1,
       );
       const tube = lerp(
-        arm.radius(DELTOID) + slack,
+        arm.radius(DELTOID) + snug,
         arm.radius(cuff) + end,
         down,
       );

@@ -22,7 +22,7 @@ import type { Build } from '../figure/builds';
 import { shoulderCap } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
-import { isPlain } from '../kinds/labels';
+import { isPlain, sleevesOf } from '../kinds/labels';
 import { type Bodice, findBodice } from '../landmarks/bodice';
 import { findFolds } from '../landmarks/folds';
 import { findNeck, type Neck } from '../landmarks/neck';
@@ -56,6 +56,8 @@ export interface TailoredUpper extends Tailored {
   lining: Ply;
   collar: { style: Neck['collar']; plies: Ply[] };
   sleeves: Sleeves | null;
+  /** The level at which it goes out of sight at the sides. */
+  end: number;
 }
 
 /** Centimetres that the first garment stands off the shoulders, and each further one. */
@@ -92,12 +94,15 @@ function halfOutline(
 ): Outline {
   const width = body.width[side];
   const hemAt = (share: number): number =>
-    body.end + body.dip * (1 - share ** 2) + flutes.dip(side * share);
+    body.end +
+    body.dip(share) +
+    body.trim[side](share) +
+    flutes.dip(side * share);
   const half: Outline = [
     [0, yoke.edge[0]![1]],
     ...yoke.edge,
     ...spaced(body.armpit, hemAt(1), 40).map((y): Point => [width(y), y]),
-    ...spaced(1, 0, 30).map((share): Point => [
+    ...spaced(1, 0, 40).map((share): Point => [
       width(body.end) * share,
       hemAt(share),
     ]),
@@ -162,7 +167,7 @@ function frontOf(
   { chest, armpit, hem }: Bodice,
   folds: Side[],
 ): Cloth {
-  const isLong = (piece.sleeves ?? piece.kind.garment!.sleeves) === 'long';
+  const isLong = sleevesOf(piece) === 'long';
   if (!isLong || !isPlain(piece) || folds.length === 0) return cloth;
   const from = (canOpen(piece) ? FOLD.placket : -FOLD.pastMiddle) * chest;
   return mended(
@@ -196,7 +201,7 @@ export function tailorUpper(
   const { mask } = cloth;
   const bodice = findBodice(mask, cut, {
     stated: piece.sleeves,
-    usual: piece.kind.garment!.sleeves ?? 'sleeveless',
+    usual: sleevesOf(piece),
   });
   const neck = findNeck(cloth, bodice, cut);
   const found = { mask, bodice, neck };
@@ -258,10 +263,17 @@ export function tailorUpper(
     ],
     lining: gap && body.end > LEVEL.crotch ? [liningOf(front, swatch())] : [],
     collar: { style: neck.collar, plies },
+    end: body.end,
     girth: covered(girth, body.width, LEVEL.armpit, body.end),
     sleeves:
       bodice.sleeves === 'none'
         ? null
-        : tailorSleeves(piece, { cloth, swatch, bodice }, cut, build, armhole),
+        : tailorSleeves(
+            piece,
+            { ...found, cloth, swatch },
+            cut,
+            build,
+            armhole,
+          ),
   };
 }

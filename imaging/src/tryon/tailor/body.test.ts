@@ -1,0 +1,163 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+
+import { figureOf } from '@almirah/core/wardrobe/fitting';
+
+import { cutout, shapes, tryOn } from '../../../test/tryOn';
+import { spaced } from '../../maths/numbers';
+import { CLEAR } from '../../raster/bitmap';
+import { buildOf } from '../figure/builds';
+import { LEVEL } from '../figure/measurements';
+
+type Look = Awaited<ReturnType<typeof tryOn>>;
+
+const SLEEVES = {
+  cap: 'L24 10L22 24L20 26',
+  short: 'L37 16L31 28L20 25',
+  elbow: 'L38 23L33 31L20 25',
+  long: 'L48 50L41 54L20 27',
+};
+
+/** A red top, 40 units across the chest, from the right half of its outline. */
+function top(sleeve: keyof typeof SLEEVES, hem: string, marks = ''): Buffer {
+  const half = `M-1 7L8 3L19 6${SLEEVES[sleeve]}${hem}Z`;
+  return shapes(
+    `<g fill="#d11"><path d="${half}"/><path transform="scale(-1 1)" d="${half}"/></g>${marks}`,
+  );
+}
+
+const LEVELS = spaced(36, 125, 179);
+const levelsOf = (look: Look, x: number, dye: string): number[] =>
+  LEVELS.filter(y => look.at(x, y) === dye);
+const hemAt = (look: Look, x: number): number =>
+  levelsOf(look, x, 'red').at(-1)!;
+
+describe('length', { timeout: 60_000 }, () => {
+  test.each([
+    ['xs', false],
+    ['xxl', true],
+  ] as const)(
+    'a cropped top leaves the waist bare at %s (tucked: %s)',
+    async (size, tuck) => {
+      const look = await tryOn(
+        [
+          { type: 't-shirt', picture: top('short', 'V35H-1') },
+          cutout('jeans', 'blue'),
+        ],
+        { size, tuck },
+      );
+      expect([56, 64, 72].map(y => look.at(6, y))).toEqual([
+        'red',
+        'skin',
+        'blue',
+      ]);
+    },
+  );
+
+  test('a stated waist length crops a long top', async () => {
+    const picture = top('short', 'V62H-1');
+    const look = await tryOn([
+      { type: 't-shirt', length: 'waist', picture },
+      cutout('jeans', 'blue'),
+    ]);
+    expect(hemAt(look, 6)).toBeLessThan(LEVEL.waist + 4);
+  });
+
+  test('a long puffer reaches the thigh', async () => {
+    const picture = top('long', 'V84H-1');
+    const look = await tryOn([
+      { type: 'jacket', kindId: 'puffer-jacket', picture },
+    ]);
+    expect(hemAt(look, 9)).toBeGreaterThan(LEVEL.thigh - 6);
+  });
+});
+
+describe('hems', { timeout: 60_000 }, () => {
+  test.each([
+    ['a straight hem', 'V60H-1', 0, 2],
+    ['a shirt tail', 'V52Q16 63 -1 64', 3.5, 9],
+    ['a knot', 'V50H4V62H-1', 6, 16],
+  ])('%s keeps its shape', async (_, hem, least, most) => {
+    const look = await tryOn([{ type: 'polo', picture: top('short', hem) }]);
+    const dip = hemAt(look, 0) - hemAt(look, 13);
+    expect(dip).toBeGreaterThanOrEqual(least);
+    expect(dip).toBeLessThanOrEqual(most);
+  });
+
+  test('a notched hem stays notched', async () => {
+    const picture = top('short', `V60${'h-3v-2h-1.2v2'.repeat(5)}`);
+    const look = await tryOn([{ type: 't-shirt', picture }]);
+    const hem = spaced(-9, 9, 61).map(x => hemAt(look, x));
+    const turns = hem.filter((y, at) => y < hem[at - 1]!).length;
+    expect(turns).toBeGreaterThanOrEqual(4);
+  });
+});
+
+describe('sleeves', { timeout: 60_000 }, () => {
+  const { arm } = buildOf(figureOf({}));
+  test.each([
+    ['cap', 't-shirt', 'short', 38, 44],
+    ['short', 't-shirt', 'short', 50, 60],
+    ['elbow', 'sweater', null, 64, 76],
+  ] as const)(
+    '%s ones end where they do in the photo',
+    async (sleeve, type, sleeves, above, below) => {
+      const look = await tryOn([
+        { type, sleeves, picture: top(sleeve, 'V60H-1') },
+      ]);
+      expect([above, below].map(y => look.at(arm.centre(y) + 2, y))).toEqual([
+        'red',
+        'skin',
+      ]);
+    },
+  );
+});
+
+describe('pictures', { timeout: 60_000 }, () => {
+  const printed = top(
+    'short',
+    'V62H-1',
+    '<path d="M-7 36h14v14h-14Z" fill="#1c1"/>',
+  );
+  const piece = {
+    type: 't-shirt',
+    pattern: 'graphic',
+    picture: printed,
+  } as const;
+  const sizeOf = (look: Look): { width: number; height: number } => {
+    const levels = levelsOf(look, 0, 'green');
+    const middle = levels[levels.length >> 1]!;
+    const across = spaced(-20, 20, 81).filter(
+      x => look.at(x, middle) === 'green',
+    );
+    return { width: across.length / 2, height: levels.length / 2 };
+  };
+
+  test.each(['xs', 'xxl'] as const)(
+    'a square stays square at %s',
+    async size => {
+      const { width, height } = sizeOf(await tryOn([piece], { size }));
+      expect(Math.abs(width / height - 1)).toBeLessThan(0.12);
+    },
+  );
+
+  test('tucking in does not cut one off', async () => {
+    const look = await tryOn([piece, cutout('jeans', 'blue')], { tuck: true });
+    expect(look.at(0, levelsOf(look, 0, 'green').at(-1)! + 1.5)).toBe('red');
+  });
+
+  test('a top that lies 40 degrees askew is set upright', async () => {
+    const upright = await sharp(printed).resize(300).png().toBuffer();
+    const picture = await sharp(upright)
+      .rotate(40, { background: CLEAR })
+      .trim()
+      .toBuffer();
+    const look = await tryOn([{ ...piece, picture }]);
+    expect([-11, -4, 4, 11].map(x => look.at(x, 64))).toEqual([
+      'red',
+      'green',
+      'green',
+      'red',
+    ]);
+  });
+});

@@ -1,0 +1,101 @@
+import { clamp, ramp } from '../../maths/numbers';
+import { meanOfSides } from '../../maths/points';
+import { polyline } from '../../maths/profile';
+import type { Build } from '../figure/builds';
+import { LEVEL } from '../figure/measurements';
+import type { UpperCut } from '../kinds/cuts';
+import { HEMS, sleevesOf } from '../kinds/labels';
+import { findSleeves } from '../landmarks/sleeve';
+
+import type { Landmarks, Setting } from './body';
+import { HIGHEST_WAIST, type Piece } from './fitting';
+
+/** The level of a top's or a jacket's hem, by its length in chests. The middle is flat, as the camera's angle decides most of it. */
+const SHORT = polyline([
+  [1.5, 59],
+  [1.9, 65],
+  [2.1, 70],
+  [2.35, 76.5],
+  [2.9, 81.5],
+  [3.4, 87],
+  [3.9, 98],
+  [4.4, 110],
+]);
+/** Centimetres that a dress or a coat falls for each chest. On a hanger cloth narrows, and so seems longer. */
+const LONG = { flat: 22.5, hung: 19.5 };
+/** A long sleeve is a second ruler: its usual length in chests, the range that is believed, and its weight against the chest. */
+const RULER = { usual: 2.55, believed: [2.2, 3.45], weight: 0.65 } as const;
+/** The ease of a usual top, and the share by which each further centimetre widens its chest. A vest is narrower. */
+const EASE = { usual: 1.1, widens: 0.07, vest: 0.96 };
+/** Centimetres added for each by which the hips are fuller than slim ones, as larger sizes are graded. A cropped hem stays put. */
+const GRADING = { slim: 16, perCm: 0.35 };
+/** In chests: from the shoulder down to the armpit, where the photo shows no shoulder. */
+const BARE_YOKE = 1.2;
+/** A hem that its outline puts above this level is meant to leave the waist bare. */
+const CROPPED = 64.5;
+/** In centimetres: the least by which any other overlaps the waistband, and the most of a picture that is tucked under it. */
+const OVERLAP = { least: 3.5, picture: 6 };
+/** In centimetres: a layer that would end within this of the hem beneath it covers that hem, by this much. */
+const COVERS = { within: 3.5, by: 1.5 };
+
+/** From the side of the neck to the hem, in chests. */
+export function flatLengthOf({ bodice, neck }: Landmarks): number {
+  const top = bodice.bare
+    ? bodice.armpit - BARE_YOKE * bodice.chest
+    : meanOfSides(side => neck.ends[side][1]);
+  return (meanOfSides(side => bodice.hem[side]) - top) / bodice.chest;
+}
+
+function seenOf(found: Landmarks, piece: Piece, cut: UpperCut): number {
+  const { mask, bodice } = found;
+  const length = flatLengthOf(found);
+  if (cut.hem[0] > LEVEL.crotch)
+    return (
+      LEVEL.neck +
+      length * LONG[bodice.sleeves === 'alongside' ? 'hung' : 'flat']
+    );
+  const graded = length * (1 + EASE.widens * (cut.ease - EASE.usual));
+  if (bodice.sleeves === 'none') return SHORT(graded * EASE.vest);
+  if (sleevesOf(piece) !== 'long') return SHORT(graded);
+  const flat = findSleeves(mask, bodice, piece.sleeves);
+  const sleeve = clamp(
+    Math.max(flat[1].length, flat[-1].length),
+    ...RULER.believed,
+  );
+  return SHORT(graded / (sleeve / RULER.usual) ** RULER.weight);
+}
+
+/** The level of the hem at the side seams. */
+export function hemOf(
+  found: Landmarks,
+  piece: Piece,
+  cut: UpperCut,
+  build: Build,
+  { waistband, tucked, over, beneath }: Setting,
+): number {
+  const seen = clamp(seenOf(found, piece, cut), ...cut.hem);
+  const usual = piece.length ? clamp(seen, ...HEMS[piece.length]) : seen;
+  const graded =
+    usual +
+    build.extraLength +
+    ramp(usual, LEVEL.waist, LEVEL.belly) *
+      GRADING.perCm *
+      (build.hip - GRADING.slim);
+  const covering =
+    beneath - graded < COVERS.within
+      ? Math.max(graded, beneath + COVERS.by)
+      : graded;
+  const nudged =
+    LEVEL.neck + (covering - LEVEL.neck) * piece.scale - piece.lift;
+  const isMeantShort =
+    over > 0 || piece.length === 'waist' || piece.scale < 1 || piece.lift > 0;
+  if (waistband === null || usual < CROPPED || (isMeantShort && !tucked))
+    return clamp(nudged, HIGHEST_WAIST, LEVEL.ankle);
+  return clamp(
+    nudged,
+    waistband + OVERLAP.least,
+    tucked && piece.pattern === 'graphic'
+      ? waistband + OVERLAP.picture
+      : LEVEL.ankle,
+  );
+}
