@@ -32,22 +32,37 @@ export function mixed(one: Packed, other: Packed, share: number): Packed {
   return ((even >> 8) & ALTERNATE_BYTES) | (odd & ~ALTERNATE_BYTES);
 }
 
-function dim(channel: number, depth: number): number {
-  const lost = (depth * (320 - (channel >> 1))) >> 8;
-  return lost < 256 ? (channel * (256 - lost)) >> 8 : 0;
+/** How much of a lamp's light is added as white, or black cloth would show no form. */
+const SHEEN = 0.7;
+/** In 256ths: the deepest shade that has any effect, and the most light. */
+const [DEEPEST, BRIGHTEST] = [340, 256];
+
+/** In shade the strongest channel loses least, so that skin and dye grow richer there instead of greyer. */
+function channelIn(light: number, level: number): number {
+  if (light >= 0) return mixed(level, 255, (light * SHEEN) | 0);
+  const lost = (-light * (320 - (level >> 1))) >> 8;
+  return lost < 256 ? (level * (256 - lost)) >> 8 : 0;
 }
 
-/**
- * In shade, whose depth is in whole 256ths. The strongest channel loses least,
- * so that skin and dye grow richer there instead of greyer.
- */
-export function shaded(colour: Packed, depth: number): Packed {
+/** Each level of a channel in each light, since this is asked for every pixel. */
+const LEVELS = new Uint8Array(256 * (DEEPEST + BRIGHTEST + 1));
+for (let at = 0; at < LEVELS.length; at++)
+  LEVELS[at] = channelIn((at >> 8) - DEEPEST, at & 255);
+
+/** In more light or less, which is in whole 256ths. */
+export function lit(colour: Packed, light: number): Packed {
+  const row = (Math.min(Math.max(light, -DEEPEST), BRIGHTEST) + DEEPEST) << 8;
   return (
-    dim(colour & 255, depth) |
-    (dim((colour >> 8) & 255, depth) << 8) |
-    (dim((colour >> 16) & 255, depth) << 16) |
+    LEVELS[row | (colour & 255)]! |
+    (LEVELS[row | ((colour >> 8) & 255)]! << 8) |
+    (LEVELS[row | ((colour >> 16) & 255)]! << 16) |
     (colour & OPAQUE)
   );
+}
+
+/** In shade, whose depth is in whole 256ths. */
+export function shaded(colour: Packed, depth: number): Packed {
+  return lit(colour, (0 - depth) | 0);
 }
 
 /** A texture of one colour. */

@@ -1,6 +1,7 @@
 import type { Box } from '../maths/points';
 
 import type { Plane } from './plane';
+import type { Scratch } from './scratch';
 
 /** Numbers over part of the picture, one for each `cell` pixels square. */
 export interface Field extends Plane {
@@ -8,7 +9,18 @@ export interface Field extends Plane {
   cell: number;
 }
 
-export function createField(box: Box, cell: number): Field {
+/** A stretch of one row. */
+export interface Run {
+  y: number;
+  from: number;
+  to: number;
+}
+
+export function createField(
+  box: Box,
+  cell: number,
+  scratch?: Scratch<Float32Array>,
+): Field {
   const width = ((box.width / cell) | 0) + 3;
   const height = ((box.height / cell) | 0) + 3;
   return {
@@ -16,7 +28,7 @@ export function createField(box: Box, cell: number): Field {
     cell: cell | 0,
     width,
     height,
-    data: new Float32Array(width * height),
+    data: scratch?.take(width * height) ?? new Float32Array(width * height),
   };
 }
 
@@ -47,4 +59,29 @@ export function readRow(
       line[x++] = left + (right - left) * across;
     left = right;
   }
+}
+
+/**
+ * The squares between four cells in which a field takes values between `least`
+ * and `most`. Each is named by the cell at its top left.
+ */
+export function stretchesOf(
+  { data, width, height }: Field,
+  least: number,
+  most: number,
+): Run[] {
+  const runs: Run[] = [];
+  for (let y = 0; y < height - 1; y++) {
+    let from = -1;
+    for (let x = 0, at = y * width; x < width - 1; x++, at++) {
+      const sum =
+        data[at]! + data[at + 1]! + data[at + width]! + data[at + width + 1]!;
+      const isBetween = sum > 4 * least && sum < 4 * most && x < width - 2;
+      if (isBetween && from < 0) from = x;
+      if (isBetween || from < 0) continue;
+      runs.push({ y, from, to: x });
+      from = -1;
+    }
+  }
+  return runs;
 }

@@ -1,16 +1,19 @@
 import { ramp } from '../../maths/numbers';
 import type { Size } from '../../maths/points';
-import { mixed, OPAQUE, shaded, WHITE } from '../../raster/colour';
-import { type Field, readRow } from '../../raster/field';
+import { lit, mixed, OPAQUE, shaded, WHITE } from '../../raster/colour';
+import { type Field, readRow, stretchesOf } from '../../raster/field';
 import { colourAt, type Pixels, pixelsOf } from '../../raster/sampler';
+import { Scratch } from '../../raster/scratch';
 
-import type { Mark, Panel, Ply, Projection } from './panel';
+import type { Ply, Projection } from './panel';
 import { type Raster, rasterise } from './raster';
 
-/** How much of the lamp's light is added as white, or black cloth would show no form. */
-const SHEEN = 0.7;
 /** Pixels below a panel's top between which it, or its shadow, fades in. */
 const FADES = { panel: [0, 40], shadow: [70, 130] } as const;
+/** Nearer than this to none or to all, a shadow is outside its panel or deep beneath it. */
+const FAINT = 1e-3;
+
+const [flags, scratch] = [new Scratch(Uint8Array), new Scratch(Float32Array)];
 
 /**
  * A transparent picture that panels are painted on. Its sums are in whole
@@ -19,24 +22,31 @@ const FADES = { panel: [0, 40], shadow: [70, 130] } as const;
 export class Canvas {
   /** Packed, and premultiplied. */
   readonly pixels: Int32Array;
-  /** The columns that they were painted between. */
-  readonly painted: { left: number; right: number };
+  /** The columns that each row was painted between. */
+  readonly painted: { lefts: Int32Array; rights: Int32Array };
   private readonly xs: Float32Array;
   private readonly ys: Float32Array;
   private readonly line: Float32Array;
+  private readonly colours: Int32Array;
 
   constructor(readonly size: Size) {
     this.pixels = new Int32Array(size.width * size.height);
-    this.painted = { left: size.width, right: 0 };
+    this.painted = {
+      lefts: new Int32Array(size.height).fill(size.width),
+      rights: new Int32Array(size.height),
+    };
     this.xs = new Float32Array(size.width);
     this.ys = new Float32Array(size.width);
     this.line = new Float32Array(size.width);
+    this.colours = new Int32Array(size.width);
   }
 
   /** Paints back to front, having looked from the front to see what will be hidden. */
   paint(plies: readonly Ply[], project: Projection): void {
     const { width, height } = this.size;
-    const view = { width, height, hidden: new Uint8Array(this.pixels.length) };
+    flags.reclaim();
+    scratch.reclaim();
+    const view = { width, height, hidden: flags.take(width * height), scratch };
     const fromFront = plies
       .toReversed()
       .map(ply =>
@@ -45,31 +55,37 @@ export class Canvas {
           .flatMap(panel => rasterise(panel, project, view) ?? []),
       );
     for (const rasters of fromFront.reverse()) {
-      for (const { panel, shadow } of rasters) {
-        if (shadow) this.darken(panel, shadow);
+      for (const raster of rasters) {
+        if (raster.shadow) this.darken(raster, raster.shadow);
       }
       for (const raster of rasters.reverse()) {
         this.cover(raster);
-        for (const { mark, cover } of raster.marks)
-          this.mark(mark, cover, raster);
+        for (const mark of raster.marks) this.mark(mark, raster.coverage);
       }
     }
   }
 
-  private darken({ fadeIn, shadow: depth }: Panel, shadow: Field): void {
-    const { left, top, width, height } = shadow.box;
-    for (let y = top; y < top + height; y++) {
-      const fade =
-        fadeIn === 'shadow'
-          ? ramp(y - top, FADES.shadow[0], FADES.shadow[1])
-          : 1;
-      const start = y * this.size.width;
-      let [from, to] = [left, left + width];
-      while (from < to && this.pixels[start + from] === 0) from++;
-      while (to > from && this.pixels[start + to - 1] === 0) to--;
+  /** Only the fringe of an opaque panel's shadow can show. */
+  private darken({ panel, isOpaque }: Raster, shadow: Field): void {
+    const { box, cell } = shadow;
+    for (const run of stretchesOf(shadow, FAINT, isOpaque ? 1 - FAINT : 2)) {
       // The lamp is above, so the shadow falls a cell lower.
-      readRow(shadow, y - shadow.cell, from, to, this.line);
-      this.shadeRun(start, from, to, (depth * fade * 256) | 0);
+      const top = box.top + (run.y + 1) * cell + (cell >> 1);
+      const from = box.left + run.from * cell + (cell >> 1);
+      const to = box.left + Math.min(run.to * cell + (cell >> 1), box.width);
+      for (let y = top; y < Math.min(top + cell, box.top + box.height); y++) {
+        const fade =
+          panel.fadeIn === 'shadow'
+            ? ramp(y - box.top, FADES.shadow[0], FADES.shadow[1])
+            : 1;
+        readRow(shadow, y - cell, from, to, this.line);
+        this.shadeRun(
+          y * this.size.width,
+          from,
+          to,
+          (panel.shadow * fade * 256) | 0,
+        );
+      }
     }
   }
 
@@ -82,29 +98,34 @@ export class Canvas {
     const { pixels, line } = this;
     for (let x = from; x < to; x++) {
       const beneath = pixels[start + x]!;
-      const depth = (strength * line[x]!) | 0;
-      if (beneath !== 0 && depth > 0)
-        pixels[start + x] = shaded(beneath, depth);
+      if (beneath !== 0)
+        pixels[start + x] = shaded(beneath, (strength * line[x]!) | 0);
     }
   }
 
   private cover({ panel, coverage, runs, light, across, down }: Raster): void {
-    const { left, top, width } = coverage.box;
-    this.painted.left = Math.min(this.painted.left, left);
-    this.painted.right = Math.max(this.painted.right, left + width);
+    const { left, top } = coverage.box;
+    const { lefts, rights } = this.painted;
     const texture = pixelsOf(panel.texture);
     const roundness = (panel.roundness * 256) | 0;
     const fades = panel.fadeIn === 'panel';
+    const { xs, ys, line, colours } = this;
+    const isPlain = texture.pixels.length === 1;
+    if (isPlain) colours.fill(texture.pixels[0]!);
     for (const { y, from, to } of runs) {
+      lefts[y] = Math.min(lefts[y]!, from);
+      rights[y] = Math.max(rights[y]!, to);
       const opacity = fades ? ramp(y - top, FADES.panel[0], FADES.panel[1]) : 1;
       const row = (y - top) * coverage.width - left;
       if (opacity < 1)
         for (let x = from; x < to; x++) coverage.data[row + x]! *= opacity;
-      readRow(across, y, from, to, this.xs);
-      readRow(down, y, from, to, this.ys);
-      readRow(light, y, from, to, this.line);
+      if (!isPlain) {
+        readRow(across, y, from, to, xs);
+        readRow(down, y, from, to, ys);
+        this.readTexture(texture, from, to);
+      }
+      readRow(light, y, from, to, line);
       this.coverRun(
-        texture,
         roundness,
         coverage.data,
         row,
@@ -115,8 +136,13 @@ export class Canvas {
     }
   }
 
+  private readTexture(texture: Pixels, from: number, to: number): void {
+    const { colours, xs, ys } = this;
+    for (let x = from; x < to; x++)
+      colours[x] = colourAt(texture, (xs[x]! * 256) | 0, (ys[x]! * 256) | 0);
+  }
+
   private coverRun(
-    texture: Pixels,
     roundness: number,
     inside: Float32Array,
     row: number,
@@ -124,15 +150,10 @@ export class Canvas {
     from: number,
     to: number,
   ): void {
-    const { pixels, xs, ys, line } = this;
+    const { pixels, colours, line } = this;
     for (let x = from; x < to; x++) {
-      const colour = colourAt(texture, (xs[x]! * 256) | 0, (ys[x]! * 256) | 0);
-      const lit = (line[x]! * roundness) | 0;
-      const shown =
-        OPAQUE |
-        (lit < 0
-          ? shaded(colour, -lit)
-          : mixed(colour, WHITE, (lit * SHEEN) | 0));
+      const colour = colours[x]!;
+      const shown = lit(colour, (line[x]! * roundness) | 0) | OPAQUE;
       const alpha = (inside[row + x]! * ((colour >>> 24) + 1)) | 0;
       if (alpha > 1)
         pixels[start + x] =
@@ -141,24 +162,18 @@ export class Canvas {
   }
 
   private mark(
-    { ink, opacity }: Mark,
-    cover: Field,
-    { coverage, runs }: Raster,
+    { mark: { ink, opacity }, cover, runs }: Raster['marks'][number],
+    coverage: Field,
   ): void {
     const { pixels, line } = this;
-    const { left, top, width, height } = cover.box;
     const isShade = ink === 'shade';
     const colour = typeof ink === 'number' ? ink : WHITE;
     const strength = (opacity * 256) | 0;
     const inside = coverage.data;
-    for (const run of runs) {
-      if (run.y < top || run.y >= top + height) continue;
-      const from = Math.max(run.from, left);
-      const to = Math.min(run.to, left + width);
-      const row =
-        (run.y - coverage.box.top) * coverage.width - coverage.box.left;
-      const start = run.y * this.size.width;
-      readRow(cover, run.y, from, to, line);
+    for (const { y, from, to } of runs) {
+      const row = (y - coverage.box.top) * coverage.width - coverage.box.left;
+      const start = y * this.size.width;
+      readRow(cover, y, from, to, line);
       for (let x = from; x < to; x++) {
         const share = (line[x]! * inside[row + x]! * strength) | 0;
         if (share <= 0) continue;

@@ -3,7 +3,12 @@ import type { Point } from '../../maths/points';
 import { type Bitmap, packed } from '../../raster/bitmap';
 import { blur } from '../../raster/blur';
 import { mixed, shaded } from '../../raster/colour';
-import { createField, type Field, readRow } from '../../raster/field';
+import {
+  createField,
+  type Field,
+  readRow,
+  stretchesOf,
+} from '../../raster/field';
 
 import type { Canvas } from './canvas';
 
@@ -16,10 +21,8 @@ export interface CastShadow {
   fades?: readonly [from: number, to: number];
 }
 
-/** It is so soft that this many rows can share one reading. */
-const SHADOW_ROWS = 3;
-/** It fades out within so many times its softness. */
-const SHADOW_REACH = 3;
+/** Of 255. Less of the silhouette than this darkens nothing. */
+const FAINTEST = 2;
 
 function silhouetteOf({ pixels, size }: Canvas, shadow: CastShadow): Field {
   const cell = shadow.softness;
@@ -38,25 +41,50 @@ function silhouetteOf({ pixels, size }: Canvas, shadow: CastShadow): Field {
   return field;
 }
 
+/** Where each row has paint or shadow. The rest of it is only backdrop. */
+function touchedIn(
+  { painted, size }: Canvas,
+  silhouette: Field,
+): Canvas['painted'] {
+  const { cell } = silhouette;
+  const [lefts, rights] = [painted.lefts.slice(), painted.rights.slice()];
+  for (const run of stretchesOf(silhouette, FAINTEST, Infinity)) {
+    const bottom = Math.min((run.y + 2) * cell, size.height);
+    for (let y = run.y * cell; y < bottom; y++) {
+      lefts[y] = Math.min(lefts[y]!, run.from * cell);
+      rights[y] = Math.max(
+        rights[y]!,
+        Math.min((run.to + 1) * cell, size.width),
+      );
+    }
+  }
+  return { lefts, rights };
+}
+
 function setOn(scene: Int32Array, canvas: Canvas, shadow: CastShadow): void {
+  const { pixels } = canvas;
   const { width, height } = canvas.size;
   const silhouette = silhouetteOf(canvas, shadow);
+  const { lefts, rights } = touchedIn(canvas, silhouette);
   const line = new Float32Array(width);
-  const reach = SHADOW_REACH * shadow.softness;
-  const from = Math.max(0, canvas.painted.left - reach);
-  const to = Math.min(width, canvas.painted.right + shadow.offset[0] + reach);
-  const stretch = line.subarray(from, to);
+  let copied = 0;
   for (let y = 0; y < height; y++) {
+    const [from, to] = [lefts[y]!, rights[y]!];
+    if (from >= to) continue;
+    const start = y * width;
     const fade = shadow.fades ? 1 - ramp(y, ...shadow.fades) : 1;
-    if (y % SHADOW_ROWS === 0) readRow(silhouette, y, from, to, line);
+    readRow(silhouette, y, from, to, line);
+    pixels.set(scene.subarray(copied, start + from), copied);
     setRow(
       scene,
-      canvas.pixels,
-      y * width + from,
-      stretch,
+      pixels,
+      start + from,
+      line.subarray(from, to),
       shadow.depth * fade,
     );
+    copied = start + to;
   }
+  pixels.set(scene.subarray(copied), copied);
 }
 
 function setRow(
@@ -69,22 +97,19 @@ function setRow(
   for (let x = 0, at = start; x < shadow.length; x++, at++) {
     const painted = pixels[at]!;
     const alpha = painted >>> 24;
-    if (alpha === 255) {
-      scene[at] = painted;
-    } else if (alpha > 0 || shadow[x]! > 1) {
-      const behind = shaded(scene[at]!, (shadow[x]! * strength) | 0);
-      scene[at] = (painted + mixed(behind, 0, alpha && alpha + 1)) | 0;
-    }
+    if (alpha === 255) continue;
+    const depth = (shadow[x]! * strength) | 0;
+    const behind = depth > 0 ? shaded(scene[at]!, depth) : scene[at]!;
+    pixels[at] = alpha ? (painted + mixed(behind, 0, alpha + 1)) | 0 : behind;
   }
 }
 
-/** Sets what was painted in front of a backdrop of the same size. */
+/** Sets a backdrop of the same size behind what was painted. The picture takes the canvas's pixels. */
 export function photograph(
   canvas: Canvas,
   backdrop: Bitmap,
   shadow: CastShadow,
 ): Bitmap {
-  const picture = { ...canvas.size, data: backdrop.data.slice() };
-  setOn(packed(picture), canvas, shadow);
-  return picture;
+  setOn(packed(backdrop), canvas, shadow);
+  return { ...canvas.size, data: new Uint8ClampedArray(canvas.pixels.buffer) };
 }

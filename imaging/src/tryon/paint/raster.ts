@@ -1,23 +1,19 @@
 import { clamp, type Range } from '../../maths/numbers';
 import { type Box, boxOf, type Outline, type Size } from '../../maths/points';
 import { blur } from '../../raster/blur';
-import { coverageOf } from '../../raster/coverage';
-import { createField, type Field } from '../../raster/field';
+import { coverageOf, fillOutlines } from '../../raster/coverage';
+import { createField, type Field, type Run } from '../../raster/field';
+import type { Scratch } from '../../raster/scratch';
 import { type Pin, warpThrough } from '../geometry/warp';
 
 import type { Mark, Panel, Projection } from './panel';
 import { type Bump, lightOn } from './relief';
 import { PIXELS_PER_CM } from './stage';
 
-interface Run {
-  y: number;
-  from: number;
-  to: number;
-}
-
 /** The picture, and which of its pixels the panels in front have covered. */
 interface View extends Size {
   hidden: Uint8Array;
+  scratch: Scratch<Float32Array>;
 }
 
 /** A panel worked out over the picture's pixels. */
@@ -26,12 +22,15 @@ export interface Raster {
   coverage: Field;
   /** The stretches of it that nothing in front hides. */
   runs: Run[];
+  /** Whether it hides all that it wholly covers. */
+  isOpaque: boolean;
   shadow: Field | null;
   light: Field;
   /** The texture's x and y at each place. */
   across: Field;
   down: Field;
-  marks: { mark: Mark; cover: Field }[];
+  /** Each with the stretches of the panel's box that it may touch. */
+  marks: { mark: Mark; cover: Field; runs: Run[] }[];
 }
 
 /** In pixels. A shadow's softness grows with its panel, from a strap's to a coat's. */
@@ -94,27 +93,53 @@ function warpOver(
   return { across, down };
 }
 
-/** What shows of a coverage. If it is opaque, it then hides what is behind it. */
-function runsOf(
-  { data, width, box }: Field,
+/** The parts of the runs, once they are moved by `dx` and `dy`, that lie in a box. */
+function clipped(runs: Run[], box: Box, dx = 0, dy = 0): Run[] {
+  const inside: Run[] = [];
+  for (const run of runs) {
+    const y = run.y + dy;
+    const from = Math.max(run.from + dx, box.left);
+    const to = Math.min(run.to + dx, box.left + box.width);
+    if (from < to && y >= box.top && y < box.top + box.height)
+      inside.push({ y, from, to });
+  }
+  return inside;
+}
+
+/** The cover of each pixel, and the stretches of the picture that have any. */
+function sharply(
   view: View,
-  opaque: boolean,
+  outlines: readonly Outline[],
+  holes?: readonly Outline[],
+): { cover: Field; runs: Run[] } {
+  const box = pixelsAround(outlines, 1, view);
+  const cover = createField(box, 1, view.scratch);
+  const runs = fillOutlines(cover, outlines, holes);
+  return { cover, runs: clipped(runs, box, box.left, box.top) };
+}
+
+/** What shows of a coverage. If it is opaque, it then hides what is behind it. */
+function unhidden(
+  { data, width, box }: Field,
+  runs: Run[],
+  view: View,
+  isOpaque: boolean,
 ): Run[] {
   const { hidden } = view;
-  const right = box.left + box.width;
-  const runs: Run[] = [];
-  for (let y = box.top; y < box.top + box.height; y++) {
+  const shown: Run[] = [];
+  for (const run of runs) {
+    const { y, to } = run;
     const row = (y - box.top) * width - box.left;
     const start = y * view.width;
-    for (let x = box.left; x < right; x++) {
+    for (let x = run.from; x < to; x++) {
       const from = x;
-      for (; x < right && data[row + x]! > 0 && hidden[start + x] === 0; x++) {
-        if (opaque && data[row + x] === 1) hidden[start + x] = 1;
+      for (; x < to && hidden[start + x] === 0; x++) {
+        if (isOpaque && data[row + x] === 1) hidden[start + x] = 1;
       }
-      if (x > from) runs.push({ y, from, to: x });
+      if (x > from) shown.push({ y, from, to: x });
     }
   }
-  return runs;
+  return shown;
 }
 
 /** Null when none of it shows. Panels must come from the front backwards. */
@@ -126,30 +151,27 @@ export function rasterise(
   const toPixels = (outlines: readonly Outline[] = []): Outline[] =>
     outlines.map(outline => outline.map(project));
   const [outlines, holes] = [toPixels(panel.outlines), toPixels(panel.holes)];
-  const form = [...outlines, ...toPixels(panel.form)];
-  const box = pixelsAround(outlines, 1, picture);
-  const coverage = coverageOf(box, 1, outlines, holes);
+  const { cover: coverage, runs: all } = sharply(picture, outlines, holes);
   // Only what is unshaded is a cut-out with clear parts.
-  const runs = runsOf(
-    coverage,
-    picture,
-    panel.roundness > 0 && panel.fadeIn !== 'panel',
-  );
+  const isOpaque = panel.roundness > 0 && panel.fadeIn !== 'panel';
+  const runs = unhidden(coverage, all, picture, isOpaque);
   if (runs.length === 0) return null;
+  const { box } = coverage;
+  const form = [...outlines, ...toPixels(panel.form)];
   const bumps = (panel.bumps ?? []).map(({ centre, spread, height }): Bump => ({
     centre: project(centre),
     spread: [spread[0] * PIXELS_PER_CM, spread[1] * PIXELS_PER_CM],
     height: height * PIXELS_PER_CM,
   }));
-  const coverOf = (mark: Mark): Field => {
+  const laidOn = (mark: Mark): Raster['marks'][number] => {
     const shapes = toPixels(mark.outlines);
-    return mark.softness
-      ? softened(
-          picture,
-          Math.ceil((mark.softness * PIXELS_PER_CM) / BLUR_REACH),
-          shapes,
-        )
-      : coverageOf(pixelsAround(shapes, 1, picture), 1, shapes);
+    if (!mark.softness) {
+      const sharp = sharply(picture, shapes);
+      return { mark, cover: sharp.cover, runs: clipped(sharp.runs, box) };
+    }
+    const cell = Math.ceil((mark.softness * PIXELS_PER_CM) / BLUR_REACH);
+    const cover = softened(picture, cell, shapes);
+    return { mark, cover, runs: clipped(runs, cover.box) };
   };
   const shadowCell = clamp(
     Math.round(Math.sqrt(box.width * box.height) * SHADOW.perSide),
@@ -160,6 +182,7 @@ export function rasterise(
     panel,
     coverage,
     runs,
+    isOpaque,
     shadow:
       panel.shadow > 0 ? softened(picture, shadowCell, outlines, holes) : null,
     light:
@@ -170,6 +193,6 @@ export function rasterise(
       pixelsAround(outlines, WARP_CELL / 2, picture),
       (panel.pins ?? []).map(pin => ({ ...pin, place: project(pin.place) })),
     ),
-    marks: (panel.marks ?? []).map(mark => ({ mark, cover: coverOf(mark) })),
+    marks: (panel.marks ?? []).map(laidOn),
   };
 }
