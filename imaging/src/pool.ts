@@ -98,23 +98,14 @@ export function createImaging({
     );
   }
 
-  async function cutOutsAmong(
-    ownerId: string,
-    pictures: Source[],
-  ): Promise<Source[]> {
-    painter.wake();
-    const doubtful = pictures.filter(picture => !isOpaque(picture));
-    if (doubtful.length === 0) return [];
-    const areCut = await painter.run(ownerId, 'areCut', doubtful);
-    return doubtful.filter((_, at) => areCut[at]);
-  }
-
   async function toCut(
     ownerId: string,
     picture: Source,
     options: TouchUps,
   ): Promise<ToCut> {
-    const [done] = await cutOutsAmong(ownerId, [picture]);
+    painter.wake();
+    const done =
+      !isOpaque(picture) && (await painter.run(ownerId, 'isCut', picture));
     const reading = done
       ? null
       : await reader.run(ownerId, 'read', { picture, box: options.box });
@@ -126,12 +117,14 @@ export function createImaging({
     ownerId: string,
     pieces: PieceToDress<Source>[],
   ): Promise<PieceToDress<Source>[]> {
-    const done = await cutOutsAmong(
-      ownerId,
-      pieces.flatMap(({ picture }) => (picture ? [picture] : [])),
+    const doubtful = pieces.filter(
+      ({ picture }) => picture && !isOpaque(picture),
     );
-    const ready = pieces.map(async ({ picture, ...piece }) => {
-      if (!picture || done.includes(picture)) return { ...piece, picture };
+    const areCut =
+      doubtful.length > 0 ? await painter.run(ownerId, 'areCut', doubtful) : [];
+    const ready = pieces.map(async piece => {
+      const { picture } = piece;
+      if (!picture || areCut[doubtful.indexOf(piece)]) return piece;
       const cutout = await painter.run(
         ownerId,
         'cut',

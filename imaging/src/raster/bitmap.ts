@@ -95,12 +95,16 @@ const LEAST_CLEAR_SHARE = 0.01;
 /** One pixel in so many is read. A prime, so that no column is favoured. */
 const CLEAR_STRIDE = 31;
 
-export function isCutOut({ data }: Bitmap): boolean {
+/** A border that was added to the picture is not counted. */
+export function isCutOut({ data, width, height }: Bitmap, border = 0): boolean {
+  const [across, down] = [width - 2 * border, height - 2 * border];
   let clear = 0;
-  for (let at = ALPHA; at < data.length; at += 4 * CLEAR_STRIDE) {
-    if (data[at]! < LEAST_ALPHA.solid) clear++;
+  for (let at = 0; at < across * down; at += CLEAR_STRIDE) {
+    const x = border + (at % across);
+    const y = border + Math.floor(at / across);
+    if (data[(y * width + x) * 4 + ALPHA]! < LEAST_ALPHA.solid) clear++;
   }
-  return clear * 4 * CLEAR_STRIDE > data.length * LEAST_CLEAR_SHARE;
+  return clear * CLEAR_STRIDE > across * down * LEAST_CLEAR_SHARE;
 }
 
 /** The rectangle around all that shows, or null when nothing does. */

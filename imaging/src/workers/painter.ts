@@ -9,6 +9,7 @@ import { bytesOf } from '../source';
 import { makeSticker } from '../sticker/makeSticker';
 import { prepareSubject } from '../sticker/subject';
 import { dress } from '../tryon';
+import { isCutCloth } from '../tryon/cloth/cloth';
 import type {
   Cutout,
   PieceToDress,
@@ -28,14 +29,8 @@ const decoded = keepingRecent(1, async (picture: Source) =>
   decode(await bytesOf(picture)),
 );
 
-/** A wardrobe's worth, since an answer is a boolean. */
-const ANSWERS_KEPT = 200;
-const isCut = keepingRecent(ANSWERS_KEPT, async (picture: Source) =>
-  isCutOut(await decoded(picture)),
-);
-
-export function areCut(pictures: Source[]): Promise<boolean[]> {
-  return Promise.all(pictures.map(picture => isCut(picture)));
+export async function isCut(picture: Source): Promise<boolean> {
+  return isCutOut(await decoded(picture));
 }
 
 export async function cut(input: ToCut): Promise<Cutout | null> {
@@ -67,14 +62,19 @@ export async function sticker(
   return made && encodeSizes(fromBitmap(made));
 }
 
+async function opened(piece: PieceToDress<Source>): Promise<PieceToDress> {
+  return { ...piece, picture: piece.picture && (await bytesOf(piece.picture)) };
+}
+
+export function areCut(pieces: PieceToDress<Source>[]): Promise<boolean[]> {
+  return Promise.all(pieces.map(piece => opened(piece).then(isCutCloth)));
+}
+
 export async function tryOn(input: {
   pieces: PieceToDress<Source>[];
   options: TryOnOptions;
 }): Promise<Renditions> {
-  const pieces = input.pieces.map(async piece => ({
-    ...piece,
-    picture: piece.picture && (await bytesOf(piece.picture)),
-  }));
-  const look = await dress(await Promise.all(pieces), input.options);
+  const pieces = await Promise.all(input.pieces.map(opened));
+  const look = await dress(pieces, input.options);
   return encodeSizes(fromBitmap(look).removeAlpha());
 }

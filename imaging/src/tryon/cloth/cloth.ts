@@ -13,6 +13,7 @@ import { moved, type Point, turned } from '../../maths/points';
 import {
   ALPHA,
   type Bitmap,
+  isCutOut,
   LEAST_ALPHA,
   padded,
   toBitmap,
@@ -65,6 +66,8 @@ const DAYLIGHT: Record<'cloth' | 'shoes', Partial<Record<Colour, Daylight>>> = {
     black: { gamma: 1.35 },
   },
 };
+/** Clear pixels, which keep a cut-out that touches its edge from streaking past it. */
+const BORDER = 1;
 const MASK_SIDE = 160;
 /** Cells from its middle that a shape may reach once it is set upright. */
 const UPRIGHT_REACH = 112;
@@ -79,19 +82,23 @@ function maskOf(
   const origin = toTexture([0, 0]);
   const across = moved(toTexture([1, 0]), origin, -1);
   const down = moved(toTexture([0, 1]), origin, -1);
+  const side = 2 * half;
+  const cells = new Uint8Array(side * side);
+  const [stepX, stepY] = across;
+  for (let row = 0; row < side; row++) {
+    const startX = origin[0] + (row - half) * down[0];
+    const startY = origin[1] + (row - half) * down[1];
+    for (let column = 0; column < side; column++) {
+      const x = startX + (column - half) * stepX;
+      const y = startY + (column - half) * stepY;
+      if (x < 0 || y < 0 || x >= width || y >= height) continue;
+      if (data[((y | 0) * width + (x | 0)) * 4 + ALPHA]! >= LEAST_ALPHA.solid)
+        cells[row * side + column] = 1;
+    }
+  }
   return new Mask(
-    { left: -half, top: -half, width: 2 * half, height: 2 * half },
-    (column, row) => {
-      const x = Math.floor(origin[0] + column * across[0] + row * down[0]);
-      const y = Math.floor(origin[1] + column * across[1] + row * down[1]);
-      return (
-        x >= 0 &&
-        y >= 0 &&
-        x < width &&
-        y < height &&
-        data[(y * width + x) * 4 + ALPHA]! >= LEAST_ALPHA.solid
-      );
-    },
+    { left: -half, top: -half, width: side, height: side },
+    cells,
   );
 }
 
@@ -99,11 +106,10 @@ async function unfold(
   picture: Uint8Array,
   { size, daylight }: { size: number; daylight: Daylight | undefined },
 ): Promise<Cloth> {
-  // The clear border keeps a cut-out that touches its edge from streaking past it.
   const fitted = sharp(picture).resize(size, size, { fit: 'inside' });
-  const texture = await toBitmap(padded(fitted, 1));
+  const texture = await toBitmap(padded(fitted, BORDER));
   if (daylight) relight(texture, daylight);
-  const pixelsPerCell = (size + 2) / MASK_SIDE;
+  const pixelsPerCell = (size + 2 * BORDER) / MASK_SIDE;
   const toTexture = (point: Point): Point =>
     moved([texture.width / 2, texture.height / 2], point, pixelsPerCell);
   const mask = maskOf(texture, toTexture, MASK_SIDE / 2);
@@ -124,18 +130,26 @@ export function pictureOf(piece: PieceToDress): Uint8Array {
 const CLOTHS_KEPT = 10;
 const recall = keepingRecent(CLOTHS_KEPT, unfold);
 
-/** The piece's cut-out, or its drawing if it has none or an empty one. */
-export async function readCloth(piece: PieceToDress): Promise<Cloth> {
+function unfolded(piece: PieceToDress): Promise<Cloth> {
   const slot = SLOT_OF_TYPE[piece.type];
   const byColour = DAYLIGHT[slot === 'shoes' ? 'shoes' : 'cloth'];
-  const how = {
+  return recall(pictureOf(piece), {
     size: SIZES[slot],
     daylight: piece.colour ? byColour[piece.colour] : undefined,
-  };
-  const cloth = await recall(pictureOf(piece), how);
+  });
+}
+
+/** False for a photo that has yet to be cut out. What it decodes is kept for `readCloth`. */
+export async function isCutCloth(piece: PieceToDress): Promise<boolean> {
+  return isCutOut((await unfolded(piece)).texture, BORDER);
+}
+
+/** The piece's cut-out, or its drawing if it has none or an empty one. */
+export async function readCloth(piece: PieceToDress): Promise<Cloth> {
+  const cloth = await unfolded(piece);
   return cloth.mask.size >= FEWEST_POINTS
     ? cloth
-    : recall(pictureOf({ ...piece, picture: null }), how);
+    : unfolded({ ...piece, picture: null });
 }
 
 function press(cloth: Cloth): PressedCloth {

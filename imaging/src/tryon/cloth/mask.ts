@@ -14,39 +14,67 @@ import { createPlane } from '../../raster/plane';
 const SCRAP = 0.5;
 const SEARCH_STEPS = 24;
 
+type Test = (x: number, y: number) => boolean;
+type Runs = [from: number, to: number][];
+
+function cellsWhere({ left, top, width, height }: Box, test: Test): Uint8Array {
+  return new Uint8Array(width * height).map((_, at) =>
+    Number(test(left + (at % width), top + Math.floor(at / width))),
+  );
+}
+
+function runsIn(
+  cells: Uint8Array,
+  start: number,
+  width: number,
+  left: number,
+): Runs {
+  const runs: Runs = [];
+  for (let x = 0; x < width; x++) {
+    const from = x;
+    while (x < width && cells[start + x] === 1) x++;
+    if (x > from) runs.push([left + from, left + x - 1]);
+  }
+  return runs;
+}
+
 /** A shape on a coarse grid of whole-numbered points. */
 export class Mask {
   /** The tight box round the points. */
   readonly box: Box;
   /** How many points there are. */
   readonly size: number;
+  private readonly area: Box;
   private readonly cells: Uint8Array;
+  private readonly rows: Runs[] = [];
 
-  constructor(
-    private readonly area: Box,
-    inside: (x: number, y: number) => boolean,
-  ) {
+  /** `inside` is a test, or its answers row by row as ones and zeros. */
+  constructor(area: Box, inside: Test | Uint8Array) {
     const { left, top, width, height } = area;
-    const cells = new Uint8Array(width * height);
+    // With its keys in an order of its own, V8 keeps these as integers.
+    this.area = {
+      top: top | 0,
+      left: left | 0,
+      width: width | 0,
+      height: height | 0,
+    };
+    this.cells =
+      typeof inside === 'function' ? cellsWhere(area, inside) : inside;
     const ends: Point[] = [];
     let size = 0;
     for (let y = 0; y < height; y++) {
-      const row = cells.subarray(y * width, (y + 1) * width);
-      for (let x = 0; x < width; x++)
-        size += row[x] = inside(left + x, top + y) ? 1 : 0;
-      if (row.includes(1))
-        ends.push(
-          [left + row.indexOf(1), top + y],
-          [left + row.lastIndexOf(1), top + y],
-        );
+      const runs = runsIn(this.cells, y * width, width, left);
+      this.rows.push(runs);
+      for (const run of runs) size += run[1] - run[0] + 1;
+      if (runs.length > 0)
+        ends.push([runs[0]![0], top + y], [runs.at(-1)![1], top + y]);
     }
-    this.cells = cells;
     this.size = size;
     this.box = boxOf(ends);
   }
 
   /** The points that pass the test, row by row, on a grid of this spacing. */
-  pointsWhere(test: (x: number, y: number) => boolean, spacing = 1): Point[] {
+  pointsWhere(test: Test, spacing = 1): Point[] {
     const { left, width } = this.box;
     const points: Point[] = [];
     for (let y = this.top; y <= this.bottom; y += spacing) {
@@ -85,8 +113,16 @@ export class Mask {
     return spaced(this.level(from), this.level(to), SEARCH_STEPS);
   }
 
-  where(test: (x: number, y: number) => boolean): Mask {
-    return new Mask(this.area, (x, y) => this.has(x, y) && test(x, y));
+  where(test: Test): Mask {
+    const { left, top, width } = this.area;
+    const cells = new Uint8Array(this.cells.length);
+    for (let row = 0; row < this.rows.length; row++) {
+      for (const run of this.rows[row]!) {
+        for (let x = run[0]; x <= run[1]; x++)
+          if (test(x, top + row)) cells[row * width + x - left] = 1;
+      }
+    }
+    return new Mask(this.area, cells);
   }
 
   has(x: number, y: number): boolean {
@@ -118,7 +154,6 @@ export class Mask {
 
   /** Without scraps of floor that a cut-out kept. */
   withoutScraps(): Mask {
-    const { left, top, width } = this.area;
     const kept = createPlane(this.area);
     kept.data.set(this.cells);
     const parts = findParts(kept, Boolean);
@@ -126,23 +161,12 @@ export class Mask {
     const scraps = parts.filter(part => part.pixels.length <= least);
     if (scraps.length === 0) return this;
     for (const scrap of scraps) fillPart(kept, scrap, 0);
-    return this.where((x, y) => kept.data[(y - top) * width + x - left] === 1);
+    return new Mask(this.area, new Uint8Array(kept.data));
   }
 
   /** A row's unbroken stretches, from left to right. */
-  runsAt(y: number): [from: number, to: number][] {
-    const { left, top, width } = this.area;
-    const start = (Math.round(y) - top) * width;
-    const row =
-      start < 0 ? new Uint8Array() : this.cells.subarray(start, start + width);
-    const runs: [number, number][] = [];
-    for (let from = row.indexOf(1); from >= 0;) {
-      const gap = row.indexOf(0, from);
-      const end = gap < 0 ? width : gap;
-      runs.push([left + from, left + end - 1]);
-      from = row.indexOf(1, end);
-    }
-    return runs;
+  runsAt(y: number): Runs {
+    return this.rows[Math.round(y) - this.area.top]?.slice() ?? [];
   }
 }
 
