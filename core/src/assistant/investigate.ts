@@ -24,7 +24,14 @@ import { maintenance } from './answers/upkeep';
 import { calendar, outfits } from './answers/wearing';
 import type { Context } from './evidence';
 import { described, type Finding, type Question } from './finding';
-import type { Filter, NameFilter, PlaceFilter, Query, Topic } from './query';
+import {
+  type Filter,
+  isSmallTalk,
+  type NameFilter,
+  type PlaceFilter,
+  type Query,
+  type Topic,
+} from './query';
 import type { Reading } from './reading/grammar/readQuery';
 import { typedName } from './things/describe';
 import { itemsCalled, nearestTo } from './things/names';
@@ -56,9 +63,6 @@ const ANSWERS: Record<Topic, (question: Question) => Finding> = {
   save,
   ...SMALL_TALK,
 };
-
-/** These have an answer even when nothing that is owned matches. */
-const NEED_NOTHING = ['buy', 'save', ...Object.keys(SMALL_TALK)];
 
 export function questionFor(query: Query, context: Context): Question {
   const names = query.filters.filter(namesThings);
@@ -157,10 +161,9 @@ function isMissing(filter: Filter, context: Context): filter is NameFilter {
 function answer(question: Question): Finding {
   const { query, items, everything, isParticular } = question;
   const { topic, filters } = query;
-  if (
-    NEED_NOTHING.includes(topic) &&
-    (everything.length > 0 || topic !== 'save' || query.saving?.goal)
-  )
+  // These have an answer even when nothing that is owned matches.
+  const isPlan = topic === 'save' && (everything[0] ?? query.saving?.goal);
+  if (isSmallTalk(topic) || topic === 'buy' || isPlan)
     return ANSWERS[topic](question);
   if (everything.length === 0)
     return { sentences: ['Add a few of your things first, and ask me again.'] };
@@ -206,7 +209,7 @@ export function investigate(
         named.length > 0 ? context.everything : [],
       );
   if (note) return { sentences: [note.sentence], items: [note.item] };
-  if (query.topic in SMALL_TALK) return answer(question);
+  if (isSmallTalk(query.topic)) return answer(question);
   if (
     isUnclear ||
     !(isHarmless || question.isParticular || query.topic === 'looks')

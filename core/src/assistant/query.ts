@@ -3,6 +3,9 @@ import type { Kind, Traits } from '../catalogue';
 import type { Slot } from '../schemas';
 import type { Conditions } from '../wardrobe/stylist';
 
+/** Their answers hold no records. */
+const SMALL_TALK = ['help', 'thanks', 'command', 'unrecorded'] as const;
+
 /** What is asked for. `things` is any question about fields of the records. */
 export type Topic =
   | 'things'
@@ -24,10 +27,10 @@ export type Topic =
   | 'insure'
   | 'buy'
   | 'save'
-  | 'help'
-  | 'thanks'
-  | 'command'
-  | 'unrecorded';
+  | (typeof SMALL_TALK)[number];
+
+export const isSmallTalk = (topic: Topic): boolean =>
+  SMALL_TALK.some(it => it === topic);
 
 export const DRESSING_TOPICS: Topic[] = ['looks', 'outfits', 'calendar'];
 

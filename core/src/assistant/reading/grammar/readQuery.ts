@@ -130,7 +130,7 @@ function readOnce(tags: readonly Tag[], context: Context): Reading {
  * A reading must give all that is asked outright. If it does not, a weak word
  * has misled it and gives way, or else the owner is asked.
  */
-export function readQuery(tags: readonly Tag[], context: Context): Reading {
+function readFully(tags: readonly Tag[], context: Context): Reading {
   const first = readOnce(tags, context);
   const unmet = unmetIn(tags, first.query);
   if (unmet.length === 0) return first;
@@ -146,6 +146,14 @@ export function readQuery(tags: readonly Tag[], context: Context): Reading {
     unread: first.unread[0] ? first.unread : words,
     isUnclear: true,
   };
+}
+
+// Several follow-up rules each ask how the same words read by themselves.
+const readings = new WeakMap<readonly Tag[], Reading>();
+
+export function readQuery(tags: readonly Tag[], context: Context): Reading {
+  if (!readings.has(tags)) readings.set(tags, readFully(tags, context));
+  return readings.get(tags)!;
 }
 
 /** Which reminders, lists, outfits or purchases are meant. */

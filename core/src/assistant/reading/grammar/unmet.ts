@@ -1,4 +1,4 @@
-import type { Query } from '../../query';
+import { isSmallTalk, type Query } from '../../query';
 import { shownBy } from '../../things/states';
 import type { Cue } from '../words/cues';
 import { AUXILIARIES } from '../words/filler';
@@ -48,7 +48,7 @@ function asksOutright(tag: Tag, tags: readonly Tag[]): boolean {
 /** The words that ask for something which an answer to the query would not hold. */
 export function unmetIn(tags: readonly Tag[], query: Query): Tag[] {
   const { topic, fields, filters, groupBy } = query;
-  if (/^(help|thanks|command|unrecorded)$/.test(topic)) return [];
+  if (isSmallTalk(topic)) return [];
   const asked = topic === 'things' ? [...fields, groupBy] : [topic];
   const given = new Set<unknown>([...asked, ...filters.flatMap(shownBy)]);
   return tags.filter(tag => {
