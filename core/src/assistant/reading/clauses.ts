@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit/array';
 
+import { withSenses } from './grammar/senses';
 import {
   has,
   implied,
@@ -26,7 +27,9 @@ export type Clause = Tag[];
 
 const MOST_QUESTIONS = 3;
 const NARRATING =
-  /^(got|are|were|would|will|did|does|had|again|keeps|always|cleaned .+)$/;
+  /^(got|are|were|would|will|did|does|had|again|keeps|always|been|cleaned .+)$/;
+const INTERJECTION =
+  /^(and |ok\w* |\w*right )?(last one|if not|typical)$|^what with /;
 
 export const PRONOUN =
   /\b(it|its|they|them|their|those|these|both|that|this)\b/;
@@ -36,13 +39,23 @@ const opensQuestion = (tag: Tag): boolean =>
   !(tag.cue === 'who' && PEOPLE.has(tag.before)) &&
   !isFiller(tag);
 
+/** "Can't sleep" and "is raining" have none, and ask nothing. */
+const isSubject = (tag: Tag): boolean =>
+  Boolean(tag.filter ?? tag.number ?? (tag.cue && tag.cue !== 'have')) ||
+  isNoun(tag) ||
+  /^(my|our|the|we|you|there|any|it|they|th(at|is|ese|ose))$/.test(tag.text);
+
+const isInterjection = (clause: Clause): boolean =>
+  INTERJECTION.test(clause.map(tag => tag.text).join(' '));
+
 function isAsking(clause: Clause): boolean {
   return (
     clause.some(opensQuestion) ||
     (clause.slice(0, 2).some(isRequest) && saysWhatIsWanted(clause)) ||
     clause.some(
       ({ text, after }, at) =>
-        AUXILIARIES.has(text) && (at === 0 || after === 'i'),
+        AUXILIARIES.has(text) &&
+        (after === 'i' || (at === 0 && clause.some(isSubject))),
     )
   );
 }
@@ -134,7 +147,7 @@ function startsClause(clause: Clause, tag: Tag, next?: Tag): boolean {
   }
   return (
     opensQuestion(tag) &&
-    isBackground(clause, true) &&
+    (isBackground(clause, true) || isInterjection(clause)) &&
     // "I lost how much?" is one question.
     !(clause.length === 2 && clause[1]!.cue) &&
     !/^(of|than|to|by|vs|believe)$/.test(tag.before) &&
@@ -166,6 +179,7 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
     const isIdleNot =
       tag.cue === 'not' &&
       (isOpening ||
+        tags.slice(at + 1, at + 3).some(it => it.text === 'never') ||
         (/^(|oh)$/.test(tag.before) &&
           /^(|i|the|my)$/.test(tag.after) &&
           tag.text === 'no'));
@@ -174,11 +188,14 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
         meansExcept(clause, tag, tags[at + 1]) ? { ...tag, cue: 'not' } : tag,
       );
   });
-  const telling = clauses.filter(
-    clause =>
-      clause.some(({ text }) => dressingBook().has(text)) ||
-      clause.some(tag => !isFiller(tag) && !isCue(tag, 'help', 'thanks')),
-  );
+  const telling = clauses
+    .filter(it => !isInterjection(it))
+    .map(withSenses)
+    .filter(
+      clause =>
+        clause.some(({ text }) => dressingBook().has(text)) ||
+        clause.some(tag => !isFiller(tag) && !isCue(tag, 'help', 'thanks')),
+    );
   return telling.length > 0 ? telling : [[...tags]];
 }
 

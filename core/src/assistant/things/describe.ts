@@ -104,7 +104,8 @@ function phraseOf(filter: Filter, context: Context): string {
       if (field === 'loss') return joined([not, 'down in value by', text]);
       if (field === 'life') return `whose expected life ends ${text}`;
       if (field === 'value') return joined([not, 'worth', text]);
-      if (field === 'uses') return joined([not, 'used', text, 'times']);
+      if (field === 'uses')
+        return joined([not, 'used', text, / 1$/.test(text) ? 'time' : 'times']);
       return `${not ? 'without' : 'with'} a ${NOUNS[field] ?? field} of ${text}`;
     }
     default:

@@ -127,8 +127,16 @@ function being(items: Item[], noun: Term, context: Context): Item[] {
   if (kinds.length === 0) return items;
   const isKind = isOfKind(kinds, context);
   const endsName = hasWords(last.text, ' |');
+  // Beside a washing machine, "my washer" is not the pressure washer.
+  const sure = items.find(isKind);
+  const isAkin = (item: Item): boolean =>
+    !sure ||
+    kindIn(context, item)?.category === kindIn(context, sure)?.category;
   const meant = items.filter(
-    item => isKind(item) || endsName(item) || !kindIn(context, item),
+    item =>
+      isKind(item) ||
+      !kindIn(context, item) ||
+      (endsName(item) && isAkin(item)),
   );
   // The closet tells jeans from trousers, though boots are still shoes.
   const type = kinds[0]?.isGroup ? null : kinds[0]?.garment?.type;

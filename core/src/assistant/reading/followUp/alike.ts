@@ -25,11 +25,14 @@ type Likeness = (item: Item, context: Context) => Meaning;
 const A_UNIT = new RegExp(`^(${UNIT})$`);
 const A_WEEKDAY = new RegExp(`^(${WEEKDAY})$`);
 const A_MONTH = new RegExp(
-  `^(?:(?:in|and|about) )?(${MONTH}|the \\w+ half of)(?: the year)?$`,
+  `^(?:(?:in|and|about) )?(${MONTH}|(?:the )?\\w+ half)(?: of the year)?$`,
 );
+const A_PRONOUN = /^(it|that|there)$/;
 const SIDE = /^(before|after|since)( that)?$/;
 const LINK = /^(as|with|near|next to|before|after|since)$/;
-const STEP = new RegExp(`\\b(${UNIT}) (before|after)( that)?$`);
+const STEP = new RegExp(
+  `\\b(${UNIT})(?: (before|after)( that)?|(?<=the (before|previous) \\w+))$`,
+);
 
 function at(by: PlaceFilter['by'], key?: string | null, label = key): Meaning {
   return key && label ? { filter: { by, label, keys: [key] } } : undefined;
@@ -84,8 +87,10 @@ function likenessOf(word: string, asked: readonly Tag[]): Likeness | undefined {
 function points(tag: Tag, tags: readonly Tag[]): boolean {
   const { text, before, after, filter } = tag;
   const isMore = tags.some(it => it.cue === 'else');
-  if (text === 'it' || text === 'there')
-    return before === 'in' && !tags.some(it => it.filter ?? isGrouping(it));
+  const isPlace =
+    before === 'in' ? text !== 'that' : /^(contain|hold)$/.test(after);
+  if (A_PRONOUN.test(text))
+    return isPlace && !tags.some(it => it.filter ?? isGrouping(it));
   if (text === 'them') return isMore && /^(by|from)$/.test(before);
   if (SIDE.test(text)) return has(tags, 'buy', 'get', 'spend');
   if (/^(with|near|next to)$/.test(text))
@@ -124,8 +129,7 @@ function fromEarlier(
     return { time };
   if (text === 'there' && tags.some(tag => tag.filter)) return undefined;
   // After "which room is worth most?", "it" is a room.
-  const word =
-    (/^(it|there)$/.test(text) && tags.find(isGrouping)?.cue) || text;
+  const word = (A_PRONOUN.test(text) && tags.find(isGrouping)?.cue) || text;
   const items = earlier.items().slice(0, isRanking(earlier) ? 1 : undefined);
   return sharedBy(items, likenessOf(word, tags), context);
 }

@@ -52,7 +52,7 @@ export function pickedOut(
     (tag, i) =>
       (isCue(tag, 'first', 'second', 'last') ||
         (tag.text === 'top' && tag.after === 'one')) &&
-      /^(the|that)$/.test(tag.before) &&
+      /^(|and|the|that)$/.test(tag.before) &&
       /^(one|[2-9])$/.test(tags[i + 1]?.text ?? '') &&
       !/^(i|we|to|that)$/.test(tags[i + 1]!.after),
   );
@@ -61,7 +61,12 @@ export function pickedOut(
   const list =
     before &&
     lineageOf(before).find(it => it.items().length > 1 || isRanking(it));
-  if (!before || !list || DRESSING_TOPICS.includes(list.query.topic))
+  if (
+    !before ||
+    !list ||
+    list.query.groupBy ||
+    DRESSING_TOPICS.includes(list.query.topic)
+  )
     return null;
 
   const words = tags.slice(at, at + 2);

@@ -82,7 +82,7 @@ export function together(
   const isWithin =
     PRONOUN.test(words) ||
     (has(tags, 'one') && !before.tags.includes(GAP)) ||
-    (order && !/^(more|less)$|er$/.test(order.text));
+    (order && !/^(more|less)\b|er$/.test(order.text));
   if (isWithin && !isOne && !isPair && !has(tags, ...DIMENSION_CUES))
     return null;
 

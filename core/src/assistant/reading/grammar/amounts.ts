@@ -31,7 +31,7 @@ const isSum = ({ text }: Tag): boolean => text.startsWith('$');
 /** Takes the words that make a number a limit. */
 function takeBound(s: Sentence, tag: Tag): Bound | null {
   const [before] = s.before(tag);
-  const [after] = s.after(tag);
+  const after = s.after(tag).find(it => it.text !== 'times');
   if (before?.cue === 'than') {
     const side = s
       .before(tag)

@@ -3,10 +3,10 @@ import type { DateFilter, Filter, Period, Topic } from '../../query';
 import type { Cue } from '../words/cues';
 import { EARLIEST } from '../words/dates';
 import type { Tag } from '../words/tags';
-import { before } from '../words/times';
+import { before, timeAt } from '../words/times';
 
 import { asksLife, asksPriceNow } from './fields';
-import { isCue, type Sentence } from './sentence';
+import { isCue, isNoun, type Sentence } from './sentence';
 
 type Event = DateFilter['field'];
 
@@ -128,6 +128,10 @@ export function takePeriod(
   today: Day,
 ): Period | undefined {
   if (s.has('overdue') && !s.time) return before(today);
+  // "For the summer" otherwise says what things suit.
+  const season = s.tags.find(it => it.lead === 'for' && it.term && !isNoun(it));
+  if (topic === 'save' && season && !s.time)
+    return timeAt(`by ${season.text}`, today, 'en')?.future;
   const tag = s.time;
   s.take(tag);
   const looksBack =

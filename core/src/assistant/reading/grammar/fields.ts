@@ -51,7 +51,8 @@ const PARTICULAR_SUMS: Rule<MoneyField>[] = [
     'perUse',
     s =>
       s.has('perUse', 'goodValue') ||
-      (s.has('best', 'worst') && s.says('value', 'purchase', 'buy')),
+      (s.has('best', 'worst') &&
+        s.says('value', 'purchase', 'buy', 'waste', 'wasted')),
   ],
   ['ownership', s => s.has('ownership')],
   ['book', s => s.has('book')],
@@ -159,7 +160,12 @@ const OTHERS: Rule<Field>[] = [
   ['status', s => (s.hasSold || s.hasDonated) && s.has('last', 'first')],
   ['added', s => s.has('added')],
   ['lists', s => s.endsWith('list') && s.says('on')],
-  ['bought', s => s.has('oldest', 'newest') || s.endsWith('old', 'new')],
+  [
+    'bought',
+    s =>
+      s.has('oldest', 'newest') ||
+      (s.endsWith('old', 'new') && !s.has('replace')),
+  ],
   [
     'bought',
     s =>

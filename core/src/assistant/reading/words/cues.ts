@@ -15,7 +15,7 @@ const ASKING = {
   howMuch: 'how much',
   howMany: 'how many, count, number/no of, quantity/qty, tally, how much stuff',
   howLong: `how long, how much longer/time, how much more time, how many days/weeks/months/years,
-    how many more days/weeks/months/years, long time`,
+    how many more days/weeks/months/years, long time, how much/many long`,
   whatAbout:
     'what/how about, same for/with/but, what if, meant, i mean, instead, make it/that',
   advice: `should/shall/ought, recommend/recommendation/recommendations, suggest/suggestion/suggestions,
@@ -44,7 +44,7 @@ const SHAPING = {
   most: 'most, highest, top, max/maximum, greatest, mostly, main, commonest, fastest, rank/ranked, sort/sorted by',
   least: 'least, lowest, fewest, shortest, bottom, min/minimum',
   best: 'best, better, nicest',
-  worst: 'worst, worse',
+  worst: 'worst, worse, waste of money/cash, wasted money/cash',
   biggest: 'biggest/bigger, largest/larger',
   smallest: 'smallest/smaller',
   more: 'more, higher, greater',
@@ -62,7 +62,7 @@ const SHAPING = {
     'second/2nd, third/3rd, fourth/4th, fifth/5th, runner up, after/before that',
   last: 'last, latest, most recent/recently, last time',
   first: 'first, earliest',
-  next: 'next, soonest/sooner, closest/nearest, upcoming, coming up',
+  next: 'next, soonest/sooner, closest/nearest, more/most near/close/soon, upcoming, coming up',
   longest: 'longest/longer',
   total:
     'total/totals, altogether, sum, combined, add/adds/added up, come/comes to, in all, all told, grand total',
@@ -104,8 +104,8 @@ const MONEY = {
   dearest: 'priciest/pricier, dearest/dearer, costliest',
   cheap: 'cheap, cheapest/cheaper, inexpensive',
   fetch: `resale, fetch/fetches/fetched, get/got/go/goes/went/sell/sells/ask/charge for, resale/resell/selling/sale/asking/fair/market price/value,
-    get/got much/anything/lot/more for, should/could/can charge, should ask, amount/price/sum to ask/charge, second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
-  earn: 'make/made, can/could/would gain, earn/earned/earnings, raise/raised, bring/brought in, proceeds, income, recoup/recouped, receive/received',
+    get/got much/anything/lot/more for, should/could/can charge, should ask, can/could ask for, how much can/could ask, amount/price/sum to ask/charge, second hand, secondhand, ebay, vinted, marketplace, craigslist, trade in, worth used`,
+  earn: 'make/made, can/could/would gain, earn/earned/earnings, made/earned from selling/sales, did make from selling, raise/raised, bring/brought in, proceeds, income, recoup/recouped, receive/received',
   newOne: `a new, new one/ones, one new, buy/get another, buy/buying/cost/costs/price new/again, rebuy, from scratch, new price`,
   disaster:
     'burn/burns/burned/burnt down, fire, flood/flooded, burgled/burglary, robbed, stolen/nicked',
@@ -134,16 +134,16 @@ const EVENTS = {
   buy: 'buy/buys/buying, bought, purchase/purchases/purchased, acquire/acquired/acquisition/acquisitions, picked up, shopping, treat/treated myself',
   get: 'get/got/gotten/getting',
   added: 'added, did add, entered, addition/additions',
-  age: 'how old/new, age/ages',
-  oldest: 'oldest/older, had/owned longest',
-  newest: 'newest/newer, youngest',
+  age: 'how old/new, how much/many old, age/ages',
+  oldest: 'oldest/older, most/more old, had/owned longest',
+  newest: 'newest/newer, youngest, most/more new/young',
   life: 'life, lifespan, lifetime, life expectancy, service/working life, lasts, survive, gives up/out',
   pastLife:
     'past/beyond their/its life/lifespan/expected/useful, past/beyond life/lifespan/expected, fully depreciated, outlived',
-  wear: 'wear/wears/wearing, wore, worn, put/have/had on, have dressed',
+  wear: 'wear/wears/wearing, wore, worn, put/have/had on, have dressed, have not anything/thing to wear, have not got anything/thing to wear',
   use: 'use/uses/used/using/usage, utilised/utilized/utilisation/utilization, touch/touched, ride/rode/ridden, play/plays/played',
   often:
-    'often, times, frequently/frequent, regularly, daily, every day, how many times, a lot, all time',
+    'often, times, frequently/frequent, regularly, daily, every day, how many times, how much often, a lot, all time',
   favourite:
     'favourite/favourites/favorite/favorites/fave/fav, go to, most useful',
   idle: `idle, inactive, dormant, unused, underused, under used, neglected/neglecting, gathering/collecting dust, dusty, forgotten,
@@ -151,7 +151,7 @@ const EVENTS = {
   rarely:
     'rarely, seldom, hardly, barely, no longer, stopped, in/for ages/while/forever/months, in/for/since long time/while',
   unworn: 'unworn, tags on',
-  sell: 'sell/sells/selling, resell, for resale, resale opportunities/ideas/candidates/suggestions/advice, flog, offload, cash in, put up for sale, recommended for sale',
+  sell: 'sell/sells/selling, resell, for resale, resale opportunities/ideas/candidates/suggestions/advice, flog, offload, cash in, put up for sale, can/could/should put for sale, recommended for sale',
   sold: 'sold, sales, sale of, flogged, offloaded',
   donate:
     'donate/donating, give/giving, give/giving away, charity, poor people, charity/thrift shop/store, goodwill, donation',
@@ -176,8 +176,8 @@ const EVENTS = {
   expire:
     'expire/expires/expiring/expiry/expiration, run/runs/running out, end/ends/ending, finish/finishes/finishing, lapse',
   expired:
-    'expired, ran out, has/have/already run out, ended, lapsed, out of warranty/guarantee, no longer under/in/covered',
-  pack: 'pack/packing',
+    'expired, ran out, has/have/already run out, ended, lapsed, out of warranty/guarantee, no/not longer/more under/in/covered',
+  pack: 'pack/packing, finished packing',
   packed: 'packed, boxed',
   unpacked: 'unpacked, need/needs packing, to packed/boxed',
   laundry:
@@ -198,7 +198,7 @@ const EVENTS = {
     not/stopped/quit working/functioning, malfunctioning, defective, not work/start/charge/drain/spin, not turn/turning/switch on, playing/acting up,
     on blink/fritz, has packed up/in, conked, on last legs, on its/their last legs, keeps breaking, broke down, making noise`,
   replace: `replace/replaced/replacing/replacement/replacements, upgrade/upgrading, wear/wears/wearing out,
-    to/will break/die/fail, to/will conk/give out, to change/substitute, change it/them, end of life, end of its/their life, on way out`,
+    to/will break/die/fail, to/will conk/give out, to change/substitute, change it/them, end of life, end of its/their life, end of its/their useful life, on way out`,
   insure: `insure/insured/insurance/insuring, cover/coverage, claim, underinsured, contents/home insurance/cover`,
   uninsured: 'uninsured',
   policy:
@@ -250,7 +250,7 @@ const DRESSING = {
 const TALKING = {
   overview:
     'overview, summary, summarise/summarize, rundown, stats, snapshot, big picture, how am doing',
-  help: 'help, hello, hi, hey, can you do, can ask, who/what/how are you, does this work, good morning/afternoon/evening',
+  help: 'help, hello, hi, hey, can you do, can ask, can ask for help, who/what/how are you, does this work, good morning/afternoon/evening',
   thanks: 'thanks/thx/ty/ta, thank you, cheers, bye/goodbye, never mind',
   command: `add, mark, delete, remove, rename, change, update, edit, set, log, create, remind me to, book me/us, order, email,
     send, call, text, archive, export, print`,

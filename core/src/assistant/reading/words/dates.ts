@@ -41,9 +41,11 @@ export const UNIT = 'day|week|month|year';
 const YEAR = '(?:19|20)\\d\\d';
 const NTH = '\\d\\d?(?:st|nd|rd|th)?';
 const WHICH = 'this|current|last|previous|next|coming';
+const OF_YEAR = `(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`;
 const STEPS: Record<string, number> = {
   last: -1,
   previous: -1,
+  before: -1,
   next: 1,
   coming: 1,
 };
@@ -66,6 +68,9 @@ export function shifted(day: Day, count: number, unit: string): Day {
 export function between(from: Day, to: Day): Period {
   return { from, to, when: `between ${formatDay(from)} and ${formatDay(to)}` };
 }
+
+const SEASON = Object.keys(SEASONS).join('|');
+const QUARTERS = ['first', 'second', 'third', 'fourth'];
 
 const threeMonths = (from: Day): Period =>
   between(from, endOfMonth(addMonths(from, 2)));
@@ -158,6 +163,8 @@ const ago: Reader = ([, count, unit = ''], { today }) => {
   return { ...whole(unit, on), on };
 };
 
+const yearAgo: Reader = (_, clock) => ago(['', '12', 'month'], clock);
+
 const season: Reader = ([, which = '', name = ''], { today, isAhead }) => {
   const january = `${today.slice(0, 4)}-01-01`;
   const seasons = [-24, -12, 0, 12].map(months =>
@@ -170,11 +177,13 @@ const season: Reader = ([, which = '', name = ''], { today, isAhead }) => {
     : seasons.filter(it => it.from <= today).at(-1)!;
 };
 
-const quarter: Reader = ([, number, said, which], { today }) => {
+const quarter: Reader = ([, nth = '', said, which], { today }) => {
+  const number =
+    Number(/\d/.exec(nth)) || QUARTERS.findIndex(it => nth.includes(it)) + 1;
   const year = said ?? yearCalled(which, today);
   const start = addMonths(
     `${year ?? today.slice(0, 4)}-01-01`,
-    3 * (Number(number) - 1),
+    3 * (number - 1),
   );
   const from = year || start <= today ? start : addMonths(start, -12);
   return threeMonths(from);
@@ -194,9 +203,21 @@ const everyWeek: Reader = ([, name = ''], { today }) => {
   return { from: EARLIEST, to: today, when, weekdays };
 };
 
+/** "The January sales" and "the Christmas" are only their time. */
+const sales: Reader = ([said = ''], clock) => {
+  const name = said.replace(/^the | sales?/g, '');
+  const found = dateAt(name, clock);
+  return found?.text === name ? found.period : null;
+};
+
 const PART_OF_DAY = '(?: (?:morning|afternoon|evening|night))?';
 
 const DATES: [string, Reader][] = [
+  [
+    `the (?:january|${HOLIDAY}|${SEASON})(?: sales?${OF_YEAR}|${OF_YEAR}$)`,
+    sales,
+  ],
+  ['(?:this|(?:the )?same) (?:time|month) last year', yearAgo],
   [
     `(?:(?:${WEEKDAY}) )?(?:the )?(${NTH} (?:of )?(?:${MONTH})(?: ${YEAR})?)`,
     oneDay,
@@ -206,19 +227,17 @@ const DATES: [string, Reader][] = [
   [`(today|tonight|yesterday|tomorrow)s?${PART_OF_DAY}`, oneDay],
   ['(last night|this (?:morning|afternoon|evening))', oneDay],
   [`((?:(?:last|this|next) )?(?:${WEEKDAY}))${PART_OF_DAY}`, oneDay],
+  [`(?:(last|this|next) )?(${HOLIDAY})(?: day)?${OF_YEAR}`, holiday],
+  ['the (\\d\\d?)(?:st|nd|rd|th)(?! most| \\w+est| quarter)', dayOfMonth],
+  [`(?:(${WHICH}) )?(${MONTH})${OF_YEAR}`, namedMonth],
   [
-    `(?:(last|this|next) )?(${HOLIDAY})(?: day)?(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`,
-    holiday,
+    `(?:the )?(${WHICH}|(?<=the )before) (?:calendar )?(weekend|week|month|year)`,
+    relative,
   ],
-  ['the (\\d\\d?)(?:st|nd|rd|th)(?! most| \\w+est)', dayOfMonth],
-  [
-    `(?:(${WHICH}) )?(${MONTH})(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`,
-    namedMonth,
-  ],
-  [`(?:the )?(${WHICH}) (weekend|week|month|year)`, relative],
+  ['(?:the )?()(week|month|year) (?:passed(?! since)|past$)', ago],
   ['(the) (weekend)', relative],
   [
-    `(?:the )?(${UNIT}) before(?: last| that)?`,
+    `(?:the )?(${UNIT}) before(?: last| that| yesterday)?`,
     ([, unit = ''], clock) => ago(['', '2', unit], clock),
   ],
   [
@@ -226,12 +245,15 @@ const DATES: [string, Reader][] = [
     ([, unit = ''], clock) => ago(['', '-2', unit], clock),
   ],
   [`(\\d{1,3}|an?) (${UNIT})s? (?:ago|back)`, ago],
-  [`(?:(this|last|next|the) )?(${Object.keys(SEASONS).join('|')})`, season],
+  [`(?:(this|last|next|the) )?(${SEASON})`, season],
   [
-    `(?:(?:the )?year )?(${YEAR})`,
+    `(?:the (?=year|cal))?(?:calendar )?(?:year )?(${YEAR})`,
     ([, year]) => whole('year', `${year}-01-01`),
   ],
-  [`q([1-4])(?: (?:of )?(?:(${YEAR})|(${WHICH}) year))?`, quarter],
+  [
+    `(q[1-4]|(?:the )?(?:${QUARTERS.join('|')}|[1-4]\\w\\w) quarter)${OF_YEAR}`,
+    quarter,
+  ],
   [`(?:the )?(${WHICH}) quarter(?! of)`, relativeQuarter],
   [`(${EVERY_WEEK.join('|')})s(?! outfit| look)`, everyWeek],
   ['ytd|year to date', (_, { today }) => whole('year', today)],

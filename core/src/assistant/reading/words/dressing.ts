@@ -11,7 +11,7 @@ const OCCASIONS: Record<Occasion, string> = {
     holiday, weekend, vacation, trip, bbq, barbecue, museum, day off/out, sightseeing`,
   work: `work, office, meeting/meetings, interview, job, business, presentation, conference, client/clients,
     professional, smart/smarter, smart/business casual, court, church, christening, funeral, workwear`,
-  party: `party/parties, dinner, date, date night, night/going/evening out, evening, wedding, married, marriage, drinks,
+  party: `party/parties, dinner, date, date night, first/hot date, christmas party/dinner/do, night/going/evening out, evening, wedding, married, marriage, drinks,
     cocktail/cocktails, club/clubbing, bar, birthday, anniversary, gala, theatre/theater, opera, concert, gig,
     restaurant, celebration, graduation, reception, dressy/dressier, fancy/fancier, posh, romantic, formal, elegant, chic, dancing`,
   sport: `sport/sporty, gym, workout, working out, exercise/exercising, run/running, jog/jogging, yoga, pilates,
@@ -19,7 +19,7 @@ const OCCASIONS: Record<Occasion, string> = {
 };
 
 const WEATHERS: Record<Weather, string> = {
-  cold: 'cold/colder, freezing, chilly, frosty, icy, nippy, snow/snowing/snowy/snows, winter/wintry, cosy/cozy, something/stay/keep warm, warmer',
+  cold: 'cold/colder, freezing, chilly, frosty, icy, nippy, snow/snowing/snowy/snows, winter/wintry, cosy/cozy, something/stay/keep warm, warm enough, warmer',
   mild: 'mild, spring, autumn, fall, breezy, windy, cloudy',
   hot: 'hot/hotter, warm, sunny, boiling, scorching, heat/heatwave, humid, summer/summery, beach',
 };

@@ -103,14 +103,22 @@ const time: Matcher = ({ words, lead, home, context }) => {
   if (!found) return null;
   const { length } = found.text.split(' ');
   const isAmount = NUMBER.test(found.text) && /^(save|over|under)$/.test(lead);
+  const edge = words.slice(length - 1, length + 1);
   const runsIntoName =
-    words.length > length && home.inName(words.slice(length - 1, length + 1));
+    edge.length > 1 && (home.inName(edge) || home.filters.has(edge.join(' ')));
   return isAmount || runsIntoName ? null : { time: found, length };
 };
+
+/** "Or more" is a limit only where it closes a number. */
+const isLimit = ({ earlier, words }: Spot): boolean =>
+  earlier.slice(-2).some(tag => tag.number) &&
+  !/\d|^(warr|than)/.test(words[2] ?? '');
 
 const cue: Matcher = spot => {
   const match = longestPhrase(spot.words, phrase => {
     const found = cueBook().get(phrase);
+    if (/^(and|or) (more|less|over|under)$/.test(phrase) && !isLimit(spot))
+      return false;
     return found ? { cue: found } : fillerPhrases().has(phrase) && {};
   });
   return match?.length === 1 && isThingHere(spot) ? null : match;

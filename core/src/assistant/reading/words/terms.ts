@@ -60,6 +60,12 @@ function traitsCalled(words: readonly string[]): Partial<Traits> | undefined {
   return isOne ? traits : undefined;
 }
 
+/** "My mobile" is a phone, and a "jacket of jeans" a jeans jacket. */
+const inFull = (text: string): string =>
+  text
+    .replace(/^(mobile|cell)$/, '$1 phone')
+    .replace(/^(\w+) of (jeans)$/, '$2 $1');
+
 /** What some words say of which things are meant, if together they say anything. */
 export function termFor(
   words: readonly string[],
@@ -76,7 +82,7 @@ export function termFor(
   const traits = isPlain ? traitsCalled(words) : undefined;
   if (traits) return { text, traits };
 
-  const kinds = isPlain ? kindsCalled(text) : null;
+  const kinds = isPlain ? kindsCalled(inFull(text)) : null;
   const parts =
     kinds && words.length > 1
       ? words.map(word => termFor([word], home) ?? { text: word })
@@ -88,6 +94,6 @@ export function termFor(
   if (home.inName(words)) return kinds || words.length === 1 ? { text } : null;
 
   // "My iPhone" may be recorded as a phone.
-  const likely = kinds && readKind(text);
+  const likely = kinds && !words.includes('and') && readKind(text);
   return likely ? { text, kinds: [likely], parts, isGuess: true } : null;
 }

@@ -45,7 +45,12 @@ const LESS = 'under|less than';
 
 /** These are also things, or other words, unless something marks them as a time. */
 const DOUBTFUL =
-  /^(may|mar|sat|sun|wed|mon|christmas|halloween|(19|20)[05]0|(the )?(spring|summer|autumn|fall|winter))$/;
+  /^(the )?(may|mar|sat|sun|wed|mon|christmas|halloween|(19|20)[05]0|spring|summer|autumn|fall|winter)$/;
+
+/** "2026 or later", but not "2025 or after June". */
+const OPEN_END = new RegExp(
+  `^ (?:onwards?|or (?:later|newer|after|(earlier|older|before)))\\b(?! (?:\\d|th|last|${MONTH}))`,
+);
 
 export const before = (day: Day): Period => ({
   from: EARLIEST,
@@ -85,6 +90,7 @@ const spanAt = readerOf([
   [`older than (${COUNT}) (${UNIT})s?(?: old)?`, older],
   [`(?:${MORE}) (${COUNT}) (${UNIT})s? (?:old|ago)`, older],
   [`(${COUNT}) or more (${UNIT})s? (?:old|ago)`, older],
+  [`(${COUNT}) (${UNIT})s? or more (?:old|ago)`, older],
   [`(?:newer|younger) than (${COUNT}) (${UNIT})s?(?: old)?`, newer],
   [`(?:${LESS}) (${COUNT}) (${UNIT})s? (?:old|ago)`, newer],
   [
@@ -106,6 +112,7 @@ const spanAt = readerOf([
   ['(?:the )?rest of (?:the|this) (week|month|year)', rest],
   ['recently|recent|lately', near(newer)],
   ['soon|shortly|about to', near(coming)],
+  ['(?:nearly|almost|going) out(?= of (?:warranty|guarantee))', near(coming)],
 ]);
 
 /** From and to, in sixths of the whole. */
@@ -130,18 +137,20 @@ function partOf({ from, to }: Period, words: string): Period {
 /** "Early last year" is a part of it. "By the end of June" is by its very last day. */
 function partAt(text: string, clock: Clock): Found | null {
   const [lead, part = '', unit] =
-    /^(?:the )?((?:end|start|beginning|middle|(?:first|second) half) of|early|mid|late) (?:(?:the )?(week|month|year)\b)?/.exec(
+    /^(?:the )?((?:end|start|beginning|middle) of|(?:first|second) half(?: of)?|early|mid|late)(?: |$)(?:(?:the )?(week|month|year)\b)?/.exec(
       text,
     ) ?? [];
   if (!lead) return dateAt(text, clock);
-  const found = dateAt(unit ? `this ${unit}` : text.slice(lead.length), clock);
+  const named = !unit && dateAt(text.slice(lead.length), clock);
+  const implied = unit ?? (part.endsWith('half') && 'year');
+  const found = named || (implied && dateAt(`this ${implied}`, clock));
   if (!found) return null;
   const { from, to } = found.period;
   if (part === 'late' && daysBetween(from, to) < 7) return null;
   const on = { 'end of': to, 'start of': from, 'beginning of': from }[part];
   return {
     period: { ...partOf(found.period, part), on },
-    text: unit ? lead : lead + found.text,
+    text: named ? lead + named.text : lead.trim(),
   };
 }
 
@@ -174,8 +183,12 @@ export function bounded(word: string, period: Period, today: Day): Period {
     case 'since':
       return since(on ?? from, today);
     case 'before':
+    case 'prior to':
+    case 'earlier than':
       return before(on ?? from);
     case 'after':
+    case 'beyond':
+    case 'later than':
       return {
         from: addDays(on ?? to, 1),
         to: LATEST,
@@ -192,7 +205,7 @@ export function bounded(word: string, period: Period, today: Day): Period {
 
 function boundedAt(text: string, clock: Clock): Found | null {
   const [lead = '', word = ''] =
-    /^(since|before|after|by|until|till|in|on|at|during|from|and|about|for(?= christmas)|over(?= the| christmas)) /.exec(
+    /^(since|before|prior to|earlier than|after|beyond|later than|by|until|till|in|on|at|during|from|and|about|for(?= (?:the )?christmas)|over(?= the| christmas)) /.exec(
       text,
     ) ?? [];
   const found = partAt(text.slice(lead.length), clock);
@@ -204,10 +217,14 @@ function boundedAt(text: string, clock: Clock): Found | null {
   if (DOUBTFUL.test(found.text) && !lead) return null;
   if (isSeason && (isJoined || word === 'on')) return null;
   if (isJoined && found.text !== 'may') return null;
-  return {
-    period: bounded(word, found.period, clock.today),
-    text: lead + found.text,
-  };
+  const said = lead + found.text;
+  const [open = '', isEarlier] = OPEN_END.exec(text.slice(said.length)) ?? [];
+  const { from, to } = found.period;
+  const side = isEarlier
+    ? before(addDays(to, 1))
+    : since(from, clock.isAhead ? LATEST : clock.today);
+  const period = open ? side : bounded(word, found.period, clock.today);
+  return { period, text: said + open };
 }
 
 /** The stretch of time that a text starts with. */

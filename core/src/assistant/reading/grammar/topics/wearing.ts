@@ -67,7 +67,8 @@ function wantsLooks(s: Sentence): boolean {
     s.time?.time?.past.weekdays;
   return (
     !isHabit &&
-    !s.has('not', 'when', 'howMany', 'oldest', 'newest', 'cheap') &&
+    !s.has('not', 'howMany', 'oldest', 'newest', 'cheap', 'opinion') &&
+    (!s.has('when') || s.find('when')?.before === 'a') &&
     !ranks(s)
   );
 }
