@@ -25,6 +25,7 @@ describe('British, American and everyday words, and product lines', () => {
     ['MacBook Air', 'laptop'],
     ['PS5', 'games-console'],
     ['Kärcher K4', 'pressure-washer'],
+    ['LG washer & dryer set', 'washing-machine'],
     ['Samsung Galaxy S24', 'mobile-phone'],
     ['Samsung Galaxy Tab S9', 'tablet'],
     ['Banarasi silk saree', 'sari'],

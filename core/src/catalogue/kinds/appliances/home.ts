@@ -4,7 +4,7 @@ export const HOME_APPLIANCES = {
   'washing-machine': {
     is: 'appliance',
     words: 'washer, clothes washer',
-    includes: 'washer dryer',
+    includes: 'washer dryer, washer and dryer',
     life: 7,
     source: 'ATO',
     logsUse: false,
