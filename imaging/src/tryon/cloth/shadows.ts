@@ -1,9 +1,16 @@
 import { quantile } from '../../maths/numbers';
-import { type Bitmap, LEAST_ALPHA, packed } from '../../raster/bitmap';
+import {
+  ALPHA,
+  type Bitmap,
+  createBitmap,
+  LEAST_ALPHA,
+  packed,
+} from '../../raster/bitmap';
 import { blurWithin } from '../../raster/blur';
 import { brightnessOf, type Packed } from '../../raster/colour';
-import { createField, type Field, readRow } from '../../raster/field';
+import { createField, type Field } from '../../raster/field';
 import { mapPlane } from '../../raster/plane';
+import { colourAt, pixelsOf } from '../../raster/sampler';
 
 import { commonest, meanColour, unlikeness } from './colours';
 
@@ -17,8 +24,8 @@ const STEP = 0.8;
 const UNEVEN = { share: 0.11, level: 0.76 };
 /** Shade down to this level of the well lit stays. */
 const KEPT = 0.96;
-/** Added to every level, so that the grain of a deep shadow is not magnified. */
-const FLOOR = 30;
+/** Added to every brightness, so that the grain of dark cloth is no shadow. */
+const FLOOR = 90;
 
 /** The colour of each cell that lies on the cloth, by its place in the grid. */
 function readingsOf(texture: Bitmap, grid: Field): Map<number, Packed> {
@@ -39,12 +46,10 @@ function readingsOf(texture: Bitmap, grid: Field): Map<number, Packed> {
   return readings;
 }
 
-/** What each channel is multiplied by for the light to be even. Null if it is already. */
-function gainsOf(texture: Bitmap): Field[] | null {
-  const cell = Math.ceil(Math.max(texture.width, texture.height) / READINGS);
-  const grid = createField({ ...texture, left: 0, top: 0 }, cell);
+/** The light that each cell lacks, as a small picture. Null if the light is even. */
+function lackOf(texture: Bitmap, grid: Field): Bitmap | null {
   const readings = readingsOf(texture, grid);
-  const shadeOf = (colour: Packed): number => brightnessOf(colour) + 3 * FLOOR;
+  const shadeOf = (colour: Packed): number => brightnessOf(colour) + FLOOR;
   const colours = [...readings.values()];
   const lit = quantile(colours.map(shadeOf), WELL_LIT);
   const isEven = (some: Packed[]): boolean =>
@@ -70,28 +75,37 @@ function gainsOf(texture: Bitmap): Field[] | null {
     mapPlane(grid, (_, at) => Number(readings.has(at))),
     1,
   );
-  return [0, 8, 16].map(shift => {
-    const levelOf = (colour: Packed): number =>
-      ((colour >> shift) & 255) + FLOOR;
+  const lack = createBitmap(grid);
+  [0, 8, 16].forEach((shift, channel) => {
+    const levelOf = (colour: Packed): number => (colour >> shift) & 255;
     const light = spread(
-      mapPlane(grid, (_, at) => levelOf(dyed.get(at) ?? dye) / levelOf(dye)),
+      mapPlane(grid, (_, at) => levelOf(dyed.get(at) ?? dye)),
     );
-    return { ...grid, ...mapPlane(light, own => Math.max(1, KEPT / own)) };
+    light.data.forEach((level, at) => {
+      lack.data[4 * at + channel] = KEPT * levelOf(dye) - level;
+    });
   });
-}
-
-function lift(texture: Bitmap, gains: Field, channel: number): void {
-  const { data, width, height } = texture;
-  const line = new Float32Array(width);
-  for (let y = 0; y < height; y++) {
-    readRow(gains, y, 0, width, line);
-    for (let x = 0, at = 4 * y * width + channel; x < width; x++, at += 4) {
-      if (line[x]! > 1) data[at] = ((data[at]! + FLOOR) * line[x]! - FLOOR) | 0;
-    }
-  }
+  return lack;
 }
 
 /** Clears plain cloth of the photographer's shadow, in place. */
 export function liftShadows(texture: Bitmap): void {
-  gainsOf(texture)?.forEach((gains, channel) => lift(texture, gains, channel));
+  const { data, width, height } = texture;
+  const cell = Math.ceil(Math.max(width, height) / READINGS);
+  const lack = lackOf(
+    texture,
+    createField({ width, height, left: 0, top: 0 }, cell),
+  );
+  if (!lack) return;
+  const [light, step] = [pixelsOf(lack), 256 / cell];
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at += 4) {
+      const more =
+        data[at + ALPHA] && colourAt(light, (x * step) | 0, (y * step) | 0);
+      if (!more) continue;
+      data[at]! += more & 255;
+      data[at + 1]! += (more >> 8) & 255;
+      data[at + 2]! += (more >> 16) & 255;
+    }
+  }
 }
