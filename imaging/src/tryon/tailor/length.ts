@@ -27,7 +27,7 @@ const LONG = { flat: 22.5, hung: 19.5 };
 const RULER = { usual: 2.55, believed: [2.2, 3.45], weight: 0.65 } as const;
 /** The ease of a usual top, and the share by which each further centimetre widens its chest. A vest is narrower. */
 const EASE = { usual: 1.1, widens: 0.07, vest: 0.96 };
-/** Centimetres added for each by which the hips are fuller than slim ones, as larger sizes are graded. A cropped hem stays put. */
+/** Centimetres added to a hem on the hips, for each by which they are fuller than slim ones. */
 const GRADING = { slim: 16, perCm: 0.35 };
 /** In chests: from the shoulder down to the armpit, where the photo shows no shoulder. */
 const BARE_YOKE = 1.2;
@@ -75,12 +75,12 @@ export function hemOf(
 ): number {
   const seen = clamp(seenOf(found, piece, cut), ...cut.hem);
   const usual = piece.length ? clamp(seen, ...HEMS[piece.length]) : seen;
+  const overHips =
+    usual < LEVEL.seat ? ramp(usual, LEVEL.waist, LEVEL.belly) : 0;
   const graded =
     usual +
     build.extraLength +
-    ramp(usual, LEVEL.waist, LEVEL.belly) *
-      GRADING.perCm *
-      (build.hip - GRADING.slim);
+    overHips * GRADING.perCm * (build.hip - GRADING.slim);
   const covering =
     beneath - graded < COVERS.within
       ? Math.max(graded, beneath + COVERS.by)
