@@ -1,11 +1,15 @@
 import { kindOfType } from '@almirah/core/catalogue';
+import { type Slot, SLOT_OF_TYPE } from '@almirah/core/schemas';
 import { kindOfPiece } from '@almirah/core/wardrobe/fitting';
 
 import type { PieceToDress } from '../types';
 
-import { readCloth } from './cloth/cloth';
+import { pressed, readCloth } from './cloth/cloth';
 import { LEVEL } from './figure/measurements';
+import { sightNeck } from './landmarks/sighting';
 import type { Piece } from './tailor/fitting';
+
+const WITH_NECK: Slot[] = ['top', 'layer', 'one-piece'];
 
 export async function readPiece(piece: PieceToDress): Promise<Piece> {
   const kind = kindOfPiece(piece);
@@ -17,10 +21,13 @@ export async function readPiece(piece: PieceToDress): Promise<Piece> {
     own[trait] === usual[trait] ? null : own[trait];
   // A drawing was cut as its kind is, so its outline need not be guessed at.
   const drawn = piece.picture ? null : own;
+  const cloth = await readCloth(piece);
+  const hasNeck = WITH_NECK.includes(SLOT_OF_TYPE[piece.type]);
   return {
     ...piece,
     kind,
-    cloth: await readCloth(piece),
+    cloth,
+    sighting: hasNeck ? await sightNeck(pressed(cloth)) : null,
     isDrawn: !piece.picture,
     sleeves: piece.sleeves ?? drawn?.sleeves ?? null,
     length: piece.length ?? drawn?.length ?? implied('length'),

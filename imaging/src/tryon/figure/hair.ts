@@ -33,6 +33,7 @@ const SHINE = gleam(
   0.15,
   2,
 );
+const BELOW_THE_JAW = path('M-20 20 L20 20 L20 60 L-20 60');
 /** In centimetres. Waves begin at the temples, and are full by the jaw. */
 const WAVE = { length: 11, height: 0.9, from: 6, full: 22 };
 const COIL = { radius: 0.62, spacing: 1.25 };
@@ -150,10 +151,20 @@ function shaved(lock: Patch): Hair {
 const GRAINS = { straight, wavy, coiled, braided, shaved };
 
 export const combed = memoize(
-  (style: keyof typeof HAIRSTYLES): Record<'behind' | 'inFront', Hair[]> => {
-    const { grain, behind, inFront } = HAIRSTYLES[style];
+  (
+    style: keyof typeof HAIRSTYLES,
+  ): Record<'nape' | 'behind' | 'inFront', Hair[]> => {
+    const { grain, behind, inFront, isLong } = HAIRSTYLES[style];
     const comb = ([outer, inner]: Lock): Hair =>
       GRAINS[grain](patch(along(outer!), along(inner!)));
-    return { behind: behind.map(comb), inFront: inFront.map(comb) };
+    const [nape, locks] = [behind.map(comb), inFront.map(comb)];
+    if (!isLong) return { nape, behind: [], inFront: locks };
+    const overFace = (lock: Hair): Hair => ({
+      ...lock,
+      form: lock.outlines,
+      holes: BELOW_THE_JAW,
+      shadow: 0,
+    });
+    return { nape, behind: locks, inFront: locks.map(overFace) };
   },
 );

@@ -8,9 +8,11 @@ export type Lock = Outline[];
 
 interface Hairstyle {
   grain: 'straight' | 'wavy' | 'coiled' | 'braided' | 'shaved';
-  /** Behind the neck, and over the head and shoulders. Each shades the one before. */
+  /** Behind the neck, and over the head. Each shades the one before. */
   behind: Lock[];
   inFront: Lock[];
+  /** Whether those go on down behind the shoulders, so as to hide none of the clothes. */
+  isLong?: boolean;
 }
 
 function parted(right: string): Lock[] {
@@ -87,10 +89,21 @@ export const HAIRSTYLES: Record<Exclude<HairStyle, 'headscarf'>, Hairstyle> = {
       ),
     ],
   },
-  long: { grain: 'straight', behind: [TO_THE_SHOULDERS], inFront: LOOSE },
-  wavy: { grain: 'wavy', behind: [TO_THE_SHOULDERS], inFront: LOOSE },
+  long: {
+    grain: 'straight',
+    behind: [TO_THE_SHOULDERS],
+    inFront: LOOSE,
+    isLong: true,
+  },
+  wavy: {
+    grain: 'wavy',
+    behind: [TO_THE_SHOULDERS],
+    inFront: LOOSE,
+    isLong: true,
+  },
   braids: {
     grain: 'braided',
+    isLong: true,
     behind: [TO_THE_SHOULDERS],
     inFront: parted(
       `M-0.1 -1 C6.6 -1.9 9.2 4.4 9.6 12 C10 20 11.6 25 12 32 C12.3 38 12.2 44 11.8 50

@@ -78,10 +78,10 @@ export function headOf(
       behind: [],
       inFront: draw([...faceOf(figure), ...HEADSCARF]),
     };
-  const { behind, inFront } = combed(figure.hair);
+  const { nape, behind, inFront } = combed(figure.hair);
   return {
     skin,
-    behind: draw(behind, shaded(hair, TINTS.nape)),
+    behind: [...draw(nape, shaded(hair, TINTS.nape)), ...draw(behind)],
     inFront: draw([...faceOf(figure), ...inFront]),
   };
 }

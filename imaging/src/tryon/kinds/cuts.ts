@@ -8,9 +8,7 @@ export interface UpperCut {
   hem: Range;
   /** Centimetres of room on each side of the chest. */
   ease: number;
-  /** The depth of the neck opening, in half chest widths. */
-  neckDepth: number;
-  /** `own` is whatever stands up in the photo. The others are drawn in its cloth. */
+  /** Unless the photo plainly shows another. `own` is whatever stands up in it. */
   collar: 'none' | 'own' | 'shirt' | 'roll' | 'lapel' | 'hood';
   cuff: 'plain' | 'gathered';
   /** Unless they are stated: the kind's `usual` ones, `longer` ones than short, `some` of any length, or `any` or none. */
@@ -22,7 +20,6 @@ export interface UpperCut {
 
 const SHIRT = {
   collar: 'shirt',
-  neckDepth: 0.48,
   ease: 1.4,
   cuff: 'gathered',
 } as const;
@@ -32,16 +29,14 @@ const TAILORED = {
   ...OUTER,
   hem: [68, 90],
   ease: 1.9,
-  neckDepth: 1.5,
   collar: 'lapel',
 } as const;
-const ONE_PIECE = { ease: 0.6, neckDepth: 0.46, sleeves: 'any' } as const;
+const ONE_PIECE = { ease: 0.6, sleeves: 'any' } as const;
 
 export const UPPER_CUTS: KindTable<UpperCut> = {
   usual: {
     hem: [58, 85],
     ease: 1.1,
-    neckDepth: 0.36,
     collar: 'none',
     cuff: 'plain',
     sleeves: 'some',
@@ -49,38 +44,38 @@ export const UPPER_CUTS: KindTable<UpperCut> = {
     skirted: false,
   },
   rows: {
-    'tank-top': { ease: 0.5, neckDepth: 0.54, sleeves: 'usual' },
+    'tank-top': { ease: 0.5, sleeves: 'usual' },
     camisole: { thinStraps: true },
     'long-sleeve-top': { sleeves: 'longer' },
     'polo-shirt': { ...SHIRT, ease: 1.1 },
     shirt: { ...SHIRT, hem: [72, 84] },
     kurta: { collar: 'own', cuff: 'plain' },
-    blouse: { sleeves: 'any', neckDepth: 0.46, cuff: 'gathered' },
+    blouse: { sleeves: 'any', cuff: 'gathered' },
     sweater: { ...KNIT, sleeves: 'longer' },
     turtleneck: { collar: 'roll', ease: 1.2 },
     'chunky-sweater': { ease: 2.6 },
     hoodie: { ...KNIT, ease: 2.2, collar: 'hood' },
-    cardigan: { ...KNIT, hem: [62, 110], neckDepth: 0.8 },
-    waistcoat: { hem: [72, 76], ease: 1, neckDepth: 1.1, sleeves: 'usual' },
-    'nehru-jacket': { collar: 'own', neckDepth: 0.36 },
-    gilet: { ...OUTER, hem: [72, 92], neckDepth: 0.42 },
+    cardigan: { ...KNIT, hem: [62, 110] },
+    waistcoat: { hem: [72, 76], ease: 1, sleeves: 'usual' },
+    'nehru-jacket': { collar: 'own' },
+    gilet: { ...OUTER, hem: [72, 92] },
     blazer: TAILORED,
     suit: { ...TAILORED, hem: [81, 86] },
-    sherwani: { collar: 'own', neckDepth: 0.36 },
-    jacket: { ...OUTER, hem: [64, 92], neckDepth: 0.42 },
+    sherwani: { collar: 'own' },
+    jacket: { ...OUTER, hem: [64, 92] },
     'denim-jacket': { hem: [64, 79] },
     'bomber-jacket': { cuff: 'gathered', hem: [64, 79] },
     'track-jacket': { cuff: 'gathered', hem: [64, 83] },
     'puffer-jacket': { hem: [64, 110], ease: 3.6, cuff: 'gathered' },
-    coat: { ...OUTER, hem: [90, 138], neckDepth: 0.6 },
-    overcoat: { collar: 'lapel', neckDepth: 1 },
-    'trench-coat': { collar: 'lapel', neckDepth: 1 },
-    'pea-coat': { collar: 'lapel', neckDepth: 1 },
+    coat: { ...OUTER, hem: [90, 138] },
+    overcoat: { collar: 'lapel' },
+    'trench-coat': { collar: 'lapel' },
+    'pea-coat': { collar: 'lapel' },
     'puffer-coat': { ease: 3.6 },
     dress: { ...ONE_PIECE, hem: [107, 164], skirted: true },
     'shirt-dress': SHIRT,
     'slip-dress': { thinStraps: true, sleeves: 'usual' },
-    cheongsam: { collar: 'own', neckDepth: 0.3 },
+    cheongsam: { collar: 'own' },
     jumpsuit: { ...ONE_PIECE, hem: [66, 66] },
     'boiler-suit': { ...SHIRT, sleeves: 'usual' },
     'ski-suit': { ...OUTER, cuff: 'gathered' },

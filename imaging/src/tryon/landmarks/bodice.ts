@@ -14,8 +14,9 @@ import type { Mask } from '../cloth/mask';
 import { perCloth } from '../cloth/perCloth';
 import type { UpperCut } from '../kinds/cuts';
 
-import { withoutHood } from './knobs';
-import { findStraps } from './straps';
+import { belowHood } from './neck';
+import type { Sighting } from './sighting';
+import { findStraps, frontTopOf, hasStraps } from './straps';
 import { findTorso, STEEPEST_FLARE, type Torso } from './torso';
 
 /** The landmarks of a top, a layer or a dress. */
@@ -58,8 +59,6 @@ const ARMHOLE = { usual: 0.8, least: 0.45, sleeveless: [0.65, 1.3] } as const;
 /** From the middle out to the tip of the shoulder, and to a strap, in chests. */
 const SHOULDER = 0.92;
 const STRAP: Range = [0.3, 1.1];
-/** In chests: straps are narrower than these, and rise further. If they rise less than `lost`, the cut-out has none. */
-const STRAPS = { width: 0.19, onSquare: 0.3, rise: 0.5, lost: 0.4 };
 /** In chests below a bare-shouldered neckline: where the armpit is looked for. */
 const BELOW_NECKLINE: Range = [0.1, 0.5];
 /** Shares of the way from the middle to the armpit at which such a top edge is read. */
@@ -85,27 +84,18 @@ function search(
   whole: Mask,
   cut: UpperCut,
   sleeves: { stated: Sleeves | null; usual: Sleeves },
+  seen: Sighting,
 ): Bodice {
-  const mask = cut.skirted ? whole : withoutHood(whole);
+  const mask = belowHood(whole, cut, seen);
   const expected = sleeves.stated ?? sleeves.usual;
   const doubt = sleeves.stated ? null : cut.sleeves;
-  if (
-    expected === 'strapless' ||
-    expected === 'sleeveless' ||
-    doubt === 'any'
-  ) {
-    const straps = findStraps(mask, widthOf(mask, mask.level(LIES.bust)));
-    if (expected === 'strapless') return bareShouldered(straps.body(), null);
-    const { width, rise, isSquare } = straps;
-    const isNarrow = width < STRAPS[isSquare ? 'onSquare' : 'width'];
-    if (
-      expected === 'sleeveless' &&
-      cut.thinStraps &&
-      (isNarrow || rise < STRAPS.lost)
-    )
-      return bareShouldered(straps.body(), 0);
-    if (isNarrow && rise > STRAPS.rise)
-      return bareShouldered(straps.body(), width);
+  const mayBeBare = expected === 'sleeveless' || doubt === 'any';
+  if (expected === 'strapless' || (mayBeBare && hasStraps(seen, cut))) {
+    const { body, width } = findStraps(
+      mask,
+      widthOf(mask, mask.level(LIES.bust)),
+    );
+    return bareShouldered(body, expected === 'strapless' ? null : width, seen);
   }
   if (expected === 'sleeveless' && doubt !== 'any') return sleeveless(mask);
 
@@ -255,10 +245,17 @@ function sleeveless(mask: Mask): Bodice {
   return { ...findTorso(mask, 1), chest, shoulder, armpit, sleeves: 'none' };
 }
 
-function bareShouldered(mask: Mask, straps: number | null): Bodice {
+function bareShouldered(
+  mask: Mask,
+  straps: number | null,
+  seen: Sighting,
+): Bodice {
   const torso = findTorso(mask, 1);
   const rough = widthOf(mask, mask.level(LIES.shoulders[1]));
-  const neckline = Math.min(mask.topAt(0), mask.level(LIES.shoulders[1]));
+  const neckline = Math.min(
+    frontTopOf(mask, seen, 0),
+    mask.level(LIES.shoulders[1]),
+  );
   const armpit = best(
     spaced(...BELOW_NECKLINE, 12).map(down =>
       Math.min(neckline + down * rough, mask.level(LIES.middle)),
@@ -269,7 +266,7 @@ function bareShouldered(mask: Mask, straps: number | null): Bodice {
   const edge = sided(side =>
     EDGE.map((out): Point => {
       const x = side * out * torso.width[side](armpit);
-      return [x, Math.min(mask.topAt(x), armpit - 1)];
+      return [x, Math.min(frontTopOf(mask, seen, x), armpit - 1)];
     }),
   );
   const shoulder = sided((side): Point => [side * chest, armpit]);

@@ -10,6 +10,7 @@ import { lookUp } from '../kinds/lookUp';
 
 import { findBodice } from './bodice';
 import { findNeck } from './neck';
+import { sightNeck } from './sighting';
 import { findSleeves } from './sleeve';
 
 const drawn = (type: GarmentType) => readCloth({ type, picture: null });
@@ -27,13 +28,19 @@ async function upper(type: GarmentType, outline?: string) {
   );
   const kind = kindOfType(type);
   const cut = lookUp(UPPER_CUTS, kind);
-  const bodice = findBodice(cloth.mask, cut, {
-    stated: null,
-    usual: kind.garment!.sleeves!,
-  });
+  const seen = await sightNeck(cloth);
+  const bodice = findBodice(
+    cloth.mask,
+    cut,
+    {
+      stated: null,
+      usual: kind.garment!.sleeves!,
+    },
+    seen,
+  );
   return {
     bodice,
-    neck: findNeck(cloth, bodice, cut),
+    neck: findNeck(cloth.mask, bodice, cut, seen),
     sleeve: findSleeves(cloth.mask, bodice, null)[1],
   };
 }
@@ -78,7 +85,7 @@ describe('sleeves', () => {
 });
 
 test.each([
-  ['t-shirt', { collar: 'none', shape: expect.stringMatching(/round|scoop/) }],
+  ['t-shirt', { collar: 'none', shape: 'round' }],
   ['dress', { collar: 'none', shape: 'v' }],
   ['shirt', { collar: 'shirt' }],
   ['hoodie', { collar: 'hood' }],
@@ -91,7 +98,7 @@ test("a hanger's hook is not taken for a hood", async () => {
     'jacket',
     'M-1.5 0H1.5V20H10L26 25L44 38L36 50L26 45V98H-26V45L-36 50L-44 38L-26 25L-10 20H-1.5Z',
   );
-  expect(neck.collar).toBe('own');
+  expect(neck.collar).toBe('none');
 });
 
 test('a hood as wide as the body is not taken for the shoulders', async () => {

@@ -1,8 +1,10 @@
-import { ramp, spaced } from '../../maths/numbers';
+import { zip } from 'es-toolkit/array';
+
+import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
 import {
   between,
   flowing,
-  moved,
+  meanOfSides,
   onSide,
   type Outline,
   type Point,
@@ -10,19 +12,28 @@ import {
   SIDES,
 } from '../../maths/points';
 import { polyline, type Profile } from '../../maths/profile';
-import type { Cloth } from '../cloth/cloth';
+import { type Cloth, cutFrom } from '../cloth/cloth';
 import { commonest, dabberOf, unlikeness } from '../cloth/colours';
 import type { Swatch } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { shoulderLine } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { Pin } from '../geometry/warp';
-import { COLLARS, DRAWN_NECK, type DrawnCollar, LAPEL } from '../kinds/collars';
+import {
+  type Anchor,
+  COLLARS,
+  DRAWN_NECK,
+  type DrawnCollar,
+  LAPEL,
+} from '../kinds/collars';
 import type { Neck } from '../landmarks/neck';
+import { onNeckline } from '../landmarks/neckline';
+import type { Sighting } from '../landmarks/sighting';
 import type { Ply } from '../paint/panel';
 import { type Material, sketch } from '../sketch/sketch';
 
 import type { Landmarks } from './body';
+import type { Front } from './front';
 
 /** The right half of the cloth that stands round the neck. */
 interface Stand {
@@ -42,26 +53,19 @@ const STANDS = {
   own: { rise: 2.8, crest: 1.1, base: 4.2, throat: 1.4 },
   covered: { rise: 1, crest: 0.6, base: 4.2, throat: 1.4 },
 };
-/** Where its crest and base lie in a photo, in chests from the middle. */
-const FLAT = { crest: 0.35, base: 0.52, point: 0.42 };
-/** The point of the photo's shirt collar is pinned here, under that of the drawn one. */
-const POINT = { out: 2, level: 33.6 };
+/** In a photo its crest is this share of the way out to its base. */
+const CREST = 0.72;
+/** In chests: how far below its base a shirt collar's points may lie, and how far below the throat if it is buttoned. */
+const TIPS = { drop: [0.15, 0.6], buttoned: 0.04 } as const;
 
-/** Points on a collar's leaf in a photo, in chests from the middle of the neck. */
-const ON_LEAF: Outline = [
-  [0.36, 0.02],
-  [0.38, 0.12],
-  [0.3, 0.14],
-  [0.36, 0.2],
-  [0.26, 0.24],
-];
-/** Points on a hood, in chests from the middle and below the outline. */
-const HOOD_RIM = { across: spaced(-0.45, 0.45, 7), down: [0.08, 0.18] };
-/** A contrasting collar is one colour at more than this share of them, and this unlike the rest. */
-const CONTRAST = { share: 0.65, unlikeness: 2.5 };
+/** Cells below the outline at which a collar's highest cloth is read. */
+const RIM = 1.5;
+/** Contrasting straps have so many cells, more than this share of them one colour, and this unlike the rest. */
+const CONTRAST = { cells: 30, share: 0.45, unlikeness: 2.5 };
 
 export function tailorStand(
-  { mask, bodice, neck }: Landmarks,
+  { bodice, neck }: Landmarks,
+  drawn: DrawnCollar | null,
   build: Build,
   padding: number,
 ): Stand | null {
@@ -76,7 +80,7 @@ export function tailorStand(
     build.neck + stand.base,
     shoulderLine(build)(build.neck + stand.base) - padding,
   ];
-  const [middle, level] = between(neck.ends[-1], neck.ends[1], 0.5);
+  const middle = between(neck.ends[-1], neck.ends[1], 0.5);
 
   return {
     throat: [build.neck, LEVEL.neck - stand.throat],
@@ -88,74 +92,71 @@ export function tailorStand(
       base,
     ]),
     pins(side) {
-      const out = (chests: number): number =>
-        middle + side * chests * bodice.chest;
-      const foot = Math.max(
-        level,
-        Math.min(mask.topAt(out(FLAT.base)), bodice.shoulder[side][1]),
-      );
-      const point: Pin = {
-        place: [build.neck + POINT.out, POINT.level],
-        cloth: [out(FLAT.point), level + neck.depth],
-      };
-      return [
-        { place: base, cloth: [out(FLAT.base), foot] },
-        {
-          place: crest,
-          cloth: [out(FLAT.crest), isOwn ? neck.top : level - 1],
-        },
-        ...(neck.collar === 'shirt' ? [point] : []),
+      const foot = neck.base[side];
+      const [x, y] = between(middle, foot, CREST);
+      const pins: [Pin, ...Pin[]] = [
+        { place: base, cloth: foot },
+        { place: crest, cloth: [x, isOwn ? neck.top : y - 1] },
       ];
+      if (drawn?.tip)
+        pins.push({
+          place: roundNeck(build.neck)(drawn.tip),
+          cloth: tipOf(neck, side, bodice.chest),
+        });
+      return pins;
     },
   };
 }
 
-/** The colour at these points if it is plainly another, or else the swatch. */
-export function contrastAt(
-  seen: Outline,
-  cloth: Cloth,
-  swatch: Swatch,
-): Material {
-  const { colour, share } = commonest(seen.map(dabberOf(cloth, 1)));
-  return share > CONTRAST.share &&
-    unlikeness(colour, swatch.colour) > CONTRAST.unlikeness
-    ? colour
-    : swatch;
+function tipOf({ base, tips }: Neck, side: Side, chest: number): Point {
+  const [x, y] = tips[side];
+  const level = base[side][1];
+  return [x, level + chest * clamp((y - level) / chest, ...TIPS.drop)];
 }
 
-/** The garment's own cloth, unless the photo shows a hood of another colour or trimmed with fur. */
-export function hoodOf(
-  cloth: Cloth,
-  { mask, bodice }: Landmarks,
-  swatch: Swatch,
-): Material {
-  const seen = HOOD_RIM.across.flatMap(out =>
-    HOOD_RIM.down.map((down): Point => {
-      const x = out * bodice.chest;
-      return [x, mask.topAt(x) + down * bodice.chest];
-    }),
-  );
-  return contrastAt(seen, cloth, swatch);
+function anchorsOf(
+  { mask, bodice, neck }: Landmarks,
+  side: Side,
+): Record<Anchor, Point> {
+  const base = neck.base[side];
+  const [middle] = between(neck.base[-1], neck.base[1], 0.5);
+  const x = lerp(middle, base[0], CREST);
+  const crest: Point = [x, Math.min(mask.topAt(x) + RIM, base[1] - RIM)];
+  const level = (neck.top + base[1]) / 2;
+  // A sleeve may reach as high, so the outline is followed only a little way out.
+  const out = Math.min(mask.reachAt(side, level), side * base[0] + RIM);
+  return {
+    crest,
+    brow: [side * out, level],
+    base,
+    tip: tipOf(neck, side, bodice.chest),
+  };
 }
 
-/** The garment's own cloth, unless the photo shows a collar of another colour. */
-export function facingOf(
+/** The colour of the photo's straps if it is plainly another, or else the swatch. */
+export function strapsOf(
   cloth: Cloth,
-  { bodice, neck }: Landmarks,
+  { ends }: Sighting,
   swatch: Swatch,
 ): Material {
-  const middle = between(neck.ends[-1], neck.ends[1], 0.5);
-  const seen = SIDES.flatMap(side =>
-    ON_LEAF.map(point => moved(middle, onSide(side, point), bodice.chest)),
-  );
-  return contrastAt(seen, cloth, swatch);
+  const seen = cloth.mask.pointsWhere((x, y) => y < ends[x < 0 ? -1 : 1][1]);
+  const { colour, share } = commonest(seen.map(dabberOf(cloth, 0)));
+  const isOther =
+    seen.length >= CONTRAST.cells &&
+    share > CONTRAST.share &&
+    unlikeness(colour, swatch.colour) > CONTRAST.unlikeness;
+  return isOther ? colour : swatch;
 }
 
+/** A shirt's is buttoned if the outfit needs that, or its photo shows it. */
 export function drawnCollarOf(
-  { collar }: Neck,
+  { bodice, neck }: Landmarks,
   buttoned: boolean,
 ): DrawnCollar | null {
-  if (collar === 'shirt' && buttoned) return COLLARS.buttoned;
+  const { collar, depth, tips, ends } = neck;
+  const drop = meanOfSides(side => tips[side][1] - ends[side][1]);
+  const isDoneUp = buttoned || drop > depth + TIPS.buttoned * bodice.chest;
+  if (collar === 'shirt' && isDoneUp) return COLLARS.buttoned;
   return collar === 'shirt' || collar === 'roll' || collar === 'hood'
     ? COLLARS[collar]
     : null;
@@ -179,7 +180,7 @@ export function roundNeck(
 }
 
 /** Lapels that follow the front's edge down to the level of the button. */
-export function tailorLapels(cloth: Swatch, opening: Outline): Ply[] {
+function tailorLapels(cloth: Swatch, opening: Outline): Ply[] {
   const edge = polyline(opening.map(([x, y]) => [y, x]));
   const button = Math.min(LAPEL.button, opening.at(-1)![1]);
   const level = polyline([
@@ -192,4 +193,47 @@ export function tailorLapels(cloth: Swatch, opening: Outline): Ply[] {
       onSide(side, [edge(level(y)) + x, level(y)]),
     ),
   );
+}
+
+/** The right edge of what is cut away, for the neck and any top beneath to show. */
+function openingOf({ yoke, gap }: Front, neck: number): Outline {
+  const { neckline, drawn } = yoke;
+  if (gap) return spaced(0, LEVEL.floor, 80).map(y => [gap(y), y]);
+  if (!neckline) return [];
+  if (drawn?.isUndone)
+    return [...drawn.opening.map(roundNeck(neck)), onNeckline(neckline, 1, 1)];
+  if (drawn) return drawn.opening.map(roundNeck(neck));
+  return spaced(0, Math.PI / 2, 20).map(angle =>
+    onNeckline(neckline, 1, Math.sin(angle)),
+  );
+}
+
+/** The neck's opening, and whatever is drawn round it. */
+export function tailorCollar(
+  front: Front,
+  { cloth, swatch }: { cloth: Cloth; swatch(): Swatch },
+  build: Build,
+): { opening: Outline; plies: Ply[] } {
+  const { neck, yoke, gap } = front;
+  const opening = openingOf(front, build.neck);
+  if (neck.collar === 'lapel')
+    return { opening, plies: tailorLapels(swatch(), opening) };
+  const { drawn } = yoke;
+  if (!drawn) return { opening, plies: [] };
+  const onNeck = roundNeck(build.neck, gap);
+  const [middle] = between(neck.base[-1], neck.base[1], 0.5);
+  const halves = SIDES.map(side => {
+    const anchors = anchorsOf(front, side);
+    const pins = drawn.pins.map(([place, from, inwards]): Pin => {
+      const [x, y] = anchors[from];
+      return { place, cloth: [lerp(x, middle, inwards), y] };
+    });
+    const photo = cutFrom(cloth, pins);
+    return sketch(
+      drawn.parts.map(part => ({ ...part, photo })),
+      { cloth: 0 },
+      point => onSide(side, onNeck(point)),
+    );
+  });
+  return { opening, plies: zip(...halves).map(plies => plies.flat()) };
 }

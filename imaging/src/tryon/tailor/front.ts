@@ -19,6 +19,8 @@ export interface Front extends Landmarks {
 const NECK_PINS = [0, 0.6, 1];
 /** Cells left off below the neckline, where a label or a hanger may show. */
 const NECK_ALLOWANCE = 1.5;
+/** In chests: the cloth below the neckline that no other pin holds. */
+const BELOW_NECK = 0.6;
 
 /** In chests. An open front leaves out at least this much of the neck, where the inside of the back may show. */
 const OPEN_NECK = 1.1;
@@ -42,14 +44,19 @@ export function frontPins(front: Front, side: Side): Pin[] {
   const { bodice, neck, body, yoke, gap } = front;
   const { neckline } = yoke;
   const rows = bodyPins(front, side, level => frontEdge(front, side, level));
-  if (!neckline) return rows;
+  if (!neckline) return [...yoke.pins(side), ...rows];
   const onNeck = (down: number): Pin => ({
     place: onNeckline(neckline, side, down),
     cloth: moved(onNeckline(neck, side, down), [0, NECK_ALLOWANCE], down),
   });
   if (!gap) {
-    // A deep neckline would fight the pins in the middle of the armpit row.
-    return [...yoke.pins(side), ...NECK_PINS.map(onNeck), ...rows.slice(2)];
+    // A deep neckline would fight the pins in the middle of the upper rows.
+    const clear = onNeck(1).cloth[1] + BELOW_NECK * bodice.chest;
+    const beside = neckline.ends[1][0];
+    const others = rows
+      .slice(2)
+      .filter(pin => pin.cloth[1] > clear || side * pin.place[0] > beside);
+    return [...yoke.pins(side), ...NECK_PINS.map(onNeck), ...others];
   }
   const collar = onNeck(0);
   const y = (collar.place[1] + body.armpit) / 2;

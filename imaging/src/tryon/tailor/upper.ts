@@ -26,19 +26,12 @@ import { isPlain, sleevesOf } from '../kinds/labels';
 import { type Bodice, findBodice } from '../landmarks/bodice';
 import { findFolds } from '../landmarks/folds';
 import { findNeck, type Neck } from '../landmarks/neck';
-import { onNeckline } from '../landmarks/neckline';
 import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
-import { madeOf, sketch } from '../sketch/sketch';
+import { madeOf } from '../sketch/sketch';
 
 import { flatChestOf, type Setting, tailorBody } from './body';
-import {
-  drawnCollarOf,
-  facingOf,
-  hoodOf,
-  roundNeck,
-  tailorLapels,
-} from './collar';
+import { strapsOf, tailorCollar } from './collar';
 import { type Flutes, flutesOf } from './drape';
 import {
   CLOTH_FINISH,
@@ -108,16 +101,6 @@ function halfOutline(
     ]),
   ];
   return half.map(point => onSide(side, point));
-}
-
-/** The right edge of what is cut away, for the neck and any top beneath to show. */
-function openingOf({ yoke: { neckline }, gap }: Front): Outline {
-  if (gap) return spaced(0, LEVEL.floor, 80).map(y => [gap(y), y]);
-  return neckline
-    ? spaced(0, Math.PI / 2, 20).map(angle =>
-        onNeckline(neckline, 1, Math.sin(angle)),
-      )
-    : [];
 }
 
 function panelsOf(
@@ -199,11 +182,17 @@ export function tailorUpper(
 ): TailoredUpper {
   const { build, girth } = fitting;
   const { mask } = cloth;
-  const bodice = findBodice(mask, cut, {
-    stated: piece.sleeves,
-    usual: sleevesOf(piece),
-  });
-  const neck = findNeck(cloth, bodice, cut);
+  const seen = piece.sighting!;
+  const bodice = findBodice(
+    mask,
+    cut,
+    {
+      stated: piece.sleeves,
+      usual: sleevesOf(piece),
+    },
+    seen,
+  );
+  const neck = findNeck(mask, bodice, cut, seen);
   const found = { mask, bodice, neck };
   const longest = Math.max(mask.box.width, mask.box.height);
   const swatch = once(() =>
@@ -219,35 +208,24 @@ export function tailorUpper(
       : body.width[1](body.armpit),
     body.armpit,
   ];
-  const yoke = tailorYoke(found, cut, build, {
+  const yoke = tailorYoke(found, build, {
     armpit,
     padding,
     isOver: setting.over > 0,
+    buttoned: setting.buttoned,
   });
   const gap =
     setting.open && yoke.neckline ? openFront(build, setting.overOpen) : null;
   const front = { ...found, body, yoke, gap };
 
-  const drawn = drawnCollarOf(neck, setting.buttoned);
-  const opening =
-    drawn && !gap ? drawn.opening.map(roundNeck(build.neck)) : openingOf(front);
-  const onNeck = roundNeck(build.neck, gap);
-  const plies: Ply[] = [];
-  if (neck.collar === 'lapel') plies.push(...tailorLapels(swatch(), opening));
-  if (drawn)
-    plies.push(
-      ...sketch(
-        drawn.parts,
-        {
-          cloth:
-            neck.collar === 'hood' ? hoodOf(cloth, found, swatch()) : swatch(),
-          facing: facingOf(cloth, found, swatch()),
-        },
-        onNeck,
-      ),
-    );
+  const { opening, plies } = tailorCollar(front, { cloth, swatch }, build);
   const straps = yoke.straps?.length
-    ? [{ ...CLOTH_FINISH, ...madeOf(swatch(), yoke.straps) }]
+    ? [
+        {
+          ...CLOTH_FINISH,
+          ...madeOf(strapsOf(cloth, seen, swatch()), yoke.straps),
+        },
+      ]
     : [];
   const armhole = { tip: yoke.tip, armpit, padding, yoke: mirrored(yoke.edge) };
   return {

@@ -17,13 +17,13 @@ import type { Build } from '../figure/builds';
 import { NECK_FLARE, shoulderCap, shoulderLine } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { Pin } from '../geometry/warp';
-import type { UpperCut } from '../kinds/cuts';
+import type { DrawnCollar } from '../kinds/collars';
 import { type Bodice, EDGE } from '../landmarks/bodice';
 import type { Neckline } from '../landmarks/neckline';
 import { flipped } from '../sketch/shapes';
 
 import { flatChestOf, type Landmarks } from './body';
-import { tailorStand } from './collar';
+import { drawnCollarOf, tailorStand } from './collar';
 
 /** The part of a garment above the armpits, as it sits on the figure. */
 export interface Yoke {
@@ -33,18 +33,29 @@ export interface Yoke {
   tip: Point;
   /** Null when the shoulders are bare, or have only straps. */
   neckline: Neckline | null;
+  drawn: DrawnCollar | null;
   straps?: Outline[];
   pins(side: Side): Pin[];
 }
 
-/** A neck opening keeps this share of its flat width when worn, more if sleeveless, and at any size is so many centimetres deep for each chest. */
-const WORN = { width: 0.68, sleeveless: 0.78, depth: 17 };
-/** In centimetres: a neckline clears the throat, and a strap and a shoulder are at least this wide. */
-const LEAST = { depth: 4.4, strap: 2, shoulder: 4.5, besideCollar: 3.8 };
+/** A neck opening and sleeveless shoulders keep these shares of their flat width when worn. At any size the opening is so many centimetres deep for each chest. */
+const WORN = { width: 0.68, sleeveless: 0.72, depth: 17 };
+/** In centimetres: a neckline clears the throat, lapels meet low, and a strap and a shoulder are at least this wide. */
+const LEAST = {
+  depth: 4.4,
+  lapel: 18,
+  strap: 2,
+  shoulder: 4.5,
+  besideCollar: 3.8,
+};
 /** The lowest level of a neckline on bare skin, and over another piece. */
-const LOWEST_NECK = { bare: 43.5, over: 60 };
-/** With sleeves, a round neck is at most this deep for half its width. */
-const DEEPEST_ROUND = 1.1;
+const LOWEST_NECK = { bare: 44.5, over: 60 };
+/** As a share of the figure's shoulders. */
+const WIDEST_NECK = 0.62;
+/** In chests: the least of a photo that lies between the neck and the shoulder's tip. */
+const BESIDE_NECK = 0.08;
+/** On a hanger a neck sags open, this many times as deep. */
+const HANGER_SAG = 1.25;
 /** Centimetres from the shoulder seam out to the edge of the arm. Any more looks puffed. */
 const WIDEST_SLEEVE_HEAD = 5;
 /** An armhole is deepest at these shares of the way across and down it, by `scoop` centimetres more if bare. */
@@ -84,6 +95,7 @@ function bareYoke(
     edge: flowing([...places, armpit]),
     tip: armpit,
     neckline: null,
+    drawn: null,
     straps: straps === null ? [] : [strap, ...flipped([strap])],
     pins: side =>
       places.map((place, at) => ({
@@ -95,9 +107,8 @@ function bareYoke(
 
 export function tailorYoke(
   found: Landmarks,
-  cut: UpperCut,
   build: Build,
-  fit: { armpit: Point; padding: number; isOver: boolean },
+  fit: { armpit: Point; padding: number; isOver: boolean; buttoned: boolean },
 ): Yoke {
   const { mask, bodice, neck } = found;
   const slope = shoulderLine(build);
@@ -110,23 +121,26 @@ export function tailorYoke(
   if (bodice.bare) return bareYoke(bodice, bodice.bare, fit.armpit, onShoulder);
   const centimetres = flatChestOf(build) / bodice.chest;
   const sleeveless = bodice.sleeves === 'none';
-  const worn = (points: Sided<Point>): number =>
-    meanOfSides(side => side * points[side][0]) *
-    centimetres *
-    WORN[sleeveless ? 'sleeveless' : 'width'];
+  const outOf = (points: Sided<Point>): number =>
+    meanOfSides(side => side * points[side][0]);
 
-  const stand = tailorStand(found, build, fit.padding);
+  const drawn = drawnCollarOf(found, fit.buttoned);
+  const stand = tailorStand(found, drawn, build, fit.padding);
+  const neckWidth =
+    outOf(neck.ends) * centimetres * WORN[sleeveless ? 'sleeveless' : 'width'];
+  // A neck that was stretched, or was near the camera, is drawn in with its straps.
+  const drawnIn = Math.min(1, (WIDEST_NECK * build.shoulder) / neckWidth);
   const strap = clamp(
-    worn(bodice.shoulder),
+    outOf(bodice.shoulder) * centimetres * WORN.sleeveless * drawnIn,
     (stand?.base[0] ?? build.neck) + LEAST.besideCollar,
-    Math.min(build.shoulder, fit.armpit[0] + LEAST.strap / 2),
+    build.shoulder,
   );
   const armhole = Math.max(build.shoulder, cap.at(-1)![0] - WIDEST_SLEEVE_HEAD);
   const tip = onShoulder(sleeveless ? strap : armhole + fit.padding / 2);
   const widestNeck = tip[0] - (sleeveless ? LEAST.strap : LEAST.shoulder);
   const start =
     stand?.base ??
-    onShoulder(clamp(worn(neck.ends), build.neck + NECK_FLARE, widestNeck));
+    onShoulder(clamp(neckWidth * drawnIn, build.neck + NECK_FLARE, widestNeck));
   const throat = stand?.throat ?? start;
   const hollow: Point = [
     lerp(tip[0], fit.armpit[0], HOLLOW.across) -
@@ -135,7 +149,10 @@ export function tailorYoke(
   ];
 
   function pins(side: Side): Pin[] {
-    const shoulder = bodice.shoulder[side];
+    const [tipX, tipY] = bodice.shoulder[side];
+    // A neck that lies askew must not cross the shoulder's tip.
+    const clear = side * neck.base[side][0] + BESIDE_NECK * bodice.chest;
+    const shoulder: Point = [side * Math.max(side * tipX, clear), tipY];
     const neckPins =
       stand?.pins(side) ??
       ([{ place: start, cloth: neck.ends[side] }] as const);
@@ -157,24 +174,25 @@ export function tailorYoke(
     return right.map(pin => ({ ...pin, place: onSide(side, pin.place) }));
   }
 
+  const sag = bodice.sleeves === 'alongside' ? HANGER_SAG : 1;
   const depth =
     neck.collar === 'lapel'
-      ? cut.neckDepth * flatChestOf(build)
-      : (neck.collar === 'shirt'
-          ? cut.neckDepth * bodice.chest
-          : neck.depth / neck.sag) *
-        (WORN.depth / bodice.chest);
-  const isRound = !sleeveless && !stand && neck.shape === 'round';
+      ? Math.max(LEAST.lapel, neck.depth * centimetres)
+      : (WORN.depth * neck.depth * (sleeveless ? 1 : drawnIn)) /
+        sag /
+        bodice.chest;
   return {
     tip,
     pins,
+    drawn,
     neckline: {
       ends: sided(side => onSide(side, throat)),
       depth: clamp(
-        isRound ? Math.min(depth, DEEPEST_ROUND * throat[0]) : depth,
-        LEAST.depth,
+        depth,
+        drawn ? drawn.throat - throat[1] : LEAST.depth,
         LOWEST_NECK[fit.isOver ? 'over' : 'bare'] - throat[1],
       ),
+      askew: 0,
       shape: neck.shape,
     },
     edge: [
