@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit/array';
 
+import { isAsking, opensQuestion, saysWhatIsWanted } from './asking';
 import { withSenses } from './grammar/senses';
 import {
   has,
@@ -34,40 +35,10 @@ const INTERJECTION =
 export const PRONOUN =
   /\b(it|its|they|them|their|those|these|both|that|this)\b/;
 
-const opensQuestion = (tag: Tag): boolean =>
-  /^(what|which|where|when|who|why|how|show|list)\b/.test(tag.text) &&
-  !(tag.cue === 'who' && PEOPLE.has(tag.before)) &&
-  !isFiller(tag);
-
-/** "Can't sleep" and "is raining" have none, and ask nothing. */
-const isSubject = (tag: Tag): boolean =>
-  Boolean(tag.filter ?? tag.number ?? (tag.cue && tag.cue !== 'have')) ||
-  isNoun(tag) ||
-  /^(my|our|the|we|you|there|any|it|they|th(at|is|ese|ose))$/.test(tag.text);
-
 const isInterjection = (clause: Clause): boolean =>
   INTERJECTION.test(clause.map(tag => tag.text).join(' '));
 
-function isAsking(clause: Clause): boolean {
-  return (
-    clause.some(opensQuestion) ||
-    (clause.slice(0, 2).some(isRequest) && saysWhatIsWanted(clause)) ||
-    clause.some(
-      ({ text, after }, at) =>
-        AUXILIARIES.has(text) &&
-        (after === 'i' || (at === 0 && clause.some(isSubject))),
-    )
-  );
-}
-
-const isRequest = ({ text }: Tag): boolean =>
-  /^(\w+ you\b|tell$|any \w+$)/.test(text);
 const isStrange = (clause: Clause): boolean => clause.some(it => it.isUnknown);
-
-const saysWhatIsWanted = (clause: Clause): boolean =>
-  clause.some(
-    tag => isCue(tag, ...SUBJECT_CUES, 'where', 'howMany') || tag.filter,
-  );
 
 /** "If I sold it" is part of a question, and "I am working out if" is not. */
 const isCondition = ({ text, before }: Tag): boolean =>
