@@ -10,6 +10,7 @@ table('a word takes the sense that its clause gives it', [
   ['state my total spending for 2026', 'You paid $3,971'],
   ['what state is the mower in', 'poor condition'],
   ['should the bread maker go', 'Donate it'],
+  ['where is the bread maker > does it have to go', 'Donate it'],
   ['where should the sofa go', 'in the Living room'],
   ['cost of buying all my shoes again', 'would cost about $755'],
   ['how much did it cost to buy the tv new', 'cost $850 on'],
@@ -32,6 +33,7 @@ table('a word takes the sense that its clause gives it', [
 
 table('a word that sounds like the one that must stand there', [
   ['which things loose the most value', '“MacBook Pro” is the furthest down'],
+  ['what have i got to by', 'did not follow “buy”'],
   ['what did we where yesterday', 'calendar on 7 Jan 2027'],
   ['wears our projector', 'lent to Priya'],
   ['is the tv worth more then the camera', 'by $12.47'],
@@ -42,6 +44,17 @@ table('“or more” is a limit only where it closes a number', [
   ['worn 10 times or more', 'at least 10 times'],
   ['things 3 years or more old', 'bought before 8 Jan 2024'],
   ['did i spend more on clothes or more on electronics', 'Electronics has'],
+]);
+
+table('only a figure ranks things by value', [
+  ['which things are in the worst state', '5 items in poor or fair condition'],
+  ['what is in the best condition', '4 items in new condition'],
+  ['what should i do first', 'did not follow “first”'],
+  ['what is my worst thing', 'did not follow “worst”'],
+]);
+
+table('a breakage does not hide the question', [
+  ['i broke a glass, how much did the glasses cost', 'cost $96 for all 8'],
 ]);
 
 table('times', [

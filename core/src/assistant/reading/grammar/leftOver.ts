@@ -95,6 +95,10 @@ function unusedIn(
         fields.length < 2 &&
         fields[0] !== 'loss' &&
         !filters.some(namesThings)) ||
+      // "What comes first?" says neither of what nor by what.
+      (isCue(tag, 'first', 'next', 'worst') &&
+        fields.length + filters.length === 0 &&
+        !groupBy) ||
       // "Which has more?" does not say of what.
       (tag === s.find('more', 'less') &&
         fields.length === 0 &&

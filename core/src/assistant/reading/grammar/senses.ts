@@ -13,7 +13,7 @@ const opens: Fits = (s, tag) => !s.before(tag)[0] && tag.after !== 'of';
 const leaves: Fits = (s, tag) =>
   isBare(tag) &&
   tag.before !== 'i' &&
-  s.has('advice') &&
+  (s.has('advice') || (s.says('have to', 'has to') && !s.says('i', 'we'))) &&
   !s.has('where', 'room', 'box');
 const rebuys: Fits = (s, tag) =>
   isBare(tag) &&

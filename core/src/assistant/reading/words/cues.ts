@@ -225,12 +225,12 @@ const DETAILS = {
     'details/detail, info/information, me/know/everything about, describe, deal with',
   sentimental:
     'sentimental, sentimental/emotional value, irreplaceable, mean/means something/lot/most, treasured, cherished',
-  mint: 'new/mint/perfect condition, brand/like/as new, condition new',
+  mint: 'new/mint/perfect condition, best condition/shape/state/nick, brand/like/as new, condition new',
   good: 'good/great/decent condition/shape/nick/state',
   fair: 'fair, fair condition/shape',
   poor: 'poor, poor/terrible condition/shape/state, worn out, falling apart, knackered, wrecked',
   shabby:
-    'bad/rough condition/shape/state/nick, damaged, tatty, shabby, scruffy, battered, beat up, worse for wear',
+    'bad/rough/worst condition/shape/state/nick, damaged, tatty, shabby, scruffy, battered, beat up, worse for wear',
   unrecorded: `house/flat/apartment worth, time is it, size/sizes, weigh/weighs/weight, heaviest/lightest/tallest/widest, dimensions, measurements, height/width/depth,
     how big/tall/wide/heavy/large, what/which shop/store/website, retailer, seller, online, password, pin, wattage,
     electricity, energy, mileage, phone number, address, tax/taxes, premium, deductible, excess, rent, mortgage,

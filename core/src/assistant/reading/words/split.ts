@@ -48,6 +48,7 @@ const REWRITES: [RegExp, string][] = [
   // Words that sound like another, where only that other can stand.
   [new RegExp(`${BEFORE_A_VERB} (?:wer|were|where|ware)\\b`), '$1 wear'],
   [new RegExp(`${BEFORE_A_VERB} by\\b`), '$1 buy'],
+  [/\bto by\W*$/, 'to buy'],
   [/\b(i|we|it|they) loose\b/g, '$1 lose'],
   [
     /(?<!\b(?:is|are|too) )\bloose(?= (value|money|the|most|much|on)\b)/,

@@ -70,12 +70,16 @@ function asksWhichAreBroken(s: Sentence): boolean {
   );
 }
 
+const asksPricePaid = (s: Sentence): boolean =>
+  s.isPast && s.has('cost', 'pay') && !s.has('repair', 'replace', 'quote');
+
 function wantsRepair(s: Sentence): boolean {
   if (s.has('broken'))
     return (
       !asksWhichAreBroken(s) &&
       !s.has('warranty', 'covered', 'serial', 'papers', 'where') &&
-      !(s.has('repaired', 'age') && !s.isOpen)
+      !(s.has('repaired', 'age') && !s.isOpen) &&
+      !asksPricePaid(s)
     );
   if (s.has('quote')) return true;
   if (!s.has('repair', 'repaired') || (s.has('spend') && s.isPast))
