@@ -9,11 +9,17 @@ import { formatOf } from './renditions';
 import { bytesOf } from './source';
 import type { Renditions, Source } from './types';
 
-const ENCODINGS = {
+const COMPACT = {
   jpeg: { quality: 80 },
   // A third quicker than the usual effort, for a twentieth more bytes.
   webp: { quality: 80, effort: 2 },
   png: {},
+};
+/** Twice as quick, for up to a third more bytes: for drafts, of which few are kept. */
+export const QUICK: typeof COMPACT = {
+  ...COMPACT,
+  webp: { ...COMPACT.webp, effort: 0 },
+  png: { compressionLevel: 3 },
 };
 
 function hasTransparency(pixels: Buffer): boolean {
@@ -24,7 +30,10 @@ function hasTransparency(pixels: Buffer): boolean {
 }
 
 /** Every size that is stored. */
-export async function encodeSizes(image: Sharp): Promise<Renditions> {
+export async function encodeSizes(
+  image: Sharp,
+  encodings = COMPACT,
+): Promise<Renditions> {
   const { data, info } = await shrunk(image, PICTURE_SIDES.full)
     .toColourspace('srgb')
     .raw()
@@ -40,7 +49,7 @@ export async function encodeSizes(image: Sharp): Promise<Renditions> {
     const format = formatOf(transparent, size);
     const pixels = sharp(data, { raw: { width, height, channels } });
     const sized = shrunk(pixels, PICTURE_SIDES[size]);
-    return sized.toFormat(format, ENCODINGS[format]).toBuffer();
+    return sized.toFormat(format, encodings[format]).toBuffer();
   }
   const [bytes, tile, thumb] = await Promise.all([
     encode('full'),

@@ -34,7 +34,9 @@ function difference(
   const greener = green - paint.green;
   const bluer = blue - paint.blue;
   const lighter = (redder + 2 * greener + bluer) / 4;
-  return lighter ** 2 + 2 * ((redder - greener) ** 2 + (bluer - greener) ** 2);
+  const warmer = redder - greener;
+  const cooler = bluer - greener;
+  return lighter * lighter + 2 * (warmer * warmer + cooler * cooler);
 }
 
 function nearest(
@@ -108,47 +110,43 @@ function nearestPaints(
   return choices;
 }
 
-/** A pixel between four that chose one paint would choose it too, so only borders are looked at again. */
+function nearestAt(
+  flat: Channels,
+  paints: Rgb[],
+  x: number,
+  y: number,
+): number {
+  return nearest(
+    paints,
+    sampleHalf(flat[0], x, y),
+    sampleHalf(flat[1], x, y),
+    sampleHalf(flat[2], x, y),
+  );
+}
+
+/** Pixels between four that chose one paint would choose it too, so only borders are looked at again. */
 function choicesAtFullSize(
   flat: Channels,
   paints: Rgb[],
   { width, height }: Size,
 ): Uint8Array {
-  const [red, green, blue] = flat;
   const coarse = nearestPaints(flat, paints);
   const choices = new Uint8Array(width * height);
-  const step = red.width;
-  function between(
-    data: Float32Array,
-    at: number,
-    x: number,
-    y: number,
-  ): number {
-    const across = x & 1 ? 0.25 : 0.75;
-    return lerp(
-      lerp(data[at]!, data[at + 1]!, across),
-      lerp(data[at + step]!, data[at + step + 1]!, across),
-      y & 1 ? 0.25 : 0.75,
-    );
-  }
-  function chooseRow(y: number): void {
-    for (let x = 1; x < width - 2; x++) {
-      const at = ((y - 1) >> 1) * step + ((x - 1) >> 1);
+  const step = flat[0].width;
+  for (let y = 1; y < height - 2; y++) {
+    const row = y * width;
+    for (let x = 1, at = ((y - 1) >> 1) * step; x < width - 2; x += 2, at++) {
       const own = coarse[at]!;
-      choices[y * width + x] =
+      const isAgreed =
         own === coarse[at + 1] &&
         own === coarse[at + step] &&
-        own === coarse[at + step + 1]
+        own === coarse[at + step + 1];
+      for (let column = x; column < x + 2; column++)
+        choices[row + column] = isAgreed
           ? own
-          : nearest(
-              paints,
-              between(red.data, at, x, y),
-              between(green.data, at, x, y),
-              between(blue.data, at, x, y),
-            );
+          : nearestAt(flat, paints, column, y);
     }
   }
-  for (let y = 1; y < height - 2; y++) chooseRow(y);
   return choices;
 }
 

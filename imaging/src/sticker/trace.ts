@@ -63,53 +63,60 @@ function claim(free: Plane, line: Point[]): void {
   }
 }
 
+function follow(
+  { strength, cosine, sine }: Ridges,
+  pen: Pen,
+  free: Plane,
+  start: Point,
+  way: 1 | -1,
+): Point[] {
+  const points: Point[] = [];
+  let { 0: x, 1: y } = start;
+  let headingX = 0;
+  let headingY = 0;
+  while (points.length < MOST_STEPS) {
+    const angle =
+      Math.atan2(sampleHalf(sine, x, y), sampleHalf(cosine, x, y)) / 2;
+    const acrossX = Math.cos(angle);
+    const acrossY = Math.sin(angle);
+    const onward = headingY * acrossX - headingX * acrossY || way;
+    if (Math.abs(onward) < SHARPEST_BEND) break;
+    headingX = -acrossY * Math.sign(onward);
+    headingY = acrossX * Math.sign(onward);
+
+    const left = sampleHalf(strength, x - acrossX, y - acrossY);
+    const right = sampleHalf(strength, x + acrossX, y + acrossY);
+    const towardsCrest = (1.5 * (right - left)) / (right + left + 1e-9);
+    x += headingX * STEP + acrossX * towardsCrest;
+    y += headingY * STEP + acrossY * towardsCrest;
+    if (sampleHalf(strength, x, y) < pen.start * FADE) break;
+    if (!isSolid(sample(free, x, y))) break;
+    points.push([x, y]);
+    if (points.length > 4 && distance(start, [x, y]) < STEP) break;
+  }
+  return points;
+}
+
+function worthDrawing(line: Point[], strength: Plane, pen: Pen): boolean {
+  const length = line.length * STEP;
+  if (length < pen.shortest) return false;
+  if (length > LONG && wavering(line) < CALM) return true;
+  const along = line.map(({ 0: x, 1: y }) => sampleHalf(strength, x, y));
+  const [middleX, middleY] = line[line.length >> 1]!;
+  const around = SURROUNDINGS.map(({ 0: x, 1: y }) =>
+    sampleHalf(strength, middleX + x, middleY + y),
+  );
+  // The line itself fills about a quarter of its surroundings.
+  return median(along) > pen.prominence * quantile(around, 0.7);
+}
+
 /**
  * Follows ridges as a pen would, strongest first, and only where `free` is 1.
  * Each line takes its surroundings out of `free`.
  */
 export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
-  const { strength, cosine, sine } = ridges;
+  const { strength } = ridges;
   const { data, width } = strength;
-
-  function follow(start: Point, way: 1 | -1): Point[] {
-    const points: Point[] = [];
-    let [x, y] = start;
-    let [headingX, headingY] = [0, 0];
-    while (points.length < MOST_STEPS) {
-      const angle =
-        Math.atan2(sampleHalf(sine, x, y), sampleHalf(cosine, x, y)) / 2;
-      const acrossX = Math.cos(angle);
-      const acrossY = Math.sin(angle);
-      const onward = headingY * acrossX - headingX * acrossY || way;
-      if (Math.abs(onward) < SHARPEST_BEND) break;
-      headingX = -acrossY * Math.sign(onward);
-      headingY = acrossX * Math.sign(onward);
-
-      const left = sampleHalf(strength, x - acrossX, y - acrossY);
-      const right = sampleHalf(strength, x + acrossX, y + acrossY);
-      const towardsCrest = (1.5 * (right - left)) / (right + left + 1e-9);
-      x += headingX * STEP + acrossX * towardsCrest;
-      y += headingY * STEP + acrossY * towardsCrest;
-      if (sampleHalf(strength, x, y) < pen.start * FADE) break;
-      if (!isSolid(sample(free, x, y))) break;
-      points.push([x, y]);
-      if (points.length > 4 && distance(start, [x, y]) < STEP) break;
-    }
-    return points;
-  }
-
-  function worthDrawing(line: Point[]): boolean {
-    const length = line.length * STEP;
-    if (length < pen.shortest) return false;
-    if (length > LONG && wavering(line) < CALM) return true;
-    const along = line.map(({ 0: x, 1: y }) => sampleHalf(strength, x, y));
-    const [middleX, middleY] = line[line.length >> 1]!;
-    const around = SURROUNDINGS.map(({ 0: x, 1: y }) =>
-      sampleHalf(strength, middleX + x, middleY + y),
-    );
-    // The line itself fills about a quarter of its surroundings.
-    return median(along) > pen.prominence * quantile(around, 0.7);
-  }
 
   const lines = [];
   const peaks = findPeaks(strength, pen.start);
@@ -119,8 +126,12 @@ export function trace(ridges: Ridges, pen: Pen, free: Plane): Point[][] {
       2 * Math.floor(at / width) + 0.5,
     ];
     if (!isSolid(sample(free, peak[0], peak[1]))) continue;
-    const line = [...follow(peak, -1).reverse(), peak, ...follow(peak, 1)];
-    if (!worthDrawing(line)) continue;
+    const line = [
+      ...follow(ridges, pen, free, peak, -1).reverse(),
+      peak,
+      ...follow(ridges, pen, free, peak, 1),
+    ];
+    if (!worthDrawing(line, strength, pen)) continue;
     claim(free, line);
     lines.push(line);
   }

@@ -10,7 +10,7 @@ import {
 import { blur } from '../raster/blur';
 import { rgb } from '../raster/colour';
 import { sample } from '../raster/plane';
-import { colourAt, pixelsOf } from '../raster/sampler';
+import { colourAt, type Pixels, pixelsOf } from '../raster/sampler';
 
 import { paintPatches } from './patches';
 import { enlarge, halveBitmap } from './scale';
@@ -71,41 +71,57 @@ function dried(level: number, lighter: number, layer: number): number {
   return LIGHT_THROUGH[((layer + colour) * STEPS.perColour) | 0]!;
 }
 
+/** The flat paints, and how much lighter than its surroundings each pixel is in them and in the photo. */
+interface Washes {
+  washes: Pixels;
+  edges: Float32Array;
+  folds: Float32Array;
+}
+
+function paintRow(
+  pixels: Int32Array,
+  row: number,
+  { shape, depth }: Subject,
+  { washes, edges, folds }: Washes,
+): void {
+  const { driftX, driftY, flood, settling } = wetPaper();
+  for (let column = 0; column < shape.width; column++) {
+    const at = row * shape.width + column;
+    if (shape.data[at] === 0) continue;
+    const onPaper = row * STICKER_SIDE + column;
+    const x = column + driftX[onPaper]!;
+    const y = row + driftY[onPaper]!;
+    const near = ((y + 0.5) | 0) * shape.width + ((x + 0.5) | 0);
+    const layers = layersOf(
+      settling[onPaper]!,
+      edges[near]!,
+      depth.data[near]! < DEEP ? sample(depth, x, y) : 1,
+    );
+    const layer = (layers * STEPS.perLayer) | 0;
+    const wash = colourAt(washes, (x * 256 + 128) | 0, (y * 256 + 128) | 0);
+    const fold = clamp(folds[near]!, FOLD.darker, FOLD.lighter);
+    const cooler = SEPARATION * flood[onPaper]!;
+    pixels[at] = rgb(
+      dried(wash & 255, fold - cooler, layer),
+      dried((wash >> 8) & 255, fold, layer),
+      dried((wash >> 16) & 255, fold + cooler, layer),
+    );
+  }
+}
+
 /** Translucent washes that dry darker at their edges, on grainy paper. */
 export function watercolour(subject: Subject): Bitmap {
-  const { colours, shape, depth } = subject;
-  const { driftX, driftY, flood, settling } = wetPaper();
+  const { colours, shape } = subject;
   const patches = paintPatches(subject, PIGMENT);
-  const washes = pixelsOf(patches);
-  const edges = contrastOf(coloursOf(halveBitmap(patches)), 1, shape);
-  const folds = contrastOf(colours, 3, shape);
+  const washes = {
+    washes: pixelsOf(patches),
+    edges: contrastOf(coloursOf(halveBitmap(patches)), 1, shape),
+    folds: contrastOf(colours, 3, shape),
+  };
   const page = createBitmap(shape);
   const pixels = packed(page);
 
-  function paintRow(row: number): void {
-    for (let column = 0; column < shape.width; column++) {
-      const at = row * shape.width + column;
-      if (shape.data[at] === 0) continue;
-      const onPaper = row * STICKER_SIDE + column;
-      const x = column + driftX[onPaper]!;
-      const y = row + driftY[onPaper]!;
-      const near = ((y + 0.5) | 0) * shape.width + ((x + 0.5) | 0);
-      const layers = layersOf(
-        settling[onPaper]!,
-        edges[near]!,
-        depth.data[near]! < DEEP ? sample(depth, x, y) : 1,
-      );
-      const layer = (layers * STEPS.perLayer) | 0;
-      const wash = colourAt(washes, (x * 256 + 128) | 0, (y * 256 + 128) | 0);
-      const fold = clamp(folds[near]!, FOLD.darker, FOLD.lighter);
-      const cooler = SEPARATION * flood[onPaper]!;
-      pixels[at] = rgb(
-        dried(wash & 255, fold - cooler, layer),
-        dried((wash >> 8) & 255, fold, layer),
-        dried((wash >> 16) & 255, fold + cooler, layer),
-      );
-    }
-  }
-  for (let row = 0; row < shape.height; row++) paintRow(row);
+  for (let row = 0; row < shape.height; row++)
+    paintRow(pixels, row, subject, washes);
   return page;
 }

@@ -4,7 +4,7 @@ import { cutOut } from '../cutout/cutOut';
 import { decode, fromBitmap, isCutOut } from '../raster/bitmap';
 import type { Reading } from '../reading';
 import { keepingRecent } from '../recent';
-import { encodeSizes } from '../render';
+import { encodeSizes, QUICK } from '../render';
 import { bytesOf } from '../source';
 import { makeSticker } from '../sticker/makeSticker';
 import { prepareSubject } from '../sticker/subject';
@@ -59,7 +59,7 @@ export async function sticker(
 ): Promise<Renditions | null> {
   const subject = await subjectOf(input.picture, input.options, input.reading);
   const made = subject && makeSticker(subject, input.style);
-  return made && encodeSizes(fromBitmap(made));
+  return made && encodeSizes(fromBitmap(made), QUICK);
 }
 
 async function opened(piece: PieceToDress<Source>): Promise<PieceToDress> {
