@@ -20,6 +20,8 @@ async function trimAndTurn(
 ): Promise<Bitmap | null> {
   const area = visibleArea(bitmap);
   if (!area) return null;
+  const isTight = area.width === bitmap.width && area.height === bitmap.height;
+  if (isTight && turn === 0) return bitmap;
   const trimmed = fromBitmap(bitmap).extract(area);
   const turned = await toBitmap(trimmed.rotate(turn, { background: CLEAR }));
   return turn % 90 === 0 ? turned : trimAndTurn(turned, 0);
@@ -36,7 +38,7 @@ export async function cutOut(
 ): Promise<{ bitmap: Bitmap; turn: number } | null> {
   const cutout = reading
     ? await matte(photo, reading.mask, reading.area)
-    : { ...photo, data: photo.data.slice() };
+    : { ...photo, data: box || strokes ? photo.data.slice() : photo.data };
   // Cutting a hanger out would leave a slit.
   if (reading) await patchOver(cutout, reading, reading.hanger);
   if (box) clearOutside(cutout, box);

@@ -2,7 +2,7 @@ import sharp, { type Color, type Sharp } from 'sharp';
 
 import type { Box, Size } from '../maths/points';
 
-import { areaWhere, createPlane, type Plane } from './plane';
+import { areaWhere, createPlane, type Plane, sized } from './plane';
 
 /** Red, green, blue and straight alpha, a byte each. */
 export interface Bitmap extends Size {
@@ -20,8 +20,8 @@ export const LEAST_ALPHA = { visible: 8, solid: 128, opaque: 200 };
 // No picture is worked on twice, so libvips's cache would only hold memory.
 sharp.cache(false);
 
-export function createBitmap({ width, height }: Size): Bitmap {
-  return { data: new Uint8ClampedArray(width * height * 4), width, height };
+export function createBitmap(size: Size): Bitmap {
+  return sized(new Uint8ClampedArray(size.width * size.height * 4), size);
 }
 
 export async function toBitmap(image: Sharp): Promise<Bitmap> {
@@ -30,11 +30,10 @@ export async function toBitmap(image: Sharp): Promise<Bitmap> {
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return {
-    data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
-    width: info.width,
-    height: info.height,
-  };
+  return sized(
+    new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
+    info,
+  );
 }
 
 export function fromBitmap({ data, width, height }: Bitmap): Sharp {

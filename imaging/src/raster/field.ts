@@ -1,4 +1,4 @@
-import type { Box } from '../maths/points';
+import type { Box, Size } from '../maths/points';
 
 import type { Plane } from './plane';
 import type { Scratch } from './scratch';
@@ -16,6 +16,21 @@ export interface Run {
   to: number;
 }
 
+/** A box in whole pixels. As a class it shares no layout with fractional ones, so V8 counts it in integers. */
+export class WholeBox implements Box {
+  readonly left: number;
+  readonly top: number;
+  readonly width: number;
+  readonly height: number;
+
+  constructor({ left = 0, top = 0, width, height }: Size & Partial<Box>) {
+    this.left = left | 0;
+    this.top = top | 0;
+    this.width = width | 0;
+    this.height = height | 0;
+  }
+}
+
 export function createField(
   box: Box,
   cell: number,
@@ -24,7 +39,7 @@ export function createField(
   const width = ((box.width / cell) | 0) + 3;
   const height = ((box.height / cell) | 0) + 3;
   return {
-    box,
+    box: new WholeBox(box),
     cell: cell | 0,
     width,
     height,

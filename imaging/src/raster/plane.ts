@@ -9,8 +9,19 @@ export interface Plane extends Size {
 /** Whether a pixel of a mask is more inside its shape than outside. */
 export const isSolid = (cover: number): boolean => cover > 0.5;
 
-export function createPlane({ width, height }: Size): Plane {
-  return { data: new Float32Array(width * height), width, height };
+/**
+ * V8 gives all objects of one shape the same layout, so one size that was
+ * reckoned in fractions would make every plane's and bitmap's loops count in them.
+ */
+export function sized<Data>(
+  data: Data,
+  { width, height }: Size,
+): Size & { data: Data } {
+  return { data, width: width | 0, height: height | 0 };
+}
+
+export function createPlane(size: Size): Plane {
+  return sized(new Float32Array(size.width * size.height), size);
 }
 
 export function mapPlane(

@@ -1,4 +1,5 @@
 import { type Channels, mapChannels } from '../raster/bitmap';
+import { sized } from '../raster/plane';
 
 /** In pixels at half size. */
 const REACH = 6;
@@ -42,11 +43,7 @@ function flow(colours: Channels, open: Float32Array, step: number): void {
 
 /** Irons out weave and noise with a recursive filter that stops at edges. */
 export function flatten(colours: Channels): Channels {
-  const flat = mapChannels(colours, ({ data, width, height }) => ({
-    data: data.slice(),
-    width,
-    height,
-  }));
+  const flat = mapChannels(colours, plane => sized(plane.data.slice(), plane));
   // A row's end flows into the next row's start, which the margin makes harmless.
   for (const reach of [REACH, REACH / 2]) {
     for (const step of [1, flat[0].width]) {

@@ -83,6 +83,7 @@ function maskOf(
   const across = moved(toTexture([1, 0]), origin, -1);
   const down = moved(toTexture([0, 1]), origin, -1);
   const side = 2 * half;
+  const area = { left: -half, top: -half, width: side, height: side };
   const cells = new Uint8Array(side * side);
   const [stepX, stepY] = across;
   for (let row = 0; row < side; row++) {
@@ -96,10 +97,7 @@ function maskOf(
         cells[row * side + column] = 1;
     }
   }
-  return new Mask(
-    { left: -half, top: -half, width: side, height: side },
-    cells,
-  );
+  return new Mask(area, cells);
 }
 
 async function unfold(

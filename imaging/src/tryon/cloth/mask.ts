@@ -7,6 +7,7 @@ import {
   smoothed,
   tabled,
 } from '../../maths/profile';
+import { WholeBox } from '../../raster/field';
 import { fillPart, findParts } from '../../raster/parts';
 import { createPlane } from '../../raster/plane';
 
@@ -50,14 +51,8 @@ export class Mask {
 
   /** `inside` is a test, or its answers row by row as ones and zeros. */
   constructor(area: Box, inside: Test | Uint8Array) {
-    const { left, top, width, height } = area;
-    // With its keys in an order of its own, V8 keeps these as integers.
-    this.area = {
-      top: top | 0,
-      left: left | 0,
-      width: width | 0,
-      height: height | 0,
-    };
+    this.area = new WholeBox(area);
+    const { left, top, width, height } = this.area;
     this.cells =
       typeof inside === 'function' ? cellsWhere(area, inside) : inside;
     const ends: Point[] = [];

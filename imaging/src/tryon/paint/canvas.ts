@@ -1,7 +1,7 @@
 import { ramp } from '../../maths/numbers';
-import type { Size } from '../../maths/points';
+import type { Box, Size } from '../../maths/points';
 import { lit, mixed, OPAQUE, shaded, WHITE } from '../../raster/colour';
-import { type Field, readRow, stretchesOf } from '../../raster/field';
+import { type Field, readRow, stretchesOf, WholeBox } from '../../raster/field';
 import { colourAt, type Pixels, pixelsOf } from '../../raster/sampler';
 import { Scratch } from '../../raster/scratch';
 
@@ -20,6 +20,7 @@ const [flags, scratch] = [new Scratch(Uint8Array), new Scratch(Float32Array)];
  * 256ths, since they run for every pixel.
  */
 export class Canvas {
+  readonly size: Box;
   /** Packed, and premultiplied. */
   readonly pixels: Int32Array;
   /** The columns that each row was painted between. */
@@ -29,7 +30,8 @@ export class Canvas {
   private readonly line: Float32Array;
   private readonly colours: Int32Array;
 
-  constructor(readonly size: Size) {
+  constructor(size: Size) {
+    this.size = new WholeBox(size);
     this.pixels = new Int32Array(size.width * size.height);
     this.painted = {
       lefts: new Int32Array(size.height).fill(size.width),
@@ -43,10 +45,10 @@ export class Canvas {
 
   /** Paints back to front, having looked from the front to see what will be hidden. */
   paint(plies: readonly Ply[], project: Projection): void {
-    const { width, height } = this.size;
+    const { size } = this;
     flags.reclaim();
     scratch.reclaim();
-    const view = { width, height, hidden: flags.take(width * height), scratch };
+    const view = { size, hidden: flags.take(this.pixels.length), scratch };
     const fromFront = plies
       .toReversed()
       .map(ply =>

@@ -9,6 +9,7 @@ import {
   readRow,
   stretchesOf,
 } from '../../raster/field';
+import { sized } from '../../raster/plane';
 
 import type { Canvas } from './canvas';
 
@@ -26,10 +27,7 @@ const FAINTEST = 2;
 
 function silhouetteOf({ pixels, size }: Canvas, shadow: CastShadow): Field {
   const cell = shadow.softness;
-  const field = createField(
-    { width: size.width, height: size.height, left: 0, top: 0 },
-    cell,
-  );
+  const field = createField(size, cell);
   const [dx, dy] = shadow.offset;
   for (let at = 0; at < field.data.length; at++) {
     const x = (((at % field.width) + 0.5) * cell - dx) | 0;
@@ -111,5 +109,5 @@ export function photograph(
   shadow: CastShadow,
 ): Bitmap {
   setOn(packed(backdrop), canvas, shadow);
-  return { ...canvas.size, data: new Uint8ClampedArray(canvas.pixels.buffer) };
+  return sized(new Uint8ClampedArray(canvas.pixels.buffer), canvas.size);
 }

@@ -2,7 +2,12 @@ import { clamp, type Range } from '../../maths/numbers';
 import { type Box, boxOf, type Outline, type Size } from '../../maths/points';
 import { blur } from '../../raster/blur';
 import { coverageOf, fillOutlines } from '../../raster/coverage';
-import { createField, type Field, type Run } from '../../raster/field';
+import {
+  createField,
+  type Field,
+  type Run,
+  WholeBox,
+} from '../../raster/field';
 import type { Scratch } from '../../raster/scratch';
 import { type Pin, warpThrough } from '../geometry/warp';
 
@@ -11,7 +16,8 @@ import { type Bump, lightOn } from './relief';
 import { PIXELS_PER_CM } from './stage';
 
 /** The picture, and which of its pixels the panels in front have covered. */
-interface View extends Size {
+interface View {
+  size: Size;
   hidden: Uint8Array;
   scratch: Scratch<Float32Array>;
 }
@@ -54,13 +60,7 @@ function pixelsAround(
   };
   const [left, right] = span(box.left, box.width, picture.width);
   const [top, bottom] = span(box.top, box.height, picture.height);
-  // With its keys in another order than fractional boxes have, V8 keeps these as integers.
-  return {
-    width: (right - left) | 0,
-    height: (bottom - top) | 0,
-    left: left | 0,
-    top: top | 0,
-  };
+  return new WholeBox({ left, top, width: right - left, height: bottom - top });
 }
 
 function softened(
@@ -112,7 +112,7 @@ function sharply(
   outlines: readonly Outline[],
   holes?: readonly Outline[],
 ): { cover: Field; runs: Run[] } {
-  const box = pixelsAround(outlines, 1, view);
+  const box = pixelsAround(outlines, 1, view.size);
   const cover = createField(box, 1, view.scratch);
   const runs = fillOutlines(cover, outlines, holes);
   return { cover, runs: clipped(runs, box, box.left, box.top) };
@@ -130,7 +130,7 @@ function unhidden(
   for (const run of runs) {
     const { y, to } = run;
     const row = (y - box.top) * width - box.left;
-    const start = y * view.width;
+    const start = y * view.size.width;
     for (let x = run.from; x < to; x++) {
       const from = x;
       for (; x < to && hidden[start + x] === 0; x++) {
@@ -146,15 +146,16 @@ function unhidden(
 export function rasterise(
   panel: Panel,
   project: Projection,
-  picture: View,
+  view: View,
 ): Raster | null {
+  const picture = view.size;
   const toPixels = (outlines: readonly Outline[] = []): Outline[] =>
     outlines.map(outline => outline.map(project));
   const [outlines, holes] = [toPixels(panel.outlines), toPixels(panel.holes)];
-  const { cover: coverage, runs: all } = sharply(picture, outlines, holes);
+  const { cover: coverage, runs: all } = sharply(view, outlines, holes);
   // Only what is unshaded is a cut-out with clear parts.
   const isOpaque = panel.roundness > 0 && panel.fadeIn !== 'panel';
-  const runs = unhidden(coverage, all, picture, isOpaque);
+  const runs = unhidden(coverage, all, view, isOpaque);
   if (runs.length === 0) return null;
   const { box } = coverage;
   const form = [...outlines, ...toPixels(panel.form)];
@@ -166,7 +167,7 @@ export function rasterise(
   const laidOn = (mark: Mark): Raster['marks'][number] => {
     const shapes = toPixels(mark.outlines);
     if (!mark.softness) {
-      const sharp = sharply(picture, shapes);
+      const sharp = sharply(view, shapes);
       return { mark, cover: sharp.cover, runs: clipped(sharp.runs, box) };
     }
     const cell = Math.ceil((mark.softness * PIXELS_PER_CM) / BLUR_REACH);
