@@ -8,8 +8,7 @@ import { encodeSizes, QUICK } from '../render';
 import { bytesOf } from '../source';
 import { makeSticker } from '../sticker/makeSticker';
 import { prepareSubject } from '../sticker/subject';
-import { dress } from '../tryon';
-import { isCutCloth } from '../tryon/cloth/cloth';
+import { dress, makeReady } from '../tryon';
 import type {
   Cutout,
   PieceToDress,
@@ -67,7 +66,7 @@ async function opened(piece: PieceToDress<Source>): Promise<PieceToDress> {
 }
 
 export function areCut(pieces: PieceToDress<Source>[]): Promise<boolean[]> {
-  return Promise.all(pieces.map(piece => opened(piece).then(isCutCloth)));
+  return Promise.all(pieces.map(piece => opened(piece).then(makeReady)));
 }
 
 export async function tryOn(input: {

@@ -21,11 +21,13 @@ import {
 import { keepingRecent } from '../../recent';
 import type { PieceToDress } from '../../types';
 import type { Pin } from '../geometry/warp';
+import { isPlain } from '../kinds/labels';
 
 import { extended } from './extend';
 import { Mask } from './mask';
 import { perCloth } from './perCloth';
 import { type Daylight, relight } from './relight';
+import { liftShadows } from './shadows';
 import { axisOf } from './symmetry';
 
 /** A garment's pixels, with the shape that its landmarks are found on. */
@@ -100,12 +102,20 @@ function maskOf(
   return new Mask(area, cells);
 }
 
+interface Unfolding {
+  size: number;
+  daylight: Daylight | undefined;
+  /** A shadow on it cannot be part of a print. */
+  isPlainCloth: boolean;
+}
+
 async function unfold(
   picture: Uint8Array,
-  { size, daylight }: { size: number; daylight: Daylight | undefined },
+  { size, daylight, isPlainCloth }: Unfolding,
 ): Promise<Cloth> {
   const fitted = sharp(picture).resize(size, size, { fit: 'inside' });
   const texture = await toBitmap(padded(fitted, BORDER));
+  if (isPlainCloth) liftShadows(texture);
   if (daylight) relight(texture, daylight);
   const pixelsPerCell = (size + 2 * BORDER) / MASK_SIDE;
   const toTexture = (point: Point): Point =>
@@ -130,14 +140,16 @@ const recall = keepingRecent(CLOTHS_KEPT, unfold);
 
 function unfolded(piece: PieceToDress): Promise<Cloth> {
   const slot = SLOT_OF_TYPE[piece.type];
+  const isClothes = slot !== 'shoes' && slot !== 'accessory';
   const byColour = DAYLIGHT[slot === 'shoes' ? 'shoes' : 'cloth'];
   return recall(pictureOf(piece), {
     size: SIZES[slot],
     daylight: piece.colour ? byColour[piece.colour] : undefined,
+    isPlainCloth: isClothes && Boolean(piece.picture) && isPlain(piece),
   });
 }
 
-/** False for a photo that has yet to be cut out. What it decodes is kept for `readCloth`. */
+/** What it decodes is kept for `readCloth`. */
 export async function isCutCloth(piece: PieceToDress): Promise<boolean> {
   return isCutOut((await unfolded(piece)).texture, BORDER);
 }

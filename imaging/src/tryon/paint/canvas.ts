@@ -117,6 +117,7 @@ export class Canvas {
     for (const { y, from, to } of runs) {
       lefts[y] = Math.min(lefts[y]!, from);
       rights[y] = Math.max(rights[y]!, to);
+      if (isPlain && texture.pixels[0] === 0) continue;
       const opacity = fades ? ramp(y - top, FADES.panel[0], FADES.panel[1]) : 1;
       const row = (y - top) * coverage.width - left;
       if (opacity < 1)

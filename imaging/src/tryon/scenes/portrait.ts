@@ -88,12 +88,9 @@ export async function portrait(
     figureOf(figure),
   );
   if (card) return onCard(plies, pieces);
+  const page = backdrop(PICTURE, alcove(PICTURE.width / 2));
   const canvas = new Canvas(PICTURE);
   canvas.paint(plies, point => onStage(posed(point)));
   canvas.paint([setBeside(unworn)], onStage);
-  return photograph(
-    canvas,
-    await backdrop(PICTURE, alcove(PICTURE.width / 2)),
-    ON_THE_WALL,
-  );
+  return photograph(canvas, await page, ON_THE_WALL);
 }
