@@ -38,7 +38,7 @@ export function hemsOf(length: Length | null, usual: Range): Range {
 
 /** The levels of cuffs: from a cap to just above the elbow, mid forearm, and the wrist. */
 export const CUFFS = {
-  short: [39.5, 59],
+  short: [39.5, 57],
   'three-quarter': [66, 76],
   long: [87.5, 87.5],
 } satisfies Record<string, Range>;

@@ -14,7 +14,7 @@ const HIGHEST = 0.3;
  * The middle of a hem dips at most so many times as far as it does this share of
  * the way out, and so many chests more. What hangs `tie` chests lower is a tie.
  */
-const LOWEST = { times: 1.6, out: 0.6, more: 0.06, tie: 0.2 };
+const LOWEST = { times: 1.6, out: 0.6, more: 0.06, tie: 0.35 };
 /** Waves shorter than this share of half a hem are its trim. */
 const TRIM = 0.12;
 

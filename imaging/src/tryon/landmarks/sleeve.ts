@@ -19,8 +19,6 @@ import { type Patch, patch } from '../geometry/patch';
 import type { Bodice } from './bodice';
 
 export interface Sleeve {
-  /** The side of the photo that it was taken from. */
-  side: Side;
   /** Across from the underarm seam to the outer edge, and down to the cuff. */
   cloth: Patch;
   /** Along the outer edge, and across the cuff end, in chests. */
@@ -147,7 +145,6 @@ function measure(
   });
   const outs = points.map(([x]) => side * x);
   return {
-    side,
     cloth: patch(
       share => at(lerp(start, length, share), inner(share)),
       share => at(share * length, outer(share)),

@@ -60,7 +60,7 @@ describe('length', { timeout: 60_000 }, () => {
       { type: 't-shirt', length: 'waist', picture },
       cutout('jeans', 'blue'),
     ]);
-    expect(hemAt(look, 6)).toBeLessThan(LEVEL.waist + 4);
+    expect(hemAt(look, 6)).toBeLessThan(LEVEL.waist);
   });
 
   test('a long puffer reaches the thigh', async () => {
@@ -93,6 +93,17 @@ describe('hems', { timeout: 60_000 }, () => {
   });
 });
 
+test('a skirt that flares below the hips does so on the largest figure', async () => {
+  const picture = shapes(
+    '<path d="M-9 2H-15L-17 24V50L-22 98H22L17 50V24L15 2H9L0 10Z" fill="#d11"/>',
+  );
+  const look = await tryOn(
+    [{ type: 'dress', sleeves: 'sleeveless', length: 'knee', picture }],
+    { size: 'xxl' },
+  );
+  expect(look.at(28, 118)).toBe('red');
+}, 60_000);
+
 describe('sleeves', { timeout: 60_000 }, () => {
   const { arm } = buildOf(figureOf({}));
   test.each([
@@ -111,6 +122,14 @@ describe('sleeves', { timeout: 60_000 }, () => {
       ]);
     },
   );
+
+  test('a blouse whose outline shows none is not given long ones', async () => {
+    const picture = shapes(
+      '<path d="M-8 3L-22 6V62H22V6L8 3L0 8Z" fill="#d11"/>',
+    );
+    const look = await tryOn([{ type: 'blouse', picture }]);
+    expect(look.at(arm.centre(LEVEL.elbow) + 2, LEVEL.elbow)).toBe('skin');
+  });
 });
 
 describe('pictures', { timeout: 60_000 }, () => {

@@ -63,8 +63,6 @@ const FLAT_CHEST = 10;
 const TOP_FLARE = 0.4;
 /** Centimetres that a side seam may widen by, for each that it falls: above the waist, below it, and more if open. */
 const FLARE = { bodice: 0.06, skirt: 0.17, open: 0.04 };
-/** Centimetres by which the hips that a dress is cut for are wider than its bust. */
-const USUAL_HIPS = 3;
 /** Centimetres that the middle of a hem dips: at least, and at most. A skirt fans out when flat, but hangs level. */
 const DIP = { least: 1.2, top: 7.5, skirt: 3.6 };
 /** Scallops and frills stray so many centimetres from a hem, but less towards its corners, which lie crumpled. */
@@ -175,25 +173,36 @@ export function tailorBody(
     EASE.least,
     cut.ease + (piece.scale - 1) * EASE.perScale,
   );
-  const own = (y: number): number => {
-    const loose = Math.max(
+  const looseAt = (y: number): number =>
+    Math.max(
       EASE.least,
       ease + room.chest * ramp(y, LEVEL.shoulder, LEVEL.waist),
     );
-    const chest = build.trunk(Math.min(y, LEVEL.bust)) + loose;
-    const flare = flatWidth(progress(y)) - 1;
-    const flared = Math.min(
-      chest * (1 + flare * (cut.skirted ? 1 : TOP_FLARE)),
+  const flaredAt = (y: number): number => {
+    const chest = build.trunk(Math.min(y, LEVEL.bust)) + looseAt(y);
+    return Math.min(
+      chest *
+        (1 + (flatWidth(progress(y)) - 1) * (cut.skirted ? 1 : TOP_FLARE)),
       chest +
         FLARE.bodice * (y - armpit) +
         FLARE.skirt * Math.max(0, y - LEVEL.waist),
     );
-    // A skirt stands as far off full hips as it does off slim ones.
-    const fuller = cut.skirted
-      ? Math.max(0, build.hip - build.bust - USUAL_HIPS) *
-        clamp((y - LEVEL.waist) / (LEVEL.thigh - LEVEL.waist), 0, 1)
-      : 0;
-    const straight = Math.min(flared + fuller, build.hip + FULLEST);
+  };
+  const hips = Math.max(flaredAt(LEVEL.hip), build.hip + ease);
+  const flatHips = flatWidth(progress(LEVEL.hip));
+  const own = (y: number): number => {
+    const loose = looseAt(y);
+    const chest = build.trunk(Math.min(y, LEVEL.bust)) + loose;
+    // A skirt flares from the hips as it does in the photo, however full they are.
+    const gain = hips * (flatWidth(progress(y)) / flatHips - 1);
+    const skirt =
+      cut.skirted && y > LEVEL.hip
+        ? hips + Math.min(gain, FLARE.skirt * (y - LEVEL.hip))
+        : 0;
+    const straight = Math.min(
+      Math.max(skirt, flaredAt(y)),
+      build.hip + FULLEST,
+    );
     const fitted = Math.min(straight, build.trunk(y) + loose);
     const isFree = piece.fit === 'close' ? 0 : ramp(y, LEVEL.waist, LEVEL.hip);
     const shaping = cut.skirted ? Math.sqrt(room.shaping) : room.shaping;

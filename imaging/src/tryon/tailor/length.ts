@@ -31,8 +31,8 @@ const EASE = { usual: 1.1, widens: 0.07, vest: 0.96 };
 const GRADING = { slim: 16, perCm: 0.35 };
 /** In chests: from the shoulder down to the armpit, where the photo shows no shoulder. */
 const BARE_YOKE = 1.2;
-/** A hem that its outline puts above this level is meant to leave the waist bare. */
-const CROPPED = 64.5;
+/** A hem that its outline puts above this level is meant to leave the waist bare, as a stated crop does. */
+const CROPPED = { seen: 64.5, stated: 62 };
 /** In centimetres: the least by which any other overlaps the waistband, and the most of a picture that is tucked under it. */
 const OVERLAP = { least: 3.5, picture: 6 };
 /** In centimetres: a layer that would end within this of the hem beneath it covers that hem, by this much. */
@@ -73,7 +73,9 @@ export function hemOf(
   build: Build,
   { waistband, tucked, over, beneath }: Setting,
 ): number {
-  const seen = clamp(seenOf(found, piece, cut), ...cut.hem);
+  const isCropTop = piece.length === 'waist' && over === 0;
+  const own = clamp(seenOf(found, piece, cut), ...cut.hem);
+  const seen = isCropTop ? Math.min(own, CROPPED.stated) : own;
   const usual = piece.length ? clamp(seen, ...HEMS[piece.length]) : seen;
   const overHips =
     usual < LEVEL.seat ? ramp(usual, LEVEL.waist, LEVEL.belly) : 0;
@@ -89,7 +91,7 @@ export function hemOf(
     LEVEL.neck + (covering - LEVEL.neck) * piece.scale - piece.lift;
   const isMeantShort =
     over > 0 || piece.length === 'waist' || piece.scale < 1 || piece.lift > 0;
-  if (waistband === null || usual < CROPPED || (isMeantShort && !tucked))
+  if (waistband === null || usual < CROPPED.seen || (isMeantShort && !tucked))
     return clamp(nudged, HIGHEST_WAIST, LEVEL.ankle);
   return clamp(
     nudged,

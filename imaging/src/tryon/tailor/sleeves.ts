@@ -94,6 +94,7 @@ function labelOf(
 ): SleeveLength {
   const isSeen =
     !piece.sleeves && cut.sleeves !== 'usual' && sleeves === 'spread';
+  if (!piece.sleeves && cut.sleeves === 'any' && !isSeen) return 'short';
   const label = sleevesOf(piece);
   if (!isSeen && label !== 'sleeveless' && label !== 'strapless') return label;
   const [short, threeQuarter] = LONGEST[cut.sleeves];
