@@ -1,6 +1,7 @@
 // Prints what the Python scripts need of the catalogue, for their standard input.
 
 import { allKinds } from '../../core/src/catalogue';
+import { LENGTH_READINGS } from '../../imaging/src/recognition/lengths';
 
 import { allPrompts } from './prompts';
 
@@ -10,4 +11,6 @@ const types = Object.fromEntries(
     .map(({ id, garment }) => [id, garment?.type]),
 );
 
-console.log(JSON.stringify({ prompts: allPrompts(), types }));
+console.log(
+  JSON.stringify({ prompts: allPrompts(), types, lengths: LENGTH_READINGS }),
+);

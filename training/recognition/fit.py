@@ -7,9 +7,8 @@ import numpy as np
 
 from correction import Lesson, fit
 from photos import Photo, all_photos, vectors_of
-from rows import FITTED, Floats, packed, prompt_scores, write_rows
+from rows import FITTED, Floats, Row, packed, prompt_scores, write_rows
 
-DETAILS = ("sleeves", "length", "pattern", "style")
 FOLDS = 4
 
 # What contributors meant by a label, where it is not one type. They had none for a cardigan or a
@@ -51,17 +50,37 @@ def kind_lesson(photos: list[Photo], vectors: Floats, type_of: dict[str, str]) -
         np.array(allowed),
         [("type", each) for each in types] + [("kind", each) for each in named],
         np.array(by_type + by_kind, float),
+        is_whitened=True,
     )
 
 
-def detail_lesson(photos: list[Photo], vectors: Floats, question: str) -> Lesson:
+def detail_lesson(
+    labels: list[str], vectors: Floats, question: str, *, is_whitened: bool = False
+) -> Lesson:
+    """A label lists the answers that are fair for its photo, and is blank for none."""
     scores = prompt_scores(question, vectors)
     return Lesson(
         np.stack(list(scores.values()), axis=1),
-        np.array([[photo.get(question) == answer for answer in scores] for photo in photos]),
+        np.array([[answer in label.split() for answer in scores] for label in labels]),
         [(question, answer) for answer in scores],
         np.eye(len(scores)),
+        is_whitened,
     )
+
+
+def length_lessons(
+    photos: list[Photo], vectors: Floats, type_of: dict[str, str], readings: dict[str, Row]
+) -> dict[str, Lesson]:
+    """Each question learns from the photos of the types that it is asked about."""
+    labels = {reading["question"]: [""] * len(photos) for reading in readings.values()}
+    for at, photo in enumerate(photos):
+        kinds = photo.get("kind", "").split()
+        if reading := readings.get(type_of[kinds[0]] if kinds else types_of(photo)[0]):
+            labels[reading["question"]][at] = photo.get("length", "")
+    return {
+        question: detail_lesson(its_labels, vectors, question, is_whitened=True)
+        for question, its_labels in labels.items()
+    }
 
 
 def department_lesson(photos: list[Photo], vectors: Floats) -> Lesson:
@@ -98,12 +117,24 @@ def share_right(lesson: Lesson, scores: Floats) -> float:
     return right.sum() / lesson.labelled.sum()
 
 
+def all_lessons(photos: list[Photo], vectors: Floats, catalogue: Row) -> dict[str, Lesson]:
+    def column(name: str) -> list[str]:
+        return [photo.get(name, "") for photo in photos]
+
+    return {
+        "kind": kind_lesson(photos, vectors, catalogue["types"]),
+        "sleeves": detail_lesson(column("sleeves"), vectors, "sleeves", is_whitened=True),
+        **length_lessons(photos, vectors, catalogue["types"], catalogue["lengths"]),
+        "pattern": detail_lesson(column("pattern"), vectors, "pattern"),
+        "style": detail_lesson(column("style"), vectors, "style"),
+        "department": department_lesson(photos, vectors),
+    }
+
+
 def main() -> None:
     photos = all_photos()
     vectors = vectors_of(photos)
-    lessons = {"kind": kind_lesson(photos, vectors, json.load(sys.stdin)["types"])}
-    lessons |= {question: detail_lesson(photos, vectors, question) for question in DETAILS}
-    lessons["department"] = department_lesson(photos, vectors)
+    lessons = all_lessons(photos, vectors, json.load(sys.stdin))
 
     rows = []
     for name, lesson in lessons.items():

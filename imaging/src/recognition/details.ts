@@ -1,24 +1,18 @@
 import { sum } from 'es-toolkit/math';
 
 import { isA, type Kind, labelsInName } from '@almirah/core/catalogue';
-import {
-  FABRICS,
-  type GarmentType,
-  type Length,
-  PATTERNS,
-  SLEEVES,
-} from '@almirah/core/schemas';
+import { FABRICS, PATTERNS, SLEEVES } from '@almirah/core/schemas';
 
 import type { Recognition } from '../types';
 
 import { readFormality } from './formality';
 import { bestOf, likeliestFirst } from './guesses';
+import { readLength } from './lengths';
 import type { Sighting } from './sighting';
 
 /** Below these chances a label stays blank, and the kind's usual one holds. */
 const SURE = {
   sleeves: 0.6,
-  length: 0.5,
   pattern: 0.5,
   fabric: 0.8,
   department: 0.7,
@@ -31,15 +25,7 @@ const SURE_OF_CHILDREN = 0.5;
 /** A top with this chance of being a child's is casual, so it seldom leads smarter looks. */
 const MAY_BE_CHILDS = 0.15;
 
-/** Where the hem may fall, for the types in which it varies most. */
-const HEMS: Partial<Record<GarmentType, Length[]>> = {
-  dress: ['thigh', 'knee', 'calf', 'ankle'],
-  skirt: ['thigh', 'knee', 'calf', 'ankle'],
-  coat: ['hip', 'thigh', 'knee', 'calf'],
-  shorts: ['thigh', 'knee'],
-};
-
-/** What the photo adds to a garment's kind. It never contradicts the kind's name. */
+/** What the photo adds to a garment's kind. The kind's name overrules it. */
 export function readDetails(
   kind: Kind,
   sighting: Sighting,
@@ -57,6 +43,9 @@ export function readDetails(
   }
 
   const named = labelsInName(kind.name, cut.type);
+  const sleeves = read('sleeves', SLEEVES);
+  // A top with three-quarter sleeves has no kind but the long-sleeve one.
+  const isShortened = named.sleeves === 'long' && sleeves === 'three-quarter';
   const fabric = read('fabric', [...FABRICS, 'none']);
   const { women = 0, men = 0, children = 0 } = sighting.department;
   const chanceOfChilds = children / (women + men + children);
@@ -76,8 +65,9 @@ export function readDetails(
       ? 'children'
       : read('department', ['women', 'men'] as const),
     pattern: read('pattern', PATTERNS) ?? (isPatterned ? 'patterned' : null),
-    sleeves: cut.sleeves && (named.sleeves ?? read('sleeves', SLEEVES)),
-    length: named.length ?? read('length', HEMS[cut.type] ?? []),
+    sleeves:
+      cut.sleeves && (isShortened ? sleeves : (named.sleeves ?? sleeves)),
+    length: named.length ?? readLength(kind, sighting),
     fabric: cut.fabric || fabric === 'none' ? null : fabric,
     warmth: isPadded ? 'warm' : null,
     formality: readFormality(kind, sighting, isPadded || mayBeChildsTop),

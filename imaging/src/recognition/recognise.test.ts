@@ -23,7 +23,11 @@ describe('with the recogniser', () => {
       {
         kind,
         sleeves: { short: 1 },
-        length: { knee: 1 },
+        topLength: { hip: 1 },
+        legLength: { ankle: 1 },
+        dressLength: { knee: 1 },
+        skirtLength: { knee: 1 },
+        bootLength: { ankle: 1 },
         pattern: { solid: 1 },
         fabric: { none: 1 },
         department: { women: 1 },
@@ -74,7 +78,7 @@ describe('with the recogniser', () => {
 
   test('a garment gets the labels that are clear', () => {
     const details = {
-      length: { knee: 4, thigh: 3, calf: 3 },
+      dressLength: { knee: 4, thigh: 3, calf: 3 },
       fabric: { lace: 9, none: 1 },
     };
     expect(see({ dress: 1 }, details).labels).toEqual({
@@ -137,7 +141,30 @@ describe('with the recogniser', () => {
     });
   });
 
-  test('labels never contradict the kind', () => {
+  test.each([
+    ['t-shirt', { topLength: { waist: 7, hip: 3 } }, 'waist'],
+    ['t-shirt', { topLength: { waist: 5, hip: 4 } }, null],
+    ['cardigan', { topLength: { hip: 1 } }, null],
+    ['jeans', { legLength: { calf: 7, ankle: 3 } }, 'calf'],
+    ['jeans', { legLength: { thigh: 1 } }, null],
+    ['shorts', { legLength: { calf: 7, knee: 3 } }, 'calf'],
+    ['boots', { bootLength: { calf: 8, ankle: 2 } }, 'calf'],
+    ['skirt', { skirtLength: { calf: 5, ankle: 4, thigh: 1 } }, null],
+    ['denim-skirt', { skirtLength: { calf: 5, ankle: 4, thigh: 1 } }, 'calf'],
+    ['denim-skirt', { skirtLength: { knee: 5, thigh: 4 } }, null],
+    ['sneakers', { bootLength: { knee: 1 } }, null],
+  ])('%s seen as %j has the length %s', (kind, odds, length) => {
+    expect(see({ [kind]: 1 }, odds).labels.length).toBe(length);
+  });
+
+  test('a long-sleeve top may have three-quarter sleeves, but not short ones', () => {
+    const sleevesOf = sleeves =>
+      see({ 'long-sleeve-top': 1 }, { sleeves }).labels.sleeves;
+    expect(sleevesOf({ 'three-quarter': 1 })).toBe('three-quarter');
+    expect(sleevesOf({ short: 1 })).toBe('long');
+  });
+
+  test('the kind overrules other labels', () => {
     expect(see({ 'maxi-skirt': 1 }).labels).toMatchObject({
       sleeves: null,
       length: 'ankle',

@@ -7,6 +7,7 @@ import { kindById } from '@almirah/core/catalogue';
 import { coloursOf, toBitmap } from '../raster/bitmap';
 import { loadNetwork, type Network } from '../runtime';
 
+import type { LengthQuestion } from './lengths';
 import { type Answers, scoreAgainst } from './scores';
 
 /** Each answer's odds against the others. A kind of `none` is no belonging. */
@@ -14,7 +15,7 @@ export type Odds = Record<string, number>;
 export type Sighting = Record<
   | 'kind'
   | 'sleeves'
-  | 'length'
+  | LengthQuestion
   | 'pattern'
   | 'fabric'
   | 'department'
@@ -59,20 +60,12 @@ export async function lookAt(
   );
   const vector = (await recogniser(coloursOf(square)))('vector');
 
-  const prompted = scoreAgainst('prompts', vector);
+  const { kind, ...asked } = scoreAgainst('prompts', vector);
   const fitted = scoreAgainst('fitted', vector);
-  const oddsOf = (question: keyof Sighting): Odds =>
-    mapValues(prompted[question]!, (score, answer) =>
+  const details = mapValues(asked, (scores, question) =>
+    mapValues(scores, (score, answer) =>
       Math.exp(score + (fitted[question]?.[answer] ?? 0)),
-    );
-  return {
-    kind: kindOdds(prompted.kind!, fitted),
-    sleeves: oddsOf('sleeves'),
-    length: oddsOf('length'),
-    pattern: oddsOf('pattern'),
-    fabric: oddsOf('fabric'),
-    department: oddsOf('department'),
-    style: oddsOf('style'),
-    colour: oddsOf('colour'),
-  };
+    ),
+  ) as Sighting;
+  return { ...details, kind: kindOdds(kind!, fitted) };
 }

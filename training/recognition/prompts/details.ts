@@ -6,6 +6,7 @@ import type {
   Pattern,
   Sleeves,
 } from '../../../core/src/schemas';
+import type { LengthQuestion } from '../../../imaging/src/recognition/lengths';
 
 const sleeves: Record<Sleeves, string[]> = {
   strapless: ['strapless clothing'],
@@ -15,13 +16,56 @@ const sleeves: Record<Sleeves, string[]> = {
   long: ['long sleeve clothing'],
 };
 
-const length: Record<Length, string[]> = {
-  waist: ['cropped clothing'],
-  hip: ['hip length clothing'],
-  thigh: ['mini length clothing'],
-  knee: ['knee length clothing'],
-  calf: ['midi length clothing'],
-  ankle: ['maxi length clothing'],
+const lengths: Record<LengthQuestion, Partial<Record<Length, string[]>>> = {
+  topLength: {
+    waist: [
+      'a crop top',
+      'a cropped t-shirt',
+      'a cropped sweater',
+      'a cropped jacket',
+      'a cropped hoodie',
+      'a bolero',
+    ],
+    hip: [
+      'a t-shirt',
+      'a top',
+      'a sweater',
+      'a jacket',
+      'a shirt',
+      'a tank top',
+      'a cardigan',
+    ],
+    thigh: ['a tunic', 'a longline top'],
+  },
+  legLength: {
+    thigh: ['short shorts', 'hot pants'],
+    knee: ['bermuda shorts', 'knee length shorts'],
+    calf: ['capri pants', 'cropped jeans', 'culottes'],
+    ankle: ['long pants', 'full length jeans'],
+  },
+  dressLength: {
+    thigh: ['a mini dress'],
+    knee: ['a knee length dress'],
+    calf: ['a midi dress'],
+    ankle: ['a maxi dress'],
+  },
+  skirtLength: {
+    thigh: ['a mini skirt'],
+    knee: ['a knee length skirt'],
+    calf: ['a midi skirt'],
+    ankle: ['a maxi skirt'],
+  },
+  coatLength: {
+    hip: ['a jacket'],
+    thigh: ['a short coat'],
+    knee: ['a knee length coat'],
+    calf: ['a long coat'],
+  },
+  bootLength: {
+    ankle: ['ankle boots'],
+    calf: ['mid-calf boots'],
+    knee: ['knee high boots'],
+  },
 };
 
 const colour: Partial<Record<Colour, string[]>> = {
@@ -91,7 +135,7 @@ const style = {
 /** What is asked about a garment besides its kind. */
 export const DETAILS = {
   sleeves,
-  length,
+  ...lengths,
   colour,
   pattern,
   fabric,
