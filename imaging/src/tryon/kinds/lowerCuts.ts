@@ -43,7 +43,7 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
       cuffedBelow: Infinity,
       cuffed: [0.8, 0.9],
     },
-    shorts: { hem: [96, 124], stated: { thigh: [96, 110], knee: [113, 128] } },
+    shorts: { hem: [96, 124], stated: { thigh: [96, 110], knee: [115, 128] } },
     skirt: { hem: [101, 162], rise: 1 },
   },
 };

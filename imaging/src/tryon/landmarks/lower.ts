@@ -49,7 +49,10 @@ const DEEPEST_FRONT = 0.15;
  * shares of its width, as far down as its middle is unlike its ends.
  */
 const FRONT = {
-  dips: [0.02, 0.04, 0.06, 0.08, 0.1],
+  least: 0.025,
+  dips: [0.02, 0.04, 0.06],
+  /** What is still unlike them this far down is a print or a drawstring. */
+  beyond: 0.11,
   middle: [0.36, 0.43, 0.5, 0.57, 0.64],
   ends: [0.08, 0.92],
   unlike: 1,
@@ -103,7 +106,8 @@ function frontDipOf(cloth: Cloth, waist: Sided<Point>): number {
       .map(colour => Math.min(...ends.map(end => unlikeness(colour, end))));
     return Math.max(...unlike) > FRONT.unlike;
   };
-  return width * (FRONT.dips[0]! + (FRONT.dips.findLast(showsInside) ?? 0));
+  const inside = FRONT.dips.findLast(showsInside) ?? 0;
+  return width * (FRONT.least + inside * (showsInside(FRONT.beyond) ? 0.5 : 1));
 }
 
 function waistOf(mask: Mask): Sided<Point> {

@@ -1,4 +1,4 @@
-import { lerp, spaced } from '../../maths/numbers';
+import { lerp, ramp, spaced } from '../../maths/numbers';
 import { distance, moved } from '../../maths/points';
 import { curve, despeckled, smoothed, tabled } from '../../maths/profile';
 import type { Mask } from '../cloth/mask';
@@ -8,6 +8,8 @@ import { type Patch, unwrapped } from '../geometry/patch';
 export const HEM_POINTS = 48;
 /** The shares across between which a hem is read, clear of the side seams. */
 const READ = [0.05, 0.95] as const;
+/** The share across over which it eases into each corner. */
+const CORNER = 0.14;
 /** Readings to each cell of the mask. */
 const PER_CELL = 2;
 
@@ -30,7 +32,7 @@ export function withOwnHem(
     const end = spaced(-1, 1, steps).findLast(step =>
       mask.has(...moved(hem, way, step)),
     );
-    return most * (end ?? -1);
+    return most * (end ?? -1) * ramp(Math.min(share, 1 - share), 0, CORNER);
   });
   const even = smoothed(tabled(despeckled(strays, 1)), 1);
   const stray = curve(strays.map((_, at) => [at / (HEM_POINTS - 1), even(at)]));

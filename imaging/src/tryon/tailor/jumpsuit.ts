@@ -5,6 +5,7 @@ import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
 import { type KindTable, lookUp } from '../kinds/lookUp';
 import { withoutHood } from '../landmarks/knobs';
+import type { Ply } from '../paint/panel';
 
 import type { Setting } from './body';
 import type { Fitting, Piece } from './fitting';
@@ -59,10 +60,19 @@ export function tailorJumpsuit(
     { waistband: LEVEL.waist, boots: LEVEL.floor },
     waist,
   );
-  const bodice = top.panels.map(panel => ({ ...panel, shadow: SEAM_SHADOW }));
+  // Lit as one form, they show no step at the waist.
+  const around = (ply: Ply, other: Ply): Ply =>
+    ply.map(panel => ({
+      ...panel,
+      form: [...(panel.form ?? []), ...other.flatMap(part => part.outlines)],
+    }));
+  const bodice = around(top.panels, legs.panels).map(panel => ({
+    ...panel,
+    shadow: SEAM_SHADOW,
+  }));
   return {
     ...top,
-    panels: [...legs.panels, ...bodice],
+    panels: [...around(legs.panels, top.panels), ...bodice],
     girth: sided(
       side => y => Math.max(top.girth[side](y), legs.girth[side](y)),
     ),

@@ -42,11 +42,11 @@ const MEASURED_AT = { thigh: 0.2, knee: 0.55, hem: 0.92 };
  * A hem falls so many centimetres for each half hip of its photo's length, from
  * this share of the way between the waistband and the hips. Wider hips take more.
  */
-const LENGTH = { perHip: 22, from: 0.2, ofHips: { above: 16, more: 0.35 } };
+const LENGTH = { perHip: 20.5, from: 0.35, ofHips: { above: 16, more: 0.35 } };
 /** Centimetres that a cropped hem rises for each half hip that it lacks, and its most width in half hips. */
 const CROPPED = { rise: 28, widest: 0.9 };
 /** Shorts fall straight from the hips when a hem is this many half hips wide, and stand out by a share of the rest. */
-const FLARE = { straight: 1.03, share: 0.65 };
+const FLARE = { straight: 1, share: 0.65 };
 const FLARES: Record<Fit | 'seen', Range> = {
   close: [-1, -1],
   regular: [-0.1, 0.05],

@@ -72,4 +72,46 @@ describe('trousers', { timeout: 60_000 }, () => {
     );
     expect(flared(93) - close(93)).toBeGreaterThan(0.5);
   });
+
+  test('narrow leggings that are short in their photo end at the calf', async () => {
+    const cropped = await legOf(
+      { type: 'leggings' },
+      'M0 2H27L29 34L27 98H9L0 40Z',
+    );
+    const full = await legOf(
+      { type: 'leggings' },
+      'M0 2H17L19 24L17 98H7L0 26Z',
+    );
+    expect(cropped(LEVEL.knee)).toBeGreaterThan(5);
+    expect(cropped(LEVEL.shin)).toBe(0);
+    expect(full(LEVEL.shin)).toBeGreaterThan(5);
+  });
+
+  test('a band on shorts with a deep crotch is not smeared down the leg', async () => {
+    const picture = shapes(
+      '<path d="M-44 10H44L48 92H3L0 76L-3 92H-48Z" fill="#11d"/><path d="M-47 78H-1V84H-47ZM1 78H47V84H1Z" fill="#d11"/>',
+    );
+    const look = await tryOn([{ type: 'shorts', length: 'knee', picture }]);
+    const band = spaced(90, 125, 71).filter(y => look.at(9, y) === 'red');
+    expect(band.length / 2).toBeGreaterThan(2);
+    expect(band.length / 2).toBeLessThan(5);
+  });
+
+  test('a waistband of another colour is worn whole', async () => {
+    const picture = shapes(
+      '<path d="M-20 2H20L23 30L21 98H7L0 30L-7 98H-21L-23 30Z" fill="#11d"/><path d="M-20 2H20V7H-20Z" fill="#d11"/>',
+    );
+    const look = await tryOn([{ ...joggers, picture }]);
+    expect(look.at(2, 69.5)).toBe('red');
+  });
+});
+
+test('a skirt keeps the points of its hem', { timeout: 60_000 }, async () => {
+  const picture = shapes(
+    '<path d="M-24 4H24L40 86L30 94L20 86L10 94L0 86L-10 94L-20 86L-30 94L-40 86Z" fill="#11d"/>',
+  );
+  const look = await tryOn([{ type: 'skirt', length: 'knee', picture }]);
+  const hemAt = (x: number) =>
+    spaced(100, 140, 81).findLast(y => look.at(x, y) === 'blue')!;
+  expect(hemAt(6) - hemAt(0)).toBeGreaterThan(2.5);
 });
