@@ -85,7 +85,7 @@ export const HAT_CUTS: KindTable<HatCut> = {
       parts: [
         part([oval([0, -4], 0.9, 0.6)]),
         part(whole('M0 -4 C6 -4 8.8 0 8.8 7.4 C6 7 3 7 0 7'), {
-          rows: [0.22, 0.79],
+          rows: [0.14, 0.77],
           fromSide: { along: [0.2, 0.82], down: [0.06, 0.9] },
         }),
         part(

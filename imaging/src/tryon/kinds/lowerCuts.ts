@@ -1,11 +1,14 @@
+import type { Kind } from '@almirah/core/catalogue';
 import type { Length } from '@almirah/core/schemas';
 
 import type { Range } from '../../maths/numbers';
+import type { Build } from '../figure/builds';
 
-import type { KindTable } from './lookUp';
+import { hemsOf } from './labels';
+import { type KindTable, lookUp } from './lookUp';
 
 /** How trousers, shorts or a skirt are cut. */
-export interface LowerCut {
+interface LowerCut {
   /** The levels between which the hem falls, unless a length is stated. */
   hem: Range;
   /** Where it falls for a stated length, if not where other garments' do. */
@@ -30,7 +33,7 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
     padding: 0,
     cuffedBelow: 0.68,
     cuffed: [0.4, 0.7],
-    croppedBelow: 3.85,
+    croppedBelow: 3.78,
   },
   rows: {
     joggers: { cuffedBelow: 0.82, cuffed: [0.5, 0.7] },
@@ -44,6 +47,19 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
       cuffed: [0.8, 0.9],
     },
     shorts: { hem: [96, 124], stated: { thigh: [96, 110], knee: [115, 128] } },
-    skirt: { hem: [101, 162], rise: 1 },
+    skirt: { hem: [101, 162], stated: { knee: [120, 130] }, rise: 1 },
   },
 };
+
+/** The levels between which this piece's hem falls. */
+export function lowerHemsOf(kind: Kind, length: Length | null): Range {
+  const { hem, stated } = lookUp(LOWER_CUTS, kind);
+  return (length && stated[length]) ?? hemsOf(length, hem);
+}
+
+/** Hips wider than this half-width take so many centimetres more length for each. */
+const WIDE_HIPS = { above: 16, more: 0.4 };
+
+export function extraFor({ hip }: Build): number {
+  return WIDE_HIPS.more * (hip - WIDE_HIPS.above);
+}

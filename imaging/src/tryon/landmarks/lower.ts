@@ -52,7 +52,7 @@ const FRONT = {
   least: 0.025,
   dips: [0.02, 0.04, 0.06],
   /** What is still unlike them this far down is a print or a drawstring. */
-  beyond: 0.11,
+  beyond: 0.17,
   middle: [0.36, 0.43, 0.5, 0.57, 0.64],
   ends: [0.08, 0.92],
   unlike: 1,

@@ -10,9 +10,8 @@ import {
   sagging,
   wrapped,
 } from '../geometry/patch';
-import { HEMS, hemsOf, ROOM } from '../kinds/labels';
-import { lookUp } from '../kinds/lookUp';
-import { LOWER_CUTS } from '../kinds/lowerCuts';
+import { HEMS, ROOM } from '../kinds/labels';
+import { extraFor, lowerHemsOf } from '../kinds/lowerCuts';
 import { findSkirt, lengthOf, widthOf } from '../landmarks/lower';
 
 import { flutesOf } from './drape';
@@ -52,8 +51,8 @@ export function tailorSkirt(
   const across = (down: number): number => widthOf(flat, down);
   const centimetres = FLAT_WAIST / lerp(across(0), across(HIPS.down), HIPS.say);
   const length = lengthOf(flat) * centimetres;
-  const hems = hemsOf(piece.length, lookUp(LOWER_CUTS, piece.kind).hem);
-  const usualHem = clamp(build.waistband + length, ...hems);
+  const hems = lowerHemsOf(piece.kind, piece.length);
+  const usualHem = clamp(build.waistband + length, ...hems) + extraFor(build);
   const hem = clamp(
     waistband + (usualHem - build.waistband) * piece.scale,
     HEMS.thigh[0],

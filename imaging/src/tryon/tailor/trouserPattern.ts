@@ -1,4 +1,4 @@
-import { lerp, ramp, spaced } from '../../maths/numbers';
+import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
 import type { Side } from '../../maths/points';
 import { curve, type Profile } from '../../maths/profile';
 import type { Build } from '../figure/builds';
@@ -26,7 +26,7 @@ export interface Shape extends Legs {
   hem: number;
   /** By level: a leg's radius, from the limb's own (0) to a straight leg's (1). */
   fullness: Profile;
-  /** How far the hem of shorts stands beyond the hips, as a share of them. Less than 0 is within them. */
+  /** How far the hem of shorts stands beyond the hips, as a share of them. Null follows the leg. */
   flare: number | null;
   gathered: boolean;
   padding: number;
@@ -54,12 +54,12 @@ const GATHERS = { room: 0.3, over: 15 };
 /** The fullness at which cloth falls clear of the knee and of the ankle, instead of following them in. */
 const BRIDGES = curve([
   [LEVEL.calf, 0.4],
-  [LEVEL.ankle, 0.7],
+  [LEVEL.ankle, 0.85],
 ]);
 /** Centimetres by which the fork of full trousers hangs lower. */
 const SAG = 5;
-/** Centimetres that shorts stand out by, at most, for each that they fall from the hips. */
-const STEEPEST = 0.14;
+/** Centimetres that shorts close in and stand out by, at most, for each that they fall from the hips. */
+const SLOPE = [-0.065, 0.14] as const;
 
 /** One side's seat and leg on the figure. */
 export function halfOf(build: Build, side: Side, shape: Shape): Half {
@@ -117,7 +117,7 @@ export function halfOf(build: Build, side: Side, shape: Shape): Half {
       ramp(y, LEVEL.hip, LEVEL.thigh - CUFF),
     );
     if (flare === null || y < LEVEL.hip) return close;
-    const slope = Math.min(STEEPEST, (flare * build.hip) / (hem - LEVEL.hip));
+    const slope = clamp((flare * build.hip) / (hem - LEVEL.hip), ...SLOPE);
     const stand = slope * (y - LEVEL.hip);
     return Math.max(close, hip(Math.min(y, LEVEL.crotch)) + stand);
   };

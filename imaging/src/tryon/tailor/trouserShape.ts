@@ -5,9 +5,9 @@ import type { Point } from '../../maths/points';
 import { curve, type Profile } from '../../maths/profile';
 import type { Build } from '../figure/builds';
 import { LEVEL } from '../figure/measurements';
-import { HEMS, hemsOf, ROOM } from '../kinds/labels';
+import { HEMS, ROOM } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
-import { LOWER_CUTS } from '../kinds/lowerCuts';
+import { extraFor, LOWER_CUTS, lowerHemsOf } from '../kinds/lowerCuts';
 
 import type { Piece } from './fitting';
 import { CUFF, FORK, type Legs, type Shape } from './trouserPattern';
@@ -40,18 +40,16 @@ const FLAT_LEG = {
 const MEASURED_AT = { thigh: 0.2, knee: 0.55, hem: 0.92 };
 /**
  * A hem falls so many centimetres for each half hip of its photo's length, from
- * this share of the way between the waistband and the hips. Wider hips take more.
+ * this share of the way between the waistband and the hips.
  */
-const LENGTH = { perHip: 20.5, from: 0.35, ofHips: { above: 16, more: 0.35 } };
-/** Centimetres that a cropped hem rises for each half hip that it lacks, and its most width in half hips. */
-const CROPPED = { rise: 28, widest: 0.9 };
+const LENGTH = { perHip: 20.5, from: 0.35 };
+/** Centimetres that a cropped hem rises for each half hip that it lacks. Between these widths of hem it must lack more. */
+const CROPPED = { rise: 28, wide: [0.75, 1], more: 0.35 } as const;
 /** Shorts fall straight from the hips when a hem is this many half hips wide, and stand out by a share of the rest. */
-const FLARE = { straight: 1, share: 0.65 };
-const FLARES: Record<Fit | 'seen', Range> = {
-  close: [-1, -1],
+const FLARE = { straight: 1, share: 0.65, range: [-1, 0.2] } as const;
+const FLARES: Partial<Record<Fit, Range>> = {
   regular: [-0.1, 0.05],
   wide: [0.16, 0.22],
-  seen: [-1, 0.2],
 };
 /** Trousers no fuller than this at the shin go inside boots. */
 export const INTO_BOOTS = 0.6;
@@ -60,13 +58,8 @@ export const OVER_SHOE = 5;
 /** A leg is at most this much fuller than its hem. More is a fold in the photo, and would balloon. */
 const MOST_TAPER = 0.25;
 
-function hemsFor({ kind, length }: Piece): Range {
-  const { hem, stated } = lookUp(LOWER_CUTS, kind);
-  return (length && stated[length]) ?? hemsOf(length, hem);
-}
-
 export function areLong(piece: Piece): boolean {
-  return hemsFor(piece)[0] > LEVEL.knee;
+  return lowerHemsOf(piece.kind, piece.length)[0] > LEVEL.knee;
 }
 
 /** How long and how full a pair is worn, from its photo and whatever is stated. */
@@ -88,17 +81,17 @@ export function shapeOf(
     leg(MEASURED_AT.hem) < cut.cuffedBelow * leg(MEASURED_AT.knee);
   const opening = leg(MEASURED_AT.hem) / hip;
   // A small child's are as short as cropped ones, but are cuffed or wide.
-  const lacks =
-    long && !piece.length && (isClose || !hasCuffs) && opening < CROPPED.widest
-      ? Math.max(0, cut.croppedBelow - length / hip)
-      : 0;
+  const full = cut.croppedBelow - CROPPED.more * ramp(opening, ...CROPPED.wide);
+  const mayBeCropped = long && !piece.length && (isClose || !hasCuffs);
+  const lacks = mayBeCropped ? Math.max(0, full - length / hip) : 0;
   const falls =
     lerp(build.waistband, LEVEL.hip, LENGTH.from) +
-    LENGTH.ofHips.more * (build.hip - LENGTH.ofHips.above) +
+    extraFor(build) +
     (LENGTH.perHip * length) / hip;
   const usualHem = Math.max(
     long ? HEMS.calf[0] : FORK,
-    clamp(falls, ...hemsFor(piece)) - CROPPED.rise * lacks,
+    clamp(falls, ...lowerHemsOf(piece.kind, piece.length)) -
+      CROPPED.rise * lacks,
   );
   const isFull = usualHem > LEVEL.shin;
   // Baggy trousers have wide hips too, so where their length is known it has an equal say.
@@ -137,7 +130,10 @@ export function shapeOf(
       LEVEL.ankle + OVER_SHOE,
     ),
     fullness,
-    flare: long ? null : clamp(flare, ...FLARES[piece.fit ?? 'seen']),
+    flare:
+      long || isClose
+        ? null
+        : clamp(flare, ...((piece.fit && FLARES[piece.fit]) ?? FLARE.range)),
     gathered,
     padding: isClose ? 0 : cut.padding,
   };
