@@ -15,6 +15,8 @@ interface LowerCut {
   stated: Partial<Record<Length, Range>>;
   /** Centimetres above the figure's usual waistband. */
   rise: number;
+  /** A photo's outline shows the back of the waistband. The front is lower by this share of its width. */
+  frontDip: number;
   /** Centimetres that the seat and the legs stand off the body. */
   padding: number;
   /** A leg that narrows to less than this share of its width at the knee has a cuff. */
@@ -25,19 +27,24 @@ interface LowerCut {
   croppedBelow: number;
 }
 
+/** Its front lies almost level with its back. */
+const ELASTIC = { frontDip: 0.025 };
+
 export const LOWER_CUTS: KindTable<LowerCut> = {
   usual: {
     hem: [165.5, 167],
     stated: {},
     rise: 0,
+    frontDip: 0.08,
     padding: 0,
     cuffedBelow: 0.68,
     cuffed: [0.4, 0.7],
     croppedBelow: 3.78,
   },
   rows: {
-    joggers: { cuffedBelow: 0.82, cuffed: [0.5, 0.7] },
-    leggings: { hem: [162, 164], rise: 1, croppedBelow: 4.4 },
+    jeans: { frontDip: 0.1 },
+    joggers: { ...ELASTIC, cuffedBelow: 0.82, cuffed: [0.5, 0.7] },
+    leggings: { ...ELASTIC, hem: [162, 164], rise: 1, croppedBelow: 4.4 },
     'wide-leg-trousers': { rise: 2 },
     jumpsuit: { cuffedBelow: 0, croppedBelow: 0 },
     'ski-suit': {
@@ -47,7 +54,16 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
       cuffed: [0.8, 0.9],
     },
     shorts: { hem: [96, 124], stated: { thigh: [96, 110], knee: [115, 128] } },
-    skirt: { hem: [101, 162], stated: { knee: [120, 130] }, rise: 1 },
+    'sports-shorts': ELASTIC,
+    'swim-shorts': ELASTIC,
+    'pyjama-shorts': ELASTIC,
+    'pyjama-bottoms': ELASTIC,
+    skirt: {
+      frontDip: 0.035,
+      hem: [101, 162],
+      stated: { knee: [120, 130] },
+      rise: 1,
+    },
   },
 };
 

@@ -1,4 +1,4 @@
-import { best, clamp, lerp, mean, median, spaced } from '../../maths/numbers';
+import { best, clamp, median, spaced } from '../../maths/numbers';
 import {
   between,
   distance,
@@ -9,8 +9,6 @@ import {
   sided,
 } from '../../maths/points';
 import { type Knots, polyline, type Profile } from '../../maths/profile';
-import type { Cloth } from '../cloth/cloth';
-import { dabberOf, unlikeness } from '../cloth/colours';
 import type { Mask } from '../cloth/mask';
 import { perCloth } from '../cloth/perCloth';
 import {
@@ -44,22 +42,6 @@ const RISE = {
 /** In waists. A deeper dip in the outline is an open fly. */
 const DEEPEST_FRONT = 0.15;
 
-/**
- * The outline shows the back of a waistband. The front lies lower, by these
- * shares of its width, as far down as its middle is unlike its ends.
- */
-const FRONT = {
-  least: 0.025,
-  dips: [0.02, 0.04, 0.06],
-  /** What is still unlike them this far down is a print or a drawstring. */
-  beyond: 0.17,
-  middle: [0.36, 0.43, 0.5, 0.57, 0.64],
-  ends: [0.08, 0.92],
-  unlike: 1,
-};
-/** A half with less than this share of it on the cloth lay bent, and the other is worn in its place. */
-const LEAST_ON_CLOTH = 0.85;
-
 /** Half a pair of trousers, evenly from the waist to the hem, and across from the fly to the side seam. */
 export function joined(seat: Patch, leg: Patch): Patch {
   const [rise, inseam] = [lengthOf(seat), lengthOf(leg)];
@@ -91,40 +73,20 @@ function hemOf(mask: Mask, from: Point, to: Point): Edge {
   return sagging(from, to, median(sags));
 }
 
-/** Cells by which the front of the waistband lies below its back. */
-function frontDipOf(cloth: Cloth, waist: Sided<Point>): number {
-  const dab = dabberOf(cloth, 1);
-  const width = waist[1][0] - waist[-1][0];
-  const showsInside = (dip: number): boolean => {
-    const at = (share: number): number => {
-      const x = lerp(waist[-1][0], waist[1][0], share);
-      return dab([x, cloth.mask.topAt(x) + dip * width]);
-    };
-    const ends = FRONT.ends.map(at);
-    const unlike = FRONT.middle
-      .map(at)
-      .map(colour => Math.min(...ends.map(end => unlikeness(colour, end))));
-    return Math.max(...unlike) > FRONT.unlike;
-  };
-  const inside = FRONT.dips.findLast(showsInside) ?? 0;
-  return width * (FRONT.least + inside * (showsInside(FRONT.beyond) ? 0.5 : 1));
-}
-
 function waistOf(mask: Mask): Sided<Point> {
   const upper = mask.rim(...LIES.waist);
   return sided(side => corner(upper, [side * CORNER.square, -1]));
 }
 
-/** A skirt, across from left to right and down from the waist. */
-export function findSkirt(cloth: Cloth): Patch {
-  const { mask } = cloth;
+/** A skirt, across from left to right and down from the waist. See `LowerCut` for `frontDip`. */
+export function findSkirt(mask: Mask, frontDip: number): Patch {
   const waist = waistOf(mask);
   const lower = mask.rim(...LIES.hem);
   const hem = sided(side => corner(lower, [side * CORNER.square, 1]));
   const sides = sided(side =>
     seam(y => side * mask.reachAt(side, y), waist[side][1], hem[side][1]),
   );
-  const dip = frontDipOf(cloth, waist);
+  const dip = frontDip * (waist[1][0] - waist[-1][0]);
   return patch(sides[-1], sides[1], {
     top: dipped(
       border(mask, 'topAt', waist[-1], waist[1]),
@@ -188,11 +150,11 @@ function findLeg(
 
 /** Both halves of trousers or shorts; of a jumpsuit, the part below `waistLevel`. */
 function search(
-  cloth: Cloth,
+  mask: Mask,
   long: boolean,
+  frontDip: number,
   waistLevel?: number,
 ): Sided<Patch> {
-  const { mask } = cloth;
   const waist =
     waistLevel === undefined
       ? waistOf(mask)
@@ -211,7 +173,7 @@ function search(
   );
 
   if (long && gaps.length < FEWEST_GAPS && length > FOLDED * mask.box.width) {
-    const whole = findSkirt(cloth);
+    const whole = findSkirt(mask, frontDip);
     return sided(() => whole);
   }
 
@@ -228,8 +190,7 @@ function search(
     waistLevel ??
       Math.min(mask.topAt(middle[0]), middle[1] + width * DEEPEST_FRONT),
   ];
-  const dip = waistLevel === undefined ? frontDipOf(cloth, waist) : 0;
-  const halves = sided(side => {
+  return sided(side => {
     const leg = findLeg(mask, side, crotch, divide);
     const hip = seam(
       y => side * mask.reachAt(side, y),
@@ -240,24 +201,12 @@ function search(
       waistLevel === undefined
         ? dipped(
             border(mask, 'topAt', front, waist[side]),
-            share => (1 - share ** 2) * dip,
+            share => (1 - share ** 2) * frontDip * width,
           )
         : undefined;
     const bottom: Edge = across => leg(across, 0);
     return joined(patch(straight(front, crotch), hip, { top, bottom }), leg);
   });
-  const shares = spaced(0.1, 0.9, 6);
-  const onCloth = sided(side =>
-    mean(
-      shares.flatMap(down =>
-        shares.map(across => Number(mask.has(...halves[side](across, down)))),
-      ),
-    ),
-  );
-  const better = halves[onCloth[1] > onCloth[-1] ? 1 : -1];
-  return sided(side =>
-    onCloth[side] < LEAST_ON_CLOTH ? better : halves[side],
-  );
 }
 
 export const findTrousers = perCloth(search);

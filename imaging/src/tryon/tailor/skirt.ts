@@ -11,7 +11,8 @@ import {
   wrapped,
 } from '../geometry/patch';
 import { HEMS, ROOM } from '../kinds/labels';
-import { extraFor, lowerHemsOf } from '../kinds/lowerCuts';
+import { lookUp } from '../kinds/lookUp';
+import { extraFor, LOWER_CUTS, lowerHemsOf } from '../kinds/lowerCuts';
 import { findSkirt, lengthOf, widthOf } from '../landmarks/lower';
 
 import { flutesOf } from './drape';
@@ -47,7 +48,7 @@ export function tailorSkirt(
   { build, girth }: Fitting,
   waistband: number,
 ): Tailored {
-  const flat = findSkirt(cloth);
+  const flat = findSkirt(cloth.mask, lookUp(LOWER_CUTS, piece.kind).frontDip);
   const across = (down: number): number => widthOf(flat, down);
   const centimetres = FLAT_WAIST / lerp(across(0), across(HIPS.down), HIPS.say);
   const length = lengthOf(flat) * centimetres;

@@ -6,6 +6,8 @@ import { isPrinted, type Swatch } from '../cloth/swatch';
 import { LEVEL } from '../figure/measurements';
 import { outlineOf, type Patch, unwrapped } from '../geometry/patch';
 import type { Pin } from '../geometry/warp';
+import { lookUp } from '../kinds/lookUp';
+import { LOWER_CUTS } from '../kinds/lowerCuts';
 import { findTrousers, joined, lengthOf, widthOf } from '../landmarks/lower';
 import type { Panel } from '../paint/panel';
 import { bands, gleam, shade, strokes } from '../sketch/shapes';
@@ -122,7 +124,8 @@ export function tailorTrousers(
   waistLevel?: number,
 ): TailoredLegs {
   const long = areLong(piece);
-  const flat = findTrousers(cloth, long, waistLevel);
+  const { frontDip } = lookUp(LOWER_CUTS, piece.kind);
+  const flat = findTrousers(cloth.mask, long, frontDip, waistLevel);
   const shape = shapeOf(piece, legs, fitting.build, {
     length: meanOfSides(side => lengthOf(flat[side])),
     across: down => meanOfSides(side => widthOf(flat[side], down)),
