@@ -15,7 +15,7 @@ import { perCloth } from '../cloth/perCloth';
 import type { UpperCut } from '../kinds/cuts';
 
 import { belowHood } from './neck';
-import type { Sighting } from './sighting';
+import type { NeckSighting } from './sighting';
 import { findStraps, frontTopOf, hasStraps } from './straps';
 import { findTorso, STEEPEST_FLARE, type Torso } from './torso';
 
@@ -84,7 +84,7 @@ function search(
   whole: Mask,
   cut: UpperCut,
   sleeves: { stated: Sleeves | null; usual: Sleeves },
-  seen: Sighting,
+  seen: NeckSighting,
 ): Bodice {
   const mask = belowHood(whole, cut, seen);
   const expected = sleeves.stated ?? sleeves.usual;
@@ -248,7 +248,7 @@ function sleeveless(mask: Mask): Bodice {
 function bareShouldered(
   mask: Mask,
   straps: number | null,
-  seen: Sighting,
+  seen: NeckSighting,
 ): Bodice {
   const torso = findTorso(mask, 1);
   const rough = widthOf(mask, mask.level(LIES.shoulders[1]));

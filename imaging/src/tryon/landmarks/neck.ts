@@ -13,7 +13,7 @@ import type { UpperCut } from '../kinds/cuts';
 
 import type { Bodice } from './bodice';
 import type { Neckline } from './neckline';
-import type { NeckStyle, Sighting } from './sighting';
+import type { NeckSighting, NeckStyle } from './sighting';
 
 type Collar = UpperCut['collar'];
 
@@ -39,15 +39,15 @@ const COLLARS: Record<Collar, { styles: NeckStyle[]; trust: number }> = {
 };
 /** A collar's opening is this share of its width at the base. */
 const WITHIN_COLLAR = 0.6;
-/** In chests: the narrowest half of a neck, the least of the back that shows, and how far off centre the throat may lie. */
-const LIMITS = { half: 0.2, depth: 0.12, askew: 0.15 };
+/** In chests: the narrowest half of a neck, the least of the back that shows, the shortest lapel, and how far off centre the throat may lie. */
+const LIMITS = { half: 0.2, depth: 0.12, lapel: 1.2, askew: 0.15 };
 /** A hood ends above this share of the outline's height. */
 const LOWEST_HOOD = 0.5;
 /** From the top of a strapless bodice up to where the neck would be, in chests. */
 const BARE_SHOULDERS = 0.95;
 
 /** What the photo shows, or the kind's collar if that is in doubt. */
-function collarOf({ chances }: Sighting, cut: UpperCut): Collar {
+function collarOf({ chances }: NeckSighting, cut: UpperCut): Collar {
   return best(Object.keys(COLLARS) as Collar[], collar => {
     const { styles, trust } = COLLARS[collar];
     const chance = sumBy(styles, style => chances[style]);
@@ -56,7 +56,7 @@ function collarOf({ chances }: Sighting, cut: UpperCut): Collar {
 }
 
 /** A hood can be as wide as the shoulders, and would be taken for them. */
-export function belowHood(mask: Mask, cut: UpperCut, seen: Sighting): Mask {
+export function belowHood(mask: Mask, cut: UpperCut, seen: NeckSighting): Mask {
   if (collarOf(seen, cut) !== 'hood') return mask;
   const level = Math.min(
     seen.ends[-1][1],
@@ -70,7 +70,7 @@ export function findNeck(
   mask: Mask,
   { chest, bare, armpit }: Bodice,
   cut: UpperCut,
-  seen: Sighting,
+  seen: NeckSighting,
 ): Neck {
   const collar = bare ? 'none' : collarOf(seen, cut);
   const isPlain = collar === 'none';
@@ -102,9 +102,9 @@ export function findNeck(
     // The front cannot be higher than the cut-out.
     depth: Math.max(
       Math.max(y, mask.topAt(x)) - middle[1],
-      LIMITS.depth * chest,
+      LIMITS[collar === 'lapel' ? 'lapel' : 'depth'] * chest,
     ),
     askew: clamp(x - middle[0], -askew, askew),
-    shape: isPlain ? plainShape : collar === 'lapel' ? 'v' : 'unbuttoned',
+    shape: isPlain ? plainShape : 'unbuttoned',
   };
 }

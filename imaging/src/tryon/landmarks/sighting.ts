@@ -29,7 +29,7 @@ const STYLES = [
 export type NeckStyle = (typeof STYLES)[number];
 
 /** What the network makes of a garment's neck, on the mask's grid. */
-export interface Sighting {
+export interface NeckSighting {
   /** Where the front edge leaves each shoulder, or where a collar or hood rises from it. */
   ends: Sided<Point>;
   /** The lowest point of the opening. The inside of the back shows above it. */
@@ -84,19 +84,21 @@ export function viewOfNeck(
   return { picture, toMask: point => moved([left, top], point, cells) };
 }
 
-export const sightNeck = perCloth(async (cloth: Cloth): Promise<Sighting> => {
-  const { picture, toMask } = viewOfNeck(cloth, SIDE);
-  const cover = channelOf(picture, ALPHA).data;
-  const output = await network(coloursOf(picture), { cover });
-  const [points, styles] = [output('points'), output('styles')];
-  const point = (index: number): Point =>
-    toMask([points[2 * index]!, points[2 * index + 1]!]);
-  return {
-    ends: { [-1]: point(0), 1: point(2) },
-    throat: point(1),
-    tips: { [-1]: point(3), 1: point(4) },
-    chances: Object.fromEntries(
-      STYLES.map((style, at) => [style, styles[at]]),
-    ) as Sighting['chances'],
-  };
-});
+export const sightNeck = perCloth(
+  async (cloth: Cloth): Promise<NeckSighting> => {
+    const { picture, toMask } = viewOfNeck(cloth, SIDE);
+    const cover = channelOf(picture, ALPHA).data;
+    const output = await network(coloursOf(picture), { cover });
+    const [points, styles] = [output('points'), output('styles')];
+    const point = (index: number): Point =>
+      toMask([points[2 * index]!, points[2 * index + 1]!]);
+    return {
+      ends: { [-1]: point(0), 1: point(2) },
+      throat: point(1),
+      tips: { [-1]: point(3), 1: point(4) },
+      chances: Object.fromEntries(
+        STYLES.map((style, at) => [style, styles[at]]),
+      ) as NeckSighting['chances'],
+    };
+  },
+);

@@ -3,7 +3,7 @@ import { SIDES } from '../../maths/points';
 import type { Mask } from '../cloth/mask';
 import type { UpperCut } from '../kinds/cuts';
 
-import type { Sighting } from './sighting';
+import type { NeckSighting } from './sighting';
 
 interface Straps {
   /** How wide each is, in chests: 0 if the cut-out has lost them. */
@@ -26,14 +26,14 @@ const JOIN = { times: 1.3, more: 0.07 };
 const WIDEST = 0.4;
 const WIDEST_STRAP = 0.25;
 
-export function hasStraps({ chances }: Sighting, cut: UpperCut): boolean {
+export function hasStraps({ chances }: NeckSighting, cut: UpperCut): boolean {
   return chances.straps > BELIEVED[cut.thinStraps ? 'thin' : 'usual'];
 }
 
 /** The level of the front's top edge, which may lie lower than the back's. */
 export function frontTopOf(
   mask: Mask,
-  { ends, throat }: Sighting,
+  { ends, throat }: NeckSighting,
   x: number,
 ): number {
   const end = ends[x < throat[0] ? -1 : 1];

@@ -12,9 +12,8 @@ import {
   SIDES,
 } from '../../maths/points';
 import { polyline, type Profile } from '../../maths/profile';
+import { WHITE } from '../../raster/colour';
 import { type Cloth, cutFrom } from '../cloth/cloth';
-import { commonest, dabberOf, unlikeness } from '../cloth/colours';
-import type { Swatch } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { shoulderLine } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
@@ -28,12 +27,11 @@ import {
 } from '../kinds/collars';
 import type { Neck } from '../landmarks/neck';
 import { onNeckline } from '../landmarks/neckline';
-import type { Sighting } from '../landmarks/sighting';
 import type { Ply } from '../paint/panel';
-import { type Material, sketch } from '../sketch/sketch';
+import { type Part, sketch } from '../sketch/sketch';
 
-import type { Landmarks } from './body';
-import type { Front } from './front';
+import type { Landmarks, Setting } from './body';
+import { type Front, frontPins } from './front';
 
 /** The right half of the cloth that stands round the neck. */
 interface Stand {
@@ -60,8 +58,6 @@ const TIPS = { drop: [0.15, 0.6], buttoned: 0.04 } as const;
 
 /** Cells below the outline at which a collar's highest cloth is read. */
 const RIM = 1.5;
-/** Contrasting straps have so many cells, more than this share of them one colour, and this unlike the rest. */
-const CONTRAST = { cells: 30, share: 0.45, unlikeness: 2.5 };
 
 export function tailorStand(
   { bodice, neck }: Landmarks,
@@ -133,30 +129,15 @@ function anchorsOf(
   };
 }
 
-/** The colour of the photo's straps if it is plainly another, or else the swatch. */
-export function strapsOf(
-  cloth: Cloth,
-  { ends }: Sighting,
-  swatch: Swatch,
-): Material {
-  const seen = cloth.mask.pointsWhere((x, y) => y < ends[x < 0 ? -1 : 1][1]);
-  const { colour, share } = commonest(seen.map(dabberOf(cloth, 0)));
-  const isOther =
-    seen.length >= CONTRAST.cells &&
-    share > CONTRAST.share &&
-    unlikeness(colour, swatch.colour) > CONTRAST.unlikeness;
-  return isOther ? colour : swatch;
-}
-
 /** A shirt's is buttoned if the outfit needs that, or its photo shows it. */
 export function drawnCollarOf(
   { bodice, neck }: Landmarks,
-  buttoned: boolean,
+  { buttoned, open }: Setting,
 ): DrawnCollar | null {
   const { collar, depth, tips, ends } = neck;
   const drop = meanOfSides(side => tips[side][1] - ends[side][1]);
   const isDoneUp = buttoned || drop > depth + TIPS.buttoned * bodice.chest;
-  if (collar === 'shirt' && isDoneUp) return COLLARS.buttoned;
+  if (collar === 'shirt' && isDoneUp && !open) return COLLARS.buttoned;
   return collar === 'shirt' || collar === 'roll' || collar === 'hood'
     ? COLLARS[collar]
     : null;
@@ -179,8 +160,26 @@ export function roundNeck(
   };
 }
 
-/** Lapels that follow the front's edge down to the level of the button. */
-function tailorLapels(cloth: Swatch, opening: Outline): Ply[] {
+/** Sets drawn parts in place, and covers them with the cloth that the pins hold. */
+function covered(
+  parts: Part<'cloth'>[],
+  place: (point: Point) => Point,
+  cloth: Cloth,
+  pins: Pin[],
+): Ply[] {
+  const photo = cutFrom(cloth, pins);
+  return sketch(parts, { cloth: WHITE }, place).map(ply =>
+    ply.map(panel => ({ ...panel, ...photo })),
+  );
+}
+
+/** Lapels that follow the front's edge down to the level of the button, with the cloth that lies under them. */
+function tailorLapels(
+  front: Front,
+  cloth: Cloth,
+  opening: Outline,
+  side: Side,
+): Ply[] {
   const edge = polyline(opening.map(([x, y]) => [y, x]));
   const button = Math.min(LAPEL.button, opening.at(-1)![1]);
   const level = polyline([
@@ -188,11 +187,29 @@ function tailorLapels(cloth: Swatch, opening: Outline): Ply[] {
     [LAPEL.notch, LAPEL.notch],
     [LAPEL.button, button],
   ]);
-  return SIDES.flatMap(side =>
-    sketch(LAPEL.parts, { cloth }, ([x, y]) =>
-      onSide(side, [edge(level(y)) + x, level(y)]),
-    ),
-  );
+  const place = ([x, y]: Point): Point =>
+    onSide(side, [edge(level(y)) + x, level(y)]);
+  return covered([LAPEL.part], place, cloth, frontPins(front, side));
+}
+
+/** One side of a drawn collar, with that of the photo's own. */
+function tailorLeaf(
+  front: Front,
+  cloth: Cloth,
+  neck: number,
+  side: Side,
+): Ply[] {
+  const { drawn } = front.yoke;
+  if (!drawn) return [];
+  const onNeck = roundNeck(neck, front.gap);
+  const place = (point: Point): Point => onSide(side, onNeck(point));
+  const anchors = anchorsOf(front, side);
+  const [middle] = between(front.neck.base[-1], front.neck.base[1], 0.5);
+  const pins = drawn.pins.map(([at, from, inwards]): Pin => {
+    const [x, y] = anchors[from];
+    return { place: place(at), cloth: [lerp(x, middle, inwards), y] };
+  });
+  return covered(drawn.parts, place, cloth, pins);
 }
 
 /** The right edge of what is cut away, for the neck and any top beneath to show. */
@@ -211,29 +228,14 @@ function openingOf({ yoke, gap }: Front, neck: number): Outline {
 /** The neck's opening, and whatever is drawn round it. */
 export function tailorCollar(
   front: Front,
-  { cloth, swatch }: { cloth: Cloth; swatch(): Swatch },
-  build: Build,
+  cloth: Cloth,
+  { neck }: Build,
 ): { opening: Outline; plies: Ply[] } {
-  const { neck, yoke, gap } = front;
-  const opening = openingOf(front, build.neck);
-  if (neck.collar === 'lapel')
-    return { opening, plies: tailorLapels(swatch(), opening) };
-  const { drawn } = yoke;
-  if (!drawn) return { opening, plies: [] };
-  const onNeck = roundNeck(build.neck, gap);
-  const [middle] = between(neck.base[-1], neck.base[1], 0.5);
-  const halves = SIDES.map(side => {
-    const anchors = anchorsOf(front, side);
-    const pins = drawn.pins.map(([place, from, inwards]): Pin => {
-      const [x, y] = anchors[from];
-      return { place, cloth: [lerp(x, middle, inwards), y] };
-    });
-    const photo = cutFrom(cloth, pins);
-    return sketch(
-      drawn.parts.map(part => ({ ...part, photo })),
-      { cloth: 0 },
-      point => onSide(side, onNeck(point)),
-    );
-  });
+  const opening = openingOf(front, neck);
+  const halves = SIDES.map(side =>
+    front.neck.collar === 'lapel'
+      ? tailorLapels(front, cloth, opening, side)
+      : tailorLeaf(front, cloth, neck, side),
+  );
   return { opening, plies: zip(...halves).map(plies => plies.flat()) };
 }

@@ -6,7 +6,7 @@ import type { Profile } from '../../maths/profile';
 import type { Cloth } from '../cloth/cloth';
 import type { Build } from '../figure/builds';
 import { LEVEL } from '../figure/measurements';
-import type { Sighting } from '../landmarks/sighting';
+import type { NeckSighting } from '../landmarks/sighting';
 import type { Ply } from '../paint/panel';
 
 export interface Piece extends Pick<
@@ -16,7 +16,7 @@ export interface Piece extends Pick<
   kind: Kind;
   cloth: Cloth;
   /** Its neck, if it is a top, a layer or a one-piece. */
-  sighting: Sighting | null;
+  sighting: NeckSighting | null;
   /** Whether that is the drawing of its kind, for want of a photo. */
   isDrawn: boolean;
   /** Null leaves each to the outline. */

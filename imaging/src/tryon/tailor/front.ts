@@ -36,7 +36,7 @@ function frontEdge(
   const depth = Math.max(neck.depth, OPEN_NECK * bodice.chest);
   if (gap && below < depth)
     return [onNeckline(neck, side, below / depth)[0], level];
-  return [middle * (1 - below / (mask.box.height || 1)), level];
+  return [(middle + neck.askew) * (1 - below / (mask.box.height || 1)), level];
 }
 
 /** Pins one half of the front to the figure. */

@@ -30,8 +30,9 @@ import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
 
+import { strapsOf } from './bareYoke';
 import { flatChestOf, type Setting, tailorBody } from './body';
-import { strapsOf, tailorCollar } from './collar';
+import { tailorCollar } from './collar';
 import { type Flutes, flutesOf } from './drape';
 import {
   CLOTH_FINISH,
@@ -208,17 +209,12 @@ export function tailorUpper(
       : body.width[1](body.armpit),
     body.armpit,
   ];
-  const yoke = tailorYoke(found, build, {
-    armpit,
-    padding,
-    isOver: setting.over > 0,
-    buttoned: setting.buttoned,
-  });
+  const yoke = tailorYoke(found, build, { armpit, padding }, setting);
   const gap =
     setting.open && yoke.neckline ? openFront(build, setting.overOpen) : null;
   const front = { ...found, body, yoke, gap };
 
-  const { opening, plies } = tailorCollar(front, { cloth, swatch }, build);
+  const { opening, plies } = tailorCollar(front, cloth, build);
   const straps = yoke.straps?.length
     ? [
         {

@@ -1,10 +1,8 @@
-import { best, clamp, lerp, spaced } from '../../maths/numbers';
+import { clamp, lerp, spaced } from '../../maths/numbers';
 import {
   between,
-  enclosed,
   flowing,
   meanOfSides,
-  moved,
   onSide,
   type Outline,
   type Point,
@@ -18,11 +16,10 @@ import { NECK_FLARE, shoulderCap, shoulderLine } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { Pin } from '../geometry/warp';
 import type { DrawnCollar } from '../kinds/collars';
-import { type Bodice, EDGE } from '../landmarks/bodice';
 import type { Neckline } from '../landmarks/neckline';
-import { flipped } from '../sketch/shapes';
 
-import { flatChestOf, type Landmarks } from './body';
+import { bareYoke } from './bareYoke';
+import { flatChestOf, type Landmarks, type Setting } from './body';
 import { drawnCollarOf, tailorStand } from './collar';
 
 /** The part of a garment above the armpits, as it sits on the figure. */
@@ -40,14 +37,10 @@ export interface Yoke {
 
 /** A neck opening and sleeveless shoulders keep these shares of their flat width when worn. At any size the opening is so many centimetres deep for each chest. */
 const WORN = { width: 0.68, sleeveless: 0.72, depth: 17 };
-/** In centimetres: a neckline clears the throat, lapels meet low, and a strap and a shoulder are at least this wide. */
-const LEAST = {
-  depth: 4.4,
-  lapel: 18,
-  strap: 2,
-  shoulder: 4.5,
-  besideCollar: 3.8,
-};
+/** In centimetres: a strap and a shoulder are at least this wide. */
+const LEAST = { strap: 2, shoulder: 4.5, besideCollar: 3.8 };
+/** A neckline clears the throat if it is this deep for half the neck's width. */
+const THROAT = 1;
 /** The lowest level of a neckline on bare skin, and over another piece. */
 const LOWEST_NECK = { bare: 44.5, over: 60 };
 /** As a share of the figure's shoulders. */
@@ -60,55 +53,12 @@ const HANGER_SAG = 1.25;
 const WIDEST_SLEEVE_HEAD = 5;
 /** An armhole is deepest at these shares of the way across and down it, by `scoop` centimetres more if bare. */
 const HOLLOW = { across: 0.25, down: 0.6, scoop: 0.7 };
-/** A bare-shouldered edge's centimetres above the armpit: for each chest in the photo, and their limits. */
-const BARE = { perChest: 16, least: 1.6, most: 9.5 };
-/** In centimetres: a strap's width for each chest in the photo, the thinnest, and how far it runs on under the edge. */
-const STRAP = { perChest: 13, thinnest: 0.8, overlap: 1.2 };
-/** Shares of the way out to the armpit where a strap usually joins and crosses the shoulder, and the centimetres of height that straying costs. */
-const STRAP_OUT = { joins: 0.56, crosses: 0.66, pull: 5 };
-
-/** Its top edge is the photo's, with the two sides made alike. */
-function bareYoke(
-  { chest, armpit: flatArmpit }: Bodice,
-  { edge: flat, straps }: NonNullable<Bodice['bare']>,
-  armpit: Point,
-  onShoulder: (x: number) => Point,
-): Yoke {
-  const places = EDGE.map((out, at): Point => {
-    const rise = meanOfSides(side => flatArmpit - flat[side][at]![1]) / chest;
-    return [
-      out * armpit[0],
-      armpit[1] - clamp(rise * BARE.perChest, BARE.least, BARE.most),
-    ];
-  });
-  const peak = best(
-    places,
-    ([x, y]) => -y - STRAP_OUT.pull * Math.abs(x / armpit[0] - STRAP_OUT.joins),
-  );
-  const half = Math.max(STRAP.thinnest, (straps ?? 0) * STRAP.perChest) / 2;
-  const border = (out: number): Outline => [
-    onShoulder(STRAP_OUT.crosses * armpit[0] + out),
-    moved(peak, [out, STRAP.overlap + half]),
-  ];
-  const strap = enclosed(border(-half), border(half));
-  return {
-    edge: flowing([...places, armpit]),
-    tip: armpit,
-    neckline: null,
-    drawn: null,
-    straps: straps === null ? [] : [strap, ...flipped([strap])],
-    pins: side =>
-      places.map((place, at) => ({
-        place: onSide(side, place),
-        cloth: flat[side][at]!,
-      })),
-  };
-}
 
 export function tailorYoke(
   found: Landmarks,
   build: Build,
-  fit: { armpit: Point; padding: number; isOver: boolean; buttoned: boolean },
+  fit: { armpit: Point; padding: number },
+  setting: Setting,
 ): Yoke {
   const { mask, bodice, neck } = found;
   const slope = shoulderLine(build);
@@ -124,7 +74,7 @@ export function tailorYoke(
   const outOf = (points: Sided<Point>): number =>
     meanOfSides(side => side * points[side][0]);
 
-  const drawn = drawnCollarOf(found, fit.buttoned);
+  const drawn = drawnCollarOf(found, setting);
   const stand = tailorStand(found, drawn, build, fit.padding);
   const neckWidth =
     outOf(neck.ends) * centimetres * WORN[sleeveless ? 'sleeveless' : 'width'];
@@ -177,7 +127,7 @@ export function tailorYoke(
   const sag = bodice.sleeves === 'alongside' ? HANGER_SAG : 1;
   const depth =
     neck.collar === 'lapel'
-      ? Math.max(LEAST.lapel, neck.depth * centimetres)
+      ? neck.depth * centimetres
       : (WORN.depth * neck.depth * (sleeveless ? 1 : drawnIn)) /
         sag /
         bodice.chest;
@@ -189,11 +139,11 @@ export function tailorYoke(
       ends: sided(side => onSide(side, throat)),
       depth: clamp(
         depth,
-        drawn ? drawn.throat - throat[1] : LEAST.depth,
-        LOWEST_NECK[fit.isOver ? 'over' : 'bare'] - throat[1],
+        drawn ? drawn.throat - throat[1] : THROAT * build.neck,
+        LOWEST_NECK[setting.over > 0 ? 'over' : 'bare'] - throat[1],
       ),
       askew: 0,
-      shape: neck.shape,
+      shape: neck.collar === 'lapel' ? 'v' : neck.shape,
     },
     edge: [
       ...(stand?.edge ?? []),
