@@ -1,4 +1,9 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, {
+  type JpegOptions,
+  type PngOptions,
+  type Sharp,
+  type WebpOptions,
+} from 'sharp';
 
 import { PICTURE_SIDES, type PictureSize } from '@almirah/core/schemas';
 
@@ -9,15 +14,17 @@ import { formatOf } from './renditions';
 import { bytesOf } from './source';
 import type { Renditions, Source } from './types';
 
-const COMPACT = {
+type Encodings = { jpeg: JpegOptions; webp: WebpOptions; png: PngOptions };
+
+const COMPACT: Encodings = {
   jpeg: { quality: 80 },
   // A third quicker than the usual effort, for a twentieth more bytes.
   webp: { quality: 80, effort: 2 },
   png: {},
 };
 /** Twice as quick, for up to a third more bytes: for drafts, of which few are kept. */
-export const QUICK: typeof COMPACT = {
-  ...COMPACT,
+export const QUICK: Encodings = {
+  jpeg: { ...COMPACT.jpeg, optimiseCoding: false },
   webp: { ...COMPACT.webp, effort: 0 },
   png: { compressionLevel: 3 },
 };

@@ -75,5 +75,5 @@ export async function tryOn(input: {
 }): Promise<Renditions> {
   const pieces = await Promise.all(input.pieces.map(opened));
   const look = await dress(pieces, input.options);
-  return encodeSizes(fromBitmap(look).removeAlpha());
+  return encodeSizes(fromBitmap(look).removeAlpha(), QUICK);
 }
