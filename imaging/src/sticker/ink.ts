@@ -11,10 +11,12 @@ import {
 import { type Bitmap, packed } from '../raster/bitmap';
 import { hex, mixed } from '../raster/colour';
 import { coverageOf } from '../raster/coverage';
+import { WholeBox } from '../raster/field';
 import { type Plane, rampPlane } from '../raster/plane';
 
+import { samplesOf } from './measure';
 import { findBorders, findCreases } from './ridges';
-import { samplesOf, type Subject } from './subject';
+import type { Subject } from './subject';
 import { trace } from './trace';
 
 const INK = hex('#141414');
@@ -79,16 +81,30 @@ function penStroke(traced: Point[], width: number): Outline {
   );
 }
 
-function addInk(page: Bitmap, strokes: Plane, { shape, depth }: Subject): void {
-  const pixels = packed(page);
-  for (let y = 0, at = 0; y < shape.height; y++) {
-    for (let x = 0; x < shape.width; x++, at++) {
-      if (shape.data[at] === 0) continue;
-      const outline = ramp(depth.data[at]!, OUTLINE[0], OUTLINE[1]);
-      const cover = Math.max(strokes.data[y * strokes.width + x]!, outline);
-      if (cover > 0) pixels[at] = mixed(pixels[at]!, INK, (256 * cover) | 0);
-    }
+function inkRow(
+  pixels: Int32Array,
+  y: number,
+  { data: strokes, width: stride }: Plane,
+  { shape: { data: covers, width }, depth: { data: depths } }: Subject,
+): void {
+  const { 0: none, 1: full } = OUTLINE;
+  for (let x = 0, at = y * width; x < width; x++, at++) {
+    if (covers[at] === 0) continue;
+    const outline = depths[at]! < none ? ramp(depths[at]!, none, full) : 0;
+    const cover = Math.max(strokes[y * stride + x]!, outline);
+    if (cover > 0) pixels[at] = mixed(pixels[at]!, INK, (256 * cover) | 0);
   }
+}
+
+/** The borders of colour and the creases that are worth a line. */
+export function findLines({ colours, flat, shape, depth }: Subject): Point[][] {
+  const free = rampPlane(depth, ...FREE);
+  const creases = findCreases(colours);
+  const start = creaseStart(creases.strength, shape);
+  return withoutScribble([
+    ...trace(findBorders(flat), BORDER_PEN, free),
+    ...trace(creases, { ...CREASE_PEN, start }, free).filter(goesSomewhere),
+  ]);
 }
 
 /** Draws on the page: a bold outline, and finer lines inside it. */
@@ -97,21 +113,11 @@ export function drawInk(
   subject: Subject,
   lineWidth: number,
 ): Bitmap {
-  const { colours, flat, shape, depth } = subject;
-  const free = rampPlane(depth, ...FREE);
-  const creases = findCreases(colours);
-  const start = creaseStart(creases.strength, shape);
-  const lines = withoutScribble([
-    ...trace(findBorders(flat), BORDER_PEN, free),
-    ...trace(creases, { ...CREASE_PEN, start }, free).filter(goesSomewhere),
-  ]);
-
-  const strokes = lines.map(line => penStroke(line, lineWidth));
-  const { width, height } = shape;
-  addInk(
-    page,
-    coverageOf({ width, height, left: 0, top: 0 }, 1, strokes),
-    subject,
-  );
+  const strokes = subject.lines().map(line => penStroke(line, lineWidth));
+  const [pixels, cover] = [
+    packed(page),
+    coverageOf(new WholeBox(page), 1, strokes),
+  ];
+  for (let y = 0; y < page.height; y++) inkRow(pixels, y, cover, subject);
   return page;
 }

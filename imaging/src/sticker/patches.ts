@@ -5,10 +5,18 @@ import { type Packed, rgb } from '../raster/colour';
 import type { Plane } from '../raster/plane';
 
 import { paintByMajority } from './majority';
+import { samplesOf } from './measure';
 import { sampleHalf } from './scale';
-import { samplesOf, type Subject } from './subject';
+import type { Subject } from './subject';
 
 type Rgb = Record<'red' | 'green' | 'blue', number>;
+
+/** A few paints, and which of them each pixel is nearest to. */
+export interface Patches {
+  paints: Rgb[];
+  average: Rgb;
+  choices: Uint8Array;
+}
 
 interface PaintStyle {
   saturation: number;
@@ -150,11 +158,7 @@ function choicesAtFullSize(
   return choices;
 }
 
-/** Repaints the subject at full size, as a few patches with calm borders. */
-export function paintPatches(
-  { flat, shape }: Subject,
-  style: PaintStyle,
-): Bitmap {
+export function findPatches({ flat, shape }: Subject): Patches {
   // The middle pixel is there for a subject too thin to have any other.
   const of = (plane: Plane): number[] => [
     sampleHalf(plane, shape.width / 2, shape.height / 2),
@@ -167,10 +171,16 @@ export function paintPatches(
     blue: blues[at]!,
   }));
   const paints = choosePaints(samples);
-  const average = mix(samples);
+  const choices = choicesAtFullSize(flat, paints, shape);
+  return { paints, average: mix(samples), choices };
+}
+
+/** Repaints the subject at full size, as a few patches with calm borders. */
+export function paintPatches(subject: Subject, style: PaintStyle): Bitmap {
+  const { paints, average, choices } = subject.patches();
   return paintByMajority(
-    choicesAtFullSize(flat, paints, shape),
+    choices,
     Int32Array.from(paints, paint => enliven(paint, average, style)),
-    shape,
+    subject.shape,
   );
 }

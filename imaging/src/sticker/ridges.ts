@@ -2,7 +2,7 @@ import { type Channels, channels } from '../raster/bitmap';
 import { blur } from '../raster/blur';
 import { createPlane, type Plane } from '../raster/plane';
 
-import { lightnessOf } from './subject';
+import { lightnessOf } from './measure';
 
 /** Where a line could be drawn, and which way it would run, at half size. */
 export interface Ridges {

@@ -1,6 +1,7 @@
-import { range } from 'es-toolkit/math';
+import { once } from 'es-toolkit/function';
 
 import { clamp, quantile, type Range } from '../maths/numbers';
+import type { Point } from '../maths/points';
 import {
   ALPHA,
   type Bitmap,
@@ -15,10 +16,12 @@ import {
 } from '../raster/bitmap';
 import { blur } from '../raster/blur';
 import { spreadNearest } from '../raster/nearest';
-import { createPlane, isSolid, type Plane, rampPlane } from '../raster/plane';
+import { type Plane, rampPlane } from '../raster/plane';
 
 import { dieCut } from './dieCut';
 import { flatten } from './flatten';
+import { findLines } from './ink';
+import { findPatches, type Patches } from './patches';
 import { enlarge, halveBitmap } from './scale';
 
 /** Every cut-out is drawn at one size, so that line widths match across a set. */
@@ -30,8 +33,6 @@ export const STICKER_SIDE = SIDE + 2 * MARGIN;
 const EXPOSURE = { highlight: 225, mostGain: 1.25, every: 23 };
 /** The depths that the shape fades in between, about a pixel apart. */
 const OUTLINE: Range = [0.38, 0.58];
-/** A prime, so that the samples never fall in step with a pattern. */
-const SAMPLE_EVERY = 97;
 
 /** A cut-out made ready for drawing. */
 export interface Subject {
@@ -48,25 +49,9 @@ export interface Subject {
   /** Rises from 0.5 on the outline to 1 about five pixels inside it. */
   depth: Plane;
   paper: Plane;
-}
-
-/** Enough of a half-size plane's pixels, spread over the subject, to take statistics from. */
-export function samplesOf({ data, width }: Plane, shape: Plane): number[] {
-  return range(0, shape.data.length, SAMPLE_EVERY)
-    .filter(at => isSolid(shape.data[at]!))
-    .map(
-      at =>
-        data[((at / shape.width) >> 1) * width + ((at % shape.width) >> 1)]!,
-    );
-}
-
-export function lightnessOf([red, green, blue]: Channels): Plane {
-  const lightness = createPlane(red);
-  for (let at = 0; at < lightness.data.length; at++) {
-    lightness.data[at] =
-      0.3 * red.data[at]! + 0.59 * green.data[at]! + 0.11 * blue.data[at]!;
-  }
-  return lightness;
+  /** Two styles need each, so they are found once. */
+  lines(): Point[][];
+  patches(): Patches;
 }
 
 function brighten({ data }: Bitmap): void {
@@ -119,5 +104,15 @@ export async function prepareSubject(cutout: Bitmap): Promise<Subject> {
   const shape = rampPlane(depth, ...OUTLINE);
   const colours = coloursOf(retouched(half));
   const [flat, paper] = [flatten(colours), dieCut(shape)];
-  return { photo: bitmap, colours, flat, shape, depth, paper };
+  const subject: Subject = {
+    photo: bitmap,
+    colours,
+    flat,
+    shape,
+    depth,
+    paper,
+    lines: once(() => findLines(subject)),
+    patches: once(() => findPatches(subject)),
+  };
+  return subject;
 }

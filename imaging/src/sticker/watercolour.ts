@@ -12,9 +12,10 @@ import { rgb } from '../raster/colour';
 import { sample } from '../raster/plane';
 import { colourAt, type Pixels, pixelsOf } from '../raster/sampler';
 
+import { lightnessOf } from './measure';
 import { paintPatches } from './patches';
 import { enlarge, halveBitmap } from './scale';
-import { lightnessOf, STICKER_SIDE, type Subject } from './subject';
+import { STICKER_SIDE, type Subject } from './subject';
 import { wetPaper } from './wetPaper';
 
 const PIGMENT = { saturation: 1.45, contrast: 1.2, darkest: 0.14 };
