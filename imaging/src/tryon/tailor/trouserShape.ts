@@ -42,7 +42,7 @@ const MEASURED_AT = { thigh: 0.2, knee: 0.55, hem: 0.92 };
  * A hem falls so many centimetres for each half hip of its photo's length, from
  * this share of the way between the waistband and the hips.
  */
-const LENGTH = { perHip: 20.5, from: 0.35 };
+const LENGTH = { perHip: 21.5, from: 0.17 };
 /** Centimetres that a cropped hem rises for each half hip that it lacks. Between these widths of hem it must lack more. */
 const CROPPED = { rise: 28, wide: [0.75, 1], more: 0.35 } as const;
 /** Shorts fall straight from the hips when a hem is this many half hips wide, and stand out by a share of the rest. */
