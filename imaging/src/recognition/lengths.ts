@@ -12,7 +12,10 @@ interface Reading {
   question: LengthQuestion;
   /** The answers that become a label. Any other is left to the kind and the outline. */
   states: Length[];
-  /** The chance that one needs. A wrong label overrules the outline, so is worse than none. */
+  /**
+   * The chance that one needs. A label overrules the outline in a try-on, and
+   * that measures a skirt well but a dress or a coat poorly.
+   */
   sure: number;
 }
 
@@ -36,13 +39,13 @@ export const LENGTH_READINGS: Partial<Record<GarmentType, Reading>> = {
   trousers: LEGS,
   jeans: LEGS,
   leggings: LEGS,
-  shorts: { ...LEGS, states: ['thigh', 'knee', 'calf'] },
-  dress: { question: 'dressLength', states: SKIRTED, sure: 0.7 },
-  skirt: { question: 'skirtLength', states: SKIRTED, sure: 0.6 },
+  shorts: { ...LEGS, states: ['thigh', 'knee', 'calf'], sure: 0.7 },
+  dress: { question: 'dressLength', states: SKIRTED, sure: 0.5 },
+  skirt: { question: 'skirtLength', states: SKIRTED, sure: 0.8 },
   coat: {
     question: 'coatLength',
     states: ['hip', 'thigh', 'knee', 'calf'],
-    sure: 0.8,
+    sure: 0.5,
   },
   boots: {
     question: 'bootLength',
