@@ -17,7 +17,7 @@ const MEGABYTES: Record<Role, number> = {
   decoder: 70,
   reader: 150,
   recogniser: 140,
-  painter: 130,
+  painter: 160,
 };
 
 interface Worker {
