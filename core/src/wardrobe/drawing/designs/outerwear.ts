@@ -157,6 +157,7 @@ export const OUTERWEAR = {
   'puffer-coat': puffer,
   'quilted-jacket': puffer,
   gilet: puffer,
+  'hooded-jacket': hooded,
   'rain-jacket': hooded,
   windbreaker: hooded,
   'ski-jacket': hooded,
