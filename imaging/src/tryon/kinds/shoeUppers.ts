@@ -3,12 +3,19 @@
 import type { Outline } from '../../maths/points';
 import type { Stance } from '../figure/extremities';
 import type { Mark } from '../paint/panel';
-import { bands, gleam, inked, path, shade, strokes } from '../sketch/shapes';
+import { bands, gleam, path, shade, strokes } from '../sketch/shapes';
 import type { Part } from '../sketch/sketch';
 
-export type ShoeMaterial = 'upper' | 'sole' | 'footbed' | 'laces';
-/** A footbed shows best at the heel, unless a strap goes round there. */
-export type Inside = 'lining' | 'heel-bed' | 'toe-bed';
+export type ShoeMaterial = 'upper' | 'sole' | 'footbed';
+export type Inside = 'opening' | 'lining' | 'footbed' | 'thong-bed';
+
+/** The corner behind which a photo may show its inside, and how plain that part is left in one from above and from the side. */
+export type Quarter = readonly [
+  x: number,
+  y: number,
+  above: number,
+  side: number,
+];
 
 interface Upper {
   outlines: Outline[];
@@ -16,14 +23,15 @@ interface Upper {
   /** The top of the sole, and any heel that stands under it. */
   tread: Outline[];
   heel?: Part<ShoeMaterial>;
-  /** What a photo may show more of than the upper itself. */
+  /** What a photo shows of its inside. */
   shows?: Inside;
-  /** The share of its length, from the toe, in which no gap shows that. */
-  solid?: number;
-  /** Its straps never lie just where the photo's do, so they take little but their colour. */
-  isStrappy?: boolean;
-  /** Laces and seams, which are drawn over the photo. */
-  marks?: Mark<ShoeMaterial>[];
+  /** How far back its opening begins: as drawn, usually in a photo, and there at least and at most. */
+  throat: readonly [number, number, number?, number?];
+  quarter?: Quarter;
+  /** A strap that no photo shows as it is worn. */
+  ankle?: Outline[];
+  /** Laces and seams, for a shoe that has no photo. */
+  marks?: readonly Mark<never>[];
 }
 
 /** From the heel, round the toe, to the outer side of the instep. */
@@ -31,19 +39,29 @@ const ROUND_TOE = `C-4 5 -4.1 6.8 -3.9 8.2 C-2.8 9.8 -1.6 10.4 -0.7 11.8
   C0.8 13.8 3.4 14.8 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6 C7.9 10.4 7 9.2 6.2 8.2`;
 const POINTED_TOE = `C-4.1 2 -4 3.8 -3.3 5 C-2.2 6.8 -1.4 9 -0.9 11.8
   C-0.4 14.3 3.1 16.3 6.1 16.5 C7.6 15.4 7.1 12.1 5.3 8.4`;
-const RAISED_TREAD = path(`M-3 3 ${POINTED_TOE}`);
 
 const CLOSED = {
   stance: 'shod',
+  throat: [0.62, 0.52],
   tread: path(
     `M-4.1 7 C-4.5 9 -2 10.2 -0.9 11.9 C0.6 14 3.4 14.9 5.9 14.7
      C8.3 14.5 9.2 13.2 8.6 11.5 C7.4 9.6 3 6 -1 6`,
   ),
 } as const;
-const OPEN = { ...CLOSED, stance: 'flat', shows: 'toe-bed' } as const;
+/** Drawn straps never lie just where the photo's do, so they take little but their colour. */
+const STRAPPY = { shows: 'footbed', quarter: [24, 24, 0.8, 0.8] } as const;
+const OPEN = {
+  ...CLOSED,
+  shows: 'footbed',
+  stance: 'flat',
+  throat: [0.47, 0.55],
+  quarter: [24, 24, 0.1, 0.3],
+} as const;
+const SHALLOW = { shows: 'lining', throat: [0.22, 0.25, 0.15, 0.4] } as const;
 const HEELED = {
+  ...CLOSED,
   stance: 'raised',
-  tread: RAISED_TREAD,
+  tread: path(`M-3 3 ${POINTED_TOE}`),
   heel: {
     of: 'upper',
     outlines: path(
@@ -51,55 +69,74 @@ const HEELED = {
     ),
   },
 } as const;
-const HEELED_STRAPS = path(
-  `M-1 10.6 C0.6 8.8 3.4 8.4 5.5 9 L6.4 11.4 C4.2 10.6 1.4 11.2 -0.1 13.2
+const HEELED_STRAPS = {
+  ...HEELED,
+  ...STRAPPY,
+  tread: path(
+    'M-3.4 4 C-2.2 6.8 -1.4 9 -0.9 11.8 C-0.4 14.2 2.4 15.6 4.6 15.6 C7.6 15.4 7.2 12.4 5.6 10',
+  ),
+  outlines: path(
+    `M-1 10.6 C0.6 8.8 3.4 8.4 5.5 9 L6.4 11.4 C4.2 10.6 1.4 11.2 -0.1 13.2
    M-2.9 -2.4 Q0 -1.2 2.8 -2.2 L2.9 -1.2 Q0 -0.2 -2.2 -1.1 L-2 5.8 C-4 4.4 -4 1 -2.9 -2.4`,
+  ),
+} as const;
+const BAND = path(
+  `M-2 10.4 C-1.4 7 1.8 4.8 4.2 5.2 L7.5 10.4 C5 9.6 2.2 11 1 13.6`,
 );
-const OPEN_RAISED_TREAD = path(
-  'M-3.4 4 C-2.2 6.8 -1.4 9 -0.9 11.8 C-0.4 14.2 2.4 15.6 4.6 15.6 C7.6 15.4 7.2 12.4 5.6 10',
+const ANKLE_STRAP = path(
+  `M-3.2 0.6 Q0 2 3.1 0.9 L3.3 2.5 Q0.4 3.6 -1.7 2.8 L-2.4 9.6 L-3.6 8.8`,
 );
-const SLIP_ON = path(
-  `M-3.4 3.6 ${ROUND_TOE} C5.6 7.2 5 6.2 4.4 5.2 C3 4.6 0.6 5.2 -0.2 7.4 C-1.4 6.8 -2.6 5.4 -3.4 3.6`,
+/** Where the straps of a sandal's photo may lie on the foot. */
+export const ARCH = path(
+  'M-2.4 10 C-2 6.6 0.8 3.8 3.6 4 Q5.4 7.4 7.6 10.4 Q5 12.8 1.2 13.4 L-1 11',
 );
+const VAMP = `M-3.5 4.6 ${ROUND_TOE} L5.6 7.2 C5.4 8.6 4.6 9.3 3.2 9.3 C1 9.3 -1.4 7.8 -3.5 4.6`;
+const FLAT = { ...CLOSED, ...SHALLOW, quarter: [12, 13.4, 1, 0.9] } as const;
 
 const LACES = path(
   `M2.7 9.5 Q3.9 8.4 5.4 8.5 M1.9 8.1 Q3.2 7 4.7 7.1 M1.2 6.7 Q2.5 5.6 4.1 5.7
    M0.6 5.3 Q1.9 4.2 3.5 4.3`,
 );
-const TONGUE = path(
-  'M0.5 1.6 C0.9 4.6 2 7.6 3.5 9.9 L5 9.3 C3.8 7 3 4.4 2.8 1.4',
-);
-/** Round the lacing. */
-const LACED_SEAMS = path(`M-0.7 3.4 C-0.2 6 1.2 8.8 2.8 10.6 Q4.4 10.6 6 9.2`);
+const LACED = {
+  ...CLOSED,
+  throat: [0.63, 0.66, 0.5, 0.72],
+  quarter: [0.8, 8.5, 0.6, 0],
+  marks: [shade(bands(LACES, 0.95), 0.3), gleam(bands(LACES, 0.5), 0.4)],
+} as const;
 
-export const SHOE_UPPERS = {
+const SHOE_UPPERS = {
   'lace-up': {
-    ...CLOSED,
-    marks: [
-      shade(TONGUE, 0.22),
-      gleam(bands(LACED_SEAMS, 0.5), 0.08),
-      shade(bands(LACED_SEAMS, 0.2), 0.35),
-      shade(bands(LACES, 0.95), 0.3),
-      inked(bands(LACES, 0.5), 'laces'),
-    ],
+    ...LACED,
     outlines: path(
       `M-3.4 2.2 ${ROUND_TOE} C5 6.6 3.8 4.2 3.2 1.6 C2.4 0.8 0.2 1 -0.6 2.2 L-1 3.8 C-2 4 -2.8 3.2 -3.4 2.2`,
     ),
   },
+  derby: {
+    ...LACED,
+    tread: path(
+      `M-4 7 C-4.2 9 -1.8 10 -0.7 11.6 C1.2 14.2 4.8 15.4 7.6 15.3 C10 15 9.2 12.4 7.8 10.2 L-1 6`,
+    ),
+    outlines: path(
+      `M-3.3 3 Q-4 5.6 -3.7 8.1 C-2.6 9.6 -1.5 10.2 -0.5 11.5 C1.4 14 4.8 15.2 7.5 15.1 C9.9 14.6 8.2 10.8 6.1 8.4
+       C5 6.6 3.9 4.4 3.3 2.2 C2.4 1.5 0.4 1.8 -0.5 3.6 Q-1.8 4.8 -3.3 3`,
+    ),
+  },
   'slip-on': {
     ...CLOSED,
-    outlines: SLIP_ON,
-  },
-  flat: {
-    shows: 'lining',
-    solid: 0.14,
-    ...CLOSED,
+    throat: [0.46, 0.55, 0.36, 0.66],
+    quarter: [2.4, 10, 0.9, 0.2],
     outlines: path(
-      `M-3.5 4.6 ${ROUND_TOE} C6 9.4 5 10.4 3.4 10.4 C1.2 10.4 -1.4 8.2 -3.5 4.6`,
+      `M-3.4 3.6 ${ROUND_TOE} C5.6 7.2 5 6.2 4.4 5.2 C3 4.6 0.6 5.2 -0.2 7.4 C-1.4 6.8 -2.6 5.4 -3.4 3.6`,
     ),
+  },
+  flat: { ...FLAT, outlines: path(VAMP) },
+  'mary-jane': {
+    ...FLAT,
+    outlines: path(`${VAMP} M-2.2 7.2 Q0 3.4 3.9 5 L4.6 6.3 Q0.9 4.9 -1 8`),
   },
   mule: {
     ...CLOSED,
+    throat: [0.44, 0.58, 0.4, 0.68],
     outlines: path(
       `M-1.6 10.6 C-0.4 13 3 14.9 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6
        C7.6 9.6 5.8 7.4 4.6 5.6 C2 4.8 -0.8 7 -1.6 10.6`,
@@ -109,50 +146,33 @@ export const SHOE_UPPERS = {
     ...CLOSED,
     outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
   },
-  straps: {
-    ...OPEN,
-    isStrappy: true,
-    outlines: path(
-      `M-0.3 12.4 C0.8 9.8 3.6 8.2 6 8.4 L7.4 10.4 C5 9.8 2.4 11.2 1.2 13.7
-       M-2.4 10 C-1.6 6.6 1.4 4.6 4 4.8 L4.9 6.6 C2.4 6.4 0 8.2 -1.1 11.2
-       M-3.2 0.4 Q0 2 3.1 0.8 L3.3 2.3 Q0.4 3.4 -1.6 2.6 L-2.3 9.6 L-3.6 8.8 L-3.2 0.4`,
-    ),
-  },
+  band: { ...OPEN, throat: [0.44, 0.55, 0.32, 0.62], outlines: BAND },
+  straps: { ...OPEN, outlines: BAND, ankle: ANKLE_STRAP },
   cage: {
     ...OPEN,
-    isStrappy: true,
+    ankle: ANKLE_STRAP,
     outlines: path(
       `M-0.6 12 C0.4 9.6 3.4 7.8 5.8 8.2 L7.9 11.2 C5.6 10.6 3 12 1.9 14.1
-       M-2.7 9.8 C-2 6.4 1.2 4.2 3.8 4.4 L5.1 6.9 C2.6 6.6 0 8.4 -1.2 11.1
-       M-3.3 1 Q0 2 3.1 1.2 L3.5 3.2 Q0.4 4.2 -1.8 3.6 L-2.6 9.6 L-3.7 8.8 L-3.3 1
-       M0.4 2.4 L1.9 2.2 C2.6 5.4 3.8 7.6 5 9.4 L3.4 10.2 C2 8 1 5.4 0.4 2.4`,
-    ),
-  },
-  band: {
-    ...OPEN,
-    shows: 'heel-bed',
-    solid: 1,
-    outlines: path(
-      'M-1.4 11 C-0.6 7.8 2.4 5.8 4.8 6.2 L7.5 10.4 C5 9.6 2.2 11 1 13.6',
+       M-2.7 9.8 C-2 6.4 1.2 4.2 3.8 4.4 L5.1 6.9 C2.6 6.6 0 8.4 -1.2 11.1`,
     ),
   },
   thong: {
     ...OPEN,
-    isStrappy: true,
-    shows: 'heel-bed',
+    ...STRAPPY,
+    shows: 'thong-bed',
     outlines: bands(
       path(
         'M-2 9.8 C-0.8 7.6 1.8 8.6 3.2 11.8 M5 7.4 C3.8 7.6 3.2 9.4 3.2 11.8',
       ),
-      1.2,
+      1.4,
     ),
   },
   pump: {
-    shows: 'lining',
-    solid: 0.14,
     ...HEELED,
+    ...SHALLOW,
+    quarter: [12, 16, 1, 1],
     outlines: path(
-      `M-3.2 0.6 ${POINTED_TOE} C5.6 10.4 5.2 11.6 3.8 11.6 C1.2 11.4 -0.2 5.6 -3.2 0.6`,
+      `M-3.2 0.6 ${POINTED_TOE} C5.4 10 5 11 3.6 11 C1.2 10.8 -0.2 5.6 -3.2 0.6`,
     ),
   },
   'heeled-boot': {
@@ -163,23 +183,13 @@ export const SHOE_UPPERS = {
     },
     outlines: path(`M-3 -2 L-3.4 0.6 ${POINTED_TOE} C4 5.4 3.1 2 3 -2`),
   },
-  'heeled-straps': {
-    ...HEELED,
-    isStrappy: true,
-    shows: 'heel-bed',
-    tread: OPEN_RAISED_TREAD,
-    outlines: HEELED_STRAPS,
-  },
+  'heeled-straps': HEELED_STRAPS,
   wedge: {
-    ...HEELED,
-    isStrappy: true,
-    shows: 'heel-bed',
-    tread: OPEN_RAISED_TREAD,
+    ...HEELED_STRAPS,
     heel: {
       of: 'sole',
       outlines: path('M-3.7 3.6 C-3.4 6 -3.4 9 -3.6 12 L0.4 15 L0.4 7'),
     },
-    outlines: HEELED_STRAPS,
   },
 } satisfies Record<string, Upper>;
 export type ShoeUpper = keyof typeof SHOE_UPPERS;

@@ -1,184 +1,95 @@
 import type { Colour } from '@almirah/core/schemas';
 
-import { lerp, mean, type Range, spaced } from '../../maths/numbers';
-import {
-  brightnessOf,
-  mixed,
-  type Packed,
-  shaded,
-  WHITE,
-} from '../../raster/colour';
+import { best, type Range } from '../../maths/numbers';
+import { brightnessOf, mixed, type Packed, WHITE } from '../../raster/colour';
 import { chromaOf, commonest, unlikeness } from '../cloth/colours';
-import type { Inside, ShoeUpper } from '../kinds/shoeUppers';
+import type { Inside } from '../kinds/shoeUppers';
 
-import type { Area, Shoe } from './shoe';
+import type { Shoe } from './shoe';
 
-interface ShoeColours {
+export interface ShoeColours {
   upper: Packed;
   sole: Packed;
-  laces: Packed;
   /** The lining's or the footbed's, if it can be told from the upper. */
   inside: Packed | null;
+  /** The commonest of the forefoot, which may be a sandal's footbed. */
+  main: Packed;
 }
 
-function middle(...along: Range): Area {
-  return { front: [0.34, 0.66], side: [0.45, 0.78], along };
-}
-
-function breadth(...along: Range): Area {
-  return { front: [0.12, 0.88], side: [0.25, 0.85], along };
-}
-
-const VAMP = breadth(0.2, 0.6);
-/**
- * Where a photo shows the inside and where the upper, and the least share of
- * that which must be another colour for the two to be told apart.
- */
-const INSIDES: Record<Inside, { inside: Area; upper: Area; share: number }> = {
-  lining: {
-    inside: middle(0.45, 0.85),
-    upper: breadth(0.03, 0.18),
-    share: 0.5,
-  },
-  'heel-bed': { inside: middle(0.72, 0.92), upper: VAMP, share: 0.22 },
-  'toe-bed': { inside: middle(0.05, 0.15), upper: VAMP, share: 0.28 },
-};
-/** How unlike the inside an upper of its own colour is, at least. */
-const DISTINCT = 1.5;
-/** Black leather mirrors the room, up to this brightness. */
-const GLARE = 280;
-/** The sole shows round the toe, and from the side far along the flank too. */
-const WELT = {
-  front: [0, 0.06],
-  side: [0.03, 0.14],
-  until: [0.22, 0.9],
+/** How far back a photo shows the inside and the upper, and the least share of that which must be another colour. */
+const INSIDES = {
+  opening: { inside: [0.7, 0.9], upper: [0.15, 0.58], share: 0.5 },
+  lining: { inside: [0.42, 0.8], upper: [0.03, 0.18], share: 0.48 },
+  footbed: { inside: [0.7, 0.9], upper: [0.15, 0.58], share: 0.18 },
+  'thong-bed': { inside: [0.7, 0.9], upper: [0.2, 0.6], share: 0.12 },
 } as const;
-const TOE_RIM: Area = {
-  front: [0.1, 0.9],
-  side: [0.05, 0.4],
-  along: [-0.015, 0.03],
-};
-/** A sole is paler than the upper if this share of it looks so, and has so many 256ths of white added for its shade. */
-const PALE_SOLE = { share: 0.22, white: 60 };
-/** A dark edge this much more vivid than the upper mirrors the floor. The sole is then the upper, in this shade. */
-const FLOOR = { chroma: 0.12, shade: 90 };
+const ACROSS: Range = [-0.62, 0.45];
+const TOE_BED: Range = [0.05, 0.12];
+/** How unlike the inside an upper of its own colour is, at least. */
+const DISTINCT = 1.9;
+const CLEARLY_DISTINCT = 2.3;
+/** Black leather mirrors the room, up to this brightness, and a window up to that. */
+const [GLARE, SKY_GLARE] = [300, 460];
+/** A sole is pale if this share of it is. Unless it is this vivid, it has so many 256ths of white added for its shade. */
+const PALE_SOLE = { share: 0.25, chroma: 0.12, white: 90 };
+/** A strap round the heel hides this share of this much of its bed. */
+const HEEL_STRAP = { back: [0.66, 0.97], share: 0.12 } as const;
 
-function soleOf({ coloursIn, sideOn }: Shoe, upper: Packed): Packed {
-  const welt = [
-    ...coloursIn({ ...WELT, along: [0, lerp(...WELT.until, sideOn)] }),
-    ...coloursIn(TOE_RIM),
-  ];
+const isBluish = (colour: Packed): boolean =>
+  ((colour >> 16) & 255) > (colour & 255);
+
+function soleOf({ welt }: Shoe, upper: Packed): Packed {
+  const least = Math.max(GLARE, brightnessOf(upper));
   const pale = welt.filter(
-    colour =>
-      unlikeness(colour, upper) > 1 &&
-      brightnessOf(colour) > Math.max(GLARE, brightnessOf(upper)),
+    one => unlikeness(one, upper) > 1 && brightnessOf(one) > least,
   );
-  if (pale.length > PALE_SOLE.share * welt.length)
-    return mixed(commonest(pale).colour, WHITE, PALE_SOLE.white);
-  const { colour } = commonest(welt);
-  const isFloor =
-    brightnessOf(colour) < GLARE &&
-    chromaOf(colour) > chromaOf(upper) + FLOOR.chroma;
-  return isFloor ? shaded(upper, FLOOR.shade) : colour;
-}
-
-export const LACING: Area = {
-  front: [0.33, 0.67],
-  side: [0.68, 0.98],
-  along: [0.3, 0.58],
-};
-/** Laces cover at least `share` of it. Whatever covers more than `most` is the lining of a slip-on. */
-const LACES = { share: 0.2, most: 0.85, white: 36 };
-
-/** Laces of the upper's own colour are a little lighter, or they would not show. */
-function lacesOf(shoe: Shoe, upper: Packed): Packed {
-  const colours = shoe.coloursIn(LACING);
-  const paler = colours.filter(
-    colour =>
-      unlikeness(colour, upper) > DISTINCT &&
-      brightnessOf(colour) > brightnessOf(upper),
-  );
-  const own =
-    paler.length > LACES.share * colours.length
-      ? commonest(paler).colour
-      : upper;
-  return mixed(own, WHITE, LACES.white);
+  const isPale = pale.length > PALE_SOLE.share * welt.length;
+  const { colour } = commonest(isPale ? pale : [...welt, upper]);
+  const isWhite = isPale && chromaOf(colour) < PALE_SOLE.chroma;
+  return isWhite ? mixed(colour, WHITE, PALE_SOLE.white) : colour;
 }
 
 export function findColours(
   shoe: Shoe,
-  shows: Inside | undefined,
-  named: Colour | null | undefined,
+  shows: Inside,
+  named?: Colour | null,
 ): ShoeColours {
-  const areas = INSIDES[shows ?? 'heel-bed'];
-  const inside = commonest(shoe.coloursIn(areas.inside)).colour;
-  const outside = shoe.coloursIn(areas.upper);
+  const areas = INSIDES[shows];
+  const outside = shoe.coloursIn(areas.upper, ACROSS);
+  const main = commonest(outside, named).colour;
+  const heel = commonest(shoe.coloursIn(areas.inside));
+  const toe = commonest(shoe.coloursIn(TOE_BED));
+  // A strap may hide a footbed's heel, which then is less even than its toe, or more like the straps.
+  const beds = shows === 'footbed' ? [heel, toe] : [heel];
+  const inside = best(
+    beds,
+    ({ colour, share }) =>
+      share * (DISTINCT + Math.min(DISTINCT, unlikeness(colour, main))),
+  ).colour;
   const isGlare = (colour: Packed): boolean =>
     named === 'black' &&
     brightnessOf(colour) > brightnessOf(inside) &&
-    brightnessOf(colour) < GLARE;
+    brightnessOf(colour) < (isBluish(colour) ? SKY_GLARE : GLARE);
   const others = outside.filter(
     colour => unlikeness(colour, inside) > DISTINCT && !isGlare(colour),
   );
   const isDistinct = others.length > areas.share * outside.length;
-  const upper = commonest(shows && isDistinct ? others : outside, named).colour;
-  return {
-    upper,
-    sole: soleOf(shoe, upper),
-    laces: lacesOf(shoe, upper),
-    inside:
-      isDistinct && unlikeness(inside, upper) > (shows ? 0 : DISTINCT)
-        ? inside
-        : null,
-  };
+  const isOpen = isDistinct && shows !== 'opening';
+  const upper = isOpen ? commonest(others, named).colour : main;
+  const sole = soleOf(shoe, upper);
+  return { upper, sole, main, inside: isDistinct ? inside : null };
 }
 
-/** Where a sandal's straps are looked for. */
-const STRAPS = {
-  vamp: VAMP,
-  instep: middle(0.45, 0.6),
-  heel: middle(0.62, 0.92),
-};
-/** The shares of those that straps cover: next to none, a toe post's most, and a cage's least. */
-const COVER = { none: 0.06, thong: 0.38, cage: 0.6 };
-const BAND = { lies: [0.14, 0.66], cover: 0.4, fewestRows: 3 } as const;
-
-function coverOf(shoe: Shoe, footbed: Packed, area: Area): number {
-  const colours = shoe.coloursIn(area);
-  return mean(colours.map(one => Number(unlikeness(one, footbed) > DISTINCT)));
+/** For straps that could not be cut out. If they are mostly the footbed's colour, the rest was shade, gleam or a print. */
+export function uncut(colours: ShoeColours): ShoeColours {
+  const { inside, main } = colours;
+  return inside !== null && unlikeness(main, inside) < CLEARLY_DISTINCT
+    ? { ...colours, upper: main, inside: null }
+    : colours;
 }
 
-/** Where a slide's band begins and ends, back from the toe. */
-export function findBand(shoe: Shoe, footbed: Packed): Range | null {
-  const rows = spaced(...BAND.lies, 19).filter(
-    at => coverOf(shoe, footbed, middle(at, at)) > BAND.cover,
-  );
-  return rows.length > BAND.fewestRows ? [rows[0]!, rows.at(-1)!] : null;
-}
-
-/** The sort of sandal whose straps hide these parts of its footbed. */
-function findStraps(shoe: Shoe, footbed: Packed | null): ShoeUpper {
-  if (footbed === null) return 'cage';
-  const cover = (area: Area): number => coverOf(shoe, footbed, area);
-  if (cover(STRAPS.heel) > COVER.none)
-    return cover(STRAPS.vamp) > COVER.cage ? 'cage' : 'straps';
-  return cover(STRAPS.instep) < COVER.none && cover(STRAPS.vamp) < COVER.thong
-    ? 'thong'
-    : 'band';
-}
-
-/** The kind's own shape, unless the photo shows other straps, or an opening where laces would be. */
-export function findUpper(
-  shoe: Shoe,
-  usual: ShoeUpper,
-  upper: Packed,
-  inside: Packed | null,
-): ShoeUpper {
-  if (usual === 'straps') return findStraps(shoe, inside);
-  if (usual !== 'lace-up' || inside === null) return usual;
-  const throat = middle(0.45, 0.62);
-  const isOpen =
-    coverOf(shoe, upper, throat) > LACES.most &&
-    coverOf(shoe, inside, throat) < 1 - LACES.most;
-  return isOpen ? 'slip-on' : usual;
+export function isBackless(shoe: Shoe, footbed: Packed): boolean {
+  const heel = shoe.coloursIn(HEEL_STRAP.back, ACROSS);
+  const hidden = heel.filter(colour => unlikeness(colour, footbed) > DISTINCT);
+  return hidden.length < HEEL_STRAP.share * heel.length;
 }

@@ -2,137 +2,218 @@ import { zip } from 'es-toolkit/array';
 
 import type { Colour } from '@almirah/core/schemas';
 
-import { lerp, ramp, type Range, spaced } from '../../maths/numbers';
-import { between } from '../../maths/points';
+import { clamp, lerp, ramp } from '../../maths/numbers';
+import { between, type Box, type Point } from '../../maths/points';
 import { polyline } from '../../maths/profile';
-import { type Bitmap, createBitmap, packed } from '../../raster/bitmap';
-import { brightnessOf, mixed, OPAQUE, type Packed } from '../../raster/colour';
-import { colourAt, pixelsOf } from '../../raster/sampler';
-import type { Cloth } from '../cloth/cloth';
+import {
+  ALPHA,
+  type Bitmap,
+  channelOf,
+  LEAST_ALPHA,
+  packed,
+} from '../../raster/bitmap';
+import { blur } from '../../raster/blur';
+import {
+  brightnessOf,
+  mixed,
+  OPAQUE,
+  type Packed,
+  WHITE,
+} from '../../raster/colour';
+import { spreadNearest, UNREACHED } from '../../raster/nearest';
+import { createPlane, mapPlane, type Plane } from '../../raster/plane';
+import { type Cloth, cutFrom } from '../cloth/cloth';
 import { unlikeness } from '../cloth/colours';
 import { perCloth } from '../cloth/perCloth';
-import { type Last, LASTS } from '../kinds/lasts';
+import { boxPatch, outlineOf } from '../geometry/patch';
+import type { Pin } from '../geometry/warp';
+import { type Last, TACKS } from '../kinds/lasts';
 import {
+  ARCH,
+  type Quarter,
   type ShoeMaterial,
   type ShoeUpper,
   upperOf,
 } from '../kinds/shoeUppers';
-import { type Area, findShoe, findThroat } from '../landmarks/shoe';
+import { findShoe, findThroat, type Shoe } from '../landmarks/shoe';
 import {
-  findBand,
   findColours,
-  findUpper,
-  LACING,
+  isBackless,
+  type ShoeColours,
+  uncut,
 } from '../landmarks/shoeColours';
-import { wipeStrays } from '../landmarks/shoeMarks';
+import { cutStraps } from '../landmarks/shoeStraps';
+import { Canvas } from '../paint/canvas';
+import { type Panel, UNSHADED } from '../paint/panel';
+import { madeOf } from '../sketch/sketch';
 
 interface ShoeMaterials {
-  /** One shoe of the photo, squared up: across from its sole, and down from its toe. */
+  /** One shoe of the photo as the figure's foot turns it, and the centimetres from the ankle that it covers. */
   hide: Bitmap;
-  sideOn: number;
-  colours: Record<ShoeMaterial, Packed>;
-  /** The kind's own, unless the photo shows other straps. */
+  box: Box;
+  /** Whether it is clear but for a sandal's straps. */
+  isCut: boolean;
+  /** The kind's own, unless a sandal has no strap round its heel. */
   shape: ShoeUpper;
+  colours: Record<ShoeMaterial, Packed>;
 }
 
-/** In pixels: about what a worn shoe covers. */
-const HIDE = { width: 56, height: 80 };
-/** A pixel is taken for the inside between these unlikenesses to it, and these ratios of that to its unlikeness to the upper. */
-const LIKE_INSIDE = { within: [2.6, 1.6], ratio: [1.6, 0.8] } as const;
-/** An open shoe has no throat to find, and this share of its length is used. */
-const OPEN_LENGTH = 0.88;
-/** The shares of the way back between which a slide's band is drawn. */
-const DRAWN_BAND = [0.19, 0.5];
+/** Pixels to a centimetre of a hide, and the centimetres that it covers of a foot. */
+const SCALE = 7;
+const FOOT: Box = { left: -6, top: -3, width: 16, height: 20 };
+/** Centimetres left unpainted, since a warp slips if it starts on a canvas's edge. */
+const MARGIN = 1.4;
+/** A boot's leg at the ankle, which widens by 1 in `taper`. */
+const LEG = { radius: 3.8, taper: 14 };
+/** The 256ths of the upper's colour for each pixel past the photo's edge. */
+const FADE = 20;
+const NO_QUARTER: Quarter = [FOOT.left, 0, 0, 0];
+/** The furthest on its side that a sandal's straps still lie over its footbed. */
+const STRAPS_SHOW = 0.7;
+/** A colour is the lining's between these ratios of its unlikeness to that and to the upper. Any other fades this deep in a quarter. */
+const LINING = { from: 1, to: 0.55, flat: 2.5, flattest: 4.5 };
+/** Shade on a pale upper looks like dirt: the brightnesses at which it loses this share, of what is this unlike it. */
+const PALE = { from: 330, to: 560, loses: 0.55, most: 3.2, least: 2 };
+/** Black laces on black show only if detail within this many pixels is multiplied, by up to so many levels. */
+const DETAIL = { radius: 2, gain: 0.4, most: 16 };
 
-/** Those whose photos show a strap, a tongue or a lining close to the toe. */
-const WIPED: ShoeUpper[] = ['lace-up', 'slip-on', 'flat', 'pump'];
+function pinsOf(shoe: Shoe, shape: ShoeUpper, height: number): Pin[] {
+  const { heel, throat } = upperOf(shape);
+  const [drawn, usual, first = usual, last = usual] = throat;
+  const found = findThroat(shoe, usual, [first, last]);
+  const backAt = polyline(zip([0, drawn, 1], [0, found, 1]));
+  const foot = TACKS.map(([x, y, heelX, heelY, ...on]): Pin => {
+    const [back, round] = between([on[0], on[1]], [on[2], on[3]], shoe.sideOn);
+    const place: Point = heel ? [heelX, heelY] : [x, y];
+    return { place, cloth: shoe.at(backAt(back), round) };
+  });
+  const cuff = (height > 0 ? [-1, 0, 1] : []).map((across): Pin => ({
+    place: [across * (LEG.radius + height / LEG.taper), -height],
+    cloth: shoe.onCuff(across),
+  }));
+  return [...foot, ...cuff];
+}
 
-/** The middle of a closed shoe, where a photo shows its lining. */
-const OPENING: Area = { front: [0.2, 0.8], side: [0.55, 1], along: [0.3, 1] };
-/** Where the heel and the platform of a heeled boot lie. */
-const UNDER_BOOT: Area = { front: [0, 1], side: [0, 1], along: [0, 0.45] };
-/** An area fades out over this share of the shoe. */
-const FEATHER = 0.07;
-/** The share of the photo's light and shade that is kept, up to all of what is this unlike the upper; and on straps. */
-const KEPT = { least: 0.6, unlike: [1.5, 3.5], onStraps: 0.25 } as const;
-/** Between these brightnesses an upper comes to keep no more than straps do, as shade on it looks like dirt. */
-const PALE = [400, 600] as const;
-
-/** From 0 to 1: how surely a colour is the inside's, by how unlike that and the upper it is. */
-function likeness(fromInside: number, fromUpper: number): number {
-  return (
-    ramp(fromInside, ...LIKE_INSIDE.within) *
-    ramp(fromInside / (fromUpper || 1), ...LIKE_INSIDE.ratio)
+function sharpen(hide: Bitmap): void {
+  const pixels = packed(hide);
+  const light = mapPlane(createPlane(hide), (_, at) =>
+    brightnessOf(pixels[at]!),
   );
+  const around = blur(light, DETAIL.radius).data;
+  for (let at = 0; at < pixels.length; at++) {
+    const detail = DETAIL.gain * (light.data[at]! - around[at]!);
+    const by = clamp(detail | 0, -DETAIL.most, DETAIL.most);
+    if (by * by <= 1) continue;
+    hide.data[4 * at]! += by;
+    hide.data[4 * at + 1]! += by;
+    hide.data[4 * at + 2]! += by;
+  }
 }
 
-function inRange(share: number, { 0: from, 1: to }: Range): number {
-  return ramp(share, from - FEATHER, from) * ramp(share, to + FEATHER, to);
+function boxFor(shaft: number): Box {
+  const [out, up] = [Math.ceil(shaft / LEG.taper), Math.ceil(shaft)];
+  const { left, top, width, height } = FOOT;
+  return {
+    left: left - out,
+    top: top - up,
+    width: width + out,
+    height: height + up,
+  };
+}
+
+/** A panel painted over a box of centimetres. */
+function painted(box: Box, panel: Omit<Panel, keyof typeof UNSHADED>): Bitmap {
+  const size = { width: box.width * SCALE, height: box.height * SCALE };
+  const canvas = new Canvas(size);
+  canvas.paint([[{ ...UNSHADED, ...panel }]], ([x, y]) => [
+    (x - box.left) * SCALE,
+    (y - box.top) * SCALE,
+  ]);
+  return { ...size, data: new Uint8ClampedArray(canvas.pixels.buffer) };
+}
+
+/** In place: carries the photo's edge on a little way, and then the upper's colour. */
+function fillIn(hide: Bitmap, upper: Packed): void {
+  const pixels = packed(hide);
+  const away = new Uint16Array(pixels.length);
+  for (let at = 0; at < pixels.length; at++)
+    if (pixels[at]! >>> 24 < LEAST_ALPHA.opaque) away[at] = UNREACHED;
+    else pixels[at]! |= OPAQUE;
+  spreadNearest(pixels, away, hide.width);
+  for (let at = 0; at < pixels.length; at++)
+    if (away[at])
+      pixels[at] = mixed(pixels[at]!, upper, Math.min(256, away[at]! * FADE));
+}
+
+/** In place: the upper takes the place of shade, and of the inside that a foot would hide. */
+function tidy(
+  hide: Bitmap,
+  { upper, inside }: ShoeColours,
+  [right, bottom]: Point,
+  plain: number,
+): void {
+  const pixels = packed(hide);
+  const evened = PALE.loses * ramp(brightnessOf(upper), PALE.from, PALE.to);
+  if (evened === 0 && right <= FOOT.left) return;
+  for (let at = 0; at < pixels.length; at++) {
+    const colour = pixels[at]!;
+    const x = FOOT.left + (at % hide.width) / SCALE;
+    const into = Math.min(
+      right - x,
+      bottom - FOOT.top - at / hide.width / SCALE,
+    );
+    if (colour === upper || (into <= 0 && evened === 0)) continue;
+    const apart = unlikeness(colour, upper);
+    const ratio =
+      inside === null ? Infinity : unlikeness(colour, inside) / apart;
+    const stray = Math.max(
+      evened * ramp(apart, PALE.most, PALE.least),
+      ramp(ratio, LINING.from, LINING.to) * ramp(into, 0, 1),
+      plain * ramp(into, LINING.flat, LINING.flattest),
+    );
+    pixels[at] = mixed(colour, upper, (256 * stray) | 0);
+  }
 }
 
 function cutOut(
   cloth: Cloth,
-  last: Last,
+  lasts: readonly Last[],
   usual: ShoeUpper,
-  named: Colour | null | undefined,
+  height: number,
+  named?: Colour | null,
   isPrinted = false,
 ): ShoeMaterials {
-  const shoe = findShoe(cloth, last);
-  const { shows, heel } = upperOf(usual);
-  const { inside, ...found } = findColours(shoe, shows, named);
-  const { upper } = found;
-  const shape = findUpper(shoe, usual, upper, inside);
-  const { throat } = LASTS[last];
-  const used = shows ? OPEN_LENGTH : findThroat(shoe, throat) / throat[1];
-  const band = shape === 'band' && inside !== null && findBand(shoe, inside);
-  const backAt = polyline(zip(band ? DRAWN_BAND : [0, 1], band || [0, used]));
-  const { solid = 0, isStrappy } = upperOf(shape);
-  const onHeel = heel && last === 'boot';
-  const paleness = ramp(brightnessOf(upper), ...PALE);
-  const shading = lerp(KEPT.least, KEPT.onStraps, paleness);
-
-  const within = (area: Area, across: number, back: number): number =>
-    inRange(across, between(area.front, area.side, shoe.sideOn)) *
-    inRange(back, area.along);
-
-  /** How much of a colour in the photo belongs on the worn shoe. */
-  function keptOf(colour: Packed, across: number, back: number): number {
-    const apart = unlikeness(colour, upper);
-    const inner = shows ? Number(back >= solid) : within(OPENING, across, back);
-    const stray = Math.max(
-      inside === null || inner === 0
-        ? 0
-        : inner * likeness(unlikeness(colour, inside), apart),
-      shape === 'lace-up' ? within(LACING, across, back) : 0,
-      onHeel ? within(UNDER_BOOT, across, back) * ramp(apart, 1, 2) : 0,
-    );
-    const kept = isStrappy
-      ? KEPT.onStraps
-      : lerp(shading, 1, ramp(apart, KEPT.unlike[0], KEPT.unlike[1]));
-    return kept * (1 - stray);
-  }
-
-  const texture = pixelsOf(cloth.texture);
-  const columns = spaced(0, 1, HIDE.width);
-  const hide = createBitmap(HIDE);
-  spaced(0, 1, HIDE.height)
-    .map(backAt)
-    .forEach((back, row) => {
-      const [near, far] = [shoe.flat(0, back), shoe.flat(1, back)];
-      const colours = columns.map(across => {
-        const point = between(near, far, across);
-        if (!cloth.mask.has(point[0], point[1])) return upper;
-        const { 0: x, 1: y } = cloth.toTexture(point);
-        const colour = colourAt(texture, (x * 256) | 0, (y * 256) | 0) | OPAQUE;
-        return mixed(upper, colour, (256 * keptOf(colour, across, back)) | 0);
-      });
-      packed(hide).set(colours, row * HIDE.width);
-    });
-  if (!isPrinted && WIPED.includes(shape))
-    wipeStrays(hide, upper, paleness, shoe.sideOn);
-  const colours = { ...found, footbed: inside ?? upper };
-  return { hide, sideOn: shoe.sideOn, colours, shape };
+  const shoe = findShoe(cloth, lasts, named);
+  const { shows = 'opening', stance, quarter } = upperOf(usual);
+  const found = findColours(shoe, shows, named);
+  const box = boxFor(height);
+  const photo = cutFrom(cloth, pinsOf(shoe, usual, height));
+  const frame = boxPatch({ ...box, left: box.left + MARGIN });
+  const hide = painted(box, { ...photo, outlines: [outlineOf(frame)] });
+  const arch = (): Plane => channelOf(painted(box, madeOf(WHITE, ARCH)), ALPHA);
+  fillIn(hide, found.upper);
+  const whole = shows === 'footbed' ? uncut(found) : found;
+  // A slide's band is one piece, and what it has of the footbed's colour is a print.
+  const bed = (usual === 'band' ? whole : found).inside;
+  const isCut =
+    stance === 'flat' &&
+    bed !== null &&
+    shoe.sideOn < STRAPS_SHOW &&
+    cutStraps(hide, arch(), found.upper, bed);
+  const colours = isCut ? found : whole;
+  const [x, y, ...flat] = (height === 0 && quarter) || NO_QUARTER;
+  const plain = isPrinted ? 0 : lerp(...flat, shoe.sideOn);
+  if (!isCut) tidy(hide, colours, [x, y], plain);
+  sharpen(hide);
+  const { upper, sole, inside } = colours;
+  const isSlide = usual === 'straps' && inside && isBackless(shoe, inside);
+  return {
+    hide,
+    box,
+    isCut,
+    colours: { upper, sole, footbed: inside ?? upper },
+    shape: isSlide ? 'band' : usual,
+  };
 }
 
-/** The foot hides a lining or a footbed, so the upper's colour takes their place. */
 export const materialsOf = perCloth(cutOut);

@@ -4,15 +4,23 @@ import { type Colour, type Fit, TYPES_BY_SLOT } from '@almirah/core/schemas';
 import { figureOf } from '@almirah/core/wardrobe/fitting';
 
 import { cutout, shapes, tryOn, worn } from '../../../test/tryOn';
-import { spaced } from '../../maths/numbers';
-import { type Point, SIDES } from '../../maths/points';
-import { packed } from '../../raster/bitmap';
-import { brightnessOf } from '../../raster/colour';
+import { radians, spaced } from '../../maths/numbers';
+import {
+  between,
+  moved,
+  type Point,
+  reachAlong,
+  SIDES,
+  turned,
+} from '../../maths/points';
+import { brightnessOf, hex } from '../../raster/colour';
 import type { PieceToDress } from '../../types';
 import { readCloth } from '../cloth/cloth';
-import { chromaOf } from '../cloth/colours';
+import { chromaOf, unlikeness } from '../cloth/colours';
 import { buildOf } from '../figure/builds';
 import { onAnkle } from '../figure/extremities';
+import { SHOE_CUTS } from '../kinds/shoes';
+import { findShoe } from '../landmarks/shoe';
 
 import { materialsOf } from './shoeMaterials';
 
@@ -76,49 +84,51 @@ describe('shoes', { timeout: 60_000 }, () => {
   );
 
   test.each([
-    [
-      'a strap',
-      '<path d="M-13 78L12 68" stroke="#d11" stroke-width="6"/>',
-      false,
-    ],
-    [
-      'spots',
-      spaced(50, 86, 7)
-        .map(
-          y =>
-            `<path d="M-12 ${y}H12" stroke="#d11" stroke-width="2.4" stroke-dasharray="2.4 3"/>`,
-        )
-        .join(''),
-      true,
-    ],
-  ])('the toes of white sneakers with %s', async (_, marks, isKept) => {
-    const cloth = await readCloth({
-      type: 'sneakers',
-      picture: pair('#eee', marks),
-    });
-    const { hide } = materialsOf(cloth, 'low', 'lace-up', 'white');
-    expect(packed(hide).some(colour => brightnessOf(colour) < 560)).toBe(
-      isKept,
+    ['laces', 'M-6 46H6M-6 55H6M-6 64H6', 3],
+    ['Velcro', 'M-12 46H12M-13 60H13', 2],
+    ['no fastening', '', 0],
+  ])('sneakers with %s are worn so', async (_, lines, count) => {
+    const picture = pair(
+      '#41d',
+      `<ellipse cy="24" rx="8" ry="13" fill="#002"/><path d="${lines}" stroke="#3f3" stroke-width="4.5"/>`,
     );
+    const instep = spaced(0, 1, 60).map(by =>
+      between([1.6, 2.4], [6, 11.4], by),
+    );
+    const seen = await onFoot({ type: 'sneakers', picture }, ...instep);
+    expect(
+      seen.filter((dye, at) => dye === 'green' && seen[at - 1] !== dye),
+    ).toHaveLength(count);
   });
 
-  test.each([
-    [
-      'lace-up',
-      '<path d="M-6 46H6M-6 53H6M-6 60H6M-6 67H6" stroke="#3f3" stroke-width="3.5"/>',
-    ],
-    [
-      'slip-on',
-      '<rect x="-8" y="12" width="16" height="48" rx="6" fill="#3f3"/>',
-    ],
-  ])('sneakers are drawn as the %s of their photo', async (shape, more) => {
-    const piece = { type: 'sneakers', picture: pair('#11d', more) } as const;
-    expect(
-      materialsOf(await readCloth(piece), 'low', 'lace-up', null).shape,
-    ).toBe(shape);
-    expect(await onFoot(piece, [3.25, 7.3])).toEqual([
-      shape === 'lace-up' ? 'green' : 'blue',
-    ]);
+  test.each([0, 25, 90, 180])(
+    'a pair that touches is parted along its length when turned by %i°',
+    async turn => {
+      const picture = pair(
+        '#11d',
+        '<ellipse cy="24" rx="8" ry="13" fill="#002"/>',
+        turn,
+      );
+      const shoe = findShoe(
+        await readCloth({ type: 'sneakers', picture }),
+        SHOE_CUTS.usual.lasts,
+        'blue',
+      );
+      const [x, y] = moved(shoe.at(0, 0), shoe.at(1, 0), -1);
+      expect(
+        reachAlong([0, 0], turned([0, 1], radians(turn)), [x, y]) /
+          Math.hypot(x, y),
+      ).toBeGreaterThan(0.97);
+    },
+  );
+
+  test('a Mary Jane has its strap, and a ballet flat none', async () => {
+    const onInstep = (kindId: 'mary-janes' | 'ballet-flats') =>
+      onFoot({ type: 'shoes', kindId, picture: pair('#1c1') }, [2, 5]);
+    expect([
+      await onInstep('mary-janes'),
+      await onInstep('ballet-flats'),
+    ]).toEqual([['green'], ['skin']]);
   });
 
   test.each([
@@ -157,23 +167,47 @@ describe('shoes', { timeout: 60_000 }, () => {
   );
 
   test.each([
-    ['thong', 'M-12 50L0 72L12 50'],
-    ['band', 'M-12 52H12M-13 57H13M-13 62H13M-13 67H13'],
-    ['straps', 'M-11 28H11M-12 52H12M-13 64H13M-13 68H13'],
+    ['a band', 'M-13 62H13M-13 66H13M-13 70H13', 1, 'skin'],
+    ['two straps', 'M-12 54H12M-13 70H13', 2, 'skin'],
+    ['a heel strap', 'M-11 24H11M-11 28H11M-12 54H12M-13 70H13', 2, 'green'],
   ])(
-    'plain sandals are drawn with the %s of their photo',
-    async (shape, straps) => {
+    'sandals with %s show the foot between them',
+    async (_, straps, count, atAnkle) => {
       const picture = pair(
         '#d11',
-        `<path d="${straps}" fill="none" stroke="#1c1" stroke-width="5"/>`,
+        `<path d="${straps}" stroke="#1c1" stroke-width="6"/>`,
       );
-      const cloth = await readCloth({ type: 'sandals', picture });
-      expect(materialsOf(cloth, 'low', 'straps', null).shape).toBe(shape);
-      expect(await onFoot({ type: 'sandals', picture }, [3.3, 9.9])).toEqual([
-        'green',
-      ]);
+      const instep = spaced(0, 1, 40).map(by =>
+        between([2.2, 4.4], [5.6, 11.4], by),
+      );
+      const [ankle, ...seen] = await onFoot(
+        { type: 'sandals', picture },
+        [0.4, 2.2],
+        ...instep,
+      );
+      expect(
+        seen.filter((dye, at) => dye === 'green' && seen[at - 1] !== dye),
+      ).toHaveLength(count);
+      expect(seen).not.toContain('red');
+      expect(ankle).toBe(atAnkle);
     },
   );
+
+  test('flip-flops named for their footbed keep the colour of their straps', async () => {
+    const picture = pair(
+      '#d11',
+      '<path d="M-12 50L0 72L12 50" fill="none" stroke="#1c1" stroke-width="5"/>',
+    );
+    const { colours } = materialsOf(
+      await readCloth({ type: 'sandals', picture }),
+      SHOE_CUTS.rows.sandals!.lasts!,
+      'thong',
+      0,
+      'red',
+    );
+    expect(unlikeness(colours.upper, hex('#11cc11'))).toBeLessThan(1);
+    expect(unlikeness(colours.footbed, hex('#dd1111'))).toBeLessThan(1);
+  });
 
   test.each<[Colour, string, number]>([
     ['white', '#888888', 231],
@@ -190,7 +224,13 @@ describe('shoes', { timeout: 60_000 }, () => {
         colour,
         picture: pair(fill),
       });
-      const { upper } = materialsOf(cloth, 'low', 'lace-up', colour).colours;
+      const { upper } = materialsOf(
+        cloth,
+        SHOE_CUTS.usual.lasts,
+        'lace-up',
+        0,
+        colour,
+      ).colours;
       expect(brightnessOf(upper) / 3).toBeCloseTo(level, -1);
     },
   );
@@ -203,7 +243,13 @@ describe('shoes', { timeout: 60_000 }, () => {
         colour,
         picture: pair('#a09684'),
       });
-      const { upper } = materialsOf(cloth, 'low', 'lace-up', colour).colours;
+      const { upper } = materialsOf(
+        cloth,
+        SHOE_CUTS.usual.lasts,
+        'lace-up',
+        0,
+        colour,
+      ).colours;
       expect(chromaOf(upper)).toBeLessThan(0.01);
     },
   );

@@ -8,19 +8,19 @@ import {
   type Outline,
   type Point,
   SIDES,
-  within,
 } from '../../maths/points';
 import { swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { onAnkle, type Stance } from '../figure/extremities';
 import { tubeOf } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
-import { LASTS } from '../kinds/lasts';
+import { boxPatch, laidFlat, outlineOf } from '../geometry/patch';
+import { isPlain } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
 import { SHOE_CUTS } from '../kinds/shoes';
 import { type ShoeMaterial, TOE_SHINE, upperOf } from '../kinds/shoeUppers';
 import { isFlatSoled } from '../landmarks/shoe';
-import type { Ply } from '../paint/panel';
+import { type Ply, UNSHADED } from '../paint/panel';
 import { bands, gleam, inked, shade, strokes } from '../sketch/shapes';
 import { type Part, sketch } from '../sketch/sketch';
 
@@ -29,7 +29,7 @@ import { materialsOf } from './shoeMaterials';
 
 /** Centimetres above the ankle that a boot of each length reaches. */
 const SHAFTS: Partial<Record<Length, number>> = {
-  ankle: 3.6,
+  ankle: 4.5,
   calf: 19,
   knee: 34,
   thigh: 48,
@@ -80,22 +80,12 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
     cut.flat && !piece.isDrawn && isFlatSoled(piece.cloth.mask)
       ? cut.flat
       : cut.upper;
-  const last =
-    piece.type === 'boots' ? 'boot' : upperOf(cut.upper).heel ? 'heel' : 'low';
-  const { hide, sideOn, colours, shape } = materialsOf(
-    piece.cloth,
-    last,
-    usual,
-    piece.colour,
-    (piece.pattern ?? 'solid') !== 'solid',
-  );
-  const {
-    stance,
-    tread,
-    heel,
-    outlines,
-    marks = [],
-  } = upperOf(piece.isDrawn ? cut.upper : shape);
+  const { cloth, colour, isDrawn } = piece;
+  const isPrinted = !isPlain(piece);
+  const found = materialsOf(cloth, cut.lasts, usual, height, colour, isPrinted);
+  const { hide, box, colours } = found;
+  const shape = upperOf(isDrawn ? usual : found.shape);
+  const { stance, tread, heel, outlines, ankle, marks = [] } = shape;
   const shaft = height > 0 ? [shaftOf(build, height, cut.room)] : [];
   const shin = strokes([spaced(-height, 0, 5).map(y => [-1, y])], 1);
   const lowered = (by: number): Outline[] =>
@@ -113,28 +103,22 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
   };
   const upper = { of: 'upper', outlines: [...outlines, ...shaft] } as const;
   const shine = gleam([...TOE_SHINE, ...shin], cut.gloss * STRONGEST_SHINE, 1);
-  const pins = LASTS[last].tacks(height).map(({ drawn, front, side }) => ({
-    place: drawn,
-    cloth: within({ ...hide, left: 0, top: 0 }, between(front, side, sideOn)),
-  }));
-  const materials = piece.isDrawn
+  const whole = boxPatch({ ...hide, left: 0, top: 0 });
+  const photo = { texture: hide, pins: laidFlat(boxPatch(box), whole, 4) };
+  const materials = isDrawn
     ? { ...colours, upper: swatchOf(piece, PAIR) }
     : colours;
+  const worn: Part<ShoeMaterial> = isDrawn
+    ? { ...upper, marks: [shine, ...marks] }
+    : found.isCut
+      ? { ...upper, ...UNSHADED, outlines: [outlineOf(boxPatch(box))], photo }
+      : { ...upper, roundness: PHOTO_ROUNDNESS, photo };
   const onFeet = (parts: Part<ShoeMaterial>[]): Ply[] =>
     SIDES.flatMap(side => sketch(parts, materials, onAnkle(build, side)));
   return {
     stance,
     soles: onFeet(heel ? [heel, sole] : [sole]),
-    uppers: onFeet([
-      piece.isDrawn
-        ? { ...upper, marks: [shine, ...marks] }
-        : {
-            ...upper,
-            roundness: PHOTO_ROUNDNESS,
-            marks,
-            photo: { texture: hide, pins },
-          },
-    ]),
+    uppers: onFeet(ankle ? [{ ...upper, outlines: ankle }, worn] : [worn]),
     top: LEVEL.ankle - height,
   };
 }
