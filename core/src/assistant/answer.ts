@@ -66,6 +66,9 @@ function caveat(unheeded: string[]): Optional {
   );
 }
 
+const leansOnUnread = ({ unread, tags, previous }: Turn): boolean =>
+  tags.some(it => unread.includes(it.text) && previous()?.tags.includes(it));
+
 /** An answer from the owner's own figures. `earlier` has their questions before it. */
 export function answerQuestion(
   question: string,
@@ -106,6 +109,7 @@ export function answerQuestion(
   const text = joined([
     corrections(turns, question),
     !unheeded.isUnclear && caveat(unheeded.words),
+    turns.some(leansOnUnread) && 'This follows on from your earlier question.',
     isOpinion && 'That is for you to judge.',
     uniq(findings.map(textOf)).join('\n\n'),
     unlinked.length > 0 && `The list shows the first ${MAX_LINKED}.`,

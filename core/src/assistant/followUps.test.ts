@@ -226,7 +226,7 @@ table('a follow-up neither drifts to the whole home nor repeats itself', [
   ],
   [
     'what have i bought from ikea > only furniture',
-    '3 “ikea” items in Furniture',
+    '3 IKEA items in Furniture',
   ],
   [
     'i need to raise 600 > without selling the camera > what if i keep the guitar too',

@@ -120,6 +120,42 @@ test('a strange word in a question is never passed over in silence', () => {
   }
 });
 
+const RUNS = {
+  seed: Number(process.env.SEED ?? 7),
+  numRuns: Number(process.env.RUNS ?? 300),
+};
+
+/** What a missing description leaves behind. */
+const GAP = / {2}|^[ :]| [.,:]|“”|\(\)|\b(or|and|in|for|of)[.:]/m;
+
+test('no answer holds an empty description', () => {
+  const trait = fc.constantFrom(
+    ...'broken,repaired,need repair,sold,donated,lent to Sam,in the garage,in box 2,bought in 2025,maintained last year,have no receipt,have a photo,over $500,never worn,dirty,under warranty,black,from Nike,electronics'.split(
+      ',',
+    ),
+  );
+  const question = fc.tuple(
+    fc.constantFrom(
+      'which things are',
+      'how much did i pay for what is',
+      'compare',
+      'which year had most',
+      'what is worth more,',
+    ),
+    trait,
+    fc.constantFrom('or', 'and', 'or are', 'but not', 'vs'),
+    trait,
+  );
+  fc.assert(
+    fc.property(question, words => {
+      const { text, itemNotes } = converse(words.join(' ')).reply;
+      expect(text).not.toMatch(GAP);
+      for (const { caption } of itemNotes) expect(caption).toMatch(/^\S/);
+    }),
+    { ...RUNS, examples: [[['which things are', 'broken', 'or', 'repaired']]] },
+  );
+});
+
 test('any conversation gets an answer that can be stored', () => {
   const word = fc.oneof(
     { weight: 5, arbitrary: fc.constantFrom(...cueBook().keys()) },
@@ -150,12 +186,10 @@ test('any conversation gets an answer that can be stored', () => {
         expect(reply.text).toMatch(
           /^(?!.*(NaN|undefined|Infinity|∞|Invalid Date)).+/s,
         );
+        expect(reply.text).not.toMatch(GAP);
         chatResponseSchema.parse({ ...reply, source: 'built-in' });
       },
     ),
-    {
-      seed: Number(process.env.SEED ?? 7),
-      numRuns: Number(process.env.RUNS ?? 300),
-    },
+    RUNS,
   );
 });

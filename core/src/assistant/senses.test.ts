@@ -60,7 +60,7 @@ table('a breakage does not hide the question', [
 table('times', [
   ['what did i buy in november or later', 'since 1 Nov 2026'],
   ['tools from 2021 or older', 'before 1 Jan 2022', 'Step ladder, Lawn mower'],
-  ['what did i buy in 2025 or after june 2026', 'in 2025 or bought after'],
+  ['what did i buy in 2025 or after june 2026', 'in 2025 or after'],
   ['warranties ending in 2028 or later', '3 items'],
   ['what did i spend in the last calendar month', 'in December 2026'],
   ['what did i spend in the 2nd quarter of 2026', '1 Apr 2026 and 30 Jun'],

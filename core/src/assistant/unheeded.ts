@@ -12,7 +12,7 @@ import { isOccasion } from './reading/grammar/dates';
 import { readQuery, TIMELESS } from './reading/grammar/readQuery';
 import { has, isCue, isFiller, Sentence } from './reading/grammar/sentence';
 import { type Cue, cueBook } from './reading/words/cues';
-import { dressingBook } from './reading/words/dressing';
+import { isOfDay } from './reading/words/dressing';
 import { DEFINITE, PEOPLE, PREPOSITIONS } from './reading/words/filler';
 import type { Tag } from './reading/words/tags';
 import { namesThings } from './things/select';
@@ -113,7 +113,7 @@ function goesWithoutSaying(
       (tag.time && topic === 'outfits' && period && period.from > home.today) ||
       tag.term?.isClothes ||
       tag.isUnknown ||
-      dressingBook().has(tag.text),
+      isOfDay(tag),
     );
   if (
     tag.term?.suits &&
@@ -132,7 +132,7 @@ function goesWithoutSaying(
     tag.time.future.from <= addMonths(home.today, 12);
   if (
     TIMELESS.includes(topic) &&
-    (isSoon || tag.filter?.by === 'list' || dressingBook().has(tag.text))
+    (isSoon || tag.filter?.by === 'list' || isOfDay(tag))
   )
     return true;
   // In "giving the tent back" nothing is given away.

@@ -1,6 +1,8 @@
 import { type Day, formatDay, relativeDay } from '../basics/dates';
 import { formatMoney } from '../basics/money';
 import { listWords } from '../basics/text';
+import { kindOf, kindsCalled } from '../catalogue';
+import type { Item } from '../schemas';
 
 import type { Evidence } from './evidence';
 
@@ -25,6 +27,25 @@ export function percent(part: number, whole: number): string {
 
 export function quoted(text: string): string {
   return `“${text}”`;
+}
+
+/** "Headphones" and "Wine glasses", but not "Dress", "Lens" or "Kindle Oasis". */
+export function isPlural(item: Item): boolean {
+  const [word] = /\b[a-z]+[^s\W]s$/.exec(item.name.toLowerCase()) ?? [];
+  if (!word || item.name.includes(' of ')) return false;
+  if (kindOf(item)?.plural.endsWith(word)) return true;
+  return kindsCalled(word)?.some(it => !it.noun.endsWith(word)) ?? false;
+}
+
+/** A fact with its subject, and its verbs to agree: "“Blue jeans” are…", "It is…". */
+export function said(item: Item, fact: string, isNamed = true): string {
+  if (!isPlural(item)) return `${isNamed ? quoted(item.name) : 'It'} ${fact}`;
+  const agreed = fact
+    .replace(/^(is|was)\b/, verb => (verb === 'is' ? 'are' : 'were'))
+    .replace(/(^|, and )has\b/g, '$1have')
+    .replace(', and loses', ', and lose')
+    .replace(/ its (?=\S+ life|page|value|return)/, ' their ');
+  return `${isNamed ? quoted(item.name) : 'They'} ${agreed}`;
 }
 
 export function namesOf(things: readonly { name: string }[]): string {

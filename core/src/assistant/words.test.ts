@@ -29,7 +29,7 @@ table('words that go together', [
   ['what did the dining table and chairs cost', '$1,490'],
   [
     'which jeans do i wear more, blue or black',
-    '“Blue jeans” is the most worn',
+    '“Blue jeans” are the most worn',
   ],
   ['what did i buy in the month of march', '$1,102'],
   ['how many jumpers have i got > which one was dearer', 'Of your 2 sweaters'],
@@ -37,7 +37,7 @@ table('words that go together', [
   ['today is cold, which clothes you suggest', 'on a cold day'],
   ['whats the weather going to be like this weekend', 'do not hold that'],
   ['which electronics have more than 3 years', 'bought before 8 Jan 2024'],
-  ['what have i got thats made by bosch', '2 “bosch” items'],
+  ['what have i got thats made by bosch', '2 Bosch items'],
   ['whats the last thing i sold', 'latest to go', 'Golf clubs'],
   ['would anyone pay much for the bread maker', 'fetch about $38'],
   ['is my cashmere jumper the dearest thing i own', '“Engagement ring” is'],
@@ -48,7 +48,7 @@ table('words that go together', [
   ],
   [
     'how many shoes > which pair have i had the longest',
-    '“Tan sandals” is the oldest',
+    '“Tan sandals” are the oldest',
   ],
   ["what'd i wear on tuesday", 'calendar on 5 Jan 2027'],
   ['can you book me a table', 'changed nothing'],

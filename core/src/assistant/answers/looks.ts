@@ -18,7 +18,7 @@ import type { Filter } from '../query';
 import { describe } from '../things/describe';
 import { FACTS } from '../things/facts';
 import { passing } from '../things/select';
-import { joined, namesOf, type Optional, quoted } from '../wording';
+import { joined, namesOf, type Optional, quoted, said } from '../wording';
 
 const USUAL_DAY = { weather: 'mild', rain: false, occasion: 'casual' } as const;
 const USUAL_COUNT = 3;
@@ -143,7 +143,7 @@ export function looks(question: Question): Finding {
         .filter(unavailability)
         .map(
           piece =>
-            `${quoted(piece.name)} ${FACTS[piece.status === 'active' ? 'laundry' : 'status'](piece, question)}.`,
+            `${said(piece, FACTS[piece.status === 'active' ? 'laundry' : 'status'](piece, question))}.`,
         ),
     ],
     looks: found.map(({ itemIds, reason }) => ({

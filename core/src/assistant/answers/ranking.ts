@@ -15,7 +15,7 @@ import { FACTS } from '../things/facts';
 import { isFigure, isMoney, measure } from '../things/figures';
 import { namesThings, select } from '../things/select';
 import { isUseLogged } from '../things/states';
-import { exactly, namesOf, type Optional, quoted } from '../wording';
+import { exactly, isPlural, namesOf, type Optional, said } from '../wording';
 
 import { noteShowing } from './notes';
 
@@ -94,7 +94,7 @@ export function winnerAmong(
     isMoney(figure) && question.query.tally !== 'share'
       ? `, by ${exactly(question, gap)}`
       : '';
-  return `${quoted(first.item.name)} is the ${endOf(figure, question)}${by}.`;
+  return said(first.item, `is the ${endOf(figure, question)}${by}.`);
 }
 
 /** "What is worth more than my laptop?" */
@@ -112,7 +112,7 @@ export function beyond(mark: Item, question: Question): Finding {
     figure === 'bought' ? ['newer', 'older'] : ['above that', 'below that'];
   return {
     sentences: [
-      `${quoted(mark.name)} ${FACTS[figure](mark, question)}.`,
+      `${said(mark, FACTS[figure](mark, question))}.`,
       `You have ${describe(items, filters, question)} ${side[sign < 0 ? 1 : 0]}.`,
     ],
     items: highestFirst(items, score),
@@ -140,17 +140,17 @@ export function ranked(question: Question, shown: readonly Field[]): Finding {
     const ahead = all.slice(0, limit - 1).map(({ item }) => item);
     return {
       sentences: [
-        `Of your ${described(question)}, ${quoted(nth.name)} is the ${endOf(figure, question)} after ${namesOf(ahead)}.`,
-        `It ${FACTS[figure](nth, question)}.`,
+        `Of your ${described(question)}, ${said(nth, 'is')} the ${endOf(figure, question)} after ${namesOf(ahead)}.`,
+        `${said(nth, FACTS[figure](nth, question), false)}.`,
       ],
       items: [nth],
       noteOf,
     };
   }
 
-  const isLevel = ({ amount }: typeof first): boolean =>
-    amount === first.amount;
-  const leaders = all.filter(isLevel).map(({ item }) => item);
+  const leaders = all.flatMap(it =>
+    it.amount === first.amount ? it.item : [],
+  );
   const length =
     limit && limit > 1
       ? limit
@@ -174,11 +174,11 @@ export function ranked(question: Question, shown: readonly Field[]): Finding {
     question.items.filter(it => it.currency !== question.home.currency).length;
   return {
     sentences: [
-      `Of your ${described(question)}, ${names} ${named.length > 1 ? 'are' : 'is'} the ${endOf(figure, question)}.`,
-      `${named.length > 1 ? quoted(first.item.name) : 'It'} ${FACTS[figure](first.item, question)}.`,
-      ...question.query.fields
-        .filter(it => it !== figure && it === 'paid')
-        .map(it => `It ${FACTS[it](first.item, question)}.`),
+      `Of your ${described(question)}, ${names} ${named.length > 1 || isPlural(first.item) ? 'are' : 'is'} the ${endOf(figure, question)}.`,
+      `${said(first.item, FACTS[figure](first.item, question), named.length > 1)}.`,
+      figure !== 'paid' &&
+        question.query.fields.includes('paid') &&
+        `${said(first.item, FACTS.paid(first.item, question), false)}.`,
       isSummed &&
         `The ${items.length} listed come to ${sum}${sum === total ? '' : `, out of ${total}`}.`,
       isSummed

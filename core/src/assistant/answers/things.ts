@@ -15,7 +15,7 @@ import { FACTS, notesOf } from '../things/facts';
 import { isMoney } from '../things/figures';
 import { alternativesIn, namesThings, select } from '../things/select';
 import { shownBy } from '../things/states';
-import { exactly, joined, namesOf, quoted } from '../wording';
+import { exactly, joined, namesOf, said } from '../wording';
 
 import { compared, grouped, groupsLacking } from './groups';
 import { aboutLists } from './lists';
@@ -56,9 +56,8 @@ export function factsAbout(
     : ['status', ...asked.filter(field => !ofNow.includes(field))];
   const facts = uniq(fields.map(field => FACTS[field](item, question)));
   return joined(
-    facts.map(
-      (fact, at) =>
-        `${at === 0 ? quoted(item.name) : 'It'} ${fact}${/[.!?]”$/.test(fact) ? '' : '.'}`,
+    facts.map((fact, at) =>
+      said(item, /[.!?]”$/.test(fact) ? fact : `${fact}.`, at === 0),
     ),
   );
 }

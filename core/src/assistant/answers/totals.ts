@@ -18,7 +18,7 @@ import { describe } from '../things/describe';
 import { FACTS } from '../things/facts';
 import { isFigure, isMoney, measure, usesDuring } from '../things/figures';
 import { namesThings, passing, select } from '../things/select';
-import { exactly, type Optional, percent, quoted } from '../wording';
+import { exactly, type Optional, percent, said } from '../wording';
 
 import { againstSum } from './letGo';
 import { noteShowing } from './notes';
@@ -170,7 +170,7 @@ export function totalled(question: Question, shown: readonly Field[]): Finding {
         `${plural(uses, items.every(isGarment) ? 'wear' : 'use')} in all${query.tally === 'average' ? `, or ${Math.round(uses / items.length)} each on average` : ''}.`,
       items.length === 1 &&
         detail &&
-        `${quoted(items[0]!.name)} ${FACTS[detail](items[0]!, question)}.`,
+        `${said(items[0]!, FACTS[detail](items[0]!, question))}.`,
       shown.includes('currency') && 'I do not convert between currencies.',
     ],
     items,

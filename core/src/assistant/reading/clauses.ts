@@ -10,9 +10,10 @@ import {
   isFiller,
   isNoun,
 } from './grammar/sentence';
-import { ruledOut } from './ruledOut';
+import { isDeniedDay, ruledOut } from './ruledOut';
+import { toldEvent } from './toldEvent';
 import { EVENT_CUES, SUBJECT_CUES } from './words/cues';
-import { dressingBook } from './words/dressing';
+import { isOfDay } from './words/dressing';
 import {
   ARTICLES,
   AUXILIARIES,
@@ -139,6 +140,14 @@ function meansExcept(
   );
 }
 
+/** "Or did I dream that?" offers nothing to choose. */
+function withoutDoubt(clause: Clause): Clause {
+  const at = clause.findIndex(it => it.before === 'or' && it.after === 'i');
+  const rest = clause.slice(at).filter(it => !it.isUnknown && !isFiller(it));
+  if (at < 1 || rest.some(it => it.cue !== 'things')) return clause;
+  return clause.slice(0, at - 1);
+}
+
 export function clausesOf(tags: readonly Tag[]): Clause[] {
   const clauses: Clause[] = [[]];
   tags.forEach((tag, at) => {
@@ -161,10 +170,10 @@ export function clausesOf(tags: readonly Tag[]): Clause[] {
   });
   const telling = clauses
     .filter(it => !isInterjection(it))
-    .map(withSenses)
+    .map(it => withSenses(withoutDoubt(it)))
     .filter(
       clause =>
-        clause.some(({ text }) => dressingBook().has(text)) ||
+        clause.some(isOfDay) ||
         clause.some(tag => !isFiller(tag) && !isCue(tag, 'help', 'thanks')),
     );
   return telling.length > 0 ? telling : [[...tags]];
@@ -193,6 +202,7 @@ function knownIn(remark: Clause, needsThings: boolean): Tag[] {
     (tag, at) => isNoun(tag) && isPointedOut(remark, at),
   );
   return remark.filter(tag => {
+    if (isDeniedDay(tag, remark)) return false;
     if (tag.isUnknown)
       return tag.before === 'my' && !remark.some(isNoun) && needsThings;
     if (tag.filter?.keys.length === 0)
@@ -227,11 +237,10 @@ function borrowed(question: Clause, background: Clause): Tag[] {
     has(question, ...EVENT_CUES, 'spend') &&
     !has(question, 'save');
   // "I never wear it. When did I last?" denies nothing that is asked.
-  const known = knownIn(background, refers || !isOpen).filter(
-    tag =>
-      tag.cue !== 'not' ||
-      tag.after === 'long' ||
-      !has(question, 'when', 'save'),
+  const known = knownIn(background, refers || !isOpen).filter(tag =>
+    tag.cue === 'not'
+      ? tag.after === 'long' || !has(question, 'when', 'save')
+      : !(tag.cue === 'wear' && question[0]?.cue === 'howMuch' && refers),
   );
   const barred = refers
     ? []
@@ -240,7 +249,7 @@ function borrowed(question: Clause, background: Clause): Tag[] {
         background.filter(tag => !tag.isUnknown),
       );
   if (barred.length > 0) return barred;
-  const day = known.filter(({ text }) => dressingBook().has(text));
+  const day = known.filter(isOfDay);
   if (!saysWhatIsWanted(question) && !question.some(isNoun))
     return known.filter(
       tag =>
@@ -267,7 +276,8 @@ function borrowed(question: Clause, background: Clause): Tag[] {
   const lacksThings =
     !question.some(tag => isNoun(tag) || (tag.filter && !refers)) &&
     (!has(question, 'all') ||
-      question.some(({ text }) => /^(there|that)$/.test(text)));
+      question.some(({ text }) => /^(there|that)$/.test(text)) ||
+      (refers && background.some(tag => tag.filter?.by === 'room')));
   if (lacksThings && refers && has(background, 'things') && !known.some(isNoun))
     return known;
   const isWished =
@@ -280,13 +290,14 @@ function borrowed(question: Clause, background: Clause): Tag[] {
       isCue(tag, 'broken', 'quote') ||
       // "I wore it a lot last month. How many times?"
       ((tag.time ?? isCue(tag, 'wear', 'use')) &&
-        question.at(-1)?.text === 'how many times') ||
+        question.some(it =>
+          /^how many times(was)?$/.test(it.text + it.after),
+        )) ||
       (tag.number !== undefined &&
         has(question, 'repair', 'replace', 'newOne', 'sell')) ||
       (isDressing(question) &&
-        (dressingBook().has(tag.text) ||
-          tag.time ||
-          tag.after === 'degrees')) ||
+        !has(question, 'most', 'least') &&
+        (isOfDay(tag) || tag.time || tag.after === 'degrees')) ||
       (lacksThings &&
         !isWished &&
         (tag.term ??
@@ -329,9 +340,8 @@ export function questionsIn(clauses: Clause[]): Tag[][] {
     if (open && !isOwn) open.push(implied(BREAK), ...clause);
     else questions.push([...clause]);
   }
-  return questions
-    .slice(0, MOST_QUESTIONS)
-    .map((question, at) =>
-      at === 0 ? [...borrowed(question, background), ...question] : question,
-    );
+  const [first = [], ...later] = questions.slice(0, MOST_QUESTIONS);
+  const event = toldEvent(first, background);
+  const taken = difference(borrowed(first, background), event);
+  return [[...taken, ...event, ...first], ...later];
 }

@@ -1,14 +1,19 @@
 import { dropWhile, takeWhile } from 'es-toolkit/array';
 
-import { implied, isCue, isFiller } from './grammar/sentence';
-import { dressingBook } from './words/dressing';
+import { implied, isCue, isFiller, Sentence } from './grammar/sentence';
+import { isOfDay } from './words/dressing';
 import type { Tag } from './words/tags';
 
 const isParting = (tag?: Tag): boolean => isCue(tag, 'sell', 'donate', 'letGo');
 const isDressing = (tag?: Tag): boolean =>
   isCue(tag, 'wear', 'outfit', 'outfits');
-const isOfDay = (tag: Tag): boolean => dressingBook().has(tag.text);
 const isThing = (tag?: Tag): boolean => Boolean(tag?.term && !isOfDay(tag));
+
+/** "I am not going to the office" says what the day is not. */
+export function isDeniedDay(tag: Tag, remark: Tag[]): boolean {
+  const [last] = isOfDay(tag) ? new Sentence(remark).before(tag) : [];
+  return /^not (going|at|in|so|very)$/.test(`${last?.text} ${last?.after}`);
+}
 
 /** The word that puts the things of a remark out of the running. */
 function reasonAgainst(question: Tag[], told: Tag[]): Tag | undefined {
@@ -22,7 +27,9 @@ function reasonAgainst(question: Tag[], told: Tag[]): Tag | undefined {
       told.find(tag => tag.cue === 'keep' || tag.lead === 'love') ??
       question.find(tag => tag.cue === 'else')
     );
-  if (!question.some(isDressing)) return undefined;
+  const rest = question.find(tag => tag.text === 'rest');
+  if (!question.some(isDressing))
+    return denial(next => isCue(next, 'care')) ?? rest;
   return (
     denial(
       (next, not) =>

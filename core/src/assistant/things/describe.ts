@@ -1,4 +1,4 @@
-import { partition, sortBy } from 'es-toolkit/array';
+import { partition, sortBy, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { formatCount, listWords } from '../../basics/text';
@@ -12,9 +12,10 @@ import type {
   NameFilter,
   PlaceFilter,
 } from '../query';
-import { inBox, inRoom, joined, quoted } from '../wording';
+import { inBox, inRoom, joined, type Optional, quoted } from '../wording';
 
-import { alternativesIn } from './select';
+import { plainName } from './names';
+import { alternativesIn, isBar } from './select';
 import { STATES } from './states';
 
 const PLACES: Record<PlaceFilter['by'], (label: string) => string> = {
@@ -97,7 +98,7 @@ function phraseOf(filter: Filter, context: Context): string {
       return joined([not, EVENTS[filter.field], filter.period.when]);
     case 'having':
       if (!not && (filter.field === 'upkeep' || filter.field === 'bought'))
-        return '';
+        return filter.isEither ? EVENTS[filter.field] : '';
       return `with ${not ? 'no' : 'a'} ${NOUNS[filter.field] ?? filter.field}`;
     case 'amount': {
       const { field, text } = filter;
@@ -113,7 +114,10 @@ function phraseOf(filter: Filter, context: Context): string {
   }
 }
 
-/** "black dresses", "pairs of jeans", "“sony” items in Electronics". */
+const brandCalled = (text: string, { everything }: Context): Optional =>
+  uniq(everything.map(it => it.brand)).find(it => it && plainName(it) === text);
+
+/** "black dresses", "pairs of jeans", "Sony items in Electronics". */
 function nounOf(name: NameFilter, count: number, context: Context): string {
   const terms = name.terms.filter(term => !term.ids && !term.isLoose);
   const head = terms.filter(term => term.kinds?.length === 1).at(-1);
@@ -123,7 +127,9 @@ function nounOf(name: NameFilter, count: number, context: Context): string {
       term =>
         term !== head && !term.categoryId && !term.isClothes && !term.slot,
     )
-    .map(({ text, traits, suits }) => (traits || suits ? text : quoted(text)));
+    .map(({ text, traits, suits }) =>
+      traits || suits ? text : (brandCalled(text, context) ?? quoted(text)),
+    );
   const s = count === 1 ? '' : 's';
 
   let noun = terms.some(term => term.isClothes) ? `garment${s}` : `item${s}`;
@@ -188,17 +194,17 @@ export function describe(
   const [names, rest] = partition(spelledOut(filters), isName);
   const [only] = names.length === 1 ? names : [];
   const others = sortBy<Filter>(rest, [it => SAID_LAST.indexOf(it.by)]);
-  const either = (alternatives: Filter[]): string =>
-    listWords(
-      alternatives.map(filter => phraseOf(filter, context)),
-      'or',
-    );
+  // "Bought in June or in July" says its verb once.
+  const phrase = (it: Filter, at: number): string =>
+    at > 0 && it.by === 'date' && !it.isEither
+      ? it.period.when
+      : phraseOf(it, context);
   const isWorn =
     only?.terms.some(term => term.isClothes || term.kinds?.[0]?.garment) ||
     (items.length > 0 && items.every(isGarment));
   const after = runTogether([
-    ...alternativesIn(others).map(either),
-    ...others.filter(it => it.isNegated).map(it => phraseOf(it, context)),
+    ...alternativesIn(others).map(each => listWords(each.map(phrase), 'or')),
+    ...others.filter(isBar).map(it => phraseOf(it, context)),
   ]);
   return joined([
     count === 0 ? 'no' : formatCount(count),

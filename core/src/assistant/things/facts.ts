@@ -172,9 +172,11 @@ export const FACTS: Record<Field, Fact> = {
       ', ',
     );
   }),
-  perUse: amount('perUse', 'price', (sum, item) => {
+  perUse: amount('paid', 'price', (paid, item, context) => {
     const use = item.clothing ? 'wear' : 'use';
-    return `has cost ${sum} a ${use}, over ${plural(item.useCount, use)}`;
+    return item.useCount === 0
+      ? `has no ${use} logged, so one would cost the whole ${paid}`
+      : `has cost ${money(item, context, AMOUNTS.perUse(item, context))} a ${use}, over ${plural(item.useCount, use)}`;
   }),
   upkeep: amount('upkeep', 'maintenance', (sum, item, context) => {
     const entries = sortBy(maintenanceDuring(item, context), ['date']);

@@ -81,7 +81,7 @@ export const AMOUNTS: Record<MoneyField, Measure> = {
     return entries.length > 0 ? upkeepOf(entries) : null;
   },
   ownership: (item, context) => costToOwn(item, context)?.totalMinor ?? null,
-  perUse: costPerWear,
+  perUse: item => (item.useCount > 0 ? costPerWear(item) : null),
 };
 
 export const DAYS: Record<DayField, (item: Item) => Day | null> = {

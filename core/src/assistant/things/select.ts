@@ -23,9 +23,12 @@ function sortOf(filter: Filter): string {
   return STATES[filter.state][1] === 'condition' ? 'condition' : filter.state;
 }
 
-/** The filters that are not negated, with alternatives together. */
+/** A negated filter must hold, unless it is one of two alternatives. */
+export const isBar = (it: Filter): boolean => !!it.isNegated && !it.isEither;
+
+/** The filters that are no bar, with alternatives together. */
 export function alternativesIn(filters: readonly Filter[]): Filter[][] {
-  const wanted = filters.filter(filter => !filter.isNegated);
+  const wanted = filters.filter(filter => !isBar(filter));
   return Object.values(groupBy(wanted, sortOf));
 }
 
@@ -123,24 +126,24 @@ function wasThereFor(filter: Filter, item: Item): boolean {
   return purchaseDate <= (when.startsWith('since') ? from : to);
 }
 
+function passes(filter: Filter, context: Context): Test {
+  const test = testOf(filter, context);
+  if (!filter.isNegated) return test;
+  // A thing with no figure is neither over a sum nor under it.
+  const isKnown =
+    filter.by === 'amount' &&
+    testOf({ ...filter, least: -Infinity, most: Infinity }, context);
+  return item =>
+    !test(item) && (isKnown ? isKnown(item) : wasThereFor(filter, item));
+}
+
 /** What passes, whether or not it is still owned. */
 export function passing(filters: readonly Filter[], context: Context): Item[] {
-  const barred = filters.filter(filter => filter.isNegated);
-  const tests = [
-    ...alternativesIn(filters).map((alternatives): Test => {
-      const each = alternatives.map(filter => testOf(filter, context));
-      return item => each.some(test => test(item));
-    }),
-    ...barred.map((filter): Test => {
-      const test = testOf(filter, context);
-      // A thing with no figure is neither over a sum nor under it.
-      const isKnown =
-        filter.by === 'amount' &&
-        testOf({ ...filter, least: -Infinity, most: Infinity }, context);
-      return item =>
-        !test(item) && (isKnown ? isKnown(item) : wasThereFor(filter, item));
-    }),
-  ];
+  const bars = filters.filter(isBar).map(filter => [filter]);
+  const tests = [...alternativesIn(filters), ...bars].map((either): Test => {
+    const each = either.map(filter => passes(filter, context));
+    return item => each.some(test => test(item));
+  });
   if (filters.some(countsUses)) tests.push(item => isUseLogged(item, context));
   return tests.reduce(
     (left, test) => left.filter(test),

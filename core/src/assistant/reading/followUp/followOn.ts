@@ -5,7 +5,7 @@ import type { Context } from '../../evidence';
 import { has, implied, isCue, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
 import { QUESTION_CUES, SUBJECT_CUES } from '../words/cues';
-import { dressingBook } from '../words/dressing';
+import { isOfDay } from '../words/dressing';
 import { AUXILIARIES } from '../words/filler';
 import type { Tag } from '../words/tags';
 
@@ -56,8 +56,7 @@ function formOf(tags: Tag[]): Form {
         !/^(in it|of (that|those|them))$/.test(`${tag.before} ${tag.text}`)) ||
       isCue(tag, 'what', 'why', 'one', 'and', 'else', 'second'),
   );
-  const isWeather =
-    tags.some(({ text }) => dressingBook().has(text)) && subjects.length === 0;
+  const isWeather = tags.some(isOfDay) && subjects.length === 0;
   // In "what if it is 600?" only the number is new.
   const isNumber =
     continues &&

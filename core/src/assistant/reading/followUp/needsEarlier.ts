@@ -5,7 +5,7 @@ import { readQuery } from '../grammar/readQuery';
 import { has, isCue, isDressing, isFiller, isNoun } from '../grammar/sentence';
 import { ORDER_CUES } from '../grammar/shape';
 import { QUESTION_CUES } from '../words/cues';
-import { dressingBook } from '../words/dressing';
+import { isOfDay } from '../words/dressing';
 import { PREPOSITIONS } from '../words/filler';
 import type { Tag } from '../words/tags';
 
@@ -21,9 +21,7 @@ const LONGEST_ELLIPSIS = 7;
 /** "Something smarter" and "with the green skirt" ask for other looks. */
 const restyles = (tags: Tag[]): boolean =>
   tags[0]?.text === 'with' ||
-  (!tags.some(isNoun) &&
-    !isDressing(tags) &&
-    tags.some(({ text }) => dressingBook().has(text)));
+  (!tags.some(isNoun) && !isDressing(tags) && tags.some(isOfDay));
 
 /** "The red one", "how many black?" and "any others?" leave out their noun. */
 const lacksNoun = (tags: Tag[]): boolean =>

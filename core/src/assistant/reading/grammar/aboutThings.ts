@@ -5,6 +5,7 @@ import { alternativesIn } from '../../things/select';
 import { shownBy } from '../../things/states';
 import { MONEY_CUES } from '../words/cues';
 import { whole } from '../words/dates';
+import { AUXILIARIES } from '../words/filler';
 import { since } from '../words/times';
 
 import { takePeriod } from './dates';
@@ -65,8 +66,8 @@ function markEither(s: Sentence, filters: Filter[]): void {
       tag.text === 'or' &&
       !/^(i|we|it|that)$/.test(s.tags[at + 1]?.after ?? ''),
   );
-  const sorts = alternativesIn(filters);
-  if (!or || sorts.length < filters.length) return;
+  const isAlike = alternativesIn(filters).length < filters.length;
+  if (!or || (isAlike && !AUXILIARIES.has(or.after))) return;
   const sides = [s.before(or)[0], s.after(or)[0]];
   if (
     sides.some(tag => !tag || tag.term) ||

@@ -65,10 +65,12 @@ function unusedIn(
         !(tag.cue === 'when' && s.has('have', 'warranty')) &&
         !tag.time &&
         !s.has('howLong')) ||
+      // "Before two months" may be ago, or earlier than that.
+      (tag.time && tag.before === 'before' && /^\d/.test(tag.text)) ||
       (tag.term?.isLoose && !s.hasNoun && s.takeDenial(tag)) ||
       // "Which are too small?" is about something that no record holds.
       (tag.term?.isLoose &&
-        (tag.after === '' || /^(most|more|least|less)$/.test(tag.before)) &&
+        /^(most|more|least|less) | (or)?$/.test(`${tag.before} ${tag.after}`) &&
         !s.has('buy', 'get') &&
         fields.length === 0) ||
       (tag.text === 'should' && (s.has('spend') || !isPointed)) ||

@@ -27,7 +27,9 @@ const rebuys: Fits = (s, tag) =>
         (/^(to|of)$/.test(it.before) || (it.text === 'bought' && s.says('if'))),
     );
 const raises: Fits = (s, tag) =>
-  /^(i|we)$/.test(tag.before) && s.isOpen && Boolean(s.after(tag)[0]?.number);
+  /^(i|we|can)$/.test(tag.before) &&
+  s.isOpen &&
+  Boolean(s.after(tag)[0]?.number);
 const dresses: Fits = (s, tag) =>
   (isBare(tag) || tag.after === 'for') &&
   (tag.before === 'never' ||
@@ -49,9 +51,15 @@ const isOfMany: Fits = s =>
 const isOutfit: Fits = (s, tag) =>
   (tag.text === 'look' || s.says('a', 'an')) && dressingBook().has(tag.before);
 
+const advises: Fits = (s, tag) =>
+  /^(i|we|if)$/.test(tag.after) || isCue(s.after(tag)[0], 'keep', 'replace');
+
 /** Words with a second sense: the words, its cue, and the clauses that give it. */
 const SENSES: [RegExp, Cue | undefined, Fits][] = [
   [/^state$/, undefined, opens],
+  [/^(better|necessary)$/, 'advice', advises],
+  [/^forget$/, 'not', (s, tag) => !tag.before && !!s.after(tag)[0]?.term],
+  [/^(approach|near|reach)(ing|ed)$/, undefined, s => s.has('replace')],
   [/^go$/, 'letGo', leaves],
   [/^(again|new)$/, 'replace', rebuys],
   [/^sell for$/, 'sell', raises],

@@ -70,6 +70,8 @@ export class Sentence {
     for (let next = 0; rest[next]?.cue === 'and'; next += 2) {
       const other = rest[next + 1];
       if (!other || (other.cue && rest[next]?.text === 'and')) break;
+      // "Has no receipt or is broken" starts again with a verb.
+      if (/^(is|are|has|have)$/.test(rest[next]!.after)) break;
       // "Not worn, or barely worn" says much the same thing twice.
       if (other.cue === 'rarely') break;
       this.denials.set(other, not);

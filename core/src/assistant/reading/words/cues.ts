@@ -99,7 +99,7 @@ const MONEY = {
   cost: 'cost/costs/costing, run me/us, price/prices/priced',
   pay: 'pay/paid/paying, purchase/original/buying price/cost/total, set me/us back, when was/were new, shell/shelled/fork/forked out',
   spend: `spend/spent/spending/spends, get/got/went/burn/burned through, splurge/splurged, splash/splashed, blow/blew/blown, outlay,
-    expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk, put into, money go/goes/going/went/gone`,
+    expense/expenses/expenditure, the damage, invest/invested, drop/dropped/went/gone on, sunk, put into, money go/goes/going/went/gone/used`,
   dear: 'expensive, pricey, costly, dear',
   dearest: 'priciest/pricier, dearest/dearer, costliest',
   cheap: 'cheap, cheapest/cheaper, inexpensive',
@@ -157,7 +157,7 @@ const EVENTS = {
     'donate/donating, give/giving, give/giving away, charity, poor people, charity/thrift shop/store, goodwill, donation',
   donated:
     'donated, donations, gave/given, gave/given away, gave/given for/to/as/in donation/charity, gone/went to charity/goodwill',
-  letGo: `rid, shot of, to throw, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap/dump/trash/throw it/them/or, of go, or bin/scrap/dump/trash, should/can/just bin/scrap,
+  letGo: `rid, shot of, to throw, throw the/my, declutter/decluttering, clutter, throw/throwing/chuck/toss/clear/clearing out/away, chuck, toss, ditch, bin/scrap/dump/trash/throw it/them/or, of go, or bin/scrap/dump/trash, should/can/just bin/scrap,
     let go, part with, downsize/downsizing, purge, cull, can/could go, do/live without, dispose, clearout,
     take to tip/dump, free up, make/save/need space/room`,
   gone: 'no longer have/own/owned/mine, not have/own/mine anymore, got/gotten rid, threw/thrown, parted with, disposed',
@@ -198,7 +198,7 @@ const EVENTS = {
     not/stopped/quit working/functioning, malfunctioning, defective, not work/start/charge/drain/spin, not turn/turning/switch on, playing/acting up,
     on blink/fritz, has packed up/in, conked, on last legs, on its/their last legs, keeps breaking, broke down, making noise`,
   replace: `replace/replaced/replacing/replacement/replacements, upgrade/upgrading, wear/wears/wearing out,
-    to/will break/die/fail, to/will conk/give out, to change/substitute, change it/them, end of life, end of its/their life, end of its/their useful life, on way out`,
+    to/will break/die/fail, to/will conk/give out, to change/substitute, need/must change the/my, change it/them, end of life, end of its/their life, end of its/their useful life, on way out`,
   insure: `insure/insured/insurance/insuring, cover/coverage, claim, underinsured, contents/home insurance/cover`,
   uninsured: 'uninsured',
   policy:
@@ -243,7 +243,7 @@ const DRESSING = {
     'outfit, a look, ootd, put/throw together, get dressed, dress me/for, should/do dress',
   gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
   outfits: 'outfits, looks, combos/combinations',
-  goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/put/team/combine/good/well/nice/ok/okay/best with, match/matches/matching,
+  goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/put/team/combine/good/well/nice/ok/okay/best with, match/matches/matching, can combine,
     go/work together, goes good/well/best, can/could go with, get away with, style/styling, pair it/them, clash/clashes`,
 };
 

@@ -46,6 +46,9 @@ export const dressingBook = once(
     ]),
 );
 
+export const isOfDay = (tag: { text: string }): boolean =>
+  dressingBook().has(tag.text);
+
 /** No weather is this hot in Celsius. */
 const SURELY_FAHRENHEIT = 45;
 const MILD_CELSIUS = { from: 12, to: 23 };

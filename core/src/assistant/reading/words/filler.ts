@@ -91,7 +91,7 @@ export const fillerPhrases = once(
           at home, around/in house/home, if any/anything/so, more or less, give or take, no worries, no wait,
           make/makes/has/have sense, make sure, can/could/may see/get/have list, a list, lying around anywhere,
           records say/show, my records say/show, to/on my records, go to a/an/the, got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, a second, top of head,
-          for life of me, ages/while ago/back, back then, accounts/account for, made up of, consist/consists of, cut/cutting back/down, have/had/having/take/took look, other people/persons, since purchase/purchased/buying/new/bought/got, since date/day/time of purchase`,
+          for life of me, ages/while ago/back, back then, account/accounts/accounted/accounting for, made up of, consist/consists of, cut/cutting back/down, have/had/having/take/took look, other people/persons, since purchase/purchased/buying/new/bought/got, since date/day/time of purchase`,
       }).map(([phrase]) => phrase),
     ),
 );

@@ -60,6 +60,7 @@ const REWRITES: [RegExp, string][] = [
   [/\b(more|less) (of|that) (?=\W?\d)/g, '$1 than '],
   [/ 2 (?=(replace|sell|fix|wear|buy|donate|save|get)\b)/g, ' to '],
   [/\b(a new|which) 1\b(?! (thing|item))/g, '$1 one'],
+  [/\bfor (?=(have|get|raise) \W?\d)/, 'to '],
   // Degrees of formality.
   [/\b(less|not (so|as|too)) (formal|smart|dressy|fancy|posh)\b/g, 'casual'],
   [/\b(less|not (so|as|too)) (casual|relaxed|sporty)\b/g, 'smart'],

@@ -38,6 +38,7 @@ function wantsToKeep(s: Sentence): boolean {
     s.has('keep') &&
     !s.denies('keep') &&
     !s.has('where', 'how', 'money') &&
+    !(s.hasNoun && s.isOpen && s.has('newOne', 'replace')) &&
     (s.isOpen ||
       (s.endsWith('keep') && !s.has('what')) ||
       s.has('sell', 'donate', 'letGo') ||
@@ -76,7 +77,7 @@ const asksPricePaid = (s: Sentence): boolean =>
 function wantsRepair(s: Sentence): boolean {
   if (s.has('broken'))
     return (
-      !asksWhichAreBroken(s) &&
+      (!asksWhichAreBroken(s) || (s.has('repair') && !s.isPast)) &&
       !s.has('warranty', 'covered', 'serial', 'papers', 'where') &&
       !(s.has('repaired', 'age') && !s.isOpen) &&
       !asksPricePaid(s)

@@ -1,6 +1,6 @@
 import type { Topic } from '../../../query';
 import { type Cue, SUBJECT_CUES } from '../../words/cues';
-import { dressingBook } from '../../words/dressing';
+import { isOfDay } from '../../words/dressing';
 import { isCue, isFiller, type Sentence } from '../sentence';
 import { isLoan } from '../states';
 
@@ -42,11 +42,10 @@ function asksSinceWhen(s: Sentence): boolean {
 function asksForecast(s: Sentence): boolean {
   if (s.hasNoun || s.has('things', 'have', 'advice', ...SUBJECT_CUES))
     return false;
-  const hasDay = s.tags.some(({ text }) => dressingBook().has(text));
   return (
     (s.says('weather') &&
       (s.has('what', 'how') || s.tags[0]?.text === 'weather')) ||
-    (hasDay &&
+    (s.tags.some(isOfDay) &&
       s.tags.some(
         ({ text, before }) =>
           text === 'it' &&

@@ -1,6 +1,6 @@
 import { daysBetween } from '../../../../basics/dates';
 import { SUBJECT_CUES } from '../../words/cues';
-import { dressingBook } from '../../words/dressing';
+import { isOfDay } from '../../words/dressing';
 import { isNoun, type Sentence } from '../sentence';
 
 import { ranks, type Rule } from './rule';
@@ -49,11 +49,10 @@ function wantsLooks(s: Sentence): boolean {
   if (s.has('value', 'cost', 'pay', 'howMuch', 'perUse')) return false;
   if (s.has('goesWith') || (s.has('outfit', 'outfits') && !s.names('outfit')))
     return true;
-  const hasDay = s.tags.some(({ text }) => dressingBook().has(text));
   if (!s.has('wear')) {
     const isVague = s.wantsAdvice || s.says('something', 'look');
     return (
-      hasDay &&
+      s.tags.some(isOfDay) &&
       isVague &&
       !s.has(...SUBJECT_CUES.filter(cue => cue !== 'pack')) &&
       !s.names('room')
