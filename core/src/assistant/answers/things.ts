@@ -15,7 +15,7 @@ import { FACTS, notesOf } from '../things/facts';
 import { isMoney } from '../things/figures';
 import { alternativesIn, namesThings, select } from '../things/select';
 import { shownBy } from '../things/states';
-import { exactly, joined, namesOf, said } from '../wording';
+import { exactly, namesOf, said } from '../wording';
 
 import { compared, grouped, groupsLacking } from './groups';
 import { aboutLists } from './lists';
@@ -54,12 +54,10 @@ export function factsAbout(
   const fields: readonly Field[] = isOwned(item)
     ? asked
     : ['status', ...asked.filter(field => !ofNow.includes(field))];
-  const facts = uniq(fields.map(field => FACTS[field](item, question)));
-  return joined(
-    facts.map((fact, at) =>
-      said(item, /[.!?]”$/.test(fact) ? fact : `${fact}.`, at === 0),
-    ),
-  );
+  return uniq(fields.map(field => FACTS[field](item, question)))
+    .map(fact => (/[.!?]”$/.test(fact) ? fact : `${fact}.`))
+    .map((fact, at) => said(item, fact, at === 0))
+    .join(' ');
 }
 
 function outlineOf(item: Item): Field[] {

@@ -199,11 +199,12 @@ export function describe(
     at > 0 && it.by === 'date' && !it.isEither
       ? it.period.when
       : phraseOf(it, context);
+  const either = (each: Filter[]): string => listWords(each.map(phrase), 'or');
   const isWorn =
     only?.terms.some(term => term.isClothes || term.kinds?.[0]?.garment) ||
     (items.length > 0 && items.every(isGarment));
   const after = runTogether([
-    ...alternativesIn(others).map(each => listWords(each.map(phrase), 'or')),
+    ...alternativesIn(others).map(either),
     ...others.filter(isBar).map(it => phraseOf(it, context)),
   ]);
   return joined([
