@@ -54,7 +54,7 @@ const OPEN = {
   ...CLOSED,
   shows: 'footbed',
   stance: 'flat',
-  throat: [0.47, 0.55],
+  throat: [0.45, 0.46, 0.3, 0.62],
   quarter: [24, 24, 0.1, 0.3],
 } as const;
 const SHALLOW = { shows: 'lining', throat: [0.22, 0.25, 0.15, 0.4] } as const;
@@ -146,7 +146,7 @@ const SHOE_UPPERS = {
     ...CLOSED,
     outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
   },
-  band: { ...OPEN, throat: [0.44, 0.55, 0.32, 0.62], outlines: BAND },
+  band: { ...OPEN, outlines: BAND },
   straps: { ...OPEN, outlines: BAND, ankle: ANKLE_STRAP },
   cage: {
     ...OPEN,
@@ -160,6 +160,7 @@ const SHOE_UPPERS = {
     ...OPEN,
     ...STRAPPY,
     shows: 'thong-bed',
+    throat: [0.47, 0.55],
     outlines: bands(
       path(
         'M-2 9.8 C-0.8 7.6 1.8 8.6 3.2 11.8 M5 7.4 C3.8 7.6 3.2 9.4 3.2 11.8',

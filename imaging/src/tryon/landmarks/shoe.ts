@@ -1,12 +1,12 @@
 import type { Colour } from '@almirah/core/schemas';
 
 import { best, lerp, type Range, spaced } from '../../maths/numbers';
-import { between, type Point } from '../../maths/points';
-import type { Packed } from '../../raster/colour';
+import { between, type Point, type Side, SIDES } from '../../maths/points';
+import { brightnessOf, type Packed } from '../../raster/colour';
 import type { Cloth } from '../cloth/cloth';
 import { dabberOf, meanColour, unlikeness } from '../cloth/colours';
 import type { Mask } from '../cloth/mask';
-import { type Last, onLast, onShaft } from '../kinds/lasts';
+import { isBoot, type Last, onLast, onShaft } from '../kinds/lasts';
 
 import { nearerShoe } from './pair';
 
@@ -25,10 +25,12 @@ export interface Shoe {
 const MIDDLE: Range = [-0.2, 0.2];
 /** The edge is sought along lines from the ball of the foot through the last's, at these shares of the way. */
 const WELT = { toe: 0.05, ball: 0.25, shares: spaced(0.6, 1.4, 24), inset: 2 };
+/** Less side on than this, both flanks show. The one that its fellow does not shade is worn. */
+const FLANK = { sideOn: 0.2, back: spaced(0.15, 0.5, 8), round: 0.5 };
 /** What is used of the top of a boot: radians either side of its middle, and centimetres down. */
 const CUFF = { angle: 0.9, below: 1 };
 /** The share of the length that is compared on each side of a throat, and the step of colour that shows one. */
-const THROAT = { reach: 0.07, step: 1 };
+const THROAT = { reach: 0.07, step: 0.85 };
 /** As a share of a tall boot's height. */
 const LOWEST_ARCH = 0.04;
 
@@ -43,7 +45,18 @@ export function findShoe(
   const coloursAt = (points: Point[]): Packed[] =>
     points.filter(point => cloth.mask.has(...point)).map(dab);
   const sideOn = Math.sin(Math.atan(Math.abs(Math.sin(turn)) / Math.tan(tilt)));
-  const at: Shoe['at'] = (back, round) => show(onLast(last, back, round));
+  const lightOn = (side: Side): number =>
+    brightnessOf(
+      meanColour(
+        coloursAt(
+          FLANK.back.map(back => show(onLast(last, back, side * FLANK.round))),
+        ),
+      ),
+    );
+  const side =
+    sideOn < FLANK.sideOn && !isBoot(last) ? best(SIDES, lightOn) : -1;
+  const at: Shoe['at'] = (back, round) =>
+    show(onLast(last, back, -side * round));
   const until = rise > 0 ? WELT.ball : lerp(WELT.ball, 1, sideOn);
   const welt = [
     ...spaced(-1, 1, 9).map(round => at(WELT.toe * round ** 2, round)),
@@ -65,7 +78,7 @@ export function findShoe(
 export function findThroat(shoe: Shoe, usual: number, range: Range): number {
   const topOf = (from: number, reach: number): Packed =>
     meanColour(shoe.coloursIn([from, from + reach * THROAT.reach]));
-  const opening = topOf(range[1], 2);
+  const opening = topOf(range[1], 1);
   return best([usual, ...spaced(...range, 12)], at =>
     at === usual
       ? THROAT.step

@@ -24,7 +24,7 @@ const INSIDES = {
   'thong-bed': { inside: [0.7, 0.9], upper: [0.2, 0.6], share: 0.12 },
 } as const;
 const ACROSS: Range = [-0.62, 0.45];
-const TOE_BED: Range = [0.05, 0.12];
+const TOE_BED: Range = [0.01, 0.08];
 /** How unlike the inside an upper of its own colour is, at least. */
 const DISTINCT = 1.9;
 const CLEARLY_DISTINCT = 2.3;

@@ -193,8 +193,8 @@ function cutOut(
   const arch = (): Plane => channelOf(painted(box, madeOf(WHITE, ARCH)), ALPHA);
   fillIn(hide, found.upper);
   const whole = shows === 'footbed' ? uncut(found) : found;
-  // A slide's band is one piece, and what it has of the footbed's colour is a print.
-  const bed = (usual === 'band' ? whole : found).inside;
+  // Only flip-flops are named for their footbed. In others a mistaken one would cut the straps away.
+  const bed = (named ? whole : found).inside;
   const isCut =
     stance === 'flat' &&
     bed !== null &&

@@ -122,6 +122,33 @@ describe('shoes', { timeout: 60_000 }, () => {
     },
   );
 
+  test.each(SIDES)(
+    'the flank that is in shade on side %i is not worn',
+    async side => {
+      const picture = pair(
+        '#1c1',
+        `<ellipse cy="24" rx="8" ry="13" fill="#020"/><path d="M${8 * side} 40V76" stroke="#400" stroke-width="9"/>`,
+      );
+      expect(await onFoot({ type: 'sneakers', picture }, [0, 10])).toEqual([
+        'green',
+      ]);
+    },
+  );
+
+  test('sandals whose heel strap hides the footbed keep their own colour', async () => {
+    const picture = pair(
+      '#d11',
+      '<path d="M-11 24H11" stroke="#1c1" stroke-width="26"/><path d="M-13 64H13" stroke="#1c1" stroke-width="22"/>',
+    );
+    expect(
+      await onFoot(
+        { type: 'sandals', colour: 'green', picture },
+        [4.6, 9.6],
+        [0.4, 2.2],
+      ),
+    ).toEqual(['green', 'green']);
+  });
+
   test('a Mary Jane has its strap, and a ballet flat none', async () => {
     const onInstep = (kindId: 'mary-janes' | 'ballet-flats') =>
       onFoot({ type: 'shoes', kindId, picture: pair('#1c1') }, [2, 5]);
