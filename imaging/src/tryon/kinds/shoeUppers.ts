@@ -10,12 +10,7 @@ export type ShoeMaterial = 'upper' | 'sole' | 'footbed';
 export type Inside = 'opening' | 'lining' | 'footbed' | 'thong-bed';
 
 /** The corner behind which a photo may show its inside, and how plain that part is left in one from above and from the side. */
-export type Quarter = readonly [
-  x: number,
-  y: number,
-  above: number,
-  side: number,
-];
+type Quarter = readonly [x: number, y: number, above: number, side: number];
 
 interface Upper {
   outlines: Outline[];
@@ -30,7 +25,7 @@ interface Upper {
   quarter?: Quarter;
   /** A strap that no photo shows as it is worn. */
   ankle?: Outline[];
-  /** Laces and seams, for a shoe that has no photo. */
+  /** Laces, for a shoe that has no photo. */
   marks?: readonly Mark<never>[];
 }
 
@@ -103,6 +98,10 @@ const LACED = {
   quarter: [0.8, 8.5, 0.6, 0],
   marks: [shade(bands(LACES, 0.95), 0.3), gleam(bands(LACES, 0.5), 0.4)],
 } as const;
+const BOOT = {
+  ...CLOSED,
+  outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
+};
 
 const SHOE_UPPERS = {
   'lace-up': {
@@ -142,10 +141,8 @@ const SHOE_UPPERS = {
        C7.6 9.6 5.8 7.4 4.6 5.6 C2 4.8 -0.8 7 -1.6 10.6`,
     ),
   },
-  boot: {
-    ...CLOSED,
-    outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
-  },
+  boot: BOOT,
+  'high-top': { ...BOOT, marks: LACED.marks },
   band: { ...OPEN, outlines: BAND },
   straps: { ...OPEN, outlines: BAND, ankle: ANKLE_STRAP },
   cage: {

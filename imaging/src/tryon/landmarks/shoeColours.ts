@@ -7,7 +7,7 @@ import type { Inside } from '../kinds/shoeUppers';
 
 import type { Shoe } from './shoe';
 
-export interface ShoeColours {
+interface ShoeColours {
   upper: Packed;
   sole: Packed;
   /** The lining's or the footbed's, if it can be told from the upper. */

@@ -30,18 +30,12 @@ import type { Pin } from '../geometry/warp';
 import { type Last, TACKS } from '../kinds/lasts';
 import {
   ARCH,
-  type Quarter,
   type ShoeMaterial,
   type ShoeUpper,
   upperOf,
 } from '../kinds/shoeUppers';
 import { findShoe, findThroat, type Shoe } from '../landmarks/shoe';
-import {
-  findColours,
-  isBackless,
-  type ShoeColours,
-  uncut,
-} from '../landmarks/shoeColours';
+import { findColours, isBackless, uncut } from '../landmarks/shoeColours';
 import { cutStraps } from '../landmarks/shoeStraps';
 import { Canvas } from '../paint/canvas';
 import { type Panel, UNSHADED } from '../paint/panel';
@@ -67,7 +61,7 @@ const MARGIN = 1.4;
 const LEG = { radius: 3.8, taper: 14 };
 /** The 256ths of the upper's colour for each pixel past the photo's edge. */
 const FADE = 20;
-const NO_QUARTER: Quarter = [FOOT.left, 0, 0, 0];
+const NO_QUARTER = [FOOT.left, 0, 0, 0] as const;
 /** The furthest on its side that a sandal's straps still lie over its footbed. */
 const STRAPS_SHOW = 0.7;
 /** A colour is the lining's between these ratios of its unlikeness to that and to the upper. Any other fades this deep in a quarter. */
@@ -112,13 +106,8 @@ function sharpen(hide: Bitmap): void {
 
 function boxFor(shaft: number): Box {
   const [out, up] = [Math.ceil(shaft / LEG.taper), Math.ceil(shaft)];
-  const { left, top, width, height } = FOOT;
-  return {
-    left: left - out,
-    top: top - up,
-    width: width + out,
-    height: height + up,
-  };
+  const [left, top] = [FOOT.left - out, FOOT.top - up];
+  return { left, top, width: FOOT.width + out, height: FOOT.height + up };
 }
 
 /** A panel painted over a box of centimetres. */
@@ -148,7 +137,7 @@ function fillIn(hide: Bitmap, upper: Packed): void {
 /** In place: the upper takes the place of shade, and of the inside that a foot would hide. */
 function tidy(
   hide: Bitmap,
-  { upper, inside }: ShoeColours,
+  { upper, inside }: { upper: Packed; inside: Packed | null },
   [right, bottom]: Point,
   plain: number,
 ): void {
@@ -158,10 +147,8 @@ function tidy(
   for (let at = 0; at < pixels.length; at++) {
     const colour = pixels[at]!;
     const x = FOOT.left + (at % hide.width) / SCALE;
-    const into = Math.min(
-      right - x,
-      bottom - FOOT.top - at / hide.width / SCALE,
-    );
+    const y = FOOT.top + at / hide.width / SCALE;
+    const into = Math.min(right - x, bottom - y);
     if (colour === upper || (into <= 0 && evened === 0)) continue;
     const apart = unlikeness(colour, upper);
     const ratio =
@@ -200,20 +187,15 @@ function cutOut(
     bed !== null &&
     shoe.sideOn < STRAPS_SHOW &&
     cutStraps(hide, arch(), found.upper, bed);
-  const colours = isCut ? found : whole;
+  const worn = isCut ? found : whole;
   const [x, y, ...flat] = (height === 0 && quarter) || NO_QUARTER;
   const plain = isPrinted ? 0 : lerp(...flat, shoe.sideOn);
-  if (!isCut) tidy(hide, colours, [x, y], plain);
+  if (!isCut) tidy(hide, worn, [x, y], plain);
   sharpen(hide);
-  const { upper, sole, inside } = colours;
+  const { upper, sole, inside } = worn;
   const isSlide = usual === 'straps' && inside && isBackless(shoe, inside);
-  return {
-    hide,
-    box,
-    isCut,
-    colours: { upper, sole, footbed: inside ?? upper },
-    shape: isSlide ? 'band' : usual,
-  };
+  const colours = { upper, sole, footbed: inside ?? upper };
+  return { hide, box, isCut, colours, shape: isSlide ? 'band' : usual };
 }
 
 export const materialsOf = perCloth(cutOut);

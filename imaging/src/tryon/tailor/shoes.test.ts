@@ -149,6 +149,16 @@ describe('shoes', { timeout: 60_000 }, () => {
     ).toEqual(['green', 'green']);
   });
 
+  test('snow boots of ankle length still cover the ankle', async () => {
+    const boots = {
+      type: 'boots',
+      kindId: 'snow-boots',
+      length: 'ankle',
+      picture: pair('#1c1'),
+    } as const;
+    expect(await onFoot(boots, [0, -3.5], [0, -7])).toEqual(['green', 'skin']);
+  });
+
   test('a Mary Jane has its strap, and a ballet flat none', async () => {
     const onInstep = (kindId: 'mary-janes' | 'ballet-flats') =>
       onFoot({ type: 'shoes', kindId, picture: pair('#1c1') }, [2, 5]);

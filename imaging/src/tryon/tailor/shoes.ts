@@ -27,9 +27,10 @@ import { type Part, sketch } from '../sketch/sketch';
 import type { Piece } from './fitting';
 import { materialsOf } from './shoeMaterials';
 
-/** Centimetres above the ankle that a boot of each length reaches. */
+/** Centimetres above the ankle that the lowest boot reaches, and one of each length. */
+const ANKLE = 4.5;
 const SHAFTS: Partial<Record<Length, number>> = {
-  ankle: 4.5,
+  ankle: ANKLE,
   calf: 19,
   knee: 34,
   thigh: 48,
@@ -74,8 +75,8 @@ function shaftOf(build: Build, height: number, room: number): Outline {
 export function tailorShoes(piece: Piece, build: Build): Shoes {
   const cut = lookUp(SHOE_CUTS, piece.kind);
   const length = piece.length ?? piece.kind.garment!.length;
-  const height =
-    Math.max(0, ((length && SHAFTS[length]) ?? 0) - cut.lower) * piece.scale;
+  const reach = length && SHAFTS[length];
+  const height = reach ? Math.max(ANKLE, reach - cut.lower) * piece.scale : 0;
   const usual =
     cut.flat && !piece.isDrawn && isFlatSoled(piece.cloth.mask)
       ? cut.flat
