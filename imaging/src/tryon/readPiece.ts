@@ -27,7 +27,7 @@ export async function readPiece(piece: PieceToDress): Promise<Piece> {
     ...piece,
     kind,
     cloth,
-    sighting: hasNeck ? await sightNeck(pressed(cloth)) : null,
+    sighting: hasNeck ? await sightNeck(pressed(cloth), !piece.picture) : null,
     isDrawn: !piece.picture,
     sleeves: piece.sleeves ?? drawn?.sleeves ?? null,
     length: piece.length ?? drawn?.length ?? implied('length'),

@@ -28,7 +28,7 @@ async function upper(type: GarmentType, outline?: string) {
   );
   const kind = kindOfType(type);
   const cut = lookUp(UPPER_CUTS, kind);
-  const seen = await sightNeck(cloth);
+  const seen = await sightNeck(cloth, false);
   const bodice = findBodice(
     cloth.mask,
     cut,
@@ -104,7 +104,7 @@ test("a hanger's hook is not taken for a hood", async () => {
 test('a hood as wide as the body is not taken for the shoulders', async () => {
   const { neck, bodice } = await upper(
     'jacket',
-    'M-22 0H22V24L12 32L22 36L62 58L58 68L22 54V98H-22V54L-58 68L-62 58L-22 36L-12 32L-22 24Z',
+    'M0 0C30 0 26 26 12 32L22 36L62 58L58 68L22 54V98H-22V54L-58 68L-62 58L-22 36L-12 32C-26 26 -30 0 0 0Z',
   );
   expect(neck.collar).toBe('hood');
   expect(bodice.shoulder[1][1] - neck.top).toBeGreaterThan(bodice.chest);

@@ -3,7 +3,9 @@ import { sumBy } from 'es-toolkit/math';
 import { best, clamp } from '../../maths/numbers';
 import {
   between,
+  distance,
   meanOfSides,
+  moved,
   type Point,
   type Sided,
   sided,
@@ -25,33 +27,50 @@ export interface Neck extends Neckline {
   tips: Sided<Point>;
 }
 
-/**
- * The styles that are worn as each collar, and how many times likelier it is if
- * it is the kind's. `own` says only that the kind may have any.
- */
-const COLLARS: Record<Collar, { styles: NeckStyle[]; trust: number }> = {
-  none: { styles: ['round', 'square', 'v', 'straps'], trust: 3 },
-  own: { styles: ['stand'], trust: 1.5 },
-  shirt: { styles: ['shirt'], trust: 10 },
-  roll: { styles: ['roll'], trust: 40 },
-  lapel: { styles: ['lapel'], trust: 20 },
-  hood: { styles: ['hood'], trust: 60 },
+interface Evidence {
+  /** The styles that are worn as it. */
+  styles: NeckStyle[];
+  /** If it is the kind's: the others that the photo may show instead, and how many times likelier they must be. */
+  yieldsTo: Collar[];
+  odds: number;
+}
+
+const COLLARS: Record<Collar, Evidence> = {
+  none: {
+    styles: ['round', 'square', 'v', 'straps'],
+    yieldsTo: ['own', 'shirt', 'roll', 'hood'],
+    odds: 3,
+  },
+  own: {
+    styles: ['stand'],
+    yieldsTo: ['none', 'shirt', 'lapel', 'hood'],
+    odds: 1.2,
+  },
+  shirt: { styles: ['shirt'], yieldsTo: ['none', 'own'], odds: 100 },
+  roll: { styles: ['roll'], yieldsTo: [], odds: 1 },
+  lapel: { styles: ['lapel'], yieldsTo: ['none', 'own', 'shirt'], odds: 20 },
+  hood: { styles: ['hood'], yieldsTo: ['own'], odds: 40 },
 };
+/** A neck that is shallower than this for its width has no room for a point. */
+const SHALLOWEST_V = 0.35;
 /** A collar's opening is this share of its width at the base. */
 const WITHIN_COLLAR = 0.6;
 /** In chests: the narrowest half of a neck, the least of the back that shows, the shortest lapel, and how far off centre the throat may lie. */
 const LIMITS = { half: 0.2, depth: 0.12, lapel: 1.2, askew: 0.15 };
+/** In chests: how far off centre a throat is not believed, and how deep it is then taken to be. */
+const THROAT = { astray: 0.35, usual: 0.36 };
 /** A hood ends above this share of the outline's height. */
 const LOWEST_HOOD = 0.5;
 /** From the top of a strapless bodice up to where the neck would be, in chests. */
 const BARE_SHOULDERS = 0.95;
 
 /** What the photo shows, or the kind's collar if that is in doubt. */
-function collarOf({ chances }: NeckSighting, cut: UpperCut): Collar {
-  return best(Object.keys(COLLARS) as Collar[], collar => {
-    const { styles, trust } = COLLARS[collar];
-    const chance = sumBy(styles, style => chances[style]);
-    return collar === cut.collar ? trust * chance : chance;
+function collarOf({ chances, isDrawn }: NeckSighting, cut: UpperCut): Collar {
+  if (isDrawn && cut.collar !== 'own') return cut.collar;
+  const { yieldsTo, odds } = COLLARS[cut.collar];
+  return best([cut.collar, ...yieldsTo], collar => {
+    const chance = sumBy(COLLARS[collar].styles, style => chances[style]);
+    return collar === cut.collar ? odds * chance : chance;
   });
 }
 
@@ -84,12 +103,21 @@ export function findNeck(
   const ends = isPlain
     ? base
     : sided(side => between(middle, base[side], WITHIN_COLLAR));
-  const [x, y] = seen.throat;
+  // One that lies far to the side is the corner of a pocket or a print.
+  const isAstray = Math.abs(seen.throat[0] - middle[0]) > THROAT.astray * chest;
+  const [x, y] = isAstray
+    ? moved(middle, [0, THROAT.usual * chest])
+    : seen.throat;
   const askew = LIMITS.askew * chest;
-  const plainShape = best(
-    ['round', 'square', 'v'] as const,
-    shape => seen.chances[shape],
+  // The front cannot be higher than the cut-out.
+  const depth = Math.max(
+    Math.max(y, mask.topAt(x)) - middle[1],
+    LIMITS[collar === 'lapel' ? 'lapel' : 'depth'] * chest,
   );
+  const plainShape =
+    depth < SHALLOWEST_V * distance(ends[-1], ends[1])
+      ? 'round'
+      : best(['round', 'square', 'v'] as const, shape => seen.chances[shape]);
   return {
     collar,
     ends,
@@ -99,11 +127,7 @@ export function findNeck(
       middle[1] - 1,
       meanOfSides(side => mask.topAt(ends[side][0])),
     ),
-    // The front cannot be higher than the cut-out.
-    depth: Math.max(
-      Math.max(y, mask.topAt(x)) - middle[1],
-      LIMITS[collar === 'lapel' ? 'lapel' : 'depth'] * chest,
-    ),
+    depth,
     askew: clamp(x - middle[0], -askew, askew),
     shape: isPlain ? plainShape : 'unbuttoned',
   };

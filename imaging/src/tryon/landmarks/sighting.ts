@@ -37,6 +37,8 @@ export interface NeckSighting {
   /** The points of a shirt's collar, if it has one. */
   tips: Sided<Point>;
   chances: Record<NeckStyle, number>;
+  /** A drawing has its kind's collar, however it looks. */
+  isDrawn: boolean;
 }
 
 const network = loadNetwork('necks.onnx');
@@ -85,7 +87,7 @@ export function viewOfNeck(
 }
 
 export const sightNeck = perCloth(
-  async (cloth: Cloth): Promise<NeckSighting> => {
+  async (cloth: Cloth, isDrawn: boolean): Promise<NeckSighting> => {
     const { picture, toMask } = viewOfNeck(cloth, SIDE);
     const cover = channelOf(picture, ALPHA).data;
     const output = await network(coloursOf(picture), { cover });
@@ -94,6 +96,7 @@ export const sightNeck = perCloth(
       toMask([points[2 * index]!, points[2 * index + 1]!]);
     return {
       ends: { [-1]: point(0), 1: point(2) },
+      isDrawn,
       throat: point(1),
       tips: { [-1]: point(3), 1: point(4) },
       chances: Object.fromEntries(
