@@ -63,7 +63,7 @@ export function readRow(
   const step = 1 / cell;
   const row = Math.max(0, (y - box.top + 0.5) * step - 0.5);
   const down = row - (row | 0);
-  const column = Math.max(0, (from - box.left + 0.5) * step - 0.5);
+  const column = (from - box.left + 0.5) * step - 0.5;
   let at = (row | 0) * width + (column | 0);
   let across = column - (column | 0);
   let left = data[at]! + (data[at + width]! - data[at]!) * down;
