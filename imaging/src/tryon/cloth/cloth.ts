@@ -8,6 +8,7 @@ import {
   SLOT_OF_TYPE,
 } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
+import { kindOfPiece } from '@almirah/core/wardrobe/fitting';
 
 import { moved, type Point, turned } from '../../maths/points';
 import {
@@ -141,11 +142,14 @@ const recall = keepingRecent(CLOTHS_KEPT, unfold);
 function unfolded(piece: PieceToDress): Promise<Cloth> {
   const slot = SLOT_OF_TYPE[piece.type];
   const isClothes = slot !== 'shoes' && slot !== 'accessory';
+  // Denim's fade would be taken for a shadow.
+  const isDenim = kindOfPiece(piece).garment?.fabric === 'denim';
   const byColour = DAYLIGHT[slot === 'shoes' ? 'shoes' : 'cloth'];
   return recall(pictureOf(piece), {
     size: SIZES[slot],
     daylight: piece.colour ? byColour[piece.colour] : undefined,
-    isPlainCloth: isClothes && Boolean(piece.picture) && isPlain(piece),
+    isPlainCloth:
+      isClothes && !isDenim && Boolean(piece.picture) && isPlain(piece),
   });
 }
 
