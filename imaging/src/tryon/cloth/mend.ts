@@ -1,7 +1,8 @@
 import { mean, ramp, spaced } from '../../maths/numbers';
 import { moved, type Point, reachAlong, type Side } from '../../maths/points';
 import { packed } from '../../raster/bitmap';
-import { brightnessOf, mixed, type Packed } from '../../raster/colour';
+import { brightnessOf, mixed, OPAQUE, type Packed } from '../../raster/colour';
+import { colourAt, pixelsOf } from '../../raster/sampler';
 
 import type { Cloth } from './cloth';
 import { commonest, dabberOf, unlikeness } from './colours';
@@ -39,26 +40,41 @@ function repainted(
   return { ...cloth, texture };
 }
 
-function mend(cloth: Cloth, labels: Labels, flaws: Flaw[]): Cloth {
+type Patching = (flaw: Flaw, out: number, y: number) => Packed;
+
+/** The other side, mirrored. A flaw that crosses the middle is mirrored in a line clear of it. */
+function otherSideOf({ texture, toTexture }: Cloth): Patching {
+  const pixels = pixelsOf(texture);
+  return ({ side, from }, out, y) => {
+    const [u, v] = toTexture([-side * Math.max(out, -2 * from - out), y]);
+    return colourAt(pixels, (u * 256) | 0, (v * 256) | 0) | OPAQUE;
+  };
+}
+
+function plainOf(cloth: Cloth, labels: Labels): Patching {
   const { square } = swatchOf({ ...labels, cloth }, 1);
   const material = packed(square);
   const inSquare = (cells: number): number =>
     mirroredTo(square.width, Math.abs(cells * cloth.pixelsPerCell) | 0);
-  return repainted(cloth, (colour, across, y) => {
-    for (const { side, from, top, bottom } of flaws) {
-      const x = side * across - from;
+  return (_, out, y) => material[inSquare(y) * square.width + inSquare(out)]!;
+}
+
+function mend(cloth: Cloth, labels: Labels, flaws: Flaw[]): Cloth {
+  const patch = flaws[1] ? plainOf(cloth, labels) : otherSideOf(cloth);
+  return repainted(cloth, (colour, x, y) => {
+    for (const flaw of flaws) {
+      const out = flaw.side * x;
       const cover =
-        ramp(x, 0, FEATHER.across) *
-        ramp(Math.min(y - top, bottom - y), 0, FEATHER.down);
-      if (cover === 0) continue;
-      const patch = material[inSquare(y - top) * square.width + inSquare(x)]!;
-      colour = mixed(colour, patch, (256 * cover) | 0);
+        ramp(out - flaw.from, 0, FEATHER.across) *
+        ramp(Math.min(y - flaw.top, flaw.bottom - y), 0, FEATHER.down);
+      if (cover > 0)
+        colour = mixed(colour, patch(flaw, out, y), (256 * cover) | 0);
     }
     return colour;
   });
 }
 
-/** Patches the cloth with its own swatch. */
+/** Patches one side with the other, or both with the cloth's swatch. */
 export const mended = perCloth(mend);
 
 /** Cloth at least this bright, and this much of one dye above its hem, is pale and plain. */

@@ -38,8 +38,8 @@ export function hemsOf(length: Length | null, usual: Range): Range {
 
 /** The levels of cuffs: from a cap to just above the elbow, mid forearm, and the wrist. */
 export const CUFFS = {
-  short: [39.5, 57],
-  'three-quarter': [66, 76],
+  short: [40, 59],
+  'three-quarter': [68, 76],
   long: [87.5, 87.5],
 } satisfies Record<string, Range>;
 export type SleeveLength = keyof typeof CUFFS;

@@ -63,8 +63,8 @@ const STRAP: Range = [0.3, 1.1];
 const BELOW_NECKLINE: Range = [0.1, 0.5];
 /** Shares of the way from the middle to the armpit at which such a top edge is read. */
 export const EDGE = spaced(0, 0.9, 7);
-/** Shoulders that reach further, in chests, end in cap sleeves. */
-const CAPPED = 0.82;
+/** Halfway down a bare armhole the outline is narrower than this, in chests. */
+const HOLLOW = 0.87;
 /** The slopes at which the outline turns the corner of a shoulder, and of an armpit. */
 const CORNER = { shoulder: 0.9, armpit: 0.3 };
 /**
@@ -122,9 +122,9 @@ function search(
     return withSleeves(mask, torso, cut, 'spread');
   if (doubt === 'any') {
     const bare = sleeveless(mask);
-    const shoulder = meanOfSides(side => side * bare.shoulder[side][0]);
-    if (expected === 'sleeveless' || shoulder < CAPPED * bare.chest)
-      return bare;
+    const tip = meanOfSides(side => bare.shoulder[side][1]);
+    const hollow = widthOf(mask, (tip + bare.armpit) / 2);
+    if (expected === 'sleeveless' || hollow < HOLLOW * bare.chest) return bare;
   }
 
   const middle = mask.level(LIES.middle);

@@ -7,7 +7,7 @@ import type { Bodice } from './bodice';
 /** In chests: how far above and below the armpit an elbow lies, and how near the middle. */
 const ELBOW = { above: 0.3, below: 0.55, out: 1.62 };
 /** In chests: how far the outline comes back in below it, and the most in two rows. More is a cuff. */
-const FOREARM = { comesIn: 0.27, step: 0.15 };
+const FOREARM = { comesIn: 0.27, step: 0.3 };
 /** In chests: the outline is followed to this far below the armpit, and above the hem. */
 const FOLLOWED = { belowArmpit: 2.2, aboveHem: 0.15 };
 

@@ -1,7 +1,8 @@
 import type { Sleeves } from '@almirah/core/schemas';
 
-import { best, clamp, lerp, mean, quantile } from '../../maths/numbers';
+import { best, clamp, lerp, ramp } from '../../maths/numbers';
 import {
+  between,
   distance,
   moved,
   type Outline,
@@ -11,39 +12,33 @@ import {
   type Sided,
   sided,
 } from '../../maths/points';
-import { tabled } from '../../maths/profile';
+import { type Profile, tabled } from '../../maths/profile';
 import { type Mask, traced } from '../cloth/mask';
 import { perCloth } from '../cloth/perCloth';
-import { type Patch, patch } from '../geometry/patch';
+import { type Edge, type Patch, patch } from '../geometry/patch';
 
 import type { Bodice } from './bodice';
 
 export interface Sleeve {
   /** Across from the underarm seam to the outer edge, and down to the cuff. */
   cloth: Patch;
-  /** Along the outer edge, and across the cuff end, in chests. */
+  /** In chests: along the outer edge, and across it from the armpit (0) to the cuff (1). */
   length: number;
-  width: number;
-  /** How far it stands out from the body, in chests. */
-  jut: number;
+  width: Profile;
 }
 
 /** A sleeve is at least this wide, in chests, even if most of it lies on the body. */
 const NARROWEST = 0.3;
-/** A sleeve with under this share of the other's cloth is folded away or cropped. */
-const INCOMPLETE = 0.6;
-/** In rows. Whatever lies below a longer break is the flare of the hem, not the sleeve. */
-const BREAK = 2;
+/** A sleeve with under this share of the other's cloth or length is folded away or cropped. */
+const INCOMPLETE = 0.65;
+/** An edge comes in to its corners over this share of its length. */
+const CORNER = 0.08;
 /** In chests. Less than this beside the seam, below a shorter sleeve, is the side of the body. */
 const SLIVER = 0.14;
-/** In chests: the allowance beside the side seam, the most added to `NARROWEST`, and how far above the cuff its direction and width are read. */
+/** In chests: the allowance beside the side seam, the stretch above the cuff that gives its direction, and the depth of a crumpled cuff. */
 const SEAM_ALLOWANCE = 0.08;
-const FULLEST = 0.6;
-const ABOVE_CUFF = { direction: 0.55, width: 0.14 };
-/** The cuff is at this quantile of the sleeve's points, which leaves out stray threads. */
-const CUFF_END = 0.99;
-/** Shares of the way down between which its width is taken. */
-const NEAR_CUFF = [0.7, 0.9] as const;
+const FOREARM = { from: 1.3, to: 0.62 };
+const CRUMPLED = 0.25;
 
 function clothOf(
   mask: Mask,
@@ -51,107 +46,104 @@ function clothOf(
   side: Side,
   stated: Sleeves | null,
 ): Outline {
-  const [tip, top] = bodice.shoulder[side];
-  const seams = Array.from({ length: mask.box.height + 1 }, (_, row) => {
-    const y = mask.top + row;
-    return lerp(
+  const { shoulder, width, armpit, chest, sleeves } = bodice;
+  const [tip, top] = shoulder[side];
+  const sliver = sleeves === 'spread' && stated !== 'long' ? SLIVER * chest : 0;
+  const points = [shoulder[side]];
+  let start = 0;
+  for (let y = mask.top; y <= mask.bottom; y++) {
+    const seam = lerp(
       side * tip,
-      bodice.width[side](y) + bodice.chest * SEAM_ALLOWANCE,
-      clamp((y - top) / (bodice.armpit - top), 0, 1),
+      width[side](y) + chest * SEAM_ALLOWANCE,
+      ramp(y, top, armpit),
     );
-  });
-  const reaches = seams.map((_, row) => mask.reachAt(side, mask.top + row));
-  const sliver =
-    bodice.sleeves === 'spread' && stated !== 'long'
-      ? SLIVER * bodice.chest
-      : 0;
-  const beyond = mask.pointsWhere((x, y) => {
-    const seam = seams[y - mask.top]!;
-    return (
-      side * x > seam &&
-      (y <= bodice.armpit || reaches[y - mask.top]! > seam + sliver)
-    );
-  });
-  const broken = beyond.findIndex(
-    (point, index) =>
-      point[1] > bodice.armpit &&
-      index > 0 &&
-      point[1] - beyond[index - 1]![1] > BREAK,
-  );
-  return [
-    bodice.shoulder[side],
-    ...(broken < 0 ? beyond : beyond.slice(0, broken)),
-  ];
+    const run = mask.runsAt(y).at(side === 1 ? -1 : 0) ?? [0, 0];
+    const [from, to] = side === 1 ? run : [-run[1], -run[0]];
+    // Below the armpit, whatever does not join the row above is the flare of the body.
+    if (y > armpit && to < Math.max(seam + sliver, start - 1)) break;
+    start = y > armpit ? Math.max(seam, from - 1) : seam;
+    for (let x = Math.floor(start) + 1; x <= to; x++)
+      if (mask.has(side * x, y)) points.push([side * x, y]);
+  }
+  return points;
 }
 
-function measure(
-  mask: Mask,
-  points: Outline,
-  bodice: Bodice,
-  side: Side,
-): Sleeve {
-  const { chest } = bodice;
+function wayOf(from: Point, to: Point): Point {
+  return moved([0, 0], moved(to, from, -1), 1 / (distance(from, to) || 1));
+}
+
+/** A quarter turn clockwise (1) or anticlockwise. */
+function across([x, y]: Point, turn: number): Point {
+  return [-turn * y, turn * x];
+}
+
+/** The edge of the points between two corners, on that side of the line between them. */
+function edgeOf(points: Outline, from: Point, to: Point, turn: number): Edge {
+  const along = wayOf(from, to);
+  const outward = across(along, turn);
+  const steps = Math.round(distance(from, to));
+  const reaches = new Array<number>(steps + 1).fill(-Infinity);
+  for (const point of points) {
+    const step = Math.round(reachAlong(from, along, point));
+    if (step >= 0 && step <= steps)
+      reaches[step] = Math.max(
+        reaches[step]!,
+        reachAlong(from, outward, point),
+      );
+  }
+  const bulges = tabled(reaches.map(out => (out > -Infinity ? out : 0)));
+  const bulge = traced(share => bulges(share * steps));
+  return share =>
+    moved(
+      between(from, to, share),
+      outward,
+      bulge(share) * ramp(Math.min(share, 1 - share), 0, CORNER),
+    );
+}
+
+function measure(points: Outline, bodice: Bodice, side: Side): Sleeve {
+  const { chest, armpit } = bodice;
   const shoulder = bodice.shoulder[side];
-  const distances = points.map(point => distance(shoulder, point));
-  const far = quantile(distances, CUFF_END);
-  const swingOf = ([x, y]: Point): number =>
-    Math.atan2(side * (x - shoulder[0]), y - shoulder[1]);
-  // The sleeve points the way its outer edge does, a little short of the cuff.
-  const radius = Math.max(far / 2, far - chest * ABOVE_CUFF.direction);
-  const swing = swingOf(
+  const out = (point: Point): number => distance(shoulder, point);
+  const far = out(best(points, out));
+  const outermost = (radius: number): Point =>
     best(
       points,
       point =>
-        swingOf(point) -
-        Math.max(0, Math.abs(distance(shoulder, point) - radius) - 1),
-    ),
+        Math.atan2(side * (point[0] - shoulder[0]), point[1] - shoulder[1]) -
+        Math.max(0, Math.abs(out(point) - radius) - 1),
+    );
+  // A sleeve may be bent, so its cuff points the way that its outer edge does just above it.
+  const elbow = far - FOREARM.from * chest;
+  const forearm = wayOf(
+    elbow > 0 ? outermost(elbow) : shoulder,
+    outermost(Math.max(far / 4, far - FOREARM.to * chest)),
   );
-  const along: Point = [side * Math.sin(swing), Math.cos(swing)];
-  const inward: Point = [-side * Math.cos(swing), Math.sin(swing)];
-  const measured = (point: Point, way: Point): number =>
-    reachAlong(shoulder, way, point);
-  const at = (down: number, across: number): Point =>
-    moved(moved(shoulder, along, down), inward, across);
+  const corner = (turn: number): Point => {
+    const way = moved(forearm, across(forearm, turn));
+    return best(points, point => reachAlong(shoulder, way, point));
+  };
+  const outer = edgeOf(points, shoulder, corner(-side), -side);
+  const pit: Point = [side * bodice.width[side](armpit), armpit];
+  const under = edgeOf(points, pit, corner(side), side);
 
-  const lengths = points.map(point => measured(point, along));
-  const length = Math.max(2, quantile(lengths, CUFF_END));
-  const outers = new Array<number>(Math.ceil(length)).fill(chest);
-  const inners = outers.map(() => -chest);
-  for (const [index, point] of points.entries()) {
-    const slice = clamp(Math.round(lengths[index]!), 0, outers.length - 1);
-    outers[slice] = Math.min(outers[slice]!, measured(point, inward));
-    inners[slice] = Math.max(inners[slice]!, measured(point, inward));
-  }
-  // A slice with no cloth lies between the shoulder and the sleeve, and carries on from the one before.
-  outers.forEach((across, slice) => {
-    if (inners[slice]! < across) outers[slice] = outers[slice - 1] ?? 0;
-  });
-  // A slanted cuff tapers to a point, so widths are read just above it.
-  const square = (down: number): number =>
-    Math.min(down, length - chest * ABOVE_CUFF.width);
-  const outer = traced(share => tabled(outers)(square(share * length)));
-
-  const armpit: Point = [
-    side * bodice.width[side](bodice.armpit),
-    bodice.armpit,
-  ];
-  const start = Math.min(measured(armpit, along), length * NEAR_CUFF[1]);
-  const inner = traced(share => {
-    const down = square(lerp(start, length, share));
-    let across = outer(down / length) + NARROWEST * chest;
-    const furthest = Math.min(tabled(inners)(down), across + FULLEST * chest);
-    while (across < furthest && mask.has(...at(down, across + 1))) across++;
-    return across;
-  });
-  const outs = points.map(([x]) => side * x);
+  const length = Math.max(2, out(outer(1)));
+  const along = wayOf(shoulder, outer(1));
+  const inward = across(along, side);
+  const width: Profile = share => {
+    const down = reachAlong(shoulder, along, under(share)) / length;
+    return reachAlong(outer(clamp(down, 0, 1)), inward, under(share)) / chest;
+  };
+  const inner: Edge = share =>
+    moved(under(share), inward, chest * Math.max(0, NARROWEST - width(share)));
+  const cuff = points.filter(
+    point => reachAlong(outer(1), forearm, point) > -CRUMPLED * chest,
+  );
+  const bottom = edgeOf(cuff, inner(1), outer(1), side);
   return {
-    cloth: patch(
-      share => at(lerp(start, length, share), inner(share)),
-      share => at(share * length, outer(share)),
-    ),
-    jut: (Math.max(...outs) - side * armpit[0]) / chest,
+    cloth: patch(inner, outer, { bottom }),
     length: length / chest,
-    width: mean(NEAR_CUFF.map(share => inner(share) - outer(share))) / chest,
+    width,
   };
 }
 
@@ -161,13 +153,21 @@ function search(
   stated: Sleeves | null,
 ): Sided<Sleeve> {
   const cloth = sided(side => clothOf(mask, bodice, side, stated));
+  const sleeves = sided(side => measure(cloth[side], bodice, side));
   const fuller = cloth[1].length > cloth[-1].length ? 1 : -1;
-  return sided(own => {
-    const side =
-      cloth[own].length < INCOMPLETE * cloth[fuller].length ? fuller : own;
-    return measure(mask, cloth[side], bodice, side);
+  return sided(side => {
+    const share = Math.min(
+      cloth[side].length / cloth[fuller].length,
+      sleeves[side].length / sleeves[fuller].length,
+    );
+    return sleeves[share < INCOMPLETE ? fuller : side];
   });
 }
 
 /** Both sleeves. Where one is incomplete, the other stands in for it. */
 export const findSleeves = perCloth(search);
+
+/** In chests. The shorter may be crumpled, or cut off by the photo's edge. */
+export function longerOf(sleeves: Sided<Sleeve>): number {
+  return Math.max(sleeves[1].length, sleeves[-1].length);
+}

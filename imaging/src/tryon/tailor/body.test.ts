@@ -12,10 +12,12 @@ import { LEVEL } from '../figure/measurements';
 type Look = Awaited<ReturnType<typeof tryOn>>;
 
 const SLEEVES = {
-  cap: 'L24 10L22 24L20 26',
   short: 'L37 16L31 28L20 25',
   elbow: 'L38 23L33 31L20 25',
   long: 'L48 50L41 54L20 27',
+  bell: 'L54 40L38 54L20 27',
+  bent: 'L43 22V56H33V28L20 25',
+  hidden: 'L21 10V26',
 };
 
 /** A red top, 40 units across the chest, from the right half of its outline. */
@@ -72,6 +74,20 @@ describe('length', { timeout: 60_000 }, () => {
   });
 });
 
+test.each([
+  ['a dress', 'dress', 90, [108, 120]],
+  ['a dress-length jumper', 'sweater', 94, [100, 114]],
+] as const)(
+  '%s with no stated length ends above the knee',
+  async (_, type, hem, [highest, lowest]) => {
+    const picture = top('long', `L27 ${hem}H-1`);
+    const level = hemAt(await tryOn([{ type, sleeves: 'long', picture }]), 9);
+    expect(level).toBeGreaterThan(highest);
+    expect(level).toBeLessThan(lowest);
+  },
+  60_000,
+);
+
 describe('hems', { timeout: 60_000 }, () => {
   test.each([
     ['a straight hem', 'V60H-1', 0, 2],
@@ -107,8 +123,8 @@ test('a skirt that flares below the hips does so on the largest figure', async (
 describe('sleeves', { timeout: 60_000 }, () => {
   const { arm } = buildOf(figureOf({}));
   test.each([
-    ['cap', 't-shirt', 'short', 38, 44],
     ['short', 't-shirt', 'short', 50, 60],
+    ['hidden', 't-shirt', 'short', 44, 54],
     ['elbow', 'sweater', null, 64, 76],
   ] as const)(
     '%s ones end where they do in the photo',
@@ -122,6 +138,37 @@ describe('sleeves', { timeout: 60_000 }, () => {
       ]);
     },
   );
+
+  test('a wide-necked top that shows none has caps', async () => {
+    const picture = shapes(
+      '<path d="M-12 3L-23 7L-20 26V60H20V26L23 7L12 3Q0 20 -12 3Z" fill="#d11"/>',
+    );
+    const look = await tryOn([{ type: 't-shirt', sleeves: 'short', picture }]);
+    expect([38, 44].map(y => look.at(arm.centre(y) + 2, y))).toEqual([
+      'red',
+      'skin',
+    ]);
+  });
+
+  test.each([
+    ['bell', true],
+    ['long', false],
+  ] as const)('a %s one is as wide as in the photo', async (sleeve, isWide) => {
+    const picture = top(sleeve, 'V60H-1');
+    const look = await tryOn([{ type: 'blouse', sleeves: 'long', picture }]);
+    const beside = arm.centre(84) + arm.radius(84) + 2.5;
+    expect(look.at(beside, 84) === 'red').toBe(isWide);
+  });
+
+  test('the cuff of a bent one is worn level', async () => {
+    const cuffs = '<path d="M33 51h10v5h-10ZM-43 51h10v5h-10Z" fill="#1c1"/>';
+    const picture = top('bent', 'V60H-1', cuffs);
+    const look = await tryOn([{ type: 'polo', sleeves: 'long', picture }]);
+    const [inner, outer] = [-1.5, 1.5].map(
+      out => levelsOf(look, arm.centre(LEVEL.wrist) + out, 'green')[0]!,
+    );
+    expect(Math.abs(inner! - outer!)).toBeLessThan(2.5);
+  });
 
   test('a blouse whose outline shows none is not given long ones', async () => {
     const picture = shapes(

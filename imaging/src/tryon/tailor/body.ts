@@ -178,11 +178,11 @@ export function tailorBody(
       EASE.least,
       ease + room.chest * ramp(y, LEVEL.shoulder, LEVEL.waist),
     );
+  const isLong = cut.skirted || hem > LEVEL.seat;
   const flaredAt = (y: number): number => {
     const chest = build.trunk(Math.min(y, LEVEL.bust)) + looseAt(y);
     return Math.min(
-      chest *
-        (1 + (flatWidth(progress(y)) - 1) * (cut.skirted ? 1 : TOP_FLARE)),
+      chest * (1 + (flatWidth(progress(y)) - 1) * (isLong ? 1 : TOP_FLARE)),
       chest +
         FLARE.bodice * (y - armpit) +
         FLARE.skirt * Math.max(0, y - LEVEL.waist),
@@ -196,7 +196,7 @@ export function tailorBody(
     // A skirt flares from the hips as it does in the photo, however full they are.
     const gain = hips * (flatWidth(progress(y)) / flatHips - 1);
     const skirt =
-      cut.skirted && y > LEVEL.hip
+      isLong && y > LEVEL.hip
         ? hips + Math.min(gain, FLARE.skirt * (y - LEVEL.hip))
         : 0;
     const straight = Math.min(

@@ -113,6 +113,7 @@ describe('clothes', { timeout: 60_000 }, () => {
 
   test.each([
     ['solid', 'red'],
+    ['striped', 'red'],
     ['graphic', 'blue'],
   ] as const)(
     'where a sleeve lies folded across it, a %s jumper is %s',

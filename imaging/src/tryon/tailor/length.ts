@@ -5,7 +5,7 @@ import type { Build } from '../figure/builds';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
 import { HEMS, sleevesOf } from '../kinds/labels';
-import { findSleeves } from '../landmarks/sleeve';
+import { findSleeves, longerOf } from '../landmarks/sleeve';
 
 import type { Landmarks, Setting } from './body';
 import { HIGHEST_WAIST, type Piece } from './fitting';
@@ -21,12 +21,22 @@ const SHORT = polyline([
   [3.9, 98],
   [4.4, 110],
 ]);
-/** Centimetres that a dress or a coat falls for each chest. On a hanger cloth narrows, and so seems longer. */
-const LONG = { flat: 22.5, hung: 19.5 };
+/** That of a dress or a coat, fitted to model-labelled photos. The longer it is, the more it has narrowed on a hanger or in the distance. */
+const LONG = polyline([
+  [2.6, 94],
+  [3.3, 106],
+  [4.2, 113],
+  [5, 120],
+  [5.8, 128],
+  [6.4, 142],
+  [7, 162],
+]);
 /** A long sleeve is a second ruler: its usual length in chests, the range that is believed, and its weight against the chest. */
-const RULER = { usual: 2.55, believed: [2.2, 3.45], weight: 0.65 } as const;
+const RULER = { usual: 2.6, believed: [2.2, 5], weight: 0.65 } as const;
 /** The ease of a usual top, and the share by which each further centimetre widens its chest. A vest is narrower. */
 const EASE = { usual: 1.1, widens: 0.07, vest: 0.96 };
+/** A top that may reach the hips is as long as it seems if it ends below this level in a hem this many chests wide. On a hanger it would taper. */
+const TUNIC = { below: 93, hem: 1.15 };
 /** Centimetres added to a hem on the hips, for each by which they are fuller than slim ones. */
 const GRADING = { slim: 16, perCm: 0.35 };
 /** In chests: from the shoulder down to the armpit, where the photo shows no shoulder. */
@@ -48,21 +58,23 @@ export function flatLengthOf({ bodice, neck }: Landmarks): number {
 
 function seenOf(found: Landmarks, piece: Piece, cut: UpperCut): number {
   const { mask, bodice } = found;
-  const length = flatLengthOf(found);
-  if (cut.hem[0] > LEVEL.crotch)
-    return (
-      LEVEL.neck +
-      length * LONG[bodice.sleeves === 'alongside' ? 'hung' : 'flat']
-    );
-  const graded = length * (1 + EASE.widens * (cut.ease - EASE.usual));
-  if (bodice.sleeves === 'none') return SHORT(graded * EASE.vest);
-  if (sleevesOf(piece) !== 'long') return SHORT(graded);
+  const graded =
+    flatLengthOf(found) * (1 + EASE.widens * (cut.ease - EASE.usual));
+  if (cut.hem[0] > LEVEL.crotch) return clamp(LONG(graded), ...cut.hem);
+  if (bodice.sleeves === 'none')
+    return clamp(SHORT(graded * EASE.vest), ...cut.hem);
   const flat = findSleeves(mask, bodice, piece.sleeves);
-  const sleeve = clamp(
-    Math.max(flat[1].length, flat[-1].length),
-    ...RULER.believed,
-  );
-  return SHORT(graded / (sleeve / RULER.usual) ** RULER.weight);
+  const sleeve =
+    sleevesOf(piece) === 'long'
+      ? clamp(longerOf(flat), ...RULER.believed)
+      : RULER.usual;
+  const level = SHORT(graded / (sleeve / RULER.usual) ** RULER.weight);
+  const hem = meanOfSides(side => bodice.width[side](bodice.hem[side]));
+  const isTunic =
+    cut.hem[1] > LEVEL.hip &&
+    level > TUNIC.below &&
+    hem > TUNIC.hem * bodice.chest;
+  return isTunic ? level : clamp(level, ...cut.hem);
 }
 
 /** The level of the hem at the side seams. */
@@ -74,7 +86,7 @@ export function hemOf(
   { waistband, tucked, over, beneath }: Setting,
 ): number {
   const isCropTop = piece.length === 'waist' && over === 0;
-  const own = clamp(seenOf(found, piece, cut), ...cut.hem);
+  const own = seenOf(found, piece, cut);
   const seen = isCropTop ? Math.min(own, CROPPED.stated) : own;
   const usual = piece.length ? clamp(seen, ...HEMS[piece.length]) : seen;
   const overHips =

@@ -8,7 +8,7 @@ import {
   type Sided,
   SIDES,
 } from '../../maths/points';
-import { polyline } from '../../maths/profile';
+import { curve, type Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import type { Swatch } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
@@ -26,7 +26,7 @@ import {
 import type { UpperCut } from '../kinds/cuts';
 import { CUFFS, ROOM, type SleeveLength, sleevesOf } from '../kinds/labels';
 import type { Bodice } from '../landmarks/bodice';
-import { findSleeves, type Sleeve } from '../landmarks/sleeve';
+import { findSleeves, longerOf, type Sleeve } from '../landmarks/sleeve';
 import type { Ply } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
@@ -51,38 +51,37 @@ interface Armhole {
   padding: number;
 }
 
-/** The level of a cuff, by the length of its sleeve in chests. */
-const REACH = polyline([
-  [0.35, 43],
-  [0.6, 48.5],
-  [0.8, 53],
-  [1.2, 60],
-  [1.5, 69],
-  [2.2, 76],
-]);
-/** Sleeves crumple when laid out, so an unstated one is longer than it measures. The most, in chests, that is still short or three-quarter. */
+/**
+ * The level of a cuff, fitted to model-labelled photos: centimetres lower for
+ * each length of the body that its sleeve measures, and higher for each chest
+ * of the neck's half-width, as wide necks go with cap sleeves.
+ */
+const REACH = { level: 44.4, perLength: 44, perNeck: 12.6 };
+/** In chests: the lengths of body that are believed, and a short sleeve that the outline hides. */
+const BODY: Range = [2.3, 4];
+const UNSEEN = 0.42;
+/** The longest unstated sleeve that is short, and three-quarter, in lengths of the body. */
 const LONGEST = {
-  some: [1.3, 1.55],
-  any: [1.3, 2.1],
-  longer: [0, 1.5],
+  some: [0.5, 0.62],
+  any: [0.5, 0.72],
+  longer: [0, 0.62],
   usual: [0, 0],
 } satisfies Record<UpperCut['sleeves'], Range>;
-/** In chests: a sleeve that stands out from the body no more than this, and is no longer, only caps the shoulder. */
-const CAP = { jut: [0.17, 0.34], length: [0.8, 1] } as const;
-/** Centimetres below its highest at which a cuff is, if the outline hides it. So a short sleeve that does not stand out is a cap. */
-const UNSEEN = 2;
-/** A dress is cut this much narrower than a top. */
-const DRESS = 1.2;
-/** A top longer than this, in chests, has narrowed on a hanger, and its sleeves are as much shorter than they seem. */
-const USUAL_TOP = 3.1;
+/** A usual sleeve's flat width in chests, at these shares of the way down. */
+const USUAL_WIDTH = {
+  down: [0.4, 0.7, 0.95],
+  short: [0.56, 0.53, 0.5],
+  'three-quarter': [0.66, 0.57, 0.48],
+  long: [0.68, 0.62, 0.52],
+};
+/** Centimetres of radius for each chest that it is wider, the most of them, and how many make a cuff a bell. */
+const FULLNESS = { perChest: 6.5, most: 3.6, bell: 1.8 };
 /** A sleeve in the photo is stretched to at most this many times its length, and squeezed to this share. */
-const STRETCH = { most: 2.2, least: 0.66 };
-/** The radius of a sleeve when worn, for each centimetre of its flat width. */
-const TUBE_RADIUS = 1 / Math.PI;
-/** Centimetres round the arm: the least, the shares of padding and ease, and the most that a wide cuff adds. */
-const SLACK = { least: 0.25, ofPadding: 0.6, ofEase: 0.2, flare: 0.7 };
-/** In centimetres: a cuff's height, the cloth gathered into it, the dip of its edge and the curve of the armhole. */
-const CUFF = { height: 4.2, gathers: 3, dip: 0.5 };
+const STRETCH = { most: 2.8, least: 0.66 };
+/** Centimetres round the arm: the least, and the shares of padding and ease. */
+const SLACK = { least: 0.25, ofPadding: 0.6, ofEase: 0.3 };
+/** In centimetres: a cuff's height, the cloth gathered into it, the dip of its edge, its slant on the upper arm, and the curve of the armhole. */
+const CUFF = { height: 4.2, gathers: 3, dip: 0.5, slant: 1.6 };
 const ARMHOLE_CURVE = 5;
 const SEAM = { width: 0.2, shade: 0.25 };
 
@@ -109,20 +108,29 @@ function reachOf(
   found: Landmarks,
   flat: Sided<Sleeve>,
 ): { label: SleeveLength; level: number } {
-  const narrowed = cut.skirted
-    ? DRESS
-    : Math.max(1, flatLengthOf(found) / USUAL_TOP);
-  const length = meanOfSides(side => flat[side].length) / narrowed;
-  const label = labelOf(piece, cut, found.bodice, length);
-  const [highest, lowest] = CUFFS[label];
-  if (found.bodice.sleeves === 'alongside')
-    return { label, level: Math.min(highest + UNSEEN, lowest) };
-  const jut = Math.max(flat[1].jut, flat[-1].jut);
-  const full = Math.max(ramp(jut, ...CAP.jut), ramp(length, ...CAP.length));
-  return {
-    label,
-    level: lerp(highest, clamp(REACH(length), highest, lowest), full),
-  };
+  const { bodice, neck } = found;
+  const seen = bodice.sleeves === 'spread' ? longerOf(flat) : UNSEEN;
+  const length = seen / clamp(flatLengthOf(found), ...BODY);
+  const halfNeck = meanOfSides(side => side * neck.base[side][0]);
+  const label = labelOf(piece, cut, bodice, length);
+  const level =
+    REACH.level +
+    REACH.perLength * length -
+    (REACH.perNeck * halfNeck) / bodice.chest;
+  return { label, level: clamp(level, ...CUFFS[label]) };
+}
+
+/** What a puffed, padded or bell sleeve adds to the radius, from the shoulder (0) to the cuff (1). */
+function fullnessOf(flat: Sided<Sleeve>, label: SleeveLength): Profile {
+  return curve([
+    [0, 0],
+    ...USUAL_WIDTH.down.map((down, at) => {
+      // One sleeve alone may seem wide because it is bent.
+      const width = Math.min(flat[1].width(down), flat[-1].width(down));
+      const more = FULLNESS.perChest * (width - USUAL_WIDTH[label][at]!);
+      return [down, clamp(more, 0, FULLNESS.most)] as const;
+    }),
+  ]);
 }
 
 /** The right sleeve, across from the underarm and down from the armhole. */
@@ -131,13 +139,15 @@ function patternOf(
   cuff: number,
   { tip, armpit }: Armhole,
 ): Patch {
+  const slant = (CUFF.slant / 2) * ramp(cuff, LEVEL.wrist, LEVEL.elbow);
+  const end = cuff - slant;
   const edge = [
     ...shoulderCap(tip, sleeve),
-    ...edgeOf(sleeve, 1, DELTOID, Math.max(cuff, DELTOID + 1)).slice(1),
+    ...edgeOf(sleeve, 1, DELTOID, Math.max(end, DELTOID + 1)).slice(1),
   ];
-  const outer = along(edge.filter(([, y]) => y <= cuff));
+  const outer = along(edge.filter(([, y]) => y <= end));
   const inner = along(
-    edgeOf(sleeve, -1, armpit[1], Math.max(cuff, armpit[1]) + CUFF.dip),
+    edgeOf(sleeve, -1, armpit[1], Math.max(cuff + slant, armpit[1] + CUFF.dip)),
   );
   const seam: Edge = share => {
     const [x, y] = between(inner(0), tip, share);
@@ -160,18 +170,19 @@ export function tailorSleeves(
   const flat = findSleeves(cloth.mask, bodice, piece.sleeves);
   const flatChest = flatChestOf(build);
   const { label, level } = reachOf(piece, cut, found, flat);
-  const isGathered = cut.cuff === 'gathered' && label !== 'short';
-  const ownRadius =
-    meanOfSides(side => flat[side].width) * flatChest * TUBE_RADIUS;
+  const fullness =
+    bodice.sleeves === 'spread' && piece.fit !== 'close'
+      ? fullnessOf(flat, label)
+      : () => 0;
+  const isGathered =
+    cut.cuff === 'gathered' && label !== 'short' && fullness(1) < FULLNESS.bell;
   const snug = SLACK.least + armhole.padding * SLACK.ofPadding;
-  const slack = snug + cut.ease * SLACK.ofEase;
-  const extra = ROOM[piece.fit ?? 'seen'].sleeve;
+  const slack =
+    snug + cut.ease * SLACK.ofEase + ROOM[piece.fit ?? 'seen'].sleeve;
 
   const sew = (arm: Limb, shorter: number): Ply => {
     const cuff = level - shorter;
     const length = cuff - LEVEL.shoulder;
-    const end =
-      clamp(ownRadius - arm.radius(cuff), slack, slack + SLACK.flare) + extra;
     const band = cuff - CUFF.height;
     const elbow = bunched(LEVEL.elbow);
     const radius = (y: number): number => {
@@ -182,10 +193,11 @@ export function tailorSleeves(
       );
       const tube = lerp(
         arm.radius(DELTOID) + snug,
-        arm.radius(cuff) + end,
+        arm.radius(cuff) + slack,
         down,
       );
-      const full = Math.max(tube, arm.radius(y) + snug) + elbow(y);
+      const full =
+        Math.max(tube, arm.radius(y) + snug) + elbow(y) + fullness(down);
       return isGathered
         ? lerp(full, arm.radius(y) + snug, ramp(y, band - CUFF.gathers, band))
         : full;

@@ -72,7 +72,7 @@ const TURNED_EDGE = { width: 0.5, shade: 0.18 };
 /** In 256ths. */
 const LINING_SHADE = 130;
 /** In chests: a folded sleeve lies this far above and below the armpit, and up to the buttons or else past the middle. */
-const FOLD = { above: 0.3, below: 2, placket: 0.08, pastMiddle: 0.4 };
+const FOLD = { above: 0.3, below: 2, placket: 0.08, pastMiddle: 0.2 };
 
 function openFront({ neck }: Build, overOpen: number): Profile {
   return y =>
@@ -144,7 +144,7 @@ function panelsOf(
     : [panel(whole, SIDES)];
 }
 
-/** The cloth, without any sleeve that lies across it. A print hides one better than a patch would. */
+/** The cloth, without any sleeve that lies across it. A picture cannot be patched, nor can both sides of a print. */
 function frontOf(
   piece: Piece,
   cloth: Cloth,
@@ -152,7 +152,9 @@ function frontOf(
   folds: Side[],
 ): Cloth {
   const isLong = sleevesOf(piece) === 'long';
-  if (!isLong || !isPlain(piece) || folds.length === 0) return cloth;
+  const canPatch =
+    folds.length === 1 ? piece.pattern !== 'graphic' : isPlain(piece);
+  if (!isLong || !canPatch || folds.length === 0) return cloth;
   const from = (canOpen(piece) ? FOLD.placket : -FOLD.pastMiddle) * chest;
   return mended(
     cloth,
