@@ -7,7 +7,6 @@ import { colourAt, pixelsOf } from '../../raster/sampler';
 import type { Cloth } from './cloth';
 import { commonest, dabberOf, unlikeness } from './colours';
 import { perCloth } from './perCloth';
-import { type Labels, mirroredTo, swatchOf } from './swatch';
 
 /** In cells of the mask: all of one side that is further out than `from`, between two levels. */
 interface Flaw {
@@ -40,41 +39,22 @@ function repainted(
   return { ...cloth, texture };
 }
 
-type Patching = (flaw: Flaw, out: number, y: number) => Packed;
-
-/** The other side, mirrored. A flaw that crosses the middle is mirrored in a line clear of it. */
-function otherSideOf({ texture, toTexture }: Cloth): Patching {
-  const pixels = pixelsOf(texture);
-  return ({ side, from }, out, y) => {
-    const [u, v] = toTexture([-side * Math.max(out, -2 * from - out), y]);
-    return colourAt(pixels, (u * 256) | 0, (v * 256) | 0) | OPAQUE;
-  };
-}
-
-function plainOf(cloth: Cloth, labels: Labels): Patching {
-  const { square } = swatchOf({ ...labels, cloth }, 1);
-  const material = packed(square);
-  const inSquare = (cells: number): number =>
-    mirroredTo(square.width, Math.abs(cells * cloth.pixelsPerCell) | 0);
-  return (_, out, y) => material[inSquare(y) * square.width + inSquare(out)]!;
-}
-
-function mend(cloth: Cloth, labels: Labels, flaws: Flaw[]): Cloth {
-  const patch = flaws[1] ? plainOf(cloth, labels) : otherSideOf(cloth);
+function mend(cloth: Cloth, { side, from, top, bottom }: Flaw): Cloth {
+  const pixels = pixelsOf(cloth.texture);
   return repainted(cloth, (colour, x, y) => {
-    for (const flaw of flaws) {
-      const out = flaw.side * x;
-      const cover =
-        ramp(out - flaw.from, 0, FEATHER.across) *
-        ramp(Math.min(y - flaw.top, flaw.bottom - y), 0, FEATHER.down);
-      if (cover > 0)
-        colour = mixed(colour, patch(flaw, out, y), (256 * cover) | 0);
-    }
-    return colour;
+    const out = side * x;
+    const cover =
+      ramp(out - from, 0, FEATHER.across) *
+      ramp(Math.min(y - top, bottom - y), 0, FEATHER.down);
+    if (cover === 0) return colour;
+    // What crosses the middle is mirrored in a line that is clear of it.
+    const [u, v] = cloth.toTexture([-side * Math.max(out, -2 * from - out), y]);
+    const patch = colourAt(pixels, (u * 256) | 0, (v * 256) | 0) | OPAQUE;
+    return mixed(colour, patch, (256 * cover) | 0);
   });
 }
 
-/** Patches one side with the other, or both with the cloth's swatch. */
+/** Patches one side with the mirror image of the other. */
 export const mended = perCloth(mend);
 
 /** Cloth at least this bright, and this much of one dye above its hem, is pale and plain. */

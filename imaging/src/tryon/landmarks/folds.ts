@@ -12,11 +12,14 @@ const FOREARM = { comesIn: 0.27, step: 0.3 };
 const FOLLOWED = { belowArmpit: 2.2, aboveHem: 0.15 };
 
 /**
- * The sides whose long sleeve was folded over the front. There the outline has
+ * The side whose long sleeve was folded over the front, if any. There the outline has
  * an elbow, and then slopes back into the body without ending in a cuff.
  */
-export function findFolds(mask: Mask, { chest, armpit, hem }: Bodice): Side[] {
-  return SIDES.filter(side => {
+export function findFold(
+  mask: Mask,
+  { chest, armpit, hem }: Bodice,
+): Side | undefined {
+  return SIDES.find(side => {
     const reach = (y: number): number => mask.reachAt(side, y) / chest;
     const rows = (from: number, to: number): number[] =>
       spaced(from, to, Math.max(1, Math.round(to - from) + 1));

@@ -10,32 +10,25 @@ import { border } from './edges';
 const CORNER_ALLOWANCE = 1.5;
 /** In chests. A hem that rises further in the middle has a bite out of it. */
 const HIGHEST = 0.3;
-/**
- * The middle of a hem dips at most so many times as far as it does this share of
- * the way out, and so many chests more. What hangs `tie` chests lower is a tie.
- */
-const LOWEST = { times: 1.6, out: 0.6, more: 0.06, tie: 0.35 };
+/** The middle of a hem dips at most so many times as far as it does this share of the way out, and so many chests more. */
+const LOWEST = { times: 1.6, out: 0.6, more: 0.06 };
 /** Waves shorter than this share of half a hem are its trim. */
 const TRIM = 0.12;
 
-/** In cells, from the middle (0) to the seam (1): the level of half a hem, and how far a tie hangs below it. */
+/** In cells, from the middle (0) to the seam (1): the level of half a hem, without any tie that hangs below it. */
 export function findHem(
   mask: Mask,
   { chest, hem, width }: Bodice,
   side: Side,
-): { sweep: Profile; tie: Profile } {
+): Profile {
   const corner = hem[side];
   const across = side * (width[side](corner) - CORNER_ALLOWANCE);
   const edge = border(mask, 'bottomAt', [0, corner], [across, corner]);
   const dip: Profile = out => edge(out)[1] - 0.5 - corner;
   const lowest =
     LOWEST.times * Math.max(0, dip(LOWEST.out)) + LOWEST.more * chest;
-  const isTied = dip(0) > lowest + LOWEST.tie * chest;
-  return {
-    sweep: smoothed(
-      out => corner + clamp(dip(out), -HIGHEST * chest, lowest),
-      TRIM,
-    ),
-    tie: out => (isTied ? clamp(dip(out) - lowest, 0, chest) : 0),
-  };
+  return smoothed(
+    out => corner + clamp(dip(out), -HIGHEST * chest, lowest),
+    TRIM,
+  );
 }

@@ -18,6 +18,7 @@ import { perCloth } from '../cloth/perCloth';
 import { type Edge, type Patch, patch } from '../geometry/patch';
 
 import type { Bodice } from './bodice';
+import { corner } from './edges';
 
 export interface Sleeve {
   /** Across from the underarm seam to the outer edge, and down to the cuff. */
@@ -85,11 +86,8 @@ function edgeOf(points: Outline, from: Point, to: Point, turn: number): Edge {
   const reaches = new Array<number>(steps + 1).fill(-Infinity);
   for (const point of points) {
     const step = Math.round(reachAlong(from, along, point));
-    if (step >= 0 && step <= steps)
-      reaches[step] = Math.max(
-        reaches[step]!,
-        reachAlong(from, outward, point),
-      );
+    const out = reachAlong(from, outward, point);
+    if (step >= 0 && step <= steps && out > reaches[step]!) reaches[step] = out;
   }
   const bulges = tabled(reaches.map(out => (out > -Infinity ? out : 0)));
   const bulge = traced(share => bulges(share * steps));
@@ -119,13 +117,11 @@ function measure(points: Outline, bodice: Bodice, side: Side): Sleeve {
     elbow > 0 ? outermost(elbow) : shoulder,
     outermost(Math.max(far / 4, far - FOREARM.to * chest)),
   );
-  const corner = (turn: number): Point => {
-    const way = moved(forearm, across(forearm, turn));
-    return best(points, point => reachAlong(shoulder, way, point));
-  };
-  const outer = edgeOf(points, shoulder, corner(-side), -side);
+  const cornerOn = (turn: number): Point =>
+    corner(points, moved(forearm, across(forearm, turn)));
+  const outer = edgeOf(points, shoulder, cornerOn(-side), -side);
   const pit: Point = [side * bodice.width[side](armpit), armpit];
-  const under = edgeOf(points, pit, corner(side), side);
+  const under = edgeOf(points, pit, cornerOn(side), side);
 
   const length = Math.max(2, out(outer(1)));
   const along = wayOf(shoulder, outer(1));

@@ -92,7 +92,6 @@ describe('hems', { timeout: 60_000 }, () => {
   test.each([
     ['a straight hem', 'V60H-1', 0, 2],
     ['a shirt tail', 'V52Q16 63 -1 64', 3.5, 9],
-    ['a knot', 'V50H4V62H-1', 6, 16],
   ])('%s keeps its shape', async (_, hem, least, most) => {
     const look = await tryOn([{ type: 'polo', picture: top('short', hem) }]);
     const dip = hemAt(look, 0) - hemAt(look, 13);

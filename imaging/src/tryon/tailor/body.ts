@@ -107,10 +107,7 @@ function edgeOf(
 ): Pick<Body, 'flatHem' | 'dip' | 'trim'> {
   const flat = sided(side => findHem(mask, bodice, side));
   const seen = (out: number): number =>
-    Math.max(
-      0,
-      scale * meanOfSides(side => flat[side].sweep(out) - flat[side].sweep(1)),
-    );
+    Math.max(0, scale * meanOfSides(side => flat[side](out) - flat[side](1)));
   const depth = Math.max(...spaced(0, 1, 7).map(seen));
   const shown = Math.min(1, DIP[cut.skirted ? 'skirt' : 'top'] / depth);
   const sag = Math.max(0, DIP.least - seen(0));
@@ -121,16 +118,15 @@ function edgeOf(
       Math.abs(2 * across - 1),
     ] as const;
     const x = side * out * bodice.width[side](bodice.hem[side]);
-    return [x, flat[side].sweep(out) + (down - 1) / scale];
+    return [x, flat[side](out) + (down - 1) / scale];
   };
   const own = withOwnHem((_, down) => [0, down - 1], strip, mask, TRIM.most);
   return {
-    flatHem: sided(side => flat[side].sweep),
+    flatHem: flat,
     dip: share => shown * seen(unwrapped(share)) + sag * (1 - share ** 2),
     trim: sided(
       side => share =>
-        ramp(share, ...TRIM.fades) * own((1 + side * share) / 2, 1)[1] +
-        scale * flat[side].tie(unwrapped(share)),
+        ramp(share, ...TRIM.fades) * own((1 + side * share) / 2, 1)[1],
     ),
   };
 }

@@ -129,10 +129,10 @@ describe('clothes', { timeout: 60_000 }, () => {
     },
   );
 
-  test('both sleeves folded across a shirt are patched, and its buttons stay', async () => {
+  test('a sleeve folded across a shirt is patched, and its buttons stay', async () => {
     const picture = shapes(
       `<path d="M-8 6H8L22 10L32 34L22 52V84H-22V52L-32 34L-22 10Z" fill="#d11"/>
-       <path d="M-18 44h10v14h-10ZM8 44h10v14h-10Z" fill="#11d"/><path d="M-2 10h4v74h-4Z" fill="#1c1"/>`,
+       <path d="M-18 44h10v14h-10Z" fill="#11d"/><path d="M-2 10h4v74h-4Z" fill="#1c1"/>`,
     );
     const look = await tryOn([{ type: 'shirt', sleeves: 'long', picture }]);
     const levels = spaced(48, 70, 12);

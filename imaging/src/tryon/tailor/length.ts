@@ -60,15 +60,18 @@ function seenOf(found: Landmarks, piece: Piece, cut: UpperCut): number {
   const { mask, bodice } = found;
   const graded =
     flatLengthOf(found) * (1 + EASE.widens * (cut.ease - EASE.usual));
-  if (cut.hem[0] > LEVEL.crotch) return clamp(LONG(graded), ...cut.hem);
-  if (bodice.sleeves === 'none')
-    return clamp(SHORT(graded * EASE.vest), ...cut.hem);
-  const flat = findSleeves(mask, bodice, piece.sleeves);
   const sleeve =
-    sleevesOf(piece) === 'long'
-      ? clamp(longerOf(flat), ...RULER.believed)
+    bodice.sleeves !== 'none' && sleevesOf(piece) === 'long'
+      ? clamp(
+          longerOf(findSleeves(mask, bodice, piece.sleeves)),
+          ...RULER.believed,
+        )
       : RULER.usual;
-  const level = SHORT(graded / (sleeve / RULER.usual) ** RULER.weight);
+  const length = graded / (sleeve / RULER.usual) ** RULER.weight;
+  if (cut.hem[0] > LEVEL.crotch) return clamp(LONG(length), ...cut.hem);
+  if (bodice.sleeves === 'none')
+    return clamp(SHORT(length * EASE.vest), ...cut.hem);
+  const level = SHORT(length);
   const hem = meanOfSides(side => bodice.width[side](bodice.hem[side]));
   const isTunic =
     cut.hem[1] > LEVEL.hip &&

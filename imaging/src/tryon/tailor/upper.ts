@@ -22,9 +22,9 @@ import type { Build } from '../figure/builds';
 import { shoulderCap } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { UpperCut } from '../kinds/cuts';
-import { isPlain, sleevesOf } from '../kinds/labels';
+import { sleevesOf } from '../kinds/labels';
 import { type Bodice, findBodice } from '../landmarks/bodice';
-import { findFolds } from '../landmarks/folds';
+import { findFold } from '../landmarks/folds';
 import { findNeck, type Neck } from '../landmarks/neck';
 import { type Panel, type Ply, UNSHADED } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
@@ -144,28 +144,18 @@ function panelsOf(
     : [panel(whole, SIDES)];
 }
 
-/** The cloth, without any sleeve that lies across it. A picture cannot be patched, nor can both sides of a print. */
-function frontOf(
-  piece: Piece,
-  cloth: Cloth,
-  { chest, armpit, hem }: Bodice,
-  folds: Side[],
-): Cloth {
-  const isLong = sleevesOf(piece) === 'long';
-  const canPatch =
-    folds.length === 1 ? piece.pattern !== 'graphic' : isPlain(piece);
-  if (!isLong || !canPatch || folds.length === 0) return cloth;
-  const from = (canOpen(piece) ? FOLD.placket : -FOLD.pastMiddle) * chest;
-  return mended(
-    cloth,
-    { colour: piece.colour, pattern: piece.pattern },
-    folds.map(side => ({
-      side,
-      from,
-      top: armpit - FOLD.above * chest,
-      bottom: Math.min(hem[side], armpit + FOLD.below * chest),
-    })),
-  );
+/** The cloth, without any sleeve that lies across it. A picture cannot be patched. */
+function frontOf(piece: Piece, cloth: Cloth, bodice: Bodice): Cloth {
+  const canPatch = sleevesOf(piece) === 'long' && piece.pattern !== 'graphic';
+  const side = canPatch && findFold(cloth.mask, bodice);
+  if (!side) return cloth;
+  const { chest, armpit, hem } = bodice;
+  return mended(cloth, {
+    side,
+    from: (canOpen(piece) ? FOLD.placket : -FOLD.pastMiddle) * chest,
+    top: armpit - FOLD.above * chest,
+    bottom: Math.min(hem[side], armpit + FOLD.below * chest),
+  });
 }
 
 function liningOf({ body }: Front, { colour }: Swatch): Panel {
@@ -229,13 +219,7 @@ export function tailorUpper(
   return {
     panels: [
       ...straps,
-      ...panelsOf(
-        front,
-        opening,
-        frontOf(piece, cloth, bodice, findFolds(mask, bodice)),
-        cut,
-        build,
-      ),
+      ...panelsOf(front, opening, frontOf(piece, cloth, bodice), cut, build),
     ],
     lining: gap && body.end > LEVEL.crotch ? [liningOf(front, swatch())] : [],
     collar: { style: neck.collar, plies },
