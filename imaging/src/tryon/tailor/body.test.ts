@@ -159,6 +159,16 @@ describe('sleeves', { timeout: 60_000 }, () => {
     expect(look.at(beside, 84) === 'red').toBe(isWide);
   });
 
+  test('a full one does not show beside the sleeve over it', async () => {
+    const look = await tryOn([
+      { type: 'shirt', sleeves: 'long', picture: top('bell', 'V60H-1') },
+      cutout('blazer', 'blue'),
+    ]);
+    const across = spaced(-2, 9, 23).map(x => look.at(arm.centre(80) + x, 80));
+    expect(across).toContain('blue');
+    expect(across).not.toContain('red');
+  });
+
   test('the cuff of a bent one is worn level', async () => {
     const cuffs = '<path d="M33 51h10v5h-10ZM-43 51h10v5h-10Z" fill="#1c1"/>';
     const picture = top('bent', 'V60H-1', cuffs);

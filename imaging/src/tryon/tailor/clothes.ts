@@ -99,7 +99,8 @@ function sewSleeves(
     if (isHidden && index !== shirt) return [];
     const isOverCuffs =
       shirt >= 0 && index > shirt && sleeves.cuff >= LEVEL.wrist;
-    return [sleeves.sew(arm, isOverCuffs ? CUFF_SHOWN : 0)];
+    const isCovered = index < worn.length - 1;
+    return [sleeves.sew(arm, isOverCuffs ? CUFF_SHOWN : 0, isCovered)];
   });
 }
 

@@ -40,8 +40,8 @@ import { flatLengthOf } from './length';
 export interface Sleeves {
   /** The level of the cuffs. */
   cuff: number;
-  /** `shorter` is in centimetres, to let the cuffs beneath show. */
-  sew(arm: Limb, shorter: number): Ply;
+  /** `shorter` is in centimetres, to let the cuffs beneath show. Another sleeve over it flattens it. */
+  sew(arm: Limb, shorter: number, isCovered: boolean): Ply;
 }
 
 interface Armhole {
@@ -170,17 +170,15 @@ export function tailorSleeves(
   const flat = findSleeves(cloth.mask, bodice, piece.sleeves);
   const flatChest = flatChestOf(build);
   const { label, level } = reachOf(piece, cut, found, flat);
-  const fullness =
-    bodice.sleeves === 'spread' && piece.fit !== 'close'
-      ? fullnessOf(flat, label)
-      : () => 0;
-  const isGathered =
-    cut.cuff === 'gathered' && label !== 'short' && fullness(1) < FULLNESS.bell;
+  const isLoose = bodice.sleeves === 'spread' && piece.fit !== 'close';
   const snug = SLACK.least + armhole.padding * SLACK.ofPadding;
   const slack =
     snug + cut.ease * SLACK.ofEase + ROOM[piece.fit ?? 'seen'].sleeve;
 
-  const sew = (arm: Limb, shorter: number): Ply => {
+  const sew = (arm: Limb, shorter: number, isCovered: boolean): Ply => {
+    const fullness = isLoose && !isCovered ? fullnessOf(flat, label) : () => 0;
+    const isBell = fullness(1) > FULLNESS.bell;
+    const isGathered = cut.cuff === 'gathered' && label !== 'short' && !isBell;
     const cuff = level - shorter;
     const length = cuff - LEVEL.shoulder;
     const band = cuff - CUFF.height;
