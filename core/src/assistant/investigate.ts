@@ -35,7 +35,7 @@ import {
 import type { Reading } from './reading/grammar/readQuery';
 import { typedName } from './things/describe';
 import { itemsCalled, nearestTo } from './things/names';
-import { namesThings, select } from './things/select';
+import { namesThings, passing, select } from './things/select';
 import { namesOf, quoted } from './wording';
 
 /** Up to this many things that answer to one name are each spoken of. */
@@ -103,11 +103,9 @@ function withoutName(name: NameFilter, question: Question): Finding {
   const answerFor = (filters: Filter[]): Finding =>
     answer(questionFor({ ...query, filters }, question));
   const others = query.filters.filter(filter => filter !== name);
-  const notes = notesMentioning(typed.split(' '), question.everything).slice(
-    0,
-    FEW,
-  );
-  if (notes.length > 0 && !others.some(namesThings)) {
+  const owners = passing(others.filter(namesThings), question);
+  const notes = notesMentioning(typed.split(' '), owners).slice(0, FEW);
+  if (notes.length > 0) {
     return {
       sentences: notes.map(note => note.sentence),
       items: notes.map(note => note.item),

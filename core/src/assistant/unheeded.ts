@@ -123,6 +123,7 @@ function goesWithoutSaying(
     return true;
   if (tag.cue === 'cheap' && topic === 'repair') return true;
   if (tag.cue === 'sell' && fields[0] === 'resale') return true;
+  if (tag.cue === 'replace' && fields[0] === 'replacement') return true;
   if (tag.cue === 'share' && fields[0] === 'loss') return !groupBy;
   if (tag.cue === 'share' && groupBy) return has(tags, 'most', 'biggest');
   // Advice holds for the months ahead, and "before the move" is only why it is wanted.

@@ -37,15 +37,26 @@ export function isPlural(item: Item): boolean {
   return kindsCalled(word)?.some(it => !it.noun.endsWith(word)) ?? false;
 }
 
+const VERBS: Record<string, string> = { is: 'are', was: 'were', has: 'have' };
+/** The owner's own words, a subject with its verb, or else "it" or "its" alone. */
+const SINGULAR =
+  /“[^”]*”|\(.*?\)|\b(it|and(?= has | loses )) ((?:seldom )?(?:would|will|can|came|cost|sold|looked|(?!as|indoors)\w+s))\b|\bits?\b/gi;
+
+/** Words are written of "it". This puts them in the plural where the name is. */
+export function inNumber(item: Item, text: string): string {
+  if (!isPlural(item)) return text;
+  return text.replace(SINGULAR, (all, subject?: string, verb?: string) => {
+    if (!subject || !verb)
+      return all.replace(/^its/, 'their').replace(/^it/, 'them');
+    const they = subject.replace('It', 'They').replace('it', 'they');
+    return `${they} ${VERBS[verb] ?? verb.replace(/(?<=do)es$|s$/, '')}`;
+  });
+}
+
 /** A fact with its subject, and its verbs to agree: "“Blue jeans” are…", "It is…". */
 export function said(item: Item, fact: string, isNamed = true): string {
-  if (!isPlural(item)) return `${isNamed ? quoted(item.name) : 'It'} ${fact}`;
-  const agreed = fact
-    .replace(/^(is|was)\b/, verb => (verb === 'is' ? 'are' : 'were'))
-    .replace(/(^|, and )has\b/g, '$1have')
-    .replace(', and loses', ', and lose')
-    .replace(/ its (?=\S+ life|page|value|return)/, ' their ');
-  return `${isNamed ? quoted(item.name) : 'They'} ${agreed}`;
+  const sentence = inNumber(item, `It ${fact}`);
+  return isNamed ? sentence.replace(/^\w+/, () => quoted(item.name)) : sentence;
 }
 
 export function namesOf(things: readonly { name: string }[]): string {

@@ -1,4 +1,4 @@
-import { difference, groupBy, orderBy, uniq } from 'es-toolkit/array';
+import { difference, groupBy, isSubset, orderBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { formatDay, monthOf } from '../../basics/dates';
@@ -20,10 +20,11 @@ import type { Dimension, Field, Filter, MoneyField } from '../query';
 import { titleOf } from '../things/describe';
 import { isFigure, isMoney, usesDuring } from '../things/figures';
 import { kindIn } from '../things/names';
-import { select } from '../things/select';
+import { alternativesIn, select } from '../things/select';
 import { exactly, type Optional, percent } from '../wording';
 
 import { noteShowing } from './notes';
+import { uneven } from './unclear';
 
 interface Group {
   title: string;
@@ -219,11 +220,26 @@ export function grouped(question: Question, dimension: Dimension): Finding {
   };
 }
 
+/** Sides must differ in one way only. None lies within another, and only a colour or the like may be empty. */
+function areUneven(question: Question, sides: Filter[]): boolean {
+  const pairs = alternativesIn(question.query.filters).filter(it => it[1]);
+  const names = sides.filter(it => it.by === 'name');
+  const sets = names
+    .map(it => select([it], question))
+    .filter((set, at) => set[0] ?? !names[at]!.terms.some(it => it.traits));
+  const isWithin = (set: Item[]): boolean =>
+    sets.some(other => other !== set && isSubset(other, set));
+  return pairs.length > 1 || sets.some(isWithin);
+}
+
 /** "The kitchen and the garage", "2025 or 2026". Null if their figure has no sum. */
 export function compared(question: Question, sides: Filter[]): Finding | null {
-  const { filters, fields } = question.query;
-  const weight = weightOf(fields);
+  const { filters, fields, order, tally } = question.query;
+  const isByWho = sides[0]?.by === 'borrower';
+  const weight = weightOf(difference(fields, isByWho ? ['loan'] : []));
   if (!weight) return null;
+  if ((order ?? tally === 'compare') && areUneven(question, sides))
+    return uneven(question);
   const shared = filters.filter(filter => !sides.includes(filter));
   const groups = sides.map(side => ({
     title: capitalise(titleOf(side, question).replace(/^(in|on) /, '')),

@@ -13,7 +13,7 @@ import {
   type Question,
   sumOf,
 } from '../finding';
-import { exactly, type Optional, quoted, roughly } from '../wording';
+import { exactly, inNumber, type Optional, quoted, roughly } from '../wording';
 
 import { noteShowing } from './notes';
 
@@ -79,7 +79,7 @@ export function sell(question: Question): Finding {
       leftOut(question, items, fetches),
       items.length > 1 &&
         fastest &&
-        `Start with ${quoted(fastest.name)}: it loses value fastest.`,
+        `Start with ${quoted(fastest.name)}: ${inNumber(fastest, 'it loses value fastest')}.`,
     ],
     items: highestFirst(items, item => Number(item === fastest)),
     noteOf: noteShowing(['resale', 'idle'], question),

@@ -52,6 +52,7 @@ export function noteShowing(
   const [amountLabel, explainedBy] = MONEY[money ?? 'value'];
   const others = fields.filter(field => field !== money);
   const captioned = others.length > 0 ? others : [explainedBy ?? 'where'];
+  const outlasts = money && money !== 'book' && money !== 'resale';
   return item => ({
     caption: joined(
       captioned.map(field =>
@@ -62,7 +63,9 @@ export function noteShowing(
       ' · ',
     ),
     amountMinor:
-      money || isOwned(item) ? AMOUNTS[money ?? 'value'](item, context) : null,
+      isOwned(item) || outlasts
+        ? AMOUNTS[money ?? 'value'](item, context)
+        : null,
     amountLabel,
   });
 }

@@ -10,7 +10,7 @@ import type { Finding, Question } from '../finding';
 import type { Field, Topic } from '../query';
 import { ageOf, FACTS } from '../things/facts';
 import { STATES } from '../things/states';
-import { exactly, joined, type Optional, quoted } from '../wording';
+import { exactly, inNumber, joined, type Optional, quoted } from '../wording';
 
 import { againstSum } from './letGo';
 import { factsAbout } from './things';
@@ -139,7 +139,7 @@ export function adviceOn(question: Question): Finding | null {
   if (!advise) return null;
   const [first, ...others] = items.map(item =>
     isOwned(item)
-      ? joined(advise(factsOf(item), question))
+      ? inNumber(item, joined(advise(factsOf(item), question)))
       : factsAbout(item, [], question),
   );
   return {

@@ -68,10 +68,13 @@ export function trend(question: Question): Finding {
     items,
     item => (bookValue(item, start) ?? 0) - (bookValue(item, end) ?? 0),
   );
+  const rest = end === today ? value - then + worn : 0;
   return {
     sentences: [
       `The value of ${things} is ${now} today. On ${formatDay(day)} it was ${exactly(question, then)}${value === then ? ' too' : `, so it is ${value > then ? 'up' : 'down'} ${exactly(question, Math.abs(value - then))}`}.`,
       `From ${formatDay(start)} to ${formatDay(end)}, depreciation took off ${exactly(question, worn)}.`,
+      rest !== 0 &&
+        `Purchases, disposals and valuations ${rest > 0 ? 'added' : 'took off'} ${exactly(question, Math.abs(rest))}.`,
       smallPrint(question, items, 'value'),
     ],
     about: items,

@@ -17,7 +17,7 @@ import {
 } from '../finding';
 import { LATEST } from '../reading/words/dates';
 import { measure } from '../things/figures';
-import { namesOf, type Optional, roughly } from '../wording';
+import { inNumber, namesOf, type Optional, roughly } from '../wording';
 
 const MOST_NAMED = 3;
 
@@ -71,7 +71,7 @@ export function wearNote(question: Question): (item: Item) => Note {
     const life =
       daysLeft > 0
         ? `About ${spanText(daysLeft)} to go`
-        : `Past its ${item.lifeYears}-year life`;
+        : `Past its ${item.lifeYears}-year life, in ${item.condition} condition`;
     return {
       caption: advice.verdict === 'replace' ? advice.reason : life,
       amountMinor: amountOf(question, 'replacement')(item),
@@ -80,27 +80,25 @@ export function wearNote(question: Question): (item: Item) => Note {
   };
 }
 
+const namedUpTo = (most: number, items: Item[]): string =>
+  items.length > most ? plural(items.length, 'item') : namesOf(items);
+
 function worthRepairing({ items, factsOf }: Question): Optional {
   const poor = items.filter(
     item =>
       item.condition === 'poor' && adviseOn(factsOf(item)).verdict === 'repair',
   );
-  const which =
-    poor.length > MOST_NAMED ? plural(poor.length, 'item') : namesOf(poor);
   return (
-    poor.length > 0 && `Try a repair first for ${which}, in poor condition.`
+    poor.length > 0 &&
+    `Try a repair first for ${namedUpTo(MOST_NAMED, poor)}, in poor condition.`
   );
 }
 
 function notInUse(question: Question): Optional {
   const spare = ageingIn(question).filter(item => !isInUse(item, question));
-  const which =
-    spare.length > 3 * MOST_NAMED
-      ? plural(spare.length, 'item')
-      : namesOf(spare);
   return (
     spare.length > 0 &&
-    `Also near or past the end of life, but not in use: ${which}.`
+    `Also near or past the end of life, but not in use: ${namedUpTo(3 * MOST_NAMED, spare)}.`
   );
 }
 
@@ -120,8 +118,8 @@ export function replace(question: Question): Finding {
       `${plural(items.length, 'item')}${within} may need replacing ${when}, for about ${roughly(question, cost)}.`,
       leftOut(question, items, amountOf(question, 'replacement')),
       urgent
-        ? `Start with “${first.name}”: it is already worn out.`
-        : 'None of these is worn out yet, so there is time to wait for a good price.',
+        ? inNumber(first, `Start with “${first.name}”: it is already worn out.`)
+        : 'By their condition none is urgent, so there is time to wait for a good price.',
       worthRepairing(question),
       notInUse(question),
     ],

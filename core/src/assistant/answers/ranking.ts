@@ -105,7 +105,8 @@ export function beyond(mark: Item, question: Question): Finding {
   const sign = query.order === 'least' ? -1 : 1;
   const score = (item: Item): number =>
     sign * (measure(figure, item, question) ?? NaN);
-  const items = select(filters, question).filter(
+  const others = select(filters, question).filter(item => item !== mark);
+  const items = others.filter(
     item => canBeRanked(figure, item, question) && score(item) > score(mark),
   );
   const side =
@@ -114,6 +115,9 @@ export function beyond(mark: Item, question: Question): Finding {
     sentences: [
       `${said(mark, FACTS[figure](mark, question))}.`,
       `You have ${describe(items, filters, question)} ${side[sign < 0 ? 1 : 0]}.`,
+      figure === 'value' &&
+        filters.length > 0 &&
+        `In all, your ${describe(others, filters, question)} come to ${exactly(question, sumOf(question, others, amountOf(question, figure)))}.`,
     ],
     items: highestFirst(items, score),
     noteOf: noteShowing([figure], question),

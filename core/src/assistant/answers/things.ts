@@ -76,9 +76,7 @@ function outlineOf(item: Item): Field[] {
 /** A few things that were named, each in a sentence of its own. */
 function particulars(question: Question): Finding {
   const { query, items } = question;
-  const isPlaced = query.filters.some(
-    ({ by }) => by === 'room' || by === 'place' || by === 'box',
-  );
+  const isPlaced = query.filters.some(it => /^(room|place|box)$/.test(it.by));
   const fields = uniq<Field>([
     ...(query.groupBy ? [FIELD_OF[query.groupBy]] : []),
     ...fieldsShown(query),
@@ -179,7 +177,8 @@ export function aboutThings(question: Question): Finding {
     if (tally === 'compare' && order && named.length === 1 && fields.length < 2)
       return beyond(only!, question);
     // "Is my drill in the garage?" is answered by where it is.
-    return particulars({ ...question, items: uniq(named.flat()) });
+    if (!sides?.some(it => it.by === 'name' && !namesThings(it)))
+      return particulars({ ...question, items: uniq(named.flat()) });
   }
   const shown = fieldsShown(query);
   if (tally === 'every') return checked(question, shown);

@@ -113,6 +113,9 @@ export function unclear(
   );
 }
 
+export const uneven = (question: Question): Finding =>
+  declining(question, 'I cannot tell those sides apart. Ask about each.');
+
 export function noSuchPlace(
   question: Question,
   { by, label }: PlaceFilter,

@@ -336,6 +336,8 @@ export function questionsIn(clauses: Clause[]): Tag[][] {
       !open.some(tag => tag.cue === 'save') &&
       isAsking(open) &&
       isAsking(clause) &&
+      // "Which things, other than clothes, were bought?" is one question.
+      !(/^w(as|ere)$/.test(clause[0]!.text) && isCue(clause[1], 'buy')) &&
       clause.some(tag => !isFiller(tag) && !isCue(tag, 'what', 'and', 'one'));
     if (open && !isOwn) open.push(implied(BREAK), ...clause);
     else questions.push([...clause]);

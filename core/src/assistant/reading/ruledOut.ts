@@ -1,6 +1,7 @@
 import { dropWhile, takeWhile } from 'es-toolkit/array';
 
-import { implied, isCue, isFiller, Sentence } from './grammar/sentence';
+import { has, implied, isCue, isFiller, Sentence } from './grammar/sentence';
+import { SUBJECT_CUES } from './words/cues';
 import { isOfDay } from './words/dressing';
 import type { Tag } from './words/tags';
 
@@ -15,6 +16,15 @@ export function isDeniedDay(tag: Tag, remark: Tag[]): boolean {
   return /^not (going|at|in|so|very)$/.test(`${last?.text} ${last?.after}`);
 }
 
+/** In "I lent Sam the ladder, does he have anything else?" the remark says where to look. */
+function isUnsaid(tag: Tag, question: Tag[]): boolean {
+  if (question.some(it => it.filter ?? it.time)) return false;
+  if (tag.time) return has(question, 'buy', 'sold');
+  if (has(question, ...SUBJECT_CUES))
+    return tag.filter?.by === 'borrower' && has(question, 'get', 'lend');
+  return !!tag.filter || isCue(tag, 'warranty', 'lend', 'laundry', 'forSale');
+}
+
 /** The word that puts the things of a remark out of the running. */
 function reasonAgainst(question: Tag[], told: Tag[]): Tag | undefined {
   const denial = (
@@ -27,7 +37,7 @@ function reasonAgainst(question: Tag[], told: Tag[]): Tag | undefined {
       told.find(tag => tag.cue === 'keep' || tag.lead === 'love') ??
       question.find(tag => tag.cue === 'else')
     );
-  const rest = question.find(tag => tag.text === 'rest');
+  const rest = question.find(tag => /^(rest|else|others?)$/.test(tag.text));
   if (!question.some(isDressing))
     return denial(next => isCue(next, 'care')) ?? rest;
   return (
@@ -59,6 +69,7 @@ export function ruledOut(question: Tag[], remark: Tag[]): Tag[] {
   const rest = remark.filter(
     tag =>
       tag.number !== undefined ||
+      (reason.cue === 'else' && isUnsaid(tag, question)) ||
       (question.some(isDressing) &&
         (isOfDay(tag) ||
           tag.time ||

@@ -18,7 +18,7 @@ import {
   NOTHING,
   standingFor,
 } from './earlier';
-import { ofTheSameThing, retested, withinTheLast } from './inherit';
+import { asListed, ofTheSameThing, retested, withinTheLast } from './inherit';
 import { needsEarlier } from './needsEarlier';
 import { pickedOut, theOthers } from './parts';
 import { isElliptical, lacksSubject, pronounIn } from './pronouns';
@@ -70,6 +70,7 @@ function formOf(tags: Tag[]): Form {
       !/^(and|but|now|ok|okay|something)$/.test(tag.text) &&
       tag.cue !== 'whatAbout',
   );
+  const limit = tags.find(it => it.term ?? it.filter ?? it.cue === 'not');
   const qualifies =
     /^(just|only|as|overall)$/.test(opening?.text ?? '') ||
     (opening?.cue === 'not' &&
@@ -87,11 +88,12 @@ function formOf(tags: Tag[]): Form {
           /^with/.test(tag.after) &&
           !/^(the|which)$/.test(tag.before)),
     ) ||
+    (has(tags, 'else') && limit?.cue === 'not') ||
     tags.at(-1)?.text === 'only';
   const isFragment =
     (!isWhole ||
       (qualifies &&
-        has(tags, 'one') &&
+        has(tags, 'one', 'else') &&
         !has(tags, ...QUESTION_CUES, 'have') &&
         subjects.length === 0) ||
       (isWeather && !tags.some(isNoun) && !has(tags, 'what', 'things'))) &&
@@ -306,6 +308,6 @@ export function followOn(
   return (
     retested(tags, leaning, earlier, context) ??
     ofTheSameThing(leaning, earlier, context) ??
-    leaning
+    asListed(leaning, earlier, context)
   );
 }

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { intersection, partition } from 'es-toolkit/array';
 
 import type { Context } from '../../evidence';
 import type { Filter, Query } from '../../query';
@@ -118,6 +118,24 @@ export function withinTheLast(
       ![things.term?.sum, ...was.flatMap(shownBy)].includes(figure));
   if (isOther || source.pool().length < 2 || isRanking(source)) return null;
   return [...tags, GAP, things];
+}
+
+/** After an answer that held one dress, "the dress" is that one. */
+export function asListed(
+  tags: Tag[],
+  earlier: () => Earlier | undefined,
+  context: Context,
+): Tag[] {
+  const [tag, ...more] = tags.filter(it => it.term ?? it.filter);
+  if (!tag?.term?.kinds || tag.before !== 'the' || more[0]) return tags;
+  const { term, text } = tag;
+  const isMany = /[^s]s$/.test(text) && term.kinds?.[0]?.noun !== text;
+  if (isMany || has(tags, 'all', 'total', 'else', 'not')) return tags;
+  const all = select([{ by: 'name', terms: [term] }], context);
+  const met = all[1] ? intersection(all, earlier()?.items() ?? []) : [];
+  if (met.length !== 1) return tags;
+  const one = { ...tag, term: { ...term, ids: [met[0]!.id] } };
+  return tags.map(it => (it === tag ? { ...one, standsFor: [tag] } : it));
 }
 
 const ANOTHER =

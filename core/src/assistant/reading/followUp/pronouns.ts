@@ -32,6 +32,8 @@ function isRelative(tags: Tag[], at: number): boolean {
   const { text, before, after } = tags[at]!;
   if (text === 'both') return after !== 'of' && has(tags.slice(at), 'and');
   if (!/^(that|this|those|these)$/.test(text)) return false;
+  // "That of my clothing" repeats a word of its own question.
+  if (after === 'of') return true;
   const goesOn =
     text === 'that' &&
     (AUXILIARIES.has(after) ||

@@ -4,7 +4,7 @@ import { isFigure, isMoney } from '../../things/figures';
 import { alternativesIn } from '../../things/select';
 import { shownBy } from '../../things/states';
 import { MONEY_CUES } from '../words/cues';
-import { whole } from '../words/dates';
+import { shifted, whole } from '../words/dates';
 import { AUXILIARIES } from '../words/filler';
 import { since } from '../words/times';
 
@@ -15,9 +15,7 @@ import { rankedFirst, readShape, type Shape } from './shape';
 
 /** "Is everything in box 2 packed?" */
 function asksOfEvery(s: Sentence, filters: readonly Filter[]): boolean {
-  const isOfThose = filters.some(
-    it => it.by === 'name' && it.terms.some(term => term.ids),
-  );
+  const isOfThose = s.tags.some(tag => tag.term?.ids);
   const saysAll = s.tags.some(
     ({ text, before }) =>
       /^(all|everything|every)$/.test(text) && before !== 'that',
@@ -77,6 +75,18 @@ function markEither(s: Sentence, filters: Filter[]): void {
   const tests = filters.filter(it => it.by !== 'name');
   const pair = tests.length > 2 ? tests.filter(it => !('keys' in it)) : tests;
   if (pair.length === 2) for (const filter of pair) filter.isEither = true;
+}
+
+/** "Did I spend less in 2026?" is against the year before. */
+function timeBefore(s: Sentence, filters: Filter[]): Filter[] {
+  const [time, ...more] = filters.filter(it => it.by === 'date');
+  const isTrend = s.has('more', 'less') && s.has('spend', 'buy');
+  const isOther = s.has('what', 'than', 'compare', 'and', 'dear');
+  if (!time || more[0] || !isTrend || isOther) return [];
+  const { from, when } = time.period;
+  return ['year', 'month', 'week']
+    .filter(unit => whole(unit, from).when === when)
+    .map(unit => ({ ...time, period: whole(unit, shifted(from, -1, unit)) }));
 }
 
 /** A bare "when?" or "how long?" goes on with the last answer's day, or else is the purchase. */
@@ -164,6 +174,7 @@ export function aboutThings(s: Sentence, filters: Filter[], today: Day): Query {
       state: s.says('worn', 'used') ? 'used' : 'inUse',
     });
   if (!shape.order) markEither(s, filters);
+  else if (!shape.groupBy) filters.push(...timeBefore(s, filters));
   if (asksOfEvery(s, filters) && !fields.some(isMoney)) shape.tally = 'every';
   if (shape.groupBy === 'year') filters.push({ by: 'having', field: 'bought' });
   // The dashboard's twelve months, unless others are named.

@@ -41,6 +41,7 @@ function isPurchase(s: Sentence, { text, time }: Tag, today: Day): boolean {
 
 /** A day to come is only why a thing is looked for: "I need the tent on Saturday". */
 export function isOccasion(s: Sentence, { time }: Tag, today: Day): boolean {
+  if (time && time.past.from > today && s.has('disaster')) return true;
   return (
     time !== undefined &&
     time.future.to >= today &&

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit/array';
 
 import type { Query } from '../../query';
 import { isMoney } from '../../things/figures';
-import { namesThings } from '../../things/select';
+import { alternativesIn, namesThings } from '../../things/select';
 import { DIMENSION_CUES, SUBJECT_CUES } from '../words/cues';
 import type { Tag } from '../words/tags';
 
@@ -38,6 +38,11 @@ function unusedIn(
     (/^(month|year)$/.test(groupBy ?? '') &&
       (fields[0] === 'uses' || !filters.some(namesThings))) ||
     s.tags.filter(tag => tag.time).length > 1;
+  const isPaired = alternativesIn(filters).some(it => it.length > 1);
+  const isPivot = ({ cue, text }: Tag): boolean =>
+    (cue === 'than' && tally === 'compare') ||
+    (filters.length > 1 &&
+      (cue === 'compare' || (text === 'or' && s.has('more', 'less'))));
   // A thing's outline answers "tell me about it", and nothing more pointed.
   const isOutline =
     fields.length === 0 &&
@@ -58,7 +63,7 @@ function unusedIn(
       (isSplit &&
         /^(uses|upkeep)$/.test(fields[0] ?? '') &&
         !s.says('not') &&
-        Boolean(tag.time ?? tag.cue === groupBy)) ||
+        Boolean(tag.time ?? (groupBy && tag.cue === groupBy))) ||
       (tag.cue === 'share' && s.has('pay') && fields[0] === 'resale') ||
       (/^(since|before|after)$/.test(tag.lead) &&
         !isFiller(tag) &&
@@ -91,9 +96,8 @@ function unusedIn(
       // Only uses are counted in times, and "bought twice" is none.
       (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||
       // A comparison needs its other side.
-      (tag.cue === 'than' &&
-        tally === 'compare' &&
-        filters.length < 2 &&
+      (isPivot(tag) &&
+        !isPaired &&
         fields.length < 2 &&
         fields[0] !== 'loss' &&
         !filters.some(namesThings)) ||

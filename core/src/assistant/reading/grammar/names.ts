@@ -124,9 +124,10 @@ export function readNames(s: Sentence, topic: Topic): Filter[] {
   // "Which jeans, blue or black?" has two sides and not three.
   if (
     sets.length > 2 &&
-    sets[0]!.last[0]!.before === 'which' &&
-    s.says('or') &&
-    s.says(BREAK)
+    s.says(BREAK) &&
+    (sets[0]!.last[0]!.before === 'which'
+      ? s.says('or')
+      : sets.every(({ tags }, at) => tags.some(isNoun) === (at === 0)))
   ) {
     const nouns = sets.shift()!.tags;
     for (const { tags } of sets) if (!tags.some(isNoun)) tags.push(...nouns);

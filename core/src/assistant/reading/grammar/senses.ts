@@ -61,6 +61,7 @@ const SENSES: [RegExp, Cue | undefined, Fits][] = [
   [/^forget$/, 'not', (s, tag) => !tag.before && !!s.after(tag)[0]?.term],
   [/^(approach|near|reach)(ing|ed)$/, undefined, s => s.has('replace')],
   [/^go$/, 'letGo', leaves],
+  [/^go to$/, undefined, (_, tag) => /^(for|to|i|we)$/.test(tag.before)],
   [/^(again|new)$/, 'replace', rebuys],
   [/^sell for$/, 'sell', raises],
   [/^(put|dress|dressed)$/, 'wear', dresses],

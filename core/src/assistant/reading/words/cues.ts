@@ -29,7 +29,7 @@ const JOINING = {
   and: 'and, or, plus, as well as, along with, nor',
   not: `not, no, never, neither, without, missing, lack/lacks/lacking, except, excluding/exclude/excl, apart/aside from,
     other/rather than, instead of, besides, minus, ignoring/ignore, leave/leaving out, non, yet to, not have got,
-    hate/dislike, avoid/avoiding, skip/skipping`,
+    hate/dislike, sick/tired/bored of, avoid/avoiding, skip/skipping`,
   have: 'have/has/had, is/am/are having, own/owns/owned, have/has got, got any, possess',
   thing: 'thing, item, piece, possession, object, asset, belonging',
   things: `things, items, pieces, possessions, objects, assets, belongings, stuff, gear, kit, equipment,
@@ -37,7 +37,7 @@ const JOINING = {
   all: `everything, all, whole, entire, house, home, flat, apartment, inventory, contents, overall,
     whole lot, whole/entire house/flat/apartment/place`,
   one: 'one, ones',
-  else: 'else, elsewhere, another, other/others, different, shuffle, try again, any more',
+  else: 'else, elsewhere, another, other/others, different, alternative/alternatives, shuffle, try again, any more',
 };
 
 const SHAPING = {
@@ -51,7 +51,7 @@ const SHAPING = {
   less: 'less, lower, fewer',
   than: 'than',
   compare:
-    'compare/compared/comparison, vs/versus, against, relative to, difference, gap between',
+    'compare/compared/comparison, vs/versus, against, relative to, difference, gap between, stack/stacks/measure/measures up',
   over: 'over, above, exceed/exceeding/exceeds/exceeded, upwards/north of, in excess of',
   under: 'under, below',
   atLeast: 'at least, no/not less than, or/and more/over/above/up',
@@ -174,7 +174,7 @@ const EVENTS = {
   warranty: 'warranty/warranties, guarantee/guarantees/guaranteed, applecare',
   covered: 'covered, have/has cover',
   expire:
-    'expire/expires/expiring/expiry/expiration, run/runs/running out, end/ends/ending, finish/finishes/finishing, lapse',
+    'expire/expires/expiring/expiry/expiration, run/runs/running out, end/ends/ending, finish/finishes/finishing, lapse/lapses',
   expired:
     'expired, ran out, has/have/already run out, ended, lapsed, out of warranty/guarantee, no/not longer/more under/in/covered',
   pack: 'pack/packing, finished packing',
@@ -240,10 +240,10 @@ const DETAILS = {
 
 const DRESSING = {
   outfit:
-    'outfit, a look, ootd, put/throw together, get dressed, dress me/for, should/do dress',
+    'outfit, ensemble, a look, ootd, put/throw together, get dressed, dress me/for, should/do dress',
   gap: 'gap/gaps, missing from/in wardrobe/closet, wardrobe/closet missing/lack/lacking/need',
   outfits: 'outfits, looks, combos/combinations',
-  goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/put/team/combine/good/well/nice/ok/okay/best with, match/matches/matching, can combine,
+  goesWith: `go/goes/going/work/works/pair/pairs/paired/wear/put/team/combine/combines/good/well/nice/ok/okay/best with, match/matches/matching, can combine,
     go/work together, goes good/well/best, can/could go with, get away with, style/styling, pair it/them, clash/clashes`,
 };
 

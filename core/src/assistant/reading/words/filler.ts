@@ -15,7 +15,7 @@ export const AUXILIARIES = wordsIn(
   'is are was were am do does did have has had can could should shall would will may might',
 );
 export const PEOPLE =
-  wordsIn(`people person persons friend friends family wife husband partner boyfriend girlfriend sister brother son
+  wordsIn(`people person persons friend friends family wife husband hubby partner boyfriend girlfriend sister brother son
     daughter kids kid children parents cousin neighbour neighbor neighbours boss colleague landlord guy
     lady mate police company mum mom mother dad father grandson granddaughter uncle aunt flatmate roommate`);
 
@@ -74,7 +74,7 @@ export const FILLER = new Set([
     pair pairs set sets number numbers figure time day days place spot way point part full complete
     single individual individually separate separately together various certain particular specific actual
     real exact rough proper main general usual normal regular important useful valid somewhere anywhere
-    everywhere around nothing none whatever collection situation level wise terms order round`),
+    everywhere around nothing none whatever collection situation obvious suitable appropriate attributable level wise terms order round`),
 ]);
 
 /** Turns of phrase whose words would otherwise be read one by one. */
@@ -90,7 +90,7 @@ export const fillerPhrases = once(
           one more thing/question, last question, next question, i have question, got question, on record/file,
           at home, around/in house/home, if any/anything/so, more or less, give or take, no worries, no wait,
           make/makes/has/have sense, make sure, can/could/may see/get/have list, a list, lying around anywhere,
-          records say/show, my records say/show, to/on my records, go to a/an/the, got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, a second, top of head,
+          records say/show, my records say/show, to/on my records, go to a/an/the, got it, where do/should start/begin, how bad, of house/flat/apartment, in flat/apartment, end/ended/ends up, by now, for now/me/example/instance, a rough idea/estimate, am/are broke, flat broke, each one, of each, next to, if had to, have/has/had to, at end of day, in end, a second, top of head,
           for life of me, ages/while ago/back, back then, account/accounts/accounted/accounting for, made up of, consist/consists of, cut/cutting back/down, have/had/having/take/took look, other people/persons, since purchase/purchased/buying/new/bought/got, since date/day/time of purchase`,
       }).map(([phrase]) => phrase),
     ),

@@ -93,6 +93,13 @@ const REWRITES: [RegExp, string][] = [
     /\bthis (week|month|year) (\w+ )?(than|or|and|vs|with|to) last(?=\W*$|,| on | for )/,
     '$& $1',
   ],
+  // Other ways to say "more than".
+  [/\bas (?:much|many)( \w+)? as (?=(my|our|the) )/, 'more$1 than '],
+  [/\b(?:as|more) (expensive|valuable|often) as\b/, 'more $1 than'],
+  [
+    /^(?:and |is |was )+((?:in |the |last |this )*\w+),?(?: is| was)?(?: it)? (?:more or less|higher or lower)\W*$/,
+    'is that more than $1',
+  ],
   // Counts in words.
   [/\b(a )?year and a half\b/g, '18 months'],
   [/\bhalf a year\b/g, '6 months'],
@@ -158,6 +165,7 @@ const SHORTHAND = {
   was: 'woz wos wuz waz',
   wash: 'wosh',
   does: 'duz',
+  goes: 'gos goez',
   is: 'iz',
   spend: 'spen',
   new: 'nu',

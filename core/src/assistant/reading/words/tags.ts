@@ -80,7 +80,7 @@ function longestPhrase(
 }
 
 /** "My black top" and "my records" are things, though the words have other uses. */
-function isThingHere({ words, before, earlier, home }: Spot): boolean {
+function isThingHere({ words, before, lead, earlier, home }: Spot): boolean {
   const [word = '', next = ''] = words;
   if (NUMBER.test(next) || /^(things?|items?|of|most)$/.test(next))
     return false;
@@ -88,7 +88,7 @@ function isThingHere({ words, before, earlier, home }: Spot): boolean {
   if (word === 'top')
     return (
       /^(what|which|a)$/.test(before) ||
-      (!next && /^(worn|expensive|\w+est|favou?rite)$/.test(before))
+      (!next && /^(worn|wear|expensive|\w+est|favou?rite)$/.test(lead))
     );
   return (
     (DEFINITE.has(before) || before === 'many') &&

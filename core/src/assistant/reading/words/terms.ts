@@ -13,7 +13,8 @@ import { dressingBook } from './dressing';
 import { LOOSE } from './filler';
 import type { HomeWords } from './homeWords';
 
-export const CLOTHES = /^(clothes|clothing|garments?|wardrobe|closet|apparel)$/;
+export const CLOTHES =
+  /^(clothes|clothing|garments?|wardrobe|closet|apparel|attire)$/;
 
 /** The closet's own tabs. */
 const SLOTS = new Map<string, Slot>([
