@@ -17,6 +17,16 @@ table('a comparison finds its sides', [
     'Blue jeans, Black jeans',
   ],
   ['of my sweaters, which is worth more, the cream or the grey', 'by $127.92'],
+  ['do i have more purple or black clothes', 'Purple clothes: 0 items'],
+  [
+    'which of the two sweaters was dearer',
+    '“Grey cashmere sweater” is the most',
+  ],
+  ['what is cheaper, fixing the mower or buying a new one', 'Repair it'],
+  [
+    'should i wear the boots or the loafers with the green skirt',
+    'with “Green skirt”, try',
+  ],
   ['what is worth more, my books or my records', 'a difference of $614.03'],
   ['who has more of my stuff, sam or priya', 'tie for the most: 2 items'],
   [
@@ -48,6 +58,7 @@ test.each([
   'do i wear the loafers more than my other shoes',
   'did i spend more on clothes in 2025 than on electronics in 2026',
   'is the kitchen worth more than all my clothes',
+  'is the attic worth more than the garage and the hall together',
   'which is worth more, the kitchen or my clothes',
 ])(
   'sides that overlap, or differ in two ways, are not weighed: %s',

@@ -18,6 +18,11 @@ table('“else” leaves out what the remark names, and looks where it says', [
     '$89',
     'Bluetooth speaker',
   ],
+  ['my kettle broke, what else is in poor condition', '1 item', 'Lawn mower'],
+  [
+    'my laptop is in the office, what else is in there',
+    '5 items in the Office',
+  ],
   ['i know the tv is under warranty, what else is', '7 items under warranty'],
 ]);
 
@@ -62,6 +67,15 @@ table('words that only colour a question change no answer', [
     'You paid $3,193 for 8 items',
   ],
 ]);
+
+test.each([
+  'i wore the blue jeans yesterday, what else could i wear',
+  'i am sick of the blue jeans, what could i wear',
+])('a look leaves out what has had its turn: %s', question => {
+  const { text, looks } = converse(question).reply;
+  expect(looks).not.toEqual([]);
+  expect(text).not.toContain('Blue jeans');
+});
 
 test('an outfit that is “suitable” is fully understood', () => {
   expect(converse('an outfit suitable for the office').isExact).toBe(true);

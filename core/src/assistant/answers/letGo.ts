@@ -88,10 +88,8 @@ export function sell(question: Question): Finding {
 }
 
 export function donate(question: Question): Finding {
-  const items = idleAdvisedTo('donate', question).slice(
-    0,
-    question.query.limit,
-  );
+  const { limit } = question.query;
+  const items = idleAdvisedTo('donate', question).slice(0, limit);
   if (items.length === 0) {
     const none = `I see nothing${among(question)} to give away yet. I look for things that sit idle and would fetch too little to sell.`;
     return { sentences: [none] };

@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 
 import { formatDay } from '../../basics/dates';
 import { listWords } from '../../basics/text';
@@ -26,14 +26,12 @@ const MOST_LOOKS = 6;
 
 const isSummery = (it: Garment): boolean => traitsOf(it).season === 'summer';
 
+const isTelling = (it: Filter): boolean =>
+  it.by === 'name' && !it.terms.every(term => term.isClothes || term.isLoose);
+
 /** Each set is a garment that was named, or those that would do: "which shoes". */
 function wantedSets({ query }: Question): Filter[][] {
-  const names = query.filters.filter(
-    it =>
-      it.by === 'name' &&
-      !it.isNegated &&
-      !it.terms.every(term => term.isClothes || term.isLoose),
-  );
+  const names = query.filters.filter(it => !it.isNegated && isTelling(it));
   const others = query.filters.filter(it => it.by !== 'name');
   return [...names.map(name => [name]), ...(others.length > 0 ? [others] : [])];
 }
@@ -83,7 +81,13 @@ export function looks(question: Question): Finding {
       sentences: [`Your closet has ${describe([], lacking, question)}.`],
     };
 
-  const sets = sortBy(wanted.map(wearable), ['length']);
+  // Two pairs of shoes cannot both be worn, so they are a choice.
+  const bySlot = groupBy(wanted.map(wearable), set => {
+    const slots = uniq(set.map(slotOf)).join();
+    return /^(shoes|bottom)$/.test(slots) ? slots : idsOf(set).join();
+  });
+  const merged = Object.values(bySlot).map(each => each.flat());
+  const sets = sortBy(merged, ['length']);
   const named = sets.filter(set => set.length === 1).flat();
   const day = {
     ...conditionsFor(named, { ...USUAL_DAY, ...query.conditions }),
@@ -103,7 +107,7 @@ export function looks(question: Question): Finding {
     !named.some(isSummery) &&
     garments.filter(isSummery).length < garments.length / 4;
   const pool = wearable(
-    query.filters.filter(it => it.by === 'name' && it.isNegated),
+    query.filters.filter(it => it.isNegated && isTelling(it)),
   ).filter(it => isOnOffer(it) && !(isAnySeason && isSummery(it)));
   const keeps =
     choices.length > 0 ? choices.map(piece => [...kept, piece]) : [[]];

@@ -31,20 +31,16 @@ const also = (field: Field, item: Item, question: Question): string =>
 const parting: Adviser = (facts, question) => {
   const { verdict } = adviseOn(facts);
   const { item, resaleMinor } = facts;
-  if (question.query.sum && resaleMinor !== null)
-    return [
-      verdictOn(facts),
-      also('resale', item, question),
-      item.currency === question.home.currency &&
-        againstSum(question, resaleMinor),
-    ];
+  const { sum } = question.query;
+  const isTold =
+    resaleMinor !== null &&
+    (!!sum || (verdict === 'keep' && !item.sentimental));
+  const isOwnMoney = item.currency === question.home.currency;
   return [
     verdictOn(facts),
-    verdict === 'keep' &&
-      !facts.item.sentimental &&
-      facts.resaleMinor !== null &&
-      also('resale', facts.item, question),
-    verdict === 'sell' && tipOn('resale', facts),
+    isTold && also('resale', item, question),
+    isTold && isOwnMoney && againstSum(question, resaleMinor),
+    !isTold && verdict === 'sell' && tipOn('resale', facts),
   ];
 };
 

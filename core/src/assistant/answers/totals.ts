@@ -128,9 +128,7 @@ function inOrder(question: Question, shown: readonly Field[]): Item[] {
   const figure = shown.find(isFigure) ?? 'value';
   if (isMoney(figure))
     return dearestFirst(question, question.items, amountOf(question, figure));
-  const sign = ['warranty', 'loan', 'life', 'condition'].includes(figure)
-    ? -1
-    : 1;
+  const sign = /^(warranty|loan|life|condition)$/.test(figure) ? -1 : 1;
   return highestFirst(question.items, item => {
     const amount = measure(figure, item, question);
     return amount === null ? Number.MIN_SAFE_INTEGER : sign * amount;

@@ -29,7 +29,7 @@ export type Clause = Tag[];
 
 const MOST_QUESTIONS = 3;
 const NARRATING =
-  /^(got|are|were|would|will|did|does|had|again|keeps|always|been|cleaned .+)$/;
+  /^(got|are|were|would|will|did|does|had|again|keeps|broke|always|been|cleaned .+)$/;
 const INTERJECTION =
   /^(and |ok\w* |\w*right )?(last one|if not|typical)$|^what with /;
 
@@ -242,12 +242,9 @@ function borrowed(question: Clause, background: Clause): Tag[] {
       ? tag.after === 'long' || !has(question, 'when', 'save')
       : !(tag.cue === 'wear' && question[0]?.cue === 'howMuch' && refers),
   );
-  const barred = refers
-    ? []
-    : ruledOut(
-        question,
-        background.filter(tag => !tag.isUnknown),
-      );
+  const isThere =
+    question.at(-1)?.text === 'there' && known.some(it => it.filter);
+  const barred = refers && !isThere ? [] : ruledOut(question, background);
   if (barred.length > 0) return barred;
   const day = known.filter(isOfDay);
   if (!saysWhatIsWanted(question) && !question.some(isNoun))

@@ -45,7 +45,8 @@ function reasonAgainst(question: Tag[], told: Tag[]): Tag | undefined {
       (next, not) =>
         isThing(next) || (isDressing(next) && not.after === 'want'),
     ) ??
-    told.find(tag => isCue(tag, 'laundry', 'lend') && !told.some(isDressing))
+    told.find(tag => isCue(tag, 'laundry', 'lend') && !told.some(isDressing)) ??
+    (told.some(tag => tag.text === 'wore') ? rest : undefined)
   );
 }
 
@@ -54,7 +55,7 @@ function reasonAgainst(question: Tag[], told: Tag[]): Tag | undefined {
  * Gives what the question needs from such a remark, and nothing for any other.
  */
 export function ruledOut(question: Tag[], remark: Tag[]): Tag[] {
-  const told = remark.filter(tag => !isFiller(tag));
+  const told = remark.filter(tag => !isFiller(tag) && !tag.isUnknown);
   const reason = reasonAgainst(question, told);
   if (!reason) return [];
   const isDenial = reason.cue === 'not';

@@ -38,7 +38,7 @@ function unusedIn(
     (/^(month|year)$/.test(groupBy ?? '') &&
       (fields[0] === 'uses' || !filters.some(namesThings))) ||
     s.tags.filter(tag => tag.time).length > 1;
-  const isPaired = alternativesIn(filters).some(it => it.length > 1);
+  const sides = Math.max(1, ...alternativesIn(filters).map(it => it.length));
   const isPivot = ({ cue, text }: Tag): boolean =>
     (cue === 'than' && tally === 'compare') ||
     (filters.length > 1 &&
@@ -95,9 +95,9 @@ function unusedIn(
         filters.every(it => it.by === 'name')) ||
       // Only uses are counted in times, and "bought twice" is none.
       (tag.text === 'times' && s.has('buy') && !s.has('wear', 'use')) ||
-      // A comparison needs its other side.
+      // A comparison needs its other side, and "than" only one.
       (isPivot(tag) &&
-        !isPaired &&
+        (sides === 1 || (sides > 2 && tag.cue === 'than')) &&
         fields.length < 2 &&
         fields[0] !== 'loss' &&
         !filters.some(namesThings)) ||

@@ -231,7 +231,7 @@ const DETAILS = {
   poor: 'poor, poor/terrible condition/shape/state, worn out, falling apart, knackered, wrecked',
   shabby:
     'bad/rough/worst condition/shape/state/nick, damaged, tatty, shabby, scruffy, battered, beat up, worse for wear',
-  unrecorded: `house/flat/apartment worth, time is it, size/sizes, weigh/weighs/weight, heaviest/lightest/tallest/widest, dimensions, measurements, height/width/depth,
+  unrecorded: `alternative/alternatives to, house/flat/apartment worth, time is it, size/sizes, weigh/weighs/weight, heaviest/lightest/tallest/widest, dimensions, measurements, height/width/depth,
     how big/tall/wide/heavy/large, what/which shop/store/website, retailer, seller, online, password, pin, wattage,
     electricity, energy, mileage, phone number, address, tax/taxes, premium, deductible, excess, rent, mortgage,
     salary, bank, credit card, bill/bills, groceries, food, forecast, rained/snowed, recall/recalled, battery life/health,

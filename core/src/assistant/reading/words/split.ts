@@ -22,7 +22,7 @@ const REWRITES: [RegExp, string][] = [
     /\b(what|where|who|when|how|that|there|(?:it|\w+thing)(?='))'?s\b/g,
     '$1 is',
   ],
-  [/'s(?= (an?|been|gone|not|so|too|on|in|just|still)\b)/g, ' is'],
+  [/'s(?= (an?|been|gone|not|so|too|on|in|just|still|worn out)\b)/g, ' is'],
   [/'ve\b/g, ' have'],
   [/'ll\b/g, ' will'],
   [/'re\b/g, ' are'],
@@ -97,7 +97,7 @@ const REWRITES: [RegExp, string][] = [
   [/\bas (?:much|many)( \w+)? as (?=(my|our|the) )/, 'more$1 than '],
   [/\b(?:as|more) (expensive|valuable|often) as\b/, 'more $1 than'],
   [
-    /^(?:and |is |was )+((?:in |the |last |this )*\w+),?(?: is| was)?(?: it)? (?:more or less|higher or lower)\W*$/,
+    /^(?:and |is |was )+((?:in |the |last |this )*(?!it |that )\w+),?(?: is| was)?(?: it)? (?:more or less|higher or lower)\W*$/,
     'is that more than $1',
   ],
   // Counts in words.
@@ -107,6 +107,10 @@ const REWRITES: [RegExp, string][] = [
   [/\b(than|over|under|least) half\b/g, '$1 50 percent'],
   [/\blost half\b/g, 'lost at least 50 percent'],
   [/\bthe (two|2)( of them| together|(?= (is|was)\b|\W*$))/g, 'both'],
+  [
+    /\b(which of|difference between) (the|my) (two|2) (?!most|\w+est)/,
+    '$1 $2 ',
+  ],
   [/\bonce or twice\b/g, '1 to 2 times'],
   [/\b(a )?fortnight\b/g, '2 weeks'],
   [/\b(a )?decade\b/g, '10 years'],

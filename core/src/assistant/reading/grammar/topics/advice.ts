@@ -87,7 +87,7 @@ function wantsRepair(s: Sentence): boolean {
     return false;
   if (
     s.isOpen ||
-    s.has('replace', 'idle') ||
+    s.has('replace', 'newOne', 'idle') ||
     s.says('need', 'needs', 'needing', 'to')
   )
     return true;
