@@ -54,6 +54,7 @@ table('only a figure ranks things by value', [
 ]);
 
 table('a breakage does not hide the question', [
+  ['what is broken or in bad condition', '5 items in poor or fair condition,'],
   ['i broke a glass, how much did the glasses cost', 'cost $96 for all 8'],
 ]);
 

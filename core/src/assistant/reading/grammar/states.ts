@@ -52,7 +52,11 @@ const RULES: Rule[] = [
   ['good', ['good']],
   ['fair', ['fair']],
   ['poor', ['poor']],
-  ['poor', ['broken'], s => !s.says('my', 'the', 'our', 'it')],
+  [
+    'poor',
+    ['broken'],
+    s => !s.says('my', 'the', 'our', 'it') && !s.has('shabby'),
+  ],
   ['shabby', ['shabby']],
   ['sentimental', ['sentimental']],
   ['lowValue', ['lowValue']],
