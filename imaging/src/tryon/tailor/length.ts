@@ -13,8 +13,8 @@ import { HIGHEST_WAIST, type Piece } from './fitting';
 /** The level of a top's or a jacket's hem, by its length in chests. The middle is flat, as the camera's angle decides most of it. */
 const SHORT = polyline([
   [1.5, 59],
-  [1.9, 65],
-  [2.1, 70],
+  [1.8, 66],
+  [2.1, 71],
   [2.35, 76.5],
   [2.9, 81.5],
   [3.4, 87],

@@ -54,9 +54,9 @@ interface Armhole {
 /**
  * The level of a cuff, fitted to model-labelled photos: centimetres lower for
  * each length of the body that its sleeve measures, and higher for each chest
- * of the neck's half-width, as wide necks go with cap sleeves.
+ * of the neck's half-width, up to `widest`, as wide necks go with caps.
  */
-const REACH = { level: 44.4, perLength: 44, perNeck: 12.6 };
+const REACH = { level: 44.4, perLength: 44, perNeck: 12.6, widest: 0.52 };
 /** In chests: the lengths of body that are believed, and a short sleeve that the outline hides. */
 const BODY: Range = [2.3, 4];
 const UNSEEN = 0.42;
@@ -75,7 +75,7 @@ const USUAL_WIDTH = {
   long: [0.68, 0.62, 0.52],
 };
 /** Centimetres of radius for each chest that it is wider, the most of them, and how many make a cuff a bell. */
-const FULLNESS = { perChest: 6.5, most: 3.6, bell: 1.8 };
+const FULLNESS = { perChest: 6.5, most: 3.6, bell: 1.5 };
 /** A sleeve in the photo is stretched to at most this many times its length, and squeezed to this share. */
 const STRETCH = { most: 2.8, least: 0.66 };
 /** Centimetres round the arm: the least, and the shares of padding and ease. */
@@ -116,7 +116,7 @@ function reachOf(
   const level =
     REACH.level +
     REACH.perLength * length -
-    (REACH.perNeck * halfNeck) / bodice.chest;
+    REACH.perNeck * Math.min(halfNeck / bodice.chest, REACH.widest);
   return { label, level: clamp(level, ...CUFFS[label]) };
 }
 
@@ -125,8 +125,7 @@ function fullnessOf(flat: Sided<Sleeve>, label: SleeveLength): Profile {
   return curve([
     [0, 0],
     ...USUAL_WIDTH.down.map((down, at) => {
-      // One sleeve alone may seem wide because it is bent.
-      const width = Math.min(flat[1].width(down), flat[-1].width(down));
+      const width = meanOfSides(side => flat[side].width(down));
       const more = FULLNESS.perChest * (width - USUAL_WIDTH[label][at]!);
       return [down, clamp(more, 0, FULLNESS.most)] as const;
     }),
