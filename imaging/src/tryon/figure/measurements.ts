@@ -33,7 +33,7 @@ export const LEVEL = {
 const FEMININE = {
   face: [7.3, 8.2],
   neck: [4.1, 5.5],
-  shoulder: [14.8, 17.6],
+  shoulder: [13.5, 17.6],
   chest: [12.8, 15.8],
   bust: [13.1, 18.2],
   ribs: [11.6, 17.4],
@@ -73,7 +73,7 @@ export const FRAMES: Record<FigureBuild, Frame> = {
     sizes: {
       face: [7.5, 8.4],
       neck: [5.1, 6.6],
-      shoulder: [17.4, 19.8],
+      shoulder: [16.1, 19.8],
       chest: [15, 17.8],
       bust: [14.9, 18.8],
       ribs: [14, 19.8],
