@@ -16,6 +16,7 @@ const SLEEVES = {
   elbow: 'L38 23L33 31L20 25',
   long: 'L48 50L41 54L20 27',
   bell: 'L54 40L38 54L20 27',
+  puffed: 'L42 12L54 42L50 54L44 56L26 40L20 27',
   bent: 'L43 22V56H33V28L20 25',
   hidden: 'L21 10V26',
 };
@@ -151,13 +152,17 @@ describe('sleeves', { timeout: 60_000 }, () => {
 
   test.each([
     ['bell', true],
+    ['puffed', false],
     ['long', false],
-  ] as const)('a %s one is as wide as in the photo', async (sleeve, isWide) => {
-    const picture = top(sleeve, 'V60H-1');
-    const look = await tryOn([{ type: 'blouse', sleeves: 'long', picture }]);
-    const beside = arm.centre(84) + arm.radius(84) + 2.5;
-    expect(look.at(beside, 84) === 'red').toBe(isWide);
-  });
+  ] as const)(
+    'a %s one ends as wide as in the photo',
+    async (sleeve, isWide) => {
+      const picture = top(sleeve, 'V60H-1');
+      const look = await tryOn([{ type: 'jacket', sleeves: 'long', picture }]);
+      const beside = arm.centre(84) + arm.radius(84) + 2.5;
+      expect(look.at(beside, 84) === 'red').toBe(isWide);
+    },
+  );
 
   test('a full one does not show beside the sleeve over it', async () => {
     const look = await tryOn([

@@ -69,13 +69,13 @@ const LONGEST = {
 } satisfies Record<UpperCut['sleeves'], Range>;
 /** A usual sleeve's flat width in chests, at these shares of the way down. */
 const USUAL_WIDTH = {
-  down: [0.4, 0.7, 0.95],
+  down: [0.4, 0.7, 0.95] as const,
   short: [0.56, 0.53, 0.5],
   'three-quarter': [0.66, 0.57, 0.48],
   long: [0.68, 0.62, 0.52],
 };
-/** Centimetres of radius for each chest that it is wider, the most of them, and how many make a cuff a bell. */
-const FULLNESS = { perChest: 6.5, most: 3.6, bell: 1.5 };
+/** Centimetres of radius for each chest that it is wider, the most of them, and how many make it a bell or a puff. */
+const FULLNESS = { perChest: 6.5, most: 3.6, much: 1.5 };
 /** A sleeve in the photo is stretched to at most this many times its length, and squeezed to this share. */
 const STRETCH = { most: 2.8, least: 0.66 };
 /** Centimetres round the arm: the least, and the shares of padding and ease. */
@@ -91,9 +91,8 @@ function labelOf(
   { sleeves }: Bodice,
   measured: number,
 ): SleeveLength {
-  const isSeen =
-    !piece.sleeves && cut.sleeves !== 'usual' && sleeves === 'spread';
-  if (!piece.sleeves && cut.sleeves === 'any' && !isSeen) return 'short';
+  const doubt = piece.sleeves ? 'usual' : cut.sleeves;
+  const isSeen = doubt === 'any' || (doubt !== 'usual' && sleeves === 'spread');
   const label = sleevesOf(piece);
   if (!isSeen && label !== 'sleeveless' && label !== 'strapless') return label;
   const [short, threeQuarter] = LONGEST[cut.sleeves];
@@ -169,6 +168,10 @@ export function tailorSleeves(
   const flat = findSleeves(cloth.mask, bodice, piece.sleeves);
   const flatChest = flatChestOf(build);
   const { label, level } = reachOf(piece, cut, found, flat);
+  const [top, , end] = USUAL_WIDTH.down;
+  const widens = SIDES.every(
+    side => flat[side].width(end) > flat[side].width(top),
+  );
   const isLoose = bodice.sleeves === 'spread' && piece.fit !== 'close';
   const snug = SLACK.least + armhole.padding * SLACK.ofPadding;
   const slack =
@@ -176,8 +179,9 @@ export function tailorSleeves(
 
   const sew = (arm: Limb, shorter: number, isCovered: boolean): Ply => {
     const fullness = isLoose && !isCovered ? fullnessOf(flat, label) : () => 0;
-    const isBell = fullness(1) > FULLNESS.bell;
-    const isGathered = cut.cuff === 'gathered' && label !== 'short' && !isBell;
+    const isBell = fullness(1) > FULLNESS.much && widens;
+    const hasBand = cut.cuff === 'gathered' || fullness(top) > FULLNESS.much;
+    const isGathered = hasBand && label !== 'short' && !isBell;
     const cuff = level - shorter;
     const length = cuff - LEVEL.shoulder;
     const band = cuff - CUFF.height;
@@ -221,7 +225,7 @@ export function tailorSleeves(
         form: [armhole.yoke],
         fadeIn: 'shadow',
         marks: [
-          ...(label === 'short'
+          ...(label === 'short' || isBell
             ? []
             : [
                 creasesOf(
