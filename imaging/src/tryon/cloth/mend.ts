@@ -1,5 +1,11 @@
 import { mean, ramp, spaced } from '../../maths/numbers';
-import { moved, type Point, reachAlong, type Side } from '../../maths/points';
+import {
+  boxOf,
+  moved,
+  type Outline,
+  type Point,
+  type Side,
+} from '../../maths/points';
 import { packed } from '../../raster/bitmap';
 import { brightnessOf, mixed, OPAQUE, type Packed } from '../../raster/colour';
 import { colourAt, pixelsOf } from '../../raster/sampler';
@@ -19,22 +25,32 @@ interface Flaw {
 /** Cells over which a patch fades in from above and below, and from the middle. */
 const FEATHER = { down: 9, across: 3 };
 
-/** A copy whose every pixel is changed, given its place on the mask. */
+/** In pixels. */
+const MARGIN = 6;
+
+/** A copy whose pixels are changed, given their places on the mask: those round some outlines, or else all. */
 function repainted(
   cloth: Cloth,
   paint: (colour: Packed, x: number, y: number) => Packed,
+  parts: Outline[] = [cloth.mask.rim(0, 1)],
 ): Cloth {
   const { pixelsPerCell, toTexture } = cloth;
   const texture = { ...cloth.texture, data: cloth.texture.data.slice() };
-  const pixels = packed(texture);
-  const origin = toTexture([0, 0]);
-  const way = (point: Point): Point =>
-    moved([0, 0], moved(toTexture(point), origin, -1), pixelsPerCell ** -2);
-  const [across, down] = [way([1, 0]), way([0, 1])];
-  for (let at = 0; at < pixels.length; at++) {
-    const pixel: Point = [at % texture.width, (at / texture.width) | 0];
-    const x = reachAlong(origin, across, pixel);
-    pixels[at] = paint(pixels[at]!, x, reachAlong(origin, down, pixel));
+  const [before, pixels] = [packed(cloth.texture), packed(texture)];
+  const [x0, y0] = toTexture([0, 0]);
+  const way = moved(toTexture([1, 0]), [x0, y0], -1);
+  const [cos, sin] = moved([0, 0], way, pixelsPerCell ** -2);
+  for (const part of parts) {
+    const { left, top, width, height } = boxOf(part.map(toTexture));
+    const right = Math.min(texture.width, left + width + MARGIN);
+    const bottom = Math.min(texture.height, top + height + MARGIN);
+    for (let v = Math.max(0, top - MARGIN) | 0; v < bottom; v++) {
+      for (let u = Math.max(0, left - MARGIN) | 0; u < right; u++) {
+        const at = v * texture.width + u;
+        const x = (u - x0) * cos + (v - y0) * sin;
+        pixels[at] = paint(before[at]!, x, (v - y0) * cos - (u - x0) * sin);
+      }
+    }
   }
   return { ...cloth, texture };
 }
@@ -56,6 +72,25 @@ function mend(cloth: Cloth, { side, from, top, bottom }: Flaw): Cloth {
 
 /** Patches one side with the mirror image of the other. */
 export const mended = perCloth(mend);
+
+/** A trim is at least so unlike its cloth, and a crease at most so. Of that, this many 256ths are ironed out. */
+const CREASE = { unlike: [3.2, 1.3], ironed: 165 } as const;
+/** The share of the cloth beside a sleeve that is darker than its true colour. */
+const SHADED = 0.6;
+
+/** With some parts evened to the colour that it has at some points. */
+function iron(cloth: Cloth, parts: Outline[], beside: Outline): Cloth {
+  const dabs = beside.map(dabberOf(cloth, 1));
+  dabs.sort((one, other) => brightnessOf(one) - brightnessOf(other));
+  const colour = dabs[Math.floor(dabs.length * SHADED)]!;
+  const even = (pixel: Packed): Packed => {
+    const share = ramp(unlikeness(pixel, colour), ...CREASE.unlike);
+    return mixed(pixel, colour, (CREASE.ironed * share) | 0);
+  };
+  return repainted(cloth, even, parts);
+}
+
+export const ironed = perCloth(iron);
 
 /** Cloth at least this bright, and this much of one dye above its hem, is pale and plain. */
 const PALE = { brightness: 430, share: 0.8 };

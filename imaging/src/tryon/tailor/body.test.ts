@@ -109,6 +109,24 @@ describe('hems', { timeout: 60_000 }, () => {
   });
 });
 
+test.each([
+  ['a fitted', 'L15 44L24 70', false],
+  ['a swing', 'L27 70', true],
+])(
+  '%s dress has its own waist on the largest figure',
+  async (_, seam, isLoose) => {
+    const picture = shapes(
+      `<g fill="#d11">${[1, -1].map(side => `<path transform="scale(${side} 1)" d="M-1 10L9 2H15L18 24${seam}L32 98H-1Z"/>`).join('')}</g>`,
+    );
+    const look = await tryOn(
+      [{ type: 'dress', sleeves: 'sleeveless', length: 'knee', picture }],
+      { size: 'xxl' },
+    );
+    expect(look.at(17.8, LEVEL.waist) === 'red').toBe(isLoose);
+  },
+  60_000,
+);
+
 test('a skirt that flares below the hips does so on the largest figure', async () => {
   const picture = shapes(
     '<path d="M-9 2H-15L-17 24V50L-22 98H22L17 50V24L15 2H9L0 10Z" fill="#d11"/>',

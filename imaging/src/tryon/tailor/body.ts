@@ -12,7 +12,7 @@ import { findHem } from '../landmarks/hem';
 import type { Neck } from '../landmarks/neck';
 
 import { type Fitting, FULLEST, type Piece } from './fitting';
-import { hanging } from './hanging';
+import { hanging, STIFFNESS } from './hanging';
 import { withOwnHem } from './hem';
 import { flatLengthOf, hemOf } from './length';
 
@@ -67,14 +67,8 @@ const FLARE = { bodice: 0.06, skirt: 0.17, open: 0.04 };
 const DIP = { least: 1.2, top: 7.5, skirt: 3.6 };
 /** Scallops and frills stray so many centimetres from a hem, but less towards its corners, which lie crumpled. */
 const TRIM = { most: 1.3, fades: [0.95, 0.7] } as const;
-/** A waist is narrower than the chest, with a skirt that flares from it. A shift has neither. */
-const WAIST = {
-  lies: [0.1, 0.42],
-  pullDown: 0.25,
-  ofChest: 0.97,
-  flare: 1.2,
-  skirt: 0.9,
-} as const;
+/** In shares of the side seam: where a waist and the hips lie. It is this many chests inside the line to them. */
+const WAIST = { lies: [0.14, 0.38], hips: 0.6, nipped: 0.04 } as const;
 /** How far up and down the cloth's armpit may slip, in shares of the side seam. */
 const ARMPIT_SLIPS = [-0.15, 0.25] as const;
 /** Wrinkles in a side seam shorter than this share of it are ignored. */
@@ -89,14 +83,12 @@ export function flatChestOf({ chest }: Build): number {
   return chest + FLAT_CHEST;
 }
 
-/** Where a dress is narrowest between armpit and hem (0 to 1), if it has a waist. */
+/** Where a dress is nipped in between armpit and hem (0 to 1). A shift or a swing dress is not. */
 function waistOf(flatWidth: Profile): number | null {
-  const waist = best(
-    spaced(...WAIST.lies, 17),
-    share => WAIST.pullDown * share - flatWidth(share),
-  );
-  const flares = flatWidth(WAIST.skirt) > WAIST.flare * flatWidth(waist);
-  return flares && flatWidth(waist) < WAIST.ofChest ? waist : null;
+  const nip = (share: number): number =>
+    lerp(1, flatWidth(WAIST.hips), share / WAIST.hips) - flatWidth(share);
+  const waist = best(spaced(...WAIST.lies, 13), nip);
+  return nip(waist) > WAIST.nipped ? waist : null;
 }
 
 /** The photo's own hem, with its two sides made alike except for their trim. */
@@ -165,6 +157,8 @@ export function tailorBody(
   ]);
 
   const room = ROOM[piece.fit ?? 'seen'];
+  const shaping = waist && piece.fit !== 'wide' ? 1 : room.shaping;
+  const stiffness = STIFFNESS[shaping < 1 ? 'loose' : 'fitted'];
   const ease = Math.max(
     EASE.least,
     cut.ease + (piece.scale - 1) * EASE.perScale,
@@ -201,7 +195,6 @@ export function tailorBody(
     );
     const fitted = Math.min(straight, build.trunk(y) + loose);
     const isFree = piece.fit === 'close' ? 0 : ramp(y, LEVEL.waist, LEVEL.hip);
-    const shaping = cut.skirted ? Math.sqrt(room.shaping) : room.shaping;
     // A top that is not shaped hangs in one line from the bust to the hips.
     const bridge = cut.skirted
       ? 0
@@ -215,7 +208,7 @@ export function tailorBody(
   const band =
     setting.tucked && hem > setting.waistband! ? setting.waistband : null;
   const width = sided((side): Profile => {
-    const loose = hanging(own, girth[side], armpit, hem);
+    const loose = hanging(own, girth[side], armpit, hem, stiffness);
     if (setting.open)
       return y => loose(y) + FLARE.open * Math.max(0, y - LEVEL.waist);
     if (band === null) return loose;

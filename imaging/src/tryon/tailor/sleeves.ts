@@ -2,6 +2,7 @@ import { clamp, lerp, ramp, type Range, spaced } from '../../maths/numbers';
 import {
   between,
   meanOfSides,
+  mirrored,
   onSide,
   type Outline,
   type Point,
@@ -10,6 +11,7 @@ import {
 } from '../../maths/points';
 import { curve, type Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
+import { ironed } from '../cloth/mend';
 import type { Swatch } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
 import { DELTOID, edgeOf, shoulderCap } from '../figure/figure';
@@ -24,7 +26,13 @@ import {
   wrapped,
 } from '../geometry/patch';
 import type { UpperCut } from '../kinds/cuts';
-import { CUFFS, ROOM, type SleeveLength, sleevesOf } from '../kinds/labels';
+import {
+  CUFFS,
+  isPlain,
+  ROOM,
+  type SleeveLength,
+  sleevesOf,
+} from '../kinds/labels';
 import type { Bodice } from '../landmarks/bodice';
 import { findSleeves, longerOf, type Sleeve } from '../landmarks/sleeve';
 import type { Ply } from '../paint/panel';
@@ -82,6 +90,8 @@ const STRETCH = { most: 2.8, least: 0.66 };
 const SLACK = { least: 0.25, ofPadding: 0.6, ofEase: 0.3 };
 /** In centimetres: a cuff's height, the cloth gathered into it, the dip of its edge, its slant on the upper arm, and the curve of the armhole. */
 const CUFF = { height: 4.2, gathers: 3, dip: 0.5, slant: 1.6 };
+/** A short sleeve is worn larger than it lies, so its creases would look like gathers. Its colour is read this many chests out. */
+const BESIDE = 0.6;
 const ARMHOLE_CURVE = 5;
 const SEAM = { width: 0.2, shade: 0.25 };
 
@@ -164,10 +174,19 @@ export function tailorSleeves(
   build: Build,
   armhole: Armhole,
 ): Sleeves {
-  const { cloth, swatch, bodice } = found;
-  const flat = findSleeves(cloth.mask, bodice, piece.sleeves);
+  const { mask, swatch, bodice } = found;
+  const flat = findSleeves(mask, bodice, piece.sleeves);
   const flatChest = flatChestOf(build);
   const { label, level } = reachOf(piece, cut, found, flat);
+  const isOneDye = isPlain(piece) || piece.pattern === 'graphic';
+  const parts = SIDES.map(side => outlineOf(flat[side].cloth, 4));
+  const beside = spaced(bodice.shoulder[1][1], bodice.armpit, 12).map(
+    (y): Point => [BESIDE * bodice.chest, y],
+  );
+  const isCreased = label === 'short' && isOneDye && !piece.isDrawn;
+  const cloth = isCreased
+    ? ironed(found.cloth, parts, mirrored(beside))
+    : found.cloth;
   const [top, , end] = USUAL_WIDTH.down;
   const widens = SIDES.every(
     side => flat[side].width(end) > flat[side].width(top),

@@ -71,8 +71,8 @@ const LAYER_SHOWN = 3.4;
 const TURNED_EDGE = { width: 0.5, shade: 0.18 };
 /** In 256ths. */
 const LINING_SHADE = 130;
-/** In chests: a folded sleeve lies this far above and below the armpit, and up to the buttons or else past the middle. */
-const FOLD = { above: 0.3, below: 2, placket: 0.08, pastMiddle: 0.2 };
+/** In chests: a folded sleeve lies down to this far below the armpit, and up to the buttons or else past the middle. */
+const FOLD = { below: 2, placket: 0.08, pastMiddle: 0.2 };
 
 function openFront({ neck }: Build, overOpen: number): Profile {
   return y =>
@@ -153,7 +153,7 @@ function frontOf(piece: Piece, cloth: Cloth, bodice: Bodice): Cloth {
   return mended(cloth, {
     side,
     from: (canOpen(piece) ? FOLD.placket : -FOLD.pastMiddle) * chest,
-    top: armpit - FOLD.above * chest,
+    top: armpit,
     bottom: Math.min(hem[side], armpit + FOLD.below * chest),
   });
 }
@@ -176,15 +176,8 @@ export function tailorUpper(
   const { build, girth } = fitting;
   const { mask } = cloth;
   const seen = piece.sighting!;
-  const bodice = findBodice(
-    mask,
-    cut,
-    {
-      stated: piece.sleeves,
-      usual: sleevesOf(piece),
-    },
-    seen,
-  );
+  const sleeves = { stated: piece.sleeves, usual: sleevesOf(piece) };
+  const bodice = findBodice(mask, cut, sleeves, seen);
   const neck = findNeck(mask, bodice, cut, seen);
   const found = { mask, bodice, neck };
   const longest = Math.max(mask.box.width, mask.box.height);
