@@ -22,7 +22,7 @@ export interface Swatch {
   pixelsPerCm: number;
 }
 
-export type Labels = Pick<PieceToDress, 'colour' | 'pattern'>;
+type Labels = Pick<PieceToDress, 'colour' | 'pattern'>;
 
 /** Cells of the mask between the places where its colour is read. */
 const SPACING = 4;
@@ -165,7 +165,7 @@ export function swatchOf(
 }
 
 /** The pixel of a square's side that lies so far along its mirrored repeats. */
-export function mirroredTo(side: number, at: number): number {
+function mirroredTo(side: number, at: number): number {
   return Math.min(at % (2 * side), 2 * side - 1 - (at % (2 * side)));
 }
 

@@ -235,6 +235,9 @@ export function tailorSleeves(
       const cuffSeam = spaced(0, 1, 7).map(across =>
         place(across, 1 - CUFF.height / length),
       );
+      const seam = shade(bands([cuffSeam], SEAM.width), SEAM.shade);
+      const bend = (LEVEL.ribs - LEVEL.shoulder) / length;
+      const creases = creasesOf(place, bend, length);
       return {
         ...CLOTH_FINISH,
         outlines,
@@ -244,18 +247,8 @@ export function tailorSleeves(
         form: [armhole.yoke],
         fadeIn: 'shadow',
         marks: [
-          ...(label === 'short' || isBell
-            ? []
-            : [
-                creasesOf(
-                  place,
-                  (LEVEL.ribs - LEVEL.shoulder) / length,
-                  length,
-                ),
-              ]),
-          ...(isGathered
-            ? [shade(bands([cuffSeam], SEAM.width), SEAM.shade)]
-            : []),
+          ...(label === 'short' || isBell ? [] : [creases]),
+          ...(isGathered ? [seam] : []),
         ],
       };
     });
