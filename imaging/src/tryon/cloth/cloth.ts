@@ -8,7 +8,6 @@ import {
   SLOT_OF_TYPE,
 } from '@almirah/core/schemas';
 import { drawGarment } from '@almirah/core/wardrobe/drawing';
-import { kindOfPiece } from '@almirah/core/wardrobe/fitting';
 
 import { moved, type Point, turned } from '../../maths/points';
 import {
@@ -28,7 +27,6 @@ import { extended } from './extend';
 import { Mask } from './mask';
 import { perCloth } from './perCloth';
 import { type Daylight, relight } from './relight';
-import { liftShadows } from './shadows';
 import { axisOf } from './symmetry';
 
 /** A garment's pixels, with the shape that its landmarks are found on. */
@@ -60,7 +58,7 @@ const SIZES: Record<Slot, number> = {
  */
 const DAYLIGHT: Record<'cloth' | 'shoes', Partial<Record<Colour, Daylight>>> = {
   cloth: {
-    white: { gain: 1.33, tint: 1.025, lamp: 1.1 },
+    white: { gain: 1.33, tint: 1.025, lamp: 1.1, soften: 0.35 },
     grey: { lamp: 1.06 },
   },
   shoes: {
@@ -116,8 +114,7 @@ async function unfold(
 ): Promise<Cloth> {
   const fitted = sharp(picture).resize(size, size, { fit: 'inside' });
   const texture = await toBitmap(padded(fitted, BORDER));
-  if (isPlainCloth) liftShadows(texture);
-  if (daylight) relight(texture, daylight);
+  if (daylight) relight(texture, daylight, isPlainCloth);
   const pixelsPerCell = (size + 2 * BORDER) / MASK_SIDE;
   const toTexture = (point: Point): Point =>
     moved([texture.width / 2, texture.height / 2], point, pixelsPerCell);
@@ -141,15 +138,12 @@ const recall = keepingRecent(CLOTHS_KEPT, unfold);
 
 function unfolded(piece: PieceToDress): Promise<Cloth> {
   const slot = SLOT_OF_TYPE[piece.type];
-  const isClothes = slot !== 'shoes' && slot !== 'accessory';
-  // Denim's fade would be taken for a shadow.
-  const isDenim = kindOfPiece(piece).garment?.fabric === 'denim';
   const byColour = DAYLIGHT[slot === 'shoes' ? 'shoes' : 'cloth'];
   return recall(pictureOf(piece), {
     size: SIZES[slot],
     daylight: piece.colour ? byColour[piece.colour] : undefined,
     isPlainCloth:
-      isClothes && !isDenim && Boolean(piece.picture) && isPlain(piece),
+      slot !== 'accessory' && Boolean(piece.picture) && isPlain(piece),
   });
 }
 
