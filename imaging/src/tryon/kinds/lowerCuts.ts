@@ -23,12 +23,13 @@ interface LowerCut {
   cuffedBelow: number;
   /** How full its legs then are, as in `Room`. */
   cuffed: Range;
-  /** A photo shorter than this many half hips shows a cropped pair. */
+  /** A photo shorter than this many half hips shows a cropped pair. Of most kinds it shows a child's. */
   croppedBelow: number;
 }
 
 /** Its front lies almost level with its back. */
 const ELASTIC = { frontDip: 0.025 };
+const FLY_FRONT = { frontDip: 0.1 };
 
 export const LOWER_CUTS: KindTable<LowerCut> = {
   usual: {
@@ -39,21 +40,25 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
     padding: 0,
     cuffedBelow: 0.68,
     cuffed: [0.4, 0.7],
-    croppedBelow: 3.78,
+    croppedBelow: 0,
   },
   rows: {
-    jeans: { frontDip: 0.1 },
+    jeans: FLY_FRONT,
     joggers: { ...ELASTIC, cuffedBelow: 0.82, cuffed: [0.5, 0.7] },
     leggings: { ...ELASTIC, hem: [162, 164], rise: 1, croppedBelow: 4.4 },
     'wide-leg-trousers': { rise: 2 },
-    jumpsuit: { cuffedBelow: 0, croppedBelow: 0 },
+    jumpsuit: { cuffedBelow: 0 },
     'ski-suit': {
       hem: [171, 171],
       padding: 2,
       cuffedBelow: Infinity,
       cuffed: [0.8, 0.9],
     },
-    shorts: { hem: [96, 124], stated: { thigh: [96, 110], knee: [115, 128] } },
+    shorts: {
+      ...FLY_FRONT,
+      hem: [96, 124],
+      stated: { thigh: [96, 110], knee: [115, 128] },
+    },
     'sports-shorts': ELASTIC,
     'swim-shorts': ELASTIC,
     'pyjama-shorts': ELASTIC,

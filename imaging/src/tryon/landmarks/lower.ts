@@ -1,4 +1,4 @@
-import { best, clamp, median, spaced } from '../../maths/numbers';
+import { best, clamp, lerp, median, spaced } from '../../maths/numbers';
 import {
   between,
   distance,
@@ -42,14 +42,31 @@ const RISE = {
 /** In waists. A deeper dip in the outline is an open fly. */
 const DEEPEST_FRONT = 0.15;
 
-/** Half a pair of trousers, evenly from the waist to the hem, and across from the fly to the side seam. */
-export function joined(seat: Patch, leg: Patch): Patch {
-  const [rise, inseam] = [lengthOf(seat), lengthOf(leg)];
-  const fork = rise / (rise + inseam);
+/** Legs hang from this share of the way down, and spread by at most so much a row. Bent double, less than this share of the pair does. */
+const THIGHS = { from: 0.16, splay: 0.5, bentBelow: 0.965 };
+
+/** Half a pair of trousers. Each part runs across from the fly to the side seam, and down. */
+export interface Parts {
+  seat: Patch;
+  leg: Patch;
+}
+
+interface Pair {
+  halves: Sided<Parts>;
+  /** Its legs were folded back, so only their thighs were found. */
+  isBent: boolean;
+}
+
+/** From the waist to the hem, with the fork this share of the way down: by default, evenly. */
+export function joined(parts: Parts, fork = forkOf(parts)): Patch {
   return (across, down) =>
     down < fork
-      ? seat(across, down / fork)
-      : leg(across, (down - fork) / (1 - fork));
+      ? parts.seat(across, down / fork)
+      : parts.leg(across, (down - fork) / (1 - fork));
+}
+
+export function forkOf({ seat, leg }: Parts): number {
+  return lengthOf(seat) / (lengthOf(seat) + lengthOf(leg));
 }
 
 export function lengthOf(shape: Patch): number {
@@ -154,7 +171,7 @@ function search(
   long: boolean,
   frontDip: number,
   waistLevel?: number,
-): Sided<Patch> {
+): Sided<Parts> {
   const waist =
     waistLevel === undefined
       ? waistOf(mask)
@@ -174,7 +191,11 @@ function search(
 
   if (long && gaps.length < FEWEST_GAPS && length > FOLDED * mask.box.width) {
     const whole = findSkirt(mask, frontDip);
-    return sided(() => whole);
+    const fork = deepest / length;
+    return sided(() => ({
+      seat: (across, down) => whole(across, down * fork),
+      leg: (across, down) => whole(across, lerp(fork, 1, down)),
+    }));
   }
 
   const divide = polyline([
@@ -205,8 +226,29 @@ function search(
           )
         : undefined;
     const bottom: Edge = across => leg(across, 0);
-    return joined(patch(straight(front, crotch), hip, { top, bottom }), leg);
+    return { seat: patch(straight(front, crotch), hip, { top, bottom }), leg };
   });
 }
 
-export const findTrousers = perCloth(search);
+/** What hangs from the waist, without the shins that lie folded beside it. */
+function thighsOf(mask: Mask): Mask {
+  const from = mask.level(THIGHS.from);
+  const runs = mask.runsAt(from);
+  if (runs.length === 0) return mask;
+  const [left, right] = best(runs, run => run[1] - run[0]);
+  return mask.where((x, y) => {
+    const wider = THIGHS.splay * Math.max(0, y - from);
+    return x >= left - wider && x <= right + wider;
+  });
+}
+
+export const findTrousers = perCloth(
+  (mask: Mask, long: boolean, frontDip: number, waistLevel?: number): Pair => {
+    const thighs = long && waistLevel === undefined ? thighsOf(mask) : mask;
+    const isBent = thighs.size < THIGHS.bentBelow * mask.size;
+    const halves = isBent
+      ? search(thighs, false, frontDip)
+      : search(mask, long, frontDip, waistLevel);
+    return { halves, isBent };
+  },
+);

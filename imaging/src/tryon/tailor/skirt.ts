@@ -36,7 +36,7 @@ const FALL = { hips: 5, share: 0.68 };
 /** Centimetres that it stands out by, at most, for each that it falls from the waist. */
 const STEEPEST = 0.46;
 /** The hem's dip, as a share of its half-width. */
-const HEM_DIP = 0.12;
+const HEM_DIP = 0.15;
 /** A hem begins to flute, and is fully fluted, when it lies this many waists wide. */
 const FLUTED = [1.8, 2.5] as const;
 /** The share of its length by which the hem may follow its photo's. */

@@ -4,13 +4,8 @@ import { curve, type Profile } from '../../maths/profile';
 import type { Build } from '../figure/builds';
 import { legOf } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
-import {
-  type Edge,
-  type Patch,
-  patch,
-  sagging,
-  straight,
-} from '../geometry/patch';
+import { type Edge, patch, sagging, straight } from '../geometry/patch';
+import type { Parts } from '../landmarks/lower';
 
 import { bunched } from './drape';
 import { CLEARANCE } from './hanging';
@@ -32,21 +27,30 @@ export interface Shape extends Legs {
   padding: number;
 }
 
-/** Each patch runs across from the inside of the leg to the side seam, and down. */
-export interface Half {
-  seat: Patch;
-  leg: Patch;
+export interface Half extends Parts {
+  /** Centimetres below the fork for which the legs touch. */
+  touching: number;
   /** How far out the side seam is, by level. */
   outer: Profile;
 }
 
 /** In centimetres. Without a gap between the legs, shorts would read as a skirt. */
-export const LEG_GAP = { width: 0.5, opens: 0.16, shadow: 1.6, shade: 0.45 };
+export const LEG_GAP = {
+  width: 0.5,
+  opens: 0.16,
+  shadow: 1.6,
+  shade: 0.45,
+  shaded: 30,
+};
+/** Thighs touch for this share of a leg, and at most so many centimetres. */
+const TOUCH = { share: 0.3, most: 11 };
 export const FORK = LEVEL.crotch + 1;
-/** In centimetres: the dips of the waistband and the hems, a cuff's height, and the overlap at the fly. */
-const DIP = { waist: 1.2, hem: 0.8, shorts: 1.9, slant: 2.6 };
+/** In centimetres: the dip of the waistband, the slant of a long and a short hem, a cuff's height, and the overlap at the fly. */
+const DIP = { waist: 1.2, hem: 0.8, slant: 2.6 };
 export const CUFF = 5;
 const FLY = 0.1;
+/** A hem's dip, as a share of its width. */
+const HEM_DIP = 0.085;
 /** A leg that falls straight is this many centimetres rounder than the calf. */
 const STRAIGHT_LEG = 3.3;
 /** A cuff keeps this share of the leg's room, and gathers the rest in over so many centimetres. */
@@ -57,7 +61,7 @@ const BRIDGES = curve([
   [LEVEL.ankle, 0.85],
 ]);
 /** Centimetres by which the fork of full trousers hangs lower. */
-const SAG = 5;
+const SAG = 3;
 /** Centimetres that shorts close in and stand out by, at most, for each that they fall from the hips. */
 const SLOPE = [-0.065, 0.14] as const;
 
@@ -68,6 +72,7 @@ export function halfOf(build: Build, side: Side, shape: Shape): Half {
   const loosest = build.calf + STRAIGHT_LEG;
   const long = ramp(hem, LEVEL.seat, LEVEL.knee);
   const fork = FORK + SAG * fullness(LEVEL.thigh) * long;
+  const touching = Math.min(TOUCH.most, TOUCH.share * (hem - fork));
   const bridged = (y: number): number =>
     lerp(
       limb.radius(y),
@@ -127,7 +132,7 @@ export function halfOf(build: Build, side: Side, shape: Shape): Half {
         Math.min(LEG_GAP.width, limb.centre(y) - limb.radius(y)),
         border(-1)(y),
       ),
-      (y - fork) * LEG_GAP.opens,
+      Math.max(0, y - fork - touching) * LEG_GAP.opens,
     ) - FLY;
   const seam =
     (x: Profile, from: number, to: number): Edge =>
@@ -140,8 +145,13 @@ export function halfOf(build: Build, side: Side, shape: Shape): Half {
   const front = waistband + DIP.waist;
   return {
     outer,
+    touching,
     leg: patch(inseam, outseam, {
-      bottom: sagging(inseam(1), outseam(1), lerp(DIP.shorts, DIP.hem, long)),
+      bottom: sagging(
+        inseam(1),
+        outseam(1),
+        HEM_DIP * (outer(hem) - inner(hem)),
+      ),
     }),
     seat: patch(
       straight([-side * FLY, front], inseam(0)),

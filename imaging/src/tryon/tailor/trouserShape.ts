@@ -19,8 +19,13 @@ interface Flat {
   across: Profile;
 }
 
-/** What gives a photo its scale, in centimetres: half the hips laid flat, and a full-length leg. */
-const FLAT = { hip: 24.5, length: 100 };
+/** What gives a photo its scale, in centimetres: half the hips laid flat, and a full-length leg with its usual hem. */
+const FLAT = { hip: 24.5, length: 100, hem: 15 };
+/** For a photo that does not show its legs' outline. */
+export const USUAL_PAIR: Flat = {
+  length: FLAT.length,
+  across: down => lerp(FLAT.hip, FLAT.hem, down ** 2),
+};
 /** The hips lie this many of their half widths below the waist, and at most this share of the way down. */
 const HIPS = { below: 0.75, atMost: 0.55 };
 /** The flat width in centimetres of a leg that clings (0) and of one that falls straight (1), from fork to ankle. */
@@ -43,8 +48,8 @@ const MEASURED_AT = { thigh: 0.2, knee: 0.55, hem: 0.92 };
  * this share of the way between the waistband and the hips.
  */
 const LENGTH = { perHip: 21.5, from: 0.17 };
-/** Centimetres that a cropped hem rises for each half hip that it lacks. Between these widths of hem it must lack more. */
-const CROPPED = { rise: 28, wide: [0.75, 1], more: 0.35 } as const;
+/** Centimetres that a cropped hem rises for each half hip that it lacks. */
+const CROPPED = 28;
 /** Shorts fall straight from the hips when a hem is this many half hips wide, and stand out by a share of the rest. */
 const FLARE = { straight: 1, share: 0.65, range: [-1, 0.2] } as const;
 const FLARES: Partial<Record<Fit, Range>> = {
@@ -80,18 +85,14 @@ export function shapeOf(
   const hasCuffs =
     leg(MEASURED_AT.hem) < cut.cuffedBelow * leg(MEASURED_AT.knee);
   const opening = leg(MEASURED_AT.hem) / hip;
-  // A small child's are as short as cropped ones, but are cuffed or wide.
-  const full = cut.croppedBelow - CROPPED.more * ramp(opening, ...CROPPED.wide);
-  const mayBeCropped = long && !piece.length && (isClose || !hasCuffs);
-  const lacks = mayBeCropped ? Math.max(0, full - length / hip) : 0;
+  const lacks = piece.length ? 0 : Math.max(0, cut.croppedBelow - length / hip);
   const falls =
     lerp(build.waistband, LEVEL.hip, LENGTH.from) +
     extraFor(build) +
     (LENGTH.perHip * length) / hip;
   const usualHem = Math.max(
     long ? HEMS.calf[0] : FORK,
-    clamp(falls, ...lowerHemsOf(piece.kind, piece.length)) -
-      CROPPED.rise * lacks,
+    clamp(falls, ...lowerHemsOf(piece.kind, piece.length)) - CROPPED * lacks,
   );
   const isFull = usualHem > LEVEL.shin;
   // Baggy trousers have wide hips too, so where their length is known it has an equal say.

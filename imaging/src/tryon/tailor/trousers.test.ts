@@ -97,6 +97,53 @@ describe('trousers', { timeout: 60_000 }, () => {
     expect(band.length / 2).toBeLessThan(5);
   });
 
+  test("a child's short, wide pair is worn at full length", async () => {
+    const across = await legOf(
+      { type: 'trousers' },
+      'M0 2H30L36 40L38 98H10L0 46Z',
+    );
+    expect(across(LEVEL.ankle - 4)).toBeGreaterThan(5);
+  });
+
+  test('thighs touch below the fork, and part above the knee', async () => {
+    const picture = shapes(
+      '<path d="M-28 2H28L32 40L30 98H10L0 50L-10 98H-30L-32 40Z" fill="#11d"/><path d="M-6 20H6V38H-6Z" fill="#d11"/>',
+    );
+    const look = await tryOn([{ ...joggers, picture }]);
+    const tag = spaced(70, 125, 56).filter(y => look.at(2, y) === 'red');
+    expect(tag.length).toBeGreaterThan(8);
+    expect(new Set(tag.map(y => look.at(0, y)))).toEqual(new Set(['red']));
+    expect(look.at(0, LEVEL.knee)).not.toBe('blue');
+  });
+
+  test('legs that lie bent double keep their waistband and badge in place', async () => {
+    const half = 'M0 20H14L18 40L24 54L40 32L49 39L28 76H16L0 46Z';
+    const picture = shapes(
+      `<g fill="#11d"><path d="${half}"/><path transform="scale(-1 1)" d="${half}"/></g>
+      <path d="M-14 20H14V24H-14ZM5 32H13V38H5Z" fill="#d11"/>`,
+    );
+    const look = await tryOn([{ ...joggers, picture }]);
+    const red = spaced(66, 160, 95).filter(y => look.at(9, y) === 'red');
+    expect(red[0]).toBeLessThan(LEVEL.belly);
+    expect(red.at(-1)).toBeGreaterThan(LEVEL.belly + 4);
+    expect(red.at(-1)).toBeLessThan(LEVEL.thigh - 8);
+    expect(look.at(9, LEVEL.shin)).toBe('blue');
+  });
+
+  test('cuffed joggers go inside boots', async () => {
+    const half = 'M0 2H20L24 30L26 80L19 90V98H11V90L3 80L0 30Z';
+    const picture = shapes(
+      `<g fill="#11d"><path d="${half}"/><path transform="scale(-1 1)" d="${half}"/></g>`,
+    );
+    const look = await tryOn([
+      { ...joggers, picture },
+      { type: 'boots', kindId: 'snow-boots', colour: 'red' },
+    ]);
+    const row = spaced(0, 20, 41).map(x => look.at(x, LEVEL.ankle - 6));
+    expect(row).toContain('red');
+    expect(row).not.toContain('blue');
+  });
+
   test('a waistband of another colour is worn whole', async () => {
     const picture = shapes(
       '<path d="M-20 2H20L23 30L21 98H7L0 30L-7 98H-21L-23 30Z" fill="#11d"/><path d="M-20 2H20V7H-20Z" fill="#d11"/>',

@@ -1,5 +1,11 @@
 import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
-import { meanOfSides, type Side, sided, SIDES } from '../../maths/points';
+import {
+  meanOfSides,
+  ribbon,
+  type Side,
+  sided,
+  SIDES,
+} from '../../maths/points';
 import type { Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { isPrinted, type Swatch } from '../cloth/swatch';
@@ -8,9 +14,15 @@ import { outlineOf, type Patch, unwrapped } from '../geometry/patch';
 import type { Pin } from '../geometry/warp';
 import { lookUp } from '../kinds/lookUp';
 import { LOWER_CUTS } from '../kinds/lowerCuts';
-import { findTrousers, joined, lengthOf, widthOf } from '../landmarks/lower';
+import {
+  findTrousers,
+  forkOf,
+  joined,
+  lengthOf,
+  widthOf,
+} from '../landmarks/lower';
 import type { Panel } from '../paint/panel';
-import { bands, gleam, shade, strokes } from '../sketch/shapes';
+import { gleam, shade, strokes } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
 
 import { creasesOf } from './drape';
@@ -21,17 +33,21 @@ import {
   type Piece,
   type Tailored,
 } from './fitting';
-import { HEM_POINTS, withOwnHem } from './hem';
 import {
   CUFF,
-  FORK,
   type Half,
   halfOf,
   LEG_GAP,
   type Legs,
   type Shape,
 } from './trouserPattern';
-import { areLong, INTO_BOOTS, OVER_SHOE, shapeOf } from './trouserShape';
+import {
+  areLong,
+  INTO_BOOTS,
+  OVER_SHOE,
+  shapeOf,
+  USUAL_PAIR,
+} from './trouserShape';
 
 export interface TailoredLegs extends Tailored {
   inBoots: boolean;
@@ -43,10 +59,8 @@ const PINS = { columns: [0, 0.12, 0.5, 0.88, 1], spacing: 11 };
 const USED_ACROSS = [0.08, 0.99] as const;
 /** A print may be so much taller than wide. To keep it so, up to this share of a leg turns out of sight between the legs. */
 const PRINT = { stretch: 1.25, hidden: 0.36 };
-/** Centimetres below the fork over which the cloth turns from round the seat to round a leg. */
-const TURN = 22;
-/** Centimetres by which the hem of shorts may follow its photo's. */
-const RAGGED = 2;
+/** Centimetres below where the legs part over which the cloth turns from round the seat to round a leg. */
+const TURN = 16;
 const SUIT = { fullness: 0.52, crease: { width: 0.5, gleam: 0.09 } };
 
 function sew(
@@ -58,10 +72,10 @@ function sew(
   ) => Pick<Panel, 'outlines' | 'texture' | 'pins' | 'marks'>,
 ): TailoredLegs {
   const { hem, boots } = shape;
-  const isTall = boots < LEVEL.shin;
-  const inBoots =
-    hem > boots && shape.fullness(LEVEL.shin) < INTO_BOOTS / (isTall ? 1 : 2);
-  const tucked = inBoots && boots < LEVEL.ankle;
+  const isNarrow =
+    (shape.gathered && shape.padding === 0) ||
+    shape.fullness(LEVEL.shin) < INTO_BOOTS / (boots < LEVEL.shin ? 1 : 2);
+  const tucked = isNarrow && boots < Math.min(hem, LEVEL.ankle);
   const fullness: Profile = y =>
     shape.fullness(y) * (tucked ? 1 - ramp(y, boots - 4 * CUFF, boots) : 1);
   const halves = sided(side => halfOf(build, side, { ...shape, fullness }));
@@ -70,18 +84,20 @@ function sew(
     panels: SIDES.map(side => {
       const half = halves[side];
       const { marks = [], ...cloth } = clothOf(side, half);
-      const onShoe = creasesOf(
-        half.leg,
-        (LEVEL.ankle - CUFF - FORK) / (hem - FORK),
-        hem - FORK,
+      const length = lengthOf(half.leg);
+      const bunch = (tucked ? boots : LEVEL.ankle) - CUFF - half.leg(0, 0)[1];
+      const onShoe = creasesOf(half.leg, bunch / length, length);
+      const reach = Math.min(length, LEG_GAP.shaded);
+      const inseam = ribbon(
+        spaced(0, reach / length, 9).map(down => half.leg(0, down)),
+        share => LEG_GAP.shadow * (1 - ((share * reach) / LEG_GAP.shaded) ** 2),
       );
-      const inseam = spaced(0, 1, 5).map(down => half.leg(0, down));
-      const between = shade(bands([inseam], LEG_GAP.shadow), LEG_GAP.shade, 1);
+      const between = shade([inseam], LEG_GAP.shade, 1);
       return {
         ...CLOTH_FINISH,
         ...cloth,
         form: [outlineOf(halves[side === 1 ? -1 : 1].seat)],
-        marks: [...marks, hem > LEVEL.shin ? onShoe : between],
+        marks: [...marks, between, ...(hem > LEVEL.shin ? [onShoe] : [])],
       };
     }),
     girth: covered(
@@ -93,8 +109,12 @@ function sew(
   };
 }
 
-/** Pins the cloth evenly down its length, wherever its own crotch is, so that no part is smeared. */
-function pinsOf(place: Patch, flat: Patch, hasPrint: boolean): Pin[] {
+function pinsOf(
+  place: Patch,
+  flat: Patch,
+  { leg, touching }: Half,
+  hasPrint: boolean,
+): Pin[] {
   const stretch =
     (lengthOf(place) / lengthOf(flat)) *
     (widthOf(flat, 0.6) / widthOf(place, 0.6));
@@ -104,7 +124,7 @@ function pinsOf(place: Patch, flat: Patch, hasPrint: boolean): Pin[] {
     : least;
   const rows = 2 + Math.round(lengthOf(place) / PINS.spacing);
   return spaced(0, 1, rows).flatMap(down => {
-    const turned = ramp(place(0, down)[1] - FORK, 0, TURN);
+    const turned = ramp(place(0, down)[1] - leg(0, 0)[1] - touching, 0, TURN);
     return PINS.columns.map(across => {
       const onLeg = lerp(first, last, (unwrapped(2 * across - 1) + 1) / 2);
       return {
@@ -125,22 +145,27 @@ export function tailorTrousers(
 ): TailoredLegs {
   const long = areLong(piece);
   const { frontDip } = lookUp(LOWER_CUTS, piece.kind);
-  const flat = findTrousers(cloth.mask, long, frontDip, waistLevel);
-  const shape = shapeOf(piece, legs, fitting.build, {
-    length: meanOfSides(side => lengthOf(flat[side])),
-    across: down => meanOfSides(side => widthOf(flat[side], down)),
-  });
-  return sew(fitting, shape, (side, { seat, leg }) => {
-    const place = joined(seat, leg);
-    const fork = lengthOf(seat) / lengthOf(place);
-    const flatLeg: Patch = (across, down) =>
-      flat[side](across, lerp(fork, 1, down));
-    const hemmed = long
-      ? outlineOf(leg)
-      : outlineOf(withOwnHem(leg, flatLeg, cloth.mask, RAGGED), HEM_POINTS);
+  const { halves, isBent } = findTrousers(
+    cloth.mask,
+    long,
+    frontDip,
+    waistLevel,
+  );
+  const even = sided(side => joined(halves[side]));
+  const seen = {
+    length: meanOfSides(side => lengthOf(even[side])),
+    across: (down: number) => meanOfSides(side => widthOf(even[side], down)),
+  };
+  const shape = shapeOf(piece, legs, fitting.build, isBent ? USUAL_PAIR : seen);
+  return sew(fitting, shape, (side, half) => {
+    const place = joined(half);
+    // What lies on the fly stays above where the legs part. Shorts have too little leg to stretch.
+    const parted = forkOf(half) + half.touching / lengthOf(place);
+    const fork = Math.min(long ? parted : 1, forkOf(halves[side]));
+    const flat = joined(halves[side], fork);
     return {
-      ...cutFrom(cloth, pinsOf(place, flat[side], long && isPrinted(piece))),
-      outlines: [outlineOf(seat), hemmed],
+      ...cutFrom(cloth, pinsOf(place, flat, half, long && isPrinted(piece))),
+      outlines: [outlineOf(half.seat), outlineOf(half.leg)],
     };
   });
 }
