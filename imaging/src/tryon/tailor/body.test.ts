@@ -157,6 +157,19 @@ describe('sleeves', { timeout: 60_000 }, () => {
     },
   );
 
+  test('no skin shows above the cuff of a very short one', async () => {
+    const figure = { build: 'masculine', size: 'xxl' } as const;
+    const picture = top('hidden', 'V60H-1');
+    const look = await tryOn(
+      [{ type: 't-shirt', sleeves: 'short', picture }],
+      figure,
+    );
+    const shown = spaced(42, 46, 17).flatMap(y =>
+      spaced(13, 18, 26).map(x => look.at(x, y)),
+    );
+    expect(new Set(shown)).toEqual(new Set(['red']));
+  });
+
   test('a wide-necked top that shows none has caps', async () => {
     const picture = shapes(
       '<path d="M-12 3L-23 7L-20 26V60H20V26L23 7L12 3Q0 20 -12 3Z" fill="#d11"/>',

@@ -155,7 +155,7 @@ function patternOf(
   ];
   const outer = along(edge.filter(([, y]) => y <= end));
   const inner = along(
-    edgeOf(sleeve, -1, armpit[1], Math.max(cuff + slant, armpit[1] + CUFF.dip)),
+    edgeOf(sleeve, -1, DELTOID, Math.max(cuff + slant, armpit[1] + CUFF.dip)),
   );
   const seam: Edge = share => {
     const [x, y] = between(inner(0), tip, share);
