@@ -6,7 +6,7 @@ import type { Mark } from '../paint/panel';
 import { bands, gleam, path, shade, strokes } from '../sketch/shapes';
 import type { Part } from '../sketch/sketch';
 
-export type ShoeMaterial = 'upper' | 'sole' | 'footbed';
+export type ShoeMaterial = 'upper' | 'sole' | 'footbed' | 'heel';
 export type Inside = 'opening' | 'lining' | 'footbed' | 'thong-bed';
 
 /** The corner behind which a photo may show its inside, and how plain that part is left in one from above and from the side. */
@@ -15,7 +15,7 @@ type Quarter = readonly [x: number, y: number, above: number, side: number];
 interface Upper {
   outlines: Outline[];
   stance: Stance;
-  /** The top of the sole, and any heel that stands under it. */
+  /** The top of the sole, and any heel as it would stand under a sole of no thickness. */
   tread: Outline[];
   heel?: Part<ShoeMaterial>;
   /** What a photo shows of its inside. */
@@ -25,7 +25,7 @@ interface Upper {
   quarter?: Quarter;
   /** A strap that no photo shows as it is worn. */
   ankle?: Outline[];
-  /** Laces, for a shoe that has no photo. */
+  /** Fastenings, for a shoe that has no photo. */
   marks?: readonly Mark<never>[];
 }
 
@@ -34,6 +34,13 @@ const ROUND_TOE = `C-4 5 -4.1 6.8 -3.9 8.2 C-2.8 9.8 -1.6 10.4 -0.7 11.8
   C0.8 13.8 3.4 14.8 5.8 14.6 C8 14.4 8.9 13.2 8.3 11.6 C7.9 10.4 7 9.2 6.2 8.2`;
 const POINTED_TOE = `C-4.1 2 -4 3.8 -3.3 5 C-2.2 6.8 -1.4 9 -0.9 11.8
   C-0.4 14.3 3.1 16.3 6.1 16.5 C7.6 15.4 7.1 12.1 5.3 8.4`;
+
+const HEELS = {
+  low: 'M-3.9 7 L-4.1 9.2 Q-3.5 10.9 -2.1 11.3 L-1.9 8',
+  thin: 'M-3.8 3.4 C-3.2 6 -3 9 -3.1 12.2 L-2.3 12.3 C-2.2 9.6 -2.2 8 -0.8 7',
+  block: 'M-3.9 3.4 L-3.7 11.2 Q-2.6 12 -1.5 11.6 L-0.6 7',
+  wedge: 'M-3.7 2.6 C-3.4 5 -3.4 8 -3.6 11 L0.4 14 L0.4 6',
+};
 
 const CLOSED = {
   stance: 'shod',
@@ -57,12 +64,7 @@ const HEELED = {
   ...CLOSED,
   stance: 'raised',
   tread: path(`M-3 3 ${POINTED_TOE}`),
-  heel: {
-    of: 'upper',
-    outlines: path(
-      'M-3.8 3.4 C-3.3 6 -3 9 -3.3 12.2 L-2 12.3 C-2 9.6 -2 8 -0.8 7',
-    ),
-  },
+  heel: { of: 'heel', outlines: path(HEELS.thin) },
 } as const;
 const HEELED_STRAPS = {
   ...HEELED,
@@ -78,6 +80,7 @@ const HEELED_STRAPS = {
 const BAND = path(
   `M-2 10.4 C-1.4 7 1.8 4.8 4.2 5.2 L7.5 10.4 C5 9.6 2.2 11 1 13.6`,
 );
+const WIDE_STRAP = 'M-1.6 8.6 C0 6.6 2.4 6 4.4 6.4 L5.9 10.2 L-0.7 11.6';
 const ANKLE_STRAP = path(
   `M-3.2 0.6 Q0 2 3.1 0.9 L3.3 2.5 Q0.4 3.6 -1.7 2.8 L-2.4 9.6 L-3.6 8.8`,
 );
@@ -92,26 +95,34 @@ const LACES = path(
   `M2.7 9.5 Q3.9 8.4 5.4 8.5 M1.9 8.1 Q3.2 7 4.7 7.1 M1.2 6.7 Q2.5 5.6 4.1 5.7
    M0.6 5.3 Q1.9 4.2 3.5 4.3`,
 );
+const TABS = path('M0.6 10.4 Q2.6 7.8 5.8 8.4 M-0.8 7.6 Q1.2 4.8 4.2 5.4');
 const LACED = {
   ...CLOSED,
   throat: [0.63, 0.66, 0.5, 0.72],
   quarter: [0.8, 8.5, 0.6, 0],
+  outlines: path(
+    `M-3.4 2.2 ${ROUND_TOE} C5 6.6 3.8 4.2 3.2 1.6 C2.4 0.8 0.2 1 -0.6 2.2 L-1 3.8 C-2 4 -2.8 3.2 -3.4 2.2`,
+  ),
   marks: [shade(bands(LACES, 0.95), 0.3), gleam(bands(LACES, 0.5), 0.4)],
 } as const;
 const BOOT = {
   ...CLOSED,
   outlines: path(`M-3.2 -2 L-3.6 2.6 ${ROUND_TOE} C4.6 6 3.4 3 3.2 -2`),
 };
+const HEELED_BOOT = {
+  ...HEELED,
+  outlines: path(`M-3 -2 L-3.4 0.6 ${POINTED_TOE} C4 5.4 3.1 2 3 -2`),
+};
 
 const SHOE_UPPERS = {
-  'lace-up': {
+  'lace-up': LACED,
+  velcro: {
     ...LACED,
-    outlines: path(
-      `M-3.4 2.2 ${ROUND_TOE} C5 6.6 3.8 4.2 3.2 1.6 C2.4 0.8 0.2 1 -0.6 2.2 L-1 3.8 C-2 4 -2.8 3.2 -3.4 2.2`,
-    ),
+    marks: [shade(bands(TABS, 2), 0.3), gleam(bands(TABS, 1.5), 0.25)],
   },
   derby: {
     ...LACED,
+    heel: { of: 'sole', outlines: path(HEELS.low) },
     tread: path(
       `M-4 7 C-4.2 9 -1.8 10 -0.7 11.6 C1.2 14.2 4.8 15.4 7.6 15.3 C10 15 9.2 12.4 7.8 10.2 L-1 6`,
     ),
@@ -141,7 +152,8 @@ const SHOE_UPPERS = {
        C7.6 9.6 5.8 7.4 4.6 5.6 C2 4.8 -0.8 7 -1.6 10.6`,
     ),
   },
-  boot: BOOT,
+  boot: { ...BOOT, heel: { of: 'sole', outlines: path(HEELS.low) } },
+  'soft-boot': BOOT,
   'high-top': { ...BOOT, marks: LACED.marks },
   band: { ...OPEN, outlines: BAND },
   straps: { ...OPEN, outlines: BAND, ankle: ANKLE_STRAP },
@@ -173,21 +185,16 @@ const SHOE_UPPERS = {
       `M-3.2 0.6 ${POINTED_TOE} C5.4 10 5 11 3.6 11 C1.2 10.8 -0.2 5.6 -3.2 0.6`,
     ),
   },
+  'stiletto-boot': HEELED_BOOT,
   'heeled-boot': {
-    ...HEELED,
-    heel: {
-      of: 'upper',
-      outlines: path('M-3.9 3.4 L-3.7 11.6 Q-2.6 12.4 -1.5 12 L-0.6 7'),
-    },
-    outlines: path(`M-3 -2 L-3.4 0.6 ${POINTED_TOE} C4 5.4 3.1 2 3 -2`),
+    ...HEELED_BOOT,
+    heel: { of: 'heel', outlines: path(HEELS.block) },
   },
   'heeled-straps': HEELED_STRAPS,
   wedge: {
     ...HEELED_STRAPS,
-    heel: {
-      of: 'sole',
-      outlines: path('M-3.7 3.6 C-3.4 6 -3.4 9 -3.6 12 L0.4 15 L0.4 7'),
-    },
+    heel: { of: 'sole', outlines: path(HEELS.wedge) },
+    outlines: [...HEELED_STRAPS.outlines, ...path(WIDE_STRAP)],
   },
 } satisfies Record<string, Upper>;
 export type ShoeUpper = keyof typeof SHOE_UPPERS;

@@ -155,11 +155,8 @@ function endsCost(clues: Clues, { view, pose }: Guess, named?: Packed): number {
     const [near = 0, top = 0, far = 0] = ENDS.round.map(
       round => clues.colours[cellAt(back, round)]!,
     );
-    const rim = Math.min(
-      unlikeness(top, near),
-      unlikeness(top, far),
-      ENDS.most,
-    );
+    const sides = [near, far].map(side => unlikeness(top, side));
+    const rim = Math.min(...sides, ENDS.most);
     return (
       AT_TOE.light * Math.log(NOISE.light + brightnessOf(top)) +
       AT_TOE.detail * Math.log(NOISE.detail + clues.detail[cellAt(back, 0)]!) +
@@ -175,7 +172,7 @@ export function nearerShoe(
   cloth: Cloth,
   lasts: readonly Last[],
   named?: Colour | null,
-): View {
+): View & { scale: number } {
   const { box, size: area } = cloth.mask;
   const clues = cluesOf(cloth);
   const dye = named && named !== 'multi' ? hex(SWATCHES[named]) : undefined;
@@ -209,5 +206,6 @@ export function nearerShoe(
     });
   });
   const { view, pose } = best(ranked, ({ cost }) => -cost).guess;
-  return { ...view, show: spot => placed(pose, ...view.show(spot)) };
+  const show: View['show'] = spot => placed(pose, ...view.show(spot));
+  return { ...view, show, scale: pose[2] };
 }

@@ -1,7 +1,7 @@
 import type { Colour } from '@almirah/core/schemas';
 
-import { best, lerp, type Range, spaced } from '../../maths/numbers';
-import { between, type Point, type Side, SIDES } from '../../maths/points';
+import { best, type Range, spaced } from '../../maths/numbers';
+import { type Point, type Side, SIDES } from '../../maths/points';
 import { brightnessOf, type Packed } from '../../raster/colour';
 import type { Cloth } from '../cloth/cloth';
 import { dabberOf, meanColour, unlikeness } from '../cloth/colours';
@@ -14,17 +14,15 @@ import { nearerShoe } from './pair';
 export interface Shoe {
   /** From 0 when its side is edge on to the camera to 1 when it faces it. */
   sideOn: number;
+  /** The mask's points to a centimetre. */
+  scale: number;
   at(back: number, round: number): Point;
   /** Along the top of a boot's leg, from -1 behind to 1 in front. */
   onCuff(across: number): Point;
   coloursIn(back: Range, round?: Range): Packed[];
-  /** Just inside the cut-out's edge, round the toe and along the near side. */
-  welt: Packed[];
 }
 
 const MIDDLE: Range = [-0.2, 0.2];
-/** The edge is sought along lines from the ball of the foot through the last's, at these shares of the way. */
-const WELT = { toe: 0.05, ball: 0.25, shares: spaced(0.6, 1.4, 24), inset: 2 };
 /** Less side on than this, both flanks show. The one that its fellow does not shade is worn. */
 const FLANK = { sideOn: 0.2, back: spaced(0.15, 0.5, 8), round: 0.5 };
 /** What is used of the top of a boot: radians either side of its middle, and centimetres down. */
@@ -39,39 +37,27 @@ export function findShoe(
   lasts: readonly Last[],
   named?: Colour | null,
 ): Shoe {
-  const { last, turn, tilt, show } = nearerShoe(cloth, lasts, named);
-  const [, rise, shaft] = last;
+  const { last, turn, tilt, show, scale } = nearerShoe(cloth, lasts, named);
+  const [, , shaft] = last;
   const dab = dabberOf(cloth, 1);
   const coloursAt = (points: Point[]): Packed[] =>
     points.filter(point => cloth.mask.has(...point)).map(dab);
   const sideOn = Math.sin(Math.atan(Math.abs(Math.sin(turn)) / Math.tan(tilt)));
+  const flankOf = (side: Side): Point[] =>
+    FLANK.back.map(back => show(onLast(last, back, side * FLANK.round)));
   const lightOn = (side: Side): number =>
-    brightnessOf(
-      meanColour(
-        coloursAt(
-          FLANK.back.map(back => show(onLast(last, back, side * FLANK.round))),
-        ),
-      ),
-    );
+    brightnessOf(meanColour(coloursAt(flankOf(side))));
   const side =
     sideOn < FLANK.sideOn && !isBoot(last) ? best(SIDES, lightOn) : -1;
   const at: Shoe['at'] = (back, round) =>
     show(onLast(last, back, -side * round));
-  const until = rise > 0 ? WELT.ball : lerp(WELT.ball, 1, sideOn);
-  const welt = [
-    ...spaced(-1, 1, 9).map(round => at(WELT.toe * round ** 2, round)),
-    ...spaced(WELT.toe, until, 12).map(back => at(back, -1)),
-  ].flatMap(edge => {
-    const line = WELT.shares.map(by => between(at(WELT.ball, 0), edge, by));
-    return coloursAt(line).slice(-1 - WELT.inset, -WELT.inset);
-  });
   const onCuff: Shoe['onCuff'] = by =>
     show(onShaft(last, Math.abs(turn) - by * CUFF.angle, shaft - CUFF.below));
   const coloursIn: Shoe['coloursIn'] = (backs, rounds = MIDDLE) =>
     spaced(...rounds, 6).flatMap(round =>
       coloursAt(spaced(...backs, 9).map(back => at(back, round))),
     );
-  return { sideOn, at, onCuff, coloursIn, welt };
+  return { sideOn, scale, at, onCuff, coloursIn };
 }
 
 /** How far back the opening begins: where the top turns to its colour, or else at the usual place. */
@@ -90,13 +76,9 @@ export function findThroat(shoe: Shoe, usual: number, range: Range): number {
 export function isFlatSoled(mask: Mask): boolean {
   const { left, width, height } = mask.box;
   const soles = spaced(left, left + width, 40).map(x => mask.bottomAt(x));
-  return soles.every(
-    (level, at) =>
-      Math.min(
-        Math.max(...soles.slice(0, at + 1)),
-        Math.max(...soles.slice(at)),
-      ) -
-        level <
-      LOWEST_ARCH * height,
-  );
+  return soles.every((level, at) => {
+    const behind = Math.max(...soles.slice(0, at + 1));
+    const ahead = Math.max(...soles.slice(at));
+    return Math.min(behind, ahead) - level < LOWEST_ARCH * height;
+  });
 }

@@ -1,15 +1,14 @@
 import type { Colour } from '@almirah/core/schemas';
 
 import { best, type Range } from '../../maths/numbers';
-import { brightnessOf, mixed, type Packed, WHITE } from '../../raster/colour';
-import { chromaOf, commonest, unlikeness } from '../cloth/colours';
+import { brightnessOf, type Packed } from '../../raster/colour';
+import { commonest, unlikeness } from '../cloth/colours';
 import type { Inside } from '../kinds/shoeUppers';
 
 import type { Shoe } from './shoe';
 
 interface ShoeColours {
   upper: Packed;
-  sole: Packed;
   /** The lining's or the footbed's, if it can be told from the upper. */
   inside: Packed | null;
   /** The commonest of the forefoot, which may be a sandal's footbed. */
@@ -30,24 +29,11 @@ const DISTINCT = 1.9;
 const CLEARLY_DISTINCT = 2.3;
 /** Black leather mirrors the room, up to this brightness, and a window up to that. */
 const [GLARE, SKY_GLARE] = [300, 460];
-/** A sole is pale if this share of it is. Unless it is this vivid, it has so many 256ths of white added for its shade. */
-const PALE_SOLE = { share: 0.25, chroma: 0.12, white: 90 };
 /** A strap round the heel hides this share of this much of its bed. */
 const HEEL_STRAP = { back: [0.66, 0.97], share: 0.12 } as const;
 
 const isBluish = (colour: Packed): boolean =>
   ((colour >> 16) & 255) > (colour & 255);
-
-function soleOf({ welt }: Shoe, upper: Packed): Packed {
-  const least = Math.max(GLARE, brightnessOf(upper));
-  const pale = welt.filter(
-    one => unlikeness(one, upper) > 1 && brightnessOf(one) > least,
-  );
-  const isPale = pale.length > PALE_SOLE.share * welt.length;
-  const { colour } = commonest(isPale ? pale : [...welt, upper]);
-  const isWhite = isPale && chromaOf(colour) < PALE_SOLE.chroma;
-  return isWhite ? mixed(colour, WHITE, PALE_SOLE.white) : colour;
-}
 
 export function findColours(
   shoe: Shoe,
@@ -76,8 +62,7 @@ export function findColours(
   const isDistinct = others.length > areas.share * outside.length;
   const isOpen = isDistinct && shows !== 'opening';
   const upper = isOpen ? commonest(others, named).colour : main;
-  const sole = soleOf(shoe, upper);
-  return { upper, sole, main, inside: isDistinct ? inside : null };
+  return { upper, main, inside: isDistinct ? inside : null };
 }
 
 /** For straps that could not be cut out. If they are mostly the footbed's colour, the rest was shade, gleam or a print. */

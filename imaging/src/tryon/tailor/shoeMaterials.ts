@@ -36,6 +36,7 @@ import {
 } from '../kinds/shoeUppers';
 import { findShoe, findThroat, type Shoe } from '../landmarks/shoe';
 import { findColours, isBackless, uncut } from '../landmarks/shoeColours';
+import { findSole, findStiletto } from '../landmarks/shoeSoles';
 import { cutStraps } from '../landmarks/shoeStraps';
 import { Canvas } from '../paint/canvas';
 import { type Panel, UNSHADED } from '../paint/panel';
@@ -47,8 +48,10 @@ interface ShoeMaterials {
   box: Box;
   /** Whether it is clear but for a sandal's straps. */
   isCut: boolean;
-  /** The kind's own, unless a sandal has no strap round its heel. */
+  /** The kind's own, unless a sandal has no strap round its heel or a boot has a thin one. */
   shape: ShoeUpper;
+  /** The sole's in centimetres, or 0 if the photo does not show it. */
+  thickness: number;
   colours: Record<ShoeMaterial, Packed>;
 }
 
@@ -72,13 +75,13 @@ const PALE = { from: 330, to: 560, loses: 0.55, most: 3.2, least: 2 };
 const DETAIL = { radius: 2, gain: 0.4, most: 16 };
 
 function pinsOf(shoe: Shoe, shape: ShoeUpper, height: number): Pin[] {
-  const { heel, throat } = upperOf(shape);
+  const { stance, throat } = upperOf(shape);
   const [drawn, usual, first = usual, last = usual] = throat;
   const found = findThroat(shoe, usual, [first, last]);
   const backAt = polyline(zip([0, drawn, 1], [0, found, 1]));
   const foot = TACKS.map(([x, y, heelX, heelY, ...on]): Pin => {
     const [back, round] = between([on[0], on[1]], [on[2], on[3]], shoe.sideOn);
-    const place: Point = heel ? [heelX, heelY] : [x, y];
+    const place: Point = stance === 'raised' ? [heelX, heelY] : [x, y];
     return { place, cloth: shoe.at(backAt(back), round) };
   });
   const cuff = (height > 0 ? [-1, 0, 1] : []).map((across): Pin => ({
@@ -192,10 +195,15 @@ function cutOut(
   const plain = isPrinted ? 0 : lerp(...flat, shoe.sideOn);
   if (!isCut) tidy(hide, worn, [x, y], plain);
   sharpen(hide);
-  const { upper, sole, inside } = worn;
+  const { upper, inside } = worn;
+  const { sole, thickness } = findSole(cloth, shoe, upper);
+  const stem = stance === 'raised' ? findStiletto(cloth, shoe) : null;
   const isSlide = usual === 'straps' && inside && isBackless(shoe, inside);
-  const colours = { upper, sole, footbed: inside ?? upper };
-  return { hide, box, isCut, colours, shape: isSlide ? 'band' : usual };
+  const isThin = usual === 'heeled-boot' && stem !== null;
+  const shape = isSlide ? 'band' : isThin ? 'stiletto-boot' : usual;
+  const [footbed, heel] = [inside ?? upper, stem ?? upper];
+  const colours = { upper, sole, footbed, heel };
+  return { hide, box, isCut, colours, shape, thickness };
 }
 
 export const materialsOf = perCloth(cutOut);

@@ -1,14 +1,7 @@
 import type { Length } from '@almirah/core/schemas';
 
-import { lerp, ramp, spaced } from '../../maths/numbers';
-import {
-  between,
-  moved,
-  onSide,
-  type Outline,
-  type Point,
-  SIDES,
-} from '../../maths/points';
+import { clamp, lerp, ramp, spaced } from '../../maths/numbers';
+import { moved, type Outline, type Point, SIDES } from '../../maths/points';
 import { swatchOf } from '../cloth/swatch';
 import type { Build } from '../figure/builds';
 import { onAnkle, type Stance } from '../figure/extremities';
@@ -37,8 +30,14 @@ const SHAFTS: Partial<Record<Length, number>> = {
 };
 /** Centimetres either side of the ankle over which a shaft closes in on the foot. */
 const INSTEP = 3.6;
+/** Centimetres that its top edge dips in front. */
+const SAG = 1;
 /** The lines along the top and bottom of a sole, which set it off from a black upper. */
 const WELT = { width: 0.6, gleam: 0.16, shade: 0.35 };
+/** A sole is drawn this much thicker than a camera above it sees it, within these centimetres of its kind's. */
+const SOLE = { shown: 1.15, less: 0.4, more: 1.2, roundness: 0.2 };
+/** The levels between which a heel grows to keep up with its sole. */
+const STEM = [7, 9.5] as const;
 const STRONGEST_SHINE = 0.2;
 /** A photo brings its own light and shade. */
 const PHOTO_ROUNDNESS = 0.4;
@@ -66,9 +65,11 @@ function shaftOf(build: Build, height: number, room: number): Outline {
       widen
     );
   };
-  const corner: Point = [radius(-height), -height];
-  const dip = moved(between(corner, onSide(-1, corner), 0.5), [0, room / 2]);
-  return [...tubeOf({ centre: () => 0, radius }, -height, 2 * INSTEP), dip];
+  const sag = spaced(-1, 1, 9).map((x): Point => [
+    x * radius(-height),
+    SAG * (1 - x * x) - height,
+  ]);
+  return [...tubeOf({ centre: () => 0, radius }, -height, 2 * INSTEP), ...sag];
 }
 
 /** That kind of shoe, drawn on the feet and covered with one shoe of its photo. */
@@ -89,17 +90,21 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
   const { stance, tread, heel, outlines, ankle, marks = [] } = shape;
   const shaft = height > 0 ? [shaftOf(build, height, cut.room)] : [];
   const shin = strokes([spaced(-height, 0, 5).map(y => [-1, y])], 1);
+  const seen = (!isDrawn && found.thickness * SOLE.shown) || cut.sole;
+  const thickness = clamp(seen, cut.sole - SOLE.less, cut.sole + SOLE.more);
+  const grown = ([x, y]: Point): Point => [x, y + thickness * ramp(y, ...STEM)];
+  const stem = heel?.outlines.map(outline => outline.map(grown)) ?? [];
   const lowered = (by: number): Outline[] =>
     tread.map(outline => outline.map(point => moved(point, [0, by])));
 
   const sole: Part<ShoeMaterial> = {
     of: 'sole',
-    outlines: spaced(0, cut.sole, 3).flatMap(lowered),
-    roundness: 0.3,
+    outlines: spaced(0, thickness, 4).flatMap(lowered),
+    roundness: SOLE.roundness,
     marks: [
       ...(stance === 'flat' ? [inked(tread, 'footbed')] : []),
       gleam(bands(tread, WELT.width), WELT.gleam),
-      shade(bands(lowered(cut.sole), WELT.width), WELT.shade),
+      shade(bands(lowered(thickness), WELT.width), WELT.shade),
     ],
   };
   const upper = { of: 'upper', outlines: [...outlines, ...shaft] } as const;
@@ -118,7 +123,7 @@ export function tailorShoes(piece: Piece, build: Build): Shoes {
     SIDES.flatMap(side => sketch(parts, materials, onAnkle(build, side)));
   return {
     stance,
-    soles: onFeet(heel ? [heel, sole] : [sole]),
+    soles: onFeet(heel ? [{ ...heel, outlines: stem }, sole] : [sole]),
     uppers: onFeet(ankle ? [{ ...upper, outlines: ankle }, worn] : [worn]),
     top: LEVEL.ankle - height,
   };
