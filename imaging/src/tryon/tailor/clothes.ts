@@ -10,6 +10,7 @@ import { UPPER_CUTS, type UpperCut } from '../kinds/cuts';
 import { isPlain } from '../kinds/labels';
 import { lookUp } from '../kinds/lookUp';
 import { LOWER_CUTS } from '../kinds/lowerCuts';
+import { jacketOf } from '../landmarks/suit';
 import type { Ply } from '../paint/panel';
 import type { Plan } from '../plan';
 
@@ -47,8 +48,8 @@ interface Clothes {
 
 /** Centimetres of a shirt's cuff that show below the sleeves over it. */
 const CUFF_SHOWN = 2.2;
-/** A suit's jacket is this long in centimetres, and at most this many times its photo's width. */
-const SUIT_JACKET = { length: 78, ofWidth: 1.5 };
+/** A suit's jacket is this long in centimetres. */
+const SUIT_JACKET = 78;
 
 function tailorBottom(
   piece: Piece,
@@ -56,26 +57,18 @@ function tailorBottom(
   legs: Legs,
 ): TailoredLegs {
   if (piece.type === 'suit')
-    return tailorSuitTrousers(
-      swatchOf(piece, SUIT_JACKET.length),
-      fitting,
-      legs,
-    );
+    return tailorSuitTrousers(swatchOf(piece, SUIT_JACKET), fitting, legs);
   const cloth = clothOf(piece);
   return piece.type === 'skirt'
     ? { ...tailorSkirt(piece, cloth, fitting, legs.waistband), inBoots: false }
     : tailorTrousers(piece, cloth, fitting, legs);
 }
 
-/** Any trousers in a suit's photo hang below the jacket. */
 function clothOf({ type, cloth, pattern, isDrawn }: Piece): Cloth {
   const whole = pressed(cloth);
   const isSkirted = type === 'dress' || type === 'skirt';
   if (isSkirted && !isDrawn && isPlain({ pattern })) return lined(whole);
-  if (type !== 'suit') return whole;
-  const { mask } = whole;
-  const hem = mask.top + mask.box.width * SUIT_JACKET.ofWidth;
-  return { ...whole, mask: mask.where((_, y) => y <= hem) };
+  return type === 'suit' ? { ...whole, mask: jacketOf(whole.mask) } : whole;
 }
 
 function cutOf({ kind }: Piece): UpperCut {
