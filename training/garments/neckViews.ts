@@ -1,21 +1,21 @@
-// Usage: npx tsx dev/neckViews.ts PHOTOS WORK
-// Writes what the neck finder sees of each labelled photo, for training/garments/train_necks.py.
+// Usage: npm run train:neck-views, with GARMENT_PHOTOS and GARMENT_WORK set.
+// Writes what the neck finder sees of each labelled photo, for train_necks.py.
 
 import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { fromBitmap } from '../imaging/src/raster/bitmap';
-import { pressed, readCloth } from '../imaging/src/tryon/cloth/cloth';
-import { viewOfNeck } from '../imaging/src/tryon/landmarks/sighting';
-import { startImaging } from '../imaging/test/startImaging';
+import { fromBitmap } from '../../imaging/src/raster/bitmap';
+import { pressed, readCloth } from '../../imaging/src/tryon/cloth/cloth';
+import { viewOfNeck } from '../../imaging/src/tryon/landmarks/sighting';
+import { startImaging } from '../../imaging/test/startImaging';
 
 const LABELS = 'training/garments/labels/necks.jsonl';
 /** Larger than the network's, so that training can zoom in. */
 const SIDE = 288;
 
-const [photos, work] = process.argv.slice(2);
+const { GARMENT_PHOTOS: photos, GARMENT_WORK: work } = process.env;
 if (!photos || !work) {
-  console.error('Usage: npx tsx dev/neckViews.ts PHOTOS WORK');
+  console.error('Set GARMENT_PHOTOS and GARMENT_WORK.');
   process.exit(1);
 }
 await mkdir(join(work, 'necks'), { recursive: true });
