@@ -47,18 +47,18 @@ const RIBS = spaced(0, 1, 9).map((share): Outline => [
 ]);
 const BUTTONED = path('M4.4 24.6 C4 27 2.2 28.6 0 29.2')[0]!;
 
-/** The inside of a hood shows between the neck and its rim. */
-const HOOD_LINING = path(
-  'M4.3 19.4 L7.4 21 C8.6 27 4 32 0.05 33.4 L0.05 32.2 C3 30 4.6 26.6 4.3 19.4',
-);
-const HOOD = leaf(
-  `M5 19.8 C9 19.8 11.6 23.6 12.4 28.2 C11.6 31.6 5.6 35 0.05 35.4
-   L0.05 32.6 C3.6 31 7.6 27.4 7.2 23.6 C7 21.8 6 20.6 5 19.8`,
-);
-const HOOD_FOLDS = [
-  shade(bands(path('M6.4 20.4 C10.6 25 6.4 31.4 0.3 33.8'), 0.2), 0.25),
-  shade(strokes(path('M9.4 22.8 C11 27 9 31 4.6 33.6'), 1), 0.3, 1),
-];
+/** A hood lies back on the shoulders, and its rim runs into the edge of the opening, from which it is measured. */
+export const HOOD = {
+  shell: {
+    ...leaf('M0 20 C4.4 19.6 7.4 24 8.6 29.6 C9.4 33.4 3 34 0 36.4 L0 21'),
+    shadow: 0.3,
+    marks: [shade(strokes(path('M4.6 22 C7 26 6.4 31 2.6 33'), 1), 0.3, 1)],
+  },
+  lining: {
+    ...leaf('M0 20.8 C2.6 21 4 23.4 3.6 26.4 C3 30 1.4 32 0 34 L0 21'),
+    marks: [shade(path('M-1 19 L3.6 21 L2.4 27 L-1 33'), 0.6, 1.6)],
+  },
+};
 
 export const COLLARS = {
   shirt: {
@@ -118,17 +118,9 @@ export const COLLARS = {
     ],
   },
   hood: {
-    opening: path('M4.6 24.6 C4.2 28 2.4 30.6 0 32.2')[0]!,
+    opening: path('M4.1 24.6 C4.1 28 2.4 30.6 0 32.2')[0]!,
     throat: 33,
-    parts: [
-      {
-        of: 'cloth',
-        outlines: HOOD_LINING,
-        roundness: 0.1,
-        marks: [shade(HOOD_LINING, 0.42)],
-      },
-      { ...HOOD, roundness: 0.4, marks: [...HOOD.marks!, ...HOOD_FOLDS] },
-    ],
+    parts: [HOOD.shell, HOOD.lining],
     pins: [
       [[7, 20], 'crest', 0.1],
       [[12.4, 28], 'brow', 0.06],

@@ -5,6 +5,7 @@ import {
   between,
   flowing,
   meanOfSides,
+  moved,
   onSide,
   type Outline,
   type Point,
@@ -12,8 +13,9 @@ import {
   SIDES,
 } from '../../maths/points';
 import { polyline, type Profile } from '../../maths/profile';
-import { WHITE } from '../../raster/colour';
+import { type Packed, WHITE } from '../../raster/colour';
 import { type Cloth, cutFrom } from '../cloth/cloth';
+import { dabberOf, meanColour, unlikeness } from '../cloth/colours';
 import type { Build } from '../figure/builds';
 import { shoulderLine } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
@@ -23,6 +25,7 @@ import {
   COLLARS,
   DRAWN_NECK,
   type DrawnCollar,
+  HOOD,
   LAPEL,
 } from '../kinds/collars';
 import type { Neck } from '../landmarks/neck';
@@ -58,6 +61,9 @@ const TIPS = { drop: [0.15, 0.6], buttoned: 0.04 } as const;
 
 /** Cells below the outline at which a collar's highest cloth is read. */
 const RIM = 1.5;
+/** An open hood takes the shoulder's cloth, moved by so many centimetres, unless its own is this unlike that. */
+const LIFT: Point = [0, -8.5];
+const CONTRAST = 1.18;
 
 export function tailorStand(
   { bodice, neck }: Landmarks,
@@ -173,43 +179,53 @@ function covered(
   );
 }
 
-/** Lapels that follow the front's edge down to the level of the button, with the cloth that lies under them. */
-function tailorLapels(
-  front: Front,
-  cloth: Cloth,
-  opening: Outline,
-  side: Side,
-): Ply[] {
+/** Places what is measured out from the edge of the opening. */
+function besideEdge(opening: Outline, side: Side): (point: Point) => Point {
   const edge = polyline(opening.map(([x, y]) => [y, x]));
+  return ([x, y]) => onSide(side, [x + edge(y), y]);
+}
+
+/** Lapels that follow the front's edge down to the level of the button, with the cloth that lies under them. */
+function tailorLapels(front: Front, opening: Outline, side: Side): Ply[] {
+  const fromEdge = besideEdge(opening, side);
   const button = Math.min(LAPEL.button, opening.at(-1)![1]);
   const level = polyline([
     [LAPEL.top, LAPEL.top],
     [LAPEL.notch, LAPEL.notch],
     [LAPEL.button, button],
   ]);
-  const place = ([x, y]: Point): Point =>
-    onSide(side, [edge(level(y)) + x, level(y)]);
-  return covered([LAPEL.part], place, cloth, frontPins(front, side));
+  const place = ([x, y]: Point): Point => fromEdge([x, level(y)]);
+  return covered([LAPEL.part], place, front.cloth, frontPins(front, side));
 }
 
 /** One side of a drawn collar, with that of the photo's own. */
-function tailorLeaf(
-  front: Front,
-  cloth: Cloth,
-  neck: number,
-  side: Side,
-): Ply[] {
+function tailorLeaf(front: Front, neck: number, side: Side): Ply[] {
+  const { cloth, mask, gap } = front;
   const { drawn } = front.yoke;
   if (!drawn) return [];
-  const onNeck = roundNeck(neck, front.gap);
-  const place = (point: Point): Point => onSide(side, onNeck(point));
+  const place = (at: Point): Point => onSide(side, roundNeck(neck, gap)(at));
   const anchors = anchorsOf(front, side);
   const [middle] = between(front.neck.base[-1], front.neck.base[1], 0.5);
   const pins = drawn.pins.map(([at, from, inwards]): Pin => {
     const [x, y] = anchors[from];
     return { place: place(at), cloth: [lerp(x, middle, inwards), y] };
   });
-  return covered(drawn.parts, place, cloth, pins);
+  if (drawn !== COLLARS.hood) return covered(drawn.parts, place, cloth, pins);
+
+  const fromEdge = besideEdge(openingOf(front, neck), side);
+  const dab = dabberOf(cloth, RIM);
+  const dyeAbove = (level: number): Packed =>
+    meanColour(mask.pointsWhere((_, y) => y < level, 5).map(dab));
+  const crown = lerp(mask.top, front.neck.base[1][1], CREST);
+  // Pulled apart, a hood's own folds are streaks, so only a contrasting one keeps them.
+  const isOwn =
+    !gap || unlikeness(dyeAbove(crown), dyeAbove(mask.bottom)) > CONTRAST;
+  const lifted = (pin: Pin): Pin => ({ ...pin, place: moved(pin.place, LIFT) });
+  const shell = isOwn ? pins : frontPins(front, side).map(lifted);
+  return [
+    ...covered([HOOD.shell], fromEdge, cloth, shell),
+    ...covered([HOOD.lining], fromEdge, cloth, pins),
+  ];
 }
 
 /** The right edge of what is cut away, for the neck and any top beneath to show. */
@@ -228,14 +244,13 @@ function openingOf({ yoke, gap }: Front, neck: number): Outline {
 /** The neck's opening, and whatever is drawn round it. */
 export function tailorCollar(
   front: Front,
-  cloth: Cloth,
   { neck }: Build,
 ): { opening: Outline; plies: Ply[] } {
   const opening = openingOf(front, neck);
   const halves = SIDES.map(side =>
     front.neck.collar === 'lapel'
-      ? tailorLapels(front, cloth, opening, side)
-      : tailorLeaf(front, cloth, neck, side),
+      ? tailorLapels(front, opening, side)
+      : tailorLeaf(front, neck, side),
   );
   return { opening, plies: zip(...halves).map(plies => plies.flat()) };
 }

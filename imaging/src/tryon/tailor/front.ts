@@ -1,6 +1,8 @@
 import { between, moved, type Point, type Side } from '../../maths/points';
 import type { Profile } from '../../maths/profile';
+import type { Cloth } from '../cloth/cloth';
 import type { Pin } from '../geometry/warp';
+import { findLining } from '../landmarks/lining';
 import { onNeckline } from '../landmarks/neckline';
 
 import type { Body, Landmarks } from './body';
@@ -9,6 +11,7 @@ import type { Yoke } from './yoke';
 
 /** The front of a garment: as it was found in the photo, and as it is cut for the figure. */
 export interface Front extends Landmarks {
+  cloth: Cloth;
   body: Body;
   yoke: Yoke;
   /** Half the gap down the middle, by level, when it is worn open. */
@@ -25,18 +28,21 @@ const BELOW_NECK = 0.6;
 /** In chests. An open front leaves out at least this much of the neck, where the inside of the back may show. */
 const OPEN_NECK = 1.1;
 
-/** Where the photo's front edge is at a level: down the lapel if open, then down the middle. */
+/** Where the photo's front edge is at a level: down the lapel if open, then down the middle or beside any lining. */
 function frontEdge(
-  { mask, bodice, neck, gap }: Front,
+  { cloth, mask, bodice, neck, gap }: Front,
   side: Side,
   level: number,
 ): Point {
   const [middle, top] = between(neck.ends[-1], neck.ends[1], 0.5);
   const below = Math.max(0, level - top);
   const depth = Math.max(neck.depth, OPEN_NECK * bodice.chest);
-  if (gap && below < depth)
-    return [onNeckline(neck, side, below / depth)[0], level];
-  return [(middle + neck.askew) * (1 - below / (mask.box.height || 1)), level];
+  const [x] =
+    gap && below < depth
+      ? onNeckline(neck, side, below / depth)
+      : [(middle + neck.askew) * (1 - below / (mask.box.height || 1))];
+  const lining = gap && findLining(cloth, bodice, side)(level);
+  return [lining ? side * Math.max(side * x, lining) : x, level];
 }
 
 /** Pins one half of the front to the figure. */

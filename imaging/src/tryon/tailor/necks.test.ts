@@ -55,6 +55,33 @@ describe('necks', { timeout: 60_000 }, () => {
     expect(down(look, 1.5)).not.toContain('red');
   });
 
+  test('a jacket that lay open is worn without the lining of its back', async () => {
+    const picture = top('<path d="M-7 12H7L9 88H-9Z" fill="#1c1"/>');
+    const look = await tryOn([
+      { type: 'jacket', open: true, picture },
+      cutout('tank', 'blue'),
+    ]);
+    const across = spaced(-12, 12, 49).map(x => look.at(x, 60));
+    expect(new Set(across)).toEqual(new Set(['red', 'blue']));
+  });
+
+  test.each([
+    ['shell, without streaks of a dark fold', '#d11', 'red'],
+    ['own contrasting cloth', '#11d', 'blue'],
+  ])("an open jacket's hood is made of its %s", async (_, dye, worn) => {
+    const picture = shapes(
+      `<path d="M-10 26H10L22 30L40 50L33 58L22 50V98H-22V50L-33 58L-40 50L-22 30Z" fill="#d11"/>
+       <path d="M0 2C18 2 17 22 10 28H-10C-17 22 -18 2 0 2Z" fill="${dye}"/>
+       <path d="M-14 15H14V18H-14Z" fill="${worn === 'red' ? '#000' : dye}"/>`,
+    );
+    const look = await tryOn([
+      { type: 'coat', kindId: 'parka', open: true, picture },
+      cutout('tank', 'blue'),
+    ]);
+    const shell = spaced(27, 30, 7).map(y => look.at(10.5, y));
+    expect(new Set(shell)).toEqual(new Set([worn]));
+  });
+
   test('thin straps keep their own colour', async () => {
     const picture = shapes(
       `<path d="M-17 2h2v30h-2ZM15 2h2v30h-2Z" fill="#11d"/>

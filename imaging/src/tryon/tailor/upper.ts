@@ -56,19 +56,19 @@ export interface TailoredUpper extends Tailored {
 
 /** Centimetres that the first garment stands off the shoulders, and each further one. */
 const PADDING = { first: 0.35, further: 0.4 };
-/** An open front hugs the neck, and falls wider towards the hem: centimetres beyond the neck's side. */
+/** An open front spreads at the collar, draws in over the chest and falls wider towards the hem: centimetres beyond the neck's side. */
 const OPEN_FRONT = curve([
   [LEVEL.neck - 2, 0],
-  [LEVEL.shoulder, 0.7],
-  [LEVEL.bust, 0.7],
+  [LEVEL.shoulder, 1.5],
+  [LEVEL.bust, -0.3],
   [LEVEL.waist, 0.9],
-  [LEVEL.hip, 2.6],
-  [LEVEL.ankle, 7],
+  [LEVEL.hip, 3.8],
+  [LEVEL.ankle, 8],
 ]);
 /** Centimetres of each open layer that show beside the next. */
 const LAYER_SHOWN = 3.4;
-/** The shadow along a turned edge: its width in centimetres, and its depth. */
-const TURNED_EDGE = { width: 0.5, shade: 0.18 };
+/** The shadow along a turned edge: its width in centimetres, its depth, and that of the one an open front casts. */
+const TURNED_EDGE = { width: 0.5, shade: 0.18, open: 0.7 };
 /** In 256ths. */
 const LINING_SHADE = 130;
 /** In chests: a folded sleeve lies down to this far below the armpit, and up to the buttons or else past the middle. */
@@ -129,6 +129,7 @@ function panelsOf(
     ),
     outlines: [outline],
     holes,
+    shadow: front.gap ? TURNED_EDGE.open : CLOTH_FINISH.shadow,
     form: hasSleeves ? [whole, shoulders] : [whole],
     bumps: build.bosom.map(bump => ({
       ...bump,
@@ -197,9 +198,9 @@ export function tailorUpper(
   const yoke = tailorYoke(found, build, { armpit, padding }, setting);
   const gap =
     setting.open && yoke.neckline ? openFront(build, setting.overOpen) : null;
-  const front = { ...found, body, yoke, gap };
+  const front = { ...found, cloth, body, yoke, gap };
 
-  const { opening, plies } = tailorCollar(front, cloth, build);
+  const { opening, plies } = tailorCollar(front, build);
   const straps = yoke.straps?.length
     ? [
         {
