@@ -72,7 +72,7 @@ describe('necks', { timeout: 60_000 }, () => {
     const picture = shapes(
       `<path d="M-10 26H10L22 30L40 50L33 58L22 50V98H-22V50L-33 58L-40 50L-22 30Z" fill="#d11"/>
        <path d="M0 2C18 2 17 22 10 28H-10C-17 22 -18 2 0 2Z" fill="${dye}"/>
-       <path d="M-14 15H14V18H-14Z" fill="${worn === 'red' ? '#000' : dye}"/>`,
+       <path d="M-14 16H14V18.5H-14Z" fill="${worn === 'red' ? '#020' : dye}"/>`,
     );
     const look = await tryOn([
       { type: 'coat', kindId: 'parka', open: true, picture },
