@@ -3,7 +3,7 @@ import type { CutoutBox } from '@almirah/core/schemas';
 import { areaOf, asPortrait, boxOfMask, WHOLE_PHOTO } from './cutout/box';
 import { findHanger } from './cutout/hanger';
 import { hangs } from './cutout/hangs';
-import { withoutHaze } from './cutout/haze';
+import { settled } from './cutout/settle';
 import { solidShape, tidyMask } from './cutout/tidyMask';
 import type { Box } from './maths/points';
 import {
@@ -21,8 +21,7 @@ import {
   fromBitmap,
   toBitmap,
 } from './raster/bitmap';
-import { mapPlane, type Plane, rampPlane, sample } from './raster/plane';
-import { guessGarment } from './recognition/garmentsOnly';
+import type { Plane } from './raster/plane';
 
 /** What the networks made of a photo. It is slow to get and small to keep. */
 export interface Reading {
@@ -40,8 +39,6 @@ const BOX_MARGIN = 0.12;
 const BEHIND_CUT_OUTS = '#cfc8bd';
 /** A second look doubles the work, so it is taken only when this much closer. */
 const WORTH_A_CLOSE_UP = 0.66;
-/** Below this chance, what the first look keeps is more often background than not. */
-const FAIRLY_SURE = 0.6;
 
 async function squeezed(
   photo: Bitmap,
@@ -73,23 +70,6 @@ async function findSubject(
   return share < WORTH_A_CLOSE_UP ? look(closeUp) : [whole, glance];
 }
 
-/** The refiner learnt from clothes, and takes a lid or a bow on top of a thing for a hanger. */
-function withSureParts(fine: Plane, rough: Plane): Plane {
-  const scaled = (pixel: number): number =>
-    ((pixel + 0.5) * rough.width) / fine.width - 0.5;
-  const sure = rampPlane(rough, FAIRLY_SURE, 1);
-  return mapPlane(fine, (chance, at) =>
-    Math.max(
-      chance,
-      sample(
-        sure,
-        scaled(at % fine.width),
-        scaled(Math.floor(at / fine.width)),
-      ),
-    ),
-  );
-}
-
 export async function readPhoto(
   photo: Bitmap,
   box?: CutoutBox,
@@ -97,11 +77,7 @@ export async function readPhoto(
   const [area, glance] = await findSubject(photo, box);
   const fine = await squeezed(photo, area, SIDES.fine);
   const chances = await outline(fine, glance);
-  const mask = tidyMask(
-    guessGarment(glance.scores)
-      ? withoutHaze(chances.mask)
-      : withSureParts(chances.mask, glance.mask),
-  );
+  const mask = tidyMask(settled(chances.mask, glance));
   const colours = await scoreColours(fine, mask, glance);
   return {
     area,

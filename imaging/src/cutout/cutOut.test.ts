@@ -17,6 +17,7 @@ import { findHanger } from './hanger';
 import { withoutHaze } from './haze';
 import { matte } from './matte';
 import { patchOver } from './patch';
+import { settled } from './settle';
 import { tidyMask } from './tidyMask';
 import { straighteningTurn, uprightTurn } from './upright';
 
@@ -34,6 +35,19 @@ const drawMask = async (shapes: string, side = 100) =>
 const pixel = ({ data, width }: Bitmap, x: number, y: number) => [
   ...data.subarray((y * width + x) * 4, (y * width + x + 1) * 4),
 ];
+
+function scoresOf(type: string, turns = [1, 0, 0, 0]) {
+  const types = Float32Array.from(
+    [...SCORED_TYPES, 'none'],
+    each => +(each === type),
+  );
+  return {
+    types,
+    turns: Float32Array.from(turns),
+    colours: types,
+    patterns: types,
+  };
+}
 
 describe('the edge', async () => {
   const photo = await draw(
@@ -95,6 +109,16 @@ test('a doubtful patch goes from under the hem, but not from the collar, and a t
     collar: kept(50, 12),
     tie: kept(70, 88),
   }).toEqual({ shadow: false, collar: true, tie: true });
+});
+
+test.each([
+  ['boots', true],
+  ['skirt', false],
+])('a doubtful band at the foot of %s is kept: %s', async (type, kept) => {
+  const mask = await drawMask(`<rect x="20" y="20" width="60" height="50"/>
+    <rect x="20" y="70" width="60" height="16" opacity="0.6"/>`);
+  const { data } = tidyMask(settled(mask, { mask, scores: scoresOf(type) }));
+  expect(data[78 * 100 + 50]! > 0.5).toBe(kept);
 });
 
 test('a strap and a gap of two pixels in the mask both survive', async () => {
@@ -191,16 +215,7 @@ test.each([
 ])(
   '%s with chances %j for the quarter turns is turned %i°',
   async (type, turns, degrees) => {
-    const types = Float32Array.from(
-      [...SCORED_TYPES, 'none'],
-      each => +(each === type),
-    );
-    const scores = {
-      types,
-      turns: Float32Array.from(turns),
-      colours: types,
-      patterns: types,
-    };
+    const scores = scoresOf(type, turns);
     const mask = await drawMask('<rect x="20" y="30" width="60" height="40"/>');
     expect(
       uprightTurn({ area: { left: 0, top: 0, ...mask }, mask, scores }),
