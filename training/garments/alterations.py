@@ -174,3 +174,18 @@ def with_panels(layers: Pixels, cloth: Floats, random: Generator) -> Pixels:
     cloth = cloth if random.random() < 0.4 else props.any_colour(random) * random.uniform(0.6, 1.1)
     props.cover(canvas, cloth * folds, props.softened(panel.astype("f"), random) * alpha)
     return layered(canvas, alpha)
+
+
+def with_pale_soles(layers: Pixels, random: Generator) -> Pixels:
+    """Soles that look more like the floor than like the rest of the shoe."""
+    alpha, canvas = alpha_of(layers), canvas_of(layers)
+    rise = np.array([[1, 0, random.normal(0, 5)], [0, 1, -random.uniform(6, 24)]])
+    upper = cv2.GaussianBlur(cv2.warpAffine(alpha, rise, (SIDE, SIDE)), (0, 0), 4)
+    sole = alpha * (5 - 9 * upper).clip(0, 1)
+    floor = np.median(canvas[(grown(sole, 14) > 0.5) & (alpha < 0.1)], 0)
+    rubber = np.array([1, 0.98, 0.93]) * random.uniform(150, 240)
+    colour = (rubber + (floor - rubber) * random.random()) * random.uniform(0.85, 1.15)
+    grey = cv2.blur(canvas.mean(2, np.float32), (3, 3)) + 40
+    tread = (grey / cv2.blur(grey, (15, 15)))[..., None] ** random.uniform(0.1, 0.6)
+    props.cover(canvas, props.moulded(sole, colour.astype("f"), random) * tread, sole)
+    return layered(canvas, alpha)

@@ -9,7 +9,7 @@ from numpy.random import Generator
 import props
 from photos import Floats, Photo, Pixels
 from refiner import SIDE
-from staging import alpha_of, canvas_of, layered, rim_towards
+from staging import BOTTOMS, alpha_of, any_of, canvas_of, layered, rim_towards, texture
 from things import THINGS, read_thing
 from tracing import ALPHA, parts, traced
 
@@ -38,12 +38,15 @@ def real_hands() -> list[Pixels]:
     return [cut_from(*part) for part in parts("hand")]
 
 
+def skin_colour(random: Generator) -> Floats:
+    return np.asarray(LIGHTEST + (DARKEST - LIGHTEST) * random.random() ** 1.5, np.float32)
+
+
 def drawn_hand(random: Generator) -> Pixels:
     pose = POSES[random.integers(len(POSES))]
     hand = np.rot90(read_thing(THINGS / f"{pose}-1f3fc.webp")[:222], -1).astype(np.float32)
     light = hand[..., :ALPHA] / hand[hand[..., ALPHA] > 127, :ALPHA].mean(0)
-    skin = LIGHTEST + (DARKEST - LIGHTEST) * random.random() ** 1.5
-    hand[..., :ALPHA] = skin * light ** random.uniform(0.9, 1.7)
+    hand[..., :ALPHA] = skin_colour(random) * light ** random.uniform(0.9, 1.7)
     small = cv2.resize(hand, None, fx=0.6, fy=0.45, interpolation=cv2.INTER_AREA)
     return trimmed(small.clip(0, 255).astype(np.uint8))
 
@@ -68,3 +71,26 @@ def held(layers: Pixels, random: Generator) -> Pixels:
     canvas *= 1 - props.shadow(area, 4, random)[..., None]
     props.cover(canvas, canvas_of(placed) * mottle * tone, area)
     return layered(canvas, alpha * (1 - area) if in_front else alpha)
+
+
+def on_limb(layers: Pixels, random: Generator) -> Pixels:
+    """A forearm or a knee, bare or clothed, that runs from under the garment off the photo."""
+    alpha, canvas = alpha_of(layers), canvas_of(layers)
+    angle = random.normal(np.pi / 2, 0.9)
+    way = np.array([np.cos(angle), np.sin(angle)])
+    start = rim_towards(alpha, angle) - way * random.uniform(30, 90) + random.normal(0, 15, 2)
+    half = random.uniform(22, 70)
+    end, aside = start + SIDE * way, half * np.array([way[1], -way[0]])
+    flare = aside * random.uniform(1, 2.2)
+    limb = props.shape([start + aside, end + flare, end - flare, start - aside])
+    limb = props.softened(limb + props.shape([start, start + way], 2 * half), random)
+
+    bare = random.random() < 0.65
+    skin = skin_colour(random) * random.uniform(0.6, 1.1)
+    colours = skin if bare else texture(any_of(BOTTOMS, random), of_garment=True)
+    mottle = cv2.resize(random.normal(1, 0.05, (14, 14)).astype("f"), (SIDE, SIDE))
+    light = mottle * cv2.blur(limb, (int(half), int(half))).clip(0) ** random.uniform(0.2, 0.9)
+    light *= 1 - 1.3 * props.shadow(alpha, 9, random)
+    canvas *= 1 - (props.shadow(limb, 7, random) * (1 - alpha))[..., None]
+    props.cover(canvas, colours * light[..., None], limb * (1 - alpha))
+    return layered(canvas, alpha)

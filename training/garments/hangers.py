@@ -11,6 +11,7 @@ from staging import alpha_of, canvas_of, cloth_colour, layered
 from tracing import HANGER
 
 STEEL = np.array([150, 147, 142], np.float32)
+PADDED_SHARE = 0.16
 
 
 def tops_of(alpha: Floats) -> Floats:
@@ -123,8 +124,13 @@ def hung(layers: Pixels, neck: Floats | None, random: Generator) -> Pixels:
     if random.random() < 0.12:
         colour += (cloth_colour(layers) - colour) * random.uniform(0.4, 0.7)
     paint, hanger = moulded(body, colour, random), softened(body + steel, random)
-    if random.random() < 0.08:
-        cover(paint, any_colour(random), 0.6 * motif(random))
+    if random.random() < PADDED_SHARE:
+        gathers = cv2.resize(random.standard_normal((30, 110), np.float32), (SIDE, SIDE))
+        body = (8 * cv2.blur(body, (7, 7)) + 0.6 * gathers - 2.5).clip(0, 1)
+        satin = random.uniform(170, 235) * random.normal(1, 0.08, 3).astype(np.float32)
+        paint = moulded(body, satin, random) * (1 + 0.1 * gathers[..., None])
+        cover(paint, any_colour(random), random.uniform(0, 0.7) * motif(random))
+        hanger = softened(body + steel, random)
     cover(paint, STEEL * random.uniform(0.5, 1.5), steel)
     canvas *= 1 - (shadow(hanger, 2.5, random) * (1 - alpha / 2))[..., None]
     cover(canvas, paint, hanger)

@@ -18,12 +18,13 @@ from alterations import (
     with_holes,
     with_label,
     with_narrow_gaps,
+    with_pale_soles,
     with_panels,
     with_thin_straps,
     with_tie,
 )
 from glance import Glance, glance, stored_glance
-from hands import held
+from hands import held, on_limb
 from hangers import between_straps, hung, likely_neck
 from photos import Pixels, work_file
 from refiner import SIDE, clues
@@ -48,6 +49,7 @@ from staging import (
     printed_ground,
     texture,
     troublesome,
+    with_cast_shadow,
 )
 from tracing import ALPHA, HANGER, KNOWN, parts, reviews, traced
 
@@ -191,22 +193,58 @@ def with_ties(random: Generator) -> Pixels:
     return layers
 
 
+def tilted(label: str, random: Generator) -> Pixels:
+    """Shoes and hats are few, and are photographed from every side."""
+    layers = any_of((label,), random)
+    layers = dyed(layers, random) if random.random() < 0.5 else layers
+    layers = moved(layers, random.uniform(0.8, 1.2), random, tilt=20)
+    return relaid(layers, random, 0.6) if random.random() < 0.55 else layers
+
+
+def pale_soled(random: Generator) -> Pixels:
+    return with_pale_soles(tilted("shoes", random), random)
+
+
+def shown_off(random: Generator) -> Pixels:
+    layers = tilted("hat" if random.random() < 0.65 else "shoes", random)
+    return (on_limb if random.random() < 0.6 else held)(layers, random)
+
+
+def in_hard_light(random: Generator) -> Pixels:
+    return with_cast_shadow(tilted("hat" if random.random() < 0.5 else "shoes", random), random)
+
+
+def on_rail(random: Generator) -> Pixels:
+    """Other clothes hang or lie right behind it, and show at one side."""
+    labels = BOTTOMS if random.random() < 0.25 else TOPS
+    layers, canvas = moved(any_of(labels, random), random.uniform(0.85, 1), random), ground(random)
+    for way in random.choice([-1, 1], random.integers(1, 4)):
+        move = np.array([[1, 0, way * random.uniform(70, 230)], [0, 1, random.normal(0, 25)]])
+        other = cv2.warpAffine(any_of(labels, random)[..., :HANGER], move, (SIDE, SIDE))
+        canvas = canvas_of(laid_on(canvas, np.asarray(other), random))
+    return displayed(laid_on(canvas, layers, random), 0.4, labels == BOTTOMS, random)
+
+
 MIX = {
-    reshot: 0.21,
-    with_gaps: 0.12,
-    panelled: 0.09,
-    on_hanger_by_its_neck: 0.1,
-    on_hanger: 0.09,
-    camouflaged: 0.06,
-    cluttered: 0.05,
+    reshot: 0.16,
+    with_gaps: 0.07,
+    panelled: 0.05,
+    on_hanger_by_its_neck: 0.08,
+    on_hanger: 0.06,
+    camouflaged: 0.1,
+    cluttered: 0.06,
     thing: 0.06,
     strappy: 0.06,
-    in_hand: 0.05,
-    holed: 0.03,
+    in_hand: 0.02,
+    holed: 0.02,
     trimmed_hat: 0.02,
-    on_mat: 0.02,
-    on_box: 0.02,
+    on_mat: 0.01,
+    on_box: 0.01,
     with_ties: 0.02,
+    pale_soled: 0.06,
+    shown_off: 0.06,
+    in_hard_light: 0.04,
+    on_rail: 0.04,
 }
 
 
@@ -215,6 +253,7 @@ def staged_scene(random: Generator) -> Pixels:
 
 
 def photographed(layers: Pixels, random: Generator) -> Pixels:
+    layers = with_cast_shadow(layers, random) if random.random() < 0.12 else layers
     light = (random.uniform(0.8, 1.15) * random.normal(1, 0.025, 3)).astype(np.float32)
     if random.random() < 0.15:
         # The shadow of whoever takes the photo.

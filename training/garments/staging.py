@@ -8,10 +8,9 @@ import numpy as np
 from numpy.random import Generator
 
 import props
-from glance import refined
 from photos import Floats, Photo, Pixels, shares
 from refiner import SIDE
-from tracing import ALPHA, HANGER, reviews, traced
+from tracing import ALPHA, HANGER, KNOWN, reviews, traced
 
 SLEEVED = ("longsleeve", "outwear", "shirt", "blazer", "hoodie")
 SLEEVELESS = ("undershirt", "top", "dress")
@@ -20,25 +19,24 @@ BOTTOMS = ("pants", "shorts", "skirt")
 ANY = (*TOPS, *BOTTOMS, "shoes", "hat")
 # A few homes gave hundreds of photos, which count by this power of their number.
 HOME_POWER = 0.35
-DOUBTFUL_PIXELS = 400
+UNKNOWN_PIXELS = 250
 
 
 @cache
 def flawless(labels: tuple[str, ...]) -> list[Photo]:
-    """Photos that needed no correction, of garments that stay clear of their sides."""
-    photos = (one for one, strokes in reviews().items() if one.label in labels and not strokes)
-    return [photo for photo in photos if not traced(photo)[:, [0, -1], ALPHA].any()]
+    """Photos with a known outline and no hanger, of garments that stay clear of their sides."""
+
+    def usable(layers: Pixels) -> bool:
+        unknown = np.count_nonzero(layers[..., KNOWN] < 128)
+        spoilt = layers[:, [0, -1], ALPHA].any() or layers[..., HANGER].any()
+        return bool(unknown < UNKNOWN_PIXELS and not spoilt)
+
+    return [photo for photo in reviews() if photo.label in labels and usable(traced(photo))]
 
 
 @cache
 def troublesome() -> list[Photo]:
-    """Photos that needed correcting, or whose outline the shipped refiner is in doubt about."""
-
-    def doubt(photo: Photo) -> int:
-        unsure = (np.abs(refined(photo) - 0.5) < 0.38).astype(np.uint8)
-        return int(cv2.morphologyEx(unsure, cv2.MORPH_OPEN, np.ones((3, 3))).sum())
-
-    return [one for one, strokes in reviews().items() if strokes or doubt(one) > DOUBTFUL_PIXELS]
+    return [photo for photo, strokes in reviews().items() if strokes]
 
 
 def one_of(photos: list[Photo], random: Generator) -> Pixels:
@@ -125,8 +123,8 @@ def laid_on(canvas: Floats, layers: Pixels, random: Generator) -> Pixels:
     return layered(canvas, alpha)
 
 
-def moved(layers: Pixels, zoom: float, random: Generator) -> Pixels:
-    move = np.asarray(cv2.getRotationMatrix2D((SIDE / 2, SIDE / 2), random.normal(0, 3), zoom))
+def moved(layers: Pixels, zoom: float, random: Generator, tilt: float = 3) -> Pixels:
+    move = np.asarray(cv2.getRotationMatrix2D((SIDE / 2, SIDE / 2), random.normal(0, tilt), zoom))
     move[:, 2] += random.normal(0, 6, 2)
     halves = np.split(layers[:, :: random.choice([-1, 1])], 2, 2)
     edge = cv2.BORDER_REPLICATE
@@ -140,3 +138,18 @@ def dyed(layers: Pixels, random: Generator) -> Pixels:
     dye *= random.normal(1, 0.1, 3).astype(np.float32)
     props.cover(canvas, dye, alpha_of(layers) * (1 - shares(layers[..., HANGER])))
     return np.dstack([canvas.clip(0, 255).astype(np.uint8), layers[..., ALPHA:]])
+
+
+def with_cast_shadow(layers: Pixels, random: Generator) -> Pixels:
+    """The deep, sharp shadow of a lamp or the sun, which is easily taken for dark cloth."""
+    solid = np.maximum(alpha_of(layers), shares(layers[..., HANGER]))
+    move = np.asarray(cv2.getRotationMatrix2D((SIDE / 2, SIDE / 2), random.normal(0, 4), 1))
+    move[:, 2] += random.normal((0, 7), 13)
+    cast = cv2.warpAffine(solid, move, (SIDE, SIDE))
+    cast = cv2.GaussianBlur(cast, (0, 0), 0.8 + 7 * random.random() ** 2)
+    cast *= random.uniform(0.45, 0.88) * (1 - solid)
+    canvas = canvas_of(layers)
+    # What light is left has bounced off the ground, and deepens its colour.
+    tint = ((canvas + 20) / (canvas.max(2, keepdims=True) + 20)) ** random.uniform(0, 0.5)
+    props.cover(canvas, canvas * tint, cast)
+    return np.dstack([(canvas * (1 - cast[..., None])).astype(np.uint8), layers[..., ALPHA:]])

@@ -20,6 +20,8 @@ ALPHA, HANGER, KNOWN = 3, 4, 5
 # In pixels: how far a stroke may be off, and how much cloth there surely is below a top edge.
 SLACK = 2
 BELOW_TOP = 7
+# Chances this near to even are doubt.
+DOUBT = 0.42
 
 Stroke = tuple[str, int, list[int]]
 
@@ -99,13 +101,21 @@ def snapped(alpha: Floats, pixels: Pixels) -> Floats:
     return np.where(np.abs(depth - 0.5) < 0.45, (0.5 + 1.6 * lean).clip(0, 1), alpha)
 
 
+def in_doubt(chances: Floats) -> Floats:
+    """Where the refiner's slips lie. Taught its own guess there, it would grow sure of them."""
+    unsure = (np.abs(chances - 0.5) < DOUBT).astype(np.float32)
+    return grown(1 - grown(1 - unsure, 2), 3)
+
+
 def traced(photo: Photo) -> Pixels:
     """The photo's colours, then its garment, the hanger in front of that, and what is known."""
     path = work_file("traced", f"{photo.name}.npy")
     if not path.exists():
         pixels = photo.read()
-        found = cv2.resize(refined(photo), pixels.shape[1::-1])
+        found = np.asarray(cv2.resize(refined(photo), pixels.shape[1::-1]))
         labels = corrected(without_islands(found > 0.5).astype(np.float32), reviews()[photo])
+        if not reviews()[photo]:
+            labels[..., -1] = 1 - in_doubt(found)
         layers = np.dstack([square(pixels, SIDE), square((255 * labels).astype(np.uint8), SIDE)])
         alpha = 255 * snapped(shares(layers[..., ALPHA]), layers[..., :ALPHA])
         clear = grown(layers[..., HANGER].astype(np.float32), 3) == 0
