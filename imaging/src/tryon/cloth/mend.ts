@@ -74,7 +74,7 @@ function mend(cloth: Cloth, { side, from, top, bottom }: Flaw): Cloth {
 export const mended = perCloth(mend);
 
 /** A trim is at least so unlike its cloth, and a crease at most so. Of that, this many 256ths are ironed out. */
-const CREASE = { unlike: [3.2, 1.3], ironed: 165 } as const;
+const CREASE = { unlike: [3.2, 1.3], ironed: 110 } as const;
 /** The share of the cloth beside a sleeve that is darker than its true colour. */
 const SHADED = 0.6;
 

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { shapes, tryOn } from '../../../test/tryOn';
+import { spaced } from '../../maths/numbers';
 
 function wear(kindId: string, svg: string) {
   return tryOn([{ type: 'hat', kindId, picture: shapes(svg) }]);
@@ -17,6 +18,15 @@ describe('hats', { timeout: 60_000 }, () => {
     );
     expect(look.at(0, 6.9)).toBe('blue');
     expect([look.at(3.8, -6), look.at(-3.8, -6)]).toEqual(['green', 'pale']);
+  });
+
+  test('nothing sticks out of a beanie that did not lie flat', async () => {
+    const look = await wear(
+      'beanie',
+      '<path d="M-45 98V72H-20V20H0V60H30L45 98Z" fill="#d11"/>',
+    );
+    const above = spaced(-10, 10, 11).map(x => look.at(x, -6));
+    expect(above).not.toContain('red');
   });
 
   test.each([1, -1])(

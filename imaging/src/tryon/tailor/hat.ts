@@ -34,6 +34,8 @@ const HAT = 26;
 const UNDER_BRIM = 0.35;
 /** The room above a crown for ears, a tassel or a pompom, and the most centimetres that they stand. */
 const TRIM = { room: path('M-13 -13 L13 -13 L11 6 L-11 6'), height: 8 };
+/** A less symmetrical hat did not lie flat, so what stands out from it is no trim. */
+const LAY_FLAT = 0.88;
 
 interface Hat {
   behind: Ply[];
@@ -100,7 +102,7 @@ export function tailorHat(piece: Piece, build: Build): Hat {
     marks: [shade([brim], UNDER_BRIM)],
   }));
   const trims: HatPart[] =
-    whole && !piece.isDrawn && behind.length === 0
+    whole && symmetry > LAY_FLAT && !piece.isDrawn && behind.length === 0
       ? [
           {
             ...UNSHADED,
