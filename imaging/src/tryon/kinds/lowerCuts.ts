@@ -23,8 +23,6 @@ interface LowerCut {
   cuffedBelow: number;
   /** How full its legs then are, as in `Room`. */
   cuffed: Range;
-  /** A photo shorter than this many half hips shows a cropped pair. Of most kinds it shows a child's. */
-  croppedBelow: number;
 }
 
 /** Its front lies almost level with its back. */
@@ -40,12 +38,11 @@ export const LOWER_CUTS: KindTable<LowerCut> = {
     padding: 0,
     cuffedBelow: 0.68,
     cuffed: [0.4, 0.7],
-    croppedBelow: 0,
   },
   rows: {
     jeans: FLY_FRONT,
     joggers: { ...ELASTIC, cuffedBelow: 0.82, cuffed: [0.5, 0.7] },
-    leggings: { ...ELASTIC, hem: [162, 164], rise: 1, croppedBelow: 4.4 },
+    leggings: { ...ELASTIC, hem: [162, 164], rise: 1 },
     'wide-leg-trousers': { rise: 2 },
     jumpsuit: { cuffedBelow: 0 },
     'ski-suit': {

@@ -48,8 +48,6 @@ const MEASURED_AT = { thigh: 0.2, knee: 0.55, hem: 0.92 };
  * this share of the way between the waistband and the hips.
  */
 const LENGTH = { perHip: 21.5, from: 0.17 };
-/** Centimetres that a cropped hem rises for each half hip that it lacks. */
-const CROPPED = 28;
 /** Shorts fall straight from the hips when a hem is this many half hips wide, and stand out by a share of the rest. */
 const FLARE = { straight: 1, share: 0.65, range: [-1, 0.2] } as const;
 const FLARES: Partial<Record<Fit, Range>> = {
@@ -85,14 +83,13 @@ export function shapeOf(
   const hasCuffs =
     leg(MEASURED_AT.hem) < cut.cuffedBelow * leg(MEASURED_AT.knee);
   const opening = leg(MEASURED_AT.hem) / hip;
-  const lacks = piece.length ? 0 : Math.max(0, cut.croppedBelow - length / hip);
   const falls =
     lerp(build.waistband, LEVEL.hip, LENGTH.from) +
     extraFor(build) +
     (LENGTH.perHip * length) / hip;
   const usualHem = Math.max(
     long ? HEMS.calf[0] : FORK,
-    clamp(falls, ...lowerHemsOf(piece.kind, piece.length)) - CROPPED * lacks,
+    clamp(falls, ...lowerHemsOf(piece.kind, piece.length)),
   );
   const isFull = usualHem > LEVEL.shin;
   // Baggy trousers have wide hips too, so where their length is known it has an equal say.

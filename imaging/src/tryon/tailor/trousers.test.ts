@@ -73,18 +73,13 @@ describe('trousers', { timeout: 60_000 }, () => {
     expect(flared(93) - close(93)).toBeGreaterThan(0.5);
   });
 
-  test('narrow leggings that are short in their photo end at the calf', async () => {
-    const cropped = await legOf(
-      { type: 'leggings' },
-      'M0 2H27L29 34L27 98H9L0 40Z',
-    );
-    const full = await legOf(
-      { type: 'leggings' },
-      'M0 2H17L19 24L17 98H7L0 26Z',
-    );
+  test('leggings that are short in their photo are cropped only if said to be', async () => {
+    const half = 'M0 2H27L29 34L27 98H9L0 40Z';
+    const cropped = await legOf({ type: 'leggings', length: 'calf' }, half);
+    const cutOff = await legOf({ type: 'leggings' }, half);
     expect(cropped(LEVEL.knee)).toBeGreaterThan(5);
-    expect(cropped(LEVEL.shin)).toBe(0);
-    expect(full(LEVEL.shin)).toBeGreaterThan(5);
+    expect(cropped(LEVEL.ankle - 8)).toBe(0);
+    expect(cutOff(LEVEL.ankle - 8)).toBeGreaterThan(3);
   });
 
   test('a band on shorts with a deep crotch is not smeared down the leg', async () => {
