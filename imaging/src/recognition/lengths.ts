@@ -2,11 +2,7 @@ import { type Kind, kindOfType } from '@almirah/core/catalogue';
 import { type GarmentType, type Length, LENGTHS } from '@almirah/core/schemas';
 
 import { bestOf, likeliestFirst } from './guesses';
-import type { Odds } from './sighting';
-
-/** Knee length looks different in shorts, a coat and boots, so each is asked apart. */
-export type LengthQuestion =
-  `${'top' | 'leg' | 'dress' | 'skirt' | 'coat' | 'boot'}Length`;
+import type { LengthQuestion, Odds } from './sighting';
 
 interface Reading {
   question: LengthQuestion;

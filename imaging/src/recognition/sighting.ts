@@ -7,8 +7,11 @@ import { kindById } from '@almirah/core/catalogue';
 import { coloursOf, toBitmap } from '../raster/bitmap';
 import { loadNetwork, type Network } from '../runtime';
 
-import type { LengthQuestion } from './lengths';
 import { type Answers, scoreAgainst } from './scores';
+
+/** Knee length looks different in shorts, a coat and boots, so each is asked apart. */
+export type LengthQuestion =
+  `${'top' | 'leg' | 'dress' | 'skirt' | 'coat' | 'boot'}Length`;
 
 /** Each answer's odds against the others. A kind of `none` is no belonging. */
 export type Odds = Record<string, number>;

@@ -16,7 +16,7 @@ import { type Plane, rampPlane } from '../raster/plane';
 
 import { samplesOf } from './measure';
 import { findBorders, findCreases } from './ridges';
-import type { Subject } from './subject';
+import type { Surfaces } from './surfaces';
 import { trace } from './trace';
 
 const INK = hex('#141414');
@@ -85,7 +85,7 @@ function inkRow(
   pixels: Int32Array,
   y: number,
   { data: strokes, width: stride }: Plane,
-  { shape: { data: covers, width }, depth: { data: depths } }: Subject,
+  { shape: { data: covers, width }, depth: { data: depths } }: Surfaces,
 ): void {
   const { 0: none, 1: full } = OUTLINE;
   for (let x = 0, at = y * width; x < width; x++, at++) {
@@ -97,7 +97,12 @@ function inkRow(
 }
 
 /** The borders of colour and the creases that are worth a line. */
-export function findLines({ colours, flat, shape, depth }: Subject): Point[][] {
+export function findLines({
+  colours,
+  flat,
+  shape,
+  depth,
+}: Surfaces): Point[][] {
   const free = rampPlane(depth, ...FREE);
   const creases = findCreases(colours);
   const start = creaseStart(creases.strength, shape);
@@ -110,7 +115,7 @@ export function findLines({ colours, flat, shape, depth }: Subject): Point[][] {
 /** Draws on the page: a bold outline, and finer lines inside it. */
 export function drawInk(
   page: Bitmap,
-  subject: Subject,
+  subject: Surfaces & { lines(): Point[][] },
   lineWidth: number,
 ): Bitmap {
   const strokes = subject.lines().map(line => penStroke(line, lineWidth));

@@ -7,7 +7,7 @@ import type { Plane } from '../raster/plane';
 import { paintByMajority } from './majority';
 import { samplesOf } from './measure';
 import { sampleHalf } from './scale';
-import type { Subject } from './subject';
+import type { Surfaces } from './surfaces';
 
 type Rgb = Record<'red' | 'green' | 'blue', number>;
 
@@ -158,7 +158,7 @@ function choicesAtFullSize(
   return choices;
 }
 
-export function findPatches({ flat, shape }: Subject): Patches {
+export function findPatches({ flat, shape }: Surfaces): Patches {
   // The middle pixel is there for a subject too thin to have any other.
   const of = (plane: Plane): number[] => [
     sampleHalf(plane, shape.width / 2, shape.height / 2),
@@ -176,7 +176,10 @@ export function findPatches({ flat, shape }: Subject): Patches {
 }
 
 /** Repaints the subject at full size, as a few patches with calm borders. */
-export function paintPatches(subject: Subject, style: PaintStyle): Bitmap {
+export function paintPatches(
+  subject: Surfaces & { patches(): Patches },
+  style: PaintStyle,
+): Bitmap {
   const { paints, average, choices } = subject.patches();
   return paintByMajority(
     choices,

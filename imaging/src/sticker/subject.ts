@@ -6,7 +6,6 @@ import {
   ALPHA,
   type Bitmap,
   channelOf,
-  type Channels,
   coloursOf,
   fromBitmap,
   LEAST_ALPHA,
@@ -16,13 +15,14 @@ import {
 } from '../raster/bitmap';
 import { blur } from '../raster/blur';
 import { spreadNearest } from '../raster/nearest';
-import { type Plane, rampPlane } from '../raster/plane';
+import { rampPlane } from '../raster/plane';
 
 import { dieCut } from './dieCut';
 import { flatten } from './flatten';
 import { findLines } from './ink';
 import { findPatches, type Patches } from './patches';
 import { enlarge, halveBitmap } from './scale';
+import type { Surfaces } from './surfaces';
 
 /** Every cut-out is drawn at one size, so that line widths match across a set. */
 const SIDE = 584;
@@ -34,21 +34,7 @@ const EXPOSURE = { highlight: 225, mostGain: 1.25, every: 23 };
 /** The depths that the shape fades in between, about a pixel apart. */
 const OUTLINE: Range = [0.38, 0.58];
 
-/** A cut-out made ready for drawing. */
-export interface Subject {
-  photo: Bitmap;
-  /**
-   * At half size, which is enough to find lines and patches in. They run on
-   * past the outline, so no filter sees an edge there.
-   */
-  colours: Channels;
-  /** Those without weave or noise. */
-  flat: Channels;
-  /** A calmer outline than the photo's. */
-  shape: Plane;
-  /** Rises from 0.5 on the outline to 1 about five pixels inside it. */
-  depth: Plane;
-  paper: Plane;
+export interface Subject extends Surfaces {
   /** Two styles need each, so they are found once. */
   lines(): Point[][];
   patches(): Patches;

@@ -6,7 +6,7 @@ import type {
   Pattern,
   Sleeves,
 } from '../../../core/src/schemas';
-import type { LengthQuestion } from '../../../imaging/src/recognition/lengths';
+import type { LengthQuestion } from '../../../imaging/src/recognition/sighting';
 
 const sleeves: Record<Sleeves, string[]> = {
   strapless: ['strapless clothing'],

@@ -14,7 +14,7 @@ import type { Mask } from '../cloth/mask';
 import { perCloth } from '../cloth/perCloth';
 import type { UpperCut } from '../kinds/cuts';
 
-import { belowHood } from './neck';
+import { belowHood } from './collar';
 import type { NeckSighting } from './sighting';
 import { findStraps, frontTopOf, hasStraps } from './straps';
 import { findTorso, STEEPEST_FLARE, type Torso } from './torso';

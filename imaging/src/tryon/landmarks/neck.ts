@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit/math';
-
 import { best, clamp } from '../../maths/numbers';
 import {
   between,
@@ -14,10 +12,9 @@ import type { Mask } from '../cloth/mask';
 import type { UpperCut } from '../kinds/cuts';
 
 import type { Bodice } from './bodice';
+import { type Collar, collarOf } from './collar';
 import type { Neckline } from './neckline';
-import type { NeckSighting, NeckStyle } from './sighting';
-
-type Collar = UpperCut['collar'];
+import type { NeckSighting } from './sighting';
 
 export interface Neck extends Neckline {
   collar: Collar;
@@ -27,30 +24,6 @@ export interface Neck extends Neckline {
   tips: Sided<Point>;
 }
 
-interface Evidence {
-  /** The styles that are worn as it. */
-  styles: NeckStyle[];
-  /** If it is the kind's: the others that the photo may show instead, and how many times likelier they must be. */
-  yieldsTo: Collar[];
-  odds: number;
-}
-
-const COLLARS: Record<Collar, Evidence> = {
-  none: {
-    styles: ['round', 'square', 'v', 'straps'],
-    yieldsTo: ['own', 'shirt', 'roll', 'hood'],
-    odds: 3,
-  },
-  own: {
-    styles: ['stand'],
-    yieldsTo: ['none', 'shirt', 'lapel', 'hood'],
-    odds: 1.2,
-  },
-  shirt: { styles: ['shirt'], yieldsTo: ['none', 'own'], odds: 100 },
-  roll: { styles: ['roll'], yieldsTo: [], odds: 1 },
-  lapel: { styles: ['lapel'], yieldsTo: ['none', 'own', 'shirt'], odds: 20 },
-  hood: { styles: ['hood'], yieldsTo: ['own'], odds: 40 },
-};
 /** A neck that is shallower than this for its width has no room for a point. */
 const SHALLOWEST_V = 0.35;
 /** A collar's opening is this share of its width at the base. */
@@ -59,31 +32,8 @@ const WITHIN_COLLAR = 0.6;
 const LIMITS = { half: 0.2, depth: 0.12, lapel: 1.2, askew: 0.15 };
 /** In chests: how far off centre a throat is not believed, and how deep it is then taken to be. */
 const THROAT = { astray: 0.35, usual: 0.36 };
-/** A hood ends above this share of the outline's height. */
-const LOWEST_HOOD = 0.5;
 /** From the top of a strapless bodice up to where the neck would be, in chests. */
 const BARE_SHOULDERS = 0.95;
-
-/** What the photo shows, or the kind's collar if that is in doubt. */
-function collarOf({ chances, isDrawn }: NeckSighting, cut: UpperCut): Collar {
-  if (isDrawn && cut.collar !== 'own') return cut.collar;
-  const { yieldsTo, odds } = COLLARS[cut.collar];
-  return best([cut.collar, ...yieldsTo], collar => {
-    const chance = sumBy(COLLARS[collar].styles, style => chances[style]);
-    return collar === cut.collar ? odds * chance : chance;
-  });
-}
-
-/** A hood can be as wide as the shoulders, and would be taken for them. */
-export function belowHood(mask: Mask, cut: UpperCut, seen: NeckSighting): Mask {
-  if (collarOf(seen, cut) !== 'hood') return mask;
-  const level = Math.min(
-    seen.ends[-1][1],
-    seen.ends[1][1],
-    mask.level(LOWEST_HOOD),
-  );
-  return mask.where((_, y) => y >= level);
-}
 
 export function findNeck(
   mask: Mask,

@@ -16,7 +16,7 @@ import type { NeckSighting } from '../landmarks/sighting';
 import { flipped } from '../sketch/shapes';
 import type { Material } from '../sketch/sketch';
 
-import type { Yoke } from './yoke';
+import type { Yoke } from './yokeShape';
 
 /** Contrasting straps have so many cells, more than this share of them one colour, and this unlike the rest. */
 const CONTRAST = { cells: 30, share: 0.45, unlikeness: 1 };

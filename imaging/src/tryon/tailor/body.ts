@@ -1,41 +1,18 @@
 import { best, clamp, lerp, ramp, spaced } from '../../maths/numbers';
 import { meanOfSides, type Sided, sided } from '../../maths/points';
 import { polyline, type Profile, smoothed } from '../../maths/profile';
-import type { Mask } from '../cloth/mask';
 import type { Build } from '../figure/builds';
 import { LEVEL } from '../figure/measurements';
 import { type Patch, unwrapped } from '../geometry/patch';
 import type { UpperCut } from '../kinds/cuts';
 import { ROOM } from '../kinds/labels';
-import type { Bodice } from '../landmarks/bodice';
 import { findHem } from '../landmarks/hem';
-import type { Neck } from '../landmarks/neck';
 
 import { type Fitting, FULLEST, type Piece } from './fitting';
 import { hanging, STIFFNESS } from './hanging';
 import { withOwnHem } from './hem';
 import { flatLengthOf, hemOf } from './length';
-
-export interface Landmarks {
-  mask: Mask;
-  bodice: Bodice;
-  neck: Neck;
-}
-
-/** How the rest of the outfit bears on a top. */
-export interface Setting {
-  /** The level of the waistband that it meets, if there is one. */
-  waistband: number | null;
-  tucked: boolean;
-  open: boolean;
-  /** Whether a shirt's collar is done up, for a tie or under a jumper. */
-  buttoned: boolean;
-  /** How many pieces are worn under it, and how many of those are open. */
-  over: number;
-  overOpen: number;
-  /** The level of the lowest hem of those, or 0. */
-  beneath: number;
-}
+import type { Landmarks, Setting } from './setting';
 
 /** The length and width of a garment's body on the figure. */
 export interface Body {

@@ -4,7 +4,8 @@ import type { Profile } from '../../maths/profile';
 import { unwrapped } from '../geometry/patch';
 import type { Pin } from '../geometry/warp';
 
-import type { Body, Landmarks } from './body';
+import type { Body } from './body';
+import type { Landmarks } from './setting';
 
 /** From the middle to the side seam, closer where the cloth turns away. */
 const COLUMNS = [0, 0.5, 0.85, 1];

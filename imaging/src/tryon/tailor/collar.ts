@@ -33,8 +33,8 @@ import { onNeckline } from '../landmarks/neckline';
 import type { Ply } from '../paint/panel';
 import { type Part, sketch } from '../sketch/sketch';
 
-import type { Landmarks, Setting } from './body';
 import { type Front, frontPins } from './front';
+import type { Landmarks, Setting } from './setting';
 
 /** The right half of the cloth that stands round the neck. */
 interface Stand {

@@ -5,9 +5,10 @@ import type { Pin } from '../geometry/warp';
 import { findLining } from '../landmarks/lining';
 import { onNeckline } from '../landmarks/neckline';
 
-import type { Body, Landmarks } from './body';
+import type { Body } from './body';
 import { bodyPins } from './bodyPins';
-import type { Yoke } from './yoke';
+import type { Landmarks } from './setting';
+import type { Yoke } from './yokeShape';
 
 /** The front of a garment: as it was found in the photo, and as it is cut for the figure. */
 export interface Front extends Landmarks {

@@ -7,8 +7,8 @@ import { type KindTable, lookUp } from '../kinds/lookUp';
 import { withoutHood } from '../landmarks/knobs';
 import type { Ply } from '../paint/panel';
 
-import type { Setting } from './body';
 import type { Fitting, Piece } from './fitting';
+import type { Setting } from './setting';
 import { tailorTrousers } from './trousers';
 import { type TailoredUpper, tailorUpper } from './upper';
 

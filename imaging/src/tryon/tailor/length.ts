@@ -7,8 +7,8 @@ import type { UpperCut } from '../kinds/cuts';
 import { HEMS, sleevesOf } from '../kinds/labels';
 import { findSleeves, longerOf } from '../landmarks/sleeve';
 
-import type { Landmarks, Setting } from './body';
 import { HIGHEST_WAIST, type Piece } from './fitting';
+import type { Landmarks, Setting } from './setting';
 
 /** The level of a top's or a jacket's hem, by its length in chests. The middle is flat, as the camera's angle decides most of it. */
 const SHORT = polyline([

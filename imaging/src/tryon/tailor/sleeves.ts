@@ -39,10 +39,11 @@ import type { Ply } from '../paint/panel';
 import { bands, shade } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
 
-import { flatChestOf, type Landmarks } from './body';
+import { flatChestOf } from './body';
 import { bunched, creasesOf } from './drape';
 import { CLOTH_FINISH, type Piece } from './fitting';
 import { flatLengthOf } from './length';
+import type { Landmarks } from './setting';
 
 /** Sleeves are sewn last, when the arms have moved to clear all the clothes. */
 export interface Sleeves {

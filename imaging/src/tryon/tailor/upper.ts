@@ -31,7 +31,7 @@ import { bands, shade } from '../sketch/shapes';
 import { madeOf } from '../sketch/sketch';
 
 import { strapsOf } from './bareYoke';
-import { flatChestOf, type Setting, tailorBody } from './body';
+import { flatChestOf, tailorBody } from './body';
 import { tailorCollar } from './collar';
 import { type Flutes, flutesOf } from './drape';
 import {
@@ -42,6 +42,7 @@ import {
   type Tailored,
 } from './fitting';
 import { type Front, frontPins } from './front';
+import type { Setting } from './setting';
 import { type Sleeves, tailorSleeves } from './sleeves';
 import { tailorYoke } from './yoke';
 

@@ -4,7 +4,6 @@ import {
   flowing,
   meanOfSides,
   onSide,
-  type Outline,
   type Point,
   type Side,
   type Sided,
@@ -15,25 +14,12 @@ import type { Build } from '../figure/builds';
 import { NECK_FLARE, shoulderCap, shoulderLine } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
 import type { Pin } from '../geometry/warp';
-import type { DrawnCollar } from '../kinds/collars';
-import type { Neckline } from '../landmarks/neckline';
 
 import { bareYoke } from './bareYoke';
-import { flatChestOf, type Landmarks, type Setting } from './body';
+import { flatChestOf } from './body';
 import { drawnCollarOf, tailorStand } from './collar';
-
-/** The part of a garment above the armpits, as it sits on the figure. */
-export interface Yoke {
-  /** Its right half, from the neck over the shoulder and down the armhole. */
-  edge: Outline;
-  /** Where the sleeve or the armhole begins. */
-  tip: Point;
-  /** Null when the shoulders are bare, or have only straps. */
-  neckline: Neckline | null;
-  drawn: DrawnCollar | null;
-  straps?: Outline[];
-  pins(side: Side): Pin[];
-}
+import type { Landmarks, Setting } from './setting';
+import type { Yoke } from './yokeShape';
 
 /** A neck opening and sleeveless shoulders keep these shares of their flat width when worn. At any size the opening is so many centimetres deep for each chest. */
 const WORN = { width: 0.68, sleeveless: 0.72, depth: 17 };
