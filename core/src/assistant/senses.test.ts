@@ -53,6 +53,12 @@ table('only a figure ranks things by value', [
   ['what is my worst thing', 'did not follow “worst”'],
 ]);
 
+table('a number that counts things is no price', [
+  ['do i have more or fewer than 10 tops', 'You have 10 items in Tops, worth'],
+  ['are there more than 3 tools in the garage', 'You have 4 items in Tools'],
+  ['which rooms have more than 10 items', 'Your 85 items fall under'],
+]);
+
 table('a breakage does not hide the question', [
   ['what is broken or in bad condition', '5 items in poor or fair condition,'],
   ['i broke a glass, how much did the glasses cost', 'cost $96 for all 8'],

@@ -92,7 +92,7 @@ const SMARTER_COAT: Lack = {
 };
 
 const EVENING_WEAR: Lack = {
-  what: 'something for the evening',
+  what: 'party clothes',
   where: 'base',
   isMetBy: ({ profile }) => isIndoors(profile) && isFestive(profile),
   caveat: 'More daytime than party.',

@@ -82,9 +82,7 @@ describe('the first look', () => {
       stylistOf([shirt, ...closet('Chinos, Loafers')]).suggest({
         occasion: 'party',
       }).looks[0].missing;
-    expect(noteWith(piece('Shirt'))).toBe(
-      'Missing: something for the evening.',
-    );
+    expect(noteWith(piece('Shirt'))).toBe('Missing: party clothes.');
     expect(
       noteWith(piece('Shirt', { occasions: { party: true } })),
     ).toBeUndefined();

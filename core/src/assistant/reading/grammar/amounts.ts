@@ -79,11 +79,24 @@ function figureFor(s: Sentence, tag: Tag): Figure {
   return isPrice ? 'paid' : (money ?? 'value');
 }
 
+/** In "do I have more than 10 tops?" the number counts them, and is no price. */
+function isCount(s: Sentence, tag: Tag): boolean {
+  const [next] = s.after(tag);
+  const isOfNoun =
+    next?.before === tag.text &&
+    (next.term ?? next.filter ?? isCue(next, 'things'));
+  return Boolean(isOfNoun) && !isSum(tag) && !s.asksMoney;
+}
+
 /** "Over $500", "between 100 and 200", "more than 10 times". */
 export function readAmounts(s: Sentence, context: Context): Filter[] {
   const filters: Filter[] = [];
   for (const tag of s.tags) {
     if (tag.number === undefined || !s.left().includes(tag)) continue;
+    if (isCount(s, tag) && takeBound(s, tag)) {
+      s.take(tag, s.find('more'), s.find('less'));
+      continue;
+    }
     const upper = s
       .after(tag)
       .slice(0, 2)
@@ -156,11 +169,11 @@ export function takeSum(s: Sentence, { home }: Context): number | undefined {
   const tag = s.left().find(it => {
     if (!it.number) return false;
     const next = s.after(it).find(({ before }) => before === it.text);
-    const isCount =
+    const counts =
       next?.term ||
       isCue(next, 'things', 'one', 'often') ||
       /^(top|best|first|which|what)$/.test(it.before);
-    return isSum(it) || !isCount;
+    return isSum(it) || !counts;
   });
   const minor = tag && toMinor(tag.number!, home.currency);
   if (!minor || minor > MAX_AMOUNT_MINOR) return undefined;
