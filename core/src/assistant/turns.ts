@@ -93,7 +93,8 @@ export function turnsOf(messages: readonly string[], context: Context): Turn[] {
   const lastBefore = memoize((index: number): Turn | undefined => {
     const turn = index > 0 ? turnsAt(index - 1).at(-1) : undefined;
     const isAside =
-      /^(thanks|help)$/.test(turn?.query.topic ?? '') ||
+      turn?.query.topic === 'thanks' ||
+      turn?.query.topic === 'help' ||
       turn?.tags.every(tag => tag.isUnknown) ||
       (turn?.isUnclear && turn.tags.some(isCarried));
     return isAside ? lastBefore(index - 1) : turn;

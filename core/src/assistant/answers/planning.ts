@@ -17,7 +17,7 @@ import {
 } from '../finding';
 import { LATEST } from '../reading/words/dates';
 import { measure } from '../things/figures';
-import { inNumber, namesOf, type Optional, roughly } from '../wording';
+import { inNumber, namesOf, type Optional, quoted, roughly } from '../wording';
 
 const MOST_NAMED = 3;
 
@@ -118,7 +118,10 @@ export function replace(question: Question): Finding {
       `${plural(items.length, 'item')}${within} may need replacing ${when}, for about ${roughly(question, cost)}.`,
       leftOut(question, items, amountOf(question, 'replacement')),
       urgent
-        ? inNumber(first, `Start with “${first.name}”: it is already worn out.`)
+        ? inNumber(
+            first,
+            `Start with ${quoted(first.name)}: it is already worn out.`,
+          )
         : 'By their condition none is urgent, so there is time to wait for a good price.',
       worthRepairing(question),
       notInUse(question),

@@ -76,7 +76,9 @@ function outlineOf(item: Item): Field[] {
 /** A few things that were named, each in a sentence of its own. */
 function particulars(question: Question): Finding {
   const { query, items } = question;
-  const isPlaced = query.filters.some(it => /^(room|place|box)$/.test(it.by));
+  const isPlaced = query.filters.some(
+    ({ by }) => by === 'room' || by === 'place' || by === 'box',
+  );
   const fields = uniq<Field>([
     ...(query.groupBy ? [FIELD_OF[query.groupBy]] : []),
     ...fieldsShown(query),

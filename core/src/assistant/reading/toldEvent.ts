@@ -9,10 +9,10 @@ const SINGLING = /^(my|our|the|an?)$/;
 
 /** "I bought a lot last year, what was dearest?" needs the remark's verb and time. */
 export function toldEvent(question: Tag[], remark: Tag[]): Tag[] {
-  const [asked, told] = [new Sentence(question), new Sentence(remark)];
   const isOwn = (it: Tag): unknown =>
     it.time ?? it.term ?? it.filter ?? WHOLE.test(`${it.text} ${it.after}`);
   if (question.some(isOwn) || !remark.some(it => PAST.test(it.text))) return [];
+  const [asked, told] = [new Sentence(question), new Sentence(remark)];
   const time = remark.filter(it => it.time && !/next|tomorrow/.test(it.text));
   const asksCost = asked.isPast && asked.asksMoney && !asked.has('value');
   const verb = told.find('repaired') ?? told.find('buy', 'get');

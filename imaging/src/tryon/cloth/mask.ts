@@ -18,12 +18,6 @@ const SEARCH_STEPS = 24;
 type Test = (x: number, y: number) => boolean;
 type Runs = [from: number, to: number][];
 
-function cellsWhere({ left, top, width, height }: Box, test: Test): Uint8Array {
-  return new Uint8Array(width * height).map((_, at) =>
-    Number(test(left + (at % width), top + Math.floor(at / width))),
-  );
-}
-
 function runsIn(
   cells: Uint8Array,
   start: number,
@@ -49,12 +43,11 @@ export class Mask {
   private readonly cells: Uint8Array;
   private readonly rows: Runs[] = [];
 
-  /** `inside` is a test, or its answers row by row as ones and zeros. */
-  constructor(area: Box, inside: Test | Uint8Array) {
+  /** `cells` are ones and zeros, row by row. */
+  constructor(area: Box, cells: Uint8Array) {
     this.area = new WholeBox(area);
     const { left, top, width, height } = this.area;
-    this.cells =
-      typeof inside === 'function' ? cellsWhere(area, inside) : inside;
+    this.cells = cells;
     const ends: Point[] = [];
     let size = 0;
     for (let y = 0; y < height; y++) {

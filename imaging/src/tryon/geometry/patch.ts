@@ -93,12 +93,17 @@ export function unwrapped(share: number): number {
   return lerp(share, (Math.asin(share) * 2) / Math.PI, WRAP);
 }
 
+/** The same, from one edge (0) to the other (1). */
+export function unwrappedAcross(share: number): number {
+  return (unwrapped(2 * share - 1) + 1) / 2;
+}
+
 /** Pins a patch of flat cloth round a patch of the figure. */
 export function wrapped(place: Patch, cloth: Patch, rows: number): Pin[] {
   return spaced(0, 1, rows).flatMap(down =>
     COLUMNS.map(across => ({
       place: place(across, down),
-      cloth: cloth((unwrapped(2 * across - 1) + 1) / 2, down),
+      cloth: cloth(unwrappedAcross(across), down),
     })),
   );
 }

@@ -6,6 +6,7 @@ import { brightnessOf, type Packed } from '../../raster/colour';
 import type { Cloth } from '../cloth/cloth';
 import { dabberOf, meanColour, unlikeness } from '../cloth/colours';
 import type { Mask } from '../cloth/mask';
+import { perCloth } from '../cloth/perCloth';
 import { isBoot, type Last, onLast, onShaft } from '../kinds/lasts';
 
 import { nearerShoe } from './pair';
@@ -32,7 +33,7 @@ const THROAT = { reach: 0.07, step: 0.85 };
 /** As a share of a tall boot's height. */
 const LOWEST_ARCH = 0.04;
 
-export function findShoe(
+function search(
   cloth: Cloth,
   lasts: readonly Last[],
   named?: Colour | null,
@@ -59,6 +60,8 @@ export function findShoe(
     );
   return { sideOn, scale, at, onCuff, coloursIn };
 }
+
+export const findShoe = perCloth(search);
 
 /** How far back the opening begins: where the top turns to its colour, or else at the usual place. */
 export function findThroat(shoe: Shoe, usual: number, range: Range): number {

@@ -8,8 +8,8 @@ const AREA = { left: -50, top: 0, width: 100, height: 160 };
 
 /** Each part is half its width, and the level at which it ends. */
 const shape = (...parts) =>
-  new Mask(AREA, (x, y) =>
-    parts.some(([half, end]) => Math.abs(x) <= half && y <= end),
+  new Mask(AREA, new Uint8Array(AREA.width * AREA.height).fill(1)).where(
+    (x, y) => parts.some(([half, end]) => Math.abs(x) <= half && y <= end),
   );
 
 test.each([

@@ -27,7 +27,7 @@ export function signature(left: number, middle: number): string {
 
 /** The look's colours, as overlapping dots that end at `right`. */
 export function palette(
-  pieces: Piece[],
+  pieces: Pick<Piece, 'cloth' | 'colour' | 'pattern'>[],
   right: number,
   middle: number,
 ): string {

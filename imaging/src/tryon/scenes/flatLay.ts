@@ -4,12 +4,11 @@ import { radians } from '../../maths/numbers';
 import { type Box, moved, turned, within } from '../../maths/points';
 import { type Bitmap, CLEAR, toBitmap } from '../../raster/bitmap';
 import type { PieceToDress } from '../../types';
-import { pictureOf } from '../cloth/cloth';
+import { pictureOf, readCloth } from '../cloth/cloth';
 import { boxPatch, laidFlat, outlineOf, type Patch } from '../geometry/patch';
 import { Canvas } from '../paint/canvas';
 import { type Panel, UNSHADED } from '../paint/panel';
 import { type CastShadow, photograph } from '../paint/photograph';
-import { readPiece } from '../readPiece';
 
 import { backdrop, WALL } from './backdrop';
 import { CARD, MARGIN, palette, signature, tile } from './card';
@@ -54,7 +53,12 @@ export async function layFlat(
         tile(MAT, WALL),
         signature(MARGIN, FOOTER),
         palette(
-          await Promise.all(pieces.map(readPiece)),
+          await Promise.all(
+            pieces.map(async piece => ({
+              ...piece,
+              cloth: await readCloth(piece),
+            })),
+          ),
           CARD.width - MARGIN,
           FOOTER,
         ),

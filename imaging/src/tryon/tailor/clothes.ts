@@ -2,6 +2,7 @@ import { clamp } from '../../maths/numbers';
 import { sided } from '../../maths/points';
 import { type Cloth, pressed } from '../cloth/cloth';
 import { lined } from '../cloth/mend';
+import { perCloth } from '../cloth/perCloth';
 import { swatchOf } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
 import { girthOf } from '../figure/figure';
@@ -64,11 +65,16 @@ function tailorBottom(
     : tailorTrousers(piece, cloth, fitting, legs);
 }
 
+const jacketIn = perCloth((suit: Cloth): Cloth => ({
+  ...suit,
+  mask: jacketOf(suit.mask),
+}));
+
 function clothOf({ type, cloth, pattern, isDrawn }: Piece): Cloth {
   const whole = pressed(cloth);
   const isSkirted = type === 'dress' || type === 'skirt';
   if (isSkirted && !isDrawn && isPlain({ pattern })) return lined(whole);
-  return type === 'suit' ? { ...whole, mask: jacketOf(whole.mask) } : whole;
+  return type === 'suit' ? jacketIn(whole) : whole;
 }
 
 function cutOf({ kind }: Piece): UpperCut {

@@ -199,7 +199,12 @@ function tailorLapels(front: Front, opening: Outline, side: Side): Ply[] {
 }
 
 /** One side of a drawn collar, with that of the photo's own. */
-function tailorLeaf(front: Front, neck: number, side: Side): Ply[] {
+function tailorLeaf(
+  front: Front,
+  opening: Outline,
+  neck: number,
+  side: Side,
+): Ply[] {
   const { cloth, mask, gap } = front;
   const { drawn } = front.yoke;
   if (!drawn) return [];
@@ -212,7 +217,7 @@ function tailorLeaf(front: Front, neck: number, side: Side): Ply[] {
   });
   if (drawn !== COLLARS.hood) return covered(drawn.parts, place, cloth, pins);
 
-  const fromEdge = besideEdge(openingOf(front, neck), side);
+  const fromEdge = besideEdge(opening, side);
   const dab = dabberOf(cloth, RIM);
   const dyeAbove = (level: number): Packed =>
     meanColour(mask.pointsWhere((_, y) => y < level, 5).map(dab));
@@ -250,7 +255,7 @@ export function tailorCollar(
   const halves = SIDES.map(side =>
     front.neck.collar === 'lapel'
       ? tailorLapels(front, opening, side)
-      : tailorLeaf(front, neck, side),
+      : tailorLeaf(front, opening, neck, side),
   );
   return { opening, plies: zip(...halves).map(plies => plies.flat()) };
 }

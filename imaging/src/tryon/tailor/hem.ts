@@ -2,7 +2,7 @@ import { clamp, lerp, mean, ramp, spaced } from '../../maths/numbers';
 import { distance, moved } from '../../maths/points';
 import { curve, despeckled, smoothed, tabled } from '../../maths/profile';
 import type { Mask } from '../cloth/mask';
-import { type Patch, unwrapped } from '../geometry/patch';
+import { type Patch, unwrappedAcross } from '../geometry/patch';
 
 /** Enough across a hem for its scallops to be round. */
 export const HEM_POINTS = 48;
@@ -29,7 +29,7 @@ export function withOwnHem(
 ): Patch {
   const reach = most / distance(place(0.5, 0), place(0.5, 1));
   const strays = spaced(0, 1, HEM_POINTS).map(share => {
-    const across = lerp(...READ, (unwrapped(2 * share - 1) + 1) / 2);
+    const across = lerp(...READ, unwrappedAcross(share));
     const [from, hem] = [flat(across, 1 - reach), flat(across, 1)];
     const way = moved(hem, from, -1);
     const steps = 2 * Math.ceil(PER_CELL * distance(from, hem)) + 3;

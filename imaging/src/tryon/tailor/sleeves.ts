@@ -12,7 +12,7 @@ import {
 import { curve, type Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { ironed } from '../cloth/mend';
-import type { Swatch } from '../cloth/swatch';
+import { isPrinted, type Swatch } from '../cloth/swatch';
 import type { Build, Limb } from '../figure/builds';
 import { DELTOID, edgeOf, shoulderCap } from '../figure/figure';
 import { LEVEL } from '../figure/measurements';
@@ -26,13 +26,7 @@ import {
   wrapped,
 } from '../geometry/patch';
 import type { UpperCut } from '../kinds/cuts';
-import {
-  CUFFS,
-  isPlain,
-  ROOM,
-  type SleeveLength,
-  sleevesOf,
-} from '../kinds/labels';
+import { CUFFS, ROOM, type SleeveLength, sleevesOf } from '../kinds/labels';
 import type { Bodice } from '../landmarks/bodice';
 import { findSleeves, longerOf, type Sleeve } from '../landmarks/sleeve';
 import type { Ply } from '../paint/panel';
@@ -179,12 +173,11 @@ export function tailorSleeves(
   const flat = findSleeves(mask, bodice, piece.sleeves);
   const flatChest = flatChestOf(build);
   const { label, level } = reachOf(piece, cut, found, flat);
-  const isOneDye = isPlain(piece) || piece.pattern === 'graphic';
   const parts = SIDES.map(side => outlineOf(flat[side].cloth, 4));
   const beside = spaced(bodice.shoulder[1][1], bodice.armpit, 12).map(
     (y): Point => [BESIDE * bodice.chest, y],
   );
-  const isCreased = label === 'short' && isOneDye && !piece.isDrawn;
+  const isCreased = label === 'short' && !isPrinted(piece) && !piece.isDrawn;
   const cloth = isCreased
     ? ironed(found.cloth, parts, mirrored(beside))
     : found.cloth;

@@ -10,7 +10,12 @@ import type { Profile } from '../../maths/profile';
 import { type Cloth, cutFrom } from '../cloth/cloth';
 import { isPrinted, type Swatch } from '../cloth/swatch';
 import { LEVEL } from '../figure/measurements';
-import { outlineOf, type Patch, unwrapped } from '../geometry/patch';
+import {
+  outlineOf,
+  type Patch,
+  unwrapped,
+  unwrappedAcross,
+} from '../geometry/patch';
 import type { Pin } from '../geometry/warp';
 import { lookUp } from '../kinds/lookUp';
 import { LOWER_CUTS } from '../kinds/lowerCuts';
@@ -126,7 +131,7 @@ function pinsOf(
   return spaced(0, 1, rows).flatMap(down => {
     const turned = ramp(place(0, down)[1] - leg(0, 0)[1] - touching, 0, TURN);
     return PINS.columns.map(across => {
-      const onLeg = lerp(first, last, (unwrapped(2 * across - 1) + 1) / 2);
+      const onLeg = lerp(first, last, unwrappedAcross(across));
       return {
         place: place(across, down),
         cloth: flat(lerp(last * unwrapped(across), onLeg, turned), down),
